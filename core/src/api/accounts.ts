@@ -1,0 +1,71 @@
+import * as z from "zod"
+
+import * as s from "../schemas/accounts"
+import { pageOf, PageQuery } from "../schemas/common"
+import { account, anyone, manager, owner } from "./endpoint"
+
+export const server = {
+  health: anyone("GET /health", "Answers once the server can serve", { answer: s.Health }),
+}
+
+export const auth = {
+  register: anyone("POST /auth/register", "Create an account", {
+    body: s.Registration,
+    answer: s.SignedIn,
+    status: 201,
+    secret: true,
+  }),
+  login: anyone("POST /auth/login", "Sign in with a password", {
+    body: s.Credentials,
+    answer: s.SignedIn,
+    secret: true,
+  }),
+  sendLink: anyone("POST /auth/magic", "E-mail a sign-in link", {
+    body: s.LinkRequest,
+    answer: z.object({}),
+    status: 202,
+  }),
+  useLink: anyone("POST /auth/magic/verify", "Sign in with a link's code, once", {
+    body: s.LinkCode,
+    answer: s.SignedInByLink,
+    secret: true,
+  }),
+  logout: account("POST /auth/logout", "End this token"),
+}
+
+export const me = {
+  get: account("GET /me", "Who is signed in", { answer: s.Me }),
+  update: account("PATCH /me", "Change your name", { body: s.ProfileChange, answer: s.Me }),
+  setPassword: account("PUT /me/password", "Set a password and end your other tokens", {
+    body: s.PasswordChange,
+    answer: s.Me,
+  }),
+}
+
+export const agency = {
+  create: account("POST /agency", "Create an agency and become its owner", {
+    body: s.NewAgency,
+    answer: s.Agency,
+    status: 201,
+  }),
+  get: manager("GET /agency", "Your agency", { answer: s.Agency }),
+  update: owner("PATCH /agency", "Edit the agency", { body: s.AgencyChange, answer: s.Agency }),
+}
+
+export const members = {
+  list: manager("GET /members", "List owners and managers", {
+    query: PageQuery,
+    answer: pageOf(s.Colleague),
+  }),
+  get: manager("GET /members/:id", "One member", { answer: s.Colleague }),
+  create: owner("POST /members", "Invite a manager by e-mail", {
+    body: s.NewColleague,
+    answer: s.Colleague,
+    status: 201,
+  }),
+  update: owner("PATCH /members/:id", "Change a member's role", {
+    body: s.ColleagueChange,
+    answer: s.Colleague,
+  }),
+  remove: owner("DELETE /members/:id", "Remove a member and end their tokens"),
+}

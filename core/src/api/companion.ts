@@ -1,0 +1,49 @@
+import * as z from "zod"
+
+import { LinkCode } from "../schemas/accounts"
+import { pageOf, PageQuery } from "../schemas/common"
+import * as s from "../schemas/companion"
+import { DocumentState, NewDocument } from "../schemas/documents"
+import { ToolkitItem, ToolkitQuery, ToolkitView } from "../schemas/toolkit"
+import { agent, anyone } from "./endpoint"
+
+export const companion = {
+  openSession: anyone("POST /companion/session", "Trade an invitation's code for a token", {
+    body: LinkCode,
+    answer: z.object({ token: z.string(), agent: s.OwnProfile }),
+    secret: true,
+  }),
+  me: agent("GET /companion/me", "Your status and checklist", { answer: s.OwnProfile }),
+  addDocument: agent("POST /companion/documents", "Add a document, replacing one of its kind", {
+    body: NewDocument,
+    answer: DocumentState,
+    status: 201,
+  }),
+  submit: agent("POST /companion/submit", "Submit your documents for review", {
+    answer: s.OwnProfile,
+  }),
+  assignments: agent("GET /companion/assignments", "Your programs, with their modules", {
+    query: PageQuery,
+    answer: pageOf(s.OwnAssignment),
+  }),
+  completeModule: agent(
+    "PUT /companion/assignments/:id/modules/:moduleId",
+    "Complete a module, or attempt its quiz",
+    {
+      body: s.ModuleCompletion,
+      answer: s.GradedAssignment,
+    },
+  ),
+  toolkit: agent("GET /companion/toolkit", "The toolkit items that you may open", {
+    query: ToolkitQuery,
+    answer: pageOf(ToolkitItem),
+  }),
+  recordView: agent("POST /companion/toolkit/:id/views", "Count a view of a toolkit item", {
+    answer: ToolkitView,
+    status: 201,
+  }),
+  notices: agent("GET /companion/notices", "All that was sent to you, newest first", {
+    query: PageQuery,
+    answer: pageOf(s.Notice),
+  }),
+}

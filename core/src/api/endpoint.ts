@@ -1,0 +1,79 @@
+import type * as z from "zod"
+
+/**
+ * Who may call: anyone; any signed-in account, with or without an agency; a manager (owners are
+ * managers too); an owner; an agent; or either a manager or an agent.
+ */
+export type Access = "public" | "account" | "manager" | "owner" | "agent" | "agency"
+
+/** One route of the API. The server, the app's client and /openapi.json are all driven by these. */
+export interface Endpoint {
+  method: "GET" | "POST" | "PUT" | "PATCH" | "DELETE"
+  /** Each `:name` stands for a UUID. */
+  path: string
+  summary: string
+  access: Access
+  query?: z.ZodType
+  body?: z.ZodType
+  /** Takes one multipart field, `file`, in place of a JSON body. */
+  upload?: true
+  /** The JSON answer. An endpoint with neither this nor `download` answers 204. */
+  answer?: z.ZodType
+  /** Answers a document of this media type in place of JSON. */
+  download?: string
+  status?: 201 | 202
+  /** The answer holds a secret, so it is never kept for an idempotent repeat. */
+  secret?: true
+}
+
+type Details = Omit<Endpoint, "method" | "path" | "summary" | "access">
+type Address = `${Endpoint["method"]} /${string}`
+
+/** Starts the definitions of endpoints that share an access level. */
+const endpointsFor =
+  <const Level extends Access>(access: Level) =>
+  <const At extends Address, const More extends Details = Record<never, never>>(
+    at: At,
+    summary: string,
+    more?: More,
+  ) => {
+    const [method, path] = at.split(" ")
+    return { method, path, summary, access, ...more } as More & {
+      method: At extends `${infer Method extends Endpoint["method"]} ${string}` ? Method : never
+      path: At extends `${string} ${infer Path}` ? Path : never
+      summary: string
+      access: Level
+    }
+  }
+
+type ParamNames<Path> = Path extends `${string}:${infer Rest}`
+  ? Rest extends `${infer Name}/${infer Tail}`
+    ? Name | ParamNames<Tail>
+    : Rest
+  : never
+
+export type ParamsOf<E extends Endpoint> = Record<ParamNames<E["path"]>, string>
+export type AnswerOf<E extends Endpoint> = E extends { answer: infer Schema }
+  ? z.output<Schema>
+  : E extends { download: string }
+    ? string
+    : void
+
+/** A part of a request as the caller gives it. */
+export type Sent<E, Part extends "query" | "body"> =
+  E extends Record<Part, infer Schema> ? z.input<Schema> : undefined
+
+/** A part of a request once checked, with defaults filled in. */
+export type Checked<E, Part extends "query" | "body"> =
+  E extends Record<Part, infer Schema> ? z.output<Schema> : undefined
+
+export function pathOf({ path }: Endpoint, params: Record<string, string> = {}): string {
+  return path.replace(/:(\w+)/g, (_, name: string) => encodeURIComponent(params[name] ?? ""))
+}
+
+export const anyone = endpointsFor("public")
+export const account = endpointsFor("account")
+export const manager = endpointsFor("manager")
+export const owner = endpointsFor("owner")
+export const agent = endpointsFor("agent")
+export const agency = endpointsFor("agency")

@@ -1,0 +1,16 @@
+import * as accounts from "./accounts"
+import * as companion from "./companion"
+import * as dashboard from "./dashboard"
+import * as onboarding from "./onboarding"
+import * as programs from "./programs"
+import * as toolkit from "./toolkit"
+
+/** The whole API, by area: `api.agents.approve`. */
+export const api = {
+  ...accounts,
+  ...onboarding,
+  ...programs,
+  ...toolkit,
+  ...companion,
+  ...dashboard,
+}

@@ -1,0 +1,156 @@
+import * as z from "zod"
+
+import * as s from "../schemas/agents"
+import { pageOf, PageQuery, Versioned } from "../schemas/common"
+import * as d from "../schemas/documents"
+import * as g from "../schemas/groups"
+import { HistoryEntry } from "../schemas/history"
+import { manager } from "./endpoint"
+
+const decision = { body: Versioned, answer: s.AgentDetail }
+
+export const agents = {
+  list: manager("GET /agents", "List agents", { query: s.AgentQuery, answer: pageOf(s.Agent) }),
+  counts: manager("GET /agents/counts", "Count the matching agents by status", {
+    query: s.AgentFilter,
+    answer: s.AgentCounts,
+  }),
+  get: manager("GET /agents/:id", "One agent, with documents", { answer: s.AgentDetail }),
+  create: manager("POST /agents", "Add an agent and invite them", {
+    body: s.NewAgent,
+    answer: s.AgentDetail,
+    status: 201,
+  }),
+  update: manager("PATCH /agents/:id", "Edit an agent; a new e-mail ends their links and tokens", {
+    body: s.AgentChange,
+    answer: s.AgentDetail,
+  }),
+  remove: manager("DELETE /agents/:id", "Delete an agent and all that is kept about them", {
+    answer: z.object({ outcome: z.enum(["deleted", "deactivated"]) }),
+  }),
+  submit: manager("POST /agents/:id/submit", "Submit on the agent's behalf", decision),
+  approve: manager(
+    "POST /agents/:id/approve",
+    "Approve, accepting the documents not yet reviewed",
+    decision,
+  ),
+  reject: manager("POST /agents/:id/reject", "Reject, with a reason", {
+    ...decision,
+    body: s.Rejection,
+  }),
+  deactivate: manager("POST /agents/:id/deactivate", "Deactivate an agent", decision),
+  reactivate: manager(
+    "POST /agents/:id/reactivate",
+    "Return an agent to the status they had",
+    decision,
+  ),
+  history: manager("GET /agents/:id/history", "Who did what, newest first", {
+    query: PageQuery,
+    answer: pageOf(HistoryEntry),
+  }),
+}
+
+export const roster = {
+  import: manager("POST /agents/import", "Add agents from a CSV or xlsx file", {
+    query: s.ImportOptions,
+    upload: true,
+    answer: s.ImportReport,
+  }),
+  export: manager("GET /agents/export", "The matching agents as CSV", {
+    query: s.AgentFilter,
+    download: "text/csv",
+  }),
+}
+
+export const invitations = {
+  create: manager(
+    "POST /agents/:id/invitation",
+    "Make a new link, and e-mail one unless told not to",
+    {
+      body: s.InvitationRequest,
+      answer: s.InvitationLink,
+      secret: true,
+    },
+  ),
+  revoke: manager("DELETE /agents/:id/invitation", "End all of an agent's links and tokens"),
+  sendMany: manager(
+    "POST /agents/invitations",
+    "E-mail a new link to each picked agent who is not inactive",
+    { body: s.Audience, answer: s.Outreach },
+  ),
+}
+
+export const onboarding = {
+  queue: manager("GET /onboarding/queue", "Submissions and renewals to review, oldest first", {
+    query: PageQuery,
+    answer: pageOf(s.Agent),
+  }),
+  stages: manager("GET /onboarding/stages", "How many agents are at each step", {
+    answer: z.object({ stages: z.array(s.StageSummary) }),
+  }),
+  nudge: manager(
+    "POST /onboarding/nudges",
+    "Remind the picked agents whose move it is, at most once a day",
+    { body: s.Audience, answer: s.Outreach },
+  ),
+}
+
+const DocumentWithAgent = d.AgentDocument.extend({ agent: s.AgentDetail })
+
+export const documents = {
+  list: manager("GET /agents/:id/documents", "An agent's current documents", {
+    query: PageQuery,
+    answer: pageOf(d.AgentDocument),
+  }),
+  create: manager("POST /agents/:id/documents", "Add or replace a document on the agent's behalf", {
+    body: d.NewDocument,
+    answer: DocumentWithAgent,
+    status: 201,
+  }),
+  review: manager(
+    "POST /agents/:id/documents/:documentId/review",
+    "Accept a document or send it back; `version` is the agent's",
+    {
+      body: d.DocumentReview,
+      answer: DocumentWithAgent,
+    },
+  ),
+}
+
+export const checklist = {
+  list: manager("GET /document-requirements", "The documents that the agency asks for", {
+    query: PageQuery,
+    answer: pageOf(d.Requirement),
+  }),
+  get: manager("GET /document-requirements/:id", "One checklist entry", { answer: d.Requirement }),
+  create: manager("POST /document-requirements", "Ask for a document", {
+    body: d.NewRequirement,
+    answer: d.Requirement,
+    status: 201,
+  }),
+  update: manager("PATCH /document-requirements/:id", "Edit a checklist entry", {
+    body: d.RequirementChange,
+    answer: d.Requirement,
+  }),
+  remove: manager("DELETE /document-requirements/:id", "Stop asking for a document"),
+  addStarter: manager(
+    "POST /document-requirements/starter",
+    "Add the starter set, leaving what is there",
+    { answer: pageOf(d.Requirement) },
+  ),
+}
+
+export const groups = {
+  list: manager("GET /groups", "List groups", { query: PageQuery, answer: pageOf(g.GroupSummary) }),
+  get: manager("GET /groups/:id", "One group", { answer: g.Group }),
+  create: manager("POST /groups", "Create a group", {
+    body: g.NewGroup,
+    answer: g.Group,
+    status: 201,
+  }),
+  update: manager("PATCH /groups/:id", "Rename a group or change its members", {
+    body: g.GroupChange,
+    answer: g.Group,
+  }),
+  remove: manager("DELETE /groups/:id", "Delete a group; its agents stay"),
+}

@@ -1,0 +1,106 @@
+import * as z from "zod"
+
+import { Outreach } from "../schemas/agents"
+import * as a from "../schemas/assignments"
+import { Count, Id, pageOf, Versioned } from "../schemas/common"
+import * as s from "../schemas/programs"
+import { manager } from "./endpoint"
+
+const decision = { body: Versioned, answer: s.Program }
+
+export const programs = {
+  list: manager("GET /programs", "List programs", {
+    query: s.ProgramQuery,
+    answer: pageOf(s.ProgramSummary),
+  }),
+  get: manager("GET /programs/:id", "One program, with its modules", { answer: s.Program }),
+  create: manager("POST /programs", "Create a draft", {
+    body: s.NewProgram,
+    answer: s.Program,
+    status: 201,
+  }),
+  update: manager("PATCH /programs/:id", "Edit a program and recount everyone's progress", {
+    body: s.ProgramChange,
+    answer: s.Program,
+  }),
+  previewEdit: manager("POST /programs/:id/preview", "What an edit would do, without saving it", {
+    body: s.ProgramChange,
+    answer: s.EditEffect,
+  }),
+  remove: manager("DELETE /programs/:id", "Delete a program that nobody holds"),
+  publish: manager("POST /programs/:id/publish", "Publish a finished program", decision),
+  archive: manager(
+    "POST /programs/:id/archive",
+    "Stop new assignments and keep progress",
+    decision,
+  ),
+  restore: manager(
+    "POST /programs/:id/restore",
+    "Return an archived program to the status it had",
+    decision,
+  ),
+  readOutline: manager(
+    "POST /programs/outline",
+    "Split a Word file at its headings; nothing is saved",
+    { upload: true, answer: s.Outline },
+  ),
+  progress: manager("GET /programs/:id/progress", "Completion overall and by module", {
+    query: z.object({ groupId: Id.optional() }),
+    answer: s.ProgramProgress,
+  }),
+  markMany: manager(
+    "POST /programs/:id/modules/:moduleId/marks",
+    "Mark one module done for many agents",
+    { body: a.Learners, answer: z.object({ marked: Count }) },
+  ),
+  remind: manager(
+    "POST /programs/:id/reminders",
+    "Remind those who have not finished, at most once a day",
+    { body: a.Learners, answer: Outreach },
+  ),
+}
+
+export const assignments = {
+  list: manager("GET /assignments", "List assignments by agent name", {
+    query: a.AssignmentQuery,
+    answer: pageOf(a.Assignment),
+  }),
+  export: manager("GET /assignments/export", "The matching assignments as CSV", {
+    query: a.AssignmentFilter,
+    download: "text/csv",
+  }),
+  get: manager("GET /assignments/:id", "One assignment, module by module", {
+    answer: a.AssignmentDetail,
+  }),
+  create: manager("POST /assignments", "Assign a published program, once per agent", {
+    body: a.NewAssignments,
+    answer: a.AssignmentOutcome,
+    status: 201,
+  }),
+  preview: manager("POST /assignments/preview", "What assigning would do, without doing it", {
+    body: a.NewAssignments,
+    answer: a.AssignmentOutcome,
+  }),
+  update: manager("PATCH /assignments/:id", "Change the due date", {
+    body: a.AssignmentChange,
+    answer: a.AssignmentDetail,
+  }),
+  remove: manager("DELETE /assignments/:id", "Unassign; earlier completions stay on record"),
+  mark: manager("PUT /assignments/:id/modules/:moduleId", "Mark a module done", {
+    answer: a.AssignmentDetail,
+  }),
+  unmark: manager("DELETE /assignments/:id/modules/:moduleId", "Mark a module not done", {
+    answer: a.AssignmentDetail,
+  }),
+}
+
+export const trainingRecord = {
+  get: manager(
+    "GET /agents/:id/training-record",
+    "An agent's completed programs, as they then stood",
+    { answer: a.TrainingRecord },
+  ),
+  page: manager("GET /agents/:id/training-record/page", "The training record as a page to print", {
+    download: "text/html",
+  }),
+}

@@ -1,0 +1,53 @@
+import { pageOf, PageQuery } from "../schemas/common"
+import { SignedFile, UploadedFile, UploadOptions } from "../schemas/files"
+import * as s from "../schemas/toolkit"
+import { agency, manager } from "./endpoint"
+
+export const files = {
+  upload: agency("POST /files", "Upload a file, to attach within a day", {
+    query: UploadOptions,
+    upload: true,
+    answer: UploadedFile,
+    status: 201,
+  }),
+  get: agency("GET /files/:key", "A signed URL for a file", { answer: SignedFile }),
+  remove: manager("DELETE /files/:key", "Delete a file, unless it is an agent's document"),
+}
+
+export const folders = {
+  list: manager("GET /toolkit/folders", "List folders at every depth", {
+    query: PageQuery,
+    answer: pageOf(s.ToolkitFolder),
+  }),
+  get: manager("GET /toolkit/folders/:id", "One folder", { answer: s.ToolkitFolder }),
+  create: manager("POST /toolkit/folders", "Create a folder", {
+    body: s.NewFolder,
+    answer: s.ToolkitFolder,
+    status: 201,
+  }),
+  update: manager("PATCH /toolkit/folders/:id", "Rename or move a folder", {
+    body: s.FolderChange,
+    answer: s.ToolkitFolder,
+  }),
+  remove: manager("DELETE /toolkit/folders/:id", "Delete an empty folder"),
+}
+
+export const toolkit = {
+  list: manager("GET /toolkit", "List toolkit items", {
+    query: s.ToolkitQuery,
+    answer: pageOf(s.ToolkitItem),
+  }),
+  get: manager("GET /toolkit/:id", "One item, and where it is used", {
+    answer: s.ToolkitItemDetail,
+  }),
+  create: manager("POST /toolkit", "Add an uploaded file or a link", {
+    body: s.NewToolkitItem,
+    answer: s.ToolkitItemDetail,
+    status: 201,
+  }),
+  update: manager("PATCH /toolkit/:id", "Rename or move an item", {
+    body: s.ToolkitItemChange,
+    answer: s.ToolkitItemDetail,
+  }),
+  remove: manager("DELETE /toolkit/:id", "Delete an item and its file, detaching it from modules"),
+}

@@ -1,0 +1,17 @@
+/** What the socket says. A message names what changed; the listener fetches the rest. */
+export type LiveEvent =
+  | { type: "agent.documents_submitted"; agentId: string }
+  /** Without `agentId`, any number of agents changed. */
+  | { type: "agent.changed"; agentId?: string }
+  /** Without `agentId`, any number of the program's assignments changed. */
+  | { type: "program.progress"; programId: string; agentId?: string; assignmentId?: string }
+  | { type: "program.changed"; programId: string }
+  | { type: "group.changed"; groupId: string }
+  | { type: "checklist.changed" }
+  | { type: "toolkit.changed" }
+  | { type: "agency.changed" }
+  /** Heard by that agent alone. */
+  | { type: "notice"; agentId: string; id: string; title: string; body: string }
+
+/** The socket closes with this code when its token stops being valid. */
+export const SOCKET_SIGNED_OUT = 4401

@@ -1,0 +1,33 @@
+export const MB = 1024 * 1024
+
+/** Every limit of the product. The server enforces them and docs/limits.md lists them. */
+export const LIMITS = {
+  agentsPerAgency: 100_000,
+  importRows: 20_000,
+  importBytes: 10 * MB,
+  documentKinds: 50,
+  modulesPerProgram: 150,
+  programBytes: 500 * 1024,
+  questionsPerModule: 20,
+  optionsPerQuestion: 8,
+  documentBytes: 50 * MB,
+  videoBytes: 500 * MB,
+  requestBytes: 5 * MB,
+  pageSize: 50,
+  largestPage: 500,
+  shortestPassword: 8,
+} as const
+
+/** How long things last, and how far ahead people are warned. */
+export const PERIODS = {
+  invitationDays: 14,
+  signInLinkMinutes: 30,
+  /** After a sign-in link, a new password needs no current one for this long. */
+  passwordResetMinutes: 30,
+  tokenIdleDays: 90,
+  idempotencyKeyDays: 30,
+  unattachedFileDays: 1,
+  signedUrlMinutes: 60,
+  expiryWarningDays: 30,
+  dueWarningDays: 2,
+} as const

@@ -1,0 +1,22 @@
+import type { AssignmentStatus } from "../schemas/assignments"
+
+export interface Progress {
+  percent: number
+  status: AssignmentStatus
+}
+
+/** The one progress formula. The server hands its results to SQL as a table, never a copy of it. */
+export function progressOf(done: number, total: number): Progress {
+  if (done === 0) return { percent: 0, status: "assigned" }
+  const percent = Math.round((done * 100) / total)
+  return { percent, status: done === total ? "completed" : "in_progress" }
+}
+
+/** Where an agent resumes. In a program taken in order, it is also the one module they may take. */
+export function nextModule<Module extends { id: string }>(
+  modules: Module[],
+  completedModuleIds: string[],
+): Module | undefined {
+  const done = new Set(completedModuleIds)
+  return modules.find(({ id }) => !done.has(id))
+}

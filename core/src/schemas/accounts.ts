@@ -1,0 +1,99 @@
+import { isSupportedCountry } from "libphonenumber-js/min"
+import * as z from "zod"
+
+import { LIMITS } from "../limits"
+import { Email, Id, line, OwnId, Timestamp, Version, Versioned } from "./common"
+import { CURRENCY_CODES } from "./currencies"
+
+export const Role = z.enum(["owner", "manager"])
+export type Role = z.infer<typeof Role>
+
+export const Member = z.object({
+  uid: Id,
+  agencyId: Id.nullable(),
+  role: Role.nullable(),
+  name: z.string(),
+  email: z.string(),
+})
+export type Member = z.infer<typeof Member>
+
+/** A member as the agency lists them. `id` equals `uid`; `joinedAt` is null while only invited. */
+export const Colleague = Member.extend({ id: Id, joinedAt: Timestamp.nullable(), version: Version })
+export type Colleague = z.infer<typeof Colleague>
+
+export const Agency = z.object({
+  id: Id,
+  name: z.string(),
+  currency: z.string(),
+  country: z.string().nullable(),
+  timeZone: z.string(),
+  createdAt: Timestamp,
+  version: Version,
+})
+export type Agency = z.infer<typeof Agency>
+
+const PersonName = line(200, "Enter a name.")
+const Password = z
+  .string("Enter a password.")
+  .min(LIMITS.shortestPassword, `Use at least ${LIMITS.shortestPassword} characters.`)
+  .max(1000, "Use at most 1000 characters.")
+
+export const Registration = z.object({ name: PersonName, email: Email, password: Password })
+export const Credentials = z.object({
+  email: Email,
+  password: z.string("Enter your password.").min(1, "Enter your password.").max(1000),
+})
+export const LinkRequest = z.object({ email: Email })
+export const LinkCode = z.object({ code: z.string("Give the link's code.").max(200) })
+export const PasswordChange = z.object({
+  password: Password,
+  current: z.string().max(1000).nullish(),
+})
+export const ProfileChange = z.object({ name: PersonName })
+
+export const SignedIn = z.object({ token: z.string(), member: Member })
+export type SignedIn = z.infer<typeof SignedIn>
+
+export const SignedInByLink = SignedIn.extend({
+  hasPassword: z
+    .boolean()
+    .describe("False for a new account, and where the link ended the old password."),
+})
+
+export const Me = z.object({
+  member: Member,
+  agency: Agency.nullable(),
+  today: z.iso.date().describe("The day it is in the agency's time zone."),
+  hasPassword: z.boolean(),
+})
+export type Me = z.infer<typeof Me>
+
+const AgencyFields = z.object({
+  name: line(200, "Enter the agency's name."),
+  currency: line(10, "Enter a currency code.")
+    .toUpperCase()
+    .refine(
+      (code) => CURRENCY_CODES.includes(code),
+      "Use an ISO currency code, such as INR or KES.",
+    ),
+  country: line(10)
+    .toUpperCase()
+    .refine(
+      (code): boolean => isSupportedCountry(code),
+      "Use a two-letter country code, such as IN or KE.",
+    )
+    .nullish(),
+  timeZone: line(64, "Enter a time zone, such as Asia/Kolkata.").optional(),
+})
+export const NewAgency = AgencyFields.extend(OwnId.shape)
+export const AgencyChange = AgencyFields.partial().extend(Versioned.shape)
+
+export const NewColleague = z.object({ name: PersonName, email: Email })
+export const ColleagueChange = Versioned.extend({ role: Role.optional() })
+
+export const Health = z.object({
+  product: z.literal("field-agency"),
+  mail: z
+    .enum(["smtp", "folder"])
+    .describe("With `folder`, each e-mail is a file in DATA_DIR/mail and none is sent."),
+})

@@ -1,0 +1,153 @@
+import * as z from "zod"
+
+import { INVALID_PHONE, toE164 } from "../rules/phone"
+import {
+  Count,
+  countsOf,
+  Email,
+  Flag,
+  Id,
+  IdList,
+  line,
+  OwnId,
+  PageQuery,
+  Timestamp,
+  Version,
+  Versioned,
+} from "./common"
+import { AgentDocument, Gap } from "./documents"
+
+export const AgentStatus = z.enum([
+  "invited",
+  "documents_submitted",
+  "active",
+  "rejected",
+  "inactive",
+])
+export type AgentStatus = z.infer<typeof AgentStatus>
+
+/** The steps from recruit to working agent. Rejected and inactive agents are at none. */
+export const Stage = z.enum(["invited", "opened", "submitted", "approved", "inducted"])
+export type Stage = z.infer<typeof Stage>
+
+export const Invitation = z.object({
+  state: z
+    .enum([
+      "none",
+      "queued",
+      "sent",
+      "not_mailed",
+      "failed",
+      "link_only",
+      "opened",
+      "expired",
+      "revoked",
+    ])
+    .describe(
+      "`not_mailed`: no mail server is set. `failed`: the mail server did not take it. `link_only`: a manager took the link to pass on.",
+    ),
+  at: Timestamp.nullable(),
+  expiresAt: Timestamp.nullable(),
+})
+export type Invitation = z.infer<typeof Invitation>
+
+export const Agent = z.object({
+  id: Id,
+  agencyId: Id,
+  name: z.string(),
+  email: z.string(),
+  phone: z.string(),
+  status: AgentStatus,
+  rejectReason: z.string().nullable(),
+  groupIds: z.array(Id),
+  createdAt: Timestamp,
+  approvedAt: Timestamp.nullable(),
+  approvedBy: Id.nullable(),
+  version: Version,
+  invitation: Invitation,
+  stage: Stage.nullable(),
+  stageSince: Timestamp.describe("When the agent last moved a step."),
+  queuedAt: Timestamp.nullable().describe("Since when a submission or a renewal waits for review."),
+})
+export type Agent = z.infer<typeof Agent>
+
+export const AgentDetail = Agent.extend({
+  previousStatus: AgentStatus.nullable(),
+  groups: z.array(z.object({ id: Id, name: z.string() })),
+  documents: z.array(AgentDocument).describe("Every version, oldest first."),
+  approvalGaps: z.array(Gap).describe("Empty when the agent can be approved."),
+  readinessGaps: z.array(Gap).describe("Empty when the agent is ready to work."),
+  training: z.object({ assigned: Count, completed: Count, overdue: Count }),
+})
+export type AgentDetail = z.infer<typeof AgentDetail>
+
+const AgentFields = z.object({
+  name: line(200, "Enter the agent's name."),
+  email: Email,
+  phone: line(50, "Enter a phone number."),
+})
+
+/** An agent's fields, with the phone read as it is typed in `country`. */
+export const agentFieldsIn = (country: string | null) =>
+  AgentFields.extend({
+    phone: AgentFields.shape.phone.transform((typed, { issues }) => {
+      const phone = toE164(typed, country)
+      if (!phone) issues.push({ code: "custom", message: INVALID_PHONE, input: typed })
+      return phone ?? z.NEVER
+    }),
+  })
+export type AgentFields = z.infer<typeof AgentFields>
+
+export const NewAgent = AgentFields.extend({ ...OwnId.shape, invite: z.boolean().default(true) })
+export const AgentChange = AgentFields.partial().extend(Versioned.shape)
+export const Rejection = Versioned.extend({ reason: line(1000, "Give a reason.") })
+
+export const AgentFilter = z.object({
+  q: line(200).optional(),
+  status: AgentStatus.optional(),
+  groupId: Id.optional(),
+  stage: Stage.optional(),
+  expiring: Flag.optional().describe("Active, with a document that has expired or is about to."),
+})
+export type AgentFilter = z.infer<typeof AgentFilter>
+
+export const AgentQuery = AgentFilter.extend({
+  ...PageQuery.shape,
+  sort: z.enum(["name", "waiting"]).default("name"),
+})
+
+/** Agents picked by id, by group and by filter, less `exceptIds`. Each counts once. */
+export const Audience = z.object({
+  agentIds: IdList.optional(),
+  groupIds: IdList.optional(),
+  matching: AgentFilter.optional(),
+  exceptIds: IdList.optional(),
+})
+export type Audience = z.infer<typeof Audience>
+
+export const AgentCounts = z.object({ total: Count, byStatus: countsOf(AgentStatus) })
+export type AgentCounts = z.infer<typeof AgentCounts>
+
+export const StageSummary = z.object({
+  stage: Stage,
+  count: Count,
+  oldestSince: Timestamp.nullable(),
+  move: z.enum(["agent", "manager"]).nullable().describe("Whose move it is."),
+})
+export type StageSummary = z.infer<typeof StageSummary>
+
+export const InvitationRequest = z.object({ send: z.boolean().default(true) })
+export const InvitationLink = z.object({ url: z.url(), code: z.string(), expiresAt: Timestamp })
+export type InvitationLink = z.infer<typeof InvitationLink>
+
+/** The outcome of writing to many agents: `skipped` are those whom the message does not concern. */
+export const Outreach = z.object({ sent: Count, skipped: Count })
+export type Outreach = z.infer<typeof Outreach>
+
+export const ImportOptions = z.object({ dryRun: Flag.default(false), invite: Flag.default(true) })
+export const ImportReport = z.object({
+  agents: z.array(z.object({ row: Count, name: z.string(), email: z.string(), phone: z.string() })),
+  skipped: z.array(z.object({ row: Count, reason: z.string() })),
+  errors: z.array(z.object({ row: Count, field: z.string(), detail: z.string() })),
+})
+export type ImportReport = z.infer<typeof ImportReport>

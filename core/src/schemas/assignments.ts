@@ -1,0 +1,120 @@
+import * as z from "zod"
+
+import { LIMITS } from "../limits"
+import { AgentStatus, Audience } from "./agents"
+import {
+  CalendarDay,
+  Count,
+  Flag,
+  Id,
+  IdList,
+  PageQuery,
+  Timestamp,
+  Version,
+  Versioned,
+} from "./common"
+import { ProgramType } from "./programs"
+
+export const AssignmentStatus = z.enum(["assigned", "in_progress", "completed"])
+export type AssignmentStatus = z.infer<typeof AssignmentStatus>
+
+export const Assignment = z.object({
+  id: Id,
+  agencyId: Id,
+  programId: Id,
+  programTitle: z.string(),
+  programType: ProgramType,
+  agentId: Id,
+  agentName: z.string(),
+  dueDate: CalendarDay.nullable(),
+  completedModuleIds: z.array(Id),
+  moduleCount: Count,
+  percent: Count,
+  status: AssignmentStatus,
+  overdue: z.boolean(),
+  assignedAt: Timestamp,
+  completedAt: Timestamp.nullable(),
+  version: Version,
+})
+export type Assignment = z.infer<typeof Assignment>
+
+export const ModuleResult = z.object({
+  id: Id,
+  title: z.string(),
+  completedAt: Timestamp.nullable(),
+  score: Count.nullable(),
+  markedBy: z
+    .string()
+    .nullable()
+    .describe("The manager who marked it; null where the agent did it."),
+})
+export type ModuleResult = z.infer<typeof ModuleResult>
+
+export const Attempt = z.object({ at: Timestamp, score: Count, passed: z.boolean() })
+
+export const AssignmentDetail = Assignment.extend({
+  modules: z.array(ModuleResult.extend({ hasQuiz: z.boolean(), attempts: z.array(Attempt) })),
+})
+export type AssignmentDetail = z.infer<typeof AssignmentDetail>
+
+export const NewAssignments = Audience.extend({ programId: Id, dueDate: CalendarDay.nullish() })
+export type NewAssignments = z.infer<typeof NewAssignments>
+
+export const AssignmentOutcome = z.object({
+  created: Count,
+  alreadyAssigned: Count,
+  leftOut: Count.describe("Rejected or inactive agents."),
+  leftOutAgents: z
+    .array(z.object({ id: Id, name: z.string(), status: AgentStatus }))
+    .describe("The first 50 by name."),
+})
+export type AssignmentOutcome = z.infer<typeof AssignmentOutcome>
+
+export const AssignmentChange = Versioned.extend({ dueDate: CalendarDay.nullish() })
+
+export const AssignmentFilter = z.object({
+  programId: Id.optional(),
+  agentId: Id.optional(),
+  groupId: Id.optional(),
+  status: AssignmentStatus.optional(),
+  overdue: Flag.optional(),
+})
+export type AssignmentFilter = z.infer<typeof AssignmentFilter>
+export const AssignmentQuery = AssignmentFilter.extend(PageQuery.shape)
+
+/** Some of one program's assignments: those that pass every condition given. */
+export const Learners = AssignmentFilter.omit({ programId: true, agentId: true }).extend({
+  agentIds: IdList.optional(),
+  exceptIds: IdList.optional(),
+})
+export type Learners = z.infer<typeof Learners>
+
+/** The options picked, by question id. */
+export const Answers = z.record(Id, z.array(Id).max(LIMITS.optionsPerQuestion))
+export type Answers = z.infer<typeof Answers>
+
+export const Grade = z.object({
+  right: Count,
+  total: Count,
+  score: Count,
+  passMark: Count,
+  passed: z.boolean(),
+})
+export type Grade = z.infer<typeof Grade>
+
+/** Each time an agent completed a program, as it then stood. */
+export const TrainingRecord = z.object({
+  agencyName: z.string(),
+  timeZone: z.string(),
+  agent: z.object({ id: Id, name: z.string(), email: z.string() }),
+  completions: z.array(
+    z.object({
+      programId: Id,
+      title: z.string(),
+      type: ProgramType,
+      completedAt: Timestamp,
+      modules: z.array(ModuleResult),
+    }),
+  ),
+})
+export type TrainingRecord = z.infer<typeof TrainingRecord>

@@ -1,0 +1,63 @@
+import * as z from "zod"
+
+import { LIMITS } from "../limits"
+
+export const Id = z.guid("Must be a UUID.").toLowerCase()
+export const Count = z.int().nonnegative()
+export const Timestamp = z.iso.datetime()
+export const Version = z.int().positive()
+
+export const CalendarDay = z.iso
+  .date("Enter a date as YYYY-MM-DD.")
+  .refine((day) => day >= "1900" && day < "2200", "Enter a year between 1900 and 2199.")
+
+// PostgreSQL can store neither NUL nor half of a surrogate pair.
+const isStorable = (text: string): boolean => !/[\0\ud800-\udfff]/u.test(text)
+
+/** Text of any number of lines, kept as typed. */
+export const prose = (max: number, missing = "Must be text."): z.ZodString =>
+  z
+    .string(missing)
+    .max(max, `Use at most ${max} characters.`)
+    .refine(isStorable, "Remove the unreadable character.")
+
+/** One trimmed line. Given the words for its absence, it may not be empty. */
+export function line(max: number, missing?: string): z.ZodString {
+  const text = prose(max, missing).overwrite((typed) => typed.replace(/[\r\n\t]+/g, " ").trim())
+  return missing ? text.min(1, missing) : text
+}
+
+export const Email = z
+  .string("Enter an e-mail address.")
+  .trim()
+  .toLowerCase()
+  .min(1, "Enter an e-mail address.")
+  .max(254, "Use at most 254 characters.")
+  .regex(z.regexes.email, "Enter a valid e-mail address, such as name@example.com.")
+
+export const IdList = z.array(Id).max(LIMITS.agentsPerAgency)
+
+/** A yes or no in a query string. */
+export const Flag = z.union([z.boolean(), z.stringbool()], "Must be true or false.")
+
+export const OwnId = z.object({ id: Id.optional() })
+export const Versioned = z.object({ version: Version.optional() })
+
+export const PageQuery = z.object({
+  limit: z.coerce.number<number>().int().min(1).max(LIMITS.largestPage).default(LIMITS.pageSize),
+  cursor: z.string().max(4000).optional(),
+})
+export type PageQuery = z.output<typeof PageQuery>
+
+export interface Page<Item> {
+  items: Item[]
+  total: number
+  nextCursor: string | null
+}
+
+export const pageOf = <Item extends z.ZodType>(item: Item) =>
+  z.object({ items: z.array(item), total: Count, nextCursor: z.string().nullable() })
+
+/** An object with one count for each value of an enum. */
+export const countsOf = <Key extends z.ZodEnum<Record<string, string>>>(key: Key) =>
+  z.record(key, Count)

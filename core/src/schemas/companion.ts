@@ -1,0 +1,55 @@
+import * as z from "zod"
+
+import { Agent } from "./agents"
+import { Answers, Assignment, Grade } from "./assignments"
+import { Id, Timestamp } from "./common"
+import { DocumentState, Gap, Requirement } from "./documents"
+import { Module, Question, Quiz, QuizOption } from "./programs"
+
+/** An agent as they see themselves. */
+export const OwnProfile = Agent.pick({
+  id: true,
+  agencyId: true,
+  name: true,
+  email: true,
+  phone: true,
+  status: true,
+  rejectReason: true,
+  approvedAt: true,
+  version: true,
+}).extend({
+  agencyName: z.string(),
+  checklist: z.array(
+    Requirement.pick({ kind: true, label: true, required: true, expires: true }).extend({
+      document: DocumentState.nullable(),
+    }),
+  ),
+  documents: z
+    .array(DocumentState)
+    .describe("The current version of each, on the checklist or not."),
+  gaps: z.array(Gap).describe("What the agent still has to add or replace."),
+})
+export type OwnProfile = z.infer<typeof OwnProfile>
+
+/** A module without its right answers. */
+export const Lesson = Module.extend({
+  quiz: Quiz.extend({
+    questions: z.array(Question.extend({ options: z.array(QuizOption.omit({ correct: true })) })),
+  }).nullable(),
+})
+export type Lesson = z.infer<typeof Lesson>
+
+export const OwnAssignment = Assignment.extend({
+  sequential: z.boolean(),
+  modules: z.array(Lesson),
+})
+export type OwnAssignment = z.infer<typeof OwnAssignment>
+
+export const ModuleCompletion = z.object({ answers: Answers.nullish() })
+export const GradedAssignment = Assignment.extend({
+  grade: Grade.nullable().describe("Set where a quiz was graded."),
+})
+export type GradedAssignment = z.infer<typeof GradedAssignment>
+
+export const Notice = z.object({ id: Id, title: z.string(), body: z.string(), at: Timestamp })
+export type Notice = z.infer<typeof Notice>

@@ -1,0 +1,13 @@
+import * as z from "zod"
+
+import { Count, Id, Timestamp } from "./common"
+
+export const UploadOptions = z.object({ purpose: z.enum(["document", "toolkit"]).optional() })
+
+const FileFacts = z.object({ name: z.string(), mimeType: z.string(), sizeBytes: Count })
+
+export const UploadedFile = FileFacts.extend({ fileKey: Id })
+export type UploadedFile = z.infer<typeof UploadedFile>
+
+export const SignedFile = FileFacts.extend({ url: z.url(), expiresAt: Timestamp })
+export type SignedFile = z.infer<typeof SignedFile>

@@ -1,0 +1,29 @@
+import * as z from "zod"
+
+import { Audience } from "./agents"
+import { Count, Id, IdList, line, OwnId, Version, Versioned } from "./common"
+
+export const GroupSummary = z.object({
+  id: Id,
+  agencyId: Id,
+  name: z.string(),
+  agentCount: Count,
+  version: Version,
+})
+export type GroupSummary = z.infer<typeof GroupSummary>
+
+export const Group = GroupSummary.extend({ agentIds: z.array(Id) })
+export type Group = z.infer<typeof Group>
+
+const GroupFields = z.object({
+  name: line(200, "Name the group."),
+  agentIds: IdList.optional(),
+  add: Audience.optional().describe("More members, picked by group or by filter."),
+})
+export const NewGroup = GroupFields.extend(OwnId.shape)
+export const GroupChange = GroupFields.partial().extend({
+  ...Versioned.shape,
+  addAgentIds: IdList.optional(),
+  removeAgentIds: IdList.optional(),
+})
+export type GroupChange = z.infer<typeof GroupChange>

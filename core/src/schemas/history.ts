@@ -1,0 +1,43 @@
+import * as z from "zod"
+
+import { Id, Timestamp } from "./common"
+
+export const HistoryAction = z.enum([
+  "agent.added",
+  "agent.edited",
+  "agent.submitted",
+  "agent.approved",
+  "agent.rejected",
+  "agent.deactivated",
+  "agent.reactivated",
+  "agent.nudged",
+  "invitation.sent",
+  "invitation.shared",
+  "invitation.opened",
+  "invitation.revoked",
+  "document.added",
+  "document.accepted",
+  "document.sent_back",
+  "program.assigned",
+  "program.unassigned",
+  "program.rescheduled",
+  "program.completed",
+  "program.reopened",
+  "program.reminded",
+  "module.completed",
+  "module.unmarked",
+])
+export type HistoryAction = z.infer<typeof HistoryAction>
+
+export const HistoryEntry = z.object({
+  id: z.string(),
+  at: Timestamp,
+  action: HistoryAction,
+  actor: z.object({ kind: z.enum(["manager", "agent"]), id: Id, name: z.string() }),
+  subject: z.string().nullable().describe("The document or program, as it was then named."),
+  note: z
+    .string()
+    .nullable()
+    .describe("A reason, a module's title, a due date or the fields edited."),
+})
+export type HistoryEntry = z.infer<typeof HistoryEntry>

@@ -1,0 +1,140 @@
+import * as z from "zod"
+
+import { LIMITS } from "../limits"
+import { Count, Id, line, OwnId, PageQuery, prose, Timestamp, Version, Versioned } from "./common"
+
+export const ProgramType = z.enum(["training", "induction"])
+export type ProgramType = z.infer<typeof ProgramType>
+
+export const ProgramStatus = z.enum(["draft", "published", "archived"])
+export type ProgramStatus = z.infer<typeof ProgramStatus>
+
+export const QuizOption = z.object({ id: Id, text: line(500), correct: z.boolean() })
+export const Question = z.object({
+  id: Id,
+  text: line(1000),
+  kind: z.enum(["single", "multiple"]),
+  options: z.array(QuizOption),
+})
+export type Question = z.infer<typeof Question>
+
+const PASS_MARK = "Use a whole number from 1 to 100."
+export const Quiz = z.object({
+  passMark: z.int(PASS_MARK).min(1, PASS_MARK).max(100, PASS_MARK),
+  questions: z.array(Question),
+})
+export type Quiz = z.infer<typeof Quiz>
+
+export const Module = z.object({
+  id: Id,
+  title: line(200),
+  body: prose(LIMITS.programBytes).describe("Markdown."),
+  toolkitItemId: Id.nullable(),
+  quiz: Quiz.nullable(),
+})
+export type Module = z.infer<typeof Module>
+
+/** At most `max` parts, no two with one id. */
+const partsOf = <Part extends z.ZodType<{ id?: string }>>(part: Part, max: number, name: string) =>
+  z
+    .array(part)
+    .max(max, `Use at most ${max} ${name}.`)
+    .refine((parts) => {
+      const ids = parts.flatMap(({ id }) => id ?? [])
+      return new Set(ids).size === ids.length
+    }, `Two ${name} have the same id.`)
+
+const QuestionInput = Question.extend({
+  ...OwnId.shape,
+  options: partsOf(QuizOption.extend(OwnId.shape), LIMITS.optionsPerQuestion, "options"),
+})
+export const ModuleInput = Module.extend({
+  ...OwnId.shape,
+  body: Module.shape.body.default(""),
+  toolkitItemId: Id.nullish(),
+  quiz: Quiz.extend({
+    questions: partsOf(QuestionInput, LIMITS.questionsPerModule, "questions"),
+  }).nullish(),
+})
+export type ModuleInput = z.infer<typeof ModuleInput>
+
+const DUE_IN = "Use a whole number of days from 1 to 365."
+const ProgramFields = z.object({
+  type: ProgramType,
+  title: line(200, "Give the program a title."),
+  modules: partsOf(ModuleInput, LIMITS.modulesPerProgram, "modules").optional(),
+  sequential: z.boolean().optional().describe("Agents take the modules in order."),
+  assignOnApproval: z
+    .boolean()
+    .optional()
+    .describe("For an induction: given to each agent when approved."),
+  dueInDays: z
+    .int(DUE_IN)
+    .min(1, DUE_IN)
+    .max(365, DUE_IN)
+    .nullish()
+    .describe("Counted from approval."),
+})
+export const NewProgram = ProgramFields.extend(OwnId.shape)
+export type NewProgram = z.infer<typeof NewProgram>
+
+export const ProgramChange = ProgramFields.partial().extend(Versioned.shape)
+export type ProgramChange = z.infer<typeof ProgramChange>
+
+/** How a set of assignments stands. Overdue ones also count under their status. */
+export const ProgressFigures = z.object({
+  assigned: Count,
+  notStarted: Count,
+  inProgress: Count,
+  completed: Count,
+  overdue: Count,
+  percent: Count.describe("The share of assignments that are completed, rounded down."),
+})
+export type ProgressFigures = z.infer<typeof ProgressFigures>
+
+export const ProgramSummary = z.object({
+  id: Id,
+  agencyId: Id,
+  type: ProgramType,
+  title: z.string(),
+  status: ProgramStatus,
+  sequential: z.boolean(),
+  assignOnApproval: z.boolean(),
+  dueInDays: z.int().nullable(),
+  moduleCount: Count,
+  figures: ProgressFigures,
+  updatedAt: Timestamp,
+  version: Version,
+})
+export type ProgramSummary = z.infer<typeof ProgramSummary>
+
+export const Program = ProgramSummary.extend({ modules: z.array(Module) })
+export type Program = z.infer<typeof Program>
+
+export const ProgramQuery = PageQuery.extend({
+  type: ProgramType.optional(),
+  status: ProgramStatus.optional(),
+})
+
+/** What saving an edit does to the people who hold the program. */
+export const EditEffect = z.object({
+  assigned: Count,
+  becomeComplete: Count,
+  reopened: Count,
+  percentChanges: Count.describe("Others whose percent moves."),
+})
+export type EditEffect = z.infer<typeof EditEffect>
+
+export const ProgramProgress = z.object({
+  program: ProgramSummary,
+  figures: ProgressFigures.describe("Within the group, where one is asked for."),
+  modules: z.array(z.object({ id: Id, title: z.string(), hasQuiz: z.boolean(), completed: Count })),
+})
+export type ProgramProgress = z.infer<typeof ProgramProgress>
+
+/** Text split at its headings, ready to become a draft. */
+export const Outline = z.object({
+  title: z.string().nullable(),
+  modules: z.array(z.object({ title: z.string(), body: z.string() })),
+})
+export type Outline = z.infer<typeof Outline>

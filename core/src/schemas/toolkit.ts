@@ -1,0 +1,64 @@
+import * as z from "zod"
+
+import { Count, Id, line, OwnId, PageQuery, Version, Versioned } from "./common"
+
+export const ToolkitFolder = z.object({
+  id: Id,
+  agencyId: Id,
+  name: z.string(),
+  parentId: Id.nullable(),
+  version: Version,
+})
+export type ToolkitFolder = z.infer<typeof ToolkitFolder>
+
+const FolderFields = z.object({ name: line(200, "Name the folder."), parentId: Id.nullish() })
+export const NewFolder = FolderFields.extend(OwnId.shape)
+export const FolderChange = FolderFields.partial().extend(Versioned.shape)
+
+export const ToolkitKind = z.enum(["pdf", "video", "document", "link"])
+export type ToolkitKind = z.infer<typeof ToolkitKind>
+
+export const ToolkitItem = z.object({
+  id: Id,
+  agencyId: Id,
+  folderId: Id.nullable().describe("Null at the top level."),
+  title: z.string(),
+  kind: ToolkitKind,
+  fileKey: Id.nullable(),
+  url: z.string().nullable(),
+  sizeBytes: Count.nullable(),
+  viewCount: Count,
+  version: Version,
+})
+export type ToolkitItem = z.infer<typeof ToolkitItem>
+
+export const ToolkitItemDetail = ToolkitItem.extend({
+  usedIn: z.array(z.object({ id: Id, title: z.string() })).describe("The programs that attach it."),
+})
+export type ToolkitItemDetail = z.infer<typeof ToolkitItemDetail>
+
+const ItemFields = z.object({
+  folderId: Id.nullish(),
+  title: line(200, "Give it a title."),
+  url: line(2000)
+    .regex(/^https?:\/\/[^\s/?#]+\S*$/i, "Enter a link that starts with https://")
+    .nullish(),
+})
+export const NewToolkitItem = ItemFields.extend({
+  ...OwnId.shape,
+  kind: ToolkitKind,
+  fileKey: Id.nullish(),
+})
+  .refine(({ kind, url }) => kind !== "link" || url, { path: ["url"], message: "Enter the link." })
+  .refine(({ kind, fileKey }) => kind === "link" || fileKey, {
+    path: ["fileKey"],
+    message: "Choose a file.",
+  })
+export const ToolkitItemChange = ItemFields.partial().extend(Versioned.shape)
+
+export const ToolkitQuery = PageQuery.extend({
+  folderId: z.union([Id, z.literal("top")]).optional(),
+  q: line(200).optional(),
+})
+
+export const ToolkitView = z.object({ id: Id, itemId: Id, agentId: Id, viewedAt: z.iso.datetime() })

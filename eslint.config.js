@@ -1,0 +1,79 @@
+import js from "@eslint/js"
+import { defineConfig } from "eslint/config"
+import reactHooks from "eslint-plugin-react-hooks"
+import globals from "globals"
+import typescript from "typescript-eslint"
+
+/** Refuses imports of the named workspaces, by package name or by a path that climbs into them. */
+const neverImport = (workspaces, ...more) => ({
+  "no-restricted-imports": [
+    "error",
+    {
+      patterns: [
+        {
+          regex: `^(@field-agency/|(\\.\\./)+)(${workspaces.join("|")})(/|$)`,
+          message: "Imports point one way: mobile and server use core, and never each other.",
+        },
+        ...more,
+      ],
+    },
+  ],
+})
+
+const missingInHermes = {
+  "no-restricted-properties": [
+    "error",
+    ...[
+      "Segmenter",
+      "PluralRules",
+      "RelativeTimeFormat",
+      "ListFormat",
+      "DisplayNames",
+      "supportedValuesOf",
+    ].map((property) => ({ object: "Intl", property, message: "Hermes does not have it." })),
+    ...["formatToParts", "toSorted"].map((property) => ({
+      property,
+      message: "Hermes does not have it everywhere.",
+    })),
+  ],
+}
+
+export default defineConfig(
+  { ignores: ["**/dist/", "**/.expo/", "**/.cache/", "data/", "mobile/android/", "mobile/ios/"] },
+  js.configs.recommended,
+  typescript.configs.recommended,
+  {
+    languageOptions: { globals: globals.node },
+    rules: {
+      eqeqeq: ["error", "smart"],
+      "@typescript-eslint/no-unused-vars": [
+        "error",
+        { ignoreRestSiblings: true, argsIgnorePattern: "^_" },
+      ],
+    },
+  },
+  {
+    files: ["core/src/**"],
+    rules: {
+      ...neverImport(["mobile", "server"], { regex: "^node:", message: "core does no I/O." }),
+      ...missingInHermes,
+    },
+  },
+  { files: ["server/**"], rules: neverImport(["mobile"]) },
+  {
+    files: ["mobile/app/**"],
+    plugins: { "react-hooks": reactHooks },
+    rules: {
+      ...neverImport(["server"]),
+      ...missingInHermes,
+      "react-hooks/rules-of-hooks": "error",
+      "react-hooks/exhaustive-deps": "error",
+    },
+  },
+  {
+    files: ["mobile/*.js", "mobile/test/**"],
+    languageOptions: { globals: globals.jest },
+    rules: { "@typescript-eslint/no-require-imports": "off" },
+  },
+  { files: ["e2e/**", "bench/**"], languageOptions: { globals: globals.browser } },
+)
