@@ -1,0 +1,91 @@
+import type { ReactElement } from "react"
+import { ActivityIndicator, type ViewStyle } from "react-native"
+
+import { type Colors, radius, sizes, spacing, type Tone, useColors } from "@/theme"
+
+import { Icon, type IconName } from "./Icon"
+import { Text } from "./Text"
+import { Touchable } from "./Touchable"
+
+const PRESETS = {
+  primary: { tone: "inverse", border: "text", ground: "text" },
+  outline: { tone: "text", border: "control" },
+  danger: { tone: "danger", border: "danger" },
+  quiet: { tone: "secondary" },
+} satisfies Record<string, Look>
+
+interface Look {
+  tone: Tone
+  border?: keyof Colors
+  ground?: keyof Colors
+}
+
+export interface ButtonProps {
+  label: string
+  onPress(): void
+  preset?: keyof typeof PRESETS
+  icon?: IconName
+  /** 44 high, for a button inside a card or a row. */
+  compact?: boolean
+  /** Shares the width of a `Row`. */
+  fill?: boolean
+  loading?: boolean
+  disabled?: boolean
+  /** What a screen reader says, where the label alone is ambiguous. */
+  spokenLabel?: string
+}
+
+export function Button(props: ButtonProps): ReactElement {
+  const { label, onPress, preset = "outline", icon, compact, fill, loading, disabled } = props
+  const colors = useColors()
+  const usual: Look = PRESETS[preset]
+  const look: Look = disabled
+    ? { tone: "dim", border: usual.border && "border", ground: usual.ground && "raised" }
+    : usual
+
+  return (
+    <Touchable
+      aria-label={props.spokenLabel ?? label}
+      aria-busy={loading}
+      disabled={disabled || loading}
+      filled={preset === "primary"}
+      onPress={() => onPress()}
+      style={[
+        $button,
+        {
+          minHeight: compact || preset === "quiet" ? sizes.touch : sizes.bar,
+          borderColor: look.border ? colors[look.border] : "transparent",
+          backgroundColor: look.ground && colors[look.ground],
+        },
+        fill && $fill,
+      ]}
+    >
+      {loading ? (
+        <ActivityIndicator aria-hidden color={colors[look.tone]} />
+      ) : (
+        icon && <Icon name={icon} tone={look.tone} size={18} />
+      )}
+      <Text
+        preset={preset === "quiet" ? "body" : "strong"}
+        tone={look.tone}
+        centered
+        style={$label}
+      >
+        {label}
+      </Text>
+    </Touchable>
+  )
+}
+
+const $button: ViewStyle = {
+  flexDirection: "row",
+  alignItems: "center",
+  justifyContent: "center",
+  gap: spacing.xs,
+  paddingHorizontal: spacing.sm,
+  paddingVertical: spacing.xs,
+  borderWidth: 1,
+  borderRadius: radius.control,
+}
+const $fill: ViewStyle = { flex: 1 }
+const $label = { flexShrink: 1 }

@@ -1,0 +1,76 @@
+import type { ReactElement } from "react"
+import { ScrollView, View, type ViewStyle } from "react-native"
+
+import { radius, spacing, useColors } from "@/theme"
+import { formatCount } from "@/utils/format"
+
+import type { OptionsProps } from "./Segments"
+import { Text } from "./Text"
+import { Touchable } from "./Touchable"
+
+type ChipsProps<Value> = OptionsProps<Value, { count?: number }> & {
+  /** Runs onto more lines. Otherwise the chips scroll sideways, out to the screen's edges. */
+  wrap?: boolean
+}
+
+/** One choice among several, such as a list's filter. */
+export function Chips<Value>({
+  label,
+  options,
+  value,
+  onChange,
+  wrap,
+}: ChipsProps<Value>): ReactElement {
+  const colors = useColors()
+  const chips = (
+    <View role="radiogroup" aria-label={label} style={[$chips, wrap ? $wrap : $inset]}>
+      {options.map((option) => {
+        const chosen = option.value === value
+        const $colors = chosen
+          ? { backgroundColor: colors.text, borderColor: colors.text }
+          : { borderColor: colors.border }
+        return (
+          <Touchable
+            key={option.label}
+            role="radio"
+            aria-checked={chosen}
+            filled
+            onPress={() => onChange(option.value)}
+            style={$target}
+          >
+            <View style={[$chip, $colors]}>
+              <Text preset="caption" tone={chosen ? "inverse" : "secondary"}>
+                {option.count === undefined
+                  ? option.label
+                  : `${option.label} ${formatCount(option.count)}`}
+              </Text>
+            </View>
+          </Touchable>
+        )
+      })}
+    </View>
+  )
+  if (wrap) return chips
+  return (
+    <ScrollView
+      horizontal
+      showsHorizontalScrollIndicator={false}
+      keyboardShouldPersistTaps="handled"
+      style={$bleed}
+    >
+      {chips}
+    </ScrollView>
+  )
+}
+
+const $chips: ViewStyle = { flexDirection: "row", columnGap: spacing.xs }
+const $wrap: ViewStyle = { flexWrap: "wrap" }
+const $inset: ViewStyle = { paddingHorizontal: spacing.md }
+const $bleed: ViewStyle = { flexGrow: 0, flexShrink: 0, marginHorizontal: -spacing.md }
+const $target: ViewStyle = { justifyContent: "center", maxWidth: "100%" }
+const $chip: ViewStyle = {
+  paddingHorizontal: spacing.sm,
+  paddingVertical: spacing.xs,
+  borderWidth: 1,
+  borderRadius: radius.control,
+}

@@ -1,0 +1,65 @@
+import type { ReactElement } from "react"
+import { View, type ViewStyle } from "react-native"
+
+import { spacing, type Tone, useColors } from "@/theme"
+
+import { $card, Column } from "./Layout"
+import { Text } from "./Text"
+import { Touchable } from "./Touchable"
+
+interface FigureProps {
+  value: string
+  label: string
+  tone?: Tone
+}
+
+/** The one large number that heads a screen. */
+export function Figure({ value, label, tone }: FigureProps): ReactElement {
+  return (
+    <Column accessible role="group" aria-label={`${label}: ${value}`} gap="xxs" style={$figure}>
+      <Text preset="figure" tone={tone} centered>
+        {value}
+      </Text>
+      <Text tone="dim" centered>
+        {label}
+      </Text>
+    </Column>
+  )
+}
+
+/** A smaller number in a card. Tiles share a wrapping `Row`, two to a line on a phone. */
+export function Tile({
+  value,
+  label,
+  tone,
+  onPress,
+}: FigureProps & { onPress?(): void }): ReactElement {
+  const colors = useColors()
+  const shared = {
+    "aria-label": `${label}: ${value}`,
+    style: [$card, $tile, { backgroundColor: colors.surface, borderColor: colors.border }],
+    children: (
+      <>
+        <Text preset="heading" tone={tone}>
+          {value}
+        </Text>
+        <Text preset="caption" tone="dim">
+          {label}
+        </Text>
+      </>
+    ),
+  }
+  return onPress ? (
+    <Touchable {...shared} onPress={() => onPress()} />
+  ) : (
+    <View {...shared} accessible role="group" />
+  )
+}
+
+const $figure: ViewStyle = { paddingVertical: spacing.md }
+const $tile: ViewStyle = {
+  flexGrow: 1,
+  flexBasis: 140,
+  alignSelf: "stretch",
+  paddingVertical: spacing.sm,
+}

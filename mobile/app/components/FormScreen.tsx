@@ -1,0 +1,42 @@
+import type { ReactElement, ReactNode } from "react"
+
+import type { FormStatus } from "@/hooks/useSchemaForm"
+
+import { Banner } from "./Banner"
+import { Button } from "./Button"
+import { Screen, type ScreenProps } from "./Screen"
+
+interface FormScreenProps extends Omit<ScreenProps, "footer"> {
+  form: FormStatus
+  submitLabel: string
+  onSubmit(): void
+  /** Further buttons, under the main one. */
+  secondary?: ReactNode
+}
+
+/** A form's fields over its submit button. A failure that belongs to no field shows above it. */
+export function FormScreen({
+  form,
+  submitLabel,
+  onSubmit,
+  secondary,
+  ...screen
+}: FormScreenProps): ReactElement {
+  return (
+    <Screen
+      {...screen}
+      footer={
+        <>
+          {!!form.problem && <Banner preset="error" message={form.problem} />}
+          <Button
+            preset="primary"
+            label={submitLabel}
+            loading={form.submitting}
+            onPress={onSubmit}
+          />
+          {secondary}
+        </>
+      }
+    />
+  )
+}

@@ -1,0 +1,52 @@
+import type { ReactElement } from "react"
+import { View, type ViewStyle } from "react-native"
+
+import { t } from "@/i18n"
+import { $column, sizes, spacing } from "@/theme"
+
+import { IconButton, type IconButtonProps } from "./IconButton"
+import { Text } from "./Text"
+
+export interface HeaderProps {
+  title: string
+  onBack?(): void
+  /** Icon actions at the right. A false entry is left out. */
+  actions?: (IconButtonProps | false | undefined)[]
+}
+
+export function Header({ title, onBack, actions = [] }: HeaderProps): ReactElement {
+  const shown = actions.filter((action) => !!action)
+  // Both sides are as wide as the wider one, which keeps the title centred.
+  const $side = { width: Math.max(1, shown.length) * sizes.touch }
+  return (
+    <View style={[$column, $header]}>
+      <View style={[$actions, $side]}>
+        {onBack && <IconButton icon="chevron-back" label={t("common.back")} onPress={onBack} />}
+      </View>
+      <Text
+        role="heading"
+        preset="title"
+        numberOfLines={1}
+        maxFontSizeMultiplier={1.5}
+        centered
+        fill
+      >
+        {title}
+      </Text>
+      <View style={[$actions, $side]}>
+        {shown.map((action) => (
+          <IconButton key={action.label} {...action} />
+        ))}
+      </View>
+    </View>
+  )
+}
+
+const $header: ViewStyle = {
+  flexDirection: "row",
+  alignItems: "center",
+  gap: spacing.xxs,
+  height: sizes.bar,
+  paddingHorizontal: spacing.xxs,
+}
+const $actions: ViewStyle = { flexDirection: "row" }

@@ -1,0 +1,103 @@
+import type { ReactElement, ReactNode } from "react"
+import { View, type ViewStyle } from "react-native"
+
+import { sizes, spacing, useColors } from "@/theme"
+
+import { Icon, type IconName } from "./Icon"
+import { IconButton, type IconButtonProps } from "./IconButton"
+import { Column } from "./Layout"
+import { Text } from "./Text"
+import { Touchable } from "./Touchable"
+
+export interface ListRowProps {
+  title: string
+  subtitle?: string
+  icon?: IconName
+  /** Text or an element at the right. */
+  value?: ReactNode
+  /** A further line under the subtitle, such as a status or a progress bar. */
+  children?: ReactNode
+  onPress?(): void
+  onLongPress?(): void
+  /** True or false turns the row into a checkbox. */
+  selected?: boolean
+  disabled?: boolean
+  /** A button of its own at the right edge. */
+  action?: IconButtonProps
+  /** Drops the side gutters, for a row in a `scroll` screen or a card. */
+  flush?: boolean
+}
+
+export function ListRow(props: ListRowProps): ReactElement {
+  const { title, subtitle, icon, value, children, onPress, onLongPress, selected, action } = props
+  const colors = useColors()
+  const selectable = selected !== undefined
+  const $style = [$content, !props.flush && $gutters, props.disabled && $disabled]
+
+  const content = (
+    <>
+      {selectable && (
+        <Icon
+          name={selected ? "checkbox" : "square-outline"}
+          size={22}
+          tone={selected ? "text" : "dim"}
+        />
+      )}
+      {icon && <Icon name={icon} size={22} tone="secondary" />}
+      <Column gap="hair" fill>
+        <Text numberOfLines={2}>{title}</Text>
+        {!!subtitle && (
+          <Text preset="caption" tone="dim" numberOfLines={1}>
+            {subtitle}
+          </Text>
+        )}
+        {children}
+      </Column>
+      {typeof value === "string" ? (
+        <Text tone="secondary" style={$value}>
+          {value}
+        </Text>
+      ) : (
+        value
+      )}
+    </>
+  )
+
+  return (
+    <View style={[$row, { borderColor: colors.border }]}>
+      {onPress ? (
+        <Touchable
+          role={selectable ? "checkbox" : "button"}
+          aria-checked={selected}
+          disabled={props.disabled}
+          onPress={() => onPress()}
+          onLongPress={onLongPress}
+          style={$style}
+        >
+          {content}
+        </Touchable>
+      ) : (
+        <View style={$style}>{content}</View>
+      )}
+      {action && (
+        <View style={!props.flush && $action}>
+          <IconButton tone="dim" {...action} />
+        </View>
+      )}
+    </View>
+  )
+}
+
+const $row: ViewStyle = { flexDirection: "row", alignItems: "center", borderBottomWidth: 1 }
+const $content: ViewStyle = {
+  flex: 1,
+  flexDirection: "row",
+  alignItems: "center",
+  gap: spacing.sm,
+  minHeight: sizes.bar,
+  paddingVertical: spacing.sm,
+}
+const $gutters: ViewStyle = { paddingHorizontal: spacing.md }
+const $disabled: ViewStyle = { opacity: 0.5 }
+const $action: ViewStyle = { paddingRight: spacing.xxs }
+const $value = { maxWidth: "60%", textAlign: "right" } as const

@@ -1,0 +1,55 @@
+import { FlashList } from "@shopify/flash-list"
+import type { ReactElement, ReactNode } from "react"
+import { RefreshControl, View } from "react-native"
+
+import type { Pages } from "@/hooks/usePages"
+import { usePullToRefresh } from "@/hooks/usePullToRefresh"
+
+import { EmptyState, type EmptyStateProps } from "./EmptyState"
+import { Column } from "./Layout"
+import { Awaiting, Spinner, StaleNotice } from "./Loaded"
+
+interface PagedListProps<Item> {
+  pages: Pages<Item>
+  renderItem(item: Item, index: number): ReactElement
+  empty: EmptyStateProps
+  /** Scrolls away with the rows. */
+  header?: ReactNode
+}
+
+/** A long list with its loading, empty and failed states. It belongs in a `fixed` screen. */
+export function PagedList<Item extends { id: string }>({
+  pages,
+  renderItem,
+  empty,
+  header,
+}: PagedListProps<Item>): ReactElement {
+  const pull = usePullToRefresh(pages.refetch)
+  const stale = pages.data && pages.failure && pages.failure.kind !== "offline"
+  return (
+    <View style={$fill}>
+      {stale && (
+        <Column padded>
+          <StaleNotice read={pages} />
+        </Column>
+      )}
+      <FlashList
+        data={pages.data}
+        keyExtractor={(item) => item.id}
+        renderItem={({ item, index }) => renderItem(item, index)}
+        ListHeaderComponent={<>{header}</>}
+        ListEmptyComponent={pages.data ? <EmptyState {...empty} /> : <Awaiting read={pages} />}
+        ListFooterComponent={pages.loadingMore ? <Spinner /> : null}
+        onEndReached={pages.loadMore}
+        onEndReachedThreshold={1.5}
+        refreshControl={<RefreshControl {...pull} />}
+        maintainVisibleContentPosition={$unanchored}
+        keyboardShouldPersistTaps="handled"
+      />
+    </View>
+  )
+}
+
+const $fill = { flex: 1 }
+// Anchoring to the first visible row would hide a row that arrives above it.
+const $unanchored = { disabled: true }

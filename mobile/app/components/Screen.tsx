@@ -1,0 +1,90 @@
+import { BottomTabBarHeightContext } from "@react-navigation/bottom-tabs"
+import { NavigationContext, NavigationRouteContext } from "@react-navigation/native"
+import { type ReactElement, type ReactNode, useContext, useState } from "react"
+import { RefreshControl, View, type ViewStyle } from "react-native"
+import { useSafeAreaInsets } from "react-native-safe-area-context"
+
+import { usePullToRefresh } from "@/hooks/usePullToRefresh"
+import { $column, spacing, useColors } from "@/theme"
+
+import { Header, type HeaderProps } from "./Header"
+import { Keyboard } from "./keyboard/Keyboard"
+import { OfflineBanner } from "./OfflineBanner"
+
+export interface ScreenProps extends Partial<HeaderProps> {
+  /** `scroll` pads and spaces its children. `fixed` leaves them the whole area, as a list needs. */
+  preset?: "scroll" | "fixed"
+  /** Pinned at the foot, above the keyboard: the screen's main action. */
+  footer?: ReactNode
+  onRefresh?(): Promise<unknown>
+  children?: ReactNode
+}
+
+/** Goes back, unless this screen is the first of its stack. */
+function useBack(): (() => void) | undefined {
+  const navigation = useContext(NavigationContext)
+  const route = useContext(NavigationRouteContext)
+  if (!navigation || navigation.getState().routes[0]?.key === route?.key) return undefined
+  return () => navigation.goBack()
+}
+
+export function Screen(props: ScreenProps): ReactElement {
+  const { preset = "scroll", title, actions, footer, onRefresh, children } = props
+  const colors = useColors()
+  const insets = useSafeAreaInsets()
+  const tabBarHeight = useContext(BottomTabBarHeightContext)
+  const back = useBack()
+  const pull = usePullToRefresh(onRefresh)
+  const [footerHeight, setFooterHeight] = useState(0)
+
+  const $frame: ViewStyle = {
+    backgroundColor: colors.ground,
+    paddingTop: insets.top,
+    paddingLeft: insets.left,
+    paddingRight: insets.right,
+    paddingBottom: tabBarHeight === undefined ? insets.bottom : 0,
+  }
+
+  return (
+    <View style={[$fill, $frame]}>
+      {title !== undefined && (
+        <Header title={title} actions={actions} onBack={props.onBack ?? back} />
+      )}
+      <OfflineBanner />
+      {preset === "fixed" ? (
+        <View style={[$fill, $column]}>{children}</View>
+      ) : (
+        <Keyboard.Scroll
+          style={$fill}
+          contentContainerStyle={[$column, $content]}
+          clearance={footerHeight + spacing.xxl}
+          keyboardShouldPersistTaps="handled"
+          refreshControl={onRefresh && <RefreshControl {...pull} />}
+        >
+          {children}
+        </Keyboard.Scroll>
+      )}
+      {!!footer && (
+        <Keyboard.Footer
+          below={tabBarHeight ?? insets.bottom}
+          style={{ backgroundColor: colors.ground }}
+        >
+          <View
+            style={[$column, $footer]}
+            onLayout={({ nativeEvent }) => setFooterHeight(nativeEvent.layout.height)}
+          >
+            {footer}
+          </View>
+        </Keyboard.Footer>
+      )}
+    </View>
+  )
+}
+
+const $fill: ViewStyle = { flex: 1 }
+const $content: ViewStyle = { flexGrow: 1, gap: spacing.lg, padding: spacing.md }
+const $footer: ViewStyle = {
+  gap: spacing.xs,
+  paddingHorizontal: spacing.md,
+  paddingVertical: spacing.sm,
+}

@@ -1,0 +1,29 @@
+import type { ReactElement, ReactNode } from "react"
+
+import type { Space } from "@/theme"
+
+import { Button, type ButtonProps } from "./Button"
+import { Column, Row } from "./Layout"
+import { Text } from "./Text"
+
+interface SectionProps {
+  title: string
+  action?: ButtonProps | false
+  /** Between the children; rows want `none`. */
+  gap?: Space
+  children: ReactNode
+}
+
+export function Section({ title, action, gap = "xs", children }: SectionProps): ReactElement {
+  return (
+    <Column gap={action ? "none" : "xs"}>
+      <Row>
+        <Text role="heading" aria-level={2} preset="overline" tone="dim" fill>
+          {title}
+        </Text>
+        {action && <Button preset="quiet" {...action} />}
+      </Row>
+      <Column gap={gap}>{children}</Column>
+    </Column>
+  )
+}

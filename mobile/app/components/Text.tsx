@@ -1,0 +1,32 @@
+import type { ReactElement } from "react"
+import { Text as NativeText, type TextProps as NativeTextProps } from "react-native"
+
+import { type Tone, typography, useColors } from "@/theme"
+
+export interface TextProps extends NativeTextProps {
+  preset?: keyof typeof typography
+  tone?: Tone
+  centered?: boolean
+  /** Takes the room that is left in a `Row`. */
+  fill?: boolean
+}
+
+export function Text({
+  preset = "body",
+  tone = "text",
+  centered,
+  fill,
+  style,
+  ...rest
+}: TextProps): ReactElement {
+  const color = useColors()[tone]
+  return (
+    <NativeText
+      {...rest}
+      style={[typography[preset], { color }, centered && $centered, fill && $fill, style]}
+    />
+  )
+}
+
+const $centered = { textAlign: "center" } as const
+const $fill = { flex: 1, minWidth: 0 } as const

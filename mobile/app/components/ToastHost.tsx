@@ -1,0 +1,104 @@
+import {
+  createContext,
+  type PropsWithChildren,
+  type ReactElement,
+  useCallback,
+  useEffect,
+  useState,
+} from "react"
+import { AccessibilityInfo, View, type ViewStyle } from "react-native"
+import { useSafeAreaInsets } from "react-native-safe-area-context"
+
+import { t } from "@/i18n"
+import { radius, sizes, spacing, useColors } from "@/theme"
+import { useProvided } from "@/utils/useProvided"
+
+import { Button } from "./Button"
+import { Icon } from "./Icon"
+import { IconButton } from "./IconButton"
+import { Row } from "./Layout"
+import { Text } from "./Text"
+
+interface ToastOptions {
+  /** A failure stays until it is dismissed or replaced. */
+  failed?: boolean
+  action?: { label: string; onPress(): void }
+}
+type ShowToast = (message: string, options?: ToastOptions) => void
+
+const SHOWN_MS = 4000
+const ToastContext = createContext<ShowToast | null>(null)
+export const useToast = (): ShowToast => useProvided(ToastContext)
+
+/** Toasts sit under the header, clear of a screen's main action and of the keyboard. */
+export function ToastHost({ children }: PropsWithChildren): ReactElement {
+  const colors = useColors()
+  const insets = useSafeAreaInsets()
+  const [toast, setToast] = useState<ToastOptions & { message: string }>()
+  const show = useCallback<ShowToast>((message, options) => setToast({ message, ...options }), [])
+  const hide = (): void => setToast(undefined)
+
+  useEffect(() => {
+    if (!toast) return
+    AccessibilityInfo.announceForAccessibility(toast.message)
+    if (toast.failed) return
+    const timer = setTimeout(() => setToast(undefined), toast.action ? 2 * SHOWN_MS : SHOWN_MS)
+    return () => clearTimeout(timer)
+  }, [toast])
+
+  const interactive = toast?.failed || !!toast?.action
+  const $look: ViewStyle = {
+    backgroundColor: colors.raised,
+    borderColor: toast?.failed ? colors.danger : colors.control,
+  }
+
+  return (
+    <ToastContext value={show}>
+      {children}
+      {toast && (
+        <View
+          pointerEvents={interactive ? "box-none" : "none"}
+          style={[$layer, { top: insets.top + sizes.bar }]}
+        >
+          <View role={toast.failed ? "alert" : "status"} style={[$toast, $look]}>
+            <Row gap="sm">
+              <Icon
+                name={toast.failed ? "alert-circle-outline" : "checkmark"}
+                tone={toast.failed ? "danger" : "text"}
+              />
+              <Text fill>{toast.message}</Text>
+              {interactive && (
+                <IconButton icon="close" label={t("common.dismiss")} onPress={hide} />
+              )}
+            </Row>
+            {toast.action && (
+              <Button
+                compact
+                label={toast.action.label}
+                onPress={() => {
+                  hide()
+                  toast.action?.onPress()
+                }}
+              />
+            )}
+          </View>
+        </View>
+      )}
+    </ToastContext>
+  )
+}
+
+const $layer: ViewStyle = {
+  position: "absolute",
+  left: spacing.md,
+  right: spacing.md,
+  alignItems: "center",
+}
+const $toast: ViewStyle = {
+  width: "100%",
+  maxWidth: sizes.dialog,
+  gap: spacing.xs,
+  padding: spacing.sm,
+  borderWidth: 1,
+  borderRadius: radius.card,
+}

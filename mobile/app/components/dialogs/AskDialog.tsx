@@ -1,0 +1,69 @@
+import { type ReactElement, useState } from "react"
+import type { ZodType } from "zod"
+
+import { describeFailure, type Result } from "@/services/api"
+
+import { Chips } from "../Chips"
+import { TextEntry, type TextEntryProps } from "../fields/TextField"
+import { type Confirmation, DialogChoices } from "./ConfirmDialog"
+import { Dialog } from "./Dialog"
+
+export interface Question extends Confirmation {
+  label: string
+  /** The field's rule from core, such as `Rejection.shape.reason`. */
+  schema: ZodType<string>
+  initial?: string
+  preset?: TextEntryProps["preset"]
+  /** Ready answers, each one tap. */
+  suggestions?: readonly string[]
+  /** Runs before the dialog closes, and a failure keeps it open with the text. Use a `quiet` write. */
+  save?(text: string): Promise<Result<unknown>>
+}
+
+export function AskDialog(props: Question & { onAnswer(text: string | null): void }): ReactElement {
+  const { title, message, label, schema, preset, suggestions, save, onAnswer } = props
+  const [text, setText] = useState(props.initial ?? "")
+  const [error, setError] = useState<string>()
+  const [saving, setSaving] = useState(false)
+  const cancel = (): void => onAnswer(null)
+
+  function edit(next: string): void {
+    setText(next)
+    setError(undefined)
+  }
+
+  async function submit(): Promise<void> {
+    const checked = schema.safeParse(text)
+    if (!checked.success) return setError(checked.error.issues[0]?.message)
+    setSaving(true)
+    const result = await save?.(checked.data)
+    setSaving(false)
+    if (!result || result.ok) return onAnswer(checked.data)
+    const fields = result.failure.kind === "refused" ? result.failure.fields : undefined
+    setError(Object.values(fields ?? {})[0] ?? describeFailure(result.failure))
+  }
+
+  return (
+    <Dialog title={title} message={message} onClose={cancel} holdsInput>
+      {suggestions && (
+        <Chips
+          wrap
+          label={title}
+          options={suggestions.map((value) => ({ value, label: value }))}
+          value={text}
+          onChange={edit}
+        />
+      )}
+      <TextEntry
+        label={label}
+        preset={preset}
+        value={text}
+        onChange={edit}
+        error={error}
+        autoFocus={!suggestions}
+        onSubmitEditing={submit}
+      />
+      <DialogChoices {...props} loading={saving} onConfirm={submit} onCancel={cancel} />
+    </Dialog>
+  )
+}

@@ -1,0 +1,64 @@
+import type { ReactElement } from "react"
+import type { ViewStyle } from "react-native"
+
+import { t } from "@/i18n"
+import { radius, sizes, spacing } from "@/theme"
+
+import { Button } from "../Button"
+import { Icon, type IconName } from "../Icon"
+import { Column } from "../Layout"
+import { Text } from "../Text"
+import { Touchable } from "../Touchable"
+import { Dialog } from "./Dialog"
+
+export interface MenuAction {
+  icon: IconName
+  label: string
+  destructive?: boolean
+  onPress(): void
+}
+
+export interface Menu {
+  title: string
+  message?: string
+  /** A false entry is left out. */
+  actions: (MenuAction | false | undefined)[]
+}
+
+export function MenuDialog({
+  actions,
+  onAnswer,
+  ...heading
+}: Menu & { onAnswer(action: MenuAction | null): void }): ReactElement {
+  const close = (): void => onAnswer(null)
+  return (
+    <Dialog {...heading} onClose={close}>
+      <Column gap="none">
+        {actions
+          .filter((action) => !!action)
+          .map((action, index) => {
+            const tone = action.destructive ? "danger" : "text"
+            return (
+              <Touchable key={index} onPress={() => onAnswer(action)} style={$action}>
+                <Icon name={action.icon} tone={tone} />
+                <Text tone={tone} fill>
+                  {action.label}
+                </Text>
+              </Touchable>
+            )
+          })}
+      </Column>
+      <Button compact label={t("common.cancel")} onPress={close} />
+    </Dialog>
+  )
+}
+
+const $action: ViewStyle = {
+  flexDirection: "row",
+  alignItems: "center",
+  gap: spacing.sm,
+  minHeight: sizes.field,
+  marginHorizontal: -spacing.xs,
+  padding: spacing.xs,
+  borderRadius: radius.control,
+}

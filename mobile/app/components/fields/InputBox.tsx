@@ -1,0 +1,61 @@
+import { type ReactElement, type ReactNode, type Ref, useContext, useState } from "react"
+import { TextInput, type TextInputProps, type TextStyle, View } from "react-native"
+
+import { SchemeContext, spacing, typography, useColors } from "@/theme"
+
+import { useBoxStyle } from "./Field"
+
+export interface InputBoxProps extends Omit<TextInputProps, "onChange" | "onChangeText"> {
+  ref?: Ref<TextInput>
+  /** What a screen reader calls the input. */
+  label: string
+  value: string
+  onChange(text: string): void
+  invalid?: boolean
+  before?: ReactNode
+  after?: ReactNode
+}
+
+export function InputBox(props: InputBoxProps): ReactElement {
+  const { label, onChange, invalid, before, after, style, onFocus, onBlur, ...rest } = props
+  const colors = useColors()
+  const [focused, setFocused] = useState(false)
+  return (
+    <View style={useBoxStyle({ focused, invalid })}>
+      {before}
+      <TextInput
+        aria-label={label}
+        aria-invalid={invalid}
+        placeholderTextColor={colors.dim}
+        cursorColor={colors.text}
+        keyboardAppearance={useContext(SchemeContext)}
+        {...rest}
+        onChangeText={onChange}
+        onFocus={(event) => {
+          setFocused(true)
+          onFocus?.(event)
+        }}
+        onBlur={(event) => {
+          setFocused(false)
+          onBlur?.(event)
+        }}
+        style={[$input, rest.multiline && $multiline, { color: colors.text }, style]}
+      />
+      {after}
+    </View>
+  )
+}
+
+// A line height pushes a single line off centre on iOS.
+const { lineHeight, ...$face } = typography.large
+const $input: TextStyle = {
+  ...$face,
+  flex: 1,
+  minWidth: 0,
+  alignSelf: "stretch",
+  padding: spacing.sm,
+  // The box shows the focus.
+  outlineStyle: "solid",
+  outlineWidth: 0,
+}
+const $multiline: TextStyle = { lineHeight, minHeight: 120, textAlignVertical: "top" }

@@ -1,0 +1,58 @@
+import { type ReactElement, useEffect, useEffectEvent, useState } from "react"
+import { View } from "react-native"
+
+import { config } from "@/config"
+import { t } from "@/i18n"
+import { spacing } from "@/theme"
+
+import { Icon } from "../Icon"
+import { IconButton } from "../IconButton"
+import { InputBox } from "./InputBox"
+
+interface SearchFieldProps {
+  label: string
+  initial?: string
+  /** Called with the trimmed text once typing pauses. */
+  onSearch(text: string): void
+}
+
+export function SearchField({ label, initial = "", onSearch }: SearchFieldProps): ReactElement {
+  const [text, setText] = useState(initial)
+  const search = useEffectEvent(onSearch)
+
+  useEffect(() => {
+    const timer = setTimeout(() => search(text.trim()), text ? config.searchDelayMs : 0)
+    return () => clearTimeout(timer)
+  }, [text])
+
+  return (
+    <InputBox
+      role="searchbox"
+      label={label}
+      placeholder={label}
+      value={text}
+      onChange={setText}
+      maxLength={200}
+      autoCapitalize="none"
+      autoCorrect={false}
+      enterKeyHint="search"
+      before={
+        <View style={$icon}>
+          <Icon name="search-outline" size={18} tone="dim" />
+        </View>
+      }
+      after={
+        !!text && (
+          <IconButton
+            icon="close"
+            tone="dim"
+            label={t("common.clearSearch")}
+            onPress={() => setText("")}
+          />
+        )
+      }
+    />
+  )
+}
+
+const $icon = { paddingLeft: spacing.sm }

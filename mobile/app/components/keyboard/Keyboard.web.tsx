@@ -1,0 +1,11 @@
+import { Fragment } from "react"
+import { ScrollView, View } from "react-native"
+
+import type { KeyboardViews } from "./types"
+
+export const Keyboard: KeyboardViews = {
+  Provider: Fragment,
+  Scroll: ({ clearance: _, ...rest }) => <ScrollView {...rest} />,
+  Footer: ({ below: _, ...rest }) => <View {...rest} />,
+  Avoider: View,
+}

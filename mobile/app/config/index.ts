@@ -1,0 +1,7 @@
+export const config = {
+  /** Where the server serves the browser build. It matches `baseUrl` in app.json. */
+  webBase: "/app",
+  linkPrefix: "fieldagency://",
+  requestTimeoutMs: 20_000,
+  searchDelayMs: 250,
+}

@@ -1,0 +1,6 @@
+export * from "./useLeaveGuard"
+export * from "./useOnline"
+export * from "./usePages"
+export * from "./useRead"
+export * from "./useSchemaForm"
+export * from "./useWrite"

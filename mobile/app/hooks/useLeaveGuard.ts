@@ -1,0 +1,38 @@
+import { useNavigation, usePreventRemove } from "@react-navigation/native"
+import { useEffect, useRef } from "react"
+import { Platform } from "react-native"
+
+import { useDialogs } from "@/components/dialogs/DialogHost"
+import { t } from "@/i18n"
+
+/**
+ * Asks before leaving a screen that has unsaved input. The returned function lets the next
+ * navigation pass, for leaving right after a save.
+ */
+export function useLeaveGuard(unsaved: boolean): () => void {
+  const navigation = useNavigation()
+  const dialogs = useDialogs()
+  const released = useRef(false)
+
+  usePreventRemove(unsaved, async ({ data }) => {
+    const leave =
+      released.current ||
+      (await dialogs.confirm({
+        ...t("common.discard", { returnObjects: true }),
+        destructive: true,
+      }))
+    if (leave) navigation.dispatch(data.action)
+  })
+
+  useEffect(() => {
+    released.current = false
+    if (!unsaved || Platform.OS !== "web") return
+    const warn = (event: Event): void => event.preventDefault()
+    window.addEventListener("beforeunload", warn)
+    return () => window.removeEventListener("beforeunload", warn)
+  }, [unsaved])
+
+  return () => {
+    released.current = true
+  }
+}

@@ -1,0 +1,56 @@
+import type { AnswerOf, Endpoint, Page } from "@field-agency/core"
+import { keepPreviousData, useInfiniteQuery } from "@tanstack/react-query"
+import { useMemo } from "react"
+
+import { useServices } from "@/services"
+import { type AnyInput, callAny, dataOrThrow, type Input, type InputArgs } from "@/services/api"
+import { keyOf } from "@/services/cache/keys"
+
+import { type Read, type ReadOptions, useReadState } from "./useRead"
+
+export interface Pages<Item> extends Read<Item[]> {
+  /** How many match on the server, loaded or not. */
+  total: number | undefined
+  hasMore: boolean
+  loadingMore: boolean
+  loadMore(): void
+}
+
+type ItemOf<E extends Endpoint> = AnswerOf<E> extends Page<infer Item> ? Item : never
+
+/** A list, a page at a time: `usePages(api.agents.list, { query: { q } })`. */
+export function usePages<E extends Endpoint>(
+  endpoint: E,
+  ...[typed, options]: InputArgs<Input<E>, [options?: ReadOptions]>
+): Pages<ItemOf<E>> {
+  const { api } = useServices()
+  const input = (typed ?? {}) as AnyInput
+  const query = useInfiniteQuery({
+    queryKey: [...keyOf(endpoint, input), "pages"],
+    queryFn: async ({ pageParam: cursor, signal }) => {
+      const page = { ...input, query: { ...input.query, cursor } }
+      return dataOrThrow(await callAny<Page<ItemOf<E>>>(api, endpoint, page, { signal }))
+    },
+    initialPageParam: null as string | null,
+    getNextPageParam: (last) => last.nextCursor,
+    enabled: options?.enabled,
+    placeholderData: options?.keepPrevious ? keepPreviousData : undefined,
+  })
+
+  const { error, isPlaceholderData, refetch } = query
+  const pages = query.data?.pages
+  const data = useMemo(() => pages?.flatMap((page) => page.items), [pages])
+
+  return {
+    ...useReadState({ data, error, isPlaceholderData, refetch }),
+    total: pages?.[0]?.total,
+    hasMore: query.hasNextPage,
+    loadingMore: query.isFetchingNextPage,
+    // A refresh that is under way finishes first: cancelling it would leave stale rows.
+    loadMore: async () => {
+      if (!query.hasNextPage || query.isFetchingNextPage) return
+      if (query.isRefetching) await refetch({ cancelRefetch: false })
+      await query.fetchNextPage({ cancelRefetch: false })
+    },
+  }
+}

@@ -1,0 +1,93 @@
+import type { AnswerOf, Endpoint } from "@field-agency/core"
+import {
+  keepPreviousData,
+  type QueryFunction,
+  type QueryKey,
+  useQuery,
+  useQueryClient,
+  type UseQueryResult,
+} from "@tanstack/react-query"
+import { useCallback } from "react"
+
+import { useServices } from "@/services"
+import {
+  type AnyInput,
+  type ApiClient,
+  CallError,
+  callAny,
+  dataOrThrow,
+  type Failure,
+  type Input,
+  type InputArgs,
+} from "@/services/api"
+import { keyOf } from "@/services/cache/keys"
+
+import { useOnline } from "./useOnline"
+
+export interface Read<Data> {
+  /** Cached data stays while a refresh fails, unless the server says that the record is gone. */
+  data: Data | undefined
+  failure: Failure | null
+  /** `data` belongs to the previous input; see `keepPrevious`. */
+  outdated: boolean
+  refetch(): Promise<unknown>
+}
+
+export interface ReadOptions {
+  enabled?: boolean
+  /** Shows the last input's data until the new input's comes, as a search wants. */
+  keepPrevious?: boolean
+}
+
+type QueryState<Data> = Pick<UseQueryResult<Data>, "data" | "error" | "isPlaceholderData"> &
+  Pick<Read<Data>, "refetch">
+
+export function useReadState<Data>(query: QueryState<Data>): Read<Data> {
+  const online = useOnline()
+  const thrown: Failure | null =
+    query.error && (query.error instanceof CallError ? query.error.failure : { kind: "server" })
+  const refused = thrown?.kind === "refused" && [403, 404].includes(thrown.status)
+  return {
+    data: refused ? undefined : query.data,
+    failure: thrown && !online && !refused ? { kind: "offline" } : thrown,
+    outdated: query.isPlaceholderData,
+    refetch: () => query.refetch(),
+  }
+}
+
+function queryOf<Data>(
+  client: ApiClient,
+  endpoint: Endpoint,
+  input?: AnyInput,
+): { queryKey: QueryKey; queryFn: QueryFunction<Data> } {
+  return {
+    queryKey: keyOf(endpoint, input),
+    queryFn: async ({ signal }) =>
+      dataOrThrow(await callAny<Data>(client, endpoint, input, { signal })),
+  }
+}
+
+/** One cached answer: `useRead(api.agents.get, { params: { id } })`. Previews may be read too. */
+export function useRead<E extends Endpoint>(
+  endpoint: E,
+  ...[input, options]: InputArgs<Input<E>, [options?: ReadOptions]>
+): Read<AnswerOf<E>> {
+  const query = useQuery<AnswerOf<E>>({
+    ...queryOf<AnswerOf<E>>(useServices().api, endpoint, input as AnyInput),
+    enabled: options?.enabled,
+    placeholderData: options?.keepPrevious ? keepPreviousData : undefined,
+  })
+  return useReadState(query)
+}
+
+type Prefetch = <E extends Endpoint>(endpoint: E, ...args: InputArgs<Input<E>>) => Promise<void>
+
+/** Loads what `useRead` is about to be asked for. */
+export function usePrefetch(): Prefetch {
+  const { api } = useServices()
+  const client = useQueryClient()
+  return useCallback<Prefetch>(
+    (endpoint, ...[input]) => client.prefetchQuery(queryOf(api, endpoint, input as AnyInput)),
+    [api, client],
+  )
+}

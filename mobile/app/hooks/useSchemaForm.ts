@@ -1,0 +1,54 @@
+import { zodResolver } from "@hookform/resolvers/zod"
+import {
+  type DefaultValues,
+  type FieldPath,
+  type FieldValues,
+  get,
+  useForm,
+  type UseFormReturn,
+} from "react-hook-form"
+import type { ZodType } from "zod"
+
+import { describeFailure, type Failure } from "@/services/api"
+
+import { useLeaveGuard } from "./useLeaveGuard"
+
+export interface FormStatus {
+  submitting: boolean
+  /** The last failure that belongs to no field. */
+  problem: string | undefined
+}
+
+export interface SchemaForm<Values extends FieldValues, Output>
+  extends UseFormReturn<Values, unknown, Output>, FormStatus {
+  /** Puts the server's objections on their fields. `useWrite` calls it. */
+  showFailure(failure: Failure): void
+  /** Call before leaving after a save, so that nobody is asked about unsaved input. */
+  release(): void
+}
+
+/** A form checked by one of core's schemas. Unless `guarded` is false, it asks before being left. */
+export function useSchemaForm<Values extends FieldValues, Output>(
+  schema: ZodType<Output, Values>,
+  initial: NoInfer<DefaultValues<Values>>,
+  { guarded = true }: { guarded?: boolean } = {},
+): SchemaForm<Values, Output> {
+  const form = useForm<Values, unknown, Output>({
+    resolver: zodResolver(schema),
+    defaultValues: initial,
+  })
+  const { isDirty, isSubmitting, errors } = form.formState
+  const release = useLeaveGuard(guarded && isDirty)
+
+  function showFailure(failure: Failure): void {
+    const fields = Object.entries((failure.kind === "refused" && failure.fields) || {})
+    const own = fields.filter(([name]) => get(form.getValues(), name) !== undefined)
+    own.forEach(([name, message], index) =>
+      form.setError(name as FieldPath<Values>, { message }, { shouldFocus: index === 0 }),
+    )
+    if (own.length === 0 || own.length < fields.length)
+      form.setError("root", { message: describeFailure(failure) })
+  }
+
+  return { ...form, showFailure, release, submitting: isSubmitting, problem: errors.root?.message }
+}

@@ -1,0 +1,24 @@
+import { t } from "@/i18n"
+
+import type { Failure, Result } from "./types"
+
+/** A failure on its way through code that expects a throw, such as react-query. */
+export class CallError extends Error {
+  constructor(readonly failure: Failure) {
+    super(describeFailure(failure))
+  }
+}
+
+export function dataOrThrow<Data>(result: Result<Data>): Data {
+  if (result.ok) return result.data
+  throw new CallError(result.failure)
+}
+
+export function describeFailure(failure: Failure): string {
+  return failure.kind === "refused" ? failure.detail : t(`common.failure.${failure.kind}`)
+}
+
+/** Whether sending the same request again could end differently. */
+export function isTransient(failure: Failure): boolean {
+  return failure.kind !== "refused" && failure.kind !== "signedOut"
+}

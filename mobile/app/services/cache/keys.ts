@@ -1,0 +1,24 @@
+import { api, type Endpoint } from "@field-agency/core"
+import type { QueryKey } from "@tanstack/react-query"
+
+import type { AnyInput } from "@/services/api"
+
+/** A group of core's endpoints, such as `agents`. Cached reads go stale an area at a time. */
+export type Area = keyof typeof api
+
+const AREAS = new Map<Endpoint, Area>(
+  Object.entries(api).flatMap(([area, endpoints]) =>
+    Object.values(endpoints).map((endpoint) => [endpoint, area as Area] as const),
+  ),
+)
+
+export function areaOf(endpoint: Endpoint): Area {
+  const area = AREAS.get(endpoint)
+  if (!area) throw new Error(`${endpoint.path} is not one of core's endpoints.`)
+  return area
+}
+
+export function keyOf(endpoint: Endpoint, input: AnyInput = {}): QueryKey {
+  const { params = {}, query = {}, body = {} } = input
+  return [areaOf(endpoint), endpoint.path, { params, query, body }]
+}

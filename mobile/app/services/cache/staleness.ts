@@ -1,0 +1,50 @@
+import type { LiveEvent } from "@field-agency/core"
+import type { QueryClient } from "@tanstack/react-query"
+
+import type { Area } from "./keys"
+
+const AGENTS: Area[] = ["agents", "onboarding", "documents", "groups", "dashboard"]
+const PROGRESS: Area[] = [
+  "programs",
+  "assignments",
+  "trainingRecord",
+  "agents",
+  "onboarding",
+  "dashboard",
+]
+const TOOLKIT: Area[] = ["folders", "toolkit", "programs"]
+
+/** What else a change in an area can alter. Writes and live events both go by this table. */
+const ALSO_CHANGES: Partial<Record<Area, Area[]>> = {
+  me: ["members"],
+  agency: ["me", "members"],
+  members: ["me"],
+  agents: [...AGENTS, ...PROGRESS],
+  roster: AGENTS,
+  invitations: AGENTS,
+  onboarding: AGENTS,
+  documents: AGENTS,
+  checklist: AGENTS,
+  groups: [...AGENTS, ...PROGRESS],
+  programs: [...PROGRESS, "toolkit"],
+  assignments: PROGRESS,
+  folders: TOOLKIT,
+  toolkit: TOOLKIT,
+}
+
+export const AREA_OF_EVENT: Partial<Record<LiveEvent["type"], Area>> = {
+  "agent.documents_submitted": "agents",
+  "agent.changed": "agents",
+  "program.progress": "assignments",
+  "program.changed": "programs",
+  "group.changed": "groups",
+  "checklist.changed": "checklist",
+  "toolkit.changed": "toolkit",
+  "agency.changed": "agency",
+}
+
+/** Refetches what is on show of the changed areas, and marks the rest for when it is next shown. */
+export function refreshAfter(client: QueryClient, changed: Iterable<Area>): Promise<void> {
+  const stale = new Set([...changed].flatMap((area) => [area, ...(ALSO_CHANGES[area] ?? [])]))
+  return client.invalidateQueries({ predicate: ({ queryKey }) => stale.has(queryKey[0] as Area) })
+}

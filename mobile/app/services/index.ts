@@ -1,0 +1,34 @@
+import AsyncStorage from "@react-native-async-storage/async-storage"
+import { createContext } from "react"
+
+import { useProvided } from "@/utils/useProvided"
+
+import { type ApiClient, createApiClient, type Session } from "./api"
+import { connectivity, type Connectivity } from "./connectivity/connectivity"
+import { createLiveSocket, type LiveSocket } from "./socket/liveSocket"
+import type { DeviceStorage } from "./storage/types"
+import { tokenStore } from "./tokens/tokenStore"
+import type { TokenStore } from "./tokens/types"
+
+/** Everything that reaches outside the app. Tests hand `<App>` their own. */
+export interface Services {
+  api: ApiClient
+  connectivity: Connectivity
+  socket: LiveSocket
+  storage: DeviceStorage
+  tokens: TokenStore
+}
+
+export function createServices(session: Session): Services {
+  const api = createApiClient(session)
+  return {
+    api,
+    connectivity,
+    socket: createLiveSocket(session),
+    storage: AsyncStorage,
+    tokens: tokenStore,
+  }
+}
+
+export const ServicesContext = createContext<Services | null>(null)
+export const useServices = (): Services => useProvided(ServicesContext)

@@ -1,0 +1,13 @@
+import * as SecureStore from "expo-secure-store"
+
+import { TOKEN_KEY, type TokenStore } from "./types"
+
+const options = { keychainAccessible: SecureStore.WHEN_UNLOCKED_THIS_DEVICE_ONLY }
+
+export const tokenStore: TokenStore = {
+  read: () => SecureStore.getItemAsync(TOKEN_KEY, options),
+  write: (token) =>
+    token
+      ? SecureStore.setItemAsync(TOKEN_KEY, token, options)
+      : SecureStore.deleteItemAsync(TOKEN_KEY, options),
+}

@@ -1,0 +1,20 @@
+export const spacing = {
+  none: 0,
+  hair: 2,
+  xxs: 4,
+  xs: 8,
+  sm: 12,
+  md: 16,
+  lg: 24,
+  xl: 32,
+  xxl: 48,
+  huge: 64,
+} as const
+export type Space = keyof typeof spacing
+
+export const radius = { control: 4, card: 8, dialog: 18 } as const
+
+export const sizes = { touch: 44, field: 48, bar: 56, dialog: 500, column: 720 } as const
+
+/** One centred column, so that a desk's screen reads like a phone's. */
+export const $column = { width: "100%", maxWidth: sizes.column, alignSelf: "center" } as const

@@ -1,0 +1,34 @@
+import { JetBrainsMono_400Regular } from "@expo-google-fonts/jetbrains-mono/400Regular"
+import { JetBrainsMono_700Bold } from "@expo-google-fonts/jetbrains-mono/700Bold"
+import type { TextStyle } from "react-native"
+
+export const fontFiles = { JetBrainsMono_400Regular, JetBrainsMono_700Bold }
+
+export const fonts = {
+  regular: "JetBrainsMono_400Regular",
+  bold: "JetBrainsMono_700Bold",
+} satisfies Record<string, keyof typeof fontFiles>
+
+const face = (
+  fontSize: number,
+  lineHeight: number,
+  fontFamily: string = fonts.regular,
+): TextStyle => ({
+  fontFamily,
+  fontSize,
+  lineHeight,
+  // Ligatures would redraw what people typed, such as "->".
+  fontVariant: ["no-common-ligatures", "no-contextual"],
+})
+
+export const typography = {
+  figure: face(36, 44, fonts.bold),
+  heading: face(24, 34, fonts.bold),
+  subheading: face(18, 26, fonts.bold),
+  title: face(16, 24, fonts.bold),
+  large: face(16, 24),
+  strong: face(14, 21, fonts.bold),
+  body: face(14, 21),
+  caption: face(12, 18),
+  overline: { ...face(12, 18), textTransform: "uppercase", letterSpacing: 1 },
+} satisfies Record<string, TextStyle>

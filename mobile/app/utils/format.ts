@@ -1,0 +1,26 @@
+import type { Day } from "@field-agency/core"
+import { differenceInCalendarDays } from "date-fns/differenceInCalendarDays"
+import { format } from "date-fns/format"
+import { parseISO } from "date-fns/parseISO"
+
+import { t } from "@/i18n"
+
+export const formatCount = (value: number): string => t("common.number", { value })
+
+/** "1 Mar 2027", from a calendar day or a timestamp. A day never shifts with the time zone. */
+export const formatDay = (when: string): string => format(parseISO(when), "d MMM yyyy")
+
+/** "1 Mar 2027, 14:05", in the device's time zone. */
+export const formatMoment = (timestamp: string): string =>
+  format(parseISO(timestamp), "d MMM yyyy, HH:mm")
+
+export const daysSince = (timestamp: string): number =>
+  Math.max(0, differenceInCalendarDays(new Date(), parseISO(timestamp)))
+
+/** "today", "yesterday" or "3 days ago". */
+export function formatAge(timestamp: string): string {
+  const count = daysSince(timestamp)
+  return count === 0 ? t("common.today") : t("common.daysAgo", { count })
+}
+
+export const dayOf = (date: Date): Day => format(date, "yyyy-MM-dd")
