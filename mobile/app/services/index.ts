@@ -5,6 +5,7 @@ import { useProvided } from "@/utils/useProvided"
 
 import { type ApiClient, createApiClient, type Session } from "./api"
 import { connectivity, type Connectivity } from "./connectivity/connectivity"
+import { type Files, files } from "./files"
 import { createLiveSocket, type LiveSocket } from "./socket/liveSocket"
 import type { DeviceStorage } from "./storage/types"
 import { tokenStore } from "./tokens/tokenStore"
@@ -14,6 +15,7 @@ import type { TokenStore } from "./tokens/types"
 export interface Services {
   api: ApiClient
   connectivity: Connectivity
+  files: Files
   socket: LiveSocket
   storage: DeviceStorage
   tokens: TokenStore
@@ -24,6 +26,7 @@ export function createServices(session: Session): Services {
   return {
     api,
     connectivity,
+    files,
     socket: createLiveSocket(session),
     storage: AsyncStorage,
     tokens: tokenStore,

@@ -1,4 +1,4 @@
-import type { Day } from "@field-agency/core"
+import { type Day, MB } from "@field-agency/core"
 import { differenceInCalendarDays } from "date-fns/differenceInCalendarDays"
 import { format } from "date-fns/format"
 import { parseISO } from "date-fns/parseISO"
@@ -6,6 +6,11 @@ import { parseISO } from "date-fns/parseISO"
 import { t } from "@/i18n"
 
 export const formatCount = (value: number): string => t("common.number", { value })
+
+export const formatSize = (bytes: number): string =>
+  bytes < MB
+    ? t("files.size.KB", { value: Math.ceil(bytes / 1024) })
+    : t("files.size.MB", { value: Math.round((bytes / MB) * 10) / 10 })
 
 /** "1 Mar 2027", from a calendar day or a timestamp. A day never shifts with the time zone. */
 export const formatDay = (when: string): string => format(parseISO(when), "d MMM yyyy")

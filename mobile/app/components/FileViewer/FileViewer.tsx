@@ -1,0 +1,76 @@
+import type { SignedFile } from "@field-agency/core"
+import { type ComponentType, type ReactElement, useEffect, useState } from "react"
+
+import { useHandOver } from "@/hooks/useDownload"
+import { useOnline } from "@/hooks/useOnline"
+import { t } from "@/i18n"
+import { useServices } from "@/services"
+import { CallError, type Failure } from "@/services/api"
+
+import { EmptyState } from "../EmptyState"
+import { Awaiting } from "../Loaded"
+import { FileFailure } from "./FileFailure"
+import { OpenFile } from "./OpenFile"
+import { useSigner, viewKindOf } from "./signedFiles"
+import type { FileViewProps } from "./types"
+import { loadView } from "./views"
+
+export interface FileViewerProps {
+  fileKey: string
+  /** Adds a "Full screen" button, which should push the `File` route. */
+  onExpand?(): void
+}
+
+/** Shows a stored file in place. It fills its parent, which must have a height. */
+export function FileViewer(props: FileViewerProps): ReactElement {
+  const [retried, setRetried] = useState({ fileKey: props.fileKey, times: 0 })
+  const times = retried.fileKey === props.fileKey ? retried.times : 0
+  const retry = (): void => setRetried({ fileKey: props.fileKey, times: times + 1 })
+  return <Attempt key={`${props.fileKey} ${times}`} {...props} fresh={times > 0} onRetry={retry} />
+}
+
+function Attempt(props: FileViewerProps & { fresh: boolean; onRetry(): void }): ReactElement {
+  const { fileKey, fresh, onExpand, onRetry } = props
+  const { files } = useServices()
+  const sign = useSigner()
+  const online = useOnline()
+  const handOver = useHandOver()
+  const [found, setFound] = useState<{ file: SignedFile; View?: ComponentType<FileViewProps> }>()
+  const [failure, setFailure] = useState<Failure | null>(null)
+
+  useEffect(() => {
+    sign(fileKey, { fresh })
+      .then(async (file) => {
+        const kind = viewKindOf(file)
+        setFound({ file, View: kind && (await loadView(kind)) })
+      })
+      .catch((error) =>
+        setFailure(error instanceof CallError ? error.failure : { kind: "unreachable" }),
+      )
+  }, [sign, fileKey, fresh])
+
+  const openWith = {
+    icon: "open-outline",
+    label: t("files.openWith"),
+    loading: handOver.pending,
+    onPress: () => handOver.run(async () => files.openWith(await sign(fileKey))),
+  } as const
+
+  if (failure?.kind === "refused" && failure.status === 404)
+    return <FileFailure failure="unavailable" {...{ openWith, onRetry }} />
+  if (!found) {
+    const shown: Failure | null = failure && !online ? { kind: "offline" } : failure
+    return <Awaiting read={{ failure: shown, refetch: async () => onRetry() }} />
+  }
+  const { file, View } = found
+  if (!View)
+    return (
+      <EmptyState
+        icon="document-outline"
+        title={file.name}
+        message={t("files.noPreview")}
+        action={openWith}
+      />
+    )
+  return <OpenFile {...{ file, View, openWith, onExpand, onRetry }} />
+}

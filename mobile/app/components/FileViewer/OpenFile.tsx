@@ -1,0 +1,128 @@
+import { prose, type SignedFile } from "@field-agency/core"
+import type { DOMProps } from "expo/dom"
+import { type ComponentType, type ReactElement, useCallback, useState } from "react"
+import { StyleSheet, View as Box, type ViewStyle } from "react-native"
+
+import { t } from "@/i18n"
+import { spacing, useColors } from "@/theme"
+import { formatSize } from "@/utils/format"
+
+import type { ButtonProps } from "../Button"
+import { useDialogs } from "../dialogs/DialogHost"
+import { EmptyState } from "../EmptyState"
+import type { IconName } from "../Icon"
+import { IconButton } from "../IconButton"
+import { Column, Row } from "../Layout"
+import { Spinner } from "../Loaded"
+import { Text } from "../Text"
+import { FileFailure } from "./FileFailure"
+import { viewKindOf } from "./signedFiles"
+import type { FileViewProps, ViewFailure } from "./types"
+import { clampZoom, MOST_ZOOM, ZOOM_STEP } from "./zoom"
+
+interface OpenFileProps {
+  file: SignedFile
+  View: ComponentType<FileViewProps>
+  openWith: ButtonProps & { icon: IconName }
+  onExpand?(): void
+  onRetry(): void
+}
+
+/** A file over its toolbar. */
+export function OpenFile({ file, View, openWith, onExpand, onRetry }: OpenFileProps): ReactElement {
+  const colors = useColors()
+  const dialogs = useDialogs()
+  const [zoom, setZoom] = useState(1)
+  const [rotation, setRotation] = useState(0)
+  const [password, setPassword] = useState<string>()
+  const [pageCount, onOpen] = useState<number>()
+  const [failure, onFail] = useState<ViewFailure>()
+  const onPinch = useCallback((factor: number) => setZoom((now) => clampZoom(now * factor)), [])
+  const kind = viewKindOf(file)
+
+  async function unlock(): Promise<void> {
+    const { title, label, confirm } = t("files.locked", { returnObjects: true })
+    const typed = await dialogs.ask({ title, label, confirm, preset: "exact", schema: prose(200) })
+    if (typed === null) return
+    setPassword(typed)
+    onFail(undefined)
+  }
+
+  if (failure === "locked")
+    return (
+      <EmptyState
+        icon="lock-closed-outline"
+        title={t("files.locked.title")}
+        message={t(password === undefined ? "files.locked.message" : "files.locked.wrong")}
+        action={{ label: t("files.locked.enter"), onPress: unlock }}
+      />
+    )
+  if (failure) return <FileFailure {...{ failure, openWith, onRetry }} />
+
+  return (
+    <Column gap="none" fill>
+      <Box style={[$stage, { backgroundColor: colors.raised }]}>
+        <View
+          url={file.url}
+          name={file.name}
+          dom={WEB_VIEW}
+          {...{ zoom, rotation, password, onOpen, onFail, onPinch }}
+        />
+        {pageCount === undefined && (
+          <Box style={StyleSheet.absoluteFill}>
+            <Spinner />
+          </Box>
+        )}
+      </Box>
+      <Row gap="none" style={[$toolbar, { borderColor: colors.border }]}>
+        <Text preset="caption" tone="dim" numberOfLines={1} fill>
+          {pageCount ? t("files.pages", { count: pageCount }) : formatSize(file.sizeBytes)}
+        </Text>
+        {kind !== "video" && (
+          <>
+            <IconButton
+              icon="remove"
+              label={t("files.zoomOut")}
+              disabled={zoom === 1}
+              onPress={() => onPinch(1 / ZOOM_STEP)}
+            />
+            <IconButton
+              icon="add"
+              label={t("files.zoomIn")}
+              disabled={zoom === MOST_ZOOM}
+              onPress={() => onPinch(ZOOM_STEP)}
+            />
+          </>
+        )}
+        {(kind === "pdf" || kind === "photo") && (
+          <IconButton
+            icon="refresh-outline"
+            label={t("files.rotate")}
+            onPress={() => setRotation((rotation + 90) % 360)}
+          />
+        )}
+        <IconButton {...openWith} disabled={openWith.loading} />
+        {onExpand && kind !== "video" && (
+          <IconButton icon="expand-outline" label={t("files.fullScreen")} onPress={onExpand} />
+        )}
+      </Row>
+    </Column>
+  )
+}
+
+/** How a phone hosts the views that are web pages: with nothing of the file kept on the disk. */
+const WEB_VIEW: DOMProps = {
+  useExpoDOMWebView: false,
+  incognito: true,
+  nestedScrollEnabled: true,
+  bounces: false,
+  contentInsetAdjustmentBehavior: "never",
+  style: { flex: 1 },
+}
+
+const $stage: ViewStyle = { flex: 1, overflow: "hidden" }
+const $toolbar: ViewStyle = {
+  paddingLeft: spacing.md,
+  paddingRight: spacing.xxs,
+  borderBottomWidth: 1,
+}

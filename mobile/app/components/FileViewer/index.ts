@@ -1,0 +1,2 @@
+export * from "./FileViewer"
+export { usePrefetchFile } from "./signedFiles"

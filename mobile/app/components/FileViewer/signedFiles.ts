@@ -1,0 +1,60 @@
+import { api, FILE_TYPES, fileKindOf, PERIODS, type SignedFile } from "@field-agency/core"
+import { useQueryClient } from "@tanstack/react-query"
+import { Image } from "expo-image"
+import { useCallback } from "react"
+
+import { useServices } from "@/services"
+import { dataOrThrow } from "@/services/api"
+
+import type { ViewKind } from "./types"
+import { loadView } from "./views"
+
+/** An address is handed out for half its life, so that whoever gets it has time to use it. */
+const REUSE_MS = (PERIODS.signedUrlMinutes / 2) * 60_000
+
+export function viewKindOf({ mimeType }: SignedFile): ViewKind | undefined {
+  const kind = fileKindOf(mimeType)
+  if (kind !== "document") return kind
+  return mimeType === FILE_TYPES.docx?.mimeType ? "word" : undefined
+}
+
+/**
+ * Gets a file's signed address. It is kept in memory alone, under a key that no write or live event
+ * refreshes: a new address would load the file again while it is being read.
+ */
+export function useSigner(): (key: string, options?: { fresh: boolean }) => Promise<SignedFile> {
+  const { api: client } = useServices()
+  const cache = useQueryClient()
+  return useCallback(
+    (key, options) =>
+      cache.fetchQuery({
+        queryKey: ["signedFile", key],
+        queryFn: async () => dataOrThrow(await client.call(api.files.get, { params: { key } })),
+        staleTime: options?.fresh ? 0 : REUSE_MS,
+        gcTime: REUSE_MS,
+        networkMode: "always",
+        persister: undefined,
+      }),
+    [client, cache],
+  )
+}
+
+/** Readies a file that is about to be shown: its address, its viewer and, for a photo, its pixels. */
+export function usePrefetchFile(): (fileKey: string) => Promise<void> {
+  const sign = useSigner()
+  return useCallback(
+    async (fileKey) => {
+      try {
+        const file = await sign(fileKey)
+        const kind = viewKindOf(file)
+        await Promise.all([
+          kind && loadView(kind),
+          kind === "photo" && Image.prefetch(file.url, "memory"),
+        ])
+      } catch {
+        // The viewer tries again, and reports it, if the file is ever shown.
+      }
+    },
+    [sign],
+  )
+}

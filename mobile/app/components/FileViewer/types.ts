@@ -1,0 +1,24 @@
+import type { DOMProps } from "expo/dom"
+import type { ComponentType } from "react"
+
+export type ViewKind = "pdf" | "word" | "photo" | "video"
+export type ViewFailure = "unavailable" | "unreachable" | "unreadable" | "locked"
+
+/** What the viewer hands whatever draws a file. On a phone, some get it over a JSON bridge. */
+export interface FileViewProps {
+  url: string
+  /** The file's name, for screen readers. */
+  name: string
+  /** 1 fits the frame. */
+  zoom: number
+  /** Clockwise, in degrees. */
+  rotation: number
+  password?: string
+  /** A file with no fixed pages counts 0. */
+  onOpen(pageCount: number): void
+  onFail(failure: ViewFailure): void
+  onPinch(factor: number): void
+  dom?: DOMProps
+}
+
+export type LoadView = (kind: ViewKind) => Promise<ComponentType<FileViewProps>>

@@ -1,0 +1,68 @@
+import type { Endpoint } from "@field-agency/core"
+import { onlineManager } from "@tanstack/react-query"
+import { useState } from "react"
+
+import { useToast } from "@/components/ToastHost"
+import { t } from "@/i18n"
+import { useServices } from "@/services"
+import {
+  type AnyInput,
+  CallError,
+  callAny,
+  dataOrThrow,
+  describeFailure,
+  type Input,
+  type InputArgs,
+} from "@/services/api"
+
+/** Without it, Excel reads UTF-8 as another encoding. Decoding the answer may have dropped it. */
+const BYTE_ORDER_MARK = "\ufeff"
+
+/** Runs something that ends outside the app, and shows its failure in a toast that offers retry. */
+export function useHandOver(): { run(act: () => Promise<void>): Promise<void>; pending: boolean } {
+  const toast = useToast()
+  const [pending, setPending] = useState(false)
+
+  async function run(act: () => Promise<void>): Promise<void> {
+    setPending(true)
+    try {
+      await act()
+    } catch (error) {
+      const reason = error instanceof CallError ? error.message : t("files.handOverFailed")
+      toast(onlineManager.isOnline() ? reason : describeFailure({ kind: "offline" }), {
+        failed: true,
+        action: { label: t("common.retry"), onPress: () => run(act) },
+      })
+    }
+    setPending(false)
+  }
+
+  return { run, pending }
+}
+
+/** Neither throws: a toast shows the failure. */
+export interface Download<E extends Endpoint> {
+  /** `name` includes the extension. */
+  save(name: string, ...args: InputArgs<Input<E>>): Promise<void>
+  print(...args: InputArgs<Input<E>>): Promise<void>
+  pending: boolean
+}
+
+/** Saves or prints an endpoint's document: `useDownload(api.roster.export).save("agents.csv")`. */
+export function useDownload<E extends Endpoint & { download: string }>(endpoint: E): Download<E> {
+  const { api, files } = useServices()
+  const { run, pending } = useHandOver()
+
+  async function fetchText(input?: AnyInput): Promise<string> {
+    const text = dataOrThrow(await callAny<string>(api, endpoint, input))
+    const unmarked = endpoint.download === "text/csv" && !text.startsWith(BYTE_ORDER_MARK)
+    return unmarked ? BYTE_ORDER_MARK + text : text
+  }
+
+  return {
+    save: (name, ...[input]) =>
+      run(async () => files.saveText(name, endpoint.download, await fetchText(input as AnyInput))),
+    print: (...[input]) => run(async () => files.print(await fetchText(input as AnyInput))),
+    pending,
+  }
+}

@@ -1,0 +1,55 @@
+import type { DeviceFiles } from "./types"
+
+const PRINT_FRAME = "print-frame"
+
+function download(href: string, name: string): void {
+  // A browser ignores `download` for another origin; the new tab then keeps the app open.
+  const attributes = { href, download: name, target: "_blank", rel: "noreferrer" }
+  Object.assign(document.createElement("a"), attributes).click()
+}
+
+const wipe = (): void => document.getElementById(PRINT_FRAME)?.remove()
+
+export const deviceFiles: DeviceFiles = {
+  release: ({ uri }) => URL.revokeObjectURL(uri),
+
+  // `fetch` does not report an upload's progress.
+  send: ({ file, name }, { url, headers, signal, onProgress }) =>
+    new Promise((resolve, reject) => {
+      signal?.throwIfAborted()
+      const request = new XMLHttpRequest()
+      request.open("POST", url)
+      for (const [header, value] of Object.entries(headers)) request.setRequestHeader(header, value)
+      request.upload.onprogress = ({ loaded, total }) => total > 0 && onProgress?.(loaded / total)
+      request.onload = () => resolve({ status: request.status, body: request.responseText })
+      request.onerror = request.onabort = () => reject(new Error("The upload got no answer."))
+      signal?.addEventListener("abort", () => request.abort())
+      const form = new FormData()
+      form.append("file", file!, name)
+      request.send(form)
+    }),
+
+  async saveText(name, type, text) {
+    const url = URL.createObjectURL(new Blob([text], { type }))
+    download(url, name)
+    // Safari reads the address only once the user has agreed to the download.
+    setTimeout(() => URL.revokeObjectURL(url), 60_000)
+  },
+
+  openWith: async ({ url, name }) => download(url, name),
+
+  // expo-print would print the app's own page. The frame stays, as some browsers print later.
+  async print(html) {
+    wipe()
+    const frame = Object.assign(document.createElement("iframe"), { id: PRINT_FRAME, srcdoc: html })
+    frame.setAttribute("sandbox", "allow-same-origin allow-modals")
+    frame.style.cssText = "position:fixed;width:0;height:0;border:0;visibility:hidden"
+    await new Promise((resolve) => {
+      frame.onload = resolve
+      document.body.append(frame)
+    })
+    frame.contentWindow?.print()
+  },
+
+  wipe,
+}

@@ -1,0 +1,78 @@
+import {
+  acceptedTypes,
+  api,
+  type Endpoint,
+  FILE_TYPES,
+  fileNotAccepted,
+  type FilePurpose,
+  fileTooLarge,
+  LIMITS,
+  MB,
+  Problem,
+  sizeLimitOf,
+} from "@field-agency/core"
+
+import { t } from "@/i18n"
+
+import type { PickedFile } from "./types"
+
+interface Format {
+  extension: string
+  mimeType: string
+  limit: number
+}
+
+export interface UploadRule {
+  formats: Format[]
+  wrongType: Problem
+  tooLarge: Problem
+}
+
+/** What providers say when they do not know a file's type. */
+const UNKNOWN_TYPES = ["", "application/octet-stream", "application/zip"]
+
+/** Phones and spreadsheets do not agree on what a CSV file is. */
+const CSV_TYPES = [
+  "text/csv",
+  "text/comma-separated-values",
+  "application/csv",
+  "text/plain",
+  "text/tab-separated-values",
+  "application/vnd.ms-excel",
+]
+
+function importRule(
+  extension: "xlsx" | "docx",
+  limit: number,
+  csvTypes: string[] = [],
+): UploadRule {
+  return {
+    formats: [
+      { extension, mimeType: FILE_TYPES[extension]!.mimeType, limit },
+      ...csvTypes.map((mimeType) => ({ extension: "csv", mimeType, limit })),
+    ],
+    wrongType: new Problem("unsupported_type", t(`files.onlyType.${extension}`)),
+    tooLarge: new Problem("too_large", t("files.tooLarge", { megabytes: limit / MB })),
+  }
+}
+
+export function uploadRuleOf(endpoint: Endpoint, query?: { purpose?: FilePurpose }): UploadRule {
+  if (endpoint === api.roster.import) return importRule("xlsx", LIMITS.importBytes, CSV_TYPES)
+  if (endpoint === api.programs.readOutline) return importRule("docx", LIMITS.documentBytes)
+  const purpose = query?.purpose ?? "toolkit"
+  const formats = Object.entries(FILE_TYPES)
+    .filter(([, type]) => acceptedTypes(purpose).includes(type))
+    .map(([extension, { mimeType, kind }]) => ({ extension, mimeType, limit: sizeLimitOf(kind) }))
+  return { formats, wrongType: fileNotAccepted(purpose), tooLarge: fileTooLarge() }
+}
+
+/** Only what is plain from outside. The server judges by content, so a doubtful file is sent. */
+export function objectionTo(file: PickedFile, rule: UploadRule): Problem | undefined {
+  const { name, mimeType = "", size = 0 } = file
+  const matches = rule.formats.filter(
+    (format) => format.mimeType === mimeType || name.toLowerCase().endsWith(`.${format.extension}`),
+  )
+  if (matches.length === 0 && !UNKNOWN_TYPES.includes(mimeType)) return rule.wrongType
+  const limits = (matches.length > 0 ? matches : rule.formats).map(({ limit }) => limit)
+  return size > Math.max(...limits) ? rule.tooLarge : undefined
+}
