@@ -24,6 +24,15 @@
       #root {
         display: flex;
       }
+      /* A covered screen stays laid out. With no height, a list in it would mount every row. */
+      [aria-hidden="true"][style*="display: none"] {
+        display: flex !important;
+        visibility: hidden;
+      }
+      /* The screens of other tabs lie behind this one, where the keyboard would still reach them. */
+      [aria-hidden="true"] [data-testid="screen"] {
+        visibility: hidden;
+      }
     </style>
   </head>
   <body>

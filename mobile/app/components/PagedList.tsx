@@ -4,6 +4,7 @@ import { RefreshControl, View } from "react-native"
 
 import type { Pages } from "@/hooks/usePages"
 import { usePullToRefresh } from "@/hooks/usePullToRefresh"
+import { spacing } from "@/theme"
 
 import { EmptyState, type EmptyStateProps } from "./EmptyState"
 import { Column } from "./Layout"
@@ -50,6 +51,16 @@ export function PagedList<Item extends { id: string }>({
   )
 }
 
+/** Search and filters, pinned above a `PagedList`. */
+export function ListControls({ children }: { children: ReactNode }): ReactElement {
+  return (
+    <Column gap="xs" style={$controls}>
+      {children}
+    </Column>
+  )
+}
+
+const $controls = { paddingHorizontal: spacing.md, paddingVertical: spacing.xxs }
 const $fill = { flex: 1 }
 // Anchoring to the first visible row would hide a row that arrives above it.
 const $unanchored = { disabled: true }

@@ -46,7 +46,7 @@ export function Screen(props: ScreenProps): ReactElement {
   }
 
   return (
-    <View style={[$fill, $frame]}>
+    <View testID="screen" style={[$fill, $frame]}>
       {title !== undefined && (
         <Header title={title} actions={actions} onBack={props.onBack ?? back} />
       )}

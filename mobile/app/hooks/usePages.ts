@@ -4,7 +4,7 @@ import { useMemo } from "react"
 
 import { useServices } from "@/services"
 import { type AnyInput, callAny, dataOrThrow, type Input, type InputArgs } from "@/services/api"
-import { keyOf } from "@/services/cache/keys"
+import { keyOf, lifetimeOf } from "@/services/cache/keys"
 
 import { type Read, type ReadOptions, useReadState } from "./useRead"
 
@@ -25,8 +25,10 @@ export function usePages<E extends Endpoint>(
 ): Pages<ItemOf<E>> {
   const { api } = useServices()
   const input = (typed ?? {}) as AnyInput
+  const queryKey = [...keyOf(endpoint, input), "pages"]
   const query = useInfiniteQuery({
-    queryKey: [...keyOf(endpoint, input), "pages"],
+    queryKey,
+    gcTime: lifetimeOf(queryKey),
     queryFn: async ({ pageParam: cursor, signal }) => {
       const page = { ...input, query: { ...input.query, cursor } }
       return dataOrThrow(await callAny<Page<ItemOf<E>>>(api, endpoint, page, { signal }))

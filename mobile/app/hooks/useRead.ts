@@ -20,7 +20,7 @@ import {
   type Input,
   type InputArgs,
 } from "@/services/api"
-import { keyOf } from "@/services/cache/keys"
+import { keyOf, lifetimeOf } from "@/services/cache/keys"
 
 import { useOnline } from "./useOnline"
 
@@ -59,9 +59,11 @@ function queryOf<Data>(
   client: ApiClient,
   endpoint: Endpoint,
   input?: AnyInput,
-): { queryKey: QueryKey; queryFn: QueryFunction<Data> } {
+): { queryKey: QueryKey; gcTime: number; queryFn: QueryFunction<Data> } {
+  const queryKey = keyOf(endpoint, input)
   return {
-    queryKey: keyOf(endpoint, input),
+    queryKey,
+    gcTime: lifetimeOf(queryKey),
     queryFn: async ({ signal }) =>
       dataOrThrow(await callAny<Data>(client, endpoint, input, { signal })),
   }

@@ -27,18 +27,30 @@ export interface SchemaForm<Values extends FieldValues, Output>
   release(): void
 }
 
-/** A form checked by one of core's schemas. Unless `guarded` is false, it asks before being left. */
+interface FormOptions {
+  /** Asks before the screen is left with unsaved input. True unless said. */
+  guarded?: boolean
+  /**
+   * For editing a record: fields not yet touched follow `initial` as the record is refetched, so
+   * that saving does not undo what a colleague changed in them.
+   */
+  follow?: boolean
+}
+
+/** A form checked by one of core's schemas. */
 export function useSchemaForm<Values extends FieldValues, Output>(
   schema: ZodType<Output, Values>,
   initial: NoInfer<DefaultValues<Values>>,
-  { guarded = true }: { guarded?: boolean } = {},
+  { guarded = true, follow }: FormOptions = {},
 ): SchemaForm<Values, Output> {
   const form = useForm<Values, unknown, Output>({
     resolver: zodResolver(schema),
     defaultValues: initial,
+    values: follow ? (initial as Values) : undefined,
+    resetOptions: follow ? { keepDirtyValues: true, keepErrors: true } : undefined,
   })
-  const { isDirty, isSubmitting, errors } = form.formState
-  const release = useLeaveGuard(guarded && isDirty)
+  const { isDirty, dirtyFields, isSubmitting, errors } = form.formState
+  const release = useLeaveGuard(guarded && (isDirty || Object.keys(dirtyFields).length > 0))
 
   function showFailure(failure: Failure): void {
     const fields = Object.entries((failure.kind === "refused" && failure.fields) || {})

@@ -1,7 +1,17 @@
+import { account } from "./account"
+import { agents } from "./agents"
 import { common } from "./common"
 import { files } from "./files"
+import { groups } from "./groups"
+import { home } from "./home"
+import { settings } from "./settings"
 
 export const en = {
+  account,
+  agents,
   common,
   files,
+  groups,
+  home,
+  settings,
 }

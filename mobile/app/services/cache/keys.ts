@@ -20,5 +20,15 @@ export function areaOf(endpoint: Endpoint): Area {
 
 export function keyOf(endpoint: Endpoint, input: AnyInput = {}): QueryKey {
   const { params = {}, query = {}, body = {} } = input
-  return [areaOf(endpoint), endpoint.path, { params, query, body }]
+  const given = Object.entries(query).filter(([, value]) => value != null && value !== "")
+  return [areaOf(endpoint), endpoint.path, { params, query: Object.fromEntries(given), body }]
 }
+
+/** Searches, previews and signed URLs are of use only for the moment. */
+export function isFleeting(key: QueryKey): boolean {
+  const [area, , { query, body }] = key as [Area, string, { query: { q?: string }; body: object }]
+  return area === "files" || !!query.q || Object.keys(body).length > 0
+}
+
+/** How long an answer that no screen shows stays in memory. */
+export const lifetimeOf = (key: QueryKey): number => (isFleeting(key) ? 5 * 60_000 : Infinity)

@@ -1,0 +1,62 @@
+import { QueryClientProvider } from "@tanstack/react-query"
+import { useFonts } from "expo-font"
+import { StatusBar } from "expo-status-bar"
+import { observer } from "mobx-react-lite"
+import { type ReactElement, useEffect, useState } from "react"
+import { View } from "react-native"
+import { initialWindowMetrics, SafeAreaProvider } from "react-native-safe-area-context"
+
+import { DialogHost, iconFont, ToastHost } from "@/components"
+import { Keyboard } from "@/components/keyboard/Keyboard"
+import { DeviceContext } from "@/models"
+import { RootNavigator } from "@/navigators/RootNavigator"
+import { type Runtime, startRuntime } from "@/runtime"
+import { CrashBoundary } from "@/screens/CrashScreen/CrashBoundary"
+import { type Services, ServicesContext } from "@/services"
+import { fontFiles, palettes, SchemeContext } from "@/theme"
+
+interface AppProps {
+  /** Stand-ins for some of the services. */
+  services?: Partial<Services>
+}
+
+export function App({ services }: AppProps): ReactElement {
+  const [fontsLoaded, fontError] = useFonts({ ...fontFiles, ...iconFont })
+  const [runtime, setRuntime] = useState<Runtime>()
+
+  useEffect(() => {
+    const starting = startRuntime(services)
+    void starting.then(setRuntime)
+    return () => void starting.then((started) => started.stop())
+  }, [services])
+
+  if (!runtime || !(fontsLoaded || fontError)) return <View style={$blank} />
+  return <Providers {...runtime} />
+}
+
+const Providers = observer(function Providers({ device, services, queries }: Runtime) {
+  return (
+    <DeviceContext value={device}>
+      <ServicesContext value={services}>
+        <QueryClientProvider client={queries}>
+          <SchemeContext value={device.scheme}>
+            <SafeAreaProvider initialMetrics={initialWindowMetrics}>
+              <StatusBar style={device.scheme === "dark" ? "light" : "dark"} />
+              <Keyboard.Provider>
+                <CrashBoundary>
+                  <ToastHost>
+                    <DialogHost>
+                      <RootNavigator />
+                    </DialogHost>
+                  </ToastHost>
+                </CrashBoundary>
+              </Keyboard.Provider>
+            </SafeAreaProvider>
+          </SchemeContext>
+        </QueryClientProvider>
+      </ServicesContext>
+    </DeviceContext>
+  )
+})
+
+const $blank = { flex: 1, backgroundColor: palettes.dark.ground }

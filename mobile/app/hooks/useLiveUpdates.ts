@@ -1,0 +1,46 @@
+import { useQueryClient } from "@tanstack/react-query"
+import { useEffect } from "react"
+
+import { useServices } from "@/services"
+import type { Area } from "@/services/cache/keys"
+import { AREA_OF_EVENT, refreshAfter } from "@/services/cache/staleness"
+
+import { useOnline } from "./useOnline"
+
+const BURST_MS = 250
+
+/** Keeps what is on show current while `token` is signed in. A burst of events costs one refetch. */
+export function useLiveUpdates(token: string | null): void {
+  const { socket } = useServices()
+  const client = useQueryClient()
+  const online = useOnline()
+
+  useEffect(() => {
+    if (!token || !online) return
+    const changed = new Set<Area>()
+    let timer: ReturnType<typeof setTimeout> | undefined
+
+    // The next round waits for this one, so a steady stream of events cannot starve a slow link.
+    async function flush(): Promise<void> {
+      const areas = [...changed]
+      changed.clear()
+      await refreshAfter(client, areas)
+      timer = changed.size > 0 ? setTimeout(flush, BURST_MS) : undefined
+    }
+
+    const stop = socket.listen({
+      onOpen: () => void client.invalidateQueries({}, { cancelRefetch: false }),
+      onEvent({ type }) {
+        const area = AREA_OF_EVENT[type]
+        if (!area) return
+        changed.add(area)
+        timer ??= setTimeout(flush, BURST_MS)
+      },
+    })
+    return () => {
+      stop()
+      changed.clear()
+      clearTimeout(timer)
+    }
+  }, [socket, client, token, online])
+}

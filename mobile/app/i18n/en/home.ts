@@ -1,0 +1,15 @@
+export const home = {
+  title: "Home",
+  pendingApprovals: "Pending approvals",
+  agents: "Agents",
+  allAgents: "All agents",
+  noAgents: "No agents yet — add your first agent",
+  noAgentsDetail: "They get a link to send you their documents.",
+  programs: "Programs",
+  noPrograms: "No programs yet — write an induction or a training",
+  training: "Training",
+  induction: "Induction",
+  percent: "{{percent}}%",
+  completed: "{{completed, number}} of {{assigned, number}} completed",
+  overdue: "{{count, number}} overdue",
+} as const

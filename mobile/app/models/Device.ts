@@ -1,0 +1,70 @@
+import type { Member, SignedIn } from "@field-agency/core"
+import { type Instance, types } from "mobx-state-tree"
+import { createContext } from "react"
+
+import { fixedAddress } from "@/services/address/address"
+import type { Scheme } from "@/theme"
+import { useProvided } from "@/utils/useProvided"
+
+import { Personal } from "./Personal"
+
+/** What lives on this device alone. The server's records are in react-query, never here. */
+export const Device = types
+  .model("Device", {
+    chosenAddress: types.maybeNull(types.string),
+    scheme: types.optional(types.enumeration<Scheme>(["dark", "light"]), "dark"),
+    personal: types.optional(Personal, {}),
+  })
+  // The token has a secure store of its own, so it stays out of snapshots.
+  .volatile(() => ({ token: null as string | null, expired: false }))
+  .views((self) => ({
+    get address(): string | null {
+      return fixedAddress() ?? self.chosenAddress
+    },
+  }))
+  .actions((self) => {
+    function identify({ uid, agencyId }: Member): void {
+      const known = self.personal
+      const same = known.uid === uid && (known.agencyId ?? agencyId) === agencyId
+      if (same) known.agencyId = agencyId
+      else self.personal = Personal.create({ uid, agencyId })
+    }
+
+    function signOut(): void {
+      self.token = null
+      self.expired = false
+      self.personal = Personal.create()
+    }
+
+    return {
+      identify,
+      signOut,
+      signIn({ token, member }: SignedIn): void {
+        identify(member)
+        self.token = token
+        self.expired = false
+      },
+      resume(token: string | null): void {
+        // iOS keeps its keychain when an app is removed, so a token may have outlived its device.
+        self.token = self.personal.uid ? token : null
+      },
+      expire(token: string): void {
+        if (token !== self.token) return
+        self.token = null
+        self.expired = true
+      },
+      chooseAddress(address: string): void {
+        if (address !== self.chosenAddress) signOut()
+        self.chosenAddress = address
+      },
+      setScheme(scheme: Scheme): void {
+        self.scheme = scheme
+      },
+    }
+  })
+export type Device = Instance<typeof Device>
+
+export const DeviceContext = createContext<Device | null>(null)
+
+/** A component that reads the store must be wrapped in mobx's `observer`. */
+export const useDevice = (): Device => useProvided(DeviceContext)

@@ -1,0 +1,48 @@
+import { api } from "@field-agency/core"
+import { observer } from "mobx-react-lite"
+import { useEffect, useMemo } from "react"
+
+import { Awaiting, Screen } from "@/components"
+import { MeContext, useRead } from "@/hooks"
+import { useLiveUpdates } from "@/hooks/useLiveUpdates"
+import { useDevice } from "@/models"
+import { CreateAgencyScreen } from "@/screens/AccountScreen/CreateAgencyScreen"
+import { ServerScreen } from "@/screens/AccountScreen/ServerScreen"
+import { SignInScreen } from "@/screens/AccountScreen/SignInScreen"
+import { SignOutButton } from "@/screens/AccountScreen/SignOutButton"
+
+import { TabNavigator } from "./TabNavigator"
+
+/** Asks for whatever the tabs still need. A URL opened meanwhile waits, and shows after sign-in. */
+export const Entrance = observer(function Entrance() {
+  const device = useDevice()
+  if (!device.address) return <ServerScreen />
+  if (!device.token) return <SignInScreen />
+  return <SignedIn key={device.token} />
+})
+
+const SignedIn = observer(function SignedIn() {
+  const device = useDevice()
+  const read = useRead(api.me.get)
+  const me = read.data
+  const manager = useMemo(() => me?.agency && { ...me, agency: me.agency }, [me])
+
+  useLiveUpdates(manager ? device.token : null)
+  useEffect(() => {
+    if (me) device.identify(me.member)
+  }, [device, me])
+
+  if (!me) {
+    return (
+      <Screen footer={read.failure && <SignOutButton preset="quiet" />}>
+        <Awaiting read={read} />
+      </Screen>
+    )
+  }
+  if (!manager) return <CreateAgencyScreen email={me.member.email} />
+  return (
+    <MeContext value={manager}>
+      <TabNavigator />
+    </MeContext>
+  )
+})

@@ -1,0 +1,19 @@
+import type { AgentStatus } from "@field-agency/core"
+
+import { AddAgentScreen } from "@/screens/AgentsScreen/AddAgentScreen"
+import { AgentsScreen } from "@/screens/AgentsScreen/AgentsScreen"
+import { EditAgentScreen } from "@/screens/AgentsScreen/EditAgentScreen"
+
+import type { Screens } from "./types"
+
+export type AgentParams = {
+  Agents: { status?: AgentStatus } | undefined
+  AddAgent: undefined
+  EditAgent: { agentId: string }
+}
+
+export const agentScreens: Screens<AgentParams> = {
+  Agents: { component: AgentsScreen, path: "agents" },
+  AddAgent: { component: AddAgentScreen, path: "agents/new" },
+  EditAgent: { component: EditAgentScreen, path: "agents/:agentId/edit" },
+}

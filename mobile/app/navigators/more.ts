@@ -1,0 +1,26 @@
+import { MoreScreen } from "@/screens/MoreScreen/MoreScreen"
+import { AgencyScreen } from "@/screens/SettingsScreen/AgencyScreen"
+import { InviteManagerScreen } from "@/screens/SettingsScreen/InviteManagerScreen"
+import { ManagersScreen } from "@/screens/SettingsScreen/ManagersScreen"
+import { PasswordScreen } from "@/screens/SettingsScreen/PasswordScreen"
+import { SettingsScreen } from "@/screens/SettingsScreen/SettingsScreen"
+
+import type { Screens } from "./types"
+
+export type MoreParams = {
+  More: undefined
+  Settings: undefined
+  Agency: undefined
+  Managers: undefined
+  InviteManager: undefined
+  Password: undefined
+}
+
+export const moreScreens: Screens<MoreParams> = {
+  More: { component: MoreScreen, path: "more" },
+  Settings: { component: SettingsScreen, path: "settings" },
+  Agency: { component: AgencyScreen, path: "settings/agency" },
+  Managers: { component: ManagersScreen, path: "settings/managers" },
+  InviteManager: { component: InviteManagerScreen, path: "settings/managers/new" },
+  Password: { component: PasswordScreen, path: "settings/password" },
+}

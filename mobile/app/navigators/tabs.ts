@@ -1,0 +1,37 @@
+import { t } from "@/i18n"
+
+import { agentScreens } from "./agents"
+import { groupScreens } from "./groups"
+import { homeScreens } from "./home"
+import { moreScreens } from "./more"
+import type { Tab } from "./types"
+
+export const TABS: [Tab, ...Tab[]] = [
+  {
+    label: t("home.title"),
+    icon: "home-outline",
+    activeIcon: "home",
+    root: "Home",
+    screens: homeScreens,
+  },
+  {
+    label: t("agents.title"),
+    icon: "people-outline",
+    activeIcon: "people",
+    root: "Agents",
+    screens: agentScreens,
+  },
+  {
+    label: t("settings.more"),
+    icon: "grid-outline",
+    activeIcon: "grid",
+    root: "More",
+    screens: { ...moreScreens, ...groupScreens },
+  },
+]
+
+export const routeNameOf = (tab: Tab): string => `${tab.root}Tab`
+
+export const ALL_SCREENS = TABS.flatMap((tab) =>
+  Object.entries(tab.screens).map(([name, screen]) => ({ name, tab, ...screen })),
+)

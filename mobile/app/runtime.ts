@@ -1,0 +1,63 @@
+import { api } from "@field-agency/core"
+import { focusManager, onlineManager, type QueryClient } from "@tanstack/react-query"
+import { reaction } from "mobx"
+import { AppState } from "react-native"
+
+import { Device } from "@/models"
+import { persistDevice } from "@/models/persistDevice"
+import { createServices, type Services } from "@/services"
+import { keyOf } from "@/services/cache/keys"
+import { createQueryClient } from "@/services/cache/queryClient"
+import { createSavedReads } from "@/services/cache/savedReads"
+
+/** The app's long-lived parts, joined together. */
+export interface Runtime {
+  device: Device
+  services: Services
+  queries: QueryClient
+  stop(): void
+}
+
+export async function startRuntime(standIns: Partial<Services> = {}): Promise<Runtime> {
+  const device = Device.create()
+  const services = { ...createServices(device), ...standIns }
+  const queries = createQueryClient(services.connectivity)
+  const savedReads = createSavedReads(queries, services.storage)
+  await Promise.all([persistDevice(device, services), savedReads.start()])
+  if (!device.personal.uid) savedReads.wipe()
+
+  let stopWatching: (() => void) | undefined
+  function watch(address: string | null): void {
+    stopWatching?.()
+    // This also replaces react-query's own listener, which believes any network is enough.
+    onlineManager.setEventListener(() => undefined)
+    onlineManager.setOnline(true)
+    stopWatching = address
+      ? services.connectivity.watch(address, (online) => onlineManager.setOnline(online))
+      : undefined
+  }
+
+  const appState = AppState.addEventListener("change", (state) =>
+    focusManager.setFocused(state === "active"),
+  )
+  const reactions = [
+    reaction(() => device.address, watch, { fireImmediately: true }),
+    reaction(() => device.personal, savedReads.wipe),
+    // A new token may have another role or agency than the last one had.
+    reaction(
+      () => device.token,
+      () => queries.removeQueries({ queryKey: keyOf(api.me.get) }),
+    ),
+  ]
+
+  return {
+    device,
+    services,
+    queries,
+    stop() {
+      reactions.forEach((dispose) => dispose())
+      stopWatching?.()
+      appState?.remove()
+    },
+  }
+}

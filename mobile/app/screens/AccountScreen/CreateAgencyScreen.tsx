@@ -1,0 +1,48 @@
+import { api, countryOfCurrency, CURRENCY_CODES } from "@field-agency/core"
+import { getCalendars, getLocales } from "expo-localization"
+import { type ReactElement, useEffect } from "react"
+import { useWatch } from "react-hook-form"
+
+import { FormScreen } from "@/components"
+import { useSchemaForm, useWrite } from "@/hooks"
+import { t } from "@/i18n"
+
+import { AgencyFields, AgencyForm } from "./AgencyFields"
+import { Masthead } from "./Masthead"
+import { SignOutButton } from "./SignOutButton"
+
+function suggestions(): { currency: string; country: string; timeZone: string } {
+  const [locale] = getLocales()
+  return {
+    currency: locale?.currencyCode ?? "",
+    country: locale?.regionCode ?? "",
+    timeZone: getCalendars()[0]?.timeZone ?? "UTC",
+  }
+}
+
+export function CreateAgencyScreen({ email }: { email: string }): ReactElement {
+  const form = useSchemaForm(AgencyForm, { name: "", ...suggestions() }, { guarded: false })
+  const create = useWrite(api.agency.create, { form })
+  const { control, resetField } = form
+
+  // Many phones are set to US English wherever they are, so the currency is the better clue.
+  const currency = useWatch({ control, name: "currency" }).trim().toUpperCase()
+  const { dirtyFields } = form.formState
+  const follows = dirtyFields.currency && !dirtyFields.country && CURRENCY_CODES.includes(currency)
+  const country = follows ? countryOfCurrency(currency) : null
+  useEffect(() => {
+    if (country) resetField("country", { defaultValue: country })
+  }, [country, resetField])
+
+  return (
+    <FormScreen
+      form={form}
+      submitLabel={t("account.agency.create")}
+      onSubmit={form.handleSubmit((body) => create.run({ body }))}
+    >
+      <Masthead title={t("account.agency.create")} message={t("account.agency.intro", { email })} />
+      <AgencyFields control={control} />
+      <SignOutButton preset="quiet" />
+    </FormScreen>
+  )
+}

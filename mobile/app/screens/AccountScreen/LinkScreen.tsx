@@ -1,0 +1,95 @@
+import { api } from "@field-agency/core"
+import type { NativeStackScreenProps } from "@react-navigation/native-stack"
+import { observer } from "mobx-react-lite"
+import { useState } from "react"
+import { Platform } from "react-native"
+
+import { Banner, Button, Screen } from "@/components"
+import { config } from "@/config"
+import { useWrite } from "@/hooks"
+import { t } from "@/i18n"
+import { useDevice } from "@/models"
+import type { RootParams } from "@/navigators/types"
+import { describeFailure, isTransient } from "@/services/api"
+
+import { Masthead } from "./Masthead"
+import { PasswordForm } from "./PasswordForm"
+import { ServerScreen } from "./ServerScreen"
+
+const inPhoneBrowser = (): boolean =>
+  Platform.OS === "web" && /Android|iPhone|iPad/.test(navigator.userAgent)
+
+/** Mail scanners open links too, so the code is spent only when a person taps Continue. */
+export const LinkScreen = observer(function LinkScreen({
+  route,
+  navigation,
+}: NativeStackScreenProps<RootParams, "Link">) {
+  const device = useDevice()
+  const code = route.params?.code
+  const [arrived, setArrived] = useState<{ hasPassword: boolean }>()
+  const spend = useWrite(api.auth.useLink, {
+    quiet: true,
+    onDone({ hasPassword, ...signedIn }) {
+      device.signIn(signedIn)
+      setArrived({ hasPassword })
+      navigation.setParams({ code: undefined })
+    },
+  })
+  const leave = (): void => navigation.reset({ routes: [{ name: "Main" }] })
+
+  if (!device.address) return <ServerScreen />
+
+  if (arrived) {
+    return (
+      <PasswordForm
+        onDone={leave}
+        secondary={<Button preset="quiet" label={t("account.link.skip")} onPress={leave} />}
+      >
+        <Masthead
+          title={t("account.link.signedIn")}
+          message={t(
+            arrived.hasPassword ? "account.link.replacePassword" : "account.link.choosePassword",
+          )}
+        />
+      </PasswordForm>
+    )
+  }
+
+  const { failure } = spend
+  const usable = code && (!failure || isTransient(failure))
+  const footer = usable ? (
+    <>
+      <Button
+        preset="primary"
+        label={t("common.continue")}
+        loading={spend.pending}
+        onPress={() => spend.run({ body: { code } })}
+      />
+      {inPhoneBrowser() && (
+        <Button
+          label={t("account.link.openApp")}
+          onPress={() =>
+            window.location.assign(`${config.linkPrefix}link?code=${encodeURIComponent(code)}`)
+          }
+        />
+      )}
+      <Button preset="quiet" label={t("common.cancel")} onPress={leave} />
+    </>
+  ) : (
+    <Button
+      preset="primary"
+      label={t(device.token ? "common.close" : "account.link.leave")}
+      onPress={leave}
+    />
+  )
+
+  return (
+    <Screen footer={footer}>
+      <Masthead
+        title={t("account.link.title")}
+        message={t(code ? "account.link.once" : "account.link.incomplete")}
+      />
+      {failure && <Banner preset="error" message={describeFailure(failure)} />}
+    </Screen>
+  )
+})

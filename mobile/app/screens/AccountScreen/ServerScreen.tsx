@@ -1,0 +1,49 @@
+import { api } from "@field-agency/core"
+import type { ReactElement } from "react"
+import * as z from "zod"
+
+import { Button, FormScreen, TextField } from "@/components"
+import { useSchemaForm } from "@/hooks"
+import { t } from "@/i18n"
+import { useDevice } from "@/models"
+import { useServices } from "@/services"
+import { ServerAddress } from "@/services/address/address"
+
+import { Masthead } from "./Masthead"
+
+const Fields = z.object({ address: ServerAddress })
+
+/** `onClose` is given when there is already a server to go back to. */
+export function ServerScreen({ onClose }: { onClose?(): void }): ReactElement {
+  const device = useDevice()
+  const services = useServices()
+  const form = useSchemaForm(Fields, { address: device.address ?? "" }, { guarded: false })
+
+  const submit = form.handleSubmit(async ({ address }) => {
+    const result = await services.api.call(api.server.health, {}, { address })
+    if (!result.ok || !api.server.health.answer.safeParse(result.data).success) {
+      return form.setError("address", { message: t("account.server.notFound", { address }) })
+    }
+    device.chooseAddress(address)
+    onClose?.()
+  })
+
+  return (
+    <FormScreen
+      form={form}
+      submitLabel={t("account.server.connect")}
+      onSubmit={submit}
+      secondary={onClose && <Button preset="quiet" label={t("common.cancel")} onPress={onClose} />}
+    >
+      <Masthead message={t("account.server.intro")} />
+      <TextField
+        control={form.control}
+        name="address"
+        preset="url"
+        label={t("account.server.label")}
+        placeholder={t("account.server.example")}
+        onSubmitEditing={() => submit()}
+      />
+    </FormScreen>
+  )
+}

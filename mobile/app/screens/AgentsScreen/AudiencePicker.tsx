@@ -1,0 +1,55 @@
+import { api } from "@field-agency/core"
+import { type ReactElement, useState } from "react"
+
+import { ListControls, ListRow, PagedList, Segments } from "@/components"
+import { usePages } from "@/hooks"
+import { t } from "@/i18n"
+
+import { AgentPicker, type PickerProps } from "./AgentPicker"
+import { toggled } from "./audience"
+
+const counted = (label: string, count = 0): string =>
+  count > 0 ? t("agents.picker.withCount", { label, count }) : label
+
+/** Picks agents and groups as core's `Audience`. It fills a `fixed` screen. */
+export function AudiencePicker(props: PickerProps): ReactElement {
+  const { value, onChange } = props
+  const [view, setView] = useState<"agents" | "groups">("agents")
+  const groups = usePages(api.groups.list)
+
+  return (
+    <>
+      <ListControls>
+        <Segments<typeof view>
+          label={t("agents.picker.views")}
+          options={[
+            { value: "agents", label: counted(t("agents.title"), value.agentIds?.length) },
+            { value: "groups", label: counted(t("groups.title"), value.groupIds?.length) },
+          ]}
+          value={view}
+          onChange={setView}
+        />
+      </ListControls>
+      {view === "agents" ? (
+        <AgentPicker {...props} />
+      ) : (
+        <PagedList
+          pages={groups}
+          empty={{
+            icon: "albums-outline",
+            title: t("groups.empty"),
+            message: t("groups.emptyHint"),
+          }}
+          renderItem={({ id, name, agentCount }) => (
+            <ListRow
+              title={name}
+              subtitle={t("agents.count", { count: agentCount })}
+              selected={!!value.groupIds?.includes(id)}
+              onPress={() => onChange({ ...value, groupIds: toggled(value.groupIds, id) })}
+            />
+          )}
+        />
+      )}
+    </>
+  )
+}

@@ -1,0 +1,55 @@
+import { type AgentDetail, agentFieldsIn, api } from "@field-agency/core"
+import type { ReactElement } from "react"
+
+import { Awaiting, FormScreen, Screen, useToast } from "@/components"
+import { useMe, useRead, useSchemaForm, useWrite } from "@/hooks"
+import { t } from "@/i18n"
+import { type ScreenProps, useAppNavigation } from "@/navigators"
+
+import { AgentFieldSet } from "./AgentFieldSet"
+
+export function EditAgentScreen({ route }: ScreenProps<"EditAgent">): ReactElement {
+  const read = useRead(api.agents.get, { params: { id: route.params.agentId } })
+  if (read.data) return <EditAgentForm agent={read.data} />
+  return (
+    <Screen title={t("agents.edit")}>
+      <Awaiting read={read} />
+    </Screen>
+  )
+}
+
+function EditAgentForm({
+  agent: { id, version, name, email, phone },
+}: {
+  agent: AgentDetail
+}): ReactElement {
+  const navigation = useAppNavigation()
+  const toast = useToast()
+  const form = useSchemaForm(
+    agentFieldsIn(useMe().agency.country),
+    { name, email, phone },
+    { follow: true },
+  )
+  const update = useWrite(api.agents.update, {
+    form,
+    onDone() {
+      toast(t("common.saved"))
+      form.release()
+      navigation.goBack()
+    },
+  })
+  const submit = form.handleSubmit((fields) =>
+    update.run({ params: { id }, body: { ...fields, version } }),
+  )
+
+  return (
+    <FormScreen
+      title={t("agents.edit")}
+      form={form}
+      submitLabel={t("common.save")}
+      onSubmit={submit}
+    >
+      <AgentFieldSet form={form} onSubmit={submit} />
+    </FormScreen>
+  )
+}

@@ -1,0 +1,21 @@
+import type { Audience } from "@field-agency/core"
+
+/** Adds the id to the list, or takes it out. */
+export const toggled = (ids: readonly string[] = [], id: string): string[] =>
+  ids.includes(id) ? ids.filter((one) => one !== id) : [...ids, id]
+
+/** Whether a row is ticked. With `matching` set, the list on show must be the one that it names. */
+export const hasAgent = ({ matching, agentIds, exceptIds }: Audience, id: string): boolean =>
+  matching ? !exceptIds?.includes(id) : !!agentIds?.includes(id)
+
+export function toggleAgent(audience: Audience, id: string): Audience {
+  if (!audience.matching) return { ...audience, agentIds: toggled(audience.agentIds, id) }
+  return { ...audience, exceptIds: toggled(audience.exceptIds, id) }
+}
+
+/** How many rows are ticked, given how many the list holds. Groups are not counted. */
+export const countAgents = ({ matching, agentIds, exceptIds }: Audience, listed: number): number =>
+  matching ? listed - (exceptIds?.length ?? 0) : (agentIds?.length ?? 0)
+
+export const isNobody = ({ matching, agentIds, groupIds }: Audience): boolean =>
+  !matching && !agentIds?.length && !groupIds?.length

@@ -1,0 +1,85 @@
+import { api } from "@field-agency/core"
+import { type ReactElement, useState } from "react"
+
+import { Awaiting, Button, ListControls, PagedList, Screen, SearchField } from "@/components"
+import { usePages, useRead, useWrite } from "@/hooks"
+import { t } from "@/i18n"
+import type { ScreenProps } from "@/navigators"
+import { AgentRow } from "@/screens/AgentsScreen/AgentRow"
+import { toggled } from "@/screens/AgentsScreen/audience"
+import { noAgents } from "@/screens/AgentsScreen/noAgents"
+
+import { useGroupMenu } from "./useGroupMenu"
+
+export function GroupScreen({ navigation, route }: ScreenProps<"Group">): ReactElement {
+  const { groupId } = route.params
+  const params = { id: groupId }
+  const [q, setQ] = useState("")
+  const [picked, setPicked] = useState<string[]>([])
+  const read = useRead(api.groups.get, { params })
+  const members = usePages(api.agents.list, { query: { groupId, q } }, { keepPrevious: true })
+  const update = useWrite(api.groups.update, { onDone: () => setPicked([]) })
+  const group = read.data
+  const openMenu = useGroupMenu(group)
+
+  if (!group) {
+    return (
+      <Screen title={t("groups.one")}>
+        <Awaiting read={read} />
+      </Screen>
+    )
+  }
+
+  const footer =
+    picked.length > 0 ? (
+      <Button
+        preset="danger"
+        label={t("groups.removePicked", { count: picked.length })}
+        loading={update.pending}
+        onPress={() =>
+          update.run({ params, body: { removeAgentIds: picked, version: group.version } })
+        }
+      />
+    ) : (
+      <Button
+        preset="primary"
+        icon="add"
+        label={t("groups.addMembers")}
+        onPress={() => navigation.navigate("AddMembers", { groupId })}
+      />
+    )
+
+  return (
+    <Screen
+      preset="fixed"
+      title={group.name}
+      actions={[{ icon: "ellipsis-horizontal", label: t("common.moreActions"), onPress: openMenu }]}
+      footer={footer}
+    >
+      {(group.agentCount > 0 || !!q) && (
+        <ListControls>
+          <SearchField label={t("agents.search")} onSearch={setQ} />
+        </ListControls>
+      )}
+      <PagedList
+        pages={members}
+        empty={
+          q
+            ? noAgents(true)
+            : {
+                icon: "people-outline",
+                title: t("groups.noMembers"),
+                message: t("groups.noMembersHint"),
+              }
+        }
+        renderItem={(agent) => (
+          <AgentRow
+            agent={agent}
+            selected={picked.includes(agent.id)}
+            onPress={() => setPicked(toggled(picked, agent.id))}
+          />
+        )}
+      />
+    </Screen>
+  )
+}

@@ -1,0 +1,38 @@
+import { AgentStatus, type Dashboard } from "@field-agency/core"
+import type { ReactElement } from "react"
+
+import { MenuCard, Row, Section, Tile } from "@/components"
+import { t } from "@/i18n"
+import { useAppNavigation } from "@/navigators"
+import { formatCount } from "@/utils/format"
+
+export function AgentsSummary({ dashboard: { agents } }: { dashboard: Dashboard }): ReactElement {
+  const navigation = useAppNavigation()
+  return (
+    <Section title={t("home.agents")}>
+      {agents.total === 0 && (
+        <MenuCard
+          icon="person-add-outline"
+          label={t("home.noAgents")}
+          detail={t("home.noAgentsDetail")}
+          onPress={() => navigation.navigate("AddAgent")}
+        />
+      )}
+      <Row wrap>
+        <Tile
+          label={t("home.allAgents")}
+          value={formatCount(agents.total)}
+          onPress={() => navigation.navigate("Agents")}
+        />
+        {AgentStatus.options.map((status) => (
+          <Tile
+            key={status}
+            label={t(`agents.status.${status}`)}
+            value={formatCount(agents.byStatus[status])}
+            onPress={() => navigation.navigate("Agents", { status })}
+          />
+        ))}
+      </Row>
+    </Section>
+  )
+}

@@ -1,0 +1,47 @@
+import { api } from "@field-agency/core"
+import type { ReactElement } from "react"
+
+import { Banner, FormScreen, Screen, useToast } from "@/components"
+import { useMe, useSchemaForm, useWrite } from "@/hooks"
+import { t } from "@/i18n"
+import type { ScreenProps } from "@/navigators"
+import { AgencyFields, AgencyForm } from "@/screens/AccountScreen/AgencyFields"
+
+export function AgencyScreen({ navigation }: ScreenProps<"Agency">): ReactElement {
+  const toast = useToast()
+  const { member, agency } = useMe()
+  const { name, currency, country, timeZone, version } = agency
+  const form = useSchemaForm(
+    AgencyForm,
+    { name, currency, country: country ?? "", timeZone },
+    { follow: true },
+  )
+  const update = useWrite(api.agency.update, {
+    form,
+    onDone() {
+      toast(t("common.saved"))
+      form.release()
+      navigation.goBack()
+    },
+  })
+
+  if (member.role !== "owner") {
+    return (
+      <Screen title={t("settings.agencyProfile")}>
+        <Banner icon="lock-closed-outline" message={t("settings.ownerOnly")} />
+        <AgencyFields control={form.control} readOnly />
+      </Screen>
+    )
+  }
+
+  return (
+    <FormScreen
+      title={t("settings.agencyProfile")}
+      form={form}
+      submitLabel={t("common.save")}
+      onSubmit={form.handleSubmit((fields) => update.run({ body: { ...fields, version } }))}
+    >
+      <AgencyFields control={form.control} />
+    </FormScreen>
+  )
+}

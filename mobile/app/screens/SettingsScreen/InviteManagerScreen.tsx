@@ -1,0 +1,44 @@
+import { api, NewColleague } from "@field-agency/core"
+import type { ReactElement } from "react"
+
+import { Column, FormScreen, Text, TextField, useToast } from "@/components"
+import { useMe, useSchemaForm, useWrite } from "@/hooks"
+import { t } from "@/i18n"
+import type { ScreenProps } from "@/navigators"
+import { MailNotice } from "@/screens/AccountScreen/MailNotice"
+
+export function InviteManagerScreen({ navigation }: ScreenProps<"InviteManager">): ReactElement {
+  const toast = useToast()
+  const { agency } = useMe()
+  const form = useSchemaForm(NewColleague, { name: "", email: "" })
+  const invite = useWrite(api.members.create, {
+    form,
+    onDone({ name }) {
+      toast(t("settings.managers.invited", { name }))
+      form.release()
+      navigation.goBack()
+    },
+  })
+  const title = t("settings.managers.invite")
+
+  return (
+    <FormScreen
+      title={title}
+      form={form}
+      submitLabel={title}
+      onSubmit={form.handleSubmit((body) => invite.run({ body }))}
+    >
+      <Text tone="dim">{t("settings.managers.intro", { agency: agency.name })}</Text>
+      <Column>
+        <TextField
+          control={form.control}
+          name="name"
+          preset="name"
+          label={t("settings.managers.name")}
+        />
+        <TextField control={form.control} name="email" preset="email" label={t("account.email")} />
+      </Column>
+      <MailNotice />
+    </FormScreen>
+  )
+}

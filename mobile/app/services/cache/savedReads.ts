@@ -1,0 +1,99 @@
+import type { InfiniteData, Query, QueryClient, QueryKey } from "@tanstack/react-query"
+
+import type { DeviceStorage } from "@/services/storage/types"
+
+import { isFleeting } from "./keys"
+
+const PREFIX = "read:"
+const PAGES_KEPT = 6
+
+/** Android holds 6 MB in all and cannot read back a value over 2 MB; drafts need room too. */
+export const CACHE_BUDGET = { totalBytes: 2_500_000, entryBytes: 900_000 }
+
+interface Entry {
+  key: QueryKey
+  data: unknown
+  savedAt: number
+}
+
+export interface SavedReads {
+  /** Fills the cache from the device, and from then on saves each answer as it comes. */
+  start(): Promise<void>
+  /** Forgets every answer, in memory and on the device. */
+  wipe(): void
+}
+
+const bytesOf = (text: string): number => new TextEncoder().encode(text).length
+
+function firstPages({ pages, pageParams }: InfiniteData<unknown>): InfiniteData<unknown> {
+  return { pages: pages.slice(0, PAGES_KEPT), pageParams: pageParams.slice(0, PAGES_KEPT) }
+}
+
+export function createSavedReads(client: QueryClient, storage: DeviceStorage): SavedReads {
+  /** Sizes by storage key, least recently saved first. */
+  const sizes = new Map<string, number>()
+  // A cache that cannot be written costs only offline reading, so failures are not reported.
+  const ignore = (): void => {}
+
+  function forget(names: string[]): void {
+    const held = names.filter((name) => sizes.delete(name))
+    if (held.length > 0) storage.multiRemove(held).catch(ignore)
+  }
+
+  function makeRoom(): void {
+    let excess = [...sizes.values()].reduce((sum, size) => sum + size, 0) - CACHE_BUDGET.totalBytes
+    const evicted: string[] = []
+    for (const [name, size] of sizes) {
+      if (excess <= 0) break
+      // The app cannot open offline without knowing who is signed in.
+      if (name.startsWith(`${PREFIX}["me"`)) continue
+      evicted.push(name)
+      excess -= size
+    }
+    forget(evicted)
+  }
+
+  function save({ queryKey: key, queryHash, state }: Query): void {
+    if (isFleeting(key)) return
+    const name = PREFIX + queryHash
+    const data =
+      key.at(-1) === "pages" ? firstPages(state.data as InfiniteData<unknown>) : state.data
+    const text = JSON.stringify({ key, data, savedAt: Date.now() } satisfies Entry)
+    const size = bytesOf(text)
+    if (size > CACHE_BUDGET.entryBytes) return forget([name])
+    sizes.delete(name)
+    sizes.set(name, size)
+    makeRoom()
+    storage.setItem(name, text).catch(ignore)
+  }
+
+  async function restore(): Promise<void> {
+    const names = (await storage.getAllKeys()).filter((name) => name.startsWith(PREFIX))
+    try {
+      const saved = (await storage.multiGet(names))
+        .flatMap(([name, text]) => (text ? [{ name, text, ...(JSON.parse(text) as Entry) }] : []))
+        .sort((a, b) => a.savedAt - b.savedAt)
+      for (const { name, text, key, data } of saved) {
+        sizes.set(name, bytesOf(text))
+        // Dated long ago, so that it shows at once and is refetched at once.
+        client.setQueryData(key, data, { updatedAt: 1 })
+      }
+    } catch {
+      await storage.multiRemove(names)
+    }
+  }
+
+  return {
+    async start() {
+      await restore().catch(ignore)
+      client.getQueryCache().subscribe((event) => {
+        if (event.type === "updated" && event.action.type === "success") save(event.query)
+        if (event.type === "removed") forget([PREFIX + event.query.queryHash])
+      })
+    },
+    wipe() {
+      forget([...sizes.keys()])
+      client.clear()
+    },
+  }
+}
