@@ -43,6 +43,7 @@ export async function startRuntime(standIns: Partial<Services> = {}): Promise<Ru
   const reactions = [
     reaction(() => device.address, watch, { fireImmediately: true }),
     reaction(() => device.personal, savedReads.wipe),
+    reaction(() => device.token, services.files.wipe, { fireImmediately: true }),
     // A new token may have another role or agency than the last one had.
     reaction(
       () => device.token,

@@ -37,13 +37,12 @@ export const ToolkitItemDetail = ToolkitItem.extend({
 })
 export type ToolkitItemDetail = z.infer<typeof ToolkitItemDetail>
 
-const ItemFields = z.object({
-  folderId: Id.nullish(),
+export const NewLink = z.object({
   title: line(200, "Give it a title."),
-  url: line(2000)
-    .regex(/^https?:\/\/[^\s/?#]+\S*$/i, "Enter a link that starts with https://")
-    .nullish(),
+  url: line(2000).regex(/^https?:\/\/[^\s/?#]+\S*$/i, "Enter a link that starts with https://"),
 })
+
+const ItemFields = NewLink.extend({ folderId: Id.nullish(), url: NewLink.shape.url.nullish() })
 export const NewToolkitItem = ItemFields.extend({
   ...OwnId.shape,
   kind: ToolkitKind,

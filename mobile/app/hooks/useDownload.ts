@@ -19,11 +19,14 @@ import {
 const BYTE_ORDER_MARK = "\ufeff"
 
 /** Runs something that ends outside the app, and shows its failure in a toast that offers retry. */
-export function useHandOver(): { run(act: () => Promise<void>): Promise<void>; pending: boolean } {
+export function useHandOver(): {
+  run(act: () => Promise<unknown>): Promise<void>
+  pending: boolean
+} {
   const toast = useToast()
   const [pending, setPending] = useState(false)
 
-  async function run(act: () => Promise<void>): Promise<void> {
+  async function run(act: () => Promise<unknown>): Promise<void> {
     setPending(true)
     try {
       await act()

@@ -8,6 +8,8 @@ import type { AnyInput, Failure, Input, InputArgs, Result } from "@/services/api
 import { refreshAfter } from "@/services/cache/staleness"
 import { objectionTo, type PickedFile, uploadRuleOf } from "@/services/files"
 
+import { useLatest } from "./useLatest"
+
 /** What `<UploadProgress>` shows. */
 export interface UploadStatus {
   fileName: string | undefined
@@ -47,6 +49,7 @@ export function useUpload<E extends Endpoint & { upload: true }>(
   type Answer = AnswerOf<E>
   const { api: client, files } = useServices()
   const cache = useQueryClient()
+  const latestOnDone = useLatest(onDone)
   const [progress, setProgress] = useState(IDLE)
   const held = useRef<{ file?: PickedFile; input?: AnyInput; sending?: AbortController }>(
     {},
@@ -101,7 +104,7 @@ export function useUpload<E extends Endpoint & { upload: true }>(
     if (!dryRun && endpoint === (api.roster.import as Endpoint))
       void refreshAfter(cache, ["roster"])
     setProgress({ ...IDLE, fileName: file.name })
-    onDone?.(result.data)
+    latestOnDone()?.(result.data)
     return result.data
   }
 

@@ -4,6 +4,7 @@ import { agentScreens } from "./agents"
 import { groupScreens } from "./groups"
 import { homeScreens } from "./home"
 import { moreScreens } from "./more"
+import { toolkitScreens } from "./toolkit"
 import type { Tab } from "./types"
 
 export const TABS: [Tab, ...Tab[]] = [
@@ -20,6 +21,13 @@ export const TABS: [Tab, ...Tab[]] = [
     activeIcon: "people",
     root: "Agents",
     screens: agentScreens,
+  },
+  {
+    label: t("toolkit.title"),
+    icon: "briefcase-outline",
+    activeIcon: "briefcase",
+    root: "Toolkit",
+    screens: toolkitScreens,
   },
   {
     label: t("settings.more"),

@@ -5,6 +5,7 @@ import { useCallback } from "react"
 
 import { useServices } from "@/services"
 import { dataOrThrow } from "@/services/api"
+import { keyOf } from "@/services/cache/keys"
 
 import type { ViewKind } from "./types"
 import { loadView } from "./views"
@@ -19,8 +20,8 @@ export function viewKindOf({ mimeType }: SignedFile): ViewKind | undefined {
 }
 
 /**
- * Gets a file's signed address. It is kept in memory alone, under a key that no write or live event
- * refreshes: a new address would load the file again while it is being read.
+ * Gets a file's signed address. It is fetched and not observed, since a refresh would bring a new
+ * address and load the file again while it is being read.
  */
 export function useSigner(): (key: string, options?: { fresh: boolean }) => Promise<SignedFile> {
   const { api: client } = useServices()
@@ -28,12 +29,10 @@ export function useSigner(): (key: string, options?: { fresh: boolean }) => Prom
   return useCallback(
     (key, options) =>
       cache.fetchQuery({
-        queryKey: ["signedFile", key],
+        queryKey: keyOf(api.files.get, { params: { key } }),
         queryFn: async () => dataOrThrow(await client.call(api.files.get, { params: { key } })),
         staleTime: options?.fresh ? 0 : REUSE_MS,
         gcTime: REUSE_MS,
-        networkMode: "always",
-        persister: undefined,
       }),
     [client, cache],
   )

@@ -5,6 +5,7 @@ import { files } from "./files"
 import { groups } from "./groups"
 import { home } from "./home"
 import { settings } from "./settings"
+import { toolkit } from "./toolkit"
 
 export const en = {
   account,
@@ -14,4 +15,5 @@ export const en = {
   groups,
   home,
   settings,
+  toolkit,
 }

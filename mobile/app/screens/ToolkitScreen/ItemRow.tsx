@@ -1,0 +1,31 @@
+import type { ToolkitItem, ToolkitKind } from "@field-agency/core"
+import type { ReactElement } from "react"
+
+import { type IconName, ListRow, type ListRowProps } from "@/components"
+import { t } from "@/i18n"
+import { formatSize } from "@/utils/format"
+
+const ICONS: Record<ToolkitKind, IconName> = {
+  pdf: "document-text-outline",
+  video: "play-circle-outline",
+  document: "document-outline",
+  link: "link-outline",
+}
+
+/** "PDF · 2 MB · 14 views" */
+export const describeItem = ({ kind, sizeBytes, viewCount }: ToolkitItem): string =>
+  [
+    t(`toolkit.kind.${kind}`),
+    sizeBytes && formatSize(sizeBytes),
+    t("toolkit.views", { count: viewCount }),
+  ]
+    .filter(Boolean)
+    .join(" · ")
+
+type ItemRowProps = { item: ToolkitItem } & Pick<ListRowProps, "onPress" | "action" | "flush">
+
+export function ItemRow({ item, ...row }: ItemRowProps): ReactElement {
+  return (
+    <ListRow icon={ICONS[item.kind]} title={item.title} subtitle={describeItem(item)} {...row} />
+  )
+}

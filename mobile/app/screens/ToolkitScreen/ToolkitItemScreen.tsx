@@ -1,0 +1,67 @@
+import { api } from "@field-agency/core"
+import { openURL } from "expo-linking"
+import type { ReactElement } from "react"
+
+import { Awaiting, Button, Column, FileViewer, Screen, Text } from "@/components"
+import { useHandOver, useRead } from "@/hooks"
+import { t } from "@/i18n"
+import type { ScreenProps } from "@/navigators"
+
+import { describeItem } from "./ItemRow"
+import { LinkPreview } from "./LinkPreview"
+import { useItemMenu } from "./useItemMenu"
+
+export function ToolkitItemScreen({ navigation, route }: ScreenProps<"ToolkitItem">): ReactElement {
+  const read = useRead(api.toolkit.get, { params: { id: route.params.itemId } })
+  const showMenu = useItemMenu(() => navigation.goBack())
+  const handOver = useHandOver()
+  const item = read.data
+  if (!item)
+    return (
+      <Screen title={t("toolkit.title")}>
+        <Awaiting read={read} />
+      </Screen>
+    )
+
+  const { title, fileKey, url, usedIn } = item
+  const programs = usedIn.map((program) => program.title).join(", ")
+  return (
+    <Screen
+      preset="fixed"
+      title={title}
+      actions={[
+        {
+          icon: "ellipsis-horizontal",
+          label: t("common.moreActions"),
+          onPress: () => showMenu(item),
+        },
+      ]}
+      footer={
+        url && (
+          <Button
+            preset="primary"
+            icon="open-outline"
+            label={t("toolkit.openLink")}
+            onPress={() => handOver.run(() => openURL(url))}
+          />
+        )
+      }
+    >
+      <Column fill>
+        {url && <LinkPreview key={url} url={url} />}
+        {fileKey && (
+          <FileViewer
+            fileKey={fileKey}
+            onExpand={() => navigation.navigate("File", { fileKey, title })}
+          />
+        )}
+      </Column>
+      <Column padded gap="hair">
+        <Text tone="secondary">{describeItem(item)}</Text>
+        <Text preset="caption" tone="dim" numberOfLines={2}>
+          {programs ? t("toolkit.usedIn", { programs }) : t("toolkit.unused")}
+        </Text>
+      </Column>
+    </Screen>
+  )
+}

@@ -1,0 +1,128 @@
+import { api, LIMITS, MB, type ToolkitFolder, type ToolkitItem } from "@field-agency/core"
+import { type ReactElement, useState } from "react"
+
+import {
+  Button,
+  Column,
+  type IconButtonProps,
+  ListRow,
+  PagedList,
+  Screen,
+  SearchField,
+  UploadProgress,
+  useDialogs,
+  useToast,
+} from "@/components"
+import { type Pages, useLeaveGuard, usePages } from "@/hooks"
+import { t } from "@/i18n"
+import { type ScreenProps, useAppNavigation } from "@/navigators"
+
+import { ItemRow } from "./ItemRow"
+import { useAddFile } from "./useAddFile"
+import { useFolderActions } from "./useFolderActions"
+import { useFolders } from "./useFolders"
+import { useItemMenu } from "./useItemMenu"
+
+type Entry = ToolkitFolder | ToolkitItem
+
+const menuButton = (name: string, onPress: () => void): IconButtonProps => ({
+  icon: "ellipsis-horizontal",
+  label: t("toolkit.actionsFor", { name }),
+  onPress,
+})
+
+/** One folder, or the top level: its folders, then its items. The top level searches them all. */
+export function ToolkitScreen({
+  route,
+}: ScreenProps<"Toolkit"> | ScreenProps<"ToolkitFolder">): ReactElement {
+  const folderId = route.params?.folderId ?? null
+  const navigation = useAppNavigation()
+  const dialogs = useDialogs()
+  const toast = useToast()
+  const [q, setQ] = useState("")
+  const folders = useFolders()
+  const query = q ? { q } : { folderId: folderId ?? "top" }
+  const items = usePages(api.toolkit.list, { query }, { keepPrevious: true })
+  const folderActions = useFolderActions()
+  const showItemMenu = useItemMenu()
+  const upload = useAddFile(folderId, ({ title }) => toast(t("toolkit.added", { title })))
+  useLeaveGuard(upload.pending)
+
+  const inside = folders.data?.filter(({ parentId }) => !q && parentId === folderId)
+  const entries: Pages<Entry> = {
+    ...items,
+    data: inside && items.data && [...inside, ...items.data],
+    failure: items.failure ?? folders.failure,
+    refetch: () => Promise.all([folders.refetch(), items.refetch()]),
+  }
+  const name = folders.data?.find(({ id }) => id === folderId)?.name ?? t("toolkit.folder")
+  const empty = q ? "noMatch" : folderId ? "emptyFolder" : "empty"
+
+  const add = (): unknown =>
+    dialogs.menu({
+      title: t("toolkit.add"),
+      message: t("toolkit.uploadHint", {
+        documents: LIMITS.documentBytes / MB,
+        videos: LIMITS.videoBytes / MB,
+      }),
+      actions: [
+        { icon: "cloud-upload-outline", label: t("toolkit.upload"), onPress: upload.choose },
+        {
+          icon: "link-outline",
+          label: t("toolkit.addLink"),
+          onPress: () => navigation.navigate("NewLink", folderId ? { folderId } : undefined),
+        },
+        {
+          icon: "folder-outline",
+          label: t("toolkit.newFolder"),
+          onPress: () => folderActions.create(folderId),
+        },
+      ],
+    })
+
+  const renderEntry = (entry: Entry): ReactElement =>
+    "kind" in entry ? (
+      <ItemRow
+        item={entry}
+        onPress={() => navigation.push("ToolkitItem", { itemId: entry.id })}
+        action={menuButton(entry.title, () => showItemMenu(entry))}
+      />
+    ) : (
+      <ListRow
+        icon="folder-outline"
+        title={entry.name}
+        subtitle={t("toolkit.folder")}
+        onPress={() => navigation.push("ToolkitFolder", { folderId: entry.id })}
+        action={menuButton(entry.name, () => folderActions.showMenu(entry))}
+      />
+    )
+
+  return (
+    <Screen
+      preset="fixed"
+      title={folderId ? name : t("toolkit.title")}
+      footer={
+        <>
+          <UploadProgress upload={upload} />
+          {!upload.pending && (
+            <Button preset="primary" icon="add" label={t("toolkit.add")} onPress={add} />
+          )}
+        </>
+      }
+    >
+      {!folderId && (
+        <Column padded>
+          <SearchField label={t("toolkit.search")} onSearch={setQ} />
+        </Column>
+      )}
+      <PagedList
+        pages={entries}
+        renderItem={renderEntry}
+        empty={{
+          icon: q ? "search-outline" : "folder-open-outline",
+          ...t(`toolkit.${empty}`, { returnObjects: true }),
+        }}
+      />
+    </Screen>
+  )
+}

@@ -1,0 +1,56 @@
+import {
+  api,
+  fileKindOf,
+  type ToolkitItem,
+  ToolkitKind,
+  type UploadedFile,
+} from "@field-agency/core"
+import { useState } from "react"
+
+import { type UploadStatus, useUpload, useWrite } from "@/hooks"
+
+/** "Price list.pdf" becomes "Price list". */
+const titleOf = (name: string): string =>
+  (name.replace(/\.[a-z]\w{1,3}$/i, "").trim() || name)
+    .slice(0, 200)
+    .replace(/[\ud800-\udbff]$/, "")
+
+/** Uploads a file and makes an item of it. If only the second step fails, only that is retried. */
+export function useAddFile(
+  folderId: string | null,
+  onAdded: (item: ToolkitItem) => void,
+): UploadStatus & { choose(): void } {
+  const [unfiled, setUnfiled] = useState<UploadedFile>()
+  const create = useWrite(api.toolkit.create, {
+    quiet: true,
+    onDone(item) {
+      setUnfiled(undefined)
+      onAdded(item)
+    },
+  })
+
+  function file(uploaded: UploadedFile): void {
+    const { fileKey, name, mimeType } = uploaded
+    const kind = ToolkitKind.catch("document").parse(fileKindOf(mimeType))
+    setUnfiled(uploaded)
+    void create.run({ body: { folderId, title: titleOf(name), kind, fileKey } })
+  }
+
+  const upload = useUpload(api.files.upload, { onDone: file })
+
+  function choose(): void {
+    setUnfiled(undefined)
+    void upload.choose()
+  }
+
+  if (!unfiled) return { ...upload, choose }
+  return {
+    fileName: unfiled.name,
+    percent: 100,
+    pending: create.pending,
+    failure: create.failure,
+    choose,
+    retry: () => file(unfiled),
+    cancel: () => setUnfiled(undefined),
+  }
+}

@@ -1,0 +1,85 @@
+import type { ZodType } from "zod"
+
+import { type MenuAction, useDialogs, useToast } from "@/components"
+import { t } from "@/i18n"
+import type { Result } from "@/services/api"
+
+import { placesUnder, useFolders } from "./useFolders"
+
+type Outcome = Promise<Result<unknown>>
+
+/** A folder or an item, with the writes that file it. */
+interface Filed {
+  id: string
+  name: string
+  /** The folder that it is in now. */
+  within: string | null
+  nameField: { label: string; schema: ZodType<string> }
+  rename(name: string): Outcome
+  move(to: string | null): Outcome
+  /** What deleting it would do. Null if that could not be found out, which stops the deletion. */
+  warning(): Promise<string | null>
+  remove(): Outcome
+  more?: MenuAction | false
+}
+
+/** Rename, Move and Delete, which folders and items share. */
+export function useFilingMenu(): (thing: Filed) => void {
+  const { data: folders = [] } = useFolders()
+  const dialogs = useDialogs()
+  const toast = useToast()
+
+  const rename = ({ name, nameField, rename }: Filed): unknown =>
+    dialogs.ask({
+      ...nameField,
+      title: t("common.rename"),
+      confirm: t("common.save"),
+      initial: name,
+      save: rename,
+    })
+
+  function move({ id, name, within, move }: Filed): void {
+    const top = { id: null, path: t("toolkit.title") }
+    const places = [top, ...placesUnder(top, folders, id)].filter((place) => place.id !== within)
+    void dialogs.menu({
+      title: t("toolkit.moveTitle", { name }),
+      message: places.length === 0 ? t("toolkit.nowhere") : undefined,
+      actions: places.map((place) => ({
+        icon: place.id ? "folder-outline" : "briefcase-outline",
+        label: place.path,
+        async onPress() {
+          if ((await move(place.id)).ok) toast(t("toolkit.moved", { name: place.path }))
+        },
+      })),
+    })
+  }
+
+  async function remove({ name, warning, remove }: Filed): Promise<void> {
+    const message = await warning()
+    if (message === null) return
+    const title = t("toolkit.deleteTitle", { name })
+    const confirmed = await dialogs.confirm({
+      title,
+      message,
+      confirm: t("common.delete"),
+      destructive: true,
+    })
+    if (confirmed && (await remove()).ok) toast(t("toolkit.deleted", { name }))
+  }
+
+  return (thing) =>
+    void dialogs.menu({
+      title: thing.name,
+      actions: [
+        { icon: "pencil-outline", label: t("common.rename"), onPress: () => rename(thing) },
+        thing.more,
+        { icon: "folder-open-outline", label: t("toolkit.move"), onPress: () => move(thing) },
+        {
+          icon: "trash-outline",
+          label: t("common.delete"),
+          destructive: true,
+          onPress: () => remove(thing),
+        },
+      ],
+    })
+}

@@ -1,0 +1,43 @@
+import { api, NewFolder, type ToolkitFolder } from "@field-agency/core"
+
+import { useDialogs } from "@/components"
+import { useWrite } from "@/hooks"
+import { t } from "@/i18n"
+
+import { useFilingMenu } from "./useFilingMenu"
+
+interface FolderActions {
+  create(parentId: string | null): void
+  showMenu(folder: ToolkitFolder): void
+}
+
+export function useFolderActions(): FolderActions {
+  const dialogs = useDialogs()
+  const showMenu = useFilingMenu()
+  const create = useWrite(api.folders.create, { quiet: true })
+  const rename = useWrite(api.folders.update, { quiet: true })
+  const move = useWrite(api.folders.update)
+  const remove = useWrite(api.folders.remove)
+  const nameField = { label: t("toolkit.folderName"), schema: NewFolder.shape.name }
+
+  return {
+    create: (parentId) =>
+      dialogs.ask({
+        ...nameField,
+        title: t("toolkit.newFolder"),
+        confirm: t("common.create"),
+        save: (name) => create.run({ body: { name, parentId } }),
+      }),
+    showMenu: ({ id, name, parentId, version }) =>
+      showMenu({
+        id,
+        name,
+        nameField,
+        within: parentId,
+        rename: (name) => rename.run({ params: { id }, body: { name, version } }),
+        move: (parentId) => move.run({ params: { id }, body: { parentId, version } }),
+        warning: async () => t("toolkit.deleteFolder"),
+        remove: () => remove.run({ params: { id } }),
+      }),
+  }
+}

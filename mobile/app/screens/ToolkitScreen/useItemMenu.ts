@@ -1,0 +1,57 @@
+import { api, NewLink, type ToolkitItem } from "@field-agency/core"
+
+import { useDialogs, useToast } from "@/components"
+import { useWrite } from "@/hooks"
+import { t } from "@/i18n"
+import { useServices } from "@/services"
+import { describeFailure } from "@/services/api"
+
+import { useFilingMenu } from "./useFilingMenu"
+
+export function useItemMenu(onDeleted?: () => void): (item: ToolkitItem) => void {
+  const { api: client } = useServices()
+  const dialogs = useDialogs()
+  const toast = useToast()
+  const showMenu = useFilingMenu()
+  const edit = useWrite(api.toolkit.update, { quiet: true })
+  const move = useWrite(api.toolkit.update)
+  const remove = useWrite(api.toolkit.remove, { onDone: onDeleted })
+
+  /** Asked afresh, since a colleague may have attached it a moment ago. */
+  async function describeUses(id: string): Promise<string | null> {
+    const result = await client.call(api.toolkit.get, { params: { id } })
+    if (!result.ok) {
+      toast(describeFailure(result.failure), { failed: true })
+      return null
+    }
+    const programs = result.data.usedIn.map(({ title }) => `• ${title}`)
+    if (programs.length === 0) return t("toolkit.deleteUnused")
+    return [t("toolkit.deleteUsed"), "", ...programs].join("\n")
+  }
+
+  return ({ id, title, folderId, url, version }) =>
+    showMenu({
+      id,
+      name: title,
+      within: folderId,
+      nameField: { label: t("toolkit.itemTitle"), schema: NewLink.shape.title },
+      rename: (title) => edit.run({ params: { id }, body: { title, version } }),
+      move: (folderId) => move.run({ params: { id }, body: { folderId, version } }),
+      warning: () => describeUses(id),
+      remove: () => remove.run({ params: { id } }),
+      more: url !== null && {
+        icon: "link-outline",
+        label: t("toolkit.editLink"),
+        onPress: () =>
+          dialogs.ask({
+            title: t("toolkit.editLink"),
+            label: t("toolkit.link"),
+            confirm: t("common.save"),
+            preset: "url",
+            initial: url,
+            schema: NewLink.shape.url,
+            save: (url) => edit.run({ params: { id }, body: { url, version } }),
+          }),
+      },
+    })
+}
