@@ -44,8 +44,8 @@ const Providers = observer(function Providers({ device, services, queries }: Run
               <StatusBar style={device.scheme === "dark" ? "light" : "dark"} />
               <Keyboard.Provider>
                 <CrashBoundary>
-                  <ToastHost>
-                    <DialogHost>
+                  <ToastHost scope={device.token}>
+                    <DialogHost scope={device.token}>
                       <RootNavigator />
                     </DialogHost>
                   </ToastHost>

@@ -60,7 +60,11 @@ export function ListControls({ children }: { children: ReactNode }): ReactElemen
   )
 }
 
-const $controls = { paddingHorizontal: spacing.md, paddingVertical: spacing.xxs }
+const $controls = {
+  paddingHorizontal: spacing.md,
+  paddingTop: spacing.xxs,
+  paddingBottom: spacing.xs,
+}
 const $fill = { flex: 1 }
 // Anchoring to the first visible row would hide a row that arrives above it.
 const $unanchored = { disabled: true }

@@ -67,7 +67,7 @@ export function Screen(props: ScreenProps): ReactElement {
       {!!footer && (
         <Keyboard.Footer
           below={tabBarHeight ?? insets.bottom}
-          style={{ backgroundColor: colors.ground }}
+          style={{ backgroundColor: colors.ground, borderTopWidth: 1, borderColor: colors.border }}
         >
           <View
             style={[$column, $footer]}

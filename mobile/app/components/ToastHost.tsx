@@ -1,11 +1,4 @@
-import {
-  createContext,
-  type PropsWithChildren,
-  type ReactElement,
-  useCallback,
-  useEffect,
-  useState,
-} from "react"
+import { createContext, type ReactElement, useCallback, useEffect, useState } from "react"
 import { AccessibilityInfo, View, type ViewStyle } from "react-native"
 import { useSafeAreaInsets } from "react-native-safe-area-context"
 
@@ -14,6 +7,7 @@ import { radius, sizes, spacing, useColors } from "@/theme"
 import { useProvided } from "@/utils/useProvided"
 
 import { Button } from "./Button"
+import type { HostProps } from "./dialogs/DialogHost"
 import { Icon } from "./Icon"
 import { IconButton } from "./IconButton"
 import { Row } from "./Layout"
@@ -24,20 +18,26 @@ interface ToastOptions {
   failed?: boolean
   action?: { label: string; onPress(): void }
 }
-type ShowToast = (message: string, options?: ToastOptions) => void
+/** Returns a function that takes this toast down early. */
+type ShowToast = (message: string, options?: ToastOptions) => () => void
 
 const SHOWN_MS = 4000
 const ToastContext = createContext<ShowToast | null>(null)
 export const useToast = (): ShowToast => useProvided(ToastContext)
 
 /** Toasts sit under the header, clear of a screen's main action and of the keyboard. */
-export function ToastHost({ children }: PropsWithChildren): ReactElement {
+export function ToastHost({ scope, children }: HostProps): ReactElement {
   const colors = useColors()
   const insets = useSafeAreaInsets()
   const [toast, setToast] = useState<ToastOptions & { message: string }>()
-  const show = useCallback<ShowToast>((message, options) => setToast({ message, ...options }), [])
+  const show = useCallback<ShowToast>((message, options) => {
+    const shown = { message, ...options }
+    setToast(shown)
+    return () => setToast((current) => (current === shown ? undefined : current))
+  }, [])
   const hide = (): void => setToast(undefined)
 
+  useEffect(() => setToast(undefined), [scope])
   useEffect(() => {
     if (!toast) return
     AccessibilityInfo.announceForAccessibility(toast.message)

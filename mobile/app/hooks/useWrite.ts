@@ -60,6 +60,7 @@ export function useWrite<E extends Endpoint>(
   const client = useQueryClient()
   const toast = useToast()
   const attempts = useRef(new Map<string, Attempt<AnswerOf<E>>>()).current
+  const hideToast = useRef<() => void>(undefined)
   const [running, setRunning] = useState(0)
   const [failure, setFailure] = useState<Failure | null>(null)
 
@@ -68,7 +69,7 @@ export function useWrite<E extends Endpoint>(
     if (options.quiet || failure.kind === "signedOut") return
     if (options.form) return options.form.showFailure(failure)
     const action = isTransient(failure) ? { label: t("common.retry"), onPress: retry } : undefined
-    toast(describeFailure(failure), { failed: true, action })
+    hideToast.current = toast(describeFailure(failure), { failed: true, action })
   }
 
   async function send(input: AnyInput, { key, id }: Attempt<AnswerOf<E>>): Promise<Outcome> {
@@ -86,6 +87,7 @@ export function useWrite<E extends Endpoint>(
     attempts.set(content, attempt)
     setRunning((count) => count + 1)
     setFailure(null)
+    hideToast.current?.()
 
     attempt.running = send(input, attempt).then((result) => {
       attempt.running = undefined

@@ -3,6 +3,7 @@ import {
   Fragment,
   type PropsWithChildren,
   type ReactElement,
+  useEffect,
   useMemo,
   useState,
 } from "react"
@@ -24,8 +25,14 @@ export interface Dialogs {
 const DialogsContext = createContext<Dialogs | null>(null)
 export const useDialogs = (): Dialogs => useProvided(DialogsContext)
 
-export function DialogHost({ children }: PropsWithChildren): ReactElement {
+export interface HostProps extends PropsWithChildren {
+  /** What is on show goes when this changes, so that nothing outlives the member it was for. */
+  scope: string | null
+}
+
+export function DialogHost({ scope, children }: HostProps): ReactElement {
   const [open, setOpen] = useState<{ key: number; dialog: ReactElement }>()
+  useEffect(() => setOpen(undefined), [scope])
 
   const dialogs = useMemo((): Dialogs => {
     let opened = 0

@@ -1,0 +1,50 @@
+import AsyncStorage from "@react-native-async-storage/async-storage"
+import { act, fireEvent, render, screen, waitFor } from "@testing-library/react-native"
+import { Linking } from "react-native"
+
+import { App } from "@/app"
+import { DEVICE_KEY } from "@/models/persistDevice"
+import { tokenStore } from "@/services/tokens/tokenStore"
+
+beforeEach(async () => {
+  await AsyncStorage.clear()
+  await tokenStore.write(null)
+})
+
+/** Starts the app on whatever the phone holds, optionally at a link such as `agents/new`. */
+export async function launch({ at, services } = {}) {
+  Linking.getInitialURL.mockResolvedValue(at ? `fieldagency://${at}` : null)
+  const app = render(<App services={services} />)
+  await screen.findAllByTestId("screen")
+  return app
+}
+
+/** Starts the app as a phone on which `owner` is already signed in. */
+export async function launchAs(server, { token, member }, options) {
+  const personal = { uid: member.uid, agencyId: member.agencyId }
+  await AsyncStorage.setItem(
+    DEVICE_KEY,
+    JSON.stringify({ chosenAddress: server.address, personal }),
+  )
+  await tokenStore.write(token)
+  return launch(options)
+}
+
+/** Waits for an enabled control and presses it. Where a dialog repeats a name, the dialog's wins. */
+export async function tap(name, role = "button") {
+  const control = await waitFor(() => screen.getAllByRole(role, { name, disabled: false }).at(-1))
+  await act(async () => void fireEvent.press(control))
+}
+
+export const openTab = async (label) => fireEvent.press(await screen.findByLabelText(label))
+
+/** Types into fields by their labels: `fill({ Name: "Asha Rao" })`. */
+export async function fill(fields) {
+  for (const [label, text] of Object.entries(fields)) {
+    const input = await screen.findByLabelText(label)
+    await act(async () => fireEvent.changeText(input, text))
+  }
+}
+
+export const see = (text) => screen.findAllByText(text)
+export const gone = (text) => waitFor(() => expect(screen.queryByText(text)).toBeNull())

@@ -1,0 +1,56 @@
+// What a phone would provide. Everything above the native modules is the real app.
+import { configure } from "@testing-library/react-native"
+import path from "node:path"
+import "react-native-gesture-handler/jestSetup"
+
+configure({ asyncUtilTimeout: 20_000 })
+
+const WebSocket = require(path.join(path.dirname(require.resolve("ws/package.json")), "index.js"))
+Object.assign(globalThis, globalThis.nodeNetwork, { WebSocket })
+
+// Hermes has none.
+delete Intl.PluralRules
+
+jest.mock("@react-native-async-storage/async-storage", () =>
+  require("@react-native-async-storage/async-storage/jest/async-storage-mock"),
+)
+jest.mock("@react-native-community/netinfo", () =>
+  require("@react-native-community/netinfo/jest/netinfo-mock"),
+)
+jest.mock("react-native-keyboard-controller", () =>
+  require("react-native-keyboard-controller/jest"),
+)
+jest.mock(
+  "react-native-safe-area-context",
+  () => require("react-native-safe-area-context/jest/mock").default,
+)
+jest.mock("react-native-worklets", () => require("react-native-worklets/src/mock"))
+jest.mock("react-native-reanimated", () => require("react-native-reanimated/mock"))
+jest.mock("react-native-webview", () => ({ WebView: "WebView" }))
+jest.mock("expo-crypto", () => ({ randomUUID: () => require("node:crypto").randomUUID() }))
+jest.mock("expo-font", () => ({ useFonts: () => [true, null], isLoaded: () => true }))
+jest.mock("expo-video", () => ({ useVideoPlayer: jest.fn(), VideoView: "VideoView" }))
+
+jest.mock("expo-localization", () => ({
+  getLocales: () => [{ regionCode: "KE", currencyCode: "KES" }],
+  getCalendars: () => [{ timeZone: "Africa/Nairobi" }],
+}))
+
+jest.mock("expo-secure-store", () => {
+  const values = new Map()
+  return {
+    getItemAsync: async (key) => values.get(key) ?? null,
+    setItemAsync: async (key, value) => void values.set(key, value),
+    deleteItemAsync: async (key) => void values.delete(key),
+  }
+})
+
+jest.mock("@shopify/flash-list/dist/recyclerview/utils/measureLayout", () => {
+  const box = (height) => () => ({ x: 0, y: 0, width: 390, height })
+  return {
+    ...jest.requireActual("@shopify/flash-list/dist/recyclerview/utils/measureLayout"),
+    measureParentSize: box(800),
+    measureFirstChildLayout: box(800),
+    measureItemLayout: box(64),
+  }
+})
