@@ -6,6 +6,7 @@ export const LIMITS = {
   importRows: 20_000,
   importBytes: 10 * MB,
   documentKinds: 50,
+  documentsPerAgent: 500,
   modulesPerProgram: 150,
   programBytes: 500 * 1024,
   questionsPerModule: 20,

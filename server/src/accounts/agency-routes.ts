@@ -1,0 +1,48 @@
+import { randomUUID } from "node:crypto"
+import { api, countryOfCurrency, Problem, type Agency } from "@field-agency/core"
+import sql from "sql-template-tag"
+
+import { edited } from "../database/fragments"
+import { checkVersion } from "../database/records"
+import type { Router } from "../http/router"
+import { checkTimeZone } from "../system/time"
+import { AGENCY_COLUMNS, describeAccount } from "./queries"
+
+export function serveAgency(router: Router): void {
+  const { database, clock } = router.services
+
+  router.serveDirectly(api.agency.create, async ({ caller, body, transact }) => {
+    const { name, currency, timeZone = "UTC" } = body
+    checkTimeZone(timeZone)
+    const country = body.country ?? countryOfCurrency(currency)
+    const { member } = await database.asOwner((tx) => describeAccount(tx, caller.actor.id, clock()))
+
+    // A repeat of a request that succeeded runs in the agency it made, and finds its first answer there.
+    const scope = caller.agency ?? { id: body.id ?? randomUUID(), name, country, timeZone }
+    return transact(async (act) => {
+      if (caller.agency) throw new Problem("duplicate", "You already belong to an agency.")
+      const agency = await act.one<Agency>(sql`
+        insert into agencies (id, name, currency, country, time_zone, created_at)
+        values (${scope.id}, ${name}, ${currency}, ${country}, ${timeZone}, ${act.now})
+        returning ${AGENCY_COLUMNS}`)
+      await act.run(sql`
+        insert into members (id, role, name, email, joined_at)
+        values (${member.uid}, 'owner', ${member.name}, ${member.email}, ${act.now})`)
+      return agency
+    }, scope)
+  })
+
+  router.serve(api.agency.get, (act) =>
+    act.one<Agency>(sql`select ${AGENCY_COLUMNS} from agencies`),
+  )
+
+  router.serve(api.agency.update, async (act, { body }) => {
+    const { name, currency, country, timeZone, version } = body
+    if (timeZone) checkTimeZone(timeZone)
+    checkVersion(await act.one(sql`select version from agencies for no key update`), version)
+    act.announce({ type: "agency.changed" })
+    return act.one<Agency>(
+      sql`update agencies set ${edited({ name, currency, country, time_zone: timeZone })} returning ${AGENCY_COLUMNS}`,
+    )
+  })
+}

@@ -1,0 +1,24 @@
+import type { Agency, Me, Member } from "@field-agency/core"
+import sql from "sql-template-tag"
+
+import type { Queries } from "../database/database"
+import { dayIn } from "../system/time"
+
+export const AGENCY_COLUMNS = sql`id, name, currency, country, time_zone as "timeZone", created_at as "createdAt", version`
+
+/** Reads sign-in tables, so it runs as the owner. */
+export async function describeAccount(tx: Queries, accountId: string, now: Date): Promise<Me> {
+  const { hasPassword, ...member } = await tx.one<Member & { hasPassword: boolean }>(sql`
+    select c.id as uid, m.agency_id as "agencyId", m.role, c.name, c.email, c.password_hash is not null as "hasPassword"
+    from private.accounts c left join members m on m.id = c.id and m.joined_at is not null
+    where c.id = ${accountId}`)
+  const agency = await tx.find<Agency>(
+    sql`select ${AGENCY_COLUMNS} from agencies where id = ${member.agencyId}`,
+  )
+  return {
+    member,
+    agency: agency ?? null,
+    hasPassword,
+    today: dayIn(agency?.timeZone ?? "UTC", now),
+  }
+}

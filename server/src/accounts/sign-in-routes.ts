@@ -1,0 +1,54 @@
+import { api } from "@field-agency/core"
+import sql from "sql-template-tag"
+
+import { bearerToken } from "../http/access"
+import type { Router } from "../http/router"
+import { sendSignInLink, signInByLink } from "./links"
+import { Passwords } from "./passwords"
+import { describeAccount } from "./queries"
+
+export function serveSignIn(router: Router): void {
+  const { services } = router
+  const { database, clock, live } = services
+  const passwords = new Passwords(services)
+
+  router.serveDirectly(api.auth.register, ({ body }) =>
+    passwords.register(body.name, body.email, body.password),
+  )
+
+  router.serveDirectly(api.auth.login, ({ body }) => passwords.login(body.email, body.password))
+
+  router.serveDirectly(api.auth.sendLink, async ({ body }) => {
+    await sendSignInLink(services, body.email)
+    return {}
+  })
+
+  router.serveDirectly(api.auth.useLink, ({ body, request }) =>
+    signInByLink(services, body.code, bearerToken(request)),
+  )
+
+  router.serveDirectly(api.auth.logout, async ({ caller }) => {
+    await database.asOwner((tx) =>
+      tx.run(sql`delete from private.tokens where hash = ${caller.tokenHash}`),
+    )
+    live.recheck(caller.actor.id)
+  })
+
+  router.serveDirectly(api.me.get, ({ caller }) =>
+    database.asOwner((tx) => describeAccount(tx, caller.actor.id, clock())),
+  )
+
+  router.serveDirectly(api.me.update, ({ caller: { actor }, body }) =>
+    database.asOwner(async (tx) => {
+      await tx.run(sql`update private.accounts set name = ${body.name} where id = ${actor.id}`)
+      await tx.run(
+        sql`update members set name = ${body.name} where id = ${actor.id} and joined_at is not null`,
+      )
+      return describeAccount(tx, actor.id, clock())
+    }),
+  )
+
+  router.serveDirectly(api.me.setPassword, ({ caller, body }) =>
+    passwords.change(caller, body.password, body.current),
+  )
+}

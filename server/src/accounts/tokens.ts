@@ -1,0 +1,73 @@
+import { PERIODS, Problem, type Role } from "@field-agency/core"
+import sql from "sql-template-tag"
+
+import type { Actor, AgencyFacts } from "../act"
+import type { Queries } from "../database/database"
+import type { Services } from "../services"
+import { hashOf, mintSecret } from "../system/secrets"
+import { afterDays } from "../system/time"
+
+/** Whoever holds a valid token. An account has no agency or role until it creates or joins one. */
+export interface Caller {
+  tokenHash: Buffer
+  actor: Actor
+  role: Role | "agent" | null
+  agency: AgencyFacts | null
+}
+
+export type AgencyCaller = Caller & { agency: AgencyFacts }
+
+export const AGENCY_FACTS = sql`json_build_object('id', g.id, 'name', g.name, 'country', g.country, 'timeZone', g.time_zone)`
+
+export async function issueToken(
+  tx: Queries,
+  now: Date,
+  holder: { accountId: string; mayResetUntil?: Date } | { agentId: string },
+): Promise<string> {
+  const { accountId, agentId, mayResetUntil } = holder as Record<string, unknown>
+  const { secret, hash } = mintSecret()
+  await tx.run(sql`
+    insert into private.tokens (hash, account_id, agent_id, expires_at, may_reset_until)
+    values (${hash}, ${accountId}, ${agentId}, ${afterDays(now, PERIODS.tokenIdleDays)}, ${mayResetUntil})`)
+  return secret
+}
+
+/** Read afresh for every request, so that removal and deactivation take effect at once. */
+export async function findCaller(
+  { database, clock }: Services,
+  tokenHash: Buffer,
+): Promise<Caller | undefined> {
+  const now = clock()
+  const found = await database.lookUp<
+    Omit<Caller, "tokenHash" | "actor"> & Actor & { aging: boolean }
+  >(
+    "caller",
+    sql`
+      select coalesce(c.id, a.id) as id, coalesce(c.name, a.name collate "default") as name,
+        case when a.id is null then 'manager' else 'agent' end as kind,
+        case when a.id is null then m.role else 'agent' end as role,
+        case when g.id is not null then ${AGENCY_FACTS} end as agency,
+        t.expires_at < ${afterDays(now, PERIODS.tokenIdleDays - 1)} as aging
+      from private.tokens t
+        left join private.accounts c on c.id = t.account_id
+        left join members m on m.id = t.account_id and m.joined_at is not null
+        left join agents a on a.id = t.agent_id
+        left join agencies g on g.id = coalesce(m.agency_id, a.agency_id)
+      where t.hash = ${tokenHash} and t.expires_at > ${now} and a.status is distinct from 'inactive'`,
+  )
+  if (!found) return undefined
+  const { id, name, kind, role, agency, aging } = found
+  if (aging) {
+    const renewed = afterDays(now, PERIODS.tokenIdleDays)
+    await database.asOwner((tx) =>
+      tx.run(sql`update private.tokens set expires_at = ${renewed} where hash = ${tokenHash}`),
+    )
+  }
+  return { tokenHash, actor: { kind, id, name }, role, agency }
+}
+
+export async function authenticate(services: Services, token: string | undefined): Promise<Caller> {
+  const caller = token && (await findCaller(services, hashOf(token)))
+  if (!caller) throw new Problem("unauthenticated")
+  return caller
+}

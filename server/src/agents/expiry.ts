@@ -1,0 +1,24 @@
+import type { Day } from "@field-agency/core"
+import sql from "sql-template-tag"
+
+import type { Scope } from "../act"
+import { notifyAgents } from "../notices/outbox"
+import { wording } from "../notices/wording"
+import { DOCUMENT_LABEL } from "./document-queries"
+import { needsRenewal } from "./filters"
+
+/** Tells each active agent, once for each document, that it needs renewing. */
+export async function remindOfExpiry(scope: Scope): Promise<void> {
+  const expiring = await scope.rows<{ agentId: string; label: string; expiresOn: Day }>(sql`
+    update agent_documents d set reminded_at = ${scope.now}
+    where d.reminded_at is null and ${needsRenewal(scope)}
+      and exists (select from agents a where a.id = d.agent_id and a.status = 'active')
+    returning d.agent_id as "agentId", ${DOCUMENT_LABEL} as label, d.expires_on as "expiresOn"`)
+  await notifyAgents(
+    scope,
+    expiring.map(({ agentId, label, expiresOn }) => ({
+      agentId,
+      ...wording.expiring(label, expiresOn, scope.today),
+    })),
+  )
+}

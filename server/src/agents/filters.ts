@@ -1,0 +1,98 @@
+import {
+  addDays,
+  PERIODS,
+  searchTerms,
+  type AgentFilter,
+  type AgentStatus,
+  type Audience,
+  type Stage,
+} from "@field-agency/core"
+import sql, { join, type Sql } from "sql-template-tag"
+
+import type { Scope } from "../act"
+import { allOf, containing } from "../database/fragments"
+import { needAll } from "../database/records"
+
+// The conditions here are on `agents a`.
+
+/** The inductions that the agent has still to finish, as `assignments s` and `programs p`. */
+export const OPEN_INDUCTIONS = sql`
+  assignments s join programs p on p.id = s.program_id
+  where s.agent_id = a.id and s.status <> 'completed' and p.type = 'induction' and p.status = 'published'`
+
+export const AT_STAGE: Record<Stage, Sql> = {
+  invited: sql`a.status = 'invited' and a.opened_at is null`,
+  opened: sql`a.status = 'invited' and a.opened_at is not null`,
+  submitted: sql`a.status = 'documents_submitted'`,
+  approved: sql`a.status = 'active' and exists (select from ${OPEN_INDUCTIONS})`,
+  inducted: sql`a.status = 'active' and not exists (select from ${OPEN_INDUCTIONS})`,
+}
+
+/** On `agent_documents d`: accepted, near or past its expiry, and with no renewal under way. */
+export const needsRenewal = ({ today }: Scope): Sql => sql`
+  d.review = 'accepted' and d.expires_on <= ${addDays(today, PERIODS.expiryWarningDays)}
+  and not exists (
+    select from agent_documents later
+    where later.agent_id = d.agent_id and later.kind = d.kind and later.position > d.position
+      and (later.review = 'accepted' or later.review = 'pending' and later.replaced_at is null))`
+
+const inGroups = (groupIds: string[]): Sql =>
+  sql`select agent_id from group_members where group_id = any(${groupIds}::uuid[])`
+
+/** A trigram index needs three characters to look up. */
+const INDEXED_FROM = 3
+
+function matchingText(text: string): Sql | false {
+  const terms = searchTerms(text).sort((one, other) => other.length - one.length)
+  const patterns = terms.map(containing)
+  if (terms[0] === undefined) return false
+  return terms[0].length < INDEXED_FROM
+    ? sql`a.search like all (${patterns}::text[])`
+    : sql`a.id in (select agents_matching(${patterns[0]}, ${patterns}))`
+}
+
+export async function agentsWhere(
+  scope: Scope,
+  { q, status, groupId, stage, expiring }: AgentFilter,
+): Promise<Sql> {
+  await needAll(scope, "groups", [groupId])
+  return allOf(
+    q && matchingText(q),
+    status && sql`a.status = ${status}`,
+    groupId && sql`a.id in (${inGroups([groupId])})`,
+    stage && AT_STAGE[stage],
+    expiring &&
+      sql`a.status = 'active' and a.id in (select agent_id from agent_documents d where ${needsRenewal(scope)})`,
+  )
+}
+
+/** The distinct agents of an audience, as they are now. */
+export async function audienceWhere(
+  scope: Scope,
+  { agentIds = [], groupIds = [], matching, exceptIds = [] }: Audience,
+): Promise<Sql> {
+  await Promise.all([
+    needAll(scope, "agents", agentIds, "agentIds"),
+    needAll(scope, "groups", groupIds, "groupIds"),
+  ])
+  const sources = [sql`select unnest(${agentIds}::uuid[])`]
+  if (groupIds.length) sources.push(inGroups(groupIds))
+  if (matching)
+    sources.push(sql`select a.id from agents a where ${await agentsWhere(scope, matching)}`)
+  return allOf(
+    sql`a.id in (${join(sources, " union all ")})`,
+    exceptIds.length > 0 && sql`a.id <> all (${exceptIds}::uuid[])`,
+  )
+}
+
+export interface Picked {
+  id: string
+  name: string
+  status: AgentStatus
+}
+
+export async function resolveAudience(scope: Scope, audience: Audience): Promise<Picked[]> {
+  return scope.rows(
+    sql`select a.id, a.name, a.status from agents a where ${await audienceWhere(scope, audience)} order by a.name, a.id`,
+  )
+}

@@ -1,0 +1,131 @@
+import {
+  AgentStatus,
+  approvalGaps,
+  readinessGaps,
+  type Agent,
+  type AgentCounts,
+  type AgentDetail,
+  type Page,
+  type PageQuery,
+  type Standing,
+} from "@field-agency/core"
+import sql, { join, raw, type Sql } from "sql-template-tag"
+
+import type { Scope } from "../act"
+import { pageOfRows } from "../database/paging"
+import { checkVersion, need } from "../database/records"
+import { overdue } from "../programs/figures"
+import { readChecklist } from "./checklist"
+import { readDocuments } from "./document-queries"
+import { AT_STAGE, OPEN_INDUCTIONS } from "./filters"
+
+export const STAGE = sql`case ${join(
+  Object.entries(AT_STAGE).map(([stage, at]) => sql`when ${at} then ${raw(`'${stage}'`)}`),
+  " ",
+)} end`
+
+/** An unopened invitation expires with the last link made for it. */
+export const invitationState = ({ now }: Scope): Sql => sql`
+  case when a.invite_state in ('sent', 'not_mailed', 'link_only') and a.invite_expires_at <= ${now}
+    then 'expired' else a.invite_state end`
+
+const columns = (scope: Scope): Sql => sql`
+  a.id, a.agency_id as "agencyId", a.name, a.email, a.phone, a.status, a.reject_reason as "rejectReason",
+  array(select group_id from group_members where agent_id = a.id) as "groupIds",
+  a.created_at as "createdAt", a.approved_at as "approvedAt", a.approved_by as "approvedBy", a.version,
+  ${STAGE} as stage, a.stage_since as "stageSince", a.queued_at as "queuedAt",
+  ${invitationState(scope)} as "inviteState", a.invite_at as "inviteAt", a.invite_expires_at as "inviteExpiresAt"`
+
+type Row = Omit<Agent, "invitation"> & {
+  inviteState: Agent["invitation"]["state"]
+  inviteAt: string | null
+  inviteExpiresAt: string | null
+}
+
+const toAgent = ({ inviteState, inviteAt, inviteExpiresAt, ...agent }: Row): Agent => ({
+  ...agent,
+  invitation: { state: inviteState, at: inviteAt, expiresAt: inviteExpiresAt },
+})
+
+export const ORDER = {
+  name: ["a.name", "a.id"],
+  waiting: ["a.stage_since", "a.id"],
+  queue: ["a.queued_at", "a.id"],
+}
+
+export async function listAgents(
+  scope: Scope,
+  where: Sql,
+  order: string[],
+  query: PageQuery,
+): Promise<Page<Agent>> {
+  const page = await pageOfRows<Row>(
+    scope,
+    { columns: columns(scope), from: sql`agents a`, where, order },
+    query,
+  )
+  return { ...page, items: page.items.map(toAgent) }
+}
+
+export async function countAgents(scope: Scope, where: Sql = sql`true`): Promise<AgentCounts> {
+  const counted = await scope.rows<{ status: AgentStatus; count: number }>(
+    sql`select a.status, count(*) from agents a where ${where} group by a.status`,
+  )
+  const byStatus = Object.fromEntries(
+    AgentStatus.options.map((status) => [status, 0]),
+  ) as AgentCounts["byStatus"]
+  for (const { status, count } of counted) byStatus[status] = count
+  return { byStatus, total: counted.reduce((sum, { count }) => sum + count, 0) }
+}
+
+export async function readAgent(scope: Scope, id: string): Promise<AgentDetail> {
+  type More = Pick<AgentDetail, "previousStatus" | "groups" | "training"> & { inductions: string[] }
+  const [{ previousStatus, groups, training, inductions, ...row }, documents, checklist] =
+    await Promise.all([
+      need<Row & More>(
+        scope,
+        "agents",
+        id,
+        sql`
+      select ${columns(scope)}, a.previous_status as "previousStatus",
+        to_json(array(
+          select json_build_object('id', g.id, 'name', g.name) from group_members m join groups g on g.id = m.group_id
+          where m.agent_id = a.id order by g.name)) as groups,
+        (select json_build_object(
+            'assigned', count(*), 'completed', count(*) filter (where s.status = 'completed'),
+            'overdue', count(*) filter (where ${overdue(scope)}))
+          from assignments s where s.agent_id = a.id) as training,
+        array(select p.title from ${OPEN_INDUCTIONS} order by p.title) as inductions
+      from agents a where a.id = ${id}`,
+      ),
+      readDocuments(scope, id),
+      readChecklist(scope),
+    ])
+  return {
+    ...toAgent(row),
+    previousStatus,
+    groups,
+    training,
+    documents,
+    approvalGaps: approvalGaps(row.status, documents, checklist, scope.today),
+    readinessGaps: readinessGaps(row.status, documents, checklist, inductions, scope.today),
+  }
+}
+
+export type HeldAgent = Standing &
+  Pick<Agent, "id" | "name" | "email" | "phone" | "version"> &
+  Pick<Row, "inviteState">
+
+/** Every change to an agent or their documents starts here, so such changes happen one at a time. */
+export async function holdAgent(scope: Scope, id: string, version?: number): Promise<HeldAgent> {
+  const agent = await need<HeldAgent>(
+    scope,
+    "agents",
+    id,
+    sql`
+    select id, name, email, phone, status, previous_status as "previousStatus", invite_state as "inviteState", version
+    from agents where id = ${id} for no key update`,
+  )
+  checkVersion(agent, version)
+  return agent
+}

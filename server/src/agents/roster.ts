@@ -1,0 +1,81 @@
+import { randomUUID } from "node:crypto"
+import { foldText, LIMITS, Problem, type AgentFields } from "@field-agency/core"
+import sql from "sql-template-tag"
+
+import type { Act } from "../act"
+import { edited } from "../database/fragments"
+import { remove, takeTurn } from "../database/records"
+import { discardFiles } from "../files/attachments"
+import { record } from "./history"
+import { endAccess, invite, queueInvitations } from "./invitations"
+import type { HeldAgent } from "./queries"
+
+const searchText = ({ name, email, phone }: AgentFields): string =>
+  foldText(`${name} ${email} ${phone}`)
+
+/** Refuses what would take the agency past its limit. Call it before adding. */
+export async function checkRoom(act: Act, adding: number): Promise<void> {
+  const { count } = await act.one<{ count: number }>(sql`select count(*) from agents`)
+  if (count + adding > LIMITS.agentsPerAgency) {
+    throw new Problem(
+      "over_limit",
+      `An agency has at most ${LIMITS.agentsPerAgency.toLocaleString("en")} agents, and this one has ${count.toLocaleString("en")}.`,
+    )
+  }
+}
+
+/** Adds one agent or thousands, in a fixed number of statements. Returns their ids. */
+export async function addAgents(
+  act: Act,
+  people: (AgentFields & { id?: string })[],
+  inviteNow: boolean,
+): Promise<string[]> {
+  await Promise.all([takeTurn(act, "agents"), checkRoom(act, people.length)])
+  const ids = people.map(({ id }) => id ?? randomUUID())
+  const column = (name: keyof AgentFields): string[] => people.map((person) => person[name])
+  await Promise.all([
+    act.run(sql`
+      insert into agents (id, name, email, phone, search, created_at, stage_since, invite_state, invite_at)
+      select *, ${act.now}::timestamptz, ${act.now}::timestamptz, ${inviteNow ? "queued" : "none"}, ${inviteNow ? act.now : null}::timestamptz
+      from unnest(${ids}::uuid[], ${column("name")}::text[], ${column("email")}::text[], ${column("phone")}::text[], ${people.map(searchText)}::text[])`),
+    record(act, ids, "agent.added"),
+    inviteNow && queueInvitations(act, ids),
+  ])
+  act.added(ids.length, "agents", "history", "notices")
+  act.announce({ type: "agent.changed", agentId: ids.length === 1 ? ids[0] : undefined })
+  return ids
+}
+
+export async function editAgent(
+  act: Act,
+  agent: HeldAgent,
+  change: Partial<AgentFields>,
+): Promise<void> {
+  const changed = (["name", "email", "phone"] as const).filter(
+    (field) => (change[field] ?? agent[field]) !== agent[field],
+  )
+  if (changed.length === 0) return
+  const { name = agent.name, email = agent.email, phone = agent.phone } = change
+  await act.run(
+    sql`update agents set ${edited({ name, email, phone, search: searchText({ name, email, phone }) })} where id = ${agent.id}`,
+  )
+  await record(act, [agent.id], "agent.edited", { note: changed.join(", ") })
+  act.announce({ type: "agent.changed", agentId: agent.id })
+
+  if (!changed.includes("email")) return
+  // The old address may have been someone else's.
+  await endAccess(act, agent.id, agent.inviteState === "revoked" ? "revoked" : "none")
+  if (agent.status !== "inactive" && !["none", "revoked"].includes(agent.inviteState))
+    await invite(act, [agent.id])
+}
+
+/** The database's cascades take everything that points at the agent; the files are taken here. */
+export async function deleteAgent(act: Act, { id }: HeldAgent): Promise<void> {
+  await discardFiles(
+    act,
+    sql`uploaded_by = ${id} or id in (select file_key from agent_documents where agent_id = ${id})`,
+  )
+  await remove(act, "agents", id)
+  act.afterCommit(({ live }) => live.recheck(id))
+  act.announce({ type: "agent.changed", agentId: id })
+}

@@ -1,0 +1,122 @@
+import { agentFieldsIn, api, type AgentDetail, type AgentDocument } from "@field-agency/core"
+import sql from "sql-template-tag"
+
+import type { Act } from "../act"
+import { needAll } from "../database/records"
+import { parse, type Router } from "../http/router"
+import { approve, deactivate, reactivate, reject, submit } from "./decisions"
+import { listCurrentDocuments } from "./document-queries"
+import { addDocument, reviewDocument } from "./documents"
+import { agentsWhere, resolveAudience } from "./filters"
+import { listHistory, record } from "./history"
+import { endAccess, invite, makeLink } from "./invitations"
+import { countAgents, holdAgent, listAgents, ORDER, readAgent } from "./queries"
+import { addAgents, deleteAgent, editAgent } from "./roster"
+import { nudge, summariseStages } from "./stages"
+
+function serveRoster(router: Router): void {
+  router.serve(api.agents.list, async (act, { query }) =>
+    listAgents(act, await agentsWhere(act, query), ORDER[query.sort], query),
+  )
+
+  router.serve(api.agents.counts, async (act, { query }) =>
+    countAgents(act, await agentsWhere(act, query)),
+  )
+
+  router.serve(api.agents.get, (act, { params }) => readAgent(act, params.id))
+
+  router.serve(api.agents.create, async (act, { body }) => {
+    const fields = parse(agentFieldsIn(act.agency.country), body)
+    const [id] = await addAgents(act, [{ ...fields, id: body.id }], body.invite)
+    return readAgent(act, id!)
+  })
+
+  router.serve(api.agents.update, async (act, { params: { id }, body }) => {
+    const agent = await holdAgent(act, id, body.version)
+    await editAgent(act, agent, parse(agentFieldsIn(act.agency.country).partial(), body))
+    return readAgent(act, id)
+  })
+
+  router.serve(api.agents.remove, async (act, { params }) => {
+    await deleteAgent(act, await holdAgent(act, params.id))
+    return { outcome: "deleted" as const }
+  })
+
+  router.serve(api.agents.history, async (act, { params: { id }, query }) => {
+    await needAll(act, "agents", [id])
+    return listHistory(act, id, query)
+  })
+}
+
+function serveDecisions(router: Router): void {
+  for (const [name, decide] of [
+    ["submit", submit],
+    ["approve", approve],
+    ["deactivate", deactivate],
+    ["reactivate", reactivate],
+  ] as const) {
+    router.serve(api.agents[name], async (act, { params: { id }, body }) => {
+      await decide(act, await holdAgent(act, id, body.version))
+      return readAgent(act, id)
+    })
+  }
+
+  router.serve(api.agents.reject, async (act, { params: { id }, body }) => {
+    await reject(act, await holdAgent(act, id, body.version), body.reason)
+    return readAgent(act, id)
+  })
+
+  router.serve(api.onboarding.queue, (act, { query }) =>
+    listAgents(act, sql`a.queued_at is not null`, ORDER.queue, query),
+  )
+  router.serve(api.onboarding.stages, async (act) => ({ stages: await summariseStages(act) }))
+  router.serve(api.onboarding.nudge, (act, { body }) => nudge(act, body))
+}
+
+function serveInvitations(router: Router): void {
+  router.serve(api.invitations.create, async (act, { params, body, request }) =>
+    makeLink(act, await holdAgent(act, params.id), body.send, router.services.originFor(request)),
+  )
+
+  router.serve(api.invitations.revoke, async (act, { params: { id } }) => {
+    await holdAgent(act, id)
+    await endAccess(act, id, "revoked")
+    await record(act, [id], "invitation.revoked")
+  })
+
+  router.serve(api.invitations.sendMany, async (act, { body }) => {
+    const picked = await resolveAudience(act, body)
+    const ids = picked.filter(({ status }) => status !== "inactive").map(({ id }) => id)
+    await invite(act, ids)
+    return { sent: ids.length, skipped: picked.length - ids.length }
+  })
+}
+
+async function documentWithAgent(
+  act: Act,
+  agentId: string,
+  documentId: string,
+): Promise<AgentDocument & { agent: AgentDetail }> {
+  const agent = await readAgent(act, agentId)
+  return { ...agent.documents.find(({ id }) => id === documentId)!, agent }
+}
+
+function serveDocuments(router: Router): void {
+  router.serve(api.documents.list, async (act, { params: { id }, query }) => {
+    await needAll(act, "agents", [id])
+    return listCurrentDocuments(act, id, query)
+  })
+
+  router.serve(api.documents.create, async (act, { params: { id }, body }) =>
+    documentWithAgent(act, id, await addDocument(act, await holdAgent(act, id), body)),
+  )
+
+  router.serve(api.documents.review, async (act, { params: { id, documentId }, body }) => {
+    await reviewDocument(act, await holdAgent(act, id, body.version), documentId, body)
+    return documentWithAgent(act, id, documentId)
+  })
+}
+
+export function serveAgents(router: Router): void {
+  for (const serve of [serveRoster, serveDecisions, serveInvitations, serveDocuments]) serve(router)
+}

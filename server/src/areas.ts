@@ -1,0 +1,32 @@
+import { serveAgency } from "./accounts/agency-routes"
+import { serveMembers } from "./accounts/member-routes"
+import { serveSignIn } from "./accounts/sign-in-routes"
+import { serveChecklist } from "./agents/checklist"
+import { serveAgents } from "./agents/routes"
+import { serveCompanion } from "./companion/routes"
+import { serveDashboard } from "./dashboard/routes"
+import { serveFiles } from "./files/routes"
+import { serveGroups } from "./groups/routes"
+import type { Router } from "./http/router"
+import { serveSocket } from "./live/routes"
+import { serveAssignments } from "./programs/assignment-routes"
+import { servePrograms } from "./programs/routes"
+import { serveFolders } from "./toolkit/folders"
+import { serveToolkit } from "./toolkit/routes"
+
+export const AREAS: ((router: Router) => void | Promise<void>)[] = [
+  serveSignIn,
+  serveAgency,
+  serveMembers,
+  serveAgents,
+  serveChecklist,
+  serveGroups,
+  servePrograms,
+  serveAssignments,
+  serveFiles,
+  serveFolders,
+  serveToolkit,
+  serveCompanion,
+  serveDashboard,
+  serveSocket,
+]

@@ -1,0 +1,47 @@
+import { mailFolder, startServer, type Server } from "./server"
+import { readSettings, type Settings } from "./settings"
+import { StartupError } from "./system/startup-error"
+
+function stopOnSignal(stop: () => Promise<void>): void {
+  let stopping: Promise<void> | undefined
+  // A terminal's Ctrl-C arrives twice when npm passes it on, so a repeat must not cut the first short.
+  for (const signal of ["SIGINT", "SIGTERM"])
+    process.on(signal, () => (stopping ??= stop().then(() => process.exit())))
+}
+
+function describe({ services }: Server, settings: Settings): string {
+  const { dataDir, databaseUrl, smtpUrl, host, publicUrl } = settings
+  const reachedFromOutside = !/^(127\.|localhost$|::1$)/.test(host)
+  return [
+    `Field Agency is running at ${services.publicUrl()}/app/`,
+    databaseUrl
+      ? `Records are in PostgreSQL, and files in ${dataDir}`
+      : `Records and files are in ${dataDir}`,
+    !smtpUrl &&
+      `No mail server is set (SMTP_URL), so nothing is sent: each e-mail is a file in ${mailFolder(settings)}`,
+    reachedFromOutside &&
+      !publicUrl &&
+      "Set PUBLIC_URL to the address that others use, since links in e-mail point to it.",
+  ]
+    .filter(Boolean)
+    .join("\n")
+}
+
+async function serve(): Promise<void> {
+  const settings = readSettings(process.env)
+  const server = await startServer(settings)
+  stopOnSignal(server.close)
+  console.log(describe(server, settings))
+}
+
+const COMMANDS = new Map([["serve", serve]])
+
+try {
+  const command = COMMANDS.get(process.argv[2] ?? "")
+  if (!command)
+    throw new StartupError(`Give one of these commands: ${[...COMMANDS.keys()].join(", ")}.`)
+  await command()
+} catch (error) {
+  console.error(error instanceof StartupError ? error.message : error)
+  process.exit(1)
+}

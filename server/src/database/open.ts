@@ -1,0 +1,83 @@
+import pg from "pg"
+
+import { recurring } from "../system/recurring"
+import { StartupError } from "../system/startup-error"
+import { Database } from "./database"
+import { startEmbedded } from "./embedded/connect"
+import { ensureEmbeddedFolder } from "./embedded/create"
+import { tendEmbedded } from "./embedded/upkeep"
+import { migrate } from "./migrate"
+
+/** A PostgreSQL server, or the embedded database in a folder (in memory, given none). */
+export type DatabaseLocation = { url: string } | { folder: string | undefined }
+
+export interface Connection {
+  pool: pg.Pool
+  close(): Promise<void>
+}
+
+const UPKEEP_EVERY_MS = 5000
+
+/** Values come back as the API sends them: days and instants as ISO text, counts as numbers. */
+function wireTypes(): pg.CustomTypesConfig {
+  const { DATE, INT8, TIMESTAMPTZ } = pg.types.builtins
+  const readInstant: (text: string) => Date = pg.types.getTypeParser(TIMESTAMPTZ)
+  const types = new pg.TypeOverrides()
+  types.setTypeParser(DATE, String)
+  types.setTypeParser(INT8, Number)
+  types.setTypeParser(TIMESTAMPTZ, (text) => readInstant(text).toISOString())
+  return types
+}
+
+export async function connect(
+  location: DatabaseLocation,
+  onError: (error: unknown) => void,
+): Promise<Connection> {
+  const openPool = (config: pg.PoolConfig): pg.Pool =>
+    new pg.Pool({ ...config, types: wireTypes(), pipeline: true })
+      .on("error", onError)
+      // A connection lost in mid-transaction also fails its queries, which is where it is handled.
+      .on("connect", (client) => client.on("error", () => {}))
+
+  if ("url" in location) {
+    const pool = openPool({ connectionString: location.url, connectionTimeoutMillis: 15_000 })
+    await pool.query("select").catch((error: Error & { code?: string }) => {
+      throw new StartupError(
+        `Cannot connect to the database in DATABASE_URL: ${error.message || error.code}`,
+      )
+    })
+    return { pool, close: () => pool.end() }
+  }
+
+  if (location.folder) await ensureEmbeddedFolder(location.folder)
+  const embedded = await startEmbedded(location.folder)
+  const pool = openPool({
+    stream: embedded.openSocket,
+    max: 1,
+    idleTimeoutMillis: 0,
+    user: "postgres",
+    ssl: false,
+  })
+  const upkeep = recurring(UPKEEP_EVERY_MS, () => tendEmbedded(pool), onError)
+  return {
+    pool,
+    async close() {
+      await upkeep.stop()
+      await pool.end()
+      await embedded.close()
+    },
+  }
+}
+
+export async function openDatabase(
+  location: DatabaseLocation,
+  onError: (error: unknown) => void,
+): Promise<Database> {
+  const connection = await connect(location, onError)
+  try {
+    return new Database(connection, await migrate(connection.pool))
+  } catch (error) {
+    await connection.close()
+    throw error
+  }
+}

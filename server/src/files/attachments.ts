@@ -1,0 +1,45 @@
+import { Problem, type FilePurpose } from "@field-agency/core"
+import sql, { type Sql } from "sql-template-tag"
+
+import type { Act, Scope } from "../act"
+import { need } from "../database/records"
+
+export interface StoredFile {
+  name: string
+  mimeType: string
+  sizeBytes: number
+  purpose: FilePurpose
+  uploadedBy: string
+  attached: boolean
+}
+
+/** The statement that finds a file, unless it has been discarded. */
+export const selectFile = (key: string, now: Date): Sql => sql`
+  select name, mime_type as "mimeType", size_bytes as "sizeBytes", purpose, uploaded_by as "uploadedBy",
+    discard_at is null as attached
+  from files where id = ${key} and (discard_at is null or discard_at > ${now})`
+
+/** A file is attached once, by its uploader, for the purpose it was uploaded for. */
+export async function attachFile(act: Act, key: string, purpose: FilePurpose): Promise<StoredFile> {
+  const file = await need<StoredFile>(
+    act,
+    "files",
+    key,
+    sql`${selectFile(key, act.now)} for update`,
+    "fileKey",
+  )
+  if (file.uploadedBy !== act.actor.id)
+    throw new Problem("forbidden", "Only the person who uploaded a file can attach it.")
+  if (file.attached)
+    throw Problem.onField("fileKey", "That file is already attached. Upload it again.", "in_use")
+  if (file.purpose !== purpose)
+    throw Problem.onField("fileKey", `Upload the file with ?purpose=${purpose}.`)
+  await act.run(sql`update files set discard_at = null where id = ${key}`)
+  return file
+}
+
+/** The files are gone for readers when this commits, and their bytes just after. */
+export async function discardFiles(scope: Scope, where: Sql): Promise<void> {
+  await scope.run(sql`update files set discard_at = '-infinity' where ${where}`)
+  scope.afterCommit(({ wake }) => wake("sweep"))
+}

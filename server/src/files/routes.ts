@@ -1,0 +1,92 @@
+import { api, LIMITS, Problem } from "@field-agency/core"
+import sql from "sql-template-tag"
+
+import type { Act } from "../act"
+import { need } from "../database/records"
+import type { Router } from "../http/router"
+import { openToActor } from "../toolkit/items"
+import { discardFiles, selectFile, type StoredFile } from "./attachments"
+import { filePart } from "./multipart"
+import { receiveFile } from "./receive"
+import { sendFile } from "./send"
+import { UrlSigner } from "./signing"
+
+/** The signature is the whole permission, so any origin may read: the phone's PDF viewer has none. */
+const OPEN_TO_ANY_ORIGIN = {
+  "access-control-allow-origin": "*",
+  "access-control-allow-headers": "range, if-range",
+  "access-control-expose-headers":
+    "accept-ranges, content-range, content-length, content-disposition",
+  "cross-origin-resource-policy": "cross-origin",
+}
+
+/** Links get forwarded, so an agent's token opens toolkit files and never a document, even their own. */
+async function findVisibleFile(act: Act, key: string): Promise<StoredFile> {
+  const file = await need<StoredFile>(act, "files", key, selectFile(key, act.now))
+  if (act.actor.kind === "manager") return file
+  if (
+    await act.run(sql`select from toolkit_items t where file_key = ${key} and ${openToActor(act)}`)
+  )
+    return file
+  throw new Problem("forbidden", "You may not open this file.")
+}
+
+export async function serveFiles(router: Router): Promise<void> {
+  const { app, services } = router
+  const { database, files, clock } = services
+  const signer = await UrlSigner.open(database)
+
+  router.serveDirectly(api.files.upload, async ({ caller, query, request, transact }) => {
+    const purpose = caller.role === "agent" ? "document" : (query.purpose ?? "toolkit")
+    const file = await receiveFile(
+      services,
+      caller,
+      await filePart(request, LIMITS.videoBytes),
+      purpose,
+    )
+    // A repeat gets the first upload's answer, and this copy is swept as unattached.
+    return transact(async () => file)
+  })
+
+  router.serve(api.files.get, async (act, { params: { key }, request }) => {
+    const { name, mimeType, sizeBytes } = await findVisibleFile(act, key)
+    return {
+      name,
+      mimeType,
+      sizeBytes,
+      ...signer.sign(services.originFor(request), act.agency.id, key, act.now),
+    }
+  })
+
+  router.serve(api.files.remove, async (act, { params: { key } }) => {
+    const { attached, purpose } = await need<StoredFile>(
+      act,
+      "files",
+      key,
+      sql`${selectFile(key, act.now)} for update`,
+    )
+    if (attached && purpose === "document")
+      throw new Problem("in_use", "This file is an agent's document, and goes only with the agent.")
+    await discardFiles(act, sql`id = ${key}`)
+  })
+
+  app.options("/files/:key/content", (_, reply) =>
+    reply.headers(OPEN_TO_ANY_ORIGIN).code(204).send(),
+  )
+
+  app.get<{ Params: { key: string }; Querystring: { grant?: unknown } }>(
+    "/files/:key/content",
+    async (request, reply) => {
+      reply.headers(OPEN_TO_ANY_ORIGIN)
+      const { key } = request.params
+      const agencyId = signer.agencyOf(key, String(request.query.grant), clock())
+      if (!agencyId)
+        throw new Problem("forbidden", "This file's address has expired. Open the file again.")
+      const file = await database.forAgency(agencyId, "read", (tx) =>
+        tx.find<StoredFile>(selectFile(key, clock())),
+      )
+      if (!file) throw new Problem("file_unavailable")
+      return sendFile(request, reply, files, key, file)
+    },
+  )
+}

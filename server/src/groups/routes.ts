@@ -1,0 +1,89 @@
+import { randomUUID } from "node:crypto"
+import {
+  api,
+  type Audience,
+  type Group,
+  type GroupChange,
+  type GroupSummary,
+} from "@field-agency/core"
+import sql from "sql-template-tag"
+
+import type { Act } from "../act"
+import { audienceWhere } from "../agents/filters"
+import { edited } from "../database/fragments"
+import { pageOfRows } from "../database/paging"
+import { hold, need, needAll, remove } from "../database/records"
+import type { Router } from "../http/router"
+
+const COLUMNS = sql`
+  g.id, g.agency_id as "agencyId", g.name, g.version,
+  (select count(*) from group_members where group_id = g.id) as "agentCount"`
+
+const readGroup = (act: Act, id: string): Promise<Group> =>
+  need(
+    act,
+    "groups",
+    id,
+    sql`
+    select ${COLUMNS}, to_json(array(select agent_id from group_members where group_id = g.id)) as "agentIds"
+    from groups g where id = ${id}`,
+  )
+
+async function addMembers(act: Act, groupId: string, audience: Audience): Promise<void> {
+  const added = await act.run(sql`
+    insert into group_members (group_id, agent_id)
+    select ${groupId}, a.id from agents a where ${await audienceWhere(act, audience)} on conflict do nothing`)
+  act.added(added, "group_members")
+}
+
+async function changeMembers(
+  act: Act,
+  id: string,
+  { agentIds, addAgentIds, add, removeAgentIds }: GroupChange,
+): Promise<Group> {
+  if (agentIds) {
+    await act.run(
+      sql`delete from group_members where group_id = ${id} and agent_id <> all (${agentIds}::uuid[])`,
+    )
+    await addMembers(act, id, { agentIds })
+  }
+  if (addAgentIds) await addMembers(act, id, { agentIds: addAgentIds })
+  if (add) await addMembers(act, id, add)
+  if (removeAgentIds) {
+    await needAll(act, "agents", removeAgentIds, "removeAgentIds")
+    await act.run(
+      sql`delete from group_members where group_id = ${id} and agent_id = any(${removeAgentIds}::uuid[])`,
+    )
+  }
+  act.announce({ type: "group.changed", groupId: id })
+  return readGroup(act, id)
+}
+
+export function serveGroups(router: Router): void {
+  router.serve(api.groups.list, (act, { query }) =>
+    pageOfRows<GroupSummary>(
+      act,
+      { columns: COLUMNS, from: sql`groups g`, order: ["g.name", "g.id"] },
+      query,
+    ),
+  )
+
+  router.serve(api.groups.get, (act, { params }) => readGroup(act, params.id))
+
+  router.serve(api.groups.create, async (act, { body }) => {
+    const id = body.id ?? randomUUID()
+    await act.run(sql`insert into groups (id, name) values (${id}, ${body.name})`)
+    return changeMembers(act, id, body)
+  })
+
+  router.serve(api.groups.update, async (act, { params: { id }, body }) => {
+    await hold(act, "groups", id, body.version)
+    await act.run(sql`update groups set ${edited({ name: body.name })} where id = ${id}`)
+    return changeMembers(act, id, body)
+  })
+
+  router.serve(api.groups.remove, async (act, { params: { id } }) => {
+    await remove(act, "groups", id)
+    act.announce({ type: "group.changed", groupId: id })
+  })
+}

@@ -1,0 +1,75 @@
+import helmet from "@fastify/helmet"
+import multipart from "@fastify/multipart"
+import websocket from "@fastify/websocket"
+import { api, LIMITS, Problem } from "@field-agency/core"
+import Fastify, { type FastifyInstance } from "fastify"
+import sql from "sql-template-tag"
+
+import { AREAS } from "../areas"
+import type { Services } from "../services"
+import { sendProblem } from "./errors"
+import { describeApi } from "./openapi"
+import { Router } from "./router"
+import { serveWebApp } from "./web-app"
+
+export function createApp(): FastifyInstance {
+  return Fastify({
+    // At this level requests are not logged, which matters: their URLs can hold a link's code or a token.
+    logger: { level: "warn" },
+    bodyLimit: LIMITS.requestBytes,
+    forceCloseConnections: true,
+    frameworkErrors: sendProblem,
+  })
+}
+
+/** An action with nothing to say needs no body, whatever Content-Type its client always sends. */
+function acceptEmptyBodies(app: FastifyInstance): void {
+  const parseJson = app.getDefaultJsonParser("error", "error")
+  app.removeAllContentTypeParsers()
+  app.addContentTypeParser<string>(
+    "application/json",
+    { parseAs: "string" },
+    (request, text, done) => (text ? parseJson(request, text, done) : done(null)),
+  )
+  app.addContentTypeParser<string>("*", { parseAs: "string" }, (_, text, done) =>
+    done(
+      text
+        ? new Problem("unsupported_type", "Send JSON, with Content-Type: application/json.")
+        : null,
+    ),
+  )
+}
+
+export async function serveApi(app: FastifyInstance, services: Services): Promise<void> {
+  acceptEmptyBodies(app)
+  app.setErrorHandler(sendProblem)
+  app.setNotFoundHandler((request, reply) =>
+    sendProblem(
+      new Problem("not_found", "There is no such route. /openapi.json lists them."),
+      request,
+      reply,
+    ),
+  )
+  await app.register(helmet, {
+    contentSecurityPolicy: {
+      useDefaults: false,
+      directives: { defaultSrc: "'none'", frameAncestors: "'self'" },
+    },
+    strictTransportSecurity: { includeSubDomains: false },
+    // Browsers warn about these two on plain http, which is how a phone reaches a trial server.
+    crossOriginOpenerPolicy: false,
+    originAgentCluster: false,
+  })
+  await app.register(multipart)
+  await app.register(websocket, { options: { maxPayload: 1024 } })
+
+  const router = new Router(app, services)
+  router.serveDirectly(api.server.health, async () => {
+    await services.database.lookUp("health", sql`select`)
+    return { product: "field-agency" as const, mail: services.mailer.kind }
+  })
+  let described: object | undefined
+  app.get("/openapi.json", async () => (described ??= describeApi()))
+  for (const serveArea of AREAS) await serveArea(router)
+  await serveWebApp(app, services)
+}

@@ -1,0 +1,16 @@
+import contentDisposition from "content-disposition"
+import type { FastifyReply } from "fastify"
+import Papa from "papaparse"
+
+/** A spreadsheet would run such a cell, so it is written behind an apostrophe, which import removes. */
+export const LOOKS_LIKE_FORMULA = /^'*[=+\-@\t\r]/
+
+/** The text of a CSV download. The byte-order mark makes Excel read it as UTF-8. */
+export function csvDownload(
+  reply: FastifyReply,
+  name: string,
+  rows: (string | number | null)[][],
+): string {
+  reply.header("content-disposition", contentDisposition(name))
+  return `\ufeff${Papa.unparse(rows, { escapeFormulae: LOOKS_LIKE_FORMULA })}\r\n`
+}

@@ -1,0 +1,30 @@
+import { LIMITS, MB, Problem } from "@field-agency/core"
+import type { FastifyError, FastifyReply, FastifyRequest } from "fastify"
+
+import { problemOfConstraint } from "../database/constraints"
+
+/** Any thrown value, as what the caller is told. Faults of our own say nothing of their cause. */
+export function toProblem(error: unknown): Problem {
+  if (error instanceof Problem) return error
+  const { statusCode = 500, message } = error as FastifyError
+  if (statusCode === 413)
+    return new Problem("too_large", `A request's body is at most ${LIMITS.requestBytes / MB} MB.`)
+  if (statusCode === 415)
+    return new Problem("unsupported_type", "Send JSON, with Content-Type: application/json.")
+  if (statusCode < 500) return new Problem("unreadable", message)
+  return problemOfConstraint(error) ?? new Problem("internal")
+}
+
+export function sendProblem(
+  error: unknown,
+  request: FastifyRequest,
+  reply: FastifyReply,
+): FastifyReply {
+  const { body } = toProblem(error)
+  if (body.status >= 500)
+    request.log.error({ err: error, route: request.routeOptions.url }, "A request failed")
+  if (body.status === 401) reply.header("www-authenticate", "Bearer")
+  // A browser shows no answer until it has sent its whole upload, so the rest is read and dropped.
+  request.raw.unpipe().resume()
+  return reply.code(body.status).type("application/problem+json").send(body)
+}

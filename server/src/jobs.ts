@@ -1,0 +1,59 @@
+import { PERIODS } from "@field-agency/core"
+import sql from "sql-template-tag"
+
+import { AGENCY_FACTS } from "./accounts/tokens"
+import { inAgency, type AgencyFacts } from "./act"
+import { remindOfExpiry } from "./agents/expiry"
+import { sweepFiles } from "./files/sweep"
+import { deliverNotices } from "./notices/delivery"
+import type { Notifier } from "./notices/notifier"
+import { remindOfDueDates } from "./programs/reminders"
+import type { Services } from "./services"
+import { recurring, type Recurring } from "./system/recurring"
+import { afterDays, MINUTE_MS } from "./system/time"
+
+export type Jobs = Record<"notices" | "reminders" | "sweep" | "expiry", Recurring>
+
+/** An expired invitation is kept this long, so that its page can offer to mail a new one. */
+const EXPIRED_LINK_DAYS = 180
+
+async function sendReminders(services: Services, stopping: AbortSignal): Promise<void> {
+  const agencies = await services.database.asOwner((tx) =>
+    tx.rows<{ agency: AgencyFacts }>(sql`select ${AGENCY_FACTS} as agency from agencies g`),
+  )
+  for (const { agency } of agencies) {
+    if (stopping.aborted) return
+    await inAgency(services, agency, "write", async (scope) => {
+      await remindOfExpiry(scope)
+      await remindOfDueDates(scope)
+    }).catch(services.logError)
+  }
+}
+
+async function forgetExpired({ database, clock }: Services): Promise<void> {
+  const now = clock()
+  await database.asOwner(async (tx) => {
+    await tx.run(sql`delete from private.tokens where expires_at < ${now}`)
+    await tx.run(sql`delete from private.sign_in_links where expires_at < ${now}`)
+    await tx.run(
+      sql`delete from private.agent_links where expires_at < ${afterDays(now, -EXPIRED_LINK_DAYS)}`,
+    )
+    await tx.run(
+      sql`delete from notices where email is not null and due_at is null and created_at < ${afterDays(now, -1)}`,
+    )
+    await tx.run(
+      sql`delete from idempotency_keys where created_at < ${afterDays(now, -PERIODS.idempotencyKeyDays)}`,
+    )
+  })
+}
+
+/** The server's own work. Each job keeps its state in the database, so a restart repeats nothing. */
+export function startJobs(services: Services, notifier: Notifier): Jobs {
+  const { logError } = services
+  return {
+    notices: recurring(5000, (stopping) => deliverNotices(services, notifier, stopping), logError),
+    reminders: recurring(10 * MINUTE_MS, (stopping) => sendReminders(services, stopping), logError),
+    sweep: recurring(10 * MINUTE_MS, () => sweepFiles(services), logError),
+    expiry: recurring(60 * MINUTE_MS, () => forgetExpired(services), logError),
+  }
+}

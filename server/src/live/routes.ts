@@ -1,0 +1,50 @@
+import { SOCKET_SIGNED_OUT } from "@field-agency/core"
+import type { FastifyRequest } from "fastify"
+
+import { authenticate, findCaller, type AgencyCaller } from "../accounts/tokens"
+import { admit } from "../http/access"
+import type { Router } from "../http/router"
+
+const PING_EVERY_MS = 30_000
+
+export function serveSocket({ app, services }: Router): void {
+  const callers = new WeakMap<FastifyRequest, AgencyCaller>()
+
+  app.get<{ Querystring: { token?: unknown } }>(
+    "/ws",
+    {
+      websocket: true,
+      async onRequest(request) {
+        const caller = await authenticate(services, String(request.query.token ?? ""))
+        callers.set(request, admit(caller, "agency") as AgencyCaller)
+      },
+    },
+    (socket, request) => {
+      const caller = callers.get(request)!
+      const recheck = (): void =>
+        void findCaller(services, caller.tokenHash).then(
+          (now) => now?.agency?.id !== caller.agency.id && socket.close(SOCKET_SIGNED_OUT),
+          () => socket.terminate(),
+        )
+      const stopListening = services.live.listen({
+        caller,
+        recheck,
+        send: (message) => socket.send(message),
+      })
+      // The token may have ended while the connection was being upgraded.
+      recheck()
+
+      let answered = true
+      const pinging = setInterval(() => {
+        if (!answered) return socket.terminate()
+        answered = false
+        socket.ping()
+      }, PING_EVERY_MS)
+      socket.on("pong", () => (answered = true))
+      socket.on("close", () => {
+        clearInterval(pinging)
+        stopListening()
+      })
+    },
+  )
+}

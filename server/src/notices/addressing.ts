@@ -1,0 +1,61 @@
+import { PERIODS } from "@field-agency/core"
+import sql from "sql-template-tag"
+
+import type { Queries } from "../database/database"
+import { mintSecret } from "../system/secrets"
+import { afterDays, afterMinutes } from "../system/time"
+import type { Wording } from "./wording"
+
+/** A notice that is ready to go: who gets it, and the path of the link minted for them. */
+export interface Delivery extends Wording {
+  id: string
+  attempts: number
+  agencyId: string | null
+  agencyName: string | null
+  agentId: string | null
+  name: string | null
+  email: string
+  linkPath: string | null
+}
+
+export const agentLinkPath = (code: string): string => `/agent?code=${code}`
+
+/**
+ * Mints each claimed notice's link. The agents are held meanwhile, so that no link is made for an
+ * address that a manager has just corrected. An agent whose links were revoked gets none until they
+ * are invited again, and an inactive agent gets no mail.
+ */
+export async function addressNotices(tx: Queries, now: Date, ids: string[]): Promise<Delivery[]> {
+  await tx.run(sql`
+    select from agents where id = any(array(select agent_id from notices where id = any(${ids}::uuid[])))
+    order by id for share`)
+  const notices = await tx.rows<Omit<Delivery, "linkPath"> & { revoked: boolean | null }>(sql`
+    select n.id, n.kind, n.title, n.body, n.attempts, n.agency_id as "agencyId", g.name as "agencyName",
+      n.agent_id as "agentId", a.name, coalesce(a.email, n.email) as email, a.invite_state = 'revoked' as revoked
+    from notices n left join agents a on a.id = n.agent_id left join agencies g on g.id = n.agency_id
+    where n.id = any(${ids}::uuid[]) and n.due_at is not null and a.status is distinct from 'inactive'
+    order by n.position`)
+
+  const agentLinks: { hash: Buffer; agentId: string }[] = []
+  const deliveries: Delivery[] = []
+  for (const { revoked, ...notice } of notices) {
+    const { secret, hash } = mintSecret()
+    if (notice.agentId) {
+      if (!revoked) agentLinks.push({ hash, agentId: notice.agentId })
+      deliveries.push({ ...notice, linkPath: revoked ? null : agentLinkPath(secret) })
+      continue
+    }
+    const expiresAt = notice.agencyId
+      ? afterDays(now, PERIODS.invitationDays)
+      : afterMinutes(now, PERIODS.signInLinkMinutes)
+    await tx.run(sql`
+      insert into private.sign_in_links (hash, email, agency_id, expires_at)
+      values (${hash}, ${notice.email}, ${notice.agencyId}, ${expiresAt})`)
+    deliveries.push({ ...notice, linkPath: `/app/link?code=${secret}` })
+  }
+  await tx.run(sql`
+    insert into private.agent_links (hash, agent_id, expires_at)
+    select *, ${afterDays(now, PERIODS.invitationDays)}::timestamptz
+    from unnest(${agentLinks.map(({ hash }) => hash)}::bytea[], ${agentLinks.map(({ agentId }) => agentId)}::uuid[])`)
+  return deliveries
+}

@@ -1,0 +1,40 @@
+import sql from "sql-template-tag"
+
+import type { Scope } from "../act"
+import type { Queries } from "../database/database"
+import type { Wording } from "./wording"
+
+const PRIORITY = { account: 0, single: 1, bulk: 2 }
+
+/** Writes notices in the act's own transaction, in one statement. They are delivered after it. */
+export async function notifyAgents(
+  scope: Scope,
+  notices: (Wording & { agentId: string })[],
+): Promise<void> {
+  if (notices.length === 0) return
+  const column = (name: "agentId" | keyof Wording): string[] =>
+    notices.map((notice) => notice[name])
+  await scope.run(sql`
+    insert into notices (agent_id, kind, title, body, created_at, due_at, priority)
+    select *, ${scope.now}::timestamptz, ${scope.now}::timestamptz, ${notices.length === 1 ? PRIORITY.single : PRIORITY.bulk}::smallint
+    from unnest(${column("agentId")}::uuid[], ${column("kind")}::text[], ${column("title")}::text[], ${column("body")}::text[])`)
+  scope.afterCommit(({ wake }) => wake("notices"))
+}
+
+export const notifyAll = (scope: Scope, agentIds: string[], words: Wording): Promise<void> =>
+  notifyAgents(
+    scope,
+    agentIds.map((agentId) => ({ agentId, ...words })),
+  )
+
+/** A notice to an account's address. The caller wakes the delivery job once it has committed. */
+export async function notifyAddress(
+  tx: Queries,
+  now: Date,
+  email: string,
+  { kind, title, body }: Wording,
+): Promise<void> {
+  await tx.run(sql`
+    insert into notices (email, kind, title, body, created_at, due_at, priority)
+    values (${email}, ${kind}, ${title}, ${body}, ${now}, ${now}, ${PRIORITY.account})`)
+}

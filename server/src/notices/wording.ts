@@ -1,0 +1,90 @@
+import { PERIODS, type Day } from "@field-agency/core"
+
+import { spellDay } from "../system/time"
+
+export type NoticeKind =
+  "sign_in" | "membership" | "invitation" | "decision" | "assignment" | "reminder"
+
+/** What a notice says. It never holds a link: that is minted when the notice is mailed. */
+export interface Wording {
+  kind: NoticeKind
+  title: string
+  body: string
+}
+
+const due = (dueDate: Day | null): string => (dueDate ? ` It is due on ${spellDay(dueDate)}.` : "")
+
+export const wording = {
+  signIn: (): Wording => ({
+    kind: "sign_in",
+    title: "Your sign-in link",
+    body: `Use this link to sign in, or to choose a new password.\nIt works once, for ${PERIODS.signInLinkMinutes} minutes.\nIf you did not ask for it, ignore this message.`,
+  }),
+  membership: (agency: string, inviter: string): Wording => ({
+    kind: "membership",
+    title: `Join ${agency} as a manager`,
+    body: `${inviter} invited you to manage ${agency}.\nThe link works once, for ${PERIODS.invitationDays} days.`,
+  }),
+  invitation: (agency: string): Wording => ({
+    kind: "invitation",
+    title: `${agency} invited you`,
+    body: `${agency} has added you as a field agent.\nSend your documents and take your training on your page.`,
+  }),
+  documentsWanted: (agency: string): Wording => ({
+    kind: "reminder",
+    title: "Your documents are still needed",
+    body: `${agency} is waiting for your documents. Add them and submit.`,
+  }),
+  sentBack: (label: string, reason: string): Wording => ({
+    kind: "decision",
+    title: `Please send ${label} again`,
+    body: `${label} was sent back: ${reason}`,
+  }),
+  approved: (agency: string, inductions: { title: string; dueDate: Day | null }[]): Wording => ({
+    kind: "decision",
+    title: "You are approved",
+    body: [
+      `Welcome to ${agency}.`,
+      ...inductions.map(({ title, dueDate }) => `Your next step is "${title}".${due(dueDate)}`),
+    ].join("\n"),
+  }),
+  rejected: (agency: string, reason: string): Wording => ({
+    kind: "decision",
+    title: "Your application was not approved",
+    body: `${agency} gave this reason: ${reason}\nYou can submit again.`,
+  }),
+  expiring: (label: string, expiresOn: Day, today: Day): Wording => ({
+    kind: "reminder",
+    title: `Please renew ${label}`,
+    body: `${label} ${expiresOn < today ? "expired" : "expires"} on ${spellDay(expiresOn)}. Send the new one.`,
+  }),
+  assigned: (title: string, dueDate: Day | null): Wording => ({
+    kind: "assignment",
+    title: `New program: ${title}`,
+    body: `You have been assigned "${title}".${due(dueDate)}`,
+  }),
+  rescheduled: (title: string, dueDate: Day | null): Wording => ({
+    kind: "assignment",
+    title: `New due date: ${title}`,
+    body: dueDate
+      ? `"${title}" is now due on ${spellDay(dueDate)}.`
+      : `"${title}" no longer has a due date.`,
+  }),
+  reopened: (title: string): Wording => ({
+    kind: "assignment",
+    title: `New material: ${title}`,
+    body: `"${title}" has new material for you to complete.`,
+  }),
+  unfinished: (title: string, dueDate: Day | null, today: Day): Wording =>
+    dueDate && dueDate < today
+      ? {
+          kind: "reminder",
+          title: `Overdue: ${title}`,
+          body: `"${title}" was due on ${spellDay(dueDate)}. Please finish it.`,
+        }
+      : {
+          kind: "reminder",
+          title: `Reminder: ${title}`,
+          body: `You have not finished "${title}".${due(dueDate)}`,
+        },
+}

@@ -1,0 +1,109 @@
+import {
+  Problem,
+  type Module,
+  type Page,
+  type PageQuery,
+  type Program,
+  type ProgramProgress,
+  type ProgramStatus,
+  type ProgramSummary,
+  type ProgramType,
+} from "@field-agency/core"
+import sql, { raw, type Sql } from "sql-template-tag"
+
+import type { Scope } from "../act"
+import { allOf } from "../database/fragments"
+import { pageOfRows } from "../database/paging"
+import { need } from "../database/records"
+import { assignmentsWhere } from "./assignment-queries"
+import { figuresOf, readFigures } from "./figures"
+
+const OWN_COLUMNS = sql`
+  p.id, p.agency_id as "agencyId", p.type, p.title, p.status, p.sequential, p.assign_on_approval as "assignOnApproval",
+  p.due_in_days as "dueInDays", p.module_count as "moduleCount", p.updated_at as "updatedAt", p.version`
+
+const summary = (scope: Scope): Sql =>
+  sql`${OWN_COLUMNS}, ${figuresOf(scope, sql`s.program_id = p.id`)} as figures`
+
+export function listPrograms(
+  scope: Scope,
+  query: PageQuery & { type?: ProgramType; status?: ProgramStatus },
+): Promise<Page<ProgramSummary>> {
+  const where = allOf(
+    query.type && sql`p.type = ${query.type}`,
+    query.status && sql`p.status = ${query.status}`,
+  )
+  return pageOfRows(
+    scope,
+    { columns: summary(scope), from: sql`programs p`, where, order: ["p.title", "p.id"] },
+    query,
+  )
+}
+
+export const readProgram = (scope: Scope, id: string): Promise<Program> =>
+  need(
+    scope,
+    "programs",
+    id,
+    sql`select ${summary(scope)}, p.modules from programs p where p.id = ${id}`,
+  )
+
+export type HeldProgram = Omit<Program, "figures"> & { wasPublished: boolean }
+
+/**
+ * An edit holds the program alone; progress and assigning share it. So nobody's progress is ever
+ * counted against a list of modules that is being replaced.
+ */
+export const holdProgram = (
+  scope: Scope,
+  id: string,
+  how: "to edit" | "to use",
+  field?: string,
+): Promise<HeldProgram> =>
+  need(
+    scope,
+    "programs",
+    id,
+    sql`
+      select ${OWN_COLUMNS}, p.modules, p.published_at is not null as "wasPublished"
+      from programs p where p.id = ${id} for ${raw(how === "to edit" ? "no key update" : "share")}`,
+    field,
+  )
+
+export function moduleOf({ modules }: Pick<Program, "modules">, moduleId: string): Module {
+  const module = modules.find(({ id }) => id === moduleId)
+  if (!module)
+    throw new Problem(
+      "not_found",
+      "That module is not part of this program. It may have been removed.",
+    )
+  return module
+}
+
+export async function readProgress(
+  scope: Scope,
+  id: string,
+  groupId: string | undefined,
+): Promise<ProgramProgress> {
+  const where = await assignmentsWhere(scope, { programId: id, groupId })
+  const [{ modules, ...program }, counts, inGroup] = await Promise.all([
+    readProgram(scope, id),
+    // Most people have done the same few sets of modules, so the sets are counted before they are opened.
+    scope.rows<{ id: string; count: number }>(sql`
+      select id, sum(people)::int as count
+      from (select s.completed_module_ids as ids, count(*) as people from assignments s where ${where} group by 1) sets, unnest(ids) as id
+      group by id`),
+    groupId ? readFigures(scope, where) : undefined,
+  ])
+  const completed = new Map(counts.map(({ id, count }) => [id, count]))
+  return {
+    program,
+    figures: inGroup ?? program.figures,
+    modules: modules.map(({ id, title, quiz }) => ({
+      id,
+      title,
+      hasQuiz: quiz !== null,
+      completed: completed.get(id) ?? 0,
+    })),
+  }
+}

@@ -1,0 +1,25 @@
+import type { FastifyRequest } from "fastify"
+
+import type { Database } from "./database/database"
+import type { FileStore } from "./files/store"
+import type { LiveHub } from "./live/hub"
+import type { Mailer } from "./notices/mailer"
+import type { RunWorker } from "./system/run-worker"
+import type { Clock } from "./system/time"
+
+/** All that the areas stand on. It is handed to them, so that tests can swap the mail and the clock. */
+export interface Services {
+  database: Database
+  files: FileStore
+  mailer: Mailer
+  live: LiveHub
+  clock: Clock
+  runWorker: RunWorker
+  /** The origin that links in e-mail point to. It never comes from a request. */
+  publicUrl(): string
+  /** The origin for a URL that goes straight back to the caller, such as a file's. */
+  originFor(request: FastifyRequest): string
+  /** Asks a background job to run now, since there is work for it. */
+  wake(job: "notices" | "sweep"): void
+  logError(error: unknown): void
+}

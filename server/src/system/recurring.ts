@@ -1,0 +1,36 @@
+export interface Recurring {
+  /** Runs the job now, or again after the run in progress. Resolves when that run is over. */
+  runNow(): Promise<void>
+  stop(): Promise<void>
+}
+
+/** Runs a job on a timer and on demand, never two runs at once. A long job should heed `stopping`. */
+export function recurring(
+  everyMs: number,
+  job: (stopping: AbortSignal) => Promise<void>,
+  onError: (error: unknown) => void,
+): Recurring {
+  const stopping = new AbortController()
+  let last: Promise<void> = Promise.resolve()
+  let waiting = false
+
+  const runNow = (): Promise<void> => {
+    if (waiting) return last
+    waiting = true
+    last = last.then(async () => {
+      waiting = false
+      if (!stopping.signal.aborted) await job(stopping.signal).catch(onError)
+    })
+    return last
+  }
+
+  const timer = setInterval(runNow, everyMs).unref()
+  return {
+    runNow,
+    stop() {
+      clearInterval(timer)
+      stopping.abort()
+      return last
+    },
+  }
+}

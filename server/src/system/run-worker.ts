@@ -1,0 +1,31 @@
+import { once } from "node:events"
+import { Worker } from "node:worker_threads"
+import pLimit from "p-limit"
+
+import { workerFile } from "../paths"
+
+const DEADLINE_MS = 60_000
+const HEAP_MB = 512
+
+export type RunWorker = <Result>(name: string, input: unknown) => Promise<Result>
+
+/**
+ * Runs `<name>.worker.ts` on one input and returns the first message it posts. Decoding a stranger's
+ * file there cannot stall other requests or exhaust the server's memory.
+ */
+export function createWorkerRunner(): RunWorker {
+  const limit = pLimit(2)
+  return (name, workerData) =>
+    limit(async () => {
+      const worker = new Worker(workerFile(name), {
+        workerData,
+        resourceLimits: { maxOldGenerationSizeMb: HEAP_MB },
+      })
+      try {
+        const [result] = await once(worker, "message", { signal: AbortSignal.timeout(DEADLINE_MS) })
+        return result
+      } finally {
+        await worker.terminate()
+      }
+    })
+}

@@ -1,0 +1,31 @@
+import { DAY_MS, Problem, type Day } from "@field-agency/core"
+
+export type Clock = () => Date
+
+export const MINUTE_MS = 60_000
+export const afterMinutes = (from: Date, minutes: number): Date =>
+  new Date(from.getTime() + minutes * MINUTE_MS)
+export const afterDays = (from: Date, days: number): Date =>
+  new Date(from.getTime() + days * DAY_MS)
+
+const dayFormats = new Map<string, Intl.DateTimeFormat>()
+
+export function dayIn(timeZone: string, at: Date): Day {
+  // Swedish writes dates as YYYY-MM-DD.
+  const format = dayFormats.get(timeZone) ?? new Intl.DateTimeFormat("sv-SE", { timeZone })
+  dayFormats.set(timeZone, format)
+  return format.format(at)
+}
+
+export function checkTimeZone(timeZone: string): void {
+  try {
+    new Intl.DateTimeFormat("en", { timeZone })
+  } catch {
+    throw Problem.onField("timeZone", "Use a time zone name, such as Asia/Kolkata.")
+  }
+}
+
+const spelledDay = new Intl.DateTimeFormat("en-GB", { dateStyle: "long", timeZone: "UTC" })
+
+/** A day as people read it anywhere: 1 March 2027. */
+export const spellDay = (day: Day): string => spelledDay.format(new Date(day))

@@ -1,0 +1,95 @@
+import { randomUUID } from "node:crypto"
+import { once } from "node:events"
+import { rm } from "node:fs/promises"
+import pg from "pg"
+import { afterAll, beforeAll, beforeEach } from "vitest"
+import { WebSocket } from "ws"
+
+import { startServer } from "../../src/server"
+import { readSettings } from "../../src/settings"
+import { scratchFolder } from "./process"
+import { clientOf } from "./story"
+
+/** Given a login that may create databases, the tests run on that PostgreSQL server. */
+export const POSTGRES_URL = process.env.TEST_DATABASE_URL
+
+async function administer(statement) {
+  const client = new pg.Client(POSTGRES_URL)
+  await client.connect()
+  await client.query(statement).finally(() => client.end())
+}
+
+/** An empty database on the PostgreSQL server, or nothing where the tests run embedded. */
+export async function scratchDatabase() {
+  if (!POSTGRES_URL) return { url: undefined, drop: async () => {} }
+  const name = `test_${randomUUID().replaceAll("-", "")}`
+  await administer(`create database ${name}`)
+  const url = Object.assign(new URL(POSTGRES_URL), { pathname: name }).href
+  return { url, drop: () => administer(`drop database ${name}`) }
+}
+
+/** The real server on loopback for one test file, with a clock to move and a mailer that records. */
+export function useServer() {
+  const mails = []
+  let fixedAt
+  let database
+
+  const world = {
+    url: "",
+    dataDir: scratchFolder(),
+    server: undefined,
+    anyone: undefined,
+    /** Set it to an error to make the mail server refuse. */
+    mailFault: undefined,
+    setTime: (at) => void (fixedAt = new Date(at)),
+    advance: ({ days = 0, minutes = 0 }) =>
+      world.setTime(+(fixedAt ?? new Date()) + (days * 1440 + minutes) * 60_000),
+
+    /** Delivers what is due, then gives all mail to an address, oldest first. */
+    async mailTo(address) {
+      await world.server.jobs.notices.runNow()
+      return mails
+        .filter(({ to }) => to.address === address)
+        .map((mail) => ({ ...mail, code: mail.text.match(/\?code=(\w+)/)?.[1] }))
+    },
+
+    /** A socket, with the events that it has heard and the code that it closed with. */
+    async listen({ token }) {
+      const socket = new WebSocket(`${world.url.replace("http", "ws")}/ws?token=${token}`)
+      const heard = []
+      socket.on("message", (message) => heard.push(JSON.parse(message)))
+      await once(socket, "open")
+      return { heard, closed: once(socket, "close").then(([code]) => code) }
+    },
+  }
+
+  beforeAll(async () => {
+    database = await scratchDatabase()
+    world.server = await startServer(readSettings({ PORT: "0", DATA_DIR: world.dataDir }), {
+      database: database.url ? { url: database.url } : { folder: undefined },
+      clock: () => fixedAt ?? new Date(),
+      mailer: {
+        kind: "smtp",
+        close() {},
+        async send(mail) {
+          if (world.mailFault) throw world.mailFault
+          mails.push(mail)
+        },
+      },
+    })
+    world.url = world.server.url
+    world.anyone = clientOf(world.url)
+  })
+
+  beforeEach(() => {
+    fixedAt = world.mailFault = undefined
+  })
+
+  afterAll(async () => {
+    await world.server?.close()
+    await database?.drop()
+    await rm(world.dataDir, { recursive: true })
+  })
+
+  return world
+}

@@ -1,0 +1,89 @@
+// The steps that most tests begin with, each taken through the real API.
+import assert from "node:assert/strict"
+
+import { createClient } from "../../src/client"
+import { PASSWORD, pdf, person } from "./samples"
+
+/** Every answer that any test receives is held to the contract: its status, and exactly its fields. */
+function inspect(endpoint, response, answer) {
+  assert.equal(
+    response.status,
+    endpoint.status ?? (endpoint.answer || endpoint.download ? 200 : 204),
+  )
+  if (endpoint.answer) assert.deepEqual(answer, endpoint.answer.parse(answer))
+}
+
+export const clientOf = (url, token = undefined) => ({
+  ...createClient(url, { token, inspect }),
+  url,
+  token,
+})
+
+/** A new account that owns a new agency. It is a client, with `member` and `profile` (the agency). */
+export async function newAgency(url, fields = {}) {
+  const { name, email } = person("Mara Owner")
+  const { token } = await clientOf(url).auth.register({ name, email, password: PASSWORD })
+  const owner = clientOf(url, token)
+  const profile = await owner.agency.create({
+    name: "North Team",
+    currency: "KES",
+    timeZone: "Africa/Nairobi",
+    ...fields,
+  })
+  return { ...owner, profile, member: (await owner.me.get()).member }
+}
+
+/** Opens an agent's invitation as the companion app would. The result is that agent's client. */
+export async function signInAgent(manager, id) {
+  const { code } = await manager.invitations.create({ id, send: false })
+  const { token, agent } = await clientOf(manager.url).companion.openSession({ code })
+  return { ...clientOf(manager.url, token), id, name: agent.name, email: agent.email, code }
+}
+
+export async function invitedAgent(manager, name = undefined) {
+  return signInAgent(manager, (await manager.agents.create(person(name))).id)
+}
+
+export async function sendDocument(agent, kind = "national_id", { file = pdf(), ...fields } = {}) {
+  const { fileKey } = await agent.files.upload({ file, purpose: "document" })
+  return agent.companion.addDocument({ kind, fileKey, ...fields })
+}
+
+export async function submittedAgent(manager, name = undefined) {
+  const agent = await invitedAgent(manager, name)
+  await sendDocument(agent)
+  await agent.companion.submit()
+  return agent
+}
+
+export async function activeAgent(manager, name = undefined) {
+  const agent = await submittedAgent(manager, name)
+  await manager.agents.approve({ id: agent.id })
+  return agent
+}
+
+/** `modules` are titles, or whole modules. */
+export async function publishedProgram(manager, modules = ["A", "B", "C", "D"], fields = {}) {
+  const { id } = await manager.programs.create({
+    type: "training",
+    title: "Selling well",
+    modules: modules.map((module) =>
+      typeof module === "string" ? { title: module, body: `About ${module}` } : module,
+    ),
+    ...fields,
+  })
+  return manager.programs.publish({ id })
+}
+
+/** Assigns a program to one agent and returns their assignment. */
+export async function assignTo(manager, program, agent, dueDate = undefined) {
+  await manager.assignments.create({ programId: program.id, agentIds: [agent.id], dueDate })
+  return (await manager.assignments.list({ programId: program.id, agentId: agent.id })).items[0]
+}
+
+/** The problem that a call is refused with. It is an error for the call to succeed. */
+export const refusal = (call) =>
+  call.then(
+    () => assert.fail("The call was not refused."),
+    (error) => (error.status ? error : Promise.reject(error)),
+  )
