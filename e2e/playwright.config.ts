@@ -1,0 +1,23 @@
+import { availableParallelism } from "node:os"
+import { defineConfig } from "@playwright/test"
+
+import { findBrowser } from "../scripts/browser.js"
+
+export default defineConfig({
+  testMatch: "*.test.ts",
+  outputDir: "../.cache/e2e",
+  fullyParallel: true,
+  workers: Math.min(3, availableParallelism()),
+  forbidOnly: true,
+  timeout: 120_000,
+  expect: { timeout: 20_000 },
+  reporter: "list",
+  use: {
+    viewport: { width: 390, height: 844 },
+    locale: "en-GB",
+    timezoneId: "Africa/Nairobi",
+    actionTimeout: 20_000,
+    screenshot: "only-on-failure",
+    launchOptions: { executablePath: findBrowser() },
+  },
+})

@@ -1,0 +1,4 @@
+import { prepare, runServer } from "./prepare.js"
+
+prepare("server", "app")
+await runServer()
