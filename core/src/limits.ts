@@ -5,6 +5,7 @@ export const LIMITS = {
   agentsPerAgency: 100_000,
   importRows: 20_000,
   importBytes: 10 * MB,
+  importUnpackedBytes: 100 * MB,
   documentKinds: 50,
   documentsPerAgent: 500,
   modulesPerProgram: 150,

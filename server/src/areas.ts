@@ -2,6 +2,7 @@ import { serveAgency } from "./accounts/agency-routes"
 import { serveMembers } from "./accounts/member-routes"
 import { serveSignIn } from "./accounts/sign-in-routes"
 import { serveChecklist } from "./agents/checklist"
+import { serveRosterFiles } from "./agents/import/routes"
 import { serveAgents } from "./agents/routes"
 import { serveCompanion } from "./companion/routes"
 import { serveDashboard } from "./dashboard/routes"
@@ -19,6 +20,7 @@ export const AREAS: ((router: Router) => void | Promise<void>)[] = [
   serveAgency,
   serveMembers,
   serveAgents,
+  serveRosterFiles,
   serveChecklist,
   serveGroups,
   servePrograms,

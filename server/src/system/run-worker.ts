@@ -1,5 +1,6 @@
 import { once } from "node:events"
 import { Worker } from "node:worker_threads"
+import { Problem, type ProblemBody } from "@field-agency/core"
 import pLimit from "p-limit"
 
 import { workerFile } from "../paths"
@@ -23,7 +24,16 @@ export function createWorkerRunner(): RunWorker {
       })
       try {
         const [result] = await once(worker, "message", { signal: AbortSignal.timeout(DEADLINE_MS) })
+        const refusal: ProblemBody | undefined = result?.refusal
+        if (refusal) throw new Problem(refusal.code, refusal.detail, refusal.fields)
         return result
+      } catch (error) {
+        const { code = "" } = error as NodeJS.ErrnoException
+        if (!["ERR_WORKER_OUT_OF_MEMORY", "ABORT_ERR"].includes(code)) throw error
+        throw new Problem(
+          "too_large",
+          "That file holds too much to read. Split it, or remove what is not needed.",
+        )
       } finally {
         await worker.terminate()
       }

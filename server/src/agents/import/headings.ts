@@ -1,0 +1,96 @@
+import { foldText, Problem } from "@field-agency/core"
+
+/** Which columns hold what. A name may be spread over several. */
+export interface Columns {
+  name: number[]
+  email: number
+  phone: number
+}
+
+/** Words that a heading may carry without changing what the column is. */
+const FILLER =
+  /^(agents?|employee|staff|recruit|candidate|applicant|worker|your|primary|personal|main|the|of|s|required|number|no|num|nr|address|id|1)$/
+
+/** Each field's headings, surest first. A later kind is used only where no earlier one is present. */
+const HEADINGS = {
+  name: [/^(full|complete|legal)?names?$|^(nom|nombre|nome|nama|jina|नाम)$/],
+  firstName: [/^(first|given|fore)names?$|^(first|fname|prenom)$/],
+  middleName: [/^(middle|other)names?$/],
+  lastName: [/^(last|family|sur)names?$|^(last|lname|apellidos?)$/],
+  email: [/^e?mails?$|^(courriel|correo|baruapepe|ईमेल)$/, /^(work|contact)e?mail$/],
+  phone: [
+    /^(contact)?(mobile|cell|cellular)?(phone|telephone)?$|^(tel|mob|ph|msisdn|telefono|telefone|celular|simu|मोबाइल|फोन)$/,
+    /^(whatsapp|workphone|homephone)$/,
+  ],
+}
+type Field = keyof typeof HEADINGS
+
+const LABELS = { name: "Name", email: "E-mail", phone: "Phone" }
+
+function keyOf(heading: string): string {
+  const words = foldText(heading.slice(0, 100))
+    .replace(/\(.*\)/, "")
+    .replace(
+      /(agent|employee)(?=name)|(?<=phone|mobile|contact|mail)(?=number|no|address|id)/g,
+      " ",
+    )
+    .split(/[^\p{L}\p{M}\p{N}]+/u)
+    .filter(Boolean)
+  if (words.length === 1 && /^(agent|employee|recruit)$/.test(words[0]!)) return "person"
+  return words.filter((word) => !FILLER.test(word)).join("")
+}
+
+function candidates(row: string[]): Record<Field, number[]> {
+  const keys = row.map(keyOf)
+  const where = (test: (key: string) => boolean): number[] =>
+    keys.flatMap((key, at) => (key && test(key) ? [at] : []))
+  const surest = (patterns: RegExp[]): number[] =>
+    patterns
+      .map((pattern) => where((key) => key !== "contact" && pattern.test(key)))
+      .find((found) => found.length) ?? []
+  const found = Object.fromEntries(
+    Object.entries(HEADINGS).map(([field, patterns]) => [field, surest(patterns)]),
+  ) as Record<Field, number[]>
+  // "Agent" may be a code and "Contact" a person, so they count only where nothing else does.
+  if (!found.name.length && !found.firstName.length) found.name = where((key) => key === "person")
+  if (!found.phone.length) found.phone = where((key) => key === "contact")
+  return found
+}
+
+/** The headings that a row would need to be the heading row. */
+export function lackingHeadings(row: string[]): string[] {
+  const { name, firstName, email, phone } = candidates(row)
+  const present = { name: [...name, ...firstName], email, phone }
+  return (["name", "email", "phone"] as const)
+    .filter((field) => !present[field].length)
+    .map((field) => LABELS[field])
+}
+
+/** Reads a row that lacks no heading. Where two columns could be one field, it does not guess. */
+export function readHeadings(row: string[]): Columns {
+  const found = candidates(row)
+  for (const columns of Object.values(found)) {
+    if (columns.length < 2) continue
+    const rivals = columns.map((at) => `"${row[at]!.trim()}"`).join(" and ")
+    throw Problem.onField(
+      "file",
+      `The columns ${rivals} could each be the one to use. Remove or rename all but one.`,
+    )
+  }
+  const { name, firstName, middleName, lastName, email, phone } = found
+  const inParts = name.length === 0
+  if (name.length && firstName.length && !lastName.length) {
+    throw Problem.onField(
+      "file",
+      `Is "${row[name[0]!]!.trim()}" the whole name or the surname? Rename it "Last name", or remove "${row[firstName[0]!]!.trim()}".`,
+    )
+  }
+  // Beside a surname and no first name, a plain "Name" is the first name.
+  const isFirstName = !firstName.length && lastName.length > 0 && keyOf(row[name[0]!]!) === "name"
+  return {
+    name:
+      inParts || isFirstName ? [...(inParts ? firstName : name), ...middleName, ...lastName] : name,
+    email: email[0]!,
+    phone: phone[0]!,
+  }
+}

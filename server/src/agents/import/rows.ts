@@ -1,0 +1,83 @@
+import { agentFieldsIn, LIMITS, Problem, type ImportReport } from "@field-agency/core"
+
+import { LOOKS_LIKE_FORMULA } from "../../http/csv"
+import { readHeadings } from "./headings"
+import type { Table } from "./table"
+
+/** A cell as its author meant it, less what kept a spreadsheet from treating it as a formula or number. */
+function plain(cell = ""): string {
+  const text = cell.trim()
+  if (text.startsWith("'") && LOOKS_LIKE_FORMULA.test(text.slice(1))) return text.slice(1)
+  return text.match(/^="([^"]*)"$/)?.[1] ?? text
+}
+
+/** Undoes a spreadsheet's number formats. Null where it rounded the digits away. */
+function phoneIn(cell: string): string | null {
+  const [, lead, fraction = "", exponent] = cell.match(/^(\d)(?:[.,](\d+))?e\+?(\d+)$/i) ?? []
+  if (lead) return fraction.length === Number(exponent) ? lead + fraction : null
+  // 9.19877E+11, opened and saved once more.
+  if (/^\d{6}0{6,}$/.test(cell)) return null
+  if (/^\d{1,3}(,\d{3})+$/.test(cell)) return cell.replaceAll(",", "")
+  return cell.replace(/^'/, "").replace(/^(\d{7,})[.,]00?$/, "$1")
+}
+
+/** Sorts a table's rows into agents, repeats within the file, and errors. Rows count from 1. */
+export function readRows({ rows, headingAt }: Table, country: string | null): ImportReport {
+  const headings = rows[headingAt]!
+  const columns = readHeadings(headings)
+  const filled = rows
+    .map((cells, at) => ({ cells, row: at + 1 }))
+    .slice(headingAt + 1)
+    .filter(
+      ({ cells }) =>
+        cells.some((cell) => cell.trim()) && cells[columns.email] !== headings[columns.email],
+    )
+  if (filled.length > LIMITS.importRows) {
+    throw new Problem(
+      "too_large",
+      `An import takes at most ${LIMITS.importRows.toLocaleString("en")} rows, and this file has ${filled.length.toLocaleString("en")}. Split it.`,
+    )
+  }
+
+  const schema = agentFieldsIn(country)
+  const report: ImportReport = { agents: [], skipped: [], errors: [] }
+  const firstRowOf = new Map<string, number>()
+  for (const { cells, row } of filled) {
+    if (cells.slice(headings.length).some((cell) => cell.trim())) {
+      report.errors.push({
+        row,
+        field: "row",
+        detail:
+          "This row has more cells than there are headings. Put quotes around a value that holds the separator.",
+      })
+      continue
+    }
+    const typed = plain(cells[columns.phone])
+    const phone = phoneIn(typed)
+    const name = columns.name
+      .map((at) => plain(cells[at]))
+      .filter(Boolean)
+      .join(" ")
+    const { data, error } = schema.safeParse({ name, email: plain(cells[columns.email]), phone })
+
+    if (error) {
+      for (const [field, detail] of Object.entries(Problem.fromIssues(error.issues).fields!)) {
+        const lost = `The spreadsheet turned this phone into ${typed.slice(0, 30)} and lost its last digits. Format the column as text and type it again, with + and the country code.`
+        report.errors.push({
+          row,
+          field,
+          detail: field === "phone" && phone === null ? lost : detail,
+        })
+      }
+    } else if (firstRowOf.has(data.email)) {
+      report.skipped.push({
+        row,
+        reason: `${data.email} is also in row ${firstRowOf.get(data.email)}.`,
+      })
+    } else {
+      firstRowOf.set(data.email, row)
+      report.agents.push({ row, ...data })
+    }
+  }
+  return report
+}

@@ -1,0 +1,37 @@
+import { MB, Problem } from "@field-agency/core"
+import { Unzip, UnzipInflate, unzipSync } from "fflate"
+
+/** Deflate expands about a thousandfold at most, so one slice cannot overshoot by much. */
+const SLICE_BYTES = 8 * 1024
+
+/**
+ * Refuses a zip (an xlsx or docx file) that unpacks past a limit, by what it declares and by what it
+ * really holds. It keeps none of it. A damaged zip throws a plain error. Call it in a worker.
+ */
+export function checkUnpackedSize(bytes: Uint8Array, maxBytes: number): void {
+  const tooLarge = new Problem(
+    "too_large",
+    `That file unpacks to more than ${maxBytes / MB} MB, which is the limit.`,
+  )
+  let declared = 0
+  unzipSync(bytes, {
+    filter({ originalSize }) {
+      declared += originalSize
+      return false
+    },
+  })
+  if (declared > maxBytes) throw tooLarge
+
+  let unpacked = 0
+  const zip = new Unzip((entry) => {
+    entry.ondata = (error, chunk) => {
+      if (!error) unpacked += chunk.length
+    }
+    entry.start()
+  })
+  zip.register(UnzipInflate)
+  for (let at = 0; at < bytes.length; at += SLICE_BYTES) {
+    zip.push(bytes.subarray(at, at + SLICE_BYTES), at + SLICE_BYTES >= bytes.length)
+    if (unpacked > maxBytes) throw tooLarge
+  }
+}
