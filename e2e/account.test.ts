@@ -1,0 +1,117 @@
+import { button, field, fill, openAs, tap, text, tokenOf } from "./support/app"
+import { clientOf, expect, PASSWORD, person, test } from "./support/test"
+
+test("acceptance 1: a new agency's Home shows zero counts and prompts", async ({ page }) => {
+  await page.goto("/")
+  await tap(page, "New account", "tab")
+  await fill(page, { "Your name": "Mira Shah", "E-mail": person().email, Password: PASSWORD })
+  await tap(page, "Create account")
+  await fill(page, { "Agency name": "North Team", Currency: "INR" })
+  await tap(page, "Create agency")
+
+  await expect(page.getByRole("heading", { name: "North Team" })).toBeVisible()
+  for (const count of [
+    "Pending approvals",
+    "All agents",
+    "Invited",
+    "Submitted",
+    "Active",
+    "Rejected",
+    "Inactive",
+  ]) {
+    await expect(page.getByLabel(`${count}: 0`, { exact: true })).toBeVisible()
+  }
+  await expect(text(page, "No agents yet — add your first agent")).toBeVisible()
+  await expect(text(page, "No programs yet")).toBeVisible()
+})
+
+test("a wrong password is refused, and what was typed stays", async ({ page, manager }) => {
+  await page.goto("/app/")
+  await fill(page, { "E-mail": manager.member.email, Password: "not the one" })
+  await tap(page, "Sign in")
+  await expect(page.getByRole("alert")).toContainText("do not match")
+  await fill(page, { Password: PASSWORD })
+  await tap(page, "Sign in")
+  await expect(page.getByRole("heading", { name: "North Team" })).toBeVisible()
+})
+
+test("a link is spent only by a tap, once, and resets the password", async ({
+  page,
+  server,
+  manager,
+}) => {
+  const { email } = manager.member
+  await page.goto("/app/")
+  await fill(page, { "E-mail": email })
+  await tap(page, /Forgot password/)
+  await tap(page, "Send sign-in link")
+  await expect(text(page, "nothing is mailed")).toBeVisible()
+
+  const { link } = await server.mailTo(email)
+  for (let visit = 0; visit < 3; visit++) {
+    await page.goto(link)
+    await expect(button(page, "Continue")).toBeVisible()
+  }
+  expect(await tokenOf(page)).toBeNull()
+
+  await tap(page, "Continue")
+  await fill(page, { "New password": "a new password" })
+  await tap(page, "Set password")
+  await expect(page.getByRole("heading", { name: "North Team" })).toBeVisible()
+  expect(page.url()).not.toContain("code=")
+  await clientOf(server.url).auth.login({ email, password: "a new password" })
+
+  await page.goto(link)
+  await tap(page, "Continue")
+  await expect(page.getByRole("alert")).toContainText("no longer valid")
+})
+
+test("an owner invites a manager, who joins by the link and is signed out when removed", async ({
+  page,
+  browser,
+  server,
+  manager,
+}) => {
+  const { email } = person()
+  await openAs(page, manager, "settings/managers")
+  await tap(page, "Invite manager")
+  await fill(page, { Name: "Omar Said", "E-mail": email })
+  await tap(page, "Invite manager")
+
+  const theirs = await browser.newPage()
+  await theirs.goto((await server.mailTo(email)).link)
+  await tap(theirs, "Continue")
+  await tap(theirs, "Not now")
+  await expect(theirs.getByRole("heading", { name: "North Team" })).toBeVisible()
+
+  await tap(page, "Remove Omar Said")
+  await tap(page, "Remove")
+  await expect(text(theirs, "Your session has ended")).toBeVisible()
+  await theirs.close()
+})
+
+test("a 401 clears the token and returns to Sign-in", async ({ page, server, manager }) => {
+  await page.routeWebSocket(/\/ws/, () => {})
+  await openAs(page, manager)
+  await expect(page.getByLabel("All agents: 0")).toBeVisible()
+  await clientOf(server.url, await tokenOf(page)).auth.logout()
+  await tap(page, "Agents", "tab")
+  await expect(field(page, "Password")).toBeVisible()
+  expect(await tokenOf(page)).toBeNull()
+})
+
+test("settings are saved, and signing out wipes the browser", async ({ page, manager }) => {
+  await openAs(page, manager, "settings")
+  await tap(page, /Agency profile/)
+  await fill(page, { "Agency name": "Coast Team" })
+  await tap(page, "Save")
+  await tap(page, "Light", "tab")
+  await page.reload()
+  await expect(text(page, "Coast Team · KES")).toBeVisible()
+  await expect(page.getByRole("tab", { name: "Light" })).toHaveAttribute("aria-selected", "true")
+
+  await tap(page, "Sign out")
+  await tap(page, "Sign out")
+  await expect(field(page, "Password")).toBeVisible()
+  expect(await page.evaluate(() => JSON.stringify(localStorage))).not.toMatch(/Coast|Mara|token/)
+})

@@ -1,0 +1,71 @@
+import { field, fill, openAs, tap, text } from "./support/app"
+import { expect, person, test } from "./support/test"
+
+const asha = { Name: "Asha Rao", "E-mail": "asha.rao@example.com", Phone: "0712 000 123" }
+
+test("acceptance 2: a bad phone and a repeated e-mail are blocked on their fields", async ({
+  page,
+  manager,
+}) => {
+  await openAs(page, manager, "agents/new")
+  await fill(page, { ...asha, Phone: "12345" })
+  await tap(page, "Save")
+  await expect(page.getByRole("alert")).toContainText("Enter a valid phone number")
+  await expect(field(page, "Phone")).toHaveAttribute("aria-invalid", "true")
+  await fill(page, asha)
+  await tap(page, "Save")
+  await expect(text(page, "Asha Rao added")).toBeVisible()
+
+  await page.goto("/app/agents/new")
+  await fill(page, { ...asha, "E-mail": "Asha.Rao@Example.com " })
+  await tap(page, "Save")
+  await expect(field(page, "E-mail")).toHaveAttribute("aria-invalid", "true")
+  await expect(page.getByRole("alert")).toContainText("already")
+  expect((await manager.agents.list()).total).toBe(1)
+})
+
+test("a save whose answer is lost keeps the form, and acts once when sent again", async ({
+  page,
+  manager,
+}) => {
+  await openAs(page, manager, "agents/new")
+  await fill(page, asha)
+  const loseAnswer = async (route) => {
+    if (route.request().method() !== "POST") return route.continue()
+    await route.fetch()
+    await route.fulfill({ status: 502, body: "Bad gateway" })
+  }
+  await page.route("/agents", loseAnswer)
+  await tap(page, "Save")
+  await expect(page.getByRole("alert")).toContainText("The server failed")
+
+  await page.unroute("/agents")
+  await tap(page, "Save")
+  await expect(text(page, "Asha Rao added")).toBeVisible()
+  expect((await manager.agents.list()).total).toBe(1)
+})
+
+test("leaving a form asks before dropping what was typed", async ({ page, manager }) => {
+  await openAs(page, manager, "agents/new")
+  await fill(page, { Name: "Asha" })
+  await tap(page, "Back")
+  await tap(page, "Keep editing")
+  await expect(field(page, "Name")).toHaveValue("Asha")
+  await tap(page, "Back")
+  await tap(page, "Discard")
+  await expect(page).toHaveURL("/app/agents")
+})
+
+test("an edit keeps a colleague's change to another field", async ({ page, manager }) => {
+  const { id } = await manager.agents.create(person("Asha Rao"))
+  await openAs(page, manager, `agents/${id}/edit`)
+  await fill(page, { Name: "Asha Nair" })
+  await manager.agents.update({ id, phone: "+254712000999" })
+  await expect(field(page, "Phone")).toHaveValue("+254712000999")
+  await tap(page, "Save")
+  await expect(text(page, "Saved")).toBeVisible()
+  expect(await manager.agents.get({ id })).toMatchObject({
+    name: "Asha Nair",
+    phone: "+254712000999",
+  })
+})
