@@ -59,7 +59,8 @@ export function Tile({
 const $figure: ViewStyle = { paddingVertical: spacing.md }
 const $tile: ViewStyle = {
   flexGrow: 1,
-  flexBasis: 140,
+  flexBasis: "30%",
+  minWidth: 140,
   alignSelf: "stretch",
   paddingVertical: spacing.sm,
 }

@@ -37,7 +37,7 @@ export const account = {
     sentTo: "The link for {{email}} works once, for {{minutes}} minutes.",
     title: "Sign in with your link",
     once: "The link works once. Continue to sign in on this device.",
-    incomplete: "This link is incomplete. Open it again from the e-mail, or ask for a new one.",
+    unusable: "This link cannot sign you in. You can ask for another on the sign-in screen.",
     openApp: "Open in the app",
     leave: "Go to sign-in",
     signedIn: "You are signed in",

@@ -87,7 +87,7 @@ export const LinkScreen = observer(function LinkScreen({
     <Screen footer={footer}>
       <Masthead
         title={t("account.link.title")}
-        message={t(code ? "account.link.once" : "account.link.incomplete")}
+        message={t(usable ? "account.link.once" : "account.link.unusable")}
       />
       {failure && <Banner preset="error" message={describeFailure(failure)} />}
     </Screen>
