@@ -12,6 +12,8 @@ export function keepAnswer(
   input: AnyInput,
   answer: unknown,
 ): void {
+  if (endpoint === api.documents.create || endpoint === api.documents.review)
+    return keepAnswer(client, api.agents.get, input, (answer as { agent: unknown }).agent)
   const { get } = api[areaOf(endpoint)] as { get?: Endpoint }
   if (!get) return
   if (endpoint.answer === get.answer) {
