@@ -1,5 +1,6 @@
 import type { AgentStatus } from "@field-agency/core"
 
+import { AgentScreen } from "@/screens/AgentScreen/AgentScreen"
 import { AddAgentScreen } from "@/screens/AgentsScreen/AddAgentScreen"
 import { AgentsScreen } from "@/screens/AgentsScreen/AgentsScreen"
 import { EditAgentScreen } from "@/screens/AgentsScreen/EditAgentScreen"
@@ -9,11 +10,13 @@ import type { Screens } from "./types"
 export type AgentParams = {
   Agents: { status?: AgentStatus } | undefined
   AddAgent: undefined
+  Agent: { id: string }
   EditAgent: { agentId: string }
 }
 
 export const agentScreens: Screens<AgentParams> = {
   Agents: { component: AgentsScreen, path: "agents" },
   AddAgent: { component: AddAgentScreen, path: "agents/new" },
+  Agent: { component: AgentScreen, path: "agents/:id" },
   EditAgent: { component: EditAgentScreen, path: "agents/:agentId/edit" },
 }

@@ -6,6 +6,7 @@ import { useProvided } from "@/utils/useProvided"
 import { type ApiClient, createApiClient, type Session } from "./api"
 import { connectivity, type Connectivity } from "./connectivity/connectivity"
 import { type Files, files } from "./files"
+import { type Sharing, sharing } from "./sharing"
 import { createLiveSocket, type LiveSocket } from "./socket/liveSocket"
 import type { DeviceStorage } from "./storage/types"
 import { tokenStore } from "./tokens/tokenStore"
@@ -16,6 +17,7 @@ export interface Services {
   api: ApiClient
   connectivity: Connectivity
   files: Files
+  sharing: Sharing
   socket: LiveSocket
   storage: DeviceStorage
   tokens: TokenStore
@@ -27,6 +29,7 @@ export function createServices(session: Session): Services {
     api,
     connectivity,
     files,
+    sharing,
     socket: createLiveSocket(session),
     storage: AsyncStorage,
     tokens: tokenStore,

@@ -1,19 +1,23 @@
 import { account } from "./account"
+import { agent } from "./agent"
 import { agents } from "./agents"
 import { common } from "./common"
 import { files } from "./files"
 import { groups } from "./groups"
 import { home } from "./home"
+import { invitations } from "./invitations"
 import { settings } from "./settings"
 import { toolkit } from "./toolkit"
 
 export const en = {
   account,
+  agent,
   agents,
   common,
   files,
   groups,
   home,
+  invitations,
   settings,
   toolkit,
 }

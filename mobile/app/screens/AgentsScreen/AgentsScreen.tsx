@@ -48,10 +48,7 @@ export function AgentsScreen({ navigation, route }: ScreenProps<"Agents">): Reac
         pages={agents}
         empty={noAgents(!!q || !!status)}
         renderItem={(agent) => (
-          <AgentRow
-            agent={agent}
-            onPress={() => navigation.navigate("EditAgent", { agentId: agent.id })}
-          />
+          <AgentRow agent={agent} onPress={() => navigation.navigate("Agent", { id: agent.id })} />
         )}
       />
     </Screen>

@@ -1,0 +1,125 @@
+import {
+  type AgentDetail,
+  api,
+  type Day,
+  foldText,
+  NewDocument,
+  type Requirement,
+} from "@field-agency/core"
+import { type ReactElement, useState } from "react"
+
+import {
+  Chips,
+  DateEntry,
+  Dialog,
+  DialogChoices,
+  TextEntry,
+  UploadProgress,
+  useToast,
+} from "@/components"
+import { useUpload, useWrite } from "@/hooks"
+import { t } from "@/i18n"
+
+export type Wanted = Pick<Requirement, "kind" | "label" | "expires">
+
+interface AddDocumentDialogProps {
+  agent: AgentDetail
+  /** The documents that can be named with a tap. */
+  choices: Wanted[]
+  initialKind: string | undefined
+  onAdded(agent: AgentDetail): void
+  onClose(): void
+}
+
+export function AddDocumentDialog(props: AddDocumentDialogProps): ReactElement {
+  const { agent, choices, onAdded, onClose } = props
+  const toast = useToast()
+  const [kind, setKind] = useState(props.initialKind)
+  const [typed, setTyped] = useState("")
+  const [expiresOn, setExpiresOn] = useState<Day | null>(null)
+  const [tried, setTried] = useState(false)
+
+  const wanted = choices.find((one) =>
+    kind ? one.kind === kind : foldText(one.label) === foldText(typed.trim()),
+  )
+  const fields = NewDocument.omit({ fileKey: true }).safeParse({
+    kind: wanted?.kind ?? typed,
+    expiresOn,
+  })
+  const errorOn = (name: string): string | undefined =>
+    fields.error?.issues.find(({ path }) => path[0] === name)?.message
+  const dateError =
+    wanted?.expires && !expiresOn ? t("agent.documents.needsExpiry") : errorOn("expiresOn")
+
+  const create = useWrite(api.documents.create, {
+    quiet: true,
+    onDone(added) {
+      toast(t("agent.documents.addedOne", { label: added.label }))
+      onAdded(added.agent)
+      onClose()
+    },
+  })
+  const [fileKey, setFileKey] = useState<string>()
+  function attach(key: string): void {
+    setFileKey(key)
+    if (fields.data)
+      void create.run({ params: { id: agent.id }, body: { ...fields.data, fileKey: key } })
+  }
+  const upload = useUpload(api.files.upload, { onDone: (file) => attach(file.fileKey) })
+
+  function choose(): void {
+    setTried(true)
+    setFileKey(undefined)
+    if (fields.success && !dateError) void upload.choose({ query: { purpose: "document" } })
+  }
+
+  const unattached = fileKey &&
+    create.failure && {
+      failure: create.failure,
+      retry: () => attach(fileKey),
+      cancel: () => setFileKey(undefined),
+    }
+
+  return (
+    <Dialog
+      title={t("agent.documents.addTitle")}
+      message={t("agent.documents.addHint", { name: agent.name })}
+      onClose={onClose}
+      holdsInput
+    >
+      {choices.length > 0 && (
+        <Chips
+          wrap
+          label={t("agent.documents.which")}
+          options={[
+            ...choices.map((one) => ({ value: one.kind, label: one.label })),
+            { value: undefined, label: t("agent.documents.other") },
+          ]}
+          value={kind}
+          onChange={setKind}
+        />
+      )}
+      {!kind && (
+        <TextEntry
+          label={t("agent.documents.name")}
+          value={typed}
+          onChange={setTyped}
+          error={tried ? errorOn("kind") : undefined}
+        />
+      )}
+      <DateEntry
+        label={t(`agent.documents.${wanted?.expires ? "expiresOn" : "expiresOnOptional"}`)}
+        value={expiresOn}
+        onChange={setExpiresOn}
+        error={tried ? dateError : undefined}
+      />
+      <UploadProgress upload={{ ...upload, ...unattached }} />
+      <DialogChoices
+        confirm={t("agent.documents.choose")}
+        loading={upload.pending || create.pending}
+        onConfirm={choose}
+        onCancel={onClose}
+      />
+    </Dialog>
+  )
+}

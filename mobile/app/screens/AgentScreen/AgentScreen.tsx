@@ -1,0 +1,67 @@
+import { type AgentDetail, api } from "@field-agency/core"
+import type { ReactElement } from "react"
+
+import { Awaiting, Screen, Section, StaleNotice } from "@/components"
+import { type Read, useRead } from "@/hooks"
+import { t } from "@/i18n"
+import { type ScreenProps, useAppNavigation } from "@/navigators"
+
+import { Documents } from "./Documents"
+import { Groups } from "./Groups"
+import { History } from "./History"
+import { InvitationCard } from "./InvitationCard"
+import { Profile } from "./Profile"
+import { useAgentFooter } from "./useAgentFooter"
+import { useAgentMenu } from "./useAgentMenu"
+import { useSeenAgent } from "./useSeenAgent"
+import { useVerdicts } from "./useVerdicts"
+
+export function AgentScreen({ route }: ScreenProps<"Agent">): ReactElement {
+  const read = useRead(api.agents.get, { params: { id: route.params.id } })
+  if (read.data) return <Detail key={read.data.id} live={read.data} read={read} />
+  return (
+    <Screen title={t("agent.title")}>
+      <Awaiting read={read} />
+    </Screen>
+  )
+}
+
+function Detail({ live, read }: { live: AgentDetail; read: Read<unknown> }): ReactElement {
+  const navigation = useAppNavigation()
+  const seen = useSeenAgent(live)
+  const { agent } = seen
+  const verdicts = useVerdicts(agent)
+  const openMenu = useAgentMenu(live)
+  const footer = useAgentFooter(seen, verdicts)
+  // Until the link has been opened, getting it to the agent is the next thing to do.
+  const unreached = agent.stage === "invited"
+  const invitation = agent.status !== "inactive" && (
+    <Section title={t("invitations.title")}>
+      <InvitationCard agent={live} />
+    </Section>
+  )
+
+  return (
+    <Screen
+      title={t("agent.title")}
+      actions={[
+        {
+          icon: "pencil-outline",
+          label: t("agents.edit"),
+          onPress: () => navigation.navigate("EditAgent", { agentId: agent.id }),
+        },
+        { icon: "ellipsis-horizontal", label: t("common.moreActions"), onPress: openMenu },
+      ]}
+      footer={footer}
+      onRefresh={read.refetch}
+    >
+      <StaleNotice read={read} />
+      <Profile agent={agent} />
+      {unreached && invitation}
+      <Documents seen={seen} verdicts={verdicts} />
+      <Groups agent={live} />
+      {!unreached && invitation}
+      <History agentId={agent.id} />
+    </Screen>
+  )
+}

@@ -1,0 +1,53 @@
+import type { Gap } from "@field-agency/core"
+import type { ReactElement } from "react"
+
+import { Banner, Button, Row, Text } from "@/components"
+import { t } from "@/i18n"
+
+import { describeGaps } from "./gaps"
+import type { SeenAgent } from "./useSeenAgent"
+
+interface DecisionBarProps {
+  gaps: Gap[]
+  disabled?: boolean
+  approving?: boolean
+  onApprove(): void
+  onReject(): void
+}
+
+/** Reject and Approve, under what keeps Approve disabled. */
+export function DecisionBar(props: DecisionBarProps): ReactElement {
+  const { gaps, disabled, approving, onApprove, onReject } = props
+  return (
+    <>
+      {gaps.length > 0 && (
+        <Text role="status" preset="caption" tone="secondary">
+          {describeGaps(gaps, 3)}
+        </Text>
+      )}
+      <Row>
+        <Button label={t("agent.reject.action")} disabled={disabled} onPress={onReject} />
+        <Button
+          preset="primary"
+          fill
+          icon="checkmark"
+          label={t("agent.approve")}
+          disabled={disabled || gaps.length > 0}
+          loading={approving}
+          onPress={onApprove}
+        />
+      </Row>
+    </>
+  )
+}
+
+/** Takes the place of the decision while there are documents that the manager has not seen. */
+export function UnseenNotice({ seen: { unseen, see } }: { seen: SeenAgent }): ReactElement {
+  const labels = unseen.map(({ label }) => label).join(", ")
+  return (
+    <>
+      <Banner title={t("agent.changed.title")} message={t("agent.changed.message", { labels })} />
+      <Button preset="primary" label={t("agent.changed.show")} onPress={see} />
+    </>
+  )
+}

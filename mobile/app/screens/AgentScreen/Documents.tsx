@@ -1,0 +1,139 @@
+import { type AgentDocument, api, LIMITS, nextStanding, submissionGaps } from "@field-agency/core"
+import { type ReactElement, useState } from "react"
+
+import { Button, Column, ListRow, Section, Text, useDialogs, useToast } from "@/components"
+import { useRead, useWrite } from "@/hooks"
+import { t } from "@/i18n"
+import { useAppNavigation } from "@/navigators"
+import { formatDay } from "@/utils/format"
+
+import { AddDocumentDialog } from "./AddDocumentDialog"
+import { DocumentFlags } from "./DocumentFlags"
+import { currentDocuments, type SeenAgent } from "./useSeenAgent"
+import type { Verdicts } from "./useVerdicts"
+
+export function Documents(props: { seen: SeenAgent; verdicts: Verdicts }): ReactElement {
+  const { seen, verdicts } = props
+  const { agent } = seen
+  const navigation = useAppNavigation()
+  const dialogs = useDialogs()
+  const toast = useToast()
+  const [adding, setAdding] = useState<{ kind?: string }>()
+  const [showEarlier, setShowEarlier] = useState(false)
+  const submit = useWrite(api.agents.submit, { onDone: () => toast(t("agent.submitted")) })
+  const checklist =
+    useRead(api.checklist.list, { query: { limit: LIMITS.documentKinds } }).data?.items ?? []
+
+  const current = currentDocuments(agent)
+  const earlier = agent.documents.filter(({ replacedAt }) => replacedAt).reverse()
+  const absent = checklist.filter(({ kind }) => !current.some((one) => one.kind === kind))
+  const unlisted = current.filter(({ kind }) => !checklist.some((one) => one.kind === kind))
+  const editable = agent.status !== "inactive"
+  const submittable =
+    nextStanding(agent, "submit") && submissionGaps(agent.documents, checklist).length === 0
+
+  const openMenu = (document: AgentDocument): unknown =>
+    dialogs.menu({
+      title: document.label,
+      message: document.fileName,
+      actions: [
+        document.review !== "accepted" && {
+          icon: "checkmark",
+          label: t("agent.documents.accept"),
+          onPress: () => verdicts.accept(document),
+        },
+        document.review !== "sent_back" && {
+          icon: "arrow-undo-outline",
+          label: t("agent.documents.sendBack"),
+          onPress: () => verdicts.sendBack(document),
+        },
+        {
+          icon: "cloud-upload-outline",
+          label: t("agent.documents.replace"),
+          onPress: () => setAdding({ kind: document.kind }),
+        },
+      ],
+    })
+
+  function rowOf(document: AgentDocument): ReactElement {
+    const { id, fileKey, label, replacedAt, uploadedAt } = document
+    const title = replacedAt
+      ? t("agent.documents.version", { label, day: formatDay(uploadedAt) })
+      : label
+    const menu = {
+      icon: "ellipsis-horizontal",
+      label: t("agent.documents.actions", { label }),
+      onPress: () => openMenu(document),
+    } as const
+    return (
+      <ListRow
+        key={id}
+        flush
+        icon={replacedAt ? "time-outline" : "document-text-outline"}
+        title={title}
+        onPress={() => navigation.navigate("File", { fileKey, title })}
+        action={editable && !replacedAt ? menu : undefined}
+      >
+        <DocumentFlags document={document} />
+      </ListRow>
+    )
+  }
+
+  return (
+    <Section
+      title={t("agent.documents.title")}
+      action={
+        editable && {
+          icon: "add",
+          label: t("agent.documents.add"),
+          spokenLabel: t("agent.documents.addTitle"),
+          onPress: () => setAdding({ kind: absent[0]?.kind }),
+        }
+      }
+    >
+      {current.length + absent.length === 0 && <Text tone="dim">{t("agent.documents.none")}</Text>}
+      <Column gap="none">
+        {current.map(rowOf)}
+        {absent.map(({ kind, label, required }) => (
+          <ListRow
+            key={kind}
+            flush
+            icon="add-circle-outline"
+            title={label}
+            subtitle={t(required ? "agent.documents.missing" : "agent.documents.optional")}
+            onPress={editable ? () => setAdding({ kind }) : undefined}
+          />
+        ))}
+        {showEarlier && earlier.map(rowOf)}
+      </Column>
+      {earlier.length > 0 && (
+        <Button
+          preset="quiet"
+          label={
+            showEarlier
+              ? t("agent.documents.hideEarlier")
+              : t("agent.documents.earlier", { count: earlier.length })
+          }
+          onPress={() => setShowEarlier(!showEarlier)}
+        />
+      )}
+      {submittable && (
+        <Button
+          compact
+          label={t("agent.submit")}
+          loading={submit.pending}
+          onPress={() => submit.run({ params: { id: agent.id }, body: { version: agent.version } })}
+        />
+      )}
+      {adding && (
+        <AddDocumentDialog
+          agent={agent}
+          choices={[...checklist, ...unlisted.map((one) => ({ ...one, expires: !!one.expiry }))]}
+          initialKind={adding.kind}
+          onAdded={seen.see}
+          onClose={() => setAdding(undefined)}
+        />
+      )}
+    </Section>
+  )
+}

@@ -1,0 +1,45 @@
+import { api, CalendarDay } from "@field-agency/core"
+import type { ReactElement } from "react"
+
+import { Button, Column, Loaded, Section, Text } from "@/components"
+import { usePages } from "@/hooks"
+import { t } from "@/i18n"
+import { formatDay, formatMoment } from "@/utils/format"
+
+const PAGE = 10
+
+const noteOf = (note: string): string =>
+  CalendarDay.safeParse(note).success ? t("agent.history.due", { day: formatDay(note) }) : note
+
+export function History({ agentId }: { agentId: string }): ReactElement {
+  const history = usePages(api.agents.history, { params: { id: agentId }, query: { limit: PAGE } })
+  return (
+    <Section title={t("agent.history.title")} gap="sm">
+      <Loaded read={history}>
+        {(entries) =>
+          entries.map(({ id, action, subject, note, actor, at }) => (
+            <Column key={id} gap="none" accessible>
+              <Text>{t(`agent.history.${action}`, { subject: subject ?? "" })}</Text>
+              {!!note && (
+                <Text preset="caption" tone="secondary">
+                  {noteOf(note)}
+                </Text>
+              )}
+              <Text preset="caption" tone="dim">
+                {t("agent.history.by", { name: actor.name, moment: formatMoment(at) })}
+              </Text>
+            </Column>
+          ))
+        }
+      </Loaded>
+      {history.hasMore && (
+        <Button
+          preset="quiet"
+          label={t("agent.history.more")}
+          loading={history.loadingMore}
+          onPress={history.loadMore}
+        />
+      )}
+    </Section>
+  )
+}

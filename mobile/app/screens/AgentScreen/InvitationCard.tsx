@@ -1,0 +1,103 @@
+import { type Agent, api, type Invitation } from "@field-agency/core"
+import type { ReactElement } from "react"
+
+import { Button, Card, Column, Icon, type IconName, Row, Text, useDialogs } from "@/components"
+import { useMailsNothing, useWrite } from "@/hooks"
+import { t } from "@/i18n"
+import { formatAge, formatDay } from "@/utils/format"
+
+import { useInvitationLink } from "./useInvitationLink"
+
+export const INVITATION_ICONS: Record<Invitation["state"], IconName> = {
+  none: "ellipse-outline",
+  queued: "paper-plane-outline",
+  sent: "mail-outline",
+  not_mailed: "warning-outline",
+  failed: "warning-outline",
+  link_only: "link-outline",
+  opened: "mail-open-outline",
+  expired: "time-outline",
+  revoked: "ban-outline",
+}
+
+/** What became of an agent's invitation, and every way to get a link to them. */
+export function InvitationCard({ agent }: { agent: Agent }): ReactElement {
+  const { id, name, email, invitation } = agent
+  const dialogs = useDialogs()
+  const mailsNothing = useMailsNothing()
+  const link = useInvitationLink(agent)
+  const resend = useWrite(api.invitations.sendMany)
+  const revoke = useWrite(api.invitations.revoke)
+  const state = mailsNothing && invitation.state === "queued" ? "not_mailed" : invitation.state
+  const unsent = state === "none" || state === "revoked"
+  const { at, expiresAt } = invitation
+
+  async function confirmRevoke(): Promise<void> {
+    const confirmed = await dialogs.confirm({
+      title: t("invitations.revoke.title"),
+      message: t("invitations.revoke.message", { name }),
+      confirm: t("invitations.revoke.action"),
+      destructive: true,
+    })
+    if (confirmed) await revoke.run({ params: { id } })
+  }
+
+  return (
+    <Card>
+      <Row gap="sm" align="flex-start">
+        <Icon name={INVITATION_ICONS[state]} tone={state === "failed" ? "danger" : "secondary"} />
+        <Column gap="xxs" fill role="status">
+          <Text preset="strong">{t(`invitations.state.${state}`)}</Text>
+          <Text preset="caption" tone="secondary">
+            {t(`invitations.detail.${state}`, { email, age: at ? formatAge(at) : "" })}
+            {expiresAt &&
+              (state === "sent" || state === "link_only") &&
+              ` ${t("invitations.until", { day: formatDay(expiresAt) })}`}
+          </Text>
+        </Column>
+      </Row>
+      {link.stranded && !unsent && (
+        <Column gap="xxs" role="alert">
+          <Text preset="caption" tone="danger">
+            {t("invitations.byHand")}
+          </Text>
+          <Text selectable>{link.stranded}</Text>
+        </Column>
+      )}
+      <Row>
+        {(["share", "copy"] as const).map((way) => (
+          <Button
+            key={way}
+            compact
+            fill
+            label={t(`invitations.${way}`)}
+            disabled={link.pending}
+            onPress={link[way]}
+          />
+        ))}
+      </Row>
+      {!(mailsNothing && unsent) && (
+        <Row>
+          {!mailsNothing && (
+            <Button
+              preset="quiet"
+              fill
+              label={t(unsent ? "invitations.send" : "invitations.resend")}
+              loading={resend.pending}
+              onPress={() => resend.run({ body: { agentIds: [id] } })}
+            />
+          )}
+          {!unsent && (
+            <Button
+              preset="quiet"
+              fill
+              label={t("invitations.revoke.action")}
+              loading={revoke.pending}
+              onPress={confirmRevoke}
+            />
+          )}
+        </Row>
+      )}
+    </Card>
+  )
+}

@@ -1,0 +1,56 @@
+import type { AgentDetail } from "@field-agency/core"
+import type { ReactElement } from "react"
+
+import { Banner, Column, ListRow, Row, Text } from "@/components"
+import { useHandOver } from "@/hooks"
+import { t } from "@/i18n"
+import { AgentStatusLabel } from "@/screens/AgentsScreen/AgentRow"
+import { useServices } from "@/services"
+import { formatDay } from "@/utils/format"
+
+import { describeGaps } from "./gaps"
+
+function Readiness({ agent }: { agent: AgentDetail }): ReactElement {
+  const { status, readinessGaps, rejectReason } = agent
+  const ready = readinessGaps.length === 0
+  return (
+    <Banner
+      icon={ready ? "shield-checkmark-outline" : "hourglass-outline"}
+      title={t(ready ? "agent.ready" : "agent.notReady")}
+      message={
+        status === "active" && !ready
+          ? describeGaps(readinessGaps)
+          : t(`agent.standing.${status}`, { reason: rejectReason ?? "" })
+      }
+    />
+  )
+}
+
+export function Profile({ agent }: { agent: AgentDetail }): ReactElement {
+  const { name, email, phone, status, createdAt, approvedAt } = agent
+  const { sharing } = useServices()
+  const handOver = useHandOver()
+  const open = (url: string) => () => handOver.run(() => sharing.open(url))
+  return (
+    <Column gap="sm">
+      <Column gap="xxs">
+        <Text role="heading" aria-level={2} preset="heading" selectable>
+          {name}
+        </Text>
+        <Row wrap gap="sm">
+          <AgentStatusLabel status={status} />
+          <Text preset="caption" tone="dim">
+            {approvedAt
+              ? t("agent.approvedOn", { day: formatDay(approvedAt) })
+              : t("agent.added", { day: formatDay(createdAt) })}
+          </Text>
+        </Row>
+      </Column>
+      <Readiness agent={agent} />
+      <Column gap="none">
+        <ListRow flush icon="call-outline" title={phone} onPress={open(`tel:${phone}`)} />
+        <ListRow flush icon="mail-outline" title={email} onPress={open(`mailto:${email}`)} />
+      </Column>
+    </Column>
+  )
+}

@@ -1,0 +1,55 @@
+import { type Agent, api, type InvitationLink } from "@field-agency/core"
+import { useState } from "react"
+
+import { useToast } from "@/components"
+import { useMe, useWrite } from "@/hooks"
+import { t } from "@/i18n"
+import { useServices } from "@/services"
+import { formatDay } from "@/utils/format"
+
+export interface LinkActions {
+  share(): void
+  copy(): void
+  /** A link that could not be handed over, to be shown for copying by hand. */
+  stranded: string | undefined
+  pending: boolean
+}
+
+/** Makes an invitation link and passes it on. The server keeps no link, so each is a new one. */
+export function useInvitationLink({ id, name }: Pick<Agent, "id" | "name">): LinkActions {
+  const { agency } = useMe()
+  const { sharing } = useServices()
+  const toast = useToast()
+  const create = useWrite(api.invitations.create)
+  // Safari allows sharing and copying only straight after a tap, so the second try makes no request.
+  const [stranded, setStranded] = useState<InvitationLink>()
+
+  async function handOver(act: (link: InvitationLink) => Promise<void>): Promise<void> {
+    let link = stranded
+    if (!link) {
+      const made = await create.run({ params: { id }, body: { send: false } })
+      if (!made.ok) return
+      link = made.data
+    }
+    await act(link).then(
+      () => setStranded(undefined),
+      () => setStranded(link),
+    )
+  }
+
+  return {
+    stranded: stranded?.url,
+    pending: create.pending,
+    copy: () =>
+      handOver(async ({ url }) => {
+        await sharing.copy(url)
+        toast(t("invitations.copied"))
+      }),
+    share: () =>
+      handOver(async ({ url, expiresAt }) => {
+        const words = { name, url, agency: agency.name, day: formatDay(expiresAt) }
+        const outcome = await sharing.share(t("invitations.message", words))
+        if (outcome === "copied") toast(t("invitations.messageCopied"))
+      }),
+  }
+}

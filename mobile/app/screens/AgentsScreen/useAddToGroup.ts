@@ -1,0 +1,41 @@
+import { api, type Audience, type Group, LIMITS, NewGroup } from "@field-agency/core"
+
+import { type MenuAction, useDialogs, useToast } from "@/components"
+import { useRead, useWrite } from "@/hooks"
+import { t } from "@/i18n"
+
+/** Asks which group, new or existing, and adds the agents to it. `except` are not offered. */
+export function useAddToGroup(onDone?: () => void): (add: Audience, except?: string[]) => void {
+  const dialogs = useDialogs()
+  const toast = useToast()
+  const groups = useRead(api.groups.list, { query: { limit: LIMITS.largestPage } }).data?.items
+  function added({ name, agentCount }: Group): void {
+    toast(t("groups.nowHolds", { name, count: agentCount }))
+    onDone?.()
+  }
+  const create = useWrite(api.groups.create, { quiet: true, onDone: added })
+  const update = useWrite(api.groups.update, { onDone: added })
+
+  return (add, except = []) => {
+    const askName = (): unknown =>
+      dialogs.ask({
+        title: t("groups.create"),
+        label: t("groups.name"),
+        schema: NewGroup.shape.name,
+        confirm: t("common.create"),
+        save: (name) => create.run({ body: { name, add } }),
+      })
+    const existing = (groups ?? [])
+      .filter(({ id }) => !except.includes(id))
+      .map(({ id, name }): MenuAction => ({
+        icon: "albums-outline",
+        label: name,
+        onPress: () => update.run({ params: { id }, body: { add } }),
+      }))
+    if (existing.length === 0) return askName()
+    return dialogs.menu({
+      title: t("agent.groups.addTitle"),
+      actions: [{ icon: "add", label: t("groups.create"), onPress: askName }, ...existing],
+    })
+  }
+}
