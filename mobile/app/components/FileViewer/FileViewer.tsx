@@ -1,4 +1,5 @@
 import type { SignedFile } from "@field-agency/core"
+import { useQueryClient } from "@tanstack/react-query"
 import { type ComponentType, type ReactElement, useEffect, useState } from "react"
 
 import { useHandOver } from "@/hooks/useDownload"
@@ -9,6 +10,7 @@ import { CallError, type Failure } from "@/services/api"
 
 import { EmptyState } from "../EmptyState"
 import { Awaiting } from "../Loaded"
+import { ahead } from "./ahead"
 import { FileFailure } from "./FileFailure"
 import { OpenFile } from "./OpenFile"
 import { useSigner, viewKindOf } from "./signedFiles"
@@ -32,6 +34,7 @@ export function FileViewer(props: FileViewerProps): ReactElement {
 function Attempt(props: FileViewerProps & { fresh: boolean; onRetry(): void }): ReactElement {
   const { fileKey, fresh, onExpand, onRetry } = props
   const { files } = useServices()
+  const cache = useQueryClient()
   const sign = useSigner()
   const online = useOnline()
   const handOver = useHandOver()
@@ -39,15 +42,19 @@ function Attempt(props: FileViewerProps & { fresh: boolean; onRetry(): void }): 
   const [failure, setFailure] = useState<Failure | null>(null)
 
   useEffect(() => {
-    sign(fileKey, { fresh })
-      .then(async (file) => {
-        const kind = viewKindOf(file)
-        setFound({ file, View: kind && (await loadView(kind)) })
-      })
-      .catch((error) =>
-        setFailure(error instanceof CallError ? error.failure : { kind: "unreachable" }),
-      )
-  }, [sign, fileKey, fresh])
+    const shown = new AbortController()
+    async function find(): Promise<void> {
+      const file = await sign(fileKey, { fresh })
+      const kind = viewKindOf(file)
+      const View = kind && (await loadView(kind))
+      const url = (await ahead.addressOf(cache, fileKey, shown.signal)) ?? file.url
+      if (!shown.signal.aborted) setFound({ file: { ...file, url }, View })
+    }
+    find().catch((error) =>
+      setFailure(error instanceof CallError ? error.failure : { kind: "unreachable" }),
+    )
+    return () => shown.abort()
+  }, [sign, cache, fileKey, fresh])
 
   const openWith = {
     icon: "open-outline",

@@ -1,17 +1,18 @@
-import { api, FILE_TYPES, fileKindOf, PERIODS, type SignedFile } from "@field-agency/core"
+import { api, FILE_TYPES, fileKindOf, MB, PERIODS, type SignedFile } from "@field-agency/core"
 import { useQueryClient } from "@tanstack/react-query"
-import { Image } from "expo-image"
 import { useCallback } from "react"
 
 import { useServices } from "@/services"
 import { dataOrThrow } from "@/services/api"
 import { keyOf } from "@/services/cache/keys"
 
+import { ahead } from "./ahead"
 import type { ViewKind } from "./types"
 import { loadView } from "./views"
 
 /** An address is handed out for half its life, so that whoever gets it has time to use it. */
 const REUSE_MS = (PERIODS.signedUrlMinutes / 2) * 60_000
+const MOST_BYTES_AHEAD = 10 * MB
 
 export function viewKindOf({ mimeType }: SignedFile): ViewKind | undefined {
   const kind = fileKindOf(mimeType)
@@ -38,22 +39,22 @@ export function useSigner(): (key: string, options?: { fresh: boolean }) => Prom
   )
 }
 
-/** Readies a file that is about to be shown: its address, its viewer and, for a photo, its pixels. */
+/** Readies a file that is about to be shown: its address, its viewer and, where it can, its bytes. */
 export function usePrefetchFile(): (fileKey: string) => Promise<void> {
   const sign = useSigner()
+  const cache = useQueryClient()
   return useCallback(
     async (fileKey) => {
       try {
         const file = await sign(fileKey)
         const kind = viewKindOf(file)
-        await Promise.all([
-          kind && loadView(kind),
-          kind === "photo" && Image.prefetch(file.url, "memory"),
-        ])
+        if (!kind) return
+        const isSmall = kind !== "video" && file.sizeBytes <= MOST_BYTES_AHEAD
+        await Promise.all([loadView(kind), isSmall && ahead.load(cache, fileKey, file)])
       } catch {
         // The viewer tries again, and reports it, if the file is ever shown.
       }
     },
-    [sign],
+    [sign, cache],
   )
 }

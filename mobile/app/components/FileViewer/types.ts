@@ -1,3 +1,5 @@
+import type { SignedFile } from "@field-agency/core"
+import type { QueryClient } from "@tanstack/react-query"
 import type { DOMProps } from "expo/dom"
 import type { ComponentType } from "react"
 
@@ -22,3 +24,10 @@ export interface FileViewProps {
 }
 
 export type LoadView = (kind: ViewKind) => Promise<ComponentType<FileViewProps>>
+
+/** Holds a file's bytes in memory before it is shown. The server lets no cache keep a document. */
+export interface Ahead {
+  load(cache: QueryClient, fileKey: string, file: SignedFile): Promise<unknown>
+  /** An address for what `load` holds, if the signed one would not find it. It ends with `signal`. */
+  addressOf(cache: QueryClient, fileKey: string, signal: AbortSignal): Promise<string | undefined>
+}

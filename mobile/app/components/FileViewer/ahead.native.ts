@@ -1,0 +1,11 @@
+import { fileKindOf } from "@field-agency/core"
+import { Image } from "expo-image"
+
+import type { Ahead } from "./types"
+
+/** Photos only: the WebView that draws a PDF shares no memory with the app. */
+export const ahead: Ahead = {
+  load: async (_cache, _fileKey, { mimeType, url }) =>
+    fileKindOf(mimeType) === "photo" && Image.prefetch(url, "memory"),
+  addressOf: async () => undefined,
+}
