@@ -32,6 +32,7 @@ jest.mock("@react-native-community/datetimepicker", () => ({
   default: "DateTimePicker",
   DateTimePickerAndroid: { open: jest.fn() },
 }))
+jest.mock("expo/src/dom/base", () => ({ getBaseURL: () => "www.bundle" }))
 jest.mock("expo-crypto", () => ({ randomUUID: () => require("node:crypto").randomUUID() }))
 jest.mock("expo-font", () => ({ useFonts: () => [true, null], isLoaded: () => true }))
 jest.mock("expo-video", () => ({ useVideoPlayer: jest.fn(), VideoView: "VideoView" }))

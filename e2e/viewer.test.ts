@@ -1,0 +1,114 @@
+import { rm } from "node:fs/promises"
+import { join } from "node:path"
+
+import { button, openAs, tap, text } from "./support/app"
+import { bandedPdf, expectInk, recordVideo, scannedPdf, wordLink } from "./support/documents"
+import { expect, photo, test } from "./support/test"
+
+async function store(manager, name, bytes) {
+  const file = new File([bytes], name)
+  return (await manager.files.upload({ file, purpose: "document" })).fileKey
+}
+
+const show = async (page, manager, name, bytes) =>
+  openAs(page, manager, `files/${await store(manager, name, bytes)}`)
+
+const widthOf = (locator) => async () => Math.round((await locator.boundingBox()).width)
+
+test("both pages of a PDF are drawn, and can be zoomed and turned", async ({ page, manager }) => {
+  await show(page, manager, "id.pdf", bandedPdf(2))
+  await expect(text(page, "2 pages")).toBeVisible()
+  await expectInk(page, "1 / 2", 0.1)
+  await expectInk(page, "2 / 2", 0.2)
+
+  const first = page.getByRole("img", { name: "1 / 2" })
+  await tap(page, "Zoom in")
+  await expect.poll(widthOf(first)).toBe(585)
+  await tap(page, "Rotate")
+  await expect.poll(async () => (await first.boundingBox()).height).toBeLessThan(585)
+  await expectInk(page, "1 / 2", 0.1)
+})
+
+test("scans in CCITT, JBIG2 and JPEG 2000 are drawn", async ({ page, manager }) => {
+  await show(page, manager, "scan.pdf", scannedPdf())
+  for (const label of ["1 / 3", "2 / 3", "3 / 3"]) {
+    await page.getByRole("img", { name: label }).scrollIntoViewIfNeeded()
+    await expectInk(page, label, 0.5)
+  }
+})
+
+test("only the pages near the screen hold pixels", async ({ page, manager }) => {
+  await show(page, manager, "manual.pdf", bandedPdf(200))
+  await expectInk(page, "1 / 200", 0.1)
+  await page.getByRole("img", { name: "200 / 200" }).scrollIntoViewIfNeeded()
+  await expectInk(page, "200 / 200", 1)
+  await expect.poll(() => page.locator("canvas").count()).toBeLessThan(6)
+})
+
+test("a photo zooms and turns, without pdf.js or a saved address", async ({ page, manager }) => {
+  const asked = []
+  page.on("request", (request) => asked.push(request.url()))
+  await show(page, manager, "id.jpg", await photo().jpeg().toBuffer())
+  const image = page.getByRole("img", { name: "id.jpg" })
+  await expect.poll(async () => Math.round((await image.boundingBox()).height)).toBe(244)
+
+  await page.mouse.dblclick(195, 400, { delay: 30 })
+  await expect.poll(widthOf(image)).toBe(975)
+  await tap(page, "Zoom out")
+  await expect.poll(widthOf(image)).toBe(650)
+  await tap(page, "Rotate")
+  await expect.poll(async () => Math.round((await image.boundingBox()).height)).toBe(1040)
+
+  expect(asked.join()).not.toContain("PdfPages")
+  expect(await page.evaluate(() => JSON.stringify(localStorage))).not.toContain("grant=")
+})
+
+test("a video plays", async ({ page, manager }) => {
+  await show(page, manager, "demo.mp4", await recordVideo(page))
+  const video = page.locator("video")
+  await video.evaluate((player) => player.play())
+  await expect.poll(() => video.evaluate((player) => player.currentTime)).toBeGreaterThan(0)
+})
+
+test("a Word file shows in a sandbox, and its links lead nowhere", async ({ page, manager }) => {
+  await show(page, manager, "terms.docx", await wordLink("Read this", "javascript:alert(1)"))
+  const frame = page.getByTitle("terms.docx")
+  await expect(frame.contentFrame().getByText("Read this")).toBeVisible()
+  await expect(frame.contentFrame().locator("[href]")).toHaveCount(0)
+  await expect(frame).toHaveAttribute("sandbox", "allow-same-origin")
+})
+
+test("a deleted file is unavailable", async ({ page, manager }) => {
+  const key = await store(manager, "id.pdf", bandedPdf(1))
+  await manager.files.remove({ key })
+  await openAs(page, manager, `files/${key}`)
+  await expect(text(page, "File unavailable")).toBeVisible()
+})
+
+test("so is a PDF or a photo whose bytes are lost", async ({ page, manager, server }) => {
+  await openAs(page, manager)
+  for (const bytes of [bandedPdf(1), await photo().png().toBuffer()]) {
+    const key = await store(manager, "id", bytes)
+    await rm(join(server.dataDir, "files", key))
+    await page.goto(`/app/files/${key}`)
+    await expect(text(page, "File unavailable")).toBeVisible()
+  }
+})
+
+test("a damaged PDF says so, and offers another app", async ({ page, manager }) => {
+  await show(page, manager, "id.pdf", bandedPdf(1).subarray(0, 40))
+  await expect(text(page, "Cannot show this file")).toBeVisible()
+  await expect(button(page, "Open with…")).toBeVisible()
+})
+
+for (const [part, address] of [
+  ["file", /\/content\?/],
+  ["viewer", /PdfPages/],
+]) {
+  test(`when the ${part} does not arrive, trying again works`, async ({ page, manager }) => {
+    await page.route(address, (route) => route.abort(), { times: 1 })
+    await show(page, manager, "id.pdf", bandedPdf(1))
+    await tap(page, "Try again")
+    await expectInk(page, "1 / 1", 0.1)
+  })
+}
