@@ -5,7 +5,14 @@ import "react-native-gesture-handler/jestSetup"
 
 configure({ asyncUtilTimeout: 20_000 })
 
-const WebSocket = require(path.join(path.dirname(require.resolve("ws/package.json")), "index.js"))
+const NodeSocket = require(path.join(path.dirname(require.resolve("ws/package.json")), "index.js"))
+// Unlike a phone's, it throws an error that nobody listens for, as on closing while it connects.
+class WebSocket extends NodeSocket {
+  constructor(...args) {
+    super(...args)
+    this.on("error", () => {})
+  }
+}
 Object.assign(globalThis, globalThis.nodeNetwork, { WebSocket })
 
 // Hermes has none.
