@@ -1,8 +1,9 @@
-import { api } from "@field-agency/core"
+import { api, LIMITS } from "@field-agency/core"
 import sql from "sql-template-tag"
 
 import type { Act } from "../act"
 import { checkVersion } from "../database/records"
+import { readSmallFile } from "../files/multipart"
 import type { Router } from "../http/router"
 import { assignmentsWhere } from "./assignment-queries"
 import { createProgram, deleteProgram, editProgram, moveProgram, previewEdit } from "./editing"
@@ -16,6 +17,7 @@ import {
   type HeldProgram,
 } from "./queries"
 import { remind } from "./reminders"
+import { readWordOutline } from "./word"
 
 async function holdVersion(act: Act, id: string, version?: number): Promise<HeldProgram> {
   const program = await holdProgram(act, id, "to edit")
@@ -30,6 +32,10 @@ export function servePrograms(router: Router): void {
 
   router.serve(api.programs.create, async (act, { body }) =>
     readProgram(act, await createProgram(act, body)),
+  )
+
+  router.serveDirectly(api.programs.readOutline, async ({ request }) =>
+    readWordOutline(router.services, await readSmallFile(request, LIMITS.documentBytes)),
   )
 
   router.serve(api.programs.previewEdit, async (act, { params, body }) =>

@@ -1,0 +1,30 @@
+import { Problem, type Outline, type ProblemBody } from "@field-agency/core"
+import { fileTypeFromBuffer } from "file-type"
+
+import type { Services } from "../services"
+
+export type WordResult = { outline: Outline } | { refusal: ProblemBody }
+
+export const notWord = (): Problem =>
+  new Problem(
+    "unsupported_type",
+    "That is not a Word file (.docx), or it is damaged. Choose another, or paste its text.",
+  )
+
+export async function readWordOutline({ runWorker }: Services, bytes: Buffer): Promise<Outline> {
+  if (bytes.toString("latin1", 0, 2) !== "PK") {
+    if ((await fileTypeFromBuffer(bytes).catch(() => undefined))?.ext !== "cfb") throw notWord()
+    throw new Problem(
+      "unsupported_type",
+      "That is an old Word file (.doc), or one with a password. Save it as .docx with no password, and try again.",
+    )
+  }
+  const result = await runWorker<WordResult>("word", bytes).catch(
+    (error: NodeJS.ErrnoException) => {
+      if (error.code !== "ERR_WORKER_OUT_OF_MEMORY" && error.name !== "AbortError") throw error
+      throw new Problem("too_large", "That document is too large to read. Split it first.")
+    },
+  )
+  if ("refusal" in result) throw new Problem(result.refusal.code, result.refusal.detail)
+  return result.outline
+}
