@@ -15,6 +15,7 @@ import {
 import { holdAssignment, markModule, unmarkModule } from "./marking"
 import { moduleOf } from "./queries"
 import { readTrainingRecord } from "./training-record"
+import { RECORD_POLICY, trainingRecordPage } from "./training-record-page"
 
 const STATUS_WORDS = { assigned: "Not started", in_progress: "In progress", completed: "Completed" }
 const HEADINGS = [
@@ -81,4 +82,9 @@ export function serveAssignments(router: Router): void {
   })
 
   router.serve(api.trainingRecord.get, (act, { params }) => readTrainingRecord(act, params.id))
+
+  router.serve(api.trainingRecord.page, async (act, { params, reply }) => {
+    reply.header("content-security-policy", RECORD_POLICY)
+    return trainingRecordPage(await readTrainingRecord(act, params.id), act.now)
+  })
 }
