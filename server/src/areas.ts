@@ -1,6 +1,7 @@
 import { serveAgency } from "./accounts/agency-routes"
 import { serveMembers } from "./accounts/member-routes"
 import { serveSignIn } from "./accounts/sign-in-routes"
+import { serveAgentPage } from "./agent-page/routes"
 import { serveChecklist } from "./agents/checklist"
 import { serveRosterFiles } from "./agents/import/routes"
 import { serveAgents } from "./agents/routes"
@@ -29,6 +30,7 @@ export const AREAS: ((router: Router) => void | Promise<void>)[] = [
   serveFolders,
   serveToolkit,
   serveCompanion,
+  serveAgentPage,
   serveDashboard,
   serveSocket,
 ]

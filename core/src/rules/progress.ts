@@ -20,3 +20,13 @@ export function nextModule<Module extends { id: string }>(
   const done = new Set(completedModuleIds)
   return modules.find(({ id }) => !done.has(id))
 }
+
+/** In a program taken in order, a module stays shut until those before it are done. */
+export function isLocked(
+  { sequential, modules }: { sequential: boolean; modules: { id: string }[] },
+  completedModuleIds: string[],
+  moduleId: string,
+): boolean {
+  if (!sequential || completedModuleIds.includes(moduleId)) return false
+  return nextModule(modules, completedModuleIds)?.id !== moduleId
+}

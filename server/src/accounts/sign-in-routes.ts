@@ -6,10 +6,11 @@ import type { Router } from "../http/router"
 import { sendSignInLink, signInByLink } from "./links"
 import { Passwords } from "./passwords"
 import { describeAccount } from "./queries"
+import { endToken } from "./tokens"
 
 export function serveSignIn(router: Router): void {
   const { services } = router
-  const { database, clock, live } = services
+  const { database, clock } = services
   const passwords = new Passwords(services)
 
   router.serveDirectly(api.auth.register, ({ body }) =>
@@ -27,12 +28,7 @@ export function serveSignIn(router: Router): void {
     signInByLink(services, body.code, bearerToken(request)),
   )
 
-  router.serveDirectly(api.auth.logout, async ({ caller }) => {
-    await database.asOwner((tx) =>
-      tx.run(sql`delete from private.tokens where hash = ${caller.tokenHash}`),
-    )
-    live.recheck(caller.actor.id)
-  })
+  router.serveDirectly(api.auth.logout, ({ caller }) => endToken(services, caller.tokenHash))
 
   router.serveDirectly(api.me.get, ({ caller }) =>
     database.asOwner((tx) => describeAccount(tx, caller.actor.id, clock())),

@@ -32,6 +32,15 @@ export async function issueToken(
   return secret
 }
 
+export async function endToken({ database, live }: Services, tokenHash: Buffer): Promise<void> {
+  const ended = await database.asOwner((tx) =>
+    tx.find<{ holder: string }>(
+      sql`delete from private.tokens where hash = ${tokenHash} returning coalesce(account_id, agent_id) as holder`,
+    ),
+  )
+  if (ended) live.recheck(ended.holder)
+}
+
 /** Read afresh for every request, so that removal and deactivation take effect at once. */
 export async function findCaller(
   { database, clock }: Services,

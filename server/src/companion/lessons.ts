@@ -1,8 +1,16 @@
-import type { Lesson, Module, OwnAssignment, Page, PageQuery } from "@field-agency/core"
+import {
+  Problem,
+  type Assignment,
+  type Lesson,
+  type Module,
+  type OwnAssignment,
+  type Page,
+  type PageQuery,
+} from "@field-agency/core"
 import sql from "sql-template-tag"
 
 import type { Act } from "../act"
-import { listAssignments } from "../programs/assignment-queries"
+import { assignmentColumns, listAssignments, WITH_PROGRAM } from "../programs/assignment-queries"
 
 /** The right answers never leave the server for an agent. */
 export const toLesson = ({ quiz, ...module }: Module): Lesson => ({
@@ -17,6 +25,14 @@ export const toLesson = ({ quiz, ...module }: Module): Lesson => ({
     })),
   },
 })
+
+export async function readOwnAssignment(act: Act, id: string): Promise<OwnAssignment> {
+  const found = await act.find<Assignment & { sequential: boolean; modules: Module[] }>(sql`
+    select ${assignmentColumns(act)}, p.sequential, p.modules from assignments s ${WITH_PROGRAM}
+    where s.id = ${id} and s.agent_id = ${act.actor.id}`)
+  if (!found) throw new Problem("not_found")
+  return { ...found, modules: found.modules.map(toLesson) }
+}
 
 export async function listOwnAssignments(act: Act, query: PageQuery): Promise<Page<OwnAssignment>> {
   const page = await listAssignments<{ sequential: boolean; modules: Module[] }>(

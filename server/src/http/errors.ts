@@ -1,4 +1,4 @@
-import { LIMITS, MB, Problem } from "@field-agency/core"
+import { LIMITS, MB, Problem, type ProblemBody } from "@field-agency/core"
 import type { FastifyError, FastifyReply, FastifyRequest } from "fastify"
 
 import { problemOfConstraint } from "../database/constraints"
@@ -15,16 +15,27 @@ export function toProblem(error: unknown): Problem {
   return problemOfConstraint(error) ?? new Problem("internal")
 }
 
+/** Logs our own faults and sets the status, whatever form the answer then takes. */
+export function beginRefusal(
+  error: unknown,
+  request: FastifyRequest,
+  reply: FastifyReply,
+): ProblemBody {
+  const { body } = toProblem(error)
+  if (body.status >= 500)
+    request.log.error({ err: error, route: request.routeOptions.url }, "A request failed")
+  // A browser shows no answer until it has sent its whole upload, so the rest is read and dropped.
+  request.raw.unpipe().resume()
+  reply.code(body.status)
+  return body
+}
+
 export function sendProblem(
   error: unknown,
   request: FastifyRequest,
   reply: FastifyReply,
 ): FastifyReply {
-  const { body } = toProblem(error)
-  if (body.status >= 500)
-    request.log.error({ err: error, route: request.routeOptions.url }, "A request failed")
+  const body = beginRefusal(error, request, reply)
   if (body.status === 401) reply.header("www-authenticate", "Bearer")
-  // A browser shows no answer until it has sent its whole upload, so the rest is read and dropped.
-  request.raw.unpipe().resume()
-  return reply.code(body.status).type("application/problem+json").send(body)
+  return reply.type("application/problem+json").send(body)
 }

@@ -38,7 +38,7 @@ export function parse<Schema extends z.ZodType>(schema: Schema, input: unknown):
   return result.data
 }
 
-function readParams(request: FastifyRequest): Record<string, string> {
+export function readParams(request: FastifyRequest): Record<string, string> {
   const entries = Object.entries(request.params as Record<string, string>).map(([name, value]) => {
     const id = Id.safeParse(value)
     if (!id.success) throw new Problem("not_found", "There is no such record: ids are UUIDs.")

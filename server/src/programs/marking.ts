@@ -1,5 +1,6 @@
 import {
   gradeQuiz,
+  isLocked,
   nextModule,
   Problem,
   type Answers,
@@ -93,7 +94,7 @@ export async function takeModule(
   const module = moduleOf(program, moduleId)
   if (completedModuleIds.includes(moduleId)) return null
   const next = nextModule(program.modules, completedModuleIds)
-  if (program.sequential && next !== module)
+  if (isLocked(program, completedModuleIds, moduleId))
     throw new Problem(
       "wrong_state",
       `These modules are taken in order. Finish "${next?.title}" first.`,

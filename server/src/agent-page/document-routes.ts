@@ -1,0 +1,56 @@
+import { LIMITS, NewDocument, Problem } from "@field-agency/core"
+import type { MultipartFile } from "@fastify/multipart"
+
+import { submit } from "../agents/decisions"
+import { addDocument } from "../agents/documents"
+import { holdAgent } from "../agents/queries"
+import { filePart } from "../files/multipart"
+import { receiveFile } from "../files/receive"
+import { parse } from "../http/router"
+import { documentsPage } from "./documents"
+import { DOCUMENTS } from "./layout"
+import { refusalOf, type Pages } from "./pages"
+
+const Details = NewDocument.pick({ kind: true, expiresOn: true })
+
+function fieldOf({ fields }: MultipartFile, name: string): string {
+  const field = fields[name]
+  return field && "value" in field ? String(field.value) : ""
+}
+
+export function serveDocuments(pages: Pages): void {
+  pages.forAgent("GET", DOCUMENTS, ({ read }) => read(documentsPage))
+
+  pages.forAgent("POST", DOCUMENTS, async (visit) => {
+    let typed = { kind: "", expiresOn: "" }
+    try {
+      const part = await filePart(visit.request, LIMITS.videoBytes)
+      typed = { kind: fieldOf(part, "kind"), expiresOn: fieldOf(part, "expiresOn") }
+      const details = parse(Details, { ...typed, expiresOn: typed.expiresOn || null })
+      if (!part.filename) throw Problem.onField("file", "Choose a photo or a file first.")
+      const { fileKey } = await receiveFile(pages.services, visit.caller, part, "document")
+      await visit.write(async (act) =>
+        addDocument(act, await holdAgent(act, act.actor.id), { ...details, fileKey }),
+      )
+      return DOCUMENTS
+    } catch (error) {
+      const { fields = {}, message: detail } = refusalOf(error, visit)
+      const [message = detail] = Object.values(fields)
+      return visit.read((act) => documentsPage(act, { ...typed, message }))
+    }
+  })
+
+  pages.forAgent("POST", `${DOCUMENTS}/submit`, async (visit) => {
+    try {
+      await visit.write(async (act) => {
+        const agent = await holdAgent(act, act.actor.id)
+        // A second tap on a slow connection is not a mistake.
+        if (agent.status !== "documents_submitted") await submit(act, agent)
+      })
+      return DOCUMENTS
+    } catch (error) {
+      const { message } = refusalOf(error, visit)
+      return visit.read((act) => documentsPage(act, message))
+    }
+  })
+}

@@ -1,0 +1,94 @@
+import { acceptedTypes, type DocumentState, type OwnProfile } from "@field-agency/core"
+
+import type { Act } from "../act"
+import { html, type Html } from "../http/html"
+import { spellDay } from "../system/time"
+import { actionOf, DOCUMENTS } from "./layout"
+import { icon, news, note, state } from "./parts"
+
+export type Slot = OwnProfile["checklist"][number]
+
+/** An upload that was refused, with what was typed for it. */
+export interface FailedUpload {
+  kind: string
+  expiresOn: string
+  message: string
+}
+
+const ACCEPTED = [...new Set(acceptedTypes("document").map(({ mimeType }) => mimeType))].join()
+
+export const needsAgent = ({ review, expiry }: DocumentState): boolean =>
+  review === "sent_back" || expiry === "expired" || (expiry === "expiring" && review === "accepted")
+
+/** Without a slot, the agent names the document. The file is last, as the server reads in order. */
+export function uploadForm(act: Act, slot: Slot | undefined, failed?: FailedUpload): Html {
+  const kindField = slot
+    ? html`<input type="hidden" name="kind" value="${slot.kind}" />`
+    : html`<label class="field"
+        >What is it?
+        <input
+          name="kind"
+          required
+          maxlength="100"
+          placeholder="National ID"
+          value="${failed?.kind}"
+      /></label>`
+  const expiryField = html`<label class="field"
+    >Expiry date${!slot && ", if it has one"}
+    <input
+      type="date"
+      name="expiresOn"
+      min="${act.today}"
+      max="2199-12-31"
+      value="${failed?.expiresOn}"
+      ${slot && "required"}
+  /></label>`
+  return html`<form
+    id="${slot ? `kind-${slot.kind}` : "new"}"
+    class="stack"
+    method="post"
+    enctype="multipart/form-data"
+    action="${actionOf(act, DOCUMENTS)}"
+    aria-label="${slot?.label ?? "New document"}"
+  >
+    ${kindField} ${(!slot || slot.expires) && expiryField}
+    <label class="field pick"
+      >${icon("camera")}<span
+        >${slot?.document ? "Add a new photo or file" : "Add a photo or file"}</span
+      >
+      <input type="file" name="file" required accept="${ACCEPTED}"
+    /></label>
+    <p role="status"></p>
+    ${failed && news("alert", failed.message)}
+    <button class="button">Upload</button>
+  </form>`
+}
+
+function documentState({ required, document }: Slot, inQueue: boolean): Html {
+  if (!document) return state("open", required ? "Required" : "Optional")
+  const { review, expiry, expiresOn } = document
+  if (review === "sent_back") return state("alert", "Sent back")
+  const day = expiresOn && spellDay(expiresOn)
+  if (expiry === "expired") return state("alert", `Expired on ${day}`)
+  if (needsAgent(document)) return state("alert", `Expires on ${day}. Add the new one.`)
+  const until = day ? ` · expires ${day}` : ""
+  if (review === "accepted") return state("done", `Accepted${until}`)
+  return inQueue ? state("waiting", `Waiting for review${until}`) : state("done", `Added${until}`)
+}
+
+export function documentRow(act: Act, slot: Slot, inQueue: boolean, failed?: FailedUpload): Html {
+  const { label, document } = slot
+  const form = uploadForm(act, slot, failed)
+  return html`<li class="document">
+    <h2>${label}</h2>
+    ${documentState(slot, inQueue)} ${document?.reason && note("alert", document.reason)}
+    ${
+      !document || needsAgent(document) || failed
+        ? form
+        : html`<details>
+            <summary aria-label="Replace ${label}">Replace</summary>
+            ${form}
+          </details>`
+    }
+  </li>`
+}

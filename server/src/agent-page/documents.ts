@@ -1,0 +1,92 @@
+import { describeGap, nextStanding, type OwnProfile } from "@field-agency/core"
+
+import type { Act } from "../act"
+import { readOwnProfile } from "../companion/profile"
+import { html, type Content, type Html } from "../http/html"
+import { documentRow, needsAgent, uploadForm, type FailedUpload, type Slot } from "./document-row"
+import { actionOf, agentPage, DOCUMENTS } from "./layout"
+import { mainForm, news, note } from "./parts"
+
+function standing({ status, agencyName, documents, gaps }: OwnProfile): [string, string] {
+  if (status === "documents_submitted")
+    return [
+      "Waiting for review",
+      `${agencyName} has your documents. Their decision will show here.`,
+    ]
+  if (status === "rejected")
+    return ["Not approved", "You can change your documents and submit them again."]
+  if (status === "active") {
+    const renew = gaps.length > 0 || documents.some(needsAgent)
+    return [
+      "You are approved",
+      renew
+        ? "A document needs your attention. What you add goes straight to your manager."
+        : "There is nothing for you to do here.",
+    ]
+  }
+  if (documents.some(({ review }) => review === "sent_back"))
+    return ["A document was sent back", "Replace it, then submit again."]
+  return gaps.length
+    ? ["Send your documents", "Add a clear photo or a file of each, then submit."]
+    : ["Ready to submit", "Your manager sees your documents once you submit them."]
+}
+
+function submitAction(act: Act, { status, gaps, documents }: OwnProfile): Content {
+  if (!nextStanding({ status, previousStatus: null }, "submit")) return undefined
+  const label = status === "rejected" ? "Submit again" : "Submit for review"
+  if (gaps.length === 0) return mainForm(actionOf(act, `${DOCUMENTS}/submit`), label)
+  const named = gaps.filter((gap) => gap.label !== null)
+  const lacking =
+    named.length > 1
+      ? `${named.length} ${documents.length ? "more " : ""}documents are needed.`
+      : describeGap(gaps[0]!)
+  return html`<small id="lacking">${lacking}</small>
+    <button class="button main" disabled aria-describedby="lacking">${label}</button>`
+}
+
+/** The checklist, then any document that is not on it. */
+function slotsOf({ checklist, documents }: OwnProfile): Slot[] {
+  const others = documents.filter(({ kind }) => !checklist.some((entry) => entry.kind === kind))
+  return [
+    ...checklist,
+    ...others.map((document) => ({
+      kind: document.kind,
+      label: document.label,
+      required: false,
+      expires: document.expiresOn !== null,
+      document,
+    })),
+  ]
+}
+
+export async function documentsPage(act: Act, refusal?: FailedUpload | string): Promise<Html> {
+  const profile = await readOwnProfile(act)
+  const { status, rejectReason, checklist } = profile
+  const [title, words] = standing(profile)
+  const slots = slotsOf(profile)
+  const inQueue = status === "documents_submitted" || status === "active"
+
+  const failed = typeof refusal === "object" ? refusal : undefined
+  const failedSlot = slots.find(({ kind }) => kind === failed?.kind)
+  const unplaced = failedSlot ? undefined : failed
+  const general = typeof refusal === "string" ? refusal : checklist.length > 0 && unplaced?.message
+
+  const rows = slots.map((slot) =>
+    documentRow(act, slot, inQueue, slot === failedSlot ? failed : undefined),
+  )
+  const freeRow = html`<li class="document">
+    <h2>${slots.length ? "Another document" : "Your first document"}</h2>
+    ${uploadForm(act, undefined, unplaced)}
+  </li>`
+  return agentPage(act, {
+    title,
+    place: DOCUMENTS,
+    content: html`<h1>${title}</h1>
+      <p>${words}</p>
+      ${rejectReason && note("alert", rejectReason)} ${general && news("alert", general)}
+      <ul class="rows">
+        ${rows}${checklist.length === 0 && freeRow}
+      </ul>`,
+    action: submitAction(act, profile),
+  })
+}

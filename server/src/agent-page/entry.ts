@@ -1,0 +1,132 @@
+import { PERIODS, Problem } from "@field-agency/core"
+import sql from "sql-template-tag"
+
+import { endToken } from "../accounts/tokens"
+import { actAs, type Act } from "../act"
+import { invite } from "../agents/invitations"
+import { holdAgent } from "../agents/queries"
+import { readOwnProfile } from "../companion/profile"
+import { findAgentLink, openAgentSession, type AgentLink } from "../companion/session"
+import { html, type Html } from "../http/html"
+import { agentLinkPath } from "../notices/addressing"
+import { hashOf } from "../system/secrets"
+import { afterMinutes } from "../system/time"
+import { needsAgent } from "./document-row"
+import { DOCUMENTS, HOME, messagePage, PROGRAMS } from "./layout"
+import type { Pages, Visit } from "./pages"
+import { mainForm } from "./parts"
+import { findVisitor, setToken, tokenOf } from "./visitor"
+
+const NEW_LINK_EVERY_MINUTES = 60
+
+export const signedOutPage = (): Html =>
+  messagePage({
+    icon: "mail",
+    title: "You are signed out",
+    words: "To open your page, tap the link in any e-mail or message from your agency.",
+  })
+
+const linkForm = (path: string, label: string, code: string): Html =>
+  mainForm(`${HOME}/${path}`, label, html`<input type="hidden" name="code" value="${code}" />`)
+
+/** Mail scanners and chat apps fetch links, so this page spends nothing and names no one. */
+function linkPage(link: AgentLink | undefined, code: string, canMail: boolean): Html {
+  if (!link) {
+    return messagePage({
+      icon: "locked",
+      title: "This link no longer works",
+      words: "It was withdrawn, or part of it is missing. Ask your manager for a new one.",
+    })
+  }
+  const agencyName = link.agency.name
+  if (!link.expired) {
+    return messagePage({
+      agencyName,
+      icon: "file",
+      title: "Your agent page",
+      words: `Send your documents to ${agencyName} and take your training here. There is nothing to install, and no password.`,
+      action: linkForm("session", "Continue", code),
+    })
+  }
+  const next = canMail
+    ? "We can send a new one to the e-mail address that your agency has for you."
+    : "This server is not set up to send e-mail, so ask your manager for a new one."
+  return messagePage({
+    agencyName,
+    icon: "waiting",
+    title: "This link has expired",
+    words: `A link works for ${PERIODS.invitationDays} days. ${next}`,
+    action: canMail && linkForm("new-link", "E-mail me a new link", code),
+  })
+}
+
+/** Says whether one was sent. Anyone may hold an old link, so it must not be a way to flood an inbox. */
+async function mailNewLink(act: Act): Promise<boolean> {
+  const { id, inviteState } = await holdAgent(act, act.actor.id)
+  if (inviteState === "revoked") throw new Problem("link_invalid")
+  const recent = await act.run(sql`
+    select from notices where agent_id = ${id} and kind = 'invitation'
+      and created_at > ${afterMinutes(act.now, -NEW_LINK_EVERY_MINUTES)}`)
+  if (!recent) await invite(act, [id])
+  return !recent
+}
+
+async function firstTab(act: Act): Promise<string> {
+  const { status, documents, gaps } = await readOwnProfile(act)
+  return status === "active" && !gaps.length && !documents.some(needsAgent) ? PROGRAMS : DOCUMENTS
+}
+
+export function serveEntry(pages: Pages): void {
+  const { services } = pages
+  const canMail = services.mailer.kind === "smtp"
+  const findLink = (code: string): Promise<AgentLink | undefined> =>
+    services.database.asOwner((tx) => findAgentLink(tx, code, services.clock()))
+  const addressOf = (code: string): string => agentLinkPath(encodeURIComponent(code))
+
+  async function signOut({ request, reply }: Visit): Promise<void> {
+    const token = tokenOf(request)
+    if (token) await endToken(services, hashOf(token))
+    setToken(services, reply)
+  }
+
+  pages.forAnyone("GET", HOME, async ({ request, reply, query }) => {
+    const code = query.get("code")
+    const visitor = await findVisitor(services, request)
+    if (code === null) return visitor ? actAs(services, visitor, "read", firstTab) : signedOutPage()
+    const link = await findLink(code)
+    if (link?.expired && link.actor.id === visitor?.actor.id) return HOME
+    if (!link || link.expired) reply.code(410)
+    return linkPage(link, code, canMail)
+  })
+
+  pages.forAnyone("POST", `${HOME}/session`, async (visit) => {
+    const code = visit.form.get("code") ?? ""
+    await signOut(visit)
+    try {
+      setToken(services, visit.reply, (await openAgentSession(services, code)).token)
+      return HOME
+    } catch (error) {
+      if (error instanceof Problem && error.code === "link_invalid") return addressOf(code)
+      throw error
+    }
+  })
+
+  pages.forAnyone("POST", `${HOME}/new-link`, async ({ form, reply }) => {
+    const code = form.get("code") ?? ""
+    const link = await findLink(code)
+    if (!link?.expired || !canMail) return addressOf(code)
+    const sent = await actAs(services, link, "write", mailNewLink)
+    if (!sent) reply.code(429)
+    return messagePage({
+      agencyName: link.agency.name,
+      icon: "mail",
+      title: "Check your e-mail",
+      words: `${sent ? "A new link is on its way." : "A new link was already sent in the last hour."} Look in your spam folder too. If nothing comes, ask your manager.`,
+    })
+  })
+
+  pages.forAnyone("POST", `${HOME}/sign-out`, async (visit) => {
+    await signOut(visit)
+    return HOME
+  })
+}

@@ -1,0 +1,97 @@
+import type { Act } from "../act"
+import { html, type Content, type Html } from "../http/html"
+import { icon, type IconName } from "./parts"
+import { UPLOAD_SCRIPT } from "./script"
+import { STYLE } from "./style"
+
+export const POLICY = [
+  "default-src 'none'",
+  `style-src ${STYLE.hash}`,
+  `script-src ${UPLOAD_SCRIPT.hash}`,
+  "font-src 'self'",
+  "connect-src 'self'",
+  "img-src data:",
+  "form-action 'self'",
+  "base-uri 'none'",
+  "frame-ancestors 'none'",
+].join("; ")
+
+export const HOME = "/agent"
+export const DOCUMENTS = "/agent/documents"
+export const PROGRAMS = "/agent/programs"
+
+/** A form names its agent, so that a tab left open on a shared phone cannot act as the next person. */
+export const actionOf = ({ actor }: Act, path: string): string => `${path}?as=${actor.id}`
+
+function page(title: string, body: Html, script?: Html): Html {
+  return html`<!doctype html>
+    <html lang="en">
+      <head>
+        <meta charset="utf-8" />
+        <meta name="viewport" content="width=device-width, initial-scale=1" />
+        <title>${title}</title>
+        <link rel="icon" href="data:," />
+        ${STYLE.element}${script}
+      </head>
+      <body>
+        ${body}
+      </body>
+    </html>`
+}
+
+interface Message {
+  icon: IconName
+  title: string
+  words: string
+  agencyName?: string
+  action?: Content
+}
+
+/** A page with one thing to say, which shows nothing of any agent. */
+export function messagePage({ title, words, agencyName, action, ...message }: Message): Html {
+  return page(
+    title,
+    html`<header><b>${agencyName ?? "Field Agency"}</b></header>
+      <main class="alone">
+        ${icon(message.icon)}
+        <h1>${title}</h1>
+        <p>${words}</p>
+      </main>
+      ${action && html`<div class="foot after">${action}</div>`}`,
+  )
+}
+
+interface Screen {
+  title: string
+  /** One of the two tabs, or a screen under them with the way back. */
+  place: typeof DOCUMENTS | typeof PROGRAMS | { back: string; heading: string }
+  content: Content
+  /** The main action. It stays in reach, unless it comes `afterReading`. */
+  action?: Content
+  afterReading?: boolean
+}
+
+export function agentPage(act: Act, { title, place, content, action, afterReading }: Screen): Html {
+  const tab = (href: string, label: string): Html =>
+    html`<a href="${href}" ${place === href && html`aria-current="page"`}>${label}</a>`
+  const top =
+    typeof place === "string"
+      ? html`<header><b>${act.agency.name}</b></header>
+          <nav>${tab(DOCUMENTS, "Documents")}${tab(PROGRAMS, "Programs")}</nav>`
+      : html`<header>
+          <a href="${place.back}" aria-label="Back">${icon("back")}</a><b>${place.heading}</b>
+        </header>`
+  const signOut = html`<footer>
+    <form method="post" action="/agent/sign-out">
+      <small>Signed in as ${act.actor.name}</small><button>Sign out</button>
+    </form>
+  </footer>`
+  return page(
+    `${title} · ${act.agency.name}`,
+    html`${top}
+      <main>${content}</main>
+      ${typeof place === "string" && signOut}
+      ${action && html`<div class="foot ${afterReading && "after"}">${action}</div>`}`,
+    place === DOCUMENTS ? UPLOAD_SCRIPT.element : undefined,
+  )
+}

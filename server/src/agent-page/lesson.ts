@@ -1,0 +1,107 @@
+import {
+  MB,
+  type Answers,
+  type Grade,
+  type Lesson,
+  type OwnAssignment,
+  type ToolkitItem,
+} from "@field-agency/core"
+
+import type { Act } from "../act"
+import { html, type Content, type Html } from "../http/html"
+import { readItem } from "../toolkit/items"
+import { actionOf, agentPage } from "./layout"
+import { renderMarkdown } from "./markdown"
+import { bar, icon, mainLink, news, state } from "./parts"
+import { lessonPath, programPath } from "./programs"
+
+/** Answers that did not complete the module, and why not. */
+export interface Attempt {
+  answers: Answers
+  message: string
+}
+
+export const failedWords = ({ right, total, score, passMark }: Grade): string =>
+  `Not passed: ${right} of ${total} right (${score}%). You need ${passMark}%. Change your answers and try again.`
+
+const KIND_WORDS = { pdf: "PDF", video: "Video", document: "Document", link: "Link" }
+
+function attachment(href: string, { title, kind, sizeBytes }: ToolkitItem): Html {
+  const size = sizeBytes ? ` · ${Math.max(sizeBytes / MB, 0.1).toFixed(1)} MB` : ""
+  return html`<a class="card" href="${href}" target="_blank" rel="noreferrer">
+    ${icon("file")}
+    <div>${title}<small>${KIND_WORDS[kind]}${size}</small></div>
+    ${icon("onward")}</a
+  >`
+}
+
+function quizFields({ passMark, questions }: NonNullable<Lesson["quiz"]>, attempt?: Attempt): Html {
+  const fieldsets = questions.map(({ id, text, kind, options }, at) => {
+    const single = kind === "single"
+    const choices = options.map(
+      (option) =>
+        html`<label class="choice"
+          ><input
+            type="${single ? "radio" : "checkbox"}"
+            name="${id}"
+            value="${option.id}"
+            ${single && "required"}
+            ${attempt?.answers[id]?.includes(option.id) && "checked"}
+          />${option.text}</label
+        >`,
+    )
+    return html`<fieldset>
+      <legend>
+        ${at + 1}. ${text}<small>${single ? "Choose one." : "Choose all that apply."}</small>
+      </legend>
+      ${choices}
+    </fieldset>`
+  })
+  return html`<section id="quiz" class="stack">
+    <div>
+      <h2>Quiz</h2>
+      <small>Pass mark ${passMark}%. You can try more than once.</small>
+    </div>
+    ${attempt && news("alert", attempt.message)} ${fieldsets}
+  </section>`
+}
+
+export async function lessonPage(
+  act: Act,
+  assignment: OwnAssignment,
+  lesson: Lesson,
+  { banner, attempt }: { banner?: Content; attempt?: Attempt },
+): Promise<Html> {
+  const { id, modules, completedModuleIds } = assignment
+  const { title, body, quiz, toolkitItemId } = lesson
+  const path = lessonPath(id, lesson.id)
+  const number = modules.indexOf(lesson) + 1
+  const done = completedModuleIds.includes(lesson.id)
+  const following = modules[number]
+
+  const label = quiz ? (attempt ? "Try again" : "Check my answers") : "Mark as done"
+  const onward = following
+    ? mainLink(lessonPath(id, following.id), "Next module")
+    : mainLink(programPath(id), "Back to the program")
+  const item = toolkitItemId && (await readItem(act, toolkitItemId))
+  return agentPage(act, {
+    title,
+    place: { back: programPath(id), heading: assignment.programTitle },
+    content: html`${banner}
+      <div><small>Module ${number} of ${modules.length}</small>${bar(assignment.percent)}</div>
+      <div>
+        <h1 dir="auto">${title}</h1>
+        ${done && state("done", "Done")}
+      </div>
+      <article class="stack" dir="auto">${renderMarkdown(body)}</article>
+      ${item && attachment(`${path}/attachment`, item)}
+      ${
+        !done &&
+        html`<form id="take" method="post" action="${actionOf(act, path)}">
+          ${quiz ? quizFields(quiz, attempt) : attempt && news("alert", attempt.message)}
+        </form>`
+      }`,
+    action: done ? onward : html`<button class="button main" form="take">${label}</button>`,
+    afterReading: true,
+  })
+}

@@ -1,0 +1,36 @@
+import { isSafeLink } from "@field-agency/core"
+import MarkdownIt from "markdown-it"
+
+import { html, Html } from "../http/html"
+
+const markdown = new MarkdownIt({ html: false, breaks: true, linkify: false })
+markdown.validateLink = isSafeLink
+
+markdown.core.ruler.push("fit the page", ({ tokens }) => {
+  for (const token of tokens) {
+    // The module's title is the page's only first-level heading.
+    if (token.tag === "h1") token.tag = "h2"
+    // The page's policy allows no style attribute.
+    const alignment = token.attrGet("style")
+    if (alignment) token.attrs = [["align", String(alignment).replace("text-align:", "")]]
+
+    let inLink = false
+    for (const child of token.children ?? []) {
+      if (child.tag === "a") inLink = child.nesting === 1
+      if (child.type === "image") child.meta = { inLink }
+      if (child.type !== "link_open") continue
+      child.attrSet("target", "_blank")
+      child.attrSet("rel", "noreferrer")
+    }
+  }
+})
+
+// Fetching an image would tell its host who is reading, and spend the agent's data unasked.
+markdown.renderer.rules.image = (tokens, at) => {
+  const image = tokens[at]!
+  const label = image.content ? `Image: ${image.content}` : "Image"
+  const link = html`<a href="${image.attrGet("src")}" target="_blank" rel="noreferrer">${label}</a>`
+  return (image.meta?.inLink ? html`${label}` : link).markup
+}
+
+export const renderMarkdown = (body: string): Html => new Html(markdown.render(body))

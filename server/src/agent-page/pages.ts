@@ -1,0 +1,89 @@
+import { Problem } from "@field-agency/core"
+import type { FastifyInstance, FastifyReply, FastifyRequest } from "fastify"
+
+import type { AgencyCaller } from "../accounts/tokens"
+import { actAs, type Act } from "../act"
+import { toProblem } from "../http/errors"
+import type { Html } from "../http/html"
+import { readParams } from "../http/router"
+import type { Services } from "../services"
+import { findVisitor } from "./visitor"
+
+/** A page to show, or the address to go to next. */
+export type Outcome = Html | string
+
+export interface Visit {
+  request: FastifyRequest
+  reply: FastifyReply
+  query: URLSearchParams
+  form: URLSearchParams
+}
+
+export interface AgentVisit extends Visit {
+  caller: AgencyCaller
+  params: Record<string, string>
+  read<Result>(work: (act: Act) => Promise<Result>): Promise<Result>
+  write<Result>(work: (act: Act) => Promise<Result>): Promise<Result>
+}
+
+export const sendPage = (reply: FastifyReply, { markup }: Html): FastifyReply =>
+  reply.type("text/html; charset=utf-8").send(markup)
+
+/** A refusal that a form can show beside what was typed. Faults of our own are thrown on. */
+export function refusalOf(error: unknown, { request, reply }: Visit): Problem {
+  const problem = toProblem(error)
+  if (problem.body.status >= 500) throw error
+  request.raw.unpipe().resume()
+  reply.code(problem.body.status)
+  return problem
+}
+
+/** What `Router` is to the API: finds who is asking, then sends the handler's outcome. */
+export class Pages {
+  constructor(
+    private readonly app: FastifyInstance,
+    readonly services: Services,
+  ) {}
+
+  forAnyone(
+    method: "GET" | "POST",
+    url: string,
+    handler: (visit: Visit) => Promise<Outcome>,
+  ): void {
+    this.app.route({
+      method,
+      url,
+      async handler(request, reply) {
+        const query = new URLSearchParams(request.query as Record<string, string>)
+        const form = new URLSearchParams(typeof request.body === "string" ? request.body : "")
+        const outcome = await handler({ request, reply, query, form })
+        return typeof outcome === "string" ? reply.redirect(outcome, 303) : sendPage(reply, outcome)
+      },
+    })
+  }
+
+  forAgent(
+    method: "GET" | "POST",
+    url: string,
+    handler: (visit: AgentVisit) => Promise<Outcome>,
+  ): void {
+    const { services } = this
+    this.forAnyone(method, url, async (visit) => {
+      const caller = await findVisitor(services, visit.request)
+      if (!caller) throw new Problem("unauthenticated")
+      if (method === "POST" && visit.query.get("as") !== caller.actor.id) {
+        throw new Problem(
+          "forbidden",
+          "Someone else has signed in on this phone since this page was opened. Open your own link again.",
+        )
+      }
+      return handler({
+        ...visit,
+        caller,
+        params: readParams(visit.request),
+        read: (work) => actAs(services, caller, "read", work),
+        write: (work) => actAs(services, caller, "write", work),
+      })
+    })
+  }
+}

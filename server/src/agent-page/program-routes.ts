@@ -1,0 +1,122 @@
+import {
+  Answers,
+  isLocked,
+  LIMITS,
+  nextModule,
+  PageQuery,
+  Problem,
+  type Lesson,
+  type OwnAssignment,
+} from "@field-agency/core"
+
+import type { Act } from "../act"
+import { readOwnAssignment } from "../companion/lessons"
+import { UrlSigner } from "../files/signing"
+import type { Content } from "../http/html"
+import { parse } from "../http/router"
+import { listAssignments, readAssignment } from "../programs/assignment-queries"
+import { takeModule } from "../programs/marking"
+import { readItem, recordView } from "../toolkit/items"
+import { PROGRAMS } from "./layout"
+import { failedWords, lessonPage, type Attempt } from "./lesson"
+import { refusalOf, type AgentVisit, type Outcome, type Pages } from "./pages"
+import { note } from "./parts"
+import { lessonPath, programPage, programPath, programsPage } from "./programs"
+
+const LESSON = lessonPath(":id", ":moduleId")
+
+/** Confirms the module named by `?done=`, from the record and not from the address. */
+async function doneBanner(act: Act, { params, query }: AgentVisit): Promise<Content> {
+  if (!query.has("done")) return undefined
+  const { modules, status } = await readAssignment(act, params.id!)
+  const module = modules.find(({ id, completedAt }) => id === query.get("done") && completedAt)
+  if (!module) return undefined
+  const said =
+    module.score === null ? `"${module.title}" is done.` : `Passed with ${module.score}%.`
+  return note("done", status === "completed" ? `${said} You have completed this program.` : said)
+}
+
+/** A locked or removed module leads back to its program, which shows what comes next. */
+async function withLesson(
+  act: Act,
+  { params }: AgentVisit,
+  use: (assignment: OwnAssignment, lesson: Lesson) => Promise<Outcome>,
+): Promise<Outcome> {
+  const assignment = await readOwnAssignment(act, params.id!)
+  const lesson = assignment.modules.find(({ id }) => id === params.moduleId)
+  return lesson && !isLocked(assignment, assignment.completedModuleIds, lesson.id)
+    ? use(assignment, lesson)
+    : programPath(assignment.id)
+}
+
+async function take(visit: AgentVisit): Promise<Attempt | undefined> {
+  const { form, params } = visit
+  const picked = Object.fromEntries([...form.keys()].map((id) => [id, form.getAll(id)]))
+  const answers = parse(Answers, picked)
+  try {
+    const grade = await visit.write((act) => takeModule(act, params.id!, params.moduleId!, answers))
+    return grade?.passed === false ? { answers, message: failedWords(grade) } : undefined
+  } catch (error) {
+    return { answers, message: refusalOf(error, visit).message }
+  }
+}
+
+export async function servePrograms(pages: Pages): Promise<void> {
+  const { services } = pages
+  const signer = await UrlSigner.open(services.database)
+
+  pages.forAgent("GET", PROGRAMS, ({ read, query }) => {
+    const page = parse(PageQuery, {
+      limit: LIMITS.largestPage,
+      cursor: query.get("cursor") ?? undefined,
+    })
+    return read(async (act) =>
+      programsPage(act, await listAssignments(act, { ...page, agentId: act.actor.id })),
+    )
+  })
+
+  pages.forAgent("GET", programPath(":id"), (visit) =>
+    visit.read(async (act) =>
+      programPage(
+        act,
+        await readOwnAssignment(act, visit.params.id!),
+        await doneBanner(act, visit),
+      ),
+    ),
+  )
+
+  pages.forAgent("GET", LESSON, (visit) =>
+    visit.read((act) =>
+      withLesson(act, visit, async (assignment, lesson) =>
+        lessonPage(act, assignment, lesson, { banner: await doneBanner(act, visit) }),
+      ),
+    ),
+  )
+
+  pages.forAgent("POST", LESSON, async (visit) => {
+    const attempt = await take(visit)
+    return visit.read((act) =>
+      withLesson(act, visit, async (assignment, lesson) => {
+        if (attempt) return lessonPage(act, assignment, lesson, { attempt })
+        const { id, modules, completedModuleIds } = assignment
+        const next = nextModule(modules, completedModuleIds)
+        return `${next ? lessonPath(id, next.id) : programPath(id)}?done=${lesson.id}`
+      }),
+    )
+  })
+
+  pages.forAgent("GET", `${LESSON}/attachment`, (visit) =>
+    visit.write((act) =>
+      withLesson(act, visit, async (_, { toolkitItemId }) => {
+        if (!toolkitItemId) throw new Problem("not_found")
+        const { fileKey, url } = await readItem(act, toolkitItemId)
+        const origin = services.originFor(visit.request)
+        const address = fileKey ? signer.sign(origin, act.agency.id, fileKey, act.now).url : url!
+        if (!URL.canParse(address))
+          throw new Problem("invalid", "This attachment's link is broken. Tell your manager.")
+        if (visit.request.method === "GET") await recordView(act, toolkitItemId)
+        return new URL(address).href
+      }),
+    ),
+  )
+}

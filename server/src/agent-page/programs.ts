@@ -1,0 +1,111 @@
+import {
+  isLocked,
+  nextModule,
+  type Assignment,
+  type Lesson,
+  type OwnAssignment,
+  type Page,
+} from "@field-agency/core"
+
+import type { Act } from "../act"
+import { html, type Content, type Html } from "../http/html"
+import { dayIn, spellDay } from "../system/time"
+import { agentPage, PROGRAMS } from "./layout"
+import { bar, icon, mainLink, state } from "./parts"
+
+export const programPath = (id: string): string => `${PROGRAMS}/${id}`
+export const lessonPath = (id: string, moduleId: string): string =>
+  `${programPath(id)}/modules/${moduleId}`
+
+function standing(act: Act, { status, completedAt, dueDate, overdue }: Assignment): Html {
+  if (completedAt)
+    return state(
+      "done",
+      `Completed on ${spellDay(dayIn(act.agency.timeZone, new Date(completedAt)))}`,
+    )
+  if (!dueDate) return state("open", status === "assigned" ? "Not started" : "In progress")
+  const day = spellDay(dueDate)
+  return overdue ? state("alert", `Overdue since ${day}`) : state("waiting", `Due ${day}`)
+}
+
+/** Unfinished programs first, the soonest due at the top. */
+const urgency = ({ status, dueDate }: Assignment): string =>
+  status === "completed" ? "z" : (dueDate ?? "y")
+
+export function programsPage(act: Act, { items, nextCursor }: Page<Assignment>): Html {
+  const left = items.filter(({ status }) => status !== "completed").length
+  const title = left
+    ? `${left} ${left === 1 ? "program" : "programs"} to finish`
+    : items.length
+      ? "You are up to date"
+      : "No programs yet"
+  const rows = items
+    .toSorted((one, other) => urgency(one).localeCompare(urgency(other)))
+    .map(
+      (one) =>
+        html`<li>
+          <a class="row" href="${programPath(one.id)}">
+            <div><b>${one.programTitle}</b>${standing(act, one)}${bar(one.percent)}</div>
+            <b>${one.percent}%</b></a
+          >
+        </li>`,
+    )
+  return agentPage(act, {
+    title: "Programs",
+    place: PROGRAMS,
+    content: html`<h1>${title}</h1>
+      ${
+        rows.length
+          ? html`<ul class="rows">
+              ${rows}
+            </ul>`
+          : html`<p>When your manager assigns you training, it will show here.</p>`
+      }
+      ${nextCursor && html`<a class="button" href="${PROGRAMS}?cursor=${encodeURIComponent(nextCursor)}">Later programs</a>`}`,
+  })
+}
+
+function lessonRow(assignment: OwnAssignment, lesson: Lesson, at: number): Html {
+  const done = assignment.completedModuleIds.includes(lesson.id)
+  const locked = isLocked(assignment, assignment.completedModuleIds, lesson.id)
+  const facts = [`Module ${at + 1}`, lesson.quiz && "quiz", done && "done", locked && "locked"]
+  const text = html`<div>${lesson.title}<small>${facts.filter(Boolean).join(" · ")}</small></div>`
+  return locked
+    ? html`<li><div class="row">${icon("locked")}${text}</div></li>`
+    : html`<li>
+        <a class="row" href="${lessonPath(assignment.id, lesson.id)}"
+          >${icon(done ? "done" : "open")}${text}${icon("onward")}</a
+        >
+      </li>`
+}
+
+export function programPage(act: Act, assignment: OwnAssignment, banner: Content): Html {
+  const { id, programTitle, modules, completedModuleIds, percent } = assignment
+  const next = nextModule(modules, completedModuleIds)
+  return agentPage(act, {
+    title: programTitle,
+    place: {
+      back: PROGRAMS,
+      heading: assignment.programType === "induction" ? "Induction" : "Training",
+    },
+    content: html`${banner}
+      <div>
+        <h1>${programTitle}</h1>
+        ${standing(act, assignment)}
+      </div>
+      <div>
+        <b class="figure">${percent}%</b>
+        <small
+          >${completedModuleIds.length} of ${modules.length}
+          done${assignment.sequential && ", taken in order"}</small
+        >
+        ${bar(percent)}
+      </div>
+      <ol class="rows">
+        ${modules.map((lesson, at) => lessonRow(assignment, lesson, at))}
+      </ol>`,
+    action: next
+      ? mainLink(lessonPath(id, next.id), completedModuleIds.length ? "Continue" : "Start")
+      : mainLink(PROGRAMS, "Back to your programs"),
+  })
+}

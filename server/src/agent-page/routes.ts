@@ -1,0 +1,63 @@
+import compress from "@fastify/compress"
+import { Problem } from "@field-agency/core"
+import type { FastifyReply, FastifyRequest } from "fastify"
+
+import { beginRefusal } from "../http/errors"
+import type { Router } from "../http/router"
+import { serveDocuments } from "./document-routes"
+import { serveEntry, signedOutPage } from "./entry"
+import { serveFonts } from "./fonts"
+import { HOME, messagePage, POLICY } from "./layout"
+import { Pages, sendPage } from "./pages"
+import { mainLink } from "./parts"
+import { servePrograms } from "./program-routes"
+import { refuseCrossSite } from "./visitor"
+
+const HEADERS = {
+  "cache-control": "no-store",
+  "content-security-policy": POLICY,
+  // Keeps a link's code from other sites. With no-referrer, our own forms would lose their Origin.
+  "referrer-policy": "same-origin",
+  "x-robots-tag": "noindex",
+}
+
+function sendErrorPage(error: unknown, request: FastifyRequest, reply: FastifyReply): FastifyReply {
+  const { code, status, detail } = beginRefusal(error, request, reply)
+  if (code === "unauthenticated") return sendPage(reply, signedOutPage())
+  const gone = status === 404 || code === "other_agency"
+  return sendPage(
+    reply,
+    messagePage({
+      icon: "alert",
+      title: gone ? "This is not here" : "That did not work",
+      words: gone ? "Your manager may have changed or removed it." : detail,
+      action: mainLink(HOME, "Back to your page"),
+    }),
+  )
+}
+
+/** The page that an agent's link opens: the companion API's own acts, as plain forms. */
+export async function serveAgentPage({ app, services }: Router): Promise<void> {
+  await serveFonts(app)
+  await app.register(async (site) => {
+    await site.register(compress, { encodings: ["gzip"], globalDecompression: false })
+    site.addContentTypeParser(
+      "application/x-www-form-urlencoded",
+      { parseAs: "string", bodyLimit: 64 * 1024 },
+      (_, text, done) => done(null, text),
+    )
+    site.addHook("onRequest", async (request, reply) => {
+      reply.headers(HEADERS)
+      if (request.method === "POST") refuseCrossSite(services, request)
+    })
+    site.setErrorHandler(sendErrorPage)
+
+    const pages = new Pages(site, services)
+    serveEntry(pages)
+    serveDocuments(pages)
+    await servePrograms(pages)
+    pages.forAnyone("GET", `${HOME}/*`, async () => {
+      throw new Problem("not_found")
+    })
+  })
+}

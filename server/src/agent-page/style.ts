@@ -1,0 +1,107 @@
+import { inline } from "../http/html"
+import { FONT_FACES } from "./fonts"
+
+/** The values are those of LOOK.md. */
+export const STYLE = inline(
+  "style",
+  `${FONT_FACES}
+  :root { color-scheme: dark; --ground: #000; --surface: #09090b; --raised: #18181b; --border: #27272a; --control: #71717a;
+    --text: #f4f4f5; --second: #d4d4d8; --dim: #a1a1aa; --danger: #f87171 }
+  @media (prefers-color-scheme: light) { :root { color-scheme: light; --ground: #fff; --surface: #fafafa; --raised: #f4f4f5;
+    --border: #e4e4e7; --text: #09090b; --second: #3f3f46; --dim: #52525b; --danger: #b91c1c } }
+  * { box-sizing: border-box; margin: 0; min-width: 0; font-variant-ligatures: none !important }
+  html { scroll-padding: 72px 0 120px; -webkit-text-size-adjust: 100% }
+  body { display: flex; flex-direction: column; min-height: 100vh; min-height: 100dvh; max-width: 720px; margin: auto;
+    background: var(--ground); color: var(--text); font: .875rem/1.5 "JetBrains Mono", monospace; overflow-wrap: anywhere }
+  main { flex: 1; padding: 24px 16px }
+  main > * + *, .stack > * + * { margin-top: 16px }
+  main.alone { display: flex; flex-direction: column; justify-content: center }
+  h1 { font-size: 1.25rem; line-height: 1.4 }
+  h2, h3, h4, h5, h6 { font-size: 1rem }
+  main > h1 + p, main > small + h1 { margin-top: 4px }
+  a { color: inherit }
+  small { display: block; font-size: .75rem; color: var(--dim) }
+  p { color: var(--second) }
+  svg { flex: none; width: 1.25rem; height: 1.25rem; fill: none; stroke: currentColor; stroke-width: 1.6; stroke-linecap: round; stroke-linejoin: round }
+  .alone > svg { width: 3rem; height: 3rem; stroke-width: 1 }
+  :focus-visible { outline: 2px solid var(--text); outline-offset: 2px }
+  a:active, button:active, summary:active, .choice:active, [type=file]:active { opacity: .6 }
+  [hidden] { display: none !important }
+  .danger, .danger p { color: var(--danger) }
+
+  header { display: grid; grid-template-columns: 56px 1fr 56px; place-items: center; min-height: 56px; border-bottom: 1px solid var(--border) }
+  header a { display: grid; place-items: center; width: 56px; height: 56px }
+  header b { grid-column: 2; max-width: 100%; font-size: 1rem; overflow: hidden; white-space: nowrap; text-overflow: ellipsis }
+  nav { display: flex; border-bottom: 1px solid var(--border) }
+  nav a { flex: 1; padding: 13px 0; text-align: center; text-decoration: none; color: var(--dim) }
+  nav [aria-current] { color: var(--text); font-weight: 700; box-shadow: 0 2px 0 var(--text) }
+  footer form { display: flex; align-items: center; justify-content: space-between; gap: 16px; padding: 0 16px 8px }
+  footer button { flex: none; min-height: 44px; padding: 0; border: 0; background: none; color: var(--second); font: inherit; font-size: .75rem; text-decoration: underline; cursor: pointer }
+  .foot { position: sticky; bottom: 0; padding: 12px 16px 16px; background: var(--ground); border-top: 1px solid var(--border) }
+  .foot small { margin-bottom: 8px; text-align: center }
+  .foot.after { position: static; border: 0 }
+
+  .button { display: flex; align-items: center; justify-content: center; width: 100%; min-height: 56px; padding: 8px 16px; border: 1px solid var(--control);
+    border-radius: 4px; background: none; color: inherit; font: inherit; font-weight: 700; text-align: center; text-decoration: none; cursor: pointer }
+  .main { border-color: var(--text); background: var(--text); color: var(--ground); font-size: 1rem }
+  .button:disabled { border-color: var(--border); background: var(--raised); color: var(--dim); cursor: default }
+  .note, .card { display: flex; gap: 12px; padding: 12px; border: 1px solid var(--border); border-radius: 4px; background: var(--surface) }
+  .note.danger { border-color: currentColor }
+  .card { align-items: center; min-height: 56px; border-color: var(--control); text-decoration: none }
+  .state { display: flex; gap: 6px; margin-top: 4px; font-size: .75rem; color: var(--dim) }
+  .state.danger { color: var(--danger) }
+  .state svg { width: 1rem; height: 1.125rem }
+  .rows { padding: 0; list-style: none; border-top: 1px solid var(--border) }
+  .rows > li { border-bottom: 1px solid var(--border) }
+  .row { display: flex; align-items: center; gap: 12px; min-height: 56px; padding: 12px 0; text-decoration: none }
+  .row > div, .card > div { flex: 1 }
+  .row > b { flex: none }
+  div.row { color: var(--dim) }
+  .document { position: relative; padding: 16px 0 }
+  [type=hidden] + * { margin-top: 0 !important }
+  .document > * + form, .document > .note { margin-top: 12px }
+  .document h2 { padding-right: 72px; font-size: .875rem }
+  summary { position: absolute; top: 4px; right: 0; padding: 13px 0 13px 12px; font-size: .75rem; list-style: none; text-decoration: underline; cursor: pointer }
+  summary::-webkit-details-marker { display: none }
+  details form { margin-top: 12px }
+  .figure { display: block; font-size: 2.25rem; line-height: 1.22; text-align: center }
+  .figure + small { margin-top: 4px; text-align: center }
+  progress { display: block; width: 100%; height: 4px; margin-top: 8px; border: 0; background: var(--border); -webkit-appearance: none; appearance: none }
+  ::-webkit-progress-bar { background: var(--border) }
+  ::-webkit-progress-value { background: var(--text) }
+  ::-moz-progress-bar { background: var(--text) }
+
+  .field { display: block; font-size: .75rem; color: var(--second) }
+  .field input { display: block; width: 100%; min-height: 48px; margin-top: 4px; padding: 0 12px; border: 1px solid var(--control); border-radius: 4px;
+    background: var(--surface); color: var(--text); font: inherit; font-size: 1rem; text-align: left }
+  .field [type=file] { padding: 0; font-size: .75rem }
+  ::file-selector-button { height: 48px; margin-right: 8px; padding: 0 12px; border: 0; background: var(--raised); color: inherit; font: inherit; font-weight: 700 }
+  .scripted .pick { position: relative; display: flex; align-items: center; justify-content: center; gap: 8px; min-height: 56px; padding: 8px 16px;
+    border: 1px dashed var(--control); border-radius: 4px; font-size: .875rem; color: var(--text) }
+  .scripted .pick:focus-within { border: 1px solid var(--text) }
+  .scripted .pick:active { background: var(--raised) }
+  .scripted .pick input { position: absolute; top: 0; left: 0; height: 100%; margin: 0; opacity: 0; cursor: pointer }
+  .pick svg, .scripted [enctype]:not(.chosen) .button, [role=status]:empty { display: none }
+  .scripted .pick svg { display: block }
+  fieldset { padding: 8px 0 0; border: 0 }
+  legend { float: left; width: 100%; padding: 0 0 8px; font-weight: 700 }
+  legend small { font-weight: 400 }
+  .choice { clear: both; display: flex; align-items: center; gap: 12px; min-height: 48px; padding: 8px 12px; border: 1px solid var(--border); border-radius: 4px; cursor: pointer }
+  .choice + .choice { margin-top: 8px }
+  .choice:has(:checked) { border-color: var(--text); background: var(--raised) }
+  .choice input { flex: none; width: 20px; height: 20px; accent-color: var(--text) }
+  #quiz { margin-top: 32px; padding-top: 24px; border-top: 1px solid var(--border) }
+
+  article { color: var(--second); line-height: 1.7 }
+  article h2, article h3, article h4, article strong, th { color: var(--text) }
+  article ul, article ol { padding-left: 4ch }
+  article ul { padding-left: 2ch }
+  blockquote { padding-left: 12px; border-left: 2px solid var(--control) }
+  code { background: var(--raised); font: inherit }
+  pre { padding: 12px; background: var(--raised); white-space: pre-wrap; font: inherit }
+  hr { border: 0; border-top: 1px solid var(--border) }
+  table { display: block; overflow-x: auto; border-collapse: collapse; font-size: .75rem; overflow-wrap: normal }
+  th, td { padding: 8px; border: 1px solid var(--border); text-align: start }
+  [align=right] { text-align: right }
+  [align=center] { text-align: center }`,
+)
