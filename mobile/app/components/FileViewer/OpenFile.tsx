@@ -5,7 +5,6 @@ import { StyleSheet, View as Box, type ViewStyle } from "react-native"
 
 import { t } from "@/i18n"
 import { spacing, useColors } from "@/theme"
-import { formatSize } from "@/utils/format"
 
 import type { ButtonProps } from "../Button"
 import { useDialogs } from "../dialogs/DialogHost"
@@ -76,7 +75,7 @@ export function OpenFile({ file, View, openWith, onExpand, onRetry }: OpenFilePr
       </Box>
       <Row gap="none" style={[$toolbar, { borderColor: colors.border }]}>
         <Text preset="caption" tone="dim" numberOfLines={1} fill>
-          {pageCount ? t("files.pages", { count: pageCount }) : formatSize(file.sizeBytes)}
+          {pageCount ? t("files.pages", { count: pageCount }) : file.name}
         </Text>
         {kind !== "video" && (
           <>
@@ -124,5 +123,6 @@ const $stage: ViewStyle = { flex: 1, overflow: "hidden" }
 const $toolbar: ViewStyle = {
   paddingLeft: spacing.md,
   paddingRight: spacing.xxs,
+  borderTopWidth: 1,
   borderBottomWidth: 1,
 }

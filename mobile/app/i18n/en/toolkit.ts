@@ -33,7 +33,7 @@ export const toolkit = {
   deleted: "Deleted {{name}}",
   empty: {
     title: "No resources yet",
-    message: "Add your first PDF, video, document or link. Agents see everything here.",
+    message: "Add your first PDF, video, document or link for agents to use.",
   },
   emptyFolder: { title: "This folder is empty", message: "Add an item, or move one here." },
   noMatch: { title: "Nothing matches", message: "Try another word from the title." },

@@ -3,8 +3,8 @@ import { type ReactElement, useState } from "react"
 
 import {
   Button,
-  Column,
   type IconButtonProps,
+  ListControls,
   ListRow,
   PagedList,
   Screen,
@@ -111,9 +111,9 @@ export function ToolkitScreen({
       }
     >
       {!folderId && (
-        <Column padded>
+        <ListControls>
           <SearchField label={t("toolkit.search")} onSearch={setQ} />
-        </Column>
+        </ListControls>
       )}
       <PagedList
         pages={entries}

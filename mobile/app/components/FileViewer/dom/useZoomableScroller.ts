@@ -4,8 +4,9 @@ const spreadOf = ({ touches: [first, second] }: TouchEvent): number =>
   first && second ? Math.hypot(first.clientX - second.clientX, first.clientY - second.clientY) : 0
 
 /**
- * Reports pinches on a scrolling element, keeps its middle in place when `zoom` changes, and
- * returns its width. A pinch only stretches the content; it is drawn again when the fingers lift.
+ * Reports pinches on a scrolling element, keeps its middle (or, unscrolled, its top) in place
+ * when `zoom` changes, and returns its width. A pinch only stretches the content; it is drawn
+ * again when the fingers lift.
  */
 export function useZoomableScroller(
   scroller: HTMLElement | null,
@@ -35,7 +36,7 @@ export function useZoomableScroller(
         start ||= spread
         factor = spread / start
         const { scrollLeft, scrollTop, clientWidth, clientHeight } = scroller
-        style.transformOrigin = `${scrollLeft + clientWidth / 2}px ${scrollTop + clientHeight / 2}px`
+        style.transformOrigin = `${scrollLeft + clientWidth / 2}px ${scrollTop && scrollTop + clientHeight / 2}px`
         style.transform = `scale(${factor})`
       } else if (start) {
         start = 0
