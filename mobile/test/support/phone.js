@@ -1,4 +1,5 @@
 // What a phone would provide. Everything above the native modules is the real app.
+import { timeoutManager } from "@tanstack/react-query"
 import { configure } from "@testing-library/react-native"
 import path from "node:path"
 import "react-native-gesture-handler/jestSetup"
@@ -14,6 +15,14 @@ class WebSocket extends NodeSocket {
   }
 }
 Object.assign(globalThis, globalThis.nodeNetwork, { WebSocket })
+
+// The timers that expire cached answers would keep Jest from exiting.
+timeoutManager.setTimeoutProvider({
+  setTimeout: (callback, delay) => setTimeout(callback, delay).unref(),
+  clearTimeout,
+  setInterval,
+  clearInterval,
+})
 
 // Hermes has none.
 delete Intl.PluralRules
