@@ -1,7 +1,7 @@
 import { api, CalendarDay } from "@field-agency/core"
 import type { ReactElement } from "react"
 
-import { Button, Column, Loaded, Section, Text } from "@/components"
+import { Column, Loaded, LoadMore, Section, Text } from "@/components"
 import { usePages } from "@/hooks"
 import { t } from "@/i18n"
 import { formatDay, formatMoment } from "@/utils/format"
@@ -32,14 +32,7 @@ export function History({ agentId }: { agentId: string }): ReactElement {
           ))
         }
       </Loaded>
-      {history.hasMore && (
-        <Button
-          preset="quiet"
-          label={t("agent.history.more")}
-          loading={history.loadingMore}
-          onPress={history.loadMore}
-        />
-      )}
+      <LoadMore pages={history} label={t("agent.history.more")} />
     </Section>
   )
 }

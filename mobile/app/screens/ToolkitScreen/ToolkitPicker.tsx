@@ -7,6 +7,7 @@ import {
   Dialog,
   EmptyState,
   Loaded,
+  LoadMore,
   SearchField,
   UploadProgress,
 } from "@/components"
@@ -59,14 +60,7 @@ export function ToolkitPicker({ onPick, onClose }: ToolkitPickerProps): ReactEle
             )
           }
         </Loaded>
-        {items.hasMore && (
-          <Button
-            preset="quiet"
-            label={t("toolkit.picker.more")}
-            loading={items.loadingMore}
-            onPress={items.loadMore}
-          />
-        )}
+        <LoadMore pages={items} label={t("toolkit.picker.more")} />
       </Column>
       <Button preset="quiet" label={t("common.cancel")} onPress={onClose} />
     </Dialog>
