@@ -1,0 +1,68 @@
+import { rm } from "node:fs/promises"
+import { join } from "node:path"
+import pg from "pg"
+import { afterAll, beforeAll, expect, test } from "vitest"
+
+import { startEmbedded } from "../src/database/embedded/connect"
+import { ensureEmbeddedFolder } from "../src/database/embedded/create"
+import { tendEmbedded } from "../src/database/embedded/upkeep"
+import { migrate } from "../src/database/migrate"
+import { scratchFolder } from "./support/process"
+
+const dataDir = scratchFolder()
+let embedded, pool
+
+beforeAll(async () => {
+  await ensureEmbeddedFolder(join(dataDir, "database"))
+  embedded = await startEmbedded(join(dataDir, "database"))
+  pool = new pg.Pool({ stream: embedded.openSocket, max: 1, user: "postgres", pipeline: true })
+})
+
+afterAll(async () => {
+  await pool.end()
+  await embedded.close()
+  await rm(dataDir, { recursive: true })
+})
+
+const value = async (query) => Object.values((await pool.query(query)).rows[0])[0]
+
+test("every commit is synced to disk", async () => {
+  await pool.query("create table commits (n int)")
+  for (let n = 0; n < 20; n++) {
+    const before = embedded.syncCount()
+    await pool.query("insert into commits values ($1)", [n])
+    expect(embedded.syncCount()).toBeGreaterThan(before)
+  }
+})
+
+test("upkeep vacuums, analyses and checkpoints, so neither a table nor the log keeps growing", async () => {
+  await pool.query(
+    "create table worn as select n, repeat('x', 500) as filler from generate_series(1, 10000) n",
+  )
+  const fresh = Number(await value("select pg_relation_size('worn')"))
+  for (let round = 0; round < 8; round++) {
+    await pool.query("update worn set n = n + 1")
+    await tendEmbedded(pool)
+  }
+  expect(Number(await value("select pg_relation_size('worn')"))).toBeLessThan(fresh * 3)
+  expect(await value("select count(*)::int from pg_stats where tablename = 'worn'")).toBe(2)
+  expect(
+    Number(
+      await value("select pg_current_wal_insert_lsn() - redo_lsn from pg_control_checkpoint()"),
+    ),
+  ).toBeLessThan(20 * 1024 * 1024)
+})
+
+test("a new connection inherits nothing from the one before", async () => {
+  const dropped = await pool.connect()
+  await dropped.query("begin; set app.agency_id = 'left over'; insert into commits values (-1)")
+  dropped.release(true)
+  expect(await value("select count(*)::int from commits where n < 0")).toBe(0)
+  expect(await value("select coalesce(current_setting('app.agency_id', true), '')")).toBe("")
+})
+
+test("migrating twice changes nothing, and a newer release's database is refused", async () => {
+  expect(await migrate(pool)).toBe(await migrate(pool))
+  await pool.query("insert into private.migrations values ('9999_future.sql')")
+  await expect(migrate(pool)).rejects.toThrow(/newer release/)
+})

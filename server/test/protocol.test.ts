@@ -1,0 +1,172 @@
+import { randomUUID } from "node:crypto"
+import { api, pathOf } from "@field-agency/core"
+import { describe, expect, test } from "vitest"
+
+import { PASSWORD, pdf, person } from "./support/samples"
+import { useServer } from "./support/server"
+import {
+  clientOf,
+  invitedAgent,
+  newAgency,
+  publishedProgram,
+  refusal,
+  submittedAgent,
+} from "./support/story"
+
+const world = useServer()
+const ENDPOINTS = Object.values(api).flatMap(Object.values)
+const keyed = () => ({ "idempotency-key": randomUUID() })
+
+const send = (method, path, token, init = {}) =>
+  fetch(world.url + path, {
+    method,
+    ...init,
+    headers: { ...(token && { authorization: `Bearer ${token}` }), ...init.headers },
+  })
+
+describe("an Idempotency-Key", () => {
+  test("makes repeats, even at once, act once and get the first answer", async () => {
+    const manager = await newAgency(world.url)
+    const [fields, headers] = [person(), keyed()]
+    const answers = await Promise.all(
+      [1, 2, 3, 4].map(() => manager.agents.create(fields, headers)),
+    )
+    await manager.agents.update({ id: answers[0].id, name: "Changed since" })
+    for (const answer of [...answers, await manager.agents.create(fields, headers)])
+      expect(answer).toEqual(answers[0])
+    expect((await manager.agents.list()).total).toBe(1)
+    expect(await world.mailTo(fields.email)).toHaveLength(1)
+    expect((await refusal(manager.agents.create(person(), headers))).code).toBe("key_reused")
+  })
+
+  test("covers a delete, an upload and creating the agency", async () => {
+    const account = clientOf(
+      world.url,
+      (await world.anyone.auth.register({ ...person(), password: PASSWORD })).token,
+    )
+    const twice = async (call, input, headers = keyed()) => {
+      const first = await call(input, headers)
+      expect(await call(input, headers)).toEqual(first)
+      return first
+    }
+    await twice(account.agency.create, { name: "North", currency: "KES" })
+    await twice(account.files.upload, { file: pdf() })
+    await twice(account.groups.remove, await account.groups.create({ name: "Gone" }))
+  })
+
+  test("is per caller, kept only on success and for 30 days, and ignored where the answer is a secret", async () => {
+    const [manager, other] = [await newAgency(world.url), await newAgency(world.url)]
+    const headers = keyed()
+    await refusal(manager.agents.create({ ...person(), phone: "1" }, headers))
+    const { id } = await manager.agents.create(person(), headers)
+    await other.agents.create(person(), headers)
+    const links = [
+      await manager.invitations.create({ id }, headers),
+      await manager.invitations.create({ id }, headers),
+    ]
+    expect(links[0].code).not.toBe(links[1].code)
+
+    world.advance({ days: 31 })
+    await world.server.jobs.expiry.runNow()
+    await manager.agents.create(person(), headers)
+  })
+})
+
+test("every endpoint is served, described, and closed to those it is not for", async () => {
+  const manager = await newAgency(world.url)
+  const agent = await invitedAgent(manager)
+  const { paths } = await (await send("GET", "/openapi.json")).json()
+  for (const endpoint of ENDPOINTS) {
+    const { method, path, access } = endpoint
+    expect(paths[path.replace(/:(\w+)/g, "{$1}")][method.toLowerCase()].summary).toBe(
+      endpoint.summary,
+    )
+    expect(world.server.app.hasRoute({ method, url: path }), path).toBe(true)
+    if (access === "public") continue
+
+    const url = pathOf(endpoint, new Proxy({}, { get: () => randomUUID() }))
+    expect((await send(method, url)).status, path).toBe(401)
+    if (access !== "agency")
+      expect(
+        (await send(method, url, access === "agent" ? manager.token : agent.token)).status,
+        path,
+      ).toBe(403)
+  }
+  expect(paths["/agents"].post.requestBody.content["application/json"].schema.required).toEqual([
+    "name",
+    "email",
+    "phone",
+  ])
+})
+
+test("another agency's record is 403, in a path, a query or a body, and nobody's is 404", async () => {
+  const [manager, rival] = [await newAgency(world.url), await newAgency(world.url)]
+  const { id } = await submittedAgent(rival)
+  const [{ fileKey, id: documentId }] = (await rival.documents.list({ id })).items
+  const theirs = await publishedProgram(rival)
+  const group = await rival.groups.create({ name: "Theirs", agentIds: [id] })
+  const item = await rival.toolkit.create({
+    title: "Theirs",
+    kind: "link",
+    url: "https://example.com",
+  })
+  const [own, ownAgent] = [await publishedProgram(manager), await invitedAgent(manager)]
+
+  const calls = [
+    ...["get", "update", "approve", "remove", "history"].map(
+      (name) => () => manager.agents[name]({ id }),
+    ),
+    ...["get", "update", "archive", "remove", "progress"].map(
+      (name) => () => manager.programs[name]({ id: theirs.id }),
+    ),
+    () => manager.invitations.create({ id }),
+    () => manager.files.get({ key: fileKey }),
+    () => manager.members.remove({ id: rival.member.uid }),
+    () => manager.agents.list({ groupId: group.id }),
+    () => manager.assignments.list({ programId: theirs.id }),
+    () => manager.groups.create({ name: "Mine", agentIds: [id] }),
+    () => manager.documents.create({ id: ownAgent.id, kind: "id", fileKey }),
+    () => manager.documents.review({ id: ownAgent.id, documentId, decision: "accepted" }),
+    () => manager.assignments.create({ programId: own.id, agentIds: [id] }),
+    () => manager.assignments.create({ programId: own.id, groupIds: [group.id] }),
+    () => manager.assignments.create({ programId: theirs.id, agentIds: [ownAgent.id] }),
+    () =>
+      manager.programs.update({ id: own.id, modules: [{ title: "A", toolkitItemId: item.id }] }),
+  ]
+  for (const call of calls)
+    expect(await refusal(call()), String(call)).toMatchObject({ status: 403, code: "other_agency" })
+  for (const unknown of [randomUUID(), "not-an-id"])
+    expect((await refusal(manager.agents.get({ id: unknown }))).status).toBe(404)
+})
+
+test.each([
+  ["broken JSON", 400, { body: "{", headers: { "content-type": "application/json" } }],
+  [
+    "a form",
+    415,
+    { body: "name=a", headers: { "content-type": "application/x-www-form-urlencoded" } },
+  ],
+  ["a list", 422, { body: "[]", headers: { "content-type": "application/json" } }],
+  [
+    "6 MB",
+    413,
+    { body: `"${"x".repeat(6 * 1024 * 1024)}"`, headers: { "content-type": "application/json" } },
+  ],
+])("%s for a body is answered with a problem", async (_, status, init) => {
+  const response = await send("POST", "/agents", (await newAgency(world.url)).token, init)
+  expect(response.headers.get("content-type")).toContain("application/problem+json")
+  expect([response.status, await response.json()]).toMatchObject([
+    status,
+    { status, code: expect.any(String), detail: expect.any(String) },
+  ])
+})
+
+test("an action needs no body, whatever its Content-Type", async () => {
+  const manager = await newAgency(world.url)
+  for (const headers of [{}, { "content-type": "application/json" }]) {
+    const { id } = await submittedAgent(manager)
+    expect((await send("POST", `/agents/${id}/approve`, manager.token, { headers })).status).toBe(
+      200,
+    )
+  }
+})
