@@ -27,6 +27,8 @@ test("a new manager connects, registers, creates an agency and adds an agent", a
   await tap(/No agents yet/)
   await fill({ Name: "Asha Rao", "E-mail": "asha@example.com", Phone: "98765 43210" })
   await tap("Save")
+  await see("Nothing was mailed")
+  await tap("Back")
   await tap("Invited: 1")
   await see("Asha Rao")
 

@@ -11,6 +11,8 @@ import { Touchable } from "./Touchable"
 
 export interface ListRowProps {
   title: string
+  /** A larger, bold title, for a row that heads what follows. */
+  prominent?: boolean
   subtitle?: string
   icon?: IconName
   /** Text or an element at the right. */
@@ -45,7 +47,9 @@ export function ListRow(props: ListRowProps): ReactElement {
       )}
       {icon && <Icon name={icon} size={22} tone="secondary" />}
       <Column gap="hair" fill>
-        <Text numberOfLines={2}>{title}</Text>
+        <Text preset={props.prominent ? "title" : "body"} numberOfLines={2}>
+          {title}
+        </Text>
         {!!subtitle && (
           <Text preset="caption" tone="dim" numberOfLines={1}>
             {subtitle}

@@ -1,7 +1,7 @@
 export * from "./Banner"
 export * from "./Button"
 export * from "./Chips"
-export { DialogChoices } from "./dialogs/ConfirmDialog"
+export { type Confirmation, DialogChoices } from "./dialogs/ConfirmDialog"
 export * from "./dialogs/Dialog"
 export * from "./dialogs/DialogHost"
 export type { MenuAction } from "./dialogs/MenuDialog"

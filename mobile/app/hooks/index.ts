@@ -1,3 +1,4 @@
+export * from "./useChecklist"
 export * from "./useDownload"
 export * from "./useLatest"
 export * from "./useLeaveGuard"

@@ -4,6 +4,7 @@ import { agentScreens } from "./agents"
 import { groupScreens } from "./groups"
 import { homeScreens } from "./home"
 import { moreScreens } from "./more"
+import { checklistScreens, reviewScreens } from "./onboarding"
 import { toolkitScreens } from "./toolkit"
 import type { Tab } from "./types"
 
@@ -13,7 +14,7 @@ export const TABS: [Tab, ...Tab[]] = [
     icon: "home-outline",
     activeIcon: "home",
     root: "Home",
-    screens: homeScreens,
+    screens: { ...homeScreens, ...reviewScreens },
   },
   {
     label: t("agents.title"),
@@ -34,7 +35,7 @@ export const TABS: [Tab, ...Tab[]] = [
     icon: "grid-outline",
     activeIcon: "grid",
     root: "More",
-    screens: { ...moreScreens, ...groupScreens },
+    screens: { ...moreScreens, ...groupScreens, ...checklistScreens },
   },
 ]
 

@@ -8,10 +8,17 @@ import type { AgentParams } from "./agents"
 import type { GroupParams } from "./groups"
 import type { HomeParams } from "./home"
 import type { MoreParams } from "./more"
+import type { ChecklistParams, ReviewParams } from "./onboarding"
 import type { ToolkitParams } from "./toolkit"
 
 /** Every screen under the tabs. Any of them can be opened from any other. */
-export type AppParams = HomeParams & AgentParams & GroupParams & MoreParams & ToolkitParams
+export type AppParams = HomeParams &
+  AgentParams &
+  ReviewParams &
+  ChecklistParams &
+  GroupParams &
+  MoreParams &
+  ToolkitParams
 
 export type ScreenName = keyof AppParams
 export type ScreenProps<Name extends ScreenName> = NativeStackScreenProps<AppParams, Name>

@@ -32,6 +32,7 @@ export const agent = {
     done: "{{name}} rejected",
   },
   reason: "Reason",
+  reviewRenewal: "Review the renewal",
   submit: "Submit on their behalf",
   submitted: "Submitted for review",
   deactivate: {

@@ -6,6 +6,8 @@ import { files } from "./files"
 import { groups } from "./groups"
 import { home } from "./home"
 import { invitations } from "./invitations"
+import { checklist, roster, stuck } from "./onboarding"
+import { review } from "./review"
 import { settings } from "./settings"
 import { toolkit } from "./toolkit"
 
@@ -13,11 +15,15 @@ export const en = {
   account,
   agent,
   agents,
+  checklist,
   common,
   files,
   groups,
   home,
   invitations,
+  review,
+  roster,
   settings,
+  stuck,
   toolkit,
 }

@@ -41,6 +41,7 @@ export const invitations = {
   sentMany_other: "{{count, number}} invitations are being e-mailed.",
   leftOut_one: "1 inactive agent was left out.",
   leftOut_other: "{{count, number}} inactive agents were left out.",
-  noMail: "This server has no mail server set, so no e-mail reaches anyone.",
-  noMailHint: "Open an agent and share their link instead.",
+  noMail:
+    "This server has no mail server set, so no e-mail reaches anyone. Open an agent and share their link instead.",
+  notMailed: "Nothing was mailed: this server has no mail server set.",
 } as const

@@ -1,8 +1,8 @@
-import { type AgentDocument, api, LIMITS, nextStanding, submissionGaps } from "@field-agency/core"
+import { type AgentDocument, api, nextStanding, submissionGaps } from "@field-agency/core"
 import { type ReactElement, useState } from "react"
 
 import { Button, Column, ListRow, Section, Text, useDialogs, useToast } from "@/components"
-import { useRead, useWrite } from "@/hooks"
+import { useChecklist, useWrite } from "@/hooks"
 import { t } from "@/i18n"
 import { useAppNavigation } from "@/navigators"
 import { formatDay } from "@/utils/format"
@@ -21,8 +21,7 @@ export function Documents(props: { seen: SeenAgent; verdicts: Verdicts }): React
   const [adding, setAdding] = useState<{ kind?: string }>()
   const [showEarlier, setShowEarlier] = useState(false)
   const submit = useWrite(api.agents.submit, { onDone: () => toast(t("agent.submitted")) })
-  const checklist =
-    useRead(api.checklist.list, { query: { limit: LIMITS.documentKinds } }).data?.items ?? []
+  const checklist = useChecklist().data ?? []
 
   const current = currentDocuments(agent)
   const earlier = agent.documents.filter(({ replacedAt }) => replacedAt).reverse()

@@ -1,24 +1,13 @@
-import { type Agent, api, type Invitation } from "@field-agency/core"
+import { type Agent, api } from "@field-agency/core"
 import type { ReactElement } from "react"
 
-import { Button, Card, Column, Icon, type IconName, Row, Text, useDialogs } from "@/components"
+import { Button, Card, Column, Icon, Row, Text, useDialogs } from "@/components"
 import { useMailsNothing, useWrite } from "@/hooks"
 import { t } from "@/i18n"
 import { formatAge, formatDay } from "@/utils/format"
 
+import { INVITATION_ICONS } from "./InvitationLabel"
 import { useInvitationLink } from "./useInvitationLink"
-
-export const INVITATION_ICONS: Record<Invitation["state"], IconName> = {
-  none: "ellipse-outline",
-  queued: "paper-plane-outline",
-  sent: "mail-outline",
-  not_mailed: "warning-outline",
-  failed: "warning-outline",
-  link_only: "link-outline",
-  opened: "mail-open-outline",
-  expired: "time-outline",
-  revoked: "ban-outline",
-}
 
 /** What became of an agent's invitation, and every way to get a link to them. */
 export function InvitationCard({ agent }: { agent: Agent }): ReactElement {

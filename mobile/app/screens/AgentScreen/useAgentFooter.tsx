@@ -4,6 +4,7 @@ import type { ReactElement } from "react"
 import { Button, useToast } from "@/components"
 import { useWrite } from "@/hooks"
 import { t } from "@/i18n"
+import { useAppNavigation } from "@/navigators"
 
 import { DecisionBar, UnseenNotice } from "./DecisionBar"
 import type { SeenAgent } from "./useSeenAgent"
@@ -12,6 +13,7 @@ import type { Verdicts } from "./useVerdicts"
 /** The main action for an agent's status, if it has one. */
 export function useAgentFooter(seen: SeenAgent, verdicts: Verdicts): ReactElement | undefined {
   const { id, name, status, version, approvalGaps } = seen.agent
+  const navigation = useAppNavigation()
   const toast = useToast()
   const approve = useWrite(api.agents.approve, {
     onDone: () => toast(t("agent.approved", { name })),
@@ -39,6 +41,14 @@ export function useAgentFooter(seen: SeenAgent, verdicts: Verdicts): ReactElemen
         approving={approve.pending}
         onApprove={() => approve.run(decision)}
         onReject={verdicts.reject}
+      />
+    )
+  if (seen.agent.queuedAt)
+    return (
+      <Button
+        preset="primary"
+        label={t("agent.reviewRenewal")}
+        onPress={() => navigation.push("Review", { id })}
       />
     )
   return undefined

@@ -4,9 +4,9 @@ import { useDialogs } from "@/components"
 import { useLatest, useWrite } from "@/hooks"
 import { t } from "@/i18n"
 
+/** Each resolves to whether it was done. Sending back and rejecting ask for a reason first. */
 export interface Verdicts {
-  accept(document: AgentDocument): void
-  /** These ask for a reason first, and resolve to whether it was done. */
+  accept(document: AgentDocument): Promise<boolean>
   sendBack(document: AgentDocument): Promise<boolean>
   reject(): Promise<boolean>
   busy: boolean
@@ -25,11 +25,13 @@ export function useVerdicts(agent: AgentDetail): Verdicts {
   return {
     busy: accept.pending || sendBack.pending || reject.pending,
 
-    accept: ({ id: documentId }) =>
-      accept.run({
-        params: { id, documentId },
-        body: { decision: "accepted", version: agent.version },
-      }),
+    accept: async ({ id: documentId }) =>
+      (
+        await accept.run({
+          params: { id, documentId },
+          body: { decision: "accepted", version: agent.version },
+        })
+      ).ok,
 
     sendBack: async ({ id: documentId, label }) =>
       !!(await dialogs.ask({

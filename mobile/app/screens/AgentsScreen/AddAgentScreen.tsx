@@ -1,38 +1,69 @@
 import { agentFieldsIn, api } from "@field-agency/core"
-import type { ReactElement } from "react"
+import { type ReactElement, useState } from "react"
 
-import { FormScreen, useToast } from "@/components"
-import { useMe, useSchemaForm, useWrite } from "@/hooks"
+import { Button, FormScreen, Section, useToast } from "@/components"
+import { useMailsNothing, useMe, useRead, useSchemaForm, useWrite } from "@/hooks"
 import { t } from "@/i18n"
 import type { ScreenProps } from "@/navigators"
+import { InvitationCard } from "@/screens/AgentScreen/InvitationCard"
 
 import { AgentFieldSet } from "./AgentFieldSet"
 
+const BLANK = { name: "", email: "", phone: "" }
+
 export function AddAgentScreen({ navigation }: ScreenProps<"AddAgent">): ReactElement {
   const toast = useToast()
-  const form = useSchemaForm(agentFieldsIn(useMe().agency.country), {
-    name: "",
-    email: "",
-    phone: "",
-  })
-  const create = useWrite(api.agents.create, {
-    form,
-    onDone({ name }) {
+  const mailsNothing = useMailsNothing()
+  const form = useSchemaForm(agentFieldsIn(useMe().agency.country), BLANK)
+  const create = useWrite(api.agents.create, { form })
+  const [lastId, setLastId] = useState<string>()
+
+  const save = (another: boolean): (() => Promise<void>) =>
+    form.handleSubmit(async (body) => {
+      const result = await create.run({ body })
+      if (!result.ok) return
+      const { id, name } = result.data
+      if (another) {
+        setLastId(id)
+        form.reset(BLANK)
+        // With no mail, the link is the next thing to deal with, and the keyboard would hide it.
+        if (!mailsNothing) setTimeout(() => form.setFocus("name"))
+        return
+      }
       toast(t("agents.added", { name }))
       form.release()
-      navigation.goBack()
-    },
-  })
-  const submit = form.handleSubmit((body) => create.run({ body }))
+      if (mailsNothing) navigation.replace("Agent", { id })
+      else navigation.goBack()
+    })
 
   return (
     <FormScreen
       title={t("agents.add")}
       form={form}
       submitLabel={t("common.save")}
-      onSubmit={submit}
+      onSubmit={save(false)}
+      secondary={
+        <Button
+          preset="quiet"
+          label={t("agents.addAnother")}
+          disabled={form.submitting}
+          onPress={save(true)}
+        />
+      }
     >
-      <AgentFieldSet form={form} onSubmit={submit} />
+      <AgentFieldSet form={form} onSubmit={save(!!lastId)} />
+      {lastId && <LastAdded key={lastId} id={lastId} />}
     </FormScreen>
+  )
+}
+
+function LastAdded({ id }: { id: string }): ReactElement | undefined {
+  const agent = useRead(api.agents.get, { params: { id } }).data
+  return (
+    agent && (
+      <Section title={t("agents.added", { name: agent.name })}>
+        <InvitationCard agent={agent} />
+      </Section>
+    )
   )
 }

@@ -1,13 +1,14 @@
 import { type Agent, api, type Audience } from "@field-agency/core"
 import { type ReactElement, useState } from "react"
 
-import { Button, ListControls, PagedList, Row, SearchField, Text } from "@/components"
+import { ListControls, PagedList, SearchField, Text } from "@/components"
 import { usePages } from "@/hooks"
 import { t } from "@/i18n"
 
 import { AgentRow } from "./AgentRow"
-import { countAgents, hasAgent, toggleAgent } from "./audience"
+import { hasAgent, toggleAgent } from "./audience"
 import { noAgents } from "./noAgents"
+import { SelectionBar } from "./SelectionBar"
 
 export interface PickerProps {
   value: Audience
@@ -21,9 +22,6 @@ export function AgentPicker({ value, onChange, unavailable }: PickerProps): Reac
   // "All" is sent as a filter, not as ids, so the search holds still for as long as it is picked.
   const q = value.matching ? (value.matching.q ?? "") : typed
   const agents = usePages(api.agents.list, { query: { q } }, { keepPrevious: true })
-  const total = agents.total ?? 0
-  const count = countAgents(value, total)
-  const { groupIds } = value
 
   return (
     <>
@@ -33,25 +31,7 @@ export function AgentPicker({ value, onChange, unavailable }: PickerProps): Reac
         ) : (
           <SearchField label={t("agents.search")} initial={typed} onSearch={setTyped} />
         )}
-        <Row>
-          <Text role="status" preset="caption" tone="dim" fill>
-            {t("agents.picker.selected", { count })}
-          </Text>
-          {count > 0 || value.matching ? (
-            <Button
-              preset="quiet"
-              label={t("agents.picker.clear")}
-              onPress={() => onChange({ groupIds })}
-            />
-          ) : (
-            <Button
-              preset="quiet"
-              label={t("agents.picker.selectAll", { count: total })}
-              disabled={total === 0 || agents.outdated}
-              onPress={() => onChange({ groupIds, matching: q ? { q } : {} })}
-            />
-          )}
-        </Row>
+        <SelectionBar {...{ value, onChange, agents }} filter={q ? { q } : {}} />
       </ListControls>
       <PagedList
         pages={agents}

@@ -1,54 +1,104 @@
-import { AgentStatus, api } from "@field-agency/core"
+import { type Agent, type AgentFilter, api, type Audience } from "@field-agency/core"
 import { type ReactElement, useState } from "react"
 
-import { Button, Chips, ListControls, PagedList, Screen, SearchField } from "@/components"
-import { usePages, useRead } from "@/hooks"
+import { Button, ListControls, PagedList, Screen, SearchField, useDialogs } from "@/components"
+import { useDownload, useMe } from "@/hooks"
 import { t } from "@/i18n"
 import type { ScreenProps } from "@/navigators"
+import { InvitationLabel } from "@/screens/AgentScreen/InvitationLabel"
 
 import { AgentRow } from "./AgentRow"
+import { countAgents, hasAgent, toggleAgent } from "./audience"
+import { BulkActions } from "./BulkActions"
 import { noAgents } from "./noAgents"
+import { SelectionBar } from "./SelectionBar"
+import { StatusFilter } from "./StatusFilter"
+import { useAgentList } from "./useAgentList"
 
 export function AgentsScreen({ navigation, route }: ScreenProps<"Agents">): ReactElement {
-  const status = route.params?.status
+  const { status, expiring } = route.params ?? {}
+  const { today } = useMe()
+  const dialogs = useDialogs()
+  const download = useDownload(api.roster.export)
   const [q, setQ] = useState("")
-  const agents = usePages(api.agents.list, { query: { q, status } }, { keepPrevious: true })
-  const counts = useRead(api.agents.counts, { query: { q } }, { keepPrevious: true }).data
+  const filter: AgentFilter = { q: q || undefined, status, expiring }
+  const filtered = !!(q || status || expiring)
+  const agents = useAgentList(filter, { keepPrevious: true })
+
+  const [picked, setPicked] = useState<Audience>()
+  // "All that match" means the list on show, so it ends when another list takes its place.
+  if (picked?.matching && JSON.stringify(picked.matching) !== JSON.stringify(filter)) setPicked({})
+  const stopPicking = (): void => setPicked(undefined)
+  const toggle = ({ id }: Agent): void => setPicked(toggleAgent(picked ?? {}, id))
+
+  const open = ({ id }: Agent): void =>
+    status === "documents_submitted"
+      ? navigation.navigate("Review", { id, only: "submitted", q: filter.q })
+      : navigation.navigate("Agent", { id })
+
+  const openMenu = (): unknown =>
+    dialogs.menu({
+      title: t("agents.title"),
+      actions: [
+        {
+          icon: "cloud-upload-outline",
+          label: t("roster.title"),
+          onPress: () => navigation.navigate("ImportAgents"),
+        },
+        {
+          icon: "download-outline",
+          label: t(filtered ? "agents.exportMatching" : "agents.export"),
+          onPress: () => download.save(`agents-${today}.csv`, { query: filter }),
+        },
+      ],
+    })
 
   return (
     <Screen
       preset="fixed"
       title={t("agents.title")}
+      actions={[
+        picked
+          ? { icon: "close", label: t("agents.stopSelecting"), onPress: stopPicking }
+          : { icon: "checkbox-outline", label: t("agents.select"), onPress: () => setPicked({}) },
+        { icon: "ellipsis-horizontal", label: t("common.moreActions"), onPress: openMenu },
+      ]}
       footer={
-        <Button
-          preset="primary"
-          icon="add"
-          label={t("agents.add")}
-          onPress={() => navigation.navigate("AddAgent")}
-        />
+        picked ? (
+          <BulkActions
+            audience={picked}
+            count={countAgents(picked, agents.total ?? 0)}
+            onDone={stopPicking}
+          />
+        ) : (
+          <Button
+            preset="primary"
+            icon="add"
+            label={t("agents.add")}
+            onPress={() => navigation.navigate("AddAgent")}
+          />
+        )
       }
     >
       <ListControls>
         <SearchField label={t("agents.search")} onSearch={setQ} />
-        <Chips
-          label={t("agents.statusFilter")}
-          options={[
-            { value: undefined, label: t("common.all"), count: counts?.total },
-            ...AgentStatus.options.map((value) => ({
-              value,
-              label: t(`agents.status.${value}`),
-              count: counts?.byStatus[value],
-            })),
-          ]}
-          value={status}
-          onChange={(next) => navigation.setParams({ status: next })}
-        />
+        <StatusFilter filter={filter} onChange={(choice) => navigation.setParams(choice)} />
+        {picked && <SelectionBar value={picked} onChange={setPicked} {...{ agents, filter }} />}
       </ListControls>
       <PagedList
         pages={agents}
-        empty={noAgents(!!q || !!status)}
+        empty={noAgents(filtered)}
         renderItem={(agent) => (
-          <AgentRow agent={agent} onPress={() => navigation.navigate("Agent", { id: agent.id })} />
+          <AgentRow
+            agent={agent}
+            {...(status === "invited" && {
+              value: null,
+              children: <InvitationLabel invitation={agent.invitation} />,
+            })}
+            selected={picked && hasAgent(picked, agent.id)}
+            onPress={() => (picked ? toggle(agent) : open(agent))}
+            onLongPress={() => toggle(agent)}
+          />
         )}
       />
     </Screen>

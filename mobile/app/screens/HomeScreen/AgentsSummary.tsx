@@ -1,7 +1,7 @@
 import { AgentStatus, type Dashboard } from "@field-agency/core"
 import type { ReactElement } from "react"
 
-import { MenuCard, Row, Section, Tile } from "@/components"
+import { Row, Section, Tile } from "@/components"
 import { t } from "@/i18n"
 import { useAppNavigation } from "@/navigators"
 import { formatCount } from "@/utils/format"
@@ -10,14 +10,6 @@ export function AgentsSummary({ dashboard: { agents } }: { dashboard: Dashboard 
   const navigation = useAppNavigation()
   return (
     <Section title={t("home.agents")}>
-      {agents.total === 0 && (
-        <MenuCard
-          icon="person-add-outline"
-          label={t("home.noAgents")}
-          detail={t("home.noAgentsDetail")}
-          onPress={() => navigation.navigate("AddAgent")}
-        />
-      )}
       <Row wrap>
         <Tile
           label={t("home.allAgents")}

@@ -15,6 +15,12 @@ export function MoreScreen({ navigation }: ScreenProps<"More">): ReactElement {
           onPress={() => navigation.navigate("Groups")}
         />
         <MenuCard
+          icon="checkbox-outline"
+          label={t("checklist.title")}
+          detail={t("checklist.detail")}
+          onPress={() => navigation.navigate("Checklist")}
+        />
+        <MenuCard
           icon="settings-outline"
           label={t("settings.title")}
           detail={t("settings.detail")}

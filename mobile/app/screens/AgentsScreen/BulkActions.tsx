@@ -1,0 +1,58 @@
+import { api, type Audience } from "@field-agency/core"
+import type { ReactElement } from "react"
+
+import { Button, Row, useToast } from "@/components"
+import { useMailsNothing, useWrite } from "@/hooks"
+import { t } from "@/i18n"
+
+import { useAddToGroup } from "./useAddToGroup"
+import { useConfirmMailing } from "./useConfirmMailing"
+
+interface BulkActionsProps {
+  audience: Audience
+  count: number
+  onDone(): void
+}
+
+export function BulkActions({ audience, count, onDone }: BulkActionsProps): ReactElement {
+  const toast = useToast()
+  const mailsNothing = useMailsNothing()
+  const confirmMailing = useConfirmMailing()
+  const addToGroup = useAddToGroup(onDone)
+  const invite = useWrite(api.invitations.sendMany, {
+    onDone({ sent, skipped }) {
+      const outcome = mailsNothing
+        ? t("invitations.notMailed")
+        : t("invitations.sentMany", { count: sent })
+      toast(skipped > 0 ? `${outcome} ${t("invitations.leftOut", { count: skipped })}` : outcome)
+      onDone()
+    },
+  })
+
+  async function confirmInvite(): Promise<void> {
+    const confirmed = await confirmMailing({
+      title: t("agents.bulk.inviteTitle", { count }),
+      message: t("agents.bulk.inviteMessage"),
+      confirm: t("agents.bulk.invite"),
+    })
+    if (confirmed) await invite.run({ body: audience })
+  }
+
+  const shared = { fill: true, disabled: count === 0 }
+  return (
+    <Row>
+      <Button
+        {...shared}
+        label={t("agents.bulk.group")}
+        spokenLabel={t("agent.groups.addTitle")}
+        onPress={() => addToGroup(audience)}
+      />
+      <Button
+        {...shared}
+        label={t("agents.bulk.invite")}
+        loading={invite.pending}
+        onPress={confirmInvite}
+      />
+    </Row>
+  )
+}

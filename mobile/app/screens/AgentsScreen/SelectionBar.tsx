@@ -1,0 +1,45 @@
+import type { Agent, AgentFilter, Audience } from "@field-agency/core"
+import type { ReactElement } from "react"
+
+import { Button, Row, Text } from "@/components"
+import type { Pages } from "@/hooks"
+import { t } from "@/i18n"
+
+import { countAgents } from "./audience"
+
+interface SelectionBarProps {
+  value: Audience
+  onChange(audience: Audience): void
+  /** The list on show, and the filter that gives it. */
+  agents: Pages<Agent>
+  filter: AgentFilter
+}
+
+/** How many agents are ticked, with a way to tick all that match, or none. */
+export function SelectionBar({ value, onChange, agents, filter }: SelectionBarProps): ReactElement {
+  const { groupIds } = value
+  const total = agents.total ?? 0
+  const count = countAgents(value, total)
+  return (
+    <Row gap="none">
+      <Text role="status" preset="caption" tone="dim" fill>
+        {t("agents.picker.selected", { count })}
+      </Text>
+      {(count > 0 || !!value.matching) && (
+        <Button
+          preset="quiet"
+          label={t("agents.picker.clear")}
+          onPress={() => onChange({ groupIds })}
+        />
+      )}
+      {!value.matching && (
+        <Button
+          preset="quiet"
+          label={t("agents.picker.selectAll", { count: total })}
+          disabled={total === 0 || agents.outdated}
+          onPress={() => onChange({ groupIds, matching: filter })}
+        />
+      )}
+    </Row>
+  )
+}

@@ -1,0 +1,79 @@
+import { api, foldText, NewRequirement, PERIODS, type Requirement } from "@field-agency/core"
+import { randomUUID } from "expo-crypto"
+import type { ReactElement } from "react"
+
+import { Awaiting, Column, FormScreen, Screen, SwitchField, TextField } from "@/components"
+import { useChecklist, useRead, useSchemaForm, useWrite } from "@/hooks"
+import { t } from "@/i18n"
+import { type ScreenProps, useAppNavigation } from "@/navigators"
+
+const Fields = NewRequirement.pick({ label: true, required: true, expires: true })
+
+export function RequirementScreen({ route }: ScreenProps<"Requirement">): ReactElement {
+  const id = route.params?.id
+  const read = useRead(api.checklist.get, { params: { id: id ?? "" } }, { enabled: !!id })
+  if (!id || read.data) return <RequirementForm entry={read.data} />
+  return (
+    <Screen title={t("checklist.edit")}>
+      <Awaiting read={read} />
+    </Screen>
+  )
+}
+
+function RequirementForm({ entry }: { entry: Requirement | undefined }): ReactElement {
+  const navigation = useAppNavigation()
+  const others = (useChecklist().data ?? []).filter(({ id }) => id !== entry?.id)
+  const { label = "", required = true, expires = false } = entry ?? {}
+  const form = useSchemaForm(
+    Fields.refine((typed) => !others.some((one) => foldText(one.label) === foldText(typed.label)), {
+      path: ["label"],
+      message: t("checklist.taken"),
+    }),
+    { label, required, expires },
+    { follow: !!entry },
+  )
+  function onDone(): void {
+    form.release()
+    navigation.goBack()
+  }
+  const create = useWrite(api.checklist.create, { form, onDone })
+  const update = useWrite(api.checklist.update, { form, onDone })
+
+  const submit = form.handleSubmit((fields) => {
+    if (entry)
+      return update.run({ params: { id: entry.id }, body: { ...fields, version: entry.version } })
+    // The first label is the kind for good, which also claims documents filed under that name.
+    const kind = others.some((one) => one.kind === fields.label) ? randomUUID() : fields.label
+    return create.run({ body: { ...fields, kind } })
+  })
+
+  return (
+    <FormScreen
+      title={t(entry ? "checklist.edit" : "checklist.add")}
+      form={form}
+      submitLabel={t("common.save")}
+      onSubmit={submit}
+    >
+      <Column>
+        <TextField
+          control={form.control}
+          name="label"
+          label={t("checklist.label")}
+          hint={t("checklist.labelHint")}
+        />
+        <SwitchField
+          control={form.control}
+          name="required"
+          label={t("checklist.required")}
+          hint={t("checklist.requiredHint")}
+        />
+        <SwitchField
+          control={form.control}
+          name="expires"
+          label={t("checklist.expires")}
+          hint={t("checklist.expiresHint", { days: PERIODS.expiryWarningDays })}
+        />
+      </Column>
+    </FormScreen>
+  )
+}

@@ -1,0 +1,68 @@
+import type { Dashboard } from "@field-agency/core"
+import type { ReactElement } from "react"
+
+import { Column, MenuCard } from "@/components"
+import { t } from "@/i18n"
+import { useAppNavigation } from "@/navigators"
+
+/** The ways into onboarding that apply just now. */
+export function OnboardingSteps({ dashboard }: { dashboard: Dashboard }): ReactElement {
+  const { agents, pendingApprovals, pendingRenewals, expiringDocuments, checklistSize } = dashboard
+  const navigation = useAppNavigation()
+  const waiting = pendingApprovals + pendingRenewals
+  return (
+    <Column gap="xs">
+      {agents.total === 0 && (
+        <>
+          <MenuCard
+            icon="person-add-outline"
+            label={t("home.noAgents")}
+            detail={t("home.noAgentsDetail")}
+            onPress={() => navigation.navigate("AddAgent")}
+          />
+          <MenuCard
+            icon="cloud-upload-outline"
+            label={t("roster.title")}
+            detail={t("home.importDetail")}
+            onPress={() => navigation.navigate("ImportAgents")}
+          />
+        </>
+      )}
+      {waiting > 0 && (
+        <MenuCard
+          icon="file-tray-full-outline"
+          label={t("review.queue")}
+          detail={[
+            t("home.queueDetail", { count: waiting }),
+            ...(pendingRenewals > 0 ? [t("home.renewals", { count: pendingRenewals })] : []),
+          ].join(" · ")}
+          onPress={() => navigation.navigate("ReviewQueue")}
+        />
+      )}
+      {agents.total > 0 && (
+        <MenuCard
+          icon="hourglass-outline"
+          label={t("stuck.title")}
+          detail={t("home.stuckDetail")}
+          onPress={() => navigation.navigate("Stuck")}
+        />
+      )}
+      {expiringDocuments > 0 && (
+        <MenuCard
+          icon="warning-outline"
+          label={t("home.expiring")}
+          detail={t("agents.count", { count: expiringDocuments })}
+          onPress={() => navigation.navigate("Agents", { expiring: true })}
+        />
+      )}
+      {checklistSize === 0 && (
+        <MenuCard
+          icon="checkbox-outline"
+          label={t("home.noChecklist")}
+          detail={t("home.noChecklistDetail")}
+          onPress={() => navigation.navigate("Checklist")}
+        />
+      )}
+    </Column>
+  )
+}

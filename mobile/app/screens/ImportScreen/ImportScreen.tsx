@@ -1,0 +1,127 @@
+import { api, type ImportReport, LIMITS } from "@field-agency/core"
+import { type ReactElement, useRef, useState } from "react"
+
+import {
+  Button,
+  EmptyState,
+  Figure,
+  ListControls,
+  Screen,
+  SwitchEntry,
+  Text,
+  UploadProgress,
+} from "@/components"
+import { useMailsNothing, useUpload } from "@/hooks"
+import { t } from "@/i18n"
+import type { ScreenProps } from "@/navigators"
+import { formatCount } from "@/utils/format"
+
+import { badRowsOf, ReportList } from "./ReportList"
+
+export function ImportScreen({ navigation }: ScreenProps<"ImportAgents">): ReactElement {
+  const mailsNothing = useMailsNothing()
+  const [invite, setInvite] = useState<boolean>()
+  const inviting = invite ?? !mailsNothing
+  const [shown, setShown] = useState<{ report: ImportReport; done: boolean }>()
+  // A retry repeats whichever step failed, so its answer is told apart by the step last taken.
+  const committing = useRef(false)
+  const upload = useUpload(api.roster.import, {
+    onDone: (report) => setShown({ report, done: committing.current }),
+  })
+
+  function choose(): void {
+    committing.current = false
+    setShown(undefined)
+    void upload.choose({ query: { dryRun: true } })
+  }
+  function commit(): void {
+    committing.current = true
+    void upload.resend({ query: { dryRun: false, invite: inviting } })
+  }
+
+  // Cancelling forgets the file, and a preview is of no use without it.
+  if (!shown || !upload.fileName)
+    return (
+      <Screen
+        title={t("roster.title")}
+        footer={
+          <>
+            <UploadProgress upload={upload} />
+            <Button
+              preset="primary"
+              label={t("roster.choose")}
+              disabled={upload.pending}
+              onPress={choose}
+            />
+          </>
+        }
+      >
+        <EmptyState
+          icon="cloud-upload-outline"
+          title={t("roster.intro")}
+          message={t("roster.introHint", { rows: LIMITS.importRows })}
+        />
+      </Screen>
+    )
+
+  const { report, done } = shown
+  const count = report.agents.length
+  const badRows = badRowsOf(report)
+  const mailing = mailsNothing
+    ? t("invitations.noMail")
+    : t(inviting ? "roster.inviteHint" : "roster.inviteLater")
+
+  return (
+    <Screen
+      preset="fixed"
+      title={done ? t("roster.title") : upload.fileName}
+      actions={[
+        !upload.pending && {
+          icon: "folder-open-outline",
+          label: t("roster.another"),
+          onPress: choose,
+        },
+      ]}
+      footer={
+        done ? (
+          <Button preset="primary" label={t("common.done")} onPress={navigation.goBack} />
+        ) : (
+          <>
+            <UploadProgress upload={upload} />
+            {count > 0 && (
+              <SwitchEntry
+                label={t("roster.invite")}
+                hint={mailing}
+                value={inviting}
+                onChange={setInvite}
+                disabled={upload.pending}
+              />
+            )}
+            <Button
+              preset="primary"
+              label={t("roster.add", { count })}
+              disabled={count === 0}
+              loading={upload.pending}
+              onPress={commit}
+            />
+          </>
+        )
+      }
+    >
+      <ListControls>
+        {done && <Figure value={formatCount(count)} label={t("roster.added", { count })} />}
+        {done && (
+          <Text preset="caption" tone="secondary">
+            {mailing}
+          </Text>
+        )}
+        {badRows > 0 && (
+          <Text preset="caption" tone="secondary">
+            {t("roster.leftOut", { count: badRows })}
+          </Text>
+        )}
+      </ListControls>
+      <ReportList key={String(done)} report={report} done={done} />
+    </Screen>
+  )
+}

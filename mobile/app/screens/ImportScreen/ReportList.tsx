@@ -1,0 +1,84 @@
+import type { ImportReport } from "@field-agency/core"
+import { FlashList } from "@shopify/flash-list"
+import { type ReactElement, useState } from "react"
+
+import { Chips, Column, EmptyState, ListControls, ListRow, Text } from "@/components"
+import { t } from "@/i18n"
+
+type View = keyof ImportReport
+type Line = ImportReport[View][number]
+
+const FIELDS = ["name", "email", "phone"] as const
+
+function ReportRow({ line }: { line: Line }): ReactElement {
+  const { row } = line
+  if ("name" in line)
+    return (
+      <ListRow title={line.name} subtitle={line.email}>
+        <Text preset="caption" tone="dim">
+          {line.phone}
+        </Text>
+      </ListRow>
+    )
+  const field = "field" in line && FIELDS.find((one) => one === line.field)
+  return (
+    <ListRow
+      title={
+        field ? t("roster.field", { row, field: t(`agents.${field}`) }) : t("roster.row", { row })
+      }
+    >
+      <Text preset="caption" tone={"detail" in line ? "danger" : "dim"}>
+        {"detail" in line ? line.detail : line.reason}
+      </Text>
+    </ListRow>
+  )
+}
+
+/** A row may have several problems. */
+export const badRowsOf = ({ errors }: ImportReport): number =>
+  new Set(errors.map(({ row }) => row)).size
+
+/** What an import will do, or has done, row by row. Only the rows in view are drawn. */
+export function ReportList({
+  report,
+  done,
+}: {
+  report: ImportReport
+  done: boolean
+}): ReactElement {
+  const { agents, skipped, errors } = report
+  const [view, setView] = useState<View>(
+    agents.length > 0 ? "agents" : errors.length > 0 ? "errors" : "skipped",
+  )
+  return (
+    <>
+      <ListControls>
+        <Chips<View>
+          wrap
+          label={t("roster.views")}
+          options={[
+            {
+              value: "agents",
+              label: t(done ? "roster.addedView" : "roster.view.agents"),
+              count: agents.length,
+            },
+            { value: "skipped", label: t("roster.view.skipped"), count: skipped.length },
+            { value: "errors", label: t("roster.view.errors"), count: badRowsOf(report) },
+          ]}
+          value={view}
+          onChange={setView}
+        />
+      </ListControls>
+      <Column fill>
+        <FlashList<Line>
+          key={view}
+          data={report[view]}
+          renderItem={({ item }) => <ReportRow line={item} />}
+          ListEmptyComponent={
+            <EmptyState icon="checkmark-done-outline" title={t(`roster.none.${view}`)} />
+          }
+        />
+      </Column>
+    </>
+  )
+}

@@ -1,0 +1,47 @@
+import type { ReactElement } from "react"
+
+import { Banner, Button } from "@/components"
+import { t } from "@/i18n"
+import { DecisionBar, UnseenNotice } from "@/screens/AgentScreen/DecisionBar"
+import { currentDocuments, type SeenAgent } from "@/screens/AgentScreen/useSeenAgent"
+
+interface ReviewFooterProps {
+  seen: SeenAgent
+  /** The agent left the queue through nothing that was done on this screen. */
+  overtaken: boolean
+  disabled: boolean
+  nextLabel: string
+  onApprove(): void
+  onReject(): void
+  onNext(): void
+}
+
+export function ReviewFooter(props: ReviewFooterProps): ReactElement {
+  const { seen, overtaken, disabled, nextLabel, onApprove, onReject, onNext } = props
+  const { name, status, queuedAt, approvalGaps } = seen.agent
+
+  if (seen.unseen.length > 0) return <UnseenNotice seen={seen} />
+  if (!queuedAt)
+    return (
+      <>
+        <Banner
+          title={overtaken ? t("review.overtaken") : undefined}
+          message={t(`review.standing.${status}`, { name })}
+        />
+        <Button preset="primary" label={nextLabel} disabled={disabled} onPress={onNext} />
+      </>
+    )
+  if (status !== "active")
+    return <DecisionBar gaps={approvalGaps} {...{ disabled, onApprove, onReject }} />
+
+  const count = currentDocuments(seen.agent).filter(({ review }) => review === "pending").length
+  return (
+    <Button
+      preset="primary"
+      icon="checkmark"
+      label={t("review.acceptRenewal", { count })}
+      disabled={disabled}
+      onPress={onApprove}
+    />
+  )
+}

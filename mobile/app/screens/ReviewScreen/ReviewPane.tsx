@@ -1,0 +1,93 @@
+import type { AgentDetail, AgentDocument } from "@field-agency/core"
+import { type ReactElement, type ReactNode, useState } from "react"
+import { ScrollView } from "react-native"
+
+import { type HeaderProps, Screen } from "@/components"
+import { t } from "@/i18n"
+import { currentDocuments, useSeenAgent } from "@/screens/AgentScreen/useSeenAgent"
+import { useVerdicts } from "@/screens/AgentScreen/useVerdicts"
+import { spacing } from "@/theme"
+
+import { AgentHeading } from "./AgentHeading"
+import { DocumentPanel } from "./DocumentPanel"
+import { ReviewFooter } from "./ReviewFooter"
+import { inReviewOrder } from "./useReadyForReview"
+import { useSettled } from "./useSettled"
+
+interface ReviewPaneProps {
+  live: AgentDetail
+  header: HeaderProps
+  /** How the earlier decisions went. */
+  outcomes: ReactNode
+  isLast: boolean
+  onApprove(agent: AgentDetail): void
+  /** A decision has been saved, and there is no more to do about this agent. */
+  onDecided(agent: AgentDetail, outcome: string): void
+  onNext(): void
+}
+
+/** One agent under review. Key it by the agent. */
+export function ReviewPane(props: ReviewPaneProps): ReactElement {
+  const { live, header, outcomes, isLast, onApprove, onDecided, onNext } = props
+  const seen = useSeenAgent(live)
+  const { agent } = seen
+  const { name, queuedAt } = agent
+  const verdicts = useVerdicts(agent)
+  const [wasQueued] = useState(!!queuedAt)
+  const [acted, setActed] = useState(false)
+
+  // A document keeps its place when it is accepted, so that the page does not jump.
+  const [order] = useState(() => inReviewOrder(agent).map(({ kind }) => kind))
+  const documents = currentDocuments(agent).sort(
+    (one, other) => order.indexOf(one.kind) - order.indexOf(other.kind),
+  )
+  const settled = useSettled([!queuedAt, ...documents.map(({ id }) => id)].join())
+  const disabled = !settled || verdicts.busy
+
+  async function judge(document: AgentDocument, verdict: "accept" | "sendBack"): Promise<void> {
+    if (!(await verdicts[verdict](document))) return
+    setActed(true)
+    if (documents.some((one) => one.id !== document.id && one.review === "pending")) return
+    if (verdict === "sendBack") onDecided(agent, t("review.outcome.sentBack", { name }))
+    else if (agent.status === "active") onDecided(agent, t("review.outcome.renewed", { name }))
+  }
+
+  async function reject(): Promise<void> {
+    if (await verdicts.reject()) onDecided(agent, t("review.outcome.rejected", { name }))
+  }
+
+  return (
+    <Screen
+      preset="fixed"
+      {...header}
+      footer={
+        <>
+          {outcomes}
+          <ReviewFooter
+            {...{ seen, disabled, onNext }}
+            overtaken={wasQueued && !acted && !verdicts.busy}
+            nextLabel={t(isLast ? "review.finish" : "review.next")}
+            onApprove={() => onApprove(agent)}
+            onReject={reject}
+          />
+        </>
+      }
+    >
+      <AgentHeading agent={agent} />
+      <ScrollView contentContainerStyle={$documents}>
+        {documents.map((document, index) => (
+          <DocumentPanel
+            key={document.id}
+            {...{ document, index }}
+            count={documents.length}
+            disabled={verdicts.busy || seen.unseen.length > 0 || agent.status === "inactive"}
+            onAccept={() => judge(document, "accept")}
+            onSendBack={() => judge(document, "sendBack")}
+          />
+        ))}
+      </ScrollView>
+    </Screen>
+  )
+}
+
+const $documents = { gap: spacing.lg, paddingVertical: spacing.sm }

@@ -1,0 +1,83 @@
+import { api } from "@field-agency/core"
+import { type ReactElement, useEffect } from "react"
+
+import { Awaiting, Button, EmptyState, type HeaderProps, Screen } from "@/components"
+import { useLatest, useRead } from "@/hooks"
+import { t } from "@/i18n"
+import type { ScreenProps } from "@/navigators"
+
+import { emptyQueue } from "./emptyQueue"
+import { Outcomes } from "./Outcomes"
+import { ReviewPane } from "./ReviewPane"
+import { useApprovals } from "./useApprovals"
+import { useQueue } from "./useQueue"
+import { useReadyForReview } from "./useReadyForReview"
+import { useSettled } from "./useSettled"
+
+export function ReviewScreen({ navigation, route }: ScreenProps<"Review">): ReactElement {
+  const params = route.params ?? {}
+  const { id } = params
+  const read = useRead(api.agents.get, { params: { id: id ?? "" } }, { enabled: !!id })
+  const queue = useQueue(params, read.data)
+  const approvals = useApprovals(queue)
+  const nextId = queue.next?.id
+  const latestNextId = useLatest(nextId)
+  const settled = useSettled(id ?? "")
+  useReadyForReview(nextId)
+
+  const show = (next: string | undefined): void => navigation.setParams({ id: next })
+  const goOn = (): void => show(latestNextId())
+  useEffect(() => {
+    if (!id && nextId) navigation.setParams({ id: nextId })
+  }, [navigation, id, nextId])
+
+  const header: HeaderProps = {
+    title: queue.count ? t("review.waiting", { count: queue.count }) : t("review.title"),
+    actions: [
+      !!id &&
+        !queue.exhausted && {
+          icon: "play-skip-forward-outline",
+          label: t("review.skip"),
+          onPress: goOn,
+        },
+    ],
+  }
+  const outcomes = <Outcomes approvals={approvals} shownId={id} onOpen={show} />
+
+  if (read.data)
+    return (
+      <ReviewPane
+        key={id}
+        live={read.data}
+        {...{ header, outcomes }}
+        isLast={queue.exhausted}
+        onApprove={(agent) => approvals.send(agent) && goOn()}
+        onDecided={(agent, outcome) => {
+          queue.drop(agent)
+          approvals.note(outcome)
+          goOn()
+        }}
+        onNext={goOn}
+      />
+    )
+
+  const finished = !id && queue.exhausted
+  return (
+    <Screen
+      {...header}
+      footer={
+        <>
+          {outcomes}
+          <Button
+            preset={finished ? "primary" : "outline"}
+            label={t(finished ? "common.done" : "common.close")}
+            disabled={!settled}
+            onPress={navigation.goBack}
+          />
+        </>
+      }
+    >
+      {finished ? <EmptyState {...emptyQueue()} /> : <Awaiting read={id ? read : queue.pages} />}
+    </Screen>
+  )
+}

@@ -1,0 +1,101 @@
+import { api, Stage } from "@field-agency/core"
+import type { ReactElement } from "react"
+
+import { Button, ListControls, ListRow, PagedList, Screen, Text, useToast } from "@/components"
+import { useMailsNothing, useRead, useWrite } from "@/hooks"
+import { t } from "@/i18n"
+import type { ScreenProps } from "@/navigators"
+import { InvitationLabel } from "@/screens/AgentScreen/InvitationLabel"
+import { useAgentList } from "@/screens/AgentsScreen/useAgentList"
+import { useConfirmMailing } from "@/screens/AgentsScreen/useConfirmMailing"
+import { daysSince } from "@/utils/format"
+
+/** The agents at one step, longest wait first. */
+export function StageScreen({ navigation, route }: ScreenProps<"Stage">): ReactElement {
+  const stage = Stage.catch("invited").parse(route.params.stage)
+  const toast = useToast()
+  const mailsNothing = useMailsNothing()
+  const confirmMailing = useConfirmMailing()
+  const move = useRead(api.onboarding.stages).data?.stages.find((one) => one.stage === stage)?.move
+  const agents = useAgentList({ stage })
+  const count = agents.total ?? 0
+  const first = agents.data?.[0]
+
+  const nudge = useWrite(api.onboarding.nudge, {
+    onDone: ({ sent, skipped }) =>
+      toast(
+        [
+          t("stuck.nudged", { count: sent }),
+          skipped > 0 && t("stuck.notNudged", { count: skipped }),
+          sent > 0 && mailsNothing && t("invitations.notMailed"),
+        ]
+          .filter(Boolean)
+          .join(" "),
+      ),
+  })
+
+  async function nudgeAll(): Promise<void> {
+    const confirmed = await confirmMailing({
+      title: t("stuck.nudgeTitle", { count }),
+      message: t("stuck.nudgeMessage"),
+      confirm: t("stuck.nudge"),
+    })
+    if (confirmed) await nudge.run({ body: { matching: { stage } } })
+  }
+
+  const open = (id: string): void =>
+    move === "manager"
+      ? navigation.navigate("Review", { id, only: "submitted" })
+      : navigation.navigate("Agent", { id })
+
+  return (
+    <Screen
+      preset="fixed"
+      title={t(`stuck.stage.${stage}`)}
+      footer={
+        first &&
+        move &&
+        (move === "manager" ? (
+          <Button preset="primary" label={t("review.start")} onPress={() => open(first.id)} />
+        ) : (
+          <Button
+            preset="primary"
+            icon="notifications-outline"
+            label={t("stuck.nudgeAll", { count })}
+            loading={nudge.pending}
+            onPress={nudgeAll}
+          />
+        ))
+      }
+    >
+      <ListControls>
+        <Text tone="dim" centered>
+          {t(`stuck.step.${stage}`)}
+        </Text>
+      </ListControls>
+      <PagedList
+        pages={agents}
+        empty={{ icon: "checkmark-done-outline", title: t("stuck.nobody") }}
+        renderItem={({ id, name, phone, invitation, stageSince }) => (
+          <ListRow
+            title={name}
+            subtitle={stage === "invited" ? undefined : phone}
+            value={move && t("stuck.days", { count: daysSince(stageSince) })}
+            onPress={() => open(id)}
+            action={
+              move === "agent"
+                ? {
+                    icon: "notifications-outline",
+                    label: t("stuck.nudgeOne", { name }),
+                    onPress: () => nudge.run({ body: { agentIds: [id] } }),
+                  }
+                : undefined
+            }
+          >
+            {stage === "invited" && <InvitationLabel invitation={invitation} />}
+          </ListRow>
+        )}
+      />
+    </Screen>
+  )
+}

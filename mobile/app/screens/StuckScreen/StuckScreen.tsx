@@ -1,0 +1,69 @@
+import { api, type StageSummary } from "@field-agency/core"
+import type { ReactElement } from "react"
+
+import { Column, ListRow, Loaded, ProgressBar, Screen, StatusLabel, Text } from "@/components"
+import { useRead } from "@/hooks"
+import { t } from "@/i18n"
+import { useAppNavigation } from "@/navigators"
+import { spacing } from "@/theme"
+import { daysSince, formatCount } from "@/utils/format"
+
+export function StuckScreen(): ReactElement {
+  const read = useRead(api.onboarding.stages)
+  return (
+    <Screen title={t("stuck.title")} onRefresh={read.refetch}>
+      <Loaded read={read}>
+        {({ stages }) => {
+          const total = stages.reduce((sum, { count }) => sum + count, 0)
+          return (
+            <Column gap="none">
+              {stages.map((summary) => (
+                <StageRow key={summary.stage} summary={summary} total={total} />
+              ))}
+            </Column>
+          )
+        }}
+      </Loaded>
+    </Screen>
+  )
+}
+
+const MOVE_ICONS = { agent: "person-outline", manager: "hand-right" } as const
+
+function StageRow({ summary, total }: { summary: StageSummary; total: number }): ReactElement {
+  const { stage, count, oldestSince, move } = summary
+  const navigation = useAppNavigation()
+  const name = t(`stuck.stage.${stage}`)
+  return (
+    <ListRow
+      flush
+      prominent
+      title={name}
+      value={
+        <Text preset="heading" tone={count > 0 ? "text" : "dim"} style={$count}>
+          {formatCount(count)}
+        </Text>
+      }
+      onPress={() => navigation.navigate("Stage", { stage })}
+    >
+      <StatusLabel
+        icon={move ? MOVE_ICONS[move] : "checkmark-done"}
+        tone={move === "manager" && count > 0 ? "text" : "dim"}
+        label={t(`stuck.step.${stage}`)}
+      />
+      {move && oldestSince && (
+        <StatusLabel
+          icon="time-outline"
+          tone="dim"
+          label={t("stuck.longest", { days: t("stuck.days", { count: daysSince(oldestSince) }) })}
+        />
+      )}
+      <Column style={$bar}>
+        <ProgressBar percent={total && (100 * count) / total} label={name} />
+      </Column>
+    </ListRow>
+  )
+}
+
+const $count = { minWidth: 72, textAlign: "right" } as const
+const $bar = { paddingVertical: spacing.xxs }
