@@ -4,10 +4,15 @@ import type { Act } from "../act"
 import { readOwnProfile } from "../companion/profile"
 import { html, type Content, type Html } from "../http/html"
 import { documentRow, needsAgent, uploadForm, type FailedUpload, type Slot } from "./document-row"
-import { actionOf, agentPage, DOCUMENTS } from "./layout"
-import { mainForm, news, note } from "./parts"
+import { actionOf, agentPage, DOCUMENTS, PROGRAMS } from "./layout"
+import { mainForm, mainLink, news, note } from "./parts"
 
-function standing({ status, agencyName, documents, gaps }: OwnProfile): [string, string] {
+/** Approved, with nothing to add or renew. */
+export const isSettled = ({ status, documents, gaps }: OwnProfile): boolean =>
+  status === "active" && gaps.length === 0 && !documents.some(needsAgent)
+
+function standing(profile: OwnProfile): [string, string] {
+  const { status, agencyName, documents, gaps } = profile
   if (status === "documents_submitted")
     return [
       "Waiting for review",
@@ -16,22 +21,24 @@ function standing({ status, agencyName, documents, gaps }: OwnProfile): [string,
   if (status === "rejected")
     return ["Not approved", "You can change your documents and submit them again."]
   if (status === "active") {
-    const renew = gaps.length > 0 || documents.some(needsAgent)
+    const renew = !isSettled(profile)
     return [
       "You are approved",
       renew
         ? "A document needs your attention. What you add goes straight to your manager."
-        : "There is nothing for you to do here.",
+        : "Your documents are in order.",
     ]
   }
   if (documents.some(({ review }) => review === "sent_back"))
     return ["A document was sent back", "Replace it, then submit again."]
   return gaps.length
     ? ["Send your documents", "Add a clear photo or a file of each, then submit."]
-    : ["Ready to submit", "Your manager sees your documents once you submit them."]
+    : ["Ready to submit", "Your manager reviews your documents once you submit."]
 }
 
-function submitAction(act: Act, { status, gaps, documents }: OwnProfile): Content {
+function mainAction(act: Act, profile: OwnProfile): Content {
+  const { status, gaps, documents } = profile
+  if (isSettled(profile)) return mainLink(PROGRAMS, "Go to your programs")
   if (!nextStanding({ status, previousStatus: null }, "submit")) return undefined
   const label = status === "rejected" ? "Submit again" : "Submit for review"
   if (gaps.length === 0) return mainForm(actionOf(act, `${DOCUMENTS}/submit`), label)
@@ -87,6 +94,6 @@ export async function documentsPage(act: Act, refusal?: FailedUpload | string): 
       <ul class="rows">
         ${rows}${checklist.length === 0 && freeRow}
       </ul>`,
-    action: submitAction(act, profile),
+    action: mainAction(act, profile),
   })
 }

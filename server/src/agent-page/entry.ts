@@ -11,7 +11,7 @@ import { html, type Html } from "../http/html"
 import { agentLinkPath } from "../notices/addressing"
 import { hashOf } from "../system/secrets"
 import { afterMinutes } from "../system/time"
-import { needsAgent } from "./document-row"
+import { isSettled } from "./documents"
 import { DOCUMENTS, HOME, messagePage, PROGRAMS } from "./layout"
 import type { Pages, Visit } from "./pages"
 import { mainForm } from "./parts"
@@ -72,8 +72,7 @@ async function mailNewLink(act: Act): Promise<boolean> {
 }
 
 async function firstTab(act: Act): Promise<string> {
-  const { status, documents, gaps } = await readOwnProfile(act)
-  return status === "active" && !gaps.length && !documents.some(needsAgent) ? PROGRAMS : DOCUMENTS
+  return isSettled(await readOwnProfile(act)) ? PROGRAMS : DOCUMENTS
 }
 
 export function serveEntry(pages: Pages): void {

@@ -8,10 +8,11 @@ import {
 } from "@field-agency/core"
 
 import type { Act } from "../act"
+import { readOwnProfile } from "../companion/profile"
 import { html, type Content, type Html } from "../http/html"
 import { dayIn, spellDay } from "../system/time"
 import { agentPage, PROGRAMS } from "./layout"
-import { bar, icon, mainLink, state } from "./parts"
+import { bar, icon, mainLink, note, state } from "./parts"
 
 export const programPath = (id: string): string => `${PROGRAMS}/${id}`
 export const lessonPath = (id: string, moduleId: string): string =>
@@ -25,14 +26,20 @@ function standing(act: Act, { status, completedAt, dueDate, overdue }: Assignmen
     )
   if (!dueDate) return state("open", status === "assigned" ? "Not started" : "In progress")
   const day = spellDay(dueDate)
-  return overdue ? state("alert", `Overdue since ${day}`) : state("waiting", `Due ${day}`)
+  return overdue ? state("alert", `Overdue · was due ${day}`) : state("waiting", `Due ${day}`)
 }
 
 /** Unfinished programs first, the soonest due at the top. */
 const urgency = ({ status, dueDate }: Assignment): string =>
   status === "completed" ? "z" : (dueDate ?? "y")
 
-export function programsPage(act: Act, { items, nextCursor }: Page<Assignment>): Html {
+export async function programsPage(
+  act: Act,
+  { items, nextCursor }: Page<Assignment>,
+): Promise<Html> {
+  // An approved agent lands here, so the decision is shown until they have begun.
+  const isNew = items.every(({ status }) => status === "assigned")
+  const approved = isNew && (await readOwnProfile(act)).status === "active"
   const left = items.filter(({ status }) => status !== "completed").length
   const title = left
     ? `${left} ${left === 1 ? "program" : "programs"} to finish`
@@ -53,7 +60,8 @@ export function programsPage(act: Act, { items, nextCursor }: Page<Assignment>):
   return agentPage(act, {
     title: "Programs",
     place: PROGRAMS,
-    content: html`<h1>${title}</h1>
+    content: html`${approved && note("done", `You are approved. Welcome to ${act.agency.name}.`)}
+      <h1>${title}</h1>
       ${
         rows.length
           ? html`<ul class="rows">

@@ -31,6 +31,7 @@ export const UPLOAD_SCRIPT = inline(
         const fresh = other !== form && page.getElementById(other.id)
         if (fresh) fresh.replaceWith(other)
       }
+      document.title = page.title
       document.body.replaceWith(page.body)
       const news = document.querySelector("[autofocus]")
       if (news) news.focus()

@@ -26,8 +26,9 @@ export const STYLE = inline(
   .alone > svg { width: 3rem; height: 3rem; stroke-width: 1 }
   :focus-visible { outline: 2px solid var(--text); outline-offset: 2px }
   a:active, button:active, summary:active, .choice:active, [type=file]:active { opacity: .6 }
-  [hidden] { display: none !important }
-  .danger, .danger p { color: var(--danger) }
+  [role=alert]:focus { outline: 0 }
+  ::placeholder { color: var(--dim) }
+  .danger { color: var(--danger) }
 
   header { display: grid; grid-template-columns: 56px 1fr 56px; place-items: center; min-height: 56px; border-bottom: 1px solid var(--border) }
   header a { display: grid; place-items: center; width: 56px; height: 56px }
@@ -55,7 +56,7 @@ export const STYLE = inline(
   .rows > li { border-bottom: 1px solid var(--border) }
   .row { display: flex; align-items: center; gap: 12px; min-height: 56px; padding: 12px 0; text-decoration: none }
   .row > div, .card > div { flex: 1 }
-  .row > b { flex: none }
+  .row > b { flex: none; width: 4ch; text-align: right }
   div.row { color: var(--dim) }
   .document { position: relative; padding: 16px 0 }
   [type=hidden] + * { margin-top: 0 !important }
@@ -64,8 +65,9 @@ export const STYLE = inline(
   summary { position: absolute; top: 4px; right: 0; padding: 13px 0 13px 12px; font-size: .75rem; list-style: none; text-decoration: underline; cursor: pointer }
   summary::-webkit-details-marker { display: none }
   details form { margin-top: 12px }
-  .figure { display: block; font-size: 2.25rem; line-height: 1.22; text-align: center }
+  .figure { display: block; margin-top: 24px; font-size: 2.25rem; line-height: 1.22; text-align: center }
   .figure + small { margin-top: 4px; text-align: center }
+  .figure ~ progress { margin: 16px 0 24px }
   progress { display: block; width: 100%; height: 4px; margin-top: 8px; border: 0; background: var(--border); -webkit-appearance: none; appearance: none }
   ::-webkit-progress-bar { background: var(--border) }
   ::-webkit-progress-value { background: var(--text) }
@@ -95,7 +97,6 @@ export const STYLE = inline(
   article { color: var(--second); line-height: 1.7 }
   article h2, article h3, article h4, article strong, th { color: var(--text) }
   article ul, article ol { padding-left: 4ch }
-  article ul { padding-left: 2ch }
   blockquote { padding-left: 12px; border-left: 2px solid var(--control) }
   code { background: var(--raised); font: inherit }
   pre { padding: 12px; background: var(--raised); white-space: pre-wrap; font: inherit }

@@ -17,14 +17,14 @@ const STYLE = inline(
   h2 { font-size: 12pt; margin-top: 32px }
   h2, h2 + p { break-after: avoid }
   table { width: 100%; margin-top: 8px; border-collapse: collapse; font-size: 9pt; table-layout: fixed }
-  th, td { padding: 6px 12px 6px 0; text-align: left; vertical-align: top; border-bottom: 1px solid #bbb }
+  th, td { padding: 6px 12px 6px 0; text-align: left; vertical-align: top; border-bottom: 0.5pt solid #bbb }
   th { border-color: #000 }
   th:nth-child(2) { width: 25% }
   th:nth-child(3) { width: 22% }
   th:last-child { width: 6ch }
   tr > :last-child { padding-right: 0; text-align: right }
   tr, footer { break-inside: avoid }
-  main > p, footer { margin-top: 32px }
+  main > p:first-child, footer { margin-top: 32px }
   footer { font-size: 8pt }`,
 )
 
