@@ -1,0 +1,115 @@
+import { assignTo, expect, invitedAgent, photo, publishedProgram, test } from "./support/test"
+
+const QUIZ = {
+  passMark: 100,
+  questions: [
+    {
+      text: "What do you show first?",
+      kind: "single",
+      options: [
+        { text: "Your badge", correct: true },
+        { text: "The prices", correct: false },
+      ],
+    },
+  ],
+}
+
+const idPhoto = async () => ({
+  name: "id.jpg",
+  mimeType: "image/jpeg",
+  buffer: await photo().jpeg().toBuffer(),
+})
+
+async function openPage(page, manager) {
+  await manager.checklist.create({ kind: "id", label: "National ID" })
+  await manager.checklist.create({ kind: "permit", label: "Permit", expires: true })
+  const agent = await invitedAgent(manager, "Wanjiru Achieng Kamau-Odhiambo")
+  await page.goto(`/agent?code=${agent.code}`)
+  await page.getByRole("button", { name: "Continue" }).click()
+  return agent
+}
+
+const fileField = (page, name) => page.getByRole("form", { name }).getByLabel("photo or file")
+
+for (const javaScriptEnabled of [true, false]) {
+  test.describe(`with script ${javaScriptEnabled ? "on" : "off"}`, () => {
+    test.use({ javaScriptEnabled, viewport: { width: 320, height: 640 } })
+
+    test("an agent sends documents and takes a program on a small phone", async ({
+      page,
+      manager,
+    }) => {
+      const sizes = []
+      const violations = []
+      page.on("response", (response) => {
+        if (response.status() === 200 && response.request().resourceType() === "document")
+          sizes.push(
+            response
+              .request()
+              .sizes()
+              .then(({ responseBodySize }) => responseBodySize),
+          )
+      })
+      page.on(
+        "console",
+        (line) => /Content Security/.test(line.text()) && violations.push(line.text()),
+      )
+      const tap = async (role, name) => {
+        expect((await page.locator("main").boundingBox()).width).toBe(320)
+        await page.getByRole(role, { name }).click()
+      }
+
+      const agent = await openPage(page, manager)
+      await expect(page.getByRole("button", { name: "Submit for review" })).toBeDisabled()
+      for (const [done, name] of ["National ID", "Permit"].entries()) {
+        if (name === "Permit") await page.getByLabel("Expiry date").fill("2099-01-31")
+        await fileField(page, name).setInputFiles(await idPhoto())
+        if (!javaScriptEnabled)
+          await page.getByRole("form", { name }).getByRole("button", { name: "Upload" }).click()
+        await expect(page.getByText(/^Added/)).toHaveCount(done + 1)
+      }
+      await tap("button", "Submit for review")
+      await expect(page.getByRole("heading", { name: "Waiting for review" })).toBeVisible()
+
+      await manager.agents.approve({ id: agent.id })
+      const body = "Show your badge.\n\n![Badge](https://example.com/badge.png)"
+      await assignTo(
+        manager,
+        await publishedProgram(manager, ["Welcome", { title: "At the door", body, quiz: QUIZ }]),
+        agent,
+      )
+      await tap("link", "Programs")
+      await tap("link", "Selling well")
+      await tap("link", "Start")
+      await tap("button", "Mark as done")
+      await tap("radio", "The prices")
+      await tap("button", "Check my answers")
+      await expect(page.getByRole("alert")).toContainText("Not passed")
+      await tap("radio", "Your badge")
+      await tap("button", "Try again")
+      await expect(page.getByText("You have completed this program.")).toBeVisible()
+      await tap("link", "Back to your programs")
+      await tap("button", "Sign out")
+      await expect(page.getByRole("heading", { name: "You are signed out" })).toBeVisible()
+
+      expect(violations).toEqual([])
+      expect(Math.max(...(await Promise.all(sizes)))).toBeLessThan(30 * 1024)
+    })
+  })
+}
+
+test("a failed upload can be sent again, and a date typed for another document is kept", async ({
+  page,
+  context,
+  manager,
+}) => {
+  await openPage(page, manager)
+  await page.getByLabel("Expiry date").fill("2099-01-31")
+  await context.setOffline(true)
+  await fileField(page, "National ID").setInputFiles(await idPhoto())
+  await expect(page.getByText("It was not sent.")).toBeVisible()
+  await context.setOffline(false)
+  await page.getByRole("button", { name: "Upload", exact: true }).click()
+  await expect(page.getByText("Added", { exact: true })).toBeVisible()
+  await expect(page.getByLabel("Expiry date")).toHaveValue("2099-01-31")
+})

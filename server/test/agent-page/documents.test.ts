@@ -1,0 +1,100 @@
+import { expect, test } from "vitest"
+
+import { pdf } from "../support/samples"
+import { useServer } from "../support/server"
+import { invitedAgent, newAgency, submittedAgent } from "../support/story"
+import { activeContent, HOSTILE, visitAs } from "../support/visitor"
+
+const world = useServer()
+const SUBMIT = "/agent/documents/submit"
+const canSubmit = ({ markup }) => markup.includes(`action="${SUBMIT}`)
+
+test("an agent works through the checklist, replaces what is sent back, and later renews", async () => {
+  world.setTime("2027-01-10T09:00:00Z")
+  const manager = await newAgency(world.url)
+  await manager.checklist.create({ kind: "id", label: "National ID" })
+  await manager.checklist.create({ kind: "permit", label: "Permit", expires: true })
+  const agent = await invitedAgent(manager)
+  const { id } = agent
+  const visitor = await visitAs(agent)
+
+  let page = await visitor.upload({ kind: "id", file: pdf("private-name.pdf") })
+  expect([canSubmit(page), page.text]).toEqual([
+    false,
+    expect.stringContaining("Permit is missing."),
+  ])
+  page = await visitor.upload({ kind: "permit", file: pdf() })
+  expect(page.text).toContain("Enter the date on which Permit expires.")
+  page = await visitor.upload({ kind: "permit", expiresOn: "2027-03-01", file: pdf() })
+  expect(canSubmit(page)).toBe(true)
+  for (let taps = 0; taps < 2; taps++) {
+    page = await visitor.send(SUBMIT)
+    expect([page.status, page.text]).toEqual([200, expect.stringContaining("has your documents")])
+  }
+
+  const [first] = (await manager.documents.list({ id })).items
+  expect(page.markup).not.toMatch(new RegExp(`${first.fileKey}|private-name`))
+  await manager.documents.review({
+    id,
+    documentId: first.id,
+    decision: "sent_back",
+    reason: "Blurred",
+  })
+  page = await visitor.open("/agent")
+  expect([canSubmit(page), page.text]).toEqual([
+    false,
+    expect.stringContaining("Sent back Blurred"),
+  ])
+  expect((await visitor.send(SUBMIT)).status).toBe(409)
+  await visitor.upload({ kind: "id", file: pdf() })
+  await visitor.send(SUBMIT)
+  await manager.agents.approve({ id })
+  expect(await visitor.open("/agent")).toMatchObject({
+    path: "/agent/programs",
+    text: expect.stringContaining("You are approved"),
+  })
+
+  world.advance({ days: 30 })
+  expect((await visitor.open("/agent")).text).toContain("Expires on 1 March 2027. Add the new one.")
+  page = await visitor.upload({ kind: "permit", expiresOn: "2028-03-01", file: pdf() })
+  expect(page.text).toContain("Waiting for review · expires 1 March 2028")
+  expect((await manager.dashboard.get()).nextToReview).toBe(id)
+})
+
+test("with no checklist the agent names the document, and a refusal keeps what they typed", async () => {
+  const agent = await invitedAgent(await newAgency(world.url))
+  const visitor = await visitAs(agent)
+  const typed = { kind: "पैन कार्ड", expiresOn: "2031-05-06" }
+  for (const [file, status, cause] of [
+    [new File(["<html>"], "id.pdf"), 415, "not accepted"],
+    [new File([], ""), 422, "Choose a photo or a file"],
+  ]) {
+    const page = await visitor.upload({ ...typed, file })
+    expect([page.status, page.text]).toEqual([status, expect.stringContaining(cause)])
+    for (const value of Object.values(typed)) expect(page.markup).toContain(`value="${value}"`)
+  }
+  expect((await visitor.upload({ kind: " ", file: pdf() })).text).toContain("Say what kind")
+  expect(canSubmit(await visitor.upload({ ...typed, file: pdf() }))).toBe(true)
+  expect((await agent.companion.me()).documents).toMatchObject([typed])
+})
+
+test("a rejected agent reads the reason and submits again, and all that people typed stays text", async () => {
+  const manager = await newAgency(world.url, { name: HOSTILE })
+  await manager.checklist.create({ kind: HOSTILE, label: HOSTILE, required: false })
+  const agent = await submittedAgent(manager, HOSTILE)
+  await manager.agents.reject({ id: agent.id, reason: `No route. ${HOSTILE}` })
+  const visitor = await visitAs(agent)
+
+  const page = await visitor.open("/agent")
+  expect(page.text).toMatch(/Not approved.*No route\. &quot;&gt;&lt;script&gt;/)
+  const others = [
+    await visitor.open(`/agent?code=${agent.code}`),
+    await visitor.upload({ kind: HOSTILE, expiresOn: HOSTILE, file: pdf() }),
+  ]
+  for (const { markup } of [page, ...others]) {
+    expect(activeContent(markup)).toEqual([])
+    expect(markup).not.toContain("<script>alert")
+  }
+  await visitor.send(SUBMIT)
+  expect((await agent.companion.me()).status).toBe("documents_submitted")
+})
