@@ -1,3 +1,4 @@
+import { startDemo } from "./demo/demo"
 import { mailFolder, startServer, type Server } from "./server"
 import { readSettings, type Settings } from "./settings"
 import { StartupError } from "./system/startup-error"
@@ -34,7 +35,19 @@ async function serve(): Promise<void> {
   console.log(describe(server, settings))
 }
 
-const COMMANDS = new Map([["serve", serve]])
+async function demo(): Promise<void> {
+  console.log("Making a sample agency.")
+  const { server, settings, email, password, close } = await startDemo(readSettings(process.env))
+  stopOnSignal(close)
+  console.log(
+    `${describe(server, settings)}\n\nSign in as ${email} with the password ${password}\nIts people are invented, and all of it goes when you stop.`,
+  )
+}
+
+const COMMANDS = new Map([
+  ["serve", serve],
+  ["demo", demo],
+])
 
 try {
   const command = COMMANDS.get(process.argv[2] ?? "")
