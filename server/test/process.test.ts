@@ -6,7 +6,7 @@ import { afterAll, afterEach, beforeAll, expect, test } from "vitest"
 
 import { scratchFolder, spawnServer, waitForMail } from "./support/process"
 import { pdfBytes, person } from "./support/samples"
-import { scratchDatabase } from "./support/server"
+import { scratchDatabase } from "./support/database"
 import { clientOf, newAgency, submittedAgent } from "./support/story"
 
 const dataDir = scratchFolder()

@@ -7,7 +7,7 @@ import { afterAll, beforeAll, expect, test } from "vitest"
 import { connect } from "../src/database/open"
 import { fillEveryTable } from "./support/every-table"
 import { scratchFolder, spawnServer } from "./support/process"
-import { POSTGRES_URL, scratchDatabase } from "./support/server"
+import { POSTGRES_URL, scratchDatabase } from "./support/database"
 
 const dataDir = scratchFolder()
 let database, connection, session, own, other

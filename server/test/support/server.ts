@@ -1,32 +1,13 @@
-import { randomUUID } from "node:crypto"
 import { once } from "node:events"
 import { rm } from "node:fs/promises"
-import pg from "pg"
 import { afterAll, beforeAll, beforeEach } from "vitest"
 import { WebSocket } from "ws"
 
 import { startServer } from "../../src/server"
 import { readSettings } from "../../src/settings"
+import { scratchDatabase } from "./database"
 import { scratchFolder } from "./process"
 import { clientOf } from "./story"
-
-/** Given a login that may create databases, the tests run on that PostgreSQL server. */
-export const POSTGRES_URL = process.env.TEST_DATABASE_URL
-
-async function administer(statement) {
-  const client = new pg.Client(POSTGRES_URL)
-  await client.connect()
-  await client.query(statement).finally(() => client.end())
-}
-
-/** An empty database on the PostgreSQL server, or nothing where the tests run embedded. */
-export async function scratchDatabase() {
-  if (!POSTGRES_URL) return { url: undefined, drop: async () => {} }
-  const name = `test_${randomUUID().replaceAll("-", "")}`
-  await administer(`create database ${name}`)
-  const url = Object.assign(new URL(POSTGRES_URL), { pathname: name }).href
-  return { url, drop: () => administer(`drop database ${name}`) }
-}
 
 /** The real server on loopback for one test file, with a clock to move and a mailer that records. */
 export function useServer() {
