@@ -10,6 +10,11 @@ export type LiveEvent =
   | { type: "checklist.changed" }
   | { type: "toolkit.changed" }
   | { type: "agency.changed" }
+  | { type: "meeting.changed"; meetingId: string }
+  | { type: "task.changed"; taskId: string }
+  /** Without `agentId`, the share is unassigned. */
+  | { type: "task.share_updated"; taskId: string; shareId: string; agentId?: string }
+  | { type: "faq.changed" }
   /** Heard by that agent alone. */
   | { type: "notice"; agentId: string; id: string; title: string; body: string }
 

@@ -14,6 +14,12 @@ export const LIMITS = {
   optionsPerQuestion: 8,
   documentBytes: 50 * MB,
   videoBytes: 500 * MB,
+  sharesPerTask: 20_000,
+  taskQuantity: 1_000_000_000,
+  questionLength: 300,
+  keywordsPerAnswer: 30,
+  itemsPerAnswer: 10,
+  faqBytes: 750 * 1024,
   requestBytes: 5 * MB,
   pageSize: 50,
   largestPage: 500,
@@ -32,4 +38,5 @@ export const PERIODS = {
   signedUrlMinutes: 60,
   expiryWarningDays: 30,
   dueWarningDays: 2,
+  meetingWarningMinutes: 10,
 } as const

@@ -7,12 +7,15 @@ import { serveRosterFiles } from "./agents/import/routes"
 import { serveAgents } from "./agents/routes"
 import { serveCompanion } from "./companion/routes"
 import { serveDashboard } from "./dashboard/routes"
+import { serveFaq } from "./faq/routes"
 import { serveFiles } from "./files/routes"
 import { serveGroups } from "./groups/routes"
 import type { Router } from "./http/router"
 import { serveSocket } from "./live/routes"
+import { serveMeetings } from "./meetings/routes"
 import { serveAssignments } from "./programs/assignment-routes"
 import { servePrograms } from "./programs/routes"
+import { serveTasks } from "./tasks/routes"
 import { serveFolders } from "./toolkit/folders"
 import { serveToolkit } from "./toolkit/routes"
 
@@ -30,6 +33,9 @@ export const AREAS: ((router: Router) => void | Promise<void>)[] = [
   serveFolders,
   serveToolkit,
   serveCompanion,
+  serveMeetings,
+  serveTasks,
+  serveFaq,
   serveAgentPage,
   serveDashboard,
   serveSocket,

@@ -1,4 +1,4 @@
-import { PERIODS } from "@field-agency/core"
+import { MINUTE_MS, PERIODS } from "@field-agency/core"
 import sql from "sql-template-tag"
 
 import { AGENCY_FACTS } from "./accounts/tokens"
@@ -10,7 +10,7 @@ import type { Notifier } from "./notices/notifier"
 import { remindOfDueDates } from "./programs/reminders"
 import type { Services } from "./services"
 import { recurring, type Recurring } from "./system/recurring"
-import { afterDays, MINUTE_MS } from "./system/time"
+import { afterDays } from "./system/time"
 
 export type Jobs = Record<"notices" | "reminders" | "sweep" | "expiry", Recurring>
 

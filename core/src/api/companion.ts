@@ -4,6 +4,7 @@ import { LinkCode } from "../schemas/accounts"
 import { pageOf, PageQuery } from "../schemas/common"
 import * as s from "../schemas/companion"
 import { DocumentState, NewDocument } from "../schemas/documents"
+import { AgentTask, ShareProgress } from "../schemas/tasks"
 import { ToolkitItem, ToolkitQuery, ToolkitView } from "../schemas/toolkit"
 import { agent, anyone } from "./endpoint"
 
@@ -41,6 +42,14 @@ export const companion = {
   recordView: agent("POST /companion/toolkit/:id/views", "Count a view of a toolkit item", {
     answer: ToolkitView,
     status: 201,
+  }),
+  tasks: agent("GET /companion/tasks", "Your shares of tasks, unfinished first", {
+    query: PageQuery,
+    answer: pageOf(AgentTask),
+  }),
+  reportTask: agent("PATCH /companion/tasks/:id", "Report progress on your share", {
+    body: ShareProgress,
+    answer: AgentTask,
   }),
   notices: agent("GET /companion/notices", "All that was sent to you, newest first", {
     query: PageQuery,

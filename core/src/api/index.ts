@@ -1,8 +1,11 @@
 import * as accounts from "./accounts"
 import * as companion from "./companion"
 import * as dashboard from "./dashboard"
+import * as faq from "./faq"
+import * as meetings from "./meetings"
 import * as onboarding from "./onboarding"
 import * as programs from "./programs"
+import * as tasks from "./tasks"
 import * as toolkit from "./toolkit"
 
 /** The whole API, by area: `api.agents.approve`. */
@@ -12,5 +15,8 @@ export const api = {
   ...programs,
   ...toolkit,
   ...companion,
+  ...meetings,
+  ...tasks,
+  ...faq,
   ...dashboard,
 }

@@ -12,6 +12,7 @@ export const Dashboard = z.object({
   expiringDocuments: Count.describe(
     "Active agents with a document that has expired or is about to.",
   ),
+  openTasks: Count.describe("Tasks that are not done: open or in progress."),
   checklistSize: Count,
   programCount: Count,
   training: ProgressFigures,

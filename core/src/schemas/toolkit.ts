@@ -34,6 +34,7 @@ export type ToolkitItem = z.infer<typeof ToolkitItem>
 
 export const ToolkitItemDetail = ToolkitItem.extend({
   usedIn: z.array(z.object({ id: Id, title: z.string() })).describe("The programs that attach it."),
+  usedInFaq: z.array(z.object({ id: Id, question: z.string() })),
 })
 export type ToolkitItemDetail = z.infer<typeof ToolkitItemDetail>
 

@@ -1,5 +1,6 @@
 import {
   addDays,
+  ASSIGNABLE_STATUSES,
   PERIODS,
   searchTerms,
   type AgentFilter,
@@ -95,4 +96,22 @@ export async function resolveAudience(scope: Scope, audience: Audience): Promise
   return scope.rows(
     sql`select a.id, a.name, a.status from agents a where ${await audienceWhere(scope, audience)} order by a.name, a.id`,
   )
+}
+
+const NAMED_LEFT_OUT = 50
+
+/** Parts those who can be given work from the rejected and inactive, whom the manager is told of. */
+export function assignable(picked: Picked[]): {
+  takers: Picked[]
+  leftOut: number
+  leftOutAgents: Picked[]
+} {
+  const barred = picked.filter(({ status }) => !ASSIGNABLE_STATUSES.includes(status))
+  return {
+    takers: picked.filter(({ status }) => ASSIGNABLE_STATUSES.includes(status)),
+    leftOut: barred.length,
+    leftOutAgents: barred
+      .slice(0, NAMED_LEFT_OUT)
+      .map(({ id, name, status }) => ({ id, name, status })),
+  }
 }

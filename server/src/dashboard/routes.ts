@@ -17,6 +17,7 @@ export function serveDashboard(router: Router): void {
           (select count(*) from agents where queued_at is not null and status = 'active') as "pendingRenewals",
           (select id from agents where queued_at is not null order by queued_at, id limit 1) as "nextToReview",
           (select count(*) from agents a where ${await agentsWhere(act, { expiring: true })}) as "expiringDocuments",
+          (select count(*) from tasks where status <> 'done') as "openTasks",
           (select count(*) from document_requirements) as "checklistSize",
           (select count(*) from programs) as "programCount",
           ${ofType("training")} as training, ${ofType("induction")} as induction`),

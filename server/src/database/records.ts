@@ -15,6 +15,10 @@ const NOUNS = {
   files: "file",
   toolkit_folders: "folder",
   toolkit_items: "toolkit item",
+  meetings: "meeting",
+  tasks: "task",
+  task_shares: "share",
+  faq_entries: "FAQ entry",
 } as const
 
 export type Table = keyof typeof NOUNS

@@ -1,11 +1,11 @@
-import { PERIODS, type Day } from "@field-agency/core"
+import { PERIODS, type Day, type Meeting, type Task } from "@field-agency/core"
 
-import { spellDay } from "../system/time"
+import { spellDay, spellMoment } from "../system/time"
 
 export type NoticeKind =
-  "sign_in" | "membership" | "invitation" | "decision" | "assignment" | "reminder"
+  "sign_in" | "membership" | "invitation" | "decision" | "assignment" | "reminder" | "meeting"
 
-/** What a notice says. It never holds a link: that is minted when the notice is mailed. */
+/** What a notice says. It never holds a sign-in link: that is minted when the notice is mailed. */
 export interface Wording {
   kind: NoticeKind
   title: string
@@ -13,6 +13,8 @@ export interface Wording {
 }
 
 const due = (dueDate: Day | null): string => (dueDate ? ` It is due on ${spellDay(dueDate)}.` : "")
+
+const MEETING_NEWS = { new: "Meeting", changed: "Meeting changed", cancelled: "Meeting cancelled" }
 
 export const wording = {
   signIn: (): Wording => ({
@@ -74,6 +76,23 @@ export const wording = {
     kind: "assignment",
     title: `New material: ${title}`,
     body: `"${title}" has new material for you to complete.`,
+  }),
+  meeting(news: keyof typeof MEETING_NEWS, meeting: Meeting, timeZone: string): Wording {
+    const { title, startAt, durationMin, joinUrl } = meeting
+    const start = spellMoment(startAt, timeZone)
+    return {
+      kind: "meeting",
+      title: `${MEETING_NEWS[news]}: ${title}`,
+      body:
+        news === "cancelled"
+          ? `"${title}" on ${start} is cancelled. You need not attend.`
+          : `"${title}" is on ${start}, for ${durationMin} min.\nJoin at ${joinUrl}`,
+    }
+  },
+  task: ({ title, dueDate }: Pick<Task, "title" | "dueDate">, qty: number | null): Wording => ({
+    kind: "assignment",
+    title: `Task: ${title}`,
+    body: `You have been given "${title}".${qty ? ` Your share is ${qty}.` : ""}${due(dueDate)}`,
   }),
   unfinished: (title: string, dueDate: Day | null, today: Day): Wording =>
     dueDate && dueDate < today

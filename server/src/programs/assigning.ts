@@ -1,6 +1,5 @@
 import {
   addDays,
-  ASSIGNABLE_STATUSES,
   Problem,
   type AssignmentOutcome,
   type Day,
@@ -10,7 +9,7 @@ import {
 import sql from "sql-template-tag"
 
 import type { Act } from "../act"
-import { audienceWhere, type Picked } from "../agents/filters"
+import { assignable, audienceWhere, type Picked } from "../agents/filters"
 import { record } from "../agents/history"
 import { edited } from "../database/fragments"
 import { hold } from "../database/records"
@@ -19,8 +18,6 @@ import { wording } from "../notices/wording"
 import { readAssignment } from "./assignment-queries"
 import { holdProgram } from "./queries"
 import { announceProgress } from "./recount"
-
-const NAMED_LEFT_OUT = 50
 
 /** Returns the agents who did not have the program before. */
 async function give(
@@ -62,22 +59,16 @@ export async function assign(
   if (mode === "save" && !agentIds?.length && !groupIds?.length && !matching)
     throw Problem.onField("agentIds", "Pick at least one agent or group.")
 
-  const lacking = picked.filter(({ holds }) => !holds)
-  const leftOut = lacking.filter(({ status }) => !ASSIGNABLE_STATUSES.includes(status))
-  let takers = lacking
-    .filter(({ status }) => ASSIGNABLE_STATUSES.includes(status))
-    .map(({ id }) => id)
+  const { takers: able, ...left } = assignable(picked.filter(({ holds }) => !holds))
+  let takers = able.map(({ id }) => id)
   if (mode === "save") {
     takers = await give(act, program, takers, dueDate)
     await notifyAll(act, takers, wording.assigned(program.title, dueDate))
   }
   return {
     created: takers.length,
-    alreadyAssigned: picked.length - leftOut.length - takers.length,
-    leftOut: leftOut.length,
-    leftOutAgents: leftOut
-      .slice(0, NAMED_LEFT_OUT)
-      .map(({ id, name, status }) => ({ id, name, status })),
+    alreadyAssigned: picked.length - left.leftOut - takers.length,
+    ...left,
   }
 }
 

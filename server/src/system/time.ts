@@ -1,8 +1,7 @@
-import { DAY_MS, Problem, type Day } from "@field-agency/core"
+import { DAY_MS, MINUTE_MS, Problem, type Day } from "@field-agency/core"
 
 export type Clock = () => Date
 
-export const MINUTE_MS = 60_000
 export const afterMinutes = (from: Date, minutes: number): Date =>
   new Date(from.getTime() + minutes * MINUTE_MS)
 export const afterDays = (from: Date, days: number): Date =>
@@ -29,3 +28,13 @@ const spelledDay = new Intl.DateTimeFormat("en-GB", { dateStyle: "long", timeZon
 
 /** A day as people read it anywhere: 1 March 2027. */
 export const spellDay = (day: Day): string => spelledDay.format(new Date(day))
+
+/** An instant on a zone's own clocks: 1 March 2027 at 14:00 (Africa/Nairobi time). */
+export function spellMoment(at: string, timeZone: string): string {
+  const format = new Intl.DateTimeFormat("en-GB", {
+    dateStyle: "long",
+    timeStyle: "short",
+    timeZone,
+  })
+  return `${format.format(new Date(at))} (${timeZone} time)`
+}

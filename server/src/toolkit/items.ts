@@ -54,7 +54,10 @@ export const readItem = (act: Act, id: string): Promise<ToolkitItemDetail> =>
     id,
     sql`
     select ${COLUMNS}, to_json(array(
-      select json_build_object('id', p.id, 'title', p.title) from programs p where ${attaches(sql`t.id`)} order by p.title)) as "usedIn"
+      select json_build_object('id', p.id, 'title', p.title) from programs p where ${attaches(sql`t.id`)} order by p.title)) as "usedIn",
+      to_json(array(
+        select json_build_object('id', f.id, 'question', f.question) from faq_links l join faq_entries f on f.id = l.entry_id
+        where l.item_id = t.id order by f.question)) as "usedInFaq"
     from toolkit_items t where t.id = ${id}`,
   )
 

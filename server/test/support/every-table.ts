@@ -16,6 +16,17 @@ export async function fillEveryTable(url) {
   })
   await agent.companion.recordView({ id: item.id })
 
+  await manager.faq.create({ question: "Where?", answer: "Here.", toolkitItemIds: [item.id] })
+  await manager.tasks.create({ title: "Visit shops", shares: [{ agentId: agent.id }] })
+  await manager.meetings.create({
+    title: "Briefing",
+    purpose: "briefing",
+    startAt: "2199-01-01T09:00:00Z",
+    durationMin: 30,
+    joinUrl: "https://example.com/room",
+    agentIds: [agent.id],
+  })
+
   const options = [
     { text: "Yes", correct: true },
     { text: "No", correct: false },

@@ -1,0 +1,52 @@
+import * as z from "zod"
+
+import { LIMITS } from "../limits"
+import { wordsOf } from "../rules/chatbot"
+import { Id, line, OwnId, prose, Version, Versioned } from "./common"
+import { ToolkitFolder, ToolkitItem } from "./toolkit"
+
+export const LinkedItem = ToolkitItem.pick({ id: true, title: true, kind: true })
+export type LinkedItem = z.infer<typeof LinkedItem>
+
+export const FaqEntry = z.object({
+  id: Id,
+  agencyId: Id,
+  question: z.string(),
+  answer: z.string().describe("Markdown."),
+  keywords: z.array(z.string()),
+  toolkitItemIds: z.array(Id),
+  toolkitItems: z.array(LinkedItem),
+  version: Version,
+})
+export type FaqEntry = z.infer<typeof FaqEntry>
+
+const Keyword = line(60).refine(
+  (keyword) => wordsOf(keyword).length > 0,
+  "A keyword needs a letter or a digit.",
+)
+
+export const FaqFields = z.object({
+  question: line(LIMITS.questionLength, "Write the question."),
+  answer: prose(4000, "Write the answer.").regex(/\S/, "Write the answer."),
+  keywords: z
+    .array(Keyword)
+    .max(LIMITS.keywordsPerAnswer, `Use at most ${LIMITS.keywordsPerAnswer} keywords.`)
+    .optional(),
+  toolkitItemIds: z
+    .array(Id)
+    .max(LIMITS.itemsPerAnswer, `Link at most ${LIMITS.itemsPerAnswer} items.`)
+    .optional(),
+})
+export const NewFaqEntry = FaqFields.extend(OwnId.shape)
+export const FaqChange = FaqFields.partial().extend(Versioned.shape)
+
+/** All that the chatbot needs to answer with no connection. */
+export const Knowledge = z.object({
+  entries: z.array(
+    FaqEntry.pick({ question: true, answer: true, keywords: true, toolkitItems: true }),
+  ),
+  folders: z
+    .array(ToolkitFolder.pick({ id: true, name: true }))
+    .describe("The first 50 at the top level, by name."),
+})
+export type Knowledge = z.infer<typeof Knowledge>

@@ -1,0 +1,95 @@
+import * as z from "zod"
+
+import { LIMITS } from "../limits"
+import { CalendarDay, Count, Id, line, OwnId, PageQuery, prose, Version, Versioned } from "./common"
+
+export const TaskStatus = z.enum(["open", "in_progress", "done"])
+export type TaskStatus = z.infer<typeof TaskStatus>
+
+export const TaskShare = z.object({
+  id: Id,
+  agencyId: Id,
+  taskId: Id,
+  agentId: Id.nullable().describe("Null once its agent is deleted, until it is reassigned."),
+  agentName: z.string().nullable(),
+  qty: Count.nullable(),
+  doneQty: Count,
+  status: TaskStatus,
+})
+export type TaskShare = z.infer<typeof TaskShare>
+
+const Brief = z.object({
+  title: z.string(),
+  description: z.string(),
+  dueDate: CalendarDay.nullable(),
+  totalQty: Count.nullable(),
+  overdue: z.boolean(),
+})
+
+/** A share with what its task asks, as one agent's list shows it. */
+export const AgentTask = TaskShare.extend(Brief.shape)
+export type AgentTask = z.infer<typeof AgentTask>
+
+export const TaskSummary = Brief.extend({
+  id: Id,
+  agencyId: Id,
+  status: TaskStatus,
+  doneQty: Count,
+  shareCount: Count,
+  doneShareCount: Count,
+  unassignedCount: Count.describe("Unfinished shares whose agent was deleted."),
+  version: Version,
+})
+export type TaskSummary = z.infer<typeof TaskSummary>
+
+export const Task = TaskSummary.extend({ shares: z.array(TaskShare) })
+export type Task = z.infer<typeof Task>
+
+const wholeFrom = (least: number): z.ZodInt => {
+  const message = `Enter a whole number from ${least} to ${LIMITS.taskQuantity.toLocaleString("en")}.`
+  return z.int(message).min(least, message).max(LIMITS.taskQuantity, message)
+}
+export const Quantity = wholeFrom(1)
+export const DoneQuantity = wholeFrom(0)
+
+export const sharesOf = <Share extends z.ZodType>(share: Share): z.ZodArray<Share> =>
+  z
+    .array(share, "Pick at least one agent.")
+    .min(1, "Pick at least one agent.")
+    .max(LIMITS.sharesPerTask, `Pick at most ${LIMITS.sharesPerTask.toLocaleString("en")} agents.`)
+
+export const TaskFields = z.object({
+  title: line(200, "Give it a title."),
+  description: prose(2000).optional(),
+  dueDate: CalendarDay.nullish(),
+  totalQty: Quantity.nullish(),
+})
+
+export const NewTask = TaskFields.extend({
+  ...OwnId.shape,
+  shares: sharesOf(z.object({ agentId: Id, qty: Quantity.nullish() })),
+})
+
+const GivenShare = OwnId.extend({ agentId: Id.nullable(), qty: Quantity.nullish() })
+export type GivenShare = z.infer<typeof GivenShare>
+
+export const TaskChange = TaskFields.partial().extend({
+  ...Versioned.shape,
+  shares: sharesOf(GivenShare)
+    .optional()
+    .describe("Replaces the list. A share keeps its progress by its agent, or else by its id."),
+})
+
+export const ShareProgress = z.object({
+  doneQty: DoneQuantity.optional(),
+  status: TaskStatus.optional(),
+})
+export type ShareProgress = z.infer<typeof ShareProgress>
+
+export const TaskQuery = PageQuery.extend({ status: TaskStatus.optional() })
+
+export const Assignees = z.object({
+  agents: z.array(z.object({ id: Id, name: z.string() })),
+  leftOut: Count.describe("Rejected or inactive agents."),
+})
+export type Assignees = z.infer<typeof Assignees>

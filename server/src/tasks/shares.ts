@@ -1,0 +1,145 @@
+import { randomUUID } from "node:crypto"
+import {
+  mergeShares,
+  Problem,
+  reportShare,
+  splitFault,
+  TaskStatus,
+  taskStatusOf,
+  withWholeShare,
+  type AgentTask,
+  type GivenShare,
+  type ShareProgress,
+  type ShareState,
+  type Task,
+} from "@field-agency/core"
+import sql from "sql-template-tag"
+
+import type { Act } from "../act"
+import { assignable, resolveAudience } from "../agents/filters"
+import { edited, jsonb } from "../database/fragments"
+import { hold, needAll } from "../database/records"
+import { notifyAgents } from "../notices/outbox"
+import { wording } from "../notices/wording"
+import { readShare } from "./queries"
+
+// Whoever changes a share holds its task first, so that its status is counted from settled shares.
+
+type TaskBrief = Pick<Task, "id" | "title" | "dueDate" | "totalQty">
+
+/** `offset 0` keeps each test an index probe, where a join would read every share. */
+async function followShares(act: Act, taskId: string): Promise<void> {
+  const present = await act.rows<{ found: TaskStatus }>(sql`
+    select found from unnest(${TaskStatus.options}::text[]) as found
+    where exists (select from task_shares where task_id = ${taskId} and status = found offset 0)`)
+  const status = taskStatusOf(present.map(({ found }) => found))
+  await act.run(
+    sql`update tasks set status = ${status} where id = ${taskId} and status <> ${status}`,
+  )
+}
+
+/** Leaving one out would break the split, so a rejected or inactive agent is refused by name. */
+async function checkAssignable(act: Act, agentIds: string[], field: string): Promise<void> {
+  await needAll(act, "agents", agentIds, field)
+  const [barred] = assignable(await resolveAudience(act, { agentIds })).leftOutAgents
+  if (barred)
+    throw Problem.onField(field, `${barred.name} is ${barred.status} and cannot take a task.`)
+}
+
+function tellAgents(
+  act: Act,
+  task: TaskBrief,
+  shares: Pick<AgentTask, "agentId" | "qty">[],
+): Promise<void> {
+  return notifyAgents(
+    act,
+    shares.flatMap(({ agentId, qty }) => (agentId ? { agentId, ...wording.task(task, qty) } : [])),
+  )
+}
+
+/** Replaces a task's shares. One that goes on keeps its id and its progress. */
+export async function setShares(
+  act: Act,
+  task: TaskBrief,
+  given: GivenShare[],
+  before: Task["shares"] = [],
+): Promise<void> {
+  const refuse = (message: string): Problem => Problem.onField("shares", message)
+  const fault = splitFault(task.totalQty, given)
+  if (fault) throw refuse(fault)
+  const agentIds = given.flatMap(({ agentId }) => agentId ?? [])
+  const named = new Set<string | null>(agentIds)
+  if (named.size < agentIds.length) throw refuse("Give each agent one share.")
+  const byAgent = new Map(before.filter(({ agentId }) => agentId).map((one) => [one.agentId, one]))
+  const vacated = new Map(
+    before.filter((one) => !named.has(one.agentId)).map((one) => [one.id, one]),
+  )
+  await checkAssignable(
+    act,
+    agentIds.filter((id) => !byAgent.has(id)),
+    "shares",
+  )
+
+  const shares = withWholeShare(task.totalQty, given).map(({ id = "", agentId, qty }, position) => {
+    const earlier = byAgent.get(agentId) ?? vacated.get(id)
+    if (earlier) vacated.delete(earlier.id)
+    else if (!agentId) throw refuse("Give each new share an agent.")
+    const { doneQty = 0, status = "open" } = earlier ?? {}
+    if (qty && qty < doneQty)
+      throw refuse(`A share cannot be less than the ${doneQty} already done.`)
+    const state = reportShare({ qty: qty ?? null, doneQty, status })
+    return { id: earlier?.id ?? randomUUID(), agentId, position, ...state }
+  })
+
+  await act.run(sql`delete from task_shares where task_id = ${task.id}`)
+  await act.run(sql`
+    insert into task_shares (task_id, id, agent_id, position, qty, done_qty, status)
+    select ${task.id}, * from jsonb_to_recordset(${jsonb(shares)})
+      as share (id uuid, "agentId" uuid, position int, qty int, "doneQty" int, status text)`)
+  act.added(shares.length, "task_shares", "notices")
+  await followShares(act, task.id)
+  await tellAgents(
+    act,
+    task,
+    shares.filter(({ agentId, qty }) => byAgent.get(agentId)?.qty !== qty),
+  )
+}
+
+async function holdShare(act: Act, id: string, taskVersion?: number): Promise<AgentTask> {
+  await hold(act, "tasks", (await readShare(act, id)).taskId, taskVersion)
+  return readShare(act, id)
+}
+
+async function saveShare(act: Act, share: AgentTask): Promise<void> {
+  const { id, taskId, agentId, qty, doneQty, status } = share
+  await act.run(sql`
+    update task_shares set agent_id = ${agentId}, qty = ${qty}, done_qty = ${doneQty}, status = ${status} where id = ${id}`)
+  await followShares(act, taskId)
+  act.announce({ type: "task.share_updated", taskId, shareId: id, agentId: agentId ?? undefined })
+}
+
+export async function report(act: Act, id: string, progress: ShareProgress): Promise<AgentTask> {
+  const share = await holdShare(act, id)
+  await saveShare(act, { ...share, ...reportShare(share, progress) })
+  return readShare(act, id)
+}
+
+/** Returns the task's id. */
+export async function reassign(
+  act: Act,
+  id: string,
+  { agentId, version }: { agentId: string; version?: number },
+): Promise<string> {
+  const share = await holdShare(act, id, version)
+  const { taskId } = share
+  if (agentId === share.agentId) return taskId
+  await checkAssignable(act, [agentId], "agentId")
+  const held = await act.find<ShareState & { id: string }>(sql`
+    select id, qty, done_qty as "doneQty", status from task_shares where agent_id = ${agentId} and task_id = ${taskId}`)
+  if (held) await act.run(sql`delete from task_shares where id = ${id}`)
+  const moved = { ...share, agentId, ...(held && { id: held.id, ...mergeShares(held, share) }) }
+  await saveShare(act, moved)
+  await act.run(sql`update tasks set ${edited({})} where id = ${taskId}`)
+  await tellAgents(act, share, [moved])
+  return taskId
+}
