@@ -6,6 +6,9 @@ export type LiveEvent =
   /** Without `agentId`, any number of the program's assignments changed. */
   | { type: "program.progress"; programId: string; agentId?: string; assignmentId?: string }
   | { type: "program.changed"; programId: string }
+  | { type: "target.submitted"; targetId: string; agentId: string; assignmentId: string }
+  | { type: "target.changed"; targetId: string; agentId?: string }
+  | { type: "payout.changed" }
   | { type: "group.changed"; groupId: string }
   | { type: "checklist.changed" }
   | { type: "toolkit.changed" }

@@ -12,6 +12,9 @@ export const LIMITS = {
   programBytes: 500 * 1024,
   questionsPerModule: 20,
   optionsPerQuestion: 8,
+  targetValue: 1e12,
+  payoutLines: 20_000,
+  dashboardAgents: 100,
   documentBytes: 50 * MB,
   videoBytes: 500 * MB,
   sharesPerTask: 20_000,
@@ -38,5 +41,6 @@ export const PERIODS = {
   signedUrlMinutes: 60,
   expiryWarningDays: 30,
   dueWarningDays: 2,
+  toolkitChartDays: 30,
   meetingWarningMinutes: 10,
 } as const

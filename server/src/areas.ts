@@ -13,9 +13,11 @@ import { serveGroups } from "./groups/routes"
 import type { Router } from "./http/router"
 import { serveSocket } from "./live/routes"
 import { serveMeetings } from "./meetings/routes"
+import { servePayouts } from "./payouts/routes"
 import { serveAssignments } from "./programs/assignment-routes"
 import { servePrograms } from "./programs/routes"
 import { serveTasks } from "./tasks/routes"
+import { serveTargets } from "./targets/routes"
 import { serveFolders } from "./toolkit/folders"
 import { serveToolkit } from "./toolkit/routes"
 
@@ -29,6 +31,8 @@ export const AREAS: ((router: Router) => void | Promise<void>)[] = [
   serveGroups,
   servePrograms,
   serveAssignments,
+  serveTargets,
+  servePayouts,
   serveFiles,
   serveFolders,
   serveToolkit,

@@ -5,6 +5,7 @@ import { pageOf, PageQuery } from "../schemas/common"
 import * as s from "../schemas/companion"
 import { DocumentState, NewDocument } from "../schemas/documents"
 import { AgentTask, ShareProgress } from "../schemas/tasks"
+import { TargetAssignment, TargetSubmission } from "../schemas/targets"
 import { ToolkitItem, ToolkitQuery, ToolkitView } from "../schemas/toolkit"
 import { agent, anyone } from "./endpoint"
 
@@ -35,6 +36,14 @@ export const companion = {
       answer: s.GradedAssignment,
     },
   ),
+  targets: agent("GET /companion/targets", "Your targets, the latest to end first", {
+    query: PageQuery,
+    answer: pageOf(TargetAssignment),
+  }),
+  submitTarget: agent("POST /companion/targets/:id/submit", "Submit what you achieved", {
+    body: TargetSubmission,
+    answer: TargetAssignment,
+  }),
   toolkit: agent("GET /companion/toolkit", "The toolkit items that you may open", {
     query: ToolkitQuery,
     answer: pageOf(ToolkitItem),

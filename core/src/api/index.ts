@@ -4,7 +4,9 @@ import * as dashboard from "./dashboard"
 import * as faq from "./faq"
 import * as meetings from "./meetings"
 import * as onboarding from "./onboarding"
+import * as payouts from "./payouts"
 import * as programs from "./programs"
+import * as targets from "./targets"
 import * as tasks from "./tasks"
 import * as toolkit from "./toolkit"
 
@@ -13,6 +15,8 @@ export const api = {
   ...accounts,
   ...onboarding,
   ...programs,
+  ...targets,
+  ...payouts,
   ...toolkit,
   ...companion,
   ...meetings,

@@ -25,9 +25,13 @@ export const agents = {
     body: s.AgentChange,
     answer: s.AgentDetail,
   }),
-  remove: manager("DELETE /agents/:id", "Delete an agent and all that is kept about them", {
-    answer: z.object({ outcome: z.enum(["deleted", "deactivated"]) }),
-  }),
+  remove: manager(
+    "DELETE /agents/:id",
+    "Delete an agent, or deactivate one with a finalised payout",
+    {
+      answer: z.object({ outcome: z.enum(["deleted", "deactivated"]) }),
+    },
+  ),
   submit: manager("POST /agents/:id/submit", "Submit on the agent's behalf", decision),
   approve: manager(
     "POST /agents/:id/approve",

@@ -78,6 +78,8 @@ export const AgentDetail = Agent.extend({
   approvalGaps: z.array(Gap).describe("Empty when the agent can be approved."),
   readinessGaps: z.array(Gap).describe("Empty when the agent is ready to work."),
   training: z.object({ assigned: Count, completed: Count, overdue: Count }),
+  targetCount: Count,
+  payoutLines: z.object({ draft: Count, finalised: Count }),
 })
 export type AgentDetail = z.infer<typeof AgentDetail>
 

@@ -1,8 +1,30 @@
 import * as z from "zod"
 
+import { LIMITS } from "../limits"
 import { AgentCounts } from "./agents"
 import { Count, Id } from "./common"
 import { ProgressFigures } from "./programs"
+import { Achievement } from "./targets"
+
+/** The mean of one agent's approved achievements. */
+export const AgentAchievement = z.object({ agentId: Id, name: z.string(), percent: Achievement })
+export type AgentAchievement = z.infer<typeof AgentAchievement>
+
+const ProductTotal = z.object({
+  product: z.string(),
+  unit: z.string(),
+  total: z.number().describe("The sum of the approved values."),
+  goal: z.number().describe("The sum of their goals."),
+  percent: Achievement,
+})
+
+const ToolkitViews = z.object({
+  from: z.iso.date(),
+  to: z.iso.date(),
+  total: Count,
+  daysPerBar: Count,
+  bars: z.array(z.object({ day: z.iso.date().describe("The bar's first day."), count: Count })),
+})
 
 export const Dashboard = z.object({
   agents: AgentCounts,
@@ -17,5 +39,13 @@ export const Dashboard = z.object({
   programCount: Count,
   training: ProgressFigures,
   induction: ProgressFigures,
+  targetCount: Count,
+  targetsAwaitingReview: Count,
+  targetAchievement: z
+    .array(AgentAchievement)
+    .describe(`Highest first. Past ${LIMITS.dashboardAgents} agents, only the top and the bottom.`),
+  rankedAgents: Count.describe("How many agents have an approved value."),
+  productTotals: z.array(ProductTotal),
+  toolkitViews: ToolkitViews,
 })
 export type Dashboard = z.infer<typeof Dashboard>

@@ -26,6 +26,10 @@ export const HistoryAction = z.enum([
   "program.reminded",
   "module.completed",
   "module.unmarked",
+  "target.assigned",
+  "target.submitted",
+  "target.approved",
+  "target.returned",
 ])
 export type HistoryAction = z.infer<typeof HistoryAction>
 
@@ -34,7 +38,10 @@ export const HistoryEntry = z.object({
   at: Timestamp,
   action: HistoryAction,
   actor: z.object({ kind: z.enum(["manager", "agent"]), id: Id, name: z.string() }),
-  subject: z.string().nullable().describe("The document or program, as it was then named."),
+  subject: z
+    .string()
+    .nullable()
+    .describe("The document, program or product, as it was then named."),
   note: z
     .string()
     .nullable()

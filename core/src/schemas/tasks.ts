@@ -86,7 +86,7 @@ export const ShareProgress = z.object({
 })
 export type ShareProgress = z.infer<typeof ShareProgress>
 
-export const TaskQuery = PageQuery.extend({ status: TaskStatus.optional() })
+export const TaskQuery = PageQuery.extend({ status: TaskStatus.optional(), groupId: Id.optional() })
 
 export const Assignees = z.object({
   agents: z.array(z.object({ id: Id, name: z.string() })),

@@ -5,6 +5,7 @@ import sql from "sql-template-tag"
 import { edited } from "../database/fragments"
 import { checkVersion } from "../database/records"
 import type { Router } from "../http/router"
+import { checkCurrencyChange } from "../payouts/batches"
 import { checkTimeZone } from "../system/time"
 import { AGENCY_COLUMNS, describeAccount } from "./queries"
 
@@ -40,6 +41,7 @@ export function serveAgency(router: Router): void {
     const { name, currency, country, timeZone, version } = body
     if (timeZone) checkTimeZone(timeZone)
     checkVersion(await act.one(sql`select version from agencies for no key update`), version)
+    if (currency) await checkCurrencyChange(act, currency)
     act.announce({ type: "agency.changed" })
     return act.one<Agency>(
       sql`update agencies set ${edited({ name, currency, country, time_zone: timeZone })} returning ${AGENCY_COLUMNS}`,

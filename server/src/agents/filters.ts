@@ -40,6 +40,10 @@ export const needsRenewal = ({ today }: Scope): Sql => sql`
 const inGroups = (groupIds: string[]): Sql =>
   sql`select agent_id from group_members where group_id = any(${groupIds}::uuid[])`
 
+/** Keeps to one group's members, where a group is given. */
+export const inGroup = (agentId: Sql, groupId: string | undefined): Sql | false =>
+  !!groupId && sql`${agentId} in (${inGroups([groupId])})`
+
 /** A trigram index needs three characters to look up. */
 const INDEXED_FROM = 3
 
@@ -60,7 +64,7 @@ export async function agentsWhere(
   return allOf(
     q && matchingText(q),
     status && sql`a.status = ${status}`,
-    groupId && sql`a.id in (${inGroups([groupId])})`,
+    inGroup(sql`a.id`, groupId),
     stage && AT_STAGE[stage],
     expiring &&
       sql`a.status = 'active' and a.id in (select agent_id from agent_documents d where ${needsRenewal(scope)})`,

@@ -79,14 +79,20 @@ export async function countAgents(scope: Scope, where: Sql = sql`true`): Promise
 }
 
 export async function readAgent(scope: Scope, id: string): Promise<AgentDetail> {
-  type More = Pick<AgentDetail, "previousStatus" | "groups" | "training"> & { inductions: string[] }
-  const [{ previousStatus, groups, training, inductions, ...row }, documents, checklist] =
-    await Promise.all([
-      need<Row & More>(
-        scope,
-        "agents",
-        id,
-        sql`
+  type More = Pick<
+    AgentDetail,
+    "previousStatus" | "groups" | "training" | "targetCount" | "payoutLines"
+  > & { inductions: string[] }
+  const [
+    { previousStatus, groups, training, targetCount, payoutLines, inductions, ...row },
+    documents,
+    checklist,
+  ] = await Promise.all([
+    need<Row & More>(
+      scope,
+      "agents",
+      id,
+      sql`
       select ${columns(scope)}, a.previous_status as "previousStatus",
         to_json(array(
           select json_build_object('id', g.id, 'name', g.name) from group_members m join groups g on g.id = m.group_id
@@ -95,17 +101,23 @@ export async function readAgent(scope: Scope, id: string): Promise<AgentDetail> 
             'assigned', count(*), 'completed', count(*) filter (where s.status = 'completed'),
             'overdue', count(*) filter (where ${overdue(scope)}))
           from assignments s where s.agent_id = a.id) as training,
+        (select count(*) from target_assignments where agent_id = a.id) as "targetCount",
+        (select json_build_object(
+            'draft', count(*) filter (where b.status = 'draft'), 'finalised', count(*) filter (where b.status = 'finalised'))
+          from payout_lines l join payout_batches b on b.id = l.batch_id where l.agent_id = a.id) as "payoutLines",
         array(select p.title from ${OPEN_INDUCTIONS} order by p.title) as inductions
       from agents a where a.id = ${id}`,
-      ),
-      readDocuments(scope, id),
-      readChecklist(scope),
-    ])
+    ),
+    readDocuments(scope, id),
+    readChecklist(scope),
+  ])
   return {
     ...toAgent(row),
     previousStatus,
     groups,
     training,
+    targetCount,
+    payoutLines,
     documents,
     approvalGaps: approvalGaps(row.status, documents, checklist, scope.today),
     readinessGaps: readinessGaps(row.status, documents, checklist, inductions, scope.today),

@@ -4,6 +4,7 @@ import sql from "sql-template-tag"
 import type { Act } from "../act"
 import { needAll } from "../database/records"
 import { parse, type Router } from "../http/router"
+import { releaseFromPayouts } from "../payouts/batches"
 import { approve, deactivate, reactivate, reject, submit } from "./decisions"
 import { listCurrentDocuments } from "./document-queries"
 import { addDocument, reviewDocument } from "./documents"
@@ -38,7 +39,12 @@ function serveRoster(router: Router): void {
   })
 
   router.serve(api.agents.remove, async (act, { params }) => {
-    await deleteAgent(act, await holdAgent(act, params.id))
+    const agent = await holdAgent(act, params.id)
+    if (!(await releaseFromPayouts(act, agent.id))) {
+      if (agent.status !== "inactive") await deactivate(act, agent)
+      return { outcome: "deactivated" as const }
+    }
+    await deleteAgent(act, agent)
     return { outcome: "deleted" as const }
   })
 

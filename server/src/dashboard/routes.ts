@@ -1,27 +1,57 @@
-import { api, type Dashboard, type ProgramType } from "@field-agency/core"
+import { addDays, api, type Dashboard, type ProgramType } from "@field-agency/core"
 import sql, { type Sql } from "sql-template-tag"
 
-import { agentsWhere } from "../agents/filters"
+import { agentsWhere, inGroup } from "../agents/filters"
 import { countAgents } from "../agents/queries"
+import { allOf } from "../database/fragments"
 import type { Router } from "../http/router"
 import { figuresOf } from "../programs/figures"
+import { startOfDay } from "../system/time"
+import { targetsWhere } from "../targets/queries"
+import { sharedByGroup } from "../tasks/queries"
+import { listAchievement, readTargetFigures } from "./targets"
+import { readToolkitViews } from "./toolkit-views"
+
+type Elsewhere = keyof Awaited<ReturnType<typeof readTargetFigures>> | "agents" | "toolkitViews"
 
 export function serveDashboard(router: Router): void {
-  router.serve(api.dashboard.get, async (act) => {
+  router.serve(api.dashboard.get, async (act, { query }) => {
+    const { from, to, groupId } = query
+    const { timeZone } = act.agency
     const ofType = (type: ProgramType): Sql =>
-      figuresOf(act, sql`s.program_id in (select id from programs where type = ${type})`)
-    const [agents, figures] = await Promise.all([
-      countAgents(act),
-      act.one<Omit<Dashboard, "agents" | "pendingApprovals">>(sql`
+      figuresOf(
+        act,
+        allOf(
+          sql`s.program_id in (select id from programs where type = ${type})`,
+          inGroup(sql`s.agent_id`, groupId),
+          from && sql`s.assigned_at >= ${startOfDay(timeZone, from)}`,
+          to && sql`s.assigned_at < ${startOfDay(timeZone, addDays(to, 1))}`,
+        ),
+      )
+    const [everyone, expiring, submitted] = await Promise.all([
+      agentsWhere(act, { groupId }),
+      agentsWhere(act, { groupId, expiring: true }),
+      targetsWhere(act, { groupId, status: "submitted" }),
+    ])
+    const [agents, targets, toolkitViews, figures] = await Promise.all([
+      countAgents(act, everyone),
+      readTargetFigures(act, query),
+      readToolkitViews(act, query),
+      act.one<Omit<Dashboard, Elsewhere | "pendingApprovals">>(sql`
         select
-          (select count(*) from agents where queued_at is not null and status = 'active') as "pendingRenewals",
-          (select id from agents where queued_at is not null order by queued_at, id limit 1) as "nextToReview",
-          (select count(*) from agents a where ${await agentsWhere(act, { expiring: true })}) as "expiringDocuments",
-          (select count(*) from tasks where status <> 'done') as "openTasks",
+          (select count(*) from agents a where ${everyone} and queued_at is not null and status = 'active') as "pendingRenewals",
+          (select id from agents a where ${everyone} and queued_at is not null order by queued_at, id limit 1) as "nextToReview",
+          (select count(*) from agents a where ${expiring}) as "expiringDocuments",
+          (select count(*) from target_assignments s where ${submitted}) as "targetsAwaitingReview",
+          (select count(*) from tasks t where ${allOf(sql`t.status <> 'done'`, sharedByGroup(groupId))}) as "openTasks",
           (select count(*) from document_requirements) as "checklistSize",
           (select count(*) from programs) as "programCount",
+          (select count(*) from targets) as "targetCount",
           ${ofType("training")} as training, ${ofType("induction")} as induction`),
     ])
-    return { agents, pendingApprovals: agents.byStatus.documents_submitted, ...figures }
+    const pendingApprovals = agents.byStatus.documents_submitted
+    return { agents, pendingApprovals, ...figures, ...targets, toolkitViews }
   })
+
+  router.serve(api.dashboard.achievement, (act, { query }) => listAchievement(act, query))
 }

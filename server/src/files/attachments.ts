@@ -20,20 +20,25 @@ export const selectFile = (key: string, now: Date): Sql => sql`
   from files where id = ${key} and (discard_at is null or discard_at > ${now})`
 
 /** A file is attached once, by its uploader, for the purpose it was uploaded for. */
-export async function attachFile(act: Act, key: string, purpose: FilePurpose): Promise<StoredFile> {
+export async function attachFile(
+  act: Act,
+  key: string,
+  purpose: FilePurpose,
+  field = "fileKey",
+): Promise<StoredFile> {
   const file = await need<StoredFile>(
     act,
     "files",
     key,
     sql`${selectFile(key, act.now)} for update`,
-    "fileKey",
+    field,
   )
   if (file.uploadedBy !== act.actor.id)
     throw new Problem("forbidden", "Only the person who uploaded a file can attach it.")
   if (file.attached)
-    throw Problem.onField("fileKey", "That file is already attached. Upload it again.", "in_use")
+    throw Problem.onField(field, "That file is already attached. Upload it again.", "in_use")
   if (file.purpose !== purpose)
-    throw Problem.onField("fileKey", `Upload the file with ?purpose=${purpose}.`)
+    throw Problem.onField(field, `Upload the file with ?purpose=${purpose}.`)
   await act.run(sql`update files set discard_at = null where id = ${key}`)
   return file
 }

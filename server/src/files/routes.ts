@@ -66,7 +66,10 @@ export async function serveFiles(router: Router): Promise<void> {
       sql`${selectFile(key, act.now)} for update`,
     )
     if (attached && purpose === "document")
-      throw new Problem("in_use", "This file is an agent's document, and goes only with the agent.")
+      throw new Problem(
+        "in_use",
+        "This file is an agent's document or evidence, and goes only with its record.",
+      )
     await discardFiles(act, sql`id = ${key}`)
   })
 

@@ -11,6 +11,7 @@ import type {
 import sql, { empty, type Sql } from "sql-template-tag"
 
 import type { Scope } from "../act"
+import { inGroup } from "../agents/filters"
 import { allOf } from "../database/fragments"
 import { pageOfRows } from "../database/paging"
 import { need, needAll } from "../database/records"
@@ -42,7 +43,7 @@ export async function assignmentsWhere(
   return allOf(
     programId && sql`s.program_id = ${programId}`,
     agentId && sql`s.agent_id = ${agentId}`,
-    groupId && sql`s.agent_id in (select agent_id from group_members where group_id = ${groupId})`,
+    inGroup(sql`s.agent_id`, groupId),
     status && sql`s.status = ${status}`,
     filter.overdue !== undefined && sql`${filter.overdue ? empty : sql`not`} ${overdue(scope)}`,
     agentIds && sql`s.agent_id = any(${agentIds}::uuid[])`,

@@ -16,6 +16,18 @@ export function dayIn(timeZone: string, at: Date): Day {
   return format.format(at)
 }
 
+/** A day's first minute there. It is searched for, since a clock change can skip midnight. */
+export function startOfDay(timeZone: string, day: Day): Date {
+  const minutes = (count: number): Date => afterMinutes(new Date(day), count)
+  let [before, within] = [-DAY_MS / MINUTE_MS, DAY_MS / MINUTE_MS]
+  while (within - before > 1) {
+    const middle = Math.floor((before + within) / 2)
+    if (dayIn(timeZone, minutes(middle)) < day) before = middle
+    else within = middle
+  }
+  return minutes(within)
+}
+
 export function checkTimeZone(timeZone: string): void {
   try {
     new Intl.DateTimeFormat("en", { timeZone })

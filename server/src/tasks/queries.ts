@@ -10,9 +10,10 @@ import type {
 import sql, { type Sql } from "sql-template-tag"
 
 import type { Act } from "../act"
+import { inGroup } from "../agents/filters"
 import { allOf } from "../database/fragments"
 import { pageOfRows } from "../database/paging"
-import { need } from "../database/records"
+import { need, needAll } from "../database/records"
 
 const SHARE = sql`
   s.id, s.agency_id as "agencyId", s.task_id as "taskId", s.agent_id as "agentId",
@@ -35,18 +36,24 @@ const COUNTS = sql`
 const SHARES_WITH_TASKS = sql`task_shares s join tasks t on t.id = s.task_id`
 const BY_DUE_DATE = ["t.due_order", "t.created_at", "t.id"]
 
-export function listTasks(
+/** On `tasks t`: one of the group's members has a share. */
+export const sharedByGroup = (groupId: string | undefined): Sql | false =>
+  !!groupId &&
+  sql`t.id in (select task_id from task_shares where ${inGroup(sql`agent_id`, groupId)})`
+
+export async function listTasks(
   act: Act,
-  query: PageQuery & { status?: TaskStatus },
+  query: PageQuery & { status?: TaskStatus; groupId?: string },
 ): Promise<Page<TaskSummary>> {
-  const { status } = query
+  const { status, groupId } = query
+  await needAll(act, "groups", [groupId])
   return pageOfRows(
     act,
     {
       columns: summary(act),
       from: sql`tasks t`,
       joins: COUNTS,
-      where: allOf(status && sql`t.status = ${status}`),
+      where: allOf(status && sql`t.status = ${status}`, sharedByGroup(groupId)),
       order: BY_DUE_DATE,
       descending: status === "done",
     },

@@ -1,4 +1,4 @@
-import { activeAgent, assignTo, newAgency, publishedProgram } from "./story"
+import { activeAgent, assignTo, newAgency, batchFor, publishedProgram, targetFor } from "./story"
 
 /** Makes an agency, through the API, that has a row in every table. Returns its id. */
 export async function fillEveryTable(url) {
@@ -6,6 +6,9 @@ export async function fillEveryTable(url) {
   await manager.checklist.create({ kind: "national_id", label: "National ID" })
   const agent = await activeAgent(manager)
   await manager.groups.create({ name: "Coast", agentIds: [agent.id] }, { "idempotency-key": "one" })
+
+  await targetFor(manager, agent)
+  await batchFor(manager, [[agent, 100]])
 
   const folder = await manager.folders.create({ name: "Guides" })
   const item = await manager.toolkit.create({

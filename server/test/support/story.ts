@@ -81,6 +81,30 @@ export async function assignTo(manager, program, agent, dueDate = undefined) {
   return (await manager.assignments.list({ programId: program.id, agentId: agent.id })).items[0]
 }
 
+export const SIM_TARGET = {
+  product: "SIM cards",
+  unit: "sales",
+  goalValue: 100,
+  periodStart: "2027-03-01",
+  periodEnd: "2027-03-31",
+}
+
+/** Sets one agent a target and returns their assignment. */
+export async function targetFor(manager, agent, fields = {}) {
+  const { id } = await manager.targets.create({ ...SIM_TARGET, agentIds: [agent.id], ...fields })
+  return (await manager.targetAssignments.list({ targetId: id })).items[0]
+}
+
+/** Saves a draft payout batch. `lines` are pairs of an agent and an amount. */
+export const batchFor = (manager, lines, fields = {}) =>
+  manager.payouts.create({
+    companyRef: "ACME-031",
+    amountReceived: 10_000,
+    period: "2027-03",
+    lines: lines.map(([{ id }, amount]) => ({ agentId: id, amount })),
+    ...fields,
+  })
+
 /** The problem that a call is refused with. It is an error for the call to succeed. */
 export const refusal = (call) =>
   call.then(

@@ -144,6 +144,12 @@ export const agent = {
       reopened: "{{subject}} reopened",
       reminded: "Reminded of {{subject}}",
     },
+    target: {
+      assigned: "Target set: {{subject}}",
+      submitted: "Result submitted: {{subject}}",
+      approved: "Result approved: {{subject}}",
+      returned: "Result returned: {{subject}}",
+    },
     module: {
       completed: "Module done in {{subject}}",
       unmarked: "Module unmarked in {{subject}}",

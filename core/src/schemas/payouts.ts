@@ -1,0 +1,90 @@
+import * as z from "zod"
+
+import { LIMITS } from "../limits"
+import { AMOUNT_TOO_LARGE, readMoney } from "../rules/money"
+import { Count, Id, line, OwnId, PageQuery, Timestamp, Version, Versioned } from "./common"
+
+export const Money = z
+  .int({
+    error: ({ code }) =>
+      code === "too_big" ? AMOUNT_TOO_LARGE : "Give a whole number of minor units.",
+  })
+  .nonnegative("An amount cannot be negative.")
+
+/** An amount as it is typed, in major units of `currency`. */
+export const moneyIn = (currency: string) =>
+  z.string().transform((typed, { issues }) => {
+    const read = readMoney(typed, currency)
+    if ("amount" in read) return read.amount
+    issues.push({ code: "custom", message: read.error, input: typed })
+    return z.NEVER
+  })
+
+const A_MONTH = "Enter a month as YYYY-MM."
+export const Month = z.string(A_MONTH).regex(/^(19|20|21)\d\d-(0[1-9]|1[0-2])$/, A_MONTH)
+
+export const PayoutStatus = z.enum(["draft", "finalised"])
+export type PayoutStatus = z.infer<typeof PayoutStatus>
+
+export const PayoutSummary = z.object({
+  id: Id,
+  agencyId: Id,
+  companyRef: z.string(),
+  amountReceived: Money,
+  period: Month,
+  status: PayoutStatus,
+  allocated: Money,
+  lineCount: Count,
+  finalisedAt: Timestamp.nullable(),
+  version: Version,
+})
+export type PayoutSummary = z.infer<typeof PayoutSummary>
+
+export const PayoutLine = z.object({
+  agentId: Id,
+  agentName: z.string(),
+  amount: Money,
+  note: z.string(),
+})
+export type PayoutLine = z.infer<typeof PayoutLine>
+
+export const PayoutBatch = PayoutSummary.extend({ lines: z.array(PayoutLine) })
+export type PayoutBatch = z.infer<typeof PayoutBatch>
+
+export const NewPayoutLine = z.object({ agentId: Id, amount: Money, note: line(200).nullish() })
+export type NewPayoutLine = z.infer<typeof NewPayoutLine>
+
+export const PayoutFields = z.object({
+  companyRef: line(200, "Enter the company's reference."),
+  amountReceived: Money,
+  period: Month,
+  lines: z
+    .array(NewPayoutLine)
+    .max(LIMITS.payoutLines, `A batch has at most ${LIMITS.payoutLines} lines.`)
+    .optional(),
+})
+export const NewPayout = PayoutFields.extend(OwnId.shape)
+export type NewPayout = z.infer<typeof NewPayout>
+export const PayoutChange = PayoutFields.partial().extend(Versioned.shape)
+export type PayoutChange = z.infer<typeof PayoutChange>
+
+export const PayoutQuery = PageQuery.extend({
+  period: Month.optional(),
+  status: PayoutStatus.optional(),
+})
+
+const Sum = z
+  .string()
+  .regex(/^\d+$/)
+  .describe("Minor units as digits, since several batches together can pass 2^53 − 1.")
+
+export const PeriodTotals = z.object({ period: Month, received: Sum, allocated: Sum })
+export type PeriodTotals = z.infer<typeof PeriodTotals>
+
+/** One of an agent's lines, with its batch. */
+export const AgentPayout = PayoutSummary.pick({
+  companyRef: true,
+  period: true,
+  status: true,
+}).extend({ id: z.string(), batchId: Id, amount: Money, note: z.string() })
+export type AgentPayout = z.infer<typeof AgentPayout>

@@ -1,0 +1,34 @@
+import { addDays, DAY_MS, PERIODS, type Dashboard, type ReportFilter } from "@field-agency/core"
+import sql from "sql-template-tag"
+
+import type { Scope } from "../act"
+import { inGroup } from "../agents/filters"
+import { allOf } from "../database/fragments"
+import { startOfDay } from "../system/time"
+
+/** A month has a bar for each day. A longer range shares out its days among no more bars. */
+const MOST_BARS = 31
+
+export async function readToolkitViews(
+  scope: Scope,
+  filter: ReportFilter,
+): Promise<Dashboard["toolkitViews"]> {
+  const to = filter.to ?? (filter.from && filter.from > scope.today ? filter.from : scope.today)
+  const from = filter.from ?? addDays(to, 1 - PERIODS.toolkitChartDays)
+  const days = (Date.parse(to) - Date.parse(from)) / DAY_MS + 1
+  const daysPerBar = Math.ceil(days / MOST_BARS)
+  const firstDays = Array.from({ length: Math.ceil(days / daysPerBar) }, (_, bar) =>
+    addDays(from, bar * daysPerBar),
+  )
+  const edges = [...firstDays, addDays(to, 1)].map((day) => startOfDay(scope.agency.timeZone, day))
+
+  const counted = await scope.rows<{ bar: number; count: number }>(sql`
+    select width_bucket(viewed_at, ${edges}::timestamptz[]) - 1 as bar, count(*) from toolkit_views
+    where ${allOf(sql`viewed_at >= ${edges[0]} and viewed_at < ${edges.at(-1)}`, inGroup(sql`agent_id`, filter.groupId))}
+    group by 1`)
+  const bars = firstDays.map((day, at) => ({
+    day,
+    count: counted.find(({ bar }) => bar === at)?.count ?? 0,
+  }))
+  return { from, to, daysPerBar, bars, total: bars.reduce((sum, { count }) => sum + count, 0) }
+}

@@ -1,0 +1,128 @@
+import { randomUUID } from "node:crypto"
+import {
+  finaliseGap,
+  overAllocation,
+  Problem,
+  type NewPayout,
+  type NewPayoutLine,
+  type PayoutBatch,
+  type PayoutChange,
+} from "@field-agency/core"
+import sql from "sql-template-tag"
+
+import type { Act } from "../act"
+import { edited } from "../database/fragments"
+import { checkVersion, need, needAll, remove, takeTurn } from "../database/records"
+
+export const SUMMARY = sql`
+  b.id, b.agency_id as "agencyId", b.company_ref as "companyRef", b.amount_received as "amountReceived", b.period,
+  b.status, b.allocated, b.line_count as "lineCount", b.finalised_at as "finalisedAt", b.version`
+
+export const readBatch = (act: Act, id: string): Promise<PayoutBatch> =>
+  need(
+    act,
+    "payout_batches",
+    id,
+    sql`
+    select ${SUMMARY}, to_json(array(
+      select json_build_object('agentId', l.agent_id, 'amount', l.amount, 'note', l.note,
+        'agentName', (select name from agents where id = l.agent_id))
+      from payout_lines l where l.batch_id = b.id order by l.position)) as lines
+    from payout_batches b where b.id = ${id}`,
+  )
+
+/** Writes to batches, deleting an agent and changing the currency bear on each other, so they queue. */
+const awaitTurn = (act: Act): Promise<void> => takeTurn(act, "payout_batches")
+
+async function holdDraft(act: Act, id: string, version?: number): Promise<PayoutBatch> {
+  await awaitTurn(act)
+  const batch = await readBatch(act, id)
+  checkVersion(batch, version)
+  if (batch.status === "finalised")
+    throw new Problem("wrong_state", "This batch is finalised, and can no longer change.")
+  return batch
+}
+
+function checkSum(amountReceived: number, lines: NewPayoutLine[]): void {
+  const excess = overAllocation(amountReceived, lines)
+  if (excess) throw Problem.onField("lines", excess)
+}
+
+async function addLines(act: Act, id: string, lines: NewPayoutLine[]): Promise<void> {
+  const agentIds = lines.map(({ agentId }) => agentId)
+  await needAll(act, "agents", agentIds, "lines")
+  await act.run(sql`
+    insert into payout_lines (batch_id, agent_id, amount, note, position)
+    select ${id}, * from unnest(
+      ${agentIds}::uuid[], ${lines.map(({ amount }) => amount)}::bigint[], ${lines.map(({ note }) => note ?? "")}::text[]
+    ) with ordinality`)
+  act.added(lines.length, "payout_lines")
+}
+
+function saved(act: Act, id: string): Promise<PayoutBatch> {
+  act.announce({ type: "payout.changed" })
+  return readBatch(act, id)
+}
+
+export async function createBatch(act: Act, batch: NewPayout): Promise<PayoutBatch> {
+  const { id = randomUUID(), companyRef, amountReceived, period, lines = [] } = batch
+  checkSum(amountReceived, lines)
+  await awaitTurn(act)
+  await act.run(sql`
+    insert into payout_batches (id, company_ref, amount_received, period)
+    values (${id}, ${companyRef}, ${amountReceived}, ${period})`)
+  await addLines(act, id, lines)
+  return saved(act, id)
+}
+
+export async function editBatch(act: Act, id: string, change: PayoutChange): Promise<PayoutBatch> {
+  const { companyRef, amountReceived, period, lines, version } = change
+  const before = await holdDraft(act, id, version)
+  checkSum(amountReceived ?? before.amountReceived, lines ?? before.lines)
+  // In this order, the lines stay within the amount at every step.
+  if (lines) await act.run(sql`delete from payout_lines where batch_id = ${id}`)
+  await act.run(sql`
+    update payout_batches set ${edited({ company_ref: companyRef, amount_received: amountReceived, period })}
+    where id = ${id}`)
+  if (lines) await addLines(act, id, lines)
+  return saved(act, id)
+}
+
+export async function finaliseBatch(act: Act, id: string, version?: number): Promise<PayoutBatch> {
+  const gap = finaliseGap((await holdDraft(act, id, version)).lines)
+  if (gap) throw Problem.onField("lines", gap)
+  await act.run(
+    sql`update payout_batches set ${edited({ status: "finalised", finalised_at: act.now })} where id = ${id}`,
+  )
+  return saved(act, id)
+}
+
+export async function deleteBatch(act: Act, id: string): Promise<void> {
+  await holdDraft(act, id)
+  await remove(act, "payout_batches", id)
+  act.announce({ type: "payout.changed" })
+}
+
+/** Takes an agent out of every draft, to be deleted. False where a finalised line keeps them. */
+export async function releaseFromPayouts(act: Act, agentId: string): Promise<boolean> {
+  await awaitTurn(act)
+  const theirs = sql`id in (select batch_id from payout_lines where agent_id = ${agentId})`
+  if (await act.run(sql`select from payout_batches where ${theirs} and status = 'finalised'`))
+    return false
+  await act.run(sql`update payout_batches set version = version + 1 where ${theirs}`)
+  if (await act.run(sql`delete from payout_lines where agent_id = ${agentId}`))
+    act.announce({ type: "payout.changed" })
+  return true
+}
+
+/** Amounts are stored without their currency, so changing it would change what each one means. */
+export async function checkCurrencyChange(act: Act, currency: string): Promise<void> {
+  await awaitTurn(act)
+  const locked = await act.run(
+    sql`select from agencies where currency <> ${currency} and exists (select from payout_batches)`,
+  )
+  if (locked) {
+    const message = "The currency cannot change once a payout batch exists."
+    throw Problem.onField("currency", message, "wrong_state")
+  }
+}
