@@ -1,7 +1,18 @@
 import * as z from "zod"
 
 import { LIMITS } from "../limits"
-import { Count, Id, line, OwnId, PageQuery, prose, Timestamp, Version, Versioned } from "./common"
+import {
+  Count,
+  Flag,
+  Id,
+  line,
+  OwnId,
+  PageQuery,
+  prose,
+  Timestamp,
+  Version,
+  Versioned,
+} from "./common"
 
 export const ProgramType = z.enum(["training", "induction"])
 export type ProgramType = z.infer<typeof ProgramType>
@@ -114,6 +125,7 @@ export type Program = z.infer<typeof Program>
 export const ProgramQuery = PageQuery.extend({
   type: ProgramType.optional(),
   status: ProgramStatus.optional(),
+  archived: Flag.optional().describe("False leaves archived programs out."),
 })
 
 /** What saving an edit does to the people who hold the program. */

@@ -27,11 +27,12 @@ const summary = (scope: Scope): Sql =>
 
 export function listPrograms(
   scope: Scope,
-  query: PageQuery & { type?: ProgramType; status?: ProgramStatus },
+  query: PageQuery & { type?: ProgramType; status?: ProgramStatus; archived?: boolean },
 ): Promise<Page<ProgramSummary>> {
   const where = allOf(
     query.type && sql`p.type = ${query.type}`,
     query.status && sql`p.status = ${query.status}`,
+    query.archived !== undefined && sql`(p.status = 'archived') = ${query.archived}`,
   )
   return pageOfRows(
     scope,
