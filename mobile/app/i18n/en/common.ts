@@ -26,6 +26,7 @@ export const common = {
   today: "today",
   daysAgo_one: "yesterday",
   daysAgo_other: "{{count, number}} days ago",
+  showImage: "Show image from {{host}}",
   offline: "Offline",
   loadFailed: "Could not load this",
   refreshFailed: "Could not refresh. {{reason}}",

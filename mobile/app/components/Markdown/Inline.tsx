@@ -1,0 +1,62 @@
+import { Image } from "expo-image"
+import { openURL } from "expo-linking"
+import { type ReactElement, type ReactNode, useState } from "react"
+import { Text as Span, type TextStyle } from "react-native"
+
+import { t } from "@/i18n"
+import { fonts, useColors } from "@/theme"
+
+import { Button } from "../Button"
+import { Text, type TextProps } from "../Text"
+import { useToast } from "../ToastHost"
+import type { MarkdownNode } from "./parse"
+
+const imagesIn = (nodes: MarkdownNode[]): MarkdownNode[] =>
+  nodes.flatMap((node) => (node.kind === "image" ? [node] : imagesIn(node.children)))
+
+/** Fetching an image tells its host who is reading, so it waits to be asked for. */
+function RemoteImage({ uri, alt }: { uri: string; alt: string }): ReactElement | null {
+  const [asked, setAsked] = useState(false)
+  const host = /^https?:\/\/(?:[^/?#]*@)?([^/?#]+)/i.exec(uri)?.[1]
+  if (!host) return null
+  if (asked) return <Image source={{ uri }} alt={alt} contentFit="contain" style={$image} />
+  const label = t("common.showImage", { host })
+  return <Button compact icon="image-outline" label={label} onPress={() => setAsked(true)} />
+}
+
+/** A run of text with its emphasis and links, then any images that it holds. */
+export function Inline({ nodes, ...text }: { nodes: MarkdownNode[] } & TextProps): ReactElement {
+  const colors = useColors()
+  const toast = useToast()
+  const open = (url = ""): Promise<unknown> =>
+    openURL(url).catch(() => toast(t("files.handOverFailed"), { failed: true }))
+
+  function draw({ kind, text, attributes, children }: MarkdownNode, key: number): ReactNode {
+    if (kind === "text") return text
+    if (kind.endsWith("break")) return "\n"
+    const ground = kind === "code_inline" && { backgroundColor: colors.border }
+    const link = kind === "a" && { role: "link" as const, onPress: () => open(attributes.href) }
+    return (
+      <Span key={key} {...link} style={[$spans[kind], ground]}>
+        {children.length > 0 ? children.map(draw) : text}
+      </Span>
+    )
+  }
+
+  return (
+    <>
+      <Text {...text}>{nodes.map(draw)}</Text>
+      {imagesIn(nodes).map(({ attributes: { src = "" }, text: alt }, at) => (
+        <RemoteImage key={`${at} ${src}`} uri={src} alt={alt} />
+      ))}
+    </>
+  )
+}
+
+const $spans: Record<string, TextStyle> = {
+  strong: { fontFamily: fonts.bold },
+  em: { fontStyle: "italic" },
+  s: { textDecorationLine: "line-through" },
+  a: { textDecorationLine: "underline" },
+}
+const $image = { width: "100%", aspectRatio: 4 / 3 } as const

@@ -1,0 +1,37 @@
+import { isSafeLink } from "@field-agency/core"
+import MarkdownIt from "markdown-it"
+
+/** An element of the text, named by its HTML tag or, where it has none, by its token's type. */
+export interface MarkdownNode {
+  kind: string
+  text: string
+  attributes: Record<string, string>
+  children: MarkdownNode[]
+}
+
+const parser = new MarkdownIt({ html: false, breaks: true, linkify: false })
+parser.validateLink = isSafeLink
+
+type Token = ReturnType<typeof parser.parse>[number]
+
+function treeOf(tokens: Token[]): MarkdownNode[] {
+  const top: MarkdownNode[] = []
+  const open = [top]
+  for (const { type, tag, nesting, content, attrs, children } of tokens) {
+    if (nesting === -1) {
+      open.pop()
+      continue
+    }
+    const node: MarkdownNode = {
+      kind: nesting === 1 ? tag : type,
+      text: content,
+      attributes: Object.fromEntries(attrs?.map(([name, value]) => [name, String(value)]) ?? []),
+      children: treeOf(children ?? []),
+    }
+    open.at(-1)!.push(node)
+    if (nesting === 1) open.push(node.children)
+  }
+  return top
+}
+
+export const parseMarkdown = (text: string): MarkdownNode[] => treeOf(parser.parse(text, {}))
