@@ -5,6 +5,7 @@ import { AppState } from "react-native"
 
 import { Device } from "@/models"
 import { persistDevice } from "@/models/persistDevice"
+import { persistDrafts } from "@/models/persistDrafts"
 import { createServices, type Services } from "@/services"
 import { keyOf } from "@/services/cache/keys"
 import { createQueryClient } from "@/services/cache/queryClient"
@@ -41,6 +42,7 @@ export async function startRuntime(standIns: Partial<Services> = {}): Promise<Ru
     focusManager.setFocused(state === "active"),
   )
   const reactions = [
+    await persistDrafts(device, services.storage),
     reaction(() => device.address, watch, { fireImmediately: true }),
     reaction(() => device.personal, savedReads.wipe),
     reaction(() => device.token, services.files.wipe, { fireImmediately: true }),

@@ -1,10 +1,14 @@
 import { types } from "mobx-state-tree"
 
+import { Drafts } from "./Drafts"
+
 /**
  * What the device keeps for one member. It survives an expired token, and is wiped on signing out
  * and when someone else signs in. Every property needs a default.
  */
-export const Personal = types.model("Personal", {
-  uid: types.maybeNull(types.string),
-  agencyId: types.maybeNull(types.string),
-})
+export const Personal = types
+  .model("Personal", {
+    uid: types.maybeNull(types.string),
+    agencyId: types.maybeNull(types.string),
+  })
+  .volatile(() => ({ drafts: Drafts.create() }))

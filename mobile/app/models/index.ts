@@ -1,1 +1,3 @@
 export * from "./Device"
+export * from "./ProgramContent"
+export * from "./ProgramDraft"

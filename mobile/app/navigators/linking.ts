@@ -36,7 +36,10 @@ export const linking: LinkingOptions<RootParams> = {
 
   getPathFromState(state) {
     const { name, params = {} } = findFocusedRoute(state) ?? { name: "" }
-    const given = Object.fromEntries(Object.entries(params).filter(([, value]) => value != null))
+    // An object, such as a selection of agents, has no place in a URL.
+    const given = Object.fromEntries(
+      Object.entries(params).filter(([, value]) => value != null && typeof value !== "object"),
+    )
     // A tab that has not been opened yet, or Sign-in, has no screen of the list in focus.
     const tab = TABS.find((one) => routeNameOf(one) === name) ?? TABS[0]
     const route = name in paths.screens ? { name, params: given } : { name: tab.root }

@@ -5,6 +5,7 @@ import { groupScreens } from "./groups"
 import { homeScreens } from "./home"
 import { moreScreens } from "./more"
 import { checklistScreens, reviewScreens } from "./onboarding"
+import { programScreens } from "./programs"
 import { toolkitScreens } from "./toolkit"
 import type { Tab } from "./types"
 
@@ -22,6 +23,13 @@ export const TABS: [Tab, ...Tab[]] = [
     activeIcon: "people",
     root: "Agents",
     screens: agentScreens,
+  },
+  {
+    label: t("programs.title"),
+    icon: "school-outline",
+    activeIcon: "school",
+    root: "Programs",
+    screens: programScreens,
   },
   {
     label: t("toolkit.title"),

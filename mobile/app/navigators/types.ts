@@ -9,6 +9,7 @@ import type { GroupParams } from "./groups"
 import type { HomeParams } from "./home"
 import type { MoreParams } from "./more"
 import type { ChecklistParams, ReviewParams } from "./onboarding"
+import type { ProgramParams } from "./programs"
 import type { ToolkitParams } from "./toolkit"
 
 /** Every screen under the tabs. Any of them can be opened from any other. */
@@ -18,6 +19,7 @@ export type AppParams = HomeParams &
   ChecklistParams &
   GroupParams &
   MoreParams &
+  ProgramParams &
   ToolkitParams
 
 export type ScreenName = keyof AppParams

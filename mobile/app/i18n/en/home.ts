@@ -16,9 +16,5 @@ export const home = {
   noChecklistDetail: "Start from a ready checklist.",
   programs: "Programs",
   noPrograms: "No programs yet — write an induction or a training",
-  training: "Training",
-  induction: "Induction",
-  percent: "{{percent}}%",
-  completed: "{{completed, number}} of {{assigned, number}} completed",
-  overdue: "{{count, number}} overdue",
+  noProgramsDetail: "Paste your material, or begin with a starter.",
 } as const

@@ -13,7 +13,12 @@ export function SignOutButton({ preset }: Pick<ButtonProps, "preset">): ReactEle
 
   async function signOut(): Promise<void> {
     const { action: confirm, ...words } = t("account.signOut", { returnObjects: true })
-    if (!(await dialogs.confirm({ ...words, confirm }))) return
+    const count = device.personal.drafts.unsaved.length
+    const warning = count > 0 && {
+      message: t("programs.lostOnSignOut", { count }),
+      destructive: true,
+    }
+    if (!(await dialogs.confirm({ ...words, ...warning, confirm }))) return
     // The device is wiped whether or not the server can be told.
     void services.api.call(api.auth.logout)
     device.signOut()

@@ -5,6 +5,7 @@ import { Awaiting, Screen, Section, StaleNotice } from "@/components"
 import { type Read, useRead } from "@/hooks"
 import { t } from "@/i18n"
 import { type ScreenProps, useAppNavigation } from "@/navigators"
+import { AgentTraining } from "@/screens/ProgressScreen/AgentTraining"
 
 import { Documents } from "./Documents"
 import { Groups } from "./Groups"
@@ -59,6 +60,7 @@ function Detail({ live, read }: { live: AgentDetail; read: Read<unknown> }): Rea
       <Profile agent={agent} />
       {unreached && invitation}
       <Documents seen={seen} verdicts={verdicts} />
+      <AgentTraining agentId={agent.id} />
       <Groups agent={live} />
       {!unreached && invitation}
       <History agentId={agent.id} />

@@ -1,33 +1,35 @@
 import { type Dashboard, ProgramType } from "@field-agency/core"
 import type { ReactElement } from "react"
 
-import { Banner, Card, ProgressBar, Row, Section, StatusLabel, Text } from "@/components"
+import { Card, MenuCard, Row, Section, Text, Touchable } from "@/components"
 import { t } from "@/i18n"
+import { useAppNavigation } from "@/navigators"
+import { Completion } from "@/screens/ProgressScreen/Completion"
 
 export function ProgramsSummary({ dashboard }: { dashboard: Dashboard }): ReactElement {
+  const navigation = useAppNavigation()
   return (
     <Section title={t("home.programs")}>
       {dashboard.programCount === 0 && (
-        <Banner icon="school-outline" message={t("home.noPrograms")} />
+        <MenuCard
+          icon="school-outline"
+          label={t("home.noPrograms")}
+          detail={t("home.noProgramsDetail")}
+          onPress={() => navigation.navigate("StartProgram")}
+        />
       )}
       {ProgramType.options.map((type) => {
-        const { percent, completed, assigned, overdue } = dashboard[type]
+        const label = t(`programs.type.${type}`)
         return (
-          <Card key={type} gap="xs">
-            <Row>
-              <Text fill>{t(`home.${type}`)}</Text>
-              <Text preset="title">{t("home.percent", { percent })}</Text>
-            </Row>
-            <ProgressBar percent={percent} label={t(`home.${type}`)} />
-            <Row wrap justify="space-between">
-              <Text preset="caption" tone="dim">
-                {t("home.completed", { completed, assigned })}
-              </Text>
-              {overdue > 0 && (
-                <StatusLabel icon="alarm-outline" label={t("home.overdue", { count: overdue })} />
-              )}
-            </Row>
-          </Card>
+          <Touchable key={type} filled onPress={() => navigation.navigate("Programs", { type })}>
+            <Card gap="xxs">
+              <Row>
+                <Text fill>{label}</Text>
+                <Text preset="title">{t("progress.percent", dashboard[type])}</Text>
+              </Row>
+              <Completion label={label} figures={dashboard[type]} />
+            </Card>
+          </Touchable>
         )
       })}
     </Section>

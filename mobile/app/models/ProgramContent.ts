@@ -1,0 +1,68 @@
+import type { Program, ProgramType, Question } from "@field-agency/core"
+import { randomUUID } from "expo-crypto"
+import { type Instance, type SnapshotIn, type SnapshotOut, types } from "mobx-state-tree"
+
+const id = types.optional(types.identifier, () => randomUUID())
+
+export const DraftOption = types.model("DraftOption", { id, text: "", correct: false })
+export type DraftOption = Instance<typeof DraftOption>
+
+export const DraftQuestion = types.model("DraftQuestion", {
+  id,
+  text: "",
+  kind: types.optional(types.enumeration<Question["kind"]>(["single", "multiple"]), "single"),
+  options: types.optional(types.array(DraftOption), () => [{}, {}]),
+})
+export type DraftQuestion = Instance<typeof DraftQuestion>
+
+export const DraftQuiz = types.model("DraftQuiz", {
+  passMark: 70,
+  questions: types.optional(types.array(DraftQuestion), () => [{}]),
+})
+export type DraftQuiz = Instance<typeof DraftQuiz>
+
+export const DraftModule = types.model("DraftModule", {
+  id,
+  title: "",
+  body: "",
+  toolkitItemId: types.maybeNull(types.string),
+  quiz: types.maybeNull(DraftQuiz),
+})
+export type DraftModule = Instance<typeof DraftModule>
+
+/** What a manager writes. Its snapshot is the body that creates or edits a program. */
+export const ProgramContent = types.model("ProgramContent", {
+  type: types.enumeration<ProgramType>(["training", "induction"]),
+  title: "",
+  sequential: false,
+  assignOnApproval: false,
+  dueInDays: types.maybeNull(types.number),
+  modules: types.array(DraftModule),
+})
+export type Content = SnapshotOut<typeof ProgramContent>
+export type NewContent = SnapshotIn<typeof ProgramContent>
+
+export function contentOf(program: Program): Content {
+  const { type, title, sequential, assignOnApproval, dueInDays, modules } = program
+  return { type, title, sequential, assignOnApproval, dueInDays, modules }
+}
+
+/** A short stand-in (FNV-1a) for a saved program's content, so a draft need not store it twice. */
+export function fingerprintOf(content: Content): string {
+  const text = JSON.stringify(content)
+  let hash = 0x811c9dc5
+  for (let at = 0; at < text.length; at++) hash = Math.imul(hash ^ text.charCodeAt(at), 0x01000193)
+  return `${text.length}:${hash >>> 0}`
+}
+
+/** Leaves room in a title for the words that mark a copy. */
+export const shortened = (title: string): string =>
+  title
+    .trim()
+    .slice(0, 180)
+    .replace(/[\ud800-\udbff]$/, "")
+
+/** A copy is not assigned on approval, or new agents would get both. */
+export function copyOf(content: Content, retitle: (title: string) => string): Content {
+  return { ...content, title: retitle(shortened(content.title)), assignOnApproval: false }
+}

@@ -1,0 +1,59 @@
+import { api } from "@field-agency/core"
+import { observer } from "mobx-react-lite"
+import { type ReactElement, useState } from "react"
+
+import { Button, ListRow, type ListRowProps, Section } from "@/components"
+import { useRead } from "@/hooks"
+import { t } from "@/i18n"
+import { useAppNavigation } from "@/navigators"
+import { ItemRow } from "@/screens/ToolkitScreen/ItemRow"
+import { ToolkitPicker } from "@/screens/ToolkitScreen/ToolkitPicker"
+
+import type { ModuleProps } from "./ModuleEditorScreen"
+
+type AttachedItemProps = { itemId: string } & Pick<ListRowProps, "action">
+
+export function AttachedItem({ itemId, action }: AttachedItemProps): ReactElement {
+  const navigation = useAppNavigation()
+  const { data, failure } = useRead(api.toolkit.get, { params: { id: itemId } })
+  if (data) {
+    const open = (): void => navigation.navigate("ToolkitItem", { itemId })
+    return <ItemRow flush item={data} action={action} onPress={open} />
+  }
+  const title = failure?.kind === "refused" ? "editor.attachment.gone" : "editor.attachment.title"
+  return <ListRow flush icon="attach-outline" title={t(title)} action={action} />
+}
+
+export const AttachmentEditor = observer(function AttachmentEditor({ draft, module }: ModuleProps) {
+  const [picking, setPicking] = useState(false)
+
+  function attach(itemId: string | null): void {
+    draft.set(module, "toolkitItemId", itemId)
+    setPicking(false)
+  }
+
+  return (
+    <Section title={t("editor.attachment.title")}>
+      {module.toolkitItemId ? (
+        <AttachedItem
+          itemId={module.toolkitItemId}
+          action={{
+            icon: "close",
+            label: t("editor.attachment.remove"),
+            onPress: () => attach(null),
+          }}
+        />
+      ) : (
+        <Button
+          compact
+          icon="attach-outline"
+          label={t("editor.attachment.add")}
+          onPress={() => setPicking(true)}
+        />
+      )}
+      {picking && (
+        <ToolkitPicker onPick={({ id }) => attach(id)} onClose={() => setPicking(false)} />
+      )}
+    </Section>
+  )
+})

@@ -1,0 +1,87 @@
+import { observer } from "mobx-react-lite"
+import { useEffect, useRef, useState } from "react"
+import type { TextInput, TextStyle, ViewStyle } from "react-native"
+
+import { Field, Icon, InputBox, Row, Text, Touchable } from "@/components"
+import { t } from "@/i18n"
+import { radius } from "@/theme"
+
+import { FORMATS, type Selection } from "./formatting"
+import type { ModuleProps } from "./ModuleEditorScreen"
+
+const $italic: TextStyle = { fontStyle: "italic" }
+
+const GLYPHS = {
+  heading: <Text preset="large">H</Text>,
+  bold: <Text preset="title">B</Text>,
+  italic: (
+    <Text preset="large" style={$italic}>
+      I
+    </Text>
+  ),
+  bullets: <Icon name="list-outline" />,
+  numbers: <Text preset="large">1.</Text>,
+  link: <Icon name="link-outline" />,
+}
+
+/** A module's Markdown, under a toolbar that writes the marks. */
+export const BodyEditor = observer(function BodyEditor({ draft, module, path }: ModuleProps) {
+  const input = useRef<TextInput>(null)
+  const selected = useRef<Selection>(undefined)
+  // Set for one render only: a selection that stays controlled fights the keyboard.
+  const [placed, setPlaced] = useState<Selection>()
+  useEffect(() => setPlaced(undefined), [placed])
+  const label = t("editor.module.body")
+  const error = draft.faults[`${path}.body`]
+
+  function apply(name: keyof typeof FORMATS): void {
+    const { length } = module.body
+    const { start = length, end = length } = selected.current ?? {}
+    const within = {
+      start: Math.min(start, end, length),
+      end: Math.min(Math.max(start, end), length),
+    }
+    const { text, selection } = FORMATS[name](module.body, within)
+    input.current?.focus()
+    draft.set(module, "body", text)
+    selected.current = selection
+    setPlaced(selection)
+  }
+
+  return (
+    <Field label={label} error={error}>
+      <Row role="toolbar" aria-label={t("editor.format.label")} gap="none">
+        {(Object.keys(FORMATS) as (keyof typeof FORMATS)[]).map((name) => (
+          <Touchable
+            key={name}
+            aria-label={t(`editor.format.${name}`)}
+            onPress={() => apply(name)}
+            style={$tool}
+          >
+            {GLYPHS[name]}
+          </Touchable>
+        ))}
+      </Row>
+      <InputBox
+        ref={input}
+        multiline
+        label={label}
+        placeholder={t("editor.module.bodyExample")}
+        invalid={!!error}
+        value={module.body}
+        selection={placed}
+        onSelectionChange={({ nativeEvent }) => (selected.current = nativeEvent.selection)}
+        onChange={(body) => draft.type(module, "body", body)}
+        style={$body}
+      />
+    </Field>
+  )
+})
+
+const $tool: ViewStyle = {
+  alignItems: "center",
+  justifyContent: "center",
+  borderRadius: radius.control,
+}
+// A fixed height keeps the toolbar in reach of a long text.
+const $body: TextStyle = { height: 264 }

@@ -1,0 +1,55 @@
+import type { EditEffect } from "@field-agency/core"
+import type { ReactElement } from "react"
+
+import { Card, Dialog, DialogChoices, Row, Text } from "@/components"
+import { t } from "@/i18n"
+import { formatCount } from "@/utils/format"
+
+const OUTCOMES = ["becomeComplete", "reopened", "percentChanges", "unchanged"] as const
+
+interface EffectDialogProps {
+  effect: EditEffect
+  onAnswer(confirmed: boolean): void
+}
+
+/** An edit's effect, in people, before it is saved. */
+export function EffectDialog({ effect, onAnswer }: EffectDialogProps): ReactElement {
+  const { assigned, becomeComplete, reopened, percentChanges } = effect
+  const counts = { ...effect, unchanged: assigned - becomeComplete - reopened - percentChanges }
+  const $number = { minWidth: formatCount(assigned).length * 15, textAlign: "right" } as const
+  const decline = (): void => onAnswer(false)
+  return (
+    <Dialog
+      title={t("editor.effect.title")}
+      message={t("editor.effect.holders", { count: assigned })}
+      onClose={decline}
+    >
+      <Card gap="xxs">
+        {OUTCOMES.filter((outcome) => counts[outcome] > 0).map((outcome) => {
+          const number = formatCount(counts[outcome])
+          const words = t(`editor.effect.${outcome}`, { count: counts[outcome] })
+          const tone = outcome === "unchanged" ? "dim" : "text"
+          return (
+            <Row key={outcome} accessible role="group" aria-label={`${number} ${words}`} gap="sm">
+              <Text preset="heading" tone={tone} style={$number}>
+                {number}
+              </Text>
+              <Text tone={tone} fill>
+                {words}
+              </Text>
+            </Row>
+          )
+        })}
+      </Card>
+      <Text preset="caption" tone="dim">
+        {t("editor.effect.note")}
+      </Text>
+      <DialogChoices
+        confirm={t("editor.effect.confirm")}
+        cancel={t("editor.effect.cancel")}
+        onConfirm={() => onAnswer(true)}
+        onCancel={decline}
+      />
+    </Dialog>
+  )
+}

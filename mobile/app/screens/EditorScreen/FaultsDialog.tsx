@@ -1,0 +1,53 @@
+import type { ReactElement } from "react"
+
+import { Button, Column, Dialog, Icon, ListRow } from "@/components"
+import { t } from "@/i18n"
+import type { ProgramDraft } from "@/models"
+import { useAppNavigation } from "@/navigators"
+
+import { placeOf } from "./faults"
+
+const LISTED = 6
+
+function describePlace(path: string): string | undefined {
+  const { module, question } = placeOf(path)
+  if (module === undefined) return undefined
+  return question === undefined
+    ? t("editor.faults.inModule", { module: module + 1 })
+    : t("editor.faults.inQuestion", { module: module + 1, question: question + 1 })
+}
+
+interface FaultsDialogProps {
+  draft: ProgramDraft
+  onClose(): void
+}
+
+/** What stands between a draft and saving it. Each line leads to its place. */
+export function FaultsDialog({ draft, onClose }: FaultsDialogProps): ReactElement {
+  const navigation = useAppNavigation()
+  const faults = Object.entries(draft.faults)
+
+  function open(path: string): void {
+    onClose()
+    const module = draft.snapshot.modules[placeOf(path).module ?? -1]
+    if (module) navigation.navigate("ModuleEditor", { programId: draft.id, moduleId: module.id })
+  }
+
+  return (
+    <Dialog title={t("editor.faults.title", { count: faults.length })} onClose={onClose}>
+      <Column gap="none">
+        {faults.slice(0, LISTED).map(([path, message]) => (
+          <ListRow
+            key={path}
+            flush
+            title={message}
+            subtitle={describePlace(path)}
+            value={<Icon name="chevron-forward" size={16} tone="dim" />}
+            onPress={() => open(path)}
+          />
+        ))}
+      </Column>
+      <Button preset="quiet" label={t("common.close")} onPress={onClose} />
+    </Dialog>
+  )
+}

@@ -1,0 +1,86 @@
+import type { Program } from "@field-agency/core"
+import { observer } from "mobx-react-lite"
+import type { ReactElement } from "react"
+
+import { Column, type MenuAction, Screen, Segments, TextEntry, useDialogs } from "@/components"
+import { t } from "@/i18n"
+import { type ProgramDraft, useDevice } from "@/models"
+import { type ScreenProps, useAppNavigation } from "@/navigators"
+import { TYPE_OPTIONS } from "@/screens/ProgramsScreen/ProgramsScreen"
+import { useProgramActions } from "@/screens/ProgramsScreen/useProgramActions"
+
+import { DraftScreen, historyActions, UnkeptNotice } from "./DraftScreen"
+import { Drag } from "./drag/Drag"
+import { ModuleList } from "./ModuleList"
+import { ProgramOptions } from "./ProgramOptions"
+import { SaveBar } from "./SaveBar"
+
+export function ProgramEditorScreen({ route }: ScreenProps<"ProgramEditor">): ReactElement {
+  return (
+    <Drag.Area>
+      <DraftScreen programId={route.params.programId}>
+        {(draft, saved) => <ProgramEditor draft={draft} saved={saved} />}
+      </DraftScreen>
+    </Drag.Area>
+  )
+}
+
+interface ProgramEditorProps {
+  draft: ProgramDraft
+  saved: Program | undefined
+}
+
+const ProgramEditor = observer(function ProgramEditor({ draft, saved }: ProgramEditorProps) {
+  const navigation = useAppNavigation()
+  const dialogs = useDialogs()
+  const { drafts } = useDevice().personal
+  const programActions = useProgramActions(saved)
+  const { content } = draft
+
+  const discard: MenuAction = {
+    icon: "close-circle-outline",
+    label: t("editor.discard.confirm"),
+    destructive: true,
+    async onPress() {
+      const words = t("editor.discard", { returnObjects: true })
+      if (!(await dialogs.confirm({ ...words, destructive: true }))) return
+      if (saved) return draft.adopt(saved)
+      navigation.goBack()
+      drafts.discard(draft.id)
+    },
+  }
+  const openMenu = (): Promise<void> =>
+    dialogs.menu({
+      title: content.title.trim() || t("programs.untitled"),
+      actions: [...programActions, (draft.unsaved || !saved) && discard],
+    })
+
+  return (
+    <Screen
+      title={t("editor.title")}
+      actions={[
+        ...historyActions(draft),
+        { icon: "ellipsis-horizontal", label: t("common.moreActions"), onPress: openMenu },
+      ]}
+      footer={<SaveBar draft={draft} saved={saved} />}
+    >
+      <UnkeptNotice />
+      <Column gap="sm">
+        <TextEntry
+          label={t("editor.programTitle")}
+          value={content.title}
+          error={draft.faults.title}
+          onChange={(title) => draft.type(content, "title", title)}
+        />
+        <Segments
+          label={t("programs.typeLabel")}
+          options={TYPE_OPTIONS}
+          value={content.type}
+          onChange={(type) => draft.set(content, "type", type)}
+        />
+      </Column>
+      <ModuleList draft={draft} />
+      <ProgramOptions draft={draft} />
+    </Screen>
+  )
+})

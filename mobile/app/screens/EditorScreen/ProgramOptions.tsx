@@ -1,0 +1,42 @@
+import { observer } from "mobx-react-lite"
+
+import { Section, SwitchEntry, TextEntry } from "@/components"
+import { t } from "@/i18n"
+import type { ProgramDraft } from "@/models"
+
+/** The number in a numeric field, or null while it holds no digits. */
+export function wholeNumber(typed: string): number | null {
+  const digits = /\d+/.exec(typed)?.[0]
+  return digits ? Number(digits) : null
+}
+
+export const ProgramOptions = observer(function ProgramOptions({ draft }: { draft: ProgramDraft }) {
+  const { content, faults } = draft
+  const induction = content.type === "induction"
+  return (
+    <Section title={t("editor.options")} gap="md">
+      <SwitchEntry
+        {...t("editor.sequential", { returnObjects: true })}
+        value={content.sequential}
+        onChange={(on) => draft.set(content, "sequential", on)}
+      />
+      {induction && (
+        <SwitchEntry
+          {...t("editor.onApproval", { returnObjects: true })}
+          value={content.assignOnApproval}
+          onChange={(on) => draft.set(content, "assignOnApproval", on)}
+        />
+      )}
+      {((induction && content.assignOnApproval) || !!faults.dueInDays) && (
+        <TextEntry
+          preset="number"
+          maxLength={3}
+          {...t("editor.dueInDays", { returnObjects: true })}
+          value={String(content.dueInDays ?? "")}
+          error={faults.dueInDays}
+          onChange={(typed) => draft.type(content, "dueInDays", wholeNumber(typed))}
+        />
+      )}
+    </Section>
+  )
+})

@@ -1,0 +1,66 @@
+import { LIMITS } from "@field-agency/core"
+import { observer } from "mobx-react-lite"
+
+import { Button, FieldNote, Section, TextEntry } from "@/components"
+import { t } from "@/i18n"
+
+import { faultIn } from "./faults"
+import type { ModuleProps } from "./ModuleEditorScreen"
+import { wholeNumber } from "./ProgramOptions"
+import { QuestionEditor } from "./QuestionEditor"
+
+export const QuizEditor = observer(function QuizEditor({ draft, module, path }: ModuleProps) {
+  const { quiz } = module
+  const { faults } = draft
+  if (!quiz) {
+    return (
+      <Section title={t("editor.quiz.title")}>
+        <Button
+          compact
+          icon="help-circle-outline"
+          label={t("editor.quiz.add")}
+          onPress={() => draft.addQuiz(module)}
+        />
+      </Section>
+    )
+  }
+
+  const count = quiz.questions.length
+  const right = Math.ceil((quiz.passMark * count) / 100)
+  return (
+    <Section
+      title={t("editor.quiz.title")}
+      gap="md"
+      action={{ label: t("editor.quiz.remove"), onPress: () => draft.set(module, "quiz", null) }}
+    >
+      {quiz.questions.map((question, at) => (
+        <QuestionEditor
+          key={question.id}
+          draft={draft}
+          question={question}
+          number={at + 1}
+          fault={faultIn(faults, `${path}.quiz.questions.${at}`)}
+          onRemove={() => draft.remove(quiz.questions, question)}
+        />
+      ))}
+      <FieldNote error={faults[`${path}.quiz`]} />
+      {count < LIMITS.questionsPerModule && (
+        <Button
+          compact
+          icon="add"
+          label={t("editor.quiz.addQuestion")}
+          onPress={() => draft.append(quiz.questions)}
+        />
+      )}
+      <TextEntry
+        preset="number"
+        maxLength={3}
+        label={t("editor.quiz.passMark")}
+        hint={right > 0 && right <= count ? t("editor.quiz.needs", { right, count }) : undefined}
+        error={faults[`${path}.quiz.passMark`]}
+        value={String(quiz.passMark || "")}
+        onChange={(typed) => draft.type(quiz, "passMark", wholeNumber(typed) ?? 0)}
+      />
+    </Section>
+  )
+})

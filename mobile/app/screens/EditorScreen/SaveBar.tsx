@@ -1,0 +1,125 @@
+import { api, type EditEffect, type Program } from "@field-agency/core"
+import { observer } from "mobx-react-lite"
+import { type ReactElement, useState } from "react"
+
+import { Banner, Button, Row, Text, useToast } from "@/components"
+import { useOnline, useWrite } from "@/hooks"
+import { t } from "@/i18n"
+import type { ProgramDraft } from "@/models"
+import { useAppNavigation } from "@/navigators"
+import { describeFailure, type Failure } from "@/services/api"
+
+import { EffectDialog } from "./EffectDialog"
+import { FaultsDialog } from "./FaultsDialog"
+import { useConflict } from "./useConflict"
+import { useSaveDraft } from "./useSaveDraft"
+
+type Act = "save" | "publish"
+
+interface SaveBarProps {
+  draft: ProgramDraft
+  saved: Program | undefined
+}
+
+/** The editor's foot: save and publish, and all that they may have to ask first. */
+export const SaveBar = observer(function SaveBar({ draft, saved }: SaveBarProps) {
+  const navigation = useAppNavigation()
+  const toast = useToast()
+  const online = useOnline()
+  const [busy, setBusy] = useState<Act>()
+  const [failure, setFailure] = useState<Failure>()
+  const [dialog, setDialog] = useState<ReactElement>()
+  const close = (): void => setDialog(undefined)
+  const publish = useWrite(api.programs.publish, { quiet: true })
+  const save = useSaveDraft(draft, approve)
+  const resolve = useConflict(draft, () => run("save"))
+  const isDraft = saved ? saved.status === "draft" : draft.version === null
+  const live = !!saved && (saved.status === "published" || saved.figures.assigned > 0)
+  const unsaved = draft.unsaved || draft.version === null
+  const overtaken = saved && draft.unsaved && saved.version > (draft.version ?? 0) && !busy
+
+  async function approve(effect: EditEffect): Promise<boolean> {
+    const answer = await new Promise<boolean>((onAnswer) =>
+      setDialog(<EffectDialog effect={effect} onAnswer={onAnswer} />),
+    )
+    close()
+    return answer
+  }
+
+  async function carryOut(act: Act): Promise<unknown> {
+    if (unsaved) {
+      const result = await save()
+      if (!result) return
+      if ("conflict" in result) return resolve(result.conflict)
+      if (!result.ok) return setFailure(result.failure)
+    }
+    if (act === "publish") {
+      const body = { version: draft.version ?? undefined }
+      const result = await publish.run({ params: { id: draft.id }, body })
+      if (!result.ok) return setFailure(result.failure)
+    }
+    toast(t(act === "publish" ? "editor.published" : "common.saved"))
+    const leaves = (act === "publish" || live) && navigation.isFocused()
+    if (leaves) navigation.popTo("ProgramProgress", { programId: draft.id })
+  }
+
+  async function run(act: Act): Promise<void> {
+    setFailure(undefined)
+    if (!draft.check(act === "publish" || live ? "finished" : "valid"))
+      return setDialog(<FaultsDialog draft={draft} onClose={close} />)
+    if (!online) return setFailure({ kind: "offline" })
+    setBusy(act)
+    await carryOut(act)
+    setBusy(undefined)
+  }
+
+  const saveLabel = isDraft ? t("editor.saveDraft") : t("editor.saveChanges")
+  return (
+    <>
+      {overtaken ? (
+        <Banner
+          icon="git-branch-outline"
+          title={t("editor.conflict.title")}
+          message={t("editor.conflict.notice")}
+        />
+      ) : failure && (failure.kind !== "offline" || !online) ? (
+        <Banner preset="error" message={describeFailure(failure)} />
+      ) : (
+        draft.unsaved && (
+          <Text preset="caption" tone="dim" centered>
+            {t("editor.kept")}
+          </Text>
+        )
+      )}
+      {overtaken ? (
+        <Button
+          preset="primary"
+          label={t("editor.conflict.choose")}
+          onPress={() => resolve(saved)}
+        />
+      ) : (
+        <Row>
+          <Button
+            fill
+            preset={isDraft ? "outline" : "primary"}
+            label={unsaved ? saveLabel : t("common.saved")}
+            disabled={!unsaved || busy === "publish"}
+            loading={busy === "save"}
+            onPress={() => run("save")}
+          />
+          {isDraft && (
+            <Button
+              fill
+              preset="primary"
+              label={t("editor.publish")}
+              disabled={busy === "save"}
+              loading={busy === "publish"}
+              onPress={() => run("publish")}
+            />
+          )}
+        </Row>
+      )}
+      {dialog}
+    </>
+  )
+})

@@ -1,0 +1,50 @@
+import { api, type EditEffect, type Program } from "@field-agency/core"
+
+import { useWrite } from "@/hooks"
+import { type Content, type ProgramDraft } from "@/models"
+import { useServices } from "@/services"
+import type { Result } from "@/services/api"
+
+/** `conflict` holds what a colleague saved first. Null: the manager backed out. */
+export type Saving = Result<Program> | { conflict: Program } | null
+
+/** Saves a draft, once `approve` has agreed to what that does to the people who hold it. */
+export function useSaveDraft(
+  draft: ProgramDraft,
+  approve: (effect: EditEffect) => Promise<boolean>,
+): () => Promise<Saving> {
+  const { api: client } = useServices()
+  const create = useWrite(api.programs.create, { quiet: true })
+  const update = useWrite(api.programs.update, { quiet: true })
+  const { id } = draft
+  const params = { id }
+
+  async function send(content: Content, version: number | null): Promise<Result<Program> | null> {
+    if (version === null) return create.run({ body: { id, ...content } })
+    const input = { params, body: { ...content, version } }
+    const effect = await client.call(api.programs.previewEdit, input)
+    if (!effect.ok) return effect
+    if (effect.data.assigned > 0 && !(await approve(effect.data))) return null
+    return update.run(input)
+  }
+
+  async function save(version = draft.version): Promise<Saving> {
+    const content = draft.snapshot
+    const result = await send(content, version)
+    if (result?.ok) draft.settle(result.data, content)
+    if (!result || result.ok || !isRefusal(result, 404, 409)) return result
+
+    // The program moved on, was deleted, or was saved by a request whose answer never came.
+    const latest = await client.call(api.programs.get, { params })
+    if (!latest.ok) return isRefusal(latest, 404) && version !== null ? save(null) : result
+    draft.follow(latest.data)
+    if (draft.version !== latest.data.version) return { conflict: latest.data }
+    if (!draft.unsaved) return latest
+    return draft.version === version ? result : save()
+  }
+
+  return () => save()
+}
+
+const isRefusal = (result: Result<unknown>, ...statuses: number[]): boolean =>
+  !result.ok && result.failure.kind === "refused" && statuses.includes(result.failure.status)

@@ -1,0 +1,35 @@
+import { api } from "@field-agency/core"
+import type { ReactElement } from "react"
+
+import { ListRow, PagedList, Screen } from "@/components"
+import { usePages } from "@/hooks"
+import { t } from "@/i18n"
+
+import { describeProgram } from "./ProgramRow"
+
+interface ProgramChoiceProps {
+  title: string
+  status?: "published" | "archived"
+  onPick(programId: string): void
+}
+
+/** A screen that lists programs of both types, to pick one. */
+export function ProgramChoice({ title, status, onPick }: ProgramChoiceProps): ReactElement {
+  const programs = usePages(api.programs.list, { query: { status } })
+  const empty = t(`programs.empty.${status ?? "any"}`, { returnObjects: true })
+  return (
+    <Screen preset="fixed" title={title}>
+      <PagedList
+        pages={programs}
+        empty={{ icon: "school-outline", ...empty }}
+        renderItem={(program) => (
+          <ListRow
+            title={program.title}
+            subtitle={describeProgram(program)}
+            onPress={() => onPick(program.id)}
+          />
+        )}
+      />
+    </Screen>
+  )
+}

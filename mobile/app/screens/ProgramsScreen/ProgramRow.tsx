@@ -1,0 +1,50 @@
+import type { ProgramStatus, ProgramSummary } from "@field-agency/core"
+import type { ReactElement } from "react"
+
+import { type IconName, ListRow, Row, StatusLabel, Text } from "@/components"
+import { t } from "@/i18n"
+import { Completion } from "@/screens/ProgressScreen/Completion"
+import { spacing } from "@/theme"
+
+const ICONS: Record<ProgramStatus, IconName> = {
+  draft: "create-outline",
+  published: "checkmark-circle-outline",
+  archived: "archive-outline",
+}
+
+/** "Training · Published · 4 modules" */
+export const describeProgram = ({ type, status, moduleCount }: ProgramSummary): string =>
+  [
+    t(`programs.type.${type}`),
+    t(`programs.status.${status}`),
+    t("programs.modules", { count: moduleCount }),
+  ].join(" · ")
+
+interface ProgramRowProps {
+  program: ProgramSummary
+  onPress(): void
+}
+
+export function ProgramRow({ program, onPress }: ProgramRowProps): ReactElement {
+  const { title, status, moduleCount, assignOnApproval, figures } = program
+  const held = figures.assigned > 0
+  return (
+    <ListRow title={title} onPress={onPress}>
+      <Row align="flex-end">
+        <Row wrap gap="none" fill style={$facts}>
+          <StatusLabel icon={ICONS[status]} tone="dim" label={t(`programs.status.${status}`)} />
+          <Text preset="caption" tone="dim">
+            · {t("programs.modules", { count: moduleCount })}
+          </Text>
+          {assignOnApproval && (
+            <StatusLabel icon="flash-outline" tone="dim" label={t("editor.onApproval.label")} />
+          )}
+        </Row>
+        {held && <Text preset="strong">{t("progress.percent", { percent: figures.percent })}</Text>}
+      </Row>
+      {held && <Completion label={title} figures={figures} />}
+    </ListRow>
+  )
+}
+
+const $facts = { columnGap: spacing.xs }

@@ -1,0 +1,82 @@
+import { api, ProgramType } from "@field-agency/core"
+import type { ReactElement } from "react"
+
+import { Button, ListControls, type Option, PagedList, Screen, Segments } from "@/components"
+import { usePages } from "@/hooks"
+import { t } from "@/i18n"
+import type { ScreenProps } from "@/navigators"
+
+import { ProgramChoice } from "./ProgramChoice"
+import { ProgramRow } from "./ProgramRow"
+import { UnsavedDrafts } from "./UnsavedDrafts"
+
+export const TYPE_OPTIONS: Option<ProgramType>[] = ProgramType.options.map((value) => ({
+  value,
+  label: t(`programs.type.${value}`),
+}))
+
+export function ProgramsScreen({ navigation, route }: ScreenProps<"Programs">): ReactElement {
+  const type = route.params?.type ?? "training"
+  const programs = usePages(api.programs.list, { query: { type, archived: false } })
+
+  return (
+    <Screen
+      preset="fixed"
+      title={t("programs.title")}
+      actions={[
+        {
+          icon: "archive-outline",
+          label: t("programs.archived"),
+          onPress: () => navigation.navigate("ArchivedPrograms"),
+        },
+      ]}
+      footer={
+        <Button
+          preset="primary"
+          icon="add"
+          label={t("programs.start.title")}
+          onPress={() => navigation.navigate("StartProgram", { type })}
+        />
+      }
+    >
+      <ListControls>
+        <Segments
+          label={t("programs.typeLabel")}
+          options={TYPE_OPTIONS}
+          value={type}
+          onChange={(next) => navigation.setParams({ type: next })}
+        />
+      </ListControls>
+      <PagedList
+        pages={programs}
+        header={<UnsavedDrafts />}
+        empty={{ icon: "school-outline", ...t(`programs.empty.${type}`, { returnObjects: true }) }}
+        renderItem={(program) => (
+          <ProgramRow
+            program={program}
+            onPress={() =>
+              navigation.navigate(
+                program.status === "draft" ? "ProgramEditor" : "ProgramProgress",
+                {
+                  programId: program.id,
+                },
+              )
+            }
+          />
+        )}
+      />
+    </Screen>
+  )
+}
+
+export function ArchivedProgramsScreen({
+  navigation,
+}: ScreenProps<"ArchivedPrograms">): ReactElement {
+  return (
+    <ProgramChoice
+      title={t("programs.archived")}
+      status="archived"
+      onPick={(programId) => navigation.navigate("ProgramProgress", { programId })}
+    />
+  )
+}

@@ -1,0 +1,62 @@
+import { api, type ProgramSummary } from "@field-agency/core"
+
+import { type MenuAction, useDialogs, useToast } from "@/components"
+import { useWrite } from "@/hooks"
+import { t } from "@/i18n"
+import { useDevice } from "@/models"
+import { useAppNavigation } from "@/navigators"
+
+import { useStartProgram } from "./useStartProgram"
+
+/** A saved program's menu: copy, archive or restore, and delete while nobody holds it. */
+export function useProgramActions(program: ProgramSummary | undefined): (MenuAction | false)[] {
+  const navigation = useAppNavigation()
+  const device = useDevice()
+  const dialogs = useDialogs()
+  const toast = useToast()
+  const start = useStartProgram()
+  const archive = useWrite(api.programs.archive, {
+    onDone: () => toast(t("programs.archivedDone")),
+  })
+  const restore = useWrite(api.programs.restore, { onDone: () => toast(t("programs.restored")) })
+  const remove = useWrite(api.programs.remove, {
+    onDone() {
+      toast(t("programs.removed"))
+      navigation.popTo("Programs", { type: program?.type })
+      if (program) device.personal.drafts.discard(program.id)
+    },
+  })
+  if (!program) return []
+
+  const params = { id: program.id }
+  const sure = (act: "archive" | "remove"): Promise<boolean> =>
+    dialogs.confirm({
+      ...t(`programs.${act}`, { returnObjects: true }),
+      destructive: act === "remove",
+    })
+
+  return [
+    {
+      icon: "copy-outline",
+      label: t("programs.duplicate"),
+      onPress: () => start.fromCopy(program.id),
+    },
+    program.status === "archived"
+      ? {
+          icon: "arrow-undo-outline",
+          label: t("programs.restore"),
+          onPress: () => restore.run({ params, body: {} }),
+        }
+      : {
+          icon: "archive-outline",
+          label: t("programs.archive.confirm"),
+          onPress: async () => (await sure("archive")) && archive.run({ params, body: {} }),
+        },
+    program.figures.assigned === 0 && {
+      icon: "trash-outline",
+      label: t("programs.remove.confirm"),
+      destructive: true,
+      onPress: async () => (await sure("remove")) && remove.run({ params }),
+    },
+  ]
+}

@@ -1,0 +1,59 @@
+import { api, LIMITS } from "@field-agency/core"
+import type { ReactElement } from "react"
+
+import { Button, Column, Loaded, Row, Section, Text } from "@/components"
+import { usePages } from "@/hooks"
+import { t } from "@/i18n"
+import { useAppNavigation } from "@/navigators"
+
+import { AssignmentRow } from "./AssignmentRow"
+import { Completion } from "./Completion"
+
+/** The section of Agent Detail that shows their programs. */
+export function AgentTraining({ agentId }: { agentId: string }): ReactElement {
+  const navigation = useAppNavigation()
+  const pages = usePages(api.assignments.list, { query: { agentId, limit: LIMITS.largestPage } })
+  const title = t("progress.agent.title")
+
+  return (
+    <Section title={title} gap="sm">
+      <Loaded read={pages}>
+        {(assignments) => {
+          const assigned = assignments.length
+          if (assigned === 0) return <Text tone="dim">{t("progress.agent.none")}</Text>
+          const completed = assignments.filter(({ status }) => status === "completed").length
+          const overdue = assignments.filter((one) => one.overdue).length
+          const percent = Math.floor((completed * 100) / assigned)
+          return (
+            <Column gap="none">
+              <Completion label={title} figures={{ assigned, completed, overdue, percent }} />
+              {assignments.map((one) => (
+                <AssignmentRow key={one.id} flush assignment={one} title={one.programTitle} />
+              ))}
+            </Column>
+          )
+        }}
+      </Loaded>
+      <Row>
+        <Button
+          compact
+          fill
+          label={t("progress.assign.title")}
+          spokenLabel={t("progress.agent.assign")}
+          icon="add"
+          onPress={() =>
+            navigation.navigate("AssignProgram", { audience: { agentIds: [agentId] } })
+          }
+        />
+        <Button
+          compact
+          fill
+          label={t("progress.agent.record")}
+          spokenLabel={t("progress.record.title")}
+          icon="ribbon-outline"
+          onPress={() => navigation.navigate("TrainingRecord", { agentId })}
+        />
+      </Row>
+    </Section>
+  )
+}

@@ -1,0 +1,120 @@
+import { api, type ModuleResult } from "@field-agency/core"
+import { type ReactElement, useState } from "react"
+
+import { Column, Figure, Loaded, Screen, Section, Text, useDialogs, useToast } from "@/components"
+import { useRead, useWrite } from "@/hooks"
+import { t } from "@/i18n"
+import type { ScreenProps } from "@/navigators"
+import { describeFailure } from "@/services/api"
+
+import { StandingLabel } from "./AssignmentRow"
+import { DueDateDialog } from "./DueDateDialog"
+import { ModuleResultRow } from "./ModuleResultRow"
+
+export function AssignmentScreen({ navigation, route }: ScreenProps<"Assignment">): ReactElement {
+  const params = { id: route.params.assignmentId }
+  const dialogs = useDialogs()
+  const toast = useToast()
+  const [dating, setDating] = useState(false)
+  const read = useRead(api.assignments.get, { params })
+  const assignment = read.data
+  const mark = useWrite(api.assignments.mark)
+  const unmark = useWrite(api.assignments.unmark)
+  const update = useWrite(api.assignments.update, { quiet: true, onDone: () => setDating(false) })
+  const remove = useWrite(api.assignments.remove, {
+    onDone() {
+      toast(t("progress.unassigned"))
+      navigation.goBack()
+    },
+  })
+
+  const sure = (act: "unmark" | "unassign"): Promise<boolean> =>
+    dialogs.confirm({ ...t(`progress.${act}`, { returnObjects: true }), destructive: true })
+
+  async function toggle({ id: moduleId, completedAt }: ModuleResult): Promise<void> {
+    const input = { params: { ...params, moduleId } }
+    if (!completedAt) await mark.run(input)
+    else if (await sure("unmark")) await unmark.run(input)
+  }
+
+  const openMenu = (title: string, agentId: string): Promise<void> =>
+    dialogs.menu({
+      title,
+      actions: [
+        {
+          icon: "calendar-outline",
+          label: t("progress.due.change"),
+          onPress: () => setDating(true),
+        },
+        {
+          icon: "ribbon-outline",
+          label: t("progress.record.title"),
+          onPress: () => navigation.navigate("TrainingRecord", { agentId }),
+        },
+        {
+          icon: "person-remove-outline",
+          label: t("progress.unassign.confirm"),
+          destructive: true,
+          onPress: async () => (await sure("unassign")) && remove.run({ params }),
+        },
+      ],
+    })
+
+  return (
+    <Screen
+      title={assignment?.agentName ?? t("progress.title")}
+      onRefresh={read.refetch}
+      actions={[
+        assignment && {
+          icon: "ellipsis-horizontal",
+          label: t("common.moreActions"),
+          onPress: () => openMenu(assignment.agentName, assignment.agentId),
+        },
+      ]}
+    >
+      <Loaded read={read}>
+        {(one) => (
+          <>
+            <Column gap="none" align="center">
+              <Text preset="strong" centered>
+                {one.programTitle}
+              </Text>
+              <Figure
+                value={t("progress.percent", { percent: one.percent })}
+                label={t("progress.modulesDone", {
+                  done: one.completedModuleIds.length,
+                  count: one.moduleCount,
+                })}
+              />
+              <StandingLabel assignment={one} />
+            </Column>
+            <Section title={t("editor.modules")} gap="none">
+              <Text preset="caption" tone="dim">
+                {t("progress.module.hint")}
+              </Text>
+              {one.modules.map((module) => (
+                <ModuleResultRow
+                  key={module.id}
+                  module={module}
+                  selected={!!module.completedAt}
+                  onPress={() => toggle(module)}
+                />
+              ))}
+            </Section>
+            {dating && (
+              <DueDateDialog
+                initial={one.dueDate}
+                loading={update.pending}
+                failure={update.failure ? describeFailure(update.failure) : undefined}
+                onChoose={(dueDate) =>
+                  update.run({ params, body: { dueDate, version: one.version } })
+                }
+                onClose={() => setDating(false)}
+              />
+            )}
+          </>
+        )}
+      </Loaded>
+    </Screen>
+  )
+}

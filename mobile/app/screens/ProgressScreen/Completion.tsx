@@ -1,0 +1,35 @@
+import type { ProgressFigures } from "@field-agency/core"
+import type { ReactElement } from "react"
+
+import { Column, ProgressBar, Row, StatusLabel, Text } from "@/components"
+import { t } from "@/i18n"
+import { spacing } from "@/theme"
+
+interface CompletionProps {
+  label: string
+  figures: Pick<ProgressFigures, "percent" | "completed" | "assigned" | "overdue">
+}
+
+/** A bar over its completed and overdue counts. */
+export function Completion({ label, figures }: CompletionProps): ReactElement {
+  const { percent, completed, assigned, overdue } = figures
+  return (
+    <Column gap="xs" style={$completion}>
+      <ProgressBar percent={percent} label={label} />
+      <Row wrap justify="space-between">
+        <Text preset="caption" tone="dim">
+          {t("progress.completedOf", { completed, assigned })}
+        </Text>
+        {overdue > 0 && (
+          <StatusLabel
+            icon="alarm-outline"
+            tone="text"
+            label={t("progress.overdueCount", { count: overdue })}
+          />
+        )}
+      </Row>
+    </Column>
+  )
+}
+
+const $completion = { paddingTop: spacing.xxs }

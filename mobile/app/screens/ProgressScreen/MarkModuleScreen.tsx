@@ -1,0 +1,89 @@
+import { api, type Audience } from "@field-agency/core"
+import { type ReactElement, useState } from "react"
+
+import { Button, ListControls, ListRow, PagedList, Row, Screen, Text, useToast } from "@/components"
+import { useLeaveGuard, usePages, useRead, useWrite } from "@/hooks"
+import { t } from "@/i18n"
+import type { ScreenProps } from "@/navigators"
+import { countAgents, hasAgent, toggleAgent } from "@/screens/AgentsScreen/audience"
+
+import { GroupChips } from "./GroupChips"
+
+/** Marks one module for those who attended a session. */
+export function MarkModuleScreen({ navigation, route }: ScreenProps<"MarkModule">): ReactElement {
+  const { programId, moduleId, groupId } = route.params
+  const toast = useToast()
+  const [picked, setPicked] = useState<Audience>({})
+  const progress = useRead(api.programs.progress, { params: { id: programId }, query: { groupId } })
+  const assignments = usePages(api.assignments.list, { query: { programId, groupId } })
+  const module = progress.data?.modules.find(({ id }) => id === moduleId)
+  const lacking = module ? progress.data!.figures.assigned - module.completed : 0
+  const count = countAgents(picked, lacking)
+  const release = useLeaveGuard(count > 0)
+  const mark = useWrite(api.programs.markMany, {
+    onDone({ marked }) {
+      toast(t("progress.mark.marked", { count: marked }))
+      release()
+      navigation.goBack()
+    },
+  })
+  const { matching, agentIds, exceptIds } = picked
+  const body = matching ? { groupId, exceptIds } : { agentIds }
+
+  return (
+    <Screen
+      preset="fixed"
+      title={t("progress.mark.title")}
+      footer={
+        <Button
+          preset="primary"
+          label={count > 0 ? t("progress.mark.action", { count }) : t("progress.mark.title")}
+          disabled={count <= 0}
+          loading={mark.pending}
+          onPress={() => mark.run({ params: { id: programId, moduleId }, body })}
+        />
+      }
+    >
+      <ListControls>
+        <Row>
+          <Text preset="strong" numberOfLines={2} fill>
+            {module?.title}
+          </Text>
+          <Button
+            preset="quiet"
+            label={t(count > 0 ? "progress.mark.clear" : "progress.mark.selectAll")}
+            disabled={count <= 0 && lacking === 0}
+            onPress={() => setPicked(count > 0 ? {} : { matching: {} })}
+          />
+        </Row>
+        <Text preset="caption" tone="dim">
+          {t("progress.mark.hint")}
+        </Text>
+        <GroupChips
+          value={groupId}
+          onChange={(next) => {
+            // "All" meant all of the group that was on show.
+            if (matching) setPicked({})
+            navigation.setParams({ groupId: next })
+          }}
+        />
+      </ListControls>
+      <PagedList
+        pages={assignments}
+        empty={{ icon: "people-outline", ...t("progress.noMatch", { returnObjects: true }) }}
+        renderItem={({ agentId, agentName, completedModuleIds }) => {
+          const done = completedModuleIds.includes(moduleId)
+          return (
+            <ListRow
+              title={agentName}
+              value={done ? t("progress.mark.already") : undefined}
+              disabled={done}
+              selected={done || hasAgent(picked, agentId)}
+              onPress={() => setPicked(toggleAgent(picked, agentId))}
+            />
+          )
+        }}
+      />
+    </Screen>
+  )
+}

@@ -1,0 +1,51 @@
+import { api, type Learners, type ProgramSummary } from "@field-agency/core"
+import type { ReactElement } from "react"
+
+import { Button, Row, useToast } from "@/components"
+import { useWrite } from "@/hooks"
+import { t } from "@/i18n"
+import { useAppNavigation } from "@/navigators"
+
+interface ProgressFooterProps {
+  program: ProgramSummary
+  /** Those on show, and how many of them have not finished. */
+  learners: Learners
+  behind: number
+}
+
+export function ProgressFooter({ program, learners, behind }: ProgressFooterProps): ReactElement {
+  const navigation = useAppNavigation()
+  const toast = useToast()
+  const remind = useWrite(api.programs.remind, {
+    onDone({ sent, skipped }) {
+      const told = [
+        (sent > 0 || skipped === 0) && t("progress.reminded", { count: sent }),
+        skipped > 0 && t("progress.notReminded", { count: skipped }),
+      ]
+      toast(told.filter(Boolean).join(" "))
+    },
+  })
+
+  return (
+    <Row>
+      <Button
+        fill
+        preset={behind > 0 ? "outline" : "primary"}
+        icon="person-add-outline"
+        label={t("progress.assign.title")}
+        onPress={() => navigation.navigate("AssignProgram", { programId: program.id })}
+      />
+      {behind > 0 && (
+        <Button
+          fill
+          preset="primary"
+          icon="notifications-outline"
+          label={t("progress.remind", { count: behind })}
+          spokenLabel={t("progress.remindSpoken", { count: behind })}
+          loading={remind.pending}
+          onPress={() => remind.run({ params: { id: program.id }, body: learners })}
+        />
+      )}
+    </Row>
+  )
+}

@@ -1,0 +1,160 @@
+import { api, type Learners, type ProgressFigures } from "@field-agency/core"
+import { type ReactElement, useState } from "react"
+
+import {
+  Awaiting,
+  Banner,
+  Chips,
+  Column,
+  Figure,
+  PagedList,
+  Screen,
+  Text,
+  useDialogs,
+} from "@/components"
+import { useDownload, useMe, usePages, useRead } from "@/hooks"
+import { t } from "@/i18n"
+import type { ScreenProps } from "@/navigators"
+import { describeProgram } from "@/screens/ProgramsScreen/ProgramRow"
+import { useProgramActions } from "@/screens/ProgramsScreen/useProgramActions"
+
+import { AssignmentRow, type Standing } from "./AssignmentRow"
+import { GroupChips } from "./GroupChips"
+import { ModuleBars } from "./ModuleBars"
+import { ProgressFooter } from "./ProgressFooter"
+
+const FIGURE_OF = {
+  overdue: "overdue",
+  assigned: "notStarted",
+  in_progress: "inProgress",
+  completed: "completed",
+} satisfies Record<Standing, keyof ProgressFigures>
+
+function countBehind(figures: ProgressFigures, standing: Standing | undefined): number {
+  if (!standing) return figures.assigned - figures.completed
+  return standing === "completed" ? 0 : figures[FIGURE_OF[standing]]
+}
+
+export function ProgressScreen({
+  navigation,
+  route,
+}: ScreenProps<"ProgramProgress">): ReactElement {
+  const { programId } = route.params
+  const { today } = useMe()
+  const dialogs = useDialogs()
+  const [groupId, setGroupId] = useState<string>()
+  const [standing, setStanding] = useState<Standing>()
+  const learners: Learners =
+    standing === "overdue" ? { groupId, overdue: true } : { groupId, status: standing }
+  const query = { ...learners, programId }
+  const read = useRead(
+    api.programs.progress,
+    { params: { id: programId }, query: { groupId } },
+    { keepPrevious: true },
+  )
+  const assignments = usePages(api.assignments.list, { query }, { keepPrevious: true })
+  const csv = useDownload(api.assignments.export)
+  const programActions = useProgramActions(read.data?.program)
+
+  if (!read.data) {
+    return (
+      <Screen
+        title={t("progress.title")}
+        onBack={groupId ? () => setGroupId(undefined) : undefined}
+      >
+        <Awaiting read={read} />
+      </Screen>
+    )
+  }
+  const { program, figures } = read.data
+  const held = program.figures.assigned > 0
+  const exportCsv = held && {
+    icon: "download-outline" as const,
+    label: t("progress.export"),
+    onPress: () => csv.save(`progress-${today}.csv`, { query }),
+  }
+
+  const header = (
+    <Column padded gap="xs">
+      <Text preset="title" centered>
+        {program.title}
+      </Text>
+      <Text preset="caption" tone="dim" centered>
+        {describeProgram(program)}
+      </Text>
+      {program.status === "archived" && (
+        <Banner icon="archive-outline" message={t("programs.archivedNotice")} />
+      )}
+      {held && (
+        <>
+          <Figure
+            value={t("progress.percent", { percent: figures.percent })}
+            label={t("progress.completedOf", figures)}
+          />
+          <GroupChips value={groupId} onChange={setGroupId} />
+          <ModuleBars
+            progress={read.data}
+            onOpen={(moduleId) =>
+              navigation.navigate("MarkModule", { programId, moduleId, groupId })
+            }
+          />
+          <Chips<Standing | undefined>
+            label={t("progress.statusFilter")}
+            options={[
+              { value: undefined, label: t("common.all"), count: figures.assigned },
+              ...(Object.keys(FIGURE_OF) as Standing[]).map((value) => ({
+                value,
+                label: t(`progress.status.${value}`),
+                count: figures[FIGURE_OF[value]],
+              })),
+            ]}
+            value={standing}
+            onChange={setStanding}
+          />
+        </>
+      )}
+    </Column>
+  )
+
+  return (
+    <Screen
+      preset="fixed"
+      title={t("progress.title")}
+      actions={[
+        {
+          icon: "create-outline",
+          label: t("programs.edit"),
+          onPress: () => navigation.navigate("ProgramEditor", { programId }),
+        },
+        {
+          icon: "ellipsis-horizontal",
+          label: t("common.moreActions"),
+          onPress: () =>
+            dialogs.menu({ title: program.title, actions: [exportCsv, ...programActions] }),
+        },
+      ]}
+      footer={
+        program.status === "published" && (
+          <ProgressFooter
+            program={program}
+            learners={learners}
+            behind={countBehind(figures, standing)}
+          />
+        )
+      }
+    >
+      <PagedList
+        pages={{
+          ...assignments,
+          refetch: () => Promise.all([read.refetch(), assignments.refetch()]),
+        }}
+        header={header}
+        empty={{
+          icon: "people-outline",
+          ...t(held ? "progress.noMatch" : "progress.nobody", { returnObjects: true }),
+        }}
+        renderItem={(one) => <AssignmentRow assignment={one} title={one.agentName} />}
+      />
+    </Screen>
+  )
+}

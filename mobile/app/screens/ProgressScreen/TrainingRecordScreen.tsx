@@ -1,0 +1,67 @@
+import { api } from "@field-agency/core"
+import type { ReactElement } from "react"
+
+import { Button, Column, EmptyState, Loaded, Screen, StatusLabel, Text } from "@/components"
+import { useDownload, useRead } from "@/hooks"
+import { t } from "@/i18n"
+import type { ScreenProps } from "@/navigators"
+import { formatDay } from "@/utils/format"
+
+import { ModuleResultRow } from "./ModuleResultRow"
+
+export function TrainingRecordScreen({ route }: ScreenProps<"TrainingRecord">): ReactElement {
+  const params = { id: route.params.agentId }
+  const read = useRead(api.trainingRecord.get, { params })
+  const page = useDownload(api.trainingRecord.page)
+
+  return (
+    <Screen
+      title={t("progress.record.title")}
+      onRefresh={read.refetch}
+      footer={
+        !!read.data?.completions.length && (
+          <Button
+            preset="primary"
+            icon="print-outline"
+            label={t("progress.record.print")}
+            loading={page.pending}
+            onPress={() => page.print({ params })}
+          />
+        )
+      }
+    >
+      <Loaded read={read}>
+        {({ agent, completions }) => (
+          <>
+            <Column gap="xxs">
+              <Text preset="subheading">{agent.name}</Text>
+              <Text preset="caption" tone="dim">
+                {t("progress.record.note")}
+              </Text>
+            </Column>
+            {completions.length === 0 && (
+              <EmptyState
+                icon="ribbon-outline"
+                {...t("progress.record.empty", { returnObjects: true })}
+              />
+            )}
+            {completions.map(({ title, type, completedAt, modules }, at) => (
+              <Column key={at} gap="hair">
+                <Text role="heading" aria-level={2} preset="title">
+                  {title}
+                </Text>
+                <StatusLabel
+                  icon="ribbon-outline"
+                  label={`${t(`programs.type.${type}`)} · ${t("progress.completedOn", { day: formatDay(completedAt) })}`}
+                />
+                {modules.map((module) => (
+                  <ModuleResultRow key={module.id} module={module} />
+                ))}
+              </Column>
+            ))}
+          </>
+        )}
+      </Loaded>
+    </Screen>
+  )
+}
