@@ -1,4 +1,4 @@
-import type { ReactElement } from "react"
+import { type ReactElement, useEffect, useRef, useState } from "react"
 import { ScrollView, View, type ViewStyle } from "react-native"
 
 import { radius, spacing, useColors } from "@/theme"
@@ -22,6 +22,14 @@ export function Chips<Value>({
   wrap,
 }: ChipsProps<Value>): ReactElement {
   const colors = useColors()
+  const scroller = useRef<ScrollView>(null)
+  // A choice that a link made may lie past the screen's edge. Counts arriving can move it again.
+  const [lefts, setLefts] = useState<Record<string, number>>({})
+  const left = lefts[options.find((option) => option.value === value)?.label ?? ""]
+  useEffect(() => {
+    if (left !== undefined) scroller.current?.scrollTo({ x: Math.max(0, left - 2 * spacing.huge) })
+  }, [left])
+
   const chips = (
     <View role="radiogroup" aria-label={label} style={[$chips, wrap ? $wrap : $inset]}>
       {options.map((option) => {
@@ -36,6 +44,9 @@ export function Chips<Value>({
             aria-checked={chosen}
             filled
             onPress={() => onChange(option.value)}
+            onLayout={({ nativeEvent: { layout } }) =>
+              setLefts((known) => ({ ...known, [option.label]: layout.x }))
+            }
             style={$target}
           >
             <View style={[$chip, $colors]}>
@@ -53,6 +64,7 @@ export function Chips<Value>({
   if (wrap) return chips
   return (
     <ScrollView
+      ref={scroller}
       horizontal
       showsHorizontalScrollIndicator={false}
       keyboardShouldPersistTaps="handled"
