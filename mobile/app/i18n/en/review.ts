@@ -23,6 +23,7 @@ export const review = {
   },
   refused: {
     title: "Not saved: {{name}}",
+    unknown: "Not confirmed: {{name}}",
     stale: "Their documents changed, or a colleague decided first.",
     open: "Look again",
   },

@@ -1,7 +1,7 @@
 import type { Gap } from "@field-agency/core"
 import type { ReactElement } from "react"
 
-import { Banner, Button, Row, Text } from "@/components"
+import { Banner, Button, Column, Row, Text } from "@/components"
 import { t } from "@/i18n"
 
 import { describeGaps } from "./gaps"
@@ -26,7 +26,9 @@ export function DecisionBar(props: DecisionBarProps): ReactElement {
         </Text>
       )}
       <Row>
-        <Button label={t("agent.reject.action")} disabled={disabled} onPress={onReject} />
+        <Column style={$reject}>
+          <Button label={t("agent.reject.action")} disabled={disabled} onPress={onReject} />
+        </Column>
         <Button
           preset="primary"
           fill
@@ -51,3 +53,5 @@ export function UnseenNotice({ seen: { unseen, see } }: { seen: SeenAgent }): Re
     </>
   )
 }
+
+const $reject = { minWidth: "32%" } as const

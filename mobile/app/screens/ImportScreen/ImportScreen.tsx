@@ -1,5 +1,5 @@
 import { api, type ImportReport, LIMITS } from "@field-agency/core"
-import { type ReactElement, useRef, useState } from "react"
+import { type ReactElement, useState } from "react"
 
 import {
   Button,
@@ -24,23 +24,23 @@ export function ImportScreen({ navigation }: ScreenProps<"ImportAgents">): React
   const inviting = invite ?? !mailsNothing
   const [shown, setShown] = useState<{ report: ImportReport; done: boolean }>()
   // A retry repeats whichever step failed, so its answer is told apart by the step last taken.
-  const committing = useRef(false)
+  const [committing, setCommitting] = useState(false)
   const upload = useUpload(api.roster.import, {
-    onDone: (report) => setShown({ report, done: committing.current }),
+    onDone: (report) => setShown({ report, done: committing }),
   })
 
   function choose(): void {
-    committing.current = false
-    setShown(undefined)
+    setCommitting(false)
     void upload.choose({ query: { dryRun: true } })
   }
   function commit(): void {
-    committing.current = true
+    setCommitting(true)
     void upload.resend({ query: { dryRun: false, invite: inviting } })
   }
 
+  const replacing = !committing && (upload.pending || !!upload.failure)
   // Cancelling forgets the file, and a preview is of no use without it.
-  if (!shown || !upload.fileName)
+  if (!shown || !upload.fileName || replacing)
     return (
       <Screen
         title={t("roster.title")}
@@ -87,7 +87,7 @@ export function ImportScreen({ navigation }: ScreenProps<"ImportAgents">): React
           <Button preset="primary" label={t("common.done")} onPress={navigation.goBack} />
         ) : (
           <>
-            <UploadProgress upload={upload} />
+            {!upload.pending && <UploadProgress upload={upload} />}
             {count > 0 && (
               <SwitchEntry
                 label={t("roster.invite")}

@@ -28,7 +28,7 @@ export function DocumentPanel(props: DocumentPanelProps): ReactElement {
   const [open, setOpen] = useState(index < OPEN_AT_ONCE)
 
   return (
-    <Column role="group" aria-label={label} gap="xs">
+    <Column role="group" aria-label={label} gap="xs" style={open && $grows}>
       <Column gap="hair" style={$gutters}>
         <Row align="flex-start">
           <Text preset="strong" fill>
@@ -78,5 +78,6 @@ export function DocumentPanel(props: DocumentPanelProps): ReactElement {
 }
 
 const $gutters = { paddingHorizontal: spacing.md }
-const $photo = { height: 290 }
-const $pages = { height: 360 }
+const $grows = { flexGrow: 1 }
+const $photo = { ...$grows, height: 290 }
+const $pages = { ...$grows, height: 360 }

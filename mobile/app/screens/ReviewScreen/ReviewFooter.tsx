@@ -1,6 +1,6 @@
 import type { ReactElement } from "react"
 
-import { Banner, Button } from "@/components"
+import { Banner, Button, Text } from "@/components"
 import { t } from "@/i18n"
 import { DecisionBar, UnseenNotice } from "@/screens/AgentScreen/DecisionBar"
 import { currentDocuments, type SeenAgent } from "@/screens/AgentScreen/useSeenAgent"
@@ -19,15 +19,19 @@ interface ReviewFooterProps {
 export function ReviewFooter(props: ReviewFooterProps): ReactElement {
   const { seen, overtaken, disabled, nextLabel, onApprove, onReject, onNext } = props
   const { name, status, queuedAt, approvalGaps } = seen.agent
+  const standing = t(`review.standing.${status}`, { name })
 
   if (seen.unseen.length > 0) return <UnseenNotice seen={seen} />
   if (!queuedAt)
     return (
       <>
-        <Banner
-          title={overtaken ? t("review.overtaken") : undefined}
-          message={t(`review.standing.${status}`, { name })}
-        />
+        {overtaken ? (
+          <Banner title={t("review.overtaken")} message={standing} />
+        ) : (
+          <Text role="status" preset="caption" tone="secondary">
+            {standing}
+          </Text>
+        )}
         <Button preset="primary" label={nextLabel} disabled={disabled} onPress={onNext} />
       </>
     )

@@ -1,4 +1,5 @@
 import type { AgentDetail, AgentDocument } from "@field-agency/core"
+import { useIsFocused } from "@react-navigation/native"
 import { type ReactElement, type ReactNode, useState } from "react"
 import { ScrollView } from "react-native"
 
@@ -23,18 +24,22 @@ interface ReviewPaneProps {
   onApprove(agent: AgentDetail): void
   /** A decision has been saved, and there is no more to do about this agent. */
   onDecided(agent: AgentDetail, outcome: string): void
+  /** One has been saved, and other documents still wait. */
+  onActed(): void
   onNext(): void
 }
 
 /** One agent under review. Key it by the agent. */
 export function ReviewPane(props: ReviewPaneProps): ReactElement {
-  const { live, header, outcomes, isLast, onApprove, onDecided, onNext } = props
+  const { live, header, outcomes, isLast, onApprove, onDecided, onActed, onNext } = props
   const seen = useSeenAgent(live)
   const { agent } = seen
   const { name, queuedAt } = agent
   const verdicts = useVerdicts(agent)
   const [wasQueued] = useState(!!queuedAt)
   const [acted, setActed] = useState(false)
+  // What happens while another screen covers this one may be the manager's own doing.
+  if (!useIsFocused() && !queuedAt && !acted) setActed(true)
 
   // A document keeps its place when it is accepted, so that the page does not jump.
   const [order] = useState(() => inReviewOrder(agent).map(({ kind }) => kind))
@@ -47,7 +52,8 @@ export function ReviewPane(props: ReviewPaneProps): ReactElement {
   async function judge(document: AgentDocument, verdict: "accept" | "sendBack"): Promise<void> {
     if (!(await verdicts[verdict](document))) return
     setActed(true)
-    if (documents.some((one) => one.id !== document.id && one.review === "pending")) return
+    if (documents.some((one) => one.id !== document.id && one.review === "pending"))
+      return onActed()
     if (verdict === "sendBack") onDecided(agent, t("review.outcome.sentBack", { name }))
     else if (agent.status === "active") onDecided(agent, t("review.outcome.renewed", { name }))
   }
@@ -90,4 +96,4 @@ export function ReviewPane(props: ReviewPaneProps): ReactElement {
   )
 }
 
-const $documents = { gap: spacing.lg, paddingVertical: spacing.sm }
+const $documents = { flexGrow: 1, gap: spacing.lg, paddingVertical: spacing.sm }

@@ -57,6 +57,7 @@ export function ReviewScreen({ navigation, route }: ScreenProps<"Review">): Reac
           approvals.note(outcome)
           goOn()
         }}
+        onActed={approvals.note}
         onNext={goOn}
       />
     )

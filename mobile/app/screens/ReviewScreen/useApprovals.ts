@@ -6,7 +6,7 @@ import { useToast } from "@/components"
 import { useOnline, useWrite } from "@/hooks"
 import { t } from "@/i18n"
 import { currentDocuments } from "@/screens/AgentScreen/useSeenAgent"
-import { describeFailure, type Failure } from "@/services/api"
+import { describeFailure, type Failure, isTransient } from "@/services/api"
 
 import type { Queue } from "./useQueue"
 
@@ -21,7 +21,7 @@ export interface Approvals {
   send(agent: AgentDetail): boolean
   /** The latest decision, in words. */
   last: { text: string; saving?: boolean } | undefined
-  note(text: string): void
+  note(text?: string): void
   /** Each stays until it is dismissed, as the manager has moved on by the time it comes. */
   refusals: Refusal[]
   dismiss(id: string): void
@@ -30,7 +30,11 @@ export interface Approvals {
 function refusalOf({ id, name }: AgentDetail, failure: Failure): Refusal {
   const stale = failure.kind === "refused" && failure.code === "stale"
   const message = stale ? t("review.refused.stale") : describeFailure(failure)
-  return { id, message, title: t("review.refused.title", { name }) }
+  // With no answer, the server may or may not have acted.
+  const title = t(isTransient(failure) ? "review.refused.unknown" : "review.refused.title", {
+    name,
+  })
+  return { id, title, message }
 }
 
 export function useApprovals({ drop, restore }: Queue): Approvals {
@@ -86,5 +90,5 @@ export function useApprovals({ drop, restore }: Queue): Approvals {
     return true
   }
 
-  return { send, last, note: (text) => setLast({ text }), refusals, dismiss }
+  return { send, last, note: (text) => setLast(text ? { text } : undefined), refusals, dismiss }
 }

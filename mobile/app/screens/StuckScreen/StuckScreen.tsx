@@ -1,7 +1,17 @@
 import { api, type StageSummary } from "@field-agency/core"
 import type { ReactElement } from "react"
 
-import { Column, ListRow, Loaded, ProgressBar, Screen, StatusLabel, Text } from "@/components"
+import {
+  Column,
+  Icon,
+  ListRow,
+  Loaded,
+  ProgressBar,
+  Row,
+  Screen,
+  StatusLabel,
+  Text,
+} from "@/components"
 import { useRead } from "@/hooks"
 import { t } from "@/i18n"
 import { useAppNavigation } from "@/navigators"
@@ -40,9 +50,12 @@ function StageRow({ summary, total }: { summary: StageSummary; total: number }):
       prominent
       title={name}
       value={
-        <Text preset="heading" tone={count > 0 ? "text" : "dim"} style={$count}>
-          {formatCount(count)}
-        </Text>
+        <Row gap="xxs">
+          <Text preset="heading" tone={count > 0 ? "text" : "dim"} style={$count}>
+            {formatCount(count)}
+          </Text>
+          <Icon name="chevron-forward" size={16} tone="dim" />
+        </Row>
       }
       onPress={() => navigation.navigate("Stage", { stage })}
     >
@@ -65,5 +78,5 @@ function StageRow({ summary, total }: { summary: StageSummary; total: number }):
   )
 }
 
-const $count = { minWidth: 72, textAlign: "right" } as const
+const $count = { minWidth: 56, textAlign: "right" } as const
 const $bar = { paddingVertical: spacing.xxs }
