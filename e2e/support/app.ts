@@ -24,3 +24,9 @@ export async function openAs(page, manager, path = "") {
 }
 
 export const tokenOf = (page) => page.evaluate(() => localStorage.getItem("field-agency.token"))
+
+/** Taps a button that opens the file picker, and picks a file with this content. */
+export async function pickFile(page, label, name, buffer, mimeType = "application/octet-stream") {
+  const [chooser] = await Promise.all([page.waitForEvent("filechooser"), tap(page, label)])
+  await chooser.setFiles({ name, mimeType, buffer: Buffer.from(buffer) })
+}

@@ -1,0 +1,168 @@
+import { button, fill, openAs, pickFile, tap, text } from "./support/app"
+import {
+  activeAgent,
+  expect,
+  invitedAgent,
+  pdfBytes,
+  person,
+  publishedProgram,
+  submittedAgent,
+  test,
+} from "./support/test"
+
+const csv = (rows) => ["Name;E-mail;Mobile", ...rows].join("\r\n")
+
+test("from a row in a roster to an approved agent with an induction, playing both people", async ({
+  page,
+  context,
+  manager,
+  server,
+}) => {
+  const { email } = person()
+  const induction = { type: "induction", title: "First week", assignOnApproval: true }
+  await publishedProgram(manager, ["Welcome"], induction)
+  await openAs(page, manager)
+  await tap(page, /Say which documents you need/)
+  await tap(page, "Use the starter set")
+  await expect(text(page, "National ID")).toBeVisible()
+  await tap(page, "Back")
+
+  await tap(page, /Import agents/)
+  const roster = csv([`"Otieno, Grace";${email};0712000123`, "Peter Mwangi;peter@example.com;12"])
+  await pickFile(page, "Choose a file", "roster.csv", roster)
+  await expect(text(page, "Otieno, Grace")).toBeVisible()
+  await tap(page, "Problems 1", "radio")
+  await expect(text(page, "Row 3 · Phone")).toBeVisible()
+  expect((await manager.agents.list()).total).toBe(0)
+  await tap(page, "Invite them now", "switch")
+  await tap(page, "Add 1 agent")
+  await tap(page, "Done")
+
+  const phone = await context.newPage()
+  await phone.goto((await server.mailTo(email)).link)
+  await tap(phone, "Continue")
+  async function upload(name) {
+    const form = phone.getByRole("form", { name })
+    const file = { name: "scan.pdf", mimeType: "application/pdf", buffer: pdfBytes() }
+    await form.locator("[type=file]").setInputFiles(file)
+    await expect(form).toBeHidden()
+  }
+  for (const name of ["National ID", "Photo of your face", "Bank or mobile money details"])
+    await upload(name)
+  await tap(phone, "Submit for review")
+
+  await tap(page, "Review documents")
+  await tap(page, "Accept National ID")
+  await expect(text(page, "Accepted")).toBeVisible()
+  await tap(page, "Send back Photo of your face")
+  await tap(page, "Too blurry to read", "radio")
+  await tap(page, "Send back")
+  await expect(text(page, "comes back to the queue")).toBeVisible()
+  await tap(page, "Finish")
+  await expect(text(page, "Nobody is waiting")).toBeVisible()
+
+  await phone.reload()
+  await expect(text(phone, "Too blurry to read")).toBeVisible()
+  await upload("Photo of your face")
+  await tap(phone, "Submit for review")
+
+  await tap(page, "Approve")
+  await expect(text(page, "Otieno, Grace approved")).toBeVisible()
+  await tap(page, "Done")
+  await tap(page, /Who is stuck/)
+  await tap(page, /^Approved/)
+  await tap(page, /^Otieno, Grace/)
+  await expect(text(page, "First week is not finished.")).toBeVisible()
+  await expect(text(page, "First week assigned")).toBeVisible()
+  await tap(page, "Show 1 earlier version")
+  await expect(text(page, "Sent back: Too blurry to read")).toBeVisible()
+
+  await phone.goto("/agent")
+  await expect(text(phone, "First week")).toBeVisible()
+})
+
+test("a preview of 10,000 rows draws only those in view, and skips who is there", async ({
+  page,
+  manager,
+}) => {
+  await manager.agents.create({ ...person(), email: "r0@example.com", invite: false })
+  const rows = Array.from({ length: 10_000 }, (_, n) => `Recruit ${n};r${n}@example.com;0712000123`)
+  await openAs(page, manager, "agents/import")
+  await pickFile(page, "Choose a file", "bad.csv", "Name;Town\r\nAsha;Kisumu")
+  await expect(page.getByRole("alert")).toContainText(/e-mail/i)
+
+  await pickFile(page, "Choose a file", "roster.csv", csv(rows))
+  await expect(button(page, "Add 9,999 agents")).toBeEnabled()
+  await expect(text(page, /^Recruit 1$/)).toBeVisible()
+  expect(await page.getByText(/^Recruit \d+$/).count()).toBeLessThan(60)
+  await tap(page, "Already there 1", "radio")
+  await expect(text(page, "r0@example.com is already an agent.")).toBeVisible()
+})
+
+test("the checklist takes a name, keeps its kind when renamed, and gates approval", async ({
+  page,
+  manager,
+}) => {
+  const asha = await submittedAgent(manager, "Asha Rao")
+  await openAs(page, manager, "more")
+  await tap(page, /Document checklist/)
+  await tap(page, "Add a document")
+  await fill(page, { "Document name": "Permit" })
+  await tap(page, "Expires", "switch")
+  await tap(page, "Save")
+  await tap(page, /^Permit Required · Expires/)
+  await fill(page, { "Document name": "Work permit" })
+  await tap(page, "Save")
+  await expect(button(page, "Remove Work permit")).toBeVisible()
+  expect((await manager.checklist.list()).items).toMatchObject([{ kind: "Permit", expires: true }])
+
+  await tap(page, "Add a document")
+  await fill(page, { "Document name": "work PERMIT" })
+  await tap(page, "Save")
+  await expect(page.getByRole("alert")).toContainText("already has this document")
+  await tap(page, "Back")
+  await tap(page, "Discard")
+
+  await page.goto(`/app/review?id=${asha.id}`)
+  await expect(text(page, "Work permit is missing.")).toBeVisible()
+  await expect(button(page, "Reject")).toBeEnabled()
+  await expect(button(page, "Approve")).toBeDisabled()
+
+  await page.goto("/app/checklist")
+  await tap(page, "Remove Work permit")
+  await tap(page, "Remove")
+  await expect(text(page, "No checklist yet")).toBeVisible()
+})
+
+test("who is stuck counts each step, says whose move it is, and nudges once a day", async ({
+  page,
+  manager,
+}) => {
+  await manager.agents.create(person("Musa Bello"))
+  await invitedAgent(manager, "Asha Rao")
+  await invitedAgent(manager, "Grace Otieno")
+  await submittedAgent(manager, "Peter Mwangi")
+  await activeAgent(manager, "Lina Haddad")
+  await openAs(page, manager)
+  await tap(page, /Who is stuck/)
+  for (const step of [
+    /^Invited Their move.* 1$/,
+    /^Opened Their move.* 2$/,
+    /^Submitted Your move.* 1$/,
+    /^Approved .* 0$/,
+    /^Inducted .* 1$/,
+  ])
+    await expect(button(page, step)).toBeVisible()
+
+  await tap(page, /^Opened/)
+  await tap(page, "Nudge Asha Rao")
+  await expect(text(page, "1 agent nudged. Nothing was mailed")).toBeVisible()
+  await tap(page, "Nudge all 2")
+  await tap(page, "Nudge")
+  await expect(text(page, "1 agent nudged. 1 left out")).toBeVisible()
+
+  await tap(page, "Back")
+  await tap(page, /^Submitted/)
+  await tap(page, "Start reviewing")
+  await expect(button(page, "Approve")).toBeEnabled()
+})
