@@ -8,6 +8,7 @@ import {
   invitedAgent,
   pdfBytes,
   person,
+  publishedProgram,
   refusal,
   sendDocument,
   test,
@@ -107,12 +108,13 @@ test("with no mail server, adding agents offers their links, which can be revoke
   expect((await refusal(open())).code).toBe("link_invalid")
 })
 
-test("all who match a search are exported, grouped and invited again", async ({
+test("all who match a search are exported, grouped, assigned a program and invited again", async ({
   page,
   manager,
 }) => {
   for (const name of ["José Silva", "Josefa Lind", "Joseph Bello", "Asha Rao"])
     await manager.agents.create({ ...person(name), invite: false })
+  const program = await publishedProgram(manager)
   const namesWhere = async (wanted) =>
     (await manager.agents.list()).items.filter(wanted).map(({ name }) => name)
   await openAs(page, manager, "agents")
@@ -143,6 +145,13 @@ test("all who match a search are exported, grouped and invited again", async ({
 
   await tap(page, "Select agents")
   await tap(page, /Josefa/, "checkbox")
+  await tap(page, "Assign a program")
+  await tap(page, new RegExp(program.title))
+  await tap(page, /^Assign to 1/)
+  await tap(page, "Done")
+  const { items } = await manager.assignments.list({ programId: program.id })
+  expect(items).toMatchObject([{ agentName: "Josefa Lind" }])
+
   await tap(page, "Invite")
   await expect(page.getByRole("dialog")).toContainText("no mail server")
   await tap(page, "Invite")

@@ -45,7 +45,7 @@ export function InvitationCard({ agent }: { agent: Agent }): ReactElement {
           </Text>
         </Column>
       </Row>
-      {link.stranded && !unsent && (
+      {!!link.stranded && (
         <Column gap="xxs" role="alert">
           <Text preset="caption" tone="danger">
             {t("invitations.byHand")}

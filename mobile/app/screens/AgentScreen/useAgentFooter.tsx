@@ -2,7 +2,7 @@ import { api } from "@field-agency/core"
 import type { ReactElement } from "react"
 
 import { Button, useToast } from "@/components"
-import { useWrite } from "@/hooks"
+import { useSettled, useWrite } from "@/hooks"
 import { t } from "@/i18n"
 import { useAppNavigation } from "@/navigators"
 
@@ -21,6 +21,8 @@ export function useAgentFooter(seen: SeenAgent, verdicts: Verdicts): ReactElemen
   const reactivate = useWrite(api.agents.reactivate, {
     onDone: () => toast(t("agent.reactivated", { name })),
   })
+  // Approve appears where Reactivate or "Show the new documents" just was.
+  const settled = useSettled(`${status} ${seen.agent.documents.length}`, { atFirst: true })
   const decision = { params: { id }, body: { version } }
 
   if (seen.unseen.length > 0) return <UnseenNotice seen={seen} />
@@ -37,7 +39,7 @@ export function useAgentFooter(seen: SeenAgent, verdicts: Verdicts): ReactElemen
     return (
       <DecisionBar
         gaps={approvalGaps}
-        disabled={verdicts.busy}
+        disabled={!settled || verdicts.busy}
         approving={approve.pending}
         onApprove={() => approve.run(decision)}
         onReject={verdicts.reject}

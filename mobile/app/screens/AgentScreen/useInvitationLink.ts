@@ -1,5 +1,5 @@
 import { type Agent, api, type InvitationLink } from "@field-agency/core"
-import { useState } from "react"
+import { useEffect, useState } from "react"
 
 import { useToast } from "@/components"
 import { useMe, useWrite } from "@/hooks"
@@ -16,13 +16,17 @@ export interface LinkActions {
 }
 
 /** Makes an invitation link and passes it on. The server keeps no link, so each is a new one. */
-export function useInvitationLink({ id, name }: Pick<Agent, "id" | "name">): LinkActions {
+export function useInvitationLink({ id, name, email, invitation }: Agent): LinkActions {
   const { agency } = useMe()
   const { sharing } = useServices()
   const toast = useToast()
   const create = useWrite(api.invitations.create)
   // Safari allows sharing and copying only straight after a tap, so the second try makes no request.
   const [stranded, setStranded] = useState<InvitationLink>()
+  // Revoking, or a new e-mail, ends that link.
+  const revoked = invitation.state === "revoked"
+  useEffect(() => setStranded(undefined), [email])
+  useEffect(() => setStranded((link) => (revoked ? undefined : link)), [revoked])
 
   async function handOver(act: (link: InvitationLink) => Promise<void>): Promise<void> {
     let link = stranded

@@ -4,6 +4,7 @@ import type { ReactElement } from "react"
 import { Button, Row, useToast } from "@/components"
 import { useMailsNothing, useWrite } from "@/hooks"
 import { t } from "@/i18n"
+import { useAppNavigation } from "@/navigators"
 
 import { useAddToGroup } from "./useAddToGroup"
 import { useConfirmMailing } from "./useConfirmMailing"
@@ -15,6 +16,7 @@ interface BulkActionsProps {
 }
 
 export function BulkActions({ audience, count, onDone }: BulkActionsProps): ReactElement {
+  const navigation = useAppNavigation()
   const toast = useToast()
   const mailsNothing = useMailsNothing()
   const confirmMailing = useConfirmMailing()
@@ -46,6 +48,12 @@ export function BulkActions({ audience, count, onDone }: BulkActionsProps): Reac
         label={t("agents.bulk.group")}
         spokenLabel={t("agent.groups.addTitle")}
         onPress={() => addToGroup(audience)}
+      />
+      <Button
+        {...shared}
+        label={t("agents.bulk.assign")}
+        spokenLabel={t("agents.bulk.assignSpoken")}
+        onPress={() => navigation.navigate("AssignProgram", { audience })}
       />
       <Button
         {...shared}

@@ -4,6 +4,7 @@ import { type ReactElement, type ReactNode, useState } from "react"
 import { ScrollView } from "react-native"
 
 import { type HeaderProps, Screen } from "@/components"
+import { useSettled } from "@/hooks"
 import { t } from "@/i18n"
 import { currentDocuments, useSeenAgent } from "@/screens/AgentScreen/useSeenAgent"
 import { useVerdicts } from "@/screens/AgentScreen/useVerdicts"
@@ -13,7 +14,6 @@ import { AgentHeading } from "./AgentHeading"
 import { DocumentPanel } from "./DocumentPanel"
 import { ReviewFooter } from "./ReviewFooter"
 import { inReviewOrder } from "./useReadyForReview"
-import { useSettled } from "./useSettled"
 
 interface ReviewPaneProps {
   live: AgentDetail

@@ -2,7 +2,7 @@ import { api } from "@field-agency/core"
 import { type ReactElement, useEffect } from "react"
 
 import { Awaiting, Button, EmptyState, type HeaderProps, Screen } from "@/components"
-import { useLatest, useRead } from "@/hooks"
+import { useLatest, useRead, useSettled } from "@/hooks"
 import { t } from "@/i18n"
 import type { ScreenProps } from "@/navigators"
 
@@ -12,7 +12,6 @@ import { ReviewPane } from "./ReviewPane"
 import { useApprovals } from "./useApprovals"
 import { useQueue } from "./useQueue"
 import { useReadyForReview } from "./useReadyForReview"
-import { useSettled } from "./useSettled"
 
 export function ReviewScreen({ navigation, route }: ScreenProps<"Review">): ReactElement {
   const params = route.params ?? {}
