@@ -187,6 +187,6 @@ If it concerns your manager, tell the agency's owner.`,
 /** Programs that can be published as they are, and are better once made the agency's own. */
 export const starters = [
   { icon: "flag-outline", detail: "Induction: the day, safety, money", content: induction },
-  { icon: "pricetag-outline", detail: "Product training, from facts to close", content: product },
+  { icon: "pricetag-outline", detail: "Product training, pitch to close", content: product },
   { icon: "shield-checkmark-outline", detail: "Honesty, privacy, speaking up", content: conduct },
 ] as const

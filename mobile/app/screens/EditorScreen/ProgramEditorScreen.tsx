@@ -52,7 +52,7 @@ const ProgramEditor = observer(function ProgramEditor({ draft, saved }: ProgramE
   const openMenu = (): Promise<void> =>
     dialogs.menu({
       title: content.title.trim() || t("programs.untitled"),
-      actions: [...programActions, (draft.unsaved || !saved) && discard],
+      actions: [...programActions.menu, (draft.unsaved || !saved) && discard],
     })
 
   return (

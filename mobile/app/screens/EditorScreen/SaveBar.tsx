@@ -5,7 +5,7 @@ import { type ReactElement, useState } from "react"
 import { Banner, Button, Row, Text, useToast } from "@/components"
 import { useOnline, useWrite } from "@/hooks"
 import { t } from "@/i18n"
-import type { ProgramDraft } from "@/models"
+import { type ProgramDraft, useDevice } from "@/models"
 import { useAppNavigation } from "@/navigators"
 import { describeFailure, type Failure } from "@/services/api"
 
@@ -26,6 +26,7 @@ export const SaveBar = observer(function SaveBar({ draft, saved }: SaveBarProps)
   const navigation = useAppNavigation()
   const toast = useToast()
   const online = useOnline()
+  const { unkept } = useDevice().personal.drafts
   const [busy, setBusy] = useState<Act>()
   const [failure, setFailure] = useState<Failure>()
   const [dialog, setDialog] = useState<ReactElement>()
@@ -85,7 +86,8 @@ export const SaveBar = observer(function SaveBar({ draft, saved }: SaveBarProps)
       ) : failure && (failure.kind !== "offline" || !online) ? (
         <Banner preset="error" message={describeFailure(failure)} />
       ) : (
-        draft.unsaved && (
+        draft.unsaved &&
+        !unkept && (
           <Text preset="caption" tone="dim" centered>
             {t("editor.kept")}
           </Text>

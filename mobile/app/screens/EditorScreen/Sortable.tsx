@@ -77,7 +77,7 @@ export function Sortable<Item extends { id: string }>({
   )
 }
 
-const $list: ViewStyle = { marginHorizontal: -spacing.sm }
+const $list: ViewStyle = { marginLeft: -spacing.sm }
 const $row: ViewStyle = { flexDirection: "row" }
 const $content: ViewStyle = { flex: 1 }
 const $handle: ViewStyle = { width: sizes.touch, alignItems: "center", justifyContent: "center" }

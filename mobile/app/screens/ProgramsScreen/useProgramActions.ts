@@ -8,8 +8,14 @@ import { useAppNavigation } from "@/navigators"
 
 import { useStartProgram } from "./useStartProgram"
 
+interface ProgramActions {
+  menu: (MenuAction | false)[]
+  /** Also offered beside the notice that a program is archived. */
+  restore?: MenuAction
+}
+
 /** A saved program's menu: copy, archive or restore, and delete while nobody holds it. */
-export function useProgramActions(program: ProgramSummary | undefined): (MenuAction | false)[] {
+export function useProgramActions(program: ProgramSummary | undefined): ProgramActions {
   const navigation = useAppNavigation()
   const device = useDevice()
   const dialogs = useDialogs()
@@ -26,7 +32,7 @@ export function useProgramActions(program: ProgramSummary | undefined): (MenuAct
       if (program) device.personal.drafts.discard(program.id)
     },
   })
-  if (!program) return []
+  if (!program) return { menu: [] }
 
   const params = { id: program.id }
   const sure = (act: "archive" | "remove"): Promise<boolean> =>
@@ -35,18 +41,19 @@ export function useProgramActions(program: ProgramSummary | undefined): (MenuAct
       destructive: act === "remove",
     })
 
-  return [
+  const restoring: MenuAction = {
+    icon: "arrow-undo-outline",
+    label: t("programs.restore"),
+    onPress: () => restore.run({ params, body: {} }),
+  }
+  const menu: ProgramActions["menu"] = [
     {
       icon: "copy-outline",
       label: t("programs.duplicate"),
       onPress: () => start.fromCopy(program.id),
     },
     program.status === "archived"
-      ? {
-          icon: "arrow-undo-outline",
-          label: t("programs.restore"),
-          onPress: () => restore.run({ params, body: {} }),
-        }
+      ? restoring
       : {
           icon: "archive-outline",
           label: t("programs.archive.confirm"),
@@ -59,4 +66,5 @@ export function useProgramActions(program: ProgramSummary | undefined): (MenuAct
       onPress: async () => (await sure("remove")) && remove.run({ params }),
     },
   ]
+  return { menu, restore: restoring }
 }

@@ -30,7 +30,12 @@ export function useStartProgram(): Start {
     const draft = device.personal.drafts.start(content)
     if (options?.untouched) draft.markUntouched()
     const state = navigation.getState()
-    const routes = state.routes.filter(({ name }) => !ON_THE_WAY.includes(name))
+    const routes = state.routes
+      .filter(({ name }) => !ON_THE_WAY.includes(name))
+      // The list that Back leads to should be the one that the new program will be in.
+      .map((route) =>
+        route.name === "Programs" ? { ...route, params: { type: content.type } } : route,
+      )
     const editor = { key: draft.id, name: "ProgramEditor", params: { programId: draft.id } }
     navigation.dispatch(
       CommonActions.reset({ ...state, index: routes.length, routes: [...routes, editor] }),

@@ -14,7 +14,7 @@ import {
 } from "@/components"
 import { useDownload, useMe, usePages, useRead } from "@/hooks"
 import { t } from "@/i18n"
-import type { ScreenProps } from "@/navigators"
+import { type ScreenProps, useAppNavigation } from "@/navigators"
 import { describeProgram } from "@/screens/ProgramsScreen/ProgramRow"
 import { useProgramActions } from "@/screens/ProgramsScreen/useProgramActions"
 
@@ -35,11 +35,13 @@ function countBehind(figures: ProgressFigures, standing: Standing | undefined): 
   return standing === "completed" ? 0 : figures[FIGURE_OF[standing]]
 }
 
-export function ProgressScreen({
-  navigation,
-  route,
-}: ScreenProps<"ProgramProgress">): ReactElement {
-  const { programId } = route.params
+export function ProgressScreen({ route }: ScreenProps<"ProgramProgress">): ReactElement {
+  // One program's filters and figures must not carry over to another's.
+  return <Progress key={route.params.programId} programId={route.params.programId} />
+}
+
+function Progress({ programId }: { programId: string }): ReactElement {
+  const navigation = useAppNavigation()
   const { today } = useMe()
   const dialogs = useDialogs()
   const [groupId, setGroupId] = useState<string>()
@@ -83,7 +85,11 @@ export function ProgressScreen({
         {describeProgram(program)}
       </Text>
       {program.status === "archived" && (
-        <Banner icon="archive-outline" message={t("programs.archivedNotice")} />
+        <Banner
+          icon="archive-outline"
+          message={t("programs.archivedNotice")}
+          action={programActions.restore}
+        />
       )}
       {held && (
         <>
@@ -130,7 +136,7 @@ export function ProgressScreen({
           icon: "ellipsis-horizontal",
           label: t("common.moreActions"),
           onPress: () =>
-            dialogs.menu({ title: program.title, actions: [exportCsv, ...programActions] }),
+            dialogs.menu({ title: program.title, actions: [exportCsv, ...programActions.menu] }),
         },
       ]}
       footer={
