@@ -51,6 +51,8 @@ async function withLesson(
 
 async function take(visit: AgentVisit): Promise<Attempt | undefined> {
   const { form, params } = visit
+  if (form.size > LIMITS.questionsPerModule * LIMITS.optionsPerQuestion)
+    throw new Problem("too_large", "That form has more answers than a quiz can have.")
   const picked = Object.fromEntries([...form.keys()].map((id) => [id, form.getAll(id)]))
   const answers = parse(Answers, picked)
   try {

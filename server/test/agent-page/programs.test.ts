@@ -127,3 +127,8 @@ test("the longest program's page is under 30 KB as sent", async () => {
   expect(headers.get("content-encoding")).toBe("gzip")
   expect(gzipSync(markup).length).toBeLessThan(30 * 1024)
 })
+
+test("a form with more answers than any quiz is refused unread", async () => {
+  const { visitor, lessons } = await learning(["A"])
+  expect((await visitor.send(lessons[0], "a&".repeat(2000))).status).toBe(413)
+})
