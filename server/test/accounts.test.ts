@@ -89,6 +89,16 @@ describe("passwords", () => {
     await world.anyone.auth.login({ email: guessed.email, password: "a new password" })
   })
 
+  test("the right password is never refused, however many give it at once", async () => {
+    const { email } = await register()
+    for (let failures = 0; failures < 9; failures++)
+      await refusal(world.anyone.auth.login({ email, password: "guess" }))
+    const answers = await Promise.all(
+      Array.from({ length: 12 }, () => world.anyone.auth.login({ email, password: PASSWORD })),
+    )
+    expect(new Set(answers.map(({ token }) => token)).size).toBe(12)
+  })
+
   test("changing one needs the current one, and ends the other tokens and their sockets", async () => {
     const owner = await newAgency(world.url)
     const other = clientOf(

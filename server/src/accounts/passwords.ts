@@ -17,6 +17,7 @@ const hashPassword = (password: string): Promise<string> => hash(password.normal
 /** Registering, signing in and changing a password. Hashing happens outside any transaction. */
 export class Passwords {
   private readonly failures = new RateLimiterMemory(FAILURES)
+  private readonly lastTurns = new Map<string, Promise<boolean>>()
   /** Checked where there is no password, so that the time taken does not tell who has an account. */
   private readonly decoy = hashPassword("")
 
@@ -106,12 +107,23 @@ export class Passwords {
     return me
   }
 
-  private async matches(
+  /** An account's attempts take turns, so that only those that failed count against the next. */
+  private matches(
     email: string,
     passwordHash: string | null | undefined,
     password: string,
   ): Promise<boolean> {
-    // Counted before checking, so that guesses sent at once cannot all slip under the limit.
+    const check = (): Promise<boolean> => this.check(email, passwordHash, password)
+    const turn = this.lastTurns.get(email)?.then(check, check) ?? check()
+    this.lastTurns.set(email, turn)
+    return turn.finally(() => this.lastTurns.get(email) === turn && this.lastTurns.delete(email))
+  }
+
+  private async check(
+    email: string,
+    passwordHash: string | null | undefined,
+    password: string,
+  ): Promise<boolean> {
     await this.failures.consume(email).catch(() => {
       throw new Problem(
         "too_many_attempts",
