@@ -176,6 +176,12 @@ describe("links", () => {
     expect(await world.mailTo(email)).toHaveLength(5)
   })
 
+  test("someone who uses each link gets as many as they ask for", async () => {
+    const { email } = person()
+    for (let used = 0; used < 7; used++) await followLink(email)
+    expect(await world.mailTo(email)).toHaveLength(7)
+  })
+
   test("a stranger who registered someone's address is shut out when its owner arrives", async () => {
     const stranger = await register()
     const owner = await followLink(stranger.email)

@@ -83,6 +83,10 @@ export async function signInByLink(
       delete from private.sign_in_links where hash = ${hashOf(code)} and expires_at > ${now}
       returning email, agency_id as "agencyId"`)
     if (!link) throw new Problem("link_invalid")
+    // Links that their reader uses are no flood, so the count starts again.
+    await tx.run(
+      sql`delete from notices where email = ${link.email} and kind = 'sign_in' and attempts > 0`,
+    )
 
     const { id, confirmed } = await tx.one<{ id: string; confirmed: boolean }>(sql`
       insert into private.accounts (email, name) values (${link.email}, ${link.email.split("@")[0]})
