@@ -96,6 +96,7 @@ language plpgsql security definer set search_path = public, pg_temp as $$
 begin
   delete from private.tokens where account_id = old.id and old.joined_at is not null;
   delete from private.sign_in_links where email = old.email and agency_id = old.agency_id;
+  delete from notices where email = old.email and agency_id = old.agency_id;
   return null;
 end $$;
 create trigger end_access after delete on members

@@ -223,6 +223,22 @@ describe("members", () => {
     expect((await refusal((await register(email)).agents.list())).code).toBe("no_agency")
   })
 
+  test("an unsent invitation goes with its agency, and holds up nobody's mail", async () => {
+    const [owner, mover] = [await newAgency(world.url), await newAgency(world.url)]
+    await owner.members.create({ name: "Mover", email: mover.member.email })
+    const [{ code }] = await world.mailTo(mover.member.email)
+    world.mailFault = new Error("Connection refused")
+    const invited = await mover.members.create(person())
+    const agent = await owner.agents.create(person())
+    await world.server.jobs.notices.runNow()
+    await world.anyone.auth.useLink({ code })
+
+    world.mailFault = undefined
+    world.advance({ minutes: 2 })
+    expect(await world.mailTo(agent.email)).toHaveLength(1)
+    expect(await world.mailTo(invited.email)).toEqual([])
+  })
+
   test("someone whose own agency holds records is not taken from it", async () => {
     const [owner, other] = [await newAgency(world.url), await newAgency(world.url)]
     await other.agents.create(person())

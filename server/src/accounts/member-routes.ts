@@ -4,7 +4,7 @@ import sql from "sql-template-tag"
 import type { Act } from "../act"
 import { edited } from "../database/fragments"
 import { pageOfRows } from "../database/paging"
-import { hold, need, takeTurn } from "../database/records"
+import { hold, need, remove, takeTurn } from "../database/records"
 import type { Router } from "../http/router"
 import { notifyAddress } from "../notices/outbox"
 import { wording } from "../notices/wording"
@@ -55,15 +55,9 @@ export function serveMembers(router: Router): void {
 
   router.serve(api.members.remove, async (act, { params: { id } }) => {
     await takeTurn(act, "members")
-    // A trigger ends their tokens and any link that would let them join.
-    const { email } = await need<Colleague>(
-      act,
-      "members",
-      id,
-      sql`delete from members where id = ${id} returning email`,
-    )
+    // A trigger ends their tokens, and any link or unsent invitation that would let them join.
+    await remove(act, "members", id)
     await keepAnOwner(act)
-    await act.run(sql`delete from notices where email = ${email}`)
     act.afterCommit(({ live }) => live.recheck(id))
     act.announce({ type: "agency.changed" })
   })
