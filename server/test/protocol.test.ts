@@ -146,6 +146,7 @@ test.each([
     415,
     { body: "name=a", headers: { "content-type": "application/x-www-form-urlencoded" } },
   ],
+  ["a multipart form", 415, { body: new FormData() }],
   ["a list", 422, { body: "[]", headers: { "content-type": "application/json" } }],
   [
     "6 MB",

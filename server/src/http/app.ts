@@ -7,7 +7,7 @@ import sql from "sql-template-tag"
 
 import { AREAS } from "../areas"
 import type { Services } from "../services"
-import { sendProblem } from "./errors"
+import { notJson, sendProblem } from "./errors"
 import { describeApi } from "./openapi"
 import { Router } from "./router"
 import { serveWebApp } from "./web-app"
@@ -32,11 +32,7 @@ function acceptEmptyBodies(app: FastifyInstance): void {
     (request, text, done) => (text ? parseJson(request, text, done) : done(null)),
   )
   app.addContentTypeParser<string>("*", { parseAs: "string" }, (_, text, done) =>
-    done(
-      text
-        ? new Problem("unsupported_type", "Send JSON, with Content-Type: application/json.")
-        : null,
-    ),
+    done(text ? notJson() : null),
   )
 }
 

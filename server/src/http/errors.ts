@@ -3,14 +3,16 @@ import type { FastifyError, FastifyReply, FastifyRequest } from "fastify"
 
 import { problemOfConstraint } from "../database/constraints"
 
+export const notJson = (): Problem =>
+  new Problem("unsupported_type", "Send JSON, with Content-Type: application/json.")
+
 /** Any thrown value, as what the caller is told. Faults of our own say nothing of their cause. */
 export function toProblem(error: unknown): Problem {
   if (error instanceof Problem) return error
   const { statusCode = 500, message } = error as FastifyError
   if (statusCode === 413)
     return new Problem("too_large", `A request's body is at most ${LIMITS.requestBytes / MB} MB.`)
-  if (statusCode === 415)
-    return new Problem("unsupported_type", "Send JSON, with Content-Type: application/json.")
+  if (statusCode === 415) return notJson()
   if (statusCode < 500) return new Problem("unreadable", message)
   return problemOfConstraint(error) ?? new Problem("internal")
 }

@@ -13,6 +13,7 @@ import { authenticate, type AgencyCaller, type Caller } from "../accounts/tokens
 import { actAs, type Act, type AgencyFacts } from "../act"
 import type { Services } from "../services"
 import { admit, bearerToken } from "./access"
+import { notJson } from "./errors"
 import { onceForKey } from "./idempotency"
 
 type CallerOf<E extends Endpoint> = E["access"] extends "public"
@@ -85,6 +86,7 @@ export class Router {
           callers.set(request, admit(await authenticate(services, bearerToken(request)), access))
       },
       async handler(request, reply) {
+        if (endpoint.body && request.isMultipart()) throw notJson()
         const caller = callers.get(request)
         const transact: Call<E>["transact"] = (work, agency = caller!.agency!) =>
           actAs(
