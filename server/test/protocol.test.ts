@@ -39,6 +39,15 @@ describe("an Idempotency-Key", () => {
     expect((await refusal(manager.agents.create(person(), headers))).code).toBe("key_reused")
   })
 
+  test("knows a repeat by its fields, whatever their order or what else is sent", async () => {
+    const { token } = await newAgency(world.url)
+    const headers = { ...keyed(), "content-type": "application/json" }
+    const post = async (body) => (await send("POST", "/groups", token, { headers, body })).json()
+    const first = await post('{"name":"Coast","agentIds":[]}')
+    const nested = "[".repeat(50_000) + "]".repeat(50_000)
+    expect(await post(`{"agentIds":[],"name":"Coast","other":${nested}}`)).toEqual(first)
+  })
+
   test("covers a delete, an upload and creating the agency", async () => {
     const account = clientOf(
       world.url,

@@ -14,6 +14,7 @@ const LONGEST_KEY = 255
 export async function onceForKey<Result>(
   act: Act,
   request: FastifyRequest,
+  checkedBody: unknown,
   work: () => Promise<Result>,
 ): Promise<Result> {
   const key = request.headers["idempotency-key"]
@@ -22,7 +23,7 @@ export async function onceForKey<Result>(
     throw new Problem("unreadable", `An Idempotency-Key has at most ${LONGEST_KEY} characters.`)
   }
 
-  const requestHash = hashOf(JSON.stringify([request.method, request.url, request.body]))
+  const requestHash = hashOf(JSON.stringify([request.method, request.url, checkedBody]))
   const thisKey = sql`caller_id = ${act.actor.id} and key = ${key}`
   const claimed = await act.run(sql`
     insert into idempotency_keys (caller_id, key, request_hash, created_at)

@@ -88,6 +88,9 @@ export class Router {
       async handler(request, reply) {
         if (endpoint.body && request.isMultipart()) throw notJson()
         const caller = callers.get(request)
+        const params = readParams(request)
+        const query = endpoint.query && parse(endpoint.query, readQuery(request))
+        const body = endpoint.body && parse(endpoint.body, request.body ?? {})
         const transact: Call<E>["transact"] = (work, agency = caller!.agency!) =>
           actAs(
             services,
@@ -96,13 +99,13 @@ export class Router {
             (act) =>
               method === "GET" || endpoint.secret
                 ? work(act)
-                : onceForKey(act, request, () => work(act)),
+                : onceForKey(act, request, body, () => work(act)),
           )
         const result = await handler({
           caller,
-          params: readParams(request),
-          query: endpoint.query && parse(endpoint.query, readQuery(request)),
-          body: endpoint.body && parse(endpoint.body, request.body ?? {}),
+          params,
+          query,
+          body,
           request,
           reply,
           transact,
