@@ -1,3 +1,4 @@
+import { once } from "node:events"
 import { readFileSync } from "node:fs"
 import { readdir } from "node:fs/promises"
 import { request } from "node:http"
@@ -30,6 +31,23 @@ const download = async ({ fileKey }, headers = {}) =>
   fetch((await manager.files.get({ key: fileKey })).url, { headers })
 const bytesOf = async (file) => Buffer.from(await (await download(file)).arrayBuffer())
 const inFolder = (name) => readdir(join(world.dataDir, name))
+
+/** An upload that the server has begun to store, with its end still to send. */
+async function beginUpload({ token }) {
+  const headers = {
+    authorization: `Bearer ${token}`,
+    "content-type": "multipart/form-data; boundary=b",
+  }
+  const sending = request(`${world.url}/files`, { method: "POST", headers, agent: false }).on(
+    "error",
+    () => {},
+  )
+  sending.write(
+    `--b\r\nContent-Disposition: form-data; name="file"; filename="a.pdf"\r\n\r\n${"%PDF-1.4 ".repeat(9999)}`,
+  )
+  await expect.poll(() => inFolder("scratch")).toHaveLength(1)
+  return sending
+}
 
 describe("a file is judged by its content", () => {
   test("HEIC bytes named .jpg become a JPEG that any platform shows", async () => {
@@ -196,17 +214,18 @@ describe("attaching", () => {
       detail: "File unavailable",
     })
 
-    const headers = {
-      authorization: `Bearer ${manager.token}`,
-      "content-type": "multipart/form-data; boundary=b",
-    }
-    const sending = request(`${world.url}/files`, { method: "POST", headers }).on("error", () => {})
-    sending.write(
-      `--b\r\nContent-Disposition: form-data; name="file"; filename="a.pdf"\r\n\r\n${"%PDF-1.4 ".repeat(9999)}`,
-    )
-    await expect.poll(() => inFolder("scratch")).toHaveLength(1)
+    const sending = await beginUpload(manager)
     sending.destroy()
     await expect.poll(() => inFolder("scratch")).toEqual([])
+  })
+
+  test("one whose sender lost access while it was arriving is refused", async () => {
+    const agent = await invitedAgent(manager)
+    const sending = await beginUpload(agent)
+    await manager.invitations.revoke({ id: agent.id })
+    world.advance({ minutes: 1 })
+    const [response] = await once(sending.end("\r\n--b--\r\n"), "response")
+    expect(response.resume().statusCode).toBe(401)
   })
 })
 

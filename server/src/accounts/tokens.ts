@@ -10,6 +10,7 @@ import { afterDays } from "../system/time"
 /** Whoever holds a valid token. An account has no agency or role until it creates or joins one. */
 export interface Caller {
   tokenHash: Buffer
+  checkedAt: Date
   actor: Actor
   role: Role | "agent" | null
   agency: AgencyFacts | null
@@ -48,7 +49,7 @@ export async function findCaller(
 ): Promise<Caller | undefined> {
   const now = clock()
   const found = await database.lookUp<
-    Omit<Caller, "tokenHash" | "actor"> & Actor & { aging: boolean }
+    Omit<Caller, "tokenHash" | "checkedAt" | "actor"> & Actor & { aging: boolean }
   >(
     "caller",
     sql`
@@ -72,11 +73,21 @@ export async function findCaller(
       tx.run(sql`update private.tokens set expires_at = ${renewed} where hash = ${tokenHash}`),
     )
   }
-  return { tokenHash, actor: { kind, id, name }, role, agency }
+  return { tokenHash, checkedAt: now, actor: { kind, id, name }, role, agency }
 }
 
 export async function authenticate(services: Services, token: string | undefined): Promise<Caller> {
   const caller = token && (await findCaller(services, hashOf(token)))
   if (!caller) throw new Problem("unauthenticated")
   return caller
+}
+
+const CHECK_HOLDS_MS = 1000
+
+/** The caller as they are now. A body can take minutes to arrive, and their access end meanwhile. */
+export async function refreshCaller(services: Services, caller: Caller): Promise<Caller> {
+  if (services.clock().getTime() - caller.checkedAt.getTime() < CHECK_HOLDS_MS) return caller
+  const fresh = await findCaller(services, caller.tokenHash)
+  if (!fresh) throw new Problem("unauthenticated")
+  return fresh
 }

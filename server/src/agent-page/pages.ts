@@ -1,7 +1,7 @@
 import { Problem } from "@field-agency/core"
 import type { FastifyInstance, FastifyReply, FastifyRequest } from "fastify"
 
-import type { AgencyCaller } from "../accounts/tokens"
+import { refreshCaller, type AgencyCaller } from "../accounts/tokens"
 import { actAs, type Act } from "../act"
 import { toProblem } from "../http/errors"
 import type { Html } from "../http/html"
@@ -82,7 +82,10 @@ export class Pages {
         caller,
         params: readParams(visit.request),
         read: (work) => actAs(services, caller, "read", work),
-        write: (work) => actAs(services, caller, "write", work),
+        async write(work) {
+          await refreshCaller(services, caller)
+          return actAs(services, caller, "write", work)
+        },
       })
     })
   }

@@ -9,7 +9,7 @@ import {
 import type { FastifyInstance, FastifyReply, FastifyRequest } from "fastify"
 import type * as z from "zod"
 
-import { authenticate, type AgencyCaller, type Caller } from "../accounts/tokens"
+import { authenticate, refreshCaller, type AgencyCaller, type Caller } from "../accounts/tokens"
 import { actAs, type Act, type AgencyFacts } from "../act"
 import type { Services } from "../services"
 import { admit, bearerToken } from "./access"
@@ -91,8 +91,9 @@ export class Router {
         const params = readParams(request)
         const query = endpoint.query && parse(endpoint.query, readQuery(request))
         const body = endpoint.body && parse(endpoint.body, request.body ?? {})
-        const transact: Call<E>["transact"] = (work, agency = caller!.agency!) =>
-          actAs(
+        const transact: Call<E>["transact"] = async (work, agency = caller!.agency!) => {
+          if (access !== "public") admit(await refreshCaller(services, caller!), access)
+          return actAs(
             services,
             { agency, actor: caller!.actor },
             method === "GET" ? "read" : "write",
@@ -101,6 +102,7 @@ export class Router {
                 ? work(act)
                 : onceForKey(act, request, body, () => work(act)),
           )
+        }
         const result = await handler({
           caller,
           params,
