@@ -219,6 +219,15 @@ describe("attaching", () => {
     await expect.poll(() => inFolder("scratch")).toEqual([])
   })
 
+  test("one that falls silent is hung up on, and leaves nothing", async () => {
+    const connected = once(world.server.app.server, "request")
+    await beginUpload(manager)
+    const [{ socket }] = await connected
+    expect(socket.timeout).toBeGreaterThan(0)
+    socket.setTimeout(1)
+    await expect.poll(() => inFolder("scratch")).toEqual([])
+  })
+
   test("one whose sender lost access while it was arriving is refused", async () => {
     const agent = await invitedAgent(manager)
     const sending = await beginUpload(agent)

@@ -1,7 +1,7 @@
 import helmet from "@fastify/helmet"
 import multipart from "@fastify/multipart"
 import websocket from "@fastify/websocket"
-import { api, LIMITS, Problem } from "@field-agency/core"
+import { api, LIMITS, MINUTE_MS, Problem } from "@field-agency/core"
 import Fastify, { type FastifyInstance } from "fastify"
 import sql from "sql-template-tag"
 
@@ -17,6 +17,8 @@ export function createApp(): FastifyInstance {
     // At this level requests are not logged, which matters: their URLs can hold a link's code or a token.
     logger: { level: "warn" },
     bodyLimit: LIMITS.requestBytes,
+    // A phone that loses its signal never hangs up, and its half of an upload would stay for ever.
+    connectionTimeout: 5 * MINUTE_MS,
     forceCloseConnections: true,
     frameworkErrors: sendProblem,
   })
