@@ -51,7 +51,12 @@ describe("passwords", () => {
 
   test("a bad currency, country or time zone is named", async () => {
     const account = await register()
-    for (const bad of [{ currency: "RUPEE" }, { country: "XX" }, { timeZone: "Mars/Olympus" }]) {
+    for (const bad of [
+      { currency: "RUPEE" },
+      { country: "XX" },
+      { timeZone: "Mars/Olympus" },
+      { timeZone: "BST" },
+    ]) {
       const { status, fields } = await refusal(
         account.agency.create({ name: "North", currency: "INR", ...bad }),
       )

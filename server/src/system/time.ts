@@ -29,10 +29,13 @@ export function startOfDay(timeZone: string, day: Day): Date {
 }
 
 export function checkTimeZone(timeZone: string): void {
+  const refusal = Problem.onField("timeZone", "Use a time zone name, such as Asia/Kolkata.")
+  // An abbreviation is ambiguous: Intl takes BST for Bangladesh, and PostgreSQL takes IST for Israel.
+  if (/^(?!UTC|GMT)[a-z]{3}$|^[+-]/i.test(timeZone)) throw refusal
   try {
     new Intl.DateTimeFormat("en", { timeZone })
   } catch {
-    throw Problem.onField("timeZone", "Use a time zone name, such as Asia/Kolkata.")
+    throw refusal
   }
 }
 
