@@ -178,3 +178,11 @@ test("deleting an agent takes their files, progress and access with them", async
   expect((await fetch(url)).status).toBe(404)
   await expect.poll(() => readdir(join(world.dataDir, "files"))).not.toContain(fileKey)
 })
+
+test("an agent cannot take a member's id, or deleting them would take that member's uploads", async () => {
+  const manager = await newAgency(world.url)
+  const { status, fields } = await refusal(
+    manager.agents.create({ ...person(), id: manager.member.uid }),
+  )
+  expect([status, Object.keys(fields)]).toEqual([409, ["id"]])
+})

@@ -1,4 +1,10 @@
-import { agentFieldsIn, api, type AgentDetail, type AgentDocument } from "@field-agency/core"
+import {
+  agentFieldsIn,
+  api,
+  Problem,
+  type AgentDetail,
+  type AgentDocument,
+} from "@field-agency/core"
 import sql from "sql-template-tag"
 
 import type { Act } from "../act"
@@ -28,6 +34,9 @@ function serveRoster(router: Router): void {
 
   router.serve(api.agents.create, async (act, { body }) => {
     const fields = parse(agentFieldsIn(act.agency.country), body)
+    // Files and history tell people apart by id alone.
+    if (body.id && (await act.run(sql`select from members where id = ${body.id}`)))
+      throw Problem.onField("id", "A member already has this id.", "duplicate")
     const [id] = await addAgents(act, [{ ...fields, id: body.id }], body.invite)
     return readAgent(act, id!)
   })
