@@ -253,6 +253,24 @@ describe("the toolkit", () => {
     await expect.poll(() => inFolder("files")).not.toContain(fileKey)
   })
 
+  test("an item deleted while it is being attached is left in no module", async () => {
+    for (let round = 0; round < 20; round++) {
+      const item = await manager.toolkit.create({
+        title: "Site",
+        kind: "link",
+        url: "https://example.com",
+      })
+      const { id } = await manager.programs.create({ type: "training", title: "Racing" })
+      await Promise.all([
+        manager.programs
+          .update({ id, modules: [{ title: "A", toolkitItemId: item.id }] })
+          .catch(({ status }) => expect(status).toBe(422)),
+        manager.toolkit.remove(item),
+      ])
+      expect(JSON.stringify(await manager.programs.get({ id }))).not.toContain(item.id)
+    }
+  })
+
   test("a folder cannot move into itself or go while it holds anything, and a link is a web link", async () => {
     const outer = await manager.folders.create({ name: "Outer" })
     const inner = await manager.folders.create({ name: "Inner", parentId: outer.id })

@@ -47,12 +47,10 @@ async function acceptModules(act: Act, given: ModuleInput[]): Promise<Module[]> 
       `A program holds at most ${LIMITS.programBytes / 1024} KB, and this one has ${Math.ceil(bytes / 1024)} KB. Split it in two.`,
     )
   }
-  await needAll(
-    act,
-    "toolkit_items",
-    modules.map(({ toolkitItemId }) => toolkitItemId),
-    "modules",
-  )
+  const itemIds = modules.flatMap(({ toolkitItemId }) => toolkitItemId ?? [])
+  // No foreign key reaches into the modules, so the items are held against deletion as one would.
+  await act.run(sql`select from toolkit_items where id = any(${itemIds}::uuid[]) for key share`)
+  await needAll(act, "toolkit_items", itemIds, "modules")
   return modules
 }
 
