@@ -1,9 +1,7 @@
-import { Problem, type Outline, type ProblemBody } from "@field-agency/core"
+import { Problem, type Outline } from "@field-agency/core"
 import { fileTypeFromBuffer } from "file-type"
 
 import type { Services } from "../services"
-
-export type WordResult = { outline: Outline } | { refusal: ProblemBody }
 
 export const notWord = (): Problem =>
   new Problem(
@@ -19,12 +17,5 @@ export async function readWordOutline({ runWorker }: Services, bytes: Buffer): P
       "That is an old Word file (.doc), or one with a password. Save it as .docx with no password, and try again.",
     )
   }
-  const result = await runWorker<WordResult>("word", bytes).catch(
-    (error: NodeJS.ErrnoException) => {
-      if (error.code !== "ERR_WORKER_OUT_OF_MEMORY" && error.name !== "AbortError") throw error
-      throw new Problem("too_large", "That document is too large to read. Split it first.")
-    },
-  )
-  if ("refusal" in result) throw new Problem(result.refusal.code, result.refusal.detail)
-  return result.outline
+  return runWorker<Outline>("word", bytes)
 }

@@ -1,10 +1,10 @@
 // Splits a Word file into an outline, or says why it cannot.
-import { parentPort, workerData } from "node:worker_threads"
 import { LIMITS, MB, outlineProblem, Problem, splitOutline, type Outline } from "@field-agency/core"
 import { unzipSync } from "fflate"
 
 import { checkUnpackedSize } from "../system/unzip-limit"
-import { notWord, type WordResult } from "./word"
+import { answerParent } from "../system/worker-main"
+import { notWord } from "./word"
 import { wordToMarkdown } from "./word-markdown"
 
 /** Pictures are never unpacked, but all the XML is held in memory as a tree. */
@@ -31,8 +31,8 @@ async function read(bytes: Uint8Array): Promise<Outline> {
   return outline
 }
 
-const result: WordResult = await read(workerData).then(
-  (outline) => ({ outline }),
-  (error: unknown) => ({ refusal: (error instanceof Problem ? error : notWord()).body }),
+await answerParent((bytes: Uint8Array) =>
+  read(bytes).catch((error: unknown) => {
+    throw error instanceof Problem ? error : notWord()
+  }),
 )
-parentPort!.postMessage(result)
