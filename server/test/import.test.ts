@@ -50,6 +50,16 @@ describe("a roster as people save it", () => {
       'First name,Surname,Email,Tel\n"Otieno,",Grace,grace@example.com,712000123.0',
     ],
     [
+      "a first and a second name",
+      2,
+      'First name,Second name,Email,Tel\n"Otieno,",Grace,grace@example.com,712000123',
+    ],
+    [
+      "Spanish headings",
+      2,
+      'Nombre,Apellidos,Correo,Celular\n"Otieno,",Grace,grace@example.com,712000123',
+    ],
+    [
       "Excel's separator line",
       2,
       'sep=;\nName;Email;Phone\nOtieno, Grace;grace@example.com;"=""0712000123"""',
@@ -103,6 +113,12 @@ describe("a roster as people save it", () => {
 
   test.each([
     ["no phone column", 422, /headed Phone/, "Name,Email\nGrace,grace@example.com"],
+    [
+      "a surname under an unknown heading",
+      422,
+      /headed "Last name"/,
+      "First name,Clan,Email,Phone\nGrace,Otieno,g@example.com,0712000123",
+    ],
     ["nothing", 422, /headed Name or E-mail or Phone/, ""],
     [
       "two phone columns",

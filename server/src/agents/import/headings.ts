@@ -15,7 +15,7 @@ const FILLER =
 const HEADINGS = {
   name: [/^(full|complete|legal)?names?$|^(nom|nombre|nome|nama|jina|नाम)$/],
   firstName: [/^(first|given|fore)names?$|^(first|fname|prenom)$/],
-  middleName: [/^(middle|other)names?$/],
+  middleName: [/^(middle|other|second)names?$/],
   lastName: [/^(last|family|sur)names?$|^(last|lname|apellidos?)$/],
   email: [/^e?mails?$|^(courriel|correo|baruapepe|ईमेल)$/, /^(work|contact)e?mail$/],
   phone: [
@@ -85,8 +85,17 @@ export function readHeadings(row: string[]): Columns {
       `Is "${row[name[0]!]!.trim()}" the whole name or the surname? Rename it "Last name", or remove "${row[firstName[0]!]!.trim()}".`,
     )
   }
-  // Beside a surname and no first name, a plain "Name" is the first name.
-  const isFirstName = !firstName.length && lastName.length > 0 && keyOf(row[name[0]!]!) === "name"
+  if (inParts && !middleName.length && !lastName.length) {
+    throw Problem.onField(
+      "file",
+      `No column beside "${row[firstName[0]!]!.trim()}" is headed "Last name". Rename the surname's column, or head the whole name "Name".`,
+    )
+  }
+  // Beside a surname and no first name, a name that is not called full is the first name.
+  const isFirstName =
+    !firstName.length &&
+    lastName.length > 0 &&
+    !/^(full|complete|legal)/.test(keyOf(row[name[0]!]!))
   return {
     name:
       inParts || isFirstName ? [...(inParts ? firstName : name), ...middleName, ...lastName] : name,
