@@ -106,3 +106,16 @@ test.each([
     detail: expect.stringMatching(cause),
   })
 })
+
+test("the cells beside one that is merged down a table keep their columns", async () => {
+  const merges = ['<w:vMerge w:val="restart"/>', "", "<w:vMerge/>", "", "<w:vMerge/>", ""]
+  const rates = table([
+    ["Gold", "5%"],
+    ["", "6%"],
+    ["", "7%"],
+  ]).replaceAll("<w:tc>", (cell) => `${cell}<w:tcPr>${merges.shift()}</w:tcPr>`)
+  const { modules } = await read(
+    wordFile([styled("Title", "Pay"), styled("Heading1", "Rates"), rates]),
+  )
+  expect(modules[0].body).toBe("| Gold | 5% |\n| --- | --- |\n|  | 6% |\n|  | 7% |")
+})

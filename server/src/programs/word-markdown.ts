@@ -63,12 +63,40 @@ rule("tr", (content, row) => {
 })
 rule("table", (content) => `\n\n${content}\n\n`)
 
+/** The little that is used of the parts of Mammoth's document. */
+interface Part {
+  type: string
+  children?: Part[]
+  rowSpan: number
+  colSpan: number
+}
+
+/** Markdown cannot merge rows, so blanks go under a merged cell, and the others keep their columns. */
+function fillMergedRows(part: Part): Part {
+  part.children?.forEach(fillMergedRows)
+  if (part.type !== "table") return part
+  const above = new Map<number, Part>()
+  for (const { children: cells = [] } of part.children ?? []) {
+    for (let at = 0, column = 0; ; at++) {
+      const merged = above.get(column)
+      if (merged && merged.rowSpan > 1)
+        cells.splice(at, 0, { ...merged, children: [], rowSpan: merged.rowSpan - 1 })
+      const cell = cells[at]
+      if (!cell) break
+      above.set(column, cell)
+      column += cell.colSpan
+    }
+  }
+  return part
+}
+
 /** Keeps headings, lists, emphasis, links and tables. Pictures are dropped unread. */
 export async function wordToMarkdown(buffer: Buffer): Promise<string> {
   const { value } = await mammoth.convertToHtml(
     { buffer },
     {
       styleMap,
+      transformDocument: fillMergedRows,
       includeEmbeddedStyleMap: false,
       externalFileAccess: false,
       convertImage: mammoth.images.imgElement(async () => ({ src: "" })),
