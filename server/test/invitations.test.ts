@@ -144,6 +144,19 @@ test("each stage is counted with whose move it is, and a nudge reaches those age
   expect((await manager.onboarding.nudge({ matching: {} })).sent).toBe(3)
 })
 
+test("inviting and nudging everyone at once, while mail goes out, all succeed", async () => {
+  const manager = await newAgency(world.url)
+  const rows = Array.from({ length: 60 }, () => Object.values(person()).join())
+  await manager.roster.import({
+    file: new File([["Name,Email,Phone", ...rows].join("\n")], "roster.csv"),
+  })
+  const calls = Array(6).fill([manager.invitations.sendMany, manager.onboarding.nudge]).flat()
+  for (let round = 0; round < 3; round++) {
+    const answers = await Promise.all(calls.map((call) => call({ matching: {} })))
+    expect(answers.map(({ sent, skipped }) => sent + skipped)).toEqual(calls.map(() => 60))
+  }
+})
+
 test("a socket hears its own agency, and an agent's only of that agent", async () => {
   const [manager, rival] = [await newAgency(world.url), await newAgency(world.url)]
   const [agent, colleague] = [await submittedAgent(manager), await invitedAgent(manager)]

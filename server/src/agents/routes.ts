@@ -8,7 +8,7 @@ import {
 import sql from "sql-template-tag"
 
 import type { Act } from "../act"
-import { needAll } from "../database/records"
+import { holdAll, needAll } from "../database/records"
 import { parse, type Router } from "../http/router"
 import { releaseFromPayouts } from "../payouts/batches"
 import { approve, deactivate, reactivate, reject, submit } from "./decisions"
@@ -102,6 +102,7 @@ function serveInvitations(router: Router): void {
   router.serve(api.invitations.sendMany, async (act, { body }) => {
     const picked = await resolveAudience(act, body)
     const ids = picked.filter(({ status }) => status !== "inactive").map(({ id }) => id)
+    await holdAll(act, "agents", ids)
     await invite(act, ids)
     return { sent: ids.length, skipped: picked.length - ids.length }
   })

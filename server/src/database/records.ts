@@ -85,6 +85,13 @@ export async function hold(tx: Queries, table: Table, id: string, version?: numb
   )
 }
 
+/** Holds many records in the order of their ids, so that two bulk writes queue and do not deadlock. */
+export async function holdAll(tx: Queries, table: Table, ids: string[]): Promise<void> {
+  await tx.run(
+    sql`select from ${raw(table)} where id = any(${ids}::uuid[]) order by id for no key update`,
+  )
+}
+
 export async function remove(tx: Queries, table: Table, id: string): Promise<void> {
   await need(tx, table, id, sql`delete from ${raw(table)} where id = ${id} returning id`)
 }

@@ -2,6 +2,7 @@ import { PERIODS } from "@field-agency/core"
 import sql from "sql-template-tag"
 
 import type { Queries } from "../database/database"
+import { holdAll } from "../database/records"
 import type { Services } from "../services"
 import { afterDays, afterMinutes } from "../system/time"
 import { addressNotices, type Delivery } from "./addressing"
@@ -31,6 +32,9 @@ async function claimDue(tx: Queries, now: Date): Promise<string[]> {
   return claimed.map(({ id }) => id)
 }
 
+const invitedBy = (deliveries: Delivery[]): string[] =>
+  deliveries.flatMap(({ kind, agentId }) => (kind === "invitation" ? [agentId!] : []))
+
 /** Shows managers what became of each invitation, unless something newer has happened to it. */
 async function recordInvitations(
   tx: Queries,
@@ -38,9 +42,7 @@ async function recordInvitations(
   deliveries: Delivery[],
   state: string,
 ): Promise<void> {
-  const agentIds = deliveries
-    .filter(({ kind }) => kind === "invitation")
-    .map(({ agentId }) => agentId)
+  const agentIds = invitedBy(deliveries)
   if (agentIds.length === 0) return
   await tx.run(sql`
     update agents set invite_state = ${state}, invite_at = ${now}, invite_expires_at = ${afterDays(now, PERIODS.invitationDays)}
@@ -68,6 +70,7 @@ async function deliverBatch(
   )
 
   await database.asOwner(async (tx) => {
+    await holdAll(tx, "agents", invitedBy(deliveries))
     await recordInvitations(
       tx,
       now,
