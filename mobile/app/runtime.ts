@@ -46,6 +46,11 @@ export async function startRuntime(standIns: Partial<Services> = {}): Promise<Ru
     reaction(() => device.address, watch, { fireImmediately: true }),
     reaction(() => device.personal, savedReads.wipe),
     reaction(() => device.token, services.files.wipe, { fireImmediately: true }),
+    reaction(
+      () => device.token,
+      (token) => token || services.notifier.wipe(),
+      { fireImmediately: true },
+    ),
     // A new token may have another role or agency than the last one had.
     reaction(
       () => device.token,

@@ -59,6 +59,7 @@ test("saved reads keep the newest within their budget, and never lose who is sig
 
   const before = await open()
   before.setQueryData(keyOf(api.me.get), "me")
+  before.setQueryData(keyOf(api.chatbot.knowledge), "faq")
   for (let id = 0; id < 20; id++) before.setQueryData(program(id), "क".repeat(100_000))
   before.setQueryData(program("huge"), "x".repeat(CACHE_BUDGET.entryBytes))
   before.setQueryData(search, "found")
@@ -72,4 +73,5 @@ test("saved reads keep the newest within their budget, and never lose who is sig
     (key) => after.getQueryData(key) !== undefined,
   )
   expect(kept).toEqual([true, true, false, false, false])
+  expect(after.getQueryData(keyOf(api.chatbot.knowledge))).toBe("faq")
 })

@@ -57,7 +57,7 @@ const $segment: ViewStyle = {
   flex: 1,
   justifyContent: "center",
   margin: -1,
-  paddingHorizontal: spacing.xxs,
+  padding: spacing.xxs,
   borderWidth: 1,
   borderColor: "transparent",
   borderRadius: radius.control,

@@ -1,3 +1,4 @@
+import type { LiveEvent } from "@field-agency/core"
 import { useQueryClient } from "@tanstack/react-query"
 import { useEffect } from "react"
 
@@ -5,12 +6,15 @@ import { useServices } from "@/services"
 import type { Area } from "@/services/cache/keys"
 import { AREA_OF_EVENT, refreshAfter } from "@/services/cache/staleness"
 
+import { useLatest } from "./useLatest"
 import { useOnline } from "./useOnline"
 
 const BURST_MS = 250
 
 /** Keeps what is on show current while `token` is signed in. A burst of events costs one refetch. */
-export function useLiveUpdates(token: string | null): void {
+export function useLiveUpdates(token: string | null, onEvent: (event: LiveEvent) => void): void {
+  // Not useEffectEvent: React 19.2 never updates that inside `memo`, which `observer` uses.
+  const latest = useLatest(onEvent)
   const { socket } = useServices()
   const client = useQueryClient()
   const online = useOnline()
@@ -30,8 +34,9 @@ export function useLiveUpdates(token: string | null): void {
 
     const stop = socket.listen({
       onOpen: () => void client.invalidateQueries({}, { cancelRefetch: false }),
-      onEvent({ type }) {
-        const area = AREA_OF_EVENT[type]
+      onEvent(event) {
+        latest()(event)
+        const area = AREA_OF_EVENT[event.type]
         if (!area) return
         changed.add(area)
         timer ??= setTimeout(flush, BURST_MS)
@@ -42,5 +47,5 @@ export function useLiveUpdates(token: string | null): void {
       changed.clear()
       clearTimeout(timer)
     }
-  }, [socket, client, token, online])
+  }, [socket, client, token, online, latest])
 }

@@ -13,6 +13,7 @@ export const Device = types
   .model("Device", {
     chosenAddress: types.maybeNull(types.string),
     scheme: types.optional(types.enumeration<Scheme>(["dark", "light"]), "dark"),
+    askedToNotify: false,
     personal: types.optional(Personal, {}),
   })
   // The token has a secure store of its own, so it stays out of snapshots.
@@ -56,6 +57,9 @@ export const Device = types
       chooseAddress(address: string): void {
         if (address !== self.chosenAddress) signOut()
         self.chosenAddress = address
+      },
+      noteAskedToNotify(): void {
+        self.askedToNotify = true
       },
       setScheme(scheme: Scheme): void {
         self.scheme = scheme

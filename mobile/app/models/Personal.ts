@@ -1,5 +1,6 @@
 import { types } from "mobx-state-tree"
 
+import { Chat } from "./Chat"
 import { Drafts } from "./Drafts"
 
 /**
@@ -10,5 +11,6 @@ export const Personal = types
   .model("Personal", {
     uid: types.maybeNull(types.string),
     agencyId: types.maybeNull(types.string),
+    chat: types.optional(Chat, {}),
   })
   .volatile(() => ({ drafts: Drafts.create() }))

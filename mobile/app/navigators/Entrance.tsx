@@ -3,7 +3,7 @@ import { observer } from "mobx-react-lite"
 import { useEffect, useMemo } from "react"
 
 import { Awaiting, Screen } from "@/components"
-import { MeContext, useRead } from "@/hooks"
+import { MeContext, useNotices, useRead } from "@/hooks"
 import { useLiveUpdates } from "@/hooks/useLiveUpdates"
 import { useDevice } from "@/models"
 import { CreateAgencyScreen } from "@/screens/AccountScreen/CreateAgencyScreen"
@@ -27,7 +27,9 @@ const SignedIn = observer(function SignedIn() {
   const me = read.data
   const manager = useMemo(() => me?.agency && { ...me, agency: me.agency }, [me])
 
-  useLiveUpdates(manager ? device.token : null)
+  useLiveUpdates(manager ? device.token : null, useNotices(!!manager))
+  // Kept current from here, so that the chatbot works offline even if it was never opened.
+  useRead(api.chatbot.knowledge, {}, { enabled: !!manager })
   useEffect(() => {
     if (me) device.identify(me.member)
   }, [device, me])

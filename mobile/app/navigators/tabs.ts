@@ -8,6 +8,7 @@ import { checklistScreens, reviewScreens } from "./onboarding"
 import { programScreens } from "./programs"
 import { toolkitScreens } from "./toolkit"
 import type { Tab } from "./types"
+import { workScreens } from "./work"
 
 export const TABS: [Tab, ...Tab[]] = [
   {
@@ -43,7 +44,7 @@ export const TABS: [Tab, ...Tab[]] = [
     icon: "grid-outline",
     activeIcon: "grid",
     root: "More",
-    screens: { ...moreScreens, ...groupScreens, ...checklistScreens },
+    screens: { ...moreScreens, ...workScreens, ...groupScreens, ...checklistScreens },
   },
 ]
 

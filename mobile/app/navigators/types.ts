@@ -11,6 +11,7 @@ import type { MoreParams } from "./more"
 import type { ChecklistParams, ReviewParams } from "./onboarding"
 import type { ProgramParams } from "./programs"
 import type { ToolkitParams } from "./toolkit"
+import type { WorkParams } from "./work"
 
 /** Every screen under the tabs. Any of them can be opened from any other. */
 export type AppParams = HomeParams &
@@ -18,6 +19,7 @@ export type AppParams = HomeParams &
   ReviewParams &
   ChecklistParams &
   GroupParams &
+  WorkParams &
   MoreParams &
   ProgramParams &
   ToolkitParams

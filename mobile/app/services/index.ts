@@ -6,6 +6,7 @@ import { useProvided } from "@/utils/useProvided"
 import { type ApiClient, createApiClient, type Session } from "./api"
 import { connectivity, type Connectivity } from "./connectivity/connectivity"
 import { type Files, files } from "./files"
+import { createNotifier, type Notifier } from "./notifier"
 import { type Sharing, sharing } from "./sharing"
 import { createLiveSocket, type LiveSocket } from "./socket/liveSocket"
 import type { DeviceStorage } from "./storage/types"
@@ -17,6 +18,7 @@ export interface Services {
   api: ApiClient
   connectivity: Connectivity
   files: Files
+  notifier: Notifier
   sharing: Sharing
   socket: LiveSocket
   storage: DeviceStorage
@@ -29,6 +31,7 @@ export function createServices(session: Session): Services {
     api,
     connectivity,
     files,
+    notifier: createNotifier(),
     sharing,
     socket: createLiveSocket(session),
     storage: AsyncStorage,

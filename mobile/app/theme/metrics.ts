@@ -12,7 +12,7 @@ export const spacing = {
 } as const
 export type Space = keyof typeof spacing
 
-export const radius = { control: 4, card: 8, dialog: 18 } as const
+export const radius = { control: 4, card: 8, chat: 10, dialog: 18 } as const
 
 export const sizes = { touch: 44, field: 48, bar: 56, dialog: 500, column: 720 } as const
 

@@ -19,6 +19,9 @@ export const formatDay = (when: string): string => format(parseISO(when), "d MMM
 export const formatMoment = (timestamp: string): string =>
   format(parseISO(timestamp), "d MMM yyyy, HH:mm")
 
+/** "14:05", in the device's time zone. */
+export const formatTime = (timestamp: string): string => format(parseISO(timestamp), "HH:mm")
+
 export const daysSince = (timestamp: string): number =>
   Math.max(0, differenceInCalendarDays(new Date(), parseISO(timestamp)))
 

@@ -53,6 +53,8 @@ jest.mock("expo-crypto", () => ({ randomUUID: () => require("node:crypto").rando
 jest.mock("expo-font", () => ({ useFonts: () => [true, null], isLoaded: () => true }))
 jest.mock("expo-video", () => ({ useVideoPlayer: jest.fn(), VideoView: "VideoView" }))
 
+jest.mock("expo-notifications", () => require("./notifications").phoneNotifications)
+
 jest.mock("expo-localization", () => ({
   getLocales: () => [{ regionCode: "KE", currencyCode: "KES" }],
   getCalendars: () => [{ timeZone: "Africa/Nairobi" }],

@@ -1,13 +1,11 @@
-import { once } from "node:events"
 import { rm } from "node:fs/promises"
 import { afterAll, beforeAll, beforeEach } from "vitest"
-import { WebSocket } from "ws"
 
 import { startServer } from "../../src/server"
 import { readSettings } from "../../src/settings"
 import { scratchDatabase } from "./database"
 import { scratchFolder } from "./process"
-import { clientOf } from "./story"
+import { clientOf, listen } from "./story"
 
 /** The real server on loopback for one test file, with a clock to move and a mailer that records. */
 export function useServer() {
@@ -34,14 +32,7 @@ export function useServer() {
         .map((mail) => ({ ...mail, code: mail.text.match(/\?code=(\w+)/)?.[1] }))
     },
 
-    /** A socket, with the events that it has heard and the code that it closed with. */
-    async listen({ token }) {
-      const socket = new WebSocket(`${world.url.replace("http", "ws")}/ws?token=${token}`)
-      const heard = []
-      socket.on("message", (message) => heard.push(JSON.parse(message)))
-      await once(socket, "open")
-      return { heard, closed: once(socket, "close").then(([code]) => code) }
-    },
+    listen: (client) => listen(world.url, client),
   }
 
   beforeAll(async () => {

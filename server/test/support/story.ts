@@ -1,5 +1,7 @@
 // The steps that most tests begin with, each taken through the real API.
 import assert from "node:assert/strict"
+import { once } from "node:events"
+import { WebSocket } from "ws"
 
 import { createClient } from "../../src/client"
 import { PASSWORD, pdf, person } from "./samples"
@@ -104,6 +106,15 @@ export const batchFor = (manager, lines, fields = {}) =>
     lines: lines.map(([{ id }, amount]) => ({ agentId: id, amount })),
     ...fields,
   })
+
+/** A socket, with the events that it has heard and the code that it closed with. */
+export async function listen(url, { token }) {
+  const socket = new WebSocket(`${url.replace("http", "ws")}/ws?token=${token}`)
+  const heard = []
+  socket.on("message", (message) => heard.push(JSON.parse(message)))
+  await once(socket, "open")
+  return { heard, closed: once(socket, "close").then(([code]) => code) }
+}
 
 /** The problem that a call is refused with. It is an error for the call to succeed. */
 export const refusal = (call) =>

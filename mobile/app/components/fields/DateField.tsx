@@ -7,12 +7,14 @@ import { t } from "@/i18n"
 
 import { IconButton } from "../IconButton"
 import { DayPicker } from "./DayPicker"
-import { type Bound, Field, type FieldProps, useBoxStyle } from "./Field"
+import { type Affecting, type Bound, Field, type FieldProps, useBoxStyle } from "./Field"
 
 export interface DayPickerProps {
   label: string
+  /** A time of day is `HH:mm`. */
+  mode?: "date" | "time"
   value: Day | null
-  onChange(day: Day | null): void
+  onChange(value: Day | null): void
 }
 
 type DateEntryProps = FieldProps & DayPickerProps
@@ -39,9 +41,10 @@ export function DateEntry({ hint, error, ...picker }: DateEntryProps): ReactElem
 export function DateField<Values extends FieldValues, Output>({
   control,
   name,
+  affects,
   ...rest
-}: Bound<DateEntryProps, Values, Output>): ReactElement {
-  const { field, fieldState } = useController({ control, name })
+}: Bound<DateEntryProps, Values, Output> & Affecting<Values>): ReactElement {
+  const { field, fieldState } = useController({ control, name, rules: { deps: affects } })
   return (
     <DateEntry
       {...rest}

@@ -5,7 +5,7 @@ import { Platform, type ViewStyle } from "react-native"
 
 import { t } from "@/i18n"
 import { SchemeContext, spacing, useColors } from "@/theme"
-import { dayOf, formatDay } from "@/utils/format"
+import { dayOf, formatDay, formatTime } from "@/utils/format"
 
 import { Button } from "../Button"
 import { Dialog } from "../dialogs/Dialog"
@@ -14,22 +14,43 @@ import { Text } from "../Text"
 import { Touchable } from "../Touchable"
 import type { DayPickerProps } from "./DateField"
 
-/** Android has a dialog of its own for this; on iOS the calendar goes in ours. */
-export function DayPicker({ label, value, onChange }: DayPickerProps): ReactElement {
+const MODES = {
+  date: {
+    read: parseISO,
+    write: dayOf,
+    show: formatDay,
+    prompt: "common.chooseDate",
+    icon: "calendar-outline",
+    display: "inline",
+  },
+  time: {
+    read: (time: string) => parseISO(`${dayOf(new Date())}T${time}`),
+    write: (date: Date) => formatTime(date.toISOString()),
+    show: String,
+    prompt: "common.chooseTime",
+    icon: "time-outline",
+    display: "spinner",
+  },
+} as const
+
+/** Android has a dialog of its own for this; on iOS the picker goes in ours. */
+export function DayPicker({ label, mode = "date", value, onChange }: DayPickerProps): ReactElement {
   const colors = useColors()
   const scheme = useContext(SchemeContext)
   const [draft, setDraft] = useState<Date | null>(null)
-  const shown = value ? formatDay(value) : t("common.chooseDate")
+  const { read, write, show, prompt, icon, display } = MODES[mode]
+  const shown = value ? show(value) : t(prompt)
 
   function choose(date: Date): void {
     setDraft(null)
-    onChange(dayOf(date))
+    onChange(write(date))
   }
 
   function open(): void {
-    const start = value ? parseISO(value) : new Date()
+    const start = value ? read(value) : new Date()
     if (Platform.OS === "ios") setDraft(start)
-    else DateTimePickerAndroid.open({ value: start, onValueChange: (_, date) => choose(date) })
+    else
+      DateTimePickerAndroid.open({ mode, value: start, onValueChange: (_, date) => choose(date) })
   }
 
   return (
@@ -38,13 +59,14 @@ export function DayPicker({ label, value, onChange }: DayPickerProps): ReactElem
         <Text preset="large" tone={value ? "text" : "dim"} fill>
           {shown}
         </Text>
-        <Icon name="calendar-outline" tone="dim" />
+        <Icon name={icon} tone="dim" />
       </Touchable>
       {draft && (
         <Dialog title={label} onClose={() => setDraft(null)}>
           <DateTimePicker
             value={draft}
-            display="inline"
+            mode={mode}
+            display={display}
             themeVariant={scheme}
             accentColor={colors.dim}
             onValueChange={(_, date) => setDraft(date)}

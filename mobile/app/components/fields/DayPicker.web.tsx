@@ -4,14 +4,14 @@ import { fonts, SchemeContext, spacing, useColors } from "@/theme"
 
 import type { DayPickerProps } from "./DateField"
 
-export function DayPicker({ label, value, onChange }: DayPickerProps): ReactElement {
+export function DayPicker({ label, mode = "date", value, onChange }: DayPickerProps): ReactElement {
   const colors = useColors()
   const colorScheme = useContext(SchemeContext)
   return (
     <input
-      type="date"
+      type={mode}
       aria-label={label}
-      max="2199-12-31"
+      max={mode === "date" ? "2199-12-31" : undefined}
       value={value ?? ""}
       onChange={({ target }) => onChange(target.value || null)}
       style={{ ...$input, colorScheme, color: value ? colors.text : colors.dim }}

@@ -22,6 +22,11 @@ export type Bound<Props, Values extends FieldValues, Output> = Omit<
   name: FieldPath<Values>
 }
 
+/** Names another field whose error a change here can cause or cure. */
+export interface Affecting<Values extends FieldValues> {
+  affects?: FieldPath<Values>
+}
+
 /** A label above an input, and its error or hint below. */
 export function Field({
   label,

@@ -1,5 +1,5 @@
 import { type ReactElement, type ReactNode, type Ref, useContext, useState } from "react"
-import { TextInput, type TextInputProps, type TextStyle, View } from "react-native"
+import { TextInput, type TextInputProps, type TextStyle, View, type ViewStyle } from "react-native"
 
 import { SchemeContext, spacing, typography, useColors } from "@/theme"
 
@@ -14,14 +14,16 @@ export interface InputBoxProps extends Omit<TextInputProps, "onChange" | "onChan
   invalid?: boolean
   before?: ReactNode
   after?: ReactNode
+  boxStyle?: ViewStyle
 }
 
 export function InputBox(props: InputBoxProps): ReactElement {
-  const { label, onChange, invalid, before, after, style, onFocus, onBlur, ...rest } = props
+  const { label, onChange, invalid, before, after, boxStyle, style, onFocus, onBlur, ...rest } =
+    props
   const colors = useColors()
   const [focused, setFocused] = useState(false)
   return (
-    <View style={useBoxStyle({ focused, invalid })}>
+    <View style={[useBoxStyle({ focused, invalid }), boxStyle]}>
       {before}
       <TextInput
         aria-label={label}

@@ -5,7 +5,7 @@ import type { TextInputProps } from "react-native"
 import { t } from "@/i18n"
 
 import { IconButton } from "../IconButton"
-import { type Bound, Field, type FieldProps } from "./Field"
+import { type Affecting, type Bound, Field, type FieldProps } from "./Field"
 import { InputBox, type InputBoxProps } from "./InputBox"
 
 const exact = { autoCapitalize: "none", autoCorrect: false } as const
@@ -57,9 +57,10 @@ export function TextEntry({ preset = "text", hint, error, ...rest }: TextEntryPr
 export function TextField<Values extends FieldValues, Output>({
   control,
   name,
+  affects,
   ...rest
-}: Bound<TextEntryProps, Values, Output>): ReactElement {
-  const { field, fieldState } = useController({ control, name })
+}: Bound<TextEntryProps, Values, Output> & Affecting<Values>): ReactElement {
+  const { field, fieldState } = useController({ control, name, rules: { deps: affects } })
   return (
     <TextEntry
       {...rest}

@@ -44,5 +44,11 @@ export const agents = {
     selectAll: "Select all {{count, number}}",
     clear: "Clear",
     matching: "Everyone matching “{{q}}”",
+    everyone: "Everyone",
+    except: "less {{count, number}}",
+    groups_one: "1 group",
+    groups_other: "{{count, number}} groups",
+    leftOut_one: "1 agent was left out for being rejected or inactive.",
+    leftOut_other: "{{count, number}} agents were left out for being rejected or inactive.",
   },
 } as const

@@ -21,6 +21,7 @@ export const common = {
   showPassword: "Show password",
   hidePassword: "Hide password",
   chooseDate: "Choose a date",
+  chooseTime: "Choose a time",
   clearField: "Clear {{label}}",
   number: "{{value, number}}",
   today: "today",

@@ -3,15 +3,19 @@ import { agent } from "./agent"
 import { agents } from "./agents"
 import { common } from "./common"
 import { editor } from "./editor"
+import { chat, faq } from "./faq"
 import { files } from "./files"
 import { groups } from "./groups"
 import { home } from "./home"
 import { invitations } from "./invitations"
+import { meetings } from "./meetings"
+import { notices } from "./notices"
 import { checklist, roster, stuck } from "./onboarding"
 import { review } from "./review"
 import { programs } from "./programs"
 import { progress } from "./progress"
 import { settings } from "./settings"
+import { tasks } from "./tasks"
 import { toolkit } from "./toolkit"
 
 export const en = {
@@ -21,15 +25,20 @@ export const en = {
   checklist,
   common,
   editor,
+  chat,
+  faq,
   files,
   groups,
   home,
   invitations,
+  meetings,
+  notices,
   review,
   roster,
   programs,
   progress,
   settings,
   stuck,
+  tasks,
   toolkit,
 }

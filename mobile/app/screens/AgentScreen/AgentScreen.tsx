@@ -6,6 +6,7 @@ import { type Read, useRead } from "@/hooks"
 import { t } from "@/i18n"
 import { type ScreenProps, useAppNavigation } from "@/navigators"
 import { AgentTraining } from "@/screens/ProgressScreen/AgentTraining"
+import { AgentTasks } from "@/screens/TasksScreen/AgentTasks"
 
 import { Documents } from "./Documents"
 import { Groups } from "./Groups"
@@ -61,6 +62,7 @@ function Detail({ live, read }: { live: AgentDetail; read: Read<unknown> }): Rea
       {unreached && invitation}
       <Documents seen={seen} verdicts={verdicts} />
       <AgentTraining agentId={agent.id} />
+      <AgentTasks agentId={agent.id} />
       <Groups agent={live} />
       {!unreached && invitation}
       <History agentId={agent.id} />

@@ -15,9 +15,11 @@ export interface PickerProps {
   onChange(audience: Audience): void
   /** Why an agent cannot be picked, in a word or two. */
   unavailable?(agent: Agent): string | undefined
+  /** For a caller that needs more of a tapped agent than their id. */
+  onToggle?(agent: Agent): void
 }
 
-export function AgentPicker({ value, onChange, unavailable }: PickerProps): ReactElement {
+export function AgentPicker({ value, onChange, unavailable, onToggle }: PickerProps): ReactElement {
   const [typed, setTyped] = useState("")
   // "All" is sent as a filter, not as ids, so the search holds still for as long as it is picked.
   const q = value.matching ? (value.matching.q ?? "") : typed
@@ -43,7 +45,10 @@ export function AgentPicker({ value, onChange, unavailable }: PickerProps): Reac
               agent={agent}
               {...(reason && { value: reason, disabled: true })}
               selected={!reason && hasAgent(value, agent.id)}
-              onPress={() => onChange(toggleAgent(value, agent.id))}
+              onPress={() => {
+                onToggle?.(agent)
+                onChange(toggleAgent(value, agent.id))
+              }}
             />
           )
         }}

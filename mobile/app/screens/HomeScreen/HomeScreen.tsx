@@ -1,7 +1,7 @@
 import { api } from "@field-agency/core"
 import type { ReactElement } from "react"
 
-import { Button, Figure, Loaded, Screen } from "@/components"
+import { Button, Figure, Loaded, Row, Screen, Section, Tile } from "@/components"
 import { useMe, useRead } from "@/hooks"
 import { t } from "@/i18n"
 import type { ScreenProps } from "@/navigators"
@@ -40,6 +40,15 @@ export function HomeScreen({ navigation }: ScreenProps<"Home">): ReactElement {
             />
             <OnboardingSteps dashboard={dashboard} />
             <AgentsSummary dashboard={dashboard} />
+            <Section title={t("tasks.title")}>
+              <Row>
+                <Tile
+                  label={t("tasks.open")}
+                  value={formatCount(dashboard.openTasks)}
+                  onPress={() => navigation.navigate("Tasks")}
+                />
+              </Row>
+            </Section>
             <ProgramsSummary dashboard={dashboard} />
           </>
         )}

@@ -9,6 +9,30 @@ export function MoreScreen({ navigation }: ScreenProps<"More">): ReactElement {
     <Screen title={t("settings.more")}>
       <Column gap="xs">
         <MenuCard
+          icon="list-outline"
+          label={t("tasks.title")}
+          detail={t("tasks.detail")}
+          onPress={() => navigation.navigate("Tasks")}
+        />
+        <MenuCard
+          icon="videocam-outline"
+          label={t("meetings.title")}
+          detail={t("meetings.detail")}
+          onPress={() => navigation.navigate("Meetings")}
+        />
+        <MenuCard
+          icon="chatbubbles-outline"
+          label={t("chat.title")}
+          detail={t("chat.detail")}
+          onPress={() => navigation.navigate("Chat")}
+        />
+        <MenuCard
+          icon="help-circle-outline"
+          label={t("faq.title")}
+          detail={t("faq.detail")}
+          onPress={() => navigation.navigate("Faq")}
+        />
+        <MenuCard
           icon="albums-outline"
           label={t("groups.title")}
           detail={t("groups.detail")}

@@ -1,11 +1,11 @@
-import type { ToolkitItem, ToolkitKind } from "@field-agency/core"
+import type { ToolkitItem, ToolkitItemDetail, ToolkitKind } from "@field-agency/core"
 import type { ReactElement } from "react"
 
 import { type IconName, ListRow, type ListRowProps } from "@/components"
 import { t } from "@/i18n"
 import { formatSize } from "@/utils/format"
 
-const ICONS: Record<ToolkitKind, IconName> = {
+export const ITEM_ICONS: Record<ToolkitKind, IconName> = {
   pdf: "document-text-outline",
   video: "play-circle-outline",
   document: "document-outline",
@@ -26,6 +26,17 @@ type ItemRowProps = { item: ToolkitItem } & Pick<ListRowProps, "onPress" | "acti
 
 export function ItemRow({ item, ...row }: ItemRowProps): ReactElement {
   return (
-    <ListRow icon={ICONS[item.kind]} title={item.title} subtitle={describeItem(item)} {...row} />
+    <ListRow
+      icon={ITEM_ICONS[item.kind]}
+      title={item.title}
+      subtitle={describeItem(item)}
+      {...row}
+    />
   )
 }
+
+/** The programs and FAQ entries that point to an item, by name. */
+export const usesOf = ({ usedIn, usedInFaq }: ToolkitItemDetail): string[] => [
+  ...usedIn.map(({ title }) => title),
+  ...usedInFaq.map(({ question }) => t("toolkit.faqEntry", { question })),
+]

@@ -7,7 +7,7 @@ import { useHandOver, useRead } from "@/hooks"
 import { t } from "@/i18n"
 import type { ScreenProps } from "@/navigators"
 
-import { describeItem } from "./ItemRow"
+import { describeItem, usesOf } from "./ItemRow"
 import { LinkPreview } from "./LinkPreview"
 import { useItemMenu } from "./useItemMenu"
 
@@ -23,8 +23,8 @@ export function ToolkitItemScreen({ navigation, route }: ScreenProps<"ToolkitIte
       </Screen>
     )
 
-  const { title, fileKey, url, usedIn } = item
-  const programs = usedIn.map((program) => program.title).join(", ")
+  const { title, fileKey, url } = item
+  const uses = usesOf(item).join(", ")
   return (
     <Screen
       preset="fixed"
@@ -59,7 +59,7 @@ export function ToolkitItemScreen({ navigation, route }: ScreenProps<"ToolkitIte
       <Column padded gap="hair">
         <Text tone="secondary">{describeItem(item)}</Text>
         <Text preset="caption" tone="dim" numberOfLines={2}>
-          {programs ? t("toolkit.usedIn", { programs }) : t("toolkit.unused")}
+          {uses ? t("toolkit.usedIn", { uses }) : t("toolkit.unused")}
         </Text>
       </Column>
     </Screen>

@@ -6,6 +6,7 @@ import { t } from "@/i18n"
 import { useServices } from "@/services"
 import { describeFailure } from "@/services/api"
 
+import { usesOf } from "./ItemRow"
 import { useFilingMenu } from "./useFilingMenu"
 
 export function useItemMenu(onDeleted?: () => void): (item: ToolkitItem) => void {
@@ -24,9 +25,9 @@ export function useItemMenu(onDeleted?: () => void): (item: ToolkitItem) => void
       toast(describeFailure(result.failure), { failed: true })
       return null
     }
-    const programs = result.data.usedIn.map(({ title }) => `• ${title}`)
-    if (programs.length === 0) return t("toolkit.deleteUnused")
-    return [t("toolkit.deleteUsed"), "", ...programs].join("\n")
+    const uses = usesOf(result.data).map((use) => `• ${use}`)
+    if (uses.length === 0) return t("toolkit.deleteUnused")
+    return [t("toolkit.deleteUsed"), "", ...uses].join("\n")
   }
 
   return ({ id, title, folderId, url, version }) =>

@@ -2,10 +2,12 @@ import type { InfiniteData, Query, QueryClient, QueryKey } from "@tanstack/react
 
 import type { DeviceStorage } from "@/services/storage/types"
 
-import { isFleeting } from "./keys"
+import { type Area, isFleeting } from "./keys"
 
 const PREFIX = "read:"
 const PAGES_KEPT = 6
+/** Offline, the app cannot open without knowing who is signed in, nor answer without the FAQ. */
+const ALWAYS_KEPT: Area[] = ["me", "chatbot"]
 
 /** Android holds 6 MB in all and cannot read back a value over 2 MB; drafts need room too. */
 export const CACHE_BUDGET = { totalBytes: 2_500_000, entryBytes: 900_000 }
@@ -45,8 +47,7 @@ export function createSavedReads(client: QueryClient, storage: DeviceStorage): S
     const evicted: string[] = []
     for (const [name, size] of sizes) {
       if (excess <= 0) break
-      // The app cannot open offline without knowing who is signed in.
-      if (name.startsWith(`${PREFIX}["me"`)) continue
+      if (ALWAYS_KEPT.some((area) => name.startsWith(`${PREFIX}["${area}"`))) continue
       evicted.push(name)
       excess -= size
     }

@@ -12,14 +12,14 @@ const PROGRESS: Area[] = [
   "onboarding",
   "dashboard",
 ]
-const TOOLKIT: Area[] = ["folders", "toolkit", "programs"]
+const TOOLKIT: Area[] = ["folders", "toolkit", "programs", "faq", "chatbot"]
 
 /** What else a change in an area can alter. Writes and live events both go by this table. */
 const ALSO_CHANGES: Partial<Record<Area, Area[]>> = {
   me: ["members"],
   agency: ["me", "members"],
   members: ["me"],
-  agents: [...AGENTS, ...PROGRESS],
+  agents: [...AGENTS, ...PROGRESS, "meetings", "tasks"],
   roster: AGENTS,
   invitations: AGENTS,
   onboarding: AGENTS,
@@ -28,6 +28,8 @@ const ALSO_CHANGES: Partial<Record<Area, Area[]>> = {
   groups: [...AGENTS, ...PROGRESS],
   programs: [...PROGRESS, "toolkit"],
   assignments: PROGRESS,
+  tasks: ["dashboard"],
+  faq: ["chatbot", "toolkit"],
   folders: TOOLKIT,
   toolkit: TOOLKIT,
 }
@@ -41,6 +43,10 @@ export const AREA_OF_EVENT: Partial<Record<LiveEvent["type"], Area>> = {
   "checklist.changed": "checklist",
   "toolkit.changed": "toolkit",
   "agency.changed": "agency",
+  "meeting.changed": "meetings",
+  "task.changed": "tasks",
+  "task.share_updated": "tasks",
+  "faq.changed": "faq",
 }
 
 /** Refetches what is on show of the changed areas, and marks the rest for when it is next shown. */

@@ -1,0 +1,114 @@
+import { api, type FaqEntry, FaqFields, LinkedItem } from "@field-agency/core"
+import type { ReactElement } from "react"
+import { useController } from "react-hook-form"
+import * as z from "zod"
+
+import { Awaiting, FormScreen, Screen, TextField, useToast } from "@/components"
+import { useConfirmedWrite, useRead, useSchemaForm, useWrite } from "@/hooks"
+import { t } from "@/i18n"
+import { type ScreenProps, useAppNavigation } from "@/navigators"
+
+import { LinkedItems } from "./LinkedItems"
+
+const splitKeywords = (typed: string): string[] =>
+  typed
+    .split(/[,،，、\n]/)
+    .map((keyword) => keyword.trim())
+    .filter(Boolean)
+
+/** Core's entry, with its keywords typed on one line. */
+const TypedEntry = FaqFields.extend({
+  keywords: z.string().superRefine((typed, context) => {
+    const [issue] = FaqFields.shape.keywords.safeParse(splitKeywords(typed)).error?.issues ?? []
+    if (issue) context.addIssue(issue.message)
+  }),
+  items: z.array(LinkedItem),
+}).transform(({ items, keywords, ...fields }) => ({
+  ...fields,
+  keywords: splitKeywords(keywords),
+  toolkitItemIds: items.map(({ id }) => id),
+}))
+
+export const NewFaqScreen = (): ReactElement => <FaqForm />
+
+export function EditFaqScreen({ route }: ScreenProps<"EditFaq">): ReactElement {
+  const read = useRead(api.faq.get, { params: { id: route.params.id } })
+  if (read.data) return <FaqForm entry={read.data} />
+  return (
+    <Screen title={t("faq.edit")}>
+      <Awaiting read={read} />
+    </Screen>
+  )
+}
+
+function FaqForm({ entry }: { entry?: FaqEntry }): ReactElement {
+  const navigation = useAppNavigation()
+  const toast = useToast()
+  const { question = "", answer = "", keywords = [], toolkitItems: linked = [] } = entry ?? {}
+  const form = useSchemaForm(
+    TypedEntry,
+    { question, answer, keywords: keywords.join(", "), items: linked },
+    { follow: !!entry },
+  )
+  const { control } = form
+  const items = useController({ control, name: "items" }).field
+
+  function leave(): void {
+    form.release()
+    navigation.goBack()
+  }
+  function onDone(): void {
+    toast(t("common.saved"))
+    leave()
+  }
+  const create = useWrite(api.faq.create, { form, onDone })
+  const update = useWrite(api.faq.update, { form, onDone })
+  const remove = useConfirmedWrite(api.faq.remove, t("faq.remove", { returnObjects: true }), leave)
+
+  return (
+    <FormScreen
+      title={t(entry ? "faq.edit" : "faq.create")}
+      actions={[
+        entry && {
+          icon: "trash-outline",
+          label: remove.label,
+          onPress: () => remove.run({ params: { id: entry.id } }),
+        },
+      ]}
+      form={form}
+      submitLabel={t("common.save")}
+      onSubmit={form.handleSubmit((body) =>
+        entry
+          ? update.run({ params: { id: entry.id }, body: { ...body, version: entry.version } })
+          : create.run({ body }),
+      )}
+    >
+      <TextField
+        control={control}
+        name="question"
+        preset="multiline"
+        style={$question}
+        label={t("faq.question")}
+      />
+      <TextField
+        control={control}
+        name="answer"
+        style={$answer}
+        preset="multiline"
+        label={t("faq.answer")}
+        hint={t("faq.answerHint")}
+      />
+      <TextField
+        control={control}
+        name="keywords"
+        preset="exact"
+        label={t("faq.keywords")}
+        hint={t("faq.keywordsHint")}
+      />
+      <LinkedItems items={items.value} onChange={items.onChange} />
+    </FormScreen>
+  )
+}
+
+const $question = { minHeight: 72 }
+const $answer = { minHeight: 168 }

@@ -1,0 +1,131 @@
+import { api, hasEnded, type Meeting } from "@field-agency/core"
+import { openURL } from "expo-linking"
+import type { ReactElement } from "react"
+
+import {
+  Banner,
+  Button,
+  Column,
+  Figure,
+  ListRow,
+  Loaded,
+  Screen,
+  Section,
+  StatusLabel,
+  Text,
+  useToast,
+} from "@/components"
+import { useConfirmedWrite, useHandOver, useRead } from "@/hooks"
+import { t } from "@/i18n"
+import { type ScreenProps, useAppNavigation } from "@/navigators"
+import { formatDay, formatTime } from "@/utils/format"
+
+export function MeetingScreen({ navigation, route }: ScreenProps<"Meeting">): ReactElement {
+  const { id, leftOut } = route.params
+  const read = useRead(api.meetings.get, { params: { id } })
+  return (
+    <Screen
+      title={t("meetings.one")}
+      onRefresh={read.refetch}
+      footer={read.data && <Actions meeting={read.data} />}
+    >
+      {!!leftOut && <Banner message={t("agents.picker.leftOut", { count: leftOut })} />}
+      <Loaded read={read}>
+        {(meeting) => (
+          <>
+            <Heading meeting={meeting} />
+            <Section title={t("meetings.field.link")}>
+              <Text selectable tone="secondary">
+                {meeting.joinUrl}
+              </Text>
+            </Section>
+            <Section title={t("meetings.invitees", { count: meeting.inviteeCount })} gap="none">
+              {meeting.invitees.map(({ id, name }) => (
+                <ListRow
+                  key={id}
+                  flush
+                  title={name}
+                  onPress={() => navigation.navigate("Agent", { id })}
+                />
+              ))}
+            </Section>
+            {meeting.inviteeCount > meeting.invitees.length && (
+              <Text tone="dim">
+                {t("meetings.moreInvitees", {
+                  count: meeting.inviteeCount - meeting.invitees.length,
+                })}
+              </Text>
+            )}
+          </>
+        )}
+      </Loaded>
+    </Screen>
+  )
+}
+
+function Heading({ meeting }: { meeting: Meeting }): ReactElement {
+  const { title, startAt, purpose, durationMin: minutes, status } = meeting
+  return (
+    <Column gap="xxs" align="center">
+      <Figure value={formatTime(startAt)} label={formatDay(startAt)} />
+      <Text preset="subheading" centered style={$title}>
+        {title}
+      </Text>
+      <Text tone="dim">
+        {t("meetings.summary", { purpose: t(`meetings.purposes.${purpose}`), minutes })}
+      </Text>
+      {status === "cancelled" ? (
+        <StatusLabel icon="close-circle-outline" label={t("meetings.cancelled")} />
+      ) : (
+        hasEnded(meeting, new Date()) && (
+          <StatusLabel icon="time-outline" label={t("meetings.ended")} />
+        )
+      )}
+    </Column>
+  )
+}
+
+function Actions({ meeting }: { meeting: Meeting }): ReactElement {
+  const { id, version, joinUrl, status } = meeting
+  const navigation = useAppNavigation()
+  const toast = useToast()
+  const handOver = useHandOver()
+  const cancel = useConfirmedWrite(
+    api.meetings.cancel,
+    t("meetings.cancel", { returnObjects: true }),
+    () => toast(t("meetings.told")),
+  )
+  const remove = useConfirmedWrite(
+    api.meetings.remove,
+    t("meetings.remove", { returnObjects: true }),
+    () => navigation.goBack(),
+  )
+
+  if (status === "cancelled" || hasEnded(meeting, new Date()))
+    return (
+      <Button
+        preset="danger"
+        label={remove.label}
+        loading={remove.pending}
+        onPress={() => remove.run({ params: { id } })}
+      />
+    )
+  return (
+    <>
+      <Button
+        preset="primary"
+        icon="videocam-outline"
+        label={t("meetings.join")}
+        onPress={() => handOver.run(() => openURL(joinUrl))}
+      />
+      <Button
+        preset="quiet"
+        label={cancel.label}
+        loading={cancel.pending}
+        onPress={() => cancel.run({ params: { id }, body: { version } })}
+      />
+    </>
+  )
+}
+
+const $title = { alignSelf: "stretch" } as const

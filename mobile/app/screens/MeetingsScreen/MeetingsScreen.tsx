@@ -1,0 +1,72 @@
+import { api, MeetingPeriod } from "@field-agency/core"
+import { type ReactElement, useState } from "react"
+
+import {
+  Button,
+  ListControls,
+  ListRow,
+  PagedList,
+  Screen,
+  Segments,
+  StatusLabel,
+} from "@/components"
+import { usePages } from "@/hooks"
+import { t } from "@/i18n"
+import type { ScreenProps } from "@/navigators"
+import { formatMoment } from "@/utils/format"
+
+export function MeetingsScreen({ navigation }: ScreenProps<"Meetings">): ReactElement {
+  const [when, setWhen] = useState<MeetingPeriod>("upcoming")
+  const meetings = usePages(api.meetings.list, { query: { when } })
+  return (
+    <Screen
+      preset="fixed"
+      title={t("meetings.title")}
+      footer={
+        <Button
+          preset="primary"
+          icon="add"
+          label={t("meetings.create")}
+          onPress={() => navigation.navigate("NewMeeting")}
+        />
+      }
+    >
+      <ListControls>
+        <Segments
+          label={t("meetings.title")}
+          options={MeetingPeriod.options.map((value) => ({
+            value,
+            label: t(`meetings.when.${value}`),
+          }))}
+          value={when}
+          onChange={setWhen}
+        />
+      </ListControls>
+      <PagedList
+        key={when}
+        pages={meetings}
+        empty={{
+          icon: "videocam-outline",
+          ...t(`meetings.empty.${when}`, { returnObjects: true }),
+        }}
+        renderItem={({ id, title, startAt, status, inviteeCount }) => (
+          <ListRow
+            title={title}
+            subtitle={formatMoment(startAt)}
+            value={
+              status === "cancelled" ? (
+                <StatusLabel icon="close-circle-outline" label={t("meetings.cancelled")} />
+              ) : (
+                <StatusLabel
+                  icon="people-outline"
+                  label={t("agents.count", { count: inviteeCount })}
+                />
+              )
+            }
+            onPress={() => navigation.navigate("Meeting", { id })}
+          />
+        )}
+      />
+    </Screen>
+  )
+}

@@ -1,0 +1,65 @@
+import { api } from "@field-agency/core"
+import { type ReactElement, useState } from "react"
+
+import {
+  Banner,
+  Button,
+  Column,
+  Dialog,
+  EmptyState,
+  Loaded,
+  LoadMore,
+  SearchField,
+} from "@/components"
+import { usePages, useWrite } from "@/hooks"
+import { t } from "@/i18n"
+import { AgentRow } from "@/screens/AgentsScreen/AgentRow"
+import { whyUnassignable } from "@/screens/AgentsScreen/AudienceSheet"
+import { noAgents } from "@/screens/AgentsScreen/noAgents"
+import { describeFailure } from "@/services/api"
+
+const AT_A_TIME = 5
+
+interface ReassignDialogProps {
+  shareId: string
+  /** The task's. */
+  version: number
+  onClose(): void
+}
+
+export function ReassignDialog({ shareId, version, onClose }: ReassignDialogProps): ReactElement {
+  const [q, setQ] = useState("")
+  const agents = usePages(
+    api.agents.list,
+    { query: { q, limit: AT_A_TIME } },
+    { keepPrevious: true },
+  )
+  const { run, pending, failure } = useWrite(api.tasks.reassign, { quiet: true, onDone: onClose })
+  return (
+    <Dialog title={t("tasks.reassignTitle")} onClose={onClose}>
+      <SearchField label={t("agents.search")} onSearch={setQ} />
+      {failure && <Banner preset="error" message={describeFailure(failure)} />}
+      <Column gap="none">
+        {agents.total === 0 && <EmptyState {...noAgents(!!q)} />}
+        <Loaded read={agents}>
+          {(found) =>
+            found.map((agent) => (
+              <AgentRow
+                key={agent.id}
+                flush
+                agent={agent}
+                value={whyUnassignable(agent)}
+                disabled={pending || !!whyUnassignable(agent)}
+                onPress={() =>
+                  run({ params: { id: shareId }, body: { agentId: agent.id, version } })
+                }
+              />
+            ))
+          }
+        </Loaded>
+        <LoadMore pages={agents} label={t("tasks.more")} />
+      </Column>
+      <Button preset="quiet" label={t("common.cancel")} onPress={onClose} />
+    </Dialog>
+  )
+}

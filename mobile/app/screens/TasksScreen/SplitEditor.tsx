@@ -1,0 +1,83 @@
+import { LIMITS, splitEvenly, sumOfShares, withWholeShare } from "@field-agency/core"
+import { type ReactElement, useState } from "react"
+import { View } from "react-native"
+
+import { Banner, Button, InputBox, Row, Section, Text, useToast } from "@/components"
+import { t } from "@/i18n"
+import { AudienceSheet } from "@/screens/AgentsScreen/AudienceSheet"
+
+import { quantityFault, readShares, type TypedShare } from "./taskForm"
+import { useAssignees } from "./useAssignees"
+
+interface SplitEditorProps {
+  total: number | null
+  shares: TypedShare[]
+  onChange(shares: TypedShare[]): void
+  invalid: boolean
+}
+
+export function SplitEditor({ total, shares, onChange, invalid }: SplitEditorProps): ReactElement {
+  const toast = useToast()
+  const [shown, setShown] = useState<number>(LIMITS.pageSize)
+  const picking = useAssignees((agents) => {
+    const typed = new Map(shares.map(({ agentId, qty }) => [agentId, qty]))
+    onChange(agents.map(({ id, name }) => ({ agentId: id, name, qty: typed.get(id) ?? "" })))
+  })
+  const given = sumOfShares(withWholeShare(total, readShares(shares)).filter(({ qty }) => qty))
+
+  function even(whole: number): void {
+    if (whole < shares.length) return void toast(t("tasks.tooFew", { count: shares.length }))
+    const parts = splitEvenly(whole, shares.length)
+    onChange(shares.map((share, at) => ({ ...share, qty: String(parts[at]) })))
+  }
+
+  return (
+    <Section title={t("tasks.assignTo")}>
+      <Row>
+        <Button
+          compact
+          fill
+          label={t("tasks.pick")}
+          loading={picking.pending}
+          onPress={() => picking.open(shares.map(({ agentId }) => agentId))}
+        />
+        {!!total && shares.length > 1 && (
+          <Button compact fill label={t("tasks.splitEvenly")} onPress={() => even(total)} />
+        )}
+      </Row>
+      {picking.leftOut > 0 && (
+        <Banner message={t("agents.picker.leftOut", { count: picking.leftOut })} />
+      )}
+      {!!total && shares.length > 0 && (
+        <Text role="status" preset="caption" tone="dim">
+          {t("tasks.given", { given, total })}
+        </Text>
+      )}
+      {shares.slice(0, shown).map((share) => (
+        <Row key={share.agentId}>
+          <Text fill numberOfLines={2}>
+            {share.name}
+          </Text>
+          <View style={$quantity}>
+            <InputBox
+              label={t("tasks.field.qty", { name: share.name })}
+              inputMode="numeric"
+              placeholder={t(total && shares.length === 1 ? "common.all" : "tasks.quantity")}
+              value={share.qty}
+              invalid={invalid && (!!quantityFault(share) || (!!total && !share.qty))}
+              onChange={(qty) =>
+                onChange(shares.map((one) => (one === share ? { ...one, qty } : one)))
+              }
+            />
+          </View>
+        </Row>
+      ))}
+      {shown < shares.length && (
+        <Button preset="quiet" label={t("tasks.more")} onPress={() => setShown(shown * 2)} />
+      )}
+      {picking.sheet && <AudienceSheet {...picking.sheet} />}
+    </Section>
+  )
+}
+
+const $quantity = { width: 112 }

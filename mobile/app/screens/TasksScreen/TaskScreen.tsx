@@ -1,0 +1,120 @@
+import { api, LIMITS, type Task } from "@field-agency/core"
+import { type ReactElement, useState } from "react"
+
+import {
+  Button,
+  Column,
+  Figure,
+  ListRow,
+  Loaded,
+  ProgressBar,
+  Row,
+  Screen,
+  Section,
+  Text,
+} from "@/components"
+import { useConfirmedWrite, useRead } from "@/hooks"
+import { t } from "@/i18n"
+import type { ScreenProps } from "@/navigators"
+
+import { ReassignDialog } from "./ReassignDialog"
+import {
+  DueLabel,
+  progressOfShare,
+  progressOfTask,
+  TaskStatusLabel,
+  UnassignedLabel,
+} from "./TaskParts"
+import { useShareMenu } from "./useShareMenu"
+
+export function TaskScreen({ navigation, route }: ScreenProps<"Task">): ReactElement {
+  const params = { id: route.params.id }
+  const read = useRead(api.tasks.get, { params })
+  const remove = useConfirmedWrite(
+    api.tasks.remove,
+    t("tasks.remove", { returnObjects: true }),
+    () => navigation.goBack(),
+  )
+  return (
+    <Screen
+      title={t("tasks.one")}
+      onRefresh={read.refetch}
+      actions={[
+        read.data && {
+          icon: "trash-outline",
+          label: remove.label,
+          onPress: () => remove.run({ params }),
+        },
+      ]}
+    >
+      <Loaded read={read}>
+        {(task) => (
+          <>
+            <Heading task={task} />
+            <Shares task={task} />
+          </>
+        )}
+      </Loaded>
+    </Screen>
+  )
+}
+
+function Heading({ task }: { task: Task }): ReactElement {
+  const { text, unit, percent } = progressOfTask(task)
+  return (
+    <>
+      <Column gap="none">
+        <Figure value={text} label={unit} />
+        <ProgressBar percent={percent} label={task.title} />
+      </Column>
+      <Column gap="xs">
+        <Text preset="subheading">{task.title}</Text>
+        <Row wrap gap="sm">
+          <TaskStatusLabel status={task.status} />
+          <DueLabel {...task} />
+          <UnassignedLabel count={task.unassignedCount} />
+        </Row>
+        {!!task.description && <Text tone="secondary">{task.description}</Text>}
+      </Column>
+    </>
+  )
+}
+
+function Shares({ task: { shares, version } }: { task: Task }): ReactElement {
+  const [shown, setShown] = useState<number>(LIMITS.pageSize)
+  const [handedId, setHandedId] = useState<string>()
+  const openMenu = useShareMenu(setHandedId)
+  const unassignedFirst = [...shares].sort((a, b) => Number(!b.agentId) - Number(!a.agentId))
+  return (
+    <Section title={t("tasks.shares")} gap="none">
+      {unassignedFirst.slice(0, shown).map((share) => {
+        const name = share.agentName ?? t("tasks.unassigned")
+        return (
+          <ListRow
+            key={share.id}
+            flush
+            title={name}
+            value={progressOfShare(share)}
+            action={{
+              icon: "ellipsis-horizontal",
+              label: t("tasks.actionsFor", { name }),
+              onPress: () => openMenu(share, name),
+            }}
+          >
+            <TaskStatusLabel status={share.status} />
+          </ListRow>
+        )
+      })}
+      {shown < shares.length && (
+        <Button preset="quiet" label={t("tasks.more")} onPress={() => setShown(shown * 2)} />
+      )}
+      {handedId && (
+        <ReassignDialog
+          shareId={handedId}
+          version={version}
+          onClose={() => setHandedId(undefined)}
+        />
+      )}
+    </Section>
+  )
+}

@@ -1,0 +1,110 @@
+import { api, TaskStatus, type TaskSummary } from "@field-agency/core"
+import { type ReactElement, useState } from "react"
+import { useWindowDimensions } from "react-native"
+
+import {
+  Button,
+  Column,
+  ListControls,
+  ListRow,
+  PagedList,
+  ProgressBar,
+  Row,
+  Screen,
+  Segments,
+  Text,
+} from "@/components"
+import { usePages } from "@/hooks"
+import { t } from "@/i18n"
+import { type ScreenProps, useAppNavigation } from "@/navigators"
+import { sizes, spacing } from "@/theme"
+
+import { DueLabel, progressOfTask, STATUS_ICONS, UnassignedLabel } from "./TaskParts"
+
+/** Three columns side by side at a desk. A phone shows one at a time, under all three counts. */
+export function TasksScreen({ navigation }: ScreenProps<"Tasks">): ReactElement {
+  const [chosen, setChosen] = useState<TaskStatus>("open")
+  const wide = useWindowDimensions().width >= sizes.column
+  const columns = {
+    open: usePages(api.tasks.list, { query: { status: "open" } }),
+    in_progress: usePages(api.tasks.list, { query: { status: "in_progress" } }),
+    done: usePages(api.tasks.list, { query: { status: "done" } }),
+  }
+  const headings = TaskStatus.options.map((value) => ({
+    value,
+    label: t("tasks.column", {
+      label: t(`tasks.status.${value}`),
+      count: columns[value].total ?? 0,
+    }),
+  }))
+
+  return (
+    <Screen
+      preset="fixed"
+      title={t("tasks.title")}
+      footer={
+        <Button
+          preset="primary"
+          icon="add"
+          label={t("tasks.create")}
+          onPress={() => navigation.navigate("NewTask")}
+        />
+      }
+    >
+      {!wide && (
+        <ListControls>
+          <Segments
+            label={t("tasks.title")}
+            options={headings}
+            value={chosen}
+            onChange={setChosen}
+          />
+        </ListControls>
+      )}
+      <Row fill align="stretch">
+        {headings
+          .filter(({ value }) => wide || value === chosen)
+          .map(({ value: status }) => (
+            <Column key={status} fill gap="xs">
+              {wide && (
+                <Text role="heading" aria-level={2} preset="overline" tone="dim" style={$heading}>
+                  {t("agents.picker.withCount", {
+                    label: t(`tasks.status.${status}`),
+                    count: columns[status].total ?? 0,
+                  })}
+                </Text>
+              )}
+              <PagedList
+                pages={columns[status]}
+                empty={{
+                  icon: STATUS_ICONS[status],
+                  ...t(`tasks.empty.${status}`, { returnObjects: true }),
+                }}
+                renderItem={(task) => <TaskRow task={task} />}
+              />
+            </Column>
+          ))}
+      </Row>
+    </Screen>
+  )
+}
+
+function TaskRow({ task }: { task: TaskSummary }): ReactElement {
+  const navigation = useAppNavigation()
+  const { text, unit, percent } = progressOfTask(task)
+  return (
+    <ListRow
+      title={task.title}
+      subtitle={`${text} ${unit}`}
+      onPress={() => navigation.navigate("Task", { id: task.id })}
+    >
+      <Column gap="xxs">
+        {task.status === "in_progress" && <ProgressBar percent={percent} label={task.title} />}
+        <DueLabel {...task} />
+        <UnassignedLabel count={task.unassignedCount} />
+      </Column>
+    </ListRow>
+  )
+}
+
+const $heading = { paddingHorizontal: spacing.md }

@@ -1,0 +1,57 @@
+import { api, type Assignees, type Audience } from "@field-agency/core"
+import { useRef, useState } from "react"
+
+import { useToast } from "@/components"
+import { t } from "@/i18n"
+import type { AudienceSheetProps } from "@/screens/AgentsScreen/AudienceSheet"
+import { useServices } from "@/services"
+import { describeFailure } from "@/services/api"
+
+interface AssigneePicking {
+  open(agentIds: string[]): void
+  /** Present while the picker is open. */
+  sheet: AudienceSheetProps | undefined
+  pending: boolean
+  leftOut: number
+}
+
+/** Picks agents and groups, and turns them into named agents, since each needs a share. */
+export function useAssignees(onPicked: (agents: Assignees["agents"]) => void): AssigneePicking {
+  const { api: client } = useServices()
+  const toast = useToast()
+  const names = useRef(new Map<string, string>()).current
+  const [audience, setAudience] = useState<Audience>()
+  const [pending, setPending] = useState(false)
+  const [leftOut, setLeftOut] = useState(0)
+
+  async function resolve(body: Audience): Promise<void> {
+    setAudience(undefined)
+    // Agents picked one by one are already known, so that needs no connection.
+    if (!body.matching && !body.groupIds?.length)
+      return onPicked((body.agentIds ?? []).map((id) => ({ id, name: names.get(id)! })))
+
+    setPending(true)
+    const result = await client.call(api.tasks.assignees, { body })
+    setPending(false)
+    if (!result.ok) {
+      const action = { label: t("common.retry"), onPress: () => resolve(body) }
+      return void toast(describeFailure(result.failure), { failed: true, action })
+    }
+    for (const { id, name } of result.data.agents) names.set(id, name)
+    setLeftOut(result.data.leftOut)
+    onPicked(result.data.agents)
+  }
+
+  return {
+    open: (agentIds) => setAudience({ agentIds }),
+    sheet: audience && {
+      title: t("tasks.pick"),
+      value: audience,
+      onChange: setAudience,
+      onToggle: ({ id, name }) => names.set(id, name),
+      onClose: () => resolve(audience),
+    },
+    pending,
+    leftOut,
+  }
+}

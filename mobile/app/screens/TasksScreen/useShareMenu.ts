@@ -1,0 +1,52 @@
+import { api, DoneQuantity, type TaskShare, TaskStatus } from "@field-agency/core"
+
+import { type MenuAction, useDialogs } from "@/components"
+import { useWrite } from "@/hooks"
+import { t } from "@/i18n"
+import { TypedWhole } from "@/utils/typed"
+
+import { STATUS_ICONS } from "./TaskParts"
+
+/** Opens the menu that records a share's progress on its agent's behalf, or hands it on. */
+export function useShareMenu(
+  onReassign: (shareId: string) => void,
+): (share: TaskShare, name: string) => void {
+  const dialogs = useDialogs()
+  const count = useWrite(api.tasks.report, { quiet: true })
+  const mark = useWrite(api.tasks.report)
+
+  return ({ id, qty, doneQty, status: current }, title) => {
+    const params = { id }
+    const markAs = (status: TaskStatus): MenuAction | false =>
+      status !== current && {
+        icon: STATUS_ICONS[status],
+        label: t(`tasks.mark.${status}`),
+        onPress: () => mark.run({ params, body: { status } }),
+      }
+    const record: MenuAction = {
+      icon: "create-outline",
+      label: t("tasks.record"),
+      onPress: () =>
+        dialogs.ask({
+          title,
+          label: t("tasks.doneSoFar", { qty: qty! }),
+          preset: "number",
+          initial: String(doneQty),
+          schema: TypedWhole.pipe(DoneQuantity).transform(String),
+          confirm: t("common.save"),
+          save: (typed) => count.run({ params, body: { doneQty: Number(typed) } }),
+        }),
+    }
+    void dialogs.menu({
+      title,
+      actions: [
+        ...(qty ? [record, markAs("done")] : TaskStatus.options.map(markAs)),
+        {
+          icon: "swap-horizontal-outline",
+          label: t("tasks.reassign"),
+          onPress: () => onReassign(id),
+        },
+      ],
+    })
+  }
+}

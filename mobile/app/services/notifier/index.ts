@@ -1,0 +1,67 @@
+import { systemAlerts as system } from "./systemAlerts"
+import type { NoticeListener, Notifier, Reminder } from "./types"
+
+export type * from "./types"
+
+/** A timer set for longer than this fires at once. */
+const LONGEST_WAIT_MS = 2 ** 31 - 1
+
+const waitFor = ({ at }: Reminder): number => at.getTime() - Date.now()
+
+/** What the system will not show, for want of permission or support, goes to the app instead. */
+export function createNotifier(): Notifier {
+  const listeners = new Set<NoticeListener>()
+  let timers: ReturnType<typeof setTimeout>[] = []
+  let lastChange = Promise.resolve()
+
+  async function bySystem(act: () => Promise<unknown>): Promise<boolean> {
+    try {
+      if (!(await system.isAllowed())) return false
+      await act()
+      return true
+    } catch {
+      return false
+    }
+  }
+
+  async function notify(inviteeIds: string[], title: string, body: string): Promise<void> {
+    const notice = { inviteeIds, title, body }
+    if (!(await bySystem(() => system.show(notice))))
+      listeners.forEach((listener) => listener(notice, true))
+  }
+
+  async function replaceReminders(reminders: Reminder[]): Promise<void> {
+    timers.forEach(clearTimeout)
+    timers = []
+    const { scheduleOnly } = system
+    const coming = reminders.filter((one) => waitFor(one) > 0)
+    if (scheduleOnly && (await bySystem(() => scheduleOnly(coming)))) return
+    // Those scheduled before permission was taken away would show again if it came back.
+    await scheduleOnly?.([]).catch(console.warn)
+    timers = coming
+      .filter((one) => waitFor(one) <= LONGEST_WAIT_MS)
+      .map((one) => setTimeout(() => notify(one.inviteeIds, one.title, one.body), waitFor(one)))
+  }
+
+  // In turn, so that a slow change cannot put back what a later one withdrew.
+  const remind: Notifier["remind"] = (reminders) =>
+    (lastChange = lastChange.then(() => replaceReminders(reminders)))
+
+  return {
+    requestPermission: () => system.ask().catch(() => false),
+    notify,
+    remind,
+    onReceive(listener) {
+      listeners.add(listener)
+      const stop = system.onShown((notice) => listener(notice, false))
+      return () => {
+        listeners.delete(listener)
+        stop()
+      }
+    },
+    async wipe() {
+      await remind([])
+      await system.dismissAll().catch(console.warn)
+    },
+  }
+}

@@ -1,0 +1,26 @@
+import type { Notice, SystemAlerts } from "./types"
+
+const listeners = new Set<(notice: Notice) => void>()
+const onShow = new Map<string, Notification>()
+
+/** Where a browser lacks these calls or refuses them, they throw, and the app shows the notice. */
+export const systemAlerts: SystemAlerts = {
+  isAllowed: async () => Notification.permission === "granted",
+  ask: async () => (await Notification.requestPermission()) === "granted",
+
+  async show(notice) {
+    const { title, body } = notice
+    onShow.set(title, new Notification(title, { body, tag: title }))
+    listeners.forEach((listener) => listener(notice))
+  },
+
+  onShown(listener) {
+    listeners.add(listener)
+    return () => void listeners.delete(listener)
+  },
+
+  async dismissAll() {
+    onShow.forEach((notification) => notification.close())
+    onShow.clear()
+  },
+}
