@@ -159,3 +159,23 @@ test("all who match a search are exported, grouped, assigned a program and invit
     .poll(() => namesWhere(({ invitation }) => invitation.state !== "none"))
     .toEqual(["Josefa Lind"])
 })
+
+test("with a mail server, saving returns to the list, and an invitation can be sent again", async ({
+  page,
+  manager,
+  server,
+}) => {
+  await page.route("/health", async (route) =>
+    route.fulfill({ json: { ...(await (await route.fetch()).json()), mail: "smtp" } }),
+  )
+  const { email } = person()
+  await openAs(page, manager, "agents/new")
+  await fill(page, { Name: "Asha Rao", "E-mail": email, Phone: "0712000123" })
+  await tap(page, "Save")
+  await expect(page).toHaveURL("/app/agents")
+  const first = await server.mailTo(email)
+
+  await tap(page, /Asha Rao/)
+  await tap(page, "E-mail again")
+  expect((await server.mailTo(email, 2)).code).not.toBe(first.code)
+})
