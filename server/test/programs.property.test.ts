@@ -109,7 +109,7 @@ test("through any edits, completions and unmarking, every view follows the formu
           const moduleId = modules[pick % modules.length].id
           if (act === "edit") modules = await edit(program.id, modules, holders, next)
           else if (act === "markAll") {
-            await manager.programs.markMany({ id: program.id, moduleId })
+            await manager.programs.markMany({ id: program.id, moduleId, all: true })
             for (const { done } of holders) done.add(moduleId)
           } else {
             const call =

@@ -238,6 +238,16 @@ describe("progress", () => {
     expect(await agent.titles()).toContain("New material: Selling better")
   })
 
+  test("a rejected agent is not asked to take new material", async () => {
+    const manager = await newAgency(world.url)
+    const program = await publishedProgram(manager, ["A"])
+    const agent = await learner(manager, program)
+    await agent.finish("A")
+    await manager.agents.reject({ id: agent.id, reason: "No" })
+    await manager.programs.update({ id: program.id, modules: [...program.modules, { title: "B" }] })
+    expect((await agent.titles())[0]).toBe("Your application was not approved")
+  })
+
   test("completions that arrive at once all count, also during an edit", async () => {
     const manager = await newAgency(world.url)
     const program = await publishedProgram(manager)
@@ -319,7 +329,16 @@ describe("progress", () => {
     ]
     await early.finish("A")
     expect(
-      await manager.programs.markMany({ id: program.id, moduleId, exceptIds: [absent.id] }),
+      (await refusal(manager.programs.markMany({ id: program.id, moduleId, agents: [present.id] })))
+        .fields,
+    ).toHaveProperty("agentIds")
+    expect(
+      await manager.programs.markMany({
+        id: program.id,
+        moduleId,
+        all: true,
+        exceptIds: [absent.id],
+      }),
     ).toEqual({ marked: 1 })
     expect([
       (await early.progress()).modules[0].markedBy,
@@ -363,7 +382,7 @@ test("importing, assigning, marking and editing take as many statements for 400 
       file: new File([["Name,Email,Phone", ...rows].join("\n")], "roster.csv"),
     })
     await manager.assignments.create({ programId: id, matching: {} })
-    await manager.programs.markMany({ id, moduleId: modules[0].id })
+    await manager.programs.markMany({ id, moduleId: modules[0].id, all: true })
     expect((await manager.programs.update({ id, modules: [modules[0]] })).figures.completed).toBe(
       size,
     )

@@ -51,7 +51,7 @@ export const programs = {
   markMany: manager(
     "POST /programs/:id/modules/:moduleId/marks",
     "Mark one module done for many agents",
-    { body: a.Learners, answer: z.object({ marked: Count }) },
+    { body: a.Attendees, answer: z.object({ marked: Count }) },
   ),
   remind: manager(
     "POST /programs/:id/reminders",

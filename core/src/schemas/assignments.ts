@@ -89,6 +89,12 @@ export const Learners = AssignmentFilter.omit({ programId: true, agentId: true }
 })
 export type Learners = z.infer<typeof Learners>
 
+/** Marks are proof of training, so a forgotten or mistyped list must not mean everyone. */
+export const Attendees = Learners.extend({ all: z.boolean().optional() }).refine(
+  ({ all, agentIds }) => all || agentIds,
+  { path: ["agentIds"], message: "Name the agents, or send all: true." },
+)
+
 /** The options picked, by question id. */
 export const Answers = z.record(Id, z.array(Id).max(LIMITS.optionsPerQuestion))
 export type Answers = z.infer<typeof Answers>

@@ -1,3 +1,4 @@
+import { ASSIGNABLE_STATUSES } from "@field-agency/core"
 import sql from "sql-template-tag"
 
 import type { Scope } from "../act"
@@ -6,7 +7,10 @@ import type { Wording } from "./wording"
 
 const PRIORITY = { account: 0, single: 1, bulk: 2 }
 
-/** Writes notices in the act's own transaction, in one statement. They are delivered after it. */
+/**
+ * Writes notices in the act's own transaction, in one statement. They are delivered after it. Those
+ * who can be given no work are not told of any.
+ */
 export async function notifyAgents(
   scope: Scope,
   notices: (Wording & { agentId: string })[],
@@ -17,7 +21,10 @@ export async function notifyAgents(
   await scope.run(sql`
     insert into notices (agent_id, kind, title, body, created_at, due_at, priority)
     select *, ${scope.now}::timestamptz, ${scope.now}::timestamptz, ${notices.length === 1 ? PRIORITY.single : PRIORITY.bulk}::smallint
-    from unnest(${column("agentId")}::uuid[], ${column("kind")}::text[], ${column("title")}::text[], ${column("body")}::text[])`)
+    from unnest(${column("agentId")}::uuid[], ${column("kind")}::text[], ${column("title")}::text[], ${column("body")}::text[])
+      as notice (agent_id, kind, title, body)
+    where kind <> 'assignment'
+      or exists (select from agents where id = notice.agent_id and status = any(${ASSIGNABLE_STATUSES}::text[]))`)
   scope.afterCommit(({ wake }) => wake("notices"))
 }
 

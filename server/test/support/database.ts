@@ -18,4 +18,3 @@ export async function scratchDatabase() {
   const url = Object.assign(new URL(POSTGRES_URL), { pathname: name }).href
   return { url, drop: () => administer(`drop database ${name}`) }
 }
-

@@ -28,7 +28,7 @@ export function MarkModuleScreen({ navigation, route }: ScreenProps<"MarkModule"
     },
   })
   const { matching, agentIds, exceptIds } = picked
-  const body = matching ? { groupId, exceptIds } : { agentIds }
+  const body = matching ? { all: true, groupId, exceptIds } : { agentIds }
 
   return (
     <Screen
