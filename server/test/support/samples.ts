@@ -1,9 +1,9 @@
 import { randomUUID } from "node:crypto"
 import sharp from "sharp"
 
-import { pdfBytes } from "../../src/demo/papers"
+import { pdfBytes, pdfStream } from "../../src/demo/papers"
 
-export { pdfBytes }
+export { pdfBytes, pdfStream }
 
 let people = 0
 
@@ -17,9 +17,6 @@ export function person(name = `Agent ${String(people).padStart(4, "0")}`) {
 }
 
 export const PASSWORD = "correct horse battery"
-
-export const pdfStream = (data, entries = "") =>
-  `<< ${entries} /Length ${data.length} >>\nstream\n${data}\nendstream`
 
 export const pdf = (name = "sample.pdf", pages = undefined) => new File([pdfBytes(pages)], name)
 
