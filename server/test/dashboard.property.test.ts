@@ -139,6 +139,8 @@ test("for any filter, the dashboard equals a plain recount", async () => {
       const own = theirs(courses).filter((one) => one.type === type && within(dayOf(one.at)))
       const completed = own.filter(({ done }) => done).length
       expect(shown[type]).toMatchObject({ assigned: own.length, completed })
+      const { items } = await manager.programs.list({ type, from, to, groupId })
+      expect(sum(items.map(({ figures }) => figures.assigned))).toBe(own.length)
     }
 
     const last = to ?? (from > TODAY ? from : TODAY)

@@ -13,6 +13,7 @@ import {
   Version,
   Versioned,
 } from "./common"
+import { ReportFilter } from "./targets"
 
 export const ProgramType = z.enum(["training", "induction"])
 export type ProgramType = z.infer<typeof ProgramType>
@@ -122,7 +123,9 @@ export type ProgramSummary = z.infer<typeof ProgramSummary>
 export const Program = ProgramSummary.extend({ modules: z.array(Module) })
 export type Program = z.infer<typeof Program>
 
+/** The days and the group narrow each program's `figures`, not the list. */
 export const ProgramQuery = PageQuery.extend({
+  ...ReportFilter.shape,
   type: ProgramType.optional(),
   status: ProgramStatus.optional(),
   archived: Flag.optional().describe("False leaves archived programs out."),

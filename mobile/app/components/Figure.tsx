@@ -13,11 +13,25 @@ interface FigureProps {
   tone?: Tone
 }
 
+interface LiveProps {
+  /** It follows what is being typed: changes are spoken, and it leaves room for the keyboard. */
+  live?: boolean
+}
+
+const FITS_A_PHONE = 14
+
 /** The one large number that heads a screen. */
-export function Figure({ value, label, tone }: FigureProps): ReactElement {
+export function Figure({ value, label, tone, live }: FigureProps & LiveProps): ReactElement {
   return (
-    <Column accessible role="group" aria-label={`${label}: ${value}`} gap="xxs" style={$figure}>
-      <Text preset="figure" tone={tone} centered>
+    <Column
+      accessible
+      role="group"
+      aria-label={`${label}: ${value}`}
+      aria-live={live ? "polite" : undefined}
+      gap={live ? "none" : "xxs"}
+      style={live ? $live : $figure}
+    >
+      <Text preset={value.length > FITS_A_PHONE ? "heading" : "figure"} tone={tone} centered>
         {value}
       </Text>
       <Text tone="dim" centered>
@@ -57,6 +71,7 @@ export function Tile({
 }
 
 const $figure: ViewStyle = { paddingVertical: spacing.md }
+const $live: ViewStyle = { paddingBottom: spacing.xs }
 const $tile: ViewStyle = {
   flexGrow: 1,
   flexBasis: "30%",

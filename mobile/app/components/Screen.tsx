@@ -14,6 +14,8 @@ import { OfflineBanner } from "./OfflineBanner"
 export interface ScreenProps extends Partial<HeaderProps> {
   /** `scroll` pads and spaces its children. `fixed` leaves them the whole area, as a list needs. */
   preset?: "scroll" | "fixed"
+  /** Stays in view under the header while the rest scrolls. */
+  pinned?: ReactNode
   /** Pinned at the foot, above the keyboard: the screen's main action. */
   footer?: ReactNode
   onRefresh?(): Promise<unknown>
@@ -29,7 +31,7 @@ function useBack(): (() => void) | undefined {
 }
 
 export function Screen(props: ScreenProps): ReactElement {
-  const { preset = "scroll", title, actions, footer, onRefresh, children } = props
+  const { preset = "scroll", title, actions, pinned, footer, onRefresh, children } = props
   const colors = useColors()
   const insets = useSafeAreaInsets()
   const tabBarHeight = useContext(BottomTabBarHeightContext)
@@ -51,6 +53,9 @@ export function Screen(props: ScreenProps): ReactElement {
         <Header title={title} actions={actions} onBack={props.onBack ?? back} />
       )}
       <OfflineBanner />
+      {!!pinned && (
+        <View style={{ borderBottomWidth: 1, borderColor: colors.border }}>{pinned}</View>
+      )}
       {preset === "fixed" ? (
         <View style={[$fill, $column]}>{children}</View>
       ) : (

@@ -19,6 +19,9 @@ export interface OptionsProps<Value, Extra = unknown> {
   onChange(value: Value): void
 }
 
+/** What fits on one line in a third of a small phone. */
+const SHORT_LABEL = 12
+
 /** Two to four views of one screen. */
 export function Segments<Value>({
   label,
@@ -39,6 +42,7 @@ export function Segments<Value>({
             onPress={() => onChange(option.value)}
             style={[
               $segment,
+              option.label.length > SHORT_LABEL && $wide,
               chosen && { backgroundColor: colors.raised, borderColor: colors.control },
             ]}
           >
@@ -53,6 +57,7 @@ export function Segments<Value>({
 }
 
 const $segments: ViewStyle = { flexDirection: "row", borderWidth: 1, borderRadius: radius.control }
+const $wide: ViewStyle = { flex: 1.6 }
 const $segment: ViewStyle = {
   flex: 1,
   justifyContent: "center",

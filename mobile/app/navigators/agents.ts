@@ -9,7 +9,7 @@ import { ImportScreen } from "@/screens/ImportScreen/ImportScreen"
 import type { Screens } from "./types"
 
 export type AgentParams = {
-  Agents: { status?: AgentStatus; expiring?: boolean } | undefined
+  Agents: { status?: AgentStatus; expiring?: boolean; groupId?: string } | undefined
   ImportAgents: undefined
   AddAgent: undefined
   Agent: { id: string }

@@ -12,7 +12,7 @@ import type { Screens } from "./types"
 export type ReviewParams = {
   ReviewQueue: undefined
   /** With `only`, it goes through the Agents list's submitted agents that match `q`. */
-  Review: { id?: string; only?: "submitted"; q?: string } | undefined
+  Review: { id?: string; only?: "submitted"; q?: string; groupId?: string } | undefined
   Stuck: undefined
   Stage: { stage: Stage }
 }

@@ -1,4 +1,4 @@
-import type { Audience, ProgramType } from "@field-agency/core"
+import type { Audience, ProgramType, ReportFilter } from "@field-agency/core"
 
 import { ModuleEditorScreen } from "@/screens/EditorScreen/ModuleEditorScreen"
 import { ProgramEditorScreen } from "@/screens/EditorScreen/ProgramEditorScreen"
@@ -17,7 +17,7 @@ import type { Screens } from "./types"
 type OfType = { type?: ProgramType } | undefined
 
 export type ProgramParams = {
-  Programs: OfType
+  Programs: (ReportFilter & { type?: ProgramType }) | undefined
   ArchivedPrograms: undefined
   StartProgram: OfType
   PasteProgram: OfType

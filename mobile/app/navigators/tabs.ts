@@ -6,6 +6,7 @@ import { homeScreens } from "./home"
 import { moreScreens } from "./more"
 import { checklistScreens, reviewScreens } from "./onboarding"
 import { programScreens } from "./programs"
+import { resultScreens } from "./results"
 import { toolkitScreens } from "./toolkit"
 import type { Tab } from "./types"
 import { workScreens } from "./work"
@@ -44,7 +45,13 @@ export const TABS: [Tab, ...Tab[]] = [
     icon: "grid-outline",
     activeIcon: "grid",
     root: "More",
-    screens: { ...moreScreens, ...workScreens, ...groupScreens, ...checklistScreens },
+    screens: {
+      ...moreScreens,
+      ...resultScreens,
+      ...workScreens,
+      ...groupScreens,
+      ...checklistScreens,
+    },
   },
 ]
 

@@ -10,6 +10,7 @@ import type { HomeParams } from "./home"
 import type { MoreParams } from "./more"
 import type { ChecklistParams, ReviewParams } from "./onboarding"
 import type { ProgramParams } from "./programs"
+import type { ResultParams } from "./results"
 import type { ToolkitParams } from "./toolkit"
 import type { WorkParams } from "./work"
 
@@ -22,6 +23,7 @@ export type AppParams = HomeParams &
   WorkParams &
   MoreParams &
   ProgramParams &
+  ResultParams &
   ToolkitParams
 
 export type ScreenName = keyof AppParams

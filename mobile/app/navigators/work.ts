@@ -14,7 +14,7 @@ export type WorkParams = {
   Meetings: undefined
   NewMeeting: undefined
   Meeting: { id: string; leftOut?: number }
-  Tasks: undefined
+  Tasks: { groupId?: string } | undefined
   NewTask: undefined
   Task: { id: string }
   Faq: undefined

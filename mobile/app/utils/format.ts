@@ -7,6 +7,13 @@ import { t } from "@/i18n"
 
 export const formatCount = (value: number): string => t("common.number", { value })
 
+/** A goal or a result, which may have decimals. */
+export const formatQuantity = (value: number): string =>
+  t("common.number", { value, maximumFractionDigits: 6 })
+
+export const formatPercent = (percent: number): string =>
+  t("progress.percent", { percent: formatCount(percent) })
+
 export const formatSize = (bytes: number): string =>
   bytes < MB
     ? t("files.size.KB", { value: Math.ceil(bytes / 1024) })
@@ -29,6 +36,16 @@ export const daysSince = (timestamp: string): number =>
 export function formatAge(timestamp: string): string {
   const count = daysSince(timestamp)
   return count === 0 ? t("common.today") : t("common.daysAgo", { count })
+}
+
+/** "March 2027", from `YYYY-MM`. */
+export const formatMonth = (month: string): string => format(parseISO(month), "MMMM yyyy")
+
+/** "1 Mar – 31 Mar 2027". The year is said twice only where it differs. */
+export function formatPeriod(from: Day, to: Day): string {
+  if (from === to) return formatDay(to)
+  const sameYear = from.slice(0, 4) === to.slice(0, 4)
+  return `${sameYear ? format(parseISO(from), "d MMM") : formatDay(from)} – ${formatDay(to)}`
 }
 
 export const dayOf = (date: Date): Day => format(date, "yyyy-MM-dd")

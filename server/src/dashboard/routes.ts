@@ -1,12 +1,11 @@
-import { addDays, api, type Dashboard, type ProgramType } from "@field-agency/core"
+import { api, type Dashboard, type ProgramType } from "@field-agency/core"
 import sql, { type Sql } from "sql-template-tag"
 
-import { agentsWhere, inGroup } from "../agents/filters"
+import { agentsWhere } from "../agents/filters"
 import { countAgents } from "../agents/queries"
 import { allOf } from "../database/fragments"
 import type { Router } from "../http/router"
-import { figuresOf } from "../programs/figures"
-import { startOfDay } from "../system/time"
+import { assignedWithin, figuresOf } from "../programs/figures"
 import { targetsWhere } from "../targets/queries"
 import { sharedByGroup } from "../tasks/queries"
 import { listAchievement, readTargetFigures } from "./targets"
@@ -16,17 +15,12 @@ type Elsewhere = keyof Awaited<ReturnType<typeof readTargetFigures>> | "agents" 
 
 export function serveDashboard(router: Router): void {
   router.serve(api.dashboard.get, async (act, { query }) => {
-    const { from, to, groupId } = query
-    const { timeZone } = act.agency
+    const { groupId } = query
+    const assigned = assignedWithin(act, query)
     const ofType = (type: ProgramType): Sql =>
       figuresOf(
         act,
-        allOf(
-          sql`s.program_id in (select id from programs where type = ${type})`,
-          inGroup(sql`s.agent_id`, groupId),
-          from && sql`s.assigned_at >= ${startOfDay(timeZone, from)}`,
-          to && sql`s.assigned_at < ${startOfDay(timeZone, addDays(to, 1))}`,
-        ),
+        sql`s.program_id in (select id from programs where type = ${type}) and ${assigned}`,
       )
     const [everyone, expiring, submitted] = await Promise.all([
       agentsWhere(act, { groupId }),

@@ -1,7 +1,18 @@
-import type { ProgressFigures } from "@field-agency/core"
+import { addDays, type ProgressFigures, type ReportFilter } from "@field-agency/core"
 import sql, { type Sql } from "sql-template-tag"
 
 import type { Scope } from "../act"
+import { inGroup } from "../agents/filters"
+import { allOf } from "../database/fragments"
+import { startOfDay } from "../system/time"
+
+/** On `assignments s`: given to one of the group, on one of the days. */
+export const assignedWithin = ({ agency }: Scope, { from, to, groupId }: ReportFilter): Sql =>
+  allOf(
+    inGroup(sql`s.agent_id`, groupId),
+    from && sql`s.assigned_at >= ${startOfDay(agency.timeZone, from)}`,
+    to && sql`s.assigned_at < ${startOfDay(agency.timeZone, addDays(to, 1))}`,
+  )
 
 /** On `assignments s`: not completed, and past its due date in the agency's time zone. */
 export const overdue = ({ today }: Scope): Sql =>

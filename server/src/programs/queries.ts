@@ -8,27 +8,30 @@ import {
   type ProgramStatus,
   type ProgramSummary,
   type ProgramType,
+  type ReportFilter,
 } from "@field-agency/core"
 import sql, { raw, type Sql } from "sql-template-tag"
 
 import type { Scope } from "../act"
 import { allOf } from "../database/fragments"
 import { pageOfRows } from "../database/paging"
-import { need } from "../database/records"
+import { need, needAll } from "../database/records"
 import { assignmentsWhere } from "./assignment-queries"
-import { figuresOf, readFigures } from "./figures"
+import { assignedWithin, figuresOf, readFigures } from "./figures"
 
 const OWN_COLUMNS = sql`
   p.id, p.agency_id as "agencyId", p.type, p.title, p.status, p.sequential, p.assign_on_approval as "assignOnApproval",
   p.due_in_days as "dueInDays", p.module_count as "moduleCount", p.updated_at as "updatedAt", p.version`
 
-const summary = (scope: Scope): Sql =>
-  sql`${OWN_COLUMNS}, ${figuresOf(scope, sql`s.program_id = p.id`)} as figures`
+const summary = (scope: Scope, filter: ReportFilter = {}): Sql =>
+  sql`${OWN_COLUMNS}, ${figuresOf(scope, sql`s.program_id = p.id and ${assignedWithin(scope, filter)}`)} as figures`
 
-export function listPrograms(
+export async function listPrograms(
   scope: Scope,
-  query: PageQuery & { type?: ProgramType; status?: ProgramStatus; archived?: boolean },
+  query: PageQuery &
+    ReportFilter & { type?: ProgramType; status?: ProgramStatus; archived?: boolean },
 ): Promise<Page<ProgramSummary>> {
+  await needAll(scope, "groups", [query.groupId])
   const where = allOf(
     query.type && sql`p.type = ${query.type}`,
     query.status && sql`p.status = ${query.status}`,
@@ -36,7 +39,7 @@ export function listPrograms(
   )
   return pageOfRows(
     scope,
-    { columns: summary(scope), from: sql`programs p`, where, order: ["p.title", "p.id"] },
+    { columns: summary(scope, query), from: sql`programs p`, where, order: ["p.title", "p.id"] },
     query,
   )
 }

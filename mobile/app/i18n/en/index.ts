@@ -2,6 +2,7 @@ import { account } from "./account"
 import { agent } from "./agent"
 import { agents } from "./agents"
 import { common } from "./common"
+import { dashboard } from "./dashboard"
 import { editor } from "./editor"
 import { chat, faq } from "./faq"
 import { files } from "./files"
@@ -11,10 +12,12 @@ import { invitations } from "./invitations"
 import { meetings } from "./meetings"
 import { notices } from "./notices"
 import { checklist, roster, stuck } from "./onboarding"
+import { payouts } from "./payouts"
 import { review } from "./review"
 import { programs } from "./programs"
 import { progress } from "./progress"
 import { settings } from "./settings"
+import { targets } from "./targets"
 import { tasks } from "./tasks"
 import { toolkit } from "./toolkit"
 
@@ -24,6 +27,7 @@ export const en = {
   agents,
   checklist,
   common,
+  dashboard,
   editor,
   chat,
   faq,
@@ -33,12 +37,14 @@ export const en = {
   invitations,
   meetings,
   notices,
+  payouts,
   review,
   roster,
   programs,
   progress,
   settings,
   stuck,
+  targets,
   tasks,
   toolkit,
 }

@@ -5,7 +5,9 @@ import { Awaiting, Screen, Section, StaleNotice } from "@/components"
 import { type Read, useRead } from "@/hooks"
 import { t } from "@/i18n"
 import { type ScreenProps, useAppNavigation } from "@/navigators"
+import { AgentPayouts } from "@/screens/PayoutsScreen/AgentPayouts"
 import { AgentTraining } from "@/screens/ProgressScreen/AgentTraining"
+import { AgentTargets } from "@/screens/TargetsScreen/AgentTargets"
 import { AgentTasks } from "@/screens/TasksScreen/AgentTasks"
 
 import { Documents } from "./Documents"
@@ -62,7 +64,9 @@ function Detail({ live, read }: { live: AgentDetail; read: Read<unknown> }): Rea
       {unreached && invitation}
       <Documents seen={seen} verdicts={verdicts} />
       <AgentTraining agentId={agent.id} />
+      <AgentTargets agentId={agent.id} />
       <AgentTasks agentId={agent.id} />
+      <AgentPayouts agentId={agent.id} />
       <Groups agent={live} />
       {!unreached && invitation}
       <History agentId={agent.id} />

@@ -5,14 +5,18 @@ import { useLatest, useWrite } from "@/hooks"
 import { t } from "@/i18n"
 import { useAppNavigation } from "@/navigators"
 
-function whatGoes({ documents, training, groups }: AgentDetail): string {
-  const counted = (key: "documents" | "programs" | "groups", count: number): string[] =>
+type Counted = "documents" | "programs" | "targets" | "payouts" | "groups"
+
+function whatGoes({ documents, training, targetCount, payoutLines, groups }: AgentDetail): string {
+  const counted = (key: Counted, count: number): string[] =>
     count > 0 ? [t(`agent.remove.${key}`, { count })] : []
   return [
     t("agent.remove.intro"),
     t("agent.remove.profile"),
     ...counted("documents", documents.length),
     ...counted("programs", training.assigned),
+    ...counted("targets", targetCount),
+    ...counted("payouts", payoutLines.draft),
     ...counted("groups", groups.length),
     t("agent.remove.history"),
   ].join("\n· ")
@@ -29,7 +33,7 @@ export function useAgentMenu(agent: AgentDetail): () => void {
   const deactivate = useWrite(api.agents.deactivate, { onDone: deactivated })
   const remove = useWrite(api.agents.remove, {
     onDone({ outcome }) {
-      if (outcome === "deactivated") return deactivated()
+      if (outcome === "deactivated") return toast(t("agent.remove.kept", { name }))
       toast(t("agent.remove.done", { name }))
       navigation.goBack()
     },
@@ -46,10 +50,11 @@ export function useAgentMenu(agent: AgentDetail): () => void {
   }
 
   async function confirmDelete(): Promise<void> {
+    const paid = latest().payoutLines.finalised > 0
     const confirmed = await dialogs.confirm({
-      title: t("agent.remove.title", { name }),
-      message: whatGoes(latest()),
-      confirm: t("common.delete"),
+      title: t(paid ? "agent.remove.paidTitle" : "agent.remove.title", { name }),
+      message: paid ? t("agent.remove.paid") : whatGoes(latest()),
+      confirm: t(paid ? "agent.deactivate.action" : "common.delete"),
       destructive: true,
     })
     if (confirmed) await remove.run({ params: { id } })

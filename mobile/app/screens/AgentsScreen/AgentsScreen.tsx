@@ -6,6 +6,7 @@ import { useDownload, useMe } from "@/hooks"
 import { t } from "@/i18n"
 import type { ScreenProps } from "@/navigators"
 import { InvitationLabel } from "@/screens/AgentScreen/InvitationLabel"
+import { FilterNote } from "@/screens/HomeScreen/FilterNote"
 
 import { AgentRow } from "./AgentRow"
 import { countAgents, hasAgent, toggleAgent } from "./audience"
@@ -16,13 +17,13 @@ import { StatusFilter } from "./StatusFilter"
 import { useAgentList } from "./useAgentList"
 
 export function AgentsScreen({ navigation, route }: ScreenProps<"Agents">): ReactElement {
-  const { status, expiring } = route.params ?? {}
+  const { status, expiring, groupId } = route.params ?? {}
   const { today } = useMe()
   const dialogs = useDialogs()
   const download = useDownload(api.roster.export)
   const [q, setQ] = useState("")
-  const filter: AgentFilter = { q: q || undefined, status, expiring }
-  const filtered = !!(q || status || expiring)
+  const filter: AgentFilter = { q: q || undefined, status, expiring, groupId }
+  const filtered = !!(q || status || expiring || groupId)
   const agents = useAgentList(filter, { keepPrevious: true })
 
   const [picked, setPicked] = useState<Audience>()
@@ -33,7 +34,7 @@ export function AgentsScreen({ navigation, route }: ScreenProps<"Agents">): Reac
 
   const open = ({ id }: Agent): void =>
     status === "documents_submitted"
-      ? navigation.navigate("Review", { id, only: "submitted", q: filter.q })
+      ? navigation.navigate("Review", { id, only: "submitted", q: filter.q, groupId })
       : navigation.navigate("Agent", { id })
 
   const openMenu = (): unknown =>
@@ -80,6 +81,7 @@ export function AgentsScreen({ navigation, route }: ScreenProps<"Agents">): Reac
         )
       }
     >
+      <FilterNote />
       <ListControls>
         <SearchField label={t("agents.search")} onSearch={setQ} />
         <StatusFilter filter={filter} onChange={(choice) => navigation.setParams(choice)} />

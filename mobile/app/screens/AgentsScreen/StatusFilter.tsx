@@ -12,11 +12,11 @@ interface StatusFilterProps {
 
 /** Each status, and those with a document running out, with how many match the search. */
 export function StatusFilter({ filter, onChange }: StatusFilterProps): ReactElement {
-  const { q } = filter
-  const counts = useRead(api.agents.counts, { query: { q } }, { keepPrevious: true }).data
+  const { q, groupId } = filter
+  const counts = useRead(api.agents.counts, { query: { q, groupId } }, { keepPrevious: true }).data
   const expiring = useRead(
     api.agents.counts,
-    { query: { q, expiring: true } },
+    { query: { q, groupId, expiring: true } },
     { keepPrevious: true },
   ).data
   return (

@@ -1,4 +1,4 @@
-import { AgentStatus, type Dashboard } from "@field-agency/core"
+import { AgentStatus } from "@field-agency/core"
 import type { ReactElement } from "react"
 
 import { Row, Section, Tile } from "@/components"
@@ -6,7 +6,12 @@ import { t } from "@/i18n"
 import { useAppNavigation } from "@/navigators"
 import { formatCount } from "@/utils/format"
 
-export function AgentsSummary({ dashboard: { agents } }: { dashboard: Dashboard }): ReactElement {
+import type { HomeProps } from "./types"
+
+export function AgentsSummary({
+  dashboard: { agents },
+  filter: { groupId },
+}: HomeProps): ReactElement {
   const navigation = useAppNavigation()
   return (
     <Section title={t("home.agents")}>
@@ -14,14 +19,14 @@ export function AgentsSummary({ dashboard: { agents } }: { dashboard: Dashboard 
         <Tile
           label={t("home.allAgents")}
           value={formatCount(agents.total)}
-          onPress={() => navigation.navigate("Agents")}
+          onPress={() => navigation.navigate("Agents", { groupId })}
         />
         {AgentStatus.options.map((status) => (
           <Tile
             key={status}
             label={t(`agents.status.${status}`)}
             value={formatCount(agents.byStatus[status])}
-            onPress={() => navigation.navigate("Agents", { status })}
+            onPress={() => navigation.navigate("Agents", { status, groupId })}
           />
         ))}
       </Row>

@@ -1,22 +1,41 @@
-import { api } from "@field-agency/core"
-import type { ReactElement } from "react"
+import { api, type ReportFilter } from "@field-agency/core"
+import { type ReactElement, useState } from "react"
 
-import { Button, Figure, Loaded, Row, Screen, Section, Tile } from "@/components"
+import { Button, Column, Loaded, Row, Screen, Text } from "@/components"
 import { useMe, useRead } from "@/hooks"
 import { t } from "@/i18n"
 import type { ScreenProps } from "@/navigators"
+import { GroupChips } from "@/screens/ProgressScreen/GroupChips"
 import { useReadyForReview } from "@/screens/ReviewScreen/useReadyForReview"
-import { formatCount } from "@/utils/format"
 
 import { AgentsSummary } from "./AgentsSummary"
 import { OnboardingSteps } from "./OnboardingSteps"
 import { ProgramsSummary } from "./ProgramsSummary"
+import { RangeFilter } from "./RangeFilter"
+import { AchievementChart, ProductChart } from "./TargetCharts"
+import { ViewsChart } from "./ViewsChart"
+import { Waiting } from "./Waiting"
 
+/** What needs the manager comes first. Each filter sits above what it narrows. */
 export function HomeScreen({ navigation }: ScreenProps<"Home">): ReactElement {
   const { agency } = useMe()
-  const read = useRead(api.dashboard.get)
+  const [filter, setFilter] = useState<ReportFilter>({})
+  const narrow = (change: ReportFilter): void => setFilter({ ...filter, ...change })
+  const read = useRead(api.dashboard.get, { query: filter }, { keepPrevious: true })
+  const groupGone = read.failure?.kind === "refused" && read.failure.status === 404
+  if (groupGone && filter.groupId) narrow({ groupId: undefined })
   const next = read.data?.nextToReview
   useReadyForReview(next)
+
+  const range = (
+    <Row wrap justify="space-between">
+      <Text role="heading" aria-level={2} preset="subheading">
+        {t("dashboard.performance")}
+      </Text>
+      <RangeFilter value={filter} onChange={narrow} />
+    </Row>
+  )
+
   return (
     <Screen
       title={agency.name}
@@ -31,28 +50,26 @@ export function HomeScreen({ navigation }: ScreenProps<"Home">): ReactElement {
         )
       }
     >
+      <GroupChips value={filter.groupId} onChange={(groupId) => narrow({ groupId })} />
+      {!read.data && !!(filter.from || filter.to) && range}
       <Loaded read={read}>
         {(dashboard) => (
-          <>
-            <Figure
-              value={formatCount(dashboard.pendingApprovals)}
-              label={t("home.pendingApprovals")}
-            />
-            <OnboardingSteps dashboard={dashboard} />
-            <AgentsSummary dashboard={dashboard} />
-            <Section title={t("tasks.title")}>
-              <Row>
-                <Tile
-                  label={t("tasks.open")}
-                  value={formatCount(dashboard.openTasks)}
-                  onPress={() => navigation.navigate("Tasks")}
-                />
-              </Row>
-            </Section>
-            <ProgramsSummary dashboard={dashboard} />
-          </>
+          <Column gap="lg" aria-busy={read.outdated} style={read.outdated && $outdated}>
+            <Column gap="xs">
+              <Waiting {...{ dashboard, filter }} />
+              <OnboardingSteps {...{ dashboard, filter }} />
+            </Column>
+            <AgentsSummary {...{ dashboard, filter }} />
+            {range}
+            <AchievementChart {...{ dashboard, filter }} />
+            <ProductChart {...{ dashboard, filter }} />
+            <ProgramsSummary {...{ dashboard, filter }} />
+            <ViewsChart views={dashboard.toolkitViews} />
+          </Column>
         )}
       </Loaded>
     </Screen>
   )
 }
+
+const $outdated = { opacity: 0.5 }

@@ -1,18 +1,19 @@
-import type { Dashboard } from "@field-agency/core"
 import type { ReactElement } from "react"
 
 import { Column, MenuCard } from "@/components"
 import { t } from "@/i18n"
 import { useAppNavigation } from "@/navigators"
 
+import type { HomeProps } from "./types"
+
 /** The ways into onboarding that apply just now. */
-export function OnboardingSteps({ dashboard }: { dashboard: Dashboard }): ReactElement {
+export function OnboardingSteps({ dashboard, filter: { groupId } }: HomeProps): ReactElement {
   const { agents, pendingApprovals, pendingRenewals, expiringDocuments, checklistSize } = dashboard
   const navigation = useAppNavigation()
   const waiting = pendingApprovals + pendingRenewals
   return (
     <Column gap="xs">
-      {agents.total === 0 && (
+      {agents.total === 0 && !groupId && (
         <>
           <MenuCard
             icon="person-add-outline"
@@ -36,7 +37,11 @@ export function OnboardingSteps({ dashboard }: { dashboard: Dashboard }): ReactE
             t("home.queueDetail", { count: waiting }),
             ...(pendingRenewals > 0 ? [t("home.renewals", { count: pendingRenewals })] : []),
           ].join(" · ")}
-          onPress={() => navigation.navigate("ReviewQueue")}
+          onPress={() =>
+            groupId && pendingRenewals === 0
+              ? navigation.navigate("Agents", { status: "documents_submitted", groupId })
+              : navigation.navigate("ReviewQueue")
+          }
         />
       )}
       {agents.total > 0 && (
@@ -52,7 +57,7 @@ export function OnboardingSteps({ dashboard }: { dashboard: Dashboard }): ReactE
           icon="warning-outline"
           label={t("home.expiring")}
           detail={t("agents.count", { count: expiringDocuments })}
-          onPress={() => navigation.navigate("Agents", { expiring: true })}
+          onPress={() => navigation.navigate("Agents", { expiring: true, groupId })}
         />
       )}
       {checklistSize === 0 && (

@@ -1,12 +1,14 @@
-import { type Dashboard, ProgramType } from "@field-agency/core"
+import { ProgramType } from "@field-agency/core"
 import type { ReactElement } from "react"
 
-import { Card, MenuCard, Row, Section, Text, Touchable } from "@/components"
+import { Card, Column, MenuCard, Ring, Row, Section, Text, Touchable } from "@/components"
 import { t } from "@/i18n"
 import { useAppNavigation } from "@/navigators"
-import { Completion } from "@/screens/ProgressScreen/Completion"
+import { CompletionCounts } from "@/screens/ProgressScreen/Completion"
 
-export function ProgramsSummary({ dashboard }: { dashboard: Dashboard }): ReactElement {
+import type { HomeProps } from "./types"
+
+export function ProgramsSummary({ dashboard, filter }: HomeProps): ReactElement {
   const navigation = useAppNavigation()
   return (
     <Section title={t("home.programs")}>
@@ -18,20 +20,23 @@ export function ProgramsSummary({ dashboard }: { dashboard: Dashboard }): ReactE
           onPress={() => navigation.navigate("StartProgram")}
         />
       )}
-      {ProgramType.options.map((type) => {
-        const label = t(`programs.type.${type}`)
-        return (
-          <Touchable key={type} filled onPress={() => navigation.navigate("Programs", { type })}>
-            <Card gap="xxs">
-              <Row>
-                <Text fill>{label}</Text>
-                <Text preset="title">{t("progress.percent", dashboard[type])}</Text>
-              </Row>
-              <Completion label={label} figures={dashboard[type]} />
-            </Card>
-          </Touchable>
-        )
-      })}
+      {ProgramType.options.map((type) => (
+        <Touchable
+          key={type}
+          filled
+          onPress={() => navigation.navigate("Programs", { ...filter, type })}
+        >
+          <Card>
+            <Row gap="md">
+              <Ring percent={dashboard[type].percent} />
+              <Column gap="hair" fill>
+                <Text preset="strong">{t(`programs.type.${type}`)}</Text>
+                <CompletionCounts figures={dashboard[type]} />
+              </Column>
+            </Row>
+          </Card>
+        </Touchable>
+      ))}
     </Section>
   )
 }

@@ -1,35 +1,15 @@
-import { api, type Audience, MeetingPurpose } from "@field-agency/core"
-import { type ReactElement, useState } from "react"
-import { useController } from "react-hook-form"
+import { api, MeetingPurpose } from "@field-agency/core"
+import type { ReactElement } from "react"
 
-import { ChoiceField, DateField, Field, FormScreen, MenuCard, TextField } from "@/components"
+import { ChoiceField, DateField, FormScreen, TextField } from "@/components"
 import { useAskToNotify, useSchemaForm, useWrite } from "@/hooks"
 import { t } from "@/i18n"
 import type { ScreenProps } from "@/navigators"
-import { AudienceSheet } from "@/screens/AgentsScreen/AudienceSheet"
+import { AudienceField } from "@/screens/AgentsScreen/AudienceField"
 
 import { MeetingForm } from "./meetingForm"
 
-function describeAudience({
-  agentIds = [],
-  groupIds = [],
-  matching,
-  exceptIds = [],
-}: Audience): string {
-  const everyone = matching?.q
-    ? t("agents.picker.matching", { q: matching.q })
-    : t("agents.picker.everyone")
-  return [
-    matching ? everyone : agentIds.length > 0 && t("agents.count", { count: agentIds.length }),
-    exceptIds.length > 0 && t("agents.picker.except", { count: exceptIds.length }),
-    groupIds.length > 0 && t("agents.picker.groups", { count: groupIds.length }),
-  ]
-    .filter(Boolean)
-    .join(" · ")
-}
-
 export function NewMeetingScreen({ navigation }: ScreenProps<"NewMeeting">): ReactElement {
-  const [picking, setPicking] = useState(false)
   const askToNotify = useAskToNotify()
   const form = useSchemaForm(MeetingForm, {
     title: "",
@@ -41,7 +21,6 @@ export function NewMeetingScreen({ navigation }: ScreenProps<"NewMeeting">): Rea
     audience: {},
   })
   const { control } = form
-  const audience = useController({ control, name: "audience" })
   const create = useWrite(api.meetings.create, {
     form,
     onDone({ id, leftOut }) {
@@ -59,14 +38,12 @@ export function NewMeetingScreen({ navigation }: ScreenProps<"NewMeeting">): Rea
       onSubmit={form.handleSubmit((body) => create.run({ body }))}
     >
       <TextField control={control} name="title" label={t("meetings.field.title")} />
-      <Field label={t("meetings.field.invitees")} error={audience.fieldState.error?.message}>
-        <MenuCard
-          icon="people-outline"
-          label={t("meetings.pick")}
-          detail={describeAudience(audience.field.value)}
-          onPress={() => setPicking(true)}
-        />
-      </Field>
+      <AudienceField
+        control={control}
+        name="audience"
+        label={t("meetings.field.invitees")}
+        action={t("meetings.pick")}
+      />
       <DateField control={control} name="day" affects="time" label={t("meetings.field.day")} />
       <DateField
         control={control}
@@ -97,14 +74,6 @@ export function NewMeetingScreen({ navigation }: ScreenProps<"NewMeeting">): Rea
           label: t(`meetings.purposes.${value}`),
         }))}
       />
-      {picking && (
-        <AudienceSheet
-          title={t("meetings.pick")}
-          value={audience.field.value}
-          onChange={audience.field.onChange}
-          onClose={() => setPicking(false)}
-        />
-      )}
     </FormScreen>
   )
 }

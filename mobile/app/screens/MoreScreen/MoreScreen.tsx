@@ -9,6 +9,18 @@ export function MoreScreen({ navigation }: ScreenProps<"More">): ReactElement {
     <Screen title={t("settings.more")}>
       <Column gap="xs">
         <MenuCard
+          icon="flag-outline"
+          label={t("targets.title")}
+          detail={t("targets.detail")}
+          onPress={() => navigation.navigate("Targets")}
+        />
+        <MenuCard
+          icon="cash-outline"
+          label={t("payouts.title")}
+          detail={t("payouts.detail")}
+          onPress={() => navigation.navigate("Payouts")}
+        />
+        <MenuCard
           icon="list-outline"
           label={t("tasks.title")}
           detail={t("tasks.detail")}

@@ -5,6 +5,7 @@ import { Button, ListControls, type Option, PagedList, Screen, Segments } from "
 import { usePages } from "@/hooks"
 import { t } from "@/i18n"
 import type { ScreenProps } from "@/navigators"
+import { FilterNote } from "@/screens/HomeScreen/FilterNote"
 
 import { ProgramChoice } from "./ProgramChoice"
 import { ProgramRow } from "./ProgramRow"
@@ -16,8 +17,8 @@ export const TYPE_OPTIONS: Option<ProgramType>[] = ProgramType.options.map((valu
 }))
 
 export function ProgramsScreen({ navigation, route }: ScreenProps<"Programs">): ReactElement {
-  const type = route.params?.type ?? "training"
-  const programs = usePages(api.programs.list, { query: { type, archived: false } })
+  const { type = "training", ...filter } = route.params ?? {}
+  const programs = usePages(api.programs.list, { query: { ...filter, type, archived: false } })
 
   return (
     <Screen
@@ -39,6 +40,7 @@ export function ProgramsScreen({ navigation, route }: ScreenProps<"Programs">): 
         />
       }
     >
+      <FilterNote />
       <ListControls>
         <Segments
           label={t("programs.typeLabel")}

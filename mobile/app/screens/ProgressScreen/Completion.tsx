@@ -12,23 +12,29 @@ interface CompletionProps {
 
 /** A bar over its completed and overdue counts. */
 export function Completion({ label, figures }: CompletionProps): ReactElement {
-  const { percent, completed, assigned, overdue } = figures
   return (
     <Column gap="xs" style={$completion}>
-      <ProgressBar percent={percent} label={label} />
-      <Row wrap justify="space-between">
-        <Text preset="caption" tone="dim">
-          {t("progress.completedOf", { completed, assigned })}
-        </Text>
-        {overdue > 0 && (
-          <StatusLabel
-            icon="alarm-outline"
-            tone="text"
-            label={t("progress.overdueCount", { count: overdue })}
-          />
-        )}
-      </Row>
+      <ProgressBar percent={figures.percent} label={label} />
+      <CompletionCounts figures={figures} />
     </Column>
+  )
+}
+
+export function CompletionCounts({ figures }: Pick<CompletionProps, "figures">): ReactElement {
+  const { completed, assigned, overdue } = figures
+  return (
+    <Row wrap justify="space-between">
+      <Text preset="caption" tone="dim">
+        {t("progress.completedOf", { completed, assigned })}
+      </Text>
+      {overdue > 0 && (
+        <StatusLabel
+          icon="alarm-outline"
+          tone="text"
+          label={t("progress.overdueCount", { count: overdue })}
+        />
+      )}
+    </Row>
   )
 }
 

@@ -21,11 +21,11 @@ export interface Queue {
 const placeOf = ({ queuedAt, id }: Agent): string => `${queuedAt} ${id}`
 
 export function useQueue(
-  { id, only, q }: NonNullable<ScreenProps<"Review">["route"]["params"]>,
+  { id, only, q, groupId }: NonNullable<ScreenProps<"Review">["route"]["params"]>,
   shown: Agent | undefined,
 ): Queue {
   const everyone = usePages(api.onboarding.queue, {}, { enabled: !only })
-  const submitted = useAgentList({ q, status: "documents_submitted" }, { enabled: !!only })
+  const submitted = useAgentList({ q, groupId, status: "documents_submitted" }, { enabled: !!only })
   const pages = only ? submitted : everyone
 
   // The place outlives the agent's stay in the queue, so that going on never starts over.

@@ -17,18 +17,20 @@ import {
 import { usePages } from "@/hooks"
 import { t } from "@/i18n"
 import { type ScreenProps, useAppNavigation } from "@/navigators"
+import { FilterNote } from "@/screens/HomeScreen/FilterNote"
 import { sizes, spacing } from "@/theme"
 
 import { DueLabel, progressOfTask, STATUS_ICONS, UnassignedLabel } from "./TaskParts"
 
 /** Three columns side by side at a desk. A phone shows one at a time, under all three counts. */
-export function TasksScreen({ navigation }: ScreenProps<"Tasks">): ReactElement {
+export function TasksScreen({ navigation, route }: ScreenProps<"Tasks">): ReactElement {
+  const groupId = route.params?.groupId
   const [chosen, setChosen] = useState<TaskStatus>("open")
   const wide = useWindowDimensions().width >= sizes.column
   const columns = {
-    open: usePages(api.tasks.list, { query: { status: "open" } }),
-    in_progress: usePages(api.tasks.list, { query: { status: "in_progress" } }),
-    done: usePages(api.tasks.list, { query: { status: "done" } }),
+    open: usePages(api.tasks.list, { query: { groupId, status: "open" } }),
+    in_progress: usePages(api.tasks.list, { query: { groupId, status: "in_progress" } }),
+    done: usePages(api.tasks.list, { query: { groupId, status: "done" } }),
   }
   const headings = TaskStatus.options.map((value) => ({
     value,
@@ -51,6 +53,7 @@ export function TasksScreen({ navigation }: ScreenProps<"Tasks">): ReactElement 
         />
       }
     >
+      <FilterNote />
       {!wide && (
         <ListControls>
           <Segments

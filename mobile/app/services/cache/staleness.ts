@@ -12,22 +12,26 @@ const PROGRESS: Area[] = [
   "onboarding",
   "dashboard",
 ]
-const TOOLKIT: Area[] = ["folders", "toolkit", "programs", "faq", "chatbot"]
+const TARGETS: Area[] = ["targets", "targetAssignments", "agents", "dashboard"]
+const TOOLKIT: Area[] = ["dashboard", "folders", "toolkit", "programs", "faq", "chatbot"]
 
 /** What else a change in an area can alter. Writes and live events both go by this table. */
 const ALSO_CHANGES: Partial<Record<Area, Area[]>> = {
   me: ["members"],
   agency: ["me", "members"],
   members: ["me"],
-  agents: [...AGENTS, ...PROGRESS, "meetings", "tasks"],
+  agents: [...AGENTS, ...PROGRESS, ...TARGETS, "payouts", "meetings", "tasks"],
   roster: AGENTS,
   invitations: AGENTS,
   onboarding: AGENTS,
   documents: AGENTS,
   checklist: AGENTS,
-  groups: [...AGENTS, ...PROGRESS],
+  groups: [...AGENTS, ...PROGRESS, ...TARGETS, "tasks"],
   programs: [...PROGRESS, "toolkit"],
   assignments: PROGRESS,
+  targets: TARGETS,
+  targetAssignments: TARGETS,
+  payouts: ["agents"],
   tasks: ["dashboard"],
   faq: ["chatbot", "toolkit"],
   folders: TOOLKIT,
@@ -39,6 +43,9 @@ export const AREA_OF_EVENT: Partial<Record<LiveEvent["type"], Area>> = {
   "agent.changed": "agents",
   "program.progress": "assignments",
   "program.changed": "programs",
+  "target.submitted": "targets",
+  "target.changed": "targets",
+  "payout.changed": "payouts",
   "group.changed": "groups",
   "checklist.changed": "checklist",
   "toolkit.changed": "toolkit",

@@ -1,0 +1,37 @@
+import { api } from "@field-agency/core"
+import type { ReactElement } from "react"
+import { View } from "react-native"
+
+import { PagedList, scaleOf, Screen } from "@/components"
+import { usePages } from "@/hooks"
+import { t } from "@/i18n"
+import type { ScreenProps } from "@/navigators"
+import { spacing } from "@/theme"
+
+import { FilterNote } from "./FilterNote"
+import { AgentBar } from "./TargetCharts"
+
+export function AchievementScreen({ route }: ScreenProps<"Achievement">): ReactElement {
+  const agents = usePages(api.dashboard.achievement, { query: { ...route.params } })
+  const scale = scaleOf([agents.data?.[0]?.percent ?? 0])
+  return (
+    <Screen preset="fixed" title={t("dashboard.achievement.title")}>
+      <FilterNote />
+      <PagedList
+        pages={agents}
+        empty={{
+          icon: "stats-chart-outline",
+          title: t("dashboard.achievement.none"),
+          message: t("dashboard.achievement.noneHint"),
+        }}
+        renderItem={(agent) => (
+          <View style={$bar}>
+            <AgentBar agent={agent} scale={scale} />
+          </View>
+        )}
+      />
+    </Screen>
+  )
+}
+
+const $bar = { paddingHorizontal: spacing.md, paddingVertical: spacing.xxs }

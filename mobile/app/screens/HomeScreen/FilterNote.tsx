@@ -1,0 +1,34 @@
+import { api, type ReportFilter } from "@field-agency/core"
+import { type NavigationProp, useNavigation, useRoute } from "@react-navigation/native"
+import type { ReactElement } from "react"
+
+import { Button, ListControls } from "@/components"
+import { useRead } from "@/hooks"
+import { t } from "@/i18n"
+
+import { describeRange } from "./RangeFilter"
+
+/** Names the days and the group that a list's route came with from Home, and clears them. */
+export function FilterNote(): ReactElement | null {
+  const navigation = useNavigation<NavigationProp<Record<string, ReportFilter>>>()
+  const { from, to, groupId }: ReportFilter = useRoute().params ?? {}
+  const group = useRead(api.groups.get, { params: { id: groupId! } }, { enabled: !!groupId }).data
+  const filter = [
+    groupId && (group?.name ?? t("dashboard.oneGroup")),
+    (from || to) && describeRange({ from, to }),
+  ]
+    .filter(Boolean)
+    .join(" · ")
+  if (!filter) return null
+  return (
+    <ListControls>
+      <Button
+        compact
+        icon="close"
+        label={filter}
+        spokenLabel={t("dashboard.clearFilter", { filter })}
+        onPress={() => navigation.setParams({ from: undefined, to: undefined, groupId: undefined })}
+      />
+    </ListControls>
+  )
+}

@@ -1,0 +1,34 @@
+import { api } from "@field-agency/core"
+import type { ReactElement } from "react"
+
+import { FEW, ListRow, ShortList } from "@/components"
+import { usePages } from "@/hooks"
+import { t } from "@/i18n"
+import { useAppNavigation } from "@/navigators"
+import { formatMonth } from "@/utils/format"
+
+import { PayoutStatusLabel, useMoney } from "./PayoutParts"
+
+export function AgentPayouts({ agentId: id }: { agentId: string }): ReactElement {
+  const navigation = useAppNavigation()
+  const { money } = useMoney()
+  return (
+    <ShortList
+      title={t("payouts.title")}
+      pages={usePages(api.payouts.ofAgent, { params: { id }, query: { limit: FEW } })}
+      none={t("payouts.none")}
+      more={t("payouts.more")}
+      renderItem={({ batchId, companyRef, period, status, amount }) => (
+        <ListRow
+          flush
+          title={formatMonth(period)}
+          subtitle={companyRef}
+          value={money(amount)}
+          onPress={() => navigation.navigate("Payout", { id: batchId })}
+        >
+          <PayoutStatusLabel status={status} />
+        </ListRow>
+      )}
+    />
+  )
+}

@@ -1,0 +1,130 @@
+import { foldText, NewPayoutLine } from "@field-agency/core"
+import { type ReactElement, useState } from "react"
+
+import {
+  Banner,
+  Button,
+  Column,
+  FieldNote,
+  IconButton,
+  InputBox,
+  Row,
+  SearchField,
+  Section,
+  Text,
+} from "@/components"
+import { t } from "@/i18n"
+import { AudienceSheet } from "@/screens/AgentsScreen/AudienceSheet"
+import { useAssignees } from "@/screens/TasksScreen/useAssignees"
+
+import { useMoney } from "./PayoutParts"
+import { readAmount, type TypedLine } from "./useDraft"
+
+const AT_FIRST = 20
+const LONGEST_NOTE = NewPayoutLine.shape.note.unwrap().unwrap().maxLength ?? undefined
+
+interface LinesEditorProps {
+  lines: TypedLine[]
+  onChange(lines: TypedLine[]): void
+}
+
+export function LinesEditor({ lines, onChange }: LinesEditorProps): ReactElement {
+  const [shown, setShown] = useState(AT_FIRST)
+  const [q, setQ] = useState("")
+  // New lines go first, beside the button that added them.
+  const picking = useAssignees((agents) => {
+    const next = lines.reduce((most, { key }) => Math.max(most, key + 1), 0)
+    const added = agents.map(({ id: agentId, name: agentName }, at) => ({
+      key: next + at,
+      agentId,
+      agentName,
+      amount: "",
+      note: "",
+    }))
+    if (added.length > 0) onChange([...added, ...lines])
+  })
+  const wanted = foldText(q)
+  const found = q ? lines.filter(({ agentName }) => foldText(agentName).includes(wanted)) : lines
+
+  return (
+    <Section
+      title={t("payouts.lines")}
+      action={{
+        icon: "add",
+        label: t("payouts.addLines"),
+        loading: picking.pending,
+        onPress: () => picking.open([]),
+      }}
+    >
+      {picking.leftOut > 0 && (
+        <Banner message={t("agents.picker.leftOut", { count: picking.leftOut })} />
+      )}
+      {lines.length === 0 && <Text tone="dim">{t("payouts.noLines")}</Text>}
+      {(lines.length > AT_FIRST || !!q) && (
+        <SearchField label={t("payouts.searchLines")} onSearch={setQ} />
+      )}
+      {found.slice(0, shown).map((line) => (
+        <Line
+          key={line.key}
+          line={line}
+          onChange={(next) => onChange(lines.flatMap((one) => (one === line ? (next ?? []) : one)))}
+        />
+      ))}
+      {shown < found.length && (
+        <Button
+          preset="quiet"
+          label={t("payouts.moreLines")}
+          onPress={() => setShown(shown + AT_FIRST)}
+        />
+      )}
+      {picking.sheet && (
+        // Someone who has left may still be owed their commission.
+        <AudienceSheet {...picking.sheet} title={t("payouts.addLines")} unavailable={undefined} />
+      )}
+    </Section>
+  )
+}
+
+function Line(props: { line: TypedLine; onChange(line: TypedLine | null): void }): ReactElement {
+  const { line, onChange } = props
+  const name = line.agentName
+  const read = readAmount(line.amount, useMoney().currency)
+  const error = "error" in read ? read.error : undefined
+  return (
+    <Column gap="none">
+      <Row>
+        <Text fill numberOfLines={2}>
+          {name}
+        </Text>
+        <IconButton
+          icon="close"
+          tone="dim"
+          label={t("payouts.removeLine", { name })}
+          onPress={() => onChange(null)}
+        />
+      </Row>
+      <Row>
+        <Column fill>
+          <InputBox
+            label={t("payouts.field.amountFor", { name })}
+            placeholder={t("payouts.field.amount")}
+            inputMode="decimal"
+            value={line.amount}
+            invalid={!!error}
+            onChange={(amount) => onChange({ ...line, amount })}
+          />
+        </Column>
+        <Column fill>
+          <InputBox
+            label={t("payouts.field.noteFor", { name })}
+            placeholder={t("payouts.field.note")}
+            maxLength={LONGEST_NOTE}
+            value={line.note}
+            onChange={(note) => onChange({ ...line, note })}
+          />
+        </Column>
+      </Row>
+      <FieldNote error={error} />
+    </Column>
+  )
+}

@@ -1,0 +1,88 @@
+import {
+  finaliseGap,
+  moneyIn,
+  type NewPayout,
+  overAllocation,
+  type PayoutBatch,
+  PayoutFields,
+  type PayoutLine,
+  readMoney,
+  remainderOf,
+} from "@field-agency/core"
+import { useEffect, useMemo, useState } from "react"
+import { useWatch } from "react-hook-form"
+
+import { useLeaveGuard, useMe, useSchemaForm } from "@/hooks"
+import { t } from "@/i18n"
+
+import { useMoney } from "./PayoutParts"
+
+export interface TypedLine extends Omit<PayoutLine, "amount"> {
+  key: number
+  amount: string
+}
+
+/** A draft may hold a line with no amount yet. */
+export const readAmount = (typed: string, currency: string): ReturnType<typeof readMoney> =>
+  typed.trim() ? readMoney(typed, currency) : { amount: 0 }
+
+/** A batch as it is typed. Its lines are kept beside the form, which copies itself at every key. */
+export function useDraft(opened: PayoutBatch | undefined) {
+  const { today } = useMe()
+  const { currency, bare } = useMoney()
+  const form = useSchemaForm(
+    PayoutFields.omit({ lines: true }).extend({ amountReceived: moneyIn(currency) }),
+    {
+      companyRef: opened?.companyRef ?? "",
+      amountReceived: opened ? bare(opened.amountReceived) : "",
+      period: opened?.period ?? today.slice(0, 7),
+    },
+    { guarded: false },
+  )
+  const [first] = useState(() =>
+    (opened?.lines ?? []).map((line, key): TypedLine => ({
+      ...line,
+      key,
+      amount: line.amount ? bare(line.amount) : "",
+    })),
+  )
+  const [typed, setTyped] = useState(first)
+  const dirty = form.formState.isDirty || typed !== first
+  const release = useLeaveGuard(dirty)
+
+  const { lines, unreadable } = useMemo(() => {
+    let unreadable: string | undefined
+    const lines = typed.map(({ agentId, agentName: name, amount, note }) => {
+      const read = readAmount(amount, currency)
+      if ("error" in read) unreadable ??= t("payouts.lineFault", { name, error: read.error })
+      return { agentId, note, amount: "amount" in read ? read.amount : 0 }
+    })
+    return { lines, unreadable }
+  }, [typed, currency])
+  const received = readAmount(useWatch({ control: form.control, name: "amountReceived" }), currency)
+
+  const remainder = remainderOf("amount" in received ? received.amount : 0, lines)
+  const { clearErrors } = form
+  useEffect(() => clearErrors("root"), [clearErrors, typed, remainder])
+
+  /** Passes the batch on, unless one of core's rules stops it from being saved with that status. */
+  const submit = (status: PayoutBatch["status"], save: (batch: NewPayout) => Promise<void>) =>
+    form.handleSubmit(async (fields) => {
+      const message =
+        unreadable ??
+        overAllocation(fields.amountReceived, lines) ??
+        (status === "finalised" ? finaliseGap(lines) : undefined)
+      if (message) form.setError("root", { message })
+      else await save({ ...fields, lines })
+    })
+
+  return {
+    form,
+    typed,
+    setTyped,
+    remainder,
+    dirty,
+    release,
+    submit,
+  }
+}

@@ -1,0 +1,127 @@
+import { api, periodInOrder, type Target, TargetFields, TypedGoal } from "@field-agency/core"
+import { endOfMonth } from "date-fns/endOfMonth"
+import { parseISO } from "date-fns/parseISO"
+import type { ReactElement } from "react"
+import * as z from "zod"
+
+import {
+  Awaiting,
+  Column,
+  DateField,
+  FormScreen,
+  Row,
+  Screen,
+  Text,
+  TextField,
+  useToast,
+} from "@/components"
+import { useMe, useRead, useSchemaForm, useWrite } from "@/hooks"
+import { t } from "@/i18n"
+import { type ScreenProps, useAppNavigation } from "@/navigators"
+import { isNobody } from "@/screens/AgentsScreen/audience"
+import { AudienceField } from "@/screens/AgentsScreen/AudienceField"
+import { dayOf, formatQuantity } from "@/utils/format"
+
+const ChosenDay = z.string(t("common.chooseDate")).pipe(TargetFields.shape.periodStart)
+
+const formOf = (needsAgents: boolean) =>
+  TargetFields.extend({
+    goalValue: TypedGoal,
+    periodStart: ChosenDay,
+    periodEnd: ChosenDay,
+    audience: z
+      .any()
+      .refine((picked) => !needsAgents || !isNobody(picked), t("targets.field.needAgents")),
+  })
+    .check(periodInOrder)
+    .transform(({ audience, ...terms }) => ({ ...terms, ...(audience as object) }))
+
+export const NewTargetScreen = (): ReactElement => <TargetForm />
+
+export function EditTargetScreen({ route }: ScreenProps<"EditTarget">): ReactElement {
+  const read = useRead(api.targets.get, { params: { id: route.params.targetId } })
+  if (read.data) return <TargetForm target={read.data} />
+  return (
+    <Screen title={t("targets.edit")}>
+      <Awaiting read={read} />
+    </Screen>
+  )
+}
+
+function TargetForm({ target }: { target?: Target }): ReactElement {
+  const navigation = useAppNavigation()
+  const toast = useToast()
+  const { today } = useMe()
+  const form = useSchemaForm(
+    formOf(!target),
+    {
+      product: target?.product ?? "",
+      unit: target?.unit ?? "",
+      goalValue: target ? formatQuantity(target.goalValue) : "",
+      periodStart: target?.periodStart ?? today,
+      periodEnd: target?.periodEnd ?? dayOf(endOfMonth(parseISO(today))),
+      audience: {},
+    },
+    { follow: !!target },
+  )
+  const { control } = form
+
+  function onDone({ agentCount, leftOut }: Target & { leftOut: number }): void {
+    const set = t("targets.set", { count: agentCount })
+    toast(leftOut ? `${set} ${t("agents.picker.leftOut", { count: leftOut })}` : set)
+    form.release()
+    navigation.goBack()
+  }
+  const create = useWrite(api.targets.create, { form, onDone })
+  const update = useWrite(api.targets.update, { form, onDone })
+
+  return (
+    <FormScreen
+      title={t(target ? "targets.edit" : "targets.create")}
+      form={form}
+      submitLabel={t(target ? "common.save" : "targets.save")}
+      onSubmit={form.handleSubmit((body) =>
+        target
+          ? update.run({ params: { id: target.id }, body: { ...body, version: target.version } })
+          : create.run({ body }),
+      )}
+    >
+      {target && <Text tone="dim">{t("targets.field.shared", { count: target.agentCount })}</Text>}
+      <Column>
+        <TextField control={control} name="product" label={t("targets.field.product")} />
+        <Row align="flex-start">
+          <Column fill>
+            <TextField
+              control={control}
+              name="goalValue"
+              inputMode="decimal"
+              label={t("targets.field.goal")}
+            />
+          </Column>
+          <Column fill>
+            <TextField
+              control={control}
+              name="unit"
+              preset="exact"
+              label={t("targets.field.unit")}
+              placeholder={t("targets.field.unitHint")}
+            />
+          </Column>
+        </Row>
+        <DateField
+          control={control}
+          name="periodStart"
+          affects="periodEnd"
+          label={t("targets.field.start")}
+        />
+        <DateField control={control} name="periodEnd" label={t("targets.field.end")} />
+        <AudienceField
+          control={control}
+          name="audience"
+          label={t(target ? "targets.field.moreAgents" : "targets.field.agents")}
+          action={t("targets.field.pick")}
+        />
+      </Column>
+    </FormScreen>
+  )
+}

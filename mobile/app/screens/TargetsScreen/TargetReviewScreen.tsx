@@ -1,0 +1,147 @@
+import { api, type TargetAssignment, TargetRejection } from "@field-agency/core"
+import type { ReactElement } from "react"
+import { View } from "react-native"
+
+import {
+  Banner,
+  Column,
+  Figure,
+  FileViewer,
+  Loaded,
+  Screen,
+  Section,
+  Text,
+  useDialogs,
+  useToast,
+} from "@/components"
+import { useConfirmedWrite, useRead, useWrite } from "@/hooks"
+import { t } from "@/i18n"
+import { type ScreenProps, useAppNavigation } from "@/navigators"
+import { DecisionBar } from "@/screens/AgentScreen/DecisionBar"
+import { formatPercent, formatPeriod } from "@/utils/format"
+
+import { describeGoal, describeResult, TargetStanding } from "./TargetRow"
+
+export function TargetReviewScreen(props: ScreenProps<"TargetReview">): ReactElement {
+  const { navigation, route } = props
+  const dialogs = useDialogs()
+  const toast = useToast()
+  const params = { id: route.params.id }
+  const read = useRead(api.targetAssignments.get, { params })
+  const target = read.data
+  const name = target?.agentName ?? ""
+
+  const leaveWith = (message: string) => (): void => {
+    toast(message)
+    navigation.goBack()
+  }
+  const approve = useWrite(api.targetAssignments.approve, {
+    onDone: leaveWith(t("targets.approved", { name })),
+  })
+  const reject = useWrite(api.targetAssignments.reject, {
+    quiet: true,
+    onDone: leaveWith(t("targets.returned", { name })),
+  })
+  const remove = useConfirmedWrite(
+    api.targets.remove,
+    t("targets.remove", { returnObjects: true }),
+    leaveWith(t("targets.removed")),
+  )
+
+  const askReason = ({ version }: TargetAssignment): unknown =>
+    dialogs.ask({
+      ...t("targets.reject", { returnObjects: true }),
+      schema: TargetRejection.shape.note,
+      save: (note) => reject.run({ params, body: { note, version } }),
+    })
+
+  const openMenu = ({ product, agentId, targetId }: TargetAssignment): unknown =>
+    dialogs.menu({
+      title: product,
+      actions: [
+        {
+          icon: "person-outline",
+          label: t("targets.openAgent", { name }),
+          onPress: () => navigation.navigate("Agent", { id: agentId }),
+        },
+        {
+          icon: "pencil-outline",
+          label: t("targets.edit"),
+          onPress: () => navigation.navigate("EditTarget", { targetId }),
+        },
+        {
+          icon: "trash-outline",
+          label: remove.label,
+          destructive: true,
+          onPress: () => remove.run({ params: { id: targetId } }),
+        },
+      ],
+    })
+
+  return (
+    <Screen
+      title={name || t("targets.one")}
+      onRefresh={read.refetch}
+      actions={[
+        target && {
+          icon: "ellipsis-horizontal",
+          label: t("common.moreActions"),
+          onPress: () => openMenu(target),
+        },
+      ]}
+      footer={
+        target?.status === "submitted" && (
+          <DecisionBar
+            gaps={[]}
+            approving={approve.pending}
+            onApprove={() => approve.run({ params, body: { version: target.version } })}
+            onReject={() => askReason(target)}
+          />
+        )
+      }
+    >
+      <Loaded read={read}>{(one) => <Submission target={one} />}</Loaded>
+    </Screen>
+  )
+}
+
+function Submission({ target }: { target: TargetAssignment }): ReactElement {
+  const navigation = useAppNavigation()
+  const { product, percent, evidenceKey: fileKey, reviewNote } = target
+  const title = t("targets.evidence")
+  return (
+    <>
+      <Column gap="none" align="center">
+        <Text preset="strong" centered>
+          {product}
+        </Text>
+        <Text preset="caption" tone="dim">
+          {formatPeriod(target.periodStart, target.periodEnd)}
+        </Text>
+        {percent === null ? (
+          <Figure value={describeGoal(target)} label={t("targets.goal")} />
+        ) : (
+          <Figure value={formatPercent(percent)} label={describeResult(target)} />
+        )}
+        <TargetStanding target={target} />
+      </Column>
+      {!!reviewNote && <Banner title={t("targets.reject.label")} message={reviewNote} />}
+      {percent !== null && (
+        <Section title={title}>
+          {fileKey ? (
+            <View style={$evidence}>
+              <FileViewer
+                fileKey={fileKey}
+                onExpand={() => navigation.navigate("File", { fileKey, title })}
+              />
+            </View>
+          ) : (
+            <Text tone="dim">{t("targets.noEvidence")}</Text>
+          )}
+        </Section>
+      )}
+    </>
+  )
+}
+
+const $evidence = { height: 340 }

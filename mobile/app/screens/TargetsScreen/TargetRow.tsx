@@ -1,0 +1,67 @@
+import type { TargetAssignment } from "@field-agency/core"
+import type { ReactElement } from "react"
+
+import { type IconName, ListRow, Row, StatusLabel, Text } from "@/components"
+import { t } from "@/i18n"
+import { useAppNavigation } from "@/navigators"
+import { spacing } from "@/theme"
+import { formatPercent, formatPeriod, formatQuantity } from "@/utils/format"
+
+const ICONS = {
+  assigned: "flag-outline",
+  submitted: "hourglass-outline",
+  approved: "checkmark-circle-outline",
+  returned: "return-down-back-outline",
+  missed: "remove-circle-outline",
+} satisfies Record<string, IconName>
+
+function standingOf({ status, stage, reviewNote }: TargetAssignment): keyof typeof ICONS {
+  if (status === "submitted" || status === "approved") return status
+  if (reviewNote) return "returned"
+  return stage === "closed" ? "missed" : "assigned"
+}
+
+export function TargetStanding({ target }: { target: TargetAssignment }): ReactElement {
+  const standing = standingOf(target)
+  return <StatusLabel icon={ICONS[standing]} label={t(`targets.standing.${standing}`)} />
+}
+
+export const describeGoal = ({ goalValue, unit }: TargetAssignment): string =>
+  t("targets.quantity", { value: formatQuantity(goalValue), unit })
+
+export const describeResult = ({ achievedValue, goalValue, unit }: TargetAssignment): string =>
+  t("targets.result", {
+    achieved: formatQuantity(achievedValue ?? 0),
+    goal: formatQuantity(goalValue),
+    unit,
+  })
+
+/** `ofAgent` is for the agent's own page, where their name goes without saying. */
+export function TargetRow(props: { target: TargetAssignment; ofAgent?: boolean }): ReactElement {
+  const { target, ofAgent } = props
+  const navigation = useAppNavigation()
+  const percent = target.status === "assigned" ? null : target.percent
+  const amount = percent === null ? describeGoal(target) : describeResult(target)
+  return (
+    <ListRow
+      flush={ofAgent}
+      title={ofAgent ? target.product : target.agentName}
+      value={percent === null ? undefined : formatPercent(percent)}
+      onPress={() => navigation.navigate("TargetReview", { id: target.id })}
+    >
+      <Text preset="caption" tone="secondary" numberOfLines={2}>
+        {ofAgent ? amount : `${target.product} · ${amount}`}
+      </Text>
+      <Row wrap gap="none" style={$facts}>
+        <Text preset="caption" tone="dim">
+          {formatPeriod(target.periodStart, target.periodEnd)}
+        </Text>
+        {(ofAgent || !["assigned", "submitted"].includes(standingOf(target))) && (
+          <TargetStanding target={target} />
+        )}
+      </Row>
+    </ListRow>
+  )
+}
+
+const $facts = { columnGap: spacing.sm }

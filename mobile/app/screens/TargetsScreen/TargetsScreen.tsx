@@ -1,0 +1,48 @@
+import { api, TargetStage } from "@field-agency/core"
+import type { ReactElement } from "react"
+
+import { Button, ListControls, PagedList, Screen, Segments } from "@/components"
+import { usePages } from "@/hooks"
+import { t } from "@/i18n"
+import type { ScreenProps } from "@/navigators"
+import { FilterNote } from "@/screens/HomeScreen/FilterNote"
+
+import { TargetRow } from "./TargetRow"
+
+export function TargetsScreen({ navigation, route }: ScreenProps<"Targets">): ReactElement {
+  const { stage = "active", ...filter } = route.params ?? {}
+  const targets = usePages(api.targetAssignments.list, { query: { ...filter, stage } })
+  return (
+    <Screen
+      preset="fixed"
+      title={t("targets.title")}
+      footer={
+        <Button
+          preset="primary"
+          icon="add"
+          label={t("targets.create")}
+          onPress={() => navigation.navigate("NewTarget")}
+        />
+      }
+    >
+      <FilterNote />
+      <ListControls>
+        <Segments
+          label={t("targets.title")}
+          options={TargetStage.options.map((value) => ({
+            value,
+            label: t(`targets.stage.${value}`),
+          }))}
+          value={stage}
+          onChange={(next) => navigation.setParams({ stage: next })}
+        />
+      </ListControls>
+      <PagedList
+        key={stage}
+        pages={targets}
+        empty={{ icon: "flag-outline", ...t(`targets.empty.${stage}`, { returnObjects: true }) }}
+        renderItem={(target) => <TargetRow target={target} />}
+      />
+    </Screen>
+  )
+}
