@@ -6,7 +6,7 @@ import { join } from "node:path"
 import sharp from "sharp"
 import { beforeAll, describe, expect, test } from "vitest"
 
-import { pdf, pdfBytes, photo } from "./support/samples"
+import { MP4_START, pdf, pdfBytes, photo } from "./support/samples"
 import { useServer } from "./support/server"
 import {
   activeAgent,
@@ -20,7 +20,6 @@ import {
 
 const world = useServer()
 const MB = 1024 * 1024
-const MP4_START = Buffer.from("\0\0\0\x18ftypisom\0\0\0\0isomavc1", "latin1")
 
 let manager
 beforeAll(async () => void (manager = await newAgency(world.url)))

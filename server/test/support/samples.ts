@@ -23,3 +23,6 @@ export const pdf = (name = "sample.pdf", pages = undefined) => new File([pdfByte
 /** A 400 × 250 image, to finish with sharp: `await photo().jpeg().toBuffer()`. */
 export const photo = () =>
   sharp({ create: { width: 400, height: 250, channels: 3, background: "#7799bb" } })
+
+/** The first bytes of an MP4, which are enough for it to be judged one. */
+export const MP4_START = Buffer.from("\0\0\0\x18ftypisom\0\0\0\0isomavc1", "latin1")
