@@ -107,10 +107,8 @@ describe("assigning", () => {
     const [{ id }] = (await manager.assignments.list()).items
     for (const module of program.modules.slice(0, 2))
       await manager.assignments.mark({ id, moduleId: module.id })
-    expect(await manager.assignments.create(request)).toMatchObject({
-      created: 0,
-      alreadyAssigned: 3,
-    })
+    for (const again of [manager.assignments.preview, manager.assignments.create])
+      expect(await again(request)).toMatchObject({ created: 0, alreadyAssigned: 3 })
     await manager.groups.update({ id: group.id, addAgentIds: [(await invitedAgent(manager)).id] })
     expect((await manager.assignments.list()).items.map(({ percent }) => percent)).toEqual([
       50, 0, 0,
