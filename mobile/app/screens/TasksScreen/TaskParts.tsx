@@ -43,7 +43,7 @@ export function UnassignedLabel({ count }: { count: number }): ReactElement | nu
 export function progressOfTask(task: TaskSummary): { text: string; unit: string; percent: number } {
   const [done, total, unit] = task.totalQty
     ? [task.doneQty, task.totalQty, t("tasks.quantityDone")]
-    : [task.doneShareCount, task.shareCount, t("tasks.sharesDone")]
+    : [task.doneShareCount, task.shareCount, t("tasks.sharesDone", { count: task.shareCount })]
   return { text: t("tasks.progress", { done, total }), unit, percent: (done * 100) / total }
 }
 
