@@ -7,8 +7,6 @@ export const STYLE = inline(
   `${FONT_FACES}
   :root { color-scheme: dark; --ground: #000; --surface: #09090b; --raised: #18181b; --border: #27272a; --control: #71717a;
     --text: #f4f4f5; --second: #d4d4d8; --dim: #a1a1aa; --danger: #f87171 }
-  @media (prefers-color-scheme: light) { :root { color-scheme: light; --ground: #fff; --surface: #fafafa; --raised: #f4f4f5;
-    --border: #e4e4e7; --text: #09090b; --second: #3f3f46; --dim: #52525b; --danger: #b91c1c } }
   * { box-sizing: border-box; margin: 0; min-width: 0; font-variant-ligatures: none !important }
   html { scroll-padding: 72px 0 120px; -webkit-text-size-adjust: 100% }
   body { display: flex; flex-direction: column; min-height: 100vh; min-height: 100dvh; max-width: 720px; margin: auto;
