@@ -75,5 +75,6 @@ export default defineConfig(
     languageOptions: { globals: globals.jest },
     rules: { "@typescript-eslint/no-require-imports": "off" },
   },
+  { files: ["mobile/public/*.js"], languageOptions: { globals: globals.serviceworker } },
   { files: ["e2e/**", "bench/**"], languageOptions: { globals: globals.browser } },
 )

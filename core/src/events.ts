@@ -21,5 +21,8 @@ export type LiveEvent =
   /** Heard by that agent alone. */
   | { type: "notice"; agentId: string; id: string; title: string; body: string }
 
+/** Apps cannot see the protocol's own pings, so a client may send this text and is sent it back. */
+export const SOCKET_HEARTBEAT = '{"type":"heartbeat"}'
+
 /** The socket closes with this code when its token stops being valid. */
 export const SOCKET_SIGNED_OUT = 4401

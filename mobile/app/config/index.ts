@@ -1,5 +1,5 @@
 export const config = {
-  /** Where the server serves the browser build. It matches `baseUrl` in app.json. */
+  /** Where the server serves the browser build. It matches `baseUrl` in app.config.js. */
   webBase: "/app",
   linkPrefix: "fieldagency://",
   requestTimeoutMs: 20_000,

@@ -1,4 +1,4 @@
-import { SOCKET_SIGNED_OUT } from "@field-agency/core"
+import { SOCKET_HEARTBEAT, SOCKET_SIGNED_OUT } from "@field-agency/core"
 import type { FastifyRequest } from "fastify"
 
 import { authenticate, findCaller, type AgencyCaller } from "../accounts/tokens"
@@ -40,6 +40,10 @@ export function serveSocket({ app, services }: Router): void {
         answered = false
         socket.ping()
       }, PING_EVERY_MS)
+      socket.on("message", (message) => {
+        if (String(message) === SOCKET_HEARTBEAT && !socket.bufferedAmount)
+          socket.send(SOCKET_HEARTBEAT)
+      })
       socket.on("pong", () => (answered = true))
       socket.on("close", () => {
         clearInterval(pinging)

@@ -1,4 +1,4 @@
-import { type LiveEvent, SOCKET_SIGNED_OUT } from "@field-agency/core"
+import { type LiveEvent, SOCKET_HEARTBEAT, SOCKET_SIGNED_OUT } from "@field-agency/core"
 
 import type { Session } from "@/services/api"
 
@@ -15,6 +15,8 @@ export interface LiveSocket {
 
 const FIRST_WAIT_MS = 1000
 const LONGEST_WAIT_MS = 30_000
+const QUIET_MS = 25_000
+const ANSWER_WITHIN_MS = 15_000
 
 /** Doubles with each failure, and varies so that phones do not all return at the same moment. */
 export function reconnectDelay(failures: number): number {
@@ -29,29 +31,55 @@ export function createLiveSocket(session: Session): LiveSocket {
       let timer: ReturnType<typeof setTimeout> | undefined
       let failures = 0
 
-      function connect(): void {
-        if (!address || !token) return
-        socket = new WebSocket(
-          `${address.replace(/^http/, "ws")}/ws?token=${encodeURIComponent(token)}`,
-        )
-        socket.onopen = () => {
-          failures = 0
-          onOpen()
-        }
-        socket.onmessage = ({ data }) => onEvent(JSON.parse(data))
-        socket.onclose = ({ code }) => {
-          if (code === SOCKET_SIGNED_OUT) session.expire(token)
-          else timer = setTimeout(connect, reconnectDelay(failures++))
-        }
+      function after(ms: number, step: () => void): void {
+        clearTimeout(timer)
+        timer = setTimeout(step, ms)
       }
 
-      connect()
-      return () => {
+      function hangUp(): void {
         clearTimeout(timer)
         if (!socket) return
         socket.onopen = socket.onmessage = socket.onclose = null
         socket.close()
       }
+
+      function reconnect(): void {
+        hangUp()
+        after(reconnectDelay(failures++), connect)
+      }
+
+      /** A dead link can stay open for many minutes, so a quiet one is asked whether it lives. */
+      function watch(): void {
+        after(QUIET_MS, () => {
+          socket?.send(SOCKET_HEARTBEAT)
+          after(ANSWER_WITHIN_MS, reconnect)
+        })
+      }
+
+      function connect(): void {
+        if (!address || !token) return
+        socket = new WebSocket(
+          `${address.replace(/^http/, "ws")}/ws?token=${encodeURIComponent(token)}`,
+        )
+        after(ANSWER_WITHIN_MS, reconnect)
+        socket.onopen = () => {
+          failures = 0
+          watch()
+          onOpen()
+        }
+        socket.onmessage = ({ data }) => {
+          watch()
+          if (data !== SOCKET_HEARTBEAT) onEvent(JSON.parse(data))
+        }
+        socket.onclose = ({ code }) => {
+          if (code !== SOCKET_SIGNED_OUT) return reconnect()
+          hangUp()
+          session.expire(token)
+        }
+      }
+
+      connect()
+      return hangUp
     },
   }
 }

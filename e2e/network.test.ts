@@ -1,0 +1,78 @@
+import { openAs, text } from "./support/app"
+import { expect, person, test } from "./support/test"
+
+const OFFLINE = /^Offline/
+
+test("with no network, a reload opens the app, signed in, on what it had", async ({
+  page,
+  context,
+  manager,
+}) => {
+  await manager.agents.create(person("Asha Rao"))
+  await openAs(page, manager, "agents")
+  await expect(text(page, "Asha Rao")).toBeVisible()
+  const kept = () =>
+    page.evaluate(async () => {
+      await navigator.serviceWorker.ready
+      const cache = await caches.open((await caches.keys())[0])
+      return (await cache.keys()).map(({ url }) => new URL(url).pathname)
+    })
+  await expect
+    .poll(kept)
+    .toEqual(expect.arrayContaining(["/app/", expect.stringContaining("Ionicons")]))
+  expect((await kept()).filter((path) => !path.startsWith("/app/"))).toEqual([])
+
+  await context.setOffline(true)
+  await page.reload()
+  await expect(text(page, "Asha Rao")).toBeVisible()
+  await expect(text(page, OFFLINE)).toBeVisible()
+})
+
+test("a captive portal counts as offline", async ({ page, manager }) => {
+  await manager.agents.create(person("Asha Rao"))
+  await openAs(page, manager, "agents")
+  await expect(text(page, "Asha Rao")).toBeVisible()
+  await page.route(
+    ({ pathname }) => !pathname.startsWith("/app/"),
+    (route) => route.fulfill({ contentType: "text/html", body: "<h1>Buy a day pass</h1>" }),
+  )
+  await page.reload()
+  await expect(text(page, OFFLINE)).toBeVisible()
+  await expect(text(page, "Asha Rao")).toBeVisible()
+})
+
+test("a quiet socket is kept, and a dead one is replaced and caught up on", async ({
+  page,
+  manager,
+}) => {
+  const links = []
+  await page.clock.install()
+  await page.routeWebSocket(/\/ws\?/, (client) => {
+    const link = { dead: false, heard: [] }
+    links.push(link)
+    client.connectToServer().onMessage((message) => {
+      if (link.dead) return
+      client.send(message)
+      link.heard.push(JSON.parse(message).type)
+    })
+  })
+  await openAs(page, manager, "agents")
+  await expect.poll(() => links.length).toBeGreaterThan(0)
+  await manager.agents.create({ ...person("Asha Rao"), invite: false })
+  await expect(text(page, "Asha Rao")).toBeVisible()
+  const opened = links.length
+
+  await expect(async () => {
+    await page.clock.fastForward(5000)
+    expect(links.at(-1).heard).toContain("heartbeat")
+  }).toPass({ intervals: [500] })
+  expect(links).toHaveLength(opened)
+
+  links.at(-1).dead = true
+  await manager.agents.create({ ...person("Grace Otieno"), invite: false })
+  await expect(async () => {
+    await page.clock.fastForward(5000)
+    expect(links.length).toBeGreaterThan(opened)
+  }).toPass({ intervals: [300] })
+  await expect(text(page, "Grace Otieno")).toBeVisible()
+})

@@ -1,0 +1,2 @@
+/** A phone app carries its own code and fonts, so there is nothing to keep. */
+export function keepShell(): void {}
