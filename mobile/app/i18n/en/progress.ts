@@ -19,6 +19,10 @@ export const progress = {
   allModules: "Show all {{count}}",
   fewerModules: "Show fewer",
   nobody: { title: "Nobody has this yet", message: "Assign it to agents or to a group." },
+  unpublished: {
+    title: "Nobody has this yet",
+    message: "Only a published program can be assigned.",
+  },
   noMatch: { title: "Nobody here", message: "Choose another filter to see the rest." },
   export: "Export as CSV",
   remind: "Remind {{count, number}}",

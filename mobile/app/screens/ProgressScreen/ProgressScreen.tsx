@@ -122,6 +122,8 @@ function Progress({ programId }: { programId: string }): ReactElement {
     </Column>
   )
 
+  const unheld = program.status === "published" ? "progress.nobody" : "progress.unpublished"
+
   return (
     <Screen
       preset="fixed"
@@ -157,7 +159,7 @@ function Progress({ programId }: { programId: string }): ReactElement {
         header={header}
         empty={{
           icon: "people-outline",
-          ...t(held ? "progress.noMatch" : "progress.nobody", { returnObjects: true }),
+          ...t(held ? "progress.noMatch" : unheld, { returnObjects: true }),
         }}
         renderItem={(one) => <AssignmentRow assignment={one} title={one.agentName} />}
       />
