@@ -146,7 +146,7 @@ test("who is stuck counts each step, says whose move it is, and nudges once a da
   await openAs(page, manager)
   await tap(page, /Who is stuck/)
   for (const step of [
-    /^Invited Their move.* 1$/,
+    /^Invited Your move: 1 needs a link.* 1$/,
     /^Opened Their move.* 2$/,
     /^Submitted Your move.* 1$/,
     /^Approved .* 0$/,

@@ -38,11 +38,13 @@ describe("an invitation", () => {
       "expired",
     ])
     expect((await refusal(open(code))).code).toBe("link_invalid")
+    const withoutLink = async () => (await manager.onboarding.stages()).stages[0].withoutLink
+    expect(await withoutLink()).toBe(1)
     expect(await manager.invitations.sendMany({ matching: { stage: "invited" } })).toEqual({
       sent: 1,
       skipped: 0,
     })
-    expect(await stateOf(manager, slow)).toBe("sent")
+    expect([await stateOf(manager, slow), await withoutLink()]).toEqual(["sent", 0])
   })
 
   test("that could not be mailed says so, and goes when the mail server is back", async () => {

@@ -134,6 +134,9 @@ export const StageSummary = z.object({
   stage: Stage,
   count: Count,
   oldestSince: Timestamp.nullable(),
+  withoutLink: Count.describe(
+    "Of the invited, those who have no working link: the move is the manager's.",
+  ),
   move: z.enum(["agent", "manager"]).nullable().describe("Whose move it is."),
 })
 export type StageSummary = z.infer<typeof StageSummary>

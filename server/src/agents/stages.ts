@@ -6,10 +6,10 @@ import { notifyAll } from "../notices/outbox"
 import { wording } from "../notices/wording"
 import { remind } from "../programs/reminders"
 import { afterDays } from "../system/time"
-import { audienceWhere, OPEN_INDUCTIONS } from "./filters"
+import { AT_STAGE, audienceWhere, OPEN_INDUCTIONS } from "./filters"
 import { record } from "./history"
 import { invite } from "./invitations"
-import { STAGE } from "./queries"
+import { invitationState, STAGE } from "./queries"
 
 const MOVE: Record<Stage, StageSummary["move"]> = {
   invited: "agent",
@@ -21,12 +21,15 @@ const MOVE: Record<Stage, StageSummary["move"]> = {
 
 export async function summariseStages(scope: Scope): Promise<StageSummary[]> {
   const counted = await scope.rows<Omit<StageSummary, "move">>(
-    sql`select ${STAGE} as stage, count(*), min(a.stage_since) as "oldestSince" from agents a group by 1`,
+    sql`select ${STAGE} as stage, count(*), min(a.stage_since) as "oldestSince",
+      count(*) filter (where ${AT_STAGE.invited} and ${invitationState(scope)} not in ('queued', 'sent', 'link_only')) as "withoutLink"
+    from agents a group by 1`,
   )
   return Stage.options.map((stage) => ({
     stage,
     count: 0,
     oldestSince: null,
+    withoutLink: 0,
     ...counted.find((row) => row.stage === stage),
     move: MOVE[stage],
   }))

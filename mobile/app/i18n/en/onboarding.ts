@@ -14,6 +14,8 @@ export const stuck = {
     approved: "Their move: finish induction",
     inducted: "No induction outstanding",
   },
+  withoutLink_one: "Your move: 1 needs a link",
+  withoutLink_other: "Your move: {{count, number}} need a link",
   days_zero: "today",
   days_one: "1 day",
   days_other: "{{count, number}} days",

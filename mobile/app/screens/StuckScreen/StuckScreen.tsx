@@ -41,7 +41,7 @@ export function StuckScreen(): ReactElement {
 const MOVE_ICONS = { agent: "person-outline", manager: "hand-right" } as const
 
 function StageRow({ summary, total }: { summary: StageSummary; total: number }): ReactElement {
-  const { stage, count, oldestSince, move } = summary
+  const { stage, count, oldestSince, move, withoutLink } = summary
   const navigation = useAppNavigation()
   const name = t(`stuck.stage.${stage}`)
   return (
@@ -59,11 +59,20 @@ function StageRow({ summary, total }: { summary: StageSummary; total: number }):
       }
       onPress={() => navigation.navigate("Stage", { stage })}
     >
-      <StatusLabel
-        icon={move ? MOVE_ICONS[move] : "checkmark-done"}
-        tone={move === "manager" && count > 0 ? "text" : "dim"}
-        label={t(`stuck.step.${stage}`)}
-      />
+      {(!withoutLink || withoutLink < count) && (
+        <StatusLabel
+          icon={move ? MOVE_ICONS[move] : "checkmark-done"}
+          tone={move === "manager" && count > 0 ? "text" : "dim"}
+          label={t(`stuck.step.${stage}`)}
+        />
+      )}
+      {withoutLink > 0 && (
+        <StatusLabel
+          icon={MOVE_ICONS.manager}
+          tone="text"
+          label={t("stuck.withoutLink", { count: withoutLink })}
+        />
+      )}
       {move && oldestSince && (
         <StatusLabel
           icon="time-outline"
