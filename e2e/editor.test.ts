@@ -59,7 +59,7 @@ test("a draft written offline outlives the app, and is saved once there is a con
   await tap(page, /Blank program/)
   await fill(page, { Title: "Written on the bus" })
   await tap(page, "Save draft")
-  await expect(page.getByRole("alert").filter({ hasText: "needs a connection" })).toBeVisible()
+  await expect(button(page, /Not sent yet/)).toBeVisible()
   await tap(page, "Add module")
   await field(page, "Text").pressSequentially("Always carry your")
   await page.close()
@@ -71,7 +71,7 @@ test("a draft written offline outlives the app, and is saved once there is a con
   await expect(text(reopened, "1 program has unsaved changes")).toBeVisible()
   await tap(reopened, "Cancel")
   await tap(reopened, "Programs", "tab")
-  await tap(reopened, /Written on the bus.*Not saved yet/)
+  await tap(reopened, /Written on the bus.*Unsaved changes/)
   await tap(reopened, "Save draft")
   await expect(button(reopened, "Saved")).toBeDisabled()
   const { id } = (await manager.programs.list()).items[0]

@@ -8,6 +8,7 @@ import { initialWindowMetrics, SafeAreaProvider } from "react-native-safe-area-c
 
 import { DialogHost, iconFont, ToastHost } from "@/components"
 import { Keyboard } from "@/components/keyboard/Keyboard"
+import { OutboxContext } from "@/hooks/useOutbox"
 import { DeviceContext } from "@/models"
 import { RootNavigator } from "@/navigators/RootNavigator"
 import { type Runtime, startRuntime } from "@/runtime"
@@ -34,25 +35,27 @@ export function App({ services }: AppProps): ReactElement {
   return <Providers {...runtime} />
 }
 
-const Providers = observer(function Providers({ device, services, queries }: Runtime) {
+const Providers = observer(function Providers({ device, services, queries, outbox }: Runtime) {
   return (
     <DeviceContext value={device}>
       <ServicesContext value={services}>
         <QueryClientProvider client={queries}>
-          <SchemeContext value={device.scheme}>
-            <SafeAreaProvider initialMetrics={initialWindowMetrics}>
-              <StatusBar style={device.scheme === "dark" ? "light" : "dark"} />
-              <Keyboard.Provider>
-                <CrashBoundary>
-                  <ToastHost scope={device.token}>
-                    <DialogHost scope={device.token}>
-                      <RootNavigator />
-                    </DialogHost>
-                  </ToastHost>
-                </CrashBoundary>
-              </Keyboard.Provider>
-            </SafeAreaProvider>
-          </SchemeContext>
+          <OutboxContext value={outbox}>
+            <SchemeContext value={device.scheme}>
+              <SafeAreaProvider initialMetrics={initialWindowMetrics}>
+                <StatusBar style={device.scheme === "dark" ? "light" : "dark"} />
+                <Keyboard.Provider>
+                  <CrashBoundary>
+                    <ToastHost scope={device.token}>
+                      <DialogHost scope={device.token}>
+                        <RootNavigator />
+                      </DialogHost>
+                    </ToastHost>
+                  </CrashBoundary>
+                </Keyboard.Provider>
+              </SafeAreaProvider>
+            </SchemeContext>
+          </OutboxContext>
         </QueryClientProvider>
       </ServicesContext>
     </DeviceContext>

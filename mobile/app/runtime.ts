@@ -10,12 +10,15 @@ import { createServices, type Services } from "@/services"
 import { keyOf } from "@/services/cache/keys"
 import { createQueryClient } from "@/services/cache/queryClient"
 import { createSavedReads } from "@/services/cache/savedReads"
+import type { Outbox } from "@/services/outbox/outbox"
+import { startOutbox } from "@/services/outbox/startOutbox"
 
 /** The app's long-lived parts, joined together. */
 export interface Runtime {
   device: Device
   services: Services
   queries: QueryClient
+  outbox: Outbox
   stop(): void
 }
 
@@ -41,7 +44,9 @@ export async function startRuntime(standIns: Partial<Services> = {}): Promise<Ru
   const appState = AppState.addEventListener("change", (state) =>
     focusManager.setFocused(state === "active"),
   )
+  const sending = await startOutbox(device, services, queries, savedReads.shed)
   const reactions = [
+    sending.stop,
     await persistDrafts(device, services.storage),
     reaction(() => device.address, watch, { fireImmediately: true }),
     reaction(() => device.personal, savedReads.wipe),
@@ -62,6 +67,7 @@ export async function startRuntime(standIns: Partial<Services> = {}): Promise<Ru
     device,
     services,
     queries,
+    outbox: sending.outbox,
     stop() {
       reactions.forEach((dispose) => dispose())
       stopWatching?.()

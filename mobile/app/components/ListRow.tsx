@@ -1,4 +1,4 @@
-import type { ReactElement, ReactNode } from "react"
+import { type ReactElement, type ReactNode, useContext } from "react"
 import { View, type ViewStyle } from "react-native"
 
 import { sizes, spacing, useColors } from "@/theme"
@@ -8,6 +8,7 @@ import { IconButton, type IconButtonProps } from "./IconButton"
 import { Column } from "./Layout"
 import { Text } from "./Text"
 import { Touchable } from "./Touchable"
+import { RowRecord, UnsentLabel } from "./Unsent"
 
 export interface ListRowProps {
   title: string
@@ -33,6 +34,7 @@ export interface ListRowProps {
 export function ListRow(props: ListRowProps): ReactElement {
   const { title, subtitle, icon, value, children, onPress, onLongPress, selected, action } = props
   const colors = useColors()
+  const recordId = useContext(RowRecord)
   const selectable = selected !== undefined
   const $style = [$content, !props.flush && $gutters, props.disabled && $disabled]
 
@@ -56,6 +58,7 @@ export function ListRow(props: ListRowProps): ReactElement {
           </Text>
         )}
         {children}
+        {recordId && <UnsentLabel id={recordId} />}
       </Column>
       {typeof value === "string" ? (
         <Text tone="secondary" style={$value}>

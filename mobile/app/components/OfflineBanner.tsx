@@ -1,27 +1,74 @@
-import type { ReactElement } from "react"
+import { NavigationRouteContext, NavigationContext } from "@react-navigation/native"
+import { type ReactElement, useContext } from "react"
+import { View } from "react-native"
 
+import { MeContext } from "@/hooks/useMe"
 import { useOnline } from "@/hooks/useOnline"
+import { useUnsent } from "@/hooks/useOutbox"
 import { t } from "@/i18n"
+import { type Edit, recordOf } from "@/services/outbox/edits"
 import { spacing, useColors } from "@/theme"
 
 import { Icon } from "./Icon"
 import { Row } from "./Layout"
 import { Text } from "./Text"
+import { Touchable } from "./Touchable"
+import { isRefused } from "./Unsent"
 
+function summaryOf(edits: readonly Edit[], params: object = {}): string {
+  const refused = edits.filter(isRefused).length
+  if (refused > 0) return t("outbox.refusedCount", { count: refused })
+  const shown: unknown[] = Object.values(params).filter(Boolean)
+  const onShow = edits.some((edit) => shown.includes(recordOf(edit)))
+  return onShow ? t("outbox.unsent") : t("outbox.count", { count: edits.length })
+}
+
+/** Says that the server is out of reach, and leads to the edits that it does not have. */
 export function OfflineBanner(): ReactElement | null {
   const colors = useColors()
-  if (useOnline()) return null
-  return (
-    <Row
-      role="status"
-      aria-live="polite"
-      justify="center"
-      style={{ backgroundColor: colors.raised, padding: spacing.xs }}
-    >
-      <Icon name="cloud-offline-outline" size={16} tone="secondary" />
-      <Text preset="caption" tone="secondary">
-        {t("common.offline")}
-      </Text>
+  const online = useOnline()
+  const edits = useUnsent()
+  const navigation = useContext(NavigationContext)
+  const route = useContext(NavigationRouteContext)
+  const leads = !!useContext(MeContext) && edits.length > 0 && route?.name !== "Outbox"
+  if (online && !leads) return null
+
+  const tone = leads && edits.some(isRefused) ? "danger" : "secondary"
+  const line = (
+    <Row justify="center" wrap style={$line}>
+      <Icon
+        name={online ? "cloud-upload-outline" : "cloud-offline-outline"}
+        size={16}
+        tone={tone}
+      />
+      {!online && (
+        <Text preset="caption" tone="secondary">
+          {t("common.offline")}
+        </Text>
+      )}
+      {leads && (
+        <>
+          <Text preset="caption" tone={tone}>
+            {!online && "· "}
+            {summaryOf(edits, route?.params)}
+          </Text>
+          <Icon name="chevron-forward" size={14} tone={tone} />
+        </>
+      )}
     </Row>
   )
+  return (
+    <View role="status" aria-live="polite" style={{ backgroundColor: colors.raised }}>
+      {leads ? (
+        <Touchable style={$link} onPress={() => navigation?.navigate("Outbox")}>
+          {line}
+        </Touchable>
+      ) : (
+        line
+      )}
+    </View>
+  )
 }
+
+const $line = { padding: spacing.xs }
+const $link = { justifyContent: "center" } as const

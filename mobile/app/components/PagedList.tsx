@@ -9,6 +9,7 @@ import { spacing } from "@/theme"
 import { EmptyState, type EmptyStateProps } from "./EmptyState"
 import { Column } from "./Layout"
 import { Awaiting, Spinner, StaleNotice } from "./Loaded"
+import { RowRecord } from "./Unsent"
 
 interface PagedListProps<Item> {
   pages: Pages<Item>
@@ -37,7 +38,9 @@ export function PagedList<Item extends { id: string }>({
       <FlashList
         data={pages.data}
         keyExtractor={(item) => item.id}
-        renderItem={({ item, index }) => renderItem(item, index)}
+        renderItem={({ item, index }) => (
+          <RowRecord value={item.id}>{renderItem(item, index)}</RowRecord>
+        )}
         ListHeaderComponent={<>{header}</>}
         ListEmptyComponent={pages.data ? <EmptyState {...empty} /> : <Awaiting read={pages} />}
         ListFooterComponent={pages.loadingMore ? <Spinner /> : null}

@@ -6,7 +6,7 @@ import { useServices } from "@/services"
 import { type AnyInput, callAny, dataOrThrow, type Input, type InputArgs } from "@/services/api"
 import { keyOf, lifetimeOf } from "@/services/cache/keys"
 
-import { type Read, type ReadOptions, useReadState } from "./useRead"
+import { type Read, type ReadOptions, useAsksOfUnsent, useReadState } from "./useRead"
 
 export interface Pages<Item> extends Read<Item[]> {
   /** How many match on the server, loaded or not. */
@@ -35,16 +35,18 @@ export function usePages<E extends Endpoint>(
     },
     initialPageParam: null as string | null,
     getNextPageParam: (last) => last.nextCursor,
-    enabled: options?.enabled,
+    enabled: !useAsksOfUnsent(input) && options?.enabled,
     placeholderData: options?.keepPrevious ? keepPreviousData : undefined,
   })
 
-  const { error, isPlaceholderData, refetch } = query
-  const pages = query.data?.pages
+  const { refetch } = query
+  const read = useReadState(queryKey, query)
+  const pages = read.data?.pages
   const data = useMemo(() => pages?.flatMap((page) => page.items), [pages])
 
   return {
-    ...useReadState({ data, error, isPlaceholderData, refetch }),
+    ...read,
+    data,
     total: pages?.[0]?.total,
     hasMore: query.hasNextPage,
     loadingMore: query.isFetchingNextPage,

@@ -1,5 +1,6 @@
 import type { AnswerOf, Endpoint } from "@field-agency/core"
 import {
+  hashKey,
   keepPreviousData,
   type QueryFunction,
   type QueryKey,
@@ -7,7 +8,7 @@ import {
   useQueryClient,
   type UseQueryResult,
 } from "@tanstack/react-query"
-import { useCallback } from "react"
+import { useCallback, useMemo } from "react"
 
 import { useServices } from "@/services"
 import {
@@ -21,8 +22,10 @@ import {
   type InputArgs,
 } from "@/services/api"
 import { keyOf, lifetimeOf } from "@/services/cache/keys"
+import { asksOfUnsent, overlay, withoutAnswer } from "@/services/outbox/overlay"
 
 import { useOnline } from "./useOnline"
+import { useUnsent } from "./useOutbox"
 
 export interface Read<Data> {
   /** Cached data stays while a refresh fails, unless the server says that the record is gone. */
@@ -42,13 +45,37 @@ export interface ReadOptions {
 type QueryState<Data> = Pick<UseQueryResult<Data>, "data" | "error" | "isPlaceholderData"> &
   Pick<Read<Data>, "refetch">
 
-export function useReadState<Data>(query: QueryState<Data>): Read<Data> {
+/** Whether a read is about an unsent record, of which the server has nothing to say yet. */
+export const useAsksOfUnsent = (input: AnyInput | undefined): boolean =>
+  asksOfUnsent(useUnsent(), input)
+
+/** A query's answer with the unsent edits laid over it. */
+export function useReadState<Data>(key: QueryKey, query: QueryState<Data>): Read<Data> {
   const online = useOnline()
+  const client = useQueryClient()
+  const edits = useUnsent()
+  const isNew = asksOfUnsent(edits, key[2] as AnyInput)
   const thrown: Failure | null =
     query.error && (query.error instanceof CallError ? query.error.failure : { kind: "server" })
   const refused = thrown?.kind === "refused" && [403, 404].includes(thrown.status)
+  const saved = refused || (isNew && query.isPlaceholderData) ? undefined : query.data
+  const unanswered = isNew || (!!thrown && !refused)
+  const hash = hashKey(key)
+  const data = useMemo(() => {
+    const same = JSON.parse(hash) as QueryKey
+    if (saved !== undefined) return overlay(client, edits, same, saved)
+    return unanswered ? (withoutAnswer(client, edits, same, isNew) as Data) : undefined
+  }, [client, edits, hash, saved, unanswered, isNew])
+
+  if (isNew)
+    return {
+      data,
+      failure: data ? null : { kind: "unsent" },
+      outdated: false,
+      refetch: async () => {},
+    }
   return {
-    data: refused ? undefined : query.data,
+    data,
     failure: thrown && !online && !refused ? { kind: "offline" } : thrown,
     outdated: query.isPlaceholderData,
     refetch: () => query.refetch(),
@@ -74,12 +101,13 @@ export function useRead<E extends Endpoint>(
   endpoint: E,
   ...[input, options]: InputArgs<Input<E>, [options?: ReadOptions]>
 ): Read<AnswerOf<E>> {
+  const asked = queryOf<AnswerOf<E>>(useServices().api, endpoint, input as AnyInput)
   const query = useQuery<AnswerOf<E>>({
-    ...queryOf<AnswerOf<E>>(useServices().api, endpoint, input as AnyInput),
-    enabled: options?.enabled,
+    ...asked,
+    enabled: !useAsksOfUnsent(input as AnyInput) && options?.enabled,
     placeholderData: options?.keepPrevious ? keepPreviousData : undefined,
   })
-  return useReadState(query)
+  return useReadState(asked.queryKey, query)
 }
 
 type Prefetch = <E extends Endpoint>(endpoint: E, ...args: InputArgs<Input<E>>) => Promise<void>

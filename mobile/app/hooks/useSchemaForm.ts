@@ -23,6 +23,9 @@ export interface SchemaForm<Values extends FieldValues, Output>
   extends UseFormReturn<Values, unknown, Output>, FormStatus {
   /** Puts the server's objections on their fields. `useWrite` calls it. */
   showFailure(failure: Failure): void
+  /** The fields that were changed. An edit that is queued keeps them, in case it is refused. */
+  typed(): Record<string, unknown>
+  retype(typed: Record<string, unknown>): void
   /** Call before leaving after a save, so that nobody is asked about unsaved input. */
   release(): void
 }
@@ -62,5 +65,21 @@ export function useSchemaForm<Values extends FieldValues, Output>(
       form.setError("root", { message: describeFailure(failure) })
   }
 
-  return { ...form, showFailure, release, submitting: isSubmitting, problem: errors.root?.message }
+  const typed = (): Record<string, unknown> =>
+    Object.fromEntries(Object.entries(form.getValues()).filter(([name]) => name in dirtyFields))
+
+  function retype(values: Record<string, unknown>): void {
+    for (const [name, value] of Object.entries(values))
+      form.setValue(name as FieldPath<Values>, value as never, { shouldDirty: true })
+  }
+
+  return {
+    ...form,
+    typed,
+    retype,
+    showFailure,
+    release,
+    submitting: isSubmitting,
+    problem: errors.root?.message,
+  }
 }

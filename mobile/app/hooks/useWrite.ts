@@ -1,15 +1,14 @@
 import type { AnswerOf, Endpoint } from "@field-agency/core"
+import { NavigationRouteContext } from "@react-navigation/native"
 import { onlineManager, useQueryClient } from "@tanstack/react-query"
 import { randomUUID } from "expo-crypto"
-import { useRef, useState } from "react"
+import { useContext, useEffect, useRef, useState } from "react"
 import { ZodObject } from "zod"
 
 import { useToast } from "@/components/ToastHost"
 import { t } from "@/i18n"
-import { useServices } from "@/services"
 import {
   type AnyInput,
-  callAny,
   describeFailure,
   type Failure,
   type Input,
@@ -20,14 +19,28 @@ import {
 import { keepAnswer } from "@/services/cache/answers"
 import { areaOf } from "@/services/cache/keys"
 import { refreshAfter } from "@/services/cache/staleness"
+import { bodyOf, endpointOf, type Fields, kindOf, recordOf } from "@/services/outbox/edits"
+import { knownTo, titleOf } from "@/services/outbox/known"
+import { expectedAnswer } from "@/services/outbox/overlay"
+
+import { useLatest } from "./useLatest"
+import { useCorrection, useOutbox } from "./useOutbox"
+
+interface WriteForm {
+  showFailure(failure: Failure): void
+  typed?(): Fields
+  retype?(typed: Fields): void
+}
 
 export interface WriteOptions<Answer> {
   /** Gets the failure, to show on its fields. Without a form, a toast shows it and offers retry. */
-  form?: { showFailure(failure: Failure): void }
+  form?: WriteForm
   /** The caller shows the failure. */
   quiet?: boolean
-  /** Runs after any success, a retry from the toast included. */
-  onDone?(answer: Answer): void
+  /** Never queues, though its endpoint could. */
+  now?: boolean
+  /** Runs after any success, a retry from the toast included. A queued write's answer is a forecast. */
+  onDone?(answer: Answer, queued: boolean): void
 }
 
 export interface Write<E extends Endpoint> {
@@ -41,6 +54,7 @@ export interface Write<E extends Endpoint> {
 interface Attempt<Answer> {
   key: string
   id: string
+  queued?: boolean
   running?: Promise<Result<Answer>>
 }
 
@@ -56,13 +70,25 @@ export function useWrite<E extends Endpoint>(
   options: WriteOptions<AnswerOf<E>> = {},
 ): Write<E> {
   type Outcome = Result<AnswerOf<E>>
-  const { api } = useServices()
+  const outbox = useOutbox()
+  const route = useContext(NavigationRouteContext)
+  const correction = useCorrection()
+  const corrected =
+    options.form && correction && endpointOf(correction) === endpoint ? correction : undefined
   const client = useQueryClient()
   const toast = useToast()
   const attempts = useRef(new Map<string, Attempt<AnswerOf<E>>>()).current
   const hideToast = useRef<() => void>(undefined)
   const [running, setRunning] = useState(0)
   const [failure, setFailure] = useState<Failure | null>(null)
+
+  const latest = useLatest({ form: options.form, corrected })
+  useEffect(() => {
+    const { form, corrected } = latest()
+    if (!corrected?.refusal) return
+    form?.retype?.(corrected.origin?.typed ?? {})
+    form?.showFailure({ ...corrected.refusal, kind: "refused" })
+  }, [latest, corrected?.key])
 
   function report(failure: Failure, retry: () => void): void {
     setFailure(failure)
@@ -72,12 +98,38 @@ export function useWrite<E extends Endpoint>(
     hideToast.current = toast(describeFailure(failure), { failed: true, action })
   }
 
-  async function send(input: AnyInput, { key, id }: Attempt<AnswerOf<E>>): Promise<Outcome> {
-    const result = await callAny<AnswerOf<E>>(api, endpoint, withOwnId(endpoint, input, id), {
-      idempotencyKey: key,
+  function titleFor(input: AnyInput): string | undefined {
+    const kind = kindOf(endpoint, input)
+    if (!kind) return undefined
+    const known = knownTo(client, outbox.list())
+    const body = bodyOf({ input })
+    const record = known.latest(kind.area).get(recordOf({ input }) ?? "")
+    return (
+      titleOf(body) ?? titleOf(record ?? known.latest("programs").get(body.programId as string))
+    )
+  }
+
+  async function send(given: AnyInput, attempt: Attempt<AnswerOf<E>>): Promise<Outcome> {
+    // A corrected record keeps its id, which later edits may name.
+    const input = withOwnId(endpoint, given, (corrected && recordOf(corrected)) ?? attempt.id)
+    const typed = options.form?.typed?.()
+    const sent = await outbox.submit({
+      endpoint,
+      input,
+      key: attempt.key,
+      now: options.now,
+      replaces: corrected?.key,
+      title: titleFor(input),
+      origin: typed && route && { screen: route.name, params: route.params, typed },
     })
-    const offline = !result.ok && isTransient(result.failure) && !onlineManager.isOnline()
-    return offline ? { ok: false, failure: { kind: "offline" } } : result
+    attempt.queued = sent === "queued"
+    if (sent === "queued") {
+      const answer = expectedAnswer(client, outbox.list(), { ...kindOf(endpoint, input)!, input })
+      return { ok: true, data: answer as AnswerOf<E> }
+    }
+    const unanswered = !sent.ok && isTransient(sent.failure) && sent.failure.kind !== "unkept"
+    if (unanswered && !onlineManager.isOnline()) return { ok: false, failure: { kind: "offline" } }
+    return sent as Outcome
   }
 
   function run(input: AnyInput = {}): Promise<Outcome> {
@@ -94,8 +146,8 @@ export function useWrite<E extends Endpoint>(
       setRunning((count) => count - 1)
       if (result.ok) {
         attempts.delete(content)
-        keepAnswer(client, endpoint, input, result.data)
-        options.onDone?.(result.data)
+        if (!attempt.queued) keepAnswer(client, endpoint, input, result.data)
+        options.onDone?.(result.data, !!attempt.queued)
       } else {
         report(result.failure, () => run(input))
       }
@@ -103,7 +155,7 @@ export function useWrite<E extends Endpoint>(
       const outdated =
         result.ok ||
         (result.failure.kind === "refused" && [404, 409].includes(result.failure.status))
-      if (outdated) void refreshAfter(client, [areaOf(endpoint)])
+      if (outdated && !attempt.queued) void refreshAfter(client, [areaOf(endpoint)])
       return result
     })
     return attempt.running

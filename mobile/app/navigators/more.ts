@@ -1,4 +1,5 @@
 import { MoreScreen } from "@/screens/MoreScreen/MoreScreen"
+import { OutboxScreen } from "@/screens/OutboxScreen/OutboxScreen"
 import { AgencyScreen } from "@/screens/SettingsScreen/AgencyScreen"
 import { InviteManagerScreen } from "@/screens/SettingsScreen/InviteManagerScreen"
 import { ManagersScreen } from "@/screens/SettingsScreen/ManagersScreen"
@@ -9,6 +10,7 @@ import type { Screens } from "./types"
 
 export type MoreParams = {
   More: undefined
+  Outbox: undefined
   Settings: undefined
   Agency: undefined
   Managers: undefined
@@ -18,6 +20,7 @@ export type MoreParams = {
 
 export const moreScreens: Screens<MoreParams> = {
   More: { component: MoreScreen, path: "more" },
+  Outbox: { component: OutboxScreen, path: "unsent" },
   Settings: { component: SettingsScreen, path: "settings" },
   Agency: { component: AgencyScreen, path: "settings/agency" },
   Managers: { component: ManagersScreen, path: "settings/managers" },

@@ -13,6 +13,7 @@ import { meetings } from "./meetings"
 import { notices } from "./notices"
 import { checklist, roster, stuck } from "./onboarding"
 import { payouts } from "./payouts"
+import { outbox } from "./outbox"
 import { review } from "./review"
 import { programs } from "./programs"
 import { progress } from "./progress"
@@ -38,6 +39,7 @@ export const en = {
   meetings,
   notices,
   payouts,
+  outbox,
   review,
   roster,
   programs,

@@ -2,6 +2,7 @@ import { api } from "@field-agency/core"
 import type { ReactElement } from "react"
 
 import { Button, type ButtonProps, useDialogs } from "@/components"
+import { useOutbox } from "@/hooks"
 import { t } from "@/i18n"
 import { useDevice } from "@/models"
 import { useServices } from "@/services"
@@ -9,15 +10,17 @@ import { useServices } from "@/services"
 export function SignOutButton({ preset }: Pick<ButtonProps, "preset">): ReactElement {
   const device = useDevice()
   const services = useServices()
+  const outbox = useOutbox()
   const dialogs = useDialogs()
 
   async function signOut(): Promise<void> {
     const { action: confirm, ...words } = t("account.signOut", { returnObjects: true })
-    const count = device.personal.drafts.unsaved.length
-    const warning = count > 0 && {
-      message: t("programs.lostOnSignOut", { count }),
-      destructive: true,
-    }
+    const [edits, drafts] = [outbox.list().length, device.personal.drafts.unsaved.length]
+    const losses = [
+      edits > 0 && t("outbox.lostOnSignOut", { count: edits }),
+      drafts > 0 && t("programs.lostOnSignOut", { count: drafts }),
+    ].filter(Boolean)
+    const warning = losses.length > 0 && { message: losses.join("\n\n"), destructive: true }
     if (!(await dialogs.confirm({ ...words, ...warning, confirm }))) return
     // The device is wiped whether or not the server can be told.
     void services.api.call(api.auth.logout)

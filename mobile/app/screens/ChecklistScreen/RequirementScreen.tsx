@@ -3,9 +3,10 @@ import { randomUUID } from "expo-crypto"
 import type { ReactElement } from "react"
 
 import { Awaiting, Column, FormScreen, Screen, SwitchField, TextField } from "@/components"
-import { useChecklist, useRead, useSchemaForm, useWrite } from "@/hooks"
+import { useChecklist, useCorrection, useRead, useSchemaForm, useWrite } from "@/hooks"
 import { t } from "@/i18n"
 import { type ScreenProps, useAppNavigation } from "@/navigators"
+import { recordOf } from "@/services/outbox/edits"
 
 const Fields = NewRequirement.pick({ label: true, required: true, expires: true })
 
@@ -22,7 +23,9 @@ export function RequirementScreen({ route }: ScreenProps<"Requirement">): ReactE
 
 function RequirementForm({ entry }: { entry: Requirement | undefined }): ReactElement {
   const navigation = useAppNavigation()
-  const others = (useChecklist().data ?? []).filter(({ id }) => id !== entry?.id)
+  const correction = useCorrection()
+  const ownId = entry?.id ?? (correction && recordOf(correction))
+  const others = (useChecklist().data ?? []).filter(({ id }) => id !== ownId)
   const { label = "", required = true, expires = false } = entry ?? {}
   const form = useSchemaForm(
     Fields.refine((typed) => !others.some((one) => foldText(one.label) === foldText(typed.label)), {

@@ -32,10 +32,11 @@ export const SaveBar = observer(function SaveBar({ draft, saved }: SaveBarProps)
   const [dialog, setDialog] = useState<ReactElement>()
   const close = (): void => setDialog(undefined)
   const publish = useWrite(api.programs.publish, { quiet: true })
-  const save = useSaveDraft(draft, approve)
   const resolve = useConflict(draft, () => run("save"))
   const isDraft = saved ? saved.status === "draft" : draft.version === null
   const live = !!saved && (saved.status === "published" || saved.figures.assigned > 0)
+  const mayQueue = isDraft && !live
+  const save = useSaveDraft(draft, mayQueue, approve)
   const unsaved = draft.unsaved || draft.version === null
   const overtaken = saved && draft.unsaved && saved.version > (draft.version ?? 0) && !busy
 
@@ -68,7 +69,7 @@ export const SaveBar = observer(function SaveBar({ draft, saved }: SaveBarProps)
     setFailure(undefined)
     if (!draft.check(act === "publish" || live ? "finished" : "valid"))
       return setDialog(<FaultsDialog draft={draft} onClose={close} />)
-    if (!online) return setFailure({ kind: "offline" })
+    if (!online && (act === "publish" || !mayQueue)) return setFailure({ kind: "offline" })
     setBusy(act)
     await carryOut(act)
     setBusy(undefined)

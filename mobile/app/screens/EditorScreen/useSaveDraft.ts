@@ -11,17 +11,20 @@ export type Saving = Result<Program> | { conflict: Program } | null
 /** Saves a draft, once `approve` has agreed to what that does to the people who hold it. */
 export function useSaveDraft(
   draft: ProgramDraft,
+  /** Nobody can hold the program, so an edit needs no preview and may wait for a connection. */
+  mayQueue: boolean,
   approve: (effect: EditEffect) => Promise<boolean>,
 ): () => Promise<Saving> {
   const { api: client } = useServices()
   const create = useWrite(api.programs.create, { quiet: true })
-  const update = useWrite(api.programs.update, { quiet: true })
+  const update = useWrite(api.programs.update, { quiet: true, now: !mayQueue })
   const { id } = draft
   const params = { id }
 
   async function send(content: Content, version: number | null): Promise<Result<Program> | null> {
     if (version === null) return create.run({ body: { id, ...content } })
     const input = { params, body: { ...content, version } }
+    if (mayQueue) return update.run(input)
     const effect = await client.call(api.programs.previewEdit, input)
     if (!effect.ok) return effect
     if (effect.data.assigned > 0 && !(await approve(effect.data))) return null

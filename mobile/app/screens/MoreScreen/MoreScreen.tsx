@@ -57,6 +57,12 @@ export function MoreScreen({ navigation }: ScreenProps<"More">): ReactElement {
           onPress={() => navigation.navigate("Checklist")}
         />
         <MenuCard
+          icon="cloud-upload-outline"
+          label={t("outbox.title")}
+          detail={t("outbox.detail")}
+          onPress={() => navigation.navigate("Outbox")}
+        />
+        <MenuCard
           icon="settings-outline"
           label={t("settings.title")}
           detail={t("settings.detail")}

@@ -12,7 +12,7 @@ import {
 import { useEffect, useMemo, useState } from "react"
 import { useWatch } from "react-hook-form"
 
-import { useLeaveGuard, useMe, useSchemaForm } from "@/hooks"
+import { useCorrection, useLeaveGuard, useMe, useSchemaForm } from "@/hooks"
 import { t } from "@/i18n"
 
 import { useMoney } from "./PayoutParts"
@@ -76,8 +76,19 @@ export function useDraft(opened: PayoutBatch | undefined) {
       else await save({ ...fields, lines })
     })
 
+  const refusal = useCorrection()?.refusal
+  const withLines: typeof form = {
+    ...form,
+    problem: form.problem ?? refusal?.detail,
+    typed: () => ({ ...form.typed(), ...(typed !== first && { lines: typed }) }),
+    retype({ lines, ...fields }) {
+      form.retype(fields)
+      if (lines) setTyped(lines as TypedLine[])
+    },
+  }
+
   return {
-    form,
+    form: withLines,
     typed,
     setTyped,
     remainder,

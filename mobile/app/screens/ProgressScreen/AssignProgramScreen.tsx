@@ -1,7 +1,7 @@
 import { api, type AssignmentOutcome, type Audience, type Day } from "@field-agency/core"
 import { type ReactElement, useState } from "react"
 
-import { Button, ListControls, Loaded, Row, Screen, Text } from "@/components"
+import { Button, ListControls, Loaded, Row, Screen, Text, useToast } from "@/components"
 import { useLeaveGuard, useRead, useWrite } from "@/hooks"
 import { t } from "@/i18n"
 import { type ScreenProps, useAppNavigation } from "@/navigators"
@@ -46,6 +46,7 @@ interface AssignFormProps {
 
 function AssignForm({ programId, given, onBack }: AssignFormProps): ReactElement {
   const navigation = useAppNavigation()
+  const toast = useToast()
   const [audience, setAudience] = useState<Audience>(given ?? {})
   const [dueDate, setDueDate] = useState<Day | null>(null)
   const [dating, setDating] = useState(false)
@@ -58,8 +59,15 @@ function AssignForm({ programId, given, onBack }: AssignFormProps): ReactElement
     { body },
     { enabled: !nobody && !outcome, keepPrevious: true },
   )
-  const assign = useWrite(api.assignments.create, { onDone: setOutcome })
-  useLeaveGuard(!given && !nobody && !outcome)
+  const assign = useWrite(api.assignments.create, {
+    onDone(answer, queued) {
+      if (!queued) return setOutcome(answer)
+      toast(t("outbox.queued"))
+      release()
+      navigation.goBack()
+    },
+  })
+  const release = useLeaveGuard(!given && !nobody && !outcome)
 
   const heading = (
     <Text preset="strong" numberOfLines={2} centered>

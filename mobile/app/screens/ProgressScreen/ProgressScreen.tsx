@@ -18,6 +18,7 @@ import { type ScreenProps, useAppNavigation } from "@/navigators"
 import { describeProgram } from "@/screens/ProgramsScreen/ProgramRow"
 import { useProgramActions } from "@/screens/ProgramsScreen/useProgramActions"
 
+import { UnsentRows } from "../OutboxScreen/EditRow"
 import { AssignmentRow, type Standing } from "./AssignmentRow"
 import { GroupChips } from "./GroupChips"
 import { ModuleBars } from "./ModuleBars"
@@ -156,7 +157,12 @@ function Progress({ programId }: { programId: string }): ReactElement {
           ...assignments,
           refetch: () => Promise.all([read.refetch(), assignments.refetch()]),
         }}
-        header={header}
+        header={
+          <>
+            {header}
+            <UnsentRows area="assignments" programId={programId} />
+          </>
+        }
         empty={{
           icon: "people-outline",
           ...t(held ? "progress.noMatch" : unheld, { returnObjects: true }),

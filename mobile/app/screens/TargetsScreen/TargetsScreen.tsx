@@ -7,6 +7,7 @@ import { t } from "@/i18n"
 import type { ScreenProps } from "@/navigators"
 import { FilterNote } from "@/screens/HomeScreen/FilterNote"
 
+import { UnsentRows } from "../OutboxScreen/EditRow"
 import { TargetRow } from "./TargetRow"
 
 export function TargetsScreen({ navigation, route }: ScreenProps<"Targets">): ReactElement {
@@ -40,6 +41,7 @@ export function TargetsScreen({ navigation, route }: ScreenProps<"Targets">): Re
       <PagedList
         key={stage}
         pages={targets}
+        header={<UnsentRows area="targets" />}
         empty={{ icon: "flag-outline", ...t(`targets.empty.${stage}`, { returnObjects: true }) }}
         renderItem={(target) => <TargetRow target={target} />}
       />

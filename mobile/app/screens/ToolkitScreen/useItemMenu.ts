@@ -1,16 +1,18 @@
 import { api, NewLink, type ToolkitItem } from "@field-agency/core"
 
 import { useDialogs, useToast } from "@/components"
-import { useWrite } from "@/hooks"
+import { useOutbox, useWrite } from "@/hooks"
 import { t } from "@/i18n"
 import { useServices } from "@/services"
-import { describeFailure } from "@/services/api"
+import { describeFailure, isTransient } from "@/services/api"
+import { asksOfUnsent } from "@/services/outbox/overlay"
 
 import { usesOf } from "./ItemRow"
 import { useFilingMenu } from "./useFilingMenu"
 
 export function useItemMenu(onDeleted?: () => void): (item: ToolkitItem) => void {
   const { api: client } = useServices()
+  const outbox = useOutbox()
   const dialogs = useDialogs()
   const toast = useToast()
   const showMenu = useFilingMenu()
@@ -21,6 +23,11 @@ export function useItemMenu(onDeleted?: () => void): (item: ToolkitItem) => void
   /** Asked afresh, since a colleague may have attached it a moment ago. */
   async function describeUses(id: string): Promise<string | null> {
     const result = await client.call(api.toolkit.get, { params: { id } })
+    if (
+      !result.ok &&
+      (isTransient(result.failure) || asksOfUnsent(outbox.list(), { params: { id } }))
+    )
+      return t("outbox.deleteUnchecked")
     if (!result.ok) {
       toast(describeFailure(result.failure), { failed: true })
       return null

@@ -7,6 +7,10 @@ export type Failure =
   | { kind: "timeout" }
   /** A 5xx, or an answer that is not this API's. */
   | { kind: "server" }
+  /** It must follow an edit that is still in the outbox. */
+  | { kind: "unsent" }
+  /** It could be neither sent nor stored. */
+  | { kind: "unkept" }
   /** The token is no longer valid. */
   | { kind: "signedOut" }
   /** The server understood, and said no. */

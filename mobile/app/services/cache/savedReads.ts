@@ -21,11 +21,13 @@ interface Entry {
 export interface SavedReads {
   /** Fills the cache from the device, and from then on saves each answer as it comes. */
   start(): Promise<void>
+  /** Gives up the device's copies, but for the few that the app cannot open without. */
+  shed(): void
   /** Forgets every answer, in memory and on the device. */
   wipe(): void
 }
 
-const bytesOf = (text: string): number => new TextEncoder().encode(text).length
+export const bytesOf = (text: string): number => new TextEncoder().encode(text).length
 
 function firstPages({ pages, pageParams }: InfiniteData<unknown>): InfiniteData<unknown> {
   return { pages: pages.slice(0, PAGES_KEPT), pageParams: pageParams.slice(0, PAGES_KEPT) }
@@ -42,8 +44,8 @@ export function createSavedReads(client: QueryClient, storage: DeviceStorage): S
     if (held.length > 0) storage.multiRemove(held).catch(ignore)
   }
 
-  function makeRoom(): void {
-    let excess = [...sizes.values()].reduce((sum, size) => sum + size, 0) - CACHE_BUDGET.totalBytes
+  function makeRoom(budget = CACHE_BUDGET.totalBytes): void {
+    let excess = [...sizes.values()].reduce((sum, size) => sum + size, 0) - budget
     const evicted: string[] = []
     for (const [name, size] of sizes) {
       if (excess <= 0) break
@@ -92,6 +94,7 @@ export function createSavedReads(client: QueryClient, storage: DeviceStorage): S
         if (event.type === "removed") forget([PREFIX + event.query.queryHash])
       })
     },
+    shed: () => makeRoom(0),
     wipe() {
       forget([...sizes.keys()])
       client.clear()

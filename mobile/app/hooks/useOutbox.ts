@@ -1,0 +1,21 @@
+import { NavigationRouteContext } from "@react-navigation/native"
+import { createContext, useContext, useSyncExternalStore } from "react"
+
+import type { Edit } from "@/services/outbox/edits"
+import type { Outbox } from "@/services/outbox/outbox"
+import { useProvided } from "@/utils/useProvided"
+
+export const OutboxContext = createContext<Outbox | null>(null)
+export const useOutbox = (): Outbox => useProvided(OutboxContext)
+
+/** The member's edits that the server does not have, oldest first. */
+export function useUnsent(): readonly Edit[] {
+  const outbox = useOutbox()
+  return useSyncExternalStore(outbox.subscribe, outbox.list)
+}
+
+/** The refused edit that this screen was opened to correct. */
+export function useCorrection(): Edit | undefined {
+  const params = useContext(NavigationRouteContext)?.params as { corrects?: string } | undefined
+  return useUnsent().find(({ key }) => key === params?.corrects)
+}

@@ -1,0 +1,85 @@
+import type { ReactElement } from "react"
+
+import { Banner, Button, EmptyState, Row, Screen, Section, Text, useDialogs } from "@/components"
+import { isRefused } from "@/components/Unsent"
+import { useOutbox, useUnsent } from "@/hooks"
+import { t } from "@/i18n"
+import { type Edit, stuckAmong } from "@/services/outbox/edits"
+
+import { describeEdit, EditRow } from "./EditRow"
+import { useRemedy } from "./useRemedy"
+
+export function OutboxScreen(): ReactElement {
+  const outbox = useOutbox()
+  const dialogs = useDialogs()
+  const edits = useUnsent()
+  const refused = edits.filter(isRefused)
+  const waiting = edits.filter((edit) => !isRefused(edit))
+  const stuck = stuckAmong(edits)
+
+  async function discard({ key, tried }: Edit): Promise<void> {
+    const confirmed = await dialogs.confirm({
+      title: t("outbox.discardTitle"),
+      message: t(tried ? "outbox.discardTried" : "outbox.discardMessage"),
+      confirm: t("outbox.discard"),
+      destructive: true,
+    })
+    if (confirmed) await outbox.discard(key)
+  }
+
+  return (
+    <Screen title={t("outbox.title")} onRefresh={outbox.flush}>
+      {edits.length === 0 && (
+        <EmptyState icon="cloud-done-outline" {...t("outbox.empty", { returnObjects: true })} />
+      )}
+      {refused.length > 0 && (
+        <Section title={t("outbox.refused")}>
+          {refused.map((edit) => (
+            <Refused key={edit.key} edit={edit} onDiscard={() => discard(edit)} />
+          ))}
+        </Section>
+      )}
+      {waiting.length > 0 && (
+        <Section title={t("outbox.waiting")} gap="none">
+          <Text preset="caption" tone="dim">
+            {t("outbox.waitingHint")}
+          </Text>
+          {waiting.map((edit) => (
+            <EditRow
+              key={edit.key}
+              edit={edit}
+              flush
+              action={{
+                icon: "trash-outline",
+                label: t("outbox.discardOne", { title: edit.title ?? describeEdit(edit) }),
+                onPress: () => discard(edit),
+              }}
+            >
+              {stuck.includes(edit) && (
+                <Text preset="caption" tone="secondary">
+                  {t("outbox.held")}
+                </Text>
+              )}
+            </EditRow>
+          ))}
+        </Section>
+      )}
+    </Screen>
+  )
+}
+
+function Refused({ edit, onDiscard }: { edit: Edit; onDiscard(): void }): ReactElement {
+  const remedy = useRemedy(edit)
+  return (
+    <Banner
+      preset="error"
+      title={[describeEdit(edit), edit.title].filter(Boolean).join(": ")}
+      message={edit.refusal?.detail ?? ""}
+    >
+      <Row wrap>
+        <Button compact {...remedy} />
+        <Button compact preset="quiet" label={t("outbox.discard")} onPress={onDiscard} />
+      </Row>
+    </Banner>
+  )
+}

@@ -1,0 +1,58 @@
+import { api, type Page } from "@field-agency/core"
+import type { InfiniteData, QueryClient } from "@tanstack/react-query"
+
+import { bodyOf, type Edit, endpointOf, type Fields, type QueuedArea, recordOf } from "./edits"
+
+export type Row = Fields & { id: string }
+
+/** The records that the device has heard of, from any cached list or detail. */
+export interface Known {
+  cached(area: QueuedArea): Map<string, Row>
+  /** With the plain fields of unsent edits, such as a new name, and with unsent new records. */
+  latest(area: QueuedArea): Map<string, Row>
+}
+
+const PLAIN = new WeakMap<Edit, Fields>()
+
+/** Those of an edit's fields that its record has too, tidied as the server will tidy them. */
+export function plainFields(edit: Edit): Fields {
+  const { shape } = api[edit.area].get.answer
+  if (!PLAIN.has(edit)) {
+    const body = endpointOf(edit).body?.safeParse(bodyOf(edit)).data ?? {}
+    const own = Object.entries(body).filter(([name]) => name in shape && name !== "version")
+    PLAIN.set(edit, Object.fromEntries(own))
+  }
+  return PLAIN.get(edit)!
+}
+
+function once<Value>(make: (area: QueuedArea) => Value): (area: QueuedArea) => Value {
+  const made: Partial<Record<QueuedArea, Value>> = {}
+  return (area) => (made[area] ??= make(area))
+}
+
+export function knownTo(client: QueryClient, edits: readonly Edit[]): Known {
+  const cached = once((area) => {
+    const answers = ({ path }: { path: string }): unknown[] =>
+      client.getQueriesData({ queryKey: [area, path] }).flatMap(([, data]) => data ?? [])
+    const rows = (answers(api[area].list) as (Page<Row> | InfiniteData<Page<Row>>)[])
+      .flatMap((data) => ("pages" in data ? data.pages : data))
+      .flatMap(({ items }) => items)
+    return new Map([...rows, ...(answers(api[area].get) as Row[])].map((row) => [row.id, row]))
+  })
+
+  const latest = once((area) => {
+    const rows = new Map(cached(area))
+    for (const edit of edits) {
+      const id = recordOf(edit)
+      if (id && edit.area === area) rows.set(id, { ...rows.get(id), ...plainFields(edit), id })
+    }
+    return rows
+  })
+
+  return { cached, latest }
+}
+
+export function titleOf(row: Fields | undefined): string | undefined {
+  const names = ["name", "title", "label", "question", "product", "companyRef", "agentName"]
+  return names.map((name) => row?.[name] as string | undefined).find(Boolean)
+}

@@ -1,0 +1,143 @@
+import { api, type Endpoint, Id, Problem } from "@field-agency/core"
+
+import { type AnyInput, type ApiClient, callAny, type Failure, type Result } from "@/services/api"
+import type { DeviceStorage } from "@/services/storage/types"
+
+import { afterStep, dependsOn, type Edit, endpointOf, kindOf, type Step, stepOf } from "./edits"
+import { createEditStore } from "./editStore"
+import { createQueue, type Queue } from "./queue"
+import { createTurns } from "./turns"
+
+export interface OutboxParts {
+  client: ApiClient
+  storage: DeviceStorage
+  /** Who the device belongs to. It outlasts an expired token. */
+  member(): Owner
+  token(): string | null
+  isOnline(): boolean
+  /** Frees storage that an edit needs. */
+  makeRoom(): unknown
+  /** The server has answered a queued edit, which is about to leave the queue or be marked. */
+  onAnswer(edit: Edit, result: Result<unknown>): void
+}
+
+interface Owner {
+  uid: string | null
+  agencyId: string | null
+}
+
+export interface Submission extends Pick<Edit, "key" | "input" | "title" | "origin"> {
+  endpoint: Endpoint
+  /** The key of the refused edit that this one corrects. */
+  replaces?: string
+  /** It may not wait, though its endpoint could. */
+  now?: boolean
+}
+
+export interface Outbox extends Pick<Queue, "list" | "subscribe" | "reload" | "forgetOthers"> {
+  /** Sends a write, or stores it to be sent. Never throws. */
+  submit(write: Submission): Promise<Result<unknown> | "queued">
+  /** Sends what waits, in order, until the first that gets no answer. Never throws. */
+  flush(): Promise<void>
+  discard(key: string): Promise<void>
+}
+
+const ownerOf = ({ uid, agencyId }: Owner): string | null => uid && agencyId && `${uid}:${agencyId}`
+const failed = (failure: Failure): Result<never> => ({ ok: false, failure })
+const isFinal = (result: Result<unknown>): boolean =>
+  result.ok || (result.failure.kind === "refused" && result.failure.status !== 429)
+
+export function createOutbox(parts: OutboxParts): Outbox {
+  const { client, isOnline } = parts
+  const presentOwner = (): string | null => ownerOf(parts.member())
+  const queue = createQueue(createEditStore(parts.storage, parts.makeRoom), presentOwner)
+  const [inSendingTurn, inSubmittingTurn] = [createTurns(), createTurns()]
+  /** For a form or a dialog that was opened before an earlier edit was answered. */
+  const steps: Step[] = []
+  let proven: string | undefined
+
+  const send = (endpoint: Endpoint, input: AnyInput, key: string): Promise<Result<unknown>> =>
+    callAny(client, endpoint, input, { idempotencyKey: key })
+  const sender = (): string => `${presentOwner()} ${parts.token()}`
+
+  /** The token and the member are stored apart, so a crash or a second tab could mismatch them. */
+  async function tokenIsOwners(): Promise<boolean> {
+    const asked = sender()
+    if (proven !== asked) {
+      const me = await client.call(api.me.get)
+      if (me.ok && ownerOf(me.data.member) === presentOwner()) proven = asked
+    }
+    return proven === sender()
+  }
+
+  async function sendNext(): Promise<boolean> {
+    const owner = presentOwner()
+    if (!owner || !parts.token() || !isOnline()) return false
+    if (queue.list().length === 0 || !(await tokenIsOwners())) return false
+    const edit = await queue.take(owner)
+    if (!edit || proven !== sender()) return false
+
+    const result = await send(endpointOf(edit), edit.input, edit.key)
+    if (!isFinal(result) || owner !== presentOwner()) return false
+    parts.onAnswer(edit, result)
+    const refusal = !result.ok && result.failure.kind === "refused" && result.failure
+    if (refusal && !(edit.action === "remove" && refusal.code === "not_found")) {
+      await queue.refuse(owner, edit.key, refusal)
+      return true
+    }
+    const step = stepOf(edit, result.ok && result.data)
+    if (step) steps.push(step)
+    await queue.remove(owner, edit.key, step)
+    return true
+  }
+
+  const flush = (): Promise<void> =>
+    inSendingTurn(async () => {
+      await queue.reload()
+      while (await sendNext());
+    }).catch((error) => console.warn("Unsent changes will be tried again.", error))
+
+  /** A decision must not overtake the edits that it was made on. */
+  async function sendNow({ endpoint, input, key }: Submission): Promise<Result<unknown>> {
+    const behind = (): boolean => queue.list().some((edit) => dependsOn(input, edit))
+    if (behind()) await flush()
+    if (behind()) return failed({ kind: "unsent" })
+    return send(endpoint, steps.reduce(afterStep, input), key)
+  }
+
+  async function submit(write: Submission): Promise<Result<unknown> | "queued"> {
+    const { endpoint, replaces, now, ...made } = write
+    const kind = kindOf(endpoint, write.input)
+    const owner = presentOwner()
+    if (!kind || !owner || now) return sendNow(write)
+    // The parts of an unsent record, such as a task's shares, have no ids until it is sent.
+    if (!Object.values(write.input.params ?? {}).every((id) => Id.safeParse(id).success))
+      return failed({ kind: "unsent" })
+
+    return inSubmittingTurn(async () => {
+      await queue.reload().catch(() => undefined)
+      if (owner !== presentOwner()) return failed({ kind: "signedOut" })
+      const input = steps.reduce(afterStep, write.input)
+      const behind = queue.list().some((edit) => !edit.refusal || dependsOn(input, edit))
+      const first = !behind && !replaces && isOnline() && (await send(endpoint, input, write.key))
+      if (first && isFinal(first)) return first
+
+      const issues = endpoint.body?.safeParse(input.body ?? {}).error?.issues
+      if (issues) return failed({ kind: "refused", ...Problem.fromIssues(issues).body })
+      return queue.add(owner, { ...made, ...kind, input, tried: !!first }, replaces).then(
+        () => "queued" as const,
+        () => first || failed({ kind: "unkept" }),
+      )
+    })
+  }
+
+  return {
+    ...queue,
+    submit,
+    flush,
+    async discard(key) {
+      const owner = presentOwner()
+      if (owner) await queue.remove(owner, key)
+    },
+  }
+}
