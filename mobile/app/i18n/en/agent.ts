@@ -59,6 +59,7 @@ export const agent = {
     payouts_one: "1 line in a draft payout",
     payouts_other: "{{count, number}} lines in draft payouts",
     history: "their history and notices",
+    shares: "Any share of a task stays, for you to reassign.",
     paidTitle: "{{name}} cannot be deleted",
     paid: "Their finalised payouts must stay on record, so they can only be deactivated.",
     kept: "{{name}} has finalised payouts, and is deactivated, not deleted",

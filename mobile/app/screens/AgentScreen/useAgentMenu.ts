@@ -53,7 +53,9 @@ export function useAgentMenu(agent: AgentDetail): () => void {
     const paid = latest().payoutLines.finalised > 0
     const confirmed = await dialogs.confirm({
       title: t(paid ? "agent.remove.paidTitle" : "agent.remove.title", { name }),
-      message: paid ? t("agent.remove.paid") : whatGoes(latest()),
+      message: paid
+        ? t("agent.remove.paid")
+        : `${whatGoes(latest())}\n\n${t("agent.remove.shares")}`,
       confirm: t(paid ? "agent.deactivate.action" : "common.delete"),
       destructive: true,
     })

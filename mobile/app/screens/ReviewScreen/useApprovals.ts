@@ -1,6 +1,6 @@
 import { type AgentDetail, api } from "@field-agency/core"
 import { useNavigation } from "@react-navigation/native"
-import { useState } from "react"
+import { useRef, useState } from "react"
 
 import { useToast } from "@/components"
 import { useOnline, useWrite } from "@/hooks"
@@ -45,6 +45,7 @@ export function useApprovals({ drop, restore }: Queue): Approvals {
   const review = useWrite(api.documents.review, { quiet: true })
   const [last, setLast] = useState<Approvals["last"]>()
   const [refusals, setRefusals] = useState<Refusal[]>([])
+  const unseen = useRef<string[]>([])
   const dismiss = (id: string): void => setRefusals((all) => all.filter((one) => one.id !== id))
 
   async function decide(agent: AgentDetail): Promise<Failure | undefined> {
@@ -76,7 +77,10 @@ export function useApprovals({ drop, restore }: Queue): Approvals {
     const refusal = refusalOf(agent, failure)
     restore(agent)
     setRefusals((all) => [...all, refusal])
-    if (!navigation.isFocused()) toast(`${refusal.title}. ${refusal.message}`, { failed: true })
+    if (navigation.isFocused()) return
+    // A toast replaces the one before it, so each names every failure since the manager left.
+    unseen.current.push(refusal.title)
+    toast([...unseen.current, refusal.message].join(". "), { failed: true })
   }
 
   function send(agent: AgentDetail): boolean {
@@ -84,6 +88,7 @@ export function useApprovals({ drop, restore }: Queue): Approvals {
       toast(describeFailure({ kind: "offline" }), { failed: true })
       return false
     }
+    unseen.current = []
     dismiss(agent.id)
     drop(agent)
     void settle(agent)
