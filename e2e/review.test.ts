@@ -97,11 +97,10 @@ test("of 120 waiting, approving the 61st opens the 62nd and keeps the filter", a
   const agents = await waiting(manager, ...Array.from({ length: 120 }, (_, at) => nameOf(at + 1)))
   await openAs(page, manager, "agents")
   await tap(page, "Submitted 120", "radio")
-  await text(page, nameOf(3)).hover()
-  await expect(async () => {
-    await page.mouse.wheel(0, 400)
-    await text(page, nameOf(61)).click({ timeout: 200 })
-  }).toPass({ intervals: [0] })
+  // Only rows near the screen exist, so the list is walked down a few at a time.
+  for (let place = 1; place <= 61; place += 3)
+    await text(page, nameOf(place)).evaluate((row) => row.scrollIntoView({ block: "center" }))
+  await text(page, nameOf(61)).click()
 
   await tap(page, "Approve")
   await expect(underReview(page, nameOf(62))).toBeVisible()
