@@ -27,6 +27,7 @@ export const LIMITS = {
   pageSize: 50,
   largestPage: 500,
   shortestPassword: 8,
+  wrongPasswords: 10,
 } as const
 
 /** How long things last, and how far ahead people are warned. */
@@ -35,6 +36,7 @@ export const PERIODS = {
   signInLinkMinutes: 30,
   /** After a sign-in link, a new password needs no current one for this long. */
   passwordResetMinutes: 30,
+  passwordPauseMinutes: 15,
   tokenIdleDays: 90,
   idempotencyKeyDays: 30,
   unattachedFileDays: 1,

@@ -8,6 +8,8 @@ export const PROBLEMS = {
   link_invalid: [401, "This link has expired or is no longer valid. Ask for a new one."],
   forbidden: [403, "Your role does not allow this."],
   no_agency: [403, "Create an agency first."],
+  registration_closed: [403, "This server takes no new agencies. Ask an owner to invite you."],
+  unconfirmed: [403, "Confirm your e-mail address first, by the link that was sent to it."],
   other_agency: [403, "That record belongs to another agency."],
   not_found: [404, "That record does not exist. It may have been deleted."],
   file_unavailable: [404, "File unavailable"],

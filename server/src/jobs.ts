@@ -34,6 +34,7 @@ async function forgetExpired({ database, clock }: Services): Promise<void> {
   const now = clock()
   await database.asOwner(async (tx) => {
     await tx.run(sql`delete from private.tokens where expires_at < ${now}`)
+    await tx.run(sql`delete from private.password_attempts where forget_at < ${now}`)
     await tx.run(sql`delete from private.sign_in_links where expires_at < ${now}`)
     await tx.run(
       sql`delete from private.agent_links where expires_at < ${afterDays(now, -EXPIRED_LINK_DAYS)}`,

@@ -75,6 +75,7 @@ export async function startServer(
       files: await openFolderStore(dataDir),
       live: new LiveHub(),
       clock: substitutes.clock ?? (() => new Date()),
+      policy: settings.policy,
       runWorker: createWorkerRunner(),
       publicUrl: () => settings.publicUrl ?? url,
       originFor: (request) => settings.publicUrl ?? `${request.protocol}://${request.host}`,

@@ -4,6 +4,7 @@ import type { Database } from "./database/database"
 import type { FileStore } from "./files/store"
 import type { LiveHub } from "./live/hub"
 import type { Mailer } from "./notices/mailer"
+import type { Policy } from "./settings"
 import type { RunWorker } from "./system/run-worker"
 import type { Clock } from "./system/time"
 
@@ -14,6 +15,7 @@ export interface Services {
   mailer: Mailer
   live: LiveHub
   clock: Clock
+  policy: Policy
   runWorker: RunWorker
   /** The origin that links in e-mail point to. It never comes from a request. */
   publicUrl(): string

@@ -1,9 +1,11 @@
 import { resolve } from "node:path"
+import { MB } from "@field-agency/core"
 import * as z from "zod"
 
 import { StartupError } from "./system/startup-error"
 
 const PORT = "must be a port number from 0 to 65535"
+const MEGABYTES = "must be a whole number of megabytes, such as 20000"
 
 const Environment = z.object({
   PORT: z.coerce.number(PORT).int(PORT).min(0, PORT).max(65535, PORT).default(3000),
@@ -26,7 +28,17 @@ const Environment = z.object({
     .url({ protocol: /^smtps?$/, error: "must start with smtp:// or smtps://" })
     .optional(),
   MAIL_FROM: z.email("must be an e-mail address").optional(),
+  REGISTRATION: z.enum(["open", "closed"], "must be open or closed").default("open"),
+  AGENCY_STORAGE_MB: z.coerce.number(MEGABYTES).int(MEGABYTES).positive(MEGABYTES).optional(),
 })
+
+/** What the operator lets people do. */
+export interface Policy {
+  registration: "open" | "closed"
+  /** With a mail server, an agency mails nobody until a member has confirmed their address. */
+  confirmsAddresses: boolean
+  agencyStorageBytes?: number
+}
 
 export interface Settings {
   port: number
@@ -36,6 +48,7 @@ export interface Settings {
   databaseUrl?: string
   smtpUrl?: string
   mailFrom?: string
+  policy: Policy
 }
 
 export function readSettings(environment: NodeJS.ProcessEnv): Settings {
@@ -53,5 +66,10 @@ export function readSettings(environment: NodeJS.ProcessEnv): Settings {
     databaseUrl: data.DATABASE_URL,
     smtpUrl: data.SMTP_URL,
     mailFrom: data.MAIL_FROM,
+    policy: {
+      registration: data.REGISTRATION,
+      confirmsAddresses: !!data.SMTP_URL,
+      agencyStorageBytes: data.AGENCY_STORAGE_MB && data.AGENCY_STORAGE_MB * MB,
+    },
   }
 }

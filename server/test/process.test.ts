@@ -118,6 +118,8 @@ test("with SMTP_URL, mail goes to that server as plain text, and a name cannot a
     name: 'North" <x@example.com>\r\nBcc: spy@example.com',
   })
   const { id, email } = await manager.agents.create(person("<script>आशा</script>, b@example.com"))
+  await expect.poll(() => received).toHaveLength(1)
+  await manager.auth.useLink({ code: received[0].mail.text.match(/code=(\w+)/)[1] })
 
   await expect.poll(async () => (await manager.agents.get({ id })).invitation.state).toBe("sent")
   const { mail, to } = received.find(({ to }) => to.includes(email))

@@ -65,6 +65,9 @@ export const Me = z.object({
   agency: Agency.nullable(),
   today: z.iso.date().describe("The day it is in the agency's time zone."),
   hasPassword: z.boolean(),
+  mailHeld: z
+    .boolean()
+    .describe("The agency's e-mail waits until this account uses a link sent to its address."),
 })
 export type Me = z.infer<typeof Me>
 
@@ -96,4 +99,5 @@ export const Health = z.object({
   mail: z
     .enum(["smtp", "folder"])
     .describe("With `folder`, each e-mail is a file in DATA_DIR/mail and none is sent."),
+  registration: z.enum(["open", "closed"]),
 })

@@ -7,28 +7,33 @@ import { checkVersion } from "../database/records"
 import type { Router } from "../http/router"
 import { checkCurrencyChange } from "../payouts/batches"
 import { checkTimeZone } from "../system/time"
-import { AGENCY_COLUMNS, describeAccount } from "./queries"
+import { AGENCY_COLUMNS } from "./queries"
 
 export function serveAgency(router: Router): void {
-  const { database, clock } = router.services
+  const { database, policy } = router.services
 
   router.serveDirectly(api.agency.create, async ({ caller, body, transact }) => {
     const { name, currency, timeZone = "UTC" } = body
     checkTimeZone(timeZone)
     const country = body.country ?? countryOfCurrency(currency)
-    const { member } = await database.asOwner((tx) => describeAccount(tx, caller.actor.id, clock()))
+    const account = await database.asOwner((tx) =>
+      tx.one<{ email: string; confirmed: boolean }>(
+        sql`select email, confirmed_at is not null as confirmed from private.accounts where id = ${caller.actor.id}`,
+      ),
+    )
 
     // A repeat of a request that succeeded runs in the agency it made, and finds its first answer there.
     const scope = caller.agency ?? { id: body.id ?? randomUUID(), name, country, timeZone }
     return transact(async (act) => {
       if (caller.agency) throw new Problem("duplicate", "You already belong to an agency.")
+      if (policy.registration === "closed") throw new Problem("registration_closed")
       const agency = await act.one<Agency>(sql`
-        insert into agencies (id, name, currency, country, time_zone, created_at)
-        values (${scope.id}, ${name}, ${currency}, ${country}, ${timeZone}, ${act.now})
+        insert into agencies (id, name, currency, country, time_zone, created_at, confirmed)
+        values (${scope.id}, ${name}, ${currency}, ${country}, ${timeZone}, ${act.now}, ${account.confirmed})
         returning ${AGENCY_COLUMNS}`)
       await act.run(sql`
         insert into members (id, role, name, email, joined_at)
-        values (${member.uid}, 'owner', ${member.name}, ${member.email}, ${act.now})`)
+        values (${act.actor.id}, 'owner', ${act.actor.name}, ${account.email}, ${act.now})`)
       return agency
     }, scope)
   })

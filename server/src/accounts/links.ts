@@ -3,6 +3,7 @@ import pg from "pg"
 import sql from "sql-template-tag"
 
 import type { Queries } from "../database/database"
+import { confirmAgency } from "../notices/holding"
 import { notifyAddress } from "../notices/outbox"
 import { wording } from "../notices/wording"
 import type { Services } from "../services"
@@ -15,7 +16,7 @@ import { issueToken } from "./tokens"
 const MOST_LIVE_LINKS = 5
 
 export async function sendSignInLink(
-  { database, clock, wake }: Services,
+  { database, clock, policy, wake }: Services,
   email: string,
 ): Promise<void> {
   const now = clock()
@@ -24,7 +25,11 @@ export async function sendSignInLink(
     const recent = await tx.run(sql`
       select from notices where email = ${email} and kind = 'sign_in'
         and created_at > ${afterMinutes(now, -PERIODS.signInLinkMinutes)}`)
-    if (recent < MOST_LIVE_LINKS) await notifyAddress(tx, now, email, wording.signIn())
+    // Following a link makes an account, so a closed server sends one only to those who have one.
+    const welcome =
+      policy.registration === "open" ||
+      (await tx.run(sql`select from private.accounts where email = ${email}`))
+    if (welcome && recent < MOST_LIVE_LINKS) await notifyAddress(tx, now, email, wording.signIn())
   })
   wake("notices")
 }
@@ -73,10 +78,11 @@ async function joinAgency(
 }
 
 export async function signInByLink(
-  { database, clock, live }: Services,
+  services: Services,
   code: string,
   heldToken: string | undefined,
 ): Promise<SignedIn & { hasPassword: boolean }> {
+  const { database, clock, live, wake } = services
   const now = clock()
   const signedIn = await database.asOwner(async (tx) => {
     const link = await tx.find<{ email: string; agencyId: string | null }>(sql`
@@ -107,7 +113,8 @@ export async function signInByLink(
       await tx.run(sql`update private.accounts set confirmed_at = ${now} where id = ${id}`)
     if (link.agencyId) await joinAgency(tx, now, link.agencyId, id, trusted)
 
-    const { member, hasPassword } = await describeAccount(tx, id, now)
+    const { member, hasPassword } = await describeAccount(tx, services, id)
+    if (member.agencyId) await confirmAgency(tx, now, member.agencyId)
     const token = await issueToken(tx, now, {
       accountId: id,
       mayResetUntil: afterMinutes(now, PERIODS.passwordResetMinutes),
@@ -116,6 +123,7 @@ export async function signInByLink(
   })
   const { uid, agencyId } = signedIn.member
   live.recheck(uid)
+  wake("notices")
   if (agencyId) live.publish(agencyId, { type: "agency.changed" })
   return signedIn
 }

@@ -30,6 +30,9 @@ export function serveMembers(router: Router): void {
   )
 
   router.serve(api.members.create, async (act, { body: { name, email } }) => {
+    // Held like other mail, it would let in a stranger's friend once the address's real owner confirms.
+    const { confirmed } = await act.one<{ confirmed: boolean }>(sql`select confirmed from agencies`)
+    if (router.services.policy.confirmsAddresses && !confirmed) throw new Problem("unconfirmed")
     // Inviting again someone who has not yet joined sends them a new link.
     const invited = await act.find<Colleague>(sql`
       insert into members (id, role, name, email) values (account_to_invite(${email}, ${name}), 'manager', ${name}, ${email})

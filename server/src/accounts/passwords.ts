@@ -1,31 +1,33 @@
 import { Problem, type Me, type SignedIn } from "@field-agency/core"
 import { hash, verify } from "@node-rs/argon2"
-import { RateLimiterMemory } from "rate-limiter-flexible"
 import sql from "sql-template-tag"
 
 import type { Queries } from "../database/database"
+import { notifyAddress } from "../notices/outbox"
+import { wording } from "../notices/wording"
 import type { Services } from "../services"
+import { Guessing } from "./guessing"
 import { describeAccount } from "./queries"
 import { issueToken, type Caller } from "./tokens"
-
-/** Counted by account, not by network address, which a whole office may share. */
-const FAILURES = { points: 10, duration: 15 * 60 }
 
 /** Keyboards differ in how they compose accents, and the password must not. */
 const hashPassword = (password: string): Promise<string> => hash(password.normalize("NFKC"))
 
 /** Registering, signing in and changing a password. Hashing happens outside any transaction. */
 export class Passwords {
-  private readonly failures = new RateLimiterMemory(FAILURES)
-  private readonly lastTurns = new Map<string, Promise<boolean>>()
+  private readonly guessing: Guessing
   /** Checked where there is no password, so that the time taken does not tell who has an account. */
   private readonly decoy = hashPassword("")
 
-  constructor(private readonly services: Services) {}
+  constructor(private readonly services: Services) {
+    this.guessing = new Guessing(services)
+  }
 
   async register(name: string, email: string, password: string): Promise<SignedIn> {
+    const { database, clock, policy, wake } = this.services
+    if (policy.registration === "closed") throw new Problem("registration_closed")
     const passwordHash = await hashPassword(password)
-    return this.services.database.asOwner(async (tx) => {
+    const signedIn = await database.asOwner(async (tx) => {
       // An invitation makes an account that nobody has used yet, which must not block registering.
       const account = await tx.find<{ id: string }>(sql`
         insert into private.accounts as c (email, name, password_hash) values (${email}, ${name}, ${passwordHash})
@@ -38,8 +40,11 @@ export class Passwords {
           "This address already has an account. Sign in, or ask for a link.",
           "duplicate",
         )
+      if (policy.confirmsAddresses) await notifyAddress(tx, clock(), email, wording.confirmation())
       return this.signIn(tx, account.id)
     })
+    wake("notices")
+    return signedIn
   }
 
   async login(email: string, password: string): Promise<SignedIn> {
@@ -100,45 +105,28 @@ export class Passwords {
       await tx.run(
         sql`delete from private.tokens where account_id = ${actor.id} and hash <> ${tokenHash}`,
       )
-      return describeAccount(tx, actor.id, clock())
+      return describeAccount(tx, this.services, actor.id)
     })
-    await this.failures.delete(account.email)
+    await this.guessing.forgive(account.email)
     live.recheck(actor.id)
     return me
   }
 
-  /** An account's attempts take turns, so that only those that failed count against the next. */
   private matches(
     email: string,
     passwordHash: string | null | undefined,
     password: string,
   ): Promise<boolean> {
-    const check = (): Promise<boolean> => this.check(email, passwordHash, password)
-    const turn = this.lastTurns.get(email)?.then(check, check) ?? check()
-    this.lastTurns.set(email, turn)
-    return turn.finally(() => this.lastTurns.get(email) === turn && this.lastTurns.delete(email))
-  }
-
-  private async check(
-    email: string,
-    passwordHash: string | null | undefined,
-    password: string,
-  ): Promise<boolean> {
-    await this.failures.consume(email).catch(() => {
-      throw new Problem(
-        "too_many_attempts",
-        "Too many wrong passwords. Wait 15 minutes, or sign in with an e-mailed link.",
-      )
-    })
-    const right = await verify(passwordHash ?? (await this.decoy), password.normalize("NFKC"))
-    if (!right || !passwordHash) return false
-    await this.failures.delete(email)
-    return true
+    return this.guessing.attempt(
+      email,
+      async () =>
+        (await verify(passwordHash ?? (await this.decoy), password.normalize("NFKC"))) &&
+        !!passwordHash,
+    )
   }
 
   private async signIn(tx: Queries, accountId: string): Promise<SignedIn> {
-    const now = this.services.clock()
-    const { member } = await describeAccount(tx, accountId, now)
-    return { token: await issueToken(tx, now, { accountId }), member }
+    const { member } = await describeAccount(tx, this.services, accountId)
+    return { token: await issueToken(tx, this.services.clock(), { accountId }), member }
   }
 }

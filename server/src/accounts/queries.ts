@@ -2,15 +2,23 @@ import type { Agency, Me, Member } from "@field-agency/core"
 import sql from "sql-template-tag"
 
 import type { Queries } from "../database/database"
+import type { Services } from "../services"
 import { dayIn } from "../system/time"
 
 export const AGENCY_COLUMNS = sql`id, name, currency, country, time_zone as "timeZone", created_at as "createdAt", version`
 
 /** Reads sign-in tables, so it runs as the owner. */
-export async function describeAccount(tx: Queries, accountId: string, now: Date): Promise<Me> {
-  const { hasPassword, ...member } = await tx.one<Member & { hasPassword: boolean }>(sql`
-    select c.id as uid, m.agency_id as "agencyId", m.role, c.name, c.email, c.password_hash is not null as "hasPassword"
+export async function describeAccount(
+  tx: Queries,
+  { clock, policy }: Services,
+  accountId: string,
+): Promise<Me> {
+  type Row = Member & { hasPassword: boolean; confirmed: boolean }
+  const { hasPassword, confirmed, ...member } = await tx.one<Row>(sql`
+    select c.id as uid, m.agency_id as "agencyId", m.role, c.name, c.email, c.password_hash is not null as "hasPassword",
+      coalesce(g.confirmed, c.confirmed_at is not null) as confirmed
     from private.accounts c left join members m on m.id = c.id and m.joined_at is not null
+      left join agencies g on g.id = m.agency_id
     where c.id = ${accountId}`)
   const agency = await tx.find<Agency>(
     sql`select ${AGENCY_COLUMNS} from agencies where id = ${member.agencyId}`,
@@ -19,6 +27,7 @@ export async function describeAccount(tx: Queries, accountId: string, now: Date)
     member,
     agency: agency ?? null,
     hasPassword,
-    today: dayIn(agency?.timeZone ?? "UTC", now),
+    mailHeld: policy.confirmsAddresses && !confirmed,
+    today: dayIn(agency?.timeZone ?? "UTC", clock()),
   }
 }

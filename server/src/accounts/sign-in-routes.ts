@@ -10,7 +10,7 @@ import { endToken } from "./tokens"
 
 export function serveSignIn(router: Router): void {
   const { services } = router
-  const { database, clock } = services
+  const { database } = services
   const passwords = new Passwords(services)
 
   router.serveDirectly(api.auth.register, ({ body }) =>
@@ -31,7 +31,7 @@ export function serveSignIn(router: Router): void {
   router.serveDirectly(api.auth.logout, ({ caller }) => endToken(services, caller.tokenHash))
 
   router.serveDirectly(api.me.get, ({ caller }) =>
-    database.asOwner((tx) => describeAccount(tx, caller.actor.id, clock())),
+    database.asOwner((tx) => describeAccount(tx, services, caller.actor.id)),
   )
 
   router.serveDirectly(api.me.update, ({ caller: { actor }, body }) =>
@@ -40,7 +40,7 @@ export function serveSignIn(router: Router): void {
       await tx.run(
         sql`update members set name = ${body.name} where id = ${actor.id} and joined_at is not null`,
       )
-      return describeAccount(tx, actor.id, clock())
+      return describeAccount(tx, services, actor.id)
     }),
   )
 

@@ -20,6 +20,7 @@ import type { AgencyCaller } from "../accounts/tokens"
 import { actAs } from "../act"
 import type { Services } from "../services"
 import { afterDays } from "../system/time"
+import { checkAllowance } from "./allowance"
 import { judgeFile } from "./judge"
 import { asUploadProblem } from "./multipart"
 import { normalisePhoto } from "./photos"
@@ -79,12 +80,14 @@ export async function receiveFile(
       sizeBytes: (await stat(path)).size,
     }
     // The row comes first, so that the sweep finds the bytes wherever a crash falls.
-    await actAs(services, caller, "write", (act) =>
-      act.run(sql`
+    await actAs(services, caller, "write", async (act) => {
+      const { agencyStorageBytes } = services.policy
+      if (agencyStorageBytes) await checkAllowance(act, agencyStorageBytes, file.sizeBytes)
+      await act.run(sql`
         insert into files (id, purpose, name, mime_type, size_bytes, uploaded_by, discard_at)
         values (${file.fileKey}, ${purpose}, ${file.name}, ${file.mimeType}, ${file.sizeBytes}, ${act.actor.id},
-          ${afterDays(act.now, PERIODS.unattachedFileDays)})`),
-    )
+          ${afterDays(act.now, PERIODS.unattachedFileDays)})`)
+    })
     await services.files.put(file.fileKey, path)
     return file
   } finally {

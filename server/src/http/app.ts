@@ -64,7 +64,11 @@ export async function serveApi(app: FastifyInstance, services: Services): Promis
   const router = new Router(app, services)
   router.serveDirectly(api.server.health, async () => {
     await services.database.lookUp("health", sql`select`)
-    return { product: "field-agency" as const, mail: services.mailer.kind }
+    return {
+      product: "field-agency" as const,
+      mail: services.mailer.kind,
+      registration: services.policy.registration,
+    }
   })
   let described: object | undefined
   app.get("/openapi.json", async () => (described ??= describeApi()))

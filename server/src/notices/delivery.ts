@@ -6,6 +6,7 @@ import { holdAll } from "../database/records"
 import type { Services } from "../services"
 import { afterDays, afterMinutes } from "../system/time"
 import { addressNotices, type Delivery } from "./addressing"
+import { holdUnconfirmed } from "./holding"
 import type { Notifier } from "./notifier"
 
 const BATCH = 25
@@ -51,12 +52,15 @@ async function recordInvitations(
 
 /** Delivers one batch, and says whether there was any. No transaction is open while mail is sent. */
 async function deliverBatch(
-  { database, clock, mailer, live, logError }: Services,
+  { database, clock, mailer, live, policy, logError }: Services,
   notifier: Notifier,
 ): Promise<boolean> {
   const now = clock()
-  const ids = await database.asOwner((tx) => claimDue(tx, now))
-  if (ids.length === 0) return false
+  const claimed = await database.asOwner((tx) => claimDue(tx, now))
+  if (claimed.length === 0) return false
+  const ids = policy.confirmsAddresses
+    ? await database.asOwner((tx) => holdUnconfirmed(tx, claimed))
+    : claimed
   const deliveries = await database.asOwner((tx) => addressNotices(tx, now, ids))
 
   const retryAt = new Map<string, Date | null>()

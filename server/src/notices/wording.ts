@@ -22,6 +22,11 @@ export const wording = {
     title: "Your sign-in link",
     body: `Use this link to sign in, or to choose a new password.\nIt works once, for ${PERIODS.signInLinkMinutes} minutes.\nIf you did not ask for it, ignore this message.`,
   }),
+  confirmation: (): Wording => ({
+    kind: "sign_in",
+    title: "Confirm your e-mail address",
+    body: `Open this link on the device where you registered, so that your agency can send e-mail.\nIt works once, for ${PERIODS.signInLinkMinutes} minutes.\nIf you did not register, ignore this message.`,
+  }),
   membership: (agency: string, inviter: string): Wording => ({
     kind: "membership",
     title: `Join ${agency} as a manager`,

@@ -8,7 +8,7 @@ import { scratchFolder } from "./process"
 import { clientOf, listen } from "./story"
 
 /** The real server on loopback for one test file, with a clock to move and a mailer that records. */
-export function useServer() {
+export function useServer(settings = {}) {
   const mails = []
   let fixedAt
   let database
@@ -37,18 +37,21 @@ export function useServer() {
 
   beforeAll(async () => {
     database = await scratchDatabase()
-    world.server = await startServer(readSettings({ PORT: "0", DATA_DIR: world.dataDir }), {
-      database: database.url ? { url: database.url } : { folder: undefined },
-      clock: () => fixedAt ?? new Date(),
-      mailer: {
-        kind: "smtp",
-        close() {},
-        async send(mail) {
-          if (world.mailFault) throw world.mailFault
-          mails.push(mail)
+    world.server = await startServer(
+      readSettings({ PORT: "0", DATA_DIR: world.dataDir, ...settings }),
+      {
+        database: database.url ? { url: database.url } : { folder: undefined },
+        clock: () => fixedAt ?? new Date(),
+        mailer: {
+          kind: "smtp",
+          close() {},
+          async send(mail) {
+            if (world.mailFault) throw world.mailFault
+            mails.push(mail)
+          },
         },
       },
-    })
+    )
     world.url = world.server.url
     world.anyone = clientOf(world.url)
   })

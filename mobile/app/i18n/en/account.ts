@@ -11,6 +11,12 @@ export const account = {
   expired: "Your session has ended. Sign in again.",
   mailFolder:
     "This server has no mail server set, so nothing is mailed. The message is a file in the mail folder of the server's data folder.",
+  confirm: {
+    title: "Confirm your e-mail address",
+    message:
+      "Open the link that was sent to {{email}}. Until then, e-mail to agents waits, and you cannot invite managers.",
+    sent: "Sent to {{email}}",
+  },
   signOut: {
     action: "Sign out",
     title: "Sign out?",

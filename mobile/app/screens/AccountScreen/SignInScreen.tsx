@@ -1,9 +1,9 @@
-import { LIMITS, PERIODS } from "@field-agency/core"
+import { api, LIMITS, PERIODS } from "@field-agency/core"
 import { observer } from "mobx-react-lite"
 import { useState } from "react"
 
 import { Banner, Button, Column, FormScreen, Segments, TextField } from "@/components"
-import { useMailsNothing } from "@/hooks"
+import { useMailsNothing, useRead } from "@/hooks"
 import { t } from "@/i18n"
 import { useDevice } from "@/models"
 import { fixedAddress } from "@/services/address/address"
@@ -22,6 +22,7 @@ const SUBMIT = {
 export const SignInScreen = observer(function SignInScreen() {
   const device = useDevice()
   const mailsNothing = useMailsNothing()
+  const closed = useRead(api.server.health).data?.registration === "closed"
   const [choosingServer, setChoosingServer] = useState(false)
   const { form, mode, setMode, linkSentTo, submit } = useSignInForm()
   const { control } = form
@@ -38,7 +39,7 @@ export const SignInScreen = observer(function SignInScreen() {
     >
       <Masthead message={t(byLink ? "account.link.intro" : "account.tagline")} />
       {device.expired && <Banner icon="lock-closed-outline" message={t("account.expired")} />}
-      {!byLink && (
+      {!byLink && (registering || !closed) && (
         <Segments<SignInMode>
           label={t("account.modes")}
           options={[

@@ -5,6 +5,7 @@ import { Button, Column, Loaded, Row, Screen, Text } from "@/components"
 import { useMe, useRead } from "@/hooks"
 import { t } from "@/i18n"
 import type { ScreenProps } from "@/navigators"
+import { MailHeld } from "@/screens/AccountScreen/MailHeld"
 import { GroupChips } from "@/screens/ProgressScreen/GroupChips"
 import { useReadyForReview } from "@/screens/ReviewScreen/useReadyForReview"
 
@@ -50,6 +51,7 @@ export function HomeScreen({ navigation }: ScreenProps<"Home">): ReactElement {
         )
       }
     >
+      <MailHeld />
       <GroupChips value={filter.groupId} onChange={(groupId) => narrow({ groupId })} />
       {!read.data && !!(filter.from || filter.to) && range}
       <Loaded read={read}>

@@ -5,6 +5,7 @@ import { Column, FormScreen, Text, TextField, useToast } from "@/components"
 import { useMe, useSchemaForm, useWrite } from "@/hooks"
 import { t } from "@/i18n"
 import type { ScreenProps } from "@/navigators"
+import { MailHeld } from "@/screens/AccountScreen/MailHeld"
 import { MailNotice } from "@/screens/AccountScreen/MailNotice"
 
 export function InviteManagerScreen({ navigation }: ScreenProps<"InviteManager">): ReactElement {
@@ -28,6 +29,7 @@ export function InviteManagerScreen({ navigation }: ScreenProps<"InviteManager">
       submitLabel={title}
       onSubmit={form.handleSubmit((body) => invite.run({ body }))}
     >
+      <MailHeld />
       <Text tone="dim">{t("settings.managers.intro", { agency: agency.name })}</Text>
       <Column>
         <TextField

@@ -1,0 +1,25 @@
+import { api } from "@field-agency/core"
+import type { ReactElement } from "react"
+
+import { Banner, useToast } from "@/components"
+import { useMe, useWrite } from "@/hooks"
+import { t } from "@/i18n"
+
+/** Says that the agency's e-mail waits for its owner to confirm their address. */
+export function MailHeld(): ReactElement | null {
+  const { mailHeld, member } = useMe()
+  const { email } = member
+  const toast = useToast()
+  const send = useWrite(api.auth.sendLink, {
+    onDone: () => toast(t("account.confirm.sent", { email })),
+  })
+  if (!mailHeld) return null
+  return (
+    <Banner
+      icon="mail-outline"
+      title={t("account.confirm.title")}
+      message={t("account.confirm.message", { email })}
+      action={{ label: t("account.link.resend"), onPress: () => send.run({ body: { email } }) }}
+    />
+  )
+}
