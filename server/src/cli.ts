@@ -1,60 +1,42 @@
-import { startDemo } from "./demo/demo"
-import { mailFolder, startServer, type Server } from "./server"
-import { readSettings, type Settings } from "./settings"
+#!/usr/bin/env node
+import { resolve } from "node:path"
+import { parseArgs } from "node:util"
+
+import { backup } from "./commands/backup"
+import { help, usageOf } from "./commands/help"
+import { restore } from "./commands/restore"
+import { demo, serve } from "./commands/serve"
+import { RELEASE } from "./release"
 import { StartupError } from "./system/startup-error"
 
-function stopOnSignal(stop: () => Promise<void>): void {
-  let stopping: Promise<void> | undefined
-  // A terminal's Ctrl-C arrives twice when npm passes it on, so a repeat must not cut the first short.
-  for (const signal of ["SIGINT", "SIGTERM"])
-    process.on(signal, () => (stopping ??= stop().then(() => process.exit())))
+const COMMANDS = new Map(Object.entries({ serve, demo, backup, restore }))
+
+const misuse = (mistake: string): StartupError =>
+  new StartupError(`${mistake} field-agency --help lists the commands and settings.`)
+
+async function main(): Promise<void> {
+  const { values: flags, positionals } = parseArgs({
+    strict: false,
+    options: { help: { type: "boolean", short: "h" }, version: { type: "boolean", short: "v" } },
+  })
+  const [name, ...files] = positionals
+  if (flags.version) return console.log(RELEASE)
+  if (flags.help || name === "help") return console.log(help(COMMANDS))
+  if (!name) throw new StartupError(help(COMMANDS))
+
+  const command = COMMANDS.get(name)
+  if (!command) throw misuse(`There is no command "${name}".`)
+  for (const [flag, value] of Object.entries(flags)) {
+    if (!Object.hasOwn(command.flags ?? {}, flag)) throw misuse(`${name} has no --${flag}.`)
+    // Otherwise --replace=no would replace.
+    if (value !== true) throw misuse(`--${flag} takes no value.`)
+  }
+  if (files.length !== (command.takesFile ? 1 : 0) || files[0] === "")
+    throw misuse(`Give it as: field-agency ${usageOf(name, command)}.`)
+  await command.run({ file: files[0] ? resolve(files[0]) : "", flags })
 }
 
-function describe({ services }: Server, settings: Settings): string {
-  const { dataDir, databaseUrl, smtpUrl, host, publicUrl } = settings
-  const reachedFromOutside = !/^(127\.|localhost$|::1$)/.test(host)
-  return [
-    `Field Agency is running at ${services.publicUrl()}/app/`,
-    databaseUrl
-      ? `Records are in PostgreSQL, and files in ${dataDir}`
-      : `Records and files are in ${dataDir}`,
-    !smtpUrl &&
-      `No mail server is set (SMTP_URL), so nothing is sent: each e-mail is a file in ${mailFolder(settings)}`,
-    reachedFromOutside &&
-      !publicUrl &&
-      "Set PUBLIC_URL to the address that others use, since links in e-mail point to it.",
-  ]
-    .filter(Boolean)
-    .join("\n")
-}
-
-async function serve(): Promise<void> {
-  const settings = readSettings(process.env)
-  const server = await startServer(settings)
-  stopOnSignal(server.close)
-  console.log(describe(server, settings))
-}
-
-async function demo(): Promise<void> {
-  console.log("Making a sample agency.")
-  const { server, settings, email, password, close } = await startDemo(readSettings(process.env))
-  stopOnSignal(close)
-  console.log(
-    `${describe(server, settings)}\n\nSign in as ${email} with the password ${password}\nIts people are invented, and all of it goes when you stop.`,
-  )
-}
-
-const COMMANDS = new Map([
-  ["serve", serve],
-  ["demo", demo],
-])
-
-try {
-  const command = COMMANDS.get(process.argv[2] ?? "")
-  if (!command)
-    throw new StartupError(`Give one of these commands: ${[...COMMANDS.keys()].join(", ")}.`)
-  await command()
-} catch (error) {
+await main().catch((error: unknown) => {
   console.error(error instanceof StartupError ? error.message : error)
   process.exit(1)
-}
+})

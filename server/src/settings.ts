@@ -7,7 +7,7 @@ import { StartupError } from "./system/startup-error"
 const PORT = "must be a port number from 0 to 65535"
 const MEGABYTES = "must be a whole number of megabytes, such as 20000"
 
-const Environment = z.object({
+export const Environment = z.object({
   PORT: z.coerce.number(PORT).int(PORT).min(0, PORT).max(65535, PORT).default(3000),
   HOST: z.string().default("127.0.0.1"),
   DATA_DIR: z.string().default("./data"),

@@ -1,32 +1,44 @@
-import { readdir, readFile } from "node:fs/promises"
+import { readFile } from "node:fs/promises"
 import { join } from "node:path"
 import pg from "pg"
 
 import { MIGRATIONS_FOLDER } from "../paths"
+import { isNewer, knownMigrations, RELEASE } from "../release"
 import { StartupError } from "../system/startup-error"
 
 const INSUFFICIENT_PRIVILEGE = "42501"
 
-async function applyMigrations(client: pg.PoolClient): Promise<void> {
+/** Held until the transaction ends, so that servers which start together migrate once. */
+export const LOCK_SCHEMA = "select pg_advisory_xact_lock(hashtext('field-agency migrations'))"
+
+/** None, in a database that no release has opened. One that a newer release has opened is refused. */
+export async function appliedMigrations(client: pg.ClientBase): Promise<string[]> {
+  const { rowCount } = await client.query(
+    "select from pg_tables where schemaname = 'private' and tablename = 'migrations'",
+  )
+  if (!rowCount) return []
+  const { rows } = await client.query<{ name: string }>("select name from private.migrations")
+  const migrations = rows.map(({ name }) => name).sort()
+  if (!isNewer({ release: RELEASE, migrations })) return migrations
+  throw new StartupError(
+    "This database was written by a newer release. Upgrade the server to open it.",
+  )
+}
+
+/** Applies whichever of `wanted` the database lacks, within the caller's transaction. */
+export async function applyMigrations(client: pg.ClientBase, wanted: string[]): Promise<void> {
+  const applied = await appliedMigrations(client)
   await client.query(`
     create schema if not exists private;
     create table if not exists private.migrations (name text primary key)`)
-  const known = (await readdir(MIGRATIONS_FOLDER)).filter((name) => name.endsWith(".sql")).sort()
-  const { rows } = await client.query<{ name: string }>("select name from private.migrations")
-  const applied = rows.map(({ name }) => name)
-  if (applied.some((name) => !known.includes(name))) {
-    throw new StartupError(
-      "This database was written by a newer release. Upgrade the server to open it.",
-    )
-  }
-  for (const name of known.filter((one) => !applied.includes(one))) {
+  for (const name of wanted.filter((one) => !applied.includes(one))) {
     await client.query(await readFile(join(MIGRATIONS_FOLDER, name), "utf8"))
     await client.query("insert into private.migrations values ($1)", [name])
   }
 }
 
 /** Roles span a cluster, so this one is named after the login and two installations never share it. */
-async function grantRequestRole(client: pg.PoolClient): Promise<string> {
+export async function grantRequestRole(client: pg.ClientBase): Promise<string> {
   const { rows } = await client.query<{
     login: string
     role: string
@@ -58,8 +70,8 @@ async function grantRequestRole(client: pg.PoolClient): Promise<string> {
 export async function migrate(pool: pg.Pool): Promise<string> {
   const client = await pool.connect()
   try {
-    await client.query("begin; select pg_advisory_xact_lock(hashtext('field-agency migrations'))")
-    await applyMigrations(client)
+    await client.query(`begin; ${LOCK_SCHEMA}`)
+    await applyMigrations(client, knownMigrations())
     const role = await grantRequestRole(client)
     await client.query("commit")
     return role

@@ -23,7 +23,6 @@ export interface FileStore {
 export async function openFolderStore(dataDir: string): Promise<FileStore> {
   const kept = join(dataDir, "files")
   const scratch = join(dataDir, "scratch")
-  await rm(scratch, { recursive: true, force: true })
   for (const folder of [kept, scratch]) await mkdir(folder, { recursive: true, mode: 0o700 })
 
   return {

@@ -2,6 +2,10 @@ import sql from "sql-template-tag"
 
 import type { Services } from "../services"
 
+/** A backup holds this from before its snapshot until it disconnects, so the bytes that it names stay. */
+export const PAUSE_SWEEPS = "select pg_advisory_lock(hashtext('field-agency sweeps'))"
+const UNLESS_PAUSED = sql`(select pg_try_advisory_xact_lock_shared(hashtext('field-agency sweeps')))`
+
 /** Removes discarded and never-attached files: the bytes first, so that none is left without a row. */
 export async function sweepFiles({ database, files, clock }: Services): Promise<void> {
   for (;;) {
@@ -10,6 +14,7 @@ export async function sweepFiles({ database, files, clock }: Services): Promise<
       tx.rows<{ id: string }>(sql`
         update files set discard_at = '-infinity'
         where discard_at <= ${clock()} and id = any(array(select id from files where discard_at <= ${clock()} limit 200))
+          and ${UNLESS_PAUSED}
         returning id`),
     )
     if (due.length === 0) return

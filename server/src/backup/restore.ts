@@ -1,0 +1,127 @@
+import { createWriteStream } from "node:fs"
+import { rm } from "node:fs/promises"
+import { buffer } from "node:stream/consumers"
+import { pipeline } from "node:stream/promises"
+import { pMapIterable } from "p-map"
+import type pg from "pg"
+
+import { applyMigrations, grantRequestRole, LOCK_SCHEMA } from "../database/migrate"
+import type { FileStore } from "../files/store"
+import { knownMigrations } from "../release"
+import { listTables, SESSION, setSequences, suspendRules, type Table } from "./catalogue"
+import {
+  FILE_ENTRY,
+  ROWS_ENTRY,
+  rowsIn,
+  type Contents,
+  type Manifest,
+  type Progress,
+} from "./format"
+import { damaged, readArchive } from "./read-archive"
+import { insertRows } from "./rows"
+import { FILES_AT_ONCE } from "./stored-files"
+import { clearTarget, removeReplacedFiles } from "./target"
+
+export interface RestoreOptions {
+  /** Whether data already in the target may go. */
+  replace?: boolean
+  /** Called for a table that someone added to the old database, and that no migration makes. */
+  onForeignTable(name: string): void
+  progress: Progress
+}
+
+/** Each table with its columns in the archive's order. Names and types come from the database alone. */
+function asArchived(path: string, manifest: Manifest, tables: Table[]): Map<string, Table> {
+  const archived = (table: Table): Table => {
+    const names = manifest.tables.find(({ name }) => name === table.name)?.columns
+    const columns = names?.map((name) => table.columns.find((column) => column.name === name))
+    if (!columns?.every((column) => column !== undefined))
+      throw damaged(path, `its ${table.name} is not the table that its migrations make`)
+    return { name: table.name, columns }
+  }
+  return new Map(tables.map((table) => [table.name, archived(table)]))
+}
+
+async function load(
+  client: pg.ClientBase,
+  store: FileStore,
+  path: string,
+  manifest: Manifest,
+  tables: Map<string, Table>,
+  progress: Progress,
+): Promise<Contents> {
+  const contents: Contents = { rows: 0, files: 0, fileBytes: 0 }
+  const scratch = new Set<string>()
+
+  /** Loads rows as they come, and hands on each file once it is on local disk. */
+  async function* arrivals(): AsyncGenerator<[key: string, scratchPath: string]> {
+    for await (const { name, size, bytes } of readArchive(path)) {
+      const key = FILE_ENTRY.exec(name)?.[1]
+      if (key) {
+        const scratchPath = store.scratchPath()
+        scratch.add(scratchPath)
+        await pipeline(bytes, createWriteStream(scratchPath, { mode: 0o600 }))
+        contents.files++
+        progress("Files", (contents.fileBytes += size), manifest.fileBytes)
+        yield [key, scratchPath]
+      } else {
+        const packed = await buffer(bytes)
+        const table = tables.get(ROWS_ENTRY.exec(name)?.[1] ?? "")
+        if (table) contents.rows += await insertRows(client, table, packed)
+        progress("Records", contents.rows, rowsIn(manifest))
+      }
+    }
+  }
+
+  const put = ([key, scratchPath]: [string, string]): Promise<string> =>
+    store.put(key, scratchPath).then(() => scratchPath)
+  const forget = (scratchPath: string): Promise<void> => {
+    scratch.delete(scratchPath)
+    return rm(scratchPath, { force: true })
+  }
+  try {
+    for await (const done of pMapIterable(arrivals(), put, { concurrency: FILES_AT_ONCE }))
+      await forget(done)
+  } finally {
+    await Promise.all([...scratch].map(forget))
+  }
+  return contents
+}
+
+/**
+ * Makes the database what the archive's was, then upgrades it, in one transaction that commits once
+ * every file is stored. The client must be closed afterwards, which undoes a restore that failed.
+ */
+export async function restoreArchive(
+  client: pg.ClientBase,
+  store: FileStore,
+  path: string,
+  manifest: Manifest,
+  { replace = false, onForeignTable, progress }: RestoreOptions,
+): Promise<Contents> {
+  await client.query(`begin; ${SESSION}; ${LOCK_SCHEMA}`)
+  await clearTarget(client, replace)
+  await applyMigrations(client, manifest.migrations)
+  await grantRequestRole(client)
+
+  const made = await listTables(client)
+  const tables = asArchived(path, manifest, made)
+  for (const { name } of manifest.tables) if (!tables.has(name)) onForeignTable(name)
+  const rules = await suspendRules(client, made)
+  // Rows that a migration inserts are in the archive too.
+  await client.query(`truncate ${[...tables.keys()]}`)
+
+  const contents = await load(client, store, path, manifest, tables, progress)
+  await setSequences(client, manifest.sequences)
+  const finishing = [...rules, ...made.map(({ name }) => `analyze ${name}`)]
+  for (const [index, statement] of finishing.entries()) {
+    await client.query(statement)
+    progress("Indexes", index + 1, finishing.length)
+  }
+
+  await applyMigrations(client, knownMigrations())
+  await grantRequestRole(client)
+  await client.query("commit")
+  await removeReplacedFiles(client, store)
+  return contents
+}

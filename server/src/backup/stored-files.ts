@@ -1,0 +1,68 @@
+import type { Readable } from "node:stream"
+import { pMapIterable } from "p-map"
+import type pg from "pg"
+
+import type { FileStore } from "../files/store"
+import { StartupError } from "../system/startup-error"
+import { fileEntry, type Entry } from "./format"
+import { batchesOf } from "./rows"
+
+/** Enough to hide a storage server's latency. */
+export const FILES_AT_ONCE = 8
+
+/** A discarded file is gone for every reader, and its bytes may be too. */
+const KEPT = "from files where discard_at is distinct from '-infinity'"
+
+interface FileRow {
+  key: string
+  size: number
+  attached: boolean
+}
+
+async function* exactly({ key, size }: FileRow, bytes: Readable): AsyncGenerator<Buffer> {
+  let read = 0
+  for await (const chunk of bytes) {
+    read += chunk.length
+    yield chunk
+  }
+  if (read !== size)
+    throw new StartupError(
+      `The stored file ${key} has ${read} bytes, and had ${size} when it was uploaded. Put back a good copy, or move it away and add --skip-missing.`,
+    )
+}
+
+function refuseMissing(key: string): never {
+  throw new StartupError(
+    `The file ${key} belongs to a record, but is not in storage. Give this command the server's settings. If the file is really lost, add --skip-missing.`,
+  )
+}
+
+export async function sizeOfFiles(client: pg.ClientBase): Promise<number> {
+  const { rows } = await client.query(`select coalesce(sum(size_bytes), 0)::bigint as size ${KEPT}`)
+  return rows[0].size
+}
+
+/** Each file that the open snapshot names. */
+export async function* storedFiles(
+  client: pg.ClientBase,
+  store: FileStore,
+  onProgress: (bytes: number) => void,
+  onMissing: (key: string) => void = refuseMissing,
+): AsyncGenerator<Entry> {
+  const files = `select id as key, size_bytes as size, discard_at is null as attached ${KEPT}`
+  // An error in a stream that is waiting its turn is thrown when it is read.
+  const open = async (file: FileRow): Promise<[FileRow, Readable | undefined]> => [
+    file,
+    (await store.read(file.key))?.on("error", () => {}),
+  ]
+
+  let done = 0
+  for await (const batch of batchesOf<FileRow>(client, files)) {
+    for await (const [file, bytes] of pMapIterable(batch, open, { concurrency: FILES_AT_ONCE })) {
+      if (bytes) yield { name: fileEntry(file.key), size: file.size, bytes: exactly(file, bytes) }
+      // An upload's row comes before its bytes, so an unattached one may still be arriving.
+      else if (file.attached) onMissing(file.key)
+      onProgress((done += file.size))
+    }
+  }
+}

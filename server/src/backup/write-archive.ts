@@ -1,0 +1,42 @@
+import { createHash } from "node:crypto"
+import { createWriteStream } from "node:fs"
+import { pipeline } from "node:stream/promises"
+import { pack } from "tar-stream"
+
+import { SEAL, sealedHeading, type Entry } from "./format"
+
+/** Streams entries into a new file that only its owner can read, and seals it. */
+export async function writeArchive(path: string, entries: AsyncIterable<Entry>): Promise<void> {
+  const tar = pack()
+  const hash = createHash("sha256")
+
+  async function* hashed({ name, size, bytes }: Entry): AsyncGenerator<Buffer> {
+    hash.update(sealedHeading(name, size))
+    for await (const chunk of bytes) {
+      hash.update(chunk)
+      yield chunk
+    }
+  }
+
+  async function fill(): Promise<void> {
+    for await (const entry of entries) {
+      const sink = tar.entry({ name: entry.name, size: entry.size, mode: 0o600 })
+      await pipeline(hashed(entry), sink as unknown as NodeJS.WritableStream)
+    }
+    tar.entry({ name: SEAL, mode: 0o600 }, hash.digest("hex"))
+    tar.finalize()
+  }
+
+  // When one side fails the other follows, and only the first error names the cause.
+  const errors: unknown[] = []
+  const fail = (error: Error): void => {
+    errors.push(error)
+    tar.destroy(error)
+  }
+  const file = createWriteStream(path, { flags: "wx", mode: 0o600, highWaterMark: 1 << 20 })
+  await Promise.all([
+    pipeline(tar as AsyncIterable<Buffer>, file.on("error", fail)).catch(fail),
+    fill().catch(fail),
+  ])
+  if (errors.length) throw errors[0]
+}

@@ -1,0 +1,51 @@
+import { startDemo } from "../demo/demo"
+import { mailFolder, startServer, type Server } from "../server"
+import { readSettings, type Settings } from "../settings"
+import type { Command } from "./command"
+
+function stopOnSignal(stop: () => Promise<void>): void {
+  let stopping: Promise<void> | undefined
+  // A terminal's Ctrl-C arrives twice when npm passes it on, so a repeat must not cut the first short.
+  for (const signal of ["SIGINT", "SIGTERM"])
+    process.on(signal, () => (stopping ??= stop().then(() => process.exit())))
+}
+
+function describe({ services }: Server, settings: Settings): string {
+  const { dataDir, databaseUrl, smtpUrl, host, publicUrl } = settings
+  const reachedFromOutside = !/^(127\.|localhost$|::1$)/.test(host)
+  return [
+    `Field Agency is running at ${services.publicUrl()}/app/`,
+    databaseUrl
+      ? `Records are in PostgreSQL, and files in ${dataDir}`
+      : `Records and files are in ${dataDir}`,
+    !smtpUrl &&
+      `No mail server is set (SMTP_URL), so nothing is sent: each e-mail is a file in ${mailFolder(settings)}`,
+    reachedFromOutside &&
+      !publicUrl &&
+      "Set PUBLIC_URL to the address that others use, since links in e-mail point to it.",
+  ]
+    .filter(Boolean)
+    .join("\n")
+}
+
+export const serve: Command = {
+  summary: "Serve the API and the app",
+  async run() {
+    const settings = readSettings(process.env)
+    const server = await startServer(settings)
+    stopOnSignal(server.close)
+    console.log(describe(server, settings))
+  },
+}
+
+export const demo: Command = {
+  summary: "Serve a sample agency, which goes when you stop",
+  async run() {
+    console.log("Making a sample agency.")
+    const { server, settings, email, password, close } = await startDemo(readSettings(process.env))
+    stopOnSignal(close)
+    console.log(
+      `${describe(server, settings)}\n\nSign in as ${email} with the password ${password}\nIts people are invented, and all of it goes when you stop.`,
+    )
+  },
+}

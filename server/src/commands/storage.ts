@@ -1,0 +1,29 @@
+import pg from "pg"
+
+import { connect } from "../database/open"
+import { openFolderStore, type FileStore } from "../files/store"
+import { databaseOf } from "../server"
+import type { Settings } from "../settings"
+import { StartupError } from "../system/startup-error"
+
+/** Lends one connection and the file store, with no server and no migration. What is left open is rolled back. */
+export async function withStorage<Result>(
+  settings: Settings,
+  work: (client: pg.ClientBase, store: FileStore) => Promise<Result>,
+): Promise<Result> {
+  const store = await openFolderStore(settings.dataDir)
+  // A lost connection also fails the work, which is where it is reported.
+  const connection = await connect(databaseOf(settings), () => {})
+  try {
+    const client = await connection.pool.connect()
+    return await work(client, store).finally(() => client.release(true))
+  } finally {
+    await connection.close()
+  }
+}
+
+/** The disk, the database or the storage server said no, which needs no stack trace. */
+export function explainFailure(what: string, error: unknown): never {
+  const fromOutside = error instanceof pg.DatabaseError || (error as NodeJS.ErrnoException).syscall
+  throw fromOutside ? new StartupError(`${what}: ${(error as Error).message}`) : error
+}
