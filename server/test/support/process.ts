@@ -12,6 +12,18 @@ const CLI = join(import.meta.dirname, "../../dist/cli.js")
 
 export const scratchFolder = () => mkdtempSync(join(tmpdir(), "field-agency-test-"))
 
+/** Runs a command such as `["backup", file]`. `ended` gives its exit code and what it printed. */
+export function spawnCommand(settings, args, cli = CLI) {
+  const child = spawn(process.execPath, [cli, ...args], {
+    env: { PATH: process.env.PATH, ...settings },
+  })
+  let output = ""
+  for (const stream of [child.stdout, child.stderr]) stream.on("data", (text) => (output += text))
+  return { child, ended: once(child, "close").then(([code]) => ({ code, output })) }
+}
+
+export const runCommand = (settings, ...args) => spawnCommand(settings, args).ended
+
 /** Resolves once it serves. If it exits first, rejects with what it printed. */
 export function spawnServer(settings, command = "serve") {
   const child = spawn(process.execPath, [CLI, command], {
