@@ -1,5 +1,6 @@
 import AsyncStorage from "@react-native-async-storage/async-storage"
 import { screen, waitFor } from "@testing-library/react-native"
+import { randomUUID } from "node:crypto"
 
 import { tokenStore } from "@/services/tokens/tokenStore"
 
@@ -17,7 +18,8 @@ test("a new manager connects, registers, creates an agency and adds an agent", a
   await tap("Connect")
 
   await tap("New account", "tab")
-  await fill({ "Your name": "Mira Shah", "E-mail": "mira@example.com", Password: PASSWORD })
+  const email = `${randomUUID()}@example.com`
+  await fill({ "Your name": "Mira Shah", "E-mail": email, Password: PASSWORD })
   await tap("Create account")
 
   await fill({ "Agency name": "North Team", Currency: "inr" })

@@ -6,6 +6,11 @@ import "react-native-gesture-handler/jestSetup"
 
 configure({ asyncUtilTimeout: 20_000 })
 
+// A real server answers when it will, so most updates cannot be inside `act`. Tests wait for them.
+beforeAll(() => void (globalThis.IS_REACT_ACT_ENVIRONMENT = false))
+// React takes a stack for each element that it makes, and Jest asks for 100 frames.
+Error.stackTraceLimit = 15
+
 const NodeSocket = require(path.join(path.dirname(require.resolve("ws/package.json")), "index.js"))
 // Unlike a phone's, it throws an error that nobody listens for, as on closing while it connects.
 class WebSocket extends NodeSocket {

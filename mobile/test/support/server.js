@@ -1,25 +1,28 @@
-import { spawn } from "node:child_process"
 import { randomUUID } from "node:crypto"
-import { once } from "node:events"
-import { mkdtempSync, rmSync } from "node:fs"
-import { createServer } from "node:net"
-import { tmpdir } from "node:os"
-import path from "node:path"
+import { readFileSync } from "node:fs"
 
-const ROOT = path.join(__dirname, "../../..")
 export const PASSWORD = "correct horse"
 
-async function freePort() {
-  const probe = createServer().listen(0, "127.0.0.1")
-  await once(probe, "listening")
-  const { port } = probe.address()
-  await new Promise((resolve) => probe.close(resolve))
-  return port
+/** What the server prints once it is ready. */
+async function greeting() {
+  for (;;) {
+    const text = readFileSync(process.env.STORE_LOG, "utf8")
+    if (text.includes("Sign in as")) return text
+    // Signal 0 does nothing, but throws if the server has died.
+    process.kill(Number(process.env.STORE_PID), 0)
+    await new Promise((resolve) => setTimeout(resolve, 50))
+  }
 }
 
-/** Runs the real server, in a process and folder of its own, for the tests of one file. */
+/** The real server, on a database in memory. All files share it, so each test takes a new owner. */
 export function useServer() {
-  let child
+  let sample
+
+  async function ownerOf(token) {
+    const request = (route, body) => server.request(route, token, body)
+    return { ...(await request("GET /me")), token, request }
+  }
+
   const server = {
     /** Calls the API as `token`: `request("POST /agents", token, body)`. A refusal throws. */
     async request(route, token, body) {
@@ -45,30 +48,21 @@ export function useServer() {
         email,
         password: PASSWORD,
       })
-      const request = (route, body) => server.request(route, token, body)
-      await request("POST /agency", { name: agency, currency: "KES", country: "KE" })
-      return { ...(await request("GET /me")), token, request }
+      await server.request("POST /agency", token, { name: agency, currency: "KES", country: "KE" })
+      return ownerOf(token)
     },
+
+    /** The owner of the sample agency, whose records tests share and must not change. */
+    sampleOwner: async () =>
+      ownerOf((await server.request("POST /auth/login", null, sample)).token),
   }
 
   beforeAll(async () => {
-    const port = await freePort()
-    server.address = `http://127.0.0.1:${port}`
-    server.dataDir = mkdtempSync(path.join(tmpdir(), "field-agency-"))
-    child = spawn(process.execPath, ["server/dist/cli.js", "serve"], {
-      cwd: ROOT,
-      env: { PATH: process.env.PATH, PORT: port, DATA_DIR: server.dataDir },
-      stdio: ["ignore", "ignore", "inherit"],
-    })
-    while (!(await server.request("GET /health").catch(() => false))) {
-      if (child.exitCode !== null) throw new Error("The server did not start.")
-      await new Promise((resolve) => setTimeout(resolve, 100))
-    }
-  })
-
-  afterAll(async () => {
-    if (child.kill()) await once(child, "exit")
-    rmSync(server.dataDir, { recursive: true, force: true })
+    const text = await greeting()
+    const [, email, password] = text.match(/Sign in as (\S+) with the password (\S+)/)
+    sample = { email, password }
+    server.address = text.match(/http:\/\/[\d.:]+/)[0]
+    server.dataDir = text.match(/files are in (.+)/)[1]
   })
 
   return server

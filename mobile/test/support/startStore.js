@@ -1,0 +1,21 @@
+const { execSync, spawn } = require("node:child_process")
+const { mkdtempSync, openSync } = require("node:fs")
+const { tmpdir } = require("node:os")
+const path = require("node:path")
+
+const cwd = path.join(__dirname, "../../..")
+
+/**
+ * Starts the one server of a run. The demo is the real server on a database in memory, and its
+ * sample agency has a record of every kind. `useServer` waits for it while the app is compiled.
+ */
+module.exports = () => {
+  execSync("npm run build -w server", { cwd, stdio: "pipe" })
+  process.env.STORE_LOG = path.join(mkdtempSync(path.join(tmpdir(), "field-agency-")), "log")
+  globalThis.store = spawn(process.execPath, ["server/dist/cli.js", "demo"], {
+    cwd,
+    env: { PATH: process.env.PATH, PORT: "0" },
+    stdio: ["ignore", openSync(process.env.STORE_LOG, "w"), "inherit"],
+  })
+  process.env.STORE_PID = globalThis.store.pid
+}
