@@ -5,6 +5,7 @@ import type { FastifyInstance } from "fastify"
 import { openDatabase, type DatabaseLocation } from "./database/open"
 import { openFolderStore } from "./files/store"
 import { createApp, serveApi } from "./http/app"
+import { DRAIN_MS, drainer } from "./http/draining"
 import { startJobs, type Jobs } from "./jobs"
 import { LiveHub } from "./live/hub"
 import { folderMailer, smtpMailer, type Mailer } from "./notices/mailer"
@@ -29,6 +30,7 @@ export interface Substitutes {
   clock?: Clock
   mailer?: Mailer
   database?: DatabaseLocation
+  drainMs?: number
 }
 
 export const mailFolder = ({ dataDir }: Settings): string => join(dataDir, "mail")
@@ -64,7 +66,8 @@ export async function startServer(
   }
 
   try {
-    const app = createApp()
+    const app = createApp(settings.logLevel)
+    const drain = drainer(app)
     const logError = (err: unknown): void => app.log.error({ err }, "A background job failed")
     const database = await openDatabase(substitutes.database ?? databaseOf(settings), logError)
     opened.push(() => database.close())
@@ -91,7 +94,7 @@ export async function startServer(
     const jobs = startJobs(services, createNotifier(services, settings.mailFrom))
     opened.push(
       () => Promise.all(Object.values(jobs).map((job) => job.stop())),
-      () => app.close(),
+      () => drain(substitutes.drainMs ?? DRAIN_MS),
     )
     for (const job of Object.values(jobs)) void job.runNow()
     return { url, app, services, jobs, close }

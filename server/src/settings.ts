@@ -2,6 +2,7 @@ import { resolve } from "node:path"
 import { MB } from "@field-agency/core"
 import * as z from "zod"
 
+import { LOG_LEVELS, type LogLevel } from "./http/logging"
 import { StartupError } from "./system/startup-error"
 
 const PORT = "must be a port number from 0 to 65535"
@@ -11,6 +12,7 @@ export const Environment = z.object({
   PORT: z.coerce.number(PORT).int(PORT).min(0, PORT).max(65535, PORT).default(3000),
   HOST: z.string().default("127.0.0.1"),
   DATA_DIR: z.string().default("./data"),
+  LOG_LEVEL: z.enum(LOG_LEVELS, "must be error, warn, info or debug").default("info"),
   PUBLIC_URL: z
     .url({
       protocol: /^https?$/,
@@ -44,6 +46,7 @@ export interface Settings {
   port: number
   host: string
   dataDir: string
+  logLevel: LogLevel
   publicUrl?: string
   databaseUrl?: string
   smtpUrl?: string
@@ -62,6 +65,7 @@ export function readSettings(environment: NodeJS.ProcessEnv): Settings {
     port: data.PORT,
     host: data.HOST,
     dataDir: resolve(data.DATA_DIR),
+    logLevel: data.LOG_LEVEL,
     publicUrl: data.PUBLIC_URL,
     databaseUrl: data.DATABASE_URL,
     smtpUrl: data.SMTP_URL,

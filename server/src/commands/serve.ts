@@ -2,13 +2,7 @@ import { startDemo } from "../demo/demo"
 import { mailFolder, startServer, type Server } from "../server"
 import { readSettings, type Settings } from "../settings"
 import type { Command } from "./command"
-
-function stopOnSignal(stop: () => Promise<void>): void {
-  let stopping: Promise<void> | undefined
-  // A terminal's Ctrl-C arrives twice when npm passes it on, so a repeat must not cut the first short.
-  for (const signal of ["SIGINT", "SIGTERM"])
-    process.on(signal, () => (stopping ??= stop().then(() => process.exit())))
-}
+import { runUntilStopped } from "./lifetime"
 
 function describe({ services }: Server, settings: Settings): string {
   const { dataDir, databaseUrl, smtpUrl, host, publicUrl } = settings
@@ -33,7 +27,7 @@ export const serve: Command = {
   async run() {
     const settings = readSettings(process.env)
     const server = await startServer(settings)
-    stopOnSignal(server.close)
+    runUntilStopped(server.app.log, server.close)
     console.log(describe(server, settings))
   },
 }
@@ -43,7 +37,7 @@ export const demo: Command = {
   async run() {
     console.log("Making a sample agency.")
     const { server, settings, email, password, close } = await startDemo(readSettings(process.env))
-    stopOnSignal(close)
+    runUntilStopped(server.app.log, close)
     console.log(
       `${describe(server, settings)}\n\nSign in as ${email} with the password ${password}\nIts people are invented, and all of it goes when you stop.`,
     )

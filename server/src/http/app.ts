@@ -8,18 +8,19 @@ import sql from "sql-template-tag"
 import { AREAS } from "../areas"
 import type { Services } from "../services"
 import { notJson, sendProblem } from "./errors"
+import { logging, type LogLevel } from "./logging"
 import { describeApi } from "./openapi"
 import { Router } from "./router"
 import { serveWebApp } from "./web-app"
 
-export function createApp(): FastifyInstance {
+export function createApp(logLevel: LogLevel): FastifyInstance {
   return Fastify({
-    // At this level requests are not logged, which matters: their URLs can hold a link's code or a token.
-    logger: { level: "warn" },
+    ...logging(logLevel),
     bodyLimit: LIMITS.requestBytes,
     // A phone that loses its signal never hangs up, and its half of an upload would stay for ever.
     connectionTimeout: 5 * MINUTE_MS,
-    forceCloseConnections: true,
+    // A request that has reached a server which is stopping is answered like any other.
+    return503OnClosing: false,
     frameworkErrors: sendProblem,
   })
 }

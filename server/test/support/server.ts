@@ -38,7 +38,7 @@ export function useServer(settings = {}) {
   beforeAll(async () => {
     database = await scratchDatabase()
     world.server = await startServer(
-      readSettings({ PORT: "0", DATA_DIR: world.dataDir, ...settings }),
+      readSettings({ PORT: "0", LOG_LEVEL: "warn", DATA_DIR: world.dataDir, ...settings }),
       {
         database: database.url ? { url: database.url } : { folder: undefined },
         clock: () => fixedAt ?? new Date(),
