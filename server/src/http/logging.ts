@@ -42,6 +42,10 @@ class RequestLog extends LogController {
   override serverListening(): void {}
 }
 
+/** What a library's message may quote: a query, a token or link code, a password, an e-mail address. */
+const SECRETS = /(?<=\?)[^\s"]+|[0-9a-f]{32,}|(?<=^|[\s<"/])[^\s<"/]+(?=@)/g
+const withoutSecrets = (text: unknown): string => String(text).replace(SECRETS, "…")
+
 interface LoggedError {
   [field: string]: unknown
   type: string
@@ -57,7 +61,7 @@ export function describeError(thrown: unknown, depth = 0): LoggedError {
   const quotesInput = error instanceof SyntaxError || (fromDatabase && /^22/.test(error.code ?? ""))
   return {
     type: error.constructor.name,
-    message: quotesInput ? error.message.replace(/["'].*/s, "…") : error.message,
+    message: withoutSecrets(quotesInput ? error.message.replace(/["'].*/s, "…") : error.message),
     code: error.code,
     ...(fromDatabase && { table: error.table, constraint: error.constraint }),
     stack: (
@@ -70,15 +74,6 @@ export function describeError(thrown: unknown, depth = 0): LoggedError {
   }
 }
 
-/**
- * What a library's own message may quote: a query string, a URL's password, a token or link code,
- * an e-mail address. No match spans a quote or an escape, so a line stays JSON.
- */
-const SECRETS =
-  /(?<=\?)[^\s"\\=?]+=[^\s"\\]*|(?<=:\/\/)[^\s"\\/]+(?=@)|[0-9a-f]{32,}|(?<=[\s<"'])[^\s"\\<>@/]+(?=@)/g
-
-export const withoutSecrets = (line: string): string => line.replace(SECRETS, "…")
-
 /** One JSON object a line, on standard error. */
 export const logging = (level: LogLevel): FastifyServerOptions => ({
   logController: new RequestLog({ disableRequestLogging: true }),
@@ -88,7 +83,12 @@ export const logging = (level: LogLevel): FastifyServerOptions => ({
     level,
     formatters: { level: (label) => ({ level: label }) },
     timestamp: () => `,"time":"${new Date().toISOString()}"`,
-    serializers: { err: (error) => describeError(error) },
-    stream: { write: (line) => void process.stderr.write(withoutSecrets(line)) },
+    serializers: {
+      err: (error) => describeError(error),
+      msg: withoutSecrets,
+      // The WebSocket plugin logs a whole URL under this name.
+      path: () => undefined,
+    },
+    stream: process.stderr,
   },
 })
