@@ -15,7 +15,8 @@ let database, connection, session, own, other
 beforeAll(async () => {
   database = await scratchDatabase()
   const server = await spawnServer({ DATA_DIR: dataDir, DATABASE_URL: database.url })
-  ;[own, other] = [await fillEveryTable(server.url), await fillEveryTable(server.url)]
+  own = (await fillEveryTable(server.url)).ids.agency
+  other = (await fillEveryTable(server.url)).ids.agency
   await server.stop()
   connection = await connect(
     database.url ? { url: database.url } : { folder: join(dataDir, "database") },

@@ -12,7 +12,7 @@ import sql, { join, type Sql } from "sql-template-tag"
 
 import type { Scope } from "../act"
 import { allOf, containing } from "../database/fragments"
-import { needAll } from "../database/records"
+import { needAll, refuseForeign } from "../database/records"
 
 // The conditions here are on `agents a`.
 
@@ -79,6 +79,7 @@ export async function audienceWhere(
   await Promise.all([
     needAll(scope, "agents", agentIds, "agentIds"),
     needAll(scope, "groups", groupIds, "groupIds"),
+    refuseForeign(scope, "agents", exceptIds),
   ])
   const sources = [sql`select unnest(${agentIds}::uuid[])`]
   if (groupIds.length) sources.push(inGroups(groupIds))

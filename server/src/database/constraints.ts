@@ -8,15 +8,15 @@ const DUPLICATES: Record<string, [field: string, message: string]> = {
   members_one_agency: ["name", "You already belong to an agency."],
 }
 
+export const takenId = (): Problem =>
+  Problem.onField("id", "A record with this id already exists.", "duplicate")
+
 /** A refusal by the database, in the API's words. Anything else is a fault of the server. */
 export function problemOfConstraint(error: unknown): Problem | undefined {
   if (!(error instanceof pg.DatabaseError)) return undefined
   if (error.code === "23505") {
-    const [field, message] = DUPLICATES[error.constraint ?? ""] ?? [
-      "id",
-      "A record with this id already exists.",
-    ]
-    return Problem.onField(field, message, "duplicate")
+    const known = DUPLICATES[error.constraint ?? ""]
+    return known ? Problem.onField(...known, "duplicate") : takenId()
   }
   if (error.code?.startsWith("22"))
     return new Problem("invalid", "A value in the request is out of range or malformed.")

@@ -26,6 +26,15 @@ const NOUNS = {
 
 export type Table = keyof typeof NOUNS
 
+async function isForeign(tx: Queries, table: Table, ids: string[]): Promise<boolean> {
+  return (await tx.run(sql`select where exists_elsewhere(${table}, ${ids})`)) > 0
+}
+
+/** For ids that may name a deleted record, but never another agency's. */
+export async function refuseForeign(tx: Queries, table: Table, ids: string[] = []): Promise<void> {
+  if (ids.length && (await isForeign(tx, table, ids))) throw new Problem("other_agency")
+}
+
 /** Why ids were not found: 403 if another agency's; else 422 on a body's `field`, or 404. */
 export async function missing(
   tx: Queries,
@@ -33,10 +42,7 @@ export async function missing(
   ids: string[],
   field?: string,
 ): Promise<Problem> {
-  const { elsewhere } = await tx.one<{ elsewhere: boolean }>(
-    sql`select exists_elsewhere(${table}, ${ids}) as elsewhere`,
-  )
-  if (elsewhere) return new Problem("other_agency")
+  if (await isForeign(tx, table, ids)) return new Problem("other_agency")
   const detail = `That ${NOUNS[table]} does not exist. It may have been deleted.`
   if (field) return Problem.onField(field, detail)
   return table === "files" ? new Problem("file_unavailable") : new Problem("not_found", detail)

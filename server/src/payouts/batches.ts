@@ -11,6 +11,7 @@ import {
 import sql from "sql-template-tag"
 
 import type { Act } from "../act"
+import { takenId } from "../database/constraints"
 import { edited } from "../database/fragments"
 import { checkVersion, need, needAll, remove, takeTurn } from "../database/records"
 
@@ -68,6 +69,8 @@ export async function createBatch(act: Act, batch: NewPayout): Promise<PayoutBat
   const { id = randomUUID(), companyRef, amountReceived, period, lines = [] } = batch
   checkSum(amountReceived, lines)
   await awaitTurn(act)
+  // The insert would count the other batch's lines, and fail on those before it met the taken id.
+  if (await act.run(sql`select from payout_batches where id = ${id}`)) throw takenId()
   await act.run(sql`
     insert into payout_batches (id, company_ref, amount_received, period)
     values (${id}, ${companyRef}, ${amountReceived}, ${period})`)

@@ -14,7 +14,7 @@ import type { Scope } from "../act"
 import { inGroup } from "../agents/filters"
 import { allOf } from "../database/fragments"
 import { pageOfRows } from "../database/paging"
-import { need, needAll } from "../database/records"
+import { need, needAll, refuseForeign } from "../database/records"
 import { overdue } from "./figures"
 
 /** What an assignment keeps of each completed module, by module id. */
@@ -39,6 +39,7 @@ export async function assignmentsWhere(
     needAll(scope, "agents", [agentId]),
     needAll(scope, "agents", agentIds, "agentIds"),
     needAll(scope, "groups", [groupId]),
+    refuseForeign(scope, "agents", exceptIds),
   ])
   return allOf(
     programId && sql`s.program_id = ${programId}`,

@@ -18,7 +18,7 @@ import sql from "sql-template-tag"
 import type { Act } from "../act"
 import { assignable, resolveAudience } from "../agents/filters"
 import { edited, jsonb } from "../database/fragments"
-import { hold, needAll } from "../database/records"
+import { hold, needAll, refuseForeign } from "../database/records"
 import { notifyAgents } from "../notices/outbox"
 import { wording } from "../notices/wording"
 import { readShare } from "./queries"
@@ -70,6 +70,11 @@ export async function setShares(
   const agentIds = given.flatMap(({ agentId }) => agentId ?? [])
   const named = new Set<string | null>(agentIds)
   if (named.size < agentIds.length) throw refuse("Give each agent one share.")
+  await refuseForeign(
+    act,
+    "task_shares",
+    given.flatMap(({ id }) => id ?? []),
+  )
   const byAgent = new Map(before.filter(({ agentId }) => agentId).map((one) => [one.agentId, one]))
   const vacated = new Map(
     before.filter((one) => !named.has(one.agentId)).map((one) => [one.id, one]),

@@ -1,14 +1,18 @@
+import { pdf } from "./samples"
 import { activeAgent, assignTo, newAgency, batchFor, publishedProgram, targetFor } from "./story"
 
-/** Makes an agency, through the API, that has a row in every table. Returns its id. */
+/** Makes an agency, through the API, that has a row in every table. `ids` has one of each kind. */
 export async function fillEveryTable(url) {
   const manager = await newAgency(url)
-  await manager.checklist.create({ kind: "national_id", label: "National ID" })
+  const requirement = await manager.checklist.create({ kind: "national_id", label: "National ID" })
   const agent = await activeAgent(manager)
-  await manager.groups.create({ name: "Coast", agentIds: [agent.id] }, { "idempotency-key": "one" })
+  const group = await manager.groups.create(
+    { name: "Coast", agentIds: [agent.id] },
+    { "idempotency-key": "one" },
+  )
 
-  await targetFor(manager, agent)
-  await batchFor(manager, [[agent, 100]])
+  const result = await targetFor(manager, agent)
+  const batch = await batchFor(manager, [[agent, 100]])
 
   const folder = await manager.folders.create({ name: "Guides" })
   const item = await manager.toolkit.create({
@@ -19,9 +23,13 @@ export async function fillEveryTable(url) {
   })
   await agent.companion.recordView({ id: item.id })
 
-  await manager.faq.create({ question: "Where?", answer: "Here.", toolkitItemIds: [item.id] })
-  await manager.tasks.create({ title: "Visit shops", shares: [{ agentId: agent.id }] })
-  await manager.meetings.create({
+  const entry = await manager.faq.create({
+    question: "Where?",
+    answer: "Here.",
+    toolkitItemIds: [item.id],
+  })
+  const task = await manager.tasks.create({ title: "Visit shops", shares: [{ agentId: agent.id }] })
+  const meeting = await manager.meetings.create({
     title: "Briefing",
     purpose: "briefing",
     startAt: "2199-01-01T09:00:00Z",
@@ -47,5 +55,29 @@ export async function fillEveryTable(url) {
     moduleId,
     answers: { [quiz.questions[0].id]: [quiz.questions[0].options[0].id] },
   })
-  return manager.profile.id
+  const upload = async (uploader) =>
+    (await uploader.files.upload({ file: pdf(), purpose: "document" })).fileKey
+  const ids = {
+    agency: manager.profile.id,
+    member: manager.member.uid,
+    agent: agent.id,
+    document: (await manager.documents.list({ id: agent.id })).items[0].id,
+    requirement: requirement.id,
+    group: group.id,
+    program: program.id,
+    module: moduleId,
+    assignment: id,
+    target: result.targetId,
+    result: result.id,
+    batch: batch.id,
+    file: await upload(manager),
+    agentFile: await upload(agent),
+    folder: folder.id,
+    item: item.id,
+    meeting: meeting.id,
+    task: task.id,
+    share: task.shares[0].id,
+    entry: entry.id,
+  }
+  return { owner: manager, agent, ids }
 }
