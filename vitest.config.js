@@ -1,11 +1,17 @@
-import { defineConfig } from "vitest/config"
+import { configDefaults, defineConfig } from "vitest/config"
 
-export default defineConfig({
+// These need PostgreSQL and S3 servers, so each has a command of its own that starts them.
+const SUITES = { cluster: "server/test/cluster/**", faults: "server/test/faults/**" }
+
+export default defineConfig(({ mode }) => ({
   test: {
-    include: ["core/test/**/*.test.ts", "server/test/**/*.test.ts"],
+    include: SUITES[mode]
+      ? [`${SUITES[mode]}/*.test.ts`]
+      : ["core/test/**/*.test.ts", "server/test/**/*.test.ts"],
+    exclude: [...configDefaults.exclude, ...(SUITES[mode] ? [] : Object.values(SUITES))],
     globalSetup: "server/test/support/build.ts",
     testTimeout: 120_000,
     hookTimeout: 120_000,
     expect: { poll: { timeout: 15_000 } },
   },
-})
+}))

@@ -1,7 +1,9 @@
 #!/usr/bin/env bash
 # Runs a command with TEST_DATABASE_URL naming a throwaway PostgreSQL, as a login that is no superuser.
 # It uses the server programs in PG_BIN, or else Debian's, which it installs if need be.
+# `$TEST_DATABASE_CONTROL crash` stops that server dead, and `$TEST_DATABASE_CONTROL start` brings it back.
 set -euo pipefail
+[ -z "${TEST_DATABASE_CONTROL:-}" ] || exec "$@"
 
 newest() { find /usr/lib/postgresql -name initdb -printf '%h\n' 2>/dev/null | sort -V | tail -n 1; }
 bin=${PG_BIN:-$(newest || true)}
@@ -13,19 +15,29 @@ if [ -z "$bin" ]; then
 fi
 
 folder=$(mktemp -d)
-port=$(node -e 'const s = net.createServer().listen(0, "127.0.0.1", () => { console.log(String(s.address().port)); s.close() })')
+port=$(node "$(dirname "$0")/free-ports.js" 1)
 
 # PostgreSQL refuses to run as root.
+as_its_user=
 if [ "$(id -u)" = 0 ]; then
   chown nobody "$folder"
-  postgres() { (cd "$folder" && runuser -u nobody -- "$bin/$1" "${@:2}"); }
-else
-  postgres() { "$bin/$1" "${@:2}"; }
+  as_its_user="runuser -u nobody --"
 fi
 
-trap 'postgres pg_ctl -D "$folder/data" -m immediate stop >/dev/null; rm -rf "$folder"' EXIT
-postgres initdb -D "$folder/data" -U admin -A trust -E UTF8 --no-locale >/dev/null
-postgres pg_ctl -D "$folder/data" -l "$folder/log" -w -o "-h 127.0.0.1 -p $port -k $folder" start >/dev/null
-postgres psql -q -h 127.0.0.1 -p "$port" -U admin -d postgres -c "create role agency login createdb createrole"
+cat >"$folder/control" <<END
+#!/usr/bin/env bash
+cd "$folder"
+case \$1 in
+  create) $as_its_user "$bin/initdb" -D data -U admin -A trust -E UTF8 --no-locale --no-sync ;;
+  start) $as_its_user "$bin/pg_ctl" -D data -l log -w -o "-h 127.0.0.1 -p $port -k $folder" start ;;
+  crash) $as_its_user "$bin/pg_ctl" -D data -m immediate stop ;;
+esac >/dev/null
+END
+chmod +x "$folder/control"
 
-TEST_DATABASE_URL="postgres://agency@127.0.0.1:$port/postgres" "$@"
+trap '"$folder/control" crash; rm -rf "$folder"' EXIT
+"$folder/control" create
+"$folder/control" start
+"$bin/psql" -q -h 127.0.0.1 -p "$port" -U admin -d postgres -c "create role agency login createdb createrole"
+
+TEST_DATABASE_URL="postgres://agency@127.0.0.1:$port/postgres" TEST_DATABASE_CONTROL="$folder/control" "$@"

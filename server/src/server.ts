@@ -3,7 +3,7 @@ import { join } from "node:path"
 import type { FastifyInstance } from "fastify"
 
 import { openDatabase, type DatabaseLocation } from "./database/open"
-import { openFolderStore } from "./files/store"
+import { openFileStore } from "./files/store"
 import { createApp, serveApi } from "./http/app"
 import { DRAIN_MS, drainer } from "./http/draining"
 import { startJobs, type Jobs } from "./jobs"
@@ -69,6 +69,7 @@ export async function startServer(
     const app = createApp(settings.logLevel)
     const drain = drainer(app)
     const logError = (err: unknown): void => app.log.error({ err }, "A background job failed")
+    const files = await openFileStore(settings)
     const database = await openDatabase(substitutes.database ?? databaseOf(settings), logError)
     opened.push(() => database.close())
     await markDataFolder(dataDir)
@@ -79,7 +80,7 @@ export async function startServer(
     const services: Services = {
       database,
       mailer,
-      files: await openFolderStore(dataDir),
+      files,
       live: new LiveHub(),
       clock: substitutes.clock ?? (() => new Date()),
       policy: settings.policy,

@@ -30,6 +30,24 @@ export const Environment = z.object({
     .url({ protocol: /^smtps?$/, error: "must start with smtp:// or smtps://" })
     .optional(),
   MAIL_FROM: z.email("must be an e-mail address").optional(),
+  S3_ENDPOINT: z
+    .url({
+      protocol: /^https?$/,
+      error: "must be an address such as https://s3.example.com",
+      abort: true,
+    })
+    .refine((url) => !new URL(url).username, "must not hold the keys")
+    .optional(),
+  S3_BUCKET: z
+    .string()
+    .regex(/^[\w.-]+$/, "must be a bucket's name, with no slash")
+    .optional(),
+  S3_ACCESS_KEY_ID: z.string().optional(),
+  S3_SECRET_ACCESS_KEY: z.string().optional(),
+  S3_REGION: z
+    .string()
+    .regex(/^[a-z\d-]+$/i, "must be a region such as eu-west-1")
+    .optional(),
   REGISTRATION: z.enum(["open", "closed"], "must be open or closed").default("open"),
   AGENCY_STORAGE_MB: z.coerce.number(MEGABYTES).int(MEGABYTES).positive(MEGABYTES).optional(),
 })
@@ -42,6 +60,30 @@ export interface Policy {
   agencyStorageBytes?: number
 }
 
+export interface S3Settings {
+  endpoint: string
+  bucket: string
+  accessKeyId: string
+  secretAccessKey: string
+  region: string
+}
+
+const S3_NEEDS = ["S3_ENDPOINT", "S3_BUCKET", "S3_ACCESS_KEY_ID", "S3_SECRET_ACCESS_KEY"] as const
+
+function readS3(data: z.output<typeof Environment>): S3Settings | undefined {
+  const missing = S3_NEEDS.filter((name) => !data[name])
+  if (missing.length === S3_NEEDS.length && !data.S3_REGION) return undefined
+  if (missing.length)
+    throw new StartupError(`To keep files in S3 storage, also set ${missing.join(", ")}.`)
+  return {
+    endpoint: data.S3_ENDPOINT!,
+    bucket: data.S3_BUCKET!,
+    accessKeyId: data.S3_ACCESS_KEY_ID!,
+    secretAccessKey: data.S3_SECRET_ACCESS_KEY!,
+    region: data.S3_REGION ?? "us-east-1",
+  }
+}
+
 export interface Settings {
   port: number
   host: string
@@ -49,6 +91,7 @@ export interface Settings {
   logLevel: LogLevel
   publicUrl?: string
   databaseUrl?: string
+  s3?: S3Settings
   smtpUrl?: string
   mailFrom?: string
   policy: Policy
@@ -68,6 +111,7 @@ export function readSettings(environment: NodeJS.ProcessEnv): Settings {
     logLevel: data.LOG_LEVEL,
     publicUrl: data.PUBLIC_URL,
     databaseUrl: data.DATABASE_URL,
+    s3: readS3(data),
     smtpUrl: data.SMTP_URL,
     mailFrom: data.MAIL_FROM,
     policy: {

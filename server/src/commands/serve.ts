@@ -5,12 +5,12 @@ import type { Command } from "./command"
 import { runUntilStopped } from "./lifetime"
 
 function describe({ services }: Server, settings: Settings): string {
-  const { dataDir, databaseUrl, smtpUrl, host, publicUrl } = settings
+  const { dataDir, databaseUrl, s3, smtpUrl, host, publicUrl } = settings
   const reachedFromOutside = !/^(127\.|localhost$|::1$)/.test(host)
   return [
     `Field Agency is running at ${services.publicUrl()}/app/`,
-    databaseUrl
-      ? `Records are in PostgreSQL, and files in ${dataDir}`
+    databaseUrl || s3
+      ? `Records are in ${databaseUrl ? "PostgreSQL" : dataDir}, and files in ${s3 ? `the bucket ${s3.bucket}` : dataDir}`
       : `Records and files are in ${dataDir}`,
     !smtpUrl &&
       `No mail server is set (SMTP_URL), so nothing is sent: each e-mail is a file in ${mailFolder(settings)}`,

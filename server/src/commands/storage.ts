@@ -1,7 +1,8 @@
+import { Problem } from "@field-agency/core"
 import pg from "pg"
 
 import { connect } from "../database/open"
-import { openFolderStore, type FileStore } from "../files/store"
+import { openFileStore, type FileStore } from "../files/store"
 import { databaseOf } from "../server"
 import type { Settings } from "../settings"
 import { StartupError } from "../system/startup-error"
@@ -11,7 +12,7 @@ export async function withStorage<Result>(
   settings: Settings,
   work: (client: pg.ClientBase, store: FileStore) => Promise<Result>,
 ): Promise<Result> {
-  const store = await openFolderStore(settings.dataDir)
+  const store = await openFileStore(settings)
   // A lost connection also fails the work, which is where it is reported.
   const connection = await connect(databaseOf(settings), () => {})
   try {
@@ -24,6 +25,8 @@ export async function withStorage<Result>(
 
 /** The disk, the database or the storage server said no, which needs no stack trace. */
 export function explainFailure(what: string, error: unknown): never {
+  if (error instanceof Problem)
+    throw new StartupError(`${what}: the file storage failed: ${(error.cause as Error).message}`)
   const fromOutside = error instanceof pg.DatabaseError || (error as NodeJS.ErrnoException).syscall
   throw fromOutside ? new StartupError(`${what}: ${(error as Error).message}`) : error
 }

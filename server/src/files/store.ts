@@ -3,7 +3,9 @@ import { mkdir, open, rm } from "node:fs/promises"
 import { join } from "node:path"
 import type { Readable } from "node:stream"
 
+import type { Settings } from "../settings"
 import { moveDurably } from "../system/durable"
+import { openS3Store } from "./s3-store"
 
 export interface ByteRange {
   start: number
@@ -16,18 +18,27 @@ export interface FileStore {
   scratchPath(): string
   /** Takes over a finished scratch file. Once this resolves, it survives a crash. */
   put(key: string, scratchPath: string): Promise<void>
+  /** Gives nothing only for a file known to be gone. It throws if the store cannot be asked. */
   read(key: string, range?: ByteRange): Promise<Readable | undefined>
   remove(key: string): Promise<void>
 }
 
-export async function openFolderStore(dataDir: string): Promise<FileStore> {
-  const kept = join(dataDir, "files")
+/** The store that the settings name. Opening one disturbs no server that is using it. */
+export async function openFileStore({
+  dataDir,
+  s3,
+}: Pick<Settings, "dataDir" | "s3">): Promise<FileStore> {
   const scratch = join(dataDir, "scratch")
-  for (const folder of [kept, scratch]) await mkdir(folder, { recursive: true, mode: 0o700 })
+  await mkdir(scratch, { recursive: true, mode: 0o700 })
+  const scratchPath = (): string => join(scratch, randomUUID())
+  return s3 ? openS3Store(s3, scratchPath) : openFolderStore(join(dataDir, "files"), scratchPath)
+}
 
+async function openFolderStore(kept: string, scratchPath: () => string): Promise<FileStore> {
+  await mkdir(kept, { recursive: true, mode: 0o700 })
   return {
-    scratchPath: () => join(scratch, randomUUID()),
-    put: (key, scratchPath) => moveDurably(scratchPath, join(kept, key)),
+    scratchPath,
+    put: (key, path) => moveDurably(path, join(kept, key)),
     async read(key, range) {
       try {
         return (await open(join(kept, key))).createReadStream(range)

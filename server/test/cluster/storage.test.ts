@@ -1,0 +1,47 @@
+import { randomBytes, randomUUID } from "node:crypto"
+import { existsSync } from "node:fs"
+import { rm, writeFile } from "node:fs/promises"
+import { buffer } from "node:stream/consumers"
+import { afterAll, beforeAll, expect, test } from "vitest"
+
+import { openFileStore } from "../../src/files/store"
+import { readSettings } from "../../src/settings"
+import { scratchFolder } from "../support/process"
+import { scratchBucket } from "../support/storage"
+
+const dataDir = scratchFolder()
+let bucket
+
+const open = async (changes = {}) =>
+  openFileStore(readSettings({ DATA_DIR: dataDir, ...bucket, ...changes }))
+
+beforeAll(async () => {
+  bucket = await scratchBucket()
+})
+afterAll(() => rm(dataDir, { recursive: true }))
+
+test("a file in S3 is read whole and by range, until it is removed", async () => {
+  const store = await open()
+  const [key, path, bytes] = [randomUUID(), store.scratchPath(), randomBytes(12_000_000)]
+  await writeFile(path, bytes)
+  await store.put(key, path)
+  expect(existsSync(path)).toBe(false)
+
+  expect(bytes.equals(await buffer(await store.read(key)))).toBe(true)
+  const part = await store.read(key, { start: 9_000_000, end: 9_000_009 })
+  expect(await buffer(part)).toEqual(bytes.subarray(9_000_000, 9_000_010))
+
+  await store.remove(key)
+  await store.remove(key)
+  expect(await store.read(key)).toBeUndefined()
+})
+
+test.each([
+  ["S3_BUCKET", "", /also set S3_BUCKET\./],
+  ["S3_BUCKET", "not-made", /S3_BUCKET names no bucket/],
+  ["S3_ACCESS_KEY_ID", "stranger", /S3_ACCESS_KEY_ID is not known/],
+  ["S3_SECRET_ACCESS_KEY", "mistyped", /S3_SECRET_ACCESS_KEY is wrong/],
+  ["S3_ENDPOINT", "s3.example.com", /S3_ENDPOINT must be an address/],
+])("%s set to %j is named at start", async (name, value, message) => {
+  await expect(open({ [name]: value })).rejects.toThrow(message)
+})
