@@ -1,4 +1,5 @@
-// Bundles the command and each `*.worker.ts` into dist/. core is bundled in; libraries are not.
+// Bundles the command and each `*.worker.ts` into dist/, with core and the libraries that only core uses.
+// The server's libraries are the root package's dependencies, which is what an install brings.
 import { readdirSync, readFileSync } from "node:fs"
 import { basename, join } from "node:path"
 import { build } from "esbuild"
@@ -11,7 +12,7 @@ const workers = readdirSync(join(root, "src"), { recursive: true })
   .filter((file) => file.endsWith(".worker.ts"))
   .map((file) => ({ in: join("src", file), out: `workers/${basename(file, ".worker.ts")}` }))
 
-await build({
+const { metafile } = await build({
   absWorkingDir: root,
   entryPoints: [{ in: "src/cli.ts", out: "cli" }, ...workers],
   outdir: "dist",
@@ -19,8 +20,16 @@ await build({
   platform: "node",
   format: "esm",
   target: "node20.19",
-  external: [...dependenciesOf("."), ...dependenciesOf("../core")].filter(
-    (name) => name !== "@field-agency/core",
-  ),
+  external: dependenciesOf(".."),
+  metafile: true,
   logLevel: "warning",
 })
+
+const unlisted = Object.entries(metafile.inputs)
+  .flatMap(([file, { imports }]) => (file.startsWith("src/") ? imports : []))
+  .filter(({ path }) => path.includes("node_modules/"))
+  .map(({ original }) => original)
+if (unlisted.length)
+  throw new Error(
+    `The server imports ${[...new Set(unlisted)].join(", ")}. List its libraries under "dependencies" in the root package.json, not in server/package.json.`,
+  )

@@ -25,8 +25,8 @@ export function spawnCommand(settings, args, cli = CLI) {
 export const runCommand = (settings, ...args) => spawnCommand(settings, args).ended
 
 /** Resolves once it serves. If it exits first, rejects with what it printed. */
-export function spawnServer(settings, command = "serve") {
-  const child = spawn(process.execPath, [CLI, command], {
+export function spawnServer(settings, command = "serve", cli = CLI) {
+  const child = spawn(process.execPath, [cli, command], {
     env: { PATH: process.env.PATH, PORT: "0", ...settings },
   })
   const exited = once(child, "close")

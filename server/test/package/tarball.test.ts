@@ -1,0 +1,9 @@
+import { join } from "node:path"
+
+import { RELEASE } from "../../src/release"
+import { ROOT, run, testInstall } from "./installed"
+
+testInstall(async (folder) => {
+  await run(ROOT, ["npm", "pack", "--pack-destination", folder])
+  return join(folder, `field-agency-${RELEASE}.tgz`)
+})
