@@ -78,3 +78,12 @@ test.each([
   expect([code, output]).toEqual([1, expect.stringContaining("written by a newer release")])
   expect(await bytesUnder(DATA_DIR)).toEqual(before)
 })
+
+test("a database of another engine is not opened, even with no marker", async () => {
+  const { DATA_DIR } = await emptyPlace()
+  await mkdir(join(DATA_DIR, "database"), { recursive: true })
+  await writeFile(join(DATA_DIR, "database/PG_VERSION"), "99\n")
+  const { code, output } = await runCommand({ DATA_DIR, PORT: "0" }, "serve")
+  expect([code, output]).toEqual([1, expect.stringContaining("is PostgreSQL 99's")])
+  expect(Object.keys(await bytesUnder(join(DATA_DIR, "database")))).toHaveLength(1)
+})

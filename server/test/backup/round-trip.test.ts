@@ -1,38 +1,20 @@
 import { existsSync } from "node:fs"
-import { readdir, rename, stat, truncate } from "node:fs/promises"
+import { readdir, rename, rm, stat, truncate } from "node:fs/promises"
 import { join } from "node:path"
-import { beforeAll, expect, test } from "vitest"
+import { beforeAll, expect, onTestFinished, test } from "vitest"
 
-import { backUp } from "../../src/backup/back-up"
-import { startDemo } from "../../src/demo/demo"
-import { readSettings } from "../../src/settings"
-import { fillEveryTable } from "../support/every-table"
-import { runCommand } from "../support/process"
-import { newAgency, publishedProgram } from "../support/story"
-import { entriesOf, everythingAt, everythingIn, FIRST_RELEASE, usePlaces } from "./support"
+import { runCommand, spawnServer } from "../support/process"
+import { PASSWORD } from "../support/samples"
+import { clientOf } from "../support/story"
+import { backUpDemo } from "./demo"
+import { entriesOf, everythingAt, FIRST_RELEASE, usePlaces } from "./support"
 
 const { folder, emptyPlace } = usePlaces()
 const archive = join(folder, "demo.backup")
 let original, place
 
 beforeAll(async () => {
-  const { server, close } = await startDemo(readSettings({ PORT: "0" }))
-  await fillEveryTable(server.url)
-  const awkward = 'आशा 🙂 "quoted", \\N \\u0000 {a,b} \t\u2028\r\nNULL '
-  await publishedProgram(await newAgency(server.url), [
-    { title: "null", body: awkward.repeat(300) },
-  ])
-  await Promise.all(Object.values(server.jobs).map((job) => job.stop()))
-
-  const client = await server.services.database.connection.pool.connect()
-  await client.query(`
-    insert into idempotency_keys (agency_id, caller_id, key, request_hash, answer, created_at)
-    select id, id, key, '\\x00ff', answer::json, '2027-01-01 00:00:00.123456+05:30' from agencies,
-      (values ('', null), ('json null', 'null'), ('spacing', '{"b": 1.10,  "a": "\\u0000"}')) as odd (key, answer)`)
-  original = await everythingIn(client, server.services.files)
-  await backUp(client, server.services.files, archive, { progress() {} })
-  client.release()
-  await close()
+  original = await backUpDemo(archive)
   place = await emptyPlace()
 })
 
@@ -77,9 +59,37 @@ test("a backup that fails leaves no archive, and names the file at fault", async
   })
 })
 
-test("--replace leaves none of the old files", async () => {
-  expect((await runCommand(place, "restore", FIRST_RELEASE, "--replace")).code).toBe(0)
-  const archived = Object.keys(await entriesOf(FIRST_RELEASE)).filter((name) => /^files/.test(name))
+test("the first release's archive replaces it all, is upgraded, and serves", async () => {
+  // Folders of that release have no marker.
+  await rm(join(place.DATA_DIR, "release.json"))
+  expect(await runCommand(place, "restore", FIRST_RELEASE, "--replace")).toEqual({
+    code: 0,
+    output: expect.stringContaining("Restored 881 records and 44 files"),
+  })
+  const archived = Object.entries(await entriesOf(FIRST_RELEASE)).filter(([name]) => /^files/.test(name))
   const stored = await readdir(join(place.DATA_DIR, "files"))
-  expect(stored.map((key) => `files/${key}`).sort()).toEqual(archived.sort())
+  expect(stored.map((key) => `files/${key}`).sort()).toEqual(archived.map(([name]) => name).sort())
+
+  const { url, stop } = await spawnServer(place)
+  onTestFinished(() => stop())
+  const { token } = await clientOf(url).auth.login({ email: "demo@example.com", password: PASSWORD })
+  const manager = clientOf(url, token)
+  const { items, total } = await manager.agents.list({ limit: 100 })
+  expect([items.length, total, (await manager.dashboard.get()).agents.total]).toEqual([19, 19, 19])
+  for (const [name, bytes] of archived) {
+    const file = await fetch((await manager.files.get({ key: name.slice("files/".length) })).url)
+    expect(bytes.equals(Buffer.from(await file.arrayBuffer()))).toBe(true)
+  }
+
+  // A new entry in the history takes the next number, and so comes first.
+  const { id } = items.find(({ status }) => status === "active")
+  await manager.agents.deactivate({ id })
+  expect((await manager.agents.history({ id })).items[0].action).toBe("agent.deactivated")
+
+  expect(await runCommand(place, "restore", archive, "--replace")).toEqual({
+    code: 1,
+    output: expect.stringContaining("A server is using"),
+  })
+  const { output } = await runCommand(place, "backup", archive)
+  expect(output).toMatch(place.DATABASE_URL ? /already exists/ : /A server is using.*Stop it first/)
 })
