@@ -1,7 +1,11 @@
 import { configDefaults, defineConfig } from "vitest/config"
 
-// These need PostgreSQL and S3 servers, so each has a command of its own that starts them.
-const SUITES = { cluster: "server/test/cluster/**", faults: "server/test/faults/**" }
+// These need PostgreSQL and S3 servers or the npm registry, so each has a command of its own.
+const SUITES = {
+  cluster: "server/test/cluster/**",
+  faults: "server/test/faults/**",
+  package: "server/test/package/**",
+}
 
 export default defineConfig(({ mode }) => ({
   test: {

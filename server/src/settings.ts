@@ -8,11 +8,24 @@ import { StartupError } from "./system/startup-error"
 const PORT = "must be a port number from 0 to 65535"
 const MEGABYTES = "must be a whole number of megabytes, such as 20000"
 
+/** Every setting. `--help` lists these, each with its description. */
 export const Environment = z.object({
-  PORT: z.coerce.number(PORT).int(PORT).min(0, PORT).max(65535, PORT).default(3000),
-  HOST: z.string().default("127.0.0.1"),
-  DATA_DIR: z.string().default("./data"),
-  LOG_LEVEL: z.enum(LOG_LEVELS, "must be error, warn, info or debug").default("info"),
+  PORT: z.coerce
+    .number(PORT)
+    .int(PORT)
+    .min(0, PORT)
+    .max(65535, PORT)
+    .default(3000)
+    .describe("The port to listen on"),
+  HOST: z.string().default("127.0.0.1").describe("The address to listen on"),
+  DATA_DIR: z
+    .string()
+    .default("./data")
+    .describe("The folder for files, the embedded database and unsent mail"),
+  LOG_LEVEL: z
+    .enum(LOG_LEVELS, "must be error, warn, info or debug")
+    .default("info")
+    .describe("error, warn, info, or debug for every request"),
   PUBLIC_URL: z
     .url({
       protocol: /^https?$/,
@@ -21,15 +34,18 @@ export const Environment = z.object({
     })
     .refine((url) => new URL(url).pathname === "/", "must have no path")
     .transform((url) => new URL(url).origin)
-    .optional(),
+    .optional()
+    .describe("The address that people use. Links in e-mail point to it"),
   DATABASE_URL: z
     .string()
     .regex(/^postgres(ql)?:\/\//, "must start with postgres://")
-    .optional(),
+    .optional()
+    .describe("A PostgreSQL server, in place of the embedded database"),
   SMTP_URL: z
     .url({ protocol: /^smtps?$/, error: "must start with smtp:// or smtps://" })
-    .optional(),
-  MAIL_FROM: z.email("must be an e-mail address").optional(),
+    .optional()
+    .describe("A mail server. Without one, each e-mail is a file in DATA_DIR"),
+  MAIL_FROM: z.email("must be an e-mail address").optional().describe("The sender's address"),
   S3_ENDPOINT: z
     .url({
       protocol: /^https?$/,
@@ -37,19 +53,30 @@ export const Environment = z.object({
       abort: true,
     })
     .refine((url) => !new URL(url).username, "must not hold the keys")
-    .optional(),
+    .optional()
+    .describe("An S3-compatible server, to keep files in place of DATA_DIR"),
   S3_BUCKET: z
     .string()
     .regex(/^[\w.-]+$/, "must be a bucket's name, with no slash")
-    .optional(),
-  S3_ACCESS_KEY_ID: z.string().optional(),
-  S3_SECRET_ACCESS_KEY: z.string().optional(),
+    .optional()
+    .describe("Its bucket"),
+  S3_ACCESS_KEY_ID: z.string().optional().describe("Its key"),
+  S3_SECRET_ACCESS_KEY: z.string().optional().describe("That key's secret"),
   S3_REGION: z
     .string()
     .regex(/^[a-z\d-]+$/i, "must be a region such as eu-west-1")
-    .optional(),
-  REGISTRATION: z.enum(["open", "closed"], "must be open or closed").default("open"),
-  AGENCY_STORAGE_MB: z.coerce.number(MEGABYTES).int(MEGABYTES).positive(MEGABYTES).optional(),
+    .optional()
+    .describe("The bucket's region, if it is not us-east-1"),
+  REGISTRATION: z
+    .enum(["open", "closed"], "must be open or closed")
+    .default("open")
+    .describe("Whether anyone may register: open or closed"),
+  AGENCY_STORAGE_MB: z.coerce
+    .number(MEGABYTES)
+    .int(MEGABYTES)
+    .positive(MEGABYTES)
+    .optional()
+    .describe("The most that one agency's files may take"),
 })
 
 /** What the operator lets people do. */

@@ -1,4 +1,4 @@
-import type { Readable } from "node:stream"
+import { MB } from "@field-agency/core"
 import { pMapIterable } from "p-map"
 import type pg from "pg"
 
@@ -9,6 +9,7 @@ import { batchesOf } from "./rows"
 
 /** Enough to hide a storage server's latency. */
 export const FILES_AT_ONCE = 8
+const READ_AHEAD_BYTES = 2 * MB
 
 /** A discarded file is gone for every reader, and its bytes may be too. */
 const KEPT = "from files where discard_at is distinct from '-infinity'"
@@ -19,7 +20,7 @@ interface FileRow {
   attached: boolean
 }
 
-async function* exactly({ key, size }: FileRow, bytes: Readable): AsyncGenerator<Buffer> {
+async function* exactly({ key, size }: FileRow, bytes: Entry["bytes"]): AsyncGenerator<Buffer> {
   let read = 0
   for await (const chunk of bytes) {
     read += chunk.length
@@ -50,15 +51,18 @@ export async function* storedFiles(
   onMissing: (key: string) => void = refuseMissing,
 ): AsyncGenerator<Entry> {
   const files = `select id as key, size_bytes as size, discard_at is null as attached ${KEPT}`
-  // An error in a stream that is waiting its turn is thrown when it is read.
-  const open = async (file: FileRow): Promise<[FileRow, Readable | undefined]> => [
+  // A large file is opened in its turn, since a storage server hangs up on a download that waits.
+  const readAhead = async (file: FileRow): Promise<[FileRow, Buffer[] | undefined]> => [
     file,
-    (await store.read(file.key))?.on("error", () => {}),
+    file.size > READ_AHEAD_BYTES ? undefined : await (await store.read(file.key))?.toArray(),
   ]
 
   let done = 0
   for await (const batch of batchesOf<FileRow>(client, files)) {
-    for await (const [file, bytes] of pMapIterable(batch, open, { concurrency: FILES_AT_ONCE })) {
+    for await (const [file, ahead] of pMapIterable(batch, readAhead, {
+      concurrency: FILES_AT_ONCE,
+    })) {
+      const bytes = ahead ?? (await store.read(file.key))
       if (bytes) yield { name: fileEntry(file.key), size: file.size, bytes: exactly(file, bytes) }
       // An upload's row comes before its bytes, so an unattached one may still be arriving.
       else if (file.attached) onMissing(file.key)

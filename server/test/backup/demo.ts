@@ -1,7 +1,11 @@
+import { randomBytes } from "node:crypto"
+import { MB } from "@field-agency/core"
+
 import { backUp } from "../../src/backup/back-up"
 import { startDemo } from "../../src/demo/demo"
 import { readSettings } from "../../src/settings"
 import { fillEveryTable } from "../support/every-table"
+import { MP4_START } from "../support/samples"
 import { newAgency, publishedProgram } from "../support/story"
 import { everythingIn } from "./support"
 
@@ -10,9 +14,10 @@ export async function backUpDemo(archive) {
   const { server, close } = await startDemo(readSettings({ PORT: "0", LOG_LEVEL: "error" }))
   await fillEveryTable(server.url)
   const awkward = 'आशा 🙂 "quoted", \\N \\u0000 {a,b} \t\u2028\r\nNULL '
-  await publishedProgram(await newAgency(server.url), [
-    { title: "null", body: awkward.repeat(300) },
-  ])
+  const manager = await newAgency(server.url)
+  await publishedProgram(manager, [{ title: "null", body: awkward.repeat(300) }])
+  const video = new File([MP4_START, randomBytes(3 * MB)], "Large.mp4")
+  await manager.files.upload({ file: video, purpose: "toolkit" })
   await Promise.all(Object.values(server.jobs).map((job) => job.stop()))
 
   const client = await server.services.database.connection.pool.connect()

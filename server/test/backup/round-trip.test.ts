@@ -66,13 +66,18 @@ test("the first release's archive replaces it all, is upgraded, and serves", asy
     code: 0,
     output: expect.stringContaining("Restored 881 records and 44 files"),
   })
-  const archived = Object.entries(await entriesOf(FIRST_RELEASE)).filter(([name]) => /^files/.test(name))
+  const archived = Object.entries(await entriesOf(FIRST_RELEASE)).filter(([name]) =>
+    /^files/.test(name),
+  )
   const stored = await readdir(join(place.DATA_DIR, "files"))
   expect(stored.map((key) => `files/${key}`).sort()).toEqual(archived.map(([name]) => name).sort())
 
   const { url, stop } = await spawnServer(place)
   onTestFinished(() => stop())
-  const { token } = await clientOf(url).auth.login({ email: "demo@example.com", password: PASSWORD })
+  const { token } = await clientOf(url).auth.login({
+    email: "demo@example.com",
+    password: PASSWORD,
+  })
   const manager = clientOf(url, token)
   const { items, total } = await manager.agents.list({ limit: 100 })
   expect([items.length, total, (await manager.dashboard.get()).agents.total]).toEqual([19, 19, 19])

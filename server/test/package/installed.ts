@@ -15,7 +15,8 @@ export const ROOT = join(import.meta.dirname, "../../..")
 /** Runs a program as a user would: without the variables that `npm run` and vitest add. */
 export async function run(cwd, [program, ...args], settings = {}) {
   const own = Object.entries(process.env).filter(
-    ([name]) => !/^(npm_(?!config_(registry|cache)$)|VITEST|NODE_ENV$|DATABASE_URL$|S3_)/.test(name),
+    ([name]) =>
+      !/^(npm_(?!config_(registry|cache)$)|VITEST|NODE_ENV$|DATABASE_URL$|S3_)/.test(name),
   )
   const env = { ...Object.fromEntries(own), ...settings }
   return (await promisify(execFile)(program, args, { cwd, env })).stdout
