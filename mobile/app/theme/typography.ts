@@ -1,13 +1,19 @@
 import { JetBrainsMono_400Regular } from "@expo-google-fonts/jetbrains-mono/400Regular"
+import { JetBrainsMono_400Regular_Italic } from "@expo-google-fonts/jetbrains-mono/400Regular_Italic"
 import { JetBrainsMono_700Bold } from "@expo-google-fonts/jetbrains-mono/700Bold"
+import { JetBrainsMono_700Bold_Italic } from "@expo-google-fonts/jetbrains-mono/700Bold_Italic"
 import type { TextStyle } from "react-native"
 
 export const fontFiles = { JetBrainsMono_400Regular, JetBrainsMono_700Bold }
+/** Only Markdown has italics, so these load when it first needs them. */
+export const italicFiles = { JetBrainsMono_400Regular_Italic, JetBrainsMono_700Bold_Italic }
 
 export const fonts = {
   regular: "JetBrainsMono_400Regular",
   bold: "JetBrainsMono_700Bold",
-} satisfies Record<string, keyof typeof fontFiles>
+  italic: "JetBrainsMono_400Regular_Italic",
+  boldItalic: "JetBrainsMono_700Bold_Italic",
+} satisfies Record<string, keyof typeof fontFiles | keyof typeof italicFiles>
 
 const face = (
   fontSize: number,

@@ -1,10 +1,11 @@
+import { useFonts } from "expo-font"
 import { Image } from "expo-image"
 import { openURL } from "expo-linking"
 import { type ReactElement, type ReactNode, useState } from "react"
 import { Text as Span, type TextStyle } from "react-native"
 
 import { t } from "@/i18n"
-import { fonts, useColors } from "@/theme"
+import { fonts, italicFiles, typography, useColors } from "@/theme"
 
 import { Button } from "../Button"
 import { Text, type TextProps } from "../Text"
@@ -24,6 +25,13 @@ function RemoteImage({ uri, alt }: { uri: string; alt: string }): ReactElement |
   return <Button compact icon="image-outline" label={label} onPress={() => setAsked(true)} />
 }
 
+/** A phone will not slant a bundled font, so italics are faces of their own. */
+function Italic({ bold, children }: { bold: boolean; children: ReactNode }): ReactElement {
+  const [loaded] = useFonts(italicFiles)
+  const face = bold ? fonts.boldItalic : fonts.italic
+  return <Span style={loaded ? { fontFamily: face } : $slanted}>{children}</Span>
+}
+
 /** A run of text with its emphasis and links, then any images that it holds. */
 export function Inline({ nodes, ...text }: { nodes: MarkdownNode[] } & TextProps): ReactElement {
   const colors = useColors()
@@ -31,21 +39,32 @@ export function Inline({ nodes, ...text }: { nodes: MarkdownNode[] } & TextProps
   const open = (url = ""): Promise<unknown> =>
     openURL(url).catch(() => toast(t("files.handOverFailed"), { failed: true }))
 
-  function draw({ kind, text, attributes, children }: MarkdownNode, key: number): ReactNode {
+  /** `within` lists the kinds of the nodes around this one. */
+  function draw(node: MarkdownNode, key: number, within: string[]): ReactNode {
+    const { kind, text, attributes, children } = node
+    if (kind === "text" && within.includes("em"))
+      return (
+        <Italic key={key} bold={within.includes("strong")}>
+          {text}
+        </Italic>
+      )
     if (kind === "text") return text
     if (kind.endsWith("break")) return "\n"
     const ground = kind === "code_inline" && { backgroundColor: colors.border }
     const link = kind === "a" && { role: "link" as const, onPress: () => open(attributes.href) }
     return (
       <Span key={key} {...link} style={[$spans[kind], ground]}>
-        {children.length > 0 ? children.map(draw) : text}
+        {children.length > 0
+          ? children.map((child, at) => draw(child, at, [...within, kind]))
+          : text}
       </Span>
     )
   }
 
+  const around = typography[text.preset ?? "body"].fontFamily === fonts.bold ? ["strong"] : []
   return (
     <>
-      <Text {...text}>{nodes.map(draw)}</Text>
+      <Text {...text}>{nodes.map((node, at) => draw(node, at, around))}</Text>
       {imagesIn(nodes).map(({ attributes: { src = "" }, text: alt }, at) => (
         <RemoteImage key={`${at} ${src}`} uri={src} alt={alt} />
       ))}
@@ -55,8 +74,8 @@ export function Inline({ nodes, ...text }: { nodes: MarkdownNode[] } & TextProps
 
 const $spans: Record<string, TextStyle> = {
   strong: { fontFamily: fonts.bold },
-  em: { fontStyle: "italic" },
   s: { textDecorationLine: "line-through" },
   a: { textDecorationLine: "underline" },
 }
+const $slanted: TextStyle = { fontStyle: "italic" }
 const $image = { width: "100%", aspectRatio: 4 / 3 } as const
