@@ -13,10 +13,13 @@ import { useRead } from "./useRead"
 /** iOS keeps at most 64 scheduled notifications. */
 const MEETINGS_AHEAD = 50
 
-function reminderOf({ title, startAt }: MeetingSummary): Reminder {
+/** Notices of one kind replace each other, so a tap opens the list of all who are waiting. */
+const WAITING = { "agent.documents_submitted": "queue", "target.submitted": "targets?stage=review" }
+
+function reminderOf({ id, title, startAt }: MeetingSummary): Reminder {
   const body = t("notices.meeting", { time: formatTime(startAt) })
   const at = new Date(Date.parse(startAt) - PERIODS.meetingWarningMinutes * MINUTE_MS)
-  return { inviteeIds: [], title, body, at }
+  return { inviteeIds: [], title, body, at, path: `meetings/${id}` }
 }
 
 /**
@@ -48,7 +51,7 @@ export function useNotices(signedIn: boolean): (event: LiveEvent) => void {
     if (!enabled) return
     if (event.type !== "agent.documents_submitted" && event.type !== "target.submitted") return
     const { title, body } = t(`notices.${event.type}`, { returnObjects: true })
-    void notifier.notify([event.agentId], title, body)
+    void notifier.notify([event.agentId], title, body, WAITING[event.type])
   }
 }
 

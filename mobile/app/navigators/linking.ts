@@ -3,12 +3,14 @@ import {
   getPathFromState,
   getStateFromPath,
   type LinkingOptions,
+  type NavigationAction,
 } from "@react-navigation/native"
+import { Linking, Platform } from "react-native"
 
 import { config } from "@/config"
 
 import { ALL_SCREENS, routeNameOf, TABS } from "./tabs"
-import type { RootParams } from "./types"
+import type { RootParams, Tab } from "./types"
 
 // A URL names a screen and not the tab that it was opened in, so URLs are matched as a flat list.
 const paths = {
@@ -20,14 +22,17 @@ const paths = {
 
 const BASE = new RegExp(`^${config.webBase}(?=[/?]|$)`)
 
-export const linking: LinkingOptions<RootParams> = {
+const tabOf = (screen: string): Tab | undefined =>
+  ALL_SCREENS.find(({ name }) => name === screen)?.tab
+
+const byUrl = {
   prefixes: [config.linkPrefix],
 
   getStateFromPath(path) {
     const match = getStateFromPath(path.replace(BASE, ""), paths)?.routes[0]
     if (!match) return undefined
     const route = { name: match.name, params: match.params }
-    const tab = ALL_SCREENS.find(({ name }) => name === route.name)?.tab
+    const tab = tabOf(route.name)
     if (!tab) return { routes: [route] }
     const stack = route.name === tab.root ? [route] : [{ name: tab.root }, route]
     const tabs = { routes: [{ name: routeNameOf(tab), state: { routes: stack } }] }
@@ -45,4 +50,33 @@ export const linking: LinkingOptions<RootParams> = {
     const route = name in paths.screens ? { name, params: given } : { name: tab.root }
     return config.webBase + getPathFromState({ routes: [route] }, paths)
   },
+} satisfies LinkingOptions<RootParams>
+
+type State = Parameters<typeof findFocusedRoute>[0]
+
+/** Opens a screen over what its tab holds. By default the tab would be reset, and a form lost. */
+function opening(state: State) {
+  const { name, params } = findFocusedRoute(state)!
+  const tab = tabOf(name)
+  if (!tab) return { type: "NAVIGATE", payload: { name, params } } as const
+  const inTab = { screen: routeNameOf(tab), params: { screen: name, params, initial: false } }
+  return { type: "NAVIGATE", payload: { name: "Main", params: inTab, pop: true } } as const
 }
+
+export function actionFor(path: string): NavigationAction | undefined {
+  const state = byUrl.getStateFromPath(path)
+  return state && opening(state)
+}
+
+export const linking: LinkingOptions<RootParams> =
+  Platform.OS === "web"
+    ? byUrl
+    : {
+        ...byUrl,
+        // The default gives up after 150 ms, which a slow phone's cold start can miss.
+        getInitialURL: () => Linking.getInitialURL(),
+        getActionFromState: opening,
+      }
+
+/** For after a crash, which the link that launched the app may have caused. */
+export const linkingFromHome: LinkingOptions<RootParams> = { ...linking, getInitialURL: () => null }

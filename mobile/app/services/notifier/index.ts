@@ -1,12 +1,12 @@
 import { systemAlerts as system } from "./systemAlerts"
-import type { NoticeListener, Notifier, Reminder } from "./types"
+import type { Notice, NoticeListener, Notifier, Reminder } from "./types"
 
 export type * from "./types"
 
 /** A timer set for longer than this fires at once. */
 const LONGEST_WAIT_MS = 2 ** 31 - 1
 
-const waitFor = ({ at }: Reminder): number => at.getTime() - Date.now()
+const waitFor = ({ at }: Pick<Reminder, "at">): number => at.getTime() - Date.now()
 
 /** What the system will not show, for want of permission or support, goes to the app instead. */
 export function createNotifier(): Notifier {
@@ -24,8 +24,7 @@ export function createNotifier(): Notifier {
     }
   }
 
-  async function notify(inviteeIds: string[], title: string, body: string): Promise<void> {
-    const notice = { inviteeIds, title, body }
+  async function raise(notice: Notice): Promise<void> {
     if (!(await bySystem(() => system.show(notice))))
       listeners.forEach((listener) => listener(notice, true))
   }
@@ -40,7 +39,7 @@ export function createNotifier(): Notifier {
     await scheduleOnly?.([]).catch(console.warn)
     timers = coming
       .filter((one) => waitFor(one) <= LONGEST_WAIT_MS)
-      .map((one) => setTimeout(() => notify(one.inviteeIds, one.title, one.body), waitFor(one)))
+      .map(({ at, ...notice }) => setTimeout(() => raise(notice), waitFor({ at })))
   }
 
   // In turn, so that a slow change cannot put back what a later one withdrew.
@@ -49,7 +48,8 @@ export function createNotifier(): Notifier {
 
   return {
     requestPermission: () => system.ask().catch(() => false),
-    notify,
+    notify: (inviteeIds, title, body, path) => raise({ inviteeIds, title, body, path }),
+    onTap: system.onTap,
     remind,
     onReceive(listener) {
       listeners.add(listener)

@@ -20,10 +20,11 @@ const contentOf = ({
   title,
   body,
   inviteeIds,
+  path,
 }: Notice): Notifications.NotificationContentInput => ({
   title,
   body,
-  data: { inviteeIds },
+  data: { inviteeIds, path },
 })
 
 export const systemAlerts: SystemAlerts = {
@@ -51,6 +52,19 @@ export const systemAlerts: SystemAlerts = {
       const { title, body, data } = request.content
       listener({ title: title ?? "", body: body ?? "", inviteeIds: data?.inviteeIds as string[] })
     })
+    return () => subscription.remove()
+  },
+
+  onTap(listener) {
+    function open(response: Notifications.NotificationResponse | null): void {
+      if (!response) return
+      // Otherwise it would be given again to whoever listens next.
+      Notifications.clearLastNotificationResponse()
+      const path = response.notification.request.content.data?.path
+      if (typeof path === "string") listener(path)
+    }
+    const subscription = Notifications.addNotificationResponseReceivedListener(open)
+    open(Notifications.getLastNotificationResponse())
     return () => subscription.remove()
   },
 
