@@ -7,8 +7,23 @@ import type { DeviceFiles } from "./types"
 
 const outgoing = (): Directory => new Directory(Paths.cache, "outgoing")
 
+function drop(entry: Directory | File): void {
+  if (entry.exists) entry.delete()
+}
+
+const dropOutgoing = (): void => drop(outgoing())
+
+/** An upload on iOS makes two copies, the picker's and the request's, which a killed app leaves. */
 function wipe(): void {
-  if (outgoing().exists) outgoing().delete()
+  dropOutgoing()
+  if (Platform.OS !== "ios") return
+  drop(new Directory(Paths.cache, "uploads"))
+  const temporary = new Directory(Paths.document.parentDirectory, "tmp")
+  if (temporary.exists)
+    temporary
+      .list()
+      .filter(({ name }) => name.endsWith("-Inbox"))
+      .forEach(drop)
 }
 
 /** One path segment of at most 255 bytes, which keeps its extension. */
@@ -19,26 +34,24 @@ const safeName = (name: string): string =>
     .replace(/^\.*$/, "file")
 
 async function share(name: string, mimeType: string, fill: (copy: File) => unknown): Promise<void> {
-  wipe()
+  dropOutgoing()
   outgoing().create()
   const copy = new File(outgoing(), safeName(name))
   try {
     await fill(copy)
     await shareAsync(copy.uri, { mimeType, dialogTitle: name })
   } catch (error) {
-    wipe()
+    dropOutgoing()
     throw error
   }
   // On Android the other app reads the copy after this returns, so it stays until the next wipe.
-  if (Platform.OS === "ios") wipe()
+  if (Platform.OS === "ios") dropOutgoing()
 }
 
 export const deviceFiles: DeviceFiles = {
   // iOS hands over a copy in the app's temporary folder; Android, the address of the original.
   release({ uri }) {
-    if (Platform.OS !== "ios") return
-    const copy = new File(uri)
-    if (copy.exists) copy.delete()
+    if (Platform.OS === "ios") drop(new File(uri))
   },
 
   async send(picked, { url, headers, signal, onProgress }) {

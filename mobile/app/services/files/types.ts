@@ -29,7 +29,7 @@ export interface DeviceFiles {
   /** Hands the file to another app. */
   openWith(file: SignedFile): Promise<void>
   print(html: string): Promise<void>
-  /** Deletes the copies that were made for other apps. */
+  /** Deletes every copy that was made for another app or for an upload. */
   wipe(): void
 }
 
