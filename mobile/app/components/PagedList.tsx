@@ -1,6 +1,6 @@
 import { FlashList } from "@shopify/flash-list"
 import type { ReactElement, ReactNode } from "react"
-import { RefreshControl, View } from "react-native"
+import { Platform, RefreshControl, View } from "react-native"
 
 import type { Pages } from "@/hooks/usePages"
 import { usePullToRefresh } from "@/hooks/usePullToRefresh"
@@ -49,6 +49,8 @@ export function PagedList<Item extends { id: string }>({
         refreshControl={<RefreshControl {...pull} />}
         maintainVisibleContentPosition={$unanchored}
         keyboardShouldPersistTaps="handled"
+        // The keyboard would hide the last rows. A browser would drop the focus at any scroll.
+        keyboardDismissMode={Platform.OS === "web" ? "none" : "on-drag"}
       />
     </View>
   )

@@ -1,7 +1,7 @@
 import { BottomTabBarHeightContext } from "@react-navigation/bottom-tabs"
 import { NavigationContext, NavigationRouteContext } from "@react-navigation/native"
-import { type ReactElement, type ReactNode, useContext, useState } from "react"
-import { RefreshControl, View, type ViewStyle } from "react-native"
+import { type ReactElement, type ReactNode, useContext, useEffect, useState } from "react"
+import { BackHandler, Platform, RefreshControl, View, type ViewStyle } from "react-native"
 import { useSafeAreaInsets } from "react-native-safe-area-context"
 
 import { usePullToRefresh } from "@/hooks/usePullToRefresh"
@@ -22,10 +22,21 @@ export interface ScreenProps extends Partial<HeaderProps> {
   children?: ReactNode
 }
 
-/** Goes back, unless this screen is the first of its stack. */
-function useBack(): (() => void) | undefined {
+/** Goes back, unless this screen is the first of its stack. Android's button takes its `own` way too. */
+function useBack(own: (() => void) | undefined): (() => void) | undefined {
   const navigation = useContext(NavigationContext)
   const route = useContext(NavigationRouteContext)
+  useEffect(() => {
+    if (!own || Platform.OS !== "android") return
+    const button = BackHandler.addEventListener("hardwareBackPress", () => {
+      if (!navigation?.isFocused()) return false
+      own()
+      return true
+    })
+    return () => button.remove()
+  }, [navigation, own])
+
+  if (own) return own
   if (!navigation || navigation.getState().routes[0]?.key === route?.key) return undefined
   return () => navigation.goBack()
 }
@@ -35,7 +46,7 @@ export function Screen(props: ScreenProps): ReactElement {
   const colors = useColors()
   const insets = useSafeAreaInsets()
   const tabBarHeight = useContext(BottomTabBarHeightContext)
-  const back = useBack()
+  const back = useBack(props.onBack)
   const pull = usePullToRefresh(onRefresh)
   const [footerHeight, setFooterHeight] = useState(0)
 
@@ -49,9 +60,7 @@ export function Screen(props: ScreenProps): ReactElement {
 
   return (
     <View testID="screen" style={[$fill, $frame]}>
-      {title !== undefined && (
-        <Header title={title} actions={actions} onBack={props.onBack ?? back} />
-      )}
+      {title !== undefined && <Header title={title} actions={actions} onBack={back} />}
       <OfflineBanner />
       {!!pinned && (
         <View style={{ borderBottomWidth: 1, borderColor: colors.border }}>{pinned}</View>

@@ -5,8 +5,9 @@ import { describeFailure, type Result } from "@/services/api"
 
 import { Chips } from "../Chips"
 import { TextEntry, type TextEntryProps } from "../fields/TextField"
-import { type Confirmation, DialogChoices } from "./ConfirmDialog"
+import type { Confirmation } from "./ConfirmDialog"
 import { Dialog } from "./Dialog"
+import { DialogChoices } from "./DialogChoices"
 
 export interface Question extends Confirmation {
   label: string
@@ -44,7 +45,13 @@ export function AskDialog(props: Question & { onAnswer(text: string | null): voi
   }
 
   return (
-    <Dialog title={title} message={message} onClose={cancel} holdsInput>
+    <Dialog
+      title={title}
+      message={message}
+      onClose={cancel}
+      holdsInput
+      unsaved={text !== (props.initial ?? "")}
+    >
       {suggestions && (
         <Chips
           wrap

@@ -1,12 +1,21 @@
-import type { ReactElement, ReactNode } from "react"
-import { Modal, Pressable, ScrollView, StyleSheet, View, type ViewStyle } from "react-native"
+import {
+  createContext,
+  type ReactElement,
+  type ReactNode,
+  useContext,
+  useEffect,
+  useState,
+} from "react"
+import { Modal, Platform, Pressable, StyleSheet, View, type ViewStyle } from "react-native"
 import { useSafeAreaInsets } from "react-native-safe-area-context"
 
+import { t } from "@/i18n"
 import { radius, sizes, spacing, useColors } from "@/theme"
 
 import { Keyboard } from "../keyboard/Keyboard"
 import { Column } from "../Layout"
 import { Text } from "../Text"
+import { DialogChoices } from "./DialogChoices"
 
 export interface DialogProps {
   title: string
@@ -15,40 +24,61 @@ export interface DialogProps {
   onClose(): void
   /** Ignores a tap outside, which would drop what was typed. */
   holdsInput?: boolean
+  /** Escape and Android's back button ask before they close it. */
+  unsaved?: boolean
   children: ReactNode
 }
 
+/** A function here tells the dialog to leave, and is called when it has. */
+export const DialogExit = createContext<(() => void) | null>(null)
+
 /** Shown for as long as it is rendered. `useDialogs` has the usual ones ready-made. */
-export function Dialog({
-  title,
-  message,
-  onClose,
-  holdsInput,
-  children,
-}: DialogProps): ReactElement {
+export function Dialog(props: DialogProps): ReactElement {
+  const { onClose, holdsInput, unsaved, children } = props
   const colors = useColors()
   const insets = useSafeAreaInsets()
   const $safe = { marginTop: insets.top, marginBottom: insets.bottom }
+  // Asked in the same panel, since iOS cannot take two dialogs away at once.
+  const [doubting, setDoubting] = useState(false)
+  const discard = t("common.discard", { returnObjects: true })
+  const { title, message } = doubting ? discard : props
+
+  const onGone = useContext(DialogExit) ?? undefined
+  useEffect(() => {
+    if (Platform.OS !== "ios") onGone?.()
+  }, [onGone])
+
   return (
     <Modal
       transparent
       statusBarTranslucent
       navigationBarTranslucent
       aria-label={title}
-      onRequestClose={onClose}
+      visible={!onGone}
+      onDismiss={onGone}
+      onRequestClose={unsaved ? () => setDoubting(!doubting) : onClose}
     >
       <Keyboard.Avoider style={[$fill, { backgroundColor: colors.scrim }]}>
         <View style={[$fill, $centre, $safe]}>
           <View style={[$panel, { backgroundColor: colors.surface, borderColor: colors.border }]}>
-            <ScrollView contentContainerStyle={$content} keyboardShouldPersistTaps="handled">
+            <Keyboard.Panel contentContainerStyle={$content} keyboardShouldPersistTaps="handled">
               <Column gap="xs">
                 <Text role="heading" preset="title">
                   {title}
                 </Text>
                 {!!message && <Text tone="secondary">{message}</Text>}
               </Column>
-              {children}
-            </ScrollView>
+              {doubting ? (
+                <DialogChoices
+                  {...discard}
+                  destructive
+                  onConfirm={onClose}
+                  onCancel={() => setDoubting(false)}
+                />
+              ) : (
+                children
+              )}
+            </Keyboard.Panel>
           </View>
           {!holdsInput && (
             <Pressable

@@ -1,6 +1,5 @@
 import {
   createContext,
-  Fragment,
   type PropsWithChildren,
   type ReactElement,
   useEffect,
@@ -12,6 +11,7 @@ import { useProvided } from "@/utils/useProvided"
 
 import { AskDialog, type Question } from "./AskDialog"
 import { type Confirmation, ConfirmDialog } from "./ConfirmDialog"
+import { DialogExit } from "./Dialog"
 import { type Menu, type MenuAction, MenuDialog } from "./MenuDialog"
 
 export interface Dialogs {
@@ -30,9 +30,21 @@ export interface HostProps extends PropsWithChildren {
   scope: string | null
 }
 
+interface Asked {
+  key: number
+  dialog: ReactElement
+  /** Set once it is answered. */
+  settle?(): void
+}
+
+/**
+ * iOS presents nothing while a dialog is leaving, be it the next dialog, the file picker or the
+ * share sheet. So an answer is given only once its dialog has gone.
+ */
 export function DialogHost({ scope, children }: HostProps): ReactElement {
-  const [open, setOpen] = useState<{ key: number; dialog: ReactElement }>()
-  useEffect(() => setOpen(undefined), [scope])
+  // The one on show, then any that is to take its place.
+  const [[open, next], setAsked] = useState<Asked[]>([])
+  useEffect(() => setAsked([]), [scope])
 
   const dialogs = useMemo((): Dialogs => {
     let opened = 0
@@ -42,10 +54,10 @@ export function DialogHost({ scope, children }: HostProps): ReactElement {
       const key = ++opened
       return new Promise((resolve) => {
         const dialog = draw((answer) => {
-          setOpen((current) => (current?.key === key ? undefined : current))
-          resolve(answer)
+          const settle = (): void => resolve(answer)
+          setAsked((all) => all.map((one) => (one.key === key ? { settle, ...one } : one)))
         })
-        setOpen({ key, dialog })
+        setAsked((all) => [...all.slice(0, 1), { key, dialog }])
       })
     }
     return {
@@ -60,10 +72,19 @@ export function DialogHost({ scope, children }: HostProps): ReactElement {
     }
   }, [])
 
+  function onGone(): void {
+    setAsked((all) => all.filter(({ key }) => key !== open?.key))
+    open?.settle?.()
+  }
+
   return (
     <DialogsContext value={dialogs}>
       {children}
-      {open && <Fragment key={open.key}>{open.dialog}</Fragment>}
+      {open && (
+        <DialogExit key={open.key} value={open.settle || next ? onGone : null}>
+          {open.dialog}
+        </DialogExit>
+      )}
     </DialogsContext>
   )
 }

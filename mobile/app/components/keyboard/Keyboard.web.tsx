@@ -8,4 +8,5 @@ export const Keyboard: KeyboardViews = {
   Scroll: ({ clearance: _, ...rest }) => <ScrollView {...rest} />,
   Footer: ({ below: _, ...rest }) => <View {...rest} />,
   Avoider: View,
+  Panel: ScrollView,
 }

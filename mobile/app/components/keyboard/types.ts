@@ -8,5 +8,8 @@ export interface KeyboardViews {
   Scroll: ComponentType<ScrollViewProps & { clearance: number }>
   /** Rides on the keyboard. `below` is the height of what lies between it and the screen's edge. */
   Footer: ComponentType<ViewProps & { below: number }>
+  /** Gives up the part of its height that the keyboard covers. It must start at the window's top. */
   Avoider: ComponentType<ViewProps>
+  /** Scrolls inside an `Avoider`, and keeps the focused field in view as it shrinks. */
+  Panel: ComponentType<ScrollViewProps>
 }

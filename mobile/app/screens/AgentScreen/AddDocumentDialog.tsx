@@ -86,6 +86,7 @@ export function AddDocumentDialog(props: AddDocumentDialogProps): ReactElement {
       message={t("agent.documents.addHint", { name: agent.name })}
       onClose={onClose}
       holdsInput
+      unsaved={!!(typed || expiresOn || fileKey) || upload.pending}
     >
       {choices.length > 0 && (
         <Chips

@@ -37,7 +37,12 @@ export function ToolkitPicker({ onPick, onClose }: ToolkitPickerProps): ReactEle
   const empty = t(q ? "toolkit.noMatch" : "toolkit.empty", { returnObjects: true })
 
   return (
-    <Dialog title={t("toolkit.picker.title")} onClose={onClose} holdsInput={upload.pending}>
+    <Dialog
+      title={t("toolkit.picker.title")}
+      onClose={onClose}
+      holdsInput={upload.pending}
+      unsaved={upload.pending}
+    >
       <UploadProgress upload={upload} />
       {!upload.pending && (
         <Button

@@ -1,0 +1,33 @@
+import type { ReactElement } from "react"
+
+import { t } from "@/i18n"
+
+import { Button } from "../Button"
+import { Column } from "../Layout"
+
+export interface Choices {
+  /** The verb on the confirming button. */
+  confirm: string
+  cancel?: string
+  destructive?: boolean
+}
+
+interface ChoicesProps extends Choices {
+  loading?: boolean
+  onConfirm(): void
+  onCancel(): void
+}
+
+export function DialogChoices(props: ChoicesProps): ReactElement {
+  return (
+    <Column gap="xs">
+      <Button
+        preset={props.destructive ? "danger" : "primary"}
+        label={props.confirm}
+        loading={props.loading}
+        onPress={props.onConfirm}
+      />
+      <Button preset="quiet" label={props.cancel ?? t("common.cancel")} onPress={props.onCancel} />
+    </Column>
+  )
+}
