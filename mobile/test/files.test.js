@@ -3,16 +3,20 @@ import AsyncStorage from "@react-native-async-storage/async-storage"
 import { act, screen, waitFor } from "@testing-library/react-native"
 import { getDocumentAsync } from "expo-document-picker"
 import { disk, File } from "expo-file-system"
+import { Image } from "expo-image"
 import { printAsync } from "expo-print"
 import { shareAsync } from "expo-sharing"
+import { useVideoPlayer } from "expo-video"
 import { Platform } from "react-native"
 
+import { ahead } from "@/components/FileViewer/ahead"
 import { files, objectionTo, uploadRuleOf } from "@/services/files"
 
-import { gone, launchAs, see, tap } from "./support/app"
+import { follow, gone, launchAs, see, tap } from "./support/app"
+import { modals } from "./support/modal"
 import { useServer } from "./support/server"
+import { filesOnDevice } from "./support/standIns"
 
-jest.mock("expo-file-system", () => require("./support/fileSystem"))
 jest.mock("expo-document-picker", () => ({ getDocumentAsync: jest.fn() }))
 jest.mock("expo-print", () => ({ printAsync: jest.fn() }))
 jest.mock("expo-sharing", () => ({ shareAsync: jest.fn() }))
@@ -36,7 +40,11 @@ beforeEach(() => {
 async function pick(name, { bytes = PDF, size = bytes.length, services } = {}) {
   const uri = `${onIos ? "file:///tmp/Inbox" : "content://documents"}/${name}`
   disk.set(uri, bytes)
-  getDocumentAsync.mockResolvedValue({ assets: [{ uri, name, size, mimeType: "application/pdf" }] })
+  getDocumentAsync.mockImplementation(async () => {
+    // On iOS a picker that was opened over the menu would leave with it.
+    expect(modals.shown).toBe(0)
+    return { assets: [{ uri, name, size, mimeType: "application/pdf" }] }
+  })
   const owner = await server.newOwner()
   await launchAs(server, owner, { at: "toolkit", services })
   await tap("Add an item")
@@ -66,11 +74,11 @@ test("a picked file goes up under its own name, opens, and leaves nothing behind
   expect(copies()).toEqual([])
 })
 
-async function show(name, bytes) {
+async function show(name, bytes, purpose = "document") {
   const owner = await server.newOwner()
   const form = new FormData()
   form.append("file", new Blob([bytes]), name)
-  const { fileKey } = await owner.request("POST /files?purpose=document", form)
+  const { fileKey } = await owner.request(`POST /files?purpose=${purpose}`, form)
   await launchAs(server, owner, { at: `files/${fileKey}` })
   await screen.findByLabelText("Open with…")
 }
@@ -91,6 +99,47 @@ test("a PDF is drawn by the app's own page, which reports back over the bridge",
 test("a photo is cached in memory only", async () => {
   await show("id.png", Buffer.from(ONE_PIXEL, "base64"))
   expect(screen.getByLabelText("id.png")).toHaveProp("cachePolicy", "memory")
+
+  const prefetch = jest.spyOn(Image, "prefetch").mockResolvedValue(true)
+  for (const mimeType of ["image/png", "application/pdf"])
+    await ahead.load(null, "key", { mimeType, url: mimeType })
+  expect(prefetch.mock.calls).toEqual([["image/png", "memory"]])
+})
+
+test("a video streams with no cache, and pauses when its screen is covered", async () => {
+  const player = { pause: jest.fn(), addListener: () => ({ remove() {} }) }
+  useVideoPlayer.mockReturnValue(player)
+  await show("demo.mp4", Buffer.from("\0\0\0\x18ftypmp42\0\0\0\0mp42isom"), "toolkit")
+  expect(useVideoPlayer).toHaveBeenLastCalledWith(expect.stringContaining(server.address))
+  expect(player.pause).not.toHaveBeenCalled()
+  await follow("more")
+  expect(player.pause).toHaveBeenCalled()
+})
+
+test("the copies that an interrupted upload leaves on iOS go at the next wipe", () => {
+  for (const folder of ["tmp", "tmp/app-Inbox", "cache/uploads"])
+    disk.set(`file:///${folder}`, null)
+  for (const file of ["tmp/other", "tmp/app-Inbox/id.pdf", "cache/uploads/1"])
+    disk.set(`file:///${file}`, PDF)
+  files.wipe()
+  expect(copies()).toHaveLength(onIos ? 1 : 3)
+  expect(copies()).toContain("file:///tmp/other")
+})
+
+test("a roster that was saved to the device can be imported by another agency", async () => {
+  const services = { files: filesOnDevice() }
+  const app = await launchAs(server, await server.sampleOwner(), { at: "agents", services })
+  await tap("More actions")
+  await tap(/Export/)
+  await waitFor(() =>
+    expect([...services.files.kept.keys()]).toEqual([expect.stringMatching(/csv$/)]),
+  )
+  app.unmount()
+  await AsyncStorage.clear()
+
+  await launchAs(server, await server.newOwner(), { at: "agents/import", services })
+  await tap(/Choose/)
+  await see(/^Add \d+ agents/)
 })
 
 test("a file that is too large is refused before it is sent", async () => {

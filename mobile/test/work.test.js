@@ -8,14 +8,14 @@ import { Chat, MESSAGES_KEPT } from "@/models/Chat"
 import { createNotifier } from "@/services/notifier"
 
 import { fill, launch, launchAs, see, tap } from "./support/app"
-import { phone, recordingNotifier } from "./support/notifications"
+import { phone } from "./support/notifications"
 import { useServer } from "./support/server"
+import { recordingNotifier, scriptedSocket } from "./support/standIns"
 
 jest.mock("expo-linking", () => ({ ...jest.requireActual("expo-linking"), openURL: jest.fn() }))
 
 const server = useServer()
 const JOIN = "https://meet.example.com/a"
-beforeEach(() => Object.assign(phone, { granted: false, answer: true, shown: [], scheduled: [] }))
 
 async function ownerWithAgent() {
   const owner = await server.newOwner()
@@ -87,24 +87,19 @@ test("a meeting is picked, joined and reminded of; cancelling or signing out wit
   await waitFor(() => expect(phone.scheduled).toEqual([]))
 })
 
-const scriptedSocket = () => {
-  const socket = { listen: ({ onEvent }) => ((socket.emit = onEvent), () => {}) }
-  return socket
-}
-
 test("permission is asked at the first task only, and then a submission notifies", async () => {
   const owner = await ownerWithAgent()
   const [notifier, socket] = [recordingNotifier(), scriptedSocket()]
   await launchAs(server, owner, { at: "tasks", services: { notifier, socket } })
   await see("No open tasks")
-  expect(notifier.requestPermission).not.toHaveBeenCalled()
+  expect(notifier.asked).toBe(0)
   await createTask("One")
   await tap("Back")
   await createTask("Two")
-  expect(notifier.requestPermission).toHaveBeenCalledTimes(1)
+  expect(notifier.asked).toBe(1)
   await act(async () => socket.emit({ type: "agent.documents_submitted", agentId: owner.agent.id }))
-  expect(notifier.notify.mock.calls).toEqual([
-    [[owner.agent.id], "Documents submitted", expect.any(String)],
+  expect(notifier.notices).toMatchObject([
+    { inviteeIds: [owner.agent.id], title: "Documents submitted" },
   ])
 })
 

@@ -20,15 +20,19 @@ export async function launch({ at, services } = {}) {
 }
 
 /** Starts the app as a phone on which `owner` is already signed in. */
-export async function launchAs(server, { token, member }, options) {
+export async function launchAs(server, { token, member }, { device, ...options } = {}) {
   const personal = { uid: member.uid, agencyId: member.agencyId }
   await AsyncStorage.setItem(
     DEVICE_KEY,
-    JSON.stringify({ chosenAddress: server.address, personal }),
+    JSON.stringify({ chosenAddress: server.address, personal, ...device }),
   )
   await tokenStore.write(token)
   return launch(options)
 }
+
+/** Follows a link while the app is running. */
+export const follow = (path) =>
+  act(async () => Linking.addEventListener.mock.lastCall[1]({ url: `fieldagency://${path}` }))
 
 /** Waits for an enabled control and presses it. Where a dialog repeats a name, the dialog's wins. */
 export async function tap(name, role = "button") {

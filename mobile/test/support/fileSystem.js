@@ -3,7 +3,7 @@
 /** Bytes by address. A folder holds null. */
 export const disk = new Map()
 
-export const Paths = { cache: "file:///cache" }
+export const Paths = { cache: "file:///cache", document: { parentDirectory: "file://" } }
 export const UploadType = { BINARY_CONTENT: 0, MULTIPART: 1 }
 
 export class Directory {
@@ -12,6 +12,14 @@ export class Directory {
   }
   get exists() {
     return disk.has(this.uri)
+  }
+  get name() {
+    return this.uri.split("/").at(-1)
+  }
+  list() {
+    return [...disk.keys()]
+      .map((uri) => new Directory(uri))
+      .filter(({ uri, name }) => uri === `${this.uri}/${name}`)
   }
   create() {
     if (this.exists) throw new Error("It already exists.")
@@ -28,9 +36,6 @@ export class File extends Directory {
     const response = await fetch(url)
     if (!response.ok) throw new Error("Unable to download.")
     to.write(await response.arrayBuffer())
-  }
-  get name() {
-    return this.uri.split("/").at(-1)
   }
   write(bytes) {
     disk.set(this.uri, Buffer.from(bytes))

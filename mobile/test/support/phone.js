@@ -4,6 +4,8 @@ import { configure } from "@testing-library/react-native"
 import path from "node:path"
 import "react-native-gesture-handler/jestSetup"
 
+import "./notifications"
+
 configure({ asyncUtilTimeout: 20_000 })
 
 // A real server answers when it will, so most updates cannot be inside `act`. Tests wait for them.
@@ -38,13 +40,21 @@ jest.mock("@react-native-async-storage/async-storage", () =>
 jest.mock("@react-native-community/netinfo", () =>
   require("@react-native-community/netinfo/jest/netinfo-mock"),
 )
-jest.mock("react-native-keyboard-controller", () =>
-  require("react-native-keyboard-controller/jest"),
-)
-jest.mock(
-  "react-native-safe-area-context",
-  () => require("react-native-safe-area-context/jest/mock").default,
-)
+jest.mock("react-native/Libraries/Modal/Modal", () => require("./modal"))
+jest.mock("react-native/Libraries/Utilities/BackHandler", () => require("./backButton"))
+jest.mock("react-native-keyboard-controller", () => ({
+  ...require("react-native-keyboard-controller/jest"),
+  KeyboardAvoidingView: "KeyboardAvoidingView",
+  KeyboardAwareScrollView: "KeyboardAwareScrollView",
+  KeyboardStickyView: "KeyboardStickyView",
+}))
+jest.mock("react-native-safe-area-context", () => ({
+  ...require("react-native-safe-area-context/jest/mock").default,
+  initialWindowMetrics: {
+    frame: { x: 0, y: 0, width: 390, height: 844 },
+    insets: { top: 47, right: 0, bottom: 34, left: 0 },
+  },
+}))
 jest.mock("react-native-worklets", () => require("react-native-worklets/src/mock"))
 jest.mock("react-native-reanimated", () => require("react-native-reanimated/mock"))
 jest.mock("react-native-webview", () => ({ WebView: "WebView" }))
@@ -56,6 +66,7 @@ jest.mock("@react-native-community/datetimepicker", () => ({
 jest.mock("expo/src/dom/base", () => ({ getBaseURL: () => "www.bundle" }))
 jest.mock("expo-crypto", () => ({ randomUUID: () => require("node:crypto").randomUUID() }))
 jest.mock("expo-font", () => ({ useFonts: () => [true, null], isLoaded: () => true }))
+jest.mock("expo-file-system", () => require("./fileSystem"))
 jest.mock("expo-video", () => ({ useVideoPlayer: jest.fn(), VideoView: "VideoView" }))
 
 jest.mock("expo-notifications", () => require("./notifications").phoneNotifications)
@@ -68,8 +79,9 @@ jest.mock("expo-localization", () => ({
 jest.mock("expo-secure-store", () => {
   const values = new Map()
   return {
-    getItemAsync: async (key) => values.get(key) ?? null,
-    setItemAsync: async (key, value) => void values.set(key, value),
+    WHEN_UNLOCKED_THIS_DEVICE_ONLY: "this device only",
+    getItemAsync: jest.fn(async (key) => values.get(key) ?? null),
+    setItemAsync: jest.fn(async (key, value) => void values.set(key, value)),
     deleteItemAsync: async (key) => void values.delete(key),
   }
 })

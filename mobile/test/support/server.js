@@ -8,8 +8,7 @@ async function greeting() {
   for (;;) {
     const text = readFileSync(process.env.STORE_LOG, "utf8")
     if (text.includes("Sign in as")) return text
-    // Signal 0 does nothing, but throws if the server has died.
-    process.kill(Number(process.env.STORE_PID), 0)
+    if (text.includes("Stopped")) throw new Error("The server did not start.")
     await new Promise((resolve) => setTimeout(resolve, 50))
   }
 }

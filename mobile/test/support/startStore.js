@@ -1,5 +1,5 @@
 const { execSync, spawn } = require("node:child_process")
-const { mkdtempSync, openSync } = require("node:fs")
+const { appendFileSync, mkdtempSync, openSync } = require("node:fs")
 const { tmpdir } = require("node:os")
 const path = require("node:path")
 
@@ -17,5 +17,5 @@ module.exports = () => {
     env: { PATH: process.env.PATH, PORT: "0" },
     stdio: ["ignore", openSync(process.env.STORE_LOG, "w"), "inherit"],
   })
-  process.env.STORE_PID = globalThis.store.pid
+  globalThis.store.on("exit", () => appendFileSync(process.env.STORE_LOG, "Stopped"))
 }

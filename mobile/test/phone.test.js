@@ -1,0 +1,171 @@
+import { act, fireEvent, screen, waitFor } from "@testing-library/react-native"
+import * as SecureStore from "expo-secure-store"
+import { readdirSync, readFileSync } from "node:fs"
+import path from "node:path"
+import { Linking, Platform, StyleSheet } from "react-native"
+
+import * as cards from "@/components/MenuCard"
+import { tokenStore } from "@/services/tokens/tokenStore"
+
+import { fill, follow, gone, launch, launchAs, see, tap } from "./support/app"
+import { pressBackButton } from "./support/backButton"
+import { phone, tapNotification } from "./support/notifications"
+import { useServer } from "./support/server"
+import { fixedSignIn, scriptedSocket } from "./support/standIns"
+
+const server = useServer()
+const heading = (name) => screen.findByRole("heading", { name })
+const field = (label) => screen.findByLabelText(label)
+
+/** A dialog takes the button itself, if one is open. */
+const goBack = () =>
+  act(async () => {
+    const dialog = screen.UNSAFE_queryByType("Modal")
+    return dialog ? dialog.props.onRequestClose() : pressBackButton()
+  })
+
+async function linkMailedTo({ email }) {
+  await server.request("POST /auth/magic", null, { email })
+  const folder = path.join(server.dataDir, "mail")
+  return waitFor(() => {
+    const mail = readdirSync(folder)
+      .sort()
+      .map((name) => readFileSync(path.join(folder, name), "utf8"))
+      .findLast((text) => text.includes(email))
+    // The body is quoted-printable.
+    return mail
+      .replaceAll("=\r\n", "")
+      .replaceAll("=3D", "=")
+      .match(/link\?code=\w+/)[0]
+  })
+}
+
+describe("a link", () => {
+  test("that launches a new install signs in, however slowly the phone hands it over", async () => {
+    const link = await linkMailedTo((await server.newOwner("Link Team")).member)
+    Linking.getInitialURL.mockImplementationOnce(
+      () => new Promise((resolve) => setTimeout(resolve, 200, `fieldagency://${link}`)),
+    )
+    await launch()
+    await fill({ "Server address": server.address })
+    await tap("Connect")
+    await tap("Continue")
+    await tap("Not now")
+    await see("Link Team")
+    expect(SecureStore.setItemAsync).toHaveBeenLastCalledWith(
+      expect.any(String),
+      await tokenStore.read(),
+      {
+        keychainAccessible: SecureStore.WHEN_UNLOCKED_THIS_DEVICE_ONLY,
+      },
+    )
+  })
+
+  test("opens over a form, and leaves what was typed", async () => {
+    await launchAs(server, await server.newOwner(), { at: "agents/new" })
+    await fill({ Name: "Asha" })
+    await follow("agents/import")
+    await heading(/Import/)
+    await tap("Back")
+    expect(await field("Name")).toHaveDisplayValue("Asha")
+    await follow("link?code=any")
+    await see(/The link works once/)
+  })
+
+  test("waits for sign-in, as when the keystore has lost the token", async () => {
+    const owner = await server.newOwner()
+    SecureStore.getItemAsync.mockRejectedValueOnce(new Error("Could not decrypt the value."))
+    await launchAs(server, owner, { services: { api: fixedSignIn(server.address, owner) } })
+    await follow("groups")
+    await fill({ "E-mail": "anyone@example.com", Password: "anything" })
+    await tap("Sign in")
+    await see(/No groups yet/)
+  })
+
+  test("that crashed the app is not followed again", async () => {
+    const quiet = jest.spyOn(console, "error").mockImplementation(() => {})
+    const broken = jest.spyOn(cards, "MenuCard").mockImplementation(() => {
+      throw new Error("Broken")
+    })
+    await launchAs(server, await server.newOwner(), { at: "more" })
+    await see("Something went wrong")
+    await tap("Try again")
+    await see("North Team")
+    for (const spy of [quiet, broken]) spy.mockRestore()
+  })
+})
+
+test("a tapped notification opens its screen, with the app open or closed, and only once", async () => {
+  phone.granted = true
+  const socket = scriptedSocket()
+  const owner = await server.sampleOwner()
+  const options = { services: { socket }, device: { askedToNotify: true } }
+  const app = await launchAs(server, owner, options)
+  await waitFor(() => expect(phone.scheduled).not.toEqual([]))
+  await act(async () =>
+    socket.emit({ type: "agent.documents_submitted" }, { type: "target.submitted" }),
+  )
+
+  await act(async () => tapNotification(phone.shown[0]))
+  await heading(/^\d+ waiting/)
+  await act(async () => tapNotification(phone.shown[1]))
+  await screen.findByRole("tab", { name: /Awaiting review/, selected: true })
+  app.unmount()
+
+  const [reminder] = phone.scheduled
+  tapNotification(reminder)
+  const reopened = await launch()
+  await screen.findByRole("button", { name: "Join" })
+  await see(reminder.content.title)
+  reopened.unmount()
+
+  await launch()
+  await heading(owner.agency.name)
+  expect(screen.queryByText("Join")).toBeNull()
+})
+
+describe("going back", () => {
+  test("asks before it drops a form", async () => {
+    await launchAs(server, await server.newOwner(), { at: "agents/new" })
+    await fill({ Name: "Asha" })
+    await goBack()
+    await tap("Keep editing")
+    expect(await field("Name")).toHaveDisplayValue("Asha")
+    await goBack()
+    await tap("Discard")
+    await heading("Agents")
+  })
+
+  test("asks before it drops what was typed in a dialog, which keeps clear of the keyboard", async () => {
+    await launchAs(server, await server.newOwner(), { at: "groups" })
+    await tap("New group")
+    await fill({ "Group name": "Coast" })
+    expect(screen.UNSAFE_getByType("KeyboardAvoidingView")).toHaveProp("behavior", "padding")
+    await goBack()
+    await tap("Keep editing")
+    expect(await field("Group name")).toHaveDisplayValue("Coast")
+    await goBack()
+    await tap("Discard")
+    await gone("Discard changes?")
+    await heading("Groups")
+  })
+
+  test("takes one step of a screen that has several", async () => {
+    const owner = await server.sampleOwner()
+    const [{ title }] = (await owner.request("GET /programs?status=published")).items
+    await launchAs(server, owner, { at: "programs/assign" })
+    fireEvent.press((await see(title))[0])
+    await screen.findAllByRole("checkbox")
+    await (Platform.OS === "android" ? goBack() : tap("Back"))
+    await heading("Choose a program")
+  })
+})
+
+test("a footer rides on the keyboard, and keeps clear of the home bar where there are no tabs", async () => {
+  await launch()
+  expect(StyleSheet.flatten(screen.getByTestId("screen").props.style).paddingBottom).toBe(34)
+  const footer = screen.UNSAFE_getByType("KeyboardStickyView")
+  expect(footer).toHaveProp("offset", { opened: 34 })
+  fireEvent(footer.children[0], "layout", { nativeEvent: { layout: { height: 80 } } })
+  expect(screen.UNSAFE_getByType("KeyboardAwareScrollView").props.bottomOffset).toBeGreaterThan(80)
+})

@@ -1,0 +1,104 @@
+import { QueryClientProvider } from "@tanstack/react-query"
+import { act, screen, waitFor, within } from "@testing-library/react-native"
+import { StyleSheet } from "react-native"
+
+import { ALL_SCREENS } from "@/navigators/tabs"
+
+import { follow, launchAs } from "./support/app"
+import { useServer } from "./support/server"
+
+const server = useServer()
+const TROUBLE = /Something went wrong|Could not load|Could not refresh|File unavailable/
+const OVER_THE_KEYBOARD = /^Keyboard(AwareScroll|Avoiding|Sticky)View$/
+
+/** For each parameter of a path, the values to try. `id` goes by the path's first word. */
+async function samplesOf({ request }) {
+  const list = async (path) => (await request(`GET ${path}`)).items
+  const oneOfEach = async (path, field) => [
+    ...new Map((await list(path)).map((one) => [one[field], one.id])).values(),
+  ]
+  const first = async (path) => [(await list(path))[0].id]
+  const [{ id: assignmentId, programId, agentId }] = await list("/assignments")
+  const [{ id: moduleId }] = (await request(`GET /programs/${programId}`)).modules
+  return {
+    agents: await oneOfEach("/agents", "status"),
+    agentId: [agentId],
+    assignmentId: [assignmentId],
+    faq: await first("/faq"),
+    fileKey: [(await list("/toolkit")).find((item) => item.fileKey).fileKey],
+    folderId: await first("/toolkit/folders"),
+    groupId: await first("/groups"),
+    itemId: await oneOfEach("/toolkit", "kind"),
+    meetings: await oneOfEach("/meetings", "status"),
+    moduleId: [moduleId],
+    payouts: await oneOfEach("/payouts", "status"),
+    programId: [programId],
+    stage: ["invited", "approved"],
+    "target-assignments": await oneOfEach("/target-assignments", "status"),
+    targetId: await first("/targets"),
+    tasks: await first("/tasks"),
+  }
+}
+
+function linksTo(path, samples) {
+  const [token, name] = path.match(/:(\w+)/) ?? []
+  if (!token) return [path]
+  const values = samples[name === "id" ? path.split("/")[0] : name]
+  if (!values?.length) throw new Error(`Add a sample for ${token} in ${path}.`)
+  return values.flatMap((value) => linksTo(path.replace(token, value), samples))
+}
+
+/** What a browser forgives and a phone does not. */
+function faultsIn(node, inText = false, clearOfKeyboard = false) {
+  if (typeof node === "string") return inText ? [] : [`"${node}" is outside <Text>`]
+  const { type, props, children } = node
+  // A search field sits at the top of its screen.
+  if (type === "TextInput" && !clearOfKeyboard && props.role !== "searchbox")
+    return [`the keyboard can cover "${props["aria-label"]}"`]
+  if (props.testID === "screen" && StyleSheet.flatten(props.style).paddingTop !== 47)
+    return ["it runs under the status bar"]
+  const text = typeof type === "string" ? type === "Text" : inText
+  const clear = clearOfKeyboard || OVER_THE_KEYBOARD.test(type)
+  return children.flatMap((child) => faultsIn(child, text, clear))
+}
+
+const focused = (name) =>
+  screen.UNSAFE_root.findAll(
+    ({ props }) => props.route?.name === name && props.navigation?.isFocused(),
+    { deep: false },
+  )[0]
+
+/** Waits until no read is on its way, and none has followed from the last answer. */
+async function settled() {
+  const { client } = screen.UNSAFE_getByType(QueryClientProvider).props
+  do {
+    await waitFor(() => expect(client.isFetching()).toBe(0), { interval: 5 })
+    await act(() => new Promise((resolve) => setTimeout(resolve)))
+  } while (client.isFetching() > 0)
+}
+
+test("every screen opens from its link and draws the sample agency", async () => {
+  const complaints = ["error", "warn"].map((level) => jest.spyOn(console, level))
+  const owner = await server.sampleOwner()
+  const samples = await samplesOf(owner)
+  await launchAs(server, owner)
+  await settled()
+
+  for (const { name, path, tab } of ALL_SCREENS) {
+    for (const link of linksTo(path, samples)) {
+      await follow(link)
+      await settled()
+      const shown = focused(name)
+      const faults = [
+        ...complaints.flatMap((spy) => spy.mock.calls),
+        ...within(shown ?? screen.root)
+          .queryAllByText(TROUBLE)
+          .map(({ props }) => props.children),
+        ...(shown ? faultsIn(shown) : ["it did not open"]),
+      ]
+      expect({ link, faults }).toEqual({ link, faults: [] })
+      expect(within(shown).getAllByRole("heading")).not.toHaveLength(0)
+      if (name !== tab.root) await act(async () => shown.props.navigation.goBack())
+    }
+  }
+})

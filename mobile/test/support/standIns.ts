@@ -1,0 +1,77 @@
+// Stand-ins for the app's services, to hand to `launch`. The store's is `useServer`.
+import { api, type LiveEvent, type SignedIn } from "@field-agency/core"
+
+import { type ApiClient, createApiClient } from "@/services/api"
+import type { Files } from "@/services/files"
+import type { Notice, Notifier, Reminder } from "@/services/notifier"
+import type { LiveListener, LiveSocket } from "@/services/socket/liveSocket"
+
+/** Any e-mail and password sign in as this member. Every other call goes to the server. */
+export function fixedSignIn(address: string, { token, member }: SignedIn): ApiClient {
+  const client = createApiClient({ address, token, expire() {} })
+  const signedIn = async () => ({ ok: true, data: { token, member } })
+  const call = (...request: Parameters<ApiClient["call"]>) =>
+    request[0] === api.auth.login ? signedIn() : client.call(...request)
+  return { ...client, call: call as ApiClient["call"] }
+}
+
+/** Files by name. What the app saves is kept here, and the picker gives the latest. */
+export function filesOnDevice(): Files & { kept: Map<string, Blob> } {
+  const kept = new Map<string, Blob>()
+  const saveText: Files["saveText"] = async (name, type, text) =>
+    void kept.set(name, new Blob([text], { type }))
+  return {
+    kept,
+    saveText,
+    print: (html) => saveText("printed.html", "text/html", html),
+    openWith: async ({ name, url }) => void kept.set(name, await (await fetch(url)).blob()),
+    async pick() {
+      const [name, file] = [...kept].at(-1) ?? []
+      return name && file ? { name, uri: name, size: file.size, mimeType: file.type, file } : null
+    },
+    async send({ name, file }, { url, headers, signal }) {
+      const body = new FormData()
+      body.append("file", file!, name)
+      const response = await fetch(url, { method: "POST", headers, body, signal })
+      return { status: response.status, body: await response.text() }
+    },
+    // It makes no copies.
+    release() {},
+    wipe() {},
+  }
+}
+
+/** Says only what a test tells it to. */
+export function scriptedSocket(): LiveSocket & { emit(...events: LiveEvent[]): void } {
+  const listeners = new Set<LiveListener>()
+  return {
+    listen(listener) {
+      listeners.add(listener)
+      return () => void listeners.delete(listener)
+    },
+    emit: (...events) => events.forEach((event) => listeners.forEach((one) => one.onEvent(event))),
+  }
+}
+
+interface Recorded {
+  asked: number
+  notices: Notice[]
+  reminders: Reminder[]
+}
+
+/** Grants permission, shows nothing, and records each call. */
+export function recordingNotifier(): Notifier & Recorded {
+  const notifier: Notifier & Recorded = {
+    asked: 0,
+    notices: [],
+    reminders: [],
+    requestPermission: async () => ++notifier.asked > 0,
+    notify: async (inviteeIds, title, body, path) =>
+      void notifier.notices.push({ inviteeIds, title, body, path }),
+    remind: async (reminders) => void (notifier.reminders = reminders),
+    wipe: () => notifier.remind([]),
+    onReceive: () => () => {},
+    onTap: () => () => {},
+  }
+  return notifier
+}
