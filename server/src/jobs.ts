@@ -5,14 +5,16 @@ import { AGENCY_FACTS } from "./accounts/tokens"
 import { inAgency, type AgencyFacts } from "./act"
 import { remindOfExpiry } from "./agents/expiry"
 import { sweepFiles } from "./files/sweep"
+import type { Lane } from "./notices/claims"
 import { deliverNotices } from "./notices/delivery"
 import type { Notifier } from "./notices/notifier"
 import { remindOfDueDates } from "./programs/reminders"
 import type { Services } from "./services"
-import { recurring, type Recurring } from "./system/recurring"
+import { recurring, together, type Recurring } from "./system/recurring"
 import { afterDays } from "./system/time"
 
-export type Jobs = Record<"notices" | "reminders" | "sweep" | "expiry", Recurring>
+/** `notices` runs both lanes of mail, and `agentNotices` only that one. */
+export type Jobs = Record<"notices" | "agentNotices" | "reminders" | "sweep" | "expiry", Recurring>
 
 /** An expired invitation is kept this long, so that its page can offer to mail a new one. */
 const EXPIRED_LINK_DAYS = 180
@@ -51,8 +53,12 @@ async function forgetExpired({ database, clock }: Services): Promise<void> {
 /** The server's own work. Each job keeps its state in the database, so a restart repeats nothing. */
 export function startJobs(services: Services, notifier: Notifier): Jobs {
   const { logError } = services
+  const deliver = (lane: Lane): Recurring =>
+    recurring(5000, (stopping) => deliverNotices(services, notifier, lane, stopping), logError)
+  const agentNotices = deliver("agents")
   return {
-    notices: recurring(5000, (stopping) => deliverNotices(services, notifier, stopping), logError),
+    notices: together(deliver("accounts"), agentNotices),
+    agentNotices,
     reminders: recurring(10 * MINUTE_MS, (stopping) => sendReminders(services, stopping), logError),
     sweep: recurring(10 * MINUTE_MS, () => sweepFiles(services), logError),
     expiry: recurring(60 * MINUTE_MS, () => forgetExpired(services), logError),

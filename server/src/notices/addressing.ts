@@ -16,6 +16,7 @@ export interface Delivery extends Wording {
   name: string | null
   email: string
   linkPath: string | null
+  linkHash: Buffer
 }
 
 export const agentLinkPath = (code: string): string => `/agent?code=${code}`
@@ -29,7 +30,9 @@ export async function addressNotices(tx: Queries, now: Date, ids: string[]): Pro
   await tx.run(sql`
     select from agents where id = any(array(select agent_id from notices where id = any(${ids}::uuid[])))
     order by id for share`)
-  const notices = await tx.rows<Omit<Delivery, "linkPath"> & { revoked: boolean | null }>(sql`
+  const notices = await tx.rows<
+    Omit<Delivery, "linkPath" | "linkHash"> & { revoked: boolean | null }
+  >(sql`
     select n.id, n.kind, n.title, n.body, n.attempts, n.agency_id as "agencyId", g.name as "agencyName",
       n.agent_id as "agentId", a.name, coalesce(a.email, n.email) as email, a.invite_state = 'revoked' as revoked
     from notices n left join agents a on a.id = n.agent_id left join agencies g on g.id = n.agency_id
@@ -42,7 +45,11 @@ export async function addressNotices(tx: Queries, now: Date, ids: string[]): Pro
     const { secret, hash } = mintSecret()
     if (notice.agentId) {
       if (!revoked) agentLinks.push({ hash, agentId: notice.agentId })
-      deliveries.push({ ...notice, linkPath: revoked ? null : agentLinkPath(secret) })
+      deliveries.push({
+        ...notice,
+        linkHash: hash,
+        linkPath: revoked ? null : agentLinkPath(secret),
+      })
       continue
     }
     const expiresAt = notice.agencyId
@@ -51,11 +58,19 @@ export async function addressNotices(tx: Queries, now: Date, ids: string[]): Pro
     await tx.run(sql`
       insert into private.sign_in_links (hash, email, agency_id, expires_at)
       values (${hash}, ${notice.email}, ${notice.agencyId}, ${expiresAt})`)
-    deliveries.push({ ...notice, linkPath: `/app/link?code=${secret}` })
+    deliveries.push({ ...notice, linkHash: hash, linkPath: `/app/link?code=${secret}` })
   }
   await tx.run(sql`
     insert into private.agent_links (hash, agent_id, expires_at)
     select *, ${afterDays(now, PERIODS.invitationDays)}::timestamptz
     from unnest(${agentLinks.map(({ hash }) => hash)}::bytea[], ${agentLinks.map(({ agentId }) => agentId)}::uuid[])`)
   return deliveries
+}
+
+/** The links of mail that was not taken. The next try mints its own, so these would only pile up. */
+export async function withdrawLinks(tx: Queries, unsent: Delivery[]): Promise<void> {
+  if (unsent.length === 0) return
+  const hashes = unsent.map(({ linkHash }) => linkHash)
+  await tx.run(sql`delete from private.agent_links where hash = any(${hashes}::bytea[])`)
+  await tx.run(sql`delete from private.sign_in_links where hash = any(${hashes}::bytea[])`)
 }

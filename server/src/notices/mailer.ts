@@ -1,5 +1,5 @@
 import { randomUUID } from "node:crypto"
-import { mkdir, writeFile } from "node:fs/promises"
+import { mkdir, rm, writeFile } from "node:fs/promises"
 import { join } from "node:path"
 import nodemailer from "nodemailer"
 
@@ -19,10 +19,13 @@ export interface Mailer {
   close(): void
 }
 
+export const MAIL_CONNECTIONS = 5
+
 export function smtpMailer(url: string): Mailer {
   const transport = nodemailer.createTransport({
     url,
     pool: true,
+    maxConnections: MAIL_CONNECTIONS,
     connectionTimeout: 15_000,
     greetingTimeout: 15_000,
     socketTimeout: 30_000,
@@ -48,8 +51,14 @@ export function folderMailer(folder: string): Mailer {
       const name = `${new Date().toISOString().replace(/:/g, "-")}-${recipient}-${randomUUID().slice(0, 8)}`
       const { message } = await transport.sendMail({ ...mail, textEncoding: "quoted-printable" })
       await mkdir(folder, { recursive: true, mode: 0o700 })
-      await writeFile(join(folder, `.${name}`), message, { mode: 0o600 })
-      await moveDurably(join(folder, `.${name}`), join(folder, `${name}.eml`))
+      const partial = join(folder, `.${name}`)
+      try {
+        await writeFile(partial, message, { mode: 0o600 })
+        await moveDurably(partial, join(folder, `${name}.eml`))
+      } catch (error) {
+        await rm(partial, { force: true })
+        throw error
+      }
     },
     close() {},
   }

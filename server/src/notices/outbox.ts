@@ -5,7 +5,10 @@ import type { Scope } from "../act"
 import type { Queries } from "../database/database"
 import type { Wording } from "./wording"
 
-const PRIORITY = { account: 0, single: 1, bulk: 2 }
+/** Lower goes first. */
+export const PRIORITY = { account: 0, single: 1, bulk: 2 }
+/** Each further run of this many in one mailing comes a step later, so that mailings take turns. */
+const TURN = 100
 
 /**
  * Writes notices in the act's own transaction, in one statement. They are delivered after it. Those
@@ -20,12 +23,13 @@ export async function notifyAgents(
     notices.map((notice) => notice[name])
   await scope.run(sql`
     insert into notices (agent_id, kind, title, body, created_at, due_at, priority)
-    select *, ${scope.now}::timestamptz, ${scope.now}::timestamptz, ${notices.length === 1 ? PRIORITY.single : PRIORITY.bulk}::smallint
+    select agent_id, kind, title, body, ${scope.now}::timestamptz, ${scope.now}::timestamptz,
+      ${notices.length === 1 ? PRIORITY.single : PRIORITY.bulk}::int + place / ${TURN}::int
     from unnest(${column("agentId")}::uuid[], ${column("kind")}::text[], ${column("title")}::text[], ${column("body")}::text[])
-      as notice (agent_id, kind, title, body)
+      with ordinality as notice (agent_id, kind, title, body, place)
     where kind <> 'assignment'
       or exists (select from agents where id = notice.agent_id and status = any(${ASSIGNABLE_STATUSES}::text[]))`)
-  scope.afterCommit(({ wake }) => wake("notices"))
+  scope.afterCommit(({ wake }) => wake("agentNotices"))
 }
 
 export const notifyAll = (scope: Scope, agentIds: string[], words: Wording): Promise<void> =>

@@ -34,3 +34,9 @@ export function recurring(
     },
   }
 }
+
+/** Several jobs as one. They run side by side, and neither waits for the other. */
+export const together = (...jobs: Recurring[]): Recurring => ({
+  runNow: async () => void (await Promise.all(jobs.map((job) => job.runNow()))),
+  stop: async () => void (await Promise.all(jobs.map((job) => job.stop()))),
+})

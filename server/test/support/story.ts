@@ -122,3 +122,12 @@ export const refusal = (call) =>
     () => assert.fail("The call was not refused."),
     (error) => (error.status ? error : Promise.reject(error)),
   )
+
+/** Imports and invites `count` new agents at once, and returns them as `{ name, email, phone }`. */
+export async function importAgents(manager, count) {
+  const people = Array.from({ length: count }, () => person())
+  const rows = people.map(({ name, email, phone }) => `${name},${email},${phone}`)
+  const file = new File([["Name,Email,Phone", ...rows].join("\n")], "roster.csv")
+  await manager.roster.import({ file })
+  return people
+}
