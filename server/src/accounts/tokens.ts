@@ -44,7 +44,7 @@ export async function endToken({ database, live }: Services, tokenHash: Buffer):
 
 /** Read afresh for every request, so that removal and deactivation take effect at once. */
 export async function findCaller(
-  { database, clock }: Services,
+  { database, clock, logError }: Services,
   tokenHash: Buffer,
 ): Promise<Caller | undefined> {
   const now = clock()
@@ -69,9 +69,12 @@ export async function findCaller(
   const { id, name, kind, role, agency, aging } = found
   if (aging) {
     const renewed = afterDays(now, PERIODS.tokenIdleDays)
-    await database.asOwner((tx) =>
-      tx.run(sql`update private.tokens set expires_at = ${renewed} where hash = ${tokenHash}`),
-    )
+    // On a full disk this fails, and reading must go on.
+    await database
+      .asOwner((tx) =>
+        tx.run(sql`update private.tokens set expires_at = ${renewed} where hash = ${tokenHash}`),
+      )
+      .catch(logError)
   }
   return { tokenHash, checkedAt: now, actor: { kind, id, name }, role, agency }
 }

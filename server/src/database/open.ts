@@ -5,8 +5,10 @@ import { StartupError } from "../system/startup-error"
 import { Database } from "./database"
 import { startEmbedded } from "./embedded/connect"
 import { ensureEmbeddedFolder } from "./embedded/create"
+import { hasRoom, readOnlyWhenFull } from "./embedded/room"
 import { tendEmbedded } from "./embedded/upkeep"
 import { migrate } from "./migrate"
+import { watchForSilence } from "./watchdog"
 
 /** A PostgreSQL server, or the embedded database in a folder (in memory, given none). */
 export type DatabaseLocation = { url: string } | { folder: string | undefined }
@@ -40,13 +42,19 @@ export async function connect(
       .on("connect", (client) => client.on("error", () => {}))
 
   if ("url" in location) {
-    const pool = openPool({ connectionString: location.url, connectionTimeoutMillis: 15_000 })
+    const pool = openPool({
+      connectionString: location.url,
+      connectionTimeoutMillis: 10_000,
+      keepAlive: true,
+      keepAliveInitialDelayMillis: 30_000,
+    })
+    const watchdog = watchForSilence(pool, location.url)
     await pool.query("select").catch((error: Error & { code?: string }) => {
       throw new StartupError(
         `Cannot connect to the database in DATABASE_URL: ${error.message || error.code}`,
       )
     })
-    return { pool, close: () => pool.end() }
+    return { pool, close: () => pool.end().finally(watchdog.stop) }
   }
 
   if (location.folder) await ensureEmbeddedFolder(location.folder)
@@ -58,7 +66,10 @@ export async function connect(
     user: "postgres",
     ssl: false,
   })
-  const upkeep = recurring(UPKEEP_EVERY_MS, () => tendEmbedded(pool), onError)
+  const tend = async (): Promise<void> => {
+    if (!location.folder || hasRoom(location.folder)) await tendEmbedded(pool)
+  }
+  const upkeep = recurring(UPKEEP_EVERY_MS, tend, onError)
   return {
     pool,
     async close() {
@@ -75,7 +86,9 @@ export async function openDatabase(
 ): Promise<Database> {
   const connection = await connect(location, onError)
   try {
-    return new Database(connection, await migrate(connection.pool))
+    const requestRole = await migrate(connection.pool)
+    if ("folder" in location && location.folder) readOnlyWhenFull(connection.pool, location.folder)
+    return new Database(connection, requestRole)
   } catch (error) {
     await connection.close()
     throw error

@@ -44,6 +44,8 @@ export async function normalisePhoto(
   } catch (error) {
     await rm(output, { force: true })
     if ((error as NodeJS.ErrnoException).syscall) throw error
+    // sharp reports a full disk only in words.
+    if (/No space left/.test(String(error))) throw Object.assign(error as Error, { code: "ENOSPC" })
     throw new Problem(
       "unsupported_type",
       "That photo is damaged or too large to open. Take it again.",

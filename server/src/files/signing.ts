@@ -11,8 +11,13 @@ export class UrlSigner {
 
   /** The secret is made once and kept in the database, so URLs outlive a restart. */
   static async open(database: Database): Promise<UrlSigner> {
-    const { value } = await database.asOwner((tx) =>
-      tx.one<{ value: Buffer }>(sql`
+    // Read first, so that a server can start on a full disk.
+    const { value } = await database.asOwner(
+      async (tx) =>
+        (await tx.find<{ value: Buffer }>(
+          sql`select value from private.secrets where name = 'file urls'`,
+        )) ??
+        tx.one<{ value: Buffer }>(sql`
         insert into private.secrets values ('file urls', ${randomBytes(32)})
         on conflict (name) do update set name = excluded.name returning value`),
     )

@@ -2,6 +2,7 @@ import { LIMITS, MB, Problem, type ProblemBody } from "@field-agency/core"
 import type { FastifyError, FastifyReply, FastifyRequest } from "fastify"
 
 import { problemOfConstraint } from "../database/constraints"
+import { problemOfOutage } from "./outages"
 
 export const notJson = (): Problem =>
   new Problem("unsupported_type", "Send JSON, with Content-Type: application/json.")
@@ -14,7 +15,7 @@ export function toProblem(error: unknown): Problem {
     return new Problem("too_large", `A request's body is at most ${LIMITS.requestBytes / MB} MB.`)
   if (statusCode === 415) return notJson()
   if (statusCode < 500) return new Problem("unreadable", message)
-  return problemOfConstraint(error) ?? new Problem("internal")
+  return problemOfConstraint(error) ?? problemOfOutage(error) ?? new Problem("internal")
 }
 
 /** Logs our own faults and sets the status, whatever form the answer then takes. */

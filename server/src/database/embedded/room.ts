@@ -1,0 +1,22 @@
+import { statfsSync } from "node:fs"
+import type { Pool, PoolClient } from "pg"
+
+/** Room for the largest write that a request can make, and the log that goes with it. */
+const RESERVE_BYTES = 64 * 1024 * 1024
+
+export function hasRoom(folder: string): boolean {
+  const { bavail, bsize, blocks } = statfsSync(folder)
+  // Some network file systems give no figures at all.
+  return blocks === 0 || bavail * bsize >= RESERVE_BYTES
+}
+
+/** PostgreSQL stops dead if it cannot extend its log, so on a nearly full disk it only reads. */
+export function readOnlyWhenFull(pool: Pool, folder: string): void {
+  const readOnly = new WeakMap<PoolClient, boolean>()
+  pool.on("acquire", (client) => {
+    const full = !hasRoom(folder)
+    if (full === (readOnly.get(client) ?? false)) return
+    readOnly.set(client, full)
+    client.query(`set default_transaction_read_only = ${full}`).catch(() => readOnly.delete(client))
+  })
+}
