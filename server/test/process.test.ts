@@ -1,9 +1,8 @@
 import { mkdir, rm, writeFile } from "node:fs/promises"
 import { join } from "node:path"
-import { simpleParser } from "mailparser"
-import { SMTPServer } from "smtp-server"
 import { afterAll, afterEach, beforeAll, expect, test } from "vitest"
 
+import { startMailServer } from "./support/mail-server"
 import { scratchFolder, spawnServer, waitForMail } from "./support/process"
 import { pdfBytes, person } from "./support/samples"
 import { scratchDatabase } from "./support/database"
@@ -95,34 +94,19 @@ test("by default it listens on loopback, and says that mail goes to a folder", a
 })
 
 test("with SMTP_URL, mail goes to that server as plain text, and a name cannot add a header", async () => {
-  const received = []
-  const smtp = new SMTPServer({
-    authOptional: true,
-    disabledCommands: ["STARTTLS"],
-    disableReverseLookup: true,
-    closeTimeout: 100,
-    onData: (stream, { envelope }, done) =>
-      simpleParser(stream).then(
-        (mail) => (
-          received.push({ mail, to: envelope.rcptTo.map(({ address }) => address) }),
-          done()
-        ),
-      ),
-  })
-  await new Promise((listening) => smtp.listen(0, "127.0.0.1", listening))
+  const smtp = await startMailServer()
   const server = await start({
-    SMTP_URL: `smtp://127.0.0.1:${smtp.server.address().port}`,
+    SMTP_URL: smtp.url,
     MAIL_FROM: "team@example.com",
   })
   const manager = await newAgency(server.url, {
     name: 'North" <x@example.com>\r\nBcc: spy@example.com',
   })
   const { id, email } = await manager.agents.create(person("<script>आशा</script>, b@example.com"))
-  await expect.poll(() => received).toHaveLength(1)
-  await manager.auth.useLink({ code: received[0].mail.text.match(/code=(\w+)/)[1] })
+  await smtp.confirm(manager)
 
   await expect.poll(async () => (await manager.agents.get({ id })).invitation.state).toBe("sent")
-  const { mail, to } = received.find(({ to }) => to.includes(email))
+  const { mail, to } = await smtp.firstTo(email)
   expect([to, mail.from.value.map(({ address }) => address), mail.html, mail.bcc]).toEqual([
     [email],
     ["team@example.com"],
@@ -131,5 +115,5 @@ test("with SMTP_URL, mail goes to that server as plain text, and a name cannot a
   ])
   expect(mail.text).toContain("Hello <script>आशा</script>, b@example.com,")
   await server.stop()
-  await new Promise((closed) => smtp.close(closed))
+  await smtp.close()
 })

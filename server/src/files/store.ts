@@ -1,10 +1,12 @@
 import { randomUUID } from "node:crypto"
 import { mkdir, open, rm } from "node:fs/promises"
+import { hostname } from "node:os"
 import { join } from "node:path"
 import type { Readable } from "node:stream"
 
 import type { Settings } from "../settings"
 import { moveDurably } from "../system/durable"
+import { hashOf } from "../system/secrets"
 import { openS3Store } from "./s3-store"
 
 export interface ByteRange {
@@ -33,6 +35,10 @@ export async function openFileStore({
   const scratchPath = (): string => join(scratch, randomUUID())
   return s3 ? openS3Store(s3, scratchPath) : openFolderStore(join(dataDir, "files"), scratchPath)
 }
+
+/** The same for two servers that see the same files. They may reach one bucket by different addresses. */
+export const storeLabel = ({ dataDir, s3 }: Settings): string =>
+  hashOf(s3?.bucket ?? `${hostname()} ${dataDir}`).toString("hex", 0, 8)
 
 async function openFolderStore(kept: string, scratchPath: () => string): Promise<FileStore> {
   await mkdir(kept, { recursive: true, mode: 0o700 })

@@ -6,6 +6,8 @@ import { admit } from "../http/access"
 import type { Router } from "../http/router"
 
 const PING_EVERY_MS = 30_000
+/** The protocol's code for "service restart". */
+const CONNECT_AGAIN = 1012
 
 export function serveSocket({ app, services }: Router): void {
   const callers = new WeakMap<FastifyRequest, AgencyCaller>()
@@ -21,18 +23,19 @@ export function serveSocket({ app, services }: Router): void {
     },
     (socket, request) => {
       const caller = callers.get(request)!
-      const recheck = (): void =>
-        void findCaller(services, caller.tokenHash).then(
+      const recheck = (): Promise<unknown> =>
+        findCaller(services, caller.tokenHash).then(
           (now) => now?.agency?.id !== caller.agency.id && socket.close(SOCKET_SIGNED_OUT),
           () => socket.terminate(),
         )
       const stopListening = services.live.listen({
         caller,
         recheck,
+        catchUp: () => void recheck().then(() => socket.close(CONNECT_AGAIN)),
         send: (message) => socket.send(message),
       })
       // The token may have ended while the connection was being upgraded.
-      recheck()
+      void recheck()
 
       let answered = true
       const pinging = setInterval(() => {

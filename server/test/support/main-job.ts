@@ -3,16 +3,20 @@ import { expect } from "vitest"
 import { pdf, person } from "./samples"
 import { clientOf, listen, newAgency } from "./story"
 
-/** Takes one agent from an e-mailed invitation to a completed program, and returns who took part. */
-export async function runMainJob(url, firstMailTo) {
+/**
+ * Takes one agent from an e-mailed invitation to a completed program, and returns who took part.
+ * With several servers the agent begins at `agentUrl`, and `midway` gives who goes on after approval.
+ */
+export async function runMainJob(url, firstMailTo, { agentUrl = url, confirm, midway } = {}) {
   const manager = await newAgency(url)
-  const socket = await listen(url, manager)
+  await confirm?.(manager)
+  let socket = await listen(url, manager)
   const added = await manager.agents.create(person("Asha Rao"))
   expect(added).toMatchObject({ status: "invited", version: 1, invitation: { state: "queued" } })
 
   const { code } = await firstMailTo(added.email)
-  const { token } = await clientOf(url).companion.openSession({ code })
-  const agent = clientOf(url, token)
+  const { token } = await clientOf(agentUrl).companion.openSession({ code })
+  let agent = clientOf(agentUrl, token)
   const { fileKey } = await agent.files.upload({ file: pdf(), purpose: "document" })
   await agent.companion.addDocument({ kind: "national_id", fileKey })
   await agent.companion.submit()
@@ -30,6 +34,7 @@ export async function runMainJob(url, firstMailTo) {
     approvedBy: manager.member.uid,
     readinessGaps: [],
   })
+  if (midway) ({ agent, socket } = await midway({ manager, agent, socket }))
 
   const draft = await manager.programs.create({
     type: "training",
