@@ -72,10 +72,16 @@ test("several full-size drafts are kept in values under 1 MB, until signing out"
   expect(await AsyncStorage.getAllKeys()).toEqual([])
 })
 
-test("another member never gets the drafts that were left on a device", async () => {
-  ;(await openDevice()).drafts.start({ type: "training", title: "Private" })
+test("drafts that were left on a device wait for their member, and no other gets them", async () => {
+  const { device, drafts } = await openDevice()
+  drafts.start({ type: "training", title: "Private" })
+  device.identify({ uid: randomUUID(), agencyId: null })
   await written()
-  expect((await openDevice(randomUUID())).drafts.unsaved).toEqual([])
+  expect(device.personal.drafts.unsaved).toEqual([])
+  device.signOut()
+  device.identify({ uid: "mira", agencyId: null })
+  await written()
+  expect(device.personal.drafts.unsaved).toMatchObject([{ content: { title: "Private" } }])
 })
 
 test("a full device is reported, and the next change stores all that was missed", async () => {

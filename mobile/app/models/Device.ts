@@ -17,7 +17,12 @@ export const Device = types
     personal: types.optional(Personal, {}),
   })
   // The token has a secure store of its own, so it stays out of snapshots.
-  .volatile(() => ({ token: null as string | null, expired: false }))
+  .volatile(() => ({
+    token: null as string | null,
+    expired: false,
+    /** Who has just signed out. Only that deletes a member's unsent edits and drafts. */
+    leaver: null as string | null,
+  }))
   .views((self) => ({
     get address(): string | null {
       return fixedAddress() ?? self.chosenAddress
@@ -31,7 +36,7 @@ export const Device = types
       else self.personal = Personal.create({ uid, agencyId })
     }
 
-    function signOut(): void {
+    function vacate(): void {
       self.token = null
       self.expired = false
       self.personal = Personal.create()
@@ -39,11 +44,15 @@ export const Device = types
 
     return {
       identify,
-      signOut,
+      signOut(): void {
+        self.leaver = self.personal.uid
+        vacate()
+      },
       signIn({ token, member }: SignedIn): void {
         identify(member)
         self.token = token
         self.expired = false
+        self.leaver = null
       },
       resume(token: string | null): void {
         // iOS keeps its keychain when an app is removed, so a token may have outlived its device.
@@ -55,7 +64,7 @@ export const Device = types
         self.expired = true
       },
       chooseAddress(address: string): void {
-        if (address !== self.chosenAddress) signOut()
+        if (address !== self.chosenAddress) vacate()
         self.chosenAddress = address
       },
       noteAskedToNotify(): void {

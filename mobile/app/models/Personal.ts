@@ -1,11 +1,12 @@
+import { randomUUID } from "expo-crypto"
 import { types } from "mobx-state-tree"
 
 import { Chat } from "./Chat"
 import { Drafts } from "./Drafts"
 
 /**
- * What the device keeps for one member. It survives an expired token, and is wiped on signing out
- * and when someone else signs in. Every property needs a default.
+ * What the device keeps for one member. It survives an expired token, and is replaced on signing
+ * out and when someone else signs in; stored drafts wait for their member. Every property needs a default.
  */
 export const Personal = types
   .model("Personal", {
@@ -13,4 +14,8 @@ export const Personal = types
     agencyId: types.maybeNull(types.string),
     chat: types.optional(Chat, {}),
   })
-  .volatile(() => ({ drafts: Drafts.create() }))
+  .volatile(() => ({
+    /** Changes when the device changes hands. */
+    id: randomUUID(),
+    drafts: Drafts.create(),
+  }))

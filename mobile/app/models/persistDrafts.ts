@@ -9,13 +9,16 @@ import { ProgramDraft } from "./ProgramDraft"
 // Each module is a stored value of its own, beside a head that lists them. So a keystroke writes
 // one module, and no value nears the 2 MB that Android can read back.
 const PREFIX = "draft:"
-const headKey = (device: Device, id: string): string => `${PREFIX}${device.personal.uid}:${id}`
+const headKey = (uid: string | null, id = ""): string => `${PREFIX}${uid}:${id}`
+const warn = (error: unknown): void => console.warn("A draft could not be read.", error)
+
+type Member = Pick<Device["personal"], "uid" | "drafts">
 
 /** What should be stored, by key. Modules come before their head, so no head names a missing one. */
-function valuesOf(device: Device): Map<string, object | string> {
+function valuesOf({ uid, drafts }: Member): Map<string, object | string> {
   const values = new Map<string, object | string>()
-  for (const draft of device.personal.drafts.unsaved) {
-    const key = headKey(device, draft.id)
+  for (const draft of drafts.unsaved) {
+    const key = headKey(uid, draft.id)
     const { content, ...head } = getSnapshot(draft)
     for (const module of content.modules) values.set(`${key}/${module.id}`, module)
     const modules = content.modules.map(({ id }) => id)
@@ -24,22 +27,27 @@ function valuesOf(device: Device): Map<string, object | string> {
   return values
 }
 
-async function restore(device: Device, storage: DeviceStorage, key: string): Promise<void> {
+async function restore({ drafts }: Member, storage: DeviceStorage, key: string): Promise<void> {
   const { content, ...head } = JSON.parse((await storage.getItem(key))!)
   const stored = await storage.multiGet(content.modules.map((id: string) => `${key}/${id}`))
   const modules = stored.map(([, text]) => JSON.parse(text!))
-  device.personal.drafts.add(ProgramDraft.create({ ...head, content: { ...content, modules } }))
+  drafts.add(ProgramDraft.create({ ...head, content: { ...content, modules } }))
 }
 
-/** Brings back the member's unsaved programs, and stores each change. Returns a way to stop. */
-export async function persistDrafts(device: Device, storage: DeviceStorage): Promise<() => void> {
-  const warn = (error: unknown): void => console.warn("A draft could not be read.", error)
-  const allKeys = (await storage.getAllKeys().catch(warn)) ?? []
-  const keys = allKeys.filter((key) => key.startsWith(PREFIX))
-  const heads = keys.filter((key) => key.startsWith(headKey(device, "")) && !key.includes("/"))
-  await Promise.all(heads.map((key) => restore(device, storage, key).catch(warn)))
+async function keysOf(uid: string | null, storage: DeviceStorage): Promise<string[]> {
+  const keys = (await storage.getAllKeys().catch(warn)) ?? []
+  return keys.filter((key) => key.startsWith(headKey(uid)))
+}
 
-  let wanted = valuesOf(device)
+/** Ends once the last change is stored. */
+type Stop = () => Promise<void>
+
+async function keep(member: Member, storage: DeviceStorage): Promise<Stop> {
+  const keys = await keysOf(member.uid, storage)
+  const heads = keys.filter((key) => !key.includes("/"))
+  await Promise.all(heads.map((key) => restore(member, storage, key).catch(warn)))
+
+  let wanted = valuesOf(member)
   const stored = new Map(keys.map((key) => [key, wanted.get(key)]))
 
   async function catchUp(): Promise<void> {
@@ -60,15 +68,40 @@ export async function persistDrafts(device: Device, storage: DeviceStorage): Pro
   }
 
   let writing = Promise.resolve()
-  return reaction(
-    () => valuesOf(device),
+  const stop = reaction(
+    () => valuesOf(member),
     (values) => {
       wanted = values
       writing = writing.then(catchUp).then(
-        () => device.personal.drafts.setUnkept(false),
-        () => device.personal.drafts.setUnkept(true),
+        () => member.drafts.setUnkept(false),
+        () => member.drafts.setUnkept(true),
       )
     },
     { fireImmediately: true },
   )
+  return () => {
+    stop()
+    return writing
+  }
+}
+
+/** Brings back each member's unsaved programs as they sign in, and stores every change. */
+export async function persistDrafts(device: Device, storage: DeviceStorage): Promise<() => void> {
+  const present = (): Member => ({ uid: device.personal.uid, drafts: device.personal.drafts })
+  let keeping = keep(present(), storage)
+  await keeping
+
+  const stop = reaction(present, (member) => {
+    const { leaver } = device
+    keeping = keeping.then(async (stopKeeping) => {
+      await stopKeeping()
+      const left = leaver ? await keysOf(leaver, storage) : []
+      if (left.length > 0) await storage.multiRemove(left).catch(warn)
+      return keep(member, storage)
+    })
+  })
+  return () => {
+    stop()
+    void keeping.then((stopKeeping) => stopKeeping())
+  }
 }

@@ -13,7 +13,8 @@ export interface EditStore {
   /** Throws if the edit could not be kept. */
   put(owner: string, edit: Edit): Promise<void>
   remove(owner: string, key: string): Promise<void>
-  removeAllBut(owner: string | null): Promise<void>
+  /** Removes a member's edits, whichever agency they were made in. */
+  removeAll(uid: string): Promise<void>
 }
 
 function parse(text: string | null): Edit[] {
@@ -26,7 +27,7 @@ function parse(text: string | null): Edit[] {
 }
 
 export function createEditStore(storage: DeviceStorage, makeRoom: () => unknown): EditStore {
-  const nameOf = (owner: string | null, key = ""): string => `${OUTBOX_PREFIX}${owner}:${key}`
+  const nameOf = (owner: string, key = ""): string => `${OUTBOX_PREFIX}${owner}:${key}`
   const namesUnder = async (prefix: string): Promise<string[]> =>
     (await storage.getAllKeys()).filter((name) => name.startsWith(prefix))
 
@@ -50,9 +51,9 @@ export function createEditStore(storage: DeviceStorage, makeRoom: () => unknown)
       })
     },
     remove: (owner, key) => storage.multiRemove([nameOf(owner, key)]),
-    async removeAllBut(owner) {
-      const others = (await namesUnder(OUTBOX_PREFIX)).filter((n) => !n.startsWith(nameOf(owner)))
-      if (others.length > 0) await storage.multiRemove(others)
+    async removeAll(uid) {
+      const names = await namesUnder(nameOf(uid))
+      if (names.length > 0) await storage.multiRemove(names)
     },
   }
 }

@@ -34,7 +34,7 @@ export interface Submission extends Pick<Edit, "key" | "input" | "title" | "orig
   now?: boolean
 }
 
-export interface Outbox extends Pick<Queue, "list" | "subscribe" | "reload" | "forgetOthers"> {
+export interface Outbox extends Pick<Queue, "list" | "subscribe" | "reload" | "forget"> {
   /** Sends a write, or stores it to be sent. Never throws. */
   submit(write: Submission): Promise<Result<unknown> | "queued">
   /** Sends what waits, in order, until the first that gets no answer. Never throws. */
@@ -56,9 +56,14 @@ export function createOutbox(parts: OutboxParts): Outbox {
   const steps: Step[] = []
   let proven: string | undefined
 
-  const send = (endpoint: Endpoint, input: AnyInput, key: string): Promise<Result<unknown>> =>
-    callAny(client, endpoint, input, { idempotencyKey: key })
   const sender = (): string => `${presentOwner()} ${parts.token()}`
+
+  /** An answer that comes after its member has left is withheld, or the next would see it. */
+  async function send(endpoint: Endpoint, input: AnyInput, key: string): Promise<Result<unknown>> {
+    const { uid } = parts.member()
+    const result = await callAny(client, endpoint, input, { idempotencyKey: key })
+    return uid === parts.member().uid ? result : failed({ kind: "signedOut" })
+  }
 
   /** The token and the member are stored apart, so a crash or a second tab could mismatch them. */
   async function tokenIsOwners(): Promise<boolean> {
@@ -100,7 +105,9 @@ export function createOutbox(parts: OutboxParts): Outbox {
   /** A decision must not overtake the edits that it was made on. */
   async function sendNow({ endpoint, input, key }: Submission): Promise<Result<unknown>> {
     const behind = (): boolean => queue.list().some((edit) => dependsOn(input, edit))
+    const owner = presentOwner()
     if (behind()) await flush()
+    if (owner !== presentOwner()) return failed({ kind: "signedOut" })
     if (behind()) return failed({ kind: "unsent" })
     return send(endpoint, steps.reduce(afterStep, input), key)
   }

@@ -17,7 +17,8 @@ export interface Queue {
   refuse(owner: string, key: string, refusal: Edit["refusal"]): Promise<void>
   /** Passes a new version on to the edits that follow, and only then forgets this one. */
   remove(owner: string, key: string, step?: Step): Promise<void>
-  forgetOthers(): Promise<void>
+  /** Deletes the edits of a member who has signed out. */
+  forget(uid: string): Promise<void>
 }
 
 export function createQueue(store: EditStore, presentOwner: () => string | null): Queue {
@@ -83,6 +84,6 @@ export function createQueue(store: EditStore, presentOwner: () => string | null)
         if (step) await passOn(owner, others, step)
         await store.remove(owner, key)
       }),
-    forgetOthers: () => inTurn(() => store.removeAllBut(presentOwner()).then(show)),
+    forget: (uid) => inTurn(() => store.removeAll(uid).then(show)),
   }
 }

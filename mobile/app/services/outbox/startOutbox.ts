@@ -72,8 +72,8 @@ export async function startOutbox(
     outbox.subscribe(send),
     onlineManager.subscribe(send),
     reaction(
-      () => device.personal,
-      () => outbox.forgetOthers().catch(warn),
+      () => device.leaver,
+      (uid) => uid && outbox.forget(uid).catch(warn),
     ),
     reaction(() => device.token, send, { fireImmediately: true }),
   ]
