@@ -41,6 +41,53 @@ test("a captive portal counts as offline", async ({ page, manager }) => {
   await expect(text(page, "Asha Rao")).toBeVisible()
 })
 
+test("a server that dies counts as offline, with nothing touched, until it is back", async ({
+  page,
+  manager,
+}) => {
+  let dead = false
+  let link
+  await page.route("**/*", (route) => (dead ? route.abort("connectionrefused") : route.fallback()))
+  await page.routeWebSocket(/\/ws\?/, (client) => {
+    link = client
+    return dead ? client.close() : client.connectToServer()
+  })
+  await openAs(page, manager, "agents")
+  await expect(text(page, /No agents yet/)).toBeVisible()
+  await expect.poll(() => link).toBeTruthy()
+  dead = true
+  await link.close()
+  await expect(text(page, OFFLINE)).toBeVisible()
+
+  await manager.agents.create(person("Asha Rao"))
+  dead = false
+  await expect(text(page, "Asha Rao")).toBeVisible()
+  await expect(text(page, OFFLINE)).toBeHidden()
+})
+
+test.describe("in a phone's browser", () => {
+  test.use({ hasTouch: true })
+
+  test("pulling a list down refreshes it", async ({ page, context, manager }) => {
+    await page.routeWebSocket(/\/ws\?/, () => {})
+    await manager.agents.create(person("Asha Rao"))
+    await openAs(page, manager, "agents")
+    await expect(text(page, "Asha Rao")).toBeVisible()
+    await page.waitForLoadState("networkidle")
+    await manager.agents.create(person("Grace Otieno"))
+
+    const finger = await context.newCDPSession(page)
+    const touch = (type, ...touchPoints) =>
+      finger.send("Input.dispatchTouchEvent", { type, touchPoints })
+    const { x, y } = await text(page, "Asha Rao").boundingBox()
+    await touch("touchStart", { x, y })
+    for (const down of [40, 80, 160]) await touch("touchMove", { x, y: y + down })
+    await expect(text(page, "Grace Otieno")).toBeHidden()
+    await touch("touchEnd")
+    await expect(text(page, "Grace Otieno")).toBeVisible()
+  })
+})
+
 test("a quiet socket is kept, and a dead one is replaced and caught up on", async ({
   page,
   manager,

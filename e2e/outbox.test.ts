@@ -1,4 +1,4 @@
-import { button, field, fill, openAs, pickFile, tap, text } from "./support/app"
+import { button, field, fill, openAs, tap, text } from "./support/app"
 import { assignTo, expect, publishedProgram, submittedAgent, test } from "./support/test"
 
 const taps = async (page, ...names) => {
@@ -104,7 +104,7 @@ test("each kind of edit made offline outlives a reload, and reaches the server",
   await fill(page, { Title: "Launch", Date: "2099-03-01", "Start time": "14:00" })
   await fill(page, { "Join link": "https://meet.example.com/a" })
   await tap(page, "Schedule and invite")
-  await expect(button(page, "Cancel meeting")).toBeVisible()
+  await expect(button(page, "Cancel meeting. Needs a connection")).toBeDisabled()
 
   await go(page, "tasks/new")
   await fill(page, { Title: "Visit shops", "Total quantity (optional)": "10" })
@@ -127,21 +127,24 @@ test("each kind of edit made offline outlives a reload, and reaches the server",
   await tap(page, "Save draft")
   await expect(unsent(page, "ACME-031")).toBeVisible()
 
-  const needsConnection = async () => {
-    await expect(page.getByRole("alert")).toContainText("needs a connection")
-    await tap(page, "Dismiss")
+  const needsConnection = (name) =>
+    expect(button(page, new RegExp(`^${name}.*Needs a connection`))).toBeDisabled()
+  await tap(page, /ACME-031/)
+  await needsConnection("Finalise")
+  for (const [path, name] of [
+    [`agents/${asha.id}`, "Approve"],
+    ["agents/import", "Choose"],
+    ["settings/agency", "Save"],
+    ["settings/managers", "Invite"],
+    ["settings/password", "Set password"],
+  ]) {
+    await go(page, path)
+    await needsConnection(name)
   }
-  await taps(page, /ACME-031/, "Finalise")
-  await expect(text(page, "Finalise this batch?")).toBeVisible()
-  await tap(page, "Finalise")
-  await needsConnection()
-  await go(page, `agents/${asha.id}`)
-  await tap(page, "Approve")
-  await needsConnection()
   await go(page, "toolkit")
   await tap(page, "Add an item")
-  await pickFile(page, "Upload a file", "Prices.pdf", "%PDF-1.4")
-  await expect(text(page, "needs a connection").first()).toBeVisible()
+  await needsConnection("Upload a file")
+  await tap(page, "Cancel")
 
   await go(page, "agents")
   await page.reload()

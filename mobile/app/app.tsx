@@ -47,7 +47,7 @@ const Providers = observer(function Providers({ device, services, queries, outbo
                 <Keyboard.Provider>
                   <CrashBoundary>
                     <ToastHost scope={device.token}>
-                      <DialogHost scope={device.token}>
+                      <DialogHost scope={device.personal.id} expired={device.expired}>
                         <RootNavigator />
                       </DialogHost>
                     </ToastHost>

@@ -1,4 +1,4 @@
-import { api } from "@field-agency/core"
+import { api, type Me } from "@field-agency/core"
 import { focusManager, onlineManager, type QueryClient } from "@tanstack/react-query"
 import { reaction } from "mobx"
 import { AppState } from "react-native"
@@ -41,6 +41,15 @@ export async function startRuntime(standIns: Partial<Services> = {}): Promise<Ru
       : undefined
   }
 
+  /** A new token may have another role or agency than the last one had. */
+  function renew(token: string | null): void {
+    if (!token) return
+    const queryKey = keyOf(api.me.get)
+    if (queries.getQueryData<Me>(queryKey)?.member.agencyId !== device.personal.agencyId)
+      queries.removeQueries({ queryKey })
+    void queries.invalidateQueries()
+  }
+
   const appState = AppState.addEventListener("change", (state) =>
     focusManager.setFocused(state === "active"),
   )
@@ -56,11 +65,7 @@ export async function startRuntime(standIns: Partial<Services> = {}): Promise<Ru
       (token) => token || services.notifier.wipe(),
       { fireImmediately: true },
     ),
-    // A new token may have another role or agency than the last one had.
-    reaction(
-      () => device.token,
-      () => queries.removeQueries({ queryKey: keyOf(api.me.get) }),
-    ),
+    reaction(() => device.token, renew),
   ]
 
   return {

@@ -1,8 +1,8 @@
 import { randomUUID } from "node:crypto"
 import { api } from "@field-agency/core"
 import AsyncStorage from "@react-native-async-storage/async-storage"
-import { QueryClient } from "@tanstack/react-query"
-import { screen } from "@testing-library/react-native"
+import { onlineManager, QueryClient } from "@tanstack/react-query"
+import { act, screen } from "@testing-library/react-native"
 
 import { keyOf } from "@/services/cache/keys"
 import { createSavedReads } from "@/services/cache/savedReads"
@@ -15,6 +15,9 @@ const server = useServer()
 const asha = { name: "Asha Rao", email: "asha@example.com", phone: "+254712000123" }
 const offline = { connectivity: { watch: (_, onChange) => onChange(false), recheck() {} } }
 const names = async (owner, path) => (await owner.request(`GET ${path}`)).items.map((r) => r.name)
+
+const stored = async () =>
+  JSON.stringify(await AsyncStorage.multiGet(await AsyncStorage.getAllKeys()))
 
 async function offlinePhone(storage) {
   const owner = await server.newOwner()
@@ -93,6 +96,25 @@ test("an edit is never sent with another member's token", async () => {
   expect(await names(owner, "/agents")).toEqual(["Asha Rao"])
 })
 
+test("a decision does not pass to the next member, and nor does a late answer", async () => {
+  const { owner, phone } = await offlinePhone()
+  const other = await server.newOwner("South Team")
+  const { id } = await owner.request("POST /agents", asha)
+  await phone.write(api.agents.update, { params: { id }, body: { name: "Asha R" } })
+  const sent = []
+  phone.online = true
+  phone.network = (send, endpoint) => {
+    sent.push(endpoint)
+    return send().finally(() => Object.assign(phone, { token: other.token, member: other.member }))
+  }
+  const signedOut = { ok: false, failure: { kind: "signedOut" } }
+  expect(await phone.write(api.agents.deactivate, { params: { id } })).toEqual(signedOut)
+  expect(sent).not.toContain(api.agents.deactivate)
+
+  Object.assign(phone, { token: owner.token, member: owner.member })
+  expect(await phone.write(api.me.update, { body: { name: "Mira S" } })).toEqual(signedOut)
+})
+
 test("a large cache is read back in values under 1 MB, and gives way to an edit", async () => {
   const storage = memoryStorage(2_600_000)
   const cache = new QueryClient()
@@ -123,6 +145,12 @@ test("a large cache is read back in values under 1 MB, and gives way to an edit"
   expect(Math.max(...[...storage.values.values()].map(({ length }) => length))).toBeLessThan(1e6)
 })
 
+async function signInAs({ member }) {
+  await screen.findByLabelText("Password")
+  await fill({ "E-mail": member.email, Password: PASSWORD })
+  await tap("Sign in")
+}
+
 async function queueGrace(owner) {
   const app = await launchAs(server, owner, { at: "agents", services: offline })
   await tap("Add agent")
@@ -148,22 +176,78 @@ test("a refused edit reopens its form with what was typed and the field's error"
   expect(await names(owner, "/agents")).toEqual(["Asha Rao", "Grace Otieno"])
 })
 
-test("signing out warns of an unsent edit, and the next manager neither sees nor sends it", async () => {
+test("discarding a refused edit asks first, and then drops it for good", async () => {
+  const owner = await server.newOwner()
+  await owner.request("POST /agents", asha)
+  ;(await queueGrace(owner)).unmount()
+
+  await launch({ at: "unsent" })
+  await tap("Discard")
+  await tap("Cancel")
+  await see("New agent: Grace Otieno")
+  await tap("Discard")
+  await tap("Discard")
+  await see("Everything is sent")
+  expect(await stored()).not.toMatch(/Grace/)
+  expect(await names(owner, "/agents")).toEqual(["Asha Rao"])
+})
+
+test("an expired member's edit waits unseen while another uses the phone", async () => {
   const [first, second] = [await server.newOwner(), await server.newOwner("South Team")]
   ;(await queueGrace(first)).unmount()
-  const app = await launch({ at: "settings", services: offline })
+  await first.request("POST /auth/logout")
+
+  await launch()
+  await see(/Your session has ended/)
+  await signInAs(second)
+  await see("South Team")
+  expect(screen.queryByText(/Grace|unsent change/, { includeHiddenElements: true })).toBeNull()
+  await openTab("More")
+  await tap(/Settings/)
+  await tap("Sign out")
+  await tap("Sign out")
+
+  await signInAs(first)
+  await see("North Team")
+  await tap("Invited: 1")
+  await see("Grace Otieno")
+  await gone(/Not sent yet|unsent change$/)
+  expect(await names(second, "/agents")).toEqual([])
+})
+
+test("signing out warns of an unsent edit, and the next manager sees nothing of the first", async () => {
+  const [first, second] = [await server.newOwner(), await server.newOwner("South Team")]
+  await first.request("POST /agents", { ...asha, email: "rao@example.com" })
+  const online = await launchAs(server, first, { at: "chat" })
+  await fill({ "Ask a question": "Is the bonus secret" })
+  await tap("Send")
+  await openTab("Agents")
+  await see("Asha Rao")
+  online.unmount()
+  await launch({ at: "agents/new", services: offline })
+  await fill({ Name: "Grace Otieno", "E-mail": asha.email, Phone: "0712000124" })
+  await tap("Save")
+  await see(/Not sent yet/)
+  const theirs = [/Asha Rao/, /bonus/, /Grace/, /North Team/, /outbox:/]
+  for (const trace of theirs) expect(await stored()).toMatch(trace)
+
+  await openTab("More")
+  await tap(/Settings/)
   await tap("Sign out")
   await see(/1 change has not been sent/)
   await tap("Sign out")
-  await screen.findByLabelText("Password")
-  app.unmount()
-
-  await launch()
-  await fill({ "E-mail": second.member.email, Password: PASSWORD })
-  await tap("Sign in")
-  await openTab("Home")
+  await screen.findByRole("button", { name: "Sign in. Needs a connection", disabled: true })
+  act(() => onlineManager.setOnline(true))
+  await signInAs(second)
   await see("South Team")
-  const stored = await AsyncStorage.multiGet(await AsyncStorage.getAllKeys())
-  expect(JSON.stringify(stored)).not.toMatch(/Grace|outbox:/)
+  await openTab("Agents")
+  await see(/No agents yet/)
+  await openTab("More")
+  await tap(/Chatbot/)
+  await screen.findByLabelText("Ask a question")
+  for (const trace of theirs) {
+    expect(screen.queryByText(trace, { includeHiddenElements: true })).toBeNull()
+    expect(await stored()).not.toMatch(trace)
+  }
   expect(await names(second, "/agents")).toEqual([])
 })

@@ -2,7 +2,7 @@ import type { ReactElement, ReactNode } from "react"
 
 import { useColors } from "@/theme"
 
-import { Button } from "./Button"
+import { Button, type ButtonProps } from "./Button"
 import { Icon, type IconName } from "./Icon"
 import { Card, Column, Row } from "./Layout"
 import { Text } from "./Text"
@@ -12,7 +12,7 @@ export interface BannerProps {
   title?: string
   preset?: "info" | "error"
   icon?: IconName
-  action?: { label: string; onPress(): void }
+  action?: Pick<ButtonProps, "label" | "onPress" | "needsConnection">
   children?: ReactNode
 }
 

@@ -1,9 +1,13 @@
 import type { ReactElement } from "react"
 import { ActivityIndicator, type ViewStyle } from "react-native"
 
+import { useOnline } from "@/hooks/useOnline"
+import { t } from "@/i18n"
 import { type Colors, radius, sizes, spacing, type Tone, useColors } from "@/theme"
 
 import { Icon, type IconName } from "./Icon"
+import { Column } from "./Layout"
+import type { ConnectionProps } from "./NeedsConnection"
 import { Text } from "./Text"
 import { Touchable } from "./Touchable"
 
@@ -20,7 +24,7 @@ interface Look {
   ground?: keyof Colors
 }
 
-export interface ButtonProps {
+export interface ButtonProps extends ConnectionProps {
   label: string
   onPress(): void
   preset?: keyof typeof PRESETS
@@ -36,7 +40,10 @@ export interface ButtonProps {
 }
 
 export function Button(props: ButtonProps): ReactElement {
-  const { label, onPress, preset = "outline", icon, compact, fill, loading, disabled } = props
+  const { label, onPress, preset = "outline", icon, compact, fill, loading } = props
+  const cutOff = !useOnline() && props.needsConnection && !loading
+  const disabled = props.disabled || cutOff
+  const spoken = props.spokenLabel ?? label
   const colors = useColors()
   const usual: Look = PRESETS[preset]
   const look: Look = disabled
@@ -45,7 +52,7 @@ export function Button(props: ButtonProps): ReactElement {
 
   return (
     <Touchable
-      aria-label={props.spokenLabel ?? label}
+      aria-label={cutOff ? `${spoken}. ${t("common.needsConnection")}` : spoken}
       aria-busy={loading}
       disabled={disabled || loading}
       filled={preset === "primary"}
@@ -63,16 +70,18 @@ export function Button(props: ButtonProps): ReactElement {
       {loading ? (
         <ActivityIndicator aria-hidden color={colors[look.tone]} />
       ) : (
-        icon && <Icon name={icon} tone={look.tone} size={18} />
+        icon && !cutOff && <Icon name={icon} tone={look.tone} size={18} />
       )}
-      <Text
-        preset={preset === "quiet" ? "body" : "strong"}
-        tone={look.tone}
-        centered
-        style={$label}
-      >
-        {label}
-      </Text>
+      <Column gap="none" style={$label}>
+        <Text preset={preset === "quiet" ? "body" : "strong"} tone={look.tone} centered>
+          {label}
+        </Text>
+        {cutOff && (
+          <Text preset="caption" tone="secondary" centered>
+            {t("common.needsConnection")}
+          </Text>
+        )}
+      </Column>
     </Touchable>
   )
 }

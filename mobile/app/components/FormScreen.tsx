@@ -4,9 +4,10 @@ import type { FormStatus } from "@/hooks/useSchemaForm"
 
 import { Banner } from "./Banner"
 import { Button } from "./Button"
+import type { ConnectionProps } from "./NeedsConnection"
 import { Screen, type ScreenProps } from "./Screen"
 
-interface FormScreenProps extends Omit<ScreenProps, "footer"> {
+interface FormScreenProps extends Omit<ScreenProps, "footer">, ConnectionProps {
   form: FormStatus
   submitLabel: string
   onSubmit(): void
@@ -20,6 +21,7 @@ export function FormScreen({
   submitLabel,
   onSubmit,
   secondary,
+  needsConnection,
   ...screen
 }: FormScreenProps): ReactElement {
   return (
@@ -32,6 +34,7 @@ export function FormScreen({
             preset="primary"
             label={submitLabel}
             loading={form.submitting}
+            needsConnection={needsConnection}
             onPress={onSubmit}
           />
           {secondary}

@@ -1,12 +1,14 @@
 import type { ReactElement } from "react"
 import type { ViewStyle } from "react-native"
 
+import { useOnline } from "@/hooks/useOnline"
 import { radius, type Tone } from "@/theme"
 
 import { Icon, type IconName } from "./Icon"
+import type { ConnectionProps } from "./NeedsConnection"
 import { Touchable } from "./Touchable"
 
-export interface IconButtonProps {
+export interface IconButtonProps extends ConnectionProps {
   icon: IconName
   /** What a screen reader says. */
   label: string
@@ -15,13 +17,10 @@ export interface IconButtonProps {
   disabled?: boolean
 }
 
-export function IconButton({
-  icon,
-  label,
-  onPress,
-  tone,
-  disabled,
-}: IconButtonProps): ReactElement {
+export function IconButton(props: IconButtonProps): ReactElement {
+  const { label, onPress, tone } = props
+  const cutOff = !useOnline() && props.needsConnection
+  const disabled = props.disabled || cutOff
   return (
     <Touchable
       aria-label={label}
@@ -29,7 +28,7 @@ export function IconButton({
       onPress={() => onPress()}
       style={[$button, disabled && $disabled]}
     >
-      <Icon name={icon} size={22} tone={tone} />
+      <Icon name={cutOff ? "cloud-offline-outline" : props.icon} size={22} tone={tone} />
     </Touchable>
   )
 }

@@ -1,35 +1,44 @@
 import type { ReactElement } from "react"
 import type { ViewStyle } from "react-native"
 
+import { useOnline } from "@/hooks/useOnline"
 import { spacing, useColors } from "@/theme"
 
 import { Icon, type IconName } from "./Icon"
 import { $card, Column } from "./Layout"
+import { type ConnectionProps, NeedsConnection } from "./NeedsConnection"
 import { Text } from "./Text"
 import { Touchable } from "./Touchable"
 
-export interface MenuCardProps {
+export interface MenuCardProps extends ConnectionProps {
   icon: IconName
   label: string
   detail?: string
   onPress(): void
 }
 
-export function MenuCard({ icon, label, detail, onPress }: MenuCardProps): ReactElement {
+export function MenuCard(props: MenuCardProps): ReactElement {
+  const { icon, label, detail, onPress } = props
+  const cutOff = !useOnline() && props.needsConnection
+  const tone = cutOff ? "dim" : "text"
   const colors = useColors()
   return (
     <Touchable
+      disabled={cutOff}
       onPress={() => onPress()}
       style={[$card, $menu, { backgroundColor: colors.surface, borderColor: colors.border }]}
     >
-      <Icon name={icon} size={22} />
+      <Icon name={icon} size={22} tone={tone} />
       <Column gap="hair" fill>
-        <Text preset="strong">{label}</Text>
+        <Text preset="strong" tone={tone}>
+          {label}
+        </Text>
         {!!detail && (
           <Text preset="caption" tone="dim">
             {detail}
           </Text>
         )}
+        {cutOff && <NeedsConnection />}
       </Column>
       <Icon name="chevron-forward" size={16} tone="dim" />
     </Touchable>

@@ -1,14 +1,14 @@
 import { FlashList } from "@shopify/flash-list"
 import type { ReactElement, ReactNode } from "react"
-import { Platform, RefreshControl, View } from "react-native"
+import { Platform, View } from "react-native"
 
 import type { Pages } from "@/hooks/usePages"
-import { usePullToRefresh } from "@/hooks/usePullToRefresh"
 import { spacing } from "@/theme"
 
 import { EmptyState, type EmptyStateProps } from "./EmptyState"
 import { Column } from "./Layout"
 import { Awaiting, Spinner, StaleNotice } from "./Loaded"
+import { PullToRefresh } from "./refresh/PullToRefresh"
 import { RowRecord } from "./Unsent"
 
 interface PagedListProps<Item> {
@@ -26,7 +26,6 @@ export function PagedList<Item extends { id: string }>({
   empty,
   header,
 }: PagedListProps<Item>): ReactElement {
-  const pull = usePullToRefresh(pages.refetch)
   const stale = pages.data && pages.failure && pages.failure.kind !== "offline"
   return (
     <View style={$fill}>
@@ -46,7 +45,7 @@ export function PagedList<Item extends { id: string }>({
         ListFooterComponent={pages.loadingMore ? <Spinner /> : null}
         onEndReached={pages.loadMore}
         onEndReachedThreshold={1.5}
-        refreshControl={<RefreshControl {...pull} />}
+        refreshControl={<PullToRefresh />}
         maintainVisibleContentPosition={$unanchored}
         keyboardShouldPersistTaps="handled"
         // The keyboard would hide the last rows. A browser would drop the focus at any scroll.

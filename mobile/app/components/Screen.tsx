@@ -1,15 +1,15 @@
 import { BottomTabBarHeightContext } from "@react-navigation/bottom-tabs"
 import { NavigationContext, NavigationRouteContext } from "@react-navigation/native"
 import { type ReactElement, type ReactNode, useContext, useEffect, useState } from "react"
-import { BackHandler, Platform, RefreshControl, View, type ViewStyle } from "react-native"
+import { BackHandler, Platform, View, type ViewStyle } from "react-native"
 import { useSafeAreaInsets } from "react-native-safe-area-context"
 
-import { usePullToRefresh } from "@/hooks/usePullToRefresh"
 import { $column, spacing, useColors } from "@/theme"
 
 import { Header, type HeaderProps } from "./Header"
 import { Keyboard } from "./keyboard/Keyboard"
 import { OfflineBanner } from "./OfflineBanner"
+import { PullToRefresh } from "./refresh/PullToRefresh"
 
 export interface ScreenProps extends Partial<HeaderProps> {
   /** `scroll` pads and spaces its children. `fixed` leaves them the whole area, as a list needs. */
@@ -18,7 +18,8 @@ export interface ScreenProps extends Partial<HeaderProps> {
   pinned?: ReactNode
   /** Pinned at the foot, above the keyboard: the screen's main action. */
   footer?: ReactNode
-  onRefresh?(): Promise<unknown>
+  /** Pulling it down reloads what is on show. A `PagedList` does so by itself. */
+  refreshes?: boolean
   children?: ReactNode
 }
 
@@ -42,12 +43,11 @@ function useBack(own: (() => void) | undefined): (() => void) | undefined {
 }
 
 export function Screen(props: ScreenProps): ReactElement {
-  const { preset = "scroll", title, actions, pinned, footer, onRefresh, children } = props
+  const { preset = "scroll", title, actions, pinned, footer, refreshes, children } = props
   const colors = useColors()
   const insets = useSafeAreaInsets()
   const tabBarHeight = useContext(BottomTabBarHeightContext)
   const back = useBack(props.onBack)
-  const pull = usePullToRefresh(onRefresh)
   const [footerHeight, setFooterHeight] = useState(0)
 
   const $frame: ViewStyle = {
@@ -73,7 +73,7 @@ export function Screen(props: ScreenProps): ReactElement {
           contentContainerStyle={[$column, $content]}
           clearance={footerHeight + spacing.xxl}
           keyboardShouldPersistTaps="handled"
-          refreshControl={onRefresh && <RefreshControl {...pull} />}
+          refreshControl={refreshes ? <PullToRefresh /> : undefined}
         >
           {children}
         </Keyboard.Scroll>

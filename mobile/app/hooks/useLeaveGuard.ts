@@ -5,14 +5,17 @@ import { Platform } from "react-native"
 import { useDialogs } from "@/components/dialogs/DialogHost"
 import { t } from "@/i18n"
 
+import { type Typing, useRescue } from "./useRescue"
+
 /**
  * Asks before leaving a screen that has unsaved input. The returned function lets the next
- * navigation pass, for leaving right after a save.
+ * navigation pass, for leaving right after a save. Given `typing`, the input outlives a crash too.
  */
-export function useLeaveGuard(unsaved: boolean): () => void {
+export function useLeaveGuard<Typed>(unsaved: boolean, typing?: Typing<Typed>): () => void {
   const navigation = useNavigation()
   const dialogs = useDialogs()
   const released = useRef(false)
+  useRescue(unsaved, typing)
 
   usePreventRemove(unsaved, async ({ data }) => {
     const leave =

@@ -15,7 +15,7 @@ const BURST_MS = 250
 export function useLiveUpdates(token: string | null, onEvent: (event: LiveEvent) => void): void {
   // Not useEffectEvent: React 19.2 never updates that inside `memo`, which `observer` uses.
   const latest = useLatest(onEvent)
-  const { socket } = useServices()
+  const { socket, connectivity } = useServices()
   const client = useQueryClient()
   const online = useOnline()
 
@@ -34,6 +34,7 @@ export function useLiveUpdates(token: string | null, onEvent: (event: LiveEvent)
 
     const stop = socket.listen({
       onOpen: () => void client.invalidateQueries({}, { cancelRefetch: false }),
+      onLost: connectivity.recheck,
       onEvent(event) {
         latest()(event)
         const area = AREA_OF_EVENT[event.type]
@@ -47,5 +48,5 @@ export function useLiveUpdates(token: string | null, onEvent: (event: LiveEvent)
       changed.clear()
       clearTimeout(timer)
     }
-  }, [socket, client, token, online, latest])
+  }, [socket, connectivity, client, token, online, latest])
 }

@@ -53,7 +53,6 @@ export function useSchemaForm<Values extends FieldValues, Output>(
     resetOptions: follow ? { keepDirtyValues: true, keepErrors: true } : undefined,
   })
   const { isDirty, dirtyFields, isSubmitting, errors } = form.formState
-  const release = useLeaveGuard(guarded && (isDirty || Object.keys(dirtyFields).length > 0))
 
   function showFailure(failure: Failure): void {
     const fields = Object.entries((failure.kind === "refused" && failure.fields) || {})
@@ -72,6 +71,9 @@ export function useSchemaForm<Values extends FieldValues, Output>(
     for (const [name, value] of Object.entries(values))
       form.setValue(name as FieldPath<Values>, value as never, { shouldDirty: true })
   }
+
+  const unsaved = guarded && (isDirty || Object.keys(dirtyFields).length > 0)
+  const release = useLeaveGuard(unsaved, guarded ? { typed, retype } : undefined)
 
   return {
     ...form,

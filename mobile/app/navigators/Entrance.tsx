@@ -2,7 +2,7 @@ import { api } from "@field-agency/core"
 import { observer } from "mobx-react-lite"
 import { useEffect, useMemo } from "react"
 
-import { Awaiting, Screen } from "@/components"
+import { Awaiting, Covered, Screen } from "@/components"
 import { MeContext, useNotices, useRead } from "@/hooks"
 import { useLiveUpdates } from "@/hooks/useLiveUpdates"
 import { useDevice } from "@/models"
@@ -11,14 +11,24 @@ import { ServerScreen } from "@/screens/AccountScreen/ServerScreen"
 import { SignInScreen } from "@/screens/AccountScreen/SignInScreen"
 import { SignOutButton } from "@/screens/AccountScreen/SignOutButton"
 
+import { KeptReady } from "./KeptReady"
 import { TabNavigator } from "./TabNavigator"
 
 /** Asks for whatever the tabs still need. A URL opened meanwhile waits, and shows after sign-in. */
 export const Entrance = observer(function Entrance() {
   const device = useDevice()
   if (!device.address) return <ServerScreen />
-  if (!device.token) return <SignInScreen />
-  return <SignedIn key={device.token} />
+  // An expired member's screens wait under Sign-in, so that they find each form as they left it.
+  return (
+    <>
+      {(!!device.token || device.expired) && (
+        <Covered key={device.personal.id} covered={!device.token}>
+          <SignedIn />
+        </Covered>
+      )}
+      {!device.token && <SignInScreen />}
+    </>
+  )
 })
 
 const SignedIn = observer(function SignedIn() {
@@ -26,10 +36,9 @@ const SignedIn = observer(function SignedIn() {
   const read = useRead(api.me.get)
   const me = read.data
   const manager = useMemo(() => me?.agency && { ...me, agency: me.agency }, [me])
+  const token = manager ? device.token : null
 
-  useLiveUpdates(manager ? device.token : null, useNotices(!!manager))
-  // Kept current from here, so that the chatbot works offline even if it was never opened.
-  useRead(api.chatbot.knowledge, {}, { enabled: !!manager })
+  useLiveUpdates(token, useNotices(!!token))
   useEffect(() => {
     if (me) device.identify(me.member)
   }, [device, me])
@@ -44,6 +53,7 @@ const SignedIn = observer(function SignedIn() {
   if (!manager) return <CreateAgencyScreen email={me.member.email} />
   return (
     <MeContext value={manager}>
+      <KeptReady />
       <TabNavigator />
     </MeContext>
   )

@@ -1,5 +1,6 @@
 import {
   DarkTheme,
+  type InitialState,
   NavigationContainer,
   type Theme,
   useNavigationContainerRef,
@@ -7,14 +8,15 @@ import {
 import { createNativeStackNavigator } from "@react-navigation/native-stack"
 import { type ReactElement, useContext, useEffect, useMemo, useState } from "react"
 
+import { type Rescue, RescueContext } from "@/hooks/useRescue"
 import { t } from "@/i18n"
 import { LinkScreen } from "@/screens/AccountScreen/LinkScreen"
-import { RestartedContext } from "@/screens/CrashScreen/CrashBoundary"
 import { useServices } from "@/services"
 import { palettes, type Scheme, SchemeContext } from "@/theme"
 
 import { Entrance } from "./Entrance"
 import { actionFor, linking, linkingFromHome } from "./linking"
+import { routeNameOf, TABS } from "./tabs"
 import type { RootParams } from "./types"
 
 const Stack = createNativeStackNavigator<RootParams>()
@@ -28,13 +30,23 @@ function themeOf(scheme: Scheme): Theme {
   }
 }
 
+/** After a crash, the forms that held input open again, over Home. */
+function reopened(rescue: Rescue | null): InitialState | undefined {
+  if (!rescue?.held.size) return undefined
+  const forms = [...rescue.held.values()].map(({ route }) => route)
+  const [home] = TABS
+  const tab = { name: routeNameOf(home), state: { routes: [{ name: home.root }, ...forms] } }
+  return { routes: [{ name: "Main", state: { routes: [tab] } }] }
+}
+
 export function RootNavigator(): ReactElement {
   const scheme = useContext(SchemeContext)
   const theme = useMemo(() => themeOf(scheme), [scheme])
   const { notifier } = useServices()
   const navigation = useNavigationContainerRef<RootParams>()
   const [ready, setReady] = useState(false)
-  const restarted = useContext(RestartedContext)
+  const rescue = useContext(RescueContext)
+  const [initialState] = useState(() => reopened(rescue))
 
   useEffect(() => {
     if (!ready) return
@@ -47,9 +59,10 @@ export function RootNavigator(): ReactElement {
   return (
     <NavigationContainer
       theme={theme}
+      initialState={initialState}
       ref={navigation}
       onReady={() => setReady(true)}
-      linking={restarted ? linkingFromHome : linking}
+      linking={rescue?.crashed ? linkingFromHome : linking}
       documentTitle={{ formatter: () => t("common.appName") }}
     >
       <Stack.Navigator screenOptions={{ headerShown: false }}>

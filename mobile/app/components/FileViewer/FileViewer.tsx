@@ -3,6 +3,7 @@ import { useQueryClient } from "@tanstack/react-query"
 import { type ComponentType, type ReactElement, useEffect, useState } from "react"
 
 import { useHandOver } from "@/hooks/useDownload"
+import { useLatest } from "@/hooks/useLatest"
 import { useOnline } from "@/hooks/useOnline"
 import { t } from "@/i18n"
 import { useServices } from "@/services"
@@ -14,13 +15,15 @@ import { ahead } from "./ahead"
 import { FileFailure } from "./FileFailure"
 import { OpenFile } from "./OpenFile"
 import { useSigner, viewKindOf } from "./signedFiles"
-import type { FileViewProps } from "./types"
+import type { FileViewProps, ViewFailure } from "./types"
 import { loadView } from "./views"
 
 export interface FileViewerProps {
   fileKey: string
   /** Adds a "Full screen" button, which should push the `File` route. */
   onExpand?(): void
+  /** Told whenever the file fails to show, and when that is over. */
+  onUnshown?(unshown: boolean): void
 }
 
 /** Shows a stored file in place. It fills its parent, which must have a height. */
@@ -40,6 +43,10 @@ function Attempt(props: FileViewerProps & { fresh: boolean; onRetry(): void }): 
   const handOver = useHandOver()
   const [found, setFound] = useState<{ file: SignedFile; View?: ComponentType<FileViewProps> }>()
   const [failure, setFailure] = useState<Failure | null>(null)
+  const [viewFailure, onFail] = useState<ViewFailure>()
+  const unshown = !!(failure || viewFailure || (found && !found.View))
+  const onUnshown = useLatest(props.onUnshown)
+  useEffect(() => onUnshown()?.(unshown), [onUnshown, unshown])
 
   useEffect(() => {
     const shown = new AbortController()
@@ -79,5 +86,5 @@ function Attempt(props: FileViewerProps & { fresh: boolean; onRetry(): void }): 
         action={openWith}
       />
     )
-  return <OpenFile {...{ file, View, openWith, onExpand, onRetry }} />
+  return <OpenFile failure={viewFailure} {...{ file, View, openWith, onFail, onExpand, onRetry }} />
 }

@@ -23,19 +23,21 @@ interface OpenFileProps {
   file: SignedFile
   View: ComponentType<FileViewProps>
   openWith: ButtonProps & { icon: IconName }
+  failure: ViewFailure | undefined
+  onFail(failure: ViewFailure | undefined): void
   onExpand?(): void
   onRetry(): void
 }
 
 /** A file over its toolbar. */
-export function OpenFile({ file, View, openWith, onExpand, onRetry }: OpenFileProps): ReactElement {
+export function OpenFile(props: OpenFileProps): ReactElement {
+  const { file, View, openWith, failure, onFail, onExpand, onRetry } = props
   const colors = useColors()
   const dialogs = useDialogs()
   const [zoom, setZoom] = useState(1)
   const [rotation, setRotation] = useState(0)
   const [password, setPassword] = useState<string>()
   const [pageCount, onOpen] = useState<number>()
-  const [failure, onFail] = useState<ViewFailure>()
   const onPinch = useCallback((factor: number) => setZoom((now) => clampZoom(now * factor)), [])
   const kind = viewKindOf(file)
 

@@ -12,6 +12,7 @@ import { useSafeAreaInsets } from "react-native-safe-area-context"
 import { t } from "@/i18n"
 import { radius, sizes, spacing, useColors } from "@/theme"
 
+import { CoveredContext } from "../Covered"
 import { Keyboard } from "../keyboard/Keyboard"
 import { Column } from "../Layout"
 import { Text } from "../Text"
@@ -36,6 +37,7 @@ export const DialogExit = createContext<(() => void) | null>(null)
 export function Dialog(props: DialogProps): ReactElement {
   const { onClose, holdsInput, unsaved, children } = props
   const colors = useColors()
+  const covered = useContext(CoveredContext)
   const insets = useSafeAreaInsets()
   const $safe = { marginTop: insets.top, marginBottom: insets.bottom }
   // Asked in the same panel, since iOS cannot take two dialogs away at once.
@@ -45,8 +47,8 @@ export function Dialog(props: DialogProps): ReactElement {
 
   const onGone = useContext(DialogExit) ?? undefined
   useEffect(() => {
-    if (Platform.OS !== "ios") onGone?.()
-  }, [onGone])
+    if (Platform.OS !== "ios" || covered) onGone?.()
+  }, [onGone, covered])
 
   return (
     <Modal
@@ -54,7 +56,7 @@ export function Dialog(props: DialogProps): ReactElement {
       statusBarTranslucent
       navigationBarTranslucent
       aria-label={title}
-      visible={!onGone}
+      visible={!onGone && !covered}
       onDismiss={onGone}
       onRequestClose={unsaved ? () => setDoubting(!doubting) : onClose}
     >

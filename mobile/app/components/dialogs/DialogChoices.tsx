@@ -4,8 +4,9 @@ import { t } from "@/i18n"
 
 import { Button } from "../Button"
 import { Column } from "../Layout"
+import type { ConnectionProps } from "../NeedsConnection"
 
-export interface Choices {
+export interface Choices extends ConnectionProps {
   /** The verb on the confirming button. */
   confirm: string
   cancel?: string
@@ -25,6 +26,7 @@ export function DialogChoices(props: ChoicesProps): ReactElement {
         preset={props.destructive ? "danger" : "primary"}
         label={props.confirm}
         loading={props.loading}
+        needsConnection={props.needsConnection}
         onPress={props.onConfirm}
       />
       <Button preset="quiet" label={props.cancel ?? t("common.cancel")} onPress={props.onCancel} />

@@ -7,8 +7,10 @@ import {
   useState,
 } from "react"
 
+import { useLatest } from "@/hooks/useLatest"
 import { useProvided } from "@/utils/useProvided"
 
+import { CoveredContext } from "../Covered"
 import { AskDialog, type Question } from "./AskDialog"
 import { type Confirmation, ConfirmDialog } from "./ConfirmDialog"
 import { DialogExit } from "./Dialog"
@@ -30,9 +32,16 @@ export interface HostProps extends PropsWithChildren {
   scope: string | null
 }
 
+interface DialogHostProps extends HostProps {
+  /** The sign-in has expired. A dialog that was open waits, with its text, until it is renewed. */
+  expired: boolean
+}
+
 interface Asked {
   key: number
   dialog: ReactElement
+  /** It was opened before any expiry. */
+  waits: boolean
   /** Set once it is answered. */
   settle?(): void
 }
@@ -41,7 +50,8 @@ interface Asked {
  * iOS presents nothing while a dialog is leaving, be it the next dialog, the file picker or the
  * share sheet. So an answer is given only once its dialog has gone.
  */
-export function DialogHost({ scope, children }: HostProps): ReactElement {
+export function DialogHost({ scope, expired, children }: DialogHostProps): ReactElement {
+  const isExpired = useLatest(expired)
   // The one on show, then any that is to take its place.
   const [[open, next], setAsked] = useState<Asked[]>([])
   useEffect(() => setAsked([]), [scope])
@@ -57,7 +67,7 @@ export function DialogHost({ scope, children }: HostProps): ReactElement {
           const settle = (): void => resolve(answer)
           setAsked((all) => all.map((one) => (one.key === key ? { settle, ...one } : one)))
         })
-        setAsked((all) => [...all.slice(0, 1), { key, dialog }])
+        setAsked((all) => [...all.slice(0, 1), { key, dialog, waits: !isExpired() }])
       })
     }
     return {
@@ -70,7 +80,7 @@ export function DialogHost({ scope, children }: HostProps): ReactElement {
         chosen?.onPress()
       },
     }
-  }, [])
+  }, [isExpired])
 
   function onGone(): void {
     setAsked((all) => all.filter(({ key }) => key !== open?.key))
@@ -82,7 +92,7 @@ export function DialogHost({ scope, children }: HostProps): ReactElement {
       {children}
       {open && (
         <DialogExit key={open.key} value={open.settle || next ? onGone : null}>
-          {open.dialog}
+          <CoveredContext value={expired && open.waits}>{open.dialog}</CoveredContext>
         </DialogExit>
       )}
     </DialogsContext>

@@ -1,17 +1,19 @@
 import type { ReactElement } from "react"
 import type { ViewStyle } from "react-native"
 
+import { useOnline } from "@/hooks/useOnline"
 import { t } from "@/i18n"
 import { radius, sizes, spacing } from "@/theme"
 
 import { Button } from "../Button"
 import { Icon, type IconName } from "../Icon"
 import { Column } from "../Layout"
+import { type ConnectionProps, NeedsConnection } from "../NeedsConnection"
 import { Text } from "../Text"
 import { Touchable } from "../Touchable"
 import { Dialog } from "./Dialog"
 
-export interface MenuAction {
+export interface MenuAction extends ConnectionProps {
   icon: IconName
   label: string
   destructive?: boolean
@@ -30,6 +32,7 @@ export function MenuDialog({
   onAnswer,
   ...heading
 }: Menu & { onAnswer(action: MenuAction | null): void }): ReactElement {
+  const online = useOnline()
   const close = (): void => onAnswer(null)
   return (
     <Dialog {...heading} onClose={close}>
@@ -37,13 +40,20 @@ export function MenuDialog({
         {actions
           .filter((action) => !!action)
           .map((action, index) => {
-            const tone = action.destructive ? "danger" : "text"
+            const cutOff = !online && action.needsConnection
+            const tone = cutOff ? "dim" : action.destructive ? "danger" : "text"
             return (
-              <Touchable key={index} onPress={() => onAnswer(action)} style={$action}>
+              <Touchable
+                key={index}
+                disabled={cutOff}
+                onPress={() => onAnswer(action)}
+                style={$action}
+              >
                 <Icon name={action.icon} tone={tone} />
-                <Text tone={tone} fill>
-                  {action.label}
-                </Text>
+                <Column gap="none" fill>
+                  <Text tone={tone}>{action.label}</Text>
+                  {cutOff && <NeedsConnection />}
+                </Column>
               </Touchable>
             )
           })}

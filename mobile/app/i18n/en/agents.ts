@@ -38,6 +38,7 @@ export const agents = {
   count_one: "{{count, number}} agent",
   count_other: "{{count, number}} agents",
   picker: {
+    oneByOne: "Offline, pick agents one by one. A group or “Select all” needs a connection.",
     views: "Pick agents or groups",
     withCount: "{{label}} · {{count, number}}",
     selected: "{{count, number}} selected",

@@ -29,6 +29,7 @@ export const common = {
   daysAgo_other: "{{count, number}} days ago",
   showImage: "Show image from {{host}}",
   offline: "Offline",
+  needsConnection: "Needs a connection",
   loadFailed: "Could not load this",
   refreshFailed: "Could not refresh. {{reason}}",
   failure: {
@@ -49,5 +50,7 @@ export const common = {
   crash: {
     title: "Something went wrong",
     message: "Your saved work is safe. Try again, and if it keeps happening, report this message:",
+    resume: "Back to what you entered",
+    drop: "Discard it and go to Home",
   },
 } as const

@@ -9,6 +9,8 @@ export const review = {
   renewed: "Renewal sent {{age}}",
   position: "{{at}}/{{count}}",
   show: "Show {{label}}",
+  unshown_one: "{{labels}} could not be shown. Try again, or accept it or send it back first.",
+  unshown_other: "{{labels}} could not be shown. Try again, or accept or send back each first.",
   skip: "Skip",
   next: "Next agent",
   finish: "Finish",

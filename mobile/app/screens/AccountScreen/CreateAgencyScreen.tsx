@@ -38,6 +38,7 @@ export function CreateAgencyScreen({ email }: { email: string }): ReactElement {
     <FormScreen
       form={form}
       submitLabel={t("account.agency.create")}
+      needsConnection
       onSubmit={form.handleSubmit((body) => create.run({ body }))}
     >
       <Masthead title={t("account.agency.create")} message={t("account.agency.intro", { email })} />

@@ -35,7 +35,11 @@ export const LinkScreen = observer(function LinkScreen({
       navigation.setParams({ code: undefined })
     },
   })
-  const leave = (): void => navigation.reset({ routes: [{ name: "Main" }] })
+  // Screens that wait under this one may hold what was typed before the sign-in expired.
+  const leave = (): void =>
+    navigation.canGoBack()
+      ? navigation.popTo("Main")
+      : navigation.reset({ routes: [{ name: "Main" }] })
 
   if (!device.address) return <ServerScreen />
 
@@ -62,6 +66,7 @@ export const LinkScreen = observer(function LinkScreen({
       <Button
         preset="primary"
         label={t("common.continue")}
+        needsConnection
         loading={spend.pending}
         onPress={() => spend.run({ body: { code } })}
       />

@@ -19,7 +19,11 @@ export function MailHeld(): ReactElement | null {
       icon="mail-outline"
       title={t("account.confirm.title")}
       message={t("account.confirm.message", { email })}
-      action={{ label: t("account.link.resend"), onPress: () => send.run({ body: { email } }) }}
+      action={{
+        label: t("account.link.resend"),
+        needsConnection: true,
+        onPress: () => send.run({ body: { email } }),
+      }}
     />
   )
 }

@@ -41,6 +41,7 @@ export function PasswordForm({
       {...screen}
       form={form}
       submitLabel={t("account.newPassword.save")}
+      needsConnection
       onSubmit={submit}
     >
       {children}

@@ -35,6 +35,7 @@ export const SignInScreen = observer(function SignInScreen() {
     <FormScreen
       form={form}
       submitLabel={t(linkSentTo ? "account.link.resend" : SUBMIT[mode])}
+      needsConnection
       onSubmit={submit}
     >
       <Masthead message={t(byLink ? "account.link.intro" : "account.tagline")} />

@@ -19,6 +19,7 @@ import {
 } from "@/components"
 import { useUpload, useWrite } from "@/hooks"
 import { t } from "@/i18n"
+import { formatDocument } from "@/utils/format"
 
 export type Wanted = Pick<Requirement, "kind" | "label" | "expires">
 
@@ -54,7 +55,7 @@ export function AddDocumentDialog(props: AddDocumentDialogProps): ReactElement {
   const create = useWrite(api.documents.create, {
     quiet: true,
     onDone(added) {
-      toast(t("agent.documents.addedOne", { label: added.label }))
+      toast(t("agent.documents.addedOne", { label: formatDocument(added.label) }))
       onAdded(added.agent)
       onClose()
     },
@@ -118,6 +119,7 @@ export function AddDocumentDialog(props: AddDocumentDialogProps): ReactElement {
       <DialogChoices
         confirm={t("agent.documents.choose")}
         loading={upload.pending || create.pending}
+        needsConnection
         onConfirm={choose}
         onCancel={onClose}
       />

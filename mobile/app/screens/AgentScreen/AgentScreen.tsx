@@ -57,7 +57,7 @@ function Detail({ live, read }: { live: AgentDetail; read: Read<unknown> }): Rea
         { icon: "ellipsis-horizontal", label: t("common.moreActions"), onPress: openMenu },
       ]}
       footer={footer}
-      onRefresh={read.refetch}
+      refreshes
     >
       <StaleNotice read={read} />
       <Profile agent={agent} />

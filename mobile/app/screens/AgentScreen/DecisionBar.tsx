@@ -2,6 +2,7 @@ import type { Gap } from "@field-agency/core"
 import type { ReactElement } from "react"
 
 import { Banner, Button, Column, Row, Text } from "@/components"
+import { useOnline } from "@/hooks"
 import { t } from "@/i18n"
 
 import { describeGaps } from "./gaps"
@@ -10,6 +11,8 @@ import type { SeenAgent } from "./useSeenAgent"
 interface DecisionBarProps {
   gaps: Gap[]
   disabled?: boolean
+  /** Disables Approve alone. The caller says why. */
+  withheld?: boolean
   approving?: boolean
   onApprove(): void
   onReject(): void
@@ -18,6 +21,7 @@ interface DecisionBarProps {
 /** Reject and Approve, under what keeps Approve disabled. */
 export function DecisionBar(props: DecisionBarProps): ReactElement {
   const { gaps, disabled, approving, onApprove, onReject } = props
+  const online = useOnline()
   return (
     <>
       {gaps.length > 0 && (
@@ -27,15 +31,20 @@ export function DecisionBar(props: DecisionBarProps): ReactElement {
       )}
       <Row>
         <Column style={$reject}>
-          <Button label={t("agent.reject.action")} disabled={disabled} onPress={onReject} />
+          <Button
+            label={t("agent.reject.action")}
+            disabled={disabled || !online}
+            onPress={onReject}
+          />
         </Column>
         <Button
           preset="primary"
           fill
           icon="checkmark"
           label={t("agent.approve")}
-          disabled={disabled || gaps.length > 0}
+          disabled={disabled || props.withheld || gaps.length > 0}
           loading={approving}
+          needsConnection
           onPress={onApprove}
         />
       </Row>

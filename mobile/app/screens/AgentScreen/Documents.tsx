@@ -39,16 +39,19 @@ export function Documents(props: { seen: SeenAgent; verdicts: Verdicts }): React
         document.review !== "accepted" && {
           icon: "checkmark",
           label: t("agent.documents.accept"),
+          needsConnection: true,
           onPress: () => verdicts.accept(document),
         },
         document.review !== "sent_back" && {
           icon: "arrow-undo-outline",
           label: t("agent.documents.sendBack"),
+          needsConnection: true,
           onPress: () => verdicts.sendBack(document),
         },
         {
           icon: "cloud-upload-outline",
           label: t("agent.documents.replace"),
+          needsConnection: true,
           onPress: () => setAdding({ kind: document.kind }),
         },
       ],
@@ -120,6 +123,7 @@ export function Documents(props: { seen: SeenAgent; verdicts: Verdicts }): React
         <Button
           compact
           label={t("agent.submit")}
+          needsConnection
           loading={submit.pending}
           onPress={() => submit.run({ params: { id: agent.id }, body: { version: agent.version } })}
         />

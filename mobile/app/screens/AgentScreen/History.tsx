@@ -4,12 +4,15 @@ import type { ReactElement } from "react"
 import { Column, Loaded, LoadMore, Section, Text } from "@/components"
 import { usePages } from "@/hooks"
 import { t } from "@/i18n"
-import { formatDay, formatMoment } from "@/utils/format"
+import { formatDay, formatDocument, formatMoment } from "@/utils/format"
 
 const PAGE = 10
 
 const noteOf = (note: string): string =>
   CalendarDay.safeParse(note).success ? t("agent.history.due", { day: formatDay(note) }) : note
+
+const subjectOf = (action: string, subject: string): string =>
+  action.startsWith("document.") ? formatDocument(subject) : subject
 
 export function History({ agentId }: { agentId: string }): ReactElement {
   const history = usePages(api.agents.history, { params: { id: agentId }, query: { limit: PAGE } })
@@ -19,7 +22,9 @@ export function History({ agentId }: { agentId: string }): ReactElement {
         {(entries) =>
           entries.map(({ id, action, subject, note, actor, at }) => (
             <Column key={id} gap="none" accessible>
-              <Text>{t(`agent.history.${action}`, { subject: subject ?? "" })}</Text>
+              <Text>
+                {t(`agent.history.${action}`, { subject: subjectOf(action, subject ?? "") })}
+              </Text>
               {!!note && (
                 <Text preset="caption" tone="secondary">
                   {noteOf(note)}

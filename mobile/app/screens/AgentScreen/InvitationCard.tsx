@@ -1,8 +1,8 @@
 import { type Agent, api } from "@field-agency/core"
 import type { ReactElement } from "react"
 
-import { Button, Card, Column, Icon, Row, Text, useDialogs } from "@/components"
-import { useMailsNothing, useWrite } from "@/hooks"
+import { Button, Card, Column, Icon, NeedsConnection, Row, Text, useDialogs } from "@/components"
+import { useMailsNothing, useOnline, useWrite } from "@/hooks"
 import { t } from "@/i18n"
 import { formatAge, formatDay } from "@/utils/format"
 
@@ -14,6 +14,7 @@ export function InvitationCard({ agent }: { agent: Agent }): ReactElement {
   const { id, name, email, invitation } = agent
   const dialogs = useDialogs()
   const mailsNothing = useMailsNothing()
+  const online = useOnline()
   const link = useInvitationLink(agent)
   const resend = useWrite(api.invitations.sendMany)
   const revoke = useWrite(api.invitations.revoke)
@@ -53,6 +54,7 @@ export function InvitationCard({ agent }: { agent: Agent }): ReactElement {
           <Text selectable>{link.stranded}</Text>
         </Column>
       )}
+      {!online && <NeedsConnection />}
       <Row>
         {(["share", "copy"] as const).map((way) => (
           <Button
@@ -60,7 +62,7 @@ export function InvitationCard({ agent }: { agent: Agent }): ReactElement {
             compact
             fill
             label={t(`invitations.${way}`)}
-            disabled={link.pending}
+            disabled={link.pending || !online}
             onPress={link[way]}
           />
         ))}
@@ -72,6 +74,7 @@ export function InvitationCard({ agent }: { agent: Agent }): ReactElement {
               preset="quiet"
               fill
               label={t(unsent ? "invitations.send" : "invitations.resend")}
+              disabled={!online}
               loading={resend.pending}
               onPress={() => resend.run({ body: { agentIds: [id] } })}
             />
@@ -81,6 +84,7 @@ export function InvitationCard({ agent }: { agent: Agent }): ReactElement {
               preset="quiet"
               fill
               label={t("invitations.revoke.action")}
+              disabled={!online}
               loading={revoke.pending}
               onPress={confirmRevoke}
             />

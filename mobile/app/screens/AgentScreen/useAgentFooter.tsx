@@ -31,6 +31,7 @@ export function useAgentFooter(seen: SeenAgent, verdicts: Verdicts): ReactElemen
       <Button
         preset="primary"
         label={t("agent.reactivate")}
+        needsConnection
         loading={reactivate.pending}
         onPress={() => reactivate.run(decision)}
       />

@@ -69,6 +69,7 @@ export function useAgentMenu(agent: AgentDetail): () => void {
         status !== "inactive" && {
           icon: "pause-circle-outline",
           label: t("agent.deactivate.action"),
+          needsConnection: true,
           onPress: confirmDeactivate,
         },
         {

@@ -20,7 +20,11 @@ export function useVerdicts(agent: AgentDetail): Verdicts {
   const accept = useWrite(api.documents.review)
   const sendBack = useWrite(api.documents.review, { quiet: true })
   const reject = useWrite(api.agents.reject, { quiet: true })
-  const reasonField = { label: t("agent.reason"), schema: Rejection.shape.reason }
+  const reasonField = {
+    label: t("agent.reason"),
+    schema: Rejection.shape.reason,
+    needsConnection: true,
+  }
 
   return {
     busy: accept.pending || sendBack.pending || reject.pending,

@@ -17,6 +17,8 @@ export interface PickerProps {
   unavailable?(agent: Agent): string | undefined
   /** For a caller that needs more of a tapped agent than their id. */
   onToggle?(agent: Agent): void
+  /** The caller asks the server who is in a group, or in "all", as soon as the picker closes. */
+  groupsNeedConnection?: boolean
 }
 
 export function AgentPicker({ value, onChange, unavailable, onToggle }: PickerProps): ReactElement {

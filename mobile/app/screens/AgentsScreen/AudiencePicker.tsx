@@ -1,8 +1,8 @@
 import { api } from "@field-agency/core"
 import { type ReactElement, useState } from "react"
 
-import { ListControls, ListRow, PagedList, Segments } from "@/components"
-import { usePages } from "@/hooks"
+import { ListControls, ListRow, PagedList, Segments, Text } from "@/components"
+import { useOnline, usePages } from "@/hooks"
 import { t } from "@/i18n"
 
 import { AgentPicker, type PickerProps } from "./AgentPicker"
@@ -16,6 +16,7 @@ export function AudiencePicker(props: PickerProps): ReactElement {
   const { value, onChange } = props
   const [view, setView] = useState<"agents" | "groups">("agents")
   const groups = usePages(api.groups.list)
+  const cutOff = !useOnline() && props.groupsNeedConnection
 
   return (
     <>
@@ -29,6 +30,11 @@ export function AudiencePicker(props: PickerProps): ReactElement {
           value={view}
           onChange={setView}
         />
+        {cutOff && (
+          <Text preset="caption" tone="secondary">
+            {t("agents.picker.oneByOne")}
+          </Text>
+        )}
       </ListControls>
       {view === "agents" ? (
         <AgentPicker {...props} />
@@ -44,6 +50,7 @@ export function AudiencePicker(props: PickerProps): ReactElement {
             <ListRow
               title={name}
               subtitle={t("agents.count", { count: agentCount })}
+              disabled={cutOff && !value.groupIds?.includes(id)}
               selected={!!value.groupIds?.includes(id)}
               onPress={() => onChange({ ...value, groupIds: toggled(value.groupIds, id) })}
             />

@@ -1,9 +1,9 @@
 import { type Agent, ASSIGNABLE_STATUSES } from "@field-agency/core"
 import { BottomTabBarHeightContext } from "@react-navigation/bottom-tabs"
-import type { ReactElement } from "react"
+import { type ReactElement, useContext } from "react"
 import { Modal } from "react-native"
 
-import { Button, Screen } from "@/components"
+import { Button, CoveredContext, Screen } from "@/components"
 import { t } from "@/i18n"
 
 import type { PickerProps } from "./AgentPicker"
@@ -21,8 +21,10 @@ export interface AudienceSheetProps extends PickerProps {
 
 /** The picker over a form, for as long as it is rendered. */
 export function AudienceSheet({ title, onClose, ...picker }: AudienceSheetProps): ReactElement {
+  const covered = useContext(CoveredContext)
   return (
     <Modal
+      visible={!covered}
       statusBarTranslucent
       navigationBarTranslucent
       aria-label={title}

@@ -59,6 +59,7 @@ export function BulkActions({ audience, count, onDone }: BulkActionsProps): Reac
         {...shared}
         label={t("agents.bulk.invite")}
         loading={invite.pending}
+        needsConnection
         onPress={confirmInvite}
       />
     </Row>

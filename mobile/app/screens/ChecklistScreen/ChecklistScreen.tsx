@@ -38,6 +38,7 @@ export function ChecklistScreen({ navigation }: ScreenProps<"Checklist">): React
             <Button
               preset="primary"
               label={t("checklist.starter")}
+              needsConnection
               loading={addStarter.pending}
               onPress={() => addStarter.run()}
             />

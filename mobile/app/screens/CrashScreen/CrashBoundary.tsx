@@ -1,35 +1,64 @@
-import { Component, createContext, type PropsWithChildren, type ReactNode } from "react"
+import { Component, type PropsWithChildren, type ReactNode } from "react"
 import { Platform } from "react-native"
 
 import { Button, Card, EmptyState, Screen, Text } from "@/components"
 import { config } from "@/config"
+import { type Rescue, RescueContext } from "@/hooks/useRescue"
 import { t } from "@/i18n"
 
 interface State {
   error: Error | null
-  restarted: boolean
+  holdsInput?: boolean
 }
 
-export const RestartedContext = createContext(false)
-
-/** The store and the cache live above this, so starting again from Home loses neither. */
+/** The store, the cache and the outbox live above this. What was typed is taken from the forms. */
 export class CrashBoundary extends Component<PropsWithChildren, State> {
-  state: State = { error: null, restarted: false }
+  state: State = { error: null }
+  private rescue: Rescue = { crashed: false, forms: new Set(), held: new Map() }
 
-  static getDerivedStateFromError(error: Error): Partial<State> {
+  static getDerivedStateFromError(error: Error): State {
     return { error }
+  }
+
+  // React calls this before it cleans up the effects of the screens that it has dropped.
+  componentDidCatch(): void {
+    this.rescue.crashed = true
+    const { forms, held } = this.rescue
+    for (const giveUp of forms) {
+      const rescued = giveUp()
+      if (rescued) held.set(rescued.route.key, rescued)
+    }
+    this.setState({ holdsInput: held.size > 0 })
   }
 
   private restart = (): void => {
     if (Platform.OS === "web") window.history.replaceState(null, "", `${config.webBase}/`)
-    this.setState({ error: null, restarted: true })
+    this.setState({ error: null })
+  }
+
+  /** The way out if the form itself is what crashes. */
+  private startAfresh = (): void => {
+    this.rescue.held.clear()
+    this.restart()
   }
 
   render(): ReactNode {
-    const { error, restarted } = this.state
-    if (!error) return <RestartedContext value={restarted}>{this.props.children}</RestartedContext>
+    const { error, holdsInput } = this.state
+    if (!error) return <RescueContext value={this.rescue}>{this.props.children}</RescueContext>
+    const footer = (
+      <>
+        <Button
+          preset="primary"
+          label={t(holdsInput ? "common.crash.resume" : "common.retry")}
+          onPress={this.restart}
+        />
+        {holdsInput && (
+          <Button preset="quiet" label={t("common.crash.drop")} onPress={this.startAfresh} />
+        )}
+      </>
+    )
     return (
-      <Screen footer={<Button preset="primary" label={t("common.retry")} onPress={this.restart} />}>
+      <Screen footer={footer}>
         <EmptyState
           icon="bug-outline"
           title={t("common.crash.title")}

@@ -107,6 +107,7 @@ export const SaveBar = observer(function SaveBar({ draft, saved }: SaveBarProps)
             preset={isDraft ? "outline" : "primary"}
             label={unsaved ? saveLabel : t("common.saved")}
             disabled={!unsaved || busy === "publish"}
+            needsConnection={unsaved && !mayQueue}
             loading={busy === "save"}
             onPress={() => run("save")}
           />
@@ -116,6 +117,7 @@ export const SaveBar = observer(function SaveBar({ draft, saved }: SaveBarProps)
               preset="primary"
               label={t("editor.publish")}
               disabled={busy === "save"}
+              needsConnection
               loading={busy === "publish"}
               onPress={() => run("publish")}
             />

@@ -12,7 +12,7 @@ export function AddMembersScreen({ navigation, route }: ScreenProps<"AddMembers"
   const params = { id: route.params.groupId }
   const toast = useToast()
   const [add, setAdd] = useState<Audience>({})
-  const release = useLeaveGuard(!isNobody(add))
+  const release = useLeaveGuard(!isNobody(add), { typed: () => add, retype: setAdd })
   const version = useRead(api.groups.get, { params }).data?.version
   const update = useWrite(api.groups.update, {
     onDone({ name, agentCount }) {

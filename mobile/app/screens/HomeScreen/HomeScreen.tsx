@@ -40,7 +40,7 @@ export function HomeScreen({ navigation }: ScreenProps<"Home">): ReactElement {
   return (
     <Screen
       title={agency.name}
-      onRefresh={read.refetch}
+      refreshes
       footer={
         next && (
           <Button

@@ -51,6 +51,7 @@ export function ImportScreen({ navigation }: ScreenProps<"ImportAgents">): React
               preset="primary"
               label={t("roster.choose")}
               disabled={upload.pending}
+              needsConnection
               onPress={choose}
             />
           </>
@@ -79,6 +80,7 @@ export function ImportScreen({ navigation }: ScreenProps<"ImportAgents">): React
         !upload.pending && {
           icon: "folder-open-outline",
           label: t("roster.another"),
+          needsConnection: true,
           onPress: choose,
         },
       ]}
@@ -102,6 +104,7 @@ export function ImportScreen({ navigation }: ScreenProps<"ImportAgents">): React
               label={t("roster.add", { count })}
               disabled={count === 0}
               loading={upload.pending}
+              needsConnection
               onPress={commit}
             />
           </>

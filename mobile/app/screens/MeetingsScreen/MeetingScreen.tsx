@@ -26,7 +26,7 @@ export function MeetingScreen({ navigation, route }: ScreenProps<"Meeting">): Re
   return (
     <Screen
       title={t("meetings.one")}
-      onRefresh={read.refetch}
+      refreshes
       footer={read.data && <Actions meeting={read.data} />}
     >
       {!!leftOut && <Banner message={t("agents.picker.leftOut", { count: leftOut })} />}
@@ -121,6 +121,7 @@ function Actions({ meeting }: { meeting: Meeting }): ReactElement {
       <Button
         preset="quiet"
         label={cancel.label}
+        needsConnection
         loading={cancel.pending}
         onPress={() => cancel.run({ params: { id }, body: { version } })}
       />

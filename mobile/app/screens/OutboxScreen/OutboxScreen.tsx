@@ -28,7 +28,7 @@ export function OutboxScreen(): ReactElement {
   }
 
   return (
-    <Screen title={t("outbox.title")} onRefresh={outbox.flush}>
+    <Screen title={t("outbox.title")} refreshes>
       {edits.length === 0 && (
         <EmptyState icon="cloud-done-outline" {...t("outbox.empty", { returnObjects: true })} />
       )}

@@ -129,6 +129,7 @@ export function DraftEditor({ opened, latest, onReopen }: DraftEditorProps): Rea
               label={t("payouts.finalise")}
               loading={finalising}
               disabled={!finalising && (create.pending || update.pending)}
+              needsConnection
               onPress={lock}
             />
           </Row>

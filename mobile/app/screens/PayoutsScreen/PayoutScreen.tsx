@@ -2,7 +2,16 @@ import { api, type PayoutBatch } from "@field-agency/core"
 import { FlashList } from "@shopify/flash-list"
 import { type ReactElement, useState } from "react"
 
-import { Awaiting, Column, Figure, ListRow, Screen, StatusLabel, Text } from "@/components"
+import {
+  Awaiting,
+  Column,
+  Figure,
+  ListRow,
+  PullToRefresh,
+  Screen,
+  StatusLabel,
+  Text,
+} from "@/components"
 import { useRead } from "@/hooks"
 import { t } from "@/i18n"
 import { type ScreenProps, useAppNavigation } from "@/navigators"
@@ -40,6 +49,7 @@ function Finalised({ batch }: { batch: PayoutBatch }): ReactElement {
     <Screen preset="fixed" title={t("payouts.batch")}>
       <FlashList
         data={batch.lines}
+        refreshControl={<PullToRefresh />}
         ListHeaderComponent={
           <Column gap="xxs" align="center" padded>
             <Text preset="strong" centered>

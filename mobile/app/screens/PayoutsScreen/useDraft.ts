@@ -48,7 +48,6 @@ export function useDraft(opened: PayoutBatch | undefined) {
   )
   const [typed, setTyped] = useState(first)
   const dirty = form.formState.isDirty || typed !== first
-  const release = useLeaveGuard(dirty)
 
   const { lines, unreadable } = useMemo(() => {
     let unreadable: string | undefined
@@ -86,6 +85,8 @@ export function useDraft(opened: PayoutBatch | undefined) {
       if (lines) setTyped(lines as TypedLine[])
     },
   }
+
+  const release = useLeaveGuard(dirty, withLines)
 
   return {
     form: withLines,

@@ -12,7 +12,7 @@ export function PasteProgramScreen({ route }: ScreenProps<"PasteProgram">): Reac
   const start = useStartProgram()
   const [text, setText] = useState("")
   const [error, setError] = useState<string>()
-  const release = useLeaveGuard(!!text.trim())
+  const release = useLeaveGuard(!!text.trim(), { typed: () => text, retype: setText })
   const settled = useDeferredValue(text)
   const { modules } = useMemo(() => splitOutline(settled), [settled])
 

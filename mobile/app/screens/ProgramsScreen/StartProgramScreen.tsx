@@ -35,7 +35,12 @@ export function StartProgramScreen({
           {...words("paste")}
           onPress={() => navigation.navigate("PasteProgram", { type })}
         />
-        <MenuCard icon="document-text-outline" {...words("word")} onPress={word.choose} />
+        <MenuCard
+          icon="document-text-outline"
+          {...words("word")}
+          needsConnection
+          onPress={word.choose}
+        />
         <MenuCard
           icon="copy-outline"
           {...words("copy")}

@@ -44,6 +44,7 @@ export function useProgramActions(program: ProgramSummary | undefined): ProgramA
   const restoring: MenuAction = {
     icon: "arrow-undo-outline",
     label: t("programs.restore"),
+    needsConnection: true,
     onPress: () => restore.run({ params, body: {} }),
   }
   const menu: ProgramActions["menu"] = [
@@ -57,6 +58,7 @@ export function useProgramActions(program: ProgramSummary | undefined): ProgramA
       : {
           icon: "archive-outline",
           label: t("programs.archive.confirm"),
+          needsConnection: true,
           onPress: async () => (await sure("archive")) && archive.run({ params, body: {} }),
         },
     program.figures.assigned === 0 && {

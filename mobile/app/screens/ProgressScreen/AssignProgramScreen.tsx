@@ -67,7 +67,10 @@ function AssignForm({ programId, given, onBack }: AssignFormProps): ReactElement
       navigation.goBack()
     },
   })
-  const release = useLeaveGuard(!given && !nobody && !outcome)
+  const release = useLeaveGuard(!given && !nobody && !outcome, {
+    typed: () => audience,
+    retype: setAudience,
+  })
 
   const heading = (
     <Text preset="strong" numberOfLines={2} centered>

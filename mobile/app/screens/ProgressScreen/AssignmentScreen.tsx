@@ -63,7 +63,7 @@ export function AssignmentScreen({ navigation, route }: ScreenProps<"Assignment"
   return (
     <Screen
       title={assignment?.agentName ?? t("progress.title")}
-      onRefresh={read.refetch}
+      refreshes
       actions={[
         assignment && {
           icon: "ellipsis-horizontal",

@@ -19,7 +19,7 @@ export function MarkModuleScreen({ navigation, route }: ScreenProps<"MarkModule"
   const module = progress.data?.modules.find(({ id }) => id === moduleId)
   const lacking = module ? progress.data!.figures.assigned - module.completed : 0
   const count = countAgents(picked, lacking)
-  const release = useLeaveGuard(count > 0)
+  const release = useLeaveGuard(count > 0, { typed: () => picked, retype: setPicked })
   const mark = useWrite(api.programs.markMany, {
     onDone({ marked }) {
       toast(t("progress.mark.marked", { count: marked }))
@@ -39,6 +39,7 @@ export function MarkModuleScreen({ navigation, route }: ScreenProps<"MarkModule"
           preset="primary"
           label={count > 0 ? t("progress.mark.action", { count }) : t("progress.mark.title")}
           disabled={count <= 0}
+          needsConnection
           loading={mark.pending}
           onPress={() => mark.run({ params: { id: programId, moduleId }, body })}
         />

@@ -42,6 +42,7 @@ export function ProgressFooter({ program, learners, behind }: ProgressFooterProp
           icon="notifications-outline"
           label={t("progress.remind", { count: behind })}
           spokenLabel={t("progress.remindSpoken", { count: behind })}
+          needsConnection
           loading={remind.pending}
           onPress={() => remind.run({ params: { id: program.id }, body: learners })}
         />

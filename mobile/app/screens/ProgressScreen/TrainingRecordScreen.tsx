@@ -17,7 +17,7 @@ export function TrainingRecordScreen({ route }: ScreenProps<"TrainingRecord">): 
   return (
     <Screen
       title={t("progress.record.title")}
-      onRefresh={read.refetch}
+      refreshes
       footer={
         !!read.data?.completions.length && (
           <Button

@@ -18,6 +18,7 @@ interface DocumentPanelProps {
   disabled: boolean
   onAccept(): void
   onSendBack(): void
+  onUnshown(unshown: boolean): void
 }
 
 /** One document, open in place, under its name and its two verdicts. */
@@ -49,6 +50,7 @@ export function DocumentPanel(props: DocumentPanelProps): ReactElement {
         <View style={fileKindOf(mimeType) === "photo" ? $photo : $pages}>
           <FileViewer
             fileKey={fileKey}
+            onUnshown={props.onUnshown}
             onExpand={() => navigation.navigate("File", { fileKey, title: label })}
           />
         </View>

@@ -1,12 +1,16 @@
+import type { AgentDocument } from "@field-agency/core"
 import type { ReactElement } from "react"
 
 import { Banner, Button, Text } from "@/components"
+import { useOnline } from "@/hooks"
 import { t } from "@/i18n"
 import { DecisionBar, UnseenNotice } from "@/screens/AgentScreen/DecisionBar"
 import { currentDocuments, type SeenAgent } from "@/screens/AgentScreen/useSeenAgent"
 
 interface ReviewFooterProps {
   seen: SeenAgent
+  /** Unreviewed documents whose files failed to show. Each needs a verdict of its own. */
+  unshown: AgentDocument[]
   /** The agent left the queue through nothing that was done on this screen. */
   overtaken: boolean
   disabled: boolean
@@ -17,8 +21,9 @@ interface ReviewFooterProps {
 }
 
 export function ReviewFooter(props: ReviewFooterProps): ReactElement {
-  const { seen, overtaken, disabled, nextLabel, onApprove, onReject, onNext } = props
+  const { seen, unshown, overtaken, disabled, nextLabel, onApprove, onReject, onNext } = props
   const { name, status, queuedAt, approvalGaps } = seen.agent
+  const online = useOnline()
   const standing = t(`review.standing.${status}`, { name })
 
   if (seen.unseen.length > 0) return <UnseenNotice seen={seen} />
@@ -35,17 +40,29 @@ export function ReviewFooter(props: ReviewFooterProps): ReactElement {
         <Button preset="primary" label={nextLabel} disabled={disabled} onPress={onNext} />
       </>
     )
-  if (status !== "active")
-    return <DecisionBar gaps={approvalGaps} {...{ disabled, onApprove, onReject }} />
 
+  const withheld = unshown.length > 0
+  const labels = unshown.map(({ label }) => label).join(", ")
   const count = currentDocuments(seen.agent).filter(({ review }) => review === "pending").length
   return (
-    <Button
-      preset="primary"
-      icon="checkmark"
-      label={t("review.acceptRenewal", { count })}
-      disabled={disabled}
-      onPress={onApprove}
-    />
+    <>
+      {withheld && online && (
+        <Text role="status" preset="caption" tone="secondary">
+          {t("review.unshown", { labels, count: unshown.length })}
+        </Text>
+      )}
+      {status === "active" ? (
+        <Button
+          preset="primary"
+          icon="checkmark"
+          label={t("review.acceptRenewal", { count })}
+          disabled={disabled || withheld}
+          needsConnection
+          onPress={onApprove}
+        />
+      ) : (
+        <DecisionBar gaps={approvalGaps} {...{ disabled, withheld, onApprove, onReject }} />
+      )}
+    </>
   )
 }

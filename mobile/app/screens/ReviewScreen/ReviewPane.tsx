@@ -4,7 +4,7 @@ import { type ReactElement, type ReactNode, useState } from "react"
 import { ScrollView } from "react-native"
 
 import { type HeaderProps, Screen } from "@/components"
-import { useSettled } from "@/hooks"
+import { useOnline, useSettled } from "@/hooks"
 import { t } from "@/i18n"
 import { currentDocuments, useSeenAgent } from "@/screens/AgentScreen/useSeenAgent"
 import { useVerdicts } from "@/screens/AgentScreen/useVerdicts"
@@ -37,6 +37,8 @@ export function ReviewPane(props: ReviewPaneProps): ReactElement {
   const { name, queuedAt } = agent
   const verdicts = useVerdicts(agent)
   const [wasQueued] = useState(!!queuedAt)
+  const online = useOnline()
+  const [failed, setFailed] = useState<Record<string, boolean>>({})
   const [acted, setActed] = useState(false)
   // What happens while another screen covers this one may be the manager's own doing.
   if (!useIsFocused() && !queuedAt && !acted) setActed(true)
@@ -47,6 +49,7 @@ export function ReviewPane(props: ReviewPaneProps): ReactElement {
     (one, other) => order.indexOf(one.kind) - order.indexOf(other.kind),
   )
   const settled = useSettled([!queuedAt, ...documents.map(({ id }) => id)].join())
+  const unshown = documents.filter(({ id, review }) => failed[id] && review === "pending")
   const disabled = !settled || verdicts.busy
 
   async function judge(document: AgentDocument, verdict: "accept" | "sendBack"): Promise<void> {
@@ -70,7 +73,7 @@ export function ReviewPane(props: ReviewPaneProps): ReactElement {
         <>
           {outcomes}
           <ReviewFooter
-            {...{ seen, disabled, onNext }}
+            {...{ seen, unshown, disabled, onNext }}
             overtaken={wasQueued && !acted && !verdicts.busy}
             nextLabel={t(isLast ? "review.finish" : "review.next")}
             onApprove={() => onApprove(agent)}
@@ -86,7 +89,10 @@ export function ReviewPane(props: ReviewPaneProps): ReactElement {
             key={document.id}
             {...{ document, index }}
             count={documents.length}
-            disabled={verdicts.busy || seen.unseen.length > 0 || agent.status === "inactive"}
+            disabled={
+              !online || verdicts.busy || seen.unseen.length > 0 || agent.status === "inactive"
+            }
+            onUnshown={(is) => setFailed((all) => ({ ...all, [document.id]: is }))}
             onAccept={() => judge(document, "accept")}
             onSendBack={() => judge(document, "sendBack")}
           />

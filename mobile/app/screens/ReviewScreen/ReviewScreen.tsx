@@ -50,7 +50,10 @@ export function ReviewScreen({ navigation, route }: ScreenProps<"Review">): Reac
         live={read.data}
         {...{ header, outcomes }}
         isLast={queue.exhausted}
-        onApprove={(agent) => approvals.send(agent) && goOn()}
+        onApprove={(agent) => {
+          approvals.send(agent)
+          goOn()
+        }}
         onDecided={(agent, outcome) => {
           queue.drop(agent)
           approvals.note(outcome)

@@ -3,7 +3,7 @@ import { useNavigation } from "@react-navigation/native"
 import { useRef, useState } from "react"
 
 import { useToast } from "@/components"
-import { useOnline, useWrite } from "@/hooks"
+import { useWrite } from "@/hooks"
 import { t } from "@/i18n"
 import { currentDocuments } from "@/screens/AgentScreen/useSeenAgent"
 import { describeFailure, type Failure, isTransient } from "@/services/api"
@@ -17,8 +17,8 @@ export interface Refusal {
 }
 
 export interface Approvals {
-  /** Approves, or accepts an active agent's renewals, in the background. False if it cannot start. */
-  send(agent: AgentDetail): boolean
+  /** Approves, or accepts an active agent's renewals, in the background. */
+  send(agent: AgentDetail): void
   /** The latest decision, in words. */
   last: { text: string; saving?: boolean } | undefined
   note(text?: string): void
@@ -40,7 +40,6 @@ function refusalOf({ id, name }: AgentDetail, failure: Failure): Refusal {
 export function useApprovals({ drop, restore }: Queue): Approvals {
   const navigation = useNavigation()
   const toast = useToast()
-  const online = useOnline()
   const approve = useWrite(api.agents.approve, { quiet: true })
   const review = useWrite(api.documents.review, { quiet: true })
   const [last, setLast] = useState<Approvals["last"]>()
@@ -83,16 +82,11 @@ export function useApprovals({ drop, restore }: Queue): Approvals {
     toast([...unseen.current, refusal.message].join(". "), { failed: true })
   }
 
-  function send(agent: AgentDetail): boolean {
-    if (!online) {
-      toast(describeFailure({ kind: "offline" }), { failed: true })
-      return false
-    }
+  function send(agent: AgentDetail): void {
     unseen.current = []
     dismiss(agent.id)
     drop(agent)
     void settle(agent)
-    return true
   }
 
   return { send, last, note: (text) => setLast(text ? { text } : undefined), refusals, dismiss }

@@ -39,6 +39,7 @@ export function AgencyScreen({ navigation }: ScreenProps<"Agency">): ReactElemen
       title={t("settings.agencyProfile")}
       form={form}
       submitLabel={t("common.save")}
+      needsConnection
       onSubmit={form.handleSubmit((fields) => update.run({ body: { ...fields, version } }))}
     >
       <AgencyFields control={form.control} />

@@ -27,6 +27,7 @@ export function InviteManagerScreen({ navigation }: ScreenProps<"InviteManager">
       title={title}
       form={form}
       submitLabel={title}
+      needsConnection
       onSubmit={form.handleSubmit((body) => invite.run({ body }))}
     >
       <MailHeld />

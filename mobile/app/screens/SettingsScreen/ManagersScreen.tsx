@@ -47,6 +47,7 @@ export function ManagersScreen({ navigation }: ScreenProps<"Managers">): ReactEl
             preset="primary"
             icon="add"
             label={t("settings.managers.invite")}
+            needsConnection
             onPress={() => navigation.navigate("InviteManager")}
           />
         )
@@ -64,6 +65,7 @@ export function ManagersScreen({ navigation }: ScreenProps<"Managers">): ReactEl
                 ? {
                     icon: "person-remove-outline",
                     label: t("settings.managers.remove", { name: colleague.name }),
+                    needsConnection: true,
                     onPress: () => confirmRemove(colleague),
                   }
                 : undefined

@@ -24,6 +24,7 @@ export const SettingsScreen = observer(function SettingsScreen({
       schema: ProfileChange.shape.name,
       initial: member.name,
       confirm: t("common.save"),
+      needsConnection: true,
       save: (name) => update.run({ body: { name } }),
     })
 

@@ -62,6 +62,7 @@ export function StageScreen({ navigation, route }: ScreenProps<"Stage">): ReactE
             preset="primary"
             icon="notifications-outline"
             label={t("stuck.nudgeAll", { count })}
+            needsConnection
             loading={nudge.pending}
             onPress={nudgeAll}
           />
@@ -87,6 +88,7 @@ export function StageScreen({ navigation, route }: ScreenProps<"Stage">): ReactE
                 ? {
                     icon: "notifications-outline",
                     label: t("stuck.nudgeOne", { name }),
+                    needsConnection: true,
                     onPress: () => nudge.run({ body: { agentIds: [id] } }),
                   }
                 : undefined

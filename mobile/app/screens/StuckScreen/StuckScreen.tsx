@@ -21,7 +21,7 @@ import { daysSince, formatCount } from "@/utils/format"
 export function StuckScreen(): ReactElement {
   const read = useRead(api.onboarding.stages)
   return (
-    <Screen title={t("stuck.title")} onRefresh={read.refetch}>
+    <Screen title={t("stuck.title")} refreshes>
       <Loaded read={read}>
         {({ stages }) => {
           const total = stages.reduce((sum, { count }) => sum + count, 0)

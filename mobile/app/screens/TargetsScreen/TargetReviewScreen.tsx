@@ -52,6 +52,7 @@ export function TargetReviewScreen(props: ScreenProps<"TargetReview">): ReactEle
     dialogs.ask({
       ...t("targets.reject", { returnObjects: true }),
       schema: TargetRejection.shape.note,
+      needsConnection: true,
       save: (note) => reject.run({ params, body: { note, version } }),
     })
 
@@ -81,7 +82,7 @@ export function TargetReviewScreen(props: ScreenProps<"TargetReview">): ReactEle
   return (
     <Screen
       title={name || t("targets.one")}
-      onRefresh={read.refetch}
+      refreshes
       actions={[
         target && {
           icon: "ellipsis-horizontal",

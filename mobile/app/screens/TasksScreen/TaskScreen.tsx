@@ -38,7 +38,7 @@ export function TaskScreen({ navigation, route }: ScreenProps<"Task">): ReactEle
   return (
     <Screen
       title={t("tasks.one")}
-      onRefresh={read.refetch}
+      refreshes
       actions={[
         read.data && {
           icon: "trash-outline",

@@ -50,6 +50,7 @@ export function useAssignees(onPicked: (agents: Assignees["agents"]) => void): A
       onChange: setAudience,
       onToggle: ({ id, name }) => names.set(id, name),
       onClose: () => resolve(audience),
+      groupsNeedConnection: true,
     },
     pending,
     leftOut,

@@ -44,6 +44,7 @@ export function useShareMenu(
         {
           icon: "swap-horizontal-outline",
           label: t("tasks.reassign"),
+          needsConnection: true,
           onPress: () => onReassign(id),
         },
       ],

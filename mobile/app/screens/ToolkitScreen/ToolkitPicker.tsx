@@ -49,6 +49,7 @@ export function ToolkitPicker({ onPick, onClose }: ToolkitPickerProps): ReactEle
           compact
           icon="cloud-upload-outline"
           label={t("toolkit.upload")}
+          needsConnection
           onPress={upload.choose}
         />
       )}

@@ -66,7 +66,12 @@ export function ToolkitScreen({
         videos: LIMITS.videoBytes / MB,
       }),
       actions: [
-        { icon: "cloud-upload-outline", label: t("toolkit.upload"), onPress: upload.choose },
+        {
+          icon: "cloud-upload-outline",
+          label: t("toolkit.upload"),
+          needsConnection: true,
+          onPress: upload.choose,
+        },
         {
           icon: "link-outline",
           label: t("toolkit.addLink"),

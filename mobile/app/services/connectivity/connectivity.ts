@@ -9,7 +9,10 @@ export interface Connectivity {
 }
 
 const health = api.server.health
+const ANSWER_WITHIN_MS = 15_000
 let watching = false
+/** When the check that is still unanswered was asked for. */
+let askedAt = 0
 
 export const connectivity: Connectivity = {
   watch(address, onChange) {
@@ -18,8 +21,11 @@ export const connectivity: Connectivity = {
       // Our own server is the only host asked, and a network without internet may still reach it.
       reachabilityUrl: `${address}${health.path}`,
       reachabilityMethod: "GET",
-      reachabilityTest: async (response) =>
-        response.ok && health.answer.safeParse(await response.json()).success,
+      async reachabilityTest(response) {
+        askedAt = 0
+        return response.ok && health.answer.safeParse(await response.json()).success
+      },
+      reachabilityRequestTimeout: ANSWER_WITHIN_MS,
       reachabilityShortTimeout: 3000,
       reachabilityShouldRun: () => watching,
       useNativeReachability: false,
@@ -33,6 +39,9 @@ export const connectivity: Connectivity = {
     }
   },
   recheck() {
-    if (watching) void NetInfo.refresh()
+    // A new check cancels the one under way, so a silent server would never be given up on.
+    if (!watching || Date.now() - askedAt <= ANSWER_WITHIN_MS) return
+    askedAt = Date.now()
+    void NetInfo.refresh()
   },
 }

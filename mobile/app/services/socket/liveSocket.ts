@@ -6,6 +6,8 @@ export interface LiveListener {
   onEvent(event: LiveEvent): void
   /** The socket has opened. Whatever happened while it was closed went unheard. */
   onOpen(): void
+  /** The link has closed or gone dead, and will be tried again. */
+  onLost(): void
 }
 
 export interface LiveSocket {
@@ -19,13 +21,13 @@ const QUIET_MS = 25_000
 const ANSWER_WITHIN_MS = 15_000
 
 /** Doubles with each failure, and varies so that phones do not all return at the same moment. */
-export function reconnectDelay(failures: number): number {
+function reconnectDelay(failures: number): number {
   return Math.min(LONGEST_WAIT_MS, FIRST_WAIT_MS * 2 ** failures) * (0.5 + Math.random() / 2)
 }
 
 export function createLiveSocket(session: Session): LiveSocket {
   return {
-    listen({ onEvent, onOpen }) {
+    listen({ onEvent, onOpen, onLost }) {
       const { address, token } = session
       let socket: WebSocket | undefined
       let timer: ReturnType<typeof setTimeout> | undefined
@@ -46,6 +48,7 @@ export function createLiveSocket(session: Session): LiveSocket {
       function reconnect(): void {
         hangUp()
         after(reconnectDelay(failures++), connect)
+        onLost()
       }
 
       /** A dead link can stay open for many minutes, so a quiet one is asked whether it lives. */
@@ -63,11 +66,12 @@ export function createLiveSocket(session: Session): LiveSocket {
         )
         after(ANSWER_WITHIN_MS, reconnect)
         socket.onopen = () => {
-          failures = 0
           watch()
           onOpen()
         }
         socket.onmessage = ({ data }) => {
+          // Not on opening: a link that opens and drops at once must back off too.
+          failures = 0
           watch()
           if (data !== SOCKET_HEARTBEAT) onEvent(JSON.parse(data))
         }

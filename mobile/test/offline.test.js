@@ -1,0 +1,262 @@
+import { randomUUID } from "node:crypto"
+import { api } from "@field-agency/core"
+import { QueryClient } from "@tanstack/react-query"
+import { act, screen, waitFor } from "@testing-library/react-native"
+import { RefreshControl } from "react-native"
+
+import { DEVICE_KEY } from "@/models/persistDevice"
+import { createApiClient } from "@/services/api"
+import { keyOf } from "@/services/cache/keys"
+import { createSavedReads } from "@/services/cache/savedReads"
+import { tokenStore } from "@/services/tokens/tokenStore"
+
+import { fill, gone, launch, launchAs, openTab, see, tap } from "./support/app"
+import { memoryStorage, NO_ANSWER } from "./support/outbox"
+import { PASSWORD, useServer } from "./support/server"
+
+const server = useServer()
+const asha = { name: "Asha Rao", email: "asha@example.com", phone: "+254712000123" }
+const PDF = "%PDF-1.4\n%%EOF"
+afterEach(() => jest.restoreAllMocks())
+
+/** A network that can be cut, whose requests are counted and whose live events are scripted. */
+function networkOf({ token }) {
+  const client = createApiClient({ address: server.address, token, expire() {} })
+  let report
+  const network = {
+    online: true,
+    calls: [],
+    pending: 0,
+    answer: (send) => send(),
+    count: (endpoint) => network.calls.filter((one) => one === endpoint).length,
+    idle: () => waitFor(() => expect(network.pending).toBe(0)),
+    set: (online) => act(async () => report((network.online = online))),
+    services: {
+      api: {
+        ...client,
+        async call(endpoint, ...rest) {
+          network.calls.push(endpoint)
+          if (!network.online) return NO_ANSWER
+          network.pending++
+          const result = await network.answer(() => client.call(endpoint, ...rest), endpoint)
+          network.pending--
+          return result
+        },
+      },
+      connectivity: { watch: (_, onChange) => (report = onChange)(network.online), recheck() {} },
+      socket: {
+        listen(listener) {
+          network.socket = listener
+          return () => {}
+        },
+      },
+    },
+  }
+  return network
+}
+
+async function open(owner, at) {
+  const network = networkOf(owner)
+  await launchAs(server, owner, { at, services: network.services })
+  return network
+}
+
+async function submitted(owner, name) {
+  const email = `${randomUUID()}@example.com`
+  const { id } = await owner.request("POST /agents", { ...asha, name, email })
+  const form = new FormData()
+  form.append("file", new Blob([PDF]), "id.pdf")
+  const { fileKey } = await owner.request("POST /files?purpose=document", form)
+  await owner.request(`POST /agents/${id}/documents`, { kind: "national_id", fileKey })
+  return owner.request(`POST /agents/${id}/submit`, {})
+}
+
+async function signInAs({ member }) {
+  await see(/Your session has ended/)
+  await fill({ "E-mail": member.email, Password: PASSWORD })
+  await tap("Sign in")
+  await gone(/Your session has ended/)
+}
+
+const disabled = (name) => screen.findByRole("button", { name, disabled: true })
+
+test("a decision says that it needs a connection, and a typed reason waits for one", async () => {
+  const owner = await server.newOwner()
+  const { id } = await submitted(owner, "Asha Rao")
+  const network = await open(owner, `agents/${id}`)
+  await tap("Reject")
+  await fill({ Reason: "The photo is of someone else" })
+  await network.set(false)
+  await disabled(/^Reject.*Needs a connection/)
+  await disabled("Approve. Needs a connection")
+
+  await network.set(true)
+  await tap(/^Reject/)
+  await see(/The photo is of someone else/)
+  expect(await owner.request(`GET /agents/${id}`)).toMatchObject({ status: "rejected" })
+})
+
+test("a form waits through an expired sign-in for its own member, and for nobody else", async () => {
+  const [owner, other] = [await server.newOwner(), await server.newOwner("South Team")]
+  await launchAs(server, owner, { at: "settings/managers/new" })
+  await fill({ Name: "Grace Otieno" })
+  const expire = () => act(async () => server.request("POST /auth/logout", await tokenStore.read()))
+  await expire()
+  await see(/Your session has ended/)
+  expect(screen.queryByDisplayValue("Grace Otieno")).toBeNull()
+  await signInAs(owner)
+  await screen.findByDisplayValue("Grace Otieno")
+
+  await expire()
+  await signInAs(other)
+  await see("South Team")
+  expect(screen.queryByDisplayValue("Grace Otieno", { includeHiddenElements: true })).toBeNull()
+})
+
+test("a dialog keeps its text through an expired sign-in", async () => {
+  const owner = await server.newOwner()
+  await launchAs(server, owner, { at: "groups" })
+  await tap("New group")
+  await fill({ "Group name": "Coast" })
+  await act(() => owner.request("POST /auth/logout"))
+  await see(/Your session has ended/)
+  expect(screen.queryByDisplayValue("Coast")).toBeNull()
+  await signInAs(owner)
+  await tap("Create")
+  await screen.findByRole("heading", { name: "Coast" })
+})
+
+test("after a crash, the form opens again with what was typed", async () => {
+  jest.spyOn(console, "error").mockImplementation(() => {})
+  const owner = await server.newOwner()
+  const network = await open(owner, "agents/new")
+  await fill({ Name: "Grace Otieno" })
+  await network.idle()
+  // The list under the form cannot draw this.
+  const broken = { ok: true, data: { items: [null], total: 1, nextCursor: null } }
+  network.answer = (send, endpoint) => (endpoint === api.agents.list ? broken : send())
+  network.socket.onOpen()
+  await see("Something went wrong")
+  await tap("Back to what you entered")
+  await screen.findByDisplayValue("Grace Otieno")
+  await tap("Back")
+  await see("Discard changes?")
+})
+
+test("the FAQ, the toolkit and the chatbot open offline though they were never visited", async () => {
+  const owner = await server.newOwner()
+  await owner.request("POST /toolkit/folders", { name: "Manuals" })
+  const link = { title: "Rate card", kind: "link", url: "https://example.com/rates" }
+  const { id } = await owner.request("POST /toolkit", link)
+  const entry = { question: "Pay day", answer: "The 5th.", keywords: ["paid"] }
+  await owner.request("POST /faq", { ...entry, toolkitItemIds: [id] })
+  const network = await open(owner)
+  await see("North Team")
+  await network.idle()
+  screen.unmount()
+
+  network.online = false
+  await launch({ at: "chat", services: network.services })
+  await fill({ "Ask a question": "when am I paid" })
+  await tap("Send")
+  await see("The 5th.")
+  await see("Rate card")
+  await tap("Back")
+  await tap(/^FAQ/)
+  await see("Pay day")
+  await openTab("Toolkit")
+  await see("Manuals")
+  await see("Rate card")
+})
+
+test("thousands of events cost one refetch, and reconnecting or a pull catches up", async () => {
+  const owner = await server.newOwner()
+  const { id } = await owner.request("POST /agents", asha)
+  const network = await open(owner, `agents/${id}`)
+  await see("Asha Rao")
+  await network.idle()
+  const rename = (name) => owner.request(`PATCH /agents/${id}`, { name })
+
+  await rename("Asha Burst")
+  network.calls.length = 0
+  for (let count = 0; count < 5000; count++)
+    network.socket.onEvent({ type: "agent.changed", agentId: id })
+  await see("Asha Burst")
+  await network.idle()
+  expect(network.count(api.agents.get)).toBe(1)
+
+  await rename("Asha Missed")
+  network.socket.onOpen()
+  await see("Asha Missed")
+  await network.idle()
+
+  const program = { type: "training", title: "Selling", modules: [{ title: "A", body: "B" }] }
+  const { id: programId } = await owner.request("POST /programs", program)
+  await owner.request(`POST /programs/${programId}/publish`, {})
+  await owner.request("POST /assignments", { programId, agentIds: [id] })
+  await act(() => screen.UNSAFE_getAllByType(RefreshControl).at(-1).props.onRefresh())
+  await see("Selling")
+})
+
+test("with 300 agents' programs saved, lists show after an offline restart", async () => {
+  const owner = await server.newOwner()
+  const { id } = await owner.request("POST /agents", asha)
+  for (let at = 1; at <= 12; at++) {
+    const title = `Program ${at} `.padEnd(200, "x")
+    const program = { type: "training", title, modules: [{ title: "A", body: "B" }] }
+    const { id: programId } = await owner.request("POST /programs", program)
+    await owner.request(`POST /programs/${programId}/publish`, {})
+    await owner.request("POST /assignments", { programId, agentIds: [id] })
+  }
+  const storage = memoryStorage(6_000_000)
+  const cache = new QueryClient()
+  await createSavedReads(cache, storage).start()
+  const page = await owner.request(`GET /assignments?agentId=${id}`)
+  for (let agentId = 1; agentId < 300; agentId++)
+    cache.setQueryData(keyOf(api.assignments.list, { query: { agentId } }), page)
+  const personal = { uid: owner.member.uid, agencyId: owner.member.agencyId }
+  await storage.setItem(DEVICE_KEY, JSON.stringify({ chosenAddress: server.address, personal }))
+
+  const network = networkOf(owner)
+  const services = { ...network.services, storage }
+  for (const online of [true, false]) {
+    network.online = online
+    await launchAs(server, owner, { at: "agents", services })
+    await tap(/Asha Rao/)
+    expect(await see(/^Program \d+ x+$/)).toHaveLength(12)
+    await network.idle()
+    screen.unmount()
+  }
+  expect(storage.used()).toBeGreaterThan(2_300_000)
+  expect(Math.max(...[...storage.values.values()].map(({ length }) => length))).toBeLessThan(1e6)
+})
+
+test("Approve waits for a verdict on a document that could not be shown", async () => {
+  const owner = await server.newOwner()
+  await submitted(owner, "Asha Rao")
+  const network = networkOf(owner)
+  network.answer = (send, endpoint) => (endpoint === api.files.get ? NO_ANSWER : send())
+  await launchAs(server, owner, { at: "review", services: network.services })
+  await see(/^National ID could not be shown/)
+  await screen.findByRole("button", { name: "Reject", disabled: false })
+  await disabled("Approve")
+  await tap("Accept National ID")
+  await tap("Approve")
+  await see("Asha Rao approved")
+})
+
+test("approvals that fail after the queue was left are all named", async () => {
+  const owner = await server.newOwner()
+  for (const name of ["Asha Rao", "Ben Okoth"]) await submitted(owner, name)
+  const network = await open(owner, "review")
+  const answers = []
+  network.answer = (send, endpoint) =>
+    endpoint === api.agents.approve ? new Promise((answer) => answers.push(answer)) : send()
+  for (const name of ["Asha Rao", "Ben Okoth"]) {
+    await see(name)
+    await tap("Approve")
+  }
+  await tap("Done")
+  await act(async () => answers.forEach((answer) => answer(NO_ANSWER)))
+  await see(/^Not confirmed: Asha Rao\. Not confirmed: Ben Okoth\. The server cannot be reached/)
+})
