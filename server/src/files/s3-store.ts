@@ -1,19 +1,17 @@
+import { once } from "node:events"
 import { createReadStream } from "node:fs"
 import { rm, stat } from "node:fs/promises"
 import { Readable } from "node:stream"
-import { setTimeout as sleep } from "node:timers/promises"
-import type { S3Client, S3ServiceException } from "@aws-sdk/client-s3"
+import type { S3Client } from "@aws-sdk/client-s3"
 import { Problem } from "@field-agency/core"
 
 import type { S3Settings } from "../settings"
 import { StartupError } from "../system/startup-error"
+import { cutIfSilent, persist } from "./s3-patience"
 import type { FileStore } from "./store"
 
 /** Loaded on demand, so that a server with no S3 does not wait for it at each start. */
 const loadSdk = () => import("@aws-sdk/client-s3")
-
-const SILENCE_MS = 10_000
-const ATTEMPTS = 3
 
 const SETTING_AT_FAULT: Record<string, string> = {
   NoSuchBucket: "S3_BUCKET names no bucket there. Create it first",
@@ -47,25 +45,6 @@ export async function connectS3(settings: S3Settings): Promise<S3Client> {
     logger: { debug() {}, info() {}, warn() {}, error() {} },
     requestHandler: { httpAgent: agent, httpsAgent: agent },
   })
-}
-
-type Request<Result> = (options: { abortSignal: AbortSignal }, moved: () => void) => Promise<Result>
-
-/** Retries a quick failure, which the SDK cannot do for a streamed body, and gives up on silence. */
-async function persist<Result>(request: Request<Result>, attempt = 1): Promise<Result> {
-  const silence = new AbortController()
-  const timer = setTimeout(() => silence.abort(), SILENCE_MS)
-  try {
-    return await request({ abortSignal: silence.signal }, () => timer.refresh())
-  } catch (error) {
-    if (silence.signal.aborted) throw new Error(`No answer in ${SILENCE_MS / 1000} seconds.`)
-    const status = (error as S3ServiceException).$metadata?.httpStatusCode ?? 500
-    if (status < 500 || attempt === ATTEMPTS) throw error
-  } finally {
-    clearTimeout(timer)
-  }
-  await sleep(100 * attempt)
-  return persist(request, attempt + 1)
 }
 
 function asOutage(cause: unknown): never {
@@ -120,12 +99,13 @@ export async function openS3Store(
     },
     read(Key, range) {
       const Range = range && `bytes=${range.start}-${range.end}`
-      return persist((options) =>
-        client.send(new GetObjectCommand({ Bucket, Key, Range }), options),
-      ).then(
-        ({ Body }) => Body as Readable,
-        (error) => (error instanceof NoSuchKey ? undefined : asOutage(error)),
-      )
+      return persist(async (options) => {
+        const { Body } = await client.send(new GetObjectCommand({ Bucket, Key, Range }), options)
+        const bytes = cutIfSilent(Body as Readable)
+        // Until the first bytes are here, a failure can still be answered as one.
+        await once(bytes, "readable")
+        return bytes
+      }).catch((error) => (error instanceof NoSuchKey ? undefined : asOutage(error)))
     },
     async remove(Key) {
       await persist((options) =>

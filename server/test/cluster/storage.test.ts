@@ -2,12 +2,13 @@ import { randomBytes, randomUUID } from "node:crypto"
 import { existsSync } from "node:fs"
 import { rm, writeFile } from "node:fs/promises"
 import { buffer } from "node:stream/consumers"
-import { afterAll, beforeAll, expect, test } from "vitest"
+import { afterAll, beforeAll, expect, onTestFinished, test } from "vitest"
 
 import { openFileStore } from "../../src/files/store"
 import { readSettings } from "../../src/settings"
 import { scratchFolder } from "../support/process"
 import { scratchBucket } from "../support/storage"
+import { wireTo } from "../support/wire"
 
 const dataDir = scratchFolder()
 let bucket
@@ -34,6 +35,20 @@ test("a file in S3 is read whole and by range, until it is removed", async () =>
   await store.remove(key)
   await store.remove(key)
   expect(await store.read(key)).toBeUndefined()
+})
+
+test("a download whose storage goes away fails, and is never taken for a whole or a missing file", async () => {
+  const wire = await wireTo(bucket.S3_ENDPOINT)
+  onTestFinished(wire.close)
+  const store = await open({ S3_ENDPOINT: wire.url })
+  const [key, path] = [randomUUID(), store.scratchPath()]
+  await writeFile(path, Buffer.alloc(30_000_000))
+  await store.put(key, path)
+
+  const begun = await store.read(key)
+  wire.cut()
+  await expect(buffer(begun)).rejects.toThrow()
+  await expect(store.read(key)).rejects.toMatchObject({ code: "unavailable" })
 })
 
 test.each([
