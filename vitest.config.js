@@ -14,8 +14,10 @@ export default defineConfig(({ mode }) => ({
       : ["core/test/**/*.test.ts", "server/test/**/*.test.ts"],
     exclude: [...configDefaults.exclude, ...(SUITES[mode] ? [] : Object.values(SUITES))],
     globalSetup: "server/test/support/build.ts",
-    testTimeout: 120_000,
-    hookTimeout: 120_000,
+    testTimeout: mode === "faults" ? 3_600_000 : 120_000,
+    // Each fault file mostly waits for a server process of its own.
+    ...(mode === "faults" && { maxWorkers: 5 }),
+    hookTimeout: mode === "faults" ? 600_000 : 120_000,
     expect: { poll: { timeout: 15_000 } },
   },
 }))

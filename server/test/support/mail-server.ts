@@ -10,11 +10,12 @@ export async function startMailServer() {
     disabledCommands: ["STARTTLS"],
     disableReverseLookup: true,
     closeTimeout: 100,
-    async onData(stream, { envelope }, done) {
-      const mail = await simpleParser(stream)
+    onData(stream, { envelope }, done) {
       const to = envelope.rcptTo.map(({ address }) => address)
-      received.push({ to, mail, code: mail.text.match(/\?code=(\w+)/)?.[1] })
-      done()
+      simpleParser(stream).then((mail) => {
+        received.push({ to, mail, code: mail.text.match(/\?code=(\w+)/)?.[1] })
+        done()
+      }, done)
     },
   })
   // A sender that is killed resets its connections.
@@ -22,7 +23,8 @@ export async function startMailServer() {
   await new Promise((listening) => smtp.listen(0, "127.0.0.1", listening))
 
   const allTo = (address) => received.filter(({ to }) => to.includes(address))
-  const firstTo = (address) => vi.waitUntil(() => allTo(address)[0], { timeout: 60_000 })
+  const firstTo = (address) =>
+    vi.waitUntil(() => allTo(address)[0], { timeout: 60_000, interval: 10 })
   return {
     url: `smtp://127.0.0.1:${smtp.server.address().port}`,
     received,
