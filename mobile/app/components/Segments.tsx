@@ -46,7 +46,12 @@ export function Segments<Value>({
               chosen && { backgroundColor: colors.raised, borderColor: colors.control },
             ]}
           >
-            <Text preset={chosen ? "strong" : "body"} tone={chosen ? "text" : "dim"} centered>
+            <Text
+              preset={chosen ? "strong" : "body"}
+              tone={chosen ? "text" : "dim"}
+              maxFontSizeMultiplier={1.4}
+              centered
+            >
               {option.label}
             </Text>
           </Touchable>

@@ -27,6 +27,10 @@ const face = (
   fontVariant: ["no-common-ligatures", "no-contextual"],
 })
 
+/** How far the system's text size may enlarge text. What is large already needs less. */
+export const mostScaleOf = (preset: keyof typeof typography): number =>
+  preset === "figure" ? 1.25 : preset === "heading" ? 1.5 : 2
+
 export const typography = {
   figure: face(36, 44, fonts.bold),
   heading: face(24, 34, fonts.bold),

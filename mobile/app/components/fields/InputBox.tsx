@@ -1,7 +1,7 @@
 import { type ReactElement, type ReactNode, type Ref, useContext, useState } from "react"
 import { TextInput, type TextInputProps, type TextStyle, View, type ViewStyle } from "react-native"
 
-import { SchemeContext, spacing, typography, useColors } from "@/theme"
+import { mostScaleOf, SchemeContext, spacing, typography, useColors } from "@/theme"
 
 import { useBoxStyle } from "./Field"
 
@@ -31,6 +31,7 @@ export function InputBox(props: InputBoxProps): ReactElement {
         placeholderTextColor={colors.dim}
         cursorColor={colors.text}
         keyboardAppearance={useContext(SchemeContext)}
+        maxFontSizeMultiplier={mostScaleOf("large")}
         {...rest}
         onChangeText={onChange}
         onFocus={(event) => {
