@@ -14,7 +14,7 @@ module.exports = () => {
   process.env.STORE_LOG = path.join(mkdtempSync(path.join(tmpdir(), "field-agency-")), "log")
   globalThis.store = spawn(process.execPath, ["server/dist/cli.js", "demo"], {
     cwd,
-    env: { PATH: process.env.PATH, PORT: "0" },
+    env: { PATH: process.env.PATH, PORT: "0", LOG_LEVEL: "error" },
     stdio: ["ignore", openSync(process.env.STORE_LOG, "w"), "inherit"],
   })
   globalThis.store.on("exit", () => appendFileSync(process.env.STORE_LOG, "Stopped"))
