@@ -1,3 +1,4 @@
+import { randomBytes } from "node:crypto"
 import { rm } from "node:fs/promises"
 import { join } from "node:path"
 import pg from "pg"
@@ -51,6 +52,15 @@ test("upkeep vacuums, analyses and checkpoints, so neither a table nor the log k
       await value("select pg_current_wal_insert_lsn() - redo_lsn from pg_control_checkpoint()"),
     ),
   ).toBeLessThan(20 * 1024 * 1024)
+})
+
+test("upkeep reclaims a long value that is rewritten, though its table has few dead rows", async () => {
+  await pool.query("create table long_value as select '' as body")
+  for (let round = 0; round < 10; round++) {
+    await pool.query("update long_value set body = $1", [randomBytes(400_000).toString("base64")])
+    await tendEmbedded(pool)
+  }
+  expect(Number(await value("select pg_total_relation_size('long_value')"))).toBeLessThan(2_500_000)
 })
 
 test("a new connection inherits nothing from the one before", async () => {
