@@ -5,7 +5,7 @@ import { StartupError } from "../system/startup-error"
 import { Database } from "./database"
 import { startEmbedded } from "./embedded/connect"
 import { ensureEmbeddedFolder } from "./embedded/create"
-import { hasRoom, readOnlyWhenFull } from "./embedded/room"
+import { blameFullDisk, hasRoom, readOnlyWhenFull } from "./embedded/room"
 import { tendEmbedded } from "./embedded/upkeep"
 import { migrate } from "./migrate"
 import { watchForSilence } from "./watchdog"
@@ -57,8 +57,12 @@ export async function connect(
     return { pool, close: () => pool.end().finally(watchdog.stop) }
   }
 
-  if (location.folder) await ensureEmbeddedFolder(location.folder)
-  const embedded = await startEmbedded(location.folder)
+  const { folder } = location
+  const embedded = await (folder
+    ? ensureEmbeddedFolder(folder)
+        .then(() => startEmbedded(folder))
+        .catch((error: unknown) => blameFullDisk(folder, error))
+    : startEmbedded(undefined))
   const pool = openPool({
     stream: embedded.openSocket,
     max: 1,
@@ -67,7 +71,7 @@ export async function connect(
     ssl: false,
   })
   const tend = async (): Promise<void> => {
-    if (!location.folder || hasRoom(location.folder)) await tendEmbedded(pool)
+    if (!folder || hasRoom(folder)) await tendEmbedded(pool)
   }
   const upkeep = recurring(UPKEEP_EVERY_MS, tend, onError)
   return {

@@ -1,6 +1,6 @@
 import { execFileSync, spawnSync } from "node:child_process"
 import { mkdirSync } from "node:fs"
-import { rm, writeFile } from "node:fs/promises"
+import { rm, stat, truncate, writeFile } from "node:fs/promises"
 import { join } from "node:path"
 import { afterAll, expect, test } from "vitest"
 
@@ -23,24 +23,24 @@ const site = useSite(() => {
   return { DATA_DIR: join(disk, "data") }
 })
 
+const filler = join(disk, "filler")
+
 async function fillDisk() {
-  const filler = join(disk, "filler")
   const endless = (function* () {
     for (;;) yield Buffer.alloc(4_000_000)
   })()
   await expect(writeFile(filler, endless)).rejects.toMatchObject({ code: "ENOSPC" })
-  return () => rm(filler)
 }
 
 if (mounted) {
   test("on a full disk it refuses writes clearly, goes on reading, and recovers by itself", async () => {
     const load = site.load()
     await load.acknowledged()
-    const makeRoom = await fillDisk()
+    await fillDisk()
     await expect.poll(() => load.refusals[NO_ROOM]).toBeGreaterThan(30)
     await site.expectNothingLost()
 
-    await makeRoom()
+    await rm(filler)
     await load.acknowledged()
     await load.stop()
     expect(Object.keys(load.refusals)).toEqual([NO_ROOM])
@@ -51,12 +51,14 @@ if (mounted) {
   console.warn("This user may not mount a tmpfs, so the disk is only made to fail, not filled.")
 
 if (mounted && !QUICK)
-  test("on a full disk it also starts, and serves what it has", async () => {
+  test("a start on a full disk says so, and with a little room it serves what it has", async () => {
     await site.server.stop()
-    const makeRoom = await fillDisk()
+    await fillDisk()
+    await expect(site.start()).rejects.toThrow(/Exited with 1: The disk that holds .* is full/)
+    await truncate(filler, (await stat(filler)).size - 5_000_000)
     await site.start()
     await site.expectNothingLost()
-    await makeRoom()
+    await rm(filler)
     await site.write()
   })
 
