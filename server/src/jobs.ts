@@ -37,6 +37,9 @@ async function forgetExpired({ database, clock }: Services): Promise<void> {
   await database.asOwner(async (tx) => {
     await tx.run(sql`delete from private.tokens where expires_at < ${now}`)
     await tx.run(sql`delete from private.password_attempts where forget_at < ${now}`)
+    await tx.run(
+      sql`delete from totals where id in (select id from totals where amount = 0 for update skip locked)`,
+    )
     await tx.run(sql`delete from private.sign_in_links where expires_at < ${now}`)
     await tx.run(
       sql`delete from private.agent_links where expires_at < ${afterDays(now, -EXPIRED_LINK_DAYS)}`,

@@ -50,7 +50,6 @@ export class Passwords {
   async login(email: string, password: string): Promise<SignedIn> {
     const { database } = this.services
     const account = await database.lookUp<{ id: string; passwordHash: string | null }>(
-      "account",
       sql`select id, password_hash as "passwordHash" from private.accounts where email = ${email}`,
     )
     if (!(await this.matches(email, account?.passwordHash, password)) || !account)
@@ -76,7 +75,6 @@ export class Passwords {
       passwordHash: string | null
       mayReset: boolean | null
     }>(
-      "password",
       sql`
         select c.email, c.password_hash as "passwordHash", t.may_reset_until > ${clock()} as "mayReset"
         from private.tokens t join private.accounts c on c.id = t.account_id where t.hash = ${tokenHash}`,

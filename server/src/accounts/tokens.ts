@@ -51,7 +51,6 @@ export async function findCaller(
   const found = await database.lookUp<
     Omit<Caller, "tokenHash" | "checkedAt" | "actor"> & Actor & { aging: boolean }
   >(
-    "caller",
     sql`
       select coalesce(c.id, a.id) as id, coalesce(c.name, a.name collate "default") as name,
         case when a.id is null then 'manager' else 'agent' end as kind,

@@ -12,22 +12,30 @@ import sql, { join, type Sql } from "sql-template-tag"
 
 import type { Scope } from "../act"
 import { allOf, containing } from "../database/fragments"
+import { varies } from "../database/plans"
 import { needAll, refuseForeign } from "../database/records"
 
 // The conditions here are on `agents a`.
 
-/** The inductions that the agent has still to finish, as `assignments s` and `programs p`. */
+/** The inductions that the agent has still to finish, as `assignments s`. */
 export const OPEN_INDUCTIONS = sql`
-  assignments s join programs p on p.id = s.program_id
-  where s.agent_id = a.id and s.status <> 'completed' and p.type = 'induction' and p.status = 'published'`
+  assignments s where s.agent_id = a.id and s.status <> 'completed'
+    and s.program_id = any(array(select id from programs where type = 'induction' and status = 'published'))`
+
+/** `offset 0` keeps it a probe for each agent, where a page of fifty would otherwise read everyone's. */
+const IN_INDUCTION = sql`exists (select from ${OPEN_INDUCTIONS} offset 0)`
 
 export const AT_STAGE: Record<Stage, Sql> = {
   invited: sql`a.status = 'invited' and a.opened_at is null`,
   opened: sql`a.status = 'invited' and a.opened_at is not null`,
   submitted: sql`a.status = 'documents_submitted'`,
-  approved: sql`a.status = 'active' and exists (select from ${OPEN_INDUCTIONS})`,
-  inducted: sql`a.status = 'active' and not exists (select from ${OPEN_INDUCTIONS})`,
+  approved: sql`a.status = 'active' and ${IN_INDUCTION}`,
+  inducted: sql`a.status = 'active' and not ${IN_INDUCTION}`,
 }
+
+export const STAGE = sql`case
+  when ${AT_STAGE.invited} then 'invited' when ${AT_STAGE.opened} then 'opened' when ${AT_STAGE.submitted} then 'submitted'
+  when ${AT_STAGE.approved} then 'approved' when a.status = 'active' then 'inducted' end`
 
 /** On `agent_documents d`: accepted, near or past its expiry, and with no renewal under way. */
 export const needsRenewal = ({ today }: Scope): Sql => sql`
@@ -38,7 +46,7 @@ export const needsRenewal = ({ today }: Scope): Sql => sql`
       and (later.review = 'accepted' or later.review = 'pending' and later.replaced_at is null))`
 
 const inGroups = (groupIds: string[]): Sql =>
-  sql`select agent_id from group_members where group_id = any(${groupIds}::uuid[])`
+  varies(sql`select agent_id from group_members where group_id = any(${groupIds}::uuid[])`)
 
 /** Keeps to one group's members, where a group is given. */
 export const inGroup = (agentId: Sql, groupId: string | undefined): Sql | false =>
@@ -55,6 +63,10 @@ function matchingText(text: string): Sql | false {
     ? sql`a.search like all (${patterns}::text[])`
     : sql`a.id in (select agents_matching(${patterns[0]}, ${patterns}))`
 }
+
+/** Whether running totals can count what a filter matches. */
+export const isByStatusAlone = ({ q, groupId, stage, expiring }: AgentFilter): boolean =>
+  !(q || groupId || stage || expiring)
 
 export async function agentsWhere(
   scope: Scope,

@@ -5,24 +5,21 @@ import {
   type Agent,
   type AgentCounts,
   type AgentDetail,
+  type AgentFilter,
   type Page,
   type PageQuery,
   type Standing,
 } from "@field-agency/core"
-import sql, { join, raw, type Sql } from "sql-template-tag"
+import sql, { type Sql } from "sql-template-tag"
 
 import type { Scope } from "../act"
-import { pageOfRows } from "../database/paging"
+import { pageOfRows, type Listing } from "../database/paging"
 import { checkVersion, need } from "../database/records"
+import { sumOf, TOTALS } from "../database/totals"
 import { overdue } from "../programs/figures"
 import { readChecklist } from "./checklist"
 import { readDocuments } from "./document-queries"
-import { AT_STAGE, OPEN_INDUCTIONS } from "./filters"
-
-export const STAGE = sql`case ${join(
-  Object.entries(AT_STAGE).map(([stage, at]) => sql`when ${at} then ${raw(`'${stage}'`)}`),
-  " ",
-)} end`
+import { agentsWhere, isByStatusAlone, OPEN_INDUCTIONS, STAGE } from "./filters"
 
 /** An unopened invitation expires with the last link made for it. */
 export const invitationState = ({ now }: Scope): Sql => sql`
@@ -31,7 +28,7 @@ export const invitationState = ({ now }: Scope): Sql => sql`
 
 const columns = (scope: Scope): Sql => sql`
   a.id, a.agency_id as "agencyId", a.name, a.email, a.phone, a.status, a.reject_reason as "rejectReason",
-  array(select group_id from group_members where agent_id = a.id) as "groupIds",
+  to_json(array(select group_id from group_members where agent_id = a.id)) as "groupIds",
   a.created_at as "createdAt", a.approved_at as "approvedAt", a.approved_by as "approvedBy", a.version,
   ${STAGE} as stage, a.stage_since as "stageSince", a.queued_at as "queuedAt",
   ${invitationState(scope)} as "inviteState", a.invite_at as "inviteAt", a.invite_expires_at as "inviteExpiresAt"`
@@ -47,30 +44,45 @@ const toAgent = ({ inviteState, inviteAt, inviteExpiresAt, ...agent }: Row): Age
   invitation: { state: inviteState, at: inviteAt, expiresAt: inviteExpiresAt },
 })
 
-export const ORDER = {
+const ORDER = {
   name: ["a.name", "a.id"],
   waiting: ["a.stage_since", "a.id"],
-  queue: ["a.queued_at", "a.id"],
 }
 
-export async function listAgents(
+async function pageOfAgents(
   scope: Scope,
-  where: Sql,
-  order: string[],
+  listing: Pick<Listing, "where" | "order" | "total">,
   query: PageQuery,
 ): Promise<Page<Agent>> {
   const page = await pageOfRows<Row>(
     scope,
-    { columns: columns(scope), from: sql`agents a`, where, order },
+    { columns: columns(scope), from: sql`agents a`, ...listing },
     query,
   )
   return { ...page, items: page.items.map(toAgent) }
 }
 
-export async function countAgents(scope: Scope, where: Sql = sql`true`): Promise<AgentCounts> {
-  const counted = await scope.rows<{ status: AgentStatus; count: number }>(
-    sql`select a.status, count(*) from agents a where ${where} group by a.status`,
+export async function listAgents(
+  scope: Scope,
+  query: AgentFilter & PageQuery & { sort: keyof typeof ORDER },
+): Promise<Page<Agent>> {
+  const where = await agentsWhere(scope, query)
+  const total =
+    isByStatusAlone(query) && sql`select ${sumOf()} as total from ${TOTALS.agents} a where ${where}`
+  return pageOfAgents(scope, { where, order: ORDER[query.sort], total }, query)
+}
+
+export const listQueue = (scope: Scope, query: PageQuery): Promise<Page<Agent>> =>
+  pageOfAgents(
+    scope,
+    { where: sql`a.queued_at is not null`, order: ["a.queued_at", "a.id"] },
+    query,
   )
+
+export async function countAgents(scope: Scope, filter: AgentFilter = {}): Promise<AgentCounts> {
+  const source = isByStatusAlone(filter) ? TOTALS.agents : sql`(select *, 1 as n from agents)`
+  const counted = await scope.rows<{ status: AgentStatus; count: number }>(sql`
+    select a.status, ${sumOf()} as count from ${source} a where ${await agentsWhere(scope, filter)} group by a.status`)
   const byStatus = Object.fromEntries(
     AgentStatus.options.map((status) => [status, 0]),
   ) as AgentCounts["byStatus"]
@@ -105,7 +117,7 @@ export async function readAgent(scope: Scope, id: string): Promise<AgentDetail> 
         (select json_build_object(
             'draft', count(*) filter (where b.status = 'draft'), 'finalised', count(*) filter (where b.status = 'finalised'))
           from payout_lines l join payout_batches b on b.id = l.batch_id where l.agent_id = a.id) as "payoutLines",
-        array(select p.title from ${OPEN_INDUCTIONS} order by p.title) as inductions
+        array(select title from programs where id in (select s.program_id from ${OPEN_INDUCTIONS}) order by title) as inductions
       from agents a where a.id = ${id}`,
     ),
     readDocuments(scope, id),

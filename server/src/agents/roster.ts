@@ -5,6 +5,7 @@ import sql from "sql-template-tag"
 import type { Act } from "../act"
 import { edited } from "../database/fragments"
 import { remove, takeTurn } from "../database/records"
+import { sumOf, TOTALS } from "../database/totals"
 import { discardFiles } from "../files/attachments"
 import { record } from "./history"
 import { endAccess, invite, queueInvitations } from "./invitations"
@@ -15,7 +16,9 @@ const searchText = ({ name, email, phone }: AgentFields): string =>
 
 /** Refuses what would take the agency past its limit. Call it before adding. */
 export async function checkRoom(act: Act, adding: number): Promise<void> {
-  const { count } = await act.one<{ count: number }>(sql`select count(*) from agents`)
+  const { count } = await act.one<{ count: number }>(
+    sql`select ${sumOf()} as count from ${TOTALS.agents} a`,
+  )
   if (count + adding > LIMITS.agentsPerAgency) {
     throw new Problem(
       "over_limit",

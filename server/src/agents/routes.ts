@@ -14,21 +14,17 @@ import { releaseFromPayouts } from "../payouts/batches"
 import { approve, deactivate, reactivate, reject, submit } from "./decisions"
 import { listCurrentDocuments } from "./document-queries"
 import { addDocument, reviewDocument } from "./documents"
-import { agentsWhere, resolveAudience } from "./filters"
+import { resolveAudience } from "./filters"
 import { listHistory, record } from "./history"
 import { endAccess, invite, makeLink } from "./invitations"
-import { countAgents, holdAgent, listAgents, ORDER, readAgent } from "./queries"
+import { countAgents, holdAgent, listAgents, listQueue, readAgent } from "./queries"
 import { addAgents, deleteAgent, editAgent } from "./roster"
 import { nudge, summariseStages } from "./stages"
 
 function serveRoster(router: Router): void {
-  router.serve(api.agents.list, async (act, { query }) =>
-    listAgents(act, await agentsWhere(act, query), ORDER[query.sort], query),
-  )
+  router.serve(api.agents.list, (act, { query }) => listAgents(act, query))
 
-  router.serve(api.agents.counts, async (act, { query }) =>
-    countAgents(act, await agentsWhere(act, query)),
-  )
+  router.serve(api.agents.counts, (act, { query }) => countAgents(act, query))
 
   router.serve(api.agents.get, (act, { params }) => readAgent(act, params.id))
 
@@ -81,9 +77,7 @@ function serveDecisions(router: Router): void {
     return readAgent(act, id)
   })
 
-  router.serve(api.onboarding.queue, (act, { query }) =>
-    listAgents(act, sql`a.queued_at is not null`, ORDER.queue, query),
-  )
+  router.serve(api.onboarding.queue, (act, { query }) => listQueue(act, query))
   router.serve(api.onboarding.stages, async (act) => ({ stages: await summariseStages(act) }))
   router.serve(api.onboarding.nudge, (act, { body }) => nudge(act, body))
 }

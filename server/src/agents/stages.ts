@@ -6,10 +6,10 @@ import { notifyAll } from "../notices/outbox"
 import { wording } from "../notices/wording"
 import { remind } from "../programs/reminders"
 import { afterDays } from "../system/time"
-import { AT_STAGE, audienceWhere, OPEN_INDUCTIONS } from "./filters"
+import { AT_STAGE, audienceWhere, OPEN_INDUCTIONS, STAGE } from "./filters"
 import { record } from "./history"
 import { invite } from "./invitations"
-import { invitationState, STAGE } from "./queries"
+import { invitationState } from "./queries"
 
 const MOVE: Record<Stage, StageSummary["move"]> = {
   invited: "agent",

@@ -5,7 +5,7 @@ import { agentsWhere } from "../agents/filters"
 import { countAgents } from "../agents/queries"
 import { allOf } from "../database/fragments"
 import type { Router } from "../http/router"
-import { assignedWithin, figuresOf } from "../programs/figures"
+import { figuresOf } from "../programs/figures"
 import { targetsWhere } from "../targets/queries"
 import { sharedByGroup } from "../tasks/queries"
 import { listAchievement, readTargetFigures } from "./targets"
@@ -16,19 +16,15 @@ type Elsewhere = keyof Awaited<ReturnType<typeof readTargetFigures>> | "agents" 
 export function serveDashboard(router: Router): void {
   router.serve(api.dashboard.get, async (act, { query }) => {
     const { groupId } = query
-    const assigned = assignedWithin(act, query)
     const ofType = (type: ProgramType): Sql =>
-      figuresOf(
-        act,
-        sql`s.program_id in (select id from programs where type = ${type}) and ${assigned}`,
-      )
+      figuresOf(act, sql`s.program_id in (select id from programs where type = ${type})`, query)
     const [everyone, expiring, submitted] = await Promise.all([
       agentsWhere(act, { groupId }),
       agentsWhere(act, { groupId, expiring: true }),
       targetsWhere(act, { groupId, status: "submitted" }),
     ])
     const [agents, targets, toolkitViews, figures] = await Promise.all([
-      countAgents(act, everyone),
+      countAgents(act, { groupId }),
       readTargetFigures(act, query),
       readToolkitViews(act, query),
       act.one<Omit<Dashboard, Elsewhere | "pendingApprovals">>(sql`

@@ -1,9 +1,9 @@
 import { addDays, DAY_MS, PERIODS, type Dashboard, type ReportFilter } from "@field-agency/core"
-import sql from "sql-template-tag"
+import sql, { raw } from "sql-template-tag"
 
 import type { Scope } from "../act"
 import { inGroup } from "../agents/filters"
-import { allOf } from "../database/fragments"
+import { sumOf, TOTALS } from "../database/totals"
 import { startOfDay } from "../system/time"
 
 /** A month has a bar for each day. A longer range shares out its days among no more bars. */
@@ -20,12 +20,19 @@ export async function readToolkitViews(
   const firstDays = Array.from({ length: Math.ceil(days / daysPerBar) }, (_, bar) =>
     addDays(from, bar * daysPerBar),
   )
-  const edges = [...firstDays, addDays(to, 1)].map((day) => startOfDay(scope.agency.timeZone, day))
+  const edges = [...firstDays, addDays(to, 1)].map((day) =>
+    startOfDay(scope.agency.timeZone, day).toISOString(),
+  )
 
+  const [views, type] = filter.groupId
+    ? [
+        sql`(select viewed_at, 1 as n from toolkit_views where ${inGroup(sql`agent_id`, filter.groupId)})`,
+        raw("timestamptz"),
+      ]
+    : [TOTALS.views, raw("timestamp")]
   const counted = await scope.rows<{ bar: number; count: number }>(sql`
-    select width_bucket(viewed_at, ${edges}::timestamptz[]) - 1 as bar, count(*) from toolkit_views
-    where ${allOf(sql`viewed_at >= ${edges[0]} and viewed_at < ${edges.at(-1)}`, inGroup(sql`agent_id`, filter.groupId))}
-    group by 1`)
+    select width_bucket(viewed_at, ${edges}::${type}[]) - 1 as bar, ${sumOf()} as count from ${views} views
+    where viewed_at >= ${edges[0]} and viewed_at < ${edges.at(-1)} group by 1`)
   const bars = firstDays.map((day, at) => ({
     day,
     count: counted.find(({ bar }) => bar === at)?.count ?? 0,

@@ -27,7 +27,11 @@ function wireTypes(): pg.CustomTypesConfig {
   const types = new pg.TypeOverrides()
   types.setTypeParser(DATE, String)
   types.setTypeParser(INT8, Number)
-  types.setTypeParser(TIMESTAMPTZ, (text) => readInstant(text).toISOString())
+  types.setTypeParser(TIMESTAMPTZ, (text) => {
+    // A page of a list holds hundreds, and a Date costs ten times what rearranging the text does.
+    if (text[4] !== "-" || !text.endsWith("+00")) return readInstant(text).toISOString()
+    return `${text.slice(0, 10)}T${text.slice(11, 19)}.${text.slice(20, -3).padEnd(3, "0").slice(0, 3)}Z`
+  })
   return types
 }
 

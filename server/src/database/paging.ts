@@ -12,6 +12,10 @@ export interface Listing {
   /** Columns that order the rows and together tell any two apart. */
   order: string[]
   descending?: boolean
+  /** A statement that gives `total` from running totals, where they can tell it. */
+  total?: Sql | false
+  /** For an order that no one index has: a `from` that narrows itself to what the page can need. */
+  seek?: false | ((page: { where: Sql; limit: Sql; keys?: string[] }) => Sql)
 }
 
 function readCursor(cursor: string, length: number): string[] {
@@ -27,22 +31,36 @@ export async function pageOfRows<Row>(
   listing: Listing,
   { limit, cursor }: PageQuery,
 ): Promise<Page<Row>> {
-  const { columns, from, joins = empty, where = sql`true`, order, descending } = listing
-  const after = cursor
-    ? sql`and (${raw(order.join())}) ${raw(descending ? "<" : ">")} (${join(readCursor(cursor, order.length))})`
-    : empty
+  const { columns, from, joins = empty, where = sql`true`, order, descending, seek } = listing
+  const keys = cursor ? readCursor(cursor, order.length) : undefined
+  const page = {
+    keys,
+    where: keys
+      ? sql`${where} and (${raw(order.join())}) ${raw(descending ? "<" : ">")} (${join(keys)})`
+      : where,
+    // In the text, since a plan is kept only if it knows how few rows are wanted.
+    limit: raw(`limit ${limit + 1}`),
+  }
 
-  const [rows, { total }] = await Promise.all([
-    tx.rows<Row & { keys: string[] }>(sql`
-      select ${columns}, array[${raw(order.map((key) => `${key}::text collate "C"`).join())}] as keys
-      from ${from} ${joins} where ${where} ${after}
-      order by ${raw(order.map((key) => (descending ? `${key} desc` : key)).join())} limit ${limit + 1}`),
-    tx.one<{ total: number }>(sql`select count(*) as total from ${from} where ${where}`),
+  const [rows, known] = await Promise.all([
+    tx.rows<Row & { keys?: string }>(sql`
+      select ${columns}, json_build_array(${raw(order.map((key) => `${key}::text collate "C"`).join())})::text as keys
+      from ${seek ? sql`${seek(page)} ${joins}` : sql`${from} ${joins} where ${page.where}`}
+      order by ${raw(order.map((key) => (descending ? `${key} desc` : key)).join())} ${page.limit}`),
+    listing.total && tx.one<{ total: number }>(listing.total),
   ])
-  const last = rows.length > limit ? rows[limit - 1] : undefined
+  const last = rows.length > limit ? rows[limit - 1]!.keys : undefined
+  const { total } =
+    known ||
+    (last || cursor
+      ? await tx.one<{ total: number }>(sql`select count(*) as total from ${from} where ${where}`)
+      : { total: rows.length })
+  const items = rows.slice(0, limit)
+  // As the last property, it can go without making the row slow to read.
+  for (const item of items) delete item.keys
   return {
-    items: rows.slice(0, limit).map(({ keys, ...row }) => row as Row),
+    items,
     total,
-    nextCursor: last ? Buffer.from(last.keys.join("\0")).toString("base64url") : null,
+    nextCursor: last ? Buffer.from(JSON.parse(last).join("\0")).toString("base64url") : null,
   }
 }

@@ -1,8 +1,8 @@
-import helmet from "@fastify/helmet"
 import multipart from "@fastify/multipart"
 import websocket from "@fastify/websocket"
 import { api, LIMITS, MINUTE_MS, Problem } from "@field-agency/core"
 import Fastify, { type FastifyInstance } from "fastify"
+import helmet from "helmet"
 import sql from "sql-template-tag"
 
 import { AREAS } from "../areas"
@@ -49,7 +49,8 @@ export async function serveApi(app: FastifyInstance, services: Services): Promis
       reply,
     ),
   )
-  await app.register(helmet, {
+  // Not by its Fastify plugin, which builds all of this again for each request.
+  const secure = helmet({
     contentSecurityPolicy: {
       useDefaults: false,
       directives: { defaultSrc: "'none'", frameAncestors: "'self'" },
@@ -59,12 +60,13 @@ export async function serveApi(app: FastifyInstance, services: Services): Promis
     crossOriginOpenerPolicy: false,
     originAgentCluster: false,
   })
+  app.addHook("onRequest", (request, reply, done) => secure(request.raw, reply.raw, () => done()))
   await app.register(multipart)
   await app.register(websocket, { options: { maxPayload: 1024 } })
 
   const router = new Router(app, services)
   router.serveDirectly(api.server.health, async () => {
-    await services.database.lookUp("health", sql`select`)
+    await services.database.lookUp(sql`select`)
     return {
       product: "field-agency" as const,
       mail: services.mailer.kind,

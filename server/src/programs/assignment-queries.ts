@@ -15,6 +15,7 @@ import { inGroup } from "../agents/filters"
 import { allOf } from "../database/fragments"
 import { pageOfRows } from "../database/paging"
 import { need, needAll, refuseForeign } from "../database/records"
+import { sumOf, TOTALS } from "../database/totals"
 import { overdue } from "./figures"
 
 /** What an assignment keeps of each completed module, by module id. */
@@ -57,6 +58,7 @@ export async function listAssignments<More = unknown>(
   query: AssignmentFilter & PageQuery,
   moreColumns?: Sql,
 ): Promise<Page<Assignment & More>> {
+  const where = await assignmentsWhere(scope, query)
   return pageOfRows(
     scope,
     {
@@ -65,7 +67,10 @@ export async function listAssignments<More = unknown>(
         : assignmentColumns(scope),
       from: sql`assignments s`,
       joins: WITH_PROGRAM,
-      where: await assignmentsWhere(scope, query),
+      where,
+      total:
+        !(query.agentId || query.groupId) &&
+        sql`select ${sumOf()} as total from ${TOTALS.assignments} s where ${where}`,
       order: query.agentId ? ["s.assigned_at", "s.id"] : ["s.agent_name", "s.id"],
     },
     query,

@@ -1,36 +1,40 @@
-import { addDays, type ProgressFigures, type ReportFilter } from "@field-agency/core"
+import { addDays, type ReportFilter } from "@field-agency/core"
 import sql, { type Sql } from "sql-template-tag"
 
 import type { Scope } from "../act"
 import { inGroup } from "../agents/filters"
 import { allOf } from "../database/fragments"
+import { varies } from "../database/plans"
+import { sumOf, TOTALS } from "../database/totals"
 import { startOfDay } from "../system/time"
 
-/** On `assignments s`: given to one of the group, on one of the days. */
-export const assignedWithin = ({ agency }: Scope, { from, to, groupId }: ReportFilter): Sql =>
-  allOf(
-    inGroup(sql`s.agent_id`, groupId),
-    from && sql`s.assigned_at >= ${startOfDay(agency.timeZone, from)}`,
-    to && sql`s.assigned_at < ${startOfDay(agency.timeZone, addDays(to, 1))}`,
+/** The assignments given to one of the group on one of the days, in rows that each stand for `n`. */
+function assignedWithin({ agency }: Scope, { from, to, groupId }: ReportFilter): Sql {
+  if (!(from || to || groupId)) return TOTALS.assignments
+  const within = allOf(
+    inGroup(sql`agent_id`, groupId),
+    from && sql`assigned_at >= ${startOfDay(agency.timeZone, from)}`,
+    to && sql`assigned_at < ${startOfDay(agency.timeZone, addDays(to, 1))}`,
   )
+  return sql`(select program_id, status, due_date, 1 as n from assignments where ${varies(within)})`
+}
 
 /** On `assignments s`: not completed, and past its due date in the agency's time zone. */
 export const overdue = ({ today }: Scope): Sql =>
   sql`(s.status <> 'completed' and s.due_date is not null and s.due_date < ${today})`
 
-/** A subquery that gives the figures of some assignments. Every screen's counts come from this one. */
-export const figuresOf = (scope: Scope, where: Sql): Sql => sql`(
-  select json_build_object(
-    'assigned', count(*),
-    'notStarted', count(*) filter (where s.status = 'assigned'),
-    'inProgress', count(*) filter (where s.status = 'in_progress'),
-    'completed', count(*) filter (where s.status = 'completed'),
-    'overdue', count(*) filter (where ${overdue(scope)}),
-    'percent', 100 * count(*) filter (where s.status = 'completed') / greatest(count(*), 1))
-  from assignments s where ${where})`
+const countOf = (where: Sql): Sql => sumOf(sql`n`, where)
 
-export async function readFigures(scope: Scope, where: Sql): Promise<ProgressFigures> {
-  return (
-    await scope.one<{ figures: ProgressFigures }>(sql`select ${figuresOf(scope, where)} as figures`)
-  ).figures
-}
+/**
+ * A subquery that gives the figures of the programs that `programs`, a condition on `s.program_id`,
+ * picks. Every screen's counts come from this one.
+ */
+export const figuresOf = (scope: Scope, programs: Sql, filter: ReportFilter = {}): Sql => sql`(
+  select json_build_object(
+    'assigned', ${sumOf()},
+    'notStarted', ${countOf(sql`s.status = 'assigned'`)},
+    'inProgress', ${countOf(sql`s.status = 'in_progress'`)},
+    'completed', ${countOf(sql`s.status = 'completed'`)},
+    'overdue', ${countOf(overdue(scope))},
+    'percent', 100 * ${countOf(sql`s.status = 'completed'`)} / greatest(${sumOf()}, 1))
+  from ${assignedWithin(scope, filter)} s where ${programs})`

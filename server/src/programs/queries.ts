@@ -8,6 +8,7 @@ import {
   type ProgramStatus,
   type ProgramSummary,
   type ProgramType,
+  type ProgressFigures,
   type ReportFilter,
 } from "@field-agency/core"
 import sql, { raw, type Sql } from "sql-template-tag"
@@ -16,15 +17,16 @@ import type { Scope } from "../act"
 import { allOf } from "../database/fragments"
 import { pageOfRows } from "../database/paging"
 import { need, needAll } from "../database/records"
+import { sumOf, TOTALS } from "../database/totals"
 import { assignmentsWhere } from "./assignment-queries"
-import { assignedWithin, figuresOf, readFigures } from "./figures"
+import { figuresOf } from "./figures"
 
 const OWN_COLUMNS = sql`
   p.id, p.agency_id as "agencyId", p.type, p.title, p.status, p.sequential, p.assign_on_approval as "assignOnApproval",
   p.due_in_days as "dueInDays", p.module_count as "moduleCount", p.updated_at as "updatedAt", p.version`
 
 const summary = (scope: Scope, filter: ReportFilter = {}): Sql =>
-  sql`${OWN_COLUMNS}, ${figuresOf(scope, sql`s.program_id = p.id and ${assignedWithin(scope, filter)}`)} as figures`
+  sql`${OWN_COLUMNS}, ${figuresOf(scope, sql`s.program_id = p.id`, filter)} as figures`
 
 export async function listPrograms(
   scope: Scope,
@@ -90,19 +92,27 @@ export async function readProgress(
   groupId: string | undefined,
 ): Promise<ProgramProgress> {
   const where = await assignmentsWhere(scope, { programId: id, groupId })
+  // Most people have done the same few sets of modules, so the sets are counted before they are opened.
+  const done = groupId
+    ? sql`(
+      select unnest(s.completed_module_ids)::text as id, count(*) as n
+      from assignments s where ${where} group by s.completed_module_ids) done`
+    : sql`${TOTALS.modules} s where ${where}`
   const [{ modules, ...program }, counts, inGroup] = await Promise.all([
     readProgram(scope, id),
-    // Most people have done the same few sets of modules, so the sets are counted before they are opened.
-    scope.rows<{ id: string; count: number }>(sql`
-      select id, sum(people)::int as count
-      from (select s.completed_module_ids as ids, count(*) as people from assignments s where ${where} group by 1) sets, unnest(ids) as id
-      group by id`),
-    groupId ? readFigures(scope, where) : undefined,
+    scope.rows<{ id: string; count: number }>(
+      sql`select id, ${sumOf()} as count from ${done} group by id`,
+    ),
+    groupId
+      ? scope.one<{ figures: ProgressFigures }>(
+          sql`select ${figuresOf(scope, sql`s.program_id = ${id}`, { groupId })} as figures`,
+        )
+      : undefined,
   ])
   const completed = new Map(counts.map(({ id, count }) => [id, count]))
   return {
     program,
-    figures: inGroup ?? program.figures,
+    figures: (inGroup ?? program).figures,
     modules: modules.map(({ id, title, quiz }) => ({
       id,
       title,

@@ -4,6 +4,7 @@ import sql, { empty, type Sql } from "sql-template-tag"
 import type { Act } from "../act"
 import { record } from "../agents/history"
 import { jsonb } from "../database/fragments"
+import { sumOf, TOTALS } from "../database/totals"
 import type { Marks } from "./assignment-queries"
 
 type Outline = Pick<Program, "id" | "title" | "type" | "modules">
@@ -49,7 +50,7 @@ export async function previewRecount(
 ): Promise<EditEffect> {
   return act.one(sql`
     with ${outcomes(program, change, false)}
-    select (select count(*) from assignments where program_id = ${program.id}) as assigned,
+    select (select ${sumOf()} from ${TOTALS.assignments} s where program_id = ${program.id}) as assigned,
       count(*) filter (where ${COMPLETES}) as "becomeComplete", count(*) filter (where ${REOPENS}) as reopened,
       count(*) filter (where percent <> old_percent and 'completed' not in (status, old_status)) as "percentChanges"
     from outcome`)

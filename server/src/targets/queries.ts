@@ -6,20 +6,25 @@ import type {
   TargetAssignmentFilter,
   TargetStage,
 } from "@field-agency/core"
-import sql, { type Sql } from "sql-template-tag"
+import sql, { empty, raw, type Sql } from "sql-template-tag"
 
 import type { Scope } from "../act"
 import { inGroup } from "../agents/filters"
 import { allOf } from "../database/fragments"
-import { pageOfRows } from "../database/paging"
+import { pageOfRows, type Listing } from "../database/paging"
+import { varies } from "../database/plans"
 import { need, needAll } from "../database/records"
+import { sumOf, TOTALS } from "../database/totals"
 
 // The fragments here are on `target_assignments s` and `targets t`.
 
 export const WITH_TARGETS = sql`target_assignments s join targets t on t.id = s.target_id`
 
+/** The same, from running totals, for a filter that names no agent and no group. */
+export const TOTALS_WITH_TARGETS = sql`${TOTALS.results} s join targets t on t.id = s.target_id`
+
 /** In decimal arithmetic, so that 1.1 of 1 is 110 and not 110.00000000000001. */
-export const ACHIEVEMENT = sql`s.achieved_value * 100 / t.goal_value`
+export const ACHIEVEMENT = sql`achievement(s.achieved_value, t.goal_value)`
 export const asPercent = (exact: Sql): Sql => sql`round(${exact}, 2)::float8`
 
 const TERMS = sql`
@@ -27,7 +32,7 @@ const TERMS = sql`
   t.period_start as "periodStart", t.period_end as "periodEnd"`
 
 const TARGET = sql`
-  t.id, ${TERMS}, t.version, (select count(*) from target_assignments where target_id = t.id) as "agentCount"`
+  t.id, ${TERMS}, t.version, (select ${sumOf()} from ${TOTALS.results} s where target_id = t.id) as "agentCount"`
 
 export const readTarget = (scope: Scope, id: string): Promise<Target> =>
   need(scope, "targets", id, sql`select ${TARGET} from targets t where t.id = ${id}`)
@@ -46,13 +51,11 @@ const atStage = ({ today }: Scope): Record<TargetStage, Sql> => ({
 })
 
 const assignmentColumns = (scope: Scope): Sql => sql`
-  s.id, ${TERMS}, s.target_id as "targetId", s.agent_id as "agentId", a.name as "agentName",
+  s.id, ${TERMS}, s.target_id as "targetId", s.agent_id as "agentId", s.agent_name as "agentName",
   s.achieved_value::float8 as "achievedValue", ${asPercent(ACHIEVEMENT)} as percent, s.evidence_key as "evidenceKey", s.status,
   case when ${atStage(scope).active} then 'active' when ${atStage(scope).review} then 'review' else 'closed' end as stage,
   s.submitted_at as "submittedAt", s.review_note as "reviewNote", s.reviewed_by as "reviewedBy",
   s.reviewed_at as "reviewedAt", s.version`
-
-export const WITH_AGENT = sql`join agents a on a.id = s.agent_id`
 
 export async function targetsWhere(scope: Scope, filter: TargetAssignmentFilter): Promise<Sql> {
   const { targetId, agentId, groupId, status, stage, from, to } = filter
@@ -67,31 +70,55 @@ export async function targetsWhere(scope: Scope, filter: TargetAssignmentFilter)
     inGroup(sql`s.agent_id`, groupId),
     status && sql`s.status = ${status}`,
     stage && atStage(scope)[stage],
-    from && sql`t.period_end >= ${from}`,
-    to && sql`t.period_start <= ${to}`,
+    from && varies(sql`t.period_end >= ${from}`),
+    to && varies(sql`t.period_start <= ${to}`),
   )
 }
 
-const BY_AGENT = ["t.product", "t.id", "a.name", "s.id"]
-const ORDER: Record<TargetStage, string[]> = {
-  active: ["t.period_end", ...BY_AGENT],
-  review: ["s.submitted_at", "s.id"],
-  // A listing has one direction, so "the latest to end first" is a number that rises.
-  closed: ["(date '2200-01-01' - t.period_end)", ...BY_AGENT],
-}
+/** A listing has one direction, so "the latest to end first" is a number that rises. */
+const ENDING = { active: "period_end", closed: "date '2200-01-01' - period_end" }
+
+/** Takes the targets in order, and from each no more of its agents than fill the page. */
+const targetByTarget =
+  (targets: Sql): Listing["seek"] =>
+  ({ where, limit, keys }) => {
+    const [ending, product, id, name] = keys ?? []
+    return sql`
+      (select * from ${targets} t ${keys ? sql`where (ending, product, id) >= (${ending}, ${product}, ${id})` : empty}
+        order by ending, product, id) t
+      cross join lateral (
+        select * from target_assignments s where s.target_id = t.id and ${where}
+          and s.agent_name >= case when t.id = ${id} then ${name} else '' end
+        order by s.agent_name, s.id ${limit}) s`
+  }
 
 export async function listTargetAssignments(
   scope: Scope,
   query: TargetAssignmentFilter & PageQuery,
 ): Promise<Page<TargetAssignment>> {
+  const { stage = "closed", agentId, groupId } = query
+  const where = await targetsWhere(scope, query)
+  const everyone = !(agentId || groupId)
+  const listing = {
+    columns: assignmentColumns(scope),
+    where,
+    total: everyone && sql`select ${sumOf()} as total from ${TOTALS_WITH_TARGETS} where ${where}`,
+  }
+  if (stage === "review")
+    return pageOfRows(
+      scope,
+      { ...listing, from: WITH_TARGETS, order: ["s.submitted_at", "s.id"] },
+      query,
+    )
+
+  const targets = sql`(select *, ${raw(ENDING[stage])} as ending from targets)`
   return pageOfRows(
     scope,
     {
-      columns: assignmentColumns(scope),
-      from: WITH_TARGETS,
-      joins: WITH_AGENT,
-      where: await targetsWhere(scope, query),
-      order: ORDER[query.stage ?? "closed"],
+      ...listing,
+      from: sql`target_assignments s join ${targets} t on t.id = s.target_id`,
+      order: ["t.ending", "t.product", "t.id", "s.agent_name", "s.id"],
+      seek: !agentId && targetByTarget(targets),
     },
     query,
   )
@@ -102,5 +129,5 @@ export const readTargetAssignment = (scope: Scope, id: string): Promise<TargetAs
     scope,
     "target_assignments",
     id,
-    sql`select ${assignmentColumns(scope)} from ${WITH_TARGETS} ${WITH_AGENT} where s.id = ${id}`,
+    sql`select ${assignmentColumns(scope)} from ${WITH_TARGETS} where s.id = ${id}`,
   )

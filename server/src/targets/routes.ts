@@ -25,7 +25,8 @@ import { targetWording } from "./wording"
 async function give(act: Act, id: string, audience: Audience): Promise<SavedTarget> {
   const { takers, leftOut } = assignable(await resolveAudience(act, audience))
   const created = await act.rows<{ agentId: string }>(sql`
-    insert into target_assignments (target_id, agent_id) select ${id}, unnest(${takers.map((agent) => agent.id)}::uuid[])
+    insert into target_assignments (target_id, agent_id, agent_name)
+    select ${id}, id, name from agents where id = any(${takers.map((agent) => agent.id)}::uuid[])
     on conflict do nothing returning agent_id as "agentId"`)
   const given = created.map(({ agentId }) => agentId)
   const target = await readTarget(act, id)

@@ -12,6 +12,9 @@ export async function fillEveryTable(url) {
   )
 
   const result = await targetFor(manager, agent)
+  const achieved = await targetFor(manager, agent)
+  await agent.companion.submitTarget({ id: achieved.id, achievedValue: 120 })
+  await manager.targetAssignments.approve({ id: achieved.id })
   const batch = await batchFor(manager, [[agent, 100]])
 
   const folder = await manager.folders.create({ name: "Guides" })
