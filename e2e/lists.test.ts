@@ -24,6 +24,8 @@ test("a group takes everyone who matches, loaded or not, and loses those picked"
   await tap(page, "Add to group")
   await expect(text(page, "Coast now has 119 agents")).toBeVisible()
 
+  // The browser goes back a moment after the app does.
+  await page.waitForURL(/groups\/[^/]+$/)
   await page.reload()
   await page.getByRole("searchbox").fill("agent 117")
   await tap(page, /Agent 117/, "checkbox")

@@ -1,4 +1,4 @@
-import { QueryClientProvider } from "@tanstack/react-query"
+import { onlineManager, QueryClientProvider } from "@tanstack/react-query"
 import { useFonts } from "expo-font"
 import { StatusBar } from "expo-status-bar"
 import { observer } from "mobx-react-lite"
@@ -36,6 +36,8 @@ export function App({ services }: AppProps): ReactElement {
 }
 
 const Providers = observer(function Providers({ device, services, queries, outbox }: Runtime) {
+  // A saved answer that cannot be drawn would crash every start. Offline, it cannot be replaced.
+  const dropAnswers = (): unknown => onlineManager.isOnline() && queries.clear()
   return (
     <DeviceContext value={device}>
       <ServicesContext value={services}>
@@ -45,7 +47,7 @@ const Providers = observer(function Providers({ device, services, queries, outbo
               <SafeAreaProvider initialMetrics={initialWindowMetrics}>
                 <StatusBar style={device.scheme === "dark" ? "light" : "dark"} />
                 <Keyboard.Provider>
-                  <CrashBoundary>
+                  <CrashBoundary onRepeat={dropAnswers}>
                     <ToastHost scope={device.token}>
                       <DialogHost scope={device.personal.id} expired={device.expired}>
                         <RootNavigator />

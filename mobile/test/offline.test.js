@@ -140,6 +140,15 @@ test("after a crash, the form opens again with what was typed", async () => {
   await screen.findByDisplayValue("Grace Otieno")
   await tap("Back")
   await see("Discard changes?")
+  await tap("Discard")
+
+  // The answer was saved, so the list crashes again, until the saved answers are dropped.
+  network.answer = (send) => send()
+  await openTab("Agents")
+  await tap("Try again")
+  await see("North Team")
+  await openTab("Agents")
+  await see(/No agents yet/)
 })
 
 test("the FAQ, the toolkit and the chatbot open offline though they were never visited", async () => {

@@ -16,7 +16,7 @@ export interface Rescued {
 
 /** What the error boundary holds while the screens under it are rebuilt. */
 export interface Rescue {
-  crashed: boolean
+  restarted: boolean
   /** Each mounted form's way to give up its input, if it has any. */
   forms: Set<() => Rescued | undefined>
   /** By route key. */

@@ -62,7 +62,7 @@ export function RootNavigator(): ReactElement {
       initialState={initialState}
       ref={navigation}
       onReady={() => setReady(true)}
-      linking={rescue?.crashed ? linkingFromHome : linking}
+      linking={rescue?.restarted ? linkingFromHome : linking}
       documentTitle={{ formatter: () => t("common.appName") }}
     >
       <Stack.Navigator screenOptions={{ headerShown: false }}>

@@ -6,15 +6,20 @@ import { config } from "@/config"
 import { type Rescue, RescueContext } from "@/hooks/useRescue"
 import { t } from "@/i18n"
 
+interface CrashBoundaryProps extends PropsWithChildren {
+  /** Runs before each restart but the first, as trying again has not helped. */
+  onRepeat(): void
+}
+
 interface State {
   error: Error | null
   holdsInput?: boolean
 }
 
 /** The store, the cache and the outbox live above this. What was typed is taken from the forms. */
-export class CrashBoundary extends Component<PropsWithChildren, State> {
+export class CrashBoundary extends Component<CrashBoundaryProps, State> {
   state: State = { error: null }
-  private rescue: Rescue = { crashed: false, forms: new Set(), held: new Map() }
+  private rescue: Rescue = { restarted: false, forms: new Set(), held: new Map() }
 
   static getDerivedStateFromError(error: Error): State {
     return { error }
@@ -22,7 +27,6 @@ export class CrashBoundary extends Component<PropsWithChildren, State> {
 
   // React calls this before it cleans up the effects of the screens that it has dropped.
   componentDidCatch(): void {
-    this.rescue.crashed = true
     const { forms, held } = this.rescue
     for (const giveUp of forms) {
       const rescued = giveUp()
@@ -32,6 +36,8 @@ export class CrashBoundary extends Component<PropsWithChildren, State> {
   }
 
   private restart = (): void => {
+    if (this.rescue.restarted) this.props.onRepeat()
+    this.rescue.restarted = true
     if (Platform.OS === "web") window.history.replaceState(null, "", `${config.webBase}/`)
     this.setState({ error: null })
   }
