@@ -1,8 +1,7 @@
 import { createWriteStream } from "node:fs"
-import { rm } from "node:fs/promises"
 import { buffer } from "node:stream/consumers"
 import { pipeline } from "node:stream/promises"
-import { pMapIterable } from "p-map"
+import pMap from "p-map"
 import type pg from "pg"
 
 import { applyMigrations, grantRequestRole, LOCK_SCHEMA } from "../database/migrate"
@@ -51,40 +50,35 @@ async function load(
   progress: Progress,
 ): Promise<Contents> {
   const contents: Contents = { rows: 0, files: 0, fileBytes: 0 }
-  const scratch = new Set<string>()
 
-  /** Loads rows as they come, and hands on each file once it is on local disk. */
-  async function* arrivals(): AsyncGenerator<[key: string, scratchPath: string]> {
+  const keepFile = async (key: string, size: number, scratchPath: string): Promise<void> => {
+    await store.put(key, scratchPath)
+    contents.files++
+    progress("Files", (contents.fileBytes += size), manifest.fileBytes)
+  }
+  const keepRows = async (table: Table, packed: Buffer): Promise<void> => {
+    const count = await insertRows(client, table, packed)
+    progress("Records", (contents.rows += count), rowsIn(manifest))
+  }
+
+  /** The archive is read in order, while several of these steps run at once. */
+  async function* steps(): AsyncGenerator<() => Promise<unknown>> {
+    let rowsKept: Promise<unknown> = Promise.resolve()
     for await (const { name, size, bytes } of readArchive(path)) {
       const key = FILE_ENTRY.exec(name)?.[1]
       if (key) {
         const scratchPath = store.scratchPath()
-        scratch.add(scratchPath)
         await pipeline(bytes, createWriteStream(scratchPath, { mode: 0o600 }))
-        contents.files++
-        progress("Files", (contents.fileBytes += size), manifest.fileBytes)
-        yield [key, scratchPath]
+        yield () => rowsKept.then(() => keepFile(key, size, scratchPath))
       } else {
         const packed = await buffer(bytes)
         const table = tables.get(ROWS_ENTRY.exec(name)?.[1] ?? "")
-        if (table) contents.rows += await insertRows(client, table, packed)
-        progress("Records", contents.rows, rowsIn(manifest))
+        if (table) yield () => (rowsKept = Promise.all([rowsKept, keepRows(table, packed)]))
       }
     }
   }
 
-  const put = ([key, scratchPath]: [string, string]): Promise<string> =>
-    store.put(key, scratchPath).then(() => scratchPath)
-  const forget = (scratchPath: string): Promise<void> => {
-    scratch.delete(scratchPath)
-    return rm(scratchPath, { force: true })
-  }
-  try {
-    for await (const done of pMapIterable(arrivals(), put, { concurrency: FILES_AT_ONCE }))
-      await forget(done)
-  } finally {
-    await Promise.all([...scratch].map(forget))
-  }
+  await pMap(steps(), (step) => step(), { concurrency: FILES_AT_ONCE })
   return contents
 }
 

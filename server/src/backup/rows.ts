@@ -7,7 +7,7 @@ import pg from "pg"
 
 import type { Table } from "./catalogue"
 
-const ROWS_AT_ONCE = 4000
+const ROWS_AT_ONCE = 2000
 /** A longer row is fetched alone, which bounds what one fetch can bring. */
 const SHORT_ROW_BYTES = 8192
 const PART_CHARACTERS = MB
@@ -15,10 +15,14 @@ const PART_CHARACTERS = MB
 /** A query's rows, a few thousand at a time. Its transaction must be open. */
 export async function* batchesOf<Row>(client: pg.ClientBase, query: string): AsyncGenerator<Row[]> {
   await client.query(`declare batches no scroll cursor for ${query}`)
-  for (;;) {
-    const { rows } = await client.query(`fetch ${ROWS_AT_ONCE} from batches`)
-    if (rows.length === 0) break
+  const fetch = (): Promise<pg.QueryResult> => client.query(`fetch ${ROWS_AT_ONCE} from batches`)
+  let { rows } = await fetch()
+  while (rows.length) {
+    // The database works on the next batch while this one is used. A failure is thrown in its turn.
+    const next = fetch()
+    next.catch(() => {})
     yield rows
+    rows = (await next).rows
   }
   await client.query("close batches")
 }
@@ -27,16 +31,17 @@ export async function* batchesOf<Row>(client: pg.ClientBase, query: string): Asy
 export async function* readRows(client: pg.ClientBase, table: Table): AsyncGenerator<string[]> {
   const values = table.columns.map(({ name }) => `${pg.escapeIdentifier(name)}::text`)
   const lines = `select array_to_json(array[${values}])::text as line, ctid as place from only ${table.name}`
-  const shortLines = `
-    select case when octet_length(line) <= ${SHORT_ROW_BYTES} then line end as line, place
+  const linesOrPlaces = `
+    select case when octet_length(line) <= ${SHORT_ROW_BYTES} then line else place::text end as found
     from (${lines} offset 0) as once`
 
   let part: string[] = []
   let characters = 0
-  for await (const rows of batchesOf<{ line: string | null; place: string }>(client, shortLines)) {
-    for (const row of rows) {
-      const line: string =
-        row.line ?? (await client.query(`${lines} where ctid = $1`, [row.place])).rows[0].line
+  for await (const rows of batchesOf<{ found: string }>(client, linesOrPlaces)) {
+    for (const { found } of rows) {
+      const line: string = found.startsWith("[")
+        ? found
+        : (await client.query(`${lines} where ctid = $1`, [found])).rows[0].line
       part.push(line)
       characters += line.length
       if (characters < PART_CHARACTERS) continue
