@@ -1,5 +1,6 @@
 import { resolve } from "node:path"
 import { MB } from "@field-agency/core"
+import pg from "pg"
 import * as z from "zod"
 
 import { LOG_LEVELS, type LogLevel } from "./http/logging"
@@ -7,6 +8,14 @@ import { StartupError } from "./system/startup-error"
 
 const PORT = "must be a port number from 0 to 65535"
 const MEGABYTES = "must be a whole number of megabytes, such as 20000"
+
+function driverCanRead(connectionString: string): boolean {
+  try {
+    return !!new pg.Client({ connectionString })
+  } catch {
+    return false
+  }
+}
 
 /** Every setting. `--help` lists these, each with its description. */
 export const Environment = z.object({
@@ -39,6 +48,10 @@ export const Environment = z.object({
   DATABASE_URL: z
     .string()
     .regex(/^postgres(ql)?:\/\//, "must start with postgres://")
+    .refine(
+      driverCanRead,
+      "cannot be read. Check its host, port and certificate files, and percent-encode its password",
+    )
     .optional()
     .describe("A PostgreSQL server, in place of the embedded database"),
   SMTP_URL: z

@@ -2,7 +2,7 @@ import { readFile } from "node:fs/promises"
 import { join } from "node:path"
 import { expect, test } from "vitest"
 
-import { Environment } from "../src/settings"
+import { Environment, readSettings } from "../src/settings"
 import { runCommand } from "./support/process"
 
 const NOWHERE = join(import.meta.filename, "data")
@@ -15,6 +15,12 @@ test("--help and the manual explain every setting", async () => {
     expect(output, `${name} needs a .describe()`).toMatch(new RegExp(`^  ${name} +\\w`, "m"))
     expect(manual, `docs/running.md lacks ${name}`).toContain(`\`${name}\``)
   }
+})
+
+test("a DATABASE_URL that cannot be read is named, and its password is not", () => {
+  const read = (DATABASE_URL) => () => readSettings({ DATABASE_URL })
+  expect(read("postgres://me:hunter#2@127.0.0.1/db")).toThrow(/^DATABASE_URL cannot be read[^#]+$/)
+  expect(read("postgres://me@/db?host=/run/postgresql")).not.toThrow()
 })
 
 test.concurrent.each([
