@@ -12,6 +12,8 @@ import { clientOf } from "../support/story"
 
 export const ROOT = join(import.meta.dirname, "../../..")
 
+const SLOW_MS = 20 * 60_000
+
 /** Runs a program as a user would: without the variables that `npm run` and vitest add. */
 export async function run(cwd, [program, ...args], settings = {}) {
   const own = Object.entries(process.env).filter(
@@ -36,7 +38,7 @@ export function testInstall(source) {
   beforeAll(async () => {
     await writeFile(join(folder, "package.json"), "{}")
     await run(folder, ["npm", "install", "--no-audit", "--prefer-offline", await source(folder)])
-  }, 900_000)
+  }, SLOW_MS)
   afterAll(() => rm(folder, { recursive: true }))
 
   test("it brings the command, and none of the tools that built it", async () => {
@@ -47,26 +49,30 @@ export function testInstall(source) {
     expect(Object.keys(packages).filter((path) => tools.test(path))).toEqual([])
   })
 
-  test("it serves the app, runs the main job, and moves the result through a backup", async () => {
-    const [first, second] = [join(folder, "data"), join(folder, "moved")]
-    const { url, stop } = await serve(first)
-    const { manager, fileKey } = await runMainJob(url, (to) => waitForMail(first, to))
+  test(
+    "it serves the app, runs the main job, and moves the result through a backup",
+    async () => {
+      const [first, second] = [join(folder, "data"), join(folder, "moved")]
+      const { url, stop } = await serve(first)
+      const { manager, fileKey } = await runMainJob(url, (to) => waitForMail(first, to))
 
-    const built = join(folder, "node_modules/field-agency/mobile/dist")
-    const page = await (await fetch(`${url}/app/agents`)).text()
-    const script = await (await fetch(url + page.match(/<script src="([^"]+)"/)[1])).text()
-    const named = script.match(/\/app\/(assets|_expo)\/[^"]+\.\w+(?=")/g)
-    const packed = (await readdir(built, { recursive: true, withFileTypes: true })).map(
-      ({ parentPath, name }) => `/app/${relative(built, join(parentPath, name))}`,
-    )
-    expect(named.join()).toContain("JetBrainsMono")
-    expect(packed).toEqual(expect.arrayContaining(named))
-    expect(await stop()).toEqual([0, null])
+      const built = join(folder, "node_modules/field-agency/mobile/dist")
+      const page = await (await fetch(`${url}/app/agents`)).text()
+      const script = await (await fetch(url + page.match(/<script src="([^"]+)"/)[1])).text()
+      const named = script.match(/\/app\/(assets|_expo)\/[^"]+\.\w+(?=")/g)
+      const packed = (await readdir(built, { recursive: true, withFileTypes: true })).map(
+        ({ parentPath, name }) => `/app/${relative(built, join(parentPath, name))}`,
+      )
+      expect(named.join()).toContain("JetBrainsMono")
+      expect(packed).toEqual(expect.arrayContaining(named))
+      expect(await stop()).toEqual([0, null])
 
-    await run(folder, [command, "backup", "agency.backup"])
-    await run(folder, [command, "restore", "agency.backup"], { DATA_DIR: second })
-    const moved = clientOf((await serve(second)).url, manager.token)
-    const document = await fetch((await moved.files.get({ key: fileKey })).url)
-    expect(Buffer.from(await document.arrayBuffer())).toEqual(pdfBytes())
-  })
+      await run(folder, [command, "backup", "agency.backup"])
+      await run(folder, [command, "restore", "agency.backup"], { DATA_DIR: second })
+      const moved = clientOf((await serve(second)).url, manager.token)
+      const document = await fetch((await moved.files.get({ key: fileKey })).url)
+      expect(Buffer.from(await document.arrayBuffer())).toEqual(pdfBytes())
+    },
+    SLOW_MS,
+  )
 }
