@@ -140,5 +140,16 @@ create trigger average after update on targets for each row
 
 create index on assignments (agency_id, agent_name, id);
 create index on assignments (agency_id, agent_id, program_id) where status <> 'completed';
+create index on programs (agency_id, id) where type = 'induction' and status = 'published';
+
+-- Those still to be warned, which leaves out the overdue of all past years.
+drop index assignments_agency_id_due_date_idx;
+create index on assignments (agency_id, due_date)
+  where due_date is not null and status <> 'completed' and warned is distinct from 'overdue';
+
+-- No query picks rows by these, and they are most of what analysing after a bulk write costs.
+alter table assignments alter marks set statistics 0, alter completed_module_ids set statistics 0;
+alter table history alter actor set statistics 0, alter subject set statistics 0, alter note set statistics 0;
+alter table notices alter title set statistics 0, alter body set statistics 0;
 
 call private.wall_off('totals', 'mean_achievements');

@@ -2,6 +2,7 @@ import type { AddressInfo } from "node:net"
 import { join } from "node:path"
 import type { FastifyInstance } from "fastify"
 
+import { holderFinder } from "./accounts/tokens"
 import { openDatabase, type DatabaseLocation } from "./database/open"
 import { openFileStore, storeLabel } from "./files/store"
 import { createApp, serveApi } from "./http/app"
@@ -85,12 +86,14 @@ export async function startServer(
       await relay.start()
     }
 
+    const { clock = () => new Date() } = substitutes
     const services: Services = {
       database,
       mailer,
       files,
       live,
-      clock: substitutes.clock ?? (() => new Date()),
+      clock,
+      findHolders: holderFinder(database, clock),
       policy: settings.policy,
       runWorker: createWorkerRunner(),
       publicUrl: () => settings.publicUrl ?? url,

@@ -1,5 +1,6 @@
 import type { FastifyRequest } from "fastify"
 
+import type { FindHolders } from "./accounts/tokens"
 import type { Database } from "./database/database"
 import type { FileStore } from "./files/store"
 import type { LiveHub } from "./live/hub"
@@ -11,6 +12,7 @@ import type { Clock } from "./system/time"
 /** All that the areas stand on. It is handed to them, so that tests can swap the mail and the clock. */
 export interface Services {
   database: Database
+  findHolders: FindHolders
   files: FileStore
   mailer: Mailer
   live: LiveHub

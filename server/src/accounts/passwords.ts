@@ -49,7 +49,7 @@ export class Passwords {
 
   async login(email: string, password: string): Promise<SignedIn> {
     const { database } = this.services
-    const account = await database.lookUp<{ id: string; passwordHash: string | null }>(
+    const [account] = await database.lookUp<{ id: string; passwordHash: string | null }>(
       sql`select id, password_hash as "passwordHash" from private.accounts where email = ${email}`,
     )
     if (!(await this.matches(email, account?.passwordHash, password)) || !account)
@@ -70,7 +70,7 @@ export class Passwords {
     current: string | null | undefined,
   ): Promise<Me> {
     const { database, clock, live } = this.services
-    const account = await database.lookUp<{
+    const [account] = await database.lookUp<{
       email: string
       passwordHash: string | null
       mayReset: boolean | null

@@ -2,10 +2,11 @@ import { PERIODS, Problem, type Role } from "@field-agency/core"
 import sql from "sql-template-tag"
 
 import type { Actor, AgencyFacts } from "../act"
-import type { Queries } from "../database/database"
+import type { Database, Queries } from "../database/database"
 import type { Services } from "../services"
+import { batched } from "../system/batched"
 import { hashOf, mintSecret } from "../system/secrets"
-import { afterDays } from "../system/time"
+import { afterDays, type Clock } from "../system/time"
 
 /** Whoever holds a valid token. An account has no agency or role until it creates or joins one. */
 export interface Caller {
@@ -42,28 +43,37 @@ export async function endToken({ database, live }: Services, tokenHash: Buffer):
   if (ended) live.recheck(ended.holder)
 }
 
+type Holder = Pick<Caller, "role" | "agency"> & Actor & { hash: string; aging: boolean }
+export type FindHolders = (hash: string) => Promise<Holder[]>
+
+/** Gives the holder of a token's hash, in hex, among those of other requests that came with it. */
+export const holderFinder = (database: Database, clock: Clock): FindHolders =>
+  batched((hashes: string[]) => {
+    const now = clock()
+    return database.lookUp(sql`
+      select wanted as hash, holder.* from string_to_table(${hashes.join()}, ',') as wanted, lateral (
+        select coalesce(c.id, a.id) as id, coalesce(c.name, a.name collate "default") as name,
+          case when a.id is null then 'manager' else 'agent' end as kind,
+          case when a.id is null then m.role else 'agent' end as role,
+          case when g.id is not null then ${AGENCY_FACTS} end as agency,
+          t.expires_at < ${afterDays(now, PERIODS.tokenIdleDays - 1)} as aging
+        from private.tokens t
+          left join private.accounts c on c.id = t.account_id
+          left join members m on m.id = t.account_id and m.joined_at is not null
+          left join agents a on a.id = t.agent_id
+          left join agencies g on g.id = coalesce(m.agency_id, a.agency_id)
+        where t.hash = decode(wanted, 'hex') and t.expires_at > ${now} and a.status is distinct from 'inactive'
+        offset 0) holder`)
+  })
+
 /** Read afresh for every request, so that removal and deactivation take effect at once. */
 export async function findCaller(
-  { database, clock, logError }: Services,
+  { database, findHolders, clock, logError }: Services,
   tokenHash: Buffer,
 ): Promise<Caller | undefined> {
   const now = clock()
-  const found = await database.lookUp<
-    Omit<Caller, "tokenHash" | "checkedAt" | "actor"> & Actor & { aging: boolean }
-  >(
-    sql`
-      select coalesce(c.id, a.id) as id, coalesce(c.name, a.name collate "default") as name,
-        case when a.id is null then 'manager' else 'agent' end as kind,
-        case when a.id is null then m.role else 'agent' end as role,
-        case when g.id is not null then ${AGENCY_FACTS} end as agency,
-        t.expires_at < ${afterDays(now, PERIODS.tokenIdleDays - 1)} as aging
-      from private.tokens t
-        left join private.accounts c on c.id = t.account_id
-        left join members m on m.id = t.account_id and m.joined_at is not null
-        left join agents a on a.id = t.agent_id
-        left join agencies g on g.id = coalesce(m.agency_id, a.agency_id)
-      where t.hash = ${tokenHash} and t.expires_at > ${now} and a.status is distinct from 'inactive'`,
-  )
+  const wanted = tokenHash.toString("hex")
+  const found = (await findHolders(wanted)).find(({ hash }) => hash === wanted)
   if (!found) return undefined
   const { id, name, kind, role, agency, aging } = found
   if (aging) {

@@ -59,10 +59,12 @@ export async function editAgent(
   )
   if (changed.length === 0) return
   const { name = agent.name, email = agent.email, phone = agent.phone } = change
-  await act.run(
-    sql`update agents set ${edited({ name, email, phone, search: searchText({ name, email, phone }) })} where id = ${agent.id}`,
-  )
-  await record(act, [agent.id], "agent.edited", { note: changed.join(", ") })
+  await Promise.all([
+    act.run(
+      sql`update agents set ${edited({ name, email, phone, search: searchText({ name, email, phone }) })} where id = ${agent.id}`,
+    ),
+    record(act, [agent.id], "agent.edited", { note: changed.join(", ") }),
+  ])
   act.announce({ type: "agent.changed", agentId: agent.id })
 
   if (!changed.includes("email")) return

@@ -70,11 +70,11 @@ export class Database {
   }
 
   /** One prepared read as the owner, for the token check that every request starts with. */
-  async lookUp<Row>(statement: Sql): Promise<Row | undefined> {
+  async lookUp<Row>(statement: Sql): Promise<Row[]> {
     const client = await this.acquire()
     const found = this.plansOf(client).run("", statement)
     client.release()
-    return (await found).rows[0]
+    return (await found).rows
   }
 
   close(): Promise<void> {

@@ -52,6 +52,6 @@ export async function remindOfDueDates(scope: Scope): Promise<void> {
     scope,
     sql`warned = ${warning}`,
     sql`s.due_date <= ${addDays(scope.today, PERIODS.dueWarningDays)} and s.warned is distinct from ${warning}
-      and s.assigned_at <= ${afterDays(scope.now, -1 / 24)}`,
+      and s.warned is distinct from 'overdue' and s.assigned_at <= ${afterDays(scope.now, -1 / 24)}`,
   )
 }
