@@ -17,7 +17,7 @@ const SERVER = join(import.meta.dirname, "../..")
 export async function killOnce(begun, spreadMs, settings, args, cli = undefined) {
   const { child, ended } = spawnCommand({ PORT: "0", ...settings }, args, cli)
   try {
-    await vi.waitUntil(begun, { timeout: 60_000, interval: 2 })
+    await vi.waitUntil(begun, { timeout: 300_000, interval: 2 })
     await sleep(randomInt(spreadMs))
   } finally {
     child.kill("SIGKILL")

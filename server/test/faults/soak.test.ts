@@ -5,7 +5,7 @@ import { join } from "node:path"
 import { setTimeout as sleep } from "node:timers/promises"
 import { expect, test } from "vitest"
 
-import { QUICK, report, SOAK_SECONDS } from "./sizes"
+import { report, SOAK_SECONDS } from "./sizes"
 import { useSite } from "./site"
 
 const MB = 1_000_000
@@ -69,6 +69,7 @@ test("heavy writes leave the embedded database's memory, log and tables bounded"
   // A short run is all warming up. A long one must have levelled off.
   if (SOAK_SECONDS >= 300) expect(fifths[4].memory).toBeLessThan(fifths[2].memory * 1.2)
 
-  if (!QUICK) await site.kill().then(site.start)
+  await site.kill()
+  await site.start()
   await site.expectNothingLost()
 })
