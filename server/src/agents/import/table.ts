@@ -1,7 +1,6 @@
 import { LIMITS, Problem } from "@field-agency/core"
 import { fileTypeFromBuffer } from "file-type"
 import Papa from "papaparse"
-import readWorkbook from "read-excel-file/node"
 
 import { checkUnpackedSize } from "../../system/unzip-limit"
 import { lackingHeadings } from "./headings"
@@ -62,6 +61,8 @@ function readCsv(bytes: Uint8Array): Table {
 }
 
 async function readXlsx(bytes: Uint8Array): Promise<Table> {
+  // Loading it takes longer than reading most CSV files does.
+  const { default: readWorkbook } = await import("read-excel-file/node")
   let sheets: Awaited<ReturnType<typeof readWorkbook>>
   try {
     checkUnpackedSize(bytes, LIMITS.importUnpackedBytes)
