@@ -51,7 +51,7 @@ export const holderFinder = (database: Database, clock: Clock): FindHolders =>
   batched((hashes: string[]) => {
     const now = clock()
     return database.lookUp(sql`
-      select wanted as hash, holder.* from string_to_table(${hashes.join()}, ',') as wanted, lateral (
+      select wanted as hash, holder.* from unnest(string_to_array(${hashes.join()}, ',')) as wanted, lateral (
         select coalesce(c.id, a.id) as id, coalesce(c.name, a.name collate "default") as name,
           case when a.id is null then 'manager' else 'agent' end as kind,
           case when a.id is null then m.role else 'agent' end as role,

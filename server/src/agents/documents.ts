@@ -11,12 +11,7 @@ import { readChecklist } from "./checklist"
 import { readDocuments } from "./document-queries"
 import { record } from "./history"
 import type { HeldAgent } from "./queries"
-import { settle, standingAfter } from "./standing"
-
-function refuseInactive({ status, name }: HeldAgent): void {
-  if (status === "inactive")
-    throw new Problem("wrong_state", `${name} is inactive. Reactivate them first.`)
-}
+import { refuseInactive, settle, standingAfter } from "./standing"
 
 /** Adds a document in place of any of its kind, which is kept as an earlier version. Returns its id. */
 export async function addDocument(

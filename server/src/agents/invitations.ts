@@ -1,4 +1,4 @@
-import { PERIODS, Problem, type InvitationLink } from "@field-agency/core"
+import { PERIODS, type InvitationLink } from "@field-agency/core"
 import sql from "sql-template-tag"
 
 import type { Act } from "../act"
@@ -9,6 +9,7 @@ import { mintSecret } from "../system/secrets"
 import { afterDays } from "../system/time"
 import { record } from "./history"
 import type { HeldAgent } from "./queries"
+import { refuseInactive } from "./standing"
 
 /** The mail and history of an invitation, for agents whose state already says `queued`. */
 export async function queueInvitations(act: Act, agentIds: string[]): Promise<void> {
@@ -40,8 +41,7 @@ export async function makeLink(
   send: boolean,
   origin: string,
 ): Promise<InvitationLink> {
-  if (agent.status === "inactive")
-    throw new Problem("wrong_state", `${agent.name} is inactive. Reactivate them first.`)
+  refuseInactive(agent)
   const { secret: code, hash } = mintSecret()
   const expiresAt = afterDays(act.now, PERIODS.invitationDays)
   await act.run(sql`select add_agent_link(${agent.id}, ${hash}, ${expiresAt})`)

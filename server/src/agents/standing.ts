@@ -18,6 +18,11 @@ const STATE_IN_WORDS: Record<AgentStatus, string> = {
   inactive: "is inactive",
 }
 
+export function refuseInactive({ status, name }: HeldAgent): void {
+  if (status === "inactive")
+    throw new Problem("wrong_state", `${name} is inactive. Reactivate them first.`)
+}
+
 export function standingAfter(agent: HeldAgent, action: AgentAction): Standing {
   const next = nextStanding(agent, action)
   if (next) return next

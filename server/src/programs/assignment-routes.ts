@@ -3,19 +3,21 @@ import sql from "sql-template-tag"
 
 import { csvDownload } from "../http/csv"
 import type { Router } from "../http/router"
-import { dayIn } from "../system/time"
+import { daysIn } from "../system/time"
 import { assign, reschedule, unassign } from "./assigning"
 import {
-  assignmentColumns,
   assignmentsWhere,
   listAssignments,
   readAssignment,
   WITH_PROGRAM,
 } from "./assignment-queries"
+import { overdue } from "./figures"
 import { holdAssignment, markModule, unmarkModule } from "./marking"
 import { moduleOf } from "./queries"
 import { readTrainingRecord } from "./training-record"
 import { RECORD_POLICY, trainingRecordPage } from "./training-record-page"
+
+type Exported = Pick<Assignment, "agentName" | "programTitle" | "status" | "percent" | "moduleCount" | "assignedAt" | "dueDate" | "overdue" | "completedAt"> & { email: string; done: number }
 
 const STATUS_WORDS = { assigned: "Not started", in_progress: "In progress", completed: "Completed" }
 const HEADINGS = [
@@ -61,17 +63,20 @@ export function serveAssignments(router: Router): void {
   })
 
   router.serve(api.assignments.export, async (act, { query, reply }) => {
-    const assignments = await act.rows<Assignment & { email: string }>(sql`
-      select ${assignmentColumns(act)}, a.email from assignments s ${WITH_PROGRAM} join agents a on a.id = s.agent_id
+    const assignments = await act.rows<Exported>(sql`
+      select s.agent_name as "agentName", a.email, p.title as "programTitle", s.status, s.percent,
+        cardinality(s.completed_module_ids) as done, p.module_count as "moduleCount", s.assigned_at as "assignedAt",
+        s.due_date as "dueDate", ${overdue(act)} as overdue, s.completed_at as "completedAt"
+      from assignments s ${WITH_PROGRAM} join agents a on a.id = s.agent_id
       where ${await assignmentsWhere(act, query)} order by s.agent_name, p.title, s.id`)
-    const day = (at: string | null): string | null => at && dayIn(act.agency.timeZone, new Date(at))
+    const day = daysIn(act.agency.timeZone)
     const rows = assignments.map((one) => [
       one.agentName,
       one.email,
       one.programTitle,
       STATUS_WORDS[one.status],
       one.percent,
-      one.completedModuleIds.length,
+      one.done,
       one.moduleCount,
       day(one.assignedAt),
       one.dueDate,

@@ -16,6 +16,17 @@ export function dayIn(timeZone: string, at: Date): Day {
   return format.format(at)
 }
 
+/** For a column of instants, which tend to repeat: the day of each in a time zone. */
+export function daysIn(timeZone: string): (at: string | null) => Day | null {
+  const byMinute = new Map<string, Day>()
+  return (at) => {
+    if (!at) return null
+    const minute = at.slice(0, 16)
+    if (!byMinute.has(minute)) byMinute.set(minute, dayIn(timeZone, new Date(at)))
+    return byMinute.get(minute)!
+  }
+}
+
 /** A day's first minute there. It is searched for, since a clock change can skip midnight. */
 export function startOfDay(timeZone: string, day: Day): Date {
   const minutes = (count: number): Date => afterMinutes(new Date(day), count)

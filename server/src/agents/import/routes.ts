@@ -6,7 +6,7 @@ import { takeTurn } from "../../database/records"
 import { readSmallFile } from "../../files/multipart"
 import { csvDownload } from "../../http/csv"
 import type { Router } from "../../http/router"
-import { dayIn } from "../../system/time"
+import { daysIn } from "../../system/time"
 import { agentsWhere } from "../filters"
 import { addAgents, checkRoom } from "../roster"
 
@@ -58,7 +58,7 @@ export function serveRosterFiles(router: Router): void {
       select a.name, a.email, a.phone, a.status, a.created_at as "createdAt", a.approved_at as "approvedAt",
         (select string_agg(g.name, ', ' order by g.name) from group_members m join groups g on g.id = m.group_id where m.agent_id = a.id) as groups
       from agents a where ${await agentsWhere(act, query)} order by a.name, a.id`)
-    const day = (at: string | null): string | null => at && dayIn(act.agency.timeZone, new Date(at))
+    const day = daysIn(act.agency.timeZone)
     return csvDownload(reply, `agents-${act.today}.csv`, [
       ["Name", "E-mail", "Phone", "Status", "Groups", "Added", "Approved"],
       ...agents.map((one) => [
