@@ -87,8 +87,6 @@ alter table target_assignments alter agent_name set not null,
     on update cascade on delete cascade;
 drop index target_assignments_agency_id_target_id_status_idx;
 create index on target_assignments (agency_id, target_id, agent_name, id);
--- Unless it knows that a target is one agency's, the planner expects a few rows and sorts them all.
-create statistics results_of_target (dependencies) on agency_id, target_id from target_assignments;
 
 create function achievement(achieved numeric, goal numeric) returns numeric
 language sql immutable return achieved * 100 / goal;
