@@ -15,6 +15,7 @@ const BUILDS = {
     command: "npm run --silent build:web --workspace mobile",
     inputs: [
       "core/src",
+      "scripts/compress.js",
       ...readdirSync(join(ROOT, "mobile"))
         .filter((name) => !/^(\.|dist|node_modules|test$|android$|ios$)/.test(name))
         .map((name) => `mobile/${name}`),

@@ -1,11 +1,16 @@
 import { api } from "@field-agency/core"
+import { useIsFetching } from "@tanstack/react-query"
 
+import { useParser } from "@/components/Markdown/useParser"
 import { usePages, useRead } from "@/hooks"
 import { useFolders } from "@/screens/ToolkitScreen/useFolders"
 
 /** Keeps the chatbot, the FAQ and the toolkit current, so that they open offline unvisited. */
 export function KeptReady(): null {
-  useRead(api.chatbot.knowledge)
+  const knowledge = useRead(api.chatbot.knowledge)
+  const idle = useIsFetching() === 0
+  // The chatbot's answers are Markdown. The first screen gets the connection first.
+  useParser(idle && !!knowledge.data)
   usePages(api.faq.list)
   usePages(api.toolkit.list, { query: { folderId: "top" } })
   useFolders()

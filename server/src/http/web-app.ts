@@ -1,6 +1,5 @@
 import { existsSync } from "node:fs"
 import { extname, join } from "node:path"
-import compress from "@fastify/compress"
 import serveStatic from "@fastify/static"
 import { Problem } from "@field-agency/core"
 import type { FastifyInstance } from "fastify"
@@ -31,18 +30,19 @@ export async function serveWebApp(app: FastifyInstance, { publicUrl }: Services)
   app.get("/", (_, reply) => reply.redirect("/app/"))
   await app.register(
     async (web) => {
-      await web.register(compress, { encodings: ["gzip"] })
       web.addHook("onSend", async (request, reply) => {
         const namedByHash = reply.statusCode === 200 && /[.-][0-9a-f]{32}\./.test(request.url)
         reply.header(
           "cache-control",
           namedByHash ? "public, max-age=31536000, immutable" : "no-cache",
         )
+        reply.header("vary", "accept-encoding")
         reply.header("content-security-policy", policy(publicUrl()))
       })
       await web.register(serveStatic, {
         root: WEB_APP_FOLDER,
         cacheControl: false,
+        preCompressed: true,
       })
       web.setNotFoundHandler((request, reply) => {
         if (!existsSync(join(WEB_APP_FOLDER, "index.html"))) {

@@ -1,8 +1,7 @@
 import { useFonts } from "expo-font"
-import { Image } from "expo-image"
 import { openURL } from "expo-linking"
 import { type ReactElement, type ReactNode, useState } from "react"
-import { Text as Span, type TextStyle } from "react-native"
+import { Image, Text as Span, type TextStyle } from "react-native"
 
 import { t } from "@/i18n"
 import { fonts, italicFiles, typography, useColors } from "@/theme"
@@ -10,7 +9,7 @@ import { fonts, italicFiles, typography, useColors } from "@/theme"
 import { Button } from "../Button"
 import { Text, type TextProps } from "../Text"
 import { useToast } from "../ToastHost"
-import type { MarkdownNode } from "./parse"
+import type { MarkdownNode } from "./types"
 
 const imagesIn = (nodes: MarkdownNode[]): MarkdownNode[] =>
   nodes.flatMap((node) => (node.kind === "image" ? [node] : imagesIn(node.children)))
@@ -20,7 +19,7 @@ function RemoteImage({ uri, alt }: { uri: string; alt: string }): ReactElement |
   const [asked, setAsked] = useState(false)
   const host = /^https?:\/\/(?:[^/?#]*@)?([^/?#]+)/i.exec(uri)?.[1]
   if (!host) return null
-  if (asked) return <Image source={{ uri }} alt={alt} contentFit="contain" style={$image} />
+  if (asked) return <Image source={{ uri }} alt={alt} resizeMode="contain" style={$image} />
   const label = t("common.showImage", { host })
   return <Button compact icon="image-outline" label={label} onPress={() => setAsked(true)} />
 }

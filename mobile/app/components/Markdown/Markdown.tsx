@@ -6,7 +6,8 @@ import { spacing, useColors } from "@/theme"
 import { Card, Column, Row } from "../Layout"
 import { Text } from "../Text"
 import { Inline } from "./Inline"
-import { type MarkdownNode, parseMarkdown } from "./parse"
+import type { MarkdownNode } from "./types"
+import { useParser } from "./useParser"
 
 const blocks = (nodes: MarkdownNode[]): ReactElement[] =>
   nodes.map((node, at) => <Block key={at} node={node} />)
@@ -72,7 +73,9 @@ function Block({ node: { kind, text, attributes, children } }: { node: MarkdownN
 
 /** Anyone's Markdown. HTML in it stays text, and only web, e-mail and phone links can be opened. */
 export function Markdown({ text }: { text: string }): ReactElement {
-  const nodes = useMemo(() => parseMarkdown(text), [text])
+  const parse = useParser(true)
+  const nodes = useMemo(() => parse?.(text), [parse, text])
+  if (!nodes) return <Text tone="secondary">{text}</Text>
   return <Column gap="sm">{blocks(nodes)}</Column>
 }
 

@@ -1,13 +1,7 @@
 import { isSafeLink } from "@field-agency/core"
 import MarkdownIt from "markdown-it"
 
-/** An element of the text, named by its HTML tag or, where it has none, by its token's type. */
-export interface MarkdownNode {
-  kind: string
-  text: string
-  attributes: Record<string, string>
-  children: MarkdownNode[]
-}
+import type { MarkdownNode, Parser } from "./types"
 
 const parser = new MarkdownIt({ html: false, breaks: true, linkify: false })
 parser.validateLink = isSafeLink
@@ -34,4 +28,4 @@ function treeOf(tokens: Token[]): MarkdownNode[] {
   return top
 }
 
-export const parseMarkdown = (text: string): MarkdownNode[] => treeOf(parser.parse(text, {}))
+export const parseMarkdown: Parser = (text) => treeOf(parser.parse(text, {}))
