@@ -19,7 +19,9 @@ test("with no network, a reload opens the app, signed in, on what it had", async
     })
   await expect
     .poll(kept)
-    .toEqual(expect.arrayContaining(["/app/", expect.stringContaining("Ionicons")]))
+    .toEqual(
+      expect.arrayContaining(["/app/", ...["Ionicons", "/parse-"].map(expect.stringContaining)]),
+    )
   expect((await kept()).filter((path) => !path.startsWith("/app/"))).toEqual([])
 
   await context.setOffline(true)

@@ -2,10 +2,12 @@ import { QueryClientProvider } from "@tanstack/react-query"
 import { act, screen, waitFor, within } from "@testing-library/react-native"
 import { StyleSheet } from "react-native"
 
+import { FileViewer } from "@/components"
 import { ALL_SCREENS } from "@/navigators/tabs"
 
 import { follow, launchAs } from "./support/app"
 import { useServer } from "./support/server"
+import { heldApi } from "./support/standIns"
 
 const server = useServer()
 const TROUBLE = /Something went wrong|Could not load|Could not refresh|File unavailable/
@@ -37,6 +39,7 @@ async function samplesOf({ request }) {
     "target-assignments": await oneOfEach("/target-assignments", "status"),
     targetId: await first("/targets"),
     tasks: await first("/tasks"),
+    waitingId: await first("/onboarding/queue"),
   }
 }
 
@@ -68,26 +71,54 @@ const focused = (name) =>
     { deep: false },
   )[0]
 
+/** A link names a record and not its files. Review also readies the agent who comes next. */
+const mayFollow = (link, asked) =>
+  asked.startsWith("/files/") ||
+  (link.startsWith("review") && /^\/agents\/[^/]+$/.test(asked) && !link.endsWith(asked.slice(-36)))
+
+const spinners = (node) => within(node).queryAllByLabelText("Loading").length
+
+/** A viewer's own spinner does not count, since no file is ever drawn here. */
+const isWaiting = (node) =>
+  spinners(node) > node.findAllByType(FileViewer).reduce((sum, one) => sum + spinners(one), 0)
+
+const cache = () => screen.UNSAFE_getByType(QueryClientProvider).props.client
+const drawn = () => act(() => new Promise((resolve) => setTimeout(resolve)))
+
 /** Waits until no read is on its way, and none has followed from the last answer. */
 async function settled() {
-  const { client } = screen.UNSAFE_getByType(QueryClientProvider).props
+  const client = cache()
   do {
     await waitFor(() => expect(client.isFetching()).toBe(0), { interval: 5 })
-    await act(() => new Promise((resolve) => setTimeout(resolve)))
+    await drawn()
   } while (client.isFetching() > 0)
 }
 
-test("every screen opens from its link and draws the sample agency", async () => {
+test("every screen draws the sample agency in one round trip, and in none the next time", async () => {
   const complaints = ["error", "warn"].map((level) => jest.spyOn(console, level))
   const owner = await server.sampleOwner()
   const samples = await samplesOf(owner)
-  await launchAs(server, owner)
+  const api = heldApi(server.address, owner.token)
+  await launchAs(server, owner, { services: { api } })
   await settled()
 
+  async function open(link, name) {
+    const release = api.hold()
+    await follow(link)
+    await drawn()
+    const waiting = isWaiting(focused(name) ?? screen.root)
+    const late = release()
+    await settled()
+    return { waiting, late }
+  }
+
   for (const { name, path, tab } of ALL_SCREENS) {
-    for (const link of linksTo(path, samples)) {
-      await follow(link)
-      await settled()
+    const leave = () =>
+      name === tab.root || act(async () => focused(name).props.navigation.goBack())
+    const links = linksTo(name === "Review" ? `${path}?id=:waitingId` : path, samples)
+    for (const link of links) {
+      cache().removeQueries({ type: "inactive" })
+      const { late } = await open(link, name)
       const shown = focused(name)
       const faults = [
         ...complaints.flatMap((spy) => spy.mock.calls),
@@ -95,10 +126,14 @@ test("every screen opens from its link and draws the sample agency", async () =>
           .queryAllByText(TROUBLE)
           .map(({ props }) => props.children),
         ...(shown ? faultsIn(shown) : ["it did not open"]),
+        ...late.filter((asked) => !mayFollow(link, asked)).map((asked) => `${asked} is asked late`),
       ]
       expect({ link, faults }).toEqual({ link, faults: [] })
       expect(within(shown).getAllByRole("heading")).not.toHaveLength(0)
-      if (name !== tab.root) await act(async () => shown.props.navigation.goBack())
+      await leave()
     }
+    const { waiting } = await open(links.at(-1), name)
+    expect({ name, waiting }).toEqual({ name, waiting: false })
+    await leave()
   }
 })

@@ -11,13 +11,13 @@ export const server = {
 export const auth = {
   register: anyone("POST /auth/register", "Create an account", {
     body: s.Registration,
-    answer: s.SignedIn,
+    answer: s.SignedInByPassword,
     status: 201,
     secret: true,
   }),
   login: anyone("POST /auth/login", "Sign in with a password", {
     body: s.Credentials,
-    answer: s.SignedIn,
+    answer: s.SignedInByPassword,
     secret: true,
   }),
   sendLink: anyone("POST /auth/magic", "E-mail a sign-in link", {

@@ -71,6 +71,10 @@ export const Me = z.object({
 })
 export type Me = z.infer<typeof Me>
 
+/** With all that `GET /me` would say, so that an app need not ask before its first screen. */
+export const SignedInByPassword = SignedIn.extend(Me.shape)
+export type SignedInByPassword = z.infer<typeof SignedInByPassword>
+
 const AgencyFields = z.object({
   name: line(200, "Enter the agency's name."),
   currency: line(10, "Enter a currency code.")

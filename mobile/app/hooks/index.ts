@@ -1,3 +1,4 @@
+export * from "./useAllGroups"
 export * from "./useChecklist"
 export * from "./useConfirmedWrite"
 export * from "./useDownload"

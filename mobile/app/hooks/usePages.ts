@@ -17,12 +17,13 @@ export interface Pages<Item> extends Read<Item[]> {
 }
 
 type ItemOf<E extends Endpoint> = AnswerOf<E> extends Page<infer Item> ? Item : never
+export type PagesOf<E extends Endpoint> = Pages<ItemOf<E>>
 
 /** A list, a page at a time: `usePages(api.agents.list, { query: { q } })`. */
 export function usePages<E extends Endpoint>(
   endpoint: E,
   ...[typed, options]: InputArgs<Input<E>, [options?: ReadOptions]>
-): Pages<ItemOf<E>> {
+): PagesOf<E> {
   const { api } = useServices()
   const input = (typed ?? {}) as AnyInput
   const queryKey = [...keyOf(endpoint, input), "pages"]

@@ -1,18 +1,43 @@
 // Stand-ins for the app's services, to hand to `launch`. The store's is `useServer`.
-import { api, type LiveEvent, type SignedIn } from "@field-agency/core"
+import { api, pathOf, type LiveEvent, SignedInByPassword } from "@field-agency/core"
 
-import { type ApiClient, createApiClient } from "@/services/api"
+import { type AnyInput, type ApiClient, createApiClient } from "@/services/api"
 import type { Files } from "@/services/files"
 import type { Notice, Notifier, Reminder } from "@/services/notifier"
 import type { LiveListener, LiveSocket } from "@/services/socket/liveSocket"
 
 /** Any e-mail and password sign in as this member. Every other call goes to the server. */
-export function fixedSignIn(address: string, { token, member }: SignedIn): ApiClient {
-  const client = createApiClient({ address, token, expire() {} })
-  const signedIn = async () => ({ ok: true, data: { token, member } })
+export function fixedSignIn(address: string, owner: SignedInByPassword): ApiClient {
+  const client = createApiClient({ address, token: owner.token, expire() {} })
+  const signedIn = async () => ({ ok: true, data: SignedInByPassword.parse(owner) })
   const call = (...request: Parameters<ApiClient["call"]>) =>
     request[0] === api.auth.login ? signedIn() : client.call(...request)
   return { ...client, call: call as ApiClient["call"] }
+}
+
+/** The real client, which can hold its requests back to show which of them wait for an answer. */
+export function heldApi(address: string, token: string) {
+  const client = createApiClient({ address, token, expire() {} })
+  let asked: string[] = []
+  let held: Promise<void> | undefined
+  async function call(...request: Parameters<ApiClient["call"]>) {
+    asked.push(pathOf(request[0], (request[1] as AnyInput | undefined)?.params))
+    await held
+    return client.call(...request)
+  }
+  return {
+    ...client,
+    call: call as ApiClient["call"],
+    /** Releasing gives a list that gathers the paths asked for from then on. */
+    hold(): () => string[] {
+      let release = (): void => {}
+      held = new Promise((resolve) => (release = resolve))
+      return () => {
+        release()
+        return (asked = [])
+      }
+    },
+  }
 }
 
 /** Files by name. What the app saves is kept here, and the picker gives the latest. */

@@ -1,4 +1,4 @@
-import { Problem, type Me, type SignedIn } from "@field-agency/core"
+import { Problem, type Me, type SignedInByPassword } from "@field-agency/core"
 import { hash, verify } from "@node-rs/argon2"
 import sql from "sql-template-tag"
 
@@ -23,7 +23,7 @@ export class Passwords {
     this.guessing = new Guessing(services)
   }
 
-  async register(name: string, email: string, password: string): Promise<SignedIn> {
+  async register(name: string, email: string, password: string): Promise<SignedInByPassword> {
     const { database, clock, policy, wake } = this.services
     if (policy.registration === "closed") throw new Problem("registration_closed")
     const passwordHash = await hashPassword(password)
@@ -47,7 +47,7 @@ export class Passwords {
     return signedIn
   }
 
-  async login(email: string, password: string): Promise<SignedIn> {
+  async login(email: string, password: string): Promise<SignedInByPassword> {
     const { database } = this.services
     const [account] = await database.lookUp<{ id: string; passwordHash: string | null }>(
       sql`select id, password_hash as "passwordHash" from private.accounts where email = ${email}`,
@@ -123,8 +123,8 @@ export class Passwords {
     )
   }
 
-  private async signIn(tx: Queries, accountId: string): Promise<SignedIn> {
-    const { member } = await describeAccount(tx, this.services, accountId)
-    return { token: await issueToken(tx, this.services.clock(), { accountId }), member }
+  private async signIn(tx: Queries, accountId: string): Promise<SignedInByPassword> {
+    const me = await describeAccount(tx, this.services, accountId)
+    return { token: await issueToken(tx, this.services.clock(), { accountId }), ...me }
   }
 }

@@ -14,7 +14,7 @@ import { Awaiting } from "../Loaded"
 import { ahead } from "./ahead"
 import { FileFailure } from "./FileFailure"
 import { OpenFile } from "./OpenFile"
-import { useSigner, viewKindOf } from "./signedFiles"
+import { holdBytes, useSigner, viewKindOf } from "./signedFiles"
 import type { FileViewProps, ViewFailure } from "./types"
 import { loadView } from "./views"
 
@@ -53,8 +53,15 @@ function Attempt(props: FileViewerProps & { fresh: boolean; onRetry(): void }): 
     async function find(): Promise<void> {
       const file = await sign(fileKey, { fresh })
       const kind = viewKindOf(file)
-      const View = kind && (await loadView(kind))
-      const url = (await ahead.addressOf(cache, fileKey, shown.signal)) ?? file.url
+      const held = async (): Promise<string | undefined> => {
+        await holdBytes(cache, fileKey, file)
+        return ahead.addressOf(cache, fileKey, shown.signal)
+      }
+      const [View, url = file.url] = await Promise.all([
+        kind && loadView(kind),
+        // What is held may be why the last attempt failed.
+        fresh ? undefined : held(),
+      ])
       if (!shown.signal.aborted) setFound({ file: { ...file, url }, View })
     }
     find().catch((error) =>

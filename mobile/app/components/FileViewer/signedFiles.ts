@@ -1,5 +1,5 @@
 import { api, FILE_TYPES, fileKindOf, MB, PERIODS, type SignedFile } from "@field-agency/core"
-import { useQueryClient } from "@tanstack/react-query"
+import { type QueryClient, useQueryClient } from "@tanstack/react-query"
 import { useCallback } from "react"
 
 import { useServices } from "@/services"
@@ -39,18 +39,27 @@ export function useSigner(): (key: string, options?: { fresh: boolean }) => Prom
   )
 }
 
-/** Readies a file that is about to be shown: its address, its viewer and, where it can, its bytes. */
-export function usePrefetchFile(): (fileKey: string) => Promise<void> {
+/** Holds a file's bytes in memory for a while, if it is shown whole and is small enough. */
+export async function holdBytes(cache: QueryClient, key: string, file: SignedFile): Promise<void> {
+  const kind = viewKindOf(file)
+  if (kind && kind !== "video" && file.sizeBytes <= MOST_BYTES_AHEAD)
+    await ahead.load(cache, key, file).catch(() => {})
+}
+
+/** How much of a file to ready. Each includes those before it. */
+export type Readiness = "address" | "bytes" | "viewer"
+
+/** Readies a file that is about to be shown. */
+export function usePrefetchFile(): (fileKey: string, upTo: Readiness) => Promise<void> {
   const sign = useSigner()
   const cache = useQueryClient()
   return useCallback(
-    async (fileKey) => {
+    async (fileKey, upTo) => {
       try {
         const file = await sign(fileKey)
         const kind = viewKindOf(file)
-        if (!kind) return
-        const isSmall = kind !== "video" && file.sizeBytes <= MOST_BYTES_AHEAD
-        await Promise.all([loadView(kind), isSmall && ahead.load(cache, fileKey, file)])
+        if (!kind || upTo === "address") return
+        await Promise.all([holdBytes(cache, fileKey, file), upTo === "viewer" && loadView(kind)])
       } catch {
         // The viewer tries again, and reports it, if the file is ever shown.
       }

@@ -1,9 +1,17 @@
-import { api, Credentials, LinkRequest, Registration } from "@field-agency/core"
+import {
+  api,
+  Credentials,
+  LinkRequest,
+  Registration,
+  type SignedInByPassword,
+} from "@field-agency/core"
+import { useQueryClient } from "@tanstack/react-query"
 import { useState } from "react"
 import * as z from "zod"
 
 import { type SchemaForm, useSchemaForm, useWrite } from "@/hooks"
 import { useDevice } from "@/models"
+import { keyOf } from "@/services/cache/keys"
 
 export type SignInMode = "password" | "register" | "link"
 
@@ -28,11 +36,18 @@ interface SignInForm {
 
 export function useSignInForm(): SignInForm {
   const device = useDevice()
+  const cache = useQueryClient()
   const [mode, setMode] = useState<SignInMode>("password")
   const [linkSentTo, setLinkSentTo] = useState<string | null>(null)
   const form = useSchemaForm(RULES[mode], { name: "", email: "", password: "" }, { guarded: false })
-  const login = useWrite(api.auth.login, { form, onDone: device.signIn })
-  const register = useWrite(api.auth.register, { form, onDone: device.signIn })
+
+  function enter({ token, ...me }: SignedInByPassword): void {
+    // In this order, since a change of member empties the cache.
+    device.signIn({ token, member: me.member })
+    cache.setQueryData(keyOf(api.me.get), me)
+  }
+  const login = useWrite(api.auth.login, { form, onDone: enter })
+  const register = useWrite(api.auth.register, { form, onDone: enter })
   const sendLink = useWrite(api.auth.sendLink, { form })
 
   const submit = form.handleSubmit(async ({ name, email, password }) => {

@@ -15,18 +15,26 @@ import { Groups } from "./Groups"
 import { History } from "./History"
 import { InvitationCard } from "./InvitationCard"
 import { Profile } from "./Profile"
+import { ReadAhead } from "./ReadAhead"
 import { useAgentFooter } from "./useAgentFooter"
 import { useAgentMenu } from "./useAgentMenu"
 import { useSeenAgent } from "./useSeenAgent"
 import { useVerdicts } from "./useVerdicts"
 
 export function AgentScreen({ route }: ScreenProps<"Agent">): ReactElement {
-  const read = useRead(api.agents.get, { params: { id: route.params.id } })
-  if (read.data) return <Detail key={read.data.id} live={read.data} read={read} />
+  const { id } = route.params
+  const read = useRead(api.agents.get, { params: { id } })
   return (
-    <Screen title={t("agent.title")}>
-      <Awaiting read={read} />
-    </Screen>
+    <>
+      {read.data ? (
+        <Detail key={id} live={read.data} read={read} />
+      ) : (
+        <Screen title={t("agent.title")}>
+          <Awaiting read={read} />
+        </Screen>
+      )}
+      <ReadAhead agentId={id} />
+    </>
   )
 }
 

@@ -2,7 +2,7 @@ import { api, CalendarDay } from "@field-agency/core"
 import type { ReactElement } from "react"
 
 import { Column, Loaded, LoadMore, Section, Text } from "@/components"
-import { usePages } from "@/hooks"
+import { type PagesOf, usePages } from "@/hooks"
 import { t } from "@/i18n"
 import { formatDay, formatDocument, formatMoment } from "@/utils/format"
 
@@ -14,8 +14,11 @@ const noteOf = (note: string): string =>
 const subjectOf = (action: string, subject: string): string =>
   action.startsWith("document.") ? formatDocument(subject) : subject
 
+export const useHistory = (id: string): PagesOf<typeof api.agents.history> =>
+  usePages(api.agents.history, { params: { id }, query: { limit: PAGE } })
+
 export function History({ agentId }: { agentId: string }): ReactElement {
-  const history = usePages(api.agents.history, { params: { id: agentId }, query: { limit: PAGE } })
+  const history = useHistory(agentId)
   return (
     <Section title={t("agent.history.title")} gap="sm">
       <Loaded read={history}>

@@ -1,14 +1,14 @@
-import { api, type Audience, type Group, LIMITS, NewGroup } from "@field-agency/core"
+import { api, type Audience, type Group, NewGroup } from "@field-agency/core"
 
 import { type MenuAction, useDialogs, useToast } from "@/components"
-import { useRead, useWrite } from "@/hooks"
+import { useAllGroups, useWrite } from "@/hooks"
 import { t } from "@/i18n"
 
 /** Asks which group, new or existing, and adds the agents to it. `except` are not offered. */
 export function useAddToGroup(onDone?: () => void): (add: Audience, except?: string[]) => void {
   const dialogs = useDialogs()
   const toast = useToast()
-  const groups = useRead(api.groups.list, { query: { limit: LIMITS.largestPage } }).data?.items
+  const groups = useAllGroups()
   function added({ name, agentCount }: Group): void {
     toast(t("groups.nowHolds", { name, count: agentCount }))
     onDone?.()

@@ -26,7 +26,7 @@ export function HomeScreen({ navigation }: ScreenProps<"Home">): ReactElement {
   const groupGone = read.failure?.kind === "refused" && read.failure.status === 404
   if (groupGone && filter.groupId) narrow({ groupId: undefined })
   const next = read.data?.nextToReview
-  useReadyForReview(next)
+  useReadyForReview(next, "bytes")
 
   const range = (
     <Row wrap justify="space-between">

@@ -2,20 +2,23 @@ import { api } from "@field-agency/core"
 import type { ReactElement } from "react"
 
 import { FEW, ListRow, ShortList } from "@/components"
-import { usePages } from "@/hooks"
+import { type PagesOf, usePages } from "@/hooks"
 import { t } from "@/i18n"
 import { useAppNavigation } from "@/navigators"
 import { formatMonth } from "@/utils/format"
 
 import { PayoutStatusLabel, useMoney } from "./PayoutParts"
 
-export function AgentPayouts({ agentId: id }: { agentId: string }): ReactElement {
+export const useAgentPayouts = (id: string): PagesOf<typeof api.payouts.ofAgent> =>
+  usePages(api.payouts.ofAgent, { params: { id }, query: { limit: FEW } })
+
+export function AgentPayouts({ agentId }: { agentId: string }): ReactElement {
   const navigation = useAppNavigation()
   const { money } = useMoney()
   return (
     <ShortList
       title={t("payouts.title")}
-      pages={usePages(api.payouts.ofAgent, { params: { id }, query: { limit: FEW } })}
+      pages={useAgentPayouts(agentId)}
       none={t("payouts.none")}
       more={t("payouts.more")}
       renderItem={({ batchId, companyRef, period, status, amount }) => (

@@ -2,17 +2,20 @@ import { api, LIMITS } from "@field-agency/core"
 import type { ReactElement } from "react"
 
 import { Button, Column, Loaded, Row, Section, Text } from "@/components"
-import { usePages } from "@/hooks"
+import { type PagesOf, usePages } from "@/hooks"
 import { t } from "@/i18n"
 import { useAppNavigation } from "@/navigators"
 
 import { AssignmentRow } from "./AssignmentRow"
 import { Completion } from "./Completion"
 
+export const useAgentTraining = (agentId: string): PagesOf<typeof api.assignments.list> =>
+  usePages(api.assignments.list, { query: { agentId, limit: LIMITS.largestPage } })
+
 /** The section of Agent Detail that shows their programs. */
 export function AgentTraining({ agentId }: { agentId: string }): ReactElement {
   const navigation = useAppNavigation()
-  const pages = usePages(api.assignments.list, { query: { agentId, limit: LIMITS.largestPage } })
+  const pages = useAgentTraining(agentId)
   const title = t("progress.agent.title")
 
   return (

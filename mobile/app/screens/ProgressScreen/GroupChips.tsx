@@ -1,8 +1,7 @@
-import { api, LIMITS } from "@field-agency/core"
 import type { ReactElement } from "react"
 
 import { Chips } from "@/components"
-import { usePages } from "@/hooks"
+import { useAllGroups } from "@/hooks"
 import { t } from "@/i18n"
 
 interface GroupChipsProps {
@@ -12,7 +11,7 @@ interface GroupChipsProps {
 
 /** Narrows a list to one group. An agency without groups sees nothing. */
 export function GroupChips(props: GroupChipsProps): ReactElement | null {
-  const groups = usePages(api.groups.list, { query: { limit: LIMITS.largestPage } }).data
+  const groups = useAllGroups()
   if (!groups?.length) return null
   const options = [
     { value: undefined, label: t("progress.allGroups") },

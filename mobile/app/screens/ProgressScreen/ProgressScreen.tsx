@@ -12,7 +12,7 @@ import {
   Text,
   useDialogs,
 } from "@/components"
-import { useDownload, useMe, usePages, useRead } from "@/hooks"
+import { useAllGroups, useDownload, useMe, usePages, useRead } from "@/hooks"
 import { t } from "@/i18n"
 import { type ScreenProps, useAppNavigation } from "@/navigators"
 import { describeProgram } from "@/screens/ProgramsScreen/ProgramRow"
@@ -56,6 +56,8 @@ function Progress({ programId }: { programId: string }): ReactElement {
     { keepPrevious: true },
   )
   const assignments = usePages(api.assignments.list, { query }, { keepPrevious: true })
+  // For the chips, which are drawn only once the figures have come.
+  useAllGroups()
   const csv = useDownload(api.assignments.export)
   const programActions = useProgramActions(read.data?.program)
 

@@ -9,7 +9,7 @@ import { DocumentFlags } from "@/screens/AgentScreen/DocumentFlags"
 import { spacing } from "@/theme"
 
 /** Each open file costs memory that a cheap phone lacks, so later ones wait for a tap. */
-const OPEN_AT_ONCE = 5
+export const OPEN_AT_ONCE = 5
 
 interface DocumentPanelProps {
   document: AgentDocument

@@ -8,11 +8,13 @@ import type { ScreenProps } from "@/navigators"
 import { formatCount } from "@/utils/format"
 
 import { emptyQueue } from "./emptyQueue"
+import { useReadyForReview } from "./useReadyForReview"
 import { waitOf } from "./waitOf"
 
 export function ReviewQueueScreen({ navigation }: ScreenProps<"ReviewQueue">): ReactElement {
   const queue = usePages(api.onboarding.queue)
   const first = queue.data?.[0]
+  useReadyForReview(first?.id, "viewer")
   const open = (id: string): void => navigation.navigate("Review", { id })
   return (
     <Screen

@@ -22,7 +22,7 @@ export function ReviewScreen({ navigation, route }: ScreenProps<"Review">): Reac
   const nextId = queue.next?.id
   const latestNextId = useLatest(nextId)
   const settled = useSettled(id ?? "")
-  useReadyForReview(nextId)
+  useReadyForReview(nextId, "viewer")
 
   const show = (next: string | undefined): void => navigation.setParams({ id: next })
   const goOn = (): void => show(latestNextId())

@@ -5,18 +5,23 @@ import { usePrefetchFile } from "@/components"
 import { useRead } from "@/hooks"
 import { currentDocuments } from "@/screens/AgentScreen/useSeenAgent"
 
+import { OPEN_AT_ONCE } from "./DocumentPanel"
+
 /** An agent's documents with those not yet reviewed first. */
 export function inReviewOrder(agent: AgentDetail): AgentDocument[] {
   const rank = ({ review }: AgentDocument): number => (review === "pending" ? 0 : 1)
   return currentDocuments(agent).sort((one, other) => rank(one) - rank(other))
 }
 
-/** Keeps an agent and their first file loaded, so that reviewing them starts without a wait. */
-export function useReadyForReview(id: string | null | undefined): void {
+/**
+ * Keeps an agent, their first file and the addresses of the others loaded, so that reviewing them
+ * starts without a wait. A viewer is as large as the app, so Home does not go that far.
+ */
+export function useReadyForReview(id: string | null | undefined, upTo: "bytes" | "viewer"): void {
   const agent = useRead(api.agents.get, { params: { id: id ?? "" } }, { enabled: !!id }).data
-  const fileKey = agent && inReviewOrder(agent)[0]?.fileKey
   const prefetchFile = usePrefetchFile()
   useEffect(() => {
-    if (fileKey) void prefetchFile(fileKey)
-  }, [prefetchFile, fileKey])
+    const documents = agent ? inReviewOrder(agent).slice(0, OPEN_AT_ONCE) : []
+    documents.forEach(({ fileKey }, at) => void prefetchFile(fileKey, at === 0 ? upTo : "address"))
+  }, [prefetchFile, agent, upTo])
 }

@@ -1,7 +1,7 @@
 import type { TargetAssignment } from "@field-agency/core"
 import type { ReactElement } from "react"
 
-import { type IconName, ListRow, Row, StatusLabel, Text } from "@/components"
+import { type IconName, ListRow, Row, StatusLabel, Text, usePrefetchFile } from "@/components"
 import { t } from "@/i18n"
 import { useAppNavigation } from "@/navigators"
 import { spacing } from "@/theme"
@@ -40,6 +40,7 @@ export const describeResult = ({ achievedValue, goalValue, unit }: TargetAssignm
 export function TargetRow(props: { target: TargetAssignment; ofAgent?: boolean }): ReactElement {
   const { target, ofAgent } = props
   const navigation = useAppNavigation()
+  const prefetchFile = usePrefetchFile()
   const percent = target.status === "assigned" ? null : target.percent
   const amount = percent === null ? describeGoal(target) : describeResult(target)
   return (
@@ -47,7 +48,10 @@ export function TargetRow(props: { target: TargetAssignment; ofAgent?: boolean }
       flush={ofAgent}
       title={ofAgent ? target.product : target.agentName}
       value={percent === null ? undefined : formatPercent(percent)}
-      onPress={() => navigation.navigate("TargetReview", { id: target.id })}
+      onPress={() => {
+        if (target.evidenceKey) void prefetchFile(target.evidenceKey, "viewer")
+        navigation.navigate("TargetReview", { id: target.id })
+      }}
     >
       <Text preset="caption" tone="secondary" numberOfLines={2}>
         {ofAgent ? amount : `${target.product} · ${amount}`}

@@ -2,18 +2,18 @@ import { api } from "@field-agency/core"
 import type { ReactElement } from "react"
 
 import { FEW, ListRow, ShortList } from "@/components"
-import { usePages } from "@/hooks"
+import { type PagesOf, usePages } from "@/hooks"
 import { t } from "@/i18n"
 import { useAppNavigation } from "@/navigators"
 
 import { DueLabel, progressOfShare, TaskStatusLabel } from "./TaskParts"
 
+export const useAgentTasks = (id: string): PagesOf<typeof api.tasks.ofAgent> =>
+  usePages(api.tasks.ofAgent, { params: { id }, query: { limit: FEW } })
+
 export function AgentTasks({ agentId }: { agentId: string }): ReactElement {
   const navigation = useAppNavigation()
-  const shares = usePages(api.tasks.ofAgent, {
-    params: { id: agentId },
-    query: { limit: FEW },
-  })
+  const shares = useAgentTasks(agentId)
   return (
     <ShortList
       title={t("tasks.title")}

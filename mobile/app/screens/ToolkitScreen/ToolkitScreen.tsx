@@ -11,6 +11,7 @@ import {
   SearchField,
   UploadProgress,
   useDialogs,
+  usePrefetchFile,
   useToast,
 } from "@/components"
 import { type Pages, useLeaveGuard, usePages } from "@/hooks"
@@ -45,6 +46,7 @@ export function ToolkitScreen({
   const items = usePages(api.toolkit.list, { query }, { keepPrevious: true })
   const folderActions = useFolderActions()
   const showItemMenu = useItemMenu()
+  const prefetchFile = usePrefetchFile()
   const upload = useAddFile(folderId, ({ title }) => toast(t("toolkit.added", { title })))
   useLeaveGuard(upload.pending)
 
@@ -89,7 +91,10 @@ export function ToolkitScreen({
     "kind" in entry ? (
       <ItemRow
         item={entry}
-        onPress={() => navigation.push("ToolkitItem", { itemId: entry.id })}
+        onPress={() => {
+          if (entry.fileKey) void prefetchFile(entry.fileKey, "viewer")
+          navigation.push("ToolkitItem", { itemId: entry.id })
+        }}
         action={menuButton(entry.title, () => showItemMenu(entry))}
       />
     ) : (

@@ -1,0 +1,20 @@
+import { useAllGroups, useChecklist, useMailsNothing } from "@/hooks"
+import { useAgentPayouts } from "@/screens/PayoutsScreen/AgentPayouts"
+import { useAgentTraining } from "@/screens/ProgressScreen/AgentTraining"
+import { useAgentTargets } from "@/screens/TargetsScreen/AgentTargets"
+import { useAgentTasks } from "@/screens/TasksScreen/AgentTasks"
+
+import { useHistory } from "./History"
+
+/** Asks for what an agent's sections show together with the agent, before they are drawn. */
+export function ReadAhead({ agentId }: { agentId: string }): null {
+  useAllGroups()
+  useChecklist()
+  useMailsNothing()
+  useAgentTraining(agentId)
+  useAgentTargets(agentId)
+  useAgentTasks(agentId)
+  useAgentPayouts(agentId)
+  useHistory(agentId)
+  return null
+}
