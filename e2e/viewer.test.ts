@@ -106,8 +106,10 @@ for (const [part, address] of [
   ["viewer", /PdfPages/],
 ]) {
   test(`when the ${part} does not arrive, trying again works`, async ({ page, manager }) => {
-    await page.route(address, (route) => route.abort(), { times: 1 })
+    await page.route(address, (route) => route.abort())
     await show(page, manager, "id.pdf", bandedPdf(1))
+    await expect(button(page, "Try again")).toBeVisible()
+    await page.unroute(address)
     await tap(page, "Try again")
     await expectInk(page, "1 / 1", 0.1)
   })
