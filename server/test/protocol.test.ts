@@ -1,5 +1,6 @@
 import { randomUUID } from "node:crypto"
 import { api } from "@field-agency/core"
+import sql from "sql-template-tag"
 import { describe, expect, test } from "vitest"
 
 import { PASSWORD, pdf, person } from "./support/samples"
@@ -121,4 +122,16 @@ test("an action needs no body, whatever its Content-Type", async () => {
       200,
     )
   }
+})
+
+test("a read that fails does not fail the next on its connection", async () => {
+  const { database } = world.server.services
+  const read = (work) => database.forAgency(agencyId, "read", work)
+  const [agencyId, shared] = [randomUUID(), sql`select 1 as n`]
+  const failing = read((tx) =>
+    Promise.all([tx.run(sql`select 1 / 0`), tx.run(shared), Promise.reject(new Error("Refused"))]),
+  )
+  const [failed, next] = await Promise.allSettled([failing, read((tx) => tx.one(shared))])
+  expect(failed.reason.message).toBe("Refused")
+  expect(next).toEqual({ status: "fulfilled", value: { n: 1 } })
 })

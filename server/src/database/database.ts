@@ -112,16 +112,16 @@ export class Database {
       open = false
       gather(client)
       const ended = client.query(command)
-      if (mode === "write")
+      if (mode === "read" && command === "commit") {
+        // The end of a read waits for nothing, so the next transaction can follow it down the line.
+        // Failed work may have left statements on it that are slow, or that will never be prepared.
+        ended.catch(() => {})
+        client.release()
+      } else
         ended.then(
           () => client.release(),
           (error: Error) => client.release(error),
         )
-      else {
-        // The end of a read waits for nothing, so the next transaction can follow it down the line.
-        ended.catch(() => {})
-        client.release()
-      }
       return ended
     }
 
