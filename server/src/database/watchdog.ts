@@ -1,3 +1,4 @@
+import type { Socket } from "node:net"
 import pg from "pg"
 
 import { recurring, type Recurring } from "../system/recurring"
@@ -28,17 +29,25 @@ async function answers(url: string): Promise<boolean> {
  * there at all, and drops every connection if it is not.
  */
 export function watchForSilence(pool: pg.Pool, url: string): Recurring {
-  const busySince = new Map<pg.PoolClient, number>()
+  const bytesAtLastCheck = new Map<pg.PoolClient, number>()
   pool
-    .on("connect", (client) => void client.query(NOTICE_DEAD_CLIENTS).catch(() => {}))
-    .on("acquire", (client) => busySince.set(client, performance.now()))
-    .on("release", (_, client) => busySince.has(client) && busySince.set(client, Infinity))
-    .on("remove", (client) => busySince.delete(client))
+    .on("connect", (client) => {
+      bytesAtLastCheck.set(client, 0)
+      client.query(NOTICE_DEAD_CLIENTS).catch(() => {})
+    })
+    .on("remove", (client) => bytesAtLastCheck.delete(client))
 
+  // The pool cannot say which are waiting, since a read goes back to it before its answer has come.
+  const waitsUnanswered = (client: pg.PoolClient): boolean => {
+    const { bytesRead } = client.connection.stream as Socket
+    const unanswered = bytesRead === bytesAtLastCheck.get(client)
+    bytesAtLastCheck.set(client, bytesRead)
+    return unanswered && !(client as { readyForQuery?: boolean }).readyForQuery
+  }
   const check = async (): Promise<void> => {
-    const suspects = [...busySince].filter(([, at]) => at < performance.now() - SUSPECT_AFTER_MS)
+    const suspects = [...bytesAtLastCheck.keys()].filter(waitsUnanswered)
     if (suspects.length === 0 || (await answers(url))) return
-    for (const client of busySince.keys()) (client as pg.Client).connection.stream.destroy()
+    for (const client of bytesAtLastCheck.keys()) client.connection.stream.destroy()
   }
   return recurring(SUSPECT_AFTER_MS, check, () => {})
 }

@@ -1,9 +1,14 @@
 // One file, since its scenarios take the shared PostgreSQL and S3 servers away.
 import { execFile } from "node:child_process"
+import { setTimeout as sleep } from "node:timers/promises"
 import { promisify } from "node:util"
 import pg from "pg"
-import { expect, test } from "vitest"
+import sql from "sql-template-tag"
+import { expect, onTestFinished, test } from "vitest"
 
+import { Database } from "../../src/database/database"
+import { connect } from "../../src/database/open"
+import { toProblem } from "../../src/http/errors"
 import { POSTGRES_URL, scratchDatabase } from "../support/database"
 import { scratchBucket } from "../support/storage"
 import { wireTo } from "../support/wire"
@@ -113,6 +118,15 @@ test("kill -9 under load loses nothing that was acknowledged", async () => {
 })
 
 if (!QUICK) {
+  test("a token check that is alone on a silent database is ended too", async () => {
+    const wire = await wireTo(POSTGRES_URL)
+    const database = new Database(await connect({ url: wire.url }, () => {}), "")
+    onTestFinished(() => database.close().finally(wire.close))
+    wire.silence()
+    const ended = database.lookUp(sql`select`).catch((error) => toProblem(error).body.status)
+    expect(await Promise.race([ended, sleep(HUNG_MS, "hung", { ref: false })])).toBe(503)
+  })
+
   test("a kill during a migration leaves the data as it was", async () => {
     const watcher = new pg.Pool({ connectionString: POSTGRES_URL })
     const sleeping = "select from pg_stat_activity where wait_event = 'PgSleep'"
