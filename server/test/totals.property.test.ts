@@ -3,29 +3,12 @@ import fc from "fast-check"
 import sql from "sql-template-tag"
 import { expect, test } from "vitest"
 
+import { RECOUNT } from "./support/recount"
 import { person } from "./support/samples"
 import { useServer } from "./support/server"
 import { activeAgent, newAgency, publishedProgram, SIM_TARGET } from "./support/story"
 
 const world = useServer()
-
-const RECOUNT = sql`
-  with recount as (
-    select agency_id, 'agents' as kind, agency_id as subject, status as part, timestamp 'infinity' as at, 1 as amount from agents
-    union all select agency_id, 'assignments', program_id, status,
-      case when status = 'completed' or due_date is null then 'infinity' else due_date::timestamp end, 1 from assignments
-    union all select agency_id, 'modules', program_id, unnest(completed_module_ids)::text, 'infinity', 1 from assignments
-    union all select agency_id, 'results', target_id, status, 'infinity', 1 from target_assignments
-    union all select agency_id, 'achieved', target_id, status, 'infinity', achieved_value from target_assignments where status = 'approved'
-    union all select agency_id, 'views', agency_id, '', to_timestamp(floor(extract(epoch from viewed_at) / 900) * 900) at time zone 'UTC', 1 from toolkit_views
-    union all select agency_id, kind, subject, part, at, -amount from totals),
-  means as (
-    select s.agent_id, a.name, round(avg(s.achieved_value * 100 / t.goal_value), 2)::float8
-    from target_assignments s join targets t on t.id = s.target_id join agents a on a.id = s.agent_id
-    where s.status = 'approved' group by 1, 2),
-  kept as (select agent_id, agent_name, percent from mean_achievements)
-  select kind from recount group by agency_id, kind, subject, part, at having sum(amount) <> 0
-  union all select 'mean' from ((table means except table kept) union all (table kept except table means)) differences`
 
 const differences = () => world.server.services.database.asOwner((tx) => tx.rows(RECOUNT))
 

@@ -3,7 +3,10 @@ import { readdir, rename, rm, stat, truncate } from "node:fs/promises"
 import { join } from "node:path"
 import { beforeAll, expect, onTestFinished, test } from "vitest"
 
+import { withStorage } from "../../src/commands/storage"
+import { readSettings } from "../../src/settings"
 import { runCommand, spawnServer } from "../support/process"
+import { RECOUNT } from "../support/recount"
 import { PASSWORD } from "../support/samples"
 import { clientOf } from "../support/story"
 import { backUpDemo } from "./demo"
@@ -71,6 +74,13 @@ test("the first release's archive replaces it all, is upgraded, and serves", asy
   )
   const stored = await readdir(join(place.DATA_DIR, "files"))
   expect(stored.map((key) => `files/${key}`).sort()).toEqual(archived.map(([name]) => name).sort())
+
+  // That release kept no running totals, so these are the migration's own count.
+  await withStorage(readSettings(place), async (client) => {
+    expect((await client.query(RECOUNT.text)).rows).toEqual([])
+    const kinds = "select kind from totals union select 'mean' from mean_achievements"
+    expect((await client.query(kinds)).rowCount).toBe(7)
+  })
 
   const { url, stop } = await spawnServer(place)
   onTestFinished(() => stop())
