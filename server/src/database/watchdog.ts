@@ -26,7 +26,7 @@ async function answers(url: string): Promise<boolean> {
 /**
  * A cut network closes no connection, so requests would wait for many minutes. A time limit on
  * statements would also end honest slow ones. So when one is slow, this asks whether the database is
- * there at all, and drops every connection if it is not.
+ * there at all, and drops the silent connections if it is not.
  */
 export function watchForSilence(pool: pg.Pool, url: string): Recurring {
   const bytesAtLastCheck = new Map<pg.PoolClient, number>()
@@ -37,17 +37,20 @@ export function watchForSilence(pool: pg.Pool, url: string): Recurring {
     })
     .on("remove", (client) => bytesAtLastCheck.delete(client))
 
+  const socketOf = (client: pg.PoolClient): Socket => client.connection.stream as Socket
+  const heardNothing = (client: pg.PoolClient): boolean =>
+    !socketOf(client).destroyed && socketOf(client).bytesRead === bytesAtLastCheck.get(client)
   // The pool cannot say which are waiting, since a read goes back to it before its answer has come.
-  const waitsUnanswered = (client: pg.PoolClient): boolean => {
-    const { bytesRead } = client.connection.stream as Socket
-    const unanswered = bytesRead === bytesAtLastCheck.get(client)
-    bytesAtLastCheck.set(client, bytesRead)
-    return unanswered && !(client as { readyForQuery?: boolean }).readyForQuery
-  }
+  const waits = (client: pg.PoolClient): boolean =>
+    !(client as { readyForQuery?: boolean }).readyForQuery
+
   const check = async (): Promise<void> => {
-    const suspects = [...bytesAtLastCheck.keys()].filter(waitsUnanswered)
-    if (suspects.length === 0 || (await answers(url))) return
-    for (const client of bytesAtLastCheck.keys()) client.connection.stream.destroy()
+    const clients = [...bytesAtLastCheck.keys()]
+    const suspect = clients.some((client) => waits(client) && heardNothing(client))
+    for (const client of clients) bytesAtLastCheck.set(client, socketOf(client).bytesRead)
+    if (!suspect || (await answers(url))) return
+    // It may have come back meanwhile, and a connection that has heard from it is sound.
+    for (const client of clients.filter(heardNothing)) socketOf(client).destroy()
   }
   return recurring(SUSPECT_AFTER_MS, check, () => {})
 }
