@@ -45,6 +45,36 @@ test("a program made and edited offline arrives once, though an answer is lost a
   expect(phone.storage.values.size).toBe(0)
 })
 
+test("an edit whose Save still waits is not listed, and arrives though the app is killed", async () => {
+  const owner = await server.newOwner()
+  const phone = phoneOf(server, owner)
+  await new Promise((asked) => {
+    phone.network = () => new Promise(asked)
+    phone.write(api.groups.create, { body: { id: randomUUID(), name: "Coast" } })
+  })
+  phone.network = (send) => send()
+  await phone.outbox.flush()
+  expect(phone.outbox.list()).toEqual([])
+  expect(await names(owner, "/groups")).toEqual([])
+
+  await phone.start().flush()
+  expect(await names(owner, "/groups")).toEqual(["Coast"])
+  expect(phone.storage.values.size).toBe(0)
+})
+
+test("an edit that is answered at once leaves nothing unsent, and needs no room", async () => {
+  const owner = await server.newOwner()
+  const [full, phone] = [phoneOf(server, owner, memoryStorage(0)), phoneOf(server, owner)]
+  const add = (on) => on.write(api.agents.create, { body: { ...asha, id: randomUUID() } })
+  const listed = jest.fn()
+  await phone.outbox.reload()
+  phone.outbox.subscribe(listed)
+  expect(await add(full)).toMatchObject({ ok: true })
+  expect((await add(phone)).failure.fields).toHaveProperty("email")
+  expect(listed).not.toHaveBeenCalled()
+  expect(phone.storage.values.size).toBe(0)
+})
+
 test("a refused edit holds up only what depends on it, until it is corrected", async () => {
   const { owner, phone } = await offlinePhone()
   await owner.request("POST /agents", asha)

@@ -34,9 +34,11 @@ export interface Submission extends Pick<Edit, "key" | "input" | "title" | "orig
   now?: boolean
 }
 
+type Submitted = Result<unknown> | "queued"
+
 export interface Outbox extends Pick<Queue, "list" | "subscribe" | "reload" | "forget"> {
   /** Sends a write, or stores it to be sent. Never throws. */
-  submit(write: Submission): Promise<Result<unknown> | "queued">
+  submit(write: Submission): Promise<Submitted>
   /** Sends what waits, in order, until the first that gets no answer. Never throws. */
   flush(): Promise<void>
   discard(key: string): Promise<void>
@@ -46,6 +48,11 @@ const ownerOf = ({ uid, agencyId }: Owner): string | null => uid && agencyId && 
 const failed = (failure: Failure): Result<never> => ({ ok: false, failure })
 const isFinal = (result: Result<unknown>): boolean =>
   result.ok || (result.failure.kind === "refused" && result.failure.status !== 429)
+const succeeds = (work: Promise<void>): Promise<boolean> =>
+  work.then(
+    () => true,
+    () => false,
+  )
 
 export function createOutbox(parts: OutboxParts): Outbox {
   const { client, isOnline } = parts
@@ -112,7 +119,19 @@ export function createOutbox(parts: OutboxParts): Outbox {
     return send(endpoint, steps.reduce(afterStep, input), key)
   }
 
-  async function submit(write: Submission): Promise<Result<unknown> | "queued"> {
+  /** The form waits for this answer, but the edit is stored first, as the app may be killed meanwhile. */
+  async function tryAtOnce(owner: string, edit: Omit<Edit, "place">): Promise<Submitted> {
+    const kept = await succeeds(queue.hold(owner, edit))
+    const result =
+      owner === presentOwner()
+        ? await send(endpointOf(edit), edit.input, edit.key)
+        : failed({ kind: "signedOut" })
+    if (isFinal(result)) await succeeds(queue.remove(owner, edit.key))
+    await succeeds(queue.release(edit.key))
+    return kept && !isFinal(result) && owner === presentOwner() ? "queued" : result
+  }
+
+  async function submit(write: Submission): Promise<Submitted> {
     const { endpoint, replaces, now, ...made } = write
     const kind = kindOf(endpoint, write.input)
     const owner = presentOwner()
@@ -122,19 +141,18 @@ export function createOutbox(parts: OutboxParts): Outbox {
       return failed({ kind: "unsent" })
 
     return inSubmittingTurn(async () => {
-      await queue.reload().catch(() => undefined)
+      await succeeds(queue.reload())
       if (owner !== presentOwner()) return failed({ kind: "signedOut" })
       const input = steps.reduce(afterStep, write.input)
-      const behind = queue.list().some((edit) => !edit.refusal || dependsOn(input, edit))
-      const first = !behind && !replaces && isOnline() && (await send(endpoint, input, write.key))
-      if (first && isFinal(first)) return first
-
       const issues = endpoint.body?.safeParse(input.body ?? {}).error?.issues
       if (issues) return failed({ kind: "refused", ...Problem.fromIssues(issues).body })
-      return queue.add(owner, { ...made, ...kind, input, tried: !!first }, replaces).then(
-        () => "queued" as const,
-        () => first || failed({ kind: "unkept" }),
-      )
+
+      const edit = { ...made, ...kind, input }
+      const behind = queue.list().some((other) => !other.refusal || dependsOn(input, other))
+      if (!behind && !replaces && isOnline()) return tryAtOnce(owner, edit)
+      return (await succeeds(queue.add(owner, edit, replaces)))
+        ? "queued"
+        : failed({ kind: "unkept" })
     })
   }
 

@@ -3,6 +3,7 @@ import { type EditStore, OUTBOX_PREFIX } from "./editStore"
 import { createTurns } from "./turns"
 
 const NONE: readonly Edit[] = []
+const placeAfter = (edits: Edit[]): number => (edits.at(-1)?.place ?? 0) + 1
 
 /** One member's edits in order. Each change starts from what is stored, as a tab may have moved it. */
 export interface Queue {
@@ -12,6 +13,9 @@ export interface Queue {
   reload(): Promise<void>
   /** Puts an edit last, or in the place of the one that it corrects. */
   add(owner: string, edit: Omit<Edit, "place">, replaces?: string): Promise<void>
+  /** Stores an edit that a form is about to send. This tab neither lists nor takes it until `release`. */
+  hold(owner: string, edit: Omit<Edit, "place">): Promise<void>
+  release(key: string): Promise<void>
   /** The edit to send now, having stored that it was tried. */
   take(owner: string): Promise<Edit | undefined>
   refuse(owner: string, key: string, refusal: Edit["refusal"]): Promise<void>
@@ -25,10 +29,12 @@ export function createQueue(store: EditStore, presentOwner: () => string | null)
   const inTurn = createTurns(OUTBOX_PREFIX)
   const listeners = new Set<() => void>()
   let shown = { owner: null as string | null, edits: NONE, state: "" }
+  const held = new Set<string>()
+  const unheld = (edits: Edit[]): Edit[] => edits.filter(({ key }) => !held.has(key))
 
   async function show(): Promise<void> {
     const owner = presentOwner()
-    const edits = owner ? await store.read(owner) : NONE
+    const edits = owner ? unheld(await store.read(owner)) : NONE
     const state = edits.map((e) => [e.key, e.tried, !e.refusal, bodyOf(e).version]).join()
     if (owner === shown.owner && state === shown.state) return
     shown = { owner, edits: edits.length > 0 ? edits : NONE, state }
@@ -60,16 +66,25 @@ export function createQueue(store: EditStore, presentOwner: () => string | null)
     add: (owner, edit, replaces) =>
       change(owner, async (edits) => {
         const old = edits.find(({ key }) => key === replaces)
-        await store.put(owner, { ...edit, place: old?.place ?? (edits.at(-1)?.place ?? 0) + 1 })
+        await store.put(owner, { ...edit, place: old?.place ?? placeAfter(edits) })
         if (!old) return
         const [id, from, to] = [recordOf(old), bodyOf(old).version, bodyOf(edit).version]
         const later = edits.filter(({ place }) => place > old.place)
         if (id && to && to !== from) await passOn(owner, later, { id, from, to })
         await store.remove(owner, old.key)
       }),
+    hold: (owner, edit) =>
+      change(owner, (edits) => {
+        held.add(edit.key)
+        return store.put(owner, { ...edit, tried: true, place: placeAfter(edits) })
+      }),
+    release(key) {
+      held.delete(key)
+      return inTurn(show)
+    },
     take: (owner) =>
       change(owner, async (edits) => {
-        const edit = nextToSend(edits)
+        const edit = nextToSend(unheld(edits))
         if (edit && !edit.tried) await store.put(owner, { ...edit, tried: true })
         return edit
       }),
