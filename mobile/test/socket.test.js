@@ -72,12 +72,39 @@ test("a socket that was stopped, or whose token has ended, is not tried again", 
   expect(jest.getTimerCount()).toBe(0)
 })
 
-test("failing requests do not keep cancelling the check of a silent server", () => {
-  const stop = connectivity.watch("http://agency.example.com", () => {})
-  for (let second = 0; second <= 16; second++) {
+function watch(answer) {
+  const asked = jest.spyOn(globalThis, "fetch").mockImplementation(answer)
+  const heard = jest.fn()
+  const stop = connectivity.watch("http://agency.example.com", heard)
+  const [tell] = NetInfo.addEventListener.mock.lastCall
+  const onWifi = (isInternetReachable) =>
+    tell({ type: "wifi", isConnected: true, isInternetReachable })
+  return { asked, heard, stop, onWifi }
+}
+
+test("a silent server is given up on, though requests keep failing and Android sees the internet", async () => {
+  const { asked, heard, stop, onWifi } = watch(
+    (_, { signal }) => new Promise((_, reject) => signal.addEventListener("abort", reject)),
+  )
+  for (let second = 0; second < 15; second++) {
+    onWifi(true)
     connectivity.recheck()
-    jest.advanceTimersByTime(1000)
+    await jest.advanceTimersByTimeAsync(1000)
   }
-  expect(NetInfo.refresh).toHaveBeenCalledTimes(2)
+  expect(asked).toHaveBeenCalledTimes(1)
+  expect(heard.mock.calls).toEqual([[false]])
+  stop()
+  expect(jest.getTimerCount()).toBe(0)
+})
+
+test("a server that answers is online, though Android sees no internet", async () => {
+  const healthy = { product: "field-agency", mail: "smtp", registration: "open" }
+  const { heard, stop, onWifi } = watch(async () => ({ ok: true, json: async () => healthy }))
+  for (let second = 0; second < 2; second++) {
+    onWifi(false)
+    await jest.advanceTimersByTimeAsync(1000)
+  }
+  expect(heard.mock.calls).toEqual([[true]])
+  expect(NetInfo.configure.mock.lastCall[0].reachabilityShouldRun()).toBe(false)
   stop()
 })

@@ -10,38 +10,58 @@ export interface Connectivity {
 
 const health = api.server.health
 const ANSWER_WITHIN_MS = 15_000
-let watching = false
-/** When the check that is still unanswered was asked for. */
-let askedAt = 0
+const AGAIN_AFTER_MS = { online: 60_000, offline: 3000 }
+let checkUnlessAsking: (() => void) | undefined
+
+async function answers(address: string, signal: AbortSignal): Promise<boolean> {
+  try {
+    const response = await fetch(`${address}${health.path}`, { cache: "no-cache", signal })
+    return response.ok && health.answer.safeParse(await response.json()).success
+  } catch {
+    return false
+  }
+}
 
 export const connectivity: Connectivity = {
   watch(address, onChange) {
-    watching = true
-    NetInfo.configure({
-      // Our own server is the only host asked, and a network without internet may still reach it.
-      reachabilityUrl: `${address}${health.path}`,
-      reachabilityMethod: "GET",
-      async reachabilityTest(response) {
-        askedAt = 0
-        return response.ok && health.answer.safeParse(await response.json()).success
-      },
-      reachabilityRequestTimeout: ANSWER_WITHIN_MS,
-      reachabilityShortTimeout: 3000,
-      reachabilityShouldRun: () => watching,
-      useNativeReachability: false,
+    let asking: AbortController | undefined
+    let timer: ReturnType<typeof setTimeout> | undefined
+    let link: string | undefined
+
+    function cancel(): void {
+      clearTimeout(timer)
+      asking?.abort()
+      asking = undefined
+    }
+
+    async function check(): Promise<void> {
+      cancel()
+      const mine = (asking = new AbortController())
+      timer = setTimeout(() => mine.abort(), ANSWER_WITHIN_MS)
+      const online = await answers(address, mine.signal)
+      if (asking !== mine) return
+      clearTimeout(timer)
+      asking = undefined
+      timer = setTimeout(check, AGAIN_AFTER_MS[online ? "online" : "offline"])
+      onChange(online)
+    }
+
+    // NetInfo only says when the link changes. On Android its `isInternetReachable` is the system's
+    // view whatever is configured, which is wrong for a dead server and for a network with no internet.
+    NetInfo.configure({ reachabilityShouldRun: () => false })
+    const stop = NetInfo.addEventListener(({ type, isConnected }) => {
+      const present = `${type} ${isConnected}`
+      if (present !== link) void check()
+      link = present
     })
-    const stop = NetInfo.addEventListener(({ isInternetReachable }) => {
-      if (typeof isInternetReachable === "boolean") onChange(isInternetReachable)
-    })
+    // A new check cancels the one under way, so a silent server would never be given up on.
+    checkUnlessAsking = () => asking ?? check()
+
     return () => {
-      watching = false
+      checkUnlessAsking = undefined
       stop()
+      cancel()
     }
   },
-  recheck() {
-    // A new check cancels the one under way, so a silent server would never be given up on.
-    if (!watching || Date.now() - askedAt <= ANSWER_WITHIN_MS) return
-    askedAt = Date.now()
-    void NetInfo.refresh()
-  },
+  recheck: () => void checkUnlessAsking?.(),
 }
