@@ -7,6 +7,8 @@ export type * from "./types"
 
 export const sharing: Sharing = {
   async copy(text) {
+    // When a browser refuses, expo-clipboard tries an older way and reports success regardless.
+    if (Platform.OS === "web" && navigator.clipboard) return navigator.clipboard.writeText(text)
     if (!(await setStringAsync(text))) throw new Error("The clipboard refused the text.")
   },
 
