@@ -21,7 +21,8 @@ export interface PickerProps {
   groupsNeedConnection?: boolean
 }
 
-export function AgentPicker({ value, onChange, unavailable, onToggle }: PickerProps): ReactElement {
+export function AgentPicker(props: PickerProps & { oneByOne?: boolean }): ReactElement {
+  const { value, onChange, unavailable, onToggle, oneByOne } = props
   const [typed, setTyped] = useState("")
   // "All" is sent as a filter, not as ids, so the search holds still for as long as it is picked.
   const q = value.matching ? (value.matching.q ?? "") : typed
@@ -35,7 +36,7 @@ export function AgentPicker({ value, onChange, unavailable, onToggle }: PickerPr
         ) : (
           <SearchField label={t("agents.search")} initial={typed} onSearch={setTyped} />
         )}
-        <SelectionBar {...{ value, onChange, agents }} filter={q ? { q } : {}} />
+        <SelectionBar {...{ value, onChange, agents, oneByOne }} filter={q ? { q } : {}} />
       </ListControls>
       <PagedList
         pages={agents}

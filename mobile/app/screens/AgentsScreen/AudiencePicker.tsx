@@ -37,7 +37,7 @@ export function AudiencePicker(props: PickerProps): ReactElement {
         )}
       </ListControls>
       {view === "agents" ? (
-        <AgentPicker {...props} />
+        <AgentPicker {...props} oneByOne={cutOff} />
       ) : (
         <PagedList
           pages={groups}

@@ -13,10 +13,13 @@ interface SelectionBarProps {
   /** The list on show, and the filter that gives it. */
   agents: Pages<Agent>
   filter: AgentFilter
+  /** "All" cannot be picked for now. */
+  oneByOne?: boolean
 }
 
 /** How many agents are ticked, with a way to tick all that match, or none. */
-export function SelectionBar({ value, onChange, agents, filter }: SelectionBarProps): ReactElement {
+export function SelectionBar(props: SelectionBarProps): ReactElement {
+  const { value, onChange, agents, filter, oneByOne } = props
   const { groupIds } = value
   const total = agents.total ?? 0
   const count = countAgents(value, total)
@@ -36,7 +39,7 @@ export function SelectionBar({ value, onChange, agents, filter }: SelectionBarPr
         <Button
           preset="quiet"
           label={t("agents.picker.selectAll", { count: total })}
-          disabled={total === 0 || agents.outdated}
+          disabled={oneByOne || total === 0 || agents.outdated}
           onPress={() => onChange({ groupIds, matching: filter })}
         />
       )}
