@@ -10,7 +10,7 @@ import { keyOf } from "@/services/cache/keys"
 import { createSavedReads } from "@/services/cache/savedReads"
 import { tokenStore } from "@/services/tokens/tokenStore"
 
-import { fill, launch, launchAs, openTab, see, tap } from "./support/app"
+import { fill, follow, gone, launch, launchAs, openTab, see, tap } from "./support/app"
 import { memoryStorage, NO_ANSWER } from "./support/outbox"
 import { PASSWORD, useServer } from "./support/server"
 
@@ -93,6 +93,45 @@ test("a decision says that it needs a connection, and a typed reason waits for o
   await tap(/^Reject/)
   await see(/The photo is of someone else/)
   expect(await owner.request(`GET /agents/${id}`)).toMatchObject({ status: "rejected" })
+})
+
+test("offline, a task's agents are picked one by one", async () => {
+  const owner = await server.newOwner()
+  await owner.request("POST /agents", asha)
+  const network = await open(owner, "tasks/new")
+  await tap("Choose agents")
+  await screen.findByRole("button", { name: "Select all 1", disabled: false })
+  await network.set(false)
+  await disabled("Select all 1")
+  await tap(/Asha Rao/, "checkbox")
+  await see("1 selected")
+})
+
+test("while e-mail waits for the owner's confirmation, no invitation is said to be on its way", async () => {
+  const owner = await server.newOwner()
+  const agent = await owner.request("POST /agents", asha)
+  const network = networkOf(owner)
+  // What a server with SMTP_URL answers. The shared one has none.
+  const held = new Map([
+    [api.me.get, { mailHeld: true }],
+    [api.server.health, { mail: "smtp" }],
+    [api.agents.get, { invitation: { ...agent.invitation, state: "queued" } }],
+  ])
+  network.answer = async (send, endpoint) => {
+    const result = await send()
+    return held.has(endpoint)
+      ? { ok: true, data: { ...result.data, ...held.get(endpoint) } }
+      : result
+  }
+  await launchAs(server, owner, { services: network.services })
+  await see("Confirm your e-mail address")
+  await follow(`agents/${agent.id}`)
+  await see(/It waits until you confirm your own e-mail address/)
+
+  held.clear()
+  await act(async () => network.socket.onEvent({ type: "agency.changed" }))
+  await openTab("Home")
+  await gone("Confirm your e-mail address")
 })
 
 test("a form waits through an expired sign-in for its own member, and for nobody else", async () => {

@@ -8,14 +8,17 @@ export const account = {
   register: "Create account",
   newAccount: "New account",
   modes: "Sign in or create an account",
+  closed: "New here? This server takes no new agencies, so ask your owner to invite you.",
   expired: "Your session has ended. Sign in again.",
   mailFolder:
     "This server has no mail server set, so nothing is mailed. The message is a file in the mail folder of the server's data folder.",
   confirm: {
     title: "Confirm your e-mail address",
     message:
-      "Open the link that was sent to {{email}}. Until then, e-mail to agents waits, and you cannot invite managers.",
+      "On this device, open the link that was sent to {{email}}. Until then, e-mail to agents waits, and you cannot invite managers.",
     sent: "Sent to {{email}}",
+    done: "Address confirmed",
+    released: "Your agency can now send e-mail, and any that waited is on its way.",
   },
   signOut: {
     action: "Sign out",
@@ -41,6 +44,8 @@ export const account = {
     sent: "Check your e-mail",
     written: "The link is ready",
     sentTo: "The link for {{email}} works once, for {{minutes}} minutes.",
+    sentIfKnown:
+      "If {{email}} has an account, it gets a link that works once, for {{minutes}} minutes.",
     title: "Sign in with your link",
     once: "The link works once. Continue to sign in on this device.",
     unusable: "This link cannot sign you in. You can ask for another on the sign-in screen.",

@@ -3,6 +3,7 @@ export const invitations = {
   state: {
     none: "Not invited yet",
     queued: "Sending",
+    held: "Not mailed yet",
     sent: "E-mailed",
     not_mailed: "Nothing was mailed",
     failed: "Could not be mailed",
@@ -14,6 +15,7 @@ export const invitations = {
   detail: {
     none: "Send them a link to add their documents.",
     queued: "The e-mail to {{email}} is on its way out.",
+    held: "It waits until you confirm your own e-mail address: see Home. You can share the link now.",
     sent: "Sent to {{email}} {{age}}, and not opened yet.",
     not_mailed: "This server has no mail server set. Share the link with them yourself.",
     failed: "The mail server did not take it. Check the address, or share the link.",
@@ -43,5 +45,6 @@ export const invitations = {
   leftOut_other: "{{count, number}} inactive agents were left out.",
   noMail:
     "This server has no mail server set, so no e-mail reaches anyone. Open an agent and share their link instead.",
+  held: "No e-mail goes out until you confirm your own address: see Home.",
   notMailed: "Nothing was mailed: this server has no mail server set.",
 } as const

@@ -1,5 +1,6 @@
-import { api } from "@field-agency/core"
+import { api, type Me } from "@field-agency/core"
 import type { NativeStackScreenProps } from "@react-navigation/native-stack"
+import { useQueryClient } from "@tanstack/react-query"
 import { observer } from "mobx-react-lite"
 import { useState } from "react"
 import { Platform } from "react-native"
@@ -11,6 +12,7 @@ import { t } from "@/i18n"
 import { useDevice } from "@/models"
 import type { RootParams } from "@/navigators/types"
 import { describeFailure, isTransient } from "@/services/api"
+import { keyOf } from "@/services/cache/keys"
 
 import { Masthead } from "./Masthead"
 import { PasswordForm } from "./PasswordForm"
@@ -26,12 +28,15 @@ export const LinkScreen = observer(function LinkScreen({
 }: NativeStackScreenProps<RootParams, "Link">) {
   const device = useDevice()
   const code = route.params?.code
-  const [arrived, setArrived] = useState<{ hasPassword: boolean }>()
+  const queries = useQueryClient()
+  const [arrived, setArrived] = useState<{ hasPassword: boolean; confirmed: boolean }>()
   const spend = useWrite(api.auth.useLink, {
     quiet: true,
     onDone({ hasPassword, ...signedIn }) {
+      const before = queries.getQueryData<Me>(keyOf(api.me.get))
+      const confirmed = !!before?.mailHeld && before.member.uid === signedIn.member.uid
       device.signIn(signedIn)
-      setArrived({ hasPassword })
+      setArrived({ hasPassword, confirmed })
       navigation.setParams({ code: undefined })
     },
   })
@@ -42,6 +47,14 @@ export const LinkScreen = observer(function LinkScreen({
       : navigation.reset({ routes: [{ name: "Main" }] })
 
   if (!device.address) return <ServerScreen />
+
+  if (arrived?.confirmed && arrived.hasPassword) {
+    return (
+      <Screen footer={<Button preset="primary" label={t("common.done")} onPress={leave} />}>
+        <Masthead title={t("account.confirm.done")} message={t("account.confirm.released")} />
+      </Screen>
+    )
+  }
 
   if (arrived) {
     return (

@@ -2,7 +2,7 @@ import { api, LIMITS, PERIODS } from "@field-agency/core"
 import { observer } from "mobx-react-lite"
 import { useState } from "react"
 
-import { Banner, Button, Column, FormScreen, Segments, TextField } from "@/components"
+import { Banner, Button, Column, FormScreen, Segments, Text, TextField } from "@/components"
 import { useMailsNothing, useRead } from "@/hooks"
 import { t } from "@/i18n"
 import { useDevice } from "@/models"
@@ -88,7 +88,7 @@ export const SignInScreen = observer(function SignInScreen() {
           <Banner
             icon="mail-outline"
             title={t(mailsNothing ? "account.link.written" : "account.link.sent")}
-            message={t("account.link.sentTo", {
+            message={t(closed ? "account.link.sentIfKnown" : "account.link.sentTo", {
               email: linkSentTo,
               minutes: PERIODS.signInLinkMinutes,
             })}
@@ -111,6 +111,11 @@ export const SignInScreen = observer(function SignInScreen() {
             />
           )}
         </Column>
+        {closed && (
+          <Text preset="caption" tone="secondary" centered>
+            {t("account.closed")}
+          </Text>
+        )}
       </Column>
     </FormScreen>
   )

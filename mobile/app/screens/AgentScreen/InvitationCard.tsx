@@ -6,7 +6,7 @@ import { useMailsNothing, useOnline, useWrite } from "@/hooks"
 import { t } from "@/i18n"
 import { formatAge, formatDay } from "@/utils/format"
 
-import { INVITATION_ICONS } from "./InvitationLabel"
+import { INVITATION_ICONS, useInvitationState } from "./InvitationLabel"
 import { useInvitationLink } from "./useInvitationLink"
 
 /** What became of an agent's invitation, and every way to get a link to them. */
@@ -18,7 +18,8 @@ export function InvitationCard({ agent }: { agent: Agent }): ReactElement {
   const link = useInvitationLink(agent)
   const resend = useWrite(api.invitations.sendMany)
   const revoke = useWrite(api.invitations.revoke)
-  const state = mailsNothing && invitation.state === "queued" ? "not_mailed" : invitation.state
+  const shown = useInvitationState(invitation)
+  const state = mailsNothing && shown === "queued" ? "not_mailed" : shown
   const unsent = state === "none" || state === "revoked"
   const { at, expiresAt } = invitation
 

@@ -2,7 +2,7 @@ import { api, type Audience } from "@field-agency/core"
 import type { ReactElement } from "react"
 
 import { Button, Row, useToast } from "@/components"
-import { useMailsNothing, useWrite } from "@/hooks"
+import { useWhyUnmailed, useWrite } from "@/hooks"
 import { t } from "@/i18n"
 import { useAppNavigation } from "@/navigators"
 
@@ -18,14 +18,12 @@ interface BulkActionsProps {
 export function BulkActions({ audience, count, onDone }: BulkActionsProps): ReactElement {
   const navigation = useAppNavigation()
   const toast = useToast()
-  const mailsNothing = useMailsNothing()
+  const unmailed = useWhyUnmailed()
   const confirmMailing = useConfirmMailing()
   const addToGroup = useAddToGroup(onDone)
   const invite = useWrite(api.invitations.sendMany, {
     onDone({ sent, skipped }) {
-      const outcome = mailsNothing
-        ? t("invitations.notMailed")
-        : t("invitations.sentMany", { count: sent })
+      const outcome = unmailed ?? t("invitations.sentMany", { count: sent })
       toast(skipped > 0 ? `${outcome} ${t("invitations.leftOut", { count: skipped })}` : outcome)
       onDone()
     },

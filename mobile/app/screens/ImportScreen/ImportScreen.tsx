@@ -11,7 +11,7 @@ import {
   Text,
   UploadProgress,
 } from "@/components"
-import { useMailsNothing, useUpload } from "@/hooks"
+import { useMailsNothing, useMe, useUpload } from "@/hooks"
 import { t } from "@/i18n"
 import type { ScreenProps } from "@/navigators"
 import { formatCount } from "@/utils/format"
@@ -20,6 +20,7 @@ import { badRowsOf, ReportList } from "./ReportList"
 
 export function ImportScreen({ navigation }: ScreenProps<"ImportAgents">): ReactElement {
   const mailsNothing = useMailsNothing()
+  const { mailHeld } = useMe()
   const [invite, setInvite] = useState<boolean>()
   const inviting = invite ?? !mailsNothing
   const [shown, setShown] = useState<{ report: ImportReport; done: boolean }>()
@@ -68,9 +69,10 @@ export function ImportScreen({ navigation }: ScreenProps<"ImportAgents">): React
   const { report, done } = shown
   const count = report.agents.length
   const badRows = badRowsOf(report)
+  const inviteHint = mailHeld ? "invitations.held" : "roster.inviteHint"
   const mailing = mailsNothing
     ? t("invitations.noMail")
-    : t(inviting ? "roster.inviteHint" : "roster.inviteLater")
+    : t(inviting ? inviteHint : "roster.inviteLater")
 
   return (
     <Screen

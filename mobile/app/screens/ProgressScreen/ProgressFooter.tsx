@@ -2,7 +2,7 @@ import { api, type Learners, type ProgramSummary } from "@field-agency/core"
 import type { ReactElement } from "react"
 
 import { Button, Row, useToast } from "@/components"
-import { useWrite } from "@/hooks"
+import { useWhyUnmailed, useWrite } from "@/hooks"
 import { t } from "@/i18n"
 import { useAppNavigation } from "@/navigators"
 
@@ -16,11 +16,13 @@ interface ProgressFooterProps {
 export function ProgressFooter({ program, learners, behind }: ProgressFooterProps): ReactElement {
   const navigation = useAppNavigation()
   const toast = useToast()
+  const unmailed = useWhyUnmailed()
   const remind = useWrite(api.programs.remind, {
     onDone({ sent, skipped }) {
       const told = [
         (sent > 0 || skipped === 0) && t("progress.reminded", { count: sent }),
         skipped > 0 && t("progress.notReminded", { count: skipped }),
+        sent > 0 && unmailed,
       ]
       toast(told.filter(Boolean).join(" "))
     },

@@ -2,7 +2,7 @@ import { api, Stage } from "@field-agency/core"
 import type { ReactElement } from "react"
 
 import { Button, ListControls, ListRow, PagedList, Screen, Text, useToast } from "@/components"
-import { useMailsNothing, useRead, useWrite } from "@/hooks"
+import { useRead, useWhyUnmailed, useWrite } from "@/hooks"
 import { t } from "@/i18n"
 import type { ScreenProps } from "@/navigators"
 import { InvitationLabel } from "@/screens/AgentScreen/InvitationLabel"
@@ -14,7 +14,7 @@ import { daysSince } from "@/utils/format"
 export function StageScreen({ navigation, route }: ScreenProps<"Stage">): ReactElement {
   const stage = Stage.catch("invited").parse(route.params.stage)
   const toast = useToast()
-  const mailsNothing = useMailsNothing()
+  const unmailed = useWhyUnmailed()
   const confirmMailing = useConfirmMailing()
   const move = useRead(api.onboarding.stages).data?.stages.find((one) => one.stage === stage)?.move
   const agents = useAgentList({ stage })
@@ -27,7 +27,7 @@ export function StageScreen({ navigation, route }: ScreenProps<"Stage">): ReactE
         [
           t("stuck.nudged", { count: sent }),
           skipped > 0 && t("stuck.notNudged", { count: skipped }),
-          sent > 0 && mailsNothing && t("invitations.notMailed"),
+          sent > 0 && unmailed,
         ]
           .filter(Boolean)
           .join(" "),
