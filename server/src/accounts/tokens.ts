@@ -50,8 +50,9 @@ export type FindHolders = (hash: string) => Promise<Holder[]>
 export const holderFinder = (database: Database, clock: Clock): FindHolders =>
   batched((hashes: string[]) => {
     const now = clock()
+    // The subquery hides how many there are, or the statement would be planned anew each time.
     return database.lookUp(sql`
-      select wanted as hash, holder.* from unnest(string_to_array(${hashes.join()}, ',')) as wanted, lateral (
+      select wanted as hash, holder.* from unnest((select string_to_array(${hashes.join()}, ','))) as wanted, lateral (
         select coalesce(c.id, a.id) as id, coalesce(c.name, a.name collate "default") as name,
           case when a.id is null then 'manager' else 'agent' end as kind,
           case when a.id is null then m.role else 'agent' end as role,

@@ -45,12 +45,12 @@ export const needsRenewal = ({ today }: Scope): Sql => sql`
     where later.agent_id = d.agent_id and later.kind = d.kind and later.position > d.position
       and (later.review = 'accepted' or later.review = 'pending' and later.replaced_at is null))`
 
-const inGroups = (groupIds: string[]): Sql =>
-  varies(sql`select agent_id from group_members where group_id = any(${groupIds}::uuid[])`)
+const membersOf = (groups: Sql): Sql =>
+  varies(sql`select agent_id from group_members where group_id = ${groups}`)
 
 /** Keeps to one group's members, where a group is given. */
 export const inGroup = (agentId: Sql, groupId: string | undefined): Sql | false =>
-  !!groupId && sql`${agentId} in (${inGroups([groupId])})`
+  !!groupId && sql`${agentId} in (${membersOf(sql`${groupId}`)})`
 
 /** A trigram index needs three characters to look up. */
 const INDEXED_FROM = 3
@@ -94,7 +94,7 @@ export async function audienceWhere(
     refuseForeign(scope, "agents", exceptIds),
   ])
   const sources = [sql`select unnest(${agentIds}::uuid[])`]
-  if (groupIds.length) sources.push(inGroups(groupIds))
+  if (groupIds.length) sources.push(membersOf(sql`any(${groupIds}::uuid[])`))
   if (matching)
     sources.push(sql`select a.id from agents a where ${await agentsWhere(scope, matching)}`)
   return allOf(

@@ -8,9 +8,12 @@ import { varies } from "../database/plans"
 import { sumOf, TOTALS } from "../database/totals"
 import { startOfDay } from "../system/time"
 
+const narrows = ({ from, to, groupId }: ReportFilter): boolean => !!(from || to || groupId)
+
 /** The assignments given to one of the group on one of the days, in rows that each stand for `n`. */
-function assignedWithin({ agency }: Scope, { from, to, groupId }: ReportFilter): Sql {
-  if (!(from || to || groupId)) return TOTALS.assignments
+function assignedWithin({ agency }: Scope, filter: ReportFilter): Sql {
+  if (!narrows(filter)) return TOTALS.assignments
+  const { from, to, groupId } = filter
   const within = allOf(
     inGroup(sql`agent_id`, groupId),
     from && sql`assigned_at >= ${startOfDay(agency.timeZone, from)}`,
@@ -25,16 +28,25 @@ export const overdue = ({ today }: Scope): Sql =>
 
 const countOf = (where: Sql): Sql => sumOf(sql`n`, where)
 
-/**
- * A subquery that gives the figures of the programs that `programs`, a condition on `s.program_id`,
- * picks. Every screen's counts come from this one.
- */
-export const figuresOf = (scope: Scope, programs: Sql, filter: ReportFilter = {}): Sql => sql`(
-  select json_build_object(
+/** Every screen's counts come from this one aggregate. */
+const figures = (scope: Scope): Sql => sql`
+  json_build_object(
     'assigned', ${sumOf()},
     'notStarted', ${countOf(sql`s.status = 'assigned'`)},
     'inProgress', ${countOf(sql`s.status = 'in_progress'`)},
     'completed', ${countOf(sql`s.status = 'completed'`)},
     'overdue', ${countOf(overdue(scope))},
-    'percent', 100 * ${countOf(sql`s.status = 'completed'`)} / greatest(${sumOf()}, 1))
-  from ${assignedWithin(scope, filter)} s where ${programs})`
+    'percent', 100 * ${countOf(sql`s.status = 'completed'`)} / greatest(${sumOf()}, 1))`
+
+/** A subquery that gives the figures of the programs that a condition on `s.program_id` picks. */
+export const figuresOf = (scope: Scope, programs: Sql, filter: ReportFilter = {}): Sql =>
+  sql`(select ${figures(scope)} from ${assignedWithin(scope, filter)} s where ${programs})`
+
+/** On `programs p`: its figures. With a filter, one pass over the records counts all the programs'. */
+export const figuresOfEach = (scope: Scope, filter: ReportFilter): Sql =>
+  narrows(filter)
+    ? sql`coalesce(
+      (select json_object_agg(program_id, figures) from (
+        select program_id, ${figures(scope)} as figures from ${assignedWithin(scope, filter)} s group by 1) counted) -> p.id::text,
+      ${figuresOf(scope, sql`false`)})`
+    : figuresOf(scope, sql`s.program_id = p.id`)

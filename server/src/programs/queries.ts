@@ -19,14 +19,14 @@ import { pageOfRows } from "../database/paging"
 import { need, needAll } from "../database/records"
 import { sumOf, TOTALS } from "../database/totals"
 import { assignmentsWhere } from "./assignment-queries"
-import { figuresOf } from "./figures"
+import { figuresOf, figuresOfEach } from "./figures"
 
 const OWN_COLUMNS = sql`
   p.id, p.agency_id as "agencyId", p.type, p.title, p.status, p.sequential, p.assign_on_approval as "assignOnApproval",
   p.due_in_days as "dueInDays", p.module_count as "moduleCount", p.updated_at as "updatedAt", p.version`
 
 const summary = (scope: Scope, filter: ReportFilter = {}): Sql =>
-  sql`${OWN_COLUMNS}, ${figuresOf(scope, sql`s.program_id = p.id`, filter)} as figures`
+  sql`${OWN_COLUMNS}, ${figuresOfEach(scope, filter)} as figures`
 
 export async function listPrograms(
   scope: Scope,
