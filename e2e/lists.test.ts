@@ -76,10 +76,13 @@ test("a long list loads page by page, and mounts few rows even when covered", as
   await addAgents(manager, 200)
   await openAs(page, manager, "agents")
   await text(page, "Agent 003").hover()
+  const nodes = () => page.locator("#root *").count()
+  const atFirst = await nodes()
   await expect(async () => {
     await page.mouse.wheel(0, 3000)
     await expect(text(page, "Agent 199")).toBeVisible({ timeout: 200 })
   }).toPass()
+  expect(await nodes()).toBeLessThan(atFirst * 2)
 
   await tap(page, /Agent 199/)
   await expect(text(page, "Agent 198")).toBeHidden()

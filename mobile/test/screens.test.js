@@ -4,10 +4,11 @@ import { StyleSheet } from "react-native"
 
 import { FileViewer } from "@/components"
 import { ALL_SCREENS } from "@/navigators/tabs"
+import { AgentRow } from "@/screens/AgentsScreen/AgentRow"
 
-import { follow, launchAs } from "./support/app"
+import { follow, launchAs, see, tap } from "./support/app"
 import { useServer } from "./support/server"
-import { heldApi } from "./support/standIns"
+import { heldApi, scriptedSocket } from "./support/standIns"
 
 const server = useServer()
 const TROUBLE = /Something went wrong|Could not load|Could not refresh|File unavailable/
@@ -136,4 +137,51 @@ test("every screen draws the sample agency in one round trip, and in none the ne
     expect({ name, waiting }).toEqual({ name, waiting: false })
     await leave()
   }
+})
+
+describe("a long list", () => {
+  let owner, agents
+  beforeAll(async () => {
+    owner = await server.newOwner()
+    const add = (_, n) =>
+      owner.request("POST /agents", {
+        name: `Agent ${n + 100}`,
+        email: `agent.${n}@example.com`,
+        phone: `+254712000${n + 100}`,
+        invite: false,
+      })
+    agents = await Promise.all(Array.from({ length: 55 }, add))
+  })
+
+  test("takes a further page without drawing its rows again", async () => {
+    await launchAs(server, owner, { at: "agents", services: { socket: scriptedSocket() } })
+    await see("Agent 100")
+    await settled()
+    const list = () => screen.UNSAFE_root.findByProps({ onEndReachedThreshold: 1.5 }).props
+    const firstRow = () => screen.UNSAFE_getAllByType(AgentRow)[0].props
+    const before = firstRow()
+    expect(list().data).toHaveLength(50)
+
+    await act(list().onEndReached)
+    await waitFor(() => expect(list().data).toHaveLength(55))
+    expect(firstRow()).toBe(before)
+  })
+
+  test("of a task's shares is not fetched again after a change that answers with it", async () => {
+    const shares = [{ agentId: agents[0].id }]
+    const { id } = await owner.request("POST /tasks", { title: "Visit shops", shares })
+    const api = heldApi(server.address, owner.token)
+    await launchAs(server, owner, {
+      at: `tasks/${id}`,
+      services: { api, socket: scriptedSocket() },
+    })
+    await tap(/Actions for Agent 100/i)
+    await settled()
+    const asked = api.hold()()
+    await tap(/Mark (as )?done/)
+    await see("Done")
+    await settled()
+    expect(asked).toContainEqual(expect.stringContaining("/task-shares/"))
+    expect(asked).not.toContain(`/tasks/${id}`)
+  })
 })

@@ -1,5 +1,5 @@
-import { FlashList } from "@shopify/flash-list"
-import type { ReactElement, ReactNode } from "react"
+import { FlashList, type ListRenderItem } from "@shopify/flash-list"
+import { type ReactElement, type ReactNode, useCallback } from "react"
 import { Platform, View } from "react-native"
 
 import type { Pages } from "@/hooks/usePages"
@@ -9,15 +9,19 @@ import { EmptyState, type EmptyStateProps } from "./EmptyState"
 import { Column } from "./Layout"
 import { Awaiting, Spinner, StaleNotice } from "./Loaded"
 import { PullToRefresh } from "./refresh/PullToRefresh"
+import { smoothScrolling } from "./smoothScrolling"
 import { RowRecord } from "./Unsent"
 
 interface PagedListProps<Item> {
   pages: Pages<Item>
+  /** While it stays the same function, a further page leaves the rows on show alone. */
   renderItem(item: Item, index: number): ReactElement
   empty: EmptyStateProps
   /** Scrolls away with the rows. */
   header?: ReactNode
 }
+
+const idOf = ({ id }: { id: string }): string => id
 
 /** A long list with its loading, empty and failed states. It belongs in a `fixed` screen. */
 export function PagedList<Item extends { id: string }>({
@@ -27,6 +31,10 @@ export function PagedList<Item extends { id: string }>({
   header,
 }: PagedListProps<Item>): ReactElement {
   const stale = pages.data && pages.failure && pages.failure.kind !== "offline"
+  const renderRow = useCallback<ListRenderItem<Item>>(
+    ({ item, index }) => <RowRecord value={item.id}>{renderItem(item, index)}</RowRecord>,
+    [renderItem],
+  )
   return (
     <View style={$fill}>
       {stale && (
@@ -35,11 +43,10 @@ export function PagedList<Item extends { id: string }>({
         </Column>
       )}
       <FlashList
+        {...smoothScrolling}
         data={pages.data}
-        keyExtractor={(item) => item.id}
-        renderItem={({ item, index }) => (
-          <RowRecord value={item.id}>{renderItem(item, index)}</RowRecord>
-        )}
+        keyExtractor={idOf}
+        renderItem={renderRow}
         ListHeaderComponent={<>{header}</>}
         ListEmptyComponent={pages.data ? <EmptyState {...empty} /> : <Awaiting read={pages} />}
         ListFooterComponent={pages.loadingMore ? <Spinner /> : null}

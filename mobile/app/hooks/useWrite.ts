@@ -1,6 +1,6 @@
 import type { AnswerOf, Endpoint } from "@field-agency/core"
 import { NavigationRouteContext } from "@react-navigation/native"
-import { onlineManager, useQueryClient } from "@tanstack/react-query"
+import { onlineManager, type QueryKey, useQueryClient } from "@tanstack/react-query"
 import { randomUUID } from "expo-crypto"
 import { useContext, useEffect, useRef, useState } from "react"
 import { ZodObject } from "zod"
@@ -136,6 +136,8 @@ export function useWrite<E extends Endpoint>(
     const content = JSON.stringify(input)
     const attempt = attempts.get(content) ?? { key: randomUUID(), id: randomUUID() }
     if (attempt.running) return attempt.running
+    // A second try may get the first one's answer, which can be out of date.
+    const again = attempts.has(content)
     attempts.set(content, attempt)
     setRunning((count) => count + 1)
     setFailure(null)
@@ -144,9 +146,10 @@ export function useWrite<E extends Endpoint>(
     attempt.running = send(input, attempt).then((result) => {
       attempt.running = undefined
       setRunning((count) => count - 1)
+      let kept: QueryKey | undefined
       if (result.ok) {
         attempts.delete(content)
-        if (!attempt.queued) keepAnswer(client, endpoint, input, result.data)
+        if (!attempt.queued) kept = keepAnswer(client, endpoint, input, result.data)
         options.onDone?.(result.data, !!attempt.queued)
       } else {
         report(result.failure, () => run(input))
@@ -155,7 +158,8 @@ export function useWrite<E extends Endpoint>(
       const outdated =
         result.ok ||
         (result.failure.kind === "refused" && [404, 409].includes(result.failure.status))
-      if (outdated && !attempt.queued) void refreshAfter(client, [areaOf(endpoint)])
+      if (outdated && !attempt.queued)
+        void refreshAfter(client, [areaOf(endpoint)], again ? undefined : kept)
       return result
     })
     return attempt.running

@@ -1,5 +1,5 @@
 import { type Agent, type AgentFilter, api, type Audience } from "@field-agency/core"
-import { type ReactElement, useState } from "react"
+import { type ReactElement, useCallback, useState } from "react"
 
 import { Button, ListControls, PagedList, Screen, SearchField, useDialogs } from "@/components"
 import { useDownload, useMe } from "@/hooks"
@@ -30,12 +30,30 @@ export function AgentsScreen({ navigation, route }: ScreenProps<"Agents">): Reac
   // "All that match" means the list on show, so it ends when another list takes its place.
   if (picked?.matching && JSON.stringify(picked.matching) !== JSON.stringify(filter)) setPicked({})
   const stopPicking = (): void => setPicked(undefined)
-  const toggle = ({ id }: Agent): void => setPicked(toggleAgent(picked ?? {}, id))
 
-  const open = ({ id }: Agent): void =>
-    status === "documents_submitted"
-      ? navigation.navigate("Review", { id, only: "submitted", q: filter.q, groupId })
-      : navigation.navigate("Agent", { id })
+  const renderAgent = useCallback(
+    (agent: Agent) => {
+      const { id } = agent
+      const toggle = (): void => setPicked(toggleAgent(picked ?? {}, id))
+      const open = (): void =>
+        status === "documents_submitted"
+          ? navigation.navigate("Review", { id, only: "submitted", q: q || undefined, groupId })
+          : navigation.navigate("Agent", { id })
+      return (
+        <AgentRow
+          agent={agent}
+          {...(status === "invited" && {
+            value: null,
+            children: <InvitationLabel invitation={agent.invitation} />,
+          })}
+          selected={picked && hasAgent(picked, id)}
+          onPress={picked ? toggle : open}
+          onLongPress={toggle}
+        />
+      )
+    },
+    [navigation, picked, status, q, groupId],
+  )
 
   const openMenu = (): unknown =>
     dialogs.menu({
@@ -87,22 +105,7 @@ export function AgentsScreen({ navigation, route }: ScreenProps<"Agents">): Reac
         <StatusFilter filter={filter} onChange={(choice) => navigation.setParams(choice)} />
         {picked && <SelectionBar value={picked} onChange={setPicked} {...{ agents, filter }} />}
       </ListControls>
-      <PagedList
-        pages={agents}
-        empty={noAgents(filtered)}
-        renderItem={(agent) => (
-          <AgentRow
-            agent={agent}
-            {...(status === "invited" && {
-              value: null,
-              children: <InvitationLabel invitation={agent.invitation} />,
-            })}
-            selected={picked && hasAgent(picked, agent.id)}
-            onPress={() => (picked ? toggle(agent) : open(agent))}
-            onLongPress={() => toggle(agent)}
-          />
-        )}
-      />
+      <PagedList pages={agents} empty={noAgents(filtered)} renderItem={renderAgent} />
     </Screen>
   )
 }

@@ -1,4 +1,4 @@
-import { api, type Learners, type ProgressFigures } from "@field-agency/core"
+import { api, type Assignment, type Learners, type ProgressFigures } from "@field-agency/core"
 import { type ReactElement, useState } from "react"
 
 import {
@@ -35,6 +35,10 @@ function countBehind(figures: ProgressFigures, standing: Standing | undefined): 
   if (!standing) return figures.assigned - figures.completed
   return standing === "completed" ? 0 : figures[FIGURE_OF[standing]]
 }
+
+const renderLearner = (one: Assignment): ReactElement => (
+  <AssignmentRow assignment={one} title={one.agentName} />
+)
 
 export function ProgressScreen({ route }: ScreenProps<"ProgramProgress">): ReactElement {
   // One program's filters and figures must not carry over to another's.
@@ -169,7 +173,7 @@ function Progress({ programId }: { programId: string }): ReactElement {
           icon: "people-outline",
           ...t(held ? "progress.noMatch" : unheld, { returnObjects: true }),
         }}
-        renderItem={(one) => <AssignmentRow assignment={one} title={one.agentName} />}
+        renderItem={renderLearner}
       />
     </Screen>
   )

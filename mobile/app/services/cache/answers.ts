@@ -1,25 +1,31 @@
 import { api, type Endpoint } from "@field-agency/core"
-import type { QueryClient } from "@tanstack/react-query"
+import type { QueryClient, QueryKey } from "@tanstack/react-query"
 
 import type { AnyInput } from "@/services/api"
 
 import { areaOf, keyOf } from "./keys"
 
-/** Puts a write's answer where its area's `get` would have put it, so screens show it at once. */
+/**
+ * Puts a write's answer where its area's `get` would have put it, so screens show it at once. Gives
+ * that key, if no earlier read of it is still on its way.
+ */
 export function keepAnswer(
   client: QueryClient,
   endpoint: Endpoint,
   input: AnyInput,
   answer: unknown,
-): void {
+): QueryKey | undefined {
   if (endpoint === api.documents.create || endpoint === api.documents.review)
     return keepAnswer(client, api.agents.get, input, (answer as { agent: unknown }).agent)
   const { get } = api[areaOf(endpoint)] as { get?: Endpoint }
   if (!get) return
   if (endpoint.answer === get.answer) {
     const { id } = answer as { id: string }
-    client.setQueryData(keyOf(get, get.path.includes(":id") ? { params: { id } } : {}), answer)
-  } else if (endpoint.method === "DELETE" && endpoint.path === get.path) {
+    const queryKey = keyOf(get, get.path.includes(":id") ? { params: { id } } : {})
+    client.setQueryData(queryKey, answer)
+    return client.isFetching({ queryKey }) ? undefined : queryKey
+  }
+  if (endpoint.method === "DELETE" && endpoint.path === get.path) {
     client.removeQueries({ queryKey: keyOf(get, { params: input.params }), exact: true })
   }
 }

@@ -58,6 +58,12 @@ export function createSavedReads(client: QueryClient, storage: DeviceStorage): S
 
   function save({ queryKey: key, queryHash, state }: Query): void {
     if (isFleeting(key)) return
+    // A page past those that are kept changes nothing, and comes while the list is scrolling.
+    if (
+      state.fetchMeta?.fetchMore &&
+      (state.data as InfiniteData<unknown>).pages.length > PAGES_KEPT
+    )
+      return
     const name = PREFIX + queryHash
     const data =
       key.at(-1) === "pages" ? firstPages(state.data as InfiniteData<unknown>) : state.data

@@ -1,5 +1,5 @@
 import type { LiveEvent } from "@field-agency/core"
-import type { QueryClient } from "@tanstack/react-query"
+import { hashKey, type QueryClient, type QueryKey } from "@tanstack/react-query"
 
 import type { Area } from "./keys"
 
@@ -57,7 +57,14 @@ export const AREA_OF_EVENT: Partial<Record<LiveEvent["type"], Area>> = {
 }
 
 /** Refetches what is on show of the changed areas, and marks the rest for when it is next shown. */
-export function refreshAfter(client: QueryClient, changed: Iterable<Area>): Promise<void> {
+export function refreshAfter(
+  client: QueryClient,
+  changed: Iterable<Area>,
+  except?: QueryKey,
+): Promise<void> {
   const stale = new Set([...changed].flatMap((area) => [area, ...(ALSO_CHANGES[area] ?? [])]))
-  return client.invalidateQueries({ predicate: ({ queryKey }) => stale.has(queryKey[0] as Area) })
+  const current = except && hashKey(except)
+  return client.invalidateQueries({
+    predicate: ({ queryKey, queryHash }) => stale.has(queryKey[0] as Area) && queryHash !== current,
+  })
 }
