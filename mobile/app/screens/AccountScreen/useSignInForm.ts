@@ -42,9 +42,11 @@ export function useSignInForm(): SignInForm {
   const form = useSchemaForm(RULES[mode], { name: "", email: "", password: "" }, { guarded: false })
 
   function enter({ token, ...me }: SignedInByPassword): void {
+    // An expired member's screens must have gone before another's come, or their routes carry over.
+    const { expired } = device
     // In this order, since a change of member empties the cache.
     device.signIn({ token, member: me.member })
-    cache.setQueryData(keyOf(api.me.get), me)
+    if (!expired) cache.setQueryData(keyOf(api.me.get), me)
   }
   const login = useWrite(api.auth.login, { form, onDone: enter })
   const register = useWrite(api.auth.register, { form, onDone: enter })
