@@ -100,8 +100,12 @@ test("acceptance 5: three of four modules are 75%, and the fourth completes it",
     await activeAgent(manager),
   )
   await openAs(page, manager, `assignments/${id}`)
+  const lastRow = page.getByRole("checkbox", { name: "D", exact: true })
+  const place = await lastRow.boundingBox()
   for (const title of ["A", "B", "C"]) await tap(page, title, "checkbox")
   await expect(figure(page, "3 of 4 modules: 75%")).toBeVisible()
+  // Rows that moved as answers came would take taps meant for their neighbours.
+  expect(await lastRow.boundingBox()).toEqual(place)
   await tap(page, "D", "checkbox")
   await expect(text(page, "Completed")).toBeVisible()
   await expect(text(page, "Marked by Mara Owner")).toHaveCount(4)

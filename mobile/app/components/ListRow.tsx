@@ -1,7 +1,7 @@
 import { type ReactElement, type ReactNode, useContext } from "react"
 import { View, type ViewStyle } from "react-native"
 
-import { sizes, spacing, useColors } from "@/theme"
+import { sizes, spacing, typography, useColors } from "@/theme"
 
 import { Icon, type IconName } from "./Icon"
 import { IconButton, type IconButtonProps } from "./IconButton"
@@ -29,14 +29,22 @@ export interface ListRowProps {
   action?: IconButtonProps
   /** Drops the side gutters, for a row in a `scroll` screen or a card. */
   flush?: boolean
+  /** Room for this many captions that a tap may add, so that the next row stays under the finger. */
+  roomFor?: number
 }
+
+const heightWith = (captions: number): number =>
+  2 * spacing.sm +
+  typography.body.lineHeight! +
+  captions * (spacing.hair + typography.caption.lineHeight!)
 
 export function ListRow(props: ListRowProps): ReactElement {
   const { title, subtitle, icon, value, children, onPress, onLongPress, selected, action } = props
   const colors = useColors()
   const recordId = useContext(RowRecord)
   const selectable = selected !== undefined
-  const $style = [$content, !props.flush && $gutters, props.disabled && $disabled]
+  const room = props.roomFor !== undefined && { minHeight: heightWith(props.roomFor) }
+  const $style = [$content, room, !props.flush && $gutters, props.disabled && $disabled]
 
   const content = (
     <>

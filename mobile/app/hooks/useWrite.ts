@@ -19,6 +19,7 @@ import {
 import { keepAnswer } from "@/services/cache/answers"
 import { areaOf } from "@/services/cache/keys"
 import { refreshAfter } from "@/services/cache/staleness"
+import { connectivity } from "@/services/connectivity/connectivity"
 import { bodyOf, endpointOf, type Fields, kindOf, recordOf } from "@/services/outbox/edits"
 import { knownTo, titleOf } from "@/services/outbox/known"
 import { expectedAnswer } from "@/services/outbox/overlay"
@@ -124,6 +125,7 @@ export function useWrite<E extends Endpoint>(
     })
     attempt.queued = sent === "queued"
     if (sent === "queued") {
+      if (onlineManager.isOnline()) connectivity.recheck()
       const answer = expectedAnswer(client, outbox.list(), { ...kindOf(endpoint, input)!, input })
       return { ok: true, data: answer as AnswerOf<E> }
     }

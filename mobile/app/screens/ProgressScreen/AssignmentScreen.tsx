@@ -96,6 +96,7 @@ export function AssignmentScreen({ navigation, route }: ScreenProps<"Assignment"
                 <ModuleResultRow
                   key={module.id}
                   module={module}
+                  roomFor={2}
                   selected={!!module.completedAt}
                   onPress={() => toggle(module)}
                 />
