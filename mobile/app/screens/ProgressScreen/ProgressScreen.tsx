@@ -12,7 +12,7 @@ import {
   Text,
   useDialogs,
 } from "@/components"
-import { useAllGroups, useDownload, useMe, usePages, useRead } from "@/hooks"
+import { useAllGroups, useDownload, useMailsNothing, useMe, usePages, useRead } from "@/hooks"
 import { t } from "@/i18n"
 import { type ScreenProps, useAppNavigation } from "@/navigators"
 import { describeProgram } from "@/screens/ProgramsScreen/ProgramRow"
@@ -60,8 +60,9 @@ function Progress({ programId }: { programId: string }): ReactElement {
     { keepPrevious: true },
   )
   const assignments = usePages(api.assignments.list, { query }, { keepPrevious: true })
-  // For the chips, which are drawn only once the figures have come.
+  // For the chips and the footer, which are drawn only once the figures have come.
   useAllGroups()
+  useMailsNothing()
   const csv = useDownload(api.assignments.export)
   const programActions = useProgramActions(read.data?.program)
 
