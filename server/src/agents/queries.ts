@@ -120,10 +120,10 @@ export async function readAgent(scope: Scope, id: string): Promise<AgentDetail> 
         to_json(array(
           select json_build_object('id', g.id, 'name', g.name) from group_members m join groups g on g.id = m.group_id
           where m.agent_id = a.id order by g.name)) as groups,
-        (select json_build_object(
-            'assigned', count(*), 'completed', count(*) filter (where s.status = 'completed'),
-            'overdue', count(*) filter (where ${overdue(scope)}))
-          from assignments s where s.agent_id = a.id) as training,
+        (select json_build_object('assigned', held, 'completed', held - open, 'overdue', overdue)
+          from (select count(*) as held from assignments where agent_id = a.id) all_of,
+            (select count(*) as open, count(*) filter (where ${overdue(scope)}) as overdue
+              from assignments s where s.agent_id = a.id and s.status <> 'completed') unfinished) as training,
         (select count(*) from target_assignments where agent_id = a.id) as "targetCount",
         (select json_build_object(
             'draft', count(*) filter (where b.status = 'draft'), 'finalised', count(*) filter (where b.status = 'finalised'))

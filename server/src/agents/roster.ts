@@ -1,5 +1,5 @@
 import { randomUUID } from "node:crypto"
-import { foldText, LIMITS, Problem, type AgentFields } from "@field-agency/core"
+import { foldText, LIMITS, Problem, type AgentDetail, type AgentFields } from "@field-agency/core"
 import sql from "sql-template-tag"
 
 import type { Act } from "../act"
@@ -9,7 +9,7 @@ import { sumOf, TOTALS } from "../database/totals"
 import { discardFiles } from "../files/attachments"
 import { record } from "./history"
 import { endAccess, invite, queueInvitations } from "./invitations"
-import type { HeldAgent } from "./queries"
+import { readAgent, type HeldAgent } from "./queries"
 
 const searchText = ({ name, email, phone }: AgentFields): string =>
   foldText(`${name} ${email} ${phone}`)
@@ -53,13 +53,13 @@ export async function editAgent(
   act: Act,
   agent: HeldAgent,
   change: Partial<AgentFields>,
-): Promise<void> {
+): Promise<AgentDetail> {
   const changed = (["name", "email", "phone"] as const).filter(
     (field) => (change[field] ?? agent[field]) !== agent[field],
   )
-  if (changed.length === 0) return
+  if (changed.length === 0) return readAgent(act, agent.id)
   const { name = agent.name, email = agent.email, phone = agent.phone } = change
-  await Promise.all([
+  const saved = Promise.all([
     act.run(
       sql`update agents set ${edited({ name, email, phone, search: searchText({ name, email, phone }) })} where id = ${agent.id}`,
     ),
@@ -67,11 +67,14 @@ export async function editAgent(
   ])
   act.announce({ type: "agent.changed", agentId: agent.id })
 
-  if (!changed.includes("email")) return
-  // The old address may have been someone else's.
-  await endAccess(act, agent.id, agent.inviteState === "revoked" ? "revoked" : "none")
-  if (agent.status !== "inactive" && !["none", "revoked"].includes(agent.inviteState))
-    await invite(act, [agent.id])
+  if (changed.includes("email")) {
+    await saved
+    // The old address may have been someone else's.
+    await endAccess(act, agent.id, agent.inviteState === "revoked" ? "revoked" : "none")
+    if (agent.status !== "inactive" && !["none", "revoked"].includes(agent.inviteState))
+      await invite(act, [agent.id])
+  }
+  return (await Promise.all([saved, readAgent(act, agent.id)]))[1]
 }
 
 /** The database's cascades take everything that points at the agent; the files are taken here. */

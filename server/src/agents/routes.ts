@@ -21,6 +21,18 @@ import { countAgents, holdAgent, listAgents, listQueue, readAgent } from "./quer
 import { addAgents, deleteAgent, editAgent } from "./roster"
 import { nudge, summariseStages } from "./stages"
 
+const schemasFor = (country: string | null) => {
+  const whole = agentFieldsIn(country)
+  return { whole, part: whole.partial() }
+}
+const schemas = new Map<string | null, ReturnType<typeof schemasFor>>()
+
+/** Making and compiling a schema is slow, so each country's is kept. */
+function schemasIn(country: string | null): ReturnType<typeof schemasFor> {
+  if (!schemas.has(country)) schemas.set(country, schemasFor(country))
+  return schemas.get(country)!
+}
+
 function serveRoster(router: Router): void {
   router.serve(api.agents.list, (act, { query }) => listAgents(act, query))
 
@@ -29,7 +41,7 @@ function serveRoster(router: Router): void {
   router.serve(api.agents.get, (act, { params }) => readAgent(act, params.id))
 
   router.serve(api.agents.create, async (act, { body }) => {
-    const fields = parse(agentFieldsIn(act.agency.country), body)
+    const fields = parse(schemasIn(act.agency.country).whole, body)
     // Files and history tell people apart by id alone.
     if (body.id && (await act.run(sql`select from members where id = ${body.id}`)))
       throw Problem.onField("id", "A member already has this id.", "duplicate")
@@ -39,8 +51,7 @@ function serveRoster(router: Router): void {
 
   router.serve(api.agents.update, async (act, { params: { id }, body }) => {
     const agent = await holdAgent(act, id, body.version)
-    await editAgent(act, agent, parse(agentFieldsIn(act.agency.country).partial(), body))
-    return readAgent(act, id)
+    return editAgent(act, agent, parse(schemasIn(act.agency.country).part, body))
   })
 
   router.serve(api.agents.remove, async (act, { params }) => {

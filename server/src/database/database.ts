@@ -112,8 +112,9 @@ export class Database {
       open = false
       gather(client)
       const ended = client.query(command)
-      if (mode === "read" && command === "commit") {
-        // The end of a read waits for nothing, so the next transaction can follow it down the line.
+      if (command === "commit" && (mode === "read" || this.connection.pool.waitingCount > 0)) {
+        // The next transaction follows down the line. A write's commit waits for the disk, so only
+        // one that has no other connection to take is put behind it.
         // Failed work may have left statements on it that are slow, or that will never be prepared.
         ended.catch(() => {})
         client.release()
