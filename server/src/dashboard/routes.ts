@@ -1,11 +1,11 @@
-import { api, type Dashboard, type ProgramType } from "@field-agency/core"
-import sql, { type Sql } from "sql-template-tag"
+import { api, type Dashboard } from "@field-agency/core"
+import sql from "sql-template-tag"
 
 import { agentsWhere } from "../agents/filters"
 import { countAgents } from "../agents/queries"
 import { allOf } from "../database/fragments"
 import type { Router } from "../http/router"
-import { figuresOf } from "../programs/figures"
+import { figuresByType } from "../programs/figures"
 import { targetsWhere } from "../targets/queries"
 import { sharedByGroup } from "../tasks/queries"
 import { listAchievement, readTargetFigures } from "./targets"
@@ -37,7 +37,8 @@ export function serveDashboard(router: Router): void {
           (select count(*) from document_requirements) as "checklistSize",
           (select count(*) from programs) as "programCount",
           (select count(*) from targets) as "targetCount",
-          ${ofType("training")} as training, ${ofType("induction")} as induction`),
+          training, induction
+        from ${figuresByType(act, query)} by_type`),
     ])
     const pendingApprovals = agents.byStatus.documents_submitted
     return { agents, pendingApprovals, ...figures, ...targets, toolkitViews }

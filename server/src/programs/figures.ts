@@ -1,4 +1,4 @@
-import { addDays, type ReportFilter } from "@field-agency/core"
+import { addDays, type ProgramType, type ReportFilter } from "@field-agency/core"
 import sql, { type Sql } from "sql-template-tag"
 
 import type { Scope } from "../act"
@@ -50,3 +50,13 @@ export const figuresOfEach = (scope: Scope, filter: ReportFilter): Sql =>
         select program_id, ${figures(scope)} as figures from ${assignedWithin(scope, filter)} s group by 1) counted) -> p.id::text,
       ${figuresOf(scope, sql`false`)})`
     : figuresOf(scope, sql`s.program_id = p.id`)
+
+/** A table of one row, with the figures of each type of program, from one pass over the records. */
+export function figuresByType(scope: Scope, filter: ReportFilter): Sql {
+  const ofType = (type: ProgramType): Sql =>
+    sql`(select ${figures(scope)} from held s where s.program_id in (select id from programs where type = ${type}))`
+  return sql`(
+    with held as materialized (
+      select program_id, status, due_date, sum(n) as n from ${assignedWithin(scope, filter)} s group by 1, 2, 3)
+    select ${ofType("training")} as training, ${ofType("induction")} as induction)`
+}
