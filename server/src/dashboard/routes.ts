@@ -16,8 +16,6 @@ type Elsewhere = keyof Awaited<ReturnType<typeof readTargetFigures>> | "agents" 
 export function serveDashboard(router: Router): void {
   router.serve(api.dashboard.get, async (act, { query }) => {
     const { groupId } = query
-    const ofType = (type: ProgramType): Sql =>
-      figuresOf(act, sql`s.program_id in (select id from programs where type = ${type})`, query)
     const [everyone, expiring, submitted] = await Promise.all([
       agentsWhere(act, { groupId }),
       agentsWhere(act, { groupId, expiring: true }),
