@@ -17,7 +17,18 @@ import { moduleOf } from "./queries"
 import { readTrainingRecord } from "./training-record"
 import { RECORD_POLICY, trainingRecordPage } from "./training-record-page"
 
-type Exported = Pick<Assignment, "agentName" | "programTitle" | "status" | "percent" | "moduleCount" | "assignedAt" | "dueDate" | "overdue" | "completedAt"> & { email: string; done: number }
+type Exported = Pick<
+  Assignment,
+  | "agentName"
+  | "programTitle"
+  | "status"
+  | "percent"
+  | "moduleCount"
+  | "assignedAt"
+  | "dueDate"
+  | "overdue"
+  | "completedAt"
+> & { email: string; done: number }
 
 const STATUS_WORDS = { assigned: "Not started", in_progress: "In progress", completed: "Completed" }
 const HEADINGS = [
