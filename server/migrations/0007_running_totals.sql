@@ -140,6 +140,7 @@ create trigger average after update on targets for each row
   when (old.goal_value <> new.goal_value) execute function private.average_goal();
 
 create index on assignments (agency_id, agent_name, id);
+create index on assignments (agency_id, assigned_at) include (program_id, status, due_date);
 create index on assignments (agency_id, agent_id, program_id) include (status, due_date) where status <> 'completed';
 create index on programs (agency_id, id) where type = 'induction' and status = 'published';
 
