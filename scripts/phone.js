@@ -1,10 +1,8 @@
 // Runs the server and Expo for a phone on the same network. The app is given the server's address.
-import { spawn } from "node:child_process"
 import { networkInterfaces } from "node:os"
-import { join } from "node:path"
 
 import { prepare, runServer } from "./prepare.js"
-import { EXPO_SETTINGS, ROOT } from "./run.js"
+import { runBeside } from "./run.js"
 
 const VIRTUAL = /^(docker|br-|veth|virbr|vmnet|vbox|tun|utun|tailscale|vEthernet)/i
 
@@ -29,19 +27,10 @@ await runServer()
 console.log("Anyone on this network can reach the server until you stop it.\n")
 
 // Metro's cache holds the address from the last run, which may have been on another network.
-const expo = spawn(
-  process.execPath,
-  [join(ROOT, "node_modules/expo/bin/cli"), "start", "--lan", "--clear"],
-  {
-    cwd: join(ROOT, "mobile"),
-    stdio: "inherit",
-    env: {
-      ...process.env,
-      ...EXPO_SETTINGS,
-      EXPO_PUBLIC_SERVER_URL: serverUrl,
-      REACT_NATIVE_PACKAGER_HOSTNAME: new URL(serverUrl).hostname,
-    },
+runBeside("expo/bin/cli", "start --lan --clear", {
+  folder: "mobile",
+  settings: {
+    EXPO_PUBLIC_SERVER_URL: serverUrl,
+    REACT_NATIVE_PACKAGER_HOSTNAME: new URL(serverUrl).hostname,
   },
-)
-expo.on("exit", () => process.emit("SIGTERM"))
-process.on("exit", () => expo.kill())
+})

@@ -1,11 +1,11 @@
 // These scripts run before anything is installed, so they are plain JavaScript on Node's own modules.
-import { spawnSync } from "node:child_process"
+import { spawn, spawnSync } from "node:child_process"
 import { join } from "node:path"
 
 export const ROOT = join(import.meta.dirname, "..")
 
 /** Expo's tools then use only what is installed, and report to nobody. */
-export const EXPO_SETTINGS = { EXPO_OFFLINE: "1", EXPO_NO_TELEMETRY: "1" }
+const EXPO_SETTINGS = { EXPO_OFFLINE: "1", EXPO_NO_TELEMETRY: "1" }
 
 /**
  * Runs a fixed command line in the project's root, and ends this process if it fails.
@@ -18,4 +18,20 @@ export function run(command, settings = {}) {
   if (status === 0) return
   console.error(`\nThis failed: ${command}`)
   process.exit(status ?? 1)
+}
+
+/**
+ * Starts an installed tool beside this process. When either ends, so does the other.
+ * @param {string} tool Its script, under node_modules.
+ * @param {string} words Its arguments, which hold no spaces.
+ * @param {{ folder?: string, settings?: Record<string, string> }} options
+ */
+export function runBeside(tool, words, { folder = ".", settings }) {
+  const child = spawn(process.execPath, [join(ROOT, "node_modules", tool), ...words.split(" ")], {
+    cwd: join(ROOT, folder),
+    env: { ...process.env, ...EXPO_SETTINGS, ...settings },
+    stdio: "inherit",
+  })
+  child.on("exit", () => process.emit("SIGTERM"))
+  process.on("exit", () => child.kill())
 }
