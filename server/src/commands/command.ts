@@ -1,4 +1,4 @@
-export interface Invocation {
+interface Invocation {
   /** The file named after the command, as a full path. Empty for a command that takes none. */
   file: string
   flags: Record<string, unknown>

@@ -6,7 +6,7 @@ import nodemailer from "nodemailer"
 import { moveDurably } from "../system/durable"
 
 /** Plain text only, so that nothing a user typed can become markup. */
-export interface Mail {
+interface Mail {
   from: { name: string; address: string }
   to: { name: string; address: string }
   subject: string

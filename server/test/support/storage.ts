@@ -5,7 +5,7 @@ import { connectS3 } from "../../src/files/s3-store"
 import { readSettings } from "../../src/settings"
 
 /** An S3 server's address, with its keys as the user and password. */
-export const S3_URL = process.env.TEST_S3_URL
+const S3_URL = process.env.TEST_S3_URL
 
 /** The settings for a new, empty bucket on the S3 server, or none where the tests have no such server. */
 export async function scratchBucket() {
