@@ -8,6 +8,8 @@ import { join } from "node:path"
 import { setTimeout as sleep } from "node:timers/promises"
 import { simpleParser } from "mailparser"
 
+import { clientOf } from "./story"
+
 const CLI = join(import.meta.dirname, "../../dist/cli.js")
 
 export const scratchFolder = () => mkdtempSync(join(tmpdir(), "field-agency-test-"))
@@ -42,6 +44,14 @@ export function spawnServer(settings, command = "serve", cli = CLI) {
     child.stderr.on("data", read)
     exited.then(([code]) => reject(new Error(`Exited with ${code}: ${output}`)))
   })
+}
+
+/** The demo, with the `email` and `password` that it prints. `manager` is that account's client. */
+export async function spawnDemo(settings = {}) {
+  const server = await spawnServer(settings, "demo")
+  const [, email, password] = server.output().match(/Sign in as (\S+) with the password (\S+)/)
+  const { token } = await clientOf(server.url).auth.login({ email, password })
+  return { ...server, email, password, manager: clientOf(server.url, token) }
 }
 
 /** Waits for the `nth` e-mail to an address in a data folder, and returns it with its link and code. */
