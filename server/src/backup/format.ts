@@ -1,5 +1,5 @@
 // An archive is a tar file: the manifest, each table's rows in parts, each file, then the seal.
-// docs/running.md describes it. Every later release must read what this one writes.
+// docs/backup.md describes it. Every later release must read what this one writes.
 import * as z from "zod"
 
 import { Origin } from "../release"
