@@ -80,9 +80,12 @@ export async function recordVideo(page) {
     const canvas = document.createElement("canvas")
     const recorder = new MediaRecorder(canvas.captureStream(), { mimeType: "video/mp4" })
     const recorded = new Promise((resolve) => (recorder.ondataavailable = resolve))
+    // Frames that are drawn before the encoder starts are lost, and a busy machine starts it late.
+    let framesLeft = Infinity
+    recorder.onstart = () => (framesLeft = 30)
     recorder.start()
-    for (let frame = 0; frame < 30; frame++) {
-      canvas.getContext("2d").fillRect(0, 0, frame + 1, frame + 1)
+    for (let size = 1; framesLeft-- > 0; size++) {
+      canvas.getContext("2d").fillRect(0, 0, size, size)
       await new Promise(requestAnimationFrame)
     }
     recorder.stop()
