@@ -1,7 +1,7 @@
 import { existsSync } from "node:fs"
 import { extname, join } from "node:path"
 import serveStatic from "@fastify/static"
-import { Problem } from "@field-agency/core"
+import { isNamedByHash, Problem } from "@field-agency/core"
 import type { FastifyInstance } from "fastify"
 
 import { WEB_APP_FOLDER } from "../paths"
@@ -31,7 +31,7 @@ export async function serveWebApp(app: FastifyInstance, { publicUrl }: Services)
   await app.register(
     async (web) => {
       web.addHook("onSend", async (request, reply) => {
-        const namedByHash = reply.statusCode === 200 && /[.-][0-9a-f]{32}\./.test(request.url)
+        const namedByHash = reply.statusCode === 200 && isNamedByHash(request.url)
         reply.header(
           "cache-control",
           namedByHash ? "public, max-age=31536000, immutable" : "no-cache",

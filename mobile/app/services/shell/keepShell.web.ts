@@ -1,9 +1,8 @@
+import { isNamedByHash } from "@field-agency/core"
+
 import { config } from "@/config"
 
 const base = `${location.origin}${config.webBase}/`
-
-/** Such a file never changes, so a kept copy is never out of date. */
-const NAMED_BY_HASH = /[.-][0-9a-f]{32}\./
 
 async function keep(): Promise<void> {
   const script = document.querySelector<HTMLScriptElement>("script[src]")!
@@ -16,7 +15,7 @@ async function keep(): Promise<void> {
   await navigator.serviceWorker.register(`${base}shell.js`)
   new PerformanceObserver((loaded) => {
     for (const { name } of loaded.getEntries())
-      if (name.startsWith(base) && NAMED_BY_HASH.test(name)) add(name).catch(() => {})
+      if (name.startsWith(base) && isNamedByHash(name)) add(name).catch(() => {})
   }).observe({ type: "resource", buffered: true })
 
   // The page is kept last, and only if it is this release's, so that its script is always there.
