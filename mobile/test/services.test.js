@@ -7,7 +7,6 @@ import { ServerAddress } from "@/services/address/address"
 import { createApiClient } from "@/services/api"
 import { keyOf } from "@/services/cache/keys"
 import { CACHE_BUDGET, createSavedReads } from "@/services/cache/savedReads"
-import { formatDocument } from "@/utils/format"
 
 test("plurals work without Intl.PluralRules", () => {
   expect([0, 1, 12000].map((count) => t("agents.count", { count }))).toEqual([
@@ -27,15 +26,6 @@ test.each([
   ["two words", undefined],
 ])("the server address %j is read as %j", (typed, address) => {
   expect(ServerAddress.safeParse(typed).data).toBe(address)
-})
-
-test.each([
-  ["national_id", "National ID"],
-  ["photo", "Photo"],
-  ["e-Citizen_form", "e-Citizen_form"],
-  ["0b9f6c1e-3d52-4a7b-9c10-5e8f2a4d6b71", "Document"],
-])("a document labelled %j shows as %j", (label, shown) => {
-  expect(formatDocument(label)).toBe(shown)
 })
 
 test.each([

@@ -25,7 +25,7 @@ export const DocumentState = z.object({
   id: Id,
   agentId: Id,
   kind: z.string(),
-  label: z.string().describe("The checklist's name for this kind, or else the kind."),
+  label: z.string().describe("The checklist's name for this kind, or else the kind in words."),
   mimeType: z.string(),
   uploadedAt: Timestamp,
   expiresOn: CalendarDay.nullable(),

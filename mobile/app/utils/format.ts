@@ -1,4 +1,4 @@
-import { type Day, Id, MB } from "@field-agency/core"
+import { type Day, MB } from "@field-agency/core"
 import { differenceInCalendarDays } from "date-fns/differenceInCalendarDays"
 import { format } from "date-fns/format"
 import { parseISO } from "date-fns/parseISO"
@@ -46,14 +46,6 @@ export function formatPeriod(from: Day, to: Day): string {
   if (from === to) return formatDay(to)
   const sameYear = from.slice(0, 4) === to.slice(0, 4)
   return `${sameYear ? format(parseISO(from), "d MMM") : formatDay(from)} – ${formatDay(to)}`
-}
-
-/** A document that is not on the checklist is labelled by its kind, which may be a program's word. */
-export function formatDocument(label: string): string {
-  if (Id.safeParse(label).success) return t("agent.documents.unnamed")
-  if (!/^[a-z\d]+(_[a-z\d]+)*$/.test(label)) return label
-  const words = label.replaceAll("_", " ").replace(/\bid\b/g, "ID")
-  return words.charAt(0).toUpperCase() + words.slice(1)
 }
 
 export const dayOf = (date: Date): Day => format(date, "yyyy-MM-dd")

@@ -3,23 +3,25 @@ import sql from "sql-template-tag"
 
 import type { Scope } from "../act"
 import { pageOfRows } from "../database/paging"
-
-/** On `agent_documents d`. */
-export const DOCUMENT_LABEL = sql`coalesce((select label from document_requirements where kind = d.kind), d.kind)`
+import { LISTED_LABEL, spellKind } from "./document-labels"
 
 const COLUMNS = sql`
-  d.id, d.agent_id as "agentId", d.kind, ${DOCUMENT_LABEL} as label, d.file_key as "fileKey", f.name as "fileName",
+  d.id, d.agent_id as "agentId", d.kind, ${LISTED_LABEL} as label, d.file_key as "fileKey", f.name as "fileName",
   f.mime_type as "mimeType", d.uploaded_at as "uploadedAt", d.expires_on as "expiresOn", d.review, d.reason,
   d.replaced_at as "replacedAt"`
 const FROM = sql`agent_documents d join files f on f.id = d.file_key`
 
-type Row = Omit<AgentDocument, "expiry">
-const withExpiry = ({ today }: Scope, rows: Row[]): AgentDocument[] =>
-  rows.map((row) => ({ ...row, expiry: expiryOf(row.expiresOn, today) }))
+type Row = Omit<AgentDocument, "expiry" | "label"> & { label: string | null }
+const toDocuments = ({ today }: Scope, rows: Row[]): AgentDocument[] =>
+  rows.map((row) => ({
+    ...row,
+    label: row.label ?? spellKind(row.kind),
+    expiry: expiryOf(row.expiresOn, today),
+  }))
 
 /** Every version, oldest first. */
 export async function readDocuments(scope: Scope, agentId: string): Promise<AgentDocument[]> {
-  return withExpiry(
+  return toDocuments(
     scope,
     await scope.rows(
       sql`select ${COLUMNS} from ${FROM} where d.agent_id = ${agentId} order by d.position`,
@@ -38,5 +40,5 @@ export async function listCurrentDocuments(
     { columns: COLUMNS, from: FROM, where, order: ["d.position"] },
     query,
   )
-  return { ...page, items: withExpiry(scope, page.items) }
+  return { ...page, items: toDocuments(scope, page.items) }
 }

@@ -8,6 +8,7 @@ import { attachFile } from "../files/attachments"
 import { notifyAll } from "../notices/outbox"
 import { wording } from "../notices/wording"
 import { readChecklist } from "./checklist"
+import { spellKind } from "./document-labels"
 import { readDocuments } from "./document-queries"
 import { record } from "./history"
 import type { HeldAgent } from "./queries"
@@ -43,7 +44,7 @@ export async function addDocument(
       insert into agent_documents (id, agent_id, kind, file_key, expires_on, uploaded_at)
       values (${id}, ${agent.id}, ${kind}, ${fileKey}, ${expiresOn}, ${act.now})`),
     settle(act, agent),
-    record(act, [agent.id], "document.added", { subject: wanted?.label ?? kind }),
+    record(act, [agent.id], "document.added", { subject: wanted?.label ?? spellKind(kind) }),
   ])
   return id
 }

@@ -4,21 +4,28 @@ import sql from "sql-template-tag"
 import type { Scope } from "../act"
 import { notifyAgents } from "../notices/outbox"
 import { wording } from "../notices/wording"
-import { DOCUMENT_LABEL } from "./document-queries"
+import { LISTED_LABEL, spellKind } from "./document-labels"
 import { needsRenewal } from "./filters"
+
+interface Expiring {
+  agentId: string
+  kind: string
+  label: string | null
+  expiresOn: Day
+}
 
 /** Tells each active agent, once for each document, that it needs renewing. */
 export async function remindOfExpiry(scope: Scope): Promise<void> {
-  const expiring = await scope.rows<{ agentId: string; label: string; expiresOn: Day }>(sql`
+  const expiring = await scope.rows<Expiring>(sql`
     update agent_documents d set reminded_at = ${scope.now}
     where d.reminded_at is null and ${needsRenewal(scope)}
       and exists (select from agents a where a.id = d.agent_id and a.status = 'active')
-    returning d.agent_id as "agentId", ${DOCUMENT_LABEL} as label, d.expires_on as "expiresOn"`)
+    returning d.agent_id as "agentId", d.kind, ${LISTED_LABEL} as label, d.expires_on as "expiresOn"`)
   await notifyAgents(
     scope,
-    expiring.map(({ agentId, label, expiresOn }) => ({
+    expiring.map(({ agentId, kind, label, expiresOn }) => ({
       agentId,
-      ...wording.expiring(label, expiresOn, scope.today),
+      ...wording.expiring(label ?? spellKind(kind), expiresOn, scope.today),
     })),
   )
 }

@@ -4,6 +4,7 @@ import sql from "sql-template-tag"
 import type { Act } from "../act"
 import { jsonb } from "../database/fragments"
 import { pageOfRows } from "../database/paging"
+import { spellKind } from "./document-labels"
 
 /** Adds one entry to the history of each agent, in one statement. */
 export async function record(
@@ -18,12 +19,18 @@ export async function record(
     select unnest(${agentIds}::uuid[]), ${act.now}, ${action}, ${jsonb(act.actor)}, ${subject}, ${note}`)
 }
 
-export function listHistory(
+/** An entry cannot be edited, and one from an earlier release may name a document by its kind. */
+const readable = (entry: HistoryEntry): HistoryEntry =>
+  entry.subject && entry.action.startsWith("document.")
+    ? { ...entry, subject: spellKind(entry.subject) }
+    : entry
+
+export async function listHistory(
   act: Act,
   agentId: string,
-  page: PageQuery,
+  query: PageQuery,
 ): Promise<Page<HistoryEntry>> {
-  return pageOfRows(
+  const page = await pageOfRows<HistoryEntry>(
     act,
     {
       columns: sql`h.id::text as id, at, action, actor, subject, note`,
@@ -32,6 +39,7 @@ export function listHistory(
       order: ["h.id"],
       descending: true,
     },
-    page,
+    query,
   )
+  return { ...page, items: page.items.map(readable) }
 }

@@ -98,3 +98,20 @@ test("a rejected agent reads the reason and submits again, and all that people t
   await visitor.send(SUBMIT)
   expect((await agent.companion.me()).status).toBe("documents_submitted")
 })
+
+test.each([
+  ["national_id", "National ID"],
+  ["e-Citizen_form", "e-Citizen_form"],
+  ["0b9f6c1e-3d52-4a7b-9c10-5e8f2a4d6b71", "Document"],
+])("off the checklist, the kind %j reads %j on the page and in mail", async (kind, label) => {
+  const manager = await newAgency(world.url)
+  const agent = await invitedAgent(manager)
+  const { id } = agent
+  const page = await (await visitAs(agent)).upload({ kind, file: pdf() })
+  expect(page.markup).toContain(`<h2>${label}</h2>`)
+
+  const [{ id: documentId }] = (await manager.documents.list({ id })).items
+  await manager.documents.review({ id, documentId, decision: "sent_back", reason: "Blurred" })
+  expect((await world.mailTo(agent.email)).at(-1).text).toContain(`${label} was sent back`)
+  expect((await manager.agents.history({ id })).items[0].subject).toBe(label)
+})

@@ -74,7 +74,6 @@ export const agent = {
     title: "Documents",
     none: "No documents yet. They arrive through the invitation link, or you can add one.",
     add: "Add",
-    unnamed: "Document",
     addTitle: "Add a document",
     addHint: "On behalf of {{name}}. The history will say that you added it.",
     addedOne: "{{label}} added",

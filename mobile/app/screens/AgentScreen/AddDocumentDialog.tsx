@@ -19,7 +19,6 @@ import {
 } from "@/components"
 import { useUpload, useWrite } from "@/hooks"
 import { t } from "@/i18n"
-import { formatDocument } from "@/utils/format"
 
 export type Wanted = Pick<Requirement, "kind" | "label" | "expires">
 
@@ -55,7 +54,7 @@ export function AddDocumentDialog(props: AddDocumentDialogProps): ReactElement {
   const create = useWrite(api.documents.create, {
     quiet: true,
     onDone(added) {
-      toast(t("agent.documents.addedOne", { label: formatDocument(added.label) }))
+      toast(t("agent.documents.addedOne", { label: added.label }))
       onAdded(added.agent)
       onClose()
     },

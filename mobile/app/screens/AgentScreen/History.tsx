@@ -4,15 +4,12 @@ import type { ReactElement } from "react"
 import { Column, Loaded, LoadMore, Section, Text } from "@/components"
 import { type PagesOf, usePages } from "@/hooks"
 import { t } from "@/i18n"
-import { formatDay, formatDocument, formatMoment } from "@/utils/format"
+import { formatDay, formatMoment } from "@/utils/format"
 
 const PAGE = 10
 
 const noteOf = (note: string): string =>
   CalendarDay.safeParse(note).success ? t("agent.history.due", { day: formatDay(note) }) : note
-
-const subjectOf = (action: string, subject: string): string =>
-  action.startsWith("document.") ? formatDocument(subject) : subject
 
 export const useHistory = (id: string): PagesOf<typeof api.agents.history> =>
   usePages(api.agents.history, { params: { id }, query: { limit: PAGE } })
@@ -25,9 +22,7 @@ export function History({ agentId }: { agentId: string }): ReactElement {
         {(entries) =>
           entries.map(({ id, action, subject, note, actor, at }) => (
             <Column key={id} gap="none" accessible>
-              <Text>
-                {t(`agent.history.${action}`, { subject: subjectOf(action, subject ?? "") })}
-              </Text>
+              <Text>{t(`agent.history.${action}`, { subject: subject ?? "" })}</Text>
               {!!note && (
                 <Text preset="caption" tone="secondary">
                   {noteOf(note)}

@@ -1,13 +1,6 @@
 import type { AgentDetail, AgentDocument } from "@field-agency/core"
 import { useState } from "react"
 
-import { formatDocument } from "@/utils/format"
-
-const named = (document: AgentDocument): AgentDocument => ({
-  ...document,
-  label: formatDocument(document.label),
-})
-
 export const currentDocuments = ({ documents }: AgentDetail): AgentDocument[] =>
   documents.filter(({ replacedAt }) => !replacedAt)
 
@@ -28,9 +21,5 @@ export function useSeenAgent(live: AgentDetail): SeenAgent {
       : []
   const agent = unseen.length > 0 || live.version < seen.version ? seen : live
   if (agent !== seen) setSeen(agent)
-  return {
-    agent: { ...agent, documents: agent.documents.map(named) },
-    unseen: unseen.map(named),
-    see: (next = live) => setSeen(next),
-  }
+  return { agent, unseen, see: (next = live) => setSeen(next) }
 }
