@@ -1,28 +1,13 @@
-import {
-  MB,
-  type Answers,
-  type Grade,
-  type Lesson,
-  type OwnAssignment,
-  type ToolkitItem,
-} from "@field-agency/core"
+import { MB, type Lesson, type OwnAssignment, type ToolkitItem } from "@field-agency/core"
 
 import type { Act } from "../act"
 import { html, type Content, type Html } from "../http/html"
 import { readItem } from "../toolkit/items"
+import type { Attempt } from "./attempts"
 import { actionOf, agentPage } from "./layout"
 import { renderMarkdown } from "./markdown"
 import { bar, icon, mainLink, news, state } from "./parts"
 import { lessonPath, programPath } from "./programs"
-
-/** Answers that did not complete the module, and why not. */
-export interface Attempt {
-  answers: Answers
-  message: string
-}
-
-export const failedWords = ({ right, total, score, passMark }: Grade): string =>
-  `Not passed: ${right} of ${total} right (${score}%). You need ${passMark}%. Change your answers and try again.`
 
 const KIND_WORDS = { pdf: "PDF", video: "Video", document: "Document", link: "Link" }
 

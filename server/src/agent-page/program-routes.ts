@@ -17,8 +17,9 @@ import { parse } from "../http/router"
 import { listAssignments, readAssignment } from "../programs/assignment-queries"
 import { takeModule } from "../programs/marking"
 import { readItem, recordView } from "../toolkit/items"
+import { failedAttempt, packAnswers } from "./attempts"
 import { PROGRAMS } from "./layout"
-import { failedWords, lessonPage, type Attempt } from "./lesson"
+import { lessonPage } from "./lesson"
 import { refusalOf, type AgentVisit, type Outcome, type Pages } from "./pages"
 import { note } from "./parts"
 import { lessonPath, programPage, programPath, programsPage } from "./programs"
@@ -49,17 +50,17 @@ async function withLesson(
     : programPath(assignment.id)
 }
 
-async function take(visit: AgentVisit): Promise<Attempt | undefined> {
+async function take(visit: AgentVisit): Promise<{ answers: Answers; refusal?: string }> {
   const { form, params } = visit
   if (form.size > LIMITS.questionsPerModule * LIMITS.optionsPerQuestion)
     throw new Problem("too_large", "That form has more answers than a quiz can have.")
   const picked = Object.fromEntries([...form.keys()].map((id) => [id, form.getAll(id)]))
   const answers = parse(Answers, picked)
   try {
-    const grade = await visit.write((act) => takeModule(act, params.id!, params.moduleId!, answers))
-    return grade?.passed === false ? { answers, message: failedWords(grade) } : undefined
+    await visit.write((act) => takeModule(act, params.id!, params.moduleId!, answers))
+    return { answers }
   } catch (error) {
-    return { answers, message: refusalOf(error, visit).message }
+    return { answers, refusal: refusalOf(error, visit).message }
   }
 }
 
@@ -90,17 +91,24 @@ export async function servePrograms(pages: Pages): Promise<void> {
   pages.forAgent("GET", LESSON, (visit) =>
     visit.read((act) =>
       withLesson(act, visit, async (assignment, lesson) =>
-        lessonPage(act, assignment, lesson, { banner: await doneBanner(act, visit) }),
+        lessonPage(act, assignment, lesson, {
+          banner: await doneBanner(act, visit),
+          attempt: await failedAttempt(act, assignment.id, lesson, visit.query.get("tried")),
+        }),
       ),
     ),
   )
 
   pages.forAgent("POST", LESSON, async (visit) => {
-    const attempt = await take(visit)
+    const { answers, refusal } = await take(visit)
     return visit.read((act) =>
       withLesson(act, visit, async (assignment, lesson) => {
-        if (attempt) return lessonPage(act, assignment, lesson, { attempt })
+        if (refusal)
+          return lessonPage(act, assignment, lesson, { attempt: { answers, message: refusal } })
         const { id, modules, completedModuleIds } = assignment
+        // A failed attempt redirects too, so that reloading its page does not count as another.
+        if (!completedModuleIds.includes(lesson.id))
+          return `${lessonPath(id, lesson.id)}?tried=${packAnswers(lesson, answers)}`
         const next = nextModule(modules, completedModuleIds)
         return `${next ? lessonPath(id, next.id) : programPath(id)}?done=${lesson.id}`
       }),

@@ -38,7 +38,7 @@ test("modules taken in order unlock one by one, and the page resumes at the next
   expect((await visitor.send(lessons[2])).text).toMatch(/You have completed this program.*100%/)
 })
 
-test("a failed quiz keeps the answers and gives none away, and a pass completes the module", async () => {
+test("a failed quiz keeps the answers, gives none away and can be reloaded, and a pass completes the module", async () => {
   const quiz = { passMark: 70, questions: ["One", "Two", "Three"].map(question) }
   const { visitor, lessons, program, manager, id } = await learning([
     { title: "A", body: "Read.", quiz },
@@ -54,6 +54,9 @@ test("a failed quiz keeps the answers and gives none away, and a pass completes 
   )
   expect(checked).toEqual(answers([0, 0, 1]).map(([, option]) => option))
   expect(failed.markup).not.toContain("correct")
+  expect((await visitor.open(failed.path)).markup).toBe(failed.markup)
+  const guessed = await visitor.open(failed.path.replace(/01$/, "10"))
+  expect(guessed.text).toContain("Not passed: 2 of 3 right")
 
   expect((await visitor.send(lessons[0], answers([0, 0, 0]))).text).toContain("Passed with 100%.")
   const { modules } = await manager.assignments.get({ id })
