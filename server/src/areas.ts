@@ -3,7 +3,6 @@ import { serveMembers } from "./accounts/member-routes"
 import { serveSignIn } from "./accounts/sign-in-routes"
 import { serveAgentPage } from "./agent-page/routes"
 import { serveChecklist } from "./agents/checklist"
-import { serveRosterFiles } from "./agents/import/routes"
 import { serveAgents } from "./agents/routes"
 import { serveCompanion } from "./companion/routes"
 import { serveDashboard } from "./dashboard/routes"
@@ -26,7 +25,6 @@ export const AREAS: ((router: Router) => void | Promise<void>)[] = [
   serveAgency,
   serveMembers,
   serveAgents,
-  serveRosterFiles,
   serveChecklist,
   serveGroups,
   servePrograms,

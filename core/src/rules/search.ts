@@ -1,3 +1,5 @@
+import type { AgentFields } from "../schemas/agents"
+
 const UNACCENTED: Record<string, string> = {
   ø: "o",
   ł: "l",
@@ -18,6 +20,10 @@ export function foldText(text: string): string {
     .replace(/[\u0300-\u036f]/g, "")
     .replace(/[øłđıßæœς’]/g, (letter) => UNACCENTED[letter] ?? letter)
 }
+
+/** The text that a search of agents looks in. */
+export const agentSearchText = ({ name, email, phone }: Partial<AgentFields>): string =>
+  foldText(`${name} ${email} ${phone}`)
 
 /** The pieces that a record must all contain. A typed phone number is one piece, less its leading 0. */
 export function searchTerms(query: string): string[] {

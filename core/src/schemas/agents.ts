@@ -51,12 +51,29 @@ export const Invitation = z.object({
 })
 export type Invitation = z.infer<typeof Invitation>
 
+/** What a manager types for an agent. SQL, forms and files take their lists of fields from here. */
+const AgentFields = z.object({
+  name: line(200, "Enter the agent's name."),
+  email: Email,
+  phone: line(50, "Enter a phone number."),
+})
+export const AGENT_FIELDS = AgentFields.keyof().options
+
+/** A value for each field: `eachAgentField(() => "")`. */
+export const eachAgentField = <Value>(
+  valueOf: (field: keyof AgentFields) => Value,
+): Record<keyof AgentFields, Value> =>
+  Object.fromEntries(AGENT_FIELDS.map((field) => [field, valueOf(field)])) as Record<
+    keyof AgentFields,
+    Value
+  >
+
+export const StoredAgentFields = z.object(eachAgentField(() => z.string()))
+
 export const Agent = z.object({
   id: Id,
   agencyId: Id,
-  name: z.string(),
-  email: z.string(),
-  phone: z.string(),
+  ...StoredAgentFields.shape,
   status: AgentStatus,
   rejectReason: z.string().nullable(),
   groupIds: z.array(Id),
@@ -82,12 +99,6 @@ export const AgentDetail = Agent.extend({
   payoutLines: z.object({ draft: Count, finalised: Count }),
 })
 export type AgentDetail = z.infer<typeof AgentDetail>
-
-const AgentFields = z.object({
-  name: line(200, "Enter the agent's name."),
-  email: Email,
-  phone: line(50, "Enter a phone number."),
-})
 
 /** An agent's fields, with the phone read as it is typed in `country`. */
 export const agentFieldsIn = (country: string | null) =>
@@ -151,7 +162,7 @@ export type Outreach = z.infer<typeof Outreach>
 
 export const ImportOptions = z.object({ dryRun: Flag.default(false), invite: Flag.default(true) })
 export const ImportReport = z.object({
-  agents: z.array(z.object({ row: Count, name: z.string(), email: z.string(), phone: z.string() })),
+  agents: z.array(z.object({ row: Count, ...StoredAgentFields.shape })),
   skipped: z.array(z.object({ row: Count, reason: z.string() })),
   errors: z.array(z.object({ row: Count, field: z.string(), detail: z.string() })),
 })

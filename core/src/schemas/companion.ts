@@ -1,6 +1,6 @@
 import * as z from "zod"
 
-import { Agent } from "./agents"
+import { Agent, StoredAgentFields } from "./agents"
 import { Answers, Assignment, Grade } from "./assignments"
 import { Id, Timestamp } from "./common"
 import { DocumentState, Gap, Requirement } from "./documents"
@@ -10,14 +10,12 @@ import { Module, Question, Quiz, QuizOption } from "./programs"
 export const OwnProfile = Agent.pick({
   id: true,
   agencyId: true,
-  name: true,
-  email: true,
-  phone: true,
   status: true,
   rejectReason: true,
   approvedAt: true,
   version: true,
 }).extend({
+  ...StoredAgentFields.shape,
   agencyName: z.string(),
   checklist: z.array(
     Requirement.pick({ kind: true, label: true, required: true, expires: true }).extend({

@@ -5,6 +5,7 @@ import {
   type Agent,
   type AgentCounts,
   type AgentDetail,
+  type AgentFields,
   type AgentFilter,
   type Page,
   type PageQuery,
@@ -19,6 +20,7 @@ import { sumOf, TOTALS } from "../database/totals"
 import { overdue } from "../programs/figures"
 import { readChecklist } from "./checklist"
 import { readDocuments } from "./document-queries"
+import { FIELD_COLUMNS } from "./fields"
 import { agentsWhere, isByStatusAlone, OPEN_INDUCTIONS, STAGE } from "./filters"
 
 /** An unopened invitation expires with the last link made for it. */
@@ -27,7 +29,7 @@ export const invitationState = ({ now }: Scope): Sql => sql`
     then 'expired' else a.invite_state end`
 
 const columns = (scope: Scope): Sql => sql`
-  a.id, a.agency_id as "agencyId", a.name, a.email, a.phone, a.status, a.reject_reason as "rejectReason",
+  a.id, a.agency_id as "agencyId", ${FIELD_COLUMNS}, a.status, a.reject_reason as "rejectReason",
   to_json(array(select group_id from group_members where agent_id = a.id)) as "groupIds",
   a.created_at as "createdAt", a.approved_at as "approvedAt", a.approved_by as "approvedBy", a.version,
   ${STAGE} as stage, a.stage_since as "stageSince", a.queued_at as "queuedAt",
@@ -149,7 +151,8 @@ export async function readAgent(scope: Scope, id: string): Promise<AgentDetail> 
 }
 
 export type HeldAgent = Standing &
-  Pick<Agent, "id" | "name" | "email" | "phone" | "version"> &
+  AgentFields &
+  Pick<Agent, "id" | "version"> &
   Pick<Row, "inviteState">
 
 /** Every change to an agent or their documents starts here, so such changes happen one at a time. */
@@ -159,7 +162,7 @@ export async function holdAgent(scope: Scope, id: string, version?: number): Pro
     "agents",
     id,
     sql`
-    select id, name, email, phone, status, previous_status as "previousStatus", invite_state as "inviteState", version
+    select id, ${FIELD_COLUMNS}, status, previous_status as "previousStatus", invite_state as "inviteState", version
     from agents where id = ${id} for no key update`,
   )
   checkVersion(agent, version)

@@ -1,18 +1,24 @@
 import { randomUUID } from "node:crypto"
-import { foldText, LIMITS, Problem, type AgentDetail, type AgentFields } from "@field-agency/core"
-import sql from "sql-template-tag"
+import {
+  AGENT_FIELDS,
+  agentSearchText,
+  eachAgentField,
+  LIMITS,
+  Problem,
+  type AgentDetail,
+  type AgentFields,
+} from "@field-agency/core"
+import sql, { join } from "sql-template-tag"
 
 import type { Act } from "../act"
 import { edited } from "../database/fragments"
 import { remove, takeTurn } from "../database/records"
 import { sumOf, TOTALS } from "../database/totals"
 import { discardFiles } from "../files/attachments"
+import { FIELD_COLUMNS, FIELD_LABELS } from "./fields"
 import { record } from "./history"
 import { endAccess, invite, queueInvitations } from "./invitations"
 import { readAgent, type HeldAgent } from "./queries"
-
-const searchText = ({ name, email, phone }: AgentFields): string =>
-  foldText(`${name} ${email} ${phone}`)
 
 /** Refuses what would take the agency past its limit. Call it before adding. */
 export async function checkRoom(act: Act, adding: number): Promise<void> {
@@ -35,12 +41,12 @@ export async function addAgents(
 ): Promise<string[]> {
   await Promise.all([takeTurn(act, "agents"), checkRoom(act, people.length)])
   const ids = people.map(({ id }) => id ?? randomUUID())
-  const column = (name: keyof AgentFields): string[] => people.map((person) => person[name])
+  const fields = AGENT_FIELDS.map((field) => sql`${people.map((one) => one[field])}::text[]`)
   await Promise.all([
     act.run(sql`
-      insert into agents (id, name, email, phone, search, created_at, stage_since, invite_state, invite_at)
+      insert into agents (id, ${FIELD_COLUMNS}, search, created_at, stage_since, invite_state, invite_at)
       select *, ${act.now}::timestamptz, ${act.now}::timestamptz, ${inviteNow ? "queued" : "none"}, ${inviteNow ? act.now : null}::timestamptz
-      from unnest(${ids}::uuid[], ${column("name")}::text[], ${column("email")}::text[], ${column("phone")}::text[], ${people.map(searchText)}::text[])`),
+      from unnest(${ids}::uuid[], ${join(fields)}, ${people.map(agentSearchText)}::text[])`),
     record(act, ids, "agent.added"),
     inviteNow && queueInvitations(act, ids),
   ])
@@ -54,16 +60,16 @@ export async function editAgent(
   agent: HeldAgent,
   change: Partial<AgentFields>,
 ): Promise<AgentDetail> {
-  const changed = (["name", "email", "phone"] as const).filter(
-    (field) => (change[field] ?? agent[field]) !== agent[field],
-  )
+  const fields = eachAgentField((field) => change[field] ?? agent[field])
+  const changed = AGENT_FIELDS.filter((field) => fields[field] !== agent[field])
   if (changed.length === 0) return readAgent(act, agent.id)
-  const { name = agent.name, email = agent.email, phone = agent.phone } = change
   const saved = Promise.all([
     act.run(
-      sql`update agents set ${edited({ name, email, phone, search: searchText({ name, email, phone }) })} where id = ${agent.id}`,
+      sql`update agents set ${edited({ ...fields, search: agentSearchText(fields) })} where id = ${agent.id}`,
     ),
-    record(act, [agent.id], "agent.edited", { note: changed.join(", ") }),
+    record(act, [agent.id], "agent.edited", {
+      note: changed.map((field) => FIELD_LABELS[field]).join(", "),
+    }),
   ])
   act.announce({ type: "agent.changed", agentId: agent.id })
 

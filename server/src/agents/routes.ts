@@ -14,8 +14,10 @@ import { releaseFromPayouts } from "../payouts/batches"
 import { approve, deactivate, reactivate, reject, submit } from "./decisions"
 import { listCurrentDocuments } from "./document-queries"
 import { addDocument, reviewDocument } from "./documents"
+import { serveRosterExport } from "./export"
 import { resolveAudience } from "./filters"
 import { listHistory, record } from "./history"
+import { serveRosterImport } from "./import/routes"
 import { endAccess, invite, makeLink } from "./invitations"
 import { countAgents, holdAgent, listAgents, listQueue, readAgent } from "./queries"
 import { addAgents, deleteAgent, editAgent } from "./roster"
@@ -139,5 +141,13 @@ function serveDocuments(router: Router): void {
 }
 
 export function serveAgents(router: Router): void {
-  for (const serve of [serveRoster, serveDecisions, serveInvitations, serveDocuments]) serve(router)
+  for (const serve of [
+    serveRoster,
+    serveRosterImport,
+    serveRosterExport,
+    serveDecisions,
+    serveInvitations,
+    serveDocuments,
+  ])
+    serve(router)
 }

@@ -10,6 +10,7 @@ import sql from "sql-template-tag"
 import type { Act } from "../act"
 import { readChecklist } from "../agents/checklist"
 import { readDocuments } from "../agents/document-queries"
+import { FIELD_COLUMNS } from "../agents/fields"
 import { need } from "../database/records"
 
 const withoutFile = ({ fileKey, fileName, replacedAt, ...state }: AgentDocument): DocumentState =>
@@ -24,7 +25,7 @@ export async function readOwnProfile(act: Act): Promise<OwnProfile> {
       "agents",
       id,
       sql`
-      select id, agency_id as "agencyId", name, email, phone, status, reject_reason as "rejectReason",
+      select id, agency_id as "agencyId", ${FIELD_COLUMNS}, status, reject_reason as "rejectReason",
         approved_at as "approvedAt", version
       from agents where id = ${id}`,
     ),

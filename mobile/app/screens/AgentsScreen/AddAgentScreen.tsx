@@ -1,4 +1,4 @@
-import { agentFieldsIn, api } from "@field-agency/core"
+import { agentFieldsIn, api, eachAgentField } from "@field-agency/core"
 import { type ReactElement, useState } from "react"
 
 import { Button, FormScreen, Section, useToast } from "@/components"
@@ -9,7 +9,7 @@ import { InvitationCard } from "@/screens/AgentScreen/InvitationCard"
 
 import { AgentFieldSet } from "./AgentFieldSet"
 
-const BLANK = { name: "", email: "", phone: "" }
+const BLANK = eachAgentField(() => "")
 
 export function AddAgentScreen({ navigation }: ScreenProps<"AddAgent">): ReactElement {
   const toast = useToast()

@@ -1,4 +1,4 @@
-import { type AgentDetail, agentFieldsIn, api } from "@field-agency/core"
+import { type AgentDetail, agentFieldsIn, api, eachAgentField } from "@field-agency/core"
 import type { ReactElement } from "react"
 
 import { Awaiting, FormScreen, Screen, useToast } from "@/components"
@@ -18,16 +18,13 @@ export function EditAgentScreen({ route }: ScreenProps<"EditAgent">): ReactEleme
   )
 }
 
-function EditAgentForm({
-  agent: { id, version, name, email, phone },
-}: {
-  agent: AgentDetail
-}): ReactElement {
+function EditAgentForm({ agent }: { agent: AgentDetail }): ReactElement {
+  const { id, version } = agent
   const navigation = useAppNavigation()
   const toast = useToast()
   const form = useSchemaForm(
     agentFieldsIn(useMe().agency.country),
-    { name, email, phone },
+    eachAgentField((field) => agent[field]),
     { follow: true },
   )
   const update = useWrite(api.agents.update, {

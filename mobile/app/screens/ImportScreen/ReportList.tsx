@@ -1,4 +1,4 @@
-import type { ImportReport } from "@field-agency/core"
+import { AGENT_FIELDS, type ImportReport } from "@field-agency/core"
 import { FlashList } from "@shopify/flash-list"
 import { type ReactElement, useState } from "react"
 
@@ -7,8 +7,6 @@ import { t } from "@/i18n"
 
 type View = keyof ImportReport
 type Line = ImportReport[View][number]
-
-const FIELDS = ["name", "email", "phone"] as const
 
 function ReportRow({ line }: { line: Line }): ReactElement {
   const { row } = line
@@ -20,7 +18,7 @@ function ReportRow({ line }: { line: Line }): ReactElement {
         </Text>
       </ListRow>
     )
-  const field = "field" in line && FIELDS.find((one) => one === line.field)
+  const field = "field" in line && AGENT_FIELDS.find((one) => one === line.field)
   return (
     <ListRow
       title={

@@ -1,4 +1,6 @@
-import { foldText, Problem } from "@field-agency/core"
+import { AGENT_FIELDS, foldText, Problem } from "@field-agency/core"
+
+import { FIELD_LABELS } from "../fields"
 
 /** Which columns hold what. A name may be spread over several. */
 export interface Columns {
@@ -24,8 +26,6 @@ const HEADINGS = {
   ],
 }
 type Field = keyof typeof HEADINGS
-
-const LABELS = { name: "Name", email: "E-mail", phone: "Phone" }
 
 function keyOf(heading: string): string {
   const words = foldText(heading.slice(0, 100))
@@ -59,11 +59,9 @@ function candidates(row: string[]): Record<Field, number[]> {
 
 /** The headings that a row would need to be the heading row. */
 export function lackingHeadings(row: string[]): string[] {
-  const { name, firstName, email, phone } = candidates(row)
-  const present = { name: [...name, ...firstName], email, phone }
-  return (["name", "email", "phone"] as const)
-    .filter((field) => !present[field].length)
-    .map((field) => LABELS[field])
+  const found = candidates(row)
+  const present = { ...found, name: [...found.name, ...found.firstName] }
+  return AGENT_FIELDS.filter((field) => !present[field].length).map((field) => FIELD_LABELS[field])
 }
 
 /** Reads a row that lacks no heading. Where two columns could be one field, it does not guess. */
