@@ -131,7 +131,7 @@ describe("deciding", () => {
     await manager.agents.submit({ id })
     expect((await manager.agents.history({ id, limit: 2 })).items).toMatchObject([
       { action: "agent.submitted", actor: { kind: "manager", name: "Mara Owner" } },
-      { action: "document.added", actor: { kind: "manager" }, subject: "national_id" },
+      { action: "document.added", actor: { kind: "manager" }, subject: "National ID" },
     ])
   })
 })
