@@ -29,9 +29,10 @@ export const agent = {
     title: "Reject {{name}}?",
     message: "They are told the reason, and may submit again.",
     reasons: ["Documents do not match", "Not eligible", "No place available"],
-    done: "{{name}} rejected",
   },
   reason: "Reason",
+  unmailed:
+    "No e-mail goes out for now, so let them know. Their page shows your reason, and they may submit again.",
   reviewRenewal: "Review the renewal",
   submit: "Submit on their behalf",
   submitted: "Submitted for review",

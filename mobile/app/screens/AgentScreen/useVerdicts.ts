@@ -1,7 +1,7 @@
 import { type AgentDetail, type AgentDocument, api, Rejection } from "@field-agency/core"
 
 import { useDialogs } from "@/components"
-import { useLatest, useWrite } from "@/hooks"
+import { useLatest, useWhyUnmailed, useWrite } from "@/hooks"
 import { t } from "@/i18n"
 
 /** Each resolves to whether it was done. Sending back and rejecting ask for a reason first. */
@@ -16,6 +16,7 @@ export interface Verdicts {
 export function useVerdicts(agent: AgentDetail): Verdicts {
   const { id, name } = agent
   const dialogs = useDialogs()
+  const unmailed = useWhyUnmailed() && t("agent.unmailed")
   const latest = useLatest(agent)
   const accept = useWrite(api.documents.review)
   const sendBack = useWrite(api.documents.review, { quiet: true })
@@ -41,7 +42,7 @@ export function useVerdicts(agent: AgentDetail): Verdicts {
       !!(await dialogs.ask({
         ...reasonField,
         title: t("agent.documents.sendBackOne", { label }),
-        message: t("agent.documents.sendBackHint", { name }),
+        message: unmailed ?? t("agent.documents.sendBackHint", { name }),
         suggestions: t("agent.documents.sendBackReasons", { returnObjects: true }),
         confirm: t("agent.documents.sendBack"),
         save: (reason) =>
@@ -55,7 +56,7 @@ export function useVerdicts(agent: AgentDetail): Verdicts {
       !!(await dialogs.ask({
         ...reasonField,
         title: t("agent.reject.title", { name }),
-        message: t("agent.reject.message"),
+        message: unmailed ?? t("agent.reject.message"),
         suggestions: t("agent.reject.reasons", { returnObjects: true }),
         confirm: t("agent.reject.action"),
         destructive: true,

@@ -3,7 +3,7 @@ import { useIsFocused } from "@react-navigation/native"
 import { type ReactElement, type ReactNode, useState } from "react"
 import { ScrollView } from "react-native"
 
-import { type HeaderProps, Screen } from "@/components"
+import { type HeaderProps, PullToRefresh, Screen } from "@/components"
 import { useOnline, useSettled } from "@/hooks"
 import { t } from "@/i18n"
 import { currentDocuments, useSeenAgent } from "@/screens/AgentScreen/useSeenAgent"
@@ -26,7 +26,7 @@ interface ReviewPaneProps {
   onDecided(agent: AgentDetail, outcome: string): void
   /** One has been saved, and other documents still wait. */
   onActed(): void
-  onNext(): void
+  onNext(overtaken: boolean): void
 }
 
 /** One agent under review. Key it by the agent. */
@@ -50,6 +50,7 @@ export function ReviewPane(props: ReviewPaneProps): ReactElement {
   )
   const settled = useSettled([!queuedAt, ...documents.map(({ id }) => id)].join())
   const unshown = documents.filter(({ id, review }) => failed[id] && review === "pending")
+  const overtaken = wasQueued && !acted && !verdicts.busy
   const disabled = !settled || verdicts.busy
 
   async function judge(document: AgentDocument, verdict: "accept" | "sendBack"): Promise<void> {
@@ -73,8 +74,8 @@ export function ReviewPane(props: ReviewPaneProps): ReactElement {
         <>
           {outcomes}
           <ReviewFooter
-            {...{ seen, unshown, disabled, onNext }}
-            overtaken={wasQueued && !acted && !verdicts.busy}
+            {...{ seen, unshown, disabled, overtaken }}
+            onNext={() => onNext(overtaken)}
             nextLabel={t(isLast ? "review.finish" : "review.next")}
             onApprove={() => onApprove(agent)}
             onReject={reject}
@@ -83,7 +84,7 @@ export function ReviewPane(props: ReviewPaneProps): ReactElement {
       }
     >
       <AgentHeading agent={agent} />
-      <ScrollView contentContainerStyle={$documents}>
+      <ScrollView contentContainerStyle={$documents} refreshControl={<PullToRefresh />}>
         {documents.map((document, index) => (
           <DocumentPanel
             key={document.id}

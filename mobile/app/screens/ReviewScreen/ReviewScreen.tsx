@@ -2,7 +2,7 @@ import { api } from "@field-agency/core"
 import { type ReactElement, useEffect } from "react"
 
 import { Awaiting, Button, EmptyState, type HeaderProps, Screen } from "@/components"
-import { useLatest, useRead, useSettled } from "@/hooks"
+import { useLatest, useMailsNothing, useRead, useSettled } from "@/hooks"
 import { t } from "@/i18n"
 import type { ScreenProps } from "@/navigators"
 
@@ -23,6 +23,8 @@ export function ReviewScreen({ navigation, route }: ScreenProps<"Review">): Reac
   const latestNextId = useLatest(nextId)
   const settled = useSettled(id ?? "")
   useReadyForReview(nextId, "viewer")
+  // For the pane, which is drawn only once the agent has come.
+  useMailsNothing()
 
   const show = (next: string | undefined): void => navigation.setParams({ id: next })
   const goOn = (): void => show(latestNextId())
@@ -60,7 +62,7 @@ export function ReviewScreen({ navigation, route }: ScreenProps<"Review">): Reac
           goOn()
         }}
         onActed={approvals.note}
-        onNext={goOn}
+        onNext={(overtaken) => (overtaken && queue.apart ? show(queue.apart.id) : goOn())}
       />
     )
 

@@ -10,6 +10,8 @@ export interface Queue {
   count: number | undefined
   /** Who follows the agent on show; after the last comes the first. */
   next: Agent | undefined
+  /** Halfway down those who follow: where to go on from, when a colleague is at the same place. */
+  apart: Agent | undefined
   /** Nobody follows, and nobody is left to load. */
   exhausted: boolean
   /** Takes an agent out at once, ahead of the server's answer. `restore` undoes it. */
@@ -37,7 +39,8 @@ export function useQueue(
   const listed = pages.data ?? []
   const waiting = listed.filter((one) => one.version > (dropped[one.id] ?? 0))
   const others = waiting.filter((one) => one.id !== id)
-  const following = others.find((one) => placeOf(one) > place)
+  const later = others.filter((one) => placeOf(one) > place)
+  const [following] = later
 
   const needsMore = !following && pages.hasMore && !pages.loadingMore && !pages.failure
   const loadMore = useEffectEvent(pages.loadMore)
@@ -49,6 +52,7 @@ export function useQueue(
     pages,
     count: pages.total === undefined ? undefined : pages.total - listed.length + waiting.length,
     next: following ?? (pages.hasMore ? undefined : others[0]),
+    apart: later[Math.floor(later.length / 2)],
     exhausted: !!pages.data && !pages.hasMore && others.length === 0,
     drop: (agent) => setDropped((now) => ({ ...now, [agent.id]: agent.version })),
     restore: (agent) => setDropped((now) => ({ ...now, [agent.id]: 0 })),
