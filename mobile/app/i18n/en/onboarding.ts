@@ -82,5 +82,6 @@ export const checklist = {
   expiresHint: "Agents give its expiry date. It is flagged {{days}} days before.",
   remove: "Remove {{label}}",
   removeTitle: "Stop asking for {{label}}?",
+  removed: "Removed from the checklist",
   removeMessage: "Documents that agents have already sent are kept.",
 } as const

@@ -88,6 +88,7 @@ export const progress = {
     title: "Unassign this program?",
     message: "The agent's progress in it is removed. Earlier completions stay on their record.",
   },
+  openAgent: "Open agent",
   unassigned: "Unassigned",
   completedOn: "Completed {{day}}",
   agent: {

@@ -1,8 +1,8 @@
 import { type Agent, api } from "@field-agency/core"
 import type { ReactElement } from "react"
 
-import { Button, Card, Column, Icon, NeedsConnection, Row, Text, useDialogs } from "@/components"
-import { useMailsNothing, useOnline, useWrite } from "@/hooks"
+import { Button, Card, Column, Icon, NeedsConnection, Row, Text } from "@/components"
+import { useConfirmedWrite, useMailsNothing, useOnline, useWrite } from "@/hooks"
 import { t } from "@/i18n"
 import { formatAge, formatDay } from "@/utils/format"
 
@@ -12,26 +12,23 @@ import { useInvitationLink } from "./useInvitationLink"
 /** What became of an agent's invitation, and every way to get a link to them. */
 export function InvitationCard({ agent }: { agent: Agent }): ReactElement {
   const { id, name, email, invitation } = agent
-  const dialogs = useDialogs()
   const mailsNothing = useMailsNothing()
   const online = useOnline()
   const link = useInvitationLink(agent)
   const resend = useWrite(api.invitations.sendMany)
-  const revoke = useWrite(api.invitations.revoke)
+  const revoke = useConfirmedWrite(
+    api.invitations.revoke,
+    {
+      title: t("invitations.revoke.title"),
+      message: t("invitations.revoke.message", { name }),
+      confirm: t("invitations.revoke.action"),
+    },
+    () => {},
+  )
   const shown = useInvitationState(invitation)
   const state = mailsNothing && shown === "queued" ? "not_mailed" : shown
   const unsent = state === "none" || state === "revoked"
   const { at, expiresAt } = invitation
-
-  async function confirmRevoke(): Promise<void> {
-    const confirmed = await dialogs.confirm({
-      title: t("invitations.revoke.title"),
-      message: t("invitations.revoke.message", { name }),
-      confirm: t("invitations.revoke.action"),
-      destructive: true,
-    })
-    if (confirmed) await revoke.run({ params: { id } })
-  }
 
   return (
     <Card>
@@ -84,10 +81,10 @@ export function InvitationCard({ agent }: { agent: Agent }): ReactElement {
             <Button
               preset="quiet"
               fill
-              label={t("invitations.revoke.action")}
+              label={revoke.label}
               disabled={!online}
               loading={revoke.pending}
-              onPress={confirmRevoke}
+              onPress={() => revoke.run({ params: { id } })}
             />
           )}
         </Row>

@@ -1,7 +1,7 @@
 import { api, type Group, NewGroup } from "@field-agency/core"
 
 import { useDialogs, useToast } from "@/components"
-import { useLatest, useWrite } from "@/hooks"
+import { useConfirmedWrite, useLatest, useWrite } from "@/hooks"
 import { t } from "@/i18n"
 import { useAppNavigation } from "@/navigators"
 
@@ -12,12 +12,18 @@ export function useGroupMenu(group: Group | undefined): () => void {
   const toast = useToast()
   const latest = useLatest(group)
   const update = useWrite(api.groups.update, { quiet: true })
-  const remove = useWrite(api.groups.remove, {
-    onDone() {
+  const remove = useConfirmedWrite(
+    api.groups.remove,
+    {
+      title: t("groups.deleteTitle", { name: group?.name ?? "" }),
+      message: t("groups.deleteMessage"),
+      confirm: t("common.delete"),
+    },
+    () => {
       toast(t("groups.deleted"))
       navigation.goBack()
     },
-  })
+  )
 
   function rename({ id, name: initial }: Group): void {
     void dialogs.ask({
@@ -30,16 +36,6 @@ export function useGroupMenu(group: Group | undefined): () => void {
     })
   }
 
-  async function confirmDelete({ id, name }: Group): Promise<void> {
-    const confirmed = await dialogs.confirm({
-      title: t("groups.deleteTitle", { name }),
-      message: t("groups.deleteMessage"),
-      confirm: t("common.delete"),
-      destructive: true,
-    })
-    if (confirmed) await remove.run({ params: { id } })
-  }
-
   return () =>
     group &&
     dialogs.menu({
@@ -50,7 +46,7 @@ export function useGroupMenu(group: Group | undefined): () => void {
           icon: "trash-outline",
           label: t("groups.delete"),
           destructive: true,
-          onPress: () => confirmDelete(group),
+          onPress: () => remove.run({ params: { id: group.id } }),
         },
       ],
     })

@@ -2,7 +2,7 @@ import { api, type ModuleResult } from "@field-agency/core"
 import { type ReactElement, useState } from "react"
 
 import { Column, Figure, Loaded, Screen, Section, Text, useDialogs, useToast } from "@/components"
-import { useRead, useWrite } from "@/hooks"
+import { useConfirmedWrite, useRead, useWrite } from "@/hooks"
 import { t } from "@/i18n"
 import type { ScreenProps } from "@/navigators"
 import { describeFailure } from "@/services/api"
@@ -19,28 +19,35 @@ export function AssignmentScreen({ navigation, route }: ScreenProps<"Assignment"
   const read = useRead(api.assignments.get, { params })
   const assignment = read.data
   const mark = useWrite(api.assignments.mark)
-  const unmark = useWrite(api.assignments.unmark)
+  const unmark = useConfirmedWrite(
+    api.assignments.unmark,
+    t("progress.unmark", { returnObjects: true }),
+    () => {},
+  )
   const update = useWrite(api.assignments.update, { quiet: true, onDone: () => setDating(false) })
-  const remove = useWrite(api.assignments.remove, {
-    onDone() {
+  const remove = useConfirmedWrite(
+    api.assignments.remove,
+    t("progress.unassign", { returnObjects: true }),
+    () => {
       toast(t("progress.unassigned"))
       navigation.goBack()
     },
-  })
-
-  const sure = (act: "unmark" | "unassign"): Promise<boolean> =>
-    dialogs.confirm({ ...t(`progress.${act}`, { returnObjects: true }), destructive: true })
+  )
 
   async function toggle({ id: moduleId, completedAt }: ModuleResult): Promise<void> {
     const input = { params: { ...params, moduleId } }
-    if (!completedAt) await mark.run(input)
-    else if (await sure("unmark")) await unmark.run(input)
+    await (completedAt ? unmark : mark).run(input)
   }
 
   const openMenu = (title: string, agentId: string): Promise<void> =>
     dialogs.menu({
       title,
       actions: [
+        {
+          icon: "person-outline",
+          label: t("progress.openAgent"),
+          onPress: () => navigation.navigate("Agent", { id: agentId }),
+        },
         {
           icon: "calendar-outline",
           label: t("progress.due.change"),
@@ -53,9 +60,9 @@ export function AssignmentScreen({ navigation, route }: ScreenProps<"Assignment"
         },
         {
           icon: "person-remove-outline",
-          label: t("progress.unassign.confirm"),
+          label: remove.label,
           destructive: true,
-          onPress: async () => (await sure("unassign")) && remove.run({ params }),
+          onPress: () => remove.run({ params }),
         },
       ],
     })
