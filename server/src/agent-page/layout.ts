@@ -57,7 +57,7 @@ export function messagePage({ title, words, agencyName, action, ...message }: Me
         <h1>${title}</h1>
         <p>${words}</p>
       </main>
-      ${action && html`<div class="foot after">${action}</div>`}`,
+      ${action && html`<section class="foot after" aria-label="Next step">${action}</section>`}`,
   )
 }
 
@@ -91,7 +91,7 @@ export function agentPage(act: Act, { title, place, content, action, afterReadin
     html`${top}
       <main>${content}</main>
       ${typeof place === "string" && signOut}
-      ${action && html`<div class="foot ${afterReading && "after"}">${action}</div>`}`,
+      ${action && html`<section class="foot ${afterReading && "after"}" aria-label="Next step">${action}</section>`}`,
     place === DOCUMENTS ? UPLOAD_SCRIPT.element : undefined,
   )
 }
