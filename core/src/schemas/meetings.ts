@@ -8,7 +8,7 @@ export const MeetingPurpose = z.enum(
   ["briefing", "check-in", "training", "other"],
   "Choose briefing, check-in, training or other.",
 )
-export const MeetingStatus = z.enum(["scheduled", "cancelled"])
+const MeetingStatus = z.enum(["scheduled", "cancelled"])
 export const MeetingPeriod = z.enum(["upcoming", "past"])
 export type MeetingPeriod = z.infer<typeof MeetingPeriod>
 

@@ -4,7 +4,7 @@ import { LIMITS } from "../limits"
 import { AMOUNT_TOO_LARGE, readMoney } from "../rules/money"
 import { Count, Id, line, OwnId, PageQuery, Timestamp, Version, Versioned } from "./common"
 
-export const Money = z
+const Money = z
   .int({
     error: ({ code }) =>
       code === "too_big" ? AMOUNT_TOO_LARGE : "Give a whole number of minor units.",
@@ -21,7 +21,7 @@ export const moneyIn = (currency: string) =>
   })
 
 const A_MONTH = "Enter a month as YYYY-MM."
-export const Month = z.string(A_MONTH).regex(/^(19|20|21)\d\d-(0[1-9]|1[0-2])$/, A_MONTH)
+const Month = z.string(A_MONTH).regex(/^(19|20|21)\d\d-(0[1-9]|1[0-2])$/, A_MONTH)
 
 export const PayoutStatus = z.enum(["draft", "finalised"])
 export type PayoutStatus = z.infer<typeof PayoutStatus>

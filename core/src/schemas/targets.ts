@@ -62,7 +62,7 @@ export const SavedTarget = Target.extend({
 })
 export type SavedTarget = z.infer<typeof SavedTarget>
 
-export const TargetStatus = z
+const TargetStatus = z
   .enum(["assigned", "submitted", "approved", "rejected"])
   .describe("No record stays `rejected`: it returns to `assigned`, with a `reviewNote`.")
 

@@ -10,7 +10,7 @@ import { useWrite } from "./useWrite"
 export function useConfirmedWrite<E extends Endpoint>(
   endpoint: E,
   confirmation: Confirmation,
-  onDone: (answer: AnswerOf<E>) => void,
+  onDone?: (answer: AnswerOf<E>) => void,
 ): { label: string; pending: boolean; run(...args: InputArgs<Input<E>>): Promise<void> } {
   const dialogs = useDialogs()
   const { run, pending } = useWrite(endpoint, { onDone })

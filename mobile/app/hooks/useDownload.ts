@@ -1,47 +1,12 @@
 import type { Endpoint } from "@field-agency/core"
-import { onlineManager } from "@tanstack/react-query"
-import { useState } from "react"
 
-import { useToast } from "@/components/ToastHost"
-import { t } from "@/i18n"
 import { useServices } from "@/services"
-import {
-  type AnyInput,
-  CallError,
-  callAny,
-  dataOrThrow,
-  describeFailure,
-  type Input,
-  type InputArgs,
-} from "@/services/api"
+import { type AnyInput, callAny, dataOrThrow, type Input, type InputArgs } from "@/services/api"
+
+import { useHandOver } from "./useHandOver"
 
 /** Without it, Excel reads UTF-8 as another encoding. Decoding the answer may have dropped it. */
 const BYTE_ORDER_MARK = "\ufeff"
-
-/** Runs something that ends outside the app, and shows its failure in a toast that offers retry. */
-export function useHandOver(): {
-  run(act: () => Promise<unknown>): Promise<void>
-  pending: boolean
-} {
-  const toast = useToast()
-  const [pending, setPending] = useState(false)
-
-  async function run(act: () => Promise<unknown>): Promise<void> {
-    setPending(true)
-    try {
-      await act()
-    } catch (error) {
-      const reason = error instanceof CallError ? error.message : t("files.handOverFailed")
-      toast(onlineManager.isOnline() ? reason : describeFailure({ kind: "offline" }), {
-        failed: true,
-        action: { label: t("common.retry"), onPress: () => run(act) },
-      })
-    }
-    setPending(false)
-  }
-
-  return { run, pending }
-}
 
 /** Neither throws: a toast shows the failure. */
 export interface Download<E extends Endpoint> {

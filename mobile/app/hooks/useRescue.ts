@@ -9,7 +9,7 @@ export interface Typing<Typed> {
   retype(typed: Typed): void
 }
 
-export interface Rescued {
+interface Rescued {
   route: Route<string>
   typed: unknown
 }

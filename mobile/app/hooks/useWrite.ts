@@ -20,8 +20,8 @@ import { keepAnswer } from "@/services/cache/answers"
 import { areaOf } from "@/services/cache/keys"
 import { refreshAfter } from "@/services/cache/staleness"
 import { connectivity } from "@/services/connectivity/connectivity"
-import { bodyOf, endpointOf, type Fields, kindOf, recordOf } from "@/services/outbox/edits"
-import { knownTo, titleOf } from "@/services/outbox/known"
+import { endpointOf, type Fields, kindOf, recordOf } from "@/services/outbox/edits"
+import { knownTo, titleOfWrite } from "@/services/outbox/known"
 import { expectedAnswer } from "@/services/outbox/overlay"
 
 import { useLatest } from "./useLatest"
@@ -99,17 +99,6 @@ export function useWrite<E extends Endpoint>(
     hideToast.current = toast(describeFailure(failure), { failed: true, action })
   }
 
-  function titleFor(input: AnyInput): string | undefined {
-    const kind = kindOf(endpoint, input)
-    if (!kind) return undefined
-    const known = knownTo(client, outbox.list())
-    const body = bodyOf({ input })
-    const record = known.latest(kind.area).get(recordOf({ input }) ?? "")
-    return (
-      titleOf(body) ?? titleOf(record ?? known.latest("programs").get(body.programId as string))
-    )
-  }
-
   async function send(given: AnyInput, attempt: Attempt<AnswerOf<E>>): Promise<Outcome> {
     // A corrected record keeps its id, which later edits may name.
     const input = withOwnId(endpoint, given, (corrected && recordOf(corrected)) ?? attempt.id)
@@ -120,7 +109,7 @@ export function useWrite<E extends Endpoint>(
       key: attempt.key,
       now: options.now,
       replaces: corrected?.key,
-      title: titleFor(input),
+      title: titleOfWrite(knownTo(client, outbox.list()), endpoint, input),
       origin: typed && route && { screen: route.name, params: route.params, typed },
     })
     attempt.queued = sent === "queued"

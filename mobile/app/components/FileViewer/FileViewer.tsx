@@ -2,7 +2,7 @@ import type { SignedFile } from "@field-agency/core"
 import { useQueryClient } from "@tanstack/react-query"
 import { type ComponentType, type ReactElement, useEffect, useState } from "react"
 
-import { useHandOver } from "@/hooks/useDownload"
+import { useHandOver } from "@/hooks/useHandOver"
 import { useLatest } from "@/hooks/useLatest"
 import { useOnline } from "@/hooks/useOnline"
 import { t } from "@/i18n"

@@ -8,9 +8,8 @@ import {
   Screen,
   StatusLabel,
   type StatusLabelProps,
-  useDialogs,
 } from "@/components"
-import { useMe, usePages, useWrite } from "@/hooks"
+import { useConfirmedWrite, useMe, usePages } from "@/hooks"
 import { t } from "@/i18n"
 import type { ScreenProps } from "@/navigators"
 
@@ -21,21 +20,9 @@ function standingOf({ role, joinedAt }: Colleague): StatusLabelProps {
 }
 
 export function ManagersScreen({ navigation }: ScreenProps<"Managers">): ReactElement {
-  const dialogs = useDialogs()
   const { member } = useMe()
   const isOwner = member.role === "owner"
   const members = usePages(api.members.list)
-  const remove = useWrite(api.members.remove)
-
-  async function confirmRemove({ id, name }: Colleague): Promise<void> {
-    const confirmed = await dialogs.confirm({
-      title: t("settings.managers.removeTitle", { name }),
-      message: t("settings.managers.removeMessage"),
-      confirm: t("common.remove"),
-      destructive: true,
-    })
-    if (confirmed) await remove.run({ params: { id } })
-  }
 
   return (
     <Screen
@@ -56,25 +43,28 @@ export function ManagersScreen({ navigation }: ScreenProps<"Managers">): ReactEl
       <PagedList
         pages={members}
         empty={{ icon: "shield-checkmark-outline", title: t("settings.managers.empty") }}
-        renderItem={(colleague) => (
-          <ListRow
-            title={colleague.name}
-            subtitle={colleague.email}
-            action={
-              isOwner && colleague.uid !== member.uid
-                ? {
-                    icon: "person-remove-outline",
-                    label: t("settings.managers.remove", { name: colleague.name }),
-                    needsConnection: true,
-                    onPress: () => confirmRemove(colleague),
-                  }
-                : undefined
-            }
-          >
-            <StatusLabel {...standingOf(colleague)} />
-          </ListRow>
-        )}
+        renderItem={(colleague) => <ManagerRow colleague={colleague} removable={isOwner && colleague.uid !== member.uid} />}
       />
     </Screen>
+  )
+}
+
+function ManagerRow(props: { colleague: Colleague; removable: boolean }): ReactElement {
+  const { id, name, email } = props.colleague
+  const remove = useConfirmedWrite(api.members.remove, {
+    title: t("settings.managers.removeTitle", { name }),
+    message: t("settings.managers.removeMessage"),
+    confirm: t("common.remove"),
+  })
+  const action = {
+    icon: "person-remove-outline",
+    label: t("settings.managers.remove", { name }),
+    needsConnection: true,
+    onPress: () => remove.run({ params: { id } }),
+  } as const
+  return (
+    <ListRow title={name} subtitle={email} action={props.removable ? action : undefined}>
+      <StatusLabel {...standingOf(props.colleague)} />
+    </ListRow>
   )
 }

@@ -10,7 +10,7 @@ export interface PickedFile {
   file?: Blob
 }
 
-export interface Transfer {
+interface Transfer {
   url: string
   headers: Record<string, string>
   signal?: AbortSignal

@@ -31,7 +31,7 @@ export interface Kind {
 }
 
 /** The screen that an edit was typed on, so that it can be opened again. */
-export interface Origin {
+interface Origin {
   screen: string
   params?: object
   typed: Fields

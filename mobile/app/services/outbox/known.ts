@@ -1,7 +1,9 @@
-import { api, type Page } from "@field-agency/core"
+import { api, type Endpoint, type Page } from "@field-agency/core"
 import type { InfiniteData, QueryClient } from "@tanstack/react-query"
 
-import { bodyOf, type Edit, endpointOf, type Fields, type QueuedArea, recordOf } from "./edits"
+import type { AnyInput } from "@/services/api"
+
+import { bodyOf, type Edit, endpointOf, type Fields, kindOf, type QueuedArea, recordOf } from "./edits"
 
 export type Row = Fields & { id: string }
 
@@ -52,7 +54,16 @@ export function knownTo(client: QueryClient, edits: readonly Edit[]): Known {
   return { cached, latest }
 }
 
-export function titleOf(row: Fields | undefined): string | undefined {
+function titleOf(row: Fields | undefined): string | undefined {
   const names = ["name", "title", "label", "question", "product", "companyRef", "agentName"]
   return names.map((name) => row?.[name] as string | undefined).find(Boolean)
+}
+
+/** What to call a write among the unsent: the name that it gives, or else its record's. */
+export function titleOfWrite(known: Known, endpoint: Endpoint, input: AnyInput): string | undefined {
+  const kind = kindOf(endpoint, input)
+  if (!kind) return undefined
+  const body = bodyOf({ input })
+  const record = known.latest(kind.area).get(recordOf({ input }) ?? "")
+  return titleOf(body) ?? titleOf(record ?? known.latest("programs").get(body.programId as string))
 }

@@ -26,7 +26,7 @@ interface Owner {
   agencyId: string | null
 }
 
-export interface Submission extends Pick<Edit, "key" | "input" | "title" | "origin"> {
+interface Submission extends Pick<Edit, "key" | "input" | "title" | "origin"> {
   endpoint: Endpoint
   /** The key of the refused edit that this one corrects. */
   replaces?: string
