@@ -11,8 +11,9 @@ export const formatCount = (value: number): string => t("common.number", { value
 export const formatQuantity = (value: number): string =>
   t("common.number", { value, maximumFractionDigits: 6 })
 
+/** Whole, and rounded down, so that 100% always means that the goal was reached. */
 export const formatPercent = (percent: number): string =>
-  t("progress.percent", { percent: formatCount(percent) })
+  t("progress.percent", { percent: formatCount(Math.floor(percent)) })
 
 export const formatSize = (bytes: number): string =>
   bytes < MB

@@ -10,6 +10,7 @@ export const home = {
   renewals_one: "1 is a renewal",
   renewals_other: "{{count, number}} are renewals",
   stuckDetail: "From invited to inducted",
+  opensAll: "Opens for all groups",
   expiring: "Documents expiring",
   importDetail: "From a CSV or xlsx roster",
   noChecklist: "Say which documents you need",

@@ -27,6 +27,8 @@ export function HomeScreen({ navigation }: ScreenProps<"Home">): ReactElement {
   if (groupGone && filter.groupId) narrow({ groupId: undefined })
   const next = read.data?.nextToReview
   useReadyForReview(next, "bytes")
+  // Only the whole agency's queue holds renewals.
+  const withinGroup = !!filter.groupId && read.data?.pendingRenewals === 0 && ({ only: "submitted", groupId: filter.groupId } as const)
 
   const range = (
     <Row wrap justify="space-between">
@@ -46,7 +48,7 @@ export function HomeScreen({ navigation }: ScreenProps<"Home">): ReactElement {
           <Button
             preset="primary"
             label={t("home.review")}
-            onPress={() => navigation.navigate("Review", { id: next })}
+            onPress={() => navigation.navigate("Review", { id: next, ...withinGroup })}
           />
         )
       }

@@ -35,8 +35,9 @@ export function OnboardingSteps({ dashboard, filter: { groupId } }: HomeProps): 
           label={t("review.queue")}
           detail={[
             t("home.queueDetail", { count: waiting }),
-            ...(pendingRenewals > 0 ? [t("home.renewals", { count: pendingRenewals })] : []),
-          ].join(" · ")}
+            pendingRenewals > 0 && t("home.renewals", { count: pendingRenewals }),
+            pendingRenewals > 0 && groupId && t("home.opensAll"),
+          ].filter(Boolean).join(" · ")}
           onPress={() =>
             groupId && pendingRenewals === 0
               ? navigation.navigate("Agents", { status: "documents_submitted", groupId })
@@ -48,7 +49,7 @@ export function OnboardingSteps({ dashboard, filter: { groupId } }: HomeProps): 
         <MenuCard
           icon="hourglass-outline"
           label={t("stuck.title")}
-          detail={t("home.stuckDetail")}
+          detail={t(groupId ? "home.opensAll" : "home.stuckDetail")}
           onPress={() => navigation.navigate("Stuck")}
         />
       )}

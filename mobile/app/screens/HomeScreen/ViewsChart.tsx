@@ -40,6 +40,7 @@ export function ViewsChart({ views }: { views: Dashboard["toolkitViews"] }): Rea
               </Text>
             ))}
           </Row>
+          {peak > 0 && <Text preset="caption" tone="dim">{t("dashboard.views.legend")}</Text>}
         </Card>
       </Touchable>
     </Section>

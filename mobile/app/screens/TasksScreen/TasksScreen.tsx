@@ -25,13 +25,15 @@ import { DueLabel, progressOfTask, STATUS_ICONS, UnassignedLabel } from "./TaskP
 /** Three columns side by side at a desk. A phone shows one at a time, under all three counts. */
 export function TasksScreen({ navigation, route }: ScreenProps<"Tasks">): ReactElement {
   const groupId = route.params?.groupId
-  const [chosen, setChosen] = useState<TaskStatus>("open")
+  const [tapped, setTapped] = useState<TaskStatus>()
   const wide = useWindowDimensions().width >= sizes.column
   const columns = {
     open: usePages(api.tasks.list, { query: { groupId, status: "open" } }),
     in_progress: usePages(api.tasks.list, { query: { groupId, status: "in_progress" } }),
     done: usePages(api.tasks.list, { query: { groupId, status: "done" } }),
   }
+  // Home counts tasks in progress as open, so its tile must not lead to "No open tasks".
+  const chosen = tapped ?? (columns.open.total === 0 && columns.in_progress.total ? "in_progress" : "open")
   const headings = TaskStatus.options.map((value) => ({
     value,
     label: t("tasks.column", {
@@ -60,7 +62,7 @@ export function TasksScreen({ navigation, route }: ScreenProps<"Tasks">): ReactE
             label={t("tasks.title")}
             options={headings}
             value={chosen}
-            onChange={setChosen}
+            onChange={setTapped}
           />
         </ListControls>
       )}
