@@ -116,12 +116,14 @@ async function throughFaults(owner, seed, seen) {
 
   const versions = new Map()
   const onAnswer = (_, { data }) => data?.id && versions.set(data.id, data.version)
-  phone.start({ onAnswer })
+  // With no patience, Save lets go before any answer comes, as it does on a slow link.
+  const start = () => phone.start({ onAnswer, ...(fault("slow", 0.4) && { patienceMs: 0 }) })
+  start()
   async function flush() {
     flushing = true
-    const outboxes = [phone.outbox, ...(fault("twoTabs", 0.15) ? [phone.start({ onAnswer })] : [])]
+    const outboxes = [phone.outbox, ...(fault("twoTabs", 0.15) ? [start()] : [])]
     await Promise.all(outboxes.map((outbox) => outbox.flush()))
-    if (killed) phone.start({ onAnswer })
+    if (killed) start()
     flushing = killed = false
   }
 
@@ -129,7 +131,7 @@ async function throughFaults(owner, seed, seen) {
     if (fault("offline", 0.2)) phone.online = !phone.online
     if (!phone.token && chance(0.5)) phone.token = owner.token
     else if (fault("expired", 0.08)) phone.token = "no-longer-valid"
-    if (fault("restarted", 0.15)) phone.start({ onAnswer })
+    if (fault("restarted", 0.15)) start()
     if (chance(0.5)) await flush()
     // A screen sends the version of the last answer that the device saw.
     if (input.body?.version) input.body.version = versions.get(record.id) ?? 1
@@ -165,7 +167,7 @@ test(
       expect(await totalOf(shaky)).toBe(await totalOf(steady))
     }
     expect(Object.keys(seen).sort().join(" ")).toBe(
-      "dropped expired failed killed lost offline restarted twoTabs",
+      "dropped expired failed killed lost offline restarted slow twoTabs",
     )
     expect(warn.mock.calls.filter(([, error]) => error.message !== "Killed")).toEqual([])
   },

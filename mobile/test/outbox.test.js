@@ -4,6 +4,7 @@ import AsyncStorage from "@react-native-async-storage/async-storage"
 import { onlineManager, QueryClient } from "@tanstack/react-query"
 import { act, screen } from "@testing-library/react-native"
 
+import { createApiClient } from "@/services/api"
 import { keyOf } from "@/services/cache/keys"
 import { createSavedReads } from "@/services/cache/savedReads"
 
@@ -48,7 +49,7 @@ test("a program made and edited offline arrives once, though an answer is lost a
 test("an edit whose Save still waits is not listed, and arrives though the app is killed", async () => {
   const owner = await server.newOwner()
   const phone = phoneOf(server, owner)
-  await new Promise((asked) => {
+  const giveUp = await new Promise((asked) => {
     phone.network = () => new Promise(asked)
     phone.write(api.groups.create, { body: { id: randomUUID(), name: "Coast" } })
   })
@@ -60,6 +61,35 @@ test("an edit whose Save still waits is not listed, and arrives though the app i
   await phone.start().flush()
   expect(await names(owner, "/groups")).toEqual(["Coast"])
   expect(phone.storage.values.size).toBe(0)
+  giveUp(NO_ANSWER)
+})
+
+test("on a hanging network Save lets go, the next edit is stored, and each is sent once", async () => {
+  const owner = await server.newOwner()
+  const phone = phoneOf(server, owner)
+  phone.start({ patienceMs: 0 })
+  const id = randomUUID()
+  const sent = []
+  let recover
+  const recovered = new Promise((resolve) => (recover = resolve))
+  phone.network = (send, { method }) => {
+    if (method === "GET") return send()
+    sent.push(method)
+    return recovered.then(send)
+  }
+  expect(await phone.write(api.groups.create, { body: { id, name: "Coast" } })).toBe("queued")
+  const flushed = phone.outbox.flush()
+  const body = { name: "Hills", version: 1 }
+  expect(await phone.write(api.groups.update, { params: { id }, body })).toBe("queued")
+  expect(phone.storage.values.size).toBe(2)
+
+  const { getAllKeys } = phone.storage
+  // Reading the queue after /me has answered is the outbox taking up the first edit.
+  await new Promise((taken) => (phone.storage.getAllKeys = () => (taken(), getAllKeys())))
+  recover()
+  await flushed
+  expect(sent).toEqual(["POST", "PATCH"])
+  expect(await names(owner, "/groups")).toEqual(["Hills"])
 })
 
 test("an edit that is answered at once leaves nothing unsent, and needs no room", async () => {
@@ -220,6 +250,27 @@ test("discarding a refused edit asks first, and then drops it for good", async (
   await see("Everything is sent")
   expect(await stored()).not.toMatch(/Grace/)
   expect(await names(owner, "/agents")).toEqual(["Asha Rao"])
+})
+
+test("an edit that the server keeps failing on says so, and discarding it lets the rest go", async () => {
+  const owner = await server.newOwner()
+  const phone = phoneOf(server, owner, AsyncStorage)
+  phone.online = false
+  await phone.write(api.faq.create, { body: { id: randomUUID(), question: "Why?", answer: "So." } })
+  await phone.write(api.groups.create, { body: { id: randomUUID(), name: "Coast" } })
+  const real = createApiClient(phone)
+  const call = async (endpoint, ...rest) =>
+    endpoint === api.faq.create
+      ? { ok: false, failure: { kind: "server" } }
+      : real.call(endpoint, ...rest)
+
+  await launchAs(server, owner, { at: "unsent", services: { api: { ...real, call } } })
+  await see(/The server failed on this change/)
+  expect(await names(owner, "/groups")).toEqual([])
+  await tap("Discard New FAQ entry")
+  await tap("Discard")
+  await see("Everything is sent")
+  expect(await names(owner, "/groups")).toEqual(["Coast"])
 })
 
 test("an expired member's edit waits unseen while another uses the phone", async () => {

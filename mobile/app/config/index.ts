@@ -3,5 +3,7 @@ export const config = {
   webBase: "/app",
   linkPrefix: "fieldagency://",
   requestTimeoutMs: 20_000,
+  /** How long Save waits for an answer before it leaves the edit to the outbox. */
+  savePatienceMs: 5000,
   searchDelayMs: 250,
 }

@@ -43,6 +43,7 @@ export function phoneOf(server, { token, member }, storage = memoryStorage()) {
         member: () => phone.member,
         token: () => phone.token,
         isOnline: () => phone.online,
+        patienceMs: 60_000,
         makeRoom() {},
         onAnswer() {},
         ...parts,

@@ -7,10 +7,12 @@ export const outbox = {
   count_other: "{{count, number}} unsent changes",
   refusedCount_one: "{{count, number}} change refused",
   refusedCount_other: "{{count, number}} changes refused",
-  queued: "Saved on this device. It will be sent when there is a connection.",
+  queued: "Saved on this device. It will be sent as soon as the server answers.",
   waiting: "Waiting",
   waitingHint: "These are kept on this device, and sent in this order.",
   held: "Waits for a refused change",
+  failing:
+    "The server failed on this change, and later ones wait behind it. It is being tried again. If it stays here, tell whoever runs the server, or discard it to let the rest go.",
   empty: {
     title: "Everything is sent",
     message: "Changes that you make offline wait here until there is a connection.",

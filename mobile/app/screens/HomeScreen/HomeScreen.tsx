@@ -28,7 +28,10 @@ export function HomeScreen({ navigation }: ScreenProps<"Home">): ReactElement {
   const next = read.data?.nextToReview
   useReadyForReview(next, "bytes")
   // Only the whole agency's queue holds renewals.
-  const withinGroup = !!filter.groupId && read.data?.pendingRenewals === 0 && ({ only: "submitted", groupId: filter.groupId } as const)
+  const withinGroup =
+    !!filter.groupId &&
+    read.data?.pendingRenewals === 0 &&
+    ({ only: "submitted", groupId: filter.groupId } as const)
 
   const range = (
     <Row wrap justify="space-between">

@@ -37,7 +37,9 @@ export function OnboardingSteps({ dashboard, filter: { groupId } }: HomeProps): 
             t("home.queueDetail", { count: waiting }),
             pendingRenewals > 0 && t("home.renewals", { count: pendingRenewals }),
             pendingRenewals > 0 && groupId && t("home.opensAll"),
-          ].filter(Boolean).join(" · ")}
+          ]
+            .filter(Boolean)
+            .join(" · ")}
           onPress={() =>
             groupId && pendingRenewals === 0
               ? navigation.navigate("Agents", { status: "documents_submitted", groupId })

@@ -40,7 +40,11 @@ export function ViewsChart({ views }: { views: Dashboard["toolkitViews"] }): Rea
               </Text>
             ))}
           </Row>
-          {peak > 0 && <Text preset="caption" tone="dim">{t("dashboard.views.legend")}</Text>}
+          {peak > 0 && (
+            <Text preset="caption" tone="dim">
+              {t("dashboard.views.legend")}
+            </Text>
+          )}
         </Card>
       </Touchable>
     </Section>

@@ -5,25 +5,31 @@ import { t } from "@/i18n"
 import type { ScreenProps } from "@/navigators"
 
 const PLACES = [
-{ screen: "Targets", icon: "flag-outline", words: "targets" },
-{ screen: "Payouts", icon: "cash-outline", words: "payouts" },
-{ screen: "Tasks", icon: "list-outline", words: "tasks" },
-{ screen: "Meetings", icon: "videocam-outline", words: "meetings" },
-{ screen: "Chat", icon: "chatbubbles-outline", words: "chat" },
-{ screen: "Faq", icon: "help-circle-outline", words: "faq" },
-{ screen: "Groups", icon: "albums-outline", words: "groups" },
-{ screen: "Checklist", icon: "checkbox-outline", words: "checklist" },
-{ screen: "Outbox", icon: "cloud-upload-outline", words: "outbox" },
-{ screen: "Settings", icon: "settings-outline", words: "settings" },
+  { screen: "Targets", icon: "flag-outline", words: "targets" },
+  { screen: "Payouts", icon: "cash-outline", words: "payouts" },
+  { screen: "Tasks", icon: "list-outline", words: "tasks" },
+  { screen: "Meetings", icon: "videocam-outline", words: "meetings" },
+  { screen: "Chat", icon: "chatbubbles-outline", words: "chat" },
+  { screen: "Faq", icon: "help-circle-outline", words: "faq" },
+  { screen: "Groups", icon: "albums-outline", words: "groups" },
+  { screen: "Checklist", icon: "checkbox-outline", words: "checklist" },
+  { screen: "Outbox", icon: "cloud-upload-outline", words: "outbox" },
+  { screen: "Settings", icon: "settings-outline", words: "settings" },
 ] as const
 
 export function MoreScreen({ navigation }: ScreenProps<"More">): ReactElement {
   return (
     <Screen title={t("settings.more")}>
       <Column gap="xs">
-{PLACES.map(({ screen, icon, words }) => (
-<MenuCard key={screen} icon={icon} label={t(`${words}.title`)} detail={t(`${words}.detail`)} onPress={() => navigation.navigate(screen)} />
-))}
+        {PLACES.map(({ screen, icon, words }) => (
+          <MenuCard
+            key={screen}
+            icon={icon}
+            label={t(`${words}.title`)}
+            detail={t(`${words}.detail`)}
+            onPress={() => navigation.navigate(screen)}
+          />
+        ))}
       </Column>
     </Screen>
   )

@@ -2,7 +2,7 @@ import type { ReactElement } from "react"
 
 import { Banner, Button, EmptyState, Row, Screen, Section, Text, useDialogs } from "@/components"
 import { isRefused } from "@/components/Unsent"
-import { useOutbox, useUnsent } from "@/hooks"
+import { useOnline, useOutbox, useUnsent } from "@/hooks"
 import { t } from "@/i18n"
 import { type Edit, stuckAmong } from "@/services/outbox/edits"
 
@@ -15,6 +15,7 @@ export function OutboxScreen(): ReactElement {
   const edits = useUnsent()
   const refused = edits.filter(isRefused)
   const waiting = edits.filter((edit) => !isRefused(edit))
+  const online = useOnline()
   const stuck = stuckAmong(edits)
 
   async function discard({ key, tried }: Edit): Promise<void> {
@@ -55,6 +56,11 @@ export function OutboxScreen(): ReactElement {
                 onPress: () => discard(edit),
               }}
             >
+              {online && edit.failing && (
+                <Text preset="caption" tone="danger">
+                  {t("outbox.failing")}
+                </Text>
+              )}
               {stuck.includes(edit) && (
                 <Text preset="caption" tone="secondary">
                   {t("outbox.held")}

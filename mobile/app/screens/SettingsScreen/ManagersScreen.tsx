@@ -43,7 +43,9 @@ export function ManagersScreen({ navigation }: ScreenProps<"Managers">): ReactEl
       <PagedList
         pages={members}
         empty={{ icon: "shield-checkmark-outline", title: t("settings.managers.empty") }}
-        renderItem={(colleague) => <ManagerRow colleague={colleague} removable={isOwner && colleague.uid !== member.uid} />}
+        renderItem={(colleague) => (
+          <ManagerRow colleague={colleague} removable={isOwner && colleague.uid !== member.uid} />
+        )}
       />
     </Screen>
   )

@@ -33,7 +33,8 @@ export function TasksScreen({ navigation, route }: ScreenProps<"Tasks">): ReactE
     done: usePages(api.tasks.list, { query: { groupId, status: "done" } }),
   }
   // Home counts tasks in progress as open, so its tile must not lead to "No open tasks".
-  const chosen = tapped ?? (columns.open.total === 0 && columns.in_progress.total ? "in_progress" : "open")
+  const chosen =
+    tapped ?? (columns.open.total === 0 && columns.in_progress.total ? "in_progress" : "open")
   const headings = TaskStatus.options.map((value) => ({
     value,
     label: t("tasks.column", {

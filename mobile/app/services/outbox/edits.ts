@@ -47,6 +47,8 @@ export interface Edit extends Kind {
   place: number
   /** It may have reached the server, so its input must never change. */
   tried?: boolean
+  /** The server has failed on it, and it holds up every later edit while it is tried again. */
+  failing?: boolean
   refusal?: ProblemBody
 }
 

@@ -3,7 +3,15 @@ import type { InfiniteData, QueryClient } from "@tanstack/react-query"
 
 import type { AnyInput } from "@/services/api"
 
-import { bodyOf, type Edit, endpointOf, type Fields, kindOf, type QueuedArea, recordOf } from "./edits"
+import {
+  bodyOf,
+  type Edit,
+  endpointOf,
+  type Fields,
+  kindOf,
+  type QueuedArea,
+  recordOf,
+} from "./edits"
 
 export type Row = Fields & { id: string }
 
@@ -60,7 +68,11 @@ function titleOf(row: Fields | undefined): string | undefined {
 }
 
 /** What to call a write among the unsent: the name that it gives, or else its record's. */
-export function titleOfWrite(known: Known, endpoint: Endpoint, input: AnyInput): string | undefined {
+export function titleOfWrite(
+  known: Known,
+  endpoint: Endpoint,
+  input: AnyInput,
+): string | undefined {
   const kind = kindOf(endpoint, input)
   if (!kind) return undefined
   const body = bodyOf({ input })

@@ -15,6 +15,8 @@ export interface OutboxParts {
   member(): Owner
   token(): string | null
   isOnline(): boolean
+  /** How long a form waits for the answer to an edit that could be queued. */
+  patienceMs: number
   /** Frees storage that an edit needs. */
   makeRoom(): unknown
   /** The server has answered a queued edit, which is about to leave the queue or be marked. */
@@ -54,6 +56,13 @@ const succeeds = (work: Promise<void>): Promise<boolean> =>
     () => false,
   )
 
+/** Undefined if the work takes longer. It is not stopped. */
+const within = <Value>(ms: number, work: Promise<Value>): Promise<Value | undefined> =>
+  new Promise((resolve, reject) => {
+    const timer = setTimeout(() => resolve(undefined), ms)
+    work.then(resolve, reject).finally(() => clearTimeout(timer))
+  })
+
 export function createOutbox(parts: OutboxParts): Outbox {
   const { client, isOnline } = parts
   const presentOwner = (): string | null => ownerOf(parts.member())
@@ -61,6 +70,8 @@ export function createOutbox(parts: OutboxParts): Outbox {
   const [inSendingTurn, inSubmittingTurn] = [createTurns(), createTurns()]
   /** For a form or a dialog that was opened before an earlier edit was answered. */
   const steps: Step[] = []
+  /** Requests that outlasted their form, by key. A slow link is not made to carry them twice. */
+  const underWay = new Map<string, Promise<Result<unknown>>>()
   let proven: string | undefined
 
   const sender = (): string => `${presentOwner()} ${parts.token()}`
@@ -89,12 +100,15 @@ export function createOutbox(parts: OutboxParts): Outbox {
     const edit = await queue.take(owner)
     if (!edit || proven !== sender()) return false
 
-    const result = await send(endpointOf(edit), edit.input, edit.key)
-    if (!isFinal(result) || owner !== presentOwner()) return false
+    const result = await (underWay.get(edit.key) ?? send(endpointOf(edit), edit.input, edit.key))
+    if (owner !== presentOwner()) return false
+    if (!result.ok && result.failure.kind === "server" && !edit.failing)
+      await queue.mark(owner, edit.key, { failing: true })
+    if (!isFinal(result)) return false
     parts.onAnswer(edit, result)
     const refusal = !result.ok && result.failure.kind === "refused" && result.failure
     if (refusal && !(edit.action === "remove" && refusal.code === "not_found")) {
-      await queue.refuse(owner, edit.key, refusal)
+      await queue.mark(owner, edit.key, { tried: false, failing: false, refusal })
       return true
     }
     const step = stepOf(edit, result.ok && result.data)
@@ -119,13 +133,19 @@ export function createOutbox(parts: OutboxParts): Outbox {
     return send(endpoint, steps.reduce(afterStep, input), key)
   }
 
-  /** The form waits for this answer, but the edit is stored first, as the app may be killed meanwhile. */
+  /** The form waits a while for this answer, but the edit is stored first, as the app may be killed meanwhile. */
   async function tryAtOnce(owner: string, edit: Omit<Edit, "place">): Promise<Submitted> {
     const kept = await succeeds(queue.hold(owner, edit))
-    const result =
+    const answer =
       owner === presentOwner()
-        ? await send(endpointOf(edit), edit.input, edit.key)
-        : failed({ kind: "signedOut" })
+        ? send(endpointOf(edit), edit.input, edit.key)
+        : Promise.resolve(failed({ kind: "signedOut" }))
+    underWay.set(
+      edit.key,
+      answer.finally(() => underWay.delete(edit.key)),
+    )
+    const result =
+      (await (kept ? within(parts.patienceMs, answer) : answer)) ?? failed({ kind: "timeout" })
     if (isFinal(result)) await succeeds(queue.remove(owner, edit.key))
     await succeeds(queue.release(edit.key))
     return kept && !isFinal(result) && owner === presentOwner() ? "queued" : result

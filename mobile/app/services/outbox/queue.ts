@@ -18,7 +18,12 @@ export interface Queue {
   release(key: string): Promise<void>
   /** The edit to send now, having stored that it was tried. */
   take(owner: string): Promise<Edit | undefined>
-  refuse(owner: string, key: string, refusal: Edit["refusal"]): Promise<void>
+  /** Notes how sending it went. */
+  mark(
+    owner: string,
+    key: string,
+    outcome: Pick<Edit, "tried" | "failing" | "refusal">,
+  ): Promise<void>
   /** Passes a new version on to the edits that follow, and only then forgets this one. */
   remove(owner: string, key: string, step?: Step): Promise<void>
   /** Deletes the edits of a member who has signed out. */
@@ -35,7 +40,9 @@ export function createQueue(store: EditStore, presentOwner: () => string | null)
   async function show(): Promise<void> {
     const owner = presentOwner()
     const edits = owner ? unheld(await store.read(owner)) : NONE
-    const state = edits.map((e) => [e.key, e.tried, !e.refusal, bodyOf(e).version]).join()
+    const state = edits
+      .map((e) => [e.key, e.tried, e.failing, !e.refusal, bodyOf(e).version])
+      .join()
     if (owner === shown.owner && state === shown.state) return
     shown = { owner, edits: edits.length > 0 ? edits : NONE, state }
     listeners.forEach((listener) => listener())
@@ -88,10 +95,10 @@ export function createQueue(store: EditStore, presentOwner: () => string | null)
         if (edit && !edit.tried) await store.put(owner, { ...edit, tried: true })
         return edit
       }),
-    refuse: (owner, key, refusal) =>
+    mark: (owner, key, outcome) =>
       change(owner, async (edits) => {
         const edit = edits.find((one) => one.key === key)
-        if (edit) await store.put(owner, { ...edit, tried: false, refusal })
+        if (edit) await store.put(owner, { ...edit, ...outcome })
       }),
     remove: (owner, key, step) =>
       change(owner, async (edits) => {

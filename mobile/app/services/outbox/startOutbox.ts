@@ -2,6 +2,7 @@ import { onlineManager, type QueryClient } from "@tanstack/react-query"
 import { reaction } from "mobx"
 import { Platform } from "react-native"
 
+import { config } from "@/config"
 import type { Device } from "@/models"
 import type { Services } from "@/services"
 import { keepAnswer } from "@/services/cache/answers"
@@ -28,6 +29,7 @@ export async function startOutbox(
     client: api,
     storage,
     makeRoom,
+    patienceMs: config.savePatienceMs,
     member: () => device.personal,
     token: () => device.token,
     isOnline: () => !stopped && onlineManager.isOnline(),
