@@ -13,8 +13,8 @@ export type ResultParams = {
   Targets: (ReportFilter & { stage?: TargetStage }) | undefined
   NewTarget: undefined
   EditTarget: { targetId: string }
-  /** `id` is the target assignment's. */
-  TargetReview: { id: string }
+  /** `id` is the target assignment's. With `among`, a decision leads on through that list. */
+  TargetReview: { id: string; among?: ReportFilter }
   Achievement: ReportFilter | undefined
   Payouts: undefined
   NewPayout: undefined

@@ -33,7 +33,7 @@ export function DraftEditor({ opened, latest, onReopen }: DraftEditorProps): Rea
   const dialogs = useDialogs()
   const toast = useToast()
   const { currency, bare, money } = useMoney()
-  const { form, typed, setTyped, remainder, dirty, release, submit } = useDraft(opened)
+  const { form, typed, setTyped, dropUnpaid, remainder, dirty, release, submit } = useDraft(opened)
   const [finalising, setFinalising] = useState(false)
   const [leaving, setLeaving] = useState(false)
   const overtaken = latest?.version !== opened?.version && !form.submitting && !leaving
@@ -108,7 +108,7 @@ export function DraftEditor({ opened, latest, onReopen }: DraftEditorProps): Rea
       }
       footer={
         <>
-          {!!form.problem && <Banner preset="error" message={form.problem} />}
+          {!!form.problem && <Banner preset="error" message={form.problem} action={dropUnpaid} />}
           {overtaken && dirty && (
             <Banner
               message={t("payouts.changed")}

@@ -1,5 +1,6 @@
 import { foldText, NewPayoutLine } from "@field-agency/core"
-import { type ReactElement, useState } from "react"
+import { type ReactElement, type Ref, useRef, useState } from "react"
+import type { TextInput } from "react-native"
 
 import {
   Banner,
@@ -31,6 +32,7 @@ interface LinesEditorProps {
 export function LinesEditor({ lines, onChange }: LinesEditorProps): ReactElement {
   const [shown, setShown] = useState(AT_FIRST)
   const [q, setQ] = useState("")
+  const amounts = useRef<(TextInput | null)[]>([])
   // New lines go first, beside the button that added them.
   const picking = useAssignees((agents) => {
     const next = lines.reduce((most, { key }) => Math.max(most, key + 1), 0)
@@ -63,19 +65,20 @@ export function LinesEditor({ lines, onChange }: LinesEditorProps): ReactElement
       {(lines.length > AT_FIRST || !!q) && (
         <SearchField label={t("payouts.searchLines")} onSearch={setQ} />
       )}
-      {found.slice(0, shown).map((line) => (
+      {!!q && found.length === 0 && <Text tone="dim">{t("payouts.noMatch")}</Text>}
+      {found.slice(0, shown).map((line, at) => (
         <Line
           key={line.key}
           line={line}
+          amountRef={(input) => void (amounts.current[at] = input)}
+          onNext={() => amounts.current[at + 1]?.focus()}
+          // There is always a next line to go on to.
+          onFocus={() => at === shown - 1 && setShown(shown + AT_FIRST)}
           onChange={(next) => onChange(lines.flatMap((one) => (one === line ? (next ?? []) : one)))}
         />
       ))}
       {shown < found.length && (
-        <Button
-          preset="quiet"
-          label={t("payouts.moreLines")}
-          onPress={() => setShown(shown + AT_FIRST)}
-        />
+        <Button preset="quiet" label={t("payouts.moreLines")} onPress={() => setShown(shown * 2)} />
       )}
       {picking.sheet && (
         // Someone who has left may still be owed their commission.
@@ -85,8 +88,15 @@ export function LinesEditor({ lines, onChange }: LinesEditorProps): ReactElement
   )
 }
 
-function Line(props: { line: TypedLine; onChange(line: TypedLine | null): void }): ReactElement {
-  const { line, onChange } = props
+interface LineProps {
+  line: TypedLine
+  amountRef: Ref<TextInput>
+  onChange(line: TypedLine | null): void
+  onFocus(): void
+  onNext(): void
+}
+
+function Line({ line, amountRef, onChange, onFocus, onNext }: LineProps): ReactElement {
   const name = line.agentName
   const read = readAmount(line.amount, useMoney().currency)
   const error = "error" in read ? read.error : undefined
@@ -108,7 +118,12 @@ function Line(props: { line: TypedLine; onChange(line: TypedLine | null): void }
           <InputBox
             label={t("payouts.field.amountFor", { name })}
             placeholder={t("payouts.field.amount")}
+            ref={amountRef}
             inputMode="decimal"
+            enterKeyHint="next"
+            blurOnSubmit={false}
+            onFocus={onFocus}
+            onSubmitEditing={onNext}
             value={line.amount}
             invalid={!!error}
             onChange={(amount) => onChange({ ...line, amount })}

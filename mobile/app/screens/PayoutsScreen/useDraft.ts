@@ -63,15 +63,20 @@ export function useDraft(opened: PayoutBatch | undefined) {
   const remainder = remainderOf("amount" in received ? received.amount : 0, lines)
   const { clearErrors } = form
   useEffect(() => clearErrors("root"), [clearErrors, typed, remainder])
+  const unpaid = typed.filter((_, at) => lines[at]!.amount === 0)
 
   /** Passes the batch on, unless one of core's rules stops it from being saved with that status. */
   const submit = (status: PayoutBatch["status"], save: (batch: NewPayout) => Promise<void>) =>
     form.handleSubmit(async (fields) => {
-      const message =
-        unreadable ??
-        overAllocation(fields.amountReceived, lines) ??
-        (status === "finalised" ? finaliseGap(lines) : undefined)
-      if (message) form.setError("root", { message })
+      const fault = unreadable ?? overAllocation(fields.amountReceived, lines)
+      const gap = status === "finalised" && finaliseGap(lines)
+      if (fault) form.setError("root", { message: fault })
+      else if (gap && unpaid[0])
+        form.setError("root", {
+          type: "unpaid",
+          message: t("payouts.unpaid", { count: unpaid.length, name: unpaid[0].agentName }),
+        })
+      else if (gap) form.setError("root", { message: gap })
       else await save({ ...fields, lines })
     })
 
@@ -92,6 +97,14 @@ export function useDraft(opened: PayoutBatch | undefined) {
     form: withLines,
     typed,
     setTyped,
+    /** The way on, while lines with no amount are what stops it from being finalised. */
+    dropUnpaid:
+      form.formState.errors.root?.type === "unpaid"
+        ? {
+            label: t("payouts.dropUnpaid", { count: unpaid.length }),
+            onPress: () => setTyped(typed.filter((_, at) => lines[at]!.amount > 0)),
+          }
+        : undefined,
     remainder,
     dirty,
     release,

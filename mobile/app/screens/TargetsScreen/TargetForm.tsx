@@ -66,8 +66,8 @@ function TargetForm({ target }: { target?: Target }): ReactElement {
   )
   const { control } = form
 
-  function onDone({ agentCount, leftOut }: Target & { leftOut: number }): void {
-    const set = t("targets.set", { count: agentCount })
+  function onDone({ agentCount, leftOut }: Target & { leftOut: number }, queued: boolean): void {
+    const set = queued ? t("outbox.queued") : t("targets.set", { count: agentCount })
     toast(leftOut ? `${set} ${t("agents.picker.leftOut", { count: leftOut })}` : set)
     form.release()
     navigation.goBack()

@@ -1,5 +1,5 @@
 import { api, type TargetAssignment, TargetRejection } from "@field-agency/core"
-import type { ReactElement } from "react"
+import { type ReactElement, useState } from "react"
 import { View } from "react-native"
 
 import {
@@ -14,13 +14,14 @@ import {
   useDialogs,
   useToast,
 } from "@/components"
-import { useConfirmedWrite, useRead, useWrite } from "@/hooks"
+import { useConfirmedWrite, useRead, useSettled, useWrite } from "@/hooks"
 import { t } from "@/i18n"
 import { type ScreenProps, useAppNavigation } from "@/navigators"
 import { DecisionBar } from "@/screens/AgentScreen/DecisionBar"
 import { formatPercent, formatPeriod } from "@/utils/format"
 
 import { describeGoal, describeResult, TargetStanding } from "./TargetRow"
+import { useNextResult } from "./useNextResult"
 
 export function TargetReviewScreen(props: ScreenProps<"TargetReview">): ReactElement {
   const { navigation, route } = props
@@ -30,17 +31,25 @@ export function TargetReviewScreen(props: ScreenProps<"TargetReview">): ReactEle
   const read = useRead(api.targetAssignments.get, { params })
   const target = read.data
   const name = target?.agentName ?? ""
+  const nextId = useNextResult(target, route.params.among)
+  const settled = useSettled(params.id, { atFirst: true })
+  const [outcome, setOutcome] = useState<string>()
 
   const leaveWith = (message: string) => (): void => {
     toast(message)
     navigation.goBack()
   }
+  const goOnWith = (message: string) => (): void => {
+    if (!nextId) return leaveWith(message)()
+    setOutcome(message)
+    navigation.setParams({ id: nextId })
+  }
   const approve = useWrite(api.targetAssignments.approve, {
-    onDone: leaveWith(t("targets.approved", { name })),
+    onDone: goOnWith(t("targets.approved", { name })),
   })
   const reject = useWrite(api.targetAssignments.reject, {
     quiet: true,
-    onDone: leaveWith(t("targets.returned", { name })),
+    onDone: goOnWith(t("targets.returned", { name })),
   })
   const remove = useConfirmedWrite(
     api.targets.remove,
@@ -92,16 +101,24 @@ export function TargetReviewScreen(props: ScreenProps<"TargetReview">): ReactEle
       ]}
       footer={
         target?.status === "submitted" && (
-          <DecisionBar
-            gaps={[]}
-            approving={approve.pending}
-            onApprove={() => approve.run({ params, body: { version: target.version } })}
-            onReject={() => askReason(target)}
-          />
+          <>
+            {!!outcome && (
+              <Text role="status" preset="caption" tone="secondary" numberOfLines={2}>
+                {outcome}
+              </Text>
+            )}
+            <DecisionBar
+              gaps={[]}
+              disabled={!settled}
+              approving={approve.pending}
+              onApprove={() => approve.run({ params, body: { version: target.version } })}
+              onReject={() => askReason(target)}
+            />
+          </>
         )
       }
     >
-      <Loaded read={read}>{(one) => <Submission target={one} />}</Loaded>
+      <Loaded read={read}>{(one) => <Submission key={one.id} target={one} />}</Loaded>
     </Screen>
   )
 }

@@ -1,4 +1,4 @@
-import type { TargetAssignment } from "@field-agency/core"
+import type { ReportFilter, TargetAssignment } from "@field-agency/core"
 import type { ReactElement } from "react"
 
 import { type IconName, ListRow, Row, StatusLabel, Text, usePrefetchFile } from "@/components"
@@ -36,9 +36,15 @@ export const describeResult = ({ achievedValue, goalValue, unit }: TargetAssignm
     unit,
   })
 
-/** `ofAgent` is for the agent's own page, where their name goes without saying. */
-export function TargetRow(props: { target: TargetAssignment; ofAgent?: boolean }): ReactElement {
-  const { target, ofAgent } = props
+interface TargetRowProps {
+  target: TargetAssignment
+  /** For the agent's own page, where their name goes without saying. */
+  ofAgent?: boolean
+  /** The filter of the results awaiting review, if it is a row of those. */
+  among?: ReportFilter
+}
+
+export function TargetRow({ target, ofAgent, among }: TargetRowProps): ReactElement {
   const navigation = useAppNavigation()
   const prefetchFile = usePrefetchFile()
   const percent = target.status === "assigned" ? null : target.percent
@@ -50,7 +56,7 @@ export function TargetRow(props: { target: TargetAssignment; ofAgent?: boolean }
       value={percent === null ? undefined : formatPercent(percent)}
       onPress={() => {
         if (target.evidenceKey) void prefetchFile(target.evidenceKey, "viewer")
-        navigation.navigate("TargetReview", { id: target.id })
+        navigation.navigate("TargetReview", { id: target.id, among })
       }}
     >
       <Text preset="caption" tone="secondary" numberOfLines={2}>

@@ -43,7 +43,9 @@ export function TargetsScreen({ navigation, route }: ScreenProps<"Targets">): Re
         pages={targets}
         header={<UnsentRows area="targets" />}
         empty={{ icon: "flag-outline", ...t(`targets.empty.${stage}`, { returnObjects: true }) }}
-        renderItem={(target) => <TargetRow target={target} />}
+        renderItem={(target) => (
+          <TargetRow target={target} among={stage === "review" ? filter : undefined} />
+        )}
       />
     </Screen>
   )
