@@ -38,6 +38,49 @@ test("a split must total the task's quantity, and the board follows the shares",
   }
 })
 
+test("a task follows reports without fetching its shares again, and keeps them through an edit", async ({
+  page,
+  manager,
+}) => {
+  const [asha, ravi] = [
+    await invitedAgent(manager, "Asha Rao"),
+    await invitedAgent(manager, "Ravi Nair"),
+  ]
+  const shares = [asha, ravi].map(({ id }) => ({ agentId: id, qty: 5 }))
+  const task = await manager.tasks.create({ title: "Vsit shops", totalQty: 10, shares })
+  const report = (doneQty) => asha.companion.reportTask({ id: task.shares[0].id, doneQty })
+  await report(1)
+  await openAs(page, manager)
+  await tap(page, "Open tasks: 1")
+  await tap(page, /Vsit shops/)
+  await expect(text(page, "1 of 5")).toBeVisible()
+  await manager.agents.remove({ id: ravi.id })
+  await expect(text(page, "1 share needs an agent")).toBeVisible()
+
+  const fetched = []
+  page.on("request", (request) => request.url().endsWith(task.id) && fetched.push(request))
+  await report(3)
+  await expect(text(page, "3 of 10")).toBeVisible()
+  await expect(text(page, "3 of 5")).toBeVisible()
+  expect(fetched).toEqual([])
+
+  await tap(page, "Edit task")
+  await fill(page, {
+    Title: "Visit shops",
+    "Total quantity (optional)": "12",
+    "Quantity for Asha Rao": "7",
+  })
+  await tap(page, "Save")
+  await expect(text(page, "3 of 12")).toBeVisible()
+  expect(await manager.tasks.get({ id: task.id })).toMatchObject({
+    title: "Visit shops",
+    shares: [
+      { agentId: asha.id, qty: 7, doneQty: 3 },
+      { agentId: null, qty: 5 },
+    ],
+  })
+})
+
 test("Home's tile leads to a deleted agent's share, which is handed on", async ({
   page,
   manager,
@@ -105,7 +148,7 @@ test("offline, the chatbot answers with the item's card though it was never open
   await expect(text(page, "Used in FAQ: Pay day")).toBeVisible()
 })
 
-test("a meeting needs a future start and an https link; invitees hear of it and of its cancelling", async ({
+test("a meeting needs a future start and an https link; invitees hear of it, a change and its cancelling", async ({
   page,
   manager,
   server,
@@ -151,8 +194,17 @@ test("a meeting needs a future start and an https link; invitees hear of it and 
     }
   }
   await expectNotice(2, "Meeting: Launch", /14:00[^]*https:\/\/meet\.example\.com\/a/)
+  await expect(text(page, /Nothing was mailed/)).toBeVisible()
+
+  await tap(page, "Edit meeting")
+  await fill(page, { "Join link": "https://meet.example.com/b" })
+  await tap(page, "Save")
+  await expect(text(page, "https://meet.example.com/b")).toBeVisible()
+  await expectNotice(3, "Meeting changed: Launch", /14:00[^]*https:\/\/meet\.example\.com\/b/)
+
   await tap(page, "Cancel meeting")
+  await expect(text(page, /No e-mail is going out/)).toBeVisible()
   await tap(page, "Cancel meeting")
-  await expectNotice(3, "Meeting cancelled: Launch", /is cancelled/)
+  await expectNotice(4, "Meeting cancelled: Launch", /is cancelled/)
   await expect(button(page, "Join")).toBeHidden()
 })

@@ -1,3 +1,5 @@
+import type { TaskShare } from "./schemas/tasks"
+
 /** What the socket says. A message names what changed; the listener fetches the rest. */
 export type LiveEvent =
   | { type: "agent.documents_submitted"; agentId: string }
@@ -15,8 +17,14 @@ export type LiveEvent =
   | { type: "agency.changed" }
   | { type: "meeting.changed"; meetingId: string }
   | { type: "task.changed"; taskId: string }
-  /** Without `agentId`, the share is unassigned. */
-  | { type: "task.share_updated"; taskId: string; shareId: string; agentId?: string }
+  /** Without `agentId`, the share is unassigned. With `progress`, nothing else changed. */
+  | {
+      type: "task.share_updated"
+      taskId: string
+      shareId: string
+      agentId?: string
+      progress?: Pick<TaskShare, "doneQty" | "status">
+    }
   | { type: "faq.changed" }
   /** Heard by that agent alone. */
   | { type: "notice"; agentId: string; id: string; title: string; body: string }

@@ -70,6 +70,7 @@ test("a task's status follows its shares, live, and Home counts it until it is d
       taskId: task.id,
       shareId: task.shares[0].id,
       agentId: asha.id,
+      progress: { doneQty: 4, status: "done" },
     })
 })
 

@@ -1,5 +1,5 @@
 import { Problem } from "../problems"
-import type { ShareProgress, TaskStatus } from "../schemas/tasks"
+import type { ShareProgress, Task, TaskShare, TaskStatus } from "../schemas/tasks"
 
 interface Portion {
   qty?: number | null
@@ -36,6 +36,17 @@ export function taskStatusOf(shares: TaskStatus[]): TaskStatus {
   if (shares.every((status) => status === "open")) return "open"
   return shares.every((status) => status === "done") ? "done" : "in_progress"
 }
+
+/** A task's shares, with what is counted from them. */
+export const withShares = (
+  shares: TaskShare[],
+): Pick<Task, "shares" | "status" | "doneQty" | "shareCount" | "doneShareCount"> => ({
+  shares,
+  status: taskStatusOf(shares.map(({ status }) => status)),
+  doneQty: shares.reduce((sum, { doneQty }) => sum + doneQty, 0),
+  shareCount: shares.length,
+  doneShareCount: shares.filter(({ status }) => status === "done").length,
+})
 
 export interface ShareState {
   qty: number | null

@@ -3,8 +3,8 @@ import { useQueryClient } from "@tanstack/react-query"
 import { useEffect } from "react"
 
 import { useServices } from "@/services"
-import type { Area } from "@/services/cache/keys"
 import { AREA_OF_EVENT, refreshAfter } from "@/services/cache/staleness"
+import { keepProgress } from "@/services/cache/taskProgress"
 
 import { useLatest } from "./useLatest"
 import { useOnline } from "./useOnline"
@@ -21,15 +21,15 @@ export function useLiveUpdates(token: string | null, onEvent: (event: LiveEvent)
 
   useEffect(() => {
     if (!token || !online) return
-    const changed = new Set<Area>()
+    const heard: LiveEvent[] = []
     let timer: ReturnType<typeof setTimeout> | undefined
 
     // The next round waits for this one, so a steady stream of events cannot starve a slow link.
     async function flush(): Promise<void> {
-      const areas = [...changed]
-      changed.clear()
-      await refreshAfter(client, areas)
-      timer = changed.size > 0 ? setTimeout(flush, BURST_MS) : undefined
+      const events = heard.splice(0)
+      const areas = new Set(events.flatMap(({ type }) => AREA_OF_EVENT[type] ?? []))
+      await refreshAfter(client, areas, keepProgress(client, events))
+      timer = heard.length > 0 ? setTimeout(flush, BURST_MS) : undefined
     }
 
     const stop = socket.listen({
@@ -37,15 +37,14 @@ export function useLiveUpdates(token: string | null, onEvent: (event: LiveEvent)
       onLost: connectivity.recheck,
       onEvent(event) {
         latest()(event)
-        const area = AREA_OF_EVENT[event.type]
-        if (!area) return
-        changed.add(area)
+        if (!AREA_OF_EVENT[event.type]) return
+        heard.push(event)
         timer ??= setTimeout(flush, BURST_MS)
       },
     })
     return () => {
       stop()
-      changed.clear()
+      heard.length = 0
       clearTimeout(timer)
     }
   }, [socket, connectivity, client, token, online, latest])

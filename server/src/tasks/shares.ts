@@ -115,12 +115,18 @@ async function holdShare(act: Act, id: string, taskVersion?: number): Promise<Ag
   return readShare(act, id)
 }
 
-async function saveShare(act: Act, share: AgentTask): Promise<void> {
+async function saveShare(act: Act, share: AgentTask, { reassigned = false } = {}): Promise<void> {
   const { id, taskId, agentId, qty, doneQty, status } = share
   await act.run(sql`
     update task_shares set agent_id = ${agentId}, qty = ${qty}, done_qty = ${doneQty}, status = ${status} where id = ${id}`)
   await followShares(act, taskId)
-  act.announce({ type: "task.share_updated", taskId, shareId: id, agentId: agentId ?? undefined })
+  act.announce({
+    type: "task.share_updated",
+    taskId,
+    shareId: id,
+    agentId: agentId ?? undefined,
+    progress: reassigned ? undefined : { doneQty, status },
+  })
 }
 
 export async function report(act: Act, id: string, progress: ShareProgress): Promise<AgentTask> {
@@ -143,7 +149,7 @@ export async function reassign(
     select id, qty, done_qty as "doneQty", status from task_shares where agent_id = ${agentId} and task_id = ${taskId}`)
   if (held) await act.run(sql`delete from task_shares where id = ${id}`)
   const moved = { ...share, agentId, ...(held && { id: held.id, ...mergeShares(held, share) }) }
-  await saveShare(act, moved)
+  await saveShare(act, moved, { reassigned: true })
   await act.run(sql`update tasks set ${edited({})} where id = ${taskId}`)
   await tellAgents(act, share, [moved])
   return taskId

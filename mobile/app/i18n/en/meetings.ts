@@ -3,12 +3,13 @@ export const meetings = {
   detail: "Briefings and check-ins",
   one: "Meeting",
   create: "New meeting",
+  edit: "Edit meeting",
   schedule: "Schedule and invite",
   when: { upcoming: "Upcoming", past: "Past" },
   empty: {
     upcoming: {
       title: "No meetings yet — schedule your first meeting",
-      message: "Invitees are sent the time and the link.",
+      message: "Choose a time, a link to join by, and whom to invite.",
     },
     past: { title: "No past meetings", message: "A meeting moves here when it ends." },
   },
@@ -36,10 +37,12 @@ export const meetings = {
   ended: "Ended",
   cancel: {
     title: "Cancel this meeting?",
-    message: "Every invitee will be told.",
     confirm: "Cancel meeting",
     cancel: "Keep it",
   },
+  willBeTold: "Every invitee will be told.",
+  wontBeMailed: "No e-mail is going out, so tell the invitees yourself.",
+  tellThem: "Tell the invitees yourself",
   told: "Cancelled. The invitees are being told.",
   remove: {
     title: "Delete this meeting?",

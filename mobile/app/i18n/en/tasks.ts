@@ -5,6 +5,8 @@ export const tasks = {
   open: "Open tasks",
   create: "New task",
   save: "Create task",
+  edit: "Edit task",
+  keepsProgress: "Agents who stay keep their progress. Taking one off drops theirs.",
   status: { open: "Open", in_progress: "In progress", done: "Done" },
   column: "{{label}}\n{{count, number}}",
   empty: {

@@ -3,7 +3,7 @@ import type { ReactElement } from "react"
 import { useController } from "react-hook-form"
 import * as z from "zod"
 
-import { Awaiting, FormScreen, Screen, TextField, useToast } from "@/components"
+import { Awaiting, Column, FormScreen, Screen, TextField, useToast } from "@/components"
 import { useConfirmedWrite, useRead, useSchemaForm, useWrite } from "@/hooks"
 import { t } from "@/i18n"
 import { type ScreenProps, useAppNavigation } from "@/navigators"
@@ -83,28 +83,30 @@ function FaqForm({ entry }: { entry?: FaqEntry }): ReactElement {
           : create.run({ body }),
       )}
     >
-      <TextField
-        control={control}
-        name="question"
-        preset="multiline"
-        style={$question}
-        label={t("faq.question")}
-      />
-      <TextField
-        control={control}
-        name="answer"
-        style={$answer}
-        preset="multiline"
-        label={t("faq.answer")}
-        hint={t("faq.answerHint")}
-      />
-      <TextField
-        control={control}
-        name="keywords"
-        preset="exact"
-        label={t("faq.keywords")}
-        hint={t("faq.keywordsHint")}
-      />
+      <Column>
+        <TextField
+          control={control}
+          name="question"
+          preset="multiline"
+          style={$question}
+          label={t("faq.question")}
+        />
+        <TextField
+          control={control}
+          name="answer"
+          style={$answer}
+          preset="multiline"
+          label={t("faq.answer")}
+          hint={t("faq.answerHint")}
+        />
+        <TextField
+          control={control}
+          name="keywords"
+          preset="exact"
+          label={t("faq.keywords")}
+          hint={t("faq.keywordsHint")}
+        />
+      </Column>
       <LinkedItems items={items.value} onChange={items.onChange} />
     </FormScreen>
   )

@@ -15,25 +15,40 @@ import {
   Text,
   useToast,
 } from "@/components"
-import { useConfirmedWrite, useHandOver, useRead } from "@/hooks"
+import { useConfirmedWrite, useHandOver, useRead, useWhyUnmailed } from "@/hooks"
 import { t } from "@/i18n"
 import { type ScreenProps, useAppNavigation } from "@/navigators"
 import { formatDay, formatTime } from "@/utils/format"
 
+const isOn = (meeting: Meeting): boolean =>
+  meeting.status === "scheduled" && !hasEnded(meeting, new Date())
+
 export function MeetingScreen({ navigation, route }: ScreenProps<"Meeting">): ReactElement {
   const { id, leftOut } = route.params
   const read = useRead(api.meetings.get, { params: { id } })
+  const unmailed = useWhyUnmailed()
   return (
     <Screen
       title={t("meetings.one")}
       refreshes
-      footer={read.data && <Actions meeting={read.data} />}
+      actions={[
+        read.data &&
+          isOn(read.data) && {
+            icon: "pencil-outline",
+            label: t("meetings.edit"),
+            onPress: () => navigation.navigate("EditMeeting", { id }),
+          },
+      ]}
+      footer={read.data && <Actions meeting={read.data} mailed={!unmailed} />}
     >
       {!!leftOut && <Banner message={t("agents.picker.leftOut", { count: leftOut })} />}
       <Loaded read={read}>
         {(meeting) => (
           <>
             <Heading meeting={meeting} />
+            {!!unmailed && !hasEnded(meeting, new Date()) && (
+              <Banner icon="mail-outline" title={t("meetings.tellThem")} message={unmailed} />
+            )}
             <Section title={t("meetings.field.link")}>
               <Text selectable tone="secondary">
                 {meeting.joinUrl}
@@ -85,15 +100,18 @@ function Heading({ meeting }: { meeting: Meeting }): ReactElement {
   )
 }
 
-function Actions({ meeting }: { meeting: Meeting }): ReactElement {
-  const { id, version, joinUrl, status } = meeting
+function Actions({ meeting, mailed }: { meeting: Meeting; mailed: boolean }): ReactElement {
+  const { id, version, joinUrl } = meeting
   const navigation = useAppNavigation()
   const toast = useToast()
   const handOver = useHandOver()
   const cancel = useConfirmedWrite(
     api.meetings.cancel,
-    t("meetings.cancel", { returnObjects: true }),
-    () => toast(t("meetings.told")),
+    {
+      ...t("meetings.cancel", { returnObjects: true }),
+      message: t(mailed ? "meetings.willBeTold" : "meetings.wontBeMailed"),
+    },
+    () => toast(t(mailed ? "meetings.told" : "meetings.cancelled")),
   )
   const remove = useConfirmedWrite(
     api.meetings.remove,
@@ -101,7 +119,7 @@ function Actions({ meeting }: { meeting: Meeting }): ReactElement {
     () => navigation.goBack(),
   )
 
-  if (status === "cancelled" || hasEnded(meeting, new Date()))
+  if (!isOn(meeting))
     return (
       <Button
         preset="danger"

@@ -6,7 +6,7 @@ import { Banner, Button, InputBox, Row, Section, Text, useToast } from "@/compon
 import { t } from "@/i18n"
 import { AudienceSheet } from "@/screens/AgentsScreen/AudienceSheet"
 
-import { quantityFault, readShares, type TypedShare } from "./taskForm"
+import { quantityFault, readShares, type TypedShare } from "./typedTask"
 import { useAssignees } from "./useAssignees"
 
 interface SplitEditorProps {
@@ -20,8 +20,11 @@ export function SplitEditor({ total, shares, onChange, invalid }: SplitEditorPro
   const toast = useToast()
   const [shown, setShown] = useState<number>(LIMITS.pageSize)
   const picking = useAssignees((agents) => {
-    const typed = new Map(shares.map(({ agentId, qty }) => [agentId, qty]))
-    onChange(agents.map(({ id, name }) => ({ agentId: id, name, qty: typed.get(id) ?? "" })))
+    const held = new Map(shares.map((share) => [share.agentId, share]))
+    onChange([
+      ...shares.filter(({ agentId }) => !agentId),
+      ...agents.map(({ id, name }) => held.get(id) ?? { agentId: id, name, qty: "" }),
+    ])
   })
   const given = sumOfShares(withWholeShare(total, readShares(shares)).filter(({ qty }) => qty))
 
@@ -39,7 +42,7 @@ export function SplitEditor({ total, shares, onChange, invalid }: SplitEditorPro
           fill
           label={t("tasks.pick")}
           loading={picking.pending}
-          onPress={() => picking.open(shares.map(({ agentId }) => agentId))}
+          onPress={() => picking.open(shares.flatMap(({ agentId }) => agentId ?? []))}
         />
         {!!total && shares.length > 1 && (
           <Button compact fill label={t("tasks.splitEvenly")} onPress={() => even(total)} />
@@ -54,7 +57,7 @@ export function SplitEditor({ total, shares, onChange, invalid }: SplitEditorPro
         </Text>
       )}
       {shares.slice(0, shown).map((share) => (
-        <Row key={share.agentId}>
+        <Row key={share.agentId ?? share.id}>
           <Text fill numberOfLines={2}>
             {share.name}
           </Text>

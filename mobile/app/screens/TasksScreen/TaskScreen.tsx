@@ -41,6 +41,11 @@ export function TaskScreen({ navigation, route }: ScreenProps<"Task">): ReactEle
       refreshes
       actions={[
         read.data && {
+          icon: "pencil-outline",
+          label: t("tasks.edit"),
+          onPress: () => navigation.navigate("EditTask", params),
+        },
+        read.data && {
           icon: "trash-outline",
           label: remove.label,
           onPress: () => remove.run({ params }),

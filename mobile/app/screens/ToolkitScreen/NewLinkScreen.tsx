@@ -1,7 +1,7 @@
 import { api, NewLink } from "@field-agency/core"
 import type { ReactElement } from "react"
 
-import { FormScreen, TextField } from "@/components"
+import { Column, FormScreen, TextField } from "@/components"
 import { useSchemaForm, useWrite } from "@/hooks"
 import { t } from "@/i18n"
 import type { ScreenProps } from "@/navigators"
@@ -26,15 +26,17 @@ export function NewLinkScreen({ navigation, route }: ScreenProps<"NewLink">): Re
       submitLabel={t("common.save")}
       onSubmit={submit}
     >
-      <TextField control={form.control} name="title" label={t("toolkit.itemTitle")} autoFocus />
-      <TextField
-        control={form.control}
-        name="url"
-        preset="url"
-        label={t("toolkit.link")}
-        hint={t("toolkit.linkHint")}
-        onSubmitEditing={() => submit()}
-      />
+      <Column>
+        <TextField control={form.control} name="title" label={t("toolkit.itemTitle")} autoFocus />
+        <TextField
+          control={form.control}
+          name="url"
+          preset="url"
+          label={t("toolkit.link")}
+          hint={t("toolkit.linkHint")}
+          onSubmitEditing={() => submit()}
+        />
+      </Column>
     </FormScreen>
   )
 }

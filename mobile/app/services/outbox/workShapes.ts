@@ -14,17 +14,29 @@ import {
   type Target,
   type Task,
   type TaskShare,
-  taskStatusOf,
   type ToolkitFolder,
   type ToolkitItemDetail,
+  withShares,
   withWholeShare,
 } from "@field-agency/core"
 
-import { bodyOf, recordOf } from "./edits"
+import { bodyOf, type Edit, recordOf } from "./edits"
+import type { Known } from "./known"
 import { agentsAmong, hasWords } from "./peopleShapes"
 import { hasAll, nameIn, shapeOf } from "./shapes"
 
 const sum = (numbers: number[]): number => numbers.reduce((total, one) => total + one, 0)
+
+type Named = { agentId: string | null; agentName?: string | null; name?: string }
+
+/** Names agents that no saved list holds, from the record as it was and from the edit's form. */
+function namerFor(edit: Edit, known: Known, saved: Named[] = []): (id: string | null) => string {
+  const { lines = [], shares = [] } = (edit.origin?.typed ?? {}) as Record<string, Named[]>
+  const names = new Map(
+    [...saved, ...lines, ...shares].map((one) => [one.agentId, one.agentName ?? one.name]),
+  )
+  return (id) => nameIn(known, "agents", id) || (names.get(id) ?? "")
+}
 
 export const checklist = shapeOf<Requirement>({ blank: { required: true, expires: false } })
 export const folders = shapeOf<ToolkitFolder>({ blank: { parentId: null } })
@@ -93,33 +105,38 @@ export const targets = shapeOf<Target, Audience>({
 
 export const payouts = shapeOf<PayoutBatch, object, Partial<PayoutBatch>>({
   blank: { status: "draft", finalisedAt: null, lines: [] },
-  derive: ({ lines }, _, known) =>
-    lines && {
-      lines: lines.map((line) => ({ ...line, agentName: nameIn(known, "agents", line.agentId) })),
+  derive({ id, lines }, _, known, edit) {
+    if (!lines) return {}
+    const nameOf = namerFor(edit, known, known.cached("payouts").get(id)?.lines as Named[])
+    return {
+      lines: lines.map((line) => ({ ...line, agentName: nameOf(line.agentId) })),
       lineCount: lines.length,
       allocated: sum(lines.map(({ amount }) => amount)),
-    },
+    }
+  },
   fits: (batch, { period, status }) => hasAll(batch, { period, status }),
 })
 
 export const meetings = shapeOf<Meeting, Audience, Partial<Meeting> & { when?: string }>({
   blank: { status: "scheduled" },
-  derive(_, audience, known, { action }) {
-    if (action !== "create") return {}
-    const invitees = agentsAmong(audience, known).map(({ id, name }) => ({ id, name }))
-    const inviteeAgentIds = invitees.map(({ id }) => id)
-    return { invitees: invitees.slice(0, 50), inviteeAgentIds, inviteeCount: invitees.length }
+  derive({ invitees: before = [] }, audience, known) {
+    const { agentIds = [], exceptIds = [] } = audience
+    const among = agentsAmong(audience, known).map(({ id, name }) => ({ id, name }))
+    const ids = new Set([
+      ...agentIds.filter((id) => !exceptIds.includes(id)),
+      ...among.map(({ id }) => id),
+    ])
+    const named = new Map(
+      [...before.filter(({ id }) => ids.has(id)), ...among].map((one) => [one.id, one]),
+    )
+    return {
+      invitees: [...named.values()].slice(0, 50),
+      inviteeAgentIds: [...ids],
+      inviteeCount: ids.size,
+    }
   },
   fits: (meeting, { when, status }) =>
     hasAll(meeting, { status }) && (!when || (when === "past") === hasEnded(meeting, new Date())),
-})
-
-const withShares = (shares: TaskShare[]): Partial<Task> => ({
-  shares,
-  status: taskStatusOf(shares.map(({ status }) => status)),
-  doneQty: sum(shares.map(({ doneQty }) => doneQty)),
-  shareCount: shares.length,
-  doneShareCount: shares.filter(({ status }) => status === "done").length,
 })
 
 /** A report that the server will refuse shows no change. */
@@ -133,20 +150,29 @@ function reported(share: TaskShare, report: object): TaskShare {
 
 export const tasks = shapeOf<Task, Partial<Task>, Partial<Task>>({
   blank: { description: "", dueDate: null, totalQty: null, overdue: false, unassignedCount: 0 },
-  derive: ({ id, totalQty }, { shares }, known) =>
-    shares
-      ? withShares(
-          withWholeShare(totalQty, shares).map((share, at) => ({
-            ...share,
-            id: share.id ?? `${id}/${at}`,
+  derive({ id, totalQty }, { shares }, known, edit) {
+    if (!shares) return {}
+    const saved = (known.cached("tasks").get(id)?.shares ?? []) as TaskShare[]
+    const earlier = new Map(saved.map((share) => [share.agentId ?? share.id, share]))
+    const nameOf = namerFor(edit, known, saved)
+    return withShares(
+      withWholeShare(totalQty, shares).map(({ id: shareId, agentId, qty = null }, at) =>
+        reported(
+          {
+            id: `${id}/${at}`,
             taskId: id,
-            agentName: nameIn(known, "agents", share.agentId),
-            qty: share.qty ?? null,
             doneQty: 0,
             status: "open",
-          })),
-        )
-      : {},
+            ...earlier.get(agentId ?? shareId),
+            agentId,
+            agentName: agentId && nameOf(agentId),
+            qty,
+          } as TaskShare,
+          {},
+        ),
+      ),
+    )
+  },
   follow({ shares }, edit) {
     const share = edit.action === "report" && shares?.find(({ id }) => id === recordOf(edit))
     if (!share) return undefined

@@ -1,0 +1,116 @@
+import { api, type Meeting, MeetingPurpose } from "@field-agency/core"
+import type { ReactElement } from "react"
+
+import {
+  Awaiting,
+  ChoiceField,
+  Column,
+  DateField,
+  FormScreen,
+  Screen,
+  TextField,
+} from "@/components"
+import { useAskToNotify, useRead, useSchemaForm, useWrite } from "@/hooks"
+import { t } from "@/i18n"
+import { type ScreenProps, useAppNavigation } from "@/navigators"
+import { AudienceField } from "@/screens/AgentsScreen/AudienceField"
+
+import { typedMeeting, typedStartOf } from "./typedMeeting"
+
+export const NewMeetingScreen = (): ReactElement => <MeetingForm />
+
+export function EditMeetingScreen({ route }: ScreenProps<"EditMeeting">): ReactElement {
+  const read = useRead(api.meetings.get, { params: { id: route.params.id } })
+  if (read.data) return <MeetingForm meeting={read.data} />
+  return (
+    <Screen title={t("meetings.edit")}>
+      <Awaiting read={read} />
+    </Screen>
+  )
+}
+
+function MeetingForm({ meeting }: { meeting?: Meeting }): ReactElement {
+  const navigation = useAppNavigation()
+  const askToNotify = useAskToNotify()
+  const form = useSchemaForm(
+    typedMeeting(meeting),
+    {
+      title: meeting?.title ?? "",
+      purpose: meeting?.purpose ?? "briefing",
+      ...typedStartOf(meeting),
+      durationMin: String(meeting?.durationMin ?? 30),
+      joinUrl: meeting?.joinUrl ?? "",
+      audience: { agentIds: meeting?.inviteeAgentIds ?? [] },
+    },
+    { follow: !!meeting },
+  )
+  const { control } = form
+  const create = useWrite(api.meetings.create, {
+    form,
+    onDone({ id, leftOut }) {
+      form.release()
+      navigation.replace("Meeting", { id, leftOut: leftOut || undefined })
+      void askToNotify()
+    },
+  })
+  const update = useWrite(api.meetings.update, {
+    form,
+    onDone({ id, leftOut }) {
+      form.release()
+      navigation.popTo("Meeting", { id, leftOut: leftOut || undefined })
+    },
+  })
+
+  return (
+    <FormScreen
+      title={t(meeting ? "meetings.edit" : "meetings.create")}
+      form={form}
+      submitLabel={t(meeting ? "common.save" : "meetings.schedule")}
+      onSubmit={form.handleSubmit((body) =>
+        meeting
+          ? update.run({ params: { id: meeting.id }, body: { ...body, version: meeting.version } })
+          : create.run({ body }),
+      )}
+    >
+      <Column>
+        <TextField control={control} name="title" label={t("meetings.field.title")} />
+        <AudienceField
+          control={control}
+          name="audience"
+          label={t("meetings.field.invitees")}
+          action={t("meetings.pick")}
+        />
+        <DateField control={control} name="day" affects="time" label={t("meetings.field.day")} />
+        <DateField
+          control={control}
+          name="time"
+          mode="time"
+          label={t("meetings.field.time")}
+          hint={t("meetings.field.timeHint")}
+        />
+        <TextField
+          control={control}
+          name="joinUrl"
+          preset="url"
+          label={t("meetings.field.link")}
+          hint={t("meetings.field.linkHint")}
+        />
+        <TextField
+          control={control}
+          name="durationMin"
+          preset="number"
+          label={t("meetings.field.duration")}
+        />
+        <ChoiceField
+          control={control}
+          name="purpose"
+          label={t("meetings.field.purpose")}
+          options={MeetingPurpose.options.map((value) => ({
+            value,
+            label: t(`meetings.purposes.${value}`),
+          }))}
+        />
+      </Column>
+    </FormScreen>
+  )
+}

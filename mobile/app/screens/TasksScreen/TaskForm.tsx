@@ -1,0 +1,108 @@
+import { api, type Task } from "@field-agency/core"
+import type { ReactElement } from "react"
+import { useController, useWatch } from "react-hook-form"
+
+import { Awaiting, Column, DateField, FormScreen, Screen, Text, TextField } from "@/components"
+import { useAskToNotify, useRead, useSchemaForm, useWrite } from "@/hooks"
+import { t } from "@/i18n"
+import { type ScreenProps, useAppNavigation } from "@/navigators"
+import { readWhole } from "@/utils/typed"
+
+import { SplitEditor } from "./SplitEditor"
+import { typedSharesOf, TypedTask } from "./typedTask"
+
+export const NewTaskScreen = (): ReactElement => <TaskForm />
+
+export function EditTaskScreen({ route }: ScreenProps<"EditTask">): ReactElement {
+  const read = useRead(api.tasks.get, { params: { id: route.params.id } })
+  if (read.data) return <TaskForm task={read.data} />
+  return (
+    <Screen title={t("tasks.edit")}>
+      <Awaiting read={read} />
+    </Screen>
+  )
+}
+
+function TaskForm({ task }: { task?: Task }): ReactElement {
+  const navigation = useAppNavigation()
+  const askToNotify = useAskToNotify()
+  const form = useSchemaForm(
+    TypedTask,
+    {
+      title: task?.title ?? "",
+      description: task?.description ?? "",
+      dueDate: task?.dueDate ?? null,
+      totalQty: String(task?.totalQty ?? ""),
+      shares: task ? typedSharesOf(task) : [],
+    },
+    { follow: !!task },
+  )
+  const { control } = form
+  const shares = useController({ control, name: "shares" })
+  const total = readWhole(useWatch({ control, name: "totalQty" }))
+  const create = useWrite(api.tasks.create, {
+    form,
+    onDone({ id }) {
+      form.release()
+      navigation.replace("Task", { id })
+      void askToNotify()
+    },
+  })
+  const update = useWrite(api.tasks.update, {
+    form,
+    onDone({ id }) {
+      form.release()
+      navigation.popTo("Task", { id })
+    },
+  })
+
+  const submit = form.handleSubmit(({ totalQty, shares, ...brief }) => {
+    if (!task) {
+      const given = shares.map(({ agentId, qty }) => ({ agentId: agentId!, qty }))
+      return create.run({ body: { ...brief, totalQty, shares: given } })
+    }
+    // A typo's cure need not carry thousands of shares.
+    const resplit = "shares" in form.typed() || totalQty !== task.totalQty
+    const body = { ...brief, ...(resplit && { totalQty, shares }), version: task.version }
+    return update.run({ params: { id: task.id }, body })
+  })
+
+  return (
+    <FormScreen
+      title={t(task ? "tasks.edit" : "tasks.create")}
+      // A long split runs off the screen, so its fault shows above the button.
+      form={{ ...form, problem: form.problem ?? shares.fieldState.error?.message }}
+      submitLabel={t(task ? "common.save" : "tasks.save")}
+      onSubmit={submit}
+    >
+      <Column>
+        <TextField control={control} name="title" label={t("tasks.field.title")} />
+        <TextField
+          control={control}
+          name="description"
+          preset="multiline"
+          label={t("tasks.field.description")}
+        />
+        <DateField control={control} name="dueDate" label={t("tasks.field.dueDate")} />
+        <TextField
+          control={control}
+          name="totalQty"
+          affects="shares"
+          preset="number"
+          label={t("tasks.field.total")}
+        />
+      </Column>
+      <SplitEditor
+        total={total || null}
+        shares={shares.field.value}
+        onChange={shares.field.onChange}
+        invalid={shares.fieldState.invalid}
+      />
+      {task && task.status !== "open" && (
+        <Text preset="caption" tone="dim">
+          {t("tasks.keepsProgress")}
+        </Text>
+      )}
+    </FormScreen>
+  )
+}

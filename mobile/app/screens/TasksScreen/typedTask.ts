@@ -1,0 +1,49 @@
+import {
+  type GivenShare,
+  Quantity,
+  sharesOf,
+  splitFault,
+  type Task,
+  TaskFields,
+} from "@field-agency/core"
+import * as z from "zod"
+
+import { t } from "@/i18n"
+import { readWhole, TypedWhole } from "@/utils/typed"
+
+/** A share is known by its agent, or by its id if they were deleted. */
+const TypedShare = z.object({
+  id: z.string().optional(),
+  agentId: z.string().nullable(),
+  name: z.string(),
+  qty: z.string(),
+})
+export type TypedShare = z.infer<typeof TypedShare>
+
+/** A sole share is left blank, so that it follows the total. */
+export const typedSharesOf = ({ shares, totalQty }: Task): TypedShare[] =>
+  shares.map(({ id, agentId, agentName, qty }) => ({
+    id: agentId ? undefined : id,
+    agentId,
+    name: agentName ?? t("tasks.unassigned"),
+    qty: qty && qty !== totalQty ? String(qty) : "",
+  }))
+
+export const readShares = (shares: TypedShare[]): GivenShare[] =>
+  shares.map(({ id, agentId, qty }) => ({ id, agentId, qty: readWhole(qty) }))
+
+export const quantityFault = ({ qty }: TypedShare): string | undefined =>
+  Quantity.nullable().safeParse(readWhole(qty)).error?.issues[0]?.message
+
+/** Core's task, with quantities as they are typed. The split's faults all show under the split. */
+export const TypedTask = TaskFields.extend({
+  totalQty: TypedWhole.pipe(Quantity.nullable()),
+  shares: sharesOf(TypedShare),
+})
+  .superRefine(({ totalQty, shares }, context) => {
+    const message =
+      shares.map(quantityFault).find(Boolean) ?? splitFault(totalQty, readShares(shares))
+    if (message && shares.length > 0)
+      context.addIssue({ code: "custom", path: ["shares"], message })
+  })
+  .transform((task) => ({ ...task, shares: readShares(task.shares) }))
