@@ -23,7 +23,8 @@ export type ProgramParams = {
   PasteProgram: OfType
   CopyProgram: undefined
   ProgramEditor: { programId: string }
-  ModuleEditor: { programId: string; moduleId: string }
+  /** With `questionId`, it opens at that question of the quiz. */
+  ModuleEditor: { programId: string; moduleId: string; questionId?: string }
   /** The screen asks for whichever of the two is left out. */
   AssignProgram: { programId?: string; audience?: Audience } | undefined
   ProgramProgress: { programId: string }

@@ -29,8 +29,11 @@ export function FaultsDialog({ draft, onClose }: FaultsDialogProps): ReactElemen
 
   function open(path: string): void {
     onClose()
-    const module = draft.snapshot.modules[placeOf(path).module ?? -1]
-    if (module) navigation.navigate("ModuleEditor", { programId: draft.id, moduleId: module.id })
+    const place = placeOf(path)
+    const module = draft.snapshot.modules[place.module ?? -1]
+    if (!module) return
+    const questionId = module.quiz?.questions[place.question ?? -1]?.id
+    navigation.navigate("ModuleEditor", { programId: draft.id, moduleId: module.id, questionId })
   }
 
   return (

@@ -13,10 +13,10 @@ import { ModulePreview } from "./ModulePreview"
 import { QuizEditor } from "./QuizEditor"
 
 export function ModuleEditorScreen({ route }: ScreenProps<"ModuleEditor">): ReactElement {
-  const { programId, moduleId } = route.params
+  const { programId, moduleId, questionId } = route.params
   return (
     <DraftScreen programId={programId}>
-      {(draft) => <ModuleEditor key={moduleId} draft={draft} moduleId={moduleId} />}
+      {(draft) => <ModuleEditor key={moduleId} {...{ draft, moduleId, questionId }} />}
     </DraftScreen>
   )
 }
@@ -24,6 +24,7 @@ export function ModuleEditorScreen({ route }: ScreenProps<"ModuleEditor">): Reac
 const ModuleEditor = observer(function ModuleEditor(props: {
   draft: ProgramDraft
   moduleId: string
+  questionId: string | undefined
 }) {
   const { draft } = props
   const navigation = useAppNavigation()
@@ -73,7 +74,12 @@ const ModuleEditor = observer(function ModuleEditor(props: {
             onChange={setView}
           />
           {view === "write" ? (
-            <ModuleFields draft={draft} module={module} path={`modules.${at}`} />
+            <ModuleFields
+              draft={draft}
+              module={module}
+              path={`modules.${at}`}
+              questionId={props.questionId}
+            />
           ) : (
             <ModulePreview module={module} />
           )}
@@ -90,6 +96,8 @@ export interface ModuleProps {
   module: DraftModule
   /** What the module is called among the draft's faults. */
   path: string
+  /** The question to open at. */
+  questionId?: string
 }
 
 const ModuleFields = observer(function ModuleFields(props: ModuleProps) {

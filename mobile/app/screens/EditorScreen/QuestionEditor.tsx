@@ -27,6 +27,7 @@ interface QuestionEditorProps {
   draft: ProgramDraft
   question: DraftQuestion
   number: number
+  autoFocus: boolean
   fault: string | undefined
   onRemove(): void
 }
@@ -53,6 +54,7 @@ export const QuestionEditor = observer(function QuestionEditor(props: QuestionEd
       </Row>
       <InputBox
         multiline
+        autoFocus={props.autoFocus}
         label={label}
         value={question.text}
         onChange={(text) => draft.type(question, "text", text)}

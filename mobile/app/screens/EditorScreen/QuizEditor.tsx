@@ -1,3 +1,4 @@
+import { useState } from "react"
 import { LIMITS } from "@field-agency/core"
 import { observer } from "mobx-react-lite"
 
@@ -9,9 +10,14 @@ import type { ModuleProps } from "./ModuleEditorScreen"
 import { wholeNumber } from "./ProgramOptions"
 import { QuestionEditor } from "./QuestionEditor"
 
-export const QuizEditor = observer(function QuizEditor({ draft, module, path }: ModuleProps) {
+export const QuizEditor = observer(function QuizEditor(props: ModuleProps) {
+  const { draft, module, path } = props
   const { quiz } = module
   const { faults } = draft
+  // Focusing a question also scrolls to it, as the quiz lies below the fold.
+  const [focusedId, setFocusedId] = useState(props.questionId)
+  const focusLast = (): void => setFocusedId(module.quiz?.questions.at(-1)?.id)
+
   if (!quiz) {
     return (
       <Section title={t("editor.quiz.title")}>
@@ -19,7 +25,10 @@ export const QuizEditor = observer(function QuizEditor({ draft, module, path }: 
           compact
           icon="help-circle-outline"
           label={t("editor.quiz.add")}
-          onPress={() => draft.addQuiz(module)}
+          onPress={() => {
+            draft.addQuiz(module)
+            focusLast()
+          }}
         />
       </Section>
     )
@@ -38,6 +47,7 @@ export const QuizEditor = observer(function QuizEditor({ draft, module, path }: 
           key={question.id}
           draft={draft}
           question={question}
+          autoFocus={question.id === focusedId}
           number={at + 1}
           fault={faultIn(faults, `${path}.quiz.questions.${at}`)}
           onRemove={() => draft.remove(quiz.questions, question)}
@@ -49,7 +59,10 @@ export const QuizEditor = observer(function QuizEditor({ draft, module, path }: 
           compact
           icon="add"
           label={t("editor.quiz.addQuestion")}
-          onPress={() => draft.append(quiz.questions)}
+          onPress={() => {
+            draft.append(quiz.questions)
+            focusLast()
+          }}
         />
       )}
       <TextEntry
