@@ -25,7 +25,7 @@ test("acceptance 3: Approve is disabled until documents are submitted", async ({
   await openAs(page, manager, "agents")
   await tap(page, /Asha Rao/)
   await expect(button(page, "Approve")).toBeDisabled()
-  await expect(text(page, "Nothing submitted yet. No documents.")).toBeVisible()
+  await expect(text(page, "Not submitted for review. No documents.")).toBeVisible()
 
   await sendDocument(asha, "National ID")
   await asha.companion.submit()

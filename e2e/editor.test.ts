@@ -157,7 +157,7 @@ test("a program starts from a Word file, from a starter and as a copy", async ({
   await tap(page, "Assign on approval", "switch")
   await fill(page, { "Days to finish": "7" })
   await tap(page, "Publish")
-  await expect(text(page, "Nobody has this yet")).toBeVisible()
+  await expect(text(page, "Each agent you approve from now on gets it.")).toBeVisible()
   for (const name of ["Back", "New program", /Copy a program/, /Your first week/, "Save draft"])
     await tap(page, name)
   await expect(button(page, "Saved")).toBeVisible()
@@ -170,4 +170,17 @@ test("a program starts from a Word file, from a starter and as a copy", async ({
       moduleCount: 4,
     },
   ])
+})
+
+test("an unfinished question is reached from Save, with the caret in it", async ({
+  page,
+  manager,
+}) => {
+  await editProgram(page, manager, ["A"])
+  for (const name of [/^1\. A/, "Add a quiz"]) await tap(page, name)
+  await expect(field(page, "Question 1")).toBeFocused()
+  for (const name of ["Add question", "Done", "Save changes", /Module 1, question 2/])
+    await tap(page, name)
+  await expect(field(page, "Question 2")).toBeFocused()
+  await expect(field(page, "Question 2")).toBeInViewport()
 })

@@ -36,6 +36,8 @@ test("from a row in a roster to an approved agent with an induction, playing bot
   expect((await manager.agents.list()).total).toBe(0)
   await tap(page, "Invite them now", "switch")
   await tap(page, "Add 1 agent")
+  await expect(text(page, "agent added")).toBeVisible()
+  await expect(text(page, "Row 3 · Phone")).toBeVisible()
   await tap(page, "Done")
 
   const phone = await context.newPage()
@@ -72,7 +74,7 @@ test("from a row in a roster to an approved agent with an induction, playing bot
   await tap(page, /Who is stuck/)
   await tap(page, /^Approved/)
   await tap(page, /^Otieno, Grace/)
-  await expect(text(page, "First week is not finished.")).toBeVisible()
+  await expect(text(page, "“First week” is not finished.")).toBeVisible()
   await expect(text(page, "First week assigned")).toBeVisible()
   await tap(page, "Show 1 earlier version")
   await expect(text(page, "Sent back: Too blurry to read")).toBeVisible()

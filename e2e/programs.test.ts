@@ -174,6 +174,8 @@ test("a class is marked at once, and those behind are found, reminded and export
   await tap(page, "All groups", "radio")
   await expect(figure(page, "1 of 3 completed: 33%")).toBeVisible()
 
+  await tap(page, "Remind the 2 who have not finished")
+  await tap(page, "Cancel")
   await tap(page, "Overdue 1", "radio")
   await expect(button(page, /Ravi Nair/)).toBeHidden()
   await tap(page, "Remind the 1 who have not finished")

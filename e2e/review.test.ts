@@ -169,6 +169,7 @@ test("a colleague's decision is reported, and a rejection takes a typed reason",
 
   await tap(page, "Next agent")
   await tap(page, "Reject")
+  await expect(text(page, "No e-mail goes out for now")).toBeVisible()
   await fill(page, { Reason: "Lives outside the area" })
   await tap(page, "Reject")
   await expect(underReview(page, "Asha Rao")).toBeVisible()
@@ -176,6 +177,19 @@ test("a colleague's decision is reported, and a rejection takes a typed reason",
     status: "rejected",
     rejectReason: "Lives outside the area",
   })
+})
+
+test("a manager who is overtaken goes on apart from their colleague", async ({ page, manager }) => {
+  const [asha] = await waiting(manager, "Asha Rao", "Ben Okoth", "Grace Otieno", "Peter Mwangi")
+  await openAs(page, manager, "review")
+  await expect(button(page, "Approve")).toBeEnabled()
+  await manager.agents.approve({ id: asha.id })
+  await tap(page, "Next agent")
+  for (const name of ["Grace Otieno", "Peter Mwangi", "Ben Okoth"]) {
+    await expect(underReview(page, name)).toBeVisible()
+    await tap(page, "Approve")
+  }
+  await expect(text(page, "Nobody is waiting")).toBeVisible()
 })
 
 test("an expiring document is flagged, and its renewal comes through the queue", async ({

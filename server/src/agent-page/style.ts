@@ -42,7 +42,7 @@ export const STYLE = inline(
 
   .button { display: flex; align-items: center; justify-content: center; width: 100%; min-height: 56px; padding: 8px 16px; border: 1px solid var(--control);
     border-radius: 4px; background: none; color: inherit; font: inherit; font-weight: 700; text-align: center; text-decoration: none; cursor: pointer }
-  .main { border-color: var(--text); background: var(--text); color: var(--ground); font-size: 1rem }
+  .main { border-color: var(--text); background: var(--text); color: var(--ground) }
   .button:disabled { border-color: var(--border); background: var(--raised); color: var(--dim); cursor: default }
   .note, .card { display: flex; gap: 12px; padding: 12px; border: 1px solid var(--border); border-radius: 4px; background: var(--surface) }
   .note.danger { border-color: currentColor }

@@ -8,7 +8,7 @@ export const editor = {
   saveDraft: "Save draft",
   saveChanges: "Save changes",
   publish: "Publish",
-  published: "Published. Assign it next.",
+  published: "Published",
   discard: {
     confirm: "Discard changes",
     title: "Discard your changes?",

@@ -16,6 +16,8 @@ export const stuck = {
   },
   withoutLink_one: "Your move: 1 needs a link",
   withoutLink_other: "Your move: {{count, number}} need a link",
+  giveLinks_one: "1 has no working link. Open them to share or e-mail one.",
+  giveLinks_other: "{{count, number}} have no working link. Open an agent to share or e-mail one.",
   days_zero: "today",
   days_one: "1 day",
   days_other: "{{count, number}} days",

@@ -19,6 +19,11 @@ export const progress = {
   allModules: "Show all {{count}}",
   fewerModules: "Show fewer",
   nobody: { title: "Nobody has this yet", message: "Assign it to agents or to a group." },
+  onApproval: {
+    title: "Nobody has this yet",
+    message:
+      "Each agent you approve from now on gets it. Assign it to those who are already active.",
+  },
   unpublished: {
     title: "Nobody has this yet",
     message: "Only a published program can be assigned.",
@@ -27,6 +32,9 @@ export const progress = {
   export: "Export as CSV",
   remind: "Remind {{count, number}}",
   remindSpoken: "Remind the {{count, number}} who have not finished",
+  remindTitle: "Remind {{count, number}} agents?",
+  remindMessage: "Each is told what they have to finish, and by when.",
+  remindConfirm: "Remind",
   reminded_one: "Reminded 1 agent.",
   reminded_other: "Reminded {{count, number}} agents.",
   notReminded: "{{count, number}} skipped: reminded in the last day, or no longer active.",
@@ -95,7 +103,6 @@ export const progress = {
     title: "Training",
     none: "No programs yet — assign their first",
     assign: "Assign a program",
-    record: "Record",
   },
   record: {
     title: "Training record",

@@ -34,7 +34,7 @@ export function Profile({ agent }: { agent: AgentDetail }): ReactElement {
   return (
     <Column gap="sm">
       <Column gap="xxs">
-        <Text role="heading" aria-level={2} preset="heading" selectable>
+        <Text role="heading" aria-level={2} preset="subheading" selectable>
           {name}
         </Text>
         <Row wrap gap="sm">

@@ -55,15 +55,16 @@ export function AgentsScreen({ navigation, route }: ScreenProps<"Agents">): Reac
     [navigation, picked, status, q, groupId],
   )
 
+  const importing = {
+    icon: "cloud-upload-outline",
+    label: t("roster.title"),
+    onPress: () => navigation.navigate("ImportAgents"),
+  } as const
   const openMenu = (): unknown =>
     dialogs.menu({
       title: t("agents.title"),
       actions: [
-        {
-          icon: "cloud-upload-outline",
-          label: t("roster.title"),
-          onPress: () => navigation.navigate("ImportAgents"),
-        },
+        importing,
         {
           icon: "download-outline",
           label: t(filtered ? "agents.exportMatching" : "agents.export"),
@@ -105,7 +106,11 @@ export function AgentsScreen({ navigation, route }: ScreenProps<"Agents">): Reac
         <StatusFilter filter={filter} onChange={(choice) => navigation.setParams(choice)} />
         {picked && <SelectionBar value={picked} onChange={setPicked} {...{ agents, filter }} />}
       </ListControls>
-      <PagedList pages={agents} empty={noAgents(filtered)} renderItem={renderAgent} />
+      <PagedList
+        pages={agents}
+        empty={{ ...noAgents(filtered), action: filtered ? undefined : importing }}
+        renderItem={renderAgent}
+      />
     </Screen>
   )
 }

@@ -93,7 +93,7 @@ export const ModuleRow = observer(function ModuleRow({ draft, module, at, fault 
         navigation.navigate("ModuleEditor", { programId: draft.id, moduleId: module.id })
       }
       action={{
-        icon: "ellipsis-vertical",
+        icon: "ellipsis-horizontal",
         label: t("editor.module.actions", { title }),
         onPress: openMenu,
       }}

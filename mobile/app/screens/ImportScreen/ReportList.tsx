@@ -45,9 +45,9 @@ export function ReportList({
   done: boolean
 }): ReactElement {
   const { agents, skipped, errors } = report
-  const [view, setView] = useState<View>(
-    agents.length > 0 ? "agents" : errors.length > 0 ? "errors" : "skipped",
-  )
+  // Once the agents are added, the problems are all that is left to act on.
+  const order: View[] = done ? ["errors", "agents"] : ["agents", "errors"]
+  const [view, setView] = useState<View>(order.find((one) => report[one].length > 0) ?? "skipped")
   return (
     <>
       <ListControls>

@@ -1,7 +1,7 @@
 import { api, LIMITS } from "@field-agency/core"
 import type { ReactElement } from "react"
 
-import { Button, Column, Loaded, Row, Section, Text } from "@/components"
+import { Button, Column, Loaded, Section, Text } from "@/components"
 import { type PagesOf, usePages } from "@/hooks"
 import { t } from "@/i18n"
 import { useAppNavigation } from "@/navigators"
@@ -19,7 +19,16 @@ export function AgentTraining({ agentId }: { agentId: string }): ReactElement {
   const title = t("progress.agent.title")
 
   return (
-    <Section title={title} gap="sm">
+    <Section
+      title={title}
+      gap="sm"
+      action={{
+        icon: "add",
+        label: t("progress.assign.title"),
+        spokenLabel: t("progress.agent.assign"),
+        onPress: () => navigation.navigate("AssignProgram", { audience: { agentIds: [agentId] } }),
+      }}
+    >
       <Loaded read={pages}>
         {(assignments) => {
           const assigned = assignments.length
@@ -37,26 +46,12 @@ export function AgentTraining({ agentId }: { agentId: string }): ReactElement {
           )
         }}
       </Loaded>
-      <Row>
-        <Button
-          compact
-          fill
-          label={t("progress.assign.title")}
-          spokenLabel={t("progress.agent.assign")}
-          icon="add"
-          onPress={() =>
-            navigation.navigate("AssignProgram", { audience: { agentIds: [agentId] } })
-          }
-        />
-        <Button
-          compact
-          fill
-          label={t("progress.agent.record")}
-          spokenLabel={t("progress.record.title")}
-          icon="ribbon-outline"
-          onPress={() => navigation.navigate("TrainingRecord", { agentId })}
-        />
-      </Row>
+      <Button
+        compact
+        icon="ribbon-outline"
+        label={t("progress.record.title")}
+        onPress={() => navigation.navigate("TrainingRecord", { agentId })}
+      />
     </Section>
   )
 }

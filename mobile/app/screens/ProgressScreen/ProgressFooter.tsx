@@ -5,6 +5,7 @@ import { Button, Row, useToast } from "@/components"
 import { useWhyUnmailed, useWrite } from "@/hooks"
 import { t } from "@/i18n"
 import { useAppNavigation } from "@/navigators"
+import { useConfirmMailing } from "@/screens/AgentsScreen/useConfirmMailing"
 
 interface ProgressFooterProps {
   program: ProgramSummary
@@ -17,6 +18,7 @@ export function ProgressFooter({ program, learners, behind }: ProgressFooterProp
   const navigation = useAppNavigation()
   const toast = useToast()
   const unmailed = useWhyUnmailed()
+  const confirmMailing = useConfirmMailing()
   const remind = useWrite(api.programs.remind, {
     onDone({ sent, skipped }) {
       const told = [
@@ -27,6 +29,17 @@ export function ProgressFooter({ program, learners, behind }: ProgressFooterProp
       toast(told.filter(Boolean).join(" "))
     },
   })
+
+  async function confirmRemind(): Promise<void> {
+    const confirmed =
+      behind === 1 ||
+      (await confirmMailing({
+        title: t("progress.remindTitle", { count: behind }),
+        message: t("progress.remindMessage"),
+        confirm: t("progress.remindConfirm"),
+      }))
+    if (confirmed) await remind.run({ params: { id: program.id }, body: learners })
+  }
 
   return (
     <Row>
@@ -46,7 +59,7 @@ export function ProgressFooter({ program, learners, behind }: ProgressFooterProp
           spokenLabel={t("progress.remindSpoken", { count: behind })}
           needsConnection
           loading={remind.pending}
-          onPress={() => remind.run({ params: { id: program.id }, body: learners })}
+          onPress={confirmRemind}
         />
       )}
     </Row>

@@ -130,7 +130,8 @@ function Progress({ programId }: { programId: string }): ReactElement {
     </Column>
   )
 
-  const unheld = program.status === "published" ? "progress.nobody" : "progress.unpublished"
+  const unassigned = program.assignOnApproval ? "progress.onApproval" : "progress.nobody"
+  const unheld = program.status === "published" ? unassigned : "progress.unpublished"
 
   return (
     <Screen
@@ -138,7 +139,7 @@ function Progress({ programId }: { programId: string }): ReactElement {
       title={t("progress.title")}
       actions={[
         {
-          icon: "create-outline",
+          icon: "pencil-outline",
           label: t("programs.edit"),
           onPress: () => navigation.navigate("ProgramEditor", { programId }),
         },

@@ -16,7 +16,8 @@ export function StageScreen({ navigation, route }: ScreenProps<"Stage">): ReactE
   const toast = useToast()
   const unmailed = useWhyUnmailed()
   const confirmMailing = useConfirmMailing()
-  const move = useRead(api.onboarding.stages).data?.stages.find((one) => one.stage === stage)?.move
+  const { move, withoutLink = 0 } =
+    useRead(api.onboarding.stages).data?.stages.find((one) => one.stage === stage) ?? {}
   const agents = useAgentList({ stage })
   const count = agents.total ?? 0
   const first = agents.data?.[0]
@@ -71,7 +72,9 @@ export function StageScreen({ navigation, route }: ScreenProps<"Stage">): ReactE
     >
       <ListControls>
         <Text tone="dim" centered>
-          {t(`stuck.step.${stage}`)}
+          {withoutLink > 0
+            ? t("stuck.giveLinks", { count: withoutLink })
+            : t(`stuck.step.${stage}`)}
         </Text>
       </ListControls>
       <PagedList
