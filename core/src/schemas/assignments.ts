@@ -50,7 +50,7 @@ export const ModuleResult = z.object({
 })
 export type ModuleResult = z.infer<typeof ModuleResult>
 
-export const Attempt = z.object({ at: Timestamp, score: Count, passed: z.boolean() })
+const Attempt = z.object({ at: Timestamp, score: Count, passed: z.boolean() })
 
 export const AssignmentDetail = Assignment.extend({
   modules: z.array(ModuleResult.extend({ hasQuiz: z.boolean(), attempts: z.array(Attempt) })),

@@ -13,7 +13,7 @@ import type { Act } from "../act"
 import { assignmentColumns, listAssignments, WITH_PROGRAM } from "../programs/assignment-queries"
 
 /** The right answers never leave the server for an agent. */
-export const toLesson = ({ quiz, ...module }: Module): Lesson => ({
+const toLesson = ({ quiz, ...module }: Module): Lesson => ({
   ...module,
   quiz: quiz && {
     passMark: quiz.passMark,

@@ -2,7 +2,7 @@ import { PERIODS, type Day, type Meeting, type Task } from "@field-agency/core"
 
 import { spellDay, spellMoment } from "../system/time"
 
-export type NoticeKind =
+type NoticeKind =
   "sign_in" | "membership" | "invitation" | "decision" | "assignment" | "reminder" | "meeting"
 
 /** What a notice says. It never holds a sign-in link: that is minted when the notice is mailed. */

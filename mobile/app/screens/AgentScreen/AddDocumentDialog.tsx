@@ -20,7 +20,7 @@ import {
 import { useUpload, useWrite } from "@/hooks"
 import { t } from "@/i18n"
 
-export type Wanted = Pick<Requirement, "kind" | "label" | "expires">
+type Wanted = Pick<Requirement, "kind" | "label" | "expires">
 
 interface AddDocumentDialogProps {
   agent: AgentDetail

@@ -1,12 +1,11 @@
 import type { Gap } from "@field-agency/core"
 import type { ReactElement } from "react"
 
-import { Banner, Button, Column, Row, Text } from "@/components"
+import { Button, Column, Row, Text } from "@/components"
 import { useOnline } from "@/hooks"
 import { t } from "@/i18n"
 
 import { describeGaps } from "./gaps"
-import type { SeenAgent } from "./useSeenAgent"
 
 interface DecisionBarProps {
   gaps: Gap[]
@@ -48,17 +47,6 @@ export function DecisionBar(props: DecisionBarProps): ReactElement {
           onPress={onApprove}
         />
       </Row>
-    </>
-  )
-}
-
-/** Takes the place of the decision while there are documents that the manager has not seen. */
-export function UnseenNotice({ seen: { unseen, see } }: { seen: SeenAgent }): ReactElement {
-  const labels = unseen.map(({ label }) => label).join(", ")
-  return (
-    <>
-      <Banner title={t("agent.changed.title")} message={t("agent.changed.message", { labels })} />
-      <Button preset="primary" label={t("agent.changed.show")} onPress={see} />
     </>
   )
 }

@@ -16,15 +16,11 @@ export function InvitationCard({ agent }: { agent: Agent }): ReactElement {
   const online = useOnline()
   const link = useInvitationLink(agent)
   const resend = useWrite(api.invitations.sendMany)
-  const revoke = useConfirmedWrite(
-    api.invitations.revoke,
-    {
-      title: t("invitations.revoke.title"),
-      message: t("invitations.revoke.message", { name }),
-      confirm: t("invitations.revoke.action"),
-    },
-    () => {},
-  )
+  const revoke = useConfirmedWrite(api.invitations.revoke, {
+    title: t("invitations.revoke.title"),
+    message: t("invitations.revoke.message", { name }),
+    confirm: t("invitations.revoke.action"),
+  })
   const shown = useInvitationState(invitation)
   const state = mailsNothing && shown === "queued" ? "not_mailed" : shown
   const unsent = state === "none" || state === "revoked"

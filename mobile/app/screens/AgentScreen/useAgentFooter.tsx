@@ -6,7 +6,8 @@ import { useSettled, useWrite } from "@/hooks"
 import { t } from "@/i18n"
 import { useAppNavigation } from "@/navigators"
 
-import { DecisionBar, UnseenNotice } from "./DecisionBar"
+import { DecisionBar } from "./DecisionBar"
+import { UnseenNotice } from "./UnseenNotice"
 import type { SeenAgent } from "./useSeenAgent"
 import type { Verdicts } from "./useVerdicts"
 

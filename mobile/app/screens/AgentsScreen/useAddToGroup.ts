@@ -1,8 +1,9 @@
-import { api, type Audience, type Group, NewGroup } from "@field-agency/core"
+import { api, type Audience, type Group } from "@field-agency/core"
 
 import { type MenuAction, useDialogs, useToast } from "@/components"
 import { useAllGroups, useWrite } from "@/hooks"
 import { t } from "@/i18n"
+import { useNewGroup } from "@/screens/GroupsScreen/useNewGroup"
 
 /** Asks which group, new or existing, and adds the agents to it. `except` are not offered. */
 export function useAddToGroup(onDone?: () => void): (add: Audience, except?: string[]) => void {
@@ -13,18 +14,11 @@ export function useAddToGroup(onDone?: () => void): (add: Audience, except?: str
     toast(t("groups.nowHolds", { name, count: agentCount }))
     onDone?.()
   }
-  const create = useWrite(api.groups.create, { quiet: true, onDone: added })
+  const create = useNewGroup(added)
   const update = useWrite(api.groups.update, { onDone: added })
 
   return (add, except = []) => {
-    const askName = (): unknown =>
-      dialogs.ask({
-        title: t("groups.create"),
-        label: t("groups.name"),
-        schema: NewGroup.shape.name,
-        confirm: t("common.create"),
-        save: (name) => create.run({ body: { name, add } }),
-      })
+    const askName = (): unknown => create(add)
     const existing = (groups ?? [])
       .filter(({ id }) => !except.includes(id))
       .map(({ id, name }): MenuAction => ({

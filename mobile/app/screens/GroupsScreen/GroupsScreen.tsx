@@ -1,25 +1,17 @@
-import { api, NewGroup } from "@field-agency/core"
+import { api } from "@field-agency/core"
 import type { ReactElement } from "react"
 
-import { Button, ListRow, PagedList, Screen, useDialogs } from "@/components"
-import { usePages, useWrite } from "@/hooks"
+import { Button, ListRow, PagedList, Screen } from "@/components"
+import { usePages } from "@/hooks"
 import { t } from "@/i18n"
 import type { ScreenProps } from "@/navigators"
 
+import { useNewGroup } from "./useNewGroup"
+
 export function GroupsScreen({ navigation }: ScreenProps<"Groups">): ReactElement {
-  const dialogs = useDialogs()
   const groups = usePages(api.groups.list)
   const open = ({ id }: { id: string }): void => navigation.navigate("Group", { groupId: id })
-  const create = useWrite(api.groups.create, { quiet: true, onDone: open })
-
-  const askName = (): Promise<unknown> =>
-    dialogs.ask({
-      title: t("groups.create"),
-      label: t("groups.name"),
-      schema: NewGroup.shape.name,
-      confirm: t("common.create"),
-      save: (name) => create.run({ body: { name } }),
-    })
+  const askName = useNewGroup(open)
 
   return (
     <Screen

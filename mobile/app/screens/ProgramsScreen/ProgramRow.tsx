@@ -5,6 +5,7 @@ import { type IconName, ListRow, Row, StatusLabel, Text } from "@/components"
 import { t } from "@/i18n"
 import { Completion } from "@/screens/ProgressScreen/Completion"
 import { spacing } from "@/theme"
+import { formatPercent } from "@/utils/format"
 
 const ICONS: Record<ProgramStatus, IconName> = {
   draft: "create-outline",
@@ -40,7 +41,7 @@ export function ProgramRow({ program, onPress }: ProgramRowProps): ReactElement 
             <StatusLabel icon="flash-outline" tone="dim" label={t("editor.onApproval.label")} />
           )}
         </Row>
-        {held && <Text preset="strong">{t("progress.percent", { percent: figures.percent })}</Text>}
+        {held && <Text preset="strong">{formatPercent(figures.percent)}</Text>}
       </Row>
       {held && <Completion label={title} figures={figures} />}
     </ListRow>

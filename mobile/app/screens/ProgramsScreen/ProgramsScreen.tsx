@@ -7,7 +7,6 @@ import { t } from "@/i18n"
 import type { ScreenProps } from "@/navigators"
 import { FilterNote } from "@/screens/HomeScreen/FilterNote"
 
-import { ProgramChoice } from "./ProgramChoice"
 import { ProgramRow } from "./ProgramRow"
 import { UnsavedDrafts } from "./UnsavedDrafts"
 
@@ -68,17 +67,5 @@ export function ProgramsScreen({ navigation, route }: ScreenProps<"Programs">): 
         )}
       />
     </Screen>
-  )
-}
-
-export function ArchivedProgramsScreen({
-  navigation,
-}: ScreenProps<"ArchivedPrograms">): ReactElement {
-  return (
-    <ProgramChoice
-      title={t("programs.archived")}
-      status="archived"
-      onPick={(programId) => navigation.navigate("ProgramProgress", { programId })}
-    />
   )
 }

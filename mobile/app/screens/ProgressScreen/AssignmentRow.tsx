@@ -4,7 +4,7 @@ import type { ReactElement } from "react"
 import { type IconName, ListRow, Row, StatusLabel, Text } from "@/components"
 import { t } from "@/i18n"
 import { useAppNavigation } from "@/navigators"
-import { formatDay } from "@/utils/format"
+import { formatDay, formatPercent } from "@/utils/format"
 
 const ICONS = {
   assigned: "ellipse-outline",
@@ -47,7 +47,7 @@ export function AssignmentRow({ assignment, ...row }: AssignmentRowProps): React
   return (
     <ListRow
       {...row}
-      value={t("progress.percent", { percent: assignment.percent })}
+      value={formatPercent(assignment.percent)}
       onPress={() => navigation.navigate("Assignment", { assignmentId: assignment.id })}
     >
       <StandingLabel assignment={assignment} />

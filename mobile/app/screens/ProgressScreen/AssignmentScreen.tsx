@@ -6,6 +6,7 @@ import { useConfirmedWrite, useRead, useWrite } from "@/hooks"
 import { t } from "@/i18n"
 import type { ScreenProps } from "@/navigators"
 import { describeFailure } from "@/services/api"
+import { formatPercent } from "@/utils/format"
 
 import { StandingLabel } from "./AssignmentRow"
 import { DueDateDialog } from "./DueDateDialog"
@@ -22,7 +23,6 @@ export function AssignmentScreen({ navigation, route }: ScreenProps<"Assignment"
   const unmark = useConfirmedWrite(
     api.assignments.unmark,
     t("progress.unmark", { returnObjects: true }),
-    () => {},
   )
   const update = useWrite(api.assignments.update, { quiet: true, onDone: () => setDating(false) })
   const remove = useConfirmedWrite(
@@ -87,7 +87,7 @@ export function AssignmentScreen({ navigation, route }: ScreenProps<"Assignment"
                 {one.programTitle}
               </Text>
               <Figure
-                value={t("progress.percent", { percent: one.percent })}
+                value={formatPercent(one.percent)}
                 label={t("progress.modulesDone", {
                   done: one.completedModuleIds.length,
                   count: one.moduleCount,

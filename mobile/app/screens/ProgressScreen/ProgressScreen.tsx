@@ -17,6 +17,7 @@ import { t } from "@/i18n"
 import { type ScreenProps, useAppNavigation } from "@/navigators"
 import { describeProgram } from "@/screens/ProgramsScreen/ProgramRow"
 import { useProgramActions } from "@/screens/ProgramsScreen/useProgramActions"
+import { formatPercent } from "@/utils/format"
 
 import { UnsentRows } from "../OutboxScreen/EditRow"
 import { AssignmentRow, type Standing } from "./AssignmentRow"
@@ -102,7 +103,7 @@ function Progress({ programId }: { programId: string }): ReactElement {
       {held && (
         <>
           <Figure
-            value={t("progress.percent", { percent: figures.percent })}
+            value={formatPercent(figures.percent)}
             label={t("progress.completedOf", figures)}
           />
           <GroupChips value={groupId} onChange={setGroupId} />

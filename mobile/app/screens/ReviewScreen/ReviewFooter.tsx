@@ -4,7 +4,8 @@ import type { ReactElement } from "react"
 import { Banner, Button, Text } from "@/components"
 import { useOnline } from "@/hooks"
 import { t } from "@/i18n"
-import { DecisionBar, UnseenNotice } from "@/screens/AgentScreen/DecisionBar"
+import { DecisionBar } from "@/screens/AgentScreen/DecisionBar"
+import { UnseenNotice } from "@/screens/AgentScreen/UnseenNotice"
 import { currentDocuments, type SeenAgent } from "@/screens/AgentScreen/useSeenAgent"
 
 interface ReviewFooterProps {

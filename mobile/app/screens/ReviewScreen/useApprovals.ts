@@ -10,7 +10,7 @@ import { describeFailure, type Failure, isTransient } from "@/services/api"
 
 import type { Queue } from "./useQueue"
 
-export interface Refusal {
+interface Refusal {
   id: string
   title: string
   message: string
