@@ -44,7 +44,7 @@ export function ReportList({
   report: ImportReport
   done: boolean
 }): ReactElement {
-  const { agents, skipped, errors } = report
+  const { agents, skipped } = report
   // Once the agents are added, the problems are all that is left to act on.
   const order: View[] = done ? ["errors", "agents"] : ["agents", "errors"]
   const [view, setView] = useState<View>(order.find((one) => report[one].length > 0) ?? "skipped")
