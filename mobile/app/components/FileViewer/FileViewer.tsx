@@ -22,6 +22,8 @@ export interface FileViewerProps {
   fileKey: string
   /** Adds a "Full screen" button, which should push the `File` route. */
   onExpand?(): void
+  /** Told once the file is drawn. */
+  onShown?(): void
   /** Told whenever the file fails to show, and when that is over. */
   onUnshown?(unshown: boolean): void
 }
@@ -35,7 +37,7 @@ export function FileViewer(props: FileViewerProps): ReactElement {
 }
 
 function Attempt(props: FileViewerProps & { fresh: boolean; onRetry(): void }): ReactElement {
-  const { fileKey, fresh, onExpand, onRetry } = props
+  const { fileKey, fresh, onShown, onExpand, onRetry } = props
   const { files } = useServices()
   const cache = useQueryClient()
   const sign = useSigner()
@@ -93,5 +95,10 @@ function Attempt(props: FileViewerProps & { fresh: boolean; onRetry(): void }): 
         action={openWith}
       />
     )
-  return <OpenFile failure={viewFailure} {...{ file, View, openWith, onFail, onExpand, onRetry }} />
+  return (
+    <OpenFile
+      failure={viewFailure}
+      {...{ file, View, openWith, onShown, onFail, onExpand, onRetry }}
+    />
+  )
 }

@@ -1,8 +1,9 @@
 import { prose, type SignedFile } from "@field-agency/core"
 import type { DOMProps } from "expo/dom"
-import { type ComponentType, type ReactElement, useCallback, useState } from "react"
+import { type ComponentType, type ReactElement, useCallback, useEffect, useState } from "react"
 import { StyleSheet, View as Box, type ViewStyle } from "react-native"
 
+import { useLatest } from "@/hooks/useLatest"
 import { t } from "@/i18n"
 import { spacing, useColors } from "@/theme"
 
@@ -25,6 +26,7 @@ interface OpenFileProps {
   openWith: ButtonProps & { icon: IconName }
   failure: ViewFailure | undefined
   onFail(failure: ViewFailure | undefined): void
+  onShown?(): void
   onExpand?(): void
   onRetry(): void
 }
@@ -40,6 +42,11 @@ export function OpenFile(props: OpenFileProps): ReactElement {
   const [pageCount, onOpen] = useState<number>()
   const onPinch = useCallback((factor: number) => setZoom((now) => clampZoom(now * factor)), [])
   const kind = viewKindOf(file)
+  const shown = pageCount !== undefined
+  const onShown = useLatest(props.onShown)
+  useEffect(() => {
+    if (shown) onShown()?.()
+  }, [onShown, shown])
 
   async function unlock(): Promise<void> {
     const { title, label, confirm } = t("files.locked", { returnObjects: true })
@@ -69,7 +76,7 @@ export function OpenFile(props: OpenFileProps): ReactElement {
           dom={WEB_VIEW}
           {...{ zoom, rotation, password, onOpen, onFail, onPinch }}
         />
-        {pageCount === undefined && (
+        {!shown && (
           <Box style={StyleSheet.absoluteFill}>
             <Spinner />
           </Box>

@@ -75,6 +75,7 @@ export default function PhotoView(props: FileViewProps): ReactElement {
               accessible
               accessibilityLabel={name}
               cachePolicy="memory"
+              loading="eager"
               contentFit="contain"
               // Shrunk to the frame, the small print of an ID would blur when zoomed.
               allowDownscaling={false}

@@ -16,8 +16,12 @@ import { useRefresh } from "./useRefresh"
 /** The gap that a full pull opens. It follows the finger at half its speed. */
 const GAP = sizes.bar
 
-const isScrolled = (element: Element | null): boolean =>
-  !!element && (element.scrollTop > 0 || isScrolled(element.parentElement))
+/** A drag here would scroll back up, or move something such as a zoomed photo. */
+const takesDrag = (element: Element | null): boolean =>
+  !!element &&
+  (element.scrollTop > 0 ||
+    getComputedStyle(element).touchAction === "none" ||
+    takesDrag(element.parentElement))
 
 /** react-native-web's RefreshControl does nothing, and a browser cannot pull an inner scroller. */
 export function PullToRefresh({ style, children }: ViewProps): ReactElement {
@@ -27,7 +31,7 @@ export function PullToRefresh({ style, children }: ViewProps): ReactElement {
   const [pulled, setPulled] = useState(0)
 
   function begin({ nativeEvent: { touches }, target }: GestureResponderEvent): void {
-    const free = touches.length === 1 && !refreshing && !isScrolled(target as unknown as Element)
+    const free = touches.length === 1 && !refreshing && !takesDrag(target as unknown as Element)
     start.current = free ? { pageX: touches[0]!.pageX, pageY: touches[0]!.pageY } : undefined
   }
 
