@@ -7,6 +7,7 @@ import { View } from "react-native"
 import { initialWindowMetrics, SafeAreaProvider } from "react-native-safe-area-context"
 
 import { DialogHost, iconFont, ToastHost } from "@/components"
+import { desk } from "@/components/desk/desk"
 import { Keyboard } from "@/components/keyboard/Keyboard"
 import { OutboxContext } from "@/hooks/useOutbox"
 import { DeviceContext } from "@/models"
@@ -38,6 +39,7 @@ export function App({ services }: AppProps): ReactElement {
 const Providers = observer(function Providers({ device, services, queries, outbox }: Runtime) {
   // A saved answer that cannot be drawn would crash every start. Offline, it cannot be replaced.
   const dropAnswers = (): unknown => onlineManager.isOnline() && queries.clear()
+  desk.useWindow(device.scheme)
   return (
     <DeviceContext value={device}>
       <ServicesContext value={services}>
@@ -47,13 +49,15 @@ const Providers = observer(function Providers({ device, services, queries, outbo
               <SafeAreaProvider initialMetrics={initialWindowMetrics}>
                 <StatusBar style={device.scheme === "dark" ? "light" : "dark"} />
                 <Keyboard.Provider>
-                  <CrashBoundary onRepeat={dropAnswers}>
-                    <ToastHost scope={device.token}>
-                      <DialogHost scope={device.personal.id} expired={device.expired}>
-                        <RootNavigator />
-                      </DialogHost>
-                    </ToastHost>
-                  </CrashBoundary>
+                  <View role="main" style={$fill}>
+                    <CrashBoundary onRepeat={dropAnswers}>
+                      <ToastHost scope={device.token}>
+                        <DialogHost scope={device.personal.id} expired={device.expired}>
+                          <RootNavigator />
+                        </DialogHost>
+                      </ToastHost>
+                    </CrashBoundary>
+                  </View>
                 </Keyboard.Provider>
               </SafeAreaProvider>
             </SchemeContext>
@@ -64,4 +68,5 @@ const Providers = observer(function Providers({ device, services, queries, outbo
   )
 })
 
+const $fill = { flex: 1 }
 const $blank = { flex: 1, backgroundColor: palettes.dark.ground }

@@ -19,10 +19,22 @@
       body {
         overflow: hidden;
         background: #000;
-        color: #f4f4f5;
+        color: CanvasText;
       }
       #root {
         display: flex;
+      }
+      :focus-visible {
+        outline: 2px solid CanvasText;
+        outline-offset: -2px;
+      }
+      /* A heading takes the focus when its screen opens, and is no control. */
+      h1:focus-visible {
+        outline: none;
+      }
+      * {
+        scrollbar-width: thin;
+        scrollbar-color: #71717a transparent;
       }
       /* A covered screen stays laid out. With no height, a list in it would mount every row. */
       [aria-hidden="true"][style*="display: none"] {

@@ -1,15 +1,16 @@
-import type { ReactElement } from "react"
+import { type ReactElement, useEffect } from "react"
 import { ActivityIndicator, type ViewStyle } from "react-native"
 
 import { useOnline } from "@/hooks/useOnline"
 import { t } from "@/i18n"
 import { type Colors, radius, sizes, spacing, type Tone, useColors } from "@/theme"
 
+import { desk } from "./desk/desk"
 import { Icon, type IconName } from "./Icon"
 import { Column } from "./Layout"
 import type { ConnectionProps } from "./NeedsConnection"
 import { Text } from "./Text"
-import { Touchable } from "./Touchable"
+import { $ringOutside, Touchable } from "./Touchable"
 
 const PRESETS = {
   primary: { tone: "inverse", border: "text", ground: "text" },
@@ -33,6 +34,8 @@ export interface ButtonProps extends ConnectionProps {
   compact?: boolean
   /** Shares the width of a `Row`. */
   fill?: boolean
+  /** In a browser, Enter in a field of its screen or dialog presses it. */
+  submits?: boolean
   loading?: boolean
   disabled?: boolean
   /** What a screen reader says, where the label alone is ambiguous. */
@@ -49,10 +52,13 @@ export function Button(props: ButtonProps): ReactElement {
   const look: Look = disabled
     ? { tone: "dim", border: usual.border && "border", ground: usual.ground && "raised" }
     : usual
+  // A browser takes the focus from a button that is disabled, as this is while it loads.
+  useEffect(() => (loading ? desk.recoverFocus : undefined), [loading])
 
   return (
     <Touchable
       aria-label={cutOff ? `${spoken}. ${t("common.needsConnection")}` : spoken}
+      testID={props.submits ? "submit" : undefined}
       aria-busy={loading}
       disabled={disabled || loading}
       filled={preset === "primary"}
@@ -65,6 +71,7 @@ export function Button(props: ButtonProps): ReactElement {
           backgroundColor: look.ground && colors[look.ground],
         },
         fill && $fill,
+        preset === "primary" && $ringOutside,
       ]}
     >
       {loading ? (

@@ -79,7 +79,11 @@ const $chips: ViewStyle = { flexDirection: "row", columnGap: spacing.xs }
 const $wrap: ViewStyle = { flexWrap: "wrap" }
 const $inset: ViewStyle = { paddingHorizontal: spacing.md }
 const $bleed: ViewStyle = { flexGrow: 0, flexShrink: 0, marginHorizontal: -spacing.md }
-const $target: ViewStyle = { justifyContent: "center", maxWidth: "100%" }
+const $target: ViewStyle = {
+  justifyContent: "center",
+  maxWidth: "100%",
+  borderRadius: radius.control,
+}
 const $chip: ViewStyle = {
   paddingHorizontal: spacing.sm,
   paddingVertical: spacing.xs,

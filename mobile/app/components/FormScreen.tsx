@@ -26,11 +26,13 @@ export function FormScreen({
 }: FormScreenProps): ReactElement {
   return (
     <Screen
+      snug
       {...screen}
       footer={
         <>
           {!!form.problem && <Banner preset="error" message={form.problem} />}
           <Button
+            submits
             preset="primary"
             label={submitLabel}
             loading={form.submitting}

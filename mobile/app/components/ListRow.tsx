@@ -7,7 +7,7 @@ import { Icon, type IconName } from "./Icon"
 import { IconButton, type IconButtonProps } from "./IconButton"
 import { Column } from "./Layout"
 import { Text } from "./Text"
-import { Touchable } from "./Touchable"
+import { $ringOutside, Touchable } from "./Touchable"
 import { RowRecord, UnsentLabel } from "./Unsent"
 
 export interface ListRowProps {
@@ -44,7 +44,12 @@ export function ListRow(props: ListRowProps): ReactElement {
   const recordId = useContext(RowRecord)
   const selectable = selected !== undefined
   const room = props.roomFor !== undefined && { minHeight: heightWith(props.roomFor) }
-  const $style = [$content, room, !props.flush && $gutters, props.disabled && $disabled]
+  const $style = [
+    $content,
+    room,
+    props.flush ? $ringOutside : $gutters,
+    props.disabled && $disabled,
+  ]
 
   const content = (
     <>

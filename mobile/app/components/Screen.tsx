@@ -4,8 +4,9 @@ import { type ReactElement, type ReactNode, useContext, useEffect, useState } fr
 import { BackHandler, Platform, View, type ViewStyle } from "react-native"
 import { useSafeAreaInsets } from "react-native-safe-area-context"
 
-import { $column, spacing, useColors } from "@/theme"
+import { $column, spacing, useColors, useMargin } from "@/theme"
 
+import { desk } from "./desk/desk"
 import { Header, type HeaderProps } from "./Header"
 import { Keyboard } from "./keyboard/Keyboard"
 import { OfflineBanner } from "./OfflineBanner"
@@ -20,6 +21,8 @@ export interface ScreenProps extends Partial<HeaderProps> {
   footer?: ReactNode
   /** Pulling it down reloads what is on show. A `PagedList` does so by itself. */
   refreshes?: boolean
+  /** In a wide window the footer follows the content, and is not left far below it. */
+  snug?: boolean
   children?: ReactNode
 }
 
@@ -48,6 +51,8 @@ export function Screen(props: ScreenProps): ReactElement {
   const insets = useSafeAreaInsets()
   const tabBarHeight = useContext(BottomTabBarHeightContext)
   const back = useBack(props.onBack)
+  desk.useArrival(title)
+  const snug = useMargin() > 0 && props.snug
   const [footerHeight, setFooterHeight] = useState(0)
 
   const $frame: ViewStyle = {
@@ -69,7 +74,7 @@ export function Screen(props: ScreenProps): ReactElement {
         <View style={[$fill, $column]}>{children}</View>
       ) : (
         <Keyboard.Scroll
-          style={$fill}
+          style={snug ? $snug : $fill}
           contentContainerStyle={[$column, $content]}
           clearance={footerHeight + spacing.xxl}
           keyboardShouldPersistTaps="handled"
@@ -81,7 +86,11 @@ export function Screen(props: ScreenProps): ReactElement {
       {!!footer && (
         <Keyboard.Footer
           below={tabBarHeight ?? insets.bottom}
-          style={{ backgroundColor: colors.ground, borderTopWidth: 1, borderColor: colors.border }}
+          style={{
+            backgroundColor: colors.ground,
+            borderTopWidth: snug ? 0 : 1,
+            borderColor: colors.border,
+          }}
         >
           <View
             style={[$column, $footer]}
@@ -96,6 +105,7 @@ export function Screen(props: ScreenProps): ReactElement {
 }
 
 const $fill: ViewStyle = { flex: 1 }
+const $snug: ViewStyle = { flexGrow: 0, flexShrink: 1 }
 const $content: ViewStyle = { flexGrow: 1, gap: spacing.lg, padding: spacing.md }
 const $footer: ViewStyle = {
   gap: spacing.xs,

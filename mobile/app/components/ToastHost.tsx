@@ -1,7 +1,16 @@
-import { createContext, type ReactElement, useCallback, useEffect, useState } from "react"
+import {
+  createContext,
+  type ReactElement,
+  type ReactNode,
+  useCallback,
+  useEffect,
+  useState,
+} from "react"
 import { AccessibilityInfo, View, type ViewStyle } from "react-native"
 import { useSafeAreaInsets } from "react-native-safe-area-context"
 
+import { useOnline } from "@/hooks/useOnline"
+import { useUnsent } from "@/hooks/useOutbox"
 import { t } from "@/i18n"
 import { radius, sizes, spacing, useColors } from "@/theme"
 import { useProvided } from "@/utils/useProvided"
@@ -25,10 +34,27 @@ const SHOWN_MS = 4000
 const ToastContext = createContext<ShowToast | null>(null)
 export const useToast = (): ShowToast => useProvided(ToastContext)
 
-/** Toasts sit under the header, clear of a screen's main action and of the keyboard. */
+/** Under the header and the Offline banner, clear of a screen's main action and of the keyboard. */
+function Layer({
+  interactive,
+  children,
+}: {
+  interactive: boolean
+  children: ReactNode
+}): ReactElement {
+  const insets = useSafeAreaInsets()
+  const online = useOnline()
+  const hasBanner = useUnsent().length > 0 || !online
+  const top = insets.top + sizes.bar + (hasBanner ? sizes.touch + spacing.xxs : 0)
+  return (
+    <View pointerEvents={interactive ? "box-none" : "none"} style={[$layer, { top }]}>
+      {children}
+    </View>
+  )
+}
+
 export function ToastHost({ scope, children }: HostProps): ReactElement {
   const colors = useColors()
-  const insets = useSafeAreaInsets()
   const [toast, setToast] = useState<ToastOptions & { message: string }>()
   const show = useCallback<ShowToast>((message, options) => {
     const shown = { message, ...options }
@@ -56,10 +82,7 @@ export function ToastHost({ scope, children }: HostProps): ReactElement {
     <ToastContext value={show}>
       {children}
       {toast && (
-        <View
-          pointerEvents={interactive ? "box-none" : "none"}
-          style={[$layer, { top: insets.top + sizes.bar }]}
-        >
+        <Layer interactive={interactive}>
           <View role={toast.failed ? "alert" : "status"} style={[$toast, $look]}>
             <Row gap="sm">
               <Icon
@@ -82,7 +105,7 @@ export function ToastHost({ scope, children }: HostProps): ReactElement {
               />
             )}
           </View>
-        </View>
+        </Layer>
       )}
     </ToastContext>
   )

@@ -1,4 +1,4 @@
-import { createInstance, type ParseKeys } from "i18next"
+import { createInstance } from "i18next"
 
 import { en } from "./en"
 
@@ -20,4 +20,3 @@ void i18n.init({
 })
 
 export const t = i18n.t
-export type TextKey = ParseKeys

@@ -9,7 +9,6 @@ import { createNativeStackNavigator } from "@react-navigation/native-stack"
 import { type ReactElement, useContext, useEffect, useMemo, useState } from "react"
 
 import { type Rescue, RescueContext } from "@/hooks/useRescue"
-import { t } from "@/i18n"
 import { LinkScreen } from "@/screens/AccountScreen/LinkScreen"
 import { useServices } from "@/services"
 import { palettes, type Scheme, SchemeContext } from "@/theme"
@@ -63,7 +62,7 @@ export function RootNavigator(): ReactElement {
       ref={navigation}
       onReady={() => setReady(true)}
       linking={rescue?.restarted ? linkingFromHome : linking}
-      documentTitle={{ formatter: () => t("common.appName") }}
+      documentTitle={{ enabled: false }}
     >
       <Stack.Navigator screenOptions={{ headerShown: false }}>
         <Stack.Screen name="Main" component={Entrance} />

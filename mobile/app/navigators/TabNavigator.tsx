@@ -1,11 +1,15 @@
-import { createBottomTabNavigator } from "@react-navigation/bottom-tabs"
+import {
+  BottomTabBar,
+  type BottomTabNavigationOptions,
+  createBottomTabNavigator,
+} from "@react-navigation/bottom-tabs"
 import { createNativeStackNavigator } from "@react-navigation/native-stack"
 import type { ComponentType, ReactElement } from "react"
-import { useWindowDimensions } from "react-native"
+import { useWindowDimensions, View } from "react-native"
 import { useSafeAreaInsets } from "react-native-safe-area-context"
 
 import { Icon, Text } from "@/components"
-import { sizes, spacing, useColors } from "@/theme"
+import { sizes, spacing, useColors, useMargin } from "@/theme"
 
 import { ALL_SCREENS, routeNameOf, TABS } from "./tabs"
 import type { Tab } from "./types"
@@ -28,18 +32,40 @@ export function TabNavigator(): ReactElement {
   const colors = useColors()
   const { width } = useWindowDimensions()
   const { bottom } = useSafeAreaInsets()
+  const margin = useMargin()
+  const beside = margin > 0
+
+  const footBar: BottomTabNavigationOptions = {
+    tabBarLabelPosition: "below-icon",
+    tabBarStyle: {
+      height: sizes.bar + spacing.xxs + bottom,
+      borderTopWidth: 1,
+      paddingHorizontal: Math.max(0, (width - sizes.column) / 2),
+    },
+  }
+  // The column stays in the middle of the window, under its dialogs and toasts.
+  const sideBar: BottomTabNavigationOptions = {
+    tabBarPosition: "left",
+    tabBarLabelPosition: "beside-icon",
+    tabBarActiveBackgroundColor: colors.raised,
+    tabBarStyle: {
+      width: margin,
+      minWidth: 0,
+      paddingStart: margin - sizes.sideBar + spacing.sm,
+      paddingTop: sizes.bar,
+      borderRightWidth: 1,
+    },
+    sceneStyle: { marginRight: margin - 1, borderRightWidth: 1, borderColor: colors.border },
+  }
+
   return (
     <Tabs.Navigator
-      screenOptions={{
-        headerShown: false,
-        tabBarLabelPosition: "below-icon",
-        tabBarStyle: {
-          height: sizes.bar + spacing.xxs + bottom,
-          backgroundColor: colors.ground,
-          borderTopWidth: 1,
-          paddingHorizontal: Math.max(0, (width - sizes.column) / 2),
-        },
-      }}
+      screenOptions={{ headerShown: false, ...(beside ? sideBar : footBar) }}
+      tabBar={(props) => (
+        <View role="navigation" style={beside && $tall}>
+          <BottomTabBar {...props} />
+        </View>
+      )}
     >
       {TABS.map((tab) => (
         <Tabs.Screen
@@ -56,10 +82,11 @@ export function TabNavigator(): ReactElement {
             ),
             tabBarLabel: ({ focused }) => (
               <Text
-                preset="caption"
+                preset={beside ? "body" : "caption"}
                 tone={focused ? "text" : "dim"}
                 numberOfLines={1}
                 allowFontScaling={false}
+                style={beside && $besideIcon}
               >
                 {tab.label}
               </Text>
@@ -72,3 +99,6 @@ export function TabNavigator(): ReactElement {
     </Tabs.Navigator>
   )
 }
+
+const $tall = { flexDirection: "row" } as const
+const $besideIcon = { marginLeft: spacing.sm }

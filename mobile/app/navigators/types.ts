@@ -26,7 +26,7 @@ export type AppParams = HomeParams &
   ResultParams &
   ToolkitParams
 
-export type ScreenName = keyof AppParams
+type ScreenName = keyof AppParams
 export type ScreenProps<Name extends ScreenName> = NativeStackScreenProps<AppParams, Name>
 
 /** An area's screens, each with its URL. Parameters that the path does not name go in the query. */

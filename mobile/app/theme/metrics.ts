@@ -14,7 +14,14 @@ export type Space = keyof typeof spacing
 
 export const radius = { control: 4, card: 8, chat: 10, dialog: 18 } as const
 
-export const sizes = { touch: 44, field: 48, bar: 56, dialog: 500, column: 720 } as const
+export const sizes = {
+  touch: 44,
+  field: 48,
+  bar: 56,
+  dialog: 500,
+  column: 720,
+  sideBar: 176,
+} as const
 
 /** One centred column, so that a desk's screen reads like a phone's. */
 export const $column = { width: "100%", maxWidth: sizes.column, alignSelf: "center" } as const

@@ -6,7 +6,7 @@ import { spacing, useColors } from "@/theme"
 
 import { Row } from "../Layout"
 import { Text } from "../Text"
-import { Touchable } from "../Touchable"
+import { $ringOutside, Touchable } from "../Touchable"
 
 interface BarRowProps {
   label: string
@@ -34,7 +34,7 @@ export function BarRow(props: BarRowProps): ReactElement {
     <Touchable
       aria-label={`${label}: ${value}${detail ? `, ${detail}` : ""}`}
       onPress={() => onPress()}
-      style={$row}
+      style={[$row, $ringOutside]}
     >
       <Row>
         <Text fill numberOfLines={1} tone="secondary">

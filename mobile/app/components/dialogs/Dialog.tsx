@@ -13,12 +13,13 @@ import { t } from "@/i18n"
 import { radius, sizes, spacing, useColors } from "@/theme"
 
 import { CoveredContext } from "../Covered"
+import { desk } from "../desk/desk"
 import { Keyboard } from "../keyboard/Keyboard"
 import { Column } from "../Layout"
 import { Text } from "../Text"
 import { DialogChoices } from "./DialogChoices"
 
-export interface DialogProps {
+interface DialogProps {
   title: string
   message?: string
   /** Escape, Android's back button, or a tap outside. */
@@ -49,6 +50,7 @@ export function Dialog(props: DialogProps): ReactElement {
   useEffect(() => {
     if (Platform.OS !== "ios" || covered) onGone?.()
   }, [onGone, covered])
+  useEffect(() => desk.recoverFocus, [doubting])
 
   return (
     <Modal
@@ -85,7 +87,7 @@ export function Dialog(props: DialogProps): ReactElement {
           {!holdsInput && (
             <Pressable
               aria-hidden
-              tabIndex={-1}
+              tabIndex={NEVER_FOCUSED}
               onPress={onClose}
               style={StyleSheet.absoluteFill}
             />
@@ -95,6 +97,9 @@ export function Dialog(props: DialogProps): ReactElement {
     </Modal>
   )
 }
+
+// With any tab index at all, a browser's focus trap would stop on the scrim.
+const NEVER_FOCUSED = null as never
 
 const $fill: ViewStyle = { flex: 1 }
 const $centre: ViewStyle = { alignItems: "center", justifyContent: "center", padding: spacing.md }

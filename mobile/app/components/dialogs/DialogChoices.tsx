@@ -23,6 +23,7 @@ export function DialogChoices(props: ChoicesProps): ReactElement {
   return (
     <Column gap="xs">
       <Button
+        submits
         preset={props.destructive ? "danger" : "primary"}
         label={props.confirm}
         loading={props.loading}

@@ -67,14 +67,15 @@ export function useBoxStyle({
   invalid?: boolean
 }): ViewStyle {
   const colors = useColors()
-  const border = focused ? colors.text : colors.control
+  const border = invalid ? colors.danger : focused ? colors.text : colors.control
   return {
     flexDirection: "row",
     alignItems: "center",
     minHeight: sizes.field,
     borderWidth: 1,
     borderRadius: radius.control,
-    borderColor: invalid ? colors.danger : border,
+    borderColor: border,
+    ...(focused && { outlineStyle: "solid", outlineWidth: 1, outlineColor: border }),
     backgroundColor: focused ? colors.raised : colors.surface,
   }
 }

@@ -1,5 +1,12 @@
 import { type ReactElement, type ReactNode, type Ref, useContext, useState } from "react"
-import { TextInput, type TextInputProps, type TextStyle, View, type ViewStyle } from "react-native"
+import {
+  Platform,
+  TextInput,
+  type TextInputProps,
+  type TextStyle,
+  View,
+  type ViewStyle,
+} from "react-native"
 
 import { mostScaleOf, SchemeContext, spacing, typography, useColors } from "@/theme"
 
@@ -17,6 +24,9 @@ export interface InputBoxProps extends Omit<TextInputProps, "onChange" | "onChan
   boxStyle?: ViewStyle
 }
 
+/** In a browser, Enter would otherwise leave the keyboard nowhere. */
+const keepsFocus = Platform.select({ web: { blurOnSubmit: false } })
+
 export function InputBox(props: InputBoxProps): ReactElement {
   const { label, onChange, invalid, before, after, boxStyle, style, onFocus, onBlur, ...rest } =
     props
@@ -32,6 +42,7 @@ export function InputBox(props: InputBoxProps): ReactElement {
         cursorColor={colors.text}
         keyboardAppearance={useContext(SchemeContext)}
         maxFontSizeMultiplier={mostScaleOf("large")}
+        {...(rest.role !== "searchbox" && keepsFocus)}
         {...rest}
         onChangeText={onChange}
         onFocus={(event) => {

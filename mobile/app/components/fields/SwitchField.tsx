@@ -6,7 +6,7 @@ import { spacing, useColors } from "@/theme"
 
 import { Column } from "../Layout"
 import { Text } from "../Text"
-import { Touchable } from "../Touchable"
+import { $ringOutside, Touchable } from "../Touchable"
 import { type Bound, FieldNote, type FieldProps } from "./Field"
 
 interface SwitchEntryProps extends FieldProps {
@@ -36,7 +36,7 @@ export function SwitchEntry({
       disabled={disabled}
       filled
       onPress={() => onChange(!value)}
-      style={[$row, disabled && $disabled]}
+      style={[$row, $ringOutside, disabled && $disabled]}
     >
       <Column gap="hair" fill>
         <Text>{label}</Text>

@@ -1,0 +1,3 @@
+import type { Desk } from "./types"
+
+export const desk: Desk = { useWindow() {}, useArrival() {}, recoverFocus() {} }
