@@ -18,7 +18,7 @@ export async function fill(page, fields) {
 /** Opens a screen, such as `agents/new`, signing in on the way. */
 export async function openAs(page, manager, path = "") {
   await page.goto(`/app/${path}`)
-  await fill(page, { "E-mail": manager.member.email, Password: PASSWORD })
+  await fill(page, { "E-mail": manager.member.email, Password: manager.password ?? PASSWORD })
   await tap(page, "Sign in")
   await expect(page.getByRole("tab", named("Home"))).toBeVisible()
 }

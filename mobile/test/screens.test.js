@@ -6,6 +6,7 @@ import { FileViewer } from "@/components"
 import { ALL_SCREENS } from "@/navigators/tabs"
 import { AgentRow } from "@/screens/AgentsScreen/AgentRow"
 
+import { linksTo, samplesOf } from "../../e2e/support/links"
 import { follow, launchAs, see, tap } from "./support/app"
 import { useServer } from "./support/server"
 import { heldApi, scriptedSocket } from "./support/standIns"
@@ -13,44 +14,6 @@ import { heldApi, scriptedSocket } from "./support/standIns"
 const server = useServer()
 const TROUBLE = /Something went wrong|Could not load|Could not refresh|File unavailable/
 const OVER_THE_KEYBOARD = /^Keyboard(AwareScroll|Avoiding|Sticky)View$/
-
-/** For each parameter of a path, the values to try. `id` goes by the path's first word. */
-async function samplesOf({ request }) {
-  const list = async (path) => (await request(`GET ${path}`)).items
-  const oneOfEach = async (path, field) => [
-    ...new Map((await list(path)).map((one) => [one[field], one.id])).values(),
-  ]
-  const first = async (path) => [(await list(path))[0].id]
-  const [{ id: assignmentId, programId, agentId }] = await list("/assignments")
-  const [{ id: moduleId }] = (await request(`GET /programs/${programId}`)).modules
-  return {
-    agents: await oneOfEach("/agents", "status"),
-    agentId: [agentId],
-    assignmentId: [assignmentId],
-    faq: await first("/faq"),
-    fileKey: [(await list("/toolkit")).find((item) => item.fileKey).fileKey],
-    folderId: await first("/toolkit/folders"),
-    groupId: await first("/groups"),
-    itemId: await oneOfEach("/toolkit", "kind"),
-    meetings: await oneOfEach("/meetings", "status"),
-    moduleId: [moduleId],
-    payouts: await oneOfEach("/payouts", "status"),
-    programId: [programId],
-    stage: ["invited", "approved"],
-    "target-assignments": await oneOfEach("/target-assignments", "status"),
-    targetId: await first("/targets"),
-    tasks: await first("/tasks"),
-    waitingId: await first("/onboarding/queue"),
-  }
-}
-
-function linksTo(path, samples) {
-  const [token, name] = path.match(/:(\w+)/) ?? []
-  if (!token) return [path]
-  const values = samples[name === "id" ? path.split("/")[0] : name]
-  if (!values?.length) throw new Error(`Add a sample for ${token} in ${path}.`)
-  return values.flatMap((value) => linksTo(path.replace(token, value), samples))
-}
 
 /** What a browser forgives and a phone does not. */
 function faultsIn(node, inText = false, clearOfKeyboard = false) {
@@ -116,7 +79,7 @@ test("every screen draws the sample agency in one round trip, and in none the ne
   for (const { name, path, tab } of ALL_SCREENS) {
     const leave = () =>
       name === tab.root || act(async () => focused(name).props.navigation.goBack())
-    const links = linksTo(name === "Review" ? `${path}?id=:waitingId` : path, samples)
+    const links = linksTo({ name, path }, samples)
     for (const link of links) {
       cache().removeQueries({ type: "inactive" })
       const { late } = await open(link, name)
