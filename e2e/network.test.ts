@@ -30,6 +30,23 @@ test("with no network, a reload opens the app, signed in, on what it had", async
   await expect(text(page, OFFLINE)).toBeVisible()
 })
 
+test("the copy that opens offline follows the server to a new release", async ({ page, context, manager }) => {
+  await openAs(page, manager)
+  const keptPage = () => page.evaluate(async () => (await caches.match("/app/"))?.text())
+  await expect.poll(keptPage).toContain("<script")
+  await page.evaluate(async () => {
+    await navigator.serviceWorker.ready
+    for (const name of await caches.keys()) await caches.delete(name)
+    await (await caches.open("shell earlier")).put("/app/", new Response("An earlier release"))
+  })
+  await page.reload()
+  await expect.poll(keptPage).toContain("<script")
+
+  await context.setOffline(true)
+  await page.reload()
+  await expect(text(page, OFFLINE)).toBeVisible()
+})
+
 test("a captive portal counts as offline", async ({ page, manager }) => {
   await manager.agents.create(person("Asha Rao"))
   await openAs(page, manager, "agents")

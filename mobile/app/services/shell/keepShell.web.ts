@@ -20,7 +20,8 @@ async function keep(): Promise<void> {
 
   // The page is kept last, and only if it is this release's, so that its script is always there.
   await add(script.src)
-  const page = await fetch(base)
+  // The worker would answer for `base` itself with the page of the release that is kept.
+  const page = await fetch(`${base}index.html`)
   if (!(await page.clone().text()).includes(script.getAttribute("src")!)) return
   await cache.put(base, page)
   for (const name of await caches.keys()) if (name !== release) await caches.delete(name)
