@@ -30,7 +30,11 @@ test("with no network, a reload opens the app, signed in, on what it had", async
   await expect(text(page, OFFLINE)).toBeVisible()
 })
 
-test("the copy that opens offline follows the server to a new release", async ({ page, context, manager }) => {
+test("the copy that opens offline follows the server to a new release", async ({
+  page,
+  context,
+  manager,
+}) => {
   await openAs(page, manager)
   const keptPage = () => page.evaluate(async () => (await caches.match("/app/"))?.text())
   await expect.poll(keptPage).toContain("<script")

@@ -63,6 +63,24 @@ test("an approved result of 120 in 100 shows as 120 %, and a rejected one return
   await expect(button(page, /^Ben Otieno:/)).toBeHidden()
 })
 
+test("offline, a result opens from its row though it was never opened, and cannot be decided", async ({
+  page,
+  context,
+  manager,
+}) => {
+  const agent = await activeAgent(manager, "Asha Rao")
+  await agent.companion.submitTarget({
+    id: (await targetFor(manager, agent)).id,
+    achievedValue: 80,
+  })
+  await openAs(page, manager, "targets?stage=review")
+  await expect(button(page, /Asha Rao/)).toBeVisible()
+  await context.setOffline(true)
+  await tap(page, /Asha Rao/)
+  await expect(figure(page, "80 of 100 sales: 80%")).toBeVisible()
+  await expect(button(page, "Approve. Needs a connection")).toBeDisabled()
+})
+
 test("a batch cannot be saved beyond what was received, and is locked once finalised", async ({
   page,
   server,

@@ -1,6 +1,9 @@
+import type { ProblemBody } from "@field-agency/core"
 import { NavigationRouteContext } from "@react-navigation/native"
 import { createContext, useContext, useSyncExternalStore } from "react"
 
+import { t } from "@/i18n"
+import type { Failure } from "@/services/api"
 import type { Edit } from "@/services/outbox/edits"
 import type { Outbox } from "@/services/outbox/outbox"
 import { useProvided } from "@/utils/useProvided"
@@ -19,3 +22,10 @@ export function useCorrection(): Edit | undefined {
   const params = useContext(NavigationRouteContext)?.params as { corrects?: string } | undefined
   return useUnsent().find(({ key }) => key === params?.corrects)
 }
+
+/** A refusal as the reopened form tells it, which already shows the latest version. */
+export const failureToFix = (refusal: ProblemBody): Failure => ({
+  ...refusal,
+  kind: "refused",
+  ...(refusal.code === "stale" && { detail: t("outbox.merged") }),
+})

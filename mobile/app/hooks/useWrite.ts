@@ -25,7 +25,7 @@ import { knownTo, titleOfWrite } from "@/services/outbox/known"
 import { expectedAnswer } from "@/services/outbox/overlay"
 
 import { useLatest } from "./useLatest"
-import { useCorrection, useOutbox } from "./useOutbox"
+import { failureToFix, useCorrection, useOutbox } from "./useOutbox"
 
 interface WriteForm {
   showFailure(failure: Failure): void
@@ -88,7 +88,7 @@ export function useWrite<E extends Endpoint>(
     const { form, corrected } = latest()
     if (!corrected?.refusal) return
     form?.retype?.(corrected.origin?.typed ?? {})
-    form?.showFailure({ ...corrected.refusal, kind: "refused" })
+    form?.showFailure(failureToFix(corrected.refusal))
   }, [latest, corrected?.key])
 
   function report(failure: Failure, retry: () => void): void {

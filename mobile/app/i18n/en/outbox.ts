@@ -17,6 +17,8 @@ export const outbox = {
     title: "Everything is sent",
     message: "Changes that you make offline wait here until there is a connection.",
   },
+  overtaken: "Someone else changed this before yours was sent. Discarding keeps theirs.",
+  merged: "This is the latest version, with your changes laid over it. Check it, then save.",
   fix: "Fix",
   correction: "Correction",
   sendAnyway: "Send anyway",

@@ -16,7 +16,7 @@ export const payouts = {
   lineCount_other: "{{count, number}} lines",
   unallocated: "Unallocated, {{currency}}",
   allocated: "Allocated, {{currency}}",
-  received: "{{received}} received · {{left}} unallocated",
+  received: "{{received}} received\n{{left}} unallocated",
   field: {
     reference: "Company reference",
     received: "Amount received, {{currency}}",

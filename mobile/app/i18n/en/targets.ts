@@ -49,7 +49,6 @@ export const targets = {
   evidence: "Evidence",
   noEvidence: "No evidence was attached.",
   openAgent: "Open {{name}}",
-  approve: "Approve",
   approved: "{{name}}'s result approved",
   reject: {
     title: "Return this result?",

@@ -57,8 +57,8 @@ function FaqForm({ entry }: { entry?: FaqEntry }): ReactElement {
     form.release()
     navigation.goBack()
   }
-  function onDone(): void {
-    toast(t("common.saved"))
+  function onDone(_: FaqEntry, queued: boolean): void {
+    toast(t(queued ? "outbox.queued" : "common.saved"))
     leave()
   }
   const create = useWrite(api.faq.create, { form, onDone })

@@ -80,7 +80,9 @@ function Refused({ edit, onDiscard }: { edit: Edit; onDiscard(): void }): ReactE
     <Banner
       preset="error"
       title={[describeEdit(edit), edit.title].filter(Boolean).join(": ")}
-      message={edit.refusal?.detail ?? ""}
+      message={
+        edit.refusal?.code === "stale" ? t("outbox.overtaken") : (edit.refusal?.detail ?? "")
+      }
     >
       <Row wrap>
         <Button compact {...remedy} />

@@ -1,5 +1,14 @@
 import { foldText, NewPayoutLine } from "@field-agency/core"
-import { type ReactElement, type Ref, useRef, useState } from "react"
+import {
+  type Dispatch,
+  memo,
+  type ReactElement,
+  type RefObject,
+  type SetStateAction,
+  useCallback,
+  useRef,
+  useState,
+} from "react"
 import type { TextInput } from "react-native"
 
 import {
@@ -26,13 +35,13 @@ const LONGEST_NOTE = NewPayoutLine.shape.note.unwrap().unwrap().maxLength ?? und
 
 interface LinesEditorProps {
   lines: TypedLine[]
-  onChange(lines: TypedLine[]): void
+  onChange: Dispatch<SetStateAction<TypedLine[]>>
 }
 
 export function LinesEditor({ lines, onChange }: LinesEditorProps): ReactElement {
   const [shown, setShown] = useState(AT_FIRST)
   const [q, setQ] = useState("")
-  const amounts = useRef<(TextInput | null)[]>([])
+  const amountsRef = useRef<(TextInput | null)[]>([])
   // New lines go first, beside the button that added them.
   const picking = useAssignees((agents) => {
     const next = lines.reduce((most, { key }) => Math.max(most, key + 1), 0)
@@ -45,6 +54,11 @@ export function LinesEditor({ lines, onChange }: LinesEditorProps): ReactElement
     }))
     if (added.length > 0) onChange([...added, ...lines])
   })
+  // There is always a next line to go on to.
+  const reach = useCallback(
+    (at: number) => setShown((count) => (at === count - 1 ? count + AT_FIRST : count)),
+    [],
+  )
   const wanted = foldText(q)
   const found = q ? lines.filter(({ agentName }) => foldText(agentName).includes(wanted)) : lines
 
@@ -67,15 +81,7 @@ export function LinesEditor({ lines, onChange }: LinesEditorProps): ReactElement
       )}
       {!!q && found.length === 0 && <Text tone="dim">{t("payouts.noMatch")}</Text>}
       {found.slice(0, shown).map((line, at) => (
-        <Line
-          key={line.key}
-          line={line}
-          amountRef={(input) => void (amounts.current[at] = input)}
-          onNext={() => amounts.current[at + 1]?.focus()}
-          // There is always a next line to go on to.
-          onFocus={() => at === shown - 1 && setShown(shown + AT_FIRST)}
-          onChange={(next) => onChange(lines.flatMap((one) => (one === line ? (next ?? []) : one)))}
-        />
+        <Line key={line.key} {...{ line, at, amountsRef }} setLines={onChange} onReach={reach} />
       ))}
       {shown < found.length && (
         <Button preset="quiet" label={t("payouts.moreLines")} onPress={() => setShown(shown * 2)} />
@@ -90,13 +96,17 @@ export function LinesEditor({ lines, onChange }: LinesEditorProps): ReactElement
 
 interface LineProps {
   line: TypedLine
-  amountRef: Ref<TextInput>
-  onChange(line: TypedLine | null): void
-  onFocus(): void
-  onNext(): void
+  /** Its place among the lines on show, and among their amounts. */
+  at: number
+  amountsRef: RefObject<(TextInput | null)[]>
+  setLines: LinesEditorProps["onChange"]
+  onReach(at: number): void
 }
 
-function Line({ line, amountRef, onChange, onFocus, onNext }: LineProps): ReactElement {
+/** Hundreds may be on show, and a key redraws only its own. */
+const Line = memo(function Line({ line, at, amountsRef, setLines, onReach }: LineProps) {
+  const onChange = (next: TypedLine | null): void =>
+    setLines((lines) => lines.flatMap((one) => (one.key === line.key ? (next ?? []) : one)))
   const name = line.agentName
   const read = readAmount(line.amount, useMoney().currency)
   const error = "error" in read ? read.error : undefined
@@ -118,12 +128,12 @@ function Line({ line, amountRef, onChange, onFocus, onNext }: LineProps): ReactE
           <InputBox
             label={t("payouts.field.amountFor", { name })}
             placeholder={t("payouts.field.amount")}
-            ref={amountRef}
+            ref={(input) => void (amountsRef.current[at] = input)}
             inputMode="decimal"
             enterKeyHint="next"
             blurOnSubmit={false}
-            onFocus={onFocus}
-            onSubmitEditing={onNext}
+            onFocus={() => onReach(at)}
+            onSubmitEditing={() => amountsRef.current[at + 1]?.focus()}
             value={line.amount}
             invalid={!!error}
             onChange={(amount) => onChange({ ...line, amount })}
@@ -142,4 +152,4 @@ function Line({ line, amountRef, onChange, onFocus, onNext }: LineProps): ReactE
       <FieldNote error={error} />
     </Column>
   )
-}
+})

@@ -12,8 +12,9 @@ import {
 import { useEffect, useMemo, useState } from "react"
 import { useWatch } from "react-hook-form"
 
-import { useCorrection, useLeaveGuard, useMe, useSchemaForm } from "@/hooks"
+import { failureToFix, useCorrection, useLeaveGuard, useMe, useSchemaForm } from "@/hooks"
 import { t } from "@/i18n"
+import { describeFailure } from "@/services/api"
 
 import { useMoney } from "./PayoutParts"
 
@@ -83,7 +84,7 @@ export function useDraft(opened: PayoutBatch | undefined) {
   const refusal = useCorrection()?.refusal
   const withLines: typeof form = {
     ...form,
-    problem: form.problem ?? refusal?.detail,
+    problem: form.problem ?? (refusal && describeFailure(failureToFix(refusal))),
     typed: () => ({ ...form.typed(), ...(typed !== first && { lines: typed }) }),
     retype({ lines, ...fields }) {
       form.retype(fields)

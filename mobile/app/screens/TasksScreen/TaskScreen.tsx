@@ -15,7 +15,7 @@ import {
 } from "@/components"
 import { useConfirmedWrite, useRead } from "@/hooks"
 import { t } from "@/i18n"
-import type { ScreenProps } from "@/navigators"
+import { type ScreenProps, useAppNavigation } from "@/navigators"
 
 import { ReassignDialog } from "./ReassignDialog"
 import {
@@ -86,6 +86,7 @@ function Heading({ task }: { task: Task }): ReactElement {
 }
 
 function Shares({ task: { shares, version } }: { task: Task }): ReactElement {
+  const navigation = useAppNavigation()
   const [shown, setShown] = useState<number>(LIMITS.pageSize)
   const [handedId, setHandedId] = useState<string>()
   const openMenu = useShareMenu(setHandedId)
@@ -93,6 +94,7 @@ function Shares({ task: { shares, version } }: { task: Task }): ReactElement {
   return (
     <Section title={t("tasks.shares")} gap="none">
       {unassignedFirst.slice(0, shown).map((share) => {
+        const { agentId } = share
         const name = share.agentName ?? t("tasks.unassigned")
         return (
           <ListRow
@@ -100,6 +102,7 @@ function Shares({ task: { shares, version } }: { task: Task }): ReactElement {
             flush
             title={name}
             value={progressOfShare(share)}
+            onPress={agentId ? () => navigation.navigate("Agent", { id: agentId }) : undefined}
             action={{
               icon: "ellipsis-horizontal",
               label: t("tasks.actionsFor", { name }),

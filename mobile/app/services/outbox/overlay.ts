@@ -99,7 +99,7 @@ export function asksOfUnsent(edits: readonly Edit[], { params, query }: AnyInput
 }
 
 /** The areas whose rows in a list hold all that their own screens show. */
-const WHOLE_ROWS = ["checklist", "faq", "groups"] as const
+const WHOLE_ROWS = ["checklist", "faq", "groups", "targetAssignments"] as const
 
 /** What the device can show for a read that has no answer. `isNew`: it asks of an unsent record. */
 export function withoutAnswer(

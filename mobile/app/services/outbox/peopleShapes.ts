@@ -2,6 +2,7 @@ import {
   type Agent,
   type AgentDetail,
   type AgentFilter,
+  agentSearchText,
   type Audience,
   foldText,
   type Group,
@@ -23,7 +24,7 @@ const matches = (agent: Person, { q, status, stage, groupId, expiring }: AgentFi
   !expiring &&
   hasAll(agent, { status, stage }) &&
   (!groupId || !!agent.groupIds?.includes(groupId)) &&
-  hasWords(`${agent.name} ${agent.email} ${agent.phone}`, q)
+  hasWords(agentSearchText(agent), q)
 
 function isAmong(agent: Person, { agentIds, groupIds, matching, exceptIds }: Audience): boolean {
   if (exceptIds?.includes(agent.id)) return false
