@@ -22,6 +22,7 @@ export const dashboard = {
     legend: "The mean of approved results. The mark is 100%.",
     between: "··· {{count, number}} more agents ···",
     none: "No approved results to show.",
+    noneTitle: "No approved results",
     noneHint: "Approve an agent's submitted result, or widen the filter.",
     start: "No targets yet — set your first target",
   },

@@ -5,7 +5,7 @@ export const faq = {
   edit: "Edit question",
   empty: {
     title: "No questions yet — add your first answer",
-    message: "The chatbot answers from this list, even offline.",
+    message: "The chatbot answers from the FAQ, even offline.",
   },
   question: "Question",
   answer: "Answer",

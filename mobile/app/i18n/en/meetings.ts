@@ -8,7 +8,7 @@ export const meetings = {
   when: { upcoming: "Upcoming", past: "Past" },
   empty: {
     upcoming: {
-      title: "No meetings yet — schedule your first meeting",
+      title: "No upcoming meetings — schedule one",
       message: "Choose a time, a link to join by, and whom to invite.",
     },
     past: { title: "No past meetings", message: "A meeting moves here when it ends." },

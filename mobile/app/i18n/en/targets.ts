@@ -11,7 +11,7 @@ export const targets = {
   stage: { active: "Active", review: "Awaiting review", closed: "Closed" },
   empty: {
     active: {
-      title: "No active targets — set your first",
+      title: "No active targets — set one",
       message: "Give agents a goal and a period. They submit what they achieve.",
     },
     review: { title: "Nothing to review", message: "Results appear here as agents submit them." },

@@ -21,7 +21,7 @@ export function AchievementScreen({ route }: ScreenProps<"Achievement">): ReactE
         pages={agents}
         empty={{
           icon: "stats-chart-outline",
-          title: t("dashboard.achievement.none"),
+          title: t("dashboard.achievement.noneTitle"),
           message: t("dashboard.achievement.noneHint"),
         }}
         renderItem={(agent) => (
