@@ -129,7 +129,7 @@ test("a batch with an unpaid line is saved as a draft, and finalised only once i
   await tap(/Asha Rao/, "checkbox")
   await tap("Done")
   await tap("Finalise")
-  await see(/Every line needs an amount/)
+  await see(/give Asha Rao an amount/)
   await tap("Save draft")
 
   await tap(/ACME-031/)
