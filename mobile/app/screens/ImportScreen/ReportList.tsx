@@ -2,7 +2,15 @@ import { AGENT_FIELDS, type ImportReport } from "@field-agency/core"
 import { FlashList } from "@shopify/flash-list"
 import { type ReactElement, useState } from "react"
 
-import { Chips, Column, EmptyState, ListControls, ListRow, Text } from "@/components"
+import {
+  Chips,
+  Column,
+  EmptyState,
+  ListControls,
+  ListRow,
+  smoothScrolling,
+  Text,
+} from "@/components"
 import { t } from "@/i18n"
 
 type View = keyof ImportReport
@@ -69,6 +77,7 @@ export function ReportList({
       </ListControls>
       <Column fill>
         <FlashList<Line>
+          {...smoothScrolling}
           key={view}
           data={report[view]}
           renderItem={({ item }) => <ReportRow line={item} />}
