@@ -12,7 +12,7 @@ import { Platform } from "react-native"
 import { ahead } from "@/components/FileViewer/ahead"
 import { files, objectionTo, uploadRuleOf } from "@/services/files"
 
-import { follow, gone, launchAs, see, tap } from "./support/app"
+import { drawFile, follow, gone, launchAs, see, tap } from "./support/app"
 import { modals } from "./support/modal"
 import { useServer } from "./support/server"
 import { filesOnDevice } from "./support/standIns"
@@ -85,14 +85,12 @@ async function show(name, bytes, purpose = "document") {
 
 test("a PDF is drawn by the app's own page, which reports back over the bridge", async () => {
   await show("id.pdf", PDF)
-  const { source, incognito, injectedJavaScriptObject, onMessage } =
-    screen.UNSAFE_getByType("WebView").props
+  const { source, incognito, injectedJavaScriptObject } = screen.UNSAFE_getByType("WebView").props
   expect(source.uri).toMatch(/^www\.bundle\//)
   expect(incognito).toBe(true)
   expect(injectedJavaScriptObject.initialProps.props.url).toContain(server.address)
 
-  const message = { type: "$$native_action", data: { actionId: "onOpen", args: [2] } }
-  act(() => onMessage({ nativeEvent: { data: JSON.stringify(message) } }))
+  await drawFile("id.pdf")
   await see("2 pages")
 })
 

@@ -1,7 +1,7 @@
 import { act, screen, waitFor } from "@testing-library/react-native"
 import { Linking, Share } from "react-native"
 
-import { fill, gone, launchAs, openTab, see, tap } from "./support/app"
+import { drawFile, fill, gone, launchAs, openTab, see, tap } from "./support/app"
 import { useServer } from "./support/server"
 
 const server = useServer()
@@ -38,7 +38,9 @@ test("an agent is added, gets a link by the share sheet, sends documents and is 
 
   await openTab("Home")
   await tap("Review documents")
-  await see(/id\.png/)
+  await see(/^Not shown yet: /)
+  expect(screen.getByRole("button", { name: "Approve" })).toBeDisabled()
+  await drawFile("id.png")
   await tap("Approve")
   await see("Asha Rao approved")
   await see("Nobody is waiting")

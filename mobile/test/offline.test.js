@@ -10,7 +10,7 @@ import { keyOf } from "@/services/cache/keys"
 import { createSavedReads } from "@/services/cache/savedReads"
 import { tokenStore } from "@/services/tokens/tokenStore"
 
-import { fill, follow, gone, launch, launchAs, openTab, see, tap } from "./support/app"
+import { drawFile, fill, follow, gone, launch, launchAs, openTab, see, tap } from "./support/app"
 import { memoryStorage, NO_ANSWER } from "./support/outbox"
 import { PASSWORD, useServer } from "./support/server"
 
@@ -301,6 +301,7 @@ test("approvals that fail after the queue was left are all named", async () => {
     endpoint === api.agents.approve ? new Promise((answer) => answers.push(answer)) : send()
   for (const name of ["Asha Rao", "Ben Okoth"]) {
     await see(name)
+    await drawFile("id.pdf")
     await tap("Approve")
   }
   await tap("Done")

@@ -50,5 +50,16 @@ export async function fill(fields) {
   }
 }
 
+/** Does what the phone does once it has drawn the photo or PDF on show. */
+export async function drawFile(name) {
+  if (name.endsWith(".pdf")) {
+    const { onMessage } = (await waitFor(() => screen.UNSAFE_getByType("WebView"))).props
+    const message = { type: "$$native_action", data: { actionId: "onOpen", args: [2] } }
+    return act(async () => onMessage({ nativeEvent: { data: JSON.stringify(message) } }))
+  }
+  const source = { width: 1, height: 1 }
+  fireEvent(await screen.findByLabelText(name), "load", { nativeEvent: { source }, source })
+}
+
 export const see = (text) => screen.findAllByText(text)
 export const gone = (text) => waitFor(() => expect(screen.queryByText(text)).toBeNull())

@@ -11,6 +11,7 @@ export const review = {
   show: "Show {{label}}",
   unshown_one: "{{labels}} could not be shown. Try again, or accept it or send it back first.",
   unshown_other: "{{labels}} could not be shown. Try again, or accept or send back each first.",
+  awaited: "Not shown yet: {{labels}}. Look before you approve.",
   skip: "Skip",
   next: "Next agent",
   finish: "Finish",

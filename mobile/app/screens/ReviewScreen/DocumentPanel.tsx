@@ -18,6 +18,7 @@ interface DocumentPanelProps {
   disabled: boolean
   onAccept(): void
   onSendBack(): void
+  onShown(): void
   onUnshown(unshown: boolean): void
 }
 
@@ -50,6 +51,7 @@ export function DocumentPanel(props: DocumentPanelProps): ReactElement {
         <View style={fileKindOf(mimeType) === "photo" ? $photo : $pages}>
           <FileViewer
             fileKey={fileKey}
+            onShown={props.onShown}
             onUnshown={props.onUnshown}
             onExpand={() => navigation.navigate("File", { fileKey, title: label })}
           />

@@ -12,6 +12,8 @@ interface ReviewFooterProps {
   seen: SeenAgent
   /** Unreviewed documents whose files failed to show. Each needs a verdict of its own. */
   unshown: AgentDocument[]
+  /** Unreviewed documents that are still loading, or have not been opened. */
+  awaited: AgentDocument[]
   /** The agent left the queue through nothing that was done on this screen. */
   overtaken: boolean
   disabled: boolean
@@ -21,8 +23,12 @@ interface ReviewFooterProps {
   onNext(): void
 }
 
+const labelsOf = (documents: AgentDocument[]): string =>
+  documents.map(({ label }) => label).join(", ")
+
 export function ReviewFooter(props: ReviewFooterProps): ReactElement {
-  const { seen, unshown, overtaken, disabled, nextLabel, onApprove, onReject, onNext } = props
+  const { seen, unshown, awaited, overtaken, disabled, nextLabel, onApprove, onReject, onNext } =
+    props
   const { name, status, queuedAt, approvalGaps } = seen.agent
   const online = useOnline()
   const standing = t(`review.standing.${status}`, { name })
@@ -42,14 +48,18 @@ export function ReviewFooter(props: ReviewFooterProps): ReactElement {
       </>
     )
 
-  const withheld = unshown.length > 0
-  const labels = unshown.map(({ label }) => label).join(", ")
+  const withheld = unshown.length + awaited.length > 0
+  // Most files are drawn before the buttons wake, and a line that came and went would only flicker.
+  const why =
+    unshown.length > 0
+      ? t("review.unshown", { labels: labelsOf(unshown), count: unshown.length })
+      : withheld && !disabled && t("review.awaited", { labels: labelsOf(awaited) })
   const count = currentDocuments(seen.agent).filter(({ review }) => review === "pending").length
   return (
     <>
-      {withheld && online && (
+      {why && online && (
         <Text role="status" preset="caption" tone="secondary">
-          {t("review.unshown", { labels, count: unshown.length })}
+          {why}
         </Text>
       )}
       {status === "active" ? (

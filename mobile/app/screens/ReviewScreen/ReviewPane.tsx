@@ -39,6 +39,7 @@ export function ReviewPane(props: ReviewPaneProps): ReactElement {
   const [wasQueued] = useState(!!queuedAt)
   const online = useOnline()
   const [failed, setFailed] = useState<Record<string, boolean>>({})
+  const [shown, setShown] = useState<Record<string, boolean>>({})
   const [acted, setActed] = useState(false)
   // What happens while another screen covers this one may be the manager's own doing.
   if (!useIsFocused() && !queuedAt && !acted) setActed(true)
@@ -49,15 +50,16 @@ export function ReviewPane(props: ReviewPaneProps): ReactElement {
     (one, other) => order.indexOf(one.kind) - order.indexOf(other.kind),
   )
   const settled = useSettled([!queuedAt, ...documents.map(({ id }) => id)].join())
-  const unshown = documents.filter(({ id, review }) => failed[id] && review === "pending")
+  const pending = documents.filter(({ review }) => review === "pending")
+  const unshown = pending.filter(({ id }) => failed[id])
+  const awaited = pending.filter(({ id }) => !failed[id] && !shown[id])
   const overtaken = wasQueued && !acted && !verdicts.busy
   const disabled = !settled || verdicts.busy
 
   async function judge(document: AgentDocument, verdict: "accept" | "sendBack"): Promise<void> {
     if (!(await verdicts[verdict](document))) return
     setActed(true)
-    if (documents.some((one) => one.id !== document.id && one.review === "pending"))
-      return onActed()
+    if (pending.some(({ id }) => id !== document.id)) return onActed()
     if (verdict === "sendBack") onDecided(agent, t("review.outcome.sentBack", { name }))
     else if (agent.status === "active") onDecided(agent, t("review.outcome.renewed", { name }))
   }
@@ -74,7 +76,7 @@ export function ReviewPane(props: ReviewPaneProps): ReactElement {
         <>
           {outcomes}
           <ReviewFooter
-            {...{ seen, unshown, disabled, overtaken }}
+            {...{ seen, unshown, awaited, disabled, overtaken }}
             onNext={() => onNext(overtaken)}
             nextLabel={t(isLast ? "review.finish" : "review.next")}
             onApprove={() => onApprove(agent)}
@@ -93,6 +95,7 @@ export function ReviewPane(props: ReviewPaneProps): ReactElement {
             disabled={
               !online || verdicts.busy || seen.unseen.length > 0 || agent.status === "inactive"
             }
+            onShown={() => setShown((all) => ({ ...all, [document.id]: true }))}
             onUnshown={(is) => setFailed((all) => ({ ...all, [document.id]: is }))}
             onAccept={() => judge(document, "accept")}
             onSendBack={() => judge(document, "sendBack")}
