@@ -37,7 +37,7 @@ export async function applyMigrations(client: pg.ClientBase, wanted: string[]): 
   }
 }
 
-/** Roles span a cluster, so this one is named after the login and two installations never share it. */
+/** Roles span a cluster, so this one is named after the login and two logins never share it. */
 export async function grantRequestRole(client: pg.ClientBase): Promise<string> {
   const { rows } = await client.query<{
     login: string
@@ -52,7 +52,9 @@ export async function grantRequestRole(client: pg.ClientBase): Promise<string> {
 
   if (!usable) {
     const setUp = `${present ? "" : `create role ${role} nologin; `}grant ${role} to ${login};`
-    await client.query(setUp).catch((error: pg.DatabaseError) => {
+    // A server on another of this login's databases may be making the role at this moment.
+    const once = `begin ${setUp} exception when unique_violation or duplicate_object then null; end`
+    await client.query(`do ${pg.escapeLiteral(once)}`).catch((error: pg.DatabaseError) => {
       if (error.code !== INSUFFICIENT_PRIVILEGE) throw error
       throw new StartupError(
         `Requests run as a database role of their own, which ${login} may not create. Give that login CREATEROLE, or have an administrator run:\n  ${setUp}`,
