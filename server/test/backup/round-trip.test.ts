@@ -43,7 +43,10 @@ test("data that is already there stays, unless asked", async () => {
 })
 
 test("a backup that fails leaves no archive, and names the file at fault", async () => {
-  const [key] = Object.keys(original.files)
+  // One that no record holds may be an upload still arriving, which a backup passes over.
+  const attached = "select id as key from files where discard_at is null"
+  const { rows } = await withStorage(readSettings(place), (client) => client.query(attached))
+  const [{ key }] = rows
   const stored = join(place.DATA_DIR, "files", key)
   const failed = join(folder, "failed.backup")
 
