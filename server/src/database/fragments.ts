@@ -12,7 +12,7 @@ export function allOf(...conditions: Maybe[]): Sql {
 export function edited(columns: Record<string, unknown>): Sql {
   const given = Object.entries(columns).filter(([, value]) => value !== undefined)
   return join([
-    ...given.map(([column, value]) => sql`${raw(column)} = ${value}`),
+    ...given.map(([column, value]) => sql`${raw(`"${column}"`)} = ${value}`),
     sql`version = version + 1`,
   ])
 }
