@@ -58,7 +58,7 @@ function Detail({ live, read }: { live: AgentDetail; read: Read<unknown> }): Rea
       title={t("agent.title")}
       actions={[
         {
-          icon: "pencil-outline",
+          icon: "create-outline",
           label: t("agents.edit"),
           onPress: () => navigation.navigate("EditAgent", { agentId: agent.id }),
         },

@@ -121,7 +121,6 @@ export function Documents(props: { seen: SeenAgent; verdicts: Verdicts }): React
       )}
       {submittable && (
         <Button
-          compact
           label={t("agent.submit")}
           needsConnection
           loading={submit.pending}

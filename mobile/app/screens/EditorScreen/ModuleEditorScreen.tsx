@@ -38,7 +38,6 @@ const ModuleEditor = observer(function ModuleEditor(props: {
     <Row>
       {module && (!!nextId || !draft.full) && (
         <Button
-          compact
           fill
           icon={nextId ? "arrow-forward" : "add"}
           label={t(nextId ? "editor.module.next" : "editor.module.addNext")}
@@ -46,7 +45,6 @@ const ModuleEditor = observer(function ModuleEditor(props: {
         />
       )}
       <Button
-        compact
         fill
         preset="primary"
         label={t("common.done")}

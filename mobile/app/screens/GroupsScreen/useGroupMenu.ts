@@ -41,7 +41,7 @@ export function useGroupMenu(group: Group | undefined): () => void {
     dialogs.menu({
       title: group.name,
       actions: [
-        { icon: "pencil-outline", label: t("groups.rename"), onPress: () => rename(group) },
+        { icon: "create-outline", label: t("groups.rename"), onPress: () => rename(group) },
         {
           icon: "trash-outline",
           label: t("groups.delete"),

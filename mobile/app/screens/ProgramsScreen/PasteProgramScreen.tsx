@@ -26,6 +26,7 @@ export function PasteProgramScreen({ route }: ScreenProps<"PasteProgram">): Reac
 
   return (
     <Screen
+      snug
       title={t("programs.start.paste.label")}
       footer={<Button preset="primary" label={t("common.continue")} onPress={proceed} />}
     >

@@ -33,10 +33,11 @@ export function ProgramRow({ program, onPress }: ProgramRowProps): ReactElement 
     <ListRow title={title} onPress={onPress}>
       <Row align="flex-end">
         <Row wrap gap="none" fill style={$facts}>
-          <StatusLabel icon={ICONS[status]} tone="dim" label={t(`programs.status.${status}`)} />
-          <Text preset="caption" tone="dim">
-            · {t("programs.modules", { count: moduleCount })}
-          </Text>
+          <StatusLabel
+            icon={ICONS[status]}
+            tone="dim"
+            label={`${t(`programs.status.${status}`)} · ${t("programs.modules", { count: moduleCount })}`}
+          />
           {assignOnApproval && (
             <StatusLabel icon="flash-outline" tone="dim" label={t("editor.onApproval.label")} />
           )}

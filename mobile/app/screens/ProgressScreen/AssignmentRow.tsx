@@ -1,7 +1,7 @@
 import type { Assignment } from "@field-agency/core"
 import type { ReactElement } from "react"
 
-import { type IconName, ListRow, Row, StatusLabel, Text } from "@/components"
+import { type IconName, ListRow, StatusLabel } from "@/components"
 import { t } from "@/i18n"
 import { useAppNavigation } from "@/navigators"
 import { formatDay, formatPercent } from "@/utils/format"
@@ -21,18 +21,11 @@ export function StandingLabel({ assignment }: { assignment: Assignment }): React
   const due = dueDate && t("progress.due.on", { day: formatDay(dueDate) })
   const when = completedAt ? formatDay(completedAt) : due
   return (
-    <Row wrap>
-      <StatusLabel
-        icon={ICONS[standing]}
-        tone={overdue ? "text" : "dim"}
-        label={t(`progress.status.${standing}`)}
-      />
-      {!!when && (
-        <Text preset="caption" tone="dim">
-          · {when}
-        </Text>
-      )}
-    </Row>
+    <StatusLabel
+      icon={ICONS[standing]}
+      tone={overdue ? "text" : "dim"}
+      label={[t(`progress.status.${standing}`), when].filter(Boolean).join(" · ")}
+    />
   )
 }
 

@@ -83,7 +83,7 @@ export function AssignmentScreen({ navigation, route }: ScreenProps<"Assignment"
         {(one) => (
           <>
             <Column gap="none" align="center">
-              <Text preset="strong" centered>
+              <Text preset="title" centered>
                 {one.programTitle}
               </Text>
               <Figure

@@ -45,32 +45,34 @@ export function MarkModuleScreen({ navigation, route }: ScreenProps<"MarkModule"
         />
       }
     >
-      <ListControls>
-        <Row>
-          <Text preset="strong" numberOfLines={2} fill>
-            {module?.title}
-          </Text>
-          <Button
-            preset="quiet"
-            label={t(count > 0 ? "progress.mark.clear" : "progress.mark.selectAll")}
-            disabled={count <= 0 && lacking === 0}
-            onPress={() => setPicked(count > 0 ? {} : { matching: {} })}
-          />
-        </Row>
-        <Text preset="caption" tone="dim">
-          {t("progress.mark.hint")}
-        </Text>
-        <GroupChips
-          value={groupId}
-          onChange={(next) => {
-            // "All" meant all of the group that was on show.
-            if (matching) setPicked({})
-            navigation.setParams({ groupId: next })
-          }}
-        />
-      </ListControls>
       <PagedList
         pages={assignments}
+        header={
+          <ListControls>
+            <Row>
+              <Text preset="strong" numberOfLines={2} fill>
+                {module?.title}
+              </Text>
+              <Button
+                preset="quiet"
+                label={t(count > 0 ? "progress.mark.clear" : "progress.mark.selectAll")}
+                disabled={count <= 0 && lacking === 0}
+                onPress={() => setPicked(count > 0 ? {} : { matching: {} })}
+              />
+            </Row>
+            <Text preset="caption" tone="dim">
+              {t("progress.mark.hint")}
+            </Text>
+            <GroupChips
+              value={groupId}
+              onChange={(next) => {
+                // "All" meant all of the group that was on show.
+                if (matching) setPicked({})
+                navigation.setParams({ groupId: next })
+              }}
+            />
+          </ListControls>
+        }
         empty={{ icon: "people-outline", ...t("progress.noMatch", { returnObjects: true }) }}
         renderItem={({ agentId, agentName, completedModuleIds }) => {
           const done = completedModuleIds.includes(moduleId)

@@ -140,7 +140,7 @@ function Progress({ programId }: { programId: string }): ReactElement {
       title={t("progress.title")}
       actions={[
         {
-          icon: "pencil-outline",
+          icon: "create-outline",
           label: t("programs.edit"),
           onPress: () => navigation.navigate("ProgramEditor", { programId }),
         },

@@ -1,7 +1,7 @@
 import { api, Stage } from "@field-agency/core"
 import type { ReactElement } from "react"
 
-import { Button, ListControls, ListRow, PagedList, Screen, Text, useToast } from "@/components"
+import { Button, Column, ListRow, PagedList, Screen, Text, useToast } from "@/components"
 import { useRead, useWhyUnmailed, useWrite } from "@/hooks"
 import { t } from "@/i18n"
 import type { ScreenProps } from "@/navigators"
@@ -70,15 +70,18 @@ export function StageScreen({ navigation, route }: ScreenProps<"Stage">): ReactE
         ))
       }
     >
-      <ListControls>
-        <Text tone="dim" centered>
-          {withoutLink > 0
-            ? t("stuck.giveLinks", { count: withoutLink })
-            : t(`stuck.step.${stage}`)}
-        </Text>
-      </ListControls>
       <PagedList
         pages={agents}
+        header={
+          <Column padded>
+            {" "}
+            <Text tone="dim">
+              {withoutLink > 0
+                ? t("stuck.giveLinks", { count: withoutLink })
+                : t(`stuck.step.${stage}`)}
+            </Text>
+          </Column>
+        }
         empty={{ icon: "checkmark-done-outline", title: t("stuck.nobody") }}
         renderItem={({ id, name, phone, invitation, stageSince }) => (
           <ListRow
