@@ -74,7 +74,6 @@ export function StageScreen({ navigation, route }: ScreenProps<"Stage">): ReactE
         pages={agents}
         header={
           <Column padded>
-            {" "}
             <Text tone="dim">
               {withoutLink > 0
                 ? t("stuck.giveLinks", { count: withoutLink })
