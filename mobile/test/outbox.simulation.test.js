@@ -143,6 +143,8 @@ async function throughFaults(owner, seed, seen) {
 
   calm = phone.online = true
   phone.token = owner.token
+  // The first may take over a slow request that has already met its fault.
+  await flush()
   await flush()
   expect({ seed, left: [...storage.values.values()] }).toEqual({ seed, left: [] })
   return records

@@ -33,7 +33,7 @@ export function phoneOf(server, { token, member }, storage = memoryStorage()) {
     storage,
     online: true,
     network: (send) => send(),
-    expire: () => (phone.token = null),
+    expire: (old) => old === phone.token && (phone.token = null),
     /** Starts the app again, or in another tab: only the storage is shared. */
     start(parts) {
       const { call } = createApiClient(phone)
