@@ -115,7 +115,7 @@ test("each kind of edit made offline outlives a reload, and reaches the server",
   await go(page, "targets")
   await tap(page, "New target")
   await fill(page, { "Product or metric": "SIM cards", "Goal for each agent": "9", Unit: "sales" })
-  await pick(page, /Pick agents or groups/, /Grace Otieno/)
+  await pick(page, /Choose agents or groups/, /Grace Otieno/)
   await tap(page, "Set target")
   await expect(unsent(page, "SIM cards")).toBeVisible()
 

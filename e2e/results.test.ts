@@ -24,7 +24,7 @@ test("an approved result of 120 in 100 shows as 120 %, and a rejected one return
     "Goal for each agent": "100",
     Unit: "sales",
   })
-  await tap(page, /Pick agents or groups/)
+  await tap(page, /Choose agents or groups/)
   await tap(page, "Select all 2")
   await tap(page, "Done")
   await field(page, "Period end").fill("2020-01-01")

@@ -101,7 +101,7 @@ test("a target is set from Home, edited, and deleted", async () => {
   await launchAs(server, owner)
   await tap(/set your first target/)
   await fill({ "Product or metric": "Loans", "Goal for each agent": "1,500.5", Unit: "KES" })
-  await tap(/Pick agents or groups/)
+  await tap(/Choose agents or groups/)
   await tap(/Asha Rao/, "checkbox")
   await tap("Done")
   await tap("Set target")

@@ -54,9 +54,12 @@ export const DoneQuantity = wholeFrom(0)
 
 export const sharesOf = <Share extends z.ZodType>(share: Share): z.ZodArray<Share> =>
   z
-    .array(share, "Pick at least one agent.")
-    .min(1, "Pick at least one agent.")
-    .max(LIMITS.sharesPerTask, `Pick at most ${LIMITS.sharesPerTask.toLocaleString("en")} agents.`)
+    .array(share, "Choose at least one agent.")
+    .min(1, "Choose at least one agent.")
+    .max(
+      LIMITS.sharesPerTask,
+      `Choose at most ${LIMITS.sharesPerTask.toLocaleString("en")} agents.`,
+    )
 
 export const TaskFields = z.object({
   title: line(200, "Give it a title."),

@@ -39,7 +39,7 @@ async function setInvitees(
   const staying = picked.map((agent) => agent.id).filter((agentId) => invited.has(agentId))
   const { takers, ...leftOut } = assignable(picked.filter((agent) => !invited.has(agent.id)))
   if (staying.length + takers.length === 0)
-    throw Problem.onField("agentIds", "Pick at least one agent who is not rejected or inactive.")
+    throw Problem.onField("agentIds", "Choose at least one agent who is not rejected or inactive.")
   await act.run(sql`
     delete from meeting_invitees where meeting_id = ${id} and agent_id <> all (${staying}::uuid[])`)
   await act.run(sql`

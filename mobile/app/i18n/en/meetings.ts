@@ -27,7 +27,7 @@ export const meetings = {
   },
   needDay: "Choose a date.",
   needTime: "Choose a time.",
-  needInvitees: "Pick at least one agent or group.",
+  needInvitees: "Choose at least one agent or group.",
   pick: "Choose invitees",
   summary: "{{purpose}} · {{minutes}} min",
   invitees: "Invitees · {{count, number}}",

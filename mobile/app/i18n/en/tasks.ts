@@ -6,7 +6,7 @@ export const tasks = {
   create: "New task",
   save: "Create task",
   edit: "Edit task",
-  keepsProgress: "Agents who stay keep their progress. Taking one off drops theirs.",
+  keepsProgress: "Agents who stay in the split keep their progress. Taking one off drops theirs.",
   status: { open: "Open", in_progress: "In progress", done: "Done" },
   column: "{{label}}\n{{count, number}}",
   empty: {
@@ -26,6 +26,7 @@ export const tasks = {
   },
   assignTo: "Assign to",
   pick: "Choose agents",
+  noShares: "Give it to one agent, or split it among several.",
   splitEvenly: "Split evenly",
   tooFew: "The total is too small to give each of {{count, number}} agents a share.",
   given: "{{given, number}} of {{total, number}} given out",

@@ -34,7 +34,7 @@ export function MeetingScreen({ navigation, route }: ScreenProps<"Meeting">): Re
       actions={[
         read.data &&
           isOn(read.data) && {
-            icon: "pencil-outline",
+            icon: "create-outline",
             label: t("meetings.edit"),
             onPress: () => navigation.navigate("EditMeeting", { id }),
           },
@@ -82,13 +82,13 @@ function Heading({ meeting }: { meeting: Meeting }): ReactElement {
   const { title, startAt, purpose, durationMin: minutes, status } = meeting
   return (
     <Column gap="xxs" align="center">
-      <Figure value={formatTime(startAt)} label={formatDay(startAt)} />
-      <Text preset="subheading" centered style={$title}>
+      <Text preset="title" centered style={$title}>
         {title}
       </Text>
-      <Text tone="dim">
+      <Text preset="caption" tone="dim">
         {t("meetings.summary", { purpose: t(`meetings.purposes.${purpose}`), minutes })}
       </Text>
+      <Figure value={formatTime(startAt)} label={formatDay(startAt)} />
       {status === "cancelled" ? (
         <StatusLabel icon="close-circle-outline" label={t("meetings.cancelled")} />
       ) : (

@@ -118,6 +118,7 @@ export function DraftEditor({ opened, latest, onReopen }: DraftEditorProps): Rea
           <Row>
             <Button
               fill
+              submits
               label={t("payouts.save")}
               loading={!finalising && (create.pending || update.pending)}
               disabled={finalising}

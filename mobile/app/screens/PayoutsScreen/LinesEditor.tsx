@@ -107,6 +107,12 @@ interface LineProps {
 const Line = memo(function Line({ line, at, amountsRef, setLines, onReach }: LineProps) {
   const onChange = (next: TypedLine | null): void =>
     setLines((lines) => lines.flatMap((one) => (one.key === line.key ? (next ?? []) : one)))
+  const goesOn = {
+    enterKeyHint: "next",
+    blurOnSubmit: false,
+    onFocus: () => onReach(at),
+    onSubmitEditing: () => amountsRef.current[at + 1]?.focus(),
+  } as const
   const name = line.agentName
   const read = readAmount(line.amount, useMoney().currency)
   const error = "error" in read ? read.error : undefined
@@ -130,10 +136,7 @@ const Line = memo(function Line({ line, at, amountsRef, setLines, onReach }: Lin
             placeholder={t("payouts.field.amount")}
             ref={(input) => void (amountsRef.current[at] = input)}
             inputMode="decimal"
-            enterKeyHint="next"
-            blurOnSubmit={false}
-            onFocus={() => onReach(at)}
-            onSubmitEditing={() => amountsRef.current[at + 1]?.focus()}
+            {...goesOn}
             value={line.amount}
             invalid={!!error}
             onChange={(amount) => onChange({ ...line, amount })}
@@ -144,6 +147,7 @@ const Line = memo(function Line({ line, at, amountsRef, setLines, onReach }: Lin
             label={t("payouts.field.noteFor", { name })}
             placeholder={t("payouts.field.note")}
             maxLength={LONGEST_NOTE}
+            {...goesOn}
             value={line.note}
             onChange={(note) => onChange({ ...line, note })}
           />

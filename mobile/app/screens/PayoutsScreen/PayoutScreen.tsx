@@ -9,6 +9,7 @@ import {
   ListRow,
   PullToRefresh,
   Screen,
+  smoothScrolling,
   StatusLabel,
   Text,
 } from "@/components"
@@ -48,11 +49,12 @@ function Finalised({ batch }: { batch: PayoutBatch }): ReactElement {
   return (
     <Screen preset="fixed" title={t("payouts.batch")}>
       <FlashList
+        {...smoothScrolling}
         data={batch.lines}
         refreshControl={<PullToRefresh />}
         ListHeaderComponent={
           <Column gap="xxs" align="center" padded>
-            <Text preset="strong" centered>
+            <Text preset="title" centered>
               {batch.companyRef}
             </Text>
             <Text preset="caption" tone="dim">

@@ -9,7 +9,6 @@ import {
   Column,
   DateField,
   FormScreen,
-  Row,
   Screen,
   Text,
   TextField,
@@ -89,25 +88,19 @@ function TargetForm({ target }: { target?: Target }): ReactElement {
       {target && <Text tone="dim">{t("targets.field.shared", { count: target.agentCount })}</Text>}
       <Column>
         <TextField control={control} name="product" label={t("targets.field.product")} />
-        <Row align="flex-start">
-          <Column fill>
-            <TextField
-              control={control}
-              name="goalValue"
-              inputMode="decimal"
-              label={t("targets.field.goal")}
-            />
-          </Column>
-          <Column fill>
-            <TextField
-              control={control}
-              name="unit"
-              preset="exact"
-              label={t("targets.field.unit")}
-              placeholder={t("targets.field.unitHint")}
-            />
-          </Column>
-        </Row>
+        <TextField
+          control={control}
+          name="goalValue"
+          inputMode="decimal"
+          label={t("targets.field.goal")}
+        />
+        <TextField
+          control={control}
+          name="unit"
+          preset="exact"
+          label={t("targets.field.unit")}
+          placeholder={t("targets.field.unitHint")}
+        />
         <DateField
           control={control}
           name="periodStart"

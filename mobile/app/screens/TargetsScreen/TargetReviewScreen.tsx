@@ -75,7 +75,7 @@ export function TargetReviewScreen(props: ScreenProps<"TargetReview">): ReactEle
           onPress: () => navigation.navigate("Agent", { id: agentId }),
         },
         {
-          icon: "pencil-outline",
+          icon: "create-outline",
           label: t("targets.edit"),
           onPress: () => navigation.navigate("EditTarget", { targetId }),
         },
@@ -130,7 +130,7 @@ function Submission({ target }: { target: TargetAssignment }): ReactElement {
   return (
     <>
       <Column gap="none" align="center">
-        <Text preset="strong" centered>
+        <Text preset="title" centered>
           {product}
         </Text>
         <Text preset="caption" tone="dim">

@@ -35,26 +35,28 @@ export function SplitEditor({ total, shares, onChange, invalid }: SplitEditorPro
   }
 
   return (
-    <Section title={t("tasks.assignTo")}>
-      <Row>
-        <Button
-          compact
-          fill
-          label={t("tasks.pick")}
-          loading={picking.pending}
-          onPress={() => picking.open(shares.flatMap(({ agentId }) => agentId ?? []))}
-        />
-        {!!total && shares.length > 1 && (
-          <Button compact fill label={t("tasks.splitEvenly")} onPress={() => even(total)} />
-        )}
-      </Row>
+    <Section
+      title={t("tasks.assignTo")}
+      action={{
+        icon: "people-outline",
+        label: t("tasks.pick"),
+        loading: picking.pending,
+        onPress: () => picking.open(shares.flatMap(({ agentId }) => agentId ?? [])),
+      }}
+    >
+      {shares.length === 0 && <Text tone="dim">{t("tasks.noShares")}</Text>}
       {picking.leftOut > 0 && (
         <Banner message={t("agents.picker.leftOut", { count: picking.leftOut })} />
       )}
       {!!total && shares.length > 0 && (
-        <Text role="status" preset="caption" tone="dim">
-          {t("tasks.given", { given, total })}
-        </Text>
+        <Row>
+          <Text role="status" preset="caption" tone="dim" fill>
+            {t("tasks.given", { given, total })}
+          </Text>
+          {shares.length > 1 && (
+            <Button compact label={t("tasks.splitEvenly")} onPress={() => even(total)} />
+          )}
+        </Row>
       )}
       {shares.slice(0, shown).map((share) => (
         <Row key={share.agentId ?? share.id}>

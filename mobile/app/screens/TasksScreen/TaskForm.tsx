@@ -91,6 +91,11 @@ function TaskForm({ task }: { task?: Task }): ReactElement {
           preset="number"
           label={t("tasks.field.total")}
         />
+        {task && task.status !== "open" && (
+          <Text preset="caption" tone="dim">
+            {t("tasks.keepsProgress")}
+          </Text>
+        )}
       </Column>
       <SplitEditor
         total={total || null}
@@ -98,11 +103,6 @@ function TaskForm({ task }: { task?: Task }): ReactElement {
         onChange={shares.field.onChange}
         invalid={shares.fieldState.invalid}
       />
-      {task && task.status !== "open" && (
-        <Text preset="caption" tone="dim">
-          {t("tasks.keepsProgress")}
-        </Text>
-      )}
     </FormScreen>
   )
 }

@@ -41,7 +41,7 @@ export function TaskScreen({ navigation, route }: ScreenProps<"Task">): ReactEle
       refreshes
       actions={[
         read.data && {
-          icon: "pencil-outline",
+          icon: "create-outline",
           label: t("tasks.edit"),
           onPress: () => navigation.navigate("EditTask", params),
         },
@@ -69,11 +69,13 @@ function Heading({ task }: { task: Task }): ReactElement {
   return (
     <>
       <Column gap="none">
+        <Text preset="title" centered>
+          {task.title}
+        </Text>
         <Figure value={text} label={unit} />
         <ProgressBar percent={percent} label={task.title} />
       </Column>
       <Column gap="xs">
-        <Text preset="subheading">{task.title}</Text>
         <Row wrap gap="sm">
           <TaskStatusLabel status={task.status} />
           <DueLabel {...task} />

@@ -71,7 +71,7 @@ export function useFilingMenu(): (thing: Filed) => void {
     void dialogs.menu({
       title: thing.name,
       actions: [
-        { icon: "pencil-outline", label: t("common.rename"), onPress: () => rename(thing) },
+        { icon: "create-outline", label: t("common.rename"), onPress: () => rename(thing) },
         thing.more,
         { icon: "folder-open-outline", label: t("toolkit.move"), onPress: () => move(thing) },
         {
