@@ -157,7 +157,7 @@ test("an upload shows its progress, and cancelling it adds nothing", async () =>
     return new Promise((_, reject) => signal.addEventListener("abort", reject))
   })
   const { owner } = await pick("manual.pdf")
-  await see("40 %")
+  await see("40%")
   await tap("Cancel upload")
   await gone("manual.pdf")
   expect(upload.mock.calls[0][1].signal.aborted).toBe(true)

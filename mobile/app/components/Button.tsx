@@ -80,7 +80,12 @@ export function Button(props: ButtonProps): ReactElement {
         icon && !cutOff && <Icon name={icon} tone={look.tone} size={18} />
       )}
       <Column gap="none" style={$label}>
-        <Text preset={preset === "quiet" ? "body" : "strong"} tone={look.tone} centered>
+        <Text
+          preset={preset === "quiet" ? "body" : "strong"}
+          tone={look.tone}
+          maxFontSizeMultiplier={1.5}
+          centered
+        >
           {label}
         </Text>
         {cutOff && (
@@ -103,5 +108,5 @@ const $button: ViewStyle = {
   borderWidth: 1,
   borderRadius: radius.control,
 }
-const $fill: ViewStyle = { flex: 1 }
+const $fill: ViewStyle = { flex: 1, alignSelf: "stretch" }
 const $label = { flexShrink: 1 }

@@ -1,7 +1,7 @@
 import { type ReactElement, useEffect, useRef, useState } from "react"
 import { ScrollView, View, type ViewStyle } from "react-native"
 
-import { radius, spacing, useColors } from "@/theme"
+import { radius, spacing, useColors, useMargin } from "@/theme"
 import { formatCount } from "@/utils/format"
 
 import type { OptionsProps } from "./Segments"
@@ -13,6 +13,8 @@ type ChipsProps<Value> = OptionsProps<Value, { count?: number }> & {
   wrap?: boolean
 }
 
+const FEW = 10
+
 /** One choice among several, such as a list's filter. */
 export function Chips<Value>({
   label,
@@ -22,6 +24,9 @@ export function Chips<Value>({
   wrap,
 }: ChipsProps<Value>): ReactElement {
   const colors = useColors()
+  // A mouse cannot swipe, so at a desk a few chips wrap and many get a scroll bar.
+  const atDesk = useMargin() > 0
+  const wraps = wrap || (atDesk && options.length <= FEW)
   const scroller = useRef<ScrollView>(null)
   // A choice that a link made may lie past the screen's edge. Counts arriving can move it again.
   const [lefts, setLefts] = useState<Record<string, number>>({})
@@ -31,7 +36,7 @@ export function Chips<Value>({
   }, [left])
 
   const chips = (
-    <View role="radiogroup" aria-label={label} style={[$chips, wrap ? $wrap : $inset]}>
+    <View role="radiogroup" aria-label={label} style={[$chips, wraps ? $wrap : $inset]}>
       {options.map((option) => {
         const chosen = option.value === value
         const $colors = chosen
@@ -61,12 +66,12 @@ export function Chips<Value>({
       })}
     </View>
   )
-  if (wrap) return chips
+  if (wraps) return chips
   return (
     <ScrollView
       ref={scroller}
       horizontal
-      showsHorizontalScrollIndicator={false}
+      showsHorizontalScrollIndicator={atDesk}
       keyboardShouldPersistTaps="handled"
       style={$bleed}
     >

@@ -1,7 +1,7 @@
 import type { ReactElement } from "react"
 import { View, type ViewStyle } from "react-native"
 
-import { spacing, type Tone, useColors } from "@/theme"
+import { spacing, type Tone, typography, useColors } from "@/theme"
 
 import { $card, Column } from "./Layout"
 import { Text } from "./Text"
@@ -31,7 +31,12 @@ export function Figure({ value, label, tone, live }: FigureProps & LiveProps): R
       gap={live ? "none" : "xxs"}
       style={live ? $live : $figure}
     >
-      <Text preset={value.length > FITS_A_PHONE ? "heading" : "figure"} tone={tone} centered>
+      <Text
+        preset={value.length > FITS_A_PHONE ? "heading" : "figure"}
+        tone={tone}
+        centered
+        style={$steady}
+      >
         {value}
       </Text>
       <Text tone="dim" centered>
@@ -71,6 +76,8 @@ export function Tile({
 }
 
 const $figure: ViewStyle = { paddingVertical: spacing.md }
+// A value that grows too long changes its size, and must not move what is under it.
+const $steady = { lineHeight: typography.figure.lineHeight }
 const $live: ViewStyle = { paddingBottom: spacing.xs }
 const $tile: ViewStyle = {
   flexGrow: 1,

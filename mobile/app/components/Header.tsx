@@ -16,20 +16,20 @@ export interface HeaderProps {
 
 export function Header({ title, onBack, actions = [] }: HeaderProps): ReactElement {
   const shown = actions.filter((action) => !!action)
-  // Both sides are as wide as the wider one, which keeps the title centred.
+  // Both sides are as wide as the wider one, which keeps the title centred until it needs room.
   const $side = { width: Math.max(1, shown.length) * sizes.touch }
   return (
     <View style={[$column, $header]}>
-      <View style={[$actions, $side]}>
+      <View style={[$actions, $side, $yielding]}>
         {onBack && <IconButton icon="chevron-back" label={t("common.back")} onPress={onBack} />}
       </View>
       <Text
         role="heading"
         preset="title"
-        numberOfLines={1}
+        numberOfLines={2}
         maxFontSizeMultiplier={1.5}
         centered
-        fill
+        style={$title}
       >
         {title}
       </Text>
@@ -46,7 +46,9 @@ const $header: ViewStyle = {
   flexDirection: "row",
   alignItems: "center",
   gap: spacing.xxs,
-  height: sizes.bar,
+  minHeight: sizes.bar,
   paddingHorizontal: spacing.xxs,
 }
 const $actions: ViewStyle = { flexDirection: "row" }
+const $yielding: ViewStyle = { flexShrink: 1e6, minWidth: sizes.touch }
+const $title = { flexGrow: 1, flexShrink: 1 }

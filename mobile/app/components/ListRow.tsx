@@ -1,7 +1,7 @@
 import { type ReactElement, type ReactNode, useContext } from "react"
 import { View, type ViewStyle } from "react-native"
 
-import { sizes, spacing, typography, useColors } from "@/theme"
+import { isTextLarge, sizes, spacing, typography, useColors } from "@/theme"
 
 import { Icon, type IconName } from "./Icon"
 import { IconButton, type IconButtonProps } from "./IconButton"
@@ -50,6 +50,15 @@ export function ListRow(props: ListRowProps): ReactElement {
     props.flush ? $ringOutside : $gutters,
     props.disabled && $disabled,
   ]
+  const large = isTextLarge()
+  const shownValue =
+    typeof value === "string" ? (
+      <Text tone="secondary" style={!large && $value}>
+        {value}
+      </Text>
+    ) : (
+      value
+    )
 
   const content = (
     <>
@@ -62,24 +71,22 @@ export function ListRow(props: ListRowProps): ReactElement {
       )}
       {icon && <Icon name={icon} size={22} tone="secondary" />}
       <Column gap="hair" fill>
-        <Text preset={props.prominent ? "title" : "body"} numberOfLines={2}>
+        <Text
+          preset={props.prominent ? "title" : "body"}
+          numberOfLines={props.prominent || large ? undefined : 3}
+        >
           {title}
         </Text>
         {!!subtitle && (
-          <Text preset="caption" tone="dim" numberOfLines={1}>
+          <Text preset="caption" tone="dim" numberOfLines={large ? undefined : 2}>
             {subtitle}
           </Text>
         )}
         {children}
+        {large && !!value && <View style={$below}>{shownValue}</View>}
         {recordId && <UnsentLabel id={recordId} />}
       </Column>
-      {typeof value === "string" ? (
-        <Text tone="secondary" style={$value}>
-          {value}
-        </Text>
-      ) : (
-        value
-      )}
+      {!large && shownValue}
     </>
   )
 
@@ -120,4 +127,5 @@ const $content: ViewStyle = {
 const $gutters: ViewStyle = { paddingHorizontal: spacing.md }
 const $disabled: ViewStyle = { opacity: 0.5 }
 const $action: ViewStyle = { paddingRight: spacing.xxs }
+const $below: ViewStyle = { alignItems: "flex-start" }
 const $value = { maxWidth: "60%", textAlign: "right" } as const

@@ -50,6 +50,7 @@ export function PagedList<Item extends { id: string }>({
         ListHeaderComponent={<>{header}</>}
         ListEmptyComponent={pages.data ? <EmptyState {...empty} /> : <Awaiting read={pages} />}
         ListFooterComponent={pages.loadingMore ? <Spinner /> : null}
+        contentContainerStyle={pages.data?.length ? undefined : $grown}
         onEndReached={pages.loadMore}
         onEndReachedThreshold={1.5}
         refreshControl={<PullToRefresh />}
@@ -76,6 +77,7 @@ const $controls = {
   paddingTop: spacing.xxs,
   paddingBottom: spacing.xs,
 }
+const $grown = { flexGrow: 1 }
 const $fill = { flex: 1 }
 // Anchoring to the first visible row would hide a row that arrives above it.
 const $unanchored = { disabled: true }

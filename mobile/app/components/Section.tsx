@@ -1,6 +1,6 @@
 import type { ReactElement, ReactNode } from "react"
 
-import type { Space } from "@/theme"
+import { type Space, spacing } from "@/theme"
 
 import { Button, type ButtonProps } from "./Button"
 import { Column, Row } from "./Layout"
@@ -17,7 +17,7 @@ interface SectionProps {
 export function Section({ title, action, gap = "xs", children }: SectionProps): ReactElement {
   return (
     <Column gap={action ? "none" : "xs"}>
-      <Row>
+      <Row style={action && $flush}>
         <Text role="heading" aria-level={2} preset="overline" tone="dim" fill>
           {title}
         </Text>
@@ -27,3 +27,6 @@ export function Section({ title, action, gap = "xs", children }: SectionProps): 
     </Column>
   )
 }
+
+// The action's words, and not its padding, end at the gutter.
+const $flush = { marginRight: -spacing.sm }

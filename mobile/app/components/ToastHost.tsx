@@ -17,7 +17,7 @@ import { useProvided } from "@/utils/useProvided"
 
 import { Button } from "./Button"
 import type { HostProps } from "./dialogs/DialogHost"
-import { Icon } from "./Icon"
+import { Icon, type IconName } from "./Icon"
 import { IconButton } from "./IconButton"
 import { Row } from "./Layout"
 import { Text } from "./Text"
@@ -25,6 +25,8 @@ import { Text } from "./Text"
 interface ToastOptions {
   /** A failure stays until it is dismissed or replaced. */
   failed?: boolean
+  /** In place of the tick, for news that is no success. */
+  icon?: IconName
   action?: { label: string; onPress(): void }
 }
 /** Returns a function that takes this toast down early. */
@@ -86,7 +88,7 @@ export function ToastHost({ scope, children }: HostProps): ReactElement {
           <View role={toast.failed ? "alert" : "status"} style={[$toast, $look]}>
             <Row gap="sm">
               <Icon
-                name={toast.failed ? "alert-circle-outline" : "checkmark"}
+                name={toast.failed ? "alert-circle-outline" : (toast.icon ?? "checkmark")}
                 tone={toast.failed ? "danger" : "text"}
               />
               <Text fill>{toast.message}</Text>

@@ -3,6 +3,7 @@ import type { ReactElement } from "react"
 import type { UploadStatus } from "@/hooks"
 import { t } from "@/i18n"
 import { describeFailure, isTransient } from "@/services/api"
+import { formatPercent } from "@/utils/format"
 
 import { Banner } from "./Banner"
 import { IconButton } from "./IconButton"
@@ -30,9 +31,7 @@ export function UploadProgress({ upload }: { upload: UploadStatus }): ReactEleme
             <Text numberOfLines={1} fill>
               {fileName}
             </Text>
-            <Text tone="dim">
-              {percent < 100 ? t("files.percent", { percent }) : t("files.checking")}
-            </Text>
+            <Text tone="dim">{percent < 100 ? formatPercent(percent) : t("files.checking")}</Text>
           </Row>
           <ProgressBar percent={percent} label={t("files.uploading")} />
         </Column>

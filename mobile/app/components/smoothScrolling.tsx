@@ -1,8 +1,10 @@
 import { type ReactElement, startTransition } from "react"
-import { Platform, ScrollView, type ScrollViewProps, View, type ViewProps } from "react-native"
+import { Platform, type ScrollViewProps, View, type ViewProps } from "react-native"
+
+import { Scroller } from "./desk/Scroller"
 
 const Yielding = ({ onScroll, ...rest }: ScrollViewProps): ReactElement => (
-  <ScrollView {...rest} onScroll={(event) => startTransition(() => onScroll?.(event))} />
+  <Scroller {...rest} onScroll={(event) => startTransition(() => onScroll?.(event))} />
 )
 
 /** Marked, so that the keyboard can be given the rows in their order. */

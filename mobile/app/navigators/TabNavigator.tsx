@@ -5,7 +5,7 @@ import {
 } from "@react-navigation/bottom-tabs"
 import { createNativeStackNavigator } from "@react-navigation/native-stack"
 import type { ComponentType, ReactElement } from "react"
-import { useWindowDimensions, View } from "react-native"
+import { Platform, useWindowDimensions, View } from "react-native"
 import { useSafeAreaInsets } from "react-native-safe-area-context"
 
 import { Icon, Text } from "@/components"
@@ -13,6 +13,8 @@ import { sizes, spacing, useColors, useMargin } from "@/theme"
 
 import { ALL_SCREENS, routeNameOf, TABS } from "./tabs"
 import type { Tab } from "./types"
+
+const LOW = 500
 
 const Tabs = createBottomTabNavigator()
 const Stack = createNativeStackNavigator()
@@ -30,10 +32,13 @@ function TabStack({ tab }: { tab: Tab }): ReactElement {
 
 export function TabNavigator(): ReactElement {
   const colors = useColors()
-  const { width } = useWindowDimensions()
+  const { width, height } = useWindowDimensions()
   const { bottom } = useSafeAreaInsets()
   const margin = useMargin()
-  const beside = margin > 0
+  // A browser that is zoomed in, or on its side, has more width to spare than height.
+  const isLow = Platform.OS === "web" && height < LOW && width > height && width > 3 * sizes.sideBar
+  const beside = margin > 0 || isLow
+  const side = margin || sizes.sideBar
 
   const footBar: BottomTabNavigationOptions = {
     tabBarLabelPosition: "below-icon",
@@ -48,14 +53,19 @@ export function TabNavigator(): ReactElement {
     tabBarPosition: "left",
     tabBarLabelPosition: "beside-icon",
     tabBarActiveBackgroundColor: colors.raised,
+    tabBarIconStyle: { height: sizes.touch - spacing.sm },
     tabBarStyle: {
-      width: margin,
+      width: side,
       minWidth: 0,
-      paddingStart: margin - sizes.sideBar + spacing.sm,
+      paddingStart: side - sizes.sideBar + spacing.sm,
       paddingTop: sizes.bar,
       borderRightWidth: 1,
     },
-    sceneStyle: { marginRight: margin - 1, borderRightWidth: 1, borderColor: colors.border },
+    sceneStyle: {
+      marginRight: Math.max(0, margin - 1),
+      borderRightWidth: 1,
+      borderColor: colors.border,
+    },
   }
 
   return (

@@ -2,7 +2,7 @@ import { JetBrainsMono_400Regular } from "@expo-google-fonts/jetbrains-mono/400R
 import { JetBrainsMono_400Regular_Italic } from "@expo-google-fonts/jetbrains-mono/400Regular_Italic"
 import { JetBrainsMono_700Bold } from "@expo-google-fonts/jetbrains-mono/700Bold"
 import { JetBrainsMono_700Bold_Italic } from "@expo-google-fonts/jetbrains-mono/700Bold_Italic"
-import type { TextStyle } from "react-native"
+import { PixelRatio, type TextStyle } from "react-native"
 
 export const fontFiles = { JetBrainsMono_400Regular, JetBrainsMono_700Bold }
 /** Only Markdown has italics, so these load when it first needs them. */
@@ -30,6 +30,9 @@ const face = (
 /** How far the system's text size may enlarge text. What is large already needs less. */
 export const mostScaleOf = (preset: keyof typeof typography): number =>
   preset === "figure" ? 1.25 : preset === "heading" ? 1.5 : 2
+
+/** The system's text is so large that a row has no room for two things side by side. */
+export const isTextLarge = (): boolean => PixelRatio.getFontScale() > 1.4
 
 export const typography = {
   figure: face(36, 44, fonts.bold),

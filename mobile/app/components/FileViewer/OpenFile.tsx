@@ -69,7 +69,7 @@ export function OpenFile(props: OpenFileProps): ReactElement {
 
   return (
     <Column gap="none" fill>
-      <Box style={[$stage, { backgroundColor: colors.raised }]}>
+      <Box style={[$stage, { backgroundColor: colors.raised, borderColor: colors.border }]}>
         <View
           url={file.url}
           name={file.name}
@@ -128,7 +128,7 @@ const WEB_VIEW: DOMProps = {
   style: { flex: 1 },
 }
 
-const $stage: ViewStyle = { flex: 1, overflow: "hidden" }
+const $stage: ViewStyle = { flex: 1, overflow: "hidden", borderTopWidth: 1 }
 const $toolbar: ViewStyle = {
   paddingLeft: spacing.md,
   paddingRight: spacing.xxs,

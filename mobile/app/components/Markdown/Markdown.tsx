@@ -17,7 +17,7 @@ function Block({ node: { kind, text, attributes, children } }: { node: MarkdownN
   const inline = children[0]?.children ?? []
   if (/^h\d$/.test(kind)) {
     const preset = kind === "h1" ? "subheading" : kind === "h2" ? "title" : "strong"
-    return <Inline role="heading" aria-level={3} preset={preset} nodes={inline} />
+    return <Inline role="heading" aria-level={2} preset={preset} nodes={inline} />
   }
   switch (kind) {
     case "p":

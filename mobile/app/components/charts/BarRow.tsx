@@ -37,7 +37,7 @@ export function BarRow(props: BarRowProps): ReactElement {
       style={[$row, $ringOutside]}
     >
       <Row>
-        <Text fill numberOfLines={1} tone="secondary">
+        <Text fill numberOfLines={2} tone="secondary">
           {label}
         </Text>
         <Text preset="strong" style={$value}>

@@ -58,7 +58,7 @@ export function MenuDialog({
             )
           })}
       </Column>
-      <Button compact label={t("common.cancel")} onPress={close} />
+      <Button preset="quiet" label={t("common.cancel")} onPress={close} />
     </Dialog>
   )
 }

@@ -1,7 +1,6 @@
 export const files = {
   title: "File",
   uploading: "Uploading",
-  percent: "{{percent}} %",
   checking: "Checking",
   cancelUpload: "Cancel upload",
   pickFailed: "That file could not be read. Save it to this device, then choose it again.",
