@@ -1,5 +1,5 @@
 import { spawnDemo } from "../server/test/support/process"
-import { button, field, fill, openAs, tap, text } from "./support/app"
+import { button, field, fill, openAs, pickFile, tap, text } from "./support/app"
 import { faultsOn } from "./support/audit"
 import {
   activeAgent,
@@ -15,6 +15,12 @@ import {
 import { linksFor, readFromApp, walker } from "./support/walk"
 
 const LONG_NAME = "Wanjiru Achieng Kamau-Odhiambo Nyamweya"
+const options = ["Your badge", "The prices"].map((text, at) => ({ text, correct: at === 0 }))
+const LESSON = {
+  title: "Doors",
+  body: "# Knock\n\nShow [your badge](https://example.com).\n\n| A | B |\n|-|-|\n| 1 | 2 |",
+  quiz: { passMark: 100, questions: [{ text: "What is first?", kind: "single", options }] },
+}
 
 const test = base.extend({
   server: [
@@ -47,7 +53,7 @@ test("every screen of the sample agency is accessible", async ({ page, server, a
   }
 })
 
-test("so are the way in, dialogs, sheets and toasts, in the light theme", async ({
+test("so are the way in, dialogs, toasts and what a tap reveals, in the light theme", async ({
   page,
   context,
   manager,
@@ -95,6 +101,22 @@ test("so are the way in, dialogs, sheets and toasts, in the light theme", async 
   await audit("the sheet of agents", dialog.getByRole("checkbox"))
   await tap(page, "Done")
 
+  await manager.faq.create({ question: "When is pay day?", answer: "# Friday\n\n- By noon" })
+  await open("chat")
+  await field(page, "Ask a question").fill("When is pay day?")
+  await page.keyboard.press("Enter")
+  await audit("the chatbot's answer", heading("Friday"))
+
+  const program = await publishedProgram(manager, [LESSON])
+  await open(`programs/${program.id}/edit/${program.modules[0].id}`)
+  await audit("a quiz in the editor")
+  await tap(page, "Preview", "tab")
+  await audit("its preview", heading("Knock"))
+
+  await open("agents/import")
+  await pickFile(page, "Choose a file", "roster.csv", "Name,Email,Phone\nOmar Ali,omar,0712345678")
+  await audit("an import's report", text(page, /Row 2/))
+
   await open("agents")
   await tap(page, "Select agents")
   await tap(page, new RegExp(LONG_NAME), "checkbox")
@@ -137,10 +159,7 @@ test("so is each of the agent's pages", async ({ page, manager, audit }) => {
   await audit("no programs")
 
   await manager.agents.approve({ id: agent.id })
-  const options = ["Your badge", "The prices"].map((text, at) => ({ text, correct: at === 0 }))
-  const quiz = { passMark: 100, questions: [{ text: "What is first?", kind: "single", options }] }
-  const body = "# Knock\n\nShow [your badge](https://example.com).\n\n| A | B |\n|-|-|\n| 1 | 2 |"
-  await assignTo(manager, await publishedProgram(manager, [{ title: "Doors", body, quiz }]), agent)
+  await assignTo(manager, await publishedProgram(manager, [LESSON]), agent)
   await page.reload()
   await audit("programs", text(page, "Selling well"))
   await follow(/Selling well/)
