@@ -14,6 +14,9 @@ const UNUSED = [
   ],
   [/\/react-native-web\/.*\/Animated\/components$/, /exports\/\w+List$/],
   [/\/react-native-svg\/lib\/module$/, /^\.\/(xml|deprecated)/],
+  // Screens draw their own header.
+  [/\/@react-navigation\/elements\/lib\/module$/, /\/Header(BackButton|Button|Title)?\.js$/],
+  [/\/@react-navigation\/(native|routers)\/lib\/module$/, /createStaticNavigation|DrawerRouter/],
   [/\/expo-crypto\/build$/, /^\.\/aes/],
 ]
 
