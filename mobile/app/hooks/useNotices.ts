@@ -39,7 +39,7 @@ export function useNotices(signedIn: boolean): (event: LiveEvent) => void {
   useEffect(
     () =>
       notifier.onReceive(({ title, body }, inApp) => {
-        if (inApp) toast(t("notices.inApp", { title, body }))
+        if (inApp) toast(t("notices.inApp", { title, body }), { icon: "notifications-outline" })
       }),
     [notifier, toast],
   )
@@ -62,7 +62,8 @@ export function useAskToNotify(): () => Promise<void> {
   const toast = useToast()
   return async () => {
     if (device.askedToNotify) return
-    if (!(await notifier.requestPermission())) toast(t("notices.refused"))
+    if (!(await notifier.requestPermission()))
+      toast(t("notices.refused"), { icon: "notifications-off-outline" })
     device.noteAskedToNotify()
   }
 }
