@@ -140,6 +140,20 @@ test("passing a version on does not hide a colleague's change", async () => {
   expect(await names(owner, "/groups")).toEqual(["Theirs"])
 })
 
+test("nor does a report on a share, which answers with its task", async () => {
+  const { owner, phone } = await offlinePhone()
+  const shares = [{ agentId: (await owner.request("POST /agents", asha)).id }]
+  const task = await owner.request("POST /tasks", { title: "Visit shops", shares })
+  const { id, version } = task
+  await phone.write(api.tasks.report, { params: { id: task.shares[0].id }, body: { doneQty: 1 } })
+  await phone.write(api.tasks.update, { params: { id }, body: { title: "Mine", version } })
+  await owner.request(`PATCH /tasks/${id}`, { title: "Theirs" })
+  phone.online = true
+  await phone.outbox.flush()
+  expect(await owner.request(`GET /tasks/${id}`)).toMatchObject({ title: "Theirs", doneQty: 1 })
+  expect(phone.outbox.list()).toMatchObject([{ refusal: { code: "stale" } }])
+})
+
 test("an edit is never sent with another member's token", async () => {
   const { owner, phone } = await offlinePhone()
   const other = await server.newOwner("South Team")

@@ -105,7 +105,8 @@ export interface Step {
 /** An edit sent with no version accounts for one step only, so a colleague's change still shows. */
 export function stepOf(edit: Edit, answer: unknown): Step | undefined {
   const { id, version } = (answer ?? {}) as { id?: string; version?: number }
-  if (!id || !version) return undefined
+  // A report on a share answers with its task, whose version it leaves alone.
+  if (!id || !version || id !== recordOf(edit)) return undefined
   const from = edit.action === "create" ? 1 : (bodyOf(edit).version ?? version - 1)
   return { id, from, to: version }
 }
