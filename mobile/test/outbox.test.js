@@ -187,6 +187,12 @@ test("a decision does not pass to the next member, and nor does a late answer", 
 
   Object.assign(phone, { token: owner.token, member: owner.member })
   expect(await phone.write(api.me.update, { body: { name: "Mira S" } })).toEqual(signedOut)
+
+  // Any other failure would offer the next member a Retry.
+  const slow = phoneOf(server, owner)
+  slow.start({ patienceMs: 0 })
+  slow.network = () => new Promise(() => (slow.member = other.member))
+  expect(await slow.write(api.groups.create, { body: { name: "Coast" } })).toEqual(signedOut)
 })
 
 test("a large cache is read back in values under 1 MB, and gives way to an edit", async () => {

@@ -148,7 +148,9 @@ export function createOutbox(parts: OutboxParts): Outbox {
       (await (kept ? within(parts.patienceMs, answer) : answer)) ?? failed({ kind: "timeout" })
     if (isFinal(result)) await succeeds(queue.remove(owner, edit.key))
     await succeeds(queue.release(edit.key))
-    return kept && !isFinal(result) && owner === presentOwner() ? "queued" : result
+    if (isFinal(result)) return result
+    if (owner !== presentOwner()) return failed({ kind: "signedOut" })
+    return kept ? "queued" : result
   }
 
   async function submit(write: Submission): Promise<Submitted> {
