@@ -107,6 +107,50 @@ test("offline, a task's agents are picked one by one", async () => {
   await see("1 selected")
 })
 
+describe("work that is shared out", () => {
+  let owner, agents
+  beforeEach(async () => {
+    owner = await server.newOwner()
+    agents = []
+    for (const name of ["Asha Rao", "Ben Okoth", "Cara Dias"])
+      agents.push(
+        await owner.request("POST /agents", { ...asha, name, email: `${name[0]}@example.com` }),
+      )
+  })
+
+  async function openTask() {
+    const shares = agents.slice(0, 2).map(({ id }) => ({ agentId: id, qty: 5 }))
+    const task = await owner.request("POST /tasks", { title: "Visit shops", totalQty: 10, shares })
+    const network = await open(owner, `tasks/${task.id}`)
+    await see("0 of 10")
+    await network.idle()
+    return { task, network }
+  }
+
+  test("a report that is heard after a later one does not turn the task back", async () => {
+    const { task, network } = await openTask()
+    const [{ id: shareId, agentId }] = task.shares
+    const hear = (doneQty) =>
+      network.socket.onEvent({
+        type: "task.share_updated",
+        taskId: task.id,
+        shareId,
+        agentId,
+        progress: { doneQty, status: "in_progress" },
+      })
+    const report = (doneQty) => owner.request(`PATCH /task-shares/${shareId}`, { doneQty })
+    await report(1)
+    hear(1)
+    await see("1 of 10")
+    await network.idle()
+    await report(2)
+    await report(4)
+    hear(4)
+    hear(2)
+    await see("4 of 10")
+  })
+})
+
 test("while e-mail waits for the owner's confirmation, no invitation is said to be on its way", async () => {
   const owner = await server.newOwner()
   const agent = await owner.request("POST /agents", asha)

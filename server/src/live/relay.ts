@@ -57,7 +57,10 @@ export class Relay {
   private queue(signal: Signal): void {
     if (!this.channel && this.waiting.size >= MOST_WAITING)
       this.waiting = new Set([JSON.stringify({ catchUp: true } satisfies Signal)])
-    this.waiting.add(JSON.stringify(signal))
+    // A repeat goes last, as an event may carry a state that those between have changed.
+    const json = JSON.stringify(signal)
+    this.waiting.delete(json)
+    this.waiting.add(json)
     this.flushSoon()
   }
 

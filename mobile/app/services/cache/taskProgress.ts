@@ -1,5 +1,16 @@
-import { api, type LiveEvent, type Task, withShares } from "@field-agency/core"
+import {
+  api,
+  type LiveEvent,
+  type Task,
+  type TaskShare,
+  TaskStatus,
+  withShares,
+} from "@field-agency/core"
 import type { QueryClient, QueryKey } from "@tanstack/react-query"
+
+const stageOf = ({ status }: TaskShare): number => TaskStatus.options.indexOf(status)
+const goesBack = (from: TaskShare, to: TaskShare): boolean =>
+  to.doneQty < from.doneQty || stageOf(to) < stageOf(from)
 
 /**
  * Writes agents' reports into the task on show, whose thousands of shares would otherwise be fetched
@@ -18,8 +29,16 @@ export function keepProgress(client: QueryClient, events: LiveEvent[]): QueryKey
   if (shown?.state.status !== "success" || shown.state.isInvalidated) return undefined
 
   const task = shown.state.data as Task
-  const progress = new Map(reports)
-  const next = withShares(task.shares.map((share) => ({ ...share, ...progress.get(share.id) })))
+  const shares = new Map(task.shares.map((share) => [share.id, share]))
+  for (const [id, progress] of reports) {
+    const share = shares.get(id)
+    if (!share) continue
+    const reported = { ...share, ...progress }
+    // Events from two servers can cross, so only a fetch can tell a correction from a late one.
+    if (goesBack(share, reported)) return undefined
+    shares.set(id, reported)
+  }
+  const next = withShares([...shares.values()])
   // Whether it is overdue goes with its status, and only the server knows the agency's day.
   if (next.status !== task.status) return undefined
   client.setQueryData(shown.queryKey, { ...task, ...next })
