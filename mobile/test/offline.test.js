@@ -149,6 +149,25 @@ describe("work that is shared out", () => {
     hear(2)
     await see("4 of 10")
   })
+
+  test("offline, a new split keeps the progress that was recorded offline", async () => {
+    const { task, network } = await openTask()
+    await network.set(false)
+    await tap(/Actions for Asha Rao/i)
+    await tap(/Mark (as )?done/)
+    await see("5 of 10")
+    await tap("Edit task")
+    await fill({ "Total quantity (optional)": "12", "Quantity for Ben Okoth": "7" })
+    await tap("Save")
+    await see("5 of 12")
+    await network.set(true)
+    await waitFor(async () =>
+      expect(await owner.request(`GET /tasks/${task.id}`)).toMatchObject({
+        doneQty: 5,
+        totalQty: 12,
+      }),
+    )
+  })
 })
 
 test("while e-mail waits for the owner's confirmation, no invitation is said to be on its way", async () => {

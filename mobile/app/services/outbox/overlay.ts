@@ -37,7 +37,7 @@ function edited(area: QueuedArea, id: string, saved: Row | undefined, edits: Edi
       stageSince: at,
     }
     const next = { ...start, ...plainFields(edit), id }
-    return { ...next, ...shape.derive?.(next, bodyOf(edit), known, edit) }
+    return { ...next, ...shape.derive?.(next, bodyOf(edit), known, edit, start) }
   }, saved)
 }
 

@@ -5,8 +5,8 @@ import type { Known, Row } from "./known"
 export interface Shape<Item = Row, Body = Fields, Query = Fields> {
   /** What the server gives a new record. */
   blank: Partial<Item>
-  /** What follows from a record's own edit. `item` already has the edit's plain fields. */
-  derive?(item: Item, body: Body, known: Known, edit: Edit): Partial<Item>
+  /** What follows from a record's own edit. `item` is `before` with the edit's plain fields. */
+  derive?(item: Item, body: Body, known: Known, edit: Edit, before: Partial<Item>): Partial<Item>
   /** What an edit of some other record does to this one. */
   follow?(item: Item, edit: Edit, known: Known): Partial<Item> | undefined
   /** Whether a list with this query holds the record. */

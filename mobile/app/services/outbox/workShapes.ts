@@ -105,9 +105,9 @@ export const targets = shapeOf<Target, Audience>({
 
 export const payouts = shapeOf<PayoutBatch, object, Partial<PayoutBatch>>({
   blank: { status: "draft", finalisedAt: null, lines: [] },
-  derive({ id, lines }, _, known, edit) {
+  derive({ lines }, _, known, edit, before) {
     if (!lines) return {}
-    const nameOf = namerFor(edit, known, known.cached("payouts").get(id)?.lines as Named[])
+    const nameOf = namerFor(edit, known, before.lines)
     return {
       lines: lines.map((line) => ({ ...line, agentName: nameOf(line.agentId) })),
       lineCount: lines.length,
@@ -150,9 +150,8 @@ function reported(share: TaskShare, report: object): TaskShare {
 
 export const tasks = shapeOf<Task, Partial<Task>, Partial<Task>>({
   blank: { description: "", dueDate: null, totalQty: null, overdue: false, unassignedCount: 0 },
-  derive({ id, totalQty }, { shares }, known, edit) {
+  derive({ id, totalQty }, { shares }, known, edit, { shares: saved = [] }) {
     if (!shares) return {}
-    const saved = (known.cached("tasks").get(id)?.shares ?? []) as TaskShare[]
     const earlier = new Map(saved.map((share) => [share.agentId ?? share.id, share]))
     const nameOf = namerFor(edit, known, saved)
     return withShares(
