@@ -168,6 +168,39 @@ describe("work that is shared out", () => {
       }),
     )
   })
+
+  test("a meeting's edit names its invitees only if it changes them", async () => {
+    const { id } = await owner.request("POST /meetings", {
+      title: "Launch",
+      purpose: "briefing",
+      startAt: "2199-01-01T09:00:00Z",
+      durationMin: 30,
+      joinUrl: "https://example.com/a",
+      agentIds: agents.map(({ id }) => id),
+    })
+    const network = await open(owner, `meetings/${id}`)
+    await tap("Edit meeting")
+    await network.idle()
+    await network.set(false)
+    await fill({ "Join link": "https://example.com/b" })
+    await tap("Save")
+    await see("https://example.com/b")
+    await see("Invitees · 3")
+
+    await owner.request(`DELETE /agents/${agents[0].id}`)
+    await network.set(true)
+    const link = async () => (await owner.request(`GET /meetings/${id}`)).joinUrl
+    await waitFor(async () => expect(await link()).toBe("https://example.com/b"))
+    network.socket.onOpen()
+    await see("Invitees · 2")
+
+    await tap("Edit meeting")
+    await tap(/Choose invitees/)
+    await tap(/Cara Dias/, "checkbox")
+    await tap("Done")
+    await tap("Save")
+    await see("Invitees · 1")
+  })
 })
 
 test("while e-mail waits for the owner's confirmation, no invitation is said to be on its way", async () => {

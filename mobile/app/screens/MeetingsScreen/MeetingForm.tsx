@@ -61,16 +61,19 @@ function MeetingForm({ meeting }: { meeting?: Meeting }): ReactElement {
     },
   })
 
+  const submit = form.handleSubmit(({ audience, ...fields }) => {
+    if (!meeting) return create.run({ body: { ...fields, ...audience } })
+    // Naming the invitees again would have the edit refused if one is deleted before it is sent.
+    const body = { ...fields, ...("audience" in form.typed() && audience) }
+    return update.run({ params: { id: meeting.id }, body: { ...body, version: meeting.version } })
+  })
+
   return (
     <FormScreen
       title={t(meeting ? "meetings.edit" : "meetings.create")}
       form={form}
       submitLabel={t(meeting ? "common.save" : "meetings.schedule")}
-      onSubmit={form.handleSubmit((body) =>
-        meeting
-          ? update.run({ params: { id: meeting.id }, body: { ...body, version: meeting.version } })
-          : create.run({ body }),
-      )}
+      onSubmit={submit}
     >
       <Column>
         <TextField control={control} name="title" label={t("meetings.field.title")} />

@@ -50,6 +50,6 @@ export const typedMeeting = (saved: Meeting | undefined) =>
     )
     .transform(({ day, time, audience, ...fields }) => ({
       ...fields,
-      ...(audience as Audience),
+      audience: audience as Audience,
       startAt: startOf({ day, time }, saved),
     }))

@@ -120,6 +120,7 @@ export const payouts = shapeOf<PayoutBatch, object, Partial<PayoutBatch>>({
 export const meetings = shapeOf<Meeting, Audience, Partial<Meeting> & { when?: string }>({
   blank: { status: "scheduled" },
   derive({ invitees: before = [] }, audience, known) {
+    if (!audience.agentIds && !audience.groupIds && !audience.matching) return {}
     const { agentIds = [], exceptIds = [] } = audience
     const among = agentsAmong(audience, known).map(({ id, name }) => ({ id, name }))
     const ids = new Set([
