@@ -14,7 +14,7 @@ import {
 } from "./support/test"
 import { linksFor, readFromApp, walker } from "./support/walk"
 
-const LONG_NAME = "Wanjiru Achieng Kamau-Odhiambo Nyamweya"
+const LONG_NAME = "Venkatanarasimharajuvaripeta श्रीनिवास Rao"
 const options = ["Your badge", "The prices"].map((text, at) => ({ text, correct: at === 0 }))
 const LESSON = {
   title: "Doors",
@@ -45,6 +45,8 @@ test.use({ viewport: { width: 360, height: 740 } })
 
 test("every screen of the sample agency is accessible", async ({ page, server, audit }) => {
   test.slow()
+  for (const { id } of (await server.manager.agents.list()).items)
+    await server.manager.agents.update({ id, name: LONG_NAME })
   const open = walker(page)
   await openAs(page, { member: server, password: server.password }, "more")
   for (const { name, link } of await linksFor(server.manager)) {
@@ -79,6 +81,11 @@ test("so are the way in, dialogs, toasts and what a tap reveals, in the light th
 
   await openAs(page, manager)
   await audit("an empty Home", heading("North Team"))
+  await page.route("**/groups?*", (route) => route.fulfill({ json: { items: [null] } }))
+  await page.reload()
+  await audit("a crash", text(page, "Something went wrong"))
+  await page.unroute("**/groups?*")
+  await page.reload()
   const agent = await activeAgent(manager, LONG_NAME)
   await open(`agents/${agent.id}`)
   await tap(page, "More actions")

@@ -38,7 +38,7 @@ function layoutFaults() {
       const { width, height } = (element.closest("label") ?? element).getBoundingClientRect()
       if (Math.min(width, height) < 44) faults.push(`${width} × ${height}: ${nameOf(element)}`)
     }
-    if (element.childElementCount > 0) continue
+    if (element.childElementCount > 0 && !element.matches(CONTROLS)) continue
     words.selectNodeContents(element)
     const boxes = [element, words].map((one) => one.getBoundingClientRect())
     if (boxes.some(sticksOut) && !isCutOnPurpose(element))

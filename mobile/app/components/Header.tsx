@@ -51,4 +51,4 @@ const $header: ViewStyle = {
 }
 const $actions: ViewStyle = { flexDirection: "row" }
 const $yielding: ViewStyle = { flexShrink: 1e6, minWidth: sizes.touch }
-const $title = { flexGrow: 1, flexShrink: 1 }
+const $title = { flexGrow: 1, flexShrink: 1, minWidth: 0 }

@@ -1,7 +1,7 @@
 import { Component, type PropsWithChildren, type ReactNode } from "react"
 import { Platform } from "react-native"
 
-import { Button, Card, EmptyState, Screen, Text } from "@/components"
+import { Button, Card, Screen, Text } from "@/components"
 import { config } from "@/config"
 import { type Rescue, RescueContext } from "@/hooks/useRescue"
 import { t } from "@/i18n"
@@ -64,12 +64,8 @@ export class CrashBoundary extends Component<CrashBoundaryProps, State> {
       </>
     )
     return (
-      <Screen footer={footer}>
-        <EmptyState
-          icon="bug-outline"
-          title={t("common.crash.title")}
-          message={t("common.crash.message")}
-        />
+      <Screen title={t("common.crash.title")} footer={footer}>
+        <Text tone="secondary">{t("common.crash.message")}</Text>
         <Card>
           <Text selectable preset="caption" tone="dim">
             {String(error)}
