@@ -169,6 +169,26 @@ describe("work that is shared out", () => {
     )
   })
 
+  test("a split asks before it drops a share that was added and begun while it was typed", async () => {
+    const { task, network } = await openTask()
+    await tap("Edit task")
+    await fill({ "Quantity for Asha Rao": "4", "Quantity for Ben Okoth": "6" })
+    const { shares } = await owner.request(`PATCH /tasks/${task.id}`, {
+      title: "Theirs",
+      shares: agents.map(({ id }, at) => ({ agentId: id, qty: [4, 4, 2][at] })),
+    })
+    await owner.request(`PATCH /task-shares/${shares[2].id}`, { doneQty: 1 })
+    network.socket.onEvent({ type: "task.changed", taskId: task.id })
+    await screen.findByDisplayValue("Theirs")
+    await tap("Save")
+    await see(/Cara Dias has begun a share/)
+    await tap("Cancel")
+    expect(network.count(api.tasks.update)).toBe(0)
+    await tap("Save")
+    await tap("Drop and save")
+    await see("0 of 6")
+  })
+
   test("a meeting's edit names its invitees only if it changes them", async () => {
     const { id } = await owner.request("POST /meetings", {
       title: "Launch",

@@ -7,6 +7,13 @@ export const tasks = {
   save: "Create task",
   edit: "Edit task",
   keepsProgress: "Agents who stay in the split keep their progress. Taking one off drops theirs.",
+  drop: {
+    title: "Drop recorded progress?",
+    message_one: "{{name}} has begun a share, and is not in this split.",
+    message_other:
+      "{{count, number}} agents have begun shares, and are not in this split. The first is {{name}}.",
+    confirm: "Drop and save",
+  },
   status: { open: "Open", in_progress: "In progress", done: "Done" },
   column: "{{label}}\n{{count, number}}",
   empty: {

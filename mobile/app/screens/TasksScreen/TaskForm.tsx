@@ -2,14 +2,23 @@ import { api, type Task } from "@field-agency/core"
 import type { ReactElement } from "react"
 import { useController, useWatch } from "react-hook-form"
 
-import { Awaiting, Column, DateField, FormScreen, Screen, Text, TextField } from "@/components"
+import {
+  Awaiting,
+  Column,
+  DateField,
+  FormScreen,
+  Screen,
+  Text,
+  TextField,
+  useDialogs,
+} from "@/components"
 import { useAskToNotify, useRead, useSchemaForm, useWrite } from "@/hooks"
 import { t } from "@/i18n"
 import { type ScreenProps, useAppNavigation } from "@/navigators"
 import { readWhole } from "@/utils/typed"
 
 import { SplitEditor } from "./SplitEditor"
-import { typedSharesOf, TypedTask } from "./typedTask"
+import { losingProgress, typedSharesOf, TypedTask } from "./typedTask"
 
 export const NewTaskScreen = (): ReactElement => <TaskForm />
 
@@ -25,6 +34,7 @@ export function EditTaskScreen({ route }: ScreenProps<"EditTask">): ReactElement
 
 function TaskForm({ task }: { task?: Task }): ReactElement {
   const navigation = useAppNavigation()
+  const dialogs = useDialogs()
   const askToNotify = useAskToNotify()
   const form = useSchemaForm(
     TypedTask,
@@ -56,13 +66,23 @@ function TaskForm({ task }: { task?: Task }): ReactElement {
     },
   })
 
-  const submit = form.handleSubmit(({ totalQty, shares, ...brief }) => {
+  const submit = form.handleSubmit(async ({ totalQty, shares, ...brief }) => {
     if (!task) {
       const given = shares.map(({ agentId, qty }) => ({ agentId: agentId!, qty }))
       return create.run({ body: { ...brief, totalQty, shares: given } })
     }
     // A typo's cure need not carry thousands of shares.
     const resplit = "shares" in form.typed() || totalQty !== task.totalQty
+    const losing = losingProgress(task, shares)
+    const sure =
+      losing.length === 0 ||
+      (await dialogs.confirm({
+        title: t("tasks.drop.title"),
+        message: t("tasks.drop.message", { count: losing.length, name: losing[0]! }),
+        confirm: t("tasks.drop.confirm"),
+        destructive: true,
+      }))
+    if (!sure) return
     const body = { ...brief, ...(resplit && { totalQty, shares }), version: task.version }
     return update.run({ params: { id: task.id }, body })
   })

@@ -32,6 +32,14 @@ export const typedSharesOf = ({ shares, totalQty }: Task): TypedShare[] =>
 export const readShares = (shares: TypedShare[]): GivenShare[] =>
   shares.map(({ id, agentId, qty }) => ({ id, agentId, qty: readWhole(qty) }))
 
+/** Who has begun a share that the new split leaves out. A colleague may have added it just now. */
+export function losingProgress({ shares }: Task, split: GivenShare[]): string[] {
+  const kept = new Set(split.map(({ id, agentId }) => agentId ?? id))
+  return shares
+    .filter(({ id, agentId, status }) => status !== "open" && !kept.has(agentId ?? id))
+    .map(({ agentName }) => agentName ?? t("tasks.unassigned"))
+}
+
 export const quantityFault = ({ qty }: TypedShare): string | undefined =>
   Quantity.nullable().safeParse(readWhole(qty)).error?.issues[0]?.message
 
