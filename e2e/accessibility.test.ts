@@ -81,11 +81,6 @@ test("so are the way in, dialogs, toasts and what a tap reveals, in the light th
 
   await openAs(page, manager)
   await audit("an empty Home", heading("North Team"))
-  await page.route("**/groups?*", (route) => route.fulfill({ json: { items: [null] } }))
-  await page.reload()
-  await audit("a crash", text(page, "Something went wrong"))
-  await page.unroute("**/groups?*")
-  await page.reload()
   const agent = await activeAgent(manager, LONG_NAME)
   await open(`agents/${agent.id}`)
   await tap(page, "More actions")
@@ -144,6 +139,13 @@ test("so are the way in, dialogs, toasts and what a tap reveals, in the light th
   expect(y).toBeGreaterThanOrEqual(banner.y + banner.height)
   await tap(page, /Offline/)
   await audit("an unsent change", heading("Unsent changes"))
+})
+
+test("so is a crash", async ({ page, manager, audit }) => {
+  await openAs(page, manager)
+  await page.route("**/groups?*", (route) => route.fulfill({ json: { items: [null] } }))
+  await page.reload()
+  await audit("a crash", text(page, "Something went wrong"))
 })
 
 test("so is each of the agent's pages", async ({ page, manager, audit }) => {

@@ -23,6 +23,7 @@ export function Text({
   return (
     <NativeText
       maxFontSizeMultiplier={mostScaleOf(preset)}
+      aria-level={rest.role === "heading" ? 1 : undefined}
       {...rest}
       style={[typography[preset], { color }, centered && $centered, fill && $fill, style]}
     />
