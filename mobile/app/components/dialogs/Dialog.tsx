@@ -99,7 +99,7 @@ export function Dialog(props: DialogProps): ReactElement {
 }
 
 // With any tab index at all, a browser's focus trap would stop on the scrim.
-const NEVER_FOCUSED = null as never
+const NEVER_FOCUSED = (Platform.OS === "web" ? null : -1) as never
 
 const $fill: ViewStyle = { flex: 1 }
 const $centre: ViewStyle = { alignItems: "center", justifyContent: "center", padding: spacing.md }

@@ -6,7 +6,6 @@ export const common = {
   save: "Save",
   saved: "Saved",
   create: "Create",
-  edit: "Edit",
   rename: "Rename",
   delete: "Delete",
   remove: "Remove",
