@@ -81,6 +81,40 @@ test("a task follows reports without fetching its shares again, and keeps them t
   })
 })
 
+test("an inactive agent keeps their share when a group joins the split, until they are unticked", async ({
+  page,
+  manager,
+}) => {
+  const [asha, ravi] = [
+    await invitedAgent(manager, "Asha Rao"),
+    await invitedAgent(manager, "Ravi Nair"),
+  ]
+  await manager.groups.create({ name: "Coast", agentIds: [ravi.id] })
+  const { id, shares } = await manager.tasks.create({
+    title: "Visit shops",
+    totalQty: 10,
+    shares: [{ agentId: asha.id }],
+  })
+  await asha.companion.reportTask({ id: shares[0].id, doneQty: 6 })
+  await manager.agents.deactivate({ id: asha.id })
+  await openAs(page, manager, `tasks/${id}/edit`)
+  await tap(page, "Choose agents")
+  await tap(page, "Groups", "tab")
+  await tap(page, /Coast/, "checkbox")
+  await tap(page, "Done")
+  await tap(page, "Split evenly")
+  await expect(text(page, /left out/)).toBeHidden()
+  await tap(page, "Save")
+  await expect(text(page, "Asha Rao has already done 6")).toBeVisible()
+  await fill(page, { "Quantity for Asha Rao": "6", "Quantity for Ravi Nair": "4" })
+  await tap(page, "Save")
+  await expect(text(page, "6 of 10")).toBeVisible()
+
+  await tap(page, "Edit task")
+  await pick(page, "Choose agents", "Asha Rao")
+  await expect(text(page, "4 of 10 given out")).toBeVisible()
+})
+
 test("Home's tile leads to a deleted agent's share, which is handed on", async ({
   page,
   manager,

@@ -36,6 +36,7 @@ export const tasks = {
   noShares: "Give it to one agent, or split it among several.",
   splitEvenly: "Split evenly",
   tooFew: "The total is too small to give each of {{count, number}} agents a share.",
+  belowDone: "{{name}} has already done {{done, number}}, so their share cannot be less.",
   given: "{{given, number}} of {{total, number}} given out",
   quantity: "Quantity",
   due: "Due {{day}}",

@@ -24,6 +24,8 @@ export interface PickerProps {
 export function AgentPicker(props: PickerProps & { oneByOne?: boolean }): ReactElement {
   const { value, onChange, unavailable, onToggle, oneByOne } = props
   const [typed, setTyped] = useState("")
+  // Whoever was picked while they still could be must show as picked, to be taken off.
+  const [before] = useState(value.agentIds)
   // "All" is sent as a filter, not as ids, so the search holds still for as long as it is picked.
   const q = value.matching ? (value.matching.q ?? "") : typed
   const agents = usePages(api.agents.list, { query: { q } }, { keepPrevious: true })
@@ -42,7 +44,7 @@ export function AgentPicker(props: PickerProps & { oneByOne?: boolean }): ReactE
         pages={agents}
         empty={noAgents(!!q)}
         renderItem={(agent) => {
-          const reason = unavailable?.(agent)
+          const reason = before?.includes(agent.id) ? undefined : unavailable?.(agent)
           return (
             <AgentRow
               agent={agent}

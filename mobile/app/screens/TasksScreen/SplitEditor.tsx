@@ -29,7 +29,10 @@ export function SplitEditor({ total, shares, onChange, invalid }: SplitEditorPro
   const given = sumOfShares(withWholeShare(total, readShares(shares)).filter(({ qty }) => qty))
 
   function even(whole: number): void {
-    if (whole < shares.length) return void toast(t("tasks.tooFew", { count: shares.length }))
+    if (whole < shares.length)
+      return void toast(t("tasks.tooFew", { count: shares.length }), {
+        icon: "alert-circle-outline",
+      })
     const parts = splitEvenly(whole, shares.length)
     onChange(shares.map((share, at) => ({ ...share, qty: String(parts[at]) })))
   }

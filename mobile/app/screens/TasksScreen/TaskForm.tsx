@@ -18,7 +18,7 @@ import { type ScreenProps, useAppNavigation } from "@/navigators"
 import { readWhole } from "@/utils/typed"
 
 import { SplitEditor } from "./SplitEditor"
-import { losingProgress, typedSharesOf, TypedTask } from "./typedTask"
+import { losingProgress, progressFault, typedSharesOf, TypedTask } from "./typedTask"
 
 export const NewTaskScreen = (): ReactElement => <TaskForm />
 
@@ -71,6 +71,8 @@ function TaskForm({ task }: { task?: Task }): ReactElement {
       const given = shares.map(({ agentId, qty }) => ({ agentId: agentId!, qty }))
       return create.run({ body: { ...brief, totalQty, shares: given } })
     }
+    const message = progressFault(task, totalQty, shares)
+    if (message) return form.setError("shares", { message })
     // A typo's cure need not carry thousands of shares.
     const resplit = "shares" in form.typed() || totalQty !== task.totalQty
     const losing = losingProgress(task, shares)

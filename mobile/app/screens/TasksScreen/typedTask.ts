@@ -5,6 +5,7 @@ import {
   splitFault,
   type Task,
   TaskFields,
+  withWholeShare,
 } from "@field-agency/core"
 import * as z from "zod"
 
@@ -42,6 +43,24 @@ export function losingProgress({ shares }: Task, split: GivenShare[]): string[] 
 
 export const quantityFault = ({ qty }: TypedShare): string | undefined =>
   Quantity.nullable().safeParse(readWhole(qty)).error?.issues[0]?.message
+
+/** Names the first agent whom a new split gives less than they have done. */
+export function progressFault(
+  task: Task,
+  totalQty: number | null,
+  shares: GivenShare[],
+): string | undefined {
+  const given = new Map(
+    withWholeShare(totalQty, shares).map(({ id, agentId, qty }) => [agentId ?? id, qty]),
+  )
+  const short = task.shares.find(
+    ({ id, agentId, doneQty }) => (given.get(agentId ?? id) ?? doneQty) < doneQty,
+  )
+  return (
+    short &&
+    t("tasks.belowDone", { name: short.agentName ?? t("tasks.unassigned"), done: short.doneQty })
+  )
+}
 
 /** Core's task, with quantities as they are typed. The split's faults all show under the split. */
 export const TypedTask = TaskFields.extend({

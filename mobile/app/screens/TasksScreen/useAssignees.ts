@@ -3,6 +3,7 @@ import { useRef, useState } from "react"
 
 import { useToast } from "@/components"
 import { t } from "@/i18n"
+import { hasAgent } from "@/screens/AgentsScreen/audience"
 import type { AudienceSheetProps } from "@/screens/AgentsScreen/AudienceSheet"
 import { useServices } from "@/services"
 import { describeFailure } from "@/services/api"
@@ -21,14 +22,17 @@ export function useAssignees(onPicked: (agents: Assignees["agents"]) => void): A
   const toast = useToast()
   const names = useRef(new Map<string, string>()).current
   const [audience, setAudience] = useState<Audience>()
+  const [held, setHeld] = useState<string[]>([])
   const [pending, setPending] = useState(false)
   const [leftOut, setLeftOut] = useState(0)
+
+  const named = (ids: string[]): Assignees["agents"] =>
+    ids.map((id) => ({ id, name: names.get(id)! }))
 
   async function resolve(body: Audience): Promise<void> {
     setAudience(undefined)
     // Agents picked one by one are already known, so that needs no connection.
-    if (!body.matching && !body.groupIds?.length)
-      return onPicked((body.agentIds ?? []).map((id) => ({ id, name: names.get(id)! })))
+    if (!body.matching && !body.groupIds?.length) return onPicked(named(body.agentIds ?? []))
 
     setPending(true)
     const result = await client.call(api.tasks.assignees, { body })
@@ -37,13 +41,20 @@ export function useAssignees(onPicked: (agents: Assignees["agents"]) => void): A
       const action = { label: t("common.retry"), onPress: () => resolve(body) }
       return void toast(describeFailure(result.failure), { failed: true, action })
     }
-    for (const { id, name } of result.data.agents) names.set(id, name)
-    setLeftOut(result.data.leftOut)
-    onPicked(result.data.agents)
+    const { agents } = result.data
+    for (const { id, name } of agents) names.set(id, name)
+    // The server leaves out the inactive, but one who holds a share keeps it until they are unticked.
+    const found = new Set(agents.map(({ id }) => id))
+    const kept = body.matching?.q ? [] : held.filter((id) => !found.has(id) && hasAgent(body, id))
+    setLeftOut(result.data.leftOut - kept.length)
+    onPicked([...named(kept), ...agents])
   }
 
   return {
-    open: (agentIds) => setAudience({ agentIds }),
+    open(agentIds) {
+      setHeld(agentIds)
+      setAudience({ agentIds })
+    },
     sheet: audience && {
       title: t("tasks.pick"),
       value: audience,
