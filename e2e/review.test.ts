@@ -87,6 +87,23 @@ test("a double tap approves only the agent on show", async ({ page, manager }) =
   expect(await statusOf(manager, grace)).toBe("documents_submitted")
 })
 
+test("Approve says whether it waits for a tap or for the network", async ({ page, manager }) => {
+  const agent = await invitedAgent(manager, "Asha Rao")
+  for (const kind of ["a", "b", "c", "d", "e", "f"]) await sendDocument(agent, `paper_${kind}`)
+  await agent.companion.submit()
+  await openAs(page, manager, "review")
+  await expect(text(page, /^Not shown yet: Paper \w\. Scroll down/)).toBeVisible()
+
+  let release
+  const released = new Promise((resolve) => (release = resolve))
+  await page.context().route("/files/*/content*", (route) => released.then(() => route.continue()))
+  await tap(page, /^Show Paper/)
+  await expect(text(page, /^Still loading: /)).toBeVisible()
+  await expect(button(page, "Approve")).toBeDisabled()
+  release()
+  await expect(button(page, "Approve")).toBeEnabled()
+})
+
 test("of 120 waiting, approving the 61st opens the 62nd and keeps the filter", async ({
   page,
   manager,

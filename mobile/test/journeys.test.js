@@ -38,7 +38,7 @@ test("an agent is added, gets a link by the share sheet, sends documents and is 
 
   await openTab("Home")
   await tap("Review documents")
-  await see(/^Not shown yet: /)
+  await see(/^Still loading: /)
   expect(screen.getByRole("button", { name: "Approve" })).toBeDisabled()
   await drawFile("id.png")
   await tap("Approve")

@@ -1,5 +1,5 @@
 import { type AgentDocument, fileKindOf } from "@field-agency/core"
-import { type ReactElement, useState } from "react"
+import type { ReactElement } from "react"
 import { View } from "react-native"
 
 import { Button, Column, FileViewer, Row, Text } from "@/components"
@@ -15,7 +15,9 @@ interface DocumentPanelProps {
   document: AgentDocument
   index: number
   count: number
+  open: boolean
   disabled: boolean
+  onOpen(): void
   onAccept(): void
   onSendBack(): void
   onShown(): void
@@ -24,10 +26,9 @@ interface DocumentPanelProps {
 
 /** One document, open in place, under its name and its two verdicts. */
 export function DocumentPanel(props: DocumentPanelProps): ReactElement {
-  const { document, index, count, disabled, onAccept, onSendBack } = props
+  const { document, index, count, open, disabled, onOpen, onAccept, onSendBack } = props
   const { label, fileKey, mimeType, review } = document
   const navigation = useAppNavigation()
-  const [open, setOpen] = useState(index < OPEN_AT_ONCE)
 
   return (
     <Column role="group" aria-label={label} gap="xs" style={open && $grows}>
@@ -43,9 +44,7 @@ export function DocumentPanel(props: DocumentPanelProps): ReactElement {
             <DocumentFlags document={document} />
           </Row>
         )}
-        {!open && (
-          <Button compact label={t("review.show", { label })} onPress={() => setOpen(true)} />
-        )}
+        {!open && <Button compact label={t("review.show", { label })} onPress={onOpen} />}
       </Column>
       {open && (
         <View style={fileKindOf(mimeType) === "photo" ? $photo : $pages}>

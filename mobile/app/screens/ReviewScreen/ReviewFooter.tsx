@@ -14,6 +14,8 @@ interface ReviewFooterProps {
   unshown: AgentDocument[]
   /** Unreviewed documents that are still loading, or have not been opened. */
   awaited: AgentDocument[]
+  /** Those of them that wait for a tap. */
+  unopened: AgentDocument[]
   /** The agent left the queue through nothing that was done on this screen. */
   overtaken: boolean
   disabled: boolean
@@ -25,6 +27,15 @@ interface ReviewFooterProps {
 
 const labelsOf = (documents: AgentDocument[]): string =>
   documents.map(({ label }) => label).join(", ")
+
+/** What to do about the documents that Approve waits for. */
+function whyWithheld({ unshown, awaited, unopened, disabled }: ReviewFooterProps): string | false {
+  if (unshown.length > 0)
+    return t("review.unshown", { labels: labelsOf(unshown), count: unshown.length })
+  if (unopened.length > 0) return t("review.unopened", { labels: labelsOf(unopened) })
+  // Most files are drawn before the buttons wake, and a line that came and went would only flicker.
+  return awaited.length > 0 && !disabled && t("review.loading", { labels: labelsOf(awaited) })
+}
 
 export function ReviewFooter(props: ReviewFooterProps): ReactElement {
   const { seen, unshown, awaited, overtaken, disabled, nextLabel, onApprove, onReject, onNext } =
@@ -49,11 +60,7 @@ export function ReviewFooter(props: ReviewFooterProps): ReactElement {
     )
 
   const withheld = unshown.length + awaited.length > 0
-  // Most files are drawn before the buttons wake, and a line that came and went would only flicker.
-  const why =
-    unshown.length > 0
-      ? t("review.unshown", { labels: labelsOf(unshown), count: unshown.length })
-      : withheld && !disabled && t("review.awaited", { labels: labelsOf(awaited) })
+  const why = whyWithheld(props)
   const count = currentDocuments(seen.agent).filter(({ review }) => review === "pending").length
   return (
     <>

@@ -11,7 +11,7 @@ import { useVerdicts } from "@/screens/AgentScreen/useVerdicts"
 import { spacing } from "@/theme"
 
 import { AgentHeading } from "./AgentHeading"
-import { DocumentPanel } from "./DocumentPanel"
+import { DocumentPanel, OPEN_AT_ONCE } from "./DocumentPanel"
 import { ReviewFooter } from "./ReviewFooter"
 import { inReviewOrder } from "./useReadyForReview"
 
@@ -46,6 +46,10 @@ export function ReviewPane(props: ReviewPaneProps): ReactElement {
 
   // A document keeps its place when it is accepted, so that the page does not jump.
   const [order] = useState(() => inReviewOrder(agent).map(({ kind }) => kind))
+  const [opened, setOpened] = useState(order.slice(0, OPEN_AT_ONCE))
+  // A kind that came after the page opened is new, and opens at once.
+  const isOpen = ({ kind }: AgentDocument): boolean =>
+    opened.includes(kind) || !order.includes(kind)
   const documents = currentDocuments(agent).sort(
     (one, other) => order.indexOf(one.kind) - order.indexOf(other.kind),
   )
@@ -53,6 +57,7 @@ export function ReviewPane(props: ReviewPaneProps): ReactElement {
   const pending = documents.filter(({ review }) => review === "pending")
   const unshown = pending.filter(({ id }) => failed[id])
   const awaited = pending.filter(({ id }) => !failed[id] && !shown[id])
+  const unopened = awaited.filter((one) => !isOpen(one))
   const overtaken = wasQueued && !acted && !verdicts.busy
   const disabled = !settled || verdicts.busy
 
@@ -76,7 +81,7 @@ export function ReviewPane(props: ReviewPaneProps): ReactElement {
         <>
           {outcomes}
           <ReviewFooter
-            {...{ seen, unshown, awaited, disabled, overtaken }}
+            {...{ seen, unshown, awaited, unopened, disabled, overtaken }}
             onNext={() => onNext(overtaken)}
             nextLabel={t(isLast ? "review.finish" : "review.next")}
             onApprove={() => onApprove(agent)}
@@ -92,6 +97,8 @@ export function ReviewPane(props: ReviewPaneProps): ReactElement {
             key={document.id}
             {...{ document, index }}
             count={documents.length}
+            open={isOpen(document)}
+            onOpen={() => setOpened([...opened, document.kind])}
             disabled={
               !online || verdicts.busy || seen.unseen.length > 0 || agent.status === "inactive"
             }
