@@ -232,6 +232,10 @@ test("while e-mail waits for the owner's confirmation, no invitation is said to 
     [api.me.get, { mailHeld: true }],
     [api.server.health, { mail: "smtp" }],
     [api.agents.get, { invitation: { ...agent.invitation, state: "queued" } }],
+    [
+      api.onboarding.stages,
+      { stages: [{ stage: "invited", count: 1, withoutLink: 0, move: "agent" }] },
+    ],
   ])
   network.answer = async (send, endpoint) => {
     const result = await send()
@@ -243,10 +247,15 @@ test("while e-mail waits for the owner's confirmation, no invitation is said to 
   await see("Confirm your e-mail address")
   await follow(`agents/${agent.id}`)
   await see(/It waits until you confirm your own e-mail address/)
+  await gone("E-mail again")
+  await follow("stuck")
+  await see("Your move: confirm your e-mail address")
 
   held.clear()
   await act(async () => network.socket.onEvent({ type: "agency.changed" }))
-  await openTab("Home")
+  await gone("Your move: confirm your e-mail address")
+  await follow("")
+  await see("Pending approvals")
   await gone("Confirm your e-mail address")
 })
 

@@ -14,6 +14,7 @@ export const stuck = {
     approved: "Their move: finish induction",
     inducted: "No induction outstanding",
   },
+  held: "Your move: confirm your e-mail address",
   withoutLink_one: "Your move: 1 needs a link",
   withoutLink_other: "Your move: {{count, number}} need a link",
   giveLinks_one: "1 has no working link. Open them to share or e-mail one.",

@@ -63,7 +63,7 @@ export function InvitationCard({ agent }: { agent: Agent }): ReactElement {
       </Row>
       {!(mailsNothing && unsent) && (
         <Row>
-          {!mailsNothing && (
+          {!mailsNothing && state !== "held" && (
             <Button
               preset="quiet"
               fill

@@ -2,7 +2,7 @@ import { api, Stage } from "@field-agency/core"
 import type { ReactElement } from "react"
 
 import { Button, Column, ListRow, PagedList, Screen, Text, useToast } from "@/components"
-import { useRead, useWhyUnmailed, useWrite } from "@/hooks"
+import { useMe, useRead, useWhyUnmailed, useWrite } from "@/hooks"
 import { t } from "@/i18n"
 import type { ScreenProps } from "@/navigators"
 import { InvitationLabel } from "@/screens/AgentScreen/InvitationLabel"
@@ -15,6 +15,7 @@ export function StageScreen({ navigation, route }: ScreenProps<"Stage">): ReactE
   const stage = Stage.catch("invited").parse(route.params.stage)
   const toast = useToast()
   const unmailed = useWhyUnmailed()
+  const held = useMe().mailHeld && stage === "invited"
   const confirmMailing = useConfirmMailing()
   const { move, withoutLink = 0 } =
     useRead(api.onboarding.stages).data?.stages.find((one) => one.stage === stage) ?? {}
@@ -77,7 +78,7 @@ export function StageScreen({ navigation, route }: ScreenProps<"Stage">): ReactE
             <Text tone="dim">
               {withoutLink > 0
                 ? t("stuck.giveLinks", { count: withoutLink })
-                : t(`stuck.step.${stage}`)}
+                : t(held ? "stuck.held" : `stuck.step.${stage}`)}
             </Text>
           </Column>
         }

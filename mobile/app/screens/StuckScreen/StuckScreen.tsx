@@ -12,7 +12,7 @@ import {
   StatusLabel,
   Text,
 } from "@/components"
-import { useRead } from "@/hooks"
+import { useMe, useRead } from "@/hooks"
 import { t } from "@/i18n"
 import { useAppNavigation } from "@/navigators"
 import { spacing } from "@/theme"
@@ -43,6 +43,8 @@ const MOVE_ICONS = { agent: "person-outline", manager: "hand-right" } as const
 function StageRow({ summary, total }: { summary: StageSummary; total: number }): ReactElement {
   const { stage, count, oldestSince, move, withoutLink } = summary
   const navigation = useAppNavigation()
+  const held = useMe().mailHeld && stage === "invited" && count > 0
+  const mover = held ? "manager" : move
   const name = t(`stuck.stage.${stage}`)
   return (
     <ListRow
@@ -61,9 +63,9 @@ function StageRow({ summary, total }: { summary: StageSummary; total: number }):
     >
       {(!withoutLink || withoutLink < count) && (
         <StatusLabel
-          icon={move ? MOVE_ICONS[move] : "checkmark-done"}
-          tone={move === "manager" && count > 0 ? "text" : "dim"}
-          label={t(`stuck.step.${stage}`)}
+          icon={mover ? MOVE_ICONS[mover] : "checkmark-done"}
+          tone={mover === "manager" && count > 0 ? "text" : "dim"}
+          label={t(held ? "stuck.held" : `stuck.step.${stage}`)}
         />
       )}
       {withoutLink > 0 && (
