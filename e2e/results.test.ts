@@ -111,7 +111,12 @@ test("a batch cannot be saved beyond what was received, and is locked once final
   await tap(page, "Remove that line")
   await tap(page, "Finalise")
   await expect(text(page, "Finalise this batch?")).toBeVisible()
+  const finalising = new Promise((caught) => page.route("/payouts/*/finalise", caught))
   await tap(page, "Finalise")
+  const held = await finalising
+  await field(page, "Amount for Ben Otieno").press("9")
+  await expect(field(page, "Amount for Ben Otieno")).toHaveValue("4000")
+  await held.continue()
   await expect(text(page, /Finalised on .*, and locked/)).toBeVisible()
   await expect(page.getByRole("textbox")).toHaveCount(0)
   expect((await manager.payouts.list()).items).toMatchObject([

@@ -28,6 +28,8 @@ interface DraftEditorProps {
   onReopen?(): void
 }
 
+const ignore = (): void => {}
+
 export function DraftEditor({ opened, latest, onReopen }: DraftEditorProps): ReactElement {
   const navigation = useAppNavigation()
   const dialogs = useDialogs()
@@ -55,6 +57,9 @@ export function DraftEditor({ opened, latest, onReopen }: DraftEditorProps): Rea
     t("payouts.remove", { returnObjects: true }),
     () => leaveWith(t("payouts.removed")),
   )
+
+  // What is typed once the batch is on its way would show, and never be saved.
+  const readOnly = finalising || create.pending || update.pending
 
   async function store(body: NewPayout): Promise<PayoutBatch | undefined> {
     if (opened && !dirty) return opened
@@ -142,17 +147,24 @@ export function DraftEditor({ opened, latest, onReopen }: DraftEditorProps): Rea
           control={form.control}
           name="companyRef"
           preset="exact"
+          readOnly={readOnly}
           label={t("payouts.field.reference")}
         />
         <TextField
           control={form.control}
           name="amountReceived"
           inputMode="decimal"
+          readOnly={readOnly}
           label={t("payouts.field.received", { currency })}
         />
-        <MonthField control={form.control} name="period" label={t("payouts.field.period")} />
+        <MonthField
+          control={form.control}
+          name="period"
+          readOnly={readOnly}
+          label={t("payouts.field.period")}
+        />
       </Column>
-      <LinesEditor lines={typed} onChange={setTyped} />
+      <LinesEditor lines={typed} onChange={readOnly ? ignore : setTyped} />
     </Screen>
   )
 }

@@ -13,18 +13,29 @@ export function MonthField<Values extends FieldValues, Output>({
   control,
   name,
   label,
-}: Bound<FieldProps, Values, Output>): ReactElement {
+  readOnly,
+}: Bound<FieldProps & { readOnly: boolean }, Values, Output>): ReactElement {
   const { field, fieldState } = useController({ control, name })
   const step = (months: number) => (): void =>
     field.onChange(dayOf(addMonths(parseISO(field.value), months)).slice(0, 7))
   return (
     <Field label={label} error={fieldState.error?.message}>
       <View role="group" aria-label={label} style={useBoxStyle({ invalid: fieldState.invalid })}>
-        <IconButton icon="chevron-back" label={t("payouts.field.earlier")} onPress={step(-1)} />
+        <IconButton
+          icon="chevron-back"
+          label={t("payouts.field.earlier")}
+          disabled={readOnly}
+          onPress={step(-1)}
+        />
         <Text aria-live="polite" preset="large" centered fill>
           {formatMonth(field.value)}
         </Text>
-        <IconButton icon="chevron-forward" label={t("payouts.field.later")} onPress={step(1)} />
+        <IconButton
+          icon="chevron-forward"
+          label={t("payouts.field.later")}
+          disabled={readOnly}
+          onPress={step(1)}
+        />
       </View>
     </Field>
   )
