@@ -114,3 +114,12 @@ for (const [part, address] of [
     await expectInk(page, "1 / 1", 0.1)
   })
 }
+
+test("a download that goes silent is given up, and made again", async ({ page, manager }) => {
+  const bytes = /\/files\/.*\/content/
+  await page.clock.install()
+  await page.route(bytes, () => {}, { times: 1 })
+  await Promise.all([page.waitForRequest(bytes), show(page, manager, "id.pdf", bandedPdf(1))])
+  await page.clock.fastForward(21_000)
+  await expectInk(page, "1 / 1", 0.1)
+})

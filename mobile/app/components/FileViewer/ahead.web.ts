@@ -14,7 +14,7 @@ export const ahead: Ahead = {
   load: (cache, fileKey, { url, mimeType: type }) =>
     cache.prefetchQuery({
       queryKey: bytesKey(fileKey),
-      queryFn: async () => new Blob([await download(url, {})], { type }),
+      queryFn: async () => new Blob([await download(url)], { type }),
       staleTime: "static",
       gcTime: KEPT_MS,
     }),

@@ -1,3 +1,5 @@
+import { config } from "@/config"
+
 import type { ViewFailure } from "./types"
 
 class DownloadError extends Error {
@@ -6,17 +8,39 @@ class DownloadError extends Error {
   }
 }
 
+// A connection that fails and one that breaks off read the same to the user.
+function unreachable(): never {
+  throw new DownloadError("unreachable")
+}
+
 /** Fetches around the HTTP cache, which would otherwise keep an ID document on the disk. */
-export async function download(url: string, options: RequestInit): Promise<ArrayBuffer> {
-  let failure: ViewFailure = "unreachable"
+async function ask(url: string, options: RequestInit): Promise<Response> {
+  const response = await fetch(url, { ...options, cache: "no-store", credentials: "omit" }).catch(
+    unreachable,
+  )
+  if (!response.ok) throw new DownloadError(response.status === 404 ? "unavailable" : "unreachable")
+  return response
+}
+
+/** For a browser or a WebView. A slow file may take as long as it needs, and a silent one fails. */
+export async function download(url: string, signal?: AbortSignal): Promise<ArrayBuffer> {
+  const attempt = new AbortController()
+  const giveUp = (): void => attempt.abort()
+  signal?.addEventListener("abort", giveUp)
+  let timer = setTimeout(giveUp, config.requestTimeoutMs)
+  const watched = new TransformStream({
+    transform(chunk, onward) {
+      clearTimeout(timer)
+      timer = setTimeout(giveUp, config.requestTimeoutMs)
+      onward.enqueue(chunk)
+    },
+  })
   try {
-    const response = await fetch(url, { ...options, cache: "no-store", credentials: "omit" })
-    if (response.ok) return await response.arrayBuffer()
-    if (response.status === 404) failure = "unavailable"
-  } catch {
-    // A connection that fails and one that breaks off read the same to the user.
+    const { body } = await ask(url, { signal: attempt.signal })
+    return await new Response(body?.pipeThrough(watched)).arrayBuffer().catch(unreachable)
+  } finally {
+    clearTimeout(timer)
   }
-  throw new DownloadError(failure)
 }
 
 export function failureOf(error: unknown): ViewFailure {
@@ -26,4 +50,4 @@ export function failureOf(error: unknown): ViewFailure {
 
 /** A photo or a video fails without saying why. If its first byte comes, the file is at fault. */
 export const diagnose = (url: string): Promise<ViewFailure> =>
-  download(url, { headers: { Range: "bytes=0-0" } }).then(() => "unreadable", failureOf)
+  ask(url, { headers: { Range: "bytes=0-0" } }).then(() => "unreadable", failureOf)

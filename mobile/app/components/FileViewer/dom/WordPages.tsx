@@ -18,7 +18,7 @@ const BLANK_PAGE = `<!doctype html>
 async function draw(page: Document, url: string, signal: AbortSignal): Promise<void> {
   const styles = page.head.appendChild(page.createElement("div"))
   // The text flows to the screen's width: a whole A4 line is too small to read on a phone.
-  await renderAsync(await download(url, { signal }), page.body, styles, {
+  await renderAsync(await download(url, signal), page.body, styles, {
     inWrapper: false,
     ignoreWidth: true,
     ignoreHeight: true,

@@ -34,7 +34,7 @@ export async function openPdf(
   const port = new Worker(workerUrl)
   signal.addEventListener("abort", () => port.terminate())
   const task = getDocument({
-    data: await download(url, { signal }),
+    data: await download(url, signal),
     password,
     worker: PDFWorker.create({ port }),
     BinaryDataFactory: BundledData,
