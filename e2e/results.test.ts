@@ -63,6 +63,36 @@ test("an approved result of 120 in 100 shows as 120 %, and a rejected one return
   await expect(button(page, /^Ben Otieno:/)).toBeHidden()
 })
 
+test("a result that changes on show pauses Approve, and one that a colleague decides leads on", async ({
+  page,
+  manager,
+}) => {
+  const submitted = []
+  for (const name of ["Asha Rao", "Ben Otieno"]) {
+    const agent = await activeAgent(manager, name)
+    const { id } = await targetFor(manager, agent)
+    await agent.companion.submitTarget({ id, achievedValue: 80 })
+    submitted.push({ agent, id })
+  }
+  await openAs(page, manager)
+  await tap(page, "Targets awaiting review: 2")
+  await tap(page, /Asha Rao/)
+  await expect(button(page, "Approve")).toBeEnabled()
+  const paused = await button(page, "Approve").evaluateHandle((approve) => {
+    const seen = []
+    new MutationObserver(() => seen.push(approve.disabled)).observe(approve, { attributes: true })
+    return seen
+  })
+  for (const { agent, id } of submitted)
+    await agent.companion.submitTarget({ id, achievedValue: 800 })
+  await expect(figure(page, "800 of 100 sales: 800%")).toBeVisible()
+  expect(await paused.jsonValue()).toContain(true)
+
+  await manager.targetAssignments.reject({ id: submitted[0].id, note: "Count again" })
+  await tap(page, "Next result")
+  await expect(page.getByRole("heading", { name: "Ben Otieno" })).toBeVisible()
+})
+
 test("offline, a result opens from its row though it was never opened, and cannot be decided", async ({
   page,
   context,

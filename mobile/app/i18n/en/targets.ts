@@ -46,6 +46,7 @@ export const targets = {
   quantity: "{{value}} {{unit}}",
   result: "{{achieved}} of {{goal}} {{unit}}",
   goal: "Goal",
+  next: "Next result",
   evidence: "Evidence",
   noEvidence: "No evidence was attached.",
   openAgent: "Open {{name}}",

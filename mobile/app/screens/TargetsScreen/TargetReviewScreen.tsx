@@ -4,6 +4,7 @@ import { View } from "react-native"
 
 import {
   Banner,
+  Button,
   Column,
   Figure,
   FileViewer,
@@ -32,7 +33,8 @@ export function TargetReviewScreen(props: ScreenProps<"TargetReview">): ReactEle
   const target = read.data
   const name = target?.agentName ?? ""
   const nextId = useNextResult(target, route.params.among)
-  const settled = useSettled(params.id, { atFirst: true })
+  // An agent may submit again while the result is on show, and approving is final.
+  const settled = useSettled(`${params.id} ${target?.version}`, { atFirst: true })
   const [outcome, setOutcome] = useState<string>()
 
   const leaveWith = (message: string) => (): void => {
@@ -100,7 +102,7 @@ export function TargetReviewScreen(props: ScreenProps<"TargetReview">): ReactEle
         },
       ]}
       footer={
-        target?.status === "submitted" && (
+        target?.status === "submitted" ? (
           <>
             {!!outcome && (
               <Text role="status" preset="caption" tone="secondary" numberOfLines={2}>
@@ -115,6 +117,15 @@ export function TargetReviewScreen(props: ScreenProps<"TargetReview">): ReactEle
               onReject={() => askReason(target)}
             />
           </>
+        ) : (
+          target &&
+          nextId && (
+            <Button
+              preset="primary"
+              label={t("targets.next")}
+              onPress={() => navigation.setParams({ id: nextId })}
+            />
+          )
         )
       }
     >
