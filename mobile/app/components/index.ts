@@ -1,3 +1,4 @@
+export * from "./AwaitingScreen"
 export * from "./Banner"
 export * from "./Button"
 export * from "./charts/BarRow"

@@ -1,7 +1,7 @@
 import { type AgentDetail, api } from "@field-agency/core"
 import type { ReactElement } from "react"
 
-import { Awaiting, Screen, Section, StaleNotice } from "@/components"
+import { AwaitingScreen, Screen, Section, StaleNotice } from "@/components"
 import { type Read, useRead } from "@/hooks"
 import { t } from "@/i18n"
 import { type ScreenProps, useAppNavigation } from "@/navigators"
@@ -29,9 +29,7 @@ export function AgentScreen({ route }: ScreenProps<"Agent">): ReactElement {
       {read.data ? (
         <Detail key={id} live={read.data} read={read} />
       ) : (
-        <Screen title={t("agent.title")}>
-          <Awaiting read={read} />
-        </Screen>
+        <AwaitingScreen title={t("agent.title")} read={read} />
       )}
       <ReadAhead agentId={id} />
     </>

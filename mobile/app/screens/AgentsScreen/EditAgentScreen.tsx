@@ -1,7 +1,7 @@
 import { type AgentDetail, agentFieldsIn, api, eachAgentField } from "@field-agency/core"
 import type { ReactElement } from "react"
 
-import { Awaiting, FormScreen, Screen, useToast } from "@/components"
+import { AwaitingScreen, FormScreen, useToast } from "@/components"
 import { useMe, useRead, useSchemaForm, useWrite } from "@/hooks"
 import { t } from "@/i18n"
 import { type ScreenProps, useAppNavigation } from "@/navigators"
@@ -11,11 +11,7 @@ import { AgentFieldSet } from "./AgentFieldSet"
 export function EditAgentScreen({ route }: ScreenProps<"EditAgent">): ReactElement {
   const read = useRead(api.agents.get, { params: { id: route.params.agentId } })
   if (read.data) return <EditAgentForm agent={read.data} />
-  return (
-    <Screen title={t("agents.edit")}>
-      <Awaiting read={read} />
-    </Screen>
-  )
+  return <AwaitingScreen title={t("agents.edit")} read={read} />
 }
 
 function EditAgentForm({ agent }: { agent: AgentDetail }): ReactElement {

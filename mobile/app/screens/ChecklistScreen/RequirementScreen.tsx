@@ -2,7 +2,7 @@ import { api, foldText, NewRequirement, PERIODS, type Requirement } from "@field
 import { randomUUID } from "expo-crypto"
 import type { ReactElement } from "react"
 
-import { Awaiting, Column, FormScreen, Screen, SwitchField, TextField } from "@/components"
+import { AwaitingScreen, Column, FormScreen, SwitchField, TextField } from "@/components"
 import { useChecklist, useCorrection, useRead, useSchemaForm, useWrite } from "@/hooks"
 import { t } from "@/i18n"
 import { type ScreenProps, useAppNavigation } from "@/navigators"
@@ -14,11 +14,7 @@ export function RequirementScreen({ route }: ScreenProps<"Requirement">): ReactE
   const id = route.params?.id
   const read = useRead(api.checklist.get, { params: { id: id ?? "" } }, { enabled: !!id })
   if (!id || read.data) return <RequirementForm entry={read.data} />
-  return (
-    <Screen title={t("checklist.edit")}>
-      <Awaiting read={read} />
-    </Screen>
-  )
+  return <AwaitingScreen title={t("checklist.edit")} read={read} />
 }
 
 function RequirementForm({ entry }: { entry: Requirement | undefined }): ReactElement {

@@ -2,7 +2,7 @@ import { api, type Program } from "@field-agency/core"
 import { observer } from "mobx-react-lite"
 import { type ReactElement, useEffect } from "react"
 
-import { Awaiting, Banner, type IconButtonProps, Screen } from "@/components"
+import { AwaitingScreen, Banner, type IconButtonProps } from "@/components"
 import { useRead } from "@/hooks"
 import { t } from "@/i18n"
 import { type ProgramDraft, useDevice } from "@/models"
@@ -26,11 +26,7 @@ export const DraftScreen = observer(function DraftScreen(props: DraftScreenProps
   }, [drafts, saved])
 
   if (draft) return props.children(draft, saved)
-  return (
-    <Screen title={t("editor.title")}>
-      <Awaiting read={read} />
-    </Screen>
-  )
+  return <AwaitingScreen title={t("editor.title")} read={read} />
 })
 
 export const historyActions = (draft: ProgramDraft): IconButtonProps[] => [

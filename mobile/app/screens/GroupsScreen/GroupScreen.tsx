@@ -1,7 +1,7 @@
 import { api } from "@field-agency/core"
 import { type ReactElement, useState } from "react"
 
-import { Awaiting, Button, ListControls, PagedList, Screen, SearchField } from "@/components"
+import { AwaitingScreen, Button, ListControls, PagedList, Screen, SearchField } from "@/components"
 import { usePages, useRead, useWrite } from "@/hooks"
 import { t } from "@/i18n"
 import type { ScreenProps } from "@/navigators"
@@ -23,11 +23,7 @@ export function GroupScreen({ navigation, route }: ScreenProps<"Group">): ReactE
   const openMenu = useGroupMenu(group)
 
   if (!group) {
-    return (
-      <Screen title={t("groups.one")}>
-        <Awaiting read={read} />
-      </Screen>
-    )
+    return <AwaitingScreen title={t("groups.one")} read={read} />
   }
 
   const footer =

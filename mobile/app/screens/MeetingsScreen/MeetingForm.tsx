@@ -1,15 +1,7 @@
 import { api, type Meeting, MeetingPurpose } from "@field-agency/core"
 import type { ReactElement } from "react"
 
-import {
-  Awaiting,
-  ChoiceField,
-  Column,
-  DateField,
-  FormScreen,
-  Screen,
-  TextField,
-} from "@/components"
+import { AwaitingScreen, ChoiceField, Column, DateField, FormScreen, TextField } from "@/components"
 import { useAskToNotify, useRead, useSchemaForm, useWrite } from "@/hooks"
 import { t } from "@/i18n"
 import { type ScreenProps, useAppNavigation } from "@/navigators"
@@ -22,11 +14,7 @@ export const NewMeetingScreen = (): ReactElement => <MeetingForm />
 export function EditMeetingScreen({ route }: ScreenProps<"EditMeeting">): ReactElement {
   const read = useRead(api.meetings.get, { params: { id: route.params.id } })
   if (read.data) return <MeetingForm meeting={read.data} />
-  return (
-    <Screen title={t("meetings.edit")}>
-      <Awaiting read={read} />
-    </Screen>
-  )
+  return <AwaitingScreen title={t("meetings.edit")} read={read} />
 }
 
 function MeetingForm({ meeting }: { meeting?: Meeting }): ReactElement {

@@ -3,7 +3,7 @@ import { FlashList } from "@shopify/flash-list"
 import { type ReactElement, useState } from "react"
 
 import {
-  Awaiting,
+  AwaitingScreen,
   Column,
   Figure,
   ListRow,
@@ -26,11 +26,7 @@ export const NewPayoutScreen = (): ReactElement => <DraftEditor />
 export function PayoutScreen({ route }: ScreenProps<"Payout">): ReactElement {
   const read = useRead(api.payouts.get, { params: { id: route.params.id } })
   if (read.data) return <Batch key={read.data.id} latest={read.data} />
-  return (
-    <Screen title={t("payouts.batch")}>
-      <Awaiting read={read} />
-    </Screen>
-  )
+  return <AwaitingScreen title={t("payouts.batch")} read={read} />
 }
 
 /** The editor keeps the version that it opened until it asks for the latest, so nothing typed is lost. */

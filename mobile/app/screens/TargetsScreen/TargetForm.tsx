@@ -5,11 +5,10 @@ import type { ReactElement } from "react"
 import * as z from "zod"
 
 import {
-  Awaiting,
+  AwaitingScreen,
   Column,
   DateField,
   FormScreen,
-  Screen,
   Text,
   TextField,
   useToast,
@@ -40,11 +39,7 @@ export const NewTargetScreen = (): ReactElement => <TargetForm />
 export function EditTargetScreen({ route }: ScreenProps<"EditTarget">): ReactElement {
   const read = useRead(api.targets.get, { params: { id: route.params.targetId } })
   if (read.data) return <TargetForm target={read.data} />
-  return (
-    <Screen title={t("targets.edit")}>
-      <Awaiting read={read} />
-    </Screen>
-  )
+  return <AwaitingScreen title={t("targets.edit")} read={read} />
 }
 
 function TargetForm({ target }: { target?: Target }): ReactElement {

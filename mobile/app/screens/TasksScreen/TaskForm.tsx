@@ -3,11 +3,10 @@ import type { ReactElement } from "react"
 import { useController, useWatch } from "react-hook-form"
 
 import {
-  Awaiting,
+  AwaitingScreen,
   Column,
   DateField,
   FormScreen,
-  Screen,
   Text,
   TextField,
   useDialogs,
@@ -25,11 +24,7 @@ export const NewTaskScreen = (): ReactElement => <TaskForm />
 export function EditTaskScreen({ route }: ScreenProps<"EditTask">): ReactElement {
   const read = useRead(api.tasks.get, { params: { id: route.params.id } })
   if (read.data) return <TaskForm task={read.data} />
-  return (
-    <Screen title={t("tasks.edit")}>
-      <Awaiting read={read} />
-    </Screen>
-  )
+  return <AwaitingScreen title={t("tasks.edit")} read={read} />
 }
 
 function TaskForm({ task }: { task?: Task }): ReactElement {

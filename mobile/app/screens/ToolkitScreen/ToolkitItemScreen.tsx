@@ -2,7 +2,7 @@ import { api } from "@field-agency/core"
 import { openURL } from "expo-linking"
 import type { ReactElement } from "react"
 
-import { Awaiting, Button, Column, FileViewer, Screen, Text } from "@/components"
+import { AwaitingScreen, Button, Column, FileViewer, Screen, Text } from "@/components"
 import { useHandOver, useRead } from "@/hooks"
 import { t } from "@/i18n"
 import type { ScreenProps } from "@/navigators"
@@ -16,12 +16,7 @@ export function ToolkitItemScreen({ navigation, route }: ScreenProps<"ToolkitIte
   const showMenu = useItemMenu(() => navigation.goBack())
   const handOver = useHandOver()
   const item = read.data
-  if (!item)
-    return (
-      <Screen title={t("toolkit.title")}>
-        <Awaiting read={read} />
-      </Screen>
-    )
+  if (!item) return <AwaitingScreen title={t("toolkit.title")} read={read} />
 
   const { title, fileKey, url } = item
   const uses = usesOf(item).join(", ")
