@@ -2,12 +2,15 @@ import { frontLayer } from "./focus"
 
 const LINE = 40
 
-const scrolls = (element: Element): boolean =>
-  element.scrollHeight > element.clientHeight &&
+const mayScroll = (element: Element): boolean =>
   /auto|scroll/.test(getComputedStyle(element).overflowY)
 
+const scrolls = (element: Element): boolean =>
+  mayScroll(element) && element.scrollHeight > element.clientHeight
+
+/** This runs at each turn of the wheel, so it measures nothing, which would lay the page out. */
 const isInScroller = (element: Element | null): boolean =>
-  !!element && (scrolls(element) || isInScroller(element.parentElement))
+  !!element && (mayScroll(element) || isInScroller(element.parentElement))
 
 /** The page itself never scrolls, so what would scroll it goes to the front layer's scroller. */
 function scrollerFor({ target }: Event): Element | undefined {
