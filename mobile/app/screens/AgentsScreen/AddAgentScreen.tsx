@@ -2,7 +2,7 @@ import { agentFieldsIn, api, eachAgentField } from "@field-agency/core"
 import { type ReactElement, useState } from "react"
 
 import { Button, FormScreen, Section, useToast } from "@/components"
-import { useMailsNothing, useMe, useRead, useSchemaForm, useWrite } from "@/hooks"
+import { useLatest, useMailsNothing, useMe, useRead, useSchemaForm, useWrite } from "@/hooks"
 import { t } from "@/i18n"
 import type { ScreenProps } from "@/navigators"
 import { InvitationCard } from "@/screens/AgentScreen/InvitationCard"
@@ -13,7 +13,8 @@ const BLANK = eachAgentField(() => "")
 
 export function AddAgentScreen({ navigation }: ScreenProps<"AddAgent">): ReactElement {
   const toast = useToast()
-  const mailsNothing = useMailsNothing()
+  // Save may be tapped before the server has said.
+  const mailsNothing = useLatest(useMailsNothing())
   const form = useSchemaForm(agentFieldsIn(useMe().agency.country), BLANK)
   const create = useWrite(api.agents.create, { form })
   const [lastId, setLastId] = useState<string>()
@@ -27,12 +28,12 @@ export function AddAgentScreen({ navigation }: ScreenProps<"AddAgent">): ReactEl
         setLastId(id)
         form.reset(BLANK)
         // With no mail, the link is the next thing to deal with, and the keyboard would hide it.
-        if (!mailsNothing) setTimeout(() => form.setFocus("name"))
+        if (!mailsNothing()) setTimeout(() => form.setFocus("name"))
         return
       }
       toast(t("agents.added", { name }))
       form.release()
-      if (mailsNothing) navigation.replace("Agent", { id })
+      if (mailsNothing()) navigation.replace("Agent", { id })
       else navigation.goBack()
     })
 
