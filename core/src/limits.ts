@@ -10,6 +10,10 @@ export const LIMITS = {
   documentsPerAgent: 500,
   modulesPerProgram: 150,
   programBytes: 500 * 1024,
+  markdownLines: 5000,
+  markdownCells: 10_000,
+  markdownMarks: 30_000,
+  markdownIndent: 80,
   questionsPerModule: 20,
   optionsPerQuestion: 8,
   targetValue: 1e12,
@@ -26,6 +30,7 @@ export const LIMITS = {
   requestBytes: 5 * MB,
   pageSize: 50,
   largestPage: 500,
+  lessonPageBytes: MB,
   shortestPassword: 8,
   wrongPasswords: 10,
 } as const

@@ -4,6 +4,7 @@ import { serveSignIn } from "./accounts/sign-in-routes"
 import { serveAgentPage } from "./agent-page/routes"
 import { serveChecklist } from "./agents/checklist"
 import { serveAgents } from "./agents/routes"
+import { serveLessons } from "./companion/lesson-routes"
 import { serveCompanion } from "./companion/routes"
 import { serveDashboard } from "./dashboard/routes"
 import { serveFaq } from "./faq/routes"
@@ -35,6 +36,7 @@ export const AREAS: ((router: Router) => void | Promise<void>)[] = [
   serveFolders,
   serveToolkit,
   serveCompanion,
+  serveLessons,
   serveMeetings,
   serveTasks,
   serveFaq,

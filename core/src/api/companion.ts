@@ -28,6 +28,13 @@ export const companion = {
     query: PageQuery,
     answer: pageOf(s.OwnAssignment),
   }),
+  outlines: agent("GET /companion/assignments/outlines", "Your programs, without lesson bodies", {
+    query: PageQuery,
+    answer: pageOf(s.OwnOutline),
+  }),
+  assignment: agent("GET /companion/assignments/:id", "One of your programs, with its modules", {
+    answer: s.OwnAssignment,
+  }),
   completeModule: agent(
     "PUT /companion/assignments/:id/modules/:moduleId",
     "Complete a module, or attempt its quiz",

@@ -43,6 +43,11 @@ export const OwnAssignment = Assignment.extend({
 })
 export type OwnAssignment = z.infer<typeof OwnAssignment>
 
+export const OwnOutline = OwnAssignment.extend({
+  modules: z.array(Module.omit({ body: true, quiz: true }).extend({ hasQuiz: z.boolean() })),
+})
+export type OwnOutline = z.infer<typeof OwnOutline>
+
 export const ModuleCompletion = z.object({ answers: Answers.nullish() })
 export const GradedAssignment = Assignment.extend({
   grade: Grade.nullable().describe("Set where a quiz was graded."),

@@ -3,6 +3,7 @@ import * as z from "zod"
 import { LIMITS } from "../limits"
 import { wordsOf } from "../rules/chatbot"
 import { Id, line, OwnId, prose, Version, Versioned } from "./common"
+import { withinMarkdownLimits } from "./markdown"
 import { ToolkitFolder, ToolkitItem } from "./toolkit"
 
 export const LinkedItem = ToolkitItem.pick({ id: true, title: true, kind: true })
@@ -27,7 +28,7 @@ const Keyword = line(60).refine(
 
 export const FaqFields = z.object({
   question: line(LIMITS.questionLength, "Write the question."),
-  answer: prose(4000, "Write the answer.").regex(/\S/, "Write the answer."),
+  answer: withinMarkdownLimits(prose(4000, "Write the answer.").regex(/\S/, "Write the answer.")),
   keywords: z
     .array(Keyword)
     .max(LIMITS.keywordsPerAnswer, `Use at most ${LIMITS.keywordsPerAnswer} keywords.`)

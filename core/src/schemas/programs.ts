@@ -13,6 +13,7 @@ import {
   Version,
   Versioned,
 } from "./common"
+import { withinMarkdownLimits } from "./markdown"
 import { ReportFilter } from "./targets"
 
 export const ProgramType = z.enum(["training", "induction"])
@@ -62,7 +63,7 @@ const QuestionInput = Question.extend({
 })
 export const ModuleInput = Module.extend({
   ...OwnId.shape,
-  body: Module.shape.body.default(""),
+  body: withinMarkdownLimits(Module.shape.body).default(""),
   toolkitItemId: Id.nullish(),
   quiz: Quiz.extend({
     questions: partsOf(QuestionInput, LIMITS.questionsPerModule, "questions"),

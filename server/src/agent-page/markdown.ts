@@ -1,4 +1,4 @@
-import { isSafeLink } from "@field-agency/core"
+import { isSafeLink, markdownFault } from "@field-agency/core"
 import MarkdownIt from "markdown-it"
 
 import { html, Html } from "../http/html"
@@ -33,4 +33,6 @@ markdown.renderer.rules.image = (tokens, at) => {
   return (image.meta?.inLink ? html`${label}` : link).markup
 }
 
-export const renderMarkdown = (body: string): Html => new Html(markdown.render(body))
+/** A stored text that is past the limits shows as it was typed, which is whole and quick. */
+export const renderMarkdown = (body: string): Html =>
+  markdownFault(body) ? html`<pre>${body}</pre>` : new Html(markdown.render(body))

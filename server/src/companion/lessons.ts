@@ -1,9 +1,11 @@
 import {
+  LIMITS,
   Problem,
   type Assignment,
   type Lesson,
   type Module,
   type OwnAssignment,
+  type OwnOutline,
   type Page,
   type PageQuery,
 } from "@field-agency/core"
@@ -34,10 +36,22 @@ export async function readOwnAssignment(act: Act, id: string): Promise<OwnAssign
   return { ...found, modules: found.modules.map(toLesson) }
 }
 
+/** How many of a page's programs fit its budget of bytes. The first always does. */
+async function countThatFits(act: Act, query: PageQuery): Promise<number> {
+  const { items } = await listAssignments<{ bytes: number }>(
+    act,
+    { ...query, agentId: act.actor.id },
+    sql`p.module_bytes as bytes`,
+  )
+  let used = 0
+  const firstOver = items.findIndex(({ bytes }) => (used += bytes) > LIMITS.lessonPageBytes)
+  return firstOver < 0 ? query.limit : Math.max(firstOver, 1)
+}
+
 export async function listOwnAssignments(act: Act, query: PageQuery): Promise<Page<OwnAssignment>> {
   const page = await listAssignments<{ sequential: boolean; modules: Module[] }>(
     act,
-    { ...query, agentId: act.actor.id },
+    { ...query, limit: await countThatFits(act, query), agentId: act.actor.id },
     sql`p.sequential, p.modules`,
   )
   return {
@@ -45,3 +59,10 @@ export async function listOwnAssignments(act: Act, query: PageQuery): Promise<Pa
     items: page.items.map((one) => ({ ...one, modules: one.modules.map(toLesson) })),
   }
 }
+
+export const listOwnOutlines = (act: Act, query: PageQuery): Promise<Page<OwnOutline>> =>
+  listAssignments<Pick<OwnOutline, "sequential" | "modules">>(
+    act,
+    { ...query, agentId: act.actor.id },
+    sql`p.sequential, p.outline as modules`,
+  )

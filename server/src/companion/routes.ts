@@ -9,7 +9,6 @@ import type { Router } from "../http/router"
 import { readAssignment } from "../programs/assignment-queries"
 import { takeModule } from "../programs/marking"
 import { listItems, recordView } from "../toolkit/items"
-import { listOwnAssignments } from "./lessons"
 import { readOwnProfile } from "./profile"
 import { openAgentSession } from "./session"
 
@@ -29,8 +28,6 @@ export function serveCompanion(router: Router): void {
     await submit(act, await holdAgent(act, act.actor.id))
     return readOwnProfile(act)
   })
-
-  router.serve(api.companion.assignments, (act, { query }) => listOwnAssignments(act, query))
 
   router.serve(api.companion.completeModule, async (act, { params: { id, moduleId }, body }) => {
     const grade = await takeModule(act, id, moduleId, body.answers)

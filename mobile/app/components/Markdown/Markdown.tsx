@@ -1,3 +1,4 @@
+import { markdownFault } from "@field-agency/core"
 import { type ReactElement, useMemo } from "react"
 import { View, type ViewStyle } from "react-native"
 
@@ -74,7 +75,7 @@ function Block({ node: { kind, text, attributes, children } }: { node: MarkdownN
 /** Anyone's Markdown. HTML in it stays text, and only web, e-mail and phone links can be opened. */
 export function Markdown({ text }: { text: string }): ReactElement {
   const parse = useParser(true)
-  const nodes = useMemo(() => parse?.(text), [parse, text])
+  const nodes = useMemo(() => (markdownFault(text) ? undefined : parse?.(text)), [parse, text])
   if (!nodes) return <Text tone="secondary">{text}</Text>
   return <Column gap="sm">{blocks(nodes)}</Column>
 }
