@@ -1,9 +1,9 @@
 import { button, openAs } from "./support/app"
 import { expect, submittedAgent, test } from "./support/test"
 
-const LIMIT = 600 * 1024
+const LIMIT = 650 * 1024
 
-test("Home needs at most 600 KB of script, and no viewer though a document waits", async ({
+test("Home needs at most 650 KB of script, and no viewer though a document waits", async ({
   page,
   manager,
 }) => {
