@@ -1,7 +1,7 @@
 import * as z from "zod"
 
 import * as s from "../schemas/accounts"
-import { pageOf, PageQuery } from "../schemas/common"
+import { pageOf, PageQuery, VersionQuery } from "../schemas/common"
 import { account, anyone, manager, owner } from "./endpoint"
 
 export const server = {
@@ -67,5 +67,7 @@ export const members = {
     body: s.ColleagueChange,
     answer: s.Colleague,
   }),
-  remove: owner("DELETE /members/:id", "Remove a member and end their tokens"),
+  remove: owner("DELETE /members/:id", "Remove a member and end their tokens", {
+    query: VersionQuery,
+  }),
 }

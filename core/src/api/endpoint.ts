@@ -15,6 +15,8 @@ export interface Endpoint {
   access: Access
   query?: z.ZodType
   body?: z.ZodType
+  /** The list in the record that the body's `itemChanges` apply to. */
+  list?: string
   /** Takes one multipart field, `file`, in place of a JSON body. */
   upload?: true
   /** The JSON answer. An endpoint with neither this nor `download` answers 204. */

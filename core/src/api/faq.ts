@@ -1,4 +1,4 @@
-import { pageOf, PageQuery } from "../schemas/common"
+import { pageOf, PageQuery, VersionQuery } from "../schemas/common"
 import * as s from "../schemas/faq"
 import { manager } from "./endpoint"
 
@@ -14,7 +14,9 @@ export const faq = {
     status: 201,
   }),
   update: manager("PATCH /faq/:id", "Change an entry", { body: s.FaqChange, answer: s.FaqEntry }),
-  remove: manager("DELETE /faq/:id", "Delete an entry"),
+  remove: manager("DELETE /faq/:id", "Delete an entry", {
+    query: VersionQuery,
+  }),
 }
 
 export const chatbot = {

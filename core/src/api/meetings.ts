@@ -1,4 +1,4 @@
-import { pageOf, Versioned } from "../schemas/common"
+import { pageOf, Versioned, VersionQuery } from "../schemas/common"
 import * as s from "../schemas/meetings"
 import { manager } from "./endpoint"
 
@@ -15,11 +15,14 @@ export const meetings = {
   }),
   update: manager("PATCH /meetings/:id", "Change a meeting and tell those it affects", {
     body: s.MeetingChange,
+    list: "inviteeAgentIds",
     answer: s.SavedMeeting,
   }),
   cancel: manager("POST /meetings/:id/cancel", "Cancel a meeting and tell its invitees", {
     body: Versioned,
     answer: s.Meeting,
   }),
-  remove: manager("DELETE /meetings/:id", "Delete a meeting, cancelling it if it is upcoming"),
+  remove: manager("DELETE /meetings/:id", "Delete a meeting, cancelling it if it is upcoming", {
+    query: VersionQuery,
+  }),
 }

@@ -1,6 +1,6 @@
 import * as z from "zod"
 
-import { pageOf, PageQuery, Versioned } from "../schemas/common"
+import { pageOf, PageQuery, Versioned, VersionQuery } from "../schemas/common"
 import * as s from "../schemas/payouts"
 import { manager } from "./endpoint"
 
@@ -20,9 +20,12 @@ export const payouts = {
   }),
   update: manager("PATCH /payouts/:id", "Edit a draft; `lines` replaces the list", {
     body: s.PayoutChange,
+    list: "lines",
     answer: s.PayoutBatch,
   }),
-  remove: manager("DELETE /payouts/:id", "Delete a draft"),
+  remove: manager("DELETE /payouts/:id", "Delete a draft", {
+    query: VersionQuery,
+  }),
   finalise: manager("POST /payouts/:id/finalise", "Lock a batch for good", {
     body: Versioned,
     answer: s.PayoutBatch,

@@ -2,7 +2,7 @@ import * as z from "zod"
 
 import { Outreach } from "../schemas/agents"
 import * as a from "../schemas/assignments"
-import { Count, Id, pageOf, Versioned } from "../schemas/common"
+import { Count, Id, pageOf, Versioned, VersionQuery } from "../schemas/common"
 import * as s from "../schemas/programs"
 import { manager } from "./endpoint"
 
@@ -27,7 +27,9 @@ export const programs = {
     body: s.ProgramChange,
     answer: s.EditEffect,
   }),
-  remove: manager("DELETE /programs/:id", "Delete a program that nobody holds"),
+  remove: manager("DELETE /programs/:id", "Delete a program that nobody holds", {
+    query: VersionQuery,
+  }),
   publish: manager("POST /programs/:id/publish", "Publish a finished program", decision),
   archive: manager(
     "POST /programs/:id/archive",
@@ -85,7 +87,9 @@ export const assignments = {
     body: a.AssignmentChange,
     answer: a.AssignmentDetail,
   }),
-  remove: manager("DELETE /assignments/:id", "Unassign; earlier completions stay on record"),
+  remove: manager("DELETE /assignments/:id", "Unassign; earlier completions stay on record", {
+    query: VersionQuery,
+  }),
   mark: manager("PUT /assignments/:id/modules/:moduleId", "Mark a module done", {
     answer: a.AssignmentDetail,
   }),

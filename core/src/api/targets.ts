@@ -1,4 +1,4 @@
-import { pageOf, PageQuery, Versioned } from "../schemas/common"
+import { pageOf, PageQuery, Versioned, VersionQuery } from "../schemas/common"
 import * as s from "../schemas/targets"
 import { manager } from "./endpoint"
 
@@ -17,7 +17,9 @@ export const targets = {
     body: s.TargetChange,
     answer: s.SavedTarget,
   }),
-  remove: manager("DELETE /targets/:id", "Delete a target, with its submissions and evidence"),
+  remove: manager("DELETE /targets/:id", "Delete a target, with its submissions and evidence", {
+    query: VersionQuery,
+  }),
 }
 
 export const targetAssignments = {

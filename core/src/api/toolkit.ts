@@ -1,4 +1,4 @@
-import { pageOf, PageQuery } from "../schemas/common"
+import { pageOf, PageQuery, VersionQuery } from "../schemas/common"
 import { SignedFile, UploadedFile, UploadOptions } from "../schemas/files"
 import * as s from "../schemas/toolkit"
 import { agency, manager } from "./endpoint"
@@ -29,7 +29,9 @@ export const folders = {
     body: s.FolderChange,
     answer: s.ToolkitFolder,
   }),
-  remove: manager("DELETE /toolkit/folders/:id", "Delete an empty folder"),
+  remove: manager("DELETE /toolkit/folders/:id", "Delete an empty folder", {
+    query: VersionQuery,
+  }),
 }
 
 export const toolkit = {
@@ -49,5 +51,7 @@ export const toolkit = {
     body: s.ToolkitItemChange,
     answer: s.ToolkitItemDetail,
   }),
-  remove: manager("DELETE /toolkit/:id", "Delete an item and its file, detaching it from modules"),
+  remove: manager("DELETE /toolkit/:id", "Delete an item and its file, detaching it from modules", {
+    query: VersionQuery,
+  }),
 }

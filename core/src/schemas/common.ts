@@ -43,6 +43,22 @@ export const Flag = z.union([z.boolean(), z.stringbool()], "Must be true or fals
 export const OwnId = z.object({ id: Id.optional() })
 export const Versioned = z.object({ version: Version.optional() })
 
+export const VersionQuery = z.object({
+  version: z.coerce.number<number>().int().positive().optional(),
+})
+
+const ItemChange = z.object({ id: Id, remove: z.boolean().optional() })
+export type ItemChange = z.infer<typeof ItemChange>
+
+/** Edits of single items in a record's list, which leave the other items as they are. */
+export const itemChangesOf = <Fields extends z.ZodRawShape>(fields: Fields, mostItems: number) =>
+  z
+    .array(z.object({ ...ItemChange.shape, ...z.object(fields).partial().shape }))
+    // Enough to remove every item and add as many.
+    .max(2 * mostItems)
+    .optional()
+    .describe("Changes, adds or removes the item with each id. The other items stay.")
+
 export const PageQuery = z.object({
   limit: z.coerce.number<number>().int().min(1).max(LIMITS.largestPage).default(LIMITS.pageSize),
   cursor: z.string().max(4000).optional(),

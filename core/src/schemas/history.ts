@@ -48,3 +48,9 @@ export const HistoryEntry = z.object({
     .describe("A reason, a module's title, a due date or the fields edited."),
 })
 export type HistoryEntry = z.infer<typeof HistoryEntry>
+
+export const LastChange = HistoryEntry.pick({ actor: true, at: true }).extend({
+  action: z.string().describe("The operationId of the request, or `agentPage`."),
+  summary: z.string().describe("Who did what, in words."),
+})
+export type LastChange = z.infer<typeof LastChange>
