@@ -15,6 +15,7 @@ export const PROBLEMS = {
   file_unavailable: [404, "File unavailable"],
   duplicate: [409, "That record already exists."],
   stale: [409, "This changed since you opened it. Look at the latest version and try again."],
+  effect_changed: [409, "Agents' progress has changed what this edit would do. Preview it again."],
   wrong_state: [409, "That cannot be done now."],
   in_use: [409, "That record is still in use."],
   too_large: [413, "That is too large."],

@@ -53,7 +53,7 @@ function apply(model, { act, kind, expired }) {
     case "sent_back":
       if (documents[kind].review === act) return false
       documents[kind].review = act
-      return become(status === "active" ? status : "invited")
+      return become(status === "documents_submitted" ? "invited" : status)
     case "submit":
       if (status === "active")
         return Object.values(documents).some(({ review }) => review === "pending")

@@ -38,6 +38,11 @@ export const agents = {
     "Approve, accepting the documents not yet reviewed",
     decision,
   ),
+  acceptRenewals: manager(
+    "POST /agents/:id/accept-renewals",
+    "Accept all of an active agent's unreviewed documents, or none",
+    decision,
+  ),
   reject: manager("POST /agents/:id/reject", "Reject, with a reason", {
     ...decision,
     body: s.Rejection,

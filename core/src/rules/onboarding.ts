@@ -21,7 +21,7 @@ const MOVES: Record<
   sendBack: {
     invited: "invited",
     documents_submitted: "invited",
-    rejected: "invited",
+    rejected: "rejected",
     active: "active",
   },
 }

@@ -91,7 +91,20 @@ const ProgramFields = z.object({
 export const NewProgram = ProgramFields.extend(OwnId.shape)
 export type NewProgram = z.infer<typeof NewProgram>
 
-export const ProgramChange = ProgramFields.partial().extend(Versioned.shape)
+export const EditEffect = z.object({
+  assigned: Count,
+  becomeComplete: Count,
+  reopened: Count,
+  percentChanges: Count.describe("Others whose percent moves."),
+})
+export type EditEffect = z.infer<typeof EditEffect>
+
+export const ProgramChange = ProgramFields.partial().extend({
+  ...Versioned.shape,
+  effect: EditEffect.optional().describe(
+    "The preview's answer. If the edit would now do anything else, it is refused.",
+  ),
+})
 export type ProgramChange = z.infer<typeof ProgramChange>
 
 /** How a set of assignments stands. Overdue ones also count under their status. */
@@ -133,14 +146,6 @@ export const ProgramQuery = PageQuery.extend({
 })
 
 /** What saving an edit does to the people who hold the program. */
-export const EditEffect = z.object({
-  assigned: Count,
-  becomeComplete: Count,
-  reopened: Count,
-  percentChanges: Count.describe("Others whose percent moves."),
-})
-export type EditEffect = z.infer<typeof EditEffect>
-
 export const ProgramProgress = z.object({
   program: ProgramSummary,
   figures: ProgressFigures.describe("Within the group, where one is asked for."),

@@ -74,3 +74,16 @@ export async function reviewDocument(
   await record(act, [agent.id], `document.${decision}`, { subject: label, note })
   if (note) await notifyAll(act, [agent.id], wording.sentBack(label, note))
 }
+
+export async function acceptRenewals(act: Act, agent: HeldAgent): Promise<void> {
+  const renewals = (await readDocuments(act, agent.id)).filter(
+    ({ review, replacedAt }) => review === "pending" && !replacedAt,
+  )
+  if (agent.status !== "active" || renewals.length === 0)
+    throw new Problem("wrong_state", `${agent.name} has no renewal waiting.`)
+  const ids = renewals.map(({ id }) => id)
+  await act.run(sql`update agent_documents set review = 'accepted' where id = any(${ids}::uuid[])`)
+  await settle(act, agent)
+  for (const { label } of renewals)
+    await record(act, [agent.id], "document.accepted", { subject: label })
+}

@@ -13,7 +13,7 @@ import { parse, type Router } from "../http/router"
 import { releaseFromPayouts } from "../payouts/batches"
 import { approve, deactivate, reactivate, reject, submit } from "./decisions"
 import { listCurrentDocuments } from "./document-queries"
-import { addDocument, reviewDocument } from "./documents"
+import { acceptRenewals, addDocument, reviewDocument } from "./documents"
 import { serveRosterExport } from "./export"
 import { resolveAudience } from "./filters"
 import { listHistory, record } from "./history"
@@ -76,6 +76,7 @@ function serveDecisions(router: Router): void {
   for (const [name, decide] of [
     ["submit", submit],
     ["approve", approve],
+    ["acceptRenewals", acceptRenewals],
     ["deactivate", deactivate],
     ["reactivate", reactivate],
   ] as const) {

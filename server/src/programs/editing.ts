@@ -1,4 +1,5 @@
 import { randomUUID } from "node:crypto"
+import { isDeepStrictEqual } from "node:util"
 import {
   LIMITS,
   Problem,
@@ -83,7 +84,7 @@ export async function createProgram(act: Act, fields: NewProgram): Promise<strin
 async function planEdit(
   act: Act,
   before: HeldProgram,
-  { version, modules: given, ...fields }: ProgramChange,
+  { version, effect, modules: given, ...fields }: ProgramChange,
 ): Promise<[HeldProgram, Recount]> {
   const modules = given ? await acceptModules(act, given) : before.modules
   if (before.wasPublished) refuseUnfinished(modules)
@@ -110,6 +111,12 @@ export async function editProgram(
   change: ProgramChange,
 ): Promise<void> {
   const [program, progress] = await planEdit(act, before, change)
+  // Progress does not raise the program's version, so the previewed effect is checked by itself.
+  if (
+    change.effect &&
+    !isDeepStrictEqual(change.effect, await previewRecount(act, program, progress))
+  )
+    throw new Problem("effect_changed")
   const { id, type, title, modules, sequential, assignOnApproval, dueInDays } = program
   await act.run(sql`
     update programs set ${edited({
