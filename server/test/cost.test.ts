@@ -17,7 +17,12 @@ beforeAll(async () => {
   await Promise.all(Object.values(world.server.jobs).map((job) => job.stop()))
 })
 
-const MOST_STATEMENTS = { "dashboard.get": 5, "programs.progress": 4, "companion.me": 4 }
+const MOST_STATEMENTS = {
+  "companion.assignments": 4,
+  "dashboard.get": 5,
+  "programs.progress": 4,
+  "companion.me": 4,
+}
 
 test("a read takes at most three statements, and a few named ones five", async () => {
   for (const route of ROUTES.filter(({ method }) => method === "GET")) {

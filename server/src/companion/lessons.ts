@@ -1,6 +1,5 @@
 import {
   LIMITS,
-  Problem,
   type Assignment,
   type Lesson,
   type Module,
@@ -12,6 +11,7 @@ import {
 import sql from "sql-template-tag"
 
 import type { Act } from "../act"
+import { missing } from "../database/records"
 import { assignmentColumns, listAssignments, WITH_PROGRAM } from "../programs/assignment-queries"
 
 /** The right answers never leave the server for an agent. */
@@ -32,7 +32,7 @@ export async function readOwnAssignment(act: Act, id: string): Promise<OwnAssign
   const found = await act.find<Assignment & { sequential: boolean; modules: Module[] }>(sql`
     select ${assignmentColumns(act)}, p.sequential, p.modules from assignments s ${WITH_PROGRAM}
     where s.id = ${id} and s.agent_id = ${act.actor.id}`)
-  if (!found) throw new Problem("not_found")
+  if (!found) throw await missing(act, "assignments", [id])
   return { ...found, modules: found.modules.map(toLesson) }
 }
 
