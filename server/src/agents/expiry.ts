@@ -8,6 +8,7 @@ import { LISTED_LABEL, spellKind } from "./document-labels"
 import { needsRenewal } from "./filters"
 
 interface Expiring {
+  id: string
   agentId: string
   kind: string
   label: string | null
@@ -20,12 +21,12 @@ export async function remindOfExpiry(scope: Scope): Promise<void> {
     update agent_documents d set reminded_at = ${scope.now}
     where d.reminded_at is null and ${needsRenewal(scope)}
       and exists (select from agents a where a.id = d.agent_id and a.status = 'active')
-    returning d.agent_id as "agentId", d.kind, ${LISTED_LABEL} as label, d.expires_on as "expiresOn"`)
+    returning d.id, d.agent_id as "agentId", d.kind, ${LISTED_LABEL} as label, d.expires_on as "expiresOn"`)
   await notifyAgents(
     scope,
-    expiring.map(({ agentId, kind, label, expiresOn }) => ({
+    expiring.map(({ id, agentId, kind, label, expiresOn }) => ({
       agentId,
-      ...wording.expiring(label ?? spellKind(kind), expiresOn, scope.today),
+      ...wording.expiring({ id, label: label ?? spellKind(kind) }, expiresOn, scope.today),
     })),
   )
 }

@@ -44,8 +44,9 @@ export async function notifyAddress(
   now: Date,
   email: string,
   { kind, title, body }: Wording,
+  agencyId?: string,
 ): Promise<void> {
   await tx.run(sql`
-    insert into notices (email, kind, title, body, created_at, due_at, priority)
-    values (${email}, ${kind}, ${title}, ${body}, ${now}, ${now}, ${PRIORITY.account})`)
+    insert into notices (agency_id, email, kind, title, body, created_at, due_at, priority)
+    values (coalesce(${agencyId ?? null}::uuid, current_agency()), ${email}, ${kind}, ${title}, ${body}, ${now}, ${now}, ${PRIORITY.account})`)
 }

@@ -1,16 +1,34 @@
 import { PERIODS, type Day, type Meeting, type Task } from "@field-agency/core"
 
-import { spellDay, spellMoment } from "../system/time"
+import { afterMinutes, spellDay, spellMoment } from "../system/time"
 
 type NoticeKind =
   "sign_in" | "membership" | "invitation" | "decision" | "assignment" | "reminder" | "meeting"
+
+/** What a notice is about. `staleness.ts` says when each stops being true. */
+export type Topic =
+  | "meeting"
+  | "program"
+  | "target"
+  | "returned_result"
+  | "task"
+  | "document"
+  | "missing_documents"
+  | "rejection"
 
 /** What a notice says. It never holds a sign-in link: that is minted when the notice is mailed. */
 export interface Wording {
   kind: NoticeKind
   title: string
   body: string
+  topic?: Topic
+  topicId?: string
+  /** When it is no longer worth mailing. */
+  staleAt?: string
 }
+
+type Titled = { id: string; title: string }
+type Labelled = { id: string; label: string }
 
 const due = (dueDate: Day | null): string => (dueDate ? ` It is due on ${spellDay(dueDate)}.` : "")
 
@@ -25,7 +43,7 @@ export const wording = {
   confirmation: (): Wording => ({
     kind: "sign_in",
     title: "Confirm your e-mail address",
-    body: `Open this link on the device where you registered, so that your agency can send e-mail.\nIt works once, for ${PERIODS.signInLinkMinutes} minutes.\nIf you did not register, ignore this message.`,
+    body: `Open this link so that your agency can send e-mail.\nIt works once, for ${PERIODS.signInLinkMinutes} minutes.\nIf you did not register, ignore this message.`,
   }),
   membership: (agency: string, inviter: string): Wording => ({
     kind: "membership",
@@ -39,6 +57,7 @@ export const wording = {
   }),
   documentsWanted: (agency: string): Wording => ({
     kind: "reminder",
+    topic: "missing_documents",
     title: "Your documents are still needed",
     body: `${agency} is waiting for your documents. Add them and submit.`,
   }),
@@ -57,21 +76,28 @@ export const wording = {
   }),
   rejected: (agency: string, reason: string): Wording => ({
     kind: "decision",
+    topic: "rejection",
     title: "Your application was not approved",
     body: `${agency} gave this reason: ${reason}\nYou can submit again.`,
   }),
-  expiring: (label: string, expiresOn: Day, today: Day): Wording => ({
+  expiring: ({ id, label }: Labelled, expiresOn: Day, today: Day): Wording => ({
     kind: "reminder",
+    topic: "document",
+    topicId: id,
     title: `Please renew ${label}`,
     body: `${label} ${expiresOn < today ? "expired" : "expires"} on ${spellDay(expiresOn)}. Send the new one.`,
   }),
-  assigned: (title: string, dueDate: Day | null): Wording => ({
+  assigned: ({ id, title }: Titled, dueDate: Day | null): Wording => ({
     kind: "assignment",
+    topic: "program",
+    topicId: id,
     title: `New program: ${title}`,
     body: `You have been assigned "${title}".${due(dueDate)}`,
   }),
-  rescheduled: (title: string, dueDate: Day | null): Wording => ({
+  rescheduled: ({ id, title }: Titled, dueDate: Day | null): Wording => ({
     kind: "assignment",
+    topic: "program",
+    topicId: id,
     title: `New due date: ${title}`,
     body: dueDate
       ? `"${title}" is now due on ${spellDay(dueDate)}.`
@@ -87,6 +113,9 @@ export const wording = {
     const start = spellMoment(startAt, timeZone)
     return {
       kind: "meeting",
+      topic: "meeting",
+      topicId: meeting.id,
+      staleAt: afterMinutes(new Date(startAt), durationMin).toISOString(),
       title: `${MEETING_NEWS[news]}: ${title}`,
       body:
         news === "cancelled"
@@ -94,21 +123,26 @@ export const wording = {
           : `"${title}" is on ${start}, for ${durationMin} min.\nJoin at ${joinUrl}`,
     }
   },
-  task: ({ title, dueDate }: Pick<Task, "title" | "dueDate">, qty: number | null): Wording => ({
+  task: (
+    { id, title, dueDate }: Pick<Task, "id" | "title" | "dueDate">,
+    qty: number | null,
+  ): Wording => ({
     kind: "assignment",
+    topic: "task",
+    topicId: id,
     title: `Task: ${title}`,
     body: `You have been given "${title}".${qty ? ` Your share is ${qty}.` : ""}${due(dueDate)}`,
   }),
-  unfinished: (title: string, dueDate: Day | null, today: Day): Wording =>
-    dueDate && dueDate < today
-      ? {
-          kind: "reminder",
-          title: `Overdue: ${title}`,
-          body: `"${title}" was due on ${spellDay(dueDate)}. Please finish it.`,
-        }
-      : {
-          kind: "reminder",
-          title: `Reminder: ${title}`,
-          body: `You have not finished "${title}".${due(dueDate)}`,
-        },
+  unfinished({ id, title }: Titled, dueDate: Day | null, today: Day): Wording {
+    const overdue = dueDate && dueDate < today
+    return {
+      kind: "reminder",
+      topic: "program",
+      topicId: id,
+      title: `${overdue ? "Overdue" : "Reminder"}: ${title}`,
+      body: overdue
+        ? `"${title}" was due on ${spellDay(dueDate)}. Please finish it.`
+        : `You have not finished "${title}".${due(dueDate)}`,
+    }
+  },
 }

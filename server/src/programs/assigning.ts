@@ -63,7 +63,7 @@ export async function assign(
   let takers = able.map(({ id }) => id)
   if (mode === "save") {
     takers = await give(act, program, takers, dueDate)
-    await notifyAll(act, takers, wording.assigned(program.title, dueDate))
+    await notifyAll(act, takers, wording.assigned(program, dueDate))
   }
   return {
     created: takers.length,
@@ -104,7 +104,11 @@ export async function reschedule(
   )
   await record(act, [agentId], "program.rescheduled", { subject: programTitle, note: dueDate })
   if (status !== "completed")
-    await notifyAll(act, [agentId], wording.rescheduled(programTitle, dueDate))
+    await notifyAll(
+      act,
+      [agentId],
+      wording.rescheduled({ id: programId, title: programTitle }, dueDate),
+    )
   announceProgress(act, programId, [assignment])
 }
 

@@ -10,6 +10,7 @@ import { overdue } from "./figures"
 
 interface Unfinished {
   agentId: string
+  programId: string
   title: string
   dueDate: Day | null
 }
@@ -20,12 +21,12 @@ async function remindWhere(scope: Scope, note: Sql, where: Sql): Promise<Unfinis
     update assignments s set ${note} from programs p
     where p.id = s.program_id and p.status = 'published' and s.status <> 'completed' and ${where}
       and exists (select from agents where id = s.agent_id and status = any(${ASSIGNABLE_STATUSES}::text[]))
-    returning s.agent_id as "agentId", p.title, s.due_date as "dueDate"`)
+    returning s.agent_id as "agentId", p.id as "programId", p.title, s.due_date as "dueDate"`)
   await notifyAgents(
     scope,
-    unfinished.map(({ agentId, title, dueDate }) => ({
+    unfinished.map(({ agentId, programId, title, dueDate }) => ({
       agentId,
-      ...wording.unfinished(title, dueDate, scope.today),
+      ...wording.unfinished({ id: programId, title }, dueDate, scope.today),
     })),
   )
   return unfinished

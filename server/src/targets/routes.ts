@@ -52,7 +52,7 @@ async function editTerms(act: Act, id: string, change: TargetChange): Promise<vo
   await notifyAll(
     act,
     open.map(({ agentId }) => agentId),
-    targetWording.changed(terms),
+    targetWording.changed({ ...terms, id }),
   )
 }
 

@@ -77,7 +77,9 @@ export async function review(
   await notifyAll(
     act,
     [agentId],
-    note ? targetWording.returned(product, note) : targetWording.approved(product, achieved),
+    note
+      ? targetWording.returned(targetId, product, note)
+      : targetWording.approved(product, achieved),
   )
   act.announce({ type: "target.changed", targetId, agentId })
   return readTargetAssignment(act, id)

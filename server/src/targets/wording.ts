@@ -10,13 +10,17 @@ const goalOf = ({ goalValue, unit, periodStart, periodEnd }: TargetFields): stri
   `Your goal is ${spellQuantity(goalValue, unit)}, from ${spellDay(periodStart)} to ${spellDay(periodEnd)}.`
 
 export const targetWording = {
-  assigned: (target: TargetFields): Wording => ({
+  assigned: (target: TargetFields & { id: string }): Wording => ({
     kind: "assignment",
+    topic: "target",
+    topicId: target.id,
     title: `New target: ${target.product}`,
     body: goalOf(target),
   }),
-  changed: (target: TargetFields): Wording => ({
+  changed: (target: TargetFields & { id: string }): Wording => ({
     kind: "assignment",
+    topic: "target",
+    topicId: target.id,
     title: `Changed target: ${target.product}`,
     body: goalOf(target),
   }),
@@ -25,8 +29,10 @@ export const targetWording = {
     title: `Approved: ${product}`,
     body: `Your result of ${achieved} was approved.`,
   }),
-  returned: (product: string, note: string): Wording => ({
+  returned: (targetId: string, product: string, note: string): Wording => ({
     kind: "decision",
+    topic: "returned_result",
+    topicId: targetId,
     title: `Returned: ${product}`,
     body: `Your result was returned: ${note}\nYou can submit again.`,
   }),

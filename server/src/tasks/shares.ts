@@ -151,6 +151,6 @@ export async function reassign(
   const moved = { ...share, agentId, ...(held && { id: held.id, ...mergeShares(held, share) }) }
   await saveShare(act, moved, { reassigned: true })
   await act.run(sql`update tasks set ${edited({})} where id = ${taskId}`)
-  await tellAgents(act, share, [moved])
+  await tellAgents(act, { ...share, id: taskId }, [moved])
   return taskId
 }
