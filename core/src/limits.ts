@@ -33,6 +33,12 @@ export const LIMITS = {
   lessonPageBytes: MB,
   shortestPassword: 8,
   wrongPasswords: 10,
+  /** This and the next two are for one network address, which a whole office may share. */
+  newAccountsPerHour: 60,
+  newAgenciesPerDay: 24,
+  signInLinksPerHour: 60,
+  newAgencyMailsPerDay: 200,
+  newAgencyStorageBytes: 200 * MB,
 } as const
 
 /** How long things last, and how far ahead people are warned. */

@@ -15,6 +15,7 @@ import { createNotifier } from "./notices/notifier"
 import type { Services } from "./services"
 import type { Settings } from "./settings"
 import { claimDataFolder, markDataFolder } from "./system/data-folder"
+import { createRateLimits } from "./system/rate-limits"
 import { createWorkerRunner } from "./system/run-worker"
 import { StartupError } from "./system/startup-error"
 import type { Clock } from "./system/time"
@@ -68,7 +69,7 @@ export async function startServer(
   }
 
   try {
-    const app = createApp(settings.logLevel)
+    const app = createApp(settings)
     const drain = drainer(app)
     const logError = (err: unknown): void => app.log.error({ err }, "A background job failed")
     const files = await openFileStore(settings)
@@ -95,6 +96,7 @@ export async function startServer(
       clock,
       findHolders: holderFinder(database, clock),
       policy: settings.policy,
+      rateLimits: createRateLimits(database),
       runWorker: createWorkerRunner(),
       publicUrl: () => settings.publicUrl ?? url,
       originFor: (request) => settings.publicUrl ?? `${request.protocol}://${request.host}`,

@@ -6,6 +6,7 @@ import type { FileStore } from "./files/store"
 import type { LiveHub } from "./live/hub"
 import type { Mailer } from "./notices/mailer"
 import type { Policy } from "./settings"
+import type { RateLimits } from "./system/rate-limits"
 import type { RunWorker } from "./system/run-worker"
 import type { Clock } from "./system/time"
 
@@ -18,6 +19,7 @@ export interface Services {
   live: LiveHub
   clock: Clock
   policy: Policy
+  rateLimits: RateLimits
   runWorker: RunWorker
   /** The origin that links in e-mail point to. It never comes from a request. */
   publicUrl(): string

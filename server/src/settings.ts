@@ -4,10 +4,17 @@ import pg from "pg"
 import * as z from "zod"
 
 import { LOG_LEVELS, type LogLevel } from "./http/logging"
+import { isLoopback } from "./http/network"
 import { StartupError } from "./system/startup-error"
 
 const PORT = "must be a port number from 0 to 65535"
 const MEGABYTES = "must be a whole number of megabytes, such as 20000"
+const PROXIES = "must list addresses or ranges, such as 127.0.0.1,10.0.0.0/8"
+
+// A range of /0 would let every caller choose their own address.
+const ProxyAddress = z
+  .union([z.ipv4(), z.ipv6(), z.cidrv4(), z.cidrv6()])
+  .refine((range) => !range.endsWith("/0"))
 
 function driverCanRead(connectionString: string): boolean {
   try {
@@ -82,8 +89,18 @@ export const Environment = z.object({
     .describe("The bucket's region, if it is not us-east-1"),
   REGISTRATION: z
     .enum(["open", "closed"], "must be open or closed")
-    .default("open")
-    .describe("Whether anyone may register: open or closed"),
+    .optional()
+    .describe("open or closed. Unset, a server that others can reach takes only its first agency"),
+  NEW_AGENCY_LIMITS: z
+    .enum(["on", "off"], "must be on or off")
+    .default("on")
+    .describe("off lifts the limits on the mail and storage of agencies after the first"),
+  TRUST_PROXY: z
+    .string()
+    .transform((list) => list.split(",").map((one) => one.trim()))
+    .refine((list) => list.every((one) => ProxyAddress.safeParse(one).success), PROXIES)
+    .optional()
+    .describe("The addresses of your proxies, whose X-Forwarded-For then names the caller"),
   AGENCY_STORAGE_MB: z.coerce
     .number(MEGABYTES)
     .int(MEGABYTES)
@@ -94,7 +111,9 @@ export const Environment = z.object({
 
 /** What the operator lets people do. */
 export interface Policy {
-  registration: "open" | "closed"
+  /** `first` takes only the first agency. So does `local`, of callers who come through a proxy. */
+  registration: "open" | "closed" | "first" | "local"
+  limitsNewAgencies: boolean
   /** With a mail server, an agency mails nobody until a member has confirmed their address. */
   confirmsAddresses: boolean
   agencyStorageBytes?: number
@@ -130,6 +149,7 @@ export interface Settings {
   dataDir: string
   logLevel: LogLevel
   publicUrl?: string
+  trustedProxies?: string[]
   databaseUrl?: string
   s3?: S3Settings
   smtpUrl?: string
@@ -144,18 +164,22 @@ export function readSettings(environment: NodeJS.ProcessEnv): Settings {
     throw new StartupError(
       error.issues.map(({ path, message }) => `${path.join()} ${message}.`).join("\n"),
     )
+  const local =
+    isLoopback(data.HOST) && (!data.PUBLIC_URL || isLoopback(new URL(data.PUBLIC_URL).hostname))
   return {
     port: data.PORT,
     host: data.HOST,
     dataDir: resolve(data.DATA_DIR),
     logLevel: data.LOG_LEVEL,
     publicUrl: data.PUBLIC_URL,
+    trustedProxies: data.TRUST_PROXY,
     databaseUrl: data.DATABASE_URL,
     s3: readS3(data),
     smtpUrl: data.SMTP_URL,
     mailFrom: data.MAIL_FROM,
     policy: {
-      registration: data.REGISTRATION,
+      registration: data.REGISTRATION ?? (local ? "local" : "first"),
+      limitsNewAgencies: data.NEW_AGENCY_LIMITS === "on",
       confirmsAddresses: !!data.SMTP_URL,
       agencyStorageBytes: data.AGENCY_STORAGE_MB && data.AGENCY_STORAGE_MB * MB,
     },

@@ -1,5 +1,3 @@
-import * as z from "zod"
-
 import * as s from "../schemas/accounts"
 import { pageOf, PageQuery, VersionQuery } from "../schemas/common"
 import { account, anyone, manager, owner } from "./endpoint"
@@ -22,7 +20,7 @@ export const auth = {
   }),
   sendLink: anyone("POST /auth/magic", "E-mail a sign-in link", {
     body: s.LinkRequest,
-    answer: z.object({}),
+    answer: s.LinkRequested,
     status: 202,
   }),
   useLink: anyone("POST /auth/magic/verify", "Sign in with a link's code, once", {

@@ -44,6 +44,15 @@ export const Credentials = z.object({
   password: z.string("Enter your password.").min(1, "Enter your password.").max(1000),
 })
 export const LinkRequest = z.object({ email: Email })
+export const LinkRequested = z.object({
+  limited: z
+    .literal(true)
+    .optional()
+    .describe(
+      "Your network has asked for many links, so only an address with an account gets one.",
+    ),
+})
+export type LinkRequested = z.infer<typeof LinkRequested>
 export const LinkCode = z.object({ code: z.string("Give the link's code.").max(200) })
 export const PasswordChange = z.object({
   password: Password,
@@ -103,5 +112,5 @@ export const Health = z.object({
   mail: z
     .enum(["smtp", "folder"])
     .describe("With `folder`, each e-mail is a file in DATA_DIR/mail and none is sent."),
-  registration: z.enum(["open", "closed"]),
+  registration: z.enum(["open", "closed"]).describe("Whether this caller may register now."),
 })

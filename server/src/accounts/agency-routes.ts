@@ -8,13 +8,15 @@ import type { Router } from "../http/router"
 import { checkCurrencyChange } from "../payouts/batches"
 import { checkTimeZone } from "../system/time"
 import { AGENCY_COLUMNS } from "./queries"
+import { checkMayRegister, isLocalCaller } from "./registration"
 
 export function serveAgency(router: Router): void {
   const { database, policy } = router.services
 
-  router.serveDirectly(api.agency.create, async ({ caller, body, transact }) => {
+  router.serveDirectly(api.agency.create, async ({ caller, body, request, transact }) => {
     const { name, currency, timeZone = "UTC" } = body
     checkTimeZone(timeZone)
+    if (!caller.agency) await checkMayRegister(router.services, request, "newAgencies")
     const country = body.country ?? countryOfCurrency(currency)
     const account = await database.asOwner((tx) =>
       tx.one<{ email: string; confirmed: boolean }>(
@@ -26,10 +28,13 @@ export function serveAgency(router: Router): void {
     const scope = caller.agency ?? { id: body.id ?? randomUUID(), name, country, timeZone }
     return transact(async (act) => {
       if (caller.agency) throw new Problem("duplicate", "You already belong to an agency.")
-      if (policy.registration === "closed") throw new Problem("registration_closed")
+      const { first } = await act.one<{ first: boolean }>(sql`select is_first_agency() as first`)
+      const limited = !first && !isLocalCaller(policy, request)
+      // Another agency may have become the first since the check above.
+      if (limited && policy.registration !== "open") throw new Problem("registration_closed")
       const agency = await act.one<Agency>(sql`
-        insert into agencies (id, name, currency, country, time_zone, created_at, confirmed)
-        values (${scope.id}, ${name}, ${currency}, ${country}, ${timeZone}, ${act.now}, ${account.confirmed})
+        insert into agencies (id, name, currency, country, time_zone, created_at, confirmed, limited)
+        values (${scope.id}, ${name}, ${currency}, ${country}, ${timeZone}, ${act.now}, ${account.confirmed}, ${limited})
         returning ${AGENCY_COLUMNS}`)
       await act.run(sql`
         insert into members (id, role, name, email, joined_at)

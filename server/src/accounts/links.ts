@@ -4,35 +4,11 @@ import sql from "sql-template-tag"
 
 import type { Queries } from "../database/database"
 import { confirmAgency } from "../notices/holding"
-import { notifyAddress } from "../notices/outbox"
-import { wording } from "../notices/wording"
 import type { Services } from "../services"
 import { hashOf } from "../system/secrets"
 import { afterMinutes } from "../system/time"
 import { describeAccount } from "./queries"
 import { issueToken } from "./tokens"
-
-/** More than this to one address while its links still work is flooding an inbox, and is dropped. */
-const MOST_LIVE_LINKS = 5
-
-export async function sendSignInLink(
-  { database, clock, policy, wake }: Services,
-  email: string,
-): Promise<void> {
-  const now = clock()
-  await database.asOwner(async (tx) => {
-    await tx.run(sql`select pg_advisory_xact_lock(hashtext(${email}))`)
-    const recent = await tx.run(sql`
-      select from notices where email = ${email} and kind = 'sign_in'
-        and created_at > ${afterMinutes(now, -PERIODS.signInLinkMinutes)}`)
-    // Following a link makes an account, so a closed server sends one only to those who have one.
-    const welcome =
-      policy.registration === "open" ||
-      (await tx.run(sql`select from private.accounts where email = ${email}`))
-    if (welcome && recent < MOST_LIVE_LINKS) await notifyAddress(tx, now, email, wording.signIn())
-  })
-  wake("notices")
-}
 
 /** Someone who made an agency by mistake, and put nothing and nobody in it, can still accept an invitation. */
 async function leaveUnusedAgency(tx: Queries, accountId: string): Promise<void> {

@@ -25,7 +25,6 @@ export class Passwords {
 
   async register(name: string, email: string, password: string): Promise<SignedInByPassword> {
     const { database, clock, policy, wake } = this.services
-    if (policy.registration === "closed") throw new Problem("registration_closed")
     const passwordHash = await hashPassword(password)
     const signedIn = await database.asOwner(async (tx) => {
       // An invitation makes an account that nobody has used yet, which must not block registering.

@@ -3,9 +3,11 @@ import sql from "sql-template-tag"
 
 import { bearerToken } from "../http/access"
 import type { Router } from "../http/router"
-import { sendSignInLink, signInByLink } from "./links"
+import { signInByLink } from "./links"
 import { Passwords } from "./passwords"
 import { describeAccount } from "./queries"
+import { checkMayRegister } from "./registration"
+import { sendSignInLink } from "./send-link"
 import { endToken } from "./tokens"
 
 export function serveSignIn(router: Router): void {
@@ -13,16 +15,16 @@ export function serveSignIn(router: Router): void {
   const { database } = services
   const passwords = new Passwords(services)
 
-  router.serveDirectly(api.auth.register, ({ body }) =>
-    passwords.register(body.name, body.email, body.password),
-  )
+  router.serveDirectly(api.auth.register, async ({ body, request }) => {
+    await checkMayRegister(services, request, "newAccounts")
+    return passwords.register(body.name, body.email, body.password)
+  })
 
   router.serveDirectly(api.auth.login, ({ body }) => passwords.login(body.email, body.password))
 
-  router.serveDirectly(api.auth.sendLink, async ({ body }) => {
-    await sendSignInLink(services, body.email)
-    return {}
-  })
+  router.serveDirectly(api.auth.sendLink, ({ body, request }) =>
+    sendSignInLink(services, request, body.email),
+  )
 
   router.serveDirectly(api.auth.useLink, ({ body, request }) =>
     signInByLink(services, body.code, bearerToken(request)),

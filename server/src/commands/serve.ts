@@ -1,4 +1,5 @@
 import { startDemo } from "../demo/demo"
+import { isLoopback } from "../http/network"
 import { mailFolder, startServer, type Server } from "../server"
 import { readSettings, type Settings } from "../settings"
 import type { Command } from "./command"
@@ -6,7 +7,6 @@ import { runUntilStopped } from "./lifetime"
 
 function describe({ services }: Server, settings: Settings): string {
   const { dataDir, databaseUrl, s3, smtpUrl, host, publicUrl } = settings
-  const reachedFromOutside = !/^(127\.|localhost$|::1$)/.test(host)
   return [
     `Field Agency is running at ${services.publicUrl()}/app/`,
     databaseUrl || s3
@@ -14,7 +14,9 @@ function describe({ services }: Server, settings: Settings): string {
       : `Records and files are in ${dataDir}`,
     !smtpUrl &&
       `No mail server is set (SMTP_URL), so nothing is sent: each e-mail is a file in ${mailFolder(settings)}`,
-    reachedFromOutside &&
+    settings.policy.registration === "first" &&
+      "Others can reach this server, so only its first agency can register. REGISTRATION=open allows more.",
+    !isLoopback(host) &&
       !publicUrl &&
       "Set PUBLIC_URL to the address that others use, since links in e-mail point to it.",
   ]

@@ -71,6 +71,12 @@ export class Database {
     return (await found).rows
   }
 
+  /** One statement as the owner, for a library that expects a `pg` pool. */
+  async query({ text, values }: pg.QueryConfig): Promise<pg.QueryResult> {
+    const client = await this.acquire()
+    return client.query(text, values).finally(() => client.release())
+  }
+
   close(): Promise<void> {
     return this.connection.close()
   }

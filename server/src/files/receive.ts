@@ -81,8 +81,7 @@ export async function receiveFile(
     }
     // The row comes first, so that the sweep finds the bytes wherever a crash falls.
     await actAs(services, caller, "write", async (act) => {
-      const { agencyStorageBytes } = services.policy
-      if (agencyStorageBytes) await checkAllowance(act, agencyStorageBytes, file.sizeBytes)
+      await checkAllowance(act, services.policy, file.sizeBytes)
       await act.run(sql`
         insert into files (id, purpose, name, mime_type, size_bytes, uploaded_by, discard_at)
         values (${file.fileKey}, ${purpose}, ${file.name}, ${file.mimeType}, ${file.sizeBytes}, ${act.actor.id},

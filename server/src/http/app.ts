@@ -5,17 +5,20 @@ import Fastify, { type FastifyInstance } from "fastify"
 import helmet from "helmet"
 import sql from "sql-template-tag"
 
+import { isRegistrationOpen } from "../accounts/registration"
 import { AREAS } from "../areas"
 import type { Services } from "../services"
+import type { Settings } from "../settings"
 import { notJson, sendProblem } from "./errors"
-import { logging, type LogLevel } from "./logging"
+import { logging } from "./logging"
 import { describeApi } from "./openapi"
 import { Router } from "./router"
 import { serveWebApp } from "./web-app"
 
-export function createApp(logLevel: LogLevel): FastifyInstance {
+export function createApp({ logLevel, trustedProxies }: Settings): FastifyInstance {
   return Fastify({
     ...logging(logLevel),
+    trustProxy: trustedProxies,
     bodyLimit: LIMITS.requestBytes,
     // A phone that loses its signal never hangs up, and its half of an upload would stay for ever.
     connectionTimeout: 5 * MINUTE_MS,
@@ -65,12 +68,13 @@ export async function serveApi(app: FastifyInstance, services: Services): Promis
   await app.register(websocket, { options: { maxPayload: 1024 } })
 
   const router = new Router(app, services)
-  router.serveDirectly(api.server.health, async () => {
+  router.serveDirectly(api.server.health, async ({ request }) => {
     await services.database.lookUp(sql`select`)
+    const open = await isRegistrationOpen(services, request)
     return {
       product: "field-agency" as const,
       mail: services.mailer.kind,
-      registration: services.policy.registration,
+      registration: open ? ("open" as const) : ("closed" as const),
     }
   })
   let described: object | undefined
