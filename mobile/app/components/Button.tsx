@@ -2,6 +2,7 @@ import { type ReactElement, useEffect } from "react"
 import { ActivityIndicator, type ViewStyle } from "react-native"
 
 import { useOnline } from "@/hooks/useOnline"
+import { useSettled } from "@/hooks/useSettled"
 import { t } from "@/i18n"
 import { type Colors, radius, sizes, spacing, type Tone, useColors } from "@/theme"
 
@@ -38,6 +39,11 @@ export interface ButtonProps extends ConnectionProps {
   submits?: boolean
   loading?: boolean
   disabled?: boolean
+  /**
+   * What an irreversible button acts on, such as a record's id and version. It ignores taps for a
+   * moment after this appears or changes.
+   */
+  subject?: string
   /** What a screen reader says, where the label alone is ambiguous. */
   spokenLabel?: string
 }
@@ -46,6 +52,7 @@ export function Button(props: ButtonProps): ReactElement {
   const { label, onPress, preset = "outline", icon, compact, fill, loading } = props
   const cutOff = !useOnline() && props.needsConnection && !loading
   const disabled = props.disabled || cutOff
+  const settled = useSettled(props.subject)
   const spoken = props.spokenLabel ?? label
   const colors = useColors()
   const usual: Look = PRESETS[preset]
@@ -60,7 +67,7 @@ export function Button(props: ButtonProps): ReactElement {
       aria-label={cutOff ? `${spoken}. ${t("common.needsConnection")}` : spoken}
       testID={props.submits ? "submit" : undefined}
       aria-busy={loading}
-      disabled={disabled || loading}
+      disabled={disabled || loading || !settled}
       filled={preset === "primary"}
       onPress={() => onPress()}
       style={[

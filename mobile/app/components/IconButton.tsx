@@ -2,6 +2,7 @@ import type { ReactElement } from "react"
 import type { ViewStyle } from "react-native"
 
 import { useOnline } from "@/hooks/useOnline"
+import { useSettled } from "@/hooks/useSettled"
 import { radius, type Tone } from "@/theme"
 
 import { Icon, type IconName } from "./Icon"
@@ -15,16 +16,19 @@ export interface IconButtonProps extends ConnectionProps {
   onPress(): void
   tone?: Tone
   disabled?: boolean
+  /** As a `Button`'s. */
+  subject?: string
 }
 
 export function IconButton(props: IconButtonProps): ReactElement {
   const { label, onPress, tone } = props
   const cutOff = !useOnline() && props.needsConnection
   const disabled = props.disabled || cutOff
+  const settled = useSettled(props.subject)
   return (
     <Touchable
       aria-label={label}
-      disabled={disabled}
+      disabled={disabled || !settled}
       onPress={() => onPress()}
       style={[$button, disabled && $disabled]}
     >

@@ -3,12 +3,17 @@ import { useEffect, useState } from "react"
 /** Longer than the gap within a double tap, and shorter than a look at a document. */
 const SETTLE_MS = 600
 
-/** False for a moment after `shown` changes, so that a tap meant for the last thing misses this one. */
-export function useSettled(shown: string, { atFirst = false } = {}): boolean {
-  const [settled, setSettled] = useState(atFirst ? shown : undefined)
+/**
+ * False for a moment after `subject` appears or changes, so that a tap meant for the last thing
+ * misses this one. Always true without a subject.
+ */
+export function useSettled(subject: string | undefined): boolean {
+  const [settled, setSettled] = useState<string>()
+  if (settled !== undefined && settled !== subject) setSettled(undefined)
   useEffect(() => {
-    const timer = setTimeout(() => setSettled(shown), SETTLE_MS)
+    if (subject === undefined) return
+    const timer = setTimeout(() => setSettled(subject), SETTLE_MS)
     return () => clearTimeout(timer)
-  }, [shown])
-  return settled === shown
+  }, [subject])
+  return settled === subject
 }

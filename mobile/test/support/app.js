@@ -36,7 +36,11 @@ export const follow = (path) =>
 
 /** Waits for an enabled control and presses it. Where a dialog repeats a name, the dialog's wins. */
 export async function tap(name, role = "button") {
-  const control = await waitFor(() => screen.getAllByRole(role, { name, disabled: false }).at(-1))
+  const control = await waitFor(() => {
+    const last = screen.getAllByRole(role, { name }).at(-1)
+    expect(last).toBeEnabled()
+    return last
+  })
   await act(async () => void fireEvent.press(control))
 }
 

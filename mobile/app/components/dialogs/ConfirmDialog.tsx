@@ -17,7 +17,12 @@ export function ConfirmDialog({
   const decline = (): void => onAnswer(false)
   return (
     <Dialog title={title} message={message} onClose={decline}>
-      <DialogChoices {...choices} onConfirm={() => onAnswer(true)} onCancel={decline} />
+      <DialogChoices
+        subject={title}
+        {...choices}
+        onConfirm={() => onAnswer(true)}
+        onCancel={decline}
+      />
     </Dialog>
   )
 }

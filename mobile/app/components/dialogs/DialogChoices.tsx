@@ -11,6 +11,8 @@ export interface Choices extends ConnectionProps {
   confirm: string
   cancel?: string
   destructive?: boolean
+  /** The confirming `Button`'s. */
+  subject?: string
 }
 
 interface ChoicesProps extends Choices {
@@ -26,6 +28,7 @@ export function DialogChoices(props: ChoicesProps): ReactElement {
         submits
         preset={props.destructive ? "danger" : "primary"}
         label={props.confirm}
+        subject={props.subject}
         loading={props.loading}
         needsConnection={props.needsConnection}
         onPress={props.onConfirm}

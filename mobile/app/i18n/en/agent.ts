@@ -24,6 +24,11 @@ export const agent = {
   moreGaps: "And {{count, number}} more.",
   approve: "Approve",
   approved: "{{name}} approved",
+  approveUnseen: {
+    title: "Approve without seeing everything?",
+    message_one: "{{labels}} could not be shown. Approving accepts it.",
+    message_other: "{{labels}} could not be shown. Approving accepts them.",
+  },
   reject: {
     action: "Reject",
     title: "Reject {{name}}?",
@@ -100,6 +105,7 @@ export const agent = {
     earlier_other: "Show {{count, number}} earlier versions",
     hideEarlier: "Hide earlier versions",
     version: "{{label}}, {{day}}",
+    lookFirst: "Review",
     accept: "Accept",
     acceptOne: "Accept {{label}}",
     sendBack: "Send back",

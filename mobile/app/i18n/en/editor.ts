@@ -91,6 +91,7 @@ export const editor = {
   },
   effect: {
     title: "Save these changes?",
+    changed: "Not saved yet. Agents' progress changed while you looked, so these figures are new.",
     holders_one: "1 agent holds this program.",
     holders_other: "{{count, number}} agents hold this program.",
     becomeComplete_one: "becomes complete",

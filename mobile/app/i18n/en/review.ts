@@ -12,7 +12,7 @@ export const review = {
   unshown_one: "{{labels}} could not be shown. To go on without it, accept it or send it back.",
   unshown_other: "{{labels}} could not be shown. To go on without them, accept or send back each.",
   unopened: "Not shown yet: {{labels}}. Scroll down and tap Show.",
-  loading: "Still loading: {{labels}}. Wait, or skip this agent for now.",
+  loading: "Still loading: {{labels}}. Wait, or come back to this agent later.",
   skip: "Skip",
   next: "Next agent",
   finish: "Finish",
@@ -28,8 +28,12 @@ export const review = {
   refused: {
     title: "Not saved: {{name}}",
     unknown: "Not confirmed: {{name}}",
-    stale: "Their documents changed, or a colleague decided first.",
+    because: "Not saved. {{reason}}",
     open: "Look again",
+  },
+  deleted: {
+    title: "This agent was deleted",
+    message: "Their documents went with them, so there is nothing to review.",
   },
   overtaken: "A colleague decided first",
   standing: {

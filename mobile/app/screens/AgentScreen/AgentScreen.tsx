@@ -18,7 +18,8 @@ import { Profile } from "./Profile"
 import { ReadAhead } from "./ReadAhead"
 import { useAgentFooter } from "./useAgentFooter"
 import { useAgentMenu } from "./useAgentMenu"
-import { useSeenAgent } from "./useSeenAgent"
+import { currentDocuments, useSeenAgent } from "./useSeenAgent"
+import { OPEN_AT_ONCE, useShownDocuments } from "./useShownDocuments"
 import { useVerdicts } from "./useVerdicts"
 
 export function AgentScreen({ route }: ScreenProps<"Agent">): ReactElement {
@@ -42,7 +43,12 @@ function Detail({ live, read }: { live: AgentDetail; read: Read<unknown> }): Rea
   const { agent } = seen
   const verdicts = useVerdicts(agent)
   const openMenu = useAgentMenu(live)
-  const footer = useAgentFooter(seen, verdicts)
+  // What Approve would accept is drawn on the page.
+  const toApprove = currentDocuments(agent).filter(
+    ({ review }) => agent.status === "documents_submitted" && review === "pending",
+  )
+  const files = useShownDocuments(agent, (one) => toApprove.slice(0, OPEN_AT_ONCE).includes(one))
+  const footer = useAgentFooter(seen, verdicts, files)
   // Until the link has been opened, getting it to the agent is the next thing to do.
   const unreached = agent.stage === "invited"
   const invitation = agent.status !== "inactive" && (
@@ -68,7 +74,7 @@ function Detail({ live, read }: { live: AgentDetail; read: Read<unknown> }): Rea
       <StaleNotice read={read} />
       <Profile agent={agent} />
       {unreached && invitation}
-      <Documents seen={seen} verdicts={verdicts} />
+      <Documents {...{ seen, verdicts, files, toApprove }} />
       <AgentTraining agentId={agent.id} />
       <AgentTargets agentId={agent.id} />
       <AgentTasks agentId={agent.id} />

@@ -8,6 +8,8 @@ import { t } from "@/i18n"
 import { describeGaps } from "./gaps"
 
 interface DecisionBarProps {
+  /** As a `Button`'s. */
+  subject: string
   gaps: Gap[]
   disabled?: boolean
   /** Disables Approve alone. The caller says why. */
@@ -19,7 +21,7 @@ interface DecisionBarProps {
 
 /** Reject and Approve, under what keeps Approve disabled. */
 export function DecisionBar(props: DecisionBarProps): ReactElement {
-  const { gaps, disabled, approving, onApprove, onReject } = props
+  const { subject, gaps, disabled, approving, onApprove, onReject } = props
   const online = useOnline()
   return (
     <>
@@ -32,6 +34,7 @@ export function DecisionBar(props: DecisionBarProps): ReactElement {
         <Column style={$reject}>
           <Button
             label={t("agent.reject.action")}
+            subject={subject}
             disabled={disabled || !online}
             onPress={onReject}
           />
@@ -41,6 +44,7 @@ export function DecisionBar(props: DecisionBarProps): ReactElement {
           fill
           icon="checkmark"
           label={t("agent.approve")}
+          subject={subject}
           disabled={disabled || props.withheld || gaps.length > 0}
           loading={approving}
           needsConnection

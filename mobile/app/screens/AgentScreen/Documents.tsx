@@ -1,5 +1,5 @@
 import { type AgentDocument, api, nextStanding, submissionGaps } from "@field-agency/core"
-import { type ReactElement, useState } from "react"
+import { Fragment, type ReactElement, useState } from "react"
 
 import { Button, Column, ListRow, Section, Text, useDialogs, useToast } from "@/components"
 import { useChecklist, useWrite } from "@/hooks"
@@ -8,12 +8,21 @@ import { useAppNavigation } from "@/navigators"
 import { formatDay } from "@/utils/format"
 
 import { AddDocumentDialog } from "./AddDocumentDialog"
+import { DocumentFile } from "./DocumentFile"
 import { DocumentFlags } from "./DocumentFlags"
 import { currentDocuments, type SeenAgent } from "./useSeenAgent"
+import type { ShownDocuments } from "./useShownDocuments"
 import type { Verdicts } from "./useVerdicts"
 
-export function Documents(props: { seen: SeenAgent; verdicts: Verdicts }): ReactElement {
-  const { seen, verdicts } = props
+interface DocumentsProps {
+  seen: SeenAgent
+  verdicts: Verdicts
+  files: ShownDocuments
+  /** The documents that Approve would accept, whose files are drawn under their rows. */
+  toApprove: AgentDocument[]
+}
+
+export function Documents({ seen, verdicts, files, toApprove }: DocumentsProps): ReactElement {
   const { agent } = seen
   const navigation = useAppNavigation()
   const dialogs = useDialogs()
@@ -36,7 +45,13 @@ export function Documents(props: { seen: SeenAgent; verdicts: Verdicts }): React
       title: document.label,
       message: document.fileName,
       actions: [
-        document.review !== "accepted" && {
+        document.review !== "accepted" &&
+          !files.canAccept(document) && {
+            icon: "eye-outline",
+            label: t("agent.documents.lookFirst"),
+            onPress: () => navigation.push("Review", { id: agent.id }),
+          },
+        files.canAccept(document) && {
           icon: "checkmark",
           label: t("agent.documents.accept"),
           needsConnection: true,
@@ -65,6 +80,7 @@ export function Documents(props: { seen: SeenAgent; verdicts: Verdicts }): React
     const menu = {
       icon: "ellipsis-horizontal",
       label: t("agent.documents.actions", { label }),
+      disabled: verdicts.busy,
       onPress: () => openMenu(document),
     } as const
     return (
@@ -95,7 +111,12 @@ export function Documents(props: { seen: SeenAgent; verdicts: Verdicts }): React
     >
       {current.length + absent.length === 0 && <Text tone="dim">{t("agent.documents.none")}</Text>}
       <Column gap="none">
-        {current.map(rowOf)}
+        {current.map((document) => (
+          <Fragment key={document.id}>
+            {rowOf(document)}
+            {toApprove.includes(document) && <DocumentFile document={document} files={files} />}
+          </Fragment>
+        ))}
         {absent.map(({ kind, label, required }) => (
           <ListRow
             key={kind}
@@ -122,6 +143,7 @@ export function Documents(props: { seen: SeenAgent; verdicts: Verdicts }): React
       {submittable && (
         <Button
           label={t("agent.submit")}
+          subject={`${agent.id} ${agent.version}`}
           needsConnection
           loading={submit.pending}
           onPress={() => submit.run({ params: { id: agent.id }, body: { version: agent.version } })}

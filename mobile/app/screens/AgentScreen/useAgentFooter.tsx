@@ -1,20 +1,27 @@
 import { api } from "@field-agency/core"
 import type { ReactElement } from "react"
 
-import { Button, useToast } from "@/components"
-import { useSettled, useWrite } from "@/hooks"
+import { Button, Text, useDialogs, useToast } from "@/components"
+import { useOnline, useSettled, useWrite } from "@/hooks"
 import { t } from "@/i18n"
 import { useAppNavigation } from "@/navigators"
 
 import { DecisionBar } from "./DecisionBar"
 import { UnseenNotice } from "./UnseenNotice"
 import type { SeenAgent } from "./useSeenAgent"
+import { describeAwaited, labelsOf, type ShownDocuments } from "./useShownDocuments"
 import type { Verdicts } from "./useVerdicts"
 
 /** The main action for an agent's status, if it has one. */
-export function useAgentFooter(seen: SeenAgent, verdicts: Verdicts): ReactElement | undefined {
+export function useAgentFooter(
+  seen: SeenAgent,
+  verdicts: Verdicts,
+  files: ShownDocuments,
+): ReactElement | undefined {
   const { id, name, status, version, approvalGaps } = seen.agent
   const navigation = useAppNavigation()
+  const dialogs = useDialogs()
+  const online = useOnline()
   const toast = useToast()
   const approve = useWrite(api.agents.approve, {
     onDone: () => toast(t("agent.approved", { name })),
@@ -22,9 +29,27 @@ export function useAgentFooter(seen: SeenAgent, verdicts: Verdicts): ReactElemen
   const reactivate = useWrite(api.agents.reactivate, {
     onDone: () => toast(t("agent.reactivated", { name })),
   })
-  // Approve appears where Reactivate or "Show the new documents" just was.
-  const settled = useSettled(`${status} ${seen.agent.documents.length}`, { atFirst: true })
+  const slow = useSettled(id)
+  const subject = `${id} ${version}`
   const decision = { params: { id }, body: { version } }
+  const submitted = status === "documents_submitted"
+  const awaited = submitted && online && describeAwaited(files, slow)
+
+  async function confirmApprove(): Promise<void> {
+    const failed = files.unreviewed("failed")
+    const confirmed =
+      failed.length === 0 ||
+      (await dialogs.confirm({
+        title: t("agent.approveUnseen.title"),
+        message: t("agent.approveUnseen.message", {
+          labels: labelsOf(failed),
+          count: failed.length,
+        }),
+        confirm: t("agent.approve"),
+        needsConnection: true,
+      }))
+    if (confirmed) await approve.run(decision)
+  }
 
   if (seen.unseen.length > 0) return <UnseenNotice seen={seen} />
   if (status === "inactive")
@@ -32,20 +57,30 @@ export function useAgentFooter(seen: SeenAgent, verdicts: Verdicts): ReactElemen
       <Button
         preset="primary"
         label={t("agent.reactivate")}
+        subject={subject}
         needsConnection
         loading={reactivate.pending}
         onPress={() => reactivate.run(decision)}
       />
     )
-  if (status === "invited" || status === "documents_submitted")
+  if (status === "invited" || submitted)
     return (
-      <DecisionBar
-        gaps={approvalGaps}
-        disabled={!settled || verdicts.busy}
-        approving={approve.pending}
-        onApprove={() => approve.run(decision)}
-        onReject={verdicts.reject}
-      />
+      <>
+        {awaited && (
+          <Text role="status" preset="caption" tone="secondary">
+            {awaited}
+          </Text>
+        )}
+        <DecisionBar
+          subject={subject}
+          gaps={approvalGaps}
+          disabled={verdicts.busy}
+          withheld={files.unreviewed("closed", "loading").length > 0}
+          approving={approve.pending}
+          onApprove={confirmApprove}
+          onReject={verdicts.reject}
+        />
+      </>
     )
   if (seen.agent.queuedAt)
     return (

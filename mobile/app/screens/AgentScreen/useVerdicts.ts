@@ -1,8 +1,9 @@
 import { type AgentDetail, type AgentDocument, api, Rejection } from "@field-agency/core"
 
-import { useDialogs } from "@/components"
-import { useLatest, useWhyUnmailed, useWrite } from "@/hooks"
+import { useWhyUnmailed, useWrite } from "@/hooks"
 import { t } from "@/i18n"
+
+import { useAskReason } from "./useAskReason"
 
 /** Each resolves to whether it was done. Sending back and rejecting ask for a reason first. */
 export interface Verdicts {
@@ -12,35 +13,28 @@ export interface Verdicts {
   busy: boolean
 }
 
-/** The decisions that Agent Detail and the review queue share. */
+/** The decisions of Agent Detail and the queue. Each carries the version on show as it begins. */
 export function useVerdicts(agent: AgentDetail): Verdicts {
-  const { id, name } = agent
-  const dialogs = useDialogs()
+  const { id, name, version } = agent
+  const askReason = useAskReason()
   const unmailed = useWhyUnmailed() && t("agent.unmailed")
-  const latest = useLatest(agent)
   const accept = useWrite(api.documents.review)
   const sendBack = useWrite(api.documents.review, { quiet: true })
   const reject = useWrite(api.agents.reject, { quiet: true })
-  const reasonField = {
-    label: t("agent.reason"),
-    schema: Rejection.shape.reason,
-    needsConnection: true,
-  }
+  const reasonField = { label: t("agent.reason"), schema: Rejection.shape.reason }
 
   return {
     busy: accept.pending || sendBack.pending || reject.pending,
 
-    accept: async ({ id: documentId }) =>
-      (
-        await accept.run({
-          params: { id, documentId },
-          body: { decision: "accepted", version: agent.version },
-        })
-      ).ok,
+    async accept({ id: documentId }) {
+      const body = { decision: "accepted", version } as const
+      return (await accept.run({ params: { id, documentId }, body })).ok
+    },
 
-    sendBack: async ({ id: documentId, label }) =>
-      !!(await dialogs.ask({
+    sendBack: ({ id: documentId, kind, label }) =>
+      askReason({
         ...reasonField,
+        subject: `${id} ${kind}`,
         title: t("agent.documents.sendBackOne", { label }),
         message: unmailed ?? t("agent.documents.sendBackHint", { name }),
         suggestions: t("agent.documents.sendBackReasons", { returnObjects: true }),
@@ -48,20 +42,20 @@ export function useVerdicts(agent: AgentDetail): Verdicts {
         save: (reason) =>
           sendBack.run({
             params: { id, documentId },
-            body: { decision: "sent_back", reason, version: latest().version },
+            body: { decision: "sent_back", reason, version },
           }),
-      })),
+      }),
 
-    reject: async () =>
-      !!(await dialogs.ask({
+    reject: () =>
+      askReason({
         ...reasonField,
+        subject: id,
         title: t("agent.reject.title", { name }),
         message: unmailed ?? t("agent.reject.message"),
         suggestions: t("agent.reject.reasons", { returnObjects: true }),
         confirm: t("agent.reject.action"),
         destructive: true,
-        save: (reason) =>
-          reject.run({ params: { id }, body: { reason, version: latest().version } }),
-      })),
+        save: (reason) => reject.run({ params: { id }, body: { reason, version } }),
+      }),
   }
 }

@@ -1,7 +1,7 @@
 import type { EditEffect } from "@field-agency/core"
 import type { ReactElement } from "react"
 
-import { Card, Dialog, DialogChoices, Row, Text } from "@/components"
+import { Banner, Card, Dialog, DialogChoices, Row, Text } from "@/components"
 import { t } from "@/i18n"
 import { formatCount } from "@/utils/format"
 
@@ -9,11 +9,13 @@ const OUTCOMES = ["becomeComplete", "reopened", "percentChanges", "unchanged"] a
 
 interface EffectDialogProps {
   effect: EditEffect
+  /** The figures that were last confirmed no longer held. */
+  changed: boolean
   onAnswer(confirmed: boolean): void
 }
 
 /** An edit's effect, in people, before it is saved. */
-export function EffectDialog({ effect, onAnswer }: EffectDialogProps): ReactElement {
+export function EffectDialog({ effect, changed, onAnswer }: EffectDialogProps): ReactElement {
   const { assigned, becomeComplete, reopened, percentChanges } = effect
   const counts = { ...effect, unchanged: assigned - becomeComplete - reopened - percentChanges }
   const $number = { minWidth: formatCount(assigned).length * 15, textAlign: "right" } as const
@@ -24,6 +26,7 @@ export function EffectDialog({ effect, onAnswer }: EffectDialogProps): ReactElem
       message={t("editor.effect.holders", { count: assigned })}
       onClose={decline}
     >
+      {changed && <Banner message={t("editor.effect.changed")} />}
       <Card gap="xxs">
         {OUTCOMES.filter((outcome) => counts[outcome] > 0).map((outcome) => {
           const number = formatCount(counts[outcome])
@@ -45,6 +48,7 @@ export function EffectDialog({ effect, onAnswer }: EffectDialogProps): ReactElem
         {t("editor.effect.note")}
       </Text>
       <DialogChoices
+        subject={JSON.stringify(effect)}
         confirm={t("editor.effect.confirm")}
         cancel={t("editor.effect.cancel")}
         onConfirm={() => onAnswer(true)}

@@ -40,9 +40,9 @@ export const SaveBar = observer(function SaveBar({ draft, saved }: SaveBarProps)
   const unsaved = draft.unsaved || draft.version === null
   const overtaken = saved && draft.unsaved && saved.version > (draft.version ?? 0) && !busy
 
-  async function approve(effect: EditEffect): Promise<boolean> {
+  async function approve(effect: EditEffect, changed: boolean): Promise<boolean> {
     const answer = await new Promise<boolean>((onAnswer) =>
-      setDialog(<EffectDialog effect={effect} onAnswer={onAnswer} />),
+      setDialog(<EffectDialog effect={effect} changed={changed} onAnswer={onAnswer} />),
     )
     close()
     return answer
@@ -116,6 +116,7 @@ export const SaveBar = observer(function SaveBar({ draft, saved }: SaveBarProps)
               fill
               preset="primary"
               label={t("editor.publish")}
+              subject={draft.id}
               disabled={busy === "save"}
               needsConnection
               loading={busy === "publish"}

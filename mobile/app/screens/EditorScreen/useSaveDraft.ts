@@ -13,7 +13,7 @@ export function useSaveDraft(
   draft: ProgramDraft,
   /** Nobody can hold the program, so an edit needs no preview and may wait for a connection. */
   mayQueue: boolean,
-  approve: (effect: EditEffect) => Promise<boolean>,
+  approve: (effect: EditEffect, changed: boolean) => Promise<boolean>,
 ): () => Promise<Saving> {
   const { api: client } = useServices()
   const create = useWrite(api.programs.create, { quiet: true })
@@ -25,10 +25,18 @@ export function useSaveDraft(
     if (version === null) return create.run({ body: { id, ...content } })
     const input = { params, body: { ...content, version } }
     if (mayQueue) return update.run(input)
-    const effect = await client.call(api.programs.previewEdit, input)
-    if (!effect.ok) return effect
-    if (effect.data.assigned > 0 && !(await approve(effect.data))) return null
-    return update.run(input)
+    // The server saves only with the effect that was shown, so a new effect is shown in its turn.
+    for (let shown = false; ;) {
+      const preview = await client.call(api.programs.previewEdit, input)
+      if (!preview.ok) return preview
+      const effect = preview.data
+      if (effect.assigned > 0) {
+        if (!(await approve(effect, shown))) return null
+        shown = true
+      }
+      const result = await update.run({ params, body: { ...input.body, effect } })
+      if (!isEffectChanged(result)) return result
+    }
   }
 
   async function save(version = draft.version): Promise<Saving> {
@@ -48,6 +56,9 @@ export function useSaveDraft(
 
   return () => save()
 }
+
+const isEffectChanged = (result: Result<unknown>): boolean =>
+  !result.ok && result.failure.kind === "refused" && result.failure.code === "effect_changed"
 
 const isRefusal = (result: Result<unknown>, ...statuses: number[]): boolean =>
   !result.ok && result.failure.kind === "refused" && statuses.includes(result.failure.status)

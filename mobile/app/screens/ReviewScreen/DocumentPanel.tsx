@@ -1,34 +1,28 @@
-import { type AgentDocument, fileKindOf } from "@field-agency/core"
+import type { AgentDocument } from "@field-agency/core"
 import type { ReactElement } from "react"
-import { View } from "react-native"
 
-import { Button, Column, FileViewer, Row, Text } from "@/components"
+import { Button, Column, Row, Text } from "@/components"
 import { t } from "@/i18n"
-import { useAppNavigation } from "@/navigators"
+import { DocumentFile } from "@/screens/AgentScreen/DocumentFile"
 import { DocumentFlags } from "@/screens/AgentScreen/DocumentFlags"
+import type { ShownDocuments } from "@/screens/AgentScreen/useShownDocuments"
 import { spacing } from "@/theme"
-
-/** Each open file costs memory that a cheap phone lacks, so later ones wait for a tap. */
-export const OPEN_AT_ONCE = 5
 
 interface DocumentPanelProps {
   document: AgentDocument
+  files: ShownDocuments
   index: number
   count: number
-  open: boolean
   disabled: boolean
-  onOpen(): void
   onAccept(): void
   onSendBack(): void
-  onShown(): void
-  onUnshown(unshown: boolean): void
 }
 
 /** One document, open in place, under its name and its two verdicts. */
 export function DocumentPanel(props: DocumentPanelProps): ReactElement {
-  const { document, index, count, open, disabled, onOpen, onAccept, onSendBack } = props
-  const { label, fileKey, mimeType, review } = document
-  const navigation = useAppNavigation()
+  const { document, files, index, count, disabled, onAccept, onSendBack } = props
+  const { id, label, review } = document
+  const open = files.stateOf(document) !== "closed"
 
   return (
     <Column role="group" aria-label={label} gap="xs" style={open && $grows}>
@@ -44,18 +38,8 @@ export function DocumentPanel(props: DocumentPanelProps): ReactElement {
             <DocumentFlags document={document} />
           </Row>
         )}
-        {!open && <Button compact label={t("review.show", { label })} onPress={onOpen} />}
       </Column>
-      {open && (
-        <View style={fileKindOf(mimeType) === "photo" ? $photo : $pages}>
-          <FileViewer
-            fileKey={fileKey}
-            onShown={props.onShown}
-            onUnshown={props.onUnshown}
-            onExpand={() => navigation.navigate("File", { fileKey, title: label })}
-          />
-        </View>
-      )}
+      <DocumentFile document={document} files={files} />
       <Row style={$gutters}>
         <Button
           compact
@@ -72,7 +56,8 @@ export function DocumentPanel(props: DocumentPanelProps): ReactElement {
           icon="checkmark"
           label={t("agent.documents.accept")}
           spokenLabel={t("agent.documents.acceptOne", { label })}
-          disabled={disabled || review === "accepted"}
+          subject={`${id} ${review}`}
+          disabled={disabled || review === "accepted" || !files.canAccept(document)}
           onPress={onAccept}
         />
       </Row>
@@ -82,5 +67,3 @@ export function DocumentPanel(props: DocumentPanelProps): ReactElement {
 
 const $gutters = { paddingHorizontal: spacing.md }
 const $grows = { flexGrow: 1 }
-const $photo = { ...$grows, height: 290 }
-const $pages = { ...$grows, height: 360 }

@@ -1,21 +1,20 @@
-import type { AgentDocument } from "@field-agency/core"
 import type { ReactElement } from "react"
 
 import { Banner, Button, Text } from "@/components"
-import { useOnline } from "@/hooks"
+import { useOnline, useSettled } from "@/hooks"
 import { t } from "@/i18n"
 import { DecisionBar } from "@/screens/AgentScreen/DecisionBar"
 import { UnseenNotice } from "@/screens/AgentScreen/UnseenNotice"
 import { currentDocuments, type SeenAgent } from "@/screens/AgentScreen/useSeenAgent"
+import {
+  describeAwaited,
+  labelsOf,
+  type ShownDocuments,
+} from "@/screens/AgentScreen/useShownDocuments"
 
 interface ReviewFooterProps {
   seen: SeenAgent
-  /** Unreviewed documents whose files failed to show. Each needs a verdict of its own. */
-  unshown: AgentDocument[]
-  /** Unreviewed documents that are still loading, or have not been opened. */
-  awaited: AgentDocument[]
-  /** Those of them that wait for a tap. */
-  unopened: AgentDocument[]
+  files: ShownDocuments
   /** The agent left the queue through nothing that was done on this screen. */
   overtaken: boolean
   disabled: boolean
@@ -25,22 +24,11 @@ interface ReviewFooterProps {
   onNext(): void
 }
 
-const labelsOf = (documents: AgentDocument[]): string =>
-  documents.map(({ label }) => label).join(", ")
-
-/** What to do about the documents that Approve waits for. */
-function whyWithheld({ unshown, awaited, unopened, disabled }: ReviewFooterProps): string | false {
-  if (unshown.length > 0)
-    return t("review.unshown", { labels: labelsOf(unshown), count: unshown.length })
-  if (unopened.length > 0) return t("review.unopened", { labels: labelsOf(unopened) })
-  // Most files are drawn before the buttons wake, and a line that came and went would only flicker.
-  return awaited.length > 0 && !disabled && t("review.loading", { labels: labelsOf(awaited) })
-}
-
 export function ReviewFooter(props: ReviewFooterProps): ReactElement {
-  const { seen, unshown, awaited, overtaken, disabled, nextLabel, onApprove, onReject, onNext } =
-    props
-  const { name, status, queuedAt, approvalGaps } = seen.agent
+  const { seen, files, overtaken, disabled, nextLabel, onApprove, onReject, onNext } = props
+  const { id, version, name, status, queuedAt, approvalGaps } = seen.agent
+  const subject = `${id} ${version}`
+  const slow = useSettled(id)
   const online = useOnline()
   const standing = t(`review.standing.${status}`, { name })
 
@@ -55,12 +43,23 @@ export function ReviewFooter(props: ReviewFooterProps): ReactElement {
             {standing}
           </Text>
         )}
-        <Button preset="primary" label={nextLabel} disabled={disabled} onPress={onNext} />
+        <Button
+          preset="primary"
+          label={nextLabel}
+          subject={id}
+          disabled={disabled}
+          onPress={onNext}
+        />
       </>
     )
 
-  const withheld = unshown.length + awaited.length > 0
-  const why = whyWithheld(props)
+  const withheld = files.unreviewed("closed", "loading", "failed").length > 0
+  // A file that failed to show needs a verdict of its own.
+  const failed = files.unreviewed("failed")
+  const why =
+    failed.length > 0
+      ? t("review.unshown", { labels: labelsOf(failed), count: failed.length })
+      : describeAwaited(files, slow)
   const count = currentDocuments(seen.agent).filter(({ review }) => review === "pending").length
   return (
     <>
@@ -74,12 +73,16 @@ export function ReviewFooter(props: ReviewFooterProps): ReactElement {
           preset="primary"
           icon="checkmark"
           label={t("review.acceptRenewal", { count })}
+          subject={subject}
           disabled={disabled || withheld}
           needsConnection
           onPress={onApprove}
         />
       ) : (
-        <DecisionBar gaps={approvalGaps} {...{ disabled, withheld, onApprove, onReject }} />
+        <DecisionBar
+          gaps={approvalGaps}
+          {...{ subject, disabled, withheld, onApprove, onReject }}
+        />
       )}
     </>
   )

@@ -4,14 +4,15 @@ import { type ReactElement, type ReactNode, useState } from "react"
 import { ScrollView } from "react-native"
 
 import { type HeaderProps, PullToRefresh, Screen } from "@/components"
-import { useOnline, useSettled } from "@/hooks"
+import { useOnline } from "@/hooks"
 import { t } from "@/i18n"
 import { currentDocuments, useSeenAgent } from "@/screens/AgentScreen/useSeenAgent"
+import { OPEN_AT_ONCE, useShownDocuments } from "@/screens/AgentScreen/useShownDocuments"
 import { useVerdicts } from "@/screens/AgentScreen/useVerdicts"
 import { spacing } from "@/theme"
 
 import { AgentHeading } from "./AgentHeading"
-import { DocumentPanel, OPEN_AT_ONCE } from "./DocumentPanel"
+import { DocumentPanel } from "./DocumentPanel"
 import { ReviewFooter } from "./ReviewFooter"
 import { inReviewOrder } from "./useReadyForReview"
 
@@ -38,28 +39,19 @@ export function ReviewPane(props: ReviewPaneProps): ReactElement {
   const verdicts = useVerdicts(agent)
   const [wasQueued] = useState(!!queuedAt)
   const online = useOnline()
-  const [failed, setFailed] = useState<Record<string, boolean>>({})
-  const [shown, setShown] = useState<Record<string, boolean>>({})
   const [acted, setActed] = useState(false)
   // What happens while another screen covers this one may be the manager's own doing.
   if (!useIsFocused() && !queuedAt && !acted) setActed(true)
 
   // A document keeps its place when it is accepted, so that the page does not jump.
   const [order] = useState(() => inReviewOrder(agent).map(({ kind }) => kind))
-  const [opened, setOpened] = useState(order.slice(0, OPEN_AT_ONCE))
-  // A kind that came after the page opened is new, and opens at once.
-  const isOpen = ({ kind }: AgentDocument): boolean =>
-    opened.includes(kind) || !order.includes(kind)
+  // A kind that came after the page opened has no place in the order, and so opens at once too.
+  const files = useShownDocuments(agent, ({ kind }) => order.indexOf(kind) < OPEN_AT_ONCE)
   const documents = currentDocuments(agent).sort(
     (one, other) => order.indexOf(one.kind) - order.indexOf(other.kind),
   )
-  const settled = useSettled([!queuedAt, ...documents.map(({ id }) => id)].join())
   const pending = documents.filter(({ review }) => review === "pending")
-  const unshown = pending.filter(({ id }) => failed[id])
-  const awaited = pending.filter(({ id }) => !failed[id] && !shown[id])
-  const unopened = awaited.filter((one) => !isOpen(one))
   const overtaken = wasQueued && !acted && !verdicts.busy
-  const disabled = !settled || verdicts.busy
 
   async function judge(document: AgentDocument, verdict: "accept" | "sendBack"): Promise<void> {
     if (!(await verdicts[verdict](document))) return
@@ -81,7 +73,8 @@ export function ReviewPane(props: ReviewPaneProps): ReactElement {
         <>
           {outcomes}
           <ReviewFooter
-            {...{ seen, unshown, awaited, unopened, disabled, overtaken }}
+            {...{ seen, files, overtaken }}
+            disabled={verdicts.busy}
             onNext={() => onNext(overtaken)}
             nextLabel={t(isLast ? "review.finish" : "review.next")}
             onApprove={() => onApprove(agent)}
@@ -95,15 +88,11 @@ export function ReviewPane(props: ReviewPaneProps): ReactElement {
         {documents.map((document, index) => (
           <DocumentPanel
             key={document.id}
-            {...{ document, index }}
+            {...{ document, files, index }}
             count={documents.length}
-            open={isOpen(document)}
-            onOpen={() => setOpened([...opened, document.kind])}
             disabled={
               !online || verdicts.busy || seen.unseen.length > 0 || agent.status === "inactive"
             }
-            onShown={() => setShown((all) => ({ ...all, [document.id]: true }))}
-            onUnshown={(is) => setFailed((all) => ({ ...all, [document.id]: is }))}
             onAccept={() => judge(document, "accept")}
             onSendBack={() => judge(document, "sendBack")}
           />

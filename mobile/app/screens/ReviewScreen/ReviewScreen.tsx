@@ -2,7 +2,7 @@ import { api } from "@field-agency/core"
 import { type ReactElement, useEffect } from "react"
 
 import { Awaiting, Button, EmptyState, type HeaderProps, Screen } from "@/components"
-import { useLatest, useMailsNothing, useRead, useSettled } from "@/hooks"
+import { useLatest, useMailsNothing, useRead } from "@/hooks"
 import { t } from "@/i18n"
 import type { ScreenProps } from "@/navigators"
 
@@ -21,7 +21,6 @@ export function ReviewScreen({ navigation, route }: ScreenProps<"Review">): Reac
   const approvals = useApprovals(queue)
   const nextId = queue.next?.id
   const latestNextId = useLatest(nextId)
-  const settled = useSettled(id ?? "")
   useReadyForReview(nextId, "viewer")
   // For the pane, which is drawn only once the agent has come.
   useMailsNothing()
@@ -66,6 +65,26 @@ export function ReviewScreen({ navigation, route }: ScreenProps<"Review">): Reac
       />
     )
 
+  if (read.failure?.kind === "refused" && read.failure.status === 404)
+    return (
+      <Screen
+        {...header}
+        footer={
+          <>
+            {outcomes}
+            <Button
+              preset="primary"
+              label={t(queue.exhausted ? "review.finish" : "review.next")}
+              subject={id}
+              onPress={goOn}
+            />
+          </>
+        }
+      >
+        <EmptyState icon="trash-outline" {...t("review.deleted", { returnObjects: true })} />
+      </Screen>
+    )
+
   const finished = !id && queue.exhausted
   return (
     <Screen
@@ -76,7 +95,7 @@ export function ReviewScreen({ navigation, route }: ScreenProps<"Review">): Reac
           <Button
             preset={finished ? "primary" : "outline"}
             label={t(finished ? "common.done" : "common.close")}
-            disabled={!settled}
+            subject={id ?? ""}
             onPress={navigation.goBack}
           />
         </>

@@ -4,8 +4,7 @@ import { useEffect } from "react"
 import { usePrefetchFile } from "@/components"
 import { useRead } from "@/hooks"
 import { currentDocuments } from "@/screens/AgentScreen/useSeenAgent"
-
-import { OPEN_AT_ONCE } from "./DocumentPanel"
+import { OPEN_AT_ONCE } from "@/screens/AgentScreen/useShownDocuments"
 
 /** An agent's documents with those not yet reviewed first. */
 export function inReviewOrder(agent: AgentDetail): AgentDocument[] {

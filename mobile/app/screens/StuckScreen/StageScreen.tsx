@@ -94,6 +94,7 @@ export function StageScreen({ navigation, route }: ScreenProps<"Stage">): ReactE
                 ? {
                     icon: "notifications-outline",
                     label: t("stuck.nudgeOne", { name }),
+                    subject: id,
                     needsConnection: true,
                     onPress: () => nudge.run({ body: { agentIds: [id] } }),
                   }

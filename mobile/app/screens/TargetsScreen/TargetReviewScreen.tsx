@@ -15,10 +15,11 @@ import {
   useDialogs,
   useToast,
 } from "@/components"
-import { useConfirmedWrite, useRead, useSettled, useWrite } from "@/hooks"
+import { useConfirmedWrite, useRead, useWrite } from "@/hooks"
 import { t } from "@/i18n"
 import { type ScreenProps, useAppNavigation } from "@/navigators"
 import { DecisionBar } from "@/screens/AgentScreen/DecisionBar"
+import { useAskReason } from "@/screens/AgentScreen/useAskReason"
 import { formatPercent, formatPeriod } from "@/utils/format"
 
 import { describeGoal, describeResult, TargetStanding } from "./TargetRow"
@@ -27,14 +28,13 @@ import { useNextResult } from "./useNextResult"
 export function TargetReviewScreen(props: ScreenProps<"TargetReview">): ReactElement {
   const { navigation, route } = props
   const dialogs = useDialogs()
+  const askReason = useAskReason()
   const toast = useToast()
   const params = { id: route.params.id }
   const read = useRead(api.targetAssignments.get, { params })
   const target = read.data
   const name = target?.agentName ?? ""
   const nextId = useNextResult(target, route.params.among)
-  // An agent may submit again while the result is on show, and approving is final.
-  const settled = useSettled(`${params.id} ${target?.version}`, { atFirst: true })
   const [outcome, setOutcome] = useState<string>()
 
   const leaveWith = (message: string) => (): void => {
@@ -59,11 +59,11 @@ export function TargetReviewScreen(props: ScreenProps<"TargetReview">): ReactEle
     leaveWith(t("targets.removed")),
   )
 
-  const askReason = ({ version }: TargetAssignment): unknown =>
-    dialogs.ask({
+  const sendBack = ({ id, version }: TargetAssignment): unknown =>
+    askReason({
       ...t("targets.reject", { returnObjects: true }),
       schema: TargetRejection.shape.note,
-      needsConnection: true,
+      subject: id,
       save: (note) => reject.run({ params, body: { note, version } }),
     })
 
@@ -111,10 +111,10 @@ export function TargetReviewScreen(props: ScreenProps<"TargetReview">): ReactEle
             )}
             <DecisionBar
               gaps={[]}
-              disabled={!settled}
+              subject={`${target.id} ${target.version}`}
               approving={approve.pending}
               onApprove={() => approve.run({ params, body: { version: target.version } })}
-              onReject={() => askReason(target)}
+              onReject={() => sendBack(target)}
             />
           </>
         ) : (

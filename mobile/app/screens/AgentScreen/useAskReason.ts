@@ -1,0 +1,45 @@
+import { useRef } from "react"
+
+import { useDialogs, useToast } from "@/components"
+import type { Question } from "@/components/dialogs/AskDialog"
+import { t } from "@/i18n"
+import { describeFailure, type Failure } from "@/services/api"
+
+/** The record changed or went, so sending the same decision again can never succeed. */
+const isOvertaken = (failure: Failure): boolean =>
+  failure.kind === "refused" && [404, 409].includes(failure.status)
+
+type ReasonQuestion = Question & Required<Pick<Question, "subject" | "save">>
+
+/**
+ * Asks for a decision's reason, saves it, and resolves to whether it was saved. If the record has
+ * moved, the dialog closes to uncover it, and the reason is offered again for the same `subject`.
+ */
+export function useAskReason(): (question: ReasonQuestion) => Promise<boolean> {
+  const dialogs = useDialogs()
+  const toast = useToast()
+  const stopped = useRef<{ subject: string; reason: string; hideToast(): void }>(undefined)
+
+  return async ({ save, ...question }) => {
+    const { subject } = question
+    const earlier = stopped.current
+    stopped.current = undefined
+    earlier?.hideToast()
+    let overtaken: Failure | undefined
+    const reason = await dialogs.ask({
+      ...question,
+      initial: earlier?.subject === subject ? earlier.reason : undefined,
+      needsConnection: true,
+      async save(text) {
+        const result = await save(text)
+        if (result.ok || !isOvertaken(result.failure)) return result
+        overtaken = result.failure
+        return { ok: true, data: undefined }
+      },
+    })
+    if (reason === null || !overtaken) return reason !== null
+    const message = t("review.refused.because", { reason: describeFailure(overtaken) })
+    stopped.current = { subject, reason, hideToast: toast(message, { failed: true }) }
+    return false
+  }
+}
