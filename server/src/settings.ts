@@ -3,6 +3,7 @@ import { MB } from "@field-agency/core"
 import pg from "pg"
 import * as z from "zod"
 
+import { withExplicitSslMode } from "./database/tls"
 import { LOG_LEVELS, type LogLevel } from "./http/logging"
 import { isLoopback } from "./http/network"
 import { StartupError } from "./system/startup-error"
@@ -55,6 +56,7 @@ export const Environment = z.object({
   DATABASE_URL: z
     .string()
     .regex(/^postgres(ql)?:\/\//, "must start with postgres://")
+    .overwrite(withExplicitSslMode)
     .refine(
       driverCanRead,
       "cannot be read. Check its host, port and certificate files, and percent-encode its password",

@@ -49,6 +49,17 @@ export function testInstall(source) {
     expect(Object.keys(packages).filter((path) => tools.test(path))).toEqual([])
   })
 
+  test("it pins the database driver at the release that the tests ran on", async () => {
+    const locked = async (root) => JSON.parse(await readFile(join(root, "package-lock.json")))
+    const [installed, tested] = [(await locked(folder)).packages, (await locked(ROOT)).packages]
+    for (const name of ["pg", "pg-connection-string", "pg-pool", "pg-protocol"]) {
+      const { version } = tested[`node_modules/${name}`]
+      expect(installed["node_modules/field-agency"].dependencies[name]).toBe(version)
+      expect(installed[`node_modules/${name}`].version).toBe(version)
+      expect(installed[`node_modules/pg/node_modules/${name}`]).toBeUndefined()
+    }
+  })
+
   test(
     "it serves the app, runs the main job, and moves the result through a backup",
     async () => {
