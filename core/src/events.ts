@@ -15,6 +15,7 @@ export type LiveEvent =
   | { type: "checklist.changed" }
   | { type: "toolkit.changed" }
   | { type: "agency.changed" }
+  | { type: "mail.changed" }
   | { type: "meeting.changed"; meetingId: string }
   | { type: "task.changed"; taskId: string }
   /** Without `agentId`, the share is unassigned. With `progress`, nothing else changed. */

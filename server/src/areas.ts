@@ -13,6 +13,7 @@ import { serveGroups } from "./groups/routes"
 import type { Router } from "./http/router"
 import { serveSocket } from "./live/routes"
 import { serveMeetings } from "./meetings/routes"
+import { serveMail } from "./notices/routes"
 import { servePayouts } from "./payouts/routes"
 import { serveAssignments } from "./programs/assignment-routes"
 import { servePrograms } from "./programs/routes"
@@ -25,6 +26,7 @@ export const AREAS: ((router: Router) => void | Promise<void>)[] = [
   serveSignIn,
   serveAgency,
   serveMembers,
+  serveMail,
   serveAgents,
   serveChecklist,
   serveGroups,

@@ -3,18 +3,17 @@ import sql from "sql-template-tag"
 
 import { AGENCY_FACTS } from "./accounts/tokens"
 import { inAgency, type AgencyFacts } from "./act"
+import { eraseFromEarlierAnswers } from "./agents/erasure"
 import { remindOfExpiry } from "./agents/expiry"
 import { sweepFiles } from "./files/sweep"
-import type { Lane } from "./notices/claims"
-import { deliverNotices } from "./notices/delivery"
-import type { Notifier } from "./notices/notifier"
+import { startMailJobs, type MailJobs } from "./notices/jobs"
 import { remindOfDueDates } from "./programs/reminders"
 import type { Services } from "./services"
-import { recurring, together, type Recurring } from "./system/recurring"
+import type { Settings } from "./settings"
+import { recurring, type Recurring } from "./system/recurring"
 import { afterDays } from "./system/time"
 
-/** `notices` runs both lanes of mail, and `agentNotices` only that one. */
-export type Jobs = Record<"notices" | "agentNotices" | "reminders" | "sweep" | "expiry", Recurring>
+export type Jobs = MailJobs & Record<"erasure" | "reminders" | "sweep" | "expiry", Recurring>
 
 /** An expired invitation is kept this long, so that its page can offer to mail a new one. */
 const EXPIRED_LINK_DAYS = 180
@@ -54,14 +53,15 @@ async function forgetExpired({ database, clock }: Services): Promise<void> {
 }
 
 /** The server's own work. Each job keeps its state in the database, so a restart repeats nothing. */
-export function startJobs(services: Services, notifier: Notifier): Jobs {
+export function startJobs(services: Services, settings: Settings): Jobs {
   const { logError } = services
-  const deliver = (lane: Lane): Recurring =>
-    recurring(5000, (stopping) => deliverNotices(services, notifier, lane, stopping), logError)
-  const agentNotices = deliver("agents")
   return {
-    notices: together(deliver("accounts"), agentNotices),
-    agentNotices,
+    ...startMailJobs(services, settings),
+    erasure: recurring(
+      60 * MINUTE_MS,
+      (stopping) => eraseFromEarlierAnswers(services, stopping),
+      logError,
+    ),
     reminders: recurring(10 * MINUTE_MS, (stopping) => sendReminders(services, stopping), logError),
     sweep: recurring(10 * MINUTE_MS, () => sweepFiles(services), logError),
     expiry: recurring(60 * MINUTE_MS, () => forgetExpired(services), logError),

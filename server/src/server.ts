@@ -10,8 +10,8 @@ import { DRAIN_MS, drainer } from "./http/draining"
 import { startJobs, type Jobs } from "./jobs"
 import { LiveHub } from "./live/hub"
 import { Relay } from "./live/relay"
-import { folderMailer, smtpMailer, type Mailer } from "./notices/mailer"
-import { createNotifier } from "./notices/notifier"
+import { folderMailer, mailFolder } from "./notices/mail-folder"
+import { smtpMailer, type Mailer } from "./notices/mailer"
 import type { Services } from "./services"
 import type { Settings } from "./settings"
 import { claimDataFolder, markDataFolder } from "./system/data-folder"
@@ -35,8 +35,6 @@ export interface Substitutes {
   database?: DatabaseLocation
   drainMs?: number
 }
-
-export const mailFolder = ({ dataDir }: Settings): string => join(dataDir, "mail")
 
 export const databaseOf = ({
   databaseUrl,
@@ -105,7 +103,7 @@ export async function startServer(
     }
     await serveApi(app, services)
     const url = await listen(app, settings)
-    const jobs = startJobs(services, createNotifier(services, settings.mailFrom))
+    const jobs = startJobs(services, settings)
     opened.push(
       () => Promise.all(Object.values(jobs).map((job) => job.stop())),
       () => drain(substitutes.drainMs ?? DRAIN_MS),

@@ -18,7 +18,15 @@ export const Member = z.object({
 export type Member = z.infer<typeof Member>
 
 /** A member as the agency lists them. `id` equals `uid`; `joinedAt` is null while only invited. */
-export const Colleague = Member.extend({ id: Id, joinedAt: Timestamp.nullable(), version: Version })
+export const Colleague = Member.extend({
+  id: Id,
+  joinedAt: Timestamp.nullable(),
+  invitationState: z
+    .enum(["queued", "sent", "not_mailed", "failed"])
+    .nullable()
+    .describe("What became of the last invitation's e-mail, if that is known."),
+  version: Version,
+})
 export type Colleague = z.infer<typeof Colleague>
 
 export const Agency = z.object({
@@ -112,5 +120,6 @@ export const Health = z.object({
   mail: z
     .enum(["smtp", "folder"])
     .describe("With `folder`, each e-mail is a file in DATA_DIR/mail and none is sent."),
+  mailPaused: z.boolean().optional().describe("The mail server is at fault, so e-mail waits."),
   registration: z.enum(["open", "closed"]).describe("Whether this caller may register now."),
 })

@@ -16,6 +16,7 @@ import {
   Versioned,
 } from "./common"
 import { AgentDocument, Gap } from "./documents"
+import { MailFailure } from "./mail"
 
 export const AgentStatus = z.enum([
   "invited",
@@ -90,6 +91,7 @@ export type Agent = z.infer<typeof Agent>
 
 export const AgentDetail = Agent.extend({
   previousStatus: AgentStatus.nullable(),
+  mailFailure: MailFailure.nullish().describe("Set if the last e-mail to them did not go."),
   groups: z.array(z.object({ id: Id, name: z.string() })),
   documents: z.array(AgentDocument).describe("Every version, oldest first."),
   approvalGaps: z.array(Gap).describe("Empty when the agent can be approved."),

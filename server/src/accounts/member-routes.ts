@@ -9,7 +9,8 @@ import type { Router } from "../http/router"
 import { notifyAddress } from "../notices/outbox"
 import { wording } from "../notices/wording"
 
-const COLUMNS = sql`id, id as uid, agency_id as "agencyId", role, name, email, joined_at as "joinedAt", version`
+const COLUMNS = sql`id, id as uid, agency_id as "agencyId", role, name, email, joined_at as "joinedAt",
+  invite_state as "invitationState", version`
 
 async function keepAnOwner(act: Act): Promise<void> {
   if (await act.run(sql`select from members where role = 'owner' and joined_at is not null`)) return
@@ -35,10 +36,13 @@ export function serveMembers(router: Router): void {
     if (router.services.policy.confirmsAddresses && !confirmed) throw new Problem("unconfirmed")
     // Inviting again someone who has not yet joined sends them a new link.
     const invited = await act.find<Colleague>(sql`
-      insert into members (id, role, name, email) values (account_to_invite(${email}, ${name}), 'manager', ${name}, ${email})
-      on conflict (agency_id, id) do update set name = excluded.name where members.joined_at is null
+      insert into members (id, role, name, email, invite_state)
+      values (account_to_invite(${email}, ${name}), 'manager', ${name}, ${email}, 'queued')
+      on conflict (agency_id, id) do update set name = excluded.name, invite_state = 'queued', mail_failure = null
+        where members.joined_at is null
       returning ${COLUMNS}`)
     if (!invited) throw Problem.onField("email", "That person is already a member.", "duplicate")
+    await act.run(sql`delete from notices where email = ${email} and due_at is not null`)
     await notifyAddress(act, act.now, email, wording.membership(act.agency.name, act.actor.name))
     act.afterCommit(({ wake }) => wake("notices"))
     act.announce({ type: "agency.changed" })

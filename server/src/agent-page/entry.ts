@@ -9,6 +9,7 @@ import { readOwnProfile } from "../companion/profile"
 import { findAgentLink, openAgentSession, type AgentLink } from "../companion/session"
 import { html, type Html } from "../http/html"
 import { agentLinkPath } from "../notices/addressing"
+import { readPause } from "../notices/pause"
 import { hashOf } from "../system/secrets"
 import { afterMinutes } from "../system/time"
 import { isSettled } from "./documents"
@@ -116,6 +117,14 @@ export function serveEntry(pages: Pages): void {
     if (!link?.expired || !canMail) return addressOf(code)
     const sent = await actAs(services, link, "write", mailNewLink)
     if (!sent) reply.code(429)
+    if (await readPause(services))
+      return messagePage({
+        agencyName: link.agency.name,
+        icon: "waiting",
+        title: "E-mail is delayed",
+        words:
+          "Your new link will be sent when e-mail works again. Your manager can share one with you now.",
+      })
     return messagePage({
       agencyName: link.agency.name,
       icon: "mail",

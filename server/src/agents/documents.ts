@@ -72,7 +72,7 @@ export async function reviewDocument(
   )
   await settle(act, agent, note ? standingAfter(agent, "sendBack") : agent)
   await record(act, [agent.id], `document.${decision}`, { subject: label, note })
-  if (note) await notifyAll(act, [agent.id], wording.sentBack(label, note))
+  if (note) await notifyAll(act, [agent.id], wording.sentBack(document, note))
 }
 
 export async function acceptRenewals(act: Act, agent: HeldAgent): Promise<void> {

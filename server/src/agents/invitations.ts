@@ -21,7 +21,7 @@ export async function queueInvitations(act: Act, agentIds: string[]): Promise<vo
 
 export async function invite(act: Act, agentIds: string[]): Promise<void> {
   await act.run(
-    sql`update agents set invite_state = 'queued', invite_at = ${act.now} where id = any(${agentIds}::uuid[])`,
+    sql`update agents set invite_state = 'queued', invite_at = ${act.now}, mail_failure = null where id = any(${agentIds}::uuid[])`,
   )
   await withdrawUnsent(act, agentIds)
   await queueInvitations(act, agentIds)

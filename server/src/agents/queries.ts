@@ -17,6 +17,7 @@ import type { Scope } from "../act"
 import { pageOfRows, type Listing } from "../database/paging"
 import { checkVersion, need } from "../database/records"
 import { sumOf, TOTALS } from "../database/totals"
+import { AGENT_MAIL_FAILURE } from "../notices/failures"
 import { overdue } from "../programs/figures"
 import { readChecklist } from "./checklist"
 import { readDocuments } from "./document-queries"
@@ -110,7 +111,7 @@ export async function countAgents(scope: Scope, filter: AgentFilter = {}): Promi
 export async function readAgent(scope: Scope, id: string): Promise<AgentDetail> {
   type More = Pick<
     AgentDetail,
-    "previousStatus" | "groups" | "training" | "targetCount" | "payoutLines"
+    "previousStatus" | "mailFailure" | "groups" | "training" | "targetCount" | "payoutLines"
   > & { inductions: string[] }
   const [row, documents, checklist] = await Promise.all([
     need<Row & More>(
@@ -118,7 +119,7 @@ export async function readAgent(scope: Scope, id: string): Promise<AgentDetail> 
       "agents",
       id,
       sql`
-      select ${columns(scope)}, a.previous_status as "previousStatus",
+      select ${columns(scope)}, a.previous_status as "previousStatus", ${AGENT_MAIL_FAILURE} as "mailFailure",
         to_json(array(
           select json_build_object('id', g.id, 'name', g.name) from group_members m join groups g on g.id = m.group_id
           where m.agent_id = a.id order by g.name)) as groups,
@@ -140,6 +141,7 @@ export async function readAgent(scope: Scope, id: string): Promise<AgentDetail> 
   return {
     ...toAgent(row),
     previousStatus,
+    mailFailure: row.mailFailure,
     groups,
     training,
     targetCount,

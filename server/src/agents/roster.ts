@@ -15,6 +15,7 @@ import { edited } from "../database/fragments"
 import { remove, takeTurn } from "../database/records"
 import { sumOf, TOTALS } from "../database/totals"
 import { discardFiles } from "../files/attachments"
+import { eraseFromStoredAnswers } from "./erasure"
 import { FIELD_COLUMNS, FIELD_LABELS } from "./fields"
 import { record } from "./history"
 import { endAccess, invite, queueInvitations } from "./invitations"
@@ -75,6 +76,7 @@ export async function editAgent(
 
   if (changed.includes("email")) {
     await saved
+    await act.run(sql`update agents set mail_failure = null where id = ${agent.id}`)
     // The old address may have been someone else's.
     await endAccess(act, agent.id, agent.inviteState === "revoked" ? "revoked" : "none")
     if (agent.status !== "inactive" && !["none", "revoked"].includes(agent.inviteState))
@@ -83,13 +85,17 @@ export async function editAgent(
   return (await Promise.all([saved, readAgent(act, agent.id)]))[1]
 }
 
-/** The database's cascades take everything that points at the agent; the files are taken here. */
+/** The database's cascades take everything that points at the agent. Files and copies are taken here. */
 export async function deleteAgent(act: Act, { id }: HeldAgent): Promise<void> {
   await discardFiles(
     act,
     sql`uploaded_by = ${id} or id in (select file_key from agent_documents where agent_id = ${id})`,
   )
   await remove(act, "agents", id)
-  act.afterCommit(({ live }) => live.recheck(id))
+  await eraseFromStoredAnswers(act, act.agency.id, id)
+  act.afterCommit(({ live, wake }) => {
+    live.recheck(id)
+    wake("mailFiles")
+  })
   act.announce({ type: "agent.changed", agentId: id })
 }

@@ -1,6 +1,8 @@
 import { startDemo } from "../demo/demo"
 import { isLoopback } from "../http/network"
-import { mailFolder, startServer, type Server } from "../server"
+import { mailFolder } from "../notices/mail-folder"
+import { describeMailFault } from "../notices/startup-check"
+import { startServer, type Server } from "../server"
 import { readSettings, type Settings } from "../settings"
 import type { Command } from "./command"
 import { runUntilStopped } from "./lifetime"
@@ -31,6 +33,9 @@ export const serve: Command = {
     const server = await startServer(settings)
     runUntilStopped(server.app.log, server.close)
     console.log(describe(server, settings))
+    // Last, since a silent mail server takes a while to give up on.
+    const mailFault = await describeMailFault(server.services).catch(server.services.logError)
+    if (mailFault) console.log(mailFault)
   },
 }
 

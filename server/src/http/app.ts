@@ -3,10 +3,10 @@ import websocket from "@fastify/websocket"
 import { api, LIMITS, MINUTE_MS, Problem } from "@field-agency/core"
 import Fastify, { type FastifyInstance } from "fastify"
 import helmet from "helmet"
-import sql from "sql-template-tag"
 
 import { isRegistrationOpen } from "../accounts/registration"
 import { AREAS } from "../areas"
+import { readPause } from "../notices/pause"
 import type { Services } from "../services"
 import type { Settings } from "../settings"
 import { notJson, sendProblem } from "./errors"
@@ -69,11 +69,13 @@ export async function serveApi(app: FastifyInstance, services: Services): Promis
 
   const router = new Router(app, services)
   router.serveDirectly(api.server.health, async ({ request }) => {
-    await services.database.lookUp(sql`select`)
+    // Reading it also shows that the database answers.
+    const pause = await readPause(services)
     const open = await isRegistrationOpen(services, request)
     return {
       product: "field-agency" as const,
       mail: services.mailer.kind,
+      mailPaused: !!pause,
       registration: open ? ("open" as const) : ("closed" as const),
     }
   })

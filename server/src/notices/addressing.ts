@@ -15,6 +15,8 @@ export interface Delivery extends Wording {
   agentId: string | null
   name: string | null
   email: string
+  /** The address of the agency's longest-standing owner. */
+  replyTo: string | null
   linkPath: string | null
   linkHash: Buffer
 }
@@ -34,7 +36,9 @@ export async function addressNotices(tx: Queries, now: Date, ids: string[]): Pro
     Omit<Delivery, "linkPath" | "linkHash"> & { revoked: boolean | null }
   >(sql`
     select n.id, n.kind, n.title, n.body, n.attempts, n.agency_id as "agencyId", g.name as "agencyName",
-      n.agent_id as "agentId", a.name, coalesce(a.email, n.email) as email, a.invite_state = 'revoked' as revoked
+      n.agent_id as "agentId", a.name, coalesce(a.email, n.email) as email, a.invite_state = 'revoked' as revoked,
+      (select email from members where agency_id = n.agency_id and role = 'owner' and joined_at is not null
+        order by joined_at, id limit 1) as "replyTo"
     from notices n left join agents a on a.id = n.agent_id left join agencies g on g.id = n.agency_id
     where n.id = any(${ids}::uuid[]) and n.due_at is not null and a.status is distinct from 'inactive'
     order by n.position`)

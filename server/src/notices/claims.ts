@@ -1,5 +1,5 @@
 // A claim is a due time in the near future. It is what lets one server of several send a notice.
-import sql from "sql-template-tag"
+import sql, { type Sql } from "sql-template-tag"
 
 import type { Queries } from "../database/database"
 import type { Services } from "../services"
@@ -15,17 +15,46 @@ export const BATCH = 25
 const CLAIM_MINUTES = 0.5
 const RENEW_EVERY_MS = 5000
 
-export async function claimDue(tx: Queries, now: Date, lane: Lane): Promise<string[]> {
-  const inLane =
-    lane === "accounts" ? sql`priority = ${PRIORITY.account}` : sql`priority > ${PRIORITY.account}`
+/**
+ * One agent's mail goes in order, one message at a time. So a due notice gives its turn to its
+ * agent's oldest unsent one, and waits while that one is being sent or is put off.
+ */
+async function claim(tx: Queries, now: Date, where: Sql, orderAndLimit: Sql): Promise<string[]> {
   const claimed = await tx.rows<{ id: string }>(sql`
-    update notices set due_at = ${afterMinutes(now, CLAIM_MINUTES)}, attempts = attempts + 1
+    update notices set due_at = ${afterMinutes(now, CLAIM_MINUTES)}, attempts = attempts + 1, over_limit = false
     where id = any(array(
-      select id from notices where ${inLane} and due_at <= ${now} order by priority, due_at, position
-      limit ${BATCH} for update skip locked))
+      select id from notices where due_at <= ${now} and id = any(array(
+        select coalesce(oldest.id, n.id) from notices n
+        left join lateral (
+          select id, due_at from notices where agency_id = n.agency_id and agent_id = n.agent_id and due_at is not null
+          order by position limit 1) oldest on true
+        where ${where} and n.due_at <= ${now} and coalesce(oldest.due_at <= ${now}, true) ${orderAndLimit}))
+      for update skip locked))
     returning id`)
   return claimed.map(({ id }) => id)
 }
+
+export const claimDue = (tx: Queries, now: Date, lane: Lane): Promise<string[]> =>
+  claim(
+    tx,
+    now,
+    lane === "accounts"
+      ? sql`n.priority = ${PRIORITY.account}`
+      : sql`n.priority > ${PRIORITY.account}`,
+    sql`order by n.priority, n.due_at, n.position limit ${BATCH}`,
+  )
+
+/**
+ * One notice of either lane, and a different one each time. The choice is random, since addresses
+ * that a mail server dislikes tend to sit together in a roster.
+ */
+export const claimForProbe = (tx: Queries, now: Date): Promise<string[]> =>
+  claim(
+    tx,
+    now,
+    sql`coalesce(oldest.id = n.id, true)`,
+    sql`order by n.refused_at nulls first, n.priority > ${PRIORITY.account}, random() limit 1`,
+  )
 
 /** Keeps notices claimed for as long as a slow mail server takes. */
 export async function whileClaimed<Result>(

@@ -3,17 +3,22 @@ import sql from "sql-template-tag"
 
 import type { Queries } from "../database/database"
 
-/** Sets aside the claimed notices of unconfirmed agencies, and gives back the others. */
-export async function holdUnconfirmed(tx: Queries, ids: string[]): Promise<string[]> {
+/** Sets aside the claimed notices of unconfirmed agencies, with all else that they have due, and gives back the others. */
+export async function holdUnconfirmed(tx: Queries, now: Date, ids: string[]): Promise<string[]> {
   // The lock makes a confirmation wait, so that it cannot miss what is set aside here.
   const held = await tx.rows<{ id: string }>(sql`
     update notices set due_at = 'infinity', attempts = 0
-    where id = any(${ids}::uuid[]) and agency_id in (
+    where due_at is not null and (due_at <= ${now} or id = any(${ids}::uuid[])) and agency_id = any(array(
       select id from agencies where not confirmed
         and id = any(array(select agency_id from notices where id = any(${ids}::uuid[])))
-      for share)
+      for share))
     returning id`)
   return ids.filter((id) => !held.some((one) => one.id === id))
+}
+
+/** For a server that no longer has a mail server, and so no longer asks anyone to confirm. */
+export async function releaseAllHeld(tx: Queries, now: Date): Promise<number> {
+  return tx.run(sql`update notices set due_at = ${now} where due_at = 'infinity'`)
 }
 
 /** Runs as the owner. The caller wakes the delivery job once it has committed. */

@@ -1,30 +1,36 @@
-import { randomUUID } from "node:crypto"
-import { mkdir, rm, writeFile } from "node:fs/promises"
-import { join } from "node:path"
 import nodemailer from "nodemailer"
-
-import { moveDurably } from "../system/durable"
 
 /** Plain text only, so that nothing a user typed can become markup. */
 interface Mail {
   from: { name: string; address: string }
   to: { name: string; address: string }
+  replyTo?: { name: string; address: string }
   subject: string
   text: string
 }
 
 export interface Mailer {
   kind: "smtp" | "folder"
-  send(mail: Mail): Promise<void>
+  /** `agentId` is the recipient's, unless the mail is to an account. */
+  send(mail: Mail, agentId: string | null): Promise<void>
+  /** Connects and logs in, and throws as `send` would. */
+  verify?(): Promise<unknown>
   close(): void
 }
 
 export const MAIL_CONNECTIONS = 5
 
+const THIS_COMPUTER = ["localhost", "127.0.0.1", "[::1]"]
+
 export function smtpMailer(url: string): Mailer {
+  const { password, hostname } = new URL(url)
   const transport = nodemailer.createTransport({
     url,
+    // Otherwise anyone on the way could strike STARTTLS from the greeting and read the password.
+    ...(password && !THIS_COMPUTER.includes(hostname.toLowerCase()) && { requireTLS: true }),
     pool: true,
+    // Trying again is the delivery job's work, which waits between tries.
+    maxRequeues: 1,
     maxConnections: MAIL_CONNECTIONS,
     connectionTimeout: 15_000,
     greetingTimeout: 15_000,
@@ -33,33 +39,7 @@ export function smtpMailer(url: string): Mailer {
   return {
     kind: "smtp",
     send: async (mail) => void (await transport.sendMail(mail)),
+    verify: () => transport.verify(),
     close: () => transport.close(),
-  }
-}
-
-/** For a server with no mail server set: each message becomes a `.eml` file, named by its time. */
-export function folderMailer(folder: string): Mailer {
-  const transport = nodemailer.createTransport({
-    streamTransport: true,
-    buffer: true,
-    newline: "windows",
-  })
-  return {
-    kind: "folder",
-    async send(mail) {
-      const recipient = mail.to.address.replace(/[^\w@.+-]/g, "_").slice(0, 100)
-      const name = `${new Date().toISOString().replace(/:/g, "-")}-${recipient}-${randomUUID().slice(0, 8)}`
-      const { message } = await transport.sendMail({ ...mail, textEncoding: "quoted-printable" })
-      await mkdir(folder, { recursive: true, mode: 0o700 })
-      const partial = join(folder, `.${name}`)
-      try {
-        await writeFile(partial, message, { mode: 0o600 })
-        await moveDurably(partial, join(folder, `${name}.eml`))
-      } catch (error) {
-        await rm(partial, { force: true })
-        throw error
-      }
-    },
-    close() {},
   }
 }

@@ -19,17 +19,23 @@ export async function notifyAgents(
   notices: (Wording & { agentId: string })[],
 ): Promise<void> {
   if (notices.length === 0) return
-  const column = (name: "agentId" | keyof Wording): string[] =>
-    notices.map((notice) => notice[name])
-  await scope.run(sql`
-    insert into notices (agent_id, kind, title, body, created_at, due_at, priority)
-    select agent_id, kind, title, body, ${scope.now}::timestamptz, ${scope.now}::timestamptz,
+  const column = (name: "agentId" | keyof Wording): (string | null)[] =>
+    notices.map((notice) => notice[name] ?? null)
+  const written = await scope.rows<Record<"id" | "agentId" | "title" | "body", string>>(sql`
+    insert into notices (agent_id, kind, title, body, topic, topic_id, stale_at, created_at, due_at, priority)
+    select agent_id, kind, title, body, topic, topic_id, stale_at, ${scope.now}::timestamptz, ${scope.now}::timestamptz,
       ${notices.length === 1 ? PRIORITY.single : PRIORITY.bulk}::int + place / ${TURN}::int
-    from unnest(${column("agentId")}::uuid[], ${column("kind")}::text[], ${column("title")}::text[], ${column("body")}::text[])
-      with ordinality as notice (agent_id, kind, title, body, place)
+    from unnest(${column("agentId")}::uuid[], ${column("kind")}::text[], ${column("title")}::text[], ${column("body")}::text[],
+        ${column("topic")}::text[], ${column("topicId")}::uuid[], ${column("staleAt")}::timestamptz[])
+      with ordinality as notice (agent_id, kind, title, body, topic, topic_id, stale_at, place)
     where kind <> 'assignment'
-      or exists (select from agents where id = notice.agent_id and status = any(${ASSIGNABLE_STATUSES}::text[]))`)
-  scope.afterCommit(({ wake }) => wake("agentNotices"))
+      or exists (select from agents where id = notice.agent_id and status = any(${ASSIGNABLE_STATUSES}::text[]))
+    returning id, agent_id as "agentId", title, body`)
+  scope.afterCommit(({ live, wake }) => {
+    // Our push is the agent's own socket, and it does not wait for the mail server.
+    for (const notice of written) live.publish(scope.agency.id, { type: "notice", ...notice })
+    wake("agentNotices")
+  })
 }
 
 export const notifyAll = (scope: Scope, agentIds: string[], words: Wording): Promise<void> =>

@@ -61,8 +61,10 @@ export const wording = {
     title: "Your documents are still needed",
     body: `${agency} is waiting for your documents. Add them and submit.`,
   }),
-  sentBack: (label: string, reason: string): Wording => ({
+  sentBack: ({ id, label }: Labelled, reason: string): Wording => ({
     kind: "decision",
+    topic: "document",
+    topicId: id,
     title: `Please send ${label} again`,
     body: `${label} was sent back: ${reason}`,
   }),

@@ -61,6 +61,7 @@ const IN_FIELD = [
   [/(agentIds?|exceptIds)(\.0)?$/i, "agent"],
   [/groupIds?(\.0)?$/, "group"],
   [/programId$/, "program"],
+  [/meetingId$/, "meeting"],
   [/targetId$/, "target"],
   [/(folderId|parentId)$/, "folder"],
   [/toolkitItemIds?(\.0)?$/, "item"],
