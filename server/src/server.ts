@@ -4,6 +4,7 @@ import type { FastifyInstance } from "fastify"
 
 import { holderFinder } from "./accounts/tokens"
 import { openDatabase, type DatabaseLocation } from "./database/open"
+import { createPictureQueue } from "./files/picture-queue"
 import { openFileStore, storeLabel } from "./files/store"
 import { createApp, serveApi } from "./http/app"
 import { DRAIN_MS, drainer } from "./http/draining"
@@ -95,6 +96,7 @@ export async function startServer(
       findHolders: holderFinder(database, clock),
       policy: settings.policy,
       rateLimits: createRateLimits(database),
+      pictureQueue: createPictureQueue(),
       runWorker: createWorkerRunner(),
       publicUrl: () => settings.publicUrl ?? url,
       originFor: (request) => settings.publicUrl ?? `${request.protocol}://${request.host}`,

@@ -2,6 +2,7 @@ import type { FastifyRequest } from "fastify"
 
 import type { FindHolders } from "./accounts/tokens"
 import type { Database } from "./database/database"
+import type { PictureQueue } from "./files/picture-queue"
 import type { FileStore } from "./files/store"
 import type { LiveHub } from "./live/hub"
 import type { Mailer } from "./notices/mailer"
@@ -20,6 +21,7 @@ export interface Services {
   clock: Clock
   policy: Policy
   rateLimits: RateLimits
+  pictureQueue: PictureQueue
   runWorker: RunWorker
   /** The origin that links in e-mail point to. It never comes from a request. */
   publicUrl(): string
