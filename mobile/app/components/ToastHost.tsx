@@ -4,6 +4,7 @@ import {
   type ReactNode,
   useCallback,
   useEffect,
+  useRef,
   useState,
 } from "react"
 import { AccessibilityInfo, View, type ViewStyle } from "react-native"
@@ -28,6 +29,8 @@ interface ToastOptions {
   /** In place of the tick, for news that is no success. */
   icon?: IconName
   action?: { label: string; onPress(): void }
+  /** Offers Try again, for as long as `Retries` allows. */
+  retry?(): void
 }
 /** Returns a function that takes this toast down early. */
 type ShowToast = (message: string, options?: ToastOptions) => () => void
@@ -35,6 +38,16 @@ type ShowToast = (message: string, options?: ToastOptions) => () => void
 const SHOWN_MS = 4000
 const ToastContext = createContext<ShowToast | null>(null)
 export const useToast = (): ShowToast => useProvided(ToastContext)
+
+/** Try again sends what was sent before, so it is offered only while that is still what is meant. */
+interface Retries {
+  /** Takes the offer off the toast: any offer, or only this one. */
+  withdraw(retry?: () => void): void
+  /** Offers none until the returned function is called. */
+  suspend(): () => void
+}
+const RetriesContext = createContext<Retries | null>(null)
+export const useRetries = (): Retries => useProvided(RetriesContext)
 
 /** Under the header and the Offline banner, clear of a screen's main action and of the keyboard. */
 function Layer({
@@ -58,11 +71,23 @@ function Layer({
 export function ToastHost({ scope, children }: HostProps): ReactElement {
   const colors = useColors()
   const [toast, setToast] = useState<ToastOptions & { message: string }>()
+  const [retry, setRetry] = useState<{ onPress(): void }>()
+  const suspensions = useRef(0)
   const show = useCallback<ShowToast>((message, options) => {
     const shown = { message, ...options }
     setToast(shown)
+    setRetry(options?.retry && suspensions.current === 0 ? { onPress: options.retry } : undefined)
     return () => setToast((current) => (current === shown ? undefined : current))
   }, [])
+  const [retries] = useState<Retries>({
+    withdraw: (only) =>
+      setRetry((current) => (only && only !== current?.onPress ? current : undefined)),
+    suspend() {
+      suspensions.current++
+      setRetry(undefined)
+      return () => void suspensions.current--
+    },
+  })
   const hide = (): void => setToast(undefined)
 
   useEffect(() => setToast(undefined), [scope])
@@ -74,7 +99,8 @@ export function ToastHost({ scope, children }: HostProps): ReactElement {
     return () => clearTimeout(timer)
   }, [toast])
 
-  const interactive = toast?.failed || !!toast?.action
+  const action = retry ? { label: t("common.retry"), ...retry } : toast?.action
+  const interactive = toast?.failed || !!action
   const $look: ViewStyle = {
     backgroundColor: colors.raised,
     borderColor: toast?.failed ? colors.danger : colors.control,
@@ -82,7 +108,7 @@ export function ToastHost({ scope, children }: HostProps): ReactElement {
 
   return (
     <ToastContext value={show}>
-      {children}
+      <RetriesContext value={retries}>{children}</RetriesContext>
       {toast && (
         <Layer interactive={interactive}>
           <View role={toast.failed ? "alert" : "status"} style={[$toast, $look]}>
@@ -96,13 +122,13 @@ export function ToastHost({ scope, children }: HostProps): ReactElement {
                 <IconButton icon="close" label={t("common.dismiss")} onPress={hide} />
               )}
             </Row>
-            {toast.action && (
+            {action && (
               <Button
                 compact
-                label={toast.action.label}
+                label={action.label}
                 onPress={() => {
                   hide()
-                  toast.action?.onPress()
+                  action.onPress()
                 }}
               />
             )}

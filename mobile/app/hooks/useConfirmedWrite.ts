@@ -1,19 +1,18 @@
-import type { AnswerOf, Endpoint } from "@field-agency/core"
+import type { Endpoint } from "@field-agency/core"
 
 import type { Confirmation } from "@/components/dialogs/ConfirmDialog"
 import { useDialogs } from "@/components/dialogs/DialogHost"
-import type { Input, InputArgs } from "@/services/api"
 
-import { useWrite } from "./useWrite"
+import { useWrite, type WriteArgs, type WriteOptions } from "./useWrite"
 
 /** A write that cannot be undone, and so is sent only after a yes. */
 export function useConfirmedWrite<E extends Endpoint>(
   endpoint: E,
   confirmation: Confirmation,
-  onDone?: (answer: AnswerOf<E>) => void,
-): { label: string; pending: boolean; run(...args: InputArgs<Input<E>>): Promise<void> } {
+  options?: NoInfer<Pick<WriteOptions<E>, "saved" | "onDone">>,
+): { label: string; pending: boolean; run(...args: WriteArgs<E>): Promise<void> } {
   const dialogs = useDialogs()
-  const { run, pending } = useWrite(endpoint, { onDone })
+  const { run, pending } = useWrite(endpoint, options)
   return {
     label: confirmation.confirm,
     pending,

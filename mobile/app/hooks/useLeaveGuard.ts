@@ -3,6 +3,7 @@ import { useEffect, useRef } from "react"
 import { Platform } from "react-native"
 
 import { useDialogs } from "@/components/dialogs/DialogHost"
+import { useRetries } from "@/components/ToastHost"
 import { t } from "@/i18n"
 
 import { type Typing, useRescue } from "./useRescue"
@@ -16,6 +17,9 @@ export function useLeaveGuard<Typed>(unsaved: boolean, typing?: Typing<Typed>): 
   const dialogs = useDialogs()
   const released = useRef(false)
   useRescue(unsaved, typing)
+  // A toast's Try again knows nothing of what has been typed since.
+  const retries = useRetries()
+  useEffect(() => (unsaved ? retries.suspend() : undefined), [retries, unsaved])
 
   usePreventRemove(unsaved, async ({ data }) => {
     const leave =

@@ -2,7 +2,6 @@ import type { ProblemBody } from "@field-agency/core"
 import { NavigationRouteContext } from "@react-navigation/native"
 import { createContext, useContext, useSyncExternalStore } from "react"
 
-import { t } from "@/i18n"
 import type { Failure } from "@/services/api"
 import type { Edit } from "@/services/outbox/edits"
 import type { Outbox } from "@/services/outbox/outbox"
@@ -23,9 +22,4 @@ export function useCorrection(): Edit | undefined {
   return useUnsent().find(({ key }) => key === params?.corrects)
 }
 
-/** A refusal as the reopened form tells it, which already shows the latest version. */
-export const failureToFix = (refusal: ProblemBody): Failure => ({
-  ...refusal,
-  kind: "refused",
-  ...(refusal.code === "stale" && { detail: t("outbox.merged") }),
-})
+export const failureToFix = (refusal: ProblemBody): Failure => ({ ...refusal, kind: "refused" })

@@ -9,7 +9,7 @@ import { keyOf, lifetimeOf } from "@/services/cache/keys"
 import { type Read, type ReadOptions, useAsksOfUnsent, useReadState } from "./useRead"
 
 export interface Pages<Item> extends Read<Item[]> {
-  /** How many match on the server, loaded or not. */
+  /** How many match on the server, loaded or not. Undefined until the server has said. */
   total: number | undefined
   hasMore: boolean
   loadingMore: boolean
@@ -27,6 +27,7 @@ export function usePages<E extends Endpoint>(
   const { api } = useServices()
   const input = (typed ?? {}) as AnyInput
   const queryKey = [...keyOf(endpoint, input), "pages"]
+  const isNew = useAsksOfUnsent(input)
   const query = useInfiniteQuery({
     queryKey,
     gcTime: lifetimeOf(queryKey),
@@ -36,7 +37,7 @@ export function usePages<E extends Endpoint>(
     },
     initialPageParam: null as string | null,
     getNextPageParam: (last) => last.nextCursor,
-    enabled: !useAsksOfUnsent(input) && options?.enabled,
+    enabled: !isNew && options?.enabled,
     placeholderData: options?.keepPrevious ? keepPreviousData : undefined,
   })
 
@@ -48,7 +49,7 @@ export function usePages<E extends Endpoint>(
   return {
     ...read,
     data,
-    total: pages?.[0]?.total,
+    total: query.data || isNew ? pages?.[0]?.total : undefined,
     hasMore: query.hasNextPage,
     loadingMore: query.isFetchingNextPage,
     // A refresh that is under way finishes first: cancelling it would leave stale rows.

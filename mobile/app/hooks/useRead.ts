@@ -40,6 +40,8 @@ export interface ReadOptions {
   enabled?: boolean
   /** Shows the last input's data until the new input's comes, as a search wants. */
   keepPrevious?: boolean
+  /** Keeps the record though it is deleted elsewhere, so that its form keeps what was typed. */
+  editing?: boolean
 }
 
 type QueryState<Data> = Pick<UseQueryResult<Data>, "data" | "error" | "isPlaceholderData"> &
@@ -50,7 +52,11 @@ export const useAsksOfUnsent = (input: AnyInput | undefined): boolean =>
   asksOfUnsent(useUnsent(), input)
 
 /** A query's answer with the unsent edits laid over it. */
-export function useReadState<Data>(key: QueryKey, query: QueryState<Data>): Read<Data> {
+export function useReadState<Data>(
+  key: QueryKey,
+  query: QueryState<Data>,
+  editing = false,
+): Read<Data> {
   const online = useOnline()
   const client = useQueryClient()
   const edits = useUnsent()
@@ -58,7 +64,7 @@ export function useReadState<Data>(key: QueryKey, query: QueryState<Data>): Read
   const thrown: Failure | null =
     query.error && (query.error instanceof CallError ? query.error.failure : { kind: "server" })
   const refused = thrown?.kind === "refused" && [403, 404].includes(thrown.status)
-  const saved = refused || (isNew && query.isPlaceholderData) ? undefined : query.data
+  const saved = (refused && !editing) || (isNew && query.isPlaceholderData) ? undefined : query.data
   const unanswered = isNew || (!!thrown && !refused)
   const hash = hashKey(key)
   const data = useMemo(() => {
@@ -107,7 +113,7 @@ export function useRead<E extends Endpoint>(
     enabled: !useAsksOfUnsent(input as AnyInput) && options?.enabled,
     placeholderData: options?.keepPrevious ? keepPreviousData : undefined,
   })
-  return useReadState(asked.queryKey, query)
+  return useReadState(asked.queryKey, query, options?.editing)
 }
 
 type Prefetch = <E extends Endpoint>(endpoint: E, ...args: InputArgs<Input<E>>) => Promise<void>

@@ -1,4 +1,5 @@
 import { zodResolver } from "@hookform/resolvers/zod"
+import { useEffect, useState } from "react"
 import {
   type DefaultValues,
   type FieldPath,
@@ -10,8 +11,11 @@ import {
 import type { ZodType } from "zod"
 
 import { describeFailure, type Failure } from "@/services/api"
+import { same } from "@/services/outbox/clashes"
 
+import { useLatest } from "./useLatest"
 import { useLeaveGuard } from "./useLeaveGuard"
+import { useCorrection } from "./useOutbox"
 
 export interface FormStatus {
   submitting: boolean
@@ -30,29 +34,43 @@ export interface SchemaForm<Values extends FieldValues, Output>
   release(): void
 }
 
-interface FormOptions {
+interface FormOptions<Edited> {
   /** Asks before the screen is left with unsaved input. True unless said. */
   guarded?: boolean
-  /**
-   * For editing a record: fields not yet touched follow `initial` as the record is refetched, so
-   * that saving does not undo what a colleague changed in them.
-   */
-  follow?: boolean
+  /** The record that `initial` comes from. The form follows it until something is changed. */
+  record?: Edited
+  /** Something that the screen keeps beside the form has been changed. */
+  dirty?: boolean
 }
 
-/** A form checked by one of core's schemas. */
-export function useSchemaForm<Values extends FieldValues, Output>(
+/** A form checked by one of core's schemas. `seen` is the record that its values came from. */
+export function useSchemaForm<
+  Values extends FieldValues,
+  Output,
+  Edited extends object | undefined = undefined,
+>(
   schema: ZodType<Output, Values>,
   initial: NoInfer<DefaultValues<Values>>,
-  { guarded = true, follow }: FormOptions = {},
-): SchemaForm<Values, Output> {
+  { guarded = true, record, dirty }: FormOptions<Edited> = {},
+): SchemaForm<Values, Output> & { seen: Edited | undefined } {
   const form = useForm<Values, unknown, Output>({
     resolver: zodResolver(schema),
     defaultValues: initial,
-    values: follow ? (initial as Values) : undefined,
-    resetOptions: follow ? { keepDirtyValues: true, keepErrors: true } : undefined,
   })
   const { isDirty, dirtyFields, isSubmitting, errors } = form.formState
+
+  // A refused edit was typed over the values of its own day, which may have moved since.
+  const [firstSeen] = useState(useCorrection()?.origin?.seen)
+  const [seen, setSeen] = useState(record && firstSeen ? { ...record, ...firstSeen } : record)
+  const holds = isDirty || isSubmitting || !!dirty || !!firstSeen
+  const latest = useLatest({ form, initial, seen })
+  useEffect(() => {
+    const { form, initial, seen } = latest()
+    // The values are asked too, since `isDirty` comes a render after the first key.
+    if (holds || record === seen || !same(form.getValues(), form.formState.defaultValues)) return
+    setSeen(record)
+    if (!same(form.getValues(), initial)) form.reset(initial, { keepErrors: true })
+  }, [latest, record, holds])
 
   function showFailure(failure: Failure): void {
     const fields = Object.entries((failure.kind === "refused" && failure.fields) || {})
@@ -77,6 +95,7 @@ export function useSchemaForm<Values extends FieldValues, Output>(
 
   return {
     ...form,
+    seen,
     typed,
     retype,
     showFailure,

@@ -1,31 +1,28 @@
-import type { AnswerOf, Endpoint } from "@field-agency/core"
+import type { AnswerOf, api, Endpoint } from "@field-agency/core"
 import { NavigationRouteContext } from "@react-navigation/native"
 import { onlineManager, type QueryKey, useQueryClient } from "@tanstack/react-query"
 import { randomUUID } from "expo-crypto"
 import { useContext, useEffect, useRef, useState } from "react"
 import { ZodObject } from "zod"
 
-import { useToast } from "@/components/ToastHost"
-import { t } from "@/i18n"
+import { useDialogs } from "@/components/dialogs/DialogHost"
 import {
   type AnyInput,
-  describeFailure,
   type Failure,
   type Input,
   type InputArgs,
   isTransient,
-  type Result,
 } from "@/services/api"
 import { keepAnswer } from "@/services/cache/answers"
 import { areaOf } from "@/services/cache/keys"
 import { refreshAfter } from "@/services/cache/staleness"
 import { connectivity } from "@/services/connectivity/connectivity"
-import { endpointOf, type Fields, kindOf, recordOf } from "@/services/outbox/edits"
+import { endpointOf, type Fields, type QueuedEndpoint, recordOf } from "@/services/outbox/edits"
 import { knownTo, titleOfWrite } from "@/services/outbox/known"
-import { expectedAnswer } from "@/services/outbox/overlay"
 
 import { useLatest } from "./useLatest"
 import { failureToFix, useCorrection, useOutbox } from "./useOutbox"
+import { useWriteToasts } from "./useWriteToasts"
 
 interface WriteForm {
   showFailure(failure: Failure): void
@@ -33,30 +30,50 @@ interface WriteForm {
   retype?(typed: Fields): void
 }
 
-export interface WriteOptions<Answer> {
+type AddressOf<E> = E extends Endpoint ? `${E["method"]} ${E["path"]}` : never
+
+/** `Value` for an edit, which may end with no answer from the server. Nothing for other writes. */
+type IfEdit<E, Value> =
+  AddressOf<E> extends AddressOf<QueuedEndpoint | typeof api.agency.update> ? Value : never
+
+type Saved<Answer> = { ok: true; status: "saved"; id: string; data: Answer }
+type Unanswered = { ok: true; status: "queued" | "unchanged"; id: string; data: undefined }
+type Failed = { ok: false; failure: Failure }
+type AnyOutcome = Saved<unknown> | Unanswered | Failed
+
+export type WriteOutcome<E extends Endpoint> = Saved<AnswerOf<E>> | IfEdit<E, Unanswered> | Failed
+
+interface Seen {
+  /** The record as it was when the form, menu or dialog opened. */
+  seen?: { version: number }
+}
+export type WriteArgs<E extends Endpoint> = InputArgs<Input<E> & Seen>
+
+export interface WriteOptions<E extends Endpoint> {
   /** Gets the failure, to show on its fields. Without a form, a toast shows it and offers retry. */
   form?: WriteForm
   /** The caller shows the failure. */
   quiet?: boolean
   /** Never queues, though its endpoint could. */
   now?: boolean
-  /** Runs after any success, a retry from the toast included. A queued write's answer is a forecast. */
-  onDone?(answer: Answer, queued: boolean): void
+  /** The toast for once the server has it. A write that is queued says so in its place. */
+  saved?: string | ((answer: AnswerOf<E>) => string)
+  /** Runs unless the write failed, also after a retry from the toast. `id` is its record's. */
+  onDone?(answer: AnswerOf<E> | IfEdit<E, undefined>, id: string): void
 }
 
 export interface Write<E extends Endpoint> {
   /** Never throws. */
-  run(...args: InputArgs<Input<E>>): Promise<Result<AnswerOf<E>>>
+  run(...args: WriteArgs<E>): Promise<WriteOutcome<E>>
   pending: boolean
   failure: Failure | null
 }
 
 /** One try at a write. It outlives a failure, so that sending it again acts only once. */
-interface Attempt<Answer> {
+interface Attempt {
   key: string
   id: string
-  queued?: boolean
-  running?: Promise<Result<Answer>>
+  running?: Promise<AnyOutcome>
 }
 
 function withOwnId(endpoint: Endpoint, input: AnyInput, id: string): AnyInput {
@@ -65,21 +82,20 @@ function withOwnId(endpoint: Endpoint, input: AnyInput, id: string): AnyInput {
   return takesId ? { ...input, body: { id, ...input.body } } : input
 }
 
-/** The one road for every change: `useWrite(api.agents.approve).run({ params, body })`. */
+/** The one road for every change: `useWrite(api.agents.update).run({ params, body, seen })`. */
 export function useWrite<E extends Endpoint>(
   endpoint: E,
-  options: WriteOptions<AnswerOf<E>> = {},
+  options: NoInfer<WriteOptions<E>> = {},
 ): Write<E> {
-  type Outcome = Result<AnswerOf<E>>
   const outbox = useOutbox()
   const route = useContext(NavigationRouteContext)
   const correction = useCorrection()
   const corrected =
     options.form && correction && endpointOf(correction) === endpoint ? correction : undefined
   const client = useQueryClient()
-  const toast = useToast()
-  const attempts = useRef(new Map<string, Attempt<AnswerOf<E>>>()).current
-  const hideToast = useRef<() => void>(undefined)
+  const dialogs = useDialogs()
+  const toasts = useWriteToasts()
+  const attempts = useRef(new Map<string, Attempt>()).current
   const [running, setRunning] = useState(0)
   const [failure, setFailure] = useState<Failure | null>(null)
 
@@ -91,40 +107,46 @@ export function useWrite<E extends Endpoint>(
     form?.showFailure(failureToFix(corrected.refusal))
   }, [latest, corrected?.key])
 
-  function report(failure: Failure, retry: () => void): void {
-    setFailure(failure)
-    if (options.quiet || failure.kind === "signedOut") return
-    if (options.form) return options.form.showFailure(failure)
-    const action = isTransient(failure) ? { label: t("common.retry"), onPress: retry } : undefined
-    hideToast.current = toast(describeFailure(failure), { failed: true, action })
-  }
-
-  async function send(given: AnyInput, attempt: Attempt<AnswerOf<E>>): Promise<Outcome> {
+  async function send({ seen, ...given }: AnyInput & Seen, attempt: Attempt): Promise<AnyOutcome> {
     // A corrected record keeps its id, which later edits may name.
     const input = withOwnId(endpoint, given, (corrected && recordOf(corrected)) ?? attempt.id)
+    const id = recordOf({ input }) ?? attempt.id
     const typed = options.form?.typed?.()
     const sent = await outbox.submit({
       endpoint,
       input,
+      seen,
       key: attempt.key,
       now: options.now,
       replaces: corrected?.key,
       title: titleOfWrite(knownTo(client, outbox.list()), endpoint, input),
       origin: typed && route && { screen: route.name, params: route.params, typed },
+      choose: dialogs.compare,
     })
-    attempt.queued = sent === "queued"
-    if (sent === "queued") {
-      if (onlineManager.isOnline()) connectivity.recheck()
-      const answer = expectedAnswer(client, outbox.list(), { ...kindOf(endpoint, input)!, input })
-      return { ok: true, data: answer as AnswerOf<E> }
-    }
-    const unanswered = !sent.ok && isTransient(sent.failure) && sent.failure.kind !== "unkept"
+    if (sent === "queued" && onlineManager.isOnline()) connectivity.recheck()
+    if (typeof sent === "string") return { ok: true, status: sent, id, data: undefined }
+    if (sent.ok) return { ...sent, status: "saved", id }
+    const unanswered = isTransient(sent.failure) && sent.failure.kind !== "unkept"
     if (unanswered && !onlineManager.isOnline()) return { ok: false, failure: { kind: "offline" } }
-    return sent as Outcome
+    return sent
   }
 
-  function run(input: AnyInput = {}): Promise<Outcome> {
-    const content = JSON.stringify(input)
+  function report(outcome: AnyOutcome, key: string, retry: () => void): void {
+    const { saved, quiet, form } = options
+    if (!outcome.ok) {
+      setFailure(outcome.failure)
+      if (quiet || outcome.failure.kind === "signedOut") return
+      return form ? form.showFailure(outcome.failure) : toasts.failed(outcome.failure, retry)
+    }
+    const answer = outcome.data as AnswerOf<E>
+    if (saved && outcome.status === "queued") toasts.queued(key)
+    if (saved && outcome.status === "saved")
+      toasts.saved(typeof saved === "string" ? saved : saved(answer))
+    options.onDone?.(answer, outcome.id)
+  }
+
+  function run(write: AnyInput & Seen = {}): Promise<AnyOutcome> {
+    const content = JSON.stringify({ ...write, seen: write.seen?.version })
     const attempt = attempts.get(content) ?? { key: randomUUID(), id: randomUUID() }
     if (attempt.running) return attempt.running
     // A second try may get the first one's answer, which can be out of date.
@@ -132,26 +154,22 @@ export function useWrite<E extends Endpoint>(
     attempts.set(content, attempt)
     setRunning((count) => count + 1)
     setFailure(null)
-    hideToast.current?.()
+    toasts.starting()
 
-    attempt.running = send(input, attempt).then((result) => {
+    attempt.running = send(write, attempt).then((outcome) => {
       attempt.running = undefined
       setRunning((count) => count - 1)
       let kept: QueryKey | undefined
-      if (result.ok) {
-        attempts.delete(content)
-        if (!attempt.queued) kept = keepAnswer(client, endpoint, input, result.data)
-        options.onDone?.(result.data, !!attempt.queued)
-      } else {
-        report(result.failure, () => run(input))
-      }
+      if (outcome.ok) attempts.delete(content)
+      if (outcome.ok && outcome.status === "saved")
+        kept = keepAnswer(client, endpoint, write, outcome.data)
+      report(outcome, attempt.key, () => run(write))
       // A conflict or a miss means that what is on show is out of date.
-      const outdated =
-        result.ok ||
-        (result.failure.kind === "refused" && [404, 409].includes(result.failure.status))
-      if (outdated && !attempt.queued)
-        void refreshAfter(client, [areaOf(endpoint)], again ? undefined : kept)
-      return result
+      const outdated = outcome.ok
+        ? outcome.status !== "queued"
+        : outcome.failure.kind === "refused" && [404, 409].includes(outcome.failure.status)
+      if (outdated) void refreshAfter(client, [areaOf(endpoint)], again ? undefined : kept)
+      return outcome
     })
     return attempt.running
   }

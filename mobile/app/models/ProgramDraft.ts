@@ -97,12 +97,14 @@ export const ProgramDraft = types
       recheck()
     }
 
-    /** Makes `program` the version that the next save replaces. What was typed stays. */
-    function rebase(program: Program): void {
-      self.base = contentOf(program)
-      self.version = program.version
-      self.fingerprint = fingerprintOf(self.base)
+    function setBase(content: Content, version: number): void {
+      self.base = content
+      self.version = version
+      self.fingerprint = fingerprintOf(content)
     }
+
+    /** Makes `program` the version that the next save replaces. What was typed stays. */
+    const rebase = (program: Program): void => setBase(contentOf(program), program.version)
 
     function adopt(program: Program): void {
       rebase(program)
@@ -123,8 +125,9 @@ export const ProgramDraft = types
         if (!self.unsaved || compareStructural(theirs, self.snapshot)) adopt(program)
         else if (fingerprintOf(theirs) === self.fingerprint) rebase(program)
       },
-      /** The server has accepted `sent`. Anything typed since then is still unsaved. */
-      settle(program: Program, sent: Content): void {
+      /** `sent` is saved as `program`, or else queued. Anything typed since is still unsaved. */
+      settle(program: Program | undefined, sent: Content): void {
+        if (!program) return setBase(sent, self.version ?? 1)
         if (compareStructural(sent, self.snapshot)) applySnapshot(self.content, contentOf(program))
         rebase(program)
       },

@@ -34,9 +34,18 @@ interface DialogProps {
 /** A function here tells the dialog to leave, and is called when it has. */
 export const DialogExit = createContext<(() => void) | null>(null)
 
+/** A question that takes over an open dialog's panel until it is answered. */
+export type Interruption = Pick<DialogProps, "title" | "message" | "onClose" | "children">
+export type Interrupt = (interruption: Interruption | undefined) => void
+
+/** The way into each dialog that is on show. */
+export const OpenDialogs = createContext(new Set<Interrupt>())
+
 /** Shown for as long as it is rendered. `useDialogs` has the usual ones ready-made. */
 export function Dialog(props: DialogProps): ReactElement {
-  const { onClose, holdsInput, unsaved, children } = props
+  const [interruption, interrupt] = useState<Interruption>()
+  const content: DialogProps = interruption ? { ...interruption, holdsInput: true } : props
+  const { onClose, holdsInput, unsaved, children } = content
   const colors = useColors()
   const covered = useContext(CoveredContext)
   const insets = useSafeAreaInsets()
@@ -44,13 +53,22 @@ export function Dialog(props: DialogProps): ReactElement {
   // Asked in the same panel, since iOS cannot take two dialogs away at once.
   const [doubting, setDoubting] = useState(false)
   const discard = t("common.discard", { returnObjects: true })
-  const { title, message } = doubting ? discard : props
+  const { title, message } = doubting ? discard : content
 
   const onGone = useContext(DialogExit) ?? undefined
   useEffect(() => {
     if (Platform.OS !== "ios" || covered) onGone?.()
   }, [onGone, covered])
-  useEffect(() => desk.recoverFocus, [doubting])
+  useEffect(() => desk.recoverFocus, [doubting, interruption])
+
+  const open = useContext(OpenDialogs)
+  const leaving = !!onGone
+  useEffect(() => {
+    if (!leaving) open.add(interrupt)
+    return () => void open.delete(interrupt)
+  }, [open, leaving])
+  // A question whose dialog goes first counts as cancelled, so that nothing waits on it for ever.
+  useEffect(() => interruption?.onClose, [interruption])
 
   return (
     <Modal

@@ -8,12 +8,15 @@ import {
 } from "react"
 
 import { useLatest } from "@/hooks/useLatest"
+import { t } from "@/i18n"
+import type { Choice, Clash } from "@/services/outbox/clashes"
 import { useProvided } from "@/utils/useProvided"
 
 import { CoveredContext } from "../Covered"
 import { AskDialog, type Question } from "./AskDialog"
+import { Comparison } from "./Comparison"
 import { type Confirmation, ConfirmDialog } from "./ConfirmDialog"
-import { DialogExit } from "./Dialog"
+import { Dialog, DialogExit, type Interrupt, type Interruption, OpenDialogs } from "./Dialog"
 import { type Menu, type MenuAction, MenuDialog } from "./MenuDialog"
 
 export interface Dialogs {
@@ -22,6 +25,8 @@ export interface Dialogs {
   ask(question: Question): Promise<string | null>
   /** Runs the chosen action once the menu has closed. */
   menu(menu: Menu): Promise<void>
+  /** Asks whose values to keep. If a dialog is open, it asks there, and that dialog keeps its text. */
+  compare(clashes: Clash[]): Promise<Choice | null>
 }
 
 const DialogsContext = createContext<Dialogs | null>(null)
@@ -46,6 +51,13 @@ interface Asked {
   settle?(): void
 }
 
+const comparing = (clashes: Clash[], onAnswer: (choice: Choice | null) => void): Interruption => ({
+  title: t("changes.title"),
+  message: t("changes.message"),
+  onClose: () => onAnswer(null),
+  children: <Comparison clashes={clashes} onAnswer={onAnswer} />,
+})
+
 /**
  * iOS presents nothing while a dialog is leaving, be it the next dialog, the file picker or the
  * share sheet. So an answer is given only once its dialog has gone.
@@ -55,6 +67,7 @@ export function DialogHost({ scope, expired, children }: DialogHostProps): React
   // The one on show, then any that is to take its place.
   const [[open, next], setAsked] = useState<Asked[]>([])
   useEffect(() => setAsked([]), [scope])
+  const [onShow] = useState(() => new Set<Interrupt>())
 
   const dialogs = useMemo((): Dialogs => {
     let opened = 0
@@ -79,8 +92,16 @@ export function DialogHost({ scope, expired, children }: DialogHostProps): React
         ))
         chosen?.onPress()
       },
+      compare(clashes) {
+        const interrupt = [...onShow].at(-1)
+        if (!interrupt)
+          return show((onAnswer) => <Dialog holdsInput {...comparing(clashes, onAnswer)} />)
+        return new Promise<Choice | null>((resolve) =>
+          interrupt(comparing(clashes, resolve)),
+        ).finally(() => interrupt(undefined))
+      },
     }
-  }, [isExpired])
+  }, [isExpired, onShow])
 
   function onGone(): void {
     setAsked((all) => all.filter(({ key }) => key !== open?.key))
@@ -89,12 +110,15 @@ export function DialogHost({ scope, expired, children }: DialogHostProps): React
 
   return (
     <DialogsContext value={dialogs}>
-      {children}
-      {open && (
-        <DialogExit key={open.key} value={open.settle || next ? onGone : null}>
-          <CoveredContext value={expired && open.waits}>{open.dialog}</CoveredContext>
-        </DialogExit>
-      )}
+      <OpenDialogs value={onShow}>
+        {" "}
+        {children}
+        {open && (
+          <DialogExit key={open.key} value={open.settle || next ? onGone : null}>
+            <CoveredContext value={expired && open.waits}>{open.dialog}</CoveredContext>
+          </DialogExit>
+        )}
+      </OpenDialogs>{" "}
     </DialogsContext>
   )
 }

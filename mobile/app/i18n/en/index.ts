@@ -1,6 +1,7 @@
 import { account } from "./account"
 import { agent } from "./agent"
 import { agents } from "./agents"
+import { changes } from "./changes"
 import { common } from "./common"
 import { dashboard } from "./dashboard"
 import { editor } from "./editor"
@@ -27,6 +28,7 @@ export const en = {
   agent,
   agents,
   checklist,
+  changes,
   common,
   dashboard,
   editor,

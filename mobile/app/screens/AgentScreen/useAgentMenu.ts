@@ -1,7 +1,7 @@
 import { type AgentDetail, api } from "@field-agency/core"
 
-import { useDialogs, useToast } from "@/components"
-import { useLatest, useWrite } from "@/hooks"
+import { useDialogs } from "@/components"
+import { useWrite } from "@/hooks"
 import { t } from "@/i18n"
 import { useAppNavigation } from "@/navigators"
 
@@ -24,18 +24,20 @@ function whatGoes({ documents, training, targetCount, payoutLines, groups }: Age
 
 /** Opens the menu that deactivates or deletes an agent. */
 export function useAgentMenu(agent: AgentDetail): () => void {
-  const { id, name, status } = agent
+  const { id, name, status, version } = agent
   const navigation = useAppNavigation()
   const dialogs = useDialogs()
-  const toast = useToast()
-  const latest = useLatest(agent)
-  const deactivated = (): unknown => toast(t("agent.deactivate.done", { name }))
-  const deactivate = useWrite(api.agents.deactivate, { onDone: deactivated })
+  const paid = agent.payoutLines.finalised > 0
+  const deactivate = useWrite(api.agents.deactivate, {
+    saved: t("agent.deactivate.done", { name }),
+  })
   const remove = useWrite(api.agents.remove, {
-    onDone({ outcome }) {
-      if (outcome === "deactivated") return toast(t("agent.remove.kept", { name }))
-      toast(t("agent.remove.done", { name }))
-      navigation.goBack()
+    // Deleting a paid agent deactivates them, which is a decision and so never queues.
+    now: paid,
+    saved: ({ outcome }) =>
+      t(outcome === "deleted" ? "agent.remove.done" : "agent.remove.kept", { name }),
+    onDone(answer) {
+      if (answer?.outcome !== "deactivated") navigation.goBack()
     },
   })
 
@@ -46,20 +48,18 @@ export function useAgentMenu(agent: AgentDetail): () => void {
       confirm: t("agent.deactivate.action"),
       destructive: true,
     })
-    if (confirmed) await deactivate.run({ params: { id }, body: { version: latest().version } })
+    if (confirmed) await deactivate.run({ params: { id }, body: { version } })
   }
 
   async function confirmDelete(): Promise<void> {
-    const paid = latest().payoutLines.finalised > 0
     const confirmed = await dialogs.confirm({
       title: t(paid ? "agent.remove.paidTitle" : "agent.remove.title", { name }),
-      message: paid
-        ? t("agent.remove.paid")
-        : `${whatGoes(latest())}\n\n${t("agent.remove.shares")}`,
+      message: paid ? t("agent.remove.paid") : `${whatGoes(agent)}\n\n${t("agent.remove.shares")}`,
       confirm: t(paid ? "agent.deactivate.action" : "common.delete"),
       destructive: true,
+      needsConnection: paid,
     })
-    if (confirmed) await remove.run({ params: { id } })
+    if (confirmed) await remove.run({ params: { id }, seen: agent })
   }
 
   return () =>

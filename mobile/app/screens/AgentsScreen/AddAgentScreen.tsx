@@ -2,7 +2,15 @@ import { agentFieldsIn, api, eachAgentField } from "@field-agency/core"
 import { type ReactElement, useState } from "react"
 
 import { Button, FormScreen, Section, useToast } from "@/components"
-import { useLatest, useMailsNothing, useMe, useRead, useSchemaForm, useWrite } from "@/hooks"
+import {
+  useAsksOfUnsent,
+  useLatest,
+  useMailsNothing,
+  useMe,
+  useRead,
+  useSchemaForm,
+  useWrite,
+} from "@/hooks"
 import { t } from "@/i18n"
 import type { ScreenProps } from "@/navigators"
 import { InvitationCard } from "@/screens/AgentScreen/InvitationCard"
@@ -23,7 +31,7 @@ export function AddAgentScreen({ navigation }: ScreenProps<"AddAgent">): ReactEl
     form.handleSubmit(async (body) => {
       const result = await create.run({ body })
       if (!result.ok) return
-      const { id, name } = result.data
+      const { id, data: agent } = result
       if (another) {
         setLastId(id)
         form.reset(BLANK)
@@ -31,7 +39,8 @@ export function AddAgentScreen({ navigation }: ScreenProps<"AddAgent">): ReactEl
         if (!mailsNothing()) setTimeout(() => form.setFocus("name"))
         return
       }
-      toast(t("agents.added", { name }))
+      if (agent) toast(t("agents.added", { name: agent.name }))
+      else toast(t("outbox.queued"), { icon: "time-outline" })
       form.release()
       if (mailsNothing()) navigation.replace("Agent", { id })
       else navigation.goBack()
@@ -60,9 +69,10 @@ export function AddAgentScreen({ navigation }: ScreenProps<"AddAgent">): ReactEl
 
 function LastAdded({ id }: { id: string }): ReactElement | undefined {
   const agent = useRead(api.agents.get, { params: { id } }).data
+  const unsent = useAsksOfUnsent({ params: { id } })
   return (
     agent && (
-      <Section title={t("agents.added", { name: agent.name })}>
+      <Section title={t(unsent ? "outbox.queuedOne" : "agents.added", { name: agent.name })}>
         <InvitationCard agent={agent} />
       </Section>
     )

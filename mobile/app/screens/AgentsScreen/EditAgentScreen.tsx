@@ -1,7 +1,7 @@
 import { type AgentDetail, agentFieldsIn, api, eachAgentField } from "@field-agency/core"
 import type { ReactElement } from "react"
 
-import { AwaitingScreen, FormScreen, useToast } from "@/components"
+import { AwaitingScreen, FormScreen } from "@/components"
 import { useMe, useRead, useSchemaForm, useWrite } from "@/hooks"
 import { t } from "@/i18n"
 import { type ScreenProps, useAppNavigation } from "@/navigators"
@@ -9,30 +9,28 @@ import { type ScreenProps, useAppNavigation } from "@/navigators"
 import { AgentFieldSet } from "./AgentFieldSet"
 
 export function EditAgentScreen({ route }: ScreenProps<"EditAgent">): ReactElement {
-  const read = useRead(api.agents.get, { params: { id: route.params.agentId } })
+  const read = useRead(api.agents.get, { params: { id: route.params.agentId } }, { editing: true })
   if (read.data) return <EditAgentForm agent={read.data} />
   return <AwaitingScreen title={t("agents.edit")} read={read} />
 }
 
 function EditAgentForm({ agent }: { agent: AgentDetail }): ReactElement {
-  const { id, version } = agent
   const navigation = useAppNavigation()
-  const toast = useToast()
   const form = useSchemaForm(
     agentFieldsIn(useMe().agency.country),
     eachAgentField((field) => agent[field]),
-    { follow: true },
+    { record: agent },
   )
   const update = useWrite(api.agents.update, {
     form,
+    saved: t("common.saved"),
     onDone() {
-      toast(t("common.saved"))
       form.release()
       navigation.goBack()
     },
   })
-  const submit = form.handleSubmit((fields) =>
-    update.run({ params: { id }, body: { ...fields, version } }),
+  const submit = form.handleSubmit((body) =>
+    update.run({ params: { id: agent.id }, body, seen: form.seen }),
   )
 
   return (

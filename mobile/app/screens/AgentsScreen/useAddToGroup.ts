@@ -1,6 +1,6 @@
 import { api, type Audience, type Group } from "@field-agency/core"
 
-import { type MenuAction, useDialogs, useToast } from "@/components"
+import { type MenuAction, useDialogs } from "@/components"
 import { useAllGroups, useWrite } from "@/hooks"
 import { t } from "@/i18n"
 import { useNewGroup } from "@/screens/GroupsScreen/useNewGroup"
@@ -8,14 +8,11 @@ import { useNewGroup } from "@/screens/GroupsScreen/useNewGroup"
 /** Asks which group, new or existing, and adds the agents to it. `except` are not offered. */
 export function useAddToGroup(onDone?: () => void): (add: Audience, except?: string[]) => void {
   const dialogs = useDialogs()
-  const toast = useToast()
   const groups = useAllGroups()
-  function added({ name, agentCount }: Group): void {
-    toast(t("groups.nowHolds", { name, count: agentCount }))
-    onDone?.()
-  }
-  const create = useNewGroup(added)
-  const update = useWrite(api.groups.update, { onDone: added })
+  const saved = ({ name, agentCount }: Group): string =>
+    t("groups.nowHolds", { name, count: agentCount })
+  const create = useNewGroup({ saved, onDone })
+  const update = useWrite(api.groups.update, { saved, onDone })
 
   return (add, except = []) => {
     const askName = (): unknown => create(add)

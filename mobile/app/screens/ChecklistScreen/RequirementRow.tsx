@@ -1,7 +1,7 @@
 import type { ReactElement } from "react"
 import { api, type Requirement } from "@field-agency/core"
 
-import { ListRow, useToast } from "@/components"
+import { ListRow } from "@/components"
 import { useConfirmedWrite } from "@/hooks"
 import { t } from "@/i18n"
 import { useAppNavigation } from "@/navigators"
@@ -14,7 +14,6 @@ const rulesOf = ({ required, expires }: Requirement): string =>
 export function RequirementRow({ entry }: { entry: Requirement }): ReactElement {
   const { id, label } = entry
   const navigation = useAppNavigation()
-  const toast = useToast()
   const remove = useConfirmedWrite(
     api.checklist.remove,
     {
@@ -22,7 +21,7 @@ export function RequirementRow({ entry }: { entry: Requirement }): ReactElement 
       message: t("checklist.removeMessage"),
       confirm: t("common.remove"),
     },
-    () => toast(t("checklist.removed")),
+    { saved: t("checklist.removed") },
   )
   return (
     <ListRow
@@ -32,7 +31,7 @@ export function RequirementRow({ entry }: { entry: Requirement }): ReactElement 
       action={{
         icon: "trash-outline",
         label: t("checklist.remove", { label }),
-        onPress: () => remove.run({ params: { id } }),
+        onPress: () => remove.run({ params: { id }, seen: entry }),
       }}
     />
   )

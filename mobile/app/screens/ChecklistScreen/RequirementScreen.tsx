@@ -12,7 +12,11 @@ const Fields = NewRequirement.pick({ label: true, required: true, expires: true 
 
 export function RequirementScreen({ route }: ScreenProps<"Requirement">): ReactElement {
   const id = route.params?.id
-  const read = useRead(api.checklist.get, { params: { id: id ?? "" } }, { enabled: !!id })
+  const read = useRead(
+    api.checklist.get,
+    { params: { id: id ?? "" } },
+    { enabled: !!id, editing: true },
+  )
   if (!id || read.data) return <RequirementForm entry={read.data} />
   return <AwaitingScreen title={t("checklist.edit")} read={read} />
 }
@@ -29,7 +33,7 @@ function RequirementForm({ entry }: { entry: Requirement | undefined }): ReactEl
       message: t("checklist.taken"),
     }),
     { label, required, expires },
-    { follow: !!entry },
+    { record: entry },
   )
   function onDone(): void {
     form.release()
@@ -39,8 +43,7 @@ function RequirementForm({ entry }: { entry: Requirement | undefined }): ReactEl
   const update = useWrite(api.checklist.update, { form, onDone })
 
   const submit = form.handleSubmit((fields) => {
-    if (entry)
-      return update.run({ params: { id: entry.id }, body: { ...fields, version: entry.version } })
+    if (entry) return update.run({ params: { id: entry.id }, body: fields, seen: form.seen })
     // The first label is the kind for good, which also claims documents filed under that name.
     const kind = others.some((one) => one.kind === fields.label) ? randomUUID() : fields.label
     return create.run({ body: { ...fields, kind } })

@@ -3,11 +3,12 @@ import { observer } from "mobx-react-lite"
 import { type ReactElement, useState } from "react"
 
 import { Banner, Button, Row, Text, useToast } from "@/components"
-import { useOnline, useWrite } from "@/hooks"
+import { useOnline, useUnsent, useWrite } from "@/hooks"
 import { t } from "@/i18n"
 import { type ProgramDraft, useDevice } from "@/models"
 import { useAppNavigation } from "@/navigators"
 import { describeFailure, type Failure } from "@/services/api"
+import { recordOf } from "@/services/outbox/edits"
 
 import { EffectDialog } from "./EffectDialog"
 import { FaultsDialog } from "./FaultsDialog"
@@ -28,7 +29,7 @@ export const SaveBar = observer(function SaveBar({ draft, saved }: SaveBarProps)
   const online = useOnline()
   const { unkept } = useDevice().personal.drafts
   const [busy, setBusy] = useState<Act>()
-  const [failure, setFailure] = useState<Failure>()
+  const [failure, setFailure] = useState<Failure & { act: Act }>()
   const [dialog, setDialog] = useState<ReactElement>()
   const close = (): void => setDialog(undefined)
   const publish = useWrite(api.programs.publish, { quiet: true })
@@ -38,6 +39,9 @@ export const SaveBar = observer(function SaveBar({ draft, saved }: SaveBarProps)
   const mayQueue = isDraft && !live
   const save = useSaveDraft(draft, mayQueue, approve)
   const unsaved = draft.unsaved || draft.version === null
+  const queued = useUnsent().some((edit) => recordOf(edit) === draft.id)
+  // A request whose answer was lost may turn out to have worked.
+  const stillFailed = failure?.act === "save" ? unsaved : isDraft
   const overtaken = saved && draft.unsaved && saved.version > (draft.version ?? 0) && !busy
 
   async function approve(effect: EditEffect, changed: boolean): Promise<boolean> {
@@ -53,12 +57,13 @@ export const SaveBar = observer(function SaveBar({ draft, saved }: SaveBarProps)
       const result = await save()
       if (!result) return
       if ("conflict" in result) return resolve(result.conflict)
-      if (!result.ok) return setFailure(result.failure)
+      if (!result.ok) return setFailure({ ...result.failure, act: "save" })
+      if (!result.data && act === "save") return toast(t("outbox.queued"), { icon: "time-outline" })
     }
     if (act === "publish") {
       const body = { version: draft.version ?? undefined }
       const result = await publish.run({ params: { id: draft.id }, body })
-      if (!result.ok) return setFailure(result.failure)
+      if (!result.ok) return setFailure({ ...result.failure, act })
     }
     toast(t(act === "publish" ? "editor.published" : "common.saved"))
     const leaves = (act === "publish" || live) && navigation.isFocused()
@@ -69,7 +74,7 @@ export const SaveBar = observer(function SaveBar({ draft, saved }: SaveBarProps)
     setFailure(undefined)
     if (!draft.check(act === "publish" || live ? "finished" : "valid"))
       return setDialog(<FaultsDialog draft={draft} onClose={close} />)
-    if (!online && (act === "publish" || !mayQueue)) return setFailure({ kind: "offline" })
+    if (!online && (act === "publish" || !mayQueue)) return setFailure({ kind: "offline", act })
     setBusy(act)
     await carryOut(act)
     setBusy(undefined)
@@ -84,7 +89,7 @@ export const SaveBar = observer(function SaveBar({ draft, saved }: SaveBarProps)
           title={t("editor.conflict.title")}
           message={t("editor.conflict.notice")}
         />
-      ) : failure && (failure.kind !== "offline" || !online) ? (
+      ) : failure && stillFailed && (failure.kind !== "offline" || !online) ? (
         <Banner preset="error" message={describeFailure(failure)} />
       ) : (
         draft.unsaved &&
@@ -105,7 +110,7 @@ export const SaveBar = observer(function SaveBar({ draft, saved }: SaveBarProps)
           <Button
             fill
             preset={isDraft ? "outline" : "primary"}
-            label={unsaved ? saveLabel : t("common.saved")}
+            label={unsaved ? saveLabel : t(queued ? "outbox.unsent" : "common.saved")}
             disabled={!unsaved || busy === "publish"}
             needsConnection={unsaved && !mayQueue}
             loading={busy === "save"}

@@ -1,6 +1,6 @@
 import { api, type Program } from "@field-agency/core"
 
-import { useDialogs, useToast } from "@/components"
+import { useDialogs } from "@/components"
 import { useWrite } from "@/hooks"
 import { t } from "@/i18n"
 import { type Content, contentOf, copyOf, type ProgramDraft } from "@/models"
@@ -12,9 +12,8 @@ export function useConflict(
   saveMine: () => void,
 ): (theirs: Program) => Promise<void> {
   const dialogs = useDialogs()
-  const toast = useToast()
   const create = useWrite(api.programs.create, {
-    onDone: ({ title }) => toast(t("editor.conflict.copied", { title })),
+    saved: ({ title }) => t("editor.conflict.copied", { title }),
   })
 
   async function setAside(content: Content, whose: "mine" | "theirs"): Promise<boolean> {

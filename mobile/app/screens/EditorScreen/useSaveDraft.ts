@@ -6,7 +6,7 @@ import { useServices } from "@/services"
 import type { Result } from "@/services/api"
 
 /** `conflict` holds what a colleague saved first. Null: the manager backed out. */
-export type Saving = Result<Program> | { conflict: Program } | null
+export type Saving = Result<Program | undefined> | { conflict: Program } | null
 
 /** Saves a draft, once `approve` has agreed to what that does to the people who hold it. */
 export function useSaveDraft(
@@ -21,7 +21,10 @@ export function useSaveDraft(
   const { id } = draft
   const params = { id }
 
-  async function send(content: Content, version: number | null): Promise<Result<Program> | null> {
+  async function send(
+    content: Content,
+    version: number | null,
+  ): Promise<Result<Program | undefined> | null> {
     if (version === null) return create.run({ body: { id, ...content } })
     const input = { params, body: { ...content, version } }
     if (mayQueue) return update.run(input)

@@ -3,7 +3,7 @@ import type { ReactElement } from "react"
 import { useController } from "react-hook-form"
 import * as z from "zod"
 
-import { AwaitingScreen, Column, FormScreen, TextField, useToast } from "@/components"
+import { AwaitingScreen, Column, FormScreen, TextField } from "@/components"
 import { useConfirmedWrite, useRead, useSchemaForm, useWrite } from "@/hooks"
 import { t } from "@/i18n"
 import { type ScreenProps, useAppNavigation } from "@/navigators"
@@ -32,19 +32,18 @@ const TypedEntry = FaqFields.extend({
 export const NewFaqScreen = (): ReactElement => <FaqForm />
 
 export function EditFaqScreen({ route }: ScreenProps<"EditFaq">): ReactElement {
-  const read = useRead(api.faq.get, { params: { id: route.params.id } })
+  const read = useRead(api.faq.get, { params: { id: route.params.id } }, { editing: true })
   if (read.data) return <FaqForm entry={read.data} />
   return <AwaitingScreen title={t("faq.edit")} read={read} />
 }
 
 function FaqForm({ entry }: { entry?: FaqEntry }): ReactElement {
   const navigation = useAppNavigation()
-  const toast = useToast()
   const { question = "", answer = "", keywords = [], toolkitItems: linked = [] } = entry ?? {}
   const form = useSchemaForm(
     TypedEntry,
     { question, answer, keywords: keywords.join(", "), items: linked },
-    { follow: !!entry },
+    { record: entry },
   )
   const { control } = form
   const items = useController({ control, name: "items" }).field
@@ -53,13 +52,12 @@ function FaqForm({ entry }: { entry?: FaqEntry }): ReactElement {
     form.release()
     navigation.goBack()
   }
-  function onDone(_: FaqEntry, queued: boolean): void {
-    toast(t(queued ? "outbox.queued" : "common.saved"))
-    leave()
-  }
-  const create = useWrite(api.faq.create, { form, onDone })
-  const update = useWrite(api.faq.update, { form, onDone })
-  const remove = useConfirmedWrite(api.faq.remove, t("faq.remove", { returnObjects: true }), leave)
+  const saving = { form, saved: t("common.saved"), onDone: leave }
+  const create = useWrite(api.faq.create, saving)
+  const update = useWrite(api.faq.update, saving)
+  const remove = useConfirmedWrite(api.faq.remove, t("faq.remove", { returnObjects: true }), {
+    onDone: leave,
+  })
 
   return (
     <FormScreen
@@ -68,14 +66,14 @@ function FaqForm({ entry }: { entry?: FaqEntry }): ReactElement {
         entry && {
           icon: "trash-outline",
           label: remove.label,
-          onPress: () => remove.run({ params: { id: entry.id } }),
+          onPress: () => remove.run({ params: { id: entry.id }, seen: form.seen }),
         },
       ]}
       form={form}
       submitLabel={t("common.save")}
       onSubmit={form.handleSubmit((body) =>
         entry
-          ? update.run({ params: { id: entry.id }, body: { ...body, version: entry.version } })
+          ? update.run({ params: { id: entry.id }, body, seen: form.seen })
           : create.run({ body }),
       )}
     >

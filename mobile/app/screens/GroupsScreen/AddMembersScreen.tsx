@@ -1,8 +1,8 @@
 import { api, type Audience } from "@field-agency/core"
 import { type ReactElement, useState } from "react"
 
-import { Button, Screen, useToast } from "@/components"
-import { useLeaveGuard, useRead, useWrite } from "@/hooks"
+import { Button, Screen } from "@/components"
+import { useLeaveGuard, useWrite } from "@/hooks"
 import { t } from "@/i18n"
 import type { ScreenProps } from "@/navigators"
 import { isNobody } from "@/screens/AgentsScreen/audience"
@@ -10,13 +10,11 @@ import { AudiencePicker } from "@/screens/AgentsScreen/AudiencePicker"
 
 export function AddMembersScreen({ navigation, route }: ScreenProps<"AddMembers">): ReactElement {
   const params = { id: route.params.groupId }
-  const toast = useToast()
   const [add, setAdd] = useState<Audience>({})
   const release = useLeaveGuard(!isNobody(add), { typed: () => add, retype: setAdd })
-  const version = useRead(api.groups.get, { params }).data?.version
   const update = useWrite(api.groups.update, {
-    onDone({ name, agentCount }) {
-      toast(t("groups.nowHolds", { name, count: agentCount }))
+    saved: ({ name, agentCount }) => t("groups.nowHolds", { name, count: agentCount }),
+    onDone() {
       release()
       navigation.goBack()
     },
@@ -32,7 +30,7 @@ export function AddMembersScreen({ navigation, route }: ScreenProps<"AddMembers"
           label={t("groups.addPicked")}
           disabled={isNobody(add)}
           loading={update.pending}
-          onPress={() => update.run({ params, body: { add, version } })}
+          onPress={() => update.run({ params, body: { add } })}
         />
       }
     >

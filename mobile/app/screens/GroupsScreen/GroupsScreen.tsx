@@ -11,7 +11,7 @@ import { useNewGroup } from "./useNewGroup"
 export function GroupsScreen({ navigation }: ScreenProps<"Groups">): ReactElement {
   const groups = usePages(api.groups.list)
   const open = ({ id }: { id: string }): void => navigation.navigate("Group", { groupId: id })
-  const askName = useNewGroup(open)
+  const askName = useNewGroup({ onDone: (_, id) => open({ id }) })
 
   return (
     <Screen

@@ -1,7 +1,7 @@
 import { api, type Group, NewGroup } from "@field-agency/core"
 
-import { useDialogs, useToast } from "@/components"
-import { useConfirmedWrite, useLatest, useWrite } from "@/hooks"
+import { useDialogs } from "@/components"
+import { useConfirmedWrite, useWrite } from "@/hooks"
 import { t } from "@/i18n"
 import { useAppNavigation } from "@/navigators"
 
@@ -9,8 +9,6 @@ import { useAppNavigation } from "@/navigators"
 export function useGroupMenu(group: Group | undefined): () => void {
   const navigation = useAppNavigation()
   const dialogs = useDialogs()
-  const toast = useToast()
-  const latest = useLatest(group)
   const update = useWrite(api.groups.update, { quiet: true })
   const remove = useConfirmedWrite(
     api.groups.remove,
@@ -19,20 +17,17 @@ export function useGroupMenu(group: Group | undefined): () => void {
       message: t("groups.deleteMessage"),
       confirm: t("common.delete"),
     },
-    () => {
-      toast(t("groups.deleted"))
-      navigation.goBack()
-    },
+    { saved: t("groups.deleted"), onDone: () => navigation.goBack() },
   )
 
-  function rename({ id, name: initial }: Group): void {
+  function rename(seen: Group): void {
     void dialogs.ask({
       title: t("groups.rename"),
       label: t("groups.name"),
       schema: NewGroup.shape.name,
-      initial,
+      initial: seen.name,
       confirm: t("common.rename"),
-      save: (name) => update.run({ params: { id }, body: { name, version: latest()?.version } }),
+      save: (name) => update.run({ params: { id: seen.id }, body: { name }, seen }),
     })
   }
 
@@ -46,7 +41,7 @@ export function useGroupMenu(group: Group | undefined): () => void {
           icon: "trash-outline",
           label: t("groups.delete"),
           destructive: true,
-          onPress: () => remove.run({ params: { id: group.id } }),
+          onPress: () => remove.run({ params: { id: group.id }, seen: group }),
         },
       ],
     })

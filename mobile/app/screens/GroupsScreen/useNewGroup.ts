@@ -1,13 +1,15 @@
-import { api, type Audience, type Group, NewGroup } from "@field-agency/core"
+import { api, type Audience, NewGroup } from "@field-agency/core"
 
 import { useDialogs } from "@/components"
-import { useWrite } from "@/hooks"
+import { useWrite, type WriteOptions } from "@/hooks"
 import { t } from "@/i18n"
 
 /** Asks for a name and creates the group, with the agents in `add` if any are given. */
-export function useNewGroup(onDone: (group: Group) => void): (add?: Audience) => Promise<unknown> {
+export function useNewGroup(
+  options: WriteOptions<typeof api.groups.create>,
+): (add?: Audience) => Promise<unknown> {
   const dialogs = useDialogs()
-  const create = useWrite(api.groups.create, { quiet: true, onDone })
+  const create = useWrite(api.groups.create, { ...options, quiet: true })
   return (add) =>
     dialogs.ask({
       title: t("groups.create"),

@@ -30,22 +30,22 @@ function MeetingForm({ meeting }: { meeting?: Meeting }): ReactElement {
       joinUrl: meeting?.joinUrl ?? "",
       audience: { agentIds: meeting?.inviteeAgentIds ?? [] },
     },
-    { follow: !!meeting },
+    { record: meeting },
   )
   const { control } = form
   const create = useWrite(api.meetings.create, {
     form,
-    onDone({ id, leftOut }) {
+    onDone(saved, id) {
       form.release()
-      navigation.replace("Meeting", { id, leftOut: leftOut || undefined })
+      navigation.replace("Meeting", { id, leftOut: saved?.leftOut || undefined })
       void askToNotify()
     },
   })
   const update = useWrite(api.meetings.update, {
     form,
-    onDone({ id, leftOut }) {
+    onDone(saved, id) {
       form.release()
-      navigation.popTo("Meeting", { id, leftOut: leftOut || undefined })
+      navigation.popTo("Meeting", { id, leftOut: saved?.leftOut || undefined })
     },
   })
 
@@ -53,7 +53,10 @@ function MeetingForm({ meeting }: { meeting?: Meeting }): ReactElement {
     if (!meeting) return create.run({ body: { ...fields, ...audience } })
     // Naming the invitees again would have the edit refused if one is deleted before it is sent.
     const body = { ...fields, ...("audience" in form.typed() && audience) }
-    return update.run({ params: { id: meeting.id }, body: { ...body, version: meeting.version } })
+    return update.run({
+      params: { id: meeting.id },
+      body: { ...body, version: form.seen?.version },
+    })
   })
 
   return (

@@ -13,7 +13,6 @@ import {
   Section,
   StatusLabel,
   Text,
-  useToast,
 } from "@/components"
 import { useConfirmedWrite, useHandOver, useRead, useWhyUnmailed } from "@/hooks"
 import { t } from "@/i18n"
@@ -103,7 +102,6 @@ function Heading({ meeting }: { meeting: Meeting }): ReactElement {
 function Actions({ meeting, mailed }: { meeting: Meeting; mailed: boolean }): ReactElement {
   const { id, version, joinUrl } = meeting
   const navigation = useAppNavigation()
-  const toast = useToast()
   const handOver = useHandOver()
   const cancel = useConfirmedWrite(
     api.meetings.cancel,
@@ -111,12 +109,12 @@ function Actions({ meeting, mailed }: { meeting: Meeting; mailed: boolean }): Re
       ...t("meetings.cancel", { returnObjects: true }),
       message: t(mailed ? "meetings.willBeTold" : "meetings.wontBeMailed"),
     },
-    () => toast(t(mailed ? "meetings.told" : "meetings.cancelled")),
+    { saved: t(mailed ? "meetings.told" : "meetings.cancelled") },
   )
   const remove = useConfirmedWrite(
     api.meetings.remove,
     t("meetings.remove", { returnObjects: true }),
-    () => navigation.goBack(),
+    { onDone: () => navigation.goBack() },
   )
 
   if (!isOn(meeting))

@@ -7,7 +7,8 @@ import { t } from "@/i18n"
 import { type Edit, stuckAmong } from "@/services/outbox/edits"
 
 import { describeEdit, EditRow } from "./EditRow"
-import { useRemedy } from "./useRemedy"
+import { useEditSummary } from "./useEditSummary"
+import { isConflict, useRemedy } from "./useRemedy"
 
 export function OutboxScreen(): ReactElement {
   const outbox = useOutbox()
@@ -56,6 +57,7 @@ export function OutboxScreen(): ReactElement {
                 onPress: () => discard(edit),
               }}
             >
+              <Summary edit={edit} />
               {online && edit.failing && (
                 <Text preset="caption" tone="danger">
                   {t("outbox.failing")}
@@ -74,18 +76,30 @@ export function OutboxScreen(): ReactElement {
   )
 }
 
+function Summary({ edit }: { edit: Edit }): ReactElement[] {
+  return useEditSummary(edit).map((line, at) => (
+    <Text key={at} preset="caption" tone="secondary" numberOfLines={2}>
+      {line}
+    </Text>
+  ))
+}
+
 function Refused({ edit, onDiscard }: { edit: Edit; onDiscard(): void }): ReactElement {
   const remedy = useRemedy(edit)
   return (
     <Banner
       preset="error"
       title={[describeEdit(edit), edit.title].filter(Boolean).join(": ")}
-      message={
-        edit.refusal?.code === "stale" ? t("outbox.overtaken") : (edit.refusal?.detail ?? "")
-      }
+      message={isConflict(edit) ? t("outbox.overtaken") : (edit.refusal?.detail ?? "")}
     >
+      <Summary edit={edit} />
+      {!remedy && edit.action === "remove" && (
+        <Text preset="caption" tone="secondary">
+          {t("outbox.notDeleted")}
+        </Text>
+      )}
       <Row wrap>
-        <Button compact {...remedy} />
+        {remedy && <Button compact {...remedy} />}
         <Button compact preset="quiet" label={t("outbox.discard")} onPress={onDiscard} />
       </Row>
     </Banner>

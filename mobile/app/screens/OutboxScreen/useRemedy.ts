@@ -8,18 +8,22 @@ import { t } from "@/i18n"
 import { type Content, ProgramDraft, useDevice } from "@/models"
 import { useAppNavigation } from "@/navigators/useAppNavigation"
 import { describeFailure, type Result } from "@/services/api"
-import { bodyOf, type Edit, endpointOf, type Fields, recordOf } from "@/services/outbox/edits"
+import { bodyOf, type Edit, type Fields, recordOf } from "@/services/outbox/edits"
 
 import { describeEdit } from "./EditRow"
 
 interface Remedy {
   label: string
+  needsConnection?: boolean
   onPress(): unknown
 }
 
-/** The best way on from a refusal: the edit's form, its one field, or sending it again. */
-export function useRemedy(edit: Edit): Remedy {
-  const { key, origin, refusal, title } = edit
+export const isConflict = ({ refusal, clashed, seen }: Edit): boolean =>
+  refusal?.code === "stale" && (!!clashed || seen === null)
+
+/** The best way on from a refusal: the edit's form, its one field, a comparison, or another try. */
+export function useRemedy(edit: Edit): Remedy | undefined {
+  const { key, origin, refusal } = edit
   const outbox = useOutbox()
   const navigation = useAppNavigation()
   const dialogs = useDialogs()
@@ -27,17 +31,17 @@ export function useRemedy(edit: Edit): Remedy {
   const { drafts } = useDevice().personal
   const body = bodyOf(edit)
 
-  async function resend(changes: Fields = {}): Promise<Result<unknown>> {
-    const input = { ...edit.input, body: edit.input.body && { ...body, ...changes } }
-    const endpoint = endpointOf(edit)
-    const write = { endpoint, input, title, origin, key: randomUUID(), replaces: key }
-    const result = await outbox.submit(write)
-    return result === "queued" ? { ok: true, data: undefined } : result
+  async function resend(changes?: Fields): Promise<Result<unknown>> {
+    const sent = await outbox.resend(edit, { key: randomUUID(), changes, choose: dialogs.compare })
+    if (typeof sent === "string") return { ok: true, data: undefined }
+    if (sent.ok) toast(t("common.saved"))
+    return sent
   }
 
-  async function retry(changes?: Fields): Promise<void> {
-    const result = await resend(changes)
-    if (!result.ok) toast(describeFailure(result.failure), { failed: true })
+  async function retry(): Promise<void> {
+    const result = await resend()
+    if (result.ok || (result.failure.kind === "refused" && result.failure.code === "stale")) return
+    toast(describeFailure(result.failure), { failed: true })
   }
 
   /** The newest content becomes an unsaved draft again, and the editor settles any conflict. */
@@ -56,7 +60,11 @@ export function useRemedy(edit: Edit): Remedy {
   const field = Object.keys(refusal?.fields ?? {}).find((name) => typeof body[name] === "string")
 
   if (edit.area === "programs" && edit.input.body) return fix(() => reopenProgram(recordOf(edit)!))
-  if (origin && !gone) {
+  if (isConflict(edit)) return { label: t("outbox.compare"), needsConnection: true, onPress: retry }
+  // Its record has moved in a way that no correction can answer.
+  if (refusal?.code === "stale" && (edit.action === "remove" || edit.action === "report"))
+    return undefined
+  if (origin && !gone && refusal?.code !== "stale") {
     const params = { ...origin.params, corrects: key }
     return fix(() => navigation.dispatch(StackActions.push(origin.screen, params)))
   }
@@ -73,13 +81,5 @@ export function useRemedy(edit: Edit): Remedy {
       }),
     )
   }
-  if (refusal?.code !== "stale") return { label: t("common.retry"), onPress: () => retry() }
-
-  const label = t("outbox.sendAnyway")
-  const question = { title: describeEdit(edit), message: t("outbox.sendAnywayMessage") }
-  return {
-    label,
-    onPress: async () =>
-      (await dialogs.confirm({ ...question, confirm: label })) && retry({ version: undefined }),
-  }
+  return { label: t("common.retry"), onPress: retry }
 }

@@ -43,8 +43,7 @@ export function DraftEditor({ opened, latest, onReopen }: DraftEditorProps): Rea
     if (overtaken && !dirty) onReopen?.()
   }, [overtaken, dirty, onReopen])
 
-  function leaveWith(message: string): void {
-    toast(message)
+  function leave(): void {
     setLeaving(true)
     release()
     navigation.goBack()
@@ -55,22 +54,25 @@ export function DraftEditor({ opened, latest, onReopen }: DraftEditorProps): Rea
   const remove = useConfirmedWrite(
     api.payouts.remove,
     t("payouts.remove", { returnObjects: true }),
-    () => leaveWith(t("payouts.removed")),
+    { saved: t("payouts.removed"), onDone: leave },
   )
 
   // What is typed once the batch is on its way would show, and never be saved.
   const readOnly = finalising || create.pending || update.pending
 
-  async function store(body: NewPayout): Promise<PayoutBatch | undefined> {
-    if (opened && !dirty) return opened
+  async function store(body: NewPayout): Promise<{ id: string; data?: PayoutBatch } | undefined> {
+    if (opened && !dirty) return { id: opened.id, data: opened }
     const result = await (latest
       ? update.run({ params: { id: latest.id }, body: { ...body, version: latest.version } })
       : create.run({ body }))
-    return result.ok ? result.data : undefined
+    return result.ok ? result : undefined
   }
 
   const save = submit("draft", async (body) => {
-    if (await store(body)) leaveWith(t("payouts.saved"))
+    const stored = await store(body)
+    if (!stored) return
+    toast(t(stored.data ? "payouts.saved" : "outbox.queued"))
+    leave()
   })
 
   const lock = submit("finalised", async (body) => {
@@ -85,7 +87,7 @@ export function DraftEditor({ opened, latest, onReopen }: DraftEditorProps): Rea
     const stored = await store(body)
     if (stored) {
       const params = { id: stored.id }
-      await finalise.run({ params, body: { version: stored.version } })
+      await finalise.run({ params, body: { version: (stored.data ?? latest)?.version ?? 1 } })
       // Saved either way: if finalising failed, it is the draft that opens.
       release()
       if (dirty) navigation.replace("Payout", params)

@@ -1,6 +1,6 @@
 import { api, type ProgramSummary } from "@field-agency/core"
 
-import { type MenuAction, useDialogs, useToast } from "@/components"
+import { type MenuAction, useDialogs } from "@/components"
 import { useWrite } from "@/hooks"
 import { t } from "@/i18n"
 import { useDevice } from "@/models"
@@ -19,15 +19,12 @@ export function useProgramActions(program: ProgramSummary | undefined): ProgramA
   const navigation = useAppNavigation()
   const device = useDevice()
   const dialogs = useDialogs()
-  const toast = useToast()
   const start = useStartProgram()
-  const archive = useWrite(api.programs.archive, {
-    onDone: () => toast(t("programs.archivedDone")),
-  })
-  const restore = useWrite(api.programs.restore, { onDone: () => toast(t("programs.restored")) })
+  const archive = useWrite(api.programs.archive, { saved: t("programs.archivedDone") })
+  const restore = useWrite(api.programs.restore, { saved: t("programs.restored") })
   const remove = useWrite(api.programs.remove, {
+    saved: t("programs.removed"),
     onDone() {
-      toast(t("programs.removed"))
       navigation.popTo("Programs", { type: program?.type })
       if (program) device.personal.drafts.discard(program.id)
     },
@@ -35,6 +32,7 @@ export function useProgramActions(program: ProgramSummary | undefined): ProgramA
   if (!program) return { menu: [] }
 
   const params = { id: program.id }
+  const body = { version: program.version }
   const sure = (act: "archive" | "remove"): Promise<boolean> =>
     dialogs.confirm({
       ...t(`programs.${act}`, { returnObjects: true }),
@@ -45,7 +43,7 @@ export function useProgramActions(program: ProgramSummary | undefined): ProgramA
     icon: "arrow-undo-outline",
     label: t("programs.restore"),
     needsConnection: true,
-    onPress: () => restore.run({ params, body: {} }),
+    onPress: () => restore.run({ params, body }),
   }
   const menu: ProgramActions["menu"] = [
     {
@@ -59,13 +57,13 @@ export function useProgramActions(program: ProgramSummary | undefined): ProgramA
           icon: "archive-outline",
           label: t("programs.archive.confirm"),
           needsConnection: true,
-          onPress: async () => (await sure("archive")) && archive.run({ params, body: {} }),
+          onPress: async () => (await sure("archive")) && archive.run({ params, body }),
         },
     program.figures.assigned === 0 && {
       icon: "trash-outline",
       label: t("programs.remove.confirm"),
       destructive: true,
-      onPress: async () => (await sure("remove")) && remove.run({ params }),
+      onPress: async () => (await sure("remove")) && remove.run({ params, seen: program }),
     },
   ]
   return { menu, restore: restoring }

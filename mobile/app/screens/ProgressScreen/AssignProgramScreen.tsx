@@ -60,9 +60,9 @@ function AssignForm({ programId, given, onBack }: AssignFormProps): ReactElement
     { enabled: !nobody && !outcome, keepPrevious: true },
   )
   const assign = useWrite(api.assignments.create, {
-    onDone(answer, queued) {
-      if (!queued) return setOutcome(answer)
-      toast(t("outbox.queued"))
+    onDone(answer) {
+      if (answer) return setOutcome(answer)
+      toast(t("outbox.queued"), { icon: "time-outline" })
       release()
       navigation.goBack()
     },

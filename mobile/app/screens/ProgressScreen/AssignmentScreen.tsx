@@ -1,7 +1,7 @@
-import { api, type ModuleResult } from "@field-agency/core"
+import { api, type Assignment, type ModuleResult } from "@field-agency/core"
 import { type ReactElement, useState } from "react"
 
-import { Column, Figure, Loaded, Screen, Section, Text, useDialogs, useToast } from "@/components"
+import { Column, Figure, Loaded, Screen, Section, Text, useDialogs } from "@/components"
 import { useConfirmedWrite, useRead, useWrite } from "@/hooks"
 import { t } from "@/i18n"
 import type { ScreenProps } from "@/navigators"
@@ -15,8 +15,8 @@ import { ModuleResultRow } from "./ModuleResultRow"
 export function AssignmentScreen({ navigation, route }: ScreenProps<"Assignment">): ReactElement {
   const params = { id: route.params.assignmentId }
   const dialogs = useDialogs()
-  const toast = useToast()
-  const [dating, setDating] = useState(false)
+  /** The assignment as it was when its due date's dialog opened. */
+  const [dating, setDating] = useState<Assignment>()
   const read = useRead(api.assignments.get, { params })
   const assignment = read.data
   const mark = useWrite(api.assignments.mark)
@@ -24,14 +24,14 @@ export function AssignmentScreen({ navigation, route }: ScreenProps<"Assignment"
     api.assignments.unmark,
     t("progress.unmark", { returnObjects: true }),
   )
-  const update = useWrite(api.assignments.update, { quiet: true, onDone: () => setDating(false) })
+  const update = useWrite(api.assignments.update, {
+    quiet: true,
+    onDone: () => setDating(undefined),
+  })
   const remove = useConfirmedWrite(
     api.assignments.remove,
     t("progress.unassign", { returnObjects: true }),
-    () => {
-      toast(t("progress.unassigned"))
-      navigation.goBack()
-    },
+    { saved: t("progress.unassigned"), onDone: () => navigation.goBack() },
   )
 
   async function toggle({ id: moduleId, completedAt }: ModuleResult): Promise<void> {
@@ -39,30 +39,30 @@ export function AssignmentScreen({ navigation, route }: ScreenProps<"Assignment"
     await (completedAt ? unmark : mark).run(input)
   }
 
-  const openMenu = (title: string, agentId: string): Promise<void> =>
+  const openMenu = (seen: Assignment): Promise<void> =>
     dialogs.menu({
-      title,
+      title: seen.agentName,
       actions: [
         {
           icon: "person-outline",
           label: t("progress.openAgent"),
-          onPress: () => navigation.navigate("Agent", { id: agentId }),
+          onPress: () => navigation.navigate("Agent", { id: seen.agentId }),
         },
         {
           icon: "calendar-outline",
           label: t("progress.due.change"),
-          onPress: () => setDating(true),
+          onPress: () => setDating(seen),
         },
         {
           icon: "ribbon-outline",
           label: t("progress.record.title"),
-          onPress: () => navigation.navigate("TrainingRecord", { agentId }),
+          onPress: () => navigation.navigate("TrainingRecord", { agentId: seen.agentId }),
         },
         {
           icon: "person-remove-outline",
           label: remove.label,
           destructive: true,
-          onPress: () => remove.run({ params }),
+          onPress: () => remove.run({ params, seen }),
         },
       ],
     })
@@ -75,7 +75,7 @@ export function AssignmentScreen({ navigation, route }: ScreenProps<"Assignment"
         assignment && {
           icon: "ellipsis-horizontal",
           label: t("common.moreActions"),
-          onPress: () => openMenu(assignment.agentName, assignment.agentId),
+          onPress: () => openMenu(assignment),
         },
       ]}
     >
@@ -111,13 +111,11 @@ export function AssignmentScreen({ navigation, route }: ScreenProps<"Assignment"
             </Section>
             {dating && (
               <DueDateDialog
-                initial={one.dueDate}
+                initial={dating.dueDate}
                 loading={update.pending}
                 failure={update.failure ? describeFailure(update.failure) : undefined}
-                onChoose={(dueDate) =>
-                  update.run({ params, body: { dueDate, version: one.version } })
-                }
-                onClose={() => setDating(false)}
+                onChoose={(dueDate) => update.run({ params, body: { dueDate }, seen: dating })}
+                onClose={() => setDating(undefined)}
               />
             )}
           </>

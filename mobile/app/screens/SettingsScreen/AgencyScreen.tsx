@@ -1,25 +1,24 @@
 import { api } from "@field-agency/core"
 import type { ReactElement } from "react"
 
-import { Banner, FormScreen, Screen, useToast } from "@/components"
+import { Banner, FormScreen, Screen } from "@/components"
 import { useMe, useSchemaForm, useWrite } from "@/hooks"
 import { t } from "@/i18n"
 import type { ScreenProps } from "@/navigators"
 import { AgencyFields, AgencyForm } from "@/screens/AccountScreen/AgencyFields"
 
 export function AgencyScreen({ navigation }: ScreenProps<"Agency">): ReactElement {
-  const toast = useToast()
   const { member, agency } = useMe()
-  const { name, currency, country, timeZone, version } = agency
+  const { name, currency, country, timeZone } = agency
   const form = useSchemaForm(
     AgencyForm,
     { name, currency, country: country ?? "", timeZone },
-    { follow: true },
+    { record: agency },
   )
   const update = useWrite(api.agency.update, {
     form,
+    saved: t("common.saved"),
     onDone() {
-      toast(t("common.saved"))
       form.release()
       navigation.goBack()
     },
@@ -40,7 +39,7 @@ export function AgencyScreen({ navigation }: ScreenProps<"Agency">): ReactElemen
       form={form}
       submitLabel={t("common.save")}
       needsConnection
-      onSubmit={form.handleSubmit((fields) => update.run({ body: { ...fields, version } }))}
+      onSubmit={form.handleSubmit((body) => update.run({ body, seen: form.seen }))}
     >
       <AgencyFields control={form.control} />
     </FormScreen>

@@ -62,7 +62,7 @@ function ManagerRow(props: { colleague: Colleague; removable: boolean }): ReactE
     icon: "person-remove-outline",
     label: t("settings.managers.remove", { name }),
     needsConnection: true,
-    onPress: () => remove.run({ params: { id } }),
+    onPress: () => remove.run({ params: { id }, seen: props.colleague }),
   } as const
   return (
     <ListRow title={name} subtitle={email} action={props.removable ? action : undefined}>

@@ -1,18 +1,17 @@
-import { api, periodInOrder, type Target, TargetFields, TypedGoal } from "@field-agency/core"
+import {
+  api,
+  periodInOrder,
+  type SavedTarget,
+  type Target,
+  TargetFields,
+  TypedGoal,
+} from "@field-agency/core"
 import { endOfMonth } from "date-fns/endOfMonth"
 import { parseISO } from "date-fns/parseISO"
 import type { ReactElement } from "react"
 import * as z from "zod"
 
-import {
-  AwaitingScreen,
-  Column,
-  DateField,
-  FormScreen,
-  Text,
-  TextField,
-  useToast,
-} from "@/components"
+import { AwaitingScreen, Column, DateField, FormScreen, Text, TextField } from "@/components"
 import { useMe, useRead, useSchemaForm, useWrite } from "@/hooks"
 import { t } from "@/i18n"
 import { type ScreenProps, useAppNavigation } from "@/navigators"
@@ -37,14 +36,17 @@ const formOf = (needsAgents: boolean) =>
 export const NewTargetScreen = (): ReactElement => <TargetForm />
 
 export function EditTargetScreen({ route }: ScreenProps<"EditTarget">): ReactElement {
-  const read = useRead(api.targets.get, { params: { id: route.params.targetId } })
+  const read = useRead(
+    api.targets.get,
+    { params: { id: route.params.targetId } },
+    { editing: true },
+  )
   if (read.data) return <TargetForm target={read.data} />
   return <AwaitingScreen title={t("targets.edit")} read={read} />
 }
 
 function TargetForm({ target }: { target?: Target }): ReactElement {
   const navigation = useAppNavigation()
-  const toast = useToast()
   const { today } = useMe()
   const form = useSchemaForm(
     formOf(!target),
@@ -56,18 +58,20 @@ function TargetForm({ target }: { target?: Target }): ReactElement {
       periodEnd: target?.periodEnd ?? dayOf(endOfMonth(parseISO(today))),
       audience: {},
     },
-    { follow: !!target },
+    { record: target },
   )
   const { control } = form
 
-  function onDone({ agentCount, leftOut }: Target & { leftOut: number }, queued: boolean): void {
-    const set = queued ? t("outbox.queued") : t("targets.set", { count: agentCount })
-    toast(leftOut ? `${set} ${t("agents.picker.leftOut", { count: leftOut })}` : set)
+  function saved({ agentCount, leftOut }: SavedTarget): string {
+    const set = t("targets.set", { count: agentCount })
+    return leftOut ? `${set} ${t("agents.picker.leftOut", { count: leftOut })}` : set
+  }
+  function onDone(): void {
     form.release()
     navigation.goBack()
   }
-  const create = useWrite(api.targets.create, { form, onDone })
-  const update = useWrite(api.targets.update, { form, onDone })
+  const create = useWrite(api.targets.create, { form, saved, onDone })
+  const update = useWrite(api.targets.update, { form, saved, onDone })
 
   return (
     <FormScreen
@@ -76,7 +80,7 @@ function TargetForm({ target }: { target?: Target }): ReactElement {
       submitLabel={t(target ? "common.save" : "targets.save")}
       onSubmit={form.handleSubmit((body) =>
         target
-          ? update.run({ params: { id: target.id }, body: { ...body, version: target.version } })
+          ? update.run({ params: { id: target.id }, body, seen: form.seen })
           : create.run({ body }),
       )}
     >

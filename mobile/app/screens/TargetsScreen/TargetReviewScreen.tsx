@@ -15,7 +15,7 @@ import {
   useDialogs,
   useToast,
 } from "@/components"
-import { useConfirmedWrite, useRead, useWrite } from "@/hooks"
+import { useRead, useWrite } from "@/hooks"
 import { t } from "@/i18n"
 import { type ScreenProps, useAppNavigation } from "@/navigators"
 import { DecisionBar } from "@/screens/AgentScreen/DecisionBar"
@@ -23,6 +23,7 @@ import { useAskReason } from "@/screens/AgentScreen/useAskReason"
 import { formatPercent, formatPeriod } from "@/utils/format"
 
 import { describeGoal, describeResult, TargetStanding } from "./TargetRow"
+import { useDeleteTarget } from "./useDeleteTarget"
 import { useNextResult } from "./useNextResult"
 
 export function TargetReviewScreen(props: ScreenProps<"TargetReview">): ReactElement {
@@ -53,11 +54,7 @@ export function TargetReviewScreen(props: ScreenProps<"TargetReview">): ReactEle
     quiet: true,
     onDone: goOnWith(t("targets.returned", { name })),
   })
-  const remove = useConfirmedWrite(
-    api.targets.remove,
-    t("targets.remove", { returnObjects: true }),
-    leaveWith(t("targets.removed")),
-  )
+  const remove = useDeleteTarget(target?.targetId)
 
   const sendBack = ({ id, version }: TargetAssignment): unknown =>
     askReason({
@@ -81,12 +78,7 @@ export function TargetReviewScreen(props: ScreenProps<"TargetReview">): ReactEle
           label: t("targets.edit"),
           onPress: () => navigation.navigate("EditTarget", { targetId }),
         },
-        {
-          icon: "trash-outline",
-          label: remove.label,
-          destructive: true,
-          onPress: () => remove.run({ params: { id: targetId } }),
-        },
+        remove,
       ],
     })
 

@@ -40,14 +40,14 @@ function TaskForm({ task }: { task?: Task }): ReactElement {
       totalQty: String(task?.totalQty ?? ""),
       shares: task ? typedSharesOf(task) : [],
     },
-    { follow: !!task },
+    { record: task },
   )
   const { control } = form
   const shares = useController({ control, name: "shares" })
   const total = readWhole(useWatch({ control, name: "totalQty" }))
   const create = useWrite(api.tasks.create, {
     form,
-    onDone({ id }) {
+    onDone(_, id) {
       form.release()
       navigation.replace("Task", { id })
       void askToNotify()
@@ -55,7 +55,7 @@ function TaskForm({ task }: { task?: Task }): ReactElement {
   })
   const update = useWrite(api.tasks.update, {
     form,
-    onDone({ id }) {
+    onDone(_, id) {
       form.release()
       navigation.popTo("Task", { id })
     },
@@ -80,7 +80,7 @@ function TaskForm({ task }: { task?: Task }): ReactElement {
         destructive: true,
       }))
     if (!sure) return
-    const body = { ...brief, ...(resplit && { totalQty, shares }), version: task.version }
+    const body = { ...brief, ...(resplit && { totalQty, shares }), version: form.seen?.version }
     return update.run({ params: { id: task.id }, body })
   })
 

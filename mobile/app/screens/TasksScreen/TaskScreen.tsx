@@ -30,11 +30,9 @@ import { useShareMenu } from "./useShareMenu"
 export function TaskScreen({ navigation, route }: ScreenProps<"Task">): ReactElement {
   const params = { id: route.params.id }
   const read = useRead(api.tasks.get, { params })
-  const remove = useConfirmedWrite(
-    api.tasks.remove,
-    t("tasks.remove", { returnObjects: true }),
-    () => navigation.goBack(),
-  )
+  const remove = useConfirmedWrite(api.tasks.remove, t("tasks.remove", { returnObjects: true }), {
+    onDone: () => navigation.goBack(),
+  })
   return (
     <Screen
       title={t("tasks.one")}

@@ -25,7 +25,7 @@ export function useAddFile(
     quiet: true,
     onDone(item) {
       setUnfiled(undefined)
-      onAdded(item)
+      if (item) onAdded(item)
     },
   })
 

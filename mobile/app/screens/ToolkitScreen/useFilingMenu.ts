@@ -6,7 +6,7 @@ import type { Result } from "@/services/api"
 
 import { placesUnder, useFolders } from "./useFolders"
 
-type Outcome = Promise<Result<unknown>>
+type Outcome = Promise<Result<unknown> & { status?: "saved" | "queued" | "unchanged" }>
 
 /** A folder or an item, with the writes that file it. */
 interface Filed {
@@ -29,6 +29,11 @@ export function useFilingMenu(): (thing: Filed) => void {
   const dialogs = useDialogs()
   const toast = useToast()
 
+  function tell({ status }: Awaited<Outcome>, saved: string): void {
+    if (status === "saved") toast(saved)
+    if (status === "queued") toast(t("outbox.queued"), { icon: "time-outline" })
+  }
+
   const rename = ({ name, nameField, rename }: Filed): unknown =>
     dialogs.ask({
       ...nameField,
@@ -48,7 +53,7 @@ export function useFilingMenu(): (thing: Filed) => void {
         icon: place.id ? "folder-outline" : "briefcase-outline",
         label: place.path,
         async onPress() {
-          if ((await move(place.id)).ok) toast(t("toolkit.moved", { name: place.path }))
+          tell(await move(place.id), t("toolkit.moved", { name: place.path }))
         },
       })),
     })
@@ -64,7 +69,7 @@ export function useFilingMenu(): (thing: Filed) => void {
       confirm: t("common.delete"),
       destructive: true,
     })
-    if (confirmed && (await remove()).ok) toast(t("toolkit.deleted", { name }))
+    if (confirmed) tell(await remove(), t("toolkit.deleted", { name }))
   }
 
   return (thing) =>

@@ -28,16 +28,18 @@ export function useFolderActions(): FolderActions {
         confirm: t("common.create"),
         save: (name) => create.run({ body: { name, parentId } }),
       }),
-    showMenu: ({ id, name, parentId, version }) =>
+    showMenu(seen) {
+      const { id, name, parentId } = seen
       showMenu({
         id,
         name,
         nameField,
         within: parentId,
-        rename: (name) => rename.run({ params: { id }, body: { name, version } }),
-        move: (parentId) => move.run({ params: { id }, body: { parentId, version } }),
+        rename: (name) => rename.run({ params: { id }, body: { name }, seen }),
+        move: (parentId) => move.run({ params: { id }, body: { parentId }, seen }),
         warning: async () => t("toolkit.deleteFolder"),
-        remove: () => remove.run({ params: { id } }),
-      }),
+        remove: () => remove.run({ params: { id }, seen }),
+      })
+    },
   }
 }

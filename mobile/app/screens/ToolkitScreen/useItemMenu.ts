@@ -37,16 +37,17 @@ export function useItemMenu(onDeleted?: () => void): (item: ToolkitItem) => void
     return [t("toolkit.deleteUsed"), "", ...uses].join("\n")
   }
 
-  return ({ id, title, folderId, url, version }) =>
+  return (seen) => {
+    const { id, title, folderId, url } = seen
     showMenu({
       id,
       name: title,
       within: folderId,
       nameField: { label: t("toolkit.itemTitle"), schema: NewLink.shape.title },
-      rename: (title) => edit.run({ params: { id }, body: { title, version } }),
-      move: (folderId) => move.run({ params: { id }, body: { folderId, version } }),
+      rename: (title) => edit.run({ params: { id }, body: { title }, seen }),
+      move: (folderId) => move.run({ params: { id }, body: { folderId }, seen }),
       warning: () => describeUses(id),
-      remove: () => remove.run({ params: { id } }),
+      remove: () => remove.run({ params: { id }, seen }),
       more: url !== null && {
         icon: "link-outline",
         label: t("toolkit.editLink"),
@@ -58,8 +59,9 @@ export function useItemMenu(onDeleted?: () => void): (item: ToolkitItem) => void
             preset: "url",
             initial: url,
             schema: NewLink.shape.url,
-            save: (url) => edit.run({ params: { id }, body: { url, version } }),
+            save: (url) => edit.run({ params: { id }, body: { url }, seen }),
           }),
       },
     })
+  }
 }

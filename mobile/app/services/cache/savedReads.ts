@@ -5,6 +5,8 @@ import type { DeviceStorage } from "@/services/storage/types"
 import { type Area, isFleeting } from "./keys"
 
 const PREFIX = "read:"
+/** Raise it when an answer changes its shape. Answers saved in another format are dropped. */
+const FORMAT = 2
 const PAGES_KEPT = 6
 /** Offline, the app cannot open without knowing who is signed in, nor answer without the FAQ. */
 const ALWAYS_KEPT: Area[] = ["me", "chatbot"]
@@ -13,6 +15,7 @@ const ALWAYS_KEPT: Area[] = ["me", "chatbot"]
 export const CACHE_BUDGET = { totalBytes: 2_500_000, entryBytes: 900_000 }
 
 interface Entry {
+  format?: number
   key: QueryKey
   data: unknown
   savedAt: number
@@ -67,7 +70,7 @@ export function createSavedReads(client: QueryClient, storage: DeviceStorage): S
     const name = PREFIX + queryHash
     const data =
       key.at(-1) === "pages" ? firstPages(state.data as InfiniteData<unknown>) : state.data
-    const text = JSON.stringify({ key, data, savedAt: Date.now() } satisfies Entry)
+    const text = JSON.stringify({ format: FORMAT, key, data, savedAt: Date.now() } satisfies Entry)
     const size = bytesOf(text)
     if (size > CACHE_BUDGET.entryBytes) return forget([name])
     sizes.delete(name)
@@ -82,7 +85,10 @@ export function createSavedReads(client: QueryClient, storage: DeviceStorage): S
       const saved = (await storage.multiGet(names))
         .flatMap(([name, text]) => (text ? [{ name, text, ...(JSON.parse(text) as Entry) }] : []))
         .sort((a, b) => a.savedAt - b.savedAt)
-      for (const { name, text, key, data } of saved) {
+      const outdated = saved.filter(({ format }) => format !== FORMAT).map(({ name }) => name)
+      if (outdated.length > 0) await storage.multiRemove(outdated)
+      for (const { name, text, format, key, data } of saved) {
+        if (format !== FORMAT) continue
         sizes.set(name, bytesOf(text))
         // Dated long ago, so that it shows at once and is refetched at once.
         client.setQueryData(key, data, { updatedAt: 1 })

@@ -2,10 +2,11 @@ import { CACHE_BUDGET, bytesOf } from "@/services/cache/savedReads"
 import type { DeviceStorage } from "@/services/storage/types"
 
 import type { Edit } from "./edits"
+import { fromFormatOne } from "./formatOne"
 
 export const OUTBOX_PREFIX = "outbox:"
-/** A value in any other format is left as it is, for the release that can read it. */
-const FORMAT = 1
+/** A value in a later format is left as it is, for the release that can read it. */
+const FORMAT = 2
 
 /** Each edit is a stored value of its own, so that no tab can overwrite what another has added. */
 export interface EditStore {
@@ -20,6 +21,7 @@ export interface EditStore {
 function parse(text: string | null): Edit[] {
   try {
     const { format, edit } = JSON.parse(text ?? "") as { format: number; edit: Edit }
+    if (format === 1) return [fromFormatOne(edit)]
     return format === FORMAT ? [edit] : []
   } catch {
     return []
@@ -41,7 +43,7 @@ export function createEditStore(storage: DeviceStorage, makeRoom: () => unknown)
     },
     async put(owner, edit) {
       // The limit is on the edit as it was made, which leaves room to note a refusal on it.
-      const made = JSON.stringify([edit.input, edit.origin])
+      const made = JSON.stringify([edit.input, edit.origin, edit.seen])
       if (bytesOf(made) > CACHE_BUDGET.entryBytes) throw new Error("The edit is too large to keep.")
       const write = (): Promise<void> =>
         storage.setItem(nameOf(owner, edit.key), JSON.stringify({ format: FORMAT, edit }))

@@ -25,6 +25,11 @@ const QUEUED = {
 
 export type QueuedArea = keyof typeof QUEUED
 
+/** Any of the endpoints above. */
+export type QueuedEndpoint = {
+  [Name in QueuedArea]: (typeof api)[Name][(typeof QUEUED)[Name][number] & keyof (typeof api)[Name]]
+}[QueuedArea]
+
 export interface Kind {
   area: QueuedArea
   action: (typeof QUEUED)[QueuedArea][number]
@@ -35,22 +40,35 @@ interface Origin {
   screen: string
   params?: object
   typed: Fields
+  /** What the form's record held in the fields that were typed. */
+  seen?: Fields
 }
 
-export interface Edit extends Kind {
-  /** Its Idempotency-Key. */
+export interface WriteRequest {
+  /** Names it for good, and is its first Idempotency-Key. */
   key: string
+  /** The Idempotency-Key of its present input, once that has been merged or corrected. */
+  requestKey?: string
   input: AnyInput
+  /** What its author saw of the values that it changes: null if unknown, absent if it never merges. */
+  seen?: Fields | null
+}
+
+export interface Edit extends Kind, WriteRequest {
   /** The name of its record, which the cache may no longer hold when the edit is listed. */
   title?: string
   origin?: Origin
   place: number
-  /** It may have reached the server, so its input must never change. */
+  /** It may have reached the server, so its input must not change until the server refuses it. */
   tried?: boolean
   /** The server has failed on it, and it holds up every later edit while it is tried again. */
   failing?: boolean
   refusal?: ProblemBody
+  /** It was refused because someone else changed the same values. */
+  clashed?: boolean
 }
+
+export const requestKeyOf = ({ key, requestKey }: WriteRequest): string => requestKey ?? key
 
 export const endpointOf = ({ area, action }: Kind): Endpoint =>
   (api[area] as Record<string, Endpoint>)[action]!
@@ -73,7 +91,7 @@ export const recordOf = (edit: Pick<Edit, "input">): string | undefined =>
 /** Whether `input` would mean something else if it reached the server before `earlier`. */
 export function dependsOn(input: AnyInput, earlier: Edit): boolean {
   const id = recordOf(earlier)
-  if (!id) return false
+  if (!id || (earlier.refusal && earlier.action === "remove")) return false
   const changesMembers = earlier.area === "groups" && !("name" in bodyOf(earlier))
   if (earlier.action === "create" || changesMembers) return JSON.stringify(input).includes(id)
   return recordOf({ input }) === id
@@ -98,20 +116,31 @@ export function nextToSend(edits: readonly Edit[]): Edit | undefined {
 /** A change of version that this device's own edit caused. */
 export interface Step {
   id: string
-  from: unknown
-  to: unknown
+  from: number
+  to: number
 }
 
-/** An edit sent with no version accounts for one step only, so a colleague's change still shows. */
-export function stepOf(edit: Edit, answer: unknown): Step | undefined {
-  const { id, version } = (answer ?? {}) as { id?: string; version?: number }
-  // A report on a share answers with its task, whose version it leaves alone.
-  if (!id || !version || id !== recordOf(edit)) return undefined
-  const from = edit.action === "create" ? 1 : (bodyOf(edit).version ?? version - 1)
-  return { id, from, to: version }
+interface Versioned {
+  id: string
+  version?: number
+  shares?: Versioned[]
+}
+
+/** One write moves a version by one at most. A longer step would hide someone else's change. */
+export function stepOf(edit: Kind & WriteRequest, answer: unknown): Step | undefined {
+  const whole = (answer ?? {}) as Versioned
+  // A report on a share answers with its task.
+  const record = [whole, ...(whole.shares ?? [])].find(({ id }) => id === recordOf(edit))
+  if (!record?.version) return undefined
+  const { id, version: to } = record
+  if (edit.action === "create") return { id, from: 1, to }
+  const from = (bodyOf(edit).version as number | undefined) ?? to - 1
+  return to === from + 1 ? { id, from, to } : undefined
 }
 
 export function afterStep(input: AnyInput, { id, from, to }: Step): AnyInput {
-  const follows = from && recordOf({ input }) === id && bodyOf({ input }).version === from
-  return follows ? { ...input, body: { ...input.body, version: to } } : input
+  const part = input.body ? "body" : "query"
+  const follows =
+    recordOf({ input }) === id && (input[part] as Fields | undefined)?.version === from
+  return follows ? { ...input, [part]: { ...input[part], version: to } } : input
 }

@@ -1,190 +1,170 @@
-import { api, type Endpoint, Id, Problem } from "@field-agency/core"
+import { type Endpoint, Id, Problem } from "@field-agency/core"
+import { randomUUID } from "expo-crypto"
 
-import { type AnyInput, type ApiClient, callAny, type Failure, type Result } from "@/services/api"
+import type { Failure, Result } from "@/services/api"
 import type { DeviceStorage } from "@/services/storage/types"
 
-import { afterStep, dependsOn, type Edit, endpointOf, kindOf, type Step, stepOf } from "./edits"
+import { changesIn, narrow, seenByForm } from "./changes"
+import { type Choice, type Clash, resolveClashes, same } from "./clashes"
+import { foldIntoCreate } from "./corrections"
+import {
+  bodyOf,
+  type Edit,
+  endpointOf,
+  type Fields,
+  kindOf,
+  recordOf,
+  type WriteRequest,
+} from "./edits"
 import { createEditStore } from "./editStore"
+import type { Delivery } from "./merge"
 import { createQueue, type Queue } from "./queue"
-import { createTurns } from "./turns"
+import { createSender, ownerOf, type SenderParts } from "./sender"
+import { succeeds } from "./turns"
 
-export interface OutboxParts {
-  client: ApiClient
+export interface OutboxParts extends SenderParts {
   storage: DeviceStorage
-  /** Who the device belongs to. It outlasts an expired token. */
-  member(): Owner
-  token(): string | null
-  isOnline(): boolean
-  /** How long a form waits for the answer to an edit that could be queued. */
-  patienceMs: number
   /** Frees storage that an edit needs. */
   makeRoom(): unknown
-  /** The server has answered a queued edit, which is about to leave the queue or be marked. */
-  onAnswer(edit: Edit, result: Result<unknown>): void
 }
 
-interface Owner {
-  uid: string | null
-  agencyId: string | null
-}
+/** Shows both values of each clash. Null: the person chose neither. */
+type Choose = (clashes: Clash[]) => Promise<Choice | null>
 
 interface Submission extends Pick<Edit, "key" | "input" | "title" | "origin"> {
   endpoint: Endpoint
+  /** The record as the person saw it. Without it, the input is sent as it is and never merged. */
+  seen?: Fields
   /** The key of the refused edit that this one corrects. */
   replaces?: string
   /** It may not wait, though its endpoint could. */
   now?: boolean
+  choose?: Choose
 }
 
-type Submitted = Result<unknown> | "queued"
+/** A submission whose input and `seen` hold only what it changes. */
+type Narrowed = Omit<Submission, "seen"> & WriteRequest & { corrected?: string[] }
+
+/** "unchanged": there was nothing, or nothing left, to send. */
+export type Submitted = Result<unknown> | "queued" | "unchanged"
 
 export interface Outbox extends Pick<Queue, "list" | "subscribe" | "reload" | "forget"> {
   /** Sends a write, or stores it to be sent. Never throws. */
   submit(write: Submission): Promise<Submitted>
+  /** Sends a refused edit again under a new key, with any `changes` to its body. Never throws. */
+  resend(edit: Edit, how: { key: string; changes?: Fields; choose?: Choose }): Promise<Submitted>
   /** Sends what waits, in order, until the first that gets no answer. Never throws. */
   flush(): Promise<void>
   discard(key: string): Promise<void>
 }
 
-const ownerOf = ({ uid, agencyId }: Owner): string | null => uid && agencyId && `${uid}:${agencyId}`
-const failed = (failure: Failure): Result<never> => ({ ok: false, failure })
-const isFinal = (result: Result<unknown>): boolean =>
-  result.ok || (result.failure.kind === "refused" && result.failure.status !== 429)
-const succeeds = (work: Promise<void>): Promise<boolean> =>
-  work.then(
-    () => true,
-    () => false,
-  )
-
-/** Undefined if the work takes longer. It is not stopped. */
-const within = <Value>(ms: number, work: Promise<Value>): Promise<Value | undefined> =>
-  new Promise((resolve, reject) => {
-    const timer = setTimeout(() => resolve(undefined), ms)
-    work.then(resolve, reject).finally(() => clearTimeout(timer))
-  })
+/** Why an edit is not worth storing, if the server is sure to refuse it. */
+function faultOf({ endpoint, input }: Narrowed): Failure | undefined {
+  // A part of an unsent record may have no id until that is sent.
+  if (!Object.values(input.params ?? {}).every((id) => Id.safeParse(id).success))
+    return { kind: "unsent" }
+  const issues = endpoint.body?.safeParse(input.body ?? {}).error?.issues
+  return issues && { kind: "refused", ...Problem.fromIssues(issues).body }
+}
 
 export function createOutbox(parts: OutboxParts): Outbox {
-  const { client, isOnline } = parts
   const presentOwner = (): string | null => ownerOf(parts.member())
   const queue = createQueue(createEditStore(parts.storage, parts.makeRoom), presentOwner)
-  const [inSendingTurn, inSubmittingTurn] = [createTurns(), createTurns()]
-  /** For a form or a dialog that was opened before an earlier edit was answered. */
-  const steps: Step[] = []
-  /** Requests that outlasted their form, by key. A slow link is not made to carry them twice. */
-  const underWay = new Map<string, Promise<Result<unknown>>>()
-  let proven: string | undefined
+  const sender = createSender(parts, queue)
 
-  const sender = (): string => `${presentOwner()} ${parts.token()}`
-
-  /** An answer that comes after its member has left is withheld, or the next would see it. */
-  async function send(endpoint: Endpoint, input: AnyInput, key: string): Promise<Result<unknown>> {
-    const { uid } = parts.member()
-    const result = await callAny(client, endpoint, input, { idempotencyKey: key })
-    return uid === parts.member().uid ? result : failed({ kind: "signedOut" })
+  async function discard(key: string): Promise<void> {
+    const owner = presentOwner()
+    if (owner) await queue.remove(owner, key)
   }
 
-  /** The token and the member are stored apart, so a crash or a second tab could mismatch them. */
-  async function tokenIsOwners(): Promise<boolean> {
-    const asked = sender()
-    if (proven !== asked) {
-      const me = await client.call(api.me.get)
-      if (me.ok && ownerOf(me.data.member) === presentOwner()) proven = asked
+  async function attempt(write: Narrowed): Promise<Delivery | "queued"> {
+    const { endpoint, key, input, seen, title, origin } = write
+    const [kind, owner] = [kindOf(endpoint, input), presentOwner()]
+    if (!kind || !owner || write.now) return sender.sendNow(endpoint, { key, input, seen })
+    const failure = faultOf(write)
+    if (failure) return { request: write, result: { ok: false, failure } }
+
+    const edit = { ...kind, key, input, seen, title, origin }
+    const old = queue.list().find((one) => one.key === write.replaces && one.refusal)
+    if (!old) return sender.sendOrQueue(owner, edit)
+    const changes = changesIn(endpoint, bodyOf(edit))
+    const corrected =
+      write.corrected ??
+      Object.keys(changes).filter((name) => !same(changes[name], bodyOf(old)[name]))
+    // Later changes to a list's items add to a correction's. Only a field's value replaces another.
+    const fields = corrected.filter((name) => typeof (changes[name] ?? "") !== "object")
+    return sender.correct(owner, { ...edit, key: old.key, requestKey: key }, fields)
+  }
+
+  async function sendAsking(write: Narrowed): Promise<Submitted> {
+    const { endpoint, input, seen, replaces } = write
+    if (seen !== undefined && Object.keys(changesIn(endpoint, bodyOf(write))).length === 0) {
+      if (replaces) await succeeds(discard(replaces))
+      return "unchanged"
     }
-    return proven === sender()
+    const owner = presentOwner()
+    const sent = await attempt(write)
+    if (sent === "queued") return sent
+    const { result, conflict } = sent
+    const choice = conflict && (await write.choose?.(conflict.clashes))
+    if (!conflict || !choice || owner !== presentOwner()) return result
+
+    const body = resolveClashes(conflict.body, conflict.clashes, choice)
+    const chosen = narrow(endpoint, { ...input, body }, conflict.current)
+    return sendAsking({ ...write, ...chosen, key: randomUUID() })
   }
 
-  async function sendNext(): Promise<boolean> {
-    const owner = presentOwner()
-    if (!owner || !parts.token() || !isOnline()) return false
-    if (queue.list().length === 0 || !(await tokenIsOwners())) return false
-    const edit = await queue.take(owner)
-    if (!edit || proven !== sender()) return false
-
-    const result = await (underWay.get(edit.key) ?? send(endpointOf(edit), edit.input, edit.key))
-    if (owner !== presentOwner()) return false
-    if (!result.ok && result.failure.kind === "server" && !edit.failing)
-      await queue.mark(owner, edit.key, { failing: true })
-    if (!isFinal(result)) return false
-    parts.onAnswer(edit, result)
-    const refusal = !result.ok && result.failure.kind === "refused" && result.failure
-    if (refusal && !(edit.action === "remove" && refusal.code === "not_found")) {
-      await queue.mark(owner, edit.key, { tried: false, failing: false, refusal })
-      return true
+  function narrowed({ seen: record, ...write }: Submission): Narrowed {
+    if (!record) return write
+    const old = queue.list().find(({ key }) => key === write.replaces)
+    // Correcting an edit that kept nothing of what was seen must not pass for having seen it.
+    const blind = old?.seen === null && { version: bodyOf(old).version }
+    const { input, seen } = narrow(write.endpoint, write.input, { ...record, ...blind })
+    const origin = write.origin && {
+      ...write.origin,
+      seen: seenByForm(write.endpoint, bodyOf({ input }), record),
     }
-    const step = stepOf(edit, result.ok && result.data)
-    if (step) steps.push(step)
-    await queue.remove(owner, edit.key, step)
-    return true
+    return { ...write, input, origin, seen: blind ? null : seen }
   }
 
-  const flush = (): Promise<void> =>
-    inSendingTurn(async () => {
-      await queue.reload()
-      while (await sendNext());
-    }).catch((error) => console.warn("Unsent changes will be tried again.", error))
+  /** A write of a record whose last try was refused takes that one's place where it can. */
+  async function submit(submission: Submission): Promise<Submitted> {
+    const write = narrowed(submission)
+    const [action, id] = [kindOf(write.endpoint, write.input)?.action, recordOf(write)]
+    const earlier = id && !write.replaces ? queue.list().filter((one) => recordOf(one) === id) : []
+    const refused = earlier.find(({ refusal }) => refusal)
 
-  /** A decision must not overtake the edits that it was made on. */
-  async function sendNow({ endpoint, input, key }: Submission): Promise<Result<unknown>> {
-    const behind = (): boolean => queue.list().some((edit) => dependsOn(input, edit))
-    const owner = presentOwner()
-    if (behind()) await flush()
-    if (owner !== presentOwner()) return failed({ kind: "signedOut" })
-    if (behind()) return failed({ kind: "unsent" })
-    return send(endpoint, steps.reduce(afterStep, input), key)
-  }
-
-  /** The form waits a while for this answer, but the edit is stored first, as the app may be killed meanwhile. */
-  async function tryAtOnce(owner: string, edit: Omit<Edit, "place">): Promise<Submitted> {
-    const kept = await succeeds(queue.hold(owner, edit))
-    const answer =
-      owner === presentOwner()
-        ? send(endpointOf(edit), edit.input, edit.key)
-        : Promise.resolve(failed({ kind: "signedOut" }))
-    underWay.set(
-      edit.key,
-      answer.finally(() => underWay.delete(edit.key)),
-    )
-    const result =
-      (await (kept ? within(parts.patienceMs, answer) : answer)) ?? failed({ kind: "timeout" })
-    if (isFinal(result)) await succeeds(queue.remove(owner, edit.key))
-    await succeeds(queue.release(edit.key))
-    if (isFinal(result)) return result
-    if (owner !== presentOwner()) return failed({ kind: "signedOut" })
-    return kept ? "queued" : result
-  }
-
-  async function submit(write: Submission): Promise<Submitted> {
-    const { endpoint, replaces, now, ...made } = write
-    const kind = kindOf(endpoint, write.input)
-    const owner = presentOwner()
-    if (!kind || !owner || now) return sendNow(write)
-    // The parts of an unsent record, such as a task's shares, have no ids until it is sent.
-    if (!Object.values(write.input.params ?? {}).every((id) => Id.safeParse(id).success))
-      return failed({ kind: "unsent" })
-
-    return inSubmittingTurn(async () => {
-      await succeeds(queue.reload())
-      if (owner !== presentOwner()) return failed({ kind: "signedOut" })
-      const input = steps.reduce(afterStep, write.input)
-      const issues = endpoint.body?.safeParse(input.body ?? {}).error?.issues
-      if (issues) return failed({ kind: "refused", ...Problem.fromIssues(issues).body })
-
-      const edit = { ...made, ...kind, input }
-      const behind = queue.list().some((other) => !other.refusal || dependsOn(input, other))
-      if (!behind && !replaces && isOnline()) return tryAtOnce(owner, edit)
-      return (await succeeds(queue.add(owner, edit, replaces)))
-        ? "queued"
-        : failed({ kind: "unkept" })
+    if (refused?.action === "remove" && action === "remove")
+      return sendAsking({ ...write, replaces: refused.key })
+    if (refused?.action !== "create") return sendAsking(write)
+    if (action === "remove") {
+      for (const { key } of earlier.reverse()) await succeeds(discard(key))
+      return "unchanged"
+    }
+    const body = action === "update" && foldIntoCreate(earlier, write.endpoint, bodyOf(write))
+    if (!body) return sendAsking(write)
+    const { origin } = refused
+    return sendAsking({
+      ...write,
+      endpoint: endpointOf(refused),
+      input: { body },
+      seen: undefined,
+      origin: origin && { ...origin, typed: { ...origin.typed, ...write.origin?.typed } },
+      replaces: refused.key,
+      corrected: Object.keys(changesIn(write.endpoint, bodyOf(write))),
     })
   }
 
   return {
     ...queue,
+    flush: sender.flush,
     submit,
-    flush,
-    async discard(key) {
-      const owner = presentOwner()
-      if (owner) await queue.remove(owner, key)
+    discard,
+    resend(edit, { key, changes, choose }) {
+      const { seen, title, origin } = edit
+      const input = { ...edit.input, body: edit.input.body && { ...edit.input.body, ...changes } }
+      const endpoint = endpointOf(edit)
+      return sendAsking({ endpoint, key, input, seen, title, origin, choose, replaces: edit.key })
     },
   }
 }

@@ -3,43 +3,23 @@ import type { InfiniteData, QueryClient, QueryKey } from "@tanstack/react-query"
 
 import type { AnyInput } from "@/services/api"
 
-import { bodyOf, type Edit, type Fields, type QueuedArea, recordOf } from "./edits"
-import { type Known, knownTo, plainFields, type Row } from "./known"
-import { agents, groups } from "./peopleShapes"
-import type { Shape } from "./shapes"
-import * as work from "./workShapes"
+import { BLANKS } from "./blanks"
+import { edited } from "./edited"
+import { type Edit, type Fields, type QueuedArea, recordOf } from "./edits"
+import { type Known, knownTo, type Row } from "./known"
 
 // Unsent edits are laid over the server's answers as they are read, so no refetch can hide one.
-
-const SHAPES: Record<QueuedArea, Shape> = { agents, groups, ...work }
 
 /** A refused change shows the record as it is. A refused record stays, as others may name it. */
 const onShow = (edits: readonly Edit[]): Edit[] =>
   edits.filter(({ refusal, action }) => !refusal || action === "create")
 
-/** A record after the edits: the same object if none touches it, and undefined if it is gone. */
-function edited(area: QueuedArea, id: string, saved: Row | undefined, edits: Edit[], known: Known) {
-  const shape = SHAPES[area]
-  return edits.reduce((row, edit): Row | undefined => {
-    if (edit.area !== area || recordOf(edit) !== id) {
-      const effect = row && shape.follow?.(row, edit, known)
-      return effect ? { ...row, ...effect } : row
-    }
-    if (edit.action === "remove") return undefined
-    if (edit.action === "create" && row) return row
-    if (edit.action !== "create" && !row) return undefined
-    const at = new Date().toISOString()
-    const start = row ?? {
-      ...shape.blank,
-      version: 1,
-      createdAt: at,
-      updatedAt: at,
-      stageSince: at,
-    }
-    const next = { ...start, ...plainFields(edit), id }
-    return { ...next, ...shape.derive?.(next, bodyOf(edit), known, edit, start) }
-  }, saved)
-}
+/** Whether a record itself holds each value of a query. Any other filter is left to the server. */
+const hasValues = (row: Row, { limit: _, sort: __, ...filter }: Fields): boolean =>
+  Object.entries(filter).every(([name, value]) => {
+    if (name === "groupId") return (row.groupIds as unknown[] | undefined)?.includes(value)
+    return row[name] === (value === "top" ? null : value)
+  })
 
 function editedPages(
   area: QueuedArea,
@@ -48,7 +28,7 @@ function editedPages(
   edits: Edit[],
   known: Known,
 ) {
-  const fits = (row?: Row): row is Row => !!row && (SHAPES[area].fits?.(row, query) ?? true)
+  const fits = (row?: Row): row is Row => !!row && hasValues(row, query)
   const listed = new Set(pages.flatMap(({ items }) => items.map(({ id }) => id)))
   const joining = [...known.latest(area).keys()].reverse().flatMap((id) => {
     if (listed.has(id)) return []
@@ -70,7 +50,7 @@ function editedPages(
 
 const NO_ROWS: Page<never> = { items: [], total: 0, nextCursor: null }
 
-/** A cached answer, of a detail or a list, as it will be. Other answers come back as they are. */
+/** A cached answer, of a detail or a list, with the unsent edits. Other answers come back as they are. */
 export function overlay<Data>(
   client: QueryClient,
   all: readonly Edit[],
@@ -78,7 +58,7 @@ export function overlay<Data>(
   data: Data | undefined,
 ): Data | undefined {
   const [area, path, { params, query }] = key as [QueuedArea, string, Required<AnyInput>]
-  if (all.length === 0 || !(area in SHAPES)) return data
+  if (all.length === 0 || !(area in BLANKS)) return data
   const edits = onShow(all)
   const known = knownTo(client, edits)
   // A deleted record's own screen is on its way out, and keeps what it showed.
@@ -121,18 +101,6 @@ export function withoutAnswer(
     key,
     listed ? knownTo(client, []).cached(area).get(params.id!) : undefined,
   )
-}
-
-/** Stands in for the server's answer to an edit that is still in the queue. */
-export function expectedAnswer(
-  client: QueryClient,
-  edits: readonly Edit[],
-  edit: Pick<Edit, "area" | "input">,
-): Fields {
-  const id = recordOf(edit) ?? ""
-  const known = knownTo(client, edits)
-  const row = edited(edit.area, id, known.cached(edit.area).get(id), [...edits], known)
-  return { id, leftOut: 0, leftOutAgents: [], ...row }
 }
 
 /** Keeps an accepted edit on show from when it leaves the queue until the next refetch. */

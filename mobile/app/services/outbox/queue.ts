@@ -1,4 +1,14 @@
-import { afterStep, bodyOf, type Edit, nextToSend, recordOf, type Step } from "./edits"
+import { withoutFields } from "./corrections"
+import {
+  afterStep,
+  bodyOf,
+  type Edit,
+  nextToSend,
+  recordOf,
+  requestKeyOf,
+  type Step,
+  type WriteRequest,
+} from "./edits"
 import { type EditStore, OUTBOX_PREFIX } from "./editStore"
 import { createTurns } from "./turns"
 
@@ -11,19 +21,18 @@ export interface Queue {
   list(): readonly Edit[]
   subscribe(listener: () => void): () => void
   reload(): Promise<void>
-  /** Puts an edit last, or in the place of the one that it corrects. */
-  add(owner: string, edit: Omit<Edit, "place">, replaces?: string): Promise<void>
+  /**
+   * Puts an edit last, or in the place of the one with its key. A correction is newer than the
+   * edits behind it, so they lose the fields that it has `corrected`.
+   */
+  add(owner: string, edit: Omit<Edit, "place">, corrected?: string[]): Promise<void>
   /** Stores an edit that a form is about to send. This tab neither lists nor takes it until `release`. */
   hold(owner: string, edit: Omit<Edit, "place">): Promise<void>
   release(key: string): Promise<void>
   /** The edit to send now, having stored that it was tried. */
   take(owner: string): Promise<Edit | undefined>
-  /** Notes how sending it went. */
-  mark(
-    owner: string,
-    key: string,
-    outcome: Pick<Edit, "tried" | "failing" | "refusal">,
-  ): Promise<void>
+  /** Notes how sending it went. False if it has since been discarded, or changed by another tab. */
+  mark(owner: string, sent: WriteRequest, outcome: Partial<Edit>): Promise<boolean>
   /** Passes a new version on to the edits that follow, and only then forgets this one. */
   remove(owner: string, key: string, step?: Step): Promise<void>
   /** Deletes the edits of a member who has signed out. */
@@ -41,7 +50,7 @@ export function createQueue(store: EditStore, presentOwner: () => string | null)
     const owner = presentOwner()
     const edits = owner ? unheld(await store.read(owner)) : NONE
     const state = edits
-      .map((e) => [e.key, e.tried, e.failing, !e.refusal, bodyOf(e).version])
+      .map((e) => [requestKeyOf(e), e.tried, e.failing, e.refusal?.detail, bodyOf(e).version])
       .join()
     if (owner === shown.owner && state === shown.state) return
     shown = { owner, edits: edits.length > 0 ? edits : NONE, state }
@@ -70,15 +79,16 @@ export function createQueue(store: EditStore, presentOwner: () => string | null)
       return () => void listeners.delete(listener)
     },
     reload: () => inTurn(show),
-    add: (owner, edit, replaces) =>
+    add: (owner, edit, corrected = []) =>
       change(owner, async (edits) => {
-        const old = edits.find(({ key }) => key === replaces)
-        await store.put(owner, { ...edit, place: old?.place ?? placeAfter(edits) })
-        if (!old) return
-        const [id, from, to] = [recordOf(old), bodyOf(old).version, bodyOf(edit).version]
-        const later = edits.filter(({ place }) => place > old.place)
-        if (id && to && to !== from) await passOn(owner, later, { id, from, to })
-        await store.remove(owner, old.key)
+        const place = edits.find(({ key }) => key === edit.key)?.place ?? placeAfter(edits)
+        await store.put(owner, { ...edit, place })
+        for (const later of edits) {
+          const follows = later.place > place && !later.tried && recordOf(later) === recordOf(edit)
+          if (!follows || !corrected.some((name) => name in bodyOf(later))) continue
+          const rest = withoutFields(later, corrected)
+          await (rest ? store.put(owner, rest) : store.remove(owner, later.key))
+        }
       }),
     hold: (owner, edit) =>
       change(owner, (edits) => {
@@ -95,10 +105,11 @@ export function createQueue(store: EditStore, presentOwner: () => string | null)
         if (edit && !edit.tried) await store.put(owner, { ...edit, tried: true })
         return edit
       }),
-    mark: (owner, key, outcome) =>
+    mark: (owner, sent, outcome) =>
       change(owner, async (edits) => {
-        const edit = edits.find((one) => one.key === key)
+        const edit = edits.find((one) => requestKeyOf(one) === requestKeyOf(sent))
         if (edit) await store.put(owner, { ...edit, ...outcome })
+        return !!edit
       }),
     remove: (owner, key, step) =>
       change(owner, async (edits) => {

@@ -10,3 +10,16 @@ export function createTurns(name?: string): InTurn {
     return turn as Promise<Value>
   }
 }
+
+export const succeeds = (work: Promise<unknown>): Promise<boolean> =>
+  work.then(
+    () => true,
+    () => false,
+  )
+
+/** Undefined if the work takes longer. It is not stopped. */
+export const within = <Value>(ms: number, work: Promise<Value>): Promise<Value | undefined> =>
+  new Promise((resolve, reject) => {
+    const timer = setTimeout(() => resolve(undefined), ms)
+    work.then(resolve, reject).finally(() => clearTimeout(timer))
+  })

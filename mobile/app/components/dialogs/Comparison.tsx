@@ -1,0 +1,68 @@
+import { type ReactElement, useState } from "react"
+import type { TextStyle } from "react-native"
+
+import { useChangeWords } from "@/hooks/useChangeWords"
+import { t } from "@/i18n"
+import type { Choice, Clash } from "@/services/outbox/clashes"
+import type { Fields } from "@/services/outbox/edits"
+
+import { Button } from "../Button"
+import { Card, Column, Row } from "../Layout"
+import { Text } from "../Text"
+
+const FIRST_SHOWN = 20
+
+interface ComparisonProps {
+  clashes: Clash[]
+  onAnswer(choice: Choice | null): void
+}
+
+/** A dialog's content: both values of all that two people changed, and the choice between them. */
+export function Comparison({ clashes, onAnswer }: ComparisonProps): ReactElement {
+  const words = useChangeWords()
+  const [shown, setShown] = useState(FIRST_SHOWN)
+
+  return (
+    <>
+      {clashes.slice(0, shown).map(({ field, item, ...values }, at) => (
+        <Card key={at} gap="xs">
+          <Text preset="strong">
+            {[item && words.itemName(item), field && (words.label(field) ?? field)]
+              .filter(Boolean)
+              .join(" · ")}
+          </Text>
+          {(["mine", "theirs"] as const).map((whose) => (
+            <Row key={whose} align="baseline" accessible>
+              <Text preset="caption" tone="dim" style={$whose}>
+                {t(`changes.${whose}`)}
+              </Text>
+              <Text fill>
+                {field
+                  ? words.value(field, values[whose])
+                  : words.item(values[whose] as Fields | null)}
+              </Text>
+            </Row>
+          ))}
+        </Card>
+      ))}
+      {clashes.length > shown && (
+        <Button
+          preset="quiet"
+          label={t("changes.showAll", { count: clashes.length })}
+          onPress={() => setShown(clashes.length)}
+        />
+      )}
+      <Column gap="xs">
+        <Button subject="mine" label={t("changes.keepMine")} onPress={() => onAnswer("mine")} />
+        <Button
+          subject="theirs"
+          label={t("changes.keepTheirs")}
+          onPress={() => onAnswer("theirs")}
+        />
+        <Button preset="quiet" label={t("common.cancel")} onPress={() => onAnswer(null)} />
+      </Column>
+    </>
+  )
+}
+
+const $whose: TextStyle = { minWidth: 48 }

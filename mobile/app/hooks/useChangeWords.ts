@@ -1,0 +1,73 @@
+import { formatMoney } from "@field-agency/core"
+import { useQueryClient } from "@tanstack/react-query"
+
+import { t } from "@/i18n"
+import type { Item } from "@/services/outbox/clashes"
+import type { Fields, QueuedArea } from "@/services/outbox/edits"
+import { knownTo } from "@/services/outbox/known"
+import { formatDay, formatMoment, formatMonth, formatQuantity } from "@/utils/format"
+
+import { useMe } from "./useMe"
+import { useUnsent } from "./useOutbox"
+
+interface ChangeWords {
+  /** Undefined for a part of a body that is no field of the record. */
+  label(field: string): string | undefined
+  value(field: string, value: unknown): string
+  /** The agent whom a line, a share, an invitee or a member stands for. */
+  itemName(item: Item): string
+  /** An item's own values, or that it is in the list or out of it. */
+  item(item: Fields | null): string
+}
+
+const ITEM_FIELDS = ["amount", "note", "qty", "doneQty", "status"]
+
+/** Puts the fields and values of an edit into words, as their own screens show them. */
+export function useChangeWords(): ChangeWords {
+  const { currency } = useMe().agency
+  const known = knownTo(useQueryClient(), useUnsent())
+  const labels: Record<string, string> = t("changes.field", { returnObjects: true })
+  const choices: Record<string, string> = {
+    ...t("tasks.status", { returnObjects: true }),
+    ...t("meetings.purposes", { returnObjects: true }),
+  }
+
+  function nameOf(area: QueuedArea & ("agents" | "folders" | "toolkit"), id: unknown): string {
+    const record = known.latest(area).get(id as string)
+    return (record?.name ?? record?.title ?? t(`changes.unnamed.${area}`)) as string
+  }
+
+  function value(field: string, given: unknown): string {
+    if (field === "folderId" || field === "parentId")
+      return given ? nameOf("folders", given) : t("toolkit.title")
+    if (Array.isArray(given))
+      return given.map((one) => value(field, one)).join(", ") || t("changes.none")
+    if (given == null || given === "") return t("changes.none")
+    if (typeof given === "boolean") return t(given ? "changes.yes" : "changes.no")
+    if (typeof given === "number")
+      return field.startsWith("amount")
+        ? t("payouts.money", { currency, amount: formatMoney(given, currency) })
+        : formatQuantity(given)
+    const text = String(given)
+    if (field === "agentId") return nameOf("agents", text)
+    if (field === "toolkitItemIds") return nameOf("toolkit", text)
+    if (field === "startAt") return formatMoment(text)
+    if (field === "period") return formatMonth(text)
+    if (["dueDate", "periodStart", "periodEnd"].includes(field)) return formatDay(text)
+    return field === "status" || field === "purpose" ? (choices[text] ?? text) : text
+  }
+
+  return {
+    label: (field) => labels[field],
+    value,
+    itemName: ({ id, agentId, agentName }) =>
+      (agentName as string | undefined) || nameOf("agents", agentId ?? id),
+    item(item) {
+      if (!item) return t("changes.removed")
+      const parts = ITEM_FIELDS.filter((field) => item[field] != null && item[field] !== "").map(
+        (field) => t("changes.pair", { label: labels[field]!, value: value(field, item[field]) }),
+      )
+      return parts.join(", ") || t("changes.included")
+    },
+  }
+}

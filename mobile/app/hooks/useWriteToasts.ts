@@ -1,0 +1,50 @@
+import { useEffect, useRef } from "react"
+
+import { useRetries, useToast } from "@/components/ToastHost"
+import { t } from "@/i18n"
+import { describeFailure, type Failure, isTransient } from "@/services/api"
+import { requestKeyOf, stuckAmong } from "@/services/outbox/edits"
+
+import { useOutbox } from "./useOutbox"
+
+interface WriteToasts {
+  /** Takes down this caller's last failure, and anyone's offer to send an older input again. */
+  starting(): void
+  saved(message: string): void
+  queued(key: string): void
+  /** `retry` is offered only while the caller is on screen, and only if it could help. */
+  failed(failure: Failure, retry?: () => void): void
+}
+
+/** Says how a write ended. */
+export function useWriteToasts(): WriteToasts {
+  const toast = useToast()
+  const retries = useRetries()
+  const outbox = useOutbox()
+  const shown = useRef<{ hide(): void; retry?(): void }>(undefined)
+  const mounted = useRef(false)
+
+  useEffect(() => {
+    mounted.current = true
+    return () => {
+      mounted.current = false
+      if (shown.current?.retry) retries.withdraw(shown.current.retry)
+    }
+  }, [retries])
+
+  return {
+    starting() {
+      shown.current?.hide()
+      retries.withdraw()
+    },
+    saved: toast,
+    queued(key) {
+      const held = stuckAmong(outbox.list()).some((edit) => requestKeyOf(edit) === key)
+      toast(t(held ? "outbox.queuedBehind" : "outbox.queued"), { icon: "time-outline" })
+    },
+    failed(failure, again) {
+      const retry = mounted.current && isTransient(failure) ? again : undefined
+      shown.current = { retry, hide: toast(describeFailure(failure), { failed: true, retry }) }
+    },
+  }
+}

@@ -1,0 +1,94 @@
+import { type ItemChange, itemsOf } from "@field-agency/core"
+
+import type { Fields } from "./edits"
+
+export type Item = Fields & ItemChange
+
+/** Something that two people changed, to different values. */
+export interface Clash {
+  /** Absent if the clash is over a whole item. The values are then items, or null for none. */
+  field?: string
+  item?: Item
+  mine: unknown
+  theirs: unknown
+}
+
+/** The parts of an item that change without anyone editing it. */
+const INCIDENTAL = ["id", "version", "agentName"]
+
+/** A form's empty text and the server's null are the same value. */
+export const same = (a: unknown, b: unknown): boolean =>
+  JSON.stringify(a ?? "") === JSON.stringify(b ?? "")
+
+export const itemsIn = (record: Fields | null, list = ""): Item[] =>
+  itemsOf((record?.[list] ?? []) as Item[]) as Item[]
+
+function fieldClashes(seen: Fields | null, mine: Fields, theirs: Fields): Clash[] {
+  return Object.keys(mine)
+    .filter((field) => field in theirs && !INCIDENTAL.includes(field))
+    .filter((field) => !same(theirs[field], mine[field]))
+    .filter((field) => !seen || !same(theirs[field], seen[field]))
+    .map((field) => ({ field, mine: mine[field], theirs: theirs[field] }))
+}
+
+/**
+ * The three-way comparison: an edit's body, the record as its author saw it, and the record now.
+ * With no `seen`, nobody can tell whose change a difference is, so each one is a clash.
+ */
+export function findClashes(
+  seen: Fields | null,
+  mine: Fields,
+  theirs: Fields,
+  list?: string,
+): Clash[] {
+  const seenItems = new Map(itemsIn(seen, list).map((item) => [item.id, item]))
+  const theirItems = new Map(itemsIn(theirs, list).map((item) => [item.id, item]))
+  const addedByThem = new Map(
+    [...theirItems.values()]
+      .filter(({ id, agentId }) => agentId && !seenItems.has(id))
+      .map((item) => [item.agentId, item]),
+  )
+
+  function itemClashes(change: Item): Clash[] {
+    const [before, now] = [seenItems.get(change.id), theirItems.get(change.id)]
+    const item = { ...change, ...now, ...before }
+    if (change.remove) {
+      const moved = now && (!before || fieldClashes(null, before, now).length > 0)
+      return moved ? [{ item, mine: null, theirs: now }] : []
+    }
+    if (now) {
+      // An amount or a quantity is meant for the agent whom the item named at the time.
+      const meant = { ...(before?.agentId ? { agentId: before.agentId } : {}), ...change }
+      return fieldClashes(before ?? null, meant, now).map((clash) => ({ ...clash, item }))
+    }
+    if (before || !seen) return [{ item, mine: { ...before, ...change }, theirs: null }]
+    // If both added a line for one agent, keeping both would pay that agent twice.
+    const rival = addedByThem.get(change.agentId)
+    return rival ? [{ item, mine: change, theirs: rival }] : []
+  }
+
+  return [...fieldClashes(seen, mine, theirs), ...itemsIn(mine, "itemChanges").flatMap(itemClashes)]
+}
+
+export type Choice = "mine" | "theirs"
+
+/** The body to send once the person has chosen. What did not clash is kept either way. */
+export function resolveClashes(body: Fields, clashes: Clash[], choice: Choice): Fields {
+  const fields = { ...body }
+  const changes = new Map(itemsIn(body, "itemChanges").map((one) => [one.id, { ...one }]))
+  for (const { field, item, mine, theirs } of clashes) {
+    if (choice === "mine") {
+      if (item && field) changes.get(item.id)![field] = mine
+      const rival = !field && mine ? (theirs as Item | null) : null
+      if (rival) changes.set(rival.id, { id: rival.id, remove: true })
+    } else if (!item) {
+      delete fields[field!]
+    } else {
+      const change = changes.get(item.id) ?? ({ id: item.id } as Item)
+      if (field) delete change[field]
+      if (!field || Object.keys(change).every((name) => INCIDENTAL.includes(name)))
+        changes.delete(item.id)
+    }
+  }
+  return body.itemChanges ? { ...fields, itemChanges: [...changes.values()] } : fields
+}

@@ -1,0 +1,138 @@
+import { api, applyItemChanges, type Audience, type Endpoint } from "@field-agency/core"
+
+import { BLANKS } from "./blanks"
+import { type Item, itemsIn } from "./clashes"
+import { bodyOf, type Edit, type Fields, type QueuedArea, recordOf } from "./edits"
+import { type Known, plainFields, type Row } from "./known"
+
+// Only what the person entered is laid over a record. Statuses and progress wait for the server.
+
+const INVITEES_NAMED = 50
+
+/** The field that holds each list's length. */
+const COUNTS = {
+  agentIds: "agentCount",
+  inviteeAgentIds: "inviteeCount",
+  lines: "lineCount",
+  modules: "moduleCount",
+  shares: "shareCount",
+}
+
+/** The items that an edit names. Only the server knows who is meant by a group or a filter. */
+function itemChangesOf(edit: Edit): Item[] {
+  const body = bodyOf(edit)
+  return [
+    ...itemsIn(body, "agentIds"),
+    ...itemsIn(body, "addAgentIds"),
+    ...itemsIn((body.add ?? {}) as Audience, "agentIds"),
+    ...itemsIn(body, "removeAgentIds").map(({ id }) => ({ id, remove: true })),
+    ...itemsIn(body, "itemChanges"),
+  ]
+}
+
+/** The records behind some ids, from the device's lists or else from what was named before. */
+function named(ids: unknown, records: Map<string, Row>, before: unknown = []): Row[] {
+  return (ids as string[]).flatMap(
+    (id) => records.get(id) ?? (before as Row[]).find((one) => one.id === id) ?? [],
+  )
+}
+
+/** Gives typed lines or shares their agents' names, and what else a row needs to be drawn. */
+function drawable(row: Row, list: "lines" | "shares", known: Known): Item[] {
+  const blank = list === "shares" && { taskId: row.id, doneQty: 0, status: "open", version: 1 }
+  return itemsIn(row, list).map((item, at) => ({
+    ...blank,
+    ...item,
+    id: item.id ?? `${row.id}/${at}`,
+    agentName:
+      item.agentId &&
+      (known.latest("agents").get(item.agentId as string)?.name ?? item.agentName ?? ""),
+  }))
+}
+
+/** The fields that only restate a record's lists: their lengths, their sum, and their names. */
+function restated(row: Row, known: Known): Fields {
+  const fields: Fields = {}
+  for (const [list, count] of Object.entries(COUNTS))
+    if (row[list]) fields[count] = (row[list] as unknown[]).length
+  if (row.shares) fields.shares = drawable(row, "shares", known)
+  if (row.lines) {
+    fields.lines = drawable(row, "lines", known)
+    fields.allocated = itemsIn(row, "lines").reduce((sum, line) => sum + Number(line.amount), 0)
+  }
+  if (row.inviteeAgentIds) {
+    const invitees = named(row.inviteeAgentIds, known.latest("agents"), row.invitees)
+    fields.invitees = invitees.slice(0, INVITEES_NAMED)
+  }
+  if (row.toolkitItemIds)
+    fields.toolkitItems = named(row.toolkitItemIds, known.latest("toolkit"), row.toolkitItems)
+  return fields
+}
+
+function withOwnFields(row: Row, edit: Edit, known: Known): Row {
+  const next: Row = { ...row, ...plainFields(edit) }
+  const { list }: Endpoint = api[edit.area].update
+  if (list && next[list]) {
+    const items = list === "lines" || list === "shares" ? drawable(next, list, known) : next[list]
+    next[list] = applyItemChanges(items as Item[], itemChangesOf(edit))
+  }
+  return { ...next, ...restated(next, known) }
+}
+
+function withMark(assignment: Row, { action, input }: Edit): Row {
+  const moduleId = input.params!.moduleId
+  const others = (assignment.completedModuleIds as string[]).filter((id) => id !== moduleId)
+  const completedAt = action === "mark" ? new Date().toISOString() : null
+  return {
+    ...assignment,
+    completedModuleIds: completedAt ? [...others, moduleId] : others,
+    modules: itemsIn(assignment, "modules").map((one) =>
+      one.id === moduleId ? { ...one, completedAt } : one,
+    ),
+  }
+}
+
+function withReport(task: Row, edit: Edit): Row {
+  const [id, shares] = [recordOf(edit)!, itemsIn(task, "shares")]
+  if (!shares.some((share) => share.id === id)) return task
+  const { version: _, ...progress } = bodyOf(edit)
+  return { ...task, shares: applyItemChanges(shares, [{ ...progress, id }]) }
+}
+
+const MEMBERSHIPS = new WeakMap<Edit, Map<string, boolean>>()
+
+function withMembership(agent: Row, edit: Edit, known: Known): Row {
+  if (!MEMBERSHIPS.has(edit))
+    MEMBERSHIPS.set(edit, new Map(itemChangesOf(edit).map(({ id, remove }) => [id, !remove])))
+  const [groupId, before] = [recordOf(edit)!, agent.groupIds as string[]]
+  const was = before.includes(groupId)
+  const is = edit.action !== "remove" && (MEMBERSHIPS.get(edit)!.get(agent.id) ?? was)
+  if (!was && !is) return agent
+  const groupIds = [...before.filter((id) => id !== groupId), ...(is ? [groupId] : [])]
+  return { ...agent, groupIds, groups: named(groupIds, known.latest("groups"), agent.groups) }
+}
+
+function blankOf(area: QueuedArea, id: string): Row {
+  const at = new Date().toISOString()
+  return { ...BLANKS[area], id, version: 1, createdAt: at, updatedAt: at, stageSince: at }
+}
+
+/** A record after the edits: the same object if none touches it, and undefined if it is gone. */
+export function edited(
+  area: QueuedArea,
+  id: string,
+  saved: Row | undefined,
+  edits: Edit[],
+  known: Known,
+): Row | undefined {
+  return edits.reduce((row, edit): Row | undefined => {
+    const isOwn = edit.area === area && recordOf(edit) === id
+    if (isOwn && edit.action === "create")
+      return row ?? withOwnFields(blankOf(area, id), edit, known)
+    if (!row || (isOwn && edit.action === "remove")) return undefined
+    if (isOwn)
+      return edit.action === "update" ? withOwnFields(row, edit, known) : withMark(row, edit)
+    if (area === "tasks" && edit.action === "report") return withReport(row, edit)
+    return area === "agents" && edit.area === "groups" ? withMembership(row, edit, known) : row
+  }, saved)
+}

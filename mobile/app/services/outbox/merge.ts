@@ -1,0 +1,64 @@
+import { api, type Endpoint } from "@field-agency/core"
+
+import type { AnyInput, Result } from "@/services/api"
+import { areaOf } from "@/services/cache/keys"
+
+import { type Clash, findClashes } from "./clashes"
+import { bodyOf, type Fields, type WriteRequest, requestKeyOf } from "./edits"
+import { withListByItem } from "./formatOne"
+
+/** A record that moves this often under one edit is left for the person to try again. */
+const MOST_MERGES = 5
+
+export type Send = (endpoint: Endpoint, input: AnyInput, key?: string) => Promise<Result<unknown>>
+
+export interface Delivery {
+  /** As it was last sent. */
+  request: WriteRequest
+  result: Result<unknown>
+  conflict?: { current: Fields; body: Fields; clashes: Clash[] }
+}
+
+const isStale = (result: Result<unknown>): boolean =>
+  !result.ok && result.failure.kind === "refused" && result.failure.code === "stale"
+
+const readerOf = (write: Endpoint): Endpoint =>
+  Object.values<Endpoint>(api[areaOf(write)]).find(
+    ({ method, path }) => method === "GET" && path === write.path,
+  )!
+
+/**
+ * Sends a write. If its record has moved, but not in what the write changes, sends it again on the
+ * current version. `store` must keep that second request before it goes, and says whether it did.
+ */
+export async function sendMerging(
+  send: Send,
+  endpoint: Endpoint,
+  first: WriteRequest,
+  store?: (stale: WriteRequest, next: WriteRequest) => Promise<boolean>,
+): Promise<Delivery> {
+  let request = first
+  for (let merges = 0; ; merges++) {
+    const { key, input, seen } = request
+    const result = await send(endpoint, input, requestKeyOf(request))
+    if (!isStale(result) || seen === undefined || merges === MOST_MERGES) return { request, result }
+
+    const read = await send(readerOf(endpoint), { params: input.params })
+    if (!read.ok) return { request, result: read }
+    const current = read.data as Fields
+    // Progress that was recorded for one agent must not pass to the share's next holder.
+    if (seen?.agentId && seen.agentId !== current.agentId) return { request, result }
+
+    const body = seen ? bodyOf(request) : withListByItem(endpoint, bodyOf(request), current)
+    const clashes = findClashes(seen, body, current, endpoint.list)
+    if (clashes.length > 0) return { request, result, conflict: { current, body, clashes } }
+
+    const { version } = current
+    // The key follows from the version, so two tabs that both merge still act once.
+    const requestKey = `${requestKeyOf(request).split("@")[0]}@${version}`
+    const next = { key, requestKey, seen, input: { ...input, body: { ...body, version } } }
+    if (store && !(await store(request, next)))
+      return { request, result: { ok: false, failure: { kind: "unkept" } } }
+    request = next
+  }
+}

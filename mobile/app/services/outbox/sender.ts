@@ -1,0 +1,191 @@
+import { api, type Endpoint } from "@field-agency/core"
+
+import { type ApiClient, callAny, type Failure, type Result } from "@/services/api"
+
+import {
+  afterStep,
+  dependsOn,
+  type Edit,
+  endpointOf,
+  type Step,
+  stepOf,
+  type WriteRequest,
+} from "./edits"
+import { type Delivery, type Send, sendMerging } from "./merge"
+import type { Queue } from "./queue"
+import { createTurns, succeeds, within } from "./turns"
+
+interface Owner {
+  uid: string | null
+  agencyId: string | null
+}
+
+export interface SenderParts {
+  client: ApiClient
+  /** Who the device belongs to. It outlasts an expired token. */
+  member(): Owner
+  token(): string | null
+  isOnline(): boolean
+  /** How long a form waits for the answer to an edit that could be queued. */
+  patienceMs: number
+  /** The server has answered a queued edit, which is about to leave the queue or be marked. */
+  onAnswer(edit: Edit, result: Result<unknown>): void
+}
+
+type NewEdit = Omit<Edit, "place">
+
+interface Sender {
+  flush(): Promise<void>
+  /** For a write that cannot wait. */
+  sendNow(endpoint: Endpoint, request: WriteRequest): Promise<Delivery>
+  /** Stores an edit and, if nothing is ahead of it, waits a while for its answer. */
+  sendOrQueue(owner: string, edit: NewEdit): Promise<Delivery | "queued">
+  /** Stores an edit in the place of a refused one, and waits a while for its answer. */
+  correct(owner: string, edit: NewEdit, corrected: string[]): Promise<Delivery | "queued">
+}
+
+export const ownerOf = ({ uid, agencyId }: Owner): string | null =>
+  uid && agencyId && `${uid}:${agencyId}`
+
+const failed = (request: WriteRequest, kind: Exclude<Failure["kind"], "refused">): Delivery => ({
+  request,
+  result: { ok: false, failure: { kind } },
+})
+const isFinal = (result: Result<unknown>): boolean =>
+  result.ok || (result.failure.kind === "refused" && result.failure.status !== 429)
+
+/** Gets writes to the server: in order, once each, and only with their own member's token. */
+export function createSender(parts: SenderParts, queue: Queue): Sender {
+  const { client, isOnline } = parts
+  const presentOwner = (): string | null => ownerOf(parts.member())
+  const [inSendingTurn, inSubmittingTurn] = [createTurns(), createTurns()]
+  /** For a form or a dialog that was opened before an earlier edit was answered. */
+  const steps: Step[] = []
+  /** Requests that outlasted their form, by key. A slow link is not made to carry them twice. */
+  const underWay = new Map<string, Promise<Delivery>>()
+  /** Forms that wait for an edit in the queue, by its key. */
+  const waiting = new Map<string, (delivery: Delivery) => void>()
+  let proven: string | undefined
+
+  const identity = (): string => `${presentOwner()} ${parts.token()}`
+  const stepped = <Request extends WriteRequest>(request: Request): Request => ({
+    ...request,
+    input: steps.reduce(afterStep, request.input),
+  })
+
+  /** An answer that comes after its member has left is withheld, or the next would see it. */
+  function sendAs(uid: string | null): Send {
+    const signedOut: Result<never> = { ok: false, failure: { kind: "signedOut" } }
+    return async (endpoint, input, idempotencyKey) => {
+      if (uid !== parts.member().uid) return signedOut
+      const result = await callAny(client, endpoint, input, { idempotencyKey })
+      return uid === parts.member().uid ? result : signedOut
+    }
+  }
+
+  const deliver = async (owner: string, edit: NewEdit): Promise<Delivery> =>
+    owner === presentOwner()
+      ? sendMerging(sendAs(parts.member().uid), endpointOf(edit), edit, (stale, next) =>
+          queue.mark(owner, stale, next).catch(() => false),
+        )
+      : failed(edit, "signedOut")
+
+  /** The token and the member are stored apart, so a crash or a second tab could mismatch them. */
+  async function tokenIsOwners(): Promise<boolean> {
+    const asked = identity()
+    if (proven !== asked) {
+      const me = await client.call(api.me.get)
+      if (me.ok && ownerOf(me.data.member) === presentOwner()) proven = asked
+    }
+    return proven === identity()
+  }
+
+  function finish(owner: string, edit: NewEdit, { request, result }: Delivery): Promise<void> {
+    const step = result.ok ? stepOf({ ...edit, ...request }, result.data) : undefined
+    if (step) steps.push(step)
+    return queue.remove(owner, edit.key, step)
+  }
+
+  async function sendNext(): Promise<boolean> {
+    const owner = presentOwner()
+    if (!owner || !parts.token() || !isOnline()) return false
+    if (queue.list().length === 0 || !(await tokenIsOwners())) return false
+    const edit = await queue.take(owner)
+    if (!edit || proven !== identity()) return false
+
+    const delivery = await (underWay.get(edit.key) ?? deliver(owner, edit))
+    const { request, result } = delivery
+    const clashed = !!delivery.conflict
+    if (owner !== presentOwner()) return false
+    if (!result.ok && result.failure.kind === "server" && !edit.failing)
+      await queue.mark(owner, request, { failing: true })
+    if (!isFinal(result)) return false
+    parts.onAnswer({ ...edit, ...request }, result)
+    const refusal = !result.ok && result.failure.kind === "refused" && result.failure
+    if (refusal && !(edit.action === "remove" && refusal.code === "not_found"))
+      await queue.mark(owner, request, { tried: false, failing: false, refusal, clashed })
+    else await finish(owner, edit, delivery)
+    waiting.get(edit.key)?.(delivery)
+    return true
+  }
+
+  const flush = (): Promise<void> =>
+    inSendingTurn(async () => {
+      await queue.reload()
+      while (await sendNext());
+    }).catch((error) => console.warn("Unsent changes will be tried again.", error))
+
+  /** The edit is stored first, as the app may be killed while its form waits. */
+  async function tryAtOnce(owner: string, edit: NewEdit): Promise<Delivery | "queued"> {
+    const kept = await succeeds(queue.hold(owner, edit))
+    const answer =
+      kept || owner !== presentOwner()
+        ? deliver(owner, edit)
+        : sendMerging(sendAs(parts.member().uid), endpointOf(edit), edit)
+    underWay.set(
+      edit.key,
+      answer.finally(() => underWay.delete(edit.key)),
+    )
+    const delivery =
+      (await (kept ? within(parts.patienceMs, answer) : answer)) ?? failed(edit, "timeout")
+    if (isFinal(delivery.result)) await succeeds(finish(owner, edit, delivery))
+    await succeeds(queue.release(edit.key))
+    if (isFinal(delivery.result)) return delivery
+    if (owner !== presentOwner()) return failed(edit, "signedOut")
+    return kept ? "queued" : delivery
+  }
+
+  return {
+    flush,
+
+    async sendNow(endpoint, request) {
+      // A decision must not overtake the edits that it was made on.
+      const behind = (): boolean => queue.list().some((edit) => dependsOn(request.input, edit))
+      const owner = presentOwner()
+      if (behind()) await flush()
+      if (owner !== presentOwner()) return failed(request, "signedOut")
+      if (behind()) return failed(request, "unsent")
+      return sendMerging(sendAs(parts.member().uid), endpoint, stepped(request))
+    },
+
+    sendOrQueue: (owner, made) =>
+      inSubmittingTurn(async () => {
+        await succeeds(queue.reload())
+        if (owner !== presentOwner()) return failed(made, "signedOut")
+        const edit = stepped(made)
+        const behind = queue.list().some((other) => !other.refusal || dependsOn(edit.input, other))
+        if (!behind && isOnline()) return tryAtOnce(owner, edit)
+        return (await succeeds(queue.add(owner, edit))) ? "queued" : failed(edit, "unkept")
+      }),
+
+    async correct(owner, edit, corrected) {
+      const answer = new Promise<Delivery>((resolve) => waiting.set(edit.key, resolve))
+      const kept = await succeeds(queue.add(owner, stepped(edit), corrected))
+      const delivery =
+        kept && isOnline() && (await within(parts.patienceMs, Promise.race([answer, flush()])))
+      waiting.delete(edit.key)
+      if (owner !== presentOwner()) return failed(edit, "signedOut")
+      return delivery || (kept ? "queued" : failed(edit, "unkept"))
+    },
+  }
+}
