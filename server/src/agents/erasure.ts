@@ -111,6 +111,11 @@ export async function eraseFromEarlierAnswers(
         agencyId,
         rows.filter((row) => row.agencyId === agencyId),
       )
+    await tx.run(sql`
+      delete from idempotency_keys where caller_id = any(array(
+        select id from unnest(${rows.map(({ callerId }) => callerId)}::uuid[]) as caller (id)
+        where not exists (select from agents where id = caller.id)
+          and not exists (select from private.accounts where id = caller.id)))`)
     return rows.length
   }
   while (!stopping.aborted) if ((await database.asOwner(checkPage)) === 0) return

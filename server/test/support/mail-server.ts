@@ -2,32 +2,50 @@ import { simpleParser } from "mailparser"
 import { SMTPServer } from "smtp-server"
 import { vi } from "vitest"
 
-/** A real SMTP server on loopback. Each of `received` is `{ to, mail, code }`. */
-export async function startMailServer() {
+/**
+ * A real SMTP server on loopback. Each of `received` is `{ to, mail, code }`, and each of `asked` is
+ * `{ step, to, secure }`. `refuse(step, to)` may give a reply such as "550 5.1.1 No such user" for
+ * the step "AUTH", "RCPT" or "DATA".
+ */
+export async function startMailServer({ host = "127.0.0.1", startTls = false } = {}) {
   const received = []
+  const asked = []
+  const refusalOf = (step, { secure }, to = undefined) => {
+    asked.push({ step, to, secure })
+    const reply = server.refuse?.(step, to)
+    return reply
+      ? Object.assign(new Error(reply.slice(4)), { responseCode: parseInt(reply) })
+      : null
+  }
   const smtp = new SMTPServer({
     authOptional: true,
-    disabledCommands: ["STARTTLS"],
+    allowInsecureAuth: true,
+    disabledCommands: startTls ? [] : ["STARTTLS"],
     disableReverseLookup: true,
     closeTimeout: 100,
-    onData(stream, { envelope }, done) {
-      const to = envelope.rcptTo.map(({ address }) => address)
+    onAuth: ({ username }, session, done) => done(refusalOf("AUTH", session), { user: username }),
+    onRcptTo: ({ address }, session, done) => done(refusalOf("RCPT", session, address)),
+    onData(stream, session, done) {
+      const to = session.envelope.rcptTo.map(({ address }) => address)
       simpleParser(stream).then((mail) => {
-        received.push({ to, mail, code: mail.text.match(/\?code=(\w+)/)?.[1] })
-        done()
+        const refusal = refusalOf("DATA", session, to[0])
+        if (!refusal) received.push({ to, mail, code: mail.text.match(/\?code=(\w+)/)?.[1] })
+        done(refusal)
       }, done)
     },
   })
   // A sender that is killed resets its connections.
   smtp.on("error", () => {})
-  await new Promise((listening) => smtp.listen(0, "127.0.0.1", listening))
+  await new Promise((listening) => smtp.listen(0, host, listening))
 
   const allTo = (address) => received.filter(({ to }) => to.includes(address))
   const firstTo = (address) =>
     vi.waitUntil(() => allTo(address)[0], { timeout: 60_000, interval: 10 })
-  return {
-    url: `smtp://127.0.0.1:${smtp.server.address().port}`,
+  const server = {
+    url: `smtp://${host}:${smtp.server.address().port}`,
     received,
+    asked,
+    refuse: undefined,
     allTo,
     firstTo,
     /** Follows the link that a new owner is mailed, after which their agency may send mail. */
@@ -35,4 +53,5 @@ export async function startMailServer() {
       owner.auth.useLink({ code: (await firstTo(owner.member.email)).code }),
     close: () => new Promise((closed) => smtp.close(closed)),
   }
+  return server
 }
