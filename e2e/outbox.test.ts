@@ -79,12 +79,12 @@ test("each kind of edit made offline outlives a reload, and reaches the server",
   for (const Title of ["Written", "Written on the bus"]) {
     await fill(page, { Title })
     await tap(page, "Save draft")
-    await expect(button(page, "Saved")).toBeDisabled()
+    await expect(button(page, "Not sent yet")).toBeDisabled()
   }
 
   await go(page, `assignments/${assignment.id}`)
   await tap(page, /^Greeting/, "checkbox")
-  await expect(text(page, "50%").first()).toBeVisible()
+  await expect(text(page, /1 of 2/).first()).toBeVisible()
   await go(page, `programs/${program.id}`)
   await tap(page, "Assign")
   await tap(page, /Grace Otieno/, "checkbox")
@@ -221,9 +221,9 @@ test("edits that a colleague overtook are kept, and neither version is lost", as
   await manager.programs.update({ id, title: "Theirs" })
   await manager.groups.update({ id: group.id, name: "Coast South" })
   await context.setOffline(false)
-  await tap(page, "Send anyway")
-  await expect(text(page, "Yours will replace theirs")).toBeVisible()
-  await tap(page, "Send anyway")
+  await tap(page, "Compare")
+  await expect(page.getByRole("dialog")).toContainText("Coast South")
+  await tap(page, "Keep mine")
   await expect
     .poll(async () => (await manager.groups.get({ id: group.id })).name)
     .toBe("Coast North")

@@ -11,7 +11,15 @@ const MODERN = [
 const FLOW = "@?react-native"
 
 /** These draw nothing and reach no native module, so one platform proves as much as two. */
-const SAME_ON_BOTH = ["build", "drafts", "services", "socket", "outbox.simulation"]
+const SAME_ON_BOTH = [
+  "build",
+  "clashes",
+  "merging",
+  "drafts",
+  "services",
+  "socket",
+  "outbox.simulation",
+]
 
 const project = (platform) => {
   const preset = require(`jest-expo/${platform}/jest-preset`)

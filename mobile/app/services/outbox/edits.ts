@@ -144,3 +144,15 @@ export function afterStep(input: AnyInput, { id, from, to }: Step): AnyInput {
     recordOf({ input }) === id && (input[part] as Fields | undefined)?.version === from
   return follows ? { ...input, [part]: { ...input[part], version: to } } : input
 }
+
+/**
+ * An unsent edit may hide a colleague's newer value from the screen. So an edit that was made on
+ * top of it claims to have seen no later version than that one did.
+ */
+export function onEarliestVersion({ input }: WriteRequest, earlier: readonly Edit[]): AnyInput {
+  if (!bodyOf({ input }).version) return input
+  const versions = [{ input }, ...earlier]
+    .filter((edit) => recordOf(edit) === recordOf({ input }))
+    .flatMap((edit) => (bodyOf(edit).version as number | undefined) ?? [])
+  return { ...input, body: { ...input.body, version: Math.min(...versions) } }
+}

@@ -7,6 +7,7 @@ import {
   dependsOn,
   type Edit,
   endpointOf,
+  onEarliestVersion,
   type Step,
   stepOf,
   type WriteRequest,
@@ -172,7 +173,7 @@ export function createSender(parts: SenderParts, queue: Queue): Sender {
       inSubmittingTurn(async () => {
         await succeeds(queue.reload())
         if (owner !== presentOwner()) return failed(made, "signedOut")
-        const edit = stepped(made)
+        const edit = stepped({ ...made, input: onEarliestVersion(made, queue.list()) })
         const behind = queue.list().some((other) => !other.refusal || dependsOn(edit.input, other))
         if (!behind && isOnline()) return tryAtOnce(owner, edit)
         return (await succeeds(queue.add(owner, edit))) ? "queued" : failed(edit, "unkept")
