@@ -3,6 +3,7 @@ import { agentFieldsIn, LIMITS, Problem, type ImportReport } from "@field-agency
 import { LOOKS_LIKE_FORMULA } from "../../http/csv"
 import { readHeadings } from "./headings"
 import type { Table } from "./table"
+import type { Row } from "./workbook"
 
 /** A cell as its author meant it, less what kept a spreadsheet from treating it as a formula or number. */
 function plain(cell = ""): string {
@@ -22,16 +23,17 @@ function phoneIn(cell: string): string | null {
 }
 
 /** Sorts a table's rows into agents, repeats within the file, and errors. Rows count from 1. */
-export function readRows({ rows, headingAt }: Table, country: string | null): ImportReport {
-  const headings = rows[headingAt]!
-  const columns = readHeadings(headings)
+export function readRows(
+  { rows, headingAt, width = Infinity }: Table,
+  country: string | null,
+): ImportReport {
+  const headings = rows[headingAt]!.cells
+  const headed = [...headings.keys()]
+  const columns = readHeadings([...headings.values()])
+  const under = (heading: number, cells: Row["cells"]) => cells.get(headed[heading]!)
   const filled = rows
-    .map((cells, at) => ({ cells, row: at + 1 }))
     .slice(headingAt + 1)
-    .filter(
-      ({ cells }) =>
-        cells.some((cell) => cell.trim()) && cells[columns.email] !== headings[columns.email],
-    )
+    .filter(({ cells }) => under(columns.email, cells) !== under(columns.email, headings))
   if (filled.length > LIMITS.importRows) {
     throw new Problem(
       "too_large",
@@ -42,8 +44,8 @@ export function readRows({ rows, headingAt }: Table, country: string | null): Im
   const schema = agentFieldsIn(country)
   const report: ImportReport = { agents: [], skipped: [], errors: [] }
   const firstRowOf = new Map<string, number>()
-  for (const { cells, row } of filled) {
-    if (cells.slice(headings.length).some((cell) => cell.trim())) {
+  for (const { cells, number: row } of filled) {
+    if ([...cells.keys()].some((column) => column >= width)) {
       report.errors.push({
         row,
         field: "row",
@@ -52,13 +54,17 @@ export function readRows({ rows, headingAt }: Table, country: string | null): Im
       })
       continue
     }
-    const typed = plain(cells[columns.phone])
+    const typed = plain(under(columns.phone, cells))
     const phone = phoneIn(typed)
     const name = columns.name
-      .map((at) => plain(cells[at]))
+      .map((at) => plain(under(at, cells)))
       .filter(Boolean)
       .join(" ")
-    const { data, error } = schema.safeParse({ name, email: plain(cells[columns.email]), phone })
+    const { data, error } = schema.safeParse({
+      name,
+      email: plain(under(columns.email, cells)),
+      phone,
+    })
 
     if (error) {
       for (const [field, detail] of Object.entries(Problem.fromIssues(error.issues).fields!)) {

@@ -4,11 +4,14 @@ import Papa from "papaparse"
 
 import { checkUnpackedSize } from "../../system/unzip-limit"
 import { lackingHeadings } from "./headings"
+import { readWorkbook, type Row, type Sheet } from "./workbook"
 
-/** A sheet's cells as text, with every row in its place, and where the headings are. */
+/** A sheet's rows that are not blank, and which of them holds the headings. */
 export interface Table {
-  rows: string[][]
+  rows: Row[]
   headingAt: number
+  /** How many columns a CSV file's heading row has. A cell beyond them shows a stray separator. */
+  width?: number
 }
 
 /** Titles and notes may stand above the headings, for this many rows. */
@@ -18,11 +21,11 @@ const SEPARATORS = [",", ";", "\t", "|"]
 const refuse = (message: string): Problem => Problem.onField("file", message)
 
 /** Those of the sheets, or of the readings of one text, that have a heading row. */
-function withHeadings<Sheet extends { rows: string[][] }>(sheets: Sheet[]): (Sheet & Table)[] {
+function withHeadings<Reading extends { rows: Row[] }>(sheets: Reading[]): (Reading & Table)[] {
   let fewestLacking = lackingHeadings([])
   const tables = sheets.flatMap((sheet) => {
-    const headingAt = sheet.rows.slice(0, HEADING_WITHIN).findIndex((row) => {
-      const lacking = lackingHeadings(row)
+    const headingAt = sheet.rows.slice(0, HEADING_WITHIN).findIndex(({ cells }) => {
+      const lacking = lackingHeadings([...cells.values()])
       if (lacking.length < fewestLacking.length) fewestLacking = lacking
       return lacking.length === 0
     })
@@ -33,6 +36,12 @@ function withHeadings<Sheet extends { rows: string[][] }>(sheets: Sheet[]): (She
     `No column is headed ${fewestLacking.join(" or ")}. Put the headings Name, E-mail and Phone in one row, above the agents.`,
   )
 }
+
+const filledRows = (lines: string[][]): Row[] =>
+  lines.flatMap((line, at) => {
+    const cells = [...line.entries()].filter(([, text]) => text.trim())
+    return cells.length ? [{ number: at + 1, cells: new Map(cells) }] : []
+  })
 
 function readCsv(bytes: Uint8Array): Table {
   let text: string
@@ -49,7 +58,10 @@ function readCsv(bytes: Uint8Array): Table {
     Papa.parse(text, { delimiter, newline: "\n", preview })
 
   const [reading] = withHeadings(
-    SEPARATORS.map((separator) => ({ separator, rows: parse(separator, HEADING_WITHIN).data })),
+    SEPARATORS.map((separator) => ({
+      separator,
+      rows: filledRows(parse(separator, HEADING_WITHIN).data),
+    })),
   )
   const { data, errors } = parse(reading!.separator)
   // A stray quote swallows the rows after it, so nothing past it can be trusted.
@@ -57,31 +69,25 @@ function readCsv(bytes: Uint8Array): Table {
     throw refuse(
       `Row ${(errors[0].row ?? 0) + 1} has a quotation mark that is not closed. Fix it and try again.`,
     )
-  return { rows: data, headingAt: reading!.headingAt }
+  const { rows, headingAt } = reading!
+  return { rows: filledRows(data), headingAt, width: data[rows[headingAt]!.number - 1]!.length }
 }
 
-async function readXlsx(bytes: Uint8Array): Promise<Table> {
-  // Loading it takes longer than reading most CSV files does.
-  const { default: readWorkbook } = await import("read-excel-file/node")
-  let sheets: Awaited<ReturnType<typeof readWorkbook>>
+function readXlsx(bytes: Uint8Array): Table {
+  let sheets: Sheet[]
   try {
     checkUnpackedSize(bytes, LIMITS.importUnpackedBytes)
-    sheets = await readWorkbook(Buffer.from(bytes))
+    sheets = readWorkbook(bytes)
   } catch (error) {
     throw error instanceof Problem
       ? error
       : refuse("The workbook is damaged. Open it, save it again as .xlsx or CSV, and retry.")
   }
-  const tables = withHeadings(
-    sheets.map(({ sheet, data }) => ({
-      sheet,
-      rows: data.map((row) => row.map((cell) => String(cell ?? ""))),
-    })),
-  )
+  const tables = withHeadings(sheets)
   const filled = tables.filter(({ rows, headingAt }) => rows.length > headingAt + 1)
   if (filled.length > 1) {
     throw refuse(
-      `The sheets ${filled.map(({ sheet }) => `"${sheet}"`).join(" and ")} each list agents. Import one sheet at a time.`,
+      `The sheets ${filled.map(({ name }) => `"${name}"`).join(" and ")} each list agents. Import one sheet at a time.`,
     )
   }
   return filled[0] ?? tables[0]!
