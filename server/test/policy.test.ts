@@ -94,7 +94,7 @@ test("a closed server takes no new account or agency, and still lets invited peo
 
 test("an agency's storage is capped, however its uploads overlap, and deleting makes room", async () => {
   const [owner, other] = [await newAgency(world.url), await newAgency(world.url)]
-  const file = new File([pdfBytes(), Buffer.alloc(300_000)], "large.pdf")
+  const file = new File([pdfBytes(), Buffer.alloc(300_000), "%%EOF"], "large.pdf")
   const outcomes = await Promise.all(
     [1, 2, 3, 4, 5].map(() => owner.files.upload({ file }).catch((error) => error)),
   )

@@ -10,16 +10,11 @@ export const PHOTO_LIMITS = {
   sentBytes: 350_000,
   /** JPEG qualities to try in turn, until the photo fits in `sentBytes`. The last is sent anyway. */
   sentQualities: [0.8, 0.65, 0.5, 0.35],
-  /** The most that the server stores of a new photo. */
+  /** The most that the server stores of a new photo, and that `preview=1` gives of an older one. */
   storedPixels: 5_000_000,
-  /** The server refuses a larger photo unopened. */
-  acceptedPixels: 210_000_000,
 } as const
 
-/**
- * The largest size of the same shape within `maxPixels`. It never enlarges.
- * The agent's page embeds this function's source, so it must use nothing outside itself.
- */
+/** The largest size of the same shape within `maxPixels`. It never enlarges. */
 export function fitPhoto({ width, height }: PhotoSize, maxPixels: number): PhotoSize {
   // Canvases and graphics chips take no longer side than this.
   const longestSide = 16_000

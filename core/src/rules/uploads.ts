@@ -26,6 +26,8 @@ export const FILE_TYPES: Record<string, FileType> = {
   png: { mimeType: "image/png", kind: "photo" },
   webp: { mimeType: "image/webp", kind: "photo" },
   heic: { mimeType: "image/heic", kind: "photo" },
+  avif: { mimeType: "image/avif", kind: "photo" },
+  tif: { mimeType: "image/tiff", kind: "photo" },
 }
 
 export function acceptedTypes(purpose: FilePurpose): FileType[] {
@@ -49,5 +51,5 @@ export const fileTooLarge = (): Problem =>
 export const fileNotAccepted = (purpose: FilePurpose): Problem =>
   new Problem(
     "unsupported_type",
-    `That type of file is not accepted. Use ${purpose === "document" ? "a photo (JPEG, PNG, WebP, HEIC), " : ""}a PDF, a Word, PowerPoint or Excel file, or an MP4 or MOV video.`,
+    `That type of file is not accepted. Use ${purpose === "document" ? "a photo (JPEG, PNG, WebP, HEIC, AVIF, TIFF), " : ""}a PDF, a Word, PowerPoint or Excel file, or an MP4 or MOV video.`,
   )

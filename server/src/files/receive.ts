@@ -1,6 +1,6 @@
 import { randomUUID } from "node:crypto"
 import { createWriteStream } from "node:fs"
-import { rm, stat } from "node:fs/promises"
+import { rm, stat, writeFile } from "node:fs/promises"
 import { parse } from "node:path"
 import { pipeline } from "node:stream/promises"
 import {
@@ -10,6 +10,7 @@ import {
   fileTooLarge,
   LIMITS,
   PERIODS,
+  PHOTO_LIMITS,
   sizeLimitOf,
   type FilePurpose,
   type UploadedFile,
@@ -21,9 +22,9 @@ import { actAs } from "../act"
 import type { Services } from "../services"
 import { afterDays } from "../system/time"
 import { checkAllowance } from "./allowance"
-import { judgeFile } from "./judge"
+import { checkPdfIsWhole, judgeFile } from "./judge"
 import { asUploadProblem } from "./multipart"
-import { normalisePhoto } from "./photos"
+import { renderPhoto } from "./photos"
 
 export interface Incoming {
   file: AsyncIterable<Buffer>
@@ -36,7 +37,7 @@ const LONGEST_NAME = 200
 function nameFor(filename: string, extension: string): string {
   const clean = filename.replace(/[\p{Cc}\p{Cs}\u202a-\u202e\u2066-\u2069/\\]/gu, "").trim()
   const { name, ext } = parse(clean)
-  const typed = ext.slice(1).toLowerCase().replace("jpeg", "jpg")
+  const typed = ext.slice(1).toLowerCase().replace("jpeg", "jpg").replace("tiff", "tif")
   const stem = [...(typed in FILE_TYPES ? name : clean)].slice(0, LONGEST_NAME).join("") || "file"
   return stem + (typed === extension ? ext : `.${extension}`)
 }
@@ -70,8 +71,13 @@ export async function receiveFile(
     const type = await judgeFile(path, filename)
     if (!type || !acceptedTypes(purpose).some(({ kind }) => kind === type.kind))
       throw fileNotAccepted(purpose)
-    const extension =
-      type.kind === "photo" ? await normalisePhoto(services, path, type.extension) : type.extension
+    if (type.kind === "pdf") await checkPdfIsWhole(path)
+    let { extension } = type
+    if (type.kind === "photo") {
+      const photo = await renderPhoto(services.pictureQueue, { path, mimeType: type.mimeType })
+      await writeFile(path, photo.bytes)
+      extension = photo.extension
+    }
 
     const file: UploadedFile = {
       fileKey: randomUUID(),

@@ -1,4 +1,4 @@
-import { api, LIMITS, Problem } from "@field-agency/core"
+import { api, FILE_TYPES, fileKindOf, LIMITS, Problem } from "@field-agency/core"
 import sql from "sql-template-tag"
 
 import type { Act } from "../act"
@@ -7,6 +7,7 @@ import type { Router } from "../http/router"
 import { openToActor } from "../toolkit/items"
 import { discardFiles, selectFile, type StoredFile } from "./attachments"
 import { filePart } from "./multipart"
+import { previewOf } from "./preview"
 import { receiveFile } from "./receive"
 import { sendFile } from "./send"
 import { UrlSigner } from "./signing"
@@ -77,7 +78,7 @@ export async function serveFiles(router: Router): Promise<void> {
     reply.headers(OPEN_TO_ANY_ORIGIN).code(204).send(),
   )
 
-  app.get<{ Params: { key: string }; Querystring: { grant?: unknown } }>(
+  app.get<{ Params: { key: string }; Querystring: { grant?: unknown; preview?: unknown } }>(
     "/files/:key/content",
     async (request, reply) => {
       reply.headers(OPEN_TO_ANY_ORIGIN)
@@ -89,6 +90,14 @@ export async function serveFiles(router: Router): Promise<void> {
         tx.find<StoredFile>(selectFile(key, clock())),
       )
       if (!file) throw new Problem("file_unavailable")
+      if (request.query.preview === "1" && fileKindOf(file.mimeType) === "photo") {
+        const preview = await previewOf(services, key, file)
+        if (preview)
+          return reply
+            .type(FILE_TYPES[preview.extension]!.mimeType)
+            .header("cache-control", "no-store")
+            .send(preview.bytes)
+      }
       return sendFile(request, reply, files, key, file)
     },
   )

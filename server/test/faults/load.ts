@@ -8,7 +8,7 @@ import { digest, download } from "./ledger"
 const CLIENTS = 8
 
 export async function uploadInto(ledger, manager, size = randomInt(1000, 200_000)) {
-  const bytes = Buffer.concat([pdfBytes(), randomBytes(size)])
+  const bytes = Buffer.concat([pdfBytes(), randomBytes(size), Buffer.from("%%EOF")])
   const file = new File([bytes], "scan.pdf")
   const { fileKey } = await manager.files.upload({ file, purpose: "document" })
   ledger.files.push({ key: fileKey, digest: digest(bytes) })
