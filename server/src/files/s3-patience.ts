@@ -4,26 +4,55 @@ import type { S3ServiceException } from "@aws-sdk/client-s3"
 
 const SILENCE_MS = 10_000
 const ATTEMPTS = 3
+/** Storage that says "slow down" is there and will answer, so it is given longer than one that fails. */
+const THROTTLED_WAIT_MS = 8000
 
 const silenceError = (): Error => new Error(`No answer in ${SILENCE_MS / 1000} seconds.`)
 
 type Request<Result> = (options: { abortSignal: AbortSignal }, moved: () => void) => Promise<Result>
 
+/** Amazon says so with 503 SlowDown, and others with 429. */
+export const isThrottled = (error: unknown): boolean =>
+  (error as Error).name === "SlowDown" || statusOf(error) === 429
+
+const statusOf = (error: unknown): number =>
+  (error as S3ServiceException).$metadata?.httpStatusCode ?? 500
+
+/** Retry-After holds seconds or a date. */
+function retryAfterMs(error: unknown): number {
+  const header = (error as S3ServiceException).$response?.headers["retry-after"] ?? ""
+  return (/^\d+$/.test(header) ? Number(header) * 1000 : Date.parse(header) - Date.now()) || 0
+}
+
+/** How long to wait before another attempt, if there is to be one. */
+function delayAfter(error: unknown, attempt: number, waitedMs: number): number | undefined {
+  if (!isThrottled(error))
+    return statusOf(error) >= 500 && attempt < ATTEMPTS ? 100 * attempt : undefined
+  // The random part keeps requests that were refused together from coming back together.
+  const delay = Math.max(retryAfterMs(error), 0) + 50 * 2 ** attempt * (1 + Math.random())
+  return waitedMs + delay <= THROTTLED_WAIT_MS ? delay : undefined
+}
+
 /** Retries a quick failure, which the SDK cannot do for a streamed body, and gives up on silence. */
-export async function persist<Result>(request: Request<Result>, attempt = 1): Promise<Result> {
+export async function persist<Result>(
+  request: Request<Result>,
+  attempt = 1,
+  waitedMs = 0,
+): Promise<Result> {
   const silence = new AbortController()
   const timer = setTimeout(() => silence.abort(), SILENCE_MS)
+  let delay: number | undefined
   try {
     return await request({ abortSignal: silence.signal }, () => timer.refresh())
   } catch (error) {
     if (silence.signal.aborted) throw silenceError()
-    const status = (error as S3ServiceException).$metadata?.httpStatusCode ?? 500
-    if (status < 500 || attempt === ATTEMPTS) throw error
+    delay = delayAfter(error, attempt, waitedMs)
+    if (delay === undefined) throw error
   } finally {
     clearTimeout(timer)
   }
-  await sleep(100 * attempt)
-  return persist(request, attempt + 1)
+  await sleep(delay)
+  return persist(request, attempt + 1, waitedMs + delay)
 }
 
 /** Only time spent waiting for the storage counts, since a reader may be as slow as it likes. */

@@ -7,7 +7,7 @@ import { Problem } from "@field-agency/core"
 
 import type { S3Settings } from "../settings"
 import { StartupError } from "../system/startup-error"
-import { cutIfSilent, persist } from "./s3-patience"
+import { cutIfSilent, isThrottled, persist } from "./s3-patience"
 import type { FileStore } from "./store"
 
 /** Loaded on demand, so that a server with no S3 does not wait for it at each start. */
@@ -48,7 +48,9 @@ export async function connectS3(settings: S3Settings): Promise<S3Client> {
 }
 
 function asOutage(cause: unknown): never {
-  const detail = "The server cannot reach its file storage. Try again shortly."
+  const detail = isThrottled(cause)
+    ? "The server's file storage is busy. Try again shortly."
+    : "The server cannot reach its file storage. Try again shortly."
   throw Object.assign(new Problem("unavailable", detail), { cause })
 }
 
@@ -75,9 +77,11 @@ export async function openS3Store(
   const Bucket = settings.bucket
   await persist((options) =>
     client.send(new ListObjectsV2Command({ Bucket, MaxKeys: 1 }), options),
-  ).catch(({ name, message, code }: NodeJS.ErrnoException) => {
-    const reason =
-      SETTING_AT_FAULT[name] ?? `S3_ENDPOINT does not answer as S3 does: ${message || code}`
+  ).catch((error: NodeJS.ErrnoException) => {
+    const { name, message, code } = error
+    const reason = isThrottled(error)
+      ? "it says that it has too many requests. Try again shortly"
+      : (SETTING_AT_FAULT[name] ?? `S3_ENDPOINT does not answer as S3 does: ${message || code}`)
     throw new StartupError(`Cannot use the file storage at ${settings.endpoint}: ${reason}`)
   })
 
