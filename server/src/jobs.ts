@@ -10,24 +10,30 @@ import { startMailJobs, type MailJobs } from "./notices/jobs"
 import { remindOfDueDates } from "./programs/reminders"
 import type { Services } from "./services"
 import type { Settings } from "./settings"
-import { recurring, type Recurring } from "./system/recurring"
+import { recurring, type Pausable, type Recurring } from "./system/recurring"
 import { afterDays } from "./system/time"
 
-export type Jobs = MailJobs & Record<"erasure" | "reminders" | "sweep" | "expiry", Recurring>
+export type Jobs = MailJobs &
+  Record<"erasure" | "reminders" | "expiry", Recurring> & { sweep: Pausable }
 
 /** An expired invitation is kept this long, so that its page can offer to mail a new one. */
 const EXPIRED_LINK_DAYS = 180
+/** To a transaction, since the embedded database serves nobody else while one is open. */
+const REMINDERS_AT_ONCE = 1000
 
 async function sendReminders(services: Services, stopping: AbortSignal): Promise<void> {
   const agencies = await services.database.asOwner((tx) =>
     tx.rows<{ agency: AgencyFacts }>(sql`select ${AGENCY_FACTS} as agency from agencies g`),
   )
   for (const { agency } of agencies) {
-    if (stopping.aborted) return
-    await inAgency(services, agency, "write", async (scope) => {
-      await remindOfExpiry(scope)
-      await remindOfDueDates(scope)
-    }).catch(services.logError)
+    while (!stopping.aborted) {
+      const more = await inAgency(services, agency, "write", async (scope) => {
+        const ofExpiry = await remindOfExpiry(scope, REMINDERS_AT_ONCE)
+        const ofDueDates = await remindOfDueDates(scope, REMINDERS_AT_ONCE)
+        return Math.max(ofExpiry, ofDueDates) === REMINDERS_AT_ONCE
+      }).catch(services.logError)
+      if (!more) break
+    }
   }
 }
 

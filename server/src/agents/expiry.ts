@@ -16,11 +16,13 @@ interface Expiring {
 }
 
 /** Tells each active agent, once for each document, that it needs renewing. */
-export async function remindOfExpiry(scope: Scope): Promise<void> {
+export async function remindOfExpiry(scope: Scope, atMost: number): Promise<number> {
   const expiring = await scope.rows<Expiring>(sql`
     update agent_documents d set reminded_at = ${scope.now}
-    where d.reminded_at is null and ${needsRenewal(scope)}
-      and exists (select from agents a where a.id = d.agent_id and a.status = 'active')
+    where d.id = any(array(
+      select d.id from agent_documents d where d.reminded_at is null and ${needsRenewal(scope)}
+        and exists (select from agents a where a.id = d.agent_id and a.status = 'active')
+      limit ${atMost} for no key update skip locked))
     returning d.id, d.agent_id as "agentId", d.kind, ${LISTED_LABEL} as label, d.expires_on as "expiresOn"`)
   await notifyAgents(
     scope,
@@ -29,4 +31,5 @@ export async function remindOfExpiry(scope: Scope): Promise<void> {
       ...wording.expiring({ id, label: label ?? spellKind(kind) }, expiresOn, scope.today),
     })),
   )
+  return expiring.length
 }

@@ -1,7 +1,9 @@
 import { api, type Assignment } from "@field-agency/core"
-import sql from "sql-template-tag"
+import sql, { type Sql } from "sql-template-tag"
 
-import { csvDownload } from "../http/csv"
+import type { Act } from "../act"
+import { varies } from "../database/plans"
+import { csvDownload, csvLines } from "../http/csv"
 import type { Router } from "../http/router"
 import { daysIn } from "../system/time"
 import { assignmentsWhere, WITH_PROGRAM } from "./assignment-queries"
@@ -35,28 +37,50 @@ const HEADINGS = [
   "Completed",
 ]
 
-export function serveProgressExport(router: Router): void {
-  router.serve(api.assignments.export, async (act, { query, reply }) => {
-    const assignments = await act.rows<Exported>(sql`
+/** The embedded database runs one transaction at a time, so others get a turn after this many. */
+const AGENTS_AT_ONCE = 200
+
+async function linesWhere(act: Act, where: Sql): Promise<string> {
+  const assignments = await act.rows<Exported>(sql`
       select s.agent_name as "agentName", a.email, p.title as "programTitle", s.status, s.percent,
         cardinality(s.completed_module_ids) as done, p.module_count as "moduleCount", s.assigned_at as "assignedAt",
         s.due_date as "dueDate", ${overdue(act)} as overdue, s.completed_at as "completedAt"
       from assignments s ${WITH_PROGRAM} join agents a on a.id = s.agent_id
-      where ${await assignmentsWhere(act, query)} order by s.agent_name, p.title, s.id`)
-    const day = daysIn(act.agency.timeZone)
-    const rows = assignments.map((one) => [
-      one.agentName,
-      one.email,
-      one.programTitle,
-      STATUS_WORDS[one.status],
-      one.percent,
-      one.done,
-      one.moduleCount,
-      day(one.assignedAt),
-      one.dueDate,
-      one.overdue ? "Yes" : "No",
-      day(one.completedAt),
-    ])
-    return csvDownload(reply, `progress-${act.today}.csv`, [HEADINGS, ...rows])
+      where ${where} order by s.agent_name, p.title, s.id`)
+  const day = daysIn(act.agency.timeZone)
+  const rows = assignments.map((one) => [
+    one.agentName,
+    one.email,
+    one.programTitle,
+    STATUS_WORDS[one.status],
+    one.percent,
+    one.done,
+    one.moduleCount,
+    day(one.assignedAt),
+    one.dueDate,
+    one.overdue ? "Yes" : "No",
+    day(one.completedAt),
+  ])
+  return csvLines(rows)
+}
+
+export function serveProgressExport(router: Router): void {
+  router.serveDirectly(api.assignments.export, async ({ query, reply, transact }) => {
+    // The agents are fixed first, so that one who is renamed meanwhile is neither repeated nor missed.
+    const { where, agents, today } = await transact(async (act) => {
+      const where = await assignmentsWhere(act, query)
+      const agents = await act.rows<{ id: string }>(sql`
+        select a.id from agents a where exists (select from assignments s where s.agent_id = a.id and ${varies(where)})
+        order by a.name, a.id`)
+      return { where, agents, today: act.today }
+    })
+    let lines = ""
+    for (let from = 0; from < agents.length && !reply.raw.destroyed; from += AGENTS_AT_ONCE) {
+      const ids = agents.slice(from, from + AGENTS_AT_ONCE).map(({ id }) => id)
+      lines += await transact((act) =>
+        linesWhere(act, sql`s.agent_id = any(${ids}::uuid[]) and ${where}`),
+      )
+    }
+    return csvDownload(reply, `progress-${today}.csv`, [HEADINGS]) + lines
   })
 }

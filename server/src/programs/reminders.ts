@@ -15,13 +15,17 @@ interface Unfinished {
   dueDate: Day | null
 }
 
+/** On `assignments s`. As a join, this was planned to look each one up once for every program. */
+const REMINDABLE = sql`
+  s.status <> 'completed' and (select status from programs where id = s.program_id) = 'published'
+  and (select status from agents where id = s.agent_id) = any(${ASSIGNABLE_STATUSES}::text[])`
+
 /** Notes the reminder on each unfinished assignment and queues its notice, in one transaction. */
 async function remindWhere(scope: Scope, note: Sql, where: Sql): Promise<Unfinished[]> {
   const unfinished = await scope.rows<Unfinished>(sql`
-    update assignments s set ${note} from programs p
-    where p.id = s.program_id and p.status = 'published' and s.status <> 'completed' and ${where}
-      and exists (select from agents where id = s.agent_id and status = any(${ASSIGNABLE_STATUSES}::text[]))
-    returning s.agent_id as "agentId", p.id as "programId", p.title, s.due_date as "dueDate"`)
+    update assignments s set ${note} where ${where} and ${REMINDABLE}
+    returning s.agent_id as "agentId", s.program_id as "programId", s.due_date as "dueDate",
+      (select title from programs where id = s.program_id)`)
   await notifyAgents(
     scope,
     unfinished.map(({ agentId, programId, title, dueDate }) => ({
@@ -47,12 +51,15 @@ export async function remind(act: Act, where: Sql): Promise<string[]> {
 }
 
 /** Once shortly before the due date and once after it. Nobody is reminded within an hour of being told. */
-export async function remindOfDueDates(scope: Scope): Promise<void> {
+export async function remindOfDueDates(scope: Scope, atMost: number): Promise<number> {
   const warning = sql`case when ${overdue(scope)} then 'overdue' else 'due_soon' end`
-  await remindWhere(
+  const reminded = await remindWhere(
     scope,
     sql`warned = ${warning}`,
-    sql`s.due_date <= ${addDays(scope.today, PERIODS.dueWarningDays)} and s.warned is distinct from ${warning}
-      and s.warned is distinct from 'overdue' and s.assigned_at <= ${afterDays(scope.now, -1 / 24)}`,
+    sql`s.id = any(array(
+      select s.id from assignments s where s.due_date <= ${addDays(scope.today, PERIODS.dueWarningDays)} and s.warned is distinct from ${warning}
+        and s.warned is distinct from 'overdue' and s.assigned_at <= ${afterDays(scope.now, -1 / 24)} and ${REMINDABLE}
+      limit ${atMost} for no key update skip locked))`,
   )
+  return reminded.length
 }

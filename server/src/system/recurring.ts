@@ -4,12 +4,17 @@ export interface Recurring {
   stop(): Promise<void>
 }
 
+export interface Pausable extends Recurring {
+  /** Runs `work` between two runs of the job, and after any earlier such work. */
+  pauseDuring(work: () => Promise<void>): Promise<void>
+}
+
 /** Runs a job on a timer and on demand, never two runs at once. A long job should heed `stopping`. */
 export function recurring(
   everyMs: number,
   job: (stopping: AbortSignal) => Promise<void>,
   onError: (error: unknown) => void,
-): Recurring {
+): Pausable {
   const stopping = new AbortController()
   let last: Promise<void> = Promise.resolve()
   let waiting = false
@@ -27,6 +32,7 @@ export function recurring(
   const timer = setInterval(runNow, everyMs).unref()
   return {
     runNow,
+    pauseDuring: (work) => (last = last.then(work).catch(onError)),
     stop() {
       clearInterval(timer)
       stopping.abort()
