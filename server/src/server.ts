@@ -3,6 +3,7 @@ import { join } from "node:path"
 import type { FastifyInstance } from "fastify"
 
 import { holderFinder } from "./accounts/tokens"
+import { serveSnapshots } from "./backup/snapshots"
 import { openDatabase, type DatabaseLocation } from "./database/open"
 import { createPictureQueue } from "./files/picture-queue"
 import { openFileStore, storeLabel } from "./files/store"
@@ -110,6 +111,12 @@ export async function startServer(
       () => Promise.all(Object.values(jobs).map((job) => job.stop())),
       () => drain(substitutes.drainMs ?? DRAIN_MS),
     )
+    if ("folder" in location && location.folder && process.platform !== "win32")
+      await serveSnapshots(database, jobs.sweep, { dataDir, folder: location.folder }).then(
+        (stop) => opened.push(stop),
+        // Some file systems, such as a folder shared with a virtual machine, hold no sockets.
+        (err: unknown) => app.log.warn({ err }, "A backup will need this server stopped"),
+      )
     for (const job of Object.values(jobs)) void job.runNow()
     return { url, app, services, jobs, close }
   } catch (error) {

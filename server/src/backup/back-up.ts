@@ -1,5 +1,4 @@
-import { existsSync } from "node:fs"
-import { rm } from "node:fs/promises"
+import { existsSync, rmSync } from "node:fs"
 import { pMapIterable } from "p-map"
 import type pg from "pg"
 
@@ -8,6 +7,7 @@ import type { FileStore } from "../files/store"
 import { PAUSE_SWEEPS } from "../files/sweep"
 import { RELEASE } from "../release"
 import { moveDurably } from "../system/durable"
+import { asCaller } from "../system/folder-owner"
 import { StartupError } from "../system/startup-error"
 import { listTables, readSequences, SESSION, type Table } from "./catalogue"
 import {
@@ -35,7 +35,11 @@ export interface BackupOptions {
 }
 
 /** Where an archive lies until it is whole. */
-export const partialPath = (path: string): string => `${path}.partial`
+const partialPath = (path: string): string => `${path}.partial`
+
+/** The file is gone before this returns, so it can be a process's last act. */
+export const removePartial = (path: string): Promise<void> =>
+  asCaller(() => rmSync(partialPath(path), { force: true }))
 
 /** Opens the snapshot that the whole archive is read from, and describes it. */
 async function takeSnapshot(client: pg.ClientBase): Promise<[Manifest, Table[]]> {
@@ -74,7 +78,7 @@ export async function backUp(
 ): Promise<Contents> {
   // This also makes a second backup wait, so that two never write one partial file.
   await client.query(PAUSE_SWEEPS)
-  if (!replace && existsSync(path))
+  if (!replace && (await asCaller(() => existsSync(path))))
     throw new StartupError(`${path} already exists. Choose another name, or add --replace.`)
 
   const [manifest, tables] = await takeSnapshot(client)
@@ -100,12 +104,12 @@ export async function backUp(
   }
 
   const partial = partialPath(path)
-  await rm(partial, { force: true })
+  await removePartial(path)
   try {
     await writeArchive(partial, entries())
-    await moveDurably(partial, path)
+    await asCaller(() => moveDurably(partial, path))
   } finally {
-    await rm(partial, { force: true })
+    await removePartial(path)
   }
   return contents
 }

@@ -1,12 +1,12 @@
 import { createHash } from "node:crypto"
-import { createReadStream } from "node:fs"
-import { stat } from "node:fs/promises"
+import { open, stat } from "node:fs/promises"
 import { pipeline } from "node:stream"
 import { text } from "node:stream/consumers"
 import { MB } from "@field-agency/core"
 import { extract } from "tar-stream"
 
 import { isNewer, RELEASE } from "../release"
+import { asCaller } from "../system/folder-owner"
 import { StartupError } from "../system/startup-error"
 import {
   FILE_ENTRY,
@@ -58,7 +58,7 @@ export async function* readArchive(path: string): AsyncGenerator<ReadEntry> {
   }
 
   // An error on either side reaches the loop below.
-  const file = createReadStream(path, { highWaterMark: MB })
+  const file = (await asCaller(() => open(path))).createReadStream({ highWaterMark: MB })
   pipeline(file, tar as unknown as NodeJS.WritableStream, () => {})
   try {
     for await (const entry of tar) {

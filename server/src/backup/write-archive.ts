@@ -1,12 +1,14 @@
 import { createHash } from "node:crypto"
-import { createWriteStream } from "node:fs"
+import { open } from "node:fs/promises"
 import { pipeline } from "node:stream/promises"
 import { pack } from "tar-stream"
 
+import { asCaller } from "../system/folder-owner"
 import { SEAL, sealedHeading, type Entry } from "./format"
 
 /** Streams entries into a new file that only its owner can read, and seals it. */
 export async function writeArchive(path: string, entries: AsyncIterable<Entry>): Promise<void> {
+  const handle = await asCaller(() => open(path, "wx", 0o600))
   const tar = pack()
   const hash = createHash("sha256")
 
@@ -33,7 +35,7 @@ export async function writeArchive(path: string, entries: AsyncIterable<Entry>):
     errors.push(error)
     tar.destroy(error)
   }
-  const file = createWriteStream(path, { flags: "wx", mode: 0o600, highWaterMark: 1 << 20 })
+  const file = handle.createWriteStream({ highWaterMark: 1 << 20 })
   await Promise.all([
     pipeline(tar as AsyncIterable<Buffer>, file.on("error", fail)).catch(fail),
     fill().catch(fail),

@@ -1,30 +1,43 @@
-import { existsSync, rmSync } from "node:fs"
+import { existsSync } from "node:fs"
 import { constants } from "node:os"
 
-import { backUp, partialPath } from "../backup/back-up"
+import { backUp, removePartial } from "../backup/back-up"
+import { borrowSnapshot, type Snapshot } from "../backup/snapshots"
 import { databaseOf } from "../server"
 import { readSettings, type Settings } from "../settings"
 import { claimDataFolder } from "../system/data-folder"
+import { refuseWrongPermissions } from "../system/folder-access"
 import { FolderInUse } from "../system/folder-lock"
+import { actAsOwnerOf } from "../system/folder-owner"
 import { StartupError } from "../system/startup-error"
 import type { Command } from "./command"
 import { describeContents, showProgress } from "./progress"
 import { explainFailure, withStorage } from "./storage"
 
-/** The embedded database opens in one process at a time. The lock is held until this one ends. */
-async function claimIfEmbedded(settings: Settings): Promise<void> {
+/**
+ * The embedded database opens in one process at a time. This takes its lock until the process ends,
+ * or borrows a snapshot from the server that has the lock.
+ */
+async function reachEmbedded(
+  settings: Settings,
+  onLost: () => void,
+): Promise<Snapshot | undefined> {
+  const { dataDir } = settings
   const location = databaseOf(settings)
-  if ("url" in location) return
-  if (!existsSync(location.folder))
+  if ("url" in location) return undefined
+  if (!existsSync(location.folder)) {
+    refuseWrongPermissions(dataDir)
     throw new StartupError(
-      `There is nothing to back up in ${settings.dataDir}. Set DATA_DIR, or DATABASE_URL, as the server has it.`,
+      `There is nothing to back up in ${dataDir}. Set DATA_DIR, or DATABASE_URL, as the server has it.`,
     )
-  await claimDataFolder(settings.dataDir).catch((error: unknown) => {
+  }
+  try {
+    await claimDataFolder(dataDir)
+    return undefined
+  } catch (error) {
     if (!(error instanceof FolderInUse)) throw error
-    throw new StartupError(
-      `A server is using ${settings.dataDir}. Stop it first: only PostgreSQL can be backed up while its servers run.`,
-    )
-  })
+    return borrowSnapshot(dataDir, onLost)
+  }
 }
 
 export const backup: Command = {
@@ -36,21 +49,32 @@ export const backup: Command = {
   },
   async run({ file, flags }) {
     const settings = readSettings(process.env)
-    await claimIfEmbedded(settings)
+    const abandon = (code: number): never => {
+      void removePartial(file)
+      process.exit(code)
+    }
+    actAsOwnerOf(settings.dataDir)
+    const snapshot = await reachEmbedded(settings, () => {
+      console.error("The server stopped during the backup. Run it again.")
+      abandon(1)
+    })
+    if (snapshot) process.on("exit", snapshot.release)
     for (const signal of ["SIGINT", "SIGTERM"] as const)
-      process.on(signal, () => {
-        rmSync(partialPath(file), { force: true })
-        process.exit(128 + constants.signals[signal])
-      })
+      process.on(signal, () => abandon(128 + constants.signals[signal]))
 
     const skip = (key: string): void => console.error(`Left out ${key}, which is not in storage.`)
-    const contents = await withStorage(settings, (client, store) =>
-      backUp(client, store, file, {
-        replace: Boolean(flags.replace),
-        onMissing: flags["skip-missing"] ? skip : undefined,
-        progress: showProgress(),
-      }),
-    ).catch((error: unknown) => explainFailure("No backup was made", error))
+    const options = {
+      replace: Boolean(flags.replace),
+      onMissing: flags["skip-missing"] ? skip : undefined,
+      progress: showProgress(),
+    }
+    const contents = await withStorage(
+      settings,
+      (client, store) => backUp(client, store, file, options),
+      snapshot,
+    )
+      .catch((error: unknown) => explainFailure("No backup was made", error))
+      .finally(() => snapshot?.release())
     console.log(`Backed up ${describeContents(contents)} to ${file}`)
   },
 }

@@ -3,6 +3,7 @@ import { restoreArchive } from "../backup/restore"
 import { readSettings } from "../settings"
 import { claimDataFolder, markDataFolder } from "../system/data-folder"
 import { FolderInUse } from "../system/folder-lock"
+import { actAsOwnerOf } from "../system/folder-owner"
 import { StartupError } from "../system/startup-error"
 import type { Command } from "./command"
 import { describeContents, showProgress } from "./progress"
@@ -18,6 +19,7 @@ export const restore: Command = {
     const manifest = await checkArchive(file, progress).catch((error: unknown) =>
       explainFailure("Cannot read the archive", error),
     )
+    actAsOwnerOf(settings.dataDir)
     await claimDataFolder(settings.dataDir).catch((error: unknown) => {
       if (!(error instanceof FolderInUse)) throw error
       throw new StartupError(`A server is using ${settings.dataDir}. Stop it, then restore.`)

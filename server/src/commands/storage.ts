@@ -1,7 +1,7 @@
 import { Problem } from "@field-agency/core"
 import pg from "pg"
 
-import { connect } from "../database/open"
+import { connect, type DatabaseLocation } from "../database/open"
 import { openFileStore, type FileStore } from "../files/store"
 import { databaseOf } from "../server"
 import type { Settings } from "../settings"
@@ -11,10 +11,11 @@ import { StartupError } from "../system/startup-error"
 export async function withStorage<Result>(
   settings: Settings,
   work: (client: pg.ClientBase, store: FileStore) => Promise<Result>,
+  location: DatabaseLocation = databaseOf(settings),
 ): Promise<Result> {
   const store = await openFileStore(settings)
   // A lost connection also fails the work, which is where it is reported.
-  const connection = await connect(databaseOf(settings), () => {})
+  const connection = await connect(location, () => {})
   try {
     const client = await connection.pool.connect()
     return await work(client, store).finally(() => client.release(true))

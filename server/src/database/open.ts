@@ -4,10 +4,11 @@ import { recurring } from "../system/recurring"
 import { StartupError } from "../system/startup-error"
 import { Database } from "./database"
 import { startEmbedded } from "./embedded/connect"
-import { ensureEmbeddedFolder } from "./embedded/create"
-import { blameFullDisk, hasRoom, readOnlyWhenFull } from "./embedded/room"
+import { openEmbeddedFolder } from "./embedded/folder"
+import { hasRoom, readOnlyWhenFull } from "./embedded/room"
 import { tendEmbedded } from "./embedded/upkeep"
 import { migrate } from "./migrate"
+import { certificateAdvice } from "./tls"
 import { watchForSilence } from "./watchdog"
 
 /** A PostgreSQL server, or the embedded database in a folder (in memory, given none). */
@@ -55,18 +56,14 @@ export async function connect(
     const watchdog = watchForSilence(pool, location.url)
     await pool.query("select").catch((error: Error & { code?: string }) => {
       throw new StartupError(
-        `Cannot connect to the database in DATABASE_URL: ${error.message || error.code}`,
+        `Cannot connect to the database in DATABASE_URL: ${error.message || error.code}${certificateAdvice(error.code)}`,
       )
     })
     return { pool, close: () => pool.end().finally(watchdog.stop) }
   }
 
   const { folder } = location
-  const embedded = await (folder
-    ? ensureEmbeddedFolder(folder)
-        .then(() => startEmbedded(folder))
-        .catch((error: unknown) => blameFullDisk(folder, error))
-    : startEmbedded(undefined))
+  const embedded = await (folder ? openEmbeddedFolder(folder) : startEmbedded(undefined))
   const pool = openPool({
     stream: embedded.openSocket,
     max: 1,

@@ -4,6 +4,7 @@ import { join } from "node:path"
 
 import { isNewer, knownMigrations, Origin, RELEASE } from "../release"
 import { moveDurably } from "./durable"
+import { refuseWrongPermissions } from "./folder-access"
 import { lockDataFolder } from "./folder-lock"
 import { StartupError } from "./startup-error"
 
@@ -32,6 +33,7 @@ async function refuseIfNewer(folder: string): Promise<void> {
 /** Takes the folder for this process alone, and returns how to give it back. */
 export async function claimDataFolder(folder: string): Promise<() => void> {
   try {
+    refuseWrongPermissions(folder)
     await refuseIfNewer(folder)
     const unlock = lockDataFolder(folder)
     // Uploads that were arriving when the last holder stopped.

@@ -1,0 +1,97 @@
+// How `backup` reaches a server on the embedded database. It connects to a socket in a folder that
+// only the owner of DATA_DIR can enter, and is told in one line of JSON where a copy of the database
+// lies. Until it hangs up, the copy stays, and so do the files that the copy names.
+import { randomUUID } from "node:crypto"
+import { once } from "node:events"
+import { rmSync } from "node:fs"
+import { chmod, rm } from "node:fs/promises"
+import { createServer, Socket } from "node:net"
+import { join } from "node:path"
+import { createInterface } from "node:readline"
+import * as z from "zod"
+
+import type { Database } from "../database/database"
+import { copyRunningDatabase } from "../database/embedded/copy"
+import { markInUse } from "../database/embedded/in-use"
+import { withShortPath } from "../system/local-socket"
+import type { Pausable } from "../system/recurring"
+import { StartupError } from "../system/startup-error"
+
+/** Each start makes this folder anew, so nothing in it outlives a killed server. */
+const inScratch = (dataDir: string, name: string): string => join(dataDir, "scratch", name)
+const SOCKET = "backup.sock"
+
+const Answer = z.union([z.object({ copy: z.uuid() }), z.object({ error: z.string() })])
+
+/** Lends snapshots, one at a time. Returns how to stop. */
+export async function serveSnapshots(
+  database: Database,
+  sweep: Pausable,
+  { dataDir, folder }: { dataDir: string; folder: string },
+): Promise<() => void> {
+  const borrowers = new Set<Socket>()
+
+  const server = createServer((socket) => {
+    borrowers.add(socket)
+    const gone = new Promise((resolve) => socket.on("close", resolve))
+    socket.on("error", () => {}).resume()
+    const answer = (line: z.infer<typeof Answer>): void =>
+      void socket.write(`${JSON.stringify(line)}\n`)
+
+    void sweep.pauseDuring(async () => {
+      const copy = randomUUID()
+      if (!socket.destroyed)
+        await copyRunningDatabase(database, folder, inScratch(dataDir, copy)).then(
+          () => answer({ copy }),
+          (error: Error) => answer({ error: error.message }),
+        )
+      await gone
+      borrowers.delete(socket)
+      // When it is the server that leaves, the command may still have the copy open.
+      if (server.listening) await rm(inScratch(dataDir, copy), { recursive: true, force: true })
+    })
+  })
+
+  const path = inScratch(dataDir, SOCKET)
+  await withShortPath(path, (short) => once(server.listen(short), "listening"))
+  await chmod(path, 0o600)
+  return () => {
+    server.close()
+    rmSync(path, { force: true })
+    for (const socket of borrowers) socket.destroy()
+  }
+}
+
+export interface Snapshot {
+  folder: string
+  /** Removes the copy, and lets the server delete files again. */
+  release(): void
+}
+
+/** Borrows a snapshot from the server that holds `dataDir`. `onLost` is called if that one stops. */
+export async function borrowSnapshot(dataDir: string, onLost: () => void): Promise<Snapshot> {
+  const socket = new Socket().on("error", () => {})
+  const path = inScratch(dataDir, SOCKET)
+  await withShortPath(path, (short) => once(socket.connect(short), "connect")).catch(
+    ({ code }: NodeJS.ErrnoException) => {
+      throw new StartupError(
+        `${dataDir} is in use, but no server answers at ${path} (${code}). If one is starting, or another backup or a restore is running, try again later. Otherwise give this command the server's settings, or stop the server first.`,
+      )
+    },
+  )
+  socket.on("close", onLost)
+  const [line] = await once(createInterface(socket), "line")
+  const answer = Answer.parse(JSON.parse(line))
+  if ("error" in answer) throw new StartupError(`No backup was made: ${answer.error}`)
+
+  const folder = inScratch(dataDir, answer.copy)
+  // This copy is of one instant, so it needs no check for damage.
+  await markInUse(folder)
+  return {
+    folder,
+    release() {
+      rmSync(folder, { recursive: true, force: true, maxRetries: 3 })
+      socket.off("close", onLost).destroy()
+    },
+  }
+}

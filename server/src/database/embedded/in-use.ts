@@ -1,0 +1,34 @@
+// PostgreSQL recovers from a crash by itself, but trusts that its files are of one instant. A copy
+// of a folder in use is not, and looks just like a crash. A mark in the folder tells the two apart.
+import { readFile, realpath, rm, stat, writeFile } from "node:fs/promises"
+import { join } from "node:path"
+
+const markIn = (folder: string): string => join(folder, "in-use")
+
+/** No copy keeps a file's inode and change time, even one that is put back at the same path. */
+async function placeOf(folder: string): Promise<string> {
+  const { ino, ctimeNs } = await stat(join(folder, "PG_VERSION"), { bigint: true })
+  return `${await realpath(folder)} ${ino} ${ctimeNs}\n`
+}
+
+export const markInUse = async (folder: string): Promise<void> =>
+  writeFile(markIn(folder), await placeOf(folder))
+
+/** Matches no place, so the folder is checked at each start until it passes. */
+export const markSuspect = (folder: string): Promise<void> => writeFile(markIn(folder), "")
+
+export const markClosed = (folder: string): Promise<void> => rm(markIn(folder), { force: true })
+
+/** `ControlFileData.state` and `DB_SHUTDOWNED` in PostgreSQL's pg_control.h. */
+const STATE_OFFSET = 16
+const SHUT_DOWN = 1
+
+/** Whether the folder was not closed cleanly, and is not known to have been in use at this place. */
+export async function leftOpenElsewhere(folder: string): Promise<boolean> {
+  const mark = await readFile(markIn(folder), "utf8").catch(() => undefined)
+  if (mark !== undefined) return mark !== (await placeOf(folder))
+  // Releases up to 0.2.0 left no mark.
+  return readFile(join(folder, "global/pg_control"))
+    .then((control) => control.readInt32LE(STATE_OFFSET) !== SHUT_DOWN)
+    .catch(() => true)
+}
