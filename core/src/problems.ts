@@ -1,5 +1,7 @@
 import type { ZodError } from "zod"
 
+import type { LastChange } from "./schemas/history"
+
 /** Every way the API says no: its HTTP status, and the words used when a caller gives none. */
 export const PROBLEMS = {
   unreadable: [400, "The request could not be read."],
@@ -32,8 +34,15 @@ export const PROBLEMS = {
 export type ProblemCode = keyof typeof PROBLEMS
 export type FieldMessages = Record<string, string>
 
+interface ProblemFacts {
+  /** With `stale`: who last changed the record, where that is known. */
+  lastChange?: LastChange
+  /** With `invalid`: the ids in the request that name no record. */
+  missingIds?: string[]
+}
+
 /** An error as it crosses the wire (RFC 9457). */
-export interface ProblemBody {
+export interface ProblemBody extends ProblemFacts {
   status: number
   code: ProblemCode
   detail: string
@@ -41,6 +50,8 @@ export interface ProblemBody {
 }
 
 export class Problem extends Error {
+  private facts: ProblemFacts = {}
+
   constructor(
     readonly code: ProblemCode,
     detail: string = PROBLEMS[code][1],
@@ -62,8 +73,13 @@ export class Problem extends Error {
     return new Problem("invalid", field && `${field}: ${message}`, fields)
   }
 
+  with(facts: ProblemFacts): this {
+    this.facts = facts
+    return this
+  }
+
   get body(): ProblemBody {
     const { code, message: detail, fields } = this
-    return { status: PROBLEMS[code][0], code, detail, fields }
+    return { status: PROBLEMS[code][0], code, detail, fields, ...this.facts }
   }
 }

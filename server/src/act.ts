@@ -1,7 +1,9 @@
 import type { Agency, Day, HistoryEntry, LiveEvent } from "@field-agency/core"
 import sql, { raw } from "sql-template-tag"
 
+import { AGENT_PAGE } from "./database/change-wording"
 import type { Queries } from "./database/database"
+import type { ChangeNote } from "./database/versions"
 import type { Services } from "./services"
 import { dayIn } from "./system/time"
 
@@ -33,9 +35,10 @@ export async function inAgency<Result>(
   agency: AgencyFacts,
   mode: "read" | "write",
   work: (scope: Scope) => Promise<Result>,
+  change?: ChangeNote,
 ): Promise<Result> {
   const { database, clock, live, logError } = services
-  const { result, effects, grown } = await database.forAgency(agency.id, mode, async (tx) => {
+  const attempt = async (tx: Queries) => {
     const effects: ((services: Services) => void)[] = []
     const grown = new Set<string>()
     const now = clock()
@@ -51,7 +54,8 @@ export async function inAgency<Result>(
       },
     })
     return { result, effects, grown }
-  })
+  }
+  const { result, effects, grown } = await database.forAgency(agency.id, mode, attempt, change)
   if (grown.size) {
     await database
       .asOwner((tx) => tx.run(sql`analyze (skip_locked) ${raw([...grown].join())}`))
@@ -66,6 +70,9 @@ export function actAs<Result>(
   { agency, actor }: { agency: AgencyFacts; actor: Actor },
   mode: "read" | "write",
   work: (act: Act) => Promise<Result>,
+  action: string = AGENT_PAGE,
 ): Promise<Result> {
-  return inAgency(services, agency, mode, (scope) => work({ ...scope, actor }))
+  const at = services.clock().toISOString()
+  const change = mode === "write" ? { kind: actor.kind, actorId: actor.id, action, at } : undefined
+  return inAgency(services, agency, mode, (scope) => work({ ...scope, actor }), change)
 }

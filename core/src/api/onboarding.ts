@@ -1,7 +1,7 @@
 import * as z from "zod"
 
 import * as s from "../schemas/agents"
-import { pageOf, PageQuery, Versioned } from "../schemas/common"
+import { pageOf, PageQuery, Versioned, VersionQuery } from "../schemas/common"
 import * as d from "../schemas/documents"
 import * as g from "../schemas/groups"
 import { HistoryEntry } from "../schemas/history"
@@ -29,6 +29,7 @@ export const agents = {
     "DELETE /agents/:id",
     "Delete an agent, or deactivate one with a finalised payout",
     {
+      query: VersionQuery,
       answer: z.object({ outcome: z.enum(["deleted", "deactivated"]) }),
     },
   ),
@@ -141,7 +142,9 @@ export const checklist = {
     body: d.RequirementChange,
     answer: d.Requirement,
   }),
-  remove: manager("DELETE /document-requirements/:id", "Stop asking for a document"),
+  remove: manager("DELETE /document-requirements/:id", "Stop asking for a document", {
+    query: VersionQuery,
+  }),
   addStarter: manager(
     "POST /document-requirements/starter",
     "Add the starter set, leaving what is there",
@@ -159,7 +162,8 @@ export const groups = {
   }),
   update: manager("PATCH /groups/:id", "Rename a group or change its members", {
     body: g.GroupChange,
+    list: "agentIds",
     answer: g.Group,
   }),
-  remove: manager("DELETE /groups/:id", "Delete a group; its agents stay"),
+  remove: manager("DELETE /groups/:id", "Delete a group; its agents stay", { query: VersionQuery }),
 }

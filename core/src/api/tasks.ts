@@ -1,7 +1,7 @@
 import * as z from "zod"
 
 import { Audience } from "../schemas/agents"
-import { Id, pageOf, PageQuery, Versioned } from "../schemas/common"
+import { Id, pageOf, PageQuery, Versioned, VersionQuery } from "../schemas/common"
 import * as s from "../schemas/tasks"
 import { manager } from "./endpoint"
 
@@ -18,9 +18,12 @@ export const tasks = {
   }),
   update: manager("PATCH /tasks/:id", "Change a task or its split", {
     body: s.TaskChange,
+    list: "shares",
     answer: s.Task,
   }),
-  remove: manager("DELETE /tasks/:id", "Delete a task and its shares"),
+  remove: manager("DELETE /tasks/:id", "Delete a task and its shares", {
+    query: VersionQuery,
+  }),
   assignees: manager("POST /tasks/assignees", "The agents of an audience who can take a share", {
     body: Audience,
     answer: s.Assignees,
@@ -29,6 +32,7 @@ export const tasks = {
     query: PageQuery,
     answer: pageOf(s.AgentTask),
   }),
+  getShare: manager("GET /task-shares/:id", "One share", { answer: s.AgentTask }),
   report: manager("PATCH /task-shares/:id", "Record progress on an agent's behalf", {
     body: s.ShareProgress,
     answer: s.Task,

@@ -1,7 +1,8 @@
 import * as z from "zod"
 
+import { LIMITS } from "../limits"
 import { Audience } from "./agents"
-import { Count, Id, IdList, line, OwnId, Version, Versioned } from "./common"
+import { Count, Id, IdList, itemChangesOf, line, OwnId, Version, Versioned } from "./common"
 
 export const GroupSummary = z.object({
   id: Id,
@@ -25,5 +26,6 @@ export const GroupChange = GroupFields.partial().extend({
   ...Versioned.shape,
   addAgentIds: IdList.optional(),
   removeAgentIds: IdList.optional(),
+  itemChanges: itemChangesOf({}, LIMITS.agentsPerAgency),
 })
 export type GroupChange = z.infer<typeof GroupChange>

@@ -1,8 +1,20 @@
 import * as z from "zod"
 
+import { LIMITS } from "../limits"
 import { Audience } from "./agents"
 import { AssignmentOutcome } from "./assignments"
-import { Count, Id, IdList, line, OwnId, PageQuery, Timestamp, Version, Versioned } from "./common"
+import {
+  Count,
+  Id,
+  IdList,
+  itemChangesOf,
+  line,
+  OwnId,
+  PageQuery,
+  Timestamp,
+  Version,
+  Versioned,
+} from "./common"
 
 export const MeetingPurpose = z.enum(
   ["briefing", "check-in", "training", "other"],
@@ -55,7 +67,13 @@ export const MeetingFields = z.object({
 
 export const NewMeeting = MeetingFields.extend({ ...OwnId.shape, ...Audience.shape })
 export const MeetingChange = MeetingFields.partial()
-  .extend({ ...Versioned.shape, ...Audience.shape, inviteeAgentIds: IdList.optional() })
+  .extend({
+    ...Versioned.shape,
+    ...Audience.shape,
+    inviteeAgentIds: IdList.optional(),
+    itemChanges: itemChangesOf({}, LIMITS.agentsPerAgency),
+    add: Audience.optional().describe("More invitees, picked by group or by filter."),
+  })
   .describe("Agents or groups, if given, replace the invitees.")
 export type MeetingChange = z.infer<typeof MeetingChange>
 

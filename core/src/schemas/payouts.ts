@@ -2,7 +2,17 @@ import * as z from "zod"
 
 import { LIMITS } from "../limits"
 import { AMOUNT_TOO_LARGE, readMoney } from "../rules/money"
-import { Count, Id, line, OwnId, PageQuery, Timestamp, Version, Versioned } from "./common"
+import {
+  Count,
+  Id,
+  itemChangesOf,
+  line,
+  OwnId,
+  PageQuery,
+  Timestamp,
+  Version,
+  Versioned,
+} from "./common"
 
 const Money = z
   .int({
@@ -41,6 +51,7 @@ export const PayoutSummary = z.object({
 export type PayoutSummary = z.infer<typeof PayoutSummary>
 
 export const PayoutLine = z.object({
+  id: Id,
   agentId: Id,
   agentName: z.string(),
   amount: Money,
@@ -51,8 +62,14 @@ export type PayoutLine = z.infer<typeof PayoutLine>
 export const PayoutBatch = PayoutSummary.extend({ lines: z.array(PayoutLine) })
 export type PayoutBatch = z.infer<typeof PayoutBatch>
 
-export const NewPayoutLine = z.object({ agentId: Id, amount: Money, note: line(200).nullish() })
+const lineFields = { agentId: Id, amount: Money, note: line(200).nullish() }
+export const NewPayoutLine = z.object({ ...lineFields, ...OwnId.shape })
 export type NewPayoutLine = z.infer<typeof NewPayoutLine>
+
+function haveDistinctIds(lines: NewPayoutLine[]): boolean {
+  const ids = lines.flatMap(({ id }) => id ?? [])
+  return new Set(ids).size === ids.length
+}
 
 export const PayoutFields = z.object({
   companyRef: line(200, "Enter the company's reference."),
@@ -61,11 +78,23 @@ export const PayoutFields = z.object({
   lines: z
     .array(NewPayoutLine)
     .max(LIMITS.payoutLines, `A batch has at most ${LIMITS.payoutLines} lines.`)
+    .refine(haveDistinctIds, "Give each line its own id.")
     .optional(),
 })
-export const NewPayout = PayoutFields.extend(OwnId.shape)
+
+const currency = z
+  .string()
+  .regex(/^[A-Z]{3}$/, "Give a currency code, such as KES.")
+  .optional()
+  .describe("The currency of the amounts. The write is refused if it is not the agency's.")
+
+export const NewPayout = PayoutFields.extend({ ...OwnId.shape, currency })
 export type NewPayout = z.infer<typeof NewPayout>
-export const PayoutChange = PayoutFields.partial().extend(Versioned.shape)
+export const PayoutChange = PayoutFields.partial().extend({
+  ...Versioned.shape,
+  currency,
+  itemChanges: itemChangesOf(lineFields, LIMITS.payoutLines),
+})
 export type PayoutChange = z.infer<typeof PayoutChange>
 
 export const PayoutQuery = PageQuery.extend({

@@ -1,7 +1,18 @@
 import * as z from "zod"
 
 import { LIMITS } from "../limits"
-import { CalendarDay, Count, Id, line, OwnId, PageQuery, prose, Version, Versioned } from "./common"
+import {
+  CalendarDay,
+  Count,
+  Id,
+  itemChangesOf,
+  line,
+  OwnId,
+  PageQuery,
+  prose,
+  Version,
+  Versioned,
+} from "./common"
 
 export const TaskStatus = z.enum(["open", "in_progress", "done"])
 export type TaskStatus = z.infer<typeof TaskStatus>
@@ -15,6 +26,7 @@ export const TaskShare = z.object({
   qty: Count.nullable(),
   doneQty: Count,
   status: TaskStatus,
+  version: Version,
 })
 export type TaskShare = z.infer<typeof TaskShare>
 
@@ -70,10 +82,11 @@ export const TaskFields = z.object({
 
 export const NewTask = TaskFields.extend({
   ...OwnId.shape,
-  shares: sharesOf(z.object({ agentId: Id, qty: Quantity.nullish() })),
+  shares: sharesOf(z.object({ agentId: Id, qty: Quantity.nullish(), ...OwnId.shape })),
 })
 
-const GivenShare = OwnId.extend({ agentId: Id.nullable(), qty: Quantity.nullish() })
+const shareFields = { agentId: Id.nullable(), qty: Quantity.nullish() }
+const GivenShare = OwnId.extend(shareFields)
 export type GivenShare = z.infer<typeof GivenShare>
 
 export const TaskChange = TaskFields.partial().extend({
@@ -81,11 +94,14 @@ export const TaskChange = TaskFields.partial().extend({
   shares: sharesOf(GivenShare)
     .optional()
     .describe("Replaces the list. A share keeps its progress by its agent, or else by its id."),
+  itemChanges: itemChangesOf(shareFields, LIMITS.sharesPerTask),
 })
+export type TaskChange = z.infer<typeof TaskChange>
 
 export const ShareProgress = z.object({
   doneQty: DoneQuantity.optional(),
   status: TaskStatus.optional(),
+  version: Version.optional().describe("The share's version."),
 })
 export type ShareProgress = z.infer<typeof ShareProgress>
 

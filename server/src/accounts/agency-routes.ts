@@ -3,7 +3,7 @@ import { api, countryOfCurrency, Problem, type Agency } from "@field-agency/core
 import sql from "sql-template-tag"
 
 import { edited } from "../database/fragments"
-import { checkVersion } from "../database/records"
+import { hold } from "../database/records"
 import type { Router } from "../http/router"
 import { checkCurrencyChange } from "../payouts/batches"
 import { checkTimeZone } from "../system/time"
@@ -50,7 +50,7 @@ export function serveAgency(router: Router): void {
   router.serve(api.agency.update, async (act, { body }) => {
     const { name, currency, country, timeZone, version } = body
     if (timeZone) checkTimeZone(timeZone)
-    checkVersion(await act.one(sql`select version from agencies for no key update`), version)
+    await hold(act, "agencies", act.agency.id, version)
     if (currency) await checkCurrencyChange(act, currency)
     act.announce({ type: "agency.changed" })
     return act.one<Agency>(

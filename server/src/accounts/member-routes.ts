@@ -60,10 +60,10 @@ export function serveMembers(router: Router): void {
     return member
   })
 
-  router.serve(api.members.remove, async (act, { params: { id } }) => {
+  router.serve(api.members.remove, async (act, { params: { id }, query }) => {
     await takeTurn(act, "members")
     // A trigger ends their tokens, and any link or unsent invitation that would let them join.
-    await remove(act, "members", id)
+    await remove(act, "members", id, query.version)
     await keepAnOwner(act)
     act.afterCommit(({ live }) => live.recheck(id))
     act.announce({ type: "agency.changed" })

@@ -98,8 +98,8 @@ export function serveChecklist(router: Router): void {
     },
   )
 
-  router.serve(api.checklist.remove, async (act, { params: { id } }) => {
-    await remove(act, "document_requirements", id)
+  router.serve(api.checklist.remove, async (act, { params: { id }, query }) => {
+    await remove(act, "document_requirements", id, query.version)
     act.announce({ type: "checklist.changed" })
   })
 }

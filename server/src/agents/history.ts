@@ -4,9 +4,13 @@ import sql from "sql-template-tag"
 import type { Act } from "../act"
 import { jsonb } from "../database/fragments"
 import { pageOfRows } from "../database/paging"
+import { touch } from "../database/versions"
 import { spellKind } from "./document-labels"
 
-/** Adds one entry to the history of each agent, in one statement. */
+/** Work that is kept outside the agent's own row, and would be deleted with them. */
+const AGENTS_WORK: HistoryAction[] = ["module.completed", "target.submitted", "target.approved"]
+
+/** Adds one entry to the history of each agent. */
 export async function record(
   act: Act,
   agentIds: string[],
@@ -17,6 +21,7 @@ export async function record(
   await act.run(sql`
     insert into history (agent_id, at, action, actor, subject, note)
     select unnest(${agentIds}::uuid[]), ${act.now}, ${action}, ${jsonb(act.actor)}, ${subject}, ${note}`)
+  if (AGENTS_WORK.includes(action)) await touch(act, "agents", agentIds)
 }
 
 /** An entry cannot be edited, and one from an earlier release may name a document by its kind. */

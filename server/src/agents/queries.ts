@@ -15,7 +15,8 @@ import sql, { type Sql } from "sql-template-tag"
 
 import type { Scope } from "../act"
 import { pageOfRows, type Listing } from "../database/paging"
-import { checkVersion, need } from "../database/records"
+import { need } from "../database/records"
+import { checkVersion } from "../database/versions"
 import { sumOf, TOTALS } from "../database/totals"
 import { AGENT_MAIL_FAILURE } from "../notices/failures"
 import { overdue } from "../programs/figures"
@@ -167,6 +168,6 @@ export async function holdAgent(scope: Scope, id: string, version?: number): Pro
     select id, ${FIELD_COLUMNS}, status, previous_status as "previousStatus", invite_state as "inviteState", version
     from agents where id = ${id} for no key update`,
   )
-  checkVersion(agent, version)
+  await checkVersion(scope, "agents", agent, version)
   return agent
 }

@@ -8,7 +8,7 @@ import {
 import sql from "sql-template-tag"
 
 import type { Act } from "../act"
-import { holdAll, needAll } from "../database/records"
+import { holdAll, holdToDelete, needAll, takeTurn } from "../database/records"
 import { parse, type Router } from "../http/router"
 import { releaseFromPayouts } from "../payouts/batches"
 import { approve, deactivate, reactivate, reject, submit } from "./decisions"
@@ -56,7 +56,10 @@ function serveRoster(router: Router): void {
     return editAgent(act, agent, parse(schemasIn(act.agency.country).part, body))
   })
 
-  router.serve(api.agents.remove, async (act, { params }) => {
+  router.serve(api.agents.remove, async (act, { params, query }) => {
+    // A payout write takes this turn before it holds its agents.
+    await takeTurn(act, "payout_batches")
+    await holdToDelete(act, "agents", params.id, query.version)
     const agent = await holdAgent(act, params.id)
     if (!(await releaseFromPayouts(act, agent.id))) {
       if (agent.status !== "inactive") await deactivate(act, agent)

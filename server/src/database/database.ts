@@ -51,11 +51,22 @@ export class Database {
     private readonly requestRole: string,
   ) {}
 
-  /** Runs as the request role, which sees and writes that agency's rows and no others. */
-  forAgency<Result>(agencyId: string, mode: "read" | "write", work: Work<Result>): Promise<Result> {
+  /**
+   * Runs as the request role, which sees and writes that agency's rows and no others. `change` is
+   * noted on each row whose version moves.
+   */
+  forAgency<Result>(
+    agencyId: string,
+    mode: "read" | "write",
+    work: Work<Result>,
+    change?: object,
+  ): Promise<Result> {
     const scope = `set local role ${this.requestRole}; set local app.agency_id = ${pg.escapeLiteral(agencyId)}`
     const begin = mode === "read" ? "begin isolation level repeatable read read only" : "begin"
-    return this.transact(`${begin}; ${scope}`, mode, work, agencyId)
+    const note = change
+      ? `; set local app.change = ${pg.escapeLiteral(JSON.stringify(change))}`
+      : ""
+    return this.transact(`${begin}; ${scope}${note}`, mode, work, agencyId)
   }
 
   /** Runs outside every agency's wall. Only for signing in and for the server's own jobs. */

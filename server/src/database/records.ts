@@ -2,29 +2,8 @@ import { Problem } from "@field-agency/core"
 import sql, { raw, type Sql } from "sql-template-tag"
 
 import type { Queries } from "./database"
-
-/** The tables whose rows a caller can name, with what a message calls one. */
-const NOUNS = {
-  members: "member",
-  agents: "agent",
-  agent_documents: "document",
-  document_requirements: "checklist entry",
-  groups: "group",
-  programs: "program",
-  assignments: "assignment",
-  targets: "target",
-  target_assignments: "target",
-  payout_batches: "payout batch",
-  files: "file",
-  toolkit_folders: "folder",
-  toolkit_items: "toolkit item",
-  meetings: "meeting",
-  tasks: "task",
-  task_shares: "share",
-  faq_entries: "FAQ entry",
-} as const
-
-export type Table = keyof typeof NOUNS
+import { NOUNS, type Table } from "./tables"
+import { checkVersion, checkVersionToDelete } from "./versions"
 
 async function isForeign(tx: Queries, table: Table, ids: string[]): Promise<boolean> {
   return (await tx.run(sql`select where exists_elsewhere(${table}, ${ids})`)) > 0
@@ -71,24 +50,38 @@ export async function needAll(
   const named = [...new Set(ids)].filter((id) => id != null)
   if (named.length === 0) return
   const found = await tx.run(sql`select from ${raw(table)} where id = any(${named}::uuid[])`)
-  if (found < named.length) throw await missing(tx, table, named, field)
+  if (found === named.length) return
+  const problem = await missing(tx, table, named, field)
+  if (problem.code !== "invalid") throw problem
+  const existing = new Set(await existingIds(tx, table, named))
+  throw problem.with({ missingIds: named.filter((id) => !existing.has(id)) })
 }
 
-export function checkVersion(record: { version: number }, sent: number | undefined): void {
-  if (sent !== undefined && sent !== record.version) throw new Problem("stale")
+/** Those of the ids that name one of this agency's records. */
+export async function existingIds(tx: Queries, table: Table, ids: string[]): Promise<string[]> {
+  if (ids.length === 0) return []
+  const found = await tx.rows<{ id: string }>(
+    sql`select id from ${raw(table)} where id = any(${ids}::uuid[])`,
+  )
+  return found.map(({ id }) => id)
 }
+
+const lock = (tx: Queries, table: Table, id: string): Promise<{ id: string; version: number }> =>
+  need(tx, table, id, sql`select id, version from ${raw(table)} where id = ${id} for no key update`)
 
 /** Holds a record against other writers until the transaction ends, refusing a stale version. */
 export async function hold(tx: Queries, table: Table, id: string, version?: number): Promise<void> {
-  checkVersion(
-    await need(
-      tx,
-      table,
-      id,
-      sql`select version from ${raw(table)} where id = ${id} for no key update`,
-    ),
-    version,
-  )
+  await checkVersion(tx, table, await lock(tx, table, id), version)
+}
+
+/** As `hold`, but a change to anything that would be deleted with the record is stale too. */
+export async function holdToDelete(
+  tx: Queries,
+  table: Table,
+  id: string,
+  version: number | undefined,
+): Promise<void> {
+  await checkVersionToDelete(tx, table, await lock(tx, table, id), version)
 }
 
 /** Holds many records in the order of their ids, so that two bulk writes queue and do not deadlock. */
@@ -98,7 +91,13 @@ export async function holdAll(tx: Queries, table: Table, ids: string[]): Promise
   )
 }
 
-export async function remove(tx: Queries, table: Table, id: string): Promise<void> {
+export async function remove(
+  tx: Queries,
+  table: Table,
+  id: string,
+  version?: number,
+): Promise<void> {
+  if (version !== undefined) await holdToDelete(tx, table, id, version)
   await need(tx, table, id, sql`delete from ${raw(table)} where id = ${id} returning id`)
 }
 

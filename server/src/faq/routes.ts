@@ -6,6 +6,7 @@ import type { Act } from "../act"
 import { edited } from "../database/fragments"
 import { pageOfRows } from "../database/paging"
 import { hold, need, needAll, remove, takeTurn } from "../database/records"
+import { touch } from "../database/versions"
 import type { Router } from "../http/router"
 
 const FOLDERS_OFFERED = 50
@@ -29,7 +30,11 @@ const readEntries = (act: Act): Promise<Knowledge["entries"]> =>
 async function finishEntry(act: Act, id: string, itemIds?: string[]): Promise<FaqEntry> {
   if (itemIds) {
     await needAll(act, "toolkit_items", itemIds, "toolkitItemIds")
-    await act.run(sql`delete from faq_links where entry_id = ${id}`)
+    const linked = await act.rows<{ itemId: string }>(
+      sql`delete from faq_links where entry_id = ${id} returning item_id as "itemId"`,
+    )
+    const added = itemIds.filter((one) => !linked.some(({ itemId }) => itemId === one))
+    await touch(act, "toolkit_items", added)
     await act.run(sql`
       insert into faq_links (entry_id, item_id, position)
       select ${id}, * from unnest(${[...new Set(itemIds)]}::uuid[]) with ordinality`)
@@ -72,8 +77,8 @@ export function serveFaq(router: Router): void {
     return finishEntry(act, id, body.toolkitItemIds)
   })
 
-  router.serve(api.faq.remove, async (act, { params: { id } }) => {
-    await remove(act, "faq_entries", id)
+  router.serve(api.faq.remove, async (act, { params: { id }, query }) => {
+    await remove(act, "faq_entries", id, query.version)
     act.announce({ type: "faq.changed" })
   })
 

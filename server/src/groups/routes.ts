@@ -1,6 +1,7 @@
 import { randomUUID } from "node:crypto"
 import {
   api,
+  applyItemChanges,
   type Audience,
   type Group,
   type GroupChange,
@@ -12,7 +13,7 @@ import type { Act } from "../act"
 import { audienceWhere } from "../agents/filters"
 import { edited } from "../database/fragments"
 import { pageOfRows } from "../database/paging"
-import { hold, need, needAll, remove } from "../database/records"
+import { existingIds, hold, need, needAll, refuseForeign, remove } from "../database/records"
 import type { Router } from "../http/router"
 
 const COLUMNS = sql`
@@ -36,10 +37,16 @@ async function addMembers(act: Act, groupId: string, audience: Audience): Promis
   act.added(added, "group_members")
 }
 
+async function removeMembers(act: Act, groupId: string, agentIds: string[]): Promise<void> {
+  await act.run(
+    sql`delete from group_members where group_id = ${groupId} and agent_id = any(${agentIds}::uuid[])`,
+  )
+}
+
 async function changeMembers(
   act: Act,
   id: string,
-  { agentIds, addAgentIds, add, removeAgentIds }: GroupChange,
+  { agentIds, addAgentIds, add, removeAgentIds, itemChanges }: GroupChange,
 ): Promise<Group> {
   if (agentIds) {
     await act.run(
@@ -51,9 +58,14 @@ async function changeMembers(
   if (add) await addMembers(act, id, add)
   if (removeAgentIds) {
     await needAll(act, "agents", removeAgentIds, "removeAgentIds")
-    await act.run(
-      sql`delete from group_members where group_id = ${id} and agent_id = any(${removeAgentIds}::uuid[])`,
-    )
+    await removeMembers(act, id, removeAgentIds)
+  }
+  if (itemChanges) {
+    const named = itemChanges.map((item) => item.id)
+    await refuseForeign(act, "agents", named)
+    await removeMembers(act, id, named)
+    const joining = await existingIds(act, "agents", applyItemChanges<string>([], itemChanges))
+    await addMembers(act, id, { agentIds: joining })
   }
   act.announce({ type: "group.changed", groupId: id })
   return readGroup(act, id)
@@ -82,8 +94,8 @@ export function serveGroups(router: Router): void {
     return changeMembers(act, id, body)
   })
 
-  router.serve(api.groups.remove, async (act, { params: { id } }) => {
-    await remove(act, "groups", id)
+  router.serve(api.groups.remove, async (act, { params: { id }, query }) => {
+    await remove(act, "groups", id, query.version)
     act.announce({ type: "group.changed", groupId: id })
   })
 }

@@ -1,4 +1,4 @@
-import { api, PROBLEMS, type Access, type Endpoint } from "@field-agency/core"
+import { api, Id, LastChange, PROBLEMS, type Access, type Endpoint } from "@field-agency/core"
 import * as z from "zod"
 
 const CALLERS: Record<Access, string> = {
@@ -15,6 +15,8 @@ const ProblemBody = z.object({
   code: z.enum(Object.keys(PROBLEMS)),
   detail: z.string(),
   fields: z.record(z.string(), z.string()).optional(),
+  lastChange: LastChange.optional(),
+  missingIds: z.array(Id).optional(),
 })
 
 function describe(schema: z.ZodType, io: "input" | "output"): z.core.JSONSchema.BaseSchema {

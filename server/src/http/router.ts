@@ -1,4 +1,5 @@
 import {
+  api,
   Id,
   Problem,
   type AnswerOf,
@@ -52,6 +53,12 @@ export function readParams(request: FastifyRequest): Record<string, string> {
 const readQuery = (request: FastifyRequest): object =>
   Object.fromEntries(Object.entries(request.query as object).filter(([, value]) => value !== ""))
 
+const OPERATION_IDS = new Map(
+  Object.entries<Record<string, Endpoint>>(api).flatMap(([area, endpoints]) =>
+    Object.entries(endpoints).map(([name, endpoint]) => [endpoint, `${area}.${name}`] as const),
+  ),
+)
+
 /** Serves the endpoints of core's route table: checks the caller and the input, then calls the area. */
 export class Router {
   constructor(
@@ -101,6 +108,7 @@ export class Router {
               method === "GET" || endpoint.secret
                 ? work(act)
                 : onceForKey(act, request, body, () => work(act)),
+            OPERATION_IDS.get(endpoint),
           )
         }
         const result = await handler({

@@ -5,7 +5,6 @@ import {
   MeetingFields,
   Problem,
   startFault,
-  type Audience,
   type Meeting,
   type MeetingChange,
   type SavedMeeting,
@@ -13,39 +12,17 @@ import {
 import sql from "sql-template-tag"
 
 import type { Act } from "../act"
-import { assignable, resolveAudience } from "../agents/filters"
 import { edited } from "../database/fragments"
 import { hold, remove } from "../database/records"
 import type { Router } from "../http/router"
 import { notifyAll } from "../notices/outbox"
 import { wording } from "../notices/wording"
+import { changeInvitees, setInvitees } from "./invitees"
 import { listMeetings, readMeeting } from "./queries"
-
-type LeftOut = Omit<SavedMeeting, keyof Meeting>
 
 function checkStart(act: Act, startAt: string): void {
   const fault = startFault(startAt, act.now)
   if (fault) throw Problem.onField("startAt", fault)
-}
-
-/** Groups are expanded now. Someone who is already invited may stay, whatever became of them. */
-async function setInvitees(
-  act: Act,
-  id: string,
-  audience: Audience,
-  invited = new Set<string>(),
-): Promise<LeftOut> {
-  const picked = await resolveAudience(act, audience)
-  const staying = picked.map((agent) => agent.id).filter((agentId) => invited.has(agentId))
-  const { takers, ...leftOut } = assignable(picked.filter((agent) => !invited.has(agent.id)))
-  if (staying.length + takers.length === 0)
-    throw Problem.onField("agentIds", "Choose at least one agent who is not rejected or inactive.")
-  await act.run(sql`
-    delete from meeting_invitees where meeting_id = ${id} and agent_id <> all (${staying}::uuid[])`)
-  await act.run(sql`
-    insert into meeting_invitees (meeting_id, agent_id) select ${id}, unnest(${takers.map((agent) => agent.id)}::uuid[])`)
-  act.added(takers.length, "meeting_invitees", "notices")
-  return leftOut
 }
 
 /** Tells each agent what the change means for them: invited, moved, or no longer expected. */
@@ -83,7 +60,7 @@ async function holdMeeting(act: Act, id: string, version?: number): Promise<Meet
 }
 
 async function changeMeeting(act: Act, id: string, change: MeetingChange): Promise<SavedMeeting> {
-  const { title, purpose, startAt, durationMin, joinUrl, groupIds, matching } = change
+  const { title, purpose, startAt, durationMin, joinUrl } = change
   const before = await holdMeeting(act, id, change.version)
   if (before.status === "cancelled")
     throw new Problem("wrong_state", "This meeting was cancelled. Schedule a new one.")
@@ -92,11 +69,7 @@ async function changeMeeting(act: Act, id: string, change: MeetingChange): Promi
     update meetings set ${edited({ title, purpose, start_at: startAt, duration_min: durationMin, join_url: joinUrl })}
     where id = ${id}`)
 
-  const agentIds = change.agentIds ?? change.inviteeAgentIds
-  const leftOut =
-    agentIds || groupIds || matching
-      ? await setInvitees(act, id, { ...change, agentIds }, new Set(before.inviteeAgentIds))
-      : { leftOut: 0, leftOutAgents: [] }
+  const leftOut = await changeInvitees(act, id, before.inviteeAgentIds, change)
   const after = await readMeeting(act, id)
   await tellInvitees(act, before, after)
   return { ...after, ...leftOut }
@@ -131,8 +104,8 @@ export function serveMeetings(router: Router): void {
     return readMeeting(act, id)
   })
 
-  router.serve(api.meetings.remove, async (act, { params: { id } }) => {
-    await tellInvitees(act, await holdMeeting(act, id))
+  router.serve(api.meetings.remove, async (act, { params: { id }, query }) => {
+    await tellInvitees(act, await holdMeeting(act, id, query.version))
     await remove(act, "meetings", id)
   })
 }

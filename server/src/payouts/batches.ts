@@ -13,7 +13,9 @@ import sql from "sql-template-tag"
 import type { Act } from "../act"
 import { takenId } from "../database/constraints"
 import { edited } from "../database/fragments"
-import { checkVersion, need, needAll, remove, takeTurn } from "../database/records"
+import { need, refuseForeign, remove, takeTurn } from "../database/records"
+import { checkVersion } from "../database/versions"
+import { addLines, linesAfter, withIds } from "./lines"
 
 export const SUMMARY = sql`
   b.id, b.agency_id as "agencyId", b.company_ref as "companyRef", b.amount_received as "amountReceived", b.period,
@@ -26,7 +28,7 @@ export const readBatch = (act: Act, id: string): Promise<PayoutBatch> =>
     id,
     sql`
     select ${SUMMARY}, to_json(array(
-      select json_build_object('agentId', l.agent_id, 'amount', l.amount, 'note', l.note,
+      select json_build_object('id', l.id, 'agentId', l.agent_id, 'amount', l.amount, 'note', l.note,
         'agentName', (select name from agents where id = l.agent_id))
       from payout_lines l where l.batch_id = b.id order by l.position)) as lines
     from payout_batches b where b.id = ${id}`,
@@ -38,7 +40,7 @@ const awaitTurn = (act: Act): Promise<void> => takeTurn(act, "payout_batches")
 async function holdDraft(act: Act, id: string, version?: number): Promise<PayoutBatch> {
   await awaitTurn(act)
   const batch = await readBatch(act, id)
-  checkVersion(batch, version)
+  await checkVersion(act, "payout_batches", batch, version)
   if (batch.status === "finalised")
     throw new Problem("wrong_state", "This batch is finalised, and can no longer change.")
   return batch
@@ -49,15 +51,13 @@ function checkSum(amountReceived: number, lines: NewPayoutLine[]): void {
   if (excess) throw Problem.onField("lines", excess)
 }
 
-async function addLines(act: Act, id: string, lines: NewPayoutLine[]): Promise<void> {
-  const agentIds = lines.map(({ agentId }) => agentId)
-  await needAll(act, "agents", agentIds, "lines")
-  await act.run(sql`
-    insert into payout_lines (batch_id, agent_id, amount, note, position)
-    select ${id}, * from unnest(
-      ${agentIds}::uuid[], ${lines.map(({ amount }) => amount)}::bigint[], ${lines.map(({ note }) => note ?? "")}::text[]
-    ) with ordinality`)
-  act.added(lines.length, "payout_lines")
+/** Amounts are in minor units, so those typed in another currency would mean other sums. */
+async function checkCurrency(act: Act, typedIn: string | undefined): Promise<void> {
+  if (!typedIn) return
+  const { currency } = await act.one<{ currency: string }>(sql`select currency from agencies`)
+  if (currency === typedIn) return
+  const message = `These amounts were typed in ${typedIn}, but the agency now uses ${currency}. Check them and save again.`
+  throw Problem.onField("currency", message, "wrong_state")
 }
 
 function saved(act: Act, id: string): Promise<PayoutBatch> {
@@ -69,25 +69,33 @@ export async function createBatch(act: Act, batch: NewPayout): Promise<PayoutBat
   const { id = randomUUID(), companyRef, amountReceived, period, lines = [] } = batch
   checkSum(amountReceived, lines)
   await awaitTurn(act)
+  await checkCurrency(act, batch.currency)
   // The insert would count the other batch's lines, and fail on those before it met the taken id.
   if (await act.run(sql`select from payout_batches where id = ${id}`)) throw takenId()
   await act.run(sql`
     insert into payout_batches (id, company_ref, amount_received, period)
     values (${id}, ${companyRef}, ${amountReceived}, ${period})`)
-  await addLines(act, id, lines)
+  await addLines(act, id, withIds(lines))
   return saved(act, id)
 }
 
 export async function editBatch(act: Act, id: string, change: PayoutChange): Promise<PayoutBatch> {
-  const { companyRef, amountReceived, period, lines, version } = change
+  const { companyRef, amountReceived, period, version, itemChanges = [] } = change
   const before = await holdDraft(act, id, version)
+  await checkCurrency(act, change.currency)
+  await refuseForeign(
+    act,
+    "agents",
+    itemChanges.flatMap(({ agentId }) => agentId ?? []),
+  )
+  const lines = linesAfter(before.lines, change)
   checkSum(amountReceived ?? before.amountReceived, lines ?? before.lines)
   // In this order, the lines stay within the amount at every step.
   if (lines) await act.run(sql`delete from payout_lines where batch_id = ${id}`)
   await act.run(sql`
     update payout_batches set ${edited({ company_ref: companyRef, amount_received: amountReceived, period })}
     where id = ${id}`)
-  if (lines) await addLines(act, id, lines)
+  if (lines) await addLines(act, id, lines, before.lines)
   return saved(act, id)
 }
 
@@ -100,8 +108,8 @@ export async function finaliseBatch(act: Act, id: string, version?: number): Pro
   return saved(act, id)
 }
 
-export async function deleteBatch(act: Act, id: string): Promise<void> {
-  await holdDraft(act, id)
+export async function deleteBatch(act: Act, id: string, version?: number): Promise<void> {
+  await holdDraft(act, id, version)
   await remove(act, "payout_batches", id)
   act.announce({ type: "payout.changed" })
 }

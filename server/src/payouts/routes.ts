@@ -39,7 +39,9 @@ export function servePayouts(router: Router): void {
 
   router.serve(api.payouts.update, (act, { params, body }) => editBatch(act, params.id, body))
 
-  router.serve(api.payouts.remove, (act, { params }) => deleteBatch(act, params.id))
+  router.serve(api.payouts.remove, (act, { params, query }) =>
+    deleteBatch(act, params.id, query.version),
+  )
 
   router.serve(api.payouts.finalise, (act, { params, body }) =>
     finaliseBatch(act, params.id, body.version),

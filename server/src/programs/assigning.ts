@@ -12,7 +12,7 @@ import type { Act } from "../act"
 import { assignable, audienceWhere, type Picked } from "../agents/filters"
 import { record } from "../agents/history"
 import { edited } from "../database/fragments"
-import { hold } from "../database/records"
+import { hold, holdToDelete } from "../database/records"
 import { notifyAll } from "../notices/outbox"
 import { wording } from "../notices/wording"
 import { readAssignment } from "./assignment-queries"
@@ -112,8 +112,8 @@ export async function reschedule(
   announceProgress(act, programId, [assignment])
 }
 
-export async function unassign(act: Act, id: string): Promise<void> {
-  await hold(act, "assignments", id)
+export async function unassign(act: Act, id: string, version?: number): Promise<void> {
+  await holdToDelete(act, "assignments", id, version)
   const assignment = await readAssignment(act, id)
   await act.run(sql`delete from assignments where id = ${id}`)
   await record(act, [assignment.agentId], "program.unassigned", {

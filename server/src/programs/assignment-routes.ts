@@ -24,7 +24,9 @@ export function serveAssignments(router: Router): void {
     return readAssignment(act, id)
   })
 
-  router.serve(api.assignments.remove, (act, { params }) => unassign(act, params.id))
+  router.serve(api.assignments.remove, (act, { params, query }) =>
+    unassign(act, params.id, query.version),
+  )
 
   router.serve(api.assignments.mark, async (act, { params: { id, moduleId } }) => {
     const { program } = await holdAssignment(act, id)

@@ -16,6 +16,7 @@ import sql from "sql-template-tag"
 import type { Act } from "../act"
 import { edited, jsonb } from "../database/fragments"
 import { needAll, remove } from "../database/records"
+import { touch } from "../database/versions"
 import { notifyAll } from "../notices/outbox"
 import { wording } from "../notices/wording"
 import type { HeldProgram } from "./queries"
@@ -55,6 +56,17 @@ async function acceptModules(act: Act, given: ModuleInput[]): Promise<Module[]> 
   return modules
 }
 
+/** Deleting a toolkit item takes it off its modules, so a new attachment moves its version. */
+function touchAttached(act: Act, modules: Module[], before: Module[] = []): Promise<void> {
+  const attached = new Set(before.map(({ toolkitItemId }) => toolkitItemId))
+  const itemIds = modules.flatMap(({ toolkitItemId }) => toolkitItemId ?? [])
+  return touch(
+    act,
+    "toolkit_items",
+    itemIds.filter((id) => !attached.has(id)),
+  )
+}
+
 function refuseUnfinished(modules: Module[]): void {
   const issues = Object.entries(unfinishedParts(modules)).map(([path, message]) => ({
     path: [path],
@@ -72,9 +84,11 @@ export async function createProgram(act: Act, fields: NewProgram): Promise<strin
     assignOnApproval = false,
     dueInDays,
   } = fields
+  const modules = await acceptModules(act, fields.modules ?? [])
+  await touchAttached(act, modules)
   await act.run(sql`
     insert into programs (id, type, title, modules, sequential, assign_on_approval, due_in_days, updated_at)
-    values (${id}, ${type}, ${title}, ${jsonb(await acceptModules(act, fields.modules ?? []))}, ${sequential},
+    values (${id}, ${type}, ${title}, ${jsonb(modules)}, ${sequential},
       ${type === "induction" && assignOnApproval}, ${dueInDays}, ${act.now})`)
   act.announce({ type: "program.changed", programId: id })
   return id
@@ -118,6 +132,7 @@ export async function editProgram(
   )
     throw new Problem("effect_changed")
   const { id, type, title, modules, sequential, assignOnApproval, dueInDays } = program
+  await touchAttached(act, modules, before.modules)
   await act.run(sql`
     update programs set ${edited({
       type,

@@ -12,6 +12,7 @@ import sql, { type Sql } from "sql-template-tag"
 import type { Act } from "../act"
 import { record } from "../agents/history"
 import { need } from "../database/records"
+import { touch } from "../database/versions"
 import { holdProgram, moduleOf, type HeldProgram } from "./queries"
 import { recount } from "./recount"
 
@@ -112,6 +113,7 @@ export async function takeModule(
     await act.run(sql`
       insert into quiz_attempts (assignment_id, module_id, at, score, passed)
       values (${assignmentId}, ${moduleId}, ${act.now}, ${grade.score}, ${grade.passed})`)
+    if (!grade.passed) await touch(act, "assignments", [assignmentId])
   }
   if (grade?.passed === false)
     act.announce({

@@ -2,7 +2,7 @@ import { api, LIMITS } from "@field-agency/core"
 import sql from "sql-template-tag"
 
 import type { Act } from "../act"
-import { checkVersion } from "../database/records"
+import { checkVersion } from "../database/versions"
 import { readSmallFile } from "../files/multipart"
 import type { Router } from "../http/router"
 import { assignmentsWhere } from "./assignment-queries"
@@ -21,7 +21,7 @@ import { readWordOutline } from "./word"
 
 async function holdVersion(act: Act, id: string, version?: number): Promise<HeldProgram> {
   const program = await holdProgram(act, id, "to edit")
-  checkVersion(program, version)
+  await checkVersion(act, "programs", program, version)
   return program
 }
 
@@ -54,8 +54,8 @@ export function servePrograms(router: Router): void {
     })
   }
 
-  router.serve(api.programs.remove, async (act, { params }) =>
-    deleteProgram(act, await holdVersion(act, params.id)),
+  router.serve(api.programs.remove, async (act, { params, query }) =>
+    deleteProgram(act, await holdVersion(act, params.id, query.version)),
   )
 
   router.serve(api.programs.progress, (act, { params, query }) =>

@@ -13,7 +13,8 @@ import type { Act } from "../act"
 import { assignable, resolveAudience } from "../agents/filters"
 import { record } from "../agents/history"
 import { edited } from "../database/fragments"
-import { hold, remove } from "../database/records"
+import { hold, holdToDelete, remove } from "../database/records"
+import { touch } from "../database/versions"
 import { discardFiles } from "../files/attachments"
 import { parse, type Router } from "../http/router"
 import { notifyAll } from "../notices/outbox"
@@ -37,10 +38,11 @@ async function give(act: Act, id: string, audience: Audience): Promise<SavedTarg
   return { ...target, leftOut }
 }
 
-async function editTerms(act: Act, id: string, change: TargetChange): Promise<void> {
+/** Says whether any term changed. */
+async function editTerms(act: Act, id: string, change: TargetChange): Promise<boolean> {
   const before = await readTarget(act, id)
   const terms = parse(TargetFields.check(periodInOrder), { ...before, ...change })
-  if (TargetFields.keyof().options.every((field) => terms[field] === before[field])) return
+  if (TargetFields.keyof().options.every((field) => terms[field] === before[field])) return false
   const { product, unit, goalValue, periodStart, periodEnd } = terms
   await act.run(sql`
     update targets set ${edited({ product, unit, goal_value: goalValue, period_start: periodStart, period_end: periodEnd })}
@@ -54,6 +56,7 @@ async function editTerms(act: Act, id: string, change: TargetChange): Promise<vo
     open.map(({ agentId }) => agentId),
     targetWording.changed({ ...terms, id }),
   )
+  return true
 }
 
 export function serveTargets(router: Router): void {
@@ -71,12 +74,14 @@ export function serveTargets(router: Router): void {
 
   router.serve(api.targets.update, async (act, { params: { id }, body }) => {
     await hold(act, "targets", id, body.version)
-    await editTerms(act, id, body)
+    const termsChanged = await editTerms(act, id, body)
+    if (!termsChanged && (body.agentIds || body.groupIds || body.matching))
+      await touch(act, "targets", [id])
     return give(act, id, body)
   })
 
-  router.serve(api.targets.remove, async (act, { params: { id } }) => {
-    await hold(act, "targets", id)
+  router.serve(api.targets.remove, async (act, { params: { id }, query }) => {
+    await holdToDelete(act, "targets", id, query.version)
     const gone = await act.rows<{ key: string | null }>(
       sql`delete from target_assignments where target_id = ${id} returning evidence_key as key`,
     )

@@ -6,10 +6,19 @@ import { record } from "../agents/history"
 import { holdAgent } from "../agents/queries"
 import { edited } from "../database/fragments"
 import { hold } from "../database/records"
+import { touch } from "../database/versions"
 import { attachFile, discardFiles } from "../files/attachments"
 import { notifyAll } from "../notices/outbox"
 import { readTargetAssignment } from "./queries"
 import { spellQuantity, targetWording } from "./wording"
+
+/** Holds the target, the agent and then the result, in the order that their edits take them. */
+async function holdResult(act: Act, id: string, version?: number): Promise<void> {
+  const { targetId, agentId } = await readTargetAssignment(act, id)
+  await touch(act, "targets", [targetId])
+  await holdAgent(act, agentId)
+  await hold(act, "target_assignments", id, version)
+}
 
 /** The acting agent's result. Until it is approved, a new one replaces it, evidence and all. */
 export async function submitTarget(
@@ -17,8 +26,7 @@ export async function submitTarget(
   id: string,
   { achievedValue, evidenceKey = null }: TargetSubmission,
 ): Promise<TargetAssignment> {
-  await holdAgent(act, act.actor.id)
-  await hold(act, "target_assignments", id)
+  await holdResult(act, id)
   const before = await readTargetAssignment(act, id)
   const { agentId, targetId, product, unit } = before
   if (agentId !== act.actor.id) throw new Problem("forbidden", "That target is another agent's.")
@@ -54,7 +62,7 @@ export async function review(
   version: number | undefined,
   note: string | null,
 ): Promise<TargetAssignment> {
-  await hold(act, "target_assignments", id, version)
+  await holdResult(act, id, version)
   const { agentId, targetId, product, unit, status, achievedValue } = await readTargetAssignment(
     act,
     id,

@@ -17,7 +17,7 @@ import { need, needAll } from "../database/records"
 
 const SHARE = sql`
   s.id, s.agency_id as "agencyId", s.task_id as "taskId", s.agent_id as "agentId",
-  (select name from agents where id = s.agent_id) as "agentName", s.qty, s.done_qty as "doneQty", s.status`
+  (select name from agents where id = s.agent_id) as "agentName", s.qty, s.done_qty as "doneQty", s.status, s.version`
 
 const brief = ({ today }: Act, status: Sql): Sql => sql`
   t.title, t.description, t.due_date as "dueDate", t.total_qty as "totalQty",

@@ -1,12 +1,13 @@
 import { randomUUID } from "node:crypto"
-import { api } from "@field-agency/core"
+import { api, applyItemChanges, type Task, type TaskChange } from "@field-agency/core"
 import sql from "sql-template-tag"
 
+import type { Act } from "../act"
 import { assignable, resolveAudience } from "../agents/filters"
 import { edited } from "../database/fragments"
-import { hold, needAll, remove } from "../database/records"
+import { hold, holdToDelete, needAll, refuseForeign, remove } from "../database/records"
 import type { Router } from "../http/router"
-import { listAgentTasks, listTasks, readTask } from "./queries"
+import { listAgentTasks, listTasks, readShare, readTask } from "./queries"
 import { reassign, report, setShares } from "./shares"
 
 function serveShares(router: Router): void {
@@ -20,6 +21,8 @@ function serveShares(router: Router): void {
     return listAgentTasks(act, id, query)
   })
 
+  router.serve(api.tasks.getShare, (act, { params }) => readShare(act, params.id))
+
   router.serve(api.tasks.report, async (act, { params, body }) =>
     readTask(act, (await report(act, params.id, body)).taskId),
   )
@@ -31,6 +34,27 @@ function serveShares(router: Router): void {
   router.serve(api.companion.tasks, (act, { query }) => listAgentTasks(act, act.actor.id, query))
 
   router.serve(api.companion.reportTask, (act, { params, body }) => report(act, params.id, body))
+}
+
+async function editTask(act: Act, id: string, change: TaskChange): Promise<Task> {
+  const { title, description, dueDate, totalQty, shares, itemChanges = [], version } = change
+  // Removing a share deletes its progress, which its agent may have reported unseen.
+  if (itemChanges.some((item) => item.remove)) await holdToDelete(act, "tasks", id, version)
+  else await hold(act, "tasks", id, version)
+  await act.run(sql`
+    update tasks set ${edited({ title, description, due_date: dueDate, total_qty: totalQty })} where id = ${id}`)
+  if (shares || itemChanges.length > 0 || totalQty !== undefined) {
+    await refuseForeign(
+      act,
+      "task_shares",
+      itemChanges.map((item) => item.id),
+    )
+    const task = await readTask(act, id)
+    const listed = (shares ?? task.shares).map((one) => ({ ...one, id: one.id ?? randomUUID() }))
+    await setShares(act, task, applyItemChanges(listed, itemChanges), task.shares)
+  }
+  act.announce({ type: "task.changed", taskId: id })
+  return readTask(act, id)
 }
 
 export function serveTasks(router: Router): void {
@@ -50,21 +74,10 @@ export function serveTasks(router: Router): void {
     return readTask(act, id)
   })
 
-  router.serve(api.tasks.update, async (act, { params: { id }, body }) => {
-    const { title, description, dueDate, totalQty, shares } = body
-    await hold(act, "tasks", id, body.version)
-    await act.run(sql`
-      update tasks set ${edited({ title, description, due_date: dueDate, total_qty: totalQty })} where id = ${id}`)
-    if (shares || totalQty !== undefined) {
-      const task = await readTask(act, id)
-      await setShares(act, task, shares ?? task.shares, task.shares)
-    }
-    act.announce({ type: "task.changed", taskId: id })
-    return readTask(act, id)
-  })
+  router.serve(api.tasks.update, (act, { params, body }) => editTask(act, params.id, body))
 
-  router.serve(api.tasks.remove, async (act, { params: { id } }) => {
-    await remove(act, "tasks", id)
+  router.serve(api.tasks.remove, async (act, { params: { id }, query }) => {
+    await remove(act, "tasks", id, query.version)
     act.announce({ type: "task.changed", taskId: id })
   })
 }

@@ -1,5 +1,6 @@
 import { randomUUID } from "node:crypto"
 import {
+  LIMITS,
   mergeShares,
   Problem,
   reportShare,
@@ -18,7 +19,8 @@ import sql from "sql-template-tag"
 import type { Act } from "../act"
 import { assignable, resolveAudience } from "../agents/filters"
 import { edited, jsonb } from "../database/fragments"
-import { hold, needAll, refuseForeign } from "../database/records"
+import { existingIds, hold, needAll, refuseForeign } from "../database/records"
+import { checkVersion, touch } from "../database/versions"
 import { notifyAgents } from "../notices/outbox"
 import { wording } from "../notices/wording"
 import { readShare } from "./queries"
@@ -57,6 +59,12 @@ function tellAgents(
   )
 }
 
+function shareCountFault(count: number): string | undefined {
+  if (count === 0) return "Choose at least one agent."
+  const most = LIMITS.sharesPerTask
+  return count > most ? `Choose at most ${most.toLocaleString("en")} agents.` : undefined
+}
+
 /** Replaces a task's shares. One that goes on keeps its id and its progress. */
 export async function setShares(
   act: Act,
@@ -65,16 +73,14 @@ export async function setShares(
   before: Task["shares"] = [],
 ): Promise<void> {
   const refuse = (message: string): Problem => Problem.onField("shares", message)
-  const fault = splitFault(task.totalQty, given)
-  if (fault) throw refuse(fault)
   const agentIds = given.flatMap(({ agentId }) => agentId ?? [])
   const named = new Set<string | null>(agentIds)
   if (named.size < agentIds.length) throw refuse("Give each agent one share.")
-  await refuseForeign(
-    act,
-    "task_shares",
-    given.flatMap(({ id }) => id ?? []),
-  )
+  const givenIds = given.flatMap(({ id }) => id ?? [])
+  await refuseForeign(act, "task_shares", givenIds)
+  // Shares may be copied from another task, ids and all.
+  const freeIds = new Set(givenIds)
+  for (const id of await existingIds(act, "task_shares", givenIds)) freeIds.delete(id)
   const byAgent = new Map(before.filter(({ agentId }) => agentId).map((one) => [one.agentId, one]))
   const vacated = new Map(
     before.filter((one) => !named.has(one.agentId)).map((one) => [one.id, one]),
@@ -85,6 +91,9 @@ export async function setShares(
     "shares",
   )
 
+  const fault = shareCountFault(given.length) ?? splitFault(task.totalQty, given)
+  if (fault) throw refuse(fault)
+
   const shares = withWholeShare(task.totalQty, given).map(({ id = "", agentId, qty }, position) => {
     const earlier = byAgent.get(agentId) ?? vacated.get(id)
     if (earlier) vacated.delete(earlier.id)
@@ -93,14 +102,23 @@ export async function setShares(
     if (qty && qty < doneQty)
       throw refuse(`A share cannot be less than the ${doneQty} already done.`)
     const state = reportShare({ qty: qty ?? null, doneQty, status })
-    return { id: earlier?.id ?? randomUUID(), agentId, position, ...state }
+    return {
+      id: earlier?.id ?? (freeIds.delete(id) ? id : randomUUID()),
+      agentId,
+      position,
+      ...state,
+    }
   })
 
-  await act.run(sql`delete from task_shares where task_id = ${task.id}`)
+  await act.run(
+    sql`delete from task_shares where task_id = ${task.id} and id <> all (${shares.map(({ id }) => id)}::uuid[])`,
+  )
   await act.run(sql`
-    insert into task_shares (task_id, id, agent_id, position, qty, done_qty, status)
+    insert into task_shares as s (task_id, id, agent_id, position, qty, done_qty, status)
     select ${task.id}, * from jsonb_to_recordset(${jsonb(shares)})
-      as share (id uuid, "agentId" uuid, position int, qty int, "doneQty" int, status text)`)
+      as share (id uuid, "agentId" uuid, position int, qty int, "doneQty" int, status text)
+    on conflict (id) do update set agent_id = excluded.agent_id, position = excluded.position, qty = excluded.qty, status = excluded.status,
+      version = s.version + ((s.agent_id, s.qty) is distinct from (excluded.agent_id, excluded.qty))::int`)
   act.added(shares.length, "task_shares", "notices")
   await followShares(act, task.id)
   await tellAgents(
@@ -118,7 +136,7 @@ async function holdShare(act: Act, id: string, taskVersion?: number): Promise<Ag
 async function saveShare(act: Act, share: AgentTask, { reassigned = false } = {}): Promise<void> {
   const { id, taskId, agentId, qty, doneQty, status } = share
   await act.run(sql`
-    update task_shares set agent_id = ${agentId}, qty = ${qty}, done_qty = ${doneQty}, status = ${status} where id = ${id}`)
+    update task_shares set ${edited({ agent_id: agentId, qty, done_qty: doneQty, status })} where id = ${id}`)
   await followShares(act, taskId)
   act.announce({
     type: "task.share_updated",
@@ -131,6 +149,8 @@ async function saveShare(act: Act, share: AgentTask, { reassigned = false } = {}
 
 export async function report(act: Act, id: string, progress: ShareProgress): Promise<AgentTask> {
   const share = await holdShare(act, id)
+  await checkVersion(act, "task_shares", share, progress.version)
+  await touch(act, "tasks", [share.taskId])
   await saveShare(act, { ...share, ...reportShare(share, progress) })
   return readShare(act, id)
 }

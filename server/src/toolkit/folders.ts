@@ -63,12 +63,12 @@ export function serveFolders(router: Router): void {
     },
   )
 
-  router.serve(api.folders.remove, async (act, { params: { id } }) => {
+  router.serve(api.folders.remove, async (act, { params: { id }, query }) => {
     const holdsAnything = await act.run(sql`
       select from toolkit_items where folder_id = ${id} union all select from toolkit_folders where parent_id = ${id} limit 1`)
     if (holdsAnything)
       throw new Problem("in_use", "This folder is not empty. Move or delete what is in it first.")
-    await remove(act, "toolkit_folders", id)
+    await remove(act, "toolkit_folders", id, query.version)
     act.announce({ type: "toolkit.changed" })
   })
 }

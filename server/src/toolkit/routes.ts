@@ -4,7 +4,7 @@ import sql from "sql-template-tag"
 
 import type { Act } from "../act"
 import { edited } from "../database/fragments"
-import { hold, need, needAll } from "../database/records"
+import { hold, holdToDelete, need, needAll } from "../database/records"
 import { attachFile, discardFiles } from "../files/attachments"
 import type { Router } from "../http/router"
 import { attaches, listItems, readItem } from "./items"
@@ -54,7 +54,8 @@ export function serveToolkit(router: Router): void {
     },
   )
 
-  router.serve(api.toolkit.remove, async (act, { params: { id } }) => {
+  router.serve(api.toolkit.remove, async (act, { params: { id }, query }) => {
+    await holdToDelete(act, "toolkit_items", id, query.version)
     const { fileKey } = await need<{ fileKey: string | null }>(
       act,
       "toolkit_items",

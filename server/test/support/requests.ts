@@ -67,12 +67,14 @@ const IN_FIELD = [
   [/toolkitItemIds?(\.0)?$/, "item"],
   [/(fileKey|evidenceKey)$/, "file"],
   [/shares\.0\.id$/, "share"],
-  // A program's parts have ids that mean something only inside it.
-  [/modules\.0\.(.*\.)?id$|answers\./, "module"],
+  // The parts of a program or a batch have ids that mean something only inside it.
+  [/(modules|lines)\.0\.(.*\.)?id$|answers\./, "module"],
 ]
 
 /** The kind of record that the id at a place in a route's input names, such as `body.lines.0.agentId`. */
-export function kindAt({ path, access }, place) {
+export function kindAt({ path, access, list }, at) {
+  const item = list?.endsWith("Ids") ? `${list}.0` : `${list}.0.id`
+  const place = at.replace("itemChanges.0.id", item)
   const [part, name] = place.split(".")
   const before = (part === "params" ? path.split(`/:${name}`)[0] : path).split("/")
   const kind =

@@ -1,0 +1,62 @@
+import type { api } from "@field-agency/core"
+
+import { NOUNS, type Table } from "./tables"
+
+type Api = typeof api
+type Operation = { [Area in keyof Api]: `${Area}.${keyof Api[Area] & string}` }[keyof Api]
+
+/** The action of every write from the agent's web page, whose routes are not in the API's table. */
+export const AGENT_PAGE = "agentPage"
+
+const WORDS: Partial<Record<string, string>> = {
+  "agents.submit": "submitted this agent's documents",
+  "agents.approve": "approved this agent",
+  "agents.acceptRenewals": "accepted this agent's new documents",
+  "agents.reject": "rejected this agent",
+  "agents.deactivate": "deactivated this agent",
+  "agents.reactivate": "reactivated this agent",
+  "agents.remove": "deleted one of its agents",
+  "documents.create": "added a document",
+  "documents.review": "reviewed a document",
+  "programs.publish": "published this program",
+  "programs.archive": "archived this program",
+  "programs.update": "edited the program",
+  "programs.markMany": "marked a module done",
+  "assignments.mark": "marked a module done",
+  "assignments.unmark": "marked a module not done",
+  "assignments.update": "changed the due date",
+  "targets.update": "changed the target",
+  "targetAssignments.approve": "approved a result",
+  "targetAssignments.reject": "sent a result back",
+  "payouts.finalise": "finalised this batch",
+  "toolkit.remove": "deleted a toolkit item that it used",
+  "meetings.cancel": "cancelled this meeting",
+  "tasks.report": "recorded progress",
+  "tasks.reassign": "reassigned a share",
+  "companion.addDocument": "sent a document",
+  "companion.submit": "submitted their documents",
+  "companion.completeModule": "worked on a module",
+  "companion.submitTarget": "submitted a result",
+  "companion.reportTask": "reported progress",
+} satisfies Partial<Record<Operation, string>>
+
+/** Where an action means something else to one kind of record. */
+const WORDS_BY_TABLE: Partial<Record<Table, Partial<Record<string, string>>>> = {
+  agents: {
+    [AGENT_PAGE]: "sent documents or took a module",
+    "agents.remove": "deactivated this agent",
+    "payouts.create": "put this agent in a payout",
+    "payouts.update": "changed this agent's payout",
+  },
+  assignments: { [AGENT_PAGE]: "worked on a module" },
+  toolkit_items: {
+    "faq.create": "linked an answer to this item",
+    "faq.update": "linked an answer to this item",
+    "programs.create": "attached this item to a module",
+    "programs.update": "attached this item to a module",
+  },
+}
+
+/** What somebody did to a record, to follow their name. */
+export const describeChange = (action: string, table: Table): string =>
+  WORDS_BY_TABLE[table]?.[action] ?? WORDS[action] ?? `changed this ${NOUNS[table]}`
