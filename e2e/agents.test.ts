@@ -165,8 +165,8 @@ test("with a mail server, saving returns to the list, and an invitation can be s
   manager,
   server,
 }) => {
-  await page.route("/health", async (route) =>
-    route.fulfill({ json: { ...(await (await route.fetch()).json()), mail: "smtp" } }),
+  await page.route("/mail", async (route) =>
+    route.fulfill({ json: { ...(await (await route.fetch()).json()), state: "sending" } }),
   )
   const { email } = person()
   await openAs(page, manager, "agents/new")

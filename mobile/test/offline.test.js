@@ -230,7 +230,7 @@ test("while e-mail waits for the owner's confirmation, no invitation is said to 
   // What a server with SMTP_URL answers. The shared one has none.
   const held = new Map([
     [api.me.get, { mailHeld: true }],
-    [api.server.health, { mail: "smtp" }],
+    [api.mail.status, { state: "unconfirmed" }],
     [api.agents.get, { invitation: { ...agent.invitation, state: "queued" } }],
     [
       api.onboarding.stages,

@@ -1,3 +1,4 @@
+import { MailScreen } from "@/screens/MailScreen/MailScreen"
 import { MoreScreen } from "@/screens/MoreScreen/MoreScreen"
 import { OutboxScreen } from "@/screens/OutboxScreen/OutboxScreen"
 import { AgencyScreen } from "@/screens/SettingsScreen/AgencyScreen"
@@ -11,6 +12,7 @@ import type { Screens } from "./types"
 export type MoreParams = {
   More: undefined
   Outbox: undefined
+  Mail: undefined
   Settings: undefined
   Agency: undefined
   Managers: undefined
@@ -21,6 +23,7 @@ export type MoreParams = {
 export const moreScreens: Screens<MoreParams> = {
   More: { component: MoreScreen, path: "more" },
   Outbox: { component: OutboxScreen, path: "unsent" },
+  Mail: { component: MailScreen, path: "mail" },
   Settings: { component: SettingsScreen, path: "settings" },
   Agency: { component: AgencyScreen, path: "settings/agency" },
   Managers: { component: ManagersScreen, path: "settings/managers" },

@@ -1,6 +1,6 @@
+import { setTimeout as sleep } from "node:timers/promises"
 import { simpleParser } from "mailparser"
 import { SMTPServer } from "smtp-server"
-import { vi } from "vitest"
 
 /**
  * A real SMTP server on loopback. Each of `received` is `{ to, mail, code }`, and each of `asked` is
@@ -39,8 +39,11 @@ export async function startMailServer({ host = "127.0.0.1", startTls = false } =
   await new Promise((listening) => smtp.listen(0, host, listening))
 
   const allTo = (address) => received.filter(({ to }) => to.includes(address))
-  const firstTo = (address) =>
-    vi.waitUntil(() => allTo(address)[0], { timeout: 60_000, interval: 10 })
+  async function firstTo(address) {
+    for (const end = Date.now() + 60_000; Date.now() < end; await sleep(10))
+      if (allTo(address).length) return allTo(address)[0]
+    throw new Error(`No e-mail came for ${address}.`)
+  }
   const server = {
     url: `smtp://${host}:${smtp.server.address().port}`,
     received,

@@ -10,6 +10,7 @@ import { files } from "./files"
 import { groups } from "./groups"
 import { home } from "./home"
 import { invitations } from "./invitations"
+import { mail } from "./mail"
 import { meetings } from "./meetings"
 import { notices } from "./notices"
 import { checklist, roster, stuck } from "./onboarding"
@@ -38,6 +39,7 @@ export const en = {
   groups,
   home,
   invitations,
+  mail,
   meetings,
   notices,
   payouts,

@@ -40,10 +40,11 @@ export const meetings = {
     confirm: "Cancel meeting",
     cancel: "Keep it",
   },
-  willBeTold: "Every invitee will be told.",
+  willBeTold: "Each invitee will be e-mailed. This page shows any that bounce.",
   wontBeMailed: "No e-mail is going out, so tell the invitees yourself.",
   tellThem: "Tell the invitees yourself",
-  told: "Cancelled. The invitees are being told.",
+  unreached_one: "E-mail is not reaching 1 invitee, so tell them yourself.",
+  unreached_other: "E-mail is not reaching {{count, number}} invitees, so tell them yourself.",
   remove: {
     title: "Delete this meeting?",
     message: "It leaves the list for good.",

@@ -1,12 +1,16 @@
+import { api } from "@field-agency/core"
 import type { ReactElement } from "react"
 
 import { Banner } from "@/components"
-import { useMailsNothing } from "@/hooks"
+import { useRead } from "@/hooks"
 import { t } from "@/i18n"
 
-/** Says where e-mail goes when the server has no mail server. */
+/** Says why a link that is asked for will not come by e-mail. It needs no sign-in. */
 export function MailNotice(): ReactElement | null {
-  return useMailsNothing() ? (
-    <Banner icon="folder-outline" message={t("account.mailFolder")} />
+  const health = useRead(api.server.health).data
+  if (health?.mail === "folder")
+    return <Banner icon="folder-outline" message={t("account.mailFolder")} />
+  return health?.mailPaused ? (
+    <Banner icon="pause-circle-outline" message={t("mail.linksPaused")} />
   ) : null
 }

@@ -3,7 +3,7 @@ import { observer } from "mobx-react-lite"
 import { useState } from "react"
 
 import { Banner, Button, Column, FormScreen, Segments, Text, TextField } from "@/components"
-import { useMailsNothing, useRead } from "@/hooks"
+import { useRead } from "@/hooks"
 import { t } from "@/i18n"
 import { useDevice } from "@/models"
 import { fixedAddress } from "@/services/address/address"
@@ -21,8 +21,9 @@ const SUBMIT = {
 
 export const SignInScreen = observer(function SignInScreen() {
   const device = useDevice()
-  const mailsNothing = useMailsNothing()
-  const closed = useRead(api.server.health).data?.registration === "closed"
+  const health = useRead(api.server.health).data
+  const closed = health?.registration === "closed"
+  const mailed = health?.mailPaused ? "mail.linkDelayed" : "account.link.sent"
   const [choosingServer, setChoosingServer] = useState(false)
   const { form, mode, setMode, linkSentTo, submit } = useSignInForm()
   const { control } = form
@@ -87,7 +88,7 @@ export const SignInScreen = observer(function SignInScreen() {
         {!!linkSentTo && (
           <Banner
             icon="mail-outline"
-            title={t(mailsNothing ? "account.link.written" : "account.link.sent")}
+            title={t(health?.mail === "folder" ? "account.link.written" : mailed)}
             message={t(closed ? "account.link.sentIfKnown" : "account.link.sentTo", {
               email: linkSentTo,
               minutes: PERIODS.signInLinkMinutes,

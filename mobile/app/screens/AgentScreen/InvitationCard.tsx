@@ -1,8 +1,8 @@
-import { type Agent, api } from "@field-agency/core"
+import { type AgentDetail, api } from "@field-agency/core"
 import type { ReactElement } from "react"
 
 import { Button, Card, Column, Icon, NeedsConnection, Row, Text } from "@/components"
-import { useConfirmedWrite, useMailsNothing, useOnline, useWrite } from "@/hooks"
+import { useConfirmedWrite, useMailsNothing, useMailStatus, useOnline, useWrite } from "@/hooks"
 import { t } from "@/i18n"
 import { formatAge, formatDay } from "@/utils/format"
 
@@ -10,7 +10,7 @@ import { INVITATION_ICONS, useInvitationState } from "./InvitationLabel"
 import { useInvitationLink } from "./useInvitationLink"
 
 /** What became of an agent's invitation, and every way to get a link to them. */
-export function InvitationCard({ agent }: { agent: Agent }): ReactElement {
+export function InvitationCard({ agent }: { agent: AgentDetail }): ReactElement {
   const { id, name, email, invitation } = agent
   const mailsNothing = useMailsNothing()
   const online = useOnline()
@@ -22,7 +22,9 @@ export function InvitationCard({ agent }: { agent: Agent }): ReactElement {
     confirm: t("invitations.revoke.action"),
   })
   const shown = useInvitationState(invitation)
-  const state = mailsNothing && shown === "queued" ? "not_mailed" : shown
+  const paused = useMailStatus()?.state === "paused"
+  // The fault was the mail server's, so the address needs no checking.
+  const state = shown === "failed" && paused && !agent.mailFailure ? "waiting" : shown
   const unsent = state === "none" || state === "revoked"
   const { at, expiresAt } = invitation
 
@@ -63,7 +65,7 @@ export function InvitationCard({ agent }: { agent: Agent }): ReactElement {
       </Row>
       {!(mailsNothing && unsent) && (
         <Row>
-          {!mailsNothing && state !== "held" && (
+          {!mailsNothing && state !== "held" && state !== "waiting" && (
             <Button
               preset="quiet"
               fill

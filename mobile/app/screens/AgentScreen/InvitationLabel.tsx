@@ -1,21 +1,31 @@
-import type { Invitation } from "@field-agency/core"
+import type { Invitation, MailStatus } from "@field-agency/core"
 import type { ReactElement } from "react"
 
 import { type IconName, StatusLabel } from "@/components"
-import { useMe } from "@/hooks"
+import { useMailStatus } from "@/hooks"
 import { t } from "@/i18n"
 
-type ShownState = Invitation["state"] | "held"
+type ShownState = Invitation["state"] | "held" | "waiting"
 
-/** The server counts an e-mail that waits for the owner's confirmation as queued. */
-export function useInvitationState({ state }: Invitation): ShownState {
-  return useMe().mailHeld && state === "queued" ? "held" : state
+/** The server calls an e-mail queued whether or not the queue is moving. */
+const IF_QUEUED: Record<MailStatus["state"], ShownState> = {
+  sending: "queued",
+  paused: "waiting",
+  limited: "waiting",
+  unconfirmed: "held",
+  no_server: "not_mailed",
+}
+
+export function useInvitationState({ state }: Pick<Invitation, "state">): ShownState {
+  const mail = useMailStatus()
+  return mail && state === "queued" ? IF_QUEUED[mail.state] : state
 }
 
 export const INVITATION_ICONS: Record<ShownState, IconName> = {
   none: "ellipse-outline",
   queued: "paper-plane-outline",
   held: "pause-circle-outline",
+  waiting: "pause-circle-outline",
   sent: "mail-outline",
   not_mailed: "warning-outline",
   failed: "warning-outline",
@@ -25,7 +35,11 @@ export const INVITATION_ICONS: Record<ShownState, IconName> = {
   revoked: "ban-outline",
 }
 
-export function InvitationLabel({ invitation }: { invitation: Invitation }): ReactElement {
+export function InvitationLabel({
+  invitation,
+}: {
+  invitation: Pick<Invitation, "state">
+}): ReactElement {
   const state = useInvitationState(invitation)
   return (
     <StatusLabel

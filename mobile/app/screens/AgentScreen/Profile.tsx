@@ -5,6 +5,7 @@ import { Banner, Column, ListRow, Row, Text } from "@/components"
 import { useHandOver } from "@/hooks"
 import { t } from "@/i18n"
 import { AgentStatusLabel } from "@/screens/AgentsScreen/AgentRow"
+import { MailFailureLabel } from "@/screens/MailScreen/MailFailureNote"
 import { useServices } from "@/services"
 import { formatDay } from "@/utils/format"
 
@@ -49,7 +50,9 @@ export function Profile({ agent }: { agent: AgentDetail }): ReactElement {
       <Readiness agent={agent} />
       <Column gap="none">
         <ListRow flush icon="call-outline" title={phone} onPress={open(`tel:${phone}`)} />
-        <ListRow flush icon="mail-outline" title={email} onPress={open(`mailto:${email}`)} />
+        <ListRow flush icon="mail-outline" title={email} onPress={open(`mailto:${email}`)}>
+          {agent.mailFailure && <MailFailureLabel failure={agent.mailFailure} />}
+        </ListRow>
       </Column>
     </Column>
   )

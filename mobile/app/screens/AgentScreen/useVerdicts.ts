@@ -17,7 +17,8 @@ export interface Verdicts {
 export function useVerdicts(agent: AgentDetail): Verdicts {
   const { id, name, version } = agent
   const askReason = useAskReason()
-  const unmailed = useWhyUnmailed() && t("agent.unmailed")
+  const mailStopped = useWhyUnmailed() && t("agent.unmailed")
+  const unmailed = agent.mailFailure ? t("mail.unreachable") : mailStopped
   const accept = useWrite(api.documents.review)
   const sendBack = useWrite(api.documents.review, { quiet: true })
   const reject = useWrite(api.agents.reject, { quiet: true })

@@ -6,6 +6,7 @@ import { useMe, useRead } from "@/hooks"
 import { t } from "@/i18n"
 import type { ScreenProps } from "@/navigators"
 import { MailHeld } from "@/screens/AccountScreen/MailHeld"
+import { MailAlert } from "@/screens/MailScreen/MailAlert"
 import { GroupChips } from "@/screens/ProgressScreen/GroupChips"
 import { useReadyForReview } from "@/screens/ReviewScreen/useReadyForReview"
 
@@ -56,6 +57,7 @@ export function HomeScreen({ navigation }: ScreenProps<"Home">): ReactElement {
         )
       }
     >
+      <MailAlert />
       <MailHeld />
       <GroupChips value={filter.groupId} onChange={(groupId) => narrow({ groupId })} />
       {!read.data && !!(filter.from || filter.to) && range}

@@ -11,7 +11,7 @@ import {
   Text,
   UploadProgress,
 } from "@/components"
-import { useMailsNothing, useMe, useUpload } from "@/hooks"
+import { useMailsNothing, useUpload, useWhyUnmailed } from "@/hooks"
 import { t } from "@/i18n"
 import type { ScreenProps } from "@/navigators"
 import { formatCount } from "@/utils/format"
@@ -20,7 +20,7 @@ import { badRowsOf, ReportList } from "./ReportList"
 
 export function ImportScreen({ navigation }: ScreenProps<"ImportAgents">): ReactElement {
   const mailsNothing = useMailsNothing()
-  const { mailHeld } = useMe()
+  const unmailed = useWhyUnmailed()
   const [invite, setInvite] = useState<boolean>()
   const inviting = invite ?? !mailsNothing
   const [shown, setShown] = useState<{ report: ImportReport; done: boolean }>()
@@ -69,10 +69,8 @@ export function ImportScreen({ navigation }: ScreenProps<"ImportAgents">): React
   const { report, done } = shown
   const count = report.agents.length
   const badRows = badRowsOf(report)
-  const inviteHint = mailHeld ? "invitations.held" : "roster.inviteHint"
-  const mailing = mailsNothing
-    ? t("invitations.noMail")
-    : t(inviting ? inviteHint : "roster.inviteLater")
+  const inviteHint = inviting ? (unmailed ?? t("roster.inviteHint")) : t("roster.inviteLater")
+  const mailing = mailsNothing ? t("invitations.noMail") : inviteHint
 
   return (
     <Screen

@@ -17,6 +17,7 @@ import {
 import { useConfirmedWrite, useHandOver, useRead, useWhyUnmailed } from "@/hooks"
 import { t } from "@/i18n"
 import { type ScreenProps, useAppNavigation } from "@/navigators"
+import { MailFailureLabel } from "@/screens/MailScreen/MailFailureNote"
 import { formatDay, formatTime } from "@/utils/format"
 
 const isOn = (meeting: Meeting): boolean =>
@@ -26,6 +27,10 @@ export function MeetingScreen({ navigation, route }: ScreenProps<"Meeting">): Re
   const { id, leftOut } = route.params
   const read = useRead(api.meetings.get, { params: { id } })
   const unmailed = useWhyUnmailed()
+  const failures = useRead(api.mail.failures, { query: { meetingId: id } }).data
+  const failureOf = new Map(failures?.items.map((one) => [one.id, one.failure]))
+  const unreached = failures?.total ? t("meetings.unreached", { count: failures.total }) : undefined
+  const whoIsTold = unmailed ? t("meetings.wontBeMailed") : (unreached ?? t("meetings.willBeTold"))
   return (
     <Screen
       title={t("meetings.one")}
@@ -38,7 +43,7 @@ export function MeetingScreen({ navigation, route }: ScreenProps<"Meeting">): Re
             onPress: () => navigation.navigate("EditMeeting", { id }),
           },
       ]}
-      footer={read.data && <Actions meeting={read.data} mailed={!unmailed} />}
+      footer={read.data && <Actions meeting={read.data} whoIsTold={whoIsTold} />}
     >
       {!!leftOut && <Banner message={t("agents.picker.leftOut", { count: leftOut })} />}
       <Loaded read={read}>
@@ -47,6 +52,9 @@ export function MeetingScreen({ navigation, route }: ScreenProps<"Meeting">): Re
             <Heading meeting={meeting} />
             {!!unmailed && !hasEnded(meeting, new Date()) && (
               <Banner icon="mail-outline" title={t("meetings.tellThem")} message={unmailed} />
+            )}
+            {!unmailed && !!unreached && !hasEnded(meeting, new Date()) && (
+              <Banner icon="warning-outline" message={unreached} />
             )}
             <Section title={t("meetings.field.link")}>
               <Text selectable tone="secondary">
@@ -60,7 +68,9 @@ export function MeetingScreen({ navigation, route }: ScreenProps<"Meeting">): Re
                   flush
                   title={name}
                   onPress={() => navigation.navigate("Agent", { id })}
-                />
+                >
+                  {failureOf.has(id) && <MailFailureLabel failure={failureOf.get(id)!} />}
+                </ListRow>
               ))}
             </Section>
             {meeting.inviteeCount > meeting.invitees.length && (
@@ -99,7 +109,7 @@ function Heading({ meeting }: { meeting: Meeting }): ReactElement {
   )
 }
 
-function Actions({ meeting, mailed }: { meeting: Meeting; mailed: boolean }): ReactElement {
+function Actions({ meeting, whoIsTold }: { meeting: Meeting; whoIsTold: string }): ReactElement {
   const { id, version, joinUrl } = meeting
   const navigation = useAppNavigation()
   const handOver = useHandOver()
@@ -107,9 +117,9 @@ function Actions({ meeting, mailed }: { meeting: Meeting; mailed: boolean }): Re
     api.meetings.cancel,
     {
       ...t("meetings.cancel", { returnObjects: true }),
-      message: t(mailed ? "meetings.willBeTold" : "meetings.wontBeMailed"),
+      message: whoIsTold,
     },
-    { saved: t(mailed ? "meetings.told" : "meetings.cancelled") },
+    { saved: t("meetings.cancelled") },
   )
   const remove = useConfirmedWrite(
     api.meetings.remove,

@@ -5,16 +5,19 @@ import {
   Button,
   ListRow,
   PagedList,
+  Row,
   Screen,
   StatusLabel,
   type StatusLabelProps,
 } from "@/components"
-import { useConfirmedWrite, useMe, usePages } from "@/hooks"
+import { useConfirmedWrite, useMe, usePages, useWrite } from "@/hooks"
 import { t } from "@/i18n"
 import type { ScreenProps } from "@/navigators"
+import { InvitationLabel } from "@/screens/AgentScreen/InvitationLabel"
+import { spacing } from "@/theme"
 
 function standingOf({ role, joinedAt }: Colleague): StatusLabelProps {
-  if (!joinedAt) return { icon: "mail-outline", label: t("settings.managers.pending") }
+  if (!joinedAt) return { icon: "hourglass-outline", label: t("settings.managers.pending") }
   if (role === "owner") return { icon: "star-outline", label: t("settings.managers.owner") }
   return { icon: "person-outline", label: t("settings.managers.manager") }
 }
@@ -52,7 +55,8 @@ export function ManagersScreen({ navigation }: ScreenProps<"Managers">): ReactEl
 }
 
 function ManagerRow(props: { colleague: Colleague; removable: boolean }): ReactElement {
-  const { id, name, email } = props.colleague
+  const { id, name, email, joinedAt, invitationState } = props.colleague
+  const resend = useWrite(api.members.create)
   const remove = useConfirmedWrite(api.members.remove, {
     title: t("settings.managers.removeTitle", { name }),
     message: t("settings.managers.removeMessage"),
@@ -67,6 +71,22 @@ function ManagerRow(props: { colleague: Colleague; removable: boolean }): ReactE
   return (
     <ListRow title={name} subtitle={email} action={props.removable ? action : undefined}>
       <StatusLabel {...standingOf(props.colleague)} />
+      {!joinedAt && !!invitationState && (
+        <InvitationLabel invitation={{ state: invitationState }} />
+      )}
+      {!joinedAt && props.removable && (
+        <Row style={$resend}>
+          <Button
+            compact
+            label={t("invitations.resend")}
+            needsConnection
+            loading={resend.pending}
+            onPress={() => resend.run({ body: { name, email } })}
+          />
+        </Row>
+      )}
     </ListRow>
   )
 }
+
+const $resend = { marginTop: spacing.xs }

@@ -1,0 +1,47 @@
+export const mail = {
+  title: "E-mail delivery",
+  detail: "What is waiting, and what bounced",
+  state: {
+    sending: "E-mail is going out",
+    paused: "E-mail is paused",
+    limited: "Today's e-mail is used up",
+    no_server: "No mail server is set",
+  },
+  why: {
+    paused: "E-mail is paused, so nobody is mailed for now.",
+    unconfirmed: "No e-mail goes out until you confirm your own address: see Home.",
+    limited: "Your agency has used up today's e-mail, so nobody is mailed for now.",
+    no_server: "Nothing was mailed: this server has no mail server set.",
+  },
+  cause: {
+    unreachable: "The mail server cannot be reached.",
+    tls: "The mail server offers no secure connection.",
+    login: "The mail server refuses this server's login.",
+    sender: "The mail server refuses the sender's address.",
+    quota: "The mail server's sending limit has been reached.",
+    other: "The mail server is not taking mail.",
+  },
+  resumes:
+    "Paused since {{moment}}. It resumes by itself. If it lasts, tell whoever runs your server.",
+  reply: "The mail server said: {{reply}}",
+  limited: "A new agency can send {{limit, number}} e-mails a day. More go out from {{moment}}.",
+  waiting_zero: "Nothing is waiting.",
+  waiting_one: "1 e-mail is waiting.",
+  waiting_other: "{{count, number}} e-mails are waiting.",
+  failures_one: "E-mail did not reach 1 person",
+  failures_other: "E-mail did not reach {{count, number}} people",
+  failuresHint: "Correct the address, or reach them another way.",
+  noFailures: "Nothing has bounced",
+  outcome: {
+    bounced: "Address bounced",
+    refused: "E-mail refused",
+    delayed: "E-mail delayed, trying again",
+  },
+  message: "“{{subject}}”, {{age}}",
+  resend_one: "Send 1 invitation again",
+  resend_other: "Send {{count, number}} invitations again",
+  unreachable:
+    "E-mail is not reaching them, so let them know. Their page shows your reason, and they may submit again.",
+  linkDelayed: "The link is waiting to send",
+  linksPaused: "This server cannot send e-mail right now, so a link may not arrive.",
+} as const

@@ -1,0 +1,47 @@
+import { LIMITS, type MailStatus } from "@field-agency/core"
+import type { ReactElement } from "react"
+
+import { Banner, Text } from "@/components"
+import { t } from "@/i18n"
+import { MailHeld } from "@/screens/AccountScreen/MailHeld"
+import { formatMoment } from "@/utils/format"
+
+/** Whether e-mail is going out and, if not, why and until when. */
+export function MailStateBanner({ status }: { status: MailStatus }): ReactElement {
+  const { state, pause, limitedUntil } = status
+  if (state === "unconfirmed") return <MailHeld />
+  const title = t(`mail.state.${state}`)
+  const waiting = t("mail.waiting", { count: status.waiting })
+
+  if (state === "no_server")
+    return <Banner icon="folder-outline" title={title} message={t("invitations.noMail")} />
+  if (pause)
+    return (
+      <Banner
+        preset="error"
+        icon="pause-circle-outline"
+        title={title}
+        message={`${t(`mail.cause.${pause.cause}`)} ${waiting}`}
+      >
+        <Text preset="caption" tone="secondary">
+          {t("mail.resumes", { moment: formatMoment(pause.since) })}
+        </Text>
+        {!!pause.reply && (
+          <Text preset="caption" tone="dim" selectable>
+            {t("mail.reply", { reply: pause.reply })}
+          </Text>
+        )}
+      </Banner>
+    )
+  if (limitedUntil) {
+    const limit = { limit: LIMITS.newAgencyMailsPerDay, moment: formatMoment(limitedUntil) }
+    return (
+      <Banner
+        icon="time-outline"
+        title={title}
+        message={`${waiting} ${t("mail.limited", limit)}`}
+      />
+    )
+  }
+  return <Banner icon="checkmark-circle-outline" title={title} message={waiting} />
+}
