@@ -32,6 +32,7 @@ export const PROBLEMS = {
 } as const satisfies Record<string, readonly [number, string]>
 
 export type ProblemCode = keyof typeof PROBLEMS
+export type SignOutReason = "removed"
 export type FieldMessages = Record<string, string>
 
 interface ProblemFacts {
@@ -39,6 +40,8 @@ interface ProblemFacts {
   lastChange?: LastChange
   /** With `invalid`: the ids in the request that name no record. */
   missingIds?: string[]
+  /** With `unauthenticated`. A socket that closes for the same cause gives the same word. */
+  reason?: SignOutReason
 }
 
 /** An error as it crosses the wire (RFC 9457). */

@@ -41,6 +41,7 @@ async function forgetExpired({ database, clock }: Services): Promise<void> {
   const now = clock()
   await database.asOwner(async (tx) => {
     await tx.run(sql`delete from private.tokens where expires_at < ${now}`)
+    await tx.run(sql`delete from private.removed_tokens where expires_at < ${now}`)
     await tx.run(sql`delete from private.password_attempts where forget_at < ${now}`)
     await tx.run(
       sql`delete from totals where id in (select id from totals where amount = 0 for update skip locked)`,

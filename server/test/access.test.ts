@@ -47,10 +47,10 @@ const ADMITS = {
 /** Stated apart from the route table, so that a slip there cannot open a route unnoticed. */
 const NOT_FOR_MANAGERS_ALONE = [
   [
-    /^(GET \/health|POST \/auth\/(register|login|magic|magic\/verify)|POST \/companion\/session)$/,
+    /^(GET \/health|POST \/auth\/(register|login|magic|magic\/(preview|verify))|POST \/companion\/session)$/,
     "public",
   ],
-  [/ \/(auth\/logout|me|me\/password)$|^POST \/agency$/, "account"],
+  [/ \/(auth\/logout|me|me\/(join|password))$|^POST \/agency$/, "account"],
   [/^(PATCH \/agency|(POST|PATCH|DELETE) \/members)/, "owner"],
   [/ \/companion\//, "agent"],
   [/^(POST|GET) \/files/, "agency"],
@@ -97,7 +97,9 @@ test("another agency's id is refused wherever a route takes one, and that agency
       const caller = route.name === "agency.create" ? "newcomer" : ADMITS[route.access].at(-1)
       const input = exampleInput(route, own.ids, place, rival.ids)
       const { code, text } = await send(world.url, tokens[caller], route, input)
-      const wanted = ofProgram ? "not_found" : place === "body.id" ? "duplicate" : "other_agency"
+      // Whether an agency exists, or has invited the caller, is not told.
+      const hidden = ofProgram || route.name === "me.join"
+      const wanted = hidden ? "not_found" : place === "body.id" ? "duplicate" : "other_agency"
       expect.soft(code, `${route.name} at ${place}: ${text}`).toBe(wanted)
       tried++
     }

@@ -23,8 +23,12 @@ export const auth = {
     answer: s.LinkRequested,
     status: 202,
   }),
-  useLink: anyone("POST /auth/magic/verify", "Sign in with a link's code, once", {
+  previewLink: anyone("POST /auth/magic/preview", "Say what a link would do, without using it", {
     body: s.LinkCode,
+    answer: s.LinkPreview,
+  }),
+  useLink: anyone("POST /auth/magic/verify", "Sign in with a link's code, once", {
+    body: s.LinkUse,
     answer: s.SignedInByLink,
     secret: true,
   }),
@@ -34,6 +38,10 @@ export const auth = {
 export const me = {
   get: account("GET /me", "Who is signed in", { answer: s.Me }),
   update: account("PATCH /me", "Change your name", { body: s.ProfileChange, answer: s.Me }),
+  join: account("POST /me/join", "Accept one of your invitations", {
+    body: s.InvitationChoice,
+    answer: s.Me,
+  }),
   setPassword: account("PUT /me/password", "Set a password and end your other tokens", {
     body: s.PasswordChange,
     answer: s.Me,

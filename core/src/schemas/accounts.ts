@@ -62,6 +62,29 @@ export const LinkRequested = z.object({
 })
 export type LinkRequested = z.infer<typeof LinkRequested>
 export const LinkCode = z.object({ code: z.string("Give the link's code.").max(200) })
+export const LinkUse = LinkCode.extend({
+  password: Credentials.shape.password
+    .optional()
+    .describe(
+      "Where the preview has `needsPassword`, leaving it out ends the password and all tokens.",
+    ),
+  newPassword: Password.optional().describe("Replaces the password, and ends all other tokens."),
+})
+export type LinkUse = z.infer<typeof LinkUse>
+export const LinkPreview = z.object({
+  email: z.string(),
+  joins: z.string().nullable().describe("For an invitation, the name of its agency."),
+  leaves: z
+    .string()
+    .nullable()
+    .describe("The account's present agency. Joining deletes it, or is refused if it is in use."),
+  needsPassword: z
+    .boolean()
+    .describe(
+      "The account is unconfirmed and has a password, and the caller holds no token of it.",
+    ),
+})
+export type LinkPreview = z.infer<typeof LinkPreview>
 export const PasswordChange = z.object({
   password: Password,
   current: z.string().max(1000).nullish(),
@@ -77,11 +100,23 @@ export const SignedInByLink = SignedIn.extend({
     .describe("False for a new account, and where the link ended the old password."),
 })
 
+const AgencyInvitation = z.object({ agencyId: Id, agencyName: z.string(), expired: z.boolean() })
+export type AgencyInvitation = z.infer<typeof AgencyInvitation>
+export const InvitationChoice = AgencyInvitation.pick({ agencyId: true })
+
 export const Me = z.object({
   member: Member,
   agency: Agency.nullable(),
   today: z.iso.date().describe("The day it is in the agency's time zone."),
   hasPassword: z.boolean(),
+  confirmed: z.boolean().describe("This account has used a link that was sent to its address."),
+  invitations: z
+    .array(AgencyInvitation)
+    .describe("Listed only to a confirmed account that has no agency."),
+  removedFrom: z
+    .string()
+    .nullable()
+    .describe("While it has no agency, the name of the one that last removed this account."),
   mailHeld: z
     .boolean()
     .describe("The agency's e-mail waits until this account uses a link sent to its address."),

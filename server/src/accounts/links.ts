@@ -1,5 +1,4 @@
-import { PERIODS, Problem, type SignedIn } from "@field-agency/core"
-import pg from "pg"
+import { PERIODS, Problem, type LinkPreview, type LinkUse, type SignedIn } from "@field-agency/core"
 import sql from "sql-template-tag"
 
 import type { Queries } from "../database/database"
@@ -7,62 +6,86 @@ import { confirmAgency } from "../notices/holding"
 import type { Services } from "../services"
 import { hashOf } from "../system/secrets"
 import { afterMinutes } from "../system/time"
+import { joinAgency } from "./invitations"
+import { endSignInLinks, hashPassword, type Passwords } from "./passwords"
 import { describeAccount } from "./queries"
 import { issueToken } from "./tokens"
 
-/** Someone who made an agency by mistake, and put nothing and nobody in it, can still accept an invitation. */
-async function leaveUnusedAgency(tx: Queries, accountId: string): Promise<void> {
-  const own = await tx.find<{ id: string; name: string }>(sql`
-    select g.id, g.name from members m join agencies g on g.id = m.agency_id
-    where m.id = ${accountId} and m.joined_at is not null for update of g`)
-  if (!own) return
-  const refusal = new Problem(
-    "wrong_state",
-    `This address already belongs to ${own.name}, and an account has one agency. Ask to be invited at another address.`,
+/** A link that still works, with the account at its address if there is one. */
+interface Link {
+  email: string
+  agencyName: string | null
+  accountId: string | null
+  ownAgencyName: string | null
+  /** The hash of a password that was set before anyone had shown that the address is theirs. */
+  unconfirmedHash: string | null
+}
+
+async function findLink(tx: Queries, now: Date, code: string): Promise<Link> {
+  const link = await tx.find<Link>(sql`
+    select l.email, g.name as "agencyName", c.id as "accountId", own.name as "ownAgencyName",
+      case when c.confirmed_at is null then c.password_hash end as "unconfirmedHash"
+    from private.sign_in_links l
+      left join agencies g on g.id = l.agency_id
+      left join private.accounts c on c.email = l.email
+      left join members m on m.id = c.id and m.joined_at is not null
+      left join agencies own on own.id = m.agency_id
+    where l.hash = ${hashOf(code)} and l.expires_at > ${now}`)
+  if (!link) throw new Problem("link_invalid")
+  return link
+}
+
+async function isTokenOf(tx: Queries, accountId: string | null, token = ""): Promise<boolean> {
+  const found = await tx.run(
+    sql`select from private.tokens where account_id = ${accountId} and hash = ${hashOf(token)}`,
   )
-  if (
-    await tx.run(
-      sql`select from members where agency_id = ${own.id} and id <> ${accountId} and joined_at is not null`,
-    )
-  )
-    throw refusal
-  // Any record that the agency holds makes a foreign key refuse this.
-  await tx.run(sql`delete from agencies where id = ${own.id}`).catch((error: unknown) => {
-    throw error instanceof pg.DatabaseError && error.code === "23503" ? refusal : error
+  return found > 0
+}
+
+/** What following a link would do. Whoever holds its code could follow it, so this tells no secret. */
+export function previewLink(
+  { database, clock }: Services,
+  code: string,
+  heldToken: string | undefined,
+): Promise<LinkPreview> {
+  return database.asOwner(async (tx) => {
+    const link = await findLink(tx, clock(), code)
+    return {
+      email: link.email,
+      joins: link.agencyName,
+      leaves: link.agencyName && link.ownAgencyName,
+      needsPassword: !!link.unconfirmedHash && !(await isTokenOf(tx, link.accountId, heldToken)),
+    }
   })
 }
 
-async function joinAgency(
-  tx: Queries,
-  now: Date,
-  agencyId: string,
-  accountId: string,
-  keepName: boolean,
-): Promise<void> {
-  const seat = sql`agency_id = ${agencyId} and id = ${accountId}`
-  const invited = await tx.find<{ name: string }>(
-    sql`select name from members where ${seat} and joined_at is null for update`,
-  )
-  if (!invited) throw new Problem("link_invalid")
-  await leaveUnusedAgency(tx, accountId)
-  if (!keepName)
-    await tx.run(sql`update private.accounts set name = ${invited.name} where id = ${accountId}`)
-  await tx.run(sql`
-    update members set joined_at = ${now}, version = version + 1,
-      name = (select name from private.accounts where id = ${accountId})
-    where ${seat}`)
+/** The slow work, which comes before the link is spent so that a wrong password can be corrected. */
+async function checkPasswords(
+  { database, clock }: Services,
+  passwords: Passwords,
+  { code, password, newPassword }: LinkUse,
+): Promise<{ provenHash: string | null; newHash: string | null }> {
+  const { email, unconfirmedHash } = await database.asOwner((tx) => findLink(tx, clock(), code))
+  if (password && unconfirmedHash && !(await passwords.matches(email, unconfirmedHash, password)))
+    throw Problem.onField("password", "That is not this account's password.", "wrong_credentials")
+  return {
+    provenHash: password ? unconfirmedHash : null,
+    newHash: newPassword ? await hashPassword(newPassword) : null,
+  }
 }
 
 export async function signInByLink(
   services: Services,
-  code: string,
+  passwords: Passwords,
+  use: LinkUse,
   heldToken: string | undefined,
 ): Promise<SignedIn & { hasPassword: boolean }> {
   const { database, clock, live, wake } = services
+  const { provenHash, newHash } = await checkPasswords(services, passwords, use)
   const now = clock()
   const signedIn = await database.asOwner(async (tx) => {
     const link = await tx.find<{ email: string; agencyId: string | null }>(sql`
-      delete from private.sign_in_links where hash = ${hashOf(code)} and expires_at > ${now}
+      delete from private.sign_in_links where hash = ${hashOf(use.code)} and expires_at > ${now}
       returning email, agency_id as "agencyId"`)
     if (!link) throw new Problem("link_invalid")
     // Links that their reader uses are no flood, so the count starts again.
@@ -70,36 +93,35 @@ export async function signInByLink(
       sql`delete from notices where email = ${link.email} and kind = 'sign_in' and attempts > 0`,
     )
 
-    const { id, confirmed } = await tx.one<{ id: string; confirmed: boolean }>(sql`
+    type Account = { id: string; confirmed: boolean; proven: boolean | null }
+    const { id, confirmed, proven } = await tx.one<Account>(sql`
       insert into private.accounts (email, name) values (${link.email}, ${link.email.split("@")[0]})
       on conflict (email) do update set email = excluded.email
-      returning id, confirmed_at is not null as confirmed`)
+      returning id, confirmed_at is not null as confirmed, password_hash = ${provenHash} as proven`)
 
-    // Anyone can register any address. Its first link shows who owns it, and shuts the others out.
-    const trusted =
-      confirmed ||
-      (await tx.run(
-        sql`select from private.tokens where account_id = ${id} and hash = ${hashOf(heldToken ?? "")}`,
-      )) > 0
-    if (!trusted) {
-      await tx.run(sql`update private.accounts set password_hash = null where id = ${id}`)
+    // Anyone can register any address. Unless its owner shows that they did, whoever did is shut out.
+    const trusted = confirmed || proven || (await isTokenOf(tx, id, heldToken))
+    if (newHash || !trusted) {
+      await tx.run(sql`update private.accounts set password_hash = ${newHash} where id = ${id}`)
       await tx.run(sql`delete from private.tokens where account_id = ${id}`)
     }
     if (!confirmed)
       await tx.run(sql`update private.accounts set confirmed_at = ${now} where id = ${id}`)
+    if (newHash) await endSignInLinks(tx, link.email)
     if (link.agencyId) await joinAgency(tx, now, link.agencyId, id, trusted)
 
     const { member, hasPassword } = await describeAccount(tx, services, id)
     if (member.agencyId) await confirmAgency(tx, now, member.agencyId)
     const token = await issueToken(tx, now, {
       accountId: id,
-      mayResetUntil: afterMinutes(now, PERIODS.passwordResetMinutes),
+      mayResetUntil: newHash ? undefined : afterMinutes(now, PERIODS.passwordResetMinutes),
     })
     return { token, member, hasPassword }
   })
-  const { uid, agencyId } = signedIn.member
+  const { uid, agencyId, email } = signedIn.member
   live.recheck(uid)
   wake("notices")
   if (agencyId) live.publish(agencyId, { type: "agency.changed" })
+  if (newHash) await passwords.guessing.forgive(email)
   return signedIn
 }

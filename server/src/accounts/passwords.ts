@@ -7,15 +7,22 @@ import { notifyAddress } from "../notices/outbox"
 import { wording } from "../notices/wording"
 import type { Services } from "../services"
 import { Guessing } from "./guessing"
+import { remindOfInvitations } from "./invitations"
 import { describeAccount } from "./queries"
 import { issueToken, type Caller } from "./tokens"
 
 /** Keyboards differ in how they compose accents, and the password must not. */
-const hashPassword = (password: string): Promise<string> => hash(password.normalize("NFKC"))
+export const hashPassword = (password: string): Promise<string> => hash(password.normalize("NFKC"))
+
+/** Ends an address's unused sign-in links, and those not yet mailed. Its invitations stay. */
+export async function endSignInLinks(tx: Queries, email: string): Promise<void> {
+  await tx.run(sql`delete from notices where email = ${email} and kind = 'sign_in'`)
+  await tx.run(sql`delete from private.sign_in_links where email = ${email} and agency_id is null`)
+}
 
 /** Registering, signing in and changing a password. Hashing happens outside any transaction. */
 export class Passwords {
-  private readonly guessing: Guessing
+  readonly guessing: Guessing
   /** Checked where there is no password, so that the time taken does not tell who has an account. */
   private readonly decoy = hashPassword("")
 
@@ -40,6 +47,7 @@ export class Passwords {
           "duplicate",
         )
       if (policy.confirmsAddresses) await notifyAddress(tx, clock(), email, wording.confirmation())
+      await remindOfInvitations(tx, clock(), { id: account.id, email })
       return this.signIn(tx, account.id)
     })
     wake("notices")
@@ -92,9 +100,11 @@ export class Passwords {
 
     const passwordHash = await hashPassword(password)
     const me = await database.asOwner(async (tx) => {
-      await tx.run(
-        sql`update private.accounts set password_hash = ${passwordHash} where id = ${actor.id}`,
-      )
+      const { confirmed } = await tx.one<{ confirmed: boolean }>(sql`
+        update private.accounts set password_hash = ${passwordHash} where id = ${actor.id}
+        returning confirmed_at is not null as confirmed`)
+      // Someone who registered another's address must not be able to end its owner's links.
+      if (confirmed) await endSignInLinks(tx, account.email)
       const stillSignedIn = await tx.run(
         sql`update private.tokens set may_reset_until = null where hash = ${tokenHash}`,
       )
@@ -109,7 +119,7 @@ export class Passwords {
     return me
   }
 
-  private matches(
+  matches(
     email: string,
     passwordHash: string | null | undefined,
     password: string,

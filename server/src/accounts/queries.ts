@@ -4,6 +4,7 @@ import sql from "sql-template-tag"
 import type { Queries } from "../database/database"
 import type { Services } from "../services"
 import { dayIn } from "../system/time"
+import { listInvitations } from "./invitations"
 
 export const AGENCY_COLUMNS = sql`id, name, currency, country, time_zone as "timeZone", created_at as "createdAt", version`
 
@@ -13,21 +14,27 @@ export async function describeAccount(
   { clock, policy }: Services,
   accountId: string,
 ): Promise<Me> {
-  type Row = Member & { hasPassword: boolean; confirmed: boolean }
-  const { hasPassword, confirmed, ...member } = await tx.one<Row>(sql`
+  type Row = Member &
+    Pick<Me, "hasPassword" | "removedFrom"> & { confirmed: boolean; mayMail: boolean }
+  const { hasPassword, removedFrom, confirmed, mayMail, ...member } = await tx.one<Row>(sql`
     select c.id as uid, m.agency_id as "agencyId", m.role, c.name, c.email, c.password_hash is not null as "hasPassword",
-      coalesce(g.confirmed, c.confirmed_at is not null) as confirmed
+      case when m.id is null then c.removed_from end as "removedFrom", c.confirmed_at is not null as confirmed,
+      coalesce(g.confirmed, c.confirmed_at is not null) as "mayMail"
     from private.accounts c left join members m on m.id = c.id and m.joined_at is not null
       left join agencies g on g.id = m.agency_id
     where c.id = ${accountId}`)
   const agency = await tx.find<Agency>(
     sql`select ${AGENCY_COLUMNS} from agencies where id = ${member.agencyId}`,
   )
+  const invitations = confirmed && !agency ? await listInvitations(tx, clock(), accountId) : []
   return {
     member,
     agency: agency ?? null,
     hasPassword,
-    mailHeld: policy.confirmsAddresses && !confirmed,
+    confirmed,
+    invitations,
+    removedFrom,
+    mailHeld: policy.confirmsAddresses && !mayMail,
     today: dayIn(agency?.timeZone ?? "UTC", clock()),
   }
 }

@@ -32,7 +32,7 @@ export async function isWithinLimit(
   limit: keyof typeof TOO_MANY | "signInLinks",
 ): Promise<boolean> {
   if (isLocalCaller(policy, request)) return true
-  return (await rateLimits[limit].take(networkOf(request), 1)).granted > 0
+  return (await rateLimits[limit].take(networkOf(request.ip), 1)).granted > 0
 }
 
 /** Refuses a new account or agency if registration is closed, or the caller has made too many. */

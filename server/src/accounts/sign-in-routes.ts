@@ -1,9 +1,10 @@
-import { api } from "@field-agency/core"
+import { api, Problem } from "@field-agency/core"
 import sql from "sql-template-tag"
 
 import { bearerToken } from "../http/access"
 import type { Router } from "../http/router"
-import { signInByLink } from "./links"
+import { joinAgency } from "./invitations"
+import { previewLink, signInByLink } from "./links"
 import { Passwords } from "./passwords"
 import { describeAccount } from "./queries"
 import { checkMayRegister } from "./registration"
@@ -12,7 +13,7 @@ import { endToken } from "./tokens"
 
 export function serveSignIn(router: Router): void {
   const { services } = router
-  const { database } = services
+  const { database, clock, live } = services
   const passwords = new Passwords(services)
 
   router.serveDirectly(api.auth.register, async ({ body, request }) => {
@@ -26,8 +27,12 @@ export function serveSignIn(router: Router): void {
     sendSignInLink(services, request, body.email),
   )
 
+  router.serveDirectly(api.auth.previewLink, ({ body, request }) =>
+    previewLink(services, body.code, bearerToken(request)),
+  )
+
   router.serveDirectly(api.auth.useLink, ({ body, request }) =>
-    signInByLink(services, body.code, bearerToken(request)),
+    signInByLink(services, passwords, body, bearerToken(request)),
   )
 
   router.serveDirectly(api.auth.logout, ({ caller }) => endToken(services, caller.tokenHash))
@@ -45,6 +50,19 @@ export function serveSignIn(router: Router): void {
       return describeAccount(tx, services, actor.id)
     }),
   )
+
+  router.serveDirectly(api.me.join, async ({ caller: { actor }, body: { agencyId } }) => {
+    const me = await database.asOwner(async (tx) => {
+      const before = await describeAccount(tx, services, actor.id)
+      if (before.agency?.id === agencyId) return before
+      if (!before.invitations.some((one) => one.agencyId === agencyId && !one.expired))
+        throw new Problem("not_found", "That invitation has expired or was withdrawn.")
+      await joinAgency(tx, clock(), agencyId, actor.id, true)
+      return describeAccount(tx, services, actor.id)
+    })
+    live.publish(agencyId, { type: "agency.changed" })
+    return me
+  })
 
   router.serveDirectly(api.me.setPassword, ({ caller, body }) =>
     passwords.change(caller, body.password, body.current),

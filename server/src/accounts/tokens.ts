@@ -1,4 +1,4 @@
-import { PERIODS, Problem, type Role } from "@field-agency/core"
+import { PERIODS, Problem, type Role, type SignOutReason } from "@field-agency/core"
 import sql from "sql-template-tag"
 
 import type { Actor, AgencyFacts } from "../act"
@@ -89,10 +89,28 @@ export async function findCaller(
   return { tokenHash, checkedAt: now, actor: { kind, id, name }, role, agency }
 }
 
+/** Why a token no longer works, where its holder should be told more than to sign in again. */
+export async function findSignOutReason(
+  { database }: Services,
+  tokenHash: Buffer,
+): Promise<SignOutReason | undefined> {
+  const found = await database.lookUp(
+    sql`select from private.removed_tokens where hash = ${tokenHash}`,
+  )
+  return found.length > 0 ? "removed" : undefined
+}
+
+async function requireCaller(services: Services, tokenHash: Buffer): Promise<Caller> {
+  const caller = await findCaller(services, tokenHash)
+  if (caller) return caller
+  const reason = await findSignOutReason(services, tokenHash)
+  const detail = reason && "You were removed from the agency."
+  throw new Problem("unauthenticated", detail).with({ reason })
+}
+
 export async function authenticate(services: Services, token: string | undefined): Promise<Caller> {
-  const caller = token && (await findCaller(services, hashOf(token)))
-  if (!caller) throw new Problem("unauthenticated")
-  return caller
+  if (!token) throw new Problem("unauthenticated")
+  return requireCaller(services, hashOf(token))
 }
 
 const CHECK_HOLDS_MS = 1000
@@ -100,7 +118,5 @@ const CHECK_HOLDS_MS = 1000
 /** The caller as they are now. A body can take minutes to arrive, and their access end meanwhile. */
 export async function refreshCaller(services: Services, caller: Caller): Promise<Caller> {
   if (services.clock().getTime() - caller.checkedAt.getTime() < CHECK_HOLDS_MS) return caller
-  const fresh = await findCaller(services, caller.tokenHash)
-  if (!fresh) throw new Problem("unauthenticated")
-  return fresh
+  return requireCaller(services, caller.tokenHash)
 }

@@ -16,7 +16,7 @@ export function isLoopback(host: string): boolean {
 }
 
 /** The caller's IPv4 address, or their IPv6 /64, since one subscriber has every address in it. */
-export function networkOf({ ip }: FastifyRequest): string {
+export function networkOf(ip: string): string {
   // Some proxies add the caller's port, which changes with each connection.
   const text = ip.replace(/^(?:\[(.+)\]|([\d.]+)):\d+$/, "$1$2")
   if (!ipaddr.isValid(text)) return "unknown"

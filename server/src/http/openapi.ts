@@ -15,6 +15,7 @@ const ProblemBody = z.object({
   code: z.enum(Object.keys(PROBLEMS)),
   detail: z.string(),
   fields: z.record(z.string(), z.string()).optional(),
+  reason: z.string().optional().describe("`removed`, for the token of a manager who was removed."),
   lastChange: LastChange.optional(),
   missingIds: z.array(Id).optional(),
 })

@@ -1,7 +1,7 @@
 import { SOCKET_HEARTBEAT, SOCKET_SIGNED_OUT } from "@field-agency/core"
 import type { FastifyRequest } from "fastify"
 
-import { authenticate, findCaller, type AgencyCaller } from "../accounts/tokens"
+import { authenticate, findCaller, findSignOutReason, type AgencyCaller } from "../accounts/tokens"
 import { admit } from "../http/access"
 import type { Router } from "../http/router"
 
@@ -23,11 +23,12 @@ export function serveSocket({ app, services }: Router): void {
     },
     (socket, request) => {
       const caller = callers.get(request)!
-      const recheck = (): Promise<unknown> =>
-        findCaller(services, caller.tokenHash).then(
-          (now) => now?.agency?.id !== caller.agency.id && socket.close(SOCKET_SIGNED_OUT),
-          () => socket.terminate(),
-        )
+      async function closeIfSignedOut(): Promise<void> {
+        const now = await findCaller(services, caller.tokenHash)
+        if (now?.agency?.id === caller.agency.id) return
+        socket.close(SOCKET_SIGNED_OUT, await findSignOutReason(services, caller.tokenHash))
+      }
+      const recheck = (): Promise<void> => closeIfSignedOut().catch(() => socket.terminate())
       const stopListening = services.live.listen({
         caller,
         recheck,

@@ -60,6 +60,7 @@ const IN_PATH = {
 const IN_FIELD = [
   [/(agentIds?|exceptIds)(\.0)?$/i, "agent"],
   [/groupIds?(\.0)?$/, "group"],
+  [/agencyId$/, "agency"],
   [/programId$/, "program"],
   [/meetingId$/, "meeting"],
   [/targetId$/, "target"],
