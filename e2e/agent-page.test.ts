@@ -98,17 +98,17 @@ for (const javaScriptEnabled of [true, false]) {
   })
 }
 
-test("a failed upload can be sent again, and a date typed for another document is kept", async ({
+test("a failed upload can be sent again by hand, and a date typed for another document is kept", async ({
   page,
-  context,
   manager,
 }) => {
+  await page.clock.install()
   await openPage(page, manager)
+  await page.clock.pauseAt(Date.now() + 60_000)
   await page.getByLabel("Expiry date").fill("2099-01-31")
-  await context.setOffline(true)
+  await page.route("**/agent/documents?*", (route) => route.abort(), { times: 1 })
   await fileField(page, "National ID").setInputFiles(await idPhoto())
   await expect(page.getByText("It was not sent.")).toBeVisible()
-  await context.setOffline(false)
   await page.getByRole("button", { name: "Upload", exact: true }).click()
   await expect(page.getByText("Added", { exact: true })).toBeVisible()
   await expect(page.getByLabel("Expiry date")).toHaveValue("2099-01-31")

@@ -25,6 +25,17 @@ const { metafile } = await build({
   logLevel: "warning",
 })
 
+// The script of the agent's page, for the browsers of old phones.
+await build({
+  absWorkingDir: root,
+  entryPoints: ["src/agent-page/browser/upload.ts"],
+  outdir: "dist/browser",
+  bundle: true,
+  minify: true,
+  target: "es2017",
+  logLevel: "warning",
+})
+
 const unlisted = Object.entries(metafile.inputs)
   .flatMap(([file, { imports }]) => (file.startsWith("src/") ? imports : []))
   .filter(({ path }) => path.includes("node_modules/"))

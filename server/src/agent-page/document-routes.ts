@@ -2,6 +2,7 @@ import { LIMITS, NewDocument, Problem } from "@field-agency/core"
 import type { MultipartFile } from "@fastify/multipart"
 
 import { submit } from "../agents/decisions"
+import { readDocuments } from "../agents/document-queries"
 import { addDocument } from "../agents/documents"
 import { holdAgent } from "../agents/queries"
 import { filePart } from "../files/multipart"
@@ -11,7 +12,7 @@ import { documentsPage } from "./documents"
 import { DOCUMENTS } from "./layout"
 import { refusalOf, type Pages } from "./pages"
 
-const Details = NewDocument.pick({ kind: true, expiresOn: true })
+const Details = NewDocument.pick({ id: true, kind: true, expiresOn: true })
 
 function fieldOf({ fields }: MultipartFile, name: string): string {
   const field = fields[name]
@@ -26,12 +27,16 @@ export function serveDocuments(pages: Pages): void {
     try {
       const part = await filePart(visit.request, LIMITS.videoBytes)
       typed = { kind: fieldOf(part, "kind"), expiresOn: fieldOf(part, "expiresOn") }
-      const details = parse(Details, { ...typed, expiresOn: typed.expiresOn || null })
+      const id = fieldOf(part, "documentId") || undefined
+      const details = parse(Details, { ...typed, id, expiresOn: typed.expiresOn || null })
       if (!part.filename) throw Problem.onField("file", "Choose a photo or a file first.")
       const { fileKey } = await receiveFile(pages.services, visit.caller, part, "document")
-      await visit.write(async (act) =>
-        addDocument(act, await holdAgent(act, act.actor.id), { ...details, fileKey }),
-      )
+      await visit.write(async (act) => {
+        const agent = await holdAgent(act, act.actor.id)
+        // The page sends it again when the answer is lost. This copy is then swept as unattached.
+        const repeated = (await readDocuments(act, agent.id)).some(({ id }) => id === details.id)
+        if (!repeated) await addDocument(act, agent, { ...details, fileKey })
+      })
       return DOCUMENTS
     } catch (error) {
       const { fields = {}, message: detail } = refusalOf(error, visit)

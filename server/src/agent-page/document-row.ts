@@ -79,7 +79,7 @@ function documentState({ required, document }: Slot, inQueue: boolean): Html {
 export function documentRow(act: Act, slot: Slot, inQueue: boolean, failed?: FailedUpload): Html {
   const { label, document } = slot
   const form = uploadForm(act, slot, failed)
-  return html`<li class="document">
+  return html`<li class="document" data-document="${document?.id}">
     <h2>${label}</h2>
     ${documentState(slot, inQueue)} ${document?.reason && note("alert", document.reason)}
     ${

@@ -1,7 +1,7 @@
 import type { Act } from "../act"
 import { html, type Content, type Html } from "../http/html"
 import { icon, type IconName } from "./parts"
-import { UPLOAD_SCRIPT } from "./script"
+import { PREVIEW_TEMPLATE, UPLOAD_SCRIPT } from "./script"
 import { STYLE } from "./style"
 
 export const POLICY = [
@@ -10,7 +10,7 @@ export const POLICY = [
   `script-src ${UPLOAD_SCRIPT.hash}`,
   "font-src 'self'",
   "connect-src 'self'",
-  "img-src data:",
+  "img-src data: blob:",
   "form-action 'self'",
   "base-uri 'none'",
   "frame-ancestors 'none'",
@@ -92,6 +92,6 @@ export function agentPage(act: Act, { title, place, content, action, afterReadin
       <main>${content}</main>
       ${typeof place === "string" && signOut}
       ${action && html`<section class="foot ${afterReading && "after"}" aria-label="Next step">${action}</section>`}`,
-    place === DOCUMENTS ? UPLOAD_SCRIPT.element : undefined,
+    place === DOCUMENTS ? html`${UPLOAD_SCRIPT.element}${PREVIEW_TEMPLATE}` : undefined,
   )
 }

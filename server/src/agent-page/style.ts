@@ -58,7 +58,9 @@ export const STYLE = inline(
   div.row { color: var(--dim) }
   .document { position: relative; padding: 16px 0 }
   [type=hidden] + * { margin-top: 0 !important }
-  .document > * + form, .document > .note { margin-top: 12px }
+  .document > * + form, .document > .note, figure { margin-top: 12px }
+  figure a { display: block; margin-bottom: 8px; border: 1px solid var(--border); border-radius: 4px; background: var(--surface); overflow: hidden }
+  figure img { display: block; width: 100%; min-height: 44px; max-height: 320px; object-fit: contain }
   .document h2 { padding-right: 72px; font-size: .875rem }
   summary { position: absolute; top: 4px; right: 0; padding: 13px 0 13px 12px; font-size: .75rem; list-style: none; text-decoration: underline; cursor: pointer }
   summary::-webkit-details-marker { display: none }

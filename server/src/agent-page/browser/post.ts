@@ -1,0 +1,33 @@
+/** A mobile connection can die without an error. */
+const SILENCE_MS = 60_000
+
+export interface Answer {
+  /** 0 if none came. */
+  status: number
+  page: Document | null
+}
+
+/** Posts a form. `fetch` cannot report an upload's progress. */
+export function post(
+  url: string,
+  data: FormData,
+  onProgress: (percent: number) => void,
+): Promise<Answer> {
+  return new Promise((resolve) => {
+    const request = new XMLHttpRequest()
+    const abortLater = () => setTimeout(() => request.abort(), SILENCE_MS)
+    let timer = abortLater()
+    request.upload.onprogress = ({ loaded, total }) => {
+      clearTimeout(timer)
+      timer = abortLater()
+      if (total) onProgress(Math.floor((100 * loaded) / total))
+    }
+    request.onloadend = () => {
+      clearTimeout(timer)
+      resolve({ status: request.status, page: request.response })
+    }
+    request.open("POST", url)
+    request.responseType = "document"
+    request.send(data)
+  })
+}
