@@ -31,6 +31,10 @@ function fieldClashes(seen: Fields | null, mine: Fields, theirs: Fields): Clash[
     .map((field) => ({ field, mine: mine[field], theirs: theirs[field] }))
 }
 
+/** A counted share's status follows from its count, which an unsent report may have run ahead of. */
+const withoutImplied = ({ status, ...item }: Item): Fields =>
+  item.qty && item.doneQty ? item : { ...item, status }
+
 /**
  * The three-way comparison: an edit's body, the record as its author saw it, and the record now.
  * With no `seen`, nobody can tell whose change a difference is, so each one is a clash.
@@ -53,7 +57,7 @@ export function findClashes(
     const [before, now] = [seenItems.get(change.id), theirItems.get(change.id)]
     const item = { ...change, ...now, ...before }
     if (change.remove) {
-      const moved = now && (!before || fieldClashes(null, before, now).length > 0)
+      const moved = now && (!before || fieldClashes(null, withoutImplied(before), now).length > 0)
       return moved ? [{ item, mine: null, theirs: now }] : []
     }
     if (now) {

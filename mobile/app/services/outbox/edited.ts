@@ -1,7 +1,7 @@
 import { api, applyItemChanges, type Audience, type Endpoint } from "@field-agency/core"
 
 import { BLANKS } from "./blanks"
-import { type Item, itemsIn } from "./clashes"
+import { findClashes, type Item, itemsIn } from "./clashes"
 import { bodyOf, type Edit, type Fields, type QueuedArea, recordOf } from "./edits"
 import { type Known, plainFields, type Row } from "./known"
 
@@ -94,8 +94,12 @@ function withMark(assignment: Row, { action, input }: Edit): Row {
 
 function withReport(task: Row, edit: Edit): Row {
   const [id, shares] = [recordOf(edit)!, itemsIn(task, "shares")]
-  if (!shares.some((share) => share.id === id)) return task
-  const { version: _, ...progress } = bodyOf(edit)
+  const share = shares.find((one) => one.id === id)
+  if (!share) return task
+  const { version, ...progress } = bodyOf(edit)
+  // A newer report stays on show, or deleting the task would destroy progress that nobody saw.
+  const moved = Number(share.version) > Number(version)
+  if (moved && findClashes(edit.seen ?? null, progress, share).length > 0) return task
   return { ...task, shares: applyItemChanges(shares, [{ ...progress, id }]) }
 }
 

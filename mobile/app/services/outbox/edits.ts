@@ -126,6 +126,17 @@ interface Versioned {
   shares?: Versioned[]
 }
 
+/** A delete has no body, and carries its version in the query. */
+const partOf = (input: AnyInput): "body" | "query" => (input.body ? "body" : "query")
+
+const versionOf = (input: AnyInput): number | undefined =>
+  (input[partOf(input)] as Versioned | undefined)?.version
+
+const withVersion = (input: AnyInput, version: number): AnyInput => ({
+  ...input,
+  [partOf(input)]: { ...input[partOf(input)], version },
+})
+
 /** One write moves a version by one at most. A longer step would hide someone else's change. */
 export function stepOf(edit: Kind & WriteRequest, answer: unknown): Step | undefined {
   const whole = (answer ?? {}) as Versioned
@@ -134,25 +145,24 @@ export function stepOf(edit: Kind & WriteRequest, answer: unknown): Step | undef
   if (!record?.version) return undefined
   const { id, version: to } = record
   if (edit.action === "create") return { id, from: 1, to }
-  const from = (bodyOf(edit).version as number | undefined) ?? to - 1
+  const from = versionOf(edit.input) ?? to - 1
   return to === from + 1 ? { id, from, to } : undefined
 }
 
 export function afterStep(input: AnyInput, { id, from, to }: Step): AnyInput {
-  const part = input.body ? "body" : "query"
-  const follows =
-    recordOf({ input }) === id && (input[part] as Fields | undefined)?.version === from
-  return follows ? { ...input, [part]: { ...input[part], version: to } } : input
+  const follows = recordOf({ input }) === id && versionOf(input) === from
+  return follows ? withVersion(input, to) : input
 }
 
 /**
- * An unsent edit may hide a colleague's newer value from the screen. So an edit that was made on
- * top of it claims to have seen no later version than that one did.
+ * An unsent edit may hide a colleague's newer value from the screen. So an edit or a delete that was
+ * made on top of it claims to have seen no later version than that one did.
  */
 export function onEarliestVersion({ input }: WriteRequest, earlier: readonly Edit[]): AnyInput {
-  if (!bodyOf({ input }).version) return input
-  const versions = [{ input }, ...earlier]
-    .filter((edit) => recordOf(edit) === recordOf({ input }))
-    .flatMap((edit) => (bodyOf(edit).version as number | undefined) ?? [])
-  return { ...input, body: { ...input.body, version: Math.min(...versions) } }
+  const own = versionOf(input)
+  if (!own) return input
+  const beneath = earlier
+    .filter((edit) => edit.action !== "remove" && recordOf(edit) === recordOf({ input }))
+    .flatMap((edit) => versionOf(edit.input) ?? [])
+  return withVersion(input, Math.min(own, ...beneath))
 }
