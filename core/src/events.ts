@@ -25,6 +25,8 @@ export type LiveEvent =
       shareId: string
       agentId?: string
       progress?: Pick<TaskShare, "doneQty" | "status">
+      /** What that report moved them to. */
+      versions?: { task: number; share: number }
     }
   | { type: "faq.changed" }
   /** Heard by that agent alone. */

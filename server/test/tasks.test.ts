@@ -71,6 +71,7 @@ test("a task's status follows its shares, live, and Home counts it until it is d
       shareId: task.shares[0].id,
       agentId: asha.id,
       progress: { doneQty: 4, status: "done" },
+      versions: { task: expect.any(Number), share: expect.any(Number) },
     })
 })
 

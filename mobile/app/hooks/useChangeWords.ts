@@ -1,13 +1,14 @@
-import { formatMoney } from "@field-agency/core"
+import { api, formatMoney } from "@field-agency/core"
 import { useQueryClient } from "@tanstack/react-query"
 
 import { t } from "@/i18n"
+import { keyOf } from "@/services/cache/keys"
 import type { Item } from "@/services/outbox/clashes"
 import type { Fields, QueuedArea } from "@/services/outbox/edits"
 import { knownTo } from "@/services/outbox/known"
 import { formatDay, formatMoment, formatMonth, formatQuantity } from "@/utils/format"
 
-import { useMe } from "./useMe"
+import type { Manager } from "./useMe"
 import { useUnsent } from "./useOutbox"
 
 interface ChangeWords {
@@ -24,8 +25,10 @@ const ITEM_FIELDS = ["amount", "note", "qty", "doneQty", "status"]
 
 /** Puts the fields and values of an edit into words, as their own screens show them. */
 export function useChangeWords(): ChangeWords {
-  const { currency } = useMe().agency
-  const known = knownTo(useQueryClient(), useUnsent())
+  const client = useQueryClient()
+  // Dialogs are drawn outside the tabs, where `useMe` has no answer.
+  const currency = client.getQueryData<Manager>(keyOf(api.me.get))?.agency.currency
+  const known = knownTo(client, useUnsent())
   const labels: Record<string, string> = t("changes.field", { returnObjects: true })
   const choices: Record<string, string> = {
     ...t("tasks.status", { returnObjects: true }),
@@ -45,7 +48,7 @@ export function useChangeWords(): ChangeWords {
     if (given == null || given === "") return t("changes.none")
     if (typeof given === "boolean") return t(given ? "changes.yes" : "changes.no")
     if (typeof given === "number")
-      return field.startsWith("amount")
+      return currency && field.startsWith("amount")
         ? t("payouts.money", { currency, amount: formatMoney(given, currency) })
         : formatQuantity(given)
     const text = String(given)

@@ -10,8 +10,10 @@ import {
 } from "react-hook-form"
 import type { ZodType } from "zod"
 
+import { t } from "@/i18n"
 import { describeFailure, type Failure } from "@/services/api"
 import { same } from "@/services/outbox/clashes"
+import { withoutIds } from "@/services/outbox/deleted"
 
 import { useLatest } from "./useLatest"
 import { useLeaveGuard } from "./useLeaveGuard"
@@ -73,6 +75,13 @@ export function useSchemaForm<
   }, [latest, record, holds])
 
   function showFailure(failure: Failure): void {
+    // A deleted record has no row in its picker, so nobody could untick it.
+    const unticked =
+      failure.kind === "refused" ? withoutIds(form.getValues(), failure.missingIds) : {}
+    if (Object.keys(unticked).length > 0) {
+      retype(unticked)
+      return form.setError("root", { message: t("changes.unticked") })
+    }
     const fields = Object.entries((failure.kind === "refused" && failure.fields) || {})
     const own = fields.filter(([name]) => get(form.getValues(), name) !== undefined)
     own.forEach(([name, message], index) =>

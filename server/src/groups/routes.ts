@@ -54,18 +54,18 @@ async function changeMembers(
     )
     await addMembers(act, id, { agentIds })
   }
-  if (addAgentIds) await addMembers(act, id, { agentIds: addAgentIds })
-  if (add) await addMembers(act, id, add)
-  if (removeAgentIds) {
-    await needAll(act, "agents", removeAgentIds, "removeAgentIds")
-    await removeMembers(act, id, removeAgentIds)
-  }
   if (itemChanges) {
     const named = itemChanges.map((item) => item.id)
     await refuseForeign(act, "agents", named)
     await removeMembers(act, id, named)
     const joining = await existingIds(act, "agents", applyItemChanges<string>([], itemChanges))
     await addMembers(act, id, { agentIds: joining })
+  }
+  if (addAgentIds) await addMembers(act, id, { agentIds: addAgentIds })
+  if (add) await addMembers(act, id, add)
+  if (removeAgentIds) {
+    await needAll(act, "agents", removeAgentIds, "removeAgentIds")
+    await removeMembers(act, id, removeAgentIds)
   }
   act.announce({ type: "group.changed", groupId: id })
   return readGroup(act, id)

@@ -33,7 +33,7 @@ export async function setInvitees(
   return leftOut
 }
 
-/** Applies an edit's whole list, then the agents that it adds, then its changes by item. */
+/** Applies an edit's whole list, then its changes by item, then the agents that it adds. */
 export async function changeInvitees(
   act: Act,
   id: string,
@@ -47,12 +47,13 @@ export async function changeInvitees(
 
   const idsOf = async (audience: Audience): Promise<string[]> =>
     (await resolveAudience(act, audience)).map((agent) => agent.id)
-  const listed = [...(whole ? await idsOf(whole) : invited), ...(add ? await idsOf(add) : [])]
+  const listed = whole ? await idsOf(whole) : invited
+  const added = add ? await idsOf(add) : []
   await refuseForeign(
     act,
     "agents",
     itemChanges.map((item) => item.id),
   )
   const wanted = await existingIds(act, "agents", applyItemChanges(listed, itemChanges))
-  return setInvitees(act, id, { agentIds: wanted }, new Set(invited))
+  return setInvitees(act, id, { agentIds: [...wanted, ...added] }, new Set(invited))
 }

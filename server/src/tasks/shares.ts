@@ -133,18 +133,11 @@ async function holdShare(act: Act, id: string, taskVersion?: number): Promise<Ag
   return readShare(act, id)
 }
 
-async function saveShare(act: Act, share: AgentTask, { reassigned = false } = {}): Promise<void> {
+async function saveShare(act: Act, share: AgentTask): Promise<void> {
   const { id, taskId, agentId, qty, doneQty, status } = share
   await act.run(sql`
     update task_shares set ${edited({ agent_id: agentId, qty, done_qty: doneQty, status })} where id = ${id}`)
   await followShares(act, taskId)
-  act.announce({
-    type: "task.share_updated",
-    taskId,
-    shareId: id,
-    agentId: agentId ?? undefined,
-    progress: reassigned ? undefined : { doneQty, status },
-  })
 }
 
 export async function report(act: Act, id: string, progress: ShareProgress): Promise<AgentTask> {
@@ -152,7 +145,20 @@ export async function report(act: Act, id: string, progress: ShareProgress): Pro
   await checkVersion(act, "task_shares", share, progress.version)
   await touch(act, "tasks", [share.taskId])
   await saveShare(act, { ...share, ...reportShare(share, progress) })
-  return readShare(act, id)
+  const saved = await readShare(act, id)
+  const { taskId, agentId, doneQty, status } = saved
+  const task = await act.one<{ version: number }>(
+    sql`select version from tasks where id = ${taskId}`,
+  )
+  act.announce({
+    type: "task.share_updated",
+    taskId,
+    shareId: id,
+    agentId: agentId ?? undefined,
+    progress: { doneQty, status },
+    versions: { task: task.version, share: saved.version },
+  })
+  return saved
 }
 
 /** Returns the task's id. */
@@ -169,7 +175,8 @@ export async function reassign(
     select id, qty, done_qty as "doneQty", status from task_shares where agent_id = ${agentId} and task_id = ${taskId}`)
   if (held) await act.run(sql`delete from task_shares where id = ${id}`)
   const moved = { ...share, agentId, ...(held && { id: held.id, ...mergeShares(held, share) }) }
-  await saveShare(act, moved, { reassigned: true })
+  await saveShare(act, moved)
+  act.announce({ type: "task.share_updated", taskId, shareId: moved.id, agentId })
   await act.run(sql`update tasks set ${edited({})} where id = ${taskId}`)
   await tellAgents(act, { ...share, id: taskId }, [moved])
   return taskId

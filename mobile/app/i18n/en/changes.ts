@@ -5,6 +5,13 @@ export const changes = {
   theirs: "Theirs",
   keepMine: "Keep mine",
   keepTheirs: "Keep theirs",
+  showTheirs: "Show a colleague's changes",
+  agentDeleted_one: "{{name}} has been deleted. Remove them to save.",
+  agentDeleted_other:
+    "{{count, number}} of these agents have been deleted. The first is {{name}}. Remove them to save.",
+  unticked:
+    "Something that you ticked has been deleted, and is now unticked. Check and save again.",
+  sendWithout: "Send without them",
   showAll: "Show all {{count, number}}",
   more: "and {{count, number}} more",
   pair: "{{label}}: {{value}}",

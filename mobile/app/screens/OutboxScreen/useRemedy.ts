@@ -8,6 +8,7 @@ import { t } from "@/i18n"
 import { type Content, ProgramDraft, useDevice } from "@/models"
 import { useAppNavigation } from "@/navigators/useAppNavigation"
 import { describeFailure, type Result } from "@/services/api"
+import { withoutIds } from "@/services/outbox/deleted"
 import { bodyOf, type Edit, type Fields, recordOf } from "@/services/outbox/edits"
 
 import { describeEdit } from "./EditRow"
@@ -38,8 +39,8 @@ export function useRemedy(edit: Edit): Remedy | undefined {
     return sent
   }
 
-  async function retry(): Promise<void> {
-    const result = await resend()
+  async function retry(changes?: Fields): Promise<void> {
+    const result = await resend(changes)
     if (result.ok || (result.failure.kind === "refused" && result.failure.code === "stale")) return
     toast(describeFailure(result.failure), { failed: true })
   }
@@ -60,7 +61,8 @@ export function useRemedy(edit: Edit): Remedy | undefined {
   const field = Object.keys(refusal?.fields ?? {}).find((name) => typeof body[name] === "string")
 
   if (edit.area === "programs" && edit.input.body) return fix(() => reopenProgram(recordOf(edit)!))
-  if (isConflict(edit)) return { label: t("outbox.compare"), needsConnection: true, onPress: retry }
+  if (isConflict(edit))
+    return { label: t("outbox.compare"), needsConnection: true, onPress: () => retry() }
   // Its record has moved in a way that no correction can answer.
   if (refusal?.code === "stale" && (edit.action === "remove" || edit.action === "report"))
     return undefined
@@ -68,6 +70,11 @@ export function useRemedy(edit: Edit): Remedy | undefined {
     const params = { ...origin.params, corrects: key }
     return fix(() => navigation.dispatch(StackActions.push(origin.screen, params)))
   }
+  if (origin && gone && edit.area === "payouts")
+    return fix(() => navigation.dispatch(StackActions.push("NewPayout", { corrects: key })))
+  const remaining = withoutIds(body, refusal?.missingIds)
+  if (Object.keys(remaining).length > 0)
+    return { label: t("changes.sendWithout"), onPress: () => retry(remaining) }
   if (field && !field.endsWith("Id")) {
     return fix(() =>
       dialogs.ask({
@@ -81,5 +88,5 @@ export function useRemedy(edit: Edit): Remedy | undefined {
       }),
     )
   }
-  return { label: t("common.retry"), onPress: retry }
+  return { label: t("common.retry"), onPress: () => retry() }
 }

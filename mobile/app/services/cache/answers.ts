@@ -18,8 +18,8 @@ export function keepAnswer(
   if (endpoint === api.documents.create || endpoint === api.documents.review)
     return keepAnswer(client, api.agents.get, input, (answer as { agent: unknown }).agent)
   // An agent who has been paid is deactivated in place of being deleted.
-  const spared = endpoint === api.agents.remove && (answer as { agent?: unknown }).agent
-  if (spared) return keepAnswer(client, api.agents.get, input, spared)
+  if (endpoint === api.agents.remove && (answer as { outcome: string }).outcome === "deactivated")
+    return
   const { get } = api[areaOf(endpoint)] as { get?: Endpoint }
   if (!get) return
   if (endpoint.answer === get.answer) {

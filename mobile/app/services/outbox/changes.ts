@@ -55,5 +55,10 @@ export function narrow(
 }
 
 /** What a form needs of the record that it held, to be opened again after a refusal. */
-export const seenByForm = ({ list }: Endpoint, body: Fields, record: Fields): Fields =>
-  pick(record, (name) => name in body || (name === list && "itemChanges" in body))
+export const seenByForm = (
+  { list }: Endpoint,
+  given: Fields,
+  sent: Fields,
+  record: Fields,
+): Fields =>
+  pick(record, (name) => name in sent || (name === list && !!(given[name] ?? given.itemChanges)))

@@ -122,7 +122,7 @@ export function createOutbox(parts: OutboxParts): Outbox {
     const { input, seen } = narrow(write.endpoint, write.input, { ...record, ...blind })
     const origin = write.origin && {
       ...write.origin,
-      seen: seenByForm(write.endpoint, bodyOf({ input }), record),
+      seen: seenByForm(write.endpoint, bodyOf(write), bodyOf({ input }), record),
     }
     return { ...write, input, origin, seen: blind ? null : seen }
   }
