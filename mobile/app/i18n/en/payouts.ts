@@ -49,8 +49,10 @@ export const payouts = {
       "{{allocated}} is allocated and {{left}} is not. A finalised batch can never be changed or deleted.",
   },
   locked: "Finalised on {{day}}, and locked",
-  changed: "This batch has changed since you opened it. Saving replaces those changes.",
-  showLatest: "Drop mine and show the latest",
+  finalised: "Batch finalised",
+  notFinalised: "Saved, but not finalised: someone else changed this batch too. Check it first.",
+  deletedElsewhere: "Someone else deleted this draft. Saving makes a new one from what is here.",
+  currencyChanged: "The currency has changed from {{from}} to {{to}}. Check the amounts.",
   remove: { title: "Delete this draft?", message: "Its lines go too.", confirm: "Delete draft" },
   removed: "Draft deleted",
 } as const

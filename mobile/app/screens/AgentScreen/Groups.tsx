@@ -6,6 +6,7 @@ import { useWrite } from "@/hooks"
 import { t } from "@/i18n"
 import { useAppNavigation } from "@/navigators"
 import { useAddToGroup } from "@/screens/AgentsScreen/useAddToGroup"
+import { removing } from "@/screens/GroupsScreen/members"
 
 export function Groups({ agent }: { agent: AgentDetail }): ReactElement {
   const navigation = useAppNavigation()
@@ -33,7 +34,7 @@ export function Groups({ agent }: { agent: AgentDetail }): ReactElement {
           action={{
             icon: "close",
             label: t("agent.groups.leave", { name }),
-            onPress: () => update.run({ params: { id }, body: { removeAgentIds: [agent.id] } }),
+            onPress: () => update.run({ params: { id }, body: removing([agent.id]) }),
           }}
         />
       ))}

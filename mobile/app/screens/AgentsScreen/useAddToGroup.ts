@@ -3,6 +3,7 @@ import { api, type Audience, type Group } from "@field-agency/core"
 import { type MenuAction, useDialogs } from "@/components"
 import { useAllGroups, useWrite } from "@/hooks"
 import { t } from "@/i18n"
+import { adding } from "@/screens/GroupsScreen/members"
 import { useNewGroup } from "@/screens/GroupsScreen/useNewGroup"
 
 /** Asks which group, new or existing, and adds the agents to it. `except` are not offered. */
@@ -21,7 +22,7 @@ export function useAddToGroup(onDone?: () => void): (add: Audience, except?: str
       .map(({ id, name }): MenuAction => ({
         icon: "albums-outline",
         label: name,
-        onPress: () => update.run({ params: { id }, body: { add } }),
+        onPress: () => update.run({ params: { id }, body: adding(add) }),
       }))
     if (existing.length === 0) return askName()
     return dialogs.menu({

@@ -8,6 +8,8 @@ import type { ScreenProps } from "@/navigators"
 import { isNobody } from "@/screens/AgentsScreen/audience"
 import { AudiencePicker } from "@/screens/AgentsScreen/AudiencePicker"
 
+import { adding } from "./members"
+
 export function AddMembersScreen({ navigation, route }: ScreenProps<"AddMembers">): ReactElement {
   const params = { id: route.params.groupId }
   const [add, setAdd] = useState<Audience>({})
@@ -30,7 +32,7 @@ export function AddMembersScreen({ navigation, route }: ScreenProps<"AddMembers"
           label={t("groups.addPicked")}
           disabled={isNobody(add)}
           loading={update.pending}
-          onPress={() => update.run({ params, body: { add } })}
+          onPress={() => update.run({ params, body: adding(add) })}
         />
       }
     >

@@ -9,16 +9,17 @@ import { AgentRow } from "@/screens/AgentsScreen/AgentRow"
 import { toggled } from "@/screens/AgentsScreen/audience"
 import { noAgents } from "@/screens/AgentsScreen/noAgents"
 
+import { removing } from "./members"
 import { useGroupMenu } from "./useGroupMenu"
 
 export function GroupScreen({ navigation, route }: ScreenProps<"Group">): ReactElement {
   const { groupId } = route.params
   const params = { id: groupId }
   const [q, setQ] = useState("")
-  const [picked, setPicked] = useState<string[]>([])
+  const [ticked, setTicked] = useState<string[]>([])
   const read = useRead(api.groups.get, { params })
   const members = usePages(api.agents.list, { query: { groupId, q } }, { keepPrevious: true })
-  const update = useWrite(api.groups.update, { onDone: () => setPicked([]) })
+  const update = useWrite(api.groups.update, { onDone: () => setTicked([]) })
   const group = read.data
   const openMenu = useGroupMenu(group)
 
@@ -26,15 +27,15 @@ export function GroupScreen({ navigation, route }: ScreenProps<"Group">): ReactE
     return <AwaitingScreen title={t("groups.one")} read={read} />
   }
 
+  // Someone who has left the group has no row to untick. Offline, a group may come without its ids.
+  const picked = ticked.filter((id) => group.agentIds?.includes(id) ?? true)
   const footer =
     picked.length > 0 ? (
       <Button
         preset="danger"
         label={t("groups.removePicked", { count: picked.length })}
         loading={update.pending}
-        onPress={() =>
-          update.run({ params, body: { removeAgentIds: picked, version: group.version } })
-        }
+        onPress={() => update.run({ params, body: removing(picked) })}
       />
     ) : (
       <Button
@@ -72,7 +73,7 @@ export function GroupScreen({ navigation, route }: ScreenProps<"Group">): ReactE
           <AgentRow
             agent={agent}
             selected={picked.includes(agent.id)}
-            onPress={() => setPicked(toggled(picked, agent.id))}
+            onPress={() => setTicked(toggled(picked, agent.id))}
           />
         )}
       />

@@ -5,6 +5,7 @@ import { AwaitingScreen, ChoiceField, Column, DateField, FormScreen, TextField }
 import { useAskToNotify, useRead, useSchemaForm, useWrite } from "@/hooks"
 import { t } from "@/i18n"
 import { type ScreenProps, useAppNavigation } from "@/navigators"
+import { isNobody } from "@/screens/AgentsScreen/audience"
 import { AudienceField } from "@/screens/AgentsScreen/AudienceField"
 
 import { typedMeeting, typedStartOf } from "./typedMeeting"
@@ -12,7 +13,7 @@ import { typedMeeting, typedStartOf } from "./typedMeeting"
 export const NewMeetingScreen = (): ReactElement => <MeetingForm />
 
 export function EditMeetingScreen({ route }: ScreenProps<"EditMeeting">): ReactElement {
-  const read = useRead(api.meetings.get, { params: { id: route.params.id } })
+  const read = useRead(api.meetings.get, { params: { id: route.params.id } }, { editing: true })
   if (read.data) return <MeetingForm meeting={read.data} />
   return <AwaitingScreen title={t("meetings.edit")} read={read} />
 }
@@ -50,13 +51,12 @@ function MeetingForm({ meeting }: { meeting?: Meeting }): ReactElement {
   })
 
   const submit = form.handleSubmit(({ audience, ...fields }) => {
-    if (!meeting) return create.run({ body: { ...fields, ...audience } })
-    // Naming the invitees again would have the edit refused if one is deleted before it is sent.
-    const body = { ...fields, ...("audience" in form.typed() && audience) }
-    return update.run({
-      params: { id: meeting.id },
-      body: { ...body, version: form.seen?.version },
-    })
+    const { seen } = form
+    if (!seen) return create.run({ body: { ...fields, ...audience } })
+    const { agentIds: inviteeAgentIds = [], ...others } = audience
+    const add = isNobody(others) ? undefined : others
+    const body = { ...fields, ...("audience" in form.typed() && { inviteeAgentIds, add }) }
+    return update.run({ params: { id: seen.id }, body, seen })
   })
 
   return (

@@ -133,7 +133,7 @@ function Actions({ meeting, whoIsTold }: { meeting: Meeting; whoIsTold: string }
         preset="danger"
         label={remove.label}
         loading={remove.pending}
-        onPress={() => remove.run({ params: { id } })}
+        onPress={() => remove.run({ params: { id }, seen: meeting })}
       />
     )
   return (

@@ -1,4 +1,5 @@
 import { foldText, NewPayoutLine } from "@field-agency/core"
+import { randomUUID } from "expo-crypto"
 import {
   type Dispatch,
   memo,
@@ -28,7 +29,7 @@ import { AudienceSheet } from "@/screens/AgentsScreen/AudienceSheet"
 import { useAssignees } from "@/screens/TasksScreen/useAssignees"
 
 import { useMoney } from "./PayoutParts"
-import { readAmount, type TypedLine } from "./useDraft"
+import { readAmount, type TypedLine } from "./typedLines"
 
 const AT_FIRST = 20
 const LONGEST_NOTE = NewPayoutLine.shape.note.unwrap().unwrap().maxLength ?? undefined
@@ -44,9 +45,8 @@ export function LinesEditor({ lines, onChange }: LinesEditorProps): ReactElement
   const amountsRef = useRef<(TextInput | null)[]>([])
   // New lines go first, beside the button that added them.
   const picking = useAssignees((agents) => {
-    const next = lines.reduce((most, { key }) => Math.max(most, key + 1), 0)
-    const added = agents.map(({ id: agentId, name: agentName }, at) => ({
-      key: next + at,
+    const added = agents.map(({ id: agentId, name: agentName }) => ({
+      id: randomUUID(),
       agentId,
       agentName,
       amount: "",
@@ -81,7 +81,7 @@ export function LinesEditor({ lines, onChange }: LinesEditorProps): ReactElement
       )}
       {!!q && found.length === 0 && <Text tone="dim">{t("payouts.noMatch")}</Text>}
       {found.slice(0, shown).map((line, at) => (
-        <Line key={line.key} {...{ line, at, amountsRef }} setLines={onChange} onReach={reach} />
+        <Line key={line.id} {...{ line, at, amountsRef }} setLines={onChange} onReach={reach} />
       ))}
       {shown < found.length && (
         <Button preset="quiet" label={t("payouts.moreLines")} onPress={() => setShown(shown * 2)} />
@@ -106,7 +106,7 @@ interface LineProps {
 /** Hundreds may be on show, and a key redraws only its own. */
 const Line = memo(function Line({ line, at, amountsRef, setLines, onReach }: LineProps) {
   const onChange = (next: TypedLine | null): void =>
-    setLines((lines) => lines.flatMap((one) => (one.key === line.key ? (next ?? []) : one)))
+    setLines((lines) => lines.flatMap((one) => (one.id === line.id ? (next ?? []) : one)))
   const goesOn = {
     enterKeyHint: "next",
     blurOnSubmit: false,

@@ -1,73 +1,85 @@
 import {
   finaliseGap,
+  formatMoney,
   moneyIn,
-  type NewPayout,
   overAllocation,
   type PayoutBatch,
   PayoutFields,
   type PayoutLine,
-  readMoney,
   remainderOf,
 } from "@field-agency/core"
-import { useEffect, useMemo, useState } from "react"
+import { type SetStateAction, useCallback, useEffect, useMemo, useState } from "react"
 import { useWatch } from "react-hook-form"
 
-import { failureToFix, useCorrection, useLeaveGuard, useMe, useSchemaForm } from "@/hooks"
+import {
+  failureToFix,
+  useCorrection,
+  useLeaveGuard,
+  useMe,
+  useSchemaForm,
+  useUnsent,
+} from "@/hooks"
 import { t } from "@/i18n"
-import { describeFailure } from "@/services/api"
+import { namingDeleted, withRowIds, withTheirChanges } from "@/screens/TasksScreen/agentRows"
+import { describeFailure, type Failure } from "@/services/api"
+import { bodyOf, recordOf } from "@/services/outbox/edits"
 
-import { useMoney } from "./PayoutParts"
+import { readAmount, readLines, type TypedLine, typedLinesOf } from "./typedLines"
 
-export interface TypedLine extends Omit<PayoutLine, "amount"> {
-  key: number
-  amount: string
+export type Draft = Pick<PayoutBatch, "companyRef" | "amountReceived" | "period" | "lines"> & {
+  currency: string
 }
 
-/** A draft may hold a line with no amount yet. */
-export const readAmount = (typed: string, currency: string): ReturnType<typeof readMoney> =>
-  typed.trim() ? readMoney(typed, currency) : { amount: 0 }
+/** An unsent batch's amounts are in the currency of the day that it was typed. */
+function useOpeningCurrency(batch: PayoutBatch | undefined): string {
+  const { currency } = useMe().agency
+  const unsent = useUnsent().find(
+    (edit) => batch && edit.action === "create" && recordOf(edit) === batch.id,
+  )
+  const [opening] = useState(
+    (unsent && (bodyOf(unsent).currency as string | undefined)) ?? currency,
+  )
+  return opening
+}
 
 /** A batch as it is typed. Its lines are kept beside the form, which copies itself at every key. */
-export function useDraft(opened: PayoutBatch | undefined) {
-  const { today } = useMe()
-  const { currency, bare } = useMoney()
+export function useDraft(batch: PayoutBatch | undefined) {
+  const { today, agency } = useMe()
+  const { currency } = agency
+  const openingCurrency = useOpeningCurrency(batch)
+  const [changedLines, setChangedLines] = useState<TypedLine[]>()
   const form = useSchemaForm(
     PayoutFields.omit({ lines: true }).extend({ amountReceived: moneyIn(currency) }),
     {
-      companyRef: opened?.companyRef ?? "",
-      amountReceived: opened ? bare(opened.amountReceived) : "",
-      period: opened?.period ?? today.slice(0, 7),
+      companyRef: batch?.companyRef ?? "",
+      amountReceived: batch ? formatMoney(batch.amountReceived, openingCurrency) : "",
+      period: batch?.period ?? today.slice(0, 7),
     },
-    { guarded: false },
+    { guarded: false, record: batch, dirty: !!changedLines },
   )
-  const [first] = useState(() =>
-    (opened?.lines ?? []).map((line, key): TypedLine => ({
-      ...line,
-      key,
-      amount: line.amount ? bare(line.amount) : "",
-    })),
+  const [linesSeenLater, setLinesSeenLater] = useState<PayoutLine[]>()
+  const seen = form.seen && { ...form.seen, lines: linesSeenLater ?? form.seen.lines }
+  const untouched = useMemo(
+    () => typedLinesOf(form.seen, openingCurrency),
+    [form.seen, openingCurrency],
   )
-  const [typed, setTyped] = useState(first)
-  const dirty = form.formState.isDirty || typed !== first
+  const typed = changedLines ?? untouched
+  const setTyped = useCallback(
+    (next: SetStateAction<TypedLine[]>) =>
+      setChangedLines((lines = untouched) => (typeof next === "function" ? next(lines) : next)),
+    [untouched],
+  )
+  const dirty = form.formState.isDirty || !!changedLines
 
-  const { lines, unreadable } = useMemo(() => {
-    let unreadable: string | undefined
-    const lines = typed.map(({ agentId, agentName: name, amount, note }) => {
-      const read = readAmount(amount, currency)
-      if ("error" in read) unreadable ??= t("payouts.lineFault", { name, error: read.error })
-      return { agentId, note, amount: "amount" in read ? read.amount : 0 }
-    })
-    return { lines, unreadable }
-  }, [typed, currency])
+  const { lines, unreadable } = useMemo(() => readLines(typed, currency), [typed, currency])
   const received = readAmount(useWatch({ control: form.control, name: "amountReceived" }), currency)
-
   const remainder = remainderOf("amount" in received ? received.amount : 0, lines)
   const { clearErrors } = form
-  useEffect(() => clearErrors("root"), [clearErrors, typed, remainder])
+  useEffect(() => clearErrors("root"), [clearErrors, changedLines, remainder])
   const unpaid = typed.filter((_, at) => lines[at]!.amount === 0)
 
   /** Passes the batch on, unless one of core's rules stops it from being saved with that status. */
-  const submit = (status: PayoutBatch["status"], save: (batch: NewPayout) => Promise<void>) =>
+  const submit = (status: PayoutBatch["status"], save: (draft: Draft) => Promise<unknown>) =>
     form.handleSubmit(async (fields) => {
       const fault = unreadable ?? overAllocation(fields.amountReceived, lines)
       const gap = status === "finalised" && finaliseGap(lines)
@@ -78,35 +90,59 @@ export function useDraft(opened: PayoutBatch | undefined) {
           message: t("payouts.unpaid", { count: unpaid.length, name: unpaid[0].agentName }),
         })
       else if (gap) form.setError("root", { message: gap })
-      else await save({ ...fields, lines })
+      else await save({ ...fields, lines, currency })
     })
 
+  const named = (failure: Failure): Failure =>
+    namingDeleted(failure, (id) => typed.find(({ agentId }) => agentId === id)?.agentName)
   const refusal = useCorrection()?.refusal
   const withLines: typeof form = {
     ...form,
-    problem: form.problem ?? (refusal && describeFailure(failureToFix(refusal))),
-    typed: () => ({ ...form.typed(), ...(typed !== first && { lines: typed }) }),
-    retype({ lines, ...fields }) {
-      form.retype(fields)
-      if (lines) setTyped(lines as TypedLine[])
+    seen,
+    problem: form.problem ?? (refusal && describeFailure(named(failureToFix(refusal)))),
+    showFailure: (failure) => form.showFailure(named(failure)),
+    // `unchanged` lets an edit of a deleted draft become a new one.
+    typed: () => ({ ...form.typed(), lines: changedLines, unchanged: form.getValues() }),
+    retype({ lines, unchanged, ...fields }) {
+      form.retype(batch ? fields : { ...(unchanged as object), ...fields })
+      if (lines) setChangedLines(withRowIds(lines as TypedLine[], seen?.lines))
     },
   }
-
   const release = useLeaveGuard(dirty, withLines)
+
+  /** The way on from the form's problem, if there is one besides typing. */
+  function remedy(): { label: string; onPress(): void } | undefined {
+    if (form.formState.errors.root?.type === "unpaid")
+      return {
+        label: t("payouts.dropUnpaid", { count: unpaid.length }),
+        onPress: () => setTyped(typed.filter((_, at) => lines[at]!.amount > 0)),
+      }
+    if (batch?.status !== "draft") return undefined
+    const [before, latest] = [typedLinesOf(seen, currency), typedLinesOf(batch, currency)]
+    const together = withTheirChanges(typed, before, latest, [
+      "agentId",
+      "agentName",
+      "amount",
+      "note",
+    ])
+    return (
+      together && {
+        label: t("changes.showTheirs"),
+        onPress() {
+          setLinesSeenLater(batch.lines)
+          setTyped(together)
+        },
+      }
+    )
+  }
 
   return {
     form: withLines,
     typed,
     setTyped,
-    /** The way on, while lines with no amount are what stops it from being finalised. */
-    dropUnpaid:
-      form.formState.errors.root?.type === "unpaid"
-        ? {
-            label: t("payouts.dropUnpaid", { count: unpaid.length }),
-            onPress: () => setTyped(typed.filter((_, at) => lines[at]!.amount > 0)),
-          }
-        : undefined,
+    remedy,
     remainder,
+    openingCurrency,
     dirty,
     release,
     submit,

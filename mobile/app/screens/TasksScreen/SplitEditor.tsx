@@ -1,8 +1,9 @@
 import { LIMITS, splitEvenly, sumOfShares, withWholeShare } from "@field-agency/core"
+import { randomUUID } from "expo-crypto"
 import { type ReactElement, useState } from "react"
 import { View } from "react-native"
 
-import { Banner, Button, InputBox, Row, Section, Text, useToast } from "@/components"
+import { Banner, Button, IconButton, InputBox, Row, Section, Text, useToast } from "@/components"
 import { t } from "@/i18n"
 import { AudienceSheet } from "@/screens/AgentsScreen/AudienceSheet"
 
@@ -23,7 +24,9 @@ export function SplitEditor({ total, shares, onChange, invalid }: SplitEditorPro
     const held = new Map(shares.map((share) => [share.agentId, share]))
     onChange([
       ...shares.filter(({ agentId }) => !agentId),
-      ...agents.map(({ id, name }) => held.get(id) ?? { agentId: id, name, qty: "" }),
+      ...agents.map(
+        ({ id, name }) => held.get(id) ?? { id: randomUUID(), agentId: id, name, qty: "" },
+      ),
     ])
   })
   const given = sumOfShares(withWholeShare(total, readShares(shares)).filter(({ qty }) => qty))
@@ -62,7 +65,7 @@ export function SplitEditor({ total, shares, onChange, invalid }: SplitEditorPro
         </Row>
       )}
       {shares.slice(0, shown).map((share) => (
-        <Row key={share.agentId ?? share.id}>
+        <Row key={share.id}>
           <Text fill numberOfLines={2}>
             {share.name}
           </Text>
@@ -78,6 +81,12 @@ export function SplitEditor({ total, shares, onChange, invalid }: SplitEditorPro
               }
             />
           </View>
+          <IconButton
+            icon="close"
+            tone="dim"
+            label={t("payouts.removeLine", { name: share.name })}
+            onPress={() => onChange(shares.filter((one) => one !== share))}
+          />
         </Row>
       ))}
       {shown < shares.length && (

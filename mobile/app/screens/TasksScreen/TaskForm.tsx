@@ -4,6 +4,7 @@ import { useController, useWatch } from "react-hook-form"
 
 import {
   AwaitingScreen,
+  Button,
   Column,
   DateField,
   FormScreen,
@@ -11,18 +12,19 @@ import {
   TextField,
   useDialogs,
 } from "@/components"
-import { useAskToNotify, useRead, useSchemaForm, useWrite } from "@/hooks"
+import { useAskToNotify, useRead, useWrite } from "@/hooks"
 import { t } from "@/i18n"
 import { type ScreenProps, useAppNavigation } from "@/navigators"
 import { readWhole } from "@/utils/typed"
 
 import { SplitEditor } from "./SplitEditor"
-import { losingProgress, progressFault, typedSharesOf, TypedTask } from "./typedTask"
+import { losingProgress, progressFault, sharesToSave } from "./typedTask"
+import { useTaskForm } from "./useTaskForm"
 
 export const NewTaskScreen = (): ReactElement => <TaskForm />
 
 export function EditTaskScreen({ route }: ScreenProps<"EditTask">): ReactElement {
-  const read = useRead(api.tasks.get, { params: { id: route.params.id } })
+  const read = useRead(api.tasks.get, { params: { id: route.params.id } }, { editing: true })
   if (read.data) return <TaskForm task={read.data} />
   return <AwaitingScreen title={t("tasks.edit")} read={read} />
 }
@@ -31,17 +33,7 @@ function TaskForm({ task }: { task?: Task }): ReactElement {
   const navigation = useAppNavigation()
   const dialogs = useDialogs()
   const askToNotify = useAskToNotify()
-  const form = useSchemaForm(
-    TypedTask,
-    {
-      title: task?.title ?? "",
-      description: task?.description ?? "",
-      dueDate: task?.dueDate ?? null,
-      totalQty: String(task?.totalQty ?? ""),
-      shares: task ? typedSharesOf(task) : [],
-    },
-    { record: task },
-  )
+  const { form, showTheirShares } = useTaskForm(task)
   const { control } = form
   const shares = useController({ control, name: "shares" })
   const total = readWhole(useWatch({ control, name: "totalQty" }))
@@ -61,16 +53,16 @@ function TaskForm({ task }: { task?: Task }): ReactElement {
     },
   })
 
-  const submit = form.handleSubmit(async ({ totalQty, shares, ...brief }) => {
-    if (!task) {
-      const given = shares.map(({ agentId, qty }) => ({ agentId: agentId!, qty }))
-      return create.run({ body: { ...brief, totalQty, shares: given } })
+  const submit = form.handleSubmit(async (values) => {
+    const { seen } = form
+    const shares = sharesToSave(values.totalQty, values.shares, seen)
+    if (!seen) {
+      const given = shares.map((share) => ({ ...share, agentId: share.agentId! }))
+      return create.run({ body: { ...values, shares: given } })
     }
-    const message = progressFault(task, totalQty, shares)
+    const message = progressFault(task ?? seen, values.totalQty, shares)
     if (message) return form.setError("shares", { message })
-    // A typo's cure need not carry thousands of shares.
-    const resplit = "shares" in form.typed() || totalQty !== task.totalQty
-    const losing = losingProgress(task, shares)
+    const losing = losingProgress(seen, shares)
     const sure =
       losing.length === 0 ||
       (await dialogs.confirm({
@@ -80,15 +72,15 @@ function TaskForm({ task }: { task?: Task }): ReactElement {
         destructive: true,
       }))
     if (!sure) return
-    const body = { ...brief, ...(resplit && { totalQty, shares }), version: form.seen?.version }
-    return update.run({ params: { id: task.id }, body })
+    const resplit = "shares" in form.typed() || values.totalQty !== seen.totalQty
+    const body = { ...values, shares: resplit ? shares : undefined }
+    return update.run({ params: { id: seen.id }, body, seen })
   })
 
   return (
     <FormScreen
       title={t(task ? "tasks.edit" : "tasks.create")}
-      // A long split runs off the screen, so its fault shows above the button.
-      form={{ ...form, problem: form.problem ?? shares.fieldState.error?.message }}
+      form={form}
       submitLabel={t(task ? "common.save" : "tasks.save")}
       onSubmit={submit}
     >
@@ -120,6 +112,7 @@ function TaskForm({ task }: { task?: Task }): ReactElement {
         onChange={shares.field.onChange}
         invalid={shares.fieldState.invalid}
       />
+      {showTheirShares && <Button label={t("changes.showTheirs")} onPress={showTheirShares} />}
     </FormScreen>
   )
 }

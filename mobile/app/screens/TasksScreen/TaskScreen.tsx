@@ -46,7 +46,7 @@ export function TaskScreen({ navigation, route }: ScreenProps<"Task">): ReactEle
         read.data && {
           icon: "trash-outline",
           label: remove.label,
-          onPress: () => remove.run({ params }),
+          onPress: () => remove.run({ params, seen: read.data }),
         },
       ]}
     >
@@ -88,8 +88,8 @@ function Heading({ task }: { task: Task }): ReactElement {
 function Shares({ task: { shares, version } }: { task: Task }): ReactElement {
   const navigation = useAppNavigation()
   const [shown, setShown] = useState<number>(LIMITS.pageSize)
-  const [handedId, setHandedId] = useState<string>()
-  const openMenu = useShareMenu(setHandedId)
+  const [handed, setHanded] = useState<{ shareId: string; version: number }>()
+  const openMenu = useShareMenu((shareId) => setHanded({ shareId, version }))
   const unassignedFirst = [...shares].sort((a, b) => Number(!b.agentId) - Number(!a.agentId))
   return (
     <Section title={t("tasks.shares")} gap="none">
@@ -116,13 +116,7 @@ function Shares({ task: { shares, version } }: { task: Task }): ReactElement {
       {shown < shares.length && (
         <Button preset="quiet" label={t("tasks.more")} onPress={() => setShown(shown * 2)} />
       )}
-      {handedId && (
-        <ReassignDialog
-          shareId={handedId}
-          version={version}
-          onClose={() => setHandedId(undefined)}
-        />
-      )}
+      {handed && <ReassignDialog {...handed} onClose={() => setHanded(undefined)} />}
     </Section>
   )
 }

@@ -35,13 +35,12 @@ export function TasksScreen({ navigation, route }: ScreenProps<"Tasks">): ReactE
   // Home counts tasks in progress as open, so its tile must not lead to "No open tasks".
   const chosen =
     tapped ?? (columns.open.total === 0 && columns.in_progress.total ? "in_progress" : "open")
-  const headings = TaskStatus.options.map((value) => ({
-    value,
-    label: t("tasks.column", {
-      label: t(`tasks.status.${value}`),
-      count: columns[value].total ?? 0,
-    }),
-  }))
+  function headingOf(status: TaskStatus): string {
+    const [label, count] = [t(`tasks.status.${status}`), columns[status].total]
+    if (count === undefined) return label
+    return t(wide ? "agents.picker.withCount" : "tasks.column", { label, count })
+  }
+  const headings = TaskStatus.options.map((value) => ({ value, label: headingOf(value) }))
 
   return (
     <Screen
@@ -70,14 +69,11 @@ export function TasksScreen({ navigation, route }: ScreenProps<"Tasks">): ReactE
       <Row fill align="stretch">
         {headings
           .filter(({ value }) => wide || value === chosen)
-          .map(({ value: status }) => (
+          .map(({ value: status, label }) => (
             <Column key={status} fill gap="xs">
               {wide && (
                 <Text role="heading" aria-level={2} preset="overline" tone="dim" style={$heading}>
-                  {t("agents.picker.withCount", {
-                    label: t(`tasks.status.${status}`),
-                    count: columns[status].total ?? 0,
-                  })}
+                  {label}
                 </Text>
               )}
               <PagedList

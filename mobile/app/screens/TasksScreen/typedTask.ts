@@ -12,9 +12,8 @@ import * as z from "zod"
 import { t } from "@/i18n"
 import { readWhole, TypedWhole } from "@/utils/typed"
 
-/** A share is known by its agent, or by its id if they were deleted. */
 const TypedShare = z.object({
-  id: z.string().optional(),
+  id: z.string(),
   agentId: z.string().nullable(),
   name: z.string(),
   qty: z.string(),
@@ -24,7 +23,7 @@ export type TypedShare = z.infer<typeof TypedShare>
 /** A sole share is left blank, so that it follows the total. */
 export const typedSharesOf = ({ shares, totalQty }: Task): TypedShare[] =>
   shares.map(({ id, agentId, agentName, qty }) => ({
-    id: agentId ? undefined : id,
+    id,
     agentId,
     name: agentName ?? t("tasks.unassigned"),
     qty: qty && qty !== totalQty ? String(qty) : "",
@@ -33,7 +32,19 @@ export const typedSharesOf = ({ shares, totalQty }: Task): TypedShare[] =>
 export const readShares = (shares: TypedShare[]): GivenShare[] =>
   shares.map(({ id, agentId, qty }) => ({ id, agentId, qty: readWhole(qty) }))
 
-/** Who has begun a share that the new split leaves out. A colleague may have added it just now. */
+/** The split as it is saved. An agent who was taken off and put back still has their own share. */
+export function sharesToSave(totalQty: number | null, typed: TypedShare[], seen?: Task) {
+  const ids = new Map(seen?.shares.map(({ id, agentId }) => [agentId ?? id, id]))
+  const shares = typed.map(({ id, agentId, name, qty }) => ({
+    id: ids.get(agentId ?? id) ?? id,
+    agentId,
+    agentName: name,
+    qty: readWhole(qty),
+  }))
+  return withWholeShare(totalQty, shares)
+}
+
+/** Who has begun a share that the new split leaves out. */
 export function losingProgress({ shares }: Task, split: GivenShare[]): string[] {
   const kept = new Set(split.map(({ id, agentId }) => agentId ?? id))
   return shares
@@ -66,11 +77,8 @@ export function progressFault(
 export const TypedTask = TaskFields.extend({
   totalQty: TypedWhole.pipe(Quantity.nullable()),
   shares: sharesOf(TypedShare),
+}).superRefine(({ totalQty, shares }, context) => {
+  const message =
+    shares.map(quantityFault).find(Boolean) ?? splitFault(totalQty, readShares(shares))
+  if (message && shares.length > 0) context.addIssue({ code: "custom", path: ["shares"], message })
 })
-  .superRefine(({ totalQty, shares }, context) => {
-    const message =
-      shares.map(quantityFault).find(Boolean) ?? splitFault(totalQty, readShares(shares))
-    if (message && shares.length > 0)
-      context.addIssue({ code: "custom", path: ["shares"], message })
-  })
-  .transform((task) => ({ ...task, shares: readShares(task.shares) }))

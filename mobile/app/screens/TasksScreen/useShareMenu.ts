@@ -15,13 +15,14 @@ export function useShareMenu(
   const count = useWrite(api.tasks.report, { quiet: true })
   const mark = useWrite(api.tasks.report)
 
-  return ({ id, qty, doneQty, status: current }, title) => {
+  return (seen, title) => {
+    const { id, qty, doneQty } = seen
     const params = { id }
     const markAs = (status: TaskStatus): MenuAction | false =>
-      status !== current && {
+      status !== seen.status && {
         icon: STATUS_ICONS[status],
         label: t(`tasks.mark.${status}`),
-        onPress: () => mark.run({ params, body: { status } }),
+        onPress: () => mark.run({ params, body: { status, doneQty: qty ?? undefined }, seen }),
       }
     const record: MenuAction = {
       icon: "create-outline",
@@ -34,7 +35,7 @@ export function useShareMenu(
           initial: String(doneQty),
           schema: TypedWhole.pipe(DoneQuantity).transform(String),
           confirm: t("common.save"),
-          save: (typed) => count.run({ params, body: { doneQty: Number(typed) } }),
+          save: (typed) => count.run({ params, body: { doneQty: Number(typed) }, seen }),
         }),
     }
     void dialogs.menu({

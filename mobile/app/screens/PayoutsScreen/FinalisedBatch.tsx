@@ -1,0 +1,68 @@
+import type { PayoutBatch } from "@field-agency/core"
+import { FlashList } from "@shopify/flash-list"
+import type { ReactElement } from "react"
+
+import {
+  Column,
+  Figure,
+  ListRow,
+  PullToRefresh,
+  Screen,
+  smoothScrolling,
+  StatusLabel,
+  Text,
+} from "@/components"
+import { t } from "@/i18n"
+import { useAppNavigation } from "@/navigators"
+import { formatDay, formatMonth } from "@/utils/format"
+
+import { useMoney } from "./PayoutParts"
+
+export function FinalisedBatch({ batch }: { batch: PayoutBatch }): ReactElement {
+  const navigation = useAppNavigation()
+  const { currency, bare } = useMoney()
+  const { amountReceived, allocated, finalisedAt } = batch
+  return (
+    <Screen preset="fixed" title={t("payouts.batch")}>
+      <FlashList
+        {...smoothScrolling}
+        data={batch.lines}
+        refreshControl={<PullToRefresh />}
+        ListHeaderComponent={
+          <Column gap="xxs" align="center" padded>
+            <Text preset="title" centered>
+              {batch.companyRef}
+            </Text>
+            <Text preset="caption" tone="dim">
+              {formatMonth(batch.period)}
+            </Text>
+            <Figure value={bare(allocated)} label={t("payouts.allocated", { currency })} />
+            <Text preset="caption" tone="dim" centered>
+              {t("payouts.received", {
+                received: bare(amountReceived),
+                left: bare(amountReceived - allocated),
+              })}
+            </Text>
+            <StatusLabel
+              icon="lock-closed-outline"
+              label={t("payouts.locked", { day: formatDay(finalisedAt!) })}
+            />
+          </Column>
+        }
+        renderItem={({ item: { agentId, agentName, amount, note } }) => (
+          <ListRow
+            title={agentName}
+            value={bare(amount)}
+            onPress={() => navigation.navigate("Agent", { id: agentId })}
+          >
+            {!!note && (
+              <Text preset="caption" tone="dim">
+                {note}
+              </Text>
+            )}
+          </ListRow>
+        )}
+      />
+    </Screen>
+  )
+}

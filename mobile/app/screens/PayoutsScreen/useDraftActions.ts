@@ -1,0 +1,85 @@
+import { api, diffItems, type PayoutBatch } from "@field-agency/core"
+import { useState } from "react"
+
+import { useDialogs, useToast } from "@/components"
+import { useConfirmedWrite, useCorrection, useOutbox, useWrite } from "@/hooks"
+import { t } from "@/i18n"
+import { useAppNavigation } from "@/navigators"
+
+import { useMoney } from "./PayoutParts"
+import type { Draft, useDraft } from "./useDraft"
+
+const isAsTyped = (saved: PayoutBatch, typed: Draft): boolean =>
+  (["companyRef", "amountReceived", "period"] as const).every(
+    (name) => saved[name] === typed[name],
+  ) && diffItems(typed.lines, saved.lines, ["agentId", "amount"]).length === 0
+
+/** Saves, finalises or deletes a draft. One that was `deleted` elsewhere is saved as a new one. */
+export function useDraftActions(draft: ReturnType<typeof useDraft>, deleted: boolean) {
+  const { form, remainder, dirty, release, submit } = draft
+  const navigation = useAppNavigation()
+  const dialogs = useDialogs()
+  const toast = useToast()
+  const outbox = useOutbox()
+  const correction = useCorrection()
+  const { money } = useMoney()
+  const [finalising, setFinalising] = useState(false)
+  const seen = deleted ? undefined : form.seen
+
+  function leave(): void {
+    release()
+    navigation.goBack()
+  }
+  const create = useWrite(api.payouts.create, { form, saved: t("payouts.saved") })
+  const update = useWrite(api.payouts.update, { form, saved: t("payouts.saved") })
+  const lock = useWrite(api.payouts.finalise, { saved: t("payouts.finalised") })
+  const remove = useConfirmedWrite(
+    api.payouts.remove,
+    t("payouts.remove", { returnObjects: true }),
+    { saved: t("payouts.removed"), onDone: leave },
+  )
+
+  async function store(body: Draft): Promise<{ id: string; data?: PayoutBatch } | undefined> {
+    const lines = form.typed().lines ? body.lines : undefined
+    const result = await (seen
+      ? update.run({ params: { id: seen.id }, body: { ...body, lines }, seen })
+      : create.run({ body }))
+    if (result.ok && deleted && correction) await outbox.discard(correction.key)
+    return result.ok ? result : undefined
+  }
+
+  const save = submit("draft", async (body) => {
+    if (await store(body)) leave()
+  })
+
+  const finalise = submit("finalised", async (body) => {
+    const allocated = money(BigInt(body.amountReceived) - remainder)
+    const sure = await dialogs.confirm({
+      title: t("payouts.confirm.title"),
+      message: t("payouts.confirm.message", { allocated, left: money(remainder) }),
+      confirm: t("payouts.finalise"),
+    })
+    if (!sure) return
+    setFinalising(true)
+    const stored = await store(body)
+    if (stored) {
+      const params = { id: stored.id }
+      // The save may have merged with a colleague's changes, which this person has not confirmed.
+      if (stored.data && !isAsTyped(stored.data, body))
+        toast(t("payouts.notFinalised"), { failed: true })
+      else await lock.run({ params, body: { version: (stored.data ?? seen)?.version ?? 1 } })
+      // Saved either way: if it was not finalised, it is the draft that opens.
+      release()
+      if (dirty) navigation.replace("Payout", params)
+    }
+    setFinalising(false)
+  })
+
+  return {
+    save,
+    finalise,
+    remove,
+    finalising,
+    saving: !finalising && (create.pending || update.pending),
+  }
+}

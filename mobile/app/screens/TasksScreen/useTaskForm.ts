@@ -1,0 +1,61 @@
+import type { Task } from "@field-agency/core"
+import { useState } from "react"
+
+import { useSchemaForm } from "@/hooks"
+
+import { namingDeleted, withRowIds, withTheirChanges } from "./agentRows"
+import { type TypedShare, typedSharesOf, TypedTask } from "./typedTask"
+
+/**
+ * A task as it is typed. Two people's splits can each add up, and not together: after a refusal,
+ * `showTheirShares` brings the other's into the form.
+ */
+export function useTaskForm(task: Task | undefined) {
+  const [seenLater, setSeenLater] = useState<Pick<Task, "shares" | "totalQty">>()
+  const form = useSchemaForm(
+    TypedTask,
+    {
+      title: task?.title ?? "",
+      description: task?.description ?? "",
+      dueDate: task?.dueDate ?? null,
+      totalQty: String(task?.totalQty ?? ""),
+      shares: task ? typedSharesOf(task) : [],
+    },
+    { record: task, dirty: !!seenLater },
+  )
+  const seen = form.seen && { ...form.seen, ...seenLater }
+  const typed = (): TypedShare[] => form.getValues("shares")
+  // A long split runs off the screen, so its fault shows above the button.
+  const problem = form.problem ?? form.formState.errors.shares?.message
+
+  const withShares: typeof form = {
+    ...form,
+    seen,
+    problem,
+    showFailure: (failure) =>
+      form.showFailure(
+        namingDeleted(failure, (id) => typed().find(({ agentId }) => agentId === id)?.name),
+      ),
+    retype({ shares, ...fields }) {
+      form.retype(fields)
+      if (shares) form.retype({ shares: withRowIds(shares as TypedShare[], seen?.shares) })
+    },
+  }
+  const together =
+    problem &&
+    task &&
+    seen &&
+    withTheirChanges(typed(), typedSharesOf(seen), typedSharesOf(task), ["agentId", "name", "qty"])
+  if (!together) return { form: withShares }
+
+  return {
+    form: withShares,
+    showTheirShares(): void {
+      const { shares, totalQty } = task
+      if (totalQty !== seen.totalQty) form.retype({ totalQty: String(totalQty ?? "") })
+      form.retype({ shares: together })
+      form.clearErrors()
+      setSeenLater({ shares, totalQty })
+    },
+  }
+}
