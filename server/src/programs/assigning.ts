@@ -28,8 +28,8 @@ async function give(
 ): Promise<string[]> {
   const created = await act.rows<{ id: string; agentId: string }>(sql`
     insert into assignments (program_id, agent_id, agent_name, due_date, assigned_at)
-    select ${id}, id, name, ${dueDate}, ${act.now} from agents where id = any(${agentIds}::uuid[]) order by id
-    on conflict do nothing returning id, agent_id as "agentId"`)
+    select ${id}, id, name, ${dueDate}, ${act.now} from agents where id = any(${agentIds}::uuid[]) order by name, id
+    on conflict (agency_id, agent_id, program_id) do nothing returning id, agent_id as "agentId"`)
   const given = created.map(({ agentId }) => agentId)
   await record(act, given, "program.assigned", { subject: title, note: dueDate })
   act.added(given.length, "assignments")

@@ -6,7 +6,7 @@ import { varies } from "../database/plans"
 import { csvDownload, csvLines } from "../http/csv"
 import type { Router } from "../http/router"
 import { daysIn } from "../system/time"
-import { assignmentsWhere, WITH_PROGRAM } from "./assignment-queries"
+import { assignmentsWhere } from "./assignment-queries"
 import { overdue } from "./figures"
 
 type Exported = Pick<
@@ -40,13 +40,17 @@ const HEADINGS = [
 /** The embedded database runs one transaction at a time, so others get a turn after this many. */
 const AGENTS_AT_ONCE = 200
 
-async function linesWhere(act: Act, where: Sql): Promise<string> {
+/** `offset 0` keeps each step a look-up, where a join would read the whole agency for every batch. */
+async function linesOf(act: Act, agentIds: string[], where: Sql): Promise<string> {
   const assignments = await act.rows<Exported>(sql`
       select s.agent_name as "agentName", a.email, p.title as "programTitle", s.status, s.percent,
         cardinality(s.completed_module_ids) as done, p.module_count as "moduleCount", s.assigned_at as "assignedAt",
         s.due_date as "dueDate", ${overdue(act)} as overdue, s.completed_at as "completedAt"
-      from assignments s ${WITH_PROGRAM} join agents a on a.id = s.agent_id
-      where ${where} order by s.agent_name, p.title, s.id`)
+      from unnest(${agentIds}::uuid[]) as picked (id),
+        lateral (select email from agents where id = picked.id offset 0) a,
+        lateral (select * from assignments s where s.agent_id = picked.id and ${where} offset 0) s,
+        lateral (select title, module_count from programs where id = s.program_id offset 0) p
+      order by s.agent_name, p.title, s.id`)
   const day = daysIn(act.agency.timeZone)
   const rows = assignments.map((one) => [
     one.agentName,
@@ -68,18 +72,18 @@ export function serveProgressExport(router: Router): void {
   router.serveDirectly(api.assignments.export, async ({ query, reply, transact }) => {
     // The agents are fixed first, so that one who is renamed meanwhile is neither repeated nor missed.
     const { where, agents, today } = await transact(async (act) => {
-      const where = await assignmentsWhere(act, query)
+      const where = varies(await assignmentsWhere(act, query))
+      // Only what an index can tell, since this step is for everyone at once.
+      const held = await assignmentsWhere(act, { ...query, status: undefined, overdue: undefined })
       const agents = await act.rows<{ id: string }>(sql`
-        select a.id from agents a where exists (select from assignments s where s.agent_id = a.id and ${varies(where)})
+        select a.id from agents a where exists (select from assignments s where s.agent_id = a.id and ${varies(held)} offset 0)
         order by a.name, a.id`)
       return { where, agents, today: act.today }
     })
     let lines = ""
     for (let from = 0; from < agents.length && !reply.raw.destroyed; from += AGENTS_AT_ONCE) {
       const ids = agents.slice(from, from + AGENTS_AT_ONCE).map(({ id }) => id)
-      lines += await transact((act) =>
-        linesWhere(act, sql`s.agent_id = any(${ids}::uuid[]) and ${where}`),
-      )
+      lines += await transact((act) => linesOf(act, ids, where))
     }
     return csvDownload(reply, `progress-${today}.csv`, [HEADINGS]) + lines
   })

@@ -66,7 +66,8 @@ export async function killDuringMigration(site, watch) {
 }
 
 export async function killDuringUpload(site) {
-  const arriving = () => readdirSync(join(site.settings.DATA_DIR, "scratch"))
+  const arriving = () =>
+    readdirSync(join(site.settings.DATA_DIR, "scratch")).filter((name) => name !== "backup.sock")
   for (let kill = 0; kill < REPEATS; kill++) {
     const upload = request(`${site.server.url}/files`, {
       method: "POST",

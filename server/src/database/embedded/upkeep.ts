@@ -3,11 +3,16 @@ import type { Pool } from "pg"
 
 const CHECKPOINT_AFTER_BYTES = 16 * 1024 * 1024
 const PAUSE_MS = 50
+/** A server that is never idle needs its upkeep most. */
+const MOST_PAUSES = 4
 
 /** A request needs the connection two or three times, and must not meet something long each time. */
 async function afterWaitingRequests(pool: Pool, command: string): Promise<void> {
-  await pool.query("select")
-  await sleep(PAUSE_MS)
+  for (let pause = 0; pause < MOST_PAUSES; pause++) {
+    await pool.query("select")
+    await sleep(PAUSE_MS)
+    if (pool.idleCount > 0) break
+  }
   await pool.query(command)
 }
 
