@@ -5,6 +5,12 @@ const OURS = "('public'::regnamespace, to_regnamespace('private'))"
 const pagesOf = (relation: string, first = 0): string =>
   `generate_series(${first}, pg_relation_size(${relation}) / 8192 - 1) as page`
 
+/** `FirstNormalObjectId` in PostgreSQL's transam.h. What lies below it is the catalogue. */
+const FIRST_OWN_OID = 16384
+/** The check itself writes to the catalogue, so only other pages must be older than its start. */
+const logEndFor = (oid: string): string => `case when ${oid} < ${FIRST_OWN_OID}
+  then pg_current_wal_insert_lsn() else current_setting('app.log_end')::pg_lsn end`
+
 /**
  * Each lists subjects, with a statement for each that throws, or gives a `fault`, if it is damaged.
  * amcheck finds a row that an index lacks, but not an index entry whose row is missing.
@@ -12,7 +18,7 @@ const pagesOf = (relation: string, first = 0): string =>
 const CHECKS = [
   `select oid::regclass::text as subject, format($$
     select 'it has changes that the log lacks' as fault from ${pagesOf("%1$L")}
-    where (page_header(get_raw_page(%1$L, page))).lsn > current_setting('app.log_end')::pg_lsn$$, oid::regclass) as statement
+    where (page_header(get_raw_page(%1$L, page))).lsn > ${logEndFor("%2$s")}$$, oid::regclass, oid) as statement
   from pg_class where relkind in ('r', 't', 'i', 'S') and relpersistence = 'p'`,
 
   `select oid::regclass::text as subject,
