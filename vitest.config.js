@@ -1,5 +1,7 @@
 import { configDefaults, defineConfig } from "vitest/config"
 
+import { SHORT_LIVED } from "./scripts/node-flags.cjs"
+
 // These need PostgreSQL and S3 servers or the npm registry, so each has a command of its own.
 const SUITES = {
   cluster: "server/test/cluster/**",
@@ -17,7 +19,14 @@ export default defineConfig(({ mode }) => ({
       ...(process.env.FAULTS === "quick" ? ["**/soak.test.ts"] : []),
       ...(SUITES[mode] ? [] : Object.values(SUITES)),
     ],
-    globalSetup: "server/test/support/build.ts",
+    globalSetup: "server/test/support/set-up.ts",
+    // Loading the server takes longer than most files' tests, so a worker does it once.
+    isolate: mode === "faults",
+    // The full fault suite measures the server, so it runs as it does for users.
+    ...((mode !== "faults" || process.env.FAULTS === "quick") && {
+      execArgv: SHORT_LIVED,
+      env: { TEST_NODE_FLAGS: SHORT_LIVED.join(" ") },
+    }),
     testTimeout: mode === "faults" ? 3_600_000 : 120_000,
     // Each fault file mostly waits for a server process of its own.
     ...(mode === "faults" && { maxWorkers: 5 }),

@@ -1,14 +1,15 @@
 import { rm } from "node:fs/promises"
 
 import { startMailServer } from "../server/test/support/mail-server"
-import { scratchFolder, spawnServer } from "../server/test/support/process"
+import { preparedFolder } from "../server/test/support/prepared"
+import { spawnServer } from "../server/test/support/process"
 import { openAs, tap, text } from "./support/app"
 import { test as base, expect, person } from "./support/test"
 
 const test = base.extend({
   server: [
     async ({ browserName: _ }, use) => {
-      const [smtp, dataDir] = [await startMailServer(), scratchFolder()]
+      const [smtp, dataDir] = [await startMailServer(), preparedFolder()]
       const server = await spawnServer({ DATA_DIR: dataDir, SMTP_URL: smtp.url })
       await use({ ...server, smtp })
       await server.stop()

@@ -2,9 +2,13 @@ import { availableParallelism } from "node:os"
 import { defineConfig } from "@playwright/test"
 
 import { findBrowser } from "../scripts/browser.js"
+import { SHORT_LIVED } from "../scripts/node-flags.cjs"
+
+process.env.TEST_NODE_FLAGS = SHORT_LIVED.join(" ")
 
 export default defineConfig({
   testMatch: "*.test.ts",
+  globalSetup: "../server/test/support/set-up.ts",
   outputDir: "../.cache/e2e",
   fullyParallel: true,
   workers: Math.min(3, availableParallelism()),

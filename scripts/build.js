@@ -1,3 +1,4 @@
 import { prepare } from "./prepare.js"
 
-prepare("server", "app")
+if (process.argv[2] === "server") prepare("server")
+else prepare("server", "app")

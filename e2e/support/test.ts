@@ -1,7 +1,8 @@
 import { rm } from "node:fs/promises"
 import { test as base, expect } from "@playwright/test"
 
-import { scratchFolder, spawnServer, waitForMail } from "../../server/test/support/process"
+import { preparedFolder } from "../../server/test/support/prepared"
+import { spawnServer, waitForMail } from "../../server/test/support/process"
 import { newAgency } from "../../server/test/support/story"
 
 export * from "../../server/test/support/samples"
@@ -12,7 +13,7 @@ export const test = base.extend({
   /** The built server on the embedded database: one for each worker, with an agency for each test. */
   server: [
     async ({ browserName: _ }, use) => {
-      const dataDir = scratchFolder()
+      const dataDir = preparedFolder()
       const server = await spawnServer({ DATA_DIR: dataDir })
       await use({
         ...server,

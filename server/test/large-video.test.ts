@@ -7,7 +7,7 @@ import { json } from "node:stream/consumers"
 import { pipeline } from "node:stream/promises"
 import { afterAll, beforeAll, expect, test } from "vitest"
 
-import { scratchDatabase } from "./support/database"
+import { preparedDatabase } from "./support/prepared"
 import { scratchFolder, spawnServer } from "./support/process"
 import { MP4_START } from "./support/samples"
 import { newAgency } from "./support/story"
@@ -17,7 +17,7 @@ const dataDir = scratchFolder()
 let database, server, manager
 
 beforeAll(async () => {
-  database = await scratchDatabase()
+  database = await preparedDatabase(dataDir)
   server = await spawnServer({ DATA_DIR: dataDir, DATABASE_URL: database.url })
   manager = await newAgency(server.url)
 })

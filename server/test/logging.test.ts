@@ -4,14 +4,15 @@ import { expect, onTestFinished, test } from "vitest"
 import { WebSocket } from "ws"
 
 import { describeError } from "../src/http/logging"
-import { scratchDatabase } from "./support/database"
 import { runMainJob } from "./support/main-job"
+import { preparedDatabase } from "./support/prepared"
 import { scratchFolder, spawnServer, waitForMail } from "./support/process"
 import { PASSWORD } from "./support/samples"
 import { clientOf, refusal } from "./support/story"
 
 test("at its most talkative, the log of the main job holds no secret and nobody's details", async () => {
-  const [dataDir, database] = [scratchFolder(), await scratchDatabase()]
+  const dataDir = scratchFolder()
+  const database = await preparedDatabase(dataDir)
   const server = await spawnServer({
     DATA_DIR: dataDir,
     DATABASE_URL: database.url,

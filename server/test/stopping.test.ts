@@ -6,7 +6,7 @@ import { expect, onTestFinished, test } from "vitest"
 
 import { startServer } from "../src/server"
 import { readSettings } from "../src/settings"
-import { scratchDatabase } from "./support/database"
+import { preparedDatabase } from "./support/prepared"
 import { scratchFolder } from "./support/process"
 import { person } from "./support/samples"
 import { listen, newAgency } from "./support/story"
@@ -26,11 +26,12 @@ async function beginAddingAgent({ url, token }) {
 }
 
 test("a stop finishes requests in flight, sends sockets elsewhere, and cuts only what stalls", async () => {
-  const [dataDir, database] = [scratchFolder(), await scratchDatabase()]
+  const dataDir = scratchFolder()
+  const database = await preparedDatabase(dataDir)
   onTestFinished(() => Promise.all([database.drop(), rm(dataDir, { recursive: true })]))
   const server = await startServer(
     readSettings({ PORT: "0", DATA_DIR: dataDir, LOG_LEVEL: "error" }),
-    { database: database.url ? database : { folder: undefined }, drainMs: 3000 },
+    { database: database.url ? database : undefined, drainMs: 3000 },
   )
   const manager = await newAgency(server.url)
   const socket = await listen(server.url, manager)

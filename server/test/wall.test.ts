@@ -6,14 +6,15 @@ import { afterAll, beforeAll, expect, test } from "vitest"
 
 import { connect } from "../src/database/open"
 import { fillEveryTable } from "./support/every-table"
+import { preparedDatabase } from "./support/prepared"
 import { scratchFolder, spawnServer } from "./support/process"
-import { POSTGRES_URL, scratchDatabase } from "./support/database"
+import { POSTGRES_URL } from "./support/database"
 
 const dataDir = scratchFolder()
 let database, connection, session, own, other
 
 beforeAll(async () => {
-  database = await scratchDatabase()
+  database = await preparedDatabase(dataDir)
   const server = await spawnServer({ DATA_DIR: dataDir, DATABASE_URL: database.url })
   own = (await fillEveryTable(server.url)).ids.agency
   other = (await fillEveryTable(server.url)).ids.agency

@@ -3,7 +3,7 @@ import { expect, onTestFinished, test } from "vitest"
 
 import { startServer } from "../../src/server"
 import { readSettings } from "../../src/settings"
-import { scratchFolder } from "../support/process"
+import { preparedFolder } from "../support/prepared"
 import { pdf, person } from "../support/samples"
 import { useServer } from "../support/server"
 import { invitedAgent, newAgency } from "../support/story"
@@ -109,11 +109,11 @@ test("revoking ends the page at once, and its link says to ask the manager", asy
 })
 
 test("behind https the cookie is Secure, and with no mail server an expired link says so", async () => {
-  const DATA_DIR = scratchFolder()
+  const DATA_DIR = preparedFolder()
   let now = new Date()
   const server = await startServer(
     readSettings({ PORT: "0", DATA_DIR, PUBLIC_URL: "https://agency.example.com" }),
-    { database: { folder: undefined }, clock: () => now },
+    { clock: () => now },
   )
   onTestFinished(() => server.close().then(() => rm(DATA_DIR, { recursive: true })))
   const { code } = await invitedAgent(await newAgency(server.url))

@@ -5,8 +5,8 @@ import { afterAll, beforeAll, beforeEach } from "vitest"
 
 import { startServer } from "../../src/server"
 import { readSettings } from "../../src/settings"
-import { scratchDatabase } from "../support/database"
 import { startMailServer } from "../support/mail-server"
+import { preparedDatabase } from "../support/prepared"
 import { scratchFolder } from "../support/process"
 import { scratchBucket } from "../support/storage"
 import { clientOf, newAgency } from "../support/story"
@@ -87,7 +87,7 @@ export function useMailSite(count = 1) {
 
   beforeAll(async () => {
     site.smtp = await startMailServer()
-    database = await scratchDatabase()
+    database = await preparedDatabase(join(folder, "0"))
     bucket = count > 1 ? await scratchBucket() : {}
     await site.restart()
   })

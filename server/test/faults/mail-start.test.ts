@@ -2,8 +2,8 @@ import { rm } from "node:fs/promises"
 import { afterAll, beforeAll, expect, onTestFinished, test } from "vitest"
 
 import { smtpMailer } from "../../src/notices/mailer"
-import { scratchDatabase } from "../support/database"
 import { startMailServer } from "../support/mail-server"
+import { preparedDatabase } from "../support/prepared"
 import { scratchFolder, spawnServer } from "../support/process"
 import { clientOf } from "../support/story"
 
@@ -12,7 +12,7 @@ const ANOTHER_HOST = "127.0.0.2"
 
 const DATA_DIR = scratchFolder()
 let database
-beforeAll(async () => void (database = await scratchDatabase()))
+beforeAll(async () => void (database = await preparedDatabase(DATA_DIR)))
 afterAll(async () => {
   await database.drop()
   await rm(DATA_DIR, { recursive: true })

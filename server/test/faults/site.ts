@@ -1,8 +1,10 @@
+import { existsSync } from "node:fs"
 import { rm } from "node:fs/promises"
 import { join } from "node:path"
 import { afterAll, beforeAll, expect, vi } from "vitest"
 
 import { startMailServer } from "../support/mail-server"
+import { preparedFolder } from "../support/prepared"
 import { scratchFolder, spawnServer } from "../support/process"
 import { clientOf, newAgency } from "../support/story"
 import { Ledger } from "./ledger"
@@ -10,7 +12,8 @@ import { startLoad } from "./load"
 
 /**
  * One installation for a file's scenarios: a server process, a mail server, an agency and its ledger.
- * `prepare` may give more settings, and is handed the site.
+ * `prepare` may give more settings, and is handed the site. If it makes the data folder,
+ * the server makes its own database there.
  */
 export function useSite(prepare = undefined) {
   const folder = scratchFolder()
@@ -57,6 +60,8 @@ export function useSite(prepare = undefined) {
     site.smtp = await startMailServer()
     site.settings.SMTP_URL = site.smtp.url
     Object.assign(site.settings, await prepare?.(site))
+    const { DATA_DIR, DATABASE_URL } = site.settings
+    if (!DATABASE_URL && !existsSync(DATA_DIR)) preparedFolder(DATA_DIR)
     await site.start()
   })
   afterAll(async () => {

@@ -10,11 +10,11 @@ async function administer(statement) {
   await client.query(statement).finally(() => client.end())
 }
 
-/** An empty database on the PostgreSQL server, or nothing where the tests run embedded. */
-export async function scratchDatabase() {
+/** A new database on the PostgreSQL server, empty by default, or nothing where the tests run embedded. */
+export async function scratchDatabase(template = "template1") {
   if (!POSTGRES_URL) return { url: undefined, drop: async () => {} }
   const name = `test_${randomUUID().replaceAll("-", "")}`
-  await administer(`create database ${name}`)
+  await administer(`create database ${name} template ${template}`)
   const url = Object.assign(new URL(POSTGRES_URL), { pathname: name }).href
-  return { url, drop: () => administer(`drop database ${name}`) }
+  return { name, url, drop: () => administer(`drop database ${name}`) }
 }

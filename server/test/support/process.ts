@@ -12,11 +12,14 @@ import { clientOf } from "./story"
 
 const CLI = join(import.meta.dirname, "../../dist/cli.js")
 
+/** Set by each suite's configuration. The benchmarks also start servers from here, with none. */
+const NODE_FLAGS = process.env.TEST_NODE_FLAGS?.split(" ") ?? []
+
 export const scratchFolder = () => mkdtempSync(join(tmpdir(), "field-agency-test-"))
 
 /** Runs a command such as `["backup", file]`. `ended` gives its exit code and what it printed. */
 export function spawnCommand(settings, args, cli = CLI) {
-  const child = spawn(process.execPath, [cli, ...args], {
+  const child = spawn(process.execPath, [...NODE_FLAGS, cli, ...args], {
     env: { PATH: process.env.PATH, ...settings },
   })
   let output = ""
@@ -28,7 +31,7 @@ export const runCommand = (settings, ...args) => spawnCommand(settings, args).en
 
 /** Resolves once it serves. If it exits first, rejects with what it printed. */
 export function spawnServer(settings, command = "serve", cli = CLI) {
-  const child = spawn(process.execPath, [cli, command], {
+  const child = spawn(process.execPath, [...NODE_FLAGS, cli, command], {
     env: { PATH: process.env.PATH, PORT: "0", ...settings },
   })
   const exited = once(child, "close")

@@ -3,7 +3,7 @@ import { afterAll, beforeAll, beforeEach } from "vitest"
 
 import { startServer } from "../../src/server"
 import { readSettings } from "../../src/settings"
-import { scratchDatabase } from "./database"
+import { preparedDatabase } from "./prepared"
 import { scratchFolder } from "./process"
 import { clientOf, listen } from "./story"
 
@@ -36,11 +36,11 @@ export function useServer(settings = {}) {
   }
 
   beforeAll(async () => {
-    database = await scratchDatabase()
+    database = await preparedDatabase(world.dataDir)
     world.server = await startServer(
       readSettings({ PORT: "0", LOG_LEVEL: "warn", DATA_DIR: world.dataDir, ...settings }),
       {
-        database: database.url ? { url: database.url } : { folder: undefined },
+        database: database.url ? { url: database.url } : undefined,
         clock: () => fixedAt ?? new Date(),
         mailer: {
           kind: "smtp",
