@@ -1,4 +1,4 @@
-import { api, LIMITS, type Task } from "@field-agency/core"
+import { api, LIMITS, type Task, withShares } from "@field-agency/core"
 import { type ReactElement, useState } from "react"
 
 import {
@@ -63,7 +63,8 @@ export function TaskScreen({ navigation, route }: ScreenProps<"Task">): ReactEle
 }
 
 function Heading({ task }: { task: Task }): ReactElement {
-  const { text, unit, percent } = progressOfTask(task)
+  // The figure adds up the rows below it, which may hold an unsent report.
+  const { text, unit, percent } = progressOfTask({ ...task, ...withShares(task.shares) })
   return (
     <>
       <Column gap="none">
