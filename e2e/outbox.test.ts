@@ -150,7 +150,7 @@ test("each kind of edit made offline outlives a reload, and reaches the server",
   await page.reload()
   await expect(unsent(page, "Grace Otieno")).toBeVisible()
   await tap(page, /17 unsent changes/)
-  await expect(text(page, "Coast North")).toBeVisible()
+  await expect(text(page, "Name: Coast North")).toBeVisible()
   await context.setOffline(false)
   await expect(text(page, "Everything is sent")).toBeVisible()
 
@@ -194,7 +194,7 @@ test("a refused payout draft reopens with its lines, and a second tab sees the q
   await tap(other, "Fix")
   await expect(field(other, "Company reference")).toHaveValue("ACME-031")
   await expect(field(other, "Amount for Ben")).toHaveValue("60")
-  await expect(other.getByRole("alert")).toContainText("does not exist")
+  await expect(other.getByRole("alert")).toContainText("Asha Rao has been deleted")
   await taps(other, /^Remove.*Asha Rao/, "Save draft")
   await expect(text(other, "Everything is sent")).toBeVisible()
   expect((await manager.payouts.list()).items).toMatchObject([{ allocated: 6000 }])

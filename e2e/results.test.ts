@@ -177,7 +177,8 @@ test("a draft follows a colleague's edit until it is typed in, and then both are
   await fill(page, { "Amount for Asha Rao": "19.99" })
   await manager.payouts.update({ id, companyRef: "Theirs" })
   await tap(page, "Save draft")
-  await expect(button(page, /Theirs.*KES\s19.99 allocated of 200/)).toBeVisible()
+  await expect(text(page, /KES\s19.99 allocated of 200/)).toBeVisible()
+  await expect(button(page, /^Theirs/)).toBeVisible()
 })
 
 test("Home's filters narrow its figures, and follow a tap to the list", async ({

@@ -83,6 +83,9 @@ function TaskForm({ task }: { task?: Task }): ReactElement {
       form={form}
       submitLabel={t(task ? "common.save" : "tasks.save")}
       onSubmit={submit}
+      secondary={
+        showTheirShares && <Button label={t("changes.showTheirs")} onPress={showTheirShares} />
+      }
     >
       <Column>
         <TextField control={control} name="title" label={t("tasks.field.title")} />
@@ -112,7 +115,6 @@ function TaskForm({ task }: { task?: Task }): ReactElement {
         onChange={shares.field.onChange}
         invalid={shares.fieldState.invalid}
       />
-      {showTheirShares && <Button label={t("changes.showTheirs")} onPress={showTheirShares} />}
     </FormScreen>
   )
 }
