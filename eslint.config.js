@@ -1,5 +1,6 @@
 import js from "@eslint/js"
 import { defineConfig } from "eslint/config"
+import importX from "eslint-plugin-import-x"
 import reactHooks from "eslint-plugin-react-hooks"
 import globals from "globals"
 import typescript from "typescript-eslint"
@@ -19,6 +20,55 @@ const neverImport = (workspaces, ...more) => ({
     },
   ],
 })
+
+/** Within `folder`, each entry may import only from those listed before it. */
+const layers = (folder, order) =>
+  order.slice(0, -1).map((layer, index) => ({
+    target: `${folder}/${layer}`,
+    from: order.slice(index + 1).map((above) => `${folder}/${above}`),
+    message: `In ${folder}, imports point leftwards: ${order.join(" < ")}.`,
+  }))
+
+const SERVER_LAYERS = [
+  ...layers("server/src", [
+    "platform",
+    "shared",
+    "areas",
+    "agent-page",
+    "backup",
+    "app",
+    "commands",
+  ]),
+  ...layers("server/src/platform", [
+    "system",
+    "database",
+    "settings.ts",
+    "storage",
+    "callers.ts",
+    "live",
+    "services.ts",
+    "context.ts",
+    "tokens.ts",
+    "http",
+  ]),
+  ...layers("server/src/areas", [
+    "payouts",
+    "programs",
+    "toolkit",
+    "tasks",
+    "meetings",
+    "groups",
+    "faq",
+    "agents",
+    "targets",
+    "accounts",
+    "files",
+    "mail",
+    "live",
+    "companion",
+    "dashboard",
+  ]),
+]
 
 const missingInHermes = {
   "no-restricted-properties": [
@@ -60,6 +110,21 @@ export default defineConfig(
     },
   },
   { files: ["server/**"], rules: neverImport(["mobile"]) },
+  {
+    files: ["server/src/**"],
+    plugins: { "import-x": importX },
+    settings: {
+      "import-x/extensions": [".ts"],
+      "import-x/resolver-next": [importX.createNodeResolver({ extensions: [".ts"] })],
+    },
+    rules: {
+      "import-x/no-restricted-paths": [
+        "error",
+        { basePath: import.meta.dirname, zones: SERVER_LAYERS },
+      ],
+      "import-x/no-cycle": ["error", { ignoreExternal: true }],
+    },
+  },
   {
     files: ["mobile/app/**"],
     plugins: { "react-hooks": reactHooks },

@@ -35,7 +35,7 @@ createServer((request, response) => {
 
 runBeside(
   "tsx/dist/cli.mjs",
-  "watch --clear-screen=false --include server/migrations server/src/cli.ts serve",
+  "watch --clear-screen=false --include server/migrations server/src/commands/cli.ts serve",
   {
     settings: {
       // A half-written migration must not reach the records that `npm start` keeps.

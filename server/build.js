@@ -14,7 +14,7 @@ const workers = readdirSync(join(root, "src"), { recursive: true })
 
 const { metafile } = await build({
   absWorkingDir: root,
-  entryPoints: [{ in: "src/cli.ts", out: "cli" }, ...workers],
+  entryPoints: [{ in: "src/commands/cli.ts", out: "cli" }, ...workers],
   outdir: "dist",
   bundle: true,
   platform: "node",

@@ -1,6 +1,6 @@
 // Calls every route as every kind of caller. The cases come from the route table, so a new route is in them.
 import { subscribe } from "node:diagnostics_channel"
-import sql, { raw } from "sql-template-tag"
+import { sql } from "kysely"
 import { beforeAll, describe, expect, test } from "vitest"
 
 import { fillEveryTable } from "./support/every-table"
@@ -63,7 +63,9 @@ const lineOf = ({ method, path }) => `${method} ${path}`
 const contentsOf = ({ ids }) =>
   world.server.services.database.forAgency(ids.agency, "read", async (tx) => {
     const tables = await tx.rows(sql`select tablename from pg_tables where schemaname = 'public'`)
-    return Promise.all(tables.map(({ tablename }) => tx.rows(sql`select * from ${raw(tablename)}`)))
+    return Promise.all(
+      tables.map(({ tablename }) => tx.rows(sql`select * from ${sql.raw(tablename)}`)),
+    )
   })
 
 const idsIn = (text, { ids }) => Object.keys(ids).filter((kind) => text.includes(ids[kind]))

@@ -1,4 +1,4 @@
-import sql from "sql-template-tag"
+import { sql } from "kysely"
 import { describe, expect, test } from "vitest"
 
 import { PASSWORD, person } from "./support/samples"

@@ -1,6 +1,6 @@
 import { afterEach, expect, test, vi } from "vitest"
 
-import { batched } from "../src/system/batched"
+import { batched } from "../src/platform/system/batched"
 
 afterEach(() => vi.useRealTimers())
 

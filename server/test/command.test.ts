@@ -2,7 +2,7 @@ import { readFile } from "node:fs/promises"
 import { join } from "node:path"
 import { expect, test } from "vitest"
 
-import { Environment, readSettings } from "../src/settings"
+import { Environment, readSettings } from "../src/platform/settings"
 import { runCommand } from "./support/process"
 
 const NOWHERE = join(import.meta.filename, "data")

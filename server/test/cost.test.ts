@@ -1,5 +1,5 @@
 // What can be counted of speed: statements sent, rows read and plans kept.
-import sql, { raw } from "sql-template-tag"
+import { sql } from "kysely"
 import { beforeAll, expect, test, vi } from "vitest"
 
 import { fillEveryTable } from "./support/every-table"
@@ -98,7 +98,7 @@ test("a connection keeps a bounded number of plans", async () => {
   let most = 0
   for (let shape = 0; shape < 450; shape++) {
     const { kept } = await database.forAgency(own.ids.agency, "read", (tx) =>
-      tx.one(sql`select count(*) as kept, ${raw(String(shape))} from pg_prepared_statements`),
+      tx.one(sql`select count(*) as kept, ${sql.raw(String(shape))} from pg_prepared_statements`),
     )
     most = Math.max(most, kept)
   }

@@ -4,10 +4,10 @@ import { join } from "node:path"
 import pg from "pg"
 import { afterAll, beforeAll, expect, test } from "vitest"
 
-import { startEmbedded } from "../src/database/embedded/connect"
-import { ensureEmbeddedFolder } from "../src/database/embedded/create"
-import { tendEmbedded } from "../src/database/embedded/upkeep"
-import { migrate } from "../src/database/migrate"
+import { startEmbedded } from "../src/platform/database/embedded/connect"
+import { ensureEmbeddedFolder } from "../src/platform/database/embedded/create"
+import { tendEmbedded } from "../src/platform/database/embedded/upkeep"
+import { migrate } from "../src/platform/database/migrate"
 import { scratchFolder } from "./support/process"
 
 const dataDir = scratchFolder()

@@ -3,7 +3,7 @@ import pg from "pg"
 import { expect, onTestFinished, test } from "vitest"
 import { WebSocket } from "ws"
 
-import { describeError } from "../src/http/logging"
+import { describeError } from "../src/platform/system/logging"
 import { runMainJob } from "./support/main-job"
 import { preparedDatabase } from "./support/prepared"
 import { scratchFolder, spawnServer, waitForMail } from "./support/process"

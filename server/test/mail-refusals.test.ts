@@ -1,6 +1,6 @@
 import { expect, test } from "vitest"
 
-import { judgeRefusal } from "../src/notices/refusals"
+import { judgeRefusal } from "../src/shared/notices/refusals"
 
 test.each([
   ["RCPT TO", "550 5.1.1 <sender@example.com>: User unknown", "address"],

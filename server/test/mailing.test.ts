@@ -1,4 +1,4 @@
-import sql from "sql-template-tag"
+import { sql } from "kysely"
 import { expect, onTestFinished, test, vi } from "vitest"
 
 import { person } from "./support/samples"

@@ -1,5 +1,5 @@
 import { LIMITS } from "@field-agency/core"
-import sql from "sql-template-tag"
+import { sql } from "kysely"
 import { describe, expect, test } from "vitest"
 
 import { person } from "./support/samples"

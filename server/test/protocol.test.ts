@@ -1,6 +1,6 @@
 import { randomUUID } from "node:crypto"
 import { api } from "@field-agency/core"
-import sql from "sql-template-tag"
+import { sql } from "kysely"
 import { describe, expect, test } from "vitest"
 
 import { PASSWORD, pdf, person } from "./support/samples"

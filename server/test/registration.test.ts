@@ -1,9 +1,9 @@
 import { LIMITS } from "@field-agency/core"
-import sql from "sql-template-tag"
+import { sql } from "kysely"
 import { expect, onTestFinished, test, vi } from "vitest"
 
-import { networkOf } from "../src/http/network"
-import { readSettings } from "../src/settings"
+import { networkOf } from "../src/platform/system/network"
+import { readSettings } from "../src/platform/settings"
 import { PASSWORD, person } from "./support/samples"
 import { useServer } from "./support/server"
 import { newAgency, refusal } from "./support/story"

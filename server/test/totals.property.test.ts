@@ -1,6 +1,6 @@
 // Running totals are kept by triggers, so whatever changes the records, they must equal a recount.
 import fc from "fast-check"
-import sql from "sql-template-tag"
+import { sql } from "kysely"
 import { expect, test } from "vitest"
 
 import { RECOUNT } from "./support/recount"

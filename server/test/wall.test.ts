@@ -4,7 +4,7 @@ import { join } from "node:path"
 import pg from "pg"
 import { afterAll, beforeAll, expect, test } from "vitest"
 
-import { connect } from "../src/database/open"
+import { connect } from "../src/platform/database/open"
 import { fillEveryTable } from "./support/every-table"
 import { preparedDatabase } from "./support/prepared"
 import { scratchFolder, spawnServer } from "./support/process"

@@ -2,7 +2,7 @@ import fc from "fast-check"
 import { beforeAll, expect, test } from "vitest"
 import writeWorkbook from "write-excel-file/node"
 
-import { readWorkbook } from "../src/agents/import/workbook"
+import { readWorkbook } from "../src/areas/agents/import/workbook"
 import { useServer } from "./support/server"
 import { newAgency, refusal } from "./support/story"
 import { HEADING_ROW, rowXml, workbookOf } from "./support/workbook"

@@ -1,7 +1,7 @@
 import type { Answers, Lesson } from "@field-agency/core"
 
-import type { Act } from "../act"
-import { readAssignment } from "../programs/assignment-queries"
+import type { RequestContext } from "../platform/context"
+import { readAssignment } from "../areas/programs/queries/assignments"
 
 /** Answers that did not complete the module, and why not. */
 export interface Attempt {
@@ -19,13 +19,13 @@ export const packAnswers = ({ quiz }: Lesson, answers: Answers): string =>
 
 /** The score is the recorded one. Grading the address would let an agent try unrecorded. */
 export async function failedAttempt(
-  act: Act,
+  ctx: RequestContext,
   assignmentId: string,
   { id: moduleId, quiz }: Lesson,
   packed: string | null,
 ): Promise<Attempt | undefined> {
   if (packed === null || !quiz) return undefined
-  const { modules } = await readAssignment(act, assignmentId)
+  const { modules } = await readAssignment(ctx, assignmentId)
   const last = modules.find(({ id }) => id === moduleId)?.attempts.at(-1)
   if (!last || last.passed) return undefined
 

@@ -1,13 +1,13 @@
 import { LIMITS, NewDocument, Problem } from "@field-agency/core"
 import type { MultipartFile } from "@fastify/multipart"
 
-import { submit } from "../agents/decisions"
-import { readDocuments } from "../agents/document-queries"
-import { addDocument } from "../agents/documents"
-import { holdAgent } from "../agents/queries"
-import { filePart } from "../files/multipart"
-import { receiveFile } from "../files/receive"
-import { parse } from "../http/router"
+import { submit } from "../areas/agents/actions/decisions"
+import { readDocuments } from "../areas/agents/queries/documents"
+import { addDocument } from "../areas/agents/actions/documents"
+import { lockAgent } from "../areas/agents/queries/agents"
+import { filePart } from "../shared/files/multipart"
+import { receiveFile } from "../shared/files/receive"
+import { parse } from "../platform/http/router"
 import { documentsPage } from "./documents"
 import { DOCUMENTS } from "./layout"
 import { refusalOf, type Pages } from "./pages"
@@ -31,31 +31,31 @@ export function serveDocuments(pages: Pages): void {
       const details = parse(Details, { ...typed, id, expiresOn: typed.expiresOn || null })
       if (!part.filename) throw Problem.onField("file", "Choose a photo or a file first.")
       const { fileKey } = await receiveFile(pages.services, visit.caller, part, "document")
-      await visit.write(async (act) => {
-        const agent = await holdAgent(act, act.actor.id)
+      await visit.write(async (ctx) => {
+        const agent = await lockAgent(ctx, ctx.actor.id)
         // The page sends it again when the answer is lost. This copy is then swept as unattached.
-        const repeated = (await readDocuments(act, agent.id)).some(({ id }) => id === details.id)
-        if (!repeated) await addDocument(act, agent, { ...details, fileKey })
+        const repeated = (await readDocuments(ctx, agent.id)).some(({ id }) => id === details.id)
+        if (!repeated) await addDocument(ctx, agent, { ...details, fileKey })
       })
       return DOCUMENTS
     } catch (error) {
       const { fields = {}, message: detail } = refusalOf(error, visit)
       const [message = detail] = Object.values(fields)
-      return visit.read((act) => documentsPage(act, { ...typed, message }))
+      return visit.read((ctx) => documentsPage(ctx, { ...typed, message }))
     }
   })
 
   pages.forAgent("POST", `${DOCUMENTS}/submit`, async (visit) => {
     try {
-      await visit.write(async (act) => {
-        const agent = await holdAgent(act, act.actor.id)
+      await visit.write(async (ctx) => {
+        const agent = await lockAgent(ctx, ctx.actor.id)
         // A second tap on a slow connection is not a mistake.
-        if (agent.status !== "documents_submitted") await submit(act, agent)
+        if (agent.status !== "documents_submitted") await submit(ctx, agent)
       })
       return DOCUMENTS
     } catch (error) {
       const { message } = refusalOf(error, visit)
-      return visit.read((act) => documentsPage(act, message))
+      return visit.read((ctx) => documentsPage(ctx, message))
     }
   })
 }

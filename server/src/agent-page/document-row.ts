@@ -1,8 +1,8 @@
 import { acceptedTypes, type DocumentState, type OwnProfile } from "@field-agency/core"
 
-import type { Act } from "../act"
-import { html, type Html } from "../http/html"
-import { spellDay } from "../system/time"
+import type { RequestContext } from "../platform/context"
+import { html, type Html } from "../platform/http/html"
+import { spellDay } from "../platform/system/time"
 import { actionOf, DOCUMENTS } from "./layout"
 import { icon, news, note, state } from "./parts"
 
@@ -21,7 +21,11 @@ export const needsAgent = ({ review, expiry }: DocumentState): boolean =>
   review === "sent_back" || expiry === "expired" || (expiry === "expiring" && review === "accepted")
 
 /** Without a slot, the agent names the document. The file is last, as the server reads in order. */
-export function uploadForm(act: Act, slot: Slot | undefined, failed?: FailedUpload): Html {
+export function uploadForm(
+  ctx: RequestContext,
+  slot: Slot | undefined,
+  failed?: FailedUpload,
+): Html {
   const kindField = slot
     ? html`<input type="hidden" name="kind" value="${slot.kind}" />`
     : html`<label class="field"
@@ -38,7 +42,7 @@ export function uploadForm(act: Act, slot: Slot | undefined, failed?: FailedUplo
     <input
       type="date"
       name="expiresOn"
-      min="${act.today}"
+      min="${ctx.today}"
       max="2199-12-31"
       value="${failed?.expiresOn}"
       ${slot && "required"}
@@ -48,7 +52,7 @@ export function uploadForm(act: Act, slot: Slot | undefined, failed?: FailedUplo
     class="stack"
     method="post"
     enctype="multipart/form-data"
-    action="${actionOf(act, DOCUMENTS)}"
+    action="${actionOf(ctx, DOCUMENTS)}"
     aria-label="${slot?.label ?? "New document"}"
   >
     ${kindField} ${(!slot || slot.expires) && expiryField}
@@ -76,9 +80,14 @@ function documentState({ required, document }: Slot, inQueue: boolean): Html {
   return inQueue ? state("waiting", `Waiting for review${until}`) : state("done", `Added${until}`)
 }
 
-export function documentRow(act: Act, slot: Slot, inQueue: boolean, failed?: FailedUpload): Html {
+export function documentRow(
+  ctx: RequestContext,
+  slot: Slot,
+  inQueue: boolean,
+  failed?: FailedUpload,
+): Html {
   const { label, document } = slot
-  const form = uploadForm(act, slot, failed)
+  const form = uploadForm(ctx, slot, failed)
   return html`<li class="document" data-document="${document?.id}">
     <h2>${label}</h2>
     ${documentState(slot, inQueue)} ${document?.reason && note("alert", document.reason)}

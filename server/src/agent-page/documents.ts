@@ -1,8 +1,8 @@
 import { describeGap, nextStanding, type OwnProfile } from "@field-agency/core"
 
-import type { Act } from "../act"
-import { readOwnProfile } from "../companion/profile"
-import { html, type Content, type Html } from "../http/html"
+import type { RequestContext } from "../platform/context"
+import { readOwnProfile } from "../areas/companion/queries/profile"
+import { html, type Content, type Html } from "../platform/http/html"
 import { documentRow, needsAgent, uploadForm, type FailedUpload, type Slot } from "./document-row"
 import { actionOf, agentPage, DOCUMENTS, PROGRAMS } from "./layout"
 import { mainForm, mainLink, news, note } from "./parts"
@@ -36,12 +36,12 @@ function standing(profile: OwnProfile): [string, string] {
     : ["Ready to submit", "Your manager reviews your documents once you submit."]
 }
 
-function mainAction(act: Act, profile: OwnProfile): Content {
+function mainAction(ctx: RequestContext, profile: OwnProfile): Content {
   const { status, gaps, documents } = profile
   if (isSettled(profile)) return mainLink(PROGRAMS, "Go to your programs")
   if (!nextStanding({ status, previousStatus: null }, "submit")) return undefined
   const label = status === "rejected" ? "Submit again" : "Submit for review"
-  if (gaps.length === 0) return mainForm(actionOf(act, `${DOCUMENTS}/submit`), label)
+  if (gaps.length === 0) return mainForm(actionOf(ctx, `${DOCUMENTS}/submit`), label)
   const named = gaps.filter((gap) => gap.label !== null)
   const lacking =
     named.length > 1
@@ -66,8 +66,11 @@ function slotsOf({ checklist, documents }: OwnProfile): Slot[] {
   ]
 }
 
-export async function documentsPage(act: Act, refusal?: FailedUpload | string): Promise<Html> {
-  const profile = await readOwnProfile(act)
+export async function documentsPage(
+  ctx: RequestContext,
+  refusal?: FailedUpload | string,
+): Promise<Html> {
+  const profile = await readOwnProfile(ctx)
   const { status, rejectReason, checklist } = profile
   const [title, words] = standing(profile)
   const slots = slotsOf(profile)
@@ -79,13 +82,13 @@ export async function documentsPage(act: Act, refusal?: FailedUpload | string): 
   const general = typeof refusal === "string" ? refusal : checklist.length > 0 && unplaced?.message
 
   const rows = slots.map((slot) =>
-    documentRow(act, slot, inQueue, slot === failedSlot ? failed : undefined),
+    documentRow(ctx, slot, inQueue, slot === failedSlot ? failed : undefined),
   )
   const freeRow = html`<li class="document">
     <h2>${slots.length ? "Another document" : "Your first document"}</h2>
-    ${uploadForm(act, undefined, unplaced)}
+    ${uploadForm(ctx, undefined, unplaced)}
   </li>`
-  return agentPage(act, {
+  return agentPage(ctx, {
     title,
     place: DOCUMENTS,
     content: html`<h1>${title}</h1>
@@ -94,6 +97,6 @@ export async function documentsPage(act: Act, refusal?: FailedUpload | string): 
       <ul class="rows">
         ${rows}${checklist.length === 0 && freeRow}
       </ul>`,
-    action: mainAction(act, profile),
+    action: mainAction(ctx, profile),
   })
 }

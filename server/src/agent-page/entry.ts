@@ -1,17 +1,17 @@
 import { PERIODS, Problem } from "@field-agency/core"
-import sql from "sql-template-tag"
+import { sql } from "kysely"
 
-import { endToken } from "../accounts/tokens"
-import { actAs, type Act } from "../act"
-import { invite } from "../agents/invitations"
-import { holdAgent } from "../agents/queries"
-import { readOwnProfile } from "../companion/profile"
-import { findAgentLink, openAgentSession, type AgentLink } from "../companion/session"
-import { html, type Html } from "../http/html"
-import { agentLinkPath } from "../notices/addressing"
-import { readPause } from "../notices/pause"
-import { hashOf } from "../system/secrets"
-import { afterMinutes } from "../system/time"
+import { endToken } from "../platform/tokens"
+import { withCaller, type RequestContext } from "../platform/context"
+import { invite } from "../areas/agents/actions/invitations"
+import { lockAgent } from "../areas/agents/queries/agents"
+import { readOwnProfile } from "../areas/companion/queries/profile"
+import { findAgentLink, openAgentSession, type AgentLink } from "../areas/companion/actions"
+import { html, type Html } from "../platform/http/html"
+import { agentLinkPath } from "../shared/notices/addressing"
+import { readPause } from "../shared/notices/pause"
+import { hashOf } from "../platform/system/secrets"
+import { afterMinutes } from "../platform/system/time"
 import { isSettled } from "./documents"
 import { DOCUMENTS, HOME, messagePage, PROGRAMS } from "./layout"
 import type { Pages, Visit } from "./pages"
@@ -62,18 +62,18 @@ function linkPage(link: AgentLink | undefined, code: string, canMail: boolean): 
 }
 
 /** Says whether one was sent. Anyone may hold an old link, so it must not be a way to flood an inbox. */
-async function mailNewLink(act: Act): Promise<boolean> {
-  const { id, inviteState } = await holdAgent(act, act.actor.id)
+async function mailNewLink(ctx: RequestContext): Promise<boolean> {
+  const { id, inviteState } = await lockAgent(ctx, ctx.actor.id)
   if (inviteState === "revoked") throw new Problem("link_invalid")
-  const recent = await act.run(sql`
+  const recent = await ctx.run(sql`
     select from notices where agent_id = ${id} and kind = 'invitation'
-      and created_at > ${afterMinutes(act.now, -NEW_LINK_EVERY_MINUTES)}`)
-  if (!recent) await invite(act, [id])
+      and created_at > ${afterMinutes(ctx.now, -NEW_LINK_EVERY_MINUTES)}`)
+  if (!recent) await invite(ctx, [id])
   return !recent
 }
 
-async function firstTab(act: Act): Promise<string> {
-  return isSettled(await readOwnProfile(act)) ? PROGRAMS : DOCUMENTS
+async function firstTab(ctx: RequestContext): Promise<string> {
+  return isSettled(await readOwnProfile(ctx)) ? PROGRAMS : DOCUMENTS
 }
 
 export function serveEntry(pages: Pages): void {
@@ -92,7 +92,8 @@ export function serveEntry(pages: Pages): void {
   pages.forAnyone("GET", HOME, async ({ request, reply, query }) => {
     const code = query.get("code")
     const visitor = await findVisitor(services, request)
-    if (code === null) return visitor ? actAs(services, visitor, "read", firstTab) : signedOutPage()
+    if (code === null)
+      return visitor ? withCaller(services, visitor, "read", firstTab) : signedOutPage()
     const link = await findLink(code)
     if (link?.expired && link.actor.id === visitor?.actor.id) return HOME
     if (!link || link.expired) reply.code(410)
@@ -115,7 +116,7 @@ export function serveEntry(pages: Pages): void {
     const code = form.get("code") ?? ""
     const link = await findLink(code)
     if (!link?.expired || !canMail) return addressOf(code)
-    const sent = await actAs(services, link, "write", mailNewLink)
+    const sent = await withCaller(services, link, "write", mailNewLink)
     if (!sent) reply.code(429)
     if (await readPause(services))
       return messagePage({

@@ -1,5 +1,5 @@
-import type { Act } from "../act"
-import { html, type Content, type Html } from "../http/html"
+import type { RequestContext } from "../platform/context"
+import { html, type Content, type Html } from "../platform/http/html"
 import { icon, type IconName } from "./parts"
 import { PREVIEW_TEMPLATE, UPLOAD_SCRIPT } from "./script"
 import { STYLE } from "./style"
@@ -21,7 +21,8 @@ export const DOCUMENTS = "/agent/documents"
 export const PROGRAMS = "/agent/programs"
 
 /** A form names its agent, so that a tab left open on a shared phone cannot act as the next person. */
-export const actionOf = ({ actor }: Act, path: string): string => `${path}?as=${actor.id}`
+export const actionOf = ({ actor }: RequestContext, path: string): string =>
+  `${path}?as=${actor.id}`
 
 function page(title: string, body: Html, script?: Html): Html {
   return html`<!doctype html>
@@ -71,23 +72,26 @@ interface Screen {
   afterReading?: boolean
 }
 
-export function agentPage(act: Act, { title, place, content, action, afterReading }: Screen): Html {
+export function agentPage(
+  ctx: RequestContext,
+  { title, place, content, action, afterReading }: Screen,
+): Html {
   const tab = (href: string, label: string): Html =>
     html`<a href="${href}" ${place === href && html`aria-current="page"`}>${label}</a>`
   const top =
     typeof place === "string"
-      ? html`<header><b>${act.agency.name}</b></header>
+      ? html`<header><b>${ctx.agency.name}</b></header>
           <nav>${tab(DOCUMENTS, "Documents")}${tab(PROGRAMS, "Programs")}</nav>`
       : html`<header>
           <a href="${place.back}" aria-label="Back">${icon("back")}</a><b>${place.heading}</b>
         </header>`
   const signOut = html`<footer>
     <form method="post" action="/agent/sign-out">
-      <small>Signed in as ${act.actor.name}</small><button>Sign out</button>
+      <small>Signed in as ${ctx.actor.name}</small><button>Sign out</button>
     </form>
   </footer>`
   return page(
-    `${title} · ${act.agency.name}`,
+    `${title} · ${ctx.agency.name}`,
     html`${top}
       <main>${content}</main>
       ${typeof place === "string" && signOut}

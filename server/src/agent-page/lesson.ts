@@ -1,8 +1,8 @@
 import { MB, type Lesson, type OwnAssignment, type ToolkitItem } from "@field-agency/core"
 
-import type { Act } from "../act"
-import { html, type Content, type Html } from "../http/html"
-import { readItem } from "../toolkit/items"
+import type { RequestContext } from "../platform/context"
+import { html, type Content, type Html } from "../platform/http/html"
+import { readItem } from "../areas/toolkit/queries"
 import type { Attempt } from "./attempts"
 import { actionOf, agentPage } from "./layout"
 import { renderMarkdown } from "./markdown"
@@ -52,7 +52,7 @@ function quizFields({ passMark, questions }: NonNullable<Lesson["quiz"]>, attemp
 }
 
 export async function lessonPage(
-  act: Act,
+  ctx: RequestContext,
   assignment: OwnAssignment,
   lesson: Lesson,
   { banner, attempt }: { banner?: Content; attempt?: Attempt },
@@ -68,8 +68,8 @@ export async function lessonPage(
   const onward = following
     ? mainLink(lessonPath(id, following.id), "Next module")
     : mainLink(programPath(id), "Back to the program")
-  const item = toolkitItemId && (await readItem(act, toolkitItemId))
-  return agentPage(act, {
+  const item = toolkitItemId && (await readItem(ctx, toolkitItemId))
+  return agentPage(ctx, {
     title,
     place: { back: programPath(id), heading: assignment.programTitle },
     content: html`${banner}
@@ -82,7 +82,7 @@ export async function lessonPage(
       ${item && attachment(`${path}/attachment`, item)}
       ${
         !done &&
-        html`<form id="take" method="post" action="${actionOf(act, path)}">
+        html`<form id="take" method="post" action="${actionOf(ctx, path)}">
           ${quiz ? quizFields(quiz, attempt) : attempt && news("alert", attempt.message)}
         </form>`
       }`,

@@ -1,7 +1,7 @@
 import { isSafeLink, markdownFault } from "@field-agency/core"
 import MarkdownIt from "markdown-it"
 
-import { html, Html } from "../http/html"
+import { html, Html } from "../platform/http/html"
 
 const markdown = new MarkdownIt({ html: false, breaks: true, linkify: false })
 markdown.validateLink = isSafeLink

@@ -1,12 +1,13 @@
 import { Problem } from "@field-agency/core"
 import type { FastifyInstance, FastifyReply, FastifyRequest } from "fastify"
 
-import { refreshCaller, type AgencyCaller } from "../accounts/tokens"
-import { actAs, type Act } from "../act"
-import { toProblem } from "../http/errors"
-import type { Html } from "../http/html"
-import { readParams } from "../http/router"
-import type { Services } from "../services"
+import type { AgencyCaller } from "../platform/callers"
+import { refreshCaller } from "../platform/tokens"
+import { withCaller, type RequestContext } from "../platform/context"
+import { toProblem } from "../platform/http/errors"
+import type { Html } from "../platform/http/html"
+import { readParams } from "../platform/http/router"
+import type { Services } from "../platform/services"
 import { findVisitor } from "./visitor"
 
 /** A page to show, or the address to go to next. */
@@ -22,8 +23,8 @@ export interface Visit {
 export interface AgentVisit extends Visit {
   caller: AgencyCaller
   params: Record<string, string>
-  read<Result>(work: (act: Act) => Promise<Result>): Promise<Result>
-  write<Result>(work: (act: Act) => Promise<Result>): Promise<Result>
+  read<Result>(work: (ctx: RequestContext) => Promise<Result>): Promise<Result>
+  write<Result>(work: (ctx: RequestContext) => Promise<Result>): Promise<Result>
 }
 
 export const sendPage = (reply: FastifyReply, { markup }: Html): FastifyReply =>
@@ -81,10 +82,10 @@ export class Pages {
         ...visit,
         caller,
         params: readParams(visit.request),
-        read: (work) => actAs(services, caller, "read", work),
+        read: (work) => withCaller(services, caller, "read", work),
         async write(work) {
           await refreshCaller(services, caller)
-          return actAs(services, caller, "write", work)
+          return withCaller(services, caller, "write", work)
         },
       })
     })

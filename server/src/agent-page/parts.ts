@@ -1,4 +1,4 @@
-import { html, type Content, type Html } from "../http/html"
+import { html, type Content, type Html } from "../platform/http/html"
 
 const RING = "M3 12a9 9 0 1 0 18 0 9 9 0 1 0-18 0"
 const ICONS = {

@@ -9,14 +9,14 @@ import {
   type OwnAssignment,
 } from "@field-agency/core"
 
-import type { Act } from "../act"
-import { readOwnAssignment } from "../companion/lessons"
-import { UrlSigner } from "../files/signing"
-import type { Content } from "../http/html"
-import { parse } from "../http/router"
-import { listAssignments, readAssignment } from "../programs/assignment-queries"
-import { takeModule } from "../programs/marking"
-import { readItem, recordView } from "../toolkit/items"
+import type { RequestContext } from "../platform/context"
+import { readOwnAssignment } from "../areas/companion/queries/lessons"
+import { UrlSigner } from "../shared/files/signing"
+import type { Content } from "../platform/http/html"
+import { parse } from "../platform/http/router"
+import { listAssignments, readAssignment } from "../areas/programs/queries/assignments"
+import { takeModule } from "../areas/programs/actions/marking"
+import { readItem, recordView } from "../areas/toolkit/queries"
 import { failedAttempt, packAnswers } from "./attempts"
 import { PROGRAMS } from "./layout"
 import { lessonPage } from "./lesson"
@@ -27,9 +27,9 @@ import { lessonPath, programPage, programPath, programsPage } from "./programs"
 const LESSON = lessonPath(":id", ":moduleId")
 
 /** Confirms the module named by `?done=`, from the record and not from the address. */
-async function doneBanner(act: Act, { params, query }: AgentVisit): Promise<Content> {
+async function doneBanner(ctx: RequestContext, { params, query }: AgentVisit): Promise<Content> {
   if (!query.has("done")) return undefined
-  const { modules, status } = await readAssignment(act, params.id!)
+  const { modules, status } = await readAssignment(ctx, params.id!)
   const module = modules.find(({ id, completedAt }) => id === query.get("done") && completedAt)
   if (!module) return undefined
   const said =
@@ -39,11 +39,11 @@ async function doneBanner(act: Act, { params, query }: AgentVisit): Promise<Cont
 
 /** A locked or removed module leads back to its program, which shows what comes next. */
 async function withLesson(
-  act: Act,
+  ctx: RequestContext,
   { params }: AgentVisit,
   use: (assignment: OwnAssignment, lesson: Lesson) => Promise<Outcome>,
 ): Promise<Outcome> {
-  const assignment = await readOwnAssignment(act, params.id!)
+  const assignment = await readOwnAssignment(ctx, params.id!)
   const lesson = assignment.modules.find(({ id }) => id === params.moduleId)
   return lesson && !isLocked(assignment, assignment.completedModuleIds, lesson.id)
     ? use(assignment, lesson)
@@ -57,7 +57,7 @@ async function take(visit: AgentVisit): Promise<{ answers: Answers; refusal?: st
   const picked = Object.fromEntries([...form.keys()].map((id) => [id, form.getAll(id)]))
   const answers = parse(Answers, picked)
   try {
-    await visit.write((act) => takeModule(act, params.id!, params.moduleId!, answers))
+    await visit.write((ctx) => takeModule(ctx, params.id!, params.moduleId!, answers))
     return { answers }
   } catch (error) {
     return { answers, refusal: refusalOf(error, visit).message }
@@ -73,27 +73,27 @@ export async function servePrograms(pages: Pages): Promise<void> {
       limit: LIMITS.largestPage,
       cursor: query.get("cursor") ?? undefined,
     })
-    return read(async (act) =>
-      programsPage(act, await listAssignments(act, { ...page, agentId: act.actor.id })),
+    return read(async (ctx) =>
+      programsPage(ctx, await listAssignments(ctx, { ...page, agentId: ctx.actor.id })),
     )
   })
 
   pages.forAgent("GET", programPath(":id"), (visit) =>
-    visit.read(async (act) =>
+    visit.read(async (ctx) =>
       programPage(
-        act,
-        await readOwnAssignment(act, visit.params.id!),
-        await doneBanner(act, visit),
+        ctx,
+        await readOwnAssignment(ctx, visit.params.id!),
+        await doneBanner(ctx, visit),
       ),
     ),
   )
 
   pages.forAgent("GET", LESSON, (visit) =>
-    visit.read((act) =>
-      withLesson(act, visit, async (assignment, lesson) =>
-        lessonPage(act, assignment, lesson, {
-          banner: await doneBanner(act, visit),
-          attempt: await failedAttempt(act, assignment.id, lesson, visit.query.get("tried")),
+    visit.read((ctx) =>
+      withLesson(ctx, visit, async (assignment, lesson) =>
+        lessonPage(ctx, assignment, lesson, {
+          banner: await doneBanner(ctx, visit),
+          attempt: await failedAttempt(ctx, assignment.id, lesson, visit.query.get("tried")),
         }),
       ),
     ),
@@ -101,10 +101,10 @@ export async function servePrograms(pages: Pages): Promise<void> {
 
   pages.forAgent("POST", LESSON, async (visit) => {
     const { answers, refusal } = await take(visit)
-    return visit.read((act) =>
-      withLesson(act, visit, async (assignment, lesson) => {
+    return visit.read((ctx) =>
+      withLesson(ctx, visit, async (assignment, lesson) => {
         if (refusal)
-          return lessonPage(act, assignment, lesson, { attempt: { answers, message: refusal } })
+          return lessonPage(ctx, assignment, lesson, { attempt: { answers, message: refusal } })
         const { id, modules, completedModuleIds } = assignment
         // A failed attempt redirects too, so that reloading its page does not count as another.
         if (!completedModuleIds.includes(lesson.id))
@@ -116,15 +116,15 @@ export async function servePrograms(pages: Pages): Promise<void> {
   })
 
   pages.forAgent("GET", `${LESSON}/attachment`, (visit) =>
-    visit.write((act) =>
-      withLesson(act, visit, async (_, { toolkitItemId }) => {
+    visit.write((ctx) =>
+      withLesson(ctx, visit, async (_, { toolkitItemId }) => {
         if (!toolkitItemId) throw new Problem("not_found")
-        const { fileKey, url } = await readItem(act, toolkitItemId)
+        const { fileKey, url } = await readItem(ctx, toolkitItemId)
         const origin = services.originFor(visit.request)
-        const address = fileKey ? signer.sign(origin, act.agency.id, fileKey, act.now).url : url!
+        const address = fileKey ? signer.sign(origin, ctx.agency.id, fileKey, ctx.now).url : url!
         if (!URL.canParse(address))
           throw new Problem("invalid", "This attachment's link is broken. Tell your manager.")
-        if (visit.request.method === "GET") await recordView(act, toolkitItemId)
+        if (visit.request.method === "GET") await recordView(ctx, toolkitItemId)
         return new URL(address).href
       }),
     ),

@@ -7,10 +7,10 @@ import {
   type Page,
 } from "@field-agency/core"
 
-import type { Act } from "../act"
-import { readOwnProfile } from "../companion/profile"
-import { html, type Content, type Html } from "../http/html"
-import { dayIn, spellDay } from "../system/time"
+import type { RequestContext } from "../platform/context"
+import { readOwnProfile } from "../areas/companion/queries/profile"
+import { html, type Content, type Html } from "../platform/http/html"
+import { dayIn, spellDay } from "../platform/system/time"
 import { agentPage, PROGRAMS } from "./layout"
 import { bar, icon, mainLink, note, state } from "./parts"
 
@@ -18,11 +18,14 @@ export const programPath = (id: string): string => `${PROGRAMS}/${id}`
 export const lessonPath = (id: string, moduleId: string): string =>
   `${programPath(id)}/modules/${moduleId}`
 
-function standing(act: Act, { status, completedAt, dueDate, overdue }: Assignment): Html {
+function standing(
+  ctx: RequestContext,
+  { status, completedAt, dueDate, overdue }: Assignment,
+): Html {
   if (completedAt)
     return state(
       "done",
-      `Completed on ${spellDay(dayIn(act.agency.timeZone, new Date(completedAt)))}`,
+      `Completed on ${spellDay(dayIn(ctx.agency.timeZone, new Date(completedAt)))}`,
     )
   if (!dueDate) return state("open", status === "assigned" ? "Not started" : "In progress")
   const day = spellDay(dueDate)
@@ -34,12 +37,12 @@ const urgency = ({ status, dueDate }: Assignment): string =>
   status === "completed" ? "z" : (dueDate ?? "y")
 
 export async function programsPage(
-  act: Act,
+  ctx: RequestContext,
   { items, nextCursor }: Page<Assignment>,
 ): Promise<Html> {
   // An approved agent lands here, so the decision is shown until they have begun.
   const isNew = items.every(({ status }) => status === "assigned")
-  const approved = isNew && (await readOwnProfile(act)).status === "active"
+  const approved = isNew && (await readOwnProfile(ctx)).status === "active"
   const left = items.filter(({ status }) => status !== "completed").length
   const title = left
     ? `${left} ${left === 1 ? "program" : "programs"} to finish`
@@ -52,15 +55,15 @@ export async function programsPage(
       (one) =>
         html`<li>
           <a class="row" href="${programPath(one.id)}">
-            <div><b>${one.programTitle}</b>${standing(act, one)}${bar(one.percent)}</div>
+            <div><b>${one.programTitle}</b>${standing(ctx, one)}${bar(one.percent)}</div>
             <b>${one.percent}%</b></a
           >
         </li>`,
     )
-  return agentPage(act, {
+  return agentPage(ctx, {
     title: "Programs",
     place: PROGRAMS,
-    content: html`${approved && note("done", `You are approved. Welcome to ${act.agency.name}.`)}
+    content: html`${approved && note("done", `You are approved. Welcome to ${ctx.agency.name}.`)}
       <h1>${title}</h1>
       ${
         rows.length
@@ -87,10 +90,10 @@ function lessonRow(assignment: OwnAssignment, lesson: Lesson, at: number): Html 
       </li>`
 }
 
-export function programPage(act: Act, assignment: OwnAssignment, banner: Content): Html {
+export function programPage(ctx: RequestContext, assignment: OwnAssignment, banner: Content): Html {
   const { id, programTitle, modules, completedModuleIds, percent } = assignment
   const next = nextModule(modules, completedModuleIds)
-  return agentPage(act, {
+  return agentPage(ctx, {
     title: programTitle,
     place: {
       back: PROGRAMS,
@@ -99,7 +102,7 @@ export function programPage(act: Act, assignment: OwnAssignment, banner: Content
     content: html`${banner}
       <div>
         <h1>${programTitle}</h1>
-        ${standing(act, assignment)}
+        ${standing(ctx, assignment)}
       </div>
       <div>
         <b class="figure">${percent}%</b>

@@ -1,6 +1,6 @@
 import { readFileSync } from "node:fs"
 
-import { html, inline } from "../http/html"
+import { html, inline } from "../platform/http/html"
 import { UPLOAD_SCRIPT_FILE } from "../paths"
 
 export const UPLOAD_SCRIPT = inline("script", readFileSync(UPLOAD_SCRIPT_FILE, "utf8"))

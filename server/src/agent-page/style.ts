@@ -1,4 +1,4 @@
-import { inline } from "../http/html"
+import { inline } from "../platform/http/html"
 import { FONT_FACES } from "./fonts"
 
 /** The values are those of LOOK.md. */

@@ -2,9 +2,10 @@ import { PERIODS, Problem } from "@field-agency/core"
 import { parse, serialize } from "cookie"
 import type { FastifyReply, FastifyRequest } from "fastify"
 
-import { findCaller, type AgencyCaller } from "../accounts/tokens"
-import type { Services } from "../services"
-import { hashOf } from "../system/secrets"
+import type { AgencyCaller } from "../platform/callers"
+import { findCaller } from "../platform/tokens"
+import type { Services } from "../platform/services"
+import { hashOf } from "../platform/system/secrets"
 import { HOME } from "./layout"
 
 const COOKIE = "agent"

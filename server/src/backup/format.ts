@@ -2,7 +2,7 @@
 // docs/backup.md describes it. Every later release must read what this one writes.
 import * as z from "zod"
 
-import { Origin } from "../release"
+import { Origin } from "../platform/system/release"
 
 export const PRODUCT = "field-agency"
 export const FORMAT = 1

@@ -5,9 +5,9 @@ import { text } from "node:stream/consumers"
 import { MB } from "@field-agency/core"
 import { extract } from "tar-stream"
 
-import { isNewer, RELEASE } from "../release"
-import { asCaller } from "../system/folder-owner"
-import { StartupError } from "../system/startup-error"
+import { isNewer, RELEASE } from "../platform/system/release"
+import { asCaller } from "../platform/system/folder-owner"
+import { StartupError } from "../platform/system/startup-error"
 import {
   FILE_ENTRY,
   FORMAT,

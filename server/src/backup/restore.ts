@@ -4,9 +4,9 @@ import { pipeline } from "node:stream/promises"
 import pMap from "p-map"
 import type pg from "pg"
 
-import { applyMigrations, grantRequestRole, LOCK_SCHEMA } from "../database/migrate"
-import type { FileStore } from "../files/store"
-import { knownMigrations } from "../release"
+import { applyMigrations, grantRequestRole, LOCK_SCHEMA } from "../platform/database/migrate"
+import type { FileStore } from "../platform/storage/store"
+import { knownMigrations } from "../platform/system/release"
 import { listTables, SESSION, setSequences, suspendRules, type Table } from "./catalogue"
 import {
   FILE_ENTRY,

@@ -3,7 +3,7 @@ import { open } from "node:fs/promises"
 import { pipeline } from "node:stream/promises"
 import { pack } from "tar-stream"
 
-import { asCaller } from "../system/folder-owner"
+import { asCaller } from "../platform/system/folder-owner"
 import { SEAL, sealedHeading, type Entry } from "./format"
 
 /** Streams entries into a new file that only its owner can read, and seals it. */

@@ -1,4 +1,4 @@
-import { Environment } from "../settings"
+import { Environment } from "../platform/settings"
 import type { Command } from "./command"
 
 type Row = [term: string, meaning: string]

@@ -1,6 +1,6 @@
 import type { FastifyBaseLogger } from "fastify"
 
-import { RELEASE } from "../release"
+import { RELEASE } from "../platform/system/release"
 
 /** A mail or database server that has gone silent must not hold up a stop. Nothing saved is lost. */
 const GIVE_UP_MS = 25_000

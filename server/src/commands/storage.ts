@@ -1,11 +1,11 @@
 import { Problem } from "@field-agency/core"
 import pg from "pg"
 
-import { connect, type DatabaseLocation } from "../database/open"
-import { openFileStore, type FileStore } from "../files/store"
-import { databaseOf } from "../server"
-import type { Settings } from "../settings"
-import { StartupError } from "../system/startup-error"
+import { connect, type DatabaseLocation } from "../platform/database/open"
+import { openFileStore, type FileStore } from "../platform/storage/store"
+import { databaseOf } from "../app/server"
+import type { Settings } from "../platform/settings"
+import { StartupError } from "../platform/system/startup-error"
 
 /** Lends one connection and the file store, with no server and no migration. What is left open is rolled back. */
 export async function withStorage<Result>(

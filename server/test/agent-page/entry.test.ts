@@ -1,8 +1,8 @@
 import { rm } from "node:fs/promises"
 import { expect, onTestFinished, test } from "vitest"
 
-import { startServer } from "../../src/server"
-import { readSettings } from "../../src/settings"
+import { startServer } from "../../src/app/server"
+import { readSettings } from "../../src/platform/settings"
 import { preparedFolder } from "../support/prepared"
 import { pdf, person } from "../support/samples"
 import { useServer } from "../support/server"

@@ -4,7 +4,7 @@ import { join } from "node:path"
 import { expect, test } from "vitest"
 
 import { checkArchive } from "../../src/backup/read-archive"
-import { knownMigrations, RELEASE } from "../../src/release"
+import { knownMigrations, RELEASE } from "../../src/platform/system/release"
 import { runCommand } from "../support/process"
 import { bytesUnder, entriesOf, FIRST_RELEASE, sealArchive, usePlaces } from "./support"
 

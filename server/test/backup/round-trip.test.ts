@@ -4,7 +4,7 @@ import { join } from "node:path"
 import { beforeAll, expect, onTestFinished, test } from "vitest"
 
 import { withStorage } from "../../src/commands/storage"
-import { readSettings } from "../../src/settings"
+import { readSettings } from "../../src/platform/settings"
 import { runCommand, spawnServer } from "../support/process"
 import { RECOUNT } from "../support/recount"
 import { PASSWORD } from "../support/samples"

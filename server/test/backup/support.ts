@@ -8,7 +8,7 @@ import { entryOf } from "../../src/backup/format"
 import { readArchive } from "../../src/backup/read-archive"
 import { writeArchive } from "../../src/backup/write-archive"
 import { withStorage } from "../../src/commands/storage"
-import { readSettings } from "../../src/settings"
+import { readSettings } from "../../src/platform/settings"
 import { scratchDatabase } from "../support/database"
 import { scratchFolder } from "../support/process"
 

@@ -1,7 +1,7 @@
 import pg from "pg"
 import { expect, onTestFinished, test } from "vitest"
 
-import { grantRequestRole } from "../../src/database/migrate"
+import { grantRequestRole } from "../../src/platform/database/migrate"
 import { POSTGRES_URL } from "../support/database"
 
 async function connectAs(username) {

@@ -1,13 +1,13 @@
 // Real server processes on one PostgreSQL, one S3 bucket and one mail server.
 import { rm } from "node:fs/promises"
 import { join } from "node:path"
-import sql from "sql-template-tag"
+import { sql } from "kysely"
 import { afterAll, beforeAll, expect, test } from "vitest"
 
-import { inAgency } from "../../src/act"
-import { notifyAll } from "../../src/notices/outbox"
-import { startServer } from "../../src/server"
-import { readSettings } from "../../src/settings"
+import { withAgency } from "../../src/platform/context"
+import { notifyAll } from "../../src/shared/notices/outbox"
+import { startServer } from "../../src/app/server"
+import { readSettings } from "../../src/platform/settings"
 import { scratchDatabase } from "../support/database"
 import { startMailServer } from "../support/mail-server"
 import { runMainJob } from "../support/main-job"
@@ -139,7 +139,7 @@ test("a reminder is made once, and a notice longer than a NOTIFY crosses whole",
   const socket = await listen(b.url, agent)
   try {
     const body = "आशा 😀 ".repeat(2000)
-    await inAgency(services, manager.profile, "write", (scope) =>
+    await withAgency(services, manager.profile, "write", (scope) =>
       notifyAll(scope, [agent.id], { kind: "meeting", title: "Long", body }),
     )
     await expect.poll(() => socket.heard).toContainEqual(expect.objectContaining({ body }))

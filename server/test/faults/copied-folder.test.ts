@@ -3,7 +3,7 @@ import { join } from "node:path"
 import { beforeAll, expect, test } from "vitest"
 
 import { withStorage } from "../../src/commands/storage"
-import { readSettings } from "../../src/settings"
+import { readSettings } from "../../src/platform/settings"
 import { runCommand, spawnServer } from "../support/process"
 import { clientOf } from "../support/story"
 import { useSite } from "./site"

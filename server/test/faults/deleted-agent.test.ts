@@ -1,7 +1,7 @@
 import { randomUUID } from "node:crypto"
 import { readdir, rename, writeFile } from "node:fs/promises"
 import { join } from "node:path"
-import sql from "sql-template-tag"
+import { sql } from "kysely"
 import { beforeAll, expect, test } from "vitest"
 
 import { person } from "../support/samples"

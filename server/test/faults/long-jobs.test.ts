@@ -1,5 +1,5 @@
 // That long jobs take turns with other requests. `npm run bench -- --waits` times the turns.
-import sql from "sql-template-tag"
+import { sql } from "kysely"
 import { beforeAll, expect, onTestFinished, test, vi } from "vitest"
 
 import { peopleOf, rosterOf } from "../../../bench/seed/people"

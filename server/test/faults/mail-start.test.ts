@@ -1,7 +1,7 @@
 import { rm } from "node:fs/promises"
 import { afterAll, beforeAll, expect, onTestFinished, test } from "vitest"
 
-import { smtpMailer } from "../../src/notices/mailer"
+import { smtpMailer } from "../../src/platform/mailer"
 import { startMailServer } from "../support/mail-server"
 import { preparedDatabase } from "../support/prepared"
 import { scratchFolder, spawnServer } from "../support/process"

@@ -3,7 +3,7 @@ import { readdir } from "node:fs/promises"
 import { LIMITS } from "@field-agency/core"
 import { expect, test } from "vitest"
 
-import { takeMailAllowance } from "../../src/accounts/new-agency-limits"
+import { takeMailAllowance } from "../../src/shared/new-agency-limits"
 import { person } from "../support/samples"
 import {
   activeAgent,

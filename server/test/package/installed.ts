@@ -4,7 +4,7 @@ import { join, relative } from "node:path"
 import { promisify } from "node:util"
 import { afterAll, beforeAll, expect, onTestFinished, test } from "vitest"
 
-import { RELEASE } from "../../src/release"
+import { RELEASE } from "../../src/platform/system/release"
 import { runMainJob } from "../support/main-job"
 import { scratchFolder, spawnServer, waitForMail } from "../support/process"
 import { pdfBytes } from "../support/samples"

@@ -1,6 +1,6 @@
 import { join } from "node:path"
 
-import { RELEASE } from "../../src/release"
+import { RELEASE } from "../../src/platform/system/release"
 import { ROOT, run, testInstall } from "./installed"
 
 testInstall(async (folder) => {

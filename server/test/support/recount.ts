@@ -1,4 +1,4 @@
-import sql from "sql-template-tag"
+import { sql } from "kysely"
 
 /** Gives a row for each running total that differs from a count of the records. */
 export const RECOUNT = sql`

@@ -1,8 +1,8 @@
 import { rm } from "node:fs/promises"
 import { afterAll, beforeAll, beforeEach } from "vitest"
 
-import { startServer } from "../../src/server"
-import { readSettings } from "../../src/settings"
+import { startServer } from "../../src/app/server"
+import { readSettings } from "../../src/platform/settings"
 import { preparedDatabase } from "./prepared"
 import { scratchFolder } from "./process"
 import { clientOf, listen } from "./story"

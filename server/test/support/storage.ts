@@ -1,8 +1,8 @@
 import { randomUUID } from "node:crypto"
 import { vi } from "vitest"
 
-import { connectS3 } from "../../src/files/s3-store"
-import { readSettings } from "../../src/settings"
+import { connectS3 } from "../../src/platform/storage/s3-store"
+import { readSettings } from "../../src/platform/settings"
 
 /** An S3 server's address, with its keys as the user and password. */
 const S3_URL = process.env.TEST_S3_URL

@@ -3,7 +3,7 @@ import assert from "node:assert/strict"
 import { once } from "node:events"
 import { WebSocket } from "ws"
 
-import { createClient } from "../../src/client"
+import { createClient } from "../../src/commands/demo/client"
 import { PASSWORD, pdf, person } from "./samples"
 
 /** Every answer that any test receives is held to the contract: its status, and exactly its fields. */

@@ -1,7 +1,0 @@
-import { answerParent } from "../../system/worker-main"
-import { readRows } from "./rows"
-import { readTable } from "./table"
-
-await answerParent(async ({ bytes, country }: { bytes: Uint8Array; country: string | null }) =>
-  readRows(await readTable(bytes), country),
-)

@@ -1,0 +1,36 @@
+import { LIMITS, Problem, type FaqEntry } from "@field-agency/core"
+
+import type { RequestContext } from "../../platform/context"
+import { insertMany } from "../../platform/database/fragments"
+import { db } from "../../platform/database/query-builder"
+import { requireIds, takeAdvisoryLock } from "../../platform/database/records"
+import { touch } from "../../platform/database/versions"
+import { readContents, readEntry } from "./queries"
+
+async function setLinks(ctx: RequestContext, entryId: string, itemIds: string[]): Promise<void> {
+  await requireIds(ctx, "toolkit_items", itemIds, "toolkitItemIds")
+  const unlink = db.deleteFrom("faq_links").where("entryId", "=", entryId)
+  const before = await ctx.rows(unlink.returning("itemId"))
+  const added = itemIds.filter((one) => !before.some(({ itemId }) => itemId === one))
+  await touch(ctx, "toolkit_items", added)
+  const links = [...new Set(itemIds)].map((itemId, at) => ({ entryId, itemId, position: at + 1 }))
+  await ctx.run(insertMany("faq_links", links))
+}
+
+/** The steps that creating and editing an entry share, once its own row is written. */
+export async function finishEntry(
+  ctx: RequestContext,
+  id: string,
+  itemIds?: string[],
+): Promise<FaqEntry> {
+  if (itemIds) await setLinks(ctx, id, itemIds)
+  await takeAdvisoryLock(ctx, "faq_entries")
+  if (Buffer.byteLength(JSON.stringify(await readContents(ctx))) > LIMITS.faqBytes) {
+    throw new Problem(
+      "over_limit",
+      `The FAQ holds at most ${LIMITS.faqBytes / 1024} KB, so that a phone can keep all of it. Shorten or delete an entry.`,
+    )
+  }
+  ctx.publish({ type: "faq.changed" })
+  return readEntry(ctx, id)
+}

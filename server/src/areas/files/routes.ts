@@ -1,0 +1,104 @@
+import { api, FILE_TYPES, fileKindOf, LIMITS, Problem } from "@field-agency/core"
+import { sql } from "kysely"
+
+import type { RequestContext } from "../../platform/context"
+import { requireRow } from "../../platform/database/records"
+import type { Router } from "../../platform/http/router"
+import { openToActor } from "../toolkit/queries"
+import { discardFiles, selectFile, type StoredFile } from "../../shared/files/attachments"
+import { filePart } from "../../shared/files/multipart"
+import { previewOf } from "../../shared/files/preview"
+import { receiveFile } from "../../shared/files/receive"
+import { sendFile } from "../../shared/files/send"
+import { UrlSigner } from "../../shared/files/signing"
+
+/** The signature is the whole permission, so any origin may read: the phone's PDF viewer has none. */
+const OPEN_TO_ANY_ORIGIN = {
+  "access-control-allow-origin": "*",
+  "access-control-allow-headers": "range, if-range",
+  "access-control-expose-headers":
+    "accept-ranges, content-range, content-length, content-disposition",
+  "cross-origin-resource-policy": "cross-origin",
+}
+
+/** Links get forwarded, so an agent's token opens toolkit files and never a document, even their own. */
+async function findVisibleFile(ctx: RequestContext, key: string): Promise<StoredFile> {
+  const file = await requireRow<StoredFile>(ctx, "files", key, selectFile(key, ctx.now))
+  if (ctx.actor.kind === "manager") return file
+  if (
+    await ctx.run(sql`select from toolkit_items t where file_key = ${key} and ${openToActor(ctx)}`)
+  )
+    return file
+  throw new Problem("forbidden", "You may not open this file.")
+}
+
+export async function serveFiles(router: Router): Promise<void> {
+  const { app, services } = router
+  const { database, files, clock } = services
+  const signer = await UrlSigner.open(database)
+
+  router.serveDirectly(api.files.upload, async ({ caller, query, request, transact }) => {
+    const purpose = caller.role === "agent" ? "document" : (query.purpose ?? "toolkit")
+    const file = await receiveFile(
+      services,
+      caller,
+      await filePart(request, LIMITS.videoBytes),
+      purpose,
+    )
+    // A repeat gets the first upload's answer, and this copy is swept as unattached.
+    return transact(async () => file)
+  })
+
+  router.serve(api.files.get, async (ctx, { params: { key }, request }) => {
+    const { name, mimeType, sizeBytes } = await findVisibleFile(ctx, key)
+    return {
+      name,
+      mimeType,
+      sizeBytes,
+      ...signer.sign(services.originFor(request), ctx.agency.id, key, ctx.now),
+    }
+  })
+
+  router.serve(api.files.remove, async (ctx, { params: { key } }) => {
+    const { attached, purpose } = await requireRow<StoredFile>(
+      ctx,
+      "files",
+      key,
+      sql`${selectFile(key, ctx.now)} for update`,
+    )
+    if (attached && purpose === "document")
+      throw new Problem(
+        "in_use",
+        "This file is an agent's document or evidence, and goes only with its record.",
+      )
+    await discardFiles(ctx, sql`id = ${key}`)
+  })
+
+  app.options("/files/:key/content", (_, reply) =>
+    reply.headers(OPEN_TO_ANY_ORIGIN).code(204).send(),
+  )
+
+  app.get<{ Params: { key: string }; Querystring: { grant?: unknown; preview?: unknown } }>(
+    "/files/:key/content",
+    async (request, reply) => {
+      reply.headers(OPEN_TO_ANY_ORIGIN)
+      const { key } = request.params
+      const agencyId = signer.agencyOf(key, String(request.query.grant), clock())
+      if (!agencyId)
+        throw new Problem("forbidden", "This file's address has expired. Open the file again.")
+      const file = await database.forAgency(agencyId, "read", (tx) =>
+        tx.find<StoredFile>(selectFile(key, clock())),
+      )
+      if (!file) throw new Problem("file_unavailable")
+      if (request.query.preview === "1" && fileKindOf(file.mimeType) === "photo") {
+        const preview = await previewOf(services, key, file)
+        if (preview)
+          return reply
+            .type(FILE_TYPES[preview.extension]!.mimeType)
+            .header("cache-control", "no-store")
+            .send(preview.bytes)
+      }
+      return sendFile(request, reply, files, key, file)
+    },
+  )
+}

@@ -1,0 +1,95 @@
+import { api, LIMITS } from "@field-agency/core"
+import { sql } from "kysely"
+
+import type { RequestContext } from "../../../platform/context"
+import { checkVersion } from "../../../platform/database/versions"
+import { readSmallFile } from "../../../shared/files/multipart"
+import type { Router } from "../../../platform/http/router"
+import { assignmentsWhere } from "../queries/assignments"
+import {
+  createProgram,
+  deleteProgram,
+  editProgram,
+  moveProgram,
+  previewEdit,
+} from "../actions/editing"
+import { markModule } from "../actions/marking"
+import {
+  lockProgram,
+  listPrograms,
+  moduleOf,
+  readProgram,
+  readProgress,
+  type LockedProgram,
+} from "../queries/programs"
+import { remind } from "../actions/reminders"
+import { readWordOutline } from "../import/word"
+
+async function holdVersion(
+  ctx: RequestContext,
+  id: string,
+  version?: number,
+): Promise<LockedProgram> {
+  const program = await lockProgram(ctx, id, "to edit")
+  await checkVersion(ctx, "programs", program, version)
+  return program
+}
+
+export function servePrograms(router: Router): void {
+  router.serve(api.programs.list, (ctx, { query }) => listPrograms(ctx, query))
+
+  router.serve(api.programs.get, (ctx, { params }) => readProgram(ctx, params.id))
+
+  router.serve(api.programs.create, async (ctx, { body }) =>
+    readProgram(ctx, await createProgram(ctx, body)),
+  )
+
+  router.serveDirectly(api.programs.readOutline, async ({ request }) =>
+    readWordOutline(router.services, await readSmallFile(request, LIMITS.documentBytes)),
+  )
+
+  router.serve(api.programs.previewEdit, async (ctx, { params, body }) =>
+    previewEdit(ctx, await holdVersion(ctx, params.id, body.version), body),
+  )
+
+  router.serve(api.programs.update, async (ctx, { params: { id }, body }) => {
+    await editProgram(ctx, await holdVersion(ctx, id, body.version), body)
+    return readProgram(ctx, id)
+  })
+
+  for (const move of ["publish", "archive", "restore"] as const) {
+    router.serve(api.programs[move], async (ctx, { params: { id }, body }) => {
+      await moveProgram(ctx, await holdVersion(ctx, id, body.version), move)
+      return readProgram(ctx, id)
+    })
+  }
+
+  router.serve(api.programs.remove, async (ctx, { params, query }) =>
+    deleteProgram(ctx, await holdVersion(ctx, params.id, query.version)),
+  )
+
+  router.serve(api.programs.progress, (ctx, { params, query }) =>
+    readProgress(ctx, params.id, query.groupId),
+  )
+
+  router.serve(api.programs.markMany, async (ctx, { params: { id, moduleId }, body }) => {
+    const program = await lockProgram(ctx, id, "to use")
+    return {
+      marked: await markModule(
+        ctx,
+        program,
+        moduleOf(program, moduleId),
+        await assignmentsWhere(ctx, body),
+      ),
+    }
+  })
+
+  router.serve(api.programs.remind, async (ctx, { params, body }) => {
+    const where = await assignmentsWhere(ctx, { ...body, programId: params.id })
+    const behind = await ctx.one<{ count: number }>(
+      sql`select count(*) from assignments s where ${where} and s.status <> 'completed'`,
+    )
+    const sent = (await remind(ctx, where)).length
+    return { sent, skipped: Math.max(behind.count - sent, 0) }
+  })
+}

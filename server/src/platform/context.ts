@@ -1,0 +1,76 @@
+import type { Day, LiveEvent } from "@field-agency/core"
+import { sql } from "kysely"
+
+import type { Actor, AgencyInfo } from "./callers"
+import { AGENT_PAGE } from "./database/change-wording"
+import type { ChangeNote } from "./database/column-types"
+import type { Queries } from "./database/database"
+import type { Services } from "./services"
+import { dayIn } from "./system/time"
+
+/** A transaction that can see only one agency's rows. */
+export interface AgencyContext extends Queries {
+  agency: AgencyInfo
+  now: Date
+  /** The day it is in the agency's time zone. */
+  today: Day
+  /** For effects outside the database, which must not happen if the transaction fails. */
+  afterCommit(effect: (services: Services) => void): void
+  publish(event: LiveEvent): void
+  /** After many new rows the planner's figures are wrong, so they are refreshed before answering. */
+  analyzeAfterCommit(count: number, ...tables: string[]): void
+}
+
+/** The transaction of a request, with the manager or agent who made it. */
+export interface RequestContext extends AgencyContext {
+  actor: Actor
+}
+
+const MANY_ROWS = 500
+
+export async function withAgency<Result>(
+  services: Services,
+  agency: AgencyInfo,
+  mode: "read" | "write",
+  work: (ctx: AgencyContext) => Promise<Result>,
+  change?: ChangeNote,
+): Promise<Result> {
+  const { database, clock, live, logError } = services
+  const attempt = async (tx: Queries) => {
+    const effects: ((services: Services) => void)[] = []
+    const grown = new Set<string>()
+    const now = clock()
+    const result = await work({
+      ...tx,
+      agency,
+      now,
+      today: dayIn(agency.timeZone, now),
+      afterCommit: (effect) => effects.push(effect),
+      publish: (event) => effects.push(() => live.publish(agency.id, event)),
+      analyzeAfterCommit(count, ...tables) {
+        if (count >= MANY_ROWS) for (const table of tables) grown.add(table)
+      },
+    })
+    return { result, effects, grown }
+  }
+  const { result, effects, grown } = await database.forAgency(agency.id, mode, attempt, change)
+  if (grown.size) {
+    await database
+      .asOwner((tx) => tx.run(sql`analyze (skip_locked) ${sql.raw([...grown].join())}`))
+      .catch(logError)
+  }
+  for (const effect of effects) effect(services)
+  return result
+}
+
+export function withCaller<Result>(
+  services: Services,
+  { agency, actor }: { agency: AgencyInfo; actor: Actor },
+  mode: "read" | "write",
+  work: (ctx: RequestContext) => Promise<Result>,
+  action: string = AGENT_PAGE,
+): Promise<Result> {
+  const at = services.clock().toISOString()
+  const change = mode === "write" ? { kind: actor.kind, actorId: actor.id, action, at } : undefined
+  return withAgency(services, agency, mode, (ctx) => work({ ...ctx, actor }), change)
+}

@@ -1,0 +1,95 @@
+import { isDeepStrictEqual } from "node:util"
+import { fitPhoto, MB, PHOTO_LIMITS, Problem, type PhotoSize } from "@field-agency/core"
+import sharp, { type Metadata, type Sharp } from "sharp"
+
+import { runWorker } from "../../platform/system/run-worker"
+import { checkPixels, MAX_MEGAPIXELS } from "./photo-limit"
+import type { PictureQueue } from "../../platform/system/picture-queue"
+
+const QUALITY = 78
+/** A screenshot is sharper as a PNG. A photograph would be ten times the size. */
+const MAX_PNG_BYTES = MB
+const LARGE_PIXELS = 20_000_000
+const DEADLINE_SECONDS = 60
+
+// The cache would keep ID photos in memory, and their files open.
+sharp.cache(false)
+
+interface PhotoFile {
+  path: string
+  mimeType: string
+  /** It was accepted long ago and a manager is waiting, so it goes first and is not judged again. */
+  stored?: boolean
+}
+
+export interface RenderedPhoto {
+  bytes: Buffer
+  extension: "jpg" | "png"
+}
+
+/** Reads only the header, and decodes nothing. */
+export const readPhotoHeader = (input: string | Buffer): Promise<Metadata> =>
+  sharp(input, { failOn: "none", limitInputPixels: false }).metadata()
+
+function megapixelLimit({ format, isProgressive, chromaSubsampling }: Metadata): number {
+  if (format === "heif") return MAX_MEGAPIXELS.avif
+  if (format === "webp") return MAX_MEGAPIXELS.decodedWhole
+  if (!isProgressive) return MAX_MEGAPIXELS.streamed
+  return chromaSubsampling === "4:2:0" ? MAX_MEGAPIXELS.fromCameras : MAX_MEGAPIXELS.decodedWhole
+}
+
+function checkHeader(header: Metadata): void {
+  const { format, pages = 1 } = header
+  if (format === "tiff" && pages > 1)
+    throw new Problem(
+      "unsupported_type",
+      `That TIFF file has ${pages} pages, and a photo has one. Send it as a PDF.`,
+    )
+  checkPixels(header, megapixelLimit(header))
+}
+
+export const fitsStoredSize = ({ width, height }: PhotoSize): boolean =>
+  isDeepStrictEqual(fitPhoto({ width, height }, PHOTO_LIMITS.storedPixels), { width, height })
+
+/** Turning and resizing share one pipeline, so a JPEG shrinks as it loads and is turned once small. */
+const fitted = (picture: Sharp, upright: PhotoSize): Sharp =>
+  picture
+    .autoOrient()
+    .resize({ ...fitPhoto(upright, PHOTO_LIMITS.storedPixels), fit: "fill" })
+    .flatten({ background: "white" })
+    .timeout({ seconds: DEADLINE_SECONDS })
+
+const asJpeg = async (picture: Sharp): Promise<RenderedPhoto> => ({
+  bytes: await picture.jpeg({ quality: QUALITY }).toBuffer(),
+  extension: "jpg",
+})
+
+async function renderHeic(path: string): Promise<RenderedPhoto> {
+  const { data, ...size } = await runWorker<PhotoSize & { data: Uint8ClampedArray }>("heic", path)
+  return asJpeg(fitted(sharp(data, { raw: { ...size, channels: 4 } }), size))
+}
+
+async function render({ path, stored }: PhotoFile, header: Metadata): Promise<RenderedPhoto> {
+  // Cameras write small faults that every viewer forgives, so only missing data is an error.
+  const picture = fitted(sharp(path, { failOn: stored ? "none" : "truncated" }), header.autoOrient)
+  if (header.format === "png" && fitsStoredSize(header)) {
+    const bytes = await picture.png().toBuffer()
+    if (bytes.length <= MAX_PNG_BYTES) return { bytes, extension: "png" }
+  }
+  return asJpeg(picture)
+}
+
+/** The photo as every platform shows it: upright, in sRGB, on white, bounded, and with no metadata. */
+export async function renderPhoto(queue: PictureQueue, photo: PhotoFile): Promise<RenderedPhoto> {
+  const { path, mimeType, stored } = photo
+  try {
+    if (mimeType === "image/heic") return await queue({ large: true }, () => renderHeic(path))
+    const header = await queue({ urgent: stored }, () => readPhotoHeader(path))
+    if (!stored) checkHeader(header)
+    const large = header.format === "heif" || header.width * header.height > LARGE_PIXELS
+    return await queue({ large, urgent: stored }, () => render(photo, header))
+  } catch (error) {
+    if (error instanceof Problem || (error as NodeJS.ErrnoException).syscall) throw error
+    throw new Problem("unsupported_type", "That photo is cut off or damaged. Take it again.")
+  }
+}

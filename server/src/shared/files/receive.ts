@@ -1,0 +1,101 @@
+import { randomUUID } from "node:crypto"
+import { createWriteStream } from "node:fs"
+import { rm, stat, writeFile } from "node:fs/promises"
+import { parse } from "node:path"
+import { pipeline } from "node:stream/promises"
+import {
+  acceptedTypes,
+  FILE_TYPES,
+  fileNotAccepted,
+  fileTooLarge,
+  LIMITS,
+  PERIODS,
+  PHOTO_LIMITS,
+  sizeLimitOf,
+  type FilePurpose,
+  type UploadedFile,
+} from "@field-agency/core"
+import { sql } from "kysely"
+
+import type { AgencyCaller } from "../../platform/callers"
+import { withCaller } from "../../platform/context"
+import type { Services } from "../../platform/services"
+import { afterDays } from "../../platform/system/time"
+import { checkAllowance } from "./allowance"
+import { checkPdfIsWhole, judgeFile } from "./judge"
+import { asUploadProblem } from "./multipart"
+import { renderPhoto } from "./photos"
+
+export interface Incoming {
+  file: AsyncIterable<Buffer>
+  filename?: string
+}
+
+const LONGEST_NAME = 200
+
+/** The uploader's name for the file, ending as its content says, so that it never opens as something else. */
+function nameFor(filename: string, extension: string): string {
+  const clean = filename.replace(/[\p{Cc}\p{Cs}\u202a-\u202e\u2066-\u2069/\\]/gu, "").trim()
+  const { name, ext } = parse(clean)
+  const typed = ext.slice(1).toLowerCase().replace("jpeg", "jpg").replace("tiff", "tif")
+  const stem = [...(typed in FILE_TYPES ? name : clean)].slice(0, LONGEST_NAME).join("") || "file"
+  return stem + (typed === extension ? ext : `.${extension}`)
+}
+
+/** Streams to disk, and stops as soon as the file is past the limit for what it is. */
+async function save({ file, filename = "" }: Incoming, path: string): Promise<void> {
+  async function* limited(): AsyncGenerator<Buffer> {
+    let size = 0
+    let limit: number = LIMITS.documentBytes
+    for await (const chunk of file) {
+      size += chunk.length
+      if (size > limit) limit = sizeLimitOf((await judgeFile(path, filename))?.kind)
+      if (size > limit) throw fileTooLarge()
+      yield chunk
+    }
+  }
+  await pipeline(limited, createWriteStream(path, { mode: 0o600 })).catch(asUploadProblem)
+}
+
+/** Keeps an upload for a day, in which its uploader can attach it. */
+export async function receiveFile(
+  services: Services,
+  caller: AgencyCaller,
+  incoming: Incoming,
+  purpose: FilePurpose,
+): Promise<UploadedFile> {
+  const { filename = "" } = incoming
+  const path = services.files.scratchPath()
+  try {
+    await save(incoming, path)
+    const type = await judgeFile(path, filename)
+    if (!type || !acceptedTypes(purpose).some(({ kind }) => kind === type.kind))
+      throw fileNotAccepted(purpose)
+    if (type.kind === "pdf") await checkPdfIsWhole(path)
+    let { extension } = type
+    if (type.kind === "photo") {
+      const photo = await renderPhoto(services.pictureQueue, { path, mimeType: type.mimeType })
+      await writeFile(path, photo.bytes)
+      extension = photo.extension
+    }
+
+    const file: UploadedFile = {
+      fileKey: randomUUID(),
+      name: nameFor(filename, extension),
+      mimeType: FILE_TYPES[extension]!.mimeType,
+      sizeBytes: (await stat(path)).size,
+    }
+    // The row comes first, so that the sweep finds the bytes wherever a crash falls.
+    await withCaller(services, caller, "write", async (ctx) => {
+      await checkAllowance(ctx, services.policy, file.sizeBytes)
+      await ctx.run(sql`
+        insert into files (id, purpose, name, mime_type, size_bytes, uploaded_by, discard_at)
+        values (${file.fileKey}, ${purpose}, ${file.name}, ${file.mimeType}, ${file.sizeBytes}, ${ctx.actor.id},
+          ${afterDays(ctx.now, PERIODS.unattachedFileDays)})`)
+    })
+    await services.files.put(file.fileKey, path)
+    return file
+  } finally {
+    await rm(path, { force: true })
+  }
+}

@@ -1,0 +1,134 @@
+import { setTimeout as sleep } from "node:timers/promises"
+import pMap from "p-map"
+import { sql } from "kysely"
+
+import type { Services } from "../../platform/services"
+import { addressNotices, type Delivery } from "./addressing"
+import { deferOverLimit, refundAllowance } from "./allowance"
+import { Announcements } from "./announcing"
+import { BATCH, claimDue, claimForProbe, whileClaimed, type Lane } from "./claims"
+import { holdUnconfirmed } from "./holding"
+import { MAIL_CONNECTIONS } from "../../platform/mailer"
+import type { Notifier } from "./notifier"
+import { outcomeOf, recordOutcomes, type Attempt } from "./outcomes"
+import { checkMailServer, claimProbe, pauseMail, readPause, resumeMail } from "./pause"
+import { judgeRefusal } from "./refusals"
+import { dropStale } from "./staleness"
+
+const LONGEST_REST_MS = 250
+
+/** One run of the delivery job. */
+interface Run {
+  services: Services
+  notifier: Notifier
+  announcements: Announcements
+}
+
+/** Stops at the first fault of the mail server's, which the rest would only meet too. */
+function sendAll(
+  { services, notifier }: Run,
+  deliveries: Delivery[],
+  probing: boolean,
+): Promise<Attempt[]> {
+  let paused = false
+  let logged = false
+  async function send(delivery: Delivery): Promise<Attempt> {
+    if (paused) return { delivery, outcome: "untried", uncounted: true }
+    try {
+      await notifier(delivery)
+      return { delivery, outcome: "taken" }
+    } catch (error) {
+      if (!logged) services.logError(error)
+      logged = true
+      const refusal = judgeRefusal(error)
+      const outcome = outcomeOf(refusal, delivery.attempts, probing)
+      paused ||= outcome === "paused"
+      return { delivery, outcome, refusal, uncounted: probing && paused }
+    }
+  }
+  // One connection is left for the other lane.
+  return pMap(deliveries, send, { concurrency: MAIL_CONNECTIONS - 1 })
+}
+
+/** Sends those of the claimed notices that may go. No transaction is open meanwhile. */
+async function deliverBatch(run: Run, claimed: string[], probing: boolean): Promise<Attempt[]> {
+  const { services, announcements } = run
+  const { database, clock, mailer, policy, wake } = services
+  const current = await database.asOwner(async (tx) => {
+    const free = policy.confirmsAddresses ? await holdUnconfirmed(tx, clock(), claimed) : claimed
+    return dropStale(tx, clock(), free)
+  })
+  const ids = await deferOverLimit(services, current)
+  if (ids.length === 0) return []
+
+  const attempts = await whileClaimed(services, ids, async () =>
+    sendAll(run, await database.asOwner((tx) => addressNotices(tx, clock(), ids)), probing),
+  )
+  const fault = attempts.find(({ outcome }) => outcome === "paused")?.refusal
+  if (fault) await pauseMail(services, fault)
+
+  const stateIfTaken = mailer.kind === "smtp" ? "sent" : "not_mailed"
+  const changed = await database.asOwner((tx) =>
+    recordOutcomes(tx, clock(), ids, attempts, stateIfTaken),
+  )
+  await refundAllowance(
+    services,
+    attempts.flatMap(({ delivery, uncounted }) => (uncounted ? delivery : [])),
+  )
+  for (const { delivery, outcome } of attempts)
+    if (outcome !== "untried") announcements.add(delivery, changed.includes(delivery.id))
+  if (mailer.kind === "folder") {
+    // An agent who was deleted meanwhile has taken their notice along, but not its new file.
+    const left = await database.lookUp(sql`select from notices where id = any(${ids}::uuid[])`)
+    if (left.length < ids.length) wake("mailFiles")
+  }
+  return attempts
+}
+
+/** Says whether the mail server has recovered, by sending one message or, if none waits, by logging in. */
+async function probe(run: Run): Promise<boolean> {
+  const { database, clock } = run.services
+  await database.asOwner(async (tx) => {
+    const due = await tx.rows<{ id: string }>(sql`
+      select id from notices where due_at <= ${clock()} and (topic is not null or kind = 'sign_in')`)
+    await dropStale(
+      tx,
+      clock(),
+      due.map(({ id }) => id),
+    )
+  })
+  for (;;) {
+    const claimed = await database.asOwner((tx) => claimForProbe(tx, clock()))
+    if (claimed.length === 0) return !(await checkMailServer(run.services))
+    const [attempt] = await deliverBatch(run, claimed, true)
+    if (attempt) return attempt.outcome !== "paused"
+  }
+}
+
+/** Delivers all that is due in one lane. While mail is paused it only probes, if a probe is due. */
+export async function deliverNotices(
+  services: Services,
+  notifier: Notifier,
+  lane: Lane,
+  stopping: AbortSignal,
+): Promise<void> {
+  const { database, clock, live } = services
+  const run: Run = { services, notifier, announcements: new Announcements(live) }
+  try {
+    while (!stopping.aborted) {
+      if (await readPause(services)) {
+        if (!(await claimProbe(services)) || !(await probe(run))) return
+        await resumeMail(services)
+      }
+      const startedAt = performance.now()
+      const claimed = await database.asOwner((tx) => claimDue(tx, clock(), lane))
+      if (claimed.length === 0) return
+      await deliverBatch(run, claimed, false)
+      // Resting as long as it worked leaves at least half of the server to requests.
+      if (claimed.length === BATCH)
+        await sleep(Math.min(performance.now() - startedAt, LONGEST_REST_MS))
+    }
+  } finally {
+    run.announcements.flush()
+  }
+}
