@@ -77,6 +77,7 @@ export const TargetAssignment = TargetFields.extend({
   id: Id,
   agencyId: Id,
   targetId: Id,
+  targetVersion: Version.describe("The target's own version, to send when deleting it."),
   agentId: Id,
   agentName: z.string(),
   achievedValue: z.number().nullable(),

@@ -15,7 +15,7 @@ import {
   useDialogs,
   useToast,
 } from "@/components"
-import { useRead, useWrite } from "@/hooks"
+import { useConfirmedWrite, useRead, useWrite } from "@/hooks"
 import { t } from "@/i18n"
 import { type ScreenProps, useAppNavigation } from "@/navigators"
 import { DecisionBar } from "@/screens/AgentScreen/DecisionBar"
@@ -23,7 +23,6 @@ import { useAskReason } from "@/screens/AgentScreen/useAskReason"
 import { formatPercent, formatPeriod } from "@/utils/format"
 
 import { describeGoal, describeResult, TargetStanding } from "./TargetRow"
-import { useDeleteTarget } from "./useDeleteTarget"
 import { useNextResult } from "./useNextResult"
 
 export function TargetReviewScreen(props: ScreenProps<"TargetReview">): ReactElement {
@@ -54,7 +53,11 @@ export function TargetReviewScreen(props: ScreenProps<"TargetReview">): ReactEle
     quiet: true,
     onDone: goOnWith(t("targets.returned", { name })),
   })
-  const remove = useDeleteTarget(target?.targetId)
+  const remove = useConfirmedWrite(
+    api.targets.remove,
+    t("targets.remove", { returnObjects: true }),
+    { saved: t("targets.removed"), onDone: () => navigation.goBack() },
+  )
 
   const sendBack = ({ id, version }: TargetAssignment): unknown =>
     askReason({
@@ -64,7 +67,7 @@ export function TargetReviewScreen(props: ScreenProps<"TargetReview">): ReactEle
       save: (note) => reject.run({ params, body: { note, version } }),
     })
 
-  const openMenu = ({ product, agentId, targetId }: TargetAssignment): unknown =>
+  const openMenu = ({ product, agentId, targetId, targetVersion }: TargetAssignment): unknown =>
     dialogs.menu({
       title: product,
       actions: [
@@ -78,7 +81,12 @@ export function TargetReviewScreen(props: ScreenProps<"TargetReview">): ReactEle
           label: t("targets.edit"),
           onPress: () => navigation.navigate("EditTarget", { targetId }),
         },
-        remove,
+        {
+          icon: "trash-outline",
+          label: remove.label,
+          destructive: true,
+          onPress: () => remove.run({ params: { id: targetId }, seen: { version: targetVersion } }),
+        },
       ],
     })
 

@@ -56,7 +56,7 @@ const assignmentColumns = (ctx: AgencyContext): RawBuilder<unknown> => sql`
   s.achieved_value::float8 as "achievedValue", ${asPercent(ACHIEVEMENT)} as percent, s.evidence_key as "evidenceKey", s.status,
   case when ${atStage(ctx).active} then 'active' when ${atStage(ctx).review} then 'review' else 'closed' end as stage,
   s.submitted_at as "submittedAt", s.review_note as "reviewNote", s.reviewed_by as "reviewedBy",
-  s.reviewed_at as "reviewedAt", s.version`
+  s.reviewed_at as "reviewedAt", s.version, t.version as "targetVersion"`
 
 export async function targetsWhere(
   ctx: AgencyContext,
