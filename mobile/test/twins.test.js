@@ -1,4 +1,4 @@
-import { act, fireEvent, render, screen } from "@testing-library/react-native"
+import { act, fireEvent, render, screen, waitFor } from "@testing-library/react-native"
 import { setStringAsync } from "expo-clipboard"
 import { Platform, ScrollView, TextInput, View } from "react-native"
 import { GestureDetector } from "react-native-gesture-handler"
@@ -14,7 +14,10 @@ import { fonts } from "@/theme"
 
 jest.mock("expo-clipboard", () => ({ setStringAsync: jest.fn() }))
 
-const press = (text) => act(async () => fireEvent.press(screen.getByText(text)))
+async function press(text) {
+  await waitFor(() => expect(screen.getByText(text)).toBeEnabled())
+  await act(async () => fireEvent.press(screen.getByText(text)))
+}
 
 function openDialogs() {
   let dialogs
