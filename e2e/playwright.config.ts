@@ -1,4 +1,3 @@
-import { availableParallelism } from "node:os"
 import { defineConfig } from "@playwright/test"
 
 import { findBrowser } from "../scripts/browser.js"
@@ -11,7 +10,7 @@ export default defineConfig({
   globalSetup: "../server/test/support/set-up.ts",
   outputDir: "../.cache/e2e",
   fullyParallel: true,
-  workers: Math.min(3, availableParallelism()),
+  workers: "75%",
   forbidOnly: true,
   timeout: 120_000,
   expect: { timeout: 20_000 },

@@ -1,3 +1,5 @@
+const { readdirSync, readFileSync } = require("node:fs")
+
 /** Packages that ship only modern syntax. */
 const MODERN = [
   "@?expo",
@@ -10,16 +12,17 @@ const MODERN = [
 /** Packages that may hold Flow, which only Babel reads. */
 const FLOW = "@?react-native"
 
-/** These draw nothing and reach no native module, so one platform proves as much as two. */
-const SAME_ON_BOTH = [
-  "build",
-  "clashes",
-  "merging",
-  "drafts",
-  "services",
-  "socket",
-  "outbox.simulation",
-]
+/** These reach every screen and the dialogs, whose code differs by platform. */
+const ON_BOTH = ["screens.test.js", "journeys.test.js"]
+
+const files = readdirSync(`${__dirname}/test`, { recursive: true }).filter((name) =>
+  /\.test\.[jt]sx?$/.test(name),
+)
+const readsPlatform = (name) => readFileSync(`${__dirname}/test/${name}`).includes("Platform.OS")
+const FILES = {
+  android: files,
+  ios: files.filter((name) => ON_BOTH.includes(name) || readsPlatform(name)),
+}
 
 const project = (platform) => {
   const preset = require(`jest-expo/${platform}/jest-preset`)
@@ -27,8 +30,7 @@ const project = (platform) => {
   return {
     ...settings,
     displayName: platform,
-    testMatch: ["<rootDir>/test/**/*.test.[jt]s?(x)"],
-    testPathIgnorePatterns: platform === "ios" ? SAME_ON_BOTH.map((name) => `/${name}.test`) : [],
+    testMatch: FILES[platform].map((name) => `<rootDir>/test/${name}`),
     moduleNameMapper: { ...preset.moduleNameMapper, "^@/(.*)$": "<rootDir>/app/$1" },
     transform: {
       [`/node_modules/(${MODERN}).*\\.[jt]sx?$`]: [
@@ -51,5 +53,4 @@ module.exports = {
   globalSetup: "<rootDir>/test/support/startStore.js",
   globalTeardown: "<rootDir>/test/support/stopStore.js",
   testTimeout: 120_000,
-  maxWorkers: 2,
 }

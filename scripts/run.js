@@ -1,5 +1,6 @@
 // These scripts run before anything is installed, so they are plain JavaScript on Node's own modules.
 import { spawn, spawnSync } from "node:child_process"
+import { once } from "node:events"
 import { join } from "node:path"
 
 export const ROOT = join(import.meta.dirname, "..")
@@ -18,6 +19,27 @@ export function run(command, settings = {}) {
   if (status === 0) return
   console.error(`\nThis failed: ${command}`)
   process.exit(status ?? 1)
+}
+
+/**
+ * Runs a fixed command line in the project's root. Its output is printed in one piece when it ends,
+ * so that several can run at once.
+ * @param {string} command
+ * @returns {Promise<{ passed: boolean, summary: string }>}
+ */
+export async function runAndReport(command) {
+  const began = Date.now()
+  const env = { ...process.env, ...EXPO_SETTINGS }
+  const child = spawn(command, { cwd: ROOT, env, shell: true, stdio: ["ignore", "pipe", "pipe"] })
+  let output = ""
+  for (const stream of [child.stdout, child.stderr])
+    stream.setEncoding("utf8").on("data", (text) => (output += text))
+  const [status] = await once(child, "close")
+  const passed = status === 0
+  const seconds = Math.round((Date.now() - began) / 1000)
+  const summary = `${passed ? "Passed" : "FAILED"} in ${seconds} s: ${command}`
+  console.log(`${output}\n${summary}`)
+  return { passed, summary }
 }
 
 /**

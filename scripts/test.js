@@ -1,7 +1,23 @@
 import { ensureBrowser } from "./browser.js"
 import { prepare } from "./prepare.js"
-import { run } from "./run.js"
+import { runAndReport } from "./run.js"
 
-prepare("server", "app")
+prepare("server")
 ensureBrowser()
-for (const suite of ["test:server", "test:app", "test:browser"]) run(`npm run ${suite}`)
+console.log("The three suites run side by side. Each prints its results when it ends.")
+
+// The app's tests read its sources, so they need not wait for the browser build.
+const built = runAndReport("npm run build")
+
+/** @param {string} command */
+const onceBuilt = async (command) => ((await built).passed ? runAndReport(command) : built)
+
+// Two workers to a core, since each spends part of its time waiting. The longest suite has most.
+const results = await Promise.all([
+  onceBuilt("npm run test:browser -- --workers=100%"),
+  onceBuilt("npm run test:server -- --maxWorkers=50%"),
+  runAndReport("npm run test:app -- --maxWorkers=50%"),
+])
+console.log()
+for (const { summary } of new Set(results)) console.log(summary)
+if (!results.every(({ passed }) => passed)) process.exitCode = 1
