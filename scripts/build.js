@@ -1,4 +1,4 @@
-import { prepare } from "./prepare.js"
+import { buildIfStale, prepare } from "./prepare.js"
 
-if (process.argv[2] === "server") prepare("server")
+if (process.argv[2] === "server") buildIfStale("server")
 else prepare("server", "app")

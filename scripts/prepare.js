@@ -62,6 +62,16 @@ export function fingerprint(inputs) {
   return hash.digest("hex")
 }
 
+/** @param {keyof typeof BUILDS} name */
+export function buildIfStale(name) {
+  const { command, inputs, output } = BUILDS[name]
+  const stamp = join(ROOT, output, ".built-from")
+  if (existsSync(stamp) && readFileSync(stamp, "utf8") === fingerprint(inputs)) return
+  console.log(`Building the ${name}.`)
+  run(command)
+  writeFileSync(stamp, fingerprint(inputs))
+}
+
 /**
  * Installs and builds whatever is missing, or older than its sources.
  * @param {(keyof typeof BUILDS)[]} names
@@ -73,14 +83,7 @@ export function prepare(...names) {
     process.exit(1)
   }
   installIfStale()
-  for (const name of names) {
-    const { command, inputs, output } = BUILDS[name]
-    const stamp = join(ROOT, output, ".built-from")
-    if (existsSync(stamp) && readFileSync(stamp, "utf8") === fingerprint(inputs)) continue
-    console.log(`Building the ${name}.`)
-    run(command)
-    writeFileSync(stamp, fingerprint(inputs))
-  }
+  for (const name of names) buildIfStale(name)
 }
 
 /** Runs the server's command line in this process, with this process's arguments. */
