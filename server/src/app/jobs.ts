@@ -1,13 +1,13 @@
 import { MINUTE_MS, PERIODS } from "@field-agency/core"
-import { sql } from "kysely"
 
-import { AGENCY_INFO, type AgencyInfo } from "../platform/callers"
+import { AGENCY_INFO } from "../platform/callers"
 import { withAgency } from "../platform/context"
 import { eraseFromEarlierAnswers } from "../areas/agents/actions/erasure"
 import { remindOfExpiry } from "../areas/agents/actions/expiry"
 import { sweepFiles } from "../shared/files/sweep"
 import { startMailJobs, type MailJobs } from "../shared/notices/jobs"
 import { remindOfDueDates } from "../areas/programs/actions/reminders"
+import { db } from "../platform/database/query-builder"
 import type { Services } from "../platform/services"
 import type { Settings } from "../platform/settings"
 import { recurring, type Pausable, type Recurring } from "../platform/system/recurring"
@@ -18,12 +18,12 @@ export type Jobs = MailJobs &
 
 /** An expired invitation is kept this long, so that its page can offer to mail a new one. */
 const EXPIRED_LINK_DAYS = 180
-/** To a transaction, since the embedded database serves nobody else while one is open. */
+/** Per transaction, because the embedded database serves nobody else while one is open. */
 const REMINDERS_AT_ONCE = 1000
 
 async function sendReminders(services: Services, stopping: AbortSignal): Promise<void> {
   const agencies = await services.database.asOwner((tx) =>
-    tx.rows<{ agency: AgencyInfo }>(sql`select ${AGENCY_INFO} as agency from agencies g`),
+    tx.rows(db.selectFrom("agencies as g").select(AGENCY_INFO.as("agency"))),
   )
   for (const { agency } of agencies) {
     while (!stopping.aborted) {
@@ -38,24 +38,29 @@ async function sendReminders(services: Services, stopping: AbortSignal): Promise
 }
 
 async function forgetExpired({ database, clock }: Services): Promise<void> {
-  const now = clock()
+  const daysAgo = (days: number): string => afterDays(clock(), -days).toISOString()
+  const zeros = db
+    .selectFrom("totals")
+    .select("id")
+    .where("amount", "=", "0")
+    .forUpdate()
+    .skipLocked()
+  const sentToAddresses = db
+    .deleteFrom("notices")
+    .where("email", "is not", null)
+    .where("dueAt", "is", null)
+  const deletions = [
+    db.deleteFrom("private.tokens").where("expiresAt", "<", daysAgo(0)),
+    db.deleteFrom("private.removed_tokens").where("expiresAt", "<", daysAgo(0)),
+    db.deleteFrom("private.password_attempts").where("forgetAt", "<", daysAgo(0)),
+    db.deleteFrom("totals").where("id", "in", zeros),
+    db.deleteFrom("private.sign_in_links").where("expiresAt", "<", daysAgo(0)),
+    db.deleteFrom("private.agent_links").where("expiresAt", "<", daysAgo(EXPIRED_LINK_DAYS)),
+    sentToAddresses.where("createdAt", "<", daysAgo(1)),
+    db.deleteFrom("idempotency_keys").where("createdAt", "<", daysAgo(PERIODS.idempotencyKeyDays)),
+  ]
   await database.asOwner(async (tx) => {
-    await tx.run(sql`delete from private.tokens where expires_at < ${now}`)
-    await tx.run(sql`delete from private.removed_tokens where expires_at < ${now}`)
-    await tx.run(sql`delete from private.password_attempts where forget_at < ${now}`)
-    await tx.run(
-      sql`delete from totals where id in (select id from totals where amount = 0 for update skip locked)`,
-    )
-    await tx.run(sql`delete from private.sign_in_links where expires_at < ${now}`)
-    await tx.run(
-      sql`delete from private.agent_links where expires_at < ${afterDays(now, -EXPIRED_LINK_DAYS)}`,
-    )
-    await tx.run(
-      sql`delete from notices where email is not null and due_at is null and created_at < ${afterDays(now, -1)}`,
-    )
-    await tx.run(
-      sql`delete from idempotency_keys where created_at < ${afterDays(now, -PERIODS.idempotencyKeyDays)}`,
-    )
+    for (const deletion of deletions) await tx.run(deletion)
   })
 }
 

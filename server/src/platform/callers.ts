@@ -1,7 +1,9 @@
 import { PERIODS, type Agency, type HistoryEntry, type Role } from "@field-agency/core"
 import { sql } from "kysely"
+import { jsonBuildObject } from "kysely/helpers/postgres"
 
 import type { Database } from "./database/database"
+import { db, expressionsOn } from "./database/query-builder"
 import { batched } from "./system/batched"
 import { afterDays, type Clock } from "./system/time"
 
@@ -19,28 +21,48 @@ export interface Caller {
 
 export type AgencyCaller = Caller & { agency: AgencyInfo }
 
-export const AGENCY_INFO = sql`json_build_object('id', g.id, 'name', g.name, 'country', g.country, 'timeZone', g.time_zone)`
+const { ref } = expressionsOn<{ g: "agencies" }>()
+export const AGENCY_INFO = jsonBuildObject({
+  id: ref("g.id"),
+  name: ref("g.name"),
+  country: ref("g.country"),
+  timeZone: ref("g.timeZone"),
+})
 
-type Holder = Pick<Caller, "role" | "agency"> & Actor & { hash: string; aging: boolean }
+const TOKEN_HOLDERS = db
+  .selectFrom("private.tokens as t")
+  .leftJoin("private.accounts as c", "c.id", "t.accountId")
+  .leftJoin("members as m", (join) =>
+    join.onRef("m.id", "=", "t.accountId").on("m.joinedAt", "is not", null),
+  )
+  .leftJoin("agents as a", "a.id", "t.agentId")
+  .leftJoin("agencies as g", (join) =>
+    join.on((eb) => eb("g.id", "=", eb.fn.coalesce("m.agencyId", "a.agencyId"))),
+  )
+  .select(({ fn, ref }) => [
+    fn.coalesce("c.id", "a.id").$notNull().as("id"),
+    fn.coalesce("c.name", sql<string>`${ref("a.name")} collate "default"`).as("name"),
+    sql<Caller["role"]>`case when a.id is null then ${ref("m.role")} else 'agent' end`.as("role"),
+    sql<AgencyInfo | null>`case when g.id is not null then ${AGENCY_INFO} end`.as("agency"),
+  ])
+  .where("a.status", "is distinct from", "inactive")
+  .where("t.hash", "=", sql<Buffer>`decode(wanted, 'hex')`)
+  .offset(sql.lit(0))
+
+type Holder = Pick<Caller, "role" | "agency"> &
+  Omit<Actor, "kind"> & { hash: string; needsRenewal: boolean }
 export type FindHolders = (hash: string) => Promise<Holder[]>
 
-/** Gives the holder of a token's hash, in hex, among those of other requests that came with it. */
+/** Looks up a token's hash, in hex, together with those of requests that arrived at the same time. */
 export const holderFinder = (database: Database, clock: Clock): FindHolders =>
   batched((hashes: string[]) => {
     const now = clock()
-    // The subquery hides how many there are, or the statement would be planned anew each time.
-    return database.lookUp(sql`
-      select wanted as hash, holder.* from unnest((select string_to_array(${hashes.join()}, ','))) as wanted, lateral (
-        select coalesce(c.id, a.id) as id, coalesce(c.name, a.name collate "default") as name,
-          case when a.id is null then 'manager' else 'agent' end as kind,
-          case when a.id is null then m.role else 'agent' end as role,
-          case when g.id is not null then ${AGENCY_INFO} end as agency,
-          t.expires_at < ${afterDays(now, PERIODS.tokenIdleDays - 1)} as aging
-        from private.tokens t
-          left join private.accounts c on c.id = t.account_id
-          left join members m on m.id = t.account_id and m.joined_at is not null
-          left join agents a on a.id = t.agent_id
-          left join agencies g on g.id = coalesce(m.agency_id, a.agency_id)
-        where t.hash = decode(wanted, 'hex') and t.expires_at > ${now} and a.status is distinct from 'inactive'
-        offset 0) holder`)
+    const renewBefore = afterDays(now, PERIODS.tokenIdleDays - 1)
+    const holder = TOKEN_HOLDERS.where("t.expiresAt", ">", now.toISOString()).select((eb) =>
+      eb("t.expiresAt", "<", renewBefore.toISOString()).as("needsRenewal"),
+    )
+    // The subquery hides how many hashes there are, or PostgreSQL would plan the statement each time.
+    return database.lookUp(sql<Holder>`
+      select wanted as hash, holder.*
+      from unnest((select string_to_array(${hashes.join()}, ','))) as wanted, lateral ${holder} holder`)
   })

@@ -1,8 +1,8 @@
 import { PERIODS, Problem, type SignOutReason } from "@field-agency/core"
-import { sql } from "kysely"
 
 import type { Caller } from "./callers"
 import type { Queries } from "./database/database"
+import { db } from "./database/query-builder"
 import type { Services } from "./services"
 import { hashOf, mintSecret } from "./system/secrets"
 import { afterDays } from "./system/time"
@@ -12,21 +12,16 @@ export async function issueToken(
   now: Date,
   holder: { accountId: string; mayResetUntil?: Date } | { agentId: string },
 ): Promise<string> {
-  const { accountId, agentId, mayResetUntil } = holder as Record<string, unknown>
   const { secret, hash } = mintSecret()
-  await tx.run(sql`
-    insert into private.tokens (hash, account_id, agent_id, expires_at, may_reset_until)
-    values (${hash}, ${accountId}, ${agentId}, ${afterDays(now, PERIODS.tokenIdleDays)}, ${mayResetUntil})`)
+  const expiresAt = afterDays(now, PERIODS.tokenIdleDays)
+  await tx.run(db.insertInto("private.tokens").values({ ...holder, hash, expiresAt }))
   return secret
 }
 
 export async function endToken({ database, live }: Services, tokenHash: Buffer): Promise<void> {
-  const ended = await database.asOwner((tx) =>
-    tx.find<{ holder: string }>(
-      sql`delete from private.tokens where hash = ${tokenHash} returning coalesce(account_id, agent_id) as holder`,
-    ),
-  )
-  if (ended) live.recheck(ended.holder)
+  const deletion = db.deleteFrom("private.tokens").where("hash", "=", tokenHash).returningAll()
+  const ended = await database.asOwner((tx) => tx.find(deletion))
+  if (ended) live.recheck(ended.accountId ?? ended.agentId!)
 }
 
 /** Read afresh for every request, so that removal and deactivation take effect at once. */
@@ -38,15 +33,16 @@ export async function findCaller(
   const wanted = tokenHash.toString("hex")
   const found = (await findHolders(wanted)).find(({ hash }) => hash === wanted)
   if (!found) return undefined
-  const { id, name, kind, role, agency, aging } = found
-  if (aging) {
-    const renewed = afterDays(now, PERIODS.tokenIdleDays)
-    // On a full disk this fails, and reading must go on.
-    await database
-      .asOwner((tx) =>
-        tx.run(sql`update private.tokens set expires_at = ${renewed} where hash = ${tokenHash}`),
-      )
-      .catch(logError)
+  const { id, name, role, agency, needsRenewal } = found
+  const kind = role === "agent" ? "agent" : "manager"
+  if (needsRenewal) {
+    const expiresAt = afterDays(now, PERIODS.tokenIdleDays)
+    const renewal = db
+      .updateTable("private.tokens")
+      .set({ expiresAt })
+      .where("hash", "=", tokenHash)
+    // On a full disk this fails, and reads must still work.
+    await database.asOwner((tx) => tx.run(renewal)).catch(logError)
   }
   return { tokenHash, checkedAt: now, actor: { kind, id, name }, role, agency }
 }
@@ -57,7 +53,7 @@ export async function findSignOutReason(
   tokenHash: Buffer,
 ): Promise<SignOutReason | undefined> {
   const found = await database.lookUp(
-    sql`select from private.removed_tokens where hash = ${tokenHash}`,
+    db.selectFrom("private.removed_tokens").select("hash").where("hash", "=", tokenHash),
   )
   return found.length > 0 ? "removed" : undefined
 }
@@ -75,10 +71,10 @@ export async function authenticate(services: Services, token: string | undefined
   return requireCaller(services, hashOf(token))
 }
 
-const CHECK_HOLDS_MS = 1000
+const RECHECK_AFTER_MS = 1000
 
 /** The caller as they are now. A body can take minutes to arrive, and their access end meanwhile. */
 export async function refreshCaller(services: Services, caller: Caller): Promise<Caller> {
-  if (services.clock().getTime() - caller.checkedAt.getTime() < CHECK_HOLDS_MS) return caller
+  if (services.clock().getTime() - caller.checkedAt.getTime() < RECHECK_AFTER_MS) return caller
   return requireCaller(services, caller.tokenHash)
 }

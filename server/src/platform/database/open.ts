@@ -2,22 +2,18 @@ import pg from "pg"
 
 import { recurring } from "../system/recurring"
 import { StartupError } from "../system/startup-error"
-import { Database } from "./database"
+import { Database, type Connection } from "./database"
 import { startEmbedded } from "./embedded/connect"
 import { openEmbeddedFolder } from "./embedded/folder"
 import { hasRoom, readOnlyWhenFull } from "./embedded/room"
 import { tendEmbedded } from "./embedded/upkeep"
 import { migrate } from "./migrate"
+import { PLANNER_SETTINGS } from "./plans"
 import { certificateAdvice } from "./tls"
 import { watchForSilence } from "./watchdog"
 
 /** A PostgreSQL server, or the embedded database in a folder (in memory, given none). */
 export type DatabaseLocation = { url: string } | { folder: string | undefined }
-
-export interface Connection {
-  pool: pg.Pool
-  close(): Promise<void>
-}
 
 const UPKEEP_EVERY_MS = 5000
 
@@ -44,7 +40,10 @@ export async function connect(
     new pg.Pool({ ...config, types: wireTypes(), pipeline: true })
       .on("error", onError)
       // A connection lost in mid-transaction also fails its queries, which is where it is handled.
-      .on("connect", (client) => client.on("error", () => {}))
+      .on("connect", (client) => {
+        client.on("error", () => {})
+        client.query(PLANNER_SETTINGS).catch(() => {})
+      })
 
   if ("url" in location) {
     const pool = openPool({

@@ -101,7 +101,7 @@ export async function selectPage<From, Table extends keyof From, Row>(
     sql<boolean>`(${sql.join(order)}) ${sql.raw(descending ? "<" : ">")} (${sql.join(readCursor(cursor, order.length))})`
   const keys = sql`json_build_array(${sql.join(order.map((key) => sql`${key}::text collate "C"`))})::text`
   const page = order
-    .reduce((sorted, key) => sorted.orderBy(key, descending ? "desc" : "asc"), query)
+    .reduce<typeof query>((sorted, key) => sorted.orderBy(key, descending ? "desc" : "asc"), query)
     .where(allOf(after))
     // A literal, because PostgreSQL reuses a plan only if it knows how few rows are wanted.
     .limit(sql.lit(limit + 1))

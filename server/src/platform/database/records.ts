@@ -2,11 +2,11 @@ import { Problem } from "@field-agency/core"
 import { sql, type UpdateObject } from "kysely"
 
 import type { Queries } from "./database"
-import { NEXT_VERSION } from "./fragments"
+import { anyId, NEXT_VERSION } from "./fragments"
 import { db, type Query } from "./query-builder"
 import type { Tables } from "./schema.generated"
 import { NOUNS, type Table } from "./tables"
-import { checkVersion, checkVersionToDelete } from "./versions"
+import { checkVersion, checkVersionToDelete, selectIdsForUpdate } from "./versions"
 
 async function isForeign(tx: Queries, table: Table, ids: string[]): Promise<boolean> {
   return (await tx.run(sql`select where exists_elsewhere(${table}, ${ids})`)) > 0
@@ -52,20 +52,17 @@ export async function requireIds(
 ): Promise<void> {
   const named = [...new Set(ids)].filter((id) => id != null)
   if (named.length === 0) return
-  const found = await tx.run(sql`select from ${sql.raw(table)} where id = any(${named}::uuid[])`)
-  if (found === named.length) return
+  const existing = new Set(await existingIds(tx, table, named))
+  if (existing.size === named.length) return
   const problem = await notFoundProblem(tx, table, named, field)
   if (problem.code !== "invalid") throw problem
-  const existing = new Set(await existingIds(tx, table, named))
   throw problem.with({ missingIds: named.filter((id) => !existing.has(id)) })
 }
 
 /** Those of the ids that name one of this agency's records. */
 export async function existingIds(tx: Queries, table: Table, ids: string[]): Promise<string[]> {
   if (ids.length === 0) return []
-  const found = await tx.rows<{ id: string }>(
-    sql`select id from ${sql.raw(table)} where id = any(${ids}::uuid[])`,
-  )
+  const found = await tx.rows(db.selectFrom(table).select("id").where("id", "=", anyId(ids)))
   return found.map(({ id }) => id)
 }
 
@@ -74,10 +71,10 @@ const lock = (tx: Queries, table: Table, id: string): Promise<{ id: string; vers
     tx,
     table,
     id,
-    sql`select id, version from ${sql.raw(table)} where id = ${id} for no key update`,
+    db.selectFrom(table).select(["id", "version"]).where("id", "=", id).forNoKeyUpdate(),
   )
 
-/** Holds a record against other writers until the transaction ends, refusing a stale version. */
+/** Locks a record against other writers until the transaction ends, refusing a stale version. */
 export async function lockRecord(
   tx: Queries,
   table: Table,
@@ -87,7 +84,7 @@ export async function lockRecord(
   await checkVersion(tx, table, await lock(tx, table, id), version)
 }
 
-/** As `hold`, but a change to anything that would be deleted with the record is stale too. */
+/** As `lockRecord`, but a change to anything that would be deleted with the record is stale too. */
 export async function lockForDelete(
   tx: Queries,
   table: Table,
@@ -97,11 +94,8 @@ export async function lockForDelete(
   await checkVersionToDelete(tx, table, await lock(tx, table, id), version)
 }
 
-/** Holds many records in the order of their ids, so that two bulk writes queue and do not deadlock. */
 export async function lockRecords(tx: Queries, table: Table, ids: string[]): Promise<void> {
-  await tx.run(
-    sql`select from ${sql.raw(table)} where id = any(${ids}::uuid[]) order by id for no key update`,
-  )
+  await tx.run(selectIdsForUpdate(table, ids))
 }
 
 export async function deleteRecord(
@@ -111,10 +105,10 @@ export async function deleteRecord(
   version?: number,
 ): Promise<void> {
   if (version !== undefined) await lockForDelete(tx, table, id, version)
-  await requireRow(tx, table, id, sql`delete from ${sql.raw(table)} where id = ${id} returning id`)
+  await requireRow(tx, table, id, db.deleteFrom(table).where("id", "=", id).returning("id"))
 }
 
-/** Takes turns with this agency's other writers, for a rule that spans rows, such as a limit. */
+/** One lock for each agency and table, until the transaction ends. For a rule that spans rows, such as a limit. */
 export async function takeAdvisoryLock(tx: Queries, rule: Table): Promise<void> {
   await tx.run(
     sql`select pg_advisory_xact_lock(hashtext(current_agency()::text), hashtext(${rule}))`,

@@ -4,6 +4,8 @@ import { sql } from "kysely"
 import { describeChange } from "./change-wording"
 import type { ChangeNote } from "./column-types"
 import type { Queries } from "./database"
+import { anyId, NEXT_VERSION } from "./fragments"
+import { db, type Query } from "./query-builder"
 import type { Table } from "./tables"
 
 interface VersionedRecord {
@@ -11,23 +13,19 @@ interface VersionedRecord {
   version: number
 }
 
-interface ChangeColumns {
-  direct: ChangeNote | null
-  indirect: ChangeNote | null
-  indirectCount: number
-}
-
-const readChanges = (tx: Queries, table: Table, id: string): Promise<ChangeColumns> =>
-  tx.one(sql`
-    select last_change as direct, last_indirect_change as indirect, indirect_count as "indirectCount"
-    from ${sql.raw(table)} where id = ${id}`)
+const readChanges = (tx: Queries, table: Table, id: string) =>
+  tx.one(
+    db
+      .selectFrom(table)
+      .select(["lastChange", "lastIndirectChange", "indirectCount"])
+      .where("id", "=", id),
+  )
 
 async function staleProblem(tx: Queries, table: Table, note: ChangeNote | null): Promise<Problem> {
   if (!note) return new Problem("stale")
   const { kind, actorId: id, action, at } = note
-  const person = await tx.find<{ name: string }>(
-    sql`select name from ${sql.raw(kind === "agent" ? "agents" : "members")} where id = ${id}`,
-  )
+  const people = db.selectFrom(kind === "agent" ? "agents" : "members")
+  const person = await tx.find(people.select("name").where("id", "=", id))
   const name = person?.name ?? `A former ${kind}`
   const summary = `${name} ${describeChange(action, table)}`
   return new Problem("stale", `${summary} since you opened it. Look at the latest version.`).with({
@@ -43,8 +41,9 @@ export async function checkVersion(
   sent: number | undefined,
 ): Promise<void> {
   if (sent === undefined || sent === version) return
-  const { direct, indirectCount } = await readChanges(tx, table, id)
-  if (sent > version || sent < version - indirectCount) throw await staleProblem(tx, table, direct)
+  const { lastChange, indirectCount } = await readChanges(tx, table, id)
+  if (sent > version || sent < version - indirectCount)
+    throw await staleProblem(tx, table, lastChange)
 }
 
 /** For a delete: also refuses if something that would go with the record has changed. */
@@ -56,7 +55,7 @@ export async function checkVersionToDelete(
 ): Promise<void> {
   if (sent === undefined || sent === version) return
   await checkVersion(tx, table, { id, version }, sent)
-  throw await staleProblem(tx, table, (await readChanges(tx, table, id)).indirect)
+  throw await staleProblem(tx, table, (await readChanges(tx, table, id)).lastIndirectChange)
 }
 
 /**
@@ -65,7 +64,14 @@ export async function checkVersionToDelete(
  */
 export async function touch(tx: Queries, table: Table, ids: string[]): Promise<void> {
   if (ids.length === 0) return
-  await tx.run(sql`
-    update ${sql.raw(table)} set version = version + 1, indirect_count = indirect_count + 1
-    where id = any(array(select id from ${sql.raw(table)} where id = any(${ids}::uuid[]) order by id for no key update))`)
+  await tx.run(
+    db
+      .updateTable(table)
+      .set((eb) => ({ version: NEXT_VERSION, indirectCount: eb("indirectCount", "+", 1) }))
+      .where("id", "=", sql<string>`any(array${selectIdsForUpdate(table, ids)})`),
+  )
 }
+
+/** Locks in the order of the ids, so that two bulk writes queue instead of deadlocking. */
+export const selectIdsForUpdate = (table: Table, ids: string[]): Query<{ id: string }> =>
+  db.selectFrom(table).select("id").where("id", "=", anyId(ids)).orderBy("id").forNoKeyUpdate()

@@ -1,4 +1,3 @@
-import type { Socket } from "node:net"
 import pg from "pg"
 
 import { recurring, type Recurring } from "../system/recurring"
@@ -26,31 +25,30 @@ async function answers(url: string): Promise<boolean> {
 /**
  * A cut network closes no connection, so requests would wait for many minutes. A time limit on
  * statements would also end honest slow ones. So when one is slow, this asks whether the database is
- * there at all, and drops the silent connections if it is not.
+ * there at all, and drops the connections if it is not.
  */
 export function watchForSilence(pool: pg.Pool, url: string): Recurring {
-  const bytesAtLastCheck = new Map<pg.PoolClient, number>()
+  const connections = new Map<pg.PoolClient, { inUse: boolean; since: number }>()
+  const note = (client: pg.PoolClient, inUse: boolean): unknown =>
+    connections.set(client, { inUse, since: performance.now() })
   pool
-    .on("connect", (client) => {
-      bytesAtLastCheck.set(client, 0)
-      client.query(NOTICE_DEAD_CLIENTS).catch(() => {})
-    })
-    .on("remove", (client) => bytesAtLastCheck.delete(client))
-
-  const socketOf = (client: pg.PoolClient): Socket => client.connection.stream as Socket
-  const heardNothing = (client: pg.PoolClient): boolean =>
-    !socketOf(client).destroyed && socketOf(client).bytesRead === bytesAtLastCheck.get(client)
-  // The pool cannot say which are waiting, since a read goes back to it before its answer has come.
-  const waits = (client: pg.PoolClient): boolean =>
-    !(client as { readyForQuery?: boolean }).readyForQuery
+    .on("connect", (client) => void client.query(NOTICE_DEAD_CLIENTS).catch(() => {}))
+    .on("acquire", (client) => note(client, true))
+    .on("release", (_error, client) => note(client, false))
+    .on("remove", (client) => connections.delete(client))
 
   const check = async (): Promise<void> => {
-    const clients = [...bytesAtLastCheck.keys()]
-    const suspect = clients.some((client) => waits(client) && heardNothing(client))
-    for (const client of clients) bytesAtLastCheck.set(client, socketOf(client).bytesRead)
-    if (!suspect || (await answers(url))) return
-    // It may have come back meanwhile, and a connection that has heard from it is sound.
-    for (const client of clients.filter(heardNothing)) socketOf(client).destroy()
+    const now = performance.now()
+    const slow = [...connections].filter(
+      ([, { inUse, since }]) => inUse && now - since > SUSPECT_AFTER_MS,
+    )
+    if (slow.length === 0) return
+    const before = [...connections.keys()]
+    if (await answers(url)) return
+    // The database came back during the probe if a slow transaction has finished since.
+    if (slow.every(([client, state]) => connections.get(client) !== state)) return
+    // `end()` would wait for the replies that are not coming.
+    for (const client of before) client.connection.stream.destroy()
   }
   return recurring(SUSPECT_AFTER_MS, check, () => {})
 }

@@ -1,14 +1,14 @@
 import { Problem } from "@field-agency/core"
 import type { FastifyRequest } from "fastify"
-import { sql } from "kysely"
 
 import type { RequestContext } from "../context"
+import { db } from "../database/query-builder"
 import { hashOf } from "../system/secrets"
 
 const LONGEST_KEY = 255
 
 /**
- * Does the work once for each Idempotency-Key. The key is claimed in the act's own transaction, so a
+ * Does the work once for each Idempotency-Key. The key is claimed in the request's transaction, so a
  * repeat that arrives meanwhile waits for the first answer, and a failure leaves no trace.
  */
 export async function withIdempotencyKey<Result>(
@@ -24,21 +24,22 @@ export async function withIdempotencyKey<Result>(
   }
 
   const requestHash = hashOf(JSON.stringify([request.method, request.url, checkedBody]))
-  const thisKey = sql`caller_id = ${ctx.actor.id} and key = ${key}`
-  const claimed = await ctx.run(sql`
-    insert into idempotency_keys (caller_id, key, request_hash, created_at)
-    values (${ctx.actor.id}, ${key}, ${requestHash}, ${ctx.now}) on conflict do nothing`)
+  const thisKey = { callerId: ctx.actor.id, key: String(key) }
+  const claimed = await ctx.run(
+    db
+      .insertInto("idempotency_keys")
+      .values({ ...thisKey, requestHash, createdAt: ctx.now })
+      .onConflict((conflict) => conflict.doNothing()),
+  )
   if (!claimed) {
-    const first = await ctx.find<{ answer: Result }>(
-      sql`select answer from idempotency_keys where ${thisKey} and request_hash = ${requestHash}`,
-    )
+    const answers = db.selectFrom("idempotency_keys").select("answer")
+    const first = await ctx.find(answers.where((eb) => eb.and({ ...thisKey, requestHash })))
     if (!first) throw new Problem("key_reused")
-    return first.answer
+    return first.answer as Result
   }
 
   const answer = await work()
-  await ctx.run(
-    sql`update idempotency_keys set answer = ${JSON.stringify(answer)} where ${thisKey}`,
-  )
+  const store = db.updateTable("idempotency_keys").set({ answer: JSON.stringify(answer) ?? null })
+  await ctx.run(store.where((eb) => eb.and(thisKey)))
   return answer
 }

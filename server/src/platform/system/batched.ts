@@ -1,21 +1,21 @@
-/** A lookup that hangs, as on a connection that has died unnoticed, holds up the next for this long. */
-const PATIENCE_MS = 1000
+/** A lookup that hangs, as on a connection that has died unnoticed, delays the next for this long. */
+const MAX_WAIT_MS = 1000
 
-const settledOrLate = (work: Promise<unknown>): Promise<void> =>
+const finishedOrTimedOut = (work: Promise<unknown>): Promise<void> =>
   new Promise((resolve) => {
-    const timer = setTimeout(resolve, PATIENCE_MS)
-    const settled = (): void => (clearTimeout(timer), resolve())
-    work.then(settled, settled)
+    const timer = setTimeout(resolve, MAX_WAIT_MS)
+    const finish = (): void => (clearTimeout(timer), resolve())
+    work.then(finish, finish)
   })
 
 /**
- * Does one lookup at a time, for all the keys that were asked for while the last was under way. No
- * answer is older than its question.
+ * Does one lookup at a time, for all the keys that were asked for while the last was under way. A key
+ * never joins a lookup that has already started, so no answer is out of date.
  */
 export function batched<Key, Found>(
   lookUp: (keys: Key[]) => Promise<Found>,
 ): (key: Key) => Promise<Found> {
-  let turn: Promise<void> = Promise.resolve()
+  let previous: Promise<void> = Promise.resolve()
   let next: { keys: Set<Key>; found: Promise<Found> } | undefined
   return (key) => {
     if (!next) {
@@ -23,10 +23,10 @@ export function batched<Key, Found>(
       const begin = (): Promise<Found> => {
         next = undefined
         const found = lookUp([...keys])
-        turn = settledOrLate(found)
+        previous = finishedOrTimedOut(found)
         return found
       }
-      next = { keys, found: turn.then(begin) }
+      next = { keys, found: previous.then(begin) }
     }
     next.keys.add(key)
     return next.found
