@@ -90,3 +90,14 @@ test("a program's edit is saved only with the effect that was previewed", async 
   await manager.programs.update({ ...edit, effect })
   expect(await manager.assignments.get({ id: assignment.id })).toMatchObject({ percent: 100 })
 })
+
+test("marking a module not done stops at a completion that its author has not seen", async () => {
+  const manager = await newAgency(world.url)
+  const program = await publishedProgram(manager, ["A", "B"])
+  const { id, version } = await assignTo(manager, program, await activeAgent(manager))
+  const tick = { id, moduleId: program.modules[0].id }
+  const latest = await manager.assignments.mark(tick)
+
+  expect((await refusal(manager.assignments.unmark({ ...tick, version }))).code).toBe("stale")
+  expect((await manager.assignments.unmark({ ...tick, version: latest.version })).percent).toBe(0)
+})

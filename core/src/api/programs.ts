@@ -94,6 +94,7 @@ export const assignments = {
     answer: a.AssignmentDetail,
   }),
   unmark: manager("DELETE /assignments/:id/modules/:moduleId", "Mark a module not done", {
+    query: VersionQuery,
     answer: a.AssignmentDetail,
   }),
 }

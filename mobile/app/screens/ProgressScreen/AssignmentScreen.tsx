@@ -36,7 +36,7 @@ export function AssignmentScreen({ navigation, route }: ScreenProps<"Assignment"
 
   async function toggle({ id: moduleId, completedAt }: ModuleResult): Promise<void> {
     const input = { params: { ...params, moduleId } }
-    await (completedAt ? unmark : mark).run(input)
+    await (completedAt ? unmark.run({ ...input, seen: assignment }) : mark.run(input))
   }
 
   const openMenu = (seen: Assignment): Promise<void> =>

@@ -124,6 +124,7 @@ interface Versioned {
   id: string
   version?: number
   shares?: Versioned[]
+  modules?: { id: string; markedBy?: string | null }[]
 }
 
 /** A delete has no body, and carries its version in the query. */
@@ -145,6 +146,9 @@ export function stepOf(edit: Kind & WriteRequest, answer: unknown): Step | undef
   if (!record?.version) return undefined
   const { id, version: to } = record
   if (edit.action === "create") return { id, from: 1, to }
+  // Marking a module that the agent has done changes nothing, so the last step was not this one's.
+  const module = record.modules?.find((one) => one.id === edit.input.params?.moduleId)
+  if (edit.action === "mark" && !module?.markedBy) return undefined
   const from = versionOf(edit.input) ?? to - 1
   return to === from + 1 ? { id, from, to } : undefined
 }
