@@ -93,6 +93,7 @@ export function Dialog(props: DialogProps): ReactElement {
               {doubting ? (
                 <DialogChoices
                   {...discard}
+                  subject={title}
                   destructive
                   onConfirm={onClose}
                   onCancel={() => setDoubting(false)}
