@@ -1,6 +1,7 @@
 import { api } from "@field-agency/core"
 import { sql } from "kysely"
 
+import { checkVersionToDelete } from "../../../platform/database/versions"
 import type { Router } from "../../../platform/http/router"
 import { assign, reschedule, unassign } from "../actions/assigning"
 import { listAssignments, readAssignment } from "../queries/assignments"
@@ -34,8 +35,9 @@ export function serveAssignments(router: Router): void {
     return readAssignment(ctx, id)
   })
 
-  router.serve(api.assignments.unmark, async (ctx, { params: { id, moduleId } }) => {
+  router.serve(api.assignments.unmark, async (ctx, { params: { id, moduleId }, query }) => {
     const assignment = await lockAssignment(ctx, id)
+    await checkVersionToDelete(ctx, "assignments", await readAssignment(ctx, id), query.version)
     await unmarkModule(ctx, assignment, moduleOf(assignment.program, moduleId))
     return readAssignment(ctx, id)
   })
