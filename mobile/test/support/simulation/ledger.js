@@ -51,7 +51,14 @@ export function createLedger(agency, tally) {
     intent.applied = true
     tally(`${record.area}.${intent.action}`)
     check(!intent.dropped, intent, `was saved after it was ${intent.dropped}`)
-    const unseen = differences(before, intent.saw).filter((name) => authors[name] === "other")
+    // A value that this person saw and typed over in an earlier Save is no news to them.
+    const earlier = intents.slice(0, intents.indexOf(intent)).filter((one) => one.record === record)
+    const typedOver = (name) =>
+      name in AREAS[record.area].fields &&
+      earlier.some(({ changes, saw }) => name in changes && saw[name] === before[name])
+    const unseen = differences(before, intent.saw).filter(
+      (name) => authors[name] === "other" && !typedOver(name),
+    )
     const lost = differences(only(before, unseen), only(record.facts, unseen))
     check(lost.length === 0, intent, `overwrote someone else's ${lost} without a question`)
     if (unseen.length > 0) tally("merged")
