@@ -8,62 +8,86 @@ import {
   type Audience,
   type Stage,
 } from "@field-agency/core"
-import { sql, type RawBuilder } from "kysely"
+import { sql, type Expression, type RawBuilder } from "kysely"
 
 import type { AgencyContext } from "../platform/context"
-import { allOf, containing } from "../platform/database/fragments"
+import { allOf, anyId, containing, type Condition } from "../platform/database/fragments"
 import { varies } from "../platform/database/plans"
-import { requireIds, refuseForeign } from "../platform/database/records"
+import { db, expressionsOn } from "../platform/database/query-builder"
+import { refuseForeign, requireIds } from "../platform/database/records"
 
-// The conditions here are on `agents a`.
+// A query that uses these conditions must name its tables by the same aliases.
+const eb = expressionsOn<{ a: "agents"; d: "agent_documents" }>()
 
-/** The inductions that the agent has still to finish, as `assignments s`. */
-export const OPEN_INDUCTIONS = sql`
-  assignments s where s.agent_id = a.id and s.status <> 'completed'
-    and s.program_id = any(array(select id from programs where type = 'induction' and status = 'published'))`
+export const AGENTS = db.selectFrom("agents as a")
 
-/** `offset 0` keeps it a probe for each agent, where a page of fifty would otherwise read everyone's. */
-const IN_INDUCTION = sql`exists (select from ${OPEN_INDUCTIONS} offset 0)`
+const PUBLISHED_INDUCTIONS = db
+  .selectFrom("programs")
+  .select("id")
+  .where("type", "=", sql.lit("induction"))
+  .where("status", "=", sql.lit("published"))
 
-export const AT_STAGE: Record<Stage, RawBuilder<unknown>> = {
-  invited: sql`a.status = 'invited' and a.opened_at is null`,
-  opened: sql`a.status = 'invited' and a.opened_at is not null`,
-  submitted: sql`a.status = 'documents_submitted'`,
-  approved: sql`a.status = 'active' and ${IN_INDUCTION}`,
-  inducted: sql`a.status = 'active' and not ${IN_INDUCTION}`,
+/** The inductions that the agent has still to finish. */
+export const OPEN_INDUCTIONS = eb
+  .selectFrom("assignments as s")
+  .whereRef("s.agentId", "=", "a.id")
+  .where("s.status", "<>", sql.lit("completed"))
+  .where("s.programId", "=", sql<string>`any(array${PUBLISHED_INDUCTIONS})`)
+
+/** `offset 0` forces a lookup for each agent. Without it, a page of fifty reads everyone's rows. */
+const IN_INDUCTION = eb.exists(OPEN_INDUCTIONS.offset(sql.lit(0)))
+
+export const hasStatus = (status: AgentStatus): Condition => eb("a.status", "=", sql.lit(status))
+
+export const AT_STAGE: Record<Stage, Condition> = {
+  invited: allOf(hasStatus("invited"), eb("a.openedAt", "is", null)),
+  opened: allOf(hasStatus("invited"), eb("a.openedAt", "is not", null)),
+  submitted: hasStatus("documents_submitted"),
+  approved: allOf(hasStatus("active"), IN_INDUCTION),
+  inducted: allOf(hasStatus("active"), eb.not(IN_INDUCTION)),
 }
 
-export const STAGE = sql`case
+export const STAGE = sql<Stage | null>`case
   when ${AT_STAGE.invited} then 'invited' when ${AT_STAGE.opened} then 'opened' when ${AT_STAGE.submitted} then 'submitted'
-  when ${AT_STAGE.approved} then 'approved' when a.status = 'active' then 'inducted' end`
+  when ${AT_STAGE.approved} then 'approved' when ${hasStatus("active")} then 'inducted' end`
 
-/** On `agent_documents d`: accepted, near or past its expiry, and with no renewal under way. */
-export const needsRenewal = ({ today }: AgencyContext): RawBuilder<unknown> => sql`
-  d.review = 'accepted' and d.expires_on <= ${addDays(today, PERIODS.expiryWarningDays)}
-  and not exists (
-    select from agent_documents later
-    where later.agent_id = d.agent_id and later.kind = d.kind and later.position > d.position
-      and (later.review = 'accepted' or later.review = 'pending' and later.replaced_at is null))`
+const RENEWALS = eb
+  .selectFrom("agent_documents as later")
+  .whereRef("later.agentId", "=", "d.agentId")
+  .whereRef("later.kind", "=", "d.kind")
+  .whereRef("later.position", ">", "d.position")
+  .where((eb) =>
+    eb.or([
+      eb("later.review", "=", sql.lit("accepted")),
+      eb("later.review", "=", sql.lit("pending")).and("later.replacedAt", "is", null),
+    ]),
+  )
 
-const membersOf = (groups: RawBuilder<unknown>): RawBuilder<unknown> =>
-  varies(sql`select agent_id from group_members where group_id = ${groups}`)
+/** The document is accepted, near or past its expiry, and has no renewal under way. */
+export const needsRenewal = ({ today }: AgencyContext): Condition =>
+  eb("d.review", "=", sql.lit("accepted"))
+    .and("d.expiresOn", "<=", addDays(today, PERIODS.expiryWarningDays))
+    .and(eb.not(eb.exists(RENEWALS)))
+
+const MEMBERS = db.selectFrom("group_members").select("agentId")
 
 /** Keeps to one group's members, where a group is given. */
 export const inGroup = (
-  agentId: RawBuilder<unknown>,
+  agentId: Expression<unknown>,
   groupId: string | undefined,
-): RawBuilder<unknown> | false => !!groupId && sql`${agentId} in (${membersOf(sql`${groupId}`)})`
+): RawBuilder<boolean> | false =>
+  !!groupId && varies(sql`${agentId} in ${MEMBERS.where("groupId", "=", groupId)}`)
 
 /** A trigram index needs three characters to look up. */
 const INDEXED_FROM = 3
 
-function matchingText(text: string): RawBuilder<unknown> | false {
+function matchingText(text: string): Condition | false {
   const terms = searchTerms(text).sort((one, other) => other.length - one.length)
   const patterns = terms.map(containing)
   if (terms[0] === undefined) return false
   return terms[0].length < INDEXED_FROM
-    ? sql`a.search like all (${patterns}::text[])`
-    : sql`a.id in (select agents_matching(${patterns[0]}, ${patterns}))`
+    ? sql`${eb.ref("a.search")} like all (${patterns}::text[])`
+    : sql`${eb.ref("a.id")} in (select agents_matching(${patterns[0]}, ${patterns}))`
 }
 
 /** Whether running totals can count what a filter matches. */
@@ -73,15 +97,20 @@ export const isByStatusAlone = ({ q, groupId, stage, expiring }: AgentFilter): b
 export async function agentsWhere(
   ctx: AgencyContext,
   { q, status, groupId, stage, expiring }: AgentFilter,
-): Promise<RawBuilder<unknown>> {
+): Promise<RawBuilder<boolean>> {
   await requireIds(ctx, "groups", [groupId])
   return allOf(
     q && matchingText(q),
-    status && sql`a.status = ${status}`,
-    inGroup(sql`a.id`, groupId),
+    status && eb("a.status", "=", status),
+    inGroup(eb.ref("a.id"), groupId),
     stage && AT_STAGE[stage],
+    expiring && hasStatus("active"),
     expiring &&
-      sql`a.status = 'active' and a.id in (select agent_id from agent_documents d where ${needsRenewal(ctx)})`,
+      eb(
+        "a.id",
+        "in",
+        db.selectFrom("agent_documents as d").select("agentId").where(needsRenewal(ctx)),
+      ),
   )
 }
 
@@ -89,19 +118,16 @@ export async function agentsWhere(
 export async function audienceWhere(
   ctx: AgencyContext,
   { agentIds = [], groupIds = [], matching, exceptIds = [] }: Audience,
-): Promise<RawBuilder<unknown>> {
-  await Promise.all([
-    requireIds(ctx, "agents", agentIds, "agentIds"),
-    requireIds(ctx, "groups", groupIds, "groupIds"),
-    refuseForeign(ctx, "agents", exceptIds),
-  ])
-  const sources = [sql`select unnest(${agentIds}::uuid[])`]
-  if (groupIds.length) sources.push(membersOf(sql`any(${groupIds}::uuid[])`))
-  if (matching)
-    sources.push(sql`select a.id from agents a where ${await agentsWhere(ctx, matching)}`)
+): Promise<RawBuilder<boolean>> {
+  await requireIds(ctx, "agents", agentIds, "agentIds")
+  await requireIds(ctx, "groups", groupIds, "groupIds")
+  await refuseForeign(ctx, "agents", exceptIds)
+  const sources: Expression<unknown>[] = [sql`select unnest(${agentIds}::uuid[])`]
+  if (groupIds.length) sources.push(varies(MEMBERS.where("groupId", "=", anyId(groupIds))))
+  if (matching) sources.push(AGENTS.select("a.id").where(await agentsWhere(ctx, matching)))
   return allOf(
-    sql`a.id in (${sql.join(sources, sql` union all `)})`,
-    exceptIds.length > 0 && sql`a.id <> all (${exceptIds}::uuid[])`,
+    sql`${eb.ref("a.id")} in (${sql.join(sources, sql` union all `)})`,
+    exceptIds.length > 0 && sql`${eb.ref("a.id")} <> all (${exceptIds}::uuid[])`,
   )
 }
 
@@ -112,14 +138,13 @@ export interface Picked {
 }
 
 export async function resolveAudience(ctx: AgencyContext, audience: Audience): Promise<Picked[]> {
-  return ctx.rows(
-    sql`select a.id, a.name, a.status from agents a where ${await audienceWhere(ctx, audience)} order by a.name, a.id`,
-  )
+  const agents = AGENTS.select(["id", "name", "status"]).where(await audienceWhere(ctx, audience))
+  return ctx.rows(agents.orderBy("name").orderBy("id"))
 }
 
 const NAMED_LEFT_OUT = 50
 
-/** Parts those who can be given work from the rejected and inactive, whom the manager is told of. */
+/** Separates those who can be assigned work from the rejected and inactive, who are reported. */
 export function assignable(picked: Picked[]): {
   takers: Picked[]
   leftOut: number

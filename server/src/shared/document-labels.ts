@@ -1,10 +1,14 @@
 import { Id } from "@field-agency/core"
-import { sql } from "kysely"
+
+import { expressionsOn } from "../platform/database/query-builder"
 
 /** On `agent_documents d`: the checklist's label, or null for a kind that is not on it. */
-export const LISTED_LABEL = sql`(select label from document_requirements where kind = d.kind)`
+export const LISTED_LABEL = expressionsOn<{ d: "agent_documents" }>()
+  .selectFrom("document_requirements as r")
+  .select("r.label")
+  .whereRef("r.kind", "=", "d.kind")
 
-/** What people read for a kind that is not on the checklist, which may be a program's word. */
+/** A label for a kind that is not on the checklist, such as `tax_id` from an API client. */
 export function spellKind(kind: string): string {
   if (Id.safeParse(kind).success) return "Document"
   if (!/^[a-z\d]+(_[a-z\d]+)*$/.test(kind)) return kind

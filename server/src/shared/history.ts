@@ -2,13 +2,20 @@ import type { HistoryAction, HistoryEntry, Page, PageQuery } from "@field-agency
 import { sql } from "kysely"
 
 import type { RequestContext } from "../platform/context"
-import { jsonb } from "../platform/database/fragments"
-import { pageOfRows } from "../platform/database/paging"
+import { arrayOf, jsonb } from "../platform/database/fragments"
+import { selectPage } from "../platform/database/paging"
+import { db } from "../platform/database/query-builder"
 import { touch } from "../platform/database/versions"
 import { spellKind } from "./document-labels"
 
 /** Work that is kept outside the agent's own row, and would be deleted with them. */
 const AGENTS_WORK: HistoryAction[] = ["module.completed", "target.submitted", "target.approved"]
+
+const COLUMNS = ["at", "action", "actor", "subject", "note"] as const
+const INSERT = db.insertInto("history").columns(["agentId", ...COLUMNS])
+const ENTRIES = db
+  .selectFrom("history as h")
+  .select((eb) => [eb.cast<string>("h.id", "text").as("id"), ...COLUMNS])
 
 /** Adds one entry to the history of each agent. */
 export async function addHistory(
@@ -18,9 +25,8 @@ export async function addHistory(
   { subject, note }: { subject?: string; note?: string | null } = {},
 ): Promise<void> {
   if (agentIds.length === 0) return
-  await ctx.run(sql`
-    insert into history (agent_id, at, action, actor, subject, note)
-    select unnest(${agentIds}::uuid[]), ${ctx.now}, ${action}, ${jsonb(ctx.actor)}, ${subject}, ${note}`)
+  const entries = sql`select unnest(${arrayOf("uuid", agentIds)}), ${ctx.now}, ${action}, ${jsonb(ctx.actor)}, ${subject}, ${note}`
+  await ctx.run(INSERT.expression(entries))
   if (AGENTS_WORK.includes(action)) await touch(ctx, "agents", agentIds)
 }
 
@@ -35,16 +41,7 @@ export async function listHistory(
   agentId: string,
   query: PageQuery,
 ): Promise<Page<HistoryEntry>> {
-  const page = await pageOfRows<HistoryEntry>(
-    ctx,
-    {
-      columns: sql`h.id::text as id, at, action, actor, subject, note`,
-      from: sql`history h`,
-      where: sql`agent_id = ${agentId}`,
-      order: ["h.id"],
-      descending: true,
-    },
-    query,
-  )
+  const entries = ENTRIES.where("agentId", "=", agentId)
+  const page = await selectPage(ctx, entries, query, { order: ["h.id"], descending: true })
   return { ...page, items: page.items.map(readable) }
 }

@@ -1,26 +1,41 @@
 // The running totals that triggers keep, each shaped like the table it counts. A row stands for `n`
-// records, so a condition on the columns that it has can be asked of either.
-import { sql, type RawBuilder } from "kysely"
+// records, so the same condition can filter the totals or the table.
+import { sql, type Expression, type RawBuilder, type Selectable } from "kysely"
+
+import { db } from "./query-builder"
+import type { Tables } from "./schema.generated"
+
+type StatusOf<Table extends "agents" | "assignments" | "target_assignments"> = Selectable<
+  Pick<Tables[Table], "status">
+>
+
+const totalsOf = (kind: string) =>
+  db.selectFrom("totals").select("amount as n").where("kind", "=", sql.lit(kind))
 
 export const TOTALS = {
-  agents: sql`(select part as status, amount as n from totals where kind = 'agents')`,
-  assignments: sql`(
-    select subject as program_id, part as status, at::date as due_date, amount as n
-    from totals where kind = 'assignments')`,
-  modules: sql`(select subject as program_id, part as id, amount as n from totals where kind = 'modules')`,
-  results: sql`(select subject as target_id, part as status, amount as n from totals where kind = 'results')`,
+  agents: totalsOf("agents").select("part as status").$narrowType<StatusOf<"agents">>(),
+  assignments: totalsOf("assignments")
+    .select(["subject as programId", "part as status"])
+    .select((eb) => eb.cast<string>("at", "date").as("dueDate"))
+    .$narrowType<StatusOf<"assignments">>(),
+  modules: totalsOf("modules").select(["subject as programId", "part as id"]),
+  results: totalsOf("results")
+    .select(["subject as targetId", "part as status"])
+    .$narrowType<StatusOf<"target_assignments">>(),
   /** `n` is the sum of the approved values. */
-  achieved: sql`(select subject as target_id, amount as n from totals where kind = 'achieved')`,
-  /** `viewed_at` is in UTC, with no zone. */
-  views: sql`(
-    select at as viewed_at, amount as n from totals where kind = 'views' and subject = current_agency() and part = '')`,
+  achieved: totalsOf("achieved").select("subject as targetId"),
+  /** `viewedAt` is in UTC, with no zone. */
+  views: totalsOf("views")
+    .select("at as viewedAt")
+    .where("subject", "=", sql<string>`current_agency()`)
+    .where("part", "=", sql.lit("")),
 }
 
 /** How many records the rows stand for, or those of them that meet a condition. */
 export const sumOf = (
-  n: RawBuilder<unknown> = sql`n`,
-  where?: RawBuilder<unknown>,
-): RawBuilder<unknown> =>
+  n: Expression<unknown> = sql`n`,
+  where?: Expression<unknown>,
+): RawBuilder<number> =>
   where
     ? sql`coalesce(sum(${n}) filter (where ${where}), 0)::int`
     : sql`coalesce(sum(${n}), 0)::int`
