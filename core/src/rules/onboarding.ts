@@ -8,7 +8,7 @@ export type AgentAction = "submit" | "approve" | "reject" | "sendBack" | "deacti
 export interface Standing {
   status: AgentStatus
   /** What an inactive agent was, so that reactivating never skips approval. */
-  previousStatus: AgentStatus | null
+  previousStatus: Exclude<AgentStatus, "inactive"> | null
 }
 
 const MOVES: Record<

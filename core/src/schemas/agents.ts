@@ -52,23 +52,29 @@ export const Invitation = z.object({
 })
 export type Invitation = z.infer<typeof Invitation>
 
-/** What a manager types for an agent. SQL, forms and files take their lists of fields from here. */
-const AgentFields = z.object({
-  name: line(200, "Enter the agent's name."),
-  email: Email,
-  phone: line(50, "Enter a phone number."),
-})
-export const AGENT_FIELDS = AgentFields.keyof().options
+/**
+ * What a manager types for an agent. Columns, answers, rosters and labels all follow from here.
+ * A field whose rule is `.optional()` is stored and answered as "" until it is given.
+ */
+const FIELDS = {
+  name: { label: "Name", rule: line(200, "Enter the agent's name.") },
+  email: { label: "E-mail", rule: Email },
+  phone: { label: "Phone", rule: line(50, "Enter a phone number.") },
+}
+type Field = keyof typeof FIELDS
+export const AGENT_FIELDS = Object.keys(FIELDS) as Field[]
 
 /** A value for each field: `eachAgentField(() => "")`. */
-export const eachAgentField = <Value>(
-  valueOf: (field: keyof AgentFields) => Value,
-): Record<keyof AgentFields, Value> =>
-  Object.fromEntries(AGENT_FIELDS.map((field) => [field, valueOf(field)])) as Record<
-    keyof AgentFields,
-    Value
-  >
+export const eachAgentField = <Value>(valueOf: (field: Field) => Value): Record<Field, Value> =>
+  Object.fromEntries(AGENT_FIELDS.map((field) => [field, valueOf(field)])) as Record<Field, Value>
 
+export const AGENT_LABELS = eachAgentField((field) => FIELDS[field].label)
+export const isRequiredOfAgent = (field: Field): boolean =>
+  !FIELDS[field].rule.safeParse(undefined).success
+
+const AgentFields = z.object(
+  eachAgentField((field) => FIELDS[field].rule) as { [F in Field]: (typeof FIELDS)[F]["rule"] },
+)
 export const StoredAgentFields = z.object(eachAgentField(() => z.string()))
 
 export const Agent = z.object({

@@ -9,7 +9,7 @@ export const LISTED_LABEL = expressionsOn<{ d: "agent_documents" }>()
   .whereRef("r.kind", "=", "d.kind")
 
 /** A label for a kind that is not on the checklist, such as `tax_id` from an API client. */
-export function spellKind(kind: string): string {
+export function kindLabel(kind: string): string {
   if (Id.safeParse(kind).success) return "Document"
   if (!/^[a-z\d]+(_[a-z\d]+)*$/.test(kind)) return kind
   const words = kind.replaceAll("_", " ").replace(/\bid\b/g, "ID")

@@ -6,7 +6,7 @@ import { arrayOf, jsonb } from "../platform/database/fragments"
 import { selectPage } from "../platform/database/paging"
 import { db } from "../platform/database/query-builder"
 import { touch } from "../platform/database/versions"
-import { spellKind } from "./document-labels"
+import { kindLabel } from "./document-labels"
 
 /** Work that is kept outside the agent's own row, and would be deleted with them. */
 const AGENTS_WORK: HistoryAction[] = ["module.completed", "target.submitted", "target.approved"]
@@ -33,7 +33,7 @@ export async function addHistory(
 /** An entry cannot be edited, and one from an earlier release may name a document by its kind. */
 const readable = (entry: HistoryEntry): HistoryEntry =>
   entry.subject && entry.action.startsWith("document.")
-    ? { ...entry, subject: spellKind(entry.subject) }
+    ? { ...entry, subject: kindLabel(entry.subject) }
     : entry
 
 export async function listHistory(

@@ -38,7 +38,8 @@ export function Documents({ seen, verdicts, files, toApprove }: DocumentsProps):
   const unlisted = current.filter(({ kind }) => !checklist.some((one) => one.kind === kind))
   const editable = agent.status !== "inactive"
   const submittable =
-    nextStanding(agent, "submit") && submissionGaps(agent.documents, checklist).length === 0
+    nextStanding({ status: agent.status, previousStatus: null }, "submit") &&
+    submissionGaps(agent.documents, checklist).length === 0
 
   const openMenu = (document: AgentDocument): unknown =>
     dialogs.menu({

@@ -1,18 +1,20 @@
 import { randomUUID } from "node:crypto"
 import { LIMITS, Problem, type DocumentReview, type NewDocument } from "@field-agency/core"
-import { sql } from "kysely"
 
 import type { RequestContext } from "../../../platform/context"
+import { db } from "../../../platform/database/query-builder"
 import { notFoundProblem } from "../../../platform/database/records"
+import { kindLabel } from "../../../shared/document-labels"
 import { attachFile } from "../../../shared/files/attachments"
+import { addHistory } from "../../../shared/history"
 import { notifyAll } from "../../../shared/notices/outbox"
 import { wording } from "../../../shared/notices/wording"
-import { readChecklist } from "../routes/checklist"
-import { spellKind } from "../../../shared/document-labels"
-import { readDocuments } from "../queries/documents"
-import { addHistory } from "../../../shared/history"
 import type { LockedAgent } from "../queries/agents"
-import { refuseInactive, settle, standingAfter } from "./status"
+import { readChecklist } from "../queries/checklist"
+import { readDocuments } from "../queries/documents"
+import { AWAITS_REVIEW, refuseInactive, requireTransition, saveStatus } from "./status"
+
+const UPDATE = db.updateTable("agent_documents")
 
 /** Adds a document in place of any of its kind, which is kept as an earlier version. Returns its id. */
 export async function addDocument(
@@ -36,16 +38,12 @@ export async function addDocument(
   if (wanted?.expires && !expiresOn)
     throw Problem.onField("expiresOn", `Enter the date on which ${wanted.label} expires.`)
 
-  await Promise.all([
-    ctx.run(
-      sql`update agent_documents set replaced_at = ${ctx.now} where agent_id = ${agent.id} and kind = ${kind} and replaced_at is null`,
-    ),
-    ctx.run(sql`
-      insert into agent_documents (id, agent_id, kind, file_key, expires_on, uploaded_at)
-      values (${id}, ${agent.id}, ${kind}, ${fileKey}, ${expiresOn}, ${ctx.now})`),
-    settle(ctx, agent),
-    addHistory(ctx, [agent.id], "document.added", { subject: wanted?.label ?? spellKind(kind) }),
-  ])
+  const current = UPDATE.where((eb) => eb.and({ agentId: agent.id, kind, replacedAt: null }))
+  await ctx.run(current.set({ replacedAt: ctx.now }))
+  const document = { id, agentId: agent.id, kind, fileKey, expiresOn, uploadedAt: ctx.now }
+  await ctx.run(db.insertInto("agent_documents").values(document))
+  await saveStatus(ctx, agent)
+  await addHistory(ctx, [agent.id], "document.added", { subject: wanted?.label ?? kindLabel(kind) })
   return id
 }
 
@@ -67,12 +65,15 @@ export async function reviewDocument(
   }
 
   const note = decision === "sent_back" ? reason! : null
-  await ctx.run(
-    sql`update agent_documents set review = ${decision}, reason = ${note} where id = ${documentId}`,
-  )
-  await settle(ctx, agent, note ? standingAfter(agent, "sendBack") : agent)
+  await ctx.run(UPDATE.set({ review: decision, reason: note }).where("id", "=", documentId))
+  await saveStatus(ctx, agent, note ? requireTransition(agent, "sendBack") : agent)
   await addHistory(ctx, [agent.id], `document.${decision}`, { subject: label, note })
   if (note) await notifyAll(ctx, [agent.id], wording.sentBack(document, note))
+}
+
+export async function acceptPending(ctx: RequestContext, agentId: string): Promise<void> {
+  const pending = UPDATE.where("agentId", "=", agentId).where(AWAITS_REVIEW)
+  await ctx.run(pending.set({ review: "accepted" }))
 }
 
 export async function acceptRenewals(ctx: RequestContext, agent: LockedAgent): Promise<void> {
@@ -81,9 +82,8 @@ export async function acceptRenewals(ctx: RequestContext, agent: LockedAgent): P
   )
   if (agent.status !== "active" || renewals.length === 0)
     throw new Problem("wrong_state", `${agent.name} has no renewal waiting.`)
-  const ids = renewals.map(({ id }) => id)
-  await ctx.run(sql`update agent_documents set review = 'accepted' where id = any(${ids}::uuid[])`)
-  await settle(ctx, agent)
+  await acceptPending(ctx, agent.id)
+  await saveStatus(ctx, agent)
   for (const { label } of renewals)
     await addHistory(ctx, [agent.id], "document.accepted", { subject: label })
 }

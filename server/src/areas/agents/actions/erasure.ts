@@ -1,8 +1,11 @@
 // The answer stored with an Idempotency-Key can hold an agent's details. When the agent is deleted
 // the details go and the key stays, since a retry would otherwise create the agent again.
+import { eachAgentField } from "@field-agency/core"
 import { sql } from "kysely"
 
 import type { Queries } from "../../../platform/database/database"
+import { anyId, arrayOf, unnest } from "../../../platform/database/fragments"
+import { db } from "../../../platform/database/query-builder"
 import type { Services } from "../../../platform/services"
 
 type Fields = Record<string, unknown>
@@ -14,15 +17,15 @@ interface StoredAnswer {
   answer: unknown
 }
 
-const COLUMNS = sql`agency_id as "agencyId", caller_id as "callerId", key, answer`
+const COLUMNS = ["agencyId", "callerId", "key", "answer"] as const
+const KEYS = db.selectFrom("idempotency_keys")
 const PAGE = 200
 
 /** What takes the place of each detail. The answer still fits its schema. */
 const BLANKS: Fields = {
+  ...eachAgentField(() => ""),
   name: "Deleted agent",
   agentName: "Deleted agent",
-  email: "",
-  phone: "",
   fileName: "",
   rejectReason: null,
   reason: null,
@@ -66,17 +69,18 @@ async function eraseMissing(tx: Queries, agencyId: string, rows: StoredAnswer[])
   )
   if (mentions.length === 0) return
   const named = [...new Set(mentions.map(({ agent }) => agent))]
-  const found = await tx.rows<{ id: string; email: string }>(sql`
-    select id, email from agents where agency_id = ${agencyId}
-      and (id = any(${named.filter((one) => !ADDRESS.test(one))}::uuid[])
-        or email = any(${named.filter((one) => ADDRESS.test(one))}::text[]))`)
+  const ids = anyId(named.filter((one) => !ADDRESS.test(one)))
+  const emails = sql<string>`any(${named.filter((one) => ADDRESS.test(one))}::text[])`
+  const agents = db.selectFrom("agents").select(["id", "email"]).where("agencyId", "=", agencyId)
+  const found = await tx.rows(agents.where((eb) => eb("id", "=", ids).or("email", "=", emails)))
   const present = new Set(found.flatMap(({ id, email }) => [id, email]))
 
   const gone = mentions.filter(({ agent }) => !present.has(agent))
   for (const { part, under } of gone) blank(part, under)
-  for (const { callerId, key, answer } of new Set(gone.map(({ row }) => row)))
-    await tx.run(sql`
-      update idempotency_keys set answer = ${JSON.stringify(answer)} where caller_id = ${callerId} and key = ${key}`)
+  for (const { callerId, key, answer } of new Set(gone.map(({ row }) => row))) {
+    const update = db.updateTable("idempotency_keys").set({ answer: JSON.stringify(answer) })
+    await tx.run(update.where((eb) => eb.and({ callerId, key })))
+  }
 }
 
 /** Call it in the transaction that deleted the agent. */
@@ -86,14 +90,31 @@ export async function eraseFromStoredAnswers(
   agentId: string,
 ): Promise<void> {
   // The agent can no longer sign in, so nothing can repeat their own requests.
-  await tx.run(sql`delete from idempotency_keys where caller_id = ${agentId}`)
+  await tx.run(db.deleteFrom("idempotency_keys").where("callerId", "=", agentId))
   // An import's report has no ids, and may hold an address that the agent had earlier.
-  const rows = await tx.rows<StoredAnswer>(sql`
-    select ${COLUMNS} from idempotency_keys
-    where strpos(answer::text, ${agentId}) > 0 or strpos(answer::text, '"skipped":[') > 0
-    order by caller_id, key for update`)
+  const answers = KEYS.select(COLUMNS).where(({ or, ref }) =>
+    or(
+      [agentId, '"skipped":['].map(
+        (text) => sql<boolean>`strpos(${ref("answer")}::text, ${text}) > 0`,
+      ),
+    ),
+  )
+  const rows = await tx.rows(answers.orderBy("callerId").orderBy("key").forUpdate())
   await eraseMissing(tx, agencyId, rows)
 }
+
+const UNCHECKED = KEYS.select(["callerId", "key"])
+  .where((eb) => eb.ref("unchecked"))
+  .orderBy("createdAt")
+  .limit(PAGE)
+  .forUpdate()
+  .skipLocked()
+
+const MARK_CHECKED = db
+  .updateTable("idempotency_keys")
+  .set({ unchecked: false })
+  .where((eb) => eb(eb.refTuple("callerId", "key"), "in", UNCHECKED.$asTuple("callerId", "key")))
+  .returning(COLUMNS)
 
 /** Goes once through the answers of releases that erased nothing. */
 export async function eraseFromEarlierAnswers(
@@ -101,21 +122,22 @@ export async function eraseFromEarlierAnswers(
   stopping: AbortSignal,
 ): Promise<void> {
   const checkPage = async (tx: Queries): Promise<number> => {
-    const rows = await tx.rows<StoredAnswer>(sql`
-      update idempotency_keys set unchecked = false where (caller_id, key) in (
-        select caller_id, key from idempotency_keys where unchecked order by created_at limit ${PAGE} for update skip locked)
-      returning ${COLUMNS}`)
-    for (const agencyId of new Set(rows.map((row) => row.agencyId)))
-      await eraseMissing(
-        tx,
-        agencyId,
-        rows.filter((row) => row.agencyId === agencyId),
-      )
-    await tx.run(sql`
-      delete from idempotency_keys where caller_id = any(array(
-        select id from unnest(${rows.map(({ callerId }) => callerId)}::uuid[]) as caller (id)
-        where not exists (select from agents where id = caller.id)
-          and not exists (select from private.accounts where id = caller.id)))`)
+    const rows = await tx.rows(MARK_CHECKED)
+    for (const agencyId of new Set(rows.map((row) => row.agencyId))) {
+      const own = rows.filter((row) => row.agencyId === agencyId)
+      await eraseMissing(tx, agencyId, own)
+    }
+    const callerIds = rows.map(({ callerId }) => callerId)
+    const deleted = db
+      .selectFrom(unnest("caller", { id: arrayOf("uuid", callerIds) }))
+      .leftJoin("agents", "agents.id", "caller.id")
+      .leftJoin("private.accounts as account", "account.id", "caller.id")
+      .select("caller.id")
+      .where("agents.id", "is", null)
+      .where("account.id", "is", null)
+    await tx.run(
+      db.deleteFrom("idempotency_keys").where("callerId", "=", sql<string>`any(array${deleted})`),
+    )
     return rows.length
   }
   while (!stopping.aborted) if ((await database.asOwner(checkPage)) === 0) return

@@ -2,40 +2,42 @@ import { PERIODS, type InvitationLink } from "@field-agency/core"
 import { sql } from "kysely"
 
 import type { RequestContext } from "../../../platform/context"
-import { agentLinkPath } from "../../../shared/notices/addressing"
-import { notifyAll } from "../../../shared/notices/outbox"
-import { wording } from "../../../shared/notices/wording"
+import { anyId } from "../../../platform/database/fragments"
+import { db, expressionsOn } from "../../../platform/database/query-builder"
 import { mintSecret } from "../../../platform/system/secrets"
 import { afterDays } from "../../../platform/system/time"
 import { addHistory } from "../../../shared/history"
+import { agentLinkPath } from "../../../shared/notices/addressing"
+import { notifyAll } from "../../../shared/notices/outbox"
+import { wording } from "../../../shared/notices/wording"
 import type { LockedAgent } from "../queries/agents"
-import { refuseInactive } from "./status"
+import { refuseInactive, updateAgents } from "./status"
 
-/** The mail and history of an invitation, for agents whose state already says `queued`. */
+const eb = expressionsOn<{ agents: "agents" }>()
+
+/** Queues the e-mail and adds history, for agents whose invitation state is already `queued`. */
 export async function queueInvitations(ctx: RequestContext, agentIds: string[]): Promise<void> {
-  await Promise.all([
-    notifyAll(ctx, agentIds, wording.invitation(ctx.agency.name)),
-    addHistory(ctx, agentIds, "invitation.sent"),
-  ])
+  await notifyAll(ctx, agentIds, wording.invitation(ctx.agency.name))
+  await addHistory(ctx, agentIds, "invitation.sent")
 }
 
 export async function invite(ctx: RequestContext, agentIds: string[]): Promise<void> {
-  await ctx.run(
-    sql`update agents set invite_state = 'queued', invite_at = ${ctx.now}, mail_failure = null where id = any(${agentIds}::uuid[])`,
-  )
-  await withdrawUnsent(ctx, agentIds)
+  await updateAgents(ctx, agentIds, { inviteState: "queued", inviteAt: ctx.now, mailFailure: null })
+  await cancelUnsent(ctx, agentIds)
   await queueInvitations(ctx, agentIds)
   ctx.publish({ type: "agent.changed", agentId: agentIds.length === 1 ? agentIds[0] : undefined })
 }
 
-async function withdrawUnsent(ctx: RequestContext, agentIds: string[]): Promise<void> {
-  await ctx.run(
-    sql`delete from notices where agent_id = any(${agentIds}::uuid[]) and kind = 'invitation' and due_at is not null`,
-  )
+async function cancelUnsent(ctx: RequestContext, agentIds: string[]): Promise<void> {
+  const unsent = db
+    .deleteFrom("notices")
+    .where("kind", "=", sql.lit("invitation"))
+    .where("dueAt", "is not", null)
+  await ctx.run(unsent.where("agentId", "=", anyId(agentIds)))
 }
 
 /** A link for the manager to pass on. Earlier links stay valid. */
-export async function makeLink(
+export async function createLink(
   ctx: RequestContext,
   agent: LockedAgent,
   send: boolean,
@@ -46,13 +48,20 @@ export async function makeLink(
   const expiresAt = afterDays(ctx.now, PERIODS.invitationDays)
   await ctx.run(sql`select add_agent_link(${agent.id}, ${hash}, ${expiresAt})`)
 
-  // Taking a link says less than a mail that is on its way, still works or was opened.
-  const saysMore = sql`invite_state in ('queued', 'opened') or invite_state = 'sent' and invite_expires_at > ${ctx.now}`
-  await ctx.run(sql`
-    update agents set invite_expires_at = ${expiresAt},
-      invite_state = case when ${saysMore} then invite_state else 'link_only' end,
-      invite_at = case when ${saysMore} then invite_at else ${ctx.now} end
-    where id = ${agent.id}`)
+  // If an e-mail is queued, still valid or opened, the manager should go on seeing that state.
+  const keep = eb("inviteState", "in", ["queued", "opened"]).or(
+    eb("inviteState", "=", "sent").and("inviteExpiresAt", ">", ctx.now.toISOString()),
+  )
+  await updateAgents(ctx, [agent.id], {
+    inviteExpiresAt: expiresAt,
+    inviteState: eb
+      .case()
+      .when(keep)
+      .then(eb.ref("inviteState"))
+      .else<"link_only">("link_only")
+      .end(),
+    inviteAt: eb.case().when(keep).then(eb.ref("inviteAt")).else(ctx.now).end(),
+  })
   if (send) await invite(ctx, [agent.id])
   else await addHistory(ctx, [agent.id], "invitation.shared")
   ctx.publish({ type: "agent.changed", agentId: agent.id })
@@ -66,20 +75,26 @@ export async function endAccess(
   state: "revoked" | "none",
 ): Promise<void> {
   await ctx.run(sql`select end_agent_access(${agentId})`)
-  await withdrawUnsent(ctx, [agentId])
-  await ctx.run(sql`
-    update agents set invite_state = ${state}, invite_at = ${ctx.now}, invite_expires_at = null, opened_at = null
-    where id = ${agentId}`)
+  await cancelUnsent(ctx, [agentId])
+  await updateAgents(ctx, [agentId], {
+    inviteState: state,
+    inviteAt: ctx.now,
+    inviteExpiresAt: null,
+    openedAt: null,
+  })
   ctx.afterCommit(({ live }) => live.recheck(agentId))
   ctx.publish({ type: "agent.changed", agentId })
 }
 
 export async function markOpened(ctx: RequestContext, agent: LockedAgent): Promise<void> {
   if (agent.inviteState === "opened") return
-  await ctx.run(sql`
-    update agents set invite_state = 'opened', invite_at = ${ctx.now}, opened_at = coalesce(opened_at, ${ctx.now}),
-      stage_since = case when opened_at is null and status = 'invited' then ${ctx.now} else stage_since end
-    where id = ${agent.id}`)
+  const firstTime = eb.and({ openedAt: null, status: "invited" })
+  await updateAgents(ctx, [agent.id], {
+    inviteState: "opened",
+    inviteAt: ctx.now,
+    openedAt: eb.fn.coalesce("openedAt", eb.val(ctx.now)),
+    stageSince: eb.case().when(firstTime).then(ctx.now).else(eb.ref("stageSince")).end(),
+  })
   await addHistory(ctx, [agent.id], "invitation.opened")
   ctx.publish({ type: "agent.changed", agentId: agent.id })
 }

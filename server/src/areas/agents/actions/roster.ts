@@ -1,6 +1,7 @@
 import { randomUUID } from "node:crypto"
 import {
   AGENT_FIELDS,
+  AGENT_LABELS,
   agentSearchText,
   eachAgentField,
   LIMITS,
@@ -8,24 +9,21 @@ import {
   type AgentDetail,
   type AgentFields,
 } from "@field-agency/core"
-import { sql } from "kysely"
 
 import type { RequestContext } from "../../../platform/context"
-import { edited } from "../../../platform/database/fragments"
-import { deleteRecord, takeAdvisoryLock } from "../../../platform/database/records"
-import { sumOf, TOTALS } from "../../../platform/database/totals"
+import { insertMany } from "../../../platform/database/fragments"
+import { expressionsOn } from "../../../platform/database/query-builder"
+import { deleteRecord, takeAdvisoryLock, updateRecord } from "../../../platform/database/records"
 import { discardFiles } from "../../../shared/files/attachments"
-import { eraseFromStoredAnswers } from "./erasure"
-import { FIELD_COLUMNS, FIELD_LABELS } from "../fields"
 import { addHistory } from "../../../shared/history"
+import { countAgents, readAgent, type LockedAgent } from "../queries/agents"
+import { eraseFromStoredAnswers } from "./erasure"
 import { endAccess, invite, queueInvitations } from "./invitations"
-import { readAgent, type LockedAgent } from "../queries/agents"
+import { updateAgents } from "./status"
 
 /** Refuses what would take the agency past its limit. Call it before adding. */
-export async function checkRoom(ctx: RequestContext, adding: number): Promise<void> {
-  const { count } = await ctx.one<{ count: number }>(
-    sql`select ${sumOf()} as count from ${TOTALS.agents} a`,
-  )
+export async function checkAgentLimit(ctx: RequestContext, adding: number): Promise<void> {
+  const { total: count } = await countAgents(ctx)
   if (count + adding > LIMITS.agentsPerAgency) {
     throw new Problem(
       "over_limit",
@@ -40,17 +38,20 @@ export async function addAgents(
   people: (AgentFields & { id?: string })[],
   inviteNow: boolean,
 ): Promise<string[]> {
-  await Promise.all([takeAdvisoryLock(ctx, "agents"), checkRoom(ctx, people.length)])
-  const ids = people.map(({ id }) => id ?? randomUUID())
-  const fields = AGENT_FIELDS.map((field) => sql`${people.map((one) => one[field])}::text[]`)
-  await Promise.all([
-    ctx.run(sql`
-      insert into agents (id, ${FIELD_COLUMNS}, search, created_at, stage_since, invite_state, invite_at)
-      select *, ${ctx.now}::timestamptz, ${ctx.now}::timestamptz, ${inviteNow ? "queued" : "none"}, ${inviteNow ? ctx.now : null}::timestamptz
-      from unnest(${ids}::uuid[], ${sql.join(fields)}, ${people.map(agentSearchText)}::text[])`),
-    addHistory(ctx, ids, "agent.added"),
-    inviteNow && queueInvitations(ctx, ids),
-  ])
+  await takeAdvisoryLock(ctx, "agents")
+  await checkAgentLimit(ctx, people.length)
+  const rows = people.map((person) => ({
+    id: person.id ?? randomUUID(),
+    ...eachAgentField((field) => person[field] ?? ""),
+    search: agentSearchText(person),
+    createdAt: ctx.now,
+    stageSince: ctx.now,
+    ...(inviteNow && { inviteState: "queued" as const, inviteAt: ctx.now }),
+  }))
+  const ids = rows.map(({ id }) => id)
+  await ctx.run(insertMany("agents", rows))
+  await addHistory(ctx, ids, "agent.added")
+  if (inviteNow) await queueInvitations(ctx, ids)
   ctx.analyzeAfterCommit(ids.length, "agents", "history", "notices")
   ctx.publish({ type: "agent.changed", agentId: ids.length === 1 ? ids[0] : undefined })
   return ids
@@ -64,33 +65,26 @@ export async function editAgent(
   const fields = eachAgentField((field) => change[field] ?? agent[field])
   const changed = AGENT_FIELDS.filter((field) => fields[field] !== agent[field])
   if (changed.length === 0) return readAgent(ctx, agent.id)
-  const saved = Promise.all([
-    ctx.run(
-      sql`update agents set ${edited({ ...fields, search: agentSearchText(fields) })} where id = ${agent.id}`,
-    ),
-    addHistory(ctx, [agent.id], "agent.edited", {
-      note: changed.map((field) => FIELD_LABELS[field]).join(", "),
-    }),
-  ])
+  await updateRecord(ctx, "agents", agent.id, { ...fields, search: agentSearchText(fields) })
+  const note = changed.map((field) => AGENT_LABELS[field]).join(", ")
+  await addHistory(ctx, [agent.id], "agent.edited", { note })
   ctx.publish({ type: "agent.changed", agentId: agent.id })
 
   if (changed.includes("email")) {
-    await saved
-    await ctx.run(sql`update agents set mail_failure = null where id = ${agent.id}`)
+    await updateAgents(ctx, [agent.id], { mailFailure: null })
     // The old address may have been someone else's.
     await endAccess(ctx, agent.id, agent.inviteState === "revoked" ? "revoked" : "none")
     if (agent.status !== "inactive" && !["none", "revoked"].includes(agent.inviteState))
       await invite(ctx, [agent.id])
   }
-  return (await Promise.all([saved, readAgent(ctx, agent.id)]))[1]
+  return readAgent(ctx, agent.id)
 }
 
-/** The database's cascades take everything that points at the agent. Files and copies are taken here. */
+/** Foreign keys delete the rows that point at the agent, but not files or stored answers. */
 export async function deleteAgent(ctx: RequestContext, { id }: LockedAgent): Promise<void> {
-  await discardFiles(
-    ctx,
-    sql`uploaded_by = ${id} or id in (select file_key from agent_documents where agent_id = ${id})`,
-  )
+  const eb = expressionsOn<{ files: "files" }>()
+  const documents = eb.selectFrom("agent_documents").select("fileKey").where("agentId", "=", id)
+  await discardFiles(ctx, eb("uploadedBy", "=", id).or("id", "in", documents))
   await deleteRecord(ctx, "agents", id)
   await eraseFromStoredAnswers(ctx, ctx.agency.id, id)
   ctx.afterCommit(({ live, wake }) => {

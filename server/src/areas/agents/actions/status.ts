@@ -5,9 +5,13 @@ import {
   type AgentStatus,
   type Standing,
 } from "@field-agency/core"
-import { sql } from "kysely"
+import { sql, type UpdateObject } from "kysely"
 
 import type { RequestContext } from "../../../platform/context"
+import { anyId, type Condition } from "../../../platform/database/fragments"
+import { db, expressionsOn } from "../../../platform/database/query-builder"
+import { updateRecord } from "../../../platform/database/records"
+import type { Tables } from "../../../platform/database/schema.generated"
 import type { LockedAgent } from "../queries/agents"
 
 const STATE_IN_WORDS: Record<AgentStatus, string> = {
@@ -23,18 +27,40 @@ export function refuseInactive({ status, name }: LockedAgent): void {
     throw new Problem("wrong_state", `${name} is inactive. Reactivate them first.`)
 }
 
-export function standingAfter(agent: LockedAgent, action: AgentAction): Standing {
+export function requireTransition(agent: LockedAgent, action: AgentAction): Standing {
   const next = nextStanding(agent, action)
   if (next) return next
   const state = action === "reactivate" ? "is not inactive" : STATE_IN_WORDS[agent.status]
   throw new Problem("wrong_state", `${agent.name} ${state}.`)
 }
 
+/** For bookkeeping, such as an invitation's state, which must not make an open form stale. */
+export async function updateAgents(
+  ctx: RequestContext,
+  ids: string[],
+  columns: UpdateObject<Tables, "agents">,
+): Promise<void> {
+  await ctx.run(db.updateTable("agents").set(columns).where("id", "=", anyId(ids)))
+}
+
+const eb = expressionsOn<{ agents: "agents"; documents: "agent_documents" }>()
+
+/** On `agent_documents`: a current version that nobody has reviewed. */
+export const AWAITS_REVIEW: Condition = eb("review", "=", sql.lit("pending")).and(
+  "replacedAt",
+  "is",
+  null,
+)
+
+const HAS_RENEWAL = eb.exists(
+  eb.selectFrom("agent_documents").whereRef("agentId", "=", "agents.id").where(AWAITS_REVIEW),
+)
+
 /**
- * Ends every change to an agent's status or documents: stores the standing and all that follows from
- * it, raises the version and tells listeners.
+ * Call it after every change to an agent's status or documents. It stores the status and the columns
+ * that depend on it, raises the version and publishes the change.
  */
-export async function settle(
+export async function saveStatus(
   ctx: RequestContext,
   agent: LockedAgent,
   { status, previousStatus }: Standing = agent,
@@ -42,16 +68,16 @@ export async function settle(
 ): Promise<void> {
   const underlying = previousStatus ?? status
   const approved = underlying === "active"
-  await ctx.run(sql`
-    update agents a set status = ${status}, previous_status = ${previousStatus}, version = version + 1,
-      reject_reason = case when ${underlying === "rejected"} then coalesce(${rejectReason}, reject_reason) end,
-      approved_at = case when ${approved} then coalesce(approved_at, ${ctx.now}) end,
-      approved_by = case when ${approved} then coalesce(approved_by, ${ctx.actor.id}) end,
-      stage_since = case when status = ${status} then stage_since else ${ctx.now} end,
-      queued_at = case
-        when ${status === "documents_submitted"} or ${status === "active"} and exists (
-          select from agent_documents where agent_id = a.id and review = 'pending' and replaced_at is null)
-        then coalesce(queued_at, ${ctx.now}) end
-    where id = ${agent.id}`)
+  const now = eb.val(ctx.now.toISOString())
+  const queued = status === "active" ? HAS_RENEWAL : eb.lit(status === "documents_submitted")
+  await updateRecord(ctx, "agents", agent.id, {
+    status,
+    previousStatus,
+    rejectReason: underlying === "rejected" ? rejectReason : null,
+    approvedAt: approved ? eb.fn.coalesce("approvedAt", now) : null,
+    approvedBy: approved ? eb.fn.coalesce("approvedBy", eb.val(ctx.actor.id)) : null,
+    stageSince: eb.case("status").when(status).then(eb.ref("stageSince")).else(now).end(),
+    queuedAt: eb.case().when(queued).then(eb.fn.coalesce("queuedAt", now)).end(),
+  })
   ctx.publish({ type: "agent.changed", agentId: agent.id })
 }

@@ -1,19 +1,21 @@
-import { AGENT_FIELDS, foldText, Problem } from "@field-agency/core"
+import {
+  AGENT_FIELDS,
+  AGENT_LABELS,
+  eachAgentField,
+  foldText,
+  isRequiredOfAgent,
+  Problem,
+  type AgentFields,
+} from "@field-agency/core"
 
-import { FIELD_LABELS } from "../fields"
-
-/** Which columns hold what. A name may be spread over several. */
-export interface Columns {
-  name: number[]
-  email: number
-  phone: number
-}
+/** The columns of each field: several for a name in parts, and none for an absent optional field. */
+type Columns = Record<keyof AgentFields, number[]>
 
 /** Words that a heading may carry without changing what the column is. */
 const FILLER =
   /^(agents?|employee|staff|recruit|candidate|applicant|worker|your|primary|personal|main|the|of|s|required|number|no|num|nr|address|id|1)$/
 
-/** Each field's headings, surest first. A later kind is used only where no earlier one is present. */
+/** Known headings, where the first pattern that matches wins. Any other field goes by its label. */
 const HEADINGS = {
   name: [/^(full|complete|legal)?names?$|^(nom|nombre|nome|nama|jina|नाम)$/],
   firstName: [/^(first|given|fore)names?$|^(first|fname|prenom)$/],
@@ -25,7 +27,7 @@ const HEADINGS = {
     /^(whatsapp|workphone|homephone)$/,
   ],
 }
-type Field = keyof typeof HEADINGS
+type Field = keyof typeof HEADINGS | keyof AgentFields
 
 function keyOf(heading: string): string {
   const words = foldText(heading.slice(0, 100))
@@ -44,13 +46,16 @@ function candidates(row: string[]): Record<Field, number[]> {
   const keys = row.map(keyOf)
   const where = (test: (key: string) => boolean): number[] =>
     keys.flatMap((key, at) => (key && test(key) ? [at] : []))
-  const surest = (patterns: RegExp[]): number[] =>
+  const firstMatch = (patterns: RegExp[]): number[] =>
     patterns
       .map((pattern) => where((key) => key !== "contact" && pattern.test(key)))
       .find((found) => found.length) ?? []
-  const found = Object.fromEntries(
-    Object.entries(HEADINGS).map(([field, patterns]) => [field, surest(patterns)]),
-  ) as Record<Field, number[]>
+  const labelled = (label: string): number[] =>
+    row.flatMap((heading, at) => (heading.trim().toLowerCase() === label.toLowerCase() ? [at] : []))
+  const found = Object.fromEntries([
+    ...AGENT_FIELDS.map((field) => [field, labelled(AGENT_LABELS[field])]),
+    ...Object.entries(HEADINGS).map(([field, patterns]) => [field, firstMatch(patterns)]),
+  ]) as Record<Field, number[]>
   // "Agent" may be a code and "Contact" a person, so they count only where nothing else does.
   if (!found.name.length && !found.firstName.length) found.name = where((key) => key === "person")
   if (!found.phone.length) found.phone = where((key) => key === "contact")
@@ -61,7 +66,8 @@ function candidates(row: string[]): Record<Field, number[]> {
 export function lackingHeadings(row: string[]): string[] {
   const found = candidates(row)
   const present = { ...found, name: [...found.name, ...found.firstName] }
-  return AGENT_FIELDS.filter((field) => !present[field].length).map((field) => FIELD_LABELS[field])
+  const lacking = AGENT_FIELDS.filter((field) => isRequiredOfAgent(field) && !present[field].length)
+  return lacking.map((field) => AGENT_LABELS[field])
 }
 
 /** Reads a row that lacks no heading. Where two columns could be one field, it does not guess. */
@@ -75,7 +81,7 @@ export function readHeadings(row: string[]): Columns {
       `The columns ${rivals} could each be the one to use. Remove or rename all but one.`,
     )
   }
-  const { name, firstName, middleName, lastName, email, phone } = found
+  const { name, firstName, middleName, lastName } = found
   const inParts = name.length === 0
   if (name.length && firstName.length && !lastName.length) {
     throw Problem.onField(
@@ -95,9 +101,8 @@ export function readHeadings(row: string[]): Columns {
     lastName.length > 0 &&
     !/^(full|complete|legal)/.test(keyOf(row[name[0]!]!))
   return {
+    ...eachAgentField((field) => found[field]),
     name:
       inParts || isFirstName ? [...(inParts ? firstName : name), ...middleName, ...lastName] : name,
-    email: email[0]!,
-    phone: phone[0]!,
   }
 }

@@ -1,4 +1,10 @@
-import { agentFieldsIn, LIMITS, Problem, type ImportReport } from "@field-agency/core"
+import {
+  agentFieldsIn,
+  eachAgentField,
+  LIMITS,
+  Problem,
+  type ImportReport,
+} from "@field-agency/core"
 
 import { LOOKS_LIKE_FORMULA } from "../../../platform/http/csv"
 import { readHeadings } from "./headings"
@@ -31,9 +37,10 @@ export function readRows(
   const headed = [...headings.keys()]
   const columns = readHeadings([...headings.values()])
   const under = (heading: number, cells: Row["cells"]) => cells.get(headed[heading]!)
+  const emailAt = columns.email[0]!
   const filled = rows
     .slice(headingAt + 1)
-    .filter(({ cells }) => under(columns.email, cells) !== under(columns.email, headings))
+    .filter(({ cells }) => under(emailAt, cells) !== under(emailAt, headings))
   if (filled.length > LIMITS.importRows) {
     throw new Problem(
       "too_large",
@@ -54,21 +61,18 @@ export function readRows(
       })
       continue
     }
-    const typed = plain(under(columns.phone, cells))
-    const phone = phoneIn(typed)
-    const name = columns.name
-      .map((at) => plain(under(at, cells)))
-      .filter(Boolean)
-      .join(" ")
-    const { data, error } = schema.safeParse({
-      name,
-      email: plain(under(columns.email, cells)),
-      phone,
-    })
+    const typed = eachAgentField((field) =>
+      columns[field]
+        .map((at) => plain(under(at, cells)))
+        .filter(Boolean)
+        .join(" "),
+    )
+    const phone = phoneIn(typed.phone)
+    const { data, error } = schema.safeParse({ ...typed, phone })
 
     if (error) {
       for (const [field, detail] of Object.entries(Problem.fromIssues(error.issues).fields!)) {
-        const lost = `The spreadsheet turned this phone into ${typed.slice(0, 30)} and lost its last digits. Format the column as text and type it again, with + and the country code.`
+        const lost = `The spreadsheet turned this phone into ${typed.phone.slice(0, 30)} and lost its last digits. Format the column as text and type it again, with + and the country code.`
         report.errors.push({
           row,
           field,

@@ -1,106 +1,93 @@
 import {
+  AGENT_FIELDS,
   AgentStatus,
   approvalGaps,
   readinessGaps,
+  Stage,
   type Agent,
   type AgentCounts,
   type AgentDetail,
   type AgentFields,
   type AgentFilter,
+  type Invitation,
   type Page,
   type PageQuery,
+  type StageSummary,
   type Standing,
 } from "@field-agency/core"
-import { sql, type RawBuilder } from "kysely"
+import { sql } from "kysely"
+import { jsonBuildObject } from "kysely/helpers/postgres"
 
 import type { AgencyContext } from "../../../platform/context"
-import { pageOfRows, type Listing } from "../../../platform/database/paging"
+import { COUNT, jsonArray, scalar } from "../../../platform/database/fragments"
+import { selectPage } from "../../../platform/database/paging"
+import { db, expressionsOn } from "../../../platform/database/query-builder"
 import { requireRow } from "../../../platform/database/records"
-import { checkVersion } from "../../../platform/database/versions"
 import { sumOf, TOTALS } from "../../../platform/database/totals"
+import { checkVersion } from "../../../platform/database/versions"
+import {
+  AGENTS,
+  agentsWhere,
+  AT_STAGE,
+  isByStatusAlone,
+  OPEN_INDUCTIONS,
+  STAGE,
+} from "../../../shared/agent-filters"
 import { AGENT_MAIL_FAILURE } from "../../../shared/notices/failures"
 import { overdue } from "../../programs/queries/figures"
-import { readChecklist } from "../routes/checklist"
+import { readChecklist } from "./checklist"
 import { readDocuments } from "./documents"
-import { FIELD_COLUMNS } from "../fields"
-import { agentsWhere, isByStatusAlone, OPEN_INDUCTIONS, STAGE } from "../../../shared/agent-filters"
+
+const eb = expressionsOn<{ a: "agents" }>()
+const INVITE_STATE = eb.ref("a.inviteState")
 
 /** An unopened invitation expires with the last link made for it. */
-export const invitationState = ({ now }: AgencyContext): RawBuilder<unknown> => sql`
-  case when a.invite_state in ('sent', 'not_mailed', 'link_only') and a.invite_expires_at <= ${now}
-    then 'expired' else a.invite_state end`
+const invitationState = ({ now }: AgencyContext) => sql<Invitation["state"]>`
+  case when ${INVITE_STATE} in ('sent', 'not_mailed', 'link_only') and ${eb("a.inviteExpiresAt", "<=", now.toISOString())}
+    then 'expired' else ${INVITE_STATE} end`
 
-const columns = (ctx: AgencyContext): RawBuilder<unknown> => sql`
-  a.id, a.agency_id as "agencyId", ${FIELD_COLUMNS}, a.status, a.reject_reason as "rejectReason",
-  to_json(array(select group_id from group_members where agent_id = a.id)) as "groupIds",
-  a.created_at as "createdAt", a.approved_at as "approvedAt", a.approved_by as "approvedBy", a.version,
-  ${STAGE} as stage, a.stage_since as "stageSince", a.queued_at as "queuedAt",
-  ${invitationState(ctx)} as "inviteState", a.invite_at as "inviteAt", a.invite_expires_at as "inviteExpiresAt"`
+const MEMBERSHIPS = eb.selectFrom("group_members as m").whereRef("m.agentId", "=", "a.id")
 
-type Row = Omit<Agent, "invitation"> & {
-  inviteState: Agent["invitation"]["state"]
-  inviteAt: string | null
-  inviteExpiresAt: string | null
-}
+const SUMMARIES = AGENTS.select(["id", "agencyId", ...AGENT_FIELDS, "status", "rejectReason"])
+  .select([jsonArray(MEMBERSHIPS.select("m.groupId")).as("groupIds"), "createdAt", "approvedAt"])
+  .select(["approvedBy", "version", STAGE.as("stage"), "stageSince", "queuedAt"])
+  .select(["inviteAt as at", "inviteExpiresAt as expiresAt"])
 
-/** Field by field, since taking the rest of a row and spreading it is ten times slower. */
-const toAgent = (row: Row): Agent => ({
-  id: row.id,
-  agencyId: row.agencyId,
-  name: row.name,
-  email: row.email,
-  phone: row.phone,
-  status: row.status,
-  rejectReason: row.rejectReason,
-  groupIds: row.groupIds,
-  createdAt: row.createdAt,
-  approvedAt: row.approvedAt,
-  approvedBy: row.approvedBy,
-  version: row.version,
-  stage: row.stage,
-  stageSince: row.stageSince,
-  queuedAt: row.queuedAt,
-  invitation: { state: row.inviteState, at: row.inviteAt, expiresAt: row.inviteExpiresAt },
-})
+const nestInvitation = <Row extends Invitation>({ state, at, expiresAt, ...agent }: Row) =>
+  Object.assign(agent, { invitation: { state, at, expiresAt } })
 
 const ORDER = {
   name: ["a.name", "a.id"],
-  waiting: ["a.stage_since", "a.id"],
-}
+  waiting: ["a.stageSince", "a.id"],
+  queued: ["a.queuedAt", "a.id"],
+} as const
 
-async function pageOfAgents(
-  ctx: AgencyContext,
-  listing: Pick<Listing, "where" | "order" | "total">,
-  query: PageQuery,
-): Promise<Page<Agent>> {
-  const page = await pageOfRows<Row>(
-    ctx,
-    { columns: columns(ctx), from: sql`agents a`, ...listing },
-    query,
-  )
-  return { ...page, items: page.items.map(toAgent) }
-}
+const AGENT_TOTALS = db.selectFrom(TOTALS.agents.as("a"))
 
+/** Sorting by `queued` gives the review queue, and leaves out those who are not in it. */
 export async function listAgents(
   ctx: AgencyContext,
   query: AgentFilter & PageQuery & { sort: keyof typeof ORDER },
 ): Promise<Page<Agent>> {
-  const where = await agentsWhere(ctx, query)
+  const isQueue = query.sort === "queued"
+  const where = isQueue ? eb("a.queuedAt", "is not", null) : await agentsWhere(ctx, query)
+  const agents = SUMMARIES.select(invitationState(ctx).as("state")).where(where)
   const total =
-    isByStatusAlone(query) && sql`select ${sumOf()} as total from ${TOTALS.agents} a where ${where}`
-  return pageOfAgents(ctx, { where, order: ORDER[query.sort], total }, query)
+    !isQueue && isByStatusAlone(query) && AGENT_TOTALS.select(sumOf().as("total")).where(where)
+  const page = await selectPage(ctx, agents, query, { order: ORDER[query.sort], total })
+  return { ...page, items: page.items.map(nestInvitation) }
 }
-
-export const listQueue = (ctx: AgencyContext, query: PageQuery): Promise<Page<Agent>> =>
-  pageOfAgents(ctx, { where: sql`a.queued_at is not null`, order: ["a.queued_at", "a.id"] }, query)
 
 export async function countAgents(
   ctx: AgencyContext,
   filter: AgentFilter = {},
 ): Promise<AgentCounts> {
-  const source = isByStatusAlone(filter) ? TOTALS.agents : sql`(select *, 1 as n from agents)`
-  const counted = await ctx.rows<{ status: AgentStatus; count: number }>(sql`
-    select a.status, ${sumOf()} as count from ${source} a where ${await agentsWhere(ctx, filter)} group by a.status`)
+  const where = await agentsWhere(ctx, filter)
+  const counted = await ctx.rows(
+    isByStatusAlone(filter)
+      ? AGENT_TOTALS.where(where).groupBy("status").select("status").select(sumOf().as("count"))
+      : AGENTS.where(where).groupBy("status").select("status").select(COUNT.as("count")),
+  )
   const byStatus = Object.fromEntries(
     AgentStatus.options.map((status) => [status, 0]),
   ) as AgentCounts["byStatus"]
@@ -108,44 +95,85 @@ export async function countAgents(
   return { byStatus, total: counted.reduce((sum, { count }) => sum + count, 0) }
 }
 
+const NEXT_MOVE: Record<Stage, StageSummary["move"]> = {
+  invited: "agent",
+  opened: "agent",
+  submitted: "manager",
+  approved: "agent",
+  inducted: null,
+}
+
+export async function summariseStages(ctx: AgencyContext): Promise<StageSummary[]> {
+  const noLink = sql<boolean>`${AT_STAGE.invited} and ${invitationState(ctx)} not in ('queued', 'sent', 'link_only')`
+  const counted = await ctx.rows(
+    AGENTS.select([STAGE.as("stage"), COUNT.as("count"), eb.fn.min("stageSince").as("oldestSince")])
+      .select(COUNT.filterWhere(noLink).as("withoutLink"))
+      .groupBy("stage"),
+  )
+  return Stage.options.map((stage) => {
+    const {
+      count = 0,
+      oldestSince = null,
+      withoutLink = 0,
+    } = counted.find((row) => row.stage === stage) ?? {}
+    return { stage, count, oldestSince, withoutLink, move: NEXT_MOVE[stage] }
+  })
+}
+
+const GROUPS = MEMBERSHIPS.innerJoin("groups as g", "g.id", "m.groupId")
+  .select(({ ref }) => jsonBuildObject({ id: ref("g.id"), name: ref("g.name") }).as("group"))
+  .orderBy("g.name")
+
+// Counted as all less the unfinished, because an index alone can answer each of those two.
+const ASSIGNMENTS = eb
+  .selectFrom("assignments as s")
+  .whereRef("s.agentId", "=", "a.id")
+  .select(COUNT.as("count"))
+const UNFINISHED = ASSIGNMENTS.where("s.status", "<>", sql.lit("completed"))
+
+const TARGETS = eb.selectFrom("target_assignments").whereRef("agentId", "=", "a.id")
+
+const PAYOUT_LINES = eb
+  .selectFrom("payout_lines as l")
+  .innerJoin("payout_batches as b", "b.id", "l.batchId")
+  .whereRef("l.agentId", "=", "a.id")
+  .select((eb) =>
+    jsonBuildObject({
+      draft: COUNT.filterWhere(eb("b.status", "=", "draft")),
+      finalised: COUNT.filterWhere(eb("b.status", "=", "finalised")),
+    }).as("counts"),
+  )
+
+const INDUCTION_TITLES = db
+  .selectFrom("programs")
+  .select("title")
+  .where("id", "in", OPEN_INDUCTIONS.select("s.programId"))
+
+const DETAILS = SUMMARIES.select([
+  "previousStatus",
+  AGENT_MAIL_FAILURE.as("mailFailure"),
+  jsonArray(GROUPS).as("groups"),
+  scalar(ASSIGNMENTS).as("assigned"),
+  scalar(UNFINISHED).as("unfinished"),
+  scalar(TARGETS.select(COUNT.as("count"))).as("targetCount"),
+  scalar(PAYOUT_LINES).as("payoutLines"),
+  jsonArray(INDUCTION_TITLES.orderBy("title")).as("inductions"),
+])
+
 export async function readAgent(ctx: AgencyContext, id: string): Promise<AgentDetail> {
-  type More = Pick<
-    AgentDetail,
-    "previousStatus" | "mailFailure" | "groups" | "training" | "targetCount" | "payoutLines"
-  > & { inductions: string[] }
-  const [row, documents, checklist] = await Promise.all([
-    requireRow<Row & More>(
-      ctx,
-      "agents",
-      id,
-      sql`
-      select ${columns(ctx)}, a.previous_status as "previousStatus", ${AGENT_MAIL_FAILURE} as "mailFailure",
-        to_json(array(
-          select json_build_object('id', g.id, 'name', g.name) from group_members m join groups g on g.id = m.group_id
-          where m.agent_id = a.id order by g.name)) as groups,
-        (select json_build_object('assigned', held, 'completed', held - open, 'overdue', overdue)
-          from (select count(*) as held from assignments where agent_id = a.id) all_of,
-            (select count(*) as open, count(*) filter (where ${overdue(ctx)}) as overdue
-              from assignments s where s.agent_id = a.id and s.status <> 'completed') unfinished) as training,
-        (select count(*) from target_assignments where agent_id = a.id) as "targetCount",
-        (select json_build_object(
-            'draft', count(*) filter (where b.status = 'draft'), 'finalised', count(*) filter (where b.status = 'finalised'))
-          from payout_lines l join payout_batches b on b.id = l.batch_id where l.agent_id = a.id) as "payoutLines",
-        array(select title from programs where id in (select s.program_id from ${OPEN_INDUCTIONS}) order by title) as inductions
-      from agents a where a.id = ${id}`,
-    ),
-    readDocuments(ctx, id),
-    readChecklist(ctx),
+  const details = DETAILS.select([
+    invitationState(ctx).as("state"),
+    scalar(UNFINISHED.where(overdue(ctx))).as("late"),
   ])
-  const { previousStatus, groups, training, targetCount, payoutLines, inductions } = row
+  const [{ assigned, unfinished, late, inductions, ...row }, documents, checklist] =
+    await Promise.all([
+      requireRow(ctx, "agents", id, details.where("id", "=", id)),
+      readDocuments(ctx, id),
+      readChecklist(ctx),
+    ])
   return {
-    ...toAgent(row),
-    previousStatus,
-    mailFailure: row.mailFailure,
-    groups,
-    training,
-    targetCount,
-    payoutLines,
+    ...nestInvitation(row),
+    training: { assigned, completed: assigned - unfinished, overdue: late },
     documents,
     approvalGaps: approvalGaps(row.status, documents, checklist, ctx.today),
     readinessGaps: readinessGaps(row.status, documents, checklist, inductions, ctx.today),
@@ -154,8 +182,11 @@ export async function readAgent(ctx: AgencyContext, id: string): Promise<AgentDe
 
 export type LockedAgent = Standing &
   AgentFields &
-  Pick<Agent, "id" | "version"> &
-  Pick<Row, "inviteState">
+  Pick<Agent, "id" | "version"> & { inviteState: Invitation["state"] }
+
+const LOCKED = AGENTS.select(["id", "status", "previousStatus", "inviteState", "version"])
+  .select(AGENT_FIELDS)
+  .forNoKeyUpdate()
 
 /** Every change to an agent or their documents starts here, so such changes happen one at a time. */
 export async function lockAgent(
@@ -163,14 +194,7 @@ export async function lockAgent(
   id: string,
   version?: number,
 ): Promise<LockedAgent> {
-  const agent = await requireRow<LockedAgent>(
-    ctx,
-    "agents",
-    id,
-    sql`
-    select id, ${FIELD_COLUMNS}, status, previous_status as "previousStatus", invite_state as "inviteState", version
-    from agents where id = ${id} for no key update`,
-  )
+  const agent = await requireRow(ctx, "agents", id, LOCKED.where("id", "=", id))
   await checkVersion(ctx, "agents", agent, version)
   return agent
 }

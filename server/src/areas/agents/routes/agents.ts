@@ -5,9 +5,9 @@ import {
   type AgentDetail,
   type AgentDocument,
 } from "@field-agency/core"
-import { sql } from "kysely"
 
 import type { RequestContext } from "../../../platform/context"
+import { db } from "../../../platform/database/query-builder"
 import {
   lockRecords,
   lockForDelete,
@@ -15,18 +15,18 @@ import {
   takeAdvisoryLock,
 } from "../../../platform/database/records"
 import { parse, type Router } from "../../../platform/http/router"
-import { releaseFromPayouts } from "../../payouts/actions"
-import { approve, deactivate, reactivate, reject, submit } from "../actions/decisions"
-import { listCurrentDocuments } from "../queries/documents"
-import { acceptRenewals, addDocument, reviewDocument } from "../actions/documents"
-import { serveRosterExport } from "./export"
 import { resolveAudience } from "../../../shared/agent-filters"
 import { listHistory, addHistory } from "../../../shared/history"
-import { serveRosterImport } from "./import"
-import { endAccess, invite, makeLink } from "../actions/invitations"
-import { countAgents, lockAgent, listAgents, listQueue, readAgent } from "../queries/agents"
+import { releaseFromPayouts } from "../../payouts/actions"
+import { approve, deactivate, reactivate, reject, submit } from "../actions/decisions"
+import { acceptRenewals, addDocument, reviewDocument } from "../actions/documents"
+import { endAccess, invite, createLink } from "../actions/invitations"
+import { nudge } from "../actions/nudge"
 import { addAgents, deleteAgent, editAgent } from "../actions/roster"
-import { nudge, summariseStages } from "../actions/stages"
+import { countAgents, lockAgent, listAgents, readAgent, summariseStages } from "../queries/agents"
+import { listCurrentDocuments } from "../queries/documents"
+import { serveRosterExport } from "./export"
+import { serveRosterImport } from "./import"
 
 const schemasFor = (country: string | null) => {
   const whole = agentFieldsIn(country)
@@ -42,15 +42,13 @@ function schemasIn(country: string | null): ReturnType<typeof schemasFor> {
 
 function serveRoster(router: Router): void {
   router.serve(api.agents.list, (ctx, { query }) => listAgents(ctx, query))
-
   router.serve(api.agents.counts, (ctx, { query }) => countAgents(ctx, query))
-
   router.serve(api.agents.get, (ctx, { params }) => readAgent(ctx, params.id))
 
   router.serve(api.agents.create, async (ctx, { body }) => {
     const fields = parse(schemasIn(ctx.agency.country).whole, body)
     // Files and history tell people apart by id alone.
-    if (body.id && (await ctx.run(sql`select from members where id = ${body.id}`)))
+    if (body.id && (await ctx.run(db.selectFrom("members").where("id", "=", body.id))))
       throw Problem.onField("id", "A member already has this id.", "duplicate")
     const [id] = await addAgents(ctx, [{ ...fields, id: body.id }], body.invite)
     return readAgent(ctx, id!)
@@ -62,7 +60,7 @@ function serveRoster(router: Router): void {
   })
 
   router.serve(api.agents.remove, async (ctx, { params, query }) => {
-    // A payout write takes this turn before it holds its agents.
+    // Payout writes take this lock before they lock agents. The same order here avoids a deadlock.
     await takeAdvisoryLock(ctx, "payout_batches")
     await lockForDelete(ctx, "agents", params.id, query.version)
     const agent = await lockAgent(ctx, params.id)
@@ -99,14 +97,16 @@ function serveDecisions(router: Router): void {
     return readAgent(ctx, id)
   })
 
-  router.serve(api.onboarding.queue, (ctx, { query }) => listQueue(ctx, query))
+  router.serve(api.onboarding.queue, (ctx, { query }) =>
+    listAgents(ctx, { ...query, sort: "queued" }),
+  )
   router.serve(api.onboarding.stages, async (ctx) => ({ stages: await summariseStages(ctx) }))
   router.serve(api.onboarding.nudge, (ctx, { body }) => nudge(ctx, body))
 }
 
 function serveInvitations(router: Router): void {
   router.serve(api.invitations.create, async (ctx, { params, body, request }) =>
-    makeLink(ctx, await lockAgent(ctx, params.id), body.send, router.services.originFor(request)),
+    createLink(ctx, await lockAgent(ctx, params.id), body.send, router.services.originFor(request)),
   )
 
   router.serve(api.invitations.revoke, async (ctx, { params: { id } }) => {
@@ -150,13 +150,10 @@ function serveDocuments(router: Router): void {
 }
 
 export function serveAgents(router: Router): void {
-  for (const serve of [
-    serveRoster,
-    serveRosterImport,
-    serveRosterExport,
-    serveDecisions,
-    serveInvitations,
-    serveDocuments,
-  ])
-    serve(router)
+  serveRoster(router)
+  serveRosterImport(router)
+  serveRosterExport(router)
+  serveDecisions(router)
+  serveInvitations(router)
+  serveDocuments(router)
 }

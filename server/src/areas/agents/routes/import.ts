@@ -2,19 +2,19 @@ import { api, LIMITS, type ImportReport } from "@field-agency/core"
 import { sql } from "kysely"
 
 import type { RequestContext } from "../../../platform/context"
+import { db } from "../../../platform/database/query-builder"
 import { takeAdvisoryLock } from "../../../platform/database/records"
-import { readSmallFile } from "../../../shared/files/multipart"
 import type { Router } from "../../../platform/http/router"
-import { addAgents, checkRoom } from "../actions/roster"
+import { readSmallFile } from "../../../shared/files/multipart"
+import { addAgents, checkAgentLimit } from "../actions/roster"
 
 /** Moves those who are already agents to `skipped`, so that importing twice adds nobody twice. */
 async function skipKnown(
   ctx: RequestContext,
   { agents, skipped, errors }: ImportReport,
 ): Promise<ImportReport> {
-  const found = await ctx.rows<{ email: string }>(
-    sql`select email from agents where email = any(${agents.map(({ email }) => email)}::text[])`,
-  )
+  const emails = sql<string>`any(${agents.map(({ email }) => email)}::text[])`
+  const found = await ctx.rows(db.selectFrom("agents").select("email").where("email", "=", emails))
   const known = new Set(found.map(({ email }) => email))
   const present = agents
     .filter(({ email }) => known.has(email))
@@ -36,7 +36,7 @@ export function serveRosterImport(router: Router): void {
     return transact(async (ctx) => {
       await takeAdvisoryLock(ctx, "agents")
       const report = await skipKnown(ctx, read)
-      if (query.dryRun) await checkRoom(ctx, report.agents.length)
+      if (query.dryRun) await checkAgentLimit(ctx, report.agents.length)
       else await addAgents(ctx, report.agents, query.invite)
       return report
     })

@@ -8,9 +8,8 @@ import {
 import { sql } from "kysely"
 
 import type { RequestContext } from "../../../platform/context"
-import { readChecklist } from "../../agents/routes/checklist"
+import { readChecklist } from "../../agents/queries/checklist"
 import { readDocuments } from "../../agents/queries/documents"
-import { FIELD_COLUMNS } from "../../agents/fields"
 import { requireRow } from "../../../platform/database/records"
 
 const withoutFile = ({ fileKey, fileName, replacedAt, ...state }: AgentDocument): DocumentState =>
@@ -25,7 +24,7 @@ export async function readOwnProfile(ctx: RequestContext): Promise<OwnProfile> {
       "agents",
       id,
       sql`
-      select id, agency_id as "agencyId", ${FIELD_COLUMNS}, status, reject_reason as "rejectReason",
+      select id, agency_id as "agencyId", name, email, phone, status, reject_reason as "rejectReason",
         approved_at as "approvedAt", version
       from agents where id = ${id}`,
     ),

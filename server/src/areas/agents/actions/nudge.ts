@@ -1,0 +1,45 @@
+import type { Audience, Outreach, Stage } from "@field-agency/core"
+
+import type { RequestContext } from "../../../platform/context"
+import { anyId } from "../../../platform/database/fragments"
+import { expressionsOn } from "../../../platform/database/query-builder"
+import { afterDays } from "../../../platform/system/time"
+import { AGENTS, audienceWhere, OPEN_INDUCTIONS, STAGE } from "../../../shared/agent-filters"
+import { addHistory } from "../../../shared/history"
+import { notifyAll } from "../../../shared/notices/outbox"
+import { wording } from "../../../shared/notices/wording"
+import { remind } from "../../programs/actions/reminders"
+import { invite } from "./invitations"
+import { updateAgents } from "./status"
+
+const eb = expressionsOn<{ a: "agents"; s: "assignments" }>()
+
+/** Reminds each agent of their own next step: opening the invitation, sending documents, or induction. */
+export async function nudge(ctx: RequestContext, audience: Audience): Promise<Outreach> {
+  const notRecently = eb("nudgedAt", "is", null).or(
+    "nudgedAt",
+    "<=",
+    afterDays(ctx.now, -1).toISOString(),
+  )
+  const canNudge = eb("inviteState", "<>", "revoked").and(notRecently)
+  const picked = await ctx.rows(
+    AGENTS.select(["id", STAGE.as("stage"), canNudge.as("reachable")])
+      .where(await audienceWhere(ctx, audience))
+      .orderBy("id")
+      .forNoKeyUpdate(),
+  )
+  const at = (wanted: Stage): string[] =>
+    picked.filter(({ stage, reachable }) => reachable && stage === wanted).map(({ id }) => id)
+
+  await invite(ctx, at("invited"))
+  await notifyAll(ctx, at("opened"), wording.documentsWanted(ctx.agency.name))
+  await addHistory(ctx, at("opened"), "agent.nudged")
+  const inductions = AGENTS.crossJoinLateral(OPEN_INDUCTIONS.select("s.id").as("open"))
+    .select("open.id")
+    .where("a.id", "=", anyId(at("approved")))
+  const reminded = await remind(ctx, eb("s.id", "in", inductions))
+
+  const nudged = [...new Set([...at("invited"), ...at("opened"), ...reminded])]
+  await updateAgents(ctx, nudged, { nudgedAt: ctx.now })
+  return { sent: nudged.length, skipped: picked.length - nudged.length }
+}

@@ -1,0 +1,45 @@
+import { applyItemChanges, type Audience, type Group, type GroupChange } from "@field-agency/core"
+
+import type { RequestContext } from "../../platform/context"
+import { anyId } from "../../platform/database/fragments"
+import { db } from "../../platform/database/query-builder"
+import { existingIds, refuseForeign, requireIds } from "../../platform/database/records"
+import { AGENTS, audienceWhere } from "../../shared/agent-filters"
+import { readGroup } from "./queries"
+
+async function addMembers(ctx: RequestContext, groupId: string, audience: Audience): Promise<void> {
+  const agents = AGENTS.where(await audienceWhere(ctx, audience))
+  const insert = db
+    .insertInto("group_members")
+    .columns(["groupId", "agentId"])
+    .expression(agents.select((eb) => [eb.val(groupId).as("groupId"), "a.id"]))
+    .onConflict((conflict) => conflict.doNothing())
+  ctx.analyzeAfterCommit(await ctx.run(insert), "group_members")
+}
+
+export async function changeMembers(
+  ctx: RequestContext,
+  id: string,
+  { agentIds, addAgentIds, add, removeAgentIds, itemChanges }: GroupChange,
+): Promise<Group> {
+  const remove = db.deleteFrom("group_members").where("groupId", "=", id)
+  if (agentIds) {
+    await ctx.run(remove.where((eb) => eb.not(eb("agentId", "=", anyId(agentIds)))))
+    await addMembers(ctx, id, { agentIds })
+  }
+  if (itemChanges) {
+    const named = itemChanges.map((item) => item.id)
+    await refuseForeign(ctx, "agents", named)
+    await ctx.run(remove.where("agentId", "=", anyId(named)))
+    const joining = await existingIds(ctx, "agents", applyItemChanges<string>([], itemChanges))
+    await addMembers(ctx, id, { agentIds: joining })
+  }
+  if (addAgentIds) await addMembers(ctx, id, { agentIds: addAgentIds })
+  if (add) await addMembers(ctx, id, add)
+  if (removeAgentIds) {
+    await requireIds(ctx, "agents", removeAgentIds, "removeAgentIds")
+    await ctx.run(remove.where("agentId", "=", anyId(removeAgentIds)))
+  }
+  ctx.publish({ type: "group.changed", groupId: id })
+  return readGroup(ctx, id)
+}
