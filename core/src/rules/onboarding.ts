@@ -5,7 +5,7 @@ import { addDays, type Day } from "./days"
 
 export type AgentAction = "submit" | "approve" | "reject" | "sendBack" | "deactivate" | "reactivate"
 
-export interface Standing {
+export interface AgentState {
   status: AgentStatus
   /** What an inactive agent was, so that reactivating never skips approval. */
   previousStatus: Exclude<AgentStatus, "inactive"> | null
@@ -27,7 +27,7 @@ const MOVES: Record<
 }
 
 /** Where an action takes an agent, or null where it is not allowed. */
-export function nextStanding(from: Standing, action: AgentAction): Standing | null {
+export function nextAgentState(from: AgentState, action: AgentAction): AgentState | null {
   if (action === "deactivate") {
     return from.status === "inactive" ? null : { status: "inactive", previousStatus: from.status }
   }

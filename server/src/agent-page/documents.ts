@@ -1,4 +1,4 @@
-import { describeGap, nextStanding, type OwnProfile } from "@field-agency/core"
+import { describeGap, nextAgentState, type OwnProfile } from "@field-agency/core"
 
 import type { RequestContext } from "../platform/context"
 import { readOwnProfile } from "../areas/companion/queries/profile"
@@ -39,7 +39,7 @@ function standing(profile: OwnProfile): [string, string] {
 function mainAction(ctx: RequestContext, profile: OwnProfile): Content {
   const { status, gaps, documents } = profile
   if (isSettled(profile)) return mainLink(PROGRAMS, "Go to your programs")
-  if (!nextStanding({ status, previousStatus: null }, "submit")) return undefined
+  if (!nextAgentState({ status, previousStatus: null }, "submit")) return undefined
   const label = status === "rejected" ? "Submit again" : "Submit for review"
   if (gaps.length === 0) return mainForm(actionOf(ctx, `${DOCUMENTS}/submit`), label)
   const named = gaps.filter((gap) => gap.label !== null)

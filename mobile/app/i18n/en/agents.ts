@@ -1,3 +1,5 @@
+import { AGENT_LABELS } from "@field-agency/core"
+
 export const agents = {
   title: "Agents",
   search: "Name, e-mail or phone",
@@ -20,9 +22,7 @@ export const agents = {
     inviteMessage: "Each gets an e-mail with a new link. Earlier links keep working.",
   },
   edit: "Edit agent",
-  name: "Name",
-  email: "E-mail",
-  phone: "Phone",
+  ...AGENT_LABELS,
   phoneHint: "As dialled in {{country}}, or with + and a country code.",
   phoneHintAbroad: "With + and the country code.",
   empty: "No agents yet — add your first agent",

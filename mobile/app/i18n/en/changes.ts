@@ -1,3 +1,5 @@
+import { AGENT_LABELS } from "@field-agency/core"
+
 export const changes = {
   title: "Someone else changed this too",
   message: "Choose which to keep. Your other changes go ahead either way.",
@@ -24,9 +26,7 @@ export const changes = {
   removesAgents: "Removes agents",
   unnamed: { agents: "An agent", folders: "Another folder", toolkit: "A toolkit item" },
   field: {
-    name: "Name",
-    email: "E-mail",
-    phone: "Phone",
+    ...AGENT_LABELS,
     label: "Name",
     required: "Required",
     expires: "Expires",

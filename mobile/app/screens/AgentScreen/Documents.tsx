@@ -1,4 +1,4 @@
-import { type AgentDocument, api, nextStanding, submissionGaps } from "@field-agency/core"
+import { type AgentDocument, api, nextAgentState, submissionGaps } from "@field-agency/core"
 import { Fragment, type ReactElement, useState } from "react"
 
 import { Button, Column, ListRow, Section, Text, useDialogs, useToast } from "@/components"
@@ -38,7 +38,7 @@ export function Documents({ seen, verdicts, files, toApprove }: DocumentsProps):
   const unlisted = current.filter(({ kind }) => !checklist.some((one) => one.kind === kind))
   const editable = agent.status !== "inactive"
   const submittable =
-    nextStanding({ status: agent.status, previousStatus: null }, "submit") &&
+    nextAgentState({ status: agent.status, previousStatus: null }, "submit") &&
     submissionGaps(agent.documents, checklist).length === 0
 
   const openMenu = (document: AgentDocument): unknown =>

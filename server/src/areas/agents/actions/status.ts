@@ -1,9 +1,9 @@
 import {
-  nextStanding,
+  nextAgentState,
   Problem,
   type AgentAction,
   type AgentStatus,
-  type Standing,
+  type AgentState,
 } from "@field-agency/core"
 import { sql, type UpdateObject } from "kysely"
 
@@ -27,8 +27,8 @@ export function refuseInactive({ status, name }: LockedAgent): void {
     throw new Problem("wrong_state", `${name} is inactive. Reactivate them first.`)
 }
 
-export function requireTransition(agent: LockedAgent, action: AgentAction): Standing {
-  const next = nextStanding(agent, action)
+export function requireTransition(agent: LockedAgent, action: AgentAction): AgentState {
+  const next = nextAgentState(agent, action)
   if (next) return next
   const state = action === "reactivate" ? "is not inactive" : STATE_IN_WORDS[agent.status]
   throw new Problem("wrong_state", `${agent.name} ${state}.`)
@@ -63,7 +63,7 @@ const HAS_RENEWAL = eb.exists(
 export async function saveStatus(
   ctx: RequestContext,
   agent: LockedAgent,
-  { status, previousStatus }: Standing = agent,
+  { status, previousStatus }: AgentState = agent,
   rejectReason?: string,
 ): Promise<void> {
   const underlying = previousStatus ?? status

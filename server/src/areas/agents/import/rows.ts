@@ -86,7 +86,7 @@ export function readRows(
       })
     } else {
       firstRowOf.set(data.email, row)
-      report.agents.push({ row, ...data })
+      report.agents.push({ row, ...typed, ...data })
     }
   }
   return report

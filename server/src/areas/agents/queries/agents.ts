@@ -13,7 +13,7 @@ import {
   type Page,
   type PageQuery,
   type StageSummary,
-  type Standing,
+  type AgentState,
 } from "@field-agency/core"
 import { sql } from "kysely"
 import { jsonBuildObject } from "kysely/helpers/postgres"
@@ -180,8 +180,8 @@ export async function readAgent(ctx: AgencyContext, id: string): Promise<AgentDe
   }
 }
 
-export type LockedAgent = Standing &
-  AgentFields &
+export type LockedAgent = AgentState &
+  Required<AgentFields> &
   Pick<Agent, "id" | "version"> & { inviteState: Invitation["state"] }
 
 const LOCKED = AGENTS.select(["id", "status", "previousStatus", "inviteState", "version"])
