@@ -28,7 +28,7 @@ const TYPES: Record<string, string> = {
   varchar: "string",
 }
 
-const CHOICE_COLUMNS = ["agents.invite_state", "history.action"]
+const CHOICE_COLUMNS = ["agents.invite_state", "history.action", "members.invite_state"]
 
 interface Column {
   name: string

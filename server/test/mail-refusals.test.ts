@@ -1,6 +1,6 @@
 import { expect, test } from "vitest"
 
-import { judgeRefusal } from "../src/shared/notices/refusals"
+import { classifyRefusal } from "../src/shared/notices/refusals"
 
 test.each([
   ["RCPT TO", "550 5.1.1 <sender@example.com>: User unknown", "address"],
@@ -28,5 +28,5 @@ test.each([
   ["CONN", "554 5.7.1 Go away", "other"],
 ])("at %s, %j is a fault of: %s", (command, response, fault) => {
   const error = Object.assign(new Error(), { command, response, responseCode: parseInt(response) })
-  expect(judgeRefusal(error).fault).toBe(fault)
+  expect(classifyRefusal(error).fault).toBe(fault)
 })

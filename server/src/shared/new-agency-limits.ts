@@ -1,14 +1,16 @@
 // Where anyone may register, a new agency may be a stranger's, so its mail and storage are limited.
 import { LIMITS } from "@field-agency/core"
-import { sql } from "kysely"
 
 import type { AgencyContext } from "../platform/context"
+import { db } from "../platform/database/query-builder"
 import type { Services } from "../platform/services"
 import type { Policy } from "../platform/settings"
 
+const LIMITED = db.selectFrom("agencies").where("limited", "is", true)
+
 async function isLimited({ database, policy }: Services, agencyId: string): Promise<boolean> {
   if (!policy.limitsNewAgencies) return false
-  const found = await database.lookUp(sql`select from agencies where id = ${agencyId} and limited`)
+  const found = await database.lookUp(LIMITED.where("id", "=", agencyId))
   return found.length > 0
 }
 
@@ -36,8 +38,7 @@ export async function returnMailAllowance(
 
 /** The most that this agency's files may take, which may be infinite. */
 export async function storageCapOf(ctx: AgencyContext, policy: Policy): Promise<number> {
-  const limited =
-    policy.limitsNewAgencies && (await ctx.run(sql`select from agencies where limited`))
+  const limited = policy.limitsNewAgencies && (await ctx.run(LIMITED))
   return Math.min(
     policy.agencyStorageBytes ?? Infinity,
     limited ? LIMITS.newAgencyStorageBytes : Infinity,

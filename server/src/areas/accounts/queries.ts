@@ -1,12 +1,64 @@
-import type { Agency, Me, Member } from "@field-agency/core"
+import type { AgencyInvitation, Me } from "@field-agency/core"
 import { sql } from "kysely"
 
 import type { Queries } from "../../platform/database/database"
+import { db } from "../../platform/database/query-builder"
 import type { Services } from "../../platform/services"
 import { dayIn } from "../../platform/system/time"
-import { listInvitations } from "./actions/invitations"
 
-export const AGENCY_COLUMNS = sql`id, name, currency, country, time_zone as "timeZone", created_at as "createdAt", version`
+export const AGENCY_COLUMNS = [
+  "id",
+  "name",
+  "currency",
+  "country",
+  "timeZone",
+  "createdAt",
+  "version",
+] as const
+export const AGENCIES = db.selectFrom("agencies").select(AGENCY_COLUMNS)
+
+export const MEMBER_COLUMNS = [
+  "id",
+  "id as uid",
+  "agencyId",
+  "role",
+  "name",
+  "email",
+  "joinedAt",
+  "inviteState as invitationState",
+  "version",
+] as const
+export const MEMBERS = db.selectFrom("members").select(MEMBER_COLUMNS)
+
+export const ACCOUNTS = db.selectFrom("private.accounts as c").selectAll("c")
+
+export const MEMBERSHIPS = db
+  .selectFrom("members as m")
+  .innerJoin("agencies as g", "g.id", "m.agencyId")
+
+/** An invitation lasts as long as its link, which is made when it is mailed. */
+export function listInvitations(
+  tx: Queries,
+  now: Date,
+  accountId: string,
+): Promise<AgencyInvitation[]> {
+  const invited = MEMBERSHIPS.where("m.id", "=", accountId).where("m.joinedAt", "is", null)
+  const invitations = invited.select(({ ref, selectFrom }) => {
+    const same = { "r.agencyId": ref("m.agencyId"), "r.email": ref("m.email") }
+    const links = selectFrom("private.sign_in_links as r").where((eb) => eb.and(same))
+    const mail = selectFrom("notices as r").where((eb) => eb.and(same))
+    const expired = sql<boolean>`not exists ${links.where("r.expiresAt", ">", now)}
+      and not exists ${mail.where("r.dueAt", "is not", null)}`
+    return ["g.id as agencyId", "g.name as agencyName", expired.as("expired")]
+  })
+  return tx.rows(invitations.orderBy("expired").orderBy("g.createdAt").limit(10))
+}
+
+const PROFILES = ACCOUNTS.leftJoin("members as m", (join) =>
+  join.onRef("m.id", "=", "c.id").on("m.joinedAt", "is not", null),
+)
+  .leftJoin("agencies as g", "g.id", "m.agencyId")
+  .select(["m.agencyId", "m.role", "g.confirmed as agencyConfirmed"])
 
 /** Reads sign-in tables, so it runs as the owner. */
 export async function describeAccount(
@@ -14,27 +66,19 @@ export async function describeAccount(
   { clock, policy }: Services,
   accountId: string,
 ): Promise<Me> {
-  type Row = Member &
-    Pick<Me, "hasPassword" | "removedFrom"> & { confirmed: boolean; mayMail: boolean }
-  const { hasPassword, removedFrom, confirmed, mayMail, ...member } = await tx.one<Row>(sql`
-    select c.id as uid, m.agency_id as "agencyId", m.role, c.name, c.email, c.password_hash is not null as "hasPassword",
-      case when m.id is null then c.removed_from end as "removedFrom", c.confirmed_at is not null as confirmed,
-      coalesce(g.confirmed, c.confirmed_at is not null) as "mayMail"
-    from private.accounts c left join members m on m.id = c.id and m.joined_at is not null
-      left join agencies g on g.id = m.agency_id
-    where c.id = ${accountId}`)
-  const agency = await tx.find<Agency>(
-    sql`select ${AGENCY_COLUMNS} from agencies where id = ${member.agencyId}`,
-  )
+  const account = await tx.one(PROFILES.where("c.id", "=", accountId))
+  const { agencyId, role, name, email } = account
+  const confirmed = !!account.confirmedAt
+  const agency = await tx.find(AGENCIES.where("id", "=", agencyId))
   const invitations = confirmed && !agency ? await listInvitations(tx, clock(), accountId) : []
   return {
-    member,
+    member: { uid: accountId, agencyId, role, name, email },
     agency: agency ?? null,
-    hasPassword,
+    hasPassword: !!account.passwordHash,
     confirmed,
     invitations,
-    removedFrom,
-    mailHeld: policy.confirmsAddresses && !mayMail,
+    removedFrom: agencyId ? null : account.removedFrom,
+    mailHeld: policy.confirmsAddresses && !(account.agencyConfirmed ?? confirmed),
     today: dayIn(agency?.timeZone ?? "UTC", clock()),
   }
 }

@@ -1,16 +1,17 @@
 import { api, FILE_TYPES, fileKindOf, LIMITS, Problem } from "@field-agency/core"
-import { sql } from "kysely"
 
 import type { RequestContext } from "../../platform/context"
+import { allOf } from "../../platform/database/fragments"
+import { db, expressionsOn } from "../../platform/database/query-builder"
 import { requireRow } from "../../platform/database/records"
 import type { Router } from "../../platform/http/router"
-import { openToActor } from "../toolkit/queries"
 import { discardFiles, selectFile, type StoredFile } from "../../shared/files/attachments"
 import { filePart } from "../../shared/files/multipart"
 import { previewOf } from "../../shared/files/preview"
 import { receiveFile } from "../../shared/files/receive"
 import { sendFile } from "../../shared/files/send"
 import { UrlSigner } from "../../shared/files/signing"
+import { openToActor } from "../toolkit/queries"
 
 /** The signature is the whole permission, so any origin may read: the phone's PDF viewer has none. */
 const OPEN_TO_ANY_ORIGIN = {
@@ -23,12 +24,10 @@ const OPEN_TO_ANY_ORIGIN = {
 
 /** Links get forwarded, so an agent's token opens toolkit files and never a document, even their own. */
 async function findVisibleFile(ctx: RequestContext, key: string): Promise<StoredFile> {
-  const file = await requireRow<StoredFile>(ctx, "files", key, selectFile(key, ctx.now))
+  const file = await requireRow(ctx, "files", key, selectFile(key, ctx.now))
   if (ctx.actor.kind === "manager") return file
-  if (
-    await ctx.run(sql`select from toolkit_items t where file_key = ${key} and ${openToActor(ctx)}`)
-  )
-    return file
+  const items = db.selectFrom("toolkit_items as t").where("fileKey", "=", key)
+  if (await ctx.run(items.where(allOf(openToActor(ctx))))) return file
   throw new Problem("forbidden", "You may not open this file.")
 }
 
@@ -60,18 +59,13 @@ export async function serveFiles(router: Router): Promise<void> {
   })
 
   router.serve(api.files.remove, async (ctx, { params: { key } }) => {
-    const { attached, purpose } = await requireRow<StoredFile>(
-      ctx,
-      "files",
-      key,
-      sql`${selectFile(key, ctx.now)} for update`,
-    )
-    if (attached && purpose === "document")
+    const file = await requireRow(ctx, "files", key, selectFile(key, ctx.now).forUpdate())
+    if (!file.discardAt && file.purpose === "document")
       throw new Problem(
         "in_use",
         "This file is an agent's document or evidence, and goes only with its record.",
       )
-    await discardFiles(ctx, sql`id = ${key}`)
+    await discardFiles(ctx, expressionsOn<{ files: "files" }>()("id", "=", key))
   })
 
   app.options("/files/:key/content", (_, reply) =>
@@ -87,7 +81,7 @@ export async function serveFiles(router: Router): Promise<void> {
       if (!agencyId)
         throw new Problem("forbidden", "This file's address has expired. Open the file again.")
       const file = await database.forAgency(agencyId, "read", (tx) =>
-        tx.find<StoredFile>(selectFile(key, clock())),
+        tx.find(selectFile(key, clock())),
       )
       if (!file) throw new Problem("file_unavailable")
       if (request.query.preview === "1" && fileKindOf(file.mimeType) === "photo") {

@@ -1,5 +1,6 @@
 import type {
   Agent,
+  Colleague,
   HistoryEntry,
   MailFailure,
   Module,
@@ -47,4 +48,5 @@ export interface JsonColumns {
 export interface ChoiceColumns {
   "agents.invite_state": Agent["invitation"]["state"]
   "history.action": HistoryEntry["action"]
+  "members.invite_state": Colleague["invitationState"]
 }

@@ -49,8 +49,22 @@ export const containing = (text: string): string => `%${text.replace(/[\\%_]/g, 
 export const arrayOf = <Value>(type: string, values: readonly Value[]): RawBuilder<Value[]> =>
   sql`${values}::${sql.raw(type)}[]`
 
+/** One property of every row as an array parameter, for `unnest`. */
+export function columnOf<Row, Key extends keyof Row>(
+  type: string,
+  rows: Row[],
+  key: Key,
+): RawBuilder<Row[Key][]> {
+  const values = rows.map((row) => row[key])
+  return arrayOf(type, values)
+}
+
 /** For `where("id", "=", anyId(ids))`. */
 export const anyId = (ids: readonly string[]): RawBuilder<string> => sql`any(${ids}::uuid[])`
+
+/** Like `in (subquery)`, but the subquery runs once and first, so that an index finds the rows. */
+export const anyOf = <Row>(query: Expression<Row>): RawBuilder<Row[keyof Row]> =>
+  sql`any(array${query})`
 
 /** The value of a subquery that always gives one row of one column, such as a count. */
 export const scalar = <Row>(query: Expression<Row>): RawBuilder<Row[keyof Row]> => sql`${query}`

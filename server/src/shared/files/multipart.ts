@@ -1,5 +1,5 @@
-import { MB, Problem } from "@field-agency/core"
 import type { MultipartFile } from "@fastify/multipart"
+import { MB, Problem } from "@field-agency/core"
 import type { FastifyRequest } from "fastify"
 
 const NO_FILE = "Send the file as multipart/form-data, in a field named file."
@@ -19,7 +19,7 @@ export async function filePart(request: FastifyRequest, maxBytes: number): Promi
   return part
 }
 
-/** A file that is read and not kept, such as a roster, held whole in memory. */
+/** A file that is read and not kept, such as a roster, loaded whole into memory. */
 export async function readSmallFile(request: FastifyRequest, maxBytes: number): Promise<Buffer> {
   const chunks: Buffer[] = []
   let size = 0

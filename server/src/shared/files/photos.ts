@@ -2,9 +2,9 @@ import { isDeepStrictEqual } from "node:util"
 import { fitPhoto, MB, PHOTO_LIMITS, Problem, type PhotoSize } from "@field-agency/core"
 import sharp, { type Metadata, type Sharp } from "sharp"
 
+import type { PictureQueue } from "../../platform/system/picture-queue"
 import { runWorker } from "../../platform/system/run-worker"
 import { checkPixels, MAX_MEGAPIXELS } from "./photo-limit"
-import type { PictureQueue } from "../../platform/system/picture-queue"
 
 const QUALITY = 78
 /** A screenshot is sharper as a PNG. A photograph would be ten times the size. */
@@ -18,7 +18,7 @@ sharp.cache(false)
 interface PhotoFile {
   path: string
   mimeType: string
-  /** It was accepted long ago and a manager is waiting, so it goes first and is not judged again. */
+  /** It was accepted long ago and a manager is waiting, so it goes first and is not validated again. */
   stored?: boolean
 }
 
@@ -51,7 +51,7 @@ function checkHeader(header: Metadata): void {
 export const fitsStoredSize = ({ width, height }: PhotoSize): boolean =>
   isDeepStrictEqual(fitPhoto({ width, height }, PHOTO_LIMITS.storedPixels), { width, height })
 
-/** Turning and resizing share one pipeline, so a JPEG shrinks as it loads and is turned once small. */
+/** Rotating and resizing share one pipeline, so a JPEG shrinks as it loads and is rotated once small. */
 const fitted = (picture: Sharp, upright: PhotoSize): Sharp =>
   picture
     .autoOrient()

@@ -3,9 +3,9 @@ import { buffer } from "node:stream/consumers"
 import { Problem } from "@field-agency/core"
 
 import type { Services } from "../../platform/services"
+import type { ByteRange } from "../../platform/storage/store"
 import type { StoredFile } from "./attachments"
 import { fitsStoredSize, readPhotoHeader, renderPhoto, type RenderedPhoto } from "./photos"
-import type { ByteRange } from "../../platform/storage/store"
 
 /** Enough for the header of nearly every photo, so that one that fits never waits in the queue. */
 const HEADER_BYTES = 128 * 1024

@@ -15,14 +15,14 @@ import {
   type FilePurpose,
   type UploadedFile,
 } from "@field-agency/core"
-import { sql } from "kysely"
 
 import type { AgencyCaller } from "../../platform/callers"
 import { withCaller } from "../../platform/context"
+import { db } from "../../platform/database/query-builder"
 import type { Services } from "../../platform/services"
 import { afterDays } from "../../platform/system/time"
 import { checkAllowance } from "./allowance"
-import { checkPdfIsWhole, judgeFile } from "./judge"
+import { checkPdfIsWhole, detectFileType } from "./file-type"
 import { asUploadProblem } from "./multipart"
 import { renderPhoto } from "./photos"
 
@@ -31,14 +31,15 @@ export interface Incoming {
   filename?: string
 }
 
-const LONGEST_NAME = 200
+const MAX_NAME_LENGTH = 200
 
 /** The uploader's name for the file, ending as its content says, so that it never opens as something else. */
 function nameFor(filename: string, extension: string): string {
   const clean = filename.replace(/[\p{Cc}\p{Cs}\u202a-\u202e\u2066-\u2069/\\]/gu, "").trim()
   const { name, ext } = parse(clean)
   const typed = ext.slice(1).toLowerCase().replace("jpeg", "jpg").replace("tiff", "tif")
-  const stem = [...(typed in FILE_TYPES ? name : clean)].slice(0, LONGEST_NAME).join("") || "file"
+  const stem =
+    [...(typed in FILE_TYPES ? name : clean)].slice(0, MAX_NAME_LENGTH).join("") || "file"
   return stem + (typed === extension ? ext : `.${extension}`)
 }
 
@@ -49,7 +50,7 @@ async function save({ file, filename = "" }: Incoming, path: string): Promise<vo
     let limit: number = LIMITS.documentBytes
     for await (const chunk of file) {
       size += chunk.length
-      if (size > limit) limit = sizeLimitOf((await judgeFile(path, filename))?.kind)
+      if (size > limit) limit = sizeLimitOf((await detectFileType(path, filename))?.kind)
       if (size > limit) throw fileTooLarge()
       yield chunk
     }
@@ -68,7 +69,7 @@ export async function receiveFile(
   const path = services.files.scratchPath()
   try {
     await save(incoming, path)
-    const type = await judgeFile(path, filename)
+    const type = await detectFileType(path, filename)
     if (!type || !acceptedTypes(purpose).some(({ kind }) => kind === type.kind))
       throw fileNotAccepted(purpose)
     if (type.kind === "pdf") await checkPdfIsWhole(path)
@@ -88,10 +89,10 @@ export async function receiveFile(
     // The row comes first, so that the sweep finds the bytes wherever a crash falls.
     await withCaller(services, caller, "write", async (ctx) => {
       await checkAllowance(ctx, services.policy, file.sizeBytes)
-      await ctx.run(sql`
-        insert into files (id, purpose, name, mime_type, size_bytes, uploaded_by, discard_at)
-        values (${file.fileKey}, ${purpose}, ${file.name}, ${file.mimeType}, ${file.sizeBytes}, ${ctx.actor.id},
-          ${afterDays(ctx.now, PERIODS.unattachedFileDays)})`)
+      const { fileKey: id, ...details } = file
+      const discardAt = afterDays(ctx.now, PERIODS.unattachedFileDays)
+      const row = { id, ...details, purpose, uploadedBy: ctx.actor.id, discardAt }
+      await ctx.run(db.insertInto("files").values(row))
     })
     await services.files.put(file.fileKey, path)
     return file

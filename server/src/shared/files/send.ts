@@ -3,8 +3,8 @@ import contentDisposition from "content-disposition"
 import type { FastifyReply, FastifyRequest } from "fastify"
 import parseRange from "range-parser"
 
-import type { StoredFile } from "./attachments"
 import type { ByteRange, FileStore } from "../../platform/storage/store"
+import type { StoredFile } from "./attachments"
 
 /** RFC 9110 lets a server ignore a Range that is malformed, stale or in several parts, and send it all. */
 function wantedRange(

@@ -1,8 +1,8 @@
 import { createHmac, randomBytes, timingSafeEqual } from "node:crypto"
 import { PERIODS } from "@field-agency/core"
-import { sql } from "kysely"
 
 import type { Database } from "../../platform/database/database"
+import { db } from "../../platform/database/query-builder"
 import { afterMinutes } from "../../platform/system/time"
 
 /** Makes and checks the URLs that open one file for a while, with no token. */
@@ -11,16 +11,15 @@ export class UrlSigner {
 
   /** The secret is made once and kept in the database, so URLs outlive a restart. */
   static async open(database: Database): Promise<UrlSigner> {
+    const name = "file urls"
+    const read = db.selectFrom("private.secrets").select("value").where("name", "=", name)
+    const create = db
+      .insertInto("private.secrets")
+      .values({ name, value: randomBytes(32) })
+      .onConflict((conflict) => conflict.column("name").doUpdateSet({ name }))
+      .returning("value")
     // Read first, so that a server can start on a full disk.
-    const { value } = await database.asOwner(
-      async (tx) =>
-        (await tx.find<{ value: Buffer }>(
-          sql`select value from private.secrets where name = 'file urls'`,
-        )) ??
-        tx.one<{ value: Buffer }>(sql`
-        insert into private.secrets values ('file urls', ${randomBytes(32)})
-        on conflict (name) do update set name = excluded.name returning value`),
-    )
+    const { value } = await database.asOwner(async (tx) => (await tx.find(read)) ?? tx.one(create))
     return new UrlSigner(value)
   }
 

@@ -1,26 +1,26 @@
 import { sql } from "kysely"
 
+import { anyId, anyOf } from "../../platform/database/fragments"
+import { db } from "../../platform/database/query-builder"
 import type { Services } from "../../platform/services"
+import { DISCARD } from "./attachments"
 
-/** A backup holds this from before its snapshot until it disconnects, so the bytes that it names stay. */
+/** A backup keeps this lock from before its snapshot until it disconnects, so the bytes that it names stay. */
 export const PAUSE_SWEEPS = "select pg_advisory_lock(hashtext('field-agency sweeps'))"
-const UNLESS_PAUSED = sql`(select pg_try_advisory_xact_lock_shared(hashtext('field-agency sweeps')))`
+const UNLESS_PAUSED = sql<boolean>`(select pg_try_advisory_xact_lock_shared(hashtext('field-agency sweeps')))`
 
 /** Removes discarded and never-attached files: the bytes first, so that none is left without a row. */
 export async function sweepFiles({ database, files, clock }: Services): Promise<void> {
   for (;;) {
-    // Setting the time for good also waits out, or shuts out, a write that is attaching the file.
+    const expired = db.selectFrom("files").select("id").where("discardAt", "<=", clock()).limit(200)
+    // The update locks each row, so a file is either attached first or can no longer be attached.
+    const discard = DISCARD.where("discardAt", "<=", clock()).where("id", "=", anyOf(expired))
     const due = await database.asOwner((tx) =>
-      tx.rows<{ id: string }>(sql`
-        update files set discard_at = '-infinity'
-        where discard_at <= ${clock()} and id = any(array(select id from files where discard_at <= ${clock()} limit 200))
-          and ${UNLESS_PAUSED}
-        returning id`),
+      tx.rows(discard.where(UNLESS_PAUSED).returning("id")),
     )
-    if (due.length === 0) return
-    for (const { id } of due) await files.remove(id)
-    await database.asOwner((tx) =>
-      tx.run(sql`delete from files where id = any(${due.map(({ id }) => id)}::uuid[])`),
-    )
+    const ids = due.map(({ id }) => id)
+    if (ids.length === 0) return
+    for (const id of ids) await files.remove(id)
+    await database.asOwner((tx) => tx.run(db.deleteFrom("files").where("id", "=", anyId(ids))))
   }
 }

@@ -1,22 +1,36 @@
 import { PERIODS } from "@field-agency/core"
-import { sql } from "kysely"
+import { sql, type InferResult } from "kysely"
 
 import type { Queries } from "../../platform/database/database"
+import { anyId, anyOf, columnOf, unnest } from "../../platform/database/fragments"
+import { db, expressionsOn } from "../../platform/database/query-builder"
 import { mintSecret } from "../../platform/system/secrets"
 import { afterDays, afterMinutes } from "../../platform/system/time"
 import type { Wording } from "./wording"
 
-/** A notice that is ready to go: who gets it, and the path of the link minted for them. */
-export interface Delivery extends Wording {
-  id: string
-  attempts: number
-  agencyId: string | null
-  agencyName: string | null
-  agentId: string | null
-  name: string | null
-  email: string
-  /** The address of the agency's longest-standing owner. */
-  replyTo: string | null
+const FIRST_OWNER = expressionsOn<{ n: "notices" }>()
+  .selectFrom("members as m")
+  .whereRef("m.agencyId", "=", "n.agencyId")
+  .where("m.role", "=", "owner")
+  .where("m.joinedAt", "is not", null)
+  .orderBy("m.joinedAt")
+  .orderBy("m.id")
+  .limit(1)
+
+const SENDABLE = db
+  .selectFrom("notices as n")
+  .leftJoin("agents as a", "a.id", "n.agentId")
+  .leftJoin("agencies as g", "g.id", "n.agencyId")
+  .select(["n.id", "n.kind", "n.title", "n.body", "n.attempts", "n.agencyId", "n.agentId"])
+  .select(["g.name as agencyName", "a.name", "a.inviteState"])
+  .select(({ fn }) => fn.coalesce("a.email", "n.email").$notNull().as("email"))
+  .select(FIRST_OWNER.select("m.email").as("replyTo"))
+  .where("n.dueAt", "is not", null)
+  .where("a.status", "is distinct from", "inactive")
+  .orderBy("n.position")
+
+/** A notice that is ready to go: who gets it, and the path of the link created for them. */
+export type Delivery = InferResult<typeof SENDABLE>[0] & {
   linkPath: string | null
   linkHash: Buffer
 }
@@ -24,57 +38,49 @@ export interface Delivery extends Wording {
 export const agentLinkPath = (code: string): string => `/agent?code=${code}`
 
 /**
- * Mints each claimed notice's link. The agents are held meanwhile, so that no link is made for an
+ * Creates each claimed notice's link. The agents are locked meanwhile, so that no link is made for an
  * address that a manager has just corrected. An agent whose links were revoked gets none until they
  * are invited again, and an inactive agent gets no mail.
  */
 export async function addressNotices(tx: Queries, now: Date, ids: string[]): Promise<Delivery[]> {
-  await tx.run(sql`
-    select from agents where id = any(array(select agent_id from notices where id = any(${ids}::uuid[])))
-    order by id for share`)
-  const notices = await tx.rows<
-    Omit<Delivery, "linkPath" | "linkHash"> & { revoked: boolean | null }
-  >(sql`
-    select n.id, n.kind, n.title, n.body, n.attempts, n.agency_id as "agencyId", g.name as "agencyName",
-      n.agent_id as "agentId", a.name, coalesce(a.email, n.email) as email, a.invite_state = 'revoked' as revoked,
-      (select email from members where agency_id = n.agency_id and role = 'owner' and joined_at is not null
-        order by joined_at, id limit 1) as "replyTo"
-    from notices n left join agents a on a.id = n.agent_id left join agencies g on g.id = n.agency_id
-    where n.id = any(${ids}::uuid[]) and n.due_at is not null and a.status is distinct from 'inactive'
-    order by n.position`)
+  const agentIds = db.selectFrom("notices").select("agentId").where("id", "=", anyId(ids))
+  await tx.run(db.selectFrom("agents").where("id", "=", anyOf(agentIds)).orderBy("id").forShare())
 
   const agentLinks: { hash: Buffer; agentId: string }[] = []
   const deliveries: Delivery[] = []
-  for (const { revoked, ...notice } of notices) {
+  const invitationExpiry = afterDays(now, PERIODS.invitationDays)
+  for (const notice of await tx.rows(SENDABLE.where("n.id", "=", anyId(ids)))) {
+    const { agencyId, agentId, email } = notice
     const { secret, hash } = mintSecret()
-    if (notice.agentId) {
-      if (!revoked) agentLinks.push({ hash, agentId: notice.agentId })
-      deliveries.push({
-        ...notice,
-        linkHash: hash,
-        linkPath: revoked ? null : agentLinkPath(secret),
-      })
-      continue
+    let linkPath = null
+    if (!agentId) {
+      const expiresAt = agencyId ? invitationExpiry : afterMinutes(now, PERIODS.signInLinkMinutes)
+      await tx.run(
+        db.insertInto("private.sign_in_links").values({ hash, email, agencyId, expiresAt }),
+      )
+      linkPath = `/app/link?code=${secret}`
+    } else if (notice.inviteState !== "revoked") {
+      agentLinks.push({ hash, agentId })
+      linkPath = agentLinkPath(secret)
     }
-    const expiresAt = notice.agencyId
-      ? afterDays(now, PERIODS.invitationDays)
-      : afterMinutes(now, PERIODS.signInLinkMinutes)
-    await tx.run(sql`
-      insert into private.sign_in_links (hash, email, agency_id, expires_at)
-      values (${hash}, ${notice.email}, ${notice.agencyId}, ${expiresAt})`)
-    deliveries.push({ ...notice, linkHash: hash, linkPath: `/app/link?code=${secret}` })
+    deliveries.push({ ...notice, linkHash: hash, linkPath })
   }
-  await tx.run(sql`
-    insert into private.agent_links (hash, agent_id, expires_at)
-    select *, ${afterDays(now, PERIODS.invitationDays)}::timestamptz
-    from unnest(${agentLinks.map(({ hash }) => hash)}::bytea[], ${agentLinks.map(({ agentId }) => agentId)}::uuid[])`)
+  const links = unnest("l", {
+    hash: columnOf("bytea", agentLinks, "hash"),
+    agentId: columnOf("uuid", agentLinks, "agentId"),
+  })
+  const rows = db
+    .selectFrom(links)
+    .select(["hash", "agentId", sql`${invitationExpiry}::timestamptz`.as("expiresAt")])
+  await tx.run(
+    db.insertInto("private.agent_links").columns(["hash", "agentId", "expiresAt"]).expression(rows),
+  )
   return deliveries
 }
 
-/** The links of mail that was not taken. The next try mints its own, so these would only pile up. */
-export async function withdrawLinks(tx: Queries, unsent: Delivery[]): Promise<void> {
-  if (unsent.length === 0) return
-  const hashes = unsent.map(({ linkHash }) => linkHash)
-  await tx.run(sql`delete from private.agent_links where hash = any(${hashes}::bytea[])`)
-  await tx.run(sql`delete from private.sign_in_links where hash = any(${hashes}::bytea[])`)
+/** For mail that was not accepted. The next try creates its own links, so these would only pile up. */
+export async function deleteLinks(tx: Queries, hashes: Buffer[]): Promise<void> {
+  if (hashes.length === 0) return
+  for (const table of ["private.agent_links", "private.sign_in_links"] as const)
+    await tx.run(db.deleteFrom(table).where("hash", "=", sql<Buffer>`any(${hashes}::bytea[])`))
 }

@@ -1,27 +1,37 @@
 // A new agency may send only so much a day. The rest of its mail waits, and none is dropped.
-import { sql } from "kysely"
 
-import { returnMailAllowance, takeMailAllowance } from "../new-agency-limits"
+import { anyId } from "../../platform/database/fragments"
+import { db } from "../../platform/database/query-builder"
 import type { Services } from "../../platform/services"
+import { returnMailAllowance, takeMailAllowance } from "../new-agency-limits"
 import type { Delivery } from "./addressing"
 
-/** Counts each claimed notice on its first attempt, and gives back those that may go. */
+/** Counts each claimed notice on its first attempt, and returns those that may go. */
 export async function deferOverLimit(services: Services, ids: string[]): Promise<string[]> {
   const { database, clock, live } = services
-  const agencies = await database.lookUp<{ agencyId: string; wanted: string[] }>(sql`
-    select agency_id as "agencyId", json_agg(id order by position) as wanted from notices
-    where id = any(${ids}::uuid[]) and attempts = 1 and agency_id is not null group by agency_id`)
+  const agencies = await database.lookUp(
+    db
+      .selectFrom("notices")
+      .select(({ fn, ref }) => ["agencyId", fn.jsonAgg(ref("id")).orderBy("position").as("wanted")])
+      .where("id", "=", anyId(ids))
+      .where("attempts", "=", 1)
+      .groupBy("agencyId"),
+  )
   const deferred: string[] = []
   for (const { agencyId, wanted } of agencies) {
+    if (!agencyId) continue
     const { granted, until } = await takeMailAllowance(services, agencyId, wanted.length)
     const over = wanted.slice(granted)
     if (over.length === 0) continue
-    await database.asOwner((tx) =>
-      tx.run(sql`
-        update notices set due_at = ${until}, attempts = 0, over_limit = true
-        where agency_id = ${agencyId} and due_at is not null
-          and (id = any(${over}::uuid[]) or attempts = 0 and due_at <= ${clock()})`),
-    )
+    const defer = db
+      .updateTable("notices")
+      .set({ dueAt: until, attempts: 0, overLimit: true })
+      .where("agencyId", "=", agencyId)
+      .where("dueAt", "is not", null)
+      .where((eb) =>
+        eb("id", "=", anyId(over)).or(eb("attempts", "=", 0).and("dueAt", "<=", clock())),
+      )
+    await database.asOwner((tx) => tx.run(defer))
     deferred.push(...over)
     live.publish(agencyId, { type: "mail.changed" })
   }

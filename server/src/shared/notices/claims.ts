@@ -1,7 +1,9 @@
 // A claim is a due time in the near future. It is what lets one server of several send a notice.
-import { sql, type RawBuilder } from "kysely"
+import { sql } from "kysely"
 
 import type { Queries } from "../../platform/database/database"
+import { anyId, anyOf } from "../../platform/database/fragments"
+import { db, expressionsOn } from "../../platform/database/query-builder"
 import type { Services } from "../../platform/services"
 import { recurring } from "../../platform/system/recurring"
 import { afterMinutes } from "../../platform/system/time"
@@ -15,51 +17,66 @@ export const BATCH = 25
 const CLAIM_MINUTES = 0.5
 const RENEW_EVERY_MS = 5000
 
+const OLDEST_UNSENT = expressionsOn<{ n: "notices" }>()
+  .selectFrom("notices as r")
+  .select(["r.id", "r.dueAt"])
+  .whereRef("r.agencyId", "=", "n.agencyId")
+  .whereRef("r.agentId", "=", "n.agentId")
+  .where("r.dueAt", "is not", null)
+  .orderBy("r.position")
+  .limit(sql.lit(1))
+
 /**
- * One agent's mail goes in order, one message at a time. So a due notice gives its turn to its
- * agent's oldest unsent one, and waits while that one is being sent or is put off.
+ * One agent's mail goes in order, one message at a time. So a due notice selects its agent's oldest
+ * unsent one instead of itself, and nothing while that one is being sent or waits for a retry.
  */
-async function claim(
-  tx: Queries,
-  now: Date,
-  where: RawBuilder<unknown>,
-  orderAndLimit: RawBuilder<unknown>,
-): Promise<string[]> {
-  const claimed = await tx.rows<{ id: string }>(sql`
-    update notices set due_at = ${afterMinutes(now, CLAIM_MINUTES)}, attempts = attempts + 1, over_limit = false
-    where id = any(array(
-      select id from notices where due_at <= ${now} and id = any(array(
-        select coalesce(oldest.id, n.id) from notices n
-        left join lateral (
-          select id, due_at from notices where agency_id = n.agency_id and agent_id = n.agent_id and due_at is not null
-          order by position limit 1) oldest on true
-        where ${where} and n.due_at <= ${now} and coalesce(oldest.due_at <= ${now}, true) ${orderAndLimit}))
-      for update skip locked))
-    returning id`)
-  return claimed.map(({ id }) => id)
+const CANDIDATES = db
+  .selectFrom("notices as n")
+  .leftJoinLateral(OLDEST_UNSENT.as("oldest"), (join) => join.onTrue())
+  .select(({ fn }) => fn.coalesce("oldest.id", "n.id").as("id"))
+
+async function claim(tx: Queries, now: Date, candidates: typeof CANDIDATES): Promise<string[]> {
+  const due = candidates
+    .where("n.dueAt", "<=", now)
+    .where((eb) => eb.fn.coalesce(eb("oldest.dueAt", "<=", now), eb.lit(true)))
+  const locked = db
+    .selectFrom("notices")
+    .select("id")
+    .where("dueAt", "<=", now)
+    .where("id", "=", anyOf(due))
+    .forUpdate()
+    .skipLocked()
+  const update = db
+    .updateTable("notices")
+    .set({ dueAt: afterMinutes(now, CLAIM_MINUTES), overLimit: false })
+    .set("attempts", (eb) => eb("attempts", "+", 1))
+    .where("id", "=", anyOf(locked))
+  return (await tx.rows(update.returning("id"))).map(({ id }) => id)
 }
 
-export const claimDue = (tx: Queries, now: Date, lane: Lane): Promise<string[]> =>
-  claim(
+export function claimDue(tx: Queries, now: Date, lane: Lane): Promise<string[]> {
+  const batch = CANDIDATES.orderBy("n.priority")
+    .orderBy("n.dueAt")
+    .orderBy("n.position")
+    .limit(BATCH)
+  return claim(
     tx,
     now,
-    lane === "accounts"
-      ? sql`n.priority = ${PRIORITY.account}`
-      : sql`n.priority > ${PRIORITY.account}`,
-    sql`order by n.priority, n.due_at, n.position limit ${BATCH}`,
+    batch.where("n.priority", lane === "accounts" ? "=" : ">", PRIORITY.account),
   )
+}
 
 /**
  * One notice of either lane, and a different one each time. The choice is random, since addresses
- * that a mail server dislikes tend to sit together in a roster.
+ * that a mail server refuses tend to sit together in a roster.
  */
-export const claimForProbe = (tx: Queries, now: Date): Promise<string[]> =>
-  claim(
-    tx,
-    now,
-    sql`coalesce(oldest.id = n.id, true)`,
-    sql`order by n.refused_at nulls first, n.priority > ${PRIORITY.account}, random() limit 1`,
-  )
+export function claimForProbe(tx: Queries, now: Date): Promise<string[]> {
+  const shuffled = CANDIDATES.where((eb) => eb("n.id", "=", eb.fn.coalesce("oldest.id", "n.id")))
+    .orderBy("n.refusedAt", (order) => order.nullsFirst())
+    .orderBy((eb) => eb("n.priority", ">", PRIORITY.account))
+    .orderBy(sql`random()`)
+  return claim(tx, now, shuffled.limit(1))
+}
 
 /** Keeps notices claimed for as long as a slow mail server takes. */
 export async function whileClaimed<Result>(
@@ -67,12 +84,15 @@ export async function whileClaimed<Result>(
   ids: string[],
   work: () => Promise<Result>,
 ): Promise<Result> {
-  const renew = async (): Promise<void> =>
-    void (await database.asOwner((tx) =>
-      tx.run(sql`
-        update notices set due_at = ${afterMinutes(clock(), CLAIM_MINUTES)}
-        where id = any(${ids}::uuid[]) and due_at is not null`),
-    ))
+  const unsent = db
+    .updateTable("notices")
+    .where("id", "=", anyId(ids))
+    .where("dueAt", "is not", null)
+  async function renew(): Promise<void> {
+    await database.asOwner((tx) =>
+      tx.run(unsent.set("dueAt", afterMinutes(clock(), CLAIM_MINUTES))),
+    )
+  }
   const renewing = recurring(RENEW_EVERY_MS, renew, logError)
   return work().finally(renewing.stop)
 }

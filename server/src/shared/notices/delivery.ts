@@ -1,27 +1,28 @@
 import { setTimeout as sleep } from "node:timers/promises"
 import pMap from "p-map"
-import { sql } from "kysely"
 
+import { anyId } from "../../platform/database/fragments"
+import { db } from "../../platform/database/query-builder"
+import { MAIL_CONNECTIONS } from "../../platform/mailer"
 import type { Services } from "../../platform/services"
 import { addressNotices, type Delivery } from "./addressing"
 import { deferOverLimit, refundAllowance } from "./allowance"
-import { Announcements } from "./announcing"
 import { BATCH, claimDue, claimForProbe, whileClaimed, type Lane } from "./claims"
-import { holdUnconfirmed } from "./holding"
-import { MAIL_CONNECTIONS } from "../../platform/mailer"
+import { BatchedEvents } from "./live-events"
 import type { Notifier } from "./notifier"
 import { outcomeOf, recordOutcomes, type Attempt } from "./outcomes"
 import { checkMailServer, claimProbe, pauseMail, readPause, resumeMail } from "./pause"
-import { judgeRefusal } from "./refusals"
+import { classifyRefusal } from "./refusals"
 import { dropStale } from "./staleness"
+import { deferUnconfirmed } from "./unconfirmed"
 
-const LONGEST_REST_MS = 250
+const MAX_SLEEP_MS = 250
 
 /** One run of the delivery job. */
 interface Run {
   services: Services
   notifier: Notifier
-  announcements: Announcements
+  events: BatchedEvents
 }
 
 /** Stops at the first fault of the mail server's, which the rest would only meet too. */
@@ -36,11 +37,11 @@ function sendAll(
     if (paused) return { delivery, outcome: "untried", uncounted: true }
     try {
       await notifier(delivery)
-      return { delivery, outcome: "taken" }
+      return { delivery, outcome: "accepted" }
     } catch (error) {
       if (!logged) services.logError(error)
       logged = true
-      const refusal = judgeRefusal(error)
+      const refusal = classifyRefusal(error)
       const outcome = outcomeOf(refusal, delivery.attempts, probing)
       paused ||= outcome === "paused"
       return { delivery, outcome, refusal, uncounted: probing && paused }
@@ -52,10 +53,10 @@ function sendAll(
 
 /** Sends those of the claimed notices that may go. No transaction is open meanwhile. */
 async function deliverBatch(run: Run, claimed: string[], probing: boolean): Promise<Attempt[]> {
-  const { services, announcements } = run
+  const { services, events } = run
   const { database, clock, mailer, policy, wake } = services
   const current = await database.asOwner(async (tx) => {
-    const free = policy.confirmsAddresses ? await holdUnconfirmed(tx, clock(), claimed) : claimed
+    const free = policy.confirmsAddresses ? await deferUnconfirmed(tx, clock(), claimed) : claimed
     return dropStale(tx, clock(), free)
   })
   const ids = await deferOverLimit(services, current)
@@ -67,19 +68,19 @@ async function deliverBatch(run: Run, claimed: string[], probing: boolean): Prom
   const fault = attempts.find(({ outcome }) => outcome === "paused")?.refusal
   if (fault) await pauseMail(services, fault)
 
-  const stateIfTaken = mailer.kind === "smtp" ? "sent" : "not_mailed"
+  const stateIfAccepted = mailer.kind === "smtp" ? "sent" : "not_mailed"
   const changed = await database.asOwner((tx) =>
-    recordOutcomes(tx, clock(), ids, attempts, stateIfTaken),
+    recordOutcomes(tx, clock(), ids, attempts, stateIfAccepted),
   )
   await refundAllowance(
     services,
     attempts.flatMap(({ delivery, uncounted }) => (uncounted ? delivery : [])),
   )
   for (const { delivery, outcome } of attempts)
-    if (outcome !== "untried") announcements.add(delivery, changed.includes(delivery.id))
+    if (outcome !== "untried") events.add(delivery, changed.includes(delivery.id))
   if (mailer.kind === "folder") {
-    // An agent who was deleted meanwhile has taken their notice along, but not its new file.
-    const left = await database.lookUp(sql`select from notices where id = any(${ids}::uuid[])`)
+    // Deleting an agent meanwhile removed their notice, but not the file just written.
+    const left = await database.lookUp(db.selectFrom("notices").where("id", "=", anyId(ids)))
     if (left.length < ids.length) wake("mailFiles")
   }
   return attempts
@@ -89,13 +90,13 @@ async function deliverBatch(run: Run, claimed: string[], probing: boolean): Prom
 async function probe(run: Run): Promise<boolean> {
   const { database, clock } = run.services
   await database.asOwner(async (tx) => {
-    const due = await tx.rows<{ id: string }>(sql`
-      select id from notices where due_at <= ${clock()} and (topic is not null or kind = 'sign_in')`)
-    await dropStale(
-      tx,
-      clock(),
-      due.map(({ id }) => id),
-    )
+    const due = db
+      .selectFrom("notices")
+      .select("id")
+      .where("dueAt", "<=", clock())
+      .where((eb) => eb("topic", "is not", null).or("kind", "=", "sign_in"))
+    const ids = (await tx.rows(due)).map(({ id }) => id)
+    await dropStale(tx, clock(), ids)
   })
   for (;;) {
     const claimed = await database.asOwner((tx) => claimForProbe(tx, clock()))
@@ -113,7 +114,7 @@ export async function deliverNotices(
   stopping: AbortSignal,
 ): Promise<void> {
   const { database, clock, live } = services
-  const run: Run = { services, notifier, announcements: new Announcements(live) }
+  const run: Run = { services, notifier, events: new BatchedEvents(live) }
   try {
     while (!stopping.aborted) {
       if (await readPause(services)) {
@@ -124,11 +125,11 @@ export async function deliverNotices(
       const claimed = await database.asOwner((tx) => claimDue(tx, clock(), lane))
       if (claimed.length === 0) return
       await deliverBatch(run, claimed, false)
-      // Resting as long as it worked leaves at least half of the server to requests.
+      // Sleeping as long as it worked leaves at least half of the server to requests.
       if (claimed.length === BATCH)
-        await sleep(Math.min(performance.now() - startedAt, LONGEST_REST_MS))
+        await sleep(Math.min(performance.now() - startedAt, MAX_SLEEP_MS))
     }
   } finally {
-    run.announcements.flush()
+    run.events.flush()
   }
 }

@@ -6,14 +6,15 @@ import { mkdir, readdir, readFile, rename, rm, writeFile } from "node:fs/promise
 import { join } from "node:path"
 import { PERIODS } from "@field-agency/core"
 import nodemailer from "nodemailer"
-import { sql } from "kysely"
 
+import { anyId } from "../../platform/database/fragments"
+import { db } from "../../platform/database/query-builder"
+import type { Mailer } from "../../platform/mailer"
 import type { Services } from "../../platform/services"
 import type { Settings } from "../../platform/settings"
 import { moveDurably } from "../../platform/system/durable"
 import { hashOf } from "../../platform/system/secrets"
 import { afterDays } from "../../platform/system/time"
-import type { Mailer } from "../../platform/mailer"
 
 /** A half-written file starts with a dot and lacks `.eml`. Releases up to 0.2.0 wrote no owner. */
 const FILE_NAME =
@@ -68,12 +69,13 @@ async function findOwner(
   const text = (await readFile(path, "latin1")).replaceAll("=\r\n", "").replaceAll("=3D", "=")
   const [, page, code] = [...text.matchAll(/\/(agent|app\/link)\?code=(\w+)/g)].at(-1) ?? []
   if (page === "app/link") return "account"
-  const [agent] = await database.lookUp<{ id: string }>(
-    code
-      ? sql`select agent_id as id from private.agent_links where hash = ${hashOf(code)}`
-      : sql`select id from agents where email = ${recipient} order by invite_state <> 'revoked' limit 1`,
-  )
-  return agent?.id
+  if (code) {
+    const links = db.selectFrom("private.agent_links").select("agentId")
+    return (await database.lookUp(links.where("hash", "=", hashOf(code))))[0]?.agentId
+  }
+  const agents = db.selectFrom("agents").select("id").where("email", "=", recipient)
+  const revokedFirst = agents.orderBy((eb) => eb("inviteState", "<>", "revoked"))
+  return (await database.lookUp(revokedFirst.limit(1)))[0]?.id
 }
 
 /** Removes the files of deleted agents, and those whose links have expired. Other files are left alone. */
@@ -90,18 +92,18 @@ export async function sweepMailFolder(
   const agentIds = new Set(
     files.flatMap(({ owner }) => (owner && owner !== "account" ? owner : [])),
   )
-  const missing = await services.database.asOwner((tx) =>
-    tx.rows<{ id: string }>(sql`
-      select id from unnest(${[...agentIds]}::uuid[]) as named (id)
-      where not exists (select from agents where id = named.id)`),
-  )
-  const deleted = new Set(missing.map(({ id }) => id))
+  const agents = db
+    .selectFrom("agents")
+    .select("id")
+    .where("id", "=", anyId([...agentIds]))
+  const rows = await services.database.asOwner((tx) => tx.rows(agents))
+  const existing = new Set(["account", ...rows.map(({ id }) => id)])
   const oldest = timeInName(afterDays(services.clock(), -PERIODS.invitationDays))
 
   for (const { name, time, recipient, owner } of files) {
     if (stopping.aborted) return
     const path = join(folder, name)
-    if (time < oldest || (owner && deleted.has(owner))) await rm(path, { force: true })
+    if (time < oldest || (owner && !existing.has(owner))) await rm(path, { force: true })
     else if (!owner) {
       const found = await findOwner(services, path, recipient)
       if (found) await rename(path, path.replace(/(\.eml)?$/, `.${found}$1`))

@@ -3,7 +3,7 @@ import { PERIODS } from "@field-agency/core"
 import type { Services } from "../../platform/services"
 import type { Delivery } from "./addressing"
 
-/** Mails one notice. It throws if the e-mail was not taken. */
+/** Mails one notice. It throws if the e-mail was not accepted. */
 export type Notifier = (delivery: Delivery) => Promise<void>
 
 export function createNotifier(

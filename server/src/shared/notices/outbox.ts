@@ -1,36 +1,59 @@
 import { ASSIGNABLE_STATUSES } from "@field-agency/core"
-import { sql } from "kysely"
+import { sql, type NotNull } from "kysely"
 
 import type { AgencyContext } from "../../platform/context"
 import type { Queries } from "../../platform/database/database"
+import { columnOf, unnest } from "../../platform/database/fragments"
+import { db } from "../../platform/database/query-builder"
 import type { Wording } from "./wording"
 
 /** Lower goes first. */
 export const PRIORITY = { account: 0, single: 1, bulk: 2 }
-/** Each further run of this many in one mailing comes a step later, so that mailings take turns. */
-const TURN = 100
+/** A mailing's priority drops after each run of this many, so that it cannot starve later ones. */
+const NOTICES_PER_PRIORITY = 100
 
 /**
- * Writes notices in the act's own transaction, in one statement. They are delivered after it. Those
- * who can be given no work are not told of any.
+ * Queues notices in the caller's transaction, to be delivered after it commits. Agents who cannot
+ * be assigned work get no assignment notices.
  */
 export async function notifyAgents(
   ctx: AgencyContext,
   notices: (Wording & { agentId: string })[],
 ): Promise<void> {
   if (notices.length === 0) return
-  const column = (name: "agentId" | keyof Wording): (string | null)[] =>
-    notices.map((notice) => notice[name] ?? null)
-  const written = await ctx.rows<Record<"id" | "agentId" | "title" | "body", string>>(sql`
-    insert into notices (agent_id, kind, title, body, topic, topic_id, stale_at, created_at, due_at, priority)
-    select agent_id, kind, title, body, topic, topic_id, stale_at, ${ctx.now}::timestamptz, ${ctx.now}::timestamptz,
-      ${notices.length === 1 ? PRIORITY.single : PRIORITY.bulk}::int + place / ${TURN}::int
-    from unnest(${column("agentId")}::uuid[], ${column("kind")}::text[], ${column("title")}::text[], ${column("body")}::text[],
-        ${column("topic")}::text[], ${column("topicId")}::uuid[], ${column("staleAt")}::timestamptz[])
-      with ordinality as notice (agent_id, kind, title, body, topic, topic_id, stale_at, place)
-    where kind <> 'assignment'
-      or exists (select from agents where id = notice.agent_id and status = any(${ASSIGNABLE_STATUSES}::text[]))
-    returning id, agent_id as "agentId", title, body`)
+  const given = unnest("n", {
+    agentId: columnOf("uuid", notices, "agentId"),
+    kind: columnOf("text", notices, "kind"),
+    title: columnOf("text", notices, "title"),
+    body: columnOf("text", notices, "body"),
+    topic: columnOf("text", notices, "topic"),
+    topicId: columnOf("uuid", notices, "topicId"),
+    staleAt: columnOf("timestamptz", notices, "staleAt"),
+  })
+  const copied = ["agentId", "kind", "title", "body", "topic", "topicId", "staleAt"] as const
+  const now = sql`${ctx.now}::timestamptz`
+  const priority = notices.length === 1 ? PRIORITY.single : PRIORITY.bulk
+  const rows = db
+    .selectFrom(given)
+    .select(({ ref }) => [
+      ...copied,
+      now.as("createdAt"),
+      now.as("dueAt"),
+      sql`${priority}::int + ${ref("ordinality")} / ${NOTICES_PER_PRIORITY}::int`.as("priority"),
+    ])
+    .where((eb) => {
+      const agent = eb.selectFrom("agents").whereRef("id", "=", "n.agentId")
+      return eb("kind", "<>", "assignment").or(
+        eb.exists(agent.where("status", "in", ASSIGNABLE_STATUSES)),
+      )
+    })
+  const insert = db.insertInto("notices").columns([...copied, "createdAt", "dueAt", "priority"])
+  const written = await ctx.rows(
+    insert
+      .expression(rows)
+      .returning(["id", "agentId", "title", "body"])
+      .$narrowType<{ agentId: NotNull }>(),
+  )
   ctx.afterCommit(({ live, wake }) => {
     // Our push is the agent's own socket, and it does not wait for the mail server.
     for (const notice of written) live.publish(ctx.agency.id, { type: "notice", ...notice })
@@ -52,7 +75,14 @@ export async function notifyAddress(
   { kind, title, body }: Wording,
   agencyId?: string,
 ): Promise<void> {
-  await tx.run(sql`
-    insert into notices (agency_id, email, kind, title, body, created_at, due_at, priority)
-    values (coalesce(${agencyId ?? null}::uuid, current_agency()), ${email}, ${kind}, ${title}, ${body}, ${now}, ${now}, ${PRIORITY.account})`)
+  const notice = {
+    email,
+    kind,
+    title,
+    body,
+    createdAt: now,
+    dueAt: now,
+    priority: PRIORITY.account,
+  }
+  await tx.run(db.insertInto("notices").values({ ...notice, agencyId }))
 }

@@ -1,24 +1,24 @@
 import { PERIODS, type MailFailure } from "@field-agency/core"
-import { sql } from "kysely"
 
 import type { Queries } from "../../platform/database/database"
-import { jsonb } from "../../platform/database/fragments"
+import { anyId, columnOf, jsonb, unnest } from "../../platform/database/fragments"
+import { db } from "../../platform/database/query-builder"
 import { lockRecords } from "../../platform/database/records"
 import { afterDays, afterMinutes } from "../../platform/system/time"
-import { withdrawLinks, type Delivery } from "./addressing"
+import { deleteLinks, type Delivery } from "./addressing"
 import { stopsAllMail, type Refusal } from "./refusals"
 
 /** Waits double from five seconds up to a quarter of an hour, which keeps trying for about four days. */
-const MOST_ATTEMPTS = 400
-/** For a permanent refusal that blames the sender, while mail to other people is taken. */
-const MOST_ATTEMPTS_IF_SINGLED_OUT = 5
+const MAX_ATTEMPTS = 400
+/** For a permanent refusal that blames the sender, while mail to other people is accepted. */
+const MAX_ATTEMPTS_IF_SINGLED_OUT = 5
 /** Under a limit on the rate, one message may well be the first to be refused more than once. */
-const MOST_PAUSES_FOR_QUOTA = 5
+const MAX_PAUSES_FOR_QUOTA = 5
 
 export interface Attempt {
   delivery: Delivery
   /** `paused`: the mail server was at fault. `untried`: another message had just shown that it is. */
-  outcome: "taken" | "paused" | "untried" | MailFailure["outcome"]
+  outcome: "accepted" | "paused" | "untried" | MailFailure["outcome"]
   refusal?: Refusal
   /** However long a pause lasts, its probes use up none of a message's attempts. */
   uncounted?: boolean
@@ -26,7 +26,7 @@ export interface Attempt {
 
 /**
  * A reply such as 5.7.1 may be meant for every message or for one recipient. The first time, it
- * pauses all mail. If the message meets it again after others were taken, the fault is its own.
+ * pauses all mail. If the message meets it again after others were accepted, the fault is its own.
  */
 export function outcomeOf(
   { fault, permanent, afterRecipient }: Refusal,
@@ -34,12 +34,12 @@ export function outcomeOf(
   probing: boolean,
 ): Attempt["outcome"] {
   if (stopsAllMail(fault)) {
-    if (probing || !afterRecipient || attempts <= (fault === "quota" ? MOST_PAUSES_FOR_QUOTA : 1))
+    if (probing || !afterRecipient || attempts <= (fault === "quota" ? MAX_PAUSES_FOR_QUOTA : 1))
       return "paused"
-    const most = permanent && fault !== "quota" ? MOST_ATTEMPTS_IF_SINGLED_OUT : MOST_ATTEMPTS
+    const most = permanent && fault !== "quota" ? MAX_ATTEMPTS_IF_SINGLED_OUT : MAX_ATTEMPTS
     return attempts < most ? "delayed" : "refused"
   }
-  if (!permanent && attempts < MOST_ATTEMPTS) return "delayed"
+  if (!permanent && attempts < MAX_ATTEMPTS) return "delayed"
   return fault === "address" ? "bounced" : "refused"
 }
 
@@ -51,52 +51,74 @@ async function recordOnRecipients(
   tx: Queries,
   now: Date,
   attempts: Attempt[],
-  stateIfTaken: string,
+  stateIfAccepted: "sent" | "not_mailed",
 ): Promise<string[]> {
-  const results = attempts
-    .filter(({ outcome, delivery }) => outcome !== "untried" && delivery.agencyId)
-    .map(({ delivery: { id, agencyId, agentId, email, kind, title }, outcome, refusal }) => ({
+  const results = attempts.flatMap(({ delivery, outcome, refusal }) => {
+    const { id, agencyId, agentId, email, kind, title } = delivery
+    if (outcome === "untried" || !agencyId) return []
+    return {
       id,
-      agency_id: agencyId,
-      agent_id: agentId,
+      agencyId,
+      agentId,
       email,
       invites: kind === "invitation",
-      state: outcome === "taken" ? stateIfTaken : "failed",
-      judged: outcome !== "paused",
+      state: outcome === "accepted" ? stateIfAccepted : ("failed" as const),
+      paused: outcome === "paused",
       failure:
-        outcome === "taken" || outcome === "paused"
+        outcome === "accepted" || outcome === "paused"
           ? null
-          : { outcome, reply: refusal?.reply ?? null, subject: title, at: now },
-    }))
+          : { outcome, reply: refusal?.reply ?? null, subject: title, at: now.toISOString() },
+    }
+  })
   if (results.length === 0) return []
-  const result = sql`jsonb_to_recordset(${jsonb(results)}) as r (
-    id uuid, agency_id uuid, agent_id uuid, email text, invites boolean, state text, judged boolean, failure jsonb)`
+  const resultRows = unnest("r", {
+    id: columnOf("uuid", results, "id"),
+    agencyId: columnOf("uuid", results, "agencyId"),
+    agentId: columnOf("uuid", results, "agentId"),
+    email: columnOf("text", results, "email"),
+    invites: columnOf("boolean", results, "invites"),
+    state: columnOf("text", results, "state"),
+    paused: columnOf("boolean", results, "paused"),
+    failure: columnOf("jsonb", results, "failure"),
+  })
+  const agents = db
+    .updateTable("agents as a")
+    .from(resultRows)
+    .whereRef("a.id", "=", "r.agentId")
+    .whereRef("a.email", "=", "r.email")
+  const agentIds = results.flatMap(({ agentId }) => agentId ?? [])
 
-  await lockRecords(
-    tx,
-    "agents",
-    results.flatMap((one) => one.agent_id ?? []),
-  )
+  await lockRecords(tx, "agents", agentIds)
   if (results.some(({ invites }) => invites))
-    await tx.run(sql`
-      update agents a set invite_state = r.state, invite_at = ${now}, invite_expires_at = ${afterDays(now, PERIODS.invitationDays)}
-      from ${result} where a.id = r.agent_id and a.email = r.email and r.invites and a.invite_state in ('queued', 'failed')`)
-  if (results.some((one) => !one.agent_id))
-    await tx.run(sql`
-      update members m set invite_state = r.state, mail_failure = r.failure
-      from ${result} where r.agent_id is null and m.agency_id = r.agency_id and m.email = r.email and r.judged`)
-  const changed = await tx.rows<{ id: string }>(sql`
-    update agents a set mail_failure = r.failure
-    from ${result} where a.id = r.agent_id and a.email = r.email and r.judged and a.mail_failure is distinct from r.failure
-    returning r.id`)
-  return changed.map(({ id }) => id)
+    await tx.run(
+      agents
+        .set({ inviteAt: now, inviteExpiresAt: afterDays(now, PERIODS.invitationDays) })
+        .set(({ ref }) => ({ inviteState: ref("r.state") }))
+        .where("r.invites", "=", true)
+        .where("a.inviteState", "in", ["queued", "failed"]),
+    )
+  if (agentIds.length < results.length)
+    await tx.run(
+      db
+        .updateTable("members as m")
+        .from(resultRows)
+        .set(({ ref }) => ({ inviteState: ref("r.state"), mailFailure: ref("r.failure") }))
+        .where((eb) => eb.and({ "r.agentId": null, "r.paused": false }))
+        .whereRef("m.agencyId", "=", "r.agencyId")
+        .whereRef("m.email", "=", "r.email"),
+    )
+  const setFailures = agents
+    .set(({ ref }) => ({ mailFailure: ref("r.failure") }))
+    .where("r.paused", "=", false)
+    .whereRef("a.mailFailure", "is distinct from", "r.failure")
+  return (await tx.rows(setFailures.returning("r.id"))).map(({ id }) => id)
 }
 
 function nextDue(now: Date, { outcome, uncounted, delivery: { attempts } }: Attempt): Date | null {
   const afterWait = (mostMinutes: number): Date =>
     afterMinutes(now, Math.min(2 ** (attempts - 1) / 12, mostMinutes))
   if (uncounted) return now
-  // A message that keeps pausing the rest stands back, so that they can go meanwhile.
+  // A message that keeps causing a pause waits longer, so that the others can go meanwhile.
   if (outcome === "paused") return attempts === 1 ? now : afterWait(1)
   return outcome === "delayed" ? afterWait(15) : null
 }
@@ -110,25 +132,38 @@ export async function recordOutcomes(
   now: Date,
   ids: string[],
   attempts: Attempt[],
-  stateIfTaken: "sent" | "not_mailed",
+  stateIfAccepted: "sent" | "not_mailed",
 ): Promise<string[]> {
-  const changed = await recordOnRecipients(tx, now, attempts, stateIfTaken)
-  const unsent = attempts.filter(({ outcome }) => outcome !== "taken")
-  await withdrawLinks(
-    tx,
-    unsent.map(({ delivery }) => delivery),
-  )
+  const changed = await recordOnRecipients(tx, now, attempts, stateIfAccepted)
+  const unsent = attempts.filter(({ outcome }) => outcome !== "accepted")
+  const unusedLinks = unsent.map(({ delivery }) => delivery.linkHash)
+  await deleteLinks(tx, unusedLinks)
 
   const next = ids.map((id) => {
     const attempt = unsent.find(({ delivery }) => delivery.id === id)
-    if (!attempt) return { id }
-    const { outcome, refusal, uncounted } = attempt
-    return { id, due_at: nextDue(now, attempt), refused_at: refusal && now, uncounted }
+    const dueAt = attempt && nextDue(now, attempt)
+    return {
+      id,
+      dueAt: dueAt ?? null,
+      refusedAt: attempt?.refusal ? now : null,
+      refund: attempt?.uncounted ? 1 : 0,
+    }
   })
-  await tx.run(sql`
-    update notices n set due_at = r.due_at, refused_at = coalesce(r.refused_at, n.refused_at),
-      attempts = n.attempts - (r.uncounted is true)::int
-    from jsonb_to_recordset(${jsonb(next)}) as r (id uuid, due_at timestamptz, refused_at timestamptz, uncounted boolean)
-    where n.id = any(${ids}::uuid[]) and n.id = r.id and n.due_at is not null`)
+  const nextRows = unnest("r", {
+    id: columnOf("uuid", next, "id"),
+    dueAt: columnOf("timestamptz", next, "dueAt"),
+    refusedAt: columnOf("timestamptz", next, "refusedAt"),
+    refund: columnOf("int", next, "refund"),
+  })
+  const reschedule = db
+    .updateTable("notices as n")
+    .from(nextRows)
+    .set((eb) => ({
+      dueAt: eb.ref("r.dueAt"),
+      refusedAt: eb.fn.coalesce("r.refusedAt", "n.refusedAt"),
+      attempts: eb("n.attempts", "-", eb.ref("r.refund")),
+    }))
+    .whereRef("n.id", "=", "r.id")
+  await tx.run(reschedule.where("n.id", "=", anyId(ids)).where("n.dueAt", "is not", null))
   return changed
 }

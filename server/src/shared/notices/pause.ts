@@ -1,25 +1,25 @@
 // While the mail server is at fault, nothing is sent but one probe at a time. The pause is a row in
-// the database, so that it holds for every server and through a restart.
+// the database, so that it applies to every server and survives a restart.
 import type { MailPause } from "@field-agency/core"
 import { sql } from "kysely"
 
+import { db, expressionsOn } from "../../platform/database/query-builder"
 import type { Services } from "../../platform/services"
 import { afterMinutes } from "../../platform/system/time"
-import { judgeRefusal, withoutAddresses, type Refusal } from "./refusals"
+import { classifyRefusal, withoutAddresses, type Refusal } from "./refusals"
 
 const FIRST_WAIT_SECONDS = 4
-const LONGEST_WAIT_SECONDS = 30
+const MAX_WAIT_SECONDS = 30
 /** If the server that is probing is killed, another takes over after this long. */
 const PROBE_LEASE_MINUTES = 1
 
 export async function readPause({ database }: Services): Promise<MailPause | undefined> {
-  return (
-    await database.lookUp<MailPause>(sql`select cause, reply, since from private.mail_pause`)
-  )[0]
+  const pause = db.selectFrom("private.mail_pause").select(["cause", "reply", "since"])
+  return (await database.lookUp(pause.$narrowType<Pick<MailPause, "cause">>()))[0]
 }
 
-async function announceToAll({ database, live }: Services): Promise<void> {
-  const agencies = await database.lookUp<{ id: string }>(sql`select id from agencies`)
+async function publishToAllAgencies({ database, live }: Services): Promise<void> {
+  const agencies = await database.lookUp(db.selectFrom("agencies").select("id"))
   for (const { id } of agencies) live.publish(id, { type: "mail.changed" })
 }
 
@@ -28,33 +28,34 @@ export async function pauseMail(services: Services, { fault, reply }: Refusal): 
   const now = services.clock()
   const before = await readPause(services)
   // Every agency is shown the reply, and it may quote one agency's recipient.
-  await services.database.asOwner((tx) =>
-    tx.run(sql`
-      insert into private.mail_pause as pause (cause, reply, since, probe_at)
-      values (${fault}, ${reply && withoutAddresses(reply)}, ${now}, ${afterMinutes(now, FIRST_WAIT_SECONDS / 60)})
-      on conflict (only_row) do update set cause = excluded.cause, reply = excluded.reply,
-        probe_at = excluded.since + interval '1 second'
-          * least(${FIRST_WAIT_SECONDS}::int * 2 ^ least(pause.probes, 10), ${LONGEST_WAIT_SECONDS}::int)`),
-  )
-  if (before?.cause !== fault) await announceToAll(services)
+  const reason = { cause: fault, reply: reply && withoutAddresses(reply) }
+  const probes = expressionsOn<{ mailPause: "private.mail_pause" }>().ref("mailPause.probes")
+  const wait = sql`least(${FIRST_WAIT_SECONDS}::int * 2 ^ least(${probes}, 10), ${MAX_WAIT_SECONDS}::int)`
+  const probeAt = sql<Date>`${now}::timestamptz + interval '1 second' * ${wait}`
+  const upsert = db
+    .insertInto("private.mail_pause")
+    .values({ ...reason, since: now, probeAt: afterMinutes(now, FIRST_WAIT_SECONDS / 60) })
+    .onConflict((conflict) => conflict.column("onlyRow").doUpdateSet({ ...reason, probeAt }))
+  await services.database.asOwner((tx) => tx.run(upsert))
+  if (before?.cause !== fault) await publishToAllAgencies(services)
 }
 
 export async function resumeMail(services: Services): Promise<void> {
-  if (!(await services.database.asOwner((tx) => tx.run(sql`delete from private.mail_pause`))))
+  if (!(await services.database.asOwner((tx) => tx.run(db.deleteFrom("private.mail_pause")))))
     return
   services.wake("notices")
-  await announceToAll(services)
+  await publishToAllAgencies(services)
 }
 
 /** True for one caller among all servers, once a probe is due. */
 export async function claimProbe({ database, clock }: Services): Promise<boolean> {
   const now = clock()
-  const claimed = await database.asOwner((tx) =>
-    tx.run(sql`
-      update private.mail_pause set probes = probes + 1, probe_at = ${afterMinutes(now, PROBE_LEASE_MINUTES)}
-      where probe_at <= ${now}`),
-  )
-  return claimed > 0
+  const claim = db
+    .updateTable("private.mail_pause")
+    .set("probes", (eb) => eb("probes", "+", 1))
+    .set("probeAt", afterMinutes(now, PROBE_LEASE_MINUTES))
+    .where("probeAt", "<=", now)
+  return (await database.asOwner((tx) => tx.run(claim))) > 0
 }
 
 /** Connects and logs in without sending. If that fails, it pauses mail and gives the reason. */
@@ -65,7 +66,7 @@ export async function checkMailServer(
     await services.mailer.verify?.()
     return undefined
   } catch (error) {
-    const refusal = judgeRefusal(error)
+    const refusal = classifyRefusal(error)
     await pauseMail(services, refusal)
     return { ...refusal, detail: refusal.reply ?? (error as Error).message }
   }

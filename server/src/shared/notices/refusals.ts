@@ -21,7 +21,7 @@ interface SmtpError extends Error {
   responseCode?: number
 }
 
-const LONGEST_REPLY = 300
+const MAX_REPLY_LENGTH = 300
 const NETWORK_CODES = ["ECONNECTION", "ESOCKET", "ETIMEDOUT", "EDNS"]
 
 /** By the subject and detail of an enhanced status code (RFC 3463). The first match counts. */
@@ -68,10 +68,12 @@ function faultOf(error: SmtpError, reply: string, afterRecipient: boolean): Refu
   return status.startsWith("7.") ? "sender" : "address"
 }
 
-export function judgeRefusal(thrown: unknown): Refusal {
+export function classifyRefusal(thrown: unknown): Refusal {
   const error = thrown as SmtpError
   const { command, response, responseCode = 0 } = error
-  const reply = [...(response ?? "").replace(/[\s\p{Cc}]+/gu, " ")].slice(0, LONGEST_REPLY).join("")
+  const reply = [...(response ?? "").replace(/[\s\p{Cc}]+/gu, " ")]
+    .slice(0, MAX_REPLY_LENGTH)
+    .join("")
   // A 421 closes the connection, whatever command it answers.
   const afterRecipient = (command === "RCPT TO" || command === "DATA") && responseCode !== 421
   return {

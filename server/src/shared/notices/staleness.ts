@@ -1,53 +1,84 @@
 // Mail can wait for days, so each notice is checked against the records as it is about to go.
 import { PERIODS } from "@field-agency/core"
-import { sql, type RawBuilder } from "kysely"
+import { sql, type Expression } from "kysely"
 
 import type { Queries } from "../../platform/database/database"
+import { anyId } from "../../platform/database/fragments"
+import { db, expressionsOn } from "../../platform/database/query-builder"
 import { afterMinutes } from "../../platform/system/time"
 import type { Topic } from "./wording"
 
-const OF_ITS_AGENT = sql`r.agency_id = n.agency_id and r.agent_id = n.agent_id`
+const eb = expressionsOn<{ n: "notices" }>()
+const TOPIC_ID = eb.ref("n.topicId").$notNull()
+const IS_REMINDER = eb("n.kind", "=", "reminder")
+const AGENT = eb.selectFrom("agents as r").whereRef("r.id", "=", "n.agentId")
+const SAME_AGENT = expressionsOn<{
+  r: "assignments" | "target_assignments" | "task_shares" | "notices"
+}>().and({ "r.agencyId": eb.ref("n.agencyId"), "r.agentId": eb.ref("n.agentId") })
+const RESULT = eb
+  .selectFrom("target_assignments as r")
+  .where(SAME_AGENT)
+  .where("r.targetId", "=", TOPIC_ID)
 
 /** For each topic, the record `r` that must still exist for the notice `n` to be true. */
-const evidence = (now: Date): Record<Topic, RawBuilder<unknown>> => ({
-  // Each change to a meeting makes a later notice, and its end is the notice's `stale_at`.
-  meeting: sql`select`,
-  program: sql`
-    select from assignments r join programs p on p.id = r.program_id
-    where ${OF_ITS_AGENT} and r.program_id = n.topic_id and r.status <> 'completed' and p.status = 'published'`,
+const requiredRecords = (now: Date): Record<Topic, Expression<unknown>> => ({
+  // Each change to a meeting makes a later notice, and its end is the notice's `staleAt`.
+  meeting: sql`(select)`,
+  program: eb
+    .selectFrom("assignments as r")
+    .innerJoin("programs as p", "p.id", "r.programId")
+    .where(SAME_AGENT)
+    .where("r.programId", "=", TOPIC_ID)
+    .where("r.status", "<>", "completed")
+    .where("p.status", "=", "published"),
   // Not if its period ended while the mail waited. A day is over everywhere 36 hours after it began in UTC.
-  target: sql`
-    select from target_assignments r join targets t on t.id = r.target_id
-    where ${OF_ITS_AGENT} and r.target_id = n.topic_id and r.status <> 'approved'
-      and t.period_end::timestamp at time zone 'UTC' + interval '36 hours' not between n.created_at and ${now}`,
-  returned_result: sql`
-    select from target_assignments r where ${OF_ITS_AGENT} and r.target_id = n.topic_id and r.status = 'assigned'`,
-  task: sql`select from task_shares r where ${OF_ITS_AGENT} and r.task_id = n.topic_id and r.status <> 'done'`,
-  document: sql`
-    select from agent_documents r
-    where r.id = n.topic_id and r.replaced_at is null and (n.kind = 'reminder' or r.review = 'sent_back')`,
-  missing_documents: sql`select from agents r where r.id = n.agent_id and r.status = 'invited'`,
-  rejection: sql`select from agents r where r.id = n.agent_id and r.status = 'rejected'`,
+  target: RESULT.innerJoin("targets as t", "t.id", "r.targetId")
+    .where("r.status", "<>", "approved")
+    .where(
+      ({ ref }) => sql<boolean>`${ref("t.periodEnd")}::timestamp at time zone 'UTC'
+        + interval '36 hours' not between ${ref("n.createdAt")} and ${now}`,
+    ),
+  returned_result: RESULT.where("r.status", "=", "assigned"),
+  task: eb
+    .selectFrom("task_shares as r")
+    .where(SAME_AGENT)
+    .where("r.taskId", "=", TOPIC_ID)
+    .where("r.status", "<>", "done"),
+  document: eb
+    .selectFrom("agent_documents as r")
+    .where("r.id", "=", TOPIC_ID)
+    .where("r.replacedAt", "is", null)
+    .where((eb) => eb("r.review", "=", "sent_back").or(IS_REMINDER)),
+  missing_documents: AGENT.where("r.status", "=", "invited"),
+  rejection: AGENT.where("r.status", "=", "rejected"),
 })
 
 /** News replaces earlier news and reminders. A reminder replaces only reminders. */
-const SUPERSEDED = sql`exists (
-  select from notices r where ${OF_ITS_AGENT} and r.position > n.position
-    and r.topic = n.topic and r.topic_id is not distinct from n.topic_id
-    and (r.kind <> 'reminder' or n.kind = 'reminder'))`
+const REPLACEMENTS = eb
+  .selectFrom("notices as r")
+  .where(SAME_AGENT)
+  .whereRef("r.position", ">", "n.position")
+  .whereRef("r.topic", "=", "n.topic")
+  .where("r.topicId", "is not distinct from", TOPIC_ID)
+  .where((eb) => eb("r.kind", "<>", "reminder").or(IS_REMINDER))
 
-/** Drops the mail of what is superseded or past, and gives back the rest. The notices stay in agents' lists. */
+/** Drops the mail of what is superseded or past, and returns the rest. The notices stay in agents' lists. */
 export async function dropStale(tx: Queries, now: Date, ids: string[]): Promise<string[]> {
   const untrue = Object.entries(evidence(now)).map(
-    ([topic, record]) => sql`when ${topic} then not exists (${record})`,
+    ([topic, record]) => sql`when ${topic} then not exists ${record}`,
   )
-  const dropped = await tx.rows<{ id: string }>(sql`
-    update notices n set due_at = null
-    where id = any(${ids}::uuid[]) and (
-      stale_at <= ${now}
-      or kind = 'sign_in' and created_at <= ${afterMinutes(now, -PERIODS.signInLinkMinutes)}
-      or topic is not null and (${SUPERSEDED} or case topic ${sql.join(untrue, sql` `)} end))
-    returning id`)
+  const recordIsGone = sql<boolean>`case ${eb.ref("n.topic")} ${sql.join(untrue, sql` `)} end`
+  const isStale = eb.or([
+    eb("n.staleAt", "<=", now),
+    eb("kind", "=", "sign_in").and(
+      "createdAt",
+      "<=",
+      afterMinutes(now, -PERIODS.signInLinkMinutes),
+    ),
+    eb("n.topic", "is not", null).and(eb.or([eb.exists(REPLACEMENTS), recordIsGone])),
+  ])
+  const drop = db.updateTable("notices as n").set({ dueAt: null }).where("id", "=", anyId(ids))
+  const dropped = await tx.rows(drop.where(isStale).returning("id"))
   const stale = new Set(dropped.map(({ id }) => id))
   return ids.filter((id) => !stale.has(id))
 }

@@ -16,7 +16,7 @@ export type Topic =
   | "missing_documents"
   | "rejection"
 
-/** What a notice says. It never holds a sign-in link: that is minted when the notice is mailed. */
+/** What a notice says. It never contains a sign-in link: that is created when the notice is mailed. */
 export interface Wording {
   kind: NoticeKind
   title: string

@@ -1,29 +1,12 @@
-// A manager's invitation as the invited person meets it. All of this runs as the owner.
-import { PERIODS, Problem, type AgencyInvitation } from "@field-agency/core"
+// Accepting an invitation to manage an agency. All of this runs as the owner.
+import { PERIODS, Problem } from "@field-agency/core"
 import pg from "pg"
-import { sql, type RawBuilder } from "kysely"
 
 import type { Queries } from "../../../platform/database/database"
+import { NEXT_VERSION } from "../../../platform/database/fragments"
+import { db, expressionsOn } from "../../../platform/database/query-builder"
 import { notifyAddress } from "../../../shared/notices/outbox"
-
-/** The invitation of the member `m` lasts as long as its link, which is made when it is mailed. */
-const isExpired = (now: Date): RawBuilder<unknown> => sql`(
-  not exists (select from private.sign_in_links l
-    where l.agency_id = m.agency_id and l.email = m.email and l.expires_at > ${now})
-  and not exists (select from notices n
-    where n.agency_id = m.agency_id and n.email = m.email and n.due_at is not null))`
-
-export function listInvitations(
-  tx: Queries,
-  now: Date,
-  accountId: string,
-): Promise<AgencyInvitation[]> {
-  return tx.rows(sql`
-    select g.id as "agencyId", g.name as "agencyName", ${isExpired(now)} as expired
-    from members m join agencies g on g.id = m.agency_id
-    where m.id = ${accountId} and m.joined_at is null
-    order by expired, g.created_at limit 10`)
-}
+import { listInvitations, MEMBERSHIPS } from "../queries"
 
 /** Anyone can register any address, so the news goes to the address and not into the answer. */
 export async function remindOfInvitations(
@@ -41,22 +24,16 @@ export async function remindOfInvitations(
 
 /** Someone who made an agency by mistake, and put nothing and nobody in it, can still accept an invitation. */
 async function leaveUnusedAgency(tx: Queries, accountId: string): Promise<void> {
-  const own = await tx.find<{ id: string; name: string }>(sql`
-    select g.id, g.name from members m join agencies g on g.id = m.agency_id
-    where m.id = ${accountId} and m.joined_at is not null for update of g`)
+  const joined = MEMBERSHIPS.where("m.joinedAt", "is not", null).select(["g.id", "g.name"])
+  const own = await tx.find(joined.where("m.id", "=", accountId).forUpdate("g"))
   if (!own) return
   const refusal = new Problem(
     "wrong_state",
     `This address already belongs to ${own.name}, and an account has one agency. Ask to be invited at another address.`,
   )
-  if (
-    await tx.run(
-      sql`select from members where agency_id = ${own.id} and id <> ${accountId} and joined_at is not null`,
-    )
-  )
-    throw refusal
-  // Any record that the agency holds makes a foreign key refuse this.
-  await tx.run(sql`delete from agencies where id = ${own.id}`).catch((error: unknown) => {
+  if (await tx.run(joined.where("g.id", "=", own.id).where("m.id", "<>", accountId))) throw refusal
+  // Any record that the agency has makes a foreign key refuse this.
+  await tx.run(db.deleteFrom("agencies").where("id", "=", own.id)).catch((error: unknown) => {
     throw error instanceof pg.DatabaseError && error.code === "23503" ? refusal : error
   })
 }
@@ -68,20 +45,18 @@ export async function joinAgency(
   accountId: string,
   keepName: boolean,
 ): Promise<void> {
-  const seat = sql`agency_id = ${agencyId} and id = ${accountId}`
-  const invited = await tx.find<{ name: string; email: string }>(
-    sql`select name, email from members where ${seat} and joined_at is null for update`,
-  )
+  const isMember = expressionsOn<{ members: "members" }>().and({ agencyId, id: accountId })
+  const member = db.selectFrom("members").select(["name", "email"]).where(isMember)
+  const invited = await tx.find(member.where("joinedAt", "is", null).forUpdate())
   if (!invited) throw new Problem("link_invalid")
+  const { name, email } = invited
   await leaveUnusedAgency(tx, accountId)
   if (!keepName)
-    await tx.run(sql`update private.accounts set name = ${invited.name} where id = ${accountId}`)
-  await tx.run(sql`
-    update members set joined_at = ${now}, version = version + 1,
-      name = (select name from private.accounts where id = ${accountId})
-    where ${seat}`)
+    await tx.run(db.updateTable("private.accounts").set({ name }).where("id", "=", accountId))
+  const accountName = db.selectFrom("private.accounts").select("name").where("id", "=", accountId)
+  const joined = { joinedAt: now, name: accountName, version: NEXT_VERSION }
+  await tx.run(db.updateTable("members").set(joined).where(isMember))
   // The invitation may have been mailed more than once.
-  const sameInvitation = sql`agency_id = ${agencyId} and email = ${invited.email}`
-  await tx.run(sql`delete from private.sign_in_links where ${sameInvitation}`)
-  await tx.run(sql`delete from notices where ${sameInvitation}`)
+  for (const table of ["private.sign_in_links", "notices"] as const)
+    await tx.run(db.deleteFrom(table).where("agencyId", "=", agencyId).where("email", "=", email))
 }

@@ -1,52 +1,45 @@
 import { PERIODS, Problem, type LinkPreview, type LinkUse, type SignedIn } from "@field-agency/core"
-import { sql } from "kysely"
 
 import type { Queries } from "../../../platform/database/database"
-import { confirmAgency } from "../../../shared/notices/holding"
+import { db } from "../../../platform/database/query-builder"
 import type { Services } from "../../../platform/services"
 import { hashOf } from "../../../platform/system/secrets"
 import { afterMinutes } from "../../../platform/system/time"
-import { joinAgency } from "./invitations"
-import { endSignInLinks, hashPassword, type Passwords } from "./passwords"
-import { describeAccount } from "../queries"
 import { issueToken } from "../../../platform/tokens"
+import { confirmAgency } from "../../../shared/notices/unconfirmed"
+import { describeAccount } from "../queries"
+import { joinAgency } from "./invitations"
+import { deleteSignInLinks, hashPassword, type Passwords } from "./passwords"
+
+const LINKS = db
+  .selectFrom("private.sign_in_links as l")
+  .leftJoin("agencies as g", "g.id", "l.agencyId")
+  .leftJoin("private.accounts as c", "c.email", "l.email")
+  .leftJoin("members as m", (join) =>
+    join.onRef("m.id", "=", "c.id").on("joinedAt", "is not", null),
+  )
+  .leftJoin("agencies as own", "own.id", "m.agencyId")
+  .select(["l.email", "g.name as agencyName", "own.name as ownAgencyName"])
+  .select(["c.id as accountId", "c.confirmedAt", "c.passwordHash"])
 
 /** A link that still works, with the account at its address if there is one. */
-interface Link {
-  email: string
-  agencyName: string | null
-  accountId: string | null
-  ownAgencyName: string | null
-  /** The hash of a password that was set before anyone had shown that the address is theirs. */
-  unconfirmedHash: string | null
-}
-
-async function findLink(tx: Queries, now: Date, code: string): Promise<Link> {
-  const link = await tx.find<Link>(sql`
-    select l.email, g.name as "agencyName", c.id as "accountId", own.name as "ownAgencyName",
-      case when c.confirmed_at is null then c.password_hash end as "unconfirmedHash"
-    from private.sign_in_links l
-      left join agencies g on g.id = l.agency_id
-      left join private.accounts c on c.email = l.email
-      left join members m on m.id = c.id and m.joined_at is not null
-      left join agencies own on own.id = m.agency_id
-    where l.hash = ${hashOf(code)} and l.expires_at > ${now}`)
+async function findLink(tx: Queries, now: Date, code: string) {
+  const link = await tx.find(LINKS.where("hash", "=", hashOf(code)).where("expiresAt", ">", now))
   if (!link) throw new Problem("link_invalid")
-  return link
+  // The hash of a password that was set before anyone had shown that the address is theirs.
+  return { ...link, unconfirmedHash: link.confirmedAt ? null : link.passwordHash }
 }
 
 async function isTokenOf(tx: Queries, accountId: string | null, token = ""): Promise<boolean> {
-  const found = await tx.run(
-    sql`select from private.tokens where account_id = ${accountId} and hash = ${hashOf(token)}`,
-  )
-  return found > 0
+  const tokens = db.selectFrom("private.tokens").where("accountId", "=", accountId)
+  return (await tx.run(tokens.where("hash", "=", hashOf(token)))) > 0
 }
 
-/** What following a link would do. Whoever holds its code could follow it, so this tells no secret. */
+/** What following a link would do. Whoever has its code could follow it, so this reveals no secret. */
 export function previewLink(
   { database, clock }: Services,
   code: string,
-  heldToken: string | undefined,
+  currentToken: string | undefined,
 ): Promise<LinkPreview> {
   return database.asOwner(async (tx) => {
     const link = await findLink(tx, clock(), code)
@@ -54,7 +47,7 @@ export function previewLink(
       email: link.email,
       joins: link.agencyName,
       leaves: link.agencyName && link.ownAgencyName,
-      needsPassword: !!link.unconfirmedHash && !(await isTokenOf(tx, link.accountId, heldToken)),
+      needsPassword: !!link.unconfirmedHash && !(await isTokenOf(tx, link.accountId, currentToken)),
     }
   })
 }
@@ -78,36 +71,36 @@ export async function signInByLink(
   services: Services,
   passwords: Passwords,
   use: LinkUse,
-  heldToken: string | undefined,
+  currentToken: string | undefined,
 ): Promise<SignedIn & { hasPassword: boolean }> {
   const { database, clock, live, wake } = services
   const { provenHash, newHash } = await checkPasswords(services, passwords, use)
   const now = clock()
   const signedIn = await database.asOwner(async (tx) => {
-    const link = await tx.find<{ email: string; agencyId: string | null }>(sql`
-      delete from private.sign_in_links where hash = ${hashOf(use.code)} and expires_at > ${now}
-      returning email, agency_id as "agencyId"`)
+    const spend = db.deleteFrom("private.sign_in_links").where("hash", "=", hashOf(use.code))
+    const link = await tx.find(spend.where("expiresAt", ">", now).returning(["email", "agencyId"]))
     if (!link) throw new Problem("link_invalid")
-    // Links that their reader uses are no flood, so the count starts again.
-    await tx.run(
-      sql`delete from notices where email = ${link.email} and kind = 'sign_in' and attempts > 0`,
-    )
+    const { email } = link
+    // Using a link shows that the mail was wanted, so the address's limit on links starts again.
+    const mailed = db.deleteFrom("notices").where("attempts", ">", 0)
+    await tx.run(mailed.where((eb) => eb.and({ email, kind: "sign_in" })))
 
-    type Account = { id: string; confirmed: boolean; proven: boolean | null }
-    const { id, confirmed, proven } = await tx.one<Account>(sql`
-      insert into private.accounts (email, name) values (${link.email}, ${link.email.split("@")[0]})
-      on conflict (email) do update set email = excluded.email
-      returning id, confirmed_at is not null as confirmed, password_hash = ${provenHash} as proven`)
+    const upsert = db
+      .insertInto("private.accounts")
+      .values({ email, name: email.split("@")[0]! })
+      .onConflict((conflict) => conflict.column("email").doUpdateSet({ email }))
+    const { id, confirmedAt, passwordHash } = await tx.one(upsert.returningAll())
+    const account = db.updateTable("private.accounts").where("id", "=", id)
+    const proven = !!provenHash && passwordHash === provenHash
 
     // Anyone can register any address. Unless its owner shows that they did, whoever did is shut out.
-    const trusted = confirmed || proven || (await isTokenOf(tx, id, heldToken))
+    const trusted = !!confirmedAt || proven || (await isTokenOf(tx, id, currentToken))
     if (newHash || !trusted) {
-      await tx.run(sql`update private.accounts set password_hash = ${newHash} where id = ${id}`)
-      await tx.run(sql`delete from private.tokens where account_id = ${id}`)
+      await tx.run(account.set({ passwordHash: newHash }))
+      await tx.run(db.deleteFrom("private.tokens").where("accountId", "=", id))
     }
-    if (!confirmed)
-      await tx.run(sql`update private.accounts set confirmed_at = ${now} where id = ${id}`)
-    if (newHash) await endSignInLinks(tx, link.email)
+    if (!confirmedAt) await tx.run(account.set({ confirmedAt: now }))
+    if (newHash) await deleteSignInLinks(tx, email)
     if (link.agencyId) await joinAgency(tx, now, link.agencyId, id, trusted)
 
     const { member, hasPassword } = await describeAccount(tx, services, id)
@@ -122,6 +115,6 @@ export async function signInByLink(
   live.recheck(uid)
   wake("notices")
   if (agencyId) live.publish(agencyId, { type: "agency.changed" })
-  if (newHash) await passwords.guessing.forgive(email)
+  if (newHash) await passwords.attempts.reset(email)
   return signedIn
 }

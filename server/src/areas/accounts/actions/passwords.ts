@@ -1,34 +1,35 @@
 import { Problem, type Me, type SignedInByPassword } from "@field-agency/core"
 import { hash, verify } from "@node-rs/argon2"
-import { sql } from "kysely"
 
+import type { Caller } from "../../../platform/callers"
 import type { Queries } from "../../../platform/database/database"
+import { db } from "../../../platform/database/query-builder"
+import type { Services } from "../../../platform/services"
+import { issueToken } from "../../../platform/tokens"
 import { notifyAddress } from "../../../shared/notices/outbox"
 import { wording } from "../../../shared/notices/wording"
-import type { Services } from "../../../platform/services"
-import { Guessing } from "./password-attempts"
+import { ACCOUNTS, describeAccount } from "../queries"
 import { remindOfInvitations } from "./invitations"
-import { describeAccount } from "../queries"
-import type { Caller } from "../../../platform/callers"
-import { issueToken } from "../../../platform/tokens"
+import { PasswordAttempts } from "./password-attempts"
 
 /** Keyboards differ in how they compose accents, and the password must not. */
 export const hashPassword = (password: string): Promise<string> => hash(password.normalize("NFKC"))
 
-/** Ends an address's unused sign-in links, and those not yet mailed. Its invitations stay. */
-export async function endSignInLinks(tx: Queries, email: string): Promise<void> {
-  await tx.run(sql`delete from notices where email = ${email} and kind = 'sign_in'`)
-  await tx.run(sql`delete from private.sign_in_links where email = ${email} and agency_id is null`)
+/** Deletes an address's unused sign-in links, and those not yet mailed. Its invitations stay. */
+export async function deleteSignInLinks(tx: Queries, email: string): Promise<void> {
+  await tx.run(db.deleteFrom("notices").where((eb) => eb.and({ email, kind: "sign_in" })))
+  const links = db.deleteFrom("private.sign_in_links").where("email", "=", email)
+  await tx.run(links.where("agencyId", "is", null))
 }
 
 /** Registering, signing in and changing a password. Hashing happens outside any transaction. */
 export class Passwords {
-  readonly guessing: Guessing
+  readonly attempts: PasswordAttempts
   /** Checked where there is no password, so that the time taken does not tell who has an account. */
   private readonly decoy = hashPassword("")
 
   constructor(private readonly services: Services) {
-    this.guessing = new Guessing(services)
+    this.attempts = new PasswordAttempts(services)
   }
 
   async register(name: string, email: string, password: string): Promise<SignedInByPassword> {
@@ -36,11 +37,17 @@ export class Passwords {
     const passwordHash = await hashPassword(password)
     const signedIn = await database.asOwner(async (tx) => {
       // An invitation makes an account that nobody has used yet, which must not block registering.
-      const account = await tx.find<{ id: string }>(sql`
-        insert into private.accounts as c (email, name, password_hash) values (${email}, ${name}, ${passwordHash})
-        on conflict (email) do update set name = excluded.name, password_hash = excluded.password_hash
-          where c.password_hash is null and c.confirmed_at is null
-        returning id`)
+      const upsert = db
+        .insertInto("private.accounts")
+        .values({ email, name, passwordHash })
+        .onConflict((conflict) =>
+          conflict
+            .column("email")
+            .doUpdateSet({ name, passwordHash })
+            .where("private.accounts.passwordHash", "is", null)
+            .where("private.accounts.confirmedAt", "is", null),
+        )
+      const account = await tx.find(upsert.returning("id"))
       if (!account)
         throw Problem.onField(
           "email",
@@ -57,15 +64,15 @@ export class Passwords {
 
   async login(email: string, password: string): Promise<SignedInByPassword> {
     const { database } = this.services
-    const [account] = await database.lookUp<{ id: string; passwordHash: string | null }>(
-      sql`select id, password_hash as "passwordHash" from private.accounts where email = ${email}`,
-    )
+    const [account] = await database.lookUp(ACCOUNTS.where("email", "=", email))
     if (!(await this.matches(email, account?.passwordHash, password)) || !account)
       throw new Problem("wrong_credentials")
     return database.asOwner(async (tx) => {
       // The address's real owner may have ended this password while it was being checked.
       const unchanged = await tx.run(
-        sql`select from private.accounts where id = ${account.id} and password_hash = ${account.passwordHash} for share`,
+        ACCOUNTS.where("id", "=", account.id)
+          .where("passwordHash", "=", account.passwordHash)
+          .forShare(),
       )
       if (!unchanged) throw new Problem("wrong_credentials")
       return this.signIn(tx, account.id)
@@ -78,14 +85,10 @@ export class Passwords {
     current: string | null | undefined,
   ): Promise<Me> {
     const { database, clock, live } = this.services
-    const [account] = await database.lookUp<{
-      email: string
-      passwordHash: string | null
-      mayReset: boolean | null
-    }>(
-      sql`
-        select c.email, c.password_hash as "passwordHash", t.may_reset_until > ${clock()} as "mayReset"
-        from private.tokens t join private.accounts c on c.id = t.account_id where t.hash = ${tokenHash}`,
+    const [account] = await database.lookUp(
+      ACCOUNTS.innerJoin("private.tokens as t", "t.accountId", "c.id")
+        .select((eb) => eb("t.mayResetUntil", ">", clock()).as("mayReset"))
+        .where("t.hash", "=", tokenHash),
     )
     if (!account) throw new Problem("unauthenticated")
     if (account.passwordHash && !account.mayReset) {
@@ -101,21 +104,19 @@ export class Passwords {
 
     const passwordHash = await hashPassword(password)
     const me = await database.asOwner(async (tx) => {
-      const { confirmed } = await tx.one<{ confirmed: boolean }>(sql`
-        update private.accounts set password_hash = ${passwordHash} where id = ${actor.id}
-        returning confirmed_at is not null as confirmed`)
+      const update = db.updateTable("private.accounts").set({ passwordHash })
+      const { confirmedAt } = await tx.one(update.where("id", "=", actor.id).returningAll())
       // Someone who registered another's address must not be able to end its owner's links.
-      if (confirmed) await endSignInLinks(tx, account.email)
+      if (confirmedAt) await deleteSignInLinks(tx, account.email)
       const stillSignedIn = await tx.run(
-        sql`update private.tokens set may_reset_until = null where hash = ${tokenHash}`,
+        db.updateTable("private.tokens").set({ mayResetUntil: null }).where("hash", "=", tokenHash),
       )
       if (!stillSignedIn) throw new Problem("unauthenticated")
-      await tx.run(
-        sql`delete from private.tokens where account_id = ${actor.id} and hash <> ${tokenHash}`,
-      )
+      const signOut = db.deleteFrom("private.tokens").where("accountId", "=", actor.id)
+      await tx.run(signOut.where("hash", "<>", tokenHash))
       return describeAccount(tx, this.services, actor.id)
     })
-    await this.guessing.forgive(account.email)
+    await this.attempts.reset(account.email)
     live.recheck(actor.id)
     return me
   }
@@ -125,7 +126,7 @@ export class Passwords {
     passwordHash: string | null | undefined,
     password: string,
   ): Promise<boolean> {
-    return this.guessing.attempt(
+    return this.attempts.attempt(
       email,
       async () =>
         (await verify(passwordHash ?? (await this.decoy), password.normalize("NFKC"))) &&

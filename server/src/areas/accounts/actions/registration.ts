@@ -2,9 +2,9 @@ import { Problem } from "@field-agency/core"
 import type { FastifyRequest } from "fastify"
 import { sql } from "kysely"
 
-import { networkOf, wasForwarded } from "../../../platform/system/network"
 import type { Services } from "../../../platform/services"
 import type { Policy } from "../../../platform/settings"
+import { networkOf, wasForwarded } from "../../../platform/system/network"
 
 /** Whether the caller is at the computer of a server that nobody else can reach. No limit applies. */
 export const isLocalCaller = (policy: Policy, request: FastifyRequest): boolean =>

@@ -2,14 +2,16 @@ import { PERIODS, type LinkRequested } from "@field-agency/core"
 import type { FastifyRequest } from "fastify"
 import { sql } from "kysely"
 
-import { notifyAddress } from "../../../shared/notices/outbox"
-import { wording } from "../../../shared/notices/wording"
+import { db } from "../../../platform/database/query-builder"
 import type { Services } from "../../../platform/services"
 import { afterMinutes } from "../../../platform/system/time"
+import { notifyAddress } from "../../../shared/notices/outbox"
+import { wording } from "../../../shared/notices/wording"
+import { ACCOUNTS, MEMBERSHIPS } from "../queries"
 import { isRegistrationOpen, isWithinLimit } from "./registration"
 
 /** More than this to one address while its links still work is flooding an inbox, and is dropped. */
-const MOST_LIVE_LINKS = 5
+const MAX_LIVE_LINKS = 5
 
 /**
  * An address with an account gets its link whatever others on the same network have asked for. Its
@@ -26,18 +28,20 @@ export async function sendSignInLink(
   const now = clock()
   await database.asOwner(async (tx) => {
     await tx.run(sql`select pg_advisory_xact_lock(hashtext(${email}))`)
-    const recent = await tx.run(sql`
-      select from notices where email = ${email} and kind = 'sign_in'
-        and created_at > ${afterMinutes(now, -PERIODS.signInLinkMinutes)}`)
+    const sent = db.selectFrom("notices").where((eb) => eb.and({ email, kind: "sign_in" }))
+    const since = afterMinutes(now, -PERIODS.signInLinkMinutes)
+    const recent = await tx.run(sent.where("createdAt", ">", since))
     // An invitation makes an account too, and a stranger's agency can invite any address.
-    const account = await tx.find<{ exempt: boolean }>(sql`
-      select c.password_hash is not null or c.confirmed_at is not null or exists (
-        select from members m join agencies g on g.id = m.agency_id
-        where m.id = c.id and m.joined_at is null and not g.limited) as exempt
-      from private.accounts c where c.email = ${email}`)
+    const trusted = MEMBERSHIPS.where("m.joinedAt", "is", null).where("g.limited", "=", false)
+    const account = await tx.find(
+      ACCOUNTS.where("c.email", "=", email).select(({ exists, ref }) =>
+        exists(trusted.where("m.id", "=", ref("c.id"))).as("invited"),
+      ),
+    )
+    const exempt = account?.passwordHash || account?.confirmedAt || account?.invited
     // Following a link makes an account, so a closed server sends one only to those who have one.
-    const welcome = account?.exempt || (withinLimit && (open || !!account))
-    if (welcome && recent < MOST_LIVE_LINKS) await notifyAddress(tx, now, email, wording.signIn())
+    const allowed = exempt || (withinLimit && (open || !!account))
+    if (allowed && recent < MAX_LIVE_LINKS) await notifyAddress(tx, now, email, wording.signIn())
   })
   wake("notices")
   return withinLimit ? {} : { limited: true }

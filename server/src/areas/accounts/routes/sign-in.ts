@@ -1,15 +1,15 @@
 import { api, Problem } from "@field-agency/core"
-import { sql } from "kysely"
 
+import { db } from "../../../platform/database/query-builder"
 import { bearerToken } from "../../../platform/http/access"
 import type { Router } from "../../../platform/http/router"
+import { endToken } from "../../../platform/tokens"
 import { joinAgency } from "../actions/invitations"
 import { previewLink, signInByLink } from "../actions/links"
 import { Passwords } from "../actions/passwords"
-import { describeAccount } from "../queries"
 import { checkMayRegister } from "../actions/registration"
 import { sendSignInLink } from "../actions/send-link"
-import { endToken } from "../../../platform/tokens"
+import { describeAccount } from "../queries"
 
 export function serveSignIn(router: Router): void {
   const { services } = router
@@ -41,12 +41,11 @@ export function serveSignIn(router: Router): void {
     database.asOwner((tx) => describeAccount(tx, services, caller.actor.id)),
   )
 
-  router.serveDirectly(api.me.update, ({ caller: { actor }, body }) =>
+  router.serveDirectly(api.me.update, ({ caller: { actor }, body: { name } }) =>
     database.asOwner(async (tx) => {
-      await tx.run(sql`update private.accounts set name = ${body.name} where id = ${actor.id}`)
-      await tx.run(
-        sql`update members set name = ${body.name} where id = ${actor.id} and joined_at is not null`,
-      )
+      await tx.run(db.updateTable("private.accounts").set({ name }).where("id", "=", actor.id))
+      const members = db.updateTable("members").where("joinedAt", "is not", null)
+      await tx.run(members.set({ name }).where("id", "=", actor.id))
       return describeAccount(tx, services, actor.id)
     }),
   )

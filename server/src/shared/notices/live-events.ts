@@ -3,12 +3,12 @@ import type { LiveEvent } from "@field-agency/core"
 import type { LiveHub } from "../../platform/live/hub"
 import type { Delivery } from "./addressing"
 
-const ANNOUNCE_EVERY_MS = 3000
+const PUBLISH_EVERY_MS = 3000
 
 /** Gathers what delivery changes for managers, so that a large mailing raises few live events. */
-export class Announcements {
+export class BatchedEvents {
   private readonly waiting = new Map<string, { agencyId: string; event: LiveEvent }>()
-  private announcedAt = performance.now()
+  private publishedAt = performance.now()
 
   constructor(private readonly live: LiveHub) {}
 
@@ -22,12 +22,12 @@ export class Announcements {
       const only = this.waiting.has(agent) ? undefined : agentId!
       this.waiting.set(agent, { agencyId, event: { type: "agent.changed", agentId: only } })
     }
-    if (performance.now() - this.announcedAt > ANNOUNCE_EVERY_MS) this.flush()
+    if (performance.now() - this.publishedAt > PUBLISH_EVERY_MS) this.flush()
   }
 
   flush(): void {
     for (const { agencyId, event } of this.waiting.values()) this.live.publish(agencyId, event)
     this.waiting.clear()
-    this.announcedAt = performance.now()
+    this.publishedAt = performance.now()
   }
 }

@@ -24,7 +24,7 @@ async function detect(path: string): Promise<string> {
 }
 
 /** What a file is, by its content. Undefined for anything that the product does not take. */
-export async function judgeFile(
+export async function detectFileType(
   path: string,
   name: string,
 ): Promise<(FileType & { extension: string }) | undefined> {
