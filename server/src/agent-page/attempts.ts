@@ -1,7 +1,7 @@
 import type { Answers, Lesson } from "@field-agency/core"
 
-import type { RequestContext } from "../platform/context"
 import { readAssignment } from "../areas/programs/queries/assignments"
+import type { RequestContext } from "../platform/context"
 
 /** Answers that did not complete the module, and why not. */
 export interface Attempt {
@@ -17,7 +17,7 @@ export const packAnswers = ({ quiz }: Lesson, answers: Answers): string =>
     )
     .join("-")
 
-/** The score is the recorded one. Grading the address would let an agent try unrecorded. */
+/** Shows the stored score. Grading the URL's answers would allow attempts that are not recorded. */
 export async function failedAttempt(
   ctx: RequestContext,
   assignmentId: string,

@@ -1,17 +1,17 @@
 import { describeGap, nextAgentState, type OwnProfile } from "@field-agency/core"
 
-import type { RequestContext } from "../platform/context"
 import { readOwnProfile } from "../areas/companion/queries/profile"
+import type { RequestContext } from "../platform/context"
 import { html, type Content, type Html } from "../platform/http/html"
 import { documentRow, needsAgent, uploadForm, type FailedUpload, type Slot } from "./document-row"
 import { actionOf, agentPage, DOCUMENTS, PROGRAMS } from "./layout"
 import { mainForm, mainLink, news, note } from "./parts"
 
 /** Approved, with nothing to add or renew. */
-export const isSettled = ({ status, documents, gaps }: OwnProfile): boolean =>
+export const hasNothingToSend = ({ status, documents, gaps }: OwnProfile): boolean =>
   status === "active" && gaps.length === 0 && !documents.some(needsAgent)
 
-function standing(profile: OwnProfile): [string, string] {
+function statusMessage(profile: OwnProfile): [string, string] {
   const { status, agencyName, documents, gaps } = profile
   if (status === "documents_submitted")
     return [
@@ -21,7 +21,7 @@ function standing(profile: OwnProfile): [string, string] {
   if (status === "rejected")
     return ["Not approved", "You can change your documents and submit them again."]
   if (status === "active") {
-    const renew = !isSettled(profile)
+    const renew = !hasNothingToSend(profile)
     return [
       "You are approved",
       renew
@@ -38,7 +38,7 @@ function standing(profile: OwnProfile): [string, string] {
 
 function mainAction(ctx: RequestContext, profile: OwnProfile): Content {
   const { status, gaps, documents } = profile
-  if (isSettled(profile)) return mainLink(PROGRAMS, "Go to your programs")
+  if (hasNothingToSend(profile)) return mainLink(PROGRAMS, "Go to your programs")
   if (!nextAgentState({ status, previousStatus: null }, "submit")) return undefined
   const label = status === "rejected" ? "Submit again" : "Submit for review"
   if (gaps.length === 0) return mainForm(actionOf(ctx, `${DOCUMENTS}/submit`), label)
@@ -72,7 +72,7 @@ export async function documentsPage(
 ): Promise<Html> {
   const profile = await readOwnProfile(ctx)
   const { status, rejectReason, checklist } = profile
-  const [title, words] = standing(profile)
+  const [title, words] = statusMessage(profile)
   const slots = slotsOf(profile)
   const inQueue = status === "documents_submitted" || status === "active"
 

@@ -1,18 +1,20 @@
 import { PERIODS, Problem } from "@field-agency/core"
 import { sql } from "kysely"
 
-import { endToken } from "../platform/tokens"
-import { withCaller, type RequestContext } from "../platform/context"
 import { invite } from "../areas/agents/actions/invitations"
 import { lockAgent } from "../areas/agents/queries/agents"
+import { openAgentSession } from "../areas/companion/actions"
+import { findAgentLink, type AgentLink } from "../areas/companion/queries/links"
 import { readOwnProfile } from "../areas/companion/queries/profile"
-import { findAgentLink, openAgentSession, type AgentLink } from "../areas/companion/actions"
+import { withCaller, type RequestContext } from "../platform/context"
+import { db } from "../platform/database/query-builder"
 import { html, type Html } from "../platform/http/html"
-import { agentLinkPath } from "../shared/notices/addressing"
-import { readPause } from "../shared/notices/pause"
 import { hashOf } from "../platform/system/secrets"
 import { afterMinutes } from "../platform/system/time"
-import { isSettled } from "./documents"
+import { endToken } from "../platform/tokens"
+import { agentLinkPath } from "../shared/notices/addressing"
+import { readPause } from "../shared/notices/pause"
+import { hasNothingToSend } from "./documents"
 import { DOCUMENTS, HOME, messagePage, PROGRAMS } from "./layout"
 import type { Pages, Visit } from "./pages"
 import { mainForm } from "./parts"
@@ -30,7 +32,7 @@ export const signedOutPage = (): Html =>
 const linkForm = (path: string, label: string, code: string): Html =>
   mainForm(`${HOME}/${path}`, label, html`<input type="hidden" name="code" value="${code}" />`)
 
-/** Mail scanners and chat apps fetch links, so this page spends nothing and names no one. */
+/** Mail scanners and chat apps fetch links, so this page starts no session and names no agent. */
 function linkPage(link: AgentLink | undefined, code: string, canMail: boolean): Html {
   if (!link) {
     return messagePage({
@@ -61,19 +63,19 @@ function linkPage(link: AgentLink | undefined, code: string, canMail: boolean): 
   })
 }
 
-/** Says whether one was sent. Anyone may hold an old link, so it must not be a way to flood an inbox. */
+/** Says whether one was sent. Anyone may have an old link, so it must not be a way to flood an inbox. */
 async function mailNewLink(ctx: RequestContext): Promise<boolean> {
   const { id, inviteState } = await lockAgent(ctx, ctx.actor.id)
   if (inviteState === "revoked") throw new Problem("link_invalid")
-  const recent = await ctx.run(sql`
-    select from notices where agent_id = ${id} and kind = 'invitation'
-      and created_at > ${afterMinutes(ctx.now, -NEW_LINK_EVERY_MINUTES)}`)
+  const since = afterMinutes(ctx.now, -NEW_LINK_EVERY_MINUTES).toISOString()
+  const notices = db.selectFrom("notices").where("agentId", "=", id).where("createdAt", ">", since)
+  const recent = await ctx.find(notices.select("id").where("kind", "=", sql.lit("invitation")))
   if (!recent) await invite(ctx, [id])
   return !recent
 }
 
 async function firstTab(ctx: RequestContext): Promise<string> {
-  return isSettled(await readOwnProfile(ctx)) ? PROGRAMS : DOCUMENTS
+  return hasNothingToSend(await readOwnProfile(ctx)) ? PROGRAMS : DOCUMENTS
 }
 
 export function serveEntry(pages: Pages): void {

@@ -1,8 +1,8 @@
 import { MB, type Lesson, type OwnAssignment, type ToolkitItem } from "@field-agency/core"
 
+import { readItem } from "../areas/toolkit/queries"
 import type { RequestContext } from "../platform/context"
 import { html, type Content, type Html } from "../platform/http/html"
-import { readItem } from "../areas/toolkit/queries"
 import type { Attempt } from "./attempts"
 import { actionOf, agentPage } from "./layout"
 import { renderMarkdown } from "./markdown"

@@ -2,12 +2,12 @@ import { Problem } from "@field-agency/core"
 import type { FastifyInstance, FastifyReply, FastifyRequest } from "fastify"
 
 import type { AgencyCaller } from "../platform/callers"
-import { refreshCaller } from "../platform/tokens"
 import { withCaller, type RequestContext } from "../platform/context"
 import { toProblem } from "../platform/http/errors"
 import type { Html } from "../platform/http/html"
 import { readParams } from "../platform/http/router"
 import type { Services } from "../platform/services"
+import { refreshCaller } from "../platform/tokens"
 import { findVisitor } from "./visitor"
 
 /** A page to show, or the address to go to next. */

@@ -7,8 +7,8 @@ import {
   type Page,
 } from "@field-agency/core"
 
-import type { RequestContext } from "../platform/context"
 import { readOwnProfile } from "../areas/companion/queries/profile"
+import type { RequestContext } from "../platform/context"
 import { html, type Content, type Html } from "../platform/http/html"
 import { dayIn, spellDay } from "../platform/system/time"
 import { agentPage, PROGRAMS } from "./layout"
@@ -18,7 +18,7 @@ export const programPath = (id: string): string => `${PROGRAMS}/${id}`
 export const lessonPath = (id: string, moduleId: string): string =>
   `${programPath(id)}/modules/${moduleId}`
 
-function standing(
+function statusLine(
   ctx: RequestContext,
   { status, completedAt, dueDate, overdue }: Assignment,
 ): Html {
@@ -55,7 +55,7 @@ export async function programsPage(
       (one) =>
         html`<li>
           <a class="row" href="${programPath(one.id)}">
-            <div><b>${one.programTitle}</b>${standing(ctx, one)}${bar(one.percent)}</div>
+            <div><b>${one.programTitle}</b>${statusLine(ctx, one)}${bar(one.percent)}</div>
             <b>${one.percent}%</b></a
           >
         </li>`,
@@ -102,7 +102,7 @@ export function programPage(ctx: RequestContext, assignment: OwnAssignment, bann
     content: html`${banner}
       <div>
         <h1>${programTitle}</h1>
-        ${standing(ctx, assignment)}
+        ${statusLine(ctx, assignment)}
       </div>
       <div>
         <b class="figure">${percent}%</b>

@@ -36,7 +36,7 @@ function sendErrorPage(error: unknown, request: FastifyRequest, reply: FastifyRe
   )
 }
 
-/** The page that an agent's link opens: the companion API's own acts, as plain forms. */
+/** The page that an agent's link opens: the companion API's actions, as plain forms. */
 export async function serveAgentPage({ app, services }: Router): Promise<void> {
   await serveFonts(app)
   await app.register(async (site) => {

@@ -1,7 +1,7 @@
 import { readFileSync } from "node:fs"
 
-import { html, inline } from "../platform/http/html"
 import { UPLOAD_SCRIPT_FILE } from "../paths"
+import { html, inline } from "../platform/http/html"
 
 export const UPLOAD_SCRIPT = inline("script", readFileSync(UPLOAD_SCRIPT_FILE, "utf8"))
 

@@ -3,9 +3,9 @@ import { parse, serialize } from "cookie"
 import type { FastifyReply, FastifyRequest } from "fastify"
 
 import type { AgencyCaller } from "../platform/callers"
-import { findCaller } from "../platform/tokens"
 import type { Services } from "../platform/services"
 import { hashOf } from "../platform/system/secrets"
+import { findCaller } from "../platform/tokens"
 import { HOME } from "./layout"
 
 const COOKIE = "agent"
@@ -13,7 +13,7 @@ const COOKIE = "agent"
 export const tokenOf = (request: FastifyRequest): string | undefined =>
   parse(request.headers.cookie ?? "")[COOKIE]
 
-/** The agent whose token the browser holds. A manager's token is nobody here. */
+/** The agent whose token the browser sent. A manager's token counts as signed out. */
 export async function findVisitor(
   services: Services,
   request: FastifyRequest,

@@ -18,8 +18,7 @@ import { serveAssignments } from "./programs/routes/assignments"
 import { servePrograms } from "./programs/routes/programs"
 import { serveTasks } from "./tasks/routes"
 import { serveTargets } from "./targets/routes"
-import { serveFolders } from "./toolkit/actions"
-import { serveToolkit } from "./toolkit/routes"
+import { serveFolders, serveToolkit } from "./toolkit/routes"
 
 export const AREAS: ((router: Router) => void | Promise<void>)[] = [
   serveSignIn,

@@ -2,7 +2,7 @@ import { fitPhoto, PHOTO_LIMITS } from "@field-agency/core"
 
 const { sentBytes, sentPixels, sentQualities } = PHOTO_LIMITS
 
-/** Safari would draw a TIFF's first page and drop the rest, so the server must judge it. */
+/** Safari would draw a TIFF's first page and drop the rest, so the server must check it. */
 const isTiff = async (file: File): Promise<boolean> =>
   /^(II|MM)/.test(await file.slice(0, 2).text())
 

@@ -43,7 +43,7 @@ const newId = (): string =>
 const pickerOf = (form: HTMLFormElement) => form.querySelector<HTMLInputElement>("[type=file]")!
 
 /** Submitting leaves the page, which would drop a file that is on its way. */
-function holdSubmit(): void {
+function updateSubmitButton(): void {
   const submit = document.querySelector<HTMLButtonElement>(".foot form button")
   if (submit) submit.disabled = document.querySelector("form.busy") !== null
 }
@@ -55,7 +55,7 @@ function say(form: HTMLFormElement, state: "busy" | "ready" | "failed", words: s
   form.classList.toggle("busy", state === "busy")
   form.classList.toggle("chosen", state !== "busy" && uploads.has(form))
   pickerOf(form).disabled = state === "busy"
-  holdSubmit()
+  updateSubmitButton()
 }
 
 /** Sending this file again cannot help, so the form asks for another. */
@@ -85,7 +85,7 @@ function finish(form: HTMLFormElement, upload: Upload, { status, page }: Answer)
   delete form.dataset.inUse
   previews.set(upload.documentId, upload.preview)
   showPage(page, previews)
-  holdSubmit()
+  updateSubmitButton()
 }
 
 function send(form: HTMLFormElement): void {

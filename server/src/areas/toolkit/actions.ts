@@ -1,80 +1,69 @@
-import { randomUUID } from "node:crypto"
-import { api, Problem, type ToolkitFolder } from "@field-agency/core"
+import { Problem } from "@field-agency/core"
 import { sql } from "kysely"
 
 import type { RequestContext } from "../../platform/context"
-import { edited } from "../../platform/database/fragments"
-import { pageOfRows } from "../../platform/database/paging"
-import {
-  lockRecord,
-  requireRow,
-  requireIds,
-  deleteRecord,
-  takeAdvisoryLock,
-} from "../../platform/database/records"
-import type { Router } from "../../platform/http/router"
+import { NEXT_VERSION } from "../../platform/database/fragments"
+import { db } from "../../platform/database/query-builder"
+import { deleteRecord, requireIds } from "../../platform/database/records"
+import { attaches, openToActor } from "./queries"
 
-const COLUMNS = sql`id, agency_id as "agencyId", name, parent_id as "parentId", version`
-
-async function checkParent(
+export async function checkParent(
   ctx: RequestContext,
   id: string,
   parentId: string | null | undefined,
 ): Promise<void> {
   if (!parentId) return
   await requireIds(ctx, "toolkit_folders", [parentId], "parentId")
-  const loops = await ctx.run(sql`
-    with recursive above (id) as (
-      select ${parentId}::uuid union select f.parent_id from toolkit_folders f join above using (id))
-    select from above where id = ${id}`)
-  if (loops) throw Problem.onField("parentId", "A folder cannot move into itself.")
+  const ancestors = db.withRecursive("above(id)", (query) =>
+    query
+      .selectNoFrom(sql<string | null>`${parentId}::uuid`.as("id"))
+      .union(
+        query
+          .selectFrom("toolkit_folders as f")
+          .innerJoin("above", "above.id", "f.id")
+          .select("f.parentId as id"),
+      ),
+  )
+  if (await ctx.find(ancestors.selectFrom("above").select("id").where("id", "=", id)))
+    throw Problem.onField("parentId", "A folder cannot move into itself.")
 }
 
-export function serveFolders(router: Router): void {
-  router.serve(api.folders.list, (ctx, { query }) =>
-    pageOfRows<ToolkitFolder>(
-      ctx,
-      { columns: COLUMNS, from: sql`toolkit_folders`, order: ["name", "id"] },
-      query,
-    ),
-  )
+export async function deleteFolder(
+  ctx: RequestContext,
+  id: string,
+  version?: number,
+): Promise<void> {
+  const items = db.selectFrom("toolkit_items").select("id").where("folderId", "=", id)
+  const folders = db.selectFrom("toolkit_folders").select("id").where("parentId", "=", id)
+  if (await ctx.find(items.unionAll(folders).limit(sql.lit(1))))
+    throw new Problem("in_use", "This folder is not empty. Move or delete what is in it first.")
+  await deleteRecord(ctx, "toolkit_folders", id, version)
+  ctx.publish({ type: "toolkit.changed" })
+}
 
-  router.serve(api.folders.get, (ctx, { params: { id } }) =>
-    requireRow<ToolkitFolder>(
-      ctx,
-      "toolkit_folders",
-      id,
-      sql`select ${COLUMNS} from toolkit_folders where id = ${id}`,
-    ),
-  )
+export async function detachFromModules(ctx: RequestContext, itemId: string): Promise<void> {
+  const update = db.updateTable("programs as p").set(({ ref }) => ({
+    version: NEXT_VERSION,
+    modules: sql`(
+      select jsonb_agg(case when module ->> 'toolkitItemId' = ${itemId} then module || '{"toolkitItemId": null}' else module end order by n)
+      from jsonb_array_elements(${ref("p.modules")}) with ordinality as each (module, n))`,
+  }))
+  const programs = await ctx.rows(update.where(attaches(sql`${itemId}::text`)).returning("id"))
+  for (const { id } of programs) ctx.publish({ type: "program.changed", programId: id })
+}
 
-  router.serve(api.folders.create, async (ctx, { body: { id = randomUUID(), name, parentId } }) => {
-    await checkParent(ctx, id, parentId)
-    ctx.publish({ type: "toolkit.changed" })
-    return ctx.one<ToolkitFolder>(
-      sql`insert into toolkit_folders (id, name, parent_id) values (${id}, ${name}, ${parentId}) returning ${COLUMNS}`,
-    )
-  })
-
-  router.serve(
-    api.folders.update,
-    async (ctx, { params: { id }, body: { version, name, parentId } }) => {
-      await takeAdvisoryLock(ctx, "toolkit_folders")
-      await lockRecord(ctx, "toolkit_folders", id, version)
-      await checkParent(ctx, id, parentId)
-      ctx.publish({ type: "toolkit.changed" })
-      return ctx.one<ToolkitFolder>(
-        sql`update toolkit_folders set ${edited({ name, parent_id: parentId })} where id = ${id} returning ${COLUMNS}`,
-      )
-    },
-  )
-
-  router.serve(api.folders.remove, async (ctx, { params: { id }, query }) => {
-    const holdsAnything = await ctx.run(sql`
-      select from toolkit_items where folder_id = ${id} union all select from toolkit_folders where parent_id = ${id} limit 1`)
-    if (holdsAnything)
-      throw new Problem("in_use", "This folder is not empty. Move or delete what is in it first.")
-    await deleteRecord(ctx, "toolkit_folders", id, query.version)
-    ctx.publish({ type: "toolkit.changed" })
-  })
+/** Counts the signed-in agent's view of an item. */
+export async function recordView(
+  ctx: RequestContext,
+  id: string,
+): Promise<{ id: string; itemId: string; agentId: string; viewedAt: string }> {
+  await requireIds(ctx, "toolkit_items", [id])
+  const count = db
+    .updateTable("toolkit_items as t")
+    .set("viewCount", (eb) => eb("viewCount", "+", 1))
+  if (!(await ctx.run(count.where("id", "=", id).where(openToActor(ctx)))))
+    throw new Problem("forbidden", "The toolkit opens once you are approved.")
+  const view = { itemId: id, agentId: ctx.actor.id, viewedAt: ctx.now }
+  const insert = db.insertInto("toolkit_views").values(view)
+  return ctx.one(insert.returning(["id", "itemId", "agentId", "viewedAt"]))
 }

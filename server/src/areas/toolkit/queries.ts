@@ -1,33 +1,58 @@
 import {
-  Problem,
   searchTerms,
   type Page,
   type PageQuery,
   type ToolkitItem,
   type ToolkitItemDetail,
 } from "@field-agency/core"
-import { sql, type RawBuilder } from "kysely"
+import { sql, type Expression } from "kysely"
+import { jsonBuildObject } from "kysely/helpers/postgres"
 
 import type { RequestContext } from "../../platform/context"
-import { allOf, containing } from "../../platform/database/fragments"
-import { pageOfRows } from "../../platform/database/paging"
-import { requireRow, requireIds } from "../../platform/database/records"
+import { allOf, containing, jsonArray, type Condition } from "../../platform/database/fragments"
+import { selectPage } from "../../platform/database/paging"
+import { db, expressionsOn } from "../../platform/database/query-builder"
+import { requireIds, requireRow } from "../../platform/database/records"
 
-const COLUMNS = sql`
-  t.id, t.agency_id as "agencyId", t.folder_id as "folderId", t.title, t.kind, t.file_key as "fileKey", t.url,
-  t.size_bytes as "sizeBytes", t.view_count as "viewCount", t.version`
+const eb = expressionsOn<{ t: "toolkit_items"; p: "programs" }>()
+
+export const FOLDER_COLUMNS = ["id", "agencyId", "name", "parentId", "version"] as const
+export const FOLDERS = db.selectFrom("toolkit_folders").select(FOLDER_COLUMNS)
+
+const ITEMS = db
+  .selectFrom("toolkit_items as t")
+  .select(["id", "agencyId", "folderId", "title", "kind", "fileKey", "url"])
+  .select(["sizeBytes", "viewCount", "version"])
 
 /** On `programs p`: one of its modules attaches this item. */
-export const attaches = (itemId: RawBuilder<unknown>): RawBuilder<unknown> =>
-  sql`p.modules @> jsonb_build_array(jsonb_build_object('toolkitItemId', ${itemId}))`
+export const attaches = (itemId: Expression<string>): Condition =>
+  sql`${eb.ref("p.modules")} @> jsonb_build_array(jsonb_build_object('toolkitItemId', ${itemId}))`
+
+const ATTACHING_PROGRAMS = db.selectFrom("programs as p").where(attaches(eb.ref("t.id")))
+
+const USED_IN = ATTACHING_PROGRAMS.orderBy("p.title").select(({ ref }) =>
+  jsonBuildObject({ id: ref("p.id"), title: ref("p.title") }).as("program"),
+)
+
+const USED_IN_FAQ = eb
+  .selectFrom("faq_links as l")
+  .innerJoin("faq_entries as f", "f.id", "l.entryId")
+  .select(({ ref }) => jsonBuildObject({ id: ref("f.id"), question: ref("f.question") }).as("faq"))
+  .whereRef("l.itemId", "=", "t.id")
+  .orderBy("f.question")
+
+const ITEM_DETAILS = ITEMS.select([
+  jsonArray(USED_IN).as("usedIn"),
+  jsonArray(USED_IN_FAQ).as("usedInFaq"),
+])
 
 /** On `toolkit_items t`. Until approved, an agent may open only what their own programs attach. */
-export const openToActor = ({ actor }: RequestContext): RawBuilder<unknown> =>
-  actor.kind === "manager"
-    ? sql`true`
-    : sql`(
-      exists (select from agents where id = ${actor.id} and status = 'active')
-      or exists (select from assignments s join programs p on p.id = s.program_id where s.agent_id = ${actor.id} and ${attaches(sql`t.id`)}))`
+export function openToActor({ actor }: RequestContext): Condition {
+  if (actor.kind === "manager") return sql.lit(true)
+  const approved = db.selectFrom("agents").where("id", "=", actor.id).where("status", "=", "active")
+  const assigned = ATTACHING_PROGRAMS.innerJoin("assignments as s", "s.programId", "p.id")
+  return eb.or([eb.exists(approved), eb.exists(assigned.where("s.agentId", "=", actor.id))])
+}
 
 export async function listItems(
   ctx: RequestContext,
@@ -37,44 +62,11 @@ export async function listItems(
   if (folderId !== "top") await requireIds(ctx, "toolkit_folders", [folderId])
   const where = allOf(
     openToActor(ctx),
-    folderId && (folderId === "top" ? sql`t.folder_id is null` : sql`t.folder_id = ${folderId}`),
-    q && sql`t.search like all (${searchTerms(q).map(containing)}::text[])`,
+    folderId && eb.and({ "t.folderId": folderId === "top" ? null : folderId }),
+    q && sql`${eb.ref("t.search")} like all (${searchTerms(q).map(containing)}::text[])`,
   )
-  return pageOfRows(
-    ctx,
-    { columns: COLUMNS, from: sql`toolkit_items t`, where, order: ["t.title", "t.id"] },
-    query,
-  )
+  return selectPage(ctx, ITEMS.where(where), query, { order: ["t.title", "t.id"] })
 }
 
 export const readItem = (ctx: RequestContext, id: string): Promise<ToolkitItemDetail> =>
-  requireRow(
-    ctx,
-    "toolkit_items",
-    id,
-    sql`
-    select ${COLUMNS}, to_json(array(
-      select json_build_object('id', p.id, 'title', p.title) from programs p where ${attaches(sql`t.id`)} order by p.title)) as "usedIn",
-      to_json(array(
-        select json_build_object('id', f.id, 'question', f.question) from faq_links l join faq_entries f on f.id = l.entry_id
-        where l.item_id = t.id order by f.question)) as "usedInFaq"
-    from toolkit_items t where t.id = ${id}`,
-  )
-
-/** Counts the acting agent's view of an item. */
-export async function recordView(
-  ctx: RequestContext,
-  id: string,
-): Promise<{ id: string; itemId: string; agentId: string; viewedAt: string }> {
-  await requireIds(ctx, "toolkit_items", [id])
-  if (
-    !(await ctx.run(
-      sql`update toolkit_items t set view_count = view_count + 1 where id = ${id} and ${openToActor(ctx)}`,
-    ))
-  ) {
-    throw new Problem("forbidden", "The toolkit opens once you are approved.")
-  }
-  return ctx.one(sql`
-    insert into toolkit_views (item_id, agent_id, viewed_at) values (${id}, ${ctx.actor.id}, ${ctx.now})
-    returning id, item_id as "itemId", agent_id as "agentId", viewed_at as "viewedAt"`)
-}
+  requireRow(ctx, "toolkit_items", id, ITEM_DETAILS.where("id", "=", id))

@@ -2,20 +2,51 @@ import { randomUUID } from "node:crypto"
 import { api, fileKindOf, foldText, Problem } from "@field-agency/core"
 import { sql } from "kysely"
 
-import type { RequestContext } from "../../platform/context"
-import { edited } from "../../platform/database/fragments"
-import { lockRecord, lockForDelete, requireRow, requireIds } from "../../platform/database/records"
-import { attachFile, discardFiles } from "../../shared/files/attachments"
+import { NEXT_VERSION } from "../../platform/database/fragments"
+import { selectPage } from "../../platform/database/paging"
+import { db } from "../../platform/database/query-builder"
+import {
+  lockForDelete,
+  lockRecord,
+  requireIds,
+  requireRow,
+  takeAdvisoryLock,
+  updateRecord,
+} from "../../platform/database/records"
 import type { Router } from "../../platform/http/router"
-import { attaches, listItems, readItem } from "./queries"
+import { attachFile, discardFiles } from "../../shared/files/attachments"
+import { checkParent, deleteFolder, detachFromModules } from "./actions"
+import { FOLDER_COLUMNS, FOLDERS, listItems, readItem } from "./queries"
 
-async function detachFromModules(ctx: RequestContext, itemId: string): Promise<void> {
-  const programs = await ctx.rows<{ id: string }>(sql`
-    update programs p set version = version + 1, modules = (
-      select jsonb_agg(case when module ->> 'toolkitItemId' = ${itemId} then module || '{"toolkitItemId": null}' else module end order by n)
-      from jsonb_array_elements(p.modules) with ordinality as each (module, n))
-    where ${attaches(sql`${itemId}::text`)} returning id`)
-  for (const { id } of programs) ctx.publish({ type: "program.changed", programId: id })
+export function serveFolders(router: Router): void {
+  router.serve(api.folders.list, (ctx, { query }) =>
+    selectPage(ctx, FOLDERS, query, { order: ["name", "id"] }),
+  )
+
+  router.serve(api.folders.get, (ctx, { params: { id } }) =>
+    requireRow(ctx, "toolkit_folders", id, FOLDERS.where("id", "=", id)),
+  )
+
+  router.serve(api.folders.create, async (ctx, { body: { id = randomUUID(), name, parentId } }) => {
+    await checkParent(ctx, id, parentId)
+    ctx.publish({ type: "toolkit.changed" })
+    const insert = db.insertInto("toolkit_folders").values({ id, name, parentId })
+    return ctx.one(insert.returning(FOLDER_COLUMNS))
+  })
+
+  router.serve(api.folders.update, async (ctx, { params: { id }, body }) => {
+    const { version, name, parentId } = body
+    await takeAdvisoryLock(ctx, "toolkit_folders")
+    await lockRecord(ctx, "toolkit_folders", id, version)
+    await checkParent(ctx, id, parentId)
+    ctx.publish({ type: "toolkit.changed" })
+    const update = db.updateTable("toolkit_folders").set({ name, parentId, version: NEXT_VERSION })
+    return ctx.one(update.where("id", "=", id).returning(FOLDER_COLUMNS))
+  })
+
+  router.serve(api.folders.remove, (ctx, { params, query }) =>
+    deleteFolder(ctx, params.id, query.version),
+  )
 }
 
 export function serveToolkit(router: Router): void {
@@ -29,10 +60,11 @@ export function serveToolkit(router: Router): void {
       await requireIds(ctx, "toolkit_folders", [folderId], "folderId")
       const file = kind === "link" ? undefined : await attachFile(ctx, fileKey!, "toolkit")
       // The content decides a file's kind, whatever the caller took it for.
-      await ctx.run(sql`
-      insert into toolkit_items (id, folder_id, title, search, kind, file_key, size_bytes, url)
-      values (${id}, ${folderId}, ${title}, ${foldText(title)}, ${file ? fileKindOf(file.mimeType) : kind},
-        ${file && fileKey}, ${file?.sizeBytes}, ${file ? null : url})`)
+      const content = file
+        ? { kind: fileKindOf(file.mimeType), fileKey, sizeBytes: file.sizeBytes }
+        : { kind, url }
+      const item = { id, folderId, title, search: foldText(title), ...content }
+      await ctx.run(db.insertInto("toolkit_items").values(item))
       ctx.publish({ type: "toolkit.changed" })
       return readItem(ctx, id)
     },
@@ -46,9 +78,8 @@ export function serveToolkit(router: Router): void {
       const isLink = (await readItem(ctx, id)).kind === "link"
       if (url !== undefined && isLink !== (url !== null))
         throw Problem.onField("url", isLink ? "Enter the link." : "Only a link has a URL.")
-      await ctx.run(
-        sql`update toolkit_items set ${edited({ folder_id: folderId, title, search: title && foldText(title), url })} where id = ${id}`,
-      )
+      const search = title && foldText(title)
+      await updateRecord(ctx, "toolkit_items", id, { folderId, title, search, url })
       ctx.publish({ type: "toolkit.changed" })
       return readItem(ctx, id)
     },
@@ -56,12 +87,8 @@ export function serveToolkit(router: Router): void {
 
   router.serve(api.toolkit.remove, async (ctx, { params: { id }, query }) => {
     await lockForDelete(ctx, "toolkit_items", id, query.version)
-    const { fileKey } = await requireRow<{ fileKey: string | null }>(
-      ctx,
-      "toolkit_items",
-      id,
-      sql`delete from toolkit_items where id = ${id} returning file_key as "fileKey"`,
-    )
+    const remove = db.deleteFrom("toolkit_items").where("id", "=", id)
+    const { fileKey } = await ctx.one(remove.returning("fileKey"))
     await discardFiles(ctx, sql`id = ${fileKey}`)
     await detachFromModules(ctx, id)
     ctx.publish({ type: "toolkit.changed" })

@@ -1,6 +1,5 @@
 import {
   LIMITS,
-  type Assignment,
   type Lesson,
   type Module,
   type OwnAssignment,
@@ -8,15 +7,10 @@ import {
   type Page,
   type PageQuery,
 } from "@field-agency/core"
-import { sql } from "kysely"
 
 import type { RequestContext } from "../../../platform/context"
 import { notFoundProblem } from "../../../platform/database/records"
-import {
-  assignmentColumns,
-  listAssignments,
-  WITH_PROGRAM,
-} from "../../programs/queries/assignments"
+import { pageOfAssignments, selectAssignments } from "../../programs/queries/assignments"
 
 /** The right answers never leave the server for an agent. */
 const toLesson = ({ quiz, ...module }: Module): Lesson => ({
@@ -32,21 +26,20 @@ const toLesson = ({ quiz, ...module }: Module): Lesson => ({
   },
 })
 
+const selectLessons = (ctx: RequestContext) =>
+  selectAssignments(ctx).select(["p.sequential", "p.modules"])
+
 export async function readOwnAssignment(ctx: RequestContext, id: string): Promise<OwnAssignment> {
-  const found = await ctx.find<Assignment & { sequential: boolean; modules: Module[] }>(sql`
-    select ${assignmentColumns(ctx)}, p.sequential, p.modules from assignments s ${WITH_PROGRAM}
-    where s.id = ${id} and s.agent_id = ${ctx.actor.id}`)
+  const own = selectLessons(ctx).where("s.agentId", "=", ctx.actor.id)
+  const found = await ctx.find(own.where("s.id", "=", id))
   if (!found) throw await notFoundProblem(ctx, "assignments", [id])
   return { ...found, modules: found.modules.map(toLesson) }
 }
 
 /** How many of a page's programs fit its budget of bytes. The first always does. */
 async function countThatFits(ctx: RequestContext, query: PageQuery): Promise<number> {
-  const { items } = await listAssignments<{ bytes: number }>(
-    ctx,
-    { ...query, agentId: ctx.actor.id },
-    sql`p.module_bytes as bytes`,
-  )
+  const sizes = selectAssignments(ctx).select("p.moduleBytes as bytes")
+  const { items } = await pageOfAssignments(ctx, sizes, { ...query, agentId: ctx.actor.id })
   let used = 0
   const firstOver = items.findIndex(({ bytes }) => (used += bytes) > LIMITS.lessonPageBytes)
   return firstOver < 0 ? query.limit : Math.max(firstOver, 1)
@@ -56,20 +49,15 @@ export async function listOwnAssignments(
   ctx: RequestContext,
   query: PageQuery,
 ): Promise<Page<OwnAssignment>> {
-  const page = await listAssignments<{ sequential: boolean; modules: Module[] }>(
-    ctx,
-    { ...query, limit: await countThatFits(ctx, query), agentId: ctx.actor.id },
-    sql`p.sequential, p.modules`,
-  )
+  const own = { ...query, limit: await countThatFits(ctx, query), agentId: ctx.actor.id }
+  const page = await pageOfAssignments(ctx, selectLessons(ctx), own)
   return {
     ...page,
     items: page.items.map((one) => ({ ...one, modules: one.modules.map(toLesson) })),
   }
 }
 
-export const listOwnOutlines = (ctx: RequestContext, query: PageQuery): Promise<Page<OwnOutline>> =>
-  listAssignments<Pick<OwnOutline, "sequential" | "modules">>(
-    ctx,
-    { ...query, agentId: ctx.actor.id },
-    sql`p.sequential, p.outline as modules`,
-  )
+export function listOwnOutlines(ctx: RequestContext, query: PageQuery): Promise<Page<OwnOutline>> {
+  const outlines = selectAssignments(ctx).select(["p.sequential", "p.outline as modules"])
+  return pageOfAssignments(ctx, outlines, { ...query, agentId: ctx.actor.id })
+}

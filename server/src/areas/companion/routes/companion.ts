@@ -1,16 +1,15 @@
-import { api, type Notice } from "@field-agency/core"
-import { sql } from "kysely"
+import { api } from "@field-agency/core"
 
+import type { Router } from "../../../platform/http/router"
 import { submit } from "../../agents/actions/decisions"
 import { addDocument } from "../../agents/actions/documents"
 import { lockAgent } from "../../agents/queries/agents"
-import { pageOfRows } from "../../../platform/database/paging"
-import type { Router } from "../../../platform/http/router"
-import { readAssignment } from "../../programs/queries/assignments"
 import { takeModule } from "../../programs/actions/marking"
-import { listItems, recordView } from "../../toolkit/queries"
-import { readOwnProfile } from "../queries/profile"
+import { readAssignment } from "../../programs/queries/assignments"
+import { recordView } from "../../toolkit/actions"
+import { listItems } from "../../toolkit/queries"
 import { openAgentSession } from "../actions"
+import { listOwnNotices, readOwnProfile } from "../queries/profile"
 
 export function serveCompanion(router: Router): void {
   router.serveDirectly(api.companion.openSession, ({ body }) =>
@@ -39,17 +38,5 @@ export function serveCompanion(router: Router): void {
 
   router.serve(api.companion.recordView, (ctx, { params }) => recordView(ctx, params.id))
 
-  router.serve(api.companion.notices, (ctx, { query }) =>
-    pageOfRows<Notice>(
-      ctx,
-      {
-        columns: sql`id, title, body, created_at as at`,
-        from: sql`notices`,
-        where: sql`agent_id = ${ctx.actor.id}`,
-        order: ["position"],
-        descending: true,
-      },
-      query,
-    ),
-  )
+  router.serve(api.companion.notices, (ctx, { query }) => listOwnNotices(ctx, query))
 }

@@ -9,32 +9,46 @@ import {
 import { sql } from "kysely"
 
 import type { RequestContext } from "../../../platform/context"
-import { assignable, audienceWhere, type Picked } from "../../../shared/agent-filters"
+import { anyId } from "../../../platform/database/fragments"
+import { db, expressionsOn } from "../../../platform/database/query-builder"
+import { lockForDelete, lockRecord, updateRecord } from "../../../platform/database/records"
+import { assignable, audienceWhere } from "../../../shared/agent-filters"
 import { addHistory } from "../../../shared/history"
-import { edited } from "../../../platform/database/fragments"
-import { lockRecord, lockForDelete } from "../../../platform/database/records"
 import { notifyAll } from "../../../shared/notices/outbox"
 import { wording } from "../../../shared/notices/wording"
 import { readAssignment } from "../queries/assignments"
 import { lockProgram } from "../queries/programs"
-import { announceProgress } from "./recount"
+import { publishProgress } from "./recount"
+
+const AGENTS_ASSIGNMENTS = expressionsOn<{ a: "agents" }>()
+  .selectFrom("assignments")
+  .whereRef("agentId", "=", "a.id")
 
 /** Returns the agents who did not have the program before. */
-async function give(
+async function createAssignments(
   ctx: RequestContext,
   { id, title }: Pick<Program, "id" | "title">,
   agentIds: string[],
   dueDate: Day | null,
 ): Promise<string[]> {
-  const created = await ctx.rows<{ id: string; agentId: string }>(sql`
-    insert into assignments (program_id, agent_id, agent_name, due_date, assigned_at)
-    select ${id}, id, name, ${dueDate}, ${ctx.now} from agents where id = any(${agentIds}::uuid[]) order by name, id
-    on conflict (agency_id, agent_id, program_id) do nothing returning id, agent_id as "agentId"`)
-  const given = created.map(({ agentId }) => agentId)
-  await addHistory(ctx, given, "program.assigned", { subject: title, note: dueDate })
-  ctx.analyzeAfterCommit(given.length, "assignments")
-  announceProgress(ctx, id, created)
-  return given
+  const rows = db
+    .selectFrom("agents")
+    .select((eb) => ["id", "name", eb.val(id).as("programId"), eb.val(dueDate).as("dueDate")])
+    .select(sql.val(ctx.now).as("assignedAt"))
+    .where("id", "=", anyId(agentIds))
+  const created = await ctx.rows(
+    db
+      .insertInto("assignments")
+      .columns(["agentId", "agentName", "programId", "dueDate", "assignedAt"])
+      .expression(rows.orderBy("name").orderBy("id"))
+      .onConflict((conflict) => conflict.columns(["agencyId", "agentId", "programId"]).doNothing())
+      .returning(["id", "agentId"]),
+  )
+  const assigned = created.map(({ agentId }) => agentId)
+  await addHistory(ctx, assigned, "program.assigned", { subject: title, note: dueDate })
+  ctx.analyzeAfterCommit(assigned.length, "assignments")
+  publishProgress(ctx, id, created)
+  return assigned
 }
 
 /** Groups are expanded now, so people who join one later are not included. */
@@ -44,10 +58,18 @@ export async function assign(
   mode: "preview" | "save",
 ): Promise<AssignmentOutcome> {
   const { programId, dueDate = null, agentIds, groupIds, matching } = request
-  const program = await lockProgram(ctx, programId, "to use", "programId")
-  const picked = await ctx.rows<Picked & { holds: boolean }>(sql`
-    select a.id, a.name, a.status, exists (select from assignments where agent_id = a.id and program_id = ${programId}) as holds
-    from agents a where ${await audienceWhere(ctx, request)} order by a.name, a.id`)
+  const program = await lockProgram(ctx, programId, "shared", "programId")
+  const picked = await ctx.rows(
+    db
+      .selectFrom("agents as a")
+      .select(["a.id", "a.name", "a.status"])
+      .select((eb) =>
+        eb.exists(AGENTS_ASSIGNMENTS.where("programId", "=", programId)).as("assigned"),
+      )
+      .where(await audienceWhere(ctx, request))
+      .orderBy("a.name")
+      .orderBy("a.id"),
+  )
   if (program.status !== "published") {
     throw new Problem(
       "wrong_state",
@@ -59,15 +81,15 @@ export async function assign(
   if (mode === "save" && !agentIds?.length && !groupIds?.length && !matching)
     throw Problem.onField("agentIds", "Pick at least one agent or group.")
 
-  const { takers: able, ...left } = assignable(picked.filter(({ holds }) => !holds))
-  let takers = able.map(({ id }) => id)
+  const { takers: able, ...left } = assignable(picked.filter(({ assigned }) => !assigned))
+  let ids = able.map(({ id }) => id)
   if (mode === "save") {
-    takers = await give(ctx, program, takers, dueDate)
-    await notifyAll(ctx, takers, wording.assigned(program, dueDate))
+    ids = await createAssignments(ctx, program, ids, dueDate)
+    await notifyAll(ctx, ids, wording.assigned(program, dueDate))
   }
   return {
-    created: takers.length,
-    alreadyAssigned: picked.length - left.leftOut - takers.length,
+    created: ids.length,
+    alreadyAssigned: picked.length - left.leftOut - ids.length,
     ...left,
   }
 }
@@ -80,13 +102,13 @@ export async function assignInductions(
   const inductions = await ctx.rows<Pick<Program, "id" | "title" | "dueInDays">>(sql`
     select id, title, due_in_days as "dueInDays" from programs
     where assign_on_approval and status = 'published' order by title, id for share`)
-  const given = []
+  const assigned = []
   for (const induction of inductions) {
     const dueDate = induction.dueInDays ? addDays(ctx.today, induction.dueInDays) : null
-    if ((await give(ctx, induction, [agentId], dueDate)).length)
-      given.push({ title: induction.title, dueDate })
+    if ((await createAssignments(ctx, induction, [agentId], dueDate)).length)
+      assigned.push({ title: induction.title, dueDate })
   }
-  return given
+  return assigned
 }
 
 export async function reschedule(
@@ -99,9 +121,7 @@ export async function reschedule(
   const assignment = await readAssignment(ctx, id)
   const { agentId, programId, programTitle, status } = assignment
   if (dueDate === undefined || dueDate === assignment.dueDate) return
-  await ctx.run(
-    sql`update assignments set ${edited({ due_date: dueDate, warned: null })} where id = ${id}`,
-  )
+  await updateRecord(ctx, "assignments", id, { dueDate, warned: null })
   await addHistory(ctx, [agentId], "program.rescheduled", { subject: programTitle, note: dueDate })
   if (status !== "completed")
     await notifyAll(
@@ -109,15 +129,15 @@ export async function reschedule(
       [agentId],
       wording.rescheduled({ id: programId, title: programTitle }, dueDate),
     )
-  announceProgress(ctx, programId, [assignment])
+  publishProgress(ctx, programId, [assignment])
 }
 
 export async function unassign(ctx: RequestContext, id: string, version?: number): Promise<void> {
   await lockForDelete(ctx, "assignments", id, version)
   const assignment = await readAssignment(ctx, id)
-  await ctx.run(sql`delete from assignments where id = ${id}`)
+  await ctx.run(db.deleteFrom("assignments").where("id", "=", id))
   await addHistory(ctx, [assignment.agentId], "program.unassigned", {
     subject: assignment.programTitle,
   })
-  announceProgress(ctx, assignment.programId, [assignment])
+  publishProgress(ctx, assignment.programId, [assignment])
 }

@@ -14,13 +14,16 @@ import {
 import { sql } from "kysely"
 
 import type { RequestContext } from "../../../platform/context"
-import { edited, jsonb } from "../../../platform/database/fragments"
-import { requireIds, deleteRecord } from "../../../platform/database/records"
+import { anyId, jsonb } from "../../../platform/database/fragments"
+import { db, expressionsOn } from "../../../platform/database/query-builder"
+import { deleteRecord, requireIds, updateRecord } from "../../../platform/database/records"
 import { touch } from "../../../platform/database/versions"
 import { notifyAll } from "../../../shared/notices/outbox"
 import { wording } from "../../../shared/notices/wording"
 import type { LockedProgram } from "../queries/programs"
 import { previewRecount, recount, type Recount } from "./recount"
+
+const STARTED = expressionsOn<{ s: "assignments" }>()("s.status", "<>", sql.lit("assigned"))
 
 const withId = <Part extends { id?: string }>(part: Part): Part & { id: string } => ({
   ...part,
@@ -50,8 +53,9 @@ async function acceptModules(ctx: RequestContext, given: ModuleInput[]): Promise
     )
   }
   const itemIds = modules.flatMap(({ toolkitItemId }) => toolkitItemId ?? [])
-  // No foreign key reaches into the modules, so the items are held against deletion as one would.
-  await ctx.run(sql`select from toolkit_items where id = any(${itemIds}::uuid[]) for key share`)
+  // Modules are JSON and have no foreign key, so this lock keeps the items from being deleted.
+  const items = db.selectFrom("toolkit_items").select("id").where("id", "=", anyId(itemIds))
+  await ctx.run(items.forKeyShare())
   await requireIds(ctx, "toolkit_items", itemIds, "modules")
   return modules
 }
@@ -79,26 +83,26 @@ function refuseUnfinished(modules: Module[]): void {
   if (issues.length) throw Problem.fromIssues(issues)
 }
 
+const toColumns = (ctx: RequestContext, fields: NewProgram, modules: Module[]) => ({
+  type: fields.type,
+  title: fields.title,
+  modules: jsonb(modules),
+  sequential: fields.sequential ?? false,
+  assignOnApproval: fields.type === "induction" && !!fields.assignOnApproval,
+  dueInDays: fields.dueInDays,
+  updatedAt: ctx.now,
+})
+
 export async function createProgram(ctx: RequestContext, fields: NewProgram): Promise<string> {
-  const {
-    id = randomUUID(),
-    type,
-    title,
-    sequential = false,
-    assignOnApproval = false,
-    dueInDays,
-  } = fields
+  const { id = randomUUID() } = fields
   const modules = await acceptModules(ctx, fields.modules ?? [])
   await touchAttached(ctx, modules)
-  await ctx.run(sql`
-    insert into programs (id, type, title, modules, sequential, assign_on_approval, due_in_days, updated_at)
-    values (${id}, ${type}, ${title}, ${jsonb(modules)}, ${sequential},
-      ${type === "induction" && assignOnApproval}, ${dueInDays}, ${ctx.now})`)
+  await ctx.run(db.insertInto("programs").values({ id, ...toColumns(ctx, fields, modules) }))
   ctx.publish({ type: "program.changed", programId: id })
   return id
 }
 
-/** The program as an edit would leave it, and what that asks of its holders' progress. */
+/** The program as an edit would leave it, and the recount that its assignments would need. */
 async function planEdit(
   ctx: RequestContext,
   before: LockedProgram,
@@ -111,7 +115,7 @@ async function planEdit(
   const sameSet = drop.length === 0 && modules.length === before.modules.length
   return [
     { ...before, ...fields, modules },
-    { where: sameSet ? sql`false` : sql`s.status <> 'assigned'`, drop },
+    { where: sameSet ? sql.lit(false) : STARTED, drop },
   ]
 }
 
@@ -135,18 +139,9 @@ export async function editProgram(
     !isDeepStrictEqual(change.effect, await previewRecount(ctx, program, progress))
   )
     throw new Problem("effect_changed")
-  const { id, type, title, modules, sequential, assignOnApproval, dueInDays } = program
+  const { id, title, modules } = program
   await touchAttached(ctx, modules, before.modules)
-  await ctx.run(sql`
-    update programs set ${edited({
-      type,
-      title,
-      modules: jsonb(modules),
-      sequential,
-      assign_on_approval: type === "induction" && assignOnApproval,
-      due_in_days: dueInDays,
-      updated_at: ctx.now,
-    })} where id = ${id}`)
+  await updateRecord(ctx, "programs", id, toColumns(ctx, program, modules))
   const { reopened } = await recount(ctx, program, progress)
   if (program.status === "published") await notifyAll(ctx, reopened, wording.reopened(title))
   ctx.publish({ type: "program.changed", programId: id })
@@ -165,17 +160,17 @@ export async function moveProgram(
       move === "restore" ? "This program is not archived." : `This program is already ${status}.`,
     )
   if (status === "published") refuseUnfinished(program.modules)
-  await ctx.run(sql`
-    update programs set ${edited({
-      status,
-      updated_at: ctx.now,
-      published_at: status === "published" && !program.wasPublished ? ctx.now : undefined,
-    })} where id = ${program.id}`)
+  await updateRecord(ctx, "programs", program.id, {
+    status,
+    updatedAt: ctx.now,
+    publishedAt: status === "published" && !program.wasPublished ? ctx.now : undefined,
+  })
   ctx.publish({ type: "program.changed", programId: program.id })
 }
 
 export async function deleteProgram(ctx: RequestContext, { id }: LockedProgram): Promise<void> {
-  if (await ctx.run(sql`select from assignments where program_id = ${id} limit 1`)) {
+  const assignments = db.selectFrom("assignments").select("id").where("programId", "=", id)
+  if (await ctx.find(assignments.limit(sql.lit(1)))) {
     throw new Problem(
       "in_use",
       "Agents hold this program. Archive it instead, which keeps their progress.",

@@ -7,40 +7,39 @@ import {
   type Grade,
   type Module,
 } from "@field-agency/core"
-import { sql, type RawBuilder } from "kysely"
+import { sql } from "kysely"
 
 import type { RequestContext } from "../../../platform/context"
-import { addHistory } from "../../../shared/history"
+import { allOf, type Condition } from "../../../platform/database/fragments"
+import { db, expressionsOn } from "../../../platform/database/query-builder"
 import { requireRow } from "../../../platform/database/records"
 import { touch } from "../../../platform/database/versions"
+import { addHistory } from "../../../shared/history"
+import { isAssignment } from "../queries/assignments"
 import { lockProgram, moduleOf, type LockedProgram } from "../queries/programs"
 import { recount } from "./recount"
 
-interface HeldAssignment {
+interface LockedAssignment {
   id: string
   program: LockedProgram
   completedModuleIds: string[]
 }
 
-/** The program is held before the assignment, in the order that an edit takes them. */
-export async function lockAssignment(ctx: RequestContext, id: string): Promise<HeldAssignment> {
-  const { programId, agentId } = await requireRow<{ programId: string; agentId: string }>(
-    ctx,
-    "assignments",
-    id,
-    sql`select program_id as "programId", agent_id as "agentId" from assignments where id = ${id}`,
-  )
+const eb = expressionsOn<{ s: "assignments"; c: "completions" }>()
+
+const hasCompleted = (moduleId: string): Condition =>
+  sql`${moduleId} = any(${eb.ref("s.completedModuleIds")})`
+
+/** Locks the program and then the assignment. An edit uses the same order, so they cannot deadlock. */
+export async function lockAssignment(ctx: RequestContext, id: string): Promise<LockedAssignment> {
+  const assignment = db.selectFrom("assignments").where("id", "=", id)
+  const owners = assignment.select(["programId", "agentId"])
+  const { programId, agentId } = await requireRow(ctx, "assignments", id, owners)
   if (ctx.actor.kind === "agent" && agentId !== ctx.actor.id)
     throw new Problem("forbidden", "That assignment is another agent's.")
-  const [program, { completedModuleIds }] = await Promise.all([
-    lockProgram(ctx, programId, "to use"),
-    requireRow<{ completedModuleIds: string[] }>(
-      ctx,
-      "assignments",
-      id,
-      sql`select completed_module_ids as "completedModuleIds" from assignments where id = ${id} for no key update`,
-    ),
-  ])
+  const program = await lockProgram(ctx, programId, "shared")
+  const locked = assignment.select("completedModuleIds").forNoKeyUpdate()
+  const { completedModuleIds } = await requireRow(ctx, "assignments", id, locked)
   return { id, program, completedModuleIds }
 }
 
@@ -49,7 +48,7 @@ export async function markModule(
   ctx: RequestContext,
   program: LockedProgram,
   { id, title }: Module,
-  where: RawBuilder<unknown>,
+  where: Condition,
   score: number | null = null,
 ): Promise<number> {
   const markedBy = ctx.actor.kind === "manager" ? ctx.actor.name : null
@@ -57,7 +56,7 @@ export async function markModule(
     ctx,
     program,
     {
-      where: sql`${where} and ${id} <> all (s.completed_module_ids)`,
+      where: allOf(where, eb.not(hasCompleted(id))),
       add: { [id]: { title, completedAt: ctx.now.toISOString(), score, markedBy } },
     },
     (agentIds) =>
@@ -66,19 +65,26 @@ export async function markModule(
   return changed.length
 }
 
-/** Unmarking says that the module was never done, so any proof that rests on that mark is withdrawn. */
+/** Unmarking means that the module was never done, so completions that include it are deleted. */
 export async function unmarkModule(
   ctx: RequestContext,
-  { id, program }: HeldAssignment,
+  { id, program }: LockedAssignment,
   module: Module,
 ): Promise<void> {
-  await ctx.run(sql`
-    delete from completions c using assignments s
-    where s.id = ${id} and c.agent_id = s.agent_id and c.assignment_id = s.id and c.marks -> ${module.id}::text = s.marks -> ${module.id}::text`)
+  const markIn = (column: "c.marks" | "s.marks") => sql`${eb.ref(column)} -> ${module.id}::text`
+  await ctx.run(
+    db
+      .deleteFrom("completions as c")
+      .using("assignments as s")
+      .where("s.id", "=", id)
+      .whereRef("c.agentId", "=", "s.agentId")
+      .whereRef("c.assignmentId", "=", "s.id")
+      .where(markIn("c.marks"), "=", markIn("s.marks")),
+  )
   await recount(
     ctx,
     program,
-    { where: sql`s.id = ${id} and ${module.id} = any(s.completed_module_ids)`, drop: [module.id] },
+    { where: allOf(isAssignment(id), hasCompleted(module.id)), drop: [module.id] },
     (agentIds) =>
       addHistory(ctx, agentIds, "module.unmarked", { subject: program.title, note: module.title }),
   )
@@ -110,9 +116,8 @@ export async function takeModule(
       )
     }
     grade = gradeQuiz(module.quiz, answers!)
-    await ctx.run(sql`
-      insert into quiz_attempts (assignment_id, module_id, at, score, passed)
-      values (${assignmentId}, ${moduleId}, ${ctx.now}, ${grade.score}, ${grade.passed})`)
+    const attempt = { assignmentId, moduleId, score: grade.score, passed: grade.passed }
+    await ctx.run(db.insertInto("quiz_attempts").values({ ...attempt, at: ctx.now }))
     if (!grade.passed) await touch(ctx, "assignments", [assignmentId])
   }
   if (grade?.passed === false)
@@ -122,6 +127,6 @@ export async function takeModule(
       assignmentId,
       agentId: ctx.actor.id,
     })
-  else await markModule(ctx, program, module, sql`s.id = ${assignmentId}`, grade?.score)
+  else await markModule(ctx, program, module, isAssignment(assignmentId), grade?.score)
   return grade
 }

@@ -2,17 +2,17 @@ import { progressOf, type EditEffect, type Program } from "@field-agency/core"
 import { sql, type RawBuilder } from "kysely"
 
 import type { RequestContext } from "../../../platform/context"
+import type { Marks } from "../../../platform/database/column-types"
+import { jsonb, type Condition } from "../../../platform/database/fragments"
 import { addHistory } from "../../../shared/history"
-import { jsonb } from "../../../platform/database/fragments"
-import { sumOf, TOTALS } from "../../../platform/database/totals"
-import type { Marks } from "../queries/assignments"
+import { ASSIGNMENT_TOTAL } from "../queries/assignments"
 
 type Outline = Pick<Program, "id" | "title" | "type" | "modules">
 
-/** A change to what some of a program's holders have completed. */
+/** A change to what some of a program's agents have completed. */
 export interface Recount {
   /** On `assignments s`. */
-  where: RawBuilder<unknown>
+  where: Condition
   add?: Marks
   drop?: string[]
 }
@@ -27,7 +27,7 @@ function outcomes(
     progressOf(done, modules.length),
   )
   return sql`
-    held as materialized (
+    affected as materialized (
       select s.id, s.percent as old_percent, s.status as old_status,
         array(select done from unnest(s.completed_module_ids) done where done <> all (${drop}::uuid[]))
           || ${Object.keys(add)}::uuid[] as ids,
@@ -37,7 +37,7 @@ function outcomes(
     outcome as (
       select *, (${table.map(({ percent }) => percent)}::int[])[cardinality(ids) + 1] as percent,
         (${table.map(({ status }) => status)}::text[])[cardinality(ids) + 1] as status
-      from held)`
+      from affected)`
 }
 
 const COMPLETES = sql`status = 'completed' and old_status <> 'completed'`
@@ -48,11 +48,11 @@ export async function previewRecount(
   program: Outline,
   change: Recount,
 ): Promise<EditEffect> {
-  return ctx.one(sql`
+  return ctx.one(sql<EditEffect>`
     with ${outcomes(program, change, false)}
-    select (select ${sumOf()} from ${TOTALS.assignments} s where program_id = ${program.id}) as assigned,
-      count(*) filter (where ${COMPLETES}) as "becomeComplete", count(*) filter (where ${REOPENS}) as reopened,
-      count(*) filter (where percent <> old_percent and 'completed' not in (status, old_status)) as "percentChanges"
+    select ${ASSIGNMENT_TOTAL.where("s.programId", "=", program.id)} as assigned,
+      count(*) filter (where ${COMPLETES}) as become_complete, count(*) filter (where ${REOPENS}) as reopened,
+      count(*) filter (where percent <> old_percent and 'completed' not in (status, old_status)) as percent_changes
     from outcome`)
 }
 
@@ -65,21 +65,17 @@ export interface Recounted {
 
 /**
  * The only writer of progress: marking, unmarking and editing all come here. It takes the same few
- * statements for one agent as for 10,000. The caller holds the program.
+ * statements for one agent as for 10,000. The caller must have locked the program.
  */
 export async function recount(
   ctx: RequestContext,
   program: Outline,
   change: Recount,
-  cause?: (agentIds: string[]) => Promise<void>,
+  recordCause?: (agentIds: string[]) => Promise<void>,
 ): Promise<Recounted> {
   const { add = {}, drop = [] } = change
-  const rows = await ctx.rows<{
-    id: string
-    agentId: string
-    completes: boolean
-    reopens: boolean
-  }>(sql`
+  type Saved = { id: string; agentId: string; completes: boolean; reopens: boolean }
+  const rows = await ctx.rows(sql<Saved>`
     with ${outcomes(program, change, true)},
     saved as (
       update assignments s set completed_module_ids = o.ids, percent = o.percent, status = o.status, version = s.version + 1,
@@ -92,7 +88,7 @@ export async function recount(
       insert into completions (agent_id, assignment_id, program_id, title, type, completed_at, module_ids, marks)
       select agent_id, id, ${program.id}, ${program.title}, ${program.type}, ${ctx.now}, ${program.modules.map(({ id }) => id)}, marks
       from saved where ${COMPLETES})
-    select id, agent_id as "agentId", ${COMPLETES} as completes, ${REOPENS} as reopens from saved`)
+    select id, agent_id, ${COMPLETES} as completes, ${REOPENS} as reopens from saved`)
 
   const agentsOf = (some: typeof rows): string[] => some.map(({ agentId }) => agentId)
   const result = {
@@ -100,15 +96,15 @@ export async function recount(
     completed: agentsOf(rows.filter(({ completes }) => completes)),
     reopened: agentsOf(rows.filter(({ reopens }) => reopens)),
   }
-  await cause?.(result.changed)
+  await recordCause?.(result.changed)
   await addHistory(ctx, result.completed, "program.completed", { subject: program.title })
   await addHistory(ctx, result.reopened, "program.reopened", { subject: program.title })
-  announceProgress(ctx, program.id, rows)
+  publishProgress(ctx, program.id, rows)
   return result
 }
 
 /** One event however many changed. Only an event about one assignment reaches its agent too. */
-export function announceProgress(
+export function publishProgress(
   ctx: RequestContext,
   programId: string,
   changed: { id: string; agentId: string }[],

@@ -1,35 +1,38 @@
-import { addDays, ASSIGNABLE_STATUSES, PERIODS, type Day } from "@field-agency/core"
-import { sql, type RawBuilder } from "kysely"
+import { addDays, ASSIGNABLE_STATUSES, PERIODS } from "@field-agency/core"
+import { sql, type Expression } from "kysely"
 
-import type { RequestContext, AgencyContext } from "../../../platform/context"
+import type { AgencyContext, RequestContext } from "../../../platform/context"
+import { allOf, arrayOf, scalar, type Condition } from "../../../platform/database/fragments"
+import { db, expressionsOn } from "../../../platform/database/query-builder"
+import { afterDays } from "../../../platform/system/time"
 import { addHistory } from "../../../shared/history"
 import { notifyAgents } from "../../../shared/notices/outbox"
 import { wording } from "../../../shared/notices/wording"
-import { afterDays } from "../../../platform/system/time"
-import { overdue } from "../queries/figures"
+import { overdue, UNFINISHED } from "../queries/figures"
 
-interface Unfinished {
-  agentId: string
-  programId: string
-  title: string
-  dueDate: Day | null
-}
+type Warning = "due_soon" | "overdue"
 
-/** On `assignments s`. As a join, this was planned to look each one up once for every program. */
-const REMINDABLE = sql`
-  s.status <> 'completed' and (select status from programs where id = s.program_id) = 'published'
-  and (select status from agents where id = s.agent_id) = any(${ASSIGNABLE_STATUSES}::text[])`
+const eb = expressionsOn<{ s: "assignments" }>()
 
-/** Notes the reminder on each unfinished assignment and queues its notice, in one transaction. */
+const PROGRAM = eb.selectFrom("programs as p").whereRef("p.id", "=", "s.programId")
+const AGENT = eb.selectFrom("agents as a").whereRef("a.id", "=", "s.agentId")
+
+/** Subqueries, because with joins PostgreSQL looks up each assignment once for every program. */
+const REMINDABLE = allOf(
+  UNFINISHED,
+  eb(PROGRAM.select("p.status"), "=", sql.lit("published")),
+  sql`${AGENT.select("a.status")} = any(${arrayOf("text", ASSIGNABLE_STATUSES)})`,
+)
+
+/** Records the reminder on each unfinished assignment and queues its notice. */
 async function remindWhere(
   ctx: AgencyContext,
-  note: RawBuilder<unknown>,
-  where: RawBuilder<unknown>,
-): Promise<Unfinished[]> {
-  const unfinished = await ctx.rows<Unfinished>(sql`
-    update assignments s set ${note} where ${where} and ${REMINDABLE}
-    returning s.agent_id as "agentId", s.program_id as "programId", s.due_date as "dueDate",
-      (select title from programs where id = s.program_id)`)
+  columns: { remindedAt?: Date; warned?: Expression<Warning> },
+  where: Condition,
+): Promise<{ agentId: string; title: string }[]> {
+  const update = db.updateTable("assignments as s").set(columns).where(allOf(where, REMINDABLE))
+  const title = scalar(PROGRAM.select("p.title")).as("title")
+  const unfinished = await ctx.rows(update.returning(["agentId", "programId", "dueDate", title]))
   await notifyAgents(
     ctx,
     unfinished.map(({ agentId, programId, title, dueDate }) => ({
@@ -41,12 +44,13 @@ async function remindWhere(
 }
 
 /** A manager's reminder, at most one a day for an assignment. Returns who was reminded. */
-export async function remind(ctx: RequestContext, where: RawBuilder<unknown>): Promise<string[]> {
-  const reminded = await remindWhere(
-    ctx,
-    sql`reminded_at = ${ctx.now}`,
-    sql`${where} and coalesce(s.reminded_at <= ${afterDays(ctx.now, -1)}, true)`,
+export async function remind(ctx: RequestContext, where: Condition): Promise<string[]> {
+  const notRecently = eb("s.remindedAt", "is", null).or(
+    "s.remindedAt",
+    "<=",
+    afterDays(ctx.now, -1).toISOString(),
   )
+  const reminded = await remindWhere(ctx, { remindedAt: ctx.now }, allOf(where, notRecently))
   for (const title of new Set(reminded.map(({ title }) => title))) {
     const agentIds = reminded.filter((one) => one.title === title).map(({ agentId }) => agentId)
     await addHistory(ctx, agentIds, "program.reminded", { subject: title })
@@ -54,16 +58,17 @@ export async function remind(ctx: RequestContext, where: RawBuilder<unknown>): P
   return reminded.map(({ agentId }) => agentId)
 }
 
-/** Once shortly before the due date and once after it. Nobody is reminded within an hour of being told. */
+/** Once shortly before the due date and once after it, but never within an hour of assigning. */
 export async function remindOfDueDates(ctx: AgencyContext, atMost: number): Promise<number> {
-  const warning = sql`case when ${overdue(ctx)} then 'overdue' else 'due_soon' end`
-  const reminded = await remindWhere(
-    ctx,
-    sql`warned = ${warning}`,
-    sql`s.id = any(array(
-      select s.id from assignments s where s.due_date <= ${addDays(ctx.today, PERIODS.dueWarningDays)} and s.warned is distinct from ${warning}
-        and s.warned is distinct from 'overdue' and s.assigned_at <= ${afterDays(ctx.now, -1 / 24)} and ${REMINDABLE}
-      limit ${atMost} for no key update skip locked))`,
-  )
-  return reminded.length
+  const warned = sql<Warning>`case when ${overdue(ctx)} then 'overdue' else 'due_soon' end`
+  const due = db
+    .selectFrom("assignments as s")
+    .select("s.id")
+    .where("s.dueDate", "<=", addDays(ctx.today, PERIODS.dueWarningDays))
+    .where("s.warned", "is distinct from", warned)
+    .where("s.warned", "is distinct from", sql.lit("overdue"))
+    .where("s.assignedAt", "<=", afterDays(ctx.now, -1 / 24).toISOString())
+    .where(REMINDABLE)
+  const batch = sql<string>`any(array${due.limit(atMost).forNoKeyUpdate().skipLocked()})`
+  return (await remindWhere(ctx, { warned }, eb("s.id", "=", batch))).length
 }

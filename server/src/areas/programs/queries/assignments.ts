@@ -3,37 +3,46 @@ import type {
   AssignmentDetail,
   AssignmentFilter,
   Learners,
-  Module,
   Page,
   PageQuery,
 } from "@field-agency/core"
-import { sql, type RawBuilder } from "kysely"
+import { sql, type SelectQueryBuilder } from "kysely"
 
 import type { AgencyContext } from "../../../platform/context"
-import { inGroup } from "../../../shared/agent-filters"
-import { allOf } from "../../../platform/database/fragments"
-import { pageOfRows } from "../../../platform/database/paging"
-import { requireRow, requireIds, refuseForeign } from "../../../platform/database/records"
+import { allOf, anyId, type Condition } from "../../../platform/database/fragments"
+import { selectPage } from "../../../platform/database/paging"
+import { db, expressionsOn } from "../../../platform/database/query-builder"
+import { refuseForeign, requireIds, requireRow } from "../../../platform/database/records"
 import { sumOf, TOTALS } from "../../../platform/database/totals"
+import { inGroup } from "../../../shared/agent-filters"
 import { overdue } from "./figures"
 
-/** What an assignment keeps of each completed module, by module id. */
-import type { Marks } from "../../../platform/database/column-types"
-export type { Marks }
+const eb = expressionsOn<{ s: "assignments" }>()
 
-export const assignmentColumns = (ctx: AgencyContext): RawBuilder<unknown> => sql`
-  s.id, s.agency_id as "agencyId", s.program_id as "programId", p.title as "programTitle", p.type as "programType",
-  s.agent_id as "agentId", s.agent_name as "agentName", s.due_date as "dueDate",
-  to_json(s.completed_module_ids) as "completedModuleIds", p.module_count as "moduleCount", s.percent, s.status,
-  ${overdue(ctx)} as overdue, s.assigned_at as "assignedAt", s.completed_at as "completedAt", s.version`
+const ASSIGNMENTS = db
+  .selectFrom("assignments as s")
+  .innerJoin("programs as p", "p.id", "s.programId")
+  .select(["s.id", "s.agencyId", "s.programId", "p.title as programTitle", "p.type as programType"])
+  .select(["s.agentId", "s.agentName", "s.dueDate", "p.moduleCount", "s.percent", "s.status"])
+  .select(sql<string[]>`to_json(${eb.ref("s.completedModuleIds")})`.as("completedModuleIds"))
+  .select(["s.assignedAt", "s.completedAt", "s.version"])
 
-export const WITH_PROGRAM = sql`join programs p on p.id = s.program_id`
+export const ASSIGNMENT_TOTAL = db
+  .selectFrom(TOTALS.assignments.as("s"))
+  .select(sumOf().as("total"))
+
+const ATTEMPTS = db.selectFrom("quiz_attempts").select(["moduleId", "at", "score", "passed"])
+
+export const selectAssignments = (ctx: AgencyContext) =>
+  ASSIGNMENTS.select(overdue(ctx).as("overdue"))
+
+export const isAssignment = (id: string): Condition => eb("s.id", "=", id)
 
 /** A condition on `assignments s`. */
 export async function assignmentsWhere(
   ctx: AgencyContext,
   filter: AssignmentFilter & Learners,
-): Promise<RawBuilder<unknown>> {
+): Promise<Condition> {
   const { programId, agentId, groupId, status, agentIds, exceptIds } = filter
   await Promise.all([
     requireIds(ctx, "programs", [programId]),
@@ -43,51 +52,39 @@ export async function assignmentsWhere(
     refuseForeign(ctx, "agents", exceptIds),
   ])
   return allOf(
-    programId && sql`s.program_id = ${programId}`,
-    agentId && sql`s.agent_id = ${agentId}`,
-    inGroup(sql`s.agent_id`, groupId),
-    status && sql`s.status = ${status}`,
-    filter.overdue !== undefined && sql`${filter.overdue ? sql`` : sql`not`} ${overdue(ctx)}`,
-    agentIds && sql`s.agent_id = any(${agentIds}::uuid[])`,
-    exceptIds && sql`s.agent_id <> all (${exceptIds}::uuid[])`,
+    programId && eb("s.programId", "=", programId),
+    agentId && eb("s.agentId", "=", agentId),
+    inGroup(eb.ref("s.agentId"), groupId),
+    status && eb("s.status", "=", status),
+    filter.overdue !== undefined && (filter.overdue ? overdue(ctx) : eb.not(overdue(ctx))),
+    agentIds && eb("s.agentId", "=", anyId(agentIds)),
+    exceptIds && eb.not(eb("s.agentId", "=", anyId(exceptIds))),
   )
 }
 
-export async function listAssignments<More = unknown>(
+/** A page of `selectAssignments`, with any columns that the caller has added to it. */
+export async function pageOfAssignments<From, Table extends keyof From, Row>(
+  ctx: AgencyContext,
+  select: SelectQueryBuilder<From, Table, Row>,
+  query: AssignmentFilter & PageQuery,
+): Promise<Page<Row>> {
+  const where = await assignmentsWhere(ctx, query)
+  return selectPage(ctx, select.where(where), query, {
+    total: !(query.agentId || query.groupId) && ASSIGNMENT_TOTAL.where(where),
+    order: [eb.ref(query.agentId ? "s.assignedAt" : "s.agentName"), eb.ref("s.id")],
+  })
+}
+
+export const listAssignments = (
   ctx: AgencyContext,
   query: AssignmentFilter & PageQuery,
-  moreColumns?: RawBuilder<unknown>,
-): Promise<Page<Assignment & More>> {
-  const where = await assignmentsWhere(ctx, query)
-  return pageOfRows(
-    ctx,
-    {
-      columns: moreColumns
-        ? sql`${assignmentColumns(ctx)}, ${moreColumns}`
-        : assignmentColumns(ctx),
-      from: sql`assignments s`,
-      joins: WITH_PROGRAM,
-      where,
-      total:
-        !(query.agentId || query.groupId) &&
-        sql`select ${sumOf()} as total from ${TOTALS.assignments} s where ${where}`,
-      order: query.agentId ? ["s.assigned_at", "s.id"] : ["s.agent_name", "s.id"],
-    },
-    query,
-  )
-}
+): Promise<Page<Assignment>> => pageOfAssignments(ctx, selectAssignments(ctx), query)
 
 export async function readAssignment(ctx: AgencyContext, id: string): Promise<AssignmentDetail> {
+  const detail = selectAssignments(ctx).select(["p.modules", "s.marks"]).where("s.id", "=", id)
   const [{ modules, marks, ...assignment }, attempts] = await Promise.all([
-    requireRow<Assignment & { modules: Module[]; marks: Marks }>(
-      ctx,
-      "assignments",
-      id,
-      sql`select ${assignmentColumns(ctx)}, p.modules, s.marks from assignments s ${WITH_PROGRAM} where s.id = ${id}`,
-    ),
-    ctx.rows<{ moduleId: string; at: string; score: number; passed: boolean }>(
-      sql`select module_id as "moduleId", at, score, passed from quiz_attempts where assignment_id = ${id} order by id`,
-    ),
+    requireRow(ctx, "assignments", id, detail),
+    ctx.rows(ATTEMPTS.where("assignmentId", "=", id).orderBy("id")),
   ])
   return {
     ...assignment,

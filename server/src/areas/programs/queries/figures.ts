@@ -1,66 +1,99 @@
-import { addDays, type ProgramType, type ReportFilter } from "@field-agency/core"
+import {
+  addDays,
+  type Assignment,
+  type ProgramType,
+  type ProgressFigures,
+  type ReportFilter,
+} from "@field-agency/core"
 import { sql, type RawBuilder } from "kysely"
+import { jsonBuildObject } from "kysely/helpers/postgres"
 
 import type { AgencyContext } from "../../../platform/context"
-import { inGroup } from "../../../shared/agent-filters"
-import { allOf } from "../../../platform/database/fragments"
+import { allOf, scalar, type Condition } from "../../../platform/database/fragments"
 import { varies } from "../../../platform/database/plans"
+import { db, expressionsOn } from "../../../platform/database/query-builder"
 import { sumOf, TOTALS } from "../../../platform/database/totals"
 import { startOfDay } from "../../../platform/system/time"
+import { inGroup } from "../../../shared/agent-filters"
 
-const narrows = ({ from, to, groupId }: ReportFilter): boolean => !!(from || to || groupId)
+const eb = expressionsOn<{ s: "assignments"; p: "programs" }>()
 
-/** The assignments given to one of the group on one of the days, in rows that each stand for `n`. */
-function assignedWithin({ agency }: AgencyContext, filter: ReportFilter): RawBuilder<unknown> {
-  if (!narrows(filter)) return TOTALS.assignments
-  const { from, to, groupId } = filter
-  const within = allOf(
-    inGroup(sql`agent_id`, groupId),
-    from && sql`assigned_at >= ${startOfDay(agency.timeZone, from)}`,
-    to && sql`assigned_at < ${startOfDay(agency.timeZone, addDays(to, 1))}`,
-  )
-  return sql`(select program_id, status, due_date, 1 as n from assignments where ${varies(within)})`
-}
+export const hasStatus = (status: Assignment["status"]): Condition =>
+  eb("s.status", "=", sql.lit(status))
+
+export const UNFINISHED = eb("s.status", "<>", sql.lit("completed"))
 
 /** On `assignments s`: not completed, and past its due date in the agency's time zone. */
-export const overdue = ({ today }: AgencyContext): RawBuilder<unknown> =>
-  sql`(s.status <> 'completed' and s.due_date is not null and s.due_date < ${today})`
+export const overdue = ({ today }: AgencyContext): RawBuilder<boolean> =>
+  allOf(UNFINISHED, eb("s.dueDate", "is not", null), eb("s.dueDate", "<", today))
 
-const countOf = (where: RawBuilder<unknown>): RawBuilder<unknown> => sumOf(sql`n`, where)
+const isFiltered = ({ from, to, groupId }: ReportFilter): boolean => !!(from || to || groupId)
+
+/** The assignments that match a filter, as a table `s` whose rows each count for `n`. */
+function assignedWithin({ agency }: AgencyContext, filter: ReportFilter) {
+  const { from, to, groupId } = filter
+  const within = allOf(
+    inGroup(eb.ref("s.agentId"), groupId),
+    from && eb("s.assignedAt", ">=", startOfDay(agency.timeZone, from).toISOString()),
+    to && eb("s.assignedAt", "<", startOfDay(agency.timeZone, addDays(to, 1)).toISOString()),
+  )
+  const rows = isFiltered(filter)
+    ? db
+        .selectFrom("assignments as s")
+        .select(["programId", "status", "dueDate", sql.lit<number>(1).as("n")])
+        .where(varies(within))
+    : TOTALS.assignments
+  return db.selectFrom(rows.as("s"))
+}
+
+const countOf = (where: Condition): RawBuilder<number> => sumOf(sql`n`, where)
+
+const COUNTS = {
+  assigned: sumOf(),
+  notStarted: countOf(hasStatus("assigned")),
+  inProgress: countOf(hasStatus("in_progress")),
+  completed: countOf(hasStatus("completed")),
+}
+const PERCENT = sql<number>`100 * ${COUNTS.completed} / greatest(${COUNTS.assigned}, 1)`
 
 /** Every screen's counts come from this one aggregate. */
-const figures = (ctx: AgencyContext): RawBuilder<unknown> => sql`
-  json_build_object(
-    'assigned', ${sumOf()},
-    'notStarted', ${countOf(sql`s.status = 'assigned'`)},
-    'inProgress', ${countOf(sql`s.status = 'in_progress'`)},
-    'completed', ${countOf(sql`s.status = 'completed'`)},
-    'overdue', ${countOf(overdue(ctx))},
-    'percent', 100 * ${countOf(sql`s.status = 'completed'`)} / greatest(${sumOf()}, 1))`
+const figures = (ctx: AgencyContext) =>
+  jsonBuildObject({ ...COUNTS, overdue: countOf(overdue(ctx)), percent: PERCENT }).as("figures")
 
-/** A subquery that gives the figures of the programs that a condition on `s.program_id` picks. */
-export const figuresOf = (
+export const selectFigures = (ctx: AgencyContext, filter: ReportFilter = {}) =>
+  assignedWithin(ctx, filter).select(figures(ctx))
+
+/** On `programs p`: its figures. With a filter, one pass over the records counts every program. */
+export function figuresOfEach(
   ctx: AgencyContext,
-  programs: RawBuilder<unknown>,
-  filter: ReportFilter = {},
-): RawBuilder<unknown> =>
-  sql`(select ${figures(ctx)} from ${assignedWithin(ctx, filter)} s where ${programs})`
-
-/** On `programs p`: its figures. With a filter, one pass over the records counts all the programs'. */
-export const figuresOfEach = (ctx: AgencyContext, filter: ReportFilter): RawBuilder<unknown> =>
-  narrows(filter)
-    ? sql`coalesce(
-      (select json_object_agg(program_id, figures) from (
-        select program_id, ${figures(ctx)} as figures from ${assignedWithin(ctx, filter)} s group by 1) counted) -> p.id::text,
-      ${figuresOf(ctx, sql`false`)})`
-    : figuresOf(ctx, sql`s.program_id = p.id`)
+  filter: ReportFilter,
+): RawBuilder<ProgressFigures> {
+  const all = selectFigures(ctx, filter)
+  if (!isFiltered(filter)) return scalar(all.where("s.programId", "=", eb.ref("p.id")))
+  const counted = all.select("s.programId").groupBy("s.programId").as("counted")
+  const byProgram = db
+    .selectFrom(counted)
+    .select(({ fn }) => fn("json_object_agg", ["programId", "figures"]).as("figures"))
+  const zeros = selectFigures(ctx).where(sql.lit(false))
+  return sql`coalesce(${byProgram} -> ${eb.ref("p.id")}::text, ${zeros})`
+}
 
 /** A table of one row, with the figures of each type of program, from one pass over the records. */
-export function figuresByType(ctx: AgencyContext, filter: ReportFilter): RawBuilder<unknown> {
-  const ofType = (type: ProgramType): RawBuilder<unknown> =>
-    sql`(select ${figures(ctx)} from held s where s.program_id in (select id from programs where type = ${type}))`
-  return sql`(
-    with held as materialized (
-      select program_id, status, due_date, sum(n) as n from ${assignedWithin(ctx, filter)} s group by 1, 2, 3)
-    select ${ofType("training")} as training, ${ofType("induction")} as induction)`
+export function figuresByType(ctx: AgencyContext, filter: ReportFilter) {
+  const keys = ["programId", "status", "dueDate"] as const
+  const counted = assignedWithin(ctx, filter)
+    .select([...keys, sumOf().as("n")])
+    .groupBy(keys)
+  return db
+    .with(
+      (cte) => cte("counted").materialized(),
+      () => counted,
+    )
+    .selectNoFrom(({ selectFrom }) => {
+      const ofType = (type: ProgramType): RawBuilder<ProgressFigures> => {
+        const ids = db.selectFrom("programs").select("id").where("type", "=", type)
+        return scalar(selectFrom("counted as s").select(figures(ctx)).where("programId", "in", ids))
+      }
+      return [ofType("training").as("training"), ofType("induction").as("induction")]
+    })
 }

@@ -8,25 +8,30 @@ import {
   type ProgramStatus,
   type ProgramSummary,
   type ProgramType,
-  type ProgressFigures,
   type ReportFilter,
 } from "@field-agency/core"
-import { sql, type RawBuilder } from "kysely"
+import { sql } from "kysely"
 
 import type { AgencyContext } from "../../../platform/context"
-import { allOf } from "../../../platform/database/fragments"
-import { pageOfRows } from "../../../platform/database/paging"
-import { requireRow, requireIds } from "../../../platform/database/records"
+import { allOf, COUNT } from "../../../platform/database/fragments"
+import { selectPage } from "../../../platform/database/paging"
+import { db, expressionsOn } from "../../../platform/database/query-builder"
+import { requireIds, requireRow } from "../../../platform/database/records"
 import { sumOf, TOTALS } from "../../../platform/database/totals"
 import { assignmentsWhere } from "./assignments"
-import { figuresOf, figuresOfEach } from "./figures"
+import { figuresOfEach, selectFigures } from "./figures"
 
-const OWN_COLUMNS = sql`
-  p.id, p.agency_id as "agencyId", p.type, p.title, p.status, p.sequential, p.assign_on_approval as "assignOnApproval",
-  p.due_in_days as "dueInDays", p.module_count as "moduleCount", p.updated_at as "updatedAt", p.version`
+const eb = expressionsOn<{ p: "programs"; s: "assignments" }>()
 
-const summary = (ctx: AgencyContext, filter: ReportFilter = {}): RawBuilder<unknown> =>
-  sql`${OWN_COLUMNS}, ${figuresOfEach(ctx, filter)} as figures`
+const PROGRAMS = db
+  .selectFrom("programs as p")
+  .select(["id", "agencyId", "type", "title", "status", "sequential", "assignOnApproval"])
+  .select(["dueInDays", "moduleCount", "updatedAt", "version"])
+
+const WAS_PUBLISHED = allOf(eb("p.publishedAt", "is not", null)).as("wasPublished")
+
+const selectSummaries = (ctx: AgencyContext, filter: ReportFilter = {}) =>
+  PROGRAMS.select(figuresOfEach(ctx, filter).as("figures"))
 
 export async function listPrograms(
   ctx: AgencyContext,
@@ -35,46 +40,33 @@ export async function listPrograms(
 ): Promise<Page<ProgramSummary>> {
   await requireIds(ctx, "groups", [query.groupId])
   const where = allOf(
-    query.type && sql`p.type = ${query.type}`,
-    query.status && sql`p.status = ${query.status}`,
-    query.archived !== undefined && sql`(p.status = 'archived') = ${query.archived}`,
+    query.type && eb("p.type", "=", query.type),
+    query.status && eb("p.status", "=", query.status),
+    query.archived !== undefined && eb("p.status", query.archived ? "=" : "<>", "archived"),
   )
-  return pageOfRows(
-    ctx,
-    { columns: summary(ctx, query), from: sql`programs p`, where, order: ["p.title", "p.id"] },
-    query,
-  )
+  const programs = selectSummaries(ctx, query).where(where)
+  return selectPage(ctx, programs, query, { order: ["p.title", "p.id"] })
 }
 
 export const readProgram = (ctx: AgencyContext, id: string): Promise<Program> =>
-  requireRow(
-    ctx,
-    "programs",
-    id,
-    sql`select ${summary(ctx)}, p.modules from programs p where p.id = ${id}`,
-  )
+  requireRow(ctx, "programs", id, selectSummaries(ctx).select("modules").where("id", "=", id))
 
 export type LockedProgram = Omit<Program, "figures"> & { wasPublished: boolean }
 
 /**
- * An edit holds the program alone; progress and assigning share it. So nobody's progress is ever
- * counted against a list of modules that is being replaced.
+ * An edit takes an exclusive lock, and progress and assigning take a shared one, so progress is
+ * never counted against a list of modules that is being replaced.
  */
-export const lockProgram = (
+export function lockProgram(
   ctx: AgencyContext,
   id: string,
-  how: "to edit" | "to use",
+  mode: "exclusive" | "shared",
   field?: string,
-): Promise<LockedProgram> =>
-  requireRow(
-    ctx,
-    "programs",
-    id,
-    sql`
-      select ${OWN_COLUMNS}, p.modules, p.published_at is not null as "wasPublished"
-      from programs p where p.id = ${id} for ${sql.raw(how === "to edit" ? "no key update" : "share")}`,
-    field,
-  )
+): Promise<LockedProgram> {
+  const program = PROGRAMS.select(["modules", WAS_PUBLISHED]).where("id", "=", id)
+  const locked = mode === "exclusive" ? program.forNoKeyUpdate() : program.forShare()
+  return requireRow(ctx, "programs", id, locked, field)
+}
 
 export function moduleOf({ modules }: Pick<Program, "modules">, moduleId: string): Module {
   const module = modules.find(({ id }) => id === moduleId)
@@ -86,28 +78,25 @@ export function moduleOf({ modules }: Pick<Program, "modules">, moduleId: string
   return module
 }
 
+/** Most agents have done the same few sets of modules, so the sets are counted before unnesting. */
+const MODULES_DONE = db
+  .selectFrom("assignments as s")
+  .select([sql<string>`unnest(${eb.ref("s.completedModuleIds")})::text`.as("id"), COUNT.as("n")])
+  .groupBy("s.completedModuleIds")
+
 export async function readProgress(
   ctx: AgencyContext,
   id: string,
   groupId: string | undefined,
 ): Promise<ProgramProgress> {
   const where = await assignmentsWhere(ctx, { programId: id, groupId })
-  // Most people have done the same few sets of modules, so the sets are counted before they are opened.
   const done = groupId
-    ? sql`(
-      select unnest(s.completed_module_ids)::text as id, count(*) as n
-      from assignments s where ${where} group by s.completed_module_ids) done`
-    : sql`${TOTALS.modules} s where ${where}`
+    ? MODULES_DONE.where(where).as("done")
+    : db.selectFrom(TOTALS.modules.as("s")).select(["id", "n"]).where(where).as("done")
   const [{ modules, ...program }, counts, inGroup] = await Promise.all([
     readProgram(ctx, id),
-    ctx.rows<{ id: string; count: number }>(
-      sql`select id, ${sumOf()} as count from ${done} group by id`,
-    ),
-    groupId
-      ? ctx.one<{ figures: ProgressFigures }>(
-          sql`select ${figuresOf(ctx, sql`s.program_id = ${id}`, { groupId })} as figures`,
-        )
-      : undefined,
+    ctx.rows(db.selectFrom(done).select("id").select(sumOf().as("count")).groupBy("id")),
+    groupId ? ctx.one(selectFigures(ctx, { groupId }).where("s.programId", "=", id)) : undefined,
   ])
   const completed = new Map(counts.map(({ id, count }) => [id, count]))
   return {

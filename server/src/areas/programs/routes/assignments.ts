@@ -1,14 +1,13 @@
 import { api } from "@field-agency/core"
-import { sql } from "kysely"
 
 import { checkVersionToDelete } from "../../../platform/database/versions"
 import type { Router } from "../../../platform/http/router"
 import { assign, reschedule, unassign } from "../actions/assigning"
-import { listAssignments, readAssignment } from "../queries/assignments"
-import { serveProgressExport } from "./export"
 import { lockAssignment, markModule, unmarkModule } from "../actions/marking"
+import { isAssignment, listAssignments, readAssignment } from "../queries/assignments"
 import { moduleOf } from "../queries/programs"
 import { readTrainingRecord } from "../queries/training-record"
+import { serveProgressExport } from "./export"
 import { RECORD_POLICY, trainingRecordPage } from "./training-record-page"
 
 export function serveAssignments(router: Router): void {
@@ -31,7 +30,7 @@ export function serveAssignments(router: Router): void {
 
   router.serve(api.assignments.mark, async (ctx, { params: { id, moduleId } }) => {
     const { program } = await lockAssignment(ctx, id)
-    await markModule(ctx, program, moduleOf(program, moduleId), sql`s.id = ${id}`)
+    await markModule(ctx, program, moduleOf(program, moduleId), isAssignment(id))
     return readAssignment(ctx, id)
   })
 

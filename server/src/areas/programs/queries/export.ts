@@ -1,0 +1,43 @@
+import { sql } from "kysely"
+
+import type { AgencyContext } from "../../../platform/context"
+import { arrayOf, unnest, type Condition } from "../../../platform/database/fragments"
+import { varies } from "../../../platform/database/plans"
+import { db, expressionsOn } from "../../../platform/database/query-builder"
+import { overdue } from "./figures"
+
+const eb = expressionsOn<{ a: "agents"; s: "assignments" }>()
+
+/** `offset 0` keeps a subquery an index lookup, where a join would read the whole agency. */
+const ZERO = sql.lit(0)
+
+const PROGRAM = db
+  .selectFrom("programs")
+  .select(["title", "moduleCount"])
+  .where("id", "=", eb.ref("s.programId"))
+  .offset(ZERO)
+const ASSIGNMENTS = db
+  .selectFrom("assignments as s")
+  .where("s.agentId", "=", eb.ref("a.id"))
+  .offset(ZERO)
+
+export function readExportAgentIds(
+  ctx: AgencyContext,
+  where: Condition,
+): Promise<{ id: string }[]> {
+  const agents = db.selectFrom("agents as a").select("a.id").orderBy("a.name").orderBy("a.id")
+  return ctx.rows(agents.where(eb.exists(ASSIGNMENTS.where(varies(where)))))
+}
+
+export function readExportRows(ctx: AgencyContext, agentIds: string[], where: Condition) {
+  const agents = db.selectFrom("agents").select(["id", "email"]).offset(ZERO)
+  const rows = db
+    .selectFrom(unnest("picked", { id: arrayOf("uuid", agentIds) }))
+    .crossJoinLateral(({ ref }) => agents.where("id", "=", ref("picked.id")).as("a"))
+    .crossJoinLateral(ASSIGNMENTS.selectAll().where(where).as("s"))
+    .crossJoinLateral(PROGRAM.as("p"))
+    .select(["s.agentName", "a.email", "p.title as programTitle", "p.moduleCount", "s.status"])
+    .select(["s.percent", "s.assignedAt", "s.dueDate", "s.completedAt", overdue(ctx).as("overdue")])
+    .select(eb.fn<number>("cardinality", ["s.completedModuleIds"]).as("done"))
+  return ctx.rows(rows.orderBy("s.agentName").orderBy("p.title").orderBy("s.id"))
+}
