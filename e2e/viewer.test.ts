@@ -1,9 +1,11 @@
 import { rm } from "node:fs/promises"
 import { join } from "node:path"
+import sharp from "sharp"
 
-import { button, openAs, tap, text } from "./support/app"
+import { cameraPhoto, isUpright, pagePicture } from "../server/test/support/photos"
+import { button, fill, openAs, pickFile, tap, text } from "./support/app"
 import { bandedPdf, expectInk, recordVideo, scannedPdf, wordLink } from "./support/documents"
-import { expect, photo, test } from "./support/test"
+import { expect, invitedAgent, photo, test } from "./support/test"
 
 async function store(manager, name, bytes) {
   const file = new File([bytes], name)
@@ -63,6 +65,44 @@ test("a photo zooms and turns, without pdf.js or a saved address", async ({ page
   expect(await page.evaluate(() => JSON.stringify(localStorage))).not.toContain("grant=")
 })
 
+test("a long screenshot comes as a preview, and zooms past the screen's width", async ({
+  page,
+  manager,
+}) => {
+  const preview = page.waitForResponse(/&preview=1$/)
+  await show(page, manager, "statement.jpg", await pagePicture(600, 8000).jpeg().toBuffer())
+  expect((await preview).status()).toBe(200)
+  await expect(button(page, "Zoom in")).toBeEnabled()
+  while (await button(page, "Zoom in").isEnabled()) await tap(page, "Zoom in")
+  await expect.poll(widthOf(page.getByRole("img", { name: "statement.jpg" }))).toBeGreaterThan(600)
+})
+
+test.describe("on a touch screen", () => {
+  test.use({ hasTouch: true, isMobile: true })
+
+  test("a camera's photo is shrunk, and sent again without a second shot", async ({
+    page,
+    manager,
+  }) => {
+    const { id } = await invitedAgent(manager, "Asha Rao")
+    await openAs(page, manager, `agents/${id}`)
+    await tap(page, "Add a document")
+    await fill(page, { "Document name": "Licence" })
+    await page.route(/\/files\?/, (route) => route.abort(), { times: 1 })
+    await pickFile(page, "Camera", "IMG_1.jpeg", await cameraPhoto(12), "image/jpeg")
+    await tap(page, "Try again")
+    await expect(text(page, "Licence added")).toBeVisible()
+
+    const [{ fileKey }] = (await manager.agents.get({ id })).documents
+    const { url, name } = await manager.files.get({ key: fileKey })
+    const stored = Buffer.from(await (await fetch(url)).arrayBuffer())
+    // The server alone would have kept 5 megapixels.
+    expect(await sharp(stored).metadata()).toMatchObject({ width: 1500, height: 2000 })
+    expect(await isUpright(stored)).toBe(true)
+    expect(name).toBe("IMG_1.jpg")
+  })
+})
+
 test("a video plays", async ({ page, manager }) => {
   await show(page, manager, "demo.mp4", await recordVideo(page))
   const video = page.locator("video")
@@ -96,7 +136,7 @@ test("so is a PDF or a photo whose bytes are lost", async ({ page, manager, serv
 })
 
 test("a damaged PDF says so, and offers another app", async ({ page, manager }) => {
-  await show(page, manager, "id.pdf", bandedPdf(1).subarray(0, 40))
+  await show(page, manager, "id.pdf", `${bandedPdf(1).subarray(0, 40)}\n%%EOF\n`)
   await expect(text(page, "Cannot show this file")).toBeVisible()
   await expect(button(page, "Open with…")).toBeVisible()
 })

@@ -1,12 +1,17 @@
-const { withEntitlementsPlist } = require("expo/config-plugins")
+const { withAndroidManifest, withEntitlementsPlist } = require("expo/config-plugins")
 
-/** What Expo's template and the libraries ask for, and the app never uses. */
+/**
+ * What Expo's template and the libraries ask for, and the app never uses. DETECT_SCREEN_CAPTURE
+ * must stay: expo-screen-capture uses it as the app starts.
+ */
 const UNUSED_PERMISSIONS = [
   "android.permission.READ_EXTERNAL_STORAGE",
-  "android.permission.WRITE_EXTERNAL_STORAGE",
   "android.permission.SYSTEM_ALERT_WINDOW",
   "android.permission.VIBRATE",
   "android.permission.ACCESS_WIFI_STATE",
+  // The camera app records a video's sound, and the system's picker reads the photo library.
+  "android.permission.RECORD_AUDIO",
+  "android.permission.READ_MEDIA_IMAGES",
   // expo-secure-store's biometrics.
   "android.permission.USE_BIOMETRIC",
   "android.permission.USE_FINGERPRINT",
@@ -38,11 +43,30 @@ const withoutPush = (config) =>
     return entitled
   })
 
-module.exports = ({ config }) =>
-  withoutPush({
-    ...config,
-    android: { ...config.android, blockedPermissions: UNUSED_PERMISSIONS },
-    // The server has the browser build under /app. Expo does not support a base URL on phones, where
-    // it would also prefix the paths of fonts and images, so only that build gets one.
-    ...(process.env.npm_lifecycle_event === "build:web" && { experiments: { baseUrl: "/app" } }),
+const STORAGE = "android.permission.WRITE_EXTERNAL_STORAGE"
+
+/** expo-image-picker opens no camera without storage up to Android 9. A camera itself is optional. */
+const withCamera = (config) =>
+  withAndroidManifest(config, (modded) => {
+    const { manifest } = modded.modResults
+    const upToAndroid9 = { "android:maxSdkVersion": "28", "tools:replace": "android:maxSdkVersion" }
+    manifest["uses-permission"] = [
+      ...manifest["uses-permission"].filter(({ $ }) => $["android:name"] !== STORAGE),
+      { $: { "android:name": STORAGE, ...upToAndroid9 } },
+    ]
+    manifest["uses-feature"] = [
+      { $: { "android:name": "android.hardware.camera", "android:required": "false" } },
+    ]
+    return modded
   })
+
+module.exports = ({ config }) =>
+  withCamera(
+    withoutPush({
+      ...config,
+      android: { ...config.android, blockedPermissions: UNUSED_PERMISSIONS },
+      // The server has the browser build under /app. Expo does not support a base URL on phones,
+      // where it would also prefix the paths of fonts and images, so only that build gets one.
+      ...(process.env.npm_lifecycle_event === "build:web" && { experiments: { baseUrl: "/app" } }),
+    }),
+  )

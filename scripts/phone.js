@@ -30,6 +30,8 @@ console.log("Anyone on this network can reach the server until you stop it.\n")
 runBeside("expo/bin/cli", "start --lan --clear", {
   folder: "mobile",
   settings: {
+    // Offline, Expo ignores its login, which Expo Go on an iPhone demands.
+    EXPO_OFFLINE: process.env.EXPO_OFFLINE ?? "1",
     EXPO_PUBLIC_SERVER_URL: serverUrl,
     REACT_NATIVE_PACKAGER_HOSTNAME: new URL(serverUrl).hostname,
   },

@@ -124,6 +124,43 @@ test("a tapped notification opens its screen, with the app open or closed, and o
   expect(screen.queryByText("Join")).toBeNull()
 })
 
+test("the switch in Settings starts and stops notifications, and says when the phone blocks them", async () => {
+  const socket = scriptedSocket()
+  const submit = () => act(async () => socket.emit({ type: "agent.documents_submitted" }))
+  const flip = () => tap("Notify me on this device", "switch")
+  await launchAs(server, await server.sampleOwner(), { at: "settings", services: { socket } })
+  await flip()
+  await waitFor(() => expect(phone.scheduled).not.toEqual([]))
+  await submit()
+  expect(phone.shown).toHaveLength(1)
+
+  await flip()
+  await submit()
+  await waitFor(() => expect(phone).toMatchObject({ scheduled: [], shown: [] }))
+
+  phone.answer = false
+  await flip()
+  await see(/This phone blocks/)
+  await tap("Open settings")
+  expect(Linking.openSettings).toHaveBeenCalled()
+})
+
+test("a release build says that it refuses plain http", async () => {
+  const api = { call: async () => ({ ok: false, failure: { kind: "unreachable" } }) }
+  await launch({ services: { api } })
+  const release = jest.replaceProperty(globalThis, "__DEV__", false)
+  try {
+    await fill({ "Server address": "http://192.168.1.20:3000" })
+    await tap("Connect")
+    await see(Platform.OS === "ios" ? /No Field Agency server/ : /plain http/)
+    await fill({ "Server address": "http://agency.example.com" })
+    await tap("Connect")
+    await see(/plain http/)
+  } finally {
+    release.restore()
+  }
+})
+
 describe("going back", () => {
   test("asks before it drops a form", async () => {
     await launchAs(server, await server.newOwner(), { at: "agents/new" })

@@ -2,12 +2,14 @@ import * as z from "zod"
 
 import { Count, Id, Timestamp } from "./common"
 
-export const UploadOptions = z.object({ purpose: z.enum(["document", "toolkit"]).optional() })
+const Purpose = z.enum(["document", "toolkit"])
+
+export const UploadOptions = z.object({ purpose: Purpose.optional() })
 
 const FileFacts = z.object({ name: z.string(), mimeType: z.string(), sizeBytes: Count })
 
 export const UploadedFile = FileFacts.extend({ fileKey: Id })
 export type UploadedFile = z.infer<typeof UploadedFile>
 
-export const SignedFile = FileFacts.extend({ url: z.url(), expiresAt: Timestamp })
+export const SignedFile = FileFacts.extend({ purpose: Purpose, url: z.url(), expiresAt: Timestamp })
 export type SignedFile = z.infer<typeof SignedFile>

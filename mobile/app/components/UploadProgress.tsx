@@ -1,4 +1,5 @@
 import type { ReactElement } from "react"
+import { Linking } from "react-native"
 
 import type { UploadStatus } from "@/hooks"
 import { t } from "@/i18n"
@@ -6,6 +7,7 @@ import { describeFailure, isTransient } from "@/services/api"
 import { formatPercent } from "@/utils/format"
 
 import { Banner } from "./Banner"
+import { Button } from "./Button"
 import { IconButton } from "./IconButton"
 import { Card, Column, Row } from "./Layout"
 import { ProgressBar } from "./ProgressBar"
@@ -15,11 +17,21 @@ import { Text } from "./Text"
 export function UploadProgress({ upload }: { upload: UploadStatus }): ReactElement | null {
   const { fileName, pending, percent, failure, retry, cancel } = upload
   if (failure) {
-    const action = isTransient(failure)
-      ? { label: t("common.retry"), onPress: retry }
-      : { label: t("common.dismiss"), onPress: cancel }
+    const mayPass = isTransient(failure) || (failure.kind === "refused" && failure.status === 429)
+    const remedy = upload.cameraRefused
+      ? { label: t("files.openSettings"), onPress: () => Linking.openSettings() }
+      : mayPass && { label: t("common.retry"), onPress: retry }
+    const dismiss = { label: t("common.dismiss"), onPress: cancel }
     return (
-      <Banner preset="error" title={fileName} message={describeFailure(failure)} action={action} />
+      <Column gap="none">
+        <Banner
+          preset="error"
+          title={fileName}
+          message={describeFailure(failure)}
+          action={remedy || dismiss}
+        />
+        {remedy && <Button preset="quiet" {...dismiss} />}
+      </Column>
     )
   }
   if (!pending) return null

@@ -24,12 +24,12 @@ function reminderOf({ id, title, startAt }: MeetingSummary): Reminder {
 
 /**
  * Reminds the manager of meetings, and returns the handler that tells them of submissions. Both
- * wait until permission has been asked for. Its component must be an `observer`.
+ * follow the switch in Settings. Its component must be an `observer`.
  */
 export function useNotices(signedIn: boolean): (event: LiveEvent) => void {
   const { notifier } = useServices()
   const toast = useToast()
-  const enabled = useDevice().askedToNotify && signedIn
+  const enabled = useDevice().notifies && signedIn
   const meetings = useRead(
     api.meetings.list,
     { query: { when: "upcoming", status: "scheduled", limit: MEETINGS_AHEAD } },
@@ -55,7 +55,7 @@ export function useNotices(signedIn: boolean): (event: LiveEvent) => void {
   }
 }
 
-/** For after a meeting or task is created. Only the first time on a device asks anything. */
+/** For after a meeting or task is created. The first time on a device, it turns the switch on. */
 export function useAskToNotify(): () => Promise<void> {
   const device = useDevice()
   const { notifier } = useServices()
@@ -64,6 +64,6 @@ export function useAskToNotify(): () => Promise<void> {
     if (device.askedToNotify) return
     if (!(await notifier.requestPermission()))
       toast(t("notices.refused"), { icon: "notifications-off-outline" })
-    device.noteAskedToNotify()
+    device.setNotifies(true)
   }
 }

@@ -1,12 +1,20 @@
 import { type AnswerOf, api, type Endpoint, Problem } from "@field-agency/core"
 import { onlineManager, useQueryClient } from "@tanstack/react-query"
+import { randomUUID } from "expo-crypto"
 import { useEffect, useEffectEvent, useRef, useState } from "react"
 
 import { t } from "@/i18n"
 import { useServices } from "@/services"
 import type { AnyInput, Failure, Input, InputArgs, Result } from "@/services/api"
 import { refreshAfter } from "@/services/cache/staleness"
-import { objectionTo, type PickedFile, uploadRuleOf } from "@/services/files"
+import {
+  CameraRefused,
+  type FileSource,
+  needsShrinking,
+  objectionTo,
+  type PickedFile,
+  uploadRuleOf,
+} from "@/services/files"
 
 import { useLatest } from "./useLatest"
 
@@ -16,23 +24,36 @@ export interface UploadStatus {
   pending: boolean
   percent: number
   failure: Failure | null
+  /** The failure is that the system denies the app the camera. */
+  cameraRefused?: boolean
   /** Repeats the step that failed. */
   retry(): void
   /** Stops an upload, clears a failure, and forgets the file. */
   cancel(): void
 }
 
-/** Both resolve to null when the user backs out or the upload fails, and never throw. */
+/** All resolve to null when the user backs out or the upload fails, and never throw. */
 export interface Upload<E extends Endpoint> extends UploadStatus {
-  /** Opens the picker, and sends what is chosen. */
+  /** Opens the file picker, and sends what is chosen. */
   choose(...args: InputArgs<Input<E>>): Promise<AnswerOf<E> | null>
+  /** The same, from the camera or the photo library too. */
+  chooseFrom(source: FileSource, ...args: InputArgs<Input<E>>): Promise<AnswerOf<E> | null>
   /** Sends the same file again, as an import does after its dry run. */
   resend(...args: InputArgs<Input<E>>): Promise<AnswerOf<E> | null>
 }
 
-type Progress = Pick<UploadStatus, "fileName" | "pending" | "percent" | "failure">
+interface Held {
+  file?: PickedFile
+  input?: AnyInput
+  /** The same for each retry, so that an upload whose answer was lost is not applied twice. */
+  idempotencyKey?: string
+  sending?: AbortController
+}
+
+type Progress = Omit<UploadStatus, "retry" | "cancel">
 const IDLE: Progress = { fileName: undefined, pending: false, percent: 0, failure: null }
 
+const isDryRun = ({ query }: AnyInput): boolean => !!(query as { dryRun?: boolean })?.dryRun
 const refusal = ({ body }: Problem): Failure => ({ ...body, kind: "refused" })
 const lostConnection = (): Failure => ({
   kind: onlineManager.isOnline() ? "unreachable" : "offline",
@@ -51,9 +72,7 @@ export function useUpload<E extends Endpoint & { upload: true }>(
   const cache = useQueryClient()
   const latestOnDone = useLatest(onDone)
   const [progress, setProgress] = useState(IDLE)
-  const held = useRef<{ file?: PickedFile; input?: AnyInput; sending?: AbortController }>(
-    {},
-  ).current
+  const held = useRef<Held>({}).current
 
   function cancel(): void {
     held.sending?.abort()
@@ -70,7 +89,11 @@ export function useUpload<E extends Endpoint & { upload: true }>(
   }
 
   async function transfer(file: PickedFile, signal: AbortSignal): Promise<Result<Answer>> {
-    const { url, headers, read } = client.prepare(endpoint, ...([held.input] as never))
+    const { input, idempotencyKey } = held
+    const { url, headers, read } = client.prepare(
+      endpoint,
+      ...([input, { idempotencyKey }] as never),
+    )
     const onProgress = (fraction: number): void =>
       setProgress((now) => (signal.aborted ? now : { ...now, percent: Math.floor(fraction * 100) }))
     try {
@@ -84,10 +107,9 @@ export function useUpload<E extends Endpoint & { upload: true }>(
     }
   }
 
-  async function resend(input: AnyInput = {}): Promise<Answer | null> {
-    const { file } = held
+  async function send(): Promise<Answer | null> {
+    const { file, input = {} } = held
     if (!file || held.sending) return null
-    held.input = input
     const objection = objectionTo(file, uploadRuleOf(endpoint, input.query))
     if (objection) return fail(refusal(objection))
     if (!onlineManager.isOnline()) return fail({ kind: "offline" })
@@ -99,7 +121,7 @@ export function useUpload<E extends Endpoint & { upload: true }>(
     held.sending = undefined
     if (!result.ok) return fail(result.failure)
 
-    const dryRun = (input.query as { dryRun?: boolean } | undefined)?.dryRun
+    const dryRun = isDryRun(input)
     if (!dryRun) cancel()
     if (!dryRun && endpoint === (api.roster.import as Endpoint))
       void refreshAfter(cache, ["roster"])
@@ -108,19 +130,42 @@ export function useUpload<E extends Endpoint & { upload: true }>(
     return result.data
   }
 
-  async function choose(input: AnyInput = {}): Promise<Answer | null> {
+  async function resend(input: AnyInput = {}): Promise<Answer | null> {
+    if (held.sending) return null
     held.input = input
+    held.idempotencyKey = isDryRun(input) ? undefined : randomUUID()
+    return send()
+  }
+
+  /** Swaps the held photo for a small copy. False if the upload was cancelled meanwhile. */
+  async function shrink(photo: PickedFile): Promise<boolean> {
+    setProgress({ ...IDLE, fileName: photo.name, pending: true })
+    // One that this device cannot decode is sent as it is, for the server to judge.
+    const small = await files.shrinkPhoto(photo).catch(() => undefined)
+    const wanted = held.file === photo
+    if (small) files.release(wanted ? photo : small)
+    if (small && wanted) held.file = small
+    return wanted
+  }
+
+  async function chooseFrom(source: FileSource, input: AnyInput = {}): Promise<Answer | null> {
+    const rule = uploadRuleOf(endpoint, input.query)
     let file: PickedFile | null
     try {
-      file = await files.pick(uploadRuleOf(endpoint, input.query).formats)
-    } catch {
-      return fail(refusal(new Problem("unreadable", t("files.pickFailed"))))
+      file = await files.pick(rule.formats, source)
+    } catch (error) {
+      const cameraRefused = error instanceof CameraRefused
+      const reason = cameraRefused ? t("files.cameraRefused") : t(`files.pickFailed.${source}`)
+      setProgress({ ...IDLE, cameraRefused, failure: refusal(new Problem("unreadable", reason)) })
+      return null
     }
     if (!file) return null
     cancel()
     held.file = file
+    if (needsShrinking(file, rule) && !(await shrink(file))) return null
     return resend(input)
   }
 
-  return { ...progress, choose, resend, cancel, retry: () => resend(held.input) } as Upload<E>
+  const choose = (input?: AnyInput): Promise<Answer | null> => chooseFrom("files", input)
+  return { ...progress, choose, chooseFrom, resend, cancel, retry: send } as Upload<E>
 }

@@ -14,6 +14,7 @@ export const Device = types
     chosenAddress: types.maybeNull(types.string),
     scheme: types.optional(types.enumeration<Scheme>(["dark", "light"]), "dark"),
     askedToNotify: false,
+    muted: false,
     personal: types.optional(Personal, {}),
   })
   // The token has a secure store of its own, so it stays out of snapshots.
@@ -26,6 +27,9 @@ export const Device = types
   .views((self) => ({
     get address(): string | null {
       return fixedAddress() ?? self.chosenAddress
+    },
+    get notifies(): boolean {
+      return self.askedToNotify && !self.muted
     },
   }))
   .actions((self) => {
@@ -67,8 +71,9 @@ export const Device = types
         if (address !== self.chosenAddress) vacate()
         self.chosenAddress = address
       },
-      noteAskedToNotify(): void {
+      setNotifies(on: boolean): void {
         self.askedToNotify = true
+        self.muted = !on
       },
       setScheme(scheme: Scheme): void {
         self.scheme = scheme

@@ -2,7 +2,7 @@ import { JetBrainsMono_400Regular } from "@expo-google-fonts/jetbrains-mono/400R
 import { JetBrainsMono_400Regular_Italic } from "@expo-google-fonts/jetbrains-mono/400Regular_Italic"
 import { JetBrainsMono_700Bold } from "@expo-google-fonts/jetbrains-mono/700Bold"
 import { JetBrainsMono_700Bold_Italic } from "@expo-google-fonts/jetbrains-mono/700Bold_Italic"
-import { PixelRatio, type TextStyle } from "react-native"
+import { PixelRatio, Platform, type TextStyle } from "react-native"
 
 export const fontFiles = { JetBrainsMono_400Regular, JetBrainsMono_700Bold }
 /** Only Markdown has italics, so these load when it first needs them. */
@@ -23,8 +23,9 @@ const face = (
   fontFamily,
   fontSize,
   lineHeight,
-  // Ligatures would redraw what people typed, such as "->".
-  fontVariant: ["no-common-ligatures", "no-contextual"],
+  // Ligatures would redraw what people typed, such as "->". React Native's renderer has no value
+  // that turns them off, and logs an error for each of these.
+  ...(Platform.OS === "web" && { fontVariant: ["no-common-ligatures", "no-contextual"] }),
 })
 
 /** How far the system's text size may enlarge text. What is large already needs less. */

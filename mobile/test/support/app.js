@@ -57,7 +57,7 @@ export async function fill(fields) {
 /** Does what the phone does once it has drawn the photo or PDF on show. */
 export async function drawFile(name) {
   if (name.endsWith(".pdf")) {
-    const { onMessage } = (await waitFor(() => screen.UNSAFE_getByType("WebView"))).props
+    const { onMessage } = (await waitFor(() => screen.UNSAFE_getByType("DomWebView"))).props
     const message = { type: "$$native_action", data: { actionId: "onOpen", args: [2] } }
     return act(async () => onMessage({ nativeEvent: { data: JSON.stringify(message) } }))
   }

@@ -40,11 +40,20 @@ export class File extends Directory {
   write(bytes) {
     disk.set(this.uri, Buffer.from(bytes))
   }
-  rename(name) {
+  get size() {
+    return disk.get(this.uri).length
+  }
+  get contentUri() {
+    return this.uri.replace("file://", "content://app")
+  }
+  move({ uri }) {
     const bytes = disk.get(this.uri)
     this.delete()
-    this.uri = this.uri.replace(/[^/]*$/, name)
+    this.uri = uri
     this.write(bytes)
+  }
+  rename(name) {
+    this.move({ uri: this.uri.replace(/[^/]*$/, name) })
   }
   /** Like the real one, it sends the name that the file has on disk, and resolves on any status. */
   async upload(url, { uploadType, fieldName, headers, signal, onProgress }) {

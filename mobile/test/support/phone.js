@@ -63,10 +63,16 @@ jest.mock("@react-native-community/datetimepicker", () => ({
   default: "DateTimePicker",
   DateTimePickerAndroid: { open: jest.fn() },
 }))
+jest.mock("@expo/dom-webview", () => ({ WebView: "DomWebView" }))
+jest.mock(
+  "expo-screen-capture/build/ExpoScreenCapture",
+  () => require("./screenCapture").nativeModule,
+)
 jest.mock("expo/src/dom/base", () => ({ getBaseURL: () => "www.bundle" }))
 jest.mock("expo-crypto", () => ({ randomUUID: () => require("node:crypto").randomUUID() }))
 jest.mock("expo-font", () => ({ useFonts: () => [true, null], isLoaded: () => true }))
 jest.mock("expo-file-system", () => require("./fileSystem"))
+jest.mock("expo-intent-launcher", () => ({ startActivityAsync: jest.fn() }))
 jest.mock("expo-video", () => ({ useVideoPlayer: jest.fn(), VideoView: "VideoView" }))
 
 jest.mock("expo-notifications", () => require("./notifications").phoneNotifications)

@@ -50,6 +50,8 @@ export function filesOnDevice(): Files & { kept: Map<string, Blob> } {
     saveText,
     print: (html) => saveText("printed.html", "text/html", html),
     openWith: async ({ name, url }) => void kept.set(name, await (await fetch(url)).blob()),
+    hasCamera: false,
+    shrinkPhoto: () => Promise.reject(new Error("This stand-in decodes nothing.")),
     async pick() {
       const [name, file] = [...kept].at(-1) ?? []
       return name && file ? { name, uri: name, size: file.size, mimeType: file.type, file } : null
@@ -91,6 +93,7 @@ export function recordingNotifier(): Notifier & Recorded {
     notices: [],
     reminders: [],
     requestPermission: async () => ++notifier.asked > 0,
+    isAllowed: async () => notifier.asked > 0,
     notify: async (inviteeIds, title, body, path) =>
       void notifier.notices.push({ inviteeIds, title, body, path }),
     remind: async (reminders) => void (notifier.reminders = reminders),

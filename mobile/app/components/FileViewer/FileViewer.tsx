@@ -1,4 +1,5 @@
 import type { SignedFile } from "@field-agency/core"
+import { useIsFocused } from "@react-navigation/native"
 import { useQueryClient } from "@tanstack/react-query"
 import { type ComponentType, type ReactElement, useEffect, useState } from "react"
 
@@ -14,7 +15,8 @@ import { Awaiting } from "../Loaded"
 import { ahead } from "./ahead"
 import { FileFailure } from "./FileFailure"
 import { OpenFile } from "./OpenFile"
-import { holdBytes, useSigner, viewKindOf } from "./signedFiles"
+import { blockScreenCapture } from "./screenCapture"
+import { holdBytes, previewOf, useSigner, viewKindOf } from "./signedFiles"
 import type { FileViewProps, ViewFailure } from "./types"
 import { loadView } from "./views"
 
@@ -49,11 +51,13 @@ function Attempt(props: FileViewerProps & { fresh: boolean; onRetry(): void }): 
   const unshown = !!(failure || viewFailure || (found && !found.View))
   const onUnshown = useLatest(props.onUnshown)
   useEffect(() => onUnshown()?.(unshown), [onUnshown, unshown])
+  const showsDocument = useIsFocused() && !!found?.View && found.file.purpose !== "toolkit"
+  useEffect(() => (showsDocument ? blockScreenCapture() : undefined), [showsDocument])
 
   useEffect(() => {
     const shown = new AbortController()
     async function find(): Promise<void> {
-      const file = await sign(fileKey, { fresh })
+      const file = previewOf(await sign(fileKey, { fresh }))
       const kind = viewKindOf(file)
       const held = async (): Promise<string | undefined> => {
         await holdBytes(cache, fileKey, file)

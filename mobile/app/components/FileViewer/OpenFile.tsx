@@ -1,5 +1,4 @@
 import { prose, type SignedFile } from "@field-agency/core"
-import type { DOMProps } from "expo/dom"
 import { type ComponentType, type ReactElement, useCallback, useEffect, useState } from "react"
 import { StyleSheet, View as Box, type ViewStyle } from "react-native"
 
@@ -18,7 +17,8 @@ import { Text } from "../Text"
 import { FileFailure } from "./FileFailure"
 import { viewKindOf } from "./signedFiles"
 import type { FileViewProps, ViewFailure } from "./types"
-import { clampZoom, MOST_ZOOM, ZOOM_STEP } from "./zoom"
+import { webViewProps } from "./webView"
+import { clampZoom, mostZoomOf, ZOOM_STEP } from "./zoom"
 
 interface OpenFileProps {
   file: SignedFile
@@ -39,8 +39,16 @@ export function OpenFile(props: OpenFileProps): ReactElement {
   const [zoom, setZoom] = useState(1)
   const [rotation, setRotation] = useState(0)
   const [password, setPassword] = useState<string>()
-  const [pageCount, onOpen] = useState<number>()
-  const onPinch = useCallback((factor: number) => setZoom((now) => clampZoom(now * factor)), [])
+  const [{ pageCount, aspect }, setOpened] = useState<{ pageCount?: number; aspect?: number }>({})
+  const onOpen = useCallback<FileViewProps["onOpen"]>(
+    (pageCount, aspect) => setOpened({ pageCount, aspect }),
+    [],
+  )
+  const mostZoom = mostZoomOf(aspect)
+  const onPinch = useCallback(
+    (factor: number) => setZoom((now) => clampZoom(now * factor, mostZoom)),
+    [mostZoom],
+  )
   const kind = viewKindOf(file)
   const shown = pageCount !== undefined
   const onShown = useLatest(props.onShown)
@@ -73,7 +81,7 @@ export function OpenFile(props: OpenFileProps): ReactElement {
         <View
           url={file.url}
           name={file.name}
-          dom={WEB_VIEW}
+          dom={webViewProps(() => onFail("unreadable"))}
           {...{ zoom, rotation, password, onOpen, onFail, onPinch }}
         />
         {!shown && (
@@ -97,7 +105,7 @@ export function OpenFile(props: OpenFileProps): ReactElement {
             <IconButton
               icon="add"
               label={t("files.zoomIn")}
-              disabled={zoom === MOST_ZOOM}
+              disabled={zoom === mostZoom}
               onPress={() => onPinch(ZOOM_STEP)}
             />
           </>
@@ -116,16 +124,6 @@ export function OpenFile(props: OpenFileProps): ReactElement {
       </Row>
     </Column>
   )
-}
-
-/** How a phone hosts the views that are web pages: with nothing of the file kept on the disk. */
-const WEB_VIEW: DOMProps = {
-  useExpoDOMWebView: false,
-  incognito: true,
-  nestedScrollEnabled: true,
-  bounces: false,
-  contentInsetAdjustmentBehavior: "never",
-  style: { flex: 1 },
 }
 
 const $stage: ViewStyle = { flex: 1, overflow: "hidden", borderTopWidth: 1 }

@@ -11,7 +11,7 @@ import Animated, {
 
 import { diagnose } from "./download"
 import type { FileViewProps } from "./types"
-import { clampZoom } from "./zoom"
+import { clampZoom, mostZoomOf } from "./zoom"
 
 const DOUBLE_TAP_ZOOM = 2.5
 
@@ -40,7 +40,7 @@ export default function PhotoView(props: FileViewProps): ReactElement {
   const gestures = Gesture.Simultaneous(
     Gesture.Pinch()
       .runOnJS(true)
-      .onUpdate((pinch) => scale.set(clampZoom(zoom * pinch.scale)))
+      .onUpdate((pinch) => scale.set(clampZoom(zoom * pinch.scale, mostZoomOf(aspect))))
       .onEnd((pinch) => onPinch(pinch.scale)),
     Gesture.Pan()
       .enabled(zoom > 1)
@@ -77,11 +77,13 @@ export default function PhotoView(props: FileViewProps): ReactElement {
               cachePolicy="memory"
               loading="eager"
               contentFit="contain"
-              // Shrunk to the frame, the small print of an ID would blur when zoomed.
+              // Shrunk to the frame, the small print of an ID would blur when zoomed. This is safe
+              // only because `url` is the server's preview, whose size is bounded.
               allowDownscaling={false}
               onLoad={({ source }) => {
-                setAspect(source.width / source.height || 1)
-                onOpen(0)
+                const loaded = source.width / source.height || 1
+                setAspect(loaded)
+                onOpen(0, loaded)
               }}
               onError={() => diagnose(url).then(onFail)}
               style={{

@@ -21,6 +21,13 @@ export function viewKindOf({ mimeType }: SignedFile): ViewKind | undefined {
 }
 
 /**
+ * The file as the viewer loads it. Earlier releases stored photos at any size, and a phone dies
+ * decoding a large one, so a photo is always asked for as the server's bounded preview.
+ */
+export const previewOf = (file: SignedFile): SignedFile =>
+  viewKindOf(file) === "photo" ? { ...file, url: `${file.url}&preview=1` } : file
+
+/**
  * Gets a file's signed address. It is fetched and not observed, since a refresh would bring a new
  * address and load the file again while it is being read.
  */
@@ -56,7 +63,7 @@ export function usePrefetchFile(): (fileKey: string, upTo: Readiness) => Promise
   return useCallback(
     async (fileKey, upTo) => {
       try {
-        const file = await sign(fileKey)
+        const file = previewOf(await sign(fileKey))
         const kind = viewKindOf(file)
         if (!kind || upTo === "address") return
         await Promise.all([holdBytes(cache, fileKey, file), upTo === "viewer" && loadView(kind)])

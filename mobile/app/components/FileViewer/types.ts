@@ -16,12 +16,15 @@ export interface FileViewProps {
   /** Clockwise, in degrees. */
   rotation: number
   password?: string
-  /** A file with no fixed pages counts 0. */
-  onOpen(pageCount: number): void
+  /** A file with no fixed pages counts 0. A photo also gives its width over its height. */
+  onOpen(pageCount: number, aspect?: number): void
   onFail(failure: ViewFailure): void
   onPinch(factor: number): void
   dom?: DOMProps
 }
+
+/** Keeps the app out of screenshots and the app switcher, until the returned function is called. */
+export type BlockScreenCapture = () => (() => void) | undefined
 
 export type LoadView = (kind: ViewKind) => Promise<ComponentType<FileViewProps>>
 

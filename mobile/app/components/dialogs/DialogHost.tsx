@@ -20,6 +20,8 @@ import { Dialog, DialogExit, type Interrupt, type Interruption, OpenDialogs } fr
 import { type Menu, type MenuAction, MenuDialog } from "./MenuDialog"
 
 export interface Dialogs {
+  /** Any other dialog whose answer may lead to the next. */
+  show<Answer>(draw: (onAnswer: (answer: Answer) => void) => ReactElement): Promise<Answer>
   confirm(confirmation: Confirmation): Promise<boolean>
   /** Asks for one piece of text, such as a reason or a name. Null if cancelled. */
   ask(question: Question): Promise<string | null>
@@ -84,6 +86,7 @@ export function DialogHost({ scope, expired, children }: DialogHostProps): React
       })
     }
     return {
+      show,
       confirm: (props) => show((onAnswer) => <ConfirmDialog {...props} onAnswer={onAnswer} />),
       ask: (props) => show((onAnswer) => <AskDialog {...props} onAnswer={onAnswer} />),
       async menu(props) {
@@ -111,14 +114,13 @@ export function DialogHost({ scope, expired, children }: DialogHostProps): React
   return (
     <DialogsContext value={dialogs}>
       <OpenDialogs value={onShow}>
-        {" "}
         {children}
         {open && (
           <DialogExit key={open.key} value={open.settle || next ? onGone : null}>
             <CoveredContext value={expired && open.waits}>{open.dialog}</CoveredContext>
           </DialogExit>
         )}
-      </OpenDialogs>{" "}
+      </OpenDialogs>
     </DialogsContext>
   )
 }

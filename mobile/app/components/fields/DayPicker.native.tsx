@@ -1,7 +1,7 @@
 import DateTimePicker, { DateTimePickerAndroid } from "@react-native-community/datetimepicker"
 import { parseISO } from "date-fns/parseISO"
-import { type ReactElement, useContext, useState } from "react"
-import { Platform, type ViewStyle } from "react-native"
+import { type PropsWithChildren, type ReactElement, useContext, useState } from "react"
+import { Platform, View, type ViewStyle } from "react-native"
 
 import { t } from "@/i18n"
 import { SchemeContext, spacing, useColors } from "@/theme"
@@ -63,14 +63,16 @@ export function DayPicker({ label, mode = "date", value, onChange }: DayPickerPr
       </Touchable>
       {draft && (
         <Dialog title={label} onClose={() => setDraft(null)}>
-          <DateTimePicker
-            value={draft}
-            mode={mode}
-            display={display}
-            themeVariant={scheme}
-            accentColor={colors.dim}
-            onValueChange={(_, date) => setDraft(date)}
-          />
+          <FitToDialog>
+            <DateTimePicker
+              value={draft}
+              mode={mode}
+              display={display}
+              themeVariant={scheme}
+              accentColor={colors.dim}
+              onValueChange={(_, date) => setDraft(date)}
+            />
+          </FitToDialog>
           <Button preset="primary" label={t("common.done")} onPress={() => choose(draft)} />
         </Dialog>
       )}
@@ -78,6 +80,31 @@ export function DayPicker({ label, mode = "date", value, onChange }: DayPickerPr
   )
 }
 
+/**
+ * iOS's picker sets its own width, about 330 pt, and a dialog on a 375 pt phone has 293 inside its
+ * padding. So the picker takes the padding too, and is scaled down where even that is too narrow.
+ */
+function FitToDialog({ children }: PropsWithChildren): ReactElement {
+  const [room, setRoom] = useState(0)
+  const [needed, setNeeded] = useState(0)
+  const scale = room > 0 && needed > room ? room / needed : 1
+  return (
+    <View style={$edgeToEdge} onLayout={({ nativeEvent }) => setRoom(nativeEvent.layout.width)}>
+      <View
+        style={{ transform: [{ scale }] }}
+        onLayout={({ nativeEvent }) => setNeeded(nativeEvent.layout.width)}
+      >
+        {children}
+      </View>
+    </View>
+  )
+}
+
+const $edgeToEdge: ViewStyle = {
+  flexDirection: "row",
+  justifyContent: "center",
+  marginHorizontal: -spacing.lg,
+}
 const $opener: ViewStyle = {
   flex: 1,
   flexDirection: "row",

@@ -32,6 +32,8 @@ export const account = {
     connect: "Connect",
     change: "Change server",
     invalid: "Enter an address, such as agency.example.com.",
+    needsHttps:
+      "This app does not connect over plain http://, which others on the network can read. Ask whoever runs the server for its https:// address.",
     notFound:
       "No Field Agency server answered at {{address}}. Check the address and your connection.",
   },

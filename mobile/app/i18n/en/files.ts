@@ -3,7 +3,17 @@ export const files = {
   uploading: "Uploading",
   checking: "Checking",
   cancelUpload: "Cancel upload",
-  pickFailed: "That file could not be read. Save it to this device, then choose it again.",
+  source: { camera: "Camera", photos: "Photos", files: "Files" },
+  videoFrom: { camera: "Video from Camera", photos: "Video from Photos" },
+  unnamed: { image: "Photo", video: "Video" },
+  pickFailed: {
+    camera: "The camera could not be used. Try again, or choose from Photos.",
+    photos: "That could not be read. Download it to this device, then choose it again.",
+    files: "That file could not be read. Save it to this device, then choose it again.",
+  },
+  cameraRefused:
+    "This app is not allowed to use the camera. Allow it in the phone's settings, or choose from Photos.",
+  openSettings: "Open settings",
   tooLarge: "That file is too large. The limit is {{megabytes}} MB.",
   onlyType: {
     xlsx: "That type of file is not accepted. Use a CSV or an Excel (.xlsx) file.",

@@ -7,7 +7,7 @@ import { useSchemaForm } from "@/hooks"
 import { t } from "@/i18n"
 import { useDevice } from "@/models"
 import { useServices } from "@/services"
-import { ServerAddress } from "@/services/address/address"
+import { bundledAddress, isPlainHttpRefused, ServerAddress } from "@/services/address/address"
 
 import { Masthead } from "./Masthead"
 
@@ -17,12 +17,17 @@ const Fields = z.object({ address: ServerAddress })
 export function ServerScreen({ onClose }: { onClose?(): void }): ReactElement {
   const device = useDevice()
   const services = useServices()
-  const form = useSchemaForm(Fields, { address: device.address ?? "" }, { guarded: false })
+  const form = useSchemaForm(
+    Fields,
+    { address: device.address ?? bundledAddress() },
+    { guarded: false },
+  )
 
   const submit = form.handleSubmit(async ({ address }) => {
     const result = await services.api.call(api.server.health, {}, { address })
     if (!result.ok || !api.server.health.answer.safeParse(result.data).success) {
-      return form.setError("address", { message: t("account.server.notFound", { address }) })
+      const reason = isPlainHttpRefused(address) ? "needsHttps" : "notFound"
+      return form.setError("address", { message: t(`account.server.${reason}`, { address }) })
     }
     device.chooseAddress(address)
     onClose?.()

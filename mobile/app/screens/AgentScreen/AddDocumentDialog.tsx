@@ -9,16 +9,22 @@ import {
 import { type ReactElement, useState } from "react"
 
 import {
+  Button,
   Chips,
+  Column,
   DateEntry,
   Dialog,
   DialogChoices,
+  Row,
+  SourceButton,
   TextEntry,
   UploadProgress,
   useToast,
 } from "@/components"
 import { useUpload, useWrite } from "@/hooks"
 import { t } from "@/i18n"
+import { useServices } from "@/services"
+import type { FileSource } from "@/services/files"
 
 type Wanted = Pick<Requirement, "kind" | "label" | "expires">
 
@@ -33,6 +39,7 @@ interface AddDocumentDialogProps {
 
 export function AddDocumentDialog(props: AddDocumentDialogProps): ReactElement {
   const { agent, choices, onAdded, onClose } = props
+  const { hasCamera } = useServices().files
   const toast = useToast()
   const [kind, setKind] = useState(props.initialKind)
   const [typed, setTyped] = useState("")
@@ -67,12 +74,14 @@ export function AddDocumentDialog(props: AddDocumentDialogProps): ReactElement {
   }
   const upload = useUpload(api.files.upload, { onDone: (file) => attach(file.fileKey) })
 
-  function choose(): void {
+  function choose(source: FileSource): void {
     setTried(true)
     setFileKey(undefined)
-    if (fields.success && !dateError) void upload.choose({ query: { purpose: "document" } })
+    if (fields.success && !dateError)
+      void upload.chooseFrom(source, { query: { purpose: "document" } })
   }
 
+  const busy = upload.pending || create.pending
   const unattached = fileKey &&
     create.failure && {
       failure: create.failure,
@@ -86,7 +95,7 @@ export function AddDocumentDialog(props: AddDocumentDialogProps): ReactElement {
       message={t("agent.documents.addHint", { name: agent.name })}
       onClose={onClose}
       holdsInput
-      unsaved={!!(typed || expiresOn || fileKey) || upload.pending}
+      unsaved={!!(typed || expiresOn || fileKey || upload.fileName)}
     >
       {choices.length > 0 && (
         <Chips
@@ -115,13 +124,28 @@ export function AddDocumentDialog(props: AddDocumentDialogProps): ReactElement {
         error={tried ? dateError : undefined}
       />
       <UploadProgress upload={{ ...upload, ...unattached }} />
-      <DialogChoices
-        confirm={t("agent.documents.choose")}
-        loading={upload.pending || create.pending}
-        needsConnection
-        onConfirm={choose}
-        onCancel={onClose}
-      />
+      {hasCamera ? (
+        <Column gap="xs">
+          {!busy && (
+            <>
+              <SourceButton preset="primary" source="camera" onChoose={choose} />
+              <Row>
+                <SourceButton fill source="photos" onChoose={choose} />
+                <SourceButton fill source="files" onChoose={choose} />
+              </Row>
+            </>
+          )}
+          <Button preset="quiet" label={t("common.cancel")} onPress={onClose} />
+        </Column>
+      ) : (
+        <DialogChoices
+          confirm={t("agent.documents.choose")}
+          loading={busy}
+          needsConnection
+          onConfirm={() => choose("files")}
+          onCancel={onClose}
+        />
+      )}
     </Dialog>
   )
 }

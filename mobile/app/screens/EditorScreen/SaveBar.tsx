@@ -1,8 +1,8 @@
 import { api, type EditEffect, type Program } from "@field-agency/core"
 import { observer } from "mobx-react-lite"
-import { type ReactElement, useState } from "react"
+import { useState } from "react"
 
-import { Banner, Button, Row, Text, useToast } from "@/components"
+import { Banner, Button, Row, Text, useDialogs, useToast } from "@/components"
 import { useOnline, useUnsent, useWrite } from "@/hooks"
 import { t } from "@/i18n"
 import { type ProgramDraft, useDevice } from "@/models"
@@ -25,13 +25,13 @@ interface SaveBarProps {
 /** The editor's foot: save and publish, and all that they may have to ask first. */
 export const SaveBar = observer(function SaveBar({ draft, saved }: SaveBarProps) {
   const navigation = useAppNavigation()
+  const dialogs = useDialogs()
   const toast = useToast()
   const online = useOnline()
   const { unkept } = useDevice().personal.drafts
   const [busy, setBusy] = useState<Act>()
   const [failure, setFailure] = useState<Failure & { act: Act }>()
-  const [dialog, setDialog] = useState<ReactElement>()
-  const close = (): void => setDialog(undefined)
+  const [showsFaults, setShowsFaults] = useState(false)
   const publish = useWrite(api.programs.publish, { quiet: true })
   const resolve = useConflict(draft, () => run("save"))
   const isDraft = saved ? saved.status === "draft" : draft.version === null
@@ -44,12 +44,8 @@ export const SaveBar = observer(function SaveBar({ draft, saved }: SaveBarProps)
   const stillFailed = failure?.act === "save" ? unsaved : isDraft
   const overtaken = saved && draft.unsaved && saved.version > (draft.version ?? 0) && !busy
 
-  async function approve(effect: EditEffect, changed: boolean): Promise<boolean> {
-    const answer = await new Promise<boolean>((onAnswer) =>
-      setDialog(<EffectDialog effect={effect} changed={changed} onAnswer={onAnswer} />),
-    )
-    close()
-    return answer
+  function approve(effect: EditEffect, changed: boolean): Promise<boolean> {
+    return dialogs.show((onAnswer) => <EffectDialog {...{ effect, changed, onAnswer }} />)
   }
 
   async function carryOut(act: Act): Promise<unknown> {
@@ -72,8 +68,7 @@ export const SaveBar = observer(function SaveBar({ draft, saved }: SaveBarProps)
 
   async function run(act: Act): Promise<void> {
     setFailure(undefined)
-    if (!draft.check(act === "publish" || live ? "finished" : "valid"))
-      return setDialog(<FaultsDialog draft={draft} onClose={close} />)
+    if (!draft.check(act === "publish" || live ? "finished" : "valid")) return setShowsFaults(true)
     if (!online && (act === "publish" || !mayQueue)) return setFailure({ kind: "offline", act })
     setBusy(act)
     await carryOut(act)
@@ -130,7 +125,7 @@ export const SaveBar = observer(function SaveBar({ draft, saved }: SaveBarProps)
           )}
         </Row>
       )}
-      {dialog}
+      {showsFaults && <FaultsDialog draft={draft} onClose={() => setShowsFaults(false)} />}
     </>
   )
 })

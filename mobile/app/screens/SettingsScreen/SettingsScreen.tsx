@@ -8,6 +8,8 @@ import { useDevice } from "@/models"
 import type { ScreenProps } from "@/navigators"
 import { SignOutButton } from "@/screens/AccountScreen/SignOutButton"
 
+import { NotificationSettings } from "./NotificationSettings"
+
 export const SettingsScreen = observer(function SettingsScreen({
   navigation,
 }: ScreenProps<"Settings">) {
@@ -56,6 +58,7 @@ export const SettingsScreen = observer(function SettingsScreen({
           onPress={() => navigation.navigate("Password")}
         />
       </Section>
+      <NotificationSettings />
       <Section title={t("settings.theme.title")}>
         <Segments
           label={t("settings.theme.title")}

@@ -8,11 +8,14 @@ import {
   EmptyState,
   Loaded,
   LoadMore,
+  Row,
   SearchField,
+  SourceButton,
   UploadProgress,
 } from "@/components"
 import { usePages } from "@/hooks"
 import { t } from "@/i18n"
+import { useServices } from "@/services"
 
 import { ItemRow } from "./ItemRow"
 import { useAddFile } from "./useAddFile"
@@ -27,6 +30,7 @@ interface ToolkitPickerProps {
 
 /** A dialog, shown while it is rendered, that finds a toolkit item or uploads a new one. */
 export function ToolkitPicker({ onPick, onClose }: ToolkitPickerProps): ReactElement {
+  const { hasCamera } = useServices().files
   const [q, setQ] = useState("")
   const items = usePages(
     api.toolkit.list,
@@ -45,13 +49,21 @@ export function ToolkitPicker({ onPick, onClose }: ToolkitPickerProps): ReactEle
     >
       <UploadProgress upload={upload} />
       {!upload.pending && (
-        <Button
-          compact
-          icon="cloud-upload-outline"
-          label={t("toolkit.upload")}
-          needsConnection
-          onPress={upload.choose}
-        />
+        <Column gap="xs">
+          <Button
+            compact
+            icon="cloud-upload-outline"
+            label={t("toolkit.upload")}
+            needsConnection
+            onPress={() => upload.choose("files")}
+          />
+          {hasCamera && (
+            <Row>
+              <SourceButton compact fill source="camera" onChoose={upload.choose} />
+              <SourceButton compact fill source="photos" onChoose={upload.choose} />
+            </Row>
+          )}
+        </Column>
       )}
       <SearchField label={t("toolkit.search")} onSearch={setQ} />
       <Column gap="none">

@@ -6,6 +6,7 @@ import {
   type IconButtonProps,
   ListControls,
   ListRow,
+  type MenuAction,
   PagedList,
   Screen,
   SearchField,
@@ -17,6 +18,7 @@ import {
 import { type Pages, useLeaveGuard, usePages } from "@/hooks"
 import { t } from "@/i18n"
 import { type ScreenProps, useAppNavigation } from "@/navigators"
+import { useServices } from "@/services"
 
 import { ItemRow } from "./ItemRow"
 import { useAddFile } from "./useAddFile"
@@ -46,6 +48,7 @@ export function ToolkitScreen({
   const items = usePages(api.toolkit.list, { query }, { keepPrevious: true })
   const folderActions = useFolderActions()
   const showItemMenu = useItemMenu()
+  const { hasCamera } = useServices().files
   const prefetchFile = usePrefetchFile()
   const upload = useAddFile(folderId, ({ title }) => toast(t("toolkit.added", { title })))
   useLeaveGuard(upload.pending)
@@ -60,6 +63,13 @@ export function ToolkitScreen({
   const name = folders.data?.find(({ id }) => id === folderId)?.name ?? t("toolkit.folder")
   const empty = q ? "noMatch" : folderId ? "emptyFolder" : "empty"
 
+  const videoFrom = (source: "camera" | "photos"): MenuAction => ({
+    icon: source === "camera" ? "videocam-outline" : "images-outline",
+    label: t(`files.videoFrom.${source}`),
+    needsConnection: true,
+    onPress: () => upload.choose(source),
+  })
+
   const add = (): unknown =>
     dialogs.menu({
       title: t("toolkit.add"),
@@ -72,8 +82,10 @@ export function ToolkitScreen({
           icon: "cloud-upload-outline",
           label: t("toolkit.upload"),
           needsConnection: true,
-          onPress: upload.choose,
+          onPress: () => upload.choose("files"),
         },
+        hasCamera && videoFrom("camera"),
+        hasCamera && videoFrom("photos"),
         {
           icon: "link-outline",
           label: t("toolkit.addLink"),

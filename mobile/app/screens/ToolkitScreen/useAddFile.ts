@@ -8,6 +8,7 @@ import {
 import { useState } from "react"
 
 import { type UploadStatus, useUpload, useWrite } from "@/hooks"
+import type { FileSource } from "@/services/files"
 
 /** "Price list.pdf" becomes "Price list". */
 const titleOf = (name: string): string =>
@@ -19,7 +20,7 @@ const titleOf = (name: string): string =>
 export function useAddFile(
   folderId: string | null,
   onAdded: (item: ToolkitItem) => void,
-): UploadStatus & { choose(): void } {
+): UploadStatus & { choose(source: FileSource): void } {
   const [unfiled, setUnfiled] = useState<UploadedFile>()
   const create = useWrite(api.toolkit.create, {
     quiet: true,
@@ -38,9 +39,9 @@ export function useAddFile(
 
   const upload = useUpload(api.files.upload, { onDone: file })
 
-  function choose(): void {
+  function choose(source: FileSource): void {
     setUnfiled(undefined)
-    void upload.choose()
+    void upload.chooseFrom(source)
   }
 
   if (!unfiled) return { ...upload, choose }

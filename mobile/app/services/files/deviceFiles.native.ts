@@ -1,83 +1,80 @@
-import { Directory, File, Paths, UploadType } from "expo-file-system"
+import { File, UploadType } from "expo-file-system"
+import { startActivityAsync } from "expo-intent-launcher"
+import { activateKeepAwakeAsync, deactivateKeepAwake } from "expo-keep-awake"
 import { printAsync } from "expo-print"
 import { shareAsync } from "expo-sharing"
 import { Platform } from "react-native"
 
+import { deleteAllCopies, deleteIfExists, deleteOutgoing, outgoingFile } from "./copies"
+import { safeFileName } from "./safeFileName"
 import type { DeviceFiles } from "./types"
 
-const outgoing = (): Directory => new Directory(Paths.cache, "outgoing")
+const FLAG_GRANT_READ_URI_PERMISSION = 1
 
-function drop(entry: Directory | File): void {
-  if (entry.exists) entry.delete()
-}
-
-const dropOutgoing = (): void => drop(outgoing())
-
-/** An upload on iOS makes two copies, the picker's and the request's, which a killed app leaves. */
-function wipe(): void {
-  dropOutgoing()
-  if (Platform.OS !== "ios") return
-  drop(new Directory(Paths.cache, "uploads"))
-  const temporary = new Directory(Paths.document.parentDirectory, "tmp")
-  if (temporary.exists)
-    temporary
-      .list()
-      .filter(({ name }) => name.endsWith("-Inbox"))
-      .forEach(drop)
-}
-
-/** One path segment of at most 255 bytes, which keeps its extension. */
-const safeName = (name: string): string =>
-  Array.from(name.replace(/[/\\"\r\n]/g, "_"))
-    .slice(-60)
-    .join("")
-    .replace(/^\.*$/, "file")
-
-async function share(name: string, mimeType: string, fill: (copy: File) => unknown): Promise<void> {
-  dropOutgoing()
-  outgoing().create()
-  const copy = new File(outgoing(), safeName(name))
+async function withOutgoingCopy(name: string, act: (copy: File) => Promise<void>): Promise<void> {
   try {
-    await fill(copy)
-    await shareAsync(copy.uri, { mimeType, dialogTitle: name })
+    await act(outgoingFile(name))
   } catch (error) {
-    dropOutgoing()
+    deleteOutgoing()
     throw error
   }
   // On Android the other app reads the copy after this returns, so it stays until the next wipe.
-  if (Platform.OS === "ios") dropOutgoing()
+  if (Platform.OS === "ios") deleteOutgoing()
 }
 
+/** Android's share sheet lists the apps that send a file, not those that show it. False if none does. */
+const openInViewer = (copy: File, type: string): Promise<boolean> =>
+  startActivityAsync("android.intent.action.VIEW", {
+    data: copy.contentUri,
+    type,
+    flags: FLAG_GRANT_READ_URI_PERMISSION,
+  }).then(
+    () => true,
+    () => false,
+  )
+
 export const deviceFiles: DeviceFiles = {
-  // iOS hands over a copy in the app's temporary folder; Android, the address of the original.
-  release({ uri }) {
-    if (Platform.OS === "ios") drop(new File(uri))
+  release({ uri, temporary }) {
+    if (temporary) deleteIfExists(new File(uri!))
   },
 
   async send(picked, { url, headers, signal, onProgress }) {
-    const file = new File(picked.uri)
+    const file = new File(picked.uri!)
     // iOS writes the name between the quotes of a header without escaping it.
     if (Platform.OS === "ios" && /["\r\n]/.test(file.name)) {
-      file.rename(safeName(picked.name))
+      file.rename(safeFileName(picked.name))
       picked.uri = file.uri
     }
-    return file.upload(url, {
-      uploadType: UploadType.MULTIPART,
-      fieldName: "file",
-      // A background session waits for a lost connection in silence, and never fails.
-      sessionType: "foreground",
-      headers,
-      signal,
-      onProgress: ({ bytesSent, totalBytes }) =>
-        totalBytes > 0 && onProgress?.(bytesSent / totalBytes),
-    })
+    // Android may freeze the app once the screen sleeps.
+    activateKeepAwakeAsync(file.uri).catch(console.warn)
+    try {
+      return await file.upload(url, {
+        uploadType: UploadType.MULTIPART,
+        fieldName: "file",
+        // iOS carries this kind on while the phone is locked.
+        sessionType: "background",
+        headers,
+        signal,
+        onProgress: ({ bytesSent, totalBytes }) =>
+          totalBytes > 0 && onProgress?.(bytesSent / totalBytes),
+      })
+    } finally {
+      deactivateKeepAwake(file.uri).catch(console.warn)
+    }
   },
 
   saveText: (name, mimeType, text) =>
-    share(name, mimeType, (copy) => copy.write(new TextEncoder().encode(text))),
+    withOutgoingCopy(name, async (copy) => {
+      copy.write(new TextEncoder().encode(text))
+      await shareAsync(copy.uri, { mimeType, dialogTitle: name })
+    }),
 
   openWith: ({ name, mimeType, url }) =>
-    share(name, mimeType, (copy) => File.downloadFileAsync(url, copy)),
+    withOutgoingCopy(name, async (copy) => {
+      await File.downloadFileAsync(url, copy)
+      if (Platform.OS === "android" && (await openInViewer(copy, mimeType))) return
+      await shareAsync(copy.uri, { mimeType, dialogTitle: name })
+    }),
 
   async print(html) {
     try {
@@ -88,5 +85,5 @@ export const deviceFiles: DeviceFiles = {
     }
   },
 
-  wipe,
+  wipe: deleteAllCopies,
 }

@@ -11,7 +11,8 @@ function download(href: string, name: string): void {
 const wipe = (): void => document.getElementById(PRINT_FRAME)?.remove()
 
 export const deviceFiles: DeviceFiles = {
-  release: ({ uri }) => URL.revokeObjectURL(uri),
+  // A browser makes no copy of a picked file.
+  release() {},
 
   // `fetch` does not report an upload's progress.
   send: ({ file, name }, { url, headers, signal, onProgress }) =>

@@ -5,7 +5,10 @@ export interface PickedFile {
   /** Absent when the file's provider does not say. */
   size?: number
   mimeType?: string
-  uri: string
+  /** On a phone, where the file is. */
+  uri?: string
+  /** `uri` is a copy that the app must delete. */
+  temporary?: boolean
   /** In a browser, the file itself. */
   file?: Blob
 }
@@ -33,7 +36,21 @@ export interface DeviceFiles {
   wipe(): void
 }
 
-export interface Files extends DeviceFiles {
-  /** Null if the user backs out. */
-  pick(formats: { mimeType: string; extension: string }[]): Promise<PickedFile | null>
+export type FileSource = "camera" | "photos" | "files"
+
+export interface FileFormat {
+  mimeType: string
+  extension: string
+}
+
+export interface Picker {
+  /** Whether to offer the camera and the photo library beside files. */
+  hasCamera: boolean
+  /** Null if the user backs out. Rejects with `CameraRefused` without that permission. */
+  pick(formats: FileFormat[], source: FileSource): Promise<PickedFile | null>
+}
+
+export interface Files extends DeviceFiles, Picker {
+  /** An upright copy within `PHOTO_LIMITS`, with no metadata. Rejects if it cannot be decoded. */
+  shrinkPhoto(photo: PickedFile): Promise<PickedFile>
 }

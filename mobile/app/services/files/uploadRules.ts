@@ -8,17 +8,17 @@ import {
   fileTooLarge,
   LIMITS,
   MB,
+  PHOTO_LIMITS,
   Problem,
   sizeLimitOf,
 } from "@field-agency/core"
 
 import { t } from "@/i18n"
 
-import type { PickedFile } from "./types"
+import { mediaOf } from "./media"
+import type { FileFormat, PickedFile } from "./types"
 
-interface Format {
-  extension: string
-  mimeType: string
+interface Format extends FileFormat {
   limit: number
 }
 
@@ -64,6 +64,15 @@ export function uploadRuleOf(endpoint: Endpoint, query?: { purpose?: FilePurpose
     .filter(([, type]) => acceptedTypes(purpose).includes(type))
     .map(([extension, { mimeType, kind }]) => ({ extension, mimeType, limit: sizeLimitOf(kind) }))
   return { formats, wrongType: fileNotAccepted(purpose), tooLarge: fileTooLarge() }
+}
+
+/** By type or by name. A TIFF may have more pages, so the server must see it whole. */
+const SHRINKABLE = /(^image\/|\.)(jpe?g|png|webp|hei[cf]|avif)$/i
+
+export function needsShrinking(file: PickedFile, rule: UploadRule): boolean {
+  const { name, mimeType = "", size = Infinity } = file
+  const isPhoto = SHRINKABLE.test(UNKNOWN_TYPES.includes(mimeType) ? name : mimeType)
+  return isPhoto && mediaOf(rule.formats) === "image" && size > PHOTO_LIMITS.sentBytes
 }
 
 /** Only what is plain from outside. The server judges by content, so a doubtful file is sent. */

@@ -48,6 +48,7 @@ export function createNotifier(): Notifier {
 
   return {
     requestPermission: () => system.ask().catch(() => false),
+    isAllowed: () => system.isAllowed().catch(() => false),
     notify: (inviteeIds, title, body, path) => raise({ inviteeIds, title, body, path }),
     onTap: system.onTap,
     remind,

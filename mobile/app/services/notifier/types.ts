@@ -17,6 +17,8 @@ export type NoticeListener = (notice: Notice, inApp: boolean) => void
 /** Local notifications. There is no remote push, and no vendor. */
 export interface Notifier {
   requestPermission(): Promise<boolean>
+  /** Whether the system shows them now. It never asks. */
+  isAllowed(): Promise<boolean>
   notify(inviteeIds: string[], title: string, body: string, path?: string): Promise<void>
   /** Hears each notice that comes while the app is open, until the returned function is called. */
   onReceive(listener: NoticeListener): () => void

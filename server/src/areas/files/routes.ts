@@ -49,11 +49,12 @@ export async function serveFiles(router: Router): Promise<void> {
   })
 
   router.serve(api.files.get, async (ctx, { params: { key }, request }) => {
-    const { name, mimeType, sizeBytes } = await findVisibleFile(ctx, key)
+    const { name, mimeType, sizeBytes, purpose } = await findVisibleFile(ctx, key)
     return {
       name,
       mimeType,
       sizeBytes,
+      purpose,
       ...signer.sign(services.originFor(request), ctx.agency.id, key, ctx.now),
     }
   })
