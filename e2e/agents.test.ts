@@ -178,4 +178,5 @@ test("with a mail server, saving returns to the list, and an invitation can be s
   await tap(page, /Asha Rao/)
   await tap(page, "E-mail again")
   expect((await server.mailTo(email, 2)).code).not.toBe(first.code)
+  await page.unrouteAll({ behavior: "wait" })
 })
