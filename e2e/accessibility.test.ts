@@ -67,9 +67,9 @@ test("so are the way in, dialogs, toasts and what a tap reveals, in the light th
   await page.addInitScript(() => (localStorage.device ??= JSON.stringify({ scheme: "light" })))
 
   await page.goto("/app/link?code=unknown")
-  await audit("a sign-in link")
+  await audit("a sign-in link", page.getByRole("alert"))
   await expect(page.locator("body")).toHaveCSS("background-color", "rgb(255, 255, 255)")
-  await tap(page, "Cancel")
+  await tap(page, "Go to sign-in")
   await tap(page, "Sign in")
   await audit("Sign-in with errors", page.getByRole("alert"))
   await tap(page, "New account", "tab")

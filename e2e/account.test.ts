@@ -54,19 +54,21 @@ test("a link is spent only by a tap, once, and resets the password", async ({
   }
   expect(await tokenOf(page)).toBeNull()
 
-  await tap(page, "Continue")
+  await tap(page, "I forgot it, or never set one")
+  await expect(text(page, "your other devices will be signed out")).toBeVisible()
   await fill(page, { "New password": "a new password" })
   await tap(page, "Set password")
+  await tap(page, "Done")
   await expect(page.getByRole("heading", { name: "North Team" })).toBeVisible()
   expect(page.url()).not.toContain("code=")
   await clientOf(server.url).auth.login({ email, password: "a new password" })
+  await expect(manager.me.get()).rejects.toMatchObject({ code: "unauthenticated" })
 
   await page.goto(link)
-  await tap(page, "Continue")
   await expect(page.getByRole("alert")).toContainText("no longer valid")
 })
 
-test("an owner invites a manager, who joins by the link and is signed out when removed", async ({
+test("an owner invites a manager, who joins by the link and is told when removed", async ({
   page,
   browser,
   server,
@@ -80,14 +82,51 @@ test("an owner invites a manager, who joins by the link and is signed out when r
 
   const theirs = await browser.newPage()
   await theirs.goto((await server.mailTo(email)).link)
+  await expect(text(theirs, "Join North Team")).toBeVisible()
   await tap(theirs, "Continue")
   await tap(theirs, "Not now")
   await expect(theirs.getByRole("heading", { name: "North Team" })).toBeVisible()
 
+  // A removal begun while the row still said "Invited" would be refused.
+  await expect(page.getByText("Manager", { exact: true })).toBeVisible()
   await tap(page, "Remove Omar Said")
   await tap(page, "Remove")
-  await expect(text(theirs, "Your session has ended")).toBeVisible()
+  await expect(text(theirs, "You were removed")).toBeVisible()
+  expect(await theirs.evaluate(() => JSON.stringify(localStorage))).not.toMatch(/North Team|token/)
   await theirs.close()
+})
+
+test("an invited manager who registers learns of it once the address is confirmed, and joins", async ({
+  page,
+  server,
+  manager,
+}) => {
+  const { email } = await manager.members.create(person())
+  await server.mailTo(email)
+  await page.goto("/app/")
+  await tap(page, "New account", "tab")
+  await fill(page, { "Your name": "Omar Said", "E-mail": email, Password: PASSWORD })
+  await tap(page, "Create account")
+  await expect(text(page, "Were you invited?")).toBeVisible()
+  await expect(text(page, "North Team")).toBeHidden()
+
+  await server.mailTo(email, 2)
+  await manager.auth.sendLink({ email })
+  await page.goto((await server.mailTo(email, 3)).link)
+  await tap(page, "Continue")
+  await tap(page, "Not now")
+  await tap(page, "Join North Team")
+  await expect(page.getByRole("heading", { name: "North Team" })).toBeVisible()
+})
+
+test("a caller who comes through a proxy is offered no new account", async ({ page, manager }) => {
+  await page.setExtraHTTPHeaders({ "x-forwarded-for": "203.0.113.7" })
+  await page.goto("/app/")
+  await expect(text(page, "takes no new agencies")).toBeVisible()
+  await expect(page.getByRole("tab", { name: "New account" })).toBeHidden()
+  await fill(page, { "E-mail": manager.member.email, Password: PASSWORD })
+  await tap(page, "Sign in")
+  await expect(page.getByRole("heading", { name: "North Team" })).toBeVisible()
 })
 
 test("a 401 clears the token and returns to Sign-in", async ({ page, server, manager }) => {

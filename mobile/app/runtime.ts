@@ -12,6 +12,7 @@ import { createQueryClient } from "@/services/cache/queryClient"
 import { createSavedReads } from "@/services/cache/savedReads"
 import type { Outbox } from "@/services/outbox/outbox"
 import { startOutbox } from "@/services/outbox/startOutbox"
+import { startSignOuts } from "@/services/tokens/startSignOuts"
 
 /** The app's long-lived parts, joined together. */
 export interface Runtime {
@@ -66,6 +67,7 @@ export async function startRuntime(standIns: Partial<Services> = {}): Promise<Ru
       { fireImmediately: true },
     ),
     reaction(() => device.token, renew),
+    startSignOuts(device, services),
   ]
 
   return {

@@ -1,16 +1,22 @@
 import AsyncStorage from "@react-native-async-storage/async-storage"
-import { screen, waitFor } from "@testing-library/react-native"
+import { act, screen, waitFor } from "@testing-library/react-native"
 import { randomUUID } from "node:crypto"
 
-import { tokenStore } from "@/services/tokens/tokenStore"
+import { signOutStore, tokenStore } from "@/services/tokens/tokenStore"
 
-import { fill, launch, launchAs, openTab, see, tap } from "./support/app"
+import { fill, follow, launch, launchAs, openTab, see, tap } from "./support/app"
+import { mailedCode } from "./support/mail"
 import { PASSWORD, useServer } from "./support/server"
 
 const server = useServer()
 const asha = { name: "Asha Rao", email: "asha@example.com", phone: "0712000123" }
 const stored = async () =>
   JSON.stringify(await AsyncStorage.multiGet(await AsyncStorage.getAllKeys()))
+
+async function linkFor(email) {
+  await server.request("POST /auth/magic", null, { email })
+  return mailedCode(server, email)
+}
 
 test("a new manager connects, registers, creates an agency and adds an agent", async () => {
   await launch()
@@ -78,6 +84,67 @@ test("after a token ends, the next member sees nothing of the last", async () =>
   await openTab("Home")
   await see("South Team")
   expect(await stored()).not.toMatch(/Asha Rao|North Team/)
+})
+
+test("a first link warns of a switch, asks for the password, and keeps the other devices", async () => {
+  const [present, owner] = [await server.newOwner(), await server.newOwner("South Team")]
+  const { email } = owner.member
+  await launchAs(server, present)
+  await see("North Team")
+  await follow(`link?code=${await linkFor(email)}`)
+  await see(new RegExp(`signs this device in as ${email}`))
+  await see(new RegExp(`is signed in as ${present.member.email}`))
+
+  await fill({ Password: "not the one" })
+  await tap("Continue")
+  await see(/not this account's password/)
+  await fill({ Password: PASSWORD })
+  await tap("Continue")
+  await see(/are as they were/)
+  await tap("Done")
+  await see("South Team")
+  expect(await owner.request("GET /me")).toMatchObject({ confirmed: true, hasPassword: true })
+})
+
+test("a manager who was removed while away is told so, and the phone drops the records", async () => {
+  const owner = await server.newOwner()
+  await owner.request("POST /agents", asha)
+  const email = `${randomUUID()}@example.com`
+  const { id } = await owner.request("POST /members", { name: "Omar Said", email })
+  const code = await mailedCode(server, email)
+  const manager = await server.request("POST /auth/magic/verify", null, { code })
+  const app = await launchAs(server, manager, { at: "agents" })
+  await see("Asha Rao")
+  app.unmount()
+  expect(await stored()).toContain("Asha Rao")
+
+  await owner.request(`DELETE /members/${id}`)
+  await launch()
+  await see(/You were removed/)
+  await waitFor(async () => expect(await stored()).not.toMatch(/Asha Rao|North Team/))
+})
+
+test("signing out offline ends the token on reconnecting, also after a restart", async () => {
+  const owner = await server.newOwner()
+  let setOnline
+  const connectivity = { watch: (_, onChange) => void (setOnline = onChange)(false), recheck() {} }
+  const api = { call: async () => ({ ok: false, failure: { kind: "unreachable" } }) }
+  const online = await launchAs(server, owner)
+  await see("North Team")
+  online.unmount()
+
+  const offline = await launch({ at: "settings", services: { api, connectivity } })
+  await tap("Sign out")
+  await tap("Sign out")
+  await see(/Onboard, train/)
+  offline.unmount()
+  expect(await stored()).not.toContain(owner.token)
+
+  await launch({ services: { connectivity } })
+  expect(await owner.request("GET /me")).toMatchObject({ member: owner.member })
+  await act(async () => setOnline(true))
+  await waitFor(() => expect(owner.request("GET /me")).rejects.toThrow("unauthenticated"))
+  await waitFor(async () => expect(await signOutStore.read()).toBeNull())
 })
 
 test("with no network the app opens on what it saved", async () => {

@@ -69,7 +69,7 @@ describe("a link", () => {
     await tap("Back")
     expect(await field("Name")).toHaveDisplayValue("Asha")
     await follow("link?code=any")
-    await see(/The link works once/)
+    await see(/This link cannot sign you in/)
   })
 
   test("waits for sign-in, as when the keystore has lost the token", async () => {

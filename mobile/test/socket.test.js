@@ -67,7 +67,7 @@ test("a quiet link that answers is kept, and one that does not is replaced", () 
 test("a socket that was stopped, or whose token has ended, is not tried again", () => {
   const ended = listen()
   ended.links[0].onclose({ code: SOCKET_SIGNED_OUT })
-  expect(ended.session.expire).toHaveBeenCalledWith("token")
+  expect(ended.session.expire).toHaveBeenCalledWith("token", undefined)
   listen().stop()
   expect(jest.getTimerCount()).toBe(0)
 })

@@ -1,4 +1,4 @@
-import type { Member, SignedIn } from "@field-agency/core"
+import type { Member, SignedIn, SignOutReason } from "@field-agency/core"
 import { type Instance, types } from "mobx-state-tree"
 import { createContext } from "react"
 
@@ -21,7 +21,8 @@ export const Device = types
   .volatile(() => ({
     token: null as string | null,
     expired: false,
-    /** Who has just signed out. Only that deletes a member's unsent edits and drafts. */
+    removed: false,
+    /** Who has just signed out or been removed. Only that deletes their unsent edits and drafts. */
     leaver: null as string | null,
   }))
   .views((self) => ({
@@ -43,29 +44,38 @@ export const Device = types
     function vacate(): void {
       self.token = null
       self.expired = false
+      self.removed = false
       self.personal = Personal.create()
+    }
+
+    function signOut(): void {
+      self.leaver = self.personal.uid
+      vacate()
     }
 
     return {
       identify,
-      signOut(): void {
-        self.leaver = self.personal.uid
-        vacate()
-      },
+      signOut,
       signIn({ token, member }: SignedIn): void {
         identify(member)
         self.token = token
         self.expired = false
+        self.removed = false
         self.leaver = null
       },
       resume(token: string | null): void {
         // iOS keeps its keychain when an app is removed, so a token may have outlived its device.
         self.token = self.personal.uid ? token : null
       },
-      expire(token: string): void {
+      expire(token: string, reason?: SignOutReason): void {
         if (token !== self.token) return
-        self.token = null
-        self.expired = true
+        if (reason === "removed") {
+          signOut()
+          self.removed = true
+        } else {
+          self.token = null
+          self.expired = true
+        }
       },
       chooseAddress(address: string): void {
         if (address !== self.chosenAddress) vacate()

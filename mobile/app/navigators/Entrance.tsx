@@ -6,7 +6,7 @@ import { Awaiting, Covered, Screen } from "@/components"
 import { MeContext, useNotices, useRead } from "@/hooks"
 import { useLiveUpdates } from "@/hooks/useLiveUpdates"
 import { useDevice } from "@/models"
-import { CreateAgencyScreen } from "@/screens/AccountScreen/CreateAgencyScreen"
+import { NoAgencyScreen } from "@/screens/AccountScreen/NoAgencyScreen"
 import { ServerScreen } from "@/screens/AccountScreen/ServerScreen"
 import { SignInScreen } from "@/screens/AccountScreen/SignInScreen"
 import { SignOutButton } from "@/screens/AccountScreen/SignOutButton"
@@ -50,7 +50,7 @@ const SignedIn = observer(function SignedIn() {
       </Screen>
     )
   }
-  if (!manager) return <CreateAgencyScreen email={me.member.email} />
+  if (!manager) return <NoAgencyScreen me={me} />
   return (
     <MeContext value={manager}>
       <KeptReady />

@@ -10,7 +10,7 @@ import { createNotifier, type Notifier } from "./notifier"
 import { type Sharing, sharing } from "./sharing"
 import { createLiveSocket, type LiveSocket } from "./socket/liveSocket"
 import type { DeviceStorage } from "./storage/types"
-import { tokenStore } from "./tokens/tokenStore"
+import { signOutStore, tokenStore } from "./tokens/tokenStore"
 import type { TokenStore } from "./tokens/types"
 
 /** Everything that reaches outside the app. Tests hand `<App>` their own. */
@@ -20,6 +20,7 @@ export interface Services {
   files: Files
   notifier: Notifier
   sharing: Sharing
+  signOuts: TokenStore
   socket: LiveSocket
   storage: DeviceStorage
   tokens: TokenStore
@@ -33,6 +34,7 @@ export function createServices(session: Session): Services {
     files,
     notifier: createNotifier(),
     sharing,
+    signOuts: signOutStore,
     socket: createLiveSocket(session),
     storage: AsyncStorage,
     tokens: tokenStore,

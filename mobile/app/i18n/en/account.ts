@@ -10,15 +10,17 @@ export const account = {
   modes: "Sign in or create an account",
   closed: "New here? This server takes no new agencies, so ask your owner to invite you.",
   expired: "Your session has ended. Sign in again.",
+  removed:
+    "You were removed from the agency. Its records, and your unsent changes and drafts, were deleted from this device.",
+  removedFrom: "You were removed from {{agency}}. Its owner can invite you again.",
   mailFolder:
     "This server has no mail server set, so nothing is mailed. The message is a file in the mail folder of the server's data folder.",
   confirm: {
     title: "Confirm your e-mail address",
     message:
-      "On this device, open the link that was sent to {{email}}. Until then, e-mail to agents waits, and you cannot invite managers.",
+      "Open the link that was sent to {{email}}. Until then, e-mail to agents waits, and you cannot invite managers.",
     sent: "Sent to {{email}}",
     done: "Address confirmed",
-    released: "Your agency can now send e-mail, and any that waited is on its way.",
   },
   signOut: {
     action: "Sign out",
@@ -49,7 +51,20 @@ export const account = {
     sentIfKnown:
       "If {{email}} has an account, it gets a link that works once, for {{minutes}} minutes.",
     title: "Sign in with your link",
-    once: "The link works once. Continue to sign in on this device.",
+    signInAs: "It signs this device in as {{email}}, and works once.",
+    joinAs: "You will be a manager there, signed in as {{email}}.",
+    switchTitle: "This switches accounts",
+    switchMessage: "This device is signed in as {{email}}. Cancel to keep it so.",
+    leaves:
+      "An account has one agency. Joining deletes {{agency}}, and is refused if that has a record or another manager.",
+    whyPassword: "The one you chose when you created this account.",
+    forgot: "I forgot it, or never set one",
+    remembered: "I know my password",
+    whatEnds:
+      "The old password will stop working, and your other devices will be signed out. No record is deleted.",
+    passwordKept: "You are signed in. Your password and your other devices are as they were.",
+    passwordReplaced: "Your new password is set, and your other devices are signed out.",
+    mailReleased: "Your agency can now send e-mail, and any that waited is on its way.",
     unusable: "This link cannot sign you in. You can ask for another on the sign-in screen.",
     openApp: "Open in the app",
     leave: "Go to sign-in",
@@ -65,6 +80,17 @@ export const account = {
     effect: "Your other devices will be signed out.",
     save: "Set password",
     saved: "Password set",
+  },
+  join: {
+    title: "Join {{agency}}",
+    invited: "You are invited",
+    intro: "{{email}} was invited as a manager. You need no agency of your own.",
+    createOwn: "Create my own agency",
+    none: "You have no agency",
+    ask: "This server takes no new agencies. To join one, ask its owner to invite {{email}}.",
+    expired: "Your invitation to {{agency}} has expired. Ask its owner to send it again.",
+    wereYou: "Were you invited?",
+    openMail: "Then create no agency. Join with the link in the invitation sent to {{email}}.",
   },
   agency: {
     create: "Create agency",

@@ -1,6 +1,6 @@
 import { api, countryOfCurrency, CURRENCY_CODES } from "@field-agency/core"
 import { getCalendars, getLocales } from "expo-localization"
-import { type ReactElement, useEffect } from "react"
+import { type ReactElement, type ReactNode, useEffect } from "react"
 import { useWatch } from "react-hook-form"
 
 import { FormScreen } from "@/components"
@@ -20,7 +20,13 @@ function suggestions(): { currency: string; country: string; timeZone: string } 
   }
 }
 
-export function CreateAgencyScreen({ email }: { email: string }): ReactElement {
+interface CreateAgencyProps {
+  email: string
+  /** Notices, shown above the fields. */
+  children: ReactNode
+}
+
+export function CreateAgencyScreen({ email, children }: CreateAgencyProps): ReactElement {
   const form = useSchemaForm(AgencyForm, { name: "", ...suggestions() }, { guarded: false })
   const create = useWrite(api.agency.create, { form })
   const { control, resetField } = form
@@ -42,6 +48,7 @@ export function CreateAgencyScreen({ email }: { email: string }): ReactElement {
       onSubmit={form.handleSubmit((body) => create.run({ body }))}
     >
       <Masthead title={t("account.agency.create")} message={t("account.agency.intro", { email })} />
+      {children}
       <AgencyFields control={control} />
       <SignOutButton preset="quiet" />
     </FormScreen>

@@ -25,7 +25,7 @@ export const SignInScreen = observer(function SignInScreen() {
   const closed = health?.registration === "closed"
   const mailed = health?.mailPaused ? "mail.linkDelayed" : "account.link.sent"
   const [choosingServer, setChoosingServer] = useState(false)
-  const { form, mode, setMode, linkSentTo, submit } = useSignInForm()
+  const { form, mode, setMode, lastLink, submit } = useSignInForm()
   const { control } = form
   const byLink = mode === "link"
   const registering = mode === "register"
@@ -35,12 +35,13 @@ export const SignInScreen = observer(function SignInScreen() {
   return (
     <FormScreen
       form={form}
-      submitLabel={t(linkSentTo ? "account.link.resend" : SUBMIT[mode])}
+      submitLabel={t(lastLink ? "account.link.resend" : SUBMIT[mode])}
       needsConnection
       onSubmit={submit}
     >
       <Masthead message={t(byLink ? "account.link.intro" : "account.tagline")} />
       {device.expired && <Banner icon="lock-closed-outline" message={t("account.expired")} />}
+      {device.removed && <Banner icon="person-remove-outline" message={t("account.removed")} />}
       {!byLink && (registering || !closed) && (
         <Segments<SignInMode>
           label={t("account.modes")}
@@ -85,14 +86,17 @@ export const SignInScreen = observer(function SignInScreen() {
             onSubmitEditing={submit}
           />
         )}
-        {!!linkSentTo && (
+        {lastLink && (
           <Banner
             icon="mail-outline"
             title={t(health?.mail === "folder" ? "account.link.written" : mailed)}
-            message={t(closed ? "account.link.sentIfKnown" : "account.link.sentTo", {
-              email: linkSentTo,
-              minutes: PERIODS.signInLinkMinutes,
-            })}
+            message={t(
+              closed || lastLink.limited ? "account.link.sentIfKnown" : "account.link.sentTo",
+              {
+                email: lastLink.email,
+                minutes: PERIODS.signInLinkMinutes,
+              },
+            )}
           />
         )}
         {byLink && <MailNotice />}

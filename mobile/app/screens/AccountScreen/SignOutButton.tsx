@@ -1,15 +1,12 @@
-import { api } from "@field-agency/core"
 import type { ReactElement } from "react"
 
 import { Button, type ButtonProps, useDialogs } from "@/components"
 import { useOutbox } from "@/hooks"
 import { t } from "@/i18n"
 import { useDevice } from "@/models"
-import { useServices } from "@/services"
 
 export function SignOutButton({ preset }: Pick<ButtonProps, "preset">): ReactElement {
   const device = useDevice()
-  const services = useServices()
   const outbox = useOutbox()
   const dialogs = useDialogs()
 
@@ -22,8 +19,6 @@ export function SignOutButton({ preset }: Pick<ButtonProps, "preset">): ReactEle
     ].filter(Boolean)
     const warning = losses.length > 0 && { message: losses.join("\n\n"), destructive: true }
     if (!(await dialogs.confirm({ ...words, ...warning, confirm }))) return
-    // The device is wiped whether or not the server can be told.
-    void services.api.call(api.auth.logout)
     device.signOut()
   }
 

@@ -2,6 +2,7 @@ import {
   api,
   Credentials,
   LinkRequest,
+  type LinkRequested,
   Registration,
   type SignedInByPassword,
 } from "@field-agency/core"
@@ -25,12 +26,13 @@ const RULES: Record<SignInMode, z.ZodType<Typed, Typed>> = {
   link: Typed.extend(LinkRequest.shape),
 }
 
+type LastLink = LinkRequested & { email: string }
+
 interface SignInForm {
   form: SchemaForm<Typed, Typed>
   mode: SignInMode
   setMode(mode: SignInMode): void
-  /** The address that the last link went to. */
-  linkSentTo: string | null
+  lastLink: LastLink | null
   submit(): void
 }
 
@@ -38,7 +40,7 @@ export function useSignInForm(): SignInForm {
   const device = useDevice()
   const cache = useQueryClient()
   const [mode, setMode] = useState<SignInMode>("password")
-  const [linkSentTo, setLinkSentTo] = useState<string | null>(null)
+  const [lastLink, setLastLink] = useState<LastLink | null>(null)
   const form = useSchemaForm(RULES[mode], { name: "", email: "", password: "" }, { guarded: false })
 
   function enter({ token, ...me }: SignedInByPassword): void {
@@ -54,19 +56,24 @@ export function useSignInForm(): SignInForm {
 
   const submit = form.handleSubmit(async ({ name, email, password }) => {
     if (mode === "password") return login.run({ body: { email, password } })
-    if (mode === "register") return register.run({ body: { name, email, password } })
+    if (mode === "register") {
+      const { ok } = await register.run({ body: { name, email, password } })
+      // Registration may have closed since this screen opened.
+      if (!ok) void cache.invalidateQueries({ queryKey: keyOf(api.server.health) })
+      return
+    }
     const result = await sendLink.run({ body: { email } })
-    setLinkSentTo(result.ok ? email : null)
+    setLastLink(result.ok ? { email, ...result.data } : null)
   })
 
   return {
     form,
     mode,
-    linkSentTo,
+    lastLink,
     submit: () => submit(),
     setMode(next) {
       form.reset(form.getValues())
-      setLinkSentTo(null)
+      setLastLink(null)
       setMode(next)
     },
   }

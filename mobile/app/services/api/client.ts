@@ -26,7 +26,8 @@ function judge(endpoint: Endpoint, status: number, body: unknown): Result<unknow
   const problem = json as ProblemBody
   if (status >= 500 || !(problem.code in PROBLEMS))
     return { ok: false, failure: { kind: "server" } }
-  if (problem.code === "unauthenticated") return { ok: false, failure: { kind: "signedOut" } }
+  if (problem.code === "unauthenticated")
+    return { ok: false, failure: { kind: "signedOut", reason: problem.reason } }
   return { ok: false, failure: { ...problem, kind: "refused" } }
 }
 
@@ -45,7 +46,7 @@ export function createApiClient(session: Session, timeout = config.requestTimeou
     input: AnyInput = {},
     options: CallOptions = {},
   ): PreparedCall<unknown> {
-    const token = options.address ? null : session.token
+    const token = options.address ? options.token : session.token
     const address = options.address ?? session.address
     return {
       url: `${address}${pathOf(endpoint, input.params)}${searchOf(input.query)}`,
@@ -55,7 +56,8 @@ export function createApiClient(session: Session, timeout = config.requestTimeou
       },
       read(status, body) {
         const result = judge(endpoint, status, body)
-        if (token && !result.ok && result.failure.kind === "signedOut") session.expire(token)
+        if (token && !result.ok && result.failure.kind === "signedOut")
+          session.expire(token, result.failure.reason)
         return result
       },
     }

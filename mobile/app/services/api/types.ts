@@ -1,4 +1,11 @@
-import type { AnswerOf, Endpoint, ParamsOf, ProblemBody, Sent } from "@field-agency/core"
+import type {
+  AnswerOf,
+  Endpoint,
+  ParamsOf,
+  ProblemBody,
+  Sent,
+  SignOutReason,
+} from "@field-agency/core"
 
 export type Failure =
   /** The request failed while the device is known to be offline. */
@@ -12,7 +19,7 @@ export type Failure =
   /** It could be neither sent nor stored. */
   | { kind: "unkept" }
   /** The token is no longer valid. */
-  | { kind: "signedOut" }
+  | { kind: "signedOut"; reason?: SignOutReason }
   /** The server understood, and said no. */
   | ({ kind: "refused" } & ProblemBody)
 
@@ -43,8 +50,9 @@ export interface AnyInput {
 export interface CallOptions {
   idempotencyKey?: string
   signal?: AbortSignal
-  /** Another server than the one in use. It gets no token. */
+  /** Another server than the one in use. It gets no token but the one given here. */
   address?: string
+  token?: string
 }
 
 /** A request for a transport of its own, such as a streaming upload. */
@@ -71,5 +79,5 @@ export interface Session {
   readonly address: string | null
   readonly token: string | null
   /** The server no longer accepts `token`. */
-  expire(token: string): void
+  expire(token: string, reason?: SignOutReason): void
 }

@@ -75,10 +75,10 @@ export function createLiveSocket(session: Session): LiveSocket {
           watch()
           if (data !== SOCKET_HEARTBEAT) onEvent(JSON.parse(data))
         }
-        socket.onclose = ({ code }) => {
+        socket.onclose = ({ code, reason }) => {
           if (code !== SOCKET_SIGNED_OUT) return reconnect()
           hangUp()
-          session.expire(token)
+          session.expire(token, reason === "removed" ? reason : undefined)
         }
       }
 

@@ -1,14 +1,17 @@
 import * as SecureStore from "expo-secure-store"
 
-import { TOKEN_KEY, type TokenStore } from "./types"
+import { SIGN_OUTS_KEY, TOKEN_KEY, type TokenStore } from "./types"
 
 const options = { keychainAccessible: SecureStore.WHEN_UNLOCKED_THIS_DEVICE_ONLY }
 
-export const tokenStore: TokenStore = {
+const storeAt = (key: string): TokenStore => ({
   // Android's keystore can lose its key. That costs a sign-in, and must not cost the unsent work.
-  read: () => SecureStore.getItemAsync(TOKEN_KEY, options).catch(() => null),
-  write: (token) =>
-    token
-      ? SecureStore.setItemAsync(TOKEN_KEY, token, options)
-      : SecureStore.deleteItemAsync(TOKEN_KEY, options),
-}
+  read: () => SecureStore.getItemAsync(key, options).catch(() => null),
+  write: (value) =>
+    value
+      ? SecureStore.setItemAsync(key, value, options)
+      : SecureStore.deleteItemAsync(key, options),
+})
+
+export const tokenStore = storeAt(TOKEN_KEY)
+export const signOutStore = storeAt(SIGN_OUTS_KEY)

@@ -1,7 +1,9 @@
-import { TOKEN_KEY, type TokenStore } from "./types"
+import { SIGN_OUTS_KEY, TOKEN_KEY, type TokenStore } from "./types"
 
-export const tokenStore: TokenStore = {
-  read: async () => localStorage.getItem(TOKEN_KEY),
-  write: async (token) =>
-    token ? localStorage.setItem(TOKEN_KEY, token) : localStorage.removeItem(TOKEN_KEY),
-}
+const storeAt = (key: string): TokenStore => ({
+  read: async () => localStorage.getItem(key),
+  write: async (value) => (value ? localStorage.setItem(key, value) : localStorage.removeItem(key)),
+})
+
+export const tokenStore = storeAt(TOKEN_KEY)
+export const signOutStore = storeAt(SIGN_OUTS_KEY)
