@@ -70,6 +70,47 @@ const SERVER_LAYERS = [
   ]),
 ]
 
+const APP_LAYERS = [
+  ...layers("mobile/app", [
+    "config",
+    "i18n",
+    "utils",
+    "theme",
+    "services",
+    "models",
+    "hooks",
+    "components",
+    "screens",
+    "runtime",
+    "app.tsx",
+  ]),
+  {
+    target: "mobile/app/!(navigators|screens)/**",
+    from: "mobile/app/navigators",
+    message: "Only screens and app.tsx import the navigators.",
+  },
+  {
+    target: "mobile/app/screens",
+    from: "mobile/app/navigators",
+    except: ["./index.ts", "./types.ts"],
+    message: "A screen takes only the route types and useAppNavigation from the navigators.",
+  },
+]
+
+/** Holds a folder's imports to its layers, and refuses cycles. */
+const layered = (folder, zones, extensions, tsconfig) => ({
+  files: [`${folder}/**`],
+  plugins: { "import-x": importX },
+  settings: {
+    "import-x/extensions": [".ts", ".tsx"],
+    "import-x/resolver-next": [importX.createNodeResolver({ extensions, tsconfig })],
+  },
+  rules: {
+    "import-x/no-restricted-paths": ["error", { basePath: import.meta.dirname, zones }],
+    "import-x/no-cycle": ["error", { ignoreExternal: true }],
+  },
+})
+
 const missingInHermes = {
   "no-restricted-properties": [
     "error",
@@ -110,21 +151,10 @@ export default defineConfig(
     },
   },
   { files: ["server/**"], rules: neverImport(["mobile"]) },
-  {
-    files: ["server/src/**"],
-    plugins: { "import-x": importX },
-    settings: {
-      "import-x/extensions": [".ts"],
-      "import-x/resolver-next": [importX.createNodeResolver({ extensions: [".ts"] })],
-    },
-    rules: {
-      "import-x/no-restricted-paths": [
-        "error",
-        { basePath: import.meta.dirname, zones: SERVER_LAYERS },
-      ],
-      "import-x/no-cycle": ["error", { ignoreExternal: true }],
-    },
-  },
+  layered("server/src", SERVER_LAYERS, [".ts"]),
+  layered("mobile/app", APP_LAYERS, [".ts", ".tsx", ".native.ts", ".native.tsx"], {
+    configFile: `${import.meta.dirname}/mobile/tsconfig.json`,
+  }),
   {
     files: ["mobile/app/**"],
     plugins: { "react-hooks": reactHooks },

@@ -1,7 +1,7 @@
 import AsyncStorage from "@react-native-async-storage/async-storage"
 import { randomUUID } from "node:crypto"
 
-import { starters } from "@/i18n/en/starters"
+import { starters } from "@/screens/ProgramsScreen/starters"
 import { Device } from "@/models"
 import { persistDrafts } from "@/models/persistDrafts"
 import { FORMATS } from "@/screens/EditorScreen/formatting"
@@ -54,7 +54,7 @@ test("what is typed while a save is on its way stays unsaved", async () => {
   draft.type(draft.content, "title", "Sent")
   const sent = draft.snapshot
   draft.type(draft.content, "title", "Sent, and more")
-  draft.settle({ ...program, title: "Sent", version: 2 }, sent)
+  draft.markSaved({ ...program, title: "Sent", version: 2 }, sent)
   expect(draft).toMatchObject({ unsaved: true, version: 2, content: { title: "Sent, and more" } })
 })
 
@@ -90,10 +90,10 @@ test("a full device is reported, and the next change stores all that was missed"
   AsyncStorage.setItem.mockRejectedValueOnce(new Error("The disk is full."))
   draft.type(draft.content.modules[0], "body", "Missed")
   await written()
-  expect(drafts.unkept).toBe(true)
+  expect(drafts.storageFull).toBe(true)
   draft.type(draft.content, "title", "Later")
   await written()
-  expect(drafts.unkept).toBe(false)
+  expect(drafts.storageFull).toBe(false)
   expect((await openDevice()).drafts.unsaved[0].snapshot).toEqual(draft.snapshot)
 })
 

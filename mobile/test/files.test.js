@@ -11,7 +11,7 @@ import { printAsync } from "expo-print"
 import { shareAsync } from "expo-sharing"
 import { AppState, Linking, Platform } from "react-native"
 
-import { files, objectionTo, uploadRuleOf } from "@/services/files"
+import { files, validateFile, uploadRuleOf } from "@/services/files"
 
 import { fill, gone, launchAs, see, tap } from "./support/app"
 import { agencyWithAgent, MP4, PDF, PNG, store } from "./support/files"
@@ -304,5 +304,5 @@ test.each([
   ["roster", "agents.csv", "text/csv", 11 * MB, "too_large"],
   ["outline", "induction.pdf", "application/pdf", 1, "unsupported_type"],
 ])("for a %s, %s (%s, %d bytes) meets the objection: %s", (rule, name, mimeType, size, code) => {
-  expect(objectionTo({ name, mimeType, size }, RULES[rule]())?.code).toBe(code)
+  expect(validateFile({ name, mimeType, size }, RULES[rule]())?.code).toBe(code)
 })

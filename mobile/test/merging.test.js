@@ -3,7 +3,7 @@ import { api } from "@field-agency/core"
 import { QueryClient } from "@tanstack/react-query"
 
 import { keyOf } from "@/services/cache/keys"
-import { createSavedReads } from "@/services/cache/savedReads"
+import { createPersistedCache } from "@/services/cache/persistedCache"
 
 import formatOne from "./fixtures/outbox-format-1.json"
 import { memoryStorage, NO_ANSWER, phoneOf } from "./support/outbox"
@@ -70,7 +70,7 @@ describe("with a colleague at work", () => {
     ["mine", { name: "Mine", phone: THEIR_PHONE }],
     ["theirs", { name: "Theirs", phone: THEIR_PHONE }],
     [null, { name: "Theirs", phone: "+254712000123" }],
-  ])("online, a clash is asked about, and the answer %s holds", async (choice, expected) => {
+  ])("online, a conflict is asked about, and the answer %s holds", async (choice, expected) => {
     await theyEdit({ name: "Theirs" })
     phone.online = true
     const choose = jest.fn(async () => choice)
@@ -197,7 +197,7 @@ describe("edits that release 0.2.0 stored", () => {
     await reconnect()
     const choose = jest.fn(async () => choice)
     for (const refused of phone.outbox.list()) await compare(refused, choose)
-    expect(choose.mock.calls.map(([clashes]) => clashes.length)).toEqual([2, 3, 2])
+    expect(choose.mock.calls.map(([conflicts]) => conflicts.length)).toEqual([2, 3, 2])
     expect(phone.outbox.list()).toEqual([])
     expect([await amounts(), await invitees()]).toEqual([sums, names])
   })
@@ -208,6 +208,6 @@ test("answers that were saved in another format are dropped", async () => {
   const key = keyOf(api.payouts.get, { params: { id: randomUUID() } })
   const entry = { key, data: { lines: [{ amount: 1 }] }, savedAt: 1 }
   await storage.setItem(`read:${JSON.stringify(key)}`, JSON.stringify(entry))
-  await createSavedReads(cache, storage).start()
+  await createPersistedCache(cache, storage).start()
   expect([cache.getQueryData(key), storage.values.size]).toEqual([undefined, 0])
 })

@@ -6,7 +6,7 @@ import { RefreshControl } from "react-native"
 
 import { DEVICE_KEY } from "@/models/persistDevice"
 import { keyOf } from "@/services/cache/keys"
-import { createSavedReads } from "@/services/cache/savedReads"
+import { createPersistedCache } from "@/services/cache/persistedCache"
 import { tokenStore } from "@/services/tokens/tokenStore"
 
 import { drawFile, fill, follow, gone, launch, launchAs, openTab, see, tap } from "./support/app"
@@ -344,7 +344,7 @@ test("with 300 agents' programs saved, lists show after an offline restart", asy
   }
   const storage = memoryStorage(6_000_000)
   const cache = new QueryClient()
-  await createSavedReads(cache, storage).start()
+  await createPersistedCache(cache, storage).start()
   const page = await owner.request(`GET /assignments?agentId=${id}`)
   for (let agentId = 1; agentId < 300; agentId++)
     cache.setQueryData(keyOf(api.assignments.list, { query: { agentId } }), page)

@@ -6,7 +6,7 @@ import { act, screen } from "@testing-library/react-native"
 
 import { createApiClient } from "@/services/api"
 import { keyOf } from "@/services/cache/keys"
-import { createSavedReads } from "@/services/cache/savedReads"
+import { createPersistedCache } from "@/services/cache/persistedCache"
 
 import { fill, gone, launch, launchAs, openTab, see, tap } from "./support/app"
 import { memoryStorage, NO_ANSWER, phoneOf } from "./support/outbox"
@@ -67,7 +67,7 @@ test("an edit whose Save still waits is not listed, and arrives though the app i
 test("on a hanging network Save lets go, the next edit is stored, and each is sent once", async () => {
   const owner = await server.newOwner()
   const phone = phoneOf(server, owner)
-  phone.start({ patienceMs: 0 })
+  phone.start({ saveTimeoutMs: 0 })
   const id = randomUUID()
   const sent = []
   let recover
@@ -190,7 +190,7 @@ test("a decision does not pass to the next member, and nor does a late answer", 
 
   // Any other failure would offer the next member a Retry.
   const slow = phoneOf(server, owner)
-  slow.start({ patienceMs: 0 })
+  slow.start({ saveTimeoutMs: 0 })
   slow.network = () => new Promise(() => (slow.member = other.member))
   expect(await slow.write(api.groups.create, { body: { name: "Coast" } })).toEqual(signedOut)
 })
@@ -198,8 +198,8 @@ test("a decision does not pass to the next member, and nor does a late answer", 
 test("a large cache is read back in values under 1 MB, and gives way to an edit", async () => {
   const storage = memoryStorage(2_600_000)
   const cache = new QueryClient()
-  const savedReads = createSavedReads(cache, storage)
-  await savedReads.start()
+  const persistedCache = createPersistedCache(cache, storage)
+  await persistedCache.start()
   const keys = Array.from({ length: 300 }, (_, agentId) =>
     keyOf(api.assignments.list, { query: { agentId } }),
   )
@@ -207,17 +207,17 @@ test("a large cache is read back in values under 1 MB, and gives way to an edit"
   for (const key of keys) cache.setQueryData(key, { items })
   expect(storage.used()).toBeGreaterThan(2_400_000)
   const restarted = new QueryClient()
-  await createSavedReads(restarted, storage).start()
+  await createPersistedCache(restarted, storage).start()
   expect(keys.filter((key) => restarted.getQueryData(key))).toHaveLength(300)
 
   const { phone } = await offlinePhone(storage)
-  phone.start({ makeRoom: savedReads.shed })
+  phone.start({ freeStorage: persistedCache.evictOptional })
   const modules = [{ title: "Long", body: "x".repeat(400_000) }]
   const body = { id: randomUUID(), type: "training", title: "Selling", modules }
   expect(await phone.write(api.programs.create, { body })).toBe("queued")
   const everyone = { name: "All", agentIds: Array.from({ length: 30_000 }, () => randomUUID()) }
   expect(await phone.write(api.groups.create, { body: everyone })).toMatchObject({
-    failure: { kind: "unkept" },
+    failure: { kind: "storageFull" },
   })
 
   await phone.start().reload()

@@ -6,7 +6,7 @@ import { t } from "@/i18n"
 import { ServerAddress } from "@/services/address/address"
 import { createApiClient } from "@/services/api"
 import { keyOf } from "@/services/cache/keys"
-import { CACHE_BUDGET, createSavedReads } from "@/services/cache/savedReads"
+import { CACHE_BUDGET, createPersistedCache } from "@/services/cache/persistedCache"
 
 test("plurals work without Intl.PluralRules", () => {
   expect([0, 1, 12000].map((count) => t("agents.count", { count }))).toEqual([
@@ -44,7 +44,7 @@ test.each([
 test("saved reads keep the newest within their budget, and never lose who is signed in", async () => {
   const open = async () => {
     const client = new QueryClient({ defaultOptions: { queries: { gcTime: Infinity } } })
-    await createSavedReads(client, AsyncStorage).start()
+    await createPersistedCache(client, AsyncStorage).start()
     return client
   }
   const program = (id) => keyOf(api.programs.get, { params: { id } })

@@ -1,9 +1,9 @@
 import type { ReactElement, ReactNode } from "react"
 
-import { useColors } from "@/theme"
+import { type IconName, useColors } from "@/theme"
 
 import { Button, type ButtonProps } from "./Button"
-import { Icon, type IconName } from "./Icon"
+import { Icon } from "./Icon"
 import { Card, Column, Row } from "./Layout"
 import { Text } from "./Text"
 

@@ -1,15 +1,14 @@
 import { type ReactElement, useEffect } from "react"
 import { ActivityIndicator, type ViewStyle } from "react-native"
 
-import { useOnline } from "@/hooks/useOnline"
-import { useSettled } from "@/hooks/useSettled"
+import { useIsStable } from "@/hooks/useIsStable"
+import { type ConnectionProps, useOnline } from "@/hooks/useOnline"
 import { t } from "@/i18n"
-import { type Colors, radius, sizes, spacing, type Tone, useColors } from "@/theme"
+import { type Colors, type IconName, radius, sizes, spacing, type Tone, useColors } from "@/theme"
 
 import { desk } from "./desk/desk"
-import { Icon, type IconName } from "./Icon"
+import { Icon } from "./Icon"
 import { Column } from "./Layout"
-import type { ConnectionProps } from "./NeedsConnection"
 import { Text } from "./Text"
 import { $ringOutside, Touchable } from "./Touchable"
 
@@ -52,7 +51,7 @@ export function Button(props: ButtonProps): ReactElement {
   const { label, onPress, preset = "outline", icon, compact, fill, loading } = props
   const cutOff = !useOnline() && props.needsConnection && !loading
   const disabled = props.disabled || cutOff
-  const settled = useSettled(props.subject)
+  const settled = useIsStable(props.subject)
   const spoken = props.spokenLabel ?? label
   const colors = useColors()
   const usual: Look = PRESETS[preset]

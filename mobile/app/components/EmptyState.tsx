@@ -1,10 +1,10 @@
 import type { ReactElement } from "react"
 import type { ViewStyle } from "react-native"
 
-import { spacing } from "@/theme"
+import { type IconName, spacing } from "@/theme"
 
 import { Button, type ButtonProps } from "./Button"
-import { Icon, type IconName } from "./Icon"
+import { Icon } from "./Icon"
 import { Column } from "./Layout"
 import { Text } from "./Text"
 

@@ -1,10 +1,10 @@
 import type { ReactElement, ReactNode } from "react"
 
+import type { ConnectionProps } from "@/hooks/useOnline"
 import type { FormStatus } from "@/hooks/useSchemaForm"
 
 import { Banner } from "./Banner"
 import { Button } from "./Button"
-import type { ConnectionProps } from "./NeedsConnection"
 import { Screen, type ScreenProps } from "./Screen"
 
 interface FormScreenProps extends Omit<ScreenProps, "footer">, ConnectionProps {

@@ -1,9 +1,7 @@
 import Ionicons from "@expo/vector-icons/Ionicons"
 import type { ReactElement } from "react"
 
-import { type Tone, useColors } from "@/theme"
-
-export type IconName = keyof typeof Ionicons.glyphMap
+import { type IconName, type Tone, useColors } from "@/theme"
 
 interface IconProps {
   name: IconName

@@ -1,12 +1,11 @@
 import type { ReactElement } from "react"
 import type { ViewStyle } from "react-native"
 
-import { useOnline } from "@/hooks/useOnline"
-import { useSettled } from "@/hooks/useSettled"
-import { radius, type Tone } from "@/theme"
+import { useIsStable } from "@/hooks/useIsStable"
+import { type ConnectionProps, useOnline } from "@/hooks/useOnline"
+import { type IconName, radius, type Tone } from "@/theme"
 
-import { Icon, type IconName } from "./Icon"
-import type { ConnectionProps } from "./NeedsConnection"
+import { Icon } from "./Icon"
 import { Touchable } from "./Touchable"
 
 export interface IconButtonProps extends ConnectionProps {
@@ -22,17 +21,17 @@ export interface IconButtonProps extends ConnectionProps {
 
 export function IconButton(props: IconButtonProps): ReactElement {
   const { label, onPress, tone } = props
-  const cutOff = !useOnline() && props.needsConnection
-  const disabled = props.disabled || cutOff
-  const settled = useSettled(props.subject)
+  const blockedOffline = !useOnline() && props.needsConnection
+  const disabled = props.disabled || blockedOffline
+  const stable = useIsStable(props.subject)
   return (
     <Touchable
       aria-label={label}
-      disabled={disabled || !settled}
+      disabled={disabled || !stable}
       onPress={() => onPress()}
       style={[$button, disabled && $disabled]}
     >
-      <Icon name={cutOff ? "cloud-offline-outline" : props.icon} size={22} tone={tone} />
+      <Icon name={blockedOffline ? "cloud-offline-outline" : props.icon} size={22} tone={tone} />
     </Touchable>
   )
 }

@@ -1,9 +1,9 @@
 import { type ReactElement, type ReactNode, useContext } from "react"
 import { View, type ViewStyle } from "react-native"
 
-import { isTextLarge, sizes, spacing, typography, useColors } from "@/theme"
+import { type IconName, isTextLarge, sizes, spacing, typography, useColors } from "@/theme"
 
-import { Icon, type IconName } from "./Icon"
+import { Icon } from "./Icon"
 import { IconButton, type IconButtonProps } from "./IconButton"
 import { Column } from "./Layout"
 import { Text } from "./Text"

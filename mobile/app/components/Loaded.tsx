@@ -18,7 +18,7 @@ export function Spinner(): ReactElement {
 }
 
 /** Stands in for data that has not come: a spinner, or the failure with a way to retry. */
-export function Awaiting({ read: { failure, refetch } }: { read: ReadState }): ReactElement {
+export function LoadingState({ read: { failure, refetch } }: { read: ReadState }): ReactElement {
   if (!failure) return <Spinner />
   return (
     <EmptyState
@@ -52,7 +52,7 @@ interface LoadedProps<Data> {
 }
 
 export function Loaded<Data>({ read, children }: LoadedProps<Data>): ReactElement {
-  if (read.data === undefined) return <Awaiting read={read} />
+  if (read.data === undefined) return <LoadingState read={read} />
   return (
     <>
       <StaleNotice read={read} />

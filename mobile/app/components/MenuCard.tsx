@@ -1,12 +1,12 @@
 import type { ReactElement } from "react"
 import type { ViewStyle } from "react-native"
 
-import { useOnline } from "@/hooks/useOnline"
-import { spacing, useColors } from "@/theme"
+import { type ConnectionProps, useOnline } from "@/hooks/useOnline"
+import { type IconName, spacing, useColors } from "@/theme"
 
-import { Icon, type IconName } from "./Icon"
+import { Icon } from "./Icon"
 import { $card, Column } from "./Layout"
-import { type ConnectionProps, NeedsConnection } from "./NeedsConnection"
+import { NeedsConnection } from "./NeedsConnection"
 import { Text } from "./Text"
 import { Touchable } from "./Touchable"
 
@@ -19,12 +19,12 @@ export interface MenuCardProps extends ConnectionProps {
 
 export function MenuCard(props: MenuCardProps): ReactElement {
   const { icon, label, detail, onPress } = props
-  const cutOff = !useOnline() && props.needsConnection
-  const tone = cutOff ? "dim" : "text"
+  const blockedOffline = !useOnline() && props.needsConnection
+  const tone = blockedOffline ? "dim" : "text"
   const colors = useColors()
   return (
     <Touchable
-      disabled={cutOff}
+      disabled={blockedOffline}
       onPress={() => onPress()}
       style={[$card, $menu, { backgroundColor: colors.surface, borderColor: colors.border }]}
     >
@@ -38,7 +38,7 @@ export function MenuCard(props: MenuCardProps): ReactElement {
             {detail}
           </Text>
         )}
-        {cutOff && <NeedsConnection />}
+        {blockedOffline && <NeedsConnection />}
       </Column>
       <Icon name="chevron-forward" size={16} tone="dim" />
     </Touchable>

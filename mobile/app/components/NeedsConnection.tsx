@@ -6,11 +6,6 @@ import { Icon } from "./Icon"
 import { Row } from "./Layout"
 import { Text } from "./Text"
 
-export interface ConnectionProps {
-  /** Its act cannot wait in the outbox. Offline, the control is disabled and says why. */
-  needsConnection?: boolean
-}
-
 export function NeedsConnection(): ReactElement {
   return (
     <Row gap="xxs">

@@ -7,7 +7,7 @@ import { spacing } from "@/theme"
 
 import { EmptyState, type EmptyStateProps } from "./EmptyState"
 import { Column } from "./Layout"
-import { Awaiting, Spinner, StaleNotice } from "./Loaded"
+import { LoadingState, Spinner, StaleNotice } from "./Loaded"
 import { PullToRefresh } from "./refresh/PullToRefresh"
 import { smoothScrolling } from "./smoothScrolling"
 import { RowRecord } from "./Unsent"
@@ -48,7 +48,7 @@ export function PagedList<Item extends { id: string }>({
         keyExtractor={idOf}
         renderItem={renderRow}
         ListHeaderComponent={<>{header}</>}
-        ListEmptyComponent={pages.data ? <EmptyState {...empty} /> : <Awaiting read={pages} />}
+        ListEmptyComponent={pages.data ? <EmptyState {...empty} /> : <LoadingState read={pages} />}
         ListFooterComponent={pages.loadingMore ? <Spinner /> : null}
         contentContainerStyle={pages.data?.length ? undefined : $grown}
         onEndReached={pages.loadMore}

@@ -1,8 +1,8 @@
 import type { ReactElement } from "react"
 
-import type { Tone } from "@/theme"
+import type { IconName, Tone } from "@/theme"
 
-import { Icon, type IconName } from "./Icon"
+import { Icon } from "./Icon"
 import { Row } from "./Layout"
 import { Text } from "./Text"
 

@@ -1,7 +1,7 @@
 import type { ReactElement } from "react"
 import { Text as NativeText, type TextProps as NativeTextProps } from "react-native"
 
-import { mostScaleOf, type Tone, typography, useColors } from "@/theme"
+import { maxFontScaleOf, type Tone, typography, useColors } from "@/theme"
 
 export interface TextProps extends NativeTextProps {
   preset?: keyof typeof typography
@@ -22,7 +22,7 @@ export function Text({
   const color = useColors()[tone]
   return (
     <NativeText
-      maxFontSizeMultiplier={mostScaleOf(preset)}
+      maxFontSizeMultiplier={maxFontScaleOf(preset)}
       aria-level={rest.role === "heading" ? 1 : undefined}
       {...rest}
       style={[typography[preset], { color }, centered && $centered, fill && $fill, style]}

@@ -1,53 +1,27 @@
-import {
-  createContext,
-  type ReactElement,
-  type ReactNode,
-  useCallback,
-  useEffect,
-  useRef,
-  useState,
-} from "react"
+import { type ReactElement, type ReactNode, useCallback, useEffect, useRef, useState } from "react"
 import { AccessibilityInfo, View, type ViewStyle } from "react-native"
 import { useSafeAreaInsets } from "react-native-safe-area-context"
 
 import { useOnline } from "@/hooks/useOnline"
 import { useUnsent } from "@/hooks/useOutbox"
+import {
+  type Retries,
+  RetriesContext,
+  type ShowToast,
+  ToastContext,
+  type ToastOptions,
+} from "@/hooks/useToast"
 import { t } from "@/i18n"
 import { radius, sizes, spacing, useColors } from "@/theme"
-import { useProvided } from "@/utils/useProvided"
 
 import { Button } from "./Button"
 import type { HostProps } from "./dialogs/DialogHost"
-import { Icon, type IconName } from "./Icon"
+import { Icon } from "./Icon"
 import { IconButton } from "./IconButton"
 import { Row } from "./Layout"
 import { Text } from "./Text"
 
-interface ToastOptions {
-  /** A failure stays until it is dismissed or replaced. */
-  failed?: boolean
-  /** In place of the tick, for news that is no success. */
-  icon?: IconName
-  action?: { label: string; onPress(): void }
-  /** Offers Try again, for as long as `Retries` allows. */
-  retry?(): void
-}
-/** Returns a function that takes this toast down early. */
-type ShowToast = (message: string, options?: ToastOptions) => () => void
-
 const SHOWN_MS = 4000
-const ToastContext = createContext<ShowToast | null>(null)
-export const useToast = (): ShowToast => useProvided(ToastContext)
-
-/** Try again sends what was sent before, so it is offered only while that is still what is meant. */
-interface Retries {
-  /** Takes the offer off the toast: any offer, or only this one. */
-  withdraw(retry?: () => void): void
-  /** Offers none until the returned function is called. */
-  suspend(): () => void
-}
-const RetriesContext = createContext<Retries | null>(null)
-export const useRetries = (): Retries => useProvided(RetriesContext)
 
 /** Under the header and the Offline banner, clear of a screen's main action and of the keyboard. */
 function Layer({

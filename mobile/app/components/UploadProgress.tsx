@@ -18,7 +18,7 @@ export function UploadProgress({ upload }: { upload: UploadStatus }): ReactEleme
   const { fileName, pending, percent, failure, retry, cancel } = upload
   if (failure) {
     const mayPass = isTransient(failure) || (failure.kind === "refused" && failure.status === 429)
-    const remedy = upload.cameraRefused
+    const recoveryAction = upload.cameraRefused
       ? { label: t("files.openSettings"), onPress: () => Linking.openSettings() }
       : mayPass && { label: t("common.retry"), onPress: retry }
     const dismiss = { label: t("common.dismiss"), onPress: cancel }
@@ -28,9 +28,9 @@ export function UploadProgress({ upload }: { upload: UploadStatus }): ReactEleme
           preset="error"
           title={fileName}
           message={describeFailure(failure)}
-          action={remedy || dismiss}
+          action={recoveryAction || dismiss}
         />
-        {remedy && <Button preset="quiet" {...dismiss} />}
+        {recoveryAction && <Button preset="quiet" {...dismiss} />}
       </Column>
     )
   }

@@ -4,6 +4,6 @@ export const config = {
   linkPrefix: "fieldagency://",
   requestTimeoutMs: 20_000,
   /** How long Save waits for an answer before it leaves the edit to the outbox. */
-  savePatienceMs: 5000,
+  saveTimeoutMs: 5000,
   searchDelayMs: 250,
 }

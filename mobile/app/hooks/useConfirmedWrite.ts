@@ -1,8 +1,6 @@
 import type { Endpoint } from "@field-agency/core"
 
-import type { Confirmation } from "@/components/dialogs/ConfirmDialog"
-import { useDialogs } from "@/components/dialogs/DialogHost"
-
+import { type Confirmation, useDialogs } from "./useDialogs"
 import { useWrite, type WriteArgs, type WriteOptions } from "./useWrite"
 
 /** A write that cannot be undone, and so is sent only after a yes. */

@@ -3,7 +3,7 @@ import type { Endpoint } from "@field-agency/core"
 import { useServices } from "@/services"
 import { type AnyInput, callAny, dataOrThrow, type Input, type InputArgs } from "@/services/api"
 
-import { useHandOver } from "./useHandOver"
+import { useExternalAction } from "./useExternalAction"
 
 /** Without it, Excel reads UTF-8 as another encoding. Decoding the answer may have dropped it. */
 const BYTE_ORDER_MARK = "\ufeff"
@@ -19,7 +19,7 @@ export interface Download<E extends Endpoint> {
 /** Saves or prints an endpoint's document: `useDownload(api.roster.export).save("agents.csv")`. */
 export function useDownload<E extends Endpoint & { download: string }>(endpoint: E): Download<E> {
   const { api, files } = useServices()
-  const { run, pending } = useHandOver()
+  const { run, pending } = useExternalAction()
 
   async function fetchText(input?: AnyInput): Promise<string> {
     const text = dataOrThrow(await callAny<string>(api, endpoint, input))

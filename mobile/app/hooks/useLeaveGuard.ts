@@ -2,11 +2,11 @@ import { useNavigation, usePreventRemove } from "@react-navigation/native"
 import { useEffect, useRef } from "react"
 import { Platform } from "react-native"
 
-import { useDialogs } from "@/components/dialogs/DialogHost"
-import { useRetries } from "@/components/ToastHost"
 import { t } from "@/i18n"
 
+import { useDialogs } from "./useDialogs"
 import { type Typing, useRescue } from "./useRescue"
+import { useRetries } from "./useToast"
 
 /**
  * Asks before leaving a screen that has unsaved input. The returned function lets the next

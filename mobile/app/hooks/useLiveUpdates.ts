@@ -4,7 +4,7 @@ import { useEffect } from "react"
 
 import { useServices } from "@/services"
 import { AREA_OF_EVENT, refreshAfter } from "@/services/cache/staleness"
-import { keepProgress } from "@/services/cache/taskProgress"
+import { applyTaskProgress } from "@/services/cache/taskProgress"
 
 import { useLatest } from "./useLatest"
 import { useOnline } from "./useOnline"
@@ -28,7 +28,7 @@ export function useLiveUpdates(token: string | null, onEvent: (event: LiveEvent)
     async function flush(): Promise<void> {
       const events = heard.splice(0)
       const areas = new Set(events.flatMap(({ type }) => AREA_OF_EVENT[type] ?? []))
-      await refreshAfter(client, areas, keepProgress(client, events))
+      await refreshAfter(client, areas, applyTaskProgress(client, events))
       timer = heard.length > 0 ? setTimeout(flush, BURST_MS) : undefined
     }
 

@@ -8,10 +8,10 @@ import { useRead } from "./useRead"
 export const useMailStatus = (): MailStatus | undefined => useRead(api.mail.status).data
 
 /** True when the server has no mail server, and writes each e-mail to a file. */
-export const useMailsNothing = (): boolean => useMailStatus()?.state === "no_server"
+export const useNoMailServer = (): boolean => useMailStatus()?.state === "no_server"
 
 /** Why e-mail is not going out, if it is not. */
-export function useWhyUnmailed(): string | undefined {
+export function useMailWarning(): string | undefined {
   const state = useMailStatus()?.state
   return state && state !== "sending" ? t(`mail.why.${state}`) : undefined
 }

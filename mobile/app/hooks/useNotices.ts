@@ -1,7 +1,6 @@
 import { api, type LiveEvent, type MeetingSummary, MINUTE_MS, PERIODS } from "@field-agency/core"
 import { useEffect } from "react"
 
-import { useToast } from "@/components/ToastHost"
 import { t } from "@/i18n"
 import { useDevice } from "@/models"
 import { useServices } from "@/services"
@@ -9,6 +8,7 @@ import type { Reminder } from "@/services/notifier"
 import { formatTime } from "@/utils/format"
 
 import { useRead } from "./useRead"
+import { useToast } from "./useToast"
 
 /** iOS keeps at most 64 scheduled notifications. */
 const MEETINGS_AHEAD = 50

@@ -1,6 +1,11 @@
 import { onlineManager } from "@tanstack/react-query"
 import { useSyncExternalStore } from "react"
 
+export interface ConnectionProps {
+  /** Its act cannot wait in the outbox. Offline, the control is disabled and says why. */
+  needsConnection?: boolean
+}
+
 const subscribe = (onChange: () => void): (() => void) => onlineManager.subscribe(onChange)
 
 /** Whether the server can be reached. */

@@ -5,10 +5,10 @@ import { createContext, useContext, useSyncExternalStore } from "react"
 import type { Failure } from "@/services/api"
 import type { Edit } from "@/services/outbox/edits"
 import type { Outbox } from "@/services/outbox/outbox"
-import { useProvided } from "@/utils/useProvided"
+import { useRequiredContext } from "@/utils/useRequiredContext"
 
 export const OutboxContext = createContext<Outbox | null>(null)
-export const useOutbox = (): Outbox => useProvided(OutboxContext)
+export const useOutbox = (): Outbox => useRequiredContext(OutboxContext)
 
 /** The member's edits that the server does not have, oldest first. */
 export function useUnsent(): readonly Edit[] {
@@ -22,4 +22,4 @@ export function useCorrection(): Edit | undefined {
   return useUnsent().find(({ key }) => key === params?.corrects)
 }
 
-export const failureToFix = (refusal: ProblemBody): Failure => ({ ...refusal, kind: "refused" })
+export const refusalAsFailure = (refusal: ProblemBody): Failure => ({ ...refusal, kind: "refused" })

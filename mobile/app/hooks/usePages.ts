@@ -6,7 +6,7 @@ import { useServices } from "@/services"
 import { type AnyInput, callAny, dataOrThrow, type Input, type InputArgs } from "@/services/api"
 import { keyOf, lifetimeOf } from "@/services/cache/keys"
 
-import { type Read, type ReadOptions, useAsksOfUnsent, useReadState } from "./useRead"
+import { type Read, type ReadOptions, useReadState, useRefersToUnsent } from "./useRead"
 
 export interface Pages<Item> extends Read<Item[]> {
   /** How many match on the server, loaded or not. Undefined until the server has said. */
@@ -27,7 +27,7 @@ export function usePages<E extends Endpoint>(
   const { api } = useServices()
   const input = (typed ?? {}) as AnyInput
   const queryKey = [...keyOf(endpoint, input), "pages"]
-  const isNew = useAsksOfUnsent(input)
+  const isNew = useRefersToUnsent(input)
   const query = useInfiniteQuery({
     queryKey,
     gcTime: lifetimeOf(queryKey),

@@ -14,15 +14,15 @@ import { useServices } from "@/services"
 import {
   type AnyInput,
   type ApiClient,
-  CallError,
   callAny,
+  CallError,
   dataOrThrow,
   type Failure,
   type Input,
   type InputArgs,
 } from "@/services/api"
 import { keyOf, lifetimeOf } from "@/services/cache/keys"
-import { asksOfUnsent, overlay, withoutAnswer } from "@/services/outbox/overlay"
+import { fallbackData, overlay, refersToUnsent } from "@/services/outbox/overlay"
 
 import { useOnline } from "./useOnline"
 import { useUnsent } from "./useOutbox"
@@ -48,8 +48,8 @@ type QueryState<Data> = Pick<UseQueryResult<Data>, "data" | "error" | "isPlaceho
   Pick<Read<Data>, "refetch">
 
 /** Whether a read is about an unsent record, of which the server has nothing to say yet. */
-export const useAsksOfUnsent = (input: AnyInput | undefined): boolean =>
-  asksOfUnsent(useUnsent(), input)
+export const useRefersToUnsent = (input: AnyInput | undefined): boolean =>
+  refersToUnsent(useUnsent(), input)
 
 /** A query's answer with the unsent edits laid over it. */
 export function useReadState<Data>(
@@ -60,7 +60,7 @@ export function useReadState<Data>(
   const online = useOnline()
   const client = useQueryClient()
   const edits = useUnsent()
-  const isNew = asksOfUnsent(edits, key[2] as AnyInput)
+  const isNew = refersToUnsent(edits, key[2] as AnyInput)
   const thrown: Failure | null =
     query.error && (query.error instanceof CallError ? query.error.failure : { kind: "server" })
   const refused = thrown?.kind === "refused" && [403, 404].includes(thrown.status)
@@ -70,7 +70,7 @@ export function useReadState<Data>(
   const data = useMemo(() => {
     const same = JSON.parse(hash) as QueryKey
     if (saved !== undefined) return overlay(client, edits, same, saved)
-    return unanswered ? (withoutAnswer(client, edits, same, isNew) as Data) : undefined
+    return unanswered ? (fallbackData(client, edits, same, isNew) as Data) : undefined
   }, [client, edits, hash, saved, unanswered, isNew])
 
   if (isNew)
@@ -110,7 +110,7 @@ export function useRead<E extends Endpoint>(
   const asked = queryOf<AnswerOf<E>>(useServices().api, endpoint, input as AnyInput)
   const query = useQuery<AnswerOf<E>>({
     ...asked,
-    enabled: !useAsksOfUnsent(input as AnyInput) && options?.enabled,
+    enabled: !useRefersToUnsent(input as AnyInput) && options?.enabled,
     placeholderData: options?.keepPrevious ? keepPreviousData : undefined,
   })
   return useReadState(asked.queryKey, query, options?.editing)

@@ -12,8 +12,8 @@ import type { ZodType } from "zod"
 
 import { t } from "@/i18n"
 import { describeFailure, type Failure } from "@/services/api"
-import { same } from "@/services/outbox/clashes"
-import { withoutIds } from "@/services/outbox/deleted"
+import { same } from "@/services/outbox/conflicts"
+import { withoutIds } from "@/services/outbox/corrections"
 
 import { useLatest } from "./useLatest"
 import { useLeaveGuard } from "./useLeaveGuard"

@@ -11,9 +11,9 @@ import {
   CameraRefused,
   type FileSource,
   needsShrinking,
-  objectionTo,
   type PickedFile,
   uploadRuleOf,
+  validateFile,
 } from "@/services/files"
 
 import { useLatest } from "./useLatest"
@@ -42,7 +42,7 @@ export interface Upload<E extends Endpoint> extends UploadStatus {
   resend(...args: InputArgs<Input<E>>): Promise<AnswerOf<E> | null>
 }
 
-interface Held {
+interface CurrentUpload {
   file?: PickedFile
   input?: AnyInput
   /** The same for each retry, so that an upload whose answer was lost is not applied twice. */
@@ -72,24 +72,24 @@ export function useUpload<E extends Endpoint & { upload: true }>(
   const cache = useQueryClient()
   const latestOnDone = useLatest(onDone)
   const [progress, setProgress] = useState(IDLE)
-  const held = useRef<Held>({}).current
+  const current = useRef<CurrentUpload>({}).current
 
   function cancel(): void {
-    held.sending?.abort()
-    if (held.file) files.release(held.file)
-    held.file = held.sending = undefined
+    current.sending?.abort()
+    if (current.file) files.release(current.file)
+    current.file = current.sending = undefined
     setProgress(IDLE)
   }
   const leave = useEffectEvent(cancel)
   useEffect(() => () => leave(), [])
 
   function fail(failure: Failure): null {
-    setProgress({ ...IDLE, fileName: held.file?.name, failure })
+    setProgress({ ...IDLE, fileName: current.file?.name, failure })
     return null
   }
 
   async function transfer(file: PickedFile, signal: AbortSignal): Promise<Result<Answer>> {
-    const { input, idempotencyKey } = held
+    const { input, idempotencyKey } = current
     const { url, headers, read } = client.prepare(
       endpoint,
       ...([input, { idempotencyKey }] as never),
@@ -108,17 +108,17 @@ export function useUpload<E extends Endpoint & { upload: true }>(
   }
 
   async function send(): Promise<Answer | null> {
-    const { file, input = {} } = held
-    if (!file || held.sending) return null
-    const objection = objectionTo(file, uploadRuleOf(endpoint, input.query))
-    if (objection) return fail(refusal(objection))
+    const { file, input = {} } = current
+    if (!file || current.sending) return null
+    const problem = validateFile(file, uploadRuleOf(endpoint, input.query))
+    if (problem) return fail(refusal(problem))
     if (!onlineManager.isOnline()) return fail({ kind: "offline" })
 
-    const { signal } = (held.sending = new AbortController())
+    const { signal } = (current.sending = new AbortController())
     setProgress({ ...IDLE, fileName: file.name, pending: true })
     const result = await transfer(file, signal)
     if (signal.aborted) return null
-    held.sending = undefined
+    current.sending = undefined
     if (!result.ok) return fail(result.failure)
 
     const dryRun = isDryRun(input)
@@ -131,9 +131,9 @@ export function useUpload<E extends Endpoint & { upload: true }>(
   }
 
   async function resend(input: AnyInput = {}): Promise<Answer | null> {
-    if (held.sending) return null
-    held.input = input
-    held.idempotencyKey = isDryRun(input) ? undefined : randomUUID()
+    if (current.sending) return null
+    current.input = input
+    current.idempotencyKey = isDryRun(input) ? undefined : randomUUID()
     return send()
   }
 
@@ -142,9 +142,9 @@ export function useUpload<E extends Endpoint & { upload: true }>(
     setProgress({ ...IDLE, fileName: photo.name, pending: true })
     // One that this device cannot decode is sent as it is, for the server to judge.
     const small = await files.shrinkPhoto(photo).catch(() => undefined)
-    const wanted = held.file === photo
+    const wanted = current.file === photo
     if (small) files.release(wanted ? photo : small)
-    if (small && wanted) held.file = small
+    if (small && wanted) current.file = small
     return wanted
   }
 
@@ -161,7 +161,7 @@ export function useUpload<E extends Endpoint & { upload: true }>(
     }
     if (!file) return null
     cancel()
-    held.file = file
+    current.file = file
     if (needsShrinking(file, rule) && !(await shrink(file))) return null
     return resend(input)
   }

@@ -5,7 +5,6 @@ import { randomUUID } from "expo-crypto"
 import { useContext, useEffect, useRef, useState } from "react"
 import { ZodObject } from "zod"
 
-import { useDialogs } from "@/components/dialogs/DialogHost"
 import {
   type AnyInput,
   type Failure,
@@ -13,15 +12,16 @@ import {
   type InputArgs,
   isTransient,
 } from "@/services/api"
-import { keepAnswer } from "@/services/cache/answers"
 import { areaOf } from "@/services/cache/keys"
+import { cacheResponse } from "@/services/cache/responses"
 import { refreshAfter } from "@/services/cache/staleness"
 import { connectivity } from "@/services/connectivity/connectivity"
 import { endpointOf, type Fields, type QueuedEndpoint, recordOf } from "@/services/outbox/edits"
-import { knownTo, titleOfWrite } from "@/services/outbox/known"
+import { indexRecords, titleOfWrite } from "@/services/outbox/recordIndex"
 
+import { useDialogs } from "./useDialogs"
 import { useLatest } from "./useLatest"
-import { failureToFix, useCorrection, useOutbox } from "./useOutbox"
+import { refusalAsFailure, useCorrection, useOutbox } from "./useOutbox"
 import { useWriteToasts } from "./useWriteToasts"
 
 interface WriteForm {
@@ -104,7 +104,7 @@ export function useWrite<E extends Endpoint>(
     const { form, corrected } = latest()
     if (!corrected?.refusal) return
     form?.retype?.(corrected.origin?.typed ?? {})
-    form?.showFailure(failureToFix(corrected.refusal))
+    form?.showFailure(refusalAsFailure(corrected.refusal))
   }, [latest, corrected?.key])
 
   async function send({ seen, ...given }: AnyInput & Seen, attempt: Attempt): Promise<AnyOutcome> {
@@ -119,14 +119,14 @@ export function useWrite<E extends Endpoint>(
       key: attempt.key,
       now: options.now,
       replaces: corrected?.key,
-      title: titleOfWrite(knownTo(client, outbox.list()), endpoint, input),
+      title: titleOfWrite(indexRecords(client, outbox.list()), endpoint, input),
       origin: typed && route && { screen: route.name, params: route.params, typed },
       choose: dialogs.compare,
     })
     if (sent === "queued" && onlineManager.isOnline()) connectivity.recheck()
     if (typeof sent === "string") return { ok: true, status: sent, id, data: undefined }
     if (sent.ok) return { ...sent, status: "saved", id }
-    const unanswered = isTransient(sent.failure) && sent.failure.kind !== "unkept"
+    const unanswered = isTransient(sent.failure) && sent.failure.kind !== "storageFull"
     if (unanswered && !onlineManager.isOnline()) return { ok: false, failure: { kind: "offline" } }
     return sent
   }
@@ -162,7 +162,7 @@ export function useWrite<E extends Endpoint>(
       let kept: QueryKey | undefined
       if (outcome.ok) attempts.delete(content)
       if (outcome.ok && outcome.status === "saved")
-        kept = keepAnswer(client, endpoint, write, outcome.data)
+        kept = cacheResponse(client, endpoint, write, outcome.data)
       report(outcome, attempt.key, () => run(write))
       // A conflict or a miss means that what is on show is out of date.
       const outdated = outcome.ok

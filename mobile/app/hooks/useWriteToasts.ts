@@ -1,11 +1,11 @@
 import { useEffect, useRef } from "react"
 
-import { useRetries, useToast } from "@/components/ToastHost"
 import { t } from "@/i18n"
 import { describeFailure, type Failure, isTransient } from "@/services/api"
-import { requestKeyOf, stuckAmong } from "@/services/outbox/edits"
+import { blockedEdits, requestKeyOf } from "@/services/outbox/edits"
 
 import { useOutbox } from "./useOutbox"
+import { useRetries, useToast } from "./useToast"
 
 interface WriteToasts {
   /** Takes down this caller's last failure, and anyone's offer to send an older input again. */
@@ -39,8 +39,8 @@ export function useWriteToasts(): WriteToasts {
     },
     saved: toast,
     queued(key) {
-      const held = stuckAmong(outbox.list()).some((edit) => requestKeyOf(edit) === key)
-      toast(t(held ? "outbox.queuedBehind" : "outbox.queued"), { icon: "time-outline" })
+      const isBlocked = blockedEdits(outbox.list()).some((edit) => requestKeyOf(edit) === key)
+      toast(t(isBlocked ? "outbox.queuedBehind" : "outbox.queued"), { icon: "time-outline" })
     },
     failed(failure, again) {
       const retry = mounted.current && isTransient(failure) ? again : undefined

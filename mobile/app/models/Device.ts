@@ -4,7 +4,7 @@ import { createContext } from "react"
 
 import { fixedAddress } from "@/services/address/address"
 import type { Scheme } from "@/theme"
-import { useProvided } from "@/utils/useProvided"
+import { useRequiredContext } from "@/utils/useRequiredContext"
 
 import { Personal } from "./Personal"
 
@@ -23,7 +23,7 @@ export const Device = types
     expired: false,
     removed: false,
     /** Who has just signed out or been removed. Only that deletes their unsent edits and drafts. */
-    leaver: null as string | null,
+    signedOutUid: null as string | null,
   }))
   .views((self) => ({
     get address(): string | null {
@@ -35,13 +35,13 @@ export const Device = types
   }))
   .actions((self) => {
     function identify({ uid, agencyId }: Member): void {
-      const known = self.personal
-      const same = known.uid === uid && (known.agencyId ?? agencyId) === agencyId
-      if (same) known.agencyId = agencyId
+      const current = self.personal
+      const same = current.uid === uid && (current.agencyId ?? agencyId) === agencyId
+      if (same) current.agencyId = agencyId
       else self.personal = Personal.create({ uid, agencyId })
     }
 
-    function vacate(): void {
+    function clearMember(): void {
       self.token = null
       self.expired = false
       self.removed = false
@@ -49,8 +49,8 @@ export const Device = types
     }
 
     function signOut(): void {
-      self.leaver = self.personal.uid
-      vacate()
+      self.signedOutUid = self.personal.uid
+      clearMember()
     }
 
     return {
@@ -61,7 +61,7 @@ export const Device = types
         self.token = token
         self.expired = false
         self.removed = false
-        self.leaver = null
+        self.signedOutUid = null
       },
       resume(token: string | null): void {
         // iOS keeps its keychain when an app is removed, so a token may have outlived its device.
@@ -78,7 +78,7 @@ export const Device = types
         }
       },
       chooseAddress(address: string): void {
-        if (address !== self.chosenAddress) vacate()
+        if (address !== self.chosenAddress) clearMember()
         self.chosenAddress = address
       },
       setNotifies(on: boolean): void {
@@ -95,4 +95,4 @@ export type Device = Instance<typeof Device>
 export const DeviceContext = createContext<Device | null>(null)
 
 /** A component that reads the store must be wrapped in mobx's `observer`. */
-export const useDevice = (): Device => useProvided(DeviceContext)
+export const useDevice = (): Device => useRequiredContext(DeviceContext)

@@ -15,7 +15,7 @@ export const Drafts = types
   .volatile(() => ({
     byId: observable.map<string, ProgramDraft>({}, { deep: false }),
     /** The device refused the latest change, most likely because it is full. */
-    unkept: false,
+    storageFull: false,
   }))
   .views((self) => ({
     get unsaved(): ProgramDraft[] {
@@ -39,8 +39,8 @@ export const Drafts = types
       discard(id: string): void {
         self.byId.delete(id)
       },
-      setUnkept(unkept: boolean): void {
-        self.unkept = unkept
+      setStorageFull(storageFull: boolean): void {
+        self.storageFull = storageFull
       },
     }
   })

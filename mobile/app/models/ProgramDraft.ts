@@ -25,13 +25,13 @@ const UNDO_STEPS = 100
 const TYPING_PAUSE_MS = 1000
 
 /** `finished` is what publishing asks; `valid` is enough to save a draft. */
-export type Standard = "valid" | "finished"
+export type Strictness = "valid" | "finished"
 
-function faultsOf(content: Content, standard: Standard): FieldMessages {
+function validate(content: Content, strictness: Strictness): FieldMessages {
   const issues = NewProgram.safeParse(content).error?.issues ?? []
   return {
     ...Problem.fromIssues(issues).fields,
-    ...(standard === "finished" && unfinishedParts(content.modules)),
+    ...(strictness === "finished" && unfinishedParts(content.modules)),
   }
 }
 
@@ -49,7 +49,7 @@ export const ProgramDraft = types
     base: null as Content | null,
     past: [] as Content[],
     future: [] as Content[],
-    faults: {} as FieldMessages,
+    errors: {} as FieldMessages,
   }))
   .views((self) => ({
     get snapshot(): Content {
@@ -69,14 +69,14 @@ export const ProgramDraft = types
     },
   }))
   .actions((self) => {
-    let standard: Standard | undefined
+    let strictness: Strictness | undefined
     let typing: { part: object; key: PropertyKey; at: number } | undefined
 
     /** Once faults have been pointed out, they follow each edit until none is left. */
     function recheck(): void {
-      const faults = standard ? faultsOf(self.snapshot, standard) : {}
-      if (Object.keys(faults).length === 0) standard = undefined
-      if (!compareStructural(faults, self.faults)) self.faults = faults
+      const errors = strictness ? validate(self.snapshot, strictness) : {}
+      if (Object.keys(errors).length === 0) strictness = undefined
+      if (!compareStructural(errors, self.errors)) self.errors = errors
     }
 
     function edit(change: () => unknown, sameStep = false): void {
@@ -126,7 +126,7 @@ export const ProgramDraft = types
         else if (fingerprintOf(theirs) === self.fingerprint) rebase(program)
       },
       /** `sent` is saved as `program`, or else queued. Anything typed since is still unsaved. */
-      settle(program: Program | undefined, sent: Content): void {
+      markSaved(program: Program | undefined, sent: Content): void {
         if (!program) return setBase(sent, self.version ?? 1)
         if (compareStructural(sent, self.snapshot)) applySnapshot(self.content, contentOf(program))
         rebase(program)
@@ -135,10 +135,10 @@ export const ProgramDraft = types
       markUntouched(): void {
         self.base = self.snapshot
       },
-      check(asked: Standard): boolean {
-        standard = asked
+      check(asked: Strictness): boolean {
+        strictness = asked
         recheck()
-        return standard === undefined
+        return strictness === undefined
       },
 
       undo: (): void => travel("past", "future"),

@@ -42,7 +42,7 @@ async function keysOf(uid: string | null, storage: DeviceStorage): Promise<strin
 /** Ends once the last change is stored. */
 type Stop = () => Promise<void>
 
-async function keep(member: Member, storage: DeviceStorage): Promise<Stop> {
+async function startPersisting(member: Member, storage: DeviceStorage): Promise<Stop> {
   const keys = await keysOf(member.uid, storage)
   const heads = keys.filter((key) => !key.includes("/"))
   await Promise.all(heads.map((key) => restore(member, storage, key).catch(warn)))
@@ -50,7 +50,7 @@ async function keep(member: Member, storage: DeviceStorage): Promise<Stop> {
   let wanted = valuesOf(member)
   const stored = new Map(keys.map((key) => [key, wanted.get(key)]))
 
-  async function catchUp(): Promise<void> {
+  async function writeChanges(): Promise<void> {
     const values = wanted
     const gone = [...stored.keys()].filter((key) => !values.has(key))
     async function removeAll(stale: string[]): Promise<void> {
@@ -72,9 +72,9 @@ async function keep(member: Member, storage: DeviceStorage): Promise<Stop> {
     () => valuesOf(member),
     (values) => {
       wanted = values
-      writing = writing.then(catchUp).then(
-        () => member.drafts.setUnkept(false),
-        () => member.drafts.setUnkept(true),
+      writing = writing.then(writeChanges).then(
+        () => member.drafts.setStorageFull(false),
+        () => member.drafts.setStorageFull(true),
       )
     },
     { fireImmediately: true },
@@ -88,20 +88,20 @@ async function keep(member: Member, storage: DeviceStorage): Promise<Stop> {
 /** Brings back each member's unsaved programs as they sign in, and stores every change. */
 export async function persistDrafts(device: Device, storage: DeviceStorage): Promise<() => void> {
   const present = (): Member => ({ uid: device.personal.uid, drafts: device.personal.drafts })
-  let keeping = keep(present(), storage)
-  await keeping
+  let persisting = startPersisting(present(), storage)
+  await persisting
 
   const stop = reaction(present, (member) => {
-    const { leaver } = device
-    keeping = keeping.then(async (stopKeeping) => {
-      await stopKeeping()
-      const left = leaver ? await keysOf(leaver, storage) : []
+    const { signedOutUid } = device
+    persisting = persisting.then(async (stopPersisting) => {
+      await stopPersisting()
+      const left = signedOutUid ? await keysOf(signedOutUid, storage) : []
       if (left.length > 0) await storage.multiRemove(left).catch(warn)
-      return keep(member, storage)
+      return startPersisting(member, storage)
     })
   })
   return () => {
     stop()
-    void keeping.then((stopKeeping) => stopKeeping())
+    void persisting.then((stopPersisting) => stopPersisting())
   }
 }

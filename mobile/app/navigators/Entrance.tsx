@@ -2,7 +2,7 @@ import { api } from "@field-agency/core"
 import { observer } from "mobx-react-lite"
 import { useEffect, useMemo } from "react"
 
-import { Awaiting, Covered, Screen } from "@/components"
+import { LoadingState, Covered, Screen } from "@/components"
 import { MeContext, useNotices, useRead } from "@/hooks"
 import { useLiveUpdates } from "@/hooks/useLiveUpdates"
 import { useDevice } from "@/models"
@@ -46,7 +46,7 @@ const SignedIn = observer(function SignedIn() {
   if (!me) {
     return (
       <Screen footer={read.failure && <SignOutButton preset="quiet" />}>
-        <Awaiting read={read} />
+        <LoadingState read={read} />
       </Screen>
     )
   }

@@ -1,8 +1,8 @@
-import type { NativeStackScreenProps } from "@react-navigation/native-stack"
 import type { PathConfig } from "@react-navigation/native"
+import type { NativeStackScreenProps } from "@react-navigation/native-stack"
 import type { ComponentType } from "react"
 
-import type { IconName } from "@/components"
+import type { IconName } from "@/theme"
 
 import type { AgentParams } from "./agents"
 import type { GroupParams } from "./groups"

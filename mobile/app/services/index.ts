@@ -1,7 +1,7 @@
 import AsyncStorage from "@react-native-async-storage/async-storage"
 import { createContext } from "react"
 
-import { useProvided } from "@/utils/useProvided"
+import { useRequiredContext } from "@/utils/useRequiredContext"
 
 import { type ApiClient, createApiClient, type Session } from "./api"
 import { connectivity, type Connectivity } from "./connectivity/connectivity"
@@ -42,4 +42,4 @@ export function createServices(session: Session): Services {
 }
 
 export const ServicesContext = createContext<Services | null>(null)
-export const useServices = (): Services => useProvided(ServicesContext)
+export const useServices = (): Services => useRequiredContext(ServicesContext)

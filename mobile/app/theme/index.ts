@@ -1,3 +1,4 @@
+import type Ionicons from "@expo/vector-icons/Ionicons"
 import { createContext, useContext } from "react"
 import { Platform, useWindowDimensions } from "react-native"
 
@@ -7,6 +8,8 @@ import { sizes } from "./metrics"
 export * from "./colors"
 export * from "./metrics"
 export * from "./typography"
+
+export type IconName = keyof typeof Ionicons.glyphMap
 
 export const SchemeContext = createContext<Scheme>("dark")
 

@@ -29,7 +29,7 @@ const face = (
 })
 
 /** How far the system's text size may enlarge text. What is large already needs less. */
-export const mostScaleOf = (preset: keyof typeof typography): number =>
+export const maxFontScaleOf = (preset: keyof typeof typography): number =>
   preset === "figure" ? 1.25 : preset === "heading" ? 1.5 : 2
 
 /** The system's text is so large that a row has no room for two things side by side. */

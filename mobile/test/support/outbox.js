@@ -43,8 +43,8 @@ export function phoneOf(server, { token, member }, storage = memoryStorage()) {
         member: () => phone.member,
         token: () => phone.token,
         isOnline: () => phone.online,
-        patienceMs: 60_000,
-        makeRoom() {},
+        saveTimeoutMs: 60_000,
+        freeStorage() {},
         onAnswer() {},
         ...parts,
       })

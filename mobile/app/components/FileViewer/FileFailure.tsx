@@ -5,7 +5,7 @@ import { t } from "@/i18n"
 
 import type { ButtonProps } from "../Button"
 import { EmptyState } from "../EmptyState"
-import { Awaiting } from "../Loaded"
+import { LoadingState } from "../Loaded"
 import type { ViewFailure } from "./types"
 
 interface FileFailureProps {
@@ -17,7 +17,7 @@ interface FileFailureProps {
 export function FileFailure({ failure, openWith, onRetry }: FileFailureProps): ReactElement {
   const kind = useOnline() ? "unreachable" : "offline"
   if (failure === "unreachable")
-    return <Awaiting read={{ failure: { kind }, refetch: async () => onRetry() }} />
+    return <LoadingState read={{ failure: { kind }, refetch: async () => onRetry() }} />
   return (
     <EmptyState
       icon="alert-circle-outline"

@@ -3,7 +3,7 @@ import { useIsFocused } from "@react-navigation/native"
 import { useQueryClient } from "@tanstack/react-query"
 import { type ComponentType, type ReactElement, useEffect, useState } from "react"
 
-import { useHandOver } from "@/hooks/useHandOver"
+import { useExternalAction } from "@/hooks/useExternalAction"
 import { useLatest } from "@/hooks/useLatest"
 import { useOnline } from "@/hooks/useOnline"
 import { t } from "@/i18n"
@@ -11,12 +11,12 @@ import { useServices } from "@/services"
 import { CallError, type Failure } from "@/services/api"
 
 import { EmptyState } from "../EmptyState"
-import { Awaiting } from "../Loaded"
-import { ahead } from "./ahead"
+import { LoadingState } from "../Loaded"
 import { FileFailure } from "./FileFailure"
 import { OpenFile } from "./OpenFile"
+import { preloader } from "./preload"
 import { blockScreenCapture } from "./screenCapture"
-import { holdBytes, previewOf, useSigner, viewKindOf } from "./signedFiles"
+import { preloadBytes, previewOf, useSigner, viewKindOf } from "./signedFiles"
 import type { FileViewProps, ViewFailure } from "./types"
 import { loadView } from "./views"
 
@@ -27,7 +27,7 @@ export interface FileViewerProps {
   /** Told once the file is drawn. */
   onShown?(): void
   /** Told whenever the file fails to show, and when that is over. */
-  onUnshown?(unshown: boolean): void
+  onFailedChange?(failed: boolean): void
 }
 
 /** Shows a stored file in place. It fills its parent, which must have a height. */
@@ -44,13 +44,13 @@ function Attempt(props: FileViewerProps & { fresh: boolean; onRetry(): void }): 
   const cache = useQueryClient()
   const sign = useSigner()
   const online = useOnline()
-  const handOver = useHandOver()
+  const external = useExternalAction()
   const [found, setFound] = useState<{ file: SignedFile; View?: ComponentType<FileViewProps> }>()
   const [failure, setFailure] = useState<Failure | null>(null)
   const [viewFailure, onFail] = useState<ViewFailure>()
-  const unshown = !!(failure || viewFailure || (found && !found.View))
-  const onUnshown = useLatest(props.onUnshown)
-  useEffect(() => onUnshown()?.(unshown), [onUnshown, unshown])
+  const failed = !!(failure || viewFailure || (found && !found.View))
+  const onFailedChange = useLatest(props.onFailedChange)
+  useEffect(() => onFailedChange()?.(failed), [onFailedChange, failed])
   const showsDocument = useIsFocused() && !!found?.View && found.file.purpose !== "toolkit"
   useEffect(() => (showsDocument ? blockScreenCapture() : undefined), [showsDocument])
 
@@ -59,14 +59,14 @@ function Attempt(props: FileViewerProps & { fresh: boolean; onRetry(): void }): 
     async function find(): Promise<void> {
       const file = previewOf(await sign(fileKey, { fresh }))
       const kind = viewKindOf(file)
-      const held = async (): Promise<string | undefined> => {
-        await holdBytes(cache, fileKey, file)
-        return ahead.addressOf(cache, fileKey, shown.signal)
+      const preloadedUrl = async (): Promise<string | undefined> => {
+        await preloadBytes(cache, fileKey, file)
+        return preloader.addressOf(cache, fileKey, shown.signal)
       }
       const [View, url = file.url] = await Promise.all([
         kind && loadView(kind),
         // What is held may be why the last attempt failed.
-        fresh ? undefined : held(),
+        fresh ? undefined : preloadedUrl(),
       ])
       if (!shown.signal.aborted) setFound({ file: { ...file, url }, View })
     }
@@ -79,15 +79,15 @@ function Attempt(props: FileViewerProps & { fresh: boolean; onRetry(): void }): 
   const openWith = {
     icon: "open-outline",
     label: t("files.openWith"),
-    loading: handOver.pending,
-    onPress: () => handOver.run(async () => files.openWith(await sign(fileKey))),
+    loading: external.pending,
+    onPress: () => external.run(async () => files.openWith(await sign(fileKey))),
   } as const
 
   if (failure?.kind === "refused" && failure.status === 404)
     return <FileFailure failure="unavailable" {...{ openWith, onRetry }} />
   if (!found) {
     const shown: Failure | null = failure && !online ? { kind: "offline" } : failure
-    return <Awaiting read={{ failure: shown, refetch: async () => onRetry() }} />
+    return <LoadingState read={{ failure: shown, refetch: async () => onRetry() }} />
   }
   const { file, View } = found
   if (!View)

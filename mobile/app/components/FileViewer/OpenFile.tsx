@@ -2,14 +2,13 @@ import { prose, type SignedFile } from "@field-agency/core"
 import { type ComponentType, type ReactElement, useCallback, useEffect, useState } from "react"
 import { StyleSheet, View as Box, type ViewStyle } from "react-native"
 
+import { useDialogs } from "@/hooks/useDialogs"
 import { useLatest } from "@/hooks/useLatest"
 import { t } from "@/i18n"
-import { spacing, useColors } from "@/theme"
+import { type IconName, spacing, useColors } from "@/theme"
 
 import type { ButtonProps } from "../Button"
-import { useDialogs } from "../dialogs/DialogHost"
 import { EmptyState } from "../EmptyState"
-import type { IconName } from "../Icon"
 import { IconButton } from "../IconButton"
 import { Column, Row } from "../Layout"
 import { Spinner } from "../Loaded"
@@ -18,7 +17,7 @@ import { FileFailure } from "./FileFailure"
 import { viewKindOf } from "./signedFiles"
 import type { FileViewProps, ViewFailure } from "./types"
 import { webViewProps } from "./webView"
-import { clampZoom, mostZoomOf, ZOOM_STEP } from "./zoom"
+import { clampZoom, maxZoomOf, ZOOM_STEP } from "./zoom"
 
 interface OpenFileProps {
   file: SignedFile
@@ -44,10 +43,10 @@ export function OpenFile(props: OpenFileProps): ReactElement {
     (pageCount, aspect) => setOpened({ pageCount, aspect }),
     [],
   )
-  const mostZoom = mostZoomOf(aspect)
+  const maxZoom = maxZoomOf(aspect)
   const onPinch = useCallback(
-    (factor: number) => setZoom((now) => clampZoom(now * factor, mostZoom)),
-    [mostZoom],
+    (factor: number) => setZoom((now) => clampZoom(now * factor, maxZoom)),
+    [maxZoom],
   )
   const kind = viewKindOf(file)
   const shown = pageCount !== undefined
@@ -105,7 +104,7 @@ export function OpenFile(props: OpenFileProps): ReactElement {
             <IconButton
               icon="add"
               label={t("files.zoomIn")}
-              disabled={zoom === mostZoom}
+              disabled={zoom === maxZoom}
               onPress={() => onPinch(ZOOM_STEP)}
             />
           </>

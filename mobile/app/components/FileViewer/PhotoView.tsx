@@ -11,7 +11,7 @@ import Animated, {
 
 import { diagnose } from "./download"
 import type { FileViewProps } from "./types"
-import { clampZoom, mostZoomOf } from "./zoom"
+import { clampZoom, maxZoomOf } from "./zoom"
 
 const DOUBLE_TAP_ZOOM = 2.5
 
@@ -30,7 +30,7 @@ export default function PhotoView(props: FileViewProps): ReactElement {
   const height = width / shownAspect
 
   /** Keeps the photo's edges from being dragged inside the frame. */
-  const held = (x: number, y: number): { x: number; y: number } => {
+  const clampOffset = (x: number, y: number): { x: number; y: number } => {
     "worklet"
     const slackX = Math.max(0, width * scale.get() - frame.width) / 2
     const slackY = Math.max(0, height * scale.get() - frame.height) / 2
@@ -40,13 +40,13 @@ export default function PhotoView(props: FileViewProps): ReactElement {
   const gestures = Gesture.Simultaneous(
     Gesture.Pinch()
       .runOnJS(true)
-      .onUpdate((pinch) => scale.set(clampZoom(zoom * pinch.scale, mostZoomOf(aspect))))
+      .onUpdate((pinch) => scale.set(clampZoom(zoom * pinch.scale, maxZoomOf(aspect))))
       .onEnd((pinch) => onPinch(pinch.scale)),
     Gesture.Pan()
       .enabled(zoom > 1)
       .averageTouches(true)
       .onChange(({ changeX, changeY }) =>
-        offset.set(held(offset.get().x + changeX, offset.get().y + changeY)),
+        offset.set(clampOffset(offset.get().x + changeX, offset.get().y + changeY)),
       ),
     Gesture.Tap()
       .numberOfTaps(2)
@@ -61,7 +61,7 @@ export default function PhotoView(props: FileViewProps): ReactElement {
   )
 
   const $moved = useAnimatedStyle(() => {
-    const { x, y } = held(offset.get().x, offset.get().y)
+    const { x, y } = clampOffset(offset.get().x, offset.get().y)
     return { transform: [{ translateX: x }, { translateY: y }, { scale: scale.get() }] }
   })
 

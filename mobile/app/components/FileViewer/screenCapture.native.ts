@@ -12,10 +12,10 @@ const FULL_BLUR = 1
 /** A screen is still in sight while it slides away, and the next may show a document too. */
 const LINGER_MS = 600
 
-let holders = 0
+let activeBlocks = 0
 
 function release(): void {
-  if (--holders > 0) return
+  if (--activeBlocks > 0) return
   allowScreenCaptureAsync().catch(console.warn)
   if (Platform.OS === "ios") disableAppSwitcherProtectionAsync().catch(console.warn)
 }
@@ -23,7 +23,7 @@ function release(): void {
 export const blockScreenCapture: BlockScreenCapture = () => {
   // On Android this blanks the app switcher's picture too. It does nothing if already in force.
   preventScreenCaptureAsync().catch(console.warn)
-  if (holders++ === 0 && Platform.OS === "ios")
+  if (activeBlocks++ === 0 && Platform.OS === "ios")
     enableAppSwitcherProtectionAsync(FULL_BLUR).catch(console.warn)
   return () => void setTimeout(release, LINGER_MS)
 }

@@ -6,13 +6,13 @@ import { useServices } from "@/services"
 import { dataOrThrow } from "@/services/api"
 import { keyOf } from "@/services/cache/keys"
 
-import { ahead } from "./ahead"
+import { preloader } from "./preload"
 import type { ViewKind } from "./types"
 import { loadView } from "./views"
 
 /** An address is handed out for half its life, so that whoever gets it has time to use it. */
 const REUSE_MS = (PERIODS.signedUrlMinutes / 2) * 60_000
-const MOST_BYTES_AHEAD = 10 * MB
+const MAX_PRELOAD_BYTES = 10 * MB
 
 export function viewKindOf({ mimeType }: SignedFile): ViewKind | undefined {
   const kind = fileKindOf(mimeType)
@@ -47,17 +47,21 @@ export function useSigner(): (key: string, options?: { fresh: boolean }) => Prom
 }
 
 /** Holds a file's bytes in memory for a while, if it is shown whole and is small enough. */
-export async function holdBytes(cache: QueryClient, key: string, file: SignedFile): Promise<void> {
+export async function preloadBytes(
+  cache: QueryClient,
+  key: string,
+  file: SignedFile,
+): Promise<void> {
   const kind = viewKindOf(file)
-  if (kind && kind !== "video" && file.sizeBytes <= MOST_BYTES_AHEAD)
-    await ahead.load(cache, key, file).catch(() => {})
+  if (kind && kind !== "video" && file.sizeBytes <= MAX_PRELOAD_BYTES)
+    await preloader.load(cache, key, file).catch(() => {})
 }
 
 /** How much of a file to ready. Each includes those before it. */
-export type Readiness = "address" | "bytes" | "viewer"
+export type PrefetchLevel = "address" | "bytes" | "viewer"
 
 /** Readies a file that is about to be shown. */
-export function usePrefetchFile(): (fileKey: string, upTo: Readiness) => Promise<void> {
+export function usePrefetchFile(): (fileKey: string, upTo: PrefetchLevel) => Promise<void> {
   const sign = useSigner()
   const cache = useQueryClient()
   return useCallback(
@@ -66,7 +70,7 @@ export function usePrefetchFile(): (fileKey: string, upTo: Readiness) => Promise
         const file = previewOf(await sign(fileKey))
         const kind = viewKindOf(file)
         if (!kind || upTo === "address") return
-        await Promise.all([holdBytes(cache, fileKey, file), upTo === "viewer" && loadView(kind)])
+        await Promise.all([preloadBytes(cache, fileKey, file), upTo === "viewer" && loadView(kind)])
       } catch {
         // The viewer tries again, and reports it, if the file is ever shown.
       }

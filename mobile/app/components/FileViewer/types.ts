@@ -29,7 +29,7 @@ export type BlockScreenCapture = () => (() => void) | undefined
 export type LoadView = (kind: ViewKind) => Promise<ComponentType<FileViewProps>>
 
 /** Holds a file's bytes in memory before it is shown. The server lets no cache keep a document. */
-export interface Ahead {
+export interface Preloader {
   load(cache: QueryClient, fileKey: string, file: SignedFile): Promise<unknown>
   /** An address for what `load` holds, if the signed one would not find it. It ends with `signal`. */
   addressOf(cache: QueryClient, fileKey: string, signal: AbortSignal): Promise<string | undefined>

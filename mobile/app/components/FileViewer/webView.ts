@@ -1,14 +1,14 @@
 import type { DOMProps } from "expo/dom"
 
 const BLANK = JSON.stringify({ type: "blank" })
-const START_PATIENCE_MS = 10_000
+const START_TIMEOUT_MS = 10_000
 
 /** Runs once the page has loaded. A WebView too old for the viewer's script draws nothing. */
 const REPORT_IF_BLANK = `setTimeout(function () {
   var root = document.getElementById("root")
   if (root && !root.querySelector("[role=document], iframe"))
     window.ReactNativeWebView.postMessage(${JSON.stringify(BLANK)})
-}, ${START_PATIENCE_MS});`
+}, ${START_TIMEOUT_MS});`
 
 /**
  * How a phone hosts the views that are web pages. It must be in Expo's own WebView, the default:

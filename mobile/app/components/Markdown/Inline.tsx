@@ -3,12 +3,12 @@ import { openURL } from "expo-linking"
 import { type ReactElement, type ReactNode, useState } from "react"
 import { Image, Text as Span, type TextStyle } from "react-native"
 
+import { useToast } from "@/hooks/useToast"
 import { t } from "@/i18n"
 import { fonts, italicFiles, typography, useColors } from "@/theme"
 
 import { Button } from "../Button"
 import { Text, type TextProps } from "../Text"
-import { useToast } from "../ToastHost"
 import type { MarkdownNode } from "./types"
 
 const imagesIn = (nodes: MarkdownNode[]): MarkdownNode[] =>
@@ -36,7 +36,7 @@ export function Inline({ nodes, ...text }: { nodes: MarkdownNode[] } & TextProps
   const colors = useColors()
   const toast = useToast()
   const open = (url = ""): Promise<unknown> =>
-    openURL(url).catch(() => toast(t("files.handOverFailed"), { failed: true }))
+    openURL(url).catch(() => toast(t("files.externalActionFailed"), { failed: true }))
 
   /** `within` lists the kinds of the nodes around this one. */
   function draw(node: MarkdownNode, key: number, within: string[]): ReactNode {

@@ -1,25 +1,12 @@
 import { type ReactElement, useState } from "react"
-import type { ZodType } from "zod"
 
-import { describeFailure, type Result } from "@/services/api"
+import type { Question } from "@/hooks/useDialogs"
+import { describeFailure } from "@/services/api"
 
 import { Chips } from "../Chips"
-import { TextEntry, type TextEntryProps } from "../fields/TextField"
-import type { Confirmation } from "./ConfirmDialog"
+import { TextEntry } from "../fields/TextField"
 import { Dialog } from "./Dialog"
 import { DialogChoices } from "./DialogChoices"
-
-export interface Question extends Confirmation {
-  label: string
-  /** The field's rule from core, such as `Rejection.shape.reason`. */
-  schema: ZodType<string>
-  initial?: string
-  preset?: TextEntryProps["preset"]
-  /** Ready answers, each one tap. */
-  suggestions?: readonly string[]
-  /** Runs before the dialog closes, and a failure keeps it open with the text. Use a `quiet` write. */
-  save?(text: string): Promise<Result<unknown>>
-}
 
 export function AskDialog(props: Question & { onAnswer(text: string | null): void }): ReactElement {
   const { title, message, label, schema, preset, suggestions, save, onAnswer } = props

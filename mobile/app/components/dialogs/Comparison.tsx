@@ -1,9 +1,9 @@
 import { type ReactElement, useState } from "react"
 import type { TextStyle } from "react-native"
 
-import { useChangeWords } from "@/hooks/useChangeWords"
+import { useChangeLabels } from "@/hooks/useChangeLabels"
 import { t } from "@/i18n"
-import type { Choice, Clash } from "@/services/outbox/clashes"
+import type { Choice, Conflict } from "@/services/outbox/conflicts"
 import type { Fields } from "@/services/outbox/edits"
 
 import { Button } from "../Button"
@@ -13,18 +13,18 @@ import { Text } from "../Text"
 const FIRST_SHOWN = 20
 
 interface ComparisonProps {
-  clashes: Clash[]
+  conflicts: Conflict[]
   onAnswer(choice: Choice | null): void
 }
 
 /** A dialog's content: both values of all that two people changed, and the choice between them. */
-export function Comparison({ clashes, onAnswer }: ComparisonProps): ReactElement {
-  const words = useChangeWords()
+export function Comparison({ conflicts, onAnswer }: ComparisonProps): ReactElement {
+  const words = useChangeLabels()
   const [shown, setShown] = useState(FIRST_SHOWN)
 
   return (
     <>
-      {clashes.slice(0, shown).map(({ field, item, ...values }, at) => (
+      {conflicts.slice(0, shown).map(({ field, item, ...values }, at) => (
         <Card key={at} gap="xs">
           <Text preset="strong">
             {[item && words.itemName(item), field && (words.label(field) ?? field)]
@@ -45,11 +45,11 @@ export function Comparison({ clashes, onAnswer }: ComparisonProps): ReactElement
           ))}
         </Card>
       ))}
-      {clashes.length > shown && (
+      {conflicts.length > shown && (
         <Button
           preset="quiet"
-          label={t("changes.showAll", { count: clashes.length })}
-          onPress={() => setShown(clashes.length)}
+          label={t("changes.showAll", { count: conflicts.length })}
+          onPress={() => setShown(conflicts.length)}
         />
       )}
       <Column gap="xs">

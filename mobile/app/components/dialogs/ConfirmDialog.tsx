@@ -1,12 +1,9 @@
 import type { ReactElement } from "react"
 
-import { Dialog } from "./Dialog"
-import { type Choices, DialogChoices } from "./DialogChoices"
+import type { Confirmation } from "@/hooks/useDialogs"
 
-export interface Confirmation extends Choices {
-  title: string
-  message?: string
-}
+import { Dialog } from "./Dialog"
+import { DialogChoices } from "./DialogChoices"
 
 export function ConfirmDialog({
   title,

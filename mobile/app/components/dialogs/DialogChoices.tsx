@@ -1,19 +1,10 @@
 import type { ReactElement } from "react"
 
+import type { Choices } from "@/hooks/useDialogs"
 import { t } from "@/i18n"
 
 import { Button } from "../Button"
 import { Column } from "../Layout"
-import type { ConnectionProps } from "../NeedsConnection"
-
-export interface Choices extends ConnectionProps {
-  /** The verb on the confirming button. */
-  confirm: string
-  cancel?: string
-  destructive?: boolean
-  /** The confirming `Button`'s. */
-  subject?: string
-}
 
 interface ChoicesProps extends Choices {
   loading?: boolean

@@ -1,38 +1,16 @@
-import {
-  createContext,
-  type PropsWithChildren,
-  type ReactElement,
-  useEffect,
-  useMemo,
-  useState,
-} from "react"
+import { type PropsWithChildren, type ReactElement, useEffect, useMemo, useState } from "react"
 
+import { type Dialogs, DialogsContext, type MenuAction } from "@/hooks/useDialogs"
 import { useLatest } from "@/hooks/useLatest"
 import { t } from "@/i18n"
-import type { Choice, Clash } from "@/services/outbox/clashes"
-import { useProvided } from "@/utils/useProvided"
+import type { Choice, Conflict } from "@/services/outbox/conflicts"
 
 import { CoveredContext } from "../Covered"
-import { AskDialog, type Question } from "./AskDialog"
+import { AskDialog } from "./AskDialog"
 import { Comparison } from "./Comparison"
-import { type Confirmation, ConfirmDialog } from "./ConfirmDialog"
+import { ConfirmDialog } from "./ConfirmDialog"
 import { Dialog, DialogExit, type Interrupt, type Interruption, OpenDialogs } from "./Dialog"
-import { type Menu, type MenuAction, MenuDialog } from "./MenuDialog"
-
-export interface Dialogs {
-  /** Any other dialog whose answer may lead to the next. */
-  show<Answer>(draw: (onAnswer: (answer: Answer) => void) => ReactElement): Promise<Answer>
-  confirm(confirmation: Confirmation): Promise<boolean>
-  /** Asks for one piece of text, such as a reason or a name. Null if cancelled. */
-  ask(question: Question): Promise<string | null>
-  /** Runs the chosen action once the menu has closed. */
-  menu(menu: Menu): Promise<void>
-  /** Asks whose values to keep. If a dialog is open, it asks there, and that dialog keeps its text. */
-  compare(clashes: Clash[]): Promise<Choice | null>
-}
-
-const DialogsContext = createContext<Dialogs | null>(null)
-export const useDialogs = (): Dialogs => useProvided(DialogsContext)
+import { MenuDialog } from "./MenuDialog"
 
 export interface HostProps extends PropsWithChildren {
   /** What is on show goes when this changes, so that nothing outlives the member it was for. */
@@ -44,20 +22,23 @@ interface DialogHostProps extends HostProps {
   expired: boolean
 }
 
-interface Asked {
+interface QueuedDialog {
   key: number
   dialog: ReactElement
   /** It was opened before any expiry. */
   waits: boolean
   /** Set once it is answered. */
-  settle?(): void
+  resolveAnswer?(): void
 }
 
-const comparing = (clashes: Clash[], onAnswer: (choice: Choice | null) => void): Interruption => ({
+const comparing = (
+  conflicts: Conflict[],
+  onAnswer: (choice: Choice | null) => void,
+): Interruption => ({
   title: t("changes.title"),
   message: t("changes.message"),
   onClose: () => onAnswer(null),
-  children: <Comparison clashes={clashes} onAnswer={onAnswer} />,
+  children: <Comparison conflicts={conflicts} onAnswer={onAnswer} />,
 })
 
 /**
@@ -67,9 +48,9 @@ const comparing = (clashes: Clash[], onAnswer: (choice: Choice | null) => void):
 export function DialogHost({ scope, expired, children }: DialogHostProps): ReactElement {
   const isExpired = useLatest(expired)
   // The one on show, then any that is to take its place.
-  const [[open, next], setAsked] = useState<Asked[]>([])
-  useEffect(() => setAsked([]), [scope])
-  const [onShow] = useState(() => new Set<Interrupt>())
+  const [[open, next], setQueue] = useState<QueuedDialog[]>([])
+  useEffect(() => setQueue([]), [scope])
+  const [openDialogs] = useState(() => new Set<Interrupt>())
 
   const dialogs = useMemo((): Dialogs => {
     let opened = 0
@@ -79,10 +60,10 @@ export function DialogHost({ scope, expired, children }: DialogHostProps): React
       const key = ++opened
       return new Promise((resolve) => {
         const dialog = draw((answer) => {
-          const settle = (): void => resolve(answer)
-          setAsked((all) => all.map((one) => (one.key === key ? { settle, ...one } : one)))
+          const resolveAnswer = (): void => resolve(answer)
+          setQueue((all) => all.map((one) => (one.key === key ? { resolveAnswer, ...one } : one)))
         })
-        setAsked((all) => [...all.slice(0, 1), { key, dialog, waits: !isExpired() }])
+        setQueue((all) => [...all.slice(0, 1), { key, dialog, waits: !isExpired() }])
       })
     }
     return {
@@ -95,28 +76,28 @@ export function DialogHost({ scope, expired, children }: DialogHostProps): React
         ))
         chosen?.onPress()
       },
-      compare(clashes) {
-        const interrupt = [...onShow].at(-1)
+      compare(conflicts) {
+        const interrupt = [...openDialogs].at(-1)
         if (!interrupt)
-          return show((onAnswer) => <Dialog holdsInput {...comparing(clashes, onAnswer)} />)
+          return show((onAnswer) => <Dialog holdsInput {...comparing(conflicts, onAnswer)} />)
         return new Promise<Choice | null>((resolve) =>
-          interrupt(comparing(clashes, resolve)),
+          interrupt(comparing(conflicts, resolve)),
         ).finally(() => interrupt(undefined))
       },
     }
-  }, [isExpired, onShow])
+  }, [isExpired, openDialogs])
 
   function onGone(): void {
-    setAsked((all) => all.filter(({ key }) => key !== open?.key))
-    open?.settle?.()
+    setQueue((all) => all.filter(({ key }) => key !== open?.key))
+    open?.resolveAnswer?.()
   }
 
   return (
     <DialogsContext value={dialogs}>
-      <OpenDialogs value={onShow}>
+      <OpenDialogs value={openDialogs}>
         {children}
         {open && (
-          <DialogExit key={open.key} value={open.settle || next ? onGone : null}>
+          <DialogExit key={open.key} value={open.resolveAnswer || next ? onGone : null}>
             <CoveredContext value={expired && open.waits}>{open.dialog}</CoveredContext>
           </DialogExit>
         )}

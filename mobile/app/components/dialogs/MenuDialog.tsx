@@ -1,31 +1,18 @@
 import type { ReactElement } from "react"
 import type { ViewStyle } from "react-native"
 
+import type { Menu, MenuAction } from "@/hooks/useDialogs"
 import { useOnline } from "@/hooks/useOnline"
 import { t } from "@/i18n"
 import { radius, sizes, spacing } from "@/theme"
 
 import { Button } from "../Button"
-import { Icon, type IconName } from "../Icon"
+import { Icon } from "../Icon"
 import { Column } from "../Layout"
-import { type ConnectionProps, NeedsConnection } from "../NeedsConnection"
+import { NeedsConnection } from "../NeedsConnection"
 import { Text } from "../Text"
 import { Touchable } from "../Touchable"
 import { Dialog } from "./Dialog"
-
-export interface MenuAction extends ConnectionProps {
-  icon: IconName
-  label: string
-  destructive?: boolean
-  onPress(): void
-}
-
-export interface Menu {
-  title: string
-  message?: string
-  /** A false entry is left out. */
-  actions: (MenuAction | false | undefined)[]
-}
 
 export function MenuDialog({
   actions,
@@ -40,19 +27,19 @@ export function MenuDialog({
         {actions
           .filter((action) => !!action)
           .map((action, index) => {
-            const cutOff = !online && action.needsConnection
-            const tone = cutOff ? "dim" : action.destructive ? "danger" : "text"
+            const blockedOffline = !online && action.needsConnection
+            const tone = blockedOffline ? "dim" : action.destructive ? "danger" : "text"
             return (
               <Touchable
                 key={index}
-                disabled={cutOff}
+                disabled={blockedOffline}
                 onPress={() => onAnswer(action)}
                 style={$action}
               >
                 <Icon name={action.icon} tone={tone} />
                 <Column gap="none" fill>
                   <Text tone={tone}>{action.label}</Text>
-                  {cutOff && <NeedsConnection />}
+                  {blockedOffline && <NeedsConnection />}
                 </Column>
               </Touchable>
             )

@@ -8,7 +8,7 @@ import {
   type ViewStyle,
 } from "react-native"
 
-import { mostScaleOf, SchemeContext, spacing, typography, useColors } from "@/theme"
+import { maxFontScaleOf, SchemeContext, spacing, typography, useColors } from "@/theme"
 
 import { useBoxStyle } from "./Field"
 
@@ -41,7 +41,7 @@ export function InputBox(props: InputBoxProps): ReactElement {
         placeholderTextColor={colors.dim}
         cursorColor={colors.text}
         keyboardAppearance={useContext(SchemeContext)}
-        maxFontSizeMultiplier={mostScaleOf("large")}
+        maxFontSizeMultiplier={maxFontScaleOf("large")}
         {...(rest.role !== "searchbox" && keepsFocus)}
         {...rest}
         onChangeText={onChange}

@@ -37,7 +37,7 @@ export const common = {
     timeout: "The server took too long to answer. Try again.",
     server: "The server failed. Try again.",
     unsent: "This has changes that are not sent yet. See Unsent changes, under More.",
-    unkept: "This device has no room to keep this. It needs a connection.",
+    storageFull: "This device has no room to keep this. It needs a connection.",
     signedOut: "You were signed out. Sign in to continue.",
   },
   discard: {

@@ -4,7 +4,8 @@ export const editor = {
   undo: "Undo",
   redo: "Redo",
   kept: "Kept on this device, not saved yet",
-  unkept: "This device is out of room, so your latest changes are not kept on it. Save them now.",
+  storageFull:
+    "This device is out of room, so your latest changes are not kept on it. Save them now.",
   saveDraft: "Save draft",
   saveChanges: "Save changes",
   publish: "Publish",

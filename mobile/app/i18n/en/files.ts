@@ -19,7 +19,7 @@ export const files = {
     xlsx: "That type of file is not accepted. Use a CSV or an Excel (.xlsx) file.",
     docx: "That type of file is not accepted. Use a Word (.docx) file.",
   },
-  handOverFailed: "That could not be opened. Try again.",
+  externalActionFailed: "That could not be opened. Try again.",
   size: { KB: "{{value, number}} KB", MB: "{{value, number}} MB" },
   pages_one: "1 page",
   pages_other: "{{count, number}} pages",

@@ -8,7 +8,7 @@ import { useSchemaForm, useWrite } from "@/hooks"
 import { t } from "@/i18n"
 
 import { AgencyFields, AgencyForm } from "./AgencyFields"
-import { Masthead } from "./Masthead"
+import { AuthHeader } from "./AuthHeader"
 import { SignOutButton } from "./SignOutButton"
 
 function suggestions(): { currency: string; country: string; timeZone: string } {
@@ -47,7 +47,10 @@ export function CreateAgencyScreen({ email, children }: CreateAgencyProps): Reac
       needsConnection
       onSubmit={form.handleSubmit((body) => create.run({ body }))}
     >
-      <Masthead title={t("account.agency.create")} message={t("account.agency.intro", { email })} />
+      <AuthHeader
+        title={t("account.agency.create")}
+        message={t("account.agency.intro", { email })}
+      />
       {children}
       <AgencyFields control={control} />
       <SignOutButton preset="quiet" />

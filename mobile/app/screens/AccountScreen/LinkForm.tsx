@@ -8,7 +8,7 @@ import { config } from "@/config"
 import { useSchemaForm, useWrite } from "@/hooks"
 import { t } from "@/i18n"
 
-import { Masthead } from "./Masthead"
+import { AuthHeader } from "./AuthHeader"
 
 type Typed = Omit<LinkUse, "code">
 
@@ -61,7 +61,7 @@ export function LinkForm(props: LinkFormProps): ReactElement {
         </>
       }
     >
-      <Masthead
+      <AuthHeader
         title={joins ? t("account.join.title", { agency: joins }) : t("account.link.title")}
         message={t(joins ? "account.link.joinAs" : "account.link.signInAs", { email })}
       />

@@ -3,15 +3,15 @@ import type { NativeStackScreenProps } from "@react-navigation/native-stack"
 import { observer } from "mobx-react-lite"
 import { useState } from "react"
 
-import { Awaiting, Banner, Button, Screen } from "@/components"
+import { Banner, Button, LoadingState, Screen } from "@/components"
 import { useRead } from "@/hooks"
 import { t } from "@/i18n"
 import { useDevice } from "@/models"
 import type { RootParams } from "@/navigators/types"
 
-import { type Arrival, LinkArrival } from "./LinkArrival"
+import { AuthHeader } from "./AuthHeader"
 import { LinkForm } from "./LinkForm"
-import { Masthead } from "./Masthead"
+import { type LinkOutcome, LinkResult } from "./LinkResult"
 import { ServerScreen } from "./ServerScreen"
 
 /** Mail scanners open links too, so the code is spent only when a person submits the form. */
@@ -21,7 +21,7 @@ export const LinkScreen = observer(function LinkScreen({
 }: NativeStackScreenProps<RootParams, "Link">) {
   const device = useDevice()
   const code = route.params?.code ?? ""
-  const [arrival, setArrival] = useState<Arrival>()
+  const [outcome, setOutcome] = useState<LinkOutcome>()
   const enabled = !!code && !!device.address
   const preview = useRead(api.auth.previewLink, { body: { code } }, { enabled })
   const me = useRead(api.me.get, {}, { enabled: !!device.token })
@@ -30,10 +30,10 @@ export const LinkScreen = observer(function LinkScreen({
     const mailWasHeld = me.data?.mailHeld && me.data.member.uid === answer.member.uid
     navigation.setParams({ code: undefined })
     device.signIn(answer)
-    if (!answer.hasPassword) setArrival("choosePassword")
-    else if (sent.newPassword) setArrival("passwordReplaced")
-    else if (sent.password) setArrival("passwordKept")
-    else setArrival(mailWasHeld ? "mailReleased" : "replacePassword")
+    if (!answer.hasPassword) setOutcome("choosePassword")
+    else if (sent.newPassword) setOutcome("passwordReplaced")
+    else if (sent.password) setOutcome("passwordKept")
+    else setOutcome(mailWasHeld ? "mailReleased" : "replacePassword")
   }
   // Screens that wait under this one may hold what was typed before the sign-in expired.
   const leave = (): void =>
@@ -42,14 +42,14 @@ export const LinkScreen = observer(function LinkScreen({
       : navigation.reset({ routes: [{ name: "Main" }] })
 
   if (!device.address) return <ServerScreen />
-  if (arrival && !code) return <LinkArrival arrival={arrival} onLeave={leave} />
+  if (outcome && !code) return <LinkResult outcome={outcome} onLeave={leave} />
 
   const refusal = preview.failure?.kind === "refused" ? preview.failure : undefined
   if (!code || refusal) {
     const label = t(device.token ? "common.close" : "account.link.leave")
     return (
       <Screen footer={<Button preset="primary" label={label} onPress={leave} />}>
-        <Masthead title={t("account.link.title")} message={t("account.link.unusable")} />
+        <AuthHeader title={t("account.link.title")} message={t("account.link.unusable")} />
         {refusal && <Banner preset="error" message={refusal.detail} />}
       </Screen>
     )
@@ -59,7 +59,7 @@ export const LinkScreen = observer(function LinkScreen({
   if (!preview.data || (device.token && !me.data)) {
     return (
       <Screen footer={cancel}>
-        <Awaiting read={preview.data ? me : preview} />
+        <LoadingState read={preview.data ? me : preview} />
       </Screen>
     )
   }

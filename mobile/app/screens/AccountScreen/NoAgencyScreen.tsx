@@ -5,8 +5,8 @@ import { Banner, Button, Screen } from "@/components"
 import { useRead, useWrite } from "@/hooks"
 import { t } from "@/i18n"
 
+import { AuthHeader } from "./AuthHeader"
 import { CreateAgencyScreen } from "./CreateAgencyScreen"
-import { Masthead } from "./Masthead"
 import { SignOutButton } from "./SignOutButton"
 
 /** What an account with no agency can do: join one that invited it, create one, or ask to be invited. */
@@ -66,7 +66,7 @@ export function NoAgencyScreen({ me }: { me: Me }): ReactElement {
   )
   return (
     <Screen refreshes footer={footer}>
-      <Masthead
+      <AuthHeader
         title={t(invited ? "account.join.invited" : "account.join.none")}
         message={t(invited ? "account.join.intro" : "account.join.ask", { email })}
       />

@@ -1,8 +1,8 @@
 import { api, LIMITS, PasswordChange } from "@field-agency/core"
 import type { ReactElement, ReactNode } from "react"
 
-import { Column, FormScreen, TextField, useToast } from "@/components"
-import { useSchemaForm, useWrite } from "@/hooks"
+import { Column, FormScreen, TextField } from "@/components"
+import { useSchemaForm, useToast, useWrite } from "@/hooks"
 import { t } from "@/i18n"
 
 interface PasswordFormProps {

@@ -9,7 +9,7 @@ import { useDevice } from "@/models"
 import { useServices } from "@/services"
 import { bundledAddress, isPlainHttpRefused, ServerAddress } from "@/services/address/address"
 
-import { Masthead } from "./Masthead"
+import { AuthHeader } from "./AuthHeader"
 
 const Fields = z.object({ address: ServerAddress })
 
@@ -40,7 +40,7 @@ export function ServerScreen({ onClose }: { onClose?(): void }): ReactElement {
       onSubmit={submit}
       secondary={onClose && <Button preset="quiet" label={t("common.cancel")} onPress={onClose} />}
     >
-      <Masthead message={t("account.server.intro")} />
+      <AuthHeader message={t("account.server.intro")} />
       <TextField
         control={form.control}
         name="address"

@@ -8,8 +8,8 @@ import { t } from "@/i18n"
 import { useDevice } from "@/models"
 import { fixedAddress } from "@/services/address/address"
 
+import { AuthHeader } from "./AuthHeader"
 import { MailNotice } from "./MailNotice"
-import { Masthead } from "./Masthead"
 import { ServerScreen } from "./ServerScreen"
 import { type SignInMode, useSignInForm } from "./useSignInForm"
 
@@ -39,7 +39,7 @@ export const SignInScreen = observer(function SignInScreen() {
       needsConnection
       onSubmit={submit}
     >
-      <Masthead message={t(byLink ? "account.link.intro" : "account.tagline")} />
+      <AuthHeader message={t(byLink ? "account.link.intro" : "account.tagline")} />
       {device.expired && <Banner icon="lock-closed-outline" message={t("account.expired")} />}
       {device.removed && <Banner icon="person-remove-outline" message={t("account.removed")} />}
       {!byLink && (registering || !closed) && (

@@ -1,7 +1,7 @@
 import type { ReactElement } from "react"
 
-import { Button, type ButtonProps, useDialogs } from "@/components"
-import { useOutbox } from "@/hooks"
+import { Button, type ButtonProps } from "@/components"
+import { useDialogs, useOutbox } from "@/hooks"
 import { t } from "@/i18n"
 import { useDevice } from "@/models"
 

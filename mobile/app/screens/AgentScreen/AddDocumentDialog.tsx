@@ -19,9 +19,8 @@ import {
   SourceButton,
   TextEntry,
   UploadProgress,
-  useToast,
 } from "@/components"
-import { useUpload, useWrite } from "@/hooks"
+import { useToast, useUpload, useWrite } from "@/hooks"
 import { t } from "@/i18n"
 import { useServices } from "@/services"
 import type { FileSource } from "@/services/files"

@@ -1,7 +1,7 @@
 import { type AgentDetail, api } from "@field-agency/core"
 import type { ReactElement } from "react"
 
-import { AwaitingScreen, Screen, Section, StaleNotice } from "@/components"
+import { LoadingScreen, Screen, Section, StaleNotice } from "@/components"
 import { type Read, useRead } from "@/hooks"
 import { t } from "@/i18n"
 import { type ScreenProps, useAppNavigation } from "@/navigators"
@@ -14,13 +14,13 @@ import { Documents } from "./Documents"
 import { Groups } from "./Groups"
 import { History } from "./History"
 import { InvitationCard } from "./InvitationCard"
+import { PrefetchSections } from "./PrefetchSections"
 import { Profile } from "./Profile"
-import { ReadAhead } from "./ReadAhead"
 import { useAgentFooter } from "./useAgentFooter"
 import { useAgentMenu } from "./useAgentMenu"
+import { useDecisions } from "./useDecisions"
 import { currentDocuments, useSeenAgent } from "./useSeenAgent"
 import { OPEN_AT_ONCE, useShownDocuments } from "./useShownDocuments"
-import { useVerdicts } from "./useVerdicts"
 
 export function AgentScreen({ route }: ScreenProps<"Agent">): ReactElement {
   const { id } = route.params
@@ -30,9 +30,9 @@ export function AgentScreen({ route }: ScreenProps<"Agent">): ReactElement {
       {read.data ? (
         <Detail key={id} live={read.data} read={read} />
       ) : (
-        <AwaitingScreen title={t("agent.title")} read={read} />
+        <LoadingScreen title={t("agent.title")} read={read} />
       )}
-      <ReadAhead agentId={id} />
+      <PrefetchSections agentId={id} />
     </>
   )
 }
@@ -41,14 +41,14 @@ function Detail({ live, read }: { live: AgentDetail; read: Read<unknown> }): Rea
   const navigation = useAppNavigation()
   const seen = useSeenAgent(live)
   const { agent } = seen
-  const verdicts = useVerdicts(agent)
+  const decisions = useDecisions(agent)
   const openMenu = useAgentMenu(live)
   // What Approve would accept is drawn on the page.
   const toApprove = currentDocuments(agent).filter(
     ({ review }) => agent.status === "documents_submitted" && review === "pending",
   )
   const files = useShownDocuments(agent, (one) => toApprove.slice(0, OPEN_AT_ONCE).includes(one))
-  const footer = useAgentFooter(seen, verdicts, files)
+  const footer = useAgentFooter(seen, decisions, files)
   // Until the link has been opened, getting it to the agent is the next thing to do.
   const unreached = agent.stage === "invited"
   const invitation = agent.status !== "inactive" && (
@@ -74,7 +74,7 @@ function Detail({ live, read }: { live: AgentDetail; read: Read<unknown> }): Rea
       <StaleNotice read={read} />
       <Profile agent={agent} />
       {unreached && invitation}
-      <Documents {...{ seen, verdicts, files, toApprove }} />
+      <Documents {...{ seen, decisions, files, toApprove }} />
       <AgentTraining agentId={agent.id} />
       <AgentTargets agentId={agent.id} />
       <AgentTasks agentId={agent.id} />

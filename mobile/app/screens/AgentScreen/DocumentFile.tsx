@@ -30,7 +30,7 @@ export function DocumentFile({ document, files }: DocumentFileProps): ReactEleme
       <FileViewer
         fileKey={fileKey}
         onShown={() => files.onShown(document)}
-        onUnshown={(failed) => files.onFailed(document, failed)}
+        onFailedChange={(failed) => files.onFailed(document, failed)}
         onExpand={() => navigation.navigate("File", { fileKey, title: label })}
       />
     </View>

@@ -1,8 +1,8 @@
 import { type AgentDocument, api, nextAgentState, submissionGaps } from "@field-agency/core"
 import { Fragment, type ReactElement, useState } from "react"
 
-import { Button, Column, ListRow, Section, Text, useDialogs, useToast } from "@/components"
-import { useChecklist, useWrite } from "@/hooks"
+import { Button, Column, ListRow, Section, Text } from "@/components"
+import { useChecklist, useDialogs, useToast, useWrite } from "@/hooks"
 import { t } from "@/i18n"
 import { useAppNavigation } from "@/navigators"
 import { formatDay } from "@/utils/format"
@@ -10,19 +10,19 @@ import { formatDay } from "@/utils/format"
 import { AddDocumentDialog } from "./AddDocumentDialog"
 import { DocumentFile } from "./DocumentFile"
 import { DocumentFlags } from "./DocumentFlags"
+import type { Decisions } from "./useDecisions"
 import { currentDocuments, type SeenAgent } from "./useSeenAgent"
 import type { ShownDocuments } from "./useShownDocuments"
-import type { Verdicts } from "./useVerdicts"
 
 interface DocumentsProps {
   seen: SeenAgent
-  verdicts: Verdicts
+  decisions: Decisions
   files: ShownDocuments
   /** The documents that Approve would accept, whose files are drawn under their rows. */
   toApprove: AgentDocument[]
 }
 
-export function Documents({ seen, verdicts, files, toApprove }: DocumentsProps): ReactElement {
+export function Documents({ seen, decisions, files, toApprove }: DocumentsProps): ReactElement {
   const { agent } = seen
   const navigation = useAppNavigation()
   const dialogs = useDialogs()
@@ -56,13 +56,13 @@ export function Documents({ seen, verdicts, files, toApprove }: DocumentsProps):
           icon: "checkmark",
           label: t("agent.documents.accept"),
           needsConnection: true,
-          onPress: () => verdicts.accept(document),
+          onPress: () => decisions.accept(document),
         },
         document.review !== "sent_back" && {
           icon: "arrow-undo-outline",
           label: t("agent.documents.sendBack"),
           needsConnection: true,
-          onPress: () => verdicts.sendBack(document),
+          onPress: () => decisions.sendBack(document),
         },
         {
           icon: "cloud-upload-outline",
@@ -81,7 +81,7 @@ export function Documents({ seen, verdicts, files, toApprove }: DocumentsProps):
     const menu = {
       icon: "ellipsis-horizontal",
       label: t("agent.documents.actions", { label }),
-      disabled: verdicts.busy,
+      disabled: decisions.busy,
       onPress: () => openMenu(document),
     } as const
     return (

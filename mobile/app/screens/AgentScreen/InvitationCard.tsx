@@ -2,7 +2,7 @@ import { type AgentDetail, api } from "@field-agency/core"
 import type { ReactElement } from "react"
 
 import { Button, Card, Column, Icon, NeedsConnection, Row, Text } from "@/components"
-import { useConfirmedWrite, useMailsNothing, useMailStatus, useOnline, useWrite } from "@/hooks"
+import { useConfirmedWrite, useMailStatus, useNoMailServer, useOnline, useWrite } from "@/hooks"
 import { t } from "@/i18n"
 import { formatAge, formatDay } from "@/utils/format"
 
@@ -12,7 +12,7 @@ import { useInvitationLink } from "./useInvitationLink"
 /** What became of an agent's invitation, and every way to get a link to them. */
 export function InvitationCard({ agent }: { agent: AgentDetail }): ReactElement {
   const { id, name, email, invitation } = agent
-  const mailsNothing = useMailsNothing()
+  const noMailServer = useNoMailServer()
   const online = useOnline()
   const link = useInvitationLink(agent)
   const resend = useWrite(api.invitations.sendMany)
@@ -42,12 +42,12 @@ export function InvitationCard({ agent }: { agent: AgentDetail }): ReactElement 
           </Text>
         </Column>
       </Row>
-      {!!link.stranded && (
+      {!!link.unshared && (
         <Column gap="xxs" role="alert">
           <Text preset="caption" tone="danger">
             {t("invitations.byHand")}
           </Text>
-          <Text selectable>{link.stranded}</Text>
+          <Text selectable>{link.unshared}</Text>
         </Column>
       )}
       {!online && <NeedsConnection />}
@@ -63,9 +63,9 @@ export function InvitationCard({ agent }: { agent: AgentDetail }): ReactElement 
           />
         ))}
       </Row>
-      {!(mailsNothing && unsent) && (
+      {!(noMailServer && unsent) && (
         <Row>
-          {!mailsNothing && state !== "held" && state !== "waiting" && (
+          {!noMailServer && state !== "held" && state !== "waiting" && (
             <Button
               preset="quiet"
               fill

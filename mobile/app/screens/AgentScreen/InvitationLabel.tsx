@@ -1,9 +1,10 @@
 import type { Invitation, MailStatus } from "@field-agency/core"
 import type { ReactElement } from "react"
 
-import { type IconName, StatusLabel } from "@/components"
+import { StatusLabel } from "@/components"
 import { useMailStatus } from "@/hooks"
 import { t } from "@/i18n"
+import type { IconName } from "@/theme"
 
 type ShownState = Invitation["state"] | "held" | "waiting"
 

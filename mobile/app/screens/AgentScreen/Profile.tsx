@@ -2,7 +2,7 @@ import type { AgentDetail } from "@field-agency/core"
 import type { ReactElement } from "react"
 
 import { Banner, Column, ListRow, Row, Text } from "@/components"
-import { useHandOver } from "@/hooks"
+import { useExternalAction } from "@/hooks"
 import { t } from "@/i18n"
 import { AgentStatusLabel } from "@/screens/AgentsScreen/AgentRow"
 import { MailFailureLabel } from "@/screens/MailScreen/MailFailureNote"
@@ -30,8 +30,8 @@ function Readiness({ agent }: { agent: AgentDetail }): ReactElement {
 export function Profile({ agent }: { agent: AgentDetail }): ReactElement {
   const { name, email, phone, status, createdAt, approvedAt } = agent
   const { sharing } = useServices()
-  const handOver = useHandOver()
-  const open = (url: string) => () => handOver.run(() => sharing.open(url))
+  const external = useExternalAction()
+  const open = (url: string) => () => external.run(() => sharing.open(url))
   return (
     <Column gap="sm">
       <Column gap="xxs">

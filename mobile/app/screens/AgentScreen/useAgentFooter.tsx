@@ -1,21 +1,21 @@
 import { api } from "@field-agency/core"
 import type { ReactElement } from "react"
 
-import { Button, Text, useDialogs, useToast } from "@/components"
-import { useOnline, useSettled, useWrite } from "@/hooks"
+import { Button, Text } from "@/components"
+import { useDialogs, useIsStable, useOnline, useToast, useWrite } from "@/hooks"
 import { t } from "@/i18n"
 import { useAppNavigation } from "@/navigators"
 
 import { DecisionBar } from "./DecisionBar"
 import { UnseenNotice } from "./UnseenNotice"
+import type { Decisions } from "./useDecisions"
 import type { SeenAgent } from "./useSeenAgent"
 import { describeAwaited, labelsOf, type ShownDocuments } from "./useShownDocuments"
-import type { Verdicts } from "./useVerdicts"
 
 /** The main action for an agent's status, if it has one. */
 export function useAgentFooter(
   seen: SeenAgent,
-  verdicts: Verdicts,
+  decisions: Decisions,
   files: ShownDocuments,
 ): ReactElement | undefined {
   const { id, name, status, version, approvalGaps } = seen.agent
@@ -29,7 +29,7 @@ export function useAgentFooter(
   const reactivate = useWrite(api.agents.reactivate, {
     onDone: () => toast(t("agent.reactivated", { name })),
   })
-  const slow = useSettled(id)
+  const slow = useIsStable(id)
   const subject = `${id} ${version}`
   const decision = { params: { id }, body: { version } }
   const submitted = status === "documents_submitted"
@@ -74,11 +74,11 @@ export function useAgentFooter(
         <DecisionBar
           subject={subject}
           gaps={approvalGaps}
-          disabled={verdicts.busy}
+          disabled={decisions.busy}
           withheld={files.unreviewed("closed", "loading").length > 0}
           approving={approve.pending}
           onApprove={confirmApprove}
-          onReject={verdicts.reject}
+          onReject={decisions.reject}
         />
       </>
     )

@@ -1,7 +1,6 @@
 import { type AgentDetail, api } from "@field-agency/core"
 
-import { useDialogs } from "@/components"
-import { useWrite } from "@/hooks"
+import { useDialogs, useWrite } from "@/hooks"
 import { t } from "@/i18n"
 import { useAppNavigation } from "@/navigators"
 

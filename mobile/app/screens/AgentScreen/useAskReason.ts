@@ -1,12 +1,11 @@
 import { useRef } from "react"
 
-import { useDialogs, useToast } from "@/components"
-import type { Question } from "@/components/dialogs/AskDialog"
+import { type Question, useDialogs, useToast } from "@/hooks"
 import { t } from "@/i18n"
 import { describeFailure, type Failure } from "@/services/api"
 
 /** The record changed or went, so sending the same decision again can never succeed. */
-const isOvertaken = (failure: Failure): boolean =>
+const isOutdated = (failure: Failure): boolean =>
   failure.kind === "refused" && [404, 409].includes(failure.status)
 
 type ReasonQuestion = Question & Required<Pick<Question, "subject" | "save">>
@@ -25,20 +24,20 @@ export function useAskReason(): (question: ReasonQuestion) => Promise<boolean> {
     const earlier = stopped.current
     stopped.current = undefined
     earlier?.hideToast()
-    let overtaken: Failure | undefined
+    let outdated: Failure | undefined
     const reason = await dialogs.ask({
       ...question,
       initial: earlier?.subject === subject ? earlier.reason : undefined,
       needsConnection: true,
       async save(text) {
         const result = await save(text)
-        if (result.ok || !isOvertaken(result.failure)) return result
-        overtaken = result.failure
+        if (result.ok || !isOutdated(result.failure)) return result
+        outdated = result.failure
         return { ok: true, data: undefined }
       },
     })
-    if (reason === null || !overtaken) return reason !== null
-    const message = t("review.refused.because", { reason: describeFailure(overtaken) })
+    if (reason === null || !outdated) return reason !== null
+    const message = t("review.refused.because", { reason: describeFailure(outdated) })
     stopped.current = { subject, reason, hideToast: toast(message, { failed: true }) }
     return false
   }

@@ -1,8 +1,7 @@
 import { type Agent, api, type InvitationLink } from "@field-agency/core"
 import { useEffect, useState } from "react"
 
-import { useToast } from "@/components"
-import { useMe, useWrite } from "@/hooks"
+import { useMe, useToast, useWrite } from "@/hooks"
 import { t } from "@/i18n"
 import { useServices } from "@/services"
 import { formatDay } from "@/utils/format"
@@ -11,7 +10,7 @@ export interface LinkActions {
   share(): void
   copy(): void
   /** A link that could not be handed over, to be shown for copying by hand. */
-  stranded: string | undefined
+  unshared: string | undefined
   pending: boolean
 }
 
@@ -22,35 +21,35 @@ export function useInvitationLink({ id, name, email, invitation }: Agent): LinkA
   const toast = useToast()
   const create = useWrite(api.invitations.create)
   // Safari allows sharing and copying only straight after a tap, so the second try makes no request.
-  const [stranded, setStranded] = useState<InvitationLink>()
+  const [unshared, setUnshared] = useState<InvitationLink>()
   // Revoking, or a new e-mail, ends that link.
   const revoked = invitation.state === "revoked"
-  useEffect(() => setStranded(undefined), [email])
-  useEffect(() => setStranded((link) => (revoked ? undefined : link)), [revoked])
+  useEffect(() => setUnshared(undefined), [email])
+  useEffect(() => setUnshared((link) => (revoked ? undefined : link)), [revoked])
 
-  async function handOver(act: (link: InvitationLink) => Promise<void>): Promise<void> {
-    let link = stranded
+  async function withLink(task: (link: InvitationLink) => Promise<void>): Promise<void> {
+    let link = unshared
     if (!link) {
       const made = await create.run({ params: { id }, body: { send: false } })
       if (!made.ok) return
       link = made.data
     }
-    await act(link).then(
-      () => setStranded(undefined),
-      () => setStranded(link),
+    await task(link).then(
+      () => setUnshared(undefined),
+      () => setUnshared(link),
     )
   }
 
   return {
-    stranded: stranded?.url,
+    unshared: unshared?.url,
     pending: create.pending,
     copy: () =>
-      handOver(async ({ url }) => {
+      withLink(async ({ url }) => {
         await sharing.copy(url)
         toast(t("invitations.copied"))
       }),
     share: () =>
-      handOver(async ({ url, expiresAt }) => {
+      withLink(async ({ url, expiresAt }) => {
         const words = { name, url, agency: agency.name, day: formatDay(expiresAt) }
         const outcome = await sharing.share(t("invitations.message", words))
         if (outcome === "copied") toast(t("invitations.messageCopied"))

@@ -1,14 +1,15 @@
 import { agentFieldsIn, api, eachAgentField } from "@field-agency/core"
 import { type ReactElement, useState } from "react"
 
-import { Button, FormScreen, Section, useToast } from "@/components"
+import { Button, FormScreen, Section } from "@/components"
 import {
-  useAsksOfUnsent,
   useLatest,
-  useMailsNothing,
   useMe,
+  useNoMailServer,
   useRead,
+  useRefersToUnsent,
   useSchemaForm,
+  useToast,
   useWrite,
 } from "@/hooks"
 import { t } from "@/i18n"
@@ -22,7 +23,7 @@ const BLANK = eachAgentField(() => "")
 export function AddAgentScreen({ navigation }: ScreenProps<"AddAgent">): ReactElement {
   const toast = useToast()
   // Save may be tapped before the server has said.
-  const mailsNothing = useLatest(useMailsNothing())
+  const noMailServer = useLatest(useNoMailServer())
   const form = useSchemaForm(agentFieldsIn(useMe().agency.country), BLANK)
   const create = useWrite(api.agents.create, { form })
   const [lastId, setLastId] = useState<string>()
@@ -36,13 +37,13 @@ export function AddAgentScreen({ navigation }: ScreenProps<"AddAgent">): ReactEl
         setLastId(id)
         form.reset(BLANK)
         // With no mail, the link is the next thing to deal with, and the keyboard would hide it.
-        if (!mailsNothing()) setTimeout(() => form.setFocus("name"))
+        if (!noMailServer()) setTimeout(() => form.setFocus("name"))
         return
       }
       if (agent) toast(t("agents.added", { name: agent.name }))
       else toast(t("outbox.queued"), { icon: "time-outline" })
       form.release()
-      if (mailsNothing()) navigation.replace("Agent", { id })
+      if (noMailServer()) navigation.replace("Agent", { id })
       else navigation.goBack()
     })
 
@@ -69,7 +70,7 @@ export function AddAgentScreen({ navigation }: ScreenProps<"AddAgent">): ReactEl
 
 function LastAdded({ id }: { id: string }): ReactElement | undefined {
   const agent = useRead(api.agents.get, { params: { id } }).data
-  const unsent = useAsksOfUnsent({ params: { id } })
+  const unsent = useRefersToUnsent({ params: { id } })
   return (
     agent && (
       <Section title={t(unsent ? "outbox.queuedOne" : "agents.added", { name: agent.name })}>

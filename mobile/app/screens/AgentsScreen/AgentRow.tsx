@@ -1,8 +1,9 @@
 import type { Agent, AgentStatus } from "@field-agency/core"
 import type { ReactElement } from "react"
 
-import { type IconName, ListRow, type ListRowProps, StatusLabel } from "@/components"
+import { ListRow, type ListRowProps, StatusLabel } from "@/components"
 import { t } from "@/i18n"
+import type { IconName } from "@/theme"
 
 const ICONS: Record<AgentStatus, IconName> = {
   invited: "mail-outline",

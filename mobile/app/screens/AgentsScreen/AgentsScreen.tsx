@@ -1,8 +1,8 @@
 import { type Agent, type AgentFilter, api, type Audience } from "@field-agency/core"
 import { type ReactElement, useCallback, useState } from "react"
 
-import { Button, ListControls, PagedList, Screen, SearchField, useDialogs } from "@/components"
-import { useDownload, useMe } from "@/hooks"
+import { Button, ListControls, PagedList, Screen, SearchField } from "@/components"
+import { useDialogs, useDownload, useMe } from "@/hooks"
 import { t } from "@/i18n"
 import type { ScreenProps } from "@/navigators"
 import { InvitationLabel } from "@/screens/AgentScreen/InvitationLabel"

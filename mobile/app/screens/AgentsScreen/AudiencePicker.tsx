@@ -16,7 +16,7 @@ export function AudiencePicker(props: PickerProps): ReactElement {
   const { value, onChange } = props
   const [view, setView] = useState<"agents" | "groups">("agents")
   const groups = usePages(api.groups.list)
-  const cutOff = !useOnline() && props.groupsNeedConnection
+  const blockedOffline = !useOnline() && props.groupsNeedConnection
 
   return (
     <>
@@ -30,14 +30,14 @@ export function AudiencePicker(props: PickerProps): ReactElement {
           value={view}
           onChange={setView}
         />
-        {cutOff && (
+        {blockedOffline && (
           <Text preset="caption" tone="secondary">
             {t("agents.picker.oneByOne")}
           </Text>
         )}
       </ListControls>
       {view === "agents" ? (
-        <AgentPicker {...props} oneByOne={cutOff} />
+        <AgentPicker {...props} oneByOne={blockedOffline} />
       ) : (
         <PagedList
           pages={groups}
@@ -50,7 +50,7 @@ export function AudiencePicker(props: PickerProps): ReactElement {
             <ListRow
               title={name}
               subtitle={t("agents.count", { count: agentCount })}
-              disabled={cutOff && !value.groupIds?.includes(id)}
+              disabled={blockedOffline && !value.groupIds?.includes(id)}
               selected={!!value.groupIds?.includes(id)}
               onPress={() => onChange({ ...value, groupIds: toggled(value.groupIds, id) })}
             />

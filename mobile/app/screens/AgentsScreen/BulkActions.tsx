@@ -1,8 +1,8 @@
 import { api, type Audience } from "@field-agency/core"
 import type { ReactElement } from "react"
 
-import { Button, Row, useToast } from "@/components"
-import { useWhyUnmailed, useWrite } from "@/hooks"
+import { Button, Row } from "@/components"
+import { useMailWarning, useToast, useWrite } from "@/hooks"
 import { t } from "@/i18n"
 import { useAppNavigation } from "@/navigators"
 
@@ -18,12 +18,12 @@ interface BulkActionsProps {
 export function BulkActions({ audience, count, onDone }: BulkActionsProps): ReactElement {
   const navigation = useAppNavigation()
   const toast = useToast()
-  const unmailed = useWhyUnmailed()
+  const mailWarning = useMailWarning()
   const confirmMailing = useConfirmMailing()
   const addToGroup = useAddToGroup(onDone)
   const invite = useWrite(api.invitations.sendMany, {
     onDone({ sent, skipped }) {
-      const outcome = unmailed ?? t("invitations.sentMany", { count: sent })
+      const outcome = mailWarning ?? t("invitations.sentMany", { count: sent })
       toast(skipped > 0 ? `${outcome} ${t("invitations.leftOut", { count: skipped })}` : outcome)
       onDone()
     },

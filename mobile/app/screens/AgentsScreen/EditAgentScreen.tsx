@@ -1,7 +1,7 @@
 import { type AgentDetail, agentFieldsIn, api, eachAgentField } from "@field-agency/core"
 import type { ReactElement } from "react"
 
-import { AwaitingScreen, FormScreen } from "@/components"
+import { FormScreen, LoadingScreen } from "@/components"
 import { useMe, useRead, useSchemaForm, useWrite } from "@/hooks"
 import { t } from "@/i18n"
 import { type ScreenProps, useAppNavigation } from "@/navigators"
@@ -11,7 +11,7 @@ import { AgentFieldSet } from "./AgentFieldSet"
 export function EditAgentScreen({ route }: ScreenProps<"EditAgent">): ReactElement {
   const read = useRead(api.agents.get, { params: { id: route.params.agentId } }, { editing: true })
   if (read.data) return <EditAgentForm agent={read.data} />
-  return <AwaitingScreen title={t("agents.edit")} read={read} />
+  return <LoadingScreen title={t("agents.edit")} read={read} />
 }
 
 function EditAgentForm({ agent }: { agent: AgentDetail }): ReactElement {

@@ -1,7 +1,6 @@
 import { api, type Audience, type Group } from "@field-agency/core"
 
-import { type MenuAction, useDialogs } from "@/components"
-import { useAllGroups, useWrite } from "@/hooks"
+import { type MenuAction, useAllGroups, useDialogs, useWrite } from "@/hooks"
 import { t } from "@/i18n"
 import { adding } from "@/screens/GroupsScreen/members"
 import { useNewGroup } from "@/screens/GroupsScreen/useNewGroup"

@@ -3,9 +3,9 @@ import { observer } from "mobx-react-lite"
 import { useRef } from "react"
 import { ScrollView, type ViewStyle } from "react-native"
 
-import { Awaiting, EmptyState, Screen, useDialogs } from "@/components"
+import { EmptyState, LoadingState, Screen } from "@/components"
 import { Keyboard } from "@/components/keyboard/Keyboard"
-import { useRead } from "@/hooks"
+import { useDialogs, useRead } from "@/hooks"
 import { t } from "@/i18n"
 import { useDevice } from "@/models"
 import { useAppNavigation } from "@/navigators"
@@ -43,7 +43,7 @@ export const ChatScreen = observer(function ChatScreen() {
         ]}
       >
         {!knowledge ? (
-          <Awaiting read={read} />
+          <LoadingState read={read} />
         ) : (
           <>
             <ScrollView

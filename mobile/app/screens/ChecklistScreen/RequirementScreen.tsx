@@ -2,7 +2,7 @@ import { api, foldText, NewRequirement, PERIODS, type Requirement } from "@field
 import { randomUUID } from "expo-crypto"
 import type { ReactElement } from "react"
 
-import { AwaitingScreen, Column, FormScreen, SwitchField, TextField } from "@/components"
+import { Column, FormScreen, LoadingScreen, SwitchField, TextField } from "@/components"
 import { useChecklist, useCorrection, useRead, useSchemaForm, useWrite } from "@/hooks"
 import { t } from "@/i18n"
 import { type ScreenProps, useAppNavigation } from "@/navigators"
@@ -18,7 +18,7 @@ export function RequirementScreen({ route }: ScreenProps<"Requirement">): ReactE
     { enabled: !!id, editing: true },
   )
   if (!id || read.data) return <RequirementForm entry={read.data} />
-  return <AwaitingScreen title={t("checklist.edit")} read={read} />
+  return <LoadingScreen title={t("checklist.edit")} read={read} />
 }
 
 function RequirementForm({ entry }: { entry: Requirement | undefined }): ReactElement {

@@ -32,7 +32,7 @@ export const BodyEditor = observer(function BodyEditor({ draft, module, path }: 
   const [placed, setPlaced] = useState<Selection>()
   useEffect(() => setPlaced(undefined), [placed])
   const label = t("editor.module.body")
-  const error = draft.faults[`${path}.body`]
+  const error = draft.errors[`${path}.body`]
 
   function apply(name: keyof typeof FORMATS): void {
     const { length } = module.body

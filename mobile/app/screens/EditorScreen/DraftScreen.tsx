@@ -2,7 +2,7 @@ import { api, type Program } from "@field-agency/core"
 import { observer } from "mobx-react-lite"
 import { type ReactElement, useEffect } from "react"
 
-import { AwaitingScreen, Banner, type IconButtonProps } from "@/components"
+import { Banner, type IconButtonProps, LoadingScreen } from "@/components"
 import { useRead } from "@/hooks"
 import { t } from "@/i18n"
 import { type ProgramDraft, useDevice } from "@/models"
@@ -26,7 +26,7 @@ export const DraftScreen = observer(function DraftScreen(props: DraftScreenProps
   }, [drafts, saved])
 
   if (draft) return props.children(draft, saved)
-  return <AwaitingScreen title={t("editor.title")} read={read} />
+  return <LoadingScreen title={t("editor.title")} read={read} />
 })
 
 export const historyActions = (draft: ProgramDraft): IconButtonProps[] => [
@@ -44,7 +44,7 @@ export const historyActions = (draft: ProgramDraft): IconButtonProps[] => [
   },
 ]
 
-export const UnkeptNotice = observer(function UnkeptNotice() {
-  const { unkept } = useDevice().personal.drafts
-  return unkept ? <Banner preset="error" message={t("editor.unkept")} /> : null
+export const StorageFullNotice = observer(function StorageFullNotice() {
+  const { storageFull } = useDevice().personal.drafts
+  return storageFull ? <Banner preset="error" message={t("editor.storageFull")} /> : null
 })

@@ -8,7 +8,7 @@ import { type ScreenProps, useAppNavigation } from "@/navigators"
 
 import { AttachmentEditor } from "./Attachment"
 import { BodyEditor } from "./BodyEditor"
-import { DraftScreen, historyActions, UnkeptNotice } from "./DraftScreen"
+import { DraftScreen, historyActions, StorageFullNotice } from "./DraftScreen"
 import { ModulePreview } from "./ModulePreview"
 import { QuizEditor } from "./QuizEditor"
 
@@ -59,7 +59,7 @@ const ModuleEditor = observer(function ModuleEditor(props: {
       actions={historyActions(draft)}
       footer={footer}
     >
-      <UnkeptNotice />
+      <StorageFullNotice />
       {module ? (
         <>
           <Segments<typeof view>
@@ -106,7 +106,7 @@ const ModuleFields = observer(function ModuleFields(props: ModuleProps) {
         label={t("editor.module.title")}
         autoFocus={!module.title}
         value={module.title}
-        error={draft.faults[`${path}.title`]}
+        error={draft.errors[`${path}.title`]}
         onChange={(title) => draft.type(module, "title", title)}
       />
       <BodyEditor {...props} />

@@ -6,13 +6,13 @@ import { t } from "@/i18n"
 import type { ProgramDraft } from "@/models"
 import { useAppNavigation } from "@/navigators"
 
-import { faultIn } from "./faults"
+import { firstErrorIn } from "./errors"
 import { ModuleRow } from "./ModuleRow"
 import { Sortable } from "./Sortable"
 
 export const ModuleList = observer(function ModuleList({ draft }: { draft: ProgramDraft }) {
   const navigation = useAppNavigation()
-  const { faults, full } = draft
+  const { errors, full } = draft
 
   return (
     <Section title={t("editor.modules")}>
@@ -24,7 +24,7 @@ export const ModuleList = observer(function ModuleList({ draft }: { draft: Progr
             draft={draft}
             module={module}
             at={at}
-            fault={faultIn(faults, `modules.${at}`)}
+            error={firstErrorIn(errors, `modules.${at}`)}
           />
         )}
       />
@@ -38,7 +38,7 @@ export const ModuleList = observer(function ModuleList({ draft }: { draft: Progr
         }
       />
       <FieldNote
-        error={faults.modules}
+        error={errors.modules}
         hint={full ? t("editor.module.full", { count: LIMITS.modulesPerProgram }) : undefined}
       />
     </Section>

@@ -2,7 +2,8 @@ import { observer } from "mobx-react-lite"
 import { AccessibilityInfo } from "react-native"
 import * as z from "zod"
 
-import { ListRow, StatusLabel, useDialogs, useToast } from "@/components"
+import { ListRow, StatusLabel } from "@/components"
+import { useDialogs, useToast } from "@/hooks"
 import { t } from "@/i18n"
 import { type DraftModule, type ProgramDraft, shortened } from "@/models"
 import { useAppNavigation } from "@/navigators"
@@ -22,10 +23,10 @@ interface ModuleRowProps {
   draft: ProgramDraft
   module: DraftModule
   at: number
-  fault: string | undefined
+  error: string | undefined
 }
 
-export const ModuleRow = observer(function ModuleRow({ draft, module, at, fault }: ModuleRowProps) {
+export const ModuleRow = observer(function ModuleRow({ draft, module, at, error }: ModuleRowProps) {
   const navigation = useAppNavigation()
   const dialogs = useDialogs()
   const toast = useToast()
@@ -98,7 +99,7 @@ export const ModuleRow = observer(function ModuleRow({ draft, module, at, fault 
         onPress: openMenu,
       }}
     >
-      {!!fault && <StatusLabel icon="alert-circle-outline" tone="danger" label={fault} />}
+      {!!error && <StatusLabel icon="alert-circle-outline" tone="danger" label={error} />}
     </ListRow>
   )
 })

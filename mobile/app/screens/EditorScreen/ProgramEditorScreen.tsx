@@ -2,14 +2,15 @@ import type { Program } from "@field-agency/core"
 import { observer } from "mobx-react-lite"
 import type { ReactElement } from "react"
 
-import { Column, type MenuAction, Screen, Segments, TextEntry, useDialogs } from "@/components"
+import { Column, Screen, Segments, TextEntry } from "@/components"
+import { type MenuAction, useDialogs } from "@/hooks"
 import { t } from "@/i18n"
 import { type ProgramDraft, useDevice } from "@/models"
 import { type ScreenProps, useAppNavigation } from "@/navigators"
 import { TYPE_OPTIONS } from "@/screens/ProgramsScreen/ProgramsScreen"
 import { useProgramActions } from "@/screens/ProgramsScreen/useProgramActions"
 
-import { DraftScreen, historyActions, UnkeptNotice } from "./DraftScreen"
+import { DraftScreen, historyActions, StorageFullNotice } from "./DraftScreen"
 import { Drag } from "./drag/Drag"
 import { ModuleList } from "./ModuleList"
 import { ProgramOptions } from "./ProgramOptions"
@@ -64,12 +65,12 @@ const ProgramEditor = observer(function ProgramEditor({ draft, saved }: ProgramE
       ]}
       footer={<SaveBar draft={draft} saved={saved} />}
     >
-      <UnkeptNotice />
+      <StorageFullNotice />
       <Column gap="sm">
         <TextEntry
           label={t("editor.programTitle")}
           value={content.title}
-          error={draft.faults.title}
+          error={draft.errors.title}
           onChange={(title) => draft.type(content, "title", title)}
         />
         <Segments

@@ -11,7 +11,7 @@ export function wholeNumber(typed: string): number | null {
 }
 
 export const ProgramOptions = observer(function ProgramOptions({ draft }: { draft: ProgramDraft }) {
-  const { content, faults } = draft
+  const { content, errors } = draft
   const induction = content.type === "induction"
   return (
     <Section title={t("editor.options")} gap="md">
@@ -27,13 +27,13 @@ export const ProgramOptions = observer(function ProgramOptions({ draft }: { draf
           onChange={(on) => draft.set(content, "assignOnApproval", on)}
         />
       )}
-      {((induction && content.assignOnApproval) || !!faults.dueInDays) && (
+      {((induction && content.assignOnApproval) || !!errors.dueInDays) && (
         <TextEntry
           preset="number"
           maxLength={3}
           {...t("editor.dueInDays", { returnObjects: true })}
           value={String(content.dueInDays ?? "")}
-          error={faults.dueInDays}
+          error={errors.dueInDays}
           onChange={(typed) => draft.type(content, "dueInDays", wholeNumber(typed))}
         />
       )}

@@ -28,19 +28,19 @@ interface QuestionEditorProps {
   question: DraftQuestion
   number: number
   autoFocus: boolean
-  fault: string | undefined
+  error: string | undefined
   onRemove(): void
 }
 
 export const QuestionEditor = observer(function QuestionEditor(props: QuestionEditorProps) {
-  const { draft, question, number, fault, onRemove } = props
+  const { draft, question, number, error, onRemove } = props
   const colors = useColors()
   const { options } = question
   const tick = TICKS[question.kind]
   const label = t("editor.quiz.question", { at: number })
 
   return (
-    <Card gap="xs" style={[$card, !!fault && { borderColor: colors.danger }]}>
+    <Card gap="xs" style={[$card, !!error && { borderColor: colors.danger }]}>
       <Row>
         <Text preset="strong" fill>
           {label}
@@ -99,7 +99,7 @@ export const QuestionEditor = observer(function QuestionEditor(props: QuestionEd
           />
         )
       })}
-      <FieldNote error={fault} />
+      <FieldNote error={error} />
       {options.length < LIMITS.optionsPerQuestion && (
         <Button
           preset="quiet"

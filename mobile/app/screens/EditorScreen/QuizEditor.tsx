@@ -1,11 +1,11 @@
-import { useState } from "react"
 import { LIMITS } from "@field-agency/core"
 import { observer } from "mobx-react-lite"
+import { useState } from "react"
 
 import { Button, FieldNote, Section, TextEntry } from "@/components"
 import { t } from "@/i18n"
 
-import { faultIn } from "./faults"
+import { firstErrorIn } from "./errors"
 import type { ModuleProps } from "./ModuleEditorScreen"
 import { wholeNumber } from "./ProgramOptions"
 import { QuestionEditor } from "./QuestionEditor"
@@ -13,7 +13,7 @@ import { QuestionEditor } from "./QuestionEditor"
 export const QuizEditor = observer(function QuizEditor(props: ModuleProps) {
   const { draft, module, path } = props
   const { quiz } = module
-  const { faults } = draft
+  const { errors } = draft
   // Focusing a question also scrolls to it, as the quiz lies below the fold.
   const [focusedId, setFocusedId] = useState(props.questionId)
   const focusLast = (): void => setFocusedId(module.quiz?.questions.at(-1)?.id)
@@ -49,11 +49,11 @@ export const QuizEditor = observer(function QuizEditor(props: ModuleProps) {
           question={question}
           autoFocus={question.id === focusedId}
           number={at + 1}
-          fault={faultIn(faults, `${path}.quiz.questions.${at}`)}
+          error={firstErrorIn(errors, `${path}.quiz.questions.${at}`)}
           onRemove={() => draft.remove(quiz.questions, question)}
         />
       ))}
-      <FieldNote error={faults[`${path}.quiz`]} />
+      <FieldNote error={errors[`${path}.quiz`]} />
       {count < LIMITS.questionsPerModule && (
         <Button
           compact
@@ -70,7 +70,7 @@ export const QuizEditor = observer(function QuizEditor(props: ModuleProps) {
         maxLength={3}
         label={t("editor.quiz.passMark")}
         hint={right > 0 && right <= count ? t("editor.quiz.needs", { right, count }) : undefined}
-        error={faults[`${path}.quiz.passMark`]}
+        error={errors[`${path}.quiz.passMark`]}
         value={String(quiz.passMark || "")}
         onChange={(typed) => draft.type(quiz, "passMark", wholeNumber(typed) ?? 0)}
       />

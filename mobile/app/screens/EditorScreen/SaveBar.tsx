@@ -2,8 +2,8 @@ import { api, type EditEffect, type Program } from "@field-agency/core"
 import { observer } from "mobx-react-lite"
 import { useState } from "react"
 
-import { Banner, Button, Row, Text, useDialogs, useToast } from "@/components"
-import { useOnline, useUnsent, useWrite } from "@/hooks"
+import { Banner, Button, Row, Text } from "@/components"
+import { useDialogs, useOnline, useToast, useUnsent, useWrite } from "@/hooks"
 import { t } from "@/i18n"
 import { type ProgramDraft, useDevice } from "@/models"
 import { useAppNavigation } from "@/navigators"
@@ -11,11 +11,11 @@ import { describeFailure, type Failure } from "@/services/api"
 import { recordOf } from "@/services/outbox/edits"
 
 import { EffectDialog } from "./EffectDialog"
-import { FaultsDialog } from "./FaultsDialog"
+import { ErrorsDialog } from "./ErrorsDialog"
 import { useConflict } from "./useConflict"
 import { useSaveDraft } from "./useSaveDraft"
 
-type Act = "save" | "publish"
+type Action = "save" | "publish"
 
 interface SaveBarProps {
   draft: ProgramDraft
@@ -28,10 +28,10 @@ export const SaveBar = observer(function SaveBar({ draft, saved }: SaveBarProps)
   const dialogs = useDialogs()
   const toast = useToast()
   const online = useOnline()
-  const { unkept } = useDevice().personal.drafts
-  const [busy, setBusy] = useState<Act>()
-  const [failure, setFailure] = useState<Failure & { act: Act }>()
-  const [showsFaults, setShowsFaults] = useState(false)
+  const { storageFull } = useDevice().personal.drafts
+  const [busy, setBusy] = useState<Action>()
+  const [failure, setFailure] = useState<Failure & { action: Action }>()
+  const [showsErrors, setShowsErrors] = useState(false)
   const publish = useWrite(api.programs.publish, { quiet: true })
   const resolve = useConflict(draft, () => run("save"))
   const isDraft = saved ? saved.status === "draft" : draft.version === null
@@ -41,44 +41,47 @@ export const SaveBar = observer(function SaveBar({ draft, saved }: SaveBarProps)
   const unsaved = draft.unsaved || draft.version === null
   const queued = useUnsent().some((edit) => recordOf(edit) === draft.id)
   // A request whose answer was lost may turn out to have worked.
-  const stillFailed = failure?.act === "save" ? unsaved : isDraft
-  const overtaken = saved && draft.unsaved && saved.version > (draft.version ?? 0) && !busy
+  const stillFailed = failure?.action === "save" ? unsaved : isDraft
+  const hasNewerVersion = saved && draft.unsaved && saved.version > (draft.version ?? 0) && !busy
 
   function approve(effect: EditEffect, changed: boolean): Promise<boolean> {
     return dialogs.show((onAnswer) => <EffectDialog {...{ effect, changed, onAnswer }} />)
   }
 
-  async function carryOut(act: Act): Promise<unknown> {
+  async function perform(action: Action): Promise<unknown> {
     if (unsaved) {
       const result = await save()
       if (!result) return
       if ("conflict" in result) return resolve(result.conflict)
-      if (!result.ok) return setFailure({ ...result.failure, act: "save" })
-      if (!result.data && act === "save") return toast(t("outbox.queued"), { icon: "time-outline" })
+      if (!result.ok) return setFailure({ ...result.failure, action: "save" })
+      if (!result.data && action === "save")
+        return toast(t("outbox.queued"), { icon: "time-outline" })
     }
-    if (act === "publish") {
+    if (action === "publish") {
       const body = { version: draft.version ?? undefined }
       const result = await publish.run({ params: { id: draft.id }, body })
-      if (!result.ok) return setFailure({ ...result.failure, act })
+      if (!result.ok) return setFailure({ ...result.failure, action })
     }
-    toast(t(act === "publish" ? "editor.published" : "common.saved"))
-    const leaves = (act === "publish" || live) && navigation.isFocused()
+    toast(t(action === "publish" ? "editor.published" : "common.saved"))
+    const leaves = (action === "publish" || live) && navigation.isFocused()
     if (leaves) navigation.popTo("ProgramProgress", { programId: draft.id })
   }
 
-  async function run(act: Act): Promise<void> {
+  async function run(action: Action): Promise<void> {
     setFailure(undefined)
-    if (!draft.check(act === "publish" || live ? "finished" : "valid")) return setShowsFaults(true)
-    if (!online && (act === "publish" || !mayQueue)) return setFailure({ kind: "offline", act })
-    setBusy(act)
-    await carryOut(act)
+    if (!draft.check(action === "publish" || live ? "finished" : "valid"))
+      return setShowsErrors(true)
+    if (!online && (action === "publish" || !mayQueue))
+      return setFailure({ kind: "offline", action })
+    setBusy(action)
+    await perform(action)
     setBusy(undefined)
   }
 
   const saveLabel = isDraft ? t("editor.saveDraft") : t("editor.saveChanges")
   return (
     <>
-      {overtaken ? (
+      {hasNewerVersion ? (
         <Banner
           icon="git-branch-outline"
           title={t("editor.conflict.title")}
@@ -88,13 +91,13 @@ export const SaveBar = observer(function SaveBar({ draft, saved }: SaveBarProps)
         <Banner preset="error" message={describeFailure(failure)} />
       ) : (
         draft.unsaved &&
-        !unkept && (
+        !storageFull && (
           <Text preset="caption" tone="dim" centered>
             {t("editor.kept")}
           </Text>
         )
       )}
-      {overtaken ? (
+      {hasNewerVersion ? (
         <Button
           preset="primary"
           label={t("editor.conflict.choose")}
@@ -125,7 +128,7 @@ export const SaveBar = observer(function SaveBar({ draft, saved }: SaveBarProps)
           )}
         </Row>
       )}
-      {showsFaults && <FaultsDialog draft={draft} onClose={() => setShowsFaults(false)} />}
+      {showsErrors && <ErrorsDialog draft={draft} onClose={() => setShowsErrors(false)} />}
     </>
   )
 })

@@ -1,7 +1,6 @@
 import { api, type Program } from "@field-agency/core"
 
-import { useDialogs } from "@/components"
-import { useWrite } from "@/hooks"
+import { useDialogs, useWrite } from "@/hooks"
 import { t } from "@/i18n"
 import { type Content, contentOf, copyOf, type ProgramDraft } from "@/models"
 import { formatMoment } from "@/utils/format"

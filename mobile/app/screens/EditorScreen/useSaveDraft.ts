@@ -1,7 +1,7 @@
 import { api, type EditEffect, type Program } from "@field-agency/core"
 
 import { useWrite } from "@/hooks"
-import { type Content, type ProgramDraft } from "@/models"
+import type { Content, ProgramDraft } from "@/models"
 import { useServices } from "@/services"
 import type { Result } from "@/services/api"
 
@@ -45,7 +45,7 @@ export function useSaveDraft(
   async function save(version = draft.version): Promise<Saving> {
     const content = draft.snapshot
     const result = await send(content, version)
-    if (result?.ok) draft.settle(result.data, content)
+    if (result?.ok) draft.markSaved(result.data, content)
     if (!result || result.ok || !isRefusal(result, 404, 409)) return result
 
     // The program moved on, was deleted, or was saved by a request whose answer never came.

@@ -3,7 +3,7 @@ import type { ReactElement } from "react"
 import { useController } from "react-hook-form"
 import * as z from "zod"
 
-import { AwaitingScreen, Column, FormScreen, TextField } from "@/components"
+import { Column, FormScreen, LoadingScreen, TextField } from "@/components"
 import { useConfirmedWrite, useRead, useSchemaForm, useWrite } from "@/hooks"
 import { t } from "@/i18n"
 import { type ScreenProps, useAppNavigation } from "@/navigators"
@@ -34,7 +34,7 @@ export const NewFaqScreen = (): ReactElement => <FaqForm />
 export function EditFaqScreen({ route }: ScreenProps<"EditFaq">): ReactElement {
   const read = useRead(api.faq.get, { params: { id: route.params.id } }, { editing: true })
   if (read.data) return <FaqForm entry={read.data} />
-  return <AwaitingScreen title={t("faq.edit")} read={read} />
+  return <LoadingScreen title={t("faq.edit")} read={read} />
 }
 
 function FaqForm({ entry }: { entry?: FaqEntry }): ReactElement {

@@ -1,7 +1,7 @@
 import { api } from "@field-agency/core"
 import { type ReactElement, useState } from "react"
 
-import { AwaitingScreen, Button, ListControls, PagedList, Screen, SearchField } from "@/components"
+import { Button, ListControls, LoadingScreen, PagedList, Screen, SearchField } from "@/components"
 import { usePages, useRead, useWrite } from "@/hooks"
 import { t } from "@/i18n"
 import type { ScreenProps } from "@/navigators"
@@ -24,7 +24,7 @@ export function GroupScreen({ navigation, route }: ScreenProps<"Group">): ReactE
   const openMenu = useGroupMenu(group)
 
   if (!group) {
-    return <AwaitingScreen title={t("groups.one")} read={read} />
+    return <LoadingScreen title={t("groups.one")} read={read} />
   }
 
   // Someone who has left the group has no row to untick. Offline, a group may come without its ids.

@@ -1,7 +1,6 @@
 import { api, type Group, NewGroup } from "@field-agency/core"
 
-import { useDialogs } from "@/components"
-import { useConfirmedWrite, useWrite } from "@/hooks"
+import { useConfirmedWrite, useDialogs, useWrite } from "@/hooks"
 import { t } from "@/i18n"
 import { useAppNavigation } from "@/navigators"
 

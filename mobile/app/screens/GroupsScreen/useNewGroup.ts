@@ -1,7 +1,6 @@
 import { api, type Audience, NewGroup } from "@field-agency/core"
 
-import { useDialogs } from "@/components"
-import { useWrite, type WriteOptions } from "@/hooks"
+import { useDialogs, useWrite, type WriteOptions } from "@/hooks"
 import { t } from "@/i18n"
 
 /** Asks for a name and creates the group, with the agents in `add` if any are given. */

@@ -5,18 +5,18 @@ import { Button, Column, Loaded, Row, Screen, Text } from "@/components"
 import { useMe, useRead } from "@/hooks"
 import { t } from "@/i18n"
 import type { ScreenProps } from "@/navigators"
-import { MailHeld } from "@/screens/AccountScreen/MailHeld"
+import { ConfirmEmailBanner } from "@/screens/AccountScreen/ConfirmEmailBanner"
 import { MailAlert } from "@/screens/MailScreen/MailAlert"
 import { GroupChips } from "@/screens/ProgressScreen/GroupChips"
 import { useReadyForReview } from "@/screens/ReviewScreen/useReadyForReview"
 
 import { AgentsSummary } from "./AgentsSummary"
 import { OnboardingSteps } from "./OnboardingSteps"
+import { PendingCounts } from "./PendingCounts"
 import { ProgramsSummary } from "./ProgramsSummary"
 import { RangeFilter } from "./RangeFilter"
 import { AchievementChart, ProductChart } from "./TargetCharts"
 import { ViewsChart } from "./ViewsChart"
-import { Waiting } from "./Waiting"
 
 /** What needs the manager comes first. Each filter sits above what it narrows. */
 export function HomeScreen({ navigation }: ScreenProps<"Home">): ReactElement {
@@ -58,14 +58,14 @@ export function HomeScreen({ navigation }: ScreenProps<"Home">): ReactElement {
       }
     >
       <MailAlert />
-      <MailHeld />
+      <ConfirmEmailBanner />
       <GroupChips value={filter.groupId} onChange={(groupId) => narrow({ groupId })} />
       {!read.data && !!(filter.from || filter.to) && range}
       <Loaded read={read}>
         {(dashboard) => (
           <Column gap="lg" aria-busy={read.outdated} style={read.outdated && $outdated}>
             <Column gap="xs">
-              <Waiting {...{ dashboard, filter }} />
+              <PendingCounts {...{ dashboard, filter }} />
               <OnboardingSteps {...{ dashboard, filter }} />
             </Column>
             <AgentsSummary {...{ dashboard, filter }} />

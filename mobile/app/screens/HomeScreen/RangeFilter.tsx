@@ -61,12 +61,12 @@ export function RangeFilter({ value, onChange }: RangeProps): ReactElement {
 function RangeDialog({ value, onChange, onClose }: RangeProps & { onClose(): void }): ReactElement {
   const presets = presetsOn(useMe().today)
   const [range, setRange] = useState<Range>({ from: value.from, to: value.to })
-  const [faults, setFaults] = useState<Record<string, string>>()
+  const [errors, setErrors] = useState<Record<string, string>>()
   const same = presets.find(({ value: { from, to } }) => from === range.from && to === range.to)
 
   function apply(): void {
     const { error } = ReportFilter.check(rangeInOrder).safeParse(range)
-    if (error) setFaults(Problem.fromIssues(error.issues).fields)
+    if (error) setErrors(Problem.fromIssues(error.issues).fields)
     else onChange(range)
   }
 
@@ -84,10 +84,10 @@ function RangeDialog({ value, onChange, onClose }: RangeProps & { onClose(): voi
           key={end}
           label={t(`dashboard.range.${end}`)}
           value={range[end] ?? null}
-          error={faults?.[end]}
+          error={errors?.[end]}
           onChange={(day) => {
             setRange({ ...range, [end]: day ?? undefined })
-            setFaults(undefined)
+            setErrors(undefined)
           }}
         />
       ))}

@@ -11,7 +11,7 @@ import {
   Text,
   UploadProgress,
 } from "@/components"
-import { useMailsNothing, useUpload, useWhyUnmailed } from "@/hooks"
+import { useMailWarning, useNoMailServer, useUpload } from "@/hooks"
 import { t } from "@/i18n"
 import type { ScreenProps } from "@/navigators"
 import { formatCount } from "@/utils/format"
@@ -19,10 +19,10 @@ import { formatCount } from "@/utils/format"
 import { badRowsOf, ReportList } from "./ReportList"
 
 export function ImportScreen({ navigation }: ScreenProps<"ImportAgents">): ReactElement {
-  const mailsNothing = useMailsNothing()
-  const unmailed = useWhyUnmailed()
+  const noMailServer = useNoMailServer()
+  const mailWarning = useMailWarning()
   const [invite, setInvite] = useState<boolean>()
-  const inviting = invite ?? !mailsNothing
+  const inviting = invite ?? !noMailServer
   const [shown, setShown] = useState<{ report: ImportReport; done: boolean }>()
   // A retry repeats whichever step failed, so its answer is told apart by the step last taken.
   const [committing, setCommitting] = useState(false)
@@ -69,8 +69,8 @@ export function ImportScreen({ navigation }: ScreenProps<"ImportAgents">): React
   const { report, done } = shown
   const count = report.agents.length
   const badRows = badRowsOf(report)
-  const inviteHint = inviting ? (unmailed ?? t("roster.inviteHint")) : t("roster.inviteLater")
-  const mailing = mailsNothing ? t("invitations.noMail") : inviteHint
+  const inviteHint = inviting ? (mailWarning ?? t("roster.inviteHint")) : t("roster.inviteLater")
+  const mailing = noMailServer ? t("invitations.noMail") : inviteHint
 
   return (
     <Screen

@@ -2,17 +2,8 @@ import { api } from "@field-agency/core"
 import { useIsFocused } from "@react-navigation/native"
 import { type ReactElement, useEffect } from "react"
 
-import {
-  AwaitingScreen,
-  Button,
-  Column,
-  ListRow,
-  PagedList,
-  Screen,
-  Text,
-  useToast,
-} from "@/components"
-import { useLatest, usePages, useRead, useWrite } from "@/hooks"
+import { Button, Column, ListRow, LoadingScreen, PagedList, Screen, Text } from "@/components"
+import { useLatest, usePages, useRead, useToast, useWrite } from "@/hooks"
 import { t } from "@/i18n"
 import type { ScreenProps } from "@/navigators"
 
@@ -39,7 +30,7 @@ export function MailScreen({ navigation }: ScreenProps<"Mail">): ReactElement {
     return () => clearInterval(timer)
   }, [counting, latest])
 
-  if (!status) return <AwaitingScreen title={t("mail.title")} read={read} />
+  if (!status) return <LoadingScreen title={t("mail.title")} read={read} />
   return (
     <Screen
       preset="fixed"

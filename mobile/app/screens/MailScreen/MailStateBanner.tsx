@@ -3,13 +3,13 @@ import type { ReactElement } from "react"
 
 import { Banner, Text } from "@/components"
 import { t } from "@/i18n"
-import { MailHeld } from "@/screens/AccountScreen/MailHeld"
+import { ConfirmEmailBanner } from "@/screens/AccountScreen/ConfirmEmailBanner"
 import { formatMoment } from "@/utils/format"
 
 /** Whether e-mail is going out and, if not, why and until when. */
 export function MailStateBanner({ status }: { status: MailStatus }): ReactElement {
   const { state, pause, limitedUntil } = status
-  if (state === "unconfirmed") return <MailHeld />
+  if (state === "unconfirmed") return <ConfirmEmailBanner />
   const title = t(`mail.state.${state}`)
   const waiting = t("mail.waiting", { count: status.waiting })
 

@@ -1,7 +1,7 @@
 import { api, type Meeting, MeetingPurpose } from "@field-agency/core"
 import type { ReactElement } from "react"
 
-import { AwaitingScreen, ChoiceField, Column, DateField, FormScreen, TextField } from "@/components"
+import { ChoiceField, Column, DateField, FormScreen, LoadingScreen, TextField } from "@/components"
 import { useAskToNotify, useRead, useSchemaForm, useWrite } from "@/hooks"
 import { t } from "@/i18n"
 import { type ScreenProps, useAppNavigation } from "@/navigators"
@@ -15,7 +15,7 @@ export const NewMeetingScreen = (): ReactElement => <MeetingForm />
 export function EditMeetingScreen({ route }: ScreenProps<"EditMeeting">): ReactElement {
   const read = useRead(api.meetings.get, { params: { id: route.params.id } }, { editing: true })
   if (read.data) return <MeetingForm meeting={read.data} />
-  return <AwaitingScreen title={t("meetings.edit")} read={read} />
+  return <LoadingScreen title={t("meetings.edit")} read={read} />
 }
 
 function MeetingForm({ meeting }: { meeting?: Meeting }): ReactElement {

@@ -14,7 +14,7 @@ import {
   StatusLabel,
   Text,
 } from "@/components"
-import { useConfirmedWrite, useHandOver, useRead, useWhyUnmailed } from "@/hooks"
+import { useConfirmedWrite, useExternalAction, useMailWarning, useRead } from "@/hooks"
 import { t } from "@/i18n"
 import { type ScreenProps, useAppNavigation } from "@/navigators"
 import { MailFailureLabel } from "@/screens/MailScreen/MailFailureNote"
@@ -26,11 +26,13 @@ const isOn = (meeting: Meeting): boolean =>
 export function MeetingScreen({ navigation, route }: ScreenProps<"Meeting">): ReactElement {
   const { id, leftOut } = route.params
   const read = useRead(api.meetings.get, { params: { id } })
-  const unmailed = useWhyUnmailed()
+  const mailWarning = useMailWarning()
   const failures = useRead(api.mail.failures, { query: { meetingId: id } }).data
   const failureOf = new Map(failures?.items.map((one) => [one.id, one.failure]))
   const unreached = failures?.total ? t("meetings.unreached", { count: failures.total }) : undefined
-  const whoIsTold = unmailed ? t("meetings.wontBeMailed") : (unreached ?? t("meetings.willBeTold"))
+  const whoIsTold = mailWarning
+    ? t("meetings.wontBeMailed")
+    : (unreached ?? t("meetings.willBeTold"))
   return (
     <Screen
       title={t("meetings.one")}
@@ -50,10 +52,10 @@ export function MeetingScreen({ navigation, route }: ScreenProps<"Meeting">): Re
         {(meeting) => (
           <>
             <Heading meeting={meeting} />
-            {!!unmailed && !hasEnded(meeting, new Date()) && (
-              <Banner icon="mail-outline" title={t("meetings.tellThem")} message={unmailed} />
+            {!!mailWarning && !hasEnded(meeting, new Date()) && (
+              <Banner icon="mail-outline" title={t("meetings.tellThem")} message={mailWarning} />
             )}
-            {!unmailed && !!unreached && !hasEnded(meeting, new Date()) && (
+            {!mailWarning && !!unreached && !hasEnded(meeting, new Date()) && (
               <Banner icon="warning-outline" message={unreached} />
             )}
             <Section title={t("meetings.field.link")}>
@@ -112,7 +114,7 @@ function Heading({ meeting }: { meeting: Meeting }): ReactElement {
 function Actions({ meeting, whoIsTold }: { meeting: Meeting; whoIsTold: string }): ReactElement {
   const { id, version, joinUrl } = meeting
   const navigation = useAppNavigation()
-  const handOver = useHandOver()
+  const external = useExternalAction()
   const cancel = useConfirmedWrite(
     api.meetings.cancel,
     {
@@ -142,7 +144,7 @@ function Actions({ meeting, whoIsTold }: { meeting: Meeting; whoIsTold: string }
         preset="primary"
         icon="videocam-outline"
         label={t("meetings.join")}
-        onPress={() => handOver.run(() => openURL(joinUrl))}
+        onPress={() => external.run(() => openURL(joinUrl))}
       />
       <Button
         preset="quiet"

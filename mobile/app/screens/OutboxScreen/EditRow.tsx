@@ -4,7 +4,7 @@ import { ListRow, type ListRowProps } from "@/components"
 import { EditLabel, isRefused } from "@/components/Unsent"
 import { useUnsent } from "@/hooks"
 import { t } from "@/i18n"
-import { useAppNavigation } from "@/navigators/useAppNavigation"
+import { useAppNavigation } from "@/navigators"
 import { bodyOf, type Edit, type QueuedArea } from "@/services/outbox/edits"
 
 export const describeEdit = ({ action, area }: Edit): string =>

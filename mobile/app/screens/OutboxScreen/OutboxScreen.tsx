@@ -1,14 +1,14 @@
 import type { ReactElement } from "react"
 
-import { Banner, Button, EmptyState, Row, Screen, Section, Text, useDialogs } from "@/components"
+import { Banner, Button, EmptyState, Row, Screen, Section, Text } from "@/components"
 import { isRefused } from "@/components/Unsent"
-import { useOnline, useOutbox, useUnsent } from "@/hooks"
+import { useDialogs, useOnline, useOutbox, useUnsent } from "@/hooks"
 import { t } from "@/i18n"
-import { type Edit, stuckAmong } from "@/services/outbox/edits"
+import { blockedEdits, type Edit } from "@/services/outbox/edits"
 
 import { describeEdit, EditRow } from "./EditRow"
 import { useEditSummary } from "./useEditSummary"
-import { isConflict, useRemedy } from "./useRemedy"
+import { isConflict, useRecoveryAction } from "./useRecoveryAction"
 
 export function OutboxScreen(): ReactElement {
   const outbox = useOutbox()
@@ -17,7 +17,7 @@ export function OutboxScreen(): ReactElement {
   const refused = edits.filter(isRefused)
   const waiting = edits.filter((edit) => !isRefused(edit))
   const online = useOnline()
-  const stuck = stuckAmong(edits)
+  const blocked = blockedEdits(edits)
 
   async function discard({ key, tried }: Edit): Promise<void> {
     const confirmed = await dialogs.confirm({
@@ -63,7 +63,7 @@ export function OutboxScreen(): ReactElement {
                   {t("outbox.failing")}
                 </Text>
               )}
-              {stuck.includes(edit) && (
+              {blocked.includes(edit) && (
                 <Text preset="caption" tone="secondary">
                   {t("outbox.held")}
                 </Text>
@@ -85,7 +85,7 @@ function Summary({ edit }: { edit: Edit }): ReactElement[] {
 }
 
 function Refused({ edit, onDiscard }: { edit: Edit; onDiscard(): void }): ReactElement {
-  const remedy = useRemedy(edit)
+  const recoveryAction = useRecoveryAction(edit)
   return (
     <Banner
       preset="error"
@@ -93,13 +93,13 @@ function Refused({ edit, onDiscard }: { edit: Edit; onDiscard(): void }): ReactE
       message={isConflict(edit) ? t("outbox.overtaken") : (edit.refusal?.detail ?? "")}
     >
       <Summary edit={edit} />
-      {!remedy && edit.action === "remove" && (
+      {!recoveryAction && edit.action === "remove" && (
         <Text preset="caption" tone="secondary">
           {t("outbox.notDeleted")}
         </Text>
       )}
       <Row wrap>
-        {remedy && <Button compact {...remedy} />}
+        {recoveryAction && <Button compact {...recoveryAction} />}
         <Button compact preset="quiet" label={t("outbox.discard")} onPress={onDiscard} />
       </Row>
     </Banner>

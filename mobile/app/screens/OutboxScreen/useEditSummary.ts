@@ -1,14 +1,14 @@
-import { useChangeWords } from "@/hooks/useChangeWords"
+import { useChangeLabels } from "@/hooks/useChangeLabels"
 import { t } from "@/i18n"
 import { changesIn } from "@/services/outbox/changes"
-import { itemsIn } from "@/services/outbox/clashes"
+import { itemsIn } from "@/services/outbox/conflicts"
 import { bodyOf, type Edit, endpointOf } from "@/services/outbox/edits"
 
-const MOST_LINES = 4
+const MAX_LINES = 4
 
 /** What an edit changes, a line for each field or item, so that two edits never read alike. */
 export function useEditSummary(edit: Edit): string[] {
-  const words = useChangeWords()
+  const words = useChangeLabels()
   if (edit.action === "create") return []
   const endpoint = endpointOf(edit)
   const body = changesIn(endpoint, bodyOf(edit))
@@ -23,7 +23,7 @@ export function useEditSummary(edit: Edit): string[] {
   })
   const seen = itemsIn(edit.seen ?? null, endpoint.list)
   const changes = itemsIn(body, "itemChanges")
-  const items = changes.slice(0, MOST_LINES).map((change) =>
+  const items = changes.slice(0, MAX_LINES).map((change) =>
     t("changes.pair", {
       label: words.itemName({ ...seen.find(({ id }) => id === change.id), ...change }),
       value: words.item(change.remove ? null : change),

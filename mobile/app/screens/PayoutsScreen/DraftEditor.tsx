@@ -58,7 +58,7 @@ export function DraftEditor({ batch, deleted, whenGone }: DraftEditorProps): Rea
           {deleted ? (
             <Banner icon="trash-outline" message={t("payouts.deletedElsewhere")} />
           ) : form.problem ? (
-            <Banner preset="error" message={form.problem} action={draft.remedy()} />
+            <Banner preset="error" message={form.problem} action={draft.recoveryAction()} />
           ) : (
             openingCurrency !== currency && (
               <Banner

@@ -1,7 +1,7 @@
 import { api } from "@field-agency/core"
 import type { ReactElement } from "react"
 
-import { AwaitingScreen } from "@/components"
+import { LoadingScreen } from "@/components"
 import { useCorrection, useRead } from "@/hooks"
 import { t } from "@/i18n"
 import type { ScreenProps } from "@/navigators"
@@ -15,7 +15,7 @@ export function NewPayoutScreen(): ReactElement {
 export function PayoutScreen({ route }: ScreenProps<"Payout">): ReactElement {
   const read = useRead(api.payouts.get, { params: { id: route.params.id } }, { editing: true })
   const { data: batch, failure } = read
-  const awaiting = <AwaitingScreen title={t("payouts.batch")} read={read} />
+  const awaiting = <LoadingScreen title={t("payouts.batch")} read={read} />
   if (!batch) return awaiting
   const deleted = failure?.kind === "refused" && failure.code === "not_found"
   return <DraftEditor key={batch.id} batch={batch} deleted={deleted} whenGone={awaiting} />

@@ -12,7 +12,7 @@ import { type SetStateAction, useCallback, useEffect, useMemo, useState } from "
 import { useWatch } from "react-hook-form"
 
 import {
-  failureToFix,
+  refusalAsFailure,
   useCorrection,
   useLeaveGuard,
   useMe,
@@ -99,7 +99,7 @@ export function useDraft(batch: PayoutBatch | undefined) {
   const withLines: typeof form = {
     ...form,
     seen,
-    problem: form.problem ?? (refusal && describeFailure(named(failureToFix(refusal)))),
+    problem: form.problem ?? (refusal && describeFailure(named(refusalAsFailure(refusal)))),
     showFailure: (failure) => form.showFailure(named(failure)),
     // `unchanged` lets an edit of a deleted draft become a new one.
     typed: () => ({ ...form.typed(), lines: changedLines, unchanged: form.getValues() }),
@@ -111,7 +111,7 @@ export function useDraft(batch: PayoutBatch | undefined) {
   const release = useLeaveGuard(dirty, withLines)
 
   /** The way on from the form's problem, if there is one besides typing. */
-  function remedy(): { label: string; onPress(): void } | undefined {
+  function recoveryAction(): { label: string; onPress(): void } | undefined {
     if (form.formState.errors.root?.type === "unpaid")
       return {
         label: t("payouts.dropUnpaid", { count: unpaid.length }),
@@ -140,7 +140,7 @@ export function useDraft(batch: PayoutBatch | undefined) {
     form: withLines,
     typed,
     setTyped,
-    remedy,
+    recoveryAction,
     remainder,
     openingCurrency,
     dirty,

@@ -1,8 +1,14 @@
 import { api, diffItems, type PayoutBatch } from "@field-agency/core"
 import { useState } from "react"
 
-import { useDialogs, useToast } from "@/components"
-import { useConfirmedWrite, useCorrection, useOutbox, useWrite } from "@/hooks"
+import {
+  useConfirmedWrite,
+  useCorrection,
+  useDialogs,
+  useOutbox,
+  useToast,
+  useWrite,
+} from "@/hooks"
 import { t } from "@/i18n"
 import { useAppNavigation } from "@/navigators"
 

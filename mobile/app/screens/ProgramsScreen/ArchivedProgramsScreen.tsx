@@ -3,13 +3,13 @@ import type { ReactElement } from "react"
 import { t } from "@/i18n"
 import type { ScreenProps } from "@/navigators"
 
-import { ProgramChoice } from "./ProgramChoice"
+import { ProgramPicker } from "./ProgramPicker"
 
 export function ArchivedProgramsScreen({
   navigation,
 }: ScreenProps<"ArchivedPrograms">): ReactElement {
   return (
-    <ProgramChoice
+    <ProgramPicker
       title={t("programs.archived")}
       status="archived"
       onPick={(programId) => navigation.navigate("ProgramProgress", { programId })}

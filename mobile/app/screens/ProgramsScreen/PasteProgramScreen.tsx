@@ -13,8 +13,8 @@ export function PasteProgramScreen({ route }: ScreenProps<"PasteProgram">): Reac
   const [text, setText] = useState("")
   const [error, setError] = useState<string>()
   const release = useLeaveGuard(!!text.trim(), { typed: () => text, retype: setText })
-  const settled = useDeferredValue(text)
-  const { modules } = useMemo(() => splitOutline(settled), [settled])
+  const deferredText = useDeferredValue(text)
+  const { modules } = useMemo(() => splitOutline(deferredText), [deferredText])
 
   function proceed(): void {
     const outline = splitOutline(text)

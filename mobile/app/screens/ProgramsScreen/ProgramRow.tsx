@@ -1,10 +1,10 @@
 import type { ProgramStatus, ProgramSummary } from "@field-agency/core"
 import type { ReactElement } from "react"
 
-import { type IconName, ListRow, Row, StatusLabel, Text } from "@/components"
+import { ListRow, Row, StatusLabel, Text } from "@/components"
 import { t } from "@/i18n"
 import { Completion } from "@/screens/ProgressScreen/Completion"
-import { spacing } from "@/theme"
+import { type IconName, spacing } from "@/theme"
 import { formatPercent } from "@/utils/format"
 
 const ICONS: Record<ProgramStatus, IconName> = {
@@ -28,7 +28,7 @@ interface ProgramRowProps {
 
 export function ProgramRow({ program, onPress }: ProgramRowProps): ReactElement {
   const { title, status, moduleCount, assignOnApproval, figures } = program
-  const held = figures.assigned > 0
+  const isAssigned = figures.assigned > 0
   return (
     <ListRow title={title} onPress={onPress}>
       <Row align="flex-end">
@@ -42,9 +42,9 @@ export function ProgramRow({ program, onPress }: ProgramRowProps): ReactElement 
             <StatusLabel icon="flash-outline" tone="dim" label={t("editor.onApproval.label")} />
           )}
         </Row>
-        {held && <Text preset="strong">{formatPercent(figures.percent)}</Text>}
+        {isAssigned && <Text preset="strong">{formatPercent(figures.percent)}</Text>}
       </Row>
-      {held && <Completion label={title} figures={figures} />}
+      {isAssigned && <Completion label={title} figures={figures} />}
     </ListRow>
   )
 }

@@ -1,7 +1,6 @@
 import { api, type ProgramSummary } from "@field-agency/core"
 
-import { type MenuAction, useDialogs } from "@/components"
-import { useWrite } from "@/hooks"
+import { type MenuAction, useDialogs, useWrite } from "@/hooks"
 import { t } from "@/i18n"
 import { useDevice } from "@/models"
 import { useAppNavigation } from "@/navigators"
@@ -33,10 +32,10 @@ export function useProgramActions(program: ProgramSummary | undefined): ProgramA
 
   const params = { id: program.id }
   const body = { version: program.version }
-  const sure = (act: "archive" | "remove"): Promise<boolean> =>
+  const sure = (action: "archive" | "remove"): Promise<boolean> =>
     dialogs.confirm({
-      ...t(`programs.${act}`, { returnObjects: true }),
-      destructive: act === "remove",
+      ...t(`programs.${action}`, { returnObjects: true }),
+      destructive: action === "remove",
     })
 
   const restoring: MenuAction = {

@@ -2,8 +2,7 @@ import { api, type Outline, type Program, type ProgramType } from "@field-agency
 import { CommonActions } from "@react-navigation/native"
 import { useQueryClient } from "@tanstack/react-query"
 
-import { useToast } from "@/components"
-import { usePrefetch } from "@/hooks"
+import { usePrefetch, useToast } from "@/hooks"
 import { t } from "@/i18n"
 import { contentOf, copyOf, type NewContent, useDevice } from "@/models"
 import { useAppNavigation } from "@/navigators"

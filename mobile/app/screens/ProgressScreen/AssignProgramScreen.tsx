@@ -1,13 +1,13 @@
 import { api, type AssignmentOutcome, type Audience, type Day } from "@field-agency/core"
 import { type ReactElement, useState } from "react"
 
-import { Button, ListControls, Loaded, Row, Screen, Text, useToast } from "@/components"
-import { useLeaveGuard, useRead, useWrite } from "@/hooks"
+import { Button, ListControls, Loaded, Row, Screen, Text } from "@/components"
+import { useLeaveGuard, useRead, useToast, useWrite } from "@/hooks"
 import { t } from "@/i18n"
 import { type ScreenProps, useAppNavigation } from "@/navigators"
 import { isNobody } from "@/screens/AgentsScreen/audience"
 import { AudiencePicker } from "@/screens/AgentsScreen/AudiencePicker"
-import { ProgramChoice } from "@/screens/ProgramsScreen/ProgramChoice"
+import { ProgramPicker } from "@/screens/ProgramsScreen/ProgramPicker"
 import { formatDay } from "@/utils/format"
 
 import { AssignOutcome } from "./AssignOutcome"
@@ -18,7 +18,7 @@ export function AssignProgramScreen({ route }: ScreenProps<"AssignProgram">): Re
   const programId = route.params?.programId ?? chosenId
   if (!programId) {
     return (
-      <ProgramChoice title={t("progress.assign.choose")} status="published" onPick={setChosenId} />
+      <ProgramPicker title={t("progress.assign.choose")} status="published" onPick={setChosenId} />
     )
   }
   return (
@@ -49,7 +49,7 @@ function AssignForm({ programId, given, onBack }: AssignFormProps): ReactElement
   const toast = useToast()
   const [audience, setAudience] = useState<Audience>(given ?? {})
   const [dueDate, setDueDate] = useState<Day | null>(null)
-  const [dating, setDating] = useState(false)
+  const [editingDue, setEditingDue] = useState(false)
   const [outcome, setOutcome] = useState<AssignmentOutcome>()
   const nobody = isNobody(audience)
   const body = { ...audience, programId }
@@ -107,7 +107,7 @@ function AssignForm({ programId, given, onBack }: AssignFormProps): ReactElement
           label={
             dueDate ? t("progress.due.on", { day: formatDay(dueDate) }) : t("progress.due.set")
           }
-          onPress={() => setDating(true)}
+          onPress={() => setEditingDue(true)}
         />
         <Text role="status" preset="caption" tone="dim" fill style={$others}>
           {!given && others.filter(Boolean).join("\n")}
@@ -138,13 +138,13 @@ function AssignForm({ programId, given, onBack }: AssignFormProps): ReactElement
       ) : (
         <AudiencePicker value={audience} onChange={setAudience} />
       )}
-      {dating && (
+      {editingDue && (
         <DueDateDialog
           initial={dueDate}
-          onClose={() => setDating(false)}
+          onClose={() => setEditingDue(false)}
           onChoose={(day) => {
             setDueDate(day)
-            setDating(false)
+            setEditingDue(false)
           }}
         />
       )}

@@ -1,9 +1,10 @@
 import type { Assignment } from "@field-agency/core"
 import type { ReactElement } from "react"
 
-import { type IconName, ListRow, StatusLabel } from "@/components"
+import { ListRow, StatusLabel } from "@/components"
 import { t } from "@/i18n"
 import { useAppNavigation } from "@/navigators"
+import type { IconName } from "@/theme"
 import { formatDay, formatPercent } from "@/utils/format"
 
 const ICONS = {
@@ -13,18 +14,18 @@ const ICONS = {
   overdue: "alarm-outline",
 } satisfies Record<string, IconName>
 
-export type Standing = keyof typeof ICONS
+export type DisplayStatus = keyof typeof ICONS
 
-export function StandingLabel({ assignment }: { assignment: Assignment }): ReactElement {
+export function AssignmentStatusLabel({ assignment }: { assignment: Assignment }): ReactElement {
   const { overdue, status, dueDate, completedAt } = assignment
-  const standing = overdue ? "overdue" : status
+  const displayStatus = overdue ? "overdue" : status
   const due = dueDate && t("progress.due.on", { day: formatDay(dueDate) })
   const when = completedAt ? formatDay(completedAt) : due
   return (
     <StatusLabel
-      icon={ICONS[standing]}
+      icon={ICONS[displayStatus]}
       tone={overdue ? "text" : "dim"}
-      label={[t(`progress.status.${standing}`), when].filter(Boolean).join(" · ")}
+      label={[t(`progress.status.${displayStatus}`), when].filter(Boolean).join(" · ")}
     />
   )
 }
@@ -43,7 +44,7 @@ export function AssignmentRow({ assignment, ...row }: AssignmentRowProps): React
       value={formatPercent(assignment.percent)}
       onPress={() => navigation.navigate("Assignment", { assignmentId: assignment.id })}
     >
-      <StandingLabel assignment={assignment} />
+      <AssignmentStatusLabel assignment={assignment} />
     </ListRow>
   )
 }

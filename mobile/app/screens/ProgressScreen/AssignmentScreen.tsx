@@ -1,14 +1,14 @@
 import { api, type Assignment, type ModuleResult } from "@field-agency/core"
 import { type ReactElement, useState } from "react"
 
-import { Column, Figure, Loaded, Screen, Section, Text, useDialogs } from "@/components"
-import { useConfirmedWrite, useRead, useWrite } from "@/hooks"
+import { Column, Figure, Loaded, Screen, Section, Text } from "@/components"
+import { useConfirmedWrite, useDialogs, useRead, useWrite } from "@/hooks"
 import { t } from "@/i18n"
 import type { ScreenProps } from "@/navigators"
 import { describeFailure } from "@/services/api"
 import { formatPercent } from "@/utils/format"
 
-import { StandingLabel } from "./AssignmentRow"
+import { AssignmentStatusLabel } from "./AssignmentRow"
 import { DueDateDialog } from "./DueDateDialog"
 import { ModuleResultRow } from "./ModuleResultRow"
 
@@ -16,7 +16,7 @@ export function AssignmentScreen({ navigation, route }: ScreenProps<"Assignment"
   const params = { id: route.params.assignmentId }
   const dialogs = useDialogs()
   /** The assignment as it was when its due date's dialog opened. */
-  const [dating, setDating] = useState<Assignment>()
+  const [editingDue, setEditingDue] = useState<Assignment>()
   const read = useRead(api.assignments.get, { params })
   const assignment = read.data
   const mark = useWrite(api.assignments.mark)
@@ -26,7 +26,7 @@ export function AssignmentScreen({ navigation, route }: ScreenProps<"Assignment"
   )
   const update = useWrite(api.assignments.update, {
     quiet: true,
-    onDone: () => setDating(undefined),
+    onDone: () => setEditingDue(undefined),
   })
   const remove = useConfirmedWrite(
     api.assignments.remove,
@@ -51,7 +51,7 @@ export function AssignmentScreen({ navigation, route }: ScreenProps<"Assignment"
         {
           icon: "calendar-outline",
           label: t("progress.due.change"),
-          onPress: () => setDating(seen),
+          onPress: () => setEditingDue(seen),
         },
         {
           icon: "ribbon-outline",
@@ -93,7 +93,7 @@ export function AssignmentScreen({ navigation, route }: ScreenProps<"Assignment"
                   count: one.moduleCount,
                 })}
               />
-              <StandingLabel assignment={one} />
+              <AssignmentStatusLabel assignment={one} />
             </Column>
             <Section title={t("editor.modules")} gap="none">
               <Text preset="caption" tone="dim">
@@ -109,13 +109,13 @@ export function AssignmentScreen({ navigation, route }: ScreenProps<"Assignment"
                 />
               ))}
             </Section>
-            {dating && (
+            {editingDue && (
               <DueDateDialog
-                initial={dating.dueDate}
+                initial={editingDue.dueDate}
                 loading={update.pending}
                 failure={update.failure ? describeFailure(update.failure) : undefined}
-                onChoose={(dueDate) => update.run({ params, body: { dueDate }, seen: dating })}
-                onClose={() => setDating(undefined)}
+                onChoose={(dueDate) => update.run({ params, body: { dueDate }, seen: editingDue })}
+                onClose={() => setEditingDue(undefined)}
               />
             )}
           </>

@@ -19,11 +19,11 @@ interface DueDateDialogProps {
 export function DueDateDialog(props: DueDateDialogProps): ReactElement {
   const { today } = useMe()
   const [day, setDay] = useState(props.initial)
-  const [fault, setFault] = useState<string>()
+  const [error, setError] = useState<string>()
 
   function choose(): void {
     const message = CalendarDay.nullable().safeParse(day).error?.issues[0]?.message
-    setFault(message)
+    setError(message)
     if (!message) props.onChoose(day)
   }
 
@@ -47,7 +47,7 @@ export function DueDateDialog(props: DueDateDialogProps): ReactElement {
         value={day}
         onChange={setDay}
         hint={day && day < today ? t("progress.due.past") : undefined}
-        error={fault ?? props.failure}
+        error={error ?? props.failure}
       />
       <DialogChoices
         confirm={t("common.done")}

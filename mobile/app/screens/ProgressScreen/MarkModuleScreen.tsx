@@ -1,8 +1,8 @@
 import { api, type Audience } from "@field-agency/core"
 import { type ReactElement, useState } from "react"
 
-import { Button, ListControls, ListRow, PagedList, Row, Screen, Text, useToast } from "@/components"
-import { useLeaveGuard, usePages, useRead, useWrite } from "@/hooks"
+import { Button, ListControls, ListRow, PagedList, Row, Screen, Text } from "@/components"
+import { useLeaveGuard, usePages, useRead, useToast, useWrite } from "@/hooks"
 import { t } from "@/i18n"
 import type { ScreenProps } from "@/navigators"
 import { countAgents, hasAgent, toggleAgent } from "@/screens/AgentsScreen/audience"

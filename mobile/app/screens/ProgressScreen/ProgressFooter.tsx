@@ -1,8 +1,8 @@
 import { api, type Learners, type ProgramSummary } from "@field-agency/core"
 import type { ReactElement } from "react"
 
-import { Button, Row, useToast } from "@/components"
-import { useWhyUnmailed, useWrite } from "@/hooks"
+import { Button, Row } from "@/components"
+import { useMailWarning, useToast, useWrite } from "@/hooks"
 import { t } from "@/i18n"
 import { useAppNavigation } from "@/navigators"
 import { useConfirmMailing } from "@/screens/AgentsScreen/useConfirmMailing"
@@ -17,14 +17,14 @@ interface ProgressFooterProps {
 export function ProgressFooter({ program, learners, behind }: ProgressFooterProps): ReactElement {
   const navigation = useAppNavigation()
   const toast = useToast()
-  const unmailed = useWhyUnmailed()
+  const mailWarning = useMailWarning()
   const confirmMailing = useConfirmMailing()
   const remind = useWrite(api.programs.remind, {
     onDone({ sent, skipped }) {
       const told = [
         (sent > 0 || skipped === 0) && t("progress.reminded", { count: sent }),
         skipped > 0 && t("progress.notReminded", { count: skipped }),
-        sent > 0 && unmailed,
+        sent > 0 && mailWarning,
       ]
       toast(told.filter(Boolean).join(" "))
     },

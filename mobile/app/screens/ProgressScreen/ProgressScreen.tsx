@@ -1,18 +1,16 @@
 import { api, type Assignment, type Learners, type ProgressFigures } from "@field-agency/core"
 import { type ReactElement, useState } from "react"
 
+import { Banner, Chips, Column, Figure, LoadingState, PagedList, Screen, Text } from "@/components"
 import {
-  Awaiting,
-  Banner,
-  Chips,
-  Column,
-  Figure,
-  PagedList,
-  Screen,
-  Text,
+  useAllGroups,
   useDialogs,
-} from "@/components"
-import { useAllGroups, useDownload, useMailsNothing, useMe, usePages, useRead } from "@/hooks"
+  useDownload,
+  useMe,
+  useNoMailServer,
+  usePages,
+  useRead,
+} from "@/hooks"
 import { t } from "@/i18n"
 import { type ScreenProps, useAppNavigation } from "@/navigators"
 import { describeProgram } from "@/screens/ProgramsScreen/ProgramRow"
@@ -20,7 +18,7 @@ import { useProgramActions } from "@/screens/ProgramsScreen/useProgramActions"
 import { formatPercent } from "@/utils/format"
 
 import { UnsentRows } from "../OutboxScreen/EditRow"
-import { AssignmentRow, type Standing } from "./AssignmentRow"
+import { AssignmentRow, type DisplayStatus } from "./AssignmentRow"
 import { GroupChips } from "./GroupChips"
 import { ModuleBars } from "./ModuleBars"
 import { ProgressFooter } from "./ProgressFooter"
@@ -30,11 +28,11 @@ const FIGURE_OF = {
   assigned: "notStarted",
   in_progress: "inProgress",
   completed: "completed",
-} satisfies Record<Standing, keyof ProgressFigures>
+} satisfies Record<DisplayStatus, keyof ProgressFigures>
 
-function countBehind(figures: ProgressFigures, standing: Standing | undefined): number {
-  if (!standing) return figures.assigned - figures.completed
-  return standing === "completed" ? 0 : figures[FIGURE_OF[standing]]
+function countBehind(figures: ProgressFigures, displayStatus: DisplayStatus | undefined): number {
+  if (!displayStatus) return figures.assigned - figures.completed
+  return displayStatus === "completed" ? 0 : figures[FIGURE_OF[displayStatus]]
 }
 
 const renderLearner = (one: Assignment): ReactElement => (
@@ -51,9 +49,9 @@ function Progress({ programId }: { programId: string }): ReactElement {
   const { today } = useMe()
   const dialogs = useDialogs()
   const [groupId, setGroupId] = useState<string>()
-  const [standing, setStanding] = useState<Standing>()
+  const [displayStatus, setDisplayStatus] = useState<DisplayStatus>()
   const learners: Learners =
-    standing === "overdue" ? { groupId, overdue: true } : { groupId, status: standing }
+    displayStatus === "overdue" ? { groupId, overdue: true } : { groupId, status: displayStatus }
   const query = { ...learners, programId }
   const read = useRead(
     api.programs.progress,
@@ -63,7 +61,7 @@ function Progress({ programId }: { programId: string }): ReactElement {
   const assignments = usePages(api.assignments.list, { query }, { keepPrevious: true })
   // For the chips and the footer, which are drawn only once the figures have come.
   useAllGroups()
-  useMailsNothing()
+  useNoMailServer()
   const csv = useDownload(api.assignments.export)
   const programActions = useProgramActions(read.data?.program)
 
@@ -73,13 +71,13 @@ function Progress({ programId }: { programId: string }): ReactElement {
         title={t("progress.title")}
         onBack={groupId ? () => setGroupId(undefined) : undefined}
       >
-        <Awaiting read={read} />
+        <LoadingState read={read} />
       </Screen>
     )
   }
   const { program, figures } = read.data
-  const held = program.figures.assigned > 0
-  const exportCsv = held && {
+  const isAssigned = program.figures.assigned > 0
+  const exportCsv = isAssigned && {
     icon: "download-outline" as const,
     label: t("progress.export"),
     onPress: () => csv.save(`progress-${today}.csv`, { query }),
@@ -100,7 +98,7 @@ function Progress({ programId }: { programId: string }): ReactElement {
           action={programActions.restore}
         />
       )}
-      {held && (
+      {isAssigned && (
         <>
           <Figure
             value={formatPercent(figures.percent)}
@@ -113,18 +111,18 @@ function Progress({ programId }: { programId: string }): ReactElement {
               navigation.navigate("MarkModule", { programId, moduleId, groupId })
             }
           />
-          <Chips<Standing | undefined>
+          <Chips<DisplayStatus | undefined>
             label={t("progress.statusFilter")}
             options={[
               { value: undefined, label: t("common.all"), count: figures.assigned },
-              ...(Object.keys(FIGURE_OF) as Standing[]).map((value) => ({
+              ...(Object.keys(FIGURE_OF) as DisplayStatus[]).map((value) => ({
                 value,
                 label: t(`progress.status.${value}`),
                 count: figures[FIGURE_OF[value]],
               })),
             ]}
-            value={standing}
-            onChange={setStanding}
+            value={displayStatus}
+            onChange={setDisplayStatus}
           />
         </>
       )}
@@ -132,7 +130,7 @@ function Progress({ programId }: { programId: string }): ReactElement {
   )
 
   const unassigned = program.assignOnApproval ? "progress.onApproval" : "progress.nobody"
-  const unheld = program.status === "published" ? unassigned : "progress.unpublished"
+  const emptyReason = program.status === "published" ? unassigned : "progress.unpublished"
 
   return (
     <Screen
@@ -156,7 +154,7 @@ function Progress({ programId }: { programId: string }): ReactElement {
           <ProgressFooter
             program={program}
             learners={learners}
-            behind={countBehind(figures, standing)}
+            behind={countBehind(figures, displayStatus)}
           />
         )
       }
@@ -174,7 +172,7 @@ function Progress({ programId }: { programId: string }): ReactElement {
         }
         empty={{
           icon: "people-outline",
-          ...t(held ? "progress.noMatch" : unheld, { returnObjects: true }),
+          ...t(isAssigned ? "progress.noMatch" : emptyReason, { returnObjects: true }),
         }}
         renderItem={renderLearner}
       />

@@ -1,7 +1,7 @@
 import type { ReactElement } from "react"
 
 import { Banner, Button, Text } from "@/components"
-import { useOnline, useSettled } from "@/hooks"
+import { useOnline, useIsStable } from "@/hooks"
 import { t } from "@/i18n"
 import { DecisionBar } from "@/screens/AgentScreen/DecisionBar"
 import { UnseenNotice } from "@/screens/AgentScreen/UnseenNotice"
@@ -28,7 +28,7 @@ export function ReviewFooter(props: ReviewFooterProps): ReactElement {
   const { seen, files, overtaken, disabled, nextLabel, onApprove, onReject, onNext } = props
   const { id, version, name, status, queuedAt, approvalGaps } = seen.agent
   const subject = `${id} ${version}`
-  const slow = useSettled(id)
+  const slow = useIsStable(id)
   const online = useOnline()
   const standing = t(`review.standing.${status}`, { name })
 

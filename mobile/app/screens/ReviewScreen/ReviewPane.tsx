@@ -8,7 +8,7 @@ import { useOnline } from "@/hooks"
 import { t } from "@/i18n"
 import { currentDocuments, useSeenAgent } from "@/screens/AgentScreen/useSeenAgent"
 import { OPEN_AT_ONCE, useShownDocuments } from "@/screens/AgentScreen/useShownDocuments"
-import { useVerdicts } from "@/screens/AgentScreen/useVerdicts"
+import { useDecisions } from "@/screens/AgentScreen/useDecisions"
 import { spacing } from "@/theme"
 
 import { AgentHeading } from "./AgentHeading"
@@ -36,7 +36,7 @@ export function ReviewPane(props: ReviewPaneProps): ReactElement {
   const seen = useSeenAgent(live)
   const { agent } = seen
   const { name, queuedAt } = agent
-  const verdicts = useVerdicts(agent)
+  const decisions = useDecisions(agent)
   const [wasQueued] = useState(!!queuedAt)
   const online = useOnline()
   const [acted, setActed] = useState(false)
@@ -51,10 +51,10 @@ export function ReviewPane(props: ReviewPaneProps): ReactElement {
     (one, other) => order.indexOf(one.kind) - order.indexOf(other.kind),
   )
   const pending = documents.filter(({ review }) => review === "pending")
-  const overtaken = wasQueued && !acted && !verdicts.busy
+  const overtaken = wasQueued && !acted && !decisions.busy
 
   async function judge(document: AgentDocument, verdict: "accept" | "sendBack"): Promise<void> {
-    if (!(await verdicts[verdict](document))) return
+    if (!(await decisions[verdict](document))) return
     setActed(true)
     if (pending.some(({ id }) => id !== document.id)) return onActed()
     if (verdict === "sendBack") onDecided(agent, t("review.outcome.sentBack", { name }))
@@ -62,7 +62,7 @@ export function ReviewPane(props: ReviewPaneProps): ReactElement {
   }
 
   async function reject(): Promise<void> {
-    if (await verdicts.reject()) onDecided(agent, t("review.outcome.rejected", { name }))
+    if (await decisions.reject()) onDecided(agent, t("review.outcome.rejected", { name }))
   }
 
   return (
@@ -74,7 +74,7 @@ export function ReviewPane(props: ReviewPaneProps): ReactElement {
           {outcomes}
           <ReviewFooter
             {...{ seen, files, overtaken }}
-            disabled={verdicts.busy}
+            disabled={decisions.busy}
             onNext={() => onNext(overtaken)}
             nextLabel={t(isLast ? "review.finish" : "review.next")}
             onApprove={() => onApprove(agent)}
@@ -91,7 +91,7 @@ export function ReviewPane(props: ReviewPaneProps): ReactElement {
             {...{ document, files, index }}
             count={documents.length}
             disabled={
-              !online || verdicts.busy || seen.unseen.length > 0 || agent.status === "inactive"
+              !online || decisions.busy || seen.unseen.length > 0 || agent.status === "inactive"
             }
             onAccept={() => judge(document, "accept")}
             onSendBack={() => judge(document, "sendBack")}

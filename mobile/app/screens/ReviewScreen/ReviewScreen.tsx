@@ -1,8 +1,8 @@
 import { api } from "@field-agency/core"
 import { type ReactElement, useEffect } from "react"
 
-import { Awaiting, Button, EmptyState, type HeaderProps, Screen } from "@/components"
-import { useLatest, useMailsNothing, useRead } from "@/hooks"
+import { LoadingState, Button, EmptyState, type HeaderProps, Screen } from "@/components"
+import { useLatest, useNoMailServer, useRead } from "@/hooks"
 import { t } from "@/i18n"
 import type { ScreenProps } from "@/navigators"
 
@@ -23,7 +23,7 @@ export function ReviewScreen({ navigation, route }: ScreenProps<"Review">): Reac
   const latestNextId = useLatest(nextId)
   useReadyForReview(nextId, "viewer")
   // For the pane, which is drawn only once the agent has come.
-  useMailsNothing()
+  useNoMailServer()
 
   const show = (next: string | undefined): void => navigation.setParams({ id: next })
   const goOn = (): void => show(latestNextId())
@@ -101,7 +101,11 @@ export function ReviewScreen({ navigation, route }: ScreenProps<"Review">): Reac
         </>
       }
     >
-      {finished ? <EmptyState {...emptyQueue()} /> : <Awaiting read={id ? read : queue.pages} />}
+      {finished ? (
+        <EmptyState {...emptyQueue()} />
+      ) : (
+        <LoadingState read={id ? read : queue.pages} />
+      )}
     </Screen>
   )
 }

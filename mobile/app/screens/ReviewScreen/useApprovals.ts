@@ -2,8 +2,7 @@ import { type AgentDetail, api } from "@field-agency/core"
 import { useNavigation } from "@react-navigation/native"
 import { useRef, useState } from "react"
 
-import { useToast } from "@/components"
-import { useWrite } from "@/hooks"
+import { useToast, useWrite } from "@/hooks"
 import { t } from "@/i18n"
 import { describeFailure, type Failure, isTransient } from "@/services/api"
 

@@ -1,11 +1,11 @@
 import { api, NewColleague } from "@field-agency/core"
 import type { ReactElement } from "react"
 
-import { Column, FormScreen, Text, TextField, useToast } from "@/components"
-import { useMe, useSchemaForm, useWrite } from "@/hooks"
+import { Column, FormScreen, Text, TextField } from "@/components"
+import { useMe, useSchemaForm, useToast, useWrite } from "@/hooks"
 import { t } from "@/i18n"
 import type { ScreenProps } from "@/navigators"
-import { MailHeld } from "@/screens/AccountScreen/MailHeld"
+import { ConfirmEmailBanner } from "@/screens/AccountScreen/ConfirmEmailBanner"
 import { MailNotice } from "@/screens/AccountScreen/MailNotice"
 
 export function InviteManagerScreen({ navigation }: ScreenProps<"InviteManager">): ReactElement {
@@ -30,7 +30,7 @@ export function InviteManagerScreen({ navigation }: ScreenProps<"InviteManager">
       needsConnection
       onSubmit={form.handleSubmit((body) => invite.run({ body }))}
     >
-      <MailHeld />
+      <ConfirmEmailBanner />
       <Text tone="dim">{t("settings.managers.intro", { agency: agency.name })}</Text>
       <Column>
         <TextField

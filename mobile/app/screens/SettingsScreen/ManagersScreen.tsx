@@ -16,7 +16,7 @@ import type { ScreenProps } from "@/navigators"
 import { InvitationLabel } from "@/screens/AgentScreen/InvitationLabel"
 import { spacing } from "@/theme"
 
-function standingOf({ role, joinedAt }: Colleague): StatusLabelProps {
+function displayStatusOf({ role, joinedAt }: Colleague): StatusLabelProps {
   if (!joinedAt) return { icon: "hourglass-outline", label: t("settings.managers.pending") }
   if (role === "owner") return { icon: "star-outline", label: t("settings.managers.owner") }
   return { icon: "person-outline", label: t("settings.managers.manager") }
@@ -70,7 +70,7 @@ function ManagerRow(props: { colleague: Colleague; removable: boolean }): ReactE
   } as const
   return (
     <ListRow title={name} subtitle={email} action={props.removable ? action : undefined}>
-      <StatusLabel {...standingOf(props.colleague)} />
+      <StatusLabel {...displayStatusOf(props.colleague)} />
       {!joinedAt && !!invitationState && (
         <InvitationLabel invitation={{ state: invitationState }} />
       )}

@@ -1,8 +1,8 @@
 import { api, ProfileChange } from "@field-agency/core"
 import { observer } from "mobx-react-lite"
 
-import { MenuCard, Screen, Section, Segments, useDialogs } from "@/components"
-import { useMe, useWrite } from "@/hooks"
+import { MenuCard, Screen, Section, Segments } from "@/components"
+import { useDialogs, useMe, useWrite } from "@/hooks"
 import { t } from "@/i18n"
 import { useDevice } from "@/models"
 import type { ScreenProps } from "@/navigators"

@@ -1,8 +1,8 @@
 import { api, Stage } from "@field-agency/core"
 import type { ReactElement } from "react"
 
-import { Button, Column, ListRow, PagedList, Screen, Text, useToast } from "@/components"
-import { useMe, useRead, useWhyUnmailed, useWrite } from "@/hooks"
+import { Button, Column, ListRow, PagedList, Screen, Text } from "@/components"
+import { useMailWarning, useMe, useRead, useToast, useWrite } from "@/hooks"
 import { t } from "@/i18n"
 import type { ScreenProps } from "@/navigators"
 import { InvitationLabel } from "@/screens/AgentScreen/InvitationLabel"
@@ -14,8 +14,8 @@ import { daysSince } from "@/utils/format"
 export function StageScreen({ navigation, route }: ScreenProps<"Stage">): ReactElement {
   const stage = Stage.catch("invited").parse(route.params.stage)
   const toast = useToast()
-  const unmailed = useWhyUnmailed()
-  const held = useMe().mailHeld && stage === "invited"
+  const mailWarning = useMailWarning()
+  const awaitsConfirmation = useMe().mailHeld && stage === "invited"
   const confirmMailing = useConfirmMailing()
   const { move, withoutLink = 0 } =
     useRead(api.onboarding.stages).data?.stages.find((one) => one.stage === stage) ?? {}
@@ -29,7 +29,7 @@ export function StageScreen({ navigation, route }: ScreenProps<"Stage">): ReactE
         [
           t("stuck.nudged", { count: sent }),
           skipped > 0 && t("stuck.notNudged", { count: skipped }),
-          sent > 0 && unmailed,
+          sent > 0 && mailWarning,
         ]
           .filter(Boolean)
           .join(" "),
@@ -78,7 +78,7 @@ export function StageScreen({ navigation, route }: ScreenProps<"Stage">): ReactE
             <Text tone="dim">
               {withoutLink > 0
                 ? t("stuck.giveLinks", { count: withoutLink })
-                : t(held ? "stuck.held" : `stuck.step.${stage}`)}
+                : t(awaitsConfirmation ? "stuck.held" : `stuck.step.${stage}`)}
             </Text>
           </Column>
         }

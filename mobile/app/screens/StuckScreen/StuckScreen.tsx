@@ -43,8 +43,8 @@ const MOVE_ICONS = { agent: "person-outline", manager: "hand-right" } as const
 function StageRow({ summary, total }: { summary: StageSummary; total: number }): ReactElement {
   const { stage, count, oldestSince, move, withoutLink } = summary
   const navigation = useAppNavigation()
-  const held = useMe().mailHeld && stage === "invited" && count > 0
-  const mover = held ? "manager" : move
+  const awaitsConfirmation = useMe().mailHeld && stage === "invited" && count > 0
+  const mover = awaitsConfirmation ? "manager" : move
   const name = t(`stuck.stage.${stage}`)
   return (
     <ListRow
@@ -65,7 +65,7 @@ function StageRow({ summary, total }: { summary: StageSummary; total: number }):
         <StatusLabel
           icon={mover ? MOVE_ICONS[mover] : "checkmark-done"}
           tone={mover === "manager" && count > 0 ? "text" : "dim"}
-          label={t(held ? "stuck.held" : `stuck.step.${stage}`)}
+          label={t(awaitsConfirmation ? "stuck.held" : `stuck.step.${stage}`)}
         />
       )}
       {withoutLink > 0 && (

@@ -11,7 +11,7 @@ import { parseISO } from "date-fns/parseISO"
 import type { ReactElement } from "react"
 import * as z from "zod"
 
-import { AwaitingScreen, Column, DateField, FormScreen, Text, TextField } from "@/components"
+import { Column, DateField, FormScreen, LoadingScreen, Text, TextField } from "@/components"
 import { useMe, useRead, useSchemaForm, useWrite } from "@/hooks"
 import { t } from "@/i18n"
 import { type ScreenProps, useAppNavigation } from "@/navigators"
@@ -42,7 +42,7 @@ export function EditTargetScreen({ route }: ScreenProps<"EditTarget">): ReactEle
     { editing: true },
   )
   if (read.data) return <TargetForm target={read.data} />
-  return <AwaitingScreen title={t("targets.edit")} read={read} />
+  return <LoadingScreen title={t("targets.edit")} read={read} />
 }
 
 function TargetForm({ target }: { target?: Target }): ReactElement {

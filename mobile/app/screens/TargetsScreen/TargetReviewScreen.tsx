@@ -12,17 +12,15 @@ import {
   Screen,
   Section,
   Text,
-  useDialogs,
-  useToast,
 } from "@/components"
-import { useConfirmedWrite, useRead, useWrite } from "@/hooks"
+import { useConfirmedWrite, useDialogs, useRead, useToast, useWrite } from "@/hooks"
 import { t } from "@/i18n"
 import { type ScreenProps, useAppNavigation } from "@/navigators"
 import { DecisionBar } from "@/screens/AgentScreen/DecisionBar"
 import { useAskReason } from "@/screens/AgentScreen/useAskReason"
 import { formatPercent, formatPeriod } from "@/utils/format"
 
-import { describeGoal, describeResult, TargetStanding } from "./TargetRow"
+import { describeGoal, describeResult, TargetStatusLabel } from "./TargetRow"
 import { useNextResult } from "./useNextResult"
 
 export function TargetReviewScreen(props: ScreenProps<"TargetReview">): ReactElement {
@@ -152,7 +150,7 @@ function Submission({ target }: { target: TargetAssignment }): ReactElement {
         ) : (
           <Figure value={formatPercent(percent)} label={describeResult(target)} />
         )}
-        <TargetStanding target={target} />
+        <TargetStatusLabel target={target} />
       </Column>
       {!!reviewNote && <Banner title={t("targets.reject.label")} message={reviewNote} />}
       {percent !== null && (

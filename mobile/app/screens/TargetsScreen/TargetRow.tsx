@@ -1,10 +1,10 @@
 import type { ReportFilter, TargetAssignment } from "@field-agency/core"
 import type { ReactElement } from "react"
 
-import { type IconName, ListRow, Row, StatusLabel, Text, usePrefetchFile } from "@/components"
+import { ListRow, Row, StatusLabel, Text, usePrefetchFile } from "@/components"
 import { t } from "@/i18n"
 import { useAppNavigation } from "@/navigators"
-import { spacing } from "@/theme"
+import { type IconName, spacing } from "@/theme"
 import { formatPercent, formatPeriod, formatQuantity } from "@/utils/format"
 
 const ICONS = {
@@ -15,15 +15,15 @@ const ICONS = {
   missed: "remove-circle-outline",
 } satisfies Record<string, IconName>
 
-function standingOf({ status, stage, reviewNote }: TargetAssignment): keyof typeof ICONS {
+function displayStatusOf({ status, stage, reviewNote }: TargetAssignment): keyof typeof ICONS {
   if (status === "submitted" || status === "approved") return status
   if (reviewNote) return "returned"
   return stage === "closed" ? "missed" : "assigned"
 }
 
-export function TargetStanding({ target }: { target: TargetAssignment }): ReactElement {
-  const standing = standingOf(target)
-  return <StatusLabel icon={ICONS[standing]} label={t(`targets.standing.${standing}`)} />
+export function TargetStatusLabel({ target }: { target: TargetAssignment }): ReactElement {
+  const displayStatus = displayStatusOf(target)
+  return <StatusLabel icon={ICONS[displayStatus]} label={t(`targets.standing.${displayStatus}`)} />
 }
 
 export const describeGoal = ({ goalValue, unit }: TargetAssignment): string =>
@@ -66,8 +66,8 @@ export function TargetRow({ target, ofAgent, among }: TargetRowProps): ReactElem
         <Text preset="caption" tone="dim">
           {formatPeriod(target.periodStart, target.periodEnd)}
         </Text>
-        {(ofAgent || !["assigned", "submitted"].includes(standingOf(target))) && (
-          <TargetStanding target={target} />
+        {(ofAgent || !["assigned", "submitted"].includes(displayStatusOf(target))) && (
+          <TargetStatusLabel target={target} />
         )}
       </Row>
     </ListRow>

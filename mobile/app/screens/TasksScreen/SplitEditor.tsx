@@ -3,7 +3,8 @@ import { randomUUID } from "expo-crypto"
 import { type ReactElement, useState } from "react"
 import { View } from "react-native"
 
-import { Banner, Button, IconButton, InputBox, Row, Section, Text, useToast } from "@/components"
+import { Banner, Button, IconButton, InputBox, Row, Section, Text } from "@/components"
+import { useToast } from "@/hooks"
 import { t } from "@/i18n"
 import { AudienceSheet } from "@/screens/AgentsScreen/AudienceSheet"
 
@@ -21,11 +22,11 @@ export function SplitEditor({ total, shares, onChange, invalid }: SplitEditorPro
   const toast = useToast()
   const [shown, setShown] = useState<number>(LIMITS.pageSize)
   const picking = useAssignees((agents) => {
-    const held = new Map(shares.map((share) => [share.agentId, share]))
+    const existing = new Map(shares.map((share) => [share.agentId, share]))
     onChange([
       ...shares.filter(({ agentId }) => !agentId),
       ...agents.map(
-        ({ id, name }) => held.get(id) ?? { id: randomUUID(), agentId: id, name, qty: "" },
+        ({ id, name }) => existing.get(id) ?? { id: randomUUID(), agentId: id, name, qty: "" },
       ),
     ])
   })

@@ -2,17 +2,8 @@ import { api, type Task } from "@field-agency/core"
 import type { ReactElement } from "react"
 import { useController, useWatch } from "react-hook-form"
 
-import {
-  AwaitingScreen,
-  Button,
-  Column,
-  DateField,
-  FormScreen,
-  Text,
-  TextField,
-  useDialogs,
-} from "@/components"
-import { useAskToNotify, useRead, useWrite } from "@/hooks"
+import { Button, Column, DateField, FormScreen, LoadingScreen, Text, TextField } from "@/components"
+import { useAskToNotify, useDialogs, useRead, useWrite } from "@/hooks"
 import { t } from "@/i18n"
 import { type ScreenProps, useAppNavigation } from "@/navigators"
 import { readWhole } from "@/utils/typed"
@@ -26,7 +17,7 @@ export const NewTaskScreen = (): ReactElement => <TaskForm />
 export function EditTaskScreen({ route }: ScreenProps<"EditTask">): ReactElement {
   const read = useRead(api.tasks.get, { params: { id: route.params.id } }, { editing: true })
   if (read.data) return <TaskForm task={read.data} />
-  return <AwaitingScreen title={t("tasks.edit")} read={read} />
+  return <LoadingScreen title={t("tasks.edit")} read={read} />
 }
 
 function TaskForm({ task }: { task?: Task }): ReactElement {

@@ -1,8 +1,9 @@
 import type { TaskShare, TaskStatus, TaskSummary } from "@field-agency/core"
 import type { ReactElement } from "react"
 
-import { type IconName, StatusLabel } from "@/components"
+import { StatusLabel } from "@/components"
 import { t } from "@/i18n"
+import type { IconName } from "@/theme"
 import { formatDay } from "@/utils/format"
 
 export const STATUS_ICONS: Record<TaskStatus, IconName> = {

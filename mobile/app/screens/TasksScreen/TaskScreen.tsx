@@ -89,8 +89,8 @@ function Heading({ task }: { task: Task }): ReactElement {
 function Shares({ task: { shares, version } }: { task: Task }): ReactElement {
   const navigation = useAppNavigation()
   const [shown, setShown] = useState<number>(LIMITS.pageSize)
-  const [handed, setHanded] = useState<{ shareId: string; version: number }>()
-  const openMenu = useShareMenu((shareId) => setHanded({ shareId, version }))
+  const [reassigning, setReassigning] = useState<{ shareId: string; version: number }>()
+  const openMenu = useShareMenu((shareId) => setReassigning({ shareId, version }))
   const unassignedFirst = [...shares].sort((a, b) => Number(!b.agentId) - Number(!a.agentId))
   return (
     <Section title={t("tasks.shares")} gap="none">
@@ -117,7 +117,7 @@ function Shares({ task: { shares, version } }: { task: Task }): ReactElement {
       {shown < shares.length && (
         <Button preset="quiet" label={t("tasks.more")} onPress={() => setShown(shown * 2)} />
       )}
-      {handed && <ReassignDialog {...handed} onClose={() => setHanded(undefined)} />}
+      {reassigning && <ReassignDialog {...reassigning} onClose={() => setReassigning(undefined)} />}
     </Section>
   )
 }

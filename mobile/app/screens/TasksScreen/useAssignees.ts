@@ -1,7 +1,7 @@
 import { api, type Assignees, type Audience } from "@field-agency/core"
 import { useRef, useState } from "react"
 
-import { useToast } from "@/components"
+import { useToast } from "@/hooks"
 import { t } from "@/i18n"
 import { hasAgent } from "@/screens/AgentsScreen/audience"
 import type { AudienceSheetProps } from "@/screens/AgentsScreen/AudienceSheet"
@@ -22,7 +22,7 @@ export function useAssignees(onPicked: (agents: Assignees["agents"]) => void): A
   const toast = useToast()
   const names = useRef(new Map<string, string>()).current
   const [audience, setAudience] = useState<Audience>()
-  const [held, setHeld] = useState<string[]>([])
+  const [initialIds, setInitialIds] = useState<string[]>([])
   const [pending, setPending] = useState(false)
   const [leftOut, setLeftOut] = useState(0)
 
@@ -45,14 +45,16 @@ export function useAssignees(onPicked: (agents: Assignees["agents"]) => void): A
     for (const { id, name } of agents) names.set(id, name)
     // The server leaves out the inactive, but one who holds a share keeps it until they are unticked.
     const found = new Set(agents.map(({ id }) => id))
-    const kept = body.matching?.q ? [] : held.filter((id) => !found.has(id) && hasAgent(body, id))
+    const kept = body.matching?.q
+      ? []
+      : initialIds.filter((id) => !found.has(id) && hasAgent(body, id))
     setLeftOut(result.data.leftOut - kept.length)
     onPicked([...named(kept), ...agents])
   }
 
   return {
     open(agentIds) {
-      setHeld(agentIds)
+      setInitialIds(agentIds)
       setAudience({ agentIds })
     },
     sheet: audience && {

@@ -1,7 +1,6 @@
 import { api, DoneQuantity, type TaskShare, TaskStatus } from "@field-agency/core"
 
-import { type MenuAction, useDialogs } from "@/components"
-import { useWrite } from "@/hooks"
+import { type MenuAction, useDialogs, useWrite } from "@/hooks"
 import { t } from "@/i18n"
 import { TypedWhole } from "@/utils/typed"
 

@@ -1,8 +1,9 @@
 import type { ToolkitItem, ToolkitItemDetail, ToolkitKind } from "@field-agency/core"
 import type { ReactElement } from "react"
 
-import { type IconName, ListRow, type ListRowProps } from "@/components"
+import { ListRow, type ListRowProps } from "@/components"
 import { t } from "@/i18n"
+import type { IconName } from "@/theme"
 import { formatSize } from "@/utils/format"
 
 export const ITEM_ICONS: Record<ToolkitKind, IconName> = {

@@ -2,8 +2,8 @@ import { api } from "@field-agency/core"
 import { openURL } from "expo-linking"
 import type { ReactElement } from "react"
 
-import { AwaitingScreen, Button, Column, FileViewer, Screen, Text } from "@/components"
-import { useHandOver, useRead } from "@/hooks"
+import { Button, Column, FileViewer, LoadingScreen, Screen, Text } from "@/components"
+import { useExternalAction, useRead } from "@/hooks"
 import { t } from "@/i18n"
 import type { ScreenProps } from "@/navigators"
 
@@ -14,9 +14,9 @@ import { useItemMenu } from "./useItemMenu"
 export function ToolkitItemScreen({ navigation, route }: ScreenProps<"ToolkitItem">): ReactElement {
   const read = useRead(api.toolkit.get, { params: { id: route.params.itemId } })
   const showMenu = useItemMenu(() => navigation.goBack())
-  const handOver = useHandOver()
+  const external = useExternalAction()
   const item = read.data
-  if (!item) return <AwaitingScreen title={t("toolkit.title")} read={read} />
+  if (!item) return <LoadingScreen title={t("toolkit.title")} read={read} />
 
   const { title, fileKey, url } = item
   const uses = usesOf(item).join(", ")
@@ -37,7 +37,7 @@ export function ToolkitItemScreen({ navigation, route }: ScreenProps<"ToolkitIte
             preset="primary"
             icon="open-outline"
             label={t("toolkit.openLink")}
-            onPress={() => handOver.run(() => openURL(url))}
+            onPress={() => external.run(() => openURL(url))}
           />
         )
       }

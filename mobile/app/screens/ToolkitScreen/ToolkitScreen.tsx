@@ -6,16 +6,13 @@ import {
   type IconButtonProps,
   ListControls,
   ListRow,
-  type MenuAction,
   PagedList,
   Screen,
   SearchField,
   UploadProgress,
-  useDialogs,
   usePrefetchFile,
-  useToast,
 } from "@/components"
-import { type Pages, useLeaveGuard, usePages } from "@/hooks"
+import { type MenuAction, type Pages, useDialogs, useLeaveGuard, usePages, useToast } from "@/hooks"
 import { t } from "@/i18n"
 import { type ScreenProps, useAppNavigation } from "@/navigators"
 import { useServices } from "@/services"

@@ -1,10 +1,9 @@
 import { api, NewFolder, type ToolkitFolder } from "@field-agency/core"
 
-import { useDialogs } from "@/components"
-import { useWrite } from "@/hooks"
+import { useDialogs, useWrite } from "@/hooks"
 import { t } from "@/i18n"
 
-import { useFilingMenu } from "./useFilingMenu"
+import { useEntryMenu } from "./useEntryMenu"
 
 interface FolderActions {
   create(parentId: string | null): void
@@ -13,7 +12,7 @@ interface FolderActions {
 
 export function useFolderActions(): FolderActions {
   const dialogs = useDialogs()
-  const showMenu = useFilingMenu()
+  const showMenu = useEntryMenu()
   const create = useWrite(api.folders.create, { quiet: true })
   const rename = useWrite(api.folders.update, { quiet: true })
   const move = useWrite(api.folders.update)

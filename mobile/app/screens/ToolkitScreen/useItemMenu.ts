@@ -1,21 +1,20 @@
 import { api, NewLink, type ToolkitItem } from "@field-agency/core"
 
-import { useDialogs, useToast } from "@/components"
-import { useOutbox, useWrite } from "@/hooks"
+import { useDialogs, useOutbox, useToast, useWrite } from "@/hooks"
 import { t } from "@/i18n"
 import { useServices } from "@/services"
 import { describeFailure, isTransient } from "@/services/api"
-import { asksOfUnsent } from "@/services/outbox/overlay"
+import { refersToUnsent } from "@/services/outbox/overlay"
 
 import { usesOf } from "./ItemRow"
-import { useFilingMenu } from "./useFilingMenu"
+import { useEntryMenu } from "./useEntryMenu"
 
 export function useItemMenu(onDeleted?: () => void): (item: ToolkitItem) => void {
   const { api: client } = useServices()
   const outbox = useOutbox()
   const dialogs = useDialogs()
   const toast = useToast()
-  const showMenu = useFilingMenu()
+  const showMenu = useEntryMenu()
   const edit = useWrite(api.toolkit.update, { quiet: true })
   const move = useWrite(api.toolkit.update)
   const remove = useWrite(api.toolkit.remove, { onDone: onDeleted })
@@ -25,7 +24,7 @@ export function useItemMenu(onDeleted?: () => void): (item: ToolkitItem) => void
     const result = await client.call(api.toolkit.get, { params: { id } })
     if (
       !result.ok &&
-      (isTransient(result.failure) || asksOfUnsent(outbox.list(), { params: { id } }))
+      (isTransient(result.failure) || refersToUnsent(outbox.list(), { params: { id } }))
     )
       return t("outbox.deleteUnchecked")
     if (!result.ok) {

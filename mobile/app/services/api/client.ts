@@ -13,7 +13,7 @@ function parsed(body: unknown): unknown {
   }
 }
 
-function judge(endpoint: Endpoint, status: number, body: unknown): Result<unknown> {
+function parseResponse(endpoint: Endpoint, status: number, body: unknown): Result<unknown> {
   const succeeded = status >= 200 && status < 300
   if (succeeded && endpoint.download) return { ok: true, data: body ?? "" }
   if (status === 204) return { ok: true, data: undefined }
@@ -55,7 +55,7 @@ export function createApiClient(session: Session, timeout = config.requestTimeou
         ...(options.idempotencyKey && { "Idempotency-Key": options.idempotencyKey }),
       },
       read(status, body) {
-        const result = judge(endpoint, status, body)
+        const result = parseResponse(endpoint, status, body)
         if (token && !result.ok && result.failure.kind === "signedOut")
           session.expire(token, result.failure.reason)
         return result

@@ -17,7 +17,7 @@ export type Failure =
   /** It must follow an edit that is still in the outbox. */
   | { kind: "unsent" }
   /** It could be neither sent nor stored. */
-  | { kind: "unkept" }
+  | { kind: "storageFull" }
   /** The token is no longer valid. */
   | { kind: "signedOut"; reason?: SignOutReason }
   /** The server understood, and said no. */

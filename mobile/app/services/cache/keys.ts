@@ -25,10 +25,10 @@ export function keyOf(endpoint: Endpoint, input: AnyInput = {}): QueryKey {
 }
 
 /** Searches, previews and signed URLs are of use only for the moment. */
-export function isFleeting(key: QueryKey): boolean {
+export function isTemporary(key: QueryKey): boolean {
   const [area, , { query, body }] = key as [Area, string, { query: { q?: string }; body: object }]
   return area === "files" || !!query.q || Object.keys(body).length > 0
 }
 
 /** How long an answer that no screen shows stays in memory. */
-export const lifetimeOf = (key: QueryKey): number => (isFleeting(key) ? 5 * 60_000 : Infinity)
+export const lifetimeOf = (key: QueryKey): number => (isTemporary(key) ? 5 * 60_000 : Infinity)

@@ -16,7 +16,7 @@ const goesBack = (from: TaskShare, to: TaskShare): boolean =>
  * Writes agents' reports into the task on show, whose thousands of shares would otherwise be fetched
  * again for each. Gives its key if that leaves it current.
  */
-export function keepProgress(client: QueryClient, events: LiveEvent[]): QueryKey | undefined {
+export function applyTaskProgress(client: QueryClient, events: LiveEvent[]): QueryKey | undefined {
   const reports = events.flatMap((event) =>
     event.type === "task.share_updated" && event.agentId && event.progress ? event : [],
   )

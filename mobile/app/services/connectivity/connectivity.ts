@@ -9,11 +9,11 @@ export interface Connectivity {
 }
 
 const health = api.server.health
-const ANSWER_WITHIN_MS = 15_000
-const AGAIN_AFTER_MS = { online: 60_000, offline: 3000 }
-let checkUnlessAsking: (() => void) | undefined
+const RESPONSE_TIMEOUT_MS = 15_000
+const POLL_INTERVAL_MS = { online: 60_000, offline: 3000 }
+let checkIfIdle: (() => void) | undefined
 
-async function answers(address: string, signal: AbortSignal): Promise<boolean> {
+async function isHealthy(address: string, signal: AbortSignal): Promise<boolean> {
   try {
     const response = await fetch(`${address}${health.path}`, { cache: "no-cache", signal })
     return response.ok && health.answer.safeParse(await response.json()).success
@@ -24,25 +24,25 @@ async function answers(address: string, signal: AbortSignal): Promise<boolean> {
 
 export const connectivity: Connectivity = {
   watch(address, onChange) {
-    let asking: AbortController | undefined
+    let inFlight: AbortController | undefined
     let timer: ReturnType<typeof setTimeout> | undefined
     let link: string | undefined
 
     function cancel(): void {
       clearTimeout(timer)
-      asking?.abort()
-      asking = undefined
+      inFlight?.abort()
+      inFlight = undefined
     }
 
     async function check(): Promise<void> {
       cancel()
-      const mine = (asking = new AbortController())
-      timer = setTimeout(() => mine.abort(), ANSWER_WITHIN_MS)
-      const online = await answers(address, mine.signal)
-      if (asking !== mine) return
+      const mine = (inFlight = new AbortController())
+      timer = setTimeout(() => mine.abort(), RESPONSE_TIMEOUT_MS)
+      const online = await isHealthy(address, mine.signal)
+      if (inFlight !== mine) return
       clearTimeout(timer)
-      asking = undefined
-      timer = setTimeout(check, AGAIN_AFTER_MS[online ? "online" : "offline"])
+      inFlight = undefined
+      timer = setTimeout(check, POLL_INTERVAL_MS[online ? "online" : "offline"])
       onChange(online)
     }
 
@@ -55,13 +55,13 @@ export const connectivity: Connectivity = {
       link = present
     })
     // A new check cancels the one under way, so a silent server would never be given up on.
-    checkUnlessAsking = () => asking ?? check()
+    checkIfIdle = () => inFlight ?? check()
 
     return () => {
-      checkUnlessAsking = undefined
+      checkIfIdle = undefined
       stop()
       cancel()
     }
   },
-  recheck: () => void checkUnlessAsking?.(),
+  recheck: () => void checkIfIdle?.(),
 }

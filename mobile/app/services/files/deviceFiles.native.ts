@@ -11,9 +11,9 @@ import type { DeviceFiles } from "./types"
 
 const FLAG_GRANT_READ_URI_PERMISSION = 1
 
-async function withOutgoingCopy(name: string, act: (copy: File) => Promise<void>): Promise<void> {
+async function withOutgoingCopy(name: string, task: (copy: File) => Promise<void>): Promise<void> {
   try {
-    await act(outgoingFile(name))
+    await task(outgoingFile(name))
   } catch (error) {
     deleteOutgoing()
     throw error

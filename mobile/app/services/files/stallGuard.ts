@@ -3,9 +3,9 @@ import { AppState } from "react-native"
 import type { DeviceFiles } from "./types"
 
 const TICK_MS = 5000
-const SENDING_PATIENCE_MS = 60_000
+const STALL_TIMEOUT_MS = 60_000
 /** Once it has every byte, the server may be storing a long video or importing a roster. */
-const ANSWER_PATIENCE_MS = 180_000
+const RESPONSE_TIMEOUT_MS = 180_000
 
 /**
  * Makes an upload fail once it stops moving: a browser and iOS's background session would both
@@ -16,18 +16,19 @@ export const withStallGuard =
   async (file, { signal, onProgress, ...request }) => {
     const attempt = new AbortController()
     signal?.addEventListener("abort", () => attempt.abort())
-    let patience = SENDING_PATIENCE_MS
+    let remainingMs = STALL_TIMEOUT_MS
     const timer = setInterval(() => {
-      if (AppState.currentState === "background") patience = Math.max(patience, SENDING_PATIENCE_MS)
-      else patience -= TICK_MS
-      if (patience <= 0) attempt.abort()
+      if (AppState.currentState === "background")
+        remainingMs = Math.max(remainingMs, STALL_TIMEOUT_MS)
+      else remainingMs -= TICK_MS
+      if (remainingMs <= 0) attempt.abort()
     }, TICK_MS)
     try {
       return await send(file, {
         ...request,
         signal: attempt.signal,
         onProgress(fraction) {
-          patience = fraction < 1 ? SENDING_PATIENCE_MS : ANSWER_PATIENCE_MS
+          remainingMs = fraction < 1 ? STALL_TIMEOUT_MS : RESPONSE_TIMEOUT_MS
           onProgress?.(fraction)
         },
       })

@@ -76,7 +76,7 @@ export function needsShrinking(file: PickedFile, rule: UploadRule): boolean {
 }
 
 /** Only what is plain from outside. The server judges by content, so a doubtful file is sent. */
-export function objectionTo(file: PickedFile, rule: UploadRule): Problem | undefined {
+export function validateFile(file: PickedFile, rule: UploadRule): Problem | undefined {
   const { name, mimeType = "", size = 0 } = file
   const matches = rule.formats.filter(
     (format) => format.mimeType === mimeType || name.toLowerCase().endsWith(`.${format.extension}`),

@@ -14,10 +14,10 @@ export function createNotifier(): Notifier {
   let timers: ReturnType<typeof setTimeout>[] = []
   let lastChange = Promise.resolve()
 
-  async function bySystem(act: () => Promise<unknown>): Promise<boolean> {
+  async function bySystem(task: () => Promise<unknown>): Promise<boolean> {
     try {
       if (!(await system.isAllowed())) return false
-      await act()
+      await task()
       return true
     } catch {
       return false

@@ -2,7 +2,7 @@ import { api, diffItems, type Endpoint } from "@field-agency/core"
 
 import type { AnyInput } from "@/services/api"
 
-import { itemsIn, same } from "./clashes"
+import { itemsIn, same } from "./conflicts"
 import { bodyOf, type Fields } from "./edits"
 
 export const pick = (record: Fields, keep: (name: string) => boolean): Fields =>
@@ -36,7 +36,7 @@ function byItem(body: Fields, record: Fields, list?: string): Fields {
 }
 
 /** A write as it is sent and stored: the version that was seen, and only what differs from it. */
-export function narrow(
+export function onlyChanges(
   endpoint: Endpoint,
   input: AnyInput,
   record: Fields,

@@ -2,7 +2,7 @@ import { applyItemChanges, type Endpoint } from "@field-agency/core"
 import type { ZodObject } from "zod"
 
 import { changesIn, pick } from "./changes"
-import { itemsIn } from "./clashes"
+import { itemsIn } from "./conflicts"
 import { bodyOf, type Edit, endpointOf, type Fields } from "./edits"
 
 /**
@@ -31,4 +31,20 @@ export function withoutFields(edit: Edit, corrected: string[]): Edit | undefined
   const body = pick(bodyOf(edit), (name) => !corrected.includes(name))
   const left = Object.keys(changesIn(endpointOf(edit), body))
   return left.length > 0 ? { ...edit, input: { ...edit.input, body } } : undefined
+}
+
+/** Those of the fields that list any of the ids, however deep, with the ids taken out. */
+export function withoutIds(fields: Fields, ids: string[] = []): Fields {
+  if (ids.length === 0) return {}
+  const deleted = new Set<unknown>(ids)
+  const changed = Object.entries(fields).flatMap(([name, value]): [string, unknown][] => {
+    if (Array.isArray(value)) {
+      const kept = value.filter((one) => !deleted.has(one))
+      return kept.length < value.length ? [[name, kept]] : []
+    }
+    if (!value || typeof value !== "object") return []
+    const inside = withoutIds(value as Fields, ids)
+    return Object.keys(inside).length > 0 ? [[name, { ...value, ...inside }]] : []
+  })
+  return Object.fromEntries(changed)
 }

@@ -1,4 +1,4 @@
-import { CACHE_BUDGET, bytesOf } from "@/services/cache/savedReads"
+import { bytesOf, CACHE_BUDGET } from "@/services/cache/persistedCache"
 import type { DeviceStorage } from "@/services/storage/types"
 
 import type { Edit } from "./edits"
@@ -28,7 +28,7 @@ function parse(text: string | null): Edit[] {
   }
 }
 
-export function createEditStore(storage: DeviceStorage, makeRoom: () => unknown): EditStore {
+export function createEditStore(storage: DeviceStorage, freeStorage: () => unknown): EditStore {
   const nameOf = (owner: string, key = ""): string => `${OUTBOX_PREFIX}${owner}:${key}`
   const namesUnder = async (prefix: string): Promise<string[]> =>
     (await storage.getAllKeys()).filter((name) => name.startsWith(prefix))
@@ -48,7 +48,7 @@ export function createEditStore(storage: DeviceStorage, makeRoom: () => unknown)
       const write = (): Promise<void> =>
         storage.setItem(nameOf(owner, edit.key), JSON.stringify({ format: FORMAT, edit }))
       await write().catch(async () => {
-        await makeRoom()
+        await freeStorage()
         await write()
       })
     },

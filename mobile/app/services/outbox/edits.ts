@@ -98,23 +98,23 @@ export function dependsOn(input: AnyInput, earlier: Edit): boolean {
 }
 
 /** The refused edits, and those that must wait for them. */
-export function stuckAmong(edits: readonly Edit[]): Edit[] {
-  const stuck: Edit[] = []
+export function blockedEdits(edits: readonly Edit[]): Edit[] {
+  const blocked: Edit[] = []
   for (const edit of edits) {
-    const held = !edit.tried && stuck.some((earlier) => dependsOn(edit.input, earlier))
-    if (edit.refusal || held) stuck.push(edit)
+    const isBlocked = !edit.tried && blocked.some((earlier) => dependsOn(edit.input, earlier))
+    if (edit.refusal || isBlocked) blocked.push(edit)
   }
-  return stuck
+  return blocked
 }
 
 export function nextToSend(edits: readonly Edit[]): Edit | undefined {
-  const stuck = new Set(stuckAmong(edits))
-  const free = edits.filter((edit) => !stuck.has(edit))
+  const blocked = new Set(blockedEdits(edits))
+  const free = edits.filter((edit) => !blocked.has(edit))
   return free.find(({ tried }) => tried) ?? free[0]
 }
 
 /** A change of version that this device's own edit caused. */
-export interface Step {
+export interface VersionBump {
   id: string
   from: number
   to: number
@@ -139,7 +139,7 @@ const withVersion = (input: AnyInput, version: number): AnyInput => ({
 })
 
 /** One write moves a version by one at most. A longer step would hide someone else's change. */
-export function stepOf(edit: Kind & WriteRequest, answer: unknown): Step | undefined {
+export function versionBumpOf(edit: Kind & WriteRequest, answer: unknown): VersionBump | undefined {
   const whole = (answer ?? {}) as Versioned
   // A report on a share answers with its task.
   const record = [whole, ...(whole.shares ?? [])].find(({ id }) => id === recordOf(edit))
@@ -153,7 +153,7 @@ export function stepOf(edit: Kind & WriteRequest, answer: unknown): Step | undef
   return to === from + 1 ? { id, from, to } : undefined
 }
 
-export function afterStep(input: AnyInput, { id, from, to }: Step): AnyInput {
+export function afterVersionBump(input: AnyInput, { id, from, to }: VersionBump): AnyInput {
   const follows = recordOf({ input }) === id && versionOf(input) === from
   return follows ? withVersion(input, to) : input
 }

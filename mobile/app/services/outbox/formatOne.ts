@@ -1,7 +1,7 @@
 import { api, diffItems, type Endpoint } from "@field-agency/core"
 import { randomUUID } from "expo-crypto"
 
-import { type Item, itemsIn } from "./clashes"
+import { type Item, itemsIn } from "./conflicts"
 import type { Edit, Fields } from "./edits"
 
 // Release 0.2.0 stored every field of a form, whole lists, and nothing of what was seen.

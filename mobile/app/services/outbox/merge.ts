@@ -3,12 +3,12 @@ import { api, type Endpoint } from "@field-agency/core"
 import type { AnyInput, Result } from "@/services/api"
 import { areaOf } from "@/services/cache/keys"
 
-import { type Clash, findClashes } from "./clashes"
-import { bodyOf, type Fields, type WriteRequest, requestKeyOf } from "./edits"
+import { type Conflict, findConflicts } from "./conflicts"
+import { bodyOf, type Fields, requestKeyOf, type WriteRequest } from "./edits"
 import { withListByItem } from "./formatOne"
 
 /** A record that moves this often under one edit is left for the person to try again. */
-const MOST_MERGES = 5
+const MAX_MERGES = 5
 
 export type Send = (endpoint: Endpoint, input: AnyInput, key?: string) => Promise<Result<unknown>>
 
@@ -16,7 +16,7 @@ export interface Delivery {
   /** As it was last sent. */
   request: WriteRequest
   result: Result<unknown>
-  conflict?: { current: Fields; body: Fields; clashes: Clash[] }
+  conflict?: { current: Fields; body: Fields; conflicts: Conflict[] }
 }
 
 const isStale = (result: Result<unknown>): boolean =>
@@ -41,7 +41,7 @@ export async function sendMerging(
   for (let merges = 0; ; merges++) {
     const { key, input, seen } = request
     const result = await send(endpoint, input, requestKeyOf(request))
-    if (!isStale(result) || seen === undefined || merges === MOST_MERGES) return { request, result }
+    if (!isStale(result) || seen === undefined || merges === MAX_MERGES) return { request, result }
 
     const read = await send(readerOf(endpoint), { params: input.params })
     if (!read.ok) return { request, result: read }
@@ -50,15 +50,15 @@ export async function sendMerging(
     if (seen?.agentId && seen.agentId !== current.agentId) return { request, result }
 
     const body = seen ? bodyOf(request) : withListByItem(endpoint, bodyOf(request), current)
-    const clashes = findClashes(seen, body, current, endpoint.list)
-    if (clashes.length > 0) return { request, result, conflict: { current, body, clashes } }
+    const conflicts = findConflicts(seen, body, current, endpoint.list)
+    if (conflicts.length > 0) return { request, result, conflict: { current, body, conflicts } }
 
     const { version } = current
     // The key follows from the version, so two tabs that both merge still act once.
     const requestKey = `${requestKeyOf(request).split("@")[0]}@${version}`
     const next = { key, requestKey, seen, input: { ...input, body: { ...body, version } } }
     if (store && !(await store(request, next)))
-      return { request, result: { ok: false, failure: { kind: "unkept" } } }
+      return { request, result: { ok: false, failure: { kind: "storageFull" } } }
     request = next
   }
 }

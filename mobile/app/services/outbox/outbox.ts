@@ -3,9 +3,10 @@ import { randomUUID } from "expo-crypto"
 
 import type { Failure, Result } from "@/services/api"
 import type { DeviceStorage } from "@/services/storage/types"
+import { succeeds } from "@/utils/async"
 
-import { changesIn, narrow, seenByForm } from "./changes"
-import { type Choice, type Clash, resolveClashes, same } from "./clashes"
+import { changesIn, onlyChanges, seenByForm } from "./changes"
+import { type Choice, type Conflict, resolveConflicts, same } from "./conflicts"
 import { foldIntoCreate } from "./corrections"
 import {
   bodyOf,
@@ -19,17 +20,16 @@ import {
 import { createEditStore } from "./editStore"
 import type { Delivery } from "./merge"
 import { createQueue, type Queue } from "./queue"
-import { createSender, ownerOf, type SenderParts } from "./sender"
-import { succeeds } from "./turns"
+import { createSender, ownerOf, type SenderDeps } from "./sender"
 
-export interface OutboxParts extends SenderParts {
+export interface OutboxDeps extends SenderDeps {
   storage: DeviceStorage
   /** Frees storage that an edit needs. */
-  makeRoom(): unknown
+  freeStorage(): unknown
 }
 
 /** Shows both values of each clash. Null: the person chose neither. */
-type Choose = (clashes: Clash[]) => Promise<Choice | null>
+type Choose = (conflicts: Conflict[]) => Promise<Choice | null>
 
 interface Submission extends Pick<Edit, "key" | "input" | "title" | "origin"> {
   endpoint: Endpoint
@@ -43,7 +43,7 @@ interface Submission extends Pick<Edit, "key" | "input" | "title" | "origin"> {
 }
 
 /** A submission whose input and `seen` hold only what it changes. */
-type Narrowed = Omit<Submission, "seen"> & WriteRequest & { corrected?: string[] }
+type ReducedWrite = Omit<Submission, "seen"> & WriteRequest & { corrected?: string[] }
 
 /** "unchanged": there was nothing, or nothing left, to send. */
 export type Submitted = Result<unknown> | "queued" | "unchanged"
@@ -59,7 +59,7 @@ export interface Outbox extends Pick<Queue, "list" | "subscribe" | "reload" | "f
 }
 
 /** Why an edit is not worth storing, if the server is sure to refuse it. */
-function faultOf({ endpoint, input }: Narrowed): Failure | undefined {
+function validate({ endpoint, input }: ReducedWrite): Failure | undefined {
   // A part of an unsent record may have no id until that is sent.
   if (!Object.values(input.params ?? {}).every((id) => Id.safeParse(id).success))
     return { kind: "unsent" }
@@ -67,21 +67,21 @@ function faultOf({ endpoint, input }: Narrowed): Failure | undefined {
   return issues && { kind: "refused", ...Problem.fromIssues(issues).body }
 }
 
-export function createOutbox(parts: OutboxParts): Outbox {
-  const presentOwner = (): string | null => ownerOf(parts.member())
-  const queue = createQueue(createEditStore(parts.storage, parts.makeRoom), presentOwner)
-  const sender = createSender(parts, queue)
+export function createOutbox(deps: OutboxDeps): Outbox {
+  const currentOwner = (): string | null => ownerOf(deps.member())
+  const queue = createQueue(createEditStore(deps.storage, deps.freeStorage), currentOwner)
+  const sender = createSender(deps, queue)
 
   async function discard(key: string): Promise<void> {
-    const owner = presentOwner()
+    const owner = currentOwner()
     if (owner) await queue.remove(owner, key)
   }
 
-  async function attempt(write: Narrowed): Promise<Delivery | "queued"> {
+  async function attempt(write: ReducedWrite): Promise<Delivery | "queued"> {
     const { endpoint, key, input, seen, title, origin } = write
-    const [kind, owner] = [kindOf(endpoint, input), presentOwner()]
+    const [kind, owner] = [kindOf(endpoint, input), currentOwner()]
     if (!kind || !owner || write.now) return sender.sendNow(endpoint, { key, input, seen })
-    const failure = faultOf(write)
+    const failure = validate(write)
     if (failure) return { request: write, result: { ok: false, failure } }
 
     const edit = { ...kind, key, input, seen, title, origin }
@@ -96,55 +96,58 @@ export function createOutbox(parts: OutboxParts): Outbox {
     return sender.correct(owner, { ...edit, key: old.key, requestKey: key }, fields)
   }
 
-  async function sendAsking(write: Narrowed): Promise<Submitted> {
+  async function sendResolvingConflicts(write: ReducedWrite): Promise<Submitted> {
     const { endpoint, input, seen, replaces } = write
     if (seen !== undefined && Object.keys(changesIn(endpoint, bodyOf(write))).length === 0) {
       if (replaces) await succeeds(discard(replaces))
       return "unchanged"
     }
-    const owner = presentOwner()
+    const owner = currentOwner()
     const sent = await attempt(write)
     if (sent === "queued") return sent
     const { result, conflict } = sent
-    const choice = conflict && (await write.choose?.(conflict.clashes))
-    if (!conflict || !choice || owner !== presentOwner()) return result
+    const choice = conflict && (await write.choose?.(conflict.conflicts))
+    if (!conflict || !choice || owner !== currentOwner()) return result
 
-    const body = resolveClashes(conflict.body, conflict.clashes, choice)
-    const chosen = narrow(endpoint, { ...input, body }, conflict.current)
-    return sendAsking({ ...write, ...chosen, key: randomUUID() })
+    const body = resolveConflicts(conflict.body, conflict.conflicts, choice)
+    const chosen = onlyChanges(endpoint, { ...input, body }, conflict.current)
+    return sendResolvingConflicts({ ...write, ...chosen, key: randomUUID() })
   }
 
-  function narrowed({ seen: record, ...write }: Submission): Narrowed {
+  function reduceToChanges({ seen: record, ...write }: Submission): ReducedWrite {
     if (!record) return write
     const old = queue.list().find(({ key }) => key === write.replaces)
     // Correcting an edit that kept nothing of what was seen must not pass for having seen it.
-    const blind = old?.seen === null && { version: bodyOf(old).version }
-    const { input, seen } = narrow(write.endpoint, write.input, { ...record, ...blind })
+    const legacyVersion = old?.seen === null && { version: bodyOf(old).version }
+    const { input, seen } = onlyChanges(write.endpoint, write.input, {
+      ...record,
+      ...legacyVersion,
+    })
     const origin = write.origin && {
       ...write.origin,
       seen: seenByForm(write.endpoint, bodyOf(write), bodyOf({ input }), record),
     }
-    return { ...write, input, origin, seen: blind ? null : seen }
+    return { ...write, input, origin, seen: legacyVersion ? null : seen }
   }
 
   /** A write of a record whose last try was refused takes that one's place where it can. */
   async function submit(submission: Submission): Promise<Submitted> {
-    const write = narrowed(submission)
+    const write = reduceToChanges(submission)
     const [action, id] = [kindOf(write.endpoint, write.input)?.action, recordOf(write)]
     const earlier = id && !write.replaces ? queue.list().filter((one) => recordOf(one) === id) : []
     const refused = earlier.find(({ refusal }) => refusal)
 
     if (refused?.action === "remove" && action === "remove")
-      return sendAsking({ ...write, replaces: refused.key })
-    if (refused?.action !== "create") return sendAsking(write)
+      return sendResolvingConflicts({ ...write, replaces: refused.key })
+    if (refused?.action !== "create") return sendResolvingConflicts(write)
     if (action === "remove") {
       for (const { key } of earlier.reverse()) await succeeds(discard(key))
       return "unchanged"
     }
     const body = action === "update" && foldIntoCreate(earlier, write.endpoint, bodyOf(write))
-    if (!body) return sendAsking(write)
+    if (!body) return sendResolvingConflicts(write)
     const { origin } = refused
-    return sendAsking({
+    return sendResolvingConflicts({
       ...write,
       endpoint: endpointOf(refused),
       input: { body },
@@ -164,7 +167,16 @@ export function createOutbox(parts: OutboxParts): Outbox {
       const { seen, title, origin } = edit
       const input = { ...edit.input, body: edit.input.body && { ...edit.input.body, ...changes } }
       const endpoint = endpointOf(edit)
-      return sendAsking({ endpoint, key, input, seen, title, origin, choose, replaces: edit.key })
+      return sendResolvingConflicts({
+        endpoint,
+        key,
+        input,
+        seen,
+        title,
+        origin,
+        choose,
+        replaces: edit.key,
+      })
     },
   }
 }

@@ -3,15 +3,15 @@ import type { InfiniteData, QueryClient, QueryKey } from "@tanstack/react-query"
 
 import type { AnyInput } from "@/services/api"
 
-import { BLANKS } from "./blanks"
-import { edited } from "./edited"
+import { applyEdits } from "./applyEdits"
+import { NEW_RECORD_DEFAULTS } from "./defaults"
 import { type Edit, type Fields, type QueuedArea, recordOf } from "./edits"
-import { type Known, knownTo, type Row } from "./known"
+import { indexRecords, type RecordIndex, type Row } from "./recordIndex"
 
 // Unsent edits are laid over the server's answers as they are read, so no refetch can hide one.
 
 /** A refused change shows the record as it is. A refused record stays, as others may name it. */
-const onShow = (edits: readonly Edit[]): Edit[] =>
+const visibleEdits = (edits: readonly Edit[]): Edit[] =>
   edits.filter(({ refusal, action }) => !refusal || action === "create")
 
 /** Whether a record itself holds each value of a query. Any other filter is left to the server. */
@@ -21,26 +21,26 @@ const hasValues = (row: Row, { limit: _, sort: __, ...filter }: Fields): boolean
     return row[name] === (value === "top" ? null : value)
   })
 
-function editedPages(
+function applyEditsToPages(
   area: QueuedArea,
   pages: Page<Row>[],
   query: Fields,
   edits: Edit[],
-  known: Known,
+  index: RecordIndex,
 ) {
   const fits = (row?: Row): row is Row => !!row && hasValues(row, query)
   const listed = new Set(pages.flatMap(({ items }) => items.map(({ id }) => id)))
-  const joining = [...known.latest(area).keys()].reverse().flatMap((id) => {
+  const added = [...index.latest(area).keys()].reverse().flatMap((id) => {
     if (listed.has(id)) return []
-    const saved = known.cached(area).get(id)
-    const row = edited(area, id, saved, edits, known)
+    const saved = index.cached(area).get(id)
+    const row = applyEdits(area, id, saved, edits, index)
     const isNew = edits.some((edit) => edit.action === "create" && recordOf(edit) === id)
     return fits(row) && (isNew || !fits(saved)) ? row : []
   })
   const rows = pages.map(({ items }, at) => [
-    ...(at === 0 ? joining : []),
+    ...(at === 0 ? added : []),
     ...items.flatMap((saved) => {
-      const row = edited(area, saved.id, saved, edits, known)
+      const row = applyEdits(area, saved.id, saved, edits, index)
       return row && (row === saved || fits(row) || !fits(saved)) ? row : []
     }),
   ])
@@ -58,22 +58,22 @@ export function overlay<Data>(
   data: Data | undefined,
 ): Data | undefined {
   const [area, path, { params, query }] = key as [QueuedArea, string, Required<AnyInput>]
-  if (all.length === 0 || !(area in BLANKS)) return data
-  const edits = onShow(all)
-  const known = knownTo(client, edits)
+  if (all.length === 0 || !(area in NEW_RECORD_DEFAULTS)) return data
+  const edits = visibleEdits(all)
+  const index = indexRecords(client, edits)
   // A deleted record's own screen is on its way out, and keeps what it showed.
   if (path === api[area].get.path)
-    return (edited(area, params.id!, data as Row, edits, known) ?? data) as Data
+    return (applyEdits(area, params.id!, data as Row, edits, index) ?? data) as Data
   if (path !== api[area].list.path || !data) return data
 
   const paged = key.at(-1) === "pages" && (data as unknown as InfiniteData<Page<Row>>)
   const saved = paged ? paged.pages : [data as unknown as Page<Row>]
-  const pages = editedPages(area, saved, query as Fields, edits, known)
+  const pages = applyEditsToPages(area, saved, query as Fields, edits, index)
   return (paged ? { ...paged, pages } : pages[0]) as Data
 }
 
 /** Whether a read asks about a record that the server does not have yet. */
-export function asksOfUnsent(edits: readonly Edit[], { params, query }: AnyInput = {}): boolean {
+export function refersToUnsent(edits: readonly Edit[], { params, query }: AnyInput = {}): boolean {
   const named: unknown[] = Object.values({ ...params, ...query }).filter(Boolean)
   return edits.some((edit) => edit.action === "create" && named.includes(recordOf(edit)))
 }
@@ -82,7 +82,7 @@ export function asksOfUnsent(edits: readonly Edit[], { params, query }: AnyInput
 const WHOLE_ROWS = ["checklist", "faq", "groups", "targetAssignments"] as const
 
 /** What the device can show for a read that has no answer. `isNew`: it asks of an unsent record. */
-export function withoutAnswer(
+export function fallbackData(
   client: QueryClient,
   edits: readonly Edit[],
   key: QueryKey,
@@ -99,7 +99,7 @@ export function withoutAnswer(
     client,
     edits,
     key,
-    listed ? knownTo(client, []).cached(area).get(params.id!) : undefined,
+    listed ? indexRecords(client, []).cached(area).get(params.id!) : undefined,
   )
 }
 

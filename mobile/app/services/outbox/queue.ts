@@ -1,16 +1,17 @@
+import { createMutex } from "@/utils/async"
+
 import { withoutFields } from "./corrections"
 import {
-  afterStep,
+  afterVersionBump,
   bodyOf,
   type Edit,
   nextToSend,
   recordOf,
   requestKeyOf,
-  type Step,
+  type VersionBump,
   type WriteRequest,
 } from "./edits"
 import { type EditStore, OUTBOX_PREFIX } from "./editStore"
-import { createTurns } from "./turns"
 
 const NONE: readonly Edit[] = []
 const placeAfter = (edits: Edit[]): number => (edits.at(-1)?.place ?? 0) + 1
@@ -27,58 +28,58 @@ export interface Queue {
    */
   add(owner: string, edit: Omit<Edit, "place">, corrected?: string[]): Promise<void>
   /** Stores an edit that a form is about to send. This tab neither lists nor takes it until `release`. */
-  hold(owner: string, edit: Omit<Edit, "place">): Promise<void>
+  claim(owner: string, edit: Omit<Edit, "place">): Promise<void>
   release(key: string): Promise<void>
   /** The edit to send now, having stored that it was tried. */
   take(owner: string): Promise<Edit | undefined>
   /** Notes how sending it went. False if it has since been discarded, or changed by another tab. */
   mark(owner: string, sent: WriteRequest, outcome: Partial<Edit>): Promise<boolean>
   /** Passes a new version on to the edits that follow, and only then forgets this one. */
-  remove(owner: string, key: string, step?: Step): Promise<void>
+  remove(owner: string, key: string, bump?: VersionBump): Promise<void>
   /** Deletes the edits of a member who has signed out. */
   forget(uid: string): Promise<void>
 }
 
-export function createQueue(store: EditStore, presentOwner: () => string | null): Queue {
-  const inTurn = createTurns(OUTBOX_PREFIX)
+export function createQueue(store: EditStore, currentOwner: () => string | null): Queue {
+  const withLock = createMutex(OUTBOX_PREFIX)
   const listeners = new Set<() => void>()
-  let shown = { owner: null as string | null, edits: NONE, state: "" }
-  const held = new Set<string>()
-  const unheld = (edits: Edit[]): Edit[] => edits.filter(({ key }) => !held.has(key))
+  let snapshot = { owner: null as string | null, edits: NONE, state: "" }
+  const claimedKeys = new Set<string>()
+  const unclaimed = (edits: Edit[]): Edit[] => edits.filter(({ key }) => !claimedKeys.has(key))
 
-  async function show(): Promise<void> {
-    const owner = presentOwner()
-    const edits = owner ? unheld(await store.read(owner)) : NONE
+  async function refreshSnapshot(): Promise<void> {
+    const owner = currentOwner()
+    const edits = owner ? unclaimed(await store.read(owner)) : NONE
     const state = edits
       .map((e) => [requestKeyOf(e), e.tried, e.failing, e.refusal?.detail, bodyOf(e).version])
       .join()
-    if (owner === shown.owner && state === shown.state) return
-    shown = { owner, edits: edits.length > 0 ? edits : NONE, state }
+    if (owner === snapshot.owner && state === snapshot.state) return
+    snapshot = { owner, edits: edits.length > 0 ? edits : NONE, state }
     listeners.forEach((listener) => listener())
   }
 
   const change = <Value>(owner: string, work: (edits: Edit[]) => Promise<Value>): Promise<Value> =>
-    inTurn(async () => {
-      if (owner !== presentOwner()) throw new Error("That member has signed out.")
+    withLock(async () => {
+      if (owner !== currentOwner()) throw new Error("That member has signed out.")
       const value = await work(await store.read(owner))
-      await show()
+      await refreshSnapshot()
       return value
     })
 
-  async function passOn(owner: string, edits: Edit[], step: Step): Promise<void> {
+  async function rebaseEdits(owner: string, edits: Edit[], bump: VersionBump): Promise<void> {
     for (const edit of edits) {
-      const input = afterStep(edit.input, step)
+      const input = afterVersionBump(edit.input, bump)
       if (input !== edit.input && !edit.tried) await store.put(owner, { ...edit, input })
     }
   }
 
   return {
-    list: () => (shown.owner === presentOwner() ? shown.edits : NONE),
+    list: () => (snapshot.owner === currentOwner() ? snapshot.edits : NONE),
     subscribe(listener) {
       listeners.add(listener)
       return () => void listeners.delete(listener)
     },
-    reload: () => inTurn(show),
+    reload: () => withLock(refreshSnapshot),
     add: (owner, edit, corrected = []) =>
       change(owner, async (edits) => {
         const place = edits.find(({ key }) => key === edit.key)?.place ?? placeAfter(edits)
@@ -90,18 +91,18 @@ export function createQueue(store: EditStore, presentOwner: () => string | null)
           await (rest ? store.put(owner, rest) : store.remove(owner, later.key))
         }
       }),
-    hold: (owner, edit) =>
+    claim: (owner, edit) =>
       change(owner, (edits) => {
-        held.add(edit.key)
+        claimedKeys.add(edit.key)
         return store.put(owner, { ...edit, tried: true, place: placeAfter(edits) })
       }),
     release(key) {
-      held.delete(key)
-      return inTurn(show)
+      claimedKeys.delete(key)
+      return withLock(refreshSnapshot)
     },
     take: (owner) =>
       change(owner, async (edits) => {
-        const edit = nextToSend(unheld(edits))
+        const edit = nextToSend(unclaimed(edits))
         if (edit && !edit.tried) await store.put(owner, { ...edit, tried: true })
         return edit
       }),
@@ -111,12 +112,12 @@ export function createQueue(store: EditStore, presentOwner: () => string | null)
         if (edit) await store.put(owner, { ...edit, ...outcome })
         return !!edit
       }),
-    remove: (owner, key, step) =>
+    remove: (owner, key, bump) =>
       change(owner, async (edits) => {
         const others = edits.filter((one) => one.key !== key)
-        if (step) await passOn(owner, others, step)
+        if (bump) await rebaseEdits(owner, others, bump)
         await store.remove(owner, key)
       }),
-    forget: (uid) => inTurn(() => store.removeAll(uid).then(show)),
+    forget: (uid) => withLock(() => store.removeAll(uid).then(refreshSnapshot)),
   }
 }

@@ -1,34 +1,34 @@
 import { api, type Endpoint } from "@field-agency/core"
 
 import { type ApiClient, callAny, type Failure, type Result } from "@/services/api"
+import { createMutex, succeeds, within } from "@/utils/async"
 
 import {
-  afterStep,
+  afterVersionBump,
   dependsOn,
   type Edit,
   endpointOf,
   onEarliestVersion,
-  type Step,
-  stepOf,
+  type VersionBump,
+  versionBumpOf,
   type WriteRequest,
 } from "./edits"
 import { type Delivery, type Send, sendMerging } from "./merge"
 import type { Queue } from "./queue"
-import { createTurns, succeeds, within } from "./turns"
 
 interface Owner {
   uid: string | null
   agencyId: string | null
 }
 
-export interface SenderParts {
+export interface SenderDeps {
   client: ApiClient
   /** Who the device belongs to. It outlasts an expired token. */
   member(): Owner
   token(): string | null
   isOnline(): boolean
   /** How long a form waits for the answer to an edit that could be queued. */
-  patienceMs: number
+  saveTimeoutMs: number
   /** The server has answered a queued edit, which is about to leave the queue or be marked. */
   onAnswer(edit: Edit, result: Result<unknown>): void
 }
@@ -56,37 +56,37 @@ const isFinal = (result: Result<unknown>): boolean =>
   result.ok || (result.failure.kind === "refused" && result.failure.status !== 429)
 
 /** Gets writes to the server: in order, once each, and only with their own member's token. */
-export function createSender(parts: SenderParts, queue: Queue): Sender {
-  const { client, isOnline } = parts
-  const presentOwner = (): string | null => ownerOf(parts.member())
-  const [inSendingTurn, inSubmittingTurn] = [createTurns(), createTurns()]
+export function createSender(deps: SenderDeps, queue: Queue): Sender {
+  const { client, isOnline } = deps
+  const currentOwner = (): string | null => ownerOf(deps.member())
+  const [withSendLock, withSubmitLock] = [createMutex(), createMutex()]
   /** For a form or a dialog that was opened before an earlier edit was answered. */
-  const steps: Step[] = []
+  const bumps: VersionBump[] = []
   /** Requests that outlasted their form, by key. A slow link is not made to carry them twice. */
-  const underWay = new Map<string, Promise<Delivery>>()
+  const inFlight = new Map<string, Promise<Delivery>>()
   /** Forms that wait for an edit in the queue, by its key. */
   const waiting = new Map<string, (delivery: Delivery) => void>()
-  let proven: string | undefined
+  let verifiedIdentity: string | undefined
 
-  const identity = (): string => `${presentOwner()} ${parts.token()}`
-  const stepped = <Request extends WriteRequest>(request: Request): Request => ({
+  const identity = (): string => `${currentOwner()} ${deps.token()}`
+  const rebased = <Request extends WriteRequest>(request: Request): Request => ({
     ...request,
-    input: steps.reduce(afterStep, request.input),
+    input: bumps.reduce(afterVersionBump, request.input),
   })
 
   /** An answer that comes after its member has left is withheld, or the next would see it. */
   function sendAs(uid: string | null): Send {
     const signedOut: Result<never> = { ok: false, failure: { kind: "signedOut" } }
     return async (endpoint, input, idempotencyKey) => {
-      if (uid !== parts.member().uid) return signedOut
+      if (uid !== deps.member().uid) return signedOut
       const result = await callAny(client, endpoint, input, { idempotencyKey })
-      return uid === parts.member().uid ? result : signedOut
+      return uid === deps.member().uid ? result : signedOut
     }
   }
 
   const deliver = async (owner: string, edit: NewEdit): Promise<Delivery> =>
-    owner === presentOwner()
-      ? sendMerging(sendAs(parts.member().uid), endpointOf(edit), edit, (stale, next) =>
+    owner === currentOwner()
+      ? sendMerging(sendAs(deps.member().uid), endpointOf(edit), edit, (stale, next) =>
           queue.mark(owner, stale, next).catch(() => false),
         )
       : failed(edit, "signedOut")
@@ -94,34 +94,34 @@ export function createSender(parts: SenderParts, queue: Queue): Sender {
   /** The token and the member are stored apart, so a crash or a second tab could mismatch them. */
   async function tokenIsOwners(): Promise<boolean> {
     const asked = identity()
-    if (proven !== asked) {
+    if (verifiedIdentity !== asked) {
       const me = await client.call(api.me.get)
-      if (me.ok && ownerOf(me.data.member) === presentOwner()) proven = asked
+      if (me.ok && ownerOf(me.data.member) === currentOwner()) verifiedIdentity = asked
     }
-    return proven === identity()
+    return verifiedIdentity === identity()
   }
 
   function finish(owner: string, edit: NewEdit, { request, result }: Delivery): Promise<void> {
-    const step = result.ok ? stepOf({ ...edit, ...request }, result.data) : undefined
-    if (step) steps.push(step)
-    return queue.remove(owner, edit.key, step)
+    const bump = result.ok ? versionBumpOf({ ...edit, ...request }, result.data) : undefined
+    if (bump) bumps.push(bump)
+    return queue.remove(owner, edit.key, bump)
   }
 
   async function sendNext(): Promise<boolean> {
-    const owner = presentOwner()
-    if (!owner || !parts.token() || !isOnline()) return false
+    const owner = currentOwner()
+    if (!owner || !deps.token() || !isOnline()) return false
     if (queue.list().length === 0 || !(await tokenIsOwners())) return false
     const edit = await queue.take(owner)
-    if (!edit || proven !== identity()) return false
+    if (!edit || verifiedIdentity !== identity()) return false
 
-    const delivery = await (underWay.get(edit.key) ?? deliver(owner, edit))
+    const delivery = await (inFlight.get(edit.key) ?? deliver(owner, edit))
     const { request, result } = delivery
     const clashed = !!delivery.conflict
-    if (owner !== presentOwner()) return false
+    if (owner !== currentOwner()) return false
     if (!result.ok && result.failure.kind === "server" && !edit.failing)
       await queue.mark(owner, request, { failing: true })
     if (!isFinal(result)) return false
-    parts.onAnswer({ ...edit, ...request }, result)
+    deps.onAnswer({ ...edit, ...request }, result)
     const refusal = !result.ok && result.failure.kind === "refused" && result.failure
     if (refusal && !(edit.action === "remove" && refusal.code === "not_found"))
       await queue.mark(owner, request, { tried: false, failing: false, refusal, clashed })
@@ -131,29 +131,29 @@ export function createSender(parts: SenderParts, queue: Queue): Sender {
   }
 
   const flush = (): Promise<void> =>
-    inSendingTurn(async () => {
+    withSendLock(async () => {
       await queue.reload()
       while (await sendNext());
     }).catch((error) => console.warn("Unsent changes will be tried again.", error))
 
   /** The edit is stored first, as the app may be killed while its form waits. */
-  async function tryAtOnce(owner: string, edit: NewEdit): Promise<Delivery | "queued"> {
-    const kept = await succeeds(queue.hold(owner, edit))
+  async function storeAndSend(owner: string, edit: NewEdit): Promise<Delivery | "queued"> {
+    const stored = await succeeds(queue.claim(owner, edit))
     const answer =
-      kept || owner !== presentOwner()
+      stored || owner !== currentOwner()
         ? deliver(owner, edit)
-        : sendMerging(sendAs(parts.member().uid), endpointOf(edit), edit)
-    underWay.set(
+        : sendMerging(sendAs(deps.member().uid), endpointOf(edit), edit)
+    inFlight.set(
       edit.key,
-      answer.finally(() => underWay.delete(edit.key)),
+      answer.finally(() => inFlight.delete(edit.key)),
     )
     const delivery =
-      (await (kept ? within(parts.patienceMs, answer) : answer)) ?? failed(edit, "timeout")
+      (await (stored ? within(deps.saveTimeoutMs, answer) : answer)) ?? failed(edit, "timeout")
     if (isFinal(delivery.result)) await succeeds(finish(owner, edit, delivery))
     await succeeds(queue.release(edit.key))
     if (isFinal(delivery.result)) return delivery
-    if (owner !== presentOwner()) return failed(edit, "signedOut")
-    return kept ? "queued" : delivery
+    if (owner !== currentOwner()) return failed(edit, "signedOut")
+    return stored ? "queued" : delivery
   }
 
   return {
@@ -162,31 +162,31 @@ export function createSender(parts: SenderParts, queue: Queue): Sender {
     async sendNow(endpoint, request) {
       // A decision must not overtake the edits that it was made on.
       const behind = (): boolean => queue.list().some((edit) => dependsOn(request.input, edit))
-      const owner = presentOwner()
+      const owner = currentOwner()
       if (behind()) await flush()
-      if (owner !== presentOwner()) return failed(request, "signedOut")
+      if (owner !== currentOwner()) return failed(request, "signedOut")
       if (behind()) return failed(request, "unsent")
-      return sendMerging(sendAs(parts.member().uid), endpoint, stepped(request))
+      return sendMerging(sendAs(deps.member().uid), endpoint, rebased(request))
     },
 
     sendOrQueue: (owner, made) =>
-      inSubmittingTurn(async () => {
+      withSubmitLock(async () => {
         await succeeds(queue.reload())
-        if (owner !== presentOwner()) return failed(made, "signedOut")
-        const edit = stepped({ ...made, input: onEarliestVersion(made, queue.list()) })
+        if (owner !== currentOwner()) return failed(made, "signedOut")
+        const edit = rebased({ ...made, input: onEarliestVersion(made, queue.list()) })
         const behind = queue.list().some((other) => !other.refusal || dependsOn(edit.input, other))
-        if (!behind && isOnline()) return tryAtOnce(owner, edit)
-        return (await succeeds(queue.add(owner, edit))) ? "queued" : failed(edit, "unkept")
+        if (!behind && isOnline()) return storeAndSend(owner, edit)
+        return (await succeeds(queue.add(owner, edit))) ? "queued" : failed(edit, "storageFull")
       }),
 
     async correct(owner, edit, corrected) {
       const answer = new Promise<Delivery>((resolve) => waiting.set(edit.key, resolve))
-      const kept = await succeeds(queue.add(owner, stepped(edit), corrected))
+      const stored = await succeeds(queue.add(owner, rebased(edit), corrected))
       const delivery =
-        kept && isOnline() && (await within(parts.patienceMs, Promise.race([answer, flush()])))
+        stored && isOnline() && (await within(deps.saveTimeoutMs, Promise.race([answer, flush()])))
       waiting.delete(edit.key)
-      if (owner !== presentOwner()) return failed(edit, "signedOut")
-      return delivery || (kept ? "queued" : failed(edit, "unkept"))
+      if (owner !== currentOwner()) return failed(edit, "signedOut")
+      return delivery || (stored ? "queued" : failed(edit, "storageFull"))
     },
   }
 }

@@ -18,7 +18,7 @@ export interface LiveSocket {
 const FIRST_WAIT_MS = 1000
 const LONGEST_WAIT_MS = 30_000
 const QUIET_MS = 25_000
-const ANSWER_WITHIN_MS = 15_000
+const RESPONSE_TIMEOUT_MS = 15_000
 
 /** Doubles with each failure, and varies so that phones do not all return at the same moment. */
 function reconnectDelay(failures: number): number {
@@ -38,7 +38,7 @@ export function createLiveSocket(session: Session): LiveSocket {
         timer = setTimeout(step, ms)
       }
 
-      function hangUp(): void {
+      function disconnect(): void {
         clearTimeout(timer)
         if (!socket) return
         socket.onopen = socket.onmessage = socket.onclose = null
@@ -46,7 +46,7 @@ export function createLiveSocket(session: Session): LiveSocket {
       }
 
       function reconnect(): void {
-        hangUp()
+        disconnect()
         after(reconnectDelay(failures++), connect)
         onLost()
       }
@@ -55,7 +55,7 @@ export function createLiveSocket(session: Session): LiveSocket {
       function watch(): void {
         after(QUIET_MS, () => {
           socket?.send(SOCKET_HEARTBEAT)
-          after(ANSWER_WITHIN_MS, reconnect)
+          after(RESPONSE_TIMEOUT_MS, reconnect)
         })
       }
 
@@ -64,7 +64,7 @@ export function createLiveSocket(session: Session): LiveSocket {
         socket = new WebSocket(
           `${address.replace(/^http/, "ws")}/ws?token=${encodeURIComponent(token)}`,
         )
-        after(ANSWER_WITHIN_MS, reconnect)
+        after(RESPONSE_TIMEOUT_MS, reconnect)
         socket.onopen = () => {
           watch()
           onOpen()
@@ -77,13 +77,13 @@ export function createLiveSocket(session: Session): LiveSocket {
         }
         socket.onclose = ({ code, reason }) => {
           if (code !== SOCKET_SIGNED_OUT) return reconnect()
-          hangUp()
+          disconnect()
           session.expire(token, reason === "removed" ? reason : undefined)
         }
       }
 
       connect()
-      return hangUp
+      return disconnect
     },
   }
 }

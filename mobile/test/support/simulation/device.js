@@ -1,7 +1,7 @@
 import { api } from "@field-agency/core"
 import { QueryClient } from "@tanstack/react-query"
 
-import { keepAnswer } from "@/services/cache/answers"
+import { cacheResponse } from "@/services/cache/responses"
 import { keyOf } from "@/services/cache/keys"
 import { endpointOf } from "@/services/outbox/edits"
 import { overlay, writeIntoCache } from "@/services/outbox/overlay"
@@ -67,10 +67,10 @@ export function createDevice({ server, owner }, ledger, others, { chance, pick }
     if (!result.ok) return
     ledger.check(intentOf(edit).applied, edit, "was shown as sent, and was not")
     writeIntoCache(cache, edit)
-    keepAnswer(cache, endpointOf(edit), edit.input, result.data)
+    cacheResponse(cache, endpointOf(edit), edit.input, result.data)
   }
-  // With no patience, Save lets go before any answer comes, as it does on a slow link.
-  const start = () => phone.start({ onAnswer, ...(fault("slow", 0.3) && { patienceMs: 0 }) })
+  // With no timeout to wait out, Save returns before any answer comes, as it does on a slow link.
+  const start = () => phone.start({ onAnswer, ...(fault("slow", 0.3) && { saveTimeoutMs: 0 }) })
   start()
 
   async function flush() {
@@ -92,7 +92,7 @@ export function createDevice({ server, owner }, ledger, others, { chance, pick }
     ...{ intentOf, flush, refresh },
     outbox: () => phone.outbox,
     isEmpty: () => storage.values.size === 0,
-    keep: (endpoint, input, answer) => keepAnswer(cache, endpoint, input, answer),
+    keep: (endpoint, input, answer) => cacheResponse(cache, endpoint, input, answer),
     /** The record as a screen shows it. */
     view: (record) =>
       record.id &&

@@ -33,12 +33,12 @@ function answerForItem({ saw, changes, record }, { item, mine, theirs }, choice)
 }
 
 /** Answers the "both values" question, and notes in the intent what was seen and what is now meant. */
-export const answerFor = (intent, ledger, random) => async (clashes) => {
+export const answerFor = (intent, ledger, random) => async (conflicts) => {
   const choice = random.pick(["mine", "mine", "theirs", "theirs", null])
-  ledger.note(intent.title, "is asked", clashes, "and keeps", choice)
+  ledger.note(intent.title, "is asked", conflicts, "and keeps", choice)
   ledger.tally(`kept ${choice ?? "neither"}`)
-  for (const clash of choice ? clashes : []) {
-    const needed = (clash.field ? answerForField : answerForItem)(intent, clash, choice)
+  for (const conflict of choice ? conflicts : []) {
+    const needed = (conflict.field ? answerForField : answerForItem)(intent, conflict, choice)
     ledger.check(needed, intent, "was asked about something that the two had not both changed")
   }
   return choice

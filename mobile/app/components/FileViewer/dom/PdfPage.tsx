@@ -2,7 +2,7 @@ import type { PDFDocumentProxy, PDFPageProxy } from "pdfjs-dist/legacy/build/pdf
 import { type CSSProperties, type ReactElement, useEffect, useRef, useState } from "react"
 
 /** A cheap phone cannot spare more for one page: this is 24 MB. */
-const MOST_PIXELS = 6_000_000
+const MAX_PIXELS = 6_000_000
 const A4 = 210 / 297
 
 interface PdfPageProps {
@@ -45,7 +45,7 @@ export function PdfPage(props: PdfPageProps): ReactElement {
     const natural = viewportOf(page, rotation)
     const scale = Math.min(
       (width * devicePixelRatio) / natural.width,
-      Math.sqrt(MOST_PIXELS / (natural.width * natural.height)),
+      Math.sqrt(MAX_PIXELS / (natural.width * natural.height)),
     )
     const viewport = natural.clone({ scale })
     const canvas = document.createElement("canvas")

@@ -10,7 +10,7 @@ type SignOut = [address: string, token: string]
 
 const RETRY_MS = 30_000
 /** The secure store is for small values, and a server that is gone for good never answers. */
-const MOST_KEPT = 10
+const MAX_PENDING = 10
 
 /** Ends each token that is signed out of at its server: at once, or as soon as that is reachable. */
 export function startSignOuts(device: Device, services: Services): () => void {
@@ -25,7 +25,7 @@ export function startSignOuts(device: Device, services: Services): () => void {
   /** Reads the list afresh each time, since a browser's tabs share it. */
   function update(change: (list: SignOut[]) => SignOut[]): Promise<void> {
     async function save(): Promise<void> {
-      const list = change(await read()).slice(-MOST_KEPT)
+      const list = change(await read()).slice(-MAX_PENDING)
       await store.write(list.length > 0 ? JSON.stringify(list) : null)
     }
     saving = saving.then(save).catch(warn)
@@ -49,7 +49,7 @@ export function startSignOuts(device: Device, services: Services): () => void {
     reaction(
       () => device.token,
       (_, ended) => {
-        if (!ended || !device.leaver || device.removed || !device.address) return
+        if (!ended || !device.signedOutUid || device.removed || !device.address) return
         const signOut: SignOut = [device.address, ended]
         void update((list) => [...list, signOut]).then(() => send(signOut))
       },

@@ -9,14 +9,14 @@ import { areaOf, keyOf } from "./keys"
  * Puts a write's answer where its area's `get` would have put it, so screens show it at once. Gives
  * that key, if no earlier read of it is still on its way.
  */
-export function keepAnswer(
+export function cacheResponse(
   client: QueryClient,
   endpoint: Endpoint,
   input: AnyInput,
   answer: unknown,
 ): QueryKey | undefined {
   if (endpoint === api.documents.create || endpoint === api.documents.review)
-    return keepAnswer(client, api.agents.get, input, (answer as { agent: unknown }).agent)
+    return cacheResponse(client, api.agents.get, input, (answer as { agent: unknown }).agent)
   // An agent who has been paid is deactivated in place of being deleted.
   if (endpoint === api.agents.remove && (answer as { outcome: string }).outcome === "deactivated")
     return

@@ -7,14 +7,14 @@ import { t } from "@/i18n"
 
 import { describeProgram } from "./ProgramRow"
 
-interface ProgramChoiceProps {
+interface ProgramPickerProps {
   title: string
   status?: "published" | "archived"
   onPick(programId: string): void
 }
 
 /** A screen that lists programs of both types, to pick one. */
-export function ProgramChoice({ title, status, onPick }: ProgramChoiceProps): ReactElement {
+export function ProgramPicker({ title, status, onPick }: ProgramPickerProps): ReactElement {
   const programs = usePages(api.programs.list, { query: { status } })
   const empty = t(`programs.empty.${status ?? "any"}`, { returnObjects: true })
   return (

@@ -1,9 +1,9 @@
 import { api, applyItemChanges, type Audience, type Endpoint } from "@field-agency/core"
 
-import { BLANKS } from "./blanks"
-import { findClashes, type Item, itemsIn } from "./clashes"
+import { findConflicts, type Item, itemsIn } from "./conflicts"
+import { NEW_RECORD_DEFAULTS } from "./defaults"
 import { bodyOf, type Edit, type Fields, type QueuedArea, recordOf } from "./edits"
-import { type Known, plainFields, type Row } from "./known"
+import { plainFields, type RecordIndex, type Row } from "./recordIndex"
 
 // Only what the person entered is laid over a record. Statuses and progress wait for the server.
 
@@ -38,7 +38,7 @@ function named(ids: unknown, records: Map<string, Row>, before: unknown = []): R
 }
 
 /** Gives typed lines or shares their agents' names, and what else a row needs to be drawn. */
-function drawable(row: Row, list: "lines" | "shares", known: Known): Item[] {
+function withRowDefaults(row: Row, list: "lines" | "shares", index: RecordIndex): Item[] {
   const blank = list === "shares" && { taskId: row.id, doneQty: 0, status: "open", version: 1 }
   return itemsIn(row, list).map((item, at) => ({
     ...blank,
@@ -46,37 +46,38 @@ function drawable(row: Row, list: "lines" | "shares", known: Known): Item[] {
     id: item.id ?? `${row.id}/${at}`,
     agentName:
       item.agentId &&
-      (known.latest("agents").get(item.agentId as string)?.name ?? item.agentName ?? ""),
+      (index.latest("agents").get(item.agentId as string)?.name ?? item.agentName ?? ""),
   }))
 }
 
 /** The fields that only restate a record's lists: their lengths, their sum, and their names. */
-function restated(row: Row, known: Known): Fields {
+function derivedFields(row: Row, index: RecordIndex): Fields {
   const fields: Fields = {}
   for (const [list, count] of Object.entries(COUNTS))
     if (row[list]) fields[count] = (row[list] as unknown[]).length
-  if (row.shares) fields.shares = drawable(row, "shares", known)
+  if (row.shares) fields.shares = withRowDefaults(row, "shares", index)
   if (row.lines) {
-    fields.lines = drawable(row, "lines", known)
+    fields.lines = withRowDefaults(row, "lines", index)
     fields.allocated = itemsIn(row, "lines").reduce((sum, line) => sum + Number(line.amount), 0)
   }
   if (row.inviteeAgentIds) {
-    const invitees = named(row.inviteeAgentIds, known.latest("agents"), row.invitees)
+    const invitees = named(row.inviteeAgentIds, index.latest("agents"), row.invitees)
     fields.invitees = invitees.slice(0, INVITEES_NAMED)
   }
   if (row.toolkitItemIds)
-    fields.toolkitItems = named(row.toolkitItemIds, known.latest("toolkit"), row.toolkitItems)
+    fields.toolkitItems = named(row.toolkitItemIds, index.latest("toolkit"), row.toolkitItems)
   return fields
 }
 
-function withOwnFields(row: Row, edit: Edit, known: Known): Row {
+function withOwnFields(row: Row, edit: Edit, index: RecordIndex): Row {
   const next: Row = { ...row, ...plainFields(edit) }
   const { list }: Endpoint = api[edit.area].update
   if (list && next[list]) {
-    const items = list === "lines" || list === "shares" ? drawable(next, list, known) : next[list]
+    const items =
+      list === "lines" || list === "shares" ? withRowDefaults(next, list, index) : next[list]
     next[list] = applyItemChanges(items as Item[], itemChangesOf(edit))
   }
-  return { ...next, ...restated(next, known) }
+  return { ...next, ...derivedFields(next, index) }
 }
 
 function withMark(assignment: Row, { action, input }: Edit): Row {
@@ -99,13 +100,13 @@ function withReport(task: Row, edit: Edit): Row {
   const { version, ...progress } = bodyOf(edit)
   // A newer report stays on show, or deleting the task would destroy progress that nobody saw.
   const moved = Number(share.version) > Number(version)
-  if (moved && findClashes(edit.seen ?? null, progress, share).length > 0) return task
+  if (moved && findConflicts(edit.seen ?? null, progress, share).length > 0) return task
   return { ...task, shares: applyItemChanges(shares, [{ ...progress, id }]) }
 }
 
 const MEMBERSHIPS = new WeakMap<Edit, Map<string, boolean>>()
 
-function withMembership(agent: Row, edit: Edit, known: Known): Row {
+function withMembership(agent: Row, edit: Edit, index: RecordIndex): Row {
   if (!MEMBERSHIPS.has(edit))
     MEMBERSHIPS.set(edit, new Map(itemChangesOf(edit).map(({ id, remove }) => [id, !remove])))
   const [groupId, before] = [recordOf(edit)!, agent.groupIds as string[]]
@@ -113,30 +114,37 @@ function withMembership(agent: Row, edit: Edit, known: Known): Row {
   const is = edit.action !== "remove" && (MEMBERSHIPS.get(edit)!.get(agent.id) ?? was)
   if (!was && !is) return agent
   const groupIds = [...before.filter((id) => id !== groupId), ...(is ? [groupId] : [])]
-  return { ...agent, groupIds, groups: named(groupIds, known.latest("groups"), agent.groups) }
+  return { ...agent, groupIds, groups: named(groupIds, index.latest("groups"), agent.groups) }
 }
 
-function blankOf(area: QueuedArea, id: string): Row {
+function newRecord(area: QueuedArea, id: string): Row {
   const at = new Date().toISOString()
-  return { ...BLANKS[area], id, version: 1, createdAt: at, updatedAt: at, stageSince: at }
+  return {
+    ...NEW_RECORD_DEFAULTS[area],
+    id,
+    version: 1,
+    createdAt: at,
+    updatedAt: at,
+    stageSince: at,
+  }
 }
 
 /** A record after the edits: the same object if none touches it, and undefined if it is gone. */
-export function edited(
+export function applyEdits(
   area: QueuedArea,
   id: string,
   saved: Row | undefined,
   edits: Edit[],
-  known: Known,
+  index: RecordIndex,
 ): Row | undefined {
   return edits.reduce((row, edit): Row | undefined => {
     const isOwn = edit.area === area && recordOf(edit) === id
     if (isOwn && edit.action === "create")
-      return row ?? withOwnFields(blankOf(area, id), edit, known)
+      return row ?? withOwnFields(newRecord(area, id), edit, index)
     if (!row || (isOwn && edit.action === "remove")) return undefined
     if (isOwn)
-      return edit.action === "update" ? withOwnFields(row, edit, known) : withMark(row, edit)
+      return edit.action === "update" ? withOwnFields(row, edit, index) : withMark(row, edit)
     if (area === "tasks" && edit.action === "report") return withReport(row, edit)
-    return area === "agents" && edit.area === "groups" ? withMembership(row, edit, known) : row
+    return area === "agents" && edit.area === "groups" ? withMembership(row, edit, index) : row
   }, saved)
 }

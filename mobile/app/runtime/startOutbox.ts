@@ -5,14 +5,13 @@ import { Platform } from "react-native"
 import { config } from "@/config"
 import type { Device } from "@/models"
 import type { Services } from "@/services"
-import { keepAnswer } from "@/services/cache/answers"
 import type { Area } from "@/services/cache/keys"
+import { cacheResponse } from "@/services/cache/responses"
 import { refreshAfter } from "@/services/cache/staleness"
-
-import { endpointOf, nextToSend } from "./edits"
-import { OUTBOX_PREFIX } from "./editStore"
-import { createOutbox, type Outbox } from "./outbox"
-import { writeIntoCache } from "./overlay"
+import { endpointOf, nextToSend } from "@/services/outbox/edits"
+import { OUTBOX_PREFIX } from "@/services/outbox/editStore"
+import { createOutbox, type Outbox } from "@/services/outbox/outbox"
+import { writeIntoCache } from "@/services/outbox/overlay"
 
 const RETRY_MS = { first: 1000, longest: 30_000 }
 
@@ -21,15 +20,15 @@ export async function startOutbox(
   device: Device,
   { api, storage, connectivity }: Services,
   queries: QueryClient,
-  makeRoom: () => unknown,
+  freeStorage: () => unknown,
 ): Promise<{ outbox: Outbox; stop(): void }> {
   const changed = new Set<Area>()
   let stopped = false
   const outbox = createOutbox({
     client: api,
     storage,
-    makeRoom,
-    patienceMs: config.savePatienceMs,
+    freeStorage,
+    saveTimeoutMs: config.saveTimeoutMs,
     member: () => device.personal,
     token: () => device.token,
     isOnline: () => !stopped && onlineManager.isOnline(),
@@ -37,7 +36,7 @@ export async function startOutbox(
       changed.add(edit.area)
       if (!result.ok) return
       writeIntoCache(queries, edit)
-      keepAnswer(queries, endpointOf(edit), edit.input, result.data)
+      cacheResponse(queries, endpointOf(edit), edit.input, result.data)
     },
   })
   const warn = (error: unknown): void => console.warn("Unsent changes could not be read.", error)
@@ -74,7 +73,7 @@ export async function startOutbox(
     outbox.subscribe(send),
     onlineManager.subscribe(send),
     reaction(
-      () => device.leaver,
+      () => device.signedOutUid,
       (uid) => uid && outbox.forget(uid).catch(warn),
     ),
     reaction(() => device.token, send, { fireImmediately: true }),

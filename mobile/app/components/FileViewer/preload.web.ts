@@ -4,13 +4,13 @@ import type { QueryKey } from "@tanstack/react-query"
 import { keyOf } from "@/services/cache/keys"
 
 import { download } from "./download"
-import type { Ahead } from "./types"
+import type { Preloader } from "./types"
 
 const KEPT_MS = 5 * 60_000
 
 const bytesKey = (key: string): QueryKey => [...keyOf(api.files.get, { params: { key } }), "bytes"]
 
-export const ahead: Ahead = {
+export const preloader: Preloader = {
   load: (cache, fileKey, { url, mimeType: type }) =>
     cache.prefetchQuery({
       queryKey: bytesKey(fileKey),

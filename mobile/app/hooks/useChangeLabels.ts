@@ -3,15 +3,15 @@ import { useQueryClient } from "@tanstack/react-query"
 
 import { t } from "@/i18n"
 import { keyOf } from "@/services/cache/keys"
-import type { Item } from "@/services/outbox/clashes"
+import type { Item } from "@/services/outbox/conflicts"
 import type { Fields, QueuedArea } from "@/services/outbox/edits"
-import { knownTo } from "@/services/outbox/known"
+import { indexRecords } from "@/services/outbox/recordIndex"
 import { formatDay, formatMoment, formatMonth, formatQuantity } from "@/utils/format"
 
 import type { Manager } from "./useMe"
 import { useUnsent } from "./useOutbox"
 
-interface ChangeWords {
+interface ChangeLabels {
   /** Undefined for a part of a body that is no field of the record. */
   label(field: string): string | undefined
   value(field: string, value: unknown): string
@@ -24,11 +24,11 @@ interface ChangeWords {
 const ITEM_FIELDS = ["amount", "note", "qty", "doneQty", "status"]
 
 /** Puts the fields and values of an edit into words, as their own screens show them. */
-export function useChangeWords(): ChangeWords {
+export function useChangeLabels(): ChangeLabels {
   const client = useQueryClient()
   // Dialogs are drawn outside the tabs, where `useMe` has no answer.
   const currency = client.getQueryData<Manager>(keyOf(api.me.get))?.agency.currency
-  const known = knownTo(client, useUnsent())
+  const index = indexRecords(client, useUnsent())
   const labels: Record<string, string> = t("changes.field", { returnObjects: true })
   const choices: Record<string, string> = {
     ...t("tasks.status", { returnObjects: true }),
@@ -36,7 +36,7 @@ export function useChangeWords(): ChangeWords {
   }
 
   function nameOf(area: QueuedArea & ("agents" | "folders" | "toolkit"), id: unknown): string {
-    const record = known.latest(area).get(id as string)
+    const record = index.latest(area).get(id as string)
     return (record?.name ?? record?.title ?? t(`changes.unnamed.${area}`)) as string
   }
 

@@ -1,4 +1,4 @@
-import { useAllGroups, useChecklist, useMailsNothing } from "@/hooks"
+import { useAllGroups, useChecklist, useNoMailServer } from "@/hooks"
 import { useAgentPayouts } from "@/screens/PayoutsScreen/AgentPayouts"
 import { useAgentTraining } from "@/screens/ProgressScreen/AgentTraining"
 import { useAgentTargets } from "@/screens/TargetsScreen/AgentTargets"
@@ -7,10 +7,10 @@ import { useAgentTasks } from "@/screens/TasksScreen/AgentTasks"
 import { useHistory } from "./History"
 
 /** Asks for what an agent's sections show together with the agent, before they are drawn. */
-export function ReadAhead({ agentId }: { agentId: string }): null {
+export function PrefetchSections({ agentId }: { agentId: string }): null {
   useAllGroups()
   useChecklist()
-  useMailsNothing()
+  useNoMailServer()
   useAgentTraining(agentId)
   useAgentTargets(agentId)
   useAgentTasks(agentId)

@@ -5,7 +5,7 @@ import { t } from "@/i18n"
 import { spacing } from "@/theme"
 
 /** Heads the screens that come before the tabs. */
-export function Masthead({
+export function AuthHeader({
   title = t("common.appName"),
   message,
 }: {
@@ -13,7 +13,7 @@ export function Masthead({
   message: string
 }): ReactElement {
   return (
-    <Column gap="xs" style={$masthead}>
+    <Column gap="xs" style={$header}>
       <Text aria-hidden preset="figure" tone="dim">
         {">_"}
       </Text>
@@ -25,4 +25,4 @@ export function Masthead({
   )
 }
 
-const $masthead = { paddingTop: spacing.xl }
+const $header = { paddingTop: spacing.xl }

@@ -1,12 +1,12 @@
 import { type AgentDetail, type AgentDocument, api, Rejection } from "@field-agency/core"
 
-import { useWhyUnmailed, useWrite } from "@/hooks"
+import { useMailWarning, useWrite } from "@/hooks"
 import { t } from "@/i18n"
 
 import { useAskReason } from "./useAskReason"
 
 /** Each resolves to whether it was done. Sending back and rejecting ask for a reason first. */
-export interface Verdicts {
+export interface Decisions {
   accept(document: AgentDocument): Promise<boolean>
   sendBack(document: AgentDocument): Promise<boolean>
   reject(): Promise<boolean>
@@ -14,11 +14,11 @@ export interface Verdicts {
 }
 
 /** The decisions of Agent Detail and the queue. Each carries the version on show as it begins. */
-export function useVerdicts(agent: AgentDetail): Verdicts {
+export function useDecisions(agent: AgentDetail): Decisions {
   const { id, name, version } = agent
   const askReason = useAskReason()
-  const mailStopped = useWhyUnmailed() && t("agent.unmailed")
-  const unmailed = agent.mailFailure ? t("mail.unreachable") : mailStopped
+  const mailStopped = useMailWarning() && t("agent.unmailed")
+  const mailWarning = agent.mailFailure ? t("mail.unreachable") : mailStopped
   const accept = useWrite(api.documents.review)
   const sendBack = useWrite(api.documents.review, { quiet: true })
   const reject = useWrite(api.agents.reject, { quiet: true })
@@ -37,7 +37,7 @@ export function useVerdicts(agent: AgentDetail): Verdicts {
         ...reasonField,
         subject: `${id} ${kind}`,
         title: t("agent.documents.sendBackOne", { label }),
-        message: unmailed ?? t("agent.documents.sendBackHint", { name }),
+        message: mailWarning ?? t("agent.documents.sendBackHint", { name }),
         suggestions: t("agent.documents.sendBackReasons", { returnObjects: true }),
         confirm: t("agent.documents.sendBack"),
         save: (reason) =>
@@ -52,7 +52,7 @@ export function useVerdicts(agent: AgentDetail): Verdicts {
         ...reasonField,
         subject: id,
         title: t("agent.reject.title", { name }),
-        message: unmailed ?? t("agent.reject.message"),
+        message: mailWarning ?? t("agent.reject.message"),
         suggestions: t("agent.reject.reasons", { returnObjects: true }),
         confirm: t("agent.reject.action"),
         destructive: true,

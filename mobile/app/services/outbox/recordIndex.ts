@@ -16,7 +16,7 @@ import {
 export type Row = Fields & { id: string }
 
 /** The records that the device has heard of, from any cached list or detail. */
-export interface Known {
+export interface RecordIndex {
   cached(area: QueuedArea): Map<string, Row>
   /** With the plain fields of unsent edits, such as a new name, and with unsent new records. */
   latest(area: QueuedArea): Map<string, Row>
@@ -40,7 +40,7 @@ function once<Value>(make: (area: QueuedArea) => Value): (area: QueuedArea) => V
   return (area) => (made[area] ??= make(area))
 }
 
-export function knownTo(client: QueryClient, edits: readonly Edit[]): Known {
+export function indexRecords(client: QueryClient, edits: readonly Edit[]): RecordIndex {
   const cached = once((area) => {
     const answers = ({ path }: { path: string }): unknown[] =>
       client.getQueriesData({ queryKey: [area, path] }).flatMap(([, data]) => data ?? [])
@@ -69,13 +69,13 @@ function titleOf(row: Fields | undefined): string | undefined {
 
 /** What to call a write among the unsent: the name that it gives, or else its record's. */
 export function titleOfWrite(
-  known: Known,
+  index: RecordIndex,
   endpoint: Endpoint,
   input: AnyInput,
 ): string | undefined {
   const kind = kindOf(endpoint, input)
   if (!kind) return undefined
   const body = bodyOf({ input })
-  const record = known.latest(kind.area).get(recordOf({ input }) ?? "")
-  return titleOf(body) ?? titleOf(record ?? known.latest("programs").get(body.programId as string))
+  const record = index.latest(kind.area).get(recordOf({ input }) ?? "")
+  return titleOf(body) ?? titleOf(record ?? index.latest("programs").get(body.programId as string))
 }

@@ -1,6 +1,6 @@
 import type { ZodType } from "zod"
 
-import { type MenuAction, useDialogs, useToast } from "@/components"
+import { type MenuAction, useDialogs, useToast } from "@/hooks"
 import { t } from "@/i18n"
 import type { Result } from "@/services/api"
 
@@ -9,7 +9,7 @@ import { placesUnder, useFolders } from "./useFolders"
 type Outcome = Promise<Result<unknown> & { status?: "saved" | "queued" | "unchanged" }>
 
 /** A folder or an item, with the writes that file it. */
-interface Filed {
+interface Entry {
   id: string
   name: string
   /** The folder that it is in now. */
@@ -24,7 +24,7 @@ interface Filed {
 }
 
 /** Rename, Move and Delete, which folders and items share. */
-export function useFilingMenu(): (thing: Filed) => void {
+export function useEntryMenu(): (entry: Entry) => void {
   const { data: folders = [] } = useFolders()
   const dialogs = useDialogs()
   const toast = useToast()
@@ -34,7 +34,7 @@ export function useFilingMenu(): (thing: Filed) => void {
     if (status === "queued") toast(t("outbox.queued"), { icon: "time-outline" })
   }
 
-  const rename = ({ name, nameField, rename }: Filed): unknown =>
+  const rename = ({ name, nameField, rename }: Entry): unknown =>
     dialogs.ask({
       ...nameField,
       title: t("common.rename"),
@@ -43,7 +43,7 @@ export function useFilingMenu(): (thing: Filed) => void {
       save: rename,
     })
 
-  function move({ id, name, within, move }: Filed): void {
+  function move({ id, name, within, move }: Entry): void {
     const top = { id: null, path: t("toolkit.title") }
     const places = [top, ...placesUnder(top, folders, id)].filter((place) => place.id !== within)
     void dialogs.menu({
@@ -59,7 +59,7 @@ export function useFilingMenu(): (thing: Filed) => void {
     })
   }
 
-  async function remove({ name, warning, remove }: Filed): Promise<void> {
+  async function remove({ name, warning, remove }: Entry): Promise<void> {
     const message = await warning()
     if (message === null) return
     const title = t("toolkit.deleteTitle", { name })
@@ -72,18 +72,18 @@ export function useFilingMenu(): (thing: Filed) => void {
     if (confirmed) tell(await remove(), t("toolkit.deleted", { name }))
   }
 
-  return (thing) =>
+  return (entry) =>
     void dialogs.menu({
-      title: thing.name,
+      title: entry.name,
       actions: [
-        { icon: "create-outline", label: t("common.rename"), onPress: () => rename(thing) },
-        thing.more,
-        { icon: "folder-open-outline", label: t("toolkit.move"), onPress: () => move(thing) },
+        { icon: "create-outline", label: t("common.rename"), onPress: () => rename(entry) },
+        entry.more,
+        { icon: "folder-open-outline", label: t("toolkit.move"), onPress: () => move(entry) },
         {
           icon: "trash-outline",
           label: t("common.delete"),
           destructive: true,
-          onPress: () => remove(thing),
+          onPress: () => remove(entry),
         },
       ],
     })

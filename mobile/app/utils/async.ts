@@ -1,13 +1,13 @@
-export type InTurn = <Value>(work: () => Promise<Value>) => Promise<Value>
+export type Mutex = <Value>(work: () => Promise<Value>) => Promise<Value>
 
 /** Runs work one piece at a time. Given a name, a browser's tabs take turns too. */
-export function createTurns(name?: string): InTurn {
+export function createMutex(name?: string): Mutex {
   const locks = globalThis.navigator?.locks
   let last: Promise<unknown> = Promise.resolve()
   return <Value>(work: () => Promise<Value>) => {
-    const turn = last.then(() => (name && locks ? locks.request(name, work) : work()))
-    last = turn.catch(() => undefined)
-    return turn as Promise<Value>
+    const result = last.then(() => (name && locks ? locks.request(name, work) : work()))
+    last = result.catch(() => undefined)
+    return result as Promise<Value>
   }
 }
 

@@ -3,7 +3,7 @@ import type { AnswerOf, api } from "@field-agency/core"
 import type { Fields, QueuedArea } from "./edits"
 
 /** What a screen needs to draw an unsent new record, and the values that its list asks for. */
-export const BLANKS: {
+export const NEW_RECORD_DEFAULTS: {
   [Area in QueuedArea]: Partial<AnswerOf<(typeof api)[Area]["get"]>> & Fields
 } = {
   agents: {

@@ -1,8 +1,8 @@
 import { api, applyItemChanges } from "@field-agency/core"
 import fc from "fast-check"
 
-import { narrow } from "@/services/outbox/changes"
-import { findClashes, resolveClashes } from "@/services/outbox/clashes"
+import { onlyChanges } from "@/services/outbox/changes"
+import { findConflicts, resolveConflicts } from "@/services/outbox/conflicts"
 
 const IDS = ["a", "b", "c"]
 const small = fc.integer({ min: 1, max: 3 })
@@ -13,8 +13,8 @@ const batch = fc.record({
   lines: fc.tuple(...IDS.map(lineOf)).map((lines) => lines.filter(Boolean)),
 })
 
-const editOf = (seen, typed) => narrow(api.payouts.update, { body: typed }, seen)
-const clashesOf = ({ seen, input }, theirs) => findClashes(seen, input.body, theirs, "lines")
+const editOf = (seen, typed) => onlyChanges(api.payouts.update, { body: typed }, seen)
+const conflictsOf = ({ seen, input }, theirs) => findConflicts(seen, input.body, theirs, "lines")
 const saved = (record, { itemChanges = [], ...fields }) => ({
   ...record,
   ...fields,
@@ -34,15 +34,15 @@ const valuesOf = ({ companyRef, period, lines }) => [
 const holds = (name, check) =>
   test(name, () => fc.assert(fc.property(batch, batch, batch, check), { seed: 1, numRuns: 2000 }))
 
-holds("an edit clashes neither with what was seen nor with its own result", (seen, mine) => {
+holds("an edit conflicts neither with what was seen nor with its own result", (seen, mine) => {
   const edit = editOf(seen, mine)
   expect(valuesOf(saved(seen, edit.input.body))).toEqual(valuesOf(mine))
-  expect([...clashesOf(edit, seen), ...clashesOf(edit, mine)]).toEqual([])
+  expect([...conflictsOf(edit, seen), ...conflictsOf(edit, mine)]).toEqual([])
 })
 
-holds("with no clash, every change of both people survives", (seen, mine, theirs) => {
+holds("with no conflict, every change of both people survives", (seen, mine, theirs) => {
   const edit = editOf(seen, mine)
-  if (clashesOf(edit, theirs).length > 0) return
+  if (conflictsOf(edit, theirs).length > 0) return
   const [was, my, their] = [seen, mine, theirs].map(valuesOf)
   valuesOf(saved(theirs, edit.input.body)).forEach((value, at) => {
     expect(value).toBe(my[at] === was[at] ? their[at] : my[at])
@@ -50,7 +50,7 @@ holds("with no clash, every change of both people survives", (seen, mine, theirs
   })
 })
 
-holds("changes to different fields and lines never clash", (seen, one, other) => {
+holds("changes to different fields and lines never conflict", (seen, one, other) => {
   const own = (record, wanted) => record.lines.filter(({ id }) => (id === "a") === wanted)
   const mine = { ...seen, period: one.period, lines: [...own(one, true), ...own(seen, false)] }
   const theirs = {
@@ -58,13 +58,13 @@ holds("changes to different fields and lines never clash", (seen, one, other) =>
     period: seen.period,
     lines: [...own(seen, true), ...own(other, false)],
   }
-  expect(clashesOf(editOf(seen, mine), theirs)).toEqual([])
+  expect(conflictsOf(editOf(seen, mine), theirs)).toEqual([])
 })
 
 holds("the side that is chosen keeps every change that it made", (seen, mine, theirs) => {
   const edit = editOf(seen, mine)
   for (const [choice, chosen] of Object.entries({ mine, theirs })) {
-    const body = resolveClashes(edit.input.body, clashesOf(edit, theirs), choice)
+    const body = resolveConflicts(edit.input.body, conflictsOf(edit, theirs), choice)
     const [was, wanted] = [seen, chosen].map(valuesOf)
     valuesOf(saved(theirs, body)).forEach((value, at) => {
       if (wanted[at] !== was[at]) expect(value).toBe(wanted[at])
@@ -74,18 +74,18 @@ holds("the side that is chosen keeps every change that it made", (seen, mine, th
 
 holds("an edit that kept nothing of what it saw changes nothing unasked", (seen, mine, theirs) => {
   const { body } = editOf(seen, mine).input
-  const rest = resolveClashes(body, findClashes(null, body, theirs, "lines"), "theirs")
+  const rest = resolveConflicts(body, findConflicts(null, body, theirs, "lines"), "theirs")
   expect(valuesOf(saved(theirs, rest))).toEqual(valuesOf(theirs))
 })
 
-test("two people's new lines for one agent clash, and one of them is kept", () => {
+test("two people's new lines for one agent conflict, and one of them is kept", () => {
   const line = (id, amount) => ({ id, agentId: "asha", amount })
   const [edit, theirs] = [
     editOf({ lines: [] }, { lines: [line("a", 5)] }),
     { lines: [line("b", 7)] },
   ]
   const linesAfter = (choice) =>
-    saved(theirs, resolveClashes(edit.input.body, clashesOf(edit, theirs), choice)).lines
+    saved(theirs, resolveConflicts(edit.input.body, conflictsOf(edit, theirs), choice)).lines
   expect(linesAfter("mine")).toEqual([line("a", 5)])
   expect(linesAfter("theirs")).toEqual([line("b", 7)])
 })
@@ -93,6 +93,6 @@ test("two people's new lines for one agent clash, and one of them is kept", () =
 test("an amount does not pass unasked to another agent", () => {
   const batchOf = (agentId, amount) => ({ lines: [{ id: "a", agentId, amount }] })
   expect(
-    clashesOf(editOf(batchOf("asha", 5), batchOf("asha", 9)), batchOf("ben", 5)),
+    conflictsOf(editOf(batchOf("asha", 5), batchOf("asha", 9)), batchOf("ben", 5)),
   ).toMatchObject([{ field: "agentId", mine: "asha", theirs: "ben" }])
 })

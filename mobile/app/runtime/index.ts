@@ -8,11 +8,12 @@ import { persistDevice } from "@/models/persistDevice"
 import { persistDrafts } from "@/models/persistDrafts"
 import { createServices, type Services } from "@/services"
 import { keyOf } from "@/services/cache/keys"
+import { createPersistedCache } from "@/services/cache/persistedCache"
 import { createQueryClient } from "@/services/cache/queryClient"
-import { createSavedReads } from "@/services/cache/savedReads"
 import type { Outbox } from "@/services/outbox/outbox"
-import { startOutbox } from "@/services/outbox/startOutbox"
-import { startSignOuts } from "@/services/tokens/startSignOuts"
+
+import { startOutbox } from "./startOutbox"
+import { startSignOuts } from "./startSignOuts"
 
 /** The app's long-lived parts, joined together. */
 export interface Runtime {
@@ -27,9 +28,9 @@ export async function startRuntime(standIns: Partial<Services> = {}): Promise<Ru
   const device = Device.create()
   const services = { ...createServices(device), ...standIns }
   const queries = createQueryClient(services.connectivity)
-  const savedReads = createSavedReads(queries, services.storage)
-  await Promise.all([persistDevice(device, services), savedReads.start()])
-  if (!device.personal.uid) savedReads.wipe()
+  const persistedCache = createPersistedCache(queries, services.storage)
+  await Promise.all([persistDevice(device, services), persistedCache.start()])
+  if (!device.personal.uid) persistedCache.wipe()
 
   let stopWatching: (() => void) | undefined
   function watch(address: string | null): void {
@@ -54,12 +55,12 @@ export async function startRuntime(standIns: Partial<Services> = {}): Promise<Ru
   const appState = AppState.addEventListener("change", (state) =>
     focusManager.setFocused(state === "active"),
   )
-  const sending = await startOutbox(device, services, queries, savedReads.shed)
+  const sending = await startOutbox(device, services, queries, persistedCache.evictOptional)
   const reactions = [
     sending.stop,
     await persistDrafts(device, services.storage),
     reaction(() => device.address, watch, { fireImmediately: true }),
-    reaction(() => device.personal, savedReads.wipe),
+    reaction(() => device.personal, persistedCache.wipe),
     reaction(() => device.token, services.files.wipe, { fireImmediately: true }),
     reaction(
       () => device.token,

@@ -5,7 +5,7 @@ import type { Fields } from "./edits"
 export type Item = Fields & ItemChange
 
 /** Something that two people changed, to different values. */
-export interface Clash {
+export interface Conflict {
   /** Absent if the clash is over a whole item. The values are then items, or null for none. */
   field?: string
   item?: Item
@@ -14,7 +14,7 @@ export interface Clash {
 }
 
 /** The parts of an item that change without anyone editing it. */
-const INCIDENTAL = ["id", "version", "agentName"]
+const METADATA_FIELDS = ["id", "version", "agentName"]
 
 /** A form's empty text and the server's null are the same value. */
 export const same = (a: unknown, b: unknown): boolean =>
@@ -23,9 +23,9 @@ export const same = (a: unknown, b: unknown): boolean =>
 export const itemsIn = (record: Fields | null, list = ""): Item[] =>
   itemsOf((record?.[list] ?? []) as Item[]) as Item[]
 
-function fieldClashes(seen: Fields | null, mine: Fields, theirs: Fields): Clash[] {
+function fieldConflicts(seen: Fields | null, mine: Fields, theirs: Fields): Conflict[] {
   return Object.keys(mine)
-    .filter((field) => field in theirs && !INCIDENTAL.includes(field))
+    .filter((field) => field in theirs && !METADATA_FIELDS.includes(field))
     .filter((field) => !same(theirs[field], mine[field]))
     .filter((field) => !seen || !same(theirs[field], seen[field]))
     .map((field) => ({ field, mine: mine[field], theirs: theirs[field] }))
@@ -39,12 +39,12 @@ const withoutImplied = ({ status, ...item }: Item): Fields =>
  * The three-way comparison: an edit's body, the record as its author saw it, and the record now.
  * With no `seen`, nobody can tell whose change a difference is, so each one is a clash.
  */
-export function findClashes(
+export function findConflicts(
   seen: Fields | null,
   mine: Fields,
   theirs: Fields,
   list?: string,
-): Clash[] {
+): Conflict[] {
   const seenItems = new Map(itemsIn(seen, list).map((item) => [item.id, item]))
   const theirItems = new Map(itemsIn(theirs, list).map((item) => [item.id, item]))
   const addedByThem = new Map(
@@ -53,44 +53,47 @@ export function findClashes(
       .map((item) => [item.agentId, item]),
   )
 
-  function itemClashes(change: Item): Clash[] {
+  function itemConflicts(change: Item): Conflict[] {
     const [before, now] = [seenItems.get(change.id), theirItems.get(change.id)]
     const item = { ...change, ...now, ...before }
     if (change.remove) {
-      const moved = now && (!before || fieldClashes(null, withoutImplied(before), now).length > 0)
+      const moved = now && (!before || fieldConflicts(null, withoutImplied(before), now).length > 0)
       return moved ? [{ item, mine: null, theirs: now }] : []
     }
     if (now) {
       // An amount or a quantity is meant for the agent whom the item named at the time.
       const meant = { ...(before?.agentId ? { agentId: before.agentId } : {}), ...change }
-      return fieldClashes(before ?? null, meant, now).map((clash) => ({ ...clash, item }))
+      return fieldConflicts(before ?? null, meant, now).map((conflict) => ({ ...conflict, item }))
     }
     if (before || !seen) return [{ item, mine: { ...before, ...change }, theirs: null }]
     // If both added a line for one agent, keeping both would pay that agent twice.
-    const rival = addedByThem.get(change.agentId)
-    return rival ? [{ item, mine: change, theirs: rival }] : []
+    const duplicate = addedByThem.get(change.agentId)
+    return duplicate ? [{ item, mine: change, theirs: duplicate }] : []
   }
 
-  return [...fieldClashes(seen, mine, theirs), ...itemsIn(mine, "itemChanges").flatMap(itemClashes)]
+  return [
+    ...fieldConflicts(seen, mine, theirs),
+    ...itemsIn(mine, "itemChanges").flatMap(itemConflicts),
+  ]
 }
 
 export type Choice = "mine" | "theirs"
 
 /** The body to send once the person has chosen. What did not clash is kept either way. */
-export function resolveClashes(body: Fields, clashes: Clash[], choice: Choice): Fields {
+export function resolveConflicts(body: Fields, conflicts: Conflict[], choice: Choice): Fields {
   const fields = { ...body }
   const changes = new Map(itemsIn(body, "itemChanges").map((one) => [one.id, { ...one }]))
-  for (const { field, item, mine, theirs } of clashes) {
+  for (const { field, item, mine, theirs } of conflicts) {
     if (choice === "mine") {
       if (item && field) changes.get(item.id)![field] = mine
-      const rival = !field && mine ? (theirs as Item | null) : null
-      if (rival) changes.set(rival.id, { id: rival.id, remove: true })
+      const duplicate = !field && mine ? (theirs as Item | null) : null
+      if (duplicate) changes.set(duplicate.id, { id: duplicate.id, remove: true })
     } else if (!item) {
       delete fields[field!]
     } else {
       const change = changes.get(item.id) ?? ({ id: item.id } as Item)
       if (field) delete change[field]
-      if (!field || Object.keys(change).every((name) => INCIDENTAL.includes(name)))
+      if (!field || Object.keys(change).every((name) => METADATA_FIELDS.includes(name)))
         changes.delete(item.id)
     }
   }

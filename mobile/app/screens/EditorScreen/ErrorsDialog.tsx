@@ -5,7 +5,7 @@ import { t } from "@/i18n"
 import type { ProgramDraft } from "@/models"
 import { useAppNavigation } from "@/navigators"
 
-import { placeOf } from "./faults"
+import { placeOf } from "./errors"
 
 const LISTED = 6
 
@@ -17,15 +17,15 @@ function describePlace(path: string): string | undefined {
     : t("editor.faults.inQuestion", { module: module + 1, question: question + 1 })
 }
 
-interface FaultsDialogProps {
+interface ErrorsDialogProps {
   draft: ProgramDraft
   onClose(): void
 }
 
 /** What stands between a draft and saving it. Each line leads to its place. */
-export function FaultsDialog({ draft, onClose }: FaultsDialogProps): ReactElement {
+export function ErrorsDialog({ draft, onClose }: ErrorsDialogProps): ReactElement {
   const navigation = useAppNavigation()
-  const faults = Object.entries(draft.faults)
+  const errors = Object.entries(draft.errors)
 
   function open(path: string): void {
     onClose()
@@ -37,9 +37,9 @@ export function FaultsDialog({ draft, onClose }: FaultsDialogProps): ReactElemen
   }
 
   return (
-    <Dialog title={t("editor.faults.title", { count: faults.length })} onClose={onClose}>
+    <Dialog title={t("editor.faults.title", { count: errors.length })} onClose={onClose}>
       <Column gap="none">
-        {faults.slice(0, LISTED).map(([path, message]) => (
+        {errors.slice(0, LISTED).map(([path, message]) => (
           <ListRow
             key={path}
             flush

@@ -2,18 +2,17 @@ import { StackActions } from "@react-navigation/native"
 import { randomUUID } from "expo-crypto"
 import * as z from "zod"
 
-import { useDialogs, useToast } from "@/components"
-import { useOutbox } from "@/hooks"
+import { useDialogs, useOutbox, useToast } from "@/hooks"
 import { t } from "@/i18n"
 import { type Content, ProgramDraft, useDevice } from "@/models"
-import { useAppNavigation } from "@/navigators/useAppNavigation"
+import { useAppNavigation } from "@/navigators"
 import { describeFailure, type Result } from "@/services/api"
-import { withoutIds } from "@/services/outbox/deleted"
+import { withoutIds } from "@/services/outbox/corrections"
 import { bodyOf, type Edit, type Fields, recordOf } from "@/services/outbox/edits"
 
 import { describeEdit } from "./EditRow"
 
-interface Remedy {
+interface RecoveryAction {
   label: string
   needsConnection?: boolean
   onPress(): unknown
@@ -23,7 +22,7 @@ export const isConflict = ({ refusal, clashed, seen }: Edit): boolean =>
   refusal?.code === "stale" && (!!clashed || seen === null)
 
 /** The best way on from a refusal: the edit's form, its one field, a comparison, or another try. */
-export function useRemedy(edit: Edit): Remedy | undefined {
+export function useRecoveryAction(edit: Edit): RecoveryAction | undefined {
   const { key, origin, refusal } = edit
   const outbox = useOutbox()
   const navigation = useAppNavigation()
@@ -56,7 +55,10 @@ export function useRemedy(edit: Edit): Remedy | undefined {
     navigation.navigate("ProgramEditor", { programId: id })
   }
 
-  const fix = (onPress: Remedy["onPress"]): Remedy => ({ label: t("outbox.fix"), onPress })
+  const fix = (onPress: RecoveryAction["onPress"]): RecoveryAction => ({
+    label: t("outbox.fix"),
+    onPress,
+  })
   const gone = refusal?.code === "not_found"
   const field = Object.keys(refusal?.fields ?? {}).find((name) => typeof body[name] === "string")
 

@@ -1,12 +1,12 @@
 import { api } from "@field-agency/core"
 import type { ReactElement } from "react"
 
-import { Banner, useToast } from "@/components"
-import { useMe, useWrite } from "@/hooks"
+import { Banner } from "@/components"
+import { useMe, useToast, useWrite } from "@/hooks"
 import { t } from "@/i18n"
 
 /** Says that the agency's e-mail waits for its owner to confirm their address. */
-export function MailHeld(): ReactElement | null {
+export function ConfirmEmailBanner(): ReactElement | null {
   const { mailHeld, member } = useMe()
   const { email } = member
   const toast = useToast()

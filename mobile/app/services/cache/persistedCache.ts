@@ -2,7 +2,7 @@ import type { InfiniteData, Query, QueryClient, QueryKey } from "@tanstack/react
 
 import type { DeviceStorage } from "@/services/storage/types"
 
-import { type Area, isFleeting } from "./keys"
+import { type Area, isTemporary } from "./keys"
 
 const PREFIX = "read:"
 /** Raise it when an answer changes its shape. Answers saved in another format are dropped. */
@@ -21,11 +21,11 @@ interface Entry {
   savedAt: number
 }
 
-export interface SavedReads {
+export interface PersistedCache {
   /** Fills the cache from the device, and from then on saves each answer as it comes. */
   start(): Promise<void>
   /** Gives up the device's copies, but for the few that the app cannot open without. */
-  shed(): void
+  evictOptional(): void
   /** Forgets every answer, in memory and on the device. */
   wipe(): void
 }
@@ -36,18 +36,18 @@ function firstPages({ pages, pageParams }: InfiniteData<unknown>): InfiniteData<
   return { pages: pages.slice(0, PAGES_KEPT), pageParams: pageParams.slice(0, PAGES_KEPT) }
 }
 
-export function createSavedReads(client: QueryClient, storage: DeviceStorage): SavedReads {
+export function createPersistedCache(client: QueryClient, storage: DeviceStorage): PersistedCache {
   /** Sizes by storage key, least recently saved first. */
   const sizes = new Map<string, number>()
   // A cache that cannot be written costs only offline reading, so failures are not reported.
   const ignore = (): void => {}
 
   function forget(names: string[]): void {
-    const held = names.filter((name) => sizes.delete(name))
-    if (held.length > 0) storage.multiRemove(held).catch(ignore)
+    const stored = names.filter((name) => sizes.delete(name))
+    if (stored.length > 0) storage.multiRemove(stored).catch(ignore)
   }
 
-  function makeRoom(budget = CACHE_BUDGET.totalBytes): void {
+  function freeStorage(budget = CACHE_BUDGET.totalBytes): void {
     let excess = [...sizes.values()].reduce((sum, size) => sum + size, 0) - budget
     const evicted: string[] = []
     for (const [name, size] of sizes) {
@@ -60,7 +60,7 @@ export function createSavedReads(client: QueryClient, storage: DeviceStorage): S
   }
 
   function save({ queryKey: key, queryHash, state }: Query): void {
-    if (isFleeting(key)) return
+    if (isTemporary(key)) return
     // A page past those that are kept changes nothing, and comes while the list is scrolling.
     if (
       state.fetchMeta?.fetchMore &&
@@ -75,7 +75,7 @@ export function createSavedReads(client: QueryClient, storage: DeviceStorage): S
     if (size > CACHE_BUDGET.entryBytes) return forget([name])
     sizes.delete(name)
     sizes.set(name, size)
-    makeRoom()
+    freeStorage()
     storage.setItem(name, text).catch(ignore)
   }
 
@@ -106,7 +106,7 @@ export function createSavedReads(client: QueryClient, storage: DeviceStorage): S
         if (event.type === "removed") forget([PREFIX + event.query.queryHash])
       })
     },
-    shed: () => makeRoom(0),
+    evictOptional: () => freeStorage(0),
     wipe() {
       forget([...sizes.keys()])
       client.clear()

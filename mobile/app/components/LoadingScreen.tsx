@@ -1,16 +1,16 @@
 import type { ComponentProps, ReactElement } from "react"
 
-import { Awaiting } from "./Loaded"
+import { LoadingState } from "./Loaded"
 import { Screen } from "./Screen"
 
 /** Stands in for a screen that cannot be drawn until its record has come. */
-export function AwaitingScreen({
+export function LoadingScreen({
   title,
   read,
-}: ComponentProps<typeof Awaiting> & { title: string }): ReactElement {
+}: ComponentProps<typeof LoadingState> & { title: string }): ReactElement {
   return (
     <Screen title={title}>
-      <Awaiting read={read} />
+      <LoadingState read={read} />
     </Screen>
   )
 }
