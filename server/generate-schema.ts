@@ -28,7 +28,12 @@ const TYPES: Record<string, string> = {
   varchar: "string",
 }
 
-const CHOICE_COLUMNS = ["agents.invite_state", "history.action", "members.invite_state"]
+const CHOICE_COLUMNS = [
+  "agents.invite_state",
+  "completions.type",
+  "history.action",
+  "members.invite_state",
+]
 
 interface Column {
   name: string

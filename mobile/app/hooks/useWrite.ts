@@ -41,7 +41,7 @@ type Unanswered = { ok: true; status: "queued" | "unchanged"; id: string; data: 
 type Failed = { ok: false; failure: Failure }
 type AnyOutcome = Saved<unknown> | Unanswered | Failed
 
-export type WriteOutcome<E extends Endpoint> = Saved<AnswerOf<E>> | IfEdit<E, Unanswered> | Failed
+type WriteOutcome<E extends Endpoint> = Saved<AnswerOf<E>> | IfEdit<E, Unanswered> | Failed
 
 interface Seen {
   /** The record as it was when the form, menu or dialog opened. */

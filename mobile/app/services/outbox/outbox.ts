@@ -46,7 +46,7 @@ interface Submission extends Pick<Edit, "key" | "input" | "title" | "origin"> {
 type ReducedWrite = Omit<Submission, "seen"> & WriteRequest & { corrected?: string[] }
 
 /** "unchanged": there was nothing, or nothing left, to send. */
-export type Submitted = Result<unknown> | "queued" | "unchanged"
+type Submitted = Result<unknown> | "queued" | "unchanged"
 
 export interface Outbox extends Pick<Queue, "list" | "subscribe" | "reload" | "forget"> {
   /** Sends a write, or stores it to be sent. Never throws. */

@@ -47,7 +47,7 @@ export function listInvitations(
     const same = { "r.agencyId": ref("m.agencyId"), "r.email": ref("m.email") }
     const links = selectFrom("private.sign_in_links as r").where((eb) => eb.and(same))
     const mail = selectFrom("notices as r").where((eb) => eb.and(same))
-    const expired = sql<boolean>`not exists ${links.where("r.expiresAt", ">", now)}
+    const expired = sql<boolean>`not exists ${links.where("r.expiresAt", ">", now.toISOString())}
       and not exists ${mail.where("r.dueAt", "is not", null)}`
     return ["g.id as agencyId", "g.name as agencyName", expired.as("expired")]
   })

@@ -46,7 +46,7 @@ export const selectMailFigures = (now: Date) =>
     fn
       .min<string | null>("dueAt")
       .filterWhere("overLimit", "is", true)
-      .filterWhere("dueAt", ">", now)
+      .filterWhere("dueAt", ">", now.toISOString())
       .as("limitedUntil"),
   )
 

@@ -61,7 +61,7 @@ export function serveToolkit(router: Router): void {
       const file = kind === "link" ? undefined : await attachFile(ctx, fileKey!, "toolkit")
       // The content decides a file's kind, whatever the caller took it for.
       const content = file
-        ? { kind: fileKindOf(file.mimeType), fileKey, sizeBytes: file.sizeBytes }
+        ? { kind: fileKindOf(file.mimeType)!, fileKey, sizeBytes: file.sizeBytes }
         : { kind, url }
       const item = { id, folderId, title, search: foldText(title), ...content }
       await ctx.run(db.insertInto("toolkit_items").values(item))

@@ -6,6 +6,7 @@ import type {
   Module,
   ModuleResult,
   OwnOutline,
+  ProgramType,
 } from "@field-agency/core"
 import type { ColumnType, InsertType, SelectType, UpdateType } from "kysely"
 
@@ -47,6 +48,7 @@ export interface JsonColumns {
 /** Text columns with a fixed set of values that no check lists. `generate-schema.ts` names them too. */
 export interface ChoiceColumns {
   "agents.invite_state": Agent["invitation"]["state"]
+  "completions.type": ProgramType
   "history.action": HistoryEntry["action"]
   "members.invite_state": Colleague["invitationState"]
 }

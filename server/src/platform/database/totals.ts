@@ -16,7 +16,7 @@ export const TOTALS = {
   agents: totalsOf("agents").select("part as status").$narrowType<StatusOf<"agents">>(),
   assignments: totalsOf("assignments")
     .select(["subject as programId", "part as status"])
-    .select((eb) => eb.cast<string>("at", "date").as("dueDate"))
+    .select((eb) => eb.cast<string | null>("at", "date").as("dueDate"))
     .$narrowType<StatusOf<"assignments">>(),
   modules: totalsOf("modules").select(["subject as programId", "part as id"]),
   results: totalsOf("results")

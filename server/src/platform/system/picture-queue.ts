@@ -5,7 +5,7 @@ import PQueue from "p-queue"
 /** A waiting picture holds only a scratch file and a connection. */
 const MAX_WAITING = 500
 
-export interface PictureJob {
+interface PictureJob {
   /** It may take hundreds of megabytes, so only one such job runs at a time. */
   large?: boolean
   /** Someone is looking at an empty frame, so it goes ahead of uploads. */

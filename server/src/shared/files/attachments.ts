@@ -9,7 +9,9 @@ export const DISCARD = db.updateTable("files").set({ discardAt: "-infinity" })
 
 /** The files that have not been discarded. */
 export const availableFiles = (now: Date) =>
-  db.selectFrom("files").where((eb) => eb("discardAt", "is", null).or("discardAt", ">", now))
+  db
+    .selectFrom("files")
+    .where((eb) => eb("discardAt", "is", null).or("discardAt", ">", now.toISOString()))
 
 export const selectFile = (key: string, now: Date) =>
   availableFiles(now)

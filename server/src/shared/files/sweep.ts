@@ -12,9 +12,17 @@ const UNLESS_PAUSED = sql<boolean>`(select pg_try_advisory_xact_lock_shared(hash
 /** Removes discarded and never-attached files: the bytes first, so that none is left without a row. */
 export async function sweepFiles({ database, files, clock }: Services): Promise<void> {
   for (;;) {
-    const expired = db.selectFrom("files").select("id").where("discardAt", "<=", clock()).limit(200)
+    const expired = db
+      .selectFrom("files")
+      .select("id")
+      .where("discardAt", "<=", clock().toISOString())
+      .limit(200)
     // The update locks each row, so a file is either attached first or can no longer be attached.
-    const discard = DISCARD.where("discardAt", "<=", clock()).where("id", "=", anyOf(expired))
+    const discard = DISCARD.where("discardAt", "<=", clock().toISOString()).where(
+      "id",
+      "=",
+      anyOf(expired),
+    )
     const due = await database.asOwner((tx) =>
       tx.rows(discard.where(UNLESS_PAUSED).returning("id")),
     )

@@ -29,7 +29,9 @@ export async function deferOverLimit(services: Services, ids: string[]): Promise
       .where("agencyId", "=", agencyId)
       .where("dueAt", "is not", null)
       .where((eb) =>
-        eb("id", "=", anyId(over)).or(eb("attempts", "=", 0).and("dueAt", "<=", clock())),
+        eb("id", "=", anyId(over)).or(
+          eb("attempts", "=", 0).and("dueAt", "<=", clock().toISOString()),
+        ),
       )
     await database.asOwner((tx) => tx.run(defer))
     deferred.push(...over)

@@ -37,12 +37,12 @@ const CANDIDATES = db
 
 async function claim(tx: Queries, now: Date, candidates: typeof CANDIDATES): Promise<string[]> {
   const due = candidates
-    .where("n.dueAt", "<=", now)
-    .where((eb) => eb.fn.coalesce(eb("oldest.dueAt", "<=", now), eb.lit(true)))
+    .where("n.dueAt", "<=", now.toISOString())
+    .where((eb) => eb.fn.coalesce(eb("oldest.dueAt", "<=", now.toISOString()), eb.lit(true)))
   const locked = db
     .selectFrom("notices")
     .select("id")
-    .where("dueAt", "<=", now)
+    .where("dueAt", "<=", now.toISOString())
     .where("id", "=", anyOf(due))
     .forUpdate()
     .skipLocked()

@@ -93,7 +93,7 @@ async function probe(run: Run): Promise<boolean> {
     const due = db
       .selectFrom("notices")
       .select("id")
-      .where("dueAt", "<=", clock())
+      .where("dueAt", "<=", clock().toISOString())
       .where((eb) => eb("topic", "is not", null).or("kind", "=", "sign_in"))
     const ids = (await tx.rows(due)).map(({ id }) => id)
     await dropStale(tx, clock(), ids)

@@ -54,7 +54,7 @@ export async function claimProbe({ database, clock }: Services): Promise<boolean
     .updateTable("private.mail_pause")
     .set("probes", (eb) => eb("probes", "+", 1))
     .set("probeAt", afterMinutes(now, PROBE_LEASE_MINUTES))
-    .where("probeAt", "<=", now)
+    .where("probeAt", "<=", now.toISOString())
   return (await database.asOwner((tx) => tx.run(claim))) > 0
 }
 

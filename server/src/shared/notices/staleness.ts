@@ -64,16 +64,16 @@ const REPLACEMENTS = eb
 
 /** Drops the mail of what is superseded or past, and returns the rest. The notices stay in agents' lists. */
 export async function dropStale(tx: Queries, now: Date, ids: string[]): Promise<string[]> {
-  const untrue = Object.entries(evidence(now)).map(
+  const untrue = Object.entries(requiredRecords(now)).map(
     ([topic, record]) => sql`when ${topic} then not exists ${record}`,
   )
   const recordIsGone = sql<boolean>`case ${eb.ref("n.topic")} ${sql.join(untrue, sql` `)} end`
   const isStale = eb.or([
-    eb("n.staleAt", "<=", now),
+    eb("n.staleAt", "<=", now.toISOString()),
     eb("kind", "=", "sign_in").and(
       "createdAt",
       "<=",
-      afterMinutes(now, -PERIODS.signInLinkMinutes),
+      afterMinutes(now, -PERIODS.signInLinkMinutes).toISOString(),
     ),
     eb("n.topic", "is not", null).and(eb.or([eb.exists(REPLACEMENTS), recordIsGone])),
   ])

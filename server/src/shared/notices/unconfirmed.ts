@@ -15,7 +15,7 @@ export async function deferUnconfirmed(tx: Queries, now: Date, ids: string[]): P
     .updateTable("notices")
     .set({ dueAt: "infinity", attempts: 0 })
     .where("dueAt", "is not", null)
-    .where((eb) => eb("dueAt", "<=", now).or("id", "=", anyId(ids)))
+    .where((eb) => eb("dueAt", "<=", now.toISOString()).or("id", "=", anyId(ids)))
     .where("agencyId", "=", anyOf(unconfirmed.where("id", "=", anyOf(senders)).forShare()))
   const deferred = await tx.rows(defer.returning("id"))
   return ids.filter((id) => !deferred.some((one) => one.id === id))

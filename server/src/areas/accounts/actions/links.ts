@@ -24,7 +24,9 @@ const LINKS = db
 
 /** A link that still works, with the account at its address if there is one. */
 async function findLink(tx: Queries, now: Date, code: string) {
-  const link = await tx.find(LINKS.where("hash", "=", hashOf(code)).where("expiresAt", ">", now))
+  const link = await tx.find(
+    LINKS.where("hash", "=", hashOf(code)).where("expiresAt", ">", now.toISOString()),
+  )
   if (!link) throw new Problem("link_invalid")
   // The hash of a password that was set before anyone had shown that the address is theirs.
   return { ...link, unconfirmedHash: link.confirmedAt ? null : link.passwordHash }
@@ -78,7 +80,9 @@ export async function signInByLink(
   const now = clock()
   const signedIn = await database.asOwner(async (tx) => {
     const spend = db.deleteFrom("private.sign_in_links").where("hash", "=", hashOf(use.code))
-    const link = await tx.find(spend.where("expiresAt", ">", now).returning(["email", "agencyId"]))
+    const link = await tx.find(
+      spend.where("expiresAt", ">", now.toISOString()).returning(["email", "agencyId"]),
+    )
     if (!link) throw new Problem("link_invalid")
     const { email } = link
     // Using a link shows that the mail was wanted, so the address's limit on links starts again.

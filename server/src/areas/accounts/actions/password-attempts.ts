@@ -34,7 +34,7 @@ export class PasswordAttempts {
     const eb = expressionsOn<{ passwordAttempts: "private.password_attempts" }>()
     const failures = eb.ref("passwordAttempts.failures")
     const until = eb.ref("passwordAttempts.forgetAt")
-    const expired = eb("passwordAttempts.forgetAt", "<=", now)
+    const expired = eb("passwordAttempts.forgetAt", "<=", now.toISOString())
     const next = {
       failures: sql<number>`case when ${expired} then 1 else ${failures} + 1 end`,
       forgetAt: eb.case().when(expired).then(forgetAt).else(until).end(),

@@ -87,7 +87,7 @@ export class Passwords {
     const { database, clock, live } = this.services
     const [account] = await database.lookUp(
       ACCOUNTS.innerJoin("private.tokens as t", "t.accountId", "c.id")
-        .select((eb) => eb("t.mayResetUntil", ">", clock()).as("mayReset"))
+        .select((eb) => eb("t.mayResetUntil", ">", clock().toISOString()).as("mayReset"))
         .where("t.hash", "=", tokenHash),
     )
     if (!account) throw new Problem("unauthenticated")

@@ -30,7 +30,7 @@ export async function sendSignInLink(
     await tx.run(sql`select pg_advisory_xact_lock(hashtext(${email}))`)
     const sent = db.selectFrom("notices").where((eb) => eb.and({ email, kind: "sign_in" }))
     const since = afterMinutes(now, -PERIODS.signInLinkMinutes)
-    const recent = await tx.run(sent.where("createdAt", ">", since))
+    const recent = await tx.run(sent.where("createdAt", ">", since.toISOString()))
     // An invitation makes an account too, and a stranger's agency can invite any address.
     const trusted = MEMBERSHIPS.where("m.joinedAt", "is", null).where("g.limited", "=", false)
     const account = await tx.find(

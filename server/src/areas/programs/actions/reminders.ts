@@ -20,7 +20,7 @@ const AGENT = eb.selectFrom("agents as a").whereRef("a.id", "=", "s.agentId")
 /** Subqueries, because with joins PostgreSQL looks up each assignment once for every program. */
 const REMINDABLE = allOf(
   UNFINISHED,
-  eb(PROGRAM.select("p.status"), "=", sql.lit("published")),
+  eb(PROGRAM.select("p.status"), "=", sql.lit("published" as const)),
   sql`${AGENT.select("a.status")} = any(${arrayOf("text", ASSIGNABLE_STATUSES)})`,
 )
 

@@ -5,7 +5,7 @@ import {
   type ProgressFigures,
   type ReportFilter,
 } from "@field-agency/core"
-import { sql, type RawBuilder } from "kysely"
+import { sql, type AliasableExpression, type InferResult, type RawBuilder } from "kysely"
 import { jsonBuildObject } from "kysely/helpers/postgres"
 
 import type { AgencyContext } from "../../../platform/context"
@@ -18,8 +18,7 @@ import { inGroup } from "../../../shared/agent-filters"
 
 const eb = expressionsOn<{ s: "assignments"; p: "programs" }>()
 
-export const hasStatus = (status: Assignment["status"]): Condition =>
-  eb("s.status", "=", sql.lit(status))
+const hasStatus = (status: Assignment["status"]): Condition => eb("s.status", "=", sql.lit(status))
 
 export const UNFINISHED = eb("s.status", "<>", sql.lit("completed"))
 
@@ -37,7 +36,9 @@ function assignedWithin({ agency }: AgencyContext, filter: ReportFilter) {
     from && eb("s.assignedAt", ">=", startOfDay(agency.timeZone, from).toISOString()),
     to && eb("s.assignedAt", "<", startOfDay(agency.timeZone, addDays(to, 1)).toISOString()),
   )
-  const rows = isFiltered(filter)
+  const rows: AliasableExpression<InferResult<typeof TOTALS.assignments>[number]> = isFiltered(
+    filter,
+  )
     ? db
         .selectFrom("assignments as s")
         .select(["programId", "status", "dueDate", sql.lit<number>(1).as("n")])

@@ -10,7 +10,7 @@ import {
   type ProgramType,
   type ReportFilter,
 } from "@field-agency/core"
-import { sql } from "kysely"
+import { sql, type AliasedExpression } from "kysely"
 
 import type { AgencyContext } from "../../../platform/context"
 import { allOf, COUNT } from "../../../platform/database/fragments"
@@ -90,7 +90,7 @@ export async function readProgress(
   groupId: string | undefined,
 ): Promise<ProgramProgress> {
   const where = await assignmentsWhere(ctx, { programId: id, groupId })
-  const done = groupId
+  const done: AliasedExpression<{ id: string }, "done"> = groupId
     ? MODULES_DONE.where(where).as("done")
     : db.selectFrom(TOTALS.modules.as("s")).select(["id", "n"]).where(where).as("done")
   const [{ modules, ...program }, counts, inGroup] = await Promise.all([
