@@ -59,9 +59,9 @@ export function serveToolkit(router: Router): void {
     async (ctx, { body: { id = randomUUID(), folderId, title, kind, fileKey, url } }) => {
       await requireIds(ctx, "toolkit_folders", [folderId], "folderId")
       const file = kind === "link" ? undefined : await attachFile(ctx, fileKey!, "toolkit")
-      // The content decides a file's kind, whatever the caller took it for.
+      // The content decides a file's kind, whatever the caller took it for. It is never a photo.
       const content = file
-        ? { kind: fileKindOf(file.mimeType)!, fileKey, sizeBytes: file.sizeBytes }
+        ? { kind: fileKindOf(file.mimeType) as typeof kind, fileKey, sizeBytes: file.sizeBytes }
         : { kind, url }
       const item = { id, folderId, title, search: foldText(title), ...content }
       await ctx.run(db.insertInto("toolkit_items").values(item))

@@ -41,7 +41,7 @@ function assignedWithin({ agency }: AgencyContext, filter: ReportFilter) {
   )
     ? db
         .selectFrom("assignments as s")
-        .select(["programId", "status", "dueDate", sql.lit<number>(1).as("n")])
+        .select(["programId", "status", "dueDate", sql<string>`1`.as("n")])
         .where(varies(within))
     : TOTALS.assignments
   return db.selectFrom(rows.as("s"))
