@@ -1,20 +1,37 @@
+import { randomUUID } from "node:crypto"
 import {
   applyItemChanges,
+  hasEnded,
+  MeetingFields,
   Problem,
+  startFault,
+  type api,
   type Audience,
+  type Checked,
+  type Meeting,
   type MeetingChange,
   type SavedMeeting,
 } from "@field-agency/core"
-import { sql } from "kysely"
 
 import type { RequestContext } from "../../platform/context"
+import { allIds, columnOf } from "../../platform/database/fragments"
+import { db } from "../../platform/database/query-builder"
+import {
+  deleteRecord,
+  existingIds,
+  lockRecord,
+  refuseForeign,
+  updateRecord,
+} from "../../platform/database/records"
 import { assignable, resolveAudience } from "../../shared/agent-filters"
-import { existingIds, refuseForeign } from "../../platform/database/records"
+import { notifyAll } from "../../shared/notices/outbox"
+import { wording } from "../../shared/notices/wording"
+import { readMeeting } from "./queries"
 
 type LeftOut = Pick<SavedMeeting, "leftOut" | "leftOutAgents">
 
 /** Groups are expanded now. Someone who is already invited may stay, whatever became of them. */
-export async function setInvitees(
+async function setInvitees(
   ctx: RequestContext,
   id: string,
   audience: Audience,
@@ -25,16 +42,21 @@ export async function setInvitees(
   const { takers, ...leftOut } = assignable(picked.filter((agent) => !invited.has(agent.id)))
   if (staying.length + takers.length === 0)
     throw Problem.onField("agentIds", "Choose at least one agent who is not rejected or inactive.")
-  await ctx.run(sql`
-    delete from meeting_invitees where meeting_id = ${id} and agent_id <> all (${staying}::uuid[])`)
-  await ctx.run(sql`
-    insert into meeting_invitees (meeting_id, agent_id) select ${id}, unnest(${takers.map((agent) => agent.id)}::uuid[])`)
+  const invitees = db.deleteFrom("meeting_invitees").where("meetingId", "=", id)
+  await ctx.run(invitees.where("agentId", "<>", allIds(staying)))
+  const added = db.selectNoFrom(({ fn, val }) => [
+    val(id).as("meetingId"),
+    fn("unnest", [columnOf("uuid", takers, "id")]).as("agentId"),
+  ])
+  await ctx.run(
+    db.insertInto("meeting_invitees").columns(["meetingId", "agentId"]).expression(added),
+  )
   ctx.analyzeAfterCommit(takers.length, "meeting_invitees", "notices")
   return leftOut
 }
 
 /** Applies an edit's whole list, then its changes by item, then the agents that it adds. */
-export async function changeInvitees(
+async function changeInvitees(
   ctx: RequestContext,
   id: string,
   invited: string[],
@@ -49,11 +71,96 @@ export async function changeInvitees(
     (await resolveAudience(ctx, audience)).map((agent) => agent.id)
   const listed = whole ? await idsOf(whole) : invited
   const added = add ? await idsOf(add) : []
-  await refuseForeign(
-    ctx,
-    "agents",
-    itemChanges.map((item) => item.id),
-  )
+  const changedIds = itemChanges.map((item) => item.id)
+  await refuseForeign(ctx, "agents", changedIds)
   const wanted = await existingIds(ctx, "agents", applyItemChanges(listed, itemChanges))
   return setInvitees(ctx, id, { agentIds: [...wanted, ...added] }, new Set(invited))
+}
+
+function checkStart(ctx: RequestContext, startAt: string): void {
+  const fault = startFault(startAt, ctx.now)
+  if (fault) throw Problem.onField("startAt", fault)
+}
+
+/** Tells each agent what the change means for them: invited, moved, or no longer expected. */
+async function notifyInvitees(
+  ctx: RequestContext,
+  before?: Meeting,
+  after?: Meeting,
+): Promise<void> {
+  const expected = (meeting?: Meeting): Set<string> =>
+    new Set(
+      meeting?.status === "scheduled" && !hasEnded(meeting, ctx.now) ? meeting.inviteeAgentIds : [],
+    )
+  const [were, are] = [expected(before), expected(after)]
+  const added = [...are].filter((id) => !were.has(id))
+  const removed = [...were].filter((id) => !are.has(id))
+  const staying = [...are].filter((id) => were.has(id))
+  const notify = (news: "new" | "changed" | "cancelled", ids: string[], meeting?: Meeting) =>
+    meeting && notifyAll(ctx, ids, wording.meeting(news, meeting, ctx.agency.timeZone))
+
+  await notify("new", added, after)
+  await notify("cancelled", removed, before)
+  if (MeetingFields.keyof().options.some((field) => before?.[field] !== after?.[field]))
+    await notify("changed", staying, after)
+  ctx.publish({ type: "meeting.changed", meetingId: (after ?? before)!.id })
+}
+
+async function lockMeeting(ctx: RequestContext, id: string, version?: number): Promise<Meeting> {
+  await lockRecord(ctx, "meetings", id, version)
+  return readMeeting(ctx, id)
+}
+
+export async function createMeeting(
+  ctx: RequestContext,
+  given: Checked<typeof api.meetings.create, "body">,
+): Promise<SavedMeeting> {
+  const { id = randomUUID(), title, purpose, startAt, durationMin, joinUrl } = given
+  checkStart(ctx, startAt)
+  const row = { id, title, purpose, startAt, durationMin, joinUrl }
+  await ctx.run(db.insertInto("meetings").values(row))
+  const leftOut = await setInvitees(ctx, id, given)
+  const meeting = await readMeeting(ctx, id)
+  await notifyInvitees(ctx, undefined, meeting)
+  return { ...meeting, ...leftOut }
+}
+
+export async function editMeeting(
+  ctx: RequestContext,
+  id: string,
+  change: MeetingChange,
+): Promise<SavedMeeting> {
+  const { title, purpose, startAt, durationMin, joinUrl } = change
+  const before = await lockMeeting(ctx, id, change.version)
+  if (before.status === "cancelled")
+    throw new Problem("wrong_state", "This meeting was cancelled. Schedule a new one.")
+  if (startAt && Date.parse(startAt) !== Date.parse(before.startAt)) checkStart(ctx, startAt)
+  await updateRecord(ctx, "meetings", id, { title, purpose, startAt, durationMin, joinUrl })
+  const leftOut = await changeInvitees(ctx, id, before.inviteeAgentIds, change)
+  const after = await readMeeting(ctx, id)
+  await notifyInvitees(ctx, before, after)
+  return { ...after, ...leftOut }
+}
+
+export async function cancelMeeting(
+  ctx: RequestContext,
+  id: string,
+  version?: number,
+): Promise<Meeting> {
+  const meeting = await lockMeeting(ctx, id, version)
+  if (meeting.status === "cancelled")
+    throw new Problem("wrong_state", "This meeting is already cancelled.")
+  if (hasEnded(meeting, ctx.now)) throw new Problem("wrong_state", "This meeting is over.")
+  await updateRecord(ctx, "meetings", id, { status: "cancelled" })
+  await notifyInvitees(ctx, meeting)
+  return readMeeting(ctx, id)
+}
+
+export async function deleteMeeting(
+  ctx: RequestContext,
+  id: string,
+  version?: number,
+): Promise<void> {
+  await notifyInvitees(ctx, await lockMeeting(ctx, id, version))
+  await deleteRecord(ctx, "meetings", id)
 }

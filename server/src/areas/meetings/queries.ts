@@ -1,46 +1,44 @@
 import type { api, Checked, Meeting, MeetingSummary, Page } from "@field-agency/core"
 import { sql } from "kysely"
+import { jsonBuildObject } from "kysely/helpers/postgres"
 
 import type { RequestContext } from "../../platform/context"
-import { allOf } from "../../platform/database/fragments"
-import { pageOfRows } from "../../platform/database/paging"
+import { allOf, COUNT, jsonArray, scalar } from "../../platform/database/fragments"
+import { selectPage } from "../../platform/database/paging"
+import { db, expressionsOn } from "../../platform/database/query-builder"
 import { requireRow } from "../../platform/database/records"
 
 const NAMED_INVITEES = 50
 
-const COLUMNS = sql`
-  m.id, m.agency_id as "agencyId", m.title, m.purpose, m.start_at as "startAt", m.duration_min as "durationMin",
-  m.join_url as "joinUrl", m.status, m.version,
-  (select count(*) from meeting_invitees where meeting_id = m.id) as "inviteeCount"`
+const eb = expressionsOn<{ m: "meetings" }>()
+const END = sql`${eb.ref("m.startAt")} + ${eb.ref("m.durationMin")} * interval '1 minute'`
+
+const INVITEES = eb.selectFrom("meeting_invitees as i").whereRef("i.meetingId", "=", "m.id")
+const NAMES = INVITEES.innerJoin("agents as a", "a.id", "i.agentId").select(({ ref }) =>
+  jsonBuildObject({ id: ref("a.id"), name: ref("a.name") }).as("invitee"),
+)
+
+const SUMMARIES = db
+  .selectFrom("meetings as m")
+  .select(["id", "agencyId", "title", "purpose", "startAt", "durationMin", "joinUrl", "status"])
+  .select(["version", scalar(INVITEES.select(COUNT.as("count"))).as("inviteeCount")])
+
+const DETAILS = SUMMARIES.select([
+  jsonArray(INVITEES.select("i.agentId").orderBy("i.agentId")).as("inviteeAgentIds"),
+  jsonArray(NAMES.orderBy("a.name").orderBy("a.id").limit(NAMED_INVITEES)).as("invitees"),
+])
 
 export function listMeetings(
   ctx: RequestContext,
   query: Checked<typeof api.meetings.list, "query">,
 ): Promise<Page<MeetingSummary>> {
   const { when, status } = query
-  const where = allOf(
-    when &&
-      sql`(m.start_at + m.duration_min * interval '1 minute' <= ${ctx.now}) = ${when === "past"}`,
-    status && sql`m.status = ${status}`,
+  const past = when === "past"
+  const meetings = SUMMARIES.where(
+    allOf(when && sql`(${END} <= ${ctx.now}) = ${past}`, status && eb("m.status", "=", status)),
   )
-  const order = ["m.start_at", "m.id"]
-  return pageOfRows(
-    ctx,
-    { columns: COLUMNS, from: sql`meetings m`, where, order, descending: when === "past" },
-    query,
-  )
+  return selectPage(ctx, meetings, query, { order: ["m.startAt", "m.id"], descending: past })
 }
 
 export const readMeeting = (ctx: RequestContext, id: string): Promise<Meeting> =>
-  requireRow(
-    ctx,
-    "meetings",
-    id,
-    sql`
-    select ${COLUMNS},
-      to_json(array(select agent_id from meeting_invitees where meeting_id = m.id order by agent_id)) as "inviteeAgentIds",
-      to_json(array(
-        select json_build_object('id', a.id, 'name', a.name) from meeting_invitees i join agents a on a.id = i.agent_id
-        where i.meeting_id = m.id order by a.name, a.id limit ${NAMED_INVITEES})) as invitees
-    from meetings m where m.id = ${id}`,
-  )
+  requireRow(ctx, "meetings", id, DETAILS.where("id", "=", id))

@@ -1,19 +1,118 @@
-import { Problem, type TargetAssignment, type TargetSubmission } from "@field-agency/core"
+import { randomUUID } from "node:crypto"
+import {
+  periodInOrder,
+  Problem,
+  TargetFields,
+  type api,
+  type Audience,
+  type Checked,
+  type SavedTarget,
+  type TargetAssignment,
+  type TargetChange,
+  type TargetSubmission,
+} from "@field-agency/core"
 import { sql } from "kysely"
 
 import type { RequestContext } from "../../platform/context"
-import { addHistory } from "../../shared/history"
-import { lockAgent } from "../agents/queries/agents"
-import { edited } from "../../platform/database/fragments"
-import { lockRecord } from "../../platform/database/records"
+import { anyId, NEXT_VERSION } from "../../platform/database/fragments"
+import { db, expressionsOn } from "../../platform/database/query-builder"
+import {
+  deleteRecord,
+  lockForDelete,
+  lockRecord,
+  updateRecord,
+} from "../../platform/database/records"
 import { touch } from "../../platform/database/versions"
+import { parse } from "../../platform/http/router"
+import { assignable, resolveAudience } from "../../shared/agent-filters"
 import { attachFile, discardFiles } from "../../shared/files/attachments"
+import { addHistory } from "../../shared/history"
 import { notifyAll } from "../../shared/notices/outbox"
-import { readTargetAssignment } from "./queries"
+import { lockAgent } from "../agents/queries/agents"
+import { readTarget, readTargetAssignment } from "./queries"
 import { spellQuantity, targetWording } from "./wording"
 
-/** Holds the target, the agent and then the result, in the order that their edits take them. */
-async function holdResult(ctx: RequestContext, id: string, version?: number): Promise<void> {
+const eb = expressionsOn<{ files: "files" }>()
+
+/** Groups are expanded now, so people who join one later are not included. */
+async function assign(ctx: RequestContext, id: string, audience: Audience): Promise<SavedTarget> {
+  const { takers, leftOut } = assignable(await resolveAudience(ctx, audience))
+  const agents = db
+    .selectFrom("agents")
+    .select([sql.val(id).as("targetId"), "id", "name"])
+    .where("id", "=", anyId(takers.map((agent) => agent.id)))
+  const insert = db
+    .insertInto("target_assignments")
+    .columns(["targetId", "agentId", "agentName"])
+    .expression(agents)
+    .onConflict((conflict) => conflict.doNothing())
+  const added = (await ctx.rows(insert.returning("agentId"))).map(({ agentId }) => agentId)
+  const target = await readTarget(ctx, id)
+  await addHistory(ctx, added, "target.assigned", {
+    subject: target.product,
+    note: target.periodEnd,
+  })
+  await notifyAll(ctx, added, targetWording.assigned(target))
+  ctx.analyzeAfterCommit(added.length, "targets", "target_assignments")
+  ctx.publish({ type: "target.changed", targetId: id })
+  return { ...target, leftOut }
+}
+
+/** Says whether any term changed. */
+async function editTerms(ctx: RequestContext, id: string, change: TargetChange): Promise<boolean> {
+  const before = await readTarget(ctx, id)
+  const terms = parse(TargetFields.check(periodInOrder), { ...before, ...change })
+  if (TargetFields.keyof().options.every((field) => terms[field] === before[field])) return false
+  const { product, unit, goalValue, periodStart, periodEnd } = terms
+  await updateRecord(ctx, "targets", id, { product, unit, goalValue, periodStart, periodEnd })
+  // A review that was begun under the old terms is now stale.
+  const open = db
+    .updateTable("target_assignments")
+    .set({ version: NEXT_VERSION })
+    .where("targetId", "=", id)
+    .where("status", "<>", sql.lit("approved"))
+  const agentIds = (await ctx.rows(open.returning("agentId"))).map(({ agentId }) => agentId)
+  await notifyAll(ctx, agentIds, targetWording.changed({ ...terms, id }))
+  return true
+}
+
+export async function createTarget(
+  ctx: RequestContext,
+  given: Checked<typeof api.targets.create, "body">,
+): Promise<SavedTarget> {
+  const { id = randomUUID(), product, unit, goalValue, periodStart, periodEnd } = given
+  const row = { id, product, unit, goalValue, periodStart, periodEnd }
+  await ctx.run(db.insertInto("targets").values(row))
+  return assign(ctx, id, given)
+}
+
+export async function editTarget(
+  ctx: RequestContext,
+  id: string,
+  change: TargetChange,
+): Promise<SavedTarget> {
+  await lockRecord(ctx, "targets", id, change.version)
+  const termsChanged = await editTerms(ctx, id, change)
+  if (!termsChanged && (change.agentIds || change.groupIds || change.matching))
+    await touch(ctx, "targets", [id])
+  return assign(ctx, id, change)
+}
+
+export async function deleteTarget(
+  ctx: RequestContext,
+  id: string,
+  version?: number,
+): Promise<void> {
+  await lockForDelete(ctx, "targets", id, version)
+  const results = db.deleteFrom("target_assignments").where("targetId", "=", id)
+  const deleted = await ctx.rows(results.returning("evidenceKey"))
+  await discardFiles(ctx, eb("id", "=", anyId(deleted.flatMap((row) => row.evidenceKey ?? []))))
+  await deleteRecord(ctx, "targets", id)
+  ctx.publish({ type: "target.changed", targetId: id })
+}
+
+/** Locks the target, the agent and the result. Their edits use this order too, so none deadlocks. */
+async function lockResult(ctx: RequestContext, id: string, version?: number): Promise<void> {
   const { targetId, agentId } = await readTargetAssignment(ctx, id)
   await touch(ctx, "targets", [targetId])
   await lockAgent(ctx, agentId)
@@ -26,7 +125,7 @@ export async function submitTarget(
   id: string,
   { achievedValue, evidenceKey = null }: TargetSubmission,
 ): Promise<TargetAssignment> {
-  await holdResult(ctx, id)
+  await lockResult(ctx, id)
   const before = await readTargetAssignment(ctx, id)
   const { agentId, targetId, product, unit } = before
   if (agentId !== ctx.actor.id) throw new Problem("forbidden", "That target is another agent's.")
@@ -35,18 +134,17 @@ export async function submitTarget(
 
   if (evidenceKey !== before.evidenceKey) {
     if (evidenceKey) await attachFile(ctx, evidenceKey, "document", "evidenceKey")
-    if (before.evidenceKey) await discardFiles(ctx, sql`id = ${before.evidenceKey}`)
+    if (before.evidenceKey) await discardFiles(ctx, eb("id", "=", before.evidenceKey))
   }
-  const submission = edited({
+  await updateRecord(ctx, "target_assignments", id, {
     status: "submitted",
-    achieved_value: achievedValue,
-    evidence_key: evidenceKey,
-    submitted_at: ctx.now,
-    review_note: null,
-    reviewed_by: null,
-    reviewed_at: null,
+    achievedValue,
+    evidenceKey,
+    submittedAt: ctx.now,
+    reviewNote: null,
+    reviewedBy: null,
+    reviewedAt: null,
   })
-  await ctx.run(sql`update target_assignments set ${submission} where id = ${id}`)
   await addHistory(ctx, [agentId], "target.submitted", {
     subject: product,
     note: spellQuantity(achievedValue, unit),
@@ -62,21 +160,18 @@ export async function review(
   version: number | undefined,
   note: string | null,
 ): Promise<TargetAssignment> {
-  await holdResult(ctx, id, version)
-  const { agentId, targetId, product, unit, status, achievedValue } = await readTargetAssignment(
-    ctx,
-    id,
-  )
+  await lockResult(ctx, id, version)
+  const result = await readTargetAssignment(ctx, id)
+  const { agentId, targetId, product, unit, status, achievedValue } = result
   if (status !== "submitted")
     throw new Problem("wrong_state", "This target has no submission waiting.")
 
-  const verdict = edited({
+  await updateRecord(ctx, "target_assignments", id, {
     status: note ? "assigned" : "approved",
-    review_note: note,
-    reviewed_by: ctx.actor.id,
-    reviewed_at: ctx.now,
+    reviewNote: note,
+    reviewedBy: ctx.actor.id,
+    reviewedAt: ctx.now,
   })
-  await ctx.run(sql`update target_assignments set ${verdict} where id = ${id}`)
   const achieved = spellQuantity(achievedValue!, unit)
   await addHistory(ctx, [agentId], note ? "target.returned" : "target.approved", {
     subject: product,

@@ -6,95 +6,111 @@ import type {
   TargetAssignmentFilter,
   TargetStage,
 } from "@field-agency/core"
-import { sql, type RawBuilder } from "kysely"
+import { sql, type Expression, type RawBuilder } from "kysely"
 
 import type { AgencyContext } from "../../platform/context"
-import { inGroup } from "../../shared/agent-filters"
-import { allOf } from "../../platform/database/fragments"
-import { pageOfRows, type Listing } from "../../platform/database/paging"
+import { allOf, scalar, type Condition } from "../../platform/database/fragments"
+import { selectPage, type PageBounds } from "../../platform/database/paging"
 import { varies } from "../../platform/database/plans"
-import { requireRow, requireIds } from "../../platform/database/records"
+import { db, expressionsOn } from "../../platform/database/query-builder"
+import { requireIds, requireRow } from "../../platform/database/records"
 import { sumOf, TOTALS } from "../../platform/database/totals"
+import { inGroup } from "../../shared/agent-filters"
 
-// The fragments here are on `target_assignments s` and `targets t`.
+const eb = expressionsOn<{ s: "target_assignments"; t: "targets" }>()
 
-export const WITH_TARGETS = sql`target_assignments s join targets t on t.id = s.target_id`
+export const RESULTS = db.selectFrom("target_assignments as s")
+export const WITH_TARGETS = RESULTS.innerJoin("targets as t", "t.id", "s.targetId")
 
-/** The same, from running totals, for a filter that names no agent and no group. */
-export const TOTALS_WITH_TARGETS = sql`${TOTALS.results} s join targets t on t.id = s.target_id`
+/** The same two from running totals, for a filter that names no agent and no group. */
+const RESULT_TOTALS = db.selectFrom(TOTALS.results.as("s"))
+export const TOTALS_WITH_TARGETS = RESULT_TOTALS.innerJoin("targets as t", "t.id", "s.targetId")
 
 /** In decimal arithmetic, so that 1.1 of 1 is 110 and not 110.00000000000001. */
-export const ACHIEVEMENT = sql`achievement(s.achieved_value, t.goal_value)`
-export const asPercent = (exact: RawBuilder<unknown>): RawBuilder<unknown> =>
+export const ACHIEVEMENT = eb.fn("achievement", ["s.achievedValue", "t.goalValue"])
+export const asPercent = (exact: Expression<unknown>): RawBuilder<number> =>
   sql`round(${exact}, 2)::float8`
 
-const TERMS = sql`
-  t.agency_id as "agencyId", t.product, t.unit, t.goal_value::float8 as "goalValue",
-  t.period_start as "periodStart", t.period_end as "periodEnd"`
+const GOAL = eb.cast<number>("t.goalValue", "float8").as("goalValue")
+const TERMS = ["t.agencyId", "t.product", "t.unit", GOAL, "t.periodStart", "t.periodEnd"] as const
 
-const TARGET = sql`
-  t.id, ${TERMS}, t.version, (select ${sumOf()} from ${TOTALS.results} s where target_id = t.id) as "agentCount"`
+const AGENT_COUNT = RESULT_TOTALS.select(sumOf().as("n")).where("targetId", "=", eb.ref("t.id"))
+const TARGETS = db
+  .selectFrom("targets as t")
+  .select(["t.id", ...TERMS, "t.version", scalar(AGENT_COUNT).as("agentCount")])
 
 export const readTarget = (ctx: AgencyContext, id: string): Promise<Target> =>
-  requireRow(ctx, "targets", id, sql`select ${TARGET} from targets t where t.id = ${id}`)
+  requireRow(ctx, "targets", id, TARGETS.where("t.id", "=", id))
 
 export const listTargets = (ctx: AgencyContext, query: PageQuery): Promise<Page<Target>> =>
-  pageOfRows(
-    ctx,
-    { columns: TARGET, from: sql`targets t`, order: ["t.period_end", "t.id"], descending: true },
-    query,
-  )
+  selectPage(ctx, TARGETS, query, { order: ["t.periodEnd", "t.id"], descending: true })
 
-const atStage = ({ today }: AgencyContext): Record<TargetStage, RawBuilder<unknown>> => ({
-  active: sql`s.status = 'assigned' and t.period_end >= ${today}`,
-  review: sql`s.status = 'submitted'`,
-  closed: sql`s.status = 'approved' or s.status = 'assigned' and t.period_end < ${today}`,
-})
+const ASSIGNED = eb("s.status", "=", sql.lit("assigned"))
+const APPROVED = eb("s.status", "=", sql.lit("approved"))
 
-const assignmentColumns = (ctx: AgencyContext): RawBuilder<unknown> => sql`
-  s.id, ${TERMS}, s.target_id as "targetId", s.agent_id as "agentId", s.agent_name as "agentName",
-  s.achieved_value::float8 as "achievedValue", ${asPercent(ACHIEVEMENT)} as percent, s.evidence_key as "evidenceKey", s.status,
-  case when ${atStage(ctx).active} then 'active' when ${atStage(ctx).review} then 'review' else 'closed' end as stage,
-  s.submitted_at as "submittedAt", s.review_note as "reviewNote", s.reviewed_by as "reviewedBy",
-  s.reviewed_at as "reviewedAt", s.version, t.version as "targetVersion"`
+const AT_STAGE: Record<TargetStage, (today: string) => Condition> = {
+  active: (today) => ASSIGNED.and("t.periodEnd", ">=", today),
+  review: () => eb("s.status", "=", sql.lit("submitted")),
+  closed: (today) => APPROVED.or(ASSIGNED.and("t.periodEnd", "<", today)),
+}
 
+const COLUMNS = [
+  ...(["s.id", ...TERMS, "s.targetId", "s.agentId", "s.agentName", "s.evidenceKey"] as const),
+  ...(["s.status", "s.submittedAt", "s.reviewNote", "s.reviewedBy", "s.reviewedAt"] as const),
+  eb.cast<number | null>("s.achievedValue", "float8").as("achievedValue"),
+  asPercent(ACHIEVEMENT).as("percent"),
+  "s.version",
+  "t.version as targetVersion",
+] as const
+
+function assignmentColumns({ today }: AgencyContext) {
+  const stage = sql<TargetStage>`case
+    when ${AT_STAGE.active(today)} then 'active' when ${AT_STAGE.review(today)} then 'review' else 'closed' end`
+  return [...COLUMNS, stage.as("stage")] as const
+}
+
+/** A condition on `target_assignments s` and `targets t`. */
 export async function targetsWhere(
   ctx: AgencyContext,
-  filter: TargetAssignmentFilter,
-): Promise<RawBuilder<unknown>> {
-  const { targetId, agentId, groupId, status, stage, from, to } = filter
-  await Promise.all([
-    requireIds(ctx, "targets", [targetId]),
-    requireIds(ctx, "agents", [agentId]),
-    requireIds(ctx, "groups", [groupId]),
-  ])
+  { targetId, agentId, groupId, status, stage, from, to }: TargetAssignmentFilter,
+): Promise<Condition> {
+  await requireIds(ctx, "targets", [targetId])
+  await requireIds(ctx, "agents", [agentId])
+  await requireIds(ctx, "groups", [groupId])
   return allOf(
-    targetId && sql`s.target_id = ${targetId}`,
-    agentId && sql`s.agent_id = ${agentId}`,
-    inGroup(sql`s.agent_id`, groupId),
-    status && sql`s.status = ${status}`,
-    stage && atStage(ctx)[stage],
-    from && varies(sql`t.period_end >= ${from}`),
-    to && varies(sql`t.period_start <= ${to}`),
+    targetId && eb("s.targetId", "=", targetId),
+    agentId && eb("s.agentId", "=", agentId),
+    inGroup(eb.ref("s.agentId"), groupId),
+    // The API also accepts "rejected", which is never stored: a returned result is "assigned" again.
+    status && sql`${eb.ref("s.status")} = ${status}`,
+    stage && AT_STAGE[stage](ctx.today),
+    from && varies(eb("t.periodEnd", ">=", from)),
+    to && varies(eb("t.periodStart", "<=", to)),
   )
 }
 
-/** A listing has one direction, so "the latest to end first" is a number that rises. */
-const ENDING = { active: "period_end", closed: "date '2200-01-01' - period_end" }
+const ALL_TARGETS = db.selectFrom("targets").selectAll()
+const PERIOD_END = eb.ref("periodEnd")
+
+/** A page is sorted in one direction, so "the latest to end first" is a number that rises. */
+const BY_ENDING = {
+  active: ALL_TARGETS.select(sql`${PERIOD_END}`.as("ending")),
+  closed: ALL_TARGETS.select(sql`date '2200-01-01' - ${PERIOD_END}`.as("ending")),
+}
+const TARGET_ORDER = ["t.ending", "t.product", "t.id"] as const
+const TARGET_KEYS = sql.join(TARGET_ORDER.map((column) => sql.ref(column)))
+const RESULTS_OF_TARGET = RESULTS.selectAll().where("s.targetId", "=", eb.ref("t.id"))
 
 /** Takes the targets in order, and from each no more of its agents than fill the page. */
-const targetByTarget =
-  (targets: RawBuilder<unknown>): Listing["seek"] =>
-  ({ where, limit, keys }) => {
-    const [ending, product, id, name] = keys ?? []
-    return sql`
-      (select * from ${targets} t ${keys ? sql`where (ending, product, id) >= (${ending}, ${product}, ${id})` : sql``}
-        order by ending, product, id) t
-      cross join lateral (
-        select * from target_assignments s where s.target_id = t.id and ${where}
-          and s.agent_name >= case when t.id = ${id} then ${name} else '' end
-        order by s.agent_name, s.id ${limit}) s`
-  }
+function targetByTarget(targets: typeof BY_ENDING.active, where: Condition, page: PageBounds) {
+  const [ending, product, id, name] = page.keys ?? []
+  const remaining = allOf(page.keys && sql`(${TARGET_KEYS}) >= (${ending}, ${product}, ${id})`)
+  const sorted = db.selectFrom(targets.as("t")).selectAll().where(remaining).orderBy(TARGET_KEYS)
+  const firstName = sql<string>`case when ${eb.ref("t.id")} = ${id} then ${name} else '' end`
+  const wanted = allOf(where, page.after, eb("s.agentName", ">=", firstName))
+  const results = RESULTS_OF_TARGET.where(wanted).orderBy("s.agentName").orderBy("s.id")
+  return db.selectFrom(sorted.as("t")).crossJoinLateral(results.limit(page.limit).as("s"))
+}
 
 export async function listTargetAssignments(
   ctx: AgencyContext,
@@ -102,36 +118,26 @@ export async function listTargetAssignments(
 ): Promise<Page<TargetAssignment>> {
   const { stage = "closed", agentId, groupId } = query
   const where = await targetsWhere(ctx, query)
-  const everyone = !(agentId || groupId)
-  const listing = {
-    columns: assignmentColumns(ctx),
-    where,
-    total: everyone && sql`select ${sumOf()} as total from ${TOTALS_WITH_TARGETS} where ${where}`,
+  const columns = assignmentColumns(ctx)
+  const total =
+    !(agentId || groupId) && TOTALS_WITH_TARGETS.select(sumOf().as("total")).where(where)
+  if (stage === "review") {
+    const submitted = WITH_TARGETS.select(columns).where(where)
+    return selectPage(ctx, submitted, query, { order: ["s.submittedAt", "s.id"], total })
   }
-  if (stage === "review")
-    return pageOfRows(
-      ctx,
-      { ...listing, from: WITH_TARGETS, order: ["s.submitted_at", "s.id"] },
-      query,
-    )
 
-  const targets = sql`(select *, ${sql.raw(ENDING[stage])} as ending from targets)`
-  return pageOfRows(
-    ctx,
-    {
-      ...listing,
-      from: sql`target_assignments s join ${targets} t on t.id = s.target_id`,
-      order: ["t.ending", "t.product", "t.id", "s.agent_name", "s.id"],
-      seek: !agentId && targetByTarget(targets),
-    },
-    query,
-  )
+  const targets = BY_ENDING[stage]
+  const results = db
+    .selectFrom(targets.as("t"))
+    .innerJoin(RESULTS.selectAll().as("s"), "t.id", "s.targetId")
+  return selectPage(ctx, results.select(columns).where(where), query, {
+    order: [...TARGET_ORDER, "s.agentName", "s.id"],
+    total,
+    seek: !agentId && ((page) => targetByTarget(targets, where, page).select(columns)),
+  })
 }
 
-export const readTargetAssignment = (ctx: AgencyContext, id: string): Promise<TargetAssignment> =>
-  requireRow(
-    ctx,
-    "target_assignments",
-    id,
-    sql`select ${assignmentColumns(ctx)} from ${WITH_TARGETS} where s.id = ${id}`,
-  )
+export function readTargetAssignment(ctx: AgencyContext, id: string): Promise<TargetAssignment> {
+  const result = WITH_TARGETS.select(assignmentColumns(ctx)).where("s.id", "=", id)
+  return requireRow(ctx, "target_assignments", id, result)
+}

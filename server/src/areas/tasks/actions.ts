@@ -1,5 +1,6 @@
 import { randomUUID } from "node:crypto"
 import {
+  applyItemChanges,
   LIMITS,
   mergeShares,
   Problem,
@@ -8,36 +9,47 @@ import {
   TaskStatus,
   taskStatusOf,
   withWholeShare,
+  type api,
   type AgentTask,
+  type Checked,
   type GivenShare,
   type ShareProgress,
-  type ShareState,
   type Task,
+  type TaskChange,
 } from "@field-agency/core"
 import { sql } from "kysely"
 
 import type { RequestContext } from "../../platform/context"
-import { assignable, resolveAudience } from "../../shared/agent-filters"
-import { edited, jsonb } from "../../platform/database/fragments"
-import { existingIds, lockRecord, requireIds, refuseForeign } from "../../platform/database/records"
+import { allIds, arrayOf, insertMany, unnest } from "../../platform/database/fragments"
+import { db } from "../../platform/database/query-builder"
+import {
+  existingIds,
+  lockForDelete,
+  lockRecord,
+  refuseForeign,
+  requireIds,
+  updateRecord,
+} from "../../platform/database/records"
 import { checkVersion, touch } from "../../platform/database/versions"
+import { assignable, resolveAudience } from "../../shared/agent-filters"
 import { notifyAgents } from "../../shared/notices/outbox"
 import { wording } from "../../shared/notices/wording"
-import { readShare } from "./queries"
-
-// Whoever changes a share holds its task first, so that its status is counted from settled shares.
+import { readShare, readTask } from "./queries"
 
 type TaskBrief = Pick<Task, "id" | "title" | "dueDate" | "totalQty">
 
 /** `offset 0` keeps each test an index probe, where a join would read every share. */
-async function followShares(ctx: RequestContext, taskId: string): Promise<void> {
-  const present = await ctx.rows<{ found: TaskStatus }>(sql`
-    select found from unnest(${TaskStatus.options}::text[]) as found
-    where exists (select from task_shares where task_id = ${taskId} and status = found offset 0)`)
-  const status = taskStatusOf(present.map(({ found }) => found))
-  await ctx.run(
-    sql`update tasks set status = ${status} where id = ${taskId} and status <> ${status}`,
+async function updateTaskStatus(ctx: RequestContext, taskId: string): Promise<void> {
+  const shares = db.selectFrom("task_shares").select("status").where("taskId", "=", taskId)
+  const present = await ctx.rows(
+    db
+      .selectFrom(unnest("statuses", { found: arrayOf("text", TaskStatus.options) }))
+      .select("found")
+      .where((eb) => eb.exists(shares.where("status", "=", eb.ref("found")).offset(sql.lit(0)))),
   )
+  const status = taskStatusOf(present.map(({ found }) => found))
+  const task = db.updateTable("tasks").where("id", "=", taskId)
+  await ctx.run(task.set({ status }).where("status", "<>", status))
 }
 
 /** Leaving one out would break the split, so a rejected or inactive agent is refused by name. */
@@ -52,7 +64,7 @@ async function checkAssignable(
     throw Problem.onField(field, `${barred.name} is ${barred.status} and cannot take a task.`)
 }
 
-function tellAgents(
+function notifyAssignees(
   ctx: RequestContext,
   task: TaskBrief,
   shares: Pick<AgentTask, "agentId" | "qty">[],
@@ -69,8 +81,8 @@ function shareCountFault(count: number): string | undefined {
   return count > most ? `Choose at most ${most.toLocaleString("en")} agents.` : undefined
 }
 
-/** Replaces a task's shares. One that goes on keeps its id and its progress. */
-export async function setShares(
+/** Replaces a task's shares. One that stays keeps its id and its progress. */
+async function setShares(
   ctx: RequestContext,
   task: TaskBrief,
   given: GivenShare[],
@@ -89,11 +101,8 @@ export async function setShares(
   const vacated = new Map(
     before.filter((one) => !named.has(one.agentId)).map((one) => [one.id, one]),
   )
-  await checkAssignable(
-    ctx,
-    agentIds.filter((id) => !byAgent.has(id)),
-    "shares",
-  )
+  const newAgentIds = agentIds.filter((id) => !byAgent.has(id))
+  await checkAssignable(ctx, newAgentIds, "shares")
 
   const fault = shareCountFault(given.length) ?? splitFault(task.totalQty, given)
   if (fault) throw refuse(fault)
@@ -108,31 +117,63 @@ export async function setShares(
     const state = reportShare({ qty: qty ?? null, doneQty, status })
     return {
       id: earlier?.id ?? (freeIds.delete(id) ? id : randomUUID()),
+      taskId: task.id,
       agentId,
       position,
       ...state,
     }
   })
 
-  await ctx.run(
-    sql`delete from task_shares where task_id = ${task.id} and id <> all (${shares.map(({ id }) => id)}::uuid[])`,
+  const kept = allIds(shares.map(({ id }) => id))
+  await ctx.run(db.deleteFrom("task_shares").where("taskId", "=", task.id).where("id", "<>", kept))
+  const upsert = insertMany("task_shares", shares).onConflict((conflict) =>
+    conflict.column("id").doUpdateSet(({ ref }) => ({
+      agentId: ref("excluded.agentId"),
+      position: ref("excluded.position"),
+      qty: ref("excluded.qty"),
+      status: ref("excluded.status"),
+      version: sql`${ref("task_shares.version")} + ((${ref("task_shares.agentId")}, ${ref("task_shares.qty")})
+        is distinct from (${ref("excluded.agentId")}, ${ref("excluded.qty")}))::int`,
+    })),
   )
-  await ctx.run(sql`
-    insert into task_shares as s (task_id, id, agent_id, position, qty, done_qty, status)
-    select ${task.id}, * from jsonb_to_recordset(${jsonb(shares)})
-      as share (id uuid, "agentId" uuid, position int, qty int, "doneQty" int, status text)
-    on conflict (id) do update set agent_id = excluded.agent_id, position = excluded.position, qty = excluded.qty, status = excluded.status,
-      version = s.version + ((s.agent_id, s.qty) is distinct from (excluded.agent_id, excluded.qty))::int`)
+  await ctx.run(upsert)
   ctx.analyzeAfterCommit(shares.length, "task_shares", "notices")
-  await followShares(ctx, task.id)
-  await tellAgents(
-    ctx,
-    task,
-    shares.filter(({ agentId, qty }) => byAgent.get(agentId)?.qty !== qty),
-  )
+  await updateTaskStatus(ctx, task.id)
+  const changed = shares.filter(({ agentId, qty }) => byAgent.get(agentId)?.qty !== qty)
+  await notifyAssignees(ctx, task, changed)
 }
 
-async function holdShare(
+export async function createTask(
+  ctx: RequestContext,
+  given: Checked<typeof api.tasks.create, "body">,
+): Promise<Task> {
+  const { id = randomUUID(), title, description = "", dueDate = null, totalQty = null } = given
+  const task = { id, title, description, dueDate, totalQty, createdAt: ctx.now }
+  await ctx.run(db.insertInto("tasks").values(task))
+  await setShares(ctx, task, given.shares)
+  ctx.publish({ type: "task.changed", taskId: id })
+  return readTask(ctx, id)
+}
+
+export async function editTask(ctx: RequestContext, id: string, change: TaskChange): Promise<Task> {
+  const { title, description, dueDate, totalQty, shares, itemChanges = [], version } = change
+  // Removing a share deletes its progress, which its agent may have reported unseen.
+  if (itemChanges.some((item) => item.remove)) await lockForDelete(ctx, "tasks", id, version)
+  else await lockRecord(ctx, "tasks", id, version)
+  await updateRecord(ctx, "tasks", id, { title, description, dueDate, totalQty })
+  if (shares || itemChanges.length > 0 || totalQty !== undefined) {
+    const changedIds = itemChanges.map((item) => item.id)
+    await refuseForeign(ctx, "task_shares", changedIds)
+    const task = await readTask(ctx, id)
+    const listed = (shares ?? task.shares).map((one) => ({ ...one, id: one.id ?? randomUUID() }))
+    await setShares(ctx, task, applyItemChanges(listed, itemChanges), task.shares)
+  }
+  ctx.publish({ type: "task.changed", taskId: id })
+  return readTask(ctx, id)
+}
+
+/** Locks the share's task, so that no other share changes while the task's status is worked out. */
+async function lockShare(
   ctx: RequestContext,
   id: string,
   taskVersion?: number,
@@ -143,25 +184,22 @@ async function holdShare(
 
 async function saveShare(ctx: RequestContext, share: AgentTask): Promise<void> {
   const { id, taskId, agentId, qty, doneQty, status } = share
-  await ctx.run(sql`
-    update task_shares set ${edited({ agent_id: agentId, qty, done_qty: doneQty, status })} where id = ${id}`)
-  await followShares(ctx, taskId)
+  await updateRecord(ctx, "task_shares", id, { agentId, qty, doneQty, status })
+  await updateTaskStatus(ctx, taskId)
 }
 
-export async function report(
+export async function reportProgress(
   ctx: RequestContext,
   id: string,
   progress: ShareProgress,
 ): Promise<AgentTask> {
-  const share = await holdShare(ctx, id)
+  const share = await lockShare(ctx, id)
   await checkVersion(ctx, "task_shares", share, progress.version)
   await touch(ctx, "tasks", [share.taskId])
   await saveShare(ctx, { ...share, ...reportShare(share, progress) })
   const saved = await readShare(ctx, id)
   const { taskId, agentId, doneQty, status } = saved
-  const task = await ctx.one<{ version: number }>(
-    sql`select version from tasks where id = ${taskId}`,
-  )
+  const task = await ctx.one(db.selectFrom("tasks").select("version").where("id", "=", taskId))
   ctx.publish({
     type: "task.share_updated",
     taskId,
@@ -174,22 +212,22 @@ export async function report(
 }
 
 /** Returns the task's id. */
-export async function reassign(
+export async function reassignShare(
   ctx: RequestContext,
   id: string,
   { agentId, version }: { agentId: string; version?: number },
 ): Promise<string> {
-  const share = await holdShare(ctx, id, version)
+  const share = await lockShare(ctx, id, version)
   const { taskId } = share
   if (agentId === share.agentId) return taskId
   await checkAssignable(ctx, [agentId], "agentId")
-  const held = await ctx.find<ShareState & { id: string }>(sql`
-    select id, qty, done_qty as "doneQty", status from task_shares where agent_id = ${agentId} and task_id = ${taskId}`)
-  if (held) await ctx.run(sql`delete from task_shares where id = ${id}`)
-  const moved = { ...share, agentId, ...(held && { id: held.id, ...mergeShares(held, share) }) }
+  const shares = db.selectFrom("task_shares").select(["id", "qty", "doneQty", "status"])
+  const own = await ctx.find(shares.where("agentId", "=", agentId).where("taskId", "=", taskId))
+  if (own) await ctx.run(db.deleteFrom("task_shares").where("id", "=", id))
+  const moved = { ...share, agentId, ...(own && { id: own.id, ...mergeShares(own, share) }) }
   await saveShare(ctx, moved)
   ctx.publish({ type: "task.share_updated", taskId, shareId: moved.id, agentId })
-  await ctx.run(sql`update tasks set ${edited({})} where id = ${taskId}`)
-  await tellAgents(ctx, { ...share, id: taskId }, [moved])
+  await updateRecord(ctx, "tasks", taskId, {})
+  await notifyAssignees(ctx, { ...share, id: taskId }, [moved])
   return taskId
 }

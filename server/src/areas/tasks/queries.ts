@@ -1,45 +1,58 @@
-import type {
-  AgentTask,
-  Page,
-  PageQuery,
-  Task,
-  TaskShare,
-  TaskStatus,
-  TaskSummary,
-} from "@field-agency/core"
-import { sql, type RawBuilder } from "kysely"
+import type { AgentTask, Page, PageQuery, Task, TaskStatus, TaskSummary } from "@field-agency/core"
+import { sql } from "kysely"
 
 import type { RequestContext } from "../../platform/context"
+import { allOf, COUNT, type Condition } from "../../platform/database/fragments"
+import { selectPage } from "../../platform/database/paging"
+import { db, expressionsOn } from "../../platform/database/query-builder"
+import { requireIds, requireRow } from "../../platform/database/records"
 import { inGroup } from "../../shared/agent-filters"
-import { allOf } from "../../platform/database/fragments"
-import { pageOfRows } from "../../platform/database/paging"
-import { requireRow, requireIds } from "../../platform/database/records"
 
-const SHARE = sql`
-  s.id, s.agency_id as "agencyId", s.task_id as "taskId", s.agent_id as "agentId",
-  (select name from agents where id = s.agent_id) as "agentName", s.qty, s.done_qty as "doneQty", s.status, s.version`
+const eb = expressionsOn<{ t: "tasks"; s: "task_shares" }>()
 
-const brief = ({ today }: RequestContext, status: RawBuilder<unknown>): RawBuilder<unknown> => sql`
-  t.title, t.description, t.due_date as "dueDate", t.total_qty as "totalQty",
-  t.due_order < ${today} and ${status} <> 'done' as overdue`
+const DONE = sql.lit("done" as const)
+const TASK_FIELDS = ["t.title", "t.description", "t.dueDate", "t.totalQty"] as const
+const BY_DUE_DATE = ["t.dueOrder", "t.createdAt", "t.id"] as const
 
-const summary = (ctx: RequestContext): RawBuilder<unknown> =>
-  sql`t.id, t.agency_id as "agencyId", ${brief(ctx, sql`t.status`)}, t.status, t.version, counts.*`
+const overdue = ({ today }: RequestContext, status: "t.status" | "s.status") =>
+  allOf(eb("t.dueOrder", "<", today), eb(status, "<>", DONE)).as("overdue")
 
-const COUNTS = sql`
-  cross join lateral (
-    select coalesce(sum(done_qty), 0) as "doneQty", count(*) as "shareCount",
-      count(*) filter (where status = 'done') as "doneShareCount",
-      count(*) filter (where agent_id is null and status <> 'done') as "unassignedCount"
-    from task_shares where task_id = t.id) as counts`
+const TASKS = db.selectFrom("tasks as t")
 
-const SHARES_WITH_TASKS = sql`task_shares s join tasks t on t.id = s.task_id`
-const BY_DUE_DATE = ["t.due_order", "t.created_at", "t.id"]
+const COUNTS = db
+  .selectFrom("task_shares as s")
+  .where("s.taskId", "=", eb.ref("t.id"))
+  .select([
+    eb.fn.coalesce(eb.fn.sum<number>("s.doneQty"), sql.lit(0)).as("doneQty"),
+    COUNT.as("shareCount"),
+    COUNT.filterWhere(eb("s.status", "=", DONE)).as("doneShareCount"),
+    COUNT.filterWhere(eb("s.agentId", "is", null).and("s.status", "<>", DONE)).as(
+      "unassignedCount",
+    ),
+  ])
+
+const SUMMARIES = TASKS.crossJoinLateral(COUNTS.as("counts"))
+  .select(["t.id", "t.agencyId", ...TASK_FIELDS, "t.status", "t.version"])
+  .selectAll("counts")
+
+const AGENT_NAME = db.selectFrom("agents").select("name").where("id", "=", eb.ref("s.agentId"))
+
+const SHARES = db
+  .selectFrom("task_shares as s")
+  .select(["s.id", "s.agencyId", "s.taskId", "s.agentId", AGENT_NAME.as("agentName")])
+  .select(["s.qty", "s.doneQty", "s.status", "s.version"])
+
+const AGENT_TASKS = SHARES.innerJoin("tasks as t", "t.id", "s.taskId").select(TASK_FIELDS)
 
 /** On `tasks t`: one of the group's members has a share. */
-export const sharedByGroup = (groupId: string | undefined): RawBuilder<unknown> | false =>
-  !!groupId &&
-  sql`t.id in (select task_id from task_shares where ${inGroup(sql`agent_id`, groupId)})`
+function sharedByGroup(groupId: string | undefined): Condition | false {
+  const isMember = inGroup(eb.ref("s.agentId"), groupId)
+  const taskIds = db.selectFrom("task_shares as s").select("s.taskId")
+  return isMember && eb("t.id", "in", taskIds.where(isMember))
+}
+
+export const selectOpenTasks = (groupId: string | undefined): typeof TASKS =>
+  TASKS.where(allOf(eb("t.status", "<>", DONE), sharedByGroup(groupId)))
 
 export async function listTasks(
   ctx: RequestContext,
@@ -47,58 +60,36 @@ export async function listTasks(
 ): Promise<Page<TaskSummary>> {
   const { status, groupId } = query
   await requireIds(ctx, "groups", [groupId])
-  return pageOfRows(
-    ctx,
-    {
-      columns: summary(ctx),
-      from: sql`tasks t`,
-      joins: COUNTS,
-      where: allOf(status && sql`t.status = ${status}`, sharedByGroup(groupId)),
-      order: BY_DUE_DATE,
-      descending: status === "done",
-    },
-    query,
-  )
+  const where = allOf(status && eb("t.status", "=", status), sharedByGroup(groupId))
+  return selectPage(ctx, SUMMARIES.select(overdue(ctx, "t.status")).where(where), query, {
+    order: BY_DUE_DATE,
+    descending: status === "done",
+    total: TASKS.select(COUNT.as("total")).where(where),
+  })
 }
 
 export async function readTask(ctx: RequestContext, id: string): Promise<Task> {
+  const summary = SUMMARIES.select(overdue(ctx, "t.status")).where("t.id", "=", id)
   const [task, shares] = await Promise.all([
-    requireRow<TaskSummary>(
-      ctx,
-      "tasks",
-      id,
-      sql`select ${summary(ctx)} from tasks t ${COUNTS} where t.id = ${id}`,
-    ),
-    ctx.rows<TaskShare>(
-      sql`select ${SHARE} from task_shares s where s.task_id = ${id} order by s.position`,
-    ),
+    requireRow(ctx, "tasks", id, summary),
+    ctx.rows(SHARES.where("s.taskId", "=", id).orderBy("s.position")),
   ])
   return { ...task, shares }
 }
 
-export const listAgentTasks = (
+export function listAgentTasks(
   ctx: RequestContext,
   agentId: string,
   page: PageQuery,
-): Promise<Page<AgentTask>> =>
-  pageOfRows(
-    ctx,
-    {
-      columns: sql`${SHARE}, ${brief(ctx, sql`s.status`)}`,
-      from: SHARES_WITH_TASKS,
-      where: sql`s.agent_id = ${agentId}`,
-      order: ["(s.status = 'done')", ...BY_DUE_DATE],
-    },
-    page,
-  )
+): Promise<Page<AgentTask>> {
+  const shares = AGENT_TASKS.select(overdue(ctx, "s.status")).where("s.agentId", "=", agentId)
+  const doneLast = eb.parens("s.status", "=", DONE)
+  return selectPage(ctx, shares, page, { order: [doneLast, ...BY_DUE_DATE] })
+}
 
 /** To an agent, a colleague's share does not exist. */
 export function readShare(ctx: RequestContext, id: string): Promise<AgentTask> {
-  const own = ctx.actor.kind === "agent" && sql`s.agent_id = ${ctx.actor.id}`
-  return requireRow(
-    ctx,
-    "task_shares",
-    id,
-    sql`select ${SHARE}, ${brief(ctx, sql`s.status`)} from ${SHARES_WITH_TASKS} where ${allOf(sql`s.id = ${id}`, own)}`,
-  )
+  const own = ctx.actor.kind === "agent" && eb("s.agentId", "=", ctx.actor.id)
+  const share = AGENT_TASKS.select(overdue(ctx, "s.status")).where(allOf(eb("s.id", "=", id), own))
+  return requireRow(ctx, "task_shares", id, share)
 }

@@ -25,15 +25,6 @@ export function allOf(...conditions: (Expression<unknown> | Absent)[]): RawBuild
   return present.length ? sql`((${sql.join(present, sql`) and (`)}))` : sql`true`
 }
 
-/** The `set` list of an edit: the columns that were given a value, and the next version. */
-export function edited(columns: Record<string, unknown>): RawBuilder<unknown> {
-  const given = Object.entries(columns).filter(([, value]) => value !== undefined)
-  return sql.join([
-    ...given.map(([column, value]) => sql`${sql.raw(`"${column}"`)} = ${value}`),
-    sql`version = version + 1`,
-  ])
-}
-
 export const NEXT_VERSION = sql<number>`version + 1`
 
 export const COUNT = expressionBuilder<Tables, never>().fn.countAll<number>()
@@ -61,6 +52,9 @@ export function columnOf<Row, Key extends keyof Row>(
 
 /** For `where("id", "=", anyId(ids))`. */
 export const anyId = (ids: readonly string[]): RawBuilder<string> => sql`any(${ids}::uuid[])`
+
+/** For `where("id", "<>", allIds(ids))`. */
+export const allIds = (ids: readonly string[]): RawBuilder<string> => sql`all(${ids}::uuid[])`
 
 /** Like `in (subquery)`, but the subquery runs once and first, so that an index finds the rows. */
 export const anyOf = <Row>(query: Expression<Row>): RawBuilder<Row[keyof Row]> =>

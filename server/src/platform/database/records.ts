@@ -38,7 +38,7 @@ export async function requireRow<Row>(
   statement: Query<Row>,
   field?: string,
 ): Promise<Row> {
-  const row = await tx.find<Row>(statement)
+  const row = await tx.find(statement)
   if (row) return row
   throw await notFoundProblem(tx, table, [id], field)
 }

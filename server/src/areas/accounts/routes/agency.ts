@@ -7,7 +7,7 @@ import { db } from "../../../platform/database/query-builder"
 import { lockRecord } from "../../../platform/database/records"
 import type { Router } from "../../../platform/http/router"
 import { checkTimeZone } from "../../../platform/system/time"
-import { checkCurrencyChange } from "../../payouts/actions"
+import { checkCurrencyChange } from "../../payouts/actions/batches"
 import { checkMayRegister, isLocalCaller } from "../actions/registration"
 import { ACCOUNTS, AGENCIES, AGENCY_COLUMNS } from "../queries"
 

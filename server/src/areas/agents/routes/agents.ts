@@ -17,7 +17,7 @@ import {
 import { parse, type Router } from "../../../platform/http/router"
 import { resolveAudience } from "../../../shared/agent-filters"
 import { listHistory, addHistory } from "../../../shared/history"
-import { releaseFromPayouts } from "../../payouts/actions"
+import { releaseFromPayouts } from "../../payouts/actions/batches"
 import { approve, deactivate, reactivate, reject, submit } from "../actions/decisions"
 import { acceptRenewals, addDocument, reviewDocument } from "../actions/documents"
 import { endAccess, invite, createLink } from "../actions/invitations"

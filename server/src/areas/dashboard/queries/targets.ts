@@ -6,13 +6,14 @@ import {
   type PageQuery,
   type ReportFilter,
 } from "@field-agency/core"
-import { sql, type RawBuilder } from "kysely"
+import { sql, type AliasableExpression, type InferResult } from "kysely"
 
 import type { AgencyContext } from "../../../platform/context"
-import { inGroup } from "../../../shared/agent-filters"
-import { allOf } from "../../../platform/database/fragments"
-import { pageOfRows } from "../../../platform/database/paging"
+import { allOf, COUNT, scalar, type Condition } from "../../../platform/database/fragments"
+import { selectPage } from "../../../platform/database/paging"
+import { db, expressionsOn } from "../../../platform/database/query-builder"
 import { sumOf, TOTALS } from "../../../platform/database/totals"
+import { inGroup } from "../../../shared/agent-filters"
 import {
   ACHIEVEMENT,
   asPercent,
@@ -21,78 +22,95 @@ import {
   WITH_TARGETS,
 } from "../../targets/queries"
 
+const eb = expressionsOn<{ s: "target_assignments"; t: "targets"; m: "mean_achievements" }>()
+
 /** Only approved values count. */
-const counted = (ctx: AgencyContext, filter: ReportFilter): Promise<RawBuilder<unknown>> =>
+const approvedWhere = (ctx: AgencyContext, filter: ReportFilter): Promise<Condition> =>
   targetsWhere(ctx, { ...filter, status: "approved" })
 
-/** Each agent's mean achievement, in the shape of `mean_achievements`, which has it for all time. */
-const meansOf = (
-  { from, to, groupId }: ReportFilter,
-  where: RawBuilder<unknown>,
-): RawBuilder<unknown> =>
-  from || to
-    ? sql`(
-      select *, -percent as place from (
-        select s.agent_id, min(s.agent_name) as agent_name, ${asPercent(sql`avg(${ACHIEVEMENT})`)} as percent
-        from ${WITH_TARGETS} where ${where} group by s.agent_id) means)`
-    : sql`(select * from mean_achievements where ${allOf(inGroup(sql`agent_id`, groupId))})`
+const MEAN = asPercent(eb.fn.avg(ACHIEVEMENT))
+const MEANS = WITH_TARGETS.groupBy("s.agentId")
+  .select(["s.agentId", eb.fn.min("s.agentName").as("agentName")])
+  .select([MEAN.as("percent"), eb.neg(MEAN).as("place")])
 
-const BAR = sql`agent_id as "agentId", agent_name as name, percent`
-const BEST_FIRST = ["place", "agent_name", "agent_id"]
+const ALL_TIME_MEANS = db
+  .selectFrom("mean_achievements as m")
+  .select(["agentId", "agentName", "percent", "place"])
+  .$narrowType<{ percent: number; place: number }>()
+
+type Means = AliasableExpression<InferResult<typeof MEANS>[number]>
+
+/** Each agent's mean achievement. Triggers keep the means for all time in a table. */
+const meansOf = ({ from, to, groupId }: ReportFilter, where: Condition): Means =>
+  from || to
+    ? MEANS.where(where)
+    : ALL_TIME_MEANS.where(allOf(inGroup(eb.ref("m.agentId"), groupId)))
+
+const BAR = ["agentId", "agentName as name", "percent"] as const
+const BEST_FIRST = ["place", "agentName", "agentId"] as const
 
 export async function listAchievement(
   ctx: AgencyContext,
   query: ReportFilter & PageQuery,
 ): Promise<Page<AgentAchievement & { id: string }>> {
-  const from = sql`${meansOf(query, await counted(ctx, query))} means`
-  return pageOfRows(ctx, { columns: sql`agent_id as id, ${BAR}`, from, order: BEST_FIRST }, query)
+  const means = db.selectFrom(meansOf(query, await approvedWhere(ctx, query)).as("means"))
+  return selectPage(ctx, means.select(["agentId as id", ...BAR]), query, { order: BEST_FIRST })
 }
 
-/** The best and the worst, and how many there are in all. */
-function readEnds(
-  ctx: AgencyContext,
-  filter: ReportFilter,
-  where: RawBuilder<unknown>,
-): Promise<(AgentAchievement & { ranked: number })[]> {
-  const end = (direction: string): RawBuilder<unknown> => sql`(
-    select * from means order by ${sql.raw(BEST_FIRST.map((key) => `${key} ${direction}`).join())}
-    limit ${sql.raw(String(LIMITS.dashboardAgents / 2))})`
-  // The table is read three times by its index; means that must be worked out are worked out once.
-  return ctx.rows(sql`
-    with means as ${sql.raw(filter.from || filter.to ? "materialized" : "not materialized")} ${meansOf(filter, where)}
-    select ${BAR}, (select count(*) from means) as ranked
-    from (${end("asc")} union ${end("desc")}) ends order by ${sql.raw(BEST_FIRST.join())}`)
-}
+const EACH_END = sql.lit(LIMITS.dashboardAgents / 2)
 
-function readProducts(
-  ctx: AgencyContext,
-  { groupId }: ReportFilter,
-  where: RawBuilder<unknown>,
-): Promise<Dashboard["productTotals"]> {
-  const [from, total, n] = groupId
-    ? [WITH_TARGETS, sql`sum(s.achieved_value)`, sql`count(*)`]
-    : [
-        TOTALS_WITH_TARGETS,
-        sql`(select coalesce(sum(n), 0) from ${TOTALS.achieved} sums where target_id = t.id)`,
-        sumOf(),
-      ]
-  return ctx.rows(sql`
-    select max(product) as product, max(unit) as unit, sum(total)::float8 as total, sum(goal)::float8 as goal,
-      ${asPercent(sql`achievement(sum(total), sum(goal))`)} as percent
+/** `ranked` says how many agents there are in all. */
+function selectBestAndWorst(filter: ReportFilter, where: Condition) {
+  // The stored means are read three times by their index. Computed means are computed once.
+  const materialized = filter.from || filter.to ? sql`materialized` : sql`not materialized`
+  return sql<AgentAchievement & { ranked: number }>`
+    with means as ${materialized} ${meansOf(filter, where)}
+    select agent_id, agent_name as name, percent, (select count(*) from means) as ranked
     from (
-      select t.product, t.unit, ${total} as total, t.goal_value * ${n} as goal
-      from ${from} where ${where} group by t.id having ${n} > 0) each_target
-    group by lower(product), lower(unit) order by lower(product), lower(unit)`)
+      (select * from means order by place, agent_name, agent_id limit ${EACH_END}) union
+      (select * from means order by place desc, agent_name desc, agent_id desc limit ${EACH_END})) ends
+    order by place, agent_name, agent_id`
+}
+
+function targetSums(achieved: AliasableExpression<unknown>, agents: AliasableExpression<number>) {
+  const goal = sql`${eb.ref("t.goalValue")} * ${agents}`
+  return ["t.product", "t.unit", achieved.as("total"), goal.as("goal")] as const
+}
+
+const ACHIEVED = db
+  .selectFrom(TOTALS.achieved.as("sums"))
+  .select(({ fn }) => fn.coalesce(fn.sum("n"), sql.lit(0)).as("total"))
+  .where("targetId", "=", eb.ref("t.id"))
+
+const SUMS_FROM_RESULTS = WITH_TARGETS.select(targetSums(eb.fn.sum("s.achievedValue"), COUNT))
+  .groupBy("t.id")
+  .having(COUNT, ">", sql.lit(0))
+const SUMS_FROM_TOTALS = TOTALS_WITH_TARGETS.select(targetSums(scalar(ACHIEVED), sumOf()))
+  .groupBy("t.id")
+  .having(sumOf(), ">", sql.lit(0))
+
+const BY_PRODUCT = sql`lower(${eb.ref("t.product")}), lower(${eb.ref("t.unit")})`
+
+function selectProductTotals({ groupId }: ReportFilter, where: Condition) {
+  const targets = groupId ? SUMS_FROM_RESULTS.where(where) : SUMS_FROM_TOTALS.where(where)
+  const products = db.selectFrom(targets.as("t")).groupBy(BY_PRODUCT).orderBy(BY_PRODUCT)
+  return products.select(({ cast, fn }) => [
+    fn.max("product").as("product"),
+    fn.max("unit").as("unit"),
+    cast<number>(fn.sum("total"), "float8").as("total"),
+    cast<number>(fn.sum("goal"), "float8").as("goal"),
+    asPercent(fn("achievement", [fn.sum("total"), fn.sum("goal")])).as("percent"),
+  ])
 }
 
 export async function readTargetFigures(
   ctx: AgencyContext,
   filter: ReportFilter,
 ): Promise<Pick<Dashboard, "targetAchievement" | "rankedAgents" | "productTotals">> {
-  const where = await counted(ctx, filter)
+  const where = await approvedWhere(ctx, filter)
   const [ends, productTotals] = await Promise.all([
-    readEnds(ctx, filter, where),
-    readProducts(ctx, filter, where),
+    ctx.rows(selectBestAndWorst(filter, where)),
+    ctx.rows(selectProductTotals(filter, where)),
   ])
   return {
     targetAchievement: ends.map(({ ranked, ...bar }) => bar),

@@ -1,13 +1,18 @@
 import { addDays, DAY_MS, PERIODS, type Dashboard, type ReportFilter } from "@field-agency/core"
-import { sql } from "kysely"
+import { sql, type AliasableExpression } from "kysely"
 
 import type { AgencyContext } from "../../../platform/context"
-import { inGroup } from "../../../shared/agent-filters"
+import { arrayOf } from "../../../platform/database/fragments"
+import { db, expressionsOn } from "../../../platform/database/query-builder"
 import { sumOf, TOTALS } from "../../../platform/database/totals"
 import { startOfDay } from "../../../platform/system/time"
+import { inGroup } from "../../../shared/agent-filters"
 
-/** A month has a bar for each day. A longer range shares out its days among no more bars. */
+/** A month has a bar for each day. In a longer range, a bar covers several days. */
 const MOST_BARS = 31
+
+const eb = expressionsOn<{ v: "toolkit_views" }>()
+const VIEWS = db.selectFrom("toolkit_views as v").select(["viewedAt", sql.lit(1).as("n")])
 
 export async function readToolkitViews(
   ctx: AgencyContext,
@@ -24,18 +29,16 @@ export async function readToolkitViews(
     startOfDay(ctx.agency.timeZone, day).toISOString(),
   )
 
-  const [views, type] = filter.groupId
-    ? [
-        sql`(select viewed_at, 1 as n from toolkit_views where ${inGroup(sql`agent_id`, filter.groupId)})`,
-        sql.raw("timestamptz"),
-      ]
-    : [TOTALS.views, sql.raw("timestamp")]
-  const counted = await ctx.rows<{ bar: number; count: number }>(sql`
-    select width_bucket(viewed_at, ${edges}::${type}[]) - 1 as bar, ${sumOf()} as count from ${views} views
-    where viewed_at >= ${edges[0]} and viewed_at < ${edges.at(-1)} group by 1`)
+  const byMember = inGroup(eb.ref("v.agentId"), filter.groupId)
+  const views: AliasableExpression<object> = byMember ? VIEWS.where(byMember) : TOTALS.views
+  const buckets = arrayOf(byMember ? "timestamptz" : "timestamp", edges)
+  const bar = sql<number>`width_bucket(${eb.ref("v.viewedAt")}, ${buckets}) - 1`
+  const inRange = eb("v.viewedAt", ">=", edges[0]!).and("v.viewedAt", "<", edges.at(-1)!)
+  const counts = db.selectFrom(views.as("v")).select([bar.as("bar"), sumOf().as("count")])
+  const counted = await ctx.rows(counts.where(inRange).groupBy("bar"))
   const bars = firstDays.map((day, at) => ({
     day,
-    count: counted.find(({ bar }) => bar === at)?.count ?? 0,
+    count: counted.find((row) => row.bar === at)?.count ?? 0,
   }))
   return { from, to, daysPerBar, bars, total: bars.reduce((sum, { count }) => sum + count, 0) }
 }

@@ -94,14 +94,18 @@ export async function assign(
   }
 }
 
+const ON_APPROVAL = db
+  .selectFrom("programs")
+  .select(["id", "title", "dueInDays"])
+  .where(({ ref }) => ref("assignOnApproval"))
+  .where("status", "=", sql.lit("published"))
+
 /** Gives a newly approved agent the inductions marked for that, and returns the ones they lacked. */
 export async function assignInductions(
   ctx: RequestContext,
   agentId: string,
 ): Promise<{ title: string; dueDate: Day | null }[]> {
-  const inductions = await ctx.rows<Pick<Program, "id" | "title" | "dueInDays">>(sql`
-    select id, title, due_in_days as "dueInDays" from programs
-    where assign_on_approval and status = 'published' order by title, id for share`)
+  const inductions = await ctx.rows(ON_APPROVAL.orderBy("title").orderBy("id").forShare())
   const assigned = []
   for (const induction of inductions) {
     const dueDate = induction.dueInDays ? addDays(ctx.today, induction.dueInDays) : null

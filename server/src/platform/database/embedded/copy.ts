@@ -18,7 +18,7 @@ const PASSES_WHILE_SERVING = 3
 /** Writes all changes to their files, and lists what a copy needs. Most of the log is then spare. */
 async function checkpoint(tx: Queries, folder: string): Promise<Map<string, Stats>> {
   await tx.run(sql`checkpoint`)
-  const { first, last } = await tx.one<{ first: string; last: string }>(sql`
+  const { first, last } = await tx.one(sql<{ first: string; last: string }>`
     select redo_wal_file as first, pg_walfile_name(pg_current_wal_insert_lsn()) as last
     from pg_control_checkpoint()`)
   const needed = new Map<string, Stats>()

@@ -9,9 +9,11 @@ import {
 } from "@field-agency/core"
 import { sql } from "kysely"
 
-import type { RequestContext } from "../../platform/context"
-import { requireIds } from "../../platform/database/records"
-import { touch } from "../../platform/database/versions"
+import type { RequestContext } from "../../../platform/context"
+import { arrayOf, columnOf, unnest } from "../../../platform/database/fragments"
+import { db } from "../../../platform/database/query-builder"
+import { requireIds } from "../../../platform/database/records"
+import { touch } from "../../../platform/database/versions"
 
 type Line = NewPayoutLine & { id: string }
 
@@ -51,21 +53,21 @@ export async function addLines(
 ): Promise<void> {
   const agentIds = lines.map(({ agentId }) => agentId)
   await requireIds(ctx, "agents", agentIds, "lines")
-  await ctx.run(sql`
-    insert into payout_lines (batch_id, id, agent_id, amount, note, position)
-    select ${batchId}, * from unnest(
-      ${lines.map(({ id }) => id)}::uuid[], ${agentIds}::uuid[], ${lines.map(({ amount }) => amount)}::bigint[],
-      ${lines.map(({ note }) => note ?? "")}::text[]
-    ) with ordinality`)
+  const notes = lines.map(({ note }) => note ?? "")
+  const given = unnest("given", {
+    id: columnOf("uuid", lines, "id"),
+    agentId: arrayOf("uuid", agentIds),
+    amount: columnOf("bigint", lines, "amount"),
+    note: arrayOf("text", notes),
+  })
+  const rows = db.selectFrom(given).select(sql.val(batchId).as("batchId")).selectAll()
+  const columns = ["batchId", "id", "agentId", "amount", "note", "position"] as const
+  await ctx.run(db.insertInto("payout_lines").columns(columns).expression(rows))
   ctx.analyzeAfterCommit(lines.length, "payout_lines")
 
-  // Deleting an agent deletes their lines in drafts.
+  // Deleting an agent deletes their draft lines, so a delete that has not seen these is stale.
   const payOf = ({ id, agentId, amount }: Line): string => `${id} ${agentId} ${amount}`
   const unchanged = new Set(before.map(payOf))
-  const changed = lines.filter((line) => !unchanged.has(payOf(line)))
-  await touch(
-    ctx,
-    "agents",
-    changed.map(({ agentId }) => agentId),
-  )
+  const changed = lines.filter((line) => !unchanged.has(payOf(line))).map((line) => line.agentId)
+  await touch(ctx, "agents", changed)
 }

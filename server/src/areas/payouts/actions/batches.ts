@@ -1,0 +1,136 @@
+import { randomUUID } from "node:crypto"
+import {
+  finaliseGap,
+  overAllocation,
+  Problem,
+  type NewPayout,
+  type NewPayoutLine,
+  type PayoutBatch,
+  type PayoutChange,
+} from "@field-agency/core"
+import { sql } from "kysely"
+
+import type { RequestContext } from "../../../platform/context"
+import { takenId } from "../../../platform/database/constraints"
+import { NEXT_VERSION } from "../../../platform/database/fragments"
+import { db } from "../../../platform/database/query-builder"
+import {
+  deleteRecord,
+  refuseForeign,
+  takeAdvisoryLock,
+  updateRecord,
+} from "../../../platform/database/records"
+import { checkVersion } from "../../../platform/database/versions"
+import { readBatch } from "../queries"
+import { addLines, linesAfter, withIds } from "./lines"
+
+const BATCH_IDS = db.selectFrom("payout_batches").select("id")
+const CURRENCY = db.selectFrom("agencies").select("currency")
+
+/** Writing a batch, deleting an agent and changing the currency conflict, so they share one lock. */
+const lockPayouts = (ctx: RequestContext): Promise<void> => takeAdvisoryLock(ctx, "payout_batches")
+
+async function lockDraft(ctx: RequestContext, id: string, version?: number): Promise<PayoutBatch> {
+  await lockPayouts(ctx)
+  const batch = await readBatch(ctx, id)
+  await checkVersion(ctx, "payout_batches", batch, version)
+  if (batch.status === "finalised")
+    throw new Problem("wrong_state", "This batch is finalised, and can no longer change.")
+  return batch
+}
+
+function checkSum(amountReceived: number, lines: NewPayoutLine[]): void {
+  const excess = overAllocation(amountReceived, lines)
+  if (excess) throw Problem.onField("lines", excess)
+}
+
+/** Amounts are in minor units, so those typed in another currency would mean other sums. */
+async function checkCurrency(ctx: RequestContext, typedIn: string | undefined): Promise<void> {
+  if (!typedIn) return
+  const { currency } = await ctx.one(CURRENCY)
+  if (currency === typedIn) return
+  const message = `These amounts were typed in ${typedIn}, but the agency now uses ${currency}. Check them and save again.`
+  throw Problem.onField("currency", message, "wrong_state")
+}
+
+function publishAndRead(ctx: RequestContext, id: string): Promise<PayoutBatch> {
+  ctx.publish({ type: "payout.changed" })
+  return readBatch(ctx, id)
+}
+
+export async function createBatch(ctx: RequestContext, batch: NewPayout): Promise<PayoutBatch> {
+  const { id = randomUUID(), companyRef, amountReceived, period, lines = [] } = batch
+  checkSum(amountReceived, lines)
+  await lockPayouts(ctx)
+  await checkCurrency(ctx, batch.currency)
+  // With a taken id, the trigger would add up the other batch's lines and report the wrong error.
+  if (await ctx.find(BATCH_IDS.where("id", "=", id))) throw takenId()
+  const noLines = { allocated: 0, lineCount: 0, smallestLine: 0 }
+  const row = { id, companyRef, amountReceived, period, ...noLines }
+  await ctx.run(db.insertInto("payout_batches").values(row))
+  await addLines(ctx, id, withIds(lines))
+  return publishAndRead(ctx, id)
+}
+
+export async function editBatch(
+  ctx: RequestContext,
+  id: string,
+  change: PayoutChange,
+): Promise<PayoutBatch> {
+  const { companyRef, amountReceived, period, version, itemChanges = [] } = change
+  const before = await lockDraft(ctx, id, version)
+  await checkCurrency(ctx, change.currency)
+  const agentIds = itemChanges.flatMap(({ agentId }) => agentId ?? [])
+  await refuseForeign(ctx, "agents", agentIds)
+  const lines = linesAfter(before.lines, change)
+  checkSum(amountReceived ?? before.amountReceived, lines ?? before.lines)
+  // In this order, the lines stay within the amount at every step.
+  if (lines) await ctx.run(db.deleteFrom("payout_lines").where("batchId", "=", id))
+  await updateRecord(ctx, "payout_batches", id, { companyRef, amountReceived, period })
+  if (lines) await addLines(ctx, id, lines, before.lines)
+  return publishAndRead(ctx, id)
+}
+
+export async function finaliseBatch(
+  ctx: RequestContext,
+  id: string,
+  version?: number,
+): Promise<PayoutBatch> {
+  const gap = finaliseGap((await lockDraft(ctx, id, version)).lines)
+  if (gap) throw Problem.onField("lines", gap)
+  await updateRecord(ctx, "payout_batches", id, { status: "finalised", finalisedAt: ctx.now })
+  return publishAndRead(ctx, id)
+}
+
+export async function deleteBatch(
+  ctx: RequestContext,
+  id: string,
+  version?: number,
+): Promise<void> {
+  await lockDraft(ctx, id, version)
+  await deleteRecord(ctx, "payout_batches", id)
+  ctx.publish({ type: "payout.changed" })
+}
+
+/** Removes an agent from every draft, before they are deleted. False if a finalised batch pays them. */
+export async function releaseFromPayouts(ctx: RequestContext, agentId: string): Promise<boolean> {
+  await lockPayouts(ctx)
+  const theirs = db.selectFrom("payout_lines").select("batchId").where("agentId", "=", agentId)
+  const finalised = BATCH_IDS.where("id", "in", theirs).where("status", "=", sql.lit("finalised"))
+  if (await ctx.find(finalised)) return false
+  const drafts = db.updateTable("payout_batches").where("id", "in", theirs)
+  await ctx.run(drafts.set({ version: NEXT_VERSION }))
+  if (await ctx.run(db.deleteFrom("payout_lines").where("agentId", "=", agentId)))
+    ctx.publish({ type: "payout.changed" })
+  return true
+}
+
+/** Amounts are stored without their currency, so changing it would change what each one means. */
+export async function checkCurrencyChange(ctx: RequestContext, currency: string): Promise<void> {
+  await lockPayouts(ctx)
+  const changed = CURRENCY.where("currency", "<>", currency)
+  if (await ctx.find(changed.where((eb) => eb.exists(BATCH_IDS)))) {
+    const message = "The currency cannot change once a payout batch exists."
+    throw Problem.onField("currency", message, "wrong_state")
+  }
+}

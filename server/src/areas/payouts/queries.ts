@@ -1,0 +1,76 @@
+import type {
+  AgentPayout,
+  Page,
+  PageQuery,
+  PayoutBatch,
+  PayoutSummary,
+  PeriodTotals,
+} from "@field-agency/core"
+import { sql } from "kysely"
+import { jsonBuildObject } from "kysely/helpers/postgres"
+
+import type { AgencyContext } from "../../platform/context"
+import { jsonArray, scalar } from "../../platform/database/fragments"
+import { selectPage } from "../../platform/database/paging"
+import { db, expressionsOn } from "../../platform/database/query-builder"
+import { requireIds, requireRow } from "../../platform/database/records"
+
+const eb = expressionsOn<{ b: "payout_batches" }>()
+const BY_PERIOD = ["b.period", "b.position"] as const
+
+const SUMMARIES = db
+  .selectFrom("payout_batches as b")
+  .select(["id", "agencyId", "companyRef", "amountReceived", "period", "status", "allocated"])
+  .select(["lineCount", "finalisedAt", "version"])
+
+const LINES = eb
+  .selectFrom("payout_lines as l")
+  .whereRef("l.batchId", "=", "b.id")
+  .select(({ ref, selectFrom }) =>
+    jsonBuildObject({
+      id: ref("l.id"),
+      agentId: ref("l.agentId"),
+      amount: ref("l.amount"),
+      note: ref("l.note"),
+      agentName: scalar(selectFrom("agents").select("name").whereRef("id", "=", "l.agentId")),
+    }).as("line"),
+  )
+
+const BATCHES = SUMMARIES.select(jsonArray(LINES.orderBy("l.position")).as("lines"))
+
+const AGENT_PAYOUTS = db
+  .selectFrom("payout_lines as l")
+  .innerJoin("payout_batches as b", "b.id", "l.batchId")
+  .select(({ ref }) => sql<string>`${ref("b.id")} || '/' || ${ref("l.position")}`.as("id"))
+  .select(["b.id as batchId", "b.companyRef", "b.period", "b.status", "l.amount", "l.note"])
+
+// The sums are read as text, because they can be too large for a number.
+const PERIOD_TOTALS = db
+  .selectFrom("payout_batches as b")
+  .select(["period", eb.fn.sum<string>("amountReceived").as("received")])
+  .select(eb.fn.sum<string>("allocated").as("allocated"))
+  .groupBy("period")
+
+export function listBatches(
+  ctx: AgencyContext,
+  query: PageQuery & Partial<Pick<PayoutSummary, "period" | "status">>,
+): Promise<Page<PayoutSummary>> {
+  const batches = SUMMARIES.where(eb.and({ period: query.period, status: query.status }))
+  return selectPage(ctx, batches, query, { order: BY_PERIOD, descending: true })
+}
+
+export const readBatch = (ctx: AgencyContext, id: string): Promise<PayoutBatch> =>
+  requireRow(ctx, "payout_batches", id, BATCHES.where("id", "=", id))
+
+export const readPeriodTotals = (ctx: AgencyContext): Promise<PeriodTotals[]> =>
+  ctx.rows(PERIOD_TOTALS.orderBy("period", "desc"))
+
+export async function listAgentPayouts(
+  ctx: AgencyContext,
+  agentId: string,
+  page: PageQuery,
+): Promise<Page<AgentPayout>> {
+  await requireIds(ctx, "agents", [agentId])
+  const lines = AGENT_PAYOUTS.where("l.agentId", "=", agentId)
+  return selectPage(ctx, lines, page, { order: [...BY_PERIOD, "l.position"], descending: true })
+}
