@@ -1,7 +1,7 @@
 import AsyncStorage from "@react-native-async-storage/async-storage"
 import { randomUUID } from "node:crypto"
 
-import { starters } from "@/screens/ProgramsScreen/starters"
+import { starters } from "@/i18n/en/starters"
 import { Device } from "@/models"
 import { persistDrafts } from "@/models/persistDrafts"
 import { FORMATS } from "@/screens/EditorScreen/formatting"

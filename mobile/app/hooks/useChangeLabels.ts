@@ -1,10 +1,11 @@
-import { api, formatMoney } from "@field-agency/core"
+import { api, type Audience, formatMoney, type Sent } from "@field-agency/core"
 import { useQueryClient } from "@tanstack/react-query"
 
 import { t } from "@/i18n"
 import { keyOf } from "@/services/cache/keys"
 import type { Item } from "@/services/outbox/conflicts"
-import type { Fields, QueuedArea } from "@/services/outbox/edits"
+import type { Fields } from "@/services/outbox/edits"
+import type { QueuedArea } from "@/services/outbox/queuedAreas"
 import { indexRecords } from "@/services/outbox/recordIndex"
 import { formatDay, formatMoment, formatMonth, formatQuantity } from "@/utils/format"
 
@@ -21,6 +22,14 @@ interface ChangeLabels {
   item(item: Fields | null): string
 }
 
+/** A program's editor describes its own changes. */
+type LabelledArea = Exclude<QueuedArea, "programs">
+type UpdateField = { [Name in LabelledArea]: keyof Sent<(typeof api)[Name]["update"], "body"> }
+type ListField = "lines" | "shares" | "inviteeAgentIds" | "addAgentIds" | "removeAgentIds"
+type Unlabelled = ListField | keyof Audience | "add" | "itemChanges" | "kind" | "version"
+/** Every field that an update can set needs a label. Lists are described by their items. */
+type Labels = Record<Exclude<UpdateField[LabelledArea], Unlabelled>, string>
+
 const ITEM_FIELDS = ["amount", "note", "qty", "doneQty", "status"]
 
 /** Puts the fields and values of an edit into words, as their own screens show them. */
@@ -29,7 +38,9 @@ export function useChangeLabels(): ChangeLabels {
   // Dialogs are drawn outside the tabs, where `useMe` has no answer.
   const currency = client.getQueryData<Manager>(keyOf(api.me.get))?.agency.currency
   const index = indexRecords(client, useUnsent())
-  const labels: Record<string, string> = t("changes.field", { returnObjects: true })
+  const labels: Record<string, string> = t("changes.field", {
+    returnObjects: true,
+  }) satisfies Labels
   const choices: Record<string, string> = {
     ...t("tasks.status", { returnObjects: true }),
     ...t("meetings.purposes", { returnObjects: true }),

@@ -1,6 +1,6 @@
 import { createInstance } from "i18next"
 
-import { en } from "./en"
+import * as en from "./en"
 
 declare module "i18next" {
   interface CustomTypeOptions {

@@ -1,56 +1,25 @@
-import { account } from "./account"
-import { agent } from "./agent"
-import { agents } from "./agents"
-import { changes } from "./changes"
-import { common } from "./common"
-import { dashboard } from "./dashboard"
-import { editor } from "./editor"
-import { chat, faq } from "./faq"
-import { files } from "./files"
-import { groups } from "./groups"
-import { home } from "./home"
-import { invitations } from "./invitations"
-import { mail } from "./mail"
-import { meetings } from "./meetings"
-import { notices } from "./notices"
-import { checklist, roster, stuck } from "./onboarding"
-import { payouts } from "./payouts"
-import { outbox } from "./outbox"
-import { review } from "./review"
-import { programs } from "./programs"
-import { progress } from "./progress"
-import { settings } from "./settings"
-import { targets } from "./targets"
-import { tasks } from "./tasks"
-import { toolkit } from "./toolkit"
-
-export const en = {
-  account,
-  agent,
-  agents,
-  checklist,
-  changes,
-  common,
-  dashboard,
-  editor,
-  chat,
-  faq,
-  files,
-  groups,
-  home,
-  invitations,
-  mail,
-  meetings,
-  notices,
-  payouts,
-  outbox,
-  review,
-  roster,
-  programs,
-  progress,
-  settings,
-  stuck,
-  targets,
-  tasks,
-  toolkit,
-}
+export * from "./account"
+export * from "./agent"
+export * from "./agents"
+export * from "./changes"
+export * from "./common"
+export * from "./dashboard"
+export * from "./editor"
+export * from "./faq"
+export * from "./files"
+export * from "./groups"
+export * from "./home"
+export * from "./invitations"
+export * from "./mail"
+export * from "./meetings"
+export * from "./notices"
+export * from "./onboarding"
+export * from "./outbox"
+export * from "./payouts"
+export * from "./programs"
+export * from "./progress"
+export * from "./review"
+export * from "./settings"
+export * from "./targets"
+export * from "./tasks"
+export * from "./toolkit"

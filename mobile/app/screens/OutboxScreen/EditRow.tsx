@@ -5,7 +5,8 @@ import { EditLabel, isRefused } from "@/components/Unsent"
 import { useUnsent } from "@/hooks"
 import { t } from "@/i18n"
 import { useAppNavigation } from "@/navigators"
-import { bodyOf, type Edit, type QueuedArea } from "@/services/outbox/edits"
+import { bodyOf, type Edit } from "@/services/outbox/edits"
+import type { QueuedArea } from "@/services/outbox/queuedAreas"
 
 export const describeEdit = ({ action, area }: Edit): string =>
   t(`outbox.action.${action}`, { thing: t(`outbox.thing.${area}`) })

@@ -4,9 +4,9 @@ import type { ReactElement } from "react"
 import { MenuCard, Screen, Section, UploadProgress } from "@/components"
 import { useUpload } from "@/hooks"
 import { t } from "@/i18n"
+import { starters } from "@/i18n/en/starters"
 import type { ScreenProps } from "@/navigators"
 
-import { starters } from "./starters"
 import { useStartProgram } from "./useStartProgram"
 
 export function StartProgramScreen({

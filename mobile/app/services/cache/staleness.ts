@@ -16,7 +16,7 @@ const TARGETS: Area[] = ["targets", "targetAssignments", "agents", "dashboard"]
 const TOOLKIT: Area[] = ["dashboard", "folders", "toolkit", "programs", "faq", "chatbot"]
 
 /** What else a change in an area can alter. Writes and live events both go by this table. */
-const ALSO_CHANGES: Partial<Record<Area, Area[]>> = {
+const ALSO_CHANGES: Record<Area, Area[]> = {
   me: ["members"],
   agency: ["me", "members", "mail"],
   members: ["me", "mail"],
@@ -37,9 +37,18 @@ const ALSO_CHANGES: Partial<Record<Area, Area[]>> = {
   faq: ["chatbot", "toolkit"],
   folders: TOOLKIT,
   toolkit: TOOLKIT,
+  auth: [],
+  chatbot: [],
+  companion: [],
+  dashboard: [],
+  files: [],
+  meetings: [],
+  server: [],
+  trainingRecord: [],
 }
 
-export const AREA_OF_EVENT: Partial<Record<LiveEvent["type"], Area>> = {
+/** Null for an event that managers are never sent. */
+export const AREA_OF_EVENT: Record<LiveEvent["type"], Area | null> = {
   "agent.documents_submitted": "agents",
   "agent.changed": "agents",
   "program.progress": "assignments",
@@ -56,6 +65,7 @@ export const AREA_OF_EVENT: Partial<Record<LiveEvent["type"], Area>> = {
   "task.changed": "tasks",
   "task.share_updated": "tasks",
   "faq.changed": "faq",
+  notice: null,
 }
 
 /** Refetches what is on show of the changed areas, and marks the rest for when it is next shown. */

@@ -1,22 +1,13 @@
 import { api, applyItemChanges, type Audience, type Endpoint } from "@field-agency/core"
 
 import { findConflicts, type Item, itemsIn } from "./conflicts"
-import { NEW_RECORD_DEFAULTS } from "./defaults"
-import { bodyOf, type Edit, type Fields, type QueuedArea, recordOf } from "./edits"
+import { bodyOf, type Edit, type Fields, recordOf } from "./edits"
+import { QUEUED_AREAS, type QueuedArea } from "./queuedAreas"
 import { plainFields, type RecordIndex, type Row } from "./recordIndex"
 
 // Only what the person entered is laid over a record. Statuses and progress wait for the server.
 
 const INVITEES_NAMED = 50
-
-/** The field that holds each list's length. */
-const COUNTS = {
-  agentIds: "agentCount",
-  inviteeAgentIds: "inviteeCount",
-  lines: "lineCount",
-  modules: "moduleCount",
-  shares: "shareCount",
-}
 
 /** The items that an edit names. Only the server knows who is meant by a group or a filter. */
 function itemChangesOf(edit: Edit): Item[] {
@@ -51,9 +42,9 @@ function withRowDefaults(row: Row, list: "lines" | "shares", index: RecordIndex)
 }
 
 /** The fields that only restate a record's lists: their lengths, their sum, and their names. */
-function derivedFields(row: Row, index: RecordIndex): Fields {
+function derivedFields(area: QueuedArea, row: Row, index: RecordIndex): Fields {
   const fields: Fields = {}
-  for (const [list, count] of Object.entries(COUNTS))
+  for (const [list, count] of Object.entries(QUEUED_AREAS[area].counts))
     if (row[list]) fields[count] = (row[list] as unknown[]).length
   if (row.shares) fields.shares = withRowDefaults(row, "shares", index)
   if (row.lines) {
@@ -77,7 +68,7 @@ function withOwnFields(row: Row, edit: Edit, index: RecordIndex): Row {
       list === "lines" || list === "shares" ? withRowDefaults(next, list, index) : next[list]
     next[list] = applyItemChanges(items as Item[], itemChangesOf(edit))
   }
-  return { ...next, ...derivedFields(next, index) }
+  return { ...next, ...derivedFields(edit.area, next, index) }
 }
 
 function withMark(assignment: Row, { action, input }: Edit): Row {
@@ -120,7 +111,7 @@ function withMembership(agent: Row, edit: Edit, index: RecordIndex): Row {
 function newRecord(area: QueuedArea, id: string): Row {
   const at = new Date().toISOString()
   return {
-    ...NEW_RECORD_DEFAULTS[area],
+    ...QUEUED_AREAS[area].defaults,
     id,
     version: 1,
     createdAt: at,

@@ -1,38 +1,30 @@
 import { api, type Endpoint, type ProblemBody } from "@field-agency/core"
 
 import type { AnyInput } from "@/services/api"
-import type { Area } from "@/services/cache/keys"
+
+import { QUEUED_AREAS, type QueuedArea } from "./queuedAreas"
 
 export type Fields = Record<string, unknown>
 
 const EDITS = ["create", "update", "remove"] as const
 
-/** What may wait for a connection. Every other write needs the server's answer to go on. */
-const QUEUED = {
-  agents: EDITS,
-  groups: EDITS,
-  checklist: EDITS,
-  programs: EDITS,
-  assignments: [...EDITS, "mark", "unmark"],
-  folders: EDITS,
-  toolkit: EDITS,
-  targets: EDITS,
-  payouts: EDITS,
-  meetings: EDITS,
-  tasks: [...EDITS, "report"],
-  faq: EDITS,
-} as const satisfies { [Name in Area]?: readonly (keyof (typeof api)[Name])[] }
+/** Other writes that may wait for a connection. The rest need the server's answer to go on. */
+const OTHER_KINDS = [
+  { area: "assignments", action: "mark" },
+  { area: "assignments", action: "unmark" },
+  { area: "tasks", action: "report" },
+] as const
 
-export type QueuedArea = keyof typeof QUEUED
+type EndpointOf<One> = One extends { area: infer Name extends QueuedArea; action: infer Action }
+  ? (typeof api)[Name][Action & keyof (typeof api)[Name]]
+  : never
 
-/** Any of the endpoints above. */
-export type QueuedEndpoint = {
-  [Name in QueuedArea]: (typeof api)[Name][(typeof QUEUED)[Name][number] & keyof (typeof api)[Name]]
-}[QueuedArea]
+export type QueuedEndpoint =
+  (typeof api)[QueuedArea][(typeof EDITS)[number]] | EndpointOf<(typeof OTHER_KINDS)[number]>
 
 export interface Kind {
   area: QueuedArea
-  action: (typeof QUEUED)[QueuedArea][number]
+  action: (typeof EDITS)[number] | (typeof OTHER_KINDS)[number]["action"]
 }
 
 /** The screen that an edit was typed on, so that it can be opened again. */
@@ -74,8 +66,9 @@ export const endpointOf = ({ area, action }: Kind): Endpoint =>
   (api[area] as Record<string, Endpoint>)[action]!
 
 const KINDS = new Map(
-  Object.entries(QUEUED)
-    .flatMap(([area, actions]) => actions.map((action) => ({ area, action }) as Kind))
+  Object.keys(QUEUED_AREAS)
+    .flatMap((area) => EDITS.map((action) => ({ area, action }) as Kind))
+    .concat(OTHER_KINDS)
     .map((kind) => [endpointOf(kind), kind]),
 )
 

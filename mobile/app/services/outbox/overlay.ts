@@ -4,8 +4,8 @@ import type { InfiniteData, QueryClient, QueryKey } from "@tanstack/react-query"
 import type { AnyInput } from "@/services/api"
 
 import { applyEdits } from "./applyEdits"
-import { NEW_RECORD_DEFAULTS } from "./defaults"
-import { type Edit, type Fields, type QueuedArea, recordOf } from "./edits"
+import { type Edit, type Fields, recordOf } from "./edits"
+import { QUEUED_AREAS, type QueuedArea } from "./queuedAreas"
 import { indexRecords, type RecordIndex, type Row } from "./recordIndex"
 
 // Unsent edits are laid over the server's answers as they are read, so no refetch can hide one.
@@ -58,7 +58,7 @@ export function overlay<Data>(
   data: Data | undefined,
 ): Data | undefined {
   const [area, path, { params, query }] = key as [QueuedArea, string, Required<AnyInput>]
-  if (all.length === 0 || !(area in NEW_RECORD_DEFAULTS)) return data
+  if (all.length === 0 || !(area in QUEUED_AREAS)) return data
   const edits = visibleEdits(all)
   const index = indexRecords(client, edits)
   // A deleted record's own screen is on its way out, and keeps what it showed.
@@ -78,8 +78,10 @@ export function refersToUnsent(edits: readonly Edit[], { params, query }: AnyInp
   return edits.some((edit) => edit.action === "create" && named.includes(recordOf(edit)))
 }
 
-/** The areas whose rows in a list hold all that their own screens show. */
-const WHOLE_ROWS = ["checklist", "faq", "groups", "targetAssignments"] as const
+/** Whether a list's row can stand in for the record at `path`. A group's screen needs no more. */
+const isListedWhole = (area: QueuedArea, path: string): boolean =>
+  path === api[area].get?.path &&
+  (area === "groups" || api[area].list?.answer.shape.items.element === api[area].get.answer)
 
 /** What the device can show for a read that has no answer. `isNew`: it asks of an unsent record. */
 export function fallbackData(
@@ -94,13 +96,8 @@ export function fallbackData(
     const list = overlay(client, edits, key, none)!
     return isNew || ("pages" in list ? list.pages[0]! : list).total > 0 ? list : undefined
   }
-  const listed = WHOLE_ROWS.some((one) => api[one].get.path === path)
-  return overlay(
-    client,
-    edits,
-    key,
-    listed ? indexRecords(client, []).cached(area).get(params.id!) : undefined,
-  )
+  const rows = isListedWhole(area, path) ? indexRecords(client, []).cached(area) : undefined
+  return overlay(client, edits, key, rows?.get(params.id!))
 }
 
 /** Keeps an accepted edit on show from when it leaves the queue until the next refetch. */

@@ -3,15 +3,8 @@ import type { InfiniteData, QueryClient } from "@tanstack/react-query"
 
 import type { AnyInput } from "@/services/api"
 
-import {
-  bodyOf,
-  type Edit,
-  endpointOf,
-  type Fields,
-  kindOf,
-  type QueuedArea,
-  recordOf,
-} from "./edits"
+import { bodyOf, type Edit, endpointOf, type Fields, kindOf, recordOf } from "./edits"
+import { QUEUED_AREAS, type QueuedArea } from "./queuedAreas"
 
 export type Row = Fields & { id: string }
 
@@ -62,11 +55,6 @@ export function indexRecords(client: QueryClient, edits: readonly Edit[]): Recor
   return { cached, latest }
 }
 
-function titleOf(row: Fields | undefined): string | undefined {
-  const names = ["name", "title", "label", "question", "product", "companyRef", "agentName"]
-  return names.map((name) => row?.[name] as string | undefined).find(Boolean)
-}
-
 /** What to call a write among the unsent: the name that it gives, or else its record's. */
 export function titleOfWrite(
   index: RecordIndex,
@@ -77,5 +65,7 @@ export function titleOfWrite(
   if (!kind) return undefined
   const body = bodyOf({ input })
   const record = index.latest(kind.area).get(recordOf({ input }) ?? "")
-  return titleOf(body) ?? titleOf(record ?? index.latest("programs").get(body.programId as string))
+  const program = index.latest("programs").get(body.programId as string)
+  const { titleField } = QUEUED_AREAS[kind.area]
+  return (body[titleField] || record?.[titleField] || program?.title) as string | undefined
 }
