@@ -5,7 +5,7 @@ import { radius, spacing, useColors, useMargin } from "@/theme"
 import { formatCount } from "@/utils/format"
 
 import type { OptionsProps } from "./Segments"
-import { Text } from "./Text"
+import { Caption } from "./Text"
 import { Touchable } from "./Touchable"
 
 type ChipsProps<Value> = OptionsProps<Value, { count?: number }> & {
@@ -55,11 +55,11 @@ export function Chips<Value>({
             style={$target}
           >
             <View style={[$chip, $colors]}>
-              <Text preset="caption" tone={chosen ? "inverse" : "secondary"}>
+              <Caption tone={chosen ? "inverse" : "secondary"}>
                 {option.count === undefined
                   ? option.label
                   : `${option.label} ${formatCount(option.count)}`}
-              </Text>
+              </Caption>
             </View>
           </Touchable>
         )

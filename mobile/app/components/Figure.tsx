@@ -4,7 +4,7 @@ import { View, type ViewStyle } from "react-native"
 import { spacing, type Tone, typography, useColors } from "@/theme"
 
 import { $card, Column } from "./Layout"
-import { Text } from "./Text"
+import { Caption, Text } from "./Text"
 import { Touchable } from "./Touchable"
 
 interface FigureProps {
@@ -62,9 +62,7 @@ export function Tile({
         <Text preset="heading" tone={tone}>
           {value}
         </Text>
-        <Text preset="caption" tone="dim">
-          {label}
-        </Text>
+        <Caption>{label}</Caption>
       </>
     ),
   }

@@ -6,7 +6,7 @@ import { type IconName, isTextLarge, sizes, spacing, typography, useColors } fro
 import { Icon } from "./Icon"
 import { IconButton, type IconButtonProps } from "./IconButton"
 import { Column } from "./Layout"
-import { Text } from "./Text"
+import { Caption, Text } from "./Text"
 import { $ringOutside, Touchable } from "./Touchable"
 import { RowRecord, UnsentLabel } from "./Unsent"
 
@@ -77,11 +77,7 @@ export function ListRow(props: ListRowProps): ReactElement {
         >
           {title}
         </Text>
-        {!!subtitle && (
-          <Text preset="caption" tone="dim" numberOfLines={large ? undefined : 2}>
-            {subtitle}
-          </Text>
-        )}
+        {!!subtitle && <Caption numberOfLines={large ? undefined : 2}>{subtitle}</Caption>}
         {children}
         {large && !!value && <View style={$below}>{shownValue}</View>}
         {recordId && <UnsentLabel id={recordId} />}

@@ -6,8 +6,8 @@ import { type IconName, spacing, useColors } from "@/theme"
 
 import { Icon } from "./Icon"
 import { $card, Column } from "./Layout"
-import { NeedsConnection } from "./NeedsConnection"
-import { Text } from "./Text"
+import { NeedsConnection } from "./StatusLabel"
+import { Caption, Text } from "./Text"
 import { Touchable } from "./Touchable"
 
 export interface MenuCardProps extends ConnectionProps {
@@ -33,11 +33,7 @@ export function MenuCard(props: MenuCardProps): ReactElement {
         <Text preset="strong" tone={tone}>
           {label}
         </Text>
-        {!!detail && (
-          <Text preset="caption" tone="dim">
-            {detail}
-          </Text>
-        )}
+        {!!detail && <Caption>{detail}</Caption>}
         {blockedOffline && <NeedsConnection />}
       </Column>
       <Icon name="chevron-forward" size={16} tone="dim" />

@@ -1,4 +1,4 @@
-import { NavigationRouteContext, NavigationContext } from "@react-navigation/native"
+import { NavigationContext, NavigationRouteContext } from "@react-navigation/native"
 import { type ReactElement, useContext } from "react"
 import { View } from "react-native"
 
@@ -11,7 +11,7 @@ import { spacing, useColors } from "@/theme"
 
 import { Icon } from "./Icon"
 import { Row } from "./Layout"
-import { Text } from "./Text"
+import { Caption } from "./Text"
 import { Touchable } from "./Touchable"
 import { isRefused } from "./Unsent"
 
@@ -41,17 +41,13 @@ export function OfflineBanner(): ReactElement | null {
         size={16}
         tone={tone}
       />
-      {!online && (
-        <Text preset="caption" tone="secondary">
-          {t("common.offline")}
-        </Text>
-      )}
+      {!online && <Caption tone="secondary">{t("common.offline")}</Caption>}
       {leads && (
         <>
-          <Text preset="caption" tone={tone}>
+          <Caption tone={tone}>
             {!online && "· "}
             {summaryOf(edits, route?.params)}
-          </Text>
+          </Caption>
           <Icon name="chevron-forward" size={14} tone={tone} />
         </>
       )}

@@ -12,7 +12,7 @@ import { PullToRefresh } from "./refresh/PullToRefresh"
 import { smoothScrolling } from "./smoothScrolling"
 import { RowRecord } from "./Unsent"
 
-interface PagedListProps<Item> {
+export interface PagedListProps<Item> {
   pages: Pages<Item>
   /** While it stays the same function, a further page leaves the rows on show alone. */
   renderItem(item: Item, index: number): ReactElement

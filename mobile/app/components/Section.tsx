@@ -4,7 +4,7 @@ import { type Space, spacing } from "@/theme"
 
 import { Button, type ButtonProps } from "./Button"
 import { Column, Row } from "./Layout"
-import { Text } from "./Text"
+import { Subheading } from "./Text"
 
 interface SectionProps {
   title: string
@@ -18,9 +18,9 @@ export function Section({ title, action, gap = "xs", children }: SectionProps): 
   return (
     <Column gap={action ? "none" : "xs"}>
       <Row style={action && $flush}>
-        <Text role="heading" aria-level={2} preset="overline" tone="dim" fill>
+        <Subheading preset="overline" tone="dim" fill>
           {title}
-        </Text>
+        </Subheading>
         {action && <Button preset="quiet" {...action} />}
       </Row>
       <Column gap={gap}>{children}</Column>

@@ -2,32 +2,45 @@ import { Fragment, type ReactElement } from "react"
 
 import type { Pages } from "@/hooks"
 
+import { Button } from "./Button"
 import { Loaded } from "./Loaded"
-import { LoadMore } from "./LoadMore"
 import { Section } from "./Section"
 import { Text } from "./Text"
 
 /** The page size that suits a `ShortList`. */
 export const FEW = 5
 
-interface ShortListProps<Item> {
-  title: string
+interface PagedRowsProps<Item> {
   pages: Pages<Item>
   renderItem(item: Item): ReactElement
-  none: string
+  empty?: ReactElement
+  /** The label of the button that loads the next page. */
   more: string
 }
 
-/** A section of a scrolling screen that shows a few rows, and more on request. */
-export function ShortList<Item extends { id: string }>(props: ShortListProps<Item>): ReactElement {
-  const { title, pages, renderItem, none, more } = props
+/** A few rows, and more on request, where a `PagedList` has no room to scroll. */
+export function PagedRows<Item extends { id: string }>(props: PagedRowsProps<Item>): ReactElement {
+  const { pages, renderItem, empty, more } = props
   return (
-    <Section title={title} gap="none">
-      {pages.total === 0 && <Text tone="dim">{none}</Text>}
+    <>
+      {pages.data?.length === 0 && empty}
       <Loaded read={pages}>
         {(items) => items.map((item) => <Fragment key={item.id}>{renderItem(item)}</Fragment>)}
       </Loaded>
-      <LoadMore pages={pages} label={more} />
+      {pages.hasMore && (
+        <Button preset="quiet" label={more} loading={pages.loadingMore} onPress={pages.loadMore} />
+      )}
+    </>
+  )
+}
+
+type ShortListProps<Item> = PagedRowsProps<Item> & { title: string; none: string }
+
+/** `PagedRows` as a section of a scrolling screen. */
+export function ShortList<Item extends { id: string }>(props: ShortListProps<Item>): ReactElement {
+  return (
+    <Section title={props.title} gap="none">
+      <PagedRows {...props} empty={<Text tone="dim">{props.none}</Text>} />
     </Section>
   )
 }

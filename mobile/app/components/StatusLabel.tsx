@@ -1,10 +1,11 @@
 import type { ReactElement } from "react"
 
+import { t } from "@/i18n"
 import type { IconName, Tone } from "@/theme"
 
 import { Icon } from "./Icon"
 import { Row } from "./Layout"
-import { Text } from "./Text"
+import { Caption } from "./Text"
 
 export interface StatusLabelProps {
   icon: IconName
@@ -17,11 +18,15 @@ export function StatusLabel({ icon, label, tone = "secondary" }: StatusLabelProp
   return (
     <Row gap="xxs">
       <Icon name={icon} size={14} tone={tone} />
-      <Text preset="caption" tone={tone} style={$label}>
+      <Caption tone={tone} style={$label}>
         {label}
-      </Text>
+      </Caption>
     </Row>
   )
 }
 
 const $label = { flexShrink: 1 }
+
+export function NeedsConnection(): ReactElement {
+  return <StatusLabel icon="cloud-offline-outline" label={t("common.needsConnection")} />
+}

@@ -30,5 +30,19 @@ export function Text({
   )
 }
 
+export const Caption = (props: TextProps): ReactElement => (
+  <Text preset="caption" tone="dim" {...props} />
+)
+
+/** A caption that a screen reader announces when it changes. */
+export const StatusText = (props: TextProps): ReactElement => (
+  <Caption role="status" tone="secondary" {...props} />
+)
+
+/** A heading under the screen's title. */
+export const Subheading = (props: TextProps): ReactElement => (
+  <Text role="heading" aria-level={2} preset="subheading" {...props} />
+)
+
 const $centered = { textAlign: "center" } as const
 const $fill = { flex: 1, minWidth: 0 } as const

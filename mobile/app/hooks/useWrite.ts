@@ -28,6 +28,7 @@ interface WriteForm {
   showFailure(failure: Failure): void
   typed?(): Fields
   retype?(typed: Fields): void
+  release?(): void
 }
 
 type AddressOf<E> = E extends Endpoint ? `${E["method"]} ${E["path"]}` : never
@@ -142,6 +143,8 @@ export function useWrite<E extends Endpoint>(
     if (saved && outcome.status === "queued") toasts.queued(key)
     if (saved && outcome.status === "saved")
       toasts.saved(typeof saved === "string" ? saved : saved(answer))
+    // `onDone` usually leaves the screen, which must not ask about input that is now saved.
+    if (options.onDone) form?.release?.()
     options.onDone?.(answer, outcome.id)
   }
 

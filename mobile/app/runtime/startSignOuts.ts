@@ -5,6 +5,7 @@ import { reaction } from "mobx"
 import type { Device } from "@/models"
 import type { Services } from "@/services"
 import { isTransient } from "@/services/api"
+import { createMutex } from "@/utils/async"
 
 type SignOut = [address: string, token: string]
 
@@ -15,7 +16,7 @@ const MAX_PENDING = 10
 /** Ends each token that is signed out of at its server: at once, or as soon as that is reachable. */
 export function startSignOuts(device: Device, services: Services): () => void {
   const { signOuts: store } = services
-  let saving = Promise.resolve()
+  const withLock = createMutex()
   let timer: ReturnType<typeof setTimeout> | undefined
   let stopped = false
 
@@ -24,12 +25,10 @@ export function startSignOuts(device: Device, services: Services): () => void {
 
   /** Reads the list afresh each time, since a browser's tabs share it. */
   function update(change: (list: SignOut[]) => SignOut[]): Promise<void> {
-    async function save(): Promise<void> {
+    return withLock(async () => {
       const list = change(await read()).slice(-MAX_PENDING)
       await store.write(list.length > 0 ? JSON.stringify(list) : null)
-    }
-    saving = saving.then(save).catch(warn)
-    return saving
+    }).catch(warn)
   }
 
   async function send([address, token]: SignOut): Promise<void> {

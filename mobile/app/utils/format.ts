@@ -50,3 +50,7 @@ export function formatPeriod(from: Day, to: Day): string {
 }
 
 export const dayOf = (date: Date): Day => format(date, "yyyy-MM-dd")
+
+/** Joins the parts that are present: "PDF · 2 MB". */
+export const joinParts = (parts: unknown[], separator = " · "): string =>
+  parts.filter(Boolean).join(separator)

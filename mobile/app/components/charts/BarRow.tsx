@@ -5,7 +5,7 @@ import Svg, { Rect } from "react-native-svg"
 import { spacing, useColors } from "@/theme"
 
 import { Row } from "../Layout"
-import { Text } from "../Text"
+import { Caption, Text } from "../Text"
 import { $ringOutside, Touchable } from "../Touchable"
 
 interface BarRowProps {
@@ -56,11 +56,7 @@ export function BarRow(props: BarRowProps): ReactElement {
           <Rect x={across(100)} width={2} height={12} fill={colors.dim} />
         </Svg>
       </View>
-      {!!detail && (
-        <Text preset="caption" tone="dim">
-          {detail}
-        </Text>
-      )}
+      {!!detail && <Caption>{detail}</Caption>}
     </Touchable>
   )
 }

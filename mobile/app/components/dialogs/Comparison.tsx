@@ -5,10 +5,11 @@ import { useChangeLabels } from "@/hooks/useChangeLabels"
 import { t } from "@/i18n"
 import type { Choice, Conflict } from "@/services/outbox/conflicts"
 import type { Fields } from "@/services/outbox/edits"
+import { joinParts } from "@/utils/format"
 
 import { Button } from "../Button"
 import { Card, Column, Row } from "../Layout"
-import { Text } from "../Text"
+import { Caption, Text } from "../Text"
 
 const FIRST_SHOWN = 20
 
@@ -27,15 +28,11 @@ export function Comparison({ conflicts, onAnswer }: ComparisonProps): ReactEleme
       {conflicts.slice(0, shown).map(({ field, item, ...values }, at) => (
         <Card key={at} gap="xs">
           <Text preset="strong">
-            {[item && words.itemName(item), field && (words.label(field) ?? field)]
-              .filter(Boolean)
-              .join(" · ")}
+            {joinParts([item && words.itemName(item), field && (words.label(field) ?? field)])}
           </Text>
           {(["mine", "theirs"] as const).map((whose) => (
             <Row key={whose} align="baseline" accessible>
-              <Text preset="caption" tone="dim" style={$whose}>
-                {t(`changes.${whose}`)}
-              </Text>
+              <Caption style={$whose}>{t(`changes.${whose}`)}</Caption>
               <Text fill>
                 {field
                   ? words.value(field, values[whose])

@@ -1,13 +1,12 @@
 import type { Day } from "@field-agency/core"
 import type { ReactElement } from "react"
-import { type FieldValues, useController } from "react-hook-form"
 import { View } from "react-native"
 
 import { t } from "@/i18n"
 
 import { IconButton } from "../IconButton"
 import { DayPicker } from "./DayPicker"
-import { type Affecting, type Bound, Field, type FieldProps, useBoxStyle } from "./Field"
+import { bindToForm, Field, type FieldProps, useBoxStyle } from "./Field"
 
 export interface DayPickerProps {
   label: string
@@ -38,19 +37,4 @@ export function DateEntry({ hint, error, ...picker }: DateEntryProps): ReactElem
   )
 }
 
-export function DateField<Values extends FieldValues, Output>({
-  control,
-  name,
-  affects,
-  ...rest
-}: Bound<DateEntryProps, Values, Output> & Affecting<Values>): ReactElement {
-  const { field, fieldState } = useController({ control, name, rules: { deps: affects } })
-  return (
-    <DateEntry
-      {...rest}
-      value={field.value ?? null}
-      onChange={field.onChange}
-      error={fieldState.error?.message}
-    />
-  )
-}
+export const DateField = bindToForm(DateEntry)

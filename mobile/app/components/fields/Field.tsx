@@ -1,16 +1,21 @@
 import type { ReactElement, ReactNode } from "react"
-import type { Control, FieldPath, FieldValues } from "react-hook-form"
+import { type Control, type FieldPath, type FieldValues, useController } from "react-hook-form"
 import type { ViewStyle } from "react-native"
 
 import { radius, sizes, useColors } from "@/theme"
 
 import { Column } from "../Layout"
-import { Text } from "../Text"
+import { Caption } from "../Text"
 
 export interface FieldProps {
   label: string
   hint?: string
   error?: string
+}
+
+export interface EntryProps<Value> extends FieldProps {
+  value: Value
+  onChange(value: Value): void
 }
 
 /** Props of an input whose value and error come from a form. */
@@ -20,11 +25,21 @@ export type Bound<Props, Values extends FieldValues, Output> = Omit<
 > & {
   control: Control<Values, unknown, Output>
   name: FieldPath<Values>
+  /** Another field whose error a change here can cause or cure. */
+  affects?: FieldPath<Values>
 }
 
-/** Names another field whose error a change here can cause or cure. */
-export interface Affecting<Values extends FieldValues> {
-  affects?: FieldPath<Values>
+type FormField<Props> = <Values extends FieldValues, Output>(
+  props: Bound<Props, Values, Output>,
+) => ReactElement
+
+/** Makes a form's field of an input that takes `value`, `onChange` and `error`. */
+export function bindToForm<Props>(Input: (props: Props) => ReactElement): FormField<Props> {
+  return function BoundField({ control, name, affects, ...rest }) {
+    const { field, fieldState } = useController({ control, name, rules: { deps: affects } })
+    const bound = { value: field.value, onChange: field.onChange, error: fieldState.error?.message }
+    return <Input {...(rest as Props)} {...bound} />
+  }
 }
 
 /** A label above an input, and its error or hint below. */
@@ -35,9 +50,9 @@ export function Field({
 }: FieldProps & { children: ReactNode }): ReactElement {
   return (
     <Column gap="xxs">
-      <Text aria-hidden preset="caption" tone="secondary">
+      <Caption aria-hidden tone="secondary">
         {label}
-      </Text>
+      </Caption>
       {children}
       <FieldNote {...note} />
     </Column>
@@ -47,14 +62,9 @@ export function Field({
 export function FieldNote({ error, hint }: Omit<FieldProps, "label">): ReactElement | null {
   if (!error && !hint) return null
   return (
-    <Text
-      role={error ? "alert" : undefined}
-      aria-live="polite"
-      preset="caption"
-      tone={error ? "danger" : "dim"}
-    >
+    <Caption role={error ? "alert" : undefined} aria-live="polite" tone={error ? "danger" : "dim"}>
       {error ?? hint}
-    </Text>
+    </Caption>
   )
 }
 

@@ -1,5 +1,4 @@
 import type { ReactElement } from "react"
-import { type FieldValues, useController } from "react-hook-form"
 import { View, type ViewStyle } from "react-native"
 
 import { spacing, useColors } from "@/theme"
@@ -7,11 +6,9 @@ import { spacing, useColors } from "@/theme"
 import { Column } from "../Layout"
 import { Text } from "../Text"
 import { $ringOutside, Touchable } from "../Touchable"
-import { type Bound, FieldNote, type FieldProps } from "./Field"
+import { bindToForm, type EntryProps, FieldNote } from "./Field"
 
-interface SwitchEntryProps extends FieldProps {
-  value: boolean
-  onChange(value: boolean): void
+interface SwitchEntryProps extends EntryProps<boolean> {
   disabled?: boolean
 }
 
@@ -49,21 +46,7 @@ export function SwitchEntry({
   )
 }
 
-export function SwitchField<Values extends FieldValues, Output>({
-  control,
-  name,
-  ...rest
-}: Bound<SwitchEntryProps, Values, Output>): ReactElement {
-  const { field, fieldState } = useController({ control, name })
-  return (
-    <SwitchEntry
-      {...rest}
-      value={!!field.value}
-      onChange={field.onChange}
-      error={fieldState.error?.message}
-    />
-  )
-}
+export const SwitchField = bindToForm(SwitchEntry)
 
 const $row: ViewStyle = { flexDirection: "row", alignItems: "center", gap: spacing.md }
 const $disabled: ViewStyle = { opacity: 0.5 }

@@ -5,7 +5,7 @@ import type { TextInputProps } from "react-native"
 import { t } from "@/i18n"
 
 import { IconButton } from "../IconButton"
-import { type Affecting, type Bound, Field, type FieldProps } from "./Field"
+import { type Bound, Field, type FieldProps } from "./Field"
 import { InputBox, type InputBoxProps } from "./InputBox"
 
 const exact = { autoCapitalize: "none", autoCorrect: false } as const
@@ -59,7 +59,7 @@ export function TextField<Values extends FieldValues, Output>({
   name,
   affects,
   ...rest
-}: Bound<TextEntryProps, Values, Output> & Affecting<Values>): ReactElement {
+}: Bound<TextEntryProps, Values, Output>): ReactElement {
   const { field, fieldState } = useController({ control, name, rules: { deps: affects } })
   return (
     <TextEntry

@@ -2,17 +2,14 @@ import { api } from "@field-agency/core"
 import type { ReactElement } from "react"
 
 import { Banner } from "@/components"
-import { useMe, useToast, useWrite } from "@/hooks"
+import { useMe, useWrite } from "@/hooks"
 import { t } from "@/i18n"
 
 /** Says that the agency's e-mail waits for its owner to confirm their address. */
 export function ConfirmEmailBanner(): ReactElement | null {
   const { mailHeld, member } = useMe()
   const { email } = member
-  const toast = useToast()
-  const send = useWrite(api.auth.sendLink, {
-    onDone: () => toast(t("account.confirm.sent", { email })),
-  })
+  const send = useWrite(api.auth.sendLink, { saved: t("account.confirm.sent", { email }) })
   if (!mailHeld) return null
   return (
     <Banner

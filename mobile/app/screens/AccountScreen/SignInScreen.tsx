@@ -2,7 +2,7 @@ import { api, LIMITS, PERIODS } from "@field-agency/core"
 import { observer } from "mobx-react-lite"
 import { useState } from "react"
 
-import { Banner, Button, Column, FormScreen, Segments, Text, TextField } from "@/components"
+import { Banner, Button, Caption, Column, FormScreen, Segments, TextField } from "@/components"
 import { useRead } from "@/hooks"
 import { t } from "@/i18n"
 import { useDevice } from "@/models"
@@ -117,9 +117,9 @@ export const SignInScreen = observer(function SignInScreen() {
           )}
         </Column>
         {closed && (
-          <Text preset="caption" tone="secondary" centered>
+          <Caption tone="secondary" centered>
             {t("account.closed")}
-          </Text>
+          </Caption>
         )}
       </Column>
     </FormScreen>

@@ -20,7 +20,7 @@ import {
   TextEntry,
   UploadProgress,
 } from "@/components"
-import { useToast, useUpload, useWrite } from "@/hooks"
+import { useUpload, useWrite } from "@/hooks"
 import { t } from "@/i18n"
 import { useServices } from "@/services"
 import type { FileSource } from "@/services/files"
@@ -39,7 +39,6 @@ interface AddDocumentDialogProps {
 export function AddDocumentDialog(props: AddDocumentDialogProps): ReactElement {
   const { agent, choices, onAdded, onClose } = props
   const { hasCamera } = useServices().files
-  const toast = useToast()
   const [kind, setKind] = useState(props.initialKind)
   const [typed, setTyped] = useState("")
   const [expiresOn, setExpiresOn] = useState<Day | null>(null)
@@ -59,8 +58,8 @@ export function AddDocumentDialog(props: AddDocumentDialogProps): ReactElement {
 
   const create = useWrite(api.documents.create, {
     quiet: true,
+    saved: ({ label }) => t("agent.documents.addedOne", { label }),
     onDone(added) {
-      toast(t("agent.documents.addedOne", { label: added.label }))
       onAdded(added.agent)
       onClose()
     },

@@ -1,7 +1,7 @@
 import { type AgentDetail, api } from "@field-agency/core"
 import type { ReactElement } from "react"
 
-import { LoadingScreen, Screen, Section, StaleNotice } from "@/components"
+import { editAction, LoadingScreen, moreAction, Screen, Section, StaleNotice } from "@/components"
 import { type Read, useRead } from "@/hooks"
 import { t } from "@/i18n"
 import { type ScreenProps, useAppNavigation } from "@/navigators"
@@ -61,12 +61,8 @@ function Detail({ live, read }: { live: AgentDetail; read: Read<unknown> }): Rea
     <Screen
       title={t("agent.title")}
       actions={[
-        {
-          icon: "create-outline",
-          label: t("agents.edit"),
-          onPress: () => navigation.navigate("EditAgent", { agentId: agent.id }),
-        },
-        { icon: "ellipsis-horizontal", label: t("common.moreActions"), onPress: openMenu },
+        editAction(t("agents.edit"), () => navigation.navigate("EditAgent", { agentId: agent.id })),
+        moreAction(t("common.moreActions"), openMenu),
       ]}
       footer={footer}
       refreshes

@@ -1,7 +1,7 @@
 import type { Gap } from "@field-agency/core"
 import type { ReactElement } from "react"
 
-import { Button, Column, Row, Text } from "@/components"
+import { Button, Column, Row, StatusText } from "@/components"
 import { useOnline } from "@/hooks"
 import { t } from "@/i18n"
 
@@ -25,11 +25,7 @@ export function DecisionBar(props: DecisionBarProps): ReactElement {
   const online = useOnline()
   return (
     <>
-      {gaps.length > 0 && (
-        <Text role="status" preset="caption" tone="secondary">
-          {describeGaps(gaps, 3)}
-        </Text>
-      )}
+      {gaps.length > 0 && <StatusText>{describeGaps(gaps, 3)}</StatusText>}
       <Row>
         <Column style={$reject}>
           <Button

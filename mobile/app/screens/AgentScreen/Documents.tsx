@@ -2,7 +2,7 @@ import { type AgentDocument, api, nextAgentState, submissionGaps } from "@field-
 import { Fragment, type ReactElement, useState } from "react"
 
 import { Button, Column, ListRow, Section, Text } from "@/components"
-import { useChecklist, useDialogs, useToast, useWrite } from "@/hooks"
+import { useChecklist, useDialogs, useWrite } from "@/hooks"
 import { t } from "@/i18n"
 import { useAppNavigation } from "@/navigators"
 import { formatDay } from "@/utils/format"
@@ -26,10 +26,9 @@ export function Documents({ seen, decisions, files, toApprove }: DocumentsProps)
   const { agent } = seen
   const navigation = useAppNavigation()
   const dialogs = useDialogs()
-  const toast = useToast()
   const [adding, setAdding] = useState<{ kind?: string }>()
   const [showEarlier, setShowEarlier] = useState(false)
-  const submit = useWrite(api.agents.submit, { onDone: () => toast(t("agent.submitted")) })
+  const submit = useWrite(api.agents.submit, { saved: t("agent.submitted") })
   const checklist = useChecklist().data ?? []
 
   const current = currentDocuments(agent)

@@ -1,7 +1,7 @@
 import { type AgentDetail, api } from "@field-agency/core"
 import type { ReactElement } from "react"
 
-import { ListRow, Section, Text } from "@/components"
+import { ListRow, removeAction, Section, Text } from "@/components"
 import { useWrite } from "@/hooks"
 import { t } from "@/i18n"
 import { useAppNavigation } from "@/navigators"
@@ -31,11 +31,9 @@ export function Groups({ agent }: { agent: AgentDetail }): ReactElement {
           icon="albums-outline"
           title={name}
           onPress={() => navigation.navigate("Group", { groupId: id })}
-          action={{
-            icon: "close",
-            label: t("agent.groups.leave", { name }),
-            onPress: () => update.run({ params: { id }, body: removing([agent.id]) }),
-          }}
+          action={removeAction(t("agent.groups.leave", { name }), () =>
+            update.run({ params: { id }, body: removing([agent.id]) }),
+          )}
         />
       ))}
     </Section>

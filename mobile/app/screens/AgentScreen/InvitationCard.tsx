@@ -1,7 +1,7 @@
 import { type AgentDetail, api } from "@field-agency/core"
 import type { ReactElement } from "react"
 
-import { Button, Card, Column, Icon, NeedsConnection, Row, Text } from "@/components"
+import { Button, Caption, Card, Column, Icon, NeedsConnection, Row, Text } from "@/components"
 import { useConfirmedWrite, useMailStatus, useNoMailServer, useOnline, useWrite } from "@/hooks"
 import { t } from "@/i18n"
 import { formatAge, formatDay } from "@/utils/format"
@@ -34,19 +34,17 @@ export function InvitationCard({ agent }: { agent: AgentDetail }): ReactElement 
         <Icon name={INVITATION_ICONS[state]} tone={state === "failed" ? "danger" : "secondary"} />
         <Column gap="xxs" fill role="status">
           <Text preset="strong">{t(`invitations.state.${state}`)}</Text>
-          <Text preset="caption" tone="secondary">
+          <Caption tone="secondary">
             {t(`invitations.detail.${state}`, { email, age: at ? formatAge(at) : "" })}
             {expiresAt &&
               (state === "sent" || state === "link_only") &&
               ` ${t("invitations.until", { day: formatDay(expiresAt) })}`}
-          </Text>
+          </Caption>
         </Column>
       </Row>
       {!!link.unshared && (
         <Column gap="xxs" role="alert">
-          <Text preset="caption" tone="danger">
-            {t("invitations.byHand")}
-          </Text>
+          <Caption tone="danger">{t("invitations.byHand")}</Caption>
           <Text selectable>{link.unshared}</Text>
         </Column>
       )}

@@ -1,7 +1,7 @@
 import type { AgentDetail } from "@field-agency/core"
 import type { ReactElement } from "react"
 
-import { Banner, Column, ListRow, Row, Text } from "@/components"
+import { Banner, Caption, Column, ListRow, Row, Subheading } from "@/components"
 import { useExternalAction } from "@/hooks"
 import { t } from "@/i18n"
 import { AgentStatusLabel } from "@/screens/AgentsScreen/AgentRow"
@@ -35,16 +35,14 @@ export function Profile({ agent }: { agent: AgentDetail }): ReactElement {
   return (
     <Column gap="sm">
       <Column gap="xxs">
-        <Text role="heading" aria-level={2} preset="subheading" selectable>
-          {name}
-        </Text>
+        <Subheading selectable>{name}</Subheading>
         <Row wrap gap="sm">
           <AgentStatusLabel status={status} />
-          <Text preset="caption" tone="dim">
+          <Caption>
             {approvedAt
               ? t("agent.approvedOn", { day: formatDay(approvedAt) })
               : t("agent.added", { day: formatDay(createdAt) })}
-          </Text>
+          </Caption>
         </Row>
       </Column>
       <Readiness agent={agent} />

@@ -1,8 +1,8 @@
 import { api } from "@field-agency/core"
 import type { ReactElement } from "react"
 
-import { Button, Text } from "@/components"
-import { useDialogs, useIsStable, useOnline, useToast, useWrite } from "@/hooks"
+import { Button, StatusText } from "@/components"
+import { useDialogs, useIsStable, useOnline, useWrite } from "@/hooks"
 import { t } from "@/i18n"
 import { useAppNavigation } from "@/navigators"
 
@@ -22,13 +22,8 @@ export function useAgentFooter(
   const navigation = useAppNavigation()
   const dialogs = useDialogs()
   const online = useOnline()
-  const toast = useToast()
-  const approve = useWrite(api.agents.approve, {
-    onDone: () => toast(t("agent.approved", { name })),
-  })
-  const reactivate = useWrite(api.agents.reactivate, {
-    onDone: () => toast(t("agent.reactivated", { name })),
-  })
+  const approve = useWrite(api.agents.approve, { saved: t("agent.approved", { name }) })
+  const reactivate = useWrite(api.agents.reactivate, { saved: t("agent.reactivated", { name }) })
   const slow = useIsStable(id)
   const subject = `${id} ${version}`
   const decision = { params: { id }, body: { version } }
@@ -66,11 +61,7 @@ export function useAgentFooter(
   if (status === "invited" || submitted)
     return (
       <>
-        {awaited && (
-          <Text role="status" preset="caption" tone="secondary">
-            {awaited}
-          </Text>
-        )}
+        {awaited && <StatusText>{awaited}</StatusText>}
         <DecisionBar
           subject={subject}
           gaps={approvalGaps}

@@ -1,12 +1,19 @@
 import { type AgentDetail, api } from "@field-agency/core"
 
-import { useDialogs, useWrite } from "@/hooks"
+import { deleteAction } from "@/components"
+import { useConfirmedWrite, useDialogs } from "@/hooks"
 import { t } from "@/i18n"
 import { useAppNavigation } from "@/navigators"
 
 type Counted = "documents" | "programs" | "targets" | "payouts" | "groups"
 
-function whatGoes({ documents, training, targetCount, payoutLines, groups }: AgentDetail): string {
+function describeDeletion({
+  documents,
+  training,
+  targetCount,
+  payoutLines,
+  groups,
+}: AgentDetail): string {
   const counted = (key: Counted, count: number): string[] =>
     count > 0 ? [t(`agent.remove.${key}`, { count })] : []
   return [
@@ -27,10 +34,19 @@ export function useAgentMenu(agent: AgentDetail): () => void {
   const navigation = useAppNavigation()
   const dialogs = useDialogs()
   const paid = agent.payoutLines.finalised > 0
-  const deactivate = useWrite(api.agents.deactivate, {
+  const deactivate = useConfirmedWrite(api.agents.deactivate, {
+    title: t("agent.deactivate.title", { name }),
+    message: t("agent.deactivate.message"),
+    confirm: t("agent.deactivate.action"),
     saved: t("agent.deactivate.done", { name }),
   })
-  const remove = useWrite(api.agents.remove, {
+  const remove = useConfirmedWrite(api.agents.remove, {
+    title: t(paid ? "agent.remove.paidTitle" : "agent.remove.title", { name }),
+    message: paid
+      ? t("agent.remove.paid")
+      : `${describeDeletion(agent)}\n\n${t("agent.remove.shares")}`,
+    confirm: t(paid ? "agent.deactivate.action" : "common.delete"),
+    needsConnection: paid,
     // Deleting a paid agent deactivates them, which is a decision and so never queues.
     now: paid,
     saved: ({ outcome }) =>
@@ -40,27 +56,6 @@ export function useAgentMenu(agent: AgentDetail): () => void {
     },
   })
 
-  async function confirmDeactivate(): Promise<void> {
-    const confirmed = await dialogs.confirm({
-      title: t("agent.deactivate.title", { name }),
-      message: t("agent.deactivate.message"),
-      confirm: t("agent.deactivate.action"),
-      destructive: true,
-    })
-    if (confirmed) await deactivate.run({ params: { id }, body: { version } })
-  }
-
-  async function confirmDelete(): Promise<void> {
-    const confirmed = await dialogs.confirm({
-      title: t(paid ? "agent.remove.paidTitle" : "agent.remove.title", { name }),
-      message: paid ? t("agent.remove.paid") : `${whatGoes(agent)}\n\n${t("agent.remove.shares")}`,
-      confirm: t(paid ? "agent.deactivate.action" : "common.delete"),
-      destructive: true,
-      needsConnection: paid,
-    })
-    if (confirmed) await remove.run({ params: { id }, seen: agent })
-  }
-
   return () =>
     dialogs.menu({
       title: name,
@@ -69,14 +64,9 @@ export function useAgentMenu(agent: AgentDetail): () => void {
           icon: "pause-circle-outline",
           label: t("agent.deactivate.action"),
           needsConnection: true,
-          onPress: confirmDeactivate,
+          onPress: () => deactivate.run({ params: { id }, body: { version } }),
         },
-        {
-          icon: "trash-outline",
-          label: t("common.delete"),
-          destructive: true,
-          onPress: confirmDelete,
-        },
+        deleteAction(t("common.delete"), () => remove.run({ params: { id }, seen: agent })),
       ],
     })
 }

@@ -1,7 +1,7 @@
 import { type Agent, type AgentFilter, api, type Audience } from "@field-agency/core"
 import { type ReactElement, useCallback, useState } from "react"
 
-import { Button, ListControls, PagedList, Screen, SearchField } from "@/components"
+import { Button, ListControls, ListScreen, moreAction, SearchField } from "@/components"
 import { useDialogs, useDownload, useMe } from "@/hooks"
 import { t } from "@/i18n"
 import type { ScreenProps } from "@/navigators"
@@ -74,14 +74,13 @@ export function AgentsScreen({ navigation, route }: ScreenProps<"Agents">): Reac
     })
 
   return (
-    <Screen
-      preset="fixed"
+    <ListScreen
       title={t("agents.title")}
       actions={[
         picked
           ? { icon: "close", label: t("agents.stopSelecting"), onPress: stopPicking }
           : { icon: "checkbox-outline", label: t("agents.select"), onPress: () => setPicked({}) },
-        { icon: "ellipsis-horizontal", label: t("common.moreActions"), onPress: openMenu },
+        moreAction(t("common.moreActions"), openMenu),
       ]}
       footer={
         picked ? (
@@ -99,6 +98,9 @@ export function AgentsScreen({ navigation, route }: ScreenProps<"Agents">): Reac
           />
         )
       }
+      pages={agents}
+      empty={{ ...noAgents(filtered), action: filtered ? undefined : importing }}
+      renderItem={renderAgent}
     >
       <FilterNote />
       <ListControls>
@@ -106,11 +108,6 @@ export function AgentsScreen({ navigation, route }: ScreenProps<"Agents">): Reac
         <StatusFilter filter={filter} onChange={(choice) => navigation.setParams(choice)} />
         {picked && <SelectionBar value={picked} onChange={setPicked} {...{ agents, filter }} />}
       </ListControls>
-      <PagedList
-        pages={agents}
-        empty={{ ...noAgents(filtered), action: filtered ? undefined : importing }}
-        renderItem={renderAgent}
-      />
-    </Screen>
+    </ListScreen>
   )
 }

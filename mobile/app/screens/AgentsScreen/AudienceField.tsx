@@ -1,9 +1,9 @@
 import type { Audience } from "@field-agency/core"
 import { type ReactElement, useState } from "react"
-import { type FieldValues, useController } from "react-hook-form"
 
-import { type Bound, Field, type FieldProps, MenuCard } from "@/components"
+import { bindToForm, type EntryProps, Field, MenuCard } from "@/components"
 import { t } from "@/i18n"
+import { joinParts } from "@/utils/format"
 
 import { AudienceSheet } from "./AudienceSheet"
 
@@ -16,40 +16,28 @@ function describeAudience({
   const everyone = matching?.q
     ? t("agents.picker.matching", { q: matching.q })
     : t("agents.picker.everyone")
-  return [
+  return joinParts([
     matching ? everyone : agentIds.length > 0 && t("agents.count", { count: agentIds.length }),
     exceptIds.length > 0 && t("agents.picker.except", { count: exceptIds.length }),
     groupIds.length > 0 && t("agents.picker.groups", { count: groupIds.length }),
-  ]
-    .filter(Boolean)
-    .join(" · ")
+  ])
 }
 
 /** A form's `Audience`, as a card that opens the picker. `action` names both. */
-export function AudienceField<Values extends FieldValues, Output>({
-  control,
-  name,
-  label,
-  action,
-}: Bound<FieldProps & { action: string }, Values, Output>): ReactElement {
+export const AudienceField = bindToForm(AudienceEntry)
+
+function AudienceEntry(props: EntryProps<Audience> & { action: string }): ReactElement {
+  const { label, error, action, ...input } = props
   const [picking, setPicking] = useState(false)
-  const { field, fieldState } = useController({ control, name })
   return (
-    <Field label={label} error={fieldState.error?.message}>
+    <Field label={label} error={error}>
       <MenuCard
         icon="people-outline"
         label={action}
-        detail={describeAudience(field.value)}
+        detail={describeAudience(input.value)}
         onPress={() => setPicking(true)}
       />
-      {picking && (
-        <AudienceSheet
-          title={action}
-          value={field.value}
-          onChange={field.onChange}
-          onClose={() => setPicking(false)}
-        />
-      )}
+      {picking && <AudienceSheet title={action} {...input} onClose={() => setPicking(false)} />}
     </Field>
   )
 }

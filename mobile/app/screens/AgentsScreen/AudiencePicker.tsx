@@ -1,7 +1,7 @@
 import { api } from "@field-agency/core"
 import { type ReactElement, useState } from "react"
 
-import { ListControls, ListRow, PagedList, Segments, Text } from "@/components"
+import { Caption, ListControls, ListRow, PagedList, Segments } from "@/components"
 import { useOnline, usePages } from "@/hooks"
 import { t } from "@/i18n"
 
@@ -30,11 +30,7 @@ export function AudiencePicker(props: PickerProps): ReactElement {
           value={view}
           onChange={setView}
         />
-        {blockedOffline && (
-          <Text preset="caption" tone="secondary">
-            {t("agents.picker.oneByOne")}
-          </Text>
-        )}
+        {blockedOffline && <Caption tone="secondary">{t("agents.picker.oneByOne")}</Caption>}
       </ListControls>
       {view === "agents" ? (
         <AgentPicker {...props} oneByOne={blockedOffline} />

@@ -24,10 +24,7 @@ function EditAgentForm({ agent }: { agent: AgentDetail }): ReactElement {
   const update = useWrite(api.agents.update, {
     form,
     saved: t("common.saved"),
-    onDone() {
-      form.release()
-      navigation.goBack()
-    },
+    onDone: navigation.goBack,
   })
   const submit = form.handleSubmit((body) =>
     update.run({ params: { id: agent.id }, body, seen: form.seen }),

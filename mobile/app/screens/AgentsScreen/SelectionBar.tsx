@@ -1,7 +1,7 @@
 import type { Agent, AgentFilter, Audience } from "@field-agency/core"
 import type { ReactElement } from "react"
 
-import { Button, Row, Text } from "@/components"
+import { Button, Row, StatusText } from "@/components"
 import type { Pages } from "@/hooks"
 import { t } from "@/i18n"
 
@@ -25,9 +25,9 @@ export function SelectionBar(props: SelectionBarProps): ReactElement {
   const count = countAgents(value, total)
   return (
     <Row gap="none">
-      <Text role="status" preset="caption" tone="dim" fill>
+      <StatusText tone="dim" fill>
         {t("agents.picker.selected", { count })}
-      </Text>
+      </StatusText>
       {(count > 0 || !!value.matching) && (
         <Button
           preset="quiet"

@@ -1,5 +1,6 @@
 import { api, type Audience, type Group } from "@field-agency/core"
 
+import { addAction } from "@/components"
 import { type MenuAction, useAllGroups, useDialogs, useWrite } from "@/hooks"
 import { t } from "@/i18n"
 import { adding } from "@/screens/GroupsScreen/members"
@@ -26,7 +27,7 @@ export function useAddToGroup(onDone?: () => void): (add: Audience, except?: str
     if (existing.length === 0) return askName()
     return dialogs.menu({
       title: t("agent.groups.addTitle"),
-      actions: [{ icon: "add", label: t("groups.create"), onPress: askName }, ...existing],
+      actions: [addAction(t("groups.create"), askName), ...existing],
     })
   }
 }

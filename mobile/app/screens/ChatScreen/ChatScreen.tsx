@@ -3,7 +3,7 @@ import { observer } from "mobx-react-lite"
 import { useRef } from "react"
 import { ScrollView, type ViewStyle } from "react-native"
 
-import { EmptyState, LoadingState, Screen } from "@/components"
+import { deleteAction, EmptyState, LoadingState, Screen } from "@/components"
 import { Keyboard } from "@/components/keyboard/Keyboard"
 import { useDialogs, useRead } from "@/hooks"
 import { t } from "@/i18n"
@@ -34,13 +34,7 @@ export const ChatScreen = observer(function ChatScreen() {
       <Screen
         preset="fixed"
         title={t("chat.title")}
-        actions={[
-          chat.messages.length > 0 && {
-            icon: "trash-outline",
-            label: t("chat.clear.confirm"),
-            onPress: clear,
-          },
-        ]}
+        actions={[chat.messages.length > 0 && deleteAction(t("chat.clear.confirm"), clear)]}
       >
         {!knowledge ? (
           <LoadingState read={read} />

@@ -1,7 +1,7 @@
 import { api } from "@field-agency/core"
 import type { ReactElement } from "react"
 
-import { Button, PagedList, Screen } from "@/components"
+import { Button, ListScreen } from "@/components"
 import { useChecklist, useWrite } from "@/hooks"
 import { t } from "@/i18n"
 import type { ScreenProps } from "@/navigators"
@@ -14,8 +14,7 @@ export function ChecklistScreen({ navigation }: ScreenProps<"Checklist">): React
   const empty = checklist.total === 0
 
   return (
-    <Screen
-      preset="fixed"
+    <ListScreen
       title={t("checklist.title")}
       footer={
         <>
@@ -36,16 +35,13 @@ export function ChecklistScreen({ navigation }: ScreenProps<"Checklist">): React
           />
         </>
       }
-    >
-      <PagedList
-        pages={checklist}
-        empty={{
-          icon: "checkbox-outline",
-          title: t("checklist.empty"),
-          message: t("checklist.emptyHint"),
-        }}
-        renderItem={(entry) => <RequirementRow entry={entry} />}
-      />
-    </Screen>
+      pages={checklist}
+      empty={{
+        icon: "checkbox-outline",
+        title: t("checklist.empty"),
+        message: t("checklist.emptyHint"),
+      }}
+      renderItem={(entry) => <RequirementRow entry={entry} />}
+    />
   )
 }

@@ -35,12 +35,9 @@ function RequirementForm({ entry }: { entry: Requirement | undefined }): ReactEl
     { label, required, expires },
     { record: entry },
   )
-  function onDone(): void {
-    form.release()
-    navigation.goBack()
-  }
-  const create = useWrite(api.checklist.create, { form, onDone })
-  const update = useWrite(api.checklist.update, { form, onDone })
+
+  const create = useWrite(api.checklist.create, { form, onDone: navigation.goBack })
+  const update = useWrite(api.checklist.update, { form, onDone: navigation.goBack })
 
   const submit = form.handleSubmit((fields) => {
     if (entry) return update.run({ params: { id: entry.id }, body: fields, seen: form.seen })

@@ -2,7 +2,7 @@ import { api } from "@field-agency/core"
 import { observer } from "mobx-react-lite"
 import { type ReactElement, useState } from "react"
 
-import { Button, ListRow, type ListRowProps, Section } from "@/components"
+import { Button, ListRow, type ListRowProps, removeAction, Section } from "@/components"
 import { useRead } from "@/hooks"
 import { t } from "@/i18n"
 import { useAppNavigation } from "@/navigators"
@@ -37,11 +37,7 @@ export const AttachmentEditor = observer(function AttachmentEditor({ draft, modu
       {module.toolkitItemId ? (
         <AttachedItem
           itemId={module.toolkitItemId}
-          action={{
-            icon: "close",
-            label: t("editor.attachment.remove"),
-            onPress: () => attach(null),
-          }}
+          action={removeAction(t("editor.attachment.remove"), () => attach(null))}
         />
       ) : (
         <Button

@@ -1,7 +1,7 @@
 import type { EditEffect } from "@field-agency/core"
 import type { ReactElement } from "react"
 
-import { Banner, Card, Dialog, DialogChoices, Row, Text } from "@/components"
+import { Banner, Caption, Card, Dialog, DialogChoices, Row, Text } from "@/components"
 import { t } from "@/i18n"
 import { formatCount } from "@/utils/format"
 
@@ -44,9 +44,7 @@ export function EffectDialog({ effect, changed, onAnswer }: EffectDialogProps): 
           )
         })}
       </Card>
-      <Text preset="caption" tone="dim">
-        {t("editor.effect.note")}
-      </Text>
+      <Caption>{t("editor.effect.note")}</Caption>
       <DialogChoices
         subject={JSON.stringify(effect)}
         confirm={t("editor.effect.confirm")}

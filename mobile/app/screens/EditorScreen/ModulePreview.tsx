@@ -1,6 +1,6 @@
 import { observer } from "mobx-react-lite"
 
-import { Card, Column, Icon, Markdown, Row, Section, Text } from "@/components"
+import { Card, Column, Icon, Markdown, Row, Section, Subheading, Text } from "@/components"
 import { t } from "@/i18n"
 import type { DraftModule } from "@/models"
 
@@ -11,9 +11,7 @@ export const ModulePreview = observer(function ModulePreview({ module }: { modul
   const { title, body, toolkitItemId, quiz } = module
   return (
     <Column>
-      <Text role="heading" aria-level={2} preset="subheading">
-        {title.trim() || t("editor.module.untitled")}
-      </Text>
+      <Subheading>{title.trim() || t("editor.module.untitled")}</Subheading>
       {body.trim() ? <Markdown text={body} /> : <Text tone="dim">{t("editor.module.noText")}</Text>}
       {!!toolkitItemId && <AttachedItem itemId={toolkitItemId} />}
       {quiz && (

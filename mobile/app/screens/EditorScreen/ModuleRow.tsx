@@ -2,21 +2,20 @@ import { observer } from "mobx-react-lite"
 import { AccessibilityInfo } from "react-native"
 import * as z from "zod"
 
-import { ListRow, StatusLabel } from "@/components"
+import { deleteAction, ListRow, moreAction, StatusLabel } from "@/components"
 import { useDialogs, useToast } from "@/hooks"
 import { t } from "@/i18n"
 import { type DraftModule, type ProgramDraft, shortened } from "@/models"
 import { useAppNavigation } from "@/navigators"
+import { joinParts } from "@/utils/format"
 
 function describeModule({ body, toolkitItemId, quiz }: DraftModule): string {
   const count = body.match(/[^\s#*>-]\S*/g)?.length ?? 0
-  return [
+  return joinParts([
     count > 0 ? t("editor.module.words", { count }) : t("editor.module.noText"),
     toolkitItemId && t("editor.module.attachment"),
     quiz && t("editor.module.quiz"),
-  ]
-    .filter(Boolean)
-    .join(" · ")
+  ])
 }
 
 interface ModuleRowProps {
@@ -81,7 +80,7 @@ export const ModuleRow = observer(function ModuleRow({ draft, module, at, error 
           onPress: () =>
             draft.duplicateModule(at, t("programs.copyOf", { title: shortened(title) })),
         },
-        { icon: "trash-outline", label: t("common.remove"), destructive: true, onPress: remove },
+        deleteAction(t("common.remove"), remove),
       ],
     })
 
@@ -93,11 +92,7 @@ export const ModuleRow = observer(function ModuleRow({ draft, module, at, error 
       onPress={() =>
         navigation.navigate("ModuleEditor", { programId: draft.id, moduleId: module.id })
       }
-      action={{
-        icon: "ellipsis-horizontal",
-        label: t("editor.module.actions", { title }),
-        onPress: openMenu,
-      }}
+      action={moreAction(t("editor.module.actions", { title }), openMenu)}
     >
       {!!error && <StatusLabel icon="alert-circle-outline" tone="danger" label={error} />}
     </ListRow>

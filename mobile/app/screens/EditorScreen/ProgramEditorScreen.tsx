@@ -2,7 +2,7 @@ import type { Program } from "@field-agency/core"
 import { observer } from "mobx-react-lite"
 import type { ReactElement } from "react"
 
-import { Column, Screen, Segments, TextEntry } from "@/components"
+import { Column, moreAction, Screen, Segments, TextEntry } from "@/components"
 import { type MenuAction, useDialogs } from "@/hooks"
 import { t } from "@/i18n"
 import { type ProgramDraft, useDevice } from "@/models"
@@ -59,10 +59,7 @@ const ProgramEditor = observer(function ProgramEditor({ draft, saved }: ProgramE
   return (
     <Screen
       title={t("editor.title")}
-      actions={[
-        ...historyActions(draft),
-        { icon: "ellipsis-horizontal", label: t("common.moreActions"), onPress: openMenu },
-      ]}
+      actions={[...historyActions(draft), moreAction(t("common.moreActions"), openMenu)]}
       footer={<SaveBar draft={draft} saved={saved} />}
     >
       <StorageFullNotice />

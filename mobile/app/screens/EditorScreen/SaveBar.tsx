@@ -2,7 +2,7 @@ import { api, type EditEffect, type Program } from "@field-agency/core"
 import { observer } from "mobx-react-lite"
 import { useState } from "react"
 
-import { Banner, Button, Row, Text } from "@/components"
+import { Banner, Button, Caption, Row } from "@/components"
 import { useDialogs, useOnline, useToast, useUnsent, useWrite } from "@/hooks"
 import { t } from "@/i18n"
 import { type ProgramDraft, useDevice } from "@/models"
@@ -90,12 +90,7 @@ export const SaveBar = observer(function SaveBar({ draft, saved }: SaveBarProps)
       ) : failure && stillFailed && (failure.kind !== "offline" || !online) ? (
         <Banner preset="error" message={describeFailure(failure)} />
       ) : (
-        draft.unsaved &&
-        !storageFull && (
-          <Text preset="caption" tone="dim" centered>
-            {t("editor.kept")}
-          </Text>
-        )
+        draft.unsaved && !storageFull && <Caption centered>{t("editor.kept")}</Caption>
       )}
       {hasNewerVersion ? (
         <Button

@@ -3,7 +3,7 @@ import type { ReactElement } from "react"
 import { useController } from "react-hook-form"
 import * as z from "zod"
 
-import { Column, FormScreen, LoadingScreen, TextField } from "@/components"
+import { Column, deleteAction, FormScreen, LoadingScreen, TextField } from "@/components"
 import { useConfirmedWrite, useRead, useSchemaForm, useWrite } from "@/hooks"
 import { t } from "@/i18n"
 import { type ScreenProps, useAppNavigation } from "@/navigators"
@@ -55,7 +55,8 @@ function FaqForm({ entry }: { entry?: FaqEntry }): ReactElement {
   const saving = { form, saved: t("common.saved"), onDone: leave }
   const create = useWrite(api.faq.create, saving)
   const update = useWrite(api.faq.update, saving)
-  const remove = useConfirmedWrite(api.faq.remove, t("faq.remove", { returnObjects: true }), {
+  const remove = useConfirmedWrite(api.faq.remove, {
+    ...t("faq.remove", { returnObjects: true }),
     onDone: leave,
   })
 
@@ -63,11 +64,10 @@ function FaqForm({ entry }: { entry?: FaqEntry }): ReactElement {
     <FormScreen
       title={t(entry ? "faq.edit" : "faq.create")}
       actions={[
-        entry && {
-          icon: "trash-outline",
-          label: remove.label,
-          onPress: () => remove.run({ params: { id: entry.id }, seen: form.seen }),
-        },
+        entry &&
+          deleteAction(remove.label, () =>
+            remove.run({ params: { id: entry.id }, seen: form.seen }),
+          ),
       ]}
       form={form}
       submitLabel={t("common.save")}

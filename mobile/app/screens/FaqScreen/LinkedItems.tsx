@@ -1,7 +1,7 @@
 import { LIMITS, type LinkedItem } from "@field-agency/core"
 import { type ReactElement, useState } from "react"
 
-import { ListRow, Section, Text } from "@/components"
+import { addAction, ListRow, removeAction, Section, Text } from "@/components"
 import { t } from "@/i18n"
 import { ITEM_ICONS } from "@/screens/ToolkitScreen/ItemRow"
 import { ToolkitPicker } from "@/screens/ToolkitScreen/ToolkitPicker"
@@ -19,11 +19,7 @@ export function LinkedItems({ items, onChange }: LinkedItemsProps): ReactElement
       title={t("faq.items")}
       gap="none"
       action={
-        items.length < LIMITS.itemsPerAnswer && {
-          icon: "add",
-          label: t("faq.link"),
-          onPress: () => setPicking(true),
-        }
+        items.length < LIMITS.itemsPerAnswer && addAction(t("faq.link"), () => setPicking(true))
       }
     >
       {items.length === 0 && <Text tone="dim">{t("faq.noItems")}</Text>}
@@ -33,11 +29,7 @@ export function LinkedItems({ items, onChange }: LinkedItemsProps): ReactElement
           flush
           icon={ITEM_ICONS[kind]}
           title={title}
-          action={{
-            icon: "close",
-            label: t("faq.unlink", { title }),
-            onPress: () => onChange(without(id)),
-          }}
+          action={removeAction(t("faq.unlink", { title }), () => onChange(without(id)))}
         />
       ))}
       {picking && (

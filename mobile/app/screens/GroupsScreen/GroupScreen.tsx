@@ -1,7 +1,14 @@
 import { api } from "@field-agency/core"
 import { type ReactElement, useState } from "react"
 
-import { Button, ListControls, LoadingScreen, PagedList, Screen, SearchField } from "@/components"
+import {
+  Button,
+  ListControls,
+  ListScreen,
+  LoadingScreen,
+  moreAction,
+  SearchField,
+} from "@/components"
 import { usePages, useRead, useWrite } from "@/hooks"
 import { t } from "@/i18n"
 import type { ScreenProps } from "@/navigators"
@@ -47,36 +54,33 @@ export function GroupScreen({ navigation, route }: ScreenProps<"Group">): ReactE
     )
 
   return (
-    <Screen
-      preset="fixed"
+    <ListScreen
       title={group.name}
-      actions={[{ icon: "ellipsis-horizontal", label: t("common.moreActions"), onPress: openMenu }]}
+      actions={[moreAction(t("common.moreActions"), openMenu)]}
       footer={footer}
+      pages={members}
+      empty={
+        q
+          ? noAgents(true)
+          : {
+              icon: "people-outline",
+              title: t("groups.noMembers"),
+              message: t("groups.noMembersHint"),
+            }
+      }
+      renderItem={(agent) => (
+        <AgentRow
+          agent={agent}
+          selected={picked.includes(agent.id)}
+          onPress={() => setTicked(toggled(picked, agent.id))}
+        />
+      )}
     >
       {(group.agentCount > 0 || !!q) && (
         <ListControls>
           <SearchField label={t("agents.search")} onSearch={setQ} />
         </ListControls>
       )}
-      <PagedList
-        pages={members}
-        empty={
-          q
-            ? noAgents(true)
-            : {
-                icon: "people-outline",
-                title: t("groups.noMembers"),
-                message: t("groups.noMembersHint"),
-              }
-        }
-        renderItem={(agent) => (
-          <AgentRow
-            agent={agent}
-            selected={picked.includes(agent.id)}
-            onPress={() => setTicked(toggled(picked, agent.id))}
-          />
-        )}
-      />
-    </Screen>
+    </ListScreen>
   )
 }

@@ -1,7 +1,7 @@
 import { api } from "@field-agency/core"
 import type { ReactElement } from "react"
 
-import { Button, ListRow, PagedList, Screen } from "@/components"
+import { addAction, ListRow, ListScreen } from "@/components"
 import { usePages } from "@/hooks"
 import { t } from "@/i18n"
 import type { ScreenProps } from "@/navigators"
@@ -14,22 +14,18 @@ export function GroupsScreen({ navigation }: ScreenProps<"Groups">): ReactElemen
   const askName = useNewGroup({ onDone: (_, id) => open({ id }) })
 
   return (
-    <Screen
-      preset="fixed"
+    <ListScreen
       title={t("groups.title")}
-      footer={<Button preset="primary" icon="add" label={t("groups.create")} onPress={askName} />}
-    >
-      <PagedList
-        pages={groups}
-        empty={{ icon: "albums-outline", title: t("groups.empty"), message: t("groups.emptyHint") }}
-        renderItem={(group) => (
-          <ListRow
-            title={group.name}
-            value={t("agents.count", { count: group.agentCount })}
-            onPress={() => open(group)}
-          />
-        )}
-      />
-    </Screen>
+      mainAction={addAction(t("groups.create"), askName)}
+      pages={groups}
+      empty={{ icon: "albums-outline", title: t("groups.empty"), message: t("groups.emptyHint") }}
+      renderItem={(group) => (
+        <ListRow
+          title={group.name}
+          value={t("agents.count", { count: group.agentCount })}
+          onPress={() => open(group)}
+        />
+      )}
+    />
   )
 }

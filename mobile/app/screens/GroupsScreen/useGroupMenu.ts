@@ -1,5 +1,6 @@
 import { api, type Group, NewGroup } from "@field-agency/core"
 
+import { deleteAction, editAction } from "@/components"
 import { useConfirmedWrite, useDialogs, useWrite } from "@/hooks"
 import { t } from "@/i18n"
 import { useAppNavigation } from "@/navigators"
@@ -9,15 +10,13 @@ export function useGroupMenu(group: Group | undefined): () => void {
   const navigation = useAppNavigation()
   const dialogs = useDialogs()
   const update = useWrite(api.groups.update, { quiet: true })
-  const remove = useConfirmedWrite(
-    api.groups.remove,
-    {
-      title: t("groups.deleteTitle", { name: group?.name ?? "" }),
-      message: t("groups.deleteMessage"),
-      confirm: t("common.delete"),
-    },
-    { saved: t("groups.deleted"), onDone: () => navigation.goBack() },
-  )
+  const remove = useConfirmedWrite(api.groups.remove, {
+    title: t("groups.deleteTitle", { name: group?.name ?? "" }),
+    message: t("groups.deleteMessage"),
+    confirm: t("common.delete"),
+    saved: t("groups.deleted"),
+    onDone: () => navigation.goBack(),
+  })
 
   function rename(seen: Group): void {
     void dialogs.ask({
@@ -35,13 +34,10 @@ export function useGroupMenu(group: Group | undefined): () => void {
     dialogs.menu({
       title: group.name,
       actions: [
-        { icon: "create-outline", label: t("groups.rename"), onPress: () => rename(group) },
-        {
-          icon: "trash-outline",
-          label: t("groups.delete"),
-          destructive: true,
-          onPress: () => remove.run({ params: { id: group.id }, seen: group }),
-        },
+        editAction(t("groups.rename"), () => rename(group)),
+        deleteAction(t("groups.delete"), () =>
+          remove.run({ params: { id: group.id }, seen: group }),
+        ),
       ],
     })
 }

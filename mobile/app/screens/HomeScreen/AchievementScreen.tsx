@@ -2,7 +2,7 @@ import { api } from "@field-agency/core"
 import type { ReactElement } from "react"
 import { View } from "react-native"
 
-import { PagedList, scaleOf, Screen } from "@/components"
+import { ListScreen, scaleOf } from "@/components"
 import { usePages } from "@/hooks"
 import { t } from "@/i18n"
 import type { ScreenProps } from "@/navigators"
@@ -15,22 +15,22 @@ export function AchievementScreen({ route }: ScreenProps<"Achievement">): ReactE
   const agents = usePages(api.dashboard.achievement, { query: { ...route.params } })
   const scale = scaleOf([agents.data?.[0]?.percent ?? 0])
   return (
-    <Screen preset="fixed" title={t("dashboard.achievement.title")}>
+    <ListScreen
+      title={t("dashboard.achievement.title")}
+      pages={agents}
+      empty={{
+        icon: "stats-chart-outline",
+        title: t("dashboard.achievement.noneTitle"),
+        message: t("dashboard.achievement.noneHint"),
+      }}
+      renderItem={(agent) => (
+        <View style={$bar}>
+          <AgentBar agent={agent} scale={scale} />
+        </View>
+      )}
+    >
       <FilterNote />
-      <PagedList
-        pages={agents}
-        empty={{
-          icon: "stats-chart-outline",
-          title: t("dashboard.achievement.noneTitle"),
-          message: t("dashboard.achievement.noneHint"),
-        }}
-        renderItem={(agent) => (
-          <View style={$bar}>
-            <AgentBar agent={agent} scale={scale} />
-          </View>
-        )}
-      />
-    </Screen>
+    </ListScreen>
   )
 }
 

@@ -5,6 +5,7 @@ import type { ReactElement } from "react"
 import { Button, ListControls } from "@/components"
 import { useRead } from "@/hooks"
 import { t } from "@/i18n"
+import { joinParts } from "@/utils/format"
 
 import { describeRange } from "./RangeFilter"
 
@@ -13,12 +14,10 @@ export function FilterNote(): ReactElement | null {
   const navigation = useNavigation<NavigationProp<Record<string, ReportFilter>>>()
   const { from, to, groupId }: ReportFilter = useRoute().params ?? {}
   const group = useRead(api.groups.get, { params: { id: groupId! } }, { enabled: !!groupId }).data
-  const filter = [
+  const filter = joinParts([
     groupId && (group?.name ?? t("dashboard.oneGroup")),
     (from || to) && describeRange({ from, to }),
-  ]
-    .filter(Boolean)
-    .join(" · ")
+  ])
   if (!filter) return null
   return (
     <ListControls>

@@ -1,7 +1,7 @@
 import { api, type ReportFilter } from "@field-agency/core"
 import { type ReactElement, useState } from "react"
 
-import { Button, Column, Loaded, Row, Screen, Text } from "@/components"
+import { Button, Column, Loaded, Row, Screen, Subheading } from "@/components"
 import { useMe, useRead } from "@/hooks"
 import { t } from "@/i18n"
 import type { ScreenProps } from "@/navigators"
@@ -36,9 +36,7 @@ export function HomeScreen({ navigation }: ScreenProps<"Home">): ReactElement {
 
   const range = (
     <Row wrap justify="space-between">
-      <Text role="heading" aria-level={2} preset="subheading">
-        {t("dashboard.performance")}
-      </Text>
+      <Subheading>{t("dashboard.performance")}</Subheading>
       <RangeFilter value={filter} onChange={narrow} />
     </Row>
   )

@@ -3,6 +3,7 @@ import type { ReactElement } from "react"
 import { Column, MenuCard } from "@/components"
 import { t } from "@/i18n"
 import { useAppNavigation } from "@/navigators"
+import { joinParts } from "@/utils/format"
 
 import type { HomeProps } from "./types"
 
@@ -33,13 +34,11 @@ export function OnboardingSteps({ dashboard, filter: { groupId } }: HomeProps): 
         <MenuCard
           icon="file-tray-full-outline"
           label={t("review.queue")}
-          detail={[
+          detail={joinParts([
             t("home.queueDetail", { count: waiting }),
             pendingRenewals > 0 && t("home.renewals", { count: pendingRenewals }),
             pendingRenewals > 0 && groupId && t("home.opensAll"),
-          ]
-            .filter(Boolean)
-            .join(" · ")}
+          ])}
           onPress={() =>
             groupId && pendingRenewals === 0
               ? navigation.navigate("Agents", { status: "documents_submitted", groupId })

@@ -1,7 +1,7 @@
 import type { AgentAchievement } from "@field-agency/core"
 import { type ReactElement, useState } from "react"
 
-import { BarRow, Button, Card, MenuCard, scaleOf, Section, Text } from "@/components"
+import { BarRow, Button, Caption, Card, MenuCard, scaleOf, Section } from "@/components"
 import { t } from "@/i18n"
 import { useAppNavigation } from "@/navigators"
 import { formatPercent, formatQuantity } from "@/utils/format"
@@ -57,17 +57,13 @@ export function AchievementChart({ dashboard, filter }: HomeProps): ReactElement
           {between > 1 ? (
             <>
               {bars(agents.slice(0, AT_EACH_END))}
-              <Text preset="caption" tone="dim" centered>
-                {t("dashboard.achievement.between", { count: between })}
-              </Text>
+              <Caption centered>{t("dashboard.achievement.between", { count: between })}</Caption>
               {bars(agents.slice(-AT_EACH_END))}
             </>
           ) : (
             bars(agents)
           )}
-          <Text preset="caption" tone="dim">
-            {rankedAgents > 0 ? words.legend : words.none}
-          </Text>
+          <Caption>{rankedAgents > 0 ? words.legend : words.none}</Caption>
         </Card>
       )}
     </Section>
@@ -83,11 +79,7 @@ export function ProductChart({ dashboard: { productTotals }, filter }: HomeProps
   return (
     <Section title={t("dashboard.products.title")}>
       <Card gap="xxs">
-        {shown.length === 0 && (
-          <Text preset="caption" tone="dim">
-            {t("dashboard.achievement.none")}
-          </Text>
-        )}
+        {shown.length === 0 && <Caption>{t("dashboard.achievement.none")}</Caption>}
         {shown.map(({ product, unit, total, goal, percent }) => (
           <BarRow
             key={`${product}\n${unit}`}

@@ -1,7 +1,7 @@
 import type { Dashboard } from "@field-agency/core"
 import type { ReactElement } from "react"
 
-import { Card, Columns, Row, Section, Text, Touchable } from "@/components"
+import { Caption, Card, Columns, Row, Section, Text, Touchable } from "@/components"
 import { t } from "@/i18n"
 import { useAppNavigation } from "@/navigators"
 import { formatDay, formatPeriod } from "@/utils/format"
@@ -23,28 +23,22 @@ export function ViewsChart({ views }: { views: Dashboard["toolkitViews"] }): Rea
         <Card gap="xs">
           <Row wrap justify="space-between">
             <Text preset="title">{total}</Text>
-            <Text preset="caption" tone="dim">
+            <Caption>
               {peak === 0
                 ? t("dashboard.views.none")
                 : t(days > 1 ? "dashboard.views.peakOfDays" : "dashboard.views.peak", {
                     days,
                     peak,
                   })}
-            </Text>
+            </Caption>
           </Row>
           {peak > 0 && <Columns counts={counts} />}
           <Row justify="space-between">
             {[from, to].map((day, end) => (
-              <Text key={end} preset="caption" tone="dim">
-                {formatDay(day)}
-              </Text>
+              <Caption key={end}>{formatDay(day)}</Caption>
             ))}
           </Row>
-          {peak > 0 && (
-            <Text preset="caption" tone="dim">
-              {t("dashboard.views.legend")}
-            </Text>
-          )}
+          {peak > 0 && <Caption>{t("dashboard.views.legend")}</Caption>}
         </Card>
       </Touchable>
     </Section>

@@ -3,12 +3,12 @@ import { type ReactElement, useState } from "react"
 
 import {
   Button,
+  Caption,
   EmptyState,
   Figure,
   ListControls,
   Screen,
   SwitchEntry,
-  Text,
   UploadProgress,
 } from "@/components"
 import { useMailWarning, useNoMailServer, useUpload } from "@/hooks"
@@ -113,15 +113,9 @@ export function ImportScreen({ navigation }: ScreenProps<"ImportAgents">): React
     >
       <ListControls>
         {done && <Figure value={formatCount(count)} label={t("roster.added", { count })} />}
-        {done && (
-          <Text preset="caption" tone="secondary">
-            {mailing}
-          </Text>
-        )}
+        {done && <Caption tone="secondary">{mailing}</Caption>}
         {badRows > 0 && (
-          <Text preset="caption" tone="secondary">
-            {t("roster.leftOut", { count: badRows })}
-          </Text>
+          <Caption tone="secondary">{t("roster.leftOut", { count: badRows })}</Caption>
         )}
       </ListControls>
       <ReportList key={String(done)} report={report} done={done} />

@@ -3,13 +3,13 @@ import { FlashList } from "@shopify/flash-list"
 import { type ReactElement, useState } from "react"
 
 import {
+  Caption,
   Chips,
   Column,
   EmptyState,
   ListControls,
   ListRow,
   smoothScrolling,
-  Text,
 } from "@/components"
 import { t } from "@/i18n"
 
@@ -21,9 +21,7 @@ function ReportRow({ line }: { line: Line }): ReactElement {
   if ("name" in line)
     return (
       <ListRow title={line.name} subtitle={line.email}>
-        <Text preset="caption" tone="dim">
-          {line.phone}
-        </Text>
+        <Caption>{line.phone}</Caption>
       </ListRow>
     )
   const field = "field" in line && AGENT_FIELDS.find((one) => one === line.field)
@@ -33,9 +31,9 @@ function ReportRow({ line }: { line: Line }): ReactElement {
         field ? t("roster.field", { row, field: t(`agents.${field}`) }) : t("roster.row", { row })
       }
     >
-      <Text preset="caption" tone={"detail" in line ? "danger" : "dim"}>
+      <Caption tone={"detail" in line ? "danger" : "dim"}>
         {"detail" in line ? line.detail : line.reason}
-      </Text>
+      </Caption>
     </ListRow>
   )
 }

@@ -1,7 +1,7 @@
 import type { MailFailure } from "@field-agency/core"
 import type { ReactElement } from "react"
 
-import { StatusLabel, Text } from "@/components"
+import { Caption, StatusLabel } from "@/components"
 import { t } from "@/i18n"
 import { formatAge } from "@/utils/format"
 
@@ -22,14 +22,8 @@ export function MailFailureNote({ failure }: { failure: MailFailure }): ReactEle
   return (
     <>
       <MailFailureLabel failure={failure} />
-      <Text preset="caption" tone="secondary">
-        {t("mail.message", { subject, age: formatAge(at) })}
-      </Text>
-      {!!reply && (
-        <Text preset="caption" tone="dim">
-          {reply}
-        </Text>
-      )}
+      <Caption tone="secondary">{t("mail.message", { subject, age: formatAge(at) })}</Caption>
+      {!!reply && <Caption>{reply}</Caption>}
     </>
   )
 }

@@ -2,8 +2,8 @@ import { api } from "@field-agency/core"
 import { useIsFocused } from "@react-navigation/native"
 import { type ReactElement, useEffect } from "react"
 
-import { Button, Column, ListRow, LoadingScreen, PagedList, Screen, Text } from "@/components"
-import { useLatest, usePages, useRead, useToast, useWrite } from "@/hooks"
+import { Caption, Column, ListRow, ListScreen, LoadingScreen, Subheading } from "@/components"
+import { useLatest, usePages, useRead, useWrite } from "@/hooks"
 import { t } from "@/i18n"
 import type { ScreenProps } from "@/navigators"
 
@@ -13,15 +13,14 @@ import { MailStateBanner } from "./MailStateBanner"
 const COUNT_EVERY_MS = 3000
 
 export function MailScreen({ navigation }: ScreenProps<"Mail">): ReactElement {
-  const toast = useToast()
   const read = useRead(api.mail.status)
   const failures = usePages(api.mail.failures)
   const resend = useWrite(api.mail.resendInvitations, {
-    onDone: ({ sent }) => toast(t("invitations.sentMany", { count: sent })),
+    saved: ({ sent }) => t("invitations.sentMany", { count: sent }),
   })
   const status = read.data
 
-  // Mail that goes well raises no live event, so the count is asked for while it runs down.
+  // Delivered mail raises no live event, so the count is polled until it reaches zero.
   const counting = useIsFocused() && status?.state === "sending" && status.waiting > 0
   const latest = useLatest(read)
   useEffect(() => {
@@ -32,53 +31,44 @@ export function MailScreen({ navigation }: ScreenProps<"Mail">): ReactElement {
 
   if (!status) return <LoadingScreen title={t("mail.title")} read={read} />
   return (
-    <Screen
-      preset="fixed"
+    <ListScreen
       title={t("mail.title")}
-      footer={
-        status.failedInvitations > 0 && (
-          <Button
-            preset="primary"
-            label={t("mail.resend", { count: status.failedInvitations })}
-            needsConnection
-            loading={resend.pending}
-            onPress={() => resend.run()}
-          />
-        )
-      }
-    >
-      <PagedList
-        pages={failures}
-        header={
-          <Column padded>
-            <MailStateBanner status={status} />
-            {!!failures.total && (
-              <Column gap="xxs">
-                <Text role="heading" aria-level={2} preset="strong">
-                  {t("mail.failures", { count: failures.total })}
-                </Text>
-                <Text preset="caption" tone="dim">
-                  {t("mail.failuresHint")}
-                </Text>
-              </Column>
-            )}
-          </Column>
+      mainAction={
+        status.failedInvitations > 0 && {
+          label: t("mail.resend", { count: status.failedInvitations }),
+          needsConnection: true,
+          loading: resend.pending,
+          onPress: () => resend.run(),
         }
-        empty={{ icon: "mail-outline", title: t("mail.noFailures") }}
-        renderItem={({ id, kind, name, email, failure }) => (
-          <ListRow
-            title={name}
-            subtitle={email}
-            onPress={() =>
-              kind === "agent"
-                ? navigation.navigate("Agent", { id })
-                : navigation.navigate("Managers")
-            }
-          >
-            <MailFailureNote failure={failure} />
-          </ListRow>
-        )}
-      />
-    </Screen>
+      }
+      pages={failures}
+      header={
+        <Column padded>
+          <MailStateBanner status={status} />
+          {!!failures.total && (
+            <Column gap="xxs">
+              <Subheading preset="strong">
+                {t("mail.failures", { count: failures.total })}
+              </Subheading>
+              <Caption>{t("mail.failuresHint")}</Caption>
+            </Column>
+          )}
+        </Column>
+      }
+      empty={{ icon: "mail-outline", title: t("mail.noFailures") }}
+      renderItem={({ id, kind, name, email, failure }) => (
+        <ListRow
+          title={name}
+          subtitle={email}
+          onPress={() =>
+            kind === "agent"
+              ? navigation.navigate("Agent", { id })
+              : navigation.navigate("Managers")
+          }
+        >
+          <MailFailureNote failure={failure} />
+        </ListRow>
+      )}
+    />
   )
 }

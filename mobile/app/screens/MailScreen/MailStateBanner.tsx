@@ -1,7 +1,7 @@
 import { LIMITS, type MailStatus } from "@field-agency/core"
 import type { ReactElement } from "react"
 
-import { Banner, Text } from "@/components"
+import { Banner, Caption } from "@/components"
 import { t } from "@/i18n"
 import { ConfirmEmailBanner } from "@/screens/AccountScreen/ConfirmEmailBanner"
 import { formatMoment } from "@/utils/format"
@@ -23,14 +23,10 @@ export function MailStateBanner({ status }: { status: MailStatus }): ReactElemen
         title={title}
         message={`${t(`mail.cause.${pause.cause}`)} ${waiting}`}
       >
-        <Text preset="caption" tone="secondary">
+        <Caption tone="secondary">
           {t("mail.resumes", { moment: formatMoment(pause.since) })}
-        </Text>
-        {!!pause.reply && (
-          <Text preset="caption" tone="dim" selectable>
-            {t("mail.reply", { reply: pause.reply })}
-          </Text>
-        )}
+        </Caption>
+        {!!pause.reply && <Caption selectable>{t("mail.reply", { reply: pause.reply })}</Caption>}
       </Banner>
     )
   if (limitedUntil) {

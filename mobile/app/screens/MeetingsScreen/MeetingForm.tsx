@@ -37,17 +37,14 @@ function MeetingForm({ meeting }: { meeting?: Meeting }): ReactElement {
   const create = useWrite(api.meetings.create, {
     form,
     onDone(saved, id) {
-      form.release()
       navigation.replace("Meeting", { id, leftOut: saved?.leftOut || undefined })
       void askToNotify()
     },
   })
   const update = useWrite(api.meetings.update, {
     form,
-    onDone(saved, id) {
-      form.release()
-      navigation.popTo("Meeting", { id, leftOut: saved?.leftOut || undefined })
-    },
+    onDone: (saved, id) =>
+      navigation.popTo("Meeting", { id, leftOut: saved?.leftOut || undefined }),
   })
 
   const submit = form.handleSubmit(({ audience, ...fields }) => {

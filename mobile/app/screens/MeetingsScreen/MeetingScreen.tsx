@@ -5,7 +5,9 @@ import type { ReactElement } from "react"
 import {
   Banner,
   Button,
+  Caption,
   Column,
+  editAction,
   Figure,
   ListRow,
   Loaded,
@@ -39,11 +41,8 @@ export function MeetingScreen({ navigation, route }: ScreenProps<"Meeting">): Re
       refreshes
       actions={[
         read.data &&
-          isOn(read.data) && {
-            icon: "create-outline",
-            label: t("meetings.edit"),
-            onPress: () => navigation.navigate("EditMeeting", { id }),
-          },
+          isOn(read.data) &&
+          editAction(t("meetings.edit"), () => navigation.navigate("EditMeeting", { id })),
       ]}
       footer={read.data && <Actions meeting={read.data} whoIsTold={whoIsTold} />}
     >
@@ -96,9 +95,9 @@ function Heading({ meeting }: { meeting: Meeting }): ReactElement {
       <Text preset="title" centered style={$title}>
         {title}
       </Text>
-      <Text preset="caption" tone="dim">
+      <Caption>
         {t("meetings.summary", { purpose: t(`meetings.purposes.${purpose}`), minutes })}
-      </Text>
+      </Caption>
       <Figure value={formatTime(startAt)} label={formatDay(startAt)} />
       {status === "cancelled" ? (
         <StatusLabel icon="close-circle-outline" label={t("meetings.cancelled")} />
@@ -115,19 +114,15 @@ function Actions({ meeting, whoIsTold }: { meeting: Meeting; whoIsTold: string }
   const { id, version, joinUrl } = meeting
   const navigation = useAppNavigation()
   const external = useExternalAction()
-  const cancel = useConfirmedWrite(
-    api.meetings.cancel,
-    {
-      ...t("meetings.cancel", { returnObjects: true }),
-      message: whoIsTold,
-    },
-    { saved: t("meetings.cancelled") },
-  )
-  const remove = useConfirmedWrite(
-    api.meetings.remove,
-    t("meetings.remove", { returnObjects: true }),
-    { onDone: () => navigation.goBack() },
-  )
+  const cancel = useConfirmedWrite(api.meetings.cancel, {
+    ...t("meetings.cancel", { returnObjects: true }),
+    message: whoIsTold,
+    saved: t("meetings.cancelled"),
+  })
+  const remove = useConfirmedWrite(api.meetings.remove, {
+    ...t("meetings.remove", { returnObjects: true }),
+    onDone: () => navigation.goBack(),
+  })
 
   if (!isOn(meeting))
     return (

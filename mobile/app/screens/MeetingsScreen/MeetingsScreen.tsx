@@ -1,15 +1,7 @@
 import { api, MeetingPeriod } from "@field-agency/core"
 import { type ReactElement, useState } from "react"
 
-import {
-  Button,
-  ListControls,
-  ListRow,
-  PagedList,
-  Screen,
-  Segments,
-  StatusLabel,
-} from "@/components"
+import { addAction, ListControls, ListRow, ListScreen, Segments, StatusLabel } from "@/components"
 import { usePages } from "@/hooks"
 import { t } from "@/i18n"
 import type { ScreenProps } from "@/navigators"
@@ -19,17 +11,32 @@ export function MeetingsScreen({ navigation }: ScreenProps<"Meetings">): ReactEl
   const [when, setWhen] = useState<MeetingPeriod>("upcoming")
   const meetings = usePages(api.meetings.list, { query: { when } })
   return (
-    <Screen
-      preset="fixed"
+    <ListScreen
       title={t("meetings.title")}
-      footer={
-        <Button
-          preset="primary"
-          icon="add"
-          label={t("meetings.create")}
-          onPress={() => navigation.navigate("NewMeeting")}
+      mainAction={addAction(t("meetings.create"), () => navigation.navigate("NewMeeting"))}
+      listKey={when}
+      pages={meetings}
+      empty={{
+        icon: "videocam-outline",
+        ...t(`meetings.empty.${when}`, { returnObjects: true }),
+      }}
+      renderItem={({ id, title, startAt, status, inviteeCount }) => (
+        <ListRow
+          title={title}
+          subtitle={formatMoment(startAt)}
+          value={
+            status === "cancelled" ? (
+              <StatusLabel icon="close-circle-outline" label={t("meetings.cancelled")} />
+            ) : (
+              <StatusLabel
+                icon="people-outline"
+                label={t("agents.count", { count: inviteeCount })}
+              />
+            )
+          }
+          onPress={() => navigation.navigate("Meeting", { id })}
         />
-      }
+      )}
     >
       <ListControls>
         <Segments
@@ -42,31 +49,6 @@ export function MeetingsScreen({ navigation }: ScreenProps<"Meetings">): ReactEl
           onChange={setWhen}
         />
       </ListControls>
-      <PagedList
-        key={when}
-        pages={meetings}
-        empty={{
-          icon: "videocam-outline",
-          ...t(`meetings.empty.${when}`, { returnObjects: true }),
-        }}
-        renderItem={({ id, title, startAt, status, inviteeCount }) => (
-          <ListRow
-            title={title}
-            subtitle={formatMoment(startAt)}
-            value={
-              status === "cancelled" ? (
-                <StatusLabel icon="close-circle-outline" label={t("meetings.cancelled")} />
-              ) : (
-                <StatusLabel
-                  icon="people-outline"
-                  label={t("agents.count", { count: inviteeCount })}
-                />
-              )
-            }
-            onPress={() => navigation.navigate("Meeting", { id })}
-          />
-        )}
-      />
-    </Screen>
+    </ListScreen>
   )
 }

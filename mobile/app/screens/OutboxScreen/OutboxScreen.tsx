@@ -1,10 +1,20 @@
 import type { ReactElement } from "react"
 
-import { Banner, Button, EmptyState, Row, Screen, Section, Text } from "@/components"
+import {
+  Banner,
+  Button,
+  Caption,
+  deleteAction,
+  EmptyState,
+  Row,
+  Screen,
+  Section,
+} from "@/components"
 import { isRefused } from "@/components/Unsent"
 import { useDialogs, useOnline, useOutbox, useUnsent } from "@/hooks"
 import { t } from "@/i18n"
 import { blockedEdits, type Edit } from "@/services/outbox/edits"
+import { joinParts } from "@/utils/format"
 
 import { describeEdit, EditRow } from "./EditRow"
 import { useEditSummary } from "./useEditSummary"
@@ -43,31 +53,20 @@ export function OutboxScreen(): ReactElement {
       )}
       {waiting.length > 0 && (
         <Section title={t("outbox.waiting")} gap="none">
-          <Text preset="caption" tone="dim">
-            {t("outbox.waitingHint")}
-          </Text>
+          <Caption>{t("outbox.waitingHint")}</Caption>
           {waiting.map((edit) => (
             <EditRow
               key={edit.key}
               edit={edit}
               flush
-              action={{
-                icon: "trash-outline",
-                label: t("outbox.discardOne", { title: edit.title ?? describeEdit(edit) }),
-                onPress: () => discard(edit),
-              }}
+              action={deleteAction(
+                t("outbox.discardOne", { title: edit.title ?? describeEdit(edit) }),
+                () => discard(edit),
+              )}
             >
               <Summary edit={edit} />
-              {online && edit.failing && (
-                <Text preset="caption" tone="danger">
-                  {t("outbox.failing")}
-                </Text>
-              )}
-              {blocked.includes(edit) && (
-                <Text preset="caption" tone="secondary">
-                  {t("outbox.held")}
-                </Text>
-              )}
+              {online && edit.failing && <Caption tone="danger">{t("outbox.failing")}</Caption>}
+              {blocked.includes(edit) && <Caption tone="secondary">{t("outbox.held")}</Caption>}
             </EditRow>
           ))}
         </Section>
@@ -78,9 +77,9 @@ export function OutboxScreen(): ReactElement {
 
 function Summary({ edit }: { edit: Edit }): ReactElement[] {
   return useEditSummary(edit).map((line, at) => (
-    <Text key={at} preset="caption" tone="secondary" numberOfLines={2}>
+    <Caption key={at} tone="secondary" numberOfLines={2}>
       {line}
-    </Text>
+    </Caption>
   ))
 }
 
@@ -89,14 +88,12 @@ function Refused({ edit, onDiscard }: { edit: Edit; onDiscard(): void }): ReactE
   return (
     <Banner
       preset="error"
-      title={[describeEdit(edit), edit.title].filter(Boolean).join(": ")}
+      title={joinParts([describeEdit(edit), edit.title], ": ")}
       message={isConflict(edit) ? t("outbox.overtaken") : (edit.refusal?.detail ?? "")}
     >
       <Summary edit={edit} />
       {!recoveryAction && edit.action === "remove" && (
-        <Text preset="caption" tone="secondary">
-          {t("outbox.notDeleted")}
-        </Text>
+        <Caption tone="secondary">{t("outbox.notDeleted")}</Caption>
       )}
       <Row wrap>
         {recoveryAction && <Button compact {...recoveryAction} />}

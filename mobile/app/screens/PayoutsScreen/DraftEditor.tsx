@@ -1,7 +1,7 @@
 import type { PayoutBatch } from "@field-agency/core"
 import type { ReactElement } from "react"
 
-import { Banner, Button, Column, Figure, Row, Screen, TextField } from "@/components"
+import { Banner, Button, Column, deleteAction, Figure, Row, Screen, TextField } from "@/components"
 import { t } from "@/i18n"
 
 import { FinalisedBatch } from "./FinalisedBatch"
@@ -39,11 +39,8 @@ export function DraftEditor({ batch, deleted, whenGone }: DraftEditorProps): Rea
       title={t(batch ? "payouts.batch" : "payouts.create")}
       actions={[
         seen &&
-          !deleted && {
-            icon: "trash-outline",
-            label: remove.label,
-            onPress: () => remove.run({ params: { id: seen.id }, seen }),
-          },
+          !deleted &&
+          deleteAction(remove.label, () => remove.run({ params: { id: seen.id }, seen })),
       ]}
       pinned={
         <Figure

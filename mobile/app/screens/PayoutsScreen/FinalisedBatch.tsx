@@ -3,6 +3,7 @@ import { FlashList } from "@shopify/flash-list"
 import type { ReactElement } from "react"
 
 import {
+  Caption,
   Column,
   Figure,
   ListRow,
@@ -33,16 +34,14 @@ export function FinalisedBatch({ batch }: { batch: PayoutBatch }): ReactElement 
             <Text preset="title" centered>
               {batch.companyRef}
             </Text>
-            <Text preset="caption" tone="dim">
-              {formatMonth(batch.period)}
-            </Text>
+            <Caption>{formatMonth(batch.period)}</Caption>
             <Figure value={bare(allocated)} label={t("payouts.allocated", { currency })} />
-            <Text preset="caption" tone="dim" centered>
+            <Caption centered>
               {t("payouts.received", {
                 received: bare(amountReceived),
                 left: bare(amountReceived - allocated),
               })}
-            </Text>
+            </Caption>
             <StatusLabel
               icon="lock-closed-outline"
               label={t("payouts.locked", { day: formatDay(finalisedAt!) })}
@@ -55,11 +54,7 @@ export function FinalisedBatch({ batch }: { batch: PayoutBatch }): ReactElement 
             value={bare(amount)}
             onPress={() => navigation.navigate("Agent", { id: agentId })}
           >
-            {!!note && (
-              <Text preset="caption" tone="dim">
-                {note}
-              </Text>
-            )}
+            {!!note && <Caption>{note}</Caption>}
           </ListRow>
         )}
       />

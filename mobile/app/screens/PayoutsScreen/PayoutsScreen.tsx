@@ -1,7 +1,7 @@
 import { api, type PayoutSummary } from "@field-agency/core"
 import type { ReactElement } from "react"
 
-import { Button, Column, ListRow, PagedList, Screen, Text } from "@/components"
+import { addAction, Caption, Column, ListRow, ListScreen, Subheading, Text } from "@/components"
 import { usePages, useRead } from "@/hooks"
 import { t } from "@/i18n"
 import type { ScreenProps } from "@/navigators"
@@ -19,55 +19,42 @@ export function PayoutsScreen({ navigation }: ScreenProps<"Payouts">): ReactElem
     const totals = periods.data?.periods.find((one) => one.period === period)
     return (
       <Column gap="none" padded style={$heading}>
-        <Text role="heading" aria-level={2} preset="title">
-          {formatMonth(period)}
-        </Text>
+        <Subheading preset="title">{formatMonth(period)}</Subheading>
         {totals && (
-          <Text preset="caption" tone="dim">
+          <Caption>
             {t("payouts.allocatedOf", {
               allocated: money(totals.allocated),
               received: bare(totals.received),
             })}
-          </Text>
+          </Caption>
         )}
       </Column>
     )
   }
 
   return (
-    <Screen
-      preset="fixed"
+    <ListScreen
       title={t("payouts.title")}
-      footer={
-        <Button
-          preset="primary"
-          icon="add"
-          label={t("payouts.create")}
-          onPress={() => navigation.navigate("NewPayout")}
-        />
-      }
-    >
-      <PagedList
-        pages={{ ...batches, refetch: () => Promise.all([batches.refetch(), periods.refetch()]) }}
-        empty={{ icon: "cash-outline", ...t("payouts.empty", { returnObjects: true }) }}
-        renderItem={(batch, at) => (
-          <>
-            {batch.period !== batches.data?.[at - 1]?.period && heading(batch)}
-            <ListRow
-              title={batch.companyRef}
-              subtitle={t("payouts.lineCount", { count: batch.lineCount })}
-              value={
-                <Column gap="hair" align="flex-end">
-                  <Text>{bare(batch.amountReceived)}</Text>
-                  <PayoutStatusLabel status={batch.status} />
-                </Column>
-              }
-              onPress={() => navigation.navigate("Payout", { id: batch.id })}
-            />
-          </>
-        )}
-      />
-    </Screen>
+      mainAction={addAction(t("payouts.create"), () => navigation.navigate("NewPayout"))}
+      pages={{ ...batches, refetch: () => Promise.all([batches.refetch(), periods.refetch()]) }}
+      empty={{ icon: "cash-outline", ...t("payouts.empty", { returnObjects: true }) }}
+      renderItem={(batch, at) => (
+        <>
+          {batch.period !== batches.data?.[at - 1]?.period && heading(batch)}
+          <ListRow
+            title={batch.companyRef}
+            subtitle={t("payouts.lineCount", { count: batch.lineCount })}
+            value={
+              <Column gap="hair" align="flex-end">
+                <Text>{bare(batch.amountReceived)}</Text>
+                <PayoutStatusLabel status={batch.status} />
+              </Column>
+            }
+            onPress={() => navigation.navigate("Payout", { id: batch.id })}
+          />
+        </>
+      )}
+    />
   )
 }
 

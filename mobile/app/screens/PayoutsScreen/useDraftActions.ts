@@ -39,11 +39,11 @@ export function useDraftActions(draft: ReturnType<typeof useDraft>, deleted: boo
   const create = useWrite(api.payouts.create, { form, saved: t("payouts.saved") })
   const update = useWrite(api.payouts.update, { form, saved: t("payouts.saved") })
   const lock = useWrite(api.payouts.finalise, { saved: t("payouts.finalised") })
-  const remove = useConfirmedWrite(
-    api.payouts.remove,
-    t("payouts.remove", { returnObjects: true }),
-    { saved: t("payouts.removed"), onDone: leave },
-  )
+  const remove = useConfirmedWrite(api.payouts.remove, {
+    ...t("payouts.remove", { returnObjects: true }),
+    saved: t("payouts.removed"),
+    onDone: leave,
+  })
 
   async function store(body: Draft): Promise<{ id: string; data?: PayoutBatch } | undefined> {
     const lines = form.typed().lines ? body.lines : undefined

@@ -1,7 +1,7 @@
 import { api } from "@field-agency/core"
 import type { ReactElement } from "react"
 
-import { ListRow, PagedList, Screen } from "@/components"
+import { ListRow, ListScreen } from "@/components"
 import { usePages } from "@/hooks"
 import { t } from "@/i18n"
 
@@ -18,18 +18,17 @@ export function ProgramPicker({ title, status, onPick }: ProgramPickerProps): Re
   const programs = usePages(api.programs.list, { query: { status } })
   const empty = t(`programs.empty.${status ?? "any"}`, { returnObjects: true })
   return (
-    <Screen preset="fixed" title={title}>
-      <PagedList
-        pages={programs}
-        empty={{ icon: "school-outline", ...empty }}
-        renderItem={(program) => (
-          <ListRow
-            title={program.title}
-            subtitle={describeProgram(program)}
-            onPress={() => onPick(program.id)}
-          />
-        )}
-      />
-    </Screen>
+    <ListScreen
+      title={title}
+      pages={programs}
+      empty={{ icon: "school-outline", ...empty }}
+      renderItem={(program) => (
+        <ListRow
+          title={program.title}
+          subtitle={describeProgram(program)}
+          onPress={() => onPick(program.id)}
+        />
+      )}
+    />
   )
 }

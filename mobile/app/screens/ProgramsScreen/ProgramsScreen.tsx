@@ -1,7 +1,7 @@
 import { api, ProgramType } from "@field-agency/core"
 import type { ReactElement } from "react"
 
-import { Button, ListControls, type Option, PagedList, Screen, Segments } from "@/components"
+import { addAction, ListControls, ListScreen, type Option, Segments } from "@/components"
 import { usePages } from "@/hooks"
 import { t } from "@/i18n"
 import type { ScreenProps } from "@/navigators"
@@ -20,8 +20,7 @@ export function ProgramsScreen({ navigation, route }: ScreenProps<"Programs">): 
   const programs = usePages(api.programs.list, { query: { ...filter, type, archived: false } })
 
   return (
-    <Screen
-      preset="fixed"
+    <ListScreen
       title={t("programs.title")}
       actions={[
         {
@@ -30,14 +29,22 @@ export function ProgramsScreen({ navigation, route }: ScreenProps<"Programs">): 
           onPress: () => navigation.navigate("ArchivedPrograms"),
         },
       ]}
-      footer={
-        <Button
-          preset="primary"
-          icon="add"
-          label={t("programs.start.title")}
-          onPress={() => navigation.navigate("StartProgram", { type })}
+      mainAction={addAction(t("programs.start.title"), () =>
+        navigation.navigate("StartProgram", { type }),
+      )}
+      pages={programs}
+      header={<UnsavedDrafts />}
+      empty={{ icon: "school-outline", ...t(`programs.empty.${type}`, { returnObjects: true }) }}
+      renderItem={(program) => (
+        <ProgramRow
+          program={program}
+          onPress={() =>
+            navigation.navigate(program.status === "draft" ? "ProgramEditor" : "ProgramProgress", {
+              programId: program.id,
+            })
+          }
         />
-      }
+      )}
     >
       <FilterNote />
       <ListControls>
@@ -48,24 +55,6 @@ export function ProgramsScreen({ navigation, route }: ScreenProps<"Programs">): 
           onChange={(next) => navigation.setParams({ type: next })}
         />
       </ListControls>
-      <PagedList
-        pages={programs}
-        header={<UnsavedDrafts />}
-        empty={{ icon: "school-outline", ...t(`programs.empty.${type}`, { returnObjects: true }) }}
-        renderItem={(program) => (
-          <ProgramRow
-            program={program}
-            onPress={() =>
-              navigation.navigate(
-                program.status === "draft" ? "ProgramEditor" : "ProgramProgress",
-                {
-                  programId: program.id,
-                },
-              )
-            }
-          />
-        )}
-      />
-    </Screen>
+    </ListScreen>
   )
 }

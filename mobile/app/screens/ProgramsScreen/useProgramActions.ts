@@ -1,5 +1,6 @@
 import { api, type ProgramSummary } from "@field-agency/core"
 
+import { deleteAction } from "@/components"
 import { type MenuAction, useDialogs, useWrite } from "@/hooks"
 import { t } from "@/i18n"
 import { useDevice } from "@/models"
@@ -58,12 +59,11 @@ export function useProgramActions(program: ProgramSummary | undefined): ProgramA
           needsConnection: true,
           onPress: async () => (await sure("archive")) && archive.run({ params, body }),
         },
-    program.figures.assigned === 0 && {
-      icon: "trash-outline",
-      label: t("programs.remove.confirm"),
-      destructive: true,
-      onPress: async () => (await sure("remove")) && remove.run({ params, seen: program }),
-    },
+    program.figures.assigned === 0 &&
+      deleteAction(
+        t("programs.remove.confirm"),
+        async () => (await sure("remove")) && remove.run({ params, seen: program }),
+      ),
   ]
   return { menu, restore: restoring }
 }

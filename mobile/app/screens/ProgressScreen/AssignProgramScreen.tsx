@@ -1,14 +1,14 @@
 import { api, type AssignmentOutcome, type Audience, type Day } from "@field-agency/core"
 import { type ReactElement, useState } from "react"
 
-import { Button, ListControls, Loaded, Row, Screen, Text } from "@/components"
+import { Button, ListControls, Loaded, Row, Screen, StatusText, Text } from "@/components"
 import { useLeaveGuard, useRead, useToast, useWrite } from "@/hooks"
 import { t } from "@/i18n"
 import { type ScreenProps, useAppNavigation } from "@/navigators"
 import { isNobody } from "@/screens/AgentsScreen/audience"
 import { AudiencePicker } from "@/screens/AgentsScreen/AudiencePicker"
 import { ProgramPicker } from "@/screens/ProgramsScreen/ProgramPicker"
-import { formatDay } from "@/utils/format"
+import { formatDay, joinParts } from "@/utils/format"
 
 import { AssignOutcome } from "./AssignOutcome"
 import { DueDateDialog } from "./DueDateDialog"
@@ -109,9 +109,9 @@ function AssignForm({ programId, given, onBack }: AssignFormProps): ReactElement
           }
           onPress={() => setEditingDue(true)}
         />
-        <Text role="status" preset="caption" tone="dim" fill style={$others}>
-          {!given && others.filter(Boolean).join("\n")}
-        </Text>
+        <StatusText tone="dim" fill style={$others}>
+          {!given && joinParts(others, "\n")}
+        </StatusText>
       </Row>
       <Button
         preset="primary"

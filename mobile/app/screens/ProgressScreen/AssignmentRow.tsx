@@ -5,7 +5,7 @@ import { ListRow, StatusLabel } from "@/components"
 import { t } from "@/i18n"
 import { useAppNavigation } from "@/navigators"
 import type { IconName } from "@/theme"
-import { formatDay, formatPercent } from "@/utils/format"
+import { formatDay, formatPercent, joinParts } from "@/utils/format"
 
 const ICONS = {
   assigned: "ellipse-outline",
@@ -25,7 +25,7 @@ export function AssignmentStatusLabel({ assignment }: { assignment: Assignment }
     <StatusLabel
       icon={ICONS[displayStatus]}
       tone={overdue ? "text" : "dim"}
-      label={[t(`progress.status.${displayStatus}`), when].filter(Boolean).join(" · ")}
+      label={joinParts([t(`progress.status.${displayStatus}`), when])}
     />
   )
 }

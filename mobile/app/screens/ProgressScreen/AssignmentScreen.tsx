@@ -1,7 +1,7 @@
 import { api, type Assignment, type ModuleResult } from "@field-agency/core"
 import { type ReactElement, useState } from "react"
 
-import { Column, Figure, Loaded, Screen, Section, Text } from "@/components"
+import { Caption, Column, Figure, Loaded, moreAction, Screen, Section, Text } from "@/components"
 import { useConfirmedWrite, useDialogs, useRead, useWrite } from "@/hooks"
 import { t } from "@/i18n"
 import type { ScreenProps } from "@/navigators"
@@ -28,11 +28,11 @@ export function AssignmentScreen({ navigation, route }: ScreenProps<"Assignment"
     quiet: true,
     onDone: () => setEditingDue(undefined),
   })
-  const remove = useConfirmedWrite(
-    api.assignments.remove,
-    t("progress.unassign", { returnObjects: true }),
-    { saved: t("progress.unassigned"), onDone: () => navigation.goBack() },
-  )
+  const remove = useConfirmedWrite(api.assignments.remove, {
+    ...t("progress.unassign", { returnObjects: true }),
+    saved: t("progress.unassigned"),
+    onDone: () => navigation.goBack(),
+  })
 
   async function toggle({ id: moduleId, completedAt }: ModuleResult): Promise<void> {
     const input = { params: { ...params, moduleId } }
@@ -71,13 +71,7 @@ export function AssignmentScreen({ navigation, route }: ScreenProps<"Assignment"
     <Screen
       title={assignment?.agentName ?? t("progress.title")}
       refreshes
-      actions={[
-        assignment && {
-          icon: "ellipsis-horizontal",
-          label: t("common.moreActions"),
-          onPress: () => openMenu(assignment),
-        },
-      ]}
+      actions={[assignment && moreAction(t("common.moreActions"), () => openMenu(assignment))]}
     >
       <Loaded read={read}>
         {(one) => (
@@ -96,9 +90,7 @@ export function AssignmentScreen({ navigation, route }: ScreenProps<"Assignment"
               <AssignmentStatusLabel assignment={one} />
             </Column>
             <Section title={t("editor.modules")} gap="none">
-              <Text preset="caption" tone="dim">
-                {t("progress.module.hint")}
-              </Text>
+              <Caption>{t("progress.module.hint")}</Caption>
               {one.modules.map((module) => (
                 <ModuleResultRow
                   key={module.id}

@@ -1,7 +1,7 @@
 import type { ProgressFigures } from "@field-agency/core"
 import type { ReactElement } from "react"
 
-import { Column, ProgressBar, Row, StatusLabel, Text } from "@/components"
+import { Caption, Column, ProgressBar, Row, StatusLabel } from "@/components"
 import { t } from "@/i18n"
 import { spacing } from "@/theme"
 
@@ -24,9 +24,7 @@ export function CompletionCounts({ figures }: Pick<CompletionProps, "figures">):
   const { completed, assigned, overdue } = figures
   return (
     <Row wrap justify="space-between">
-      <Text preset="caption" tone="dim">
-        {t("progress.completedOf", { completed, assigned })}
-      </Text>
+      <Caption>{t("progress.completedOf", { completed, assigned })}</Caption>
       {overdue > 0 && (
         <StatusLabel
           icon="alarm-outline"

@@ -1,8 +1,8 @@
 import { api, type Audience } from "@field-agency/core"
 import { type ReactElement, useState } from "react"
 
-import { Button, ListControls, ListRow, PagedList, Row, Screen, Text } from "@/components"
-import { useLeaveGuard, usePages, useRead, useToast, useWrite } from "@/hooks"
+import { Button, Caption, ListControls, ListRow, ListScreen, Row, Text } from "@/components"
+import { useLeaveGuard, usePages, useRead, useWrite } from "@/hooks"
 import { t } from "@/i18n"
 import type { ScreenProps } from "@/navigators"
 import { countAgents, hasAgent, toggleAgent } from "@/screens/AgentsScreen/audience"
@@ -12,7 +12,6 @@ import { GroupChips } from "./GroupChips"
 /** Marks one module for those who attended a session. */
 export function MarkModuleScreen({ navigation, route }: ScreenProps<"MarkModule">): ReactElement {
   const { programId, moduleId, groupId } = route.params
-  const toast = useToast()
   const [picked, setPicked] = useState<Audience>({})
   const progress = useRead(api.programs.progress, { params: { id: programId }, query: { groupId } })
   const assignments = usePages(api.assignments.list, { query: { programId, groupId } })
@@ -21,8 +20,8 @@ export function MarkModuleScreen({ navigation, route }: ScreenProps<"MarkModule"
   const count = countAgents(picked, lacking)
   const release = useLeaveGuard(count > 0, { typed: () => picked, retype: setPicked })
   const mark = useWrite(api.programs.markMany, {
-    onDone({ marked }) {
-      toast(t("progress.mark.marked", { count: marked }))
+    saved: ({ marked }) => t("progress.mark.marked", { count: marked }),
+    onDone() {
       release()
       navigation.goBack()
     },
@@ -31,62 +30,53 @@ export function MarkModuleScreen({ navigation, route }: ScreenProps<"MarkModule"
   const body = matching ? { all: true, groupId, exceptIds } : { agentIds }
 
   return (
-    <Screen
-      preset="fixed"
+    <ListScreen
       title={t("progress.mark.title")}
-      footer={
-        <Button
-          preset="primary"
-          label={count > 0 ? t("progress.mark.action", { count }) : t("progress.mark.title")}
-          disabled={count <= 0}
-          needsConnection
-          loading={mark.pending}
-          onPress={() => mark.run({ params: { id: programId, moduleId }, body })}
-        />
-      }
-    >
-      <PagedList
-        pages={assignments}
-        header={
-          <ListControls>
-            <Row>
-              <Text preset="strong" numberOfLines={2} fill>
-                {module?.title}
-              </Text>
-              <Button
-                preset="quiet"
-                label={t(count > 0 ? "progress.mark.clear" : "progress.mark.selectAll")}
-                disabled={count <= 0 && lacking === 0}
-                onPress={() => setPicked(count > 0 ? {} : { matching: {} })}
-              />
-            </Row>
-            <Text preset="caption" tone="dim">
-              {t("progress.mark.hint")}
+      mainAction={{
+        label: count > 0 ? t("progress.mark.action", { count }) : t("progress.mark.title"),
+        disabled: count <= 0,
+        needsConnection: true,
+        loading: mark.pending,
+        onPress: () => mark.run({ params: { id: programId, moduleId }, body }),
+      }}
+      pages={assignments}
+      header={
+        <ListControls>
+          <Row>
+            <Text preset="strong" numberOfLines={2} fill>
+              {module?.title}
             </Text>
-            <GroupChips
-              value={groupId}
-              onChange={(next) => {
-                // "All" meant all of the group that was on show.
-                if (matching) setPicked({})
-                navigation.setParams({ groupId: next })
-              }}
+            <Button
+              preset="quiet"
+              label={t(count > 0 ? "progress.mark.clear" : "progress.mark.selectAll")}
+              disabled={count <= 0 && lacking === 0}
+              onPress={() => setPicked(count > 0 ? {} : { matching: {} })}
             />
-          </ListControls>
-        }
-        empty={{ icon: "people-outline", ...t("progress.noMatch", { returnObjects: true }) }}
-        renderItem={({ agentId, agentName, completedModuleIds }) => {
-          const done = completedModuleIds.includes(moduleId)
-          return (
-            <ListRow
-              title={agentName}
-              value={done ? t("progress.mark.already") : undefined}
-              disabled={done}
-              selected={done || hasAgent(picked, agentId)}
-              onPress={() => setPicked(toggleAgent(picked, agentId))}
-            />
-          )
-        }}
-      />
-    </Screen>
+          </Row>
+          <Caption>{t("progress.mark.hint")}</Caption>
+          <GroupChips
+            value={groupId}
+            onChange={(next) => {
+              // "All" meant all of the group that was on show.
+              if (matching) setPicked({})
+              navigation.setParams({ groupId: next })
+            }}
+          />
+        </ListControls>
+      }
+      empty={{ icon: "people-outline", ...t("progress.noMatch", { returnObjects: true }) }}
+      renderItem={({ agentId, agentName, completedModuleIds }) => {
+        const done = completedModuleIds.includes(moduleId)
+        return (
+          <ListRow
+            title={agentName}
+            value={done ? t("progress.mark.already") : undefined}
+            disabled={done}
+            selected={done || hasAgent(picked, agentId)}
+            onPress={() => setPicked(toggleAgent(picked, agentId))}
+          />
+        )
+      }}
+    />
   )
 }

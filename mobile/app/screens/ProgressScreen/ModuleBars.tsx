@@ -1,7 +1,17 @@
 import type { ProgramProgress } from "@field-agency/core"
 import { type ReactElement, useState } from "react"
 
-import { Column, Icon, ProgressBar, Row, Section, StatusLabel, Text, Touchable } from "@/components"
+import {
+  Caption,
+  Column,
+  Icon,
+  ProgressBar,
+  Row,
+  Section,
+  StatusLabel,
+  Text,
+  Touchable,
+} from "@/components"
 import { t } from "@/i18n"
 import { spacing } from "@/theme"
 
@@ -51,9 +61,7 @@ export function ModuleBars({ progress, onOpen }: ModuleBarsProps): ReactElement 
                   <Text preset="caption" numberOfLines={1} fill>
                     {at + 1}. {title}
                   </Text>
-                  <Text preset="caption" tone="dim">
-                    {t("progress.doneBy", { completed, assigned })}
-                  </Text>
+                  <Caption>{t("progress.doneBy", { completed, assigned })}</Caption>
                   <Icon name="chevron-forward" size={14} tone="dim" />
                 </Row>
                 <ProgressBar percent={assigned && (completed * 100) / assigned} label={title} />

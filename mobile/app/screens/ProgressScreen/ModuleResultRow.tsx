@@ -1,9 +1,9 @@
 import type { AssignmentDetail, ModuleResult } from "@field-agency/core"
 import type { ReactElement } from "react"
 
-import { ListRow, type ListRowProps, Text } from "@/components"
+import { Caption, ListRow, type ListRowProps } from "@/components"
 import { t } from "@/i18n"
-import { formatMoment } from "@/utils/format"
+import { formatMoment, joinParts } from "@/utils/format"
 
 const ATTEMPTS_SHOWN = 5
 
@@ -16,7 +16,7 @@ function linesOf({ completedAt, score, markedBy, hasQuiz, attempts = [] }: Resul
     score !== null && t("progress.module.score", { score }),
   ]
   return [
-    done.filter(Boolean).join(" · "),
+    joinParts(done),
     markedBy && t("progress.module.markedBy", { name: markedBy }),
     hasQuiz && !completedAt && attempts.length === 0 && t("progress.module.quizWaiting"),
     earlier > 0 && t("progress.module.earlier", { count: earlier }),
@@ -37,9 +37,7 @@ export function ModuleResultRow({
   return (
     <ListRow flush title={module.title} {...row}>
       {linesOf(module).map((line, at) => (
-        <Text key={at} preset="caption" tone="dim">
-          {line}
-        </Text>
+        <Caption key={at}>{line}</Caption>
       ))}
     </ListRow>
   )

@@ -2,10 +2,11 @@ import { api, type Learners, type ProgramSummary } from "@field-agency/core"
 import type { ReactElement } from "react"
 
 import { Button, Row } from "@/components"
-import { useMailWarning, useToast, useWrite } from "@/hooks"
+import { useMailWarning, useWrite } from "@/hooks"
 import { t } from "@/i18n"
 import { useAppNavigation } from "@/navigators"
 import { useConfirmMailing } from "@/screens/AgentsScreen/useConfirmMailing"
+import { joinParts } from "@/utils/format"
 
 interface ProgressFooterProps {
   program: ProgramSummary
@@ -16,18 +17,18 @@ interface ProgressFooterProps {
 
 export function ProgressFooter({ program, learners, behind }: ProgressFooterProps): ReactElement {
   const navigation = useAppNavigation()
-  const toast = useToast()
   const mailWarning = useMailWarning()
   const confirmMailing = useConfirmMailing()
   const remind = useWrite(api.programs.remind, {
-    onDone({ sent, skipped }) {
-      const told = [
-        (sent > 0 || skipped === 0) && t("progress.reminded", { count: sent }),
-        skipped > 0 && t("progress.notReminded", { count: skipped }),
-        sent > 0 && mailWarning,
-      ]
-      toast(told.filter(Boolean).join(" "))
-    },
+    saved: ({ sent, skipped }) =>
+      joinParts(
+        [
+          (sent > 0 || skipped === 0) && t("progress.reminded", { count: sent }),
+          skipped > 0 && t("progress.notReminded", { count: skipped }),
+          sent > 0 && mailWarning,
+        ],
+        " ",
+      ),
   })
 
   async function confirmRemind(): Promise<void> {

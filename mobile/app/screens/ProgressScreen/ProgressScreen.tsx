@@ -1,7 +1,19 @@
 import { api, type Assignment, type Learners, type ProgressFigures } from "@field-agency/core"
 import { type ReactElement, useState } from "react"
 
-import { Banner, Chips, Column, Figure, LoadingState, PagedList, Screen, Text } from "@/components"
+import {
+  Banner,
+  Caption,
+  Chips,
+  Column,
+  editAction,
+  Figure,
+  ListScreen,
+  LoadingState,
+  moreAction,
+  Screen,
+  Text,
+} from "@/components"
 import {
   useAllGroups,
   useDialogs,
@@ -88,9 +100,7 @@ function Progress({ programId }: { programId: string }): ReactElement {
       <Text preset="title" centered>
         {program.title}
       </Text>
-      <Text preset="caption" tone="dim" centered>
-        {describeProgram(program)}
-      </Text>
+      <Caption centered>{describeProgram(program)}</Caption>
       {program.status === "archived" && (
         <Banner
           icon="archive-outline"
@@ -133,21 +143,13 @@ function Progress({ programId }: { programId: string }): ReactElement {
   const emptyReason = program.status === "published" ? unassigned : "progress.unpublished"
 
   return (
-    <Screen
-      preset="fixed"
+    <ListScreen
       title={t("progress.title")}
       actions={[
-        {
-          icon: "create-outline",
-          label: t("programs.edit"),
-          onPress: () => navigation.navigate("ProgramEditor", { programId }),
-        },
-        {
-          icon: "ellipsis-horizontal",
-          label: t("common.moreActions"),
-          onPress: () =>
-            dialogs.menu({ title: program.title, actions: [exportCsv, ...programActions.menu] }),
-        },
+        editAction(t("programs.edit"), () => navigation.navigate("ProgramEditor", { programId })),
+        moreAction(t("common.moreActions"), () =>
+          dialogs.menu({ title: program.title, actions: [exportCsv, ...programActions.menu] }),
+        ),
       ]}
       footer={
         program.status === "published" && (
@@ -158,24 +160,21 @@ function Progress({ programId }: { programId: string }): ReactElement {
           />
         )
       }
-    >
-      <PagedList
-        pages={{
-          ...assignments,
-          refetch: () => Promise.all([read.refetch(), assignments.refetch()]),
-        }}
-        header={
-          <>
-            {header}
-            <UnsentRows area="assignments" programId={programId} />
-          </>
-        }
-        empty={{
-          icon: "people-outline",
-          ...t(isAssigned ? "progress.noMatch" : emptyReason, { returnObjects: true }),
-        }}
-        renderItem={renderLearner}
-      />
-    </Screen>
+      pages={{
+        ...assignments,
+        refetch: () => Promise.all([read.refetch(), assignments.refetch()]),
+      }}
+      header={
+        <>
+          {header}
+          <UnsentRows area="assignments" programId={programId} />
+        </>
+      }
+      empty={{
+        icon: "people-outline",
+        ...t(isAssigned ? "progress.noMatch" : emptyReason, { returnObjects: true }),
+      }}
+      renderItem={renderLearner}
+    />
   )
 }

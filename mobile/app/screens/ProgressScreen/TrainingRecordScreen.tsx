@@ -1,7 +1,17 @@
 import { api } from "@field-agency/core"
 import type { ReactElement } from "react"
 
-import { Button, Column, EmptyState, Loaded, Screen, StatusLabel, Text } from "@/components"
+import {
+  Button,
+  Caption,
+  Column,
+  EmptyState,
+  Loaded,
+  Screen,
+  StatusLabel,
+  Subheading,
+  Text,
+} from "@/components"
 import { useDownload, useRead } from "@/hooks"
 import { t } from "@/i18n"
 import type { ScreenProps } from "@/navigators"
@@ -35,9 +45,7 @@ export function TrainingRecordScreen({ route }: ScreenProps<"TrainingRecord">): 
           <>
             <Column gap="xxs">
               <Text preset="subheading">{agent.name}</Text>
-              <Text preset="caption" tone="dim">
-                {t("progress.record.note")}
-              </Text>
+              <Caption>{t("progress.record.note")}</Caption>
             </Column>
             {completions.length === 0 && (
               <EmptyState
@@ -47,9 +55,7 @@ export function TrainingRecordScreen({ route }: ScreenProps<"TrainingRecord">): 
             )}
             {completions.map(({ title, type, completedAt, modules }, at) => (
               <Column key={at} gap="hair">
-                <Text role="heading" aria-level={2} preset="title">
-                  {title}
-                </Text>
+                <Subheading preset="title">{title}</Subheading>
                 <StatusLabel
                   icon="ribbon-outline"
                   label={`${t(`programs.type.${type}`)} · ${t("progress.completedOn", { day: formatDay(completedAt) })}`}

@@ -18,10 +18,7 @@ export function AgencyScreen({ navigation }: ScreenProps<"Agency">): ReactElemen
   const update = useWrite(api.agency.update, {
     form,
     saved: t("common.saved"),
-    onDone() {
-      form.release()
-      navigation.goBack()
-    },
+    onDone: navigation.goBack,
   })
 
   if (member.role !== "owner") {

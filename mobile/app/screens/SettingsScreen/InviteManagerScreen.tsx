@@ -2,23 +2,19 @@ import { api, NewColleague } from "@field-agency/core"
 import type { ReactElement } from "react"
 
 import { Column, FormScreen, Text, TextField } from "@/components"
-import { useMe, useSchemaForm, useToast, useWrite } from "@/hooks"
+import { useMe, useSchemaForm, useWrite } from "@/hooks"
 import { t } from "@/i18n"
 import type { ScreenProps } from "@/navigators"
 import { ConfirmEmailBanner } from "@/screens/AccountScreen/ConfirmEmailBanner"
 import { MailNotice } from "@/screens/AccountScreen/MailNotice"
 
 export function InviteManagerScreen({ navigation }: ScreenProps<"InviteManager">): ReactElement {
-  const toast = useToast()
   const { agency } = useMe()
   const form = useSchemaForm(NewColleague, { name: "", email: "" })
   const invite = useWrite(api.members.create, {
     form,
-    onDone({ name }) {
-      toast(t("settings.managers.invited", { name }))
-      form.release()
-      navigation.goBack()
-    },
+    saved: ({ name }) => t("settings.managers.invited", { name }),
+    onDone: navigation.goBack,
   })
   const title = t("settings.managers.invite")
 

@@ -1,15 +1,7 @@
 import { api, type Colleague } from "@field-agency/core"
 import type { ReactElement } from "react"
 
-import {
-  Button,
-  ListRow,
-  PagedList,
-  Row,
-  Screen,
-  StatusLabel,
-  type StatusLabelProps,
-} from "@/components"
+import { Button, ListRow, ListScreen, Row, StatusLabel, type StatusLabelProps } from "@/components"
 import { useConfirmedWrite, useMe, usePages, useWrite } from "@/hooks"
 import { t } from "@/i18n"
 import type { ScreenProps } from "@/navigators"
@@ -28,29 +20,22 @@ export function ManagersScreen({ navigation }: ScreenProps<"Managers">): ReactEl
   const members = usePages(api.members.list)
 
   return (
-    <Screen
-      preset="fixed"
+    <ListScreen
       title={t("settings.managers.title")}
-      footer={
-        isOwner && (
-          <Button
-            preset="primary"
-            icon="add"
-            label={t("settings.managers.invite")}
-            needsConnection
-            onPress={() => navigation.navigate("InviteManager")}
-          />
-        )
+      mainAction={
+        isOwner && {
+          icon: "add",
+          label: t("settings.managers.invite"),
+          needsConnection: true,
+          onPress: () => navigation.navigate("InviteManager"),
+        }
       }
-    >
-      <PagedList
-        pages={members}
-        empty={{ icon: "shield-checkmark-outline", title: t("settings.managers.empty") }}
-        renderItem={(colleague) => (
-          <ManagerRow colleague={colleague} removable={isOwner && colleague.uid !== member.uid} />
-        )}
-      />
-    </Screen>
+      pages={members}
+      empty={{ icon: "shield-checkmark-outline", title: t("settings.managers.empty") }}
+      renderItem={(colleague) => (
+        <ManagerRow colleague={colleague} removable={isOwner && colleague.uid !== member.uid} />
+      )}
+    />
   )
 }
 

@@ -1,19 +1,18 @@
 import { api, Stage } from "@field-agency/core"
 import type { ReactElement } from "react"
 
-import { Button, Column, ListRow, PagedList, Screen, Text } from "@/components"
-import { useMailWarning, useMe, useRead, useToast, useWrite } from "@/hooks"
+import { Button, Column, ListRow, ListScreen, Text } from "@/components"
+import { useMailWarning, useMe, useRead, useWrite } from "@/hooks"
 import { t } from "@/i18n"
 import type { ScreenProps } from "@/navigators"
 import { InvitationLabel } from "@/screens/AgentScreen/InvitationLabel"
 import { useAgentList } from "@/screens/AgentsScreen/useAgentList"
 import { useConfirmMailing } from "@/screens/AgentsScreen/useConfirmMailing"
-import { daysSince } from "@/utils/format"
+import { daysSince, joinParts } from "@/utils/format"
 
 /** The agents at one step, longest wait first. */
 export function StageScreen({ navigation, route }: ScreenProps<"Stage">): ReactElement {
   const stage = Stage.catch("invited").parse(route.params.stage)
-  const toast = useToast()
   const mailWarning = useMailWarning()
   const awaitsConfirmation = useMe().mailHeld && stage === "invited"
   const confirmMailing = useConfirmMailing()
@@ -24,15 +23,14 @@ export function StageScreen({ navigation, route }: ScreenProps<"Stage">): ReactE
   const first = agents.data?.[0]
 
   const nudge = useWrite(api.onboarding.nudge, {
-    onDone: ({ sent, skipped }) =>
-      toast(
+    saved: ({ sent, skipped }) =>
+      joinParts(
         [
           t("stuck.nudged", { count: sent }),
           skipped > 0 && t("stuck.notNudged", { count: skipped }),
           sent > 0 && mailWarning,
-        ]
-          .filter(Boolean)
-          .join(" "),
+        ],
+        " ",
       ),
   })
 
@@ -51,8 +49,7 @@ export function StageScreen({ navigation, route }: ScreenProps<"Stage">): ReactE
       : navigation.navigate("Agent", { id })
 
   return (
-    <Screen
-      preset="fixed"
+    <ListScreen
       title={t(`stuck.stage.${stage}`)}
       footer={
         first &&
@@ -70,41 +67,38 @@ export function StageScreen({ navigation, route }: ScreenProps<"Stage">): ReactE
           />
         ))
       }
-    >
-      <PagedList
-        pages={agents}
-        header={
-          <Column padded>
-            <Text tone="dim">
-              {withoutLink > 0
-                ? t("stuck.giveLinks", { count: withoutLink })
-                : t(awaitsConfirmation ? "stuck.held" : `stuck.step.${stage}`)}
-            </Text>
-          </Column>
-        }
-        empty={{ icon: "checkmark-done-outline", title: t("stuck.nobody") }}
-        renderItem={({ id, name, phone, invitation, stageSince }) => (
-          <ListRow
-            title={name}
-            subtitle={stage === "invited" ? undefined : phone}
-            value={move && t("stuck.days", { count: daysSince(stageSince) })}
-            onPress={() => open(id)}
-            action={
-              move === "agent"
-                ? {
-                    icon: "notifications-outline",
-                    label: t("stuck.nudgeOne", { name }),
-                    subject: id,
-                    needsConnection: true,
-                    onPress: () => nudge.run({ body: { agentIds: [id] } }),
-                  }
-                : undefined
-            }
-          >
-            {stage === "invited" && <InvitationLabel invitation={invitation} />}
-          </ListRow>
-        )}
-      />
-    </Screen>
+      pages={agents}
+      header={
+        <Column padded>
+          <Text tone="dim">
+            {withoutLink > 0
+              ? t("stuck.giveLinks", { count: withoutLink })
+              : t(awaitsConfirmation ? "stuck.held" : `stuck.step.${stage}`)}
+          </Text>
+        </Column>
+      }
+      empty={{ icon: "checkmark-done-outline", title: t("stuck.nobody") }}
+      renderItem={({ id, name, phone, invitation, stageSince }) => (
+        <ListRow
+          title={name}
+          subtitle={stage === "invited" ? undefined : phone}
+          value={move && t("stuck.days", { count: daysSince(stageSince) })}
+          onPress={() => open(id)}
+          action={
+            move === "agent"
+              ? {
+                  icon: "notifications-outline",
+                  label: t("stuck.nudgeOne", { name }),
+                  subject: id,
+                  needsConnection: true,
+                  onPress: () => nudge.run({ body: { agentIds: [id] } }),
+                }
+              : undefined
+          }
+        >
+          {stage === "invited" && <InvitationLabel invitation={invitation} />}
+        </ListRow>
+      )}
+    />
   )
 }

@@ -66,12 +66,9 @@ function TargetForm({ target }: { target?: Target }): ReactElement {
     const set = t("targets.set", { count: agentCount })
     return leftOut ? `${set} ${t("agents.picker.leftOut", { count: leftOut })}` : set
   }
-  function onDone(): void {
-    form.release()
-    navigation.goBack()
-  }
-  const create = useWrite(api.targets.create, { form, saved, onDone })
-  const update = useWrite(api.targets.update, { form, saved, onDone })
+
+  const create = useWrite(api.targets.create, { form, saved, onDone: navigation.goBack })
+  const update = useWrite(api.targets.update, { form, saved, onDone: navigation.goBack })
 
   return (
     <FormScreen

@@ -5,12 +5,17 @@ import { View } from "react-native"
 import {
   Banner,
   Button,
+  Caption,
   Column,
+  deleteAction,
+  editAction,
   Figure,
   FileViewer,
   Loaded,
+  moreAction,
   Screen,
   Section,
+  StatusText,
   Text,
 } from "@/components"
 import { useConfirmedWrite, useDialogs, useRead, useToast, useWrite } from "@/hooks"
@@ -51,11 +56,11 @@ export function TargetReviewScreen(props: ScreenProps<"TargetReview">): ReactEle
     quiet: true,
     onDone: goOnWith(t("targets.returned", { name })),
   })
-  const remove = useConfirmedWrite(
-    api.targets.remove,
-    t("targets.remove", { returnObjects: true }),
-    { saved: t("targets.removed"), onDone: () => navigation.goBack() },
-  )
+  const remove = useConfirmedWrite(api.targets.remove, {
+    ...t("targets.remove", { returnObjects: true }),
+    saved: t("targets.removed"),
+    onDone: () => navigation.goBack(),
+  })
 
   const sendBack = ({ id, version }: TargetAssignment): unknown =>
     askReason({
@@ -74,17 +79,10 @@ export function TargetReviewScreen(props: ScreenProps<"TargetReview">): ReactEle
           label: t("targets.openAgent", { name }),
           onPress: () => navigation.navigate("Agent", { id: agentId }),
         },
-        {
-          icon: "create-outline",
-          label: t("targets.edit"),
-          onPress: () => navigation.navigate("EditTarget", { targetId }),
-        },
-        {
-          icon: "trash-outline",
-          label: remove.label,
-          destructive: true,
-          onPress: () => remove.run({ params: { id: targetId }, seen: { version: targetVersion } }),
-        },
+        editAction(t("targets.edit"), () => navigation.navigate("EditTarget", { targetId })),
+        deleteAction(remove.label, () =>
+          remove.run({ params: { id: targetId }, seen: { version: targetVersion } }),
+        ),
       ],
     })
 
@@ -92,21 +90,11 @@ export function TargetReviewScreen(props: ScreenProps<"TargetReview">): ReactEle
     <Screen
       title={name || t("targets.one")}
       refreshes
-      actions={[
-        target && {
-          icon: "ellipsis-horizontal",
-          label: t("common.moreActions"),
-          onPress: () => openMenu(target),
-        },
-      ]}
+      actions={[target && moreAction(t("common.moreActions"), () => openMenu(target))]}
       footer={
         target?.status === "submitted" ? (
           <>
-            {!!outcome && (
-              <Text role="status" preset="caption" tone="secondary" numberOfLines={2}>
-                {outcome}
-              </Text>
-            )}
+            {!!outcome && <StatusText numberOfLines={2}>{outcome}</StatusText>}
             <DecisionBar
               gaps={[]}
               subject={`${target.id} ${target.version}`}
@@ -142,9 +130,7 @@ function Submission({ target }: { target: TargetAssignment }): ReactElement {
         <Text preset="title" centered>
           {product}
         </Text>
-        <Text preset="caption" tone="dim">
-          {formatPeriod(target.periodStart, target.periodEnd)}
-        </Text>
+        <Caption>{formatPeriod(target.periodStart, target.periodEnd)}</Caption>
         {percent === null ? (
           <Figure value={describeGoal(target)} label={t("targets.goal")} />
         ) : (

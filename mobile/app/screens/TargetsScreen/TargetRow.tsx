@@ -1,7 +1,7 @@
 import type { ReportFilter, TargetAssignment } from "@field-agency/core"
 import type { ReactElement } from "react"
 
-import { ListRow, Row, StatusLabel, Text, usePrefetchFile } from "@/components"
+import { Caption, ListRow, Row, StatusLabel, usePrefetchFile } from "@/components"
 import { t } from "@/i18n"
 import { useAppNavigation } from "@/navigators"
 import { type IconName, spacing } from "@/theme"
@@ -59,13 +59,11 @@ export function TargetRow({ target, ofAgent, among }: TargetRowProps): ReactElem
         navigation.navigate("TargetReview", { id: target.id, among })
       }}
     >
-      <Text preset="caption" tone="secondary" numberOfLines={2}>
+      <Caption tone="secondary" numberOfLines={2}>
         {ofAgent ? amount : `${target.product} · ${amount}`}
-      </Text>
+      </Caption>
       <Row wrap gap="none" style={$facts}>
-        <Text preset="caption" tone="dim">
-          {formatPeriod(target.periodStart, target.periodEnd)}
-        </Text>
+        <Caption>{formatPeriod(target.periodStart, target.periodEnd)}</Caption>
         {(ofAgent || !["assigned", "submitted"].includes(displayStatusOf(target))) && (
           <TargetStatusLabel target={target} />
         )}

@@ -1,7 +1,7 @@
 import { api, TargetStage } from "@field-agency/core"
 import type { ReactElement } from "react"
 
-import { Button, ListControls, PagedList, Screen, Segments } from "@/components"
+import { addAction, ListControls, ListScreen, Segments } from "@/components"
 import { usePages } from "@/hooks"
 import { t } from "@/i18n"
 import type { ScreenProps } from "@/navigators"
@@ -14,17 +14,16 @@ export function TargetsScreen({ navigation, route }: ScreenProps<"Targets">): Re
   const { stage = "active", ...filter } = route.params ?? {}
   const targets = usePages(api.targetAssignments.list, { query: { ...filter, stage } })
   return (
-    <Screen
-      preset="fixed"
+    <ListScreen
       title={t("targets.title")}
-      footer={
-        <Button
-          preset="primary"
-          icon="add"
-          label={t("targets.create")}
-          onPress={() => navigation.navigate("NewTarget")}
-        />
-      }
+      mainAction={addAction(t("targets.create"), () => navigation.navigate("NewTarget"))}
+      listKey={stage}
+      pages={targets}
+      header={<UnsentRows area="targets" />}
+      empty={{ icon: "flag-outline", ...t(`targets.empty.${stage}`, { returnObjects: true }) }}
+      renderItem={(target) => (
+        <TargetRow target={target} among={stage === "review" ? filter : undefined} />
+      )}
     >
       <FilterNote />
       <ListControls>
@@ -38,15 +37,6 @@ export function TargetsScreen({ navigation, route }: ScreenProps<"Targets">): Re
           onChange={(next) => navigation.setParams({ stage: next })}
         />
       </ListControls>
-      <PagedList
-        key={stage}
-        pages={targets}
-        header={<UnsentRows area="targets" />}
-        empty={{ icon: "flag-outline", ...t(`targets.empty.${stage}`, { returnObjects: true }) }}
-        renderItem={(target) => (
-          <TargetRow target={target} among={stage === "review" ? filter : undefined} />
-        )}
-      />
-    </Screen>
+    </ListScreen>
   )
 }

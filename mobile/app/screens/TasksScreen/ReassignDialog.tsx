@@ -7,8 +7,8 @@ import {
   Column,
   Dialog,
   EmptyState,
-  Loaded,
-  LoadMore,
+  FEW,
+  PagedRows,
   SearchField,
 } from "@/components"
 import { usePages, useWrite } from "@/hooks"
@@ -17,8 +17,6 @@ import { AgentRow } from "@/screens/AgentsScreen/AgentRow"
 import { whyUnassignable } from "@/screens/AgentsScreen/AudienceSheet"
 import { noAgents } from "@/screens/AgentsScreen/noAgents"
 import { describeFailure } from "@/services/api"
-
-const AT_A_TIME = 5
 
 interface ReassignDialogProps {
   shareId: string
@@ -29,35 +27,28 @@ interface ReassignDialogProps {
 
 export function ReassignDialog({ shareId, version, onClose }: ReassignDialogProps): ReactElement {
   const [q, setQ] = useState("")
-  const agents = usePages(
-    api.agents.list,
-    { query: { q, limit: AT_A_TIME } },
-    { keepPrevious: true },
-  )
+  const agents = usePages(api.agents.list, { query: { q, limit: FEW } }, { keepPrevious: true })
   const { run, pending, failure } = useWrite(api.tasks.reassign, { quiet: true, onDone: onClose })
   return (
     <Dialog title={t("tasks.reassignTitle")} onClose={onClose}>
       <SearchField label={t("agents.search")} onSearch={setQ} />
       {failure && <Banner preset="error" message={describeFailure(failure)} />}
       <Column gap="none">
-        {agents.total === 0 && <EmptyState {...noAgents(!!q)} />}
-        <Loaded read={agents}>
-          {(found) =>
-            found.map((agent) => (
-              <AgentRow
-                key={agent.id}
-                flush
-                agent={agent}
-                value={whyUnassignable(agent)}
-                disabled={pending || !!whyUnassignable(agent)}
-                onPress={() =>
-                  run({ params: { id: shareId }, body: { agentId: agent.id, version } })
-                }
-              />
-            ))
-          }
-        </Loaded>
-        <LoadMore pages={agents} label={t("tasks.more")} />
+        <PagedRows
+          pages={agents}
+          empty={<EmptyState {...noAgents(!!q)} />}
+          more={t("tasks.more")}
+          renderItem={(agent) => (
+            <AgentRow
+              key={agent.id}
+              flush
+              agent={agent}
+              value={whyUnassignable(agent)}
+              disabled={pending || !!whyUnassignable(agent)}
+              onPress={() => run({ params: { id: shareId }, body: { agentId: agent.id, version } })}
+            />
+          )}
+        />
       </Column>
       <Button preset="quiet" label={t("common.cancel")} onPress={onClose} />
     </Dialog>

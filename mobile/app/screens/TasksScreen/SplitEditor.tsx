@@ -3,7 +3,7 @@ import { randomUUID } from "expo-crypto"
 import { type ReactElement, useState } from "react"
 import { View } from "react-native"
 
-import { Banner, Button, IconButton, InputBox, Row, Section, Text } from "@/components"
+import { Banner, Button, IconButton, InputBox, Row, Section, StatusText, Text } from "@/components"
 import { useToast } from "@/hooks"
 import { t } from "@/i18n"
 import { AudienceSheet } from "@/screens/AgentsScreen/AudienceSheet"
@@ -57,9 +57,9 @@ export function SplitEditor({ total, shares, onChange, invalid }: SplitEditorPro
       )}
       {!!total && shares.length > 0 && (
         <Row>
-          <Text role="status" preset="caption" tone="dim" fill>
+          <StatusText tone="dim" fill>
             {t("tasks.given", { given, total })}
-          </Text>
+          </StatusText>
           {shares.length > 1 && (
             <Button compact label={t("tasks.splitEvenly")} onPress={() => even(total)} />
           )}

@@ -2,7 +2,15 @@ import { api, type Task } from "@field-agency/core"
 import type { ReactElement } from "react"
 import { useController, useWatch } from "react-hook-form"
 
-import { Button, Column, DateField, FormScreen, LoadingScreen, Text, TextField } from "@/components"
+import {
+  Button,
+  Caption,
+  Column,
+  DateField,
+  FormScreen,
+  LoadingScreen,
+  TextField,
+} from "@/components"
 import { useAskToNotify, useDialogs, useRead, useWrite } from "@/hooks"
 import { t } from "@/i18n"
 import { type ScreenProps, useAppNavigation } from "@/navigators"
@@ -31,17 +39,13 @@ function TaskForm({ task }: { task?: Task }): ReactElement {
   const create = useWrite(api.tasks.create, {
     form,
     onDone(_, id) {
-      form.release()
       navigation.replace("Task", { id })
       void askToNotify()
     },
   })
   const update = useWrite(api.tasks.update, {
     form,
-    onDone(_, id) {
-      form.release()
-      navigation.popTo("Task", { id })
-    },
+    onDone: (_, id) => navigation.popTo("Task", { id }),
   })
 
   const submit = form.handleSubmit(async (values) => {
@@ -94,11 +98,7 @@ function TaskForm({ task }: { task?: Task }): ReactElement {
           preset="number"
           label={t("tasks.field.total")}
         />
-        {task && task.status !== "open" && (
-          <Text preset="caption" tone="dim">
-            {t("tasks.keepsProgress")}
-          </Text>
-        )}
+        {task && task.status !== "open" && <Caption>{t("tasks.keepsProgress")}</Caption>}
       </Column>
       <SplitEditor
         total={total || null}

@@ -4,9 +4,12 @@ import { type ReactElement, useState } from "react"
 import {
   Button,
   Column,
+  deleteAction,
+  editAction,
   Figure,
   ListRow,
   Loaded,
+  moreAction,
   ProgressBar,
   Row,
   Screen,
@@ -30,7 +33,8 @@ import { useShareMenu } from "./useShareMenu"
 export function TaskScreen({ navigation, route }: ScreenProps<"Task">): ReactElement {
   const params = { id: route.params.id }
   const read = useRead(api.tasks.get, { params })
-  const remove = useConfirmedWrite(api.tasks.remove, t("tasks.remove", { returnObjects: true }), {
+  const remove = useConfirmedWrite(api.tasks.remove, {
+    ...t("tasks.remove", { returnObjects: true }),
     onDone: () => navigation.goBack(),
   })
   return (
@@ -38,16 +42,8 @@ export function TaskScreen({ navigation, route }: ScreenProps<"Task">): ReactEle
       title={t("tasks.one")}
       refreshes
       actions={[
-        read.data && {
-          icon: "create-outline",
-          label: t("tasks.edit"),
-          onPress: () => navigation.navigate("EditTask", params),
-        },
-        read.data && {
-          icon: "trash-outline",
-          label: remove.label,
-          onPress: () => remove.run({ params, seen: read.data }),
-        },
+        read.data && editAction(t("tasks.edit"), () => navigation.navigate("EditTask", params)),
+        read.data && deleteAction(remove.label, () => remove.run({ params, seen: read.data })),
       ]}
     >
       <Loaded read={read}>
@@ -104,11 +100,7 @@ function Shares({ task: { shares, version } }: { task: Task }): ReactElement {
             title={name}
             value={progressOfShare(share)}
             onPress={agentId ? () => navigation.navigate("Agent", { id: agentId }) : undefined}
-            action={{
-              icon: "ellipsis-horizontal",
-              label: t("tasks.actionsFor", { name }),
-              onPress: () => openMenu(share, name),
-            }}
+            action={moreAction(t("tasks.actionsFor", { name }), () => openMenu(share, name))}
           >
             <TaskStatusLabel status={share.status} />
           </ListRow>

@@ -12,7 +12,7 @@ import {
   Row,
   Screen,
   Segments,
-  Text,
+  Subheading,
 } from "@/components"
 import { usePages } from "@/hooks"
 import { t } from "@/i18n"
@@ -72,9 +72,9 @@ export function TasksScreen({ navigation, route }: ScreenProps<"Tasks">): ReactE
           .map(({ value: status, label }) => (
             <Column key={status} fill gap="xs">
               {wide && (
-                <Text role="heading" aria-level={2} preset="overline" tone="dim" style={$heading}>
+                <Subheading preset="overline" tone="dim" style={$heading}>
                   {label}
-                </Text>
+                </Subheading>
               )}
               <PagedList
                 pages={columns[status]}

@@ -1,5 +1,6 @@
 import { api, DoneQuantity, type TaskShare, TaskStatus } from "@field-agency/core"
 
+import { editAction } from "@/components"
 import { type MenuAction, useDialogs, useWrite } from "@/hooks"
 import { t } from "@/i18n"
 import { TypedWhole } from "@/utils/typed"
@@ -23,20 +24,17 @@ export function useShareMenu(
         label: t(`tasks.mark.${status}`),
         onPress: () => mark.run({ params, body: { status, doneQty: qty ?? undefined }, seen }),
       }
-    const record: MenuAction = {
-      icon: "create-outline",
-      label: t("tasks.record"),
-      onPress: () =>
-        dialogs.ask({
-          title,
-          label: t("tasks.doneSoFar", { qty: qty! }),
-          preset: "number",
-          initial: String(doneQty),
-          schema: TypedWhole.pipe(DoneQuantity).transform(String),
-          confirm: t("common.save"),
-          save: (typed) => count.run({ params, body: { doneQty: Number(typed) }, seen }),
-        }),
-    }
+    const record: MenuAction = editAction(t("tasks.record"), () =>
+      dialogs.ask({
+        title,
+        label: t("tasks.doneSoFar", { qty: qty! }),
+        preset: "number",
+        initial: String(doneQty),
+        schema: TypedWhole.pipe(DoneQuantity).transform(String),
+        confirm: t("common.save"),
+        save: (typed) => count.run({ params, body: { doneQty: Number(typed) }, seen }),
+      }),
+    )
     void dialogs.menu({
       title,
       actions: [

@@ -4,7 +4,7 @@ import type { ReactElement } from "react"
 import { ListRow, type ListRowProps } from "@/components"
 import { t } from "@/i18n"
 import type { IconName } from "@/theme"
-import { formatSize } from "@/utils/format"
+import { formatSize, joinParts } from "@/utils/format"
 
 export const ITEM_ICONS: Record<ToolkitKind, IconName> = {
   pdf: "document-text-outline",
@@ -15,13 +15,11 @@ export const ITEM_ICONS: Record<ToolkitKind, IconName> = {
 
 /** "PDF · 2 MB · 14 views" */
 export const describeItem = ({ kind, sizeBytes, viewCount }: ToolkitItem): string =>
-  [
+  joinParts([
     t(`toolkit.kind.${kind}`),
     sizeBytes && formatSize(sizeBytes),
     t("toolkit.views", { count: viewCount }),
-  ]
-    .filter(Boolean)
-    .join(" · ")
+  ])
 
 type ItemRowProps = { item: ToolkitItem } & Pick<ListRowProps, "onPress" | "action" | "flush">
 

@@ -8,13 +8,7 @@ import type { ScreenProps } from "@/navigators"
 
 export function NewLinkScreen({ navigation, route }: ScreenProps<"NewLink">): ReactElement {
   const form = useSchemaForm(NewLink, { title: "", url: "" })
-  const create = useWrite(api.toolkit.create, {
-    form,
-    onDone() {
-      form.release()
-      navigation.goBack()
-    },
-  })
+  const create = useWrite(api.toolkit.create, { form, onDone: navigation.goBack })
   const submit = form.handleSubmit((link) =>
     create.run({ body: { ...link, kind: "link", folderId: route.params?.folderId } }),
   )

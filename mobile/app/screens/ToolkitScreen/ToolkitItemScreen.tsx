@@ -2,7 +2,16 @@ import { api } from "@field-agency/core"
 import { openURL } from "expo-linking"
 import type { ReactElement } from "react"
 
-import { Button, Column, FileViewer, LoadingScreen, Screen, Text } from "@/components"
+import {
+  Button,
+  Caption,
+  Column,
+  FileViewer,
+  LoadingScreen,
+  moreAction,
+  Screen,
+  Text,
+} from "@/components"
 import { useExternalAction, useRead } from "@/hooks"
 import { t } from "@/i18n"
 import type { ScreenProps } from "@/navigators"
@@ -24,13 +33,7 @@ export function ToolkitItemScreen({ navigation, route }: ScreenProps<"ToolkitIte
     <Screen
       preset="fixed"
       title={title}
-      actions={[
-        {
-          icon: "ellipsis-horizontal",
-          label: t("common.moreActions"),
-          onPress: () => showMenu(item),
-        },
-      ]}
+      actions={[moreAction(t("common.moreActions"), () => showMenu(item))]}
       footer={
         url && (
           <Button
@@ -53,9 +56,9 @@ export function ToolkitItemScreen({ navigation, route }: ScreenProps<"ToolkitIte
       </Column>
       <Column padded gap="hair">
         <Text tone="secondary">{describeItem(item)}</Text>
-        <Text preset="caption" tone="dim" numberOfLines={2}>
+        <Caption numberOfLines={2}>
           {uses ? t("toolkit.usedIn", { uses }) : t("toolkit.unused")}
-        </Text>
+        </Caption>
       </Column>
     </Screen>
   )

@@ -6,8 +6,8 @@ import {
   Column,
   Dialog,
   EmptyState,
-  Loaded,
-  LoadMore,
+  FEW,
+  PagedRows,
   Row,
   SearchField,
   SourceButton,
@@ -20,9 +20,6 @@ import { useServices } from "@/services"
 import { ItemRow } from "./ItemRow"
 import { useAddFile } from "./useAddFile"
 
-/** Few enough that Cancel stays in sight on a small phone. */
-const AT_A_TIME = 5
-
 interface ToolkitPickerProps {
   onPick(item: ToolkitItem): void
   onClose(): void
@@ -32,11 +29,7 @@ interface ToolkitPickerProps {
 export function ToolkitPicker({ onPick, onClose }: ToolkitPickerProps): ReactElement {
   const { hasCamera } = useServices().files
   const [q, setQ] = useState("")
-  const items = usePages(
-    api.toolkit.list,
-    { query: { q, limit: AT_A_TIME } },
-    { keepPrevious: true },
-  )
+  const items = usePages(api.toolkit.list, { query: { q, limit: FEW } }, { keepPrevious: true })
   const upload = useAddFile(null, onPick)
   const empty = t(q ? "toolkit.noMatch" : "toolkit.empty", { returnObjects: true })
 
@@ -67,18 +60,12 @@ export function ToolkitPicker({ onPick, onClose }: ToolkitPickerProps): ReactEle
       )}
       <SearchField label={t("toolkit.search")} onSearch={setQ} />
       <Column gap="none">
-        <Loaded read={items}>
-          {(found) =>
-            found.length === 0 ? (
-              <EmptyState icon="briefcase-outline" {...empty} />
-            ) : (
-              found.map((item) => (
-                <ItemRow key={item.id} flush item={item} onPress={() => onPick(item)} />
-              ))
-            )
-          }
-        </Loaded>
-        <LoadMore pages={items} label={t("toolkit.picker.more")} />
+        <PagedRows
+          pages={items}
+          empty={<EmptyState icon="briefcase-outline" {...empty} />}
+          more={t("toolkit.picker.more")}
+          renderItem={(item) => <ItemRow flush item={item} onPress={() => onPick(item)} />}
+        />
       </Column>
       <Button preset="quiet" label={t("common.cancel")} onPress={onClose} />
     </Dialog>

@@ -6,8 +6,8 @@ import {
   type IconButtonProps,
   ListControls,
   ListRow,
-  PagedList,
-  Screen,
+  ListScreen,
+  moreAction,
   SearchField,
   UploadProgress,
   usePrefetchFile,
@@ -25,11 +25,8 @@ import { useItemMenu } from "./useItemMenu"
 
 type Entry = ToolkitFolder | ToolkitItem
 
-const menuButton = (name: string, onPress: () => void): IconButtonProps => ({
-  icon: "ellipsis-horizontal",
-  label: t("toolkit.actionsFor", { name }),
-  onPress,
-})
+const menuButton = (name: string, onPress: () => void): IconButtonProps =>
+  moreAction(t("toolkit.actionsFor", { name }), onPress)
 
 /** One folder, or the top level: its folders, then its items. The top level searches them all. */
 export function ToolkitScreen({
@@ -117,8 +114,7 @@ export function ToolkitScreen({
     )
 
   return (
-    <Screen
-      preset="fixed"
+    <ListScreen
       title={folderId ? name : t("toolkit.title")}
       footer={
         <>
@@ -128,20 +124,18 @@ export function ToolkitScreen({
           )}
         </>
       }
+      pages={entries}
+      renderItem={renderEntry}
+      empty={{
+        icon: q ? "search-outline" : "folder-open-outline",
+        ...t(`toolkit.${empty}`, { returnObjects: true }),
+      }}
     >
       {!folderId && (
         <ListControls>
           <SearchField label={t("toolkit.search")} onSearch={setQ} />
         </ListControls>
       )}
-      <PagedList
-        pages={entries}
-        renderItem={renderEntry}
-        empty={{
-          icon: q ? "search-outline" : "folder-open-outline",
-          ...t(`toolkit.${empty}`, { returnObjects: true }),
-        }}
-      />
-    </Screen>
+    </ListScreen>
   )
 }

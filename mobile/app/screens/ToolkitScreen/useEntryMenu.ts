@@ -1,5 +1,6 @@
 import type { ZodType } from "zod"
 
+import { deleteAction, editAction } from "@/components"
 import { type MenuAction, useDialogs, useToast } from "@/hooks"
 import { t } from "@/i18n"
 import type { Result } from "@/services/api"
@@ -76,15 +77,10 @@ export function useEntryMenu(): (entry: Entry) => void {
     void dialogs.menu({
       title: entry.name,
       actions: [
-        { icon: "create-outline", label: t("common.rename"), onPress: () => rename(entry) },
+        editAction(t("common.rename"), () => rename(entry)),
         entry.more,
         { icon: "folder-open-outline", label: t("toolkit.move"), onPress: () => move(entry) },
-        {
-          icon: "trash-outline",
-          label: t("common.delete"),
-          destructive: true,
-          onPress: () => remove(entry),
-        },
+        deleteAction(t("common.delete"), () => remove(entry)),
       ],
     })
 }

@@ -1,3 +1,5 @@
+import { createMutex } from "@/utils/async"
+
 import { systemAlerts as system } from "./systemAlerts"
 import type { Notice, NoticeListener, Notifier, Reminder } from "./types"
 
@@ -12,7 +14,7 @@ const waitFor = ({ at }: Pick<Reminder, "at">): number => at.getTime() - Date.no
 export function createNotifier(): Notifier {
   const listeners = new Set<NoticeListener>()
   let timers: ReturnType<typeof setTimeout>[] = []
-  let lastChange = Promise.resolve()
+  const withLock = createMutex()
 
   async function bySystem(task: () => Promise<unknown>): Promise<boolean> {
     try {
@@ -43,8 +45,7 @@ export function createNotifier(): Notifier {
   }
 
   // In turn, so that a slow change cannot put back what a later one withdrew.
-  const remind: Notifier["remind"] = (reminders) =>
-    (lastChange = lastChange.then(() => replaceReminders(reminders)))
+  const remind: Notifier["remind"] = (reminders) => withLock(() => replaceReminders(reminders))
 
   return {
     requestPermission: () => system.ask().catch(() => false),

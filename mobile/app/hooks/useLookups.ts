@@ -1,8 +1,23 @@
-import { api, type MailStatus } from "@field-agency/core"
+import {
+  api,
+  type GroupSummary,
+  LIMITS,
+  type MailStatus,
+  type Requirement,
+} from "@field-agency/core"
 
 import { t } from "@/i18n"
 
+import { type Pages, usePages } from "./usePages"
 import { useRead } from "./useRead"
+
+/** The groups to choose from. Screens share the one answer, which Home has loaded. */
+export const useAllGroups = (): GroupSummary[] | undefined =>
+  usePages(api.groups.list, { query: { limit: LIMITS.largestPage } }).data
+
+/** The agency's whole document checklist, which fits in one page. */
+export const useChecklist = (): Pages<Requirement> =>
+  usePages(api.checklist.list, { query: { limit: LIMITS.documentKinds } })
 
 /** Whether the agency's e-mail is going out. Every screen that speaks of e-mail asks here. */
 export const useMailStatus = (): MailStatus | undefined => useRead(api.mail.status).data
