@@ -20,7 +20,7 @@ test("an entry is created, edited and deleted, and the chatbot's knowledge follo
     entries: [{ ...PAY, answer: "On the 6th.", toolkitItems: [] }],
     folders: [{ id: folder.id, name: "Guides" }],
   })
-  await manager.faq.remove(entry)
+  await manager.faq.remove({ id: entry.id })
   expect((await manager.faq.list()).total).toBe(0)
 })
 
@@ -33,7 +33,7 @@ test("an item shows the entries that link it, and deleting it unlinks it", async
   })
   expect(toolkitItemIds).toEqual([rates.id, dates.id])
   expect((await manager.toolkit.get(rates)).usedInFaq).toEqual([{ id, question: PAY.question }])
-  await manager.toolkit.remove(rates)
+  await manager.toolkit.remove({ id: rates.id })
   expect((await manager.faq.get({ id })).toolkitItemIds).toEqual([dates.id])
 
   expect((await refusal(manager.faq.update({ id, toolkitItemIds }))).status).toBe(422)

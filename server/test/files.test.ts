@@ -5,6 +5,7 @@ import { join } from "node:path"
 import { beforeAll, describe, expect, test } from "vitest"
 
 import { MP4_START, pdf, pdfBytes, photo } from "./support/samples"
+import { partialUploads } from "./support/scratch"
 import { useServer } from "./support/server"
 import {
   activeAgent,
@@ -41,7 +42,7 @@ async function beginUpload({ token }) {
   sending.write(
     `--b\r\nContent-Disposition: form-data; name="file"; filename="a.pdf"\r\n\r\n${"%PDF-1.4 ".repeat(9999)}`,
   )
-  await expect.poll(() => inFolder("scratch")).toHaveLength(1)
+  await expect.poll(() => partialUploads(world.dataDir)).toHaveLength(1)
   return sending
 }
 
@@ -58,7 +59,7 @@ describe("a file is judged by its content", () => {
     expect(
       (await refusal(upload([await photo().png().toBuffer()], "a.png", "toolkit"))).status,
     ).toBe(415)
-    expect(await inFolder("scratch")).toEqual([])
+    expect(await partialUploads(world.dataDir)).toEqual([])
   })
 
   test("its name ends as its content says", async () => {
@@ -75,7 +76,7 @@ describe("a file is judged by its content", () => {
     expect((await upload(padded(MP4_START, 60 * MB), "talk.mp4", "toolkit")).mimeType).toBe(
       "video/mp4",
     )
-    expect(await inFolder("scratch")).toEqual([])
+    expect(await partialUploads(world.dataDir)).toEqual([])
   })
 })
 
@@ -182,7 +183,7 @@ describe("attaching", () => {
 
     const sending = await beginUpload(manager)
     sending.destroy()
-    await expect.poll(() => inFolder("scratch")).toEqual([])
+    await expect.poll(() => partialUploads(world.dataDir)).toEqual([])
   })
 
   test("one that falls silent is hung up on, and leaves nothing", async () => {
@@ -191,7 +192,7 @@ describe("attaching", () => {
     const [{ socket }] = await connected
     expect(socket.timeout).toBeGreaterThan(0)
     socket.setTimeout(1)
-    await expect.poll(() => inFolder("scratch")).toEqual([])
+    await expect.poll(() => partialUploads(world.dataDir)).toEqual([])
   })
 
   test("one whose sender lost access while it was arriving is refused", async () => {
@@ -231,7 +232,7 @@ describe("the toolkit", () => {
         manager.programs
           .update({ id, modules: [{ title: "A", toolkitItemId: item.id }] })
           .catch(({ status }) => expect(status).toBe(422)),
-        manager.toolkit.remove(item),
+        manager.toolkit.remove({ id: item.id }),
       ])
       expect(JSON.stringify(await manager.programs.get({ id }))).not.toContain(item.id)
     }

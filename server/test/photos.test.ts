@@ -1,5 +1,5 @@
 import { readFileSync } from "node:fs"
-import { readdir, writeFile } from "node:fs/promises"
+import { writeFile } from "node:fs/promises"
 import { join } from "node:path"
 import { setImmediate as nextTurn } from "node:timers/promises"
 import sharp from "sharp"
@@ -9,6 +9,7 @@ import { beforeAll, describe, expect, onTestFinished, test, vi } from "vitest"
 import { createPictureQueue } from "../src/platform/system/picture-queue"
 import { cameraPhoto, isUpright, pagePicture } from "./support/photos"
 import { pdfBytes, photo } from "./support/samples"
+import { partialUploads } from "./support/scratch"
 import { useServer } from "./support/server"
 import { newAgency, refusal } from "./support/story"
 
@@ -119,7 +120,7 @@ describe("415, with the reason, is the answer to", () => {
   ])("a cut-off %s", async (_, whole) => {
     const bytes = await whole()
     await expectRefused(bytes.subarray(0, bytes.length * 0.9), /cut off/)
-    expect(await readdir(join(world.dataDir, "scratch"))).toEqual([])
+    expect(partialUploads(world.dataDir)).toEqual([])
   })
 
   test("a TIFF of several pages", async () => {

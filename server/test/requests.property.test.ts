@@ -164,7 +164,9 @@ test.each(["valid", "broken"])(
         expect.soft(status, call).toBeLessThan(500)
         if (status < 400) continue
         expect.soft(code, call).toBeDefined()
-        expect.soft(text, call).not.toMatch(/\bat .*:\d+:\d+|node_modules|violates|syntax/)
+        expect
+          .soft(text, call)
+          .not.toMatch(/\.[cm]?[jt]s:\d+:\d+|\bnode:|node_modules|violates|syntax/)
       }
     }
     // A generator whose requests never got past validation would prove little.

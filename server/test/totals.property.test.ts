@@ -63,9 +63,9 @@ async function scene() {
     (agent) => agent.companion.recordView(item),
   ]
   const endings = [
-    () => manager.agents.remove(agents[0]),
-    () => manager.targets.remove(targets[0]),
-    () => manager.toolkit.remove(item),
+    () => manager.agents.remove({ id: agents[0].id }),
+    () => manager.targets.remove({ id: targets[0].id }),
+    () => manager.toolkit.remove({ id: item.id }),
     () => world.server.jobs.expiry.runNow(),
   ]
   return { manager, agents, acts, endings }

@@ -6,6 +6,7 @@ import { beforeAll, expect, onTestFinished, test } from "vitest"
 import { withStorage } from "../../src/commands/storage"
 import { readSettings } from "../../src/platform/settings"
 import { runCommand, spawnServer } from "../support/process"
+import { compile } from "../../src/platform/database/query-builder"
 import { RECOUNT } from "../support/recount"
 import { PASSWORD } from "../support/samples"
 import { clientOf } from "../support/story"
@@ -80,7 +81,7 @@ test("the first release's archive replaces it all, is upgraded, and serves", asy
 
   // That release kept no running totals, so these are the migration's own count.
   await withStorage(readSettings(place), async (client) => {
-    expect((await client.query(RECOUNT.text)).rows).toEqual([])
+    expect((await client.query(compile(RECOUNT).text)).rows).toEqual([])
     const kinds = "select kind from totals union select 'mean' from mean_achievements"
     expect((await client.query(kinds)).rowCount).toBe(7)
   })

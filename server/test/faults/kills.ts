@@ -1,6 +1,5 @@
 // Kills that both kinds of database are put through.
 import { randomInt } from "node:crypto"
-import { readdirSync } from "node:fs"
 import { cp, symlink, writeFile } from "node:fs/promises"
 import { request } from "node:http"
 import { join } from "node:path"
@@ -9,6 +8,7 @@ import { expect, vi } from "vitest"
 
 import { spawnCommand } from "../support/process"
 import { pdfBytes } from "../support/samples"
+import { partialUploads } from "../support/scratch"
 import { KILLS, QUICK, REPEATS } from "./sizes"
 
 const SERVER = join(import.meta.dirname, "../..")
@@ -66,8 +66,7 @@ export async function killDuringMigration(site, watch) {
 }
 
 export async function killDuringUpload(site) {
-  const arriving = () =>
-    readdirSync(join(site.settings.DATA_DIR, "scratch")).filter((name) => name !== "backup.sock")
+  const arriving = () => partialUploads(site.settings.DATA_DIR)
   for (let kill = 0; kill < REPEATS; kill++) {
     const upload = request(`${site.server.url}/files`, {
       method: "POST",
