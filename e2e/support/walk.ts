@@ -25,7 +25,7 @@ export async function linksFor({ url, token }) {
   const headers = { authorization: `Bearer ${token}` }
   const request = async (route) => (await fetch(url + route.split(" ")[1], { headers })).json()
   const samples = await samplesOf({ request })
-  return readFromApp("navigators/tabs.ts").ALL_SCREENS.flatMap((screen) =>
+  return readFromApp("navigators/routes.ts").ALL_SCREENS.flatMap((screen) =>
     linksTo(screen, samples).map((link) => ({ name: screen.name, link })),
   )
 }

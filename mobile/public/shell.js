@@ -1,15 +1,15 @@
 // The service worker: opens the app from the copy that services/shell keeps, when the server cannot
 // be reached. It never touches the API or anyone's files.
-const PATIENCE_MS = 4000
+const NETWORK_TIMEOUT_MS = 4000
 const { scope } = self.registration
 
 async function openApp(request) {
   const fresh = fetch(request)
-  const kept = await caches.match(scope)
-  if (!kept) return fresh
-  const late = new Promise((resolve) => setTimeout(resolve, PATIENCE_MS))
-  const answer = await Promise.race([fresh.catch(() => undefined), late])
-  return answer?.ok ? answer : kept
+  const cached = await caches.match(scope)
+  if (!cached) return fresh
+  const timeout = new Promise((resolve) => setTimeout(resolve, NETWORK_TIMEOUT_MS))
+  const answer = await Promise.race([fresh.catch(() => undefined), timeout])
+  return answer?.ok ? answer : cached
 }
 
 self.addEventListener("install", () => self.skipWaiting())
@@ -20,6 +20,6 @@ self.addEventListener("fetch", (event) => {
   event.respondWith(
     request.mode === "navigate"
       ? openApp(request)
-      : caches.match(request).then((kept) => kept ?? fetch(request)),
+      : caches.match(request).then((cached) => cached ?? fetch(request)),
   )
 })

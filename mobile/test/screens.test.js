@@ -3,7 +3,7 @@ import { act, screen, waitFor, within } from "@testing-library/react-native"
 import { StyleSheet } from "react-native"
 
 import { FileViewer } from "@/components"
-import { ALL_SCREENS } from "@/navigators/tabs"
+import { ALL_SCREENS } from "@/navigators/routes"
 import { AgentRow } from "@/screens/AgentsScreen/AgentRow"
 
 import { linksTo, samplesOf } from "../../e2e/support/links"

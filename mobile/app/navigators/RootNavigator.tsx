@@ -13,9 +13,10 @@ import { LinkScreen } from "@/screens/AccountScreen/LinkScreen"
 import { useServices } from "@/services"
 import { palettes, type Scheme, SchemeContext } from "@/theme"
 
-import { Entrance } from "./Entrance"
+import { AuthGate } from "./AuthGate"
 import { actionFor, linking, linkingFromHome } from "./linking"
-import { routeNameOf, TABS } from "./tabs"
+import { tabRouteName } from "./routes"
+import { useDownloadApp } from "./screenLoader"
 import type { RootParams } from "./types"
 
 const Stack = createNativeStackNavigator<RootParams>()
@@ -33,8 +34,7 @@ function themeOf(scheme: Scheme): Theme {
 function reopened(rescue: Rescue | null): InitialState | undefined {
   if (!rescue?.held.size) return undefined
   const forms = [...rescue.held.values()].map(({ route }) => route)
-  const [home] = TABS
-  const tab = { name: routeNameOf(home), state: { routes: [{ name: home.root }, ...forms] } }
+  const tab = { name: tabRouteName("Home"), state: { routes: [{ name: "Home" }, ...forms] } }
   return { routes: [{ name: "Main", state: { routes: [tab] } }] }
 }
 
@@ -46,6 +46,7 @@ export function RootNavigator(): ReactElement {
   const [ready, setReady] = useState(false)
   const rescue = useContext(RescueContext)
   const [initialState] = useState(() => reopened(rescue))
+  useDownloadApp()
 
   useEffect(() => {
     if (!ready) return
@@ -65,7 +66,7 @@ export function RootNavigator(): ReactElement {
       documentTitle={{ enabled: false }}
     >
       <Stack.Navigator screenOptions={{ headerShown: false }}>
-        <Stack.Screen name="Main" component={Entrance} />
+        <Stack.Screen name="Main" component={AuthGate} />
         <Stack.Screen name="Link" component={LinkScreen} />
       </Stack.Navigator>
     </NavigationContainer>

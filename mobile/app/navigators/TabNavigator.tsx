@@ -4,27 +4,27 @@ import {
   createBottomTabNavigator,
 } from "@react-navigation/bottom-tabs"
 import { createNativeStackNavigator } from "@react-navigation/native-stack"
-import type { ComponentType, ReactElement } from "react"
+import type { ReactElement } from "react"
 import { Platform, useWindowDimensions, View } from "react-native"
 import { useSafeAreaInsets } from "react-native-safe-area-context"
 
 import { Icon, Text } from "@/components"
 import { sizes, spacing, useColors, useMargin } from "@/theme"
 
-import { ALL_SCREENS, routeNameOf, TABS } from "./tabs"
-import type { Tab } from "./types"
+import { ALL_SCREENS, type TabRoot, tabRouteName, TABS } from "./routes"
+import { componentFor } from "./screenLoader"
 
-const LOW = 500
+const SHORT_WINDOW = 500
 
 const Tabs = createBottomTabNavigator()
 const Stack = createNativeStackNavigator()
 
 /** Every stack holds every screen, so Back always returns to where the user came from. */
-function TabStack({ tab }: { tab: Tab }): ReactElement {
+function TabStack({ root }: { root: TabRoot }): ReactElement {
   return (
-    <Stack.Navigator initialRouteName={tab.root} screenOptions={{ headerShown: false }}>
-      {ALL_SCREENS.map(({ name, component }) => (
-        <Stack.Screen key={name} name={name} component={component as ComponentType} />
+    <Stack.Navigator initialRouteName={root} screenOptions={{ headerShown: false }}>
+      {ALL_SCREENS.map(({ name }) => (
+        <Stack.Screen key={name} name={name} component={componentFor(name)} />
       ))}
     </Stack.Navigator>
   )
@@ -36,11 +36,12 @@ export function TabNavigator(): ReactElement {
   const { bottom } = useSafeAreaInsets()
   const margin = useMargin()
   // A browser that is zoomed in, or on its side, has more width to spare than height.
-  const isLow = Platform.OS === "web" && height < LOW && width > height && width > 3 * sizes.sideBar
-  const beside = margin > 0 || isLow
+  const isShort =
+    Platform.OS === "web" && height < SHORT_WINDOW && width > height && width > 3 * sizes.sideBar
+  const beside = margin > 0 || isShort
   const side = margin || sizes.sideBar
 
-  const footBar: BottomTabNavigationOptions = {
+  const bottomBar: BottomTabNavigationOptions = {
     tabBarLabelPosition: "below-icon",
     tabBarStyle: {
       height: sizes.bar + spacing.xxs + bottom,
@@ -70,7 +71,7 @@ export function TabNavigator(): ReactElement {
 
   return (
     <Tabs.Navigator
-      screenOptions={{ headerShown: false, ...(beside ? sideBar : footBar) }}
+      screenOptions={{ headerShown: false, ...(beside ? sideBar : bottomBar) }}
       tabBar={(props) => (
         <View role="navigation" style={beside && $tall}>
           <BottomTabBar {...props} />
@@ -80,12 +81,12 @@ export function TabNavigator(): ReactElement {
       {TABS.map((tab) => (
         <Tabs.Screen
           key={tab.root}
-          name={routeNameOf(tab)}
+          name={tabRouteName(tab.root)}
           options={{
             tabBarAccessibilityLabel: tab.label,
             tabBarIcon: ({ focused }) => (
               <Icon
-                name={focused ? tab.activeIcon : tab.icon}
+                name={focused ? tab.icon : `${tab.icon}-outline`}
                 size={22}
                 tone={focused ? "text" : "dim"}
               />
@@ -103,7 +104,7 @@ export function TabNavigator(): ReactElement {
             ),
           }}
         >
-          {() => <TabStack tab={tab} />}
+          {() => <TabStack root={tab.root} />}
         </Tabs.Screen>
       ))}
     </Tabs.Navigator>

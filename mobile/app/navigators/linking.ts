@@ -9,8 +9,8 @@ import { Linking, Platform } from "react-native"
 
 import { config } from "@/config"
 
-import { ALL_SCREENS, routeNameOf, TABS } from "./tabs"
-import type { RootParams, Tab } from "./types"
+import { ALL_SCREENS, type TabRoot, tabRouteName, TABS } from "./routes"
+import type { RootParams } from "./types"
 
 // A URL names a screen and not the tab that it was opened in, so URLs are matched as a flat list.
 const paths = {
@@ -22,7 +22,7 @@ const paths = {
 
 const BASE = new RegExp(`^${config.webBase}(?=[/?]|$)`)
 
-const tabOf = (screen: string): Tab | undefined =>
+const tabOf = (screen: string): TabRoot | undefined =>
   ALL_SCREENS.find(({ name }) => name === screen)?.tab
 
 const byUrl = {
@@ -35,7 +35,7 @@ const byUrl = {
     const tab = tabOf(route.name)
     if (!tab) return { routes: [route] }
     const stack = route.name === tab.root ? [route] : [{ name: tab.root }, route]
-    const tabs = { routes: [{ name: routeNameOf(tab), state: { routes: stack } }] }
+    const tabs = { routes: [{ name: tabRouteName(tab), state: { routes: stack } }] }
     return { routes: [{ name: "Main", state: tabs }] }
   },
 
@@ -46,7 +46,7 @@ const byUrl = {
       Object.entries(params).filter(([, value]) => value != null && typeof value !== "object"),
     )
     // A tab that has not been opened yet, or Sign-in, has no screen of the list in focus.
-    const tab = TABS.find((one) => routeNameOf(one) === name) ?? TABS[0]
+    const tab = TABS.find(({ root }) => tabRouteName(root) === name) ?? TABS[0]
     const route = name in paths.screens ? { name, params: given } : { name: tab.root }
     return config.webBase + getPathFromState({ routes: [route] }, paths)
   },
@@ -55,17 +55,17 @@ const byUrl = {
 type State = Parameters<typeof findFocusedRoute>[0]
 
 /** Opens a screen over what its tab holds. By default the tab would be reset, and a form lost. */
-function opening(state: State) {
+function actionFromState(state: State) {
   const { name, params } = findFocusedRoute(state)!
   const tab = tabOf(name)
   if (!tab) return { type: "NAVIGATE", payload: { name, params } } as const
-  const inTab = { screen: routeNameOf(tab), params: { screen: name, params, initial: false } }
+  const inTab = { screen: tabRouteName(tab), params: { screen: name, params, initial: false } }
   return { type: "NAVIGATE", payload: { name: "Main", params: inTab, pop: true } } as const
 }
 
 export function actionFor(path: string): NavigationAction | undefined {
   const state = byUrl.getStateFromPath(path)
-  return state && opening(state)
+  return state && actionFromState(state)
 }
 
 export const linking: LinkingOptions<RootParams> =
@@ -75,7 +75,7 @@ export const linking: LinkingOptions<RootParams> =
         ...byUrl,
         // The default gives up after 150 ms, which a slow phone's cold start can miss.
         getInitialURL: () => Linking.getInitialURL(),
-        getActionFromState: opening,
+        getActionFromState: actionFromState,
       }
 
 /** For after a crash, which the link that launched the app may have caused. */

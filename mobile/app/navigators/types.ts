@@ -1,51 +1,93 @@
-import type { PathConfig } from "@react-navigation/native"
+import type {
+  AgentStatus,
+  Audience,
+  ProgramType,
+  ReportFilter,
+  Stage,
+  TargetStage,
+} from "@field-agency/core"
 import type { NativeStackScreenProps } from "@react-navigation/native-stack"
-import type { ComponentType } from "react"
 
-import type { IconName } from "@/theme"
+type OfType = { type?: ProgramType } | undefined
 
-import type { AgentParams } from "./agents"
-import type { GroupParams } from "./groups"
-import type { HomeParams } from "./home"
-import type { MoreParams } from "./more"
-import type { ChecklistParams, ReviewParams } from "./onboarding"
-import type { ProgramParams } from "./programs"
-import type { ResultParams } from "./results"
-import type { ToolkitParams } from "./toolkit"
-import type { WorkParams } from "./work"
+/** Every screen under the tabs, with its parameters. Any of them can be opened from any other. */
+export type AppParams = {
+  Home: undefined
 
-/** Every screen under the tabs. Any of them can be opened from any other. */
-export type AppParams = HomeParams &
-  AgentParams &
-  ReviewParams &
-  ChecklistParams &
-  GroupParams &
-  WorkParams &
-  MoreParams &
-  ProgramParams &
-  ResultParams &
-  ToolkitParams
+  ReviewQueue: undefined
+  /** With `only`, it goes through the Agents list's submitted agents that match `q`. */
+  Review: { id?: string; only?: "submitted"; q?: string; groupId?: string } | undefined
+  Stuck: undefined
+  Stage: { stage: Stage }
 
-type ScreenName = keyof AppParams
+  Agents: { status?: AgentStatus; expiring?: boolean; groupId?: string } | undefined
+  ImportAgents: undefined
+  AddAgent: undefined
+  Agent: { id: string }
+  EditAgent: { agentId: string }
+
+  Programs: (ReportFilter & { type?: ProgramType }) | undefined
+  ArchivedPrograms: undefined
+  StartProgram: OfType
+  PasteProgram: OfType
+  CopyProgram: undefined
+  ProgramEditor: { programId: string }
+  /** With `questionId`, it opens at that question of the quiz. */
+  ModuleEditor: { programId: string; moduleId: string; questionId?: string }
+  /** The screen asks for whichever of the two is left out. */
+  AssignProgram: { programId?: string; audience?: Audience } | undefined
+  ProgramProgress: { programId: string }
+  MarkModule: { programId: string; moduleId: string; groupId?: string }
+  Assignment: { assignmentId: string }
+  TrainingRecord: { agentId: string }
+
+  Toolkit: undefined
+  ToolkitFolder: { folderId: string }
+  ToolkitItem: { itemId: string }
+  NewLink: { folderId?: string } | undefined
+  File: { fileKey: string; title?: string }
+
+  More: undefined
+  Outbox: undefined
+  Mail: undefined
+  Settings: undefined
+  Agency: undefined
+  Managers: undefined
+  InviteManager: undefined
+  Password: undefined
+
+  Targets: (ReportFilter & { stage?: TargetStage }) | undefined
+  NewTarget: undefined
+  EditTarget: { targetId: string }
+  /** `id` is the target assignment's. With `among`, a decision leads on through that list. */
+  TargetReview: { id: string; among?: ReportFilter }
+  Achievement: ReportFilter | undefined
+  Payouts: undefined
+  NewPayout: undefined
+  Payout: { id: string }
+
+  Meetings: undefined
+  NewMeeting: undefined
+  Meeting: { id: string; leftOut?: number }
+  EditMeeting: { id: string }
+  Tasks: { groupId?: string } | undefined
+  NewTask: undefined
+  Task: { id: string }
+  EditTask: { id: string }
+  Faq: undefined
+  NewFaq: undefined
+  EditFaq: { id: string }
+  Chat: undefined
+
+  Groups: undefined
+  Group: { groupId: string }
+  AddMembers: { groupId: string }
+
+  Checklist: undefined
+  Requirement: { id?: string } | undefined
+}
+
+export type ScreenName = keyof AppParams
 export type ScreenProps<Name extends ScreenName> = NativeStackScreenProps<AppParams, Name>
-
-/** An area's screens, each with its URL. Parameters that the path does not name go in the query. */
-export type Screens<Params> = {
-  [Name in keyof Params & ScreenName]: {
-    component: ComponentType<ScreenProps<Name>>
-    path: string
-    /** For parameters that are not strings. */
-    parse?: PathConfig<AppParams>["parse"]
-  }
-}
-
-export interface Tab {
-  label: string
-  icon: IconName
-  activeIcon: IconName
-  root: ScreenName
-  /** The screens whose URLs open in this tab, over its root. */
-  screens: Partial<Screens<AppParams>>
-}
 
 export type RootParams = { Main: undefined; Link: { code?: string } | undefined }

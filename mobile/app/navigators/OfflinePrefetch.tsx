@@ -6,10 +6,10 @@ import { usePages, useRead } from "@/hooks"
 import { useFolders } from "@/screens/ToolkitScreen/useFolders"
 
 /** Keeps the chatbot, the FAQ and the toolkit current, so that they open offline unvisited. */
-export function KeptReady(): null {
+export function OfflinePrefetch(): null {
   const knowledge = useRead(api.chatbot.knowledge)
   const idle = useIsFetching() === 0
-  // The chatbot's answers are Markdown. The first screen gets the connection first.
+  // The chatbot's answers are Markdown. The parser waits, so as not to slow the first screen.
   useParser(idle && !!knowledge.data)
   usePages(api.faq.list)
   usePages(api.toolkit.list, { query: { folderId: "top" } })

@@ -4,7 +4,7 @@ import { config } from "@/config"
 
 const base = `${location.origin}${config.webBase}/`
 
-async function keep(): Promise<void> {
+async function save(): Promise<void> {
   const script = document.querySelector<HTMLScriptElement>("script[src]")!
   const release = `shell ${script.src}`
   const cache = await caches.open(release)
@@ -18,19 +18,21 @@ async function keep(): Promise<void> {
       if (name.startsWith(base) && isNamedByHash(name)) add(name).catch(() => {})
   }).observe({ type: "resource", buffered: true })
 
-  // The page is kept last, and only if it is this release's, so that its script is always there.
+  // The page is cached last, and only if it is this release's, so that its script is always there.
   await add(script.src)
-  // The worker would answer for `base` itself with the page of the release that is kept.
+  // It is fetched as index.html, since the service worker answers `base` from the old cache.
   const page = await fetch(`${base}index.html`)
   if (!(await page.clone().text()).includes(script.getAttribute("src")!)) return
   await cache.put(base, page)
   for (const name of await caches.keys()) if (name !== release) await caches.delete(name)
 }
 
+let saving: Promise<void> | undefined
+
 /**
- * Keeps the app's own page, scripts and fonts, so that it opens with no network. Browsers allow that
- * only over HTTPS or on this computer. Failing costs nothing but opening offline.
+ * Caches the app's own page, scripts and fonts, so that a browser opens it with no network. Browsers
+ * allow that only over HTTPS or on localhost. If it fails, the app still works online.
  */
-export function keepShell(): void {
-  if (!__DEV__ && "serviceWorker" in navigator) keep().catch(() => {})
+export function saveOfflineCopy(): void {
+  if (!__DEV__ && "serviceWorker" in navigator) saving ??= save().catch(() => {})
 }

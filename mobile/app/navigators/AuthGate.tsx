@@ -11,14 +11,14 @@ import { ServerScreen } from "@/screens/AccountScreen/ServerScreen"
 import { SignInScreen } from "@/screens/AccountScreen/SignInScreen"
 import { SignOutButton } from "@/screens/AccountScreen/SignOutButton"
 
-import { KeptReady } from "./KeptReady"
+import { OfflinePrefetch } from "./OfflinePrefetch"
 import { TabNavigator } from "./TabNavigator"
 
-/** Asks for whatever the tabs still need. A URL opened meanwhile waits, and shows after sign-in. */
-export const Entrance = observer(function Entrance() {
+/** Shows the tabs once there is a server, a member and an agency. A URL opened earlier shows then. */
+export const AuthGate = observer(function AuthGate() {
   const device = useDevice()
   if (!device.address) return <ServerScreen />
-  // An expired member's screens wait under Sign-in, so that they find each form as they left it.
+  // When a token expires the screens stay mounted under Sign-in, so that no form loses its input.
   return (
     <>
       {(!!device.token || device.expired) && (
@@ -53,7 +53,7 @@ const SignedIn = observer(function SignedIn() {
   if (!manager) return <NoAgencyScreen me={me} />
   return (
     <MeContext value={manager}>
-      <KeptReady />
+      <OfflinePrefetch />
       <TabNavigator />
     </MeContext>
   )
