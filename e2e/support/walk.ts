@@ -40,7 +40,7 @@ export function walker(page) {
   const frame = () => page.evaluate(() => new Promise(requestAnimationFrame))
 
   return async (link) => {
-    const before = await page.getByTestId("screen").last().elementHandle()
+    const before = await page.locator("form").last().elementHandle()
     await page.evaluate((path) => {
       history.pushState(null, "", `/app/${path}`)
       dispatchEvent(new PopStateEvent("popstate"))

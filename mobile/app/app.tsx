@@ -7,7 +7,7 @@ import { View } from "react-native"
 import { initialWindowMetrics, SafeAreaProvider } from "react-native-safe-area-context"
 
 import { DialogHost, iconFont, ToastHost } from "@/components"
-import { desk } from "@/components/desk/desk"
+import { Browser } from "@/components/browser/Browser"
 import { Keyboard } from "@/components/keyboard/Keyboard"
 import { OutboxContext } from "@/hooks/useOutbox"
 import { DeviceContext } from "@/models"
@@ -39,7 +39,7 @@ export function App({ services }: AppProps): ReactElement {
 const Providers = observer(function Providers({ device, services, queries, outbox }: Runtime) {
   // A saved answer that cannot be drawn would crash every start. Offline, it cannot be replaced.
   const dropAnswers = (): unknown => onlineManager.isOnline() && queries.clear()
-  desk.useWindow(device.scheme)
+  Browser.usePageSetup(device.scheme)
   return (
     <DeviceContext value={device}>
       <ServicesContext value={services}>

@@ -42,7 +42,7 @@
         visibility: hidden;
       }
       /* The screens of other tabs lie behind this one, where the keyboard would still reach them. */
-      [aria-hidden="true"] [data-testid="screen"] {
+      [aria-hidden="true"] form {
         visibility: hidden;
       }
     </style>

@@ -6,8 +6,8 @@ import { type ConnectionProps, useOnline } from "@/hooks/useOnline"
 import { t } from "@/i18n"
 import { type Colors, type IconName, radius, sizes, spacing, type Tone, useColors } from "@/theme"
 
-import { desk } from "./desk/desk"
-import { Icon } from "./Icon"
+import { Browser } from "./browser/Browser"
+import { Icon, type IconName } from "./Icon"
 import { Column } from "./Layout"
 import { Text } from "./Text"
 import { $ringOutside, Touchable } from "./Touchable"
@@ -49,9 +49,10 @@ export interface ButtonProps extends ConnectionProps {
 
 export function Button(props: ButtonProps): ReactElement {
   const { label, onPress, preset = "outline", icon, compact, fill, loading } = props
-  const cutOff = !useOnline() && props.needsConnection && !loading
-  const disabled = props.disabled || cutOff
-  const settled = useIsStable(props.subject)
+  const offline = !useOnline() && props.needsConnection && !loading
+  const disabled = props.disabled || offline
+  const settled = useSettled(props.subject)
+  const inactive = disabled || loading || !settled
   const spoken = props.spokenLabel ?? label
   const colors = useColors()
   const usual: Look = PRESETS[preset]
@@ -59,48 +60,50 @@ export function Button(props: ButtonProps): ReactElement {
     ? { tone: "dim", border: usual.border && "border", ground: usual.ground && "raised" }
     : usual
   // A browser takes the focus from a button that is disabled, as this is while it loads.
-  useEffect(() => (loading ? desk.recoverFocus : undefined), [loading])
+  useEffect(() => (loading ? Browser.restoreFocus : undefined), [loading])
 
   return (
-    <Touchable
-      aria-label={cutOff ? `${spoken}. ${t("common.needsConnection")}` : spoken}
-      testID={props.submits ? "submit" : undefined}
-      aria-busy={loading}
-      disabled={disabled || loading || !settled}
-      filled={preset === "primary"}
-      onPress={() => onPress()}
-      style={[
-        $button,
-        {
-          minHeight: compact || preset === "quiet" ? sizes.touch : sizes.bar,
-          borderColor: look.border ? colors[look.border] : "transparent",
-          backgroundColor: look.ground && colors[look.ground],
-        },
-        fill && $fill,
-        preset === "primary" && $ringOutside,
-      ]}
-    >
-      {loading ? (
-        <ActivityIndicator aria-hidden color={colors[look.tone]} />
-      ) : (
-        icon && !cutOff && <Icon name={icon} tone={look.tone} size={18} />
-      )}
-      <Column gap="none" style={$label}>
-        <Text
-          preset={preset === "quiet" ? "body" : "strong"}
-          tone={look.tone}
-          maxFontSizeMultiplier={1.5}
-          centered
-        >
-          {label}
-        </Text>
-        {cutOff && (
-          <Text preset="caption" tone="secondary" centered>
-            {t("common.needsConnection")}
-          </Text>
+    <>
+      <Touchable
+        aria-label={offline ? `${spoken}. ${t("common.needsConnection")}` : spoken}
+        aria-busy={loading}
+        disabled={inactive}
+        filled={preset === "primary"}
+        onPress={() => onPress()}
+        style={[
+          $button,
+          {
+            minHeight: compact || preset === "quiet" ? sizes.touch : sizes.bar,
+            borderColor: look.border ? colors[look.border] : "transparent",
+            backgroundColor: look.ground && colors[look.ground],
+          },
+          fill && $fill,
+          preset === "primary" && $ringOutside,
+        ]}
+      >
+        {loading ? (
+          <ActivityIndicator aria-hidden color={colors[look.tone]} />
+        ) : (
+          icon && !offline && <Icon name={icon} tone={look.tone} size={18} />
         )}
-      </Column>
-    </Touchable>
+        <Column gap="none" style={$label}>
+          <Text
+            preset={preset === "quiet" ? "body" : "strong"}
+            tone={look.tone}
+            maxFontSizeMultiplier={1.5}
+            centered
+          >
+            {label}
+          </Text>
+          {offline && (
+            <Text preset="caption" tone="secondary" centered>
+              {t("common.needsConnection")}
+            </Text>
+          )}
+        </Column>
+      </Touchable>
+      {props.submits && <Browser.HiddenSubmit disabled={inactive} onSubmit={onPress} />}
+    </>
   )
 }
 

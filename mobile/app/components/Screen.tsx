@@ -6,7 +6,7 @@ import { useSafeAreaInsets } from "react-native-safe-area-context"
 
 import { $column, spacing, useColors, useMargin } from "@/theme"
 
-import { desk } from "./desk/desk"
+import { Browser } from "./browser/Browser"
 import { Header, type HeaderProps } from "./Header"
 import { Keyboard } from "./keyboard/Keyboard"
 import { OfflineBanner } from "./OfflineBanner"
@@ -26,7 +26,7 @@ export interface ScreenProps extends Partial<HeaderProps> {
   children?: ReactNode
 }
 
-/** Goes back, unless this screen is the first of its stack. Android's button takes its `own` way too. */
+/** What Back does: `own` if given, also for Android's button. A stack's first screen has none. */
 function useBack(own: (() => void) | undefined): (() => void) | undefined {
   const navigation = useContext(NavigationContext)
   const route = useContext(NavigationRouteContext)
@@ -51,7 +51,7 @@ export function Screen(props: ScreenProps): ReactElement {
   const insets = useSafeAreaInsets()
   const tabBarHeight = useContext(BottomTabBarHeightContext)
   const back = useBack(props.onBack)
-  desk.useArrival(title)
+  Browser.useTitleAndFocus(title)
   const snug = useMargin() > 0 && props.snug
   const [footerHeight, setFooterHeight] = useState(0)
 
@@ -65,41 +65,43 @@ export function Screen(props: ScreenProps): ReactElement {
 
   return (
     <View testID="screen" style={[$fill, $frame]}>
-      {title !== undefined && <Header title={title} actions={actions} onBack={back} />}
-      <OfflineBanner />
-      {!!pinned && (
-        <View style={{ borderBottomWidth: 1, borderColor: colors.border }}>{pinned}</View>
-      )}
-      {preset === "fixed" ? (
-        <View style={[$fill, $column]}>{children}</View>
-      ) : (
-        <Keyboard.Scroll
-          style={snug ? $snug : $fill}
-          contentContainerStyle={[$column, $content]}
-          clearance={footerHeight + spacing.xxl}
-          keyboardShouldPersistTaps="handled"
-          refreshControl={refreshes ? <PullToRefresh /> : undefined}
-        >
-          {children}
-        </Keyboard.Scroll>
-      )}
-      {!!footer && (
-        <Keyboard.Footer
-          below={tabBarHeight ?? insets.bottom}
-          style={{
-            backgroundColor: colors.ground,
-            borderTopWidth: snug ? 0 : 1,
-            borderColor: colors.border,
-          }}
-        >
-          <View
-            style={[$column, $footer]}
-            onLayout={({ nativeEvent }) => setFooterHeight(nativeEvent.layout.height)}
+      <Browser.Form>
+        {title !== undefined && <Header title={title} actions={actions} onBack={back} />}
+        <OfflineBanner />
+        {!!pinned && (
+          <View style={{ borderBottomWidth: 1, borderColor: colors.border }}>{pinned}</View>
+        )}
+        {preset === "fixed" ? (
+          <View style={[$fill, $column]}>{children}</View>
+        ) : (
+          <Keyboard.Scroll
+            style={snug ? $snug : $fill}
+            contentContainerStyle={[$column, $content]}
+            clearance={footerHeight + spacing.xxl}
+            keyboardShouldPersistTaps="handled"
+            refreshControl={refreshes ? <PullToRefresh /> : undefined}
           >
-            {footer}
-          </View>
-        </Keyboard.Footer>
-      )}
+            {children}
+          </Keyboard.Scroll>
+        )}
+        {!!footer && (
+          <Keyboard.Footer
+            below={tabBarHeight ?? insets.bottom}
+            style={{
+              backgroundColor: colors.ground,
+              borderTopWidth: snug ? 0 : 1,
+              borderColor: colors.border,
+            }}
+          >
+            <View
+              style={[$column, $footer]}
+              onLayout={({ nativeEvent }) => setFooterHeight(nativeEvent.layout.height)}
+            >
+              {footer}
+            </View>
+          </Keyboard.Footer>
+        )}
+      </Browser.Form>{" "}
     </View>
   )
 }

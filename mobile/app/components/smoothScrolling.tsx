@@ -1,14 +1,16 @@
 import { type ReactElement, startTransition } from "react"
 import { Platform, type ScrollViewProps, View, type ViewProps } from "react-native"
 
-import { Scroller } from "./desk/Scroller"
+import { Scroller } from "./browser/Scroller"
 
 const Yielding = ({ onScroll, ...rest }: ScrollViewProps): ReactElement => (
   <Scroller {...rest} onScroll={(event) => startTransition(() => onScroll?.(event))} />
 )
 
-/** Marked, so that the keyboard can be given the rows in their order. */
-const Cell = (props: ViewProps): ReactElement => <View {...props} testID="row" />
+/** Says which row it shows, so that Tab can take the rows in their order. */
+const Cell = ({ index, ...rest }: ViewProps & { index: number }): ReactElement => (
+  <View {...rest} {...{ dataSet: { row: index } }} />
+)
 
 /**
  * FlashList's props for a browser, where script and frames share a thread. Rows that are still out

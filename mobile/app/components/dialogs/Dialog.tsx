@@ -12,8 +12,8 @@ import { useSafeAreaInsets } from "react-native-safe-area-context"
 import { t } from "@/i18n"
 import { radius, sizes, spacing, useColors } from "@/theme"
 
+import { Browser } from "../browser/Browser"
 import { CoveredContext } from "../Covered"
-import { desk } from "../desk/desk"
 import { Keyboard } from "../keyboard/Keyboard"
 import { Column } from "../Layout"
 import { Text } from "../Text"
@@ -51,15 +51,15 @@ export function Dialog(props: DialogProps): ReactElement {
   const insets = useSafeAreaInsets()
   const $safe = { marginTop: insets.top, marginBottom: insets.bottom }
   // Asked in the same panel, since iOS cannot take two dialogs away at once.
-  const [doubting, setDoubting] = useState(false)
+  const [askingToDiscard, setAskingToDiscard] = useState(false)
   const discard = t("common.discard", { returnObjects: true })
-  const { title, message } = doubting ? discard : content
+  const { title, message } = askingToDiscard ? discard : content
 
   const onGone = useContext(DialogExit) ?? undefined
   useEffect(() => {
     if (Platform.OS !== "ios" || covered) onGone?.()
   }, [onGone, covered])
-  useEffect(() => desk.recoverFocus, [doubting, interruption])
+  useEffect(() => Browser.restoreFocus, [askingToDiscard, interruption])
 
   const open = useContext(OpenDialogs)
   const leaving = !!onGone
@@ -78,29 +78,32 @@ export function Dialog(props: DialogProps): ReactElement {
       aria-label={title}
       visible={!onGone && !covered}
       onDismiss={onGone}
-      onRequestClose={unsaved ? () => setDoubting(!doubting) : onClose}
+      onRequestClose={unsaved ? () => setAskingToDiscard(!askingToDiscard) : onClose}
     >
       <Keyboard.Avoider style={[$fill, { backgroundColor: colors.scrim }]}>
         <View style={[$fill, $centre, $safe]}>
           <View style={[$panel, { backgroundColor: colors.surface, borderColor: colors.border }]}>
             <Keyboard.Panel contentContainerStyle={$content} keyboardShouldPersistTaps="handled">
-              <Column gap="xs">
-                <Text role="heading" preset="title">
-                  {title}
-                </Text>
-                {!!message && <Text tone="secondary">{message}</Text>}
-              </Column>
-              {doubting ? (
-                <DialogChoices
-                  {...discard}
-                  subject={title}
-                  destructive
-                  onConfirm={onClose}
-                  onCancel={() => setDoubting(false)}
-                />
-              ) : (
-                children
-              )}
+              <Browser.Form>
+                {" "}
+                <Column gap="xs">
+                  <Text role="heading" preset="title">
+                    {title}
+                  </Text>
+                  {!!message && <Text tone="secondary">{message}</Text>}
+                </Column>
+                {askingToDiscard ? (
+                  <DialogChoices
+                    {...discard}
+                    subject={title}
+                    destructive
+                    onConfirm={onClose}
+                    onCancel={() => setAskingToDiscard(false)}
+                  />
+                ) : (
+                  children
+                )}
+              </Browser.Form>
             </Keyboard.Panel>
           </View>
           {!holdsInput && (

@@ -1,7 +1,7 @@
 import { Fragment } from "react"
 import { ScrollView, View } from "react-native"
 
-import { Scroller } from "../desk/Scroller"
+import { Scroller } from "../browser/Scroller"
 import type { KeyboardViews } from "./types"
 
 export const Keyboard: KeyboardViews = {

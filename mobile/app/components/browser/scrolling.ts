@@ -1,4 +1,4 @@
-import { frontLayer } from "./focus"
+import { frontForm } from "./focus"
 
 const LINE = 40
 
@@ -12,10 +12,10 @@ const scrolls = (element: Element): boolean =>
 const isInScroller = (element: Element | null): boolean =>
   !!element && (mayScroll(element) || isInScroller(element.parentElement))
 
-/** The page itself never scrolls, so what would scroll it goes to the front layer's scroller. */
+/** The page itself never scrolls, so what would scroll it goes to the front form's scroller. */
 function scrollerFor({ target }: Event): Element | undefined {
   if (isInScroller(target as Element)) return undefined
-  return [...(frontLayer()?.querySelectorAll("div") ?? [])].find(scrolls)
+  return [...(frontForm()?.querySelectorAll("div") ?? [])].find(scrolls)
 }
 
 export function onWheel(event: WheelEvent): void {

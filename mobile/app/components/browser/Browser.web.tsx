@@ -5,15 +5,29 @@ import { t } from "@/i18n"
 import { palettes } from "@/theme"
 
 import { CoveredContext } from "../Covered"
-import { recoverFocus, rememberFocus } from "./focus"
+import { restoreFocus, rememberFocus } from "./focus"
 import { onKey } from "./keys"
 import { onWheel } from "./scrolling"
-import type { Desk } from "./types"
+import type { BrowserSupport } from "./types"
 
-export const desk: Desk = {
-  recoverFocus,
+/** In these fields Enter runs the search or opens the picker. */
+const OWN_ENTER = "[role=searchbox], [type=date], [type=time]"
 
-  useWindow(scheme) {
+export const Browser: BrowserSupport = {
+  Form: ({ children }) => (
+    <form noValidate style={$noBox} onSubmit={(event) => event.preventDefault()}>
+      {children}
+    </form>
+  ),
+
+  HiddenSubmit({ disabled, onSubmit }) {
+    const submit = (): unknown => document.activeElement?.matches(OWN_ENTER) || onSubmit()
+    return <input type="submit" hidden disabled={disabled} onClick={submit} />
+  },
+
+  restoreFocus,
+
+  usePageSetup(scheme) {
     useEffect(() => {
       const { ground } = palettes[scheme]
       document.documentElement.style.colorScheme = scheme
@@ -32,23 +46,25 @@ export const desk: Desk = {
     }, [])
   },
 
-  useArrival(title) {
+  useTitleAndFocus(title) {
     const navigation = useContext(NavigationContext)
     const covered = useContext(CoveredContext)
     useEffect(() => {
       if (covered) return
-      const arrive = (): void => {
+      const onFocus = (): void => {
         document.title = [title, t("common.appName")].filter(Boolean).join(" · ")
-        recoverFocus()
+        restoreFocus()
       }
       const before = document.title
-      const isSheet = !!document.querySelector("[aria-modal] [data-testid=screen]")
-      if (!navigation || navigation.isFocused()) arrive()
-      const stop = navigation?.addListener("focus", arrive)
+      if (!navigation || navigation.isFocused()) onFocus()
+      const stop = navigation?.addListener("focus", onFocus)
       return () => {
         stop?.()
-        if (isSheet) document.title = before
+        // The screen under a closing sheet gets no focus event, so its title is put back here.
+        if (navigation?.isFocused()) document.title = before
       }
     }, [navigation, covered, title])
   },
 }
+
+const $noBox = { display: "contents" }

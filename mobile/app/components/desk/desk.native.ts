@@ -1,3 +1,0 @@
-import type { Desk } from "./types"
-
-export const desk: Desk = { useWindow() {}, useArrival() {}, recoverFocus() {} }
