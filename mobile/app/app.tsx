@@ -50,12 +50,14 @@ const Providers = observer(function Providers({ device, services, queries, outbo
                 <StatusBar style={device.scheme === "dark" ? "light" : "dark"} />
                 <Keyboard.Provider>
                   <View role="main" style={$fill}>
-                    <CrashBoundary onRepeat={dropAnswers}>
-                      <ToastHost scope={device.token}>
-                        <DialogHost scope={device.personal.id} expired={device.expired}>
-                          <RootNavigator />
-                        </DialogHost>
-                      </ToastHost>
+                    <CrashBoundary drafts={device.personal.formDrafts} onRepeat={dropAnswers}>
+                      {(restarted) => (
+                        <ToastHost scope={device.token}>
+                          <DialogHost scope={device.personal.id} expired={device.expired}>
+                            <RootNavigator afterCrash={restarted} />
+                          </DialogHost>
+                        </ToastHost>
+                      )}
                     </CrashBoundary>
                   </View>
                 </Keyboard.Provider>

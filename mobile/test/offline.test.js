@@ -255,7 +255,7 @@ test("after a crash, the form opens again with what was typed", async () => {
   jest.spyOn(console, "error").mockImplementation(() => {})
   const owner = await server.newOwner()
   const network = await open(owner, "agents/new")
-  await fill({ Name: "Grace Otieno" })
+  for (const Name of ["G", "Grace", "Grace Otieno"]) await fill({ Name })
   await network.idle()
   // The list under the form cannot draw this.
   const broken = { ok: true, data: { items: [null], total: 1, nextCursor: null } }

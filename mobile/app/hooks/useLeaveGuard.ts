@@ -4,9 +4,7 @@ import { Platform } from "react-native"
 
 import { t } from "@/i18n"
 
-import { useDialogs } from "./useDialogs"
-import { type Typing, useRescue } from "./useRescue"
-import { useRetries } from "./useToast"
+import { type Typing, useFormDraft } from "./useFormDraft"
 
 /**
  * Asks before leaving a screen that has unsaved input. The returned function lets the next
@@ -16,7 +14,7 @@ export function useLeaveGuard<Typed>(unsaved: boolean, typing?: Typing<Typed>): 
   const navigation = useNavigation()
   const dialogs = useDialogs()
   const released = useRef(false)
-  useRescue(unsaved, typing)
+  useFormDraft(unsaved, typing)
   // A toast's Try again knows nothing of what has been typed since.
   const retries = useRetries()
   useEffect(() => (unsaved ? retries.suspend() : undefined), [retries, unsaved])

@@ -32,6 +32,7 @@ export interface SchemaForm<Values extends FieldValues, Output>
   /** The fields that were changed. An edit that is queued keeps them, in case it is refused. */
   typed(): Record<string, unknown>
   retype(typed: Record<string, unknown>): void
+  onInput(listener: () => void): () => void
   /** Call before leaving after a save, so that nobody is asked about unsaved input. */
   release(): void
 }
@@ -61,18 +62,19 @@ export function useSchemaForm<
   })
   const { isDirty, dirtyFields, isSubmitting, errors } = form.formState
 
-  // A refused edit was typed over the values of its own day, which may have moved since.
+  // A refused edit is corrected against the record as it was then, which may have changed since.
   const [firstSeen] = useState(useCorrection()?.origin?.seen)
   const [seen, setSeen] = useState(record && firstSeen ? { ...record, ...firstSeen } : record)
-  const holds = isDirty || isSubmitting || !!dirty || !!firstSeen
+  const isEditing = isDirty || isSubmitting || !!dirty || !!firstSeen
   const latest = useLatest({ form, initial, seen })
   useEffect(() => {
     const { form, initial, seen } = latest()
     // The values are asked too, since `isDirty` comes a render after the first key.
-    if (holds || record === seen || !same(form.getValues(), form.formState.defaultValues)) return
+    if (isEditing || record === seen || !same(form.getValues(), form.formState.defaultValues))
+      return
     setSeen(record)
     if (!same(form.getValues(), initial)) form.reset(initial, { keepErrors: true })
-  }, [latest, record, holds])
+  }, [latest, record, isEditing])
 
   function showFailure(failure: Failure): void {
     // A deleted record has no row in its picker, so nobody could untick it.
@@ -99,14 +101,18 @@ export function useSchemaForm<
       form.setValue(name as FieldPath<Values>, value as never, { shouldDirty: true })
   }
 
+  const onInput = (callback: () => void): (() => void) =>
+    form.subscribe({ formState: { values: true }, callback })
+
   const unsaved = guarded && (isDirty || Object.keys(dirtyFields).length > 0)
-  const release = useLeaveGuard(unsaved, guarded ? { typed, retype } : undefined)
+  const release = useLeaveGuard(unsaved, guarded ? { typed, retype, onInput } : undefined)
 
   return {
     ...form,
     seen,
     typed,
     retype,
+    onInput,
     showFailure,
     release,
     submitting: isSubmitting,

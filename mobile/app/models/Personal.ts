@@ -3,6 +3,7 @@ import { types } from "mobx-state-tree"
 
 import { Chat } from "./Chat"
 import { Drafts } from "./Drafts"
+import { FormDrafts } from "./FormDrafts"
 
 /**
  * What the device keeps for one member. It survives an expired token, and is replaced on signing
@@ -18,4 +19,5 @@ export const Personal = types
     /** Changes when the device changes hands. */
     id: randomUUID(),
     drafts: Drafts.create(),
+    formDrafts: new FormDrafts(),
   }))

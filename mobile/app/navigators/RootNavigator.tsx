@@ -2,13 +2,16 @@ import {
   DarkTheme,
   type InitialState,
   NavigationContainer,
+  type NavigationState,
+  type PartialState,
   type Theme,
   useNavigationContainerRef,
 } from "@react-navigation/native"
 import { createNativeStackNavigator } from "@react-navigation/native-stack"
 import { type ReactElement, useContext, useEffect, useMemo, useState } from "react"
 
-import { type Rescue, RescueContext } from "@/hooks/useRescue"
+import { useDevice } from "@/models"
+import type { FormDrafts } from "@/models/FormDrafts"
 import { LinkScreen } from "@/screens/AccountScreen/LinkScreen"
 import { useServices } from "@/services"
 import { palettes, type Scheme, SchemeContext } from "@/theme"
@@ -30,22 +33,27 @@ function themeOf(scheme: Scheme): Theme {
   }
 }
 
-/** After a crash, the forms that held input open again, over Home. */
-function reopened(rescue: Rescue | null): InitialState | undefined {
-  if (!rescue?.held.size) return undefined
-  const forms = [...rescue.held.values()].map(({ route }) => route)
+/** After a crash, the screens that had unsaved input open again, over Home. */
+function stateWithDrafts({ recovered }: FormDrafts): InitialState | undefined {
+  if (recovered.size === 0) return undefined
+  const forms = [...recovered.values()].map(({ route }) => route)
   const tab = { name: tabRouteName("Home"), state: { routes: [{ name: "Home" }, ...forms] } }
   return { routes: [{ name: "Main", state: { routes: [tab] } }] }
 }
 
-export function RootNavigator(): ReactElement {
+const routeKeysIn = (
+  state?: NavigationState | PartialState<NavigationState>,
+): (string | undefined)[] =>
+  state?.routes.flatMap((route) => [route.key, ...routeKeysIn(route.state)]) ?? []
+
+export function RootNavigator({ afterCrash }: { afterCrash: boolean }): ReactElement {
   const scheme = useContext(SchemeContext)
   const theme = useMemo(() => themeOf(scheme), [scheme])
   const { notifier } = useServices()
   const navigation = useNavigationContainerRef<RootParams>()
   const [ready, setReady] = useState(false)
-  const rescue = useContext(RescueContext)
-  const [initialState] = useState(() => reopened(rescue))
+  const device = useDevice()
+  const [initialState] = useState(() => stateWithDrafts(device.personal.formDrafts))
   useDownloadApp()
 
   useEffect(() => {
@@ -62,7 +70,8 @@ export function RootNavigator(): ReactElement {
       initialState={initialState}
       ref={navigation}
       onReady={() => setReady(true)}
-      linking={rescue?.restarted ? linkingFromHome : linking}
+      onStateChange={(state) => device.personal.formDrafts.keepOnly(routeKeysIn(state))}
+      linking={afterCrash ? linkingFromHome : linking}
       documentTitle={{ enabled: false }}
     >
       <Stack.Navigator screenOptions={{ headerShown: false }}>

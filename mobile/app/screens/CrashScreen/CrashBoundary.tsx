@@ -1,65 +1,58 @@
-import { Component, type PropsWithChildren, type ReactNode } from "react"
+import { Component, type ReactNode } from "react"
 import { Platform } from "react-native"
 
 import { Button, Card, Screen, Text } from "@/components"
 import { config } from "@/config"
-import { type Rescue, RescueContext } from "@/hooks/useRescue"
 import { t } from "@/i18n"
+import type { FormDrafts } from "@/models/FormDrafts"
 
-interface CrashBoundaryProps extends PropsWithChildren {
+interface CrashBoundaryProps {
+  drafts: FormDrafts
   /** Runs before each restart but the first, as trying again has not helped. */
   onRepeat(): void
+  children(restarted: boolean): ReactNode
 }
 
 interface State {
   error: Error | null
-  holdsInput?: boolean
+  restarted: boolean
 }
 
-/** The store, the cache and the outbox live above this. What was typed is taken from the forms. */
+/** The store, the cache and the outbox live above this, so they survive a crash. */
 export class CrashBoundary extends Component<CrashBoundaryProps, State> {
-  state: State = { error: null }
-  private rescue: Rescue = { restarted: false, forms: new Set(), held: new Map() }
+  state: State = { error: null, restarted: false }
 
-  static getDerivedStateFromError(error: Error): State {
+  static getDerivedStateFromError(error: Error): Partial<State> {
     return { error }
   }
 
-  // React calls this before it cleans up the effects of the screens that it has dropped.
-  componentDidCatch(): void {
-    const { forms, held } = this.rescue
-    for (const giveUp of forms) {
-      const rescued = giveUp()
-      if (rescued) held.set(rescued.route.key, rescued)
-    }
-    this.setState({ holdsInput: held.size > 0 })
-  }
-
-  private restart = (): void => {
-    if (this.rescue.restarted) this.props.onRepeat()
-    this.rescue.restarted = true
+  /** Dropping the drafts is the way out if a form itself is what crashes. */
+  private restart(drafts: "keep" | "drop"): void {
+    this.props.drafts.recover()
+    if (drafts === "drop") this.props.drafts.recovered.clear()
+    if (this.state.restarted) this.props.onRepeat()
     if (Platform.OS === "web") window.history.replaceState(null, "", `${config.webBase}/`)
-    this.setState({ error: null })
-  }
-
-  /** The way out if the form itself is what crashes. */
-  private startAfresh = (): void => {
-    this.rescue.held.clear()
-    this.restart()
+    this.setState({ error: null, restarted: true })
   }
 
   render(): ReactNode {
-    const { error, holdsInput } = this.state
-    if (!error) return <RescueContext value={this.rescue}>{this.props.children}</RescueContext>
+    const { error, restarted } = this.state
+    const { drafts, children } = this.props
+    if (!error) return children(restarted)
+    const hasDrafts = drafts.open.size + drafts.recovered.size > 0
     const footer = (
       <>
         <Button
           preset="primary"
-          label={t(holdsInput ? "common.crash.resume" : "common.retry")}
-          onPress={this.restart}
+          label={t(hasDrafts ? "common.crash.resume" : "common.retry")}
+          onPress={() => this.restart("keep")}
         />
-        {holdsInput && (
-          <Button preset="quiet" label={t("common.crash.drop")} onPress={this.startAfresh} />
+        {hasDrafts && (
+          <Button
+            preset="quiet"
+            label={t("common.crash.drop")}
+            onPress={() => this.restart("drop")}
+          />
         )}
       </>
     )
