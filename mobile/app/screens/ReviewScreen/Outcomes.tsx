@@ -1,39 +1,43 @@
-import type { ReactElement } from "react"
+import type { Dispatch, ReactElement } from "react"
 
 import { Banner, Button, Column, Row, StatusLabel } from "@/components"
 import { t } from "@/i18n"
 
-import type { Approvals } from "./useApprovals"
+import type { ReviewAction, ReviewState } from "./reviewState"
 
 interface OutcomesProps {
-  approvals: Approvals
-  shownId: string | undefined
+  state: ReviewState
+  dispatch: Dispatch<ReviewAction>
   onOpen(id: string): void
 }
 
 /** How the last decision went, and the earliest one that the server refused. */
-export function Outcomes({ approvals, shownId, onOpen }: OutcomesProps): ReactElement | undefined {
-  const { last, dismiss } = approvals
-  const [refusal] = approvals.refusals
+export function Outcomes({ state, dispatch, onOpen }: OutcomesProps): ReactElement | undefined {
+  const { outcome, shownId } = state
+  const [refusal] = state.refusals
   if (refusal) {
     const { id, title, message } = refusal
+    const dismiss = (): void => dispatch({ type: "dismissed", id })
     const open = (): void => {
-      dismiss(id)
+      dismiss()
       onOpen(id)
     }
     return (
       <Banner preset="error" title={title} message={message}>
         <Row>
           {id !== shownId && <Button compact label={t("review.refused.open")} onPress={open} />}
-          <Button preset="quiet" label={t("common.dismiss")} onPress={() => dismiss(id)} />
+          <Button preset="quiet" label={t("common.dismiss")} onPress={dismiss} />
         </Row>
       </Banner>
     )
   }
   return (
-    last && (
+    outcome && (
       <Column role="status" aria-live="polite">
-        <StatusLabel icon={last.saving ? "sync-outline" : "checkmark-done"} label={last.text} />
+        <StatusLabel
+          icon={outcome.savingId ? "sync-outline" : "checkmark-done"}
+          label={outcome.text}
+        />
       </Column>
     )
   )

@@ -1,5 +1,4 @@
 import type { AgentDetail, AgentDocument } from "@field-agency/core"
-import { useIsFocused } from "@react-navigation/native"
 import { type ReactElement, type ReactNode, useState } from "react"
 import { ScrollView } from "react-native"
 
@@ -22,26 +21,22 @@ interface ReviewPaneProps {
   /** How the earlier decisions went. */
   outcomes: ReactNode
   isLast: boolean
+  untouched: boolean
   onApprove(agent: AgentDetail): void
   /** A decision has been saved, and there is no more to do about this agent. */
   onDecided(agent: AgentDetail, outcome: string): void
-  /** One has been saved, and other documents still wait. */
-  onActed(): void
+  onDocumentJudged(agent: AgentDetail, othersWait: boolean): void
   onNext(overtaken: boolean): void
 }
 
 /** One agent under review. Key it by the agent. */
 export function ReviewPane(props: ReviewPaneProps): ReactElement {
-  const { live, header, outcomes, isLast, onApprove, onDecided, onActed, onNext } = props
+  const { live, header, outcomes, isLast, untouched, onApprove, onDecided, onNext } = props
   const seen = useSeenAgent(live)
   const { agent } = seen
   const { name, queuedAt } = agent
-  const decisions = useDecisions(agent)
-  const [wasQueued] = useState(!!queuedAt)
+  const verdicts = useVerdicts(agent)
   const online = useOnline()
-  const [acted, setActed] = useState(false)
-  // What happens while another screen covers this one may be the manager's own doing.
-  if (!useIsFocused() && !queuedAt && !acted) setActed(true)
 
   // A document keeps its place when it is accepted, so that the page does not jump.
   const [order] = useState(() => inReviewOrder(agent).map(({ kind }) => kind))
@@ -51,12 +46,13 @@ export function ReviewPane(props: ReviewPaneProps): ReactElement {
     (one, other) => order.indexOf(one.kind) - order.indexOf(other.kind),
   )
   const pending = documents.filter(({ review }) => review === "pending")
-  const overtaken = wasQueued && !acted && !decisions.busy
+  const overtaken = untouched && !verdicts.busy
 
   async function judge(document: AgentDocument, verdict: "accept" | "sendBack"): Promise<void> {
-    if (!(await decisions[verdict](document))) return
-    setActed(true)
-    if (pending.some(({ id }) => id !== document.id)) return onActed()
+    if (!(await verdicts[verdict](document))) return
+    const othersWait = pending.some(({ id }) => id !== document.id)
+    props.onDocumentJudged(agent, othersWait)
+    if (othersWait) return
     if (verdict === "sendBack") onDecided(agent, t("review.outcome.sentBack", { name }))
     else if (agent.status === "active") onDecided(agent, t("review.outcome.renewed", { name }))
   }

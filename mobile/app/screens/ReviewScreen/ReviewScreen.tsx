@@ -1,5 +1,6 @@
 import { api } from "@field-agency/core"
-import { type ReactElement, useEffect } from "react"
+import { useIsFocused } from "@react-navigation/native"
+import { type ReactElement, useEffect, useReducer } from "react"
 
 import { LoadingState, Button, EmptyState, type HeaderProps, Screen } from "@/components"
 import { useLatest, useNoMailServer, useRead } from "@/hooks"
@@ -9,7 +10,8 @@ import type { ScreenProps } from "@/navigators"
 import { emptyQueue } from "./emptyQueue"
 import { Outcomes } from "./Outcomes"
 import { ReviewPane } from "./ReviewPane"
-import { useApprovals } from "./useApprovals"
+import { INITIAL_REVIEW, reviewReducer } from "./reviewState"
+import { useApprove } from "./useApprove"
 import { useQueue } from "./useQueue"
 import { useReadyForReview } from "./useReadyForReview"
 
@@ -17,8 +19,11 @@ export function ReviewScreen({ navigation, route }: ScreenProps<"Review">): Reac
   const params = route.params ?? {}
   const { id } = params
   const read = useRead(api.agents.get, { params: { id: id ?? "" } }, { enabled: !!id })
-  const queue = useQueue(params, read.data)
-  const approvals = useApprovals(queue)
+  const [state, dispatch] = useReducer(reviewReducer, INITIAL_REVIEW)
+  const focused = useIsFocused()
+  useEffect(() => dispatch({ type: "shown", agent: read.data, focused }), [read.data, focused])
+  const queue = useQueue(params, read.data, state)
+  const approve = useApprove(dispatch)
   const nextId = queue.next?.id
   const latestNextId = useLatest(nextId)
   useReadyForReview(nextId, "viewer")
@@ -26,7 +31,7 @@ export function ReviewScreen({ navigation, route }: ScreenProps<"Review">): Reac
   useNoMailServer()
 
   const show = (next: string | undefined): void => navigation.setParams({ id: next })
-  const goOn = (): void => show(latestNextId())
+  const showNext = (): void => show(latestNextId())
   useEffect(() => {
     if (!id && nextId) navigation.setParams({ id: nextId })
   }, [navigation, id, nextId])
@@ -38,11 +43,11 @@ export function ReviewScreen({ navigation, route }: ScreenProps<"Review">): Reac
         !queue.exhausted && {
           icon: "play-skip-forward-outline",
           label: t("review.skip"),
-          onPress: goOn,
+          onPress: showNext,
         },
     ],
   }
-  const outcomes = <Outcomes approvals={approvals} shownId={id} onOpen={show} />
+  const outcomes = <Outcomes state={state} dispatch={dispatch} onOpen={show} />
 
   if (read.data)
     return (
@@ -51,17 +56,19 @@ export function ReviewScreen({ navigation, route }: ScreenProps<"Review">): Reac
         live={read.data}
         {...{ header, outcomes }}
         isLast={queue.exhausted}
+        untouched={state.shownId === id && !!state.untouched}
         onApprove={(agent) => {
-          approvals.send(agent)
-          goOn()
+          void approve(agent)
+          showNext()
         }}
-        onDecided={(agent, outcome) => {
-          queue.drop(agent)
-          approvals.note(outcome)
-          goOn()
+        onDecided={(agent, text) => {
+          dispatch({ type: "decided", agent, text })
+          showNext()
         }}
-        onActed={approvals.note}
-        onNext={(overtaken) => (overtaken && queue.apart ? show(queue.apart.id) : goOn())}
+        onDocumentJudged={(agent, othersWait) =>
+          dispatch({ type: "documentJudged", agent, othersWait })
+        }
+        onNext={(overtaken) => (overtaken && queue.halfway ? show(queue.halfway.id) : showNext())}
       />
     )
 
@@ -76,7 +83,7 @@ export function ReviewScreen({ navigation, route }: ScreenProps<"Review">): Reac
               preset="primary"
               label={t(queue.exhausted ? "review.finish" : "review.next")}
               subject={id}
-              onPress={goOn}
+              onPress={showNext}
             />
           </>
         }
