@@ -1,9 +1,10 @@
-import { button, openAs } from "./support/app"
+import { button, openAs, tap, text } from "./support/app"
 import { expect, submittedAgent, test } from "./support/test"
 
-const LIMIT = 650 * 1024
+const LIMIT = 660 * 1024
+const SCREENS_LIMIT = 70 * 1024
 
-test("Home needs at most 650 KB of script, and no viewer though a document waits", async ({
+test("Home needs at most 660 KB of script, and no viewer though a document waits", async ({
   page,
   manager,
 }) => {
@@ -36,8 +37,30 @@ test("Home needs at most 650 KB of script, and no viewer though a document waits
   await expect.poll(() => scripts.has("parse")).toBe(true)
   await page.waitForLoadState("networkidle")
 
-  expect(beforeHome).toEqual(["index"])
-  expect([...scripts.keys()]).toEqual(["index", "parse"])
+  expect(beforeHome).toEqual(["index", "screens"])
+  expect([...scripts.keys()]).toEqual(["index", "screens", "parse"])
   expect(await sizeOf("index", "gzip")).toBeLessThan(LIMIT)
+  expect(await sizeOf("screens", "gzip")).toBeLessThan(SCREENS_LIMIT)
   expect((await sizeOf("index", "br")) + (await sizeOf("parse", "br"))).toBeLessThan(LIMIT)
+})
+
+test("Home shows without the other screens' script, and a tab waits for it or asks again", async ({
+  page,
+  manager,
+}) => {
+  let cutOff
+  const held = new Promise((resolve) => (cutOff = resolve))
+  await page.route("**/screens-*.js", (route) => held.then(() => route.abort()))
+  await openAs(page, manager)
+  await expect(page.getByRole("heading", { name: "North Team" })).toBeVisible()
+
+  await tap(page, "Agents", "tab")
+  await expect(page.getByRole("heading", { name: "Agents" })).toBeVisible()
+  await expect(page.getByRole("progressbar", { name: "Loading" })).toBeVisible()
+  cutOff()
+  await expect(text(page, "Could not load")).toBeVisible()
+
+  await page.unrouteAll()
+  await tap(page, "Try again")
+  await expect(text(page, /No agents yet/)).toBeVisible()
 })

@@ -89,5 +89,10 @@ test("a manager signs in, adds an agent and approves another with no mouse", asy
       await keyboard.press("Tab")
       await expect(row(at)).toBeFocused()
     }
+    for (let at = 28; at >= 0; at--) {
+      await row(at).waitFor()
+      await keyboard.press("Shift+Tab")
+      await expect(row(at)).toBeFocused()
+    }
   })
 })

@@ -1,4 +1,4 @@
-import { openAs, text } from "./support/app"
+import { field, openAs, text } from "./support/app"
 import { expect, person, test } from "./support/test"
 
 const OFFLINE = /^Offline/
@@ -20,7 +20,10 @@ test("with no network, a reload opens the app, signed in, on what it had", async
   await expect
     .poll(kept)
     .toEqual(
-      expect.arrayContaining(["/app/", ...["Ionicons", "/parse-"].map(expect.stringContaining)]),
+      expect.arrayContaining([
+        "/app/",
+        ...["Ionicons", "/screens-", "/parse-"].map(expect.stringContaining),
+      ]),
     )
   expect((await kept()).filter((path) => !path.startsWith("/app/"))).toEqual([])
 
@@ -28,6 +31,11 @@ test("with no network, a reload opens the app, signed in, on what it had", async
   await page.reload()
   await expect(text(page, "Asha Rao")).toBeVisible()
   await expect(text(page, OFFLINE)).toBeVisible()
+
+  await test.step("and so does a screen that was never visited", async () => {
+    await page.goto("/app/settings/agency")
+    await expect(field(page, "Agency name")).toHaveValue("North Team")
+  })
 })
 
 test("the copy that opens offline follows the server to a new release", async ({

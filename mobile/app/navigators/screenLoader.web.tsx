@@ -13,8 +13,6 @@ import type { ScreenName, ScreenProps } from "./types"
 type Props = ScreenProps<ScreenName>
 type Screens = Partial<Record<ScreenName, ComponentType<Props>>>
 
-const UNREACHABLE: Failure = { kind: "unreachable" }
-
 let loaded: Screens = {}
 
 async function loadScreens(): Promise<Screens> {
@@ -25,14 +23,14 @@ async function loadScreens(): Promise<Screens> {
 /** Not `React.lazy`, which cannot retry, and shows its fallback even once the script is there. */
 function LazyScreen(props: Props): ReactElement {
   const { name } = props.route
-  const online = useOnline()
   const [screens, setScreens] = useState(loaded)
   const [failure, setFailure] = useState<Failure>()
   const Screen = screens[name]
 
   useEffect(() => {
-    if (!Screen) loadScreens().then(setScreens, () => setFailure(UNREACHABLE))
-  }, [Screen, failure, online])
+    if (!Screen && !failure)
+      loadScreens().then(setScreens, () => setFailure({ kind: "unreachable" }))
+  }, [Screen, failure])
 
   if (Screen) return <Screen {...props} />
   const title = TABS.find(({ root }) => root === name)?.label ?? t("common.appName")
