@@ -77,8 +77,7 @@ test("every screen draws the sample agency in one round trip, and in none the ne
   }
 
   for (const { name, path, tab } of ALL_SCREENS) {
-    const leave = () =>
-      name === tab.root || act(async () => focused(name).props.navigation.goBack())
+    const leave = () => name === tab || act(async () => focused(name).props.navigation.goBack())
     const links = linksTo({ name, path }, samples)
     for (const link of links) {
       cache().removeQueries({ type: "inactive" })

@@ -7,7 +7,7 @@ import { t } from "@/i18n"
 import { type Colors, type IconName, radius, sizes, spacing, type Tone, useColors } from "@/theme"
 
 import { Browser } from "./browser/Browser"
-import { Icon, type IconName } from "./Icon"
+import { Icon } from "./Icon"
 import { Column } from "./Layout"
 import { Text } from "./Text"
 import { $ringOutside, Touchable } from "./Touchable"
@@ -51,8 +51,8 @@ export function Button(props: ButtonProps): ReactElement {
   const { label, onPress, preset = "outline", icon, compact, fill, loading } = props
   const offline = !useOnline() && props.needsConnection && !loading
   const disabled = props.disabled || offline
-  const settled = useSettled(props.subject)
-  const inactive = disabled || loading || !settled
+  const stable = useIsStable(props.subject)
+  const inactive = disabled || loading || !stable
   const spoken = props.spokenLabel ?? label
   const colors = useColors()
   const usual: Look = PRESETS[preset]

@@ -4,7 +4,9 @@ import { Platform } from "react-native"
 
 import { t } from "@/i18n"
 
+import { useDialogs } from "./useDialogs"
 import { type Typing, useFormDraft } from "./useFormDraft"
+import { useRetries } from "./useToast"
 
 /**
  * Asks before leaving a screen that has unsaved input. The returned function lets the next

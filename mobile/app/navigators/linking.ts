@@ -34,7 +34,7 @@ const byUrl = {
     const route = { name: match.name, params: match.params }
     const tab = tabOf(route.name)
     if (!tab) return { routes: [route] }
-    const stack = route.name === tab.root ? [route] : [{ name: tab.root }, route]
+    const stack = route.name === tab ? [route] : [{ name: tab }, route]
     const tabs = { routes: [{ name: tabRouteName(tab), state: { routes: stack } }] }
     return { routes: [{ name: "Main", state: tabs }] }
   },

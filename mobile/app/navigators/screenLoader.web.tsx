@@ -1,6 +1,6 @@
 import { type ComponentType, type ReactElement, useEffect, useState } from "react"
 
-import { AwaitingScreen } from "@/components"
+import { LoadingScreen } from "@/components"
 import { useOnline } from "@/hooks"
 import { t } from "@/i18n"
 import { HomeScreen } from "@/screens/HomeScreen/HomeScreen"
@@ -24,7 +24,7 @@ async function loadScreens(): Promise<Screens> {
 function LazyScreen(props: Props): ReactElement {
   const { name } = props.route
   const [screens, setScreens] = useState(loaded)
-  const [failure, setFailure] = useState<Failure>()
+  const [failure, setFailure] = useState<Failure | null>(null)
   const Screen = screens[name]
 
   useEffect(() => {
@@ -34,7 +34,7 @@ function LazyScreen(props: Props): ReactElement {
 
   if (Screen) return <Screen {...props} />
   const title = TABS.find(({ root }) => root === name)?.label ?? t("common.appName")
-  return <AwaitingScreen title={title} read={{ failure, refetch: () => setFailure(undefined) }} />
+  return <LoadingScreen title={title} read={{ failure, refetch: async () => setFailure(null) }} />
 }
 
 export const componentFor = (name: ScreenName): ComponentType =>

@@ -34,8 +34,8 @@ export function ReviewPane(props: ReviewPaneProps): ReactElement {
   const { live, header, outcomes, isLast, untouched, onApprove, onDecided, onNext } = props
   const seen = useSeenAgent(live)
   const { agent } = seen
-  const { name, queuedAt } = agent
-  const verdicts = useVerdicts(agent)
+  const { name } = agent
+  const decisions = useDecisions(agent)
   const online = useOnline()
 
   // A document keeps its place when it is accepted, so that the page does not jump.
@@ -46,10 +46,10 @@ export function ReviewPane(props: ReviewPaneProps): ReactElement {
     (one, other) => order.indexOf(one.kind) - order.indexOf(other.kind),
   )
   const pending = documents.filter(({ review }) => review === "pending")
-  const overtaken = untouched && !verdicts.busy
+  const overtaken = untouched && !decisions.busy
 
   async function judge(document: AgentDocument, verdict: "accept" | "sendBack"): Promise<void> {
-    if (!(await verdicts[verdict](document))) return
+    if (!(await decisions[verdict](document))) return
     const othersWait = pending.some(({ id }) => id !== document.id)
     props.onDocumentJudged(agent, othersWait)
     if (othersWait) return

@@ -2,7 +2,7 @@ import { api } from "@field-agency/core"
 import { useIsFocused } from "@react-navigation/native"
 import { type ReactElement, useEffect, useReducer } from "react"
 
-import { LoadingState, Button, EmptyState, type HeaderProps, Screen } from "@/components"
+import { Button, EmptyState, type HeaderProps, LoadingState, Screen } from "@/components"
 import { useLatest, useNoMailServer, useRead } from "@/hooks"
 import { t } from "@/i18n"
 import type { ScreenProps } from "@/navigators"
