@@ -37,8 +37,12 @@ export function App({ services }: AppProps): ReactElement {
 }
 
 const Providers = observer(function Providers({ device, services, queries, outbox }: Runtime) {
-  // A saved answer that cannot be drawn would crash every start. Offline, it cannot be replaced.
-  const dropAnswers = (): unknown => onlineManager.isOnline() && queries.clear()
+  const [afterCrash, setAfterCrash] = useState(false)
+  function onRestart(): void {
+    // A saved answer that cannot be drawn would crash every start. Offline, it cannot be replaced.
+    if (afterCrash && onlineManager.isOnline()) queries.clear()
+    setAfterCrash(true)
+  }
   Browser.usePageSetup(device.scheme)
   return (
     <DeviceContext value={device}>
@@ -50,14 +54,12 @@ const Providers = observer(function Providers({ device, services, queries, outbo
                 <StatusBar style={device.scheme === "dark" ? "light" : "dark"} />
                 <Keyboard.Provider>
                   <View role="main" style={$fill}>
-                    <CrashBoundary drafts={device.personal.formDrafts} onRepeat={dropAnswers}>
-                      {(restarted) => (
-                        <ToastHost scope={device.token}>
-                          <DialogHost scope={device.personal.id} expired={device.expired}>
-                            <RootNavigator afterCrash={restarted} />
-                          </DialogHost>
-                        </ToastHost>
-                      )}
+                    <CrashBoundary drafts={device.personal.formDrafts} onRestart={onRestart}>
+                      <ToastHost scope={device.token}>
+                        <DialogHost scope={device.personal.id} expired={device.expired}>
+                          <RootNavigator afterCrash={afterCrash} />
+                        </DialogHost>
+                      </ToastHost>
                     </CrashBoundary>
                   </View>
                 </Keyboard.Provider>

@@ -101,7 +101,7 @@ export function Screen(props: ScreenProps): ReactElement {
             </View>
           </Keyboard.Footer>
         )}
-      </Browser.Form>{" "}
+      </Browser.Form>
     </View>
   )
 }

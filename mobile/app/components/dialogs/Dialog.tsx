@@ -85,7 +85,6 @@ export function Dialog(props: DialogProps): ReactElement {
           <View style={[$panel, { backgroundColor: colors.surface, borderColor: colors.border }]}>
             <Keyboard.Panel contentContainerStyle={$content} keyboardShouldPersistTaps="handled">
               <Browser.Form>
-                {" "}
                 <Column gap="xs">
                   <Text role="heading" preset="title">
                     {title}

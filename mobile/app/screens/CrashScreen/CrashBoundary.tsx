@@ -8,21 +8,19 @@ import type { FormDrafts } from "@/models/FormDrafts"
 
 interface CrashBoundaryProps {
   drafts: FormDrafts
-  /** Runs before each restart but the first, as trying again has not helped. */
-  onRepeat(): void
-  children(restarted: boolean): ReactNode
+  onRestart(): void
+  children: ReactNode
 }
 
 interface State {
   error: Error | null
-  restarted: boolean
 }
 
 /** The store, the cache and the outbox live above this, so they survive a crash. */
 export class CrashBoundary extends Component<CrashBoundaryProps, State> {
-  state: State = { error: null, restarted: false }
+  state: State = { error: null }
 
-  static getDerivedStateFromError(error: Error): Partial<State> {
+  static getDerivedStateFromError(error: Error): State {
     return { error }
   }
 
@@ -30,15 +28,15 @@ export class CrashBoundary extends Component<CrashBoundaryProps, State> {
   private restart(drafts: "keep" | "drop"): void {
     this.props.drafts.recover()
     if (drafts === "drop") this.props.drafts.recovered.clear()
-    if (this.state.restarted) this.props.onRepeat()
+    this.props.onRestart()
     if (Platform.OS === "web") window.history.replaceState(null, "", `${config.webBase}/`)
-    this.setState({ error: null, restarted: true })
+    this.setState({ error: null })
   }
 
   render(): ReactNode {
-    const { error, restarted } = this.state
+    const { error } = this.state
     const { drafts, children } = this.props
-    if (!error) return children(restarted)
+    if (!error) return children
     const hasDrafts = drafts.open.size + drafts.recovered.size > 0
     const footer = (
       <>
