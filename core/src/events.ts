@@ -1,6 +1,6 @@
 import type { TaskShare } from "./schemas/tasks"
 
-/** What the socket says. A message names what changed; the listener fetches the rest. */
+/** A WebSocket message. It names what changed; the listener fetches the rest. */
 export type LiveEvent =
   | { type: "agent.documents_submitted"; agentId: string }
   /** Without `agentId`, any number of agents changed. */
@@ -25,11 +25,11 @@ export type LiveEvent =
       shareId: string
       agentId?: string
       progress?: Pick<TaskShare, "doneQty" | "status">
-      /** What that report moved them to. */
+      /** The versions after that progress report. */
       versions?: { task: number; share: number }
     }
   | { type: "faq.changed" }
-  /** Heard by that agent alone. */
+  /** Sent only to that agent. */
   | { type: "notice"; agentId: string; id: string; title: string; body: string }
 
 /** Apps cannot see the protocol's own pings, so a client may send this text and is sent it back. */

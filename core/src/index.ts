@@ -1,4 +1,5 @@
-export { api } from "./api"
+/** The whole API, by area: `api.agents.approve`. */
+export * as api from "./api"
 export { pathOf } from "./api/endpoint"
 export type { Access, AnswerOf, Checked, Endpoint, ParamsOf, Sent } from "./api/endpoint"
 export * from "./events"

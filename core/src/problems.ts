@@ -2,7 +2,7 @@ import type { ZodError } from "zod"
 
 import type { LastChange } from "./schemas/history"
 
-/** Every way the API says no: its HTTP status, and the words used when a caller gives none. */
+/** Every error code, with its HTTP status and default message. */
 export const PROBLEMS = {
   unreadable: [400, "The request could not be read."],
   unauthenticated: [401, "Sign in to continue."],
@@ -35,7 +35,7 @@ export type ProblemCode = keyof typeof PROBLEMS
 export type SignOutReason = "removed"
 export type FieldMessages = Record<string, string>
 
-interface ProblemFacts {
+interface ProblemExtras {
   /** With `stale`: who last changed the record, where that is known. */
   lastChange?: LastChange
   /** With `invalid`: the ids in the request that name no record. */
@@ -44,8 +44,8 @@ interface ProblemFacts {
   reason?: SignOutReason
 }
 
-/** An error as it crosses the wire (RFC 9457). */
-export interface ProblemBody extends ProblemFacts {
+/** The body of an error response (RFC 9457). */
+export interface ProblemBody extends ProblemExtras {
   status: number
   code: ProblemCode
   detail: string
@@ -53,7 +53,7 @@ export interface ProblemBody extends ProblemFacts {
 }
 
 export class Problem extends Error {
-  private facts: ProblemFacts = {}
+  private extras: ProblemExtras = {}
 
   constructor(
     readonly code: ProblemCode,
@@ -76,13 +76,13 @@ export class Problem extends Error {
     return new Problem("invalid", field && `${field}: ${message}`, fields)
   }
 
-  with(facts: ProblemFacts): this {
-    this.facts = facts
+  with(extras: ProblemExtras): this {
+    this.extras = extras
     return this
   }
 
   get body(): ProblemBody {
     const { code, message: detail, fields } = this
-    return { status: PROBLEMS[code][0], code, detail, fields, ...this.facts }
+    return { status: PROBLEMS[code][0], code, detail, fields, ...this.extras }
   }
 }

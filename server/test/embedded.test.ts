@@ -6,7 +6,7 @@ import { afterAll, beforeAll, expect, test } from "vitest"
 
 import { startEmbedded } from "../src/platform/database/embedded/connect"
 import { ensureEmbeddedFolder } from "../src/platform/database/embedded/create"
-import { tendEmbedded } from "../src/platform/database/embedded/upkeep"
+import { runMaintenance } from "../src/platform/database/embedded/maintenance"
 import { migrate } from "../src/platform/database/migrate"
 import { scratchFolder } from "./support/process"
 
@@ -43,7 +43,7 @@ test("upkeep vacuums, analyses and checkpoints, so neither a table nor the log k
   const fresh = Number(await value("select pg_relation_size('worn')"))
   for (let round = 0; round < 8; round++) {
     await pool.query("update worn set n = n + 1")
-    await tendEmbedded(pool)
+    await runMaintenance(pool)
   }
   expect(Number(await value("select pg_relation_size('worn')"))).toBeLessThan(fresh * 3)
   expect(await value("select count(*)::int from pg_stats where tablename = 'worn'")).toBe(2)
@@ -58,7 +58,7 @@ test("upkeep reclaims a long value that is rewritten, though its table has few d
   await pool.query("create table long_value as select '' as body")
   for (let round = 0; round < 10; round++) {
     await pool.query("update long_value set body = $1", [randomBytes(400_000).toString("base64")])
-    await tendEmbedded(pool)
+    await runMaintenance(pool)
   }
   expect(Number(await value("select pg_total_relation_size('long_value')"))).toBeLessThan(2_500_000)
 })

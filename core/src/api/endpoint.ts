@@ -24,7 +24,7 @@ export interface Endpoint {
   /** Answers a document of this media type in place of JSON. */
   download?: string
   status?: 201 | 202
-  /** The answer holds a secret, so it is never kept for an idempotent repeat. */
+  /** The answer contains a secret, so it is never stored with an Idempotency-Key. */
   secret?: true
 }
 

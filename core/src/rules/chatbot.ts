@@ -1,7 +1,7 @@
 import { foldText } from "./search"
 
 const KEYWORD_SCORE = 2
-const LEAST_SCORE = 2
+const MIN_SCORE = 2
 
 const STOP_WORDS = new Set(
   `a about am an and any are as at be been but by can could d did do does for from had has have how
@@ -37,13 +37,13 @@ export function scoreOf(asked: string, { question, keywords }: Matchable): numbe
   return found.length * KEYWORD_SCORE + shared.length
 }
 
-/** The entry that scores best, if any scores enough. The earlier of equals wins. */
+/** The entry that scores best, if any scores enough. A tie goes to the earlier entry. */
 export function bestAnswer<Entry extends Matchable>(
   asked: string,
   entries: Entry[],
 ): Entry | undefined {
   let best: Entry | undefined
-  let toBeat = LEAST_SCORE - 1
+  let toBeat = MIN_SCORE - 1
   for (const entry of entries) {
     const score = scoreOf(asked, entry)
     if (score > toBeat) [best, toBeat] = [entry, score]

@@ -8,7 +8,7 @@ export interface Heading {
 /** Finds the headings of one style. Lines of fenced code reach it blank. */
 export type HeadingStyle = (lines: string[]) => Heading[]
 
-const LONGEST_BARE_TITLE = 100
+const MAX_BARE_TITLE_LENGTH = 100
 const NUMBERED = /^(\d{1,3})\\?[.)]\s+/
 const LIST_MARK = /^(?:[-*+•◦▪–]|\d{1,3}\\?[.)])\s+/
 const BOLD = /^\*\*([^*]+)\*\*$/
@@ -21,7 +21,7 @@ const unbold = (line: string): string => line.trim().replace(BOLD, "$1").trim()
 /** Short, and not ending as a sentence or a lead-in does. */
 export function looksLikeTitle(line: string): boolean {
   return (
-    line.length <= LONGEST_BARE_TITLE && /\p{L}/u.test(line) && !/[.,;:|।。]$/.test(unbold(line))
+    line.length <= MAX_BARE_TITLE_LENGTH && /\p{L}/u.test(line) && !/[.,;:|।。]$/.test(unbold(line))
   )
 }
 
@@ -59,7 +59,7 @@ export const markdown: HeadingStyle = (lines) => {
 /** "Module 1: Welcome". Only lines with the first one's label count, since the others are its parts. */
 export const labelled: HeadingStyle = (lines) => {
   const labels = lines.map((line) =>
-    line.length <= 2 * LONGEST_BARE_TITLE && LABEL.test(unbold(line))
+    line.length <= 2 * MAX_BARE_TITLE_LENGTH && LABEL.test(unbold(line))
       ? unbold(line).split(/\s/)[0]!.toLowerCase()
       : undefined,
   )

@@ -11,7 +11,7 @@ export interface AgentState {
   previousStatus: Exclude<AgentStatus, "inactive"> | null
 }
 
-const MOVES: Record<
+const TRANSITIONS: Record<
   Exclude<AgentAction, "deactivate" | "reactivate">,
   Partial<Record<AgentStatus, AgentStatus>>
 > = {
@@ -31,7 +31,7 @@ export function nextAgentState(from: AgentState, action: AgentAction): AgentStat
   if (action === "deactivate") {
     return from.status === "inactive" ? null : { status: "inactive", previousStatus: from.status }
   }
-  const status = action === "reactivate" ? from.previousStatus : MOVES[action][from.status]
+  const status = action === "reactivate" ? from.previousStatus : TRANSITIONS[action][from.status]
   return status ? { status, previousStatus: null } : null
 }
 
@@ -42,8 +42,8 @@ export const ASSIGNABLE_STATUSES: readonly AgentStatus[] = [
   "active",
 ]
 
-type Filed = Pick<AgentDocument, "kind" | "label" | "review" | "expiresOn" | "replacedAt">
-type Wanted = Pick<Requirement, "kind" | "label" | "required">
+type DocumentInfo = Pick<AgentDocument, "kind" | "label" | "review" | "expiresOn" | "replacedAt">
+type ChecklistEntry = Pick<Requirement, "kind" | "label" | "required">
 
 export function expiryOf(expiresOn: Day | null, today: Day): AgentDocument["expiry"] {
   if (expiresOn === null) return null
@@ -51,11 +51,12 @@ export function expiryOf(expiresOn: Day | null, today: Day): AgentDocument["expi
   return expiresOn <= addDays(today, PERIODS.expiryWarningDays) ? "expiring" : "in_date"
 }
 
-const current = (documents: Filed[]): Filed[] => documents.filter((one) => !one.replacedAt)
+const current = (documents: DocumentInfo[]): DocumentInfo[] =>
+  documents.filter((one) => !one.replacedAt)
 const NO_DOCUMENTS: Gap = { cause: "no_documents", label: null }
 
 /** What stops an agent from submitting. An optional document that was sent back does not. */
-export function submissionGaps(documents: Filed[], checklist: Wanted[]): Gap[] {
+export function submissionGaps(documents: DocumentInfo[], checklist: ChecklistEntry[]): Gap[] {
   if (documents.length === 0) return [NO_DOCUMENTS]
   const optional = new Set(checklist.filter((one) => !one.required).map((one) => one.kind))
   return current(documents)
@@ -64,11 +65,15 @@ export function submissionGaps(documents: Filed[], checklist: Wanted[]): Gap[] {
 }
 
 /** The required documents whose current version is missing, sent back or out of date. */
-export function checklistGaps(documents: Filed[], checklist: Wanted[], today: Day): Gap[] {
-  const held = current(documents)
+export function checklistGaps(
+  documents: DocumentInfo[],
+  checklist: ChecklistEntry[],
+  today: Day,
+): Gap[] {
+  const latest = current(documents)
   return checklist.flatMap(({ kind, label, required }): Gap[] => {
     if (!required) return []
-    const document = held.find((one) => one.kind === kind)
+    const document = latest.find((one) => one.kind === kind)
     if (!document) return [{ cause: "missing", label }]
     if (document.review === "sent_back") return [{ cause: "sent_back", label }]
     return expiryOf(document.expiresOn, today) === "expired" ? [{ cause: "expired", label }] : []
@@ -78,8 +83,8 @@ export function checklistGaps(documents: Filed[], checklist: Wanted[], today: Da
 /** What stops a manager from approving. Approve is enabled when this is empty. */
 export function approvalGaps(
   status: AgentStatus,
-  documents: Filed[],
-  checklist: Wanted[],
+  documents: DocumentInfo[],
+  checklist: ChecklistEntry[],
   today: Day,
 ): Gap[] {
   const gaps = checklistGaps(documents, checklist, today)
@@ -89,13 +94,13 @@ export function approvalGaps(
 }
 
 /**
- * Why an agent is not ready to work. An accepted document counts until it expires, so sending in a
- * renewal early costs nothing, and one that nobody has looked at proves nothing.
+ * Why an agent is not ready to work. An accepted document counts until it expires, even after a
+ * renewal has replaced it. A renewal counts only once it is accepted.
  */
 export function readinessGaps(
   status: AgentStatus,
-  documents: Filed[],
-  checklist: Wanted[],
+  documents: DocumentInfo[],
+  checklist: ChecklistEntry[],
   unfinishedInductions: string[],
   today: Day,
 ): Gap[] {

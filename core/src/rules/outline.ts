@@ -4,10 +4,10 @@ import type { Outline } from "../schemas/programs"
 import * as styles from "./headings"
 import type { Heading } from "./headings"
 
-const LONGEST_TITLE = 200
+const MAX_TITLE_LENGTH = 200
 const LEAD_TITLE = "Introduction"
 
-/** From the surest kind of heading to the most guessed. Within a rank, the style met first wins. */
+/** Heading styles, the most reliable first. Within a rank, the style met first wins. */
 const RANKS = [
   [styles.markdown, styles.labelled],
   [styles.bold, styles.numbered, styles.capitals],
@@ -69,8 +69,8 @@ function bodyOf(lines: string[]): string {
 
 /** A heading too long for a title is cut, and kept whole at the top of the body. */
 function moduleOf(title: string, body: string): Outline["modules"][number] {
-  if (title.length <= LONGEST_TITLE) return { title, body }
-  const cut = title.slice(0, LONGEST_TITLE - 1).replace(/[\ud800-\udbff]$/, "")
+  if (title.length <= MAX_TITLE_LENGTH) return { title, body }
+  const cut = title.slice(0, MAX_TITLE_LENGTH - 1).replace(/[\ud800-\udbff]$/, "")
   return { title: `${cut}…`, body: `${title}\n\n${body}`.trimEnd() }
 }
 
@@ -79,7 +79,7 @@ export function splitOutline(text: string): Outline {
   const all = text.replace(/^\ufeff|\0/g, "").split(/\r\n|[\n\r\v\f\u2028\u2029]/)
   const visible = hideCode(all)
   const found = findTitle(visible)
-  const top = found && found.title.length <= LONGEST_TITLE ? found : undefined
+  const top = found && found.title.length <= MAX_TITLE_LENGTH ? found : undefined
   const without = (lines: string[]): string[] =>
     top ? [...lines.slice(0, top.at), ...lines.slice(top.end)] : lines
 

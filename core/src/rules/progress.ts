@@ -5,7 +5,7 @@ export interface Progress {
   status: AssignmentStatus
 }
 
-/** The one progress formula. The server hands its results to SQL as a table, never a copy of it. */
+/** The one progress formula. The server passes its results to SQL as a lookup table. */
 export function progressOf(done: number, total: number): Progress {
   if (done === 0) return { percent: 0, status: "assigned" }
   const percent = Math.round((done * 100) / total)
@@ -21,7 +21,7 @@ export function nextModule<Module extends { id: string }>(
   return modules.find(({ id }) => !done.has(id))
 }
 
-/** In a program taken in order, a module stays shut until those before it are done. */
+/** In a program taken in order, a module is locked until those before it are done. */
 export function isLocked(
   { sequential, modules }: { sequential: boolean; modules: { id: string }[] },
   completedModuleIds: string[],

@@ -11,8 +11,8 @@ import {
   line,
   OwnId,
   PageQuery,
+  recordOf,
   Timestamp,
-  Version,
   Versioned,
 } from "./common"
 import { AgentDocument, Gap } from "./documents"
@@ -77,9 +77,7 @@ const AgentFields = z.object(
 )
 export const StoredAgentFields = z.object(eachAgentField(() => z.string()))
 
-export const Agent = z.object({
-  id: Id,
-  agencyId: Id,
+export const Agent = recordOf({
   ...StoredAgentFields.shape,
   status: AgentStatus,
   rejectReason: z.string().nullable(),
@@ -87,7 +85,6 @@ export const Agent = z.object({
   createdAt: Timestamp,
   approvedAt: Timestamp.nullable(),
   approvedBy: Id.nullable(),
-  version: Version,
   invitation: Invitation,
   stage: Stage.nullable(),
   stageSince: Timestamp.describe("When the agent last moved a step."),
@@ -164,7 +161,7 @@ export const InvitationRequest = z.object({ send: z.boolean().default(true) })
 export const InvitationLink = z.object({ url: z.url(), code: z.string(), expiresAt: Timestamp })
 export type InvitationLink = z.infer<typeof InvitationLink>
 
-/** The outcome of writing to many agents: `skipped` are those whom the message does not concern. */
+/** The result of messaging many agents. `skipped` counts those to whom it does not apply. */
 export const Outreach = z.object({ sent: Count, skipped: Count })
 export type Outreach = z.infer<typeof Outreach>
 

@@ -9,8 +9,8 @@ import {
   Id,
   IdList,
   PageQuery,
+  recordOf,
   Timestamp,
-  Version,
   Versioned,
 } from "./common"
 import { ProgramType } from "./programs"
@@ -18,9 +18,7 @@ import { ProgramType } from "./programs"
 export const AssignmentStatus = z.enum(["assigned", "in_progress", "completed"])
 export type AssignmentStatus = z.infer<typeof AssignmentStatus>
 
-export const Assignment = z.object({
-  id: Id,
-  agencyId: Id,
+export const Assignment = recordOf({
   programId: Id,
   programTitle: z.string(),
   programType: ProgramType,
@@ -34,7 +32,6 @@ export const Assignment = z.object({
   overdue: z.boolean(),
   assignedAt: Timestamp,
   completedAt: Timestamp.nullable(),
-  version: Version,
 })
 export type Assignment = z.infer<typeof Assignment>
 
@@ -108,7 +105,7 @@ export const Grade = z.object({
 })
 export type Grade = z.infer<typeof Grade>
 
-/** Each time an agent completed a program, as it then stood. */
+/** Each time an agent completed a program, with its title and modules at that time. */
 export const TrainingRecord = z.object({
   agencyName: z.string(),
   timeZone: z.string(),

@@ -40,6 +40,15 @@ export const IdList = z.array(Id).max(LIMITS.agentsPerAgency)
 /** A yes or no in a query string. */
 export const Flag = z.union([z.boolean(), z.stringbool()], "Must be true or false.")
 
+/** An agency's record as the API returns it. */
+export const recordOf = <Fields extends z.ZodRawShape>(fields: Fields) =>
+  z.object({ id: Id, agencyId: Id, ...fields, version: Version })
+
+export function haveDistinctIds(items: { id?: string }[]): boolean {
+  const ids = items.flatMap(({ id }) => id ?? [])
+  return new Set(ids).size === ids.length
+}
+
 export const OwnId = z.object({ id: Id.optional() })
 export const Versioned = z.object({ version: Version.optional() })
 

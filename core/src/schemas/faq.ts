@@ -2,22 +2,19 @@ import * as z from "zod"
 
 import { LIMITS } from "../limits"
 import { wordsOf } from "../rules/chatbot"
-import { Id, line, OwnId, prose, Version, Versioned } from "./common"
+import { Id, line, OwnId, prose, recordOf, Versioned } from "./common"
 import { withinMarkdownLimits } from "./markdown"
 import { ToolkitFolder, ToolkitItem } from "./toolkit"
 
 export const LinkedItem = ToolkitItem.pick({ id: true, title: true, kind: true })
 export type LinkedItem = z.infer<typeof LinkedItem>
 
-export const FaqEntry = z.object({
-  id: Id,
-  agencyId: Id,
+export const FaqEntry = recordOf({
   question: z.string(),
   answer: z.string().describe("Markdown."),
   keywords: z.array(z.string()),
   toolkitItemIds: z.array(Id),
   toolkitItems: z.array(LinkedItem),
-  version: Version,
 })
 export type FaqEntry = z.infer<typeof FaqEntry>
 

@@ -2,14 +2,11 @@ import * as z from "zod"
 
 import { LIMITS } from "../limits"
 import { Audience } from "./agents"
-import { Count, Id, IdList, itemChangesOf, line, OwnId, Version, Versioned } from "./common"
+import { Count, Id, IdList, itemChangesOf, line, OwnId, recordOf, Versioned } from "./common"
 
-export const GroupSummary = z.object({
-  id: Id,
-  agencyId: Id,
+export const GroupSummary = recordOf({
   name: z.string(),
   agentCount: Count,
-  version: Version,
 })
 export type GroupSummary = z.infer<typeof GroupSummary>
 

@@ -11,8 +11,8 @@ import {
   line,
   OwnId,
   PageQuery,
+  recordOf,
   Timestamp,
-  Version,
   Versioned,
 } from "./common"
 
@@ -24,9 +24,7 @@ const MeetingStatus = z.enum(["scheduled", "cancelled"])
 export const MeetingPeriod = z.enum(["upcoming", "past"])
 export type MeetingPeriod = z.infer<typeof MeetingPeriod>
 
-export const MeetingSummary = z.object({
-  id: Id,
-  agencyId: Id,
+export const MeetingSummary = recordOf({
   title: z.string(),
   purpose: MeetingPurpose,
   startAt: Timestamp,
@@ -34,7 +32,6 @@ export const MeetingSummary = z.object({
   joinUrl: z.string(),
   status: MeetingStatus,
   inviteeCount: Count,
-  version: Version,
 })
 export type MeetingSummary = z.infer<typeof MeetingSummary>
 

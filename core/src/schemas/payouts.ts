@@ -4,13 +4,14 @@ import { LIMITS } from "../limits"
 import { AMOUNT_TOO_LARGE, readMoney } from "../rules/money"
 import {
   Count,
+  haveDistinctIds,
   Id,
   itemChangesOf,
   line,
   OwnId,
   PageQuery,
+  recordOf,
   Timestamp,
-  Version,
   Versioned,
 } from "./common"
 
@@ -36,9 +37,7 @@ const Month = z.string(A_MONTH).regex(/^(19|20|21)\d\d-(0[1-9]|1[0-2])$/, A_MONT
 export const PayoutStatus = z.enum(["draft", "finalised"])
 export type PayoutStatus = z.infer<typeof PayoutStatus>
 
-export const PayoutSummary = z.object({
-  id: Id,
-  agencyId: Id,
+export const PayoutSummary = recordOf({
   companyRef: z.string(),
   amountReceived: Money,
   period: Month,
@@ -46,7 +45,6 @@ export const PayoutSummary = z.object({
   allocated: Money,
   lineCount: Count,
   finalisedAt: Timestamp.nullable(),
-  version: Version,
 })
 export type PayoutSummary = z.infer<typeof PayoutSummary>
 
@@ -65,11 +63,6 @@ export type PayoutBatch = z.infer<typeof PayoutBatch>
 const lineFields = { agentId: Id, amount: Money, note: line(200).nullish() }
 export const NewPayoutLine = z.object({ ...lineFields, ...OwnId.shape })
 export type NewPayoutLine = z.infer<typeof NewPayoutLine>
-
-function haveDistinctIds(lines: NewPayoutLine[]): boolean {
-  const ids = lines.flatMap(({ id }) => id ?? [])
-  return new Set(ids).size === ids.length
-}
 
 export const PayoutFields = z.object({
   companyRef: line(200, "Enter the company's reference."),

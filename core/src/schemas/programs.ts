@@ -4,13 +4,14 @@ import { LIMITS } from "../limits"
 import {
   Count,
   Flag,
+  haveDistinctIds,
   Id,
   line,
   OwnId,
   PageQuery,
   prose,
+  recordOf,
   Timestamp,
-  Version,
   Versioned,
 } from "./common"
 import { withinMarkdownLimits } from "./markdown"
@@ -52,10 +53,7 @@ const partsOf = <Part extends z.ZodType<{ id?: string }>>(part: Part, max: numbe
   z
     .array(part)
     .max(max, `Use at most ${max} ${name}.`)
-    .refine((parts) => {
-      const ids = parts.flatMap(({ id }) => id ?? [])
-      return new Set(ids).size === ids.length
-    }, `Two ${name} have the same id.`)
+    .refine(haveDistinctIds, `Two ${name} have the same id.`)
 
 const QuestionInput = Question.extend({
   ...OwnId.shape,
@@ -91,6 +89,7 @@ const ProgramFields = z.object({
 export const NewProgram = ProgramFields.extend(OwnId.shape)
 export type NewProgram = z.infer<typeof NewProgram>
 
+/** What saving an edit does to the program's assignments. */
 export const EditEffect = z.object({
   assigned: Count,
   becomeComplete: Count,
@@ -107,7 +106,7 @@ export const ProgramChange = ProgramFields.partial().extend({
 })
 export type ProgramChange = z.infer<typeof ProgramChange>
 
-/** How a set of assignments stands. Overdue ones also count under their status. */
+/** Overdue assignments also count under their status. */
 export const ProgressFigures = z.object({
   assigned: Count,
   notStarted: Count,
@@ -118,9 +117,7 @@ export const ProgressFigures = z.object({
 })
 export type ProgressFigures = z.infer<typeof ProgressFigures>
 
-export const ProgramSummary = z.object({
-  id: Id,
-  agencyId: Id,
+export const ProgramSummary = recordOf({
   type: ProgramType,
   title: z.string(),
   status: ProgramStatus,
@@ -130,7 +127,6 @@ export const ProgramSummary = z.object({
   moduleCount: Count,
   figures: ProgressFigures,
   updatedAt: Timestamp,
-  version: Version,
 })
 export type ProgramSummary = z.infer<typeof ProgramSummary>
 
@@ -145,7 +141,6 @@ export const ProgramQuery = PageQuery.extend({
   archived: Flag.optional().describe("False leaves archived programs out."),
 })
 
-/** What saving an edit does to the people who hold the program. */
 export const ProgramProgress = z.object({
   program: ProgramSummary,
   figures: ProgressFigures.describe("Within the group, where one is asked for."),

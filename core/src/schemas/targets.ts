@@ -10,6 +10,7 @@ import {
   line,
   OwnId,
   PageQuery,
+  recordOf,
   Timestamp,
   Version,
   Versioned,
@@ -49,11 +50,9 @@ export const NewTarget = TargetFields.extend({ ...OwnId.shape, ...Audience.shape
 export const TargetChange = TargetFields.partial().extend({ ...Versioned.shape, ...Audience.shape })
 export type TargetChange = z.infer<typeof TargetChange>
 
-export const Target = TargetFields.extend({
-  id: Id,
-  agencyId: Id,
+export const Target = recordOf({
+  ...TargetFields.shape,
   agentCount: Count,
-  version: Version,
 })
 export type Target = z.infer<typeof Target>
 
@@ -73,9 +72,8 @@ export type TargetStage = z.infer<typeof TargetStage>
 
 export const Achievement = z.number().describe("Percent of the goal, to two places. May pass 100.")
 
-export const TargetAssignment = TargetFields.extend({
-  id: Id,
-  agencyId: Id,
+export const TargetAssignment = recordOf({
+  ...TargetFields.shape,
   targetId: Id,
   targetVersion: Version.describe("The target's own version, to send when deleting it."),
   agentId: Id,
@@ -89,7 +87,6 @@ export const TargetAssignment = TargetFields.extend({
   reviewNote: z.string().nullable(),
   reviewedBy: Id.nullable(),
   reviewedAt: Timestamp.nullable(),
-  version: Version,
 })
 export type TargetAssignment = z.infer<typeof TargetAssignment>
 

@@ -10,6 +10,7 @@ import {
   OwnId,
   PageQuery,
   prose,
+  recordOf,
   Version,
   Versioned,
 } from "./common"
@@ -17,16 +18,13 @@ import {
 export const TaskStatus = z.enum(["open", "in_progress", "done"])
 export type TaskStatus = z.infer<typeof TaskStatus>
 
-export const TaskShare = z.object({
-  id: Id,
-  agencyId: Id,
+export const TaskShare = recordOf({
   taskId: Id,
   agentId: Id.nullable().describe("Null once its agent is deleted, until it is reassigned."),
   agentName: z.string().nullable(),
   qty: Count.nullable(),
   doneQty: Count,
   status: TaskStatus,
-  version: Version,
 })
 export type TaskShare = z.infer<typeof TaskShare>
 
@@ -42,15 +40,13 @@ const Brief = z.object({
 export const AgentTask = TaskShare.extend(Brief.shape)
 export type AgentTask = z.infer<typeof AgentTask>
 
-export const TaskSummary = Brief.extend({
-  id: Id,
-  agencyId: Id,
+export const TaskSummary = recordOf({
+  ...Brief.shape,
   status: TaskStatus,
   doneQty: Count,
   shareCount: Count,
   doneShareCount: Count,
   unassignedCount: Count.describe("Unfinished shares whose agent was deleted."),
-  version: Version,
 })
 export type TaskSummary = z.infer<typeof TaskSummary>
 

@@ -1,13 +1,10 @@
 import * as z from "zod"
 
-import { Count, Id, line, OwnId, PageQuery, Version, Versioned } from "./common"
+import { Count, Id, line, OwnId, PageQuery, recordOf, Versioned } from "./common"
 
-export const ToolkitFolder = z.object({
-  id: Id,
-  agencyId: Id,
+export const ToolkitFolder = recordOf({
   name: z.string(),
   parentId: Id.nullable(),
-  version: Version,
 })
 export type ToolkitFolder = z.infer<typeof ToolkitFolder>
 
@@ -18,9 +15,7 @@ export const FolderChange = FolderFields.partial().extend(Versioned.shape)
 export const ToolkitKind = z.enum(["pdf", "video", "document", "link"])
 export type ToolkitKind = z.infer<typeof ToolkitKind>
 
-export const ToolkitItem = z.object({
-  id: Id,
-  agencyId: Id,
+export const ToolkitItem = recordOf({
   folderId: Id.nullable().describe("Null at the top level."),
   title: z.string(),
   kind: ToolkitKind,
@@ -28,7 +23,6 @@ export const ToolkitItem = z.object({
   url: z.string().nullable(),
   sizeBytes: Count.nullable(),
   viewCount: Count,
-  version: Version,
 })
 export type ToolkitItem = z.infer<typeof ToolkitItem>
 

@@ -2,7 +2,7 @@ import { acceptedTypes, type DocumentState, type OwnProfile } from "@field-agenc
 
 import type { RequestContext } from "../platform/context"
 import { html, type Html } from "../platform/http/html"
-import { spellDay } from "../platform/system/time"
+import { formatDay } from "../platform/system/time"
 import { actionOf, DOCUMENTS } from "./layout"
 import { icon, news, note, state } from "./parts"
 
@@ -72,7 +72,7 @@ function documentState({ required, document }: Slot, inQueue: boolean): Html {
   if (!document) return state("open", required ? "Required" : "Optional")
   const { review, expiry, expiresOn } = document
   if (review === "sent_back") return state("alert", "Sent back")
-  const day = expiresOn && spellDay(expiresOn)
+  const day = expiresOn && formatDay(expiresOn)
   if (expiry === "expired") return state("alert", `Expired on ${day}`)
   if (needsAgent(document)) return state("alert", `Expires on ${day}. Add the new one.`)
   const until = day ? ` · expires ${day}` : ""

@@ -11,7 +11,7 @@ import { db } from "../platform/database/query-builder"
 import { html, type Html } from "../platform/http/html"
 import { hashOf } from "../platform/system/secrets"
 import { afterMinutes } from "../platform/system/time"
-import { endToken } from "../platform/tokens"
+import { revokeToken } from "../platform/tokens"
 import { agentLinkPath } from "../shared/notices/addressing"
 import { readPause } from "../shared/notices/pause"
 import { hasNothingToSend } from "./documents"
@@ -87,7 +87,7 @@ export function serveEntry(pages: Pages): void {
 
   async function signOut({ request, reply }: Visit): Promise<void> {
     const token = tokenOf(request)
-    if (token) await endToken(services, hashOf(token))
+    if (token) await revokeToken(services, hashOf(token))
     setToken(services, reply)
   }
 

@@ -10,7 +10,7 @@ import {
 import { readOwnProfile } from "../areas/companion/queries/profile"
 import type { RequestContext } from "../platform/context"
 import { html, type Content, type Html } from "../platform/http/html"
-import { dayIn, spellDay } from "../platform/system/time"
+import { dayIn, formatDay } from "../platform/system/time"
 import { agentPage, PROGRAMS } from "./layout"
 import { bar, icon, mainLink, note, state } from "./parts"
 
@@ -25,10 +25,10 @@ function statusLine(
   if (completedAt)
     return state(
       "done",
-      `Completed on ${spellDay(dayIn(ctx.agency.timeZone, new Date(completedAt)))}`,
+      `Completed on ${formatDay(dayIn(ctx.agency.timeZone, new Date(completedAt)))}`,
     )
   if (!dueDate) return state("open", status === "assigned" ? "Not started" : "In progress")
-  const day = spellDay(dueDate)
+  const day = formatDay(dueDate)
   return overdue ? state("alert", `Overdue · was due ${day}`) : state("waiting", `Due ${day}`)
 }
 

@@ -2,7 +2,7 @@ import compress from "@fastify/compress"
 import { Problem } from "@field-agency/core"
 import type { FastifyReply, FastifyRequest } from "fastify"
 
-import { beginRefusal } from "../platform/http/errors"
+import { prepareErrorReply } from "../platform/http/errors"
 import type { Router } from "../platform/http/router"
 import { serveDocuments } from "./document-routes"
 import { serveEntry, signedOutPage } from "./entry"
@@ -22,7 +22,7 @@ const HEADERS = {
 }
 
 function sendErrorPage(error: unknown, request: FastifyRequest, reply: FastifyReply): FastifyReply {
-  const { code, status, detail } = beginRefusal(error, request, reply)
+  const { code, status, detail } = prepareErrorReply(error, request, reply)
   if (code === "unauthenticated") return sendPage(reply, signedOutPage())
   const gone = status === 404 || code === "other_agency"
   return sendPage(

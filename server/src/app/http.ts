@@ -21,7 +21,7 @@ export function createApp({ logLevel, trustedProxies }: Settings): FastifyInstan
     ...logging(logLevel),
     trustProxy: trustedProxies,
     bodyLimit: LIMITS.requestBytes,
-    // A phone that loses its signal never hangs up, and its half of an upload would stay for ever.
+    // A phone that loses its signal never closes its connection, so its upload would stay open.
     connectionTimeout: 5 * MINUTE_MS,
     // A request that has reached a server which is stopping is answered like any other.
     return503OnClosing: false,
@@ -29,7 +29,7 @@ export function createApp({ logLevel, trustedProxies }: Settings): FastifyInstan
   })
 }
 
-/** An action with nothing to say needs no body, whatever Content-Type its client always sends. */
+/** Some clients send a Content-Type with every request, even one that has no body. */
 function acceptEmptyBodies(app: FastifyInstance): void {
   const parseJson = app.getDefaultJsonParser("error", "error")
   app.removeAllContentTypeParsers()
@@ -46,13 +46,9 @@ function acceptEmptyBodies(app: FastifyInstance): void {
 export async function serveApi(app: FastifyInstance, services: Services): Promise<void> {
   acceptEmptyBodies(app)
   app.setErrorHandler(sendProblem)
-  app.setNotFoundHandler((request, reply) =>
-    sendProblem(
-      new Problem("not_found", "There is no such route. /openapi.json lists them."),
-      request,
-      reply,
-    ),
-  )
+  app.setNotFoundHandler(() => {
+    throw new Problem("not_found", "There is no such route. /openapi.json lists them.")
+  })
   // Not by its Fastify plugin, which builds all of this again for each request.
   const secure = helmet({
     contentSecurityPolicy: {

@@ -37,7 +37,7 @@ async function sendReminders(services: Services, stopping: AbortSignal): Promise
   }
 }
 
-async function forgetExpired({ database, clock }: Services): Promise<void> {
+async function deleteExpired({ database, clock }: Services): Promise<void> {
   const daysAgo = (days: number): string => afterDays(clock(), -days).toISOString()
   const zeros = db
     .selectFrom("totals")
@@ -64,7 +64,7 @@ async function forgetExpired({ database, clock }: Services): Promise<void> {
   })
 }
 
-/** The server's own work. Each job keeps its state in the database, so a restart repeats nothing. */
+/** Each background job keeps its state in the database, so a restart repeats nothing. */
 export function startJobs(services: Services, settings: Settings): Jobs {
   const { logError } = services
   return {
@@ -76,6 +76,6 @@ export function startJobs(services: Services, settings: Settings): Jobs {
     ),
     reminders: recurring(10 * MINUTE_MS, (stopping) => sendReminders(services, stopping), logError),
     sweep: recurring(10 * MINUTE_MS, () => sweepFiles(services), logError),
-    expiry: recurring(60 * MINUTE_MS, () => forgetExpired(services), logError),
+    expiry: recurring(60 * MINUTE_MS, () => deleteExpired(services), logError),
   }
 }

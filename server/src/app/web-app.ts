@@ -6,7 +6,6 @@ import type { FastifyInstance } from "fastify"
 
 import { WEB_APP_FOLDER } from "../paths"
 import type { Services } from "../platform/services"
-import { sendProblem } from "../platform/http/errors"
 
 const policy = (files: string): string =>
   [
@@ -45,17 +44,11 @@ export async function serveWebApp(app: FastifyInstance, { publicUrl }: Services)
         preCompressed: true,
       })
       web.setNotFoundHandler((request, reply) => {
-        if (!existsSync(join(WEB_APP_FOLDER, "index.html"))) {
-          return sendProblem(
-            new Problem("not_found", "The app is not built. Run npm start."),
-            request,
-            reply,
-          )
-        }
+        if (!existsSync(join(WEB_APP_FOLDER, "index.html")))
+          throw new Problem("not_found", "The app is not built. Run npm start.")
         const isScreen = request.method === "GET" && !extname(request.url.split("?")[0]!)
-        return isScreen
-          ? reply.sendFile("index.html")
-          : sendProblem(new Problem("not_found", "There is no such file."), request, reply)
+        if (!isScreen) throw new Problem("not_found", "There is no such file.")
+        return reply.sendFile("index.html")
       })
     },
     { prefix: "/app" },

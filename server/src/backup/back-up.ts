@@ -34,10 +34,10 @@ export interface BackupOptions {
   progress: Progress
 }
 
-/** Where an archive lies until it is whole. */
+/** An archive is written here, and renamed when it is complete. */
 const partialPath = (path: string): string => `${path}.partial`
 
-/** The file is gone before this returns, so it can be a process's last act. */
+/** Deletes synchronously, so it works just before `process.exit`. */
 export const removePartial = (path: string): Promise<void> =>
   asCaller(() => rmSync(partialPath(path), { force: true }))
 

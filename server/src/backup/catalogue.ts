@@ -1,4 +1,4 @@
-// What the database holds, as it says itself, so that no migration needs a change here.
+// Tables and constraints are read from PostgreSQL's catalogue, so that no migration needs a change here.
 import type pg from "pg"
 
 export const SCHEMAS = ["public", "private"]
@@ -53,9 +53,12 @@ export async function setSequences(
 /**
  * Turns off triggers, foreign keys and indexes, and returns the statements that bring them back. Rows
  * can then load as they were and in any order, and each key and index is checked or built in one pass.
- * They come back in the order they were made, which decides what a write that breaks two is told.
+ * They come back in the order they were made, which decides the error when a write violates two.
  */
-export async function suspendRules(client: pg.ClientBase, tables: Table[]): Promise<string[]> {
+export async function suspendConstraints(
+  client: pg.ClientBase,
+  tables: Table[],
+): Promise<string[]> {
   const { rows } = await client.query<{ off: string; on: string }>(
     `select off, "on" from (
       select 1 as step, indexrelid as made, format('drop index %s', indexrelid::regclass) as off,

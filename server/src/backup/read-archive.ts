@@ -11,12 +11,12 @@ import { StartupError } from "../platform/system/startup-error"
 import {
   FILE_ENTRY,
   FORMAT,
-  Heading,
+  ManifestHeader,
   MANIFEST,
   Manifest,
   ROWS_ENTRY,
-  SEAL,
-  sealedHeading,
+  CHECKSUM,
+  checksumPrefix,
   type Entry,
   type Progress,
 } from "./format"
@@ -32,12 +32,12 @@ const cutShort = (path: string): StartupError =>
 export const damaged = (path: string, cause: string): StartupError =>
   new StartupError(`${path} is damaged: ${cause}. Copy it again, or use another.`)
 
-/** Each entry before the seal, to be read to its end. Finishes only if the seal matches them all. */
+/** Each entry before the checksum, to be read to its end. Finishes only if the checksum matches them all. */
 export async function* readArchive(path: string): AsyncGenerator<ReadEntry> {
   const tar = extract()
   const hash = createHash("sha256")
   let begun = false
-  let seal: string | undefined
+  let checksum: string | undefined
 
   const explain = (error: NodeJS.ErrnoException): unknown => {
     if (error instanceof StartupError || error.syscall) return error
@@ -65,19 +65,19 @@ export async function* readArchive(path: string): AsyncGenerator<ReadEntry> {
       const { name, size } = entry.header
       const bytes = entry as AsyncIterable<Buffer>
       if (!begun && (name !== MANIFEST || size > MB)) throw notABackup(path)
-      if (seal !== undefined) throw damaged(path, "something follows its end")
-      if (name === SEAL && size < MB) seal = await text(bytes)
+      if (checksum !== undefined) throw damaged(path, "something follows its end")
+      if (name === CHECKSUM && size < MB) checksum = await text(bytes)
       else if (!begun || ROWS_ENTRY.test(name) || FILE_ENTRY.test(name)) {
         begun = true
-        hash.update(sealedHeading(name, size))
+        hash.update(checksumPrefix(name, size))
         yield { name, size, bytes: hashed(bytes) }
       } else throw damaged(path, `it holds ${JSON.stringify(name)}, which no backup does`)
     }
   } catch (error) {
     throw explain(error as Error)
   }
-  if (seal === undefined) throw begun ? cutShort(path) : notABackup(path)
-  if (seal !== hash.digest("hex")) throw damaged(path, "its contents do not match its checksum")
+  if (checksum === undefined) throw begun ? cutShort(path) : notABackup(path)
+  if (checksum !== hash.digest("hex")) throw damaged(path, "its contents do not match its checksum")
 }
 
 function parseManifest(path: string, json: string): Manifest {
@@ -87,11 +87,11 @@ function parseManifest(path: string, json: string): Manifest {
   } catch {
     throw notABackup(path)
   }
-  const heading = Heading.safeParse(given).data
-  if (!heading) throw notABackup(path)
-  if (heading.format > FORMAT || isNewer(heading))
+  const header = ManifestHeader.safeParse(given).data
+  if (!header) throw notABackup(path)
+  if (header.format > FORMAT || isNewer(header))
     throw new StartupError(
-      `${path} was made by a newer release (${heading.release}; this is ${RELEASE}). Upgrade to restore it.`,
+      `${path} was made by a newer release (${header.release}; this is ${RELEASE}). Upgrade to restore it.`,
     )
   const manifest = Manifest.safeParse(given).data
   if (!manifest) throw damaged(path, "its manifest cannot be read")

@@ -7,7 +7,7 @@ import type pg from "pg"
 import { applyMigrations, grantRequestRole, LOCK_SCHEMA } from "../platform/database/migrate"
 import type { FileStore } from "../platform/storage/store"
 import { knownMigrations } from "../platform/system/release"
-import { listTables, SESSION, setSequences, suspendRules, type Table } from "./catalogue"
+import { listTables, SESSION, setSequences, suspendConstraints, type Table } from "./catalogue"
 import {
   FILE_ENTRY,
   ROWS_ENTRY,
@@ -51,29 +51,30 @@ async function load(
 ): Promise<Contents> {
   const contents: Contents = { rows: 0, files: 0, fileBytes: 0 }
 
-  const keepFile = async (key: string, size: number, scratchPath: string): Promise<void> => {
+  const storeFile = async (key: string, size: number, scratchPath: string): Promise<void> => {
     await store.put(key, scratchPath)
     contents.files++
     progress("Files", (contents.fileBytes += size), manifest.fileBytes)
   }
-  const keepRows = async (table: Table, packed: Buffer): Promise<void> => {
+  const storeRows = async (table: Table, packed: Buffer): Promise<void> => {
     const count = await insertRows(client, table, packed)
     progress("Records", (contents.rows += count), rowsIn(manifest))
   }
 
   /** The archive is read in order, while several of these steps run at once. */
   async function* steps(): AsyncGenerator<() => Promise<unknown>> {
-    let rowsKept: Promise<unknown> = Promise.resolve()
+    // Inserts may finish in any order. Files wait for all of them, so bad rows leave no files.
+    let allInserts: Promise<unknown> = Promise.resolve()
     for await (const { name, size, bytes } of readArchive(path)) {
       const key = FILE_ENTRY.exec(name)?.[1]
       if (key) {
         const scratchPath = store.scratchPath()
         await pipeline(bytes, createWriteStream(scratchPath, { mode: 0o600 }))
-        yield () => rowsKept.then(() => keepFile(key, size, scratchPath))
+        yield () => allInserts.then(() => storeFile(key, size, scratchPath))
       } else {
         const packed = await buffer(bytes)
         const table = tables.get(ROWS_ENTRY.exec(name)?.[1] ?? "")
-        if (table) yield () => (rowsKept = Promise.all([rowsKept, keepRows(table, packed)]))
+        if (table) yield () => (allInserts = Promise.all([allInserts, storeRows(table, packed)]))
       }
     }
   }
@@ -101,7 +102,7 @@ export async function restoreArchive(
   const made = await listTables(client)
   const tables = asArchived(path, manifest, made)
   for (const { name } of manifest.tables) if (!tables.has(name)) onForeignTable(name)
-  const rules = await suspendRules(client, made)
+  const rules = await suspendConstraints(client, made)
   // Rows that a migration inserts are in the archive too.
   await client.query(`truncate ${[...tables.keys()]}`)
 

@@ -18,7 +18,7 @@ export async function* batchesOf<Row>(client: pg.ClientBase, query: string): Asy
   const fetch = (): Promise<pg.QueryResult> => client.query(`fetch ${ROWS_AT_ONCE} from batches`)
   let { rows } = await fetch()
   while (rows.length) {
-    // The database works on the next batch while this one is used. A failure is thrown in its turn.
+    // The database works on the next batch while this one is used. A failure is thrown at the await.
     const next = fetch()
     next.catch(() => {})
     yield rows

@@ -23,16 +23,16 @@ const SOCKET = "backup.sock"
 
 const Answer = z.union([z.object({ copy: z.uuid() }), z.object({ error: z.string() })])
 
-/** Lends snapshots, one at a time. Returns how to stop. */
+/** Serves one snapshot at a time. Returns a function that stops serving. */
 export async function serveSnapshots(
   database: Database,
   sweep: Pausable,
   { dataDir, folder }: { dataDir: string; folder: string },
 ): Promise<() => void> {
-  const borrowers = new Set<Socket>()
+  const clients = new Set<Socket>()
 
   const server = createServer((socket) => {
-    borrowers.add(socket)
+    clients.add(socket)
     const gone = new Promise((resolve) => socket.on("close", resolve))
     socket.on("error", () => {}).resume()
     const answer = (line: z.infer<typeof Answer>): void =>
@@ -46,7 +46,7 @@ export async function serveSnapshots(
           (error: Error) => answer({ error: error.message }),
         )
       await gone
-      borrowers.delete(socket)
+      clients.delete(socket)
       // When it is the server that leaves, the command may still have the copy open.
       if (server.listening) await rm(inScratch(dataDir, copy), { recursive: true, force: true })
     })
@@ -58,7 +58,7 @@ export async function serveSnapshots(
   return () => {
     server.close()
     rmSync(path, { force: true })
-    for (const socket of borrowers) socket.destroy()
+    for (const socket of clients) socket.destroy()
   }
 }
 
@@ -68,8 +68,8 @@ export interface Snapshot {
   release(): void
 }
 
-/** Borrows a snapshot from the server that holds `dataDir`. `onLost` is called if that one stops. */
-export async function borrowSnapshot(dataDir: string, onLost: () => void): Promise<Snapshot> {
+/** Gets a snapshot from the server that has locked `dataDir`. `onLost` is called if that one stops. */
+export async function requestSnapshot(dataDir: string, onLost: () => void): Promise<Snapshot> {
   const socket = new Socket().on("error", () => {})
   const path = inScratch(dataDir, SOCKET)
   await withShortPath(path, (short) => once(socket.connect(short), "connect")).catch(

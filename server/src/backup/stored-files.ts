@@ -12,7 +12,7 @@ export const FILES_AT_ONCE = 8
 const READ_AHEAD_BYTES = 2 * MB
 
 /** A discarded file is gone for every reader, and its bytes may be too. */
-const KEPT = "from files where discard_at is distinct from '-infinity'"
+const FROM_FILES = "from files where discard_at is distinct from '-infinity'"
 
 interface FileRow {
   key: string
@@ -39,7 +39,9 @@ function refuseMissing(key: string): never {
 }
 
 export async function sizeOfFiles(client: pg.ClientBase): Promise<number> {
-  const { rows } = await client.query(`select coalesce(sum(size_bytes), 0)::bigint as size ${KEPT}`)
+  const { rows } = await client.query(
+    `select coalesce(sum(size_bytes), 0)::bigint as size ${FROM_FILES}`,
+  )
   return rows[0].size
 }
 
@@ -50,8 +52,8 @@ export async function* storedFiles(
   onProgress: (bytes: number) => void,
   onMissing: (key: string) => void = refuseMissing,
 ): AsyncGenerator<Entry> {
-  const files = `select id as key, size_bytes as size, discard_at is null as attached ${KEPT}`
-  // A large file is opened in its turn, since a storage server hangs up on a download that waits.
+  const files = `select id as key, size_bytes as size, discard_at is null as attached ${FROM_FILES}`
+  // A large file is not read ahead, since a storage server closes an idle download.
   const readAhead = async (file: FileRow): Promise<[FileRow, Buffer[] | undefined]> => [
     file,
     file.size > READ_AHEAD_BYTES ? undefined : await (await store.read(file.key))?.toArray(),

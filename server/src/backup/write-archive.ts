@@ -4,16 +4,16 @@ import { pipeline } from "node:stream/promises"
 import { pack } from "tar-stream"
 
 import { asCaller } from "../platform/system/folder-owner"
-import { SEAL, sealedHeading, type Entry } from "./format"
+import { CHECKSUM, checksumPrefix, type Entry } from "./format"
 
-/** Streams entries into a new file that only its owner can read, and seals it. */
+/** Streams entries into a new file that only its owner can read, and ends it with a checksum. */
 export async function writeArchive(path: string, entries: AsyncIterable<Entry>): Promise<void> {
   const handle = await asCaller(() => open(path, "wx", 0o600))
   const tar = pack()
   const hash = createHash("sha256")
 
   async function* hashed({ name, size, bytes }: Entry): AsyncGenerator<Buffer> {
-    hash.update(sealedHeading(name, size))
+    hash.update(checksumPrefix(name, size))
     for await (const chunk of bytes) {
       hash.update(chunk)
       yield chunk
@@ -25,7 +25,7 @@ export async function writeArchive(path: string, entries: AsyncIterable<Entry>):
       const sink = tar.entry({ name: entry.name, size: entry.size, mode: 0o600 })
       await pipeline(hashed(entry), sink as unknown as NodeJS.WritableStream)
     }
-    tar.entry({ name: SEAL, mode: 0o600 }, hash.digest("hex"))
+    tar.entry({ name: CHECKSUM, mode: 0o600 }, hash.digest("hex"))
     tar.finalize()
   }
 

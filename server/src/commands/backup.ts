@@ -1,13 +1,12 @@
 import { existsSync } from "node:fs"
 import { constants } from "node:os"
 
-import { backUp, removePartial } from "../backup/back-up"
-import { borrowSnapshot, type Snapshot } from "../backup/snapshots"
 import { databaseOf } from "../app/server"
+import { backUp, removePartial } from "../backup/back-up"
+import { requestSnapshot, type Snapshot } from "../backup/snapshots"
 import { readSettings, type Settings } from "../platform/settings"
-import { claimDataFolder } from "../platform/system/data-folder"
+import { claimDataFolder, FolderInUse } from "../platform/system/data-folder"
 import { refuseWrongPermissions } from "../platform/system/folder-access"
-import { FolderInUse } from "../platform/system/folder-lock"
 import { actAsOwnerOf } from "../platform/system/folder-owner"
 import { StartupError } from "../platform/system/startup-error"
 import type { Command } from "./command"
@@ -16,9 +15,9 @@ import { explainFailure, withStorage } from "./storage"
 
 /**
  * The embedded database opens in one process at a time. This takes its lock until the process ends,
- * or borrows a snapshot from the server that has the lock.
+ * or requests a snapshot from the server that has the lock.
  */
-async function reachEmbedded(
+async function lockOrSnapshot(
   settings: Settings,
   onLost: () => void,
 ): Promise<Snapshot | undefined> {
@@ -36,7 +35,7 @@ async function reachEmbedded(
     return undefined
   } catch (error) {
     if (!(error instanceof FolderInUse)) throw error
-    return borrowSnapshot(dataDir, onLost)
+    return requestSnapshot(dataDir, onLost)
   }
 }
 
@@ -54,7 +53,7 @@ export const backup: Command = {
       process.exit(code)
     }
     actAsOwnerOf(settings.dataDir)
-    const snapshot = await reachEmbedded(settings, () => {
+    const snapshot = await lockOrSnapshot(settings, () => {
       console.error("The server stopped during the backup. Run it again.")
       abandon(1)
     })

@@ -2,12 +2,12 @@
 import { resolve } from "node:path"
 import { parseArgs } from "node:util"
 
-import { backup } from "./backup"
-import { help, usageOf } from "./help"
-import { restore } from "./restore"
-import { demo, serve } from "./serve"
 import { RELEASE } from "../platform/system/release"
 import { StartupError } from "../platform/system/startup-error"
+import { backup } from "./backup"
+import { help, usageOf } from "./command"
+import { restore } from "./restore"
+import { demo, serve } from "./serve"
 
 const COMMANDS = new Map(Object.entries({ serve, demo, backup, restore }))
 

@@ -1,11 +1,39 @@
-import { startDemo } from "./demo/demo"
-import { isLoopback } from "../platform/system/network"
-import { mailFolder } from "../shared/notices/mail-folder"
-import { describeMailFault } from "../shared/notices/startup-check"
+import type { FastifyBaseLogger } from "fastify"
+
 import { startServer, type Server } from "../app/server"
 import { readSettings, type Settings } from "../platform/settings"
+import { isLoopback } from "../platform/system/network"
+import { RELEASE } from "../platform/system/release"
+import { mailFolder } from "../shared/notices/mail-folder"
+import { describeMailFault } from "../shared/notices/startup-check"
 import type { Command } from "./command"
-import { runUntilStopped } from "./lifetime"
+import { startDemo } from "./demo/demo"
+
+/** An unresponsive mail or database server must not block shutdown. Nothing saved is lost. */
+const GIVE_UP_MS = 25_000
+
+/** Shuts down gracefully on a signal, and logs a crash as JSON like everything else. */
+function runUntilStopped(log: FastifyBaseLogger, close: () => Promise<void>): void {
+  const fail = (fields: object, message: string): never => {
+    log.fatal(fields, message)
+    process.exit(1)
+  }
+  const stop = async (signal: string): Promise<void> => {
+    log.info({ signal }, "Stopping")
+    setTimeout(() => fail({}, "Gave up waiting for a clean stop"), GIVE_UP_MS)
+    await close()
+    log.info("Stopped")
+    process.exit()
+  }
+
+  let stopping: Promise<void> | undefined
+  // A terminal's Ctrl-C arrives twice when npm passes it on, so a repeat must not cut the first short.
+  for (const signal of ["SIGINT", "SIGTERM"]) process.on(signal, () => (stopping ??= stop(signal)))
+  process.on("uncaughtException", (err) => fail({ err }, "The server crashed"))
+  // A log on a full disk, or a closed pipe, is no reason to stop serving.
+  for (const output of [process.stdout, process.stderr]) output.on("error", () => {})
+  log.info({ release: RELEASE }, "Started")
+}
 
 function describe({ services }: Server, settings: Settings): string {
   const { dataDir, databaseUrl, s3, smtpUrl, host, publicUrl } = settings

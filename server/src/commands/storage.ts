@@ -7,7 +7,7 @@ import { databaseOf } from "../app/server"
 import type { Settings } from "../platform/settings"
 import { StartupError } from "../platform/system/startup-error"
 
-/** Lends one connection and the file store, with no server and no migration. What is left open is rolled back. */
+/** Opens one connection and the file store, with no server and no migration. What is left open is rolled back. */
 export async function withStorage<Result>(
   settings: Settings,
   work: (client: pg.ClientBase, store: FileStore) => Promise<Result>,
@@ -24,7 +24,7 @@ export async function withStorage<Result>(
   }
 }
 
-/** The disk, the database or the storage server said no, which needs no stack trace. */
+/** An error from the disk, the database or the storage server is shown without a stack trace. */
 export function explainFailure(what: string, error: unknown): never {
   if (error instanceof Problem)
     throw new StartupError(`${what}: the file storage failed: ${(error.cause as Error).message}`)

@@ -10,7 +10,7 @@ import { afterDays, type Clock } from "./system/time"
 export type AgencyInfo = Pick<Agency, "id" | "name" | "country" | "timeZone">
 export type Actor = HistoryEntry["actor"]
 
-/** Whoever holds a valid token. An account has no agency or role until it creates or joins one. */
+/** The account or agent behind a valid token. An account has no agency or role until it creates or joins one. */
 export interface Caller {
   tokenHash: Buffer
   checkedAt: Date
@@ -29,7 +29,7 @@ export const AGENCY_INFO = jsonBuildObject({
   timeZone: ref("g.timeZone"),
 })
 
-const TOKEN_HOLDERS = db
+const TOKENS = db
   .selectFrom("private.tokens as t")
   .leftJoin("private.accounts as c", "c.id", "t.accountId")
   .leftJoin("members as m", (join) =>
@@ -49,20 +49,20 @@ const TOKEN_HOLDERS = db
   .where("t.hash", "=", sql<Buffer>`decode(wanted, 'hex')`)
   .offset(sql.lit(0))
 
-type Holder = Pick<Caller, "role" | "agency"> &
+type TokenRow = Pick<Caller, "role" | "agency"> &
   Omit<Actor, "kind"> & { hash: string; needsRenewal: boolean }
-export type FindHolders = (hash: string) => Promise<Holder[]>
+export type TokenLookup = (hash: string) => Promise<TokenRow[]>
 
 /** Looks up a token's hash, in hex, together with those of requests that arrived at the same time. */
-export const holderFinder = (database: Database, clock: Clock): FindHolders =>
+export const createTokenLookup = (database: Database, clock: Clock): TokenLookup =>
   batched((hashes: string[]) => {
     const now = clock()
     const renewBefore = afterDays(now, PERIODS.tokenIdleDays - 1)
-    const holder = TOKEN_HOLDERS.where("t.expiresAt", ">", now.toISOString()).select((eb) =>
+    const token = TOKENS.where("t.expiresAt", ">", now.toISOString()).select((eb) =>
       eb("t.expiresAt", "<", renewBefore.toISOString()).as("needsRenewal"),
     )
     // The subquery hides how many hashes there are, or PostgreSQL would plan the statement each time.
-    return database.lookUp(sql<Holder>`
-      select wanted as hash, holder.*
-      from unnest((select string_to_array(${hashes.join()}, ','))) as wanted, lateral ${holder} holder`)
+    return database.lookUp(sql<TokenRow>`
+      select wanted as hash, token.*
+      from unnest((select string_to_array(${hashes.join()}, ','))) as wanted, lateral ${token} token`)
   })

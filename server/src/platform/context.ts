@@ -2,9 +2,9 @@ import type { Day, LiveEvent } from "@field-agency/core"
 import { sql } from "kysely"
 
 import type { Actor, AgencyInfo } from "./callers"
-import { AGENT_PAGE } from "./database/change-wording"
 import type { ChangeNote } from "./database/column-types"
 import type { Queries } from "./database/database"
+import { AGENT_PAGE } from "./database/wording"
 import type { Services } from "./services"
 import { dayIn } from "./system/time"
 
@@ -17,7 +17,7 @@ export interface AgencyContext extends Queries {
   /** For effects outside the database, which must not happen if the transaction fails. */
   afterCommit(effect: (services: Services) => void): void
   publish(event: LiveEvent): void
-  /** After many new rows the planner's figures are wrong, so they are refreshed before answering. */
+  /** Runs ANALYZE after a bulk insert, which leaves the planner's statistics out of date. */
   analyzeAfterCommit(count: number, ...tables: string[]): void
 }
 

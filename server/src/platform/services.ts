@@ -1,6 +1,6 @@
 import type { FastifyRequest } from "fastify"
 
-import type { FindHolders } from "./callers"
+import type { TokenLookup } from "./callers"
 import type { Database } from "./database/database"
 import type { PictureQueue } from "./system/picture-queue"
 import type { FileStore } from "./storage/store"
@@ -11,10 +11,10 @@ import type { RateLimits } from "./database/rate-limits"
 import type { RunWorker } from "./system/run-worker"
 import type { Clock } from "./system/time"
 
-/** All that the areas stand on. It is handed to them, so that tests can swap the mail and the clock. */
+/** The areas' dependencies. They are injected, so that tests can replace the mailer and the clock. */
 export interface Services {
   database: Database
-  findHolders: FindHolders
+  lookUpTokens: TokenLookup
   files: FileStore
   mailer: Mailer
   live: LiveHub

@@ -113,7 +113,7 @@ export const Environment = z.object({
 
 /** What the operator lets people do. */
 export interface Policy {
-  /** `first` takes only the first agency. So does `local`, of callers who come through a proxy. */
+  /** `first` allows only one agency. `local` is `open`, but `first` for callers behind a proxy. */
   registration: "open" | "closed" | "first" | "local"
   limitsNewAgencies: boolean
   /** With a mail server, an agency mails nobody until a member has confirmed their address. */
@@ -129,11 +129,16 @@ export interface S3Settings {
   region: string
 }
 
-const S3_NEEDS = ["S3_ENDPOINT", "S3_BUCKET", "S3_ACCESS_KEY_ID", "S3_SECRET_ACCESS_KEY"] as const
+const S3_REQUIRED = [
+  "S3_ENDPOINT",
+  "S3_BUCKET",
+  "S3_ACCESS_KEY_ID",
+  "S3_SECRET_ACCESS_KEY",
+] as const
 
 function readS3(data: z.output<typeof Environment>): S3Settings | undefined {
-  const missing = S3_NEEDS.filter((name) => !data[name])
-  if (missing.length === S3_NEEDS.length && !data.S3_REGION) return undefined
+  const missing = S3_REQUIRED.filter((name) => !data[name])
+  if (missing.length === S3_REQUIRED.length && !data.S3_REGION) return undefined
   if (missing.length)
     throw new StartupError(`To keep files in S3 storage, also set ${missing.join(", ")}.`)
   return {

@@ -1,24 +1,25 @@
-import { PERIODS, Problem, type SignOutReason } from "@field-agency/core"
+import { PERIODS, Problem, type Access, type SignOutReason } from "@field-agency/core"
+import type { FastifyRequest } from "fastify"
 
 import type { Caller } from "./callers"
 import type { Queries } from "./database/database"
 import { db } from "./database/query-builder"
 import type { Services } from "./services"
-import { hashOf, mintSecret } from "./system/secrets"
+import { createSecret, hashOf } from "./system/secrets"
 import { afterDays } from "./system/time"
 
 export async function issueToken(
   tx: Queries,
   now: Date,
-  holder: { accountId: string; mayResetUntil?: Date } | { agentId: string },
+  owner: { accountId: string; mayResetUntil?: Date } | { agentId: string },
 ): Promise<string> {
-  const { secret, hash } = mintSecret()
+  const { secret, hash } = createSecret()
   const expiresAt = afterDays(now, PERIODS.tokenIdleDays)
-  await tx.run(db.insertInto("private.tokens").values({ ...holder, hash, expiresAt }))
+  await tx.run(db.insertInto("private.tokens").values({ ...owner, hash, expiresAt }))
   return secret
 }
 
-export async function endToken({ database, live }: Services, tokenHash: Buffer): Promise<void> {
+export async function revokeToken({ database, live }: Services, tokenHash: Buffer): Promise<void> {
   const deletion = db.deleteFrom("private.tokens").where("hash", "=", tokenHash).returningAll()
   const ended = await database.asOwner((tx) => tx.find(deletion))
   if (ended) live.recheck(ended.accountId ?? ended.agentId!)
@@ -26,12 +27,12 @@ export async function endToken({ database, live }: Services, tokenHash: Buffer):
 
 /** Read afresh for every request, so that removal and deactivation take effect at once. */
 export async function findCaller(
-  { database, findHolders, clock, logError }: Services,
+  { database, lookUpTokens, clock, logError }: Services,
   tokenHash: Buffer,
 ): Promise<Caller | undefined> {
   const now = clock()
   const wanted = tokenHash.toString("hex")
-  const found = (await findHolders(wanted)).find(({ hash }) => hash === wanted)
+  const found = (await lookUpTokens(wanted)).find(({ hash }) => hash === wanted)
   if (!found) return undefined
   const { id, name, role, agency, needsRenewal } = found
   const kind = role === "agent" ? "agent" : "manager"
@@ -47,7 +48,7 @@ export async function findCaller(
   return { tokenHash, checkedAt: now, actor: { kind, id, name }, role, agency }
 }
 
-/** Why a token no longer works, where its holder should be told more than to sign in again. */
+/** Why a token no longer works, if the user should be told more than to sign in again. */
 export async function findSignOutReason(
   { database }: Services,
   tokenHash: Buffer,
@@ -77,4 +78,21 @@ const RECHECK_AFTER_MS = 1000
 export async function refreshCaller(services: Services, caller: Caller): Promise<Caller> {
   if (services.clock().getTime() - caller.checkedAt.getTime() < RECHECK_AFTER_MS) return caller
   return requireCaller(services, caller.tokenHash)
+}
+
+const ALLOWED_ROLES: Record<Exclude<Access, "public">, Caller["role"][]> = {
+  account: ["owner", "manager", null],
+  manager: ["owner", "manager"],
+  owner: ["owner"],
+  agent: ["agent"],
+  agency: ["owner", "manager", "agent"],
+}
+
+export function bearerToken(request: FastifyRequest): string | undefined {
+  return request.headers.authorization?.match(/^Bearer +(\S+)$/i)?.[1]
+}
+
+export function authorize(caller: Caller, access: Exclude<Access, "public">): Caller {
+  if (ALLOWED_ROLES[access].includes(caller.role)) return caller
+  throw new Problem(caller.role === null && access !== "agent" ? "no_agency" : "forbidden")
 }

@@ -5,7 +5,7 @@ import type { RequestContext } from "../platform/context"
 import { arrayOf, jsonb } from "../platform/database/fragments"
 import { selectPage } from "../platform/database/paging"
 import { db } from "../platform/database/query-builder"
-import { touch } from "../platform/database/versions"
+import { touch } from "../platform/database/records"
 import { kindLabel } from "./document-labels"
 
 /** Work that is kept outside the agent's own row, and would be deleted with them. */

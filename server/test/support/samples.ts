@@ -1,7 +1,7 @@
 import { randomUUID } from "node:crypto"
 import sharp from "sharp"
 
-import { pdfBytes, pdfStream } from "../../src/commands/demo/papers"
+import { pdfBytes, pdfStream } from "../../src/commands/demo/sample-files"
 
 export { pdfBytes, pdfStream }
 

@@ -1,5 +1,5 @@
 /** A mobile connection can die without an error. */
-const SILENCE_MS = 60_000
+const TIMEOUT_MS = 60_000
 
 export interface Answer {
   /** 0 if none came. */
@@ -15,7 +15,7 @@ export function post(
 ): Promise<Answer> {
   return new Promise((resolve) => {
     const request = new XMLHttpRequest()
-    const abortLater = () => setTimeout(() => request.abort(), SILENCE_MS)
+    const abortLater = () => setTimeout(() => request.abort(), TIMEOUT_MS)
     let timer = abortLater()
     request.upload.onprogress = ({ loaded, total }) => {
       clearTimeout(timer)

@@ -3,8 +3,7 @@ import { LIMITS, Problem, type FaqEntry } from "@field-agency/core"
 import type { RequestContext } from "../../platform/context"
 import { insertMany } from "../../platform/database/fragments"
 import { db } from "../../platform/database/query-builder"
-import { requireIds, takeAdvisoryLock } from "../../platform/database/records"
-import { touch } from "../../platform/database/versions"
+import { requireIds, takeAdvisoryLock, touch } from "../../platform/database/records"
 import { readContents, readEntry } from "./queries"
 
 async function setLinks(ctx: RequestContext, entryId: string, itemIds: string[]): Promise<void> {

@@ -2,9 +2,8 @@ import { SOCKET_HEARTBEAT, SOCKET_SIGNED_OUT } from "@field-agency/core"
 import type { FastifyRequest } from "fastify"
 
 import type { AgencyCaller } from "../../platform/callers"
-import { authorize } from "../../platform/http/access"
 import type { Router } from "../../platform/http/router"
-import { authenticate, findCaller, findSignOutReason } from "../../platform/tokens"
+import { authenticate, authorize, findCaller, findSignOutReason } from "../../platform/tokens"
 
 const PING_EVERY_MS = 30_000
 /** The protocol's code for "service restart". */

@@ -16,13 +16,7 @@ import { sql } from "kysely"
 import type { RequestContext } from "../../platform/context"
 import { anyId, NEXT_VERSION } from "../../platform/database/fragments"
 import { db, expressionsOn } from "../../platform/database/query-builder"
-import {
-  deleteRecord,
-  lockForDelete,
-  lockRecord,
-  updateRecord,
-} from "../../platform/database/records"
-import { touch } from "../../platform/database/versions"
+import { deleteRecord, lockRecord, touch, updateRecord } from "../../platform/database/records"
 import { parse } from "../../platform/http/router"
 import { assignable, resolveAudience } from "../../shared/agent-filters"
 import { attachFile, discardFiles } from "../../shared/files/attachments"
@@ -103,7 +97,7 @@ export async function deleteTarget(
   id: string,
   version?: number,
 ): Promise<void> {
-  await lockForDelete(ctx, "targets", id, version)
+  await lockRecord(ctx, "targets", id, version, "delete")
   const results = db.deleteFrom("target_assignments").where("targetId", "=", id)
   const deleted = await ctx.rows(results.returning("evidenceKey"))
   await discardFiles(ctx, eb("id", "=", anyId(deleted.flatMap((row) => row.evidenceKey ?? []))))

@@ -1,13 +1,13 @@
 import type { TargetFields } from "@field-agency/core"
 
 import type { Wording } from "../../shared/notices/wording"
-import { spellDay } from "../../platform/system/time"
+import { formatDay } from "../../platform/system/time"
 
 export const spellQuantity = (value: number, unit: string): string =>
   `${value.toLocaleString("en", { maximumFractionDigits: 6 })} ${unit}`
 
 const goalOf = ({ goalValue, unit, periodStart, periodEnd }: TargetFields): string =>
-  `Your goal is ${spellQuantity(goalValue, unit)}, from ${spellDay(periodStart)} to ${spellDay(periodEnd)}.`
+  `Your goal is ${spellQuantity(goalValue, unit)}, from ${formatDay(periodStart)} to ${formatDay(periodEnd)}.`
 
 export const targetWording = {
   assigned: (target: TargetFields & { id: string }): Wording => ({

@@ -9,8 +9,8 @@ import {
   TaskStatus,
   taskStatusOf,
   withWholeShare,
-  type api,
   type AgentTask,
+  type api,
   type Checked,
   type GivenShare,
   type ShareProgress,
@@ -23,14 +23,14 @@ import type { RequestContext } from "../../platform/context"
 import { allIds, arrayOf, insertMany, unnest } from "../../platform/database/fragments"
 import { db } from "../../platform/database/query-builder"
 import {
+  checkVersion,
   existingIds,
-  lockForDelete,
   lockRecord,
   refuseForeign,
   requireIds,
+  touch,
   updateRecord,
 } from "../../platform/database/records"
-import { checkVersion, touch } from "../../platform/database/versions"
 import { assignable, resolveAudience } from "../../shared/agent-filters"
 import { notifyAgents } from "../../shared/notices/outbox"
 import { wording } from "../../shared/notices/wording"
@@ -158,7 +158,7 @@ export async function createTask(
 export async function editTask(ctx: RequestContext, id: string, change: TaskChange): Promise<Task> {
   const { title, description, dueDate, totalQty, shares, itemChanges = [], version } = change
   // Removing a share deletes its progress, which its agent may have reported unseen.
-  if (itemChanges.some((item) => item.remove)) await lockForDelete(ctx, "tasks", id, version)
+  if (itemChanges.some((item) => item.remove)) await lockRecord(ctx, "tasks", id, version, "delete")
   else await lockRecord(ctx, "tasks", id, version)
   await updateRecord(ctx, "tasks", id, { title, description, dueDate, totalQty })
   if (shares || itemChanges.length > 0 || totalQty !== undefined) {

@@ -6,7 +6,6 @@ import { NEXT_VERSION } from "../../platform/database/fragments"
 import { selectPage } from "../../platform/database/paging"
 import { db } from "../../platform/database/query-builder"
 import {
-  lockForDelete,
   lockRecord,
   requireIds,
   requireRow,
@@ -86,7 +85,7 @@ export function serveToolkit(router: Router): void {
   )
 
   router.serve(api.toolkit.remove, async (ctx, { params: { id }, query }) => {
-    await lockForDelete(ctx, "toolkit_items", id, query.version)
+    await lockRecord(ctx, "toolkit_items", id, query.version, "delete")
     const remove = db.deleteFrom("toolkit_items").where("id", "=", id)
     const { fileKey } = await ctx.one(remove.returning("fileKey"))
     await discardFiles(ctx, sql`id = ${fileKey}`)

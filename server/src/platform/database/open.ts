@@ -4,18 +4,18 @@ import { recurring } from "../system/recurring"
 import { StartupError } from "../system/startup-error"
 import { Database, type Connection } from "./database"
 import { startEmbedded } from "./embedded/connect"
+import { hasFreeSpace, readOnlyWhenFull } from "./embedded/disk-space"
 import { openEmbeddedFolder } from "./embedded/folder"
-import { hasRoom, readOnlyWhenFull } from "./embedded/room"
-import { tendEmbedded } from "./embedded/upkeep"
+import { runMaintenance } from "./embedded/maintenance"
 import { migrate } from "./migrate"
 import { PLANNER_SETTINGS } from "./plans"
 import { certificateAdvice } from "./tls"
-import { watchForSilence } from "./watchdog"
+import { startWatchdog } from "./watchdog"
 
 /** A PostgreSQL server, or the embedded database in a folder (in memory, given none). */
 export type DatabaseLocation = { url: string } | { folder: string | undefined }
 
-const UPKEEP_EVERY_MS = 5000
+const MAINTENANCE_EVERY_MS = 5000
 
 /** Values come back as the API sends them: days and instants as ISO text, counts as numbers. */
 function wireTypes(): pg.CustomTypesConfig {
@@ -52,7 +52,7 @@ export async function connect(
       keepAlive: true,
       keepAliveInitialDelayMillis: 30_000,
     })
-    const watchdog = watchForSilence(pool, location.url)
+    const watchdog = startWatchdog(pool, location.url)
     await pool.query("select").catch((error: Error & { code?: string }) => {
       throw new StartupError(
         `Cannot connect to the database in DATABASE_URL: ${error.message || error.code}${certificateAdvice(error.code)}`,
@@ -70,14 +70,14 @@ export async function connect(
     user: "postgres",
     ssl: false,
   })
-  const tend = async (): Promise<void> => {
-    if (!folder || hasRoom(folder)) await tendEmbedded(pool)
+  const maintain = async (): Promise<void> => {
+    if (!folder || hasFreeSpace(folder)) await runMaintenance(pool)
   }
-  const upkeep = recurring(UPKEEP_EVERY_MS, tend, onError)
+  const maintenance = recurring(MAINTENANCE_EVERY_MS, maintain, onError)
   return {
     pool,
     async close() {
-      await upkeep.stop()
+      await maintenance.stop()
       await pool.end()
       await embedded.close()
     },

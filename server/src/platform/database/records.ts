@@ -1,12 +1,12 @@
 import { Problem } from "@field-agency/core"
 import { sql, type UpdateObject } from "kysely"
 
+import type { ChangeNote } from "./column-types"
 import type { Queries } from "./database"
-import { anyId, NEXT_VERSION } from "./fragments"
+import { anyId, anyOf, NEXT_VERSION } from "./fragments"
 import { db, type Query } from "./query-builder"
 import type { Tables } from "./schema.generated"
-import { NOUNS, type Table } from "./tables"
-import { checkVersion, checkVersionToDelete, selectIdsForUpdate } from "./versions"
+import { describeChange, NOUNS, type Table } from "./wording"
 
 async function isForeign(tx: Queries, table: Table, ids: string[]): Promise<boolean> {
   return (await tx.run(sql`select where exists_elsewhere(${table}, ${ids})`)) > 0
@@ -66,32 +66,17 @@ export async function existingIds(tx: Queries, table: Table, ids: string[]): Pro
   return found.map(({ id }) => id)
 }
 
-const lock = (tx: Queries, table: Table, id: string): Promise<{ id: string; version: number }> =>
-  requireRow(
-    tx,
-    table,
-    id,
-    db.selectFrom(table).select(["id", "version"]).where("id", "=", id).forNoKeyUpdate(),
-  )
-
 /** Locks a record against other writers until the transaction ends, refusing a stale version. */
 export async function lockRecord(
   tx: Queries,
   table: Table,
   id: string,
   version?: number,
+  intent?: Intent,
 ): Promise<void> {
-  await checkVersion(tx, table, await lock(tx, table, id), version)
-}
-
-/** As `lockRecord`, but a change to anything that would be deleted with the record is stale too. */
-export async function lockForDelete(
-  tx: Queries,
-  table: Table,
-  id: string,
-  version: number | undefined,
-): Promise<void> {
-  await checkVersionToDelete(tx, table, await lock(tx, table, id), version)
+  const select = db.selectFrom(table).select(["id", "version"]).where("id", "=", id)
+  const row = await requireRow(tx, table, id, select.forNoKeyUpdate())
+  await checkVersion(tx, table, row, version, intent)
 }
 
 export async function lockRecords(tx: Queries, table: Table, ids: string[]): Promise<void> {
@@ -104,7 +89,7 @@ export async function deleteRecord(
   id: string,
   version?: number,
 ): Promise<void> {
-  if (version !== undefined) await lockForDelete(tx, table, id, version)
+  if (version !== undefined) await lockRecord(tx, table, id, version, "delete")
   await requireRow(tx, table, id, db.deleteFrom(table).where("id", "=", id).returning("id"))
 }
 
@@ -128,3 +113,52 @@ export async function updateRecord<Name extends Table>(
     .set({ ...(columns as object), version: NEXT_VERSION })
   await tx.run(update.where("id", "=", id))
 }
+
+async function staleProblem(tx: Queries, table: Table, note: ChangeNote | null): Promise<Problem> {
+  if (!note) return new Problem("stale")
+  const { kind, actorId: id, action, at } = note
+  const people = db.selectFrom(kind === "agent" ? "agents" : "members")
+  const person = await tx.find(people.select("name").where("id", "=", id))
+  const name = person?.name ?? `A former ${kind}`
+  const summary = `${name} ${describeChange(action, table)}`
+  return new Problem("stale", `${summary} since you opened it. Look at the latest version.`).with({
+    lastChange: { actor: { kind, id, name }, action, summary, at },
+  })
+}
+
+/** An edit conflicts with changes to the record. A delete also conflicts with a `touch`. */
+type Intent = "edit" | "delete"
+
+/** Refuses as `stale` if the record has changed since version `sent`. */
+export async function checkVersion(
+  tx: Queries,
+  table: Table,
+  { id, version }: { id: string; version: number },
+  sent: number | undefined,
+  intent: Intent = "edit",
+): Promise<void> {
+  if (sent === undefined || sent === version) return
+  const changes = db.selectFrom(table).select(["lastChange", "lastIndirectChange", "indirectCount"])
+  const row = await tx.one(changes.where("id", "=", id))
+  if (sent > version || sent < version - row.indirectCount)
+    throw await staleProblem(tx, table, row.lastChange)
+  if (intent === "delete") throw await staleProblem(tx, table, row.lastIndirectChange)
+}
+
+/**
+ * Raises the version of records after a change to rows that would be deleted with them. This stops
+ * a delete that has not seen the change, and no edit or decision.
+ */
+export async function touch(tx: Queries, table: Table, ids: string[]): Promise<void> {
+  if (ids.length === 0) return
+  await tx.run(
+    db
+      .updateTable(table)
+      .set((eb) => ({ version: NEXT_VERSION, indirectCount: eb("indirectCount", "+", 1) }))
+      .where("id", "=", anyOf(selectIdsForUpdate(table, ids))),
+  )
+}
+
+/** Locks in the order of the ids, so that two bulk writes queue instead of deadlocking. */
+const selectIdsForUpdate = (table: Table, ids: string[]) =>
+  db.selectFrom(table).select("id").where("id", "=", anyId(ids)).orderBy("id").forNoKeyUpdate()

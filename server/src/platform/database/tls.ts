@@ -1,6 +1,6 @@
 /**
  * `pg` 8 takes `prefer`, `require` and `verify-ca` for `verify-full`, and prints a warning that its
- * next release will stop checking certificates for the first two. This says what is meant. The
+ * next release will stop checking certificates for the first two. So the mode is spelled out. The
  * certificate is always checked, and against `sslrootcert` it need not name the host, as with psql.
  */
 export function withExplicitSslMode(url: string): string {

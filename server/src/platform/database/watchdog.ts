@@ -2,16 +2,16 @@ import pg from "pg"
 
 import { recurring, type Recurring } from "../system/recurring"
 
-/** A database that says nothing for this long, even to a new connection, is taken to be away. */
-export const SILENCE_MS = 8000
+/** A database that does not answer a new connection within this time counts as down. */
+export const TIMEOUT_MS = 8000
 const SUSPECT_AFTER_MS = 2000
 
 /** Without this, PostgreSQL keeps the locks of a server whose machine has vanished for two hours. */
-export const NOTICE_DEAD_CLIENTS =
+export const TCP_KEEPALIVES =
   "set tcp_keepalives_idle = 30; set tcp_keepalives_interval = 10; set tcp_keepalives_count = 3"
 
-async function answers(url: string): Promise<boolean> {
-  const probe = new pg.Client({ connectionString: url, connectionTimeoutMillis: SILENCE_MS })
+async function isReachable(url: string): Promise<boolean> {
+  const probe = new pg.Client({ connectionString: url, connectionTimeoutMillis: TIMEOUT_MS })
   return probe
     .on("error", () => {})
     .connect()
@@ -24,17 +24,17 @@ async function answers(url: string): Promise<boolean> {
 
 /**
  * A cut network closes no connection, so requests would wait for many minutes. A time limit on
- * statements would also end honest slow ones. So when one is slow, this asks whether the database is
+ * statements would also end legitimately slow ones. So when one is slow, this asks whether the database is
  * there at all, and drops the connections if it is not.
  */
-export function watchForSilence(pool: pg.Pool, url: string): Recurring {
+export function startWatchdog(pool: pg.Pool, url: string): Recurring {
   const connections = new Map<pg.PoolClient, { inUse: boolean; since: number }>()
-  const note = (client: pg.PoolClient, inUse: boolean): unknown =>
+  const track = (client: pg.PoolClient, inUse: boolean): unknown =>
     connections.set(client, { inUse, since: performance.now() })
   pool
-    .on("connect", (client) => void client.query(NOTICE_DEAD_CLIENTS).catch(() => {}))
-    .on("acquire", (client) => note(client, true))
-    .on("release", (_error, client) => note(client, false))
+    .on("connect", (client) => void client.query(TCP_KEEPALIVES).catch(() => {}))
+    .on("acquire", (client) => track(client, true))
+    .on("release", (_error, client) => track(client, false))
     .on("remove", (client) => connections.delete(client))
 
   const check = async (): Promise<void> => {
@@ -44,7 +44,7 @@ export function watchForSilence(pool: pg.Pool, url: string): Recurring {
     )
     if (slow.length === 0) return
     const before = [...connections.keys()]
-    if (await answers(url)) return
+    if (await isReachable(url)) return
     // The database came back during the probe if a slow transaction has finished since.
     if (slow.every(([client, state]) => connections.get(client) !== state)) return
     // `end()` would wait for the replies that are not coming.

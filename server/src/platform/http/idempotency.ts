@@ -5,7 +5,7 @@ import type { RequestContext } from "../context"
 import { db } from "../database/query-builder"
 import { hashOf } from "../system/secrets"
 
-const LONGEST_KEY = 255
+const MAX_KEY_LENGTH = 255
 
 /**
  * Does the work once for each Idempotency-Key. The key is claimed in the request's transaction, so a
@@ -19,8 +19,8 @@ export async function withIdempotencyKey<Result>(
 ): Promise<Result> {
   const key = request.headers["idempotency-key"]
   if (!key) return work()
-  if (key.length > LONGEST_KEY) {
-    throw new Problem("unreadable", `An Idempotency-Key has at most ${LONGEST_KEY} characters.`)
+  if (key.length > MAX_KEY_LENGTH) {
+    throw new Problem("unreadable", `An Idempotency-Key has at most ${MAX_KEY_LENGTH} characters.`)
   }
 
   const requestHash = hashOf(JSON.stringify([request.method, request.url, checkedBody]))

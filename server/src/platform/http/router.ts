@@ -10,11 +10,10 @@ import {
 import type { FastifyInstance, FastifyReply, FastifyRequest } from "fastify"
 import type * as z from "zod"
 
-import type { AgencyCaller, Caller, AgencyInfo } from "../callers"
-import { authenticate, refreshCaller } from "../tokens"
+import type { AgencyCaller, AgencyInfo, Caller } from "../callers"
 import { withCaller, type RequestContext } from "../context"
 import type { Services } from "../services"
-import { authorize, bearerToken } from "./access"
+import { authenticate, authorize, bearerToken, refreshCaller } from "../tokens"
 import { notJson } from "./errors"
 import { withIdempotencyKey } from "./idempotency"
 
@@ -31,7 +30,7 @@ export interface Call<E extends Endpoint> {
   body: Checked<E, "body">
   request: FastifyRequest
   reply: FastifyReply
-  /** Runs work in one transaction for the caller's agency: read-only for a GET, else once for each key. */
+  /** Runs work in one transaction for the caller's agency: read-only for a GET, else once per Idempotency-Key. */
   transact<Result>(
     work: (ctx: RequestContext) => Promise<Result>,
     agency?: AgencyInfo,

@@ -5,9 +5,9 @@ import type { AgencyCaller } from "../callers"
 export interface Listener {
   caller: AgencyCaller
   send(message: string): void
-  /** Checks the listener's token again, and hangs up if it is no longer valid. */
+  /** Checks the listener's token again, and closes the socket if it is no longer valid. */
   recheck(): void
-  /** Hangs up in any case, so that the client connects again and fetches what it missed. */
+  /** Closes the socket, so that the client connects again and fetches what it missed. */
   catchUp(): void
 }
 
@@ -39,16 +39,16 @@ export class LiveHub {
   }
 
   publish(agencyId: string, event: LiveEvent): void {
-    this.raise({ agencyId, event })
+    this.broadcast({ agencyId, event })
   }
 
   /** To be called after any of an account's or agent's tokens has ended. */
   recheck(callerId: string): void {
-    this.raise({ recheck: callerId })
+    this.broadcast({ recheck: callerId })
   }
 
   /** Acts on a signal from this server or another. */
-  hear(signal: Signal): void {
+  receive(signal: Signal): void {
     if ("event" in signal) this.send(signal.agencyId, signal.event)
     else if ("recheck" in signal)
       this.listeners.get(`caller ${signal.recheck}`)?.forEach(({ recheck }) => recheck())
@@ -58,12 +58,12 @@ export class LiveHub {
     }
   }
 
-  private raise(signal: Signal): void {
-    this.hear(signal)
+  private broadcast(signal: Signal): void {
+    this.receive(signal)
     this.onSignal?.(signal)
   }
 
-  /** Managers hear all but notices. An agent hears only what names them. */
+  /** Managers get every event but notices. An agent gets only those with their id. */
   private send(agencyId: string, event: LiveEvent): void {
     const message = JSON.stringify(event)
     if (event.type !== "notice")

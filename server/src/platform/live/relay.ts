@@ -3,19 +3,19 @@ import { StartupError } from "../system/startup-error"
 import { openChannel, type Channel } from "./channel"
 import type { LiveHub, Signal } from "./hub"
 
-const GATHER_MS = 20
+const BATCH_DELAY_MS = 20
 const CHECK_EVERY_MS = 2000
 /** Past this many, what could not be sent is replaced by one call to catch up. */
-const MOST_WAITING = 20_000
+const MAX_WAITING = 20_000
 
 /**
  * Carries a hub's signals to the other servers on the same PostgreSQL. NOTIFY inside a write would
- * make all commits take turns, so signals go afterwards, in batches. They can therefore be lost with
+ * serialise all commits, so signals go afterwards, in batches. They can therefore be lost with
  * a connection or a server, and whenever that may have happened the sockets are made to catch up.
  */
 export class Relay {
   private channel?: Channel
-  /** Servers that have not said goodbye. */
+  /** The other servers. If one vanishes without sending `goodbye`, it may have lost signals. */
   private peers = new Set<number>()
   private waiting = new Set<string>()
   private timer?: NodeJS.Timeout
@@ -55,7 +55,7 @@ export class Relay {
   }
 
   private queue(signal: Signal): void {
-    if (!this.channel && this.waiting.size >= MOST_WAITING)
+    if (!this.channel && this.waiting.size >= MAX_WAITING)
       this.waiting = new Set([JSON.stringify({ catchUp: true } satisfies Signal)])
     // A repeat goes last, as an event may carry a state that those between have changed.
     const json = JSON.stringify(signal)
@@ -69,7 +69,7 @@ export class Relay {
       await (this.sending = this.flush())
       this.timer = undefined
       if (this.channel && this.waiting.size) this.flushSoon()
-    }, GATHER_MS)
+    }, BATCH_DELAY_MS)
   }
 
   private async flush(): Promise<void> {
@@ -78,15 +78,15 @@ export class Relay {
     this.waiting = new Set()
     await channel.send(`[${[...waiting].join()}]`).catch((error: unknown) => {
       this.waiting = new Set([...waiting, ...this.waiting])
-      this.lose(channel, error)
+      this.onLost(channel, error)
     })
   }
 
   /** Gives the other servers' labels. */
   private async connect(): Promise<string[]> {
     const channel: Channel = await openChannel(this.url, this.store, {
-      batch: (json, from) => this.hear(JSON.parse(json), from),
-      lost: (error) => this.lose(channel, error),
+      batch: (json, from) => this.receive(JSON.parse(json), from),
+      lost: (error) => this.onLost(channel, error),
     })
     const others = await channel.others().catch((error: unknown) => {
       channel.close()
@@ -99,31 +99,31 @@ export class Relay {
     return others.map(({ label }) => label)
   }
 
-  private hear(signals: (Signal | { goodbye: true })[], from: number): void {
+  private receive(signals: (Signal | { goodbye: true })[], from: number): void {
     this.peers.add(from)
     for (const signal of signals) {
       if ("goodbye" in signal) this.peers.delete(from)
-      else this.hub.hear(signal)
+      else this.hub.receive(signal)
     }
   }
 
-  private lose(channel: Channel, cause: unknown): void {
+  private onLost(channel: Channel, cause: unknown): void {
     if (channel !== this.channel) return
     channel.close()
     this.channel = undefined
     this.onError(new Error("The connection for live events was lost.", { cause }))
-    this.hub.hear({ catchUp: true })
+    this.hub.receive({ catchUp: true })
   }
 
   private async check(): Promise<void> {
     const { channel } = this
     if (!channel) {
       await this.connect()
-      return this.hub.hear({ catchUp: true })
+      return this.hub.receive({ catchUp: true })
     }
     const expected = [...this.peers]
-    const others = await channel.others().catch((error: unknown) => this.lose(channel, error))
+    const others = await channel.others().catch((error: unknown) => this.onLost(channel, error))
     const gone = expected.filter((peer) => others?.every(({ pid }) => pid !== peer))
-    if (gone.filter((peer) => this.peers.delete(peer)).length) this.hub.hear({ catchUp: true })
+    if (gone.filter((peer) => this.peers.delete(peer)).length) this.hub.receive({ catchUp: true })
   }
 }

@@ -2,14 +2,17 @@ import { Readable } from "node:stream"
 import { setTimeout as sleep } from "node:timers/promises"
 import type { S3ServiceException } from "@aws-sdk/client-s3"
 
-const SILENCE_MS = 10_000
+const TIMEOUT_MS = 10_000
 const ATTEMPTS = 3
-/** Storage that says "slow down" is there and will answer, so it is given longer than one that fails. */
+/** A throttled request will succeed later, so it is retried for longer than a failed one. */
 const THROTTLED_WAIT_MS = 8000
 
-const silenceError = (): Error => new Error(`No answer in ${SILENCE_MS / 1000} seconds.`)
+const timeoutError = (): Error => new Error(`No answer in ${TIMEOUT_MS / 1000} seconds.`)
 
-type Request<Result> = (options: { abortSignal: AbortSignal }, moved: () => void) => Promise<Result>
+type Request<Result> = (
+  options: { abortSignal: AbortSignal },
+  onProgress: () => void,
+) => Promise<Result>
 
 /** Amazon says so with 503 SlowDown, and others with 429. */
 export const isThrottled = (error: unknown): boolean =>
@@ -33,34 +36,34 @@ function delayAfter(error: unknown, attempt: number, waitedMs: number): number |
   return waitedMs + delay <= THROTTLED_WAIT_MS ? delay : undefined
 }
 
-/** Retries a quick failure, which the SDK cannot do for a streamed body, and gives up on silence. */
-export async function persist<Result>(
+/** Retries a quick failure, which the SDK cannot do for a streamed body, but not a timeout. */
+export async function withRetries<Result>(
   request: Request<Result>,
   attempt = 1,
   waitedMs = 0,
 ): Promise<Result> {
-  const silence = new AbortController()
-  const timer = setTimeout(() => silence.abort(), SILENCE_MS)
+  const timeout = new AbortController()
+  const timer = setTimeout(() => timeout.abort(), TIMEOUT_MS)
   let delay: number | undefined
   try {
-    return await request({ abortSignal: silence.signal }, () => timer.refresh())
+    return await request({ abortSignal: timeout.signal }, () => timer.refresh())
   } catch (error) {
-    if (silence.signal.aborted) throw silenceError()
+    if (timeout.signal.aborted) throw timeoutError()
     delay = delayAfter(error, attempt, waitedMs)
     if (delay === undefined) throw error
   } finally {
     clearTimeout(timer)
   }
   await sleep(delay)
-  return persist(request, attempt + 1, waitedMs + delay)
+  return withRetries(request, attempt + 1, waitedMs + delay)
 }
 
 /** Only time spent waiting for the storage counts, since a reader may be as slow as it likes. */
-export function cutIfSilent(body: Readable): Readable {
+export function withReadTimeout(body: Readable): Readable {
   const chunks = body[Symbol.asyncIterator]()
   return new Readable({
     read() {
-      const timer = setTimeout(() => body.destroy(silenceError()), SILENCE_MS)
+      const timer = setTimeout(() => body.destroy(timeoutError()), TIMEOUT_MS)
       chunks
         .next()
         .then(
@@ -73,6 +76,6 @@ export function cutIfSilent(body: Readable): Readable {
       body.destroy()
       done(error)
     },
-    // A reader that has not begun finds the error when it does. Unheard, it would end the process.
+    // A reader that has not begun finds the error when it does. Unhandled, it would end the process.
   }).on("error", () => {})
 }

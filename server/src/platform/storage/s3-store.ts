@@ -7,7 +7,7 @@ import { Problem } from "@field-agency/core"
 
 import type { S3Settings } from "../settings"
 import { StartupError } from "../system/startup-error"
-import { cutIfSilent, isThrottled, persist } from "./s3-retry"
+import { withReadTimeout, isThrottled, withRetries } from "./s3-retry"
 import type { FileStore } from "./store"
 
 /** Loaded on demand, so that a server with no S3 does not wait for it at each start. */
@@ -41,7 +41,7 @@ export async function connectS3(settings: S3Settings): Promise<S3Client> {
     responseChecksumValidation: "WHEN_REQUIRED",
     expectContinueHeader: false,
     maxAttempts: 1,
-    // Its remarks would be stray lines in the log. Every failure is thrown too.
+    // Its messages would be non-JSON lines in the log. Every failure is thrown too.
     logger: { debug() {}, info() {}, warn() {}, error() {} },
     requestHandler: { httpAgent: agent, httpsAgent: agent },
   })
@@ -75,7 +75,7 @@ export async function openS3Store(
   } = await loadSdk()
   const client = await connectS3(settings)
   const Bucket = settings.bucket
-  await persist((options) =>
+  await withRetries((options) =>
     client.send(new ListObjectsV2Command({ Bucket, MaxKeys: 1 }), options),
   ).catch((error: NodeJS.ErrnoException) => {
     const { name, message, code } = error
@@ -89,9 +89,9 @@ export async function openS3Store(
     scratchPath,
     async put(Key, path) {
       const { size: ContentLength } = await stat(path)
-      await persist(async (options, moved) => {
-        const Body = Readable.from(chunksOf(path, moved), { objectMode: false })
-        // The SDK only pipes the body, so it neither hears its errors nor closes it.
+      await withRetries(async (options, onProgress) => {
+        const Body = Readable.from(chunksOf(path, onProgress), { objectMode: false })
+        // The SDK only pipes the body, so it neither handles its errors nor closes it.
         const unreadable = new Promise<never>((_, reject) => Body.on("error", reject))
         const sent = client.send(
           new PutObjectCommand({ Bucket, Key, Body, ContentLength }),
@@ -103,16 +103,16 @@ export async function openS3Store(
     },
     read(Key, range) {
       const Range = range && `bytes=${range.start}-${range.end}`
-      return persist(async (options) => {
+      return withRetries(async (options) => {
         const { Body } = await client.send(new GetObjectCommand({ Bucket, Key, Range }), options)
-        const bytes = cutIfSilent(Body as Readable)
+        const bytes = withReadTimeout(Body as Readable)
         // Until the first bytes are here, a failure can still be answered as one.
         await once(bytes, "readable")
         return bytes
       }).catch((error) => (error instanceof NoSuchKey ? undefined : asOutage(error)))
     },
     async remove(Key) {
-      await persist((options) =>
+      await withRetries((options) =>
         client.send(new DeleteObjectCommand({ Bucket, Key }), options),
       ).catch(asOutage)
     },

@@ -40,19 +40,19 @@ export async function openFileStore({
 export const storeLabel = ({ dataDir, s3 }: Settings): string =>
   hashOf(s3?.bucket ?? `${hostname()} ${dataDir}`).toString("hex", 0, 8)
 
-async function openFolderStore(kept: string, scratchPath: () => string): Promise<FileStore> {
-  await mkdir(kept, { recursive: true, mode: 0o700 })
+async function openFolderStore(folder: string, scratchPath: () => string): Promise<FileStore> {
+  await mkdir(folder, { recursive: true, mode: 0o700 })
   return {
     scratchPath,
-    put: (key, path) => moveDurably(path, join(kept, key)),
+    put: (key, path) => moveDurably(path, join(folder, key)),
     async read(key, range) {
       try {
-        return (await open(join(kept, key))).createReadStream(range)
+        return (await open(join(folder, key))).createReadStream(range)
       } catch (error) {
         if ((error as NodeJS.ErrnoException).code === "ENOENT") return undefined
         throw error
       }
     },
-    remove: (key) => rm(join(kept, key), { force: true }),
+    remove: (key) => rm(join(folder, key), { force: true }),
   }
 }

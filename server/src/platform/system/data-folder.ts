@@ -1,12 +1,25 @@
-import { existsSync } from "node:fs"
+import { closeSync, existsSync, mkdirSync, openSync } from "node:fs"
 import { readFile, rm, writeFile } from "node:fs/promises"
 import { join } from "node:path"
+import { tryLock } from "fs-native-extensions"
 
-import { isNewer, knownMigrations, Origin, RELEASE } from "./release"
 import { moveDurably } from "./durable"
 import { refuseWrongPermissions } from "./folder-access"
-import { lockDataFolder } from "./folder-lock"
+import { isNewer, knownMigrations, Origin, RELEASE } from "./release"
 import { StartupError } from "./startup-error"
+
+export class FolderInUse extends StartupError {}
+
+/** The kernel frees the lock however the process ends. */
+function lockDataFolder(folder: string): () => void {
+  mkdirSync(folder, { recursive: true, mode: 0o700 })
+  const descriptor = openSync(join(folder, "lock"), "a+")
+  if (tryLock(descriptor)) return () => closeSync(descriptor)
+  closeSync(descriptor)
+  throw new FolderInUse(
+    `Another server is already using the data folder ${folder}. Two at once would lose data. Stop it, or set DATA_DIR to another folder.`,
+  )
+}
 
 /** Says which release last opened the folder. The first release wrote none. */
 const markerIn = (folder: string): string => join(folder, "release.json")
@@ -30,13 +43,13 @@ async function refuseIfNewer(folder: string): Promise<void> {
     )
 }
 
-/** Takes the folder for this process alone, and returns how to give it back. */
+/** Checks and locks the folder. Returns a function that unlocks it. */
 export async function claimDataFolder(folder: string): Promise<() => void> {
   try {
     refuseWrongPermissions(folder)
     await refuseIfNewer(folder)
     const unlock = lockDataFolder(folder)
-    // Uploads that were arriving when the last holder stopped.
+    // Uploads that were arriving when the last server stopped.
     await rm(join(folder, "scratch"), { recursive: true, force: true })
     return unlock
   } catch (error) {

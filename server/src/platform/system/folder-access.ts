@@ -4,7 +4,7 @@ import { join } from "node:path"
 import { StartupError } from "./startup-error"
 
 /** What the server keeps in a data folder, and how it opens the files there. */
-const KEPT = {
+const OPEN_FLAGS = {
   lock: "r+",
   "release.json": "r",
   database: "r+",
@@ -40,7 +40,7 @@ function tryTree(path: string, flags: string | undefined): void {
 export function findDeniedPath(folder: string): string | undefined {
   try {
     tryFolder(folder)
-    for (const [name, flags] of Object.entries(KEPT)) tryTree(join(folder, name), flags)
+    for (const [name, flags] of Object.entries(OPEN_FLAGS)) tryTree(join(folder, name), flags)
     return undefined
   } catch (error) {
     return isDenied(error) ? (error as NodeJS.ErrnoException).path : undefined

@@ -1,5 +1,7 @@
 import { DAY_MS, MINUTE_MS, Problem, type Day } from "@field-agency/core"
 
+import { memoize } from "./memoize"
+
 export type Clock = () => Date
 
 export const afterMinutes = (from: Date, minutes: number): Date =>
@@ -7,27 +9,18 @@ export const afterMinutes = (from: Date, minutes: number): Date =>
 export const afterDays = (from: Date, days: number): Date =>
   new Date(from.getTime() + days * DAY_MS)
 
-const dayFormats = new Map<string, Intl.DateTimeFormat>()
+/** Swedish writes dates as YYYY-MM-DD. */
+const dayFormatIn = memoize((timeZone: string) => new Intl.DateTimeFormat("sv-SE", { timeZone }))
 
-export function dayIn(timeZone: string, at: Date): Day {
-  // Swedish writes dates as YYYY-MM-DD.
-  const format = dayFormats.get(timeZone) ?? new Intl.DateTimeFormat("sv-SE", { timeZone })
-  dayFormats.set(timeZone, format)
-  return format.format(at)
-}
+export const dayIn = (timeZone: string, at: Date): Day => dayFormatIn(timeZone).format(at)
 
-/** For a column of instants, which tend to repeat: the day of each in a time zone. */
+/** A faster `dayIn` for exports, whose UTC timestamps often fall in the same minute. */
 export function daysIn(timeZone: string): (at: string | null) => Day | null {
-  const byMinute = new Map<string, Day>()
-  return (at) => {
-    if (!at) return null
-    const minute = at.slice(0, 16)
-    if (!byMinute.has(minute)) byMinute.set(minute, dayIn(timeZone, new Date(at)))
-    return byMinute.get(minute)!
-  }
+  const dayOf = memoize((minute: string) => dayIn(timeZone, new Date(`${minute}Z`)))
+  return (at) => at && dayOf(at.slice(0, 16))
 }
 
-/** A day's first minute there. It is searched for, since a clock change can skip midnight. */
+/** A day's first minute in a time zone. It is searched for, since a clock change can skip midnight. */
 export function startOfDay(timeZone: string, day: Day): Date {
   const minutes = (count: number): Date => afterMinutes(new Date(day), count)
   let [before, within] = [-DAY_MS / MINUTE_MS, DAY_MS / MINUTE_MS]
@@ -50,13 +43,13 @@ export function checkTimeZone(timeZone: string): void {
   }
 }
 
-const spelledDay = new Intl.DateTimeFormat("en-GB", { dateStyle: "long", timeZone: "UTC" })
+const longDate = new Intl.DateTimeFormat("en-GB", { dateStyle: "long", timeZone: "UTC" })
 
-/** A day as people read it anywhere: 1 March 2027. */
-export const spellDay = (day: Day): string => spelledDay.format(new Date(day))
+/** For example, 1 March 2027. */
+export const formatDay = (day: Day): string => longDate.format(new Date(day))
 
-/** An instant on a zone's own clocks: 1 March 2027 at 14:00 (Africa/Nairobi time). */
-export function spellMoment(at: string, timeZone: string): string {
+/** For example, 1 March 2027 at 14:00 (Africa/Nairobi time). */
+export function formatDateTime(at: string, timeZone: string): string {
   const format = new Intl.DateTimeFormat("en-GB", {
     dateStyle: "long",
     timeStyle: "short",

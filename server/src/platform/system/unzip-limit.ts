@@ -4,6 +4,18 @@ import { Unzip, UnzipInflate, unzipSync } from "fflate"
 /** Deflate expands about a thousandfold at most, so one slice cannot overshoot by much. */
 const SLICE_BYTES = 8 * 1024
 
+/** The unpacked size that a zip declares for the entries whose names end in `suffix`. */
+export function declaredSize(bytes: Uint8Array, suffix = ""): number {
+  let size = 0
+  unzipSync(bytes, {
+    filter({ name, originalSize }) {
+      if (name.endsWith(suffix)) size += originalSize
+      return false
+    },
+  })
+  return size
+}
+
 /**
  * Refuses a zip (an xlsx or docx file) that unpacks past a limit, by what it declares and by what it
  * really holds. It keeps none of it. A damaged zip throws a plain error. Call it in a worker.
@@ -13,14 +25,7 @@ export function checkUnpackedSize(bytes: Uint8Array, maxBytes: number): void {
     "too_large",
     `That file unpacks to more than ${maxBytes / MB} MB, which is the limit.`,
   )
-  let declared = 0
-  unzipSync(bytes, {
-    filter({ originalSize }) {
-      declared += originalSize
-      return false
-    },
-  })
-  if (declared > maxBytes) throw tooLarge
+  if (declaredSize(bytes) > maxBytes) throw tooLarge
 
   let unpacked = 0
   const zip = new Unzip((entry) => {

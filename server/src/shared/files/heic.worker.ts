@@ -3,13 +3,13 @@ import { readFile } from "node:fs/promises"
 import type { PhotoSize } from "@field-agency/core"
 import decode from "heic-decode"
 
-import { answerParent } from "../../platform/system/worker-main"
+import { workerMain } from "../../platform/system/worker-main"
 import { checkPixels, MAX_MEGAPIXELS } from "./photo-limit"
 
 // The decoder prints its failures, which would be stray lines in the log. They are thrown too.
 console.log = () => {}
 
-await answerParent(
+await workerMain(
   async (path: string) => {
     const [image] = await decode.all({ buffer: await readFile(path) })
     // The size is known before decoding, although the library's types leave it out.

@@ -10,7 +10,6 @@ import {
   fileTooLarge,
   LIMITS,
   PERIODS,
-  PHOTO_LIMITS,
   sizeLimitOf,
   type FilePurpose,
   type UploadedFile,

@@ -4,9 +4,8 @@ import { sql, type InferResult } from "kysely"
 import type { Queries } from "../../platform/database/database"
 import { anyId, anyOf, columnOf, unnest } from "../../platform/database/fragments"
 import { db, expressionsOn } from "../../platform/database/query-builder"
-import { mintSecret } from "../../platform/system/secrets"
+import { createSecret } from "../../platform/system/secrets"
 import { afterDays, afterMinutes } from "../../platform/system/time"
-import type { Wording } from "./wording"
 
 const FIRST_OWNER = expressionsOn<{ n: "notices" }>()
   .selectFrom("members as m")
@@ -51,7 +50,7 @@ export async function addressNotices(tx: Queries, now: Date, ids: string[]): Pro
   const invitationExpiry = afterDays(now, PERIODS.invitationDays)
   for (const notice of await tx.rows(SENDABLE.where("n.id", "=", anyId(ids)))) {
     const { agencyId, agentId, email } = notice
-    const { secret, hash } = mintSecret()
+    const { secret, hash } = createSecret()
     let linkPath = null
     if (!agentId) {
       const expiresAt = agencyId ? invitationExpiry : afterMinutes(now, PERIODS.signInLinkMinutes)

@@ -1,7 +1,7 @@
 import { PERIODS, type MailFailure } from "@field-agency/core"
 
 import type { Queries } from "../../platform/database/database"
-import { anyId, columnOf, jsonb, unnest } from "../../platform/database/fragments"
+import { anyId, columnOf, unnest } from "../../platform/database/fragments"
 import { db } from "../../platform/database/query-builder"
 import { lockRecords } from "../../platform/database/records"
 import { afterDays, afterMinutes } from "../../platform/system/time"

@@ -1,6 +1,6 @@
 import { PERIODS, type Day, type Meeting, type Task } from "@field-agency/core"
 
-import { afterMinutes, spellDay, spellMoment } from "../../platform/system/time"
+import { afterMinutes, formatDay, formatDateTime } from "../../platform/system/time"
 
 type NoticeKind =
   "sign_in" | "membership" | "invitation" | "decision" | "assignment" | "reminder" | "meeting"
@@ -30,7 +30,7 @@ export interface Wording {
 type Titled = { id: string; title: string }
 type Labelled = { id: string; label: string }
 
-const due = (dueDate: Day | null): string => (dueDate ? ` It is due on ${spellDay(dueDate)}.` : "")
+const due = (dueDate: Day | null): string => (dueDate ? ` It is due on ${formatDay(dueDate)}.` : "")
 
 const MEETING_NEWS = { new: "Meeting", changed: "Meeting changed", cancelled: "Meeting cancelled" }
 
@@ -87,7 +87,7 @@ export const wording = {
     topic: "document",
     topicId: id,
     title: `Please renew ${label}`,
-    body: `${label} ${expiresOn < today ? "expired" : "expires"} on ${spellDay(expiresOn)}. Send the new one.`,
+    body: `${label} ${expiresOn < today ? "expired" : "expires"} on ${formatDay(expiresOn)}. Send the new one.`,
   }),
   assigned: ({ id, title }: Titled, dueDate: Day | null): Wording => ({
     kind: "assignment",
@@ -102,7 +102,7 @@ export const wording = {
     topicId: id,
     title: `New due date: ${title}`,
     body: dueDate
-      ? `"${title}" is now due on ${spellDay(dueDate)}.`
+      ? `"${title}" is now due on ${formatDay(dueDate)}.`
       : `"${title}" no longer has a due date.`,
   }),
   reopened: (title: string): Wording => ({
@@ -112,7 +112,7 @@ export const wording = {
   }),
   meeting(news: keyof typeof MEETING_NEWS, meeting: Meeting, timeZone: string): Wording {
     const { title, startAt, durationMin, joinUrl } = meeting
-    const start = spellMoment(startAt, timeZone)
+    const start = formatDateTime(startAt, timeZone)
     return {
       kind: "meeting",
       topic: "meeting",
@@ -143,7 +143,7 @@ export const wording = {
       topicId: id,
       title: `${overdue ? "Overdue" : "Reminder"}: ${title}`,
       body: overdue
-        ? `"${title}" was due on ${spellDay(dueDate)}. Please finish it.`
+        ? `"${title}" was due on ${formatDay(dueDate)}. Please finish it.`
         : `You have not finished "${title}".${due(dueDate)}`,
     }
   },

@@ -1,9 +1,8 @@
 import { api, Problem } from "@field-agency/core"
 
 import { db } from "../../../platform/database/query-builder"
-import { bearerToken } from "../../../platform/http/access"
 import type { Router } from "../../../platform/http/router"
-import { endToken } from "../../../platform/tokens"
+import { bearerToken, revokeToken } from "../../../platform/tokens"
 import { joinAgency } from "../actions/invitations"
 import { previewLink, signInByLink } from "../actions/links"
 import { Passwords } from "../actions/passwords"
@@ -35,7 +34,7 @@ export function serveSignIn(router: Router): void {
     signInByLink(services, passwords, body, bearerToken(request)),
   )
 
-  router.serveDirectly(api.auth.logout, ({ caller }) => endToken(services, caller.tokenHash))
+  router.serveDirectly(api.auth.logout, ({ caller }) => revokeToken(services, caller.tokenHash))
 
   router.serveDirectly(api.me.get, ({ caller }) =>
     database.asOwner((tx) => describeAccount(tx, services, caller.actor.id)),

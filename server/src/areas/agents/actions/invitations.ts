@@ -4,7 +4,7 @@ import { sql } from "kysely"
 import type { RequestContext } from "../../../platform/context"
 import { anyId } from "../../../platform/database/fragments"
 import { db, expressionsOn } from "../../../platform/database/query-builder"
-import { mintSecret } from "../../../platform/system/secrets"
+import { createSecret } from "../../../platform/system/secrets"
 import { afterDays } from "../../../platform/system/time"
 import { addHistory } from "../../../shared/history"
 import { agentLinkPath } from "../../../shared/notices/addressing"
@@ -44,7 +44,7 @@ export async function createLink(
   origin: string,
 ): Promise<InvitationLink> {
   refuseInactive(agent)
-  const { secret: code, hash } = mintSecret()
+  const { secret: code, hash } = createSecret()
   const expiresAt = afterDays(ctx.now, PERIODS.invitationDays)
   await ctx.run(sql`select add_agent_link(${agent.id}, ${hash}, ${expiresAt})`)
 

@@ -1,7 +1,7 @@
-import { answerParent } from "../../../platform/system/worker-main"
+import { workerMain } from "../../../platform/system/worker-main"
 import { readRows } from "./rows"
 import { readTable } from "./table"
 
-await answerParent(async ({ bytes, country }: { bytes: Uint8Array; country: string | null }) =>
+await workerMain(async ({ bytes, country }: { bytes: Uint8Array; country: string | null }) =>
   readRows(await readTable(bytes), country),
 )

@@ -9,11 +9,11 @@ import {
   type AgentDetail,
   type AgentFields,
   type AgentFilter,
+  type AgentState,
   type Invitation,
   type Page,
   type PageQuery,
   type StageSummary,
-  type AgentState,
 } from "@field-agency/core"
 import { sql } from "kysely"
 import { jsonBuildObject } from "kysely/helpers/postgres"
@@ -22,9 +22,8 @@ import type { AgencyContext } from "../../../platform/context"
 import { COUNT, jsonArray, scalar } from "../../../platform/database/fragments"
 import { selectPage } from "../../../platform/database/paging"
 import { db, expressionsOn } from "../../../platform/database/query-builder"
-import { requireRow } from "../../../platform/database/records"
+import { checkVersion, requireRow } from "../../../platform/database/records"
 import { sumOf, TOTALS } from "../../../platform/database/totals"
-import { checkVersion } from "../../../platform/database/versions"
 import {
   AGENTS,
   agentsWhere,

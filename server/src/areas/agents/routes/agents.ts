@@ -9,21 +9,21 @@ import {
 import type { RequestContext } from "../../../platform/context"
 import { db } from "../../../platform/database/query-builder"
 import {
+  lockRecord,
   lockRecords,
-  lockForDelete,
   requireIds,
   takeAdvisoryLock,
 } from "../../../platform/database/records"
 import { parse, type Router } from "../../../platform/http/router"
 import { resolveAudience } from "../../../shared/agent-filters"
-import { listHistory, addHistory } from "../../../shared/history"
+import { addHistory, listHistory } from "../../../shared/history"
 import { releaseFromPayouts } from "../../payouts/actions/batches"
 import { approve, deactivate, reactivate, reject, submit } from "../actions/decisions"
 import { acceptRenewals, addDocument, reviewDocument } from "../actions/documents"
-import { endAccess, invite, createLink } from "../actions/invitations"
+import { createLink, endAccess, invite } from "../actions/invitations"
 import { nudge } from "../actions/nudge"
 import { addAgents, deleteAgent, editAgent } from "../actions/roster"
-import { countAgents, lockAgent, listAgents, readAgent, summariseStages } from "../queries/agents"
+import { countAgents, listAgents, lockAgent, readAgent, summariseStages } from "../queries/agents"
 import { listCurrentDocuments } from "../queries/documents"
 import { serveRosterExport } from "./export"
 import { serveRosterImport } from "./import"
@@ -62,7 +62,7 @@ function serveRoster(router: Router): void {
   router.serve(api.agents.remove, async (ctx, { params, query }) => {
     // Payout writes take this lock before they lock agents. The same order here avoids a deadlock.
     await takeAdvisoryLock(ctx, "payout_batches")
-    await lockForDelete(ctx, "agents", params.id, query.version)
+    await lockRecord(ctx, "agents", params.id, query.version, "delete")
     const agent = await lockAgent(ctx, params.id)
     if (!(await releaseFromPayouts(ctx, agent.id))) {
       if (agent.status !== "inactive") await deactivate(ctx, agent)

@@ -11,16 +11,16 @@ import {
 import { sql } from "kysely"
 
 import type { RequestContext } from "../../../platform/context"
-import { takenId } from "../../../platform/database/constraints"
 import { NEXT_VERSION } from "../../../platform/database/fragments"
 import { db } from "../../../platform/database/query-builder"
 import {
+  checkVersion,
   deleteRecord,
   refuseForeign,
   takeAdvisoryLock,
   updateRecord,
 } from "../../../platform/database/records"
-import { checkVersion } from "../../../platform/database/versions"
+import { takenId } from "../../../platform/http/errors"
 import { readBatch } from "../queries"
 import { addLines, linesAfter, withIds } from "./lines"
 

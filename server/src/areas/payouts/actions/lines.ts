@@ -12,8 +12,7 @@ import { sql } from "kysely"
 import type { RequestContext } from "../../../platform/context"
 import { arrayOf, columnOf, unnest } from "../../../platform/database/fragments"
 import { db } from "../../../platform/database/query-builder"
-import { requireIds } from "../../../platform/database/records"
-import { touch } from "../../../platform/database/versions"
+import { requireIds, touch } from "../../../platform/database/records"
 
 type Line = NewPayoutLine & { id: string }
 

@@ -11,7 +11,7 @@ import { sql } from "kysely"
 import type { RequestContext } from "../../../platform/context"
 import { anyId } from "../../../platform/database/fragments"
 import { db, expressionsOn } from "../../../platform/database/query-builder"
-import { lockForDelete, lockRecord, updateRecord } from "../../../platform/database/records"
+import { lockRecord, updateRecord } from "../../../platform/database/records"
 import { assignable, audienceWhere } from "../../../shared/agent-filters"
 import { addHistory } from "../../../shared/history"
 import { notifyAll } from "../../../shared/notices/outbox"
@@ -137,7 +137,7 @@ export async function reschedule(
 }
 
 export async function unassign(ctx: RequestContext, id: string, version?: number): Promise<void> {
-  await lockForDelete(ctx, "assignments", id, version)
+  await lockRecord(ctx, "assignments", id, version, "delete")
   const assignment = await readAssignment(ctx, id)
   await ctx.run(db.deleteFrom("assignments").where("id", "=", id))
   await addHistory(ctx, [assignment.agentId], "program.unassigned", {

@@ -1,6 +1,6 @@
 import { api } from "@field-agency/core"
 
-import { checkVersionToDelete } from "../../../platform/database/versions"
+import { checkVersion } from "../../../platform/database/records"
 import type { Router } from "../../../platform/http/router"
 import { assign, reschedule, unassign } from "../actions/assigning"
 import { lockAssignment, markModule, unmarkModule } from "../actions/marking"
@@ -36,7 +36,7 @@ export function serveAssignments(router: Router): void {
 
   router.serve(api.assignments.unmark, async (ctx, { params: { id, moduleId }, query }) => {
     const assignment = await lockAssignment(ctx, id)
-    await checkVersionToDelete(ctx, "assignments", await readAssignment(ctx, id), query.version)
+    await checkVersion(ctx, "assignments", await readAssignment(ctx, id), query.version, "delete")
     await unmarkModule(ctx, assignment, moduleOf(assignment.program, moduleId))
     return readAssignment(ctx, id)
   })

@@ -3,7 +3,7 @@ import { api, LIMITS } from "@field-agency/core"
 import type { RequestContext } from "../../../platform/context"
 import { COUNT } from "../../../platform/database/fragments"
 import { db } from "../../../platform/database/query-builder"
-import { checkVersion } from "../../../platform/database/versions"
+import { checkVersion } from "../../../platform/database/records"
 import type { Router } from "../../../platform/http/router"
 import { readSmallFile } from "../../../shared/files/multipart"
 import {

@@ -1,7 +1,7 @@
 import type { ModuleResult, TrainingRecord } from "@field-agency/core"
 
 import { html, inline, type Html } from "../../../platform/http/html"
-import { dayIn, spellDay } from "../../../platform/system/time"
+import { dayIn, formatDay } from "../../../platform/system/time"
 
 const STYLE = inline(
   "style",
@@ -37,7 +37,7 @@ const TYPE_WORDS = { training: "Training", induction: "Induction" }
 
 export function trainingRecordPage(record: TrainingRecord, now: Date): string {
   const { agencyName, agent, completions, timeZone } = record
-  const day = (at: string | Date): string => spellDay(dayIn(timeZone, new Date(at)))
+  const day = (at: string | Date): string => formatDay(dayIn(timeZone, new Date(at)))
   const row = ({ title, completedAt, markedBy, score }: ModuleResult): Html =>
     html`<tr>
       <td dir="auto">${title}</td>

@@ -1,21 +1,21 @@
 // The embedded database has one session, so reading it all in a transaction would stop the server
-// for as long as that takes. Its files are copied instead, and it stands still only for the last few.
+// for as long as that takes. Its files are copied instead, and requests are blocked only for the last few.
 import { constants, readdirSync, statSync, type Stats } from "node:fs"
 import { copyFile, mkdir, rm } from "node:fs/promises"
 import { join } from "node:path"
 import { MB } from "@field-agency/core"
-import pMap from "p-map"
 import { sql } from "kysely"
+import pMap from "p-map"
 
 import { StartupError } from "../../system/startup-error"
 import type { Database, Queries } from "../database"
-import { hasRoom } from "./room"
+import { hasFreeSpace } from "./disk-space"
 
 const LOG_FILE = /^pg_wal\/([0-9A-F]{24})$/
-/** Each has only what changed during the one before to copy. */
+/** Each pass copies only the files that changed during the previous one. */
 const PASSES_WHILE_SERVING = 3
 
-/** Writes all changes to their files, and lists what a copy needs. Most of the log is then spare. */
+/** Writes all changes to their files, and lists what a copy needs. That leaves out most of the WAL. */
 async function checkpoint(tx: Queries, folder: string): Promise<Map<string, Stats>> {
   await tx.run(sql`checkpoint`)
   const { first, last } = await tx.one(sql<{ first: string; last: string }>`
@@ -35,7 +35,7 @@ function fingerprint({ ino, size, mtimeMs }: Stats, seenAt: number): string | un
   return seenAt - mtimeMs > tickMs ? `${ino} ${size} ${mtimeMs}` : undefined
 }
 
-/** Makes `to` what the running database in `from` was at one instant. */
+/** Writes a consistent snapshot of the running database in `from` to `to`. */
 export async function copyRunningDatabase(
   database: Database,
   from: string,
@@ -54,7 +54,7 @@ export async function copyRunningDatabase(
       return stats.isFile() && !(now && now === copied.get(name))
     })
     const bytes = stale.reduce((sum, [name, { size }]) => sum + (copied.has(name) ? 0 : size), 0)
-    if (!hasRoom(to, bytes))
+    if (!hasFreeSpace(to, bytes))
       throw new StartupError(
         `a running server needs room for a copy of ${from} (${Math.ceil(bytes / MB)} MB) on the same disk. Make room, or stop the server first.`,
       )
@@ -71,13 +71,13 @@ export async function copyRunningDatabase(
     await pMap(stale, copy, { concurrency: 2 })
   }
 
-  const survey = async (tx: Queries): Promise<[Map<string, Stats>, number]> => [
+  const listFiles = async (tx: Queries): Promise<[Map<string, Stats>, number]> => [
     await checkpoint(tx, from),
     Date.now(),
   ]
   await mkdir(to, { mode: 0o700 })
   for (let pass = 0; pass < PASSES_WHILE_SERVING; pass++)
-    await catchUp(...(await database.asOwner(survey)))
+    await catchUp(...(await database.asOwner(listFiles)))
   // This transaction holds the one connection, so nothing changes until the copy is whole.
-  await database.asOwner(async (tx) => catchUp(...(await survey(tx))))
+  await database.asOwner(async (tx) => catchUp(...(await listFiles(tx))))
 }

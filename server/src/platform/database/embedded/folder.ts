@@ -4,8 +4,8 @@ import { StartupError } from "../../system/startup-error"
 import { startEmbedded, type Embedded } from "./connect"
 import { ensureEmbeddedFolder } from "./create"
 import { findDamage } from "./damage"
+import { explainFullDisk } from "./disk-space"
 import { leftOpenElsewhere, markClosed, markInUse, markSuspect } from "./in-use"
-import { blameFullDisk } from "./room"
 
 async function refuseIfDamaged(folder: string): Promise<void> {
   const refuse = (cause: string): never => {
@@ -27,7 +27,7 @@ async function refuseIfDamaged(folder: string): Promise<void> {
   refuse(damage)
 }
 
-/** Starts the database in a folder, which is first made, or checked, if need be. */
+/** Starts the database in a folder, creating it or checking it for damage first if needed. */
 export async function openEmbeddedFolder(folder: string): Promise<Embedded> {
   try {
     await ensureEmbeddedFolder(folder)
@@ -36,6 +36,6 @@ export async function openEmbeddedFolder(folder: string): Promise<Embedded> {
     const embedded = await startEmbedded(folder)
     return { ...embedded, close: () => embedded.close().then(() => markClosed(folder)) }
   } catch (error) {
-    return blameFullDisk(folder, error)
+    return explainFullDisk(folder, error)
   }
 }

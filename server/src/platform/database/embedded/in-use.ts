@@ -3,21 +3,21 @@
 import { readFile, realpath, rm, stat, writeFile } from "node:fs/promises"
 import { join } from "node:path"
 
-const markIn = (folder: string): string => join(folder, "in-use")
+const markerIn = (folder: string): string => join(folder, "in-use")
 
 /** No copy keeps a file's inode and change time, even one that is put back at the same path. */
-async function placeOf(folder: string): Promise<string> {
+async function identityOf(folder: string): Promise<string> {
   const { ino, ctimeNs } = await stat(join(folder, "PG_VERSION"), { bigint: true })
   return `${await realpath(folder)} ${ino} ${ctimeNs}\n`
 }
 
 export const markInUse = async (folder: string): Promise<void> =>
-  writeFile(markIn(folder), await placeOf(folder))
+  writeFile(markerIn(folder), await identityOf(folder))
 
-/** Matches no place, so the folder is checked at each start until it passes. */
-export const markSuspect = (folder: string): Promise<void> => writeFile(markIn(folder), "")
+/** An empty marker matches no folder, so the folder is checked at each start until it passes. */
+export const markSuspect = (folder: string): Promise<void> => writeFile(markerIn(folder), "")
 
-export const markClosed = (folder: string): Promise<void> => rm(markIn(folder), { force: true })
+export const markClosed = (folder: string): Promise<void> => rm(markerIn(folder), { force: true })
 
 /** `ControlFileData.state` and `DB_SHUTDOWNED` in PostgreSQL's pg_control.h. */
 const STATE_OFFSET = 16
@@ -25,8 +25,8 @@ const SHUT_DOWN = 1
 
 /** Whether the folder was not closed cleanly, and is not known to have been in use at this place. */
 export async function leftOpenElsewhere(folder: string): Promise<boolean> {
-  const mark = await readFile(markIn(folder), "utf8").catch(() => undefined)
-  if (mark !== undefined) return mark !== (await placeOf(folder))
+  const mark = await readFile(markerIn(folder), "utf8").catch(() => undefined)
+  if (mark !== undefined) return mark !== (await identityOf(folder))
   // Releases up to 0.2.0 left no mark.
   return readFile(join(folder, "global/pg_control"))
     .then((control) => control.readInt32LE(STATE_OFFSET) !== SHUT_DOWN)

@@ -1,6 +1,35 @@
 import type { api } from "@field-agency/core"
 
-import { NOUNS, type Table } from "./tables"
+import type { Tables } from "./schema.generated"
+
+type VersionedTable = {
+  [Name in keyof Tables]: "version" extends keyof Tables[Name] ? Name : never
+}[keyof Tables]
+
+/** The tables whose rows a caller can name by id. */
+export type Table = VersionedTable | "agent_documents" | "files"
+
+/** What an error message calls a row. */
+export const NOUNS: Record<Table, string> = {
+  agencies: "agency",
+  members: "member",
+  agents: "agent",
+  agent_documents: "document",
+  document_requirements: "checklist entry",
+  groups: "group",
+  programs: "program",
+  assignments: "assignment",
+  targets: "target",
+  target_assignments: "target",
+  payout_batches: "payout batch",
+  files: "file",
+  toolkit_folders: "folder",
+  toolkit_items: "toolkit item",
+  meetings: "meeting",
+  tasks: "task",
+  task_shares: "share",
+  faq_entries: "FAQ entry",
+}
 
 type Api = typeof api
 type Operation = { [Area in keyof Api]: `${Area}.${keyof Api[Area] & string}` }[keyof Api]
