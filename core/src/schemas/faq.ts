@@ -36,7 +36,9 @@ export const FaqFields = z.object({
     .optional(),
 })
 export const NewFaqEntry = FaqFields.extend(OwnId.shape)
+export type NewFaqEntry = z.infer<typeof NewFaqEntry>
 export const FaqChange = FaqFields.partial().extend(Versioned.shape)
+export type FaqChange = z.infer<typeof FaqChange>
 
 /** All that the chatbot needs to answer with no connection. */
 export const Knowledge = z.object({

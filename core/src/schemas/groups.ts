@@ -19,6 +19,7 @@ const GroupFields = z.object({
   add: Audience.optional().describe("More members, picked by group or by filter."),
 })
 export const NewGroup = GroupFields.extend(OwnId.shape)
+export type NewGroup = z.infer<typeof NewGroup>
 export const GroupChange = GroupFields.partial().extend({
   ...Versioned.shape,
   addAgentIds: IdList.optional(),

@@ -10,7 +10,9 @@ export type ToolkitFolder = z.infer<typeof ToolkitFolder>
 
 const FolderFields = z.object({ name: line(200, "Name the folder."), parentId: Id.nullish() })
 export const NewFolder = FolderFields.extend(OwnId.shape)
+export type NewFolder = z.infer<typeof NewFolder>
 export const FolderChange = FolderFields.partial().extend(Versioned.shape)
+export type FolderChange = z.infer<typeof FolderChange>
 
 export const ToolkitKind = z.enum(["pdf", "video", "document", "link"])
 export type ToolkitKind = z.infer<typeof ToolkitKind>
@@ -48,6 +50,7 @@ export const NewToolkitItem = ItemFields.extend({
     path: ["fileKey"],
     message: "Choose a file.",
   })
+export type NewToolkitItem = z.infer<typeof NewToolkitItem>
 export const ToolkitItemChange = ItemFields.partial().extend(Versioned.shape)
 
 export const ToolkitQuery = PageQuery.extend({
@@ -56,3 +59,4 @@ export const ToolkitQuery = PageQuery.extend({
 })
 
 export const ToolkitView = z.object({ id: Id, itemId: Id, agentId: Id, viewedAt: z.iso.datetime() })
+export type ToolkitView = z.infer<typeof ToolkitView>

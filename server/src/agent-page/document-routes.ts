@@ -10,7 +10,7 @@ import { filePart } from "../shared/files/multipart"
 import { receiveFile } from "../shared/files/receive"
 import { documentsPage } from "./documents"
 import { DOCUMENTS } from "./layout"
-import { refusalOf, type Pages } from "./pages"
+import { refusalOf, type PageRouter } from "./page-router"
 
 const Details = NewDocument.pick({ id: true, kind: true, expiresOn: true })
 
@@ -19,19 +19,19 @@ function fieldOf({ fields }: MultipartFile, name: string): string {
   return field && "value" in field ? String(field.value) : ""
 }
 
-export function serveDocuments(pages: Pages): void {
+export function serveDocuments(pages: PageRouter): void {
   pages.forAgent("GET", DOCUMENTS, ({ read }) => read(documentsPage))
 
-  pages.forAgent("POST", DOCUMENTS, async (visit) => {
+  pages.forAgent("POST", DOCUMENTS, async (call) => {
     let typed = { kind: "", expiresOn: "" }
     try {
-      const part = await filePart(visit.request, LIMITS.videoBytes)
+      const part = await filePart(call.request, LIMITS.videoBytes)
       typed = { kind: fieldOf(part, "kind"), expiresOn: fieldOf(part, "expiresOn") }
       const id = fieldOf(part, "documentId") || undefined
       const details = parse(Details, { ...typed, id, expiresOn: typed.expiresOn || null })
       if (!part.filename) throw Problem.onField("file", "Choose a photo or a file first.")
-      const { fileKey } = await receiveFile(pages.services, visit.caller, part, "document")
-      await visit.write(async (ctx) => {
+      const { fileKey } = await receiveFile(pages.services, call.caller, part, "document")
+      await call.write(async (ctx) => {
         const agent = await lockAgent(ctx, ctx.actor.id)
         // The page sends it again when the answer is lost. This copy is then swept as unattached.
         const repeated = (await readDocuments(ctx, agent.id)).some(({ id }) => id === details.id)
@@ -39,23 +39,23 @@ export function serveDocuments(pages: Pages): void {
       })
       return DOCUMENTS
     } catch (error) {
-      const { fields = {}, message: detail } = refusalOf(error, visit)
+      const { fields = {}, message: detail } = refusalOf(error, call)
       const [message = detail] = Object.values(fields)
-      return visit.read((ctx) => documentsPage(ctx, { ...typed, message }))
+      return call.read((ctx) => documentsPage(ctx, { ...typed, message }))
     }
   })
 
-  pages.forAgent("POST", `${DOCUMENTS}/submit`, async (visit) => {
+  pages.forAgent("POST", `${DOCUMENTS}/submit`, async (call) => {
     try {
-      await visit.write(async (ctx) => {
+      await call.write(async (ctx) => {
         const agent = await lockAgent(ctx, ctx.actor.id)
         // A second tap on a slow connection is not a mistake.
         if (agent.status !== "documents_submitted") await submit(ctx, agent)
       })
       return DOCUMENTS
     } catch (error) {
-      const { message } = refusalOf(error, visit)
-      return visit.read((ctx) => documentsPage(ctx, message))
+      const { message } = refusalOf(error, call)
+      return call.read((ctx) => documentsPage(ctx, message))
     }
   })
 }

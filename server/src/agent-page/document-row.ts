@@ -4,7 +4,7 @@ import type { RequestContext } from "../platform/context"
 import { html, type Html } from "../platform/http/html"
 import { formatDay } from "../platform/system/time"
 import { actionOf, DOCUMENTS } from "./layout"
-import { icon, news, note, state } from "./parts"
+import { icon, announcement, note, state } from "./parts"
 
 export type Slot = OwnProfile["checklist"][number]
 
@@ -63,7 +63,7 @@ export function uploadForm(
       <input type="file" name="file" required accept="${ACCEPTED}"
     /></label>
     <p role="status"></p>
-    ${failed && news("alert", failed.message)}
+    ${failed && announcement("alert", failed.message)}
     <button class="button">Upload</button>
   </form>`
 }

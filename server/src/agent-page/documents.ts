@@ -1,11 +1,11 @@
 import { describeGap, nextAgentState, type OwnProfile } from "@field-agency/core"
 
-import { readOwnProfile } from "../areas/companion/queries/profile"
+import { readOwnProfile } from "../areas/companion/queries"
 import type { RequestContext } from "../platform/context"
 import { html, type Content, type Html } from "../platform/http/html"
 import { documentRow, needsAgent, uploadForm, type FailedUpload, type Slot } from "./document-row"
 import { actionOf, agentPage, DOCUMENTS, PROGRAMS } from "./layout"
-import { mainForm, mainLink, news, note } from "./parts"
+import { announcement, mainForm, mainLink, note } from "./parts"
 
 /** Approved, with nothing to add or renew. */
 export const hasNothingToSend = ({ status, documents, gaps }: OwnProfile): boolean =>
@@ -93,7 +93,7 @@ export async function documentsPage(
     place: DOCUMENTS,
     content: html`<h1>${title}</h1>
       <p>${words}</p>
-      ${rejectReason && note("alert", rejectReason)} ${general && news("alert", general)}
+      ${rejectReason && note("alert", rejectReason)} ${general && announcement("alert", general)}
       <ul class="rows">
         ${rows}${checklist.length === 0 && freeRow}
       </ul>`,

@@ -1,8 +1,20 @@
+import { readFileSync } from "node:fs"
+
+import { UPLOAD_SCRIPT_FILE } from "../paths"
 import type { RequestContext } from "../platform/context"
-import { html, type Content, type Html } from "../platform/http/html"
+import { html, htmlDocument, inline, type Content, type Html } from "../platform/http/html"
 import { icon, type IconName } from "./parts"
-import { PREVIEW_TEMPLATE, UPLOAD_SCRIPT } from "./script"
 import { STYLE } from "./style"
+
+const UPLOAD_SCRIPT = inline("script", readFileSync(UPLOAD_SCRIPT_FILE, "utf8"))
+
+/** The script fills a copy of this with each chosen photo. */
+const PREVIEW_TEMPLATE = html`<template
+  ><figure hidden>
+    <a target="_blank"><img alt="Your photo" /></a>
+    <figcaption><small>Tap to enlarge. If it is blurred or cut off, replace it.</small></figcaption>
+  </figure></template
+>`
 
 export const POLICY = [
   "default-src 'none'",
@@ -24,21 +36,8 @@ export const PROGRAMS = "/agent/programs"
 export const actionOf = ({ actor }: RequestContext, path: string): string =>
   `${path}?as=${actor.id}`
 
-function page(title: string, body: Html, script?: Html): Html {
-  return html`<!doctype html>
-    <html lang="en">
-      <head>
-        <meta charset="utf-8" />
-        <meta name="viewport" content="width=device-width, initial-scale=1" />
-        <title>${title}</title>
-        <link rel="icon" href="data:," />
-        ${STYLE.element}${script}
-      </head>
-      <body>
-        ${body}
-      </body>
-    </html>`
-}
+const page = (title: string, body: Html, script?: Html): Html =>
+  htmlDocument(title, html`<link rel="icon" href="data:," />${STYLE.element}${script}`, body)
 
 interface Message {
   icon: IconName
@@ -67,7 +66,7 @@ interface Screen {
   /** One of the two tabs, or a screen under them with the way back. */
   place: typeof DOCUMENTS | typeof PROGRAMS | { back: string; heading: string }
   content: Content
-  /** The main action. It stays in reach, unless it comes `afterReading`. */
+  /** The main action. It sticks to the bottom of the screen, unless it comes `afterReading`. */
   action?: Content
   afterReading?: boolean
 }

@@ -6,7 +6,7 @@ import { html, type Content, type Html } from "../platform/http/html"
 import type { Attempt } from "./attempts"
 import { actionOf, agentPage } from "./layout"
 import { renderMarkdown } from "./markdown"
-import { bar, icon, mainLink, news, state } from "./parts"
+import { bar, icon, mainLink, announcement, state } from "./parts"
 import { lessonPath, programPath } from "./programs"
 
 const KIND_WORDS = { pdf: "PDF", video: "Video", document: "Document", link: "Link" }
@@ -47,7 +47,7 @@ function quizFields({ passMark, questions }: NonNullable<Lesson["quiz"]>, attemp
       <h2>Quiz</h2>
       <small>Pass mark ${passMark}%. You can try more than once.</small>
     </div>
-    ${attempt && news("alert", attempt.message)} ${fieldsets}
+    ${attempt && announcement("alert", attempt.message)} ${fieldsets}
   </section>`
 }
 
@@ -83,7 +83,7 @@ export async function lessonPage(
       ${
         !done &&
         html`<form id="take" method="post" action="${actionOf(ctx, path)}">
-          ${quiz ? quizFields(quiz, attempt) : attempt && news("alert", attempt.message)}
+          ${quiz ? quizFields(quiz, attempt) : attempt && announcement("alert", attempt.message)}
         </form>`
       }`,
     action: done ? onward : html`<button class="button main" form="take">${label}</button>`,

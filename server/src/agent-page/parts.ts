@@ -28,7 +28,7 @@ export const note = (name: IconName, words: Content): Html =>
   html`<div class="note ${toneOf(name)}">${icon(name)}<span>${words}</span></div>`
 
 /** What just happened. It takes the focus, so that it is scrolled to and read out. */
-export const news = (name: IconName, words: Content): Html =>
+export const announcement = (name: IconName, words: Content): Html =>
   html`<div role="alert" tabindex="-1" autofocus>${note(name, words)}</div>`
 
 export const mainLink = (href: string, label: string): Html =>

@@ -9,10 +9,10 @@ import {
   type OwnAssignment,
 } from "@field-agency/core"
 
-import { readOwnAssignment } from "../areas/companion/queries/lessons"
-import { takeModule } from "../areas/programs/actions/marking"
+import { readOwnAssignment } from "../areas/companion/queries"
+import { attemptModule } from "../areas/programs/actions/marking"
 import { listAssignments, readAssignment } from "../areas/programs/queries/assignments"
-import { recordView } from "../areas/toolkit/actions"
+import { addView } from "../areas/toolkit/actions"
 import { readItem } from "../areas/toolkit/queries"
 import type { RequestContext } from "../platform/context"
 import type { Content } from "../platform/http/html"
@@ -21,14 +21,17 @@ import { UrlSigner } from "../shared/files/signing"
 import { failedAttempt, packAnswers } from "./attempts"
 import { PROGRAMS } from "./layout"
 import { lessonPage } from "./lesson"
-import { refusalOf, type AgentVisit, type Outcome, type Pages } from "./pages"
+import { refusalOf, type AgentPageRequest, type PageResult, type PageRouter } from "./page-router"
 import { note } from "./parts"
 import { lessonPath, programPage, programPath, programsPage } from "./programs"
 
 const LESSON = lessonPath(":id", ":moduleId")
 
 /** Confirms the module named by `?done=`, from the record and not from the address. */
-async function doneBanner(ctx: RequestContext, { params, query }: AgentVisit): Promise<Content> {
+async function doneBanner(
+  ctx: RequestContext,
+  { params, query }: AgentPageRequest,
+): Promise<Content> {
   if (!query.has("done")) return undefined
   const { modules, status } = await readAssignment(ctx, params.id!)
   const module = modules.find(({ id, completedAt }) => id === query.get("done") && completedAt)
@@ -41,9 +44,9 @@ async function doneBanner(ctx: RequestContext, { params, query }: AgentVisit): P
 /** A locked or removed module leads back to its program, which shows what comes next. */
 async function withLesson(
   ctx: RequestContext,
-  { params }: AgentVisit,
-  use: (assignment: OwnAssignment, lesson: Lesson) => Promise<Outcome>,
-): Promise<Outcome> {
+  { params }: AgentPageRequest,
+  use: (assignment: OwnAssignment, lesson: Lesson) => Promise<PageResult>,
+): Promise<PageResult> {
   const assignment = await readOwnAssignment(ctx, params.id!)
   const lesson = assignment.modules.find(({ id }) => id === params.moduleId)
   return lesson && !isLocked(assignment, assignment.completedModuleIds, lesson.id)
@@ -51,21 +54,23 @@ async function withLesson(
     : programPath(assignment.id)
 }
 
-async function take(visit: AgentVisit): Promise<{ answers: Answers; refusal?: string }> {
-  const { form, params } = visit
+async function submitAnswers(
+  call: AgentPageRequest,
+): Promise<{ answers: Answers; refusal?: string }> {
+  const { form, params } = call
   if (form.size > LIMITS.questionsPerModule * LIMITS.optionsPerQuestion)
     throw new Problem("too_large", "That form has more answers than a quiz can have.")
   const picked = Object.fromEntries([...form.keys()].map((id) => [id, form.getAll(id)]))
   const answers = parse(Answers, picked)
   try {
-    await visit.write((ctx) => takeModule(ctx, params.id!, params.moduleId!, answers))
+    await call.write((ctx) => attemptModule(ctx, params.id!, params.moduleId!, answers))
     return { answers }
   } catch (error) {
-    return { answers, refusal: refusalOf(error, visit).message }
+    return { answers, refusal: refusalOf(error, call).message }
   }
 }
 
-export async function servePrograms(pages: Pages): Promise<void> {
+export async function servePrograms(pages: PageRouter): Promise<void> {
   const { services } = pages
   const signer = await UrlSigner.open(services.database)
 
@@ -79,31 +84,27 @@ export async function servePrograms(pages: Pages): Promise<void> {
     )
   })
 
-  pages.forAgent("GET", programPath(":id"), (visit) =>
-    visit.read(async (ctx) =>
-      programPage(
-        ctx,
-        await readOwnAssignment(ctx, visit.params.id!),
-        await doneBanner(ctx, visit),
-      ),
+  pages.forAgent("GET", programPath(":id"), (call) =>
+    call.read(async (ctx) =>
+      programPage(ctx, await readOwnAssignment(ctx, call.params.id!), await doneBanner(ctx, call)),
     ),
   )
 
-  pages.forAgent("GET", LESSON, (visit) =>
-    visit.read((ctx) =>
-      withLesson(ctx, visit, async (assignment, lesson) =>
+  pages.forAgent("GET", LESSON, (call) =>
+    call.read((ctx) =>
+      withLesson(ctx, call, async (assignment, lesson) =>
         lessonPage(ctx, assignment, lesson, {
-          banner: await doneBanner(ctx, visit),
-          attempt: await failedAttempt(ctx, assignment.id, lesson, visit.query.get("tried")),
+          banner: await doneBanner(ctx, call),
+          attempt: await failedAttempt(ctx, assignment.id, lesson, call.query.get("tried")),
         }),
       ),
     ),
   )
 
-  pages.forAgent("POST", LESSON, async (visit) => {
-    const { answers, refusal } = await take(visit)
-    return visit.read((ctx) =>
-      withLesson(ctx, visit, async (assignment, lesson) => {
+  pages.forAgent("POST", LESSON, async (call) => {
+    const { answers, refusal } = await submitAnswers(call)
+    return call.read((ctx) =>
+      withLesson(ctx, call, async (assignment, lesson) => {
         if (refusal)
           return lessonPage(ctx, assignment, lesson, { attempt: { answers, message: refusal } })
         const { id, modules, completedModuleIds } = assignment
@@ -116,16 +117,16 @@ export async function servePrograms(pages: Pages): Promise<void> {
     )
   })
 
-  pages.forAgent("GET", `${LESSON}/attachment`, (visit) =>
-    visit.write((ctx) =>
-      withLesson(ctx, visit, async (_, { toolkitItemId }) => {
+  pages.forAgent("GET", `${LESSON}/attachment`, (call) =>
+    call.write((ctx) =>
+      withLesson(ctx, call, async (_, { toolkitItemId }) => {
         if (!toolkitItemId) throw new Problem("not_found")
         const { fileKey, url } = await readItem(ctx, toolkitItemId)
-        const origin = services.originFor(visit.request)
+        const origin = services.originFor(call.request)
         const address = fileKey ? signer.sign(origin, ctx.agency.id, fileKey, ctx.now).url : url!
         if (!URL.canParse(address))
           throw new Problem("invalid", "This attachment's link is broken. Tell your manager.")
-        if (visit.request.method === "GET") await recordView(ctx, toolkitItemId)
+        if (call.request.method === "GET") await addView(ctx, toolkitItemId)
         return new URL(address).href
       }),
     ),

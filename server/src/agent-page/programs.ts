@@ -7,7 +7,7 @@ import {
   type Page,
 } from "@field-agency/core"
 
-import { readOwnProfile } from "../areas/companion/queries/profile"
+import { readOwnProfile } from "../areas/companion/queries"
 import type { RequestContext } from "../platform/context"
 import { html, type Content, type Html } from "../platform/http/html"
 import { dayIn, formatDay } from "../platform/system/time"

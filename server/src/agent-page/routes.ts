@@ -5,13 +5,13 @@ import type { FastifyReply, FastifyRequest } from "fastify"
 import { prepareErrorReply } from "../platform/http/errors"
 import type { Router } from "../platform/http/router"
 import { serveDocuments } from "./document-routes"
-import { serveEntry, signedOutPage } from "./entry"
 import { serveFonts } from "./fonts"
 import { HOME, messagePage, POLICY } from "./layout"
-import { Pages, sendPage } from "./pages"
+import { PageRouter, sendPage } from "./page-router"
 import { mainLink } from "./parts"
 import { servePrograms } from "./program-routes"
-import { refuseCrossSite } from "./visitor"
+import { refuseCrossSite } from "./session"
+import { serveSignIn, signedOutPage } from "./sign-in-routes"
 
 const HEADERS = {
   "cache-control": "no-store",
@@ -52,8 +52,8 @@ export async function serveAgentPage({ app, services }: Router): Promise<void> {
     })
     site.setErrorHandler(sendErrorPage)
 
-    const pages = new Pages(site, services)
-    serveEntry(pages)
+    const pages = new PageRouter(site, services)
+    serveSignIn(pages)
     serveDocuments(pages)
     await servePrograms(pages)
     pages.forAnyone("GET", `${HOME}/*`, async () => {

@@ -1,17 +1,17 @@
 import { MINUTE_MS, PERIODS } from "@field-agency/core"
 
+import { remindOfExpiry } from "../areas/agents/actions/documents"
+import { eraseFromEarlierAnswers } from "../areas/agents/actions/erasure"
+import { remindOfDueDates } from "../areas/programs/actions/reminders"
 import { AGENCY_INFO } from "../platform/callers"
 import { withAgency } from "../platform/context"
-import { eraseFromEarlierAnswers } from "../areas/agents/actions/erasure"
-import { remindOfExpiry } from "../areas/agents/actions/expiry"
-import { sweepFiles } from "../shared/files/sweep"
-import { startMailJobs, type MailJobs } from "../shared/notices/jobs"
-import { remindOfDueDates } from "../areas/programs/actions/reminders"
 import { db } from "../platform/database/query-builder"
 import type { Services } from "../platform/services"
 import type { Settings } from "../platform/settings"
 import { recurring, type Pausable, type Recurring } from "../platform/system/recurring"
 import { afterDays } from "../platform/system/time"
+import { sweepFiles } from "../shared/files/attachments"
+import { startMailJobs, type MailJobs } from "../shared/notices/jobs"
 
 export type Jobs = MailJobs &
   Record<"erasure" | "reminders" | "expiry", Recurring> & { sweep: Pausable }

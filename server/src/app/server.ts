@@ -91,6 +91,7 @@ export async function startServer(
     const services: Services = {
       database,
       mailer,
+      mailFrom: settings.mailFrom,
       files,
       live,
       clock,

@@ -1,45 +1,53 @@
-import { serveAgency } from "./accounts/routes/agency"
-import { serveMembers } from "./accounts/routes/members"
-import { serveSignIn } from "./accounts/routes/sign-in"
-import { serveChecklist } from "./agents/routes/checklist"
-import { serveAgents } from "./agents/routes/agents"
-import { serveLessons } from "./companion/routes/lessons"
-import { serveCompanion } from "./companion/routes/companion"
+import type { api } from "@field-agency/core"
+
+import type { Router } from "../platform/http/router"
+import { serveAccounts } from "./accounts/routes"
+import { serveAgents } from "./agents/routes"
+import { serveCompanion } from "./companion/routes"
 import { serveDashboard } from "./dashboard/routes"
 import { serveFaq } from "./faq/routes"
 import { serveFiles } from "./files/routes"
 import { serveGroups } from "./groups/routes"
-import type { Router } from "../platform/http/router"
 import { serveSocket } from "./live/routes"
-import { serveMeetings } from "./meetings/routes"
 import { serveMail } from "./mail/routes"
+import { serveMeetings } from "./meetings/routes"
 import { servePayouts } from "./payouts/routes"
-import { serveAssignments } from "./programs/routes/assignments"
-import { servePrograms } from "./programs/routes/programs"
-import { serveTasks } from "./tasks/routes"
+import { servePrograms } from "./programs/routes"
 import { serveTargets } from "./targets/routes"
-import { serveFolders, serveToolkit } from "./toolkit/routes"
+import { serveTasks } from "./tasks/routes"
+import { serveToolkit } from "./toolkit/routes"
 
-export const AREAS: ((router: Router) => void | Promise<void>)[] = [
-  serveSignIn,
-  serveAgency,
-  serveMembers,
-  serveMail,
-  serveAgents,
-  serveChecklist,
-  serveGroups,
-  servePrograms,
-  serveAssignments,
-  serveTargets,
-  servePayouts,
-  serveFiles,
-  serveFolders,
-  serveToolkit,
-  serveCompanion,
-  serveLessons,
-  serveMeetings,
-  serveTasks,
-  serveFaq,
-  serveDashboard,
-  serveSocket,
-]
+type Serve = (router: Router) => void | Promise<void>
+
+/** Which area serves each part of the route table. Leaving a part out is a type error. */
+const SERVED_BY: Record<Exclude<keyof typeof api, "server">, Serve> = {
+  auth: serveAccounts,
+  me: serveAccounts,
+  agency: serveAccounts,
+  members: serveAccounts,
+  mail: serveMail,
+  agents: serveAgents,
+  roster: serveAgents,
+  invitations: serveAgents,
+  onboarding: serveAgents,
+  documents: serveAgents,
+  checklist: serveAgents,
+  groups: serveGroups,
+  programs: servePrograms,
+  assignments: servePrograms,
+  trainingRecord: servePrograms,
+  targets: serveTargets,
+  targetAssignments: serveTargets,
+  payouts: servePayouts,
+  files: serveFiles,
+  folders: serveToolkit,
+  toolkit: serveToolkit,
+  companion: serveCompanion,
+  meetings: serveMeetings,
+  tasks: serveTasks,
+  faq: serveFaq,
+  chatbot: serveFaq,
+  dashboard: serveDashboard,
+}
+
+export const AREAS: Serve[] = [...new Set(Object.values(SERVED_BY)), serveSocket]

@@ -4,11 +4,11 @@ import type pg from "pg"
 
 import { appliedMigrations } from "../platform/database/migrate"
 import type { FileStore } from "../platform/storage/store"
-import { PAUSE_SWEEPS } from "../shared/files/sweep"
-import { RELEASE } from "../platform/system/release"
 import { moveDurably } from "../platform/system/durable"
 import { asCaller } from "../platform/system/folder-owner"
+import { RELEASE } from "../platform/system/release"
 import { StartupError } from "../platform/system/startup-error"
+import { PAUSE_SWEEPS } from "../shared/files/attachments"
 import { listTables, readSequences, SESSION, type Table } from "./catalogue"
 import {
   entryOf,

@@ -5,7 +5,7 @@ import { readSettings, type Settings } from "../platform/settings"
 import { isLoopback } from "../platform/system/network"
 import { RELEASE } from "../platform/system/release"
 import { mailFolder } from "../shared/notices/mail-folder"
-import { describeMailFault } from "../shared/notices/startup-check"
+import { describeMailFault } from "../shared/notices/pause"
 import type { Command } from "./command"
 import { startDemo } from "./demo/demo"
 

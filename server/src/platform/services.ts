@@ -17,6 +17,7 @@ export interface Services {
   lookUpTokens: TokenLookup
   files: FileStore
   mailer: Mailer
+  mailFrom: string | undefined
   live: LiveHub
   clock: Clock
   policy: Policy

@@ -11,7 +11,7 @@ import {
 import { sql, type Expression, type RawBuilder } from "kysely"
 
 import type { AgencyContext } from "../platform/context"
-import { allOf, anyId, containing, type Condition } from "../platform/database/fragments"
+import { allOf, anyId, anyOf, containing, type Condition } from "../platform/database/fragments"
 import { varies } from "../platform/database/plans"
 import { db, expressionsOn } from "../platform/database/query-builder"
 import { refuseForeign, requireIds } from "../platform/database/records"
@@ -32,7 +32,7 @@ export const OPEN_INDUCTIONS = eb
   .selectFrom("assignments as s")
   .whereRef("s.agentId", "=", "a.id")
   .where("s.status", "<>", sql.lit("completed"))
-  .where("s.programId", "=", sql<string>`any(array${PUBLISHED_INDUCTIONS})`)
+  .where("s.programId", "=", anyOf(PUBLISHED_INDUCTIONS))
 
 /** `offset 0` forces a lookup for each agent. Without it, a page of fifty reads everyone's rows. */
 const IN_INDUCTION = eb.exists(OPEN_INDUCTIONS.offset(sql.lit(0)))
@@ -71,7 +71,7 @@ export const needsRenewal = ({ today }: AgencyContext): Condition =>
 
 const MEMBERS = db.selectFrom("group_members").select("agentId")
 
-/** Keeps to one group's members, where a group is given. */
+/** Filters to one group's members, where a group is given. */
 export const inGroup = (
   agentId: Expression<unknown>,
   groupId: string | undefined,
@@ -150,11 +150,11 @@ export function assignable(picked: Picked[]): {
   leftOut: number
   leftOutAgents: Picked[]
 } {
-  const barred = picked.filter(({ status }) => !ASSIGNABLE_STATUSES.includes(status))
+  const leftOut = picked.filter(({ status }) => !ASSIGNABLE_STATUSES.includes(status))
   return {
     takers: picked.filter(({ status }) => ASSIGNABLE_STATUSES.includes(status)),
-    leftOut: barred.length,
-    leftOutAgents: barred
+    leftOut: leftOut.length,
+    leftOutAgents: leftOut
       .slice(0, NAMED_LEFT_OUT)
       .map(({ id, name, status }) => ({ id, name, status })),
   }

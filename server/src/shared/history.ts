@@ -8,7 +8,7 @@ import { db } from "../platform/database/query-builder"
 import { touch } from "../platform/database/records"
 import { kindLabel } from "./document-labels"
 
-/** Work that is kept outside the agent's own row, and would be deleted with them. */
+/** Deleting the agent would lose this work, so it makes a pending delete stale. */
 const AGENTS_WORK: HistoryAction[] = ["module.completed", "target.submitted", "target.approved"]
 
 const COLUMNS = ["at", "action", "actor", "subject", "note"] as const

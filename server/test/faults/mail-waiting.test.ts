@@ -3,7 +3,6 @@ import { readdir } from "node:fs/promises"
 import { LIMITS } from "@field-agency/core"
 import { expect, test } from "vitest"
 
-import { takeMailAllowance } from "../../src/shared/new-agency-limits"
 import { person } from "../support/samples"
 import {
   activeAgent,
@@ -104,8 +103,7 @@ test("mail past a new agency's allowance waits in sight, and an outage spends no
   await site.restart(published)
   await site.newAgency()
   const manager = await site.newAgency()
-  await takeMailAllowance(
-    site.servers[0].services,
+  await site.servers[0].services.rateLimits.newAgencyMail.take(
     manager.profile.id,
     LIMITS.newAgencyMailsPerDay - 8,
   )

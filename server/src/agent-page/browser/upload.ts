@@ -32,7 +32,7 @@ function oneAtATime(): <Result>(work: () => Promise<Result>) => Promise<Result> 
   }
 }
 /** A cheap phone has the memory for one photo, and answers must arrive in the order that they were made. */
-const [shrinkInTurn, sendInTurn] = [oneAtATime(), oneAtATime()]
+const [shrinkQueue, sendQueue] = [oneAtATime(), oneAtATime()]
 
 /** `crypto.randomUUID` is missing on a page that is served over plain HTTP. */
 const newId = (): string =>
@@ -48,7 +48,11 @@ function updateSubmitButton(): void {
   if (submit) submit.disabled = document.querySelector("form.busy") !== null
 }
 
-function say(form: HTMLFormElement, state: "busy" | "ready" | "failed", words: string): void {
+function showStatus(
+  form: HTMLFormElement,
+  state: "busy" | "ready" | "failed",
+  words: string,
+): void {
   const status = form.querySelector("[role=status]")!
   status.textContent = words
   status.classList.toggle("danger", state === "failed")
@@ -62,16 +66,20 @@ function say(form: HTMLFormElement, state: "busy" | "ready" | "failed", words: s
 function refuseFile(form: HTMLFormElement, words: string): void {
   uploads.delete(form)
   pickerOf(form).value = ""
-  say(form, "failed", words)
+  showStatus(form, "failed", words)
 }
 
 function retryLater(form: HTMLFormElement, upload: Upload): void {
   const seconds = upload.file.size <= RETRY_BYTES && RETRY_SECONDS[upload.failures++]
   if (!seconds)
-    return say(form, "failed", "It was not sent. Check your connection, then tap Upload.")
+    return showStatus(form, "failed", "It was not sent. Check your connection, then tap Upload.")
   upload.state = "retrying"
   upload.timer = setTimeout(() => navigator.onLine && send(form), seconds * 1000)
-  say(form, "failed", "It was not sent. Keep this page open and it will try again, or tap Upload.")
+  showStatus(
+    form,
+    "failed",
+    "It was not sent. Keep this page open and it will try again, or tap Upload.",
+  )
 }
 
 function finish(form: HTMLFormElement, upload: Upload, { status, page }: Answer): void {
@@ -79,7 +87,7 @@ function finish(form: HTMLFormElement, upload: Upload, { status, page }: Answer)
   const refusal = page?.querySelector("[role=alert]")?.textContent
   if (status === 413 || status === 415)
     return refuseFile(form, refusal ?? "The server does not take a file of this size or type.")
-  if (refusal) return say(form, "failed", refusal)
+  if (refusal) return showStatus(form, "failed", refusal)
   if (status >= 500 || !page?.querySelector("main")) return retryLater(form, upload)
   uploads.delete(form)
   delete form.dataset.inUse
@@ -93,13 +101,15 @@ function send(form: HTMLFormElement): void {
   if (!upload || upload.state === "sending") return
   clearTimeout(upload.timer)
   upload.state = "sending"
-  say(form, "busy", "Sending…")
-  void sendInTurn(async () => {
+  showStatus(form, "busy", "Sending…")
+  void sendQueue(async () => {
     // The picker is disabled by now, so its own file is left out. The server needs the file last.
     const data = new FormData(form)
     data.append("documentId", upload.documentId)
     data.append("file", upload.file)
-    const answer = await post(form.action, data, (sent) => say(form, "busy", `Sending… ${sent}%`))
+    const answer = await post(form.action, data, (sent) =>
+      showStatus(form, "busy", `Sending… ${sent}%`),
+    )
     finish(form, upload, answer)
   })
 }
@@ -108,13 +118,13 @@ async function choose(form: HTMLFormElement, chosen: File): Promise<void> {
   clearTimeout(uploads.get(form)?.timer)
   uploads.delete(form)
   form.querySelector(".pick span")!.textContent = chosen.name
-  say(form, "busy", "Preparing…")
-  const file = await shrinkInTurn(() => shrink(chosen))
+  showStatus(form, "busy", "Preparing…")
+  const file = await shrinkQueue(() => shrink(chosen))
   const preview = showPreview(form, file)
   if (file.size > (file.type.startsWith("video/") ? LIMITS.videoBytes : LIMITS.documentBytes))
     return refuseFile(form, fileTooLarge().message)
   uploads.set(form, { documentId: newId(), file, preview, state: "chosen", failures: 0 })
-  say(form, "ready", "")
+  showStatus(form, "ready", "")
   if (form.reportValidity()) send(form)
 }
 

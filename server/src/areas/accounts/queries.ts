@@ -3,6 +3,7 @@ import { sql } from "kysely"
 
 import type { Queries } from "../../platform/database/database"
 import { db } from "../../platform/database/query-builder"
+import { listerOf, readerOf } from "../../platform/database/records"
 import type { Services } from "../../platform/services"
 import { dayIn } from "../../platform/system/time"
 
@@ -29,6 +30,9 @@ export const MEMBER_COLUMNS = [
   "version",
 ] as const
 export const MEMBERS = db.selectFrom("members").select(MEMBER_COLUMNS)
+
+export const listMembers = listerOf(MEMBERS, ["name", "id"])
+export const readMember = readerOf("members", MEMBERS)
 
 export const ACCOUNTS = db.selectFrom("private.accounts as c").selectAll("c")
 

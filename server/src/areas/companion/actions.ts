@@ -5,8 +5,7 @@ import type { Services } from "../../platform/services"
 import { issueToken } from "../../platform/tokens"
 import { markOpened } from "../agents/actions/invitations"
 import { lockAgent } from "../agents/queries/agents"
-import { findAgentLink } from "./queries/links"
-import { readOwnProfile } from "./queries/profile"
+import { findAgentLink, readOwnProfile } from "./queries"
 
 /** A link may be used more than once, since people open it in a chat app first. */
 export async function openAgentSession(

@@ -1,9 +1,22 @@
-import { LIMITS, Problem, type FaqEntry } from "@field-agency/core"
+import { randomUUID } from "node:crypto"
+import {
+  LIMITS,
+  Problem,
+  type FaqChange,
+  type FaqEntry,
+  type NewFaqEntry,
+} from "@field-agency/core"
 
 import type { RequestContext } from "../../platform/context"
 import { insertMany } from "../../platform/database/fragments"
 import { db } from "../../platform/database/query-builder"
-import { requireIds, takeAdvisoryLock, touch } from "../../platform/database/records"
+import {
+  lockRecord,
+  requireIds,
+  takeAdvisoryLock,
+  touch,
+  updateRecord,
+} from "../../platform/database/records"
 import { readContents, readEntry } from "./queries"
 
 async function setLinks(ctx: RequestContext, entryId: string, itemIds: string[]): Promise<void> {
@@ -17,11 +30,7 @@ async function setLinks(ctx: RequestContext, entryId: string, itemIds: string[])
 }
 
 /** The steps that creating and editing an entry share, once its own row is written. */
-export async function finishEntry(
-  ctx: RequestContext,
-  id: string,
-  itemIds?: string[],
-): Promise<FaqEntry> {
+async function finishEntry(ctx: RequestContext, id: string, itemIds?: string[]): Promise<FaqEntry> {
   if (itemIds) await setLinks(ctx, id, itemIds)
   await takeAdvisoryLock(ctx, "faq_entries")
   if (Buffer.byteLength(JSON.stringify(await readContents(ctx))) > LIMITS.faqBytes) {
@@ -32,4 +41,20 @@ export async function finishEntry(
   }
   ctx.publish({ type: "faq.changed" })
   return readEntry(ctx, id)
+}
+
+export async function createEntry(ctx: RequestContext, entry: NewFaqEntry): Promise<FaqEntry> {
+  const { id = randomUUID(), question, answer, keywords = [] } = entry
+  await ctx.run(db.insertInto("faq_entries").values({ id, question, answer, keywords }))
+  return finishEntry(ctx, id, entry.toolkitItemIds)
+}
+
+export async function editEntry(
+  ctx: RequestContext,
+  id: string,
+  { version, toolkitItemIds, ...columns }: FaqChange,
+): Promise<FaqEntry> {
+  await lockRecord(ctx, "faq_entries", id, version)
+  await updateRecord(ctx, "faq_entries", id, columns)
+  return finishEntry(ctx, id, toolkitItemIds)
 }

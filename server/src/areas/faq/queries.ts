@@ -1,11 +1,10 @@
-import type { FaqEntry, Knowledge, Page, PageQuery } from "@field-agency/core"
+import type { Knowledge } from "@field-agency/core"
 import { jsonBuildObject } from "kysely/helpers/postgres"
 
 import type { AgencyContext } from "../../platform/context"
 import { jsonArray } from "../../platform/database/fragments"
-import { selectPage } from "../../platform/database/paging"
 import { db, expressionsOn } from "../../platform/database/query-builder"
-import { requireRow } from "../../platform/database/records"
+import { listerOf, readerOf } from "../../platform/database/records"
 
 const FOLDERS_OFFERED = 50
 
@@ -25,11 +24,8 @@ const CONTENTS = db
 const ITEM_IDS = jsonArray(LINKS.select("l.itemId")).as("toolkitItemIds")
 const ENTRIES = CONTENTS.select(["id", "agencyId", "version", ITEM_IDS])
 
-export const listEntries = (ctx: AgencyContext, page: PageQuery): Promise<Page<FaqEntry>> =>
-  selectPage(ctx, ENTRIES, page, { order: ["f.question", "f.id"] })
-
-export const readEntry = (ctx: AgencyContext, id: string): Promise<FaqEntry> =>
-  requireRow(ctx, "faq_entries", id, ENTRIES.where("id", "=", id))
+export const listEntries = listerOf(ENTRIES, ["f.question", "f.id"])
+export const readEntry = readerOf("faq_entries", ENTRIES)
 
 export const readContents = (ctx: AgencyContext): Promise<Knowledge["entries"]> =>
   ctx.rows(CONTENTS.orderBy("question").orderBy("id"))

@@ -1,17 +1,14 @@
 import { api, FILE_TYPES, fileKindOf, LIMITS, Problem } from "@field-agency/core"
 
-import type { RequestContext } from "../../platform/context"
-import { allOf } from "../../platform/database/fragments"
-import { db, expressionsOn } from "../../platform/database/query-builder"
-import { requireRow } from "../../platform/database/records"
 import type { Router } from "../../platform/http/router"
-import { discardFiles, selectFile, type StoredFile } from "../../shared/files/attachments"
+import { selectFile } from "../../shared/files/attachments"
 import { filePart } from "../../shared/files/multipart"
 import { previewOf } from "../../shared/files/preview"
 import { receiveFile } from "../../shared/files/receive"
 import { sendFile } from "../../shared/files/send"
 import { UrlSigner } from "../../shared/files/signing"
-import { openToActor } from "../toolkit/queries"
+import { deleteFile } from "./actions"
+import { findVisibleFile } from "./queries"
 
 /** The signature is the whole permission, so any origin may read: the phone's PDF viewer has none. */
 const OPEN_TO_ANY_ORIGIN = {
@@ -20,15 +17,6 @@ const OPEN_TO_ANY_ORIGIN = {
   "access-control-expose-headers":
     "accept-ranges, content-range, content-length, content-disposition",
   "cross-origin-resource-policy": "cross-origin",
-}
-
-/** Links get forwarded, so an agent's token opens toolkit files and never a document, even their own. */
-async function findVisibleFile(ctx: RequestContext, key: string): Promise<StoredFile> {
-  const file = await requireRow(ctx, "files", key, selectFile(key, ctx.now))
-  if (ctx.actor.kind === "manager") return file
-  const items = db.selectFrom("toolkit_items as t").where("fileKey", "=", key)
-  if (await ctx.run(items.where(allOf(openToActor(ctx))))) return file
-  throw new Problem("forbidden", "You may not open this file.")
 }
 
 export async function serveFiles(router: Router): Promise<void> {
@@ -59,15 +47,7 @@ export async function serveFiles(router: Router): Promise<void> {
     }
   })
 
-  router.serve(api.files.remove, async (ctx, { params: { key } }) => {
-    const file = await requireRow(ctx, "files", key, selectFile(key, ctx.now).forUpdate())
-    if (!file.discardAt && file.purpose === "document")
-      throw new Problem(
-        "in_use",
-        "This file is an agent's document or evidence, and goes only with its record.",
-      )
-    await discardFiles(ctx, expressionsOn<{ files: "files" }>()("id", "=", key))
-  })
+  router.serve(api.files.remove, (ctx, { params }) => deleteFile(ctx, params.key))
 
   app.options("/files/:key/content", (_, reply) =>
     reply.headers(OPEN_TO_ANY_ORIGIN).code(204).send(),

@@ -1,4 +1,11 @@
-import { applyItemChanges, type Audience, type Group, type GroupChange } from "@field-agency/core"
+import { randomUUID } from "node:crypto"
+import {
+  applyItemChanges,
+  type Audience,
+  type Group,
+  type GroupChange,
+  type NewGroup,
+} from "@field-agency/core"
 
 import type { RequestContext } from "../../platform/context"
 import { anyId } from "../../platform/database/fragments"
@@ -42,4 +49,10 @@ export async function changeMembers(
   }
   ctx.publish({ type: "group.changed", groupId: id })
   return readGroup(ctx, id)
+}
+
+export async function createGroup(ctx: RequestContext, group: NewGroup): Promise<Group> {
+  const { id = randomUUID(), name } = group
+  await ctx.run(db.insertInto("groups").values({ id, name }))
+  return changeMembers(ctx, id, group)
 }

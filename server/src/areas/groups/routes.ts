@@ -1,21 +1,15 @@
-import { randomUUID } from "node:crypto"
 import { api } from "@field-agency/core"
 
-import { db } from "../../platform/database/query-builder"
 import { deleteRecord, lockRecord, updateRecord } from "../../platform/database/records"
 import type { Router } from "../../platform/http/router"
-import { changeMembers } from "./actions"
+import { changeMembers, createGroup } from "./actions"
 import { listGroups, readGroup } from "./queries"
 
 export function serveGroups(router: Router): void {
   router.serve(api.groups.list, (ctx, { query }) => listGroups(ctx, query))
   router.serve(api.groups.get, (ctx, { params }) => readGroup(ctx, params.id))
 
-  router.serve(api.groups.create, async (ctx, { body }) => {
-    const id = body.id ?? randomUUID()
-    await ctx.run(db.insertInto("groups").values({ id, name: body.name }))
-    return changeMembers(ctx, id, body)
-  })
+  router.serve(api.groups.create, (ctx, { body }) => createGroup(ctx, body))
 
   router.serve(api.groups.update, async (ctx, { params: { id }, body }) => {
     await lockRecord(ctx, "groups", id, body.version)

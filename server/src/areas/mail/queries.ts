@@ -5,7 +5,7 @@ import type { AgencyContext } from "../../platform/context"
 import { COUNT, scalar } from "../../platform/database/fragments"
 import { selectPage } from "../../platform/database/paging"
 import { db } from "../../platform/database/query-builder"
-import { AGENT_MAIL_FAILURE } from "../../shared/notices/failures"
+import { AGENT_MAIL_FAILURE } from "../../shared/notices/outcomes"
 
 const FAILED_AGENTS = db
   .selectFrom("agents as a")
@@ -31,7 +31,7 @@ export const FAILED_INVITATIONS = FAILED_AGENTS.where("inviteState", "=", sql.li
   ({ ref }) => sql<boolean>`${ref("mailFailure")} ->> 'outcome' <> 'delayed'`,
 )
 
-const FIGURES = db
+const COUNTS = db
   .selectFrom("notices")
   .where("dueAt", "is not", null)
   .select([
@@ -41,14 +41,10 @@ const FIGURES = db
     scalar(FAILED_INVITATIONS.select(COUNT.as("count"))).as("failedInvitations"),
   ])
 
-export const selectMailFigures = (now: Date) =>
-  FIGURES.select(({ fn }) =>
-    fn
-      .min<string | null>("dueAt")
-      .filterWhere("overLimit", "is", true)
-      .filterWhere("dueAt", ">", now.toISOString())
-      .as("limitedUntil"),
-  )
+export function readMailCounts(ctx: AgencyContext) {
+  const nextDue = db.fn.min<string | null>("dueAt").filterWhere("dueAt", ">", ctx.now.toISOString())
+  return ctx.one(COUNTS.select(nextDue.filterWhere("overLimit", "is", true).as("limitedUntil")))
+}
 
 export function listFailures(
   ctx: AgencyContext,

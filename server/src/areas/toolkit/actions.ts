@@ -1,16 +1,33 @@
-import { Problem } from "@field-agency/core"
+import { randomUUID } from "node:crypto"
+import {
+  fileKindOf,
+  foldText,
+  Problem,
+  type FolderChange,
+  type NewFolder,
+  type NewToolkitItem,
+  type ToolkitFolder,
+  type ToolkitItemDetail,
+  type ToolkitView,
+} from "@field-agency/core"
 import { sql } from "kysely"
 
 import type { RequestContext } from "../../platform/context"
 import { NEXT_VERSION } from "../../platform/database/fragments"
 import { db } from "../../platform/database/query-builder"
-import { deleteRecord, requireIds } from "../../platform/database/records"
-import { attaches, openToActor } from "./queries"
+import {
+  deleteRecord,
+  lockRecord,
+  requireIds,
+  takeAdvisoryLock,
+} from "../../platform/database/records"
+import { attachFile, discardFiles } from "../../shared/files/attachments"
+import { attaches, FOLDER_COLUMNS, readItem, visibleToActor } from "./queries"
 
-export async function checkParent(
+async function checkParent(
   ctx: RequestContext,
   id: string,
-  parentId: string | null | undefined,
+  parentId?: string | null,
 ): Promise<void> {
   if (!parentId) return
   await requireIds(ctx, "toolkit_folders", [parentId], "parentId")
@@ -28,6 +45,27 @@ export async function checkParent(
     throw Problem.onField("parentId", "A folder cannot move into itself.")
 }
 
+export async function createFolder(ctx: RequestContext, folder: NewFolder): Promise<ToolkitFolder> {
+  const { id = randomUUID(), name, parentId } = folder
+  await checkParent(ctx, id, parentId)
+  ctx.publish({ type: "toolkit.changed" })
+  const insert = db.insertInto("toolkit_folders").values({ id, name, parentId })
+  return ctx.one(insert.returning(FOLDER_COLUMNS))
+}
+
+export async function editFolder(
+  ctx: RequestContext,
+  id: string,
+  { version, name, parentId }: FolderChange,
+): Promise<ToolkitFolder> {
+  await takeAdvisoryLock(ctx, "toolkit_folders")
+  await lockRecord(ctx, "toolkit_folders", id, version)
+  await checkParent(ctx, id, parentId)
+  ctx.publish({ type: "toolkit.changed" })
+  const update = db.updateTable("toolkit_folders").set({ name, parentId, version: NEXT_VERSION })
+  return ctx.one(update.where("id", "=", id).returning(FOLDER_COLUMNS))
+}
+
 export async function deleteFolder(
   ctx: RequestContext,
   id: string,
@@ -41,7 +79,7 @@ export async function deleteFolder(
   ctx.publish({ type: "toolkit.changed" })
 }
 
-export async function detachFromModules(ctx: RequestContext, itemId: string): Promise<void> {
+async function detachFromModules(ctx: RequestContext, itemId: string): Promise<void> {
   const update = db.updateTable("programs as p").set(({ ref }) => ({
     version: NEXT_VERSION,
     modules: sql`(
@@ -52,16 +90,38 @@ export async function detachFromModules(ctx: RequestContext, itemId: string): Pr
   for (const { id } of programs) ctx.publish({ type: "program.changed", programId: id })
 }
 
-/** Counts the signed-in agent's view of an item. */
-export async function recordView(
+export async function createItem(
   ctx: RequestContext,
-  id: string,
-): Promise<{ id: string; itemId: string; agentId: string; viewedAt: string }> {
+  { id = randomUUID(), folderId, title, kind, fileKey, url }: NewToolkitItem,
+): Promise<ToolkitItemDetail> {
+  await requireIds(ctx, "toolkit_folders", [folderId], "folderId")
+  const file = kind === "link" ? undefined : await attachFile(ctx, fileKey!, "toolkit")
+  // The content decides a file's kind, whatever the caller took it for. It is never a photo.
+  const content = file
+    ? { kind: fileKindOf(file.mimeType) as typeof kind, fileKey, sizeBytes: file.sizeBytes }
+    : { kind, url }
+  const item = { id, folderId, title, search: foldText(title), ...content }
+  await ctx.run(db.insertInto("toolkit_items").values(item))
+  ctx.publish({ type: "toolkit.changed" })
+  return readItem(ctx, id)
+}
+
+export async function deleteItem(ctx: RequestContext, id: string, version?: number): Promise<void> {
+  await lockRecord(ctx, "toolkit_items", id, version, "delete")
+  const remove = db.deleteFrom("toolkit_items").where("id", "=", id)
+  const { fileKey } = await ctx.one(remove.returning("fileKey"))
+  await discardFiles(ctx, sql`id = ${fileKey}`)
+  await detachFromModules(ctx, id)
+  ctx.publish({ type: "toolkit.changed" })
+}
+
+/** Counts the signed-in agent's view of an item. */
+export async function addView(ctx: RequestContext, id: string): Promise<ToolkitView> {
   await requireIds(ctx, "toolkit_items", [id])
   const count = db
     .updateTable("toolkit_items as t")
     .set("viewCount", (eb) => eb("viewCount", "+", 1))
-  if (!(await ctx.run(count.where("id", "=", id).where(openToActor(ctx)))))
+  if (!(await ctx.run(count.where("id", "=", id).where(visibleToActor(ctx)))))
     throw new Problem("forbidden", "The toolkit opens once you are approved.")
   const view = { itemId: id, agentId: ctx.actor.id, viewedAt: ctx.now }
   const insert = db.insertInto("toolkit_views").values(view)

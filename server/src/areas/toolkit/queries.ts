@@ -1,10 +1,4 @@
-import {
-  searchTerms,
-  type Page,
-  type PageQuery,
-  type ToolkitItem,
-  type ToolkitItemDetail,
-} from "@field-agency/core"
+import { searchTerms, type Page, type PageQuery, type ToolkitItem } from "@field-agency/core"
 import { sql, type Expression } from "kysely"
 import { jsonBuildObject } from "kysely/helpers/postgres"
 
@@ -12,12 +6,14 @@ import type { RequestContext } from "../../platform/context"
 import { allOf, containing, jsonArray, type Condition } from "../../platform/database/fragments"
 import { selectPage } from "../../platform/database/paging"
 import { db, expressionsOn } from "../../platform/database/query-builder"
-import { requireIds, requireRow } from "../../platform/database/records"
+import { listerOf, readerOf, requireIds } from "../../platform/database/records"
 
 const eb = expressionsOn<{ t: "toolkit_items"; p: "programs" }>()
 
 export const FOLDER_COLUMNS = ["id", "agencyId", "name", "parentId", "version"] as const
-export const FOLDERS = db.selectFrom("toolkit_folders").select(FOLDER_COLUMNS)
+const FOLDERS = db.selectFrom("toolkit_folders").select(FOLDER_COLUMNS)
+export const listFolders = listerOf(FOLDERS, ["name", "id"])
+export const readFolder = readerOf("toolkit_folders", FOLDERS)
 
 const ITEMS = db
   .selectFrom("toolkit_items as t")
@@ -47,7 +43,7 @@ const ITEM_DETAILS = ITEMS.select([
 ])
 
 /** On `toolkit_items t`. Until approved, an agent may open only what their own programs attach. */
-export function openToActor({ actor }: RequestContext): Condition {
+export function visibleToActor({ actor }: RequestContext): Condition {
   if (actor.kind === "manager") return sql.lit(true)
   const approved = db.selectFrom("agents").where("id", "=", actor.id).where("status", "=", "active")
   const assigned = ATTACHING_PROGRAMS.innerJoin("assignments as s", "s.programId", "p.id")
@@ -61,12 +57,11 @@ export async function listItems(
   const { folderId, q } = query
   if (folderId !== "top") await requireIds(ctx, "toolkit_folders", [folderId])
   const where = allOf(
-    openToActor(ctx),
+    visibleToActor(ctx),
     folderId && eb.and({ "t.folderId": folderId === "top" ? null : folderId }),
     q && sql`${eb.ref("t.search")} like all (${searchTerms(q).map(containing)}::text[])`,
   )
   return selectPage(ctx, ITEMS.where(where), query, { order: ["t.title", "t.id"] })
 }
 
-export const readItem = (ctx: RequestContext, id: string): Promise<ToolkitItemDetail> =>
-  requireRow(ctx, "toolkit_items", id, ITEM_DETAILS.where("id", "=", id))
+export const readItem = readerOf("toolkit_items", ITEM_DETAILS)

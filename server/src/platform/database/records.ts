@@ -1,9 +1,10 @@
-import { Problem } from "@field-agency/core"
-import { sql, type UpdateObject } from "kysely"
+import { Problem, type Page, type PageQuery } from "@field-agency/core"
+import { sql, type SelectQueryBuilder, type UpdateObject } from "kysely"
 
 import type { ChangeNote } from "./column-types"
 import type { Queries } from "./database"
 import { anyId, anyOf, NEXT_VERSION } from "./fragments"
+import { selectPage, type PageOptions } from "./paging"
 import { db, type Query } from "./query-builder"
 import type { Tables } from "./schema.generated"
 import { describeChange, NOUNS, type Table } from "./wording"
@@ -42,6 +43,21 @@ export async function requireRow<Row>(
   if (row) return row
   throw await notFoundProblem(tx, table, [id], field)
 }
+
+/** Makes the function that reads one record by its id, from a query that has no joins. */
+export const readerOf =
+  <From, Name extends keyof From, Row>(table: Table, query: SelectQueryBuilder<From, Name, Row>) =>
+  (tx: Queries, id: string): Promise<Row> =>
+    requireRow(tx, table, id, query.where(sql.ref("id"), "=", id))
+
+/** Makes the function that lists a query's rows a page at a time. */
+export const listerOf =
+  <From, Name extends keyof From, Row>(
+    query: SelectQueryBuilder<From, Name, Row>,
+    order: NoInfer<PageOptions<From, Name, Row>["order"]>,
+  ) =>
+  (tx: Queries, page: PageQuery): Promise<Page<Row>> =>
+    selectPage(tx, query, page, { order })
 
 /** Refuses unless every id is one of this agency's records. */
 export async function requireIds(

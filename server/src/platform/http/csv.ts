@@ -5,13 +5,13 @@ import Papa from "papaparse"
 /** A spreadsheet would run such a cell, so it is written behind an apostrophe, which import removes. */
 export const LOOKS_LIKE_FORMULA = /^'*[=+\-@\t\r]/
 
-type Rows = (string | number | null)[][]
+export type CsvRows = (string | number | null)[][]
 
-export const csvLines = (rows: Rows): string =>
+export const csvLines = (rows: CsvRows): string =>
   rows.length ? `${Papa.unparse(rows, { escapeFormulae: LOOKS_LIKE_FORMULA })}\r\n` : ""
 
 /** The text of a CSV download. The byte-order mark makes Excel read it as UTF-8. */
-export function csvDownload(reply: FastifyReply, name: string, rows: Rows): string {
+export function csvDownload(reply: FastifyReply, name: string, rows: CsvRows): string {
   reply.header("content-disposition", contentDisposition(name))
   return `\ufeff${csvLines(rows)}`
 }

@@ -27,3 +27,17 @@ export function inline(tag: "style" | "script", source: string): { element: Html
     hash: `'sha256-${createHash("sha256").update(text).digest("base64")}'`,
   }
 }
+
+export const htmlDocument = (title: string, head: Html, body: Html): Html =>
+  html`<!doctype html>
+    <html lang="en">
+      <head>
+        <meta charset="utf-8" />
+        <meta name="viewport" content="width=device-width, initial-scale=1" />
+        <title>${title}</title>
+        ${head}
+      </head>
+      <body>
+        ${body}
+      </body>
+    </html>`

@@ -1,11 +1,13 @@
 import { Problem, type FilePurpose } from "@field-agency/core"
-import { type Expression, type SqlBool, type InferResult } from "kysely"
+import { sql, type Expression, type InferResult, type SqlBool } from "kysely"
 
-import type { RequestContext, AgencyContext } from "../../platform/context"
+import type { AgencyContext, RequestContext } from "../../platform/context"
+import { anyId, anyOf } from "../../platform/database/fragments"
 import { db } from "../../platform/database/query-builder"
 import { requireRow } from "../../platform/database/records"
+import type { Services } from "../../platform/services"
 
-export const DISCARD = db.updateTable("files").set({ discardAt: "-infinity" })
+const DISCARD = db.updateTable("files").set({ discardAt: "-infinity" })
 
 /** The files that have not been discarded. */
 export const availableFiles = (now: Date) =>
@@ -43,4 +45,32 @@ export async function attachFile(
 export async function discardFiles(ctx: AgencyContext, where: Expression<SqlBool>): Promise<void> {
   await ctx.run(DISCARD.where(where))
   ctx.afterCommit(({ wake }) => wake("sweep"))
+}
+
+/** A backup keeps this lock from before its snapshot until it disconnects, so the bytes that it names stay. */
+export const PAUSE_SWEEPS = "select pg_advisory_lock(hashtext('field-agency sweeps'))"
+const UNLESS_PAUSED = sql<boolean>`(select pg_try_advisory_xact_lock_shared(hashtext('field-agency sweeps')))`
+
+/** Removes discarded and never-attached files: the bytes first, so that none is left without a row. */
+export async function sweepFiles({ database, files, clock }: Services): Promise<void> {
+  for (;;) {
+    const expired = db
+      .selectFrom("files")
+      .select("id")
+      .where("discardAt", "<=", clock().toISOString())
+      .limit(200)
+    // The update locks each row, so a file is either attached first or can no longer be attached.
+    const discard = DISCARD.where("discardAt", "<=", clock().toISOString()).where(
+      "id",
+      "=",
+      anyOf(expired),
+    )
+    const due = await database.asOwner((tx) =>
+      tx.rows(discard.where(UNLESS_PAUSED).returning("id")),
+    )
+    const ids = due.map(({ id }) => id)
+    if (ids.length === 0) return
+    for (const id of ids) await files.remove(id)
+    await database.asOwner((tx) => tx.run(db.deleteFrom("files").where("id", "=", anyId(ids))))
+  }
 }

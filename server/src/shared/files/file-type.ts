@@ -39,7 +39,7 @@ export async function detectFileType(
 }
 
 /** Refuses a PDF whose download broke off. */
-export async function checkPdfIsWhole(path: string): Promise<void> {
+export async function checkPdfIsComplete(path: string): Promise<void> {
   const { size } = await stat(path)
   const tail = await readText(path, Math.max(0, size - PDF_TAIL_BYTES), PDF_TAIL_BYTES)
   const end = tail.lastIndexOf("%%EOF")

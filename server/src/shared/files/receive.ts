@@ -9,19 +9,24 @@ import {
   fileNotAccepted,
   fileTooLarge,
   LIMITS,
+  MB,
   PERIODS,
+  Problem,
   sizeLimitOf,
   type FilePurpose,
   type UploadedFile,
 } from "@field-agency/core"
 
 import type { AgencyCaller } from "../../platform/callers"
-import { withCaller } from "../../platform/context"
+import { withCaller, type AgencyContext } from "../../platform/context"
 import { db } from "../../platform/database/query-builder"
+import { takeAdvisoryLock } from "../../platform/database/records"
 import type { Services } from "../../platform/services"
+import type { Policy } from "../../platform/settings"
 import { afterDays } from "../../platform/system/time"
-import { checkAllowance } from "./allowance"
-import { checkPdfIsWhole, detectFileType } from "./file-type"
+import { LIMITED_AGENCIES } from "../notices/quota"
+import { availableFiles } from "./attachments"
+import { checkPdfIsComplete, detectFileType } from "./file-type"
 import { asUploadProblem } from "./multipart"
 import { renderPhoto } from "./photos"
 
@@ -57,6 +62,27 @@ async function save({ file, filename = "" }: Incoming, path: string): Promise<vo
   await pipeline(limited, createWriteStream(path, { mode: 0o600 })).catch(asUploadProblem)
 }
 
+/** Refuses a file that would take the agency past its cap. Discarded files do not count. */
+async function checkStorageQuota(
+  ctx: AgencyContext,
+  policy: Policy,
+  adding: number,
+): Promise<void> {
+  const limited = policy.limitsNewAgencies && (await ctx.run(LIMITED_AGENCIES))
+  const newAgencyCap = limited ? LIMITS.newAgencyStorageBytes : Infinity
+  const capBytes = Math.min(policy.agencyStorageBytes ?? Infinity, newAgencyCap)
+  if (capBytes === Infinity) return
+  await takeAdvisoryLock(ctx, "files")
+  const { used } = await ctx.one(
+    availableFiles(ctx.now).select(({ fn }) => fn.sum("sizeBytes").as("used")),
+  )
+  if (Number(used) + adding > capBytes)
+    throw new Problem(
+      "over_limit",
+      `This file does not fit in the agency's ${(capBytes / MB).toLocaleString("en")} MB of storage. A manager can delete files, or ask whoever runs the server for more.`,
+    )
+}
+
 /** Keeps an upload for a day, in which its uploader can attach it. */
 export async function receiveFile(
   services: Services,
@@ -71,7 +97,7 @@ export async function receiveFile(
     const type = await detectFileType(path, filename)
     if (!type || !acceptedTypes(purpose).some(({ kind }) => kind === type.kind))
       throw fileNotAccepted(purpose)
-    if (type.kind === "pdf") await checkPdfIsWhole(path)
+    if (type.kind === "pdf") await checkPdfIsComplete(path)
     let { extension } = type
     if (type.kind === "photo") {
       const photo = await renderPhoto(services.pictureQueue, { path, mimeType: type.mimeType })
@@ -87,7 +113,7 @@ export async function receiveFile(
     }
     // The row comes first, so that the sweep finds the bytes wherever a crash falls.
     await withCaller(services, caller, "write", async (ctx) => {
-      await checkAllowance(ctx, services.policy, file.sizeBytes)
+      await checkStorageQuota(ctx, services.policy, file.sizeBytes)
       const { fileKey: id, ...details } = file
       const discardAt = afterDays(ctx.now, PERIODS.unattachedFileDays)
       const row = { id, ...details, purpose, uploadedBy: ctx.actor.id, discardAt }

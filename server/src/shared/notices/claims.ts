@@ -1,4 +1,4 @@
-// A claim is a due time in the near future. It is what lets one server of several send a notice.
+// A server claims a notice by moving its due time into the future, so that no other sends it too.
 import { sql } from "kysely"
 
 import type { Queries } from "../../platform/database/database"
@@ -9,11 +9,11 @@ import { recurring } from "../../platform/system/recurring"
 import { afterMinutes } from "../../platform/system/time"
 import { PRIORITY } from "./outbox"
 
-/** Mail to accounts has a lane of its own, so that no sign-in link waits for an agency's mailing. */
-export type Lane = "accounts" | "agents"
+/** Mail to accounts has a queue of its own, so that no sign-in link waits for an agency's mailing. */
+export type MailQueue = "accounts" | "agents"
 
 export const BATCH = 25
-/** A claim lapses unless it is renewed, so that what a killed server was sending is sent again. */
+/** A claim expires unless it is renewed, so that what a killed server was sending is sent again. */
 const CLAIM_MINUTES = 0.5
 const RENEW_EVERY_MS = 5000
 
@@ -54,7 +54,7 @@ async function claim(tx: Queries, now: Date, candidates: typeof CANDIDATES): Pro
   return (await tx.rows(update.returning("id"))).map(({ id }) => id)
 }
 
-export function claimDue(tx: Queries, now: Date, lane: Lane): Promise<string[]> {
+export function claimDue(tx: Queries, now: Date, queue: MailQueue): Promise<string[]> {
   const batch = CANDIDATES.orderBy("n.priority")
     .orderBy("n.dueAt")
     .orderBy("n.position")
@@ -62,12 +62,12 @@ export function claimDue(tx: Queries, now: Date, lane: Lane): Promise<string[]> 
   return claim(
     tx,
     now,
-    batch.where("n.priority", lane === "accounts" ? "=" : ">", PRIORITY.account),
+    batch.where("n.priority", queue === "accounts" ? "=" : ">", PRIORITY.account),
   )
 }
 
 /**
- * One notice of either lane, and a different one each time. The choice is random, since addresses
+ * One notice of either queue, and a different one each time. The choice is random, since addresses
  * that a mail server refuses tend to sit together in a roster.
  */
 export function claimForProbe(tx: Queries, now: Date): Promise<string[]> {

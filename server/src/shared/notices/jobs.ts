@@ -4,20 +4,18 @@ import { db } from "../../platform/database/query-builder"
 import type { Services } from "../../platform/services"
 import type { Settings } from "../../platform/settings"
 import { recurring, together, type Recurring } from "../../platform/system/recurring"
-import type { Lane } from "./claims"
+import type { MailQueue } from "./claims"
 import { deliverNotices } from "./delivery"
 import { mailFolder, sweepMailFolder } from "./mail-folder"
-import { createNotifier } from "./notifier"
 import { releaseUnconfirmed } from "./unconfirmed"
 
-/** `notices` runs both lanes of mail, and `agentNotices` only that one. */
+/** `notices` runs both queues of mail, and `agentNotices` only the agents'. */
 export type MailJobs = Record<"notices" | "agentNotices" | "deferredMail" | "mailFiles", Recurring>
 
 export function startMailJobs(services: Services, settings: Settings): MailJobs {
   const { database, clock, policy, wake, logError } = services
-  const notifier = createNotifier(services, settings.mailFrom)
-  const deliver = (lane: Lane): Recurring =>
-    recurring(5000, (stopping) => deliverNotices(services, notifier, lane, stopping), logError)
+  const deliver = (queue: MailQueue): Recurring =>
+    recurring(5000, (stopping) => deliverNotices(services, queue, stopping), logError)
   const agentNotices = deliver("agents")
 
   // A restart may have changed the settings that made mail wait.

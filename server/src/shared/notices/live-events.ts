@@ -1,7 +1,7 @@
 import type { LiveEvent } from "@field-agency/core"
 
 import type { LiveHub } from "../../platform/live/hub"
-import type { Delivery } from "./addressing"
+import type { Delivery } from "./messages"
 
 const PUBLISH_EVERY_MS = 3000
 

@@ -55,7 +55,7 @@ export async function notifyAgents(
       .$narrowType<{ agentId: NotNull }>(),
   )
   ctx.afterCommit(({ live, wake }) => {
-    // Our push is the agent's own socket, and it does not wait for the mail server.
+    // The agent's WebSocket gets each notice at once, without waiting for the mail server.
     for (const notice of written) live.publish(ctx.agency.id, { type: "notice", ...notice })
     wake("agentNotices")
   })

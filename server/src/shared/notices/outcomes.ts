@@ -1,11 +1,12 @@
 import { PERIODS, type MailFailure } from "@field-agency/core"
+import { sql } from "kysely"
 
 import type { Queries } from "../../platform/database/database"
 import { anyId, columnOf, unnest } from "../../platform/database/fragments"
-import { db } from "../../platform/database/query-builder"
+import { db, expressionsOn } from "../../platform/database/query-builder"
 import { lockRecords } from "../../platform/database/records"
 import { afterDays, afterMinutes } from "../../platform/system/time"
-import { deleteLinks, type Delivery } from "./addressing"
+import { deleteLinks, type Delivery } from "./messages"
 import { stopsAllMail, type Refusal } from "./refusals"
 
 /** Waits double from five seconds up to a quarter of an hour, which keeps trying for about four days. */
@@ -47,7 +48,7 @@ export function outcomeOf(
  * Shows managers what became of each person's mail, unless their address has changed meanwhile.
  * Returns the ids of the notices that changed the list of failures.
  */
-async function recordOnRecipients(
+async function updateRecipients(
   tx: Queries,
   now: Date,
   attempts: Attempt[],
@@ -127,14 +128,14 @@ function nextDue(now: Date, { outcome, uncounted, delivery: { attempts } }: Atte
  * Ends the claim on `ids`: each is done with, or due again. Returns the ids of the notices that
  * changed the list of failures.
  */
-export async function recordOutcomes(
+export async function saveOutcomes(
   tx: Queries,
   now: Date,
   ids: string[],
   attempts: Attempt[],
   stateIfAccepted: "sent" | "not_mailed",
 ): Promise<string[]> {
-  const changed = await recordOnRecipients(tx, now, attempts, stateIfAccepted)
+  const changed = await updateRecipients(tx, now, attempts, stateIfAccepted)
   const unsent = attempts.filter(({ outcome }) => outcome !== "accepted")
   const unusedLinks = unsent.map(({ delivery }) => delivery.linkHash)
   await deleteLinks(tx, unusedLinks)
@@ -167,3 +168,12 @@ export async function recordOutcomes(
   await tx.run(reschedule.where("n.id", "=", anyId(ids)).where("n.dueAt", "is not", null))
   return changed
 }
+
+const eb = expressionsOn<{ a: "agents" }>()
+const FAILURE = eb.ref("a.mailFailure")
+const NOTICES = eb.selectFrom("notices").whereRef("agentId", "=", "a.id")
+
+/** Why the last e-mail to the agent `a` did not go. One that was dropped while delayed is no longer being tried. */
+export const AGENT_MAIL_FAILURE = sql<MailFailure | null>`
+  case when ${FAILURE} ->> 'outcome' = 'delayed' and not exists ${NOTICES.where("dueAt", "is not", null)}
+  then ${FAILURE} || '{"outcome": "refused"}' else ${FAILURE} end`

@@ -53,7 +53,7 @@ const requiredRecords = (now: Date): Record<Topic, Expression<unknown>> => ({
   rejection: AGENT.where("r.status", "=", "rejected"),
 })
 
-/** News replaces earlier news and reminders. A reminder replaces only reminders. */
+/** A notice replaces earlier ones on its topic, but a reminder replaces only reminders. */
 const REPLACEMENTS = eb
   .selectFrom("notices as r")
   .where(SAME_AGENT)

@@ -32,7 +32,11 @@ type Labelled = { id: string; label: string }
 
 const due = (dueDate: Day | null): string => (dueDate ? ` It is due on ${formatDay(dueDate)}.` : "")
 
-const MEETING_NEWS = { new: "Meeting", changed: "Meeting changed", cancelled: "Meeting cancelled" }
+const MEETING_TITLES = {
+  new: "Meeting",
+  changed: "Meeting changed",
+  cancelled: "Meeting cancelled",
+}
 
 export const wording = {
   signIn: (): Wording => ({
@@ -110,7 +114,7 @@ export const wording = {
     title: `New material: ${title}`,
     body: `"${title}" has new material for you to complete.`,
   }),
-  meeting(news: keyof typeof MEETING_NEWS, meeting: Meeting, timeZone: string): Wording {
+  meeting(change: keyof typeof MEETING_TITLES, meeting: Meeting, timeZone: string): Wording {
     const { title, startAt, durationMin, joinUrl } = meeting
     const start = formatDateTime(startAt, timeZone)
     return {
@@ -118,9 +122,9 @@ export const wording = {
       topic: "meeting",
       topicId: meeting.id,
       staleAt: afterMinutes(new Date(startAt), durationMin).toISOString(),
-      title: `${MEETING_NEWS[news]}: ${title}`,
+      title: `${MEETING_TITLES[change]}: ${title}`,
       body:
-        news === "cancelled"
+        change === "cancelled"
           ? `"${title}" on ${start} is cancelled. You need not attend.`
           : `"${title}" is on ${start}, for ${durationMin} min.\nJoin at ${joinUrl}`,
     }

@@ -1,14 +1,15 @@
 // Accepting an invitation to manage an agency. All of this runs as the owner.
-import { PERIODS, Problem } from "@field-agency/core"
+import { PERIODS, Problem, type Me } from "@field-agency/core"
 import pg from "pg"
 
 import type { Queries } from "../../../platform/database/database"
 import { NEXT_VERSION } from "../../../platform/database/fragments"
 import { db, expressionsOn } from "../../../platform/database/query-builder"
+import type { Services } from "../../../platform/services"
 import { notifyAddress } from "../../../shared/notices/outbox"
-import { listInvitations, MEMBERSHIPS } from "../queries"
+import { describeAccount, listInvitations, MEMBERSHIPS } from "../queries"
 
-/** Anyone can register any address, so the news goes to the address and not into the answer. */
+/** Anyone can register any address, so its invitations are mailed and never returned. */
 export async function remindOfInvitations(
   tx: Queries,
   now: Date,
@@ -59,4 +60,21 @@ export async function joinAgency(
   // The invitation may have been mailed more than once.
   for (const table of ["private.sign_in_links", "notices"] as const)
     await tx.run(db.deleteFrom(table).where("agencyId", "=", agencyId).where("email", "=", email))
+}
+
+export async function acceptInvitation(
+  services: Services,
+  accountId: string,
+  agencyId: string,
+): Promise<Me> {
+  const me = await services.database.asOwner(async (tx) => {
+    const before = await describeAccount(tx, services, accountId)
+    if (before.agency?.id === agencyId) return before
+    if (!before.invitations.some((one) => one.agencyId === agencyId && !one.expired))
+      throw new Problem("not_found", "That invitation has expired or was withdrawn.")
+    await joinAgency(tx, services.clock(), agencyId, accountId, true)
+    return describeAccount(tx, services, accountId)
+  })
+  services.live.publish(agencyId, { type: "agency.changed" })
+  return me
 }

@@ -97,7 +97,8 @@ export async function signInByLink(
     const account = db.updateTable("private.accounts").where("id", "=", id)
     const proven = !!provenHash && passwordHash === provenHash
 
-    // Anyone can register any address. Unless its owner shows that they did, whoever did is shut out.
+    // Anyone can register any address. Unless the link's user proves that they registered it,
+    // the password and all tokens are revoked.
     const trusted = !!confirmedAt || proven || (await isTokenOf(tx, id, currentToken))
     if (newHash || !trusted) {
       await tx.run(account.set({ passwordHash: newHash }))

@@ -1,10 +1,15 @@
-import { Problem } from "@field-agency/core"
+import { PERIODS, Problem, type LinkRequested } from "@field-agency/core"
 import type { FastifyRequest } from "fastify"
 import { sql } from "kysely"
 
+import { db } from "../../../platform/database/query-builder"
 import type { Services } from "../../../platform/services"
 import type { Policy } from "../../../platform/settings"
 import { networkOf, wasForwarded } from "../../../platform/system/network"
+import { afterMinutes } from "../../../platform/system/time"
+import { notifyAddress } from "../../../shared/notices/outbox"
+import { wording } from "../../../shared/notices/wording"
+import { ACCOUNTS, MEMBERSHIPS } from "../queries"
 
 /** Whether the caller is at the computer of a server that nobody else can reach. No limit applies. */
 export const isLocalCaller = (policy: Policy, request: FastifyRequest): boolean =>
@@ -26,7 +31,7 @@ const TOO_MANY = {
 }
 
 /** Counts one request against its caller's network, and says whether it is within that limit. */
-export async function isWithinLimit(
+async function isWithinLimit(
   { policy, rateLimits }: Services,
   request: FastifyRequest,
   limit: keyof typeof TOO_MANY | "signInLinks",
@@ -44,4 +49,41 @@ export async function checkMayRegister(
   if (!(await isRegistrationOpen(services, request))) throw new Problem("registration_closed")
   if (!(await isWithinLimit(services, request, limit)))
     throw new Problem("too_many_attempts", TOO_MANY[limit])
+}
+
+/** More than this to one address while its links still work is flooding an inbox, and is dropped. */
+const MAX_LIVE_LINKS = 5
+
+/**
+ * An address with an account gets its link whatever others on the same network have asked for. Its
+ * request is still counted, so that neither the answer nor the count tells who has an account.
+ */
+export async function sendSignInLink(
+  services: Services,
+  request: FastifyRequest,
+  email: string,
+): Promise<LinkRequested> {
+  const { database, clock, wake } = services
+  const open = await isRegistrationOpen(services, request)
+  const withinLimit = await isWithinLimit(services, request, "signInLinks")
+  const now = clock()
+  await database.asOwner(async (tx) => {
+    await tx.run(sql`select pg_advisory_xact_lock(hashtext(${email}))`)
+    const sent = db.selectFrom("notices").where((eb) => eb.and({ email, kind: "sign_in" }))
+    const since = afterMinutes(now, -PERIODS.signInLinkMinutes)
+    const recent = await tx.run(sent.where("createdAt", ">", since.toISOString()))
+    // An invitation makes an account too, and a stranger's agency can invite any address.
+    const trusted = MEMBERSHIPS.where("m.joinedAt", "is", null).where("g.limited", "=", false)
+    const account = await tx.find(
+      ACCOUNTS.where("c.email", "=", email).select(({ exists, ref }) =>
+        exists(trusted.where("m.id", "=", ref("c.id"))).as("invited"),
+      ),
+    )
+    const exempt = account?.passwordHash || account?.confirmedAt || account?.invited
+    // Following a link makes an account, so a closed server sends one only to those who have one.
+    const allowed = exempt || (withinLimit && (open || !!account))
+    if (allowed && recent < MAX_LIVE_LINKS) await notifyAddress(tx, now, email, wording.signIn())
+  })
+  wake("notices")
+  return withinLimit ? {} : { limited: true }
 }

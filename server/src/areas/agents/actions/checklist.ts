@@ -4,7 +4,7 @@ import { LIMITS, Problem, type Requirement } from "@field-agency/core"
 import type { RequestContext } from "../../../platform/context"
 import { db } from "../../../platform/database/query-builder"
 import { lockRecord, takeAdvisoryLock, updateRecord } from "../../../platform/database/records"
-import { readChecklist } from "../queries/checklist"
+import { readChecklist } from "../queries/documents"
 
 type Entry = Omit<Requirement, "id" | "version">
 

@@ -6,8 +6,7 @@ import { notifyAll } from "../../../shared/notices/outbox"
 import { wording } from "../../../shared/notices/wording"
 import { assignInductions } from "../../programs/actions/assigning"
 import type { LockedAgent } from "../queries/agents"
-import { readChecklist } from "../queries/checklist"
-import { readDocuments } from "../queries/documents"
+import { readChecklist, readDocuments } from "../queries/documents"
 import { acceptPending } from "./documents"
 import { requireTransition, saveStatus, updateAgents } from "./status"
 
@@ -16,10 +15,8 @@ function refuseGaps(gaps: Gap[]): void {
 }
 
 export async function submit(ctx: RequestContext, agent: LockedAgent): Promise<void> {
-  const [documents, checklist] = await Promise.all([
-    readDocuments(ctx, agent.id),
-    readChecklist(ctx),
-  ])
+  const documents = await readDocuments(ctx, agent.id)
+  const checklist = await readChecklist(ctx)
   // A renewal joins the queue when it is added, so submitting it has nothing left to do.
   if (
     agent.status === "active" &&
@@ -35,10 +32,8 @@ export async function submit(ctx: RequestContext, agent: LockedAgent): Promise<v
 
 export async function approve(ctx: RequestContext, agent: LockedAgent): Promise<void> {
   const next = requireTransition(agent, "approve")
-  const [documents, checklist] = await Promise.all([
-    readDocuments(ctx, agent.id),
-    readChecklist(ctx),
-  ])
+  const documents = await readDocuments(ctx, agent.id)
+  const checklist = await readChecklist(ctx)
   refuseGaps(approvalGaps(agent.status, documents, checklist, ctx.today))
   await acceptPending(ctx, agent.id)
   await saveStatus(ctx, agent, next)

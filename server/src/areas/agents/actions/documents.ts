@@ -1,17 +1,18 @@
 import { randomUUID } from "node:crypto"
 import { LIMITS, Problem, type DocumentReview, type NewDocument } from "@field-agency/core"
 
-import type { RequestContext } from "../../../platform/context"
+import type { AgencyContext, RequestContext } from "../../../platform/context"
+import { anyOf } from "../../../platform/database/fragments"
 import { db } from "../../../platform/database/query-builder"
 import { notFoundProblem } from "../../../platform/database/records"
-import { kindLabel } from "../../../shared/document-labels"
+import { hasStatus, needsRenewal } from "../../../shared/agent-filters"
+import { kindLabel, LISTED_LABEL } from "../../../shared/document-labels"
 import { attachFile } from "../../../shared/files/attachments"
 import { addHistory } from "../../../shared/history"
-import { notifyAll } from "../../../shared/notices/outbox"
+import { notifyAgents, notifyAll } from "../../../shared/notices/outbox"
 import { wording } from "../../../shared/notices/wording"
 import type { LockedAgent } from "../queries/agents"
-import { readChecklist } from "../queries/checklist"
-import { readDocuments } from "../queries/documents"
+import { readChecklist, readDocuments } from "../queries/documents"
 import { AWAITS_REVIEW, refuseInactive, requireTransition, saveStatus } from "./status"
 
 const UPDATE = db.updateTable("agent_documents")
@@ -24,10 +25,8 @@ export async function addDocument(
 ): Promise<string> {
   refuseInactive(agent)
   await attachFile(ctx, fileKey, "document")
-  const [documents, checklist] = await Promise.all([
-    readDocuments(ctx, agent.id),
-    readChecklist(ctx),
-  ])
+  const documents = await readDocuments(ctx, agent.id)
+  const checklist = await readChecklist(ctx)
   if (documents.length >= LIMITS.documentsPerAgent) {
     throw new Problem(
       "over_limit",
@@ -86,4 +85,36 @@ export async function acceptRenewals(ctx: RequestContext, agent: LockedAgent): P
   await saveStatus(ctx, agent)
   for (const { label } of renewals)
     await addHistory(ctx, [agent.id], "document.accepted", { subject: label })
+}
+
+/** Notifies each active agent, once for each document, that it needs renewing. */
+export async function remindOfExpiry(ctx: AgencyContext, atMost: number): Promise<number> {
+  const due = db
+    .selectFrom("agent_documents as d")
+    .select("d.id")
+    .where("d.remindedAt", "is", null)
+    .where(needsRenewal(ctx))
+    .where(({ exists, selectFrom }) =>
+      exists(
+        selectFrom("agents as a").whereRef("a.id", "=", "d.agentId").where(hasStatus("active")),
+      ),
+    )
+    .limit(atMost)
+    .forNoKeyUpdate()
+    .skipLocked()
+  const markReminded = db
+    .updateTable("agent_documents as d")
+    .set({ remindedAt: ctx.now })
+    .where("d.id", "=", anyOf(due))
+    .returning(["id", "agentId", "kind", LISTED_LABEL.as("label"), "expiresOn"])
+    .$narrowType<{ expiresOn: string }>()
+  const expiring = await ctx.rows(markReminded)
+  await notifyAgents(
+    ctx,
+    expiring.map(({ id, agentId, kind, label, expiresOn }) => ({
+      agentId,
+      ...wording.expiring({ id, label: label ?? kindLabel(kind) }, expiresOn, ctx.today),
+    })),
+  )
+  return expiring.length
 }

@@ -1,21 +1,17 @@
 // The answer stored with an Idempotency-Key can hold an agent's details. When the agent is deleted
 // the details go and the key stays, since a retry would otherwise create the agent again.
-import { eachAgentField } from "@field-agency/core"
-import { sql } from "kysely"
+import { eachAgentField, type AnswerOf, type api } from "@field-agency/core"
+import { sql, type Selectable } from "kysely"
 
 import type { Queries } from "../../../platform/database/database"
-import { anyId, arrayOf, unnest } from "../../../platform/database/fragments"
+import { anyId, anyOf, arrayOf, unnest } from "../../../platform/database/fragments"
 import { db } from "../../../platform/database/query-builder"
+import type { Tables } from "../../../platform/database/schema.generated"
 import type { Services } from "../../../platform/services"
 
 type Fields = Record<string, unknown>
 
-interface StoredAnswer {
-  agencyId: string
-  callerId: string
-  key: string
-  answer: unknown
-}
+type StoredAnswer = Pick<Selectable<Tables["idempotency_keys"]>, (typeof COLUMNS)[number]>
 
 const COLUMNS = ["agencyId", "callerId", "key", "answer"] as const
 const KEYS = db.selectFrom("idempotency_keys")
@@ -32,8 +28,25 @@ const BLANKS: Fields = {
   reviewNote: null,
 }
 
-/** Where an answer lists agents by `id` and `name` alone. */
-const AGENT_LISTS = ["agent", "agents", "invitees", "leftOutAgents"]
+type Api = typeof api
+type AnyEndpoint = { [Area in keyof Api]: Api[Area][keyof Api[Area]] }[keyof Api]
+type KeysOfNamed<Value, Key = never> = Value extends (infer Item)[]
+  ? KeysOfNamed<Item, Key>
+  : Value extends object
+    ? | (Value extends { id: string; name: string } ? Key : never)
+      | { [Inner in keyof Value]-?: KeysOfNamed<Value[Inner], Inner> }[keyof Value]
+    : never
+
+/** Each key under which a write's answer has an `id` with a `name`, and whether that is an agent. */
+const IS_AGENT: Record<string, boolean> = {
+  agent: true,
+  agents: true,
+  invitees: true,
+  leftOutAgents: true,
+  agency: false,
+  groups: false,
+} satisfies Record<KeysOfNamed<AnswerOf<Exclude<AnyEndpoint, { method: "GET" }>>>, boolean>
+
 const ADDRESS = /\S+@\S+/
 
 function* objectsIn(value: unknown, under = ""): Generator<[Fields, string]> {
@@ -47,7 +60,7 @@ function* objectsIn(value: unknown, under = ""): Generator<[Fields, string]> {
 /** The id of the agent whom a part of an answer describes or, in an import's report, their address. */
 function agentNamedBy(part: Fields, under: string): unknown {
   if (under === "skipped") return String(part.reason).match(ADDRESS)?.[0]
-  if ("phone" in part || AGENT_LISTS.includes(under)) return part.id ?? part.email
+  if ("phone" in part || IS_AGENT[under]) return part.id ?? part.email
   return part.agentId
 }
 
@@ -116,7 +129,7 @@ const MARK_CHECKED = db
   .where((eb) => eb(eb.refTuple("callerId", "key"), "in", UNCHECKED.$asTuple("callerId", "key")))
   .returning(COLUMNS)
 
-/** Goes once through the answers of releases that erased nothing. */
+/** Erases deleted agents from the answers that earlier releases stored. Each is checked once. */
 export async function eraseFromEarlierAnswers(
   { database }: Services,
   stopping: AbortSignal,
@@ -135,9 +148,7 @@ export async function eraseFromEarlierAnswers(
       .select("caller.id")
       .where("agents.id", "is", null)
       .where("account.id", "is", null)
-    await tx.run(
-      db.deleteFrom("idempotency_keys").where("callerId", "=", sql<string>`any(array${deleted})`),
-    )
+    await tx.run(db.deleteFrom("idempotency_keys").where("callerId", "=", anyOf(deleted)))
     return rows.length
   }
   while (!stopping.aborted) if ((await database.asOwner(checkPage)) === 0) return

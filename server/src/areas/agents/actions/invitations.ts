@@ -7,7 +7,7 @@ import { db, expressionsOn } from "../../../platform/database/query-builder"
 import { createSecret } from "../../../platform/system/secrets"
 import { afterDays } from "../../../platform/system/time"
 import { addHistory } from "../../../shared/history"
-import { agentLinkPath } from "../../../shared/notices/addressing"
+import { agentLinkPath } from "../../../shared/notices/messages"
 import { notifyAll } from "../../../shared/notices/outbox"
 import { wording } from "../../../shared/notices/wording"
 import type { LockedAgent } from "../queries/agents"
@@ -69,7 +69,7 @@ export async function createLink(
 }
 
 /** Ends all of an agent's links and tokens, and any invitation not yet mailed. */
-export async function endAccess(
+export async function revokeAccess(
   ctx: RequestContext,
   agentId: string,
   state: "revoked" | "none",

@@ -8,17 +8,19 @@ import {
   Problem,
   type AgentDetail,
   type AgentFields,
+  type ImportReport,
 } from "@field-agency/core"
+import { sql } from "kysely"
 
 import type { RequestContext } from "../../../platform/context"
 import { insertMany } from "../../../platform/database/fragments"
-import { expressionsOn } from "../../../platform/database/query-builder"
+import { db, expressionsOn } from "../../../platform/database/query-builder"
 import { deleteRecord, takeAdvisoryLock, updateRecord } from "../../../platform/database/records"
 import { discardFiles } from "../../../shared/files/attachments"
 import { addHistory } from "../../../shared/history"
 import { countAgents, readAgent, type LockedAgent } from "../queries/agents"
 import { eraseFromStoredAnswers } from "./erasure"
-import { endAccess, invite, queueInvitations } from "./invitations"
+import { invite, queueInvitations, revokeAccess } from "./invitations"
 import { updateAgents } from "./status"
 
 /** Refuses what would take the agency past its limit. Call it before adding. */
@@ -30,6 +32,12 @@ export async function checkAgentLimit(ctx: RequestContext, adding: number): Prom
       `An agency has at most ${LIMITS.agentsPerAgency.toLocaleString("en")} agents, and this one has ${count.toLocaleString("en")}.`,
     )
   }
+}
+
+/** Files and history tell people apart by id alone, so an agent cannot share a member's. */
+export async function refuseMemberId(ctx: RequestContext, id: string): Promise<void> {
+  if (await ctx.run(db.selectFrom("members").where("id", "=", id)))
+    throw Problem.onField("id", "A member already has this id.", "duplicate")
 }
 
 /** Adds one agent or thousands, in a fixed number of statements. Returns their ids. */
@@ -73,7 +81,7 @@ export async function editAgent(
   if (changed.includes("email")) {
     await updateAgents(ctx, [agent.id], { mailFailure: null })
     // The old address may have been someone else's.
-    await endAccess(ctx, agent.id, agent.inviteState === "revoked" ? "revoked" : "none")
+    await revokeAccess(ctx, agent.id, agent.inviteState === "revoked" ? "revoked" : "none")
     if (agent.status !== "inactive" && !["none", "revoked"].includes(agent.inviteState))
       await invite(ctx, [agent.id])
   }
@@ -92,4 +100,22 @@ export async function deleteAgent(ctx: RequestContext, { id }: LockedAgent): Pro
     wake("mailFiles")
   })
   ctx.publish({ type: "agent.changed", agentId: id })
+}
+
+/** Moves those who are already agents to `skipped`, so that importing twice adds nobody twice. */
+export async function skipKnown(
+  ctx: RequestContext,
+  { agents, skipped, errors }: ImportReport,
+): Promise<ImportReport> {
+  const emails = sql<string>`any(${agents.map(({ email }) => email)}::text[])`
+  const found = await ctx.rows(db.selectFrom("agents").select("email").where("email", "=", emails))
+  const known = new Set(found.map(({ email }) => email))
+  const present = agents
+    .filter(({ email }) => known.has(email))
+    .map(({ row, email }) => ({ row, reason: `${email} is already an agent.` }))
+  return {
+    agents: agents.filter(({ email }) => !known.has(email)),
+    skipped: [...skipped, ...present].sort((one, other) => one.row - other.row),
+    errors,
+  }
 }

@@ -7,15 +7,13 @@ import {
   type Agent,
   type AgentCounts,
   type AgentDetail,
-  type AgentFields,
   type AgentFilter,
-  type AgentState,
   type Invitation,
   type Page,
   type PageQuery,
   type StageSummary,
 } from "@field-agency/core"
-import { sql } from "kysely"
+import { sql, type InferResult } from "kysely"
 import { jsonBuildObject } from "kysely/helpers/postgres"
 
 import type { AgencyContext } from "../../../platform/context"
@@ -32,10 +30,9 @@ import {
   OPEN_INDUCTIONS,
   STAGE,
 } from "../../../shared/agent-filters"
-import { AGENT_MAIL_FAILURE } from "../../../shared/notices/failures"
+import { AGENT_MAIL_FAILURE } from "../../../shared/notices/outcomes"
 import { overdue } from "../../programs/queries/figures"
-import { readChecklist } from "./checklist"
-import { readDocuments } from "./documents"
+import { readChecklist, readDocuments } from "./documents"
 
 const eb = expressionsOn<{ a: "agents" }>()
 const INVITE_STATE = eb.ref("a.inviteState")
@@ -110,12 +107,8 @@ export async function summariseStages(ctx: AgencyContext): Promise<StageSummary[
       .groupBy("stage"),
   )
   return Stage.options.map((stage) => {
-    const {
-      count = 0,
-      oldestSince = null,
-      withoutLink = 0,
-    } = counted.find((row) => row.stage === stage) ?? {}
-    return { stage, count, oldestSince, withoutLink, move: NEXT_MOVE[stage] }
+    const found = counted.find((row) => row.stage === stage)
+    return { count: 0, oldestSince: null, withoutLink: 0, ...found, stage, move: NEXT_MOVE[stage] }
   })
 }
 
@@ -164,12 +157,10 @@ export async function readAgent(ctx: AgencyContext, id: string): Promise<AgentDe
     invitationState(ctx).as("state"),
     scalar(UNFINISHED.where(overdue(ctx))).as("late"),
   ])
-  const [{ assigned, unfinished, late, inductions, ...row }, documents, checklist] =
-    await Promise.all([
-      requireRow(ctx, "agents", id, details.where("id", "=", id)),
-      readDocuments(ctx, id),
-      readChecklist(ctx),
-    ])
+  const found = await requireRow(ctx, "agents", id, details.where("id", "=", id))
+  const { assigned, unfinished, late, inductions, ...row } = found
+  const documents = await readDocuments(ctx, id)
+  const checklist = await readChecklist(ctx)
   return {
     ...nestInvitation(row),
     training: { assigned, completed: assigned - unfinished, overdue: late },
@@ -179,9 +170,7 @@ export async function readAgent(ctx: AgencyContext, id: string): Promise<AgentDe
   }
 }
 
-export type LockedAgent = AgentState &
-  Required<AgentFields> &
-  Pick<Agent, "id" | "version"> & { inviteState: Invitation["state"] }
+export type LockedAgent = InferResult<typeof LOCKED>[0]
 
 const LOCKED = AGENTS.select(["id", "status", "previousStatus", "inviteState", "version"])
   .select(AGENT_FIELDS)

@@ -1,10 +1,27 @@
-import { expiryOf, type AgentDocument, type Page, type PageQuery } from "@field-agency/core"
+import {
+  expiryOf,
+  type AgentDocument,
+  type Page,
+  type PageQuery,
+  type Requirement,
+} from "@field-agency/core"
 import type { InferResult } from "kysely"
 
 import type { AgencyContext } from "../../../platform/context"
 import { selectPage } from "../../../platform/database/paging"
 import { db } from "../../../platform/database/query-builder"
-import { LISTED_LABEL, kindLabel } from "../../../shared/document-labels"
+import { listerOf, readerOf } from "../../../platform/database/records"
+import { kindLabel, LISTED_LABEL } from "../../../shared/document-labels"
+
+const REQUIREMENTS = db
+  .selectFrom("document_requirements")
+  .select(["id", "kind", "label", "required", "expires", "version"])
+const CHECKLIST = REQUIREMENTS.orderBy("position")
+
+export const readChecklist = (ctx: AgencyContext): Promise<Requirement[]> => ctx.rows(CHECKLIST)
+
+export const listChecklist = listerOf(REQUIREMENTS, ["position"])
+export const readRequirement = readerOf("document_requirements", REQUIREMENTS)
 
 const DOCUMENTS = db
   .selectFrom("agent_documents as d")

@@ -29,8 +29,11 @@ const withId = <Part extends { id?: string }>(part: Part): Part & { id: string }
   id: part.id ?? randomUUID(),
 })
 
+const attachedIds = (modules: Module[]): string[] =>
+  modules.flatMap((one) => one.toolkitItemId ?? [])
+
 /** Modules as they are stored: every part has an id, and nothing optional is left out. */
-async function acceptModules(ctx: RequestContext, given: ModuleInput[]): Promise<Module[]> {
+async function normaliseModules(ctx: RequestContext, given: ModuleInput[]): Promise<Module[]> {
   const modules = given.map(({ toolkitItemId = null, quiz, ...module }) => ({
     ...withId(module),
     toolkitItemId,
@@ -51,7 +54,7 @@ async function acceptModules(ctx: RequestContext, given: ModuleInput[]): Promise
       `A program holds at most ${LIMITS.programBytes / 1024} KB, and this one has ${Math.ceil(bytes / 1024)} KB. Split it in two.`,
     )
   }
-  const itemIds = modules.flatMap(({ toolkitItemId }) => toolkitItemId ?? [])
+  const itemIds = attachedIds(modules)
   // Modules are JSON and have no foreign key, so this lock keeps the items from being deleted.
   const items = db.selectFrom("toolkit_items").select("id").where("id", "=", anyId(itemIds))
   await ctx.run(items.forKeyShare())
@@ -59,19 +62,11 @@ async function acceptModules(ctx: RequestContext, given: ModuleInput[]): Promise
   return modules
 }
 
-/** Deleting a toolkit item takes it off its modules, so a new attachment moves its version. */
-function touchAttached(
-  ctx: RequestContext,
-  modules: Module[],
-  before: Module[] = [],
-): Promise<void> {
-  const attached = new Set(before.map(({ toolkitItemId }) => toolkitItemId))
-  const itemIds = modules.flatMap(({ toolkitItemId }) => toolkitItemId ?? [])
-  return touch(
-    ctx,
-    "toolkit_items",
-    itemIds.filter((id) => !attached.has(id)),
-  )
+/** Deleting a toolkit item takes it off its modules, so a new attachment raises its version. */
+function touchAttached(ctx: RequestContext, modules: Module[], before: Module[]): Promise<void> {
+  const attached = new Set(attachedIds(before))
+  const added = attachedIds(modules).filter((id) => !attached.has(id))
+  return touch(ctx, "toolkit_items", added)
 }
 
 function refuseUnfinished(modules: Module[]): void {
@@ -94,8 +89,8 @@ const toColumns = (ctx: RequestContext, fields: NewProgram, modules: Module[]) =
 
 export async function createProgram(ctx: RequestContext, fields: NewProgram): Promise<string> {
   const { id = randomUUID() } = fields
-  const modules = await acceptModules(ctx, fields.modules ?? [])
-  await touchAttached(ctx, modules)
+  const modules = await normaliseModules(ctx, fields.modules ?? [])
+  await touchAttached(ctx, modules, [])
   await ctx.run(db.insertInto("programs").values({ id, ...toColumns(ctx, fields, modules) }))
   ctx.publish({ type: "program.changed", programId: id })
   return id
@@ -107,7 +102,7 @@ async function planEdit(
   before: LockedProgram,
   { version, effect, modules: given, ...fields }: ProgramChange,
 ): Promise<[LockedProgram, Recount]> {
-  const modules = given ? await acceptModules(ctx, given) : before.modules
+  const modules = given ? await normaliseModules(ctx, given) : before.modules
   if (before.wasPublished) refuseUnfinished(modules)
   const kept = new Set(modules.map(({ id }) => id))
   const drop = before.modules.map(({ id }) => id).filter((id) => !kept.has(id))
@@ -146,17 +141,17 @@ export async function editProgram(
   ctx.publish({ type: "program.changed", programId: id })
 }
 
-export async function moveProgram(
+export async function changeProgramStatus(
   ctx: RequestContext,
   program: LockedProgram,
-  move: "publish" | "archive" | "restore",
+  action: "publish" | "archive" | "restore",
 ): Promise<void> {
   const restored: ProgramStatus = program.wasPublished ? "published" : "draft"
-  const status = ({ publish: "published", archive: "archived", restore: restored } as const)[move]
+  const status = ({ publish: "published", archive: "archived", restore: restored } as const)[action]
   if (status === program.status)
     throw new Problem(
       "wrong_state",
-      move === "restore" ? "This program is not archived." : `This program is already ${status}.`,
+      action === "restore" ? "This program is not archived." : `This program is already ${status}.`,
     )
   if (status === "published") refuseUnfinished(program.modules)
   await updateRecord(ctx, "programs", program.id, {

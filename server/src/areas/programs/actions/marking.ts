@@ -16,7 +16,7 @@ import { requireRow, touch } from "../../../platform/database/records"
 import { addHistory } from "../../../shared/history"
 import { isAssignment } from "../queries/assignments"
 import { lockProgram, moduleOf, type LockedProgram } from "../queries/programs"
-import { recount } from "./recount"
+import { publishProgress, recount } from "./recount"
 
 interface LockedAssignment {
   id: string
@@ -90,7 +90,7 @@ export async function unmarkModule(
 }
 
 /** An agent's own "done". A module with a quiz counts only once passed; every attempt is kept. */
-export async function takeModule(
+export async function attemptModule(
   ctx: RequestContext,
   assignmentId: string,
   moduleId: string,
@@ -120,12 +120,7 @@ export async function takeModule(
     if (!grade.passed) await touch(ctx, "assignments", [assignmentId])
   }
   if (grade?.passed === false)
-    ctx.publish({
-      type: "program.progress",
-      programId: program.id,
-      assignmentId,
-      agentId: ctx.actor.id,
-    })
+    publishProgress(ctx, program.id, [{ id: assignmentId, agentId: ctx.actor.id }])
   else await markModule(ctx, program, module, isAssignment(assignmentId), grade?.score)
   return grade
 }

@@ -71,7 +71,7 @@ export async function recount(
   ctx: RequestContext,
   program: Outline,
   change: Recount,
-  recordCause?: (agentIds: string[]) => Promise<void>,
+  logCause?: (agentIds: string[]) => Promise<void>,
 ): Promise<Recounted> {
   const { add = {}, drop = [] } = change
   type Saved = { id: string; agentId: string; completes: boolean; reopens: boolean }
@@ -96,7 +96,7 @@ export async function recount(
     completed: agentsOf(rows.filter(({ completes }) => completes)),
     reopened: agentsOf(rows.filter(({ reopens }) => reopens)),
   }
-  await recordCause?.(result.changed)
+  await logCause?.(result.changed)
   await addHistory(ctx, result.completed, "program.completed", { subject: program.title })
   await addHistory(ctx, result.reopened, "program.reopened", { subject: program.title })
   publishProgress(ctx, program.id, rows)

@@ -2,7 +2,7 @@ import { addDays, ASSIGNABLE_STATUSES, PERIODS } from "@field-agency/core"
 import { sql, type Expression } from "kysely"
 
 import type { AgencyContext, RequestContext } from "../../../platform/context"
-import { allOf, arrayOf, scalar, type Condition } from "../../../platform/database/fragments"
+import { allOf, anyOf, arrayOf, scalar, type Condition } from "../../../platform/database/fragments"
 import { db, expressionsOn } from "../../../platform/database/query-builder"
 import { afterDays } from "../../../platform/system/time"
 import { addHistory } from "../../../shared/history"
@@ -69,6 +69,6 @@ export async function remindOfDueDates(ctx: AgencyContext, atMost: number): Prom
     .where("s.warned", "is distinct from", sql.lit("overdue"))
     .where("s.assignedAt", "<=", afterDays(ctx.now, -1 / 24).toISOString())
     .where(REMINDABLE)
-  const batch = sql<string>`any(array${due.limit(atMost).forNoKeyUpdate().skipLocked()})`
+  const batch = anyOf(due.limit(atMost).forNoKeyUpdate().skipLocked())
   return (await remindWhere(ctx, { warned }, eb("s.id", "=", batch))).length
 }

@@ -5,17 +5,18 @@ import type {
   Learners,
   Page,
   PageQuery,
+  TrainingRecord,
 } from "@field-agency/core"
 import { sql, type SelectQueryBuilder } from "kysely"
 
 import type { AgencyContext } from "../../../platform/context"
-import { allOf, anyId, type Condition } from "../../../platform/database/fragments"
+import { allOf, anyId, COUNT, type Condition } from "../../../platform/database/fragments"
 import { selectPage } from "../../../platform/database/paging"
 import { db, expressionsOn } from "../../../platform/database/query-builder"
 import { refuseForeign, requireIds, requireRow } from "../../../platform/database/records"
 import { sumOf, TOTALS } from "../../../platform/database/totals"
 import { inGroup } from "../../../shared/agent-filters"
-import { overdue } from "./figures"
+import { overdue, UNFINISHED } from "./figures"
 
 const eb = expressionsOn<{ s: "assignments" }>()
 
@@ -44,13 +45,11 @@ export async function assignmentsWhere(
   filter: AssignmentFilter & Learners,
 ): Promise<Condition> {
   const { programId, agentId, groupId, status, agentIds, exceptIds } = filter
-  await Promise.all([
-    requireIds(ctx, "programs", [programId]),
-    requireIds(ctx, "agents", [agentId]),
-    requireIds(ctx, "agents", agentIds, "agentIds"),
-    requireIds(ctx, "groups", [groupId]),
-    refuseForeign(ctx, "agents", exceptIds),
-  ])
+  await requireIds(ctx, "programs", [programId])
+  await requireIds(ctx, "agents", [agentId])
+  await requireIds(ctx, "agents", agentIds, "agentIds")
+  await requireIds(ctx, "groups", [groupId])
+  await refuseForeign(ctx, "agents", exceptIds)
   return allOf(
     programId && eb("s.programId", "=", programId),
     agentId && eb("s.agentId", "=", agentId),
@@ -82,10 +81,8 @@ export const listAssignments = (
 
 export async function readAssignment(ctx: AgencyContext, id: string): Promise<AssignmentDetail> {
   const detail = selectAssignments(ctx).select(["p.modules", "s.marks"]).where("s.id", "=", id)
-  const [{ modules, marks, ...assignment }, attempts] = await Promise.all([
-    requireRow(ctx, "assignments", id, detail),
-    ctx.rows(ATTEMPTS.where("assignmentId", "=", id).orderBy("id")),
-  ])
+  const { modules, marks, ...assignment } = await requireRow(ctx, "assignments", id, detail)
+  const attempts = await ctx.rows(ATTEMPTS.where("assignmentId", "=", id).orderBy("id"))
   return {
     ...assignment,
     modules: modules.map(({ id, title, quiz }) => ({
@@ -99,6 +96,33 @@ export async function readAssignment(ctx: AgencyContext, id: string): Promise<As
       attempts: attempts
         .filter(({ moduleId }) => moduleId === id)
         .map(({ moduleId, ...attempt }) => attempt),
+    })),
+  }
+}
+
+export async function countUnfinished(ctx: AgencyContext, where: Condition): Promise<number> {
+  const unfinished = db.selectFrom("assignments as s").where(where).where(UNFINISHED)
+  return (await ctx.one(unfinished.select(COUNT.as("count")))).count
+}
+
+const AGENTS = db.selectFrom("agents").select(["id", "name", "email"])
+const COMPLETIONS = db
+  .selectFrom("completions")
+  .select(["programId", "title", "type", "completedAt", "moduleIds", "marks"])
+
+export async function readTrainingRecord(
+  ctx: AgencyContext,
+  agentId: string,
+): Promise<TrainingRecord> {
+  const agent = await requireRow(ctx, "agents", agentId, AGENTS.where("id", "=", agentId))
+  const completions = await ctx.rows(COMPLETIONS.where("agentId", "=", agentId).orderBy("id"))
+  return {
+    agencyName: ctx.agency.name,
+    timeZone: ctx.agency.timeZone,
+    agent,
+    completions: completions.map(({ moduleIds, marks, ...completion }) => ({
+      ...completion,
+      modules: moduleIds.map((id) => ({ id, ...marks[id]! })),
     })),
   }
 }

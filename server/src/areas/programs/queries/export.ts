@@ -4,6 +4,8 @@ import type { AgencyContext } from "../../../platform/context"
 import { arrayOf, unnest, type Condition } from "../../../platform/database/fragments"
 import { varies } from "../../../platform/database/plans"
 import { db, expressionsOn } from "../../../platform/database/query-builder"
+import type { CsvRows } from "../../../platform/http/csv"
+import { daysIn } from "../../../platform/system/time"
 import { overdue } from "./figures"
 
 const eb = expressionsOn<{ a: "agents"; s: "assignments" }>()
@@ -29,7 +31,26 @@ export function readExportAgentIds(
   return ctx.rows(agents.where(eb.exists(ASSIGNMENTS.where(varies(where)))))
 }
 
-export function readExportRows(ctx: AgencyContext, agentIds: string[], where: Condition) {
+const STATUS_WORDS = { assigned: "Not started", in_progress: "In progress", completed: "Completed" }
+export const EXPORT_HEADINGS = [
+  "Agent",
+  "E-mail",
+  "Program",
+  "Status",
+  "Percent",
+  "Modules done",
+  "Modules",
+  "Assigned",
+  "Due",
+  "Overdue",
+  "Completed",
+]
+
+export async function readExportRows(
+  ctx: AgencyContext,
+  agentIds: string[],
+  where: Condition,
+): Promise<CsvRows> {
   const agents = db.selectFrom("agents").select(["id", "email"]).offset(ZERO)
   const rows = db
     .selectFrom(unnest("picked", { id: arrayOf("uuid", agentIds) }))
@@ -39,5 +60,19 @@ export function readExportRows(ctx: AgencyContext, agentIds: string[], where: Co
     .select(["s.agentName", "a.email", "p.title as programTitle", "p.moduleCount", "s.status"])
     .select(["s.percent", "s.assignedAt", "s.dueDate", "s.completedAt", overdue(ctx).as("overdue")])
     .select(eb.fn<number>("cardinality", ["s.completedModuleIds"]).as("done"))
-  return ctx.rows(rows.orderBy("s.agentName").orderBy("p.title").orderBy("s.id"))
+  const assignments = await ctx.rows(rows.orderBy("s.agentName").orderBy("p.title").orderBy("s.id"))
+  const day = daysIn(ctx.agency.timeZone)
+  return assignments.map((one) => [
+    one.agentName,
+    one.email,
+    one.programTitle,
+    STATUS_WORDS[one.status],
+    one.percent,
+    one.done,
+    one.moduleCount,
+    day(one.assignedAt),
+    one.dueDate,
+    one.overdue ? "Yes" : "No",
+    day(one.completedAt),
+  ])
 }

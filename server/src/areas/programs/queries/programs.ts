@@ -93,15 +93,17 @@ export async function readProgress(
   const done: AliasedExpression<{ id: string }, "done"> = groupId
     ? MODULES_DONE.where(where).as("done")
     : db.selectFrom(TOTALS.modules.as("s")).select(["id", "n"]).where(where).as("done")
-  const [{ modules, ...program }, counts, inGroup] = await Promise.all([
-    readProgram(ctx, id),
-    ctx.rows(db.selectFrom(done).select("id").select(sumOf().as("count")).groupBy("id")),
-    groupId ? ctx.one(selectFigures(ctx, { groupId }).where("s.programId", "=", id)) : undefined,
-  ])
+  const { modules, ...program } = await readProgram(ctx, id)
+  const counts = await ctx.rows(
+    db.selectFrom(done).select("id").select(sumOf().as("count")).groupBy("id"),
+  )
+  const { figures } = groupId
+    ? await ctx.one(selectFigures(ctx, { groupId }).where("s.programId", "=", id))
+    : program
   const completed = new Map(counts.map(({ id, count }) => [id, count]))
   return {
     program,
-    figures: (inGroup ?? program).figures,
+    figures,
     modules: modules.map(({ id, title, quiz }) => ({
       id,
       title,

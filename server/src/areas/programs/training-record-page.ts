@@ -1,7 +1,7 @@
 import type { ModuleResult, TrainingRecord } from "@field-agency/core"
 
-import { html, inline, type Html } from "../../../platform/http/html"
-import { dayIn, formatDay } from "../../../platform/system/time"
+import { html, htmlDocument, inline, type Html } from "../../platform/http/html"
+import { dayIn, formatDay } from "../../platform/system/time"
 
 const STYLE = inline(
   "style",
@@ -63,26 +63,19 @@ export function trainingRecordPage(record: TrainingRecord, now: Date): string {
           </tbody>
         </table>`,
   )
-  return html`<!doctype html>
-    <html lang="en">
-      <head>
-        <meta charset="utf-8" />
-        <meta name="viewport" content="width=device-width, initial-scale=1" />
-        <meta http-equiv="Content-Security-Policy" content="${POLICY}" />
-        <title>Training record: ${agent.name}</title>
-        ${STYLE.element}
-      </head>
-      <body>
-        <header>
-          <div><b>Training record</b><span>${agencyName}</span></div>
-          <h1>${agent.name}</h1>
-          <p>${agent.email}</p>
-        </header>
-        <main>${sections.length ? sections : html`<p>No program has been completed yet.</p>`}</main>
-        <footer>
-          Issued on ${day(now)}. Each program is shown as it stood when it was completed. Dates are
-          in the ${timeZone} time zone.
-        </footer>
-      </body>
-    </html>`.markup
+  const head = html`<meta
+      http-equiv="Content-Security-Policy"
+      content="${POLICY}"
+    />${STYLE.element}`
+  const body = html`<header>
+      <div><b>Training record</b><span>${agencyName}</span></div>
+      <h1>${agent.name}</h1>
+      <p>${agent.email}</p>
+    </header>
+    <main>${sections.length ? sections : html`<p>No program has been completed yet.</p>`}</main>
+    <footer>
+      Issued on ${day(now)}. Each program is shown as it stood when it was completed. Dates are in
+      the ${timeZone} time zone.
+    </footer>`
+  return htmlDocument(`Training record: ${agent.name}`, head, body).markup
 }

@@ -8,19 +8,19 @@ import type { Html } from "../platform/http/html"
 import { readParams } from "../platform/http/router"
 import type { Services } from "../platform/services"
 import { refreshCaller } from "../platform/tokens"
-import { findVisitor } from "./visitor"
+import { findSignedInAgent } from "./session"
 
 /** A page to show, or the address to go to next. */
-export type Outcome = Html | string
+export type PageResult = Html | string
 
-export interface Visit {
+export interface PageRequest {
   request: FastifyRequest
   reply: FastifyReply
   query: URLSearchParams
   form: URLSearchParams
 }
 
-export interface AgentVisit extends Visit {
+export interface AgentPageRequest extends PageRequest {
   caller: AgencyCaller
   params: Record<string, string>
   read<Result>(work: (ctx: RequestContext) => Promise<Result>): Promise<Result>
@@ -30,8 +30,8 @@ export interface AgentVisit extends Visit {
 export const sendPage = (reply: FastifyReply, { markup }: Html): FastifyReply =>
   reply.type("text/html; charset=utf-8").send(markup)
 
-/** A refusal that a form can show beside what was typed. Faults of our own are thrown on. */
-export function refusalOf(error: unknown, { request, reply }: Visit): Problem {
+/** A refusal that a form can show beside what was typed. Server errors are rethrown. */
+export function refusalOf(error: unknown, { request, reply }: PageRequest): Problem {
   const problem = toProblem(error)
   if (problem.body.status >= 500) throw error
   request.raw.unpipe().resume()
@@ -40,7 +40,7 @@ export function refusalOf(error: unknown, { request, reply }: Visit): Problem {
 }
 
 /** What `Router` is to the API: finds who is asking, then sends the handler's outcome. */
-export class Pages {
+export class PageRouter {
   constructor(
     private readonly app: FastifyInstance,
     readonly services: Services,
@@ -49,7 +49,7 @@ export class Pages {
   forAnyone(
     method: "GET" | "POST",
     url: string,
-    handler: (visit: Visit) => Promise<Outcome>,
+    handler: (call: PageRequest) => Promise<PageResult>,
   ): void {
     this.app.route({
       method,
@@ -66,22 +66,22 @@ export class Pages {
   forAgent(
     method: "GET" | "POST",
     url: string,
-    handler: (visit: AgentVisit) => Promise<Outcome>,
+    handler: (call: AgentPageRequest) => Promise<PageResult>,
   ): void {
     const { services } = this
-    this.forAnyone(method, url, async (visit) => {
-      const caller = await findVisitor(services, visit.request)
+    this.forAnyone(method, url, async (call) => {
+      const caller = await findSignedInAgent(services, call.request)
       if (!caller) throw new Problem("unauthenticated")
-      if (method === "POST" && visit.query.get("as") !== caller.actor.id) {
+      if (method === "POST" && call.query.get("as") !== caller.actor.id) {
         throw new Problem(
           "forbidden",
           "Someone else has signed in on this phone since this page was opened. Open your own link again.",
         )
       }
       return handler({
-        ...visit,
+        ...call,
         caller,
-        params: readParams(visit.request),
+        params: readParams(call.request),
         read: (work) => withCaller(services, caller, "read", work),
         async write(work) {
           await refreshCaller(services, caller)

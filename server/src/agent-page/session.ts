@@ -14,7 +14,7 @@ export const tokenOf = (request: FastifyRequest): string | undefined =>
   parse(request.headers.cookie ?? "")[COOKIE]
 
 /** The agent whose token the browser sent. A manager's token counts as signed out. */
-export async function findVisitor(
+export async function findSignedInAgent(
   services: Services,
   request: FastifyRequest,
 ): Promise<AgencyCaller | undefined> {

@@ -4,6 +4,7 @@ import { sql, type InferResult } from "kysely"
 import type { Queries } from "../../platform/database/database"
 import { anyId, anyOf, columnOf, unnest } from "../../platform/database/fragments"
 import { db, expressionsOn } from "../../platform/database/query-builder"
+import type { Services } from "../../platform/services"
 import { createSecret } from "../../platform/system/secrets"
 import { afterDays, afterMinutes } from "../../platform/system/time"
 
@@ -41,7 +42,11 @@ export const agentLinkPath = (code: string): string => `/agent?code=${code}`
  * address that a manager has just corrected. An agent whose links were revoked gets none until they
  * are invited again, and an inactive agent gets no mail.
  */
-export async function addressNotices(tx: Queries, now: Date, ids: string[]): Promise<Delivery[]> {
+export async function prepareDeliveries(
+  tx: Queries,
+  now: Date,
+  ids: string[],
+): Promise<Delivery[]> {
   const agentIds = db.selectFrom("notices").select("agentId").where("id", "=", anyId(ids))
   await tx.run(db.selectFrom("agents").where("id", "=", anyOf(agentIds)).orderBy("id").forShare())
 
@@ -82,4 +87,25 @@ export async function deleteLinks(tx: Queries, hashes: Buffer[]): Promise<void> 
   if (hashes.length === 0) return
   for (const table of ["private.agent_links", "private.sign_in_links"] as const)
     await tx.run(db.deleteFrom(table).where("hash", "=", sql<Buffer>`any(${hashes}::bytea[])`))
+}
+
+/** Throws if the mail server did not accept it. */
+export async function mailNotice(services: Services, delivery: Delivery): Promise<void> {
+  const { mailer, mailFrom, publicUrl } = services
+  const { title, body, agencyName, agentId, name, email, replyTo, linkPath } = delivery
+  const paragraphs = [
+    name ? `Hello ${name},` : "Hello,",
+    body,
+    linkPath && publicUrl() + linkPath,
+    linkPath && agentId && `The link is yours alone, and works for ${PERIODS.invitationDays} days.`,
+  ]
+  const sender = agencyName ?? "Field Agency"
+  const mail = {
+    from: { name: sender, address: mailFrom ?? `no-reply@${new URL(publicUrl()).hostname}` },
+    to: { name: name ?? "", address: email },
+    replyTo: replyTo ? { name: sender, address: replyTo } : undefined,
+    subject: title,
+    text: `${paragraphs.filter(Boolean).join("\n\n")}\n`,
+  }
+  await mailer.send(mail, agentId)
 }

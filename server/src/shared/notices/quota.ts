@@ -1,14 +1,20 @@
 // A new agency may send only so much a day. The rest of its mail waits, and none is dropped.
-
 import { anyId } from "../../platform/database/fragments"
 import { db } from "../../platform/database/query-builder"
 import type { Services } from "../../platform/services"
-import { returnMailAllowance, takeMailAllowance } from "../new-agency-limits"
-import type { Delivery } from "./addressing"
+import type { Delivery } from "./messages"
+
+/** Where anyone may register, a new agency may be a stranger's, so its mail and storage are limited. */
+export const LIMITED_AGENCIES = db.selectFrom("agencies").where("limited", "is", true)
+
+async function isLimited({ database, policy }: Services, agencyId: string): Promise<boolean> {
+  if (!policy.limitsNewAgencies) return false
+  return (await database.lookUp(LIMITED_AGENCIES.where("id", "=", agencyId))).length > 0
+}
 
 /** Counts each claimed notice on its first attempt, and returns those that may go. */
 export async function deferOverLimit(services: Services, ids: string[]): Promise<string[]> {
-  const { database, clock, live } = services
+  const { database, clock, live, rateLimits } = services
   const agencies = await database.lookUp(
     db
       .selectFrom("notices")
@@ -19,13 +25,13 @@ export async function deferOverLimit(services: Services, ids: string[]): Promise
   )
   const deferred: string[] = []
   for (const { agencyId, wanted } of agencies) {
-    if (!agencyId) continue
-    const { granted, until } = await takeMailAllowance(services, agencyId, wanted.length)
+    if (!agencyId || !(await isLimited(services, agencyId))) continue
+    const { granted, resetsInMs } = await rateLimits.newAgencyMail.take(agencyId, wanted.length)
     const over = wanted.slice(granted)
     if (over.length === 0) continue
     const defer = db
       .updateTable("notices")
-      .set({ dueAt: until, attempts: 0, overLimit: true })
+      .set({ dueAt: new Date(clock().getTime() + resetsInMs), attempts: 0, overLimit: true })
       .where("agencyId", "=", agencyId)
       .where("dueAt", "is not", null)
       .where((eb) =>
@@ -40,11 +46,14 @@ export async function deferOverLimit(services: Services, ids: string[]): Promise
   return ids.filter((id) => !deferred.includes(id))
 }
 
-/** For attempts that did not count, so that a mail server's outage spends nobody's allowance. */
-export async function refundAllowance(services: Services, deliveries: Delivery[]): Promise<void> {
+/** For attempts that did not count, so that a mail server's outage spends nobody's quota. */
+export async function refundQuota(services: Services, deliveries: Delivery[]): Promise<void> {
   const agencyIds = deliveries.flatMap(({ agencyId, attempts }) =>
     agencyId && attempts === 1 ? agencyId : [],
   )
-  for (const agencyId of new Set(agencyIds))
-    await returnMailAllowance(services, agencyId, agencyIds.filter((id) => id === agencyId).length)
+  for (const agencyId of new Set(agencyIds)) {
+    const count = agencyIds.filter((id) => id === agencyId).length
+    if (await isLimited(services, agencyId))
+      await services.rateLimits.newAgencyMail.giveBack(agencyId, count)
+  }
 }

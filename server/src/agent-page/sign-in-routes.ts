@@ -4,21 +4,20 @@ import { sql } from "kysely"
 import { invite } from "../areas/agents/actions/invitations"
 import { lockAgent } from "../areas/agents/queries/agents"
 import { openAgentSession } from "../areas/companion/actions"
-import { findAgentLink, type AgentLink } from "../areas/companion/queries/links"
-import { readOwnProfile } from "../areas/companion/queries/profile"
+import { findAgentLink, readOwnProfile, type AgentLink } from "../areas/companion/queries"
 import { withCaller, type RequestContext } from "../platform/context"
 import { db } from "../platform/database/query-builder"
 import { html, type Html } from "../platform/http/html"
 import { hashOf } from "../platform/system/secrets"
 import { afterMinutes } from "../platform/system/time"
 import { revokeToken } from "../platform/tokens"
-import { agentLinkPath } from "../shared/notices/addressing"
+import { agentLinkPath } from "../shared/notices/messages"
 import { readPause } from "../shared/notices/pause"
 import { hasNothingToSend } from "./documents"
 import { DOCUMENTS, HOME, messagePage, PROGRAMS } from "./layout"
-import type { Pages, Visit } from "./pages"
+import type { PageRequest, PageRouter } from "./page-router"
 import { mainForm } from "./parts"
-import { findVisitor, setToken, tokenOf } from "./visitor"
+import { findSignedInAgent, setToken, tokenOf } from "./session"
 
 const NEW_LINK_EVERY_MINUTES = 60
 
@@ -78,14 +77,14 @@ async function firstTab(ctx: RequestContext): Promise<string> {
   return hasNothingToSend(await readOwnProfile(ctx)) ? PROGRAMS : DOCUMENTS
 }
 
-export function serveEntry(pages: Pages): void {
+export function serveSignIn(pages: PageRouter): void {
   const { services } = pages
   const canMail = services.mailer.kind === "smtp"
   const findLink = (code: string): Promise<AgentLink | undefined> =>
     services.database.asOwner((tx) => findAgentLink(tx, code, services.clock()))
   const addressOf = (code: string): string => agentLinkPath(encodeURIComponent(code))
 
-  async function signOut({ request, reply }: Visit): Promise<void> {
+  async function signOut({ request, reply }: PageRequest): Promise<void> {
     const token = tokenOf(request)
     if (token) await revokeToken(services, hashOf(token))
     setToken(services, reply)
@@ -93,7 +92,7 @@ export function serveEntry(pages: Pages): void {
 
   pages.forAnyone("GET", HOME, async ({ request, reply, query }) => {
     const code = query.get("code")
-    const visitor = await findVisitor(services, request)
+    const visitor = await findSignedInAgent(services, request)
     if (code === null)
       return visitor ? withCaller(services, visitor, "read", firstTab) : signedOutPage()
     const link = await findLink(code)
@@ -102,11 +101,11 @@ export function serveEntry(pages: Pages): void {
     return linkPage(link, code, canMail)
   })
 
-  pages.forAnyone("POST", `${HOME}/session`, async (visit) => {
-    const code = visit.form.get("code") ?? ""
-    await signOut(visit)
+  pages.forAnyone("POST", `${HOME}/session`, async (call) => {
+    const code = call.form.get("code") ?? ""
+    await signOut(call)
     try {
-      setToken(services, visit.reply, (await openAgentSession(services, code)).token)
+      setToken(services, call.reply, (await openAgentSession(services, code)).token)
       return HOME
     } catch (error) {
       if (error instanceof Problem && error.code === "link_invalid") return addressOf(code)
@@ -136,8 +135,8 @@ export function serveEntry(pages: Pages): void {
     })
   })
 
-  pages.forAnyone("POST", `${HOME}/sign-out`, async (visit) => {
-    await signOut(visit)
+  pages.forAnyone("POST", `${HOME}/sign-out`, async (call) => {
+    await signOut(call)
     return HOME
   })
 }

@@ -1,44 +1,47 @@
 import {
   agentFieldsIn,
   api,
-  Problem,
+  LIMITS,
   type AgentDetail,
   type AgentDocument,
+  type ImportReport,
 } from "@field-agency/core"
 
-import type { RequestContext } from "../../../platform/context"
-import { db } from "../../../platform/database/query-builder"
+import type { RequestContext } from "../../platform/context"
 import {
+  deleteRecord,
   lockRecord,
   lockRecords,
   requireIds,
   takeAdvisoryLock,
-} from "../../../platform/database/records"
-import { parse, type Router } from "../../../platform/http/router"
-import { resolveAudience } from "../../../shared/agent-filters"
-import { addHistory, listHistory } from "../../../shared/history"
-import { releaseFromPayouts } from "../../payouts/actions/batches"
-import { approve, deactivate, reactivate, reject, submit } from "../actions/decisions"
-import { acceptRenewals, addDocument, reviewDocument } from "../actions/documents"
-import { createLink, endAccess, invite } from "../actions/invitations"
-import { nudge } from "../actions/nudge"
-import { addAgents, deleteAgent, editAgent } from "../actions/roster"
-import { countAgents, listAgents, lockAgent, readAgent, summariseStages } from "../queries/agents"
-import { listCurrentDocuments } from "../queries/documents"
-import { serveRosterExport } from "./export"
-import { serveRosterImport } from "./import"
+} from "../../platform/database/records"
+import { csvDownload } from "../../platform/http/csv"
+import { parse, type Router } from "../../platform/http/router"
+import { memoize } from "../../platform/system/memoize"
+import { resolveAudience } from "../../shared/agent-filters"
+import { readSmallFile } from "../../shared/files/multipart"
+import { addHistory, listHistory } from "../../shared/history"
+import { releaseFromPayouts } from "../payouts/actions/batches"
+import { addRequirement, addStarterSet, editRequirement } from "./actions/checklist"
+import { approve, deactivate, reactivate, reject, submit } from "./actions/decisions"
+import { acceptRenewals, addDocument, reviewDocument } from "./actions/documents"
+import { createLink, invite, revokeAccess } from "./actions/invitations"
+import { nudge } from "./actions/nudge"
+import {
+  addAgents,
+  checkAgentLimit,
+  deleteAgent,
+  editAgent,
+  refuseMemberId,
+  skipKnown,
+} from "./actions/roster"
+import { countAgents, listAgents, lockAgent, readAgent, summariseStages } from "./queries/agents"
+import { listChecklist, listCurrentDocuments, readRequirement } from "./queries/documents"
+import { readRoster } from "./queries/export"
 
-const schemasFor = (country: string | null) => {
-  const whole = agentFieldsIn(country)
-  return { whole, part: whole.partial() }
-}
-const schemas = new Map<string | null, ReturnType<typeof schemasFor>>()
-
-/** Making and compiling a schema is slow, so each country's is kept. */
-function schemasIn(country: string | null): ReturnType<typeof schemasFor> {
-  if (!schemas.has(country)) schemas.set(country, schemasFor(country))
-  return schemas.get(country)!
-}
+/** Building a schema is slow, so each country's is cached. */
+const newAgentIn = memoize(agentFieldsIn)
+const agentChangeIn = memoize((country: string | null) => newAgentIn(country).partial())
 
 function serveRoster(router: Router): void {
   router.serve(api.agents.list, (ctx, { query }) => listAgents(ctx, query))
@@ -46,17 +49,15 @@ function serveRoster(router: Router): void {
   router.serve(api.agents.get, (ctx, { params }) => readAgent(ctx, params.id))
 
   router.serve(api.agents.create, async (ctx, { body }) => {
-    const fields = parse(schemasIn(ctx.agency.country).whole, body)
-    // Files and history tell people apart by id alone.
-    if (body.id && (await ctx.run(db.selectFrom("members").where("id", "=", body.id))))
-      throw Problem.onField("id", "A member already has this id.", "duplicate")
+    const fields = parse(newAgentIn(ctx.agency.country), body)
+    if (body.id) await refuseMemberId(ctx, body.id)
     const [id] = await addAgents(ctx, [{ ...fields, id: body.id }], body.invite)
     return readAgent(ctx, id!)
   })
 
   router.serve(api.agents.update, async (ctx, { params: { id }, body }) => {
     const agent = await lockAgent(ctx, id, body.version)
-    return editAgent(ctx, agent, parse(schemasIn(ctx.agency.country).part, body))
+    return editAgent(ctx, agent, parse(agentChangeIn(ctx.agency.country), body))
   })
 
   router.serve(api.agents.remove, async (ctx, { params, query }) => {
@@ -111,7 +112,7 @@ function serveInvitations(router: Router): void {
 
   router.serve(api.invitations.revoke, async (ctx, { params: { id } }) => {
     await lockAgent(ctx, id)
-    await endAccess(ctx, id, "revoked")
+    await revokeAccess(ctx, id, "revoked")
     await addHistory(ctx, [id], "invitation.revoked")
   })
 
@@ -149,10 +150,55 @@ function serveDocuments(router: Router): void {
   })
 }
 
+function serveSpreadsheets(router: Router): void {
+  router.serve(api.roster.export, async (ctx, { query, reply }) =>
+    csvDownload(reply, `agents-${ctx.today}.csv`, await readRoster(ctx, query)),
+  )
+
+  router.serveDirectly(api.roster.import, async ({ caller, query, request, transact }) => {
+    const bytes = await readSmallFile(request, LIMITS.importBytes)
+    const read = await router.services.runWorker<ImportReport>("roster", {
+      bytes,
+      country: caller.agency.country,
+    })
+    return transact(async (ctx) => {
+      await takeAdvisoryLock(ctx, "agents")
+      const report = await skipKnown(ctx, read)
+      if (query.dryRun) await checkAgentLimit(ctx, report.agents.length)
+      else await addAgents(ctx, report.agents, query.invite)
+      return report
+    })
+  })
+}
+
+function serveChecklist(router: Router): void {
+  router.serve(api.checklist.list, (ctx, { query }) => listChecklist(ctx, query))
+  router.serve(api.checklist.get, (ctx, { params }) => readRequirement(ctx, params.id))
+
+  router.serve(api.checklist.create, async (ctx, { body }) =>
+    readRequirement(ctx, await addRequirement(ctx, body)),
+  )
+
+  router.serve(api.checklist.addStarter, async (ctx) => {
+    await addStarterSet(ctx)
+    return listChecklist(ctx, { limit: LIMITS.documentKinds })
+  })
+
+  router.serve(api.checklist.update, async (ctx, { params: { id }, body }) => {
+    await editRequirement(ctx, id, body)
+    return readRequirement(ctx, id)
+  })
+
+  router.serve(api.checklist.remove, async (ctx, { params: { id }, query }) => {
+    await deleteRecord(ctx, "document_requirements", id, query.version)
+    ctx.publish({ type: "checklist.changed" })
+  })
+}
+
 export function serveAgents(router: Router): void {
   serveRoster(router)
-  serveRosterImport(router)
-  serveRosterExport(router)
+  serveSpreadsheets(router)
+  serveChecklist(router)
   serveDecisions(router)
   serveInvitations(router)
   serveDocuments(router)

@@ -1,0 +1,147 @@
+import {
+  AGENT_FIELDS,
+  checklistGaps,
+  LIMITS,
+  submissionGaps,
+  type AgentDocument,
+  type DocumentState,
+  type Lesson,
+  type Module,
+  type Notice,
+  type OwnAssignment,
+  type OwnOutline,
+  type OwnProfile,
+  type Page,
+  type PageQuery,
+} from "@field-agency/core"
+import { sql } from "kysely"
+import { jsonBuildObject } from "kysely/helpers/postgres"
+
+import { AGENCY_INFO, type Actor, type AgencyInfo } from "../../platform/callers"
+import type { RequestContext } from "../../platform/context"
+import type { Queries } from "../../platform/database/database"
+import { selectPage } from "../../platform/database/paging"
+import { db, expressionsOn } from "../../platform/database/query-builder"
+import { notFoundProblem, requireRow } from "../../platform/database/records"
+import { hashOf } from "../../platform/system/secrets"
+import { readChecklist, readDocuments } from "../agents/queries/documents"
+import { pageOfAssignments, selectAssignments } from "../programs/queries/assignments"
+
+export interface AgentLink {
+  actor: Actor
+  agency: AgencyInfo
+  expired: boolean
+}
+
+const { ref } = expressionsOn<{ a: "agents"; l: "private.agent_links" }>()
+
+const ACTOR = jsonBuildObject({
+  kind: sql.lit("agent" as const),
+  id: ref("a.id"),
+  name: ref("a.name"),
+})
+
+const LINKS = db
+  .selectFrom("private.agent_links as l")
+  .innerJoin("agents as a", "a.id", "l.agentId")
+  .innerJoin("agencies as g", "g.id", "a.agencyId")
+  .select([ACTOR.as("actor"), AGENCY_INFO.as("agency")])
+  .where("a.status", "<>", "inactive")
+  .forShare(["a", "l"])
+
+/** Whose link this is. A revoked link and an inactive agent's are not found. Runs as the owner. */
+export function findAgentLink(
+  tx: Queries,
+  code: string,
+  now: Date,
+): Promise<AgentLink | undefined> {
+  const expired = sql<boolean>`${ref("l.expiresAt")} <= ${now}`.as("expired")
+  return tx.find(LINKS.select(expired).where("l.hash", "=", hashOf(code)))
+}
+
+const PROFILES = db
+  .selectFrom("agents")
+  .select(["id", "agencyId", ...AGENT_FIELDS, "status", "rejectReason", "approvedAt", "version"])
+
+const NOTICES = db.selectFrom("notices").select(["id", "title", "body", "createdAt as at"])
+
+export function listOwnNotices(ctx: RequestContext, page: PageQuery): Promise<Page<Notice>> {
+  const own = NOTICES.where("agentId", "=", ctx.actor.id)
+  return selectPage(ctx, own, page, { order: ["position"], descending: true })
+}
+
+const withoutFile = ({ fileKey, fileName, replacedAt, ...state }: AgentDocument): DocumentState =>
+  state
+
+/** The signed-in agent, as they see themselves. */
+export async function readOwnProfile(ctx: RequestContext): Promise<OwnProfile> {
+  const { id } = ctx.actor
+  const agent = await requireRow(ctx, "agents", id, PROFILES.where("id", "=", id))
+  const versions = await readDocuments(ctx, id)
+  const checklist = await readChecklist(ctx)
+  const documents = versions.filter(({ replacedAt }) => !replacedAt).map(withoutFile)
+  const required = checklistGaps(versions, checklist, ctx.today)
+  const others = submissionGaps(versions, checklist).filter(
+    ({ label }) => !required.some((gap) => label === null || gap.label === label),
+  )
+  return {
+    ...agent,
+    agencyName: ctx.agency.name,
+    documents,
+    checklist: checklist.map(({ id, version, ...entry }) => ({
+      ...entry,
+      document: documents.find(({ kind }) => kind === entry.kind) ?? null,
+    })),
+    gaps: [...required, ...others],
+  }
+}
+
+/** The right answers never leave the server for an agent. */
+const toLesson = ({ quiz, ...module }: Module): Lesson => ({
+  ...module,
+  quiz: quiz && {
+    passMark: quiz.passMark,
+    questions: quiz.questions.map(({ id, text, kind, options }) => ({
+      id,
+      text,
+      kind,
+      options: options.map(({ id, text }) => ({ id, text })),
+    })),
+  },
+})
+
+const selectLessons = (ctx: RequestContext) =>
+  selectAssignments(ctx).select(["p.sequential", "p.modules"])
+
+export async function readOwnAssignment(ctx: RequestContext, id: string): Promise<OwnAssignment> {
+  const own = selectLessons(ctx).where("s.agentId", "=", ctx.actor.id)
+  const found = await ctx.find(own.where("s.id", "=", id))
+  if (!found) throw await notFoundProblem(ctx, "assignments", [id])
+  return { ...found, modules: found.modules.map(toLesson) }
+}
+
+/** How many of a page's programs fit its budget of bytes. The first always does. */
+async function countThatFits(ctx: RequestContext, query: PageQuery): Promise<number> {
+  const sizes = selectAssignments(ctx).select("p.moduleBytes as bytes")
+  const { items } = await pageOfAssignments(ctx, sizes, { ...query, agentId: ctx.actor.id })
+  let used = 0
+  const firstOver = items.findIndex(({ bytes }) => (used += bytes) > LIMITS.lessonPageBytes)
+  return firstOver < 0 ? query.limit : Math.max(firstOver, 1)
+}
+
+export async function listOwnAssignments(
+  ctx: RequestContext,
+  query: PageQuery,
+): Promise<Page<OwnAssignment>> {
+  const own = { ...query, limit: await countThatFits(ctx, query), agentId: ctx.actor.id }
+  const page = await pageOfAssignments(ctx, selectLessons(ctx), own)
+  return {
+    ...page,
+    items: page.items.map((one) => ({ ...one, modules: one.modules.map(toLesson) })),
+  }
+}
+
+export function listOwnOutlines(ctx: RequestContext, query: PageQuery): Promise<Page<OwnOutline>> {
+  const outlines = selectAssignments(ctx).select(["p.sequential", "p.outline as modules"])
+  return pageOfAssignments(ctx, outlines, { ...query, agentId: ctx.actor.id })
+}

@@ -1,0 +1,81 @@
+import compress from "@fastify/compress"
+import etag from "@fastify/etag"
+import { api } from "@field-agency/core"
+import pLimit from "p-limit"
+
+import { Router } from "../../platform/http/router"
+import { submit } from "../agents/actions/decisions"
+import { addDocument } from "../agents/actions/documents"
+import { lockAgent } from "../agents/queries/agents"
+import { attemptModule } from "../programs/actions/marking"
+import { readAssignment } from "../programs/queries/assignments"
+import { addView } from "../toolkit/actions"
+import { listItems } from "../toolkit/queries"
+import { openAgentSession } from "./actions"
+import {
+  listOwnAssignments,
+  listOwnNotices,
+  listOwnOutlines,
+  readOwnAssignment,
+  readOwnProfile,
+} from "./queries"
+
+/** An agent's programs are the API's largest answers, and apps fetch them again after each notice. */
+async function serveLessons({ app, services }: Router): Promise<void> {
+  // Many agents fetch at the same moment, and must not take every database connection.
+  const fewAtOnce = pLimit(2)
+
+  await app.register(async (plugin) => {
+    // Weak, since the same tag stands for the plain and the compressed bytes.
+    await plugin.register(etag, { weak: true })
+    await plugin.register(compress, { encodings: ["gzip"], globalDecompression: false })
+    plugin.addHook("preHandler", async (_, reply) => {
+      reply.header("cache-control", "private, no-cache")
+    })
+    const router = new Router(plugin, services)
+
+    router.serveDirectly(api.companion.assignments, ({ transact, query }) =>
+      fewAtOnce(() => transact((ctx) => listOwnAssignments(ctx, query))),
+    )
+
+    router.serveDirectly(api.companion.assignment, ({ transact, params }) =>
+      fewAtOnce(() => transact((ctx) => readOwnAssignment(ctx, params.id))),
+    )
+
+    router.serveDirectly(api.companion.outlines, ({ transact, query }) =>
+      fewAtOnce(() => transact((ctx) => listOwnOutlines(ctx, query))),
+    )
+  })
+}
+
+export async function serveCompanion(router: Router): Promise<void> {
+  await serveLessons(router)
+
+  router.serveDirectly(api.companion.openSession, ({ body }) =>
+    openAgentSession(router.services, body.code),
+  )
+
+  router.serve(api.companion.me, readOwnProfile)
+
+  router.serve(api.companion.addDocument, async (ctx, { body }) => {
+    const added = await addDocument(ctx, await lockAgent(ctx, ctx.actor.id), body)
+    return (await readOwnProfile(ctx)).documents.find(({ id }) => id === added)!
+  })
+
+  router.serve(api.companion.submit, async (ctx) => {
+    await submit(ctx, await lockAgent(ctx, ctx.actor.id))
+    return readOwnProfile(ctx)
+  })
+
+  router.serve(api.companion.completeModule, async (ctx, { params: { id, moduleId }, body }) => {
+    const grade = await attemptModule(ctx, id, moduleId, body.answers)
+    const { modules, ...assignment } = await readAssignment(ctx, id)
+    return { ...assignment, grade }
+  })
+
+  router.serve(api.companion.toolkit, (ctx, { query }) => listItems(ctx, query))
+
+  router.serve(api.companion.recordView, (ctx, { params }) => addView(ctx, params.id))
+
+  router.serve(api.companion.notices, (ctx, { query }) => listOwnNotices(ctx, query))
+}

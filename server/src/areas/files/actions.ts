@@ -1,0 +1,16 @@
+import { Problem } from "@field-agency/core"
+
+import type { RequestContext } from "../../platform/context"
+import { expressionsOn } from "../../platform/database/query-builder"
+import { requireRow } from "../../platform/database/records"
+import { discardFiles, selectFile } from "../../shared/files/attachments"
+
+export async function deleteFile(ctx: RequestContext, key: string): Promise<void> {
+  const file = await requireRow(ctx, "files", key, selectFile(key, ctx.now).forUpdate())
+  if (!file.discardAt && file.purpose === "document")
+    throw new Problem(
+      "in_use",
+      "This file is an agent's document or evidence, and goes only with its record.",
+    )
+  await discardFiles(ctx, expressionsOn<{ files: "files" }>()("id", "=", key))
+}
