@@ -1,7 +1,7 @@
 import type { Answers, Lesson } from "@field-agency/core"
 
+import type { RequestContext } from "#platform"
 import { readAssignment } from "../areas/programs/queries/assignments"
-import type { RequestContext } from "../platform/context"
 
 /** Answers that did not complete the module, and why not. */
 export interface Attempt {

@@ -1,11 +1,11 @@
 import type { MultipartFile } from "@fastify/multipart"
 import { LIMITS, NewDocument, Problem } from "@field-agency/core"
 
+import { parse } from "#platform"
 import { submit } from "../areas/agents/actions/decisions"
 import { addDocument } from "../areas/agents/actions/documents"
 import { lockAgent } from "../areas/agents/queries/agents"
 import { readDocuments } from "../areas/agents/queries/documents"
-import { parse } from "../platform/http/router"
 import { filePart } from "../shared/files/multipart"
 import { receiveFile } from "../shared/files/receive"
 import { documentsPage } from "./documents"

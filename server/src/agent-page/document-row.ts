@@ -1,10 +1,9 @@
 import { acceptedTypes, type DocumentState, type OwnProfile } from "@field-agency/core"
 
-import type { RequestContext } from "../platform/context"
+import { formatDay, type RequestContext } from "#platform"
 import { html, type Html } from "../platform/http/html"
-import { formatDay } from "../platform/system/time"
 import { actionOf, DOCUMENTS } from "./layout"
-import { icon, announcement, note, state } from "./parts"
+import { announcement, icon, note, state } from "./parts"
 
 export type Slot = OwnProfile["checklist"][number]
 

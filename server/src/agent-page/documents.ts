@@ -1,7 +1,7 @@
 import { describeGap, nextAgentState, type OwnProfile } from "@field-agency/core"
 
+import type { RequestContext } from "#platform"
 import { readOwnProfile } from "../areas/companion/queries"
-import type { RequestContext } from "../platform/context"
 import { html, type Content, type Html } from "../platform/http/html"
 import { documentRow, needsAgent, uploadForm, type FailedUpload, type Slot } from "./document-row"
 import { actionOf, agentPage, DOCUMENTS, PROGRAMS } from "./layout"

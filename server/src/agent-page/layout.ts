@@ -1,7 +1,7 @@
 import { readFileSync } from "node:fs"
 
+import type { RequestContext } from "#platform"
 import { UPLOAD_SCRIPT_FILE } from "../paths"
-import type { RequestContext } from "../platform/context"
 import { html, htmlDocument, inline, type Content, type Html } from "../platform/http/html"
 import { icon, type IconName } from "./parts"
 import { STYLE } from "./style"

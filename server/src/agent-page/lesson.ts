@@ -1,12 +1,12 @@
 import { MB, type Lesson, type OwnAssignment, type ToolkitItem } from "@field-agency/core"
 
+import type { RequestContext } from "#platform"
 import { readItem } from "../areas/toolkit/queries"
-import type { RequestContext } from "../platform/context"
 import { html, type Content, type Html } from "../platform/http/html"
 import type { Attempt } from "./attempts"
 import { actionOf, agentPage } from "./layout"
 import { renderMarkdown } from "./markdown"
-import { bar, icon, mainLink, announcement, state } from "./parts"
+import { announcement, bar, icon, mainLink, state } from "./parts"
 import { lessonPath, programPath } from "./programs"
 
 const KIND_WORDS = { pdf: "PDF", video: "Video", document: "Document", link: "Link" }

@@ -1,13 +1,16 @@
 import { Problem } from "@field-agency/core"
 import type { FastifyInstance, FastifyReply, FastifyRequest } from "fastify"
 
-import type { AgencyCaller } from "../platform/callers"
-import { withCaller, type RequestContext } from "../platform/context"
+import {
+  readParams,
+  refreshCaller,
+  withCaller,
+  type AgencyCaller,
+  type RequestContext,
+  type Services,
+} from "#platform"
 import { toProblem } from "../platform/http/errors"
 import type { Html } from "../platform/http/html"
-import { readParams } from "../platform/http/router"
-import type { Services } from "../platform/services"
-import { refreshCaller } from "../platform/tokens"
 import { findSignedInAgent } from "./session"
 
 /** A page to show, or the address to go to next. */

@@ -9,14 +9,13 @@ import {
   type OwnAssignment,
 } from "@field-agency/core"
 
+import { parse, type RequestContext } from "#platform"
 import { readOwnAssignment } from "../areas/companion/queries"
 import { attemptModule } from "../areas/programs/actions/marking"
 import { listAssignments, readAssignment } from "../areas/programs/queries/assignments"
 import { addView } from "../areas/toolkit/actions"
 import { readItem } from "../areas/toolkit/queries"
-import type { RequestContext } from "../platform/context"
 import type { Content } from "../platform/http/html"
-import { parse } from "../platform/http/router"
 import { UrlSigner } from "../shared/files/signing"
 import { failedAttempt, packAnswers } from "./attempts"
 import { PROGRAMS } from "./layout"

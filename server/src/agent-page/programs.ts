@@ -7,10 +7,9 @@ import {
   type Page,
 } from "@field-agency/core"
 
+import { dayIn, formatDay, type RequestContext } from "#platform"
 import { readOwnProfile } from "../areas/companion/queries"
-import type { RequestContext } from "../platform/context"
 import { html, type Content, type Html } from "../platform/http/html"
-import { dayIn, formatDay } from "../platform/system/time"
 import { agentPage, PROGRAMS } from "./layout"
 import { bar, icon, mainLink, note, state } from "./parts"
 

@@ -2,10 +2,7 @@ import { PERIODS, Problem } from "@field-agency/core"
 import { parse, serialize } from "cookie"
 import type { FastifyReply, FastifyRequest } from "fastify"
 
-import type { AgencyCaller } from "../platform/callers"
-import type { Services } from "../platform/services"
-import { hashOf } from "../platform/system/secrets"
-import { findCaller } from "../platform/tokens"
+import { findCaller, hashOf, type AgencyCaller, type Services } from "#platform"
 import { HOME } from "./layout"
 
 const COOKIE = "agent"

@@ -1,15 +1,19 @@
 import { MINUTE_MS, PERIODS } from "@field-agency/core"
 
+import { db } from "#database"
+import {
+  afterDays,
+  AGENCY_INFO,
+  recurring,
+  withAgency,
+  type Pausable,
+  type Recurring,
+  type Services,
+  type Settings,
+} from "#platform"
 import { remindOfExpiry } from "../areas/agents/actions/documents"
 import { eraseFromEarlierAnswers } from "../areas/agents/actions/erasure"
 import { remindOfDueDates } from "../areas/programs/actions/reminders"
-import { AGENCY_INFO } from "../platform/callers"
-import { withAgency } from "../platform/context"
-import { db } from "../platform/database/query-builder"
-import type { Services } from "../platform/services"
-import type { Settings } from "../platform/settings"
-import { recurring, type Pausable, type Recurring } from "../platform/system/recurring"
-import { afterDays } from "../platform/system/time"
 import { sweepFiles } from "../shared/files/attachments"
 import { startMailJobs, type MailJobs } from "../shared/notices/jobs"
 

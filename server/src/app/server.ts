@@ -2,25 +2,27 @@ import type { AddressInfo } from "node:net"
 import { join } from "node:path"
 import type { FastifyInstance } from "fastify"
 
-import { createTokenLookup } from "../platform/callers"
+import {
+  createTokenLookup,
+  StartupError,
+  type Clock,
+  type Services,
+  type Settings,
+} from "#platform"
 import { serveSnapshots } from "../backup/snapshots"
 import { openDatabase, type DatabaseLocation } from "../platform/database/open"
-import { createPictureQueue } from "../platform/system/picture-queue"
-import { openFileStore, storeLabel } from "../platform/storage/store"
-import { createApp, serveApi } from "./http"
-import { DRAIN_MS, drainer } from "./draining"
-import { startJobs, type Jobs } from "./jobs"
+import { createRateLimits } from "../platform/database/rate-limits"
 import { LiveHub } from "../platform/live/hub"
 import { Relay } from "../platform/live/relay"
-import { folderMailer, mailFolder } from "../shared/notices/mail-folder"
 import { smtpMailer, type Mailer } from "../platform/mailer"
-import type { Services } from "../platform/services"
-import type { Settings } from "../platform/settings"
+import { openFileStore, storeLabel } from "../platform/storage/store"
 import { claimDataFolder, markDataFolder } from "../platform/system/data-folder"
-import { createRateLimits } from "../platform/database/rate-limits"
+import { createPictureQueue } from "../platform/system/picture-queue"
 import { createWorkerRunner } from "../platform/system/run-worker"
-import { StartupError } from "../platform/system/startup-error"
-import type { Clock } from "../platform/system/time"
+import { folderMailer, mailFolder } from "../shared/notices/mail-folder"
+import { DRAIN_MS, drainer } from "./draining"
+import { createApp, serveApi } from "./http"
+import { startJobs, type Jobs } from "./jobs"
 
 export interface Server {
   /** Where this machine reaches it. */

@@ -4,8 +4,8 @@ import serveStatic from "@fastify/static"
 import { isNamedByHash, Problem } from "@field-agency/core"
 import type { FastifyInstance } from "fastify"
 
+import type { Services } from "#platform"
 import { WEB_APP_FOLDER } from "../paths"
-import type { Services } from "../platform/services"
 
 const policy = (files: string): string =>
   [

@@ -1,6 +1,6 @@
 import type { api } from "@field-agency/core"
 
-import type { Router } from "../platform/http/router"
+import type { Router } from "#platform"
 import { serveAccounts } from "./accounts/routes"
 import { serveAgents } from "./agents/routes"
 import { serveCompanion } from "./companion/routes"

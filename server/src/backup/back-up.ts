@@ -2,12 +2,12 @@ import { existsSync, rmSync } from "node:fs"
 import { pMapIterable } from "p-map"
 import type pg from "pg"
 
+import { StartupError } from "#platform"
 import { appliedMigrations } from "../platform/database/migrate"
 import type { FileStore } from "../platform/storage/store"
 import { moveDurably } from "../platform/system/durable"
 import { asCaller } from "../platform/system/folder-owner"
 import { RELEASE } from "../platform/system/release"
-import { StartupError } from "../platform/system/startup-error"
 import { PAUSE_SWEEPS } from "../shared/files/attachments"
 import { listTables, readSequences, SESSION, type Table } from "./catalogue"
 import {

@@ -5,18 +5,18 @@ import { text } from "node:stream/consumers"
 import { MB } from "@field-agency/core"
 import { extract } from "tar-stream"
 
-import { isNewer, RELEASE } from "../platform/system/release"
+import { StartupError } from "#platform"
 import { asCaller } from "../platform/system/folder-owner"
-import { StartupError } from "../platform/system/startup-error"
+import { isNewer, RELEASE } from "../platform/system/release"
 import {
-  FILE_ENTRY,
-  FORMAT,
-  ManifestHeader,
-  MANIFEST,
-  Manifest,
-  ROWS_ENTRY,
   CHECKSUM,
   checksumPrefix,
+  FILE_ENTRY,
+  FORMAT,
+  Manifest,
+  MANIFEST,
+  ManifestHeader,
+  ROWS_ENTRY,
   type Entry,
   type Progress,
 } from "./format"

@@ -10,12 +10,11 @@ import { join } from "node:path"
 import { createInterface } from "node:readline"
 import * as z from "zod"
 
-import type { Database } from "../platform/database/database"
+import type { Database } from "#database"
+import { StartupError, type Pausable } from "#platform"
 import { copyRunningDatabase } from "../platform/database/embedded/copy"
 import { markInUse } from "../platform/database/embedded/in-use"
 import { withShortPath } from "../platform/system/local-socket"
-import type { Pausable } from "../platform/system/recurring"
-import { StartupError } from "../platform/system/startup-error"
 
 /** Each start makes this folder anew, so nothing in it outlives a killed server. */
 const inScratch = (dataDir: string, name: string): string => join(dataDir, "scratch", name)

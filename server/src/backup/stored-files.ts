@@ -2,8 +2,8 @@ import { MB } from "@field-agency/core"
 import { pMapIterable } from "p-map"
 import type pg from "pg"
 
+import { StartupError } from "#platform"
 import type { FileStore } from "../platform/storage/store"
-import { StartupError } from "../platform/system/startup-error"
 import { fileEntry, type Entry } from "./format"
 import { batchesOf } from "./rows"
 

@@ -1,8 +1,8 @@
 import type pg from "pg"
 
+import { StartupError } from "#platform"
 import { appliedMigrations } from "../platform/database/migrate"
 import type { FileStore } from "../platform/storage/store"
-import { StartupError } from "../platform/system/startup-error"
 import { listTables, SCHEMAS } from "./catalogue"
 import { batchesOf } from "./rows"
 

@@ -2,8 +2,8 @@
 import { resolve } from "node:path"
 import { parseArgs } from "node:util"
 
+import { StartupError } from "#platform"
 import { RELEASE } from "../platform/system/release"
-import { StartupError } from "../platform/system/startup-error"
 import { backup } from "./backup"
 import { help, usageOf } from "./command"
 import { restore } from "./restore"

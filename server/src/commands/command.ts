@@ -1,4 +1,4 @@
-import { Environment } from "../platform/settings"
+import { Environment } from "#platform"
 
 interface Invocation {
   /** The file named after the command, as a full path. Empty for a command that takes none. */

@@ -1,7 +1,7 @@
 import type { FastifyBaseLogger } from "fastify"
 
+import { readSettings, type Settings } from "#platform"
 import { startServer, type Server } from "../app/server"
-import { readSettings, type Settings } from "../platform/settings"
 import { isLoopback } from "../platform/system/network"
 import { RELEASE } from "../platform/system/release"
 import { mailFolder } from "../shared/notices/mail-folder"

@@ -1,11 +1,10 @@
 import { Problem } from "@field-agency/core"
 import pg from "pg"
 
+import { StartupError, type Settings } from "#platform"
+import { databaseOf } from "../app/server"
 import { connect, type DatabaseLocation } from "../platform/database/open"
 import { openFileStore, type FileStore } from "../platform/storage/store"
-import { databaseOf } from "../app/server"
-import type { Settings } from "../platform/settings"
-import { StartupError } from "../platform/system/startup-error"
 
 /** Opens one connection and the file store, with no server and no migration. What is left open is rolled back. */
 export async function withStorage<Result>(

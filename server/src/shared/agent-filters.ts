@@ -10,11 +10,18 @@ import {
 } from "@field-agency/core"
 import { sql, type Expression, type RawBuilder } from "kysely"
 
-import type { AgencyContext } from "../platform/context"
-import { allOf, anyId, anyOf, containing, type Condition } from "../platform/database/fragments"
-import { varies } from "../platform/database/plans"
-import { db, expressionsOn } from "../platform/database/query-builder"
-import { refuseForeign, requireIds } from "../platform/database/records"
+import {
+  allOf,
+  anyId,
+  anyOf,
+  containing,
+  db,
+  expressionsOn,
+  varies,
+  type Condition,
+} from "#database"
+import type { AgencyContext } from "#platform"
+import { refuseForeign, requireIds } from "#records"
 
 // A query that uses these conditions must name its tables by the same aliases.
 const eb = expressionsOn<{ a: "agents"; d: "agent_documents" }>()

@@ -1,6 +1,6 @@
 import { Id } from "@field-agency/core"
 
-import { expressionsOn } from "../platform/database/query-builder"
+import { expressionsOn } from "#database"
 
 /** On `agent_documents d`: the checklist's label, or null for a kind that is not on it. */
 export const LISTED_LABEL = expressionsOn<{ d: "agent_documents" }>()

@@ -1,11 +1,9 @@
 import type { HistoryAction, HistoryEntry, Page, PageQuery } from "@field-agency/core"
 import { sql } from "kysely"
 
-import type { RequestContext } from "../platform/context"
-import { arrayOf, jsonb } from "../platform/database/fragments"
-import { selectPage } from "../platform/database/paging"
-import { db } from "../platform/database/query-builder"
-import { touch } from "../platform/database/records"
+import { arrayOf, db, jsonb, selectPage } from "#database"
+import type { RequestContext } from "#platform"
+import { touch } from "#records"
 import { kindLabel } from "./document-labels"
 
 /** Deleting the agent would lose this work, so it makes a pending delete stale. */

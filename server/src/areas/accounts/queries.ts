@@ -1,11 +1,9 @@
 import type { AgencyInvitation, Me } from "@field-agency/core"
 import { sql } from "kysely"
 
-import type { Queries } from "../../platform/database/database"
-import { db } from "../../platform/database/query-builder"
-import { listerOf, readerOf } from "../../platform/database/records"
-import type { Services } from "../../platform/services"
-import { dayIn } from "../../platform/system/time"
+import { db, type Queries } from "#database"
+import { dayIn, type Services } from "#platform"
+import { listerOf, readerOf } from "#records"
 
 export const AGENCY_COLUMNS = [
   "id",

@@ -1,7 +1,6 @@
 import { api } from "@field-agency/core"
 
-import type { Router } from "../../platform/http/router"
-import { bearerToken, revokeToken } from "../../platform/tokens"
+import { bearerToken, revokeToken, type Router } from "#platform"
 import { createAgency, editAgency } from "./actions/agency"
 import { acceptInvitation } from "./actions/invitations"
 import { previewLink, signInByLink } from "./actions/links"

@@ -7,17 +7,8 @@ import {
   type ImportReport,
 } from "@field-agency/core"
 
-import type { RequestContext } from "../../platform/context"
-import {
-  deleteRecord,
-  lockRecord,
-  lockRecords,
-  requireIds,
-  takeAdvisoryLock,
-} from "../../platform/database/records"
-import { csvDownload } from "../../platform/http/csv"
-import { parse, type Router } from "../../platform/http/router"
-import { memoize } from "../../platform/system/memoize"
+import { csvDownload, memoize, parse, type RequestContext, type Router } from "#platform"
+import { deleteRecord, lockRecord, lockRecords, requireIds, takeAdvisoryLock } from "#records"
 import { resolveAudience } from "../../shared/agent-filters"
 import { readSmallFile } from "../../shared/files/multipart"
 import { addHistory, listHistory } from "../../shared/history"

@@ -1,8 +1,6 @@
 import { Problem, type OwnProfile } from "@field-agency/core"
 
-import { withCaller } from "../../platform/context"
-import type { Services } from "../../platform/services"
-import { issueToken } from "../../platform/tokens"
+import { issueToken, withCaller, type Services } from "#platform"
 import { markOpened } from "../agents/actions/invitations"
 import { lockAgent } from "../agents/queries/agents"
 import { findAgentLink, readOwnProfile } from "./queries"

@@ -17,13 +17,9 @@ import {
 import { sql } from "kysely"
 import { jsonBuildObject } from "kysely/helpers/postgres"
 
-import { AGENCY_INFO, type Actor, type AgencyInfo } from "../../platform/callers"
-import type { RequestContext } from "../../platform/context"
-import type { Queries } from "../../platform/database/database"
-import { selectPage } from "../../platform/database/paging"
-import { db, expressionsOn } from "../../platform/database/query-builder"
-import { notFoundProblem, requireRow } from "../../platform/database/records"
-import { hashOf } from "../../platform/system/secrets"
+import { db, expressionsOn, selectPage, type Queries } from "#database"
+import { AGENCY_INFO, hashOf, type Actor, type AgencyInfo, type RequestContext } from "#platform"
+import { notFoundProblem, requireRow } from "#records"
 import { readChecklist, readDocuments } from "../agents/queries/documents"
 import { pageOfAssignments, selectAssignments } from "../programs/queries/assignments"
 

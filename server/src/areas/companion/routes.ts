@@ -3,7 +3,7 @@ import etag from "@fastify/etag"
 import { api } from "@field-agency/core"
 import pLimit from "p-limit"
 
-import { Router } from "../../platform/http/router"
+import { Router } from "#platform"
 import { submit } from "../agents/actions/decisions"
 import { addDocument } from "../agents/actions/documents"
 import { lockAgent } from "../agents/queries/agents"

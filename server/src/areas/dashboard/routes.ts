@@ -1,6 +1,6 @@
 import { api } from "@field-agency/core"
 
-import type { Router } from "../../platform/http/router"
+import type { Router } from "#platform"
 import { readDashboard } from "./queries/dashboard"
 import { listAchievement } from "./queries/targets"
 

@@ -7,16 +7,9 @@ import {
   type NewFaqEntry,
 } from "@field-agency/core"
 
-import type { RequestContext } from "../../platform/context"
-import { insertMany } from "../../platform/database/fragments"
-import { db } from "../../platform/database/query-builder"
-import {
-  lockRecord,
-  requireIds,
-  takeAdvisoryLock,
-  touch,
-  updateRecord,
-} from "../../platform/database/records"
+import { db, insertMany } from "#database"
+import type { RequestContext } from "#platform"
+import { lockRecord, requireIds, takeAdvisoryLock, touch, updateRecord } from "#records"
 import { readContents, readEntry } from "./queries"
 
 async function setLinks(ctx: RequestContext, entryId: string, itemIds: string[]): Promise<void> {

@@ -1,10 +1,9 @@
 import type { Knowledge } from "@field-agency/core"
 import { jsonBuildObject } from "kysely/helpers/postgres"
 
-import type { AgencyContext } from "../../platform/context"
-import { jsonArray } from "../../platform/database/fragments"
-import { db, expressionsOn } from "../../platform/database/query-builder"
-import { listerOf, readerOf } from "../../platform/database/records"
+import { db, expressionsOn, jsonArray } from "#database"
+import type { AgencyContext } from "#platform"
+import { listerOf, readerOf } from "#records"
 
 const FOLDERS_OFFERED = 50
 

@@ -1,7 +1,7 @@
 import { api } from "@field-agency/core"
 
-import { deleteRecord } from "../../platform/database/records"
-import type { Router } from "../../platform/http/router"
+import type { Router } from "#platform"
+import { deleteRecord } from "#records"
 import { createEntry, editEntry } from "./actions"
 import { listEntries, readEntry, readKnowledge } from "./queries"
 

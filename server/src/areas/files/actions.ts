@@ -1,8 +1,8 @@
 import { Problem } from "@field-agency/core"
 
-import type { RequestContext } from "../../platform/context"
-import { expressionsOn } from "../../platform/database/query-builder"
-import { requireRow } from "../../platform/database/records"
+import { expressionsOn } from "#database"
+import type { RequestContext } from "#platform"
+import { requireRow } from "#records"
 import { discardFiles, selectFile } from "../../shared/files/attachments"
 
 export async function deleteFile(ctx: RequestContext, key: string): Promise<void> {

@@ -1,8 +1,8 @@
 import { Problem } from "@field-agency/core"
 
-import type { RequestContext } from "../../platform/context"
-import { db } from "../../platform/database/query-builder"
-import { requireRow } from "../../platform/database/records"
+import { db } from "#database"
+import type { RequestContext } from "#platform"
+import { requireRow } from "#records"
 import { selectFile, type StoredFile } from "../../shared/files/attachments"
 import { visibleToActor } from "../toolkit/queries"
 

@@ -1,6 +1,6 @@
 import { api, FILE_TYPES, fileKindOf, LIMITS, Problem } from "@field-agency/core"
 
-import type { Router } from "../../platform/http/router"
+import type { Router } from "#platform"
 import { selectFile } from "../../shared/files/attachments"
 import { filePart } from "../../shared/files/multipart"
 import { previewOf } from "../../shared/files/preview"

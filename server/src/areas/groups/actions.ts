@@ -7,10 +7,9 @@ import {
   type NewGroup,
 } from "@field-agency/core"
 
-import type { RequestContext } from "../../platform/context"
-import { anyId } from "../../platform/database/fragments"
-import { db } from "../../platform/database/query-builder"
-import { existingIds, refuseForeign, requireIds } from "../../platform/database/records"
+import { anyId, db } from "#database"
+import type { RequestContext } from "#platform"
+import { existingIds, refuseForeign, requireIds } from "#records"
 import { AGENTS, audienceWhere } from "../../shared/agent-filters"
 import { readGroup } from "./queries"
 

@@ -1,6 +1,5 @@
-import { COUNT, jsonArray, scalar } from "../../platform/database/fragments"
-import { db, expressionsOn } from "../../platform/database/query-builder"
-import { listerOf, readerOf } from "../../platform/database/records"
+import { COUNT, db, expressionsOn, jsonArray, scalar } from "#database"
+import { listerOf, readerOf } from "#records"
 
 const eb = expressionsOn<{ g: "groups" }>()
 const MEMBERS = eb.selectFrom("group_members").whereRef("groupId", "=", "g.id")

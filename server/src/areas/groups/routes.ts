@@ -1,7 +1,7 @@
 import { api } from "@field-agency/core"
 
-import { deleteRecord, lockRecord, updateRecord } from "../../platform/database/records"
-import type { Router } from "../../platform/http/router"
+import type { Router } from "#platform"
+import { deleteRecord, lockRecord, updateRecord } from "#records"
 import { changeMembers, createGroup } from "./actions"
 import { listGroups, readGroup } from "./queries"
 

@@ -1,9 +1,14 @@
 import { SOCKET_HEARTBEAT, SOCKET_SIGNED_OUT } from "@field-agency/core"
 import type { FastifyRequest } from "fastify"
 
-import type { AgencyCaller } from "../../platform/callers"
-import type { Router } from "../../platform/http/router"
-import { authenticate, authorize, findCaller, findSignOutReason } from "../../platform/tokens"
+import {
+  authenticate,
+  authorize,
+  findCaller,
+  findSignOutReason,
+  type AgencyCaller,
+  type Router,
+} from "#platform"
 
 const PING_EVERY_MS = 30_000
 /** The protocol's code for "service restart". */

@@ -1,6 +1,6 @@
 import type { Outreach } from "@field-agency/core"
 
-import type { RequestContext } from "../../platform/context"
+import type { RequestContext } from "#platform"
 import { invite } from "../agents/actions/invitations"
 import { FAILED_INVITATIONS } from "./queries"
 

@@ -1,10 +1,8 @@
 import type { FailedRecipient, Page, PageQuery } from "@field-agency/core"
 import { sql, type NotNull } from "kysely"
 
-import type { AgencyContext } from "../../platform/context"
-import { COUNT, scalar } from "../../platform/database/fragments"
-import { selectPage } from "../../platform/database/paging"
-import { db } from "../../platform/database/query-builder"
+import { COUNT, db, scalar, selectPage } from "#database"
+import type { AgencyContext } from "#platform"
 import { AGENT_MAIL_FAILURE } from "../../shared/notices/outcomes"
 
 const FAILED_AGENTS = db

@@ -1,7 +1,7 @@
 import { api, type MailStatus } from "@field-agency/core"
 
-import { refuseForeign } from "../../platform/database/records"
-import type { Router } from "../../platform/http/router"
+import type { Router } from "#platform"
+import { refuseForeign } from "#records"
 import { readPause } from "../../shared/notices/pause"
 import { resendInvitations } from "./actions"
 import { listFailures, readMailCounts } from "./queries"

@@ -13,19 +13,11 @@ import {
   type SavedMeeting,
 } from "@field-agency/core"
 
-import type { RequestContext } from "../../platform/context"
-import { allIds, columnOf } from "../../platform/database/fragments"
-import { db } from "../../platform/database/query-builder"
-import {
-  deleteRecord,
-  existingIds,
-  lockRecord,
-  refuseForeign,
-  updateRecord,
-} from "../../platform/database/records"
+import { allIds, columnOf, db } from "#database"
+import { notifyAll, wording } from "#notices"
+import type { RequestContext } from "#platform"
+import { deleteRecord, existingIds, lockRecord, refuseForeign, updateRecord } from "#records"
 import { assignable, resolveAudience } from "../../shared/agent-filters"
-import { notifyAll } from "../../shared/notices/outbox"
-import { wording } from "../../shared/notices/wording"
 import { readMeeting } from "./queries"
 
 type LeftOut = Pick<SavedMeeting, "leftOut" | "leftOutAgents">

@@ -2,11 +2,9 @@ import type { api, Checked, Meeting, MeetingSummary, Page } from "@field-agency/
 import { sql } from "kysely"
 import { jsonBuildObject } from "kysely/helpers/postgres"
 
-import type { RequestContext } from "../../platform/context"
-import { allOf, COUNT, jsonArray, scalar } from "../../platform/database/fragments"
-import { selectPage } from "../../platform/database/paging"
-import { db, expressionsOn } from "../../platform/database/query-builder"
-import { requireRow } from "../../platform/database/records"
+import { allOf, COUNT, db, expressionsOn, jsonArray, scalar, selectPage } from "#database"
+import type { RequestContext } from "#platform"
+import { requireRow } from "#records"
 
 const NAMED_INVITEES = 50
 

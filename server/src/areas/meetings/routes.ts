@@ -1,6 +1,6 @@
 import { api } from "@field-agency/core"
 
-import type { Router } from "../../platform/http/router"
+import type { Router } from "#platform"
 import { cancelMeeting, createMeeting, deleteMeeting, editMeeting } from "./actions"
 import { listMeetings, readMeeting } from "./queries"
 

@@ -9,11 +9,9 @@ import type {
 import { sql } from "kysely"
 import { jsonBuildObject } from "kysely/helpers/postgres"
 
-import type { AgencyContext } from "../../platform/context"
-import { jsonArray, scalar } from "../../platform/database/fragments"
-import { selectPage } from "../../platform/database/paging"
-import { db, expressionsOn } from "../../platform/database/query-builder"
-import { requireIds, requireRow } from "../../platform/database/records"
+import { db, expressionsOn, jsonArray, scalar, selectPage } from "#database"
+import type { AgencyContext } from "#platform"
+import { requireIds, requireRow } from "#records"
 
 const eb = expressionsOn<{ b: "payout_batches" }>()
 const BY_PERIOD = ["b.period", "b.position"] as const

@@ -1,6 +1,6 @@
 import { api } from "@field-agency/core"
 
-import type { Router } from "../../platform/http/router"
+import type { Router } from "#platform"
 import { createBatch, deleteBatch, editBatch, finaliseBatch } from "./actions/batches"
 import { listAgentPayouts, listBatches, readBatch, readPeriodTotals } from "./queries"
 

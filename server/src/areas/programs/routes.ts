@@ -1,10 +1,8 @@
 import { api, LIMITS } from "@field-agency/core"
 
-import type { RequestContext } from "../../platform/context"
-import { varies } from "../../platform/database/plans"
-import { checkVersion } from "../../platform/database/records"
-import { csvDownload, csvLines } from "../../platform/http/csv"
-import type { Router } from "../../platform/http/router"
+import { varies } from "#database"
+import { csvDownload, csvLines, type RequestContext, type Router } from "#platform"
+import { checkVersion } from "#records"
 import { readSmallFile } from "../../shared/files/multipart"
 import { assign, reschedule, unassign } from "./actions/assigning"
 import {

@@ -1,7 +1,7 @@
 import type { ModuleResult, TrainingRecord } from "@field-agency/core"
 
+import { dayIn, formatDay } from "#platform"
 import { html, htmlDocument, inline, type Html } from "../../platform/http/html"
-import { dayIn, formatDay } from "../../platform/system/time"
 
 const STYLE = inline(
   "style",

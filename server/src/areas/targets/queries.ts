@@ -8,13 +8,20 @@ import type {
 } from "@field-agency/core"
 import { sql, type Expression, type RawBuilder } from "kysely"
 
-import type { AgencyContext } from "../../platform/context"
-import { allOf, scalar, type Condition } from "../../platform/database/fragments"
-import { selectPage, type PageBounds } from "../../platform/database/paging"
-import { varies } from "../../platform/database/plans"
-import { db, expressionsOn } from "../../platform/database/query-builder"
-import { requireIds, requireRow } from "../../platform/database/records"
-import { sumOf, TOTALS } from "../../platform/database/totals"
+import {
+  allOf,
+  db,
+  expressionsOn,
+  scalar,
+  selectPage,
+  sumOf,
+  TOTALS,
+  varies,
+  type Condition,
+  type PageBounds,
+} from "#database"
+import type { AgencyContext } from "#platform"
+import { requireIds, requireRow } from "#records"
 import { inGroup } from "../../shared/agent-filters"
 
 const eb = expressionsOn<{ s: "target_assignments"; t: "targets" }>()

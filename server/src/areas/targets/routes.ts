@@ -1,6 +1,6 @@
 import { api } from "@field-agency/core"
 
-import type { Router } from "../../platform/http/router"
+import type { Router } from "#platform"
 import { createTarget, deleteTarget, editTarget, review, submitTarget } from "./actions"
 import { listTargetAssignments, listTargets, readTarget, readTargetAssignment } from "./queries"
 

@@ -1,7 +1,7 @@
 import type { TargetFields } from "@field-agency/core"
 
-import type { Wording } from "../../shared/notices/wording"
-import { formatDay } from "../../platform/system/time"
+import type { Wording } from "#notices"
+import { formatDay } from "#platform"
 
 export const spellQuantity = (value: number, unit: string): string =>
   `${value.toLocaleString("en", { maximumFractionDigits: 6 })} ${unit}`

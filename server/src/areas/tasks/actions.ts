@@ -19,9 +19,9 @@ import {
 } from "@field-agency/core"
 import { sql } from "kysely"
 
-import type { RequestContext } from "../../platform/context"
-import { allIds, arrayOf, insertMany, unnest } from "../../platform/database/fragments"
-import { db } from "../../platform/database/query-builder"
+import { allIds, arrayOf, db, insertMany, unnest } from "#database"
+import { notifyAgents, wording } from "#notices"
+import type { RequestContext } from "#platform"
 import {
   checkVersion,
   existingIds,
@@ -30,10 +30,8 @@ import {
   requireIds,
   touch,
   updateRecord,
-} from "../../platform/database/records"
+} from "#records"
 import { assignable, resolveAudience } from "../../shared/agent-filters"
-import { notifyAgents } from "../../shared/notices/outbox"
-import { wording } from "../../shared/notices/wording"
 import { readShare, readTask } from "./queries"
 
 type TaskBrief = Pick<Task, "id" | "title" | "dueDate" | "totalQty">

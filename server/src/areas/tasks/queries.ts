@@ -1,11 +1,9 @@
 import type { AgentTask, Page, PageQuery, Task, TaskStatus, TaskSummary } from "@field-agency/core"
 import { sql } from "kysely"
 
-import type { RequestContext } from "../../platform/context"
-import { allOf, COUNT, type Condition } from "../../platform/database/fragments"
-import { selectPage } from "../../platform/database/paging"
-import { db, expressionsOn } from "../../platform/database/query-builder"
-import { requireIds, requireRow } from "../../platform/database/records"
+import { allOf, COUNT, db, expressionsOn, selectPage, type Condition } from "#database"
+import type { RequestContext } from "#platform"
+import { requireIds, requireRow } from "#records"
 import { inGroup } from "../../shared/agent-filters"
 
 const eb = expressionsOn<{ t: "tasks"; s: "task_shares" }>()

@@ -1,7 +1,7 @@
 import { api } from "@field-agency/core"
 
-import { deleteRecord, requireIds } from "../../platform/database/records"
-import type { Router } from "../../platform/http/router"
+import type { Router } from "#platform"
+import { deleteRecord, requireIds } from "#records"
 import { assignable, resolveAudience } from "../../shared/agent-filters"
 import { createTask, editTask, reassignShare, reportProgress } from "./actions"
 import { listAgentTasks, listTasks, readShare, readTask } from "./queries"

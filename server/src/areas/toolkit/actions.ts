@@ -12,15 +12,9 @@ import {
 } from "@field-agency/core"
 import { sql } from "kysely"
 
-import type { RequestContext } from "../../platform/context"
-import { NEXT_VERSION } from "../../platform/database/fragments"
-import { db } from "../../platform/database/query-builder"
-import {
-  deleteRecord,
-  lockRecord,
-  requireIds,
-  takeAdvisoryLock,
-} from "../../platform/database/records"
+import { db, NEXT_VERSION } from "#database"
+import type { RequestContext } from "#platform"
+import { deleteRecord, lockRecord, requireIds, takeAdvisoryLock } from "#records"
 import { attachFile, discardFiles } from "../../shared/files/attachments"
 import { attaches, FOLDER_COLUMNS, readItem, visibleToActor } from "./queries"
 

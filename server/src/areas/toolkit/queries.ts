@@ -2,11 +2,17 @@ import { searchTerms, type Page, type PageQuery, type ToolkitItem } from "@field
 import { sql, type Expression } from "kysely"
 import { jsonBuildObject } from "kysely/helpers/postgres"
 
-import type { RequestContext } from "../../platform/context"
-import { allOf, containing, jsonArray, type Condition } from "../../platform/database/fragments"
-import { selectPage } from "../../platform/database/paging"
-import { db, expressionsOn } from "../../platform/database/query-builder"
-import { listerOf, readerOf, requireIds } from "../../platform/database/records"
+import {
+  allOf,
+  containing,
+  db,
+  expressionsOn,
+  jsonArray,
+  selectPage,
+  type Condition,
+} from "#database"
+import type { RequestContext } from "#platform"
+import { listerOf, readerOf, requireIds } from "#records"
 
 const eb = expressionsOn<{ t: "toolkit_items"; p: "programs" }>()
 

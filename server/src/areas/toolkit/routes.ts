@@ -1,7 +1,7 @@
 import { api, foldText, Problem } from "@field-agency/core"
 
-import { lockRecord, requireIds, updateRecord } from "../../platform/database/records"
-import type { Router } from "../../platform/http/router"
+import type { Router } from "#platform"
+import { lockRecord, requireIds, updateRecord } from "#records"
 import { createFolder, createItem, deleteFolder, deleteItem, editFolder } from "./actions"
 import { listFolders, listItems, readFolder, readItem } from "./queries"
 

@@ -1,11 +1,9 @@
 import { Problem, type FilePurpose } from "@field-agency/core"
 import { sql, type Expression, type InferResult, type SqlBool } from "kysely"
 
-import type { AgencyContext, RequestContext } from "../../platform/context"
-import { anyId, anyOf } from "../../platform/database/fragments"
-import { db } from "../../platform/database/query-builder"
-import { requireRow } from "../../platform/database/records"
-import type { Services } from "../../platform/services"
+import { anyId, anyOf, db } from "#database"
+import type { AgencyContext, RequestContext, Services } from "#platform"
+import { requireRow } from "#records"
 
 const DISCARD = db.updateTable("files").set({ discardAt: "-infinity" })
 

@@ -2,7 +2,7 @@ import { rm, writeFile } from "node:fs/promises"
 import { buffer } from "node:stream/consumers"
 import { Problem } from "@field-agency/core"
 
-import type { Services } from "../../platform/services"
+import type { Services } from "#platform"
 import type { ByteRange } from "../../platform/storage/store"
 import type { StoredFile } from "./attachments"
 import { fitsStoredSize, readPhotoHeader, renderPhoto, type RenderedPhoto } from "./photos"

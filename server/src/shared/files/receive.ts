@@ -17,13 +17,16 @@ import {
   type UploadedFile,
 } from "@field-agency/core"
 
-import type { AgencyCaller } from "../../platform/callers"
-import { withCaller, type AgencyContext } from "../../platform/context"
-import { db } from "../../platform/database/query-builder"
-import { takeAdvisoryLock } from "../../platform/database/records"
-import type { Services } from "../../platform/services"
-import type { Policy } from "../../platform/settings"
-import { afterDays } from "../../platform/system/time"
+import { db } from "#database"
+import {
+  afterDays,
+  withCaller,
+  type AgencyCaller,
+  type AgencyContext,
+  type Policy,
+  type Services,
+} from "#platform"
+import { takeAdvisoryLock } from "#records"
 import { LIMITED_AGENCIES } from "../notices/quota"
 import { availableFiles } from "./attachments"
 import { checkPdfIsComplete, detectFileType } from "./file-type"

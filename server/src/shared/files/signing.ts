@@ -1,9 +1,8 @@
 import { createHmac, randomBytes, timingSafeEqual } from "node:crypto"
 import { PERIODS } from "@field-agency/core"
 
-import type { Database } from "../../platform/database/database"
-import { db } from "../../platform/database/query-builder"
-import { afterMinutes } from "../../platform/system/time"
+import { db, type Database } from "#database"
+import { afterMinutes } from "#platform"
 
 /** Makes and checks the URLs that open one file for a while, with no token. */
 export class UrlSigner {

@@ -1,12 +1,8 @@
 // A server claims a notice by moving its due time into the future, so that no other sends it too.
 import { sql } from "kysely"
 
-import type { Queries } from "../../platform/database/database"
-import { anyId, anyOf } from "../../platform/database/fragments"
-import { db, expressionsOn } from "../../platform/database/query-builder"
-import type { Services } from "../../platform/services"
-import { recurring } from "../../platform/system/recurring"
-import { afterMinutes } from "../../platform/system/time"
+import { anyId, anyOf, db, expressionsOn, type Queries } from "#database"
+import { afterMinutes, recurring, type Services } from "#platform"
 import { PRIORITY } from "./outbox"
 
 /** Mail to accounts has a queue of its own, so that no sign-in link waits for an agency's mailing. */

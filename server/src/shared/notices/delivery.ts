@@ -1,10 +1,9 @@
 import { setTimeout as sleep } from "node:timers/promises"
 import pMap from "p-map"
 
-import { anyId } from "../../platform/database/fragments"
-import { db } from "../../platform/database/query-builder"
+import { anyId, db } from "#database"
+import type { Services } from "#platform"
 import { MAIL_CONNECTIONS } from "../../platform/mailer"
-import type { Services } from "../../platform/services"
 import { BATCH, claimDue, claimForProbe, whileClaimed, type MailQueue } from "./claims"
 import { BatchedEvents } from "./live-events"
 import { mailNotice, prepareDeliveries, type Delivery } from "./messages"

@@ -1,9 +1,7 @@
 import { MINUTE_MS } from "@field-agency/core"
 
-import { db } from "../../platform/database/query-builder"
-import type { Services } from "../../platform/services"
-import type { Settings } from "../../platform/settings"
-import { recurring, together, type Recurring } from "../../platform/system/recurring"
+import { db } from "#database"
+import { recurring, together, type Recurring, type Services, type Settings } from "#platform"
 import type { MailQueue } from "./claims"
 import { deliverNotices } from "./delivery"
 import { mailFolder, sweepMailFolder } from "./mail-folder"

@@ -7,14 +7,10 @@ import { join } from "node:path"
 import { PERIODS } from "@field-agency/core"
 import nodemailer from "nodemailer"
 
-import { anyId } from "../../platform/database/fragments"
-import { db } from "../../platform/database/query-builder"
+import { anyId, db } from "#database"
+import { afterDays, hashOf, type Services, type Settings } from "#platform"
 import type { Mailer } from "../../platform/mailer"
-import type { Services } from "../../platform/services"
-import type { Settings } from "../../platform/settings"
 import { moveDurably } from "../../platform/system/durable"
-import { hashOf } from "../../platform/system/secrets"
-import { afterDays } from "../../platform/system/time"
 
 /** A half-written file starts with a dot and lacks `.eml`. Releases up to 0.2.0 wrote no owner. */
 const FILE_NAME =

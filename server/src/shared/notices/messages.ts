@@ -1,12 +1,8 @@
 import { PERIODS } from "@field-agency/core"
 import { sql, type InferResult } from "kysely"
 
-import type { Queries } from "../../platform/database/database"
-import { anyId, anyOf, columnOf, unnest } from "../../platform/database/fragments"
-import { db, expressionsOn } from "../../platform/database/query-builder"
-import type { Services } from "../../platform/services"
-import { createSecret } from "../../platform/system/secrets"
-import { afterDays, afterMinutes } from "../../platform/system/time"
+import { anyId, anyOf, columnOf, db, expressionsOn, unnest, type Queries } from "#database"
+import { afterDays, afterMinutes, createSecret, type Services } from "#platform"
 
 const FIRST_OWNER = expressionsOn<{ n: "notices" }>()
   .selectFrom("members as m")

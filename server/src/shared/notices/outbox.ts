@@ -1,10 +1,8 @@
 import { ASSIGNABLE_STATUSES } from "@field-agency/core"
 import { sql, type NotNull } from "kysely"
 
-import type { AgencyContext } from "../../platform/context"
-import type { Queries } from "../../platform/database/database"
-import { columnOf, unnest } from "../../platform/database/fragments"
-import { db } from "../../platform/database/query-builder"
+import { columnOf, db, unnest, type Queries } from "#database"
+import type { AgencyContext } from "#platform"
 import type { Wording } from "./wording"
 
 /** Lower goes first. */

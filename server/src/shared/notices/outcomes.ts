@@ -1,11 +1,9 @@
 import { PERIODS, type MailFailure } from "@field-agency/core"
 import { sql } from "kysely"
 
-import type { Queries } from "../../platform/database/database"
-import { anyId, columnOf, unnest } from "../../platform/database/fragments"
-import { db, expressionsOn } from "../../platform/database/query-builder"
-import { lockRecords } from "../../platform/database/records"
-import { afterDays, afterMinutes } from "../../platform/system/time"
+import { anyId, columnOf, db, expressionsOn, unnest, type Queries } from "#database"
+import { afterDays, afterMinutes } from "#platform"
+import { lockRecords } from "#records"
 import { deleteLinks, type Delivery } from "./messages"
 import { stopsAllMail, type Refusal } from "./refusals"
 

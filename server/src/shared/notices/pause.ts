@@ -3,9 +3,8 @@
 import type { MailPause } from "@field-agency/core"
 import { sql } from "kysely"
 
-import { db, expressionsOn } from "../../platform/database/query-builder"
-import type { Services } from "../../platform/services"
-import { afterMinutes } from "../../platform/system/time"
+import { db, expressionsOn } from "#database"
+import { afterMinutes, type Services } from "#platform"
 import { classifyRefusal, withoutAddresses, type Refusal } from "./refusals"
 
 const FIRST_WAIT_SECONDS = 4

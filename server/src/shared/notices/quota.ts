@@ -1,7 +1,6 @@
 // A new agency may send only so much a day. The rest of its mail waits, and none is dropped.
-import { anyId } from "../../platform/database/fragments"
-import { db } from "../../platform/database/query-builder"
-import type { Services } from "../../platform/services"
+import { anyId, db } from "#database"
+import type { Services } from "#platform"
 import type { Delivery } from "./messages"
 
 /** Where anyone may register, a new agency may be a stranger's, so its mail and storage are limited. */

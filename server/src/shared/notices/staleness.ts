@@ -2,10 +2,8 @@
 import { PERIODS } from "@field-agency/core"
 import { sql, type Expression } from "kysely"
 
-import type { Queries } from "../../platform/database/database"
-import { anyId } from "../../platform/database/fragments"
-import { db, expressionsOn } from "../../platform/database/query-builder"
-import { afterMinutes } from "../../platform/system/time"
+import { anyId, db, expressionsOn, type Queries } from "#database"
+import { afterMinutes } from "#platform"
 import type { Topic } from "./wording"
 
 const eb = expressionsOn<{ n: "notices" }>()

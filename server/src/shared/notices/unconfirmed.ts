@@ -1,8 +1,5 @@
 // Anyone can register any address, so an agency mails nobody until a member has confirmed theirs.
-
-import type { Queries } from "../../platform/database/database"
-import { anyId, anyOf } from "../../platform/database/fragments"
-import { db } from "../../platform/database/query-builder"
+import { anyId, anyOf, db, type Queries } from "#database"
 
 const DEFERRED = db.updateTable("notices").where("dueAt", "=", "infinity")
 

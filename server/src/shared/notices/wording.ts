@@ -1,6 +1,6 @@
 import { PERIODS, type Day, type Meeting, type Task } from "@field-agency/core"
 
-import { afterMinutes, formatDay, formatDateTime } from "../../platform/system/time"
+import { afterMinutes, formatDateTime, formatDay } from "#platform"
 
 type NoticeKind =
   "sign_in" | "membership" | "invitation" | "decision" | "assignment" | "reminder" | "meeting"

@@ -2,11 +2,9 @@
 import { PERIODS, Problem, type Me } from "@field-agency/core"
 import pg from "pg"
 
-import type { Queries } from "../../../platform/database/database"
-import { NEXT_VERSION } from "../../../platform/database/fragments"
-import { db, expressionsOn } from "../../../platform/database/query-builder"
-import type { Services } from "../../../platform/services"
-import { notifyAddress } from "../../../shared/notices/outbox"
+import { db, expressionsOn, NEXT_VERSION, type Queries } from "#database"
+import { notifyAddress } from "#notices"
+import type { Services } from "#platform"
 import { describeAccount, listInvitations, MEMBERSHIPS } from "../queries"
 
 /** Anyone can register any address, so its invitations are mailed and never returned. */

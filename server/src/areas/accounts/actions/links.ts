@@ -1,11 +1,7 @@
 import { PERIODS, Problem, type LinkPreview, type LinkUse, type SignedIn } from "@field-agency/core"
 
-import type { Queries } from "../../../platform/database/database"
-import { db } from "../../../platform/database/query-builder"
-import type { Services } from "../../../platform/services"
-import { hashOf } from "../../../platform/system/secrets"
-import { afterMinutes } from "../../../platform/system/time"
-import { issueToken } from "../../../platform/tokens"
+import { db, type Queries } from "#database"
+import { afterMinutes, hashOf, issueToken, type Services } from "#platform"
 import { confirmAgency } from "../../../shared/notices/unconfirmed"
 import { describeAccount } from "../queries"
 import { joinAgency } from "./invitations"

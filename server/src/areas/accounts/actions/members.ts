@@ -1,14 +1,10 @@
 import { Problem, type Colleague, type Me, type Role } from "@field-agency/core"
 import { sql } from "kysely"
 
-import type { RequestContext } from "../../../platform/context"
-import { NEXT_VERSION } from "../../../platform/database/fragments"
-import { db } from "../../../platform/database/query-builder"
-import { deleteRecord, lockRecord, takeAdvisoryLock } from "../../../platform/database/records"
-import type { Services } from "../../../platform/services"
-import type { Policy } from "../../../platform/settings"
-import { notifyAddress } from "../../../shared/notices/outbox"
-import { wording } from "../../../shared/notices/wording"
+import { db, NEXT_VERSION } from "#database"
+import { notifyAddress, wording } from "#notices"
+import type { Policy, RequestContext, Services } from "#platform"
+import { deleteRecord, lockRecord, takeAdvisoryLock } from "#records"
 import { describeAccount, MEMBER_COLUMNS, MEMBERS } from "../queries"
 
 async function requireAnOwner(ctx: RequestContext): Promise<void> {

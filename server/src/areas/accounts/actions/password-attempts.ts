@@ -1,9 +1,8 @@
 import { LIMITS, PERIODS, Problem } from "@field-agency/core"
 import { sql } from "kysely"
 
-import { db, expressionsOn } from "../../../platform/database/query-builder"
-import type { Services } from "../../../platform/services"
-import { afterMinutes } from "../../../platform/system/time"
+import { db, expressionsOn } from "#database"
+import { afterMinutes, type Services } from "#platform"
 
 /**
  * Slows guessing. Failures are counted by e-mail address, since a whole office may share a network

@@ -2,13 +2,10 @@ import { PERIODS, Problem, type LinkRequested } from "@field-agency/core"
 import type { FastifyRequest } from "fastify"
 import { sql } from "kysely"
 
-import { db } from "../../../platform/database/query-builder"
-import type { Services } from "../../../platform/services"
-import type { Policy } from "../../../platform/settings"
+import { db } from "#database"
+import { notifyAddress, wording } from "#notices"
+import { afterMinutes, type Policy, type Services } from "#platform"
 import { networkOf, wasForwarded } from "../../../platform/system/network"
-import { afterMinutes } from "../../../platform/system/time"
-import { notifyAddress } from "../../../shared/notices/outbox"
-import { wording } from "../../../shared/notices/wording"
 import { ACCOUNTS, MEMBERSHIPS } from "../queries"
 
 /** Whether the caller is at the computer of a server that nobody else can reach. No limit applies. */

@@ -1,9 +1,9 @@
 import { randomUUID } from "node:crypto"
 import { LIMITS, Problem, type Requirement } from "@field-agency/core"
 
-import type { RequestContext } from "../../../platform/context"
-import { db } from "../../../platform/database/query-builder"
-import { lockRecord, takeAdvisoryLock, updateRecord } from "../../../platform/database/records"
+import { db } from "#database"
+import type { RequestContext } from "#platform"
+import { lockRecord, takeAdvisoryLock, updateRecord } from "#records"
 import { readChecklist } from "../queries/documents"
 
 type Entry = Omit<Requirement, "id" | "version">

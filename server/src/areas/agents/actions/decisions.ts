@@ -1,9 +1,8 @@
 import { approvalGaps, describeGap, Problem, submissionGaps, type Gap } from "@field-agency/core"
 
-import type { RequestContext } from "../../../platform/context"
+import { notifyAll, wording } from "#notices"
+import type { RequestContext } from "#platform"
 import { addHistory } from "../../../shared/history"
-import { notifyAll } from "../../../shared/notices/outbox"
-import { wording } from "../../../shared/notices/wording"
 import { assignInductions } from "../../programs/actions/assigning"
 import type { LockedAgent } from "../queries/agents"
 import { readChecklist, readDocuments } from "../queries/documents"

@@ -3,11 +3,8 @@
 import { eachAgentField, type AnswerOf, type api } from "@field-agency/core"
 import { sql, type Selectable } from "kysely"
 
-import type { Queries } from "../../../platform/database/database"
-import { anyId, anyOf, arrayOf, unnest } from "../../../platform/database/fragments"
-import { db } from "../../../platform/database/query-builder"
-import type { Tables } from "../../../platform/database/schema.generated"
-import type { Services } from "../../../platform/services"
+import { anyId, anyOf, arrayOf, db, unnest, type Queries, type Tables } from "#database"
+import type { Services } from "#platform"
 
 type Fields = Record<string, unknown>
 

@@ -1,15 +1,11 @@
 import { PERIODS, type InvitationLink } from "@field-agency/core"
 import { sql } from "kysely"
 
-import type { RequestContext } from "../../../platform/context"
-import { anyId } from "../../../platform/database/fragments"
-import { db, expressionsOn } from "../../../platform/database/query-builder"
-import { createSecret } from "../../../platform/system/secrets"
-import { afterDays } from "../../../platform/system/time"
+import { anyId, db, expressionsOn } from "#database"
+import { notifyAll, wording } from "#notices"
+import { afterDays, createSecret, type RequestContext } from "#platform"
 import { addHistory } from "../../../shared/history"
 import { agentLinkPath } from "../../../shared/notices/messages"
-import { notifyAll } from "../../../shared/notices/outbox"
-import { wording } from "../../../shared/notices/wording"
 import type { LockedAgent } from "../queries/agents"
 import { refuseInactive, updateAgents } from "./status"
 

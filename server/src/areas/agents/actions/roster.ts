@@ -12,10 +12,9 @@ import {
 } from "@field-agency/core"
 import { sql } from "kysely"
 
-import type { RequestContext } from "../../../platform/context"
-import { insertMany } from "../../../platform/database/fragments"
-import { db, expressionsOn } from "../../../platform/database/query-builder"
-import { deleteRecord, takeAdvisoryLock, updateRecord } from "../../../platform/database/records"
+import { db, expressionsOn, insertMany } from "#database"
+import type { RequestContext } from "#platform"
+import { deleteRecord, takeAdvisoryLock, updateRecord } from "#records"
 import { discardFiles } from "../../../shared/files/attachments"
 import { addHistory } from "../../../shared/history"
 import { countAgents, readAgent, type LockedAgent } from "../queries/agents"

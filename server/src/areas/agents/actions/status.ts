@@ -2,16 +2,14 @@ import {
   nextAgentState,
   Problem,
   type AgentAction,
-  type AgentStatus,
   type AgentState,
+  type AgentStatus,
 } from "@field-agency/core"
 import { sql, type UpdateObject } from "kysely"
 
-import type { RequestContext } from "../../../platform/context"
-import { anyId, type Condition } from "../../../platform/database/fragments"
-import { db, expressionsOn } from "../../../platform/database/query-builder"
-import { updateRecord } from "../../../platform/database/records"
-import type { Tables } from "../../../platform/database/schema.generated"
+import { anyId, db, expressionsOn, type Condition, type Tables } from "#database"
+import type { RequestContext } from "#platform"
+import { updateRecord } from "#records"
 import type { LockedAgent } from "../queries/agents"
 
 const STATE_IN_WORDS: Record<AgentStatus, string> = {

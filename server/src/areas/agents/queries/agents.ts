@@ -16,12 +16,9 @@ import {
 import { sql, type InferResult } from "kysely"
 import { jsonBuildObject } from "kysely/helpers/postgres"
 
-import type { AgencyContext } from "../../../platform/context"
-import { COUNT, jsonArray, scalar } from "../../../platform/database/fragments"
-import { selectPage } from "../../../platform/database/paging"
-import { db, expressionsOn } from "../../../platform/database/query-builder"
-import { checkVersion, requireRow } from "../../../platform/database/records"
-import { sumOf, TOTALS } from "../../../platform/database/totals"
+import { COUNT, db, expressionsOn, jsonArray, scalar, selectPage, sumOf, TOTALS } from "#database"
+import type { AgencyContext } from "#platform"
+import { checkVersion, requireRow } from "#records"
 import {
   AGENTS,
   agentsWhere,

@@ -7,10 +7,9 @@ import {
 } from "@field-agency/core"
 import type { InferResult } from "kysely"
 
-import type { AgencyContext } from "../../../platform/context"
-import { selectPage } from "../../../platform/database/paging"
-import { db } from "../../../platform/database/query-builder"
-import { listerOf, readerOf } from "../../../platform/database/records"
+import { db, selectPage } from "#database"
+import type { AgencyContext } from "#platform"
+import { listerOf, readerOf } from "#records"
 import { kindLabel, LISTED_LABEL } from "../../../shared/document-labels"
 
 const REQUIREMENTS = db

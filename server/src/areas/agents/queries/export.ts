@@ -1,9 +1,7 @@
 import { AGENT_FIELDS, AGENT_LABELS, type AgentFilter } from "@field-agency/core"
 import { sql } from "kysely"
 
-import type { AgencyContext } from "../../../platform/context"
-import type { CsvRows } from "../../../platform/http/csv"
-import { daysIn } from "../../../platform/system/time"
+import { daysIn, type AgencyContext, type CsvRows } from "#platform"
 import { AGENTS, agentsWhere } from "../../../shared/agent-filters"
 
 const STATUS_WORDS = {

@@ -1,9 +1,8 @@
 import type { Dashboard, ReportFilter } from "@field-agency/core"
 import { sql } from "kysely"
 
-import type { AgencyContext } from "../../../platform/context"
-import { COUNT, scalar } from "../../../platform/database/fragments"
-import { db } from "../../../platform/database/query-builder"
+import { COUNT, db, scalar } from "#database"
+import type { AgencyContext } from "#platform"
 import { AGENTS, agentsWhere, hasStatus } from "../../../shared/agent-filters"
 import { countAgents } from "../../agents/queries/agents"
 import { figuresByType } from "../../programs/queries/figures"

@@ -8,11 +8,18 @@ import {
 } from "@field-agency/core"
 import { sql, type AliasableExpression, type InferResult } from "kysely"
 
-import type { AgencyContext } from "../../../platform/context"
-import { allOf, COUNT, scalar, type Condition } from "../../../platform/database/fragments"
-import { selectPage } from "../../../platform/database/paging"
-import { db, expressionsOn } from "../../../platform/database/query-builder"
-import { sumOf, TOTALS } from "../../../platform/database/totals"
+import {
+  allOf,
+  COUNT,
+  db,
+  expressionsOn,
+  scalar,
+  selectPage,
+  sumOf,
+  TOTALS,
+  type Condition,
+} from "#database"
+import type { AgencyContext } from "#platform"
 import { inGroup } from "../../../shared/agent-filters"
 import {
   ACHIEVEMENT,

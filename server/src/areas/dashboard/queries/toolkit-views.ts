@@ -1,11 +1,8 @@
 import { addDays, DAY_MS, PERIODS, type Dashboard, type ReportFilter } from "@field-agency/core"
 import { sql, type AliasableExpression } from "kysely"
 
-import type { AgencyContext } from "../../../platform/context"
-import { arrayOf } from "../../../platform/database/fragments"
-import { db, expressionsOn } from "../../../platform/database/query-builder"
-import { sumOf, TOTALS } from "../../../platform/database/totals"
-import { startOfDay } from "../../../platform/system/time"
+import { arrayOf, db, expressionsOn, sumOf, TOTALS } from "#database"
+import { startOfDay, type AgencyContext } from "#platform"
 import { inGroup } from "../../../shared/agent-filters"
 
 /** A month has a bar for each day. In a longer range, a bar covers several days. */

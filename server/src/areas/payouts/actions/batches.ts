@@ -10,16 +10,9 @@ import {
 } from "@field-agency/core"
 import { sql } from "kysely"
 
-import type { RequestContext } from "../../../platform/context"
-import { NEXT_VERSION } from "../../../platform/database/fragments"
-import { db } from "../../../platform/database/query-builder"
-import {
-  checkVersion,
-  deleteRecord,
-  refuseForeign,
-  takeAdvisoryLock,
-  updateRecord,
-} from "../../../platform/database/records"
+import { db, NEXT_VERSION } from "#database"
+import type { RequestContext } from "#platform"
+import { checkVersion, deleteRecord, refuseForeign, takeAdvisoryLock, updateRecord } from "#records"
 import { takenId } from "../../../platform/http/errors"
 import { readBatch } from "../queries"
 import { addLines, linesAfter, withIds } from "./lines"

@@ -9,10 +9,9 @@ import {
 } from "@field-agency/core"
 import { sql } from "kysely"
 
-import type { RequestContext } from "../../../platform/context"
-import { arrayOf, columnOf, unnest } from "../../../platform/database/fragments"
-import { db } from "../../../platform/database/query-builder"
-import { requireIds, touch } from "../../../platform/database/records"
+import { arrayOf, columnOf, db, unnest } from "#database"
+import type { RequestContext } from "#platform"
+import { requireIds, touch } from "#records"
 
 type Line = NewPayoutLine & { id: string }
 

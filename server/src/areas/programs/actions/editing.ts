@@ -13,12 +13,10 @@ import {
 } from "@field-agency/core"
 import { sql } from "kysely"
 
-import type { RequestContext } from "../../../platform/context"
-import { anyId, jsonb } from "../../../platform/database/fragments"
-import { db, expressionsOn } from "../../../platform/database/query-builder"
-import { deleteRecord, requireIds, touch, updateRecord } from "../../../platform/database/records"
-import { notifyAll } from "../../../shared/notices/outbox"
-import { wording } from "../../../shared/notices/wording"
+import { anyId, db, expressionsOn, jsonb } from "#database"
+import { notifyAll, wording } from "#notices"
+import type { RequestContext } from "#platform"
+import { deleteRecord, requireIds, touch, updateRecord } from "#records"
 import type { LockedProgram } from "../queries/programs"
 import { previewRecount, recount, type Recount } from "./recount"
 

@@ -9,10 +9,9 @@ import {
 } from "@field-agency/core"
 import { sql } from "kysely"
 
-import type { RequestContext } from "../../../platform/context"
-import { allOf, type Condition } from "../../../platform/database/fragments"
-import { db, expressionsOn } from "../../../platform/database/query-builder"
-import { requireRow, touch } from "../../../platform/database/records"
+import { allOf, db, expressionsOn, type Condition } from "#database"
+import type { RequestContext } from "#platform"
+import { requireRow, touch } from "#records"
 import { addHistory } from "../../../shared/history"
 import { isAssignment } from "../queries/assignments"
 import { lockProgram, moduleOf, type LockedProgram } from "../queries/programs"

@@ -1,9 +1,8 @@
 import { progressOf, type EditEffect, type Program } from "@field-agency/core"
 import { sql, type RawBuilder } from "kysely"
 
-import type { RequestContext } from "../../../platform/context"
-import type { Marks } from "../../../platform/database/column-types"
-import { jsonb, type Condition } from "../../../platform/database/fragments"
+import { jsonb, type Condition, type Marks } from "#database"
+import type { RequestContext } from "#platform"
 import { addHistory } from "../../../shared/history"
 import { ASSIGNMENT_TOTAL } from "../queries/assignments"
 

@@ -1,13 +1,10 @@
 import { addDays, ASSIGNABLE_STATUSES, PERIODS } from "@field-agency/core"
 import { sql, type Expression } from "kysely"
 
-import type { AgencyContext, RequestContext } from "../../../platform/context"
-import { allOf, anyOf, arrayOf, scalar, type Condition } from "../../../platform/database/fragments"
-import { db, expressionsOn } from "../../../platform/database/query-builder"
-import { afterDays } from "../../../platform/system/time"
+import { allOf, anyOf, arrayOf, db, expressionsOn, scalar, type Condition } from "#database"
+import { notifyAgents, wording } from "#notices"
+import { afterDays, type AgencyContext, type RequestContext } from "#platform"
 import { addHistory } from "../../../shared/history"
-import { notifyAgents } from "../../../shared/notices/outbox"
-import { wording } from "../../../shared/notices/wording"
 import { overdue, UNFINISHED } from "../queries/figures"
 
 type Warning = "due_soon" | "overdue"

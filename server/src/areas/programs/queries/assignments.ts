@@ -9,12 +9,19 @@ import type {
 } from "@field-agency/core"
 import { sql, type SelectQueryBuilder } from "kysely"
 
-import type { AgencyContext } from "../../../platform/context"
-import { allOf, anyId, COUNT, type Condition } from "../../../platform/database/fragments"
-import { selectPage } from "../../../platform/database/paging"
-import { db, expressionsOn } from "../../../platform/database/query-builder"
-import { refuseForeign, requireIds, requireRow } from "../../../platform/database/records"
-import { sumOf, TOTALS } from "../../../platform/database/totals"
+import {
+  allOf,
+  anyId,
+  COUNT,
+  db,
+  expressionsOn,
+  selectPage,
+  sumOf,
+  TOTALS,
+  type Condition,
+} from "#database"
+import type { AgencyContext } from "#platform"
+import { refuseForeign, requireIds, requireRow } from "#records"
 import { inGroup } from "../../../shared/agent-filters"
 import { overdue, UNFINISHED } from "./figures"
 

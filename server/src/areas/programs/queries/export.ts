@@ -1,11 +1,7 @@
 import { sql } from "kysely"
 
-import type { AgencyContext } from "../../../platform/context"
-import { arrayOf, unnest, type Condition } from "../../../platform/database/fragments"
-import { varies } from "../../../platform/database/plans"
-import { db, expressionsOn } from "../../../platform/database/query-builder"
-import type { CsvRows } from "../../../platform/http/csv"
-import { daysIn } from "../../../platform/system/time"
+import { arrayOf, db, expressionsOn, unnest, varies, type Condition } from "#database"
+import { daysIn, type AgencyContext, type CsvRows } from "#platform"
 import { overdue } from "./figures"
 
 const eb = expressionsOn<{ a: "agents"; s: "assignments" }>()

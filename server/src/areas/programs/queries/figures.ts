@@ -8,12 +8,8 @@ import {
 import { sql, type AliasableExpression, type InferResult, type RawBuilder } from "kysely"
 import { jsonBuildObject } from "kysely/helpers/postgres"
 
-import type { AgencyContext } from "../../../platform/context"
-import { allOf, scalar, type Condition } from "../../../platform/database/fragments"
-import { varies } from "../../../platform/database/plans"
-import { db, expressionsOn } from "../../../platform/database/query-builder"
-import { sumOf, TOTALS } from "../../../platform/database/totals"
-import { startOfDay } from "../../../platform/system/time"
+import { allOf, db, expressionsOn, scalar, sumOf, TOTALS, varies, type Condition } from "#database"
+import { startOfDay, type AgencyContext } from "#platform"
 import { inGroup } from "../../../shared/agent-filters"
 
 const eb = expressionsOn<{ s: "assignments"; p: "programs" }>()

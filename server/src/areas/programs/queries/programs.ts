@@ -12,12 +12,9 @@ import {
 } from "@field-agency/core"
 import { sql, type AliasedExpression } from "kysely"
 
-import type { AgencyContext } from "../../../platform/context"
-import { allOf, COUNT } from "../../../platform/database/fragments"
-import { selectPage } from "../../../platform/database/paging"
-import { db, expressionsOn } from "../../../platform/database/query-builder"
-import { requireIds, requireRow } from "../../../platform/database/records"
-import { sumOf, TOTALS } from "../../../platform/database/totals"
+import { allOf, COUNT, db, expressionsOn, selectPage, sumOf, TOTALS } from "#database"
+import type { AgencyContext } from "#platform"
+import { requireIds, requireRow } from "#records"
 import { assignmentsWhere } from "./assignments"
 import { figuresOfEach, selectFigures } from "./figures"
 

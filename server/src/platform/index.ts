@@ -1,0 +1,13 @@
+// What most code outside `platform` uses. Import it as "#platform".
+export * from "./callers"
+export * from "./context"
+export * from "./http/csv"
+export * from "./http/router"
+export * from "./services"
+export * from "./settings"
+export * from "./system/memoize"
+export * from "./system/recurring"
+export * from "./system/secrets"
+export * from "./system/startup-error"
+export * from "./system/time"
+export * from "./tokens"
