@@ -1,6 +1,5 @@
 import * as s from "../schemas/accounts"
-import { pageOf, PageQuery, VersionQuery } from "../schemas/common"
-import { account, anyone, manager, owner } from "./endpoint"
+import { account, anyone, creation, deletion, manager, owner, paged } from "./endpoint"
 
 export const server = {
   health: anyone("GET /health", "Answers once the server can serve", { answer: s.Health }),
@@ -49,31 +48,26 @@ export const me = {
 }
 
 export const agency = {
-  create: account("POST /agency", "Create an agency and become its owner", {
-    body: s.NewAgency,
-    answer: s.Agency,
-    status: 201,
-  }),
+  create: account(
+    "POST /agency",
+    "Create an agency and become its owner",
+    creation(s.NewAgency, s.Agency),
+  ),
   get: manager("GET /agency", "Your agency", { answer: s.Agency }),
   update: owner("PATCH /agency", "Edit the agency", { body: s.AgencyChange, answer: s.Agency }),
 }
 
 export const members = {
-  list: manager("GET /members", "List owners and managers", {
-    query: PageQuery,
-    answer: pageOf(s.Colleague),
-  }),
+  list: manager("GET /members", "List owners and managers", paged(s.Colleague)),
   get: manager("GET /members/:id", "One member", { answer: s.Colleague }),
-  create: owner("POST /members", "Invite a manager by e-mail", {
-    body: s.NewColleague,
-    answer: s.Colleague,
-    status: 201,
-  }),
+  create: owner(
+    "POST /members",
+    "Invite a manager by e-mail",
+    creation(s.NewColleague, s.Colleague),
+  ),
   update: owner("PATCH /members/:id", "Change a member's role", {
     body: s.ColleagueChange,
     answer: s.Colleague,
   }),
-  remove: owner("DELETE /members/:id", "Remove a member and end their tokens", {
-    query: VersionQuery,
-  }),
+  remove: owner("DELETE /members/:id", "Remove a member and end their tokens", deletion),
 }

@@ -1,13 +1,12 @@
 import * as z from "zod"
 
 import { LinkCode } from "../schemas/accounts"
-import { pageOf, PageQuery } from "../schemas/common"
 import * as s from "../schemas/companion"
 import { DocumentState, NewDocument } from "../schemas/documents"
-import { AgentTask, ShareProgress } from "../schemas/tasks"
 import { TargetAssignment, TargetSubmission } from "../schemas/targets"
+import { AgentTask, ShareProgress } from "../schemas/tasks"
 import { ToolkitItem, ToolkitQuery, ToolkitView } from "../schemas/toolkit"
-import { agent, anyone } from "./endpoint"
+import { agent, anyone, creation, paged } from "./endpoint"
 
 export const companion = {
   openSession: anyone("POST /companion/session", "Trade an invitation's code for a token", {
@@ -16,22 +15,24 @@ export const companion = {
     secret: true,
   }),
   me: agent("GET /companion/me", "Your status and checklist", { answer: s.OwnProfile }),
-  addDocument: agent("POST /companion/documents", "Add a document, replacing one of its kind", {
-    body: NewDocument,
-    answer: DocumentState,
-    status: 201,
-  }),
+  addDocument: agent(
+    "POST /companion/documents",
+    "Add a document, replacing one of its kind",
+    creation(NewDocument, DocumentState),
+  ),
   submit: agent("POST /companion/submit", "Submit your documents for review", {
     answer: s.OwnProfile,
   }),
-  assignments: agent("GET /companion/assignments", "Your programs, with their modules", {
-    query: PageQuery,
-    answer: pageOf(s.OwnAssignment),
-  }),
-  outlines: agent("GET /companion/assignments/outlines", "Your programs, without lesson bodies", {
-    query: PageQuery,
-    answer: pageOf(s.OwnOutline),
-  }),
+  assignments: agent(
+    "GET /companion/assignments",
+    "Your programs, with their modules",
+    paged(s.OwnAssignment),
+  ),
+  outlines: agent(
+    "GET /companion/assignments/outlines",
+    "Your programs, without lesson bodies",
+    paged(s.OwnOutline),
+  ),
   assignment: agent("GET /companion/assignments/:id", "One of your programs, with its modules", {
     answer: s.OwnAssignment,
   }),
@@ -43,32 +44,32 @@ export const companion = {
       answer: s.GradedAssignment,
     },
   ),
-  targets: agent("GET /companion/targets", "Your targets, the latest to end first", {
-    query: PageQuery,
-    answer: pageOf(TargetAssignment),
-  }),
+  targets: agent(
+    "GET /companion/targets",
+    "Your targets, the latest to end first",
+    paged(TargetAssignment),
+  ),
   submitTarget: agent("POST /companion/targets/:id/submit", "Submit what you achieved", {
     body: TargetSubmission,
     answer: TargetAssignment,
   }),
-  toolkit: agent("GET /companion/toolkit", "The toolkit items that you may open", {
-    query: ToolkitQuery,
-    answer: pageOf(ToolkitItem),
-  }),
+  toolkit: agent(
+    "GET /companion/toolkit",
+    "The toolkit items that you may open",
+    paged(ToolkitItem, ToolkitQuery),
+  ),
   recordView: agent("POST /companion/toolkit/:id/views", "Count a view of a toolkit item", {
     answer: ToolkitView,
     status: 201,
   }),
-  tasks: agent("GET /companion/tasks", "Your shares of tasks, unfinished first", {
-    query: PageQuery,
-    answer: pageOf(AgentTask),
-  }),
+  tasks: agent("GET /companion/tasks", "Your shares of tasks, unfinished first", paged(AgentTask)),
   reportTask: agent("PATCH /companion/tasks/:id", "Report progress on your share", {
     body: ShareProgress,
     answer: AgentTask,
   }),
-  notices: agent("GET /companion/notices", "All that was sent to you, newest first", {
-    query: PageQuery,
-    answer: pageOf(s.Notice),
-  }),
+  notices: agent(
+    "GET /companion/notices",
+    "All that was sent to you, newest first",
+    paged(s.Notice),
+  ),
 }

@@ -1,5 +1,7 @@
 import type * as z from "zod"
 
+import { pageOf, PageQuery, VersionQuery } from "../schemas/common"
+
 /**
  * Who may call: anyone; any signed-in account, with or without an agency; a manager (owners are
  * managers too); an owner; an agent; or either a manager or an agent.
@@ -79,3 +81,16 @@ export const manager = endpointsFor("manager")
 export const owner = endpointsFor("owner")
 export const agent = endpointsFor("agent")
 export const agency = endpointsFor("agency")
+
+/** A list, which takes a page's `limit` and `cursor` and perhaps filters. */
+export const paged = <Item extends z.ZodType, Query extends z.ZodType = typeof PageQuery>(
+  item: Item,
+  query?: Query,
+) => ({ query: (query ?? PageQuery) as NoInfer<Query>, answer: pageOf(item) })
+
+export const creation = <Body extends z.ZodType, Answer extends z.ZodType>(
+  body: Body,
+  answer: Answer,
+) => ({ body, answer, status: 201 as const })
+
+export const deletion = { query: VersionQuery }

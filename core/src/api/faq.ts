@@ -1,22 +1,16 @@
-import { pageOf, PageQuery, VersionQuery } from "../schemas/common"
 import * as s from "../schemas/faq"
-import { manager } from "./endpoint"
+import { creation, deletion, manager, paged } from "./endpoint"
 
 export const faq = {
-  list: manager("GET /faq", "List the FAQ by question", {
-    query: PageQuery,
-    answer: pageOf(s.FaqEntry),
-  }),
+  list: manager("GET /faq", "List the FAQ by question", paged(s.FaqEntry)),
   get: manager("GET /faq/:id", "One entry", { answer: s.FaqEntry }),
-  create: manager("POST /faq", "Add a question and its answer", {
-    body: s.NewFaqEntry,
-    answer: s.FaqEntry,
-    status: 201,
-  }),
+  create: manager(
+    "POST /faq",
+    "Add a question and its answer",
+    creation(s.NewFaqEntry, s.FaqEntry),
+  ),
   update: manager("PATCH /faq/:id", "Change an entry", { body: s.FaqChange, answer: s.FaqEntry }),
-  remove: manager("DELETE /faq/:id", "Delete an entry", {
-    query: VersionQuery,
-  }),
+  remove: manager("DELETE /faq/:id", "Delete an entry", deletion),
 }
 
 export const chatbot = {

@@ -1,16 +1,16 @@
 import { Outreach } from "../schemas/agents"
-import { pageOf } from "../schemas/common"
 import * as s from "../schemas/mail"
-import { manager } from "./endpoint"
+import { manager, paged } from "./endpoint"
 
 export const mail = {
   status: manager("GET /mail", "Whether e-mail is going out, and why not", {
     answer: s.MailStatus,
   }),
-  failures: manager("GET /mail/failures", "The people whose last e-mail did not go", {
-    query: s.MailFailureQuery,
-    answer: pageOf(s.FailedRecipient),
-  }),
+  failures: manager(
+    "GET /mail/failures",
+    "The people whose last e-mail did not go",
+    paged(s.FailedRecipient, s.MailFailureQuery),
+  ),
   resendInvitations: manager(
     "POST /mail/resend-invitations",
     "Invite again each agent whose invitation was given up",

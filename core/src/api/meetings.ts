@@ -1,18 +1,19 @@
-import { pageOf, Versioned, VersionQuery } from "../schemas/common"
+import { Versioned } from "../schemas/common"
 import * as s from "../schemas/meetings"
-import { manager } from "./endpoint"
+import { creation, deletion, manager, paged } from "./endpoint"
 
 export const meetings = {
-  list: manager("GET /meetings", "List meetings by start; past ones latest first", {
-    query: s.MeetingQuery,
-    answer: pageOf(s.MeetingSummary),
-  }),
+  list: manager(
+    "GET /meetings",
+    "List meetings by start; past ones latest first",
+    paged(s.MeetingSummary, s.MeetingQuery),
+  ),
   get: manager("GET /meetings/:id", "One meeting, with its invitees", { answer: s.Meeting }),
-  create: manager("POST /meetings", "Schedule a meeting and tell its invitees", {
-    body: s.NewMeeting,
-    answer: s.SavedMeeting,
-    status: 201,
-  }),
+  create: manager(
+    "POST /meetings",
+    "Schedule a meeting and tell its invitees",
+    creation(s.NewMeeting, s.SavedMeeting),
+  ),
   update: manager("PATCH /meetings/:id", "Change a meeting and tell those it affects", {
     body: s.MeetingChange,
     list: "inviteeAgentIds",
@@ -22,7 +23,9 @@ export const meetings = {
     body: Versioned,
     answer: s.Meeting,
   }),
-  remove: manager("DELETE /meetings/:id", "Delete a meeting, cancelling it if it is upcoming", {
-    query: VersionQuery,
-  }),
+  remove: manager(
+    "DELETE /meetings/:id",
+    "Delete a meeting, cancelling it if it is upcoming",
+    deletion,
+  ),
 }

@@ -1,26 +1,26 @@
 import * as z from "zod"
 
 import * as s from "../schemas/agents"
-import { pageOf, PageQuery, Versioned, VersionQuery } from "../schemas/common"
+import { pageOf, Versioned, VersionQuery } from "../schemas/common"
 import * as d from "../schemas/documents"
 import * as g from "../schemas/groups"
 import { HistoryEntry } from "../schemas/history"
-import { manager } from "./endpoint"
+import { creation, deletion, manager, paged } from "./endpoint"
 
 const decision = { body: Versioned, answer: s.AgentDetail }
 
 export const agents = {
-  list: manager("GET /agents", "List agents", { query: s.AgentQuery, answer: pageOf(s.Agent) }),
+  list: manager("GET /agents", "List agents", paged(s.Agent, s.AgentQuery)),
   counts: manager("GET /agents/counts", "Count the matching agents by status", {
     query: s.AgentFilter,
     answer: s.AgentCounts,
   }),
   get: manager("GET /agents/:id", "One agent, with documents", { answer: s.AgentDetail }),
-  create: manager("POST /agents", "Add an agent and invite them", {
-    body: s.NewAgent,
-    answer: s.AgentDetail,
-    status: 201,
-  }),
+  create: manager(
+    "POST /agents",
+    "Add an agent and invite them",
+    creation(s.NewAgent, s.AgentDetail),
+  ),
   update: manager("PATCH /agents/:id", "Edit an agent; a new e-mail ends their links and tokens", {
     body: s.AgentChange,
     answer: s.AgentDetail,
@@ -54,10 +54,7 @@ export const agents = {
     "Return an agent to the status they had",
     decision,
   ),
-  history: manager("GET /agents/:id/history", "Who did what, newest first", {
-    query: PageQuery,
-    answer: pageOf(HistoryEntry),
-  }),
+  history: manager("GET /agents/:id/history", "Who did what, newest first", paged(HistoryEntry)),
 }
 
 export const roster = {
@@ -91,10 +88,11 @@ export const invitations = {
 }
 
 export const onboarding = {
-  queue: manager("GET /onboarding/queue", "Submissions and renewals to review, oldest first", {
-    query: PageQuery,
-    answer: pageOf(s.Agent),
-  }),
+  queue: manager(
+    "GET /onboarding/queue",
+    "Submissions and renewals to review, oldest first",
+    paged(s.Agent),
+  ),
   stages: manager("GET /onboarding/stages", "How many agents are at each step", {
     answer: z.object({ stages: z.array(s.StageSummary) }),
   }),
@@ -108,15 +106,16 @@ export const onboarding = {
 const DocumentWithAgent = d.AgentDocument.extend({ agent: s.AgentDetail })
 
 export const documents = {
-  list: manager("GET /agents/:id/documents", "An agent's current documents", {
-    query: PageQuery,
-    answer: pageOf(d.AgentDocument),
-  }),
-  create: manager("POST /agents/:id/documents", "Add or replace a document on the agent's behalf", {
-    body: d.NewDocument,
-    answer: DocumentWithAgent,
-    status: 201,
-  }),
+  list: manager(
+    "GET /agents/:id/documents",
+    "An agent's current documents",
+    paged(d.AgentDocument),
+  ),
+  create: manager(
+    "POST /agents/:id/documents",
+    "Add or replace a document on the agent's behalf",
+    creation(d.NewDocument, DocumentWithAgent),
+  ),
   review: manager(
     "POST /agents/:id/documents/:documentId/review",
     "Accept a document or send it back; `version` is the agent's",
@@ -128,23 +127,22 @@ export const documents = {
 }
 
 export const checklist = {
-  list: manager("GET /document-requirements", "The documents that the agency asks for", {
-    query: PageQuery,
-    answer: pageOf(d.Requirement),
-  }),
+  list: manager(
+    "GET /document-requirements",
+    "The documents that the agency asks for",
+    paged(d.Requirement),
+  ),
   get: manager("GET /document-requirements/:id", "One checklist entry", { answer: d.Requirement }),
-  create: manager("POST /document-requirements", "Ask for a document", {
-    body: d.NewRequirement,
-    answer: d.Requirement,
-    status: 201,
-  }),
+  create: manager(
+    "POST /document-requirements",
+    "Ask for a document",
+    creation(d.NewRequirement, d.Requirement),
+  ),
   update: manager("PATCH /document-requirements/:id", "Edit a checklist entry", {
     body: d.RequirementChange,
     answer: d.Requirement,
   }),
-  remove: manager("DELETE /document-requirements/:id", "Stop asking for a document", {
-    query: VersionQuery,
-  }),
+  remove: manager("DELETE /document-requirements/:id", "Stop asking for a document", deletion),
   addStarter: manager(
     "POST /document-requirements/starter",
     "Add the starter set, leaving what is there",
@@ -153,17 +151,13 @@ export const checklist = {
 }
 
 export const groups = {
-  list: manager("GET /groups", "List groups", { query: PageQuery, answer: pageOf(g.GroupSummary) }),
+  list: manager("GET /groups", "List groups", paged(g.GroupSummary)),
   get: manager("GET /groups/:id", "One group", { answer: g.Group }),
-  create: manager("POST /groups", "Create a group", {
-    body: g.NewGroup,
-    answer: g.Group,
-    status: 201,
-  }),
+  create: manager("POST /groups", "Create a group", creation(g.NewGroup, g.Group)),
   update: manager("PATCH /groups/:id", "Rename a group or change its members", {
     body: g.GroupChange,
     list: "agentIds",
     answer: g.Group,
   }),
-  remove: manager("DELETE /groups/:id", "Delete a group; its agents stay", { query: VersionQuery }),
+  remove: manager("DELETE /groups/:id", "Delete a group; its agents stay", deletion),
 }

@@ -1,37 +1,33 @@
 import * as z from "zod"
 
-import { pageOf, PageQuery, Versioned, VersionQuery } from "../schemas/common"
+import { Versioned } from "../schemas/common"
 import * as s from "../schemas/payouts"
-import { manager } from "./endpoint"
+import { creation, deletion, manager, paged } from "./endpoint"
 
 export const payouts = {
-  list: manager("GET /payouts", "List batches, the latest period first", {
-    query: s.PayoutQuery,
-    answer: pageOf(s.PayoutSummary),
-  }),
+  list: manager(
+    "GET /payouts",
+    "List batches, the latest period first",
+    paged(s.PayoutSummary, s.PayoutQuery),
+  ),
   periods: manager("GET /payouts/periods", "What was received and allocated in each period", {
     answer: z.object({ periods: z.array(s.PeriodTotals) }),
   }),
   get: manager("GET /payouts/:id", "One batch, with its lines", { answer: s.PayoutBatch }),
-  create: manager("POST /payouts", "Save a batch as a draft", {
-    body: s.NewPayout,
-    answer: s.PayoutBatch,
-    status: 201,
-  }),
+  create: manager("POST /payouts", "Save a batch as a draft", creation(s.NewPayout, s.PayoutBatch)),
   update: manager("PATCH /payouts/:id", "Edit a draft; `lines` replaces the list", {
     body: s.PayoutChange,
     list: "lines",
     answer: s.PayoutBatch,
   }),
-  remove: manager("DELETE /payouts/:id", "Delete a draft", {
-    query: VersionQuery,
-  }),
+  remove: manager("DELETE /payouts/:id", "Delete a draft", deletion),
   finalise: manager("POST /payouts/:id/finalise", "Lock a batch for good", {
     body: Versioned,
     answer: s.PayoutBatch,
   }),
-  ofAgent: manager("GET /agents/:id/payouts", "An agent's lines, the latest period first", {
-    query: PageQuery,
-    answer: pageOf(s.AgentPayout),
-  }),
+  ofAgent: manager(
+    "GET /agents/:id/payouts",
+    "An agent's lines, the latest period first",
+    paged(s.AgentPayout),
+  ),
 }

@@ -2,23 +2,16 @@ import * as z from "zod"
 
 import { Outreach } from "../schemas/agents"
 import * as a from "../schemas/assignments"
-import { Count, Id, pageOf, Versioned, VersionQuery } from "../schemas/common"
+import { Count, Id, Versioned, VersionQuery } from "../schemas/common"
 import * as s from "../schemas/programs"
-import { manager } from "./endpoint"
+import { creation, deletion, manager, paged } from "./endpoint"
 
 const decision = { body: Versioned, answer: s.Program }
 
 export const programs = {
-  list: manager("GET /programs", "List programs", {
-    query: s.ProgramQuery,
-    answer: pageOf(s.ProgramSummary),
-  }),
+  list: manager("GET /programs", "List programs", paged(s.ProgramSummary, s.ProgramQuery)),
   get: manager("GET /programs/:id", "One program, with its modules", { answer: s.Program }),
-  create: manager("POST /programs", "Create a draft", {
-    body: s.NewProgram,
-    answer: s.Program,
-    status: 201,
-  }),
+  create: manager("POST /programs", "Create a draft", creation(s.NewProgram, s.Program)),
   update: manager("PATCH /programs/:id", "Edit a program and recount everyone's progress", {
     body: s.ProgramChange,
     answer: s.Program,
@@ -27,9 +20,7 @@ export const programs = {
     body: s.ProgramChange,
     answer: s.EditEffect,
   }),
-  remove: manager("DELETE /programs/:id", "Delete a program that nobody holds", {
-    query: VersionQuery,
-  }),
+  remove: manager("DELETE /programs/:id", "Delete a program that nobody holds", deletion),
   publish: manager("POST /programs/:id/publish", "Publish a finished program", decision),
   archive: manager(
     "POST /programs/:id/archive",
@@ -63,10 +54,11 @@ export const programs = {
 }
 
 export const assignments = {
-  list: manager("GET /assignments", "List assignments by agent name", {
-    query: a.AssignmentQuery,
-    answer: pageOf(a.Assignment),
-  }),
+  list: manager(
+    "GET /assignments",
+    "List assignments by agent name",
+    paged(a.Assignment, a.AssignmentQuery),
+  ),
   export: manager("GET /assignments/export", "The matching assignments as CSV", {
     query: a.AssignmentFilter,
     download: "text/csv",
@@ -74,11 +66,11 @@ export const assignments = {
   get: manager("GET /assignments/:id", "One assignment, module by module", {
     answer: a.AssignmentDetail,
   }),
-  create: manager("POST /assignments", "Assign a published program, once per agent", {
-    body: a.NewAssignments,
-    answer: a.AssignmentOutcome,
-    status: 201,
-  }),
+  create: manager(
+    "POST /assignments",
+    "Assign a published program, once per agent",
+    creation(a.NewAssignments, a.AssignmentOutcome),
+  ),
   preview: manager("POST /assignments/preview", "What assigning would do, without doing it", {
     body: a.NewAssignments,
     answer: a.AssignmentOutcome,
@@ -87,9 +79,11 @@ export const assignments = {
     body: a.AssignmentChange,
     answer: a.AssignmentDetail,
   }),
-  remove: manager("DELETE /assignments/:id", "Unassign; earlier completions stay on record", {
-    query: VersionQuery,
-  }),
+  remove: manager(
+    "DELETE /assignments/:id",
+    "Unassign; earlier completions stay on record",
+    deletion,
+  ),
   mark: manager("PUT /assignments/:id/modules/:moduleId", "Mark a module done", {
     answer: a.AssignmentDetail,
   }),

@@ -1,32 +1,32 @@
-import { pageOf, PageQuery, Versioned, VersionQuery } from "../schemas/common"
+import { Versioned } from "../schemas/common"
 import * as s from "../schemas/targets"
-import { manager } from "./endpoint"
+import { creation, deletion, manager, paged } from "./endpoint"
 
 export const targets = {
-  list: manager("GET /targets", "List targets, the latest to end first", {
-    query: PageQuery,
-    answer: pageOf(s.Target),
-  }),
+  list: manager("GET /targets", "List targets, the latest to end first", paged(s.Target)),
   get: manager("GET /targets/:id", "One target", { answer: s.Target }),
-  create: manager("POST /targets", "Set a target, once for each agent picked", {
-    body: s.NewTarget,
-    answer: s.SavedTarget,
-    status: 201,
-  }),
+  create: manager(
+    "POST /targets",
+    "Set a target, once for each agent picked",
+    creation(s.NewTarget, s.SavedTarget),
+  ),
   update: manager("PATCH /targets/:id", "Edit a target, or give it to more agents", {
     body: s.TargetChange,
     answer: s.SavedTarget,
   }),
-  remove: manager("DELETE /targets/:id", "Delete a target, with its submissions and evidence", {
-    query: VersionQuery,
-  }),
+  remove: manager(
+    "DELETE /targets/:id",
+    "Delete a target, with its submissions and evidence",
+    deletion,
+  ),
 }
 
 export const targetAssignments = {
-  list: manager("GET /target-assignments", "List agents' targets", {
-    query: s.TargetAssignmentQuery,
-    answer: pageOf(s.TargetAssignment),
-  }),
+  list: manager(
+    "GET /target-assignments",
+    "List agents' targets",
+    paged(s.TargetAssignment, s.TargetAssignmentQuery),
+  ),
   get: manager("GET /target-assignments/:id", "One agent's target", { answer: s.TargetAssignment }),
   approve: manager("POST /target-assignments/:id/approve", "Count the submitted value", {
     body: Versioned,

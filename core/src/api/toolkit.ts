@@ -1,7 +1,6 @@
-import { pageOf, PageQuery, VersionQuery } from "../schemas/common"
 import { SignedFile, UploadedFile, UploadOptions } from "../schemas/files"
 import * as s from "../schemas/toolkit"
-import { agency, manager } from "./endpoint"
+import { agency, creation, deletion, manager, paged } from "./endpoint"
 
 export const files = {
   upload: agency("POST /files", "Upload a file, to attach within a day", {
@@ -15,43 +14,37 @@ export const files = {
 }
 
 export const folders = {
-  list: manager("GET /toolkit/folders", "List folders at every depth", {
-    query: PageQuery,
-    answer: pageOf(s.ToolkitFolder),
-  }),
+  list: manager("GET /toolkit/folders", "List folders at every depth", paged(s.ToolkitFolder)),
   get: manager("GET /toolkit/folders/:id", "One folder", { answer: s.ToolkitFolder }),
-  create: manager("POST /toolkit/folders", "Create a folder", {
-    body: s.NewFolder,
-    answer: s.ToolkitFolder,
-    status: 201,
-  }),
+  create: manager(
+    "POST /toolkit/folders",
+    "Create a folder",
+    creation(s.NewFolder, s.ToolkitFolder),
+  ),
   update: manager("PATCH /toolkit/folders/:id", "Rename or move a folder", {
     body: s.FolderChange,
     answer: s.ToolkitFolder,
   }),
-  remove: manager("DELETE /toolkit/folders/:id", "Delete an empty folder", {
-    query: VersionQuery,
-  }),
+  remove: manager("DELETE /toolkit/folders/:id", "Delete an empty folder", deletion),
 }
 
 export const toolkit = {
-  list: manager("GET /toolkit", "List toolkit items", {
-    query: s.ToolkitQuery,
-    answer: pageOf(s.ToolkitItem),
-  }),
+  list: manager("GET /toolkit", "List toolkit items", paged(s.ToolkitItem, s.ToolkitQuery)),
   get: manager("GET /toolkit/:id", "One item, and where it is used", {
     answer: s.ToolkitItemDetail,
   }),
-  create: manager("POST /toolkit", "Add an uploaded file or a link", {
-    body: s.NewToolkitItem,
-    answer: s.ToolkitItemDetail,
-    status: 201,
-  }),
+  create: manager(
+    "POST /toolkit",
+    "Add an uploaded file or a link",
+    creation(s.NewToolkitItem, s.ToolkitItemDetail),
+  ),
   update: manager("PATCH /toolkit/:id", "Rename or move an item", {
     body: s.ToolkitItemChange,
     answer: s.ToolkitItemDetail,
   }),
-  remove: manager("DELETE /toolkit/:id", "Delete an item and its file, detaching it from modules", {
-    query: VersionQuery,
-  }),
+  remove: manager(
+    "DELETE /toolkit/:id",
+    "Delete an item and its file, detaching it from modules",
+    deletion,
+  ),
 }

@@ -63,7 +63,6 @@ export function overAllocation(amountReceived: number, lines: Lines): string | u
     return "The lines add up to more than the amount received."
 }
 
-/** What stops a draft from being finalised, if anything does. */
 export function finaliseGap(lines: Lines): string | undefined {
   if (lines.length === 0) return "Add at least one line to finalise."
   if (lines.some(({ amount }) => amount <= 0))

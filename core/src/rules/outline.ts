@@ -95,7 +95,6 @@ export function splitOutline(text: string): Outline {
   }
 }
 
-/** Why an outline cannot become a program, if it cannot. */
 export function outlineProblem({ modules }: Outline): Problem | undefined {
   const most = LIMITS.modulesPerProgram
   if (modules.length === 0) return new Problem("invalid", "There is no text to make modules from.")

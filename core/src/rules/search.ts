@@ -21,7 +21,6 @@ export function foldText(text: string): string {
     .replace(/[øłđıßæœς’]/g, (letter) => UNACCENTED[letter] ?? letter)
 }
 
-/** The text that a search of agents looks in. */
 export const agentSearchText = ({ name, email, phone }: Partial<AgentFields>): string =>
   foldText(`${name} ${email} ${phone}`)
 

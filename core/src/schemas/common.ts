@@ -83,6 +83,5 @@ export interface Page<Item> {
 export const pageOf = <Item extends z.ZodType>(item: Item) =>
   z.object({ items: z.array(item), total: Count, nextCursor: z.string().nullable() })
 
-/** An object with one count for each value of an enum. */
 export const countsOf = <Key extends z.ZodEnum<Record<string, string>>>(key: Key) =>
   z.record(key, Count)

@@ -63,6 +63,7 @@ export const MeetingFields = z.object({
 })
 
 export const NewMeeting = MeetingFields.extend({ ...OwnId.shape, ...Audience.shape })
+export type NewMeeting = z.infer<typeof NewMeeting>
 export const MeetingChange = MeetingFields.partial()
   .extend({
     ...Versioned.shape,
@@ -78,3 +79,4 @@ export const MeetingQuery = PageQuery.extend({
   when: MeetingPeriod.optional().describe("A meeting is upcoming until it ends."),
   status: MeetingStatus.optional(),
 })
+export type MeetingQuery = z.infer<typeof MeetingQuery>

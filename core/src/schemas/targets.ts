@@ -20,7 +20,6 @@ const A_NUMBER = "Enter a number, such as 100."
 const Quantity = z.number(A_NUMBER).max(LIMITS.targetValue, "That number is too large.")
 const Goal = Quantity.min(0.000001, "The goal must be above zero.")
 
-/** A goal as it is typed. */
 export const TypedGoal = z
   .string()
   .transform((typed) => {
@@ -38,7 +37,6 @@ export const TargetFields = z.object({
 })
 export type TargetFields = z.infer<typeof TargetFields>
 
-/** The check that a target's period does not end before it starts. */
 export const periodInOrder = z.refine<Pick<TargetFields, "periodStart" | "periodEnd">>(
   ({ periodStart, periodEnd }) => periodEnd >= periodStart,
   { path: ["periodEnd"], message: "The period must end on or after its start." },
@@ -47,6 +45,7 @@ export const periodInOrder = z.refine<Pick<TargetFields, "periodStart" | "period
 export const NewTarget = TargetFields.extend({ ...OwnId.shape, ...Audience.shape }).check(
   periodInOrder,
 )
+export type NewTarget = z.infer<typeof NewTarget>
 export const TargetChange = TargetFields.partial().extend({ ...Versioned.shape, ...Audience.shape })
 export type TargetChange = z.infer<typeof TargetChange>
 

@@ -80,6 +80,7 @@ export const NewTask = TaskFields.extend({
   ...OwnId.shape,
   shares: sharesOf(z.object({ agentId: Id, qty: Quantity.nullish(), ...OwnId.shape })),
 })
+export type NewTask = z.infer<typeof NewTask>
 
 const shareFields = { agentId: Id.nullable(), qty: Quantity.nullish() }
 const GivenShare = OwnId.extend(shareFields)

@@ -7,7 +7,6 @@ import { documentRow, needsAgent, uploadForm, type FailedUpload, type Slot } fro
 import { actionOf, agentPage, DOCUMENTS, PROGRAMS } from "./layout"
 import { announcement, mainForm, mainLink, note } from "./parts"
 
-/** Approved, with nothing to add or renew. */
 export const hasNothingToSend = ({ status, documents, gaps }: OwnProfile): boolean =>
   status === "active" && gaps.length === 0 && !documents.some(needsAgent)
 

@@ -1,13 +1,59 @@
-import { MB, type Lesson, type OwnAssignment, type ToolkitItem } from "@field-agency/core"
+import {
+  MB,
+  type Answers,
+  type Lesson,
+  type OwnAssignment,
+  type ToolkitItem,
+} from "@field-agency/core"
 
 import type { RequestContext } from "#platform"
+import { readAssignment } from "../areas/programs/queries/assignments"
 import { readItem } from "../areas/toolkit/queries"
 import { html, type Content, type Html } from "../platform/http/html"
-import type { Attempt } from "./attempts"
 import { actionOf, agentPage } from "./layout"
 import { renderMarkdown } from "./markdown"
 import { announcement, bar, icon, mainLink, state } from "./parts"
 import { lessonPath, programPath } from "./programs"
+
+/** Answers that did not complete the module, and why not. */
+interface Attempt {
+  answers: Answers
+  message: string
+}
+
+/** A digit for each option, 1 where it was picked: short enough to travel in an address. */
+export const packAnswers = ({ quiz }: Lesson, answers: Answers): string =>
+  (quiz?.questions ?? [])
+    .map(({ id, options }) =>
+      options.map((one) => Number(!!answers[id]?.includes(one.id))).join(""),
+    )
+    .join("-")
+
+/** Shows the stored score. Grading the URL's answers would allow attempts that are not recorded. */
+export async function failedAttempt(
+  ctx: RequestContext,
+  assignmentId: string,
+  { id: moduleId, quiz }: Lesson,
+  packed: string | null,
+): Promise<Attempt | undefined> {
+  if (packed === null || !quiz) return undefined
+  const { modules } = await readAssignment(ctx, assignmentId)
+  const last = modules.find(({ id }) => id === moduleId)?.attempts.at(-1)
+  if (!last || last.passed) return undefined
+
+  const digits = packed.split("-")
+  const total = quiz.questions.length
+  const right = Math.ceil((last.score * total) / 100)
+  return {
+    answers: Object.fromEntries(
+      quiz.questions.map(({ id, options }, at) => [
+        id,
+        options.filter((_, place) => digits[at]?.[place] === "1").map((one) => one.id),
+      ]),
+    ),
+    message: `Not passed: ${right} of ${total} right (${last.score}%). You need ${quiz.passMark}%. Change your answers and try again.`,
+  }
+}
 
 const KIND_WORDS = { pdf: "PDF", video: "Video", document: "Document", link: "Link" }
 

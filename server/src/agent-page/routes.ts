@@ -5,13 +5,13 @@ import type { FastifyReply, FastifyRequest } from "fastify"
 import type { Router } from "#platform"
 import { prepareErrorReply } from "../platform/http/errors"
 import { serveDocuments } from "./document-routes"
-import { serveFonts } from "./fonts"
 import { HOME, messagePage, POLICY } from "./layout"
 import { PageRouter, sendPage } from "./page-router"
 import { mainLink } from "./parts"
 import { servePrograms } from "./program-routes"
 import { refuseCrossSite } from "./session"
 import { serveSignIn, signedOutPage } from "./sign-in-routes"
+import { serveFonts } from "./style"
 
 const HEADERS = {
   "cache-control": "no-store",

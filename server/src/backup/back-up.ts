@@ -1,4 +1,5 @@
 import { existsSync, rmSync } from "node:fs"
+import { MB } from "@field-agency/core"
 import { pMapIterable } from "p-map"
 import type pg from "pg"
 
@@ -9,22 +10,87 @@ import { moveDurably } from "../platform/system/durable"
 import { asCaller } from "../platform/system/folder-owner"
 import { RELEASE } from "../platform/system/release"
 import { PAUSE_SWEEPS } from "../shared/files/attachments"
-import { listTables, readSequences, SESSION, type Table } from "./catalogue"
 import {
   entryOf,
+  fileEntry,
+  FILES_AT_ONCE,
   FORMAT,
   MANIFEST,
   PRODUCT,
   rowsEntry,
   rowsIn,
+  writeArchive,
   type Contents,
   type Entry,
   type Manifest,
   type Progress,
-} from "./format"
-import { packRows, readRows } from "./rows"
-import { sizeOfFiles, storedFiles } from "./stored-files"
-import { writeArchive } from "./write-archive"
+} from "./archive"
+import { listTables, readSequences, SESSION, type Table } from "./catalogue"
+import { batchesOf, packRows, readRows } from "./rows"
+
+const READ_AHEAD_BYTES = 2 * MB
+
+/** A discarded file is gone for every reader, and its bytes may be too. */
+const FROM_FILES = "from files where discard_at is distinct from '-infinity'"
+
+interface FileRow {
+  key: string
+  size: number
+  attached: boolean
+}
+
+async function* exactly({ key, size }: FileRow, bytes: Entry["bytes"]): AsyncGenerator<Buffer> {
+  let read = 0
+  for await (const chunk of bytes) {
+    read += chunk.length
+    yield chunk
+  }
+  if (read !== size)
+    throw new StartupError(
+      `The stored file ${key} has ${read} bytes, and had ${size} when it was uploaded. Put back a good copy, or move it away and add --skip-missing.`,
+    )
+}
+
+function refuseMissing(key: string): never {
+  throw new StartupError(
+    `The file ${key} belongs to a record, but is not in storage. Give this command the server's settings. If the file is really lost, add --skip-missing.`,
+  )
+}
+
+async function sizeOfFiles(client: pg.ClientBase): Promise<number> {
+  const { rows } = await client.query(
+    `select coalesce(sum(size_bytes), 0)::bigint as size ${FROM_FILES}`,
+  )
+  return rows[0].size
+}
+
+/** Each file that the open snapshot names. */
+async function* storedFiles(
+  client: pg.ClientBase,
+  store: FileStore,
+  onProgress: (bytes: number) => void,
+  onMissing: (key: string) => void = refuseMissing,
+): AsyncGenerator<Entry> {
+  const files = `select id as key, size_bytes as size, discard_at is null as attached ${FROM_FILES}`
+  // A large file is not read ahead, since a storage server closes an idle download.
+  const readAhead = async (file: FileRow): Promise<[FileRow, Buffer[] | undefined]> => [
+    file,
+    file.size > READ_AHEAD_BYTES ? undefined : await (await store.read(file.key))?.toArray(),
+  ]
+
+  let done = 0
+  for await (const batch of batchesOf<FileRow>(client, files)) {
+    for await (const [file, ahead] of pMapIterable(batch, readAhead, {
+      concurrency: FILES_AT_ONCE,
+    })) {
+      const bytes = ahead ?? (await store.read(file.key))
+      if (bytes) yield { name: fileEntry(file.key), size: file.size, bytes: exactly(file, bytes) }
+      // An upload's row comes before its bytes, so an unattached one may still be arriving.
+      else if (file.attached) onMissing(file.key)
+      onProgress((done += file.size))
+    }
+  }
+}
 
 export interface BackupOptions {
   /** Whether a file already at the archive's path may go. */

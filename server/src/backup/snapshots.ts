@@ -4,9 +4,9 @@
 import { randomUUID } from "node:crypto"
 import { once } from "node:events"
 import { rmSync } from "node:fs"
-import { chmod, rm } from "node:fs/promises"
+import { chmod, mkdtemp, rm, symlink } from "node:fs/promises"
 import { createServer, Socket } from "node:net"
-import { join } from "node:path"
+import { basename, dirname, join } from "node:path"
 import { createInterface } from "node:readline"
 import * as z from "zod"
 
@@ -14,7 +14,6 @@ import type { Database } from "#database"
 import { StartupError, type Pausable } from "#platform"
 import { copyRunningDatabase } from "../platform/database/embedded/copy"
 import { markInUse } from "../platform/database/embedded/in-use"
-import { withShortPath } from "../platform/system/local-socket"
 
 /** Each start makes this folder anew, so nothing in it outlives a killed server. */
 const inScratch = (dataDir: string, name: string): string => join(dataDir, "scratch", name)
@@ -92,5 +91,24 @@ export async function requestSnapshot(dataDir: string, onLost: () => void): Prom
       rmSync(folder, { recursive: true, force: true, maxRetries: 3 })
       socket.off("close", onLost).destroy()
     },
+  }
+}
+
+/** macOS allows 103 bytes and Linux 107. Node cuts a longer path short, and says nothing. */
+const MAX_PATH_BYTES = 100
+
+/** Calls `use` with a path to the Unix socket at `path` that is short enough to bind or connect to. */
+async function withShortPath<Result>(
+  path: string,
+  use: (path: string) => Promise<Result>,
+): Promise<Result> {
+  if (Buffer.byteLength(path) <= MAX_PATH_BYTES) return use(path)
+  // TMPDIR can be long too.
+  const shortcut = await mkdtemp("/tmp/field-agency-")
+  try {
+    await symlink(dirname(path), join(shortcut, "to"))
+    return await use(join(shortcut, "to", basename(path)))
+  } finally {
+    await rm(shortcut, { recursive: true })
   }
 }

@@ -1,16 +1,36 @@
 import { existsSync } from "node:fs"
 import { constants } from "node:os"
+import { MB } from "@field-agency/core"
 
 import { readSettings, StartupError, type Settings } from "#platform"
 import { databaseOf } from "../app/server"
+import { checkArchive, type Contents, type Progress } from "../backup/archive"
 import { backUp, removePartial } from "../backup/back-up"
+import { restoreArchive } from "../backup/restore"
 import { requestSnapshot, type Snapshot } from "../backup/snapshots"
-import { claimDataFolder, FolderInUse } from "../platform/system/data-folder"
+import { claimDataFolder, FolderInUse, markDataFolder } from "../platform/system/data-folder"
 import { refuseWrongPermissions } from "../platform/system/folder-access"
 import { actAsOwnerOf } from "../platform/system/folder-owner"
 import type { Command } from "./command"
-import { describeContents, showProgress } from "./progress"
 import { explainFailure, withStorage } from "./storage"
+
+/** On a terminal, one line per stage that fills in. In a log, a line every few seconds. */
+function showProgress(): Progress {
+  const { stderr } = process
+  const everyMs = stderr.isTTY ? 100 : 5000
+  let shown = { stage: "", percent: 0, at: 0 }
+  return (stage, done, total) => {
+    const percent = total ? Math.floor((100 * done) / total) : 100
+    const due = percent === 100 || Date.now() - shown.at >= everyMs
+    if (stage === shown.stage && (percent === shown.percent || !due)) return
+    shown = { stage, percent, at: Date.now() }
+    const ending = stderr.isTTY && percent < 100 ? "\r" : "\n"
+    stderr.write(`${stage.padEnd(8)} ${String(percent).padStart(3)}%${ending}`)
+  }
+}
+
+const describeContents = ({ rows, files, fileBytes }: Contents): string =>
+  `${rows.toLocaleString("en")} records and ${files.toLocaleString("en")} files (${(fileBytes / MB).toFixed(1)} MB)`
 
 /**
  * The embedded database opens in one process at a time. This takes its lock until the process ends,
@@ -74,5 +94,33 @@ export const backup: Command = {
       .catch((error: unknown) => explainFailure("No backup was made", error))
       .finally(() => snapshot?.release())
     console.log(`Backed up ${describeContents(contents)} to ${file}`)
+  },
+}
+
+export const restore: Command = {
+  summary: "Load an archive into the database and storage that the settings name",
+  takesFile: true,
+  flags: { replace: "Delete the records and files that are there now" },
+  async run({ file, flags }) {
+    const settings = readSettings(process.env)
+    const progress = showProgress()
+    const manifest = await checkArchive(file, progress).catch((error: unknown) =>
+      explainFailure("Cannot read the archive", error),
+    )
+    actAsOwnerOf(settings.dataDir)
+    await claimDataFolder(settings.dataDir).catch((error: unknown) => {
+      if (!(error instanceof FolderInUse)) throw error
+      throw new StartupError(`A server is using ${settings.dataDir}. Stop it, then restore.`)
+    })
+
+    const contents = await withStorage(settings, (client, store) =>
+      restoreArchive(client, store, file, manifest, {
+        replace: Boolean(flags.replace),
+        onForeignTable: (name) => console.error(`Left out ${name}, which is not Field Agency's.`),
+        progress,
+      }),
+    ).catch((error: unknown) => explainFailure("The restore did not finish", error))
+    await markDataFolder(settings.dataDir)
+    console.log(`Restored ${describeContents(contents)}, as they were at ${manifest.createdAt}`)
   },
 }

@@ -4,9 +4,8 @@ import { parseArgs } from "node:util"
 
 import { StartupError } from "#platform"
 import { RELEASE } from "../platform/system/release"
-import { backup } from "./backup"
+import { backup, restore } from "./backup"
 import { help, usageOf } from "./command"
-import { restore } from "./restore"
 import { demo, serve } from "./serve"
 
 const COMMANDS = new Map(Object.entries({ serve, demo, backup, restore }))

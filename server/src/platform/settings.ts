@@ -4,7 +4,7 @@ import pg from "pg"
 import * as z from "zod"
 
 import { withExplicitSslMode } from "./database/tls"
-import { LOG_LEVELS, type LogLevel } from "./system/logging"
+import { LOG_LEVELS } from "./system/logging"
 import { isLoopback } from "./system/network"
 import { StartupError } from "./system/startup-error"
 
@@ -111,7 +111,6 @@ export const Environment = z.object({
     .describe("The most that one agency's files may take"),
 })
 
-/** What the operator lets people do. */
 export interface Policy {
   /** `first` allows only one agency. `local` is `open`, but `first` for callers behind a proxy. */
   registration: "open" | "closed" | "first" | "local"
@@ -121,13 +120,7 @@ export interface Policy {
   agencyStorageBytes?: number
 }
 
-export interface S3Settings {
-  endpoint: string
-  bucket: string
-  accessKeyId: string
-  secretAccessKey: string
-  region: string
-}
+export type S3Settings = NonNullable<ReturnType<typeof readS3>>
 
 const S3_REQUIRED = [
   "S3_ENDPOINT",
@@ -136,7 +129,7 @@ const S3_REQUIRED = [
   "S3_SECRET_ACCESS_KEY",
 ] as const
 
-function readS3(data: z.output<typeof Environment>): S3Settings | undefined {
+function readS3(data: z.output<typeof Environment>) {
   const missing = S3_REQUIRED.filter((name) => !data[name])
   if (missing.length === S3_REQUIRED.length && !data.S3_REGION) return undefined
   if (missing.length)
@@ -150,21 +143,9 @@ function readS3(data: z.output<typeof Environment>): S3Settings | undefined {
   }
 }
 
-export interface Settings {
-  port: number
-  host: string
-  dataDir: string
-  logLevel: LogLevel
-  publicUrl?: string
-  trustedProxies?: string[]
-  databaseUrl?: string
-  s3?: S3Settings
-  smtpUrl?: string
-  mailFrom?: string
-  policy: Policy
-}
+export type Settings = ReturnType<typeof readSettings>
 
-export function readSettings(environment: NodeJS.ProcessEnv): Settings {
+export function readSettings(environment: NodeJS.ProcessEnv) {
   const given = Object.fromEntries(Object.entries(environment).filter(([, value]) => value))
   const { data, error } = Environment.safeParse(given)
   if (error)
@@ -173,6 +154,12 @@ export function readSettings(environment: NodeJS.ProcessEnv): Settings {
     )
   const local =
     isLoopback(data.HOST) && (!data.PUBLIC_URL || isLoopback(new URL(data.PUBLIC_URL).hostname))
+  const policy: Policy = {
+    registration: data.REGISTRATION ?? (local ? "local" : "first"),
+    limitsNewAgencies: data.NEW_AGENCY_LIMITS === "on",
+    confirmsAddresses: !!data.SMTP_URL,
+    agencyStorageBytes: data.AGENCY_STORAGE_MB && data.AGENCY_STORAGE_MB * MB,
+  }
   return {
     port: data.PORT,
     host: data.HOST,
@@ -184,11 +171,6 @@ export function readSettings(environment: NodeJS.ProcessEnv): Settings {
     s3: readS3(data),
     smtpUrl: data.SMTP_URL,
     mailFrom: data.MAIL_FROM,
-    policy: {
-      registration: data.REGISTRATION ?? (local ? "local" : "first"),
-      limitsNewAgencies: data.NEW_AGENCY_LIMITS === "on",
-      confirmsAddresses: !!data.SMTP_URL,
-      agencyStorageBytes: data.AGENCY_STORAGE_MB && data.AGENCY_STORAGE_MB * MB,
-    },
+    policy,
   }
 }

@@ -3,6 +3,7 @@ import {
   ASSIGNABLE_STATUSES,
   PERIODS,
   searchTerms,
+  type Agent,
   type AgentFilter,
   type AgentStatus,
   type Audience,
@@ -34,7 +35,6 @@ const PUBLISHED_INDUCTIONS = db
   .where("type", "=", sql.lit("induction"))
   .where("status", "=", sql.lit("published"))
 
-/** The inductions that the agent has still to finish. */
 export const OPEN_INDUCTIONS = eb
   .selectFrom("assignments as s")
   .whereRef("s.agentId", "=", "a.id")
@@ -138,13 +138,12 @@ export async function audienceWhere(
   )
 }
 
-export interface Picked {
-  id: string
-  name: string
-  status: AgentStatus
-}
+type PickedAgent = Pick<Agent, "id" | "name" | "status">
 
-export async function resolveAudience(ctx: AgencyContext, audience: Audience): Promise<Picked[]> {
+export async function resolveAudience(
+  ctx: AgencyContext,
+  audience: Audience,
+): Promise<PickedAgent[]> {
   const agents = AGENTS.select(["id", "name", "status"]).where(await audienceWhere(ctx, audience))
   return ctx.rows(agents.orderBy("name").orderBy("id"))
 }
@@ -152,14 +151,14 @@ export async function resolveAudience(ctx: AgencyContext, audience: Audience): P
 const NAMED_LEFT_OUT = 50
 
 /** Separates those who can be assigned work from the rejected and inactive, who are reported. */
-export function assignable(picked: Picked[]): {
-  takers: Picked[]
+export function assignable(picked: PickedAgent[]): {
+  assignees: PickedAgent[]
   leftOut: number
-  leftOutAgents: Picked[]
+  leftOutAgents: PickedAgent[]
 } {
   const leftOut = picked.filter(({ status }) => !ASSIGNABLE_STATUSES.includes(status))
   return {
-    takers: picked.filter(({ status }) => ASSIGNABLE_STATUSES.includes(status)),
+    assignees: picked.filter(({ status }) => ASSIGNABLE_STATUSES.includes(status)),
     leftOut: leftOut.length,
     leftOutAgents: leftOut
       .slice(0, NAMED_LEFT_OUT)

@@ -3,7 +3,7 @@ import { mkdir, readFile, writeFile } from "node:fs/promises"
 import { join } from "node:path"
 import { expect, test } from "vitest"
 
-import { checkArchive } from "../../src/backup/read-archive"
+import { checkArchive } from "../../src/backup/archive"
 import { knownMigrations, RELEASE } from "../../src/platform/system/release"
 import { runCommand } from "../support/process"
 import { bytesUnder, entriesOf, FIRST_RELEASE, sealArchive, usePlaces } from "./support"

@@ -14,20 +14,16 @@ import {
   type Page,
   type PageQuery,
 } from "@field-agency/core"
-import { sql } from "kysely"
+import { sql, type InferResult } from "kysely"
 import { jsonBuildObject } from "kysely/helpers/postgres"
 
 import { db, expressionsOn, selectPage, type Queries } from "#database"
-import { AGENCY_INFO, hashOf, type Actor, type AgencyInfo, type RequestContext } from "#platform"
+import { AGENCY_INFO, hashOf, type RequestContext } from "#platform"
 import { notFoundProblem, requireRow } from "#records"
 import { readChecklist, readDocuments } from "../agents/queries/documents"
 import { pageOfAssignments, selectAssignments } from "../programs/queries/assignments"
 
-export interface AgentLink {
-  actor: Actor
-  agency: AgencyInfo
-  expired: boolean
-}
+export type AgentLink = InferResult<typeof LINKS>[0] & { expired: boolean }
 
 const { ref } = expressionsOn<{ a: "agents"; l: "private.agent_links" }>()
 
@@ -69,7 +65,6 @@ export function listOwnNotices(ctx: RequestContext, page: PageQuery): Promise<Pa
 const withoutFile = ({ fileKey, fileName, replacedAt, ...state }: AgentDocument): DocumentState =>
   state
 
-/** The signed-in agent, as they see themselves. */
 export async function readOwnProfile(ctx: RequestContext): Promise<OwnProfile> {
   const { id } = ctx.actor
   const agent = await requireRow(ctx, "agents", id, PROFILES.where("id", "=", id))

@@ -1,8 +1,7 @@
 import { api } from "@field-agency/core"
 
 import type { Router } from "#platform"
-import { readDashboard } from "./queries/dashboard"
-import { listAchievement } from "./queries/targets"
+import { listAchievement, readDashboard } from "./queries"
 
 export function serveDashboard(router: Router): void {
   router.serve(api.dashboard.get, (ctx, { query }) => readDashboard(ctx, query))

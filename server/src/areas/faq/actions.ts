@@ -22,7 +22,6 @@ async function setLinks(ctx: RequestContext, entryId: string, itemIds: string[])
   await ctx.run(insertMany("faq_links", links))
 }
 
-/** The steps that creating and editing an entry share, once its own row is written. */
 async function finishEntry(ctx: RequestContext, id: string, itemIds?: string[]): Promise<FaqEntry> {
   if (itemIds) await setLinks(ctx, id, itemIds)
   await takeAdvisoryLock(ctx, "faq_entries")

@@ -2,9 +2,8 @@ import { api, FILE_TYPES, fileKindOf, LIMITS, Problem } from "@field-agency/core
 
 import type { Router } from "#platform"
 import { selectFile } from "../../shared/files/attachments"
-import { filePart } from "../../shared/files/multipart"
-import { previewOf } from "../../shared/files/preview"
-import { receiveFile } from "../../shared/files/receive"
+import { previewOf } from "../../shared/files/photos"
+import { filePart, receiveFile } from "../../shared/files/receive"
 import { sendFile } from "../../shared/files/send"
 import { UrlSigner } from "../../shared/files/signing"
 import { deleteFile } from "./actions"

@@ -5,15 +5,15 @@ import {
   MeetingFields,
   Problem,
   startFault,
-  type api,
   type Audience,
-  type Checked,
   type Meeting,
   type MeetingChange,
+  type NewMeeting,
   type SavedMeeting,
 } from "@field-agency/core"
+import { sql } from "kysely"
 
-import { allIds, columnOf, db } from "#database"
+import { allIds, db } from "#database"
 import { notifyAll, wording } from "#notices"
 import type { RequestContext } from "#platform"
 import { deleteRecord, existingIds, lockRecord, refuseForeign, updateRecord } from "#records"
@@ -31,19 +31,15 @@ async function setInvitees(
 ): Promise<LeftOut> {
   const picked = await resolveAudience(ctx, audience)
   const staying = picked.map((agent) => agent.id).filter((agentId) => invited.has(agentId))
-  const { takers, ...leftOut } = assignable(picked.filter((agent) => !invited.has(agent.id)))
-  if (staying.length + takers.length === 0)
+  const { assignees, ...leftOut } = assignable(picked.filter((agent) => !invited.has(agent.id)))
+  if (staying.length + assignees.length === 0)
     throw Problem.onField("agentIds", "Choose at least one agent who is not rejected or inactive.")
   const invitees = db.deleteFrom("meeting_invitees").where("meetingId", "=", id)
   await ctx.run(invitees.where("agentId", "<>", allIds(staying)))
-  const added = db.selectNoFrom(({ fn, val }) => [
-    val(id).as("meetingId"),
-    fn("unnest", [columnOf("uuid", takers, "id")]).as("agentId"),
-  ])
-  await ctx.run(
-    db.insertInto("meeting_invitees").columns(["meetingId", "agentId"]).expression(added),
-  )
-  ctx.analyzeAfterCommit(takers.length, "meeting_invitees", "notices")
+  const added = sql`select ${id}, unnest(${assignees.map((agent) => agent.id)}::uuid[])`
+  const insert = db.insertInto("meeting_invitees").columns(["meetingId", "agentId"])
+  await ctx.run(insert.expression(added))
+  ctx.analyzeAfterCommit(assignees.length, "meeting_invitees", "notices")
   return leftOut
 }
 
@@ -88,8 +84,8 @@ async function notifyInvitees(
   const added = [...are].filter((id) => !were.has(id))
   const removed = [...were].filter((id) => !are.has(id))
   const staying = [...are].filter((id) => were.has(id))
-  const notify = (news: "new" | "changed" | "cancelled", ids: string[], meeting?: Meeting) =>
-    meeting && notifyAll(ctx, ids, wording.meeting(news, meeting, ctx.agency.timeZone))
+  const notify = (change: "new" | "changed" | "cancelled", ids: string[], meeting?: Meeting) =>
+    meeting && notifyAll(ctx, ids, wording.meeting(change, meeting, ctx.agency.timeZone))
 
   await notify("new", added, after)
   await notify("cancelled", removed, before)
@@ -103,10 +99,7 @@ async function lockMeeting(ctx: RequestContext, id: string, version?: number): P
   return readMeeting(ctx, id)
 }
 
-export async function createMeeting(
-  ctx: RequestContext,
-  given: Checked<typeof api.meetings.create, "body">,
-): Promise<SavedMeeting> {
+export async function createMeeting(ctx: RequestContext, given: NewMeeting): Promise<SavedMeeting> {
   const { id = randomUUID(), title, purpose, startAt, durationMin, joinUrl } = given
   checkStart(ctx, startAt)
   const row = { id, title, purpose, startAt, durationMin, joinUrl }

@@ -1,10 +1,10 @@
-import type { api, Checked, Meeting, MeetingSummary, Page } from "@field-agency/core"
+import type { MeetingQuery, MeetingSummary, Page } from "@field-agency/core"
 import { sql } from "kysely"
 import { jsonBuildObject } from "kysely/helpers/postgres"
 
 import { allOf, COUNT, db, expressionsOn, jsonArray, scalar, selectPage } from "#database"
 import type { RequestContext } from "#platform"
-import { requireRow } from "#records"
+import { readerOf } from "#records"
 
 const NAMED_INVITEES = 50
 
@@ -28,7 +28,7 @@ const DETAILS = SUMMARIES.select([
 
 export function listMeetings(
   ctx: RequestContext,
-  query: Checked<typeof api.meetings.list, "query">,
+  query: MeetingQuery,
 ): Promise<Page<MeetingSummary>> {
   const { when, status } = query
   const past = when === "past"
@@ -38,5 +38,4 @@ export function listMeetings(
   return selectPage(ctx, meetings, query, { order: ["m.startAt", "m.id"], descending: past })
 }
 
-export const readMeeting = (ctx: RequestContext, id: string): Promise<Meeting> =>
-  requireRow(ctx, "meetings", id, DETAILS.where("id", "=", id))
+export const readMeeting = readerOf("meetings", DETAILS)

@@ -1,17 +1,10 @@
-import type {
-  AgentPayout,
-  Page,
-  PageQuery,
-  PayoutBatch,
-  PayoutSummary,
-  PeriodTotals,
-} from "@field-agency/core"
+import type { AgentPayout, Page, PageQuery, PayoutSummary, PeriodTotals } from "@field-agency/core"
 import { sql } from "kysely"
 import { jsonBuildObject } from "kysely/helpers/postgres"
 
 import { db, expressionsOn, jsonArray, scalar, selectPage } from "#database"
 import type { AgencyContext } from "#platform"
-import { requireIds, requireRow } from "#records"
+import { readerOf, requireIds } from "#records"
 
 const eb = expressionsOn<{ b: "payout_batches" }>()
 const BY_PERIOD = ["b.period", "b.position"] as const
@@ -57,8 +50,7 @@ export function listBatches(
   return selectPage(ctx, batches, query, { order: BY_PERIOD, descending: true })
 }
 
-export const readBatch = (ctx: AgencyContext, id: string): Promise<PayoutBatch> =>
-  requireRow(ctx, "payout_batches", id, BATCHES.where("id", "=", id))
+export const readBatch = readerOf("payout_batches", BATCHES)
 
 export const readPeriodTotals = (ctx: AgencyContext): Promise<PeriodTotals[]> =>
   ctx.rows(PERIOD_TOTALS.orderBy("period", "desc"))

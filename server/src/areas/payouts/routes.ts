@@ -1,7 +1,7 @@
 import { api } from "@field-agency/core"
 
 import type { Router } from "#platform"
-import { createBatch, deleteBatch, editBatch, finaliseBatch } from "./actions/batches"
+import { createBatch, deleteBatch, editBatch, finaliseBatch } from "./actions"
 import { listAgentPayouts, listBatches, readBatch, readPeriodTotals } from "./queries"
 
 export function servePayouts(router: Router): void {

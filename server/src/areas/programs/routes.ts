@@ -3,7 +3,7 @@ import { api, LIMITS } from "@field-agency/core"
 import { varies } from "#database"
 import { csvDownload, csvLines, type RequestContext, type Router } from "#platform"
 import { checkVersion } from "#records"
-import { readSmallFile } from "../../shared/files/multipart"
+import { readSmallFile } from "../../shared/files/receive"
 import { assign, reschedule, unassign } from "./actions/assigning"
 import {
   changeProgramStatus,
@@ -52,8 +52,8 @@ function serveProgressExport(router: Router): void {
     })
     let lines = ""
     for (let from = 0; from < agents.length && !reply.raw.destroyed; from += AGENTS_AT_ONCE) {
-      const ids = agents.slice(from, from + AGENTS_AT_ONCE).map(({ id }) => id)
-      lines += csvLines(await transact((ctx) => readExportRows(ctx, ids, where)))
+      const batch = agents.slice(from, from + AGENTS_AT_ONCE)
+      lines += csvLines(await transact((ctx) => readExportRows(ctx, batch, where)))
     }
     return csvDownload(reply, `progress-${today}.csv`, [EXPORT_HEADINGS]) + lines
   })

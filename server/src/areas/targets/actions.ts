@@ -3,9 +3,8 @@ import {
   periodInOrder,
   Problem,
   TargetFields,
-  type api,
   type Audience,
-  type Checked,
+  type NewTarget,
   type SavedTarget,
   type TargetAssignment,
   type TargetChange,
@@ -14,7 +13,7 @@ import {
 import { sql } from "kysely"
 
 import { anyId, db, expressionsOn, NEXT_VERSION } from "#database"
-import { notifyAll } from "#notices"
+import { formatQuantity, notifyAll, wording } from "#notices"
 import { parse, type RequestContext } from "#platform"
 import { deleteRecord, lockRecord, touch, updateRecord } from "#records"
 import { assignable, resolveAudience } from "../../shared/agent-filters"
@@ -22,17 +21,16 @@ import { attachFile, discardFiles } from "../../shared/files/attachments"
 import { addHistory } from "../../shared/history"
 import { lockAgent } from "../agents/queries/agents"
 import { readTarget, readTargetAssignment } from "./queries"
-import { spellQuantity, targetWording } from "./wording"
 
 const eb = expressionsOn<{ files: "files" }>()
 
 /** Groups are expanded now, so people who join one later are not included. */
 async function assign(ctx: RequestContext, id: string, audience: Audience): Promise<SavedTarget> {
-  const { takers, leftOut } = assignable(await resolveAudience(ctx, audience))
+  const { assignees, leftOut } = assignable(await resolveAudience(ctx, audience))
   const agents = db
     .selectFrom("agents")
     .select([sql.val(id).as("targetId"), "id", "name"])
-    .where("id", "=", anyId(takers.map((agent) => agent.id)))
+    .where("id", "=", anyId(assignees.map((agent) => agent.id)))
   const insert = db
     .insertInto("target_assignments")
     .columns(["targetId", "agentId", "agentName"])
@@ -44,7 +42,7 @@ async function assign(ctx: RequestContext, id: string, audience: Audience): Prom
     subject: target.product,
     note: target.periodEnd,
   })
-  await notifyAll(ctx, added, targetWording.assigned(target))
+  await notifyAll(ctx, added, wording.target("New", id, target))
   ctx.analyzeAfterCommit(added.length, "targets", "target_assignments")
   ctx.publish({ type: "target.changed", targetId: id })
   return { ...target, leftOut }
@@ -55,8 +53,7 @@ async function editTerms(ctx: RequestContext, id: string, change: TargetChange):
   const before = await readTarget(ctx, id)
   const terms = parse(TargetFields.check(periodInOrder), { ...before, ...change })
   if (TargetFields.keyof().options.every((field) => terms[field] === before[field])) return false
-  const { product, unit, goalValue, periodStart, periodEnd } = terms
-  await updateRecord(ctx, "targets", id, { product, unit, goalValue, periodStart, periodEnd })
+  await updateRecord(ctx, "targets", id, terms)
   // A review that was begun under the old terms is now stale.
   const open = db
     .updateTable("target_assignments")
@@ -64,14 +61,11 @@ async function editTerms(ctx: RequestContext, id: string, change: TargetChange):
     .where("targetId", "=", id)
     .where("status", "<>", sql.lit("approved"))
   const agentIds = (await ctx.rows(open.returning("agentId"))).map(({ agentId }) => agentId)
-  await notifyAll(ctx, agentIds, targetWording.changed({ ...terms, id }))
+  await notifyAll(ctx, agentIds, wording.target("Changed", id, terms))
   return true
 }
 
-export async function createTarget(
-  ctx: RequestContext,
-  given: Checked<typeof api.targets.create, "body">,
-): Promise<SavedTarget> {
+export async function createTarget(ctx: RequestContext, given: NewTarget): Promise<SavedTarget> {
   const { id = randomUUID(), product, unit, goalValue, periodStart, periodEnd } = given
   const row = { id, product, unit, goalValue, periodStart, periodEnd }
   await ctx.run(db.insertInto("targets").values(row))
@@ -139,7 +133,7 @@ export async function submitTarget(
   })
   await addHistory(ctx, [agentId], "target.submitted", {
     subject: product,
-    note: spellQuantity(achievedValue, unit),
+    note: formatQuantity(achievedValue, unit),
   })
   ctx.publish({ type: "target.submitted", targetId, agentId, assignmentId: id })
   return readTargetAssignment(ctx, id)
@@ -164,7 +158,7 @@ export async function review(
     reviewedBy: ctx.actor.id,
     reviewedAt: ctx.now,
   })
-  const achieved = spellQuantity(achievedValue!, unit)
+  const achieved = formatQuantity(achievedValue!, unit)
   await addHistory(ctx, [agentId], note ? "target.returned" : "target.approved", {
     subject: product,
     note: note ?? achieved,
@@ -173,8 +167,8 @@ export async function review(
     ctx,
     [agentId],
     note
-      ? targetWording.returned(targetId, product, note)
-      : targetWording.approved(product, achieved),
+      ? wording.resultReturned(targetId, product, note)
+      : wording.resultApproved(product, achieved),
   )
   ctx.publish({ type: "target.changed", targetId, agentId })
   return readTargetAssignment(ctx, id)

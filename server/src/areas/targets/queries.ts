@@ -21,7 +21,7 @@ import {
   type PageBounds,
 } from "#database"
 import type { AgencyContext } from "#platform"
-import { requireIds, requireRow } from "#records"
+import { readerOf, requireIds, requireRow } from "#records"
 import { inGroup } from "../../shared/agent-filters"
 
 const eb = expressionsOn<{ s: "target_assignments"; t: "targets" }>()
@@ -46,8 +46,7 @@ const TARGETS = db
   .selectFrom("targets as t")
   .select(["t.id", ...TERMS, "t.version", scalar(AGENT_COUNT).as("agentCount")])
 
-export const readTarget = (ctx: AgencyContext, id: string): Promise<Target> =>
-  requireRow(ctx, "targets", id, TARGETS.where("t.id", "=", id))
+export const readTarget = readerOf("targets", TARGETS)
 
 export const listTargets = (ctx: AgencyContext, query: PageQuery): Promise<Page<Target>> =>
   selectPage(ctx, TARGETS, query, { order: ["t.periodEnd", "t.id"], descending: true })

@@ -1,25 +1,25 @@
 import { randomUUID } from "node:crypto"
 import {
   applyItemChanges,
-  LIMITS,
   mergeShares,
   Problem,
   reportShare,
+  sharesOf,
   splitFault,
   TaskStatus,
   taskStatusOf,
   withWholeShare,
   type AgentTask,
-  type api,
-  type Checked,
   type GivenShare,
+  type NewTask,
   type ShareProgress,
   type Task,
   type TaskChange,
 } from "@field-agency/core"
 import { sql } from "kysely"
+import * as z from "zod"
 
-import { allIds, arrayOf, db, insertMany, unnest } from "#database"
+import { allIds, db, insertMany, unnest } from "#database"
 import { notifyAgents, wording } from "#notices"
 import type { RequestContext } from "#platform"
 import {
@@ -34,14 +34,18 @@ import {
 import { assignable, resolveAudience } from "../../shared/agent-filters"
 import { readShare, readTask } from "./queries"
 
+/** An edit by item can leave too few or too many shares, so the count is checked again. */
+const SHARE_LIST = sharesOf(z.unknown())
+
 type TaskBrief = Pick<Task, "id" | "title" | "dueDate" | "totalQty">
 
 /** `offset 0` keeps each test an index probe, where a join would read every share. */
 async function updateTaskStatus(ctx: RequestContext, taskId: string): Promise<void> {
   const shares = db.selectFrom("task_shares").select("status").where("taskId", "=", taskId)
+  const statuses = TaskStatus.options.map((found) => ({ found }))
   const present = await ctx.rows(
     db
-      .selectFrom(unnest("statuses", { found: arrayOf("text", TaskStatus.options) }))
+      .selectFrom(unnest("statuses", statuses, { found: "text" }))
       .select("found")
       .where((eb) => eb.exists(shares.where("status", "=", eb.ref("found")).offset(sql.lit(0)))),
   )
@@ -57,9 +61,9 @@ async function checkAssignable(
   field: string,
 ): Promise<void> {
   await requireIds(ctx, "agents", agentIds, field)
-  const [barred] = assignable(await resolveAudience(ctx, { agentIds })).leftOutAgents
-  if (barred)
-    throw Problem.onField(field, `${barred.name} is ${barred.status} and cannot take a task.`)
+  const [refused] = assignable(await resolveAudience(ctx, { agentIds })).leftOutAgents
+  if (refused)
+    throw Problem.onField(field, `${refused.name} is ${refused.status} and cannot take a task.`)
 }
 
 function notifyAssignees(
@@ -71,12 +75,6 @@ function notifyAssignees(
     ctx,
     shares.flatMap(({ agentId, qty }) => (agentId ? { agentId, ...wording.task(task, qty) } : [])),
   )
-}
-
-function shareCountFault(count: number): string | undefined {
-  if (count === 0) return "Choose at least one agent."
-  const most = LIMITS.sharesPerTask
-  return count > most ? `Choose at most ${most.toLocaleString("en")} agents.` : undefined
 }
 
 /** Replaces a task's shares. One that stays keeps its id and its progress. */
@@ -102,7 +100,8 @@ async function setShares(
   const newAgentIds = agentIds.filter((id) => !byAgent.has(id))
   await checkAssignable(ctx, newAgentIds, "shares")
 
-  const fault = shareCountFault(given.length) ?? splitFault(task.totalQty, given)
+  const fault =
+    SHARE_LIST.safeParse(given).error?.issues[0]?.message ?? splitFault(task.totalQty, given)
   if (fault) throw refuse(fault)
 
   const shares = withWholeShare(task.totalQty, given).map(({ id = "", agentId, qty }, position) => {
@@ -141,10 +140,7 @@ async function setShares(
   await notifyAssignees(ctx, task, changed)
 }
 
-export async function createTask(
-  ctx: RequestContext,
-  given: Checked<typeof api.tasks.create, "body">,
-): Promise<Task> {
+export async function createTask(ctx: RequestContext, given: NewTask): Promise<Task> {
   const { id = randomUUID(), title, description = "", dueDate = null, totalQty = null } = given
   const task = { id, title, description, dueDate, totalQty, createdAt: ctx.now }
   await ctx.run(db.insertInto("tasks").values(task))

@@ -68,10 +68,8 @@ export async function listTasks(
 
 export async function readTask(ctx: RequestContext, id: string): Promise<Task> {
   const summary = SUMMARIES.select(overdue(ctx, "t.status")).where("t.id", "=", id)
-  const [task, shares] = await Promise.all([
-    requireRow(ctx, "tasks", id, summary),
-    ctx.rows(SHARES.where("s.taskId", "=", id).orderBy("s.position")),
-  ])
+  const task = await requireRow(ctx, "tasks", id, summary)
+  const shares = await ctx.rows(SHARES.where("s.taskId", "=", id).orderBy("s.position"))
   return { ...task, shares }
 }
 

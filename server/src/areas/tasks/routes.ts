@@ -18,8 +18,8 @@ export function serveTasks(router: Router): void {
   })
 
   router.serve(api.tasks.assignees, async (ctx, { body }) => {
-    const { takers, leftOut } = assignable(await resolveAudience(ctx, body))
-    return { agents: takers.map(({ id, name }) => ({ id, name })), leftOut }
+    const { assignees, leftOut } = assignable(await resolveAudience(ctx, body))
+    return { agents: assignees.map(({ id, name }) => ({ id, name })), leftOut }
   })
 
   router.serve(api.tasks.ofAgent, async (ctx, { params: { id }, query }) => {

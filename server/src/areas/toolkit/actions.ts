@@ -109,7 +109,6 @@ export async function deleteItem(ctx: RequestContext, id: string, version?: numb
   ctx.publish({ type: "toolkit.changed" })
 }
 
-/** Counts the signed-in agent's view of an item. */
 export async function addView(ctx: RequestContext, id: string): Promise<ToolkitView> {
   await requireIds(ctx, "toolkit_items", [id])
   const count = db

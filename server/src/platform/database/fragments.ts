@@ -40,16 +40,6 @@ export const containing = (text: string): string => `%${text.replace(/[\\%_]/g, 
 export const arrayOf = <Value>(type: string, values: readonly Value[]): RawBuilder<Value[]> =>
   sql`${values}::${sql.raw(type)}[]`
 
-/** One property of every row as an array parameter, for `unnest`. */
-export function columnOf<Row, Key extends keyof Row>(
-  type: string,
-  rows: Row[],
-  key: Key,
-): RawBuilder<Row[Key][]> {
-  const values = rows.map((row) => row[key])
-  return arrayOf(type, values)
-}
-
 /** For `where("id", "=", anyId(ids))`. */
 export const anyId = (ids: readonly string[]): RawBuilder<string> => sql`any(${ids}::uuid[])`
 
@@ -67,15 +57,17 @@ export const scalar = <Row>(query: Expression<Row>): RawBuilder<Row[keyof Row]> 
 export const jsonArray = <Row>(query: Expression<Row>): RawBuilder<Row[keyof Row][]> =>
   sql`to_json(array${query})`
 
-/** Lists of equal length as a table. `ordinality` numbers its rows from 1. */
-export function unnest<Row, Alias extends string>(
+/** Rows as a table, with one array parameter for each column in `types`. `ordinality` counts from 1. */
+export function unnest<Row, Key extends keyof Row & string, Alias extends string>(
   alias: Alias,
-  columns: { [Column in keyof Row]: Expression<Row[Column][]> },
-): AliasedRawBuilder<Row & { ordinality: number }, Alias> {
-  const names = sql.join(Object.keys(columns).map((name) => sql.id(name)))
-  return sql<never>`unnest(${sql.join(Object.values(columns))}) with ordinality`.as<Alias>(
-    sql`${sql.id(alias)} (${names}, ordinality)`,
-  )
+  rows: readonly Row[],
+  types: Record<Key, string>,
+): AliasedRawBuilder<Pick<Row, Key> & { ordinality: number }, Alias> {
+  const keys = Object.keys(types) as Key[]
+  const valuesOf = (key: Key): unknown[] => rows.map((row) => row[key])
+  const arrays = sql.join(keys.map((key) => arrayOf(types[key], valuesOf(key))))
+  const names = sql`${sql.id(alias)} (${sql.join(keys.map((key) => sql.id(key)))}, ordinality)`
+  return sql<never>`unnest(${arrays}) with ordinality`.as<Alias>(names)
 }
 
 /**

@@ -75,7 +75,6 @@ export async function requireIds(
   throw problem.with({ missingIds: named.filter((id) => !existing.has(id)) })
 }
 
-/** Those of the ids that name one of this agency's records. */
 export async function existingIds(tx: Queries, table: Table, ids: string[]): Promise<string[]> {
   if (ids.length === 0) return []
   const found = await tx.rows(db.selectFrom(table).select("id").where("id", "=", anyId(ids)))

@@ -11,7 +11,6 @@ export function withExplicitSslMode(url: string): string {
 
 const UNKNOWN_AUTHORITY = /SELF_SIGNED_CERT|^UNABLE_TO_(VERIFY_LEAF_SIGNATURE|GET_ISSUER_CERT)/
 
-/** What to add to the message of a failed connection. */
 export const certificateAdvice = (code = ""): string =>
   UNKNOWN_AUTHORITY.test(code)
     ? ".\nA managed database often has a certificate authority of its own. Download its certificate from your provider, and end DATABASE_URL with ?sslmode=require&sslrootcert=/path/to/ca.pem"

@@ -4,7 +4,6 @@ import ipaddr from "ipaddr.js"
 const FORWARDING_HEADER =
   /^(forwarded|via|x-forwarded-.+|x-real-ip|(x|true)-client-ip|cf-connecting-ip)$/
 
-/** Whether a proxy or a tunnel says that it passed this request on. */
 export const wasForwarded = ({ headers }: FastifyRequest): boolean =>
   Object.keys(headers).some((name) => FORWARDING_HEADER.test(name))
 

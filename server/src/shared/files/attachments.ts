@@ -7,7 +7,6 @@ import { requireRow } from "#records"
 
 const DISCARD = db.updateTable("files").set({ discardAt: "-infinity" })
 
-/** The files that have not been discarded. */
 export const availableFiles = (now: Date) =>
   db
     .selectFrom("files")

@@ -1,9 +1,14 @@
+import { rm, writeFile } from "node:fs/promises"
+import { buffer } from "node:stream/consumers"
 import { isDeepStrictEqual } from "node:util"
 import { fitPhoto, MB, PHOTO_LIMITS, Problem, type PhotoSize } from "@field-agency/core"
 import sharp, { type Metadata, type Sharp } from "sharp"
 
+import type { Services } from "#platform"
+import type { ByteRange } from "../../platform/storage/store"
 import type { PictureQueue } from "../../platform/system/picture-queue"
 import { runWorker } from "../../platform/system/run-worker"
+import type { StoredFile } from "./attachments"
 import { checkPixels, MAX_MEGAPIXELS } from "./photo-limit"
 
 const QUALITY = 78
@@ -22,13 +27,13 @@ interface PhotoFile {
   stored?: boolean
 }
 
-export interface RenderedPhoto {
+interface RenderedPhoto {
   bytes: Buffer
   extension: "jpg" | "png"
 }
 
 /** Reads only the header, and decodes nothing. */
-export const readPhotoHeader = (input: string | Buffer): Promise<Metadata> =>
+const readPhotoHeader = (input: string | Buffer): Promise<Metadata> =>
   sharp(input, { failOn: "none", limitInputPixels: false }).metadata()
 
 function megapixelLimit({ format, isProgressive, chromaSubsampling }: Metadata): number {
@@ -48,7 +53,7 @@ function checkHeader(header: Metadata): void {
   checkPixels(header, megapixelLimit(header))
 }
 
-export const fitsStoredSize = ({ width, height }: PhotoSize): boolean =>
+const fitsStoredSize = ({ width, height }: PhotoSize): boolean =>
   isDeepStrictEqual(fitPhoto({ width, height }, PHOTO_LIMITS.storedPixels), { width, height })
 
 /** Rotating and resizing share one pipeline, so a JPEG shrinks as it loads and is rotated once small. */
@@ -91,5 +96,34 @@ export async function renderPhoto(queue: PictureQueue, photo: PhotoFile): Promis
   } catch (error) {
     if (error instanceof Problem || (error as NodeJS.ErrnoException).syscall) throw error
     throw new Problem("unsupported_type", "That photo is cut off or damaged. Take it again.")
+  }
+}
+
+/** Enough for the header of nearly every photo, so that one that fits never waits in the queue. */
+const HEADER_BYTES = 128 * 1024
+
+/**
+ * A copy that a phone can draw, for a photo that an earlier release stored at the camera's size.
+ * Undefined if the stored photo will do. The stored file is never changed.
+ */
+export async function previewOf(
+  { files, pictureQueue }: Services,
+  key: string,
+  { mimeType, sizeBytes }: StoredFile,
+): Promise<RenderedPhoto | undefined> {
+  async function read(range?: ByteRange) {
+    const bytes = await files.read(key, range)
+    if (!bytes) throw new Problem("file_unavailable")
+    return bytes
+  }
+  const start = await buffer(await read({ start: 0, end: Math.min(HEADER_BYTES, sizeBytes) - 1 }))
+  if (await readPhotoHeader(start).then(fitsStoredSize, () => false)) return undefined
+
+  const path = files.scratchPath()
+  try {
+    await writeFile(path, await read(), { mode: 0o600 })
+    return await renderPhoto(pictureQueue, { path, mimeType, stored: true })
+  } finally {
+    await rm(path, { force: true })
   }
 }

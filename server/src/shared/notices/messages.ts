@@ -1,7 +1,7 @@
 import { PERIODS } from "@field-agency/core"
 import { sql, type InferResult } from "kysely"
 
-import { anyId, anyOf, columnOf, db, expressionsOn, unnest, type Queries } from "#database"
+import { anyId, anyOf, db, expressionsOn, unnest, type Queries } from "#database"
 import { afterDays, afterMinutes, createSecret, type Services } from "#platform"
 
 const FIRST_OWNER = expressionsOn<{ n: "notices" }>()
@@ -65,10 +65,7 @@ export async function prepareDeliveries(
     }
     deliveries.push({ ...notice, linkHash: hash, linkPath })
   }
-  const links = unnest("l", {
-    hash: columnOf("bytea", agentLinks, "hash"),
-    agentId: columnOf("uuid", agentLinks, "agentId"),
-  })
+  const links = unnest("l", agentLinks, { hash: "bytea", agentId: "uuid" })
   const rows = db
     .selectFrom(links)
     .select(["hash", "agentId", sql`${invitationExpiry}::timestamptz`.as("expiresAt")])

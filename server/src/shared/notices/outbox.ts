@@ -1,7 +1,7 @@
 import { ASSIGNABLE_STATUSES } from "@field-agency/core"
 import { sql, type NotNull } from "kysely"
 
-import { columnOf, db, unnest, type Queries } from "#database"
+import { db, unnest, type Queries } from "#database"
 import type { AgencyContext } from "#platform"
 import type { Wording } from "./wording"
 
@@ -19,14 +19,14 @@ export async function notifyAgents(
   notices: (Wording & { agentId: string })[],
 ): Promise<void> {
   if (notices.length === 0) return
-  const given = unnest("n", {
-    agentId: columnOf("uuid", notices, "agentId"),
-    kind: columnOf("text", notices, "kind"),
-    title: columnOf("text", notices, "title"),
-    body: columnOf("text", notices, "body"),
-    topic: columnOf("text", notices, "topic"),
-    topicId: columnOf("uuid", notices, "topicId"),
-    staleAt: columnOf("timestamptz", notices, "staleAt"),
+  const given = unnest("n", notices, {
+    agentId: "uuid",
+    kind: "text",
+    title: "text",
+    body: "text",
+    topic: "text",
+    topicId: "uuid",
+    staleAt: "timestamptz",
   })
   const copied = ["agentId", "kind", "title", "body", "topic", "topicId", "staleAt"] as const
   const now = sql`${ctx.now}::timestamptz`

@@ -1,7 +1,7 @@
 import { PERIODS, type MailFailure } from "@field-agency/core"
 import { sql } from "kysely"
 
-import { anyId, columnOf, db, expressionsOn, unnest, type Queries } from "#database"
+import { anyId, db, expressionsOn, unnest, type Queries } from "#database"
 import { afterDays, afterMinutes } from "#platform"
 import { lockRecords } from "#records"
 import { deleteLinks, type Delivery } from "./messages"
@@ -70,15 +70,15 @@ async function updateRecipients(
     }
   })
   if (results.length === 0) return []
-  const resultRows = unnest("r", {
-    id: columnOf("uuid", results, "id"),
-    agencyId: columnOf("uuid", results, "agencyId"),
-    agentId: columnOf("uuid", results, "agentId"),
-    email: columnOf("text", results, "email"),
-    invites: columnOf("boolean", results, "invites"),
-    state: columnOf("text", results, "state"),
-    paused: columnOf("boolean", results, "paused"),
-    failure: columnOf("jsonb", results, "failure"),
+  const resultRows = unnest("r", results, {
+    id: "uuid",
+    agencyId: "uuid",
+    agentId: "uuid",
+    email: "text",
+    invites: "boolean",
+    state: "text",
+    paused: "boolean",
+    failure: "jsonb",
   })
   const agents = db
     .updateTable("agents as a")
@@ -148,11 +148,11 @@ export async function saveOutcomes(
       refund: attempt?.uncounted ? 1 : 0,
     }
   })
-  const nextRows = unnest("r", {
-    id: columnOf("uuid", next, "id"),
-    dueAt: columnOf("timestamptz", next, "dueAt"),
-    refusedAt: columnOf("timestamptz", next, "refusedAt"),
-    refund: columnOf("int", next, "refund"),
+  const nextRows = unnest("r", next, {
+    id: "uuid",
+    dueAt: "timestamptz",
+    refusedAt: "timestamptz",
+    refund: "int",
   })
   const reschedule = db
     .updateTable("notices as n")

@@ -77,7 +77,6 @@ const FAULTS: Partial<Record<Refusal["fault"], string>> = {
   unreachable: "The mail server in SMTP_URL cannot be reached",
 }
 
-/** The start-up line for a mail server that will not take mail, if that is so. */
 export async function describeMailFault(services: Services): Promise<string | undefined> {
   const refusal = await checkMailServer(services)
   return (

@@ -1,4 +1,4 @@
-import { PERIODS, type Day, type Meeting, type Task } from "@field-agency/core"
+import { PERIODS, type Day, type Meeting, type TargetFields, type Task } from "@field-agency/core"
 
 import { afterMinutes, formatDateTime, formatDay } from "#platform"
 
@@ -31,6 +31,9 @@ type Titled = { id: string; title: string }
 type Labelled = { id: string; label: string }
 
 const due = (dueDate: Day | null): string => (dueDate ? ` It is due on ${formatDay(dueDate)}.` : "")
+
+export const formatQuantity = (value: number, unit: string): string =>
+  `${value.toLocaleString("en", { maximumFractionDigits: 6 })} ${unit}`
 
 const MEETING_TITLES = {
   new: "Meeting",
@@ -138,6 +141,25 @@ export const wording = {
     topicId: id,
     title: `Task: ${title}`,
     body: `You have been given "${title}".${qty ? ` Your share is ${qty}.` : ""}${due(dueDate)}`,
+  }),
+  target: (change: "New" | "Changed", id: string, terms: TargetFields): Wording => ({
+    kind: "assignment",
+    topic: "target",
+    topicId: id,
+    title: `${change} target: ${terms.product}`,
+    body: `Your goal is ${formatQuantity(terms.goalValue, terms.unit)}, from ${formatDay(terms.periodStart)} to ${formatDay(terms.periodEnd)}.`,
+  }),
+  resultApproved: (product: string, achieved: string): Wording => ({
+    kind: "decision",
+    title: `Approved: ${product}`,
+    body: `Your result of ${achieved} was approved.`,
+  }),
+  resultReturned: (targetId: string, product: string, note: string): Wording => ({
+    kind: "decision",
+    topic: "returned_result",
+    topicId: targetId,
+    title: `Returned: ${product}`,
+    body: `Your result was returned: ${note}\nYou can submit again.`,
   }),
   unfinished({ id, title }: Titled, dueDate: Day | null, today: Day): Wording {
     const overdue = dueDate && dueDate < today

@@ -5,7 +5,7 @@ import { sql } from "kysely"
 import { db, NEXT_VERSION } from "#database"
 import { checkTimeZone, type Call, type RequestContext, type Services } from "#platform"
 import { lockRecord } from "#records"
-import { checkCurrencyChange } from "../../payouts/actions/batches"
+import { checkCurrencyChange } from "../../payouts/actions"
 import { ACCOUNTS, AGENCY_COLUMNS } from "../queries"
 import { checkMayRegister, isLocalCaller } from "./registration"
 

@@ -3,7 +3,7 @@
 import { eachAgentField, type AnswerOf, type api } from "@field-agency/core"
 import { sql, type Selectable } from "kysely"
 
-import { anyId, anyOf, arrayOf, db, unnest, type Queries, type Tables } from "#database"
+import { anyId, anyOf, db, unnest, type Queries, type Tables } from "#database"
 import type { Services } from "#platform"
 
 type Fields = Record<string, unknown>
@@ -137,12 +137,11 @@ export async function eraseFromEarlierAnswers(
       const own = rows.filter((row) => row.agencyId === agencyId)
       await eraseMissing(tx, agencyId, own)
     }
-    const callerIds = rows.map(({ callerId }) => callerId)
     const deleted = db
-      .selectFrom(unnest("caller", { id: arrayOf("uuid", callerIds) }))
-      .leftJoin("agents", "agents.id", "caller.id")
-      .leftJoin("private.accounts as account", "account.id", "caller.id")
-      .select("caller.id")
+      .selectFrom(unnest("caller", rows, { callerId: "uuid" }))
+      .leftJoin("agents", "agents.id", "caller.callerId")
+      .leftJoin("private.accounts as account", "account.id", "caller.callerId")
+      .select("caller.callerId")
       .where("agents.id", "is", null)
       .where("account.id", "is", null)
     await tx.run(db.deleteFrom("idempotency_keys").where("callerId", "=", anyOf(deleted)))

@@ -62,7 +62,6 @@ function candidates(row: string[]): Record<Field, number[]> {
   return found
 }
 
-/** The headings that a row would need to be the heading row. */
 export function lackingHeadings(row: string[]): string[] {
   const found = candidates(row)
   const present = { ...found, name: [...found.name, ...found.firstName] }

@@ -79,8 +79,8 @@ export async function assign(
   if (mode === "save" && !agentIds?.length && !groupIds?.length && !matching)
     throw Problem.onField("agentIds", "Pick at least one agent or group.")
 
-  const { takers: able, ...left } = assignable(picked.filter(({ assigned }) => !assigned))
-  let ids = able.map(({ id }) => id)
+  const { assignees, ...left } = assignable(picked.filter(({ assigned }) => !assigned))
+  let ids = assignees.map(({ id }) => id)
   if (mode === "save") {
     ids = await createAssignments(ctx, program, ids, dueDate)
     await notifyAll(ctx, ids, wording.assigned(program, dueDate))

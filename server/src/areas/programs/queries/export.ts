@@ -1,6 +1,6 @@
 import { sql } from "kysely"
 
-import { arrayOf, db, expressionsOn, unnest, varies, type Condition } from "#database"
+import { db, expressionsOn, unnest, varies, type Condition } from "#database"
 import { daysIn, type AgencyContext, type CsvRows } from "#platform"
 import { overdue } from "./figures"
 
@@ -44,12 +44,12 @@ export const EXPORT_HEADINGS = [
 
 export async function readExportRows(
   ctx: AgencyContext,
-  agentIds: string[],
+  picked: { id: string }[],
   where: Condition,
 ): Promise<CsvRows> {
   const agents = db.selectFrom("agents").select(["id", "email"]).offset(ZERO)
   const rows = db
-    .selectFrom(unnest("picked", { id: arrayOf("uuid", agentIds) }))
+    .selectFrom(unnest("picked", picked, { id: "uuid" }))
     .crossJoinLateral(({ ref }) => agents.where("id", "=", ref("picked.id")).as("a"))
     .crossJoinLateral(ASSIGNMENTS.selectAll().where(where).as("s"))
     .crossJoinLateral(PROGRAM.as("p"))

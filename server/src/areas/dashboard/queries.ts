@@ -1,5 +1,8 @@
 import {
+  addDays,
+  DAY_MS,
   LIMITS,
+  PERIODS,
   type AgentAchievement,
   type Dashboard,
   type Page,
@@ -10,6 +13,7 @@ import { sql, type AliasableExpression, type InferResult } from "kysely"
 
 import {
   allOf,
+  arrayOf,
   COUNT,
   db,
   expressionsOn,
@@ -19,15 +23,19 @@ import {
   TOTALS,
   type Condition,
 } from "#database"
-import type { AgencyContext } from "#platform"
-import { inGroup } from "../../../shared/agent-filters"
+import { startOfDay, type AgencyContext } from "#platform"
+import { AGENTS, agentsWhere, hasStatus, inGroup } from "../../shared/agent-filters"
+import { countAgents } from "../agents/queries/agents"
+import { figuresByType } from "../programs/queries/figures"
 import {
   ACHIEVEMENT,
   asPercent,
+  RESULTS,
   targetsWhere,
   TOTALS_WITH_TARGETS,
   WITH_TARGETS,
-} from "../../targets/queries"
+} from "../targets/queries"
+import { selectOpenTasks } from "../tasks/queries"
 
 const eb = expressionsOn<{ s: "target_assignments"; t: "targets"; m: "mean_achievements" }>()
 
@@ -110,7 +118,7 @@ function selectProductTotals({ groupId }: ReportFilter, where: Condition) {
   ])
 }
 
-export async function readTargetFigures(
+async function readTargetFigures(
   ctx: AgencyContext,
   filter: ReportFilter,
 ): Promise<Pick<Dashboard, "targetAchievement" | "rankedAgents" | "productTotals">> {
@@ -124,4 +132,72 @@ export async function readTargetFigures(
     rankedAgents: ends[0]?.ranked ?? 0,
     productTotals,
   }
+}
+
+/** A month has a bar for each day. In a longer range, a bar covers several days. */
+const MAX_BARS = 31
+
+const VIEWS = db.selectFrom("toolkit_views as v").select(["viewedAt", sql.lit(1).as("n")])
+
+async function readToolkitViews(
+  ctx: AgencyContext,
+  filter: ReportFilter,
+): Promise<Dashboard["toolkitViews"]> {
+  const to = filter.to ?? (filter.from && filter.from > ctx.today ? filter.from : ctx.today)
+  const from = filter.from ?? addDays(to, 1 - PERIODS.toolkitChartDays)
+  const days = (Date.parse(to) - Date.parse(from)) / DAY_MS + 1
+  const daysPerBar = Math.ceil(days / MAX_BARS)
+  const firstDays = Array.from({ length: Math.ceil(days / daysPerBar) }, (_, bar) =>
+    addDays(from, bar * daysPerBar),
+  )
+  const edges = [...firstDays, addDays(to, 1)].map((day) =>
+    startOfDay(ctx.agency.timeZone, day).toISOString(),
+  )
+
+  const eb = expressionsOn<{ v: "toolkit_views" }>()
+  const byMember = inGroup(eb.ref("v.agentId"), filter.groupId)
+  const views: AliasableExpression<object> = byMember ? VIEWS.where(byMember) : TOTALS.views
+  const buckets = arrayOf(byMember ? "timestamptz" : "timestamp", edges)
+  const bar = sql<number>`width_bucket(${eb.ref("v.viewedAt")}, ${buckets}) - 1`
+  const inRange = eb("v.viewedAt", ">=", edges[0]!).and("v.viewedAt", "<", edges.at(-1)!)
+  const counts = db.selectFrom(views.as("v")).select([bar.as("bar"), sumOf().as("count")])
+  const counted = await ctx.rows(counts.where(inRange).groupBy("bar"))
+  const bars = firstDays.map((day, at) => ({
+    day,
+    count: counted.find((row) => row.bar === at)?.count ?? 0,
+  }))
+  return { from, to, daysPerBar, bars, total: bars.reduce((sum, { count }) => sum + count, 0) }
+}
+
+const TOTAL = COUNT.as("total")
+
+const AGENCY_COUNTS = [
+  scalar(db.selectFrom("document_requirements").select(TOTAL)).as("checklistSize"),
+  scalar(db.selectFrom("programs").select(TOTAL)).as("programCount"),
+  scalar(db.selectFrom("targets").select(TOTAL)).as("targetCount"),
+]
+
+export async function readDashboard(ctx: AgencyContext, filter: ReportFilter): Promise<Dashboard> {
+  const { groupId } = filter
+  const queued = AGENTS.where(await agentsWhere(ctx, { groupId })).where("queuedAt", "is not", null)
+  const expiring = AGENTS.where(await agentsWhere(ctx, { groupId, expiring: true }))
+  const submitted = RESULTS.where(await targetsWhere(ctx, { groupId, status: "submitted" }))
+  const counts = db
+    .selectFrom(figuresByType(ctx, filter).as("byType"))
+    .select(["training", "induction", ...AGENCY_COUNTS])
+    .select([
+      scalar(queued.where(hasStatus("active")).select(TOTAL)).as("pendingRenewals"),
+      queued.select("id").orderBy("queuedAt").orderBy("id").limit(sql.lit(1)).as("nextToReview"),
+      scalar(expiring.select(TOTAL)).as("expiringDocuments"),
+      scalar(submitted.select(TOTAL)).as("targetsAwaitingReview"),
+      scalar(selectOpenTasks(groupId).select(TOTAL)).as("openTasks"),
+    ])
+  const [agents, targets, toolkitViews, figures] = await Promise.all([
+    countAgents(ctx, { groupId }),
+    readTargetFigures(ctx, filter),
+    readToolkitViews(ctx, filter),
+    ctx.one(counts),
+  ])
+  const pendingApprovals = agents.byStatus.documents_submitted
+  return { agents, pendingApprovals, ...figures, ...targets, toolkitViews }
 }
