@@ -1,9 +1,9 @@
 import type { ReactElement } from "react"
-import { View, type ViewStyle } from "react-native"
+import type { ViewStyle } from "react-native"
 
-import { spacing, type Tone, typography, useColors } from "@/theme"
+import { spacing, type Tone, typography } from "@/theme"
 
-import { $card, Column } from "./Layout"
+import { Column, useCardStyle } from "./Layout"
 import { Caption, Text } from "./Text"
 import { Touchable } from "./Touchable"
 
@@ -46,33 +46,34 @@ export function Figure({ value, label, tone, live }: FigureProps & LiveProps): R
   )
 }
 
-/** A smaller number in a card. Tiles share a wrapping `Row`, two to a line on a phone. */
-export function Tile({
-  value,
-  label,
-  tone,
-  onPress,
-}: FigureProps & { onPress?(): void }): ReactElement {
-  const colors = useColors()
-  const shared = {
-    "aria-label": `${label}: ${value}`,
-    style: [$card, $tile, { backgroundColor: colors.surface, borderColor: colors.border }],
-    children: (
-      <>
-        <Text preset="heading" tone={tone}>
-          {value}
-        </Text>
-        <Caption>{label}</Caption>
-      </>
-    ),
-  }
-  return onPress ? (
-    <Touchable {...shared} onPress={() => onPress()} />
-  ) : (
-    <View {...shared} accessible role="group" />
+/** The name of a screen's record, over its `Figure`. */
+export function RecordTitle({ title, detail }: { title: string; detail?: string }): ReactElement {
+  return (
+    <>
+      <Text preset="title" centered style={$stretch}>
+        {title}
+      </Text>
+      {!!detail && <Caption centered>{detail}</Caption>}
+    </>
   )
 }
 
+/** A smaller number in a card. Tiles share a wrapping `Row`, two to a line on a phone. */
+export function Tile(props: Omit<FigureProps, "tone"> & { onPress(): void }): ReactElement {
+  const { value, label, onPress } = props
+  return (
+    <Touchable
+      aria-label={`${label}: ${value}`}
+      onPress={() => onPress()}
+      style={[useCardStyle(), $tile]}
+    >
+      <Text preset="heading">{value}</Text>
+      <Caption>{label}</Caption>
+    </Touchable>
+  )
+}
+
+const $stretch = { alignSelf: "stretch" } as const
 const $figure: ViewStyle = { paddingVertical: spacing.md }
 // A value that grows too long changes its size, and must not move what is under it.
 const $steady = { lineHeight: typography.figure.lineHeight }

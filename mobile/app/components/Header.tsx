@@ -1,10 +1,11 @@
 import type { ReactElement } from "react"
-import { View, type ViewStyle } from "react-native"
+import type { ViewStyle } from "react-native"
 
 import { t } from "@/i18n"
 import { $column, sizes, spacing } from "@/theme"
 
 import { IconButton, type IconButtonProps } from "./IconButton"
+import { Row } from "./Layout"
 import { Text } from "./Text"
 
 export interface HeaderProps {
@@ -19,10 +20,10 @@ export function Header({ title, onBack, actions = [] }: HeaderProps): ReactEleme
   // Both sides are as wide as the wider one, which keeps the title centred until it needs room.
   const $side = { width: Math.max(1, shown.length) * sizes.touch }
   return (
-    <View style={[$column, $header]}>
-      <View style={[$actions, $side, $yielding]}>
+    <Row gap="xxs" style={[$column, $header]}>
+      <Row style={[$side, $yielding]}>
         {onBack && <IconButton icon="chevron-back" label={t("common.back")} onPress={onBack} />}
-      </View>
+      </Row>
       <Text
         role="heading"
         preset="title"
@@ -33,22 +34,15 @@ export function Header({ title, onBack, actions = [] }: HeaderProps): ReactEleme
       >
         {title}
       </Text>
-      <View style={[$actions, $side]}>
+      <Row gap="none" style={$side}>
         {shown.map((action) => (
           <IconButton key={action.label} {...action} />
         ))}
-      </View>
-    </View>
+      </Row>
+    </Row>
   )
 }
 
-const $header: ViewStyle = {
-  flexDirection: "row",
-  alignItems: "center",
-  gap: spacing.xxs,
-  minHeight: sizes.bar,
-  paddingHorizontal: spacing.xxs,
-}
-const $actions: ViewStyle = { flexDirection: "row" }
+const $header: ViewStyle = { minHeight: sizes.bar, paddingHorizontal: spacing.xxs }
 const $yielding: ViewStyle = { flexShrink: 1e6, minWidth: sizes.touch }
 const $title = { flexGrow: 1, flexShrink: 1, minWidth: 0 }

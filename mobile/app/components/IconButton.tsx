@@ -3,7 +3,7 @@ import type { ViewStyle } from "react-native"
 
 import { useIsStable } from "@/hooks/useIsStable"
 import { type ConnectionProps, useOnline } from "@/hooks/useOnline"
-import { type IconName, radius, type Tone } from "@/theme"
+import { $centre, type IconName, radius, type Tone } from "@/theme"
 
 import { Icon } from "./Icon"
 import { Touchable } from "./Touchable"
@@ -36,9 +36,10 @@ export function IconButton(props: IconButtonProps): ReactElement {
   )
 }
 
-const $button: ViewStyle = {
-  alignItems: "center",
-  justifyContent: "center",
-  borderRadius: radius.control,
+/** The dim cross that empties a field or removes a row. */
+export function ClearButton(props: Pick<IconButtonProps, "label" | "onPress">): ReactElement {
+  return <IconButton icon="close" tone="dim" {...props} />
 }
+
+const $button: ViewStyle = { ...$centre, borderRadius: radius.control }
 const $disabled: ViewStyle = { opacity: 0.35 }

@@ -30,14 +30,17 @@ export function Row({ wrap, style, ...rest }: LayoutProps & { wrap?: boolean }):
   return <Column gap="xs" align="center" {...rest} style={[$row, wrap && $wrap, style]} />
 }
 
-export function Card({ style, ...rest }: LayoutProps): ReactElement {
+export function useCardStyle(): ViewStyle {
   const colors = useColors()
-  const $colors = { backgroundColor: colors.surface, borderColor: colors.border }
-  return <Column gap="sm" {...rest} style={[$card, $colors, style]} />
+  return { ...$card, backgroundColor: colors.surface, borderColor: colors.border }
+}
+
+export function Card({ style, ...rest }: LayoutProps): ReactElement {
+  return <Column gap="sm" {...rest} style={[useCardStyle(), style]} />
 }
 
 const $fill: ViewStyle = { flex: 1, minWidth: 0 }
 const $padded: ViewStyle = { padding: spacing.md }
 const $row: ViewStyle = { flexDirection: "row" }
 const $wrap: ViewStyle = { flexWrap: "wrap" }
-export const $card: ViewStyle = { padding: spacing.md, borderWidth: 1, borderRadius: radius.card }
+const $card: ViewStyle = { padding: spacing.md, borderWidth: 1, borderRadius: radius.card }

@@ -9,7 +9,7 @@ import { spacing, useColors } from "@/theme"
 import { Banner } from "./Banner"
 import { EmptyState } from "./EmptyState"
 
-type ReadState = Pick<Read<unknown>, "failure" | "refetch">
+export type ReadState = Pick<Read<unknown>, "failure" | "refetch">
 
 export function Spinner(): ReactElement {
   return (

@@ -1,15 +1,15 @@
-import type { ComponentProps, ReactElement } from "react"
+import type { ReactElement } from "react"
 
-import { LoadingState } from "./Loaded"
-import { Screen } from "./Screen"
+import { LoadingState, type ReadState } from "./Loaded"
+import { Screen, type ScreenProps } from "./Screen"
 
 /** Stands in for a screen that cannot be drawn until its record has come. */
 export function LoadingScreen({
-  title,
   read,
-}: ComponentProps<typeof LoadingState> & { title: string }): ReactElement {
+  ...screen
+}: ScreenProps & { read: ReadState }): ReactElement {
   return (
-    <Screen title={title}>
+    <Screen {...screen}>
       <LoadingState read={read} />
     </Screen>
   )

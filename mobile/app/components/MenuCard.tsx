@@ -2,10 +2,10 @@ import type { ReactElement } from "react"
 import type { ViewStyle } from "react-native"
 
 import { type ConnectionProps, useOnline } from "@/hooks/useOnline"
-import { type IconName, spacing, useColors } from "@/theme"
+import { type IconName, spacing } from "@/theme"
 
 import { Icon } from "./Icon"
-import { $card, Column } from "./Layout"
+import { Column, useCardStyle } from "./Layout"
 import { NeedsConnection } from "./StatusLabel"
 import { Caption, Text } from "./Text"
 import { Touchable } from "./Touchable"
@@ -21,13 +21,8 @@ export function MenuCard(props: MenuCardProps): ReactElement {
   const { icon, label, detail, onPress } = props
   const blockedOffline = !useOnline() && props.needsConnection
   const tone = blockedOffline ? "dim" : "text"
-  const colors = useColors()
   return (
-    <Touchable
-      disabled={blockedOffline}
-      onPress={() => onPress()}
-      style={[$card, $menu, { backgroundColor: colors.surface, borderColor: colors.border }]}
-    >
+    <Touchable disabled={blockedOffline} onPress={() => onPress()} style={[useCardStyle(), $menu]}>
       <Icon name={icon} size={22} tone={tone} />
       <Column gap="hair" fill>
         <Text preset="strong" tone={tone}>

@@ -16,7 +16,13 @@ import { areaOf } from "@/services/cache/keys"
 import { cacheResponse } from "@/services/cache/responses"
 import { refreshAfter } from "@/services/cache/staleness"
 import { connectivity } from "@/services/connectivity/connectivity"
-import { endpointOf, type Fields, type QueuedEndpoint, recordOf } from "@/services/outbox/edits"
+import {
+  endpointOf,
+  type Fields,
+  kindOf,
+  type QueuedEndpoint,
+  recordOf,
+} from "@/services/outbox/edits"
 import { indexRecords, titleOfWrite } from "@/services/outbox/recordIndex"
 
 import { useDialogs } from "./useDialogs"
@@ -42,7 +48,7 @@ type Unanswered = { ok: true; status: "queued" | "unchanged"; id: string; data: 
 type Failed = { ok: false; failure: Failure }
 type AnyOutcome = Saved<unknown> | Unanswered | Failed
 
-type WriteOutcome<E extends Endpoint> = Saved<AnswerOf<E>> | IfEdit<E, Unanswered> | Failed
+export type WriteOutcome<E extends Endpoint> = Saved<AnswerOf<E>> | IfEdit<E, Unanswered> | Failed
 
 interface Seen {
   /** The record as it was when the form, menu or dialog opened. */
@@ -63,9 +69,13 @@ export interface WriteOptions<E extends Endpoint> {
   onDone?(answer: AnswerOf<E> | IfEdit<E, undefined>, id: string): void
 }
 
+export type WriteButton = { loading: boolean; needsConnection: boolean; onPress(): void }
+
 export interface Write<E extends Endpoint> {
   /** Never throws. */
   run(...args: WriteArgs<E>): Promise<WriteOutcome<E>>
+  /** The props of a button that runs it. It needs a connection unless the write can be queued. */
+  button(...args: WriteArgs<E>): WriteButton
   pending: boolean
   failure: Failure | null
 }
@@ -177,5 +187,11 @@ export function useWrite<E extends Endpoint>(
     return attempt.running
   }
 
-  return { run: run as Write<E>["run"], pending: running > 0, failure }
+  const pending = running > 0
+  const button = (input: AnyInput = {}): WriteButton => ({
+    loading: pending,
+    needsConnection: options.now || !kindOf(endpoint, input),
+    onPress: () => run(input),
+  })
+  return { run, button, pending, failure } as Write<E>
 }

@@ -25,3 +25,4 @@ export const sizes = {
 
 /** One centred column, so that a desk's screen reads like a phone's. */
 export const $column = { width: "100%", maxWidth: sizes.column, alignSelf: "center" } as const
+export const $centre = { alignItems: "center", justifyContent: "center" } as const

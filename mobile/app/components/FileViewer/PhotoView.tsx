@@ -9,6 +9,8 @@ import Animated, {
   withTiming,
 } from "react-native-reanimated"
 
+import { $centre } from "@/theme"
+
 import { diagnose } from "./download"
 import type { FileViewProps } from "./types"
 import { clampZoom, maxZoomOf } from "./zoom"
@@ -99,10 +101,5 @@ export default function PhotoView(props: FileViewProps): ReactElement {
   )
 }
 
-const $frame: ViewStyle = {
-  flex: 1,
-  overflow: "hidden",
-  alignItems: "center",
-  justifyContent: "center",
-}
+const $frame: ViewStyle = { ...$centre, flex: 1, overflow: "hidden" }
 const $photo: ViewStyle = { pointerEvents: "none" }

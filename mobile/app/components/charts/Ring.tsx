@@ -2,7 +2,7 @@ import type { ReactElement } from "react"
 import { StyleSheet, View, type ViewStyle } from "react-native"
 import Svg, { Circle } from "react-native-svg"
 
-import { useColors } from "@/theme"
+import { $centre, useColors } from "@/theme"
 import { formatPercent } from "@/utils/format"
 
 import { Text } from "../Text"
@@ -34,10 +34,5 @@ export function Ring({ percent }: { percent: number }): ReactElement {
   )
 }
 
-const $ring: ViewStyle = {
-  width: SIZE,
-  height: SIZE,
-  alignItems: "center",
-  justifyContent: "center",
-}
+const $ring: ViewStyle = { ...$centre, width: SIZE, height: SIZE }
 const $fromTop: ViewStyle = { transform: [{ rotate: "-90deg" }] }

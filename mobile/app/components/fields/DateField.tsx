@@ -4,7 +4,7 @@ import { View } from "react-native"
 
 import { t } from "@/i18n"
 
-import { IconButton } from "../IconButton"
+import { ClearButton } from "../IconButton"
 import { DayPicker } from "./DayPicker"
 import { bindToForm, Field, type FieldProps, useBoxStyle } from "./Field"
 
@@ -25,12 +25,7 @@ export function DateEntry({ hint, error, ...picker }: DateEntryProps): ReactElem
       <View style={useBoxStyle({ invalid: !!error })}>
         <DayPicker {...picker} />
         {!!value && (
-          <IconButton
-            icon="close"
-            tone="dim"
-            label={t("common.clearField", { label })}
-            onPress={() => onChange(null)}
-          />
+          <ClearButton label={t("common.clearField", { label })} onPress={() => onChange(null)} />
         )}
       </View>
     </Field>

@@ -42,6 +42,17 @@ export function bindToForm<Props>(Input: (props: Props) => ReactElement): FormFi
   }
 }
 
+type LabelledField<Values extends FieldValues, Output> = Bound<FieldProps, Values, Output>
+
+/** Gives a form's fields their props. `texts` has each label by field name, and any hint as `…Hint`. */
+export function fieldsOf<Values extends FieldValues, Output, Texts extends object>(
+  { control }: { control: Control<Values, unknown, Output> },
+  texts: Texts,
+): (name: FieldPath<Values> & keyof Texts) => LabelledField<Values, Output> {
+  const byKey = texts as Record<string, string>
+  return (name) => ({ control, name, label: byKey[name]!, hint: byKey[`${name}Hint`] })
+}
+
 /** A label above an input, and its error or hint below. */
 export function Field({
   label,

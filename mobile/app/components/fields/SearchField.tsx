@@ -6,7 +6,7 @@ import { t } from "@/i18n"
 import { spacing } from "@/theme"
 
 import { Icon } from "../Icon"
-import { IconButton } from "../IconButton"
+import { ClearButton } from "../IconButton"
 import { InputBox } from "./InputBox"
 
 interface SearchFieldProps {
@@ -41,16 +41,7 @@ export function SearchField({ label, initial = "", onSearch }: SearchFieldProps)
           <Icon name="search-outline" size={18} tone="dim" />
         </View>
       }
-      after={
-        !!text && (
-          <IconButton
-            icon="close"
-            tone="dim"
-            label={t("common.clearSearch")}
-            onPress={() => setText("")}
-          />
-        )
-      }
+      after={!!text && <ClearButton label={t("common.clearSearch")} onPress={() => setText("")} />}
     />
   )
 }

@@ -18,8 +18,8 @@ export const payouts = {
   allocated: "Allocated, {{currency}}",
   received: "{{received}} received\n{{left}} unallocated",
   field: {
-    reference: "Company reference",
-    received: "Amount received, {{currency}}",
+    companyRef: "Company reference",
+    amountReceived: "Amount received, {{currency}}",
     period: "Period",
     earlier: "Previous month",
     later: "Next month",

@@ -28,7 +28,7 @@ export const tasks = {
     title: "Title",
     description: "Description",
     dueDate: "Due date (optional)",
-    total: "Total quantity (optional)",
+    totalQty: "Total quantity (optional)",
     qty: "Quantity for {{name}}",
   },
   assignTo: "Assign to",

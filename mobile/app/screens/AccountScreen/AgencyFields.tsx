@@ -3,7 +3,7 @@ import type { ReactElement } from "react"
 import type { Control } from "react-hook-form"
 import * as z from "zod"
 
-import { Column, TextField } from "@/components"
+import { Column, fieldsOf, TextField } from "@/components"
 import { t } from "@/i18n"
 
 /** Core's rules for an agency, with an empty country read as none. */
@@ -19,32 +19,14 @@ interface AgencyFieldsProps {
   readOnly?: boolean
 }
 
-export function AgencyFields(shared: AgencyFieldsProps): ReactElement {
-  const words = t("account.agency", { returnObjects: true })
+export function AgencyFields({ control, readOnly }: AgencyFieldsProps): ReactElement {
+  const field = fieldsOf({ control }, t("account.agency", { returnObjects: true }))
   return (
     <Column>
-      <TextField {...shared} name="name" preset="name" label={words.name} />
-      <TextField
-        {...shared}
-        name="currency"
-        preset="code"
-        label={words.currency}
-        hint={words.currencyHint}
-      />
-      <TextField
-        {...shared}
-        name="country"
-        preset="code"
-        label={words.country}
-        hint={words.countryHint}
-      />
-      <TextField
-        {...shared}
-        name="timeZone"
-        preset="exact"
-        label={words.timeZone}
-        hint={words.timeZoneHint}
-      />
+      <TextField {...field("name")} preset="name" readOnly={readOnly} />
+      <TextField {...field("currency")} preset="code" readOnly={readOnly} />
+      <TextField {...field("country")} preset="code" readOnly={readOnly} />
+      <TextField {...field("timeZone")} preset="exact" readOnly={readOnly} />
     </Column>
   )
 }

@@ -3,7 +3,7 @@ import type { NativeStackScreenProps } from "@react-navigation/native-stack"
 import { observer } from "mobx-react-lite"
 import { useState } from "react"
 
-import { Banner, Button, LoadingState, Screen } from "@/components"
+import { Banner, Button, Screen } from "@/components"
 import { useRead } from "@/hooks"
 import { t } from "@/i18n"
 import { useDevice } from "@/models"
@@ -57,11 +57,7 @@ export const LinkScreen = observer(function LinkScreen({
 
   const cancel = <Button preset="quiet" label={t("common.cancel")} onPress={leave} />
   if (!preview.data || (device.token && !me.data)) {
-    return (
-      <Screen footer={cancel}>
-        <LoadingState read={preview.data ? me : preview} />
-      </Screen>
-    )
+    return <LoadingScreen footer={cancel} read={preview.data ? me : preview} />
   }
   return (
     <LinkForm

@@ -55,9 +55,7 @@ export function NoAgencyScreen({ me }: { me: Me }): ReactElement {
           key={agencyId}
           preset={index === 0 ? "primary" : undefined}
           label={t("account.join.title", { agency: agencyName })}
-          needsConnection
-          loading={join.pending}
-          onPress={() => join.run({ body: { agencyId } })}
+          {...join.button({ body: { agencyId } })}
         />
       ))}
       {!closed && <Button label={t("account.join.createOwn")} onPress={() => setWantsOwn(true)} />}

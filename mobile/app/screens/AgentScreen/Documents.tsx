@@ -144,9 +144,7 @@ export function Documents({ seen, decisions, files, toApprove }: DocumentsProps)
         <Button
           label={t("agent.submit")}
           subject={`${agent.id} ${agent.version}`}
-          needsConnection
-          loading={submit.pending}
-          onPress={() => submit.run({ params: { id: agent.id }, body: { version: agent.version } })}
+          {...submit.button({ params: { id: agent.id }, body: { version: agent.version } })}
         />
       )}
       {adding && (

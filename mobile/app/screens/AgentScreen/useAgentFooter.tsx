@@ -53,9 +53,7 @@ export function useAgentFooter(
         preset="primary"
         label={t("agent.reactivate")}
         subject={subject}
-        needsConnection
-        loading={reactivate.pending}
-        onPress={() => reactivate.run(decision)}
+        {...reactivate.button(decision)}
       />
     )
   if (status === "invited" || submitted)

@@ -1,7 +1,7 @@
-import type { AgentFields } from "@field-agency/core"
+import { AGENT_LABELS, type AgentFields } from "@field-agency/core"
 import type { ReactElement } from "react"
 
-import { Column, TextField } from "@/components"
+import { Column, fieldsOf, TextField } from "@/components"
 import { type SchemaForm, useMe } from "@/hooks"
 import { t } from "@/i18n"
 
@@ -10,32 +10,20 @@ interface AgentFieldSetProps {
   onSubmit(): void
 }
 
-export function AgentFieldSet({
-  form: { control, setFocus },
-  onSubmit,
-}: AgentFieldSetProps): ReactElement {
+export function AgentFieldSet({ form, onSubmit }: AgentFieldSetProps): ReactElement {
   const { country } = useMe().agency
+  const field = fieldsOf(form, { ...AGENT_LABELS, ...t("agents", { returnObjects: true }) })
   return (
     <Column>
+      <TextField {...field("name")} preset="name" onSubmitEditing={() => form.setFocus("email")} />
       <TextField
-        control={control}
-        name="name"
-        preset="name"
-        label={t("agents.name")}
-        onSubmitEditing={() => setFocus("email")}
-      />
-      <TextField
-        control={control}
-        name="email"
+        {...field("email")}
         preset="email"
-        label={t("agents.email")}
-        onSubmitEditing={() => setFocus("phone")}
+        onSubmitEditing={() => form.setFocus("phone")}
       />
       <TextField
-        control={control}
-        name="phone"
+        {...field("phone")}
         preset="phone"
-        label={t("agents.phone")}
         hint={country ? t("agents.phoneHint", { country }) : t("agents.phoneHintAbroad")}
         onSubmitEditing={() => onSubmit()}
       />

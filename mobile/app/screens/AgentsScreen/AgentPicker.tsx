@@ -5,9 +5,8 @@ import { ListControls, PagedList, SearchField, Text } from "@/components"
 import { usePages } from "@/hooks"
 import { t } from "@/i18n"
 
-import { AgentRow } from "./AgentRow"
+import { AgentRow, noAgents } from "./AgentRow"
 import { hasAgent, toggleAgent } from "./audience"
-import { noAgents } from "./noAgents"
 import { SelectionBar } from "./SelectionBar"
 
 export interface PickerProps {

@@ -1,7 +1,7 @@
 import type { Agent, AgentStatus } from "@field-agency/core"
 import type { ReactElement } from "react"
 
-import { ListRow, type ListRowProps, StatusLabel } from "@/components"
+import { type EmptyStateProps, ListRow, type ListRowProps, StatusLabel } from "@/components"
 import { t } from "@/i18n"
 import type { IconName } from "@/theme"
 
@@ -29,4 +29,11 @@ export function AgentRow({
       {...row}
     />
   )
+}
+
+/** What an empty list of agents says, by whether a search or filter emptied it. */
+export function noAgents(filtered: boolean): EmptyStateProps {
+  return filtered
+    ? { icon: "search-outline", title: t("agents.noMatch"), message: t("agents.noMatchHint") }
+    : { icon: "people-outline", title: t("agents.empty") }
 }

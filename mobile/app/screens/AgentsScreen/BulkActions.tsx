@@ -2,12 +2,12 @@ import { api, type Audience } from "@field-agency/core"
 import type { ReactElement } from "react"
 
 import { Button, Row } from "@/components"
-import { useMailWarning, useToast, useWrite } from "@/hooks"
+import { useMailWarning, useToast } from "@/hooks"
 import { t } from "@/i18n"
 import { useAppNavigation } from "@/navigators"
 
 import { useAddToGroup } from "./useAddToGroup"
-import { useConfirmMailing } from "./useConfirmMailing"
+import { useMailing } from "./useMailing"
 
 interface BulkActionsProps {
   audience: Audience
@@ -19,24 +19,17 @@ export function BulkActions({ audience, count, onDone }: BulkActionsProps): Reac
   const navigation = useAppNavigation()
   const toast = useToast()
   const mailWarning = useMailWarning()
-  const confirmMailing = useConfirmMailing()
   const addToGroup = useAddToGroup(onDone)
-  const invite = useWrite(api.invitations.sendMany, {
+  const invite = useMailing(api.invitations.sendMany, {
+    title: t("agents.bulk.inviteTitle", { count }),
+    message: t("agents.bulk.inviteMessage"),
+    confirm: t("agents.bulk.invite"),
     onDone({ sent, skipped }) {
       const outcome = mailWarning ?? t("invitations.sentMany", { count: sent })
       toast(skipped > 0 ? `${outcome} ${t("invitations.leftOut", { count: skipped })}` : outcome)
       onDone()
     },
   })
-
-  async function confirmInvite(): Promise<void> {
-    const confirmed = await confirmMailing({
-      title: t("agents.bulk.inviteTitle", { count }),
-      message: t("agents.bulk.inviteMessage"),
-      confirm: t("agents.bulk.invite"),
-    })
-    if (confirmed) await invite.run({ body: audience })
-  }
 
   const shared = { fill: true, disabled: count === 0 }
   return (
@@ -53,13 +46,7 @@ export function BulkActions({ audience, count, onDone }: BulkActionsProps): Reac
         spokenLabel={t("agents.bulk.assignSpoken")}
         onPress={() => navigation.navigate("AssignProgram", { audience })}
       />
-      <Button
-        {...shared}
-        label={t("agents.bulk.invite")}
-        loading={invite.pending}
-        needsConnection
-        onPress={confirmInvite}
-      />
+      <Button {...shared} {...invite.button({ body: audience })} />
     </Row>
   )
 }

@@ -4,7 +4,7 @@ import { View, type ViewStyle } from "react-native"
 
 import { Icon, InputBox, Touchable } from "@/components"
 import { t } from "@/i18n"
-import { radius, spacing, useColors } from "@/theme"
+import { $centre, radius, spacing, useColors } from "@/theme"
 
 export function QuestionBox({ onAsk }: { onAsk(question: string): void }): ReactElement {
   const colors = useColors()
@@ -54,5 +54,4 @@ const $box: ViewStyle = {
   paddingRight: spacing.hair,
   borderRadius: radius.chat,
 }
-const $centre: ViewStyle = { alignItems: "center", justifyContent: "center" }
 const $disc: ViewStyle = { width: 32, height: 32, borderRadius: 16 }

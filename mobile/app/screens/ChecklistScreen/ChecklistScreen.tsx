@@ -19,13 +19,7 @@ export function ChecklistScreen({ navigation }: ScreenProps<"Checklist">): React
       footer={
         <>
           {empty && (
-            <Button
-              preset="primary"
-              label={t("checklist.starter")}
-              needsConnection
-              loading={addStarter.pending}
-              onPress={() => addStarter.run()}
-            />
+            <Button preset="primary" label={t("checklist.starter")} {...addStarter.button()} />
           )}
           <Button
             preset={empty ? "quiet" : "primary"}

@@ -2,7 +2,7 @@ import { api, foldText, NewRequirement, PERIODS, type Requirement } from "@field
 import { randomUUID } from "expo-crypto"
 import type { ReactElement } from "react"
 
-import { Column, FormScreen, LoadingScreen, SwitchField, TextField } from "@/components"
+import { Column, fieldsOf, FormScreen, LoadingScreen, SwitchField, TextField } from "@/components"
 import { useChecklist, useCorrection, useRead, useSchemaForm, useWrite } from "@/hooks"
 import { t } from "@/i18n"
 import { type ScreenProps, useAppNavigation } from "@/navigators"
@@ -36,6 +36,8 @@ function RequirementForm({ entry }: { entry: Requirement | undefined }): ReactEl
     { record: entry },
   )
 
+  const texts = t("checklist", { days: PERIODS.expiryWarningDays, returnObjects: true })
+  const field = fieldsOf(form, texts)
   const create = useWrite(api.checklist.create, { form, onDone: navigation.goBack })
   const update = useWrite(api.checklist.update, { form, onDone: navigation.goBack })
 
@@ -54,24 +56,9 @@ function RequirementForm({ entry }: { entry: Requirement | undefined }): ReactEl
       onSubmit={submit}
     >
       <Column>
-        <TextField
-          control={form.control}
-          name="label"
-          label={t("checklist.label")}
-          hint={t("checklist.labelHint")}
-        />
-        <SwitchField
-          control={form.control}
-          name="required"
-          label={t("checklist.required")}
-          hint={t("checklist.requiredHint")}
-        />
-        <SwitchField
-          control={form.control}
-          name="expires"
-          label={t("checklist.expires")}
-          hint={t("checklist.expiresHint", { days: PERIODS.expiryWarningDays })}
-        />
+        <TextField {...field("label")} />
+        <SwitchField {...field("required")} />
+        <SwitchField {...field("expires")} />
       </Column>
     </FormScreen>
   )

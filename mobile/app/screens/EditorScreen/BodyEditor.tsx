@@ -4,7 +4,7 @@ import type { TextInput, TextStyle, ViewStyle } from "react-native"
 
 import { Field, Icon, InputBox, Row, Text, Touchable } from "@/components"
 import { t } from "@/i18n"
-import { radius } from "@/theme"
+import { $centre, radius } from "@/theme"
 
 import { FORMATS, type Selection } from "./formatting"
 import type { ModuleProps } from "./ModuleEditorScreen"
@@ -78,10 +78,6 @@ export const BodyEditor = observer(function BodyEditor({ draft, module, path }: 
   )
 })
 
-const $tool: ViewStyle = {
-  alignItems: "center",
-  justifyContent: "center",
-  borderRadius: radius.control,
-}
+const $tool: ViewStyle = { ...$centre, borderRadius: radius.control }
 // A fixed height keeps the toolbar in reach of a long text.
 const $body: TextStyle = { height: 264 }

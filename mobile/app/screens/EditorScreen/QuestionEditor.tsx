@@ -5,6 +5,7 @@ import type { ViewStyle } from "react-native"
 import {
   Button,
   Card,
+  ClearButton,
   FieldNote,
   Icon,
   IconButton,
@@ -16,7 +17,7 @@ import {
 } from "@/components"
 import { t } from "@/i18n"
 import type { DraftQuestion, ProgramDraft } from "@/models"
-import { spacing, useColors } from "@/theme"
+import { $centre, spacing, useColors } from "@/theme"
 
 const TICKS = {
   single: { role: "radio", on: "checkmark-circle", off: "ellipse-outline" },
@@ -77,7 +78,7 @@ export const QuestionEditor = observer(function QuestionEditor(props: QuestionEd
                 aria-checked={option.correct}
                 aria-label={t("editor.quiz.isRight", { option: name })}
                 onPress={() => draft.toggleCorrect(question, option)}
-                style={$tick}
+                style={$centre}
               >
                 <Icon
                   name={option.correct ? tick.on : tick.off}
@@ -88,9 +89,7 @@ export const QuestionEditor = observer(function QuestionEditor(props: QuestionEd
             }
             after={
               options.length > 2 && (
-                <IconButton
-                  icon="close"
-                  tone="dim"
+                <ClearButton
                   label={t("editor.quiz.removeOption", { option: name })}
                   onPress={() => draft.remove(options, option)}
                 />
@@ -120,4 +119,3 @@ export const QuestionEditor = observer(function QuestionEditor(props: QuestionEd
 const $card: ViewStyle = { padding: spacing.sm, paddingTop: spacing.xxs }
 const $question = { minHeight: 72 }
 const $option = { paddingHorizontal: 0 }
-const $tick: ViewStyle = { alignItems: "center", justifyContent: "center" }

@@ -3,7 +3,7 @@ import type { ReactElement } from "react"
 import { useController } from "react-hook-form"
 import * as z from "zod"
 
-import { Column, deleteAction, FormScreen, LoadingScreen, TextField } from "@/components"
+import { Column, deleteAction, fieldsOf, FormScreen, LoadingScreen, TextField } from "@/components"
 import { useConfirmedWrite, useRead, useSchemaForm, useWrite } from "@/hooks"
 import { t } from "@/i18n"
 import { type ScreenProps, useAppNavigation } from "@/navigators"
@@ -45,8 +45,8 @@ function FaqForm({ entry }: { entry?: FaqEntry }): ReactElement {
     { question, answer, keywords: keywords.join(", "), items: linked },
     { record: entry },
   )
-  const { control } = form
-  const items = useController({ control, name: "items" }).field
+  const field = fieldsOf(form, t("faq", { returnObjects: true }))
+  const items = useController({ control: form.control, name: "items" }).field
 
   function leave(): void {
     form.release()
@@ -78,28 +78,9 @@ function FaqForm({ entry }: { entry?: FaqEntry }): ReactElement {
       )}
     >
       <Column>
-        <TextField
-          control={control}
-          name="question"
-          preset="multiline"
-          style={$question}
-          label={t("faq.question")}
-        />
-        <TextField
-          control={control}
-          name="answer"
-          style={$answer}
-          preset="multiline"
-          label={t("faq.answer")}
-          hint={t("faq.answerHint")}
-        />
-        <TextField
-          control={control}
-          name="keywords"
-          preset="exact"
-          label={t("faq.keywords")}
-          hint={t("faq.keywordsHint")}
-        />
+        <TextField {...field("question")} preset="multiline" style={$question} />
+        <TextField {...field("answer")} style={$answer} preset="multiline" />
+        <TextField {...field("keywords")} preset="exact" />
       </Column>
       <LinkedItems items={items.value} onChange={items.onChange} />
     </FormScreen>

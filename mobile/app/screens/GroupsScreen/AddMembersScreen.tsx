@@ -31,8 +31,7 @@ export function AddMembersScreen({ navigation, route }: ScreenProps<"AddMembers"
           preset="primary"
           label={t("groups.addPicked")}
           disabled={isNobody(add)}
-          loading={update.pending}
-          onPress={() => update.run({ params, body: adding(add) })}
+          {...update.button({ params, body: adding(add) })}
         />
       }
     >

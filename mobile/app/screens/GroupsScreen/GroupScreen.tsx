@@ -12,9 +12,8 @@ import {
 import { usePages, useRead, useWrite } from "@/hooks"
 import { t } from "@/i18n"
 import type { ScreenProps } from "@/navigators"
-import { AgentRow } from "@/screens/AgentsScreen/AgentRow"
+import { AgentRow, noAgents } from "@/screens/AgentsScreen/AgentRow"
 import { toggled } from "@/screens/AgentsScreen/audience"
-import { noAgents } from "@/screens/AgentsScreen/noAgents"
 
 import { removing } from "./members"
 import { useGroupMenu } from "./useGroupMenu"
@@ -41,8 +40,7 @@ export function GroupScreen({ navigation, route }: ScreenProps<"Group">): ReactE
       <Button
         preset="danger"
         label={t("groups.removePicked", { count: picked.length })}
-        loading={update.pending}
-        onPress={() => update.run({ params, body: removing(picked) })}
+        {...update.button({ params, body: removing(picked) })}
       />
     ) : (
       <Button

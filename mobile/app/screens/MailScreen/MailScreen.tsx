@@ -36,9 +36,7 @@ export function MailScreen({ navigation }: ScreenProps<"Mail">): ReactElement {
       mainAction={
         status.failedInvitations > 0 && {
           label: t("mail.resend", { count: status.failedInvitations }),
-          needsConnection: true,
-          loading: resend.pending,
-          onPress: () => resend.run(),
+          ...resend.button(),
         }
       }
       pages={failures}

@@ -1,7 +1,15 @@
 import { api, type Meeting, MeetingPurpose } from "@field-agency/core"
 import type { ReactElement } from "react"
 
-import { ChoiceField, Column, DateField, FormScreen, LoadingScreen, TextField } from "@/components"
+import {
+  ChoiceField,
+  Column,
+  DateField,
+  fieldsOf,
+  FormScreen,
+  LoadingScreen,
+  TextField,
+} from "@/components"
 import { useAskToNotify, useRead, useSchemaForm, useWrite } from "@/hooks"
 import { t } from "@/i18n"
 import { type ScreenProps, useAppNavigation } from "@/navigators"
@@ -33,7 +41,7 @@ function MeetingForm({ meeting }: { meeting?: Meeting }): ReactElement {
     },
     { record: meeting },
   )
-  const { control } = form
+  const field = fieldsOf(form, t("meetings.field", { returnObjects: true }))
   const create = useWrite(api.meetings.create, {
     form,
     onDone(saved, id) {
@@ -64,38 +72,14 @@ function MeetingForm({ meeting }: { meeting?: Meeting }): ReactElement {
       onSubmit={submit}
     >
       <Column>
-        <TextField control={control} name="title" label={t("meetings.field.title")} />
-        <AudienceField
-          control={control}
-          name="audience"
-          label={t("meetings.field.invitees")}
-          action={t("meetings.pick")}
-        />
-        <DateField control={control} name="day" affects="time" label={t("meetings.field.day")} />
-        <DateField
-          control={control}
-          name="time"
-          mode="time"
-          label={t("meetings.field.time")}
-          hint={t("meetings.field.timeHint")}
-        />
-        <TextField
-          control={control}
-          name="joinUrl"
-          preset="url"
-          label={t("meetings.field.link")}
-          hint={t("meetings.field.linkHint")}
-        />
-        <TextField
-          control={control}
-          name="durationMin"
-          preset="number"
-          label={t("meetings.field.duration")}
-        />
+        <TextField {...field("title")} />
+        <AudienceField {...field("audience")} action={t("meetings.pick")} />
+        <DateField {...field("day")} affects="time" />
+        <DateField {...field("time")} mode="time" />
+        <TextField {...field("joinUrl")} preset="url" />
+        <TextField {...field("durationMin")} preset="number" />
         <ChoiceField
-          control={control}
-          name="purpose"
-          label={t("meetings.field.purpose")}
+          {...field("purpose")}
           options={MeetingPurpose.options.map((value) => ({
             value,
             label: t(`meetings.purposes.${value}`),

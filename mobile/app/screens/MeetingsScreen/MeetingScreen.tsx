@@ -5,12 +5,12 @@ import type { ReactElement } from "react"
 import {
   Banner,
   Button,
-  Caption,
   Column,
   editAction,
   Figure,
   ListRow,
   Loaded,
+  RecordTitle,
   Screen,
   Section,
   StatusLabel,
@@ -57,7 +57,7 @@ export function MeetingScreen({ navigation, route }: ScreenProps<"Meeting">): Re
             {!mailWarning && !!unreached && !hasEnded(meeting, new Date()) && (
               <Banner icon="warning-outline" message={unreached} />
             )}
-            <Section title={t("meetings.field.link")}>
+            <Section title={t("meetings.field.joinUrl")}>
               <Text selectable tone="secondary">
                 {meeting.joinUrl}
               </Text>
@@ -92,12 +92,10 @@ function Heading({ meeting }: { meeting: Meeting }): ReactElement {
   const { title, startAt, purpose, durationMin: minutes, status } = meeting
   return (
     <Column gap="xxs" align="center">
-      <Text preset="title" centered style={$title}>
-        {title}
-      </Text>
-      <Caption>
-        {t("meetings.summary", { purpose: t(`meetings.purposes.${purpose}`), minutes })}
-      </Caption>
+      <RecordTitle
+        title={title}
+        detail={t("meetings.summary", { purpose: t(`meetings.purposes.${purpose}`), minutes })}
+      />
       <Figure value={formatTime(startAt)} label={formatDay(startAt)} />
       {status === "cancelled" ? (
         <StatusLabel icon="close-circle-outline" label={t("meetings.cancelled")} />
@@ -125,14 +123,7 @@ function Actions({ meeting, whoIsTold }: { meeting: Meeting; whoIsTold: string }
   })
 
   if (!isOn(meeting))
-    return (
-      <Button
-        preset="danger"
-        label={remove.label}
-        loading={remove.pending}
-        onPress={() => remove.run({ params: { id }, seen: meeting })}
-      />
-    )
+    return <Button preset="danger" {...remove.button({ params: { id }, seen: meeting })} />
   return (
     <>
       <Button
@@ -141,15 +132,7 @@ function Actions({ meeting, whoIsTold }: { meeting: Meeting; whoIsTold: string }
         label={t("meetings.join")}
         onPress={() => external.run(() => openURL(joinUrl))}
       />
-      <Button
-        preset="quiet"
-        label={cancel.label}
-        needsConnection
-        loading={cancel.pending}
-        onPress={() => cancel.run({ params: { id }, body: { version } })}
-      />
+      <Button preset="quiet" {...cancel.button({ params: { id }, body: { version } })} />
     </>
   )
 }
-
-const $title = { alignSelf: "stretch" } as const

@@ -1,7 +1,17 @@
 import type { PayoutBatch } from "@field-agency/core"
 import type { ReactElement } from "react"
 
-import { Banner, Button, Column, deleteAction, Figure, Row, Screen, TextField } from "@/components"
+import {
+  Banner,
+  Button,
+  Column,
+  deleteAction,
+  fieldsOf,
+  Figure,
+  Row,
+  Screen,
+  TextField,
+} from "@/components"
 import { t } from "@/i18n"
 
 import { FinalisedBatch } from "./FinalisedBatch"
@@ -27,6 +37,7 @@ export function DraftEditor({ batch, deleted, whenGone }: DraftEditorProps): Rea
   const draft = useDraft(batch)
   const { form, typed, setTyped, remainder, openingCurrency } = draft
   const { save, finalise, remove, saving, finalising } = useDraftActions(draft, deleted)
+  const field = fieldsOf(form, t("payouts.field", { currency, returnObjects: true }))
   const { seen } = form
   // What is typed once the batch is on its way would show, and never be saved.
   const readOnly = saving || finalising
@@ -86,26 +97,9 @@ export function DraftEditor({ batch, deleted, whenGone }: DraftEditorProps): Rea
       }
     >
       <Column>
-        <TextField
-          control={form.control}
-          name="companyRef"
-          preset="exact"
-          readOnly={readOnly}
-          label={t("payouts.field.reference")}
-        />
-        <TextField
-          control={form.control}
-          name="amountReceived"
-          inputMode="decimal"
-          readOnly={readOnly}
-          label={t("payouts.field.received", { currency })}
-        />
-        <MonthField
-          control={form.control}
-          name="period"
-          readOnly={readOnly}
-          label={t("payouts.field.period")}
-        />
+        <TextField {...field("companyRef")} preset="exact" readOnly={readOnly} />
+        <TextField {...field("amountReceived")} inputMode="decimal" readOnly={readOnly} />
+        <MonthField {...field("period")} readOnly={readOnly} />
       </Column>
       <LinesEditor lines={typed} onChange={readOnly ? ignore : setTyped} />
     </Screen>

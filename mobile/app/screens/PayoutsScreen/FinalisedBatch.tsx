@@ -8,10 +8,10 @@ import {
   Figure,
   ListRow,
   PullToRefresh,
+  RecordTitle,
   Screen,
   smoothScrolling,
   StatusLabel,
-  Text,
 } from "@/components"
 import { t } from "@/i18n"
 import { useAppNavigation } from "@/navigators"
@@ -31,10 +31,7 @@ export function FinalisedBatch({ batch }: { batch: PayoutBatch }): ReactElement 
         refreshControl={<PullToRefresh />}
         ListHeaderComponent={
           <Column gap="xxs" align="center" padded>
-            <Text preset="title" centered>
-              {batch.companyRef}
-            </Text>
-            <Caption>{formatMonth(batch.period)}</Caption>
+            <RecordTitle title={batch.companyRef} detail={formatMonth(batch.period)} />
             <Figure value={bare(allocated)} label={t("payouts.allocated", { currency })} />
             <Caption centered>
               {t("payouts.received", {

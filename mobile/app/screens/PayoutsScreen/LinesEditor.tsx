@@ -15,9 +15,9 @@ import type { TextInput } from "react-native"
 import {
   Banner,
   Button,
+  ClearButton,
   Column,
   FieldNote,
-  IconButton,
   InputBox,
   Row,
   SearchField,
@@ -122,12 +122,7 @@ const Line = memo(function Line({ line, at, amountsRef, setLines, onReach }: Lin
         <Text fill numberOfLines={2}>
           {name}
         </Text>
-        <IconButton
-          icon="close"
-          tone="dim"
-          label={t("payouts.removeLine", { name })}
-          onPress={() => onChange(null)}
-        />
+        <ClearButton label={t("payouts.removeLine", { name })} onPress={() => onChange(null)} />
       </Row>
       <Row>
         <Column fill>

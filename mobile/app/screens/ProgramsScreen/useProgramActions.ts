@@ -1,7 +1,7 @@
 import { api, type ProgramSummary } from "@field-agency/core"
 
 import { deleteAction } from "@/components"
-import { type MenuAction, useDialogs, useWrite } from "@/hooks"
+import { type MenuAction, useConfirmedWrite, useWrite } from "@/hooks"
 import { t } from "@/i18n"
 import { useDevice } from "@/models"
 import { useAppNavigation } from "@/navigators"
@@ -18,11 +18,15 @@ interface ProgramActions {
 export function useProgramActions(program: ProgramSummary | undefined): ProgramActions {
   const navigation = useAppNavigation()
   const device = useDevice()
-  const dialogs = useDialogs()
   const start = useStartProgram()
-  const archive = useWrite(api.programs.archive, { saved: t("programs.archivedDone") })
+  const archive = useConfirmedWrite(api.programs.archive, {
+    ...t("programs.archive", { returnObjects: true }),
+    destructive: false,
+    saved: t("programs.archivedDone"),
+  })
   const restore = useWrite(api.programs.restore, { saved: t("programs.restored") })
-  const remove = useWrite(api.programs.remove, {
+  const remove = useConfirmedWrite(api.programs.remove, {
+    ...t("programs.remove", { returnObjects: true }),
     saved: t("programs.removed"),
     onDone() {
       navigation.popTo("Programs", { type: program?.type })
@@ -33,11 +37,6 @@ export function useProgramActions(program: ProgramSummary | undefined): ProgramA
 
   const params = { id: program.id }
   const body = { version: program.version }
-  const sure = (action: "archive" | "remove"): Promise<boolean> =>
-    dialogs.confirm({
-      ...t(`programs.${action}`, { returnObjects: true }),
-      destructive: action === "remove",
-    })
 
   const restoring: MenuAction = {
     icon: "arrow-undo-outline",
@@ -55,15 +54,12 @@ export function useProgramActions(program: ProgramSummary | undefined): ProgramA
       ? restoring
       : {
           icon: "archive-outline",
-          label: t("programs.archive.confirm"),
+          label: archive.label,
           needsConnection: true,
-          onPress: async () => (await sure("archive")) && archive.run({ params, body }),
+          onPress: () => archive.run({ params, body }),
         },
     program.figures.assigned === 0 &&
-      deleteAction(
-        t("programs.remove.confirm"),
-        async () => (await sure("remove")) && remove.run({ params, seen: program }),
-      ),
+      deleteAction(remove.label, () => remove.run({ params, seen: program })),
   ]
   return { menu, restore: restoring }
 }

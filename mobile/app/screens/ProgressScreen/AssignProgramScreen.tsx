@@ -117,8 +117,7 @@ function AssignForm({ programId, given, onBack }: AssignFormProps): ReactElement
         preset="primary"
         label={actionLabel(nobody, counted)}
         disabled={nobody || counted?.created === 0}
-        loading={assign.pending}
-        onPress={() => assign.run({ body: { ...body, dueDate } })}
+        {...assign.button({ body: { ...body, dueDate } })}
       />
     </>
   )

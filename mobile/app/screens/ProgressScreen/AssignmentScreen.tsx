@@ -1,7 +1,16 @@
 import { api, type Assignment, type ModuleResult } from "@field-agency/core"
 import { type ReactElement, useState } from "react"
 
-import { Caption, Column, Figure, Loaded, moreAction, Screen, Section, Text } from "@/components"
+import {
+  Caption,
+  Column,
+  Figure,
+  Loaded,
+  moreAction,
+  RecordTitle,
+  Screen,
+  Section,
+} from "@/components"
 import { useConfirmedWrite, useDialogs, useRead, useWrite } from "@/hooks"
 import { t } from "@/i18n"
 import type { ScreenProps } from "@/navigators"
@@ -77,9 +86,7 @@ export function AssignmentScreen({ navigation, route }: ScreenProps<"Assignment"
         {(one) => (
           <>
             <Column gap="none" align="center">
-              <Text preset="title" centered>
-                {one.programTitle}
-              </Text>
+              <RecordTitle title={one.programTitle} />
               <Figure
                 value={formatPercent(one.percent)}
                 label={t("progress.modulesDone", {

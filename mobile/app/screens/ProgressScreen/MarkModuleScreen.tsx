@@ -35,9 +35,7 @@ export function MarkModuleScreen({ navigation, route }: ScreenProps<"MarkModule"
       mainAction={{
         label: count > 0 ? t("progress.mark.action", { count }) : t("progress.mark.title"),
         disabled: count <= 0,
-        needsConnection: true,
-        loading: mark.pending,
-        onPress: () => mark.run({ params: { id: programId, moduleId }, body }),
+        ...mark.button({ params: { id: programId, moduleId }, body }),
       }}
       pages={assignments}
       header={

@@ -2,10 +2,10 @@ import { api, type Learners, type ProgramSummary } from "@field-agency/core"
 import type { ReactElement } from "react"
 
 import { Button, Row } from "@/components"
-import { useMailWarning, useWrite } from "@/hooks"
+import { useMailWarning } from "@/hooks"
 import { t } from "@/i18n"
 import { useAppNavigation } from "@/navigators"
-import { useConfirmMailing } from "@/screens/AgentsScreen/useConfirmMailing"
+import { useMailing } from "@/screens/AgentsScreen/useMailing"
 import { joinParts } from "@/utils/format"
 
 interface ProgressFooterProps {
@@ -18,29 +18,17 @@ interface ProgressFooterProps {
 export function ProgressFooter({ program, learners, behind }: ProgressFooterProps): ReactElement {
   const navigation = useAppNavigation()
   const mailWarning = useMailWarning()
-  const confirmMailing = useConfirmMailing()
-  const remind = useWrite(api.programs.remind, {
-    saved: ({ sent, skipped }) =>
-      joinParts(
-        [
-          (sent > 0 || skipped === 0) && t("progress.reminded", { count: sent }),
-          skipped > 0 && t("progress.notReminded", { count: skipped }),
-          sent > 0 && mailWarning,
-        ],
-        " ",
-      ),
+  const remind = useMailing(api.programs.remind, {
+    title: t("progress.remindTitle", { count: behind }),
+    message: t("progress.remindMessage"),
+    confirm: t("progress.remindConfirm"),
+    skipConfirm: behind === 1,
+    saved({ sent, skipped }) {
+      const reminded = (sent > 0 || skipped === 0) && t("progress.reminded", { count: sent })
+      const notReminded = skipped > 0 && t("progress.notReminded", { count: skipped })
+      return joinParts([reminded, notReminded, sent > 0 && mailWarning], " ")
+    },
   })
-
-  async function confirmRemind(): Promise<void> {
-    const confirmed =
-      behind === 1 ||
-      (await confirmMailing({
-        title: t("progress.remindTitle", { count: behind }),
-        message: t("progress.remindMessage"),
-        confirm: t("progress.remindConfirm"),
-      }))
-    if (confirmed) await remind.run({ params: { id: program.id }, body: learners })
-  }
 
   return (
     <Row>
@@ -55,13 +43,11 @@ export function ProgressFooter({ program, learners, behind }: ProgressFooterProp
         <Button
           fill
           preset="primary"
+          {...remind.button({ params: { id: program.id }, body: learners })}
           icon="notifications-outline"
           label={t("progress.remind", { count: behind })}
           spokenLabel={t("progress.remindSpoken", { count: behind })}
           subject={JSON.stringify([learners, behind === 1])}
-          needsConnection
-          loading={remind.pending}
-          onPress={confirmRemind}
         />
       )}
     </Row>

@@ -3,16 +3,13 @@ import { type ReactElement, useState } from "react"
 
 import {
   Banner,
-  Caption,
   Chips,
   Column,
   editAction,
   Figure,
   ListScreen,
-  LoadingState,
   moreAction,
-  Screen,
-  Text,
+  RecordTitle,
 } from "@/components"
 import {
   useAllGroups,
@@ -78,14 +75,8 @@ function Progress({ programId }: { programId: string }): ReactElement {
   const programActions = useProgramActions(read.data?.program)
 
   if (!read.data) {
-    return (
-      <Screen
-        title={t("progress.title")}
-        onBack={groupId ? () => setGroupId(undefined) : undefined}
-      >
-        <LoadingState read={read} />
-      </Screen>
-    )
+    const onBack = groupId ? () => setGroupId(undefined) : undefined
+    return <LoadingScreen title={t("progress.title")} onBack={onBack} read={read} />
   }
   const { program, figures } = read.data
   const isAssigned = program.figures.assigned > 0
@@ -97,10 +88,7 @@ function Progress({ programId }: { programId: string }): ReactElement {
 
   const header = (
     <Column padded gap="xs">
-      <Text preset="title" centered>
-        {program.title}
-      </Text>
-      <Caption centered>{describeProgram(program)}</Caption>
+      <RecordTitle title={program.title} detail={describeProgram(program)} />
       {program.status === "archived" && (
         <Banner
           icon="archive-outline"

@@ -64,9 +64,7 @@ function ManagerRow(props: { colleague: Colleague; removable: boolean }): ReactE
           <Button
             compact
             label={t("invitations.resend")}
-            needsConnection
-            loading={resend.pending}
-            onPress={() => resend.run({ body: { name, email } })}
+            {...resend.button({ body: { name, email } })}
           />
         </Row>
       )}

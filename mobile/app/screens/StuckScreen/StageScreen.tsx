@@ -7,7 +7,7 @@ import { t } from "@/i18n"
 import type { ScreenProps } from "@/navigators"
 import { InvitationLabel } from "@/screens/AgentScreen/InvitationLabel"
 import { useAgentList } from "@/screens/AgentsScreen/useAgentList"
-import { useConfirmMailing } from "@/screens/AgentsScreen/useConfirmMailing"
+import { useMailing } from "@/screens/AgentsScreen/useMailing"
 import { daysSince, joinParts } from "@/utils/format"
 
 /** The agents at one step, longest wait first. */
@@ -15,33 +15,23 @@ export function StageScreen({ navigation, route }: ScreenProps<"Stage">): ReactE
   const stage = Stage.catch("invited").parse(route.params.stage)
   const mailWarning = useMailWarning()
   const awaitsConfirmation = useMe().mailHeld && stage === "invited"
-  const confirmMailing = useConfirmMailing()
   const { move, withoutLink = 0 } =
     useRead(api.onboarding.stages).data?.stages.find((one) => one.stage === stage) ?? {}
   const agents = useAgentList({ stage })
   const count = agents.total ?? 0
   const first = agents.data?.[0]
 
-  const nudge = useWrite(api.onboarding.nudge, {
-    saved: ({ sent, skipped }) =>
-      joinParts(
-        [
-          t("stuck.nudged", { count: sent }),
-          skipped > 0 && t("stuck.notNudged", { count: skipped }),
-          sent > 0 && mailWarning,
-        ],
-        " ",
-      ),
-  })
-
-  async function nudgeAll(): Promise<void> {
-    const confirmed = await confirmMailing({
-      title: t("stuck.nudgeTitle", { count }),
-      message: t("stuck.nudgeMessage"),
-      confirm: t("stuck.nudge"),
-    })
-    if (confirmed) await nudge.run({ body: { matching: { stage } } })
+  function saved({ sent, skipped }: { sent: number; skipped: number }): string {
+    const notNudged = skipped > 0 && t("stuck.notNudged", { count: skipped })
+    return joinParts([t("stuck.nudged", { count: sent }), notNudged, sent > 0 && mailWarning], " ")
   }
+  const nudgeAll = useMailing(api.onboarding.nudge, {
+    title: t("stuck.nudgeTitle", { count }),
+    message: t("stuck.nudgeMessage"),
+    confirm: t("stuck.nudge"),
+    saved,
+  })
+  const nudge = useWrite(api.onboarding.nudge, { saved })
 
   const open = (id: string): void =>
     move === "manager"
@@ -59,11 +49,9 @@ export function StageScreen({ navigation, route }: ScreenProps<"Stage">): ReactE
         ) : (
           <Button
             preset="primary"
+            {...nudgeAll.button({ body: { matching: { stage } } })}
             icon="notifications-outline"
             label={t("stuck.nudgeAll", { count })}
-            needsConnection
-            loading={nudge.pending}
-            onPress={nudgeAll}
           />
         ))
       }

@@ -11,7 +11,15 @@ import { parseISO } from "date-fns/parseISO"
 import type { ReactElement } from "react"
 import * as z from "zod"
 
-import { Column, DateField, FormScreen, LoadingScreen, Text, TextField } from "@/components"
+import {
+  Column,
+  DateField,
+  fieldsOf,
+  FormScreen,
+  LoadingScreen,
+  Text,
+  TextField,
+} from "@/components"
 import { useMe, useRead, useSchemaForm, useWrite } from "@/hooks"
 import { t } from "@/i18n"
 import { type ScreenProps, useAppNavigation } from "@/navigators"
@@ -60,8 +68,7 @@ function TargetForm({ target }: { target?: Target }): ReactElement {
     },
     { record: target },
   )
-  const { control } = form
-
+  const field = fieldsOf(form, t("targets.field", { returnObjects: true }))
   function saved({ agentCount, leftOut }: SavedTarget): string {
     const set = t("targets.set", { count: agentCount })
     return leftOut ? `${set} ${t("agents.picker.leftOut", { count: leftOut })}` : set
@@ -83,29 +90,13 @@ function TargetForm({ target }: { target?: Target }): ReactElement {
     >
       {target && <Text tone="dim">{t("targets.field.shared", { count: target.agentCount })}</Text>}
       <Column>
-        <TextField control={control} name="product" label={t("targets.field.product")} />
-        <TextField
-          control={control}
-          name="goalValue"
-          inputMode="decimal"
-          label={t("targets.field.goal")}
-        />
-        <TextField
-          control={control}
-          name="unit"
-          preset="exact"
-          label={t("targets.field.unit")}
-          placeholder={t("targets.field.unitHint")}
-        />
-        <DateField
-          control={control}
-          name="periodStart"
-          affects="periodEnd"
-          label={t("targets.field.start")}
-        />
-        <DateField control={control} name="periodEnd" label={t("targets.field.end")} />
+        <TextField {...field("product")} />
+        <TextField {...field("goalValue")} inputMode="decimal" />
+        <TextField {...field("unit")} preset="exact" placeholder={t("targets.field.unitExample")} />
+        <DateField {...field("periodStart")} affects="periodEnd" />
+        <DateField {...field("periodEnd")} />
         <AudienceField
-          control={control}
+          control={form.control}
           name="audience"
           label={t(target ? "targets.field.moreAgents" : "targets.field.agents")}
           action={t("targets.field.pick")}

@@ -5,7 +5,6 @@ import { View } from "react-native"
 import {
   Banner,
   Button,
-  Caption,
   Column,
   deleteAction,
   editAction,
@@ -13,6 +12,7 @@ import {
   FileViewer,
   Loaded,
   moreAction,
+  RecordTitle,
   Screen,
   Section,
   StatusText,
@@ -127,10 +127,7 @@ function Submission({ target }: { target: TargetAssignment }): ReactElement {
   return (
     <>
       <Column gap="none" align="center">
-        <Text preset="title" centered>
-          {product}
-        </Text>
-        <Caption>{formatPeriod(target.periodStart, target.periodEnd)}</Caption>
+        <RecordTitle title={product} detail={formatPeriod(target.periodStart, target.periodEnd)} />
         {percent === null ? (
           <Figure value={describeGoal(target)} label={t("targets.goal")} />
         ) : (

@@ -13,9 +13,8 @@ import {
 } from "@/components"
 import { usePages, useWrite } from "@/hooks"
 import { t } from "@/i18n"
-import { AgentRow } from "@/screens/AgentsScreen/AgentRow"
+import { AgentRow, noAgents } from "@/screens/AgentsScreen/AgentRow"
 import { whyUnassignable } from "@/screens/AgentsScreen/AudienceSheet"
-import { noAgents } from "@/screens/AgentsScreen/noAgents"
 import { describeFailure } from "@/services/api"
 
 interface ReassignDialogProps {

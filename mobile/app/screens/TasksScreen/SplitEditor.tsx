@@ -3,7 +3,7 @@ import { randomUUID } from "expo-crypto"
 import { type ReactElement, useState } from "react"
 import { View } from "react-native"
 
-import { Banner, Button, IconButton, InputBox, Row, Section, StatusText, Text } from "@/components"
+import { Banner, Button, ClearButton, InputBox, Row, Section, StatusText, Text } from "@/components"
 import { useToast } from "@/hooks"
 import { t } from "@/i18n"
 import { AudienceSheet } from "@/screens/AgentsScreen/AudienceSheet"
@@ -82,9 +82,7 @@ export function SplitEditor({ total, shares, onChange, invalid }: SplitEditorPro
               }
             />
           </View>
-          <IconButton
-            icon="close"
-            tone="dim"
+          <ClearButton
             label={t("payouts.removeLine", { name: share.name })}
             onPress={() => onChange(shares.filter((one) => one !== share))}
           />

@@ -7,6 +7,7 @@ import {
   Caption,
   Column,
   DateField,
+  fieldsOf,
   FormScreen,
   LoadingScreen,
   TextField,
@@ -33,9 +34,9 @@ function TaskForm({ task }: { task?: Task }): ReactElement {
   const dialogs = useDialogs()
   const askToNotify = useAskToNotify()
   const { form, showTheirShares } = useTaskForm(task)
-  const { control } = form
-  const shares = useController({ control, name: "shares" })
-  const total = readWhole(useWatch({ control, name: "totalQty" }))
+  const field = fieldsOf(form, t("tasks.field", { returnObjects: true }))
+  const shares = useController({ control: form.control, name: "shares" })
+  const total = readWhole(useWatch({ control: form.control, name: "totalQty" }))
   const create = useWrite(api.tasks.create, {
     form,
     onDone(_, id) {
@@ -83,21 +84,10 @@ function TaskForm({ task }: { task?: Task }): ReactElement {
       }
     >
       <Column>
-        <TextField control={control} name="title" label={t("tasks.field.title")} />
-        <TextField
-          control={control}
-          name="description"
-          preset="multiline"
-          label={t("tasks.field.description")}
-        />
-        <DateField control={control} name="dueDate" label={t("tasks.field.dueDate")} />
-        <TextField
-          control={control}
-          name="totalQty"
-          affects="shares"
-          preset="number"
-          label={t("tasks.field.total")}
-        />
+        <TextField {...field("title")} />
+        <TextField {...field("description")} preset="multiline" />
+        <DateField {...field("dueDate")} />
+        <TextField {...field("totalQty")} affects="shares" preset="number" />
         {task && task.status !== "open" && <Caption>{t("tasks.keepsProgress")}</Caption>}
       </Column>
       <SplitEditor

@@ -11,6 +11,7 @@ import {
   Loaded,
   moreAction,
   ProgressBar,
+  RecordTitle,
   Row,
   Screen,
   Section,
@@ -64,9 +65,7 @@ function Heading({ task }: { task: Task }): ReactElement {
   return (
     <>
       <Column gap="none">
-        <Text preset="title" centered>
-          {task.title}
-        </Text>
+        <RecordTitle title={task.title} />
         <Figure value={text} label={unit} />
         <ProgressBar percent={percent} label={task.title} />
       </Column>

@@ -18,11 +18,11 @@ import type { ScreenProps } from "@/navigators"
 
 import { describeItem, usesOf } from "./ItemRow"
 import { LinkPreview } from "./LinkPreview"
-import { useItemMenu } from "./useItemMenu"
+import { useEntryMenu } from "./useEntryMenu"
 
 export function ToolkitItemScreen({ navigation, route }: ScreenProps<"ToolkitItem">): ReactElement {
   const read = useRead(api.toolkit.get, { params: { id: route.params.itemId } })
-  const showMenu = useItemMenu(() => navigation.goBack())
+  const showMenu = useEntryMenu(() => navigation.goBack())
   const external = useExternalAction()
   const item = read.data
   if (!item) return <LoadingScreen title={t("toolkit.title")} read={read} />

@@ -1,9 +1,8 @@
-import { api, LIMITS, MB, type ToolkitFolder, type ToolkitItem } from "@field-agency/core"
+import { api, LIMITS, MB } from "@field-agency/core"
 import { type ReactElement, useState } from "react"
 
 import {
   Button,
-  type IconButtonProps,
   ListControls,
   ListRow,
   ListScreen,
@@ -12,21 +11,23 @@ import {
   UploadProgress,
   usePrefetchFile,
 } from "@/components"
-import { type MenuAction, type Pages, useDialogs, useLeaveGuard, usePages, useToast } from "@/hooks"
+import {
+  type MenuAction,
+  type Pages,
+  useDialogs,
+  useLeaveGuard,
+  usePages,
+  useToast,
+  useWrite,
+} from "@/hooks"
 import { t } from "@/i18n"
 import { type ScreenProps, useAppNavigation } from "@/navigators"
 import { useServices } from "@/services"
 
 import { ItemRow } from "./ItemRow"
 import { useAddFile } from "./useAddFile"
-import { useFolderActions } from "./useFolderActions"
+import { type Entry, FOLDER_NAME, isItem, nameOf, useEntryMenu } from "./useEntryMenu"
 import { useFolders } from "./useFolders"
-import { useItemMenu } from "./useItemMenu"
-
-type Entry = ToolkitFolder | ToolkitItem
-
-const menuButton = (name: string, onPress: () => void): IconButtonProps =>
-  moreAction(t("toolkit.actionsFor", { name }), onPress)
 
 /** One folder, or the top level: its folders, then its items. The top level searches them all. */
 export function ToolkitScreen({
@@ -40,8 +41,8 @@ export function ToolkitScreen({
   const folders = useFolders()
   const query = q ? { q } : { folderId: folderId ?? "top" }
   const items = usePages(api.toolkit.list, { query }, { keepPrevious: true })
-  const folderActions = useFolderActions()
-  const showItemMenu = useItemMenu()
+  const createFolder = useWrite(api.folders.create, { quiet: true })
+  const showMenu = useEntryMenu()
   const { hasCamera } = useServices().files
   const prefetchFile = usePrefetchFile()
   const upload = useAddFile(folderId, ({ title }) => toast(t("toolkit.added", { title })))
@@ -63,6 +64,14 @@ export function ToolkitScreen({
     needsConnection: true,
     onPress: () => upload.choose(source),
   })
+
+  const askFolderName = (): unknown =>
+    dialogs.ask({
+      ...FOLDER_NAME,
+      title: t("toolkit.newFolder"),
+      confirm: t("common.create"),
+      save: (name) => createFolder.run({ body: { name, parentId: folderId } }),
+    })
 
   const add = (): unknown =>
     dialogs.menu({
@@ -88,20 +97,22 @@ export function ToolkitScreen({
         {
           icon: "folder-outline",
           label: t("toolkit.newFolder"),
-          onPress: () => folderActions.create(folderId),
+          onPress: askFolderName,
         },
       ],
     })
 
+  const menuButton = (entry: Entry): MenuAction =>
+    moreAction(t("toolkit.actionsFor", { name: nameOf(entry) }), () => showMenu(entry))
   const renderEntry = (entry: Entry): ReactElement =>
-    "kind" in entry ? (
+    isItem(entry) ? (
       <ItemRow
         item={entry}
         onPress={() => {
           if (entry.fileKey) void prefetchFile(entry.fileKey, "viewer")
           navigation.push("ToolkitItem", { itemId: entry.id })
         }}
-        action={menuButton(entry.title, () => showItemMenu(entry))}
+        action={menuButton(entry)}
       />
     ) : (
       <ListRow
@@ -109,7 +120,7 @@ export function ToolkitScreen({
         title={entry.name}
         subtitle={t("toolkit.folder")}
         onPress={() => navigation.push("ToolkitFolder", { folderId: entry.id })}
-        action={menuButton(entry.name, () => folderActions.showMenu(entry))}
+        action={menuButton(entry)}
       />
     )
 

@@ -1,85 +1,124 @@
-import type { ZodType } from "zod"
+import { api, NewFolder, NewLink, type ToolkitFolder, type ToolkitItem } from "@field-agency/core"
 
 import { deleteAction, editAction } from "@/components"
-import { type MenuAction, useDialogs, useToast } from "@/hooks"
+import { useDialogs, useOutbox, useToast, useWrite, type WriteOutcome } from "@/hooks"
 import { t } from "@/i18n"
-import type { Result } from "@/services/api"
+import { useServices } from "@/services"
+import { describeFailure, isTransient } from "@/services/api"
+import { refersToUnsent } from "@/services/outbox/overlay"
 
-import { placesUnder, useFolders } from "./useFolders"
+import { usesOf } from "./ItemRow"
+import { type Place, placesUnder, useFolders } from "./useFolders"
 
-type Outcome = Promise<Result<unknown> & { status?: "saved" | "queued" | "unchanged" }>
+export type Entry = ToolkitFolder | ToolkitItem
+type Outcome = WriteOutcome<(typeof api)["folders" | "toolkit"]["update" | "remove"]>
 
-/** A folder or an item, with the writes that file it. */
-interface Entry {
-  id: string
-  name: string
-  /** The folder that it is in now. */
-  within: string | null
-  nameField: { label: string; schema: ZodType<string> }
-  rename(name: string): Outcome
-  move(to: string | null): Outcome
-  /** What deleting it would do. Null if that could not be found out, which stops the deletion. */
-  warning(): Promise<string | null>
-  remove(): Outcome
-  more?: MenuAction | false
-}
+export const isItem = (entry: Entry): entry is ToolkitItem => "kind" in entry
+export const nameOf = (entry: Entry): string => (isItem(entry) ? entry.title : entry.name)
+export const FOLDER_NAME = { label: t("toolkit.folderName"), schema: NewFolder.shape.name }
+const ITEM_TITLE = { label: t("toolkit.itemTitle"), schema: NewLink.shape.title }
 
-/** Rename, Move and Delete, which folders and items share. */
-export function useEntryMenu(): (entry: Entry) => void {
+/** Opens the menu that renames, moves or deletes a folder or an item. */
+export function useEntryMenu(onItemDeleted?: () => void): (entry: Entry) => void {
+  const { api: client } = useServices()
   const { data: folders = [] } = useFolders()
+  const outbox = useOutbox()
   const dialogs = useDialogs()
   const toast = useToast()
+  const editItem = useWrite(api.toolkit.update, { quiet: true })
+  const moveItem = useWrite(api.toolkit.update)
+  const removeItem = useWrite(api.toolkit.remove, { onDone: onItemDeleted })
+  const editFolder = useWrite(api.folders.update, { quiet: true })
+  const moveFolder = useWrite(api.folders.update)
+  const removeFolder = useWrite(api.folders.remove)
 
-  function tell({ status }: Awaited<Outcome>, saved: string): void {
-    if (status === "saved") toast(saved)
-    if (status === "queued") toast(t("outbox.queued"), { icon: "time-outline" })
+  function report(outcome: Outcome, saved: string): void {
+    if (!outcome.ok) return
+    if (outcome.status === "saved") toast(saved)
+    if (outcome.status === "queued") toast(t("outbox.queued"), { icon: "time-outline" })
   }
 
-  const rename = ({ name, nameField, rename }: Entry): unknown =>
+  const rename = (seen: Entry): unknown =>
     dialogs.ask({
-      ...nameField,
+      ...(isItem(seen) ? ITEM_TITLE : FOLDER_NAME),
       title: t("common.rename"),
       confirm: t("common.save"),
-      initial: name,
-      save: rename,
+      initial: nameOf(seen),
+      save: (name) =>
+        isItem(seen)
+          ? editItem.run({ params: { id: seen.id }, body: { title: name }, seen })
+          : editFolder.run({ params: { id: seen.id }, body: { name }, seen }),
     })
 
-  function move({ id, name, within, move }: Entry): void {
+  const editLink = (seen: ToolkitItem): unknown =>
+    dialogs.ask({
+      title: t("toolkit.editLink"),
+      label: t("toolkit.link"),
+      confirm: t("common.save"),
+      preset: "url",
+      initial: seen.url ?? "",
+      schema: NewLink.shape.url,
+      save: (url) => editItem.run({ params: { id: seen.id }, body: { url }, seen }),
+    })
+
+  async function move(seen: Entry, to: Place): Promise<void> {
+    const params = { id: seen.id }
+    const outcome = await (isItem(seen)
+      ? moveItem.run({ params, body: { folderId: to.id }, seen })
+      : moveFolder.run({ params, body: { parentId: to.id }, seen }))
+    report(outcome, t("toolkit.moved", { name: to.path }))
+  }
+
+  function askWhereTo(entry: Entry): void {
+    const current = isItem(entry) ? entry.folderId : entry.parentId
     const top = { id: null, path: t("toolkit.title") }
-    const places = [top, ...placesUnder(top, folders, id)].filter((place) => place.id !== within)
+    const places = [top, ...placesUnder(top, folders, entry.id)].filter(({ id }) => id !== current)
     void dialogs.menu({
-      title: t("toolkit.moveTitle", { name }),
+      title: t("toolkit.moveTitle", { name: nameOf(entry) }),
       message: places.length === 0 ? t("toolkit.nowhere") : undefined,
       actions: places.map((place) => ({
         icon: place.id ? "folder-outline" : "briefcase-outline",
         label: place.path,
-        async onPress() {
-          tell(await move(place.id), t("toolkit.moved", { name: place.path }))
-        },
+        onPress: () => move(entry, place),
       })),
     })
   }
 
-  async function remove({ name, warning, remove }: Entry): Promise<void> {
-    const message = await warning()
-    if (message === null) return
-    const title = t("toolkit.deleteTitle", { name })
-    const confirmed = await dialogs.confirm({
-      title,
-      message,
-      confirm: t("common.delete"),
-      destructive: true,
-    })
-    if (confirmed) tell(await remove(), t("toolkit.deleted", { name }))
+  /** Fetched anew, since a colleague may have just attached the item. Null stops the deletion. */
+  async function describeUses(id: string): Promise<string | null> {
+    const result = await client.call(api.toolkit.get, { params: { id } })
+    if (result.ok) {
+      const uses = usesOf(result.data).map((use) => `• ${use}`)
+      if (uses.length === 0) return t("toolkit.deleteUnused")
+      return [t("toolkit.deleteUsed"), "", ...uses].join("\n")
+    }
+    if (isTransient(result.failure) || refersToUnsent(outbox.list(), { params: { id } }))
+      return t("outbox.deleteUnchecked")
+    toast(describeFailure(result.failure), { failed: true })
+    return null
+  }
+
+  async function remove(seen: Entry): Promise<void> {
+    const name = nameOf(seen)
+    const message = isItem(seen) ? await describeUses(seen.id) : t("toolkit.deleteFolder")
+    const question = { title: t("toolkit.deleteTitle", { name }), confirm: t("common.delete") }
+    if (!message || !(await dialogs.confirm({ ...question, message, destructive: true }))) return
+    const write = isItem(seen) ? removeItem : removeFolder
+    report(await write.run({ params: { id: seen.id }, seen }), t("toolkit.deleted", { name }))
   }
 
   return (entry) =>
-    void dialogs.menu({
-      title: entry.name,
+    dialogs.menu({
+      title: nameOf(entry),
       actions: [
         editAction(t("common.rename"), () => rename(entry)),
-        entry.more,
-        { icon: "folder-open-outline", label: t("toolkit.move"), onPress: () => move(entry) },
+        isItem(entry) &&
+          entry.url !== null && {
+            icon: "link-outline",
+            label: t("toolkit.editLink"),
+            onPress: () => editLink(entry),
+          },
+        { icon: "folder-open-outline", label: t("toolkit.move"), onPress: () => askWhereTo(entry) },
         deleteAction(t("common.delete"), () => remove(entry)),
       ],
     })
