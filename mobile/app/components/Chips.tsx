@@ -24,11 +24,11 @@ export function Chips<Value>({
   wrap,
 }: ChipsProps<Value>): ReactElement {
   const colors = useColors()
-  // A mouse cannot swipe, so at a desk a few chips wrap and many get a scroll bar.
+  // A mouse cannot swipe, so in a wide window a few chips wrap and many get a scroll bar.
   const atDesk = useMargin() > 0
   const wraps = wrap || (atDesk && options.length <= FEW)
   const scroller = useRef<ScrollView>(null)
-  // A choice that a link made may lie past the screen's edge. Counts arriving can move it again.
+  // Scrolls to the chosen chip, which a deep link or newly loaded counts can put off screen.
   const [lefts, setLefts] = useState<Record<string, number>>({})
   const left = lefts[options.find((option) => option.value === value)?.label ?? ""]
   useEffect(() => {

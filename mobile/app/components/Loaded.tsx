@@ -30,7 +30,7 @@ export function LoadingState({ read: { failure, refetch } }: { read: ReadState }
   )
 }
 
-/** Says that the data on show could not be refreshed. Being offline has a banner of its own. */
+/** Says that the data on screen could not be refreshed. Being offline has a banner of its own. */
 export function StaleNotice({
   read: { failure, refetch },
 }: {

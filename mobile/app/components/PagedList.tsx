@@ -14,7 +14,7 @@ import { RowRecord } from "./Unsent"
 
 export interface PagedListProps<Item> {
   pages: Pages<Item>
-  /** While it stays the same function, a further page leaves the rows on show alone. */
+  /** While it stays the same function, a further page leaves the rows on screen alone. */
   renderItem(item: Item, index: number): ReactElement
   empty: EmptyStateProps
   /** Scrolls away with the rows. */

@@ -3,7 +3,7 @@ export const config = {
   webBase: "/app",
   linkPrefix: "fieldagency://",
   requestTimeoutMs: 20_000,
-  /** How long Save waits for an answer before it leaves the edit to the outbox. */
+  /** How long Save waits for the server before it reports the edit as queued. */
   saveTimeoutMs: 5000,
   searchDelayMs: 250,
 }

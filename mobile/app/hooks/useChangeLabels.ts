@@ -35,7 +35,7 @@ const ITEM_FIELDS = ["amount", "note", "qty", "doneQty", "status"]
 /** Puts the fields and values of an edit into words, as their own screens show them. */
 export function useChangeLabels(): ChangeLabels {
   const client = useQueryClient()
-  // Dialogs are drawn outside the tabs, where `useMe` has no answer.
+  // Dialogs render outside `MeContext`, so this reads the cache.
   const currency = client.getQueryData<Manager>(keyOf(api.me.get))?.agency.currency
   const index = indexRecords(client, useUnsent())
   const labels: Record<string, string> = t("changes.field", {

@@ -49,7 +49,7 @@ export interface Menu {
 }
 
 export interface Dialogs {
-  /** Any other dialog whose answer may lead to the next. */
+  /** Shows a custom dialog, and resolves once it has closed, so that another may follow. */
   show<Answer>(draw: (onAnswer: (answer: Answer) => void) => ReactElement): Promise<Answer>
   confirm(confirmation: Confirmation): Promise<boolean>
   /** Asks for one piece of text, such as a reason or a name. Null if cancelled. */

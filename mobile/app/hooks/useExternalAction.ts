@@ -6,7 +6,7 @@ import { CallError, describeFailure } from "@/services/api"
 
 import { useToast } from "./useToast"
 
-/** Runs something that ends outside the app, and shows its failure in a toast that offers retry. */
+/** Runs a share, a print or a link to another app. A failure shows in a toast that offers retry. */
 export function useExternalAction(): {
   run(task: () => Promise<unknown>): Promise<void>
   pending: boolean

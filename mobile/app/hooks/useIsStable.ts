@@ -4,8 +4,8 @@ import { useEffect, useState } from "react"
 const STABLE_AFTER_MS = 600
 
 /**
- * False for a moment after `subject` appears or changes, so that a tap meant for the last thing
- * misses this one. Always true without a subject.
+ * False for a moment after `subject` appears or changes, so that a double tap cannot act on the
+ * next record too. Always true without a subject.
  */
 export function useIsStable(subject: string | undefined): boolean {
   const [settled, setSettled] = useState<string>()

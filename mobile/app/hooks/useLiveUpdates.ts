@@ -11,7 +11,7 @@ import { useOnline } from "./useOnline"
 
 const BURST_MS = 250
 
-/** Keeps what is on show current while `token` is signed in. A burst of events costs one refetch. */
+/** Refetches on live events while `token` is signed in. A burst of events costs one refetch. */
 export function useLiveUpdates(token: string | null, onEvent: (event: LiveEvent) => void): void {
   // Not useEffectEvent: React 19.2 never updates that inside `memo`, which `observer` uses.
   const latest = useLatest(onEvent)

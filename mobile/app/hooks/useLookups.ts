@@ -11,7 +11,7 @@ import { t } from "@/i18n"
 import { type Pages, usePages } from "./usePages"
 import { useRead } from "./useRead"
 
-/** The groups to choose from. Screens share the one answer, which Home has loaded. */
+/** The groups to choose from. Every screen uses this query, so Home's copy serves them all. */
 export const useAllGroups = (): GroupSummary[] | undefined =>
   usePages(api.groups.list, { query: { limit: LIMITS.largestPage } }).data
 
@@ -19,7 +19,6 @@ export const useAllGroups = (): GroupSummary[] | undefined =>
 export const useChecklist = (): Pages<Requirement> =>
   usePages(api.checklist.list, { query: { limit: LIMITS.documentKinds } })
 
-/** Whether the agency's e-mail is going out. Every screen that speaks of e-mail asks here. */
 export const useMailStatus = (): MailStatus | undefined => useRead(api.mail.status).data
 
 /** True when the server has no mail server, and writes each e-mail to a file. */

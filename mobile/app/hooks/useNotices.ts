@@ -13,7 +13,7 @@ import { useToast } from "./useToast"
 /** iOS keeps at most 64 scheduled notifications. */
 const MEETINGS_AHEAD = 50
 
-/** Notices of one kind replace each other, so a tap opens the list of all who are waiting. */
+/** A notification replaces the last of its kind, so a tap opens the list and not one record. */
 const WAITING = { "agent.documents_submitted": "queue", "target.submitted": "targets?stage=review" }
 
 function reminderOf({ id, title, startAt }: MeetingSummary): Reminder {

@@ -2,7 +2,7 @@ import { onlineManager } from "@tanstack/react-query"
 import { useSyncExternalStore } from "react"
 
 export interface ConnectionProps {
-  /** Its act cannot wait in the outbox. Offline, the control is disabled and says why. */
+  /** Its write cannot be queued. Offline, the control is disabled and says why. */
   needsConnection?: boolean
 }
 

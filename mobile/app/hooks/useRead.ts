@@ -47,11 +47,11 @@ export interface ReadOptions {
 type QueryState<Data> = Pick<UseQueryResult<Data>, "data" | "error" | "isPlaceholderData"> &
   Pick<Read<Data>, "refetch">
 
-/** Whether a read is about an unsent record, of which the server has nothing to say yet. */
+/** Whether a read names a record that was created here and has not reached the server. */
 export const useRefersToUnsent = (input: AnyInput | undefined): boolean =>
   refersToUnsent(useUnsent(), input)
 
-/** A query's answer with the unsent edits laid over it. */
+/** A query's data with the unsent edits applied. */
 export function useReadState<Data>(
   key: QueryKey,
   query: QueryState<Data>,

@@ -18,7 +18,7 @@ export type ShowToast = (message: string, options?: ToastOptions) => () => void
 export const ToastContext = createContext<ShowToast | null>(null)
 export const useToast = (): ShowToast => useRequiredContext(ToastContext)
 
-/** Try again sends what was sent before, so it is offered only while that is still what is meant. */
+/** Try again resends the earlier input, so it is withdrawn once that input may be outdated. */
 export interface Retries {
   /** Takes the offer off the toast: any offer, or only this one. */
   withdraw(retry?: () => void): void

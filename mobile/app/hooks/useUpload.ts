@@ -137,7 +137,7 @@ export function useUpload<E extends Endpoint & { upload: true }>(
     return send()
   }
 
-  /** Swaps the held photo for a small copy. False if the upload was cancelled meanwhile. */
+  /** Replaces the picked photo with a small copy. False if the upload was cancelled meanwhile. */
   async function shrink(photo: PickedFile): Promise<boolean> {
     setProgress({ ...IDLE, fileName: photo.name, pending: true })
     // One that this device cannot decode is sent as it is, for the server to judge.

@@ -63,7 +63,7 @@ export interface WriteOptions<E extends Endpoint> {
   quiet?: boolean
   /** Never queues, though its endpoint could. */
   now?: boolean
-  /** The toast for once the server has it. A write that is queued says so in its place. */
+  /** The toast on success. A queued write shows "Waiting to send" instead. */
   saved?: string | ((answer: AnswerOf<E>) => string)
   /** Runs unless the write failed, also after a retry from the toast. `id` is its record's. */
   onDone?(answer: AnswerOf<E> | IfEdit<E, undefined>, id: string): void
@@ -80,7 +80,7 @@ export interface Write<E extends Endpoint> {
   failure: Failure | null
 }
 
-/** One try at a write. It outlives a failure, so that sending it again acts only once. */
+/** Kept after a failure, so that a retry has the same Idempotency-Key and acts only once. */
 interface Attempt {
   key: string
   id: string
@@ -93,7 +93,7 @@ function withOwnId(endpoint: Endpoint, input: AnyInput, id: string): AnyInput {
   return takesId ? { ...input, body: { id, ...input.body } } : input
 }
 
-/** The one road for every change: `useWrite(api.agents.update).run({ params, body, seen })`. */
+/** Sends any change: `useWrite(api.agents.update).run({ params, body, seen })`. */
 export function useWrite<E extends Endpoint>(
   endpoint: E,
   options: NoInfer<WriteOptions<E>> = {},
@@ -162,7 +162,7 @@ export function useWrite<E extends Endpoint>(
     const content = JSON.stringify({ ...write, seen: write.seen?.version })
     const attempt = attempts.get(content) ?? { key: randomUUID(), id: randomUUID() }
     if (attempt.running) return attempt.running
-    // A second try may get the first one's answer, which can be out of date.
+    // The server replays its first response to a retry, so that may be out of date.
     const again = attempts.has(content)
     attempts.set(content, attempt)
     setRunning((count) => count + 1)
@@ -177,7 +177,7 @@ export function useWrite<E extends Endpoint>(
       if (outcome.ok && outcome.status === "saved")
         kept = cacheResponse(client, endpoint, write, outcome.data)
       report(outcome, attempt.key, () => run(write))
-      // A conflict or a miss means that what is on show is out of date.
+      // A 404 or a 409 means that the cached data is out of date.
       const outdated = outcome.ok
         ? outcome.status !== "queued"
         : outcome.failure.kind === "refused" && [404, 409].includes(outcome.failure.status)

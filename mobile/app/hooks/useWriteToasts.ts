@@ -8,7 +8,7 @@ import { useOutbox } from "./useOutbox"
 import { useRetries, useToast } from "./useToast"
 
 interface WriteToasts {
-  /** Takes down this caller's last failure, and anyone's offer to send an older input again. */
+  /** Hides this caller's last error and any Try again, which would resend older input. */
   starting(): void
   saved(message: string): void
   queued(key: string): void

@@ -64,7 +64,7 @@ export const Device = types
         self.signedOutUid = null
       },
       resume(token: string | null): void {
-        // iOS keeps its keychain when an app is removed, so a token may have outlived its device.
+        // iOS keeps the keychain after an uninstall, so a token with no stored member is ignored.
         self.token = self.personal.uid ? token : null
       },
       expire(token: string, reason?: SignOutReason): void {

@@ -47,7 +47,7 @@ export function contentOf(program: Program): Content {
   return { type, title, sequential, assignOnApproval, dueInDays, modules }
 }
 
-/** A short stand-in (FNV-1a) for a saved program's content, so a draft need not store it twice. */
+/** A hash (FNV-1a) of a saved program's content, so a draft need not store it twice. */
 export function fingerprintOf(content: Content): string {
   const text = JSON.stringify(content)
   let hash = 0x811c9dc5

@@ -72,7 +72,7 @@ export const ProgramDraft = types
     let strictness: Strictness | undefined
     let typing: { part: object; key: PropertyKey; at: number } | undefined
 
-    /** Once faults have been pointed out, they follow each edit until none is left. */
+    /** Once errors are shown, each edit validates again until none is left. */
     function recheck(): void {
       const errors = strictness ? validate(self.snapshot, strictness) : {}
       if (Object.keys(errors).length === 0) strictness = undefined
@@ -118,14 +118,14 @@ export const ProgramDraft = types
     return {
       rebase,
       adopt,
-      /** Keeps up with the server, unless both sides have changed: then `version` stays behind. */
+      /** Takes the server's newer copy. If both have changed, `version` stays old: a conflict. */
       follow(program: Program): void {
         if (program.version < (self.version ?? 0)) return
         const theirs = contentOf(program)
         if (!self.unsaved || compareStructural(theirs, self.snapshot)) adopt(program)
         else if (fingerprintOf(theirs) === self.fingerprint) rebase(program)
       },
-      /** `sent` is saved as `program`, or else queued. Anything typed since is still unsaved. */
+      /** Records that `sent` was saved as `program`, or queued. Later typing stays unsaved. */
       markSaved(program: Program | undefined, sent: Content): void {
         if (!program) return setBase(sent, self.version ?? 1)
         if (compareStructural(sent, self.snapshot)) applySnapshot(self.content, contentOf(program))

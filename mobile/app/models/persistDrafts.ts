@@ -39,7 +39,7 @@ async function keysOf(uid: string | null, storage: DeviceStorage): Promise<strin
   return keys.filter((key) => key.startsWith(headKey(uid)))
 }
 
-/** Ends once the last change is stored. */
+/** Resolves once the last change is stored. */
 type Stop = () => Promise<void>
 
 async function startPersisting(member: Member, storage: DeviceStorage): Promise<Stop> {

@@ -13,7 +13,7 @@ const RETRY_MS = 30_000
 /** The secure store is for small values, and a server that is gone for good never answers. */
 const MAX_PENDING = 10
 
-/** Ends each token that is signed out of at its server: at once, or as soon as that is reachable. */
+/** Revokes each signed-out token on its server, as soon as that can be reached. */
 export function startSignOuts(device: Device, services: Services): () => void {
   const { signOuts: store } = services
   const withLock = createMutex()

@@ -17,7 +17,7 @@ export function useColors(): Colors {
   return palettes[useContext(SchemeContext)]
 }
 
-/** What a desk's window leaves on each side of the column, if the side bar fits there. Else 0. */
+/** The space on each side of the column in a browser, or 0 if the side bar does not fit there. */
 export function useMargin(): number {
   const margin = (useWindowDimensions().width - sizes.column) / 2
   return Platform.OS === "web" && margin >= sizes.sideBar ? Math.floor(margin) : 0

@@ -23,6 +23,6 @@ export const sizes = {
   sideBar: 176,
 } as const
 
-/** One centred column, so that a desk's screen reads like a phone's. */
+/** One centred column, so that a wide window reads like a phone. */
 export const $column = { width: "100%", maxWidth: sizes.column, alignSelf: "center" } as const
 export const $centre = { alignItems: "center", justifyContent: "center" } as const

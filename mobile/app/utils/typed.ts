@@ -1,6 +1,6 @@
 import * as z from "zod"
 
-/** A typed whole number for one of core's schemas to judge: null if empty, NaN if anything else. */
+/** Parses a whole number for core's schemas to validate: null if empty, NaN if not a number. */
 export function readWhole(text: string): number | null {
   const digits = text.trim()
   if (!digits) return null

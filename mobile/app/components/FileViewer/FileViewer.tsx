@@ -24,9 +24,9 @@ export interface FileViewerProps {
   fileKey: string
   /** Adds a "Full screen" button, which should push the `File` route. */
   onExpand?(): void
-  /** Told once the file is drawn. */
+  /** Called once the file is drawn. */
   onShown?(): void
-  /** Told whenever the file fails to show, and when that is over. */
+  /** Called when the file fails to show, and again when it recovers. */
   onFailedChange?(failed: boolean): void
 }
 
@@ -65,7 +65,7 @@ function Attempt(props: FileViewerProps & { fresh: boolean; onRetry(): void }): 
       }
       const [View, url = file.url] = await Promise.all([
         kind && loadView(kind),
-        // What is held may be why the last attempt failed.
+        // The preloaded bytes may be why the last attempt failed.
         fresh ? undefined : preloadedUrl(),
       ])
       if (!shown.signal.aborted) setFound({ file: { ...file, url }, View })

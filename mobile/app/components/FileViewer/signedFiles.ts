@@ -10,7 +10,7 @@ import { preloader } from "./preload"
 import type { ViewKind } from "./types"
 import { loadView } from "./views"
 
-/** An address is handed out for half its life, so that whoever gets it has time to use it. */
+/** A signed URL is reused for half its lifetime, so that it cannot expire while in use. */
 const REUSE_MS = (PERIODS.signedUrlMinutes / 2) * 60_000
 const MAX_PRELOAD_BYTES = 10 * MB
 
@@ -46,7 +46,7 @@ export function useSigner(): (key: string, options?: { fresh: boolean }) => Prom
   )
 }
 
-/** Holds a file's bytes in memory for a while, if it is shown whole and is small enough. */
+/** Loads a file into memory, unless it is a video or too large. */
 export async function preloadBytes(
   cache: QueryClient,
   key: string,
@@ -57,10 +57,9 @@ export async function preloadBytes(
     await preloader.load(cache, key, file).catch(() => {})
 }
 
-/** How much of a file to ready. Each includes those before it. */
+/** How much to prefetch. Each level includes those before it. */
 export type PrefetchLevel = "address" | "bytes" | "viewer"
 
-/** Readies a file that is about to be shown. */
 export function usePrefetchFile(): (fileKey: string, upTo: PrefetchLevel) => Promise<void> {
   const sign = useSigner()
   const cache = useQueryClient()

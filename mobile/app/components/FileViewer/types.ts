@@ -28,9 +28,9 @@ export type BlockScreenCapture = () => (() => void) | undefined
 
 export type LoadView = (kind: ViewKind) => Promise<ComponentType<FileViewProps>>
 
-/** Holds a file's bytes in memory before it is shown. The server lets no cache keep a document. */
+/** Loads a file into memory before it is shown, since the server forbids HTTP caching. */
 export interface Preloader {
   load(cache: QueryClient, fileKey: string, file: SignedFile): Promise<unknown>
-  /** An address for what `load` holds, if the signed one would not find it. It ends with `signal`. */
+  /** A URL for the preloaded bytes, where they need their own. Aborting `signal` revokes it. */
   addressOf(cache: QueryClient, fileKey: string, signal: AbortSignal): Promise<string | undefined>
 }

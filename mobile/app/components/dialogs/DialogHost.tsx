@@ -13,7 +13,7 @@ import { Dialog, DialogExit, type Interrupt, type Interruption, OpenDialogs } fr
 import { MenuDialog } from "./MenuDialog"
 
 export interface HostProps extends PropsWithChildren {
-  /** What is on show goes when this changes, so that nothing outlives the member it was for. */
+  /** What is on screen goes when this changes, so that nothing outlives the member it was for. */
   scope: string | null
 }
 
@@ -47,7 +47,7 @@ const comparing = (
  */
 export function DialogHost({ scope, expired, children }: DialogHostProps): ReactElement {
   const isExpired = useLatest(expired)
-  // The one on show, then any that is to take its place.
+  // The one on screen, then any that is to take its place.
   const [[open, next], setQueue] = useState<QueuedDialog[]>([])
   useEffect(() => setQueue([]), [scope])
   const [openDialogs] = useState(() => new Set<Interrupt>())

@@ -5,7 +5,7 @@ import { useOutbox } from "@/hooks/useOutbox"
 import { useServices } from "@/services"
 
 /**
- * Sends what waits and reloads all that is on show, since a screen is made of several reads.
+ * Sends what waits and reloads all that is on screen, since a screen is made of several reads.
  * `refreshing` is for the user's own pull, and not for live refetches.
  */
 export function useRefresh(): { refreshing: boolean; onRefresh(): Promise<void> } {

@@ -1,4 +1,4 @@
-/** The first option given is the right one. It is moved to `rightAt`, so that no place is a tell. */
+/** Puts the right option at `rightAt`, so that it is not always the first. */
 function question(text: string, rightAt: number, right: string, ...wrong: string[]) {
   const options = wrong.map((option) => ({ text: option, correct: false }))
   options.splice(rightAt, 0, { text: right, correct: true })

@@ -12,7 +12,7 @@ import { AuthHeader } from "./AuthHeader"
 
 type Typed = Omit<LinkUse, "code">
 
-// Each drops the field that is not on show.
+// Each drops the field that is not on screen.
 const RULES: Record<"nothing" | keyof Typed, z.ZodType<Typed, Typed>> = {
   nothing: z.object({}),
   password: LinkUse.pick({ password: true }).required(),
@@ -31,7 +31,7 @@ interface LinkFormProps {
   onSignedIn(answer: SignedIn & { hasPassword: boolean }, sent: LinkUse): void
 }
 
-/** Says what a link will do, asks for a password where one is at stake, and uses the link. */
+/** Says what a link will do, asks for a password if the account needs one, and uses the link. */
 export function LinkForm(props: LinkFormProps): ReactElement {
   const { code, link, signedInAs, cancel, onSignedIn } = props
   const { email, joins, leaves, needsPassword } = link

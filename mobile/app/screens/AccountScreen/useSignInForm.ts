@@ -44,7 +44,7 @@ export function useSignInForm(): SignInForm {
   const form = useSchemaForm(RULES[mode], { name: "", email: "", password: "" }, { guarded: false })
 
   function enter({ token, ...me }: SignedInByPassword): void {
-    // An expired member's screens must have gone before another's come, or their routes carry over.
+    // After an expiry `me` is fetched, so the old member's screens unmount before the next's mount.
     const { expired } = device
     // In this order, since a change of member empties the cache.
     device.signIn({ token, member: me.member })

@@ -6,7 +6,7 @@ import { useAgentTasks } from "@/screens/TasksScreen/AgentTasks"
 
 import { useHistory } from "./History"
 
-/** Asks for what an agent's sections show together with the agent, before they are drawn. */
+/** Fetches the sections' data alongside the agent, to save a round trip. */
 export function PrefetchSections({ agentId }: { agentId: string }): null {
   useAllGroups()
   useChecklist()

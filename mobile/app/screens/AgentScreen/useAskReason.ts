@@ -12,7 +12,7 @@ type ReasonQuestion = Question & Required<Pick<Question, "subject" | "save">>
 
 /**
  * Asks for a decision's reason, saves it, and resolves to whether it was saved. If the record has
- * moved, the dialog closes to uncover it, and the reason is offered again for the same `subject`.
+ * changed, the dialog closes to show it, and the reason is prefilled next time for that `subject`.
  */
 export function useAskReason(): (question: ReasonQuestion) => Promise<boolean> {
   const dialogs = useDialogs()

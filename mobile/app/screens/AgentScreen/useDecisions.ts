@@ -13,7 +13,7 @@ export interface Decisions {
   busy: boolean
 }
 
-/** The decisions of Agent Detail and the queue. Each carries the version on show as it begins. */
+/** Each decision sends the version that was on screen when it began. */
 export function useDecisions(agent: AgentDetail): Decisions {
   const { id, name, version } = agent
   const askReason = useAskReason()

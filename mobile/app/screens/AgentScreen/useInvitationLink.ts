@@ -9,7 +9,7 @@ import { formatDay } from "@/utils/format"
 export interface LinkActions {
   share(): void
   copy(): void
-  /** A link that could not be handed over, to be shown for copying by hand. */
+  /** A link that could not be shared or copied, to be shown for copying by hand. */
   unshared: string | undefined
   pending: boolean
 }

@@ -7,12 +7,12 @@ export const currentDocuments = ({ documents }: AgentDetail): AgentDocument[] =>
 export interface SeenAgent {
   /** What to show, and whose `version` a decision carries. */
   agent: AgentDetail
-  /** Documents that arrived under the manager's eyes, and are held back until `see` is called. */
+  /** Documents that arrived while the screen was open. They are hidden until `see` is called. */
   unseen: AgentDocument[]
   see(agent?: AgentDetail): void
 }
 
-/** Follows an agent live, except that the documents under review never change unannounced. */
+/** Keeps an agent current, but never swaps the documents under review without a notice. */
 export function useSeenAgent(live: AgentDetail): SeenAgent {
   const [seen, setSeen] = useState(live)
   const unseen =

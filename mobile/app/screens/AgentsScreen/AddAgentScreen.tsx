@@ -22,7 +22,7 @@ const BLANK = eachAgentField(() => "")
 
 export function AddAgentScreen({ navigation }: ScreenProps<"AddAgent">): ReactElement {
   const toast = useToast()
-  // Save may be tapped before the server has said.
+  // Save may be tapped before the mail status has loaded.
   const noMailServer = useLatest(useNoMailServer())
   const form = useSchemaForm(agentFieldsIn(useMe().agency.country), BLANK)
   const create = useWrite(api.agents.create, { form })

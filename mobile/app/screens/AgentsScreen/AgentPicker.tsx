@@ -23,9 +23,9 @@ export interface PickerProps {
 export function AgentPicker(props: PickerProps & { oneByOne?: boolean }): ReactElement {
   const { value, onChange, unavailable, onToggle, oneByOne } = props
   const [typed, setTyped] = useState("")
-  // Whoever was picked while they still could be must show as picked, to be taken off.
+  // An agent who was picked before becoming unavailable can still be unticked.
   const [before] = useState(value.agentIds)
-  // "All" is sent as a filter, not as ids, so the search holds still for as long as it is picked.
+  // "All" is sent as a filter, not as ids, so the search is locked while it is picked.
   const q = value.matching ? (value.matching.q ?? "") : typed
   const agents = usePages(api.agents.list, { query: { q } }, { keepPrevious: true })
 

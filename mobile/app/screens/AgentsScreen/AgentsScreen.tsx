@@ -26,7 +26,7 @@ export function AgentsScreen({ navigation, route }: ScreenProps<"Agents">): Reac
   const agents = useAgentList(filter, { keepPrevious: true })
 
   const [picked, setPicked] = useState<Audience>()
-  // "All that match" means the list on show, so it ends when another list takes its place.
+  // "All that match" means the list on screen, so it ends when another list takes its place.
   if (picked?.matching && JSON.stringify(picked.matching) !== JSON.stringify(filter)) setPicked({})
   const stopPicking = (): void => setPicked(undefined)
 

@@ -10,7 +10,7 @@ import { countAgents } from "./audience"
 interface SelectionBarProps {
   value: Audience
   onChange(audience: Audience): void
-  /** The list on show, and the filter that gives it. */
+  /** The list on screen, and the filter that gives it. */
   agents: Pages<Agent>
   filter: AgentFilter
   /** "All" cannot be picked for now. */

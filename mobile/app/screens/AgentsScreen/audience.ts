@@ -4,7 +4,7 @@ import type { Audience } from "@field-agency/core"
 export const toggled = (ids: readonly string[] = [], id: string): string[] =>
   ids.includes(id) ? ids.filter((one) => one !== id) : [...ids, id]
 
-/** Whether a row is ticked. With `matching` set, the list on show must be the one that it names. */
+/** Whether a row is ticked. With `matching` set, the list on screen must be the one that it names. */
 export const hasAgent = ({ matching, agentIds, exceptIds }: Audience, id: string): boolean =>
   matching ? !exceptIds?.includes(id) : !!agentIds?.includes(id)
 

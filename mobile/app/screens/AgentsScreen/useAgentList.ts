@@ -2,7 +2,7 @@ import { type Agent, type AgentFilter, api } from "@field-agency/core"
 
 import { type Pages, type ReadOptions, usePages } from "@/hooks"
 
-/** Agents who wait for something come longest wait first; the rest by name. */
+/** Sorts a queue by longest wait, and any other list by name. */
 export function useAgentList(filter: AgentFilter, options?: ReadOptions): Pages<Agent> {
   const waiting = filter.status === "documents_submitted" || !!filter.stage
   const query = { ...filter, sort: waiting ? ("waiting" as const) : undefined }

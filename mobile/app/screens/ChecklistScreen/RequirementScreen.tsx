@@ -43,7 +43,7 @@ function RequirementForm({ entry }: { entry: Requirement | undefined }): ReactEl
 
   const submit = form.handleSubmit((fields) => {
     if (entry) return update.run({ params: { id: entry.id }, body: fields, seen: form.seen })
-    // The first label is the kind for good, which also claims documents filed under that name.
+    // The first label becomes the permanent kind, so existing documents of that name count for it.
     const kind = others.some((one) => one.kind === fields.label) ? randomUUID() : fields.label
     return create.run({ body: { ...fields, kind } })
   })

@@ -9,7 +9,7 @@ import { type ProgramDraft, useDevice } from "@/models"
 
 interface DraftScreenProps {
   programId: string
-  /** `saved` is the server's latest, where there is one and it could be had. */
+  /** `saved` is the server's copy, if there is one and it has loaded. */
   children(draft: ProgramDraft, saved: Program | undefined): ReactElement
 }
 

@@ -9,12 +9,12 @@ const OUTCOMES = ["becomeComplete", "reopened", "percentChanges", "unchanged"] a
 
 interface EffectDialogProps {
   effect: EditEffect
-  /** The figures that were last confirmed no longer held. */
+  /** The figures have changed since they were last confirmed. */
   changed: boolean
   onAnswer(confirmed: boolean): void
 }
 
-/** An edit's effect, in people, before it is saved. */
+/** Shows how an edit will change agents' progress, before it is saved. */
 export function EffectDialog({ effect, changed, onAnswer }: EffectDialogProps): ReactElement {
   const { assigned, becomeComplete, reopened, percentChanges } = effect
   const counts = { ...effect, unchanged: assigned - becomeComplete - reopened - percentChanges }

@@ -22,7 +22,7 @@ interface ErrorsDialogProps {
   onClose(): void
 }
 
-/** What stands between a draft and saving it. Each line leads to its place. */
+/** Lists a draft's validation errors. Each row opens its module or question. */
 export function ErrorsDialog({ draft, onClose }: ErrorsDialogProps): ReactElement {
   const navigation = useAppNavigation()
   const errors = Object.entries(draft.errors)

@@ -92,7 +92,7 @@ const ModuleEditor = observer(function ModuleEditor(props: {
 export interface ModuleProps {
   draft: ProgramDraft
   module: DraftModule
-  /** What the module is called among the draft's faults. */
+  /** What the module is called among the draft's errors. */
   path: string
   /** The question to open at. */
   questionId?: string

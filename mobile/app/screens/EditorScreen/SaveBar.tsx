@@ -22,7 +22,7 @@ interface SaveBarProps {
   saved: Program | undefined
 }
 
-/** The editor's foot: save and publish, and all that they may have to ask first. */
+/** The editor's footer: Save and Publish, with their confirmations. */
 export const SaveBar = observer(function SaveBar({ draft, saved }: SaveBarProps) {
   const navigation = useAppNavigation()
   const dialogs = useDialogs()

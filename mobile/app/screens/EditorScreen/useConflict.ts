@@ -5,7 +5,7 @@ import { t } from "@/i18n"
 import { type Content, contentOf, copyOf, type ProgramDraft } from "@/models"
 import { formatMoment } from "@/utils/format"
 
-/** Asks which of two versions stands, having first saved the other as a draft of its own. */
+/** Asks which of two versions to keep, and saves the other as a separate draft. */
 export function useConflict(
   draft: ProgramDraft,
   saveMine: () => void,

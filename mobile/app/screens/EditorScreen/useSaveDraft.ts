@@ -8,10 +8,10 @@ import type { Result } from "@/services/api"
 /** `conflict` holds what a colleague saved first. Null: the manager backed out. */
 export type Saving = Result<Program | undefined> | { conflict: Program } | null
 
-/** Saves a draft, once `approve` has agreed to what that does to the people who hold it. */
+/** Saves a draft, once `approve` has confirmed its effect on the assigned agents. */
 export function useSaveDraft(
   draft: ProgramDraft,
-  /** Nobody can hold the program, so an edit needs no preview and may wait for a connection. */
+  /** The program has no assignments, so an edit needs no preview and may be queued. */
   mayQueue: boolean,
   approve: (effect: EditEffect, changed: boolean) => Promise<boolean>,
 ): () => Promise<Saving> {

@@ -9,7 +9,7 @@ import { joinParts } from "@/utils/format"
 
 import { describeRange } from "./RangeFilter"
 
-/** Names the days and the group that a list's route came with from Home, and clears them. */
+/** Shows the dates and the group that Home passed to a list, with a button to clear them. */
 export function FilterNote(): ReactElement | null {
   const navigation = useNavigation<NavigationProp<Record<string, ReportFilter>>>()
   const { from, to, groupId }: ReportFilter = useRoute().params ?? {}

@@ -7,7 +7,6 @@ import { formatCount } from "@/utils/format"
 
 import type { HomeProps } from "./types"
 
-/** The three counts that ask for the manager's time. */
 export function PendingCounts({ dashboard, filter: { groupId } }: HomeProps): ReactElement {
   const navigation = useAppNavigation()
   return (

@@ -45,7 +45,7 @@ export const typedMeeting = (saved: Meeting | undefined) =>
         const message = start && start !== saved?.startAt && startFault(start, new Date())
         if (message) context.addIssue({ code: "custom", path: ["time"], message })
       },
-      // Even when other fields are wrong, so that all faults show at once.
+      // Even when other fields are wrong, so that all errors show at once.
       { when: () => true },
     )
     .transform(({ day, time, audience, ...fields }) => ({

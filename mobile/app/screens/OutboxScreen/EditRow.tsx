@@ -16,7 +16,7 @@ export function EditRow({ edit, ...row }: { edit: Edit } & Partial<ListRowProps>
   return <ListRow title={edit.title ?? what} subtitle={edit.title && what} {...row} />
 }
 
-/** Heads a list whose rows only the server can make, one for each agent, with what is to come. */
+/** Lists unsent edits above a list whose rows, one for each agent, only the server can make. */
 export function UnsentRows(props: { area: QueuedArea; programId?: string }): ReactElement[] {
   const navigation = useAppNavigation()
   return useUnsent()

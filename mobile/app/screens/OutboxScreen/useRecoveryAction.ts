@@ -21,7 +21,7 @@ interface RecoveryAction {
 export const isConflict = ({ refusal, clashed, seen }: Edit): boolean =>
   refusal?.code === "stale" && (!!clashed || seen === null)
 
-/** The best way on from a refusal: the edit's form, its one field, a comparison, or another try. */
+/** How to fix a refused edit: reopen its form, edit one field, compare, or retry. */
 export function useRecoveryAction(edit: Edit): RecoveryAction | undefined {
   const { key, origin, refusal } = edit
   const outbox = useOutbox()
@@ -44,7 +44,7 @@ export function useRecoveryAction(edit: Edit): RecoveryAction | undefined {
     toast(describeFailure(result.failure), { failed: true })
   }
 
-  /** The newest content becomes an unsaved draft again, and the editor settles any conflict. */
+  /** The newest content becomes an unsaved draft again, and the editor resolves any conflict. */
   async function reopenProgram(id: string): Promise<void> {
     const saves = outbox.list().filter((one) => recordOf(one) === id && one.input.body)
     const open = drafts.byId.get(id)
@@ -65,7 +65,7 @@ export function useRecoveryAction(edit: Edit): RecoveryAction | undefined {
   if (edit.area === "programs" && edit.input.body) return fix(() => reopenProgram(recordOf(edit)!))
   if (isConflict(edit))
     return { label: t("outbox.compare"), needsConnection: true, onPress: () => retry() }
-  // Its record has moved in a way that no correction can answer.
+  // A stale delete or report cannot be merged, so it can only be discarded.
   if (refusal?.code === "stale" && (edit.action === "remove" || edit.action === "report"))
     return undefined
   if (origin && !gone && refusal?.code !== "stale") {

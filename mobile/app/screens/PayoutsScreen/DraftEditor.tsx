@@ -39,7 +39,7 @@ export function DraftEditor({ batch, deleted, whenGone }: DraftEditorProps): Rea
   const { save, finalise, remove, saving, finalising } = useDraftActions(draft, deleted)
   const field = fieldsOf(form, t("payouts.field", { currency, returnObjects: true }))
   const { seen } = form
-  // What is typed once the batch is on its way would show, and never be saved.
+  // Anything typed during a save would be lost.
   const readOnly = saving || finalising
 
   if (deleted && !draft.dirty && whenGone) return whenGone

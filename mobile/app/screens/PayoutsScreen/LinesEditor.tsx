@@ -54,7 +54,7 @@ export function LinesEditor({ lines, onChange }: LinesEditorProps): ReactElement
     }))
     if (added.length > 0) onChange([...added, ...lines])
   })
-  // There is always a next line to go on to.
+  // Focusing the last visible line shows more, so that Next always has a line to move to.
   const reach = useCallback(
     (at: number) => setShown((count) => (at === count - 1 ? count + AT_FIRST : count)),
     [],
@@ -96,14 +96,14 @@ export function LinesEditor({ lines, onChange }: LinesEditorProps): ReactElement
 
 interface LineProps {
   line: TypedLine
-  /** Its place among the lines on show, and among their amounts. */
+  /** Its place among the lines on screen, and among their amounts. */
   at: number
   amountsRef: RefObject<(TextInput | null)[]>
   setLines: LinesEditorProps["onChange"]
   onReach(at: number): void
 }
 
-/** Hundreds may be on show, and a key redraws only its own. */
+/** Memoised, so that a keystroke renders one line of hundreds. */
 const Line = memo(function Line({ line, at, amountsRef, setLines, onReach }: LineProps) {
   const onChange = (next: TypedLine | null): void =>
     setLines((lines) => lines.flatMap((one) => (one.id === line.id ? (next ?? []) : one)))

@@ -78,12 +78,12 @@ export function useDraft(batch: PayoutBatch | undefined) {
   useEffect(() => clearErrors("root"), [clearErrors, changedLines, remainder])
   const unpaid = typed.filter((_, at) => lines[at]!.amount === 0)
 
-  /** Passes the batch on, unless one of core's rules stops it from being saved with that status. */
+  /** Calls `save` if the batch passes core's rules for that status. */
   const submit = (status: PayoutBatch["status"], save: (draft: Draft) => Promise<unknown>) =>
     form.handleSubmit(async (fields) => {
-      const fault = unreadable ?? overAllocation(fields.amountReceived, lines)
+      const error = unreadable ?? overAllocation(fields.amountReceived, lines)
       const gap = status === "finalised" && finaliseGap(lines)
-      if (fault) form.setError("root", { message: fault })
+      if (error) form.setError("root", { message: error })
       else if (gap && unpaid[0])
         form.setError("root", {
           type: "unpaid",
@@ -110,7 +110,7 @@ export function useDraft(batch: PayoutBatch | undefined) {
   }
   const release = useLeaveGuard(dirty, withLines)
 
-  /** The way on from the form's problem, if there is one besides typing. */
+  /** A button that fixes the form's error, if there is one. */
   function recoveryAction(): { label: string; onPress(): void } | undefined {
     if (form.formState.errors.root?.type === "unpaid")
       return {

@@ -14,7 +14,7 @@ interface ProgramActions {
   restore?: MenuAction
 }
 
-/** A saved program's menu: copy, archive or restore, and delete while nobody holds it. */
+/** A saved program's menu: copy, archive or restore, and delete while it is unassigned. */
 export function useProgramActions(program: ProgramSummary | undefined): ProgramActions {
   const navigation = useAppNavigation()
   const device = useDevice()

@@ -55,7 +55,7 @@ export function MarkModuleScreen({ navigation, route }: ScreenProps<"MarkModule"
           <GroupChips
             value={groupId}
             onChange={(next) => {
-              // "All" meant all of the group that was on show.
+              // "All" meant all of the group that was on screen.
               if (matching) setPicked({})
               navigation.setParams({ groupId: next })
             }}

@@ -10,7 +10,7 @@ import { joinParts } from "@/utils/format"
 
 interface ProgressFooterProps {
   program: ProgramSummary
-  /** Those on show, and how many of them have not finished. */
+  /** Those on screen, and how many of them have not finished. */
   learners: Learners
   behind: number
 }

@@ -8,7 +8,7 @@ import { useToast } from "@/hooks"
 import { t } from "@/i18n"
 import { AudienceSheet } from "@/screens/AgentsScreen/AudienceSheet"
 
-import { quantityFault, readShares, type TypedShare } from "./typedTask"
+import { quantityError, readShares, type TypedShare } from "./typedTask"
 import { useAssignees } from "./useAssignees"
 
 interface SplitEditorProps {
@@ -76,7 +76,7 @@ export function SplitEditor({ total, shares, onChange, invalid }: SplitEditorPro
               inputMode="numeric"
               placeholder={t(total && shares.length === 1 ? "common.all" : "tasks.quantity")}
               value={share.qty}
-              invalid={invalid && (!!quantityFault(share) || (!!total && !share.qty))}
+              invalid={invalid && (!!quantityError(share) || (!!total && !share.qty))}
               onChange={(qty) =>
                 onChange(shares.map((one) => (one === share ? { ...one, qty } : one)))
               }

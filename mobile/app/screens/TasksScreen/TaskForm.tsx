@@ -18,7 +18,7 @@ import { type ScreenProps, useAppNavigation } from "@/navigators"
 import { readWhole } from "@/utils/typed"
 
 import { SplitEditor } from "./SplitEditor"
-import { losingProgress, progressFault, sharesToSave } from "./typedTask"
+import { losingProgress, progressError, sharesToSave } from "./typedTask"
 import { useTaskForm } from "./useTaskForm"
 
 export const NewTaskScreen = (): ReactElement => <TaskForm />
@@ -56,7 +56,7 @@ function TaskForm({ task }: { task?: Task }): ReactElement {
       const given = shares.map((share) => ({ ...share, agentId: share.agentId! }))
       return create.run({ body: { ...values, shares: given } })
     }
-    const message = progressFault(task ?? seen, values.totalQty, shares)
+    const message = progressError(task ?? seen, values.totalQty, shares)
     if (message) return form.setError("shares", { message })
     const losing = losingProgress(seen, shares)
     const sure =

@@ -22,7 +22,7 @@ import { sizes, spacing } from "@/theme"
 
 import { DueLabel, progressOfTask, STATUS_ICONS, UnassignedLabel } from "./TaskParts"
 
-/** Three columns side by side at a desk. A phone shows one at a time, under all three counts. */
+/** Three columns side by side when wide. A phone shows one at a time, under all three counts. */
 export function TasksScreen({ navigation, route }: ScreenProps<"Tasks">): ReactElement {
   const groupId = route.params?.groupId
   const [tapped, setTapped] = useState<TaskStatus>()

@@ -52,11 +52,11 @@ export function losingProgress({ shares }: Task, split: GivenShare[]): string[] 
     .map(({ agentName }) => agentName ?? t("tasks.unassigned"))
 }
 
-export const quantityFault = ({ qty }: TypedShare): string | undefined =>
+export const quantityError = ({ qty }: TypedShare): string | undefined =>
   Quantity.nullable().safeParse(readWhole(qty)).error?.issues[0]?.message
 
 /** Names the first agent whom a new split gives less than they have done. */
-export function progressFault(
+export function progressError(
   task: Task,
   totalQty: number | null,
   shares: GivenShare[],
@@ -73,12 +73,12 @@ export function progressFault(
   )
 }
 
-/** Core's task, with quantities as they are typed. The split's faults all show under the split. */
+/** Core's task, with quantities as they are typed. The split's errors all show under the split. */
 export const TypedTask = TaskFields.extend({
   totalQty: TypedWhole.pipe(Quantity.nullable()),
   shares: sharesOf(TypedShare),
 }).superRefine(({ totalQty, shares }, context) => {
   const message =
-    shares.map(quantityFault).find(Boolean) ?? splitFault(totalQty, readShares(shares))
+    shares.map(quantityError).find(Boolean) ?? splitFault(totalQty, readShares(shares))
   if (message && shares.length > 0) context.addIssue({ code: "custom", path: ["shares"], message })
 })

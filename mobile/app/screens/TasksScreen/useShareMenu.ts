@@ -7,7 +7,7 @@ import { TypedWhole } from "@/utils/typed"
 
 import { STATUS_ICONS } from "./TaskParts"
 
-/** Opens the menu that records a share's progress on its agent's behalf, or hands it on. */
+/** Opens the menu that records a share's progress on its agent's behalf, or reassigns it. */
 export function useShareMenu(
   onReassign: (shareId: string) => void,
 ): (share: TaskShare, name: string) => void {

@@ -7,8 +7,8 @@ import { namingDeleted, withRowIds, withTheirChanges } from "./agentRows"
 import { type TypedShare, typedSharesOf, TypedTask } from "./typedTask"
 
 /**
- * A task as it is typed. Two people's splits can each add up, and not together: after a refusal,
- * `showTheirShares` brings the other's into the form.
+ * A task's form. Two managers' splits can each be valid and fail once merged: after that refusal,
+ * `showTheirShares` brings the other's changes into the form.
  */
 export function useTaskForm(task: Task | undefined) {
   const [seenLater, setSeenLater] = useState<Pick<Task, "shares" | "totalQty">>()
@@ -25,7 +25,7 @@ export function useTaskForm(task: Task | undefined) {
   )
   const seen = form.seen && { ...form.seen, ...seenLater }
   const typed = (): TypedShare[] => form.getValues("shares")
-  // A long split runs off the screen, so its fault shows above the button.
+  // A long split runs off the screen, so its error shows above the button.
   const problem = form.problem ?? form.formState.errors.shares?.message
 
   const withShares: typeof form = {

@@ -2,7 +2,7 @@ import { t } from "@/i18n"
 
 import type { Failure, Result } from "./types"
 
-/** A failure on its way through code that expects a throw, such as react-query. */
+/** Wraps a failure for code that expects a throw, such as react-query. */
 export class CallError extends Error {
   constructor(readonly failure: Failure) {
     super(describeFailure(failure))

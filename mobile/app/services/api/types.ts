@@ -20,7 +20,7 @@ export type Failure =
   | { kind: "storageFull" }
   /** The token is no longer valid. */
   | { kind: "signedOut"; reason?: SignOutReason }
-  /** The server understood, and said no. */
+  /** A 4xx with one of the API's problem codes. */
   | ({ kind: "refused" } & ProblemBody)
 
 export type Result<Data> = { ok: true; data: Data } | { ok: false; failure: Failure }
@@ -59,7 +59,7 @@ export interface CallOptions {
 export interface PreparedCall<Data> {
   url: string
   headers: Record<string, string>
-  /** Judges the answer as `call` does. `body` is parsed JSON or the raw text. */
+  /** Parses the response as `call` does. `body` is parsed JSON or the raw text. */
   read(status: number, body: unknown): Result<Data>
 }
 

@@ -24,7 +24,7 @@ export function keyOf(endpoint: Endpoint, input: AnyInput = {}): QueryKey {
   return [areaOf(endpoint), endpoint.path, { params, query: Object.fromEntries(given), body }]
 }
 
-/** Searches, previews and signed URLs are of use only for the moment. */
+/** Searches, previews and signed URLs are not worth persisting. */
 export function isTemporary(key: QueryKey): boolean {
   const [area, , { query, body }] = key as [Area, string, { query: { q?: string }; body: object }]
   return area === "files" || !!query.q || Object.keys(body).length > 0

@@ -24,7 +24,7 @@ interface Entry {
 export interface PersistedCache {
   /** Fills the cache from the device, and from then on saves each answer as it comes. */
   start(): Promise<void>
-  /** Gives up the device's copies, but for the few that the app cannot open without. */
+  /** Frees storage by deleting all but `ALWAYS_KEPT`. */
   evictOptional(): void
   /** Forgets every answer, in memory and on the device. */
   wipe(): void
@@ -61,7 +61,7 @@ export function createPersistedCache(client: QueryClient, storage: DeviceStorage
 
   function save({ queryKey: key, queryHash, state }: Query): void {
     if (isTemporary(key)) return
-    // A page past those that are kept changes nothing, and comes while the list is scrolling.
+    // Later pages are not persisted, so serialising them would only slow the scrolling.
     if (
       state.fetchMeta?.fetchMore &&
       (state.data as InfiniteData<unknown>).pages.length > PAGES_KEPT

@@ -6,8 +6,8 @@ import type { AnyInput } from "@/services/api"
 import { areaOf, keyOf } from "./keys"
 
 /**
- * Puts a write's answer where its area's `get` would have put it, so screens show it at once. Gives
- * that key, if no earlier read of it is still on its way.
+ * Caches a write's response under its area's `get`, so that screens show it at once. Returns that
+ * key, unless an earlier fetch of it is in flight and may overwrite it.
  */
 export function cacheResponse(
   client: QueryClient,

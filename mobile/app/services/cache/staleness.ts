@@ -68,7 +68,7 @@ export const AREA_OF_EVENT: Record<LiveEvent["type"], Area | null> = {
   notice: null,
 }
 
-/** Refetches what is on show of the changed areas, and marks the rest for when it is next shown. */
+/** Invalidates the queries of the changed areas and of those that depend on them. */
 export function refreshAfter(
   client: QueryClient,
   changed: Iterable<Area>,

@@ -13,8 +13,8 @@ const goesBack = (from: TaskShare, to: TaskShare): boolean =>
   to.doneQty < from.doneQty || stageOf(to) < stageOf(from)
 
 /**
- * Writes agents' reports into the task on show, whose thousands of shares would otherwise be fetched
- * again for each. Gives its key if that leaves it current.
+ * Writes agents' reports into the open task, to avoid refetching thousands of shares for each.
+ * Returns the task's query key if it then needs no refetch.
  */
 export function applyTaskProgress(client: QueryClient, events: LiveEvent[]): QueryKey | undefined {
   const reports = events.flatMap((event) =>
@@ -36,11 +36,11 @@ export function applyTaskProgress(client: QueryClient, events: LiveEvent[]): Que
     // Events from two servers can cross, so only a fetch can tell a correction from a late one.
     if (goesBack(share, reported)) return undefined
     shares.set(id, reported)
-    // After a gap, the screen has missed a change, and must not claim to have seen it.
+    // A skipped version is a missed change, so the old version stays and an edit will merge.
     if (versions?.task === version + 1) version = versions.task
   }
   const next = withShares([...shares.values()])
-  // Whether it is overdue goes with its status, and only the server knows the agency's day.
+  // A new status can change `overdue`, which needs the agency's date from the server.
   if (next.status !== task.status) return undefined
   client.setQueryData(shown.queryKey, { ...task, ...next, version })
   return shown.queryKey

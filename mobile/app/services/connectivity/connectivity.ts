@@ -54,7 +54,7 @@ export const connectivity: Connectivity = {
       if (present !== link) void check()
       link = present
     })
-    // A new check cancels the one under way, so a silent server would never be given up on.
+    // Restarting a check that is in flight would keep it from ever timing out.
     checkIfIdle = () => inFlight ?? check()
 
     return () => {

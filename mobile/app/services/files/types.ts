@@ -21,9 +21,9 @@ interface Transfer {
   onProgress?: (fraction: number) => void
 }
 
-/** What a phone and a browser each do in their own way with a file. */
+/** The file operations that differ between a phone and a browser. */
 export interface DeviceFiles {
-  /** Frees whatever was made to hand the app this file. The user's own file is never touched. */
+  /** Deletes the app's temporary copy. The user's own file is never touched. */
   release(file: PickedFile): void
   /** Posts the multipart field `file`. Resolves with any HTTP answer, and rejects if none came. */
   send(file: PickedFile, transfer: Transfer): Promise<{ status: number; body: string }>

@@ -75,7 +75,7 @@ export function needsShrinking(file: PickedFile, rule: UploadRule): boolean {
   return isPhoto && mediaOf(rule.formats) === "image" && size > PHOTO_LIMITS.sentBytes
 }
 
-/** Only what is plain from outside. The server judges by content, so a doubtful file is sent. */
+/** Checks the name, type and size. The server checks the content, so an unknown type is sent. */
 export function validateFile(file: PickedFile, rule: UploadRule): Problem | undefined {
   const { name, mimeType = "", size = 0 } = file
   const matches = rule.formats.filter(

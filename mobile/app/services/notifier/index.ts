@@ -44,7 +44,7 @@ export function createNotifier(): Notifier {
       .map(({ at, ...notice }) => setTimeout(() => raise(notice), waitFor({ at })))
   }
 
-  // In turn, so that a slow change cannot put back what a later one withdrew.
+  // One at a time, so that a slow call cannot restore reminders that a later one removed.
   const remind: Notifier["remind"] = (reminders) => withLock(() => replaceReminders(reminders))
 
   return {

@@ -26,7 +26,7 @@ export interface Notifier {
   onTap(listener: (path: string) => void): () => void
   /** Replaces every reminder that has yet to come. */
   remind(reminders: Reminder[]): Promise<void>
-  /** Withdraws reminders, and whatever is still on show. */
+  /** Withdraws reminders, and whatever is still on screen. */
   wipe(): Promise<void>
 }
 

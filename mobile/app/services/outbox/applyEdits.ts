@@ -5,7 +5,7 @@ import { bodyOf, type Edit, type Fields, recordOf } from "./edits"
 import { QUEUED_AREAS, type QueuedArea } from "./queuedAreas"
 import { plainFields, type RecordIndex, type Row } from "./recordIndex"
 
-// Only what the person entered is laid over a record. Statuses and progress wait for the server.
+// Only what the user entered is applied. Statuses and progress are left to the server.
 
 const INVITEES_NAMED = 50
 
@@ -41,7 +41,7 @@ function withRowDefaults(row: Row, list: "lines" | "shares", index: RecordIndex)
   }))
 }
 
-/** The fields that only restate a record's lists: their lengths, their sum, and their names. */
+/** The fields computed from a record's lists: their lengths, their sum, and their names. */
 function derivedFields(area: QueuedArea, row: Row, index: RecordIndex): Fields {
   const fields: Fields = {}
   for (const [list, count] of Object.entries(QUEUED_AREAS[area].counts))
@@ -89,7 +89,7 @@ function withReport(task: Row, edit: Edit): Row {
   const share = shares.find((one) => one.id === id)
   if (!share) return task
   const { version, ...progress } = bodyOf(edit)
-  // A newer report stays on show, or deleting the task would destroy progress that nobody saw.
+  // The agent's newer report stays visible, so that nobody deletes the task without seeing it.
   const moved = Number(share.version) > Number(version)
   if (moved && findConflicts(edit.seen ?? null, progress, share).length > 0) return task
   return { ...task, shares: applyItemChanges(shares, [{ ...progress, id }]) }

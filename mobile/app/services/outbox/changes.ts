@@ -54,7 +54,7 @@ export function onlyChanges(
   }
 }
 
-/** What a form needs of the record that it held, to be opened again after a refusal. */
+/** The record's values that a form needs in order to reopen after a refusal. */
 export const seenByForm = (
   { list }: Endpoint,
   given: Fields,

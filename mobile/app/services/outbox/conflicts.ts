@@ -6,7 +6,7 @@ export type Item = Fields & ItemChange
 
 /** Something that two people changed, to different values. */
 export interface Conflict {
-  /** Absent if the clash is over a whole item. The values are then items, or null for none. */
+  /** Absent if the conflict is over a whole item. The values are then items, or null for none. */
   field?: string
   item?: Item
   mine: unknown
@@ -31,13 +31,13 @@ function fieldConflicts(seen: Fields | null, mine: Fields, theirs: Fields): Conf
     .map((field) => ({ field, mine: mine[field], theirs: theirs[field] }))
 }
 
-/** A counted share's status follows from its count, which an unsent report may have run ahead of. */
+/** A share with a quantity derives its status from `doneQty`, so only that is compared. */
 const withoutImplied = ({ status, ...item }: Item): Fields =>
   item.qty && item.doneQty ? item : { ...item, status }
 
 /**
  * The three-way comparison: an edit's body, the record as its author saw it, and the record now.
- * With no `seen`, nobody can tell whose change a difference is, so each one is a clash.
+ * Without `seen`, every difference counts as a conflict.
  */
 export function findConflicts(
   seen: Fields | null,
@@ -79,7 +79,7 @@ export function findConflicts(
 
 export type Choice = "mine" | "theirs"
 
-/** The body to send once the person has chosen. What did not clash is kept either way. */
+/** The body to send once the person has chosen. What did not conflict is kept either way. */
 export function resolveConflicts(body: Fields, conflicts: Conflict[], choice: Choice): Fields {
   const fields = { ...body }
   const changes = new Map(itemsIn(body, "itemChanges").map((one) => [one.id, { ...one }]))

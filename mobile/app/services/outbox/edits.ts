@@ -37,7 +37,7 @@ interface Origin {
 }
 
 export interface WriteRequest {
-  /** Names it for good, and is its first Idempotency-Key. */
+  /** Its permanent id, and its first Idempotency-Key. */
   key: string
   /** The Idempotency-Key of its present input, once that has been merged or corrected. */
   requestKey?: string
@@ -131,7 +131,7 @@ const withVersion = (input: AnyInput, version: number): AnyInput => ({
   [partOf(input)]: { ...input[partOf(input)], version },
 })
 
-/** One write moves a version by one at most. A longer step would hide someone else's change. */
+/** One write raises a version by one at most. A larger jump includes someone else's change. */
 export function versionBumpOf(edit: Kind & WriteRequest, answer: unknown): VersionBump | undefined {
   const whole = (answer ?? {}) as Versioned
   // A report on a share answers with its task.
@@ -139,7 +139,7 @@ export function versionBumpOf(edit: Kind & WriteRequest, answer: unknown): Versi
   if (!record?.version) return undefined
   const { id, version: to } = record
   if (edit.action === "create") return { id, from: 1, to }
-  // Marking a module that the agent has done changes nothing, so the last step was not this one's.
+  // Marking a module that the agent has done changes nothing, so the new version is the agent's.
   const module = record.modules?.find((one) => one.id === edit.input.params?.moduleId)
   if (edit.action === "mark" && !module?.markedBy) return undefined
   const from = versionOf(edit.input) ?? to - 1
@@ -152,8 +152,8 @@ export function afterVersionBump(input: AnyInput, { id, from, to }: VersionBump)
 }
 
 /**
- * An unsent edit may hide a colleague's newer value from the screen. So an edit or a delete that was
- * made on top of it claims to have seen no later version than that one did.
+ * An unsent edit may hide a colleague's newer value on screen. So a later write of that record
+ * takes the earliest queued version, and the server still detects the conflict.
  */
 export function onEarliestVersion({ input }: WriteRequest, earlier: readonly Edit[]): AnyInput {
   const own = versionOf(input)

@@ -6,7 +6,7 @@ import type { Edit, Fields } from "./edits"
 
 // Release 0.2.0 stored every field of a form, whole lists, and nothing of what was seen.
 
-/** A program's editor settles its own conflicts, in either format. */
+/** A program's editor resolves its own conflicts, in either format. */
 export const fromFormatOne = (edit: Edit): Edit =>
   edit.action === "update" && edit.area !== "programs" ? { ...edit, seen: null } : edit
 

@@ -7,7 +7,7 @@ import { type Conflict, findConflicts } from "./conflicts"
 import { bodyOf, type Fields, requestKeyOf, type WriteRequest } from "./edits"
 import { withListByItem } from "./formatOne"
 
-/** A record that moves this often under one edit is left for the person to try again. */
+/** After this many stale responses in a row, the user is left to try again. */
 const MAX_MERGES = 5
 
 export type Send = (endpoint: Endpoint, input: AnyInput, key?: string) => Promise<Result<unknown>>
@@ -28,8 +28,8 @@ const readerOf = (write: Endpoint): Endpoint =>
   )!
 
 /**
- * Sends a write. If its record has moved, but not in what the write changes, sends it again on the
- * current version. `store` must keep that second request before it goes, and says whether it did.
+ * Sends a write. If others have changed only other fields of its record, resends it on the current
+ * version. `store` persists the new request first, and returns whether it could.
  */
 export async function sendMerging(
   send: Send,

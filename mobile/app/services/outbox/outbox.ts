@@ -28,7 +28,7 @@ export interface OutboxDeps extends SenderDeps {
   freeStorage(): unknown
 }
 
-/** Shows both values of each clash. Null: the person chose neither. */
+/** Shows both values of each conflict. Null: the person chose neither. */
 type Choose = (conflicts: Conflict[]) => Promise<Choice | null>
 
 interface Submission extends Pick<Edit, "key" | "input" | "title" | "origin"> {
@@ -117,7 +117,7 @@ export function createOutbox(deps: OutboxDeps): Outbox {
   function reduceToChanges({ seen: record, ...write }: Submission): ReducedWrite {
     if (!record) return write
     const old = queue.list().find(({ key }) => key === write.replaces)
-    // Correcting an edit that kept nothing of what was seen must not pass for having seen it.
+    // A format 1 edit has no `seen`, so its correction keeps the old version and still conflicts.
     const legacyVersion = old?.seen === null && { version: bodyOf(old).version }
     const { input, seen } = onlyChanges(write.endpoint, write.input, {
       ...record,
@@ -130,7 +130,7 @@ export function createOutbox(deps: OutboxDeps): Outbox {
     return { ...write, input, origin, seen: legacyVersion ? null : seen }
   }
 
-  /** A write of a record whose last try was refused takes that one's place where it can. */
+  /** Where it can, a write replaces the refused edit of the same record. */
   async function submit(submission: Submission): Promise<Submitted> {
     const write = reduceToChanges(submission)
     const [action, id] = [kindOf(write.endpoint, write.input)?.action, recordOf(write)]

@@ -8,9 +8,9 @@ import { type Edit, type Fields, recordOf } from "./edits"
 import { QUEUED_AREAS, type QueuedArea } from "./queuedAreas"
 import { indexRecords, type RecordIndex, type Row } from "./recordIndex"
 
-// Unsent edits are laid over the server's answers as they are read, so no refetch can hide one.
+// Unsent edits are applied as cached data is read, so no refetch can hide one.
 
-/** A refused change shows the record as it is. A refused record stays, as others may name it. */
+/** Refused edits are not applied, except a create, since other edits may refer to its record. */
 const visibleEdits = (edits: readonly Edit[]): Edit[] =>
   edits.filter(({ refusal, action }) => !refusal || action === "create")
 
@@ -83,7 +83,7 @@ const isListedWhole = (area: QueuedArea, path: string): boolean =>
   path === api[area].get?.path &&
   (area === "groups" || api[area].list?.answer.shape.items.element === api[area].get.answer)
 
-/** What the device can show for a read that has no answer. `isNew`: it asks of an unsent record. */
+/** What to show for a query that has no data. `isNew`: it refers to an unsent record. */
 export function fallbackData(
   client: QueryClient,
   edits: readonly Edit[],
@@ -100,7 +100,7 @@ export function fallbackData(
   return overlay(client, edits, key, rows?.get(params.id!))
 }
 
-/** Keeps an accepted edit on show from when it leaves the queue until the next refetch. */
+/** Keeps an accepted edit on screen from when it leaves the queue until the next refetch. */
 export function writeIntoCache(client: QueryClient, edit: Edit): void {
   const areas = edit.area === "groups" ? ["agents", "groups"] : [edit.area]
   const changes = areas

@@ -16,7 +16,7 @@ import { type EditStore, OUTBOX_PREFIX } from "./editStore"
 const NONE: readonly Edit[] = []
 const placeAfter = (edits: Edit[]): number => (edits.at(-1)?.place ?? 0) + 1
 
-/** One member's edits in order. Each change starts from what is stored, as a tab may have moved it. */
+/** One member's edits in order. Each change rereads storage, which another tab may have written. */
 export interface Queue {
   /** The present member's edits. The same array until they change. */
   list(): readonly Edit[]
@@ -34,7 +34,7 @@ export interface Queue {
   take(owner: string): Promise<Edit | undefined>
   /** Notes how sending it went. False if it has since been discarded, or changed by another tab. */
   mark(owner: string, sent: WriteRequest, outcome: Partial<Edit>): Promise<boolean>
-  /** Passes a new version on to the edits that follow, and only then forgets this one. */
+  /** Moves later edits to the new version first, so that a crash cannot leave them stale. */
   remove(owner: string, key: string, bump?: VersionBump): Promise<void>
   /** Deletes the edits of a member who has signed out. */
   forget(uid: string): Promise<void>

@@ -8,7 +8,7 @@ import { QUEUED_AREAS, type QueuedArea } from "./queuedAreas"
 
 export type Row = Fields & { id: string }
 
-/** The records that the device has heard of, from any cached list or detail. */
+/** The cached records by id, gathered from every list and detail query. */
 export interface RecordIndex {
   cached(area: QueuedArea): Map<string, Row>
   /** With the plain fields of unsent edits, such as a new name, and with unsent new records. */

@@ -60,9 +60,11 @@ export function createSender(deps: SenderDeps, queue: Queue): Sender {
   const { client, isOnline } = deps
   const currentOwner = (): string | null => ownerOf(deps.member())
   const [withSendLock, withSubmitLock] = [createMutex(), createMutex()]
-  /** For a form or a dialog that was opened before an earlier edit was answered. */
+  /** Applied to writes from a form or a dialog that opened before an earlier edit was saved. */
   const bumps: VersionBump[] = []
-  /** Requests that outlasted their form, by key. A slow link is not made to carry them twice. */
+  /**
+   * Requests that outlasted the save timeout, by key, so that the queue does not send them again.
+   */
   const inFlight = new Map<string, Promise<Delivery>>()
   /** Forms that wait for an edit in the queue, by its key. */
   const waiting = new Map<string, (delivery: Delivery) => void>()

@@ -4,7 +4,7 @@ import type { Session } from "@/services/api"
 
 export interface LiveListener {
   onEvent(event: LiveEvent): void
-  /** The socket has opened. Whatever happened while it was closed went unheard. */
+  /** The socket has opened. Events from while it was closed were missed. */
   onOpen(): void
   /** The link has closed or gone dead, and will be tried again. */
   onLost(): void
@@ -51,7 +51,7 @@ export function createLiveSocket(session: Session): LiveSocket {
         onLost()
       }
 
-      /** A dead link can stay open for many minutes, so a quiet one is asked whether it lives. */
+      /** A dead connection can stay open for many minutes, so a quiet one is sent a heartbeat. */
       function watch(): void {
         after(QUIET_MS, () => {
           socket?.send(SOCKET_HEARTBEAT)

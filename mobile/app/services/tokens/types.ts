@@ -6,5 +6,5 @@ export interface TokenStore {
 }
 
 export const TOKEN_KEY = "field-agency.token"
-/** Holds the tokens that were signed out of while their server could not be told. */
+/** Signed-out tokens that their server has yet to revoke. */
 export const SIGN_OUTS_KEY = "field-agency.sign-outs"

@@ -15,7 +15,7 @@ interface PdfPageProps {
   onError: (error: unknown) => void
 }
 
-/** Holds its place at all times, and holds pixels only while it is near the screen. */
+/** Always takes up its space, but has a canvas only while it is near the screen. */
 export function PdfPage(props: PdfPageProps): ReactElement {
   const { pdf, number, label, width, rotation, scroller, onError } = props
   const sheet = useRef<HTMLDivElement>(null)
