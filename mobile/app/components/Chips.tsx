@@ -25,8 +25,8 @@ export function Chips<Value>({
 }: ChipsProps<Value>): ReactElement {
   const colors = useColors()
   // A mouse cannot swipe, so in a wide window a few chips wrap and many get a scroll bar.
-  const atDesk = useMargin() > 0
-  const wraps = wrap || (atDesk && options.length <= FEW)
+  const isWide = useMargin() > 0
+  const wraps = wrap || (isWide && options.length <= FEW)
   const scroller = useRef<ScrollView>(null)
   // Scrolls to the chosen chip, which a deep link or newly loaded counts can put off screen.
   const [lefts, setLefts] = useState<Record<string, number>>({})
@@ -71,7 +71,7 @@ export function Chips<Value>({
     <ScrollView
       ref={scroller}
       horizontal
-      showsHorizontalScrollIndicator={atDesk}
+      showsHorizontalScrollIndicator={isWide}
       keyboardShouldPersistTaps="handled"
       style={$bleed}
     >

@@ -5,7 +5,7 @@ import { PagedList, type PagedListProps } from "./PagedList"
 import { Screen, type ScreenProps } from "./Screen"
 
 interface ListScreenProps<Item> extends ScreenProps, PagedListProps<Item> {
-  /** The primary button, for a footer that holds nothing else. */
+  /** The primary button, shown unless there is a `footer`. */
   mainAction?: ButtonProps | false
   /** The list starts again from its top when this changes. */
   listKey?: string
@@ -16,9 +16,9 @@ export function ListScreen<Item extends { id: string }>(
   props: ListScreenProps<Item>,
 ): ReactElement {
   const { pages, renderItem, empty, header, listKey, mainAction, children, ...screen } = props
-  const footer = mainAction && <Button preset="primary" {...mainAction} />
+  const footer = screen.footer || (mainAction && <Button preset="primary" {...mainAction} />)
   return (
-    <Screen preset="fixed" footer={footer} {...screen}>
+    <Screen preset="fixed" {...screen} footer={footer}>
       {children}
       <PagedList key={listKey} {...{ pages, renderItem, empty, header }} />
     </Screen>

@@ -11,6 +11,11 @@ export interface Option<Value> {
   label: string
 }
 
+export const optionsOf = <Value,>(
+  values: readonly Value[],
+  labelOf: (value: Value) => string,
+): Option<Value>[] => values.map((value) => ({ value, label: labelOf(value) }))
+
 export interface OptionsProps<Value, Extra = unknown> {
   /** What a screen reader calls the whole set. */
   label: string

@@ -11,6 +11,8 @@ interface DecisionBarProps {
   /** As a `Button`'s. */
   subject: string
   gaps: Gap[]
+  /** A status line above the buttons. */
+  note?: string | false
   disabled?: boolean
   /** Disables Approve alone. The caller says why. */
   withheld?: boolean
@@ -25,6 +27,7 @@ export function DecisionBar(props: DecisionBarProps): ReactElement {
   const online = useOnline()
   return (
     <>
+      {!!props.note && <StatusText>{props.note}</StatusText>}
       {gaps.length > 0 && <StatusText>{describeGaps(gaps, 3)}</StatusText>}
       <Row>
         <Column style={$reject}>

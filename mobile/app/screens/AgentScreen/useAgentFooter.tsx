@@ -1,7 +1,7 @@
 import { api } from "@field-agency/core"
 import type { ReactElement } from "react"
 
-import { Button, StatusText } from "@/components"
+import { Button } from "@/components"
 import { useDialogs, useIsStable, useOnline, useWrite } from "@/hooks"
 import { t } from "@/i18n"
 import { useAppNavigation } from "@/navigators"
@@ -58,18 +58,16 @@ export function useAgentFooter(
     )
   if (status === "invited" || submitted)
     return (
-      <>
-        {awaited && <StatusText>{awaited}</StatusText>}
-        <DecisionBar
-          subject={subject}
-          gaps={approvalGaps}
-          disabled={decisions.busy}
-          withheld={files.unreviewed("closed", "loading").length > 0}
-          approving={approve.pending}
-          onApprove={confirmApprove}
-          onReject={decisions.reject}
-        />
-      </>
+      <DecisionBar
+        note={awaited}
+        subject={subject}
+        gaps={approvalGaps}
+        disabled={decisions.busy}
+        withheld={files.unreviewed("closed", "loading").length > 0}
+        approving={approve.pending}
+        onApprove={confirmApprove}
+        onReject={decisions.reject}
+      />
     )
   if (seen.agent.queuedAt)
     return (

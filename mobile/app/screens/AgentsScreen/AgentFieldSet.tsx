@@ -12,7 +12,7 @@ interface AgentFieldSetProps {
 
 export function AgentFieldSet({ form, onSubmit }: AgentFieldSetProps): ReactElement {
   const { country } = useMe().agency
-  const field = fieldsOf(form, { ...AGENT_LABELS, ...t("agents", { returnObjects: true }) })
+  const field = fieldsOf(form, AGENT_LABELS)
   return (
     <Column>
       <TextField {...field("name")} preset="name" onSubmitEditing={() => form.setFocus("email")} />

@@ -1,7 +1,7 @@
 import { type Agent, type AgentFilter, api, type Audience } from "@field-agency/core"
 import { type ReactElement, useCallback, useState } from "react"
 
-import { Button, ListControls, ListScreen, moreAction, SearchField } from "@/components"
+import { addAction, ListControls, ListScreen, moreAction, SearchField } from "@/components"
 import { useDialogs, useDownload, useMe } from "@/hooks"
 import { t } from "@/i18n"
 import type { ScreenProps } from "@/navigators"
@@ -81,19 +81,13 @@ export function AgentsScreen({ navigation, route }: ScreenProps<"Agents">): Reac
           : { icon: "checkbox-outline", label: t("agents.select"), onPress: () => setPicked({}) },
         moreAction(t("common.moreActions"), openMenu),
       ]}
+      mainAction={addAction(t("agents.add"), () => navigation.navigate("AddAgent"))}
       footer={
-        picked ? (
+        picked && (
           <BulkActions
             audience={picked}
             count={countAgents(picked, agents.total ?? 0)}
             onDone={stopPicking}
-          />
-        ) : (
-          <Button
-            preset="primary"
-            icon="add"
-            label={t("agents.add")}
-            onPress={() => navigation.navigate("AddAgent")}
           />
         )
       }

@@ -2,6 +2,7 @@ import { api } from "@field-agency/core"
 import { type ReactElement, useState } from "react"
 
 import {
+  addAction,
   Button,
   ListControls,
   ListScreen,
@@ -35,26 +36,20 @@ export function GroupScreen({ navigation, route }: ScreenProps<"Group">): ReactE
 
   // Someone who has left the group has no row to untick. Offline, a group may come without its ids.
   const picked = ticked.filter((id) => group.agentIds?.includes(id) ?? true)
-  const footer =
-    picked.length > 0 ? (
-      <Button
-        preset="danger"
-        label={t("groups.removePicked", { count: picked.length })}
-        {...update.button({ params, body: removing(picked) })}
-      />
-    ) : (
-      <Button
-        preset="primary"
-        icon="add"
-        label={t("groups.addMembers")}
-        onPress={() => navigation.navigate("AddMembers", { groupId })}
-      />
-    )
+  const addMembers = (): void => navigation.navigate("AddMembers", { groupId })
+  const footer = picked.length > 0 && (
+    <Button
+      preset="danger"
+      label={t("groups.removePicked", { count: picked.length })}
+      {...update.button({ params, body: removing(picked) })}
+    />
+  )
 
   return (
     <ListScreen
       title={group.name}
       actions={[moreAction(t("common.moreActions"), openMenu)]}
+      mainAction={addAction(t("groups.addMembers"), addMembers)}
       footer={footer}
       pages={members}
       empty={

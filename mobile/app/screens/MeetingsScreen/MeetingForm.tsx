@@ -8,6 +8,7 @@ import {
   fieldsOf,
   FormScreen,
   LoadingScreen,
+  optionsOf,
   TextField,
 } from "@/components"
 import { useAskToNotify, useRead, useSchemaForm, useWrite } from "@/hooks"
@@ -80,10 +81,7 @@ function MeetingForm({ meeting }: { meeting?: Meeting }): ReactElement {
         <TextField {...field("durationMin")} preset="number" />
         <ChoiceField
           {...field("purpose")}
-          options={MeetingPurpose.options.map((value) => ({
-            value,
-            label: t(`meetings.purposes.${value}`),
-          }))}
+          options={optionsOf(MeetingPurpose.options, (one) => t(`meetings.purposes.${one}`))}
         />
       </Column>
     </FormScreen>

@@ -1,7 +1,15 @@
 import { api, MeetingPeriod } from "@field-agency/core"
 import { type ReactElement, useState } from "react"
 
-import { addAction, ListControls, ListRow, ListScreen, Segments, StatusLabel } from "@/components"
+import {
+  addAction,
+  ListControls,
+  ListRow,
+  ListScreen,
+  optionsOf,
+  Segments,
+  StatusLabel,
+} from "@/components"
 import { usePages } from "@/hooks"
 import { t } from "@/i18n"
 import type { ScreenProps } from "@/navigators"
@@ -41,10 +49,7 @@ export function MeetingsScreen({ navigation }: ScreenProps<"Meetings">): ReactEl
       <ListControls>
         <Segments
           label={t("meetings.title")}
-          options={MeetingPeriod.options.map((value) => ({
-            value,
-            label: t(`meetings.when.${value}`),
-          }))}
+          options={optionsOf(MeetingPeriod.options, (one) => t(`meetings.when.${one}`))}
           value={when}
           onChange={setWhen}
         />

@@ -1,7 +1,7 @@
 import { api, ProgramType } from "@field-agency/core"
 import type { ReactElement } from "react"
 
-import { addAction, ListControls, ListScreen, type Option, Segments } from "@/components"
+import { addAction, ListControls, ListScreen, optionsOf, Segments } from "@/components"
 import { usePages } from "@/hooks"
 import { t } from "@/i18n"
 import type { ScreenProps } from "@/navigators"
@@ -10,10 +10,7 @@ import { FilterNote } from "@/screens/HomeScreen/FilterNote"
 import { ProgramRow } from "./ProgramRow"
 import { UnsavedDrafts } from "./UnsavedDrafts"
 
-export const TYPE_OPTIONS: Option<ProgramType>[] = ProgramType.options.map((value) => ({
-  value,
-  label: t(`programs.type.${value}`),
-}))
+export const TYPE_OPTIONS = optionsOf(ProgramType.options, (one) => t(`programs.type.${one}`))
 
 export function ProgramsScreen({ navigation, route }: ScreenProps<"Programs">): ReactElement {
   const { type = "training", ...filter } = route.params ?? {}

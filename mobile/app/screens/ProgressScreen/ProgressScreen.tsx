@@ -8,6 +8,7 @@ import {
   editAction,
   Figure,
   ListScreen,
+  LoadingScreen,
   moreAction,
   RecordTitle,
 } from "@/components"

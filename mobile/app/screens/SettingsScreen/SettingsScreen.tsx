@@ -1,7 +1,7 @@
 import { api, ProfileChange } from "@field-agency/core"
 import { observer } from "mobx-react-lite"
 
-import { MenuCard, Screen, Section, Segments } from "@/components"
+import { MenuCard, optionsOf, Screen, Section, Segments } from "@/components"
 import { useDialogs, useMe, useWrite } from "@/hooks"
 import { t } from "@/i18n"
 import { useDevice } from "@/models"
@@ -62,10 +62,7 @@ export const SettingsScreen = observer(function SettingsScreen({
       <Section title={t("settings.theme.title")}>
         <Segments
           label={t("settings.theme.title")}
-          options={(["dark", "light"] as const).map((value) => ({
-            value,
-            label: t(`settings.theme.${value}`),
-          }))}
+          options={optionsOf(["dark", "light"] as const, (one) => t(`settings.theme.${one}`))}
           value={device.scheme}
           onChange={device.setScheme}
         />

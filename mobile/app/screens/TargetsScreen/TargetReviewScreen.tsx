@@ -15,7 +15,6 @@ import {
   RecordTitle,
   Screen,
   Section,
-  StatusText,
   Text,
 } from "@/components"
 import { useConfirmedWrite, useDialogs, useRead, useToast, useWrite } from "@/hooks"
@@ -40,12 +39,11 @@ export function TargetReviewScreen(props: ScreenProps<"TargetReview">): ReactEle
   const nextId = useNextResult(target, route.params.among)
   const [outcome, setOutcome] = useState<string>()
 
-  const leaveWith = (message: string) => (): void => {
-    toast(message)
-    navigation.goBack()
-  }
   const goOnWith = (message: string) => (): void => {
-    if (!nextId) return leaveWith(message)()
+    if (!nextId) {
+      toast(message)
+      return navigation.goBack()
+    }
     setOutcome(message)
     navigation.setParams({ id: nextId })
   }
@@ -93,16 +91,14 @@ export function TargetReviewScreen(props: ScreenProps<"TargetReview">): ReactEle
       actions={[target && moreAction(t("common.moreActions"), () => openMenu(target))]}
       footer={
         target?.status === "submitted" ? (
-          <>
-            {!!outcome && <StatusText numberOfLines={2}>{outcome}</StatusText>}
-            <DecisionBar
-              gaps={[]}
-              subject={`${target.id} ${target.version}`}
-              approving={approve.pending}
-              onApprove={() => approve.run({ params, body: { version: target.version } })}
-              onReject={() => sendBack(target)}
-            />
-          </>
+          <DecisionBar
+            note={outcome}
+            gaps={[]}
+            subject={`${target.id} ${target.version}`}
+            approving={approve.pending}
+            onApprove={() => approve.run({ params, body: { version: target.version } })}
+            onReject={() => sendBack(target)}
+          />
         ) : (
           target &&
           nextId && (

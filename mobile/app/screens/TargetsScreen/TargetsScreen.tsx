@@ -1,7 +1,7 @@
 import { api, TargetStage } from "@field-agency/core"
 import type { ReactElement } from "react"
 
-import { addAction, ListControls, ListScreen, Segments } from "@/components"
+import { addAction, ListControls, ListScreen, optionsOf, Segments } from "@/components"
 import { usePages } from "@/hooks"
 import { t } from "@/i18n"
 import type { ScreenProps } from "@/navigators"
@@ -29,10 +29,7 @@ export function TargetsScreen({ navigation, route }: ScreenProps<"Targets">): Re
       <ListControls>
         <Segments
           label={t("targets.title")}
-          options={TargetStage.options.map((value) => ({
-            value,
-            label: t(`targets.stage.${value}`),
-          }))}
+          options={optionsOf(TargetStage.options, (one) => t(`targets.stage.${one}`))}
           value={stage}
           onChange={(next) => navigation.setParams({ stage: next })}
         />

@@ -1,2 +1,0 @@
-export * from "./FileViewer"
-export { usePrefetchFile } from "./signedFiles"
