@@ -5,18 +5,13 @@ import { randomUUID } from "node:crypto"
 import { signOutStore, tokenStore } from "@/services/tokens/tokenStore"
 
 import { fill, follow, launch, launchAs, openTab, see, tap } from "./support/app"
-import { mailedCode } from "./support/mail"
+import { mailedCode, signInLink } from "./support/mail"
 import { PASSWORD, useServer } from "./support/server"
 
 const server = useServer()
 const asha = { name: "Asha Rao", email: "asha@example.com", phone: "0712000123" }
 const stored = async () =>
   JSON.stringify(await AsyncStorage.multiGet(await AsyncStorage.getAllKeys()))
-
-async function linkFor(email) {
-  await server.request("POST /auth/magic", null, { email })
-  return mailedCode(server, email)
-}
 
 test("a new manager connects, registers, creates an agency and adds an agent", async () => {
   await launch()
@@ -91,7 +86,7 @@ test("a first link warns of a switch, asks for the password, and keeps the other
   const { email } = owner.member
   await launchAs(server, present)
   await see("North Team")
-  await follow(`link?code=${await linkFor(email)}`)
+  await follow(await signInLink(server, owner.member))
   await see(new RegExp(`signs this device in as ${email}`))
   await see(new RegExp(`is signed in as ${present.member.email}`))
 

@@ -1,7 +1,5 @@
 import { act, fireEvent, screen, waitFor } from "@testing-library/react-native"
 import * as SecureStore from "expo-secure-store"
-import { readdirSync, readFileSync } from "node:fs"
-import path from "node:path"
 import { Linking, Platform, StyleSheet } from "react-native"
 
 import * as cards from "@/components/MenuCard"
@@ -9,8 +7,9 @@ import { tokenStore } from "@/services/tokens/tokenStore"
 
 import { fill, follow, gone, launch, launchAs, see, tap } from "./support/app"
 import { pressBackButton } from "./support/backButton"
+import { signInLink } from "./support/mail"
 import { phone, tapNotification } from "./support/notifications"
-import { useServer } from "./support/server"
+import { PASSWORD, useServer } from "./support/server"
 import { fixedSignIn, scriptedSocket } from "./support/standIns"
 
 const server = useServer()
@@ -24,33 +23,18 @@ const goBack = () =>
     return dialog ? dialog.props.onRequestClose() : pressBackButton()
   })
 
-async function linkMailedTo({ email }) {
-  await server.request("POST /auth/magic", null, { email })
-  const folder = path.join(server.dataDir, "mail")
-  return waitFor(() => {
-    const mail = readdirSync(folder)
-      .sort()
-      .map((name) => readFileSync(path.join(folder, name), "utf8"))
-      .findLast((text) => text.includes(email))
-    // The body is quoted-printable.
-    return mail
-      .replaceAll("=\r\n", "")
-      .replaceAll("=3D", "=")
-      .match(/link\?code=\w+/)[0]
-  })
-}
-
 describe("a link", () => {
   test("that launches a new install signs in, however slowly the phone hands it over", async () => {
-    const link = await linkMailedTo((await server.newOwner("Link Team")).member)
+    const link = await signInLink(server, (await server.newOwner("Link Team")).member)
     Linking.getInitialURL.mockImplementationOnce(
       () => new Promise((resolve) => setTimeout(resolve, 200, `fieldagency://${link}`)),
     )
     await launch()
     await fill({ "Server address": server.address })
     await tap("Connect")
+    await fill({ Password: PASSWORD })
     await tap("Continue")
-    await tap("Not now")
+    await tap("Done")
     await see("Link Team")
     expect(SecureStore.setItemAsync).toHaveBeenLastCalledWith(
       expect.any(String),
