@@ -43,22 +43,22 @@ const eb = expressionsOn<{ s: "target_assignments"; t: "targets"; m: "mean_achie
 const approvedWhere = (ctx: AgencyContext, filter: ReportFilter): Promise<Condition> =>
   targetsWhere(ctx, { ...filter, status: "approved" })
 
-const MEAN = asPercent(eb.fn.avg(ACHIEVEMENT))
-const MEANS = WITH_TARGETS.groupBy("s.agentId")
+const BY_AGENT = WITH_TARGETS.groupBy("s.agentId")
   .select(["s.agentId", eb.fn.min("s.agentName").as("agentName")])
-  .select([MEAN.as("percent"), eb.neg(MEAN).as("place")])
+  .select(asPercent(eb.fn.avg(ACHIEVEMENT)).as("percent"))
+const PLACE = sql<number>`-${eb.ref("m.percent")}`.as("place")
 
 const ALL_TIME_MEANS = db
   .selectFrom("mean_achievements as m")
   .select(["agentId", "agentName", "percent", "place"])
   .$narrowType<{ percent: number; place: number }>()
 
-type Means = AliasableExpression<InferResult<typeof MEANS>[number]>
+type Means = AliasableExpression<InferResult<typeof ALL_TIME_MEANS>[number]>
 
 /** Each agent's mean achievement. Triggers keep the means for all time in a table. */
 const meansOf = ({ from, to, groupId }: ReportFilter, where: Condition): Means =>
   from || to
-    ? MEANS.where(where)
+    ? db.selectFrom(BY_AGENT.where(where).as("m")).selectAll().select(PLACE)
     : ALL_TIME_MEANS.where(allOf(inGroup(eb.ref("m.agentId"), groupId)))
 
 const BAR = ["agentId", "agentName as name", "percent"] as const
