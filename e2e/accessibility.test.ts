@@ -132,7 +132,7 @@ test("so are the way in, dialogs, toasts and what a tap reveals, in the light th
   await context.setOffline(true)
   await fill(page, { Name: "Asha Rao" })
   await tap(page, "Save")
-  const toast = page.getByRole("status").filter({ hasText: "Saved" })
+  const toast = page.getByRole("status").filter({ hasText: "Waiting to send" })
   const { y } = await toast.boundingBox()
   await audit("a toast and the Offline banner", text(page, "Offline"))
   const banner = await button(page, /Offline/).boundingBox()
