@@ -50,6 +50,7 @@ const SERVER_LAYERS = [
     "context.ts",
     "tokens.ts",
     "http",
+    "index.ts",
   ]),
   ...layers("server/src/areas", [
     "payouts",

@@ -28,12 +28,7 @@ const TYPES: Record<string, string> = {
   varchar: "string",
 }
 
-const CHOICE_COLUMNS = [
-  "agents.invite_state",
-  "completions.type",
-  "history.action",
-  "members.invite_state",
-]
+const COLUMN_TYPES = readFileSync(join(OUTPUT, "../column-types.ts"), "utf8")
 
 interface Column {
   name: string
@@ -46,7 +41,7 @@ interface Column {
 
 function typeOf(table: string, { name, type, choices }: Column): string {
   if (choices) return [...choices.matchAll(/'([^']*)'/g)].map(([, one]) => `"${one}"`).join(" | ")
-  if (CHOICE_COLUMNS.includes(`${table}.${name}`)) return `ChoiceColumns["${table}.${name}"]`
+  if (COLUMN_TYPES.includes(`"${table}.${name}":`)) return `ChoiceColumns["${table}.${name}"]`
   if (type.startsWith("json")) return `JsonColumns["${camelCase(name)}"]`
   const known = TYPES[type.replace(/^_/, "")]
   if (!known) throw new Error(`Add ${type}, the type of ${table}.${name}, to TYPES.`)

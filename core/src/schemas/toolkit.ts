@@ -52,6 +52,7 @@ export const NewToolkitItem = ItemFields.extend({
   })
 export type NewToolkitItem = z.infer<typeof NewToolkitItem>
 export const ToolkitItemChange = ItemFields.partial().extend(Versioned.shape)
+export type ToolkitItemChange = z.infer<typeof ToolkitItemChange>
 
 export const ToolkitQuery = PageQuery.extend({
   folderId: z.union([Id, z.literal("top")]).optional(),

@@ -1,11 +1,7 @@
 import { PERIODS, Problem } from "@field-agency/core"
-import { sql } from "kysely"
 
-import { db } from "#database"
-import { afterMinutes, hashOf, revokeToken, withCaller, type RequestContext } from "#platform"
-import { invite } from "../areas/agents/actions/invitations"
-import { lockAgent } from "../areas/agents/queries/agents"
-import { openAgentSession } from "../areas/companion/actions"
+import { hashOf, revokeToken, withCaller, type RequestContext } from "#platform"
+import { mailNewLink, openAgentSession } from "../areas/companion/actions"
 import { findAgentLink, readOwnProfile, type AgentLink } from "../areas/companion/queries"
 import { html, type Html } from "../platform/http/html"
 import { agentLinkPath } from "../shared/notices/messages"
@@ -15,8 +11,6 @@ import { DOCUMENTS, HOME, messagePage, PROGRAMS } from "./layout"
 import type { PageRequest, PageRouter } from "./page-router"
 import { mainForm } from "./parts"
 import { findSignedInAgent, setToken, tokenOf } from "./session"
-
-const NEW_LINK_EVERY_MINUTES = 60
 
 export const signedOutPage = (): Html =>
   messagePage({
@@ -57,17 +51,6 @@ function linkPage(link: AgentLink | undefined, code: string, canMail: boolean): 
     words: `A link works for ${PERIODS.invitationDays} days. ${next}`,
     action: canMail && linkForm("new-link", "E-mail me a new link", code),
   })
-}
-
-/** Says whether one was sent. Anyone may have an old link, so it must not be a way to flood an inbox. */
-async function mailNewLink(ctx: RequestContext): Promise<boolean> {
-  const { id, inviteState } = await lockAgent(ctx, ctx.actor.id)
-  if (inviteState === "revoked") throw new Problem("link_invalid")
-  const since = afterMinutes(ctx.now, -NEW_LINK_EVERY_MINUTES).toISOString()
-  const notices = db.selectFrom("notices").where("agentId", "=", id).where("createdAt", ">", since)
-  const recent = await ctx.find(notices.select("id").where("kind", "=", sql.lit("invitation")))
-  if (!recent) await invite(ctx, [id])
-  return !recent
 }
 
 async function firstTab(ctx: RequestContext): Promise<string> {

@@ -117,7 +117,7 @@ export async function startServer(
     if ("folder" in location && location.folder && process.platform !== "win32")
       await serveSnapshots(database, jobs.sweep, { dataDir, folder: location.folder }).then(
         (stop) => cleanups.push(stop),
-        // Some file systems, such as a folder shared with a virtual machine, hold no sockets.
+        // Some file systems, such as a folder shared with a virtual machine, do not support sockets.
         (err: unknown) => app.log.warn({ err }, "A backup will need this server stopped"),
       )
     for (const job of Object.values(jobs)) void job.runNow()

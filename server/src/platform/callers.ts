@@ -1,9 +1,9 @@
 import { PERIODS, type Agency, type HistoryEntry, type Role } from "@field-agency/core"
 import { sql } from "kysely"
-import { jsonBuildObject } from "kysely/helpers/postgres"
 
 import type { Database } from "./database/database"
-import { db, expressionsOn } from "./database/query-builder"
+import { jsonRow } from "./database/fragments"
+import { db } from "./database/query-builder"
 import { batched } from "./system/batched"
 import { afterDays, type Clock } from "./system/time"
 
@@ -21,13 +21,7 @@ export interface Caller {
 
 export type AgencyCaller = Caller & { agency: AgencyInfo }
 
-const { ref } = expressionsOn<{ g: "agencies" }>()
-export const AGENCY_INFO = jsonBuildObject({
-  id: ref("g.id"),
-  name: ref("g.name"),
-  country: ref("g.country"),
-  timeZone: ref("g.timeZone"),
-})
+export const AGENCY_INFO = jsonRow("agencies as g", ["id", "name", "country", "timeZone"])
 
 const TOKENS = db
   .selectFrom("private.tokens as t")

@@ -21,7 +21,7 @@ import {
   varies,
   type Condition,
 } from "#database"
-import type { AgencyContext } from "#platform"
+import { afterDays, type AgencyContext } from "#platform"
 import { refuseForeign, requireIds } from "#records"
 
 // A query that uses these conditions must name its tables by the same aliases.
@@ -75,6 +75,10 @@ export const needsRenewal = ({ today }: AgencyContext): Condition =>
   eb("d.review", "=", sql.lit("accepted"))
     .and("d.expiresOn", "<=", addDays(today, PERIODS.expiryWarningDays))
     .and(eb.not(eb.exists(RENEWALS)))
+
+/** For reminders, which go at most once a day. `column` is when the last one went. */
+export const notInLastDay = (column: Expression<string | null>, now: Date): Condition =>
+  sql`(${column} is null or ${column} <= ${afterDays(now, -1)})`
 
 const MEMBERS = db.selectFrom("group_members").select("agentId")
 

@@ -19,33 +19,26 @@ export function serveAccounts(router: Router): void {
   })
 
   router.serveDirectly(api.auth.login, ({ body }) => passwords.login(body.email, body.password))
-
   router.serveDirectly(api.auth.sendLink, ({ body, request }) =>
     sendSignInLink(services, request, body.email),
   )
-
   router.serveDirectly(api.auth.previewLink, ({ body, request }) =>
     previewLink(services, body.code, bearerToken(request)),
   )
-
   router.serveDirectly(api.auth.useLink, ({ body, request }) =>
     signInByLink(services, passwords, body, bearerToken(request)),
   )
-
   router.serveDirectly(api.auth.logout, ({ caller }) => revokeToken(services, caller.tokenHash))
 
   router.serveDirectly(api.me.get, ({ caller }) =>
     services.database.asOwner((tx) => describeAccount(tx, services, caller.actor.id)),
   )
-
   router.serveDirectly(api.me.update, ({ caller, body }) =>
     renameAccount(services, caller.actor.id, body.name),
   )
-
   router.serveDirectly(api.me.join, ({ caller, body }) =>
     acceptInvitation(services, caller.actor.id, body.agencyId),
   )
-
   router.serveDirectly(api.me.setPassword, ({ caller, body }) =>
     passwords.change(caller, body.password, body.current),
   )
@@ -55,13 +48,9 @@ export function serveAccounts(router: Router): void {
   router.serve(api.agency.update, (ctx, { body }) => editAgency(ctx, body))
 
   router.serve(api.members.list, (ctx, { query }) => listMembers(ctx, query))
-
   router.serve(api.members.get, (ctx, { params }) => readMember(ctx, params.id))
-
   router.serve(api.members.create, (ctx, { body }) => inviteMember(ctx, services.policy, body))
-
   router.serve(api.members.update, (ctx, { params, body }) => editMember(ctx, params.id, body))
-
   router.serve(api.members.remove, (ctx, { params, query }) =>
     removeMember(ctx, params.id, query.version),
   )

@@ -165,7 +165,6 @@ function serveSpreadsheets(router: Router): void {
 function serveChecklist(router: Router): void {
   router.serve(api.checklist.list, (ctx, { query }) => listChecklist(ctx, query))
   router.serve(api.checklist.get, (ctx, { params }) => readRequirement(ctx, params.id))
-
   router.serve(api.checklist.create, async (ctx, { body }) =>
     readRequirement(ctx, await addRequirement(ctx, body)),
   )

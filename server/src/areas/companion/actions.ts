@@ -1,7 +1,9 @@
 import { Problem, type OwnProfile } from "@field-agency/core"
+import { sql } from "kysely"
 
-import { issueToken, withCaller, type Services } from "#platform"
-import { markOpened } from "../agents/actions/invitations"
+import { db } from "#database"
+import { afterMinutes, issueToken, withCaller, type RequestContext, type Services } from "#platform"
+import { invite, markOpened } from "../agents/actions/invitations"
 import { lockAgent } from "../agents/queries/agents"
 import { findAgentLink, readOwnProfile } from "./queries"
 
@@ -24,4 +26,17 @@ export async function openAgentSession(
     return readOwnProfile(ctx)
   })
   return { token, agent }
+}
+
+const NEW_LINK_EVERY_MINUTES = 60
+
+/** Says whether one was sent. Anyone may have an old link, so it must not be a way to flood an inbox. */
+export async function mailNewLink(ctx: RequestContext): Promise<boolean> {
+  const { id, inviteState } = await lockAgent(ctx, ctx.actor.id)
+  if (inviteState === "revoked") throw new Problem("link_invalid")
+  const since = afterMinutes(ctx.now, -NEW_LINK_EVERY_MINUTES).toISOString()
+  const notices = db.selectFrom("notices").where("agentId", "=", id).where("createdAt", ">", since)
+  const recent = await ctx.find(notices.select("id").where("kind", "=", sql.lit("invitation")))
+  if (!recent) await invite(ctx, [id])
+  return !recent
 }

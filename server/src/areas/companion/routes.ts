@@ -54,7 +54,6 @@ export async function serveCompanion(router: Router): Promise<void> {
   router.serveDirectly(api.companion.openSession, ({ body }) =>
     openAgentSession(router.services, body.code),
   )
-
   router.serve(api.companion.me, readOwnProfile)
 
   router.serve(api.companion.addDocument, async (ctx, { body }) => {
@@ -74,8 +73,6 @@ export async function serveCompanion(router: Router): Promise<void> {
   })
 
   router.serve(api.companion.toolkit, (ctx, { query }) => listItems(ctx, query))
-
   router.serve(api.companion.recordView, (ctx, { params }) => addView(ctx, params.id))
-
   router.serve(api.companion.notices, (ctx, { query }) => listOwnNotices(ctx, query))
 }

@@ -1,7 +1,6 @@
 import type { Knowledge } from "@field-agency/core"
-import { jsonBuildObject } from "kysely/helpers/postgres"
 
-import { db, expressionsOn, jsonArray } from "#database"
+import { db, expressionsOn, jsonArray, jsonRow } from "#database"
 import type { AgencyContext } from "#platform"
 import { listerOf, readerOf } from "#records"
 
@@ -12,8 +11,8 @@ const LINKS = expressionsOn<{ f: "faq_entries" }>()
   .whereRef("l.entryId", "=", "f.id")
   .orderBy("l.position")
 
-const LINKED_ITEMS = LINKS.innerJoin("toolkit_items as t", "t.id", "l.itemId").select(({ ref }) =>
-  jsonBuildObject({ id: ref("t.id"), title: ref("t.title"), kind: ref("t.kind") }).as("item"),
+const LINKED_ITEMS = LINKS.innerJoin("toolkit_items as t", "t.id", "l.itemId").select(
+  jsonRow("toolkit_items as t", ["id", "title", "kind"]).as("item"),
 )
 
 const CONTENTS = db

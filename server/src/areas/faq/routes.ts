@@ -11,7 +11,6 @@ export function serveFaq(router: Router): void {
   router.serve(api.chatbot.knowledge, readKnowledge)
 
   router.serve(api.faq.create, (ctx, { body }) => createEntry(ctx, body))
-
   router.serve(api.faq.update, (ctx, { params, body }) => editEntry(ctx, params.id, body))
 
   router.serve(api.faq.remove, async (ctx, { params: { id }, query }) => {

@@ -8,7 +8,6 @@ import { listGroups, readGroup } from "./queries"
 export function serveGroups(router: Router): void {
   router.serve(api.groups.list, (ctx, { query }) => listGroups(ctx, query))
   router.serve(api.groups.get, (ctx, { params }) => readGroup(ctx, params.id))
-
   router.serve(api.groups.create, (ctx, { body }) => createGroup(ctx, body))
 
   router.serve(api.groups.update, async (ctx, { params: { id }, body }) => {

@@ -61,11 +61,8 @@ function serveProgressExport(router: Router): void {
 
 function serveAssignments(router: Router): void {
   router.serve(api.assignments.list, (ctx, { query }) => listAssignments(ctx, query))
-
   router.serve(api.assignments.get, (ctx, { params }) => readAssignment(ctx, params.id))
-
   router.serve(api.assignments.create, (ctx, { body }) => assign(ctx, body, "save"))
-
   router.serve(api.assignments.preview, (ctx, { body }) => assign(ctx, body, "preview"))
 
   router.serve(api.assignments.update, async (ctx, { params: { id }, body }) => {
@@ -114,17 +111,13 @@ export function servePrograms(router: Router): void {
   serveAssignments(router)
 
   router.serve(api.programs.list, (ctx, { query }) => listPrograms(ctx, query))
-
   router.serve(api.programs.get, (ctx, { params }) => readProgram(ctx, params.id))
-
   router.serve(api.programs.create, async (ctx, { body }) =>
     readProgram(ctx, await createProgram(ctx, body)),
   )
-
   router.serveDirectly(api.programs.readOutline, async ({ request }) =>
     readWordOutline(router.services, await readSmallFile(request, LIMITS.documentBytes)),
   )
-
   router.serve(api.programs.previewEdit, async (ctx, { params, body }) =>
     previewEdit(ctx, await lockForEdit(ctx, params.id, body.version), body),
   )
@@ -144,7 +137,6 @@ export function servePrograms(router: Router): void {
   router.serve(api.programs.remove, async (ctx, { params, query }) =>
     deleteProgram(ctx, await lockForEdit(ctx, params.id, query.version)),
   )
-
   router.serve(api.programs.progress, (ctx, { params, query }) =>
     readProgress(ctx, params.id, query.groupId),
   )

@@ -28,17 +28,14 @@ export function serveTasks(router: Router): void {
   })
 
   router.serve(api.tasks.getShare, (ctx, { params }) => readShare(ctx, params.id))
-
   router.serve(api.tasks.report, async (ctx, { params, body }) =>
     readTask(ctx, (await reportProgress(ctx, params.id, body)).taskId),
   )
-
   router.serve(api.tasks.reassign, async (ctx, { params, body }) =>
     readTask(ctx, await reassignShare(ctx, params.id, body)),
   )
 
   router.serve(api.companion.tasks, (ctx, { query }) => listAgentTasks(ctx, ctx.actor.id, query))
-
   router.serve(api.companion.reportTask, (ctx, { params, body }) =>
     reportProgress(ctx, params.id, body),
   )

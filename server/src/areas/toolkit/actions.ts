@@ -7,6 +7,7 @@ import {
   type NewFolder,
   type NewToolkitItem,
   type ToolkitFolder,
+  type ToolkitItemChange,
   type ToolkitItemDetail,
   type ToolkitView,
 } from "@field-agency/core"
@@ -14,7 +15,7 @@ import { sql } from "kysely"
 
 import { db, NEXT_VERSION } from "#database"
 import type { RequestContext } from "#platform"
-import { deleteRecord, lockRecord, requireIds, takeAdvisoryLock } from "#records"
+import { deleteRecord, lockRecord, requireIds, takeAdvisoryLock, updateRecord } from "#records"
 import { attachFile, discardFiles } from "../../shared/files/attachments"
 import { attaches, FOLDER_COLUMNS, readItem, visibleToActor } from "./queries"
 
@@ -96,6 +97,22 @@ export async function createItem(
     : { kind, url }
   const item = { id, folderId, title, search: foldText(title), ...content }
   await ctx.run(db.insertInto("toolkit_items").values(item))
+  ctx.publish({ type: "toolkit.changed" })
+  return readItem(ctx, id)
+}
+
+export async function editItem(
+  ctx: RequestContext,
+  id: string,
+  { version, folderId, title, url }: ToolkitItemChange,
+): Promise<ToolkitItemDetail> {
+  await lockRecord(ctx, "toolkit_items", id, version)
+  await requireIds(ctx, "toolkit_folders", [folderId], "folderId")
+  const isLink = (await readItem(ctx, id)).kind === "link"
+  if (url !== undefined && isLink !== (url !== null))
+    throw Problem.onField("url", isLink ? "Enter the link." : "Only a link has a URL.")
+  const search = title && foldText(title)
+  await updateRecord(ctx, "toolkit_items", id, { folderId, title, search, url })
   ctx.publish({ type: "toolkit.changed" })
   return readItem(ctx, id)
 }

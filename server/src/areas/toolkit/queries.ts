@@ -1,6 +1,5 @@
 import { searchTerms, type Page, type PageQuery, type ToolkitItem } from "@field-agency/core"
 import { sql, type Expression } from "kysely"
-import { jsonBuildObject } from "kysely/helpers/postgres"
 
 import {
   allOf,
@@ -8,6 +7,7 @@ import {
   db,
   expressionsOn,
   jsonArray,
+  jsonRow,
   selectPage,
   type Condition,
 } from "#database"
@@ -32,14 +32,14 @@ export const attaches = (itemId: Expression<string>): Condition =>
 
 const ATTACHING_PROGRAMS = db.selectFrom("programs as p").where(attaches(eb.ref("t.id")))
 
-const USED_IN = ATTACHING_PROGRAMS.orderBy("p.title").select(({ ref }) =>
-  jsonBuildObject({ id: ref("p.id"), title: ref("p.title") }).as("program"),
+const USED_IN = ATTACHING_PROGRAMS.orderBy("p.title").select(
+  jsonRow("programs as p", ["id", "title"]).as("program"),
 )
 
 const USED_IN_FAQ = eb
   .selectFrom("faq_links as l")
   .innerJoin("faq_entries as f", "f.id", "l.entryId")
-  .select(({ ref }) => jsonBuildObject({ id: ref("f.id"), question: ref("f.question") }).as("faq"))
+  .select(jsonRow("faq_entries as f", ["id", "question"]).as("faq"))
   .whereRef("l.itemId", "=", "t.id")
   .orderBy("f.question")
 

@@ -45,7 +45,7 @@ export interface JsonColumns {
   outline: OwnOutline["modules"]
 }
 
-/** Text columns with a fixed set of values that no check lists. `generate-schema.ts` names them too. */
+/** Text columns with a fixed set of values that no check constraint lists. */
 export interface ChoiceColumns {
   "agents.invite_state": Agent["invitation"]["state"]
   "completions.type": ProgramType

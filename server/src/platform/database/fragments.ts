@@ -9,6 +9,7 @@ import {
   type InsertQueryBuilder,
   type InsertResult,
   type RawBuilder,
+  type SelectType,
   type SqlBool,
 } from "kysely"
 
@@ -56,6 +57,15 @@ export const scalar = <Row>(query: Expression<Row>): RawBuilder<Row[keyof Row]> 
 /** The values of a subquery's one column, as a list. */
 export const jsonArray = <Row>(query: Expression<Row>): RawBuilder<Row[keyof Row][]> =>
   sql`to_json(array${query})`
+
+/** Some columns of a joined table as one JSON object. */
+export function jsonRow<Table extends keyof Tables, Key extends keyof Tables[Table] & string>(
+  table: `${Table} as ${string}`,
+  keys: Key[],
+): RawBuilder<{ [Name in Key]: SelectType<Tables[Table][Name]> }> {
+  const alias = table.split(" as ")[1]!
+  return sql`json_build_object(${sql.join(keys.flatMap((key) => [sql.lit(key), sql.id(alias, key)]))})`
+}
 
 /** Rows as a table, with one array parameter for each column in `types`. `ordinality` counts from 1. */
 export function unnest<Row, Key extends keyof Row & string, Alias extends string>(

@@ -23,9 +23,9 @@ async function isReachable(url: string): Promise<boolean> {
 }
 
 /**
- * A cut network closes no connection, so requests would wait for many minutes. A time limit on
- * statements would also end legitimately slow ones. So when one is slow, this asks whether the database is
- * there at all, and drops the connections if it is not.
+ * A cut network closes no connection, so requests would wait for many minutes. A statement timeout
+ * would also end legitimately slow queries. So when one is slow, this checks that the database is
+ * reachable, and drops the connections if it is not.
  */
 export function startWatchdog(pool: pg.Pool, url: string): Recurring {
   const connections = new Map<pg.PoolClient, { inUse: boolean; since: number }>()

@@ -6,7 +6,7 @@ import { TCP_KEEPALIVES, TIMEOUT_MS } from "../database/watchdog"
 const PAYLOAD_LENGTH = 7900
 
 /**
- * Cuts a batch into payloads, each led by how many follow it. They must be sent in one transaction,
+ * Each payload starts with the number that follow it. They must be sent in one transaction,
  * whose notifications arrive together and in order.
  */
 function splitPayload(json: string): string[] {

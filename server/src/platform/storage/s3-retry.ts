@@ -36,7 +36,7 @@ function delayAfter(error: unknown, attempt: number, waitedMs: number): number |
   return waitedMs + delay <= THROTTLED_WAIT_MS ? delay : undefined
 }
 
-/** Retries a quick failure, which the SDK cannot do for a streamed body, but not a timeout. */
+/** The SDK cannot retry a streamed body, so this does. A timeout is not retried. */
 export async function withRetries<Result>(
   request: Request<Result>,
   attempt = 1,

@@ -13,7 +13,7 @@ const SLOW_MS = 1000
 /** A wrong password or token, a reach into another agency, and guessing. */
 const NOTABLE_REFUSALS = new Set([401, 403, 429])
 
-/** A request is known by its route's pattern. Its URL can hold a link's code, a token or a search. */
+/** Logs the route's pattern, because the URL can contain a link's code, a token or a search. */
 class RequestLog extends LogController {
   override requestCompleted(
     error: Error | null | undefined,

@@ -13,6 +13,8 @@ export const BATCH = 25
 const CLAIM_MINUTES = 0.5
 const RENEW_EVERY_MS = 5000
 
+export const UPDATE_UNSENT = db.updateTable("notices").where("dueAt", "is not", null)
+
 const OLDEST_UNSENT = expressionsOn<{ n: "notices" }>()
   .selectFrom("notices as r")
   .select(["r.id", "r.dueAt"])
@@ -51,15 +53,9 @@ async function claim(tx: Queries, now: Date, candidates: typeof CANDIDATES): Pro
 }
 
 export function claimDue(tx: Queries, now: Date, queue: MailQueue): Promise<string[]> {
-  const batch = CANDIDATES.orderBy("n.priority")
-    .orderBy("n.dueAt")
-    .orderBy("n.position")
-    .limit(BATCH)
-  return claim(
-    tx,
-    now,
-    batch.where("n.priority", queue === "accounts" ? "=" : ">", PRIORITY.account),
-  )
+  const queued = CANDIDATES.where("n.priority", queue === "accounts" ? "=" : ">", PRIORITY.account)
+  const sorted = queued.orderBy("n.priority").orderBy("n.dueAt").orderBy("n.position")
+  return claim(tx, now, sorted.limit(BATCH))
 }
 
 /**
@@ -80,14 +76,9 @@ export async function whileClaimed<Result>(
   ids: string[],
   work: () => Promise<Result>,
 ): Promise<Result> {
-  const unsent = db
-    .updateTable("notices")
-    .where("id", "=", anyId(ids))
-    .where("dueAt", "is not", null)
   async function renew(): Promise<void> {
-    await database.asOwner((tx) =>
-      tx.run(unsent.set("dueAt", afterMinutes(clock(), CLAIM_MINUTES))),
-    )
+    const renewal = UPDATE_UNSENT.set("dueAt", afterMinutes(clock(), CLAIM_MINUTES))
+    await database.asOwner((tx) => tx.run(renewal.where("id", "=", anyId(ids))))
   }
   const renewing = recurring(RENEW_EVERY_MS, renew, logError)
   return work().finally(renewing.stop)

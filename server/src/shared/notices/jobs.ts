@@ -2,7 +2,7 @@ import { MINUTE_MS } from "@field-agency/core"
 
 import { db } from "#database"
 import { recurring, together, type Recurring, type Services, type Settings } from "#platform"
-import type { MailQueue } from "./claims"
+import { UPDATE_UNSENT, type MailQueue } from "./claims"
 import { deliverNotices } from "./delivery"
 import { mailFolder, sweepMailFolder } from "./mail-folder"
 import { releaseUnconfirmed } from "./unconfirmed"
@@ -22,8 +22,7 @@ export function startMailJobs(services: Services, settings: Settings): MailJobs 
     const released = await database.asOwner(async (tx) => {
       let count = policy.confirmsAddresses ? 0 : await releaseUnconfirmed(tx, clock())
       if (justStarted) {
-        const overLimit = db.updateTable("notices").where("overLimit", "=", true)
-        count += await tx.run(overLimit.where("dueAt", "is not", null).set({ dueAt: clock() }))
+        count += await tx.run(UPDATE_UNSENT.set({ dueAt: clock() }).where("overLimit", "=", true))
         count += await tx.run(db.updateTable("private.mail_pause").set({ probeAt: clock() }))
       }
       return count

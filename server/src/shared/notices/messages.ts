@@ -1,7 +1,7 @@
 import { PERIODS } from "@field-agency/core"
 import { sql, type InferResult } from "kysely"
 
-import { anyId, anyOf, db, expressionsOn, unnest, type Queries } from "#database"
+import { anyId, anyOf, db, expressionsOn, type Queries } from "#database"
 import { afterDays, afterMinutes, createSecret, type Services } from "#platform"
 
 const FIRST_OWNER = expressionsOn<{ n: "notices" }>()
@@ -46,7 +46,7 @@ export async function prepareDeliveries(
   const agentIds = db.selectFrom("notices").select("agentId").where("id", "=", anyId(ids))
   await tx.run(db.selectFrom("agents").where("id", "=", anyOf(agentIds)).orderBy("id").forShare())
 
-  const agentLinks: { hash: Buffer; agentId: string }[] = []
+  const agentLinks: { hash: Buffer; agentId: string; expiresAt: Date }[] = []
   const deliveries: Delivery[] = []
   const invitationExpiry = afterDays(now, PERIODS.invitationDays)
   for (const notice of await tx.rows(SENDABLE.where("n.id", "=", anyId(ids)))) {
@@ -60,18 +60,12 @@ export async function prepareDeliveries(
       )
       linkPath = `/app/link?code=${secret}`
     } else if (notice.inviteState !== "revoked") {
-      agentLinks.push({ hash, agentId })
+      agentLinks.push({ hash, agentId, expiresAt: invitationExpiry })
       linkPath = agentLinkPath(secret)
     }
     deliveries.push({ ...notice, linkHash: hash, linkPath })
   }
-  const links = unnest("l", agentLinks, { hash: "bytea", agentId: "uuid" })
-  const rows = db
-    .selectFrom(links)
-    .select(["hash", "agentId", sql`${invitationExpiry}::timestamptz`.as("expiresAt")])
-  await tx.run(
-    db.insertInto("private.agent_links").columns(["hash", "agentId", "expiresAt"]).expression(rows),
-  )
+  if (agentLinks.length) await tx.run(db.insertInto("private.agent_links").values(agentLinks))
   return deliveries
 }
 

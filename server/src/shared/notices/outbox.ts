@@ -73,14 +73,6 @@ export async function notifyAddress(
   { kind, title, body }: Wording,
   agencyId?: string,
 ): Promise<void> {
-  const notice = {
-    email,
-    kind,
-    title,
-    body,
-    createdAt: now,
-    dueAt: now,
-    priority: PRIORITY.account,
-  }
-  await tx.run(db.insertInto("notices").values({ ...notice, agencyId }))
+  const notice = { email, agencyId, kind, title, body, createdAt: now, dueAt: now }
+  await tx.run(db.insertInto("notices").values({ ...notice, priority: PRIORITY.account }))
 }

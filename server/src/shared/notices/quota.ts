@@ -1,6 +1,7 @@
 // A new agency may send only so much a day. The rest of its mail waits, and none is dropped.
 import { anyId, db } from "#database"
 import type { Services } from "#platform"
+import { UPDATE_UNSENT } from "./claims"
 import type { Delivery } from "./messages"
 
 /** Where anyone may register, a new agency may be a stranger's, so its mail and storage are limited. */
@@ -28,11 +29,12 @@ export async function deferOverLimit(services: Services, ids: string[]): Promise
     const { granted, resetsInMs } = await rateLimits.newAgencyMail.take(agencyId, wanted.length)
     const over = wanted.slice(granted)
     if (over.length === 0) continue
-    const defer = db
-      .updateTable("notices")
-      .set({ dueAt: new Date(clock().getTime() + resetsInMs), attempts: 0, overLimit: true })
+    const defer = UPDATE_UNSENT.set({
+      dueAt: new Date(clock().getTime() + resetsInMs),
+      attempts: 0,
+      overLimit: true,
+    })
       .where("agencyId", "=", agencyId)
-      .where("dueAt", "is not", null)
       .where((eb) =>
         eb("id", "=", anyId(over)).or(
           eb("attempts", "=", 0).and("dueAt", "<=", clock().toISOString()),

@@ -1,5 +1,6 @@
 // Anyone can register any address, so an agency mails nobody until a member has confirmed theirs.
 import { anyId, anyOf, db, type Queries } from "#database"
+import { UPDATE_UNSENT } from "./claims"
 
 const DEFERRED = db.updateTable("notices").where("dueAt", "=", "infinity")
 
@@ -8,10 +9,7 @@ export async function deferUnconfirmed(tx: Queries, now: Date, ids: string[]): P
   // The lock makes a confirmation wait, so that it cannot miss what is deferred here.
   const senders = db.selectFrom("notices").select("agencyId").where("id", "=", anyId(ids))
   const unconfirmed = db.selectFrom("agencies").select("id").where("confirmed", "=", false)
-  const defer = db
-    .updateTable("notices")
-    .set({ dueAt: "infinity", attempts: 0 })
-    .where("dueAt", "is not", null)
+  const defer = UPDATE_UNSENT.set({ dueAt: "infinity", attempts: 0 })
     .where((eb) => eb("dueAt", "<=", now.toISOString()).or("id", "=", anyId(ids)))
     .where("agencyId", "=", anyOf(unconfirmed.where("id", "=", anyOf(senders)).forShare()))
   const deferred = await tx.rows(defer.returning("id"))

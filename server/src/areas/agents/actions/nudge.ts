@@ -2,8 +2,14 @@ import type { Audience, Outreach, Stage } from "@field-agency/core"
 
 import { anyId, expressionsOn } from "#database"
 import { notifyAll, wording } from "#notices"
-import { afterDays, type RequestContext } from "#platform"
-import { AGENTS, audienceWhere, OPEN_INDUCTIONS, STAGE } from "../../../shared/agent-filters"
+import type { RequestContext } from "#platform"
+import {
+  AGENTS,
+  audienceWhere,
+  notInLastDay,
+  OPEN_INDUCTIONS,
+  STAGE,
+} from "../../../shared/agent-filters"
 import { addHistory } from "../../../shared/history"
 import { remind } from "../../programs/actions/reminders"
 import { invite } from "./invitations"
@@ -13,12 +19,7 @@ const eb = expressionsOn<{ a: "agents"; s: "assignments" }>()
 
 /** Reminds each agent of their own next step: opening the invitation, sending documents, or induction. */
 export async function nudge(ctx: RequestContext, audience: Audience): Promise<Outreach> {
-  const notRecently = eb("nudgedAt", "is", null).or(
-    "nudgedAt",
-    "<=",
-    afterDays(ctx.now, -1).toISOString(),
-  )
-  const canNudge = eb("inviteState", "<>", "revoked").and(notRecently)
+  const canNudge = eb("inviteState", "<>", "revoked").and(notInLastDay(eb.ref("nudgedAt"), ctx.now))
   const picked = await ctx.rows(
     AGENTS.select(["id", STAGE.as("stage"), canNudge.as("reachable")])
       .where(await audienceWhere(ctx, audience))

@@ -16,7 +16,17 @@ import {
 import { sql, type InferResult } from "kysely"
 import { jsonBuildObject } from "kysely/helpers/postgres"
 
-import { COUNT, db, expressionsOn, jsonArray, scalar, selectPage, sumOf, TOTALS } from "#database"
+import {
+  COUNT,
+  db,
+  expressionsOn,
+  jsonArray,
+  jsonRow,
+  scalar,
+  selectPage,
+  sumOf,
+  TOTALS,
+} from "#database"
 import type { AgencyContext } from "#platform"
 import { checkVersion, requireRow } from "#records"
 import {
@@ -110,7 +120,7 @@ export async function summariseStages(ctx: AgencyContext): Promise<StageSummary[
 }
 
 const GROUPS = MEMBERSHIPS.innerJoin("groups as g", "g.id", "m.groupId")
-  .select(({ ref }) => jsonBuildObject({ id: ref("g.id"), name: ref("g.name") }).as("group"))
+  .select(jsonRow("groups as g", ["id", "name"]).as("group"))
   .orderBy("g.name")
 
 // Counted as all less the unfinished, because an index alone can answer each of those two.

@@ -4,6 +4,7 @@ import { sql, type Expression } from "kysely"
 import { allOf, anyOf, arrayOf, db, expressionsOn, scalar, type Condition } from "#database"
 import { notifyAgents, wording } from "#notices"
 import { afterDays, type AgencyContext, type RequestContext } from "#platform"
+import { notInLastDay } from "../../../shared/agent-filters"
 import { addHistory } from "../../../shared/history"
 import { overdue, UNFINISHED } from "../queries/figures"
 
@@ -21,7 +22,7 @@ const REMINDABLE = allOf(
   sql`${AGENT.select("a.status")} = any(${arrayOf("text", ASSIGNABLE_STATUSES)})`,
 )
 
-/** Records the reminder on each unfinished assignment and queues its notice. */
+/** Stores the reminder on each unfinished assignment and queues its notice. */
 async function remindWhere(
   ctx: AgencyContext,
   columns: { remindedAt?: Date; warned?: Expression<Warning> },
@@ -42,11 +43,7 @@ async function remindWhere(
 
 /** A manager's reminder, at most one a day for an assignment. Returns who was reminded. */
 export async function remind(ctx: RequestContext, where: Condition): Promise<string[]> {
-  const notRecently = eb("s.remindedAt", "is", null).or(
-    "s.remindedAt",
-    "<=",
-    afterDays(ctx.now, -1).toISOString(),
-  )
+  const notRecently = notInLastDay(eb.ref("s.remindedAt"), ctx.now)
   const reminded = await remindWhere(ctx, { remindedAt: ctx.now }, allOf(where, notRecently))
   for (const title of new Set(reminded.map(({ title }) => title))) {
     const agentIds = reminded.filter((one) => one.title === title).map(({ agentId }) => agentId)
