@@ -4,7 +4,7 @@ import { join } from "node:path"
 import { sql } from "kysely"
 import { beforeAll, expect, test } from "vitest"
 
-import { person } from "../support/samples"
+import { pdf, person } from "../support/samples"
 import { newAgency, signInAgent } from "../support/story"
 import { useMailSite } from "./mail-site"
 
@@ -43,7 +43,7 @@ async function agencyWith(leaver, stayer) {
     },
     keyed(),
   )
-  const document = new File(["%PDF-1.4\n"], `${leaver}.pdf`)
+  const document = pdf(`${leaver}.pdf`)
   await (
     await signInAgent(manager, id)
   ).files.upload({ file: document, purpose: "document" }, keyed())
