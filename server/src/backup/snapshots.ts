@@ -13,7 +13,7 @@ import * as z from "zod"
 import type { Database } from "#database"
 import { StartupError, type Pausable } from "#platform"
 import { copyRunningDatabase } from "../platform/database/embedded/copy"
-import { markInUse } from "../platform/database/embedded/in-use"
+import { markSound } from "../platform/database/embedded/identity"
 
 /** Each start makes this folder anew, so nothing in it outlives a killed server. */
 const inScratch = (dataDir: string, name: string): string => join(dataDir, "scratch", name)
@@ -84,7 +84,7 @@ export async function requestSnapshot(dataDir: string, onLost: () => void): Prom
 
   const folder = inScratch(dataDir, answer.copy)
   // This copy is of one instant, so it needs no check for damage.
-  await markInUse(folder)
+  await markSound(folder)
   return {
     folder,
     release() {

@@ -33,6 +33,7 @@ beforeAll(async () => {
   await site.start()
   await site.write()
   await site.server.stop()
+  await copy(at("data"), at("stopped"))
   await site.start()
   await site.kill()
   await copy(at("data"), at("late"))
@@ -69,10 +70,15 @@ test("a sound copy of a killed server's folder is checked, and served whole", as
 test("a copy with an old index is refused with the cause, also at the next try", async () => {
   const settings = await mixture("late", "early", "agents_email_once")
   // As release 0.2.0 would have left it.
-  await rm(join(settings.DATA_DIR, "database/in-use"))
+  await rm(join(settings.DATA_DIR, "database/identity"))
   const cause = /is damaged \(agents_email_once: .* lacks matching index tuple.*copied while/
   expect(await refusalOf(settings)).toMatch(cause)
   expect((await runCommand(settings, "backup", at("damaged.backup"))).output).toMatch(cause)
+})
+
+test("a copy during which the server stopped cleanly is refused too", async () => {
+  const settings = await mixture("stopped", "early", "agents_email_once")
+  expect(await refusalOf(settings)).toMatch(/is damaged \(agents_email_once/)
 })
 
 if (!QUICK) {

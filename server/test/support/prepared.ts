@@ -27,6 +27,8 @@ async function prepareEmbedded() {
   await mkdir(CACHE, { recursive: true })
   const dataDir = await mkdtemp(join(CACHE, "new-"))
   await startOnce({ DATA_DIR: dataDir })
+  // Without this marker, a copy is not known for one.
+  await rm(join(dataDir, "database/identity"))
   await rename(join(dataDir, "database"), cached).catch((error) => {
     // A suite that runs beside this one may have finished first.
     if (!existsSync(cached)) throw error

@@ -5,7 +5,7 @@ import { startEmbedded, type Embedded } from "./connect"
 import { ensureEmbeddedFolder } from "./create"
 import { findDamage } from "./damage"
 import { explainFullDisk } from "./disk-space"
-import { leftOpenElsewhere, markClosed, markInUse, markSuspect } from "./in-use"
+import { markSound, markSuspect, mayBeCopy } from "./identity"
 
 async function refuseIfDamaged(folder: string): Promise<void> {
   const refuse = (cause: string): never => {
@@ -13,7 +13,7 @@ async function refuseIfDamaged(folder: string): Promise<void> {
       `The database in ${folder} is damaged (${cause}). It seems to have been copied while its server was running. Copy it again with that server stopped, or use field-agency backup there and restore into an empty DATA_DIR.`,
     )
   }
-  console.log(`Checking ${folder}, which was not closed cleanly and may be a copy.`)
+  console.log(`Checking ${folder}, which may be a copy, for damage.`)
   await markSuspect(folder)
   const embedded = await startEmbedded(folder, { checking: true }).catch(() =>
     refuse("it cannot be recovered from its log"),
@@ -31,10 +31,9 @@ async function refuseIfDamaged(folder: string): Promise<void> {
 export async function openEmbeddedFolder(folder: string): Promise<Embedded> {
   try {
     await ensureEmbeddedFolder(folder)
-    if (await leftOpenElsewhere(folder)) await refuseIfDamaged(folder)
-    await markInUse(folder)
-    const embedded = await startEmbedded(folder)
-    return { ...embedded, close: () => embedded.close().then(() => markClosed(folder)) }
+    if (await mayBeCopy(folder)) await refuseIfDamaged(folder)
+    await markSound(folder)
+    return await startEmbedded(folder)
   } catch (error) {
     return explainFullDisk(folder, error)
   }

@@ -1,9 +1,10 @@
 // PostgreSQL recovers from a crash by itself, but trusts that its files are of one instant. A copy
-// of a folder in use is not, and looks just like a crash. A mark in the folder tells the two apart.
-import { readFile, realpath, rm, stat, writeFile } from "node:fs/promises"
+// of a folder in use is not, yet it looks like a crash, or like a clean stop if the server stopped
+// or started meanwhile. So the folder holds a marker that tells it from any copy.
+import { readFile, realpath, stat, writeFile } from "node:fs/promises"
 import { join } from "node:path"
 
-const markerIn = (folder: string): string => join(folder, "in-use")
+const markerIn = (folder: string): string => join(folder, "identity")
 
 /** No copy keeps a file's inode and change time, even one that is put back at the same path. */
 async function identityOf(folder: string): Promise<string> {
@@ -11,23 +12,20 @@ async function identityOf(folder: string): Promise<string> {
   return `${await realpath(folder)} ${ino} ${ctimeNs}\n`
 }
 
-export const markInUse = async (folder: string): Promise<void> =>
+export const markSound = async (folder: string): Promise<void> =>
   writeFile(markerIn(folder), await identityOf(folder))
 
 /** An empty marker matches no folder, so the folder is checked at each start until it passes. */
 export const markSuspect = (folder: string): Promise<void> => writeFile(markerIn(folder), "")
 
-export const markClosed = (folder: string): Promise<void> => rm(markerIn(folder), { force: true })
-
 /** `ControlFileData.state` and `DB_SHUTDOWNED` in PostgreSQL's pg_control.h. */
 const STATE_OFFSET = 16
 const SHUT_DOWN = 1
 
-/** Whether the folder was not closed cleanly, and is not known to have been in use at this place. */
-export async function leftOpenElsewhere(folder: string): Promise<boolean> {
+export async function mayBeCopy(folder: string): Promise<boolean> {
   const mark = await readFile(markerIn(folder), "utf8").catch(() => undefined)
   if (mark !== undefined) return mark !== (await identityOf(folder))
-  // Releases up to 0.2.0 left no mark.
+  // Releases up to 0.2.0 left no marker, so an unclean stop is the only sign.
   return readFile(join(folder, "global/pg_control"))
     .then((control) => control.readInt32LE(STATE_OFFSET) !== SHUT_DOWN)
     .catch(() => true)
