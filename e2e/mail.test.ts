@@ -3,7 +3,7 @@ import { rm } from "node:fs/promises"
 import { startMailServer } from "../server/test/support/mail-server"
 import { preparedFolder } from "../server/test/support/prepared"
 import { spawnServer } from "../server/test/support/process"
-import { openAs, tap, text } from "./support/app"
+import { button, openAs, tap, text } from "./support/app"
 import { test as base, expect, person } from "./support/test"
 
 const test = base.extend({
@@ -50,8 +50,16 @@ test("managers see what bounced and why mail is paused, and send invitations aga
   await tap(page, "E-mail again")
   await expect(text(page, "Not mailed yet")).toBeVisible()
 
+  await page.clock.install()
   await page.goto("/app/")
+  await expect(button(page, /E-mail is paused/)).toBeVisible()
+  await page.clock.pauseAt((await page.evaluate(() => Date.now())) + 5000)
   await tap(page, /E-mail is paused/)
+  // The second half of a double tap must not send them.
+  const resend = button(page, "Send 1 invitation again")
+  await expect.poll(() => page.clock.runFor(100).then(() => resend.count())).toBe(1)
+  await expect(resend).toBeDisabled()
+  await page.clock.resume()
   await expect(text(page, "550 5.4.5 Daily sending quota exceeded")).toBeVisible()
   await expect(text(page, "User unknown")).toBeVisible()
   smtp.refuse = undefined
