@@ -30,7 +30,8 @@ const BY_STATUS: [RegExp, Refusal["fault"]][] = [
   [/^(1\.[78]|7\.(2[0-7]|60)|2\.252)$/, "sender"],
   [/^7\.([89]|57)$/, "login"],
   [/^(2\.3|3\.4|6\.\d+)$/, "message"],
-  [/^([12]\.[1-9]\d*|4\.[1346])$/, "address"],
+  // Past 10 the details are each provider's own, and some are limits on the sender.
+  [/^([12]\.([1-9]|10)|4\.[1346])$/, "address"],
 ]
 
 /** For a code that says little, such as 5.7.1, and for servers that give none, such as Exim. */
@@ -38,8 +39,9 @@ const BY_WORDS: [RegExp, Refusal["fault"]][] = [
   [/starttls/i, "tls"],
   [/(mailbox|user|recipient)( is)? (full|over quota)|gr[ae]ylist/i, "address"],
   [/quota|\brate\b|ratelimit|throttl|too many|(sending|daily|hourly) limit/i, "quota"],
+  [/\bper (minute|hour|day)\b|\bcredits\b/i, "quota"],
   [/authenticat/i, "login"],
-  [/sender|from address|not verified|relay(ing)? (access )?(denied|not)/i, "sender"],
+  [/sender|send ?as|from address|not verified|relay(ing)? (access )?(denied|not)/i, "sender"],
 ]
 
 const firstMatch = (rules: typeof BY_STATUS, text: string): Refusal["fault"] | undefined =>
