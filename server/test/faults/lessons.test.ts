@@ -1,7 +1,7 @@
 import { randomBytes } from "node:crypto"
 import { expect, test } from "vitest"
 
-import { invitedAgent, publishedProgram } from "../support/story"
+import { invitedAgent, publishedProgram, refusal } from "../support/story"
 import { useSite } from "./site"
 import { QUICK, report } from "./sizes"
 
@@ -46,4 +46,12 @@ test("a manager does not wait behind a crowd of agents who fetch large programs"
   expect(Math.max(...waits.map(({ pages }) => pages))).toBeLessThan(AGENTS / 2)
   const slowestMs = Math.max(...waits.map(({ ms }) => ms))
   report("Large programs", { programs: PROGRAMS, agents: AGENTS, slowestMs })
+})
+
+test.each([
+  ["a table of 18,000 rows", `|a|b|\n|-|-|\n${"|1|2|\n".repeat(18_000)}`, /5,000 lines/],
+  ["a list 60 deep", `${"- ".repeat(60)}step`, /nested too deeply/],
+])("a module with %s is refused, and the limit is stated", async (title, body, limit) => {
+  const { fields } = await refusal(publishedProgram(site.manager, [{ title, body }]))
+  expect(fields["modules.0.body"]).toMatch(limit)
 })

@@ -91,6 +91,13 @@ describe("by default", () => {
     await untilMailed([first.member], 1, 2)
     expect(mailed([unknown])).toBe(0)
   })
+
+  test("a local server stays open, but not to callers whom a proxy forwards", async () => {
+    await restart({})
+    await createAgency(await register())
+    expect([await registration(), await registration(OFFICE)]).toEqual(["open", "closed"])
+    expect((await refusal(register(OFFICE))).code).toBe("registration_closed")
+  })
 })
 
 describe("with registration open", () => {
