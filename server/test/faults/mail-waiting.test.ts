@@ -38,6 +38,8 @@ async function startOutage() {
 }
 
 async function endOutage(manager) {
+  // A message that is already on its way must meet the outage too.
+  await site.deliver()
   site.smtp.refuse = undefined
   await site.secondsUntil(async () => (await site.again(manager).mail.status()).waiting === 0)
   await site.deliver()
