@@ -1,9 +1,9 @@
 import { PERIODS, type Agency, type HistoryEntry, type Role } from "@field-agency/core"
-import { sql } from "kysely"
+import { sql, type Expression } from "kysely"
 
 import type { Database } from "./database/database"
 import { jsonRow } from "./database/fragments"
-import { db } from "./database/query-builder"
+import { compileOnce, db } from "./database/query-builder"
 import { batched } from "./system/batched"
 import { afterDays, type Clock } from "./system/time"
 
@@ -47,16 +47,24 @@ type TokenRow = Pick<Caller, "role" | "agency"> &
   Omit<Actor, "kind"> & { hash: string; needsRenewal: boolean }
 export type TokenLookup = (hash: string) => Promise<TokenRow[]>
 
+const selectTokens = compileOnce(
+  (hashes: Expression<string>, now: Expression<string>, renewBefore: Expression<string>) => {
+    const token = TOKENS.where("t.expiresAt", ">", now).select((eb) =>
+      eb("t.expiresAt", "<", renewBefore).as("needsRenewal"),
+    )
+    // The subquery hides how many hashes there are, or PostgreSQL would plan the statement each time.
+    return sql<TokenRow>`
+      select wanted as hash, token.*
+      from unnest((select string_to_array(${hashes}, ','))) as wanted, lateral ${token} token`
+  },
+)
+
 /** Looks up a token's hash, in hex, together with those of requests that arrived at the same time. */
 export const createTokenLookup = (database: Database, clock: Clock): TokenLookup =>
   batched((hashes: string[]) => {
     const now = clock()
     const renewBefore = afterDays(now, PERIODS.tokenIdleDays - 1)
-    const token = TOKENS.where("t.expiresAt", ">", now.toISOString()).select((eb) =>
-      eb("t.expiresAt", "<", renewBefore.toISOString()).as("needsRenewal"),
+    return database.lookUp(
+      selectTokens(hashes.join(), now.toISOString(), renewBefore.toISOString()),
     )
-    // The subquery hides how many hashes there are, or PostgreSQL would plan the statement each time.
-    return database.lookUp(sql<TokenRow>`
-      select wanted as hash, token.*
-      from unnest((select string_to_array(${hashes.join()}, ','))) as wanted, lateral ${token} token`)
   })

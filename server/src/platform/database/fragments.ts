@@ -67,6 +67,11 @@ export function jsonRow<Table extends keyof Tables, Key extends keyof Tables[Tab
   return sql`json_build_object(${sql.join(keys.flatMap((key) => [sql.lit(key), sql.id(alias, key)]))})`
 }
 
+/** An instant in the API's form, for use inside JSON, where PostgreSQL has a form of its own. */
+export const isoText = <Value extends string | null>(
+  instant: Expression<Value>,
+): RawBuilder<Value> => sql`to_char(${instant} at time zone 'UTC', 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"')`
+
 /** Rows as a table, with one array parameter for each column in `types`. `ordinality` counts from 1. */
 export function unnest<Row, Key extends keyof Row & string, Alias extends string>(
   alias: Alias,

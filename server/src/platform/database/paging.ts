@@ -69,7 +69,8 @@ export async function selectPage<From, Table extends keyof From, Row>(
       ? await tx.one(query.clearSelect().select(COUNT.as("total")).$castTo<{ total: number }>())
       : { total: rows.length })
   const items = rows.slice(0, limit)
-  for (const item of items) delete item.keys
+  // JSON leaves it out. With `delete`, V8 would make the row slow to read.
+  for (const item of items) item.keys = undefined
   return {
     items,
     total,

@@ -5,25 +5,25 @@ import {
   Kysely,
   PostgresDialect,
   PostgresQueryCompiler,
+  sql,
   type Compilable,
+  type Expression,
   type ExpressionBuilder,
   type QueryCompiler,
   type RawBuilder,
 } from "kysely"
 import type pg from "pg"
 
+import { memoize } from "../system/memoize"
 import type { Tables } from "./schema.generated"
 
 export type Query<Row> = Compilable<Row> | RawBuilder<Row>
 
-/** The same few hundred names come up in every request, so each is converted once. */
-function memoize(convert: (name: string) => string): (name: string) => string {
-  const known = new Map<string, string>()
-  return (name) => known.get(name) ?? known.set(name, convert(name)).get(name)!
-}
-
-export const snakeCase = memoize((name) => name.replace(/[A-Z]/g, "_$&").toLowerCase())
-export const camelCase = memoize((name) => name.replace(/_(.)/g, (_, next) => next.toUpperCase()))
+// The same few hundred names come up in every request, so each is converted once.
+export const snakeCase = memoize((name: string) => name.replace(/[A-Z]/g, "_$&").toLowerCase())
+export const camelCase = memoize((name: string) =>
+  name.replace(/_(.)/g, (_, next) => next.toUpperCase()),
+)
 
 class SnakeCaseCompiler extends PostgresQueryCompiler {
   protected override sanitizeIdentifier(name: string): string {
@@ -59,6 +59,23 @@ export const expressionsOn = <Aliases extends Record<string, keyof Tables>>(): E
 export function compile(query: Query<unknown>): pg.QueryArrayConfig {
   const { sql, parameters } = query.compile(db)
   return { text: sql, values: [...parameters], rowMode: "array" }
+}
+
+/**
+ * Compiles a query once, with placeholders for its arguments. For long queries that most requests
+ * run, where compiling would otherwise be a fifth of the server's work.
+ */
+export function compileOnce<Values extends unknown[], Row>(
+  build: (...values: { [At in keyof Values]: Expression<Values[At]> }) => Query<Row>,
+): (...values: Values) => Query<Row> {
+  const placeholders: unknown[] = Array.from({ length: build.length }, () => Symbol())
+  const query = build(...(placeholders.map(sql.val) as never)).compile(db)
+  return (...values) => {
+    const parameters = query.parameters.map((value) =>
+      placeholders.includes(value) ? values[placeholders.indexOf(value)] : value,
+    )
+    return { compile: () => ({ ...query, parameters }) }
+  }
 }
 
 export function toObjects<Row>({ fields, rows }: pg.QueryArrayResult): Row[] {

@@ -13,13 +13,15 @@ import {
   type PageQuery,
   type StageSummary,
 } from "@field-agency/core"
-import { sql, type InferResult } from "kysely"
+import { sql, type Expression, type InferResult } from "kysely"
 import { jsonBuildObject } from "kysely/helpers/postgres"
 
 import {
+  compileOnce,
   COUNT,
   db,
   expressionsOn,
+  isoText,
   jsonArray,
   jsonRow,
   scalar,
@@ -39,14 +41,14 @@ import {
 } from "../../../shared/agent-filters"
 import { AGENT_MAIL_FAILURE } from "../../../shared/notices/outcomes"
 import { overdue } from "../../programs/queries/figures"
-import { readChecklist, readDocuments } from "./documents"
+import { CHECKLIST, documentsOf, toDocument } from "./documents"
 
 const eb = expressionsOn<{ a: "agents" }>()
 const INVITE_STATE = eb.ref("a.inviteState")
 
 /** An unopened invitation expires with the last link made for it. */
-const invitationState = ({ now }: AgencyContext) => sql<Invitation["state"]>`
-  case when ${INVITE_STATE} in ('sent', 'not_mailed', 'link_only') and ${eb("a.inviteExpiresAt", "<=", now.toISOString())}
+const invitationState = (now: string | Expression<string>) => sql<Invitation["state"]>`
+  case when ${INVITE_STATE} in ('sent', 'not_mailed', 'link_only') and ${eb("a.inviteExpiresAt", "<=", now)}
     then 'expired' else ${INVITE_STATE} end`
 
 const MEMBERSHIPS = eb.selectFrom("group_members as m").whereRef("m.agentId", "=", "a.id")
@@ -54,10 +56,14 @@ const MEMBERSHIPS = eb.selectFrom("group_members as m").whereRef("m.agentId", "=
 const SUMMARIES = AGENTS.select(["id", "agencyId", ...AGENT_FIELDS, "status", "rejectReason"])
   .select([jsonArray(MEMBERSHIPS.select("m.groupId")).as("groupIds"), "createdAt", "approvedAt"])
   .select(["approvedBy", "version", STAGE.as("stage"), "stageSince", "queuedAt"])
-  .select(["inviteAt as at", "inviteExpiresAt as expiresAt"])
 
-const nestInvitation = <Row extends Invitation>({ state, at, expiresAt, ...agent }: Row) =>
-  Object.assign(agent, { invitation: { state, at, expiresAt } })
+const INVITATION_TIMES = {
+  at: isoText(eb.ref("a.inviteAt")),
+  expiresAt: isoText(eb.ref("a.inviteExpiresAt")),
+}
+
+const invitation = (now: string | Expression<string>) =>
+  jsonBuildObject({ state: invitationState(now), ...INVITATION_TIMES }).as("invitation")
 
 const ORDER = {
   name: ["a.name", "a.id"],
@@ -74,11 +80,10 @@ export async function listAgents(
 ): Promise<Page<Agent>> {
   const isQueue = query.sort === "queued"
   const where = isQueue ? eb("a.queuedAt", "is not", null) : await agentsWhere(ctx, query)
-  const agents = SUMMARIES.select(invitationState(ctx).as("state")).where(where)
+  const agents = SUMMARIES.select(invitation(ctx.now.toISOString())).where(where)
   const total =
     !isQueue && isByStatusAlone(query) && AGENT_TOTALS.select(sumOf().as("total")).where(where)
-  const page = await selectPage(ctx, agents, query, { order: ORDER[query.sort], total })
-  return { ...page, items: page.items.map(nestInvitation) }
+  return selectPage(ctx, agents, query, { order: ORDER[query.sort], total })
 }
 
 export async function countAgents(
@@ -107,7 +112,7 @@ const NEXT_MOVE: Record<Stage, StageSummary["move"]> = {
 }
 
 export async function summariseStages(ctx: AgencyContext): Promise<StageSummary[]> {
-  const noLink = sql<boolean>`${AT_STAGE.invited} and ${invitationState(ctx)} not in ('queued', 'sent', 'link_only')`
+  const noLink = sql<boolean>`${AT_STAGE.invited} and ${invitationState(ctx.now.toISOString())} not in ('queued', 'sent', 'link_only')`
   const counted = await ctx.rows(
     AGENTS.select([STAGE.as("stage"), COUNT.as("count"), eb.fn.min("stageSince").as("oldestSince")])
       .select(COUNT.filterWhere(noLink).as("withoutLink"))
@@ -157,19 +162,25 @@ const DETAILS = SUMMARIES.select([
   scalar(TARGETS.select(COUNT.as("count"))).as("targetCount"),
   scalar(PAYOUT_LINES).as("payoutLines"),
   jsonArray(INDUCTION_TITLES.orderBy("title")).as("inductions"),
+  documentsOf(eb.ref("a.id")),
+  CHECKLIST,
 ])
 
+const selectDetails = compileOnce(
+  (id: Expression<string>, now: Expression<string>, today: Expression<string>) =>
+    DETAILS.select([
+      invitation(now),
+      scalar(UNFINISHED.where(overdue({ today }))).as("late"),
+    ]).where("id", "=", id),
+)
+
 export async function readAgent(ctx: AgencyContext, id: string): Promise<AgentDetail> {
-  const details = DETAILS.select([
-    invitationState(ctx).as("state"),
-    scalar(UNFINISHED.where(overdue(ctx))).as("late"),
-  ])
-  const found = await requireRow(ctx, "agents", id, details.where("id", "=", id))
-  const { assigned, unfinished, late, inductions, ...row } = found
-  const documents = await readDocuments(ctx, id)
-  const checklist = await readChecklist(ctx)
+  const details = selectDetails(id, ctx.now.toISOString(), ctx.today)
+  const found = await requireRow(ctx, "agents", id, details)
+  const { assigned, unfinished, late, inductions, checklist, ...row } = found
+  const documents = row.documents.map((document) => toDocument(ctx, document))
   return {
-    ...nestInvitation(row),
+    ...row,
     training: { assigned, completed: assigned - unfinished, overdue: late },
     documents,
     approvalGaps: approvalGaps(row.status, documents, checklist, ctx.today),

@@ -5,19 +5,26 @@ import {
   type PageQuery,
   type Requirement,
 } from "@field-agency/core"
-import type { InferResult } from "kysely"
+import type { Expression, InferResult } from "kysely"
+import { jsonBuildObject } from "kysely/helpers/postgres"
 
-import { db, selectPage } from "#database"
+import { db, isoText, jsonArray, jsonRow, selectPage } from "#database"
 import type { AgencyContext } from "#platform"
 import { listerOf, readerOf } from "#records"
 import { kindLabel, LISTED_LABEL } from "../../../shared/document-labels"
 
-const REQUIREMENTS = db
-  .selectFrom("document_requirements")
-  .select(["id", "kind", "label", "required", "expires", "version"])
-const CHECKLIST = REQUIREMENTS.orderBy("position")
+const COLUMNS = ["id", "kind", "label", "required", "expires", "version"] as const
+const REQUIREMENTS = db.selectFrom("document_requirements").select(COLUMNS)
 
-export const readChecklist = (ctx: AgencyContext): Promise<Requirement[]> => ctx.rows(CHECKLIST)
+export const CHECKLIST = jsonArray(
+  db
+    .selectFrom("document_requirements as r")
+    .select(jsonRow("document_requirements as r", [...COLUMNS]).as("requirement"))
+    .orderBy("position"),
+).as("checklist")
+
+export const readChecklist = async (ctx: AgencyContext): Promise<Requirement[]> =>
+  (await ctx.one(db.selectNoFrom(CHECKLIST))).checklist
 
 export const listChecklist = listerOf(REQUIREMENTS, ["position"])
 export const readRequirement = readerOf("document_requirements", REQUIREMENTS)
@@ -25,20 +32,39 @@ export const readRequirement = readerOf("document_requirements", REQUIREMENTS)
 const DOCUMENTS = db
   .selectFrom("agent_documents as d")
   .innerJoin("files as f", "f.id", "d.fileKey")
-  .select(["d.id", "agentId", "kind", LISTED_LABEL.as("label"), "fileKey", "f.name as fileName"])
-  .select(["mimeType", "uploadedAt", "expiresOn", "review", "reason", "replacedAt"])
+  .select(({ ref }) =>
+    jsonBuildObject({
+      id: ref("d.id"),
+      agentId: ref("d.agentId"),
+      kind: ref("d.kind"),
+      label: LISTED_LABEL.$asScalar(),
+      fileKey: ref("d.fileKey"),
+      fileName: ref("f.name"),
+      mimeType: ref("f.mimeType"),
+      uploadedAt: isoText(ref("uploadedAt")),
+      expiresOn: ref("d.expiresOn"),
+      review: ref("d.review"),
+      reason: ref("d.reason"),
+      replacedAt: isoText(ref("d.replacedAt")),
+    }).as("document"),
+  )
 
-const toDocuments = (ctx: AgencyContext, rows: InferResult<typeof DOCUMENTS>): AgentDocument[] =>
-  rows.map((row) => ({
-    ...row,
-    label: row.label ?? kindLabel(row.kind),
-    expiry: expiryOf(row.expiresOn, ctx.today),
-  }))
+export const toDocument = (
+  ctx: AgencyContext,
+  row: InferResult<typeof DOCUMENTS>[0]["document"],
+): AgentDocument => ({
+  ...row,
+  label: row.label ?? kindLabel(row.kind),
+  expiry: expiryOf(row.expiresOn, ctx.today),
+})
 
 /** Every version, oldest first. */
+export const documentsOf = (agentId: string | Expression<string>) =>
+  jsonArray(DOCUMENTS.where("d.agentId", "=", agentId).orderBy("d.position")).as("documents")
+
 export async function readDocuments(ctx: AgencyContext, agentId: string): Promise<AgentDocument[]> {
-  const versions = DOCUMENTS.where("agentId", "=", agentId).orderBy("d.position")
-  return toDocuments(ctx, await ctx.rows(versions))
+  const { documents } = await ctx.one(db.selectNoFrom(documentsOf(agentId)))
+  return documents.map((document) => toDocument(ctx, document))
 }
 
 export async function listCurrentDocuments(
@@ -48,5 +74,5 @@ export async function listCurrentDocuments(
 ): Promise<Page<AgentDocument>> {
   const current = DOCUMENTS.where("agentId", "=", agentId).where("replacedAt", "is", null)
   const page = await selectPage(ctx, current, query, { order: ["d.position"] })
-  return { ...page, items: toDocuments(ctx, page.items) }
+  return { ...page, items: page.items.map(({ document }) => toDocument(ctx, document)) }
 }

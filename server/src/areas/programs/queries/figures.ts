@@ -5,7 +5,13 @@ import {
   type ProgressFigures,
   type ReportFilter,
 } from "@field-agency/core"
-import { sql, type AliasableExpression, type InferResult, type RawBuilder } from "kysely"
+import {
+  sql,
+  type AliasableExpression,
+  type Expression,
+  type InferResult,
+  type RawBuilder,
+} from "kysely"
 import { jsonBuildObject } from "kysely/helpers/postgres"
 
 import { allOf, db, expressionsOn, scalar, sumOf, TOTALS, varies, type Condition } from "#database"
@@ -19,7 +25,7 @@ const hasStatus = (status: Assignment["status"]): Condition => eb("s.status", "=
 export const UNFINISHED = eb("s.status", "<>", sql.lit("completed"))
 
 /** On `assignments s`: not completed, and past its due date in the agency's time zone. */
-export const overdue = ({ today }: AgencyContext): RawBuilder<boolean> =>
+export const overdue = ({ today }: { today: string | Expression<string> }): RawBuilder<boolean> =>
   allOf(UNFINISHED, eb("s.dueDate", "is not", null), eb("s.dueDate", "<", today))
 
 const isFiltered = ({ from, to, groupId }: ReportFilter): boolean => !!(from || to || groupId)
