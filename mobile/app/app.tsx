@@ -55,8 +55,8 @@ const Providers = observer(function Providers({ device, services, queries, outbo
                 <Keyboard.Provider>
                   <View role="main" style={$fill}>
                     <CrashBoundary drafts={device.personal.formDrafts} onRestart={onRestart}>
-                      <ToastHost scope={device.token}>
-                        <DialogHost scope={device.personal.id} expired={device.expired}>
+                      <ToastHost resetKey={device.token}>
+                        <DialogHost resetKey={device.personal.id} expired={device.expired}>
                           <RootNavigator afterCrash={afterCrash} />
                         </DialogHost>
                       </ToastHost>

@@ -145,10 +145,10 @@ test("a program's effect is shown again if agents progressed while it was on sho
   await see("1 of 1 completed")
 })
 
-test("a button ignores a tap for a moment after its subject appears or changes", () => {
+test("a button ignores a tap for a moment after its guardKey appears or changes", () => {
   jest.useFakeTimers()
   const onPress = jest.fn()
-  const approve = (subject) => <Button label="Approve" {...{ subject, onPress }} />
+  const approve = (guardKey) => <Button label="Approve" {...{ guardKey, onPress }} />
   const pressAfter = (ms) => {
     act(() => jest.advanceTimersByTime(ms))
     onPress.mockClear()

@@ -11,7 +11,7 @@ import {
   line,
   OwnId,
   PageQuery,
-  recordOf,
+  recordSchema,
   Timestamp,
   Versioned,
 } from "./common"
@@ -77,7 +77,7 @@ const AgentFields = z.object(
 )
 export const StoredAgentFields = z.object(eachAgentField(() => z.string()))
 
-export const Agent = recordOf({
+export const Agent = recordSchema({
   ...StoredAgentFields.shape,
   status: AgentStatus,
   rejectReason: z.string().nullable(),

@@ -9,7 +9,7 @@ import {
   Id,
   IdList,
   PageQuery,
-  recordOf,
+  recordSchema,
   Timestamp,
   Versioned,
 } from "./common"
@@ -18,7 +18,7 @@ import { ProgramType } from "./programs"
 export const AssignmentStatus = z.enum(["assigned", "in_progress", "completed"])
 export type AssignmentStatus = z.infer<typeof AssignmentStatus>
 
-export const Assignment = recordOf({
+export const Assignment = recordSchema({
   programId: Id,
   programTitle: z.string(),
   programType: ProgramType,

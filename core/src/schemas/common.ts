@@ -41,7 +41,7 @@ export const IdList = z.array(Id).max(LIMITS.agentsPerAgency)
 export const Flag = z.union([z.boolean(), z.stringbool()], "Must be true or false.")
 
 /** An agency's record as the API returns it. */
-export const recordOf = <Fields extends z.ZodRawShape>(fields: Fields) =>
+export const recordSchema = <Fields extends z.ZodRawShape>(fields: Fields) =>
   z.object({ id: Id, agencyId: Id, ...fields, version: Version })
 
 export function haveDistinctIds(items: { id?: string }[]): boolean {

@@ -2,14 +2,14 @@ import * as z from "zod"
 
 import { LIMITS } from "../limits"
 import { wordsOf } from "../rules/chatbot"
-import { Id, line, OwnId, prose, recordOf, Versioned } from "./common"
+import { Id, line, OwnId, prose, recordSchema, Versioned } from "./common"
 import { withinMarkdownLimits } from "./markdown"
 import { ToolkitFolder, ToolkitItem } from "./toolkit"
 
 export const LinkedItem = ToolkitItem.pick({ id: true, title: true, kind: true })
 export type LinkedItem = z.infer<typeof LinkedItem>
 
-export const FaqEntry = recordOf({
+export const FaqEntry = recordSchema({
   question: z.string(),
   answer: z.string().describe("Markdown."),
   keywords: z.array(z.string()),

@@ -2,9 +2,9 @@ import * as z from "zod"
 
 import { LIMITS } from "../limits"
 import { Audience } from "./agents"
-import { Count, Id, IdList, itemChangesOf, line, OwnId, recordOf, Versioned } from "./common"
+import { Count, Id, IdList, itemChangesOf, line, OwnId, recordSchema, Versioned } from "./common"
 
-export const GroupSummary = recordOf({
+export const GroupSummary = recordSchema({
   name: z.string(),
   agentCount: Count,
 })

@@ -11,7 +11,7 @@ import {
   line,
   OwnId,
   PageQuery,
-  recordOf,
+  recordSchema,
   Timestamp,
   Versioned,
 } from "./common"
@@ -24,7 +24,7 @@ const MeetingStatus = z.enum(["scheduled", "cancelled"])
 export const MeetingPeriod = z.enum(["upcoming", "past"])
 export type MeetingPeriod = z.infer<typeof MeetingPeriod>
 
-export const MeetingSummary = recordOf({
+export const MeetingSummary = recordSchema({
   title: z.string(),
   purpose: MeetingPurpose,
   startAt: Timestamp,

@@ -10,7 +10,7 @@ import {
   line,
   OwnId,
   PageQuery,
-  recordOf,
+  recordSchema,
   Timestamp,
   Versioned,
 } from "./common"
@@ -37,7 +37,7 @@ const Month = z.string(A_MONTH).regex(/^(19|20|21)\d\d-(0[1-9]|1[0-2])$/, A_MONT
 export const PayoutStatus = z.enum(["draft", "finalised"])
 export type PayoutStatus = z.infer<typeof PayoutStatus>
 
-export const PayoutSummary = recordOf({
+export const PayoutSummary = recordSchema({
   companyRef: z.string(),
   amountReceived: Money,
   period: Month,

@@ -10,7 +10,7 @@ import {
   OwnId,
   PageQuery,
   prose,
-  recordOf,
+  recordSchema,
   Timestamp,
   Versioned,
 } from "./common"
@@ -117,7 +117,7 @@ export const ProgressFigures = z.object({
 })
 export type ProgressFigures = z.infer<typeof ProgressFigures>
 
-export const ProgramSummary = recordOf({
+export const ProgramSummary = recordSchema({
   type: ProgramType,
   title: z.string(),
   status: ProgramStatus,

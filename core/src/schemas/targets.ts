@@ -10,7 +10,7 @@ import {
   line,
   OwnId,
   PageQuery,
-  recordOf,
+  recordSchema,
   Timestamp,
   Version,
   Versioned,
@@ -49,7 +49,7 @@ export type NewTarget = z.infer<typeof NewTarget>
 export const TargetChange = TargetFields.partial().extend({ ...Versioned.shape, ...Audience.shape })
 export type TargetChange = z.infer<typeof TargetChange>
 
-export const Target = recordOf({
+export const Target = recordSchema({
   ...TargetFields.shape,
   agentCount: Count,
 })
@@ -71,7 +71,7 @@ export type TargetStage = z.infer<typeof TargetStage>
 
 export const Achievement = z.number().describe("Percent of the goal, to two places. May pass 100.")
 
-export const TargetAssignment = recordOf({
+export const TargetAssignment = recordSchema({
   ...TargetFields.shape,
   targetId: Id,
   targetVersion: Version.describe("The target's own version, to send when deleting it."),

@@ -10,7 +10,7 @@ import {
   OwnId,
   PageQuery,
   prose,
-  recordOf,
+  recordSchema,
   Version,
   Versioned,
 } from "./common"
@@ -18,7 +18,7 @@ import {
 export const TaskStatus = z.enum(["open", "in_progress", "done"])
 export type TaskStatus = z.infer<typeof TaskStatus>
 
-export const TaskShare = recordOf({
+export const TaskShare = recordSchema({
   taskId: Id,
   agentId: Id.nullable().describe("Null once its agent is deleted, until it is reassigned."),
   agentName: z.string().nullable(),
@@ -40,7 +40,7 @@ const Brief = z.object({
 export const AgentTask = TaskShare.extend(Brief.shape)
 export type AgentTask = z.infer<typeof AgentTask>
 
-export const TaskSummary = recordOf({
+export const TaskSummary = recordSchema({
   ...Brief.shape,
   status: TaskStatus,
   doneQty: Count,

@@ -1,8 +1,8 @@
 import * as z from "zod"
 
-import { Count, Id, line, OwnId, PageQuery, recordOf, Versioned } from "./common"
+import { Count, Id, line, OwnId, PageQuery, recordSchema, Versioned } from "./common"
 
-export const ToolkitFolder = recordOf({
+export const ToolkitFolder = recordSchema({
   name: z.string(),
   parentId: Id.nullable(),
 })
@@ -17,7 +17,7 @@ export type FolderChange = z.infer<typeof FolderChange>
 export const ToolkitKind = z.enum(["pdf", "video", "document", "link"])
 export type ToolkitKind = z.infer<typeof ToolkitKind>
 
-export const ToolkitItem = recordOf({
+export const ToolkitItem = recordSchema({
   folderId: Id.nullable().describe("Null at the top level."),
   title: z.string(),
   kind: ToolkitKind,

@@ -39,10 +39,10 @@ export interface ButtonProps extends ConnectionProps {
   loading?: boolean
   disabled?: boolean
   /**
-   * What an irreversible button acts on, such as a record's id and version. It ignores taps for a
-   * moment after this appears or changes.
+   * Guards an irreversible action against a double tap: taps are ignored for a moment after this
+   * value appears or changes. Give the record's id and version.
    */
-  subject?: string
+  guardKey?: string
   /** What a screen reader says, where the label alone is ambiguous. */
   spokenLabel?: string
 }
@@ -51,7 +51,7 @@ export function Button(props: ButtonProps): ReactElement {
   const { label, onPress, preset = "outline", icon, compact, fill, loading } = props
   const offline = !useOnline() && props.needsConnection && !loading
   const disabled = props.disabled || offline
-  const stable = useIsStable(props.subject)
+  const stable = useIsStable(props.guardKey)
   const inactive = disabled || loading || !stable
   const spoken = props.spokenLabel ?? label
   const colors = useColors()

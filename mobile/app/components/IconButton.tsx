@@ -15,15 +15,15 @@ export interface IconButtonProps extends ConnectionProps {
   onPress(): void
   tone?: Tone
   disabled?: boolean
-  /** As a `Button`'s. */
-  subject?: string
+  /** See `ButtonProps.guardKey`. */
+  guardKey?: string
 }
 
 export function IconButton(props: IconButtonProps): ReactElement {
   const { label, onPress, tone } = props
   const blockedOffline = !useOnline() && props.needsConnection
   const disabled = props.disabled || blockedOffline
-  const stable = useIsStable(props.subject)
+  const stable = useIsStable(props.guardKey)
   return (
     <Touchable
       aria-label={label}

@@ -42,7 +42,7 @@ function Layer({
   )
 }
 
-export function ToastHost({ scope, children }: HostProps): ReactElement {
+export function ToastHost({ resetKey, children }: HostProps): ReactElement {
   const colors = useColors()
   const [toast, setToast] = useState<ToastOptions & { message: string }>()
   const [retry, setRetry] = useState<{ onPress(): void }>()
@@ -64,7 +64,7 @@ export function ToastHost({ scope, children }: HostProps): ReactElement {
   })
   const hide = (): void => setToast(undefined)
 
-  useEffect(() => setToast(undefined), [scope])
+  useEffect(() => setToast(undefined), [resetKey])
   useEffect(() => {
     if (!toast) return
     AccessibilityInfo.announceForAccessibility(toast.message)

@@ -13,8 +13,8 @@ export interface Choices extends ConnectionProps {
   confirm: string
   cancel?: string
   destructive?: boolean
-  /** The confirming `Button`'s. */
-  subject?: string
+  /** See `ButtonProps.guardKey`. */
+  guardKey?: string
 }
 
 export interface Confirmation extends Choices {

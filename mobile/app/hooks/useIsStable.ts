@@ -4,16 +4,16 @@ import { useEffect, useState } from "react"
 const STABLE_AFTER_MS = 600
 
 /**
- * False for a moment after `subject` appears or changes, so that a double tap cannot act on the
- * next record too. Always true without a subject.
+ * False for a moment after `guardKey` appears or changes, so that a double tap cannot act on the
+ * next record too. Always true without a guardKey.
  */
-export function useIsStable(subject: string | undefined): boolean {
-  const [settled, setSettled] = useState<string>()
-  if (settled !== undefined && settled !== subject) setSettled(undefined)
+export function useIsStable(guardKey: string | undefined): boolean {
+  const [stableKey, setStableKey] = useState<string>()
+  if (stableKey !== undefined && stableKey !== guardKey) setStableKey(undefined)
   useEffect(() => {
-    if (subject === undefined) return
-    const timer = setTimeout(() => setSettled(subject), STABLE_AFTER_MS)
+    if (guardKey === undefined) return
+    const timer = setTimeout(() => setStableKey(guardKey), STABLE_AFTER_MS)
     return () => clearTimeout(timer)
-  }, [subject])
-  return settled === subject
+  }, [guardKey])
+  return stableKey === guardKey
 }

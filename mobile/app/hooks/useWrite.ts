@@ -30,6 +30,7 @@ import { useLatest } from "./useLatest"
 import { refusalAsFailure, useCorrection, useOutbox } from "./useOutbox"
 import { useWriteToasts } from "./useWriteToasts"
 
+/** The part of a `SchemaForm` that a write uses. */
 interface WriteForm {
   showFailure(failure: Failure): void
   typed?(): Fields
@@ -39,7 +40,7 @@ interface WriteForm {
 
 type AddressOf<E> = E extends Endpoint ? `${E["method"]} ${E["path"]}` : never
 
-/** `Value` for an edit, which may end with no answer from the server. Nothing for other writes. */
+/** `Value` if the write can end as `queued` or `unchanged`, and otherwise `never`. */
 type IfEdit<E, Value> =
   AddressOf<E> extends AddressOf<QueuedEndpoint | typeof api.agency.update> ? Value : never
 
@@ -87,6 +88,7 @@ interface Attempt {
   running?: Promise<AnyOutcome>
 }
 
+/** The app chooses a new record's id, so that later edits can name it before it is sent. */
 function withOwnId(endpoint: Endpoint, input: AnyInput, id: string): AnyInput {
   const takesId =
     endpoint.status === 201 && endpoint.body instanceof ZodObject && "id" in endpoint.body.shape
@@ -163,7 +165,7 @@ export function useWrite<E extends Endpoint>(
     const attempt = attempts.get(content) ?? { key: randomUUID(), id: randomUUID() }
     if (attempt.running) return attempt.running
     // The server replays its first response to a retry, so that may be out of date.
-    const again = attempts.has(content)
+    const isRetry = attempts.has(content)
     attempts.set(content, attempt)
     setRunning((count) => count + 1)
     setFailure(null)
@@ -172,16 +174,16 @@ export function useWrite<E extends Endpoint>(
     attempt.running = send(write, attempt).then((outcome) => {
       attempt.running = undefined
       setRunning((count) => count - 1)
-      let kept: QueryKey | undefined
+      let cachedKey: QueryKey | undefined
       if (outcome.ok) attempts.delete(content)
       if (outcome.ok && outcome.status === "saved")
-        kept = cacheResponse(client, endpoint, write, outcome.data)
+        cachedKey = cacheResponse(client, endpoint, write, outcome.data)
       report(outcome, attempt.key, () => run(write))
       // A 404 or a 409 means that the cached data is out of date.
       const outdated = outcome.ok
         ? outcome.status !== "queued"
         : outcome.failure.kind === "refused" && [404, 409].includes(outcome.failure.status)
-      if (outdated) void refreshAfter(client, [areaOf(endpoint)], again ? undefined : kept)
+      if (outdated) void refreshAfter(client, [areaOf(endpoint)], isRetry ? undefined : cachedKey)
       return outcome
     })
     return attempt.running

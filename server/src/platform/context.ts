@@ -38,7 +38,7 @@ export async function withAgency<Result>(
   const { database, clock, live, logError } = services
   const attempt = async (tx: Queries) => {
     const effects: ((services: Services) => void)[] = []
-    const grown = new Set<string>()
+    const toAnalyze = new Set<string>()
     const now = clock()
     const result = await work({
       ...tx,
@@ -48,21 +48,22 @@ export async function withAgency<Result>(
       afterCommit: (effect) => effects.push(effect),
       publish: (event) => effects.push(() => live.publish(agency.id, event)),
       analyzeAfterCommit(count, ...tables) {
-        if (count >= MANY_ROWS) for (const table of tables) grown.add(table)
+        if (count >= MANY_ROWS) for (const table of tables) toAnalyze.add(table)
       },
     })
-    return { result, effects, grown }
+    return { result, effects, toAnalyze }
   }
-  const { result, effects, grown } = await database.forAgency(agency.id, mode, attempt, change)
-  if (grown.size) {
+  const { result, effects, toAnalyze } = await database.forAgency(agency.id, mode, attempt, change)
+  if (toAnalyze.size) {
     await database
-      .asOwner((tx) => tx.run(sql`analyze (skip_locked) ${sql.raw([...grown].join())}`))
+      .asOwner((tx) => tx.run(sql`analyze (skip_locked) ${sql.raw([...toAnalyze].join())}`))
       .catch(logError)
   }
   for (const effect of effects) effect(services)
   return result
 }
 
+/** `withAgency` for a request. Changed rows store `actor` and `action`, for a `stale` refusal to name. */
 export function withCaller<Result>(
   services: Services,
   { agency, actor }: { agency: AgencyInfo; actor: Actor },

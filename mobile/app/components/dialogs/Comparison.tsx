@@ -50,9 +50,9 @@ export function Comparison({ conflicts, onAnswer }: ComparisonProps): ReactEleme
         />
       )}
       <Column gap="xs">
-        <Button subject="mine" label={t("changes.keepMine")} onPress={() => onAnswer("mine")} />
+        <Button guardKey="mine" label={t("changes.keepMine")} onPress={() => onAnswer("mine")} />
         <Button
-          subject="theirs"
+          guardKey="theirs"
           label={t("changes.keepTheirs")}
           onPress={() => onAnswer("theirs")}
         />

@@ -15,7 +15,7 @@ export function ConfirmDialog({
   return (
     <Dialog title={title} message={message} onClose={decline}>
       <DialogChoices
-        subject={title}
+        guardKey={title}
         {...choices}
         onConfirm={() => onAnswer(true)}
         onCancel={decline}

@@ -94,7 +94,7 @@ export function Dialog(props: DialogProps): ReactElement {
                 {askingToDiscard ? (
                   <DialogChoices
                     {...discard}
-                    subject={title}
+                    guardKey={title}
                     destructive
                     onConfirm={onClose}
                     onCancel={() => setAskingToDiscard(false)}

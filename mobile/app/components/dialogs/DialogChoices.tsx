@@ -19,7 +19,7 @@ export function DialogChoices(props: ChoicesProps): ReactElement {
         submits
         preset={props.destructive ? "danger" : "primary"}
         label={props.confirm}
-        subject={props.subject}
+        guardKey={props.guardKey}
         loading={props.loading}
         needsConnection={props.needsConnection}
         onPress={props.onConfirm}

@@ -14,7 +14,7 @@ import { MenuDialog } from "./MenuDialog"
 
 export interface HostProps extends PropsWithChildren {
   /** What is on screen goes when this changes, so that nothing outlives the member it was for. */
-  scope: string | null
+  resetKey: string | null
 }
 
 interface DialogHostProps extends HostProps {
@@ -45,11 +45,11 @@ const comparing = (
  * iOS presents nothing while a dialog is leaving, be it the next dialog, the file picker or the
  * share sheet. So an answer is given only once its dialog has gone.
  */
-export function DialogHost({ scope, expired, children }: DialogHostProps): ReactElement {
+export function DialogHost({ resetKey, expired, children }: DialogHostProps): ReactElement {
   const isExpired = useLatest(expired)
   // The one on screen, then any that is to take its place.
   const [[open, next], setQueue] = useState<QueuedDialog[]>([])
-  useEffect(() => setQueue([]), [scope])
+  useEffect(() => setQueue([]), [resetKey])
   const [openDialogs] = useState(() => new Set<Interrupt>())
 
   const dialogs = useMemo((): Dialogs => {

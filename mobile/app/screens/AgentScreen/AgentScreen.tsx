@@ -28,7 +28,7 @@ export function AgentScreen({ route }: ScreenProps<"Agent">): ReactElement {
   return (
     <>
       {read.data ? (
-        <Detail key={id} live={read.data} read={read} />
+        <Detail key={id} latest={read.data} read={read} />
       ) : (
         <LoadingScreen title={t("agent.title")} read={read} />
       )}
@@ -37,12 +37,12 @@ export function AgentScreen({ route }: ScreenProps<"Agent">): ReactElement {
   )
 }
 
-function Detail({ live, read }: { live: AgentDetail; read: Read<unknown> }): ReactElement {
+function Detail({ latest, read }: { latest: AgentDetail; read: Read<unknown> }): ReactElement {
   const navigation = useAppNavigation()
-  const seen = useSeenAgent(live)
+  const seen = useSeenAgent(latest)
   const { agent } = seen
   const decisions = useDecisions(agent)
-  const openMenu = useAgentMenu(live)
+  const openMenu = useAgentMenu(latest)
   // What Approve would accept is drawn on the page.
   const toApprove = currentDocuments(agent).filter(
     ({ review }) => agent.status === "documents_submitted" && review === "pending",
@@ -53,7 +53,7 @@ function Detail({ live, read }: { live: AgentDetail; read: Read<unknown> }): Rea
   const unreached = agent.stage === "invited"
   const invitation = agent.status !== "inactive" && (
     <Section title={t("invitations.title")}>
-      <InvitationCard agent={live} />
+      <InvitationCard agent={latest} />
     </Section>
   )
 
@@ -75,7 +75,7 @@ function Detail({ live, read }: { live: AgentDetail; read: Read<unknown> }): Rea
       <AgentTargets agentId={agent.id} />
       <AgentTasks agentId={agent.id} />
       <AgentPayouts agentId={agent.id} />
-      <Groups agent={live} />
+      <Groups agent={latest} />
       {!unreached && invitation}
       <History agentId={agent.id} />
     </Screen>

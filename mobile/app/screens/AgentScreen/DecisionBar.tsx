@@ -8,22 +8,23 @@ import { t } from "@/i18n"
 import { describeGaps } from "./gaps"
 
 interface DecisionBarProps {
-  /** As a `Button`'s. */
-  subject: string
+  /** See `ButtonProps.guardKey`. */
+  guardKey: string
+  /** What the agent still lacks for approval, such as a required document. */
   gaps: Gap[]
   /** A status line above the buttons. */
   note?: string | false
   disabled?: boolean
-  /** Disables Approve alone. The caller says why. */
-  withheld?: boolean
+  /** A document has not been shown yet. This disables Approve, and `note` says why. */
+  filesUnseen?: boolean
   approving?: boolean
   onApprove(): void
   onReject(): void
 }
 
-/** Reject and Approve, under what keeps Approve disabled. */
+/** Reject and Approve, with the reasons why Approve is disabled above them. */
 export function DecisionBar(props: DecisionBarProps): ReactElement {
-  const { subject, gaps, disabled, approving, onApprove, onReject } = props
+  const { guardKey, gaps, disabled, approving, onApprove, onReject } = props
   const online = useOnline()
   return (
     <>
@@ -33,7 +34,7 @@ export function DecisionBar(props: DecisionBarProps): ReactElement {
         <Column style={$reject}>
           <Button
             label={t("agent.reject.action")}
-            subject={subject}
+            guardKey={guardKey}
             disabled={disabled || !online}
             onPress={onReject}
           />
@@ -43,8 +44,8 @@ export function DecisionBar(props: DecisionBarProps): ReactElement {
           fill
           icon="checkmark"
           label={t("agent.approve")}
-          subject={subject}
-          disabled={disabled || props.withheld || gaps.length > 0}
+          guardKey={guardKey}
+          disabled={disabled || props.filesUnseen || gaps.length > 0}
           loading={approving}
           needsConnection
           onPress={onApprove}

@@ -143,7 +143,7 @@ export function Documents({ seen, decisions, files, toApprove }: DocumentsProps)
       {submittable && (
         <Button
           label={t("agent.submit")}
-          subject={`${agent.id} ${agent.version}`}
+          guardKey={`${agent.id} ${agent.version}`}
           {...submit.button({ params: { id: agent.id }, body: { version: agent.version } })}
         />
       )}

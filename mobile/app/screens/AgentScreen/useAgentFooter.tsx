@@ -10,7 +10,7 @@ import { DecisionBar } from "./DecisionBar"
 import { UnseenNotice } from "./UnseenNotice"
 import type { Decisions } from "./useDecisions"
 import type { SeenAgent } from "./useSeenAgent"
-import { describeAwaited, labelsOf, type ShownDocuments } from "./useShownDocuments"
+import { describeUnshown, labelsOf, type ShownDocuments } from "./useShownDocuments"
 
 /** The main action for an agent's status, if it has one. */
 export function useAgentFooter(
@@ -24,11 +24,11 @@ export function useAgentFooter(
   const online = useOnline()
   const approve = useWrite(api.agents.approve, { saved: t("agent.approved", { name }) })
   const reactivate = useWrite(api.agents.reactivate, { saved: t("agent.reactivated", { name }) })
-  const slow = useIsStable(id)
-  const subject = `${id} ${version}`
+  const isSlow = useIsStable(id)
+  const guardKey = `${id} ${version}`
   const decision = { params: { id }, body: { version } }
   const submitted = status === "documents_submitted"
-  const awaited = submitted && online && describeAwaited(files, slow)
+  const note = submitted && online && describeUnshown(files, isSlow)
 
   async function confirmApprove(): Promise<void> {
     const failed = files.unreviewed("failed")
@@ -52,18 +52,18 @@ export function useAgentFooter(
       <Button
         preset="primary"
         label={t("agent.reactivate")}
-        subject={subject}
+        guardKey={guardKey}
         {...reactivate.button(decision)}
       />
     )
   if (status === "invited" || submitted)
     return (
       <DecisionBar
-        note={awaited}
-        subject={subject}
+        note={note}
+        guardKey={guardKey}
         gaps={approvalGaps}
         disabled={decisions.busy}
-        withheld={files.unreviewed("closed", "loading").length > 0}
+        filesUnseen={files.unreviewed("closed", "loading").length > 0}
         approving={approve.pending}
         onApprove={confirmApprove}
         onReject={decisions.reject}

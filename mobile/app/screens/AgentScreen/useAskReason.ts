@@ -8,26 +8,26 @@ import { describeFailure, type Failure } from "@/services/api"
 const isOutdated = (failure: Failure): boolean =>
   failure.kind === "refused" && [404, 409].includes(failure.status)
 
-type ReasonQuestion = Question & Required<Pick<Question, "subject" | "save">>
+type ReasonQuestion = Question & Required<Pick<Question, "guardKey" | "save">>
 
 /**
  * Asks for a decision's reason, saves it, and resolves to whether it was saved. If the record has
- * changed, the dialog closes to show it, and the reason is prefilled next time for that `subject`.
+ * changed, the dialog closes to show it, and the reason is prefilled next time for that `guardKey`.
  */
 export function useAskReason(): (question: ReasonQuestion) => Promise<boolean> {
   const dialogs = useDialogs()
   const toast = useToast()
-  const stopped = useRef<{ subject: string; reason: string; hideToast(): void }>(undefined)
+  const stopped = useRef<{ guardKey: string; reason: string; hideToast(): void }>(undefined)
 
   return async ({ save, ...question }) => {
-    const { subject } = question
+    const { guardKey } = question
     const earlier = stopped.current
     stopped.current = undefined
     earlier?.hideToast()
     let outdated: Failure | undefined
     const reason = await dialogs.ask({
       ...question,
-      initial: earlier?.subject === subject ? earlier.reason : undefined,
+      initial: earlier?.guardKey === guardKey ? earlier.reason : undefined,
       needsConnection: true,
       async save(text) {
         const result = await save(text)
@@ -38,7 +38,7 @@ export function useAskReason(): (question: ReasonQuestion) => Promise<boolean> {
     })
     if (reason === null || !outdated) return reason !== null
     const message = t("review.refused.because", { reason: describeFailure(outdated) })
-    stopped.current = { subject, reason, hideToast: toast(message, { failed: true }) }
+    stopped.current = { guardKey, reason, hideToast: toast(message, { failed: true }) }
     return false
   }
 }

@@ -35,7 +35,7 @@ export function useDecisions(agent: AgentDetail): Decisions {
     sendBack: ({ id: documentId, kind, label }) =>
       askReason({
         ...reasonField,
-        subject: `${id} ${kind}`,
+        guardKey: `${id} ${kind}`,
         title: t("agent.documents.sendBackOne", { label }),
         message: mailWarning ?? t("agent.documents.sendBackHint", { name }),
         suggestions: t("agent.documents.sendBackReasons", { returnObjects: true }),
@@ -50,7 +50,7 @@ export function useDecisions(agent: AgentDetail): Decisions {
     reject: () =>
       askReason({
         ...reasonField,
-        subject: id,
+        guardKey: id,
         title: t("agent.reject.title", { name }),
         message: mailWarning ?? t("agent.reject.message"),
         suggestions: t("agent.reject.reasons", { returnObjects: true }),

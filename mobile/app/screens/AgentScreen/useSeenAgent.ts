@@ -13,13 +13,13 @@ export interface SeenAgent {
 }
 
 /** Keeps an agent current, but never swaps the documents under review without a notice. */
-export function useSeenAgent(live: AgentDetail): SeenAgent {
-  const [seen, setSeen] = useState(live)
+export function useSeenAgent(latest: AgentDetail): SeenAgent {
+  const [seen, setSeen] = useState(latest)
   const unseen =
-    seen.queuedAt && live.queuedAt && live.version > seen.version
-      ? currentDocuments(live).filter(({ id }) => !seen.documents.some((one) => one.id === id))
+    seen.queuedAt && latest.queuedAt && latest.version > seen.version
+      ? currentDocuments(latest).filter(({ id }) => !seen.documents.some((one) => one.id === id))
       : []
-  const agent = unseen.length > 0 || live.version < seen.version ? seen : live
+  const agent = unseen.length > 0 || latest.version < seen.version ? seen : latest
   if (agent !== seen) setSeen(agent)
-  return { agent, unseen, see: (next = live) => setSeen(next) }
+  return { agent, unseen, see: (next = latest) => setSeen(next) }
 }

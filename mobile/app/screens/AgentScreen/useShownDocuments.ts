@@ -54,9 +54,9 @@ export const labelsOf = (documents: AgentDocument[]): string =>
   documents.map(({ label }) => label).join(", ")
 
 /** What to do about the files that Approve still waits for. */
-export function describeAwaited({ unreviewed }: ShownDocuments, slow: boolean): string | false {
+export function describeUnshown({ unreviewed }: ShownDocuments, isSlow: boolean): string | false {
   const [closed, loading] = [unreviewed("closed"), unreviewed("loading")]
   if (closed.length > 0) return t("review.unopened", { labels: labelsOf(closed) })
   // Most files are drawn at once, and a line that came and went would only flicker.
-  return slow && loading.length > 0 && t("review.loading", { labels: labelsOf(loading) })
+  return isSlow && loading.length > 0 && t("review.loading", { labels: labelsOf(loading) })
 }

@@ -46,7 +46,7 @@ export function EffectDialog({ effect, changed, onAnswer }: EffectDialogProps): 
       </Card>
       <Caption>{t("editor.effect.note")}</Caption>
       <DialogChoices
-        subject={JSON.stringify(effect)}
+        guardKey={JSON.stringify(effect)}
         confirm={t("editor.effect.confirm")}
         cancel={t("editor.effect.cancel")}
         onConfirm={() => onAnswer(true)}

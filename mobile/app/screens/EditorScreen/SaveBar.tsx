@@ -114,7 +114,7 @@ export const SaveBar = observer(function SaveBar({ draft, saved }: SaveBarProps)
               fill
               preset="primary"
               label={t("editor.publish")}
-              subject={draft.id}
+              guardKey={draft.id}
               disabled={busy === "save"}
               needsConnection
               loading={busy === "publish"}

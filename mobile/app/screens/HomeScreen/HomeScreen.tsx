@@ -8,7 +8,7 @@ import type { ScreenProps } from "@/navigators"
 import { ConfirmEmailBanner } from "@/screens/AccountScreen/ConfirmEmailBanner"
 import { MailAlert } from "@/screens/MailScreen/MailAlert"
 import { GroupChips } from "@/screens/ProgressScreen/GroupChips"
-import { useReadyForReview } from "@/screens/ReviewScreen/useReadyForReview"
+import { usePrefetchReview } from "@/screens/ReviewScreen/usePrefetchReview"
 
 import { AgentsSummary } from "./AgentsSummary"
 import { OnboardingSteps } from "./OnboardingSteps"
@@ -27,7 +27,7 @@ export function HomeScreen({ navigation }: ScreenProps<"Home">): ReactElement {
   const groupGone = read.failure?.kind === "refused" && read.failure.status === 404
   if (groupGone && filter.groupId) narrow({ groupId: undefined })
   const next = read.data?.nextToReview
-  useReadyForReview(next, "bytes")
+  usePrefetchReview(next, "bytes")
   // Only the whole agency's queue holds renewals.
   const withinGroup =
     !!filter.groupId &&

@@ -36,7 +36,7 @@ export function MailScreen({ navigation }: ScreenProps<"Mail">): ReactElement {
       mainAction={
         status.failedInvitations > 0 && {
           label: t("mail.resend", { count: status.failedInvitations }),
-          subject: String(status.failedInvitations),
+          guardKey: String(status.failedInvitations),
           ...resend.button(),
         }
       }

@@ -47,7 +47,7 @@ export function ProgressFooter({ program, learners, behind }: ProgressFooterProp
           icon="notifications-outline"
           label={t("progress.remind", { count: behind })}
           spokenLabel={t("progress.remindSpoken", { count: behind })}
-          subject={JSON.stringify([learners, behind === 1])}
+          guardKey={JSON.stringify([learners, behind === 1])}
         />
       )}
     </Row>

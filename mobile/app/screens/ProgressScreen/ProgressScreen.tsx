@@ -69,7 +69,7 @@ function Progress({ programId }: { programId: string }): ReactElement {
     { keepPrevious: true },
   )
   const assignments = usePages(api.assignments.list, { query }, { keepPrevious: true })
-  // For the chips and the footer, which are drawn only once the figures have come.
+  // Prefetches for the chips and the footer, which render only after the figures have loaded.
   useAllGroups()
   useNoMailServer()
   const csv = useDownload(api.assignments.export)

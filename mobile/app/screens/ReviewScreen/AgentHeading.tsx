@@ -4,7 +4,7 @@ import type { ReactElement } from "react"
 import { Icon, ListRow, Text } from "@/components"
 import { useAppNavigation } from "@/navigators"
 
-import { waitOf } from "./waitOf"
+import { describeWait } from "./describeWait"
 
 /** What the documents are checked against. It stays in view while they scroll. */
 export function AgentHeading({ agent }: { agent: Agent }): ReactElement {
@@ -19,7 +19,7 @@ export function AgentHeading({ agent }: { agent: Agent }): ReactElement {
       onPress={() => navigation.navigate("Agent", { id })}
     >
       <Text preset="caption" tone="dim">
-        {[phone, waitOf(agent)].filter(Boolean).join(" · ")}
+        {[phone, describeWait(agent)].filter(Boolean).join(" · ")}
       </Text>
     </ListRow>
   )

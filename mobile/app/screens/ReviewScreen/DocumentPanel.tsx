@@ -56,7 +56,7 @@ export function DocumentPanel(props: DocumentPanelProps): ReactElement {
           icon="checkmark"
           label={t("agent.documents.accept")}
           spokenLabel={t("agent.documents.acceptOne", { label })}
-          subject={`${id} ${review}`}
+          guardKey={`${id} ${review}`}
           disabled={disabled || review === "accepted" || !files.canAccept(document)}
           onPress={onAccept}
         />

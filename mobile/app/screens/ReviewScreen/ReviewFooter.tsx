@@ -7,7 +7,7 @@ import { DecisionBar } from "@/screens/AgentScreen/DecisionBar"
 import { UnseenNotice } from "@/screens/AgentScreen/UnseenNotice"
 import { currentDocuments, type SeenAgent } from "@/screens/AgentScreen/useSeenAgent"
 import {
-  describeAwaited,
+  describeUnshown,
   labelsOf,
   type ShownDocuments,
 } from "@/screens/AgentScreen/useShownDocuments"
@@ -15,8 +15,8 @@ import {
 interface ReviewFooterProps {
   seen: SeenAgent
   files: ShownDocuments
-  /** The agent left the queue through nothing that was done on this screen. */
-  overtaken: boolean
+  /** The agent left the queue while on show, usually because a colleague decided first. */
+  decidedElsewhere: boolean
   disabled: boolean
   nextLabel: string
   onApprove(): void
@@ -25,41 +25,41 @@ interface ReviewFooterProps {
 }
 
 export function ReviewFooter(props: ReviewFooterProps): ReactElement {
-  const { seen, files, overtaken, disabled, nextLabel, onApprove, onReject, onNext } = props
+  const { seen, files, decidedElsewhere, disabled, nextLabel, onApprove, onReject, onNext } = props
   const { id, version, name, status, queuedAt, approvalGaps } = seen.agent
-  const subject = `${id} ${version}`
-  const slow = useIsStable(id)
+  const guardKey = `${id} ${version}`
+  const isSlow = useIsStable(id)
   const online = useOnline()
-  const standing = t(`review.standing.${status}`, { name })
+  const statusText = t(`review.standing.${status}`, { name })
 
   if (seen.unseen.length > 0) return <UnseenNotice seen={seen} />
   if (!queuedAt)
     return (
       <>
-        {overtaken ? (
-          <Banner title={t("review.overtaken")} message={standing} />
+        {decidedElsewhere ? (
+          <Banner title={t("review.overtaken")} message={statusText} />
         ) : (
           <Text role="status" preset="caption" tone="secondary">
-            {standing}
+            {statusText}
           </Text>
         )}
         <Button
           preset="primary"
           label={nextLabel}
-          subject={id}
+          guardKey={id}
           disabled={disabled}
           onPress={onNext}
         />
       </>
     )
 
-  const withheld = files.unreviewed("closed", "loading", "failed").length > 0
-  // A file that failed to show needs a verdict of its own.
+  const filesUnseen = files.unreviewed("closed", "loading", "failed").length > 0
+  // A file that failed to show must be accepted or sent back with its own buttons.
   const failed = files.unreviewed("failed")
   const why =
     failed.length > 0
       ? t("review.unshown", { labels: labelsOf(failed), count: failed.length })
-      : describeAwaited(files, slow)
+      : describeUnshown(files, isSlow)
   const count = currentDocuments(seen.agent).filter(({ review }) => review === "pending").length
   return (
     <>
@@ -73,15 +73,15 @@ export function ReviewFooter(props: ReviewFooterProps): ReactElement {
           preset="primary"
           icon="checkmark"
           label={t("review.acceptRenewal", { count })}
-          subject={subject}
-          disabled={disabled || withheld}
+          guardKey={guardKey}
+          disabled={disabled || filesUnseen}
           needsConnection
           onPress={onApprove}
         />
       ) : (
         <DecisionBar
           gaps={approvalGaps}
-          {...{ subject, disabled, withheld, onApprove, onReject }}
+          {...{ guardKey, disabled, filesUnseen, onApprove, onReject }}
         />
       )}
     </>

@@ -13,26 +13,27 @@ import { spacing } from "@/theme"
 import { AgentHeading } from "./AgentHeading"
 import { DocumentPanel } from "./DocumentPanel"
 import { ReviewFooter } from "./ReviewFooter"
-import { inReviewOrder } from "./useReadyForReview"
+import { inReviewOrder } from "./usePrefetchReview"
 
 interface ReviewPaneProps {
-  live: AgentDetail
+  latest: AgentDetail
   header: HeaderProps
   /** How the earlier decisions went. */
   outcomes: ReactNode
   isLast: boolean
+  /** See `ReviewState.untouched`. */
   untouched: boolean
   onApprove(agent: AgentDetail): void
   /** A decision has been saved, and there is no more to do about this agent. */
   onDecided(agent: AgentDetail, outcome: string): void
-  onDocumentJudged(agent: AgentDetail, othersWait: boolean): void
-  onNext(overtaken: boolean): void
+  onDocumentReviewed(agent: AgentDetail, morePending: boolean): void
+  onNext(decidedElsewhere: boolean): void
 }
 
 /** One agent under review. Key it by the agent. */
 export function ReviewPane(props: ReviewPaneProps): ReactElement {
-  const { live, header, outcomes, isLast, untouched, onApprove, onDecided, onNext } = props
-  const seen = useSeenAgent(live)
+  const { latest, header, outcomes, isLast, untouched, onApprove, onDecided, onNext } = props
+  const seen = useSeenAgent(latest)
   const { agent } = seen
   const { name } = agent
   const decisions = useDecisions(agent)
@@ -46,13 +47,16 @@ export function ReviewPane(props: ReviewPaneProps): ReactElement {
     (one, other) => order.indexOf(one.kind) - order.indexOf(other.kind),
   )
   const pending = documents.filter(({ review }) => review === "pending")
-  const overtaken = untouched && !decisions.busy
+  const decidedElsewhere = untouched && !decisions.busy
 
-  async function judge(document: AgentDocument, verdict: "accept" | "sendBack"): Promise<void> {
+  async function reviewDocument(
+    document: AgentDocument,
+    verdict: "accept" | "sendBack",
+  ): Promise<void> {
     if (!(await decisions[verdict](document))) return
-    const othersWait = pending.some(({ id }) => id !== document.id)
-    props.onDocumentJudged(agent, othersWait)
-    if (othersWait) return
+    const morePending = pending.some(({ id }) => id !== document.id)
+    props.onDocumentReviewed(agent, morePending)
+    if (morePending) return
     if (verdict === "sendBack") onDecided(agent, t("review.outcome.sentBack", { name }))
     else if (agent.status === "active") onDecided(agent, t("review.outcome.renewed", { name }))
   }
@@ -69,9 +73,9 @@ export function ReviewPane(props: ReviewPaneProps): ReactElement {
         <>
           {outcomes}
           <ReviewFooter
-            {...{ seen, files, overtaken }}
+            {...{ seen, files, decidedElsewhere }}
             disabled={decisions.busy}
-            onNext={() => onNext(overtaken)}
+            onNext={() => onNext(decidedElsewhere)}
             nextLabel={t(isLast ? "review.finish" : "review.next")}
             onApprove={() => onApprove(agent)}
             onReject={reject}
@@ -89,8 +93,8 @@ export function ReviewPane(props: ReviewPaneProps): ReactElement {
             disabled={
               !online || decisions.busy || seen.unseen.length > 0 || agent.status === "inactive"
             }
-            onAccept={() => judge(document, "accept")}
-            onSendBack={() => judge(document, "sendBack")}
+            onAccept={() => reviewDocument(document, "accept")}
+            onSendBack={() => reviewDocument(document, "sendBack")}
           />
         ))}
       </ScrollView>

@@ -8,13 +8,13 @@ import type { ScreenProps } from "@/navigators"
 import { formatCount } from "@/utils/format"
 
 import { emptyQueue } from "./emptyQueue"
-import { useReadyForReview } from "./useReadyForReview"
-import { waitOf } from "./waitOf"
+import { usePrefetchReview } from "./usePrefetchReview"
+import { describeWait } from "./describeWait"
 
 export function ReviewQueueScreen({ navigation }: ScreenProps<"ReviewQueue">): ReactElement {
   const queue = usePages(api.onboarding.queue)
   const first = queue.data?.[0]
-  useReadyForReview(first?.id, "viewer")
+  usePrefetchReview(first?.id, "viewer")
   const open = (id: string): void => navigation.navigate("Review", { id })
   return (
     <Screen
@@ -32,7 +32,7 @@ export function ReviewQueueScreen({ navigation }: ScreenProps<"ReviewQueue">): R
         renderItem={(agent, index) => (
           <ListRow
             title={agent.name}
-            subtitle={waitOf(agent)}
+            subtitle={describeWait(agent)}
             value={formatCount(index + 1)}
             onPress={() => open(agent.id)}
           />

@@ -13,7 +13,7 @@ import { ReviewPane } from "./ReviewPane"
 import { INITIAL_REVIEW, reviewReducer } from "./reviewState"
 import { useApprove } from "./useApprove"
 import { useQueue } from "./useQueue"
-import { useReadyForReview } from "./useReadyForReview"
+import { usePrefetchReview } from "./usePrefetchReview"
 
 export function ReviewScreen({ navigation, route }: ScreenProps<"Review">): ReactElement {
   const params = route.params ?? {}
@@ -26,8 +26,8 @@ export function ReviewScreen({ navigation, route }: ScreenProps<"Review">): Reac
   const approve = useApprove(dispatch)
   const nextId = queue.next?.id
   const latestNextId = useLatest(nextId)
-  useReadyForReview(nextId, "viewer")
-  // For the pane, which is drawn only once the agent has come.
+  usePrefetchReview(nextId, "viewer")
+  // Prefetches the mail status, so that the pane need not ask for it after the agent has loaded.
   useNoMailServer()
 
   const show = (next: string | undefined): void => navigation.setParams({ id: next })
@@ -53,7 +53,7 @@ export function ReviewScreen({ navigation, route }: ScreenProps<"Review">): Reac
     return (
       <ReviewPane
         key={id}
-        live={read.data}
+        latest={read.data}
         {...{ header, outcomes }}
         isLast={queue.exhausted}
         untouched={state.shownId === id && !!state.untouched}
@@ -65,10 +65,12 @@ export function ReviewScreen({ navigation, route }: ScreenProps<"Review">): Reac
           dispatch({ type: "decided", agent, text })
           showNext()
         }}
-        onDocumentJudged={(agent, othersWait) =>
-          dispatch({ type: "documentJudged", agent, othersWait })
+        onDocumentReviewed={(agent, morePending) =>
+          dispatch({ type: "documentReviewed", agent, morePending })
         }
-        onNext={(overtaken) => (overtaken && queue.halfway ? show(queue.halfway.id) : showNext())}
+        onNext={(decidedElsewhere) =>
+          decidedElsewhere && queue.halfway ? show(queue.halfway.id) : showNext()
+        }
       />
     )
 
@@ -82,7 +84,7 @@ export function ReviewScreen({ navigation, route }: ScreenProps<"Review">): Reac
             <Button
               preset="primary"
               label={t(queue.exhausted ? "review.finish" : "review.next")}
-              subject={id}
+              guardKey={id}
               onPress={showNext}
             />
           </>
@@ -102,7 +104,7 @@ export function ReviewScreen({ navigation, route }: ScreenProps<"Review">): Reac
           <Button
             preset={finished ? "primary" : "outline"}
             label={t(finished ? "common.done" : "common.close")}
-            subject={id ?? ""}
+            guardKey={id ?? ""}
             onPress={navigation.goBack}
           />
         </>

@@ -22,7 +22,7 @@ export interface ReviewState {
 
 export type ReviewAction =
   | { type: "shown"; agent: Agent | undefined; focused: boolean }
-  | { type: "documentJudged"; agent: Agent; othersWait: boolean }
+  | { type: "documentReviewed"; agent: Agent; morePending: boolean }
   | { type: "decided" | "approving" | "approved"; agent: Agent; text: string }
   | { type: "refused"; refusal: Refusal }
   | { type: "dismissed"; id: string }
@@ -44,9 +44,9 @@ export function reviewReducer(state: ReviewState, action: ReviewAction): ReviewS
       const position = positionOf(agent) ?? state.position
       return { ...state, shownId: agent?.id, untouched, position }
     }
-    case "documentJudged": {
+    case "documentReviewed": {
       const untouched = state.untouched && action.agent.id !== state.shownId
-      return { ...state, untouched, outcome: action.othersWait ? undefined : state.outcome }
+      return { ...state, untouched, outcome: action.morePending ? undefined : state.outcome }
     }
     case "decided":
     case "approving": {

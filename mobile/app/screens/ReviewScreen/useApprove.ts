@@ -24,11 +24,11 @@ export function useApprove(
   const toast = useToast()
   const approve = useWrite(api.agents.approve, { quiet: true })
   const acceptRenewals = useWrite(api.agents.acceptRenewals, { quiet: true })
-  const unseen = useRef<string[]>([])
+  const failedTitles = useRef<string[]>([])
 
   return async (agent) => {
     const { id, name, status, version } = agent
-    unseen.current = []
+    failedTitles.current = []
     dispatch({ type: "dismissed", id })
     dispatch({ type: "approving", agent, text: t("review.saving", { name }) })
     const decision = status === "active" ? acceptRenewals : approve
@@ -39,7 +39,7 @@ export function useApprove(
     dispatch({ type: "refused", refusal })
     if (navigation.isFocused()) return
     // A toast replaces the one before it, so each names every failure since the manager left.
-    unseen.current.push(refusal.title)
-    toast([...unseen.current, refusal.message].join(". "), { failed: true })
+    failedTitles.current.push(refusal.title)
+    toast([...failedTitles.current, refusal.message].join(". "), { failed: true })
   }
 }

@@ -12,7 +12,7 @@ interface Queue {
   count: number | undefined
   /** Who follows the agent on show; after the last comes the first. */
   next: Agent | undefined
-  /** Halfway down those who follow. Going there avoids a colleague who is at the same agents. */
+  /** The middle of the rest of the queue. Jumping there gets out of a colleague's way. */
   halfway: Agent | undefined
   /** Nobody follows, and nobody is left to load. */
   exhausted: boolean

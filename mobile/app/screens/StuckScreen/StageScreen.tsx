@@ -77,7 +77,7 @@ export function StageScreen({ navigation, route }: ScreenProps<"Stage">): ReactE
               ? {
                   icon: "notifications-outline",
                   label: t("stuck.nudgeOne", { name }),
-                  subject: id,
+                  guardKey: id,
                   needsConnection: true,
                   onPress: () => nudge.run({ body: { agentIds: [id] } }),
                 }

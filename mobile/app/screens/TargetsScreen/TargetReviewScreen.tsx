@@ -64,7 +64,7 @@ export function TargetReviewScreen(props: ScreenProps<"TargetReview">): ReactEle
     askReason({
       ...t("targets.reject", { returnObjects: true }),
       schema: TargetRejection.shape.note,
-      subject: id,
+      guardKey: id,
       save: (note) => reject.run({ params, body: { note, version } }),
     })
 
@@ -94,7 +94,7 @@ export function TargetReviewScreen(props: ScreenProps<"TargetReview">): ReactEle
           <DecisionBar
             note={outcome}
             gaps={[]}
-            subject={`${target.id} ${target.version}`}
+            guardKey={`${target.id} ${target.version}`}
             approving={approve.pending}
             onApprove={() => approve.run({ params, body: { version: target.version } })}
             onReject={() => sendBack(target)}

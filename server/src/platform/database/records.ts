@@ -155,14 +155,15 @@ export async function checkVersion(
   if (sent === undefined || sent === version) return
   const changes = db.selectFrom(table).select(["lastChange", "lastIndirectChange", "indirectCount"])
   const row = await tx.one(changes.where("id", "=", id))
+  // `indirectCount` is how many of the latest versions came from `touch`.
   if (sent > version || sent < version - row.indirectCount)
     throw await staleProblem(tx, table, row.lastChange)
   if (intent === "delete") throw await staleProblem(tx, table, row.lastIndirectChange)
 }
 
 /**
- * Raises the version of records after a change to rows that would be deleted with them. This stops
- * a delete that has not seen the change, and no edit or decision.
+ * Raises records' versions after a change to their child rows, such as an agent's results. A delete
+ * sent with the older version is then refused as stale, while an edit or a decision still passes.
  */
 export async function touch(tx: Queries, table: Table, ids: string[]): Promise<void> {
   if (ids.length === 0) return

@@ -77,7 +77,7 @@ export class Router {
     this.serveDirectly(endpoint, (call) => call.transact((ctx) => handler(ctx, call)))
   }
 
-  /** For one with slow work (a file, a password hash), which must not hold a transaction open. */
+  /** Opens no transaction, so that slow work (a file, a password hash) can precede `transact`. */
   serveDirectly<E extends Endpoint>(
     endpoint: E,
     handler: (call: Call<E>) => Promise<AnswerOf<E>>,

@@ -64,6 +64,7 @@ export async function saveStatus(
   { status, previousStatus }: AgentState = agent,
   rejectReason?: string,
 ): Promise<void> {
+  // Only an inactive agent has a previous status. They keep its approval or reason for rejection.
   const underlying = previousStatus ?? status
   const approved = underlying === "active"
   const now = eb.val(ctx.now.toISOString())

@@ -14,9 +14,9 @@ export function inReviewOrder(agent: AgentDetail): AgentDocument[] {
 
 /**
  * Keeps an agent, their first file and the addresses of the others loaded, so that reviewing them
- * starts without a wait. A viewer is as large as the app, so Home does not go that far.
+ * starts without a wait. Home stops at `bytes`, since a viewer's script is as large as the app.
  */
-export function useReadyForReview(id: string | null | undefined, upTo: "bytes" | "viewer"): void {
+export function usePrefetchReview(id: string | null | undefined, upTo: "bytes" | "viewer"): void {
   const agent = useRead(api.agents.get, { params: { id: id ?? "" } }, { enabled: !!id }).data
   const prefetchFile = usePrefetchFile()
   useEffect(() => {
