@@ -15,7 +15,7 @@ import { RootNavigator } from "@/navigators/RootNavigator"
 import { type Runtime, startRuntime } from "@/runtime"
 import { CrashBoundary } from "@/screens/CrashScreen/CrashBoundary"
 import { type Services, ServicesContext } from "@/services"
-import { fontFiles, palettes, SchemeContext } from "@/theme"
+import { $fill, fontFiles, palettes, SchemeContext } from "@/theme"
 
 interface AppProps {
   /** Stand-ins for some of the services. */
@@ -72,5 +72,4 @@ const Providers = observer(function Providers({ device, services, queries, outbo
   )
 })
 
-const $fill = { flex: 1 }
 const $blank = { flex: 1, backgroundColor: palettes.dark.ground }

@@ -2,6 +2,7 @@ import type { ReactElement, ReactNode } from "react"
 
 import type { ConnectionProps } from "@/hooks/useOnline"
 import type { FormStatus } from "@/hooks/useSchemaForm"
+import { t } from "@/i18n"
 
 import { Banner } from "./Banner"
 import { Button } from "./Button"
@@ -9,7 +10,7 @@ import { Screen, type ScreenProps } from "./Screen"
 
 interface FormScreenProps extends Omit<ScreenProps, "footer">, ConnectionProps {
   form: FormStatus
-  submitLabel: string
+  submitLabel?: string
   onSubmit(): void
   /** Further buttons, under the main one. */
   secondary?: ReactNode
@@ -18,7 +19,7 @@ interface FormScreenProps extends Omit<ScreenProps, "footer">, ConnectionProps {
 /** A form's fields over its submit button. A failure that belongs to no field shows above it. */
 export function FormScreen({
   form,
-  submitLabel,
+  submitLabel = t("common.save"),
   onSubmit,
   secondary,
   needsConnection,

@@ -1,12 +1,9 @@
 import type { ReactElement } from "react"
 
-import { Button, type ButtonProps } from "./Button"
 import { PagedList, type PagedListProps } from "./PagedList"
 import { Screen, type ScreenProps } from "./Screen"
 
 interface ListScreenProps<Item> extends ScreenProps, PagedListProps<Item> {
-  /** The primary button, shown unless there is a `footer`. */
-  mainAction?: ButtonProps | false
   /** The list starts again from its top when this changes. */
   listKey?: string
 }
@@ -15,10 +12,9 @@ interface ListScreenProps<Item> extends ScreenProps, PagedListProps<Item> {
 export function ListScreen<Item extends { id: string }>(
   props: ListScreenProps<Item>,
 ): ReactElement {
-  const { pages, renderItem, empty, header, listKey, mainAction, children, ...screen } = props
-  const footer = screen.footer || (mainAction && <Button preset="primary" {...mainAction} />)
+  const { pages, renderItem, empty, header, listKey, children, ...screen } = props
   return (
-    <Screen preset="fixed" {...screen} footer={footer}>
+    <Screen preset="fixed" {...screen}>
       {children}
       <PagedList key={listKey} {...{ pages, renderItem, empty, header }} />
     </Screen>

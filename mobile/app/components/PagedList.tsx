@@ -3,7 +3,7 @@ import { type ReactElement, type ReactNode, useCallback } from "react"
 import { Platform, View } from "react-native"
 
 import type { Pages } from "@/hooks/usePages"
-import { spacing } from "@/theme"
+import { $fill, spacing } from "@/theme"
 
 import { EmptyState, type EmptyStateProps } from "./EmptyState"
 import { Column } from "./Layout"
@@ -78,6 +78,5 @@ const $controls = {
   paddingBottom: spacing.xs,
 }
 const $grown = { flexGrow: 1 }
-const $fill = { flex: 1 }
 // Anchoring to the first visible row would hide a row that arrives above it.
 const $unanchored = { disabled: true }

@@ -4,9 +4,10 @@ import { type ReactElement, type ReactNode, useContext, useEffect, useState } fr
 import { BackHandler, Platform, View, type ViewStyle } from "react-native"
 import { useSafeAreaInsets } from "react-native-safe-area-context"
 
-import { $column, spacing, useColors, useMargin } from "@/theme"
+import { $column, $fill, spacing, useColors, useMargin } from "@/theme"
 
 import { Browser } from "./browser/Browser"
+import { Button, type ButtonProps } from "./Button"
 import { Header, type HeaderProps } from "./Header"
 import { Keyboard } from "./keyboard/Keyboard"
 import { OfflineBanner } from "./OfflineBanner"
@@ -17,8 +18,10 @@ export interface ScreenProps extends Partial<HeaderProps> {
   preset?: "scroll" | "fixed"
   /** Stays in view under the header while the rest scrolls. */
   pinned?: ReactNode
-  /** Pinned at the foot, above the keyboard: the screen's main action. */
+  /** Pinned at the foot, above the keyboard. */
   footer?: ReactNode
+  /** The primary button, which is the footer unless one is given. */
+  mainAction?: ButtonProps | false
   /** Pulling it down reloads what is on show. A `PagedList` does so by itself. */
   refreshes?: boolean
   /** In a wide window the footer follows the content, and is not left far below it. */
@@ -46,7 +49,8 @@ function useBack(own: (() => void) | undefined): (() => void) | undefined {
 }
 
 export function Screen(props: ScreenProps): ReactElement {
-  const { preset = "scroll", title, actions, pinned, footer, refreshes, children } = props
+  const { preset = "scroll", title, actions, pinned, mainAction, refreshes, children } = props
+  const footer = props.footer || (mainAction && <Button preset="primary" {...mainAction} />)
   const colors = useColors()
   const insets = useSafeAreaInsets()
   const tabBarHeight = useContext(BottomTabBarHeightContext)
@@ -106,7 +110,6 @@ export function Screen(props: ScreenProps): ReactElement {
   )
 }
 
-const $fill: ViewStyle = { flex: 1 }
 const $snug: ViewStyle = { flexGrow: 0, flexShrink: 1 }
 const $content: ViewStyle = { flexGrow: 1, gap: spacing.lg, padding: spacing.md }
 const $footer: ViewStyle = {

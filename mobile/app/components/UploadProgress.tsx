@@ -3,7 +3,7 @@ import { Linking } from "react-native"
 
 import type { UploadStatus } from "@/hooks"
 import { t } from "@/i18n"
-import { describeFailure, isTransient } from "@/services/api"
+import { describeFailure, isRefusal, isTransient } from "@/services/api"
 import { formatPercent } from "@/utils/format"
 
 import { Banner } from "./Banner"
@@ -17,7 +17,7 @@ import { Text } from "./Text"
 export function UploadProgress({ upload }: { upload: UploadStatus }): ReactElement | null {
   const { fileName, pending, percent, failure, retry, cancel } = upload
   if (failure) {
-    const mayPass = isTransient(failure) || (failure.kind === "refused" && failure.status === 429)
+    const mayPass = isTransient(failure) || isRefusal(failure, 429)
     const recoveryAction = upload.cameraRefused
       ? { label: t("files.openSettings"), onPress: () => Linking.openSettings() }
       : mayPass && { label: t("common.retry"), onPress: retry }

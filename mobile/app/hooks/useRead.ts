@@ -20,6 +20,7 @@ import {
   type Failure,
   type Input,
   type InputArgs,
+  isRefusal,
 } from "@/services/api"
 import { keyOf, lifetimeOf } from "@/services/cache/keys"
 import { fallbackData, overlay, refersToUnsent } from "@/services/outbox/overlay"
@@ -63,7 +64,7 @@ export function useReadState<Data>(
   const isNew = refersToUnsent(edits, key[2] as AnyInput)
   const thrown: Failure | null =
     query.error && (query.error instanceof CallError ? query.error.failure : { kind: "server" })
-  const refused = thrown?.kind === "refused" && [403, 404].includes(thrown.status)
+  const refused = isRefusal(thrown, 403, 404)
   const saved = (refused && !editing) || (isNew && query.isPlaceholderData) ? undefined : query.data
   const unanswered = isNew || (!!thrown && !refused)
   const hash = hashKey(key)

@@ -10,6 +10,7 @@ import {
   type Failure,
   type Input,
   type InputArgs,
+  isRefusal,
   isTransient,
 } from "@/services/api"
 import { areaOf } from "@/services/cache/keys"
@@ -182,7 +183,7 @@ export function useWrite<E extends Endpoint>(
       // A 404 or a 409 means that the cached data is out of date.
       const outdated = outcome.ok
         ? outcome.status !== "queued"
-        : outcome.failure.kind === "refused" && [404, 409].includes(outcome.failure.status)
+        : isRefusal(outcome.failure, 404, 409)
       if (outdated) void refreshAfter(client, [areaOf(endpoint)], isRetry ? undefined : cachedKey)
       return outcome
     })

@@ -25,4 +25,5 @@ export const sizes = {
 
 /** One centred column, so that a wide window reads like a phone. */
 export const $column = { width: "100%", maxWidth: sizes.column, alignSelf: "center" } as const
+export const $fill = { flex: 1 } as const
 export const $centre = { alignItems: "center", justifyContent: "center" } as const

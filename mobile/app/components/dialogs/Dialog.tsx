@@ -10,7 +10,7 @@ import { Modal, Platform, Pressable, StyleSheet, View, type ViewStyle } from "re
 import { useSafeAreaInsets } from "react-native-safe-area-context"
 
 import { t } from "@/i18n"
-import { radius, sizes, spacing, useColors } from "@/theme"
+import { $fill, radius, sizes, spacing, useColors } from "@/theme"
 
 import { Browser } from "../browser/Browser"
 import { CoveredContext } from "../Covered"
@@ -122,7 +122,6 @@ export function Dialog(props: DialogProps): ReactElement {
 // With any tab index at all, a browser's focus trap would stop on the scrim.
 const NEVER_FOCUSED = (Platform.OS === "web" ? null : -1) as never
 
-const $fill: ViewStyle = { flex: 1 }
 const $centre: ViewStyle = { alignItems: "center", justifyContent: "center", padding: spacing.md }
 const $panel: ViewStyle = {
   zIndex: 1,

@@ -8,7 +8,7 @@ import {
 } from "react-native"
 
 import { t } from "@/i18n"
-import { sizes, useColors } from "@/theme"
+import { $fill, sizes, useColors } from "@/theme"
 
 import { Icon } from "../Icon"
 import { useRefresh } from "./useRefresh"
@@ -69,5 +69,4 @@ export function PullToRefresh({ style, children }: ViewProps): ReactElement {
   )
 }
 
-const $fill: ViewStyle = { flex: 1 }
 const $gap: ViewStyle = { alignItems: "center", justifyContent: "center", overflow: "hidden" }

@@ -1,5 +1,3 @@
-import { AGENT_LABELS } from "@field-agency/core"
-
 export const agents = {
   title: "Agents",
   search: "Name, e-mail or phone",
@@ -22,7 +20,6 @@ export const agents = {
     inviteMessage: "Each gets an e-mail with a new link. Earlier links keep working.",
   },
   edit: "Edit agent",
-  ...AGENT_LABELS,
   phoneHint: "As dialled in {{country}}, or with + and a country code.",
   phoneHintAbroad: "With + and the country code.",
   empty: "No agents yet — add your first agent",

@@ -21,8 +21,8 @@ export function History({ agentId }: { agentId: string }): ReactElement {
       <PagedRows
         pages={history}
         more={t("agent.history.more")}
-        renderItem={({ id, action, subject, note, actor, at }) => (
-          <Column key={id} gap="none" accessible>
+        renderItem={({ action, subject, note, actor, at }) => (
+          <Column gap="none" accessible>
             <Text>{t(`agent.history.${action}`, { subject: subject ?? "" })}</Text>
             {!!note && <Caption tone="secondary">{noteOf(note)}</Caption>}
             <Caption>

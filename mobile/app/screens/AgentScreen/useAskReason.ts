@@ -2,11 +2,7 @@ import { useRef } from "react"
 
 import { type Question, useDialogs, useToast } from "@/hooks"
 import { t } from "@/i18n"
-import { describeFailure, type Failure } from "@/services/api"
-
-/** The record changed or went, so sending the same decision again can never succeed. */
-const isOutdated = (failure: Failure): boolean =>
-  failure.kind === "refused" && [404, 409].includes(failure.status)
+import { describeFailure, type Failure, isRefusal } from "@/services/api"
 
 type ReasonQuestion = Question & Required<Pick<Question, "guardKey" | "save">>
 
@@ -31,7 +27,8 @@ export function useAskReason(): (question: ReasonQuestion) => Promise<boolean> {
       needsConnection: true,
       async save(text) {
         const result = await save(text)
-        if (result.ok || !isOutdated(result.failure)) return result
+        // Once the record has changed or gone, sending the same decision again can never succeed.
+        if (result.ok || !isRefusal(result.failure, 404, 409)) return result
         outdated = result.failure
         return { ok: true, data: undefined }
       },

@@ -51,7 +51,6 @@ export function AddAgentScreen({ navigation }: ScreenProps<"AddAgent">): ReactEl
     <FormScreen
       title={t("agents.add")}
       form={form}
-      submitLabel={t("common.save")}
       onSubmit={save(false)}
       secondary={
         <Button

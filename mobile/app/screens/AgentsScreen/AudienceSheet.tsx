@@ -3,7 +3,7 @@ import { BottomTabBarHeightContext } from "@react-navigation/bottom-tabs"
 import { type ReactElement, useContext } from "react"
 import { Modal } from "react-native"
 
-import { Button, CoveredContext, Screen } from "@/components"
+import { CoveredContext, Screen } from "@/components"
 import { t } from "@/i18n"
 
 import type { PickerProps } from "./AgentPicker"
@@ -36,7 +36,7 @@ export function AudienceSheet({ title, onClose, ...picker }: AudienceSheetProps)
           preset="fixed"
           title={title}
           onBack={onClose}
-          footer={<Button preset="primary" label={t("common.done")} onPress={onClose} />}
+          mainAction={{ label: t("common.done"), onPress: onClose }}
         >
           <AudiencePicker unavailable={whyUnassignable} {...picker} />
         </Screen>

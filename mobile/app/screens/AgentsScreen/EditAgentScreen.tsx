@@ -31,12 +31,7 @@ function EditAgentForm({ agent }: { agent: AgentDetail }): ReactElement {
   )
 
   return (
-    <FormScreen
-      title={t("agents.edit")}
-      form={form}
-      submitLabel={t("common.save")}
-      onSubmit={submit}
-    >
+    <FormScreen title={t("agents.edit")} form={form} onSubmit={submit}>
       <AgentFieldSet form={form} onSubmit={submit} />
     </FormScreen>
   )

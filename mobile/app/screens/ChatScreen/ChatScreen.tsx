@@ -9,7 +9,7 @@ import { useDialogs, useRead } from "@/hooks"
 import { t } from "@/i18n"
 import { useDevice } from "@/models"
 import { useAppNavigation } from "@/navigators"
-import { spacing } from "@/theme"
+import { $fill, spacing } from "@/theme"
 
 import { Answer, Question } from "./Messages"
 import { QuestionBox } from "./QuestionBox"
@@ -72,5 +72,4 @@ export const ChatScreen = observer(function ChatScreen() {
   )
 })
 
-const $fill: ViewStyle = { flex: 1 }
 const $messages: ViewStyle = { flexGrow: 1, gap: spacing.md, padding: spacing.md }

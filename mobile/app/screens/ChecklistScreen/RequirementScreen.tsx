@@ -49,12 +49,7 @@ function RequirementForm({ entry }: { entry: Requirement | undefined }): ReactEl
   })
 
   return (
-    <FormScreen
-      title={t(entry ? "checklist.edit" : "checklist.add")}
-      form={form}
-      submitLabel={t("common.save")}
-      onSubmit={submit}
-    >
+    <FormScreen title={t(entry ? "checklist.edit" : "checklist.add")} form={form} onSubmit={submit}>
       <Column>
         <TextField {...field("label")} />
         <SwitchField {...field("required")} />

@@ -1,7 +1,7 @@
 import { Component, type ReactNode } from "react"
 import { Platform } from "react-native"
 
-import { Button, Card, Screen, Text } from "@/components"
+import { Button, Caption, Card, Screen, Text } from "@/components"
 import { config } from "@/config"
 import { t } from "@/i18n"
 import type { FormDrafts } from "@/models/FormDrafts"
@@ -58,9 +58,7 @@ export class CrashBoundary extends Component<CrashBoundaryProps, State> {
       <Screen title={t("common.crash.title")} footer={footer}>
         <Text tone="secondary">{t("common.crash.message")}</Text>
         <Card>
-          <Text selectable preset="caption" tone="dim">
-            {String(error)}
-          </Text>
+          <Caption selectable>{String(error)}</Caption>
         </Card>
       </Screen>
     )

@@ -3,7 +3,7 @@ import { api, type EditEffect, type Program } from "@field-agency/core"
 import { useWrite } from "@/hooks"
 import type { Content, ProgramDraft } from "@/models"
 import { useServices } from "@/services"
-import type { Result } from "@/services/api"
+import { isRefusal, type Result } from "@/services/api"
 
 /** `conflict` holds what a colleague saved first. Null: the manager backed out. */
 export type Saving = Result<Program | undefined> | { conflict: Program } | null
@@ -46,11 +46,11 @@ export function useSaveDraft(
     const content = draft.snapshot
     const result = await send(content, version)
     if (result?.ok) draft.markSaved(result.data, content)
-    if (!result || result.ok || !isRefusal(result, 404, 409)) return result
+    if (!result || result.ok || !isRefusal(result.failure, 404, 409)) return result
 
     // The program moved on, was deleted, or was saved by a request whose answer never came.
     const latest = await client.call(api.programs.get, { params })
-    if (!latest.ok) return isRefusal(latest, 404) && version !== null ? save(null) : result
+    if (!latest.ok) return isRefusal(latest.failure, 404) && version !== null ? save(null) : result
     draft.follow(latest.data)
     if (draft.version !== latest.data.version) return { conflict: latest.data }
     if (!draft.unsaved) return latest
@@ -62,6 +62,3 @@ export function useSaveDraft(
 
 const isEffectChanged = (result: Result<unknown>): boolean =>
   !result.ok && result.failure.kind === "refused" && result.failure.code === "effect_changed"
-
-const isRefusal = (result: Result<unknown>, ...statuses: number[]): boolean =>
-  !result.ok && result.failure.kind === "refused" && statuses.includes(result.failure.status)

@@ -70,7 +70,6 @@ function FaqForm({ entry }: { entry?: FaqEntry }): ReactElement {
           ),
       ]}
       form={form}
-      submitLabel={t("common.save")}
       onSubmit={form.handleSubmit((body) =>
         entry
           ? update.run({ params: { id: entry.id }, body, seen: form.seen })

@@ -1,7 +1,7 @@
 import { api, type Audience } from "@field-agency/core"
 import { type ReactElement, useState } from "react"
 
-import { Button, Screen } from "@/components"
+import { Screen } from "@/components"
 import { useLeaveGuard, useWrite } from "@/hooks"
 import { t } from "@/i18n"
 import type { ScreenProps } from "@/navigators"
@@ -26,14 +26,11 @@ export function AddMembersScreen({ navigation, route }: ScreenProps<"AddMembers"
     <Screen
       preset="fixed"
       title={t("groups.addMembers")}
-      footer={
-        <Button
-          preset="primary"
-          label={t("groups.addPicked")}
-          disabled={isNobody(add)}
-          {...update.button({ params, body: adding(add) })}
-        />
-      }
+      mainAction={{
+        label: t("groups.addPicked"),
+        disabled: isNobody(add),
+        ...update.button({ params, body: adding(add) }),
+      }}
     >
       <AudiencePicker
         value={add}

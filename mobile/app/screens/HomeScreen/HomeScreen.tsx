@@ -1,7 +1,7 @@
 import { api, type ReportFilter } from "@field-agency/core"
 import { type ReactElement, useState } from "react"
 
-import { Button, Column, Loaded, Row, Screen, Subheading } from "@/components"
+import { Column, Loaded, Row, Screen, Subheading } from "@/components"
 import { useMe, useRead } from "@/hooks"
 import { t } from "@/i18n"
 import type { ScreenProps } from "@/navigators"
@@ -9,6 +9,7 @@ import { ConfirmEmailBanner } from "@/screens/AccountScreen/ConfirmEmailBanner"
 import { MailAlert } from "@/screens/MailScreen/MailAlert"
 import { GroupChips } from "@/screens/ProgressScreen/GroupChips"
 import { usePrefetchReview } from "@/screens/ReviewScreen/usePrefetchReview"
+import { isRefusal } from "@/services/api"
 
 import { AgentsSummary } from "./AgentsSummary"
 import { OnboardingSteps } from "./OnboardingSteps"
@@ -24,7 +25,7 @@ export function HomeScreen({ navigation }: ScreenProps<"Home">): ReactElement {
   const [filter, setFilter] = useState<ReportFilter>({})
   const narrow = (change: ReportFilter): void => setFilter({ ...filter, ...change })
   const read = useRead(api.dashboard.get, { query: filter }, { keepPrevious: true })
-  const groupGone = read.failure?.kind === "refused" && read.failure.status === 404
+  const groupGone = isRefusal(read.failure, 404)
   if (groupGone && filter.groupId) narrow({ groupId: undefined })
   const next = read.data?.nextToReview
   usePrefetchReview(next, "bytes")
@@ -45,14 +46,11 @@ export function HomeScreen({ navigation }: ScreenProps<"Home">): ReactElement {
     <Screen
       title={agency.name}
       refreshes
-      footer={
-        next && (
-          <Button
-            preset="primary"
-            label={t("home.review")}
-            onPress={() => navigation.navigate("Review", { id: next, ...withinGroup })}
-          />
-        )
+      mainAction={
+        !!next && {
+          label: t("home.review"),
+          onPress: () => navigation.navigate("Review", { id: next, ...withinGroup }),
+        }
       }
     >
       <MailAlert />

@@ -1,4 +1,4 @@
-import { AGENT_FIELDS, type ImportReport } from "@field-agency/core"
+import { AGENT_FIELDS, AGENT_LABELS, type ImportReport } from "@field-agency/core"
 import { FlashList } from "@shopify/flash-list"
 import { type ReactElement, useState } from "react"
 
@@ -28,7 +28,7 @@ function ReportRow({ line }: { line: Line }): ReactElement {
   return (
     <ListRow
       title={
-        field ? t("roster.field", { row, field: t(`agents.${field}`) }) : t("roster.row", { row })
+        field ? t("roster.field", { row, field: AGENT_LABELS[field] }) : t("roster.row", { row })
       }
     >
       <Caption tone={"detail" in line ? "danger" : "dim"}>

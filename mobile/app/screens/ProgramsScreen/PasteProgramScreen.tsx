@@ -1,7 +1,7 @@
 import { LIMITS, outlineProblem, splitOutline } from "@field-agency/core"
 import { type ReactElement, useDeferredValue, useMemo, useState } from "react"
 
-import { Button, Screen, Section, Text, TextEntry } from "@/components"
+import { Screen, Section, Text, TextEntry } from "@/components"
 import { useLeaveGuard } from "@/hooks"
 import { t } from "@/i18n"
 import type { ScreenProps } from "@/navigators"
@@ -28,7 +28,7 @@ export function PasteProgramScreen({ route }: ScreenProps<"PasteProgram">): Reac
     <Screen
       snug
       title={t("programs.start.paste.label")}
-      footer={<Button preset="primary" label={t("common.continue")} onPress={proceed} />}
+      mainAction={{ label: t("common.continue"), onPress: proceed }}
     >
       <TextEntry
         preset="multiline"

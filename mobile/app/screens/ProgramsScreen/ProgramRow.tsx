@@ -5,7 +5,7 @@ import { ListRow, Row, StatusLabel, Text } from "@/components"
 import { t } from "@/i18n"
 import { Completion } from "@/screens/ProgressScreen/Completion"
 import { type IconName, spacing } from "@/theme"
-import { formatPercent } from "@/utils/format"
+import { formatPercent, joinParts } from "@/utils/format"
 
 const ICONS: Record<ProgramStatus, IconName> = {
   draft: "create-outline",
@@ -15,11 +15,11 @@ const ICONS: Record<ProgramStatus, IconName> = {
 
 /** "Training · Published · 4 modules" */
 export const describeProgram = ({ type, status, moduleCount }: ProgramSummary): string =>
-  [
+  joinParts([
     t(`programs.type.${type}`),
     t(`programs.status.${status}`),
     t("programs.modules", { count: moduleCount }),
-  ].join(" · ")
+  ])
 
 interface ProgramRowProps {
   program: ProgramSummary

@@ -86,7 +86,7 @@ function AssignForm({ programId, given, onBack }: AssignFormProps): ReactElement
           onPress: () => navigation.popTo("ProgramProgress", { programId }),
         }
     return (
-      <Screen title={t("progress.assign.title")} footer={<Button preset="primary" {...leave} />}>
+      <Screen title={t("progress.assign.title")} mainAction={leave}>
         {heading}
         <AssignOutcome outcome={outcome} label={t("progress.assign.created")} />
       </Screen>

@@ -2,7 +2,6 @@ import { api } from "@field-agency/core"
 import type { ReactElement } from "react"
 
 import {
-  Button,
   Caption,
   Column,
   EmptyState,
@@ -28,16 +27,13 @@ export function TrainingRecordScreen({ route }: ScreenProps<"TrainingRecord">): 
     <Screen
       title={t("progress.record.title")}
       refreshes
-      footer={
-        !!read.data?.completions.length && (
-          <Button
-            preset="primary"
-            icon="print-outline"
-            label={t("progress.record.print")}
-            loading={page.pending}
-            onPress={() => page.print({ params })}
-          />
-        )
+      mainAction={
+        !!read.data?.completions.length && {
+          icon: "print-outline",
+          label: t("progress.record.print"),
+          loading: page.pending,
+          onPress: () => page.print({ params }),
+        }
       }
     >
       <Loaded read={read}>

@@ -1,8 +1,9 @@
 import type { Agent } from "@field-agency/core"
 import type { ReactElement } from "react"
 
-import { Icon, ListRow, Text } from "@/components"
+import { Caption, Icon, ListRow } from "@/components"
 import { useAppNavigation } from "@/navigators"
+import { joinParts } from "@/utils/format"
 
 import { describeWait } from "./describeWait"
 
@@ -18,9 +19,7 @@ export function AgentHeading({ agent }: { agent: Agent }): ReactElement {
       value={<Icon name="chevron-forward" size={16} tone="dim" />}
       onPress={() => navigation.navigate("Agent", { id })}
     >
-      <Text preset="caption" tone="dim">
-        {[phone, describeWait(agent)].filter(Boolean).join(" · ")}
-      </Text>
+      <Caption>{joinParts([phone, describeWait(agent)])}</Caption>
     </ListRow>
   )
 }

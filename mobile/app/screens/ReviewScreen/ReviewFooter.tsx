@@ -1,6 +1,6 @@
 import type { ReactElement } from "react"
 
-import { Banner, Button, Text } from "@/components"
+import { Banner, Button, StatusText } from "@/components"
 import { useOnline, useIsStable } from "@/hooks"
 import { t } from "@/i18n"
 import { DecisionBar } from "@/screens/AgentScreen/DecisionBar"
@@ -39,9 +39,7 @@ export function ReviewFooter(props: ReviewFooterProps): ReactElement {
         {decidedElsewhere ? (
           <Banner title={t("review.overtaken")} message={statusText} />
         ) : (
-          <Text role="status" preset="caption" tone="secondary">
-            {statusText}
-          </Text>
+          <StatusText>{statusText}</StatusText>
         )}
         <Button
           preset="primary"
@@ -63,11 +61,7 @@ export function ReviewFooter(props: ReviewFooterProps): ReactElement {
   const count = currentDocuments(seen.agent).filter(({ review }) => review === "pending").length
   return (
     <>
-      {why && online && (
-        <Text role="status" preset="caption" tone="secondary">
-          {why}
-        </Text>
-      )}
+      {why && online && <StatusText>{why}</StatusText>}
       {status === "active" ? (
         <Button
           preset="primary"

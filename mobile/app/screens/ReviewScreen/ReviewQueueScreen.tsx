@@ -1,7 +1,7 @@
 import { api } from "@field-agency/core"
 import type { ReactElement } from "react"
 
-import { Button, ListRow, PagedList, Screen } from "@/components"
+import { ListRow, ListScreen } from "@/components"
 import { usePages } from "@/hooks"
 import { t } from "@/i18n"
 import type { ScreenProps } from "@/navigators"
@@ -17,27 +17,19 @@ export function ReviewQueueScreen({ navigation }: ScreenProps<"ReviewQueue">): R
   usePrefetchReview(first?.id, "viewer")
   const open = (id: string): void => navigation.navigate("Review", { id })
   return (
-    <Screen
-      preset="fixed"
+    <ListScreen
       title={queue.total ? t("review.waiting", { count: queue.total }) : t("review.queue")}
-      footer={
-        first && (
-          <Button preset="primary" label={t("review.start")} onPress={() => open(first.id)} />
-        )
-      }
-    >
-      <PagedList
-        pages={queue}
-        empty={emptyQueue()}
-        renderItem={(agent, index) => (
-          <ListRow
-            title={agent.name}
-            subtitle={describeWait(agent)}
-            value={formatCount(index + 1)}
-            onPress={() => open(agent.id)}
-          />
-        )}
-      />
-    </Screen>
+      mainAction={first && { label: t("review.start"), onPress: () => open(first.id) }}
+      pages={queue}
+      empty={emptyQueue()}
+      renderItem={(agent, index) => (
+        <ListRow
+          title={agent.name}
+          subtitle={describeWait(agent)}
+          value={formatCount(index + 1)}
+          onPress={() => open(agent.id)}
+        />
+      )}
+    />
   )
 }

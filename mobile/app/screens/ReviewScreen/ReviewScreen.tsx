@@ -6,6 +6,7 @@ import { Button, EmptyState, type HeaderProps, LoadingState, Screen } from "@/co
 import { useLatest, useNoMailServer, useRead } from "@/hooks"
 import { t } from "@/i18n"
 import type { ScreenProps } from "@/navigators"
+import { isRefusal } from "@/services/api"
 
 import { emptyQueue } from "./emptyQueue"
 import { Outcomes } from "./Outcomes"
@@ -74,27 +75,11 @@ export function ReviewScreen({ navigation, route }: ScreenProps<"Review">): Reac
       />
     )
 
-  if (read.failure?.kind === "refused" && read.failure.status === 404)
-    return (
-      <Screen
-        {...header}
-        footer={
-          <>
-            {outcomes}
-            <Button
-              preset="primary"
-              label={t(queue.exhausted ? "review.finish" : "review.next")}
-              guardKey={id}
-              onPress={showNext}
-            />
-          </>
-        }
-      >
-        <EmptyState icon="trash-outline" {...t("review.deleted", { returnObjects: true })} />
-      </Screen>
-    )
-
+  const deleted = isRefusal(read.failure, 404)
   const finished = !id && queue.exhausted
+  const leave = deleted
+    ? { label: t(queue.exhausted ? "review.finish" : "review.next"), onPress: showNext }
+    : { label: t(finished ? "common.done" : "common.close"), onPress: navigation.goBack }
   return (
     <Screen
       {...header}
@@ -102,15 +87,16 @@ export function ReviewScreen({ navigation, route }: ScreenProps<"Review">): Reac
         <>
           {outcomes}
           <Button
-            preset={finished ? "primary" : "outline"}
-            label={t(finished ? "common.done" : "common.close")}
+            preset={deleted || finished ? "primary" : "outline"}
             guardKey={id ?? ""}
-            onPress={navigation.goBack}
+            {...leave}
           />
         </>
       }
     >
-      {finished ? (
+      {deleted ? (
+        <EmptyState icon="trash-outline" {...t("review.deleted", { returnObjects: true })} />
+      ) : finished ? (
         <EmptyState {...emptyQueue()} />
       ) : (
         <LoadingState read={id ? read : queue.pages} />

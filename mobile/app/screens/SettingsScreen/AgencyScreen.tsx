@@ -34,7 +34,6 @@ export function AgencyScreen({ navigation }: ScreenProps<"Agency">): ReactElemen
     <FormScreen
       title={t("settings.agencyProfile")}
       form={form}
-      submitLabel={t("common.save")}
       needsConnection
       onSubmit={form.handleSubmit((body) => update.run({ body, seen: form.seen }))}
     >

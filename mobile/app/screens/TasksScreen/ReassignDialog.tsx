@@ -39,7 +39,6 @@ export function ReassignDialog({ shareId, version, onClose }: ReassignDialogProp
           more={t("tasks.more")}
           renderItem={(agent) => (
             <AgentRow
-              key={agent.id}
               flush
               agent={agent}
               value={whyUnassignable(agent)}

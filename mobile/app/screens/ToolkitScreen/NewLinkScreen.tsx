@@ -14,12 +14,7 @@ export function NewLinkScreen({ navigation, route }: ScreenProps<"NewLink">): Re
   )
 
   return (
-    <FormScreen
-      title={t("toolkit.addLink")}
-      form={form}
-      submitLabel={t("common.save")}
-      onSubmit={submit}
-    >
+    <FormScreen title={t("toolkit.addLink")} form={form} onSubmit={submit}>
       <Column>
         <TextField control={form.control} name="title" label={t("toolkit.itemTitle")} autoFocus />
         <TextField

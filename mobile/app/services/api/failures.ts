@@ -22,3 +22,6 @@ export function describeFailure(failure: Failure): string {
 export function isTransient(failure: Failure): boolean {
   return failure.kind !== "refused" && failure.kind !== "signedOut"
 }
+
+export const isRefusal = (failure: Failure | null | undefined, ...statuses: number[]): boolean =>
+  failure?.kind === "refused" && statuses.includes(failure.status)
