@@ -38,12 +38,10 @@ export function useChangeLabels(): ChangeLabels {
   // Dialogs render outside `MeContext`, so this reads the cache.
   const currency = client.getQueryData<Manager>(keyOf(api.me.get))?.agency.currency
   const index = indexRecords(client, useUnsent())
-  const labels: Record<string, string> = t("changes.field", {
-    returnObjects: true,
-  }) satisfies Labels
+  const labels: Record<string, string> = t("changes.field") satisfies Labels
   const choices: Record<string, string> = {
-    ...t("tasks.status", { returnObjects: true }),
-    ...t("meetings.purposes", { returnObjects: true }),
+    ...t("tasks.status"),
+    ...t("meetings.purposes"),
   }
 
   function nameOf(area: QueuedArea & ("agents" | "folders" | "toolkit"), id: unknown): string {

@@ -25,7 +25,7 @@ export function useLeaveGuard<Typed>(unsaved: boolean, typing?: Typing<Typed>): 
     const leave =
       released.current ||
       (await dialogs.confirm({
-        ...t("common.discard", { returnObjects: true }),
+        ...t("common.discard"),
         destructive: true,
       }))
     if (leave) navigation.dispatch(data.action)

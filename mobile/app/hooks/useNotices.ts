@@ -50,7 +50,7 @@ export function useNotices(signedIn: boolean): (event: LiveEvent) => void {
   return (event) => {
     if (!enabled) return
     if (event.type !== "agent.documents_submitted" && event.type !== "target.submitted") return
-    const { title, body } = t(`notices.${event.type}`, { returnObjects: true })
+    const { title, body } = t(`notices.${event.type}`)
     void notifier.notify([event.agentId], title, body, WAITING[event.type])
   }
 }

@@ -5,6 +5,7 @@ import * as en from "./en"
 declare module "i18next" {
   interface CustomTypeOptions {
     resources: { translation: typeof en }
+    returnObjects: true
   }
 }
 
@@ -16,6 +17,8 @@ void i18n.init({
   lng: "en",
   resources: { en: { translation: en } },
   initAsync: false,
+  // A key may name a group of texts, such as a dialog's title and message.
+  returnObjects: true,
   interpolation: { escapeValue: false },
 })
 

@@ -21,7 +21,7 @@ export function FileFailure({ failure, openWith, onRetry }: FileFailureProps): R
   return (
     <EmptyState
       icon="alert-circle-outline"
-      {...t(`files.${failure}`, { returnObjects: true })}
+      {...t(`files.${failure}`)}
       action={failure === "unreadable" ? openWith : undefined}
     />
   )

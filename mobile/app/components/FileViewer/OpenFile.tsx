@@ -56,7 +56,7 @@ export function OpenFile(props: OpenFileProps): ReactElement {
   }, [onShown, shown])
 
   async function unlock(): Promise<void> {
-    const { title, label, confirm } = t("files.locked", { returnObjects: true })
+    const { title, label, confirm } = t("files.locked")
     const typed = await dialogs.ask({ title, label, confirm, preset: "exact", schema: prose(200) })
     if (typed === null) return
     setPassword(typed)

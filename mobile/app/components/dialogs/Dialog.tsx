@@ -52,7 +52,7 @@ export function Dialog(props: DialogProps): ReactElement {
   const $safe = { marginTop: insets.top, marginBottom: insets.bottom }
   // Asked in the same panel, since iOS cannot take two dialogs away at once.
   const [askingToDiscard, setAskingToDiscard] = useState(false)
-  const discard = t("common.discard", { returnObjects: true })
+  const discard = t("common.discard")
   const { title, message } = askingToDiscard ? discard : content
 
   const onGone = useContext(DialogExit) ?? undefined

@@ -20,7 +20,7 @@ interface AgencyFieldsProps {
 }
 
 export function AgencyFields({ control, readOnly }: AgencyFieldsProps): ReactElement {
-  const field = fieldsOf({ control }, t("account.agency", { returnObjects: true }))
+  const field = fieldsOf({ control }, t("account.agency"))
   return (
     <Column>
       <TextField {...field("name")} preset="name" readOnly={readOnly} />

@@ -11,7 +11,7 @@ export function SignOutButton({ preset }: Pick<ButtonProps, "preset">): ReactEle
   const dialogs = useDialogs()
 
   async function signOut(): Promise<void> {
-    const { action: confirm, ...words } = t("account.signOut", { returnObjects: true })
+    const { action: confirm, ...words } = t("account.signOut")
     const [edits, drafts] = [outbox.list().length, device.personal.drafts.unsaved.length]
     const losses = [
       edits > 0 && t("outbox.lostOnSignOut", { count: edits }),

@@ -38,7 +38,7 @@ export function useDecisions(agent: AgentDetail): Decisions {
         guardKey: `${id} ${kind}`,
         title: t("agent.documents.sendBackOne", { label }),
         message: mailWarning ?? t("agent.documents.sendBackHint", { name }),
-        suggestions: t("agent.documents.sendBackReasons", { returnObjects: true }),
+        suggestions: t("agent.documents.sendBackReasons"),
         confirm: t("agent.documents.sendBack"),
         save: (reason) =>
           sendBack.run({
@@ -53,7 +53,7 @@ export function useDecisions(agent: AgentDetail): Decisions {
         guardKey: id,
         title: t("agent.reject.title", { name }),
         message: mailWarning ?? t("agent.reject.message"),
-        suggestions: t("agent.reject.reasons", { returnObjects: true }),
+        suggestions: t("agent.reject.reasons"),
         confirm: t("agent.reject.action"),
         destructive: true,
         save: (reason) => reject.run({ params: { id }, body: { reason, version } }),

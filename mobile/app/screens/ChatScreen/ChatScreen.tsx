@@ -24,7 +24,7 @@ export const ChatScreen = observer(function ChatScreen() {
   const showLatest = (): void => scroller.current?.scrollToEnd({ animated: false })
 
   async function clear(): Promise<void> {
-    const words = t("chat.clear", { returnObjects: true })
+    const words = t("chat.clear")
     if (await dialogs.confirm({ ...words, destructive: true })) chat.clear()
   }
 
@@ -50,9 +50,7 @@ export const ChatScreen = observer(function ChatScreen() {
               {chat.messages.length === 0 && (
                 <EmptyState
                   icon="chatbubbles-outline"
-                  {...t(knowledge.entries.length > 0 ? "chat.welcome" : "faq.empty", {
-                    returnObjects: true,
-                  })}
+                  {...t(knowledge.entries.length > 0 ? "chat.welcome" : "faq.empty")}
                   action={{ label: t("chat.openFaq"), onPress: () => navigation.navigate("Faq") }}
                 />
               )}

@@ -36,7 +36,7 @@ function RequirementForm({ entry }: { entry: Requirement | undefined }): ReactEl
     { record: entry },
   )
 
-  const texts = t("checklist", { days: PERIODS.expiryWarningDays, returnObjects: true })
+  const texts = t("checklist", { days: PERIODS.expiryWarningDays })
   const field = fieldsOf(form, texts)
   const create = useWrite(api.checklist.create, { form, onDone: navigation.goBack })
   const update = useWrite(api.checklist.update, { form, onDone: navigation.goBack })

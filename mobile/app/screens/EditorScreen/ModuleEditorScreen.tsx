@@ -83,7 +83,7 @@ const ModuleEditor = observer(function ModuleEditor(props: {
           )}
         </>
       ) : (
-        <EmptyState icon="trash-outline" {...t("editor.module.gone", { returnObjects: true })} />
+        <EmptyState icon="trash-outline" {...t("editor.module.gone")} />
       )}
     </Screen>
   )

@@ -43,7 +43,7 @@ const ProgramEditor = observer(function ProgramEditor({ draft, saved }: ProgramE
     label: t("editor.discard.confirm"),
     destructive: true,
     async onPress() {
-      const words = t("editor.discard", { returnObjects: true })
+      const words = t("editor.discard")
       if (!(await dialogs.confirm({ ...words, destructive: true }))) return
       if (saved) return draft.adopt(saved)
       navigation.goBack()

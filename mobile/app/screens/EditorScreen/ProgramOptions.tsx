@@ -16,13 +16,13 @@ export const ProgramOptions = observer(function ProgramOptions({ draft }: { draf
   return (
     <Section title={t("editor.options")} gap="md">
       <SwitchEntry
-        {...t("editor.sequential", { returnObjects: true })}
+        {...t("editor.sequential")}
         value={content.sequential}
         onChange={(on) => draft.set(content, "sequential", on)}
       />
       {induction && (
         <SwitchEntry
-          {...t("editor.onApproval", { returnObjects: true })}
+          {...t("editor.onApproval")}
           value={content.assignOnApproval}
           onChange={(on) => draft.set(content, "assignOnApproval", on)}
         />
@@ -31,7 +31,7 @@ export const ProgramOptions = observer(function ProgramOptions({ draft }: { draf
         <TextEntry
           preset="number"
           maxLength={3}
-          {...t("editor.dueInDays", { returnObjects: true })}
+          {...t("editor.dueInDays")}
           value={String(content.dueInDays ?? "")}
           error={errors.dueInDays}
           onChange={(typed) => draft.type(content, "dueInDays", wholeNumber(typed))}

@@ -45,7 +45,7 @@ function FaqForm({ entry }: { entry?: FaqEntry }): ReactElement {
     { question, answer, keywords: keywords.join(", "), items: linked },
     { record: entry },
   )
-  const field = fieldsOf(form, t("faq", { returnObjects: true }))
+  const field = fieldsOf(form, t("faq"))
   const items = useController({ control: form.control, name: "items" }).field
 
   function leave(): void {
@@ -56,7 +56,7 @@ function FaqForm({ entry }: { entry?: FaqEntry }): ReactElement {
   const create = useWrite(api.faq.create, saving)
   const update = useWrite(api.faq.update, saving)
   const remove = useConfirmedWrite(api.faq.remove, {
-    ...t("faq.remove", { returnObjects: true }),
+    ...t("faq.remove"),
     onDone: leave,
   })
 

@@ -13,7 +13,7 @@ export function FaqScreen({ navigation }: ScreenProps<"Faq">): ReactElement {
       title={t("faq.title")}
       mainAction={addAction(t("faq.create"), () => navigation.navigate("NewFaq"))}
       pages={entries}
-      empty={{ icon: "help-circle-outline", ...t("faq.empty", { returnObjects: true }) }}
+      empty={{ icon: "help-circle-outline", ...t("faq.empty") }}
       renderItem={({ id, question, keywords }) => (
         <ListRow
           title={question}

@@ -28,7 +28,7 @@ const monthOf = (day: Day): Required<Range> => ({
 
 function presetsOn(today: Day): { label: string; value: Range }[] {
   const year = today.slice(0, 4)
-  const words = t("dashboard.range", { returnObjects: true })
+  const words = t("dashboard.range")
   return [
     { label: words.all, value: { from: undefined, to: undefined } },
     { label: words.thisMonth, value: monthOf(today) },

@@ -28,7 +28,7 @@ export function AgentBar(props: { agent: AgentAchievement; scale: number }): Rea
 export function AchievementChart({ dashboard, filter }: HomeProps): ReactElement {
   const { targetAchievement: agents, rankedAgents, targetCount } = dashboard
   const navigation = useAppNavigation()
-  const words = t("dashboard.achievement", { returnObjects: true })
+  const words = t("dashboard.achievement")
   const scale = scaleOf(agents.map(({ percent }) => percent))
   const between = rankedAgents - 2 * AT_EACH_END
   const bars = (some: AgentAchievement[]): ReactElement[] =>

@@ -42,7 +42,7 @@ function MeetingForm({ meeting }: { meeting?: Meeting }): ReactElement {
     },
     { record: meeting },
   )
-  const field = fieldsOf(form, t("meetings.field", { returnObjects: true }))
+  const field = fieldsOf(form, t("meetings.field"))
   const create = useWrite(api.meetings.create, {
     form,
     onDone(saved, id) {

@@ -113,12 +113,12 @@ function Actions({ meeting, whoIsTold }: { meeting: Meeting; whoIsTold: string }
   const navigation = useAppNavigation()
   const external = useExternalAction()
   const cancel = useConfirmedWrite(api.meetings.cancel, {
-    ...t("meetings.cancel", { returnObjects: true }),
+    ...t("meetings.cancel"),
     message: whoIsTold,
     saved: t("meetings.cancelled"),
   })
   const remove = useConfirmedWrite(api.meetings.remove, {
-    ...t("meetings.remove", { returnObjects: true }),
+    ...t("meetings.remove"),
     onDone: () => navigation.goBack(),
   })
 

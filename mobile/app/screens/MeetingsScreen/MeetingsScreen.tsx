@@ -24,10 +24,7 @@ export function MeetingsScreen({ navigation }: ScreenProps<"Meetings">): ReactEl
       mainAction={addAction(t("meetings.create"), () => navigation.navigate("NewMeeting"))}
       listKey={when}
       pages={meetings}
-      empty={{
-        icon: "videocam-outline",
-        ...t(`meetings.empty.${when}`, { returnObjects: true }),
-      }}
+      empty={{ icon: "videocam-outline", ...t(`meetings.empty.${when}`) }}
       renderItem={({ id, title, startAt, status, inviteeCount }) => (
         <ListRow
           title={title}

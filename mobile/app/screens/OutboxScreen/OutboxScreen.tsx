@@ -41,9 +41,7 @@ export function OutboxScreen(): ReactElement {
 
   return (
     <Screen title={t("outbox.title")} refreshes>
-      {edits.length === 0 && (
-        <EmptyState icon="cloud-done-outline" {...t("outbox.empty", { returnObjects: true })} />
-      )}
+      {edits.length === 0 && <EmptyState icon="cloud-done-outline" {...t("outbox.empty")} />}
       {refused.length > 0 && (
         <Section title={t("outbox.refused")}>
           {refused.map((edit) => (

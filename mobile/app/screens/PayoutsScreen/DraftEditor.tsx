@@ -37,7 +37,7 @@ export function DraftEditor({ batch, deleted, whenGone }: DraftEditorProps): Rea
   const draft = useDraft(batch)
   const { form, typed, setTyped, remainder, openingCurrency } = draft
   const { save, finalise, remove, saving, finalising } = useDraftActions(draft, deleted)
-  const field = fieldsOf(form, t("payouts.field", { currency, returnObjects: true }))
+  const field = fieldsOf(form, t("payouts.field", { currency }))
   const { seen } = form
   // Anything typed during a save would be lost.
   const readOnly = saving || finalising

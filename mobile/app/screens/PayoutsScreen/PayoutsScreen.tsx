@@ -37,7 +37,7 @@ export function PayoutsScreen({ navigation }: ScreenProps<"Payouts">): ReactElem
       title={t("payouts.title")}
       mainAction={addAction(t("payouts.create"), () => navigation.navigate("NewPayout"))}
       pages={{ ...batches, refetch: () => Promise.all([batches.refetch(), periods.refetch()]) }}
-      empty={{ icon: "cash-outline", ...t("payouts.empty", { returnObjects: true }) }}
+      empty={{ icon: "cash-outline", ...t("payouts.empty") }}
       renderItem={(batch, at) => (
         <>
           {batch.period !== batches.data?.[at - 1]?.period && heading(batch)}

@@ -40,7 +40,7 @@ export function useDraftActions(draft: ReturnType<typeof useDraft>, deleted: boo
   const update = useWrite(api.payouts.update, { form, saved: t("payouts.saved") })
   const lock = useWrite(api.payouts.finalise, { saved: t("payouts.finalised") })
   const remove = useConfirmedWrite(api.payouts.remove, {
-    ...t("payouts.remove", { returnObjects: true }),
+    ...t("payouts.remove"),
     saved: t("payouts.removed"),
     onDone: leave,
   })

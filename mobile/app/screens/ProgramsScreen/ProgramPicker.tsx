@@ -16,7 +16,7 @@ interface ProgramPickerProps {
 /** A screen that lists programs of both types, to pick one. */
 export function ProgramPicker({ title, status, onPick }: ProgramPickerProps): ReactElement {
   const programs = usePages(api.programs.list, { query: { status } })
-  const empty = t(`programs.empty.${status ?? "any"}`, { returnObjects: true })
+  const empty = t(`programs.empty.${status ?? "any"}`)
   return (
     <ListScreen
       title={title}

@@ -31,7 +31,7 @@ export function ProgramsScreen({ navigation, route }: ScreenProps<"Programs">): 
       )}
       pages={programs}
       header={<UnsavedDrafts />}
-      empty={{ icon: "school-outline", ...t(`programs.empty.${type}`, { returnObjects: true }) }}
+      empty={{ icon: "school-outline", ...t(`programs.empty.${type}`) }}
       renderItem={(program) => (
         <ProgramRow
           program={program}

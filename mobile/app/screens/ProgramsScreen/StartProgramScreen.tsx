@@ -18,8 +18,7 @@ export function StartProgramScreen({
   const word = useUpload(api.programs.readOutline, {
     onDone: (outline) => start.fromOutline(outline, type),
   })
-  const words = (way: "blank" | "paste" | "word" | "copy") =>
-    t(`programs.start.${way}`, { returnObjects: true })
+  const words = (way: "blank" | "paste" | "word" | "copy") => t(`programs.start.${way}`)
 
   return (
     <Screen title={t("programs.start.title")}>

@@ -20,13 +20,13 @@ export function useProgramActions(program: ProgramSummary | undefined): ProgramA
   const device = useDevice()
   const start = useStartProgram()
   const archive = useConfirmedWrite(api.programs.archive, {
-    ...t("programs.archive", { returnObjects: true }),
+    ...t("programs.archive"),
     destructive: false,
     saved: t("programs.archivedDone"),
   })
   const restore = useWrite(api.programs.restore, { saved: t("programs.restored") })
   const remove = useConfirmedWrite(api.programs.remove, {
-    ...t("programs.remove", { returnObjects: true }),
+    ...t("programs.remove"),
     saved: t("programs.removed"),
     onDone() {
       navigation.popTo("Programs", { type: program?.type })

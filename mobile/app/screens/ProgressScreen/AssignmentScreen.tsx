@@ -29,16 +29,13 @@ export function AssignmentScreen({ navigation, route }: ScreenProps<"Assignment"
   const read = useRead(api.assignments.get, { params })
   const assignment = read.data
   const mark = useWrite(api.assignments.mark)
-  const unmark = useConfirmedWrite(
-    api.assignments.unmark,
-    t("progress.unmark", { returnObjects: true }),
-  )
+  const unmark = useConfirmedWrite(api.assignments.unmark, t("progress.unmark"))
   const update = useWrite(api.assignments.update, {
     quiet: true,
     onDone: () => setEditingDue(undefined),
   })
   const remove = useConfirmedWrite(api.assignments.remove, {
-    ...t("progress.unassign", { returnObjects: true }),
+    ...t("progress.unassign"),
     saved: t("progress.unassigned"),
     onDone: () => navigation.goBack(),
   })

@@ -62,7 +62,7 @@ export function MarkModuleScreen({ navigation, route }: ScreenProps<"MarkModule"
           />
         </ListControls>
       }
-      empty={{ icon: "people-outline", ...t("progress.noMatch", { returnObjects: true }) }}
+      empty={{ icon: "people-outline", ...t("progress.noMatch") }}
       renderItem={({ agentId, agentName, completedModuleIds }) => {
         const done = completedModuleIds.includes(moduleId)
         return (

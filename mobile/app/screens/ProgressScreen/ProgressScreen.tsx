@@ -159,10 +159,7 @@ function Progress({ programId }: { programId: string }): ReactElement {
           <UnsentRows area="assignments" programId={programId} />
         </>
       }
-      empty={{
-        icon: "people-outline",
-        ...t(isAssigned ? "progress.noMatch" : emptyReason, { returnObjects: true }),
-      }}
+      empty={{ icon: "people-outline", ...t(isAssigned ? "progress.noMatch" : emptyReason) }}
       renderItem={renderLearner}
     />
   )

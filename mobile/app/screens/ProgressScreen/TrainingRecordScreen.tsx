@@ -44,10 +44,7 @@ export function TrainingRecordScreen({ route }: ScreenProps<"TrainingRecord">): 
               <Caption>{t("progress.record.note")}</Caption>
             </Column>
             {completions.length === 0 && (
-              <EmptyState
-                icon="ribbon-outline"
-                {...t("progress.record.empty", { returnObjects: true })}
-              />
+              <EmptyState icon="ribbon-outline" {...t("progress.record.empty")} />
             )}
             {completions.map(({ title, type, completedAt, modules }, at) => (
               <Column key={at} gap="hair">

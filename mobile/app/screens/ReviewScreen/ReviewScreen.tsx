@@ -95,7 +95,7 @@ export function ReviewScreen({ navigation, route }: ScreenProps<"Review">): Reac
       }
     >
       {deleted ? (
-        <EmptyState icon="trash-outline" {...t("review.deleted", { returnObjects: true })} />
+        <EmptyState icon="trash-outline" {...t("review.deleted")} />
       ) : finished ? (
         <EmptyState {...emptyQueue()} />
       ) : (

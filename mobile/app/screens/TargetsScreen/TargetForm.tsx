@@ -68,7 +68,7 @@ function TargetForm({ target }: { target?: Target }): ReactElement {
     },
     { record: target },
   )
-  const field = fieldsOf(form, t("targets.field", { returnObjects: true }))
+  const field = fieldsOf(form, t("targets.field"))
   function saved({ agentCount, leftOut }: SavedTarget): string {
     const set = t("targets.set", { count: agentCount })
     return leftOut ? `${set} ${t("agents.picker.leftOut", { count: leftOut })}` : set

@@ -55,14 +55,14 @@ export function TargetReviewScreen(props: ScreenProps<"TargetReview">): ReactEle
     onDone: goOnWith(t("targets.returned", { name })),
   })
   const remove = useConfirmedWrite(api.targets.remove, {
-    ...t("targets.remove", { returnObjects: true }),
+    ...t("targets.remove"),
     saved: t("targets.removed"),
     onDone: () => navigation.goBack(),
   })
 
   const sendBack = ({ id, version }: TargetAssignment): unknown =>
     askReason({
-      ...t("targets.reject", { returnObjects: true }),
+      ...t("targets.reject"),
       schema: TargetRejection.shape.note,
       guardKey: id,
       save: (note) => reject.run({ params, body: { note, version } }),

@@ -20,7 +20,7 @@ export function TargetsScreen({ navigation, route }: ScreenProps<"Targets">): Re
       listKey={stage}
       pages={targets}
       header={<UnsentRows area="targets" />}
-      empty={{ icon: "flag-outline", ...t(`targets.empty.${stage}`, { returnObjects: true }) }}
+      empty={{ icon: "flag-outline", ...t(`targets.empty.${stage}`) }}
       renderItem={(target) => (
         <TargetRow target={target} among={stage === "review" ? filter : undefined} />
       )}

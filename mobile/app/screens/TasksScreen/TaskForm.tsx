@@ -34,7 +34,7 @@ function TaskForm({ task }: { task?: Task }): ReactElement {
   const dialogs = useDialogs()
   const askToNotify = useAskToNotify()
   const { form, showTheirShares } = useTaskForm(task)
-  const field = fieldsOf(form, t("tasks.field", { returnObjects: true }))
+  const field = fieldsOf(form, t("tasks.field"))
   const shares = useController({ control: form.control, name: "shares" })
   const total = readWhole(useWatch({ control: form.control, name: "totalQty" }))
   const create = useWrite(api.tasks.create, {

@@ -35,7 +35,7 @@ export function TaskScreen({ navigation, route }: ScreenProps<"Task">): ReactEle
   const params = { id: route.params.id }
   const read = useRead(api.tasks.get, { params })
   const remove = useConfirmedWrite(api.tasks.remove, {
-    ...t("tasks.remove", { returnObjects: true }),
+    ...t("tasks.remove"),
     onDone: () => navigation.goBack(),
   })
   return (

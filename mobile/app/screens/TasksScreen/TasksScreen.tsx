@@ -80,7 +80,7 @@ export function TasksScreen({ navigation, route }: ScreenProps<"Tasks">): ReactE
                 pages={columns[status]}
                 empty={{
                   icon: STATUS_ICONS[status],
-                  ...t(`tasks.empty.${status}`, { returnObjects: true }),
+                  ...t(`tasks.empty.${status}`),
                 }}
                 renderItem={(task) => <TaskRow task={task} />}
               />

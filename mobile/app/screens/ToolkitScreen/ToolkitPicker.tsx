@@ -31,7 +31,7 @@ export function ToolkitPicker({ onPick, onClose }: ToolkitPickerProps): ReactEle
   const [q, setQ] = useState("")
   const items = usePages(api.toolkit.list, { query: { q, limit: FEW } }, { keepPrevious: true })
   const upload = useAddFile(null, onPick)
-  const empty = t(q ? "toolkit.noMatch" : "toolkit.empty", { returnObjects: true })
+  const empty = t(q ? "toolkit.noMatch" : "toolkit.empty")
 
   return (
     <Dialog

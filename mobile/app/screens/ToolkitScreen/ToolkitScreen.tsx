@@ -139,7 +139,7 @@ export function ToolkitScreen({
       renderItem={renderEntry}
       empty={{
         icon: q ? "search-outline" : "folder-open-outline",
-        ...t(`toolkit.${empty}`, { returnObjects: true }),
+        ...t(`toolkit.${empty}`),
       }}
     >
       {!folderId && (
