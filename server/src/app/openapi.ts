@@ -1,5 +1,7 @@
-import { api, Id, LastChange, PROBLEMS, type Access, type Endpoint } from "@field-agency/core"
+import { Id, LastChange, PROBLEMS, type Access, type Endpoint } from "@field-agency/core"
 import * as z from "zod"
+
+import { OPERATION_IDS } from "#platform"
 
 const CALLERS: Record<Access, string> = {
   public: "Needs no token.",
@@ -78,19 +80,17 @@ function responses({ answer, download, status }: Endpoint): object {
 /** The OpenAPI document, from the same table and schemas that serve and check each request. */
 export function describeApi(): object {
   const paths: Record<string, Record<string, object>> = {}
-  for (const [area, endpoints] of Object.entries<Record<string, Endpoint>>(api)) {
-    for (const [name, endpoint] of Object.entries(endpoints)) {
-      const operations = (paths[endpoint.path.replace(/:(\w+)/g, "{$1}")] ??= {})
-      operations[endpoint.method.toLowerCase()] = {
-        operationId: `${area}.${name}`,
-        tags: [area],
-        summary: endpoint.summary,
-        description: CALLERS[endpoint.access],
-        security: endpoint.access === "public" ? [] : [{ token: [] }],
-        parameters: parameters(endpoint),
-        requestBody: requestBody(endpoint),
-        responses: responses(endpoint),
-      }
+  for (const [endpoint, operationId] of OPERATION_IDS) {
+    const operations = (paths[endpoint.path.replace(/:(\w+)/g, "{$1}")] ??= {})
+    operations[endpoint.method.toLowerCase()] = {
+      operationId,
+      tags: [operationId.split(".")[0]],
+      summary: endpoint.summary,
+      description: CALLERS[endpoint.access],
+      security: endpoint.access === "public" ? [] : [{ token: [] }],
+      parameters: parameters(endpoint),
+      requestBody: requestBody(endpoint),
+      responses: responses(endpoint),
     }
   }
   const problem = { "application/problem+json": { schema: describe(ProblemBody, "output") } }

@@ -56,7 +56,8 @@ export function readParams(request: FastifyRequest): Record<string, string> {
 const readQuery = (request: FastifyRequest): object =>
   Object.fromEntries(Object.entries(request.query as object).filter(([, value]) => value !== ""))
 
-const OPERATION_IDS = new Map(
+/** Each endpoint's name in the route table, such as "agents.approve". */
+export const OPERATION_IDS = new Map(
   Object.entries<Record<string, Endpoint>>(api).flatMap(([area, endpoints]) =>
     Object.entries(endpoints).map(([name, endpoint]) => [endpoint, `${area}.${name}`] as const),
   ),

@@ -55,23 +55,16 @@ export async function previewRecount(
     from outcome`)
 }
 
-export interface Recounted {
-  /** Agent ids. */
-  changed: string[]
-  completed: string[]
-  reopened: string[]
-}
-
 /**
  * The only writer of progress: marking, unmarking and editing all come here. It takes the same few
- * statements for one agent as for 10,000. The caller must have locked the program.
+ * statements for one agent as for 10,000. The caller must have locked the program. Returns agent ids.
  */
 export async function recount(
   ctx: RequestContext,
   program: Outline,
   change: Recount,
   logCause?: (agentIds: string[]) => Promise<void>,
-): Promise<Recounted> {
+): Promise<{ changed: string[]; reopened: string[] }> {
   const { add = {}, drop = [] } = change
   type Saved = { id: string; agentId: string; completes: boolean; reopens: boolean }
   const rows = await ctx.rows(sql<Saved>`
@@ -90,16 +83,14 @@ export async function recount(
     select id, agent_id, ${COMPLETES} as completes, ${REOPENS} as reopens from saved`)
 
   const agentsOf = (some: typeof rows): string[] => some.map(({ agentId }) => agentId)
-  const result = {
-    changed: agentsOf(rows),
-    completed: agentsOf(rows.filter(({ completes }) => completes)),
-    reopened: agentsOf(rows.filter(({ reopens }) => reopens)),
-  }
-  await logCause?.(result.changed)
-  await addHistory(ctx, result.completed, "program.completed", { subject: program.title })
-  await addHistory(ctx, result.reopened, "program.reopened", { subject: program.title })
+  const changed = agentsOf(rows)
+  const completed = agentsOf(rows.filter(({ completes }) => completes))
+  const reopened = agentsOf(rows.filter(({ reopens }) => reopens))
+  await logCause?.(changed)
+  await addHistory(ctx, completed, "program.completed", { subject: program.title })
+  await addHistory(ctx, reopened, "program.reopened", { subject: program.title })
   publishProgress(ctx, program.id, rows)
-  return result
+  return { changed, reopened }
 }
 
 /** One event however many changed. Only an event about one assignment reaches its agent too. */
