@@ -7,7 +7,7 @@ process.env.TEST_NODE_FLAGS = SHORT_LIVED.join(" ")
 
 export default defineConfig({
   testMatch: "*.test.ts",
-  globalSetup: "../server/test/support/set-up.ts",
+  globalSetup: `${import.meta.dirname}/../server/test/support/set-up.ts`,
   outputDir: "../.cache/e2e",
   fullyParallel: true,
   workers: "75%",
