@@ -130,6 +130,21 @@ test("a photo is sent again by itself after an outage or a lost answer, and is a
   expect(await storedFiles(manager, agent)).toHaveLength(1)
 })
 
+test("a failure shows above the footer, whatever the photo's height and name", async ({
+  page,
+  context,
+  manager,
+}) => {
+  await openWith(page, manager, PHOTO_LABELS)
+  const tall = await fileOf(pagePicture(300, 400).jpeg().toBuffer())
+  await context.setOffline(true)
+  await choose(page, PHOTO_LABELS.at(-1), { ...tall, name: `${"scan_".repeat(30)}.jpg` })
+  await expect(page.getByRole("img", { name: "Your photo" })).toBeVisible()
+  const { x, y, width, height } = await text(page, "it will try again").boundingBox()
+  expect(y + height).toBeLessThan((await page.locator(".foot").boundingBox()).y)
+  expect(x + width).toBeLessThan(390)
+})
+
 test("a photo that is being taken while another arrives is not lost", async ({ page, manager }) => {
   await openWith(page, manager, ["National ID", "Permit"])
   const opening = page.waitForEvent("filechooser")

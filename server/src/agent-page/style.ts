@@ -115,6 +115,8 @@ export const STYLE = inline(
   .scripted .pick input { position: absolute; top: 0; left: 0; height: 100%; margin: 0; opacity: 0; cursor: pointer }
   .pick svg, .scripted [enctype]:not(.chosen) .button, [role=status]:empty { display: none }
   .scripted .pick svg { display: block }
+  .scripted .pick span { overflow: hidden; white-space: nowrap; text-overflow: ellipsis }
+  [enctype] { scroll-margin-bottom: 120px }
   fieldset { padding: 8px 0 0; border: 0 }
   legend { float: left; width: 100%; padding: 0 0 8px; font-weight: 700 }
   legend small { font-weight: 400 }

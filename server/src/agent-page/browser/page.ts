@@ -14,7 +14,8 @@ export function showPreview(form: HTMLFormElement, file: File): HTMLElement {
   // An SVG drawing is a page that can hold script, and is not accepted anyway.
   if (/^image\/(?!svg)/.test(file.type))
     image.src = figure.querySelector("a")!.href = URL.createObjectURL(file)
-  row.insertBefore(figure, form.closest("details") ?? form)
+  // Above the form, it would push the progress and any failure off the screen.
+  row.append(figure)
   return figure
 }
 
@@ -45,7 +46,7 @@ export function showPage(page: Document, previews: Map<string, HTMLElement>): vo
     const kept = document.getElementById(form.id)?.closest("li")
     if (!kept) {
       const preview = previews.get(row.dataset.document ?? "")
-      if (preview) row.insertBefore(preview, form.closest("details") ?? form)
+      if (preview) row.append(preview)
       list.insertBefore(row, previous ? previous.nextSibling : list.firstChild)
     }
     previous = kept ?? row

@@ -119,6 +119,7 @@ async function choose(form: HTMLFormElement, chosen: File): Promise<void> {
   uploads.delete(form)
   form.querySelector(".pick span")!.textContent = chosen.name
   showStatus(form, "busy", "Preparing…")
+  form.scrollIntoView({ block: "nearest" })
   const file = await shrinkQueue(() => shrink(chosen))
   const preview = showPreview(form, file)
   if (file.size > (file.type.startsWith("video/") ? LIMITS.videoBytes : LIMITS.documentBytes))
