@@ -66,6 +66,15 @@ describe("a file is judged by its content", () => {
     expect((await upload([pdfBytes()], "invoice.html")).name).toBe("invoice.html.pdf")
   })
 
+  test("a quote in its name arrives as a quote", async () => {
+    const name = 'The "100%" plan.pdf'
+    expect((await upload([pdfBytes()], name)).name).toBe(name)
+  })
+
+  test("an empty file is called empty, and not of the wrong type", async () => {
+    expect((await refusal(upload([], "id.pdf"))).detail).toContain("That file is empty.")
+  })
+
   test("a PDF stops at 50 MB, and a video goes on", async () => {
     const padded = (start, size) => [start, Buffer.alloc(size - start.length - 5), "%%EOF"]
     expect((await upload(padded(pdfBytes(), 50 * MB), "full.pdf")).sizeBytes).toBe(50 * MB)

@@ -78,7 +78,9 @@ const MAX_NAME_LENGTH = 200
 
 /** The uploader's name for the file, ending as its content says, so that it never opens as something else. */
 function nameFor(filename: string, extension: string): string {
-  const clean = filename.replace(/[\p{Cc}\p{Cs}\u202a-\u202e\u2066-\u2069/\\]/gu, "").trim()
+  // Browsers and Android escape a quote in a multipart header, and the parser leaves it so.
+  const unescaped = filename.replaceAll("%22", '"')
+  const clean = unescaped.replace(/[\p{Cc}\p{Cs}\u202a-\u202e\u2066-\u2069/\\]/gu, "").trim()
   const { name, ext } = parse(clean)
   const typed = ext.slice(1).toLowerCase().replace("jpeg", "jpg").replace("tiff", "tif")
   const stem =
@@ -133,6 +135,8 @@ export async function receiveFile(
   const path = services.files.scratchPath()
   try {
     await save(incoming, path)
+    if ((await stat(path)).size === 0)
+      throw new Problem("unsupported_type", "That file is empty. Download or save it again.")
     const type = await detectFileType(path, filename)
     if (!type || !acceptedTypes(purpose).some(({ kind }) => kind === type.kind))
       throw fileNotAccepted(purpose)
