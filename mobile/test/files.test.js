@@ -25,6 +25,7 @@ jest.mock("expo-image-manipulator", () => ({
   SaveFormat: { JPEG: "jpeg", WEBP: "webp" },
 }))
 jest.mock("expo-image-picker", () => ({
+  ...jest.requireActual("expo-image-picker"),
   requestCameraPermissionsAsync: jest.fn(async () => ({ granted: true })),
   launchCameraAsync: jest.fn(),
   launchImageLibraryAsync: jest.fn(),
@@ -227,7 +228,10 @@ test("the toolkit takes a video from the photo library", async () => {
   await tap("Add an item")
   await tap("Video from Photos")
   await see("Added Pitch")
-  expect(ImagePicker.launchImageLibraryAsync.mock.lastCall[0].mediaTypes).toEqual(["videos"])
+  expect(ImagePicker.launchImageLibraryAsync.mock.lastCall[0]).toEqual({
+    mediaTypes: ["videos"],
+    preferredAssetRepresentationMode: "compatible",
+  })
   expect(copies()).toEqual([])
 })
 

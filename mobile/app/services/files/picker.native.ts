@@ -5,6 +5,7 @@ import {
   launchCameraAsync,
   launchImageLibraryAsync,
   requestCameraPermissionsAsync,
+  UIImagePickerPreferredAssetRepresentationMode as Representation,
 } from "expo-image-picker"
 import { Platform } from "react-native"
 
@@ -14,6 +15,13 @@ import { dayOf } from "@/utils/format"
 import { moveToPicked } from "./copies"
 import { CameraRefused, mediaOf } from "./media"
 import type { FileFormat, PickedFile, Picker } from "./types"
+
+const OPTIONS: Record<"image" | "video", ImagePickerOptions> = {
+  // At any lower quality the picker decodes the whole photo, which can exhaust the memory.
+  image: { mediaTypes: ["images"], quality: 1 },
+  // An iPhone keeps its videos as HEVC, which many agents' browsers cannot play.
+  video: { mediaTypes: ["videos"], preferredAssetRepresentationMode: Representation.Compatible },
+}
 
 async function pickDocument(formats: FileFormat[]): Promise<PickedFile | null> {
   const { assets } = await getDocumentAsync({
@@ -41,8 +49,7 @@ export const picker: Picker = {
     const media = mediaOf(formats)
     // The library is the system's own picker, which needs no permission.
     const launch = source === "camera" ? openCamera : launchImageLibraryAsync
-    // At any lower quality the picker decodes the whole photo, which can exhaust the memory.
-    const asset = (await launch({ mediaTypes: [`${media}s`], quality: 1 })).assets?.[0]
+    const asset = (await launch(OPTIONS[media])).assets?.[0]
     if (!asset) return null
     const dated = `${t(`files.unnamed.${media}`)} ${dayOf(new Date())}.${asset.uri.split(".").pop()}`
     const name = (source === "photos" && asset.fileName) || dated
