@@ -26,10 +26,15 @@ export function UploadProgress({ upload }: { upload: UploadStatus }): ReactEleme
       <Column gap="none">
         <Banner
           preset="error"
-          title={fileName}
           message={describeFailure(failure)}
           action={recoveryAction || dismiss}
-        />
+        >
+          {!!fileName && (
+            <Text preset="caption" tone="dim" numberOfLines={1}>
+              {fileName}
+            </Text>
+          )}
+        </Banner>
         {recoveryAction && <Button preset="quiet" {...dismiss} />}
       </Column>
     )
