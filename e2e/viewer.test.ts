@@ -65,6 +65,15 @@ test("a photo zooms and turns, without pdf.js or a saved address", async ({ page
   expect(await page.evaluate(() => JSON.stringify(localStorage))).not.toContain("grant=")
 })
 
+test("a double tap brings a long screenshot to the screen's width", async ({ page, manager }) => {
+  await show(page, manager, "chat.jpg", await pagePicture(300, 3900).jpeg().toBuffer())
+  const image = page.getByRole("img", { name: "chat.jpg" })
+  await expect(image).toBeVisible()
+  await expect.poll(widthOf(image)).toBeLessThan(100)
+  await page.mouse.dblclick(195, 400, { delay: 30 })
+  await expect.poll(widthOf(image)).toBe(390)
+})
+
 test("a long screenshot comes as a preview, and zooms past the screen's width", async ({
   page,
   manager,

@@ -56,9 +56,11 @@ export default function PhotoView(props: FileViewProps): ReactElement {
       .runOnJS(true)
       .onEnd(({ x, y }) => {
         if (zoom > 1) return onPinch(1 / zoom)
-        const shift = 1 - DOUBLE_TAP_ZOOM
+        // A long screenshot starts as a thin strip, and is read at the frame's width.
+        const factor = Math.max(DOUBLE_TAP_ZOOM, frame.width / width)
+        const shift = 1 - factor
         offset.set({ x: (x - frame.width / 2) * shift, y: (y - frame.height / 2) * shift })
-        onPinch(DOUBLE_TAP_ZOOM)
+        onPinch(factor)
       }),
   )
 
