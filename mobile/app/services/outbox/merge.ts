@@ -1,4 +1,4 @@
-import { api, type Endpoint } from "@field-agency/core"
+import { api, type Endpoint, type ProblemBody } from "@field-agency/core"
 
 import type { AnyInput, Result } from "@/services/api"
 import { areaOf } from "@/services/cache/keys"
@@ -17,10 +17,12 @@ export interface Delivery {
   request: WriteRequest
   result: Result<unknown>
   conflict?: { current: Fields; body: Fields; conflicts: Conflict[] }
+  /** The refusal that it was merged past, which says who had changed the record. */
+  mergedPast?: ProblemBody
 }
 
-const isStale = (result: Result<unknown>): boolean =>
-  !result.ok && result.failure.kind === "refused" && result.failure.code === "stale"
+export const refusalOf = (result: Result<unknown>): ProblemBody | undefined =>
+  !result.ok && result.failure.kind === "refused" ? result.failure : undefined
 
 const readerOf = (write: Endpoint): Endpoint =>
   Object.values<Endpoint>(api[areaOf(write)]).find(
@@ -38,10 +40,13 @@ export async function sendMerging(
   store?: (stale: WriteRequest, next: WriteRequest) => Promise<boolean>,
 ): Promise<Delivery> {
   let request = first
+  let mergedPast: ProblemBody | undefined
   for (let merges = 0; ; merges++) {
     const { key, input, seen } = request
     const result = await send(endpoint, input, requestKeyOf(request))
-    if (!isStale(result) || seen === undefined || merges === MAX_MERGES) return { request, result }
+    const refusal = refusalOf(result)
+    if (refusal?.code !== "stale" || seen === undefined || merges === MAX_MERGES)
+      return { request, result, mergedPast }
 
     const read = await send(readerOf(endpoint), { params: input.params })
     if (!read.ok) return { request, result: read }
@@ -60,5 +65,6 @@ export async function sendMerging(
     if (store && !(await store(request, next)))
       return { request, result: { ok: false, failure: { kind: "storageFull" } } }
     request = next
+    mergedPast = refusal
   }
 }

@@ -1,4 +1,4 @@
-import { api, type Endpoint } from "@field-agency/core"
+import { api, type Endpoint, type ProblemBody } from "@field-agency/core"
 
 import { type ApiClient, callAny, type Failure, type Result } from "@/services/api"
 import { createMutex, succeeds, within } from "@/utils/async"
@@ -9,11 +9,12 @@ import {
   type Edit,
   endpointOf,
   onEarliestVersion,
+  recordOf,
   type VersionBump,
   versionBumpOf,
   type WriteRequest,
 } from "./edits"
-import { type Delivery, type Send, sendMerging } from "./merge"
+import { type Delivery, refusalOf, type Send, sendMerging } from "./merge"
 import type { Queue } from "./queue"
 
 interface Owner {
@@ -109,7 +110,8 @@ export function createSender(deps: SenderDeps, queue: Queue): Sender {
     return queue.remove(owner, edit.key, bump)
   }
 
-  async function sendNext(): Promise<boolean> {
+  /** `overtaken` holds, by record, the colleague's change that an earlier edit was merged past. */
+  async function sendNext(overtaken: Map<unknown, ProblemBody>): Promise<boolean> {
     const owner = currentOwner()
     if (!owner || !deps.token() || !isOnline()) return false
     if (queue.list().length === 0 || !(await tokenIsOwners())) return false
@@ -124,7 +126,10 @@ export function createSender(deps: SenderDeps, queue: Queue): Sender {
       await queue.mark(owner, request, { failing: true })
     if (!isFinal(result)) return false
     deps.onAnswer({ ...edit, ...request }, result)
-    const refusal = !result.ok && result.failure.kind === "refused" && result.failure
+    if (delivery.mergedPast) overtaken.set(recordOf(edit), delivery.mergedPast)
+    let refusal = refusalOf(result)
+    // The server names only the last change, which after a merge is this person's own.
+    if (refusal?.code === "stale") refusal = overtaken.get(recordOf(edit)) ?? refusal
     if (refusal && !(edit.action === "remove" && refusal.code === "not_found"))
       await queue.mark(owner, request, { tried: false, failing: false, refusal, clashed })
     else await finish(owner, edit, delivery)
@@ -135,7 +140,8 @@ export function createSender(deps: SenderDeps, queue: Queue): Sender {
   const flush = (): Promise<void> =>
     withSendLock(async () => {
       await queue.reload()
-      while (await sendNext());
+      const overtaken = new Map<unknown, ProblemBody>()
+      while (await sendNext(overtaken));
     }).catch((error) => console.warn("Unsent changes will be tried again.", error))
 
   /** The edit is stored first, as the app may be killed while its form waits. */
