@@ -90,6 +90,18 @@ test("two people's new lines for one agent conflict, and one of them is kept", (
   expect(linesAfter("theirs")).toEqual([line("b", 7)])
 })
 
+test("a line that a colleague replaced comes back in place of theirs, and of no other", () => {
+  const batchOf = (id, amount) => ({
+    lines: [
+      { id, agentId: "asha", amount },
+      { id: "bonus", agentId: "asha", amount: 1 },
+    ],
+  })
+  const [edit, theirs] = [editOf(batchOf("a", 5), batchOf("a", 9)), batchOf("b", 7)]
+  const body = resolveConflicts(edit.input.body, conflictsOf(edit, theirs), "mine")
+  expect(saved(theirs, body).lines).toEqual(batchOf("a", 9).lines.reverse())
+})
+
 test("an amount does not pass unasked to another agent", () => {
   const batchOf = (agentId, amount) => ({ lines: [{ id: "a", agentId, amount }] })
   expect(

@@ -20,9 +20,9 @@ function touchedBy(body: Fields, record: Fields, list?: string): Fields {
   const changes = itemsIn(body, "itemChanges")
   if (!list || changes.length === 0) return fields
   const named = new Set<unknown>(changes.flatMap(({ id, agentId }) => [id, agentId ?? id]))
-  const items = itemsIn(record, list).filter(
-    (item) => named.has(item.id) || named.has(item.agentId),
-  )
+  const all = itemsIn(record, list)
+  for (const { id, agentId } of all) if (agentId && named.has(id)) named.add(agentId)
+  const items = all.filter((item) => named.has(item.id) || named.has(item.agentId))
   return { ...fields, [list]: items }
 }
 

@@ -65,10 +65,10 @@ export function findConflicts(
       const meant = { ...(before?.agentId ? { agentId: before.agentId } : {}), ...change }
       return fieldConflicts(before ?? null, meant, now).map((conflict) => ({ ...conflict, item }))
     }
-    if (before || !seen) return [{ item, mine: { ...before, ...change }, theirs: null }]
-    // If both added a line for one agent, keeping both would pay that agent twice.
-    const duplicate = addedByThem.get(change.agentId)
-    return duplicate ? [{ item, mine: change, theirs: duplicate }] : []
+    const whole = { ...before, ...change }
+    // If they added a line for the same agent, keeping both would pay that agent twice.
+    const duplicate = (seen && addedByThem.get(whole.agentId)) ?? null
+    return duplicate || before || !seen ? [{ item, mine: whole, theirs: duplicate }] : []
   }
 
   return [
@@ -86,7 +86,10 @@ export function resolveConflicts(body: Fields, conflicts: Conflict[], choice: Ch
   for (const { field, item, mine, theirs } of conflicts) {
     if (choice === "mine") {
       if (item && field) changes.get(item.id)![field] = mine
-      const duplicate = !field && mine ? (theirs as Item | null) : null
+      if (!item || field || !mine) continue
+      // The record lacks this item, so it is sent whole.
+      changes.set(item.id, mine as Item)
+      const duplicate = theirs as Item | null
       if (duplicate) changes.set(duplicate.id, { id: duplicate.id, remove: true })
     } else if (!item) {
       delete fields[field!]
