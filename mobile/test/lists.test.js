@@ -63,6 +63,40 @@ describe("a payout", () => {
     await stored(path, { lines: paying(150, 250, 300) })
   })
 
+  test("Keep mine brings back a line that a colleague removed", async () => {
+    await openDraft()
+    await fill({ "Note for Ben": "Bonus" })
+    await owner.request(`PATCH /${path}`, { lines: paying(100) })
+    await tap("Save draft")
+    await tap("Keep mine")
+    await stored(path, { lines: [{}, { agentId: ben.id, amount: 20_000, note: "Bonus" }] })
+  })
+
+  test("a delete that a colleague's edit stops shows that edit, though something was typed", async () => {
+    await openDraft()
+    await fill({ "Amount for Asha": "150" })
+    await owner.request(`PATCH /${path}`, { lines: paying(100, 250) })
+    const remove = async () => {
+      await tap("Delete draft")
+      await see("Delete this draft?")
+      await tap("Delete draft")
+    }
+    await remove()
+    await screen.findByDisplayValue("250")
+    await remove()
+    await stored("payouts", { total: 0 })
+  })
+
+  test("a draft that is finalised while it is typed in says so, and leads to the batch", async () => {
+    await openDraft()
+    await fill({ "Amount for Asha": "150", "Company reference": "ACME 2" })
+    await owner.request(`POST /${path}/finalise`, {})
+    await catchUp()
+    await screen.findByRole("button", { name: "Save draft", disabled: true })
+    await tap("Show the finalised batch")
+    await see(/and locked/)
+  })
+
   test("Fix shows the colleague's lines that leave too little for one's own", async () => {
     await openDraft()
     await network.set(false)

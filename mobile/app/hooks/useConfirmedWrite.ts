@@ -10,17 +10,25 @@ export interface ConfirmedWrite<E extends Endpoint> {
   button(...args: WriteArgs<E>): WriteButton & { label: string }
 }
 
+interface ConfirmOptions extends Confirmation {
+  skipConfirm?: boolean
+  /** The record had changed. A form drops its input here, so that it shows the latest version. */
+  onStale?(): void
+}
+
 /** A write that cannot be undone, and so is sent only once the user has confirmed it. */
 export function useConfirmedWrite<E extends Endpoint>(
   endpoint: E,
-  options: Confirmation & NoInfer<WriteOptions<E>> & { skipConfirm?: boolean },
+  options: ConfirmOptions & NoInfer<WriteOptions<E>>,
 ): ConfirmedWrite<E> {
   const dialogs = useDialogs()
   const write = useWrite(endpoint, options)
   const label = options.confirm
   async function run(...args: WriteArgs<E>): Promise<void> {
-    if (options.skipConfirm || (await dialogs.confirm({ destructive: true, ...options })))
-      await write.run(...args)
+    if (!options.skipConfirm && !(await dialogs.confirm({ destructive: true, ...options }))) return
+    const outcome = await write.run(...args)
+    if (!outcome.ok && outcome.failure.kind === "refused" && outcome.failure.code === "stale")
+      options.onStale?.()
   }
   return {
     label,

@@ -52,6 +52,8 @@ export const payouts = {
   finalised: "Batch finalised",
   notFinalised: "Saved, but not finalised: someone else changed this batch too. Check it first.",
   deletedElsewhere: "Someone else deleted this draft. Saving makes a new one from what is here.",
+  finalisedElsewhere: "Someone else finalised this batch, so your changes cannot be saved.",
+  showFinalised: "Show the finalised batch",
   currencyChanged: "The currency has changed from {{from}} to {{to}}. Check the amounts.",
   remove: { title: "Delete this draft?", message: "Its lines go too.", confirm: "Delete draft" },
   removed: "Draft deleted",

@@ -58,6 +58,7 @@ function FaqForm({ entry }: { entry?: FaqEntry }): ReactElement {
   const remove = useConfirmedWrite(api.faq.remove, {
     ...t("faq.remove"),
     onDone: leave,
+    onStale: form.reset,
   })
 
   return (

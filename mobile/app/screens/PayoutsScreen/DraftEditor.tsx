@@ -41,9 +41,10 @@ export function DraftEditor({ batch, deleted, whenGone }: DraftEditorProps): Rea
   const { seen } = form
   // Anything typed during a save would be lost.
   const readOnly = saving || finalising
+  const locked = batch?.status === "finalised"
 
   if (deleted && !draft.dirty && whenGone) return whenGone
-  if (batch?.status === "finalised" && !draft.dirty) return <FinalisedBatch batch={batch} />
+  if (locked && !draft.dirty) return <FinalisedBatch batch={batch} />
 
   return (
     <Screen
@@ -51,6 +52,7 @@ export function DraftEditor({ batch, deleted, whenGone }: DraftEditorProps): Rea
       actions={[
         seen &&
           !deleted &&
+          !locked &&
           deleteAction(remove.label, () => remove.run({ params: { id: seen.id }, seen })),
       ]}
       pinned={
@@ -65,6 +67,12 @@ export function DraftEditor({ batch, deleted, whenGone }: DraftEditorProps): Rea
         <>
           {deleted ? (
             <Banner icon="trash-outline" message={t("payouts.deletedElsewhere")} />
+          ) : locked ? (
+            <Banner
+              icon="lock-closed-outline"
+              message={t("payouts.finalisedElsewhere")}
+              action={{ label: t("payouts.showFinalised"), onPress: draft.revert }}
+            />
           ) : form.problem ? (
             <Banner preset="error" message={form.problem} action={draft.recoveryAction()} />
           ) : (
@@ -80,7 +88,7 @@ export function DraftEditor({ batch, deleted, whenGone }: DraftEditorProps): Rea
               submits
               label={t("payouts.save")}
               loading={saving}
-              disabled={finalising}
+              disabled={finalising || locked}
               onPress={save}
             />
             <Button
@@ -88,7 +96,7 @@ export function DraftEditor({ batch, deleted, whenGone }: DraftEditorProps): Rea
               preset="primary"
               label={t("payouts.finalise")}
               loading={finalising}
-              disabled={saving}
+              disabled={saving || locked}
               needsConnection
               onPress={finalise}
             />

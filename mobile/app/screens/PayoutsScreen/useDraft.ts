@@ -110,6 +110,12 @@ export function useDraft(batch: PayoutBatch | undefined) {
   }
   const release = useLeaveGuard(dirty, withLines)
 
+  function revert(): void {
+    form.reset()
+    setChangedLines(undefined)
+    setLinesSeenLater(undefined)
+  }
+
   /** A button that fixes the form's error, if there is one. */
   function recoveryAction(): { label: string; onPress(): void } | undefined {
     if (form.formState.errors.root?.type === "unpaid")
@@ -145,6 +151,7 @@ export function useDraft(batch: PayoutBatch | undefined) {
     openingCurrency,
     dirty,
     release,
+    revert,
     submit,
   }
 }

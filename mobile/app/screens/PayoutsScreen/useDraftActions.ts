@@ -43,6 +43,7 @@ export function useDraftActions(draft: ReturnType<typeof useDraft>, deleted: boo
     ...t("payouts.remove"),
     saved: t("payouts.removed"),
     onDone: leave,
+    onStale: draft.revert,
   })
 
   async function store(body: Draft): Promise<{ id: string; data?: PayoutBatch } | undefined> {
