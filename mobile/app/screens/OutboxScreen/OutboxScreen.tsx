@@ -14,6 +14,7 @@ import { isRefused } from "@/components/Unsent"
 import { useDialogs, useOnline, useOutbox, useUnsent } from "@/hooks"
 import { t } from "@/i18n"
 import { blockedEdits, type Edit } from "@/services/outbox/edits"
+import { spacing } from "@/theme"
 import { joinParts } from "@/utils/format"
 
 import { describeEdit, EditRow } from "./EditRow"
@@ -93,10 +94,12 @@ function Refused({ edit, onDiscard }: { edit: Edit; onDiscard(): void }): ReactE
       {!recoveryAction && edit.action === "remove" && (
         <Caption tone="secondary">{t("outbox.notDeleted")}</Caption>
       )}
-      <Row wrap>
+      <Row wrap style={$actions}>
         {recoveryAction && <Button compact {...recoveryAction} />}
         <Button compact preset="quiet" label={t("outbox.discard")} onPress={onDiscard} />
       </Row>
     </Banner>
   )
 }
+
+const $actions = { marginTop: spacing.xs }

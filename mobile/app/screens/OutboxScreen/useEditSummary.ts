@@ -3,6 +3,7 @@ import { t } from "@/i18n"
 import { changesIn } from "@/services/outbox/changes"
 import { itemsIn } from "@/services/outbox/conflicts"
 import { bodyOf, type Edit, endpointOf } from "@/services/outbox/edits"
+import { joinParts } from "@/utils/format"
 
 const MAX_LINES = 4
 
@@ -23,12 +24,14 @@ export function useEditSummary(edit: Edit): string[] {
   })
   const seen = itemsIn(edit.seen ?? null, endpoint.list)
   const changes = itemsIn(body, "itemChanges")
-  const items = changes.slice(0, MAX_LINES).map((change) =>
-    t("changes.pair", {
-      label: words.itemName({ ...seen.find(({ id }) => id === change.id), ...change }),
-      value: words.item(change.remove ? null : change),
-    }),
-  )
+  const items = changes
+    .slice(0, MAX_LINES)
+    .map((change) =>
+      joinParts([
+        words.itemName({ ...seen.find(({ id }) => id === change.id), ...change }),
+        words.item(change.remove ? null : change),
+      ]),
+    )
   const more = changes.length - items.length
   return [...new Set(fields), ...items, ...(more > 0 ? [t("changes.more", { count: more })] : [])]
 }
