@@ -55,6 +55,9 @@ export const account = {
     joinAs: "You will be a manager there, signed in as {{email}}.",
     switchTitle: "This switches accounts",
     switchMessage: "This device is signed in as {{email}}. Cancel to keep it so.",
+    unsent_one: "1 unsent change will wait until that account signs in here again.",
+    unsent_other:
+      "{{count, number}} unsent changes will wait until that account signs in here again.",
     leaves:
       "An account has one agency. Joining deletes {{agency}}, and is refused if that has a record or another manager.",
     whyPassword: "The one you chose when you created this account.",
@@ -65,7 +68,8 @@ export const account = {
     passwordKept: "You are signed in. Your password and your other devices are as they were.",
     passwordReplaced: "Your new password is set, and your other devices are signed out.",
     mailReleased: "Your agency can now send e-mail, and any that waited is on its way.",
-    unusable: "This link cannot sign you in. You can ask for another on the sign-in screen.",
+    unusable: "This link cannot sign you in",
+    incomplete: "Part of it is missing. Open it from the e-mail again, or ask for a new one.",
     openApp: "Open in the app",
     leave: "Go to sign-in",
     signedIn: "You are signed in",
@@ -83,6 +87,7 @@ export const account = {
   },
   join: {
     title: "Join {{agency}}",
+    done: "You joined {{agency}}",
     invited: "You are invited",
     intro: "{{email}} was invited as a manager. You need no agency of your own.",
     createOwn: "Create my own agency",

@@ -3,9 +3,9 @@ import { type ReactElement, type ReactNode, useState } from "react"
 import { Platform } from "react-native"
 import * as z from "zod"
 
-import { Banner, Button, Column, FormScreen, TextField } from "@/components"
+import { Banner, Button, Column, FormScreen, Text, TextField } from "@/components"
 import { config } from "@/config"
-import { useSchemaForm, useWrite } from "@/hooks"
+import { useSchemaForm, useUnsent, useWrite } from "@/hooks"
 import { t } from "@/i18n"
 
 import { AuthHeader } from "./AuthHeader"
@@ -35,6 +35,7 @@ interface LinkFormProps {
 export function LinkForm(props: LinkFormProps): ReactElement {
   const { code, link, signedInAs, cancel, onSignedIn } = props
   const { email, joins, leaves, needsPassword } = link
+  const unsent = useUnsent().length
   const [forgot, setForgot] = useState(false)
   const asks = !needsPassword ? "nothing" : forgot ? "newPassword" : "password"
   const form = useSchemaForm(RULES[asks], { password: "", newPassword: "" }, { guarded: false })
@@ -54,12 +55,7 @@ export function LinkForm(props: LinkFormProps): ReactElement {
       submitLabel={t(asks === "newPassword" ? "account.newPassword.save" : "common.continue")}
       needsConnection
       onSubmit={submit}
-      secondary={
-        <>
-          {inPhoneBrowser() && <Button label={t("account.link.openApp")} onPress={openInApp} />}
-          {cancel}
-        </>
-      }
+      secondary={cancel}
     >
       <AuthHeader
         title={joins ? t("account.join.title", { agency: joins }) : t("account.link.title")}
@@ -71,7 +67,9 @@ export function LinkForm(props: LinkFormProps): ReactElement {
             icon="swap-horizontal-outline"
             title={t("account.link.switchTitle")}
             message={t("account.link.switchMessage", { email: signedInAs })}
-          />
+          >
+            {unsent > 0 && <Text>{t("account.link.unsent", { count: unsent })}</Text>}
+          </Banner>
         )}
         {!!leaves && (
           <Banner icon="warning-outline" message={t("account.link.leaves", { agency: leaves })} />
@@ -106,6 +104,7 @@ export function LinkForm(props: LinkFormProps): ReactElement {
             onPress={() => setForgot(!forgot)}
           />
         )}
+        {inPhoneBrowser() && <Button label={t("account.link.openApp")} onPress={openInApp} />}
       </Column>
     </FormScreen>
   )

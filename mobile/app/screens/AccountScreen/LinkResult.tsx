@@ -11,11 +11,14 @@ export type LinkOutcome =
 
 interface LinkResultProps {
   outcome: LinkOutcome
+  /** The agency that the link was an invitation to. */
+  joined?: string | null
   onLeave(): void
 }
 
 /** Follows a link that has signed someone in: says what it did, or offers to set a password. */
-export function LinkResult({ outcome, onLeave }: LinkResultProps): ReactElement {
+export function LinkResult({ outcome, joined, onLeave }: LinkResultProps): ReactElement {
+  const title = joined && t("account.join.done", { agency: joined })
   const message = t(`account.link.${outcome}`)
   if (outcome === "choosePassword" || outcome === "replacePassword") {
     return (
@@ -23,13 +26,13 @@ export function LinkResult({ outcome, onLeave }: LinkResultProps): ReactElement 
         onDone={onLeave}
         secondary={<Button preset="quiet" label={t("account.link.skip")} onPress={onLeave} />}
       >
-        <AuthHeader title={t("account.link.signedIn")} message={message} />
+        <AuthHeader title={title ?? t("account.link.signedIn")} message={message} />
       </PasswordForm>
     )
   }
   return (
     <Screen footer={<Button preset="primary" label={t("common.done")} onPress={onLeave} />}>
-      <AuthHeader title={t("account.confirm.done")} message={message} />
+      <AuthHeader title={title ?? t("account.confirm.done")} message={message} />
     </Screen>
   )
 }

@@ -3,7 +3,7 @@ import type { NativeStackScreenProps } from "@react-navigation/native-stack"
 import { observer } from "mobx-react-lite"
 import { useState } from "react"
 
-import { Banner, Button, LoadingScreen, Screen } from "@/components"
+import { Button, LoadingScreen, Screen } from "@/components"
 import { useRead } from "@/hooks"
 import { t } from "@/i18n"
 import { useDevice } from "@/models"
@@ -22,17 +22,20 @@ export const LinkScreen = observer(function LinkScreen({
   const device = useDevice()
   const code = route.params?.code ?? ""
   const [outcome, setOutcome] = useState<LinkOutcome>()
+  const [joined, setJoined] = useState<string | null>()
   const enabled = !!code && !!device.address
   const preview = useRead(api.auth.previewLink, { body: { code } }, { enabled })
   const me = useRead(api.me.get, {}, { enabled: !!device.token })
 
   function enter(answer: SignedIn & { hasPassword: boolean }, sent: LinkUse): void {
     const mailWasHeld = me.data?.mailHeld && me.data.member.uid === answer.member.uid
+    const joins = preview.data?.joins
+    setJoined(joins)
     navigation.setParams({ code: undefined })
     device.signIn(answer)
     if (!answer.hasPassword) setOutcome("choosePassword")
     else if (sent.newPassword) setOutcome("passwordReplaced")
-    else if (sent.password) setOutcome("passwordKept")
+    else if (sent.password || joins) setOutcome("passwordKept")
     else setOutcome(mailWasHeld ? "mailReleased" : "replacePassword")
   }
   // Screens that wait under this one may hold what was typed before the sign-in expired.
@@ -42,15 +45,17 @@ export const LinkScreen = observer(function LinkScreen({
       : navigation.reset({ routes: [{ name: "Main" }] })
 
   if (!device.address) return <ServerScreen />
-  if (outcome && !code) return <LinkResult outcome={outcome} onLeave={leave} />
+  if (outcome && !code) return <LinkResult outcome={outcome} joined={joined} onLeave={leave} />
 
   const refusal = preview.failure?.kind === "refused" ? preview.failure : undefined
   if (!code || refusal) {
     const label = t(device.token ? "common.close" : "account.link.leave")
     return (
       <Screen footer={<Button preset="primary" label={label} onPress={leave} />}>
-        <AuthHeader title={t("account.link.title")} message={t("account.link.unusable")} />
-        {refusal && <Banner preset="error" message={refusal.detail} />}
+        <AuthHeader
+          title={t("account.link.unusable")}
+          message={refusal?.detail ?? t("account.link.incomplete")}
+        />
       </Screen>
     )
   }
