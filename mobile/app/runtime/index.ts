@@ -12,6 +12,7 @@ import { createPersistedCache } from "@/services/cache/persistedCache"
 import { createQueryClient } from "@/services/cache/queryClient"
 import type { Outbox } from "@/services/outbox/outbox"
 
+import { followOtherTabs } from "./followOtherTabs"
 import { startOutbox } from "./startOutbox"
 import { startSignOuts } from "./startSignOuts"
 
@@ -69,6 +70,7 @@ export async function startRuntime(standIns: Partial<Services> = {}): Promise<Ru
     ),
     reaction(() => device.token, renew),
     startSignOuts(device, services),
+    followOtherTabs(device),
   ]
 
   return {
