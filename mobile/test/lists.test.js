@@ -63,6 +63,20 @@ describe("a payout", () => {
     await stored(path, { lines: paying(150, 250, 300) })
   })
 
+  test("one's own edit, sent while the next is typed, raises no question", async () => {
+    await openDraft()
+    await network.set(false)
+    await fill({ "Amount for Asha": "150" })
+    await tap("Save draft")
+    await gone("Save draft")
+    await follow(path)
+    await fill({ "Amount for Asha": "175" })
+    await network.set(true)
+    await stored(path, { lines: paying(150, 200) })
+    await finalise()
+    await stored(path, { status: "finalised", lines: paying(175, 200) })
+  })
+
   test("Keep mine brings back a line that a colleague removed", async () => {
     await openDraft()
     await fill({ "Note for Ben": "Bonus" })

@@ -67,7 +67,7 @@ export function DraftEditor({ batch, deleted, whenGone }: DraftEditorProps): Rea
         <>
           {deleted ? (
             <Banner icon="trash-outline" message={t("payouts.deletedElsewhere")} />
-          ) : locked ? (
+          ) : locked && !finalising ? (
             <Banner
               icon="lock-closed-outline"
               message={t("payouts.finalisedElsewhere")}

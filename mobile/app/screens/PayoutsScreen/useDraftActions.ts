@@ -77,7 +77,7 @@ export function useDraftActions(draft: ReturnType<typeof useDraft>, deleted: boo
       else await lock.run({ params, body: { version: (stored.data ?? seen)?.version ?? 1 } })
       // Saved either way: if it was not finalised, it is the draft that opens.
       release()
-      if (dirty) navigation.replace("Payout", params)
+      if (dirty) return navigation.replace("Payout", params)
     }
     setFinalising(false)
   })
