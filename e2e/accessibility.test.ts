@@ -67,7 +67,7 @@ test("so are the way in, dialogs, toasts and what a tap reveals, in the light th
   await page.addInitScript(() => (localStorage.device ??= JSON.stringify({ scheme: "light" })))
 
   await page.goto("/app/link?code=unknown")
-  await audit("a sign-in link", page.getByRole("alert"))
+  await audit("a sign-in link", page.getByText("no longer valid"))
   await expect(page.locator("body")).toHaveCSS("background-color", "rgb(255, 255, 255)")
   await tap(page, "Go to sign-in")
   await tap(page, "Sign in")
