@@ -11,16 +11,16 @@ const step = fc.oneof(
   {
     weight: 4,
     arbitrary: fc.record({
-      act: fc.constant("upload"),
+      action: fc.constant("upload"),
       kind,
       expired: fc.constantFrom(false, false, false, true),
     }),
   },
-  { weight: 2, arbitrary: fc.record({ act: fc.constantFrom("accepted", "sent_back"), kind }) },
+  { weight: 2, arbitrary: fc.record({ action: fc.constantFrom("accepted", "sent_back"), kind }) },
   {
     weight: 8,
     arbitrary: fc.record({
-      act: fc.constantFrom(
+      action: fc.constantFrom(
         "submit",
         "submit",
         "submit",
@@ -37,22 +37,22 @@ const step = fc.oneof(
 )
 
 /** The rules as the manual states them, written apart from the code under test. False is a refusal. */
-function apply(model, { act, kind, expired }) {
+function apply(model, { action, kind, expired }) {
   const { status, documents } = model
   const become = (next) => Boolean((model.status = next))
-  if (act === "reactivate") return status === "inactive" && become(model.before)
+  if (action === "reactivate") return status === "inactive" && become(model.before)
   if (status === "inactive") return false
-  switch (act) {
+  switch (action) {
     case "deactivate":
       model.before = status
       return become("inactive")
     case "upload":
       return Boolean((documents[kind] = { review: "pending", expired }))
     case "accepted":
-      return Boolean((documents[kind].review = act))
+      return Boolean((documents[kind].review = action))
     case "sent_back":
-      if (documents[kind].review === act) return false
-      documents[kind].review = act
+      if (documents[kind].review === action) return false
+      documents[kind].review = action
       return become(status === "documents_submitted" ? "invited" : status)
     case "submit":
       if (status === "active")
@@ -94,20 +94,20 @@ test("no sequence of actions takes an agent to a state that the rules forbid", a
       let before = await manager.agents.get({ id })
 
       for (const next of steps) {
-        const { act, kind, expired } = next
-        const reviewing = act === "accepted" || act === "sent_back"
+        const { action, kind, expired } = next
+        const reviewing = action === "accepted" || action === "sent_back"
         const documentId = before.documents.find((one) => one.kind === kind && !one.replacedAt)?.id
         if (reviewing && !documentId) continue
         const call = reviewing
-          ? manager.documents.review({ id, documentId, decision: act, reason: "Blurred" })
-          : act === "upload"
+          ? manager.documents.review({ id, documentId, decision: action, reason: "Blurred" })
+          : action === "upload"
             ? sendDocument(agent, kind, { expiresOn: expired ? "2001-01-01" : "2190-01-01" })
-            : manager.agents[act]({ id, reason: "No" })
+            : manager.agents[action]({ id, reason: "No" })
         const allowed = await call.then(
           () => true,
           (error) => ([401, 409].includes(error.status) ? false : Promise.reject(error)),
         )
-        if (act === "approve") expect(allowed).toBe(before.approvalGaps.length === 0)
+        if (action === "approve") expect(allowed).toBe(before.approvalGaps.length === 0)
         expect(allowed).toBe(apply(model, next))
 
         const after = await manager.agents.get({ id })

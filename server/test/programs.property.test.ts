@@ -12,7 +12,7 @@ const step = fc.oneof(
   {
     weight: 4,
     arbitrary: fc.record({
-      act: fc.constantFrom("complete", "complete", "mark", "markAll", "unmark"),
+      action: fc.constantFrom("complete", "complete", "mark", "markAll", "unmark"),
       who: fc.nat(AGENTS - 1),
       pick: fc.nat(9),
     }),
@@ -20,7 +20,7 @@ const step = fc.oneof(
   {
     weight: 2,
     arbitrary: fc.record({
-      act: fc.constant("edit"),
+      action: fc.constant("edit"),
       keep: fc.array(fc.nat(9), { minLength: 1, maxLength: 5 }),
       add: fc.nat(2),
     }),
@@ -105,17 +105,19 @@ test("through any edits, completions and unmarking, every view follows the formu
         holders.push({ id: (await assignTo(manager, program, agent)).id, done: new Set() })
       try {
         for (const next of steps) {
-          const { act, who, pick = 0 } = next
+          const { action, who, pick = 0 } = next
           const moduleId = modules[pick % modules.length].id
-          if (act === "edit") modules = await edit(program.id, modules, holders, next)
-          else if (act === "markAll") {
+          if (action === "edit") modules = await edit(program.id, modules, holders, next)
+          else if (action === "markAll") {
             await manager.programs.markMany({ id: program.id, moduleId, all: true })
             for (const { done } of holders) done.add(moduleId)
           } else {
             const call =
-              act === "complete" ? agents[who].companion.completeModule : manager.assignments[act]
+              action === "complete"
+                ? agents[who].companion.completeModule
+                : manager.assignments[action]
             await call({ id: holders[who].id, moduleId })
-            holders[who].done[act === "unmark" ? "delete" : "add"](moduleId)
+            holders[who].done[action === "unmark" ? "delete" : "add"](moduleId)
           }
           await checkEveryView(program.id, modules, holders)
         }

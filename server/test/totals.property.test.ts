@@ -41,7 +41,7 @@ async function scene() {
       await manager.targetAssignments.approve({ id })
     }
   }
-  const acts = [
+  const actions = [
     achieve,
     achieve,
     achieve,
@@ -68,12 +68,12 @@ async function scene() {
     () => manager.toolkit.remove({ id: item.id }),
     () => world.server.jobs.expiry.runNow(),
   ]
-  return { manager, agents, acts, endings }
+  return { manager, agents, actions, endings }
 }
 
 test("totals equal a recount after any changes, also when they are made at once", async () => {
-  const { manager, agents, acts, endings } = await scene()
-  const step = fc.tuple(fc.nat(acts.length - 1), fc.nat(agents.length - 1), fc.nat(2))
+  const { manager, agents, actions, endings } = await scene()
+  const step = fc.tuple(fc.nat(actions.length - 1), fc.nat(agents.length - 1), fc.nat(2))
   const bursts = fc.sample(fc.array(step, { minLength: 6, maxLength: 6 }), {
     seed: 8,
     numRuns: 25,
@@ -81,8 +81,8 @@ test("totals equal a recount after any changes, also when they are made at once"
   })
   for (const burst of bursts) {
     await Promise.all(
-      burst.map(([act, who, n]) =>
-        acts[act](agents[who], n).catch((error) =>
+      burst.map(([action, who, n]) =>
+        actions[action](agents[who], n).catch((error) =>
           expect(error.status, error.message).toBeLessThan(500),
         ),
       ),
@@ -102,7 +102,7 @@ test("totals equal a recount after any changes, also when they are made at once"
 })
 
 test("results come target by target and then by name, whatever the page's size", async () => {
-  const { manager, agents, acts } = await scene()
+  const { manager, agents, actions } = await scene()
   const agentIds = agents.map(({ id }) => id)
   for (const terms of [
     { product: "Airtime" },
@@ -110,7 +110,7 @@ test("results come target by target and then by name, whatever the page's size",
     { periodStart: "2020-01-01", periodEnd: "2020-01-31" },
   ])
     await manager.targets.create({ ...SIM_TARGET, agentIds, ...terms })
-  await acts[0](agents[1], 0)
+  await actions[0](agents[1], 0)
   const { id: groupId } = await manager.groups.create({
     name: "Some",
     agentIds: agentIds.slice(1, 4),

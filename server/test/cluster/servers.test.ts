@@ -139,8 +139,8 @@ test("a reminder is made once, and a notice longer than a NOTIFY crosses whole",
   const socket = await listen(b.url, agent)
   try {
     const body = "आशा 😀 ".repeat(2000)
-    await withAgency(services, manager.profile, "write", (scope) =>
-      notifyAll(scope, [agent.id], { kind: "meeting", title: "Long", body }),
+    await withAgency(services, manager.profile, "write", (ctx) =>
+      notifyAll(ctx, [agent.id], { kind: "meeting", title: "Long", body }),
     )
     await expect.poll(() => socket.heard).toContainEqual(expect.objectContaining({ body }))
 
