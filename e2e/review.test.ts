@@ -43,9 +43,10 @@ test("documents are one tap from Home, and one more approves and shows the next 
       .poll(() => page.getByRole("img", { name }).evaluate((image) => image.naturalWidth))
       .toBe(400)
   const downloads = new Set()
-  page.on("requestfinished", async (request) => {
-    const headers = (await request.response())?.headers()
-    if (headers?.["content-type"] === "image/png") downloads.add(headers["content-disposition"])
+  // Not `requestfinished`: Chromium can report a streamed download as aborted though it is whole.
+  page.on("response", (response) => {
+    const headers = response.headers()
+    if (headers["content-type"] === "image/png") downloads.add(headers["content-disposition"])
   })
 
   await openAs(page, manager)
@@ -253,4 +254,11 @@ test("a HEIC, and a photo turned only by its EXIF, show upright", async ({ page,
       expect([0, 4, 7].map(isRed)).toEqual([true, false, false])
     }).toPass({ timeout: 20_000 })
   }
+})
+
+test("a long unbroken name wraps in the outcome of a decision", async ({ page, manager }) => {
+  await waiting(manager, "W".repeat(60))
+  await openAs(page, manager, "review")
+  await tap(page, "Approve")
+  await expect(text(page, /W approved/)).toBeInViewport({ ratio: 1 })
 })

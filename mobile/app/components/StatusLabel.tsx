@@ -25,7 +25,7 @@ export function StatusLabel({ icon, label, tone = "secondary" }: StatusLabelProp
   )
 }
 
-const $label = { flexShrink: 1 }
+const $label = { flexShrink: 1, minWidth: 0 }
 
 export function NeedsConnection(): ReactElement {
   return <StatusLabel icon="cloud-offline-outline" label={t("common.needsConnection")} />
