@@ -99,6 +99,7 @@ test("a first link warns of a switch, asks for the password, and keeps the other
   await tap("Done")
   await see("South Team")
   expect(await owner.request("GET /me")).toMatchObject({ confirmed: true, hasPassword: true })
+  await waitFor(() => expect(present.request("GET /me")).rejects.toThrow("unauthenticated"))
 })
 
 test("a manager who was removed while away is told so, and the phone drops the records", async () => {

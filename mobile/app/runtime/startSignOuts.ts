@@ -13,7 +13,7 @@ const RETRY_MS = 30_000
 /** The secure store is for small values, and a server that is gone for good never answers. */
 const MAX_PENDING = 10
 
-/** Revokes each signed-out token on its server, as soon as that can be reached. */
+/** Revokes the token after a sign-out or a switch of account, as soon as its server can be reached. */
 export function startSignOuts(device: Device, services: Services): () => void {
   const { signOuts: store } = services
   const withLock = createMutex()
@@ -46,9 +46,11 @@ export function startSignOuts(device: Device, services: Services): () => void {
   const watchers = [
     onlineManager.subscribe(sendKept),
     reaction(
-      () => device.token,
-      (_, ended) => {
-        if (!ended || !device.signedOutUid || device.removed || !device.address) return
+      () => ({ token: device.token, uid: device.personal.uid }),
+      ({ token, uid }, { token: ended, uid: endedUid }) => {
+        const switched = token && uid !== endedUid
+        if (!ended || !(device.signedOutUid || switched) || device.removed || !device.address)
+          return
         const signOut: SignOut = [device.address, ended]
         void update((list) => [...list, signOut]).then(() => send(signOut))
       },
