@@ -6,7 +6,7 @@ import { MeContext } from "@/hooks/useMe"
 import { useOnline } from "@/hooks/useOnline"
 import { useUnsent } from "@/hooks/useOutbox"
 import { t } from "@/i18n"
-import { type Edit, recordOf } from "@/services/outbox/edits"
+import { type Edit, recordIdOf } from "@/services/outbox/edits"
 import { spacing, useColors } from "@/theme"
 
 import { Icon } from "./Icon"
@@ -19,7 +19,7 @@ function summaryOf(edits: readonly Edit[], params: object = {}): string {
   const refused = edits.filter(isRefused).length
   if (refused > 0) return t("outbox.refusedCount", { count: refused })
   const shown: unknown[] = Object.values(params).filter(Boolean)
-  const onShow = edits.some((edit) => shown.includes(recordOf(edit)))
+  const onShow = edits.some((edit) => shown.includes(recordIdOf(edit)))
   return onShow ? t("outbox.unsent") : t("outbox.count", { count: edits.length })
 }
 

@@ -2,7 +2,7 @@ import { createContext, type ReactElement } from "react"
 
 import { useUnsent } from "@/hooks/useOutbox"
 import { t } from "@/i18n"
-import { type Edit, recordOf } from "@/services/outbox/edits"
+import { type Edit, recordIdOf } from "@/services/outbox/edits"
 
 import { StatusLabel } from "./StatusLabel"
 
@@ -21,6 +21,6 @@ export const isRefused = ({ refusal }: Edit): boolean => !!refusal
 
 /** Marks a record whose edits the server does not have. */
 export function UnsentLabel({ id }: { id: string }): ReactElement | null {
-  const edits = useUnsent().filter((edit) => recordOf(edit) === id)
+  const edits = useUnsent().filter((edit) => recordIdOf(edit) === id)
   return edits.length > 0 ? <EditLabel refused={edits.some(isRefused)} /> : null
 }

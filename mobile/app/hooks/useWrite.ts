@@ -22,7 +22,7 @@ import {
   type Fields,
   kindOf,
   type QueuedEndpoint,
-  recordOf,
+  recordIdOf,
 } from "@/services/outbox/edits"
 import { indexRecords, titleOfWrite } from "@/services/outbox/recordIndex"
 
@@ -123,8 +123,8 @@ export function useWrite<E extends Endpoint>(
 
   async function send({ seen, ...given }: AnyInput & Seen, attempt: Attempt): Promise<AnyOutcome> {
     // A corrected record keeps its id, which later edits may name.
-    const input = withOwnId(endpoint, given, (corrected && recordOf(corrected)) ?? attempt.id)
-    const id = recordOf({ input }) ?? attempt.id
+    const input = withOwnId(endpoint, given, (corrected && recordIdOf(corrected)) ?? attempt.id)
+    const id = recordIdOf({ input }) ?? attempt.id
     const typed = options.form?.typed?.()
     const sent = await outbox.submit({
       endpoint,

@@ -6,7 +6,7 @@ import { Column, fieldsOf, FormScreen, LoadingScreen, SwitchField, TextField } f
 import { useChecklist, useCorrection, useRead, useSchemaForm, useWrite } from "@/hooks"
 import { t } from "@/i18n"
 import { type ScreenProps, useAppNavigation } from "@/navigators"
-import { recordOf } from "@/services/outbox/edits"
+import { recordIdOf } from "@/services/outbox/edits"
 
 const Fields = NewRequirement.pick({ label: true, required: true, expires: true })
 
@@ -24,7 +24,7 @@ export function RequirementScreen({ route }: ScreenProps<"Requirement">): ReactE
 function RequirementForm({ entry }: { entry: Requirement | undefined }): ReactElement {
   const navigation = useAppNavigation()
   const correction = useCorrection()
-  const ownId = entry?.id ?? (correction && recordOf(correction))
+  const ownId = entry?.id ?? (correction && recordIdOf(correction))
   const others = (useChecklist().data ?? []).filter(({ id }) => id !== ownId)
   const { label = "", required = true, expires = false } = entry ?? {}
   const form = useSchemaForm(

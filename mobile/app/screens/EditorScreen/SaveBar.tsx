@@ -8,7 +8,7 @@ import { t } from "@/i18n"
 import { type ProgramDraft, useDevice } from "@/models"
 import { useAppNavigation } from "@/navigators"
 import { describeFailure, type Failure } from "@/services/api"
-import { recordOf } from "@/services/outbox/edits"
+import { recordIdOf } from "@/services/outbox/edits"
 
 import { EffectDialog } from "./EffectDialog"
 import { ErrorsDialog } from "./ErrorsDialog"
@@ -39,7 +39,7 @@ export const SaveBar = observer(function SaveBar({ draft, saved }: SaveBarProps)
   const mayQueue = isDraft && !live
   const save = useSaveDraft(draft, mayQueue, approve)
   const unsaved = draft.unsaved || draft.version === null
-  const queued = useUnsent().some((edit) => recordOf(edit) === draft.id)
+  const queued = useUnsent().some((edit) => recordIdOf(edit) === draft.id)
   // A request whose answer was lost may turn out to have worked.
   const stillFailed = failure?.action === "save" ? unsaved : isDraft
   const hasNewerVersion = saved && draft.unsaved && saved.version > (draft.version ?? 0) && !busy

@@ -8,7 +8,7 @@ import { type Content, ProgramDraft, useDevice } from "@/models"
 import { useAppNavigation } from "@/navigators"
 import { describeFailure, type Result } from "@/services/api"
 import { withoutIds } from "@/services/outbox/corrections"
-import { bodyOf, type Edit, type Fields, recordOf } from "@/services/outbox/edits"
+import { bodyOf, type Edit, type Fields, recordIdOf } from "@/services/outbox/edits"
 
 import { describeEdit } from "./EditRow"
 
@@ -46,7 +46,7 @@ export function useRecoveryAction(edit: Edit): RecoveryAction | undefined {
 
   /** The newest content becomes an unsaved draft again, and the editor resolves any conflict. */
   async function reopenProgram(id: string): Promise<void> {
-    const saves = outbox.list().filter((one) => recordOf(one) === id && one.input.body)
+    const saves = outbox.list().filter((one) => recordIdOf(one) === id && one.input.body)
     const open = drafts.byId.get(id)
     const content = open?.unsaved ? open.snapshot : (bodyOf(saves.at(-1)!) as unknown as Content)
     const version = (body.version as number | undefined) ?? null
@@ -62,7 +62,8 @@ export function useRecoveryAction(edit: Edit): RecoveryAction | undefined {
   const gone = refusal?.code === "not_found"
   const field = Object.keys(refusal?.fields ?? {}).find((name) => typeof body[name] === "string")
 
-  if (edit.area === "programs" && edit.input.body) return fix(() => reopenProgram(recordOf(edit)!))
+  if (edit.area === "programs" && edit.input.body)
+    return fix(() => reopenProgram(recordIdOf(edit)!))
   if (isConflict(edit))
     return { label: t("outbox.compare"), needsConnection: true, onPress: () => retry() }
   // A stale delete or report cannot be merged, so it can only be discarded.

@@ -22,7 +22,7 @@ import {
 import { t } from "@/i18n"
 import { namingDeleted, withRowIds, withTheirChanges } from "@/screens/TasksScreen/agentRows"
 import { describeFailure, type Failure } from "@/services/api"
-import { bodyOf, recordOf } from "@/services/outbox/edits"
+import { bodyOf, recordIdOf } from "@/services/outbox/edits"
 
 import { readAmount, readLines, type TypedLine, typedLinesOf } from "./typedLines"
 
@@ -34,7 +34,7 @@ export type Draft = Pick<PayoutBatch, "companyRef" | "amountReceived" | "period"
 function useOpeningCurrency(batch: PayoutBatch | undefined): string {
   const { currency } = useMe().agency
   const unsent = useUnsent().find(
-    (edit) => batch && edit.action === "create" && recordOf(edit) === batch.id,
+    (edit) => batch && edit.action === "create" && recordIdOf(edit) === batch.id,
   )
   const [opening] = useState(
     (unsent && (bodyOf(unsent).currency as string | undefined)) ?? currency,

@@ -1,7 +1,7 @@
 import { api, applyItemChanges, type Audience, type Endpoint } from "@field-agency/core"
 
 import { findConflicts, type Item, itemsIn } from "./conflicts"
-import { bodyOf, type Edit, type Fields, recordOf } from "./edits"
+import { bodyOf, type Edit, type Fields, recordIdOf } from "./edits"
 import { QUEUED_AREAS, type QueuedArea } from "./queuedAreas"
 import { plainFields, type RecordIndex, type Row } from "./recordIndex"
 
@@ -85,7 +85,7 @@ function withMark(assignment: Row, { action, input }: Edit): Row {
 }
 
 function withReport(task: Row, edit: Edit): Row {
-  const [id, shares] = [recordOf(edit)!, itemsIn(task, "shares")]
+  const [id, shares] = [recordIdOf(edit)!, itemsIn(task, "shares")]
   const share = shares.find((one) => one.id === id)
   if (!share) return task
   const { version, ...progress } = bodyOf(edit)
@@ -100,7 +100,7 @@ const MEMBERSHIPS = new WeakMap<Edit, Map<string, boolean>>()
 function withMembership(agent: Row, edit: Edit, index: RecordIndex): Row {
   if (!MEMBERSHIPS.has(edit))
     MEMBERSHIPS.set(edit, new Map(itemChangesOf(edit).map(({ id, remove }) => [id, !remove])))
-  const [groupId, before] = [recordOf(edit)!, agent.groupIds as string[]]
+  const [groupId, before] = [recordIdOf(edit)!, agent.groupIds as string[]]
   const was = before.includes(groupId)
   const is = edit.action !== "remove" && (MEMBERSHIPS.get(edit)!.get(agent.id) ?? was)
   if (!was && !is) return agent
@@ -129,7 +129,7 @@ export function applyEdits(
   index: RecordIndex,
 ): Row | undefined {
   return edits.reduce((row, edit): Row | undefined => {
-    const isOwn = edit.area === area && recordOf(edit) === id
+    const isOwn = edit.area === area && recordIdOf(edit) === id
     if (isOwn && edit.action === "create")
       return row ?? withOwnFields(newRecord(area, id), edit, index)
     if (!row || (isOwn && edit.action === "remove")) return undefined

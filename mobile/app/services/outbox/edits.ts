@@ -78,16 +78,16 @@ export const bodyOf = ({ input }: Pick<Edit, "input">): Fields => (input.body ??
 export const kindOf = (endpoint: Endpoint, input: AnyInput): Kind | undefined =>
   bodyOf({ input }).fileKey ? undefined : KINDS.get(endpoint)
 
-export const recordOf = (edit: Pick<Edit, "input">): string | undefined =>
+export const recordIdOf = (edit: Pick<Edit, "input">): string | undefined =>
   edit.input.params?.id ?? (bodyOf(edit).id as string | undefined)
 
 /** Whether `input` would mean something else if it reached the server before `earlier`. */
 export function dependsOn(input: AnyInput, earlier: Edit): boolean {
-  const id = recordOf(earlier)
+  const id = recordIdOf(earlier)
   if (!id || (earlier.refusal && earlier.action === "remove")) return false
   const changesMembers = earlier.area === "groups" && !("name" in bodyOf(earlier))
   if (earlier.action === "create" || changesMembers) return JSON.stringify(input).includes(id)
-  return recordOf({ input }) === id
+  return recordIdOf({ input }) === id
 }
 
 /** The refused edits, and those that must wait for them. */
@@ -135,7 +135,7 @@ const withVersion = (input: AnyInput, version: number): AnyInput => ({
 export function versionBumpOf(edit: Kind & WriteRequest, answer: unknown): VersionBump | undefined {
   const whole = (answer ?? {}) as Versioned
   // A report on a share answers with its task.
-  const record = [whole, ...(whole.shares ?? [])].find(({ id }) => id === recordOf(edit))
+  const record = [whole, ...(whole.shares ?? [])].find(({ id }) => id === recordIdOf(edit))
   if (!record?.version) return undefined
   const { id, version: to } = record
   if (edit.action === "create") return { id, from: 1, to }
@@ -147,7 +147,7 @@ export function versionBumpOf(edit: Kind & WriteRequest, answer: unknown): Versi
 }
 
 export function afterVersionBump(input: AnyInput, { id, from, to }: VersionBump): AnyInput {
-  const follows = recordOf({ input }) === id && versionOf(input) === from
+  const follows = recordIdOf({ input }) === id && versionOf(input) === from
   return follows ? withVersion(input, to) : input
 }
 
@@ -159,7 +159,7 @@ export function onEarliestVersion({ input }: WriteRequest, earlier: readonly Edi
   const own = versionOf(input)
   if (!own) return input
   const beneath = earlier
-    .filter((edit) => edit.action !== "remove" && recordOf(edit) === recordOf({ input }))
+    .filter((edit) => edit.action !== "remove" && recordIdOf(edit) === recordIdOf({ input }))
     .flatMap((edit) => versionOf(edit.input) ?? [])
   return withVersion(input, Math.min(own, ...beneath))
 }

@@ -14,7 +14,7 @@ import {
   endpointOf,
   type Fields,
   kindOf,
-  recordOf,
+  recordIdOf,
   type WriteRequest,
 } from "./edits"
 import { createEditStore } from "./editStore"
@@ -133,8 +133,9 @@ export function createOutbox(deps: OutboxDeps): Outbox {
   /** Where it can, a write replaces the refused edit of the same record. */
   async function submit(submission: Submission): Promise<Submitted> {
     const write = reduceToChanges(submission)
-    const [action, id] = [kindOf(write.endpoint, write.input)?.action, recordOf(write)]
-    const earlier = id && !write.replaces ? queue.list().filter((one) => recordOf(one) === id) : []
+    const [action, id] = [kindOf(write.endpoint, write.input)?.action, recordIdOf(write)]
+    const earlier =
+      id && !write.replaces ? queue.list().filter((one) => recordIdOf(one) === id) : []
     const refused = earlier.find(({ refusal }) => refusal)
 
     if (refused?.action === "remove" && action === "remove")

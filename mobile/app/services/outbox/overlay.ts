@@ -4,7 +4,7 @@ import type { InfiniteData, QueryClient, QueryKey } from "@tanstack/react-query"
 import type { AnyInput } from "@/services/api"
 
 import { applyEdits } from "./applyEdits"
-import { type Edit, type Fields, recordOf } from "./edits"
+import { type Edit, type Fields, recordIdOf } from "./edits"
 import { QUEUED_AREAS, type QueuedArea } from "./queuedAreas"
 import { indexRecords, type RecordIndex, type Row } from "./recordIndex"
 
@@ -34,7 +34,7 @@ function applyEditsToPages(
     if (listed.has(id)) return []
     const saved = index.cached(area).get(id)
     const row = applyEdits(area, id, saved, edits, index)
-    const isNew = edits.some((edit) => edit.action === "create" && recordOf(edit) === id)
+    const isNew = edits.some((edit) => edit.action === "create" && recordIdOf(edit) === id)
     return fits(row) && (isNew || !fits(saved)) ? row : []
   })
   const rows = pages.map(({ items }, at) => [
@@ -75,7 +75,7 @@ export function overlay<Data>(
 /** Whether a read asks about a record that the server does not have yet. */
 export function refersToUnsent(edits: readonly Edit[], { params, query }: AnyInput = {}): boolean {
   const named: unknown[] = Object.values({ ...params, ...query }).filter(Boolean)
-  return edits.some((edit) => edit.action === "create" && named.includes(recordOf(edit)))
+  return edits.some((edit) => edit.action === "create" && named.includes(recordIdOf(edit)))
 }
 
 /** Whether a list's row can stand in for the record at `path`. A group's screen needs no more. */

@@ -6,7 +6,7 @@ import {
   bodyOf,
   type Edit,
   nextToSend,
-  recordOf,
+  recordIdOf,
   requestKeyOf,
   type VersionBump,
   type WriteRequest,
@@ -85,7 +85,8 @@ export function createQueue(store: EditStore, currentOwner: () => string | null)
         const place = edits.find(({ key }) => key === edit.key)?.place ?? placeAfter(edits)
         await store.put(owner, { ...edit, place })
         for (const later of edits) {
-          const follows = later.place > place && !later.tried && recordOf(later) === recordOf(edit)
+          const follows =
+            later.place > place && !later.tried && recordIdOf(later) === recordIdOf(edit)
           if (!follows || !corrected.some((name) => name in bodyOf(later))) continue
           const rest = withoutFields(later, corrected)
           await (rest ? store.put(owner, rest) : store.remove(owner, later.key))

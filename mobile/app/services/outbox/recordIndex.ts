@@ -3,7 +3,7 @@ import type { InfiniteData, QueryClient } from "@tanstack/react-query"
 
 import type { AnyInput } from "@/services/api"
 
-import { bodyOf, type Edit, endpointOf, type Fields, kindOf, recordOf } from "./edits"
+import { bodyOf, type Edit, endpointOf, type Fields, kindOf, recordIdOf } from "./edits"
 import { QUEUED_AREAS, type QueuedArea } from "./queuedAreas"
 
 export type Row = Fields & { id: string }
@@ -46,7 +46,7 @@ export function indexRecords(client: QueryClient, edits: readonly Edit[]): Recor
   const latest = once((area) => {
     const rows = new Map(cached(area))
     for (const edit of edits) {
-      const id = recordOf(edit)
+      const id = recordIdOf(edit)
       if (id && edit.area === area) rows.set(id, { ...rows.get(id), ...plainFields(edit), id })
     }
     return rows
@@ -64,7 +64,7 @@ export function titleOfWrite(
   const kind = kindOf(endpoint, input)
   if (!kind) return undefined
   const body = bodyOf({ input })
-  const record = index.latest(kind.area).get(recordOf({ input }) ?? "")
+  const record = index.latest(kind.area).get(recordIdOf({ input }) ?? "")
   const program = index.latest("programs").get(body.programId as string)
   const { titleField } = QUEUED_AREAS[kind.area]
   return (body[titleField] || record?.[titleField] || program?.title) as string | undefined

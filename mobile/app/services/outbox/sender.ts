@@ -9,7 +9,7 @@ import {
   type Edit,
   endpointOf,
   onEarliestVersion,
-  recordOf,
+  recordIdOf,
   type VersionBump,
   versionBumpOf,
   type WriteRequest,
@@ -126,10 +126,10 @@ export function createSender(deps: SenderDeps, queue: Queue): Sender {
       await queue.mark(owner, request, { failing: true })
     if (!isFinal(result)) return false
     deps.onAnswer({ ...edit, ...request }, result)
-    if (delivery.mergedPast) overtaken.set(recordOf(edit), delivery.mergedPast)
+    if (delivery.mergedPast) overtaken.set(recordIdOf(edit), delivery.mergedPast)
     let refusal = refusalOf(result)
     // The server names only the last change, which after a merge is this person's own.
-    if (refusal?.code === "stale") refusal = overtaken.get(recordOf(edit)) ?? refusal
+    if (refusal?.code === "stale") refusal = overtaken.get(recordIdOf(edit)) ?? refusal
     if (refusal && !(edit.action === "remove" && refusal.code === "not_found"))
       await queue.mark(owner, request, { tried: false, failing: false, refusal, clashed })
     else await finish(owner, edit, delivery)
