@@ -100,7 +100,7 @@ test.describe("on a touch screen", () => {
     await page.route(/\/files\?/, (route) => route.abort(), { times: 1 })
     await pickFile(page, "Camera", "IMG_1.jpeg", await cameraPhoto(12), "image/jpeg")
     await tap(page, "Try again")
-    await expect(text(page, "Licence added")).toBeVisible()
+    await expect(text(page, "Licence added").first()).toBeVisible()
 
     const [{ fileKey }] = (await manager.agents.get({ id })).documents
     const { url, name } = await manager.files.get({ key: fileKey })

@@ -1,4 +1,11 @@
-import { api, NewFolder, NewLink, type ToolkitFolder, type ToolkitItem } from "@field-agency/core"
+import {
+  api,
+  NewFolder,
+  NewLink,
+  type ToolkitFolder,
+  type ToolkitItem,
+  type ToolkitItemDetail,
+} from "@field-agency/core"
 
 import { deleteAction, editAction } from "@/components"
 import { useDialogs, useOutbox, useToast, useWrite, type WriteOutcome } from "@/hooks"
@@ -17,6 +24,11 @@ export const isItem = (entry: Entry): entry is ToolkitItem => "kind" in entry
 export const nameOf = (entry: Entry): string => (isItem(entry) ? entry.title : entry.name)
 export const FOLDER_NAME = { label: t("toolkit.folderName"), schema: NewFolder.shape.name }
 const ITEM_TITLE = { label: t("toolkit.itemTitle"), schema: NewLink.shape.title }
+
+function describeUses(item: ToolkitItemDetail): string {
+  const uses = usesOf(item).map((use) => `• ${use}`)
+  return uses.length ? [t("toolkit.deleteUsed"), "", ...uses].join("\n") : t("toolkit.deleteUnused")
+}
 
 /** Opens the menu that renames, moves or deletes a folder or an item. */
 export function useEntryMenu(onItemDeleted?: () => void): (entry: Entry) => void {
@@ -84,25 +96,25 @@ export function useEntryMenu(onItemDeleted?: () => void): (entry: Entry) => void
     })
   }
 
-  /** Fetched anew, since a colleague may have just attached the item. Null stops the deletion. */
-  async function describeUses(id: string): Promise<string | null> {
-    const result = await client.call(api.toolkit.get, { params: { id } })
+  /** Reads the item anew, since a colleague may have just attached it to something. */
+  async function removeAfterShowingUses(seen: ToolkitItem): Promise<void> {
+    const input = { params: { id: seen.id } }
+    const result = await client.call(api.toolkit.get, input)
     if (result.ok) {
-      const uses = usesOf(result.data).map((use) => `• ${use}`)
-      if (uses.length === 0) return t("toolkit.deleteUnused")
-      return [t("toolkit.deleteUsed"), "", ...uses].join("\n")
+      const latest = result.data
+      // The dialog shows the latest title and uses. Any other change must still stop the delete.
+      const isAllShown = latest.url === seen.url && latest.folderId === seen.folderId
+      return remove(isAllShown ? latest : seen, describeUses(latest))
     }
-    if (isTransient(result.failure) || refersToUnsent(outbox.list(), { params: { id } }))
-      return t("outbox.deleteUnchecked")
+    if (isTransient(result.failure) || refersToUnsent(outbox.list(), input))
+      return remove(seen, t("outbox.deleteUnchecked"))
     toast(describeFailure(result.failure), { failed: true })
-    return null
   }
 
-  async function remove(seen: Entry): Promise<void> {
+  async function remove(seen: Entry, message: string): Promise<void> {
     const name = nameOf(seen)
-    const message = isItem(seen) ? await describeUses(seen.id) : t("toolkit.deleteFolder")
     const question = { title: t("toolkit.deleteTitle", { name }), confirm: t("common.delete") }
-    if (!message || !(await dialogs.confirm({ ...question, message, destructive: true }))) return
+    if (!(await dialogs.confirm({ ...question, message, destructive: true }))) return
     const write = isItem(seen) ? removeItem : removeFolder
     report(await write.run({ params: { id: seen.id }, seen }), t("toolkit.deleted", { name }))
   }
@@ -119,7 +131,9 @@ export function useEntryMenu(onItemDeleted?: () => void): (entry: Entry) => void
             onPress: () => editLink(entry),
           },
         { icon: "folder-open-outline", label: t("toolkit.move"), onPress: () => askWhereTo(entry) },
-        deleteAction(t("common.delete"), () => remove(entry)),
+        deleteAction(t("common.delete"), () =>
+          isItem(entry) ? removeAfterShowingUses(entry) : remove(entry, t("toolkit.deleteFolder")),
+        ),
       ],
     })
 }

@@ -20,7 +20,8 @@ function answerForItem({ saw, changes, record }, { item, mine, theirs }, choice)
   const { id } = theirs ?? item
   const shown = theirs ? factsOfItem(theirs) : {}
   const needed = differences(only(saw, namesUnder(saw, id)), shown).length > 0
-  for (const name of namesUnder(saw, id)) delete saw[name]
+  // Where their item has another id, the question shows that it has taken the place of this one.
+  for (const name of [id, item.id].flatMap((one) => namesUnder(saw, one))) delete saw[name]
   Object.assign(saw, shown)
 
   for (const name of namesUnder(changes, item.id)) delete changes[name]
