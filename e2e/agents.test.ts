@@ -133,13 +133,19 @@ test("all who match a search are exported, grouped, assigned a program and invit
   await tap(page, "Select all 3")
   await tap(page, /Joseph/, "checkbox")
   await tap(page, "Add to a group")
+  await tap(page, "New group")
   await fill(page, { "Group name": "Coast" })
+  // The list with the new group arrives only after the menu has opened again.
+  let release
+  const released = new Promise((resolve) => (release = resolve))
+  await page.context().route(/\/groups\?/, (route) => released.then(() => route.continue()))
   await tap(page, "Create")
   await expect(text(page, "Coast now has 2 agents")).toBeVisible()
 
   await tap(page, "Select agents")
   await tap(page, /Joseph/, "checkbox")
   await tap(page, "Add to a group")
+  release()
   await tap(page, "Coast")
   await expect(text(page, "Coast now has 3 agents")).toBeVisible()
 

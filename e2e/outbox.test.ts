@@ -57,7 +57,7 @@ test("each kind of edit made offline outlives a reload, and reaches the server",
   await fill(page, { Name: "Grace Otieno", "E-mail": "grace@example.com", Phone: "0712000124" })
   await tap(page, "Save")
   await go(page, "agents")
-  await taps(page, /Grace Otieno/, "Add to a group")
+  await taps(page, /Grace Otieno/, "Add to a group", "New group")
   await fill(page, { "Group name": "Coast" })
   await taps(page, "Create", "Coast")
   await expect(page.getByRole("checkbox", { name: /Grace Otieno/ })).toBeVisible()

@@ -372,6 +372,7 @@ describe("a deleted agent", () => {
     await open(`agents/${asha.id}`, "Asha")
     await network.set(false)
     await tap("Add to a group")
+    await tap("New group")
     await fill({ "Group name": "Coast" })
     await tap("Create")
     await owner.request(`DELETE /agents/${asha.id}`)
