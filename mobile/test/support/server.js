@@ -6,10 +6,11 @@ export const PASSWORD = "correct horse"
 /** What the server prints once it is ready. */
 async function greeting() {
   for (;;) {
+    // Waiting first lets Node notice the idle connections that closed while this file loaded.
+    await new Promise((resolve) => setTimeout(resolve, 50))
     const text = readFileSync(process.env.STORE_LOG, "utf8")
     if (text.includes("Sign in as")) return text
     if (text.includes("Stopped")) throw new Error("The server did not start.")
-    await new Promise((resolve) => setTimeout(resolve, 50))
   }
 }
 
