@@ -9,6 +9,12 @@ export * from "../../server/test/support/samples"
 export * from "../../server/test/support/story"
 export { expect }
 
+/** Runs in the page. NetInfo waits for this event, which Chrome fires and its headless shell does not. */
+function reportConnectionChanges() {
+  for (const name of ["online", "offline"])
+    addEventListener(name, () => navigator.connection.dispatchEvent(new Event("change")))
+}
+
 export const test = base.extend({
   /** The built server on the embedded database: one for each worker, with an agency for each test. */
   server: [
@@ -39,6 +45,7 @@ export const test = base.extend({
       const url = request.url()
       if (url.startsWith("http") && !url.startsWith(server.url)) faults.push(`Asked for ${url}`)
     })
+    await context.addInitScript(reportConnectionChanges)
     await use(context)
     expect(faults).toEqual([])
   },
