@@ -33,7 +33,7 @@ export async function withAgency<Result>(
   agency: AgencyInfo,
   mode: "read" | "write",
   work: (ctx: AgencyContext) => Promise<Result>,
-  change?: ChangeNote,
+  { change, lowPriority }: { change?: ChangeNote; lowPriority?: boolean } = {},
 ): Promise<Result> {
   const { database, clock, live, logError } = services
   const attempt = async (tx: Queries) => {
@@ -53,11 +53,13 @@ export async function withAgency<Result>(
     })
     return { result, effects, toAnalyze }
   }
-  const { result, effects, toAnalyze } = await database.forAgency(agency.id, mode, attempt, change)
+  const transaction = () => database.forAgency(agency.id, mode, attempt, change)
+  const { result, effects, toAnalyze } = await (lowPriority
+    ? database.atLowPriority(transaction)
+    : transaction())
   if (toAnalyze.size) {
-    await database
-      .asOwner((tx) => tx.run(sql`analyze (skip_locked) ${sql.raw([...toAnalyze].join())}`))
-      .catch(logError)
+    const analyze = sql`analyze (skip_locked) ${sql.raw([...toAnalyze].join())}`
+    await database.atLowPriority(() => database.asOwner((tx) => tx.run(analyze))).catch(logError)
   }
   for (const effect of effects) effect(services)
   return result
@@ -73,5 +75,7 @@ export function withCaller<Result>(
 ): Promise<Result> {
   const at = services.clock().toISOString()
   const change = mode === "write" ? { kind: actor.kind, actorId: actor.id, action, at } : undefined
-  return withAgency(services, agency, mode, (ctx) => work({ ...ctx, actor }), change)
+  // Hundreds of agents can arrive at once, and a manager must not wait behind them all.
+  const options = { change, lowPriority: actor.kind === "agent" }
+  return withAgency(services, agency, mode, (ctx) => work({ ...ctx, actor }), options)
 }

@@ -2,6 +2,7 @@ import { Problem } from "@field-agency/core"
 import pg from "pg"
 
 import type { ChangeNote } from "./column-types"
+import { lowPriorityOn, type LowPriority } from "./low-priority"
 import { hasTooManyPlans, prepared } from "./plans"
 import { compile, toObjects, type Query } from "./query-builder"
 
@@ -43,11 +44,14 @@ function queriesOn(send: (query: Query<unknown>) => Promise<pg.QueryArrayResult>
 export class Database {
   /** How many statements transactions have sent, for tests and benchmarks that count them. */
   statements = 0
+  readonly atLowPriority: LowPriority
 
   constructor(
     private readonly connection: Connection,
     private readonly requestRole: string,
-  ) {}
+  ) {
+    this.atLowPriority = lowPriorityOn(connection.pool)
+  }
 
   /**
    * Runs as the request role, which row-level security limits to this agency's rows. A trigger
