@@ -185,6 +185,8 @@ describe("assigning", () => {
 
     expect(await manager.programs.remind({ id: program.id })).toEqual({ sent: 1, skipped: 0 })
     expect(await manager.programs.remind({ id: program.id })).toEqual({ sent: 0, skipped: 1 })
+    world.advance({ days: 1 })
+    expect(await manager.programs.remind({ id: program.id })).toEqual({ sent: 1, skipped: 0 })
   })
 })
 

@@ -53,6 +53,7 @@ export async function fillEveryTable(url) {
   ])
   const [{ id: moduleId, quiz }] = program.modules
   const { id } = await assignTo(manager, program, agent)
+  await manager.programs.remind({ id: program.id })
   await agent.companion.completeModule({
     id,
     moduleId,

@@ -47,8 +47,10 @@ export async function addAgents(
 ): Promise<string[]> {
   await takeAdvisoryLock(ctx, "agents")
   await checkAgentLimit(ctx, people.length)
-  const rows = people.map((person) => ({
-    id: person.id ?? randomUUID(),
+  // Sorted, so that the indexes that hold them are written from end to end instead of all over.
+  const newIds = people.map(() => randomUUID()).sort()
+  const rows = people.map((person, at) => ({
+    id: person.id ?? newIds[at]!,
     ...eachAgentField((field) => person[field] ?? ""),
     search: agentSearchText(person),
     createdAt: ctx.now,

@@ -1,4 +1,4 @@
-import { addDays, ASSIGNABLE_STATUSES, PERIODS } from "@field-agency/core"
+import { addDays, ASSIGNABLE_STATUSES, PERIODS, type Assignment } from "@field-agency/core"
 import { sql, type Expression } from "kysely"
 
 import { allOf, anyOf, arrayOf, db, expressionsOn, scalar, type Condition } from "#database"
@@ -22,29 +22,61 @@ const REMINDABLE = allOf(
   sql`${AGENT.select("a.status")} = any(${arrayOf("text", ASSIGNABLE_STATUSES)})`,
 )
 
-/** Stores the reminder on each unfinished assignment and queues its notice. */
-async function remindWhere(
-  ctx: AgencyContext,
-  columns: { remindedAt?: Date; warned?: Expression<Warning> },
-  where: Condition,
-): Promise<{ agentId: string; title: string }[]> {
-  const update = db.updateTable("assignments as s").set(columns).where(allOf(where, REMINDABLE))
-  const title = scalar(PROGRAM.select("p.title")).as("title")
-  const unfinished = await ctx.rows(update.returning(["agentId", "programId", "dueDate", title]))
-  await notifyAgents(
+/** What a reminder's notice needs to know of its assignment. */
+const DETAILS = [
+  "s.agentId",
+  "s.programId",
+  "s.dueDate",
+  scalar(PROGRAM.select("p.title")).as("title"),
+] as const
+
+type Unfinished = Pick<Assignment, "agentId" | "programId" | "dueDate"> & { title: string }
+
+const queueReminders = (ctx: AgencyContext, assignments: Unfinished[]): Promise<void> =>
+  notifyAgents(
     ctx,
-    unfinished.map(({ agentId, programId, title, dueDate }) => ({
+    assignments.map(({ agentId, programId, title, dueDate }) => ({
       agentId,
       ...wording.unfinished({ id: programId, title }, dueDate, ctx.today),
     })),
   )
-  return unfinished
-}
 
 /** A manager's reminder, at most one a day for an assignment. Returns who was reminded. */
 export async function remind(ctx: RequestContext, where: Condition): Promise<string[]> {
-  const notRecently = notInLastDay(eb.ref("s.remindedAt"), ctx.now)
-  const reminded = await remindWhere(ctx, { remindedAt: ctx.now }, allOf(where, notRecently))
+  const reminded = await ctx.rows(
+    db
+      .with("wanted", (db) =>
+        db
+          .selectFrom("assignments as s")
+          .select(["s.id", ...DETAILS])
+          .where(allOf(where, REMINDABLE)),
+      )
+      .with("stored", (db) =>
+        db
+          .insertInto("reminders")
+          .columns(["assignmentId", "at"])
+          .expression(
+            db
+              .selectFrom("wanted")
+              .select(["id", sql.val(ctx.now).as("at")])
+              .orderBy("id"),
+          )
+          .onConflict((conflict) =>
+            conflict
+              .columns(["agencyId", "assignmentId"])
+              .doUpdateSet({ at: ctx.now })
+              .where(({ ref }) => notInLastDay(ref("reminders.at"), ctx.now)),
+          )
+          .returning("assignmentId"),
+      )
+      .selectFrom("wanted")
+      .selectAll()
+      // `is true` has the ids hashed once. As a join, a low estimate would compare every pair.
+      .where((eb) =>
+        eb(eb.parens("id", "in", eb.selectFrom("stored").select("assignmentId")), "is", true),
+      ),
+  )
+  await queueReminders(ctx, reminded)
   for (const title of new Set(reminded.map(({ title }) => title))) {
     const agentIds = reminded.filter((one) => one.title === title).map(({ agentId }) => agentId)
     await addHistory(ctx, agentIds, "program.reminded", { subject: title })
@@ -64,5 +96,8 @@ export async function remindOfDueDates(ctx: AgencyContext, atMost: number): Prom
     .where("s.assignedAt", "<=", afterDays(ctx.now, -1 / 24).toISOString())
     .where(REMINDABLE)
   const batch = anyOf(due.limit(atMost).forNoKeyUpdate().skipLocked())
-  return (await remindWhere(ctx, { warned }, eb("s.id", "=", batch))).length
+  const update = db.updateTable("assignments as s").set({ warned }).where("s.id", "=", batch)
+  const reminded = await ctx.rows(update.returning(DETAILS))
+  await queueReminders(ctx, reminded)
+  return reminded.length
 }

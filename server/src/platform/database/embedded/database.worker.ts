@@ -79,6 +79,9 @@ const settings = [
   // -F turns syncing off, and this build's fdatasync does nothing.
   "fsync=on",
   "wal_sync_method=fsync",
+  // A write for a whole agency fills several log files, which need not be filled with zeros first.
+  "wal_init_zero=off",
+  "wal_buffers=16MB",
   "work_mem=16MB",
   // Everyone waits while a table is analysed, so its sample is a quarter of the usual.
   "default_statistics_target=25",
