@@ -1,5 +1,5 @@
 import { addDays, ASSIGNABLE_STATUSES, PERIODS, type Assignment } from "@field-agency/core"
-import { sql, type Expression } from "kysely"
+import { sql } from "kysely"
 
 import { allOf, anyOf, arrayOf, db, expressionsOn, scalar, type Condition } from "#database"
 import { notifyAgents, wording } from "#notices"
