@@ -51,8 +51,12 @@ test("the copy that opens offline follows the server to a new release", async ({
     for (const name of await caches.keys()) await caches.delete(name)
     await (await caches.open("shell earlier")).put("/app/", new Response("An earlier release"))
   })
-  await page.reload()
+  // The copy is made once the screens have loaded, here while another script is still on its way.
+  const otherScript = new Promise((resolve) => context.route(/\/parse-/, resolve, { times: 1 }))
+  await context.route(/\/screens-/, (route) => otherScript.then(() => route.continue()))
+  await page.reload({ waitUntil: "commit" })
   await expect.poll(keptPage).toContain("<script")
+  await (await otherScript).continue()
 
   await context.setOffline(true)
   await page.reload()

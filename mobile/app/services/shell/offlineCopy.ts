@@ -5,7 +5,8 @@ import { config } from "@/config"
 const base = `${location.origin}${config.webBase}/`
 
 async function save(): Promise<void> {
-  const script = document.querySelector<HTMLScriptElement>("script[src]")!
+  // Scripts that load later are in the head while they do.
+  const script = document.querySelector<HTMLScriptElement>("body > script[src]")!
   const release = `shell ${script.src}`
   const cache = await caches.open(release)
   const add = async (url: string): Promise<void> => {
