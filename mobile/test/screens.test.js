@@ -65,6 +65,8 @@ test("every screen draws the sample agency in one round trip, and in none the ne
   const api = heldApi(server.address, owner.token)
   await launchAs(server, owner, { services: { api } })
   await settled()
+  // Otherwise a copy that grows old while its screen opens is refreshed, which looks like a late read.
+  cache().setQueryDefaults([], { staleTime: Infinity })
 
   async function open(link, name) {
     const release = api.hold()
