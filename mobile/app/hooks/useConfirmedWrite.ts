@@ -1,5 +1,7 @@
 import type { Endpoint } from "@field-agency/core"
 
+import { refusalOf } from "@/services/api"
+
 import { type Confirmation, useDialogs } from "./useDialogs"
 import { useWrite, type WriteArgs, type WriteButton, type WriteOptions } from "./useWrite"
 
@@ -27,8 +29,7 @@ export function useConfirmedWrite<E extends Endpoint>(
   async function run(...args: WriteArgs<E>): Promise<void> {
     if (!options.skipConfirm && !(await dialogs.confirm({ destructive: true, ...options }))) return
     const outcome = await write.run(...args)
-    if (!outcome.ok && outcome.failure.kind === "refused" && outcome.failure.code === "stale")
-      options.onStale?.()
+    if (refusalOf(outcome)?.code === "stale") options.onStale?.()
   }
   return {
     label,

@@ -6,7 +6,7 @@ import { useDialogs, useOutbox, useToast } from "@/hooks"
 import { t } from "@/i18n"
 import { type Content, ProgramDraft, useDevice } from "@/models"
 import { useAppNavigation } from "@/navigators"
-import { describeFailure, type Result } from "@/services/api"
+import { describeFailure, refusalOf, type Result } from "@/services/api"
 import { withoutIds } from "@/services/outbox/corrections"
 import { bodyOf, type Edit, type Fields, recordIdOf } from "@/services/outbox/edits"
 
@@ -40,7 +40,7 @@ export function useRecoveryAction(edit: Edit): RecoveryAction | undefined {
 
   async function retry(changes?: Fields): Promise<void> {
     const result = await resend(changes)
-    if (result.ok || (result.failure.kind === "refused" && result.failure.code === "stale")) return
+    if (result.ok || refusalOf(result)?.code === "stale") return
     toast(describeFailure(result.failure), { failed: true })
   }
 

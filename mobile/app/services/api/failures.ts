@@ -1,3 +1,5 @@
+import type { ProblemBody } from "@field-agency/core"
+
 import { t } from "@/i18n"
 
 import type { Failure, Result } from "./types"
@@ -25,3 +27,6 @@ export function isTransient(failure: Failure): boolean {
 
 export const isRefusal = (failure: Failure | null | undefined, ...statuses: number[]): boolean =>
   failure?.kind === "refused" && statuses.includes(failure.status)
+
+export const refusalOf = (result: Result<unknown> | { ok: true }): ProblemBody | undefined =>
+  !result.ok && result.failure.kind === "refused" ? result.failure : undefined

@@ -1,6 +1,6 @@
 import { api, type Endpoint, type ProblemBody } from "@field-agency/core"
 
-import type { AnyInput, Result } from "@/services/api"
+import { type AnyInput, refusalOf, type Result } from "@/services/api"
 import { areaOf } from "@/services/cache/keys"
 
 import { type Conflict, findConflicts } from "./conflicts"
@@ -20,9 +20,6 @@ export interface Delivery {
   /** The refusal that it was merged past, which says who had changed the record. */
   mergedPast?: ProblemBody
 }
-
-export const refusalOf = (result: Result<unknown>): ProblemBody | undefined =>
-  !result.ok && result.failure.kind === "refused" ? result.failure : undefined
 
 const readerOf = (write: Endpoint): Endpoint =>
   Object.values<Endpoint>(api[areaOf(write)]).find(

@@ -1,6 +1,6 @@
 import { api, type Endpoint, type ProblemBody } from "@field-agency/core"
 
-import { type ApiClient, callAny, type Failure, type Result } from "@/services/api"
+import { type ApiClient, callAny, type Failure, refusalOf, type Result } from "@/services/api"
 import { createMutex, succeeds, within } from "@/utils/async"
 
 import {
@@ -14,7 +14,7 @@ import {
   versionBumpOf,
   type WriteRequest,
 } from "./edits"
-import { type Delivery, refusalOf, type Send, sendMerging } from "./merge"
+import { type Delivery, type Send, sendMerging } from "./merge"
 import type { Queue } from "./queue"
 
 interface Owner {
