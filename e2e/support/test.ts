@@ -11,8 +11,11 @@ export { expect }
 
 /** Runs in the page. NetInfo waits for this event, which Chrome fires and its headless shell does not. */
 function reportConnectionChanges() {
-  for (const name of ["online", "offline"])
-    addEventListener(name, () => navigator.connection.dispatchEvent(new Event("change")))
+  const report = () => navigator.connection.dispatchEvent(new Event("change"))
+  // `setOffline` tells the page a moment before its requests begin to fail.
+  const reportOnceCut = () => navigator.onLine || fetch("/health").then(reportOnceCut, report)
+  addEventListener("online", report)
+  addEventListener("offline", reportOnceCut)
 }
 
 export const test = base.extend({
