@@ -63,7 +63,8 @@ test("every screen draws the sample agency in one round trip, and in none the ne
   const owner = await server.sampleOwner()
   const samples = await samplesOf(owner)
   const api = heldApi(server.address, owner.token)
-  await launchAs(server, owner, { services: { api } })
+  // The real socket refreshes everything whenever it happens to open.
+  await launchAs(server, owner, { services: { api, socket: scriptedSocket() } })
   await settled()
   // Otherwise a copy that grows old while its screen opens is refreshed, which looks like a late read.
   cache().setQueryDefaults([], { staleTime: Infinity })
