@@ -58,7 +58,9 @@ async function settled() {
   } while (client.isFetching() > 0)
 }
 
-test("every screen draws the sample agency in one round trip, and in none the next time", async () => {
+const TABS = [...new Set(ALL_SCREENS.map(({ tab }) => tab))]
+
+test.each(TABS)("every screen of %s draws in one round trip, and then in none", async (tab) => {
   const complaints = ["error", "warn"].map((level) => jest.spyOn(console, level))
   const owner = await server.sampleOwner()
   const samples = await samplesOf(owner)
@@ -79,7 +81,7 @@ test("every screen draws the sample agency in one round trip, and in none the ne
     return { waiting, late }
   }
 
-  for (const { name, path, tab } of ALL_SCREENS) {
+  for (const { name, path } of ALL_SCREENS.filter((one) => one.tab === tab)) {
     const leave = () => name === tab || act(async () => focused(name).props.navigation.goBack())
     const links = linksTo({ name, path }, samples)
     for (const link of links) {
