@@ -166,6 +166,17 @@ test("all who match a search are exported, grouped, assigned a program and invit
     .toEqual(["Josefa Lind"])
 })
 
+test("saving opens the agent and their link while it is unknown whether mail goes out", async ({
+  page,
+  manager,
+}) => {
+  await page.route("/mail", (route) => route.fulfill({ status: 500 }))
+  await openAs(page, manager, "agents/new")
+  await fill(page, { Name: "Asha Rao", "E-mail": person().email, Phone: "0712000123" })
+  await tap(page, "Save")
+  await expect(button(page, "Approve")).toBeDisabled()
+})
+
 test("with a mail server, saving returns to the list, and an invitation can be sent again", async ({
   page,
   manager,
@@ -175,7 +186,7 @@ test("with a mail server, saving returns to the list, and an invitation can be s
     route.fulfill({ json: { ...(await (await route.fetch()).json()), state: "sending" } }),
   )
   const { email } = person()
-  await openAs(page, manager, "agents/new")
+  await Promise.all([page.waitForResponse("/mail"), openAs(page, manager, "agents/new")])
   await fill(page, { Name: "Asha Rao", "E-mail": email, Phone: "0712000123" })
   await tap(page, "Save")
   await expect(page).toHaveURL("/app/agents")

@@ -4,8 +4,8 @@ import { type ReactElement, useState } from "react"
 import { Button, FormScreen, Section } from "@/components"
 import {
   useLatest,
+  useMailStatus,
   useMe,
-  useNoMailServer,
   useRead,
   useRefersToUnsent,
   useSchemaForm,
@@ -22,8 +22,9 @@ const BLANK = eachAgentField(() => "")
 
 export function AddAgentScreen({ navigation }: ScreenProps<"AddAgent">): ReactElement {
   const toast = useToast()
-  // Save may be tapped before the mail status has loaded.
-  const noMailServer = useLatest(useNoMailServer())
+  const mail = useMailStatus()
+  // A save can end before the mail status has loaded, and the link may need passing on by hand.
+  const showsLink = useLatest(!mail || mail.state === "no_server")
   const form = useSchemaForm(agentFieldsIn(useMe().agency.country), BLANK)
   const create = useWrite(api.agents.create, { form })
   const [lastId, setLastId] = useState<string>()
@@ -37,13 +38,13 @@ export function AddAgentScreen({ navigation }: ScreenProps<"AddAgent">): ReactEl
         setLastId(id)
         form.reset(BLANK)
         // With no mail, the link is the next thing to deal with, and the keyboard would hide it.
-        if (!noMailServer()) setTimeout(() => form.setFocus("name"))
+        if (!showsLink()) setTimeout(() => form.setFocus("name"))
         return
       }
       if (agent) toast(t("agents.added", { name: agent.name }))
       else toast(t("outbox.queued"), { icon: "time-outline" })
       form.release()
-      if (noMailServer()) navigation.replace("Agent", { id })
+      if (showsLink()) navigation.replace("Agent", { id })
       else navigation.goBack()
     })
 
