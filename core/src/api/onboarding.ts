@@ -1,8 +1,7 @@
 import * as z from "zod"
 
 import * as s from "../schemas/agents"
-import { pageOf, Versioned, VersionQuery } from "../schemas/common"
-import * as d from "../schemas/documents"
+import { Versioned, VersionQuery } from "../schemas/common"
 import * as g from "../schemas/groups"
 import { HistoryEntry } from "../schemas/history"
 import { creation, deletion, manager, paged } from "./endpoint"
@@ -57,18 +56,6 @@ export const agents = {
   history: manager("GET /agents/:id/history", "Who did what, newest first", paged(HistoryEntry)),
 }
 
-export const roster = {
-  import: manager("POST /agents/import", "Add agents from a CSV or xlsx file", {
-    query: s.ImportOptions,
-    upload: true,
-    answer: s.ImportReport,
-  }),
-  export: manager("GET /agents/export", "The matching agents as CSV", {
-    query: s.AgentFilter,
-    download: "text/csv",
-  }),
-}
-
 export const invitations = {
   create: manager(
     "POST /agents/:id/invitation",
@@ -100,53 +87,6 @@ export const onboarding = {
     "POST /onboarding/nudges",
     "Remind the picked agents whose move it is, at most once a day",
     { body: s.Audience, answer: s.Outreach },
-  ),
-}
-
-const DocumentWithAgent = d.AgentDocument.extend({ agent: s.AgentDetail })
-
-export const documents = {
-  list: manager(
-    "GET /agents/:id/documents",
-    "An agent's current documents",
-    paged(d.AgentDocument),
-  ),
-  create: manager(
-    "POST /agents/:id/documents",
-    "Add or replace a document on the agent's behalf",
-    creation(d.NewDocument, DocumentWithAgent),
-  ),
-  review: manager(
-    "POST /agents/:id/documents/:documentId/review",
-    "Accept a document or send it back; `version` is the agent's",
-    {
-      body: d.DocumentReview,
-      answer: DocumentWithAgent,
-    },
-  ),
-}
-
-export const checklist = {
-  list: manager(
-    "GET /document-requirements",
-    "The documents that the agency asks for",
-    paged(d.Requirement),
-  ),
-  get: manager("GET /document-requirements/:id", "One checklist entry", { answer: d.Requirement }),
-  create: manager(
-    "POST /document-requirements",
-    "Ask for a document",
-    creation(d.NewRequirement, d.Requirement),
-  ),
-  update: manager("PATCH /document-requirements/:id", "Edit a checklist entry", {
-    body: d.RequirementChange,
-    answer: d.Requirement,
-  }),
-  remove: manager("DELETE /document-requirements/:id", "Stop asking for a document", deletion),
-  addStarter: manager(
-    "POST /document-requirements/starter",
-    "Add the starter set, leaving what is there",
-    { answer: pageOf(d.Requirement) },
   ),
 }
 

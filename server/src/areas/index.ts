@@ -2,6 +2,7 @@ import type { api } from "@field-agency/core"
 
 import type { Router } from "#platform"
 import { serveAccounts } from "./accounts/routes"
+import { serveChecklist, serveDocuments } from "./agents/document-routes"
 import { serveAgents } from "./agents/routes"
 import { serveCompanion } from "./companion/routes"
 import { serveDashboard } from "./dashboard/routes"
@@ -30,8 +31,8 @@ const SERVED_BY: Record<Exclude<keyof typeof api, "server">, Serve> = {
   roster: serveAgents,
   invitations: serveAgents,
   onboarding: serveAgents,
-  documents: serveAgents,
-  checklist: serveAgents,
+  documents: serveDocuments,
+  checklist: serveChecklist,
   groups: serveGroups,
   programs: servePrograms,
   assignments: servePrograms,

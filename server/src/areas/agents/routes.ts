@@ -1,21 +1,13 @@
-import {
-  agentFieldsIn,
-  api,
-  LIMITS,
-  type AgentDetail,
-  type AgentDocument,
-  type ImportReport,
-} from "@field-agency/core"
+import { agentFieldsIn, api, LIMITS, type ImportReport } from "@field-agency/core"
 
-import { csvDownload, memoize, parse, type RequestContext, type Router } from "#platform"
-import { deleteRecord, lockRecord, lockRecords, requireIds, takeAdvisoryLock } from "#records"
+import { csvDownload, memoize, parse, type Router } from "#platform"
+import { lockRecord, lockRecords, requireIds, takeAdvisoryLock } from "#records"
 import { resolveAudience } from "../../shared/agent-filters"
 import { readSmallFile } from "../../shared/files/receive"
 import { addHistory, listHistory } from "../../shared/history"
 import { releaseFromPayouts } from "../payouts/actions"
-import { addRequirement, addStarterSet, editRequirement } from "./actions/checklist"
 import { approve, deactivate, reactivate, reject, submit } from "./actions/decisions"
-import { acceptRenewals, addDocument, reviewDocument } from "./actions/documents"
+import { acceptRenewals } from "./actions/documents"
 import { createLink, invite, revokeAccess } from "./actions/invitations"
 import { nudge } from "./actions/nudge"
 import {
@@ -27,7 +19,6 @@ import {
   skipKnown,
 } from "./actions/roster"
 import { countAgents, listAgents, lockAgent, readAgent, summariseStages } from "./queries/agents"
-import { listChecklist, listCurrentDocuments, readRequirement } from "./queries/documents"
 import { readRoster } from "./queries/export"
 
 /** Building a schema is slow, so each country's is cached. */
@@ -116,31 +107,6 @@ function serveInvitations(router: Router): void {
   })
 }
 
-async function documentWithAgent(
-  ctx: RequestContext,
-  agentId: string,
-  documentId: string,
-): Promise<AgentDocument & { agent: AgentDetail }> {
-  const agent = await readAgent(ctx, agentId)
-  return { ...agent.documents.find(({ id }) => id === documentId)!, agent }
-}
-
-function serveDocuments(router: Router): void {
-  router.serve(api.documents.list, async (ctx, { params: { id }, query }) => {
-    await requireIds(ctx, "agents", [id])
-    return listCurrentDocuments(ctx, id, query)
-  })
-
-  router.serve(api.documents.create, async (ctx, { params: { id }, body }) =>
-    documentWithAgent(ctx, id, await addDocument(ctx, await lockAgent(ctx, id), body)),
-  )
-
-  router.serve(api.documents.review, async (ctx, { params: { id, documentId }, body }) => {
-    await reviewDocument(ctx, await lockAgent(ctx, id, body.version), documentId, body)
-    return documentWithAgent(ctx, id, documentId)
-  })
-}
-
 function serveSpreadsheets(router: Router): void {
   router.serve(api.roster.export, async (ctx, { query, reply }) =>
     csvDownload(reply, `agents-${ctx.today}.csv`, await readRoster(ctx, query)),
@@ -162,34 +128,9 @@ function serveSpreadsheets(router: Router): void {
   })
 }
 
-function serveChecklist(router: Router): void {
-  router.serve(api.checklist.list, (ctx, { query }) => listChecklist(ctx, query))
-  router.serve(api.checklist.get, (ctx, { params }) => readRequirement(ctx, params.id))
-  router.serve(api.checklist.create, async (ctx, { body }) =>
-    readRequirement(ctx, await addRequirement(ctx, body)),
-  )
-
-  router.serve(api.checklist.addStarter, async (ctx) => {
-    await addStarterSet(ctx)
-    return listChecklist(ctx, { limit: LIMITS.documentKinds })
-  })
-
-  router.serve(api.checklist.update, async (ctx, { params: { id }, body }) => {
-    await editRequirement(ctx, id, body)
-    return readRequirement(ctx, id)
-  })
-
-  router.serve(api.checklist.remove, async (ctx, { params: { id }, query }) => {
-    await deleteRecord(ctx, "document_requirements", id, query.version)
-    ctx.publish({ type: "checklist.changed" })
-  })
-}
-
 export function serveAgents(router: Router): void {
   serveRoster(router)
   serveSpreadsheets(router)
-  serveChecklist(router)
   serveDecisions(router)
   serveInvitations(router)
-  serveDocuments(router)
 }
