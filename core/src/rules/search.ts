@@ -21,8 +21,12 @@ export function foldText(text: string): string {
     .replace(/[øłđıßæœς’]/g, (letter) => UNACCENTED[letter] ?? letter)
 }
 
-export const agentSearchText = ({ name, email, phone }: Partial<AgentFields>): string =>
-  foldText(`${name} ${email} ${phone}`)
+/** A search for "24-017" is read as a number, so a code is also kept as its digits alone. */
+export function agentSearchText({ name, email, phone, code = "" }: Partial<AgentFields>): string {
+  const text = foldText(`${name} ${email} ${phone} ${code}`).trimEnd()
+  const digits = foldText(code).replace(/\D/g, "")
+  return text.includes(digits) ? text : `${text} ${digits}`
+}
 
 /** The pieces that a record must all contain. A typed phone number is one piece, less its leading 0. */
 export function searchTerms(query: string): string[] {

@@ -60,6 +60,7 @@ const FIELDS = {
   name: { label: "Name", rule: line(200, "Enter the agent's name.") },
   email: { label: "E-mail", rule: Email },
   phone: { label: "Phone", rule: line(50, "Enter a phone number.") },
+  code: { label: "Agent code", rule: line(50).optional() },
 }
 type Field = keyof typeof FIELDS
 export const AGENT_FIELDS = Object.keys(FIELDS) as Field[]

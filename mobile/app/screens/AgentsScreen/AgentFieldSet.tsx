@@ -27,6 +27,7 @@ export function AgentFieldSet({ form, onSubmit }: AgentFieldSetProps): ReactElem
         hint={country ? t("agents.phoneHint", { country }) : t("agents.phoneHintAbroad")}
         onSubmitEditing={() => onSubmit()}
       />
+      <TextField {...field("code")} onSubmitEditing={() => onSubmit()} />
     </Column>
   )
 }

@@ -6,6 +6,7 @@ import { isDenied } from "../system/folder-access"
 
 const DUPLICATES: Record<string, [field: string, message: string]> = {
   agents_email_once: ["email", "Another agent already has this e-mail address."],
+  agents_code_once: ["code", "Another agent already has this code."],
   groups_name_once: ["name", "Another group already has this name."],
   requirements_kind_once: ["kind", "The checklist already has this document."],
   members_one_agency: ["name", "You already belong to an agency."],

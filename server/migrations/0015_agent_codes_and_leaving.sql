@@ -1,0 +1,13 @@
+-- The collation lets lower() know letters beyond ASCII. An agency with no codes has an empty index.
+alter table agents add code text collate "und-x-icu" not null default '';
+create unique index agents_code_once on agents (agency_id, lower(code)) where code <> '';
+
+-- Kept while an agent is inactive. The last is the place in the review queue that they return to.
+alter table agents
+  add leaving_reason text,
+  add last_day date,
+  add previous_queued_at timestamptz,
+  add check (status = 'inactive' or num_nonnulls(leaving_reason, last_day, previous_queued_at) = 0);
+
+-- Empty means everyone. A group that is named here cannot be deleted.
+alter table programs add group_ids uuid[] not null default '{}';
