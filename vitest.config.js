@@ -9,8 +9,11 @@ const SUITES = {
   package: "server/test/package/**",
 }
 
-export default defineConfig(({ mode }) => ({
-  test: {
+// This file crashes the servers that the others use, so it waits until they have ended.
+const OUTAGES = "server/test/faults/postgres.test.ts"
+
+export default defineConfig(({ mode }) => {
+  const suite = {
     include: SUITES[mode]
       ? [`${SUITES[mode]}/*.test.ts`]
       : ["core/test/**/*.test.ts", "server/test/**/*.test.ts"],
@@ -19,7 +22,6 @@ export default defineConfig(({ mode }) => ({
       ...(process.env.FAULTS === "quick" ? ["**/soak.test.ts"] : []),
       ...(SUITES[mode] ? [] : Object.values(SUITES)),
     ],
-    globalSetup: "server/test/support/set-up.ts",
     // Loading the server takes longer than most files' tests, so a worker does it once.
     isolate: mode === "faults",
     // The full fault suite measures the server, so it runs as it does for users.
@@ -32,5 +34,16 @@ export default defineConfig(({ mode }) => ({
     ...(mode === "faults" && { maxWorkers: 5 }),
     hookTimeout: mode === "faults" ? 600_000 : 120_000,
     expect: { poll: { timeout: 15_000 } },
-  },
-}))
+  }
+  const projects = [
+    { test: { ...suite, name: "faults", exclude: [...suite.exclude, OUTAGES] } },
+    { test: { ...suite, name: "outages", include: [OUTAGES], sequence: { groupOrder: 1 } } },
+  ]
+  return {
+    test: {
+      ...suite,
+      globalSetup: "server/test/support/set-up.ts",
+      ...(mode === "faults" && { projects }),
+    },
+  }
+})

@@ -1,4 +1,4 @@
-// One file, since its scenarios take the shared PostgreSQL and S3 servers away.
+// One file, which runs alone, since its scenarios take the shared PostgreSQL and S3 servers away.
 import { execFile } from "node:child_process"
 import { setTimeout as sleep } from "node:timers/promises"
 import { promisify } from "node:util"
