@@ -1,6 +1,6 @@
 /** The whole API, by area: `api.agents.approve`. */
 export * as api from "./api"
-export { pathOf } from "./api/endpoint"
+export { answersBytes, pathOf } from "./api/endpoint"
 export type { Access, AnswerOf, Checked, Endpoint, ParamsOf, Sent } from "./api/endpoint"
 export * from "./events"
 export * from "./limits"

@@ -274,7 +274,7 @@ test("Open with asks Android for a viewer, and iOS for its share sheet", async (
 })
 
 test("saved text keeps its byte-order mark, and its name cannot leave the folder", async () => {
-  await files.saveText("../Q1/agents.csv", "text/csv", "\ufeffName\r\nआशा")
+  await files.save("../Q1/agents.csv", "text/csv", "\ufeffName\r\nआशा")
   expect(shared.uri).toBe("file:///cache/outgoing/.._Q1_agents.csv")
   expect(shared.bytes.toString("hex")).toMatch(/^efbbbf4e/)
   expect(shared.bytes.toString()).toContain("आशा")

@@ -59,9 +59,18 @@ type ParamNames<Path> = Path extends `${string}:${infer Rest}`
 export type ParamsOf<E extends Endpoint> = Record<ParamNames<E["path"]>, string>
 export type AnswerOf<E extends Endpoint> = E extends { answer: infer Schema }
   ? z.output<Schema>
-  : E extends { download: string }
+  : E extends { download: `text/${string}` }
     ? string
-    : void
+    : E extends { download: string }
+      ? Uint8Array<ArrayBuffer>
+      : void
+
+/** A workbook's media type, for `download`. */
+export const XLSX = "application/vnd.openxmlformats-officedocument.spreadsheetml.sheet"
+
+/** Whether an endpoint's document is bytes, as a workbook is, and not text. */
+export const answersBytes = ({ download }: Endpoint): boolean =>
+  !!download && !download.startsWith("text/")
 
 /** A part of a request as the caller gives it. */
 export type Sent<E, Part extends "query" | "body"> =

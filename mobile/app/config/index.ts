@@ -3,6 +3,8 @@ export const config = {
   webBase: "/app",
   linkPrefix: "fieldagency://",
   requestTimeoutMs: 20_000,
+  /** A large agency's workbook takes seconds to write, and is megabytes long. */
+  workbookTimeoutMs: 600_000,
   /** How long Save waits for the server before it reports the edit as queued. */
   saveTimeoutMs: 5000,
   searchDelayMs: 250,

@@ -21,16 +21,19 @@ export function useDownload<E extends Endpoint & { download: string }>(endpoint:
   const { api, files } = useServices()
   const { run, pending } = useExternalAction()
 
-  async function fetchText(input?: AnyInput): Promise<string> {
-    const text = dataOrThrow(await callAny<string>(api, endpoint, input))
-    const unmarked = endpoint.download === "text/csv" && !text.startsWith(BYTE_ORDER_MARK)
-    return unmarked ? BYTE_ORDER_MARK + text : text
+  const fetchDocument = async <Content>(input: unknown): Promise<Content> =>
+    dataOrThrow(await callAny<Content>(api, endpoint, input as AnyInput))
+
+  async function save(name: string, input: unknown): Promise<void> {
+    const content = await fetchDocument<string | Uint8Array<ArrayBuffer>>(input)
+    const isCsv = typeof content === "string" && endpoint.download === "text/csv"
+    const unmarked = isCsv && !content.startsWith(BYTE_ORDER_MARK)
+    await files.save(name, endpoint.download, unmarked ? BYTE_ORDER_MARK + content : content)
   }
 
   return {
-    save: (name, ...[input]) =>
-      run(async () => files.saveText(name, endpoint.download, await fetchText(input as AnyInput))),
-    print: (...[input]) => run(async () => files.print(await fetchText(input as AnyInput))),
+    save: (name, ...[input]) => run(() => save(name, input)),
+    print: (...[input]) => run(async () => files.print(await fetchDocument(input))),
     pending,
   }
 }

@@ -43,12 +43,12 @@ export function heldApi(address: string, token: string) {
 /** Files by name. What the app saves is kept here, and the picker gives the latest. */
 export function filesOnDevice(): Files & { kept: Map<string, Blob> } {
   const kept = new Map<string, Blob>()
-  const saveText: Files["saveText"] = async (name, type, text) =>
-    void kept.set(name, new Blob([text], { type }))
+  const save: Files["save"] = async (name, type, content) =>
+    void kept.set(name, new Blob([content], { type }))
   return {
     kept,
-    saveText,
-    print: (html) => saveText("printed.html", "text/html", html),
+    save,
+    print: (html) => save("printed.html", "text/html", html),
     openWith: async ({ name, url }) => void kept.set(name, await (await fetch(url)).blob()),
     hasCamera: false,
     shrinkPhoto: () => Promise.reject(new Error("This stand-in decodes nothing.")),

@@ -1,4 +1,11 @@
-import { Id, LastChange, PROBLEMS, type Access, type Endpoint } from "@field-agency/core"
+import {
+  answersBytes,
+  Id,
+  LastChange,
+  PROBLEMS,
+  type Access,
+  type Endpoint,
+} from "@field-agency/core"
 import * as z from "zod"
 
 import { OPERATION_IDS } from "#platform"
@@ -67,10 +74,12 @@ function requestBody({ body, upload }: Endpoint): object | undefined {
   )
 }
 
-function responses({ answer, download, status }: Endpoint): object {
+function responses(endpoint: Endpoint): object {
+  const { answer, download, status } = endpoint
+  const format = answersBytes(endpoint) ? "binary" : undefined
   const content = answer
     ? { "application/json": { schema: describe(answer, "output") } }
-    : download && { [download]: { schema: { type: "string" } } }
+    : download && { [download]: { schema: { type: "string", format } } }
   return {
     [content ? (status ?? 200) : 204]: { description: "Done", content },
     default: { $ref: "#/components/responses/Problem" },

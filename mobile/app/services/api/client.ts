@@ -1,4 +1,4 @@
-import { type Endpoint, pathOf, type ProblemBody, PROBLEMS } from "@field-agency/core"
+import { answersBytes, type Endpoint, pathOf, type ProblemBody, PROBLEMS } from "@field-agency/core"
 import { create } from "apisauce"
 
 import { config } from "@/config"
@@ -7,7 +7,8 @@ import type { AnyInput, ApiClient, CallOptions, PreparedCall, Result, Session } 
 
 function parsed(body: unknown): unknown {
   try {
-    return typeof body === "string" ? JSON.parse(body) : body
+    const text = body instanceof Uint8Array ? new TextDecoder().decode(body) : body
+    return typeof text === "string" ? JSON.parse(text) : text
   } catch {
     return null
   }
@@ -69,16 +70,19 @@ export function createApiClient(session: Session, timeout = config.requestTimeou
     options: CallOptions = {},
   ): Promise<Result<unknown>> {
     const { url, headers, read } = prepare(endpoint, input, options)
-    const response = await http.any({
+    const bytes = answersBytes(endpoint)
+    const response = await http.any<ArrayBuffer>({
       url,
       method: endpoint.method,
       // Without a body, axios would still declare a type, which the server refuses.
       headers: { ...headers, "Content-Type": endpoint.body ? "application/json" : false },
       data: endpoint.body ? (input.body ?? {}) : undefined,
-      responseType: "text",
+      responseType: bytes ? "arraybuffer" : "text",
+      timeout: bytes ? config.workbookTimeoutMs : timeout,
       signal: options.signal,
     })
-    if (response.status) return read(response.status, response.data)
+    const { status, data } = response
+    if (status) return read(status, bytes && data ? new Uint8Array(data) : data)
     const kind = response.problem === "TIMEOUT_ERROR" ? "timeout" : "unreachable"
     return { ok: false, failure: { kind } }
   }

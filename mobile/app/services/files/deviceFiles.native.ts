@@ -63,9 +63,9 @@ export const deviceFiles: DeviceFiles = {
     }
   },
 
-  saveText: (name, mimeType, text) =>
+  save: (name, mimeType, content) =>
     withOutgoingCopy(name, async (copy) => {
-      copy.write(new TextEncoder().encode(text))
+      copy.write(typeof content === "string" ? new TextEncoder().encode(content) : content)
       await shareAsync(copy.uri, { mimeType, dialogTitle: name })
     }),
 

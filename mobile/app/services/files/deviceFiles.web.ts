@@ -30,8 +30,8 @@ export const deviceFiles: DeviceFiles = {
       request.send(form)
     }),
 
-  async saveText(name, type, text) {
-    const url = URL.createObjectURL(new Blob([text], { type }))
+  async save(name, type, content) {
+    const url = URL.createObjectURL(new Blob([content], { type }))
     download(url, name)
     // Safari reads the address only once the user has agreed to the download.
     setTimeout(() => URL.revokeObjectURL(url), 60_000)

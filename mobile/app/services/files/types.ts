@@ -28,7 +28,7 @@ export interface DeviceFiles {
   /** Posts the multipart field `file`. Resolves with any HTTP answer, and rejects if none came. */
   send(file: PickedFile, transfer: Transfer): Promise<{ status: number; body: string }>
   /** A download in a browser; the share sheet, which also saves, on a phone. */
-  saveText(name: string, mimeType: string, text: string): Promise<void>
+  save(name: string, mimeType: string, content: string | Uint8Array<ArrayBuffer>): Promise<void>
   /** Hands the file to another app. */
   openWith(file: SignedFile): Promise<void>
   print(html: string): Promise<void>

@@ -1,4 +1,5 @@
 import {
+  answersBytes,
   api,
   Id,
   Problem,
@@ -128,7 +129,7 @@ export class Router {
           transact,
         } as Call<E>)
 
-        if (download) reply.type(`${download}; charset=utf-8`)
+        if (download) reply.type(answersBytes(endpoint) ? download : `${download}; charset=utf-8`)
         else if (!answer) return reply.code(204).send()
         return reply.code(endpoint.status ?? 200).send(result)
       },

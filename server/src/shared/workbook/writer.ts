@@ -1,0 +1,128 @@
+// Writes an .xlsx file a batch of rows at a time, and keeps only the compressed bytes. Workbook
+// libraries hold every cell until the end, which an agency's 200,000 assignments do not allow.
+import { promisify } from "node:util"
+import { constants, crc32, deflateRaw, deflateRawSync } from "node:zlib"
+import { DAY_MS } from "@field-agency/core"
+import { Zip, type ZipInputFile } from "fflate"
+
+import { COLUMN_STYLE, HEADING_STYLE, packageParts, sheetEnd, sheetStart, xmlText } from "./package"
+
+export interface SheetColumn<Row> {
+  heading: string
+  /** In characters. */
+  width: number
+  /** A `day` is given as 2027-03-01, and a `time` as 2027-03-01 14:00. Both become real dates. */
+  format?: keyof typeof COLUMN_STYLE
+  /** A string is always text, however much it looks like a number or a formula. */
+  value(row: Row): string | number | null
+}
+
+const deflate = promisify(deflateRaw)
+/** Pieces that end on a flush can be joined into one stream, which an empty last block closes. */
+const PIECE = { finishFlush: constants.Z_SYNC_FLUSH, level: 3 }
+const LAST_BLOCK = deflateRawSync("")
+const DEFLATED = 8
+
+/** A file of the archive. It is compressed in Node's thread pool, one `append` at a time. */
+class Part implements ZipInputFile {
+  readonly compression = DEFLATED
+  size = 0
+  crc = 0
+  ondata?: ZipInputFile["ondata"]
+
+  constructor(readonly filename: string) {}
+
+  async append(xml: string): Promise<void> {
+    const bytes = Buffer.from(xml)
+    this.size += bytes.length
+    this.crc = crc32(bytes, this.crc)
+    this.ondata?.(null, await deflate(bytes, PIECE), false)
+  }
+
+  async end(xml: string): Promise<void> {
+    await this.append(xml)
+    this.ondata?.(null, LAST_BLOCK, true)
+  }
+}
+
+const EPOCH = Date.UTC(1899, 11, 30)
+/** Excel has no earlier dates, and counts a 29 February 1900 that never was. */
+const FIRST_DAY = "1900-03-01"
+
+const textCell = (text: string, style = ""): string =>
+  `<c t="inlineStr"${style}><is><t xml:space="preserve">${xmlText(text)}</t></is></c>`
+
+function cell(value: string | number | null, format?: keyof typeof COLUMN_STYLE): string {
+  if (value === null || value === "") return "<c/>"
+  if (typeof value === "number") return `<c><v>${value}</v></c>`
+  if (!format || value < FIRST_DAY) return textCell(value)
+  const instant = Date.parse(format === "day" ? value : `${value.replace(" ", "T")}Z`)
+  return `<c s="${COLUMN_STYLE[format]}"><v>${(instant - EPOCH) / DAY_MS}</v></c>`
+}
+
+const EXCEL_ROWS = 1_048_576
+
+interface Page {
+  name: string
+  part: Part
+  width: number
+  rows: number
+}
+
+export class WorkbookWriter {
+  private readonly pages: Page[] = []
+  private readonly pieces: Uint8Array[] = []
+  private readonly zip = new Zip((error, piece) => {
+    if (error) throw error
+    this.pieces.push(piece)
+  })
+
+  constructor(private readonly rowsInSheet = EXCEL_ROWS) {}
+
+  /** Gives the function that adds rows. Those that a sheet has no room for go to "Name 2". */
+  async addSheet<Row>(
+    name: string,
+    columns: SheetColumn<Row>[],
+  ): Promise<(rows: Row[]) => Promise<void>> {
+    let page = await this.addPage(name, columns)
+    let pages = 1
+    const add = async (rows: Row[]): Promise<void> => {
+      const fitting = rows.slice(0, this.rowsInSheet - page.rows)
+      let xml = ""
+      for (const row of fitting) {
+        xml += `<row r="${++page.rows}">`
+        for (const { value, format } of columns) xml += cell(value(row), format)
+        xml += "</row>"
+      }
+      await page.part.append(xml)
+      if (fitting.length === rows.length) return
+      page = await this.addPage(`${name} ${++pages}`, columns)
+      await add(rows.slice(fitting.length))
+    }
+    return add
+  }
+
+  async finish(): Promise<Buffer> {
+    for (const { part, width, rows } of this.pages) await part.end(sheetEnd(width, rows))
+    const parts = packageParts(this.pages.map(({ name }) => name))
+    for (const [path, xml] of Object.entries(parts)) await this.addPart(path).end(xml)
+    this.zip.end()
+    return Buffer.concat(this.pieces)
+  }
+
+  private addPart(path: string): Part {
+    const part = new Part(path)
+    this.zip.add(part)
+    return part
+  }
+
+  private async addPage<Row>(name: string, columns: SheetColumn<Row>[]): Promise<Page> {
+    const part = this.addPart(`xl/worksheets/sheet${this.pages.length + 1}.xml`)
+    const page = { name, part, width: columns.length, rows: 1 }
+    this.pages.push(page)
+    const headings = columns.map(({ heading }) => textCell(heading, ` s="${HEADING_STYLE}"`))
+    const widths = columns.map(({ width }) => width)
+    await part.append(`${sheetStart(widths)}<row r="1">${headings.join("")}</row>`)
+    return page
+  }
+}
