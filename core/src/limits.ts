@@ -52,6 +52,7 @@ export const PERIODS = {
   idempotencyKeyDays: 30,
   unattachedFileDays: 1,
   signedUrlMinutes: 60,
+  reviewClaimMinutes: 5,
   expiryWarningDays: 30,
   dueWarningDays: 2,
   toolkitChartDays: 30,

@@ -1,6 +1,7 @@
 import * as z from "zod"
 
 import * as s from "../schemas/agents"
+import { ClaimRequest, ReviewClaim } from "../schemas/claims"
 import { Versioned, VersionQuery } from "../schemas/common"
 import * as g from "../schemas/groups"
 import { HistoryEntry } from "../schemas/history"
@@ -79,6 +80,11 @@ export const onboarding = {
     "GET /onboarding/queue",
     "Submissions and renewals to review, oldest first",
     paged(s.Agent),
+  ),
+  claim: manager(
+    "PUT /onboarding/claims",
+    "Say whom you are reviewing, so that colleagues are given others; an empty body lets go",
+    { body: ClaimRequest, answer: z.object({ colleagues: z.array(ReviewClaim) }) },
   ),
   stages: manager("GET /onboarding/stages", "How many agents are at each step", {
     answer: z.object({ stages: z.array(s.StageSummary) }),

@@ -26,7 +26,7 @@ interface Route {
   parse?: Record<string, (text: string) => unknown>
 }
 
-const expiring = (text: string): boolean => text === "true"
+const flag = (text: string): boolean => text === "true"
 const type = (text: string): ProgramType => (text === "induction" ? text : "training")
 const stage = (text: string): TargetStage => TargetStage.catch("active").parse(text)
 
@@ -34,11 +34,11 @@ const ROUTES: Record<ScreenName, Route> = {
   Home: { tab: "Home", path: "" },
 
   ReviewQueue: { tab: "Home", path: "queue" },
-  Review: { tab: "Home", path: "review" },
+  Review: { tab: "Home", path: "review", parse: { inTurn: flag } },
   Stuck: { tab: "Home", path: "stuck" },
   Stage: { tab: "Home", path: "stuck/:stage" },
 
-  Agents: { tab: "Agents", path: "agents", parse: { expiring } },
+  Agents: { tab: "Agents", path: "agents", parse: { expiring: flag } },
   ImportAgents: { tab: "Agents", path: "agents/import" },
   AddAgent: { tab: "Agents", path: "agents/new" },
   Agent: { tab: "Agents", path: "agents/:id" },

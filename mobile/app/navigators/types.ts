@@ -15,8 +15,12 @@ export type AppParams = {
   Home: undefined
 
   ReviewQueue: undefined
-  /** With `only`, it goes through the Agents list's submitted agents that match `q`. */
-  Review: { id?: string; only?: "submitted"; q?: string; groupId?: string } | undefined
+  /**
+   * With `only`, it goes through the Agents list's submitted agents that match `q`. An agent who came
+   * up `inTurn` was not chosen by name, and is passed over if a colleague has them.
+   */
+  Review:
+    { id?: string; inTurn?: boolean; only?: "submitted"; q?: string; groupId?: string } | undefined
   Stuck: undefined
   Stage: { stage: Stage }
 

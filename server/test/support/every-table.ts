@@ -1,11 +1,20 @@
 import { pdf } from "./samples"
-import { activeAgent, assignTo, newAgency, batchFor, publishedProgram, targetFor } from "./story"
+import {
+  activeAgent,
+  assignTo,
+  newAgency,
+  batchFor,
+  publishedProgram,
+  submittedAgent,
+  targetFor,
+} from "./story"
 
 /** Makes an agency, through the API, that has a row in every table. `ids` has one of each kind. */
 export async function fillEveryTable(url) {
   const manager = await newAgency(url)
   const requirement = await manager.checklist.create({ kind: "national_id", label: "National ID" })
   const agent = await activeAgent(manager)
+  await manager.onboarding.claim({ agentId: (await submittedAgent(manager)).id })
   const group = await manager.groups.create(
     { name: "Coast", agentIds: [agent.id] },
     { "idempotency-key": "one" },

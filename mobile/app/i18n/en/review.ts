@@ -35,6 +35,11 @@ export const review = {
     title: "This agent was deleted",
     message: "Their documents went with them, so there is nothing to review.",
   },
+  alsoOpen: "{{name}} is reviewing this agent too",
+  withColleagues: {
+    title: "Colleagues have the rest",
+    message: "Everyone who waits is open on another manager's screen. You can still open them.",
+  },
   overtaken: "A colleague decided first",
   standing: {
     invited: "{{name}} comes back to the queue when they submit their documents.",

@@ -49,7 +49,7 @@ export function HomeScreen({ navigation }: ScreenProps<"Home">): ReactElement {
       mainAction={
         !!next && {
           label: t("home.review"),
-          onPress: () => navigation.navigate("Review", { id: next, ...withinGroup }),
+          onPress: () => navigation.navigate("Review", { id: next, inTurn: true, ...withinGroup }),
         }
       }
     >

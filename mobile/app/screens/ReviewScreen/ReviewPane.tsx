@@ -2,7 +2,7 @@ import type { AgentDetail, AgentDocument } from "@field-agency/core"
 import { type ReactElement, type ReactNode, useState } from "react"
 import { ScrollView } from "react-native"
 
-import { type HeaderProps, PullToRefresh, Screen } from "@/components"
+import { type HeaderProps, PullToRefresh, Screen, StatusLabel } from "@/components"
 import { useOnline } from "@/hooks"
 import { t } from "@/i18n"
 import { currentDocuments, useSeenAgent } from "@/screens/AgentScreen/useSeenAgent"
@@ -20,6 +20,8 @@ interface ReviewPaneProps {
   header: HeaderProps
   /** How the earlier decisions went. */
   outcomes: ReactNode
+  /** Another manager who has this agent on show. */
+  colleague: string | undefined
   isLast: boolean
   /** See `ReviewState.untouched`. */
   untouched: boolean
@@ -27,12 +29,13 @@ interface ReviewPaneProps {
   /** A decision has been saved, and there is no more to do about this agent. */
   onDecided(agent: AgentDetail, outcome: string): void
   onDocumentReviewed(agent: AgentDetail, morePending: boolean): void
-  onNext(decidedElsewhere: boolean): void
+  onNext(): void
 }
 
 /** One agent under review. Key it by the agent. */
 export function ReviewPane(props: ReviewPaneProps): ReactElement {
-  const { latest, header, outcomes, isLast, untouched, onApprove, onDecided, onNext } = props
+  const { latest, header, outcomes, colleague, isLast, untouched, onApprove, onDecided, onNext } =
+    props
   const seen = useSeenAgent(latest)
   const { agent } = seen
   const { name } = agent
@@ -72,10 +75,12 @@ export function ReviewPane(props: ReviewPaneProps): ReactElement {
       footer={
         <>
           {outcomes}
+          {!!colleague && !!agent.queuedAt && (
+            <StatusLabel icon="people-outline" label={t("review.alsoOpen", { name: colleague })} />
+          )}
           <ReviewFooter
-            {...{ seen, files, decidedElsewhere }}
+            {...{ seen, files, decidedElsewhere, onNext }}
             disabled={decisions.busy}
-            onNext={() => onNext(decidedElsewhere)}
             nextLabel={t(isLast ? "review.finish" : "review.next")}
             onApprove={() => onApprove(agent)}
             onReject={reject}

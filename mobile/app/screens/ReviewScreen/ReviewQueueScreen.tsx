@@ -15,11 +15,15 @@ export function ReviewQueueScreen({ navigation }: ScreenProps<"ReviewQueue">): R
   const queue = usePages(api.onboarding.queue)
   const first = queue.data?.[0]
   usePrefetchReview(first?.id, "viewer")
-  const open = (id: string): void => navigation.navigate("Review", { id })
   return (
     <ListScreen
       title={queue.total ? t("review.waiting", { count: queue.total }) : t("review.queue")}
-      mainAction={first && { label: t("review.start"), onPress: () => open(first.id) }}
+      mainAction={
+        first && {
+          label: t("review.start"),
+          onPress: () => navigation.navigate("Review", { id: first.id, inTurn: true }),
+        }
+      }
       pages={queue}
       empty={emptyQueue()}
       renderItem={(agent, index) => (
@@ -27,7 +31,7 @@ export function ReviewQueueScreen({ navigation }: ScreenProps<"ReviewQueue">): R
           title={agent.name}
           subtitle={describeWait(agent)}
           value={formatCount(index + 1)}
-          onPress={() => open(agent.id)}
+          onPress={() => navigation.navigate("Review", { id: agent.id })}
         />
       )}
     />

@@ -2,7 +2,14 @@ import { api } from "@field-agency/core"
 import { useIsFocused } from "@react-navigation/native"
 import { type ReactElement, useEffect, useReducer } from "react"
 
-import { Button, EmptyState, type HeaderProps, LoadingState, Screen } from "@/components"
+import {
+  Button,
+  EmptyState,
+  type EmptyStateProps,
+  type HeaderProps,
+  LoadingState,
+  Screen,
+} from "@/components"
 import { useLatest, useNoMailServer, useRead } from "@/hooks"
 import { t } from "@/i18n"
 import type { ScreenProps } from "@/navigators"
@@ -18,7 +25,7 @@ import { usePrefetchReview } from "./usePrefetchReview"
 
 export function ReviewScreen({ navigation, route }: ScreenProps<"Review">): ReactElement {
   const params = route.params ?? {}
-  const { id } = params
+  const { id, inTurn } = params
   const read = useRead(api.agents.get, { params: { id: id ?? "" } }, { enabled: !!id })
   const [state, dispatch] = useReducer(reviewReducer, INITIAL_REVIEW)
   const focused = useIsFocused()
@@ -31,11 +38,12 @@ export function ReviewScreen({ navigation, route }: ScreenProps<"Review">): Reac
   // Prefetches the mail status, so that the pane need not ask for it after the agent has loaded.
   useNoMailServer()
 
-  const show = (next: string | undefined): void => navigation.setParams({ id: next })
-  const showNext = (): void => show(latestNextId())
+  const show = (chosen: string): void => navigation.setParams({ id: chosen, inTurn: undefined })
+  const showNext = (): void => navigation.setParams({ id: latestNextId(), inTurn: true })
+  const givesWay = !!inTurn && !!queue.colleague
   useEffect(() => {
-    if (!id && nextId) navigation.setParams({ id: nextId })
-  }, [navigation, id, nextId])
+    if (givesWay || (!id && nextId)) navigation.setParams({ id: nextId, inTurn: true })
+  }, [navigation, id, nextId, givesWay])
 
   const header: HeaderProps = {
     title: queue.count ? t("review.waiting", { count: queue.count }) : t("review.title"),
@@ -56,6 +64,7 @@ export function ReviewScreen({ navigation, route }: ScreenProps<"Review">): Reac
         key={id}
         latest={read.data}
         {...{ header, outcomes }}
+        colleague={inTurn ? undefined : queue.colleague}
         isLast={queue.exhausted}
         untouched={state.shownId === id && !!state.untouched}
         onApprove={(agent) => {
@@ -69,9 +78,7 @@ export function ReviewScreen({ navigation, route }: ScreenProps<"Review">): Reac
         onDocumentReviewed={(agent, morePending) =>
           dispatch({ type: "documentReviewed", agent, morePending })
         }
-        onNext={(decidedElsewhere) =>
-          decidedElsewhere && queue.halfway ? show(queue.halfway.id) : showNext()
-        }
+        onNext={showNext}
       />
     )
 
@@ -80,6 +87,11 @@ export function ReviewScreen({ navigation, route }: ScreenProps<"Review">): Reac
   const leave = deleted
     ? { label: t(queue.exhausted ? "review.finish" : "review.next"), onPress: showNext }
     : { label: t(finished ? "common.done" : "common.close"), onPress: navigation.goBack }
+  const withColleagues: EmptyStateProps = {
+    icon: "people-outline",
+    ...t("review.withColleagues"),
+    action: { label: t("review.queue"), onPress: () => navigation.navigate("ReviewQueue") },
+  }
   return (
     <Screen
       {...header}
@@ -97,7 +109,7 @@ export function ReviewScreen({ navigation, route }: ScreenProps<"Review">): Reac
       {deleted ? (
         <EmptyState icon="trash-outline" {...t("review.deleted")} />
       ) : finished ? (
-        <EmptyState {...emptyQueue()} />
+        <EmptyState {...(queue.count ? withColleagues : emptyQueue())} />
       ) : (
         <LoadingState read={id ? read : queue.pages} />
       )}

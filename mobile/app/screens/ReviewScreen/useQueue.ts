@@ -1,19 +1,20 @@
-import { type Agent, api } from "@field-agency/core"
-import { useEffect, useEffectEvent } from "react"
+import { type Agent, api, type ReviewClaim } from "@field-agency/core"
+import { useEffect, useEffectEvent, useState } from "react"
 
 import { type Pages, usePages } from "@/hooks"
 import type { ScreenProps } from "@/navigators"
 import { useAgentList } from "@/screens/AgentsScreen/useAgentList"
 
 import { positionOf, type ReviewState } from "./reviewState"
+import { useClaims } from "./useClaims"
 
 interface Queue {
   pages: Pages<Agent>
   count: number | undefined
-  /** Who follows the agent on show; after the last comes the first. */
+  /** Who follows the agent on show; after the last comes the first. Colleagues' agents are left out. */
   next: Agent | undefined
-  /** The middle of the rest of the queue. Jumping there gets out of a colleague's way. */
-  halfway: Agent | undefined
+  /** The colleague who has the same agent on show. */
+  colleague: string | undefined
   /** Nobody follows, and nobody is left to load. */
   exhausted: boolean
 }
@@ -30,9 +31,16 @@ export function useQueue(
   const from = positionOf(shown) ?? position
   const listed = pages.data ?? []
   const waiting = listed.filter((one) => one.version > (decided[one.id] ?? 0))
+  const [claims, setClaims] = useState<ReviewClaim[]>([])
+  const claimOn = (agentId?: string) => claims.find((claim) => claim.agentId === agentId)
   const others = waiting.filter((one) => one.id !== id)
-  const later = others.filter((one) => (positionOf(one) ?? "") > from)
-  const [following] = later
+  const free = others.filter((one) => !claimOn(one.id))
+  const following = free.find((one) => (positionOf(one) ?? "") > from)
+  // An agent whom a colleague has only loaded ahead is better taken than left waiting.
+  const fallback = free[0] ?? others.find((one) => claimOn(one.id)?.isNext)
+  const next = following ?? (pages.hasMore ? undefined : fallback)
+  useClaims({ agentId: id, nextAgentId: next?.id }, setClaims)
+  const claim = claimOn(id)
 
   const needsMore = !following && pages.hasMore && !pages.loadingMore && !pages.failure
   const loadMore = useEffectEvent(pages.loadMore)
@@ -43,8 +51,8 @@ export function useQueue(
   return {
     pages,
     count: pages.total === undefined ? undefined : pages.total - listed.length + waiting.length,
-    next: following ?? (pages.hasMore ? undefined : others[0]),
-    halfway: later[Math.floor(later.length / 2)],
-    exhausted: !!pages.data && !pages.hasMore && others.length === 0,
+    next,
+    colleague: claim && !claim.isNext ? claim.reviewer : undefined,
+    exhausted: !!pages.data && !pages.hasMore && !next,
   }
 }

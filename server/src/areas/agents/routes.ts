@@ -6,6 +6,7 @@ import { resolveAudience } from "../../shared/agent-filters"
 import { readSmallFile } from "../../shared/files/receive"
 import { addHistory, listHistory } from "../../shared/history"
 import { releaseFromPayouts } from "../payouts/actions"
+import { claimForReview } from "./actions/claims"
 import { approve, deactivate, reactivate, reject, submit } from "./actions/decisions"
 import { acceptRenewals } from "./actions/documents"
 import { createLink, invite, revokeAccess } from "./actions/invitations"
@@ -83,6 +84,9 @@ function serveDecisions(router: Router): void {
   router.serve(api.onboarding.queue, (ctx, { query }) =>
     listAgents(ctx, { ...query, sort: "queued" }),
   )
+  router.serve(api.onboarding.claim, async (ctx, { body }) => ({
+    colleagues: await claimForReview(ctx, body),
+  }))
   router.serve(api.onboarding.stages, async (ctx) => ({ stages: await summariseStages(ctx) }))
   router.serve(api.onboarding.nudge, (ctx, { body }) => nudge(ctx, body))
 }

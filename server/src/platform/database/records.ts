@@ -109,7 +109,7 @@ export async function deleteRecord(
 }
 
 /** One lock for each agency and table, until the transaction ends. For a rule that spans rows, such as a limit. */
-export async function takeAdvisoryLock(tx: Queries, rule: Table): Promise<void> {
+export async function takeAdvisoryLock(tx: Queries, rule: keyof Tables): Promise<void> {
   await tx.run(
     sql`select pg_advisory_xact_lock(hashtext(current_agency()::text), hashtext(${rule}))`,
   )
