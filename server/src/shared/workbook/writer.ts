@@ -11,7 +11,10 @@ export interface SheetColumn<Row> {
   heading: string
   /** In characters. */
   width: number
-  /** A `day` is given as 2027-03-01, and a `time` as 2027-03-01 14:00. Both become real dates. */
+  /**
+   * A `day` is given as 2027-03-01, and a `time` as 2027-03-01 14:00; both become real dates.
+   * `text` is for a sheet that people fill in: a 007 that they type keeps its zeros.
+   */
   format?: keyof typeof COLUMN_STYLE
   /** A string is always text, however much it looks like a number or a formula. */
   value(row: Row): string | number | null
@@ -53,6 +56,7 @@ const textCell = (text: string, style = ""): string =>
   `<c t="inlineStr"${style}><is><t xml:space="preserve">${xmlText(text)}</t></is></c>`
 
 function cell(value: string | number | null, format?: keyof typeof COLUMN_STYLE): string {
+  if (format === "text") return textCell(String(value ?? ""), ` s="${COLUMN_STYLE.text}"`)
   if (value === null || value === "") return "<c/>"
   if (typeof value === "number") return `<c><v>${value}</v></c>`
   if (!format || value < FIRST_DAY) return textCell(value)
@@ -121,8 +125,11 @@ export class WorkbookWriter {
     const page = { name, part, width: columns.length, rows: 1 }
     this.pages.push(page)
     const headings = columns.map(({ heading }) => textCell(heading, ` s="${HEADING_STYLE}"`))
-    const widths = columns.map(({ width }) => width)
-    await part.append(`${sheetStart(widths)}<row r="1">${headings.join("")}</row>`)
+    const layout = columns.map(({ width, format }) => ({
+      width,
+      style: format ? COLUMN_STYLE[format] : 0,
+    }))
+    await part.append(`${sheetStart(layout)}<row r="1">${headings.join("")}</row>`)
     return page
   }
 }
