@@ -6,6 +6,7 @@ import {
   Flag,
   haveDistinctIds,
   Id,
+  IdList,
   line,
   OwnId,
   PageQuery,
@@ -79,6 +80,9 @@ const ProgramFields = z.object({
     .boolean()
     .optional()
     .describe("For an induction: given to each agent when approved."),
+  groupIds: IdList.optional().describe(
+    "With `assignOnApproval`: only for those who are then in one of these groups. None means everyone.",
+  ),
   dueInDays: z
     .int(DUE_IN)
     .min(1, DUE_IN)
@@ -123,6 +127,7 @@ export const ProgramSummary = recordSchema({
   status: ProgramStatus,
   sequential: z.boolean(),
   assignOnApproval: z.boolean(),
+  groupIds: z.array(Id),
   dueInDays: z.int().nullable(),
   moduleCount: Count,
   figures: ProgressFigures,

@@ -27,6 +27,7 @@ export const QUEUED_AREAS: {
     titleField: "name",
     counts: {},
     defaults: {
+      code: "",
       status: "invited",
       stage: "invited",
       previousStatus: null,
@@ -57,6 +58,7 @@ export const QUEUED_AREAS: {
     defaults: {
       status: "draft",
       archived: false,
+      groupIds: [],
       modules: [],
       figures: { assigned: 0, notStarted: 0, inProgress: 0, completed: 0, overdue: 0, percent: 0 },
     },

@@ -1,6 +1,7 @@
 import { randomUUID } from "node:crypto"
 import {
   applyItemChanges,
+  Problem,
   type Audience,
   type Group,
   type GroupChange,
@@ -9,9 +10,9 @@ import {
 
 import { anyId, db } from "#database"
 import type { RequestContext } from "#platform"
-import { existingIds, refuseForeign, requireIds } from "#records"
+import { deleteRecord, existingIds, refuseForeign, requireIds } from "#records"
 import { AGENTS, audienceWhere } from "../../shared/agent-filters"
-import { readGroup } from "./queries"
+import { namesLimitedTo, readGroup } from "./queries"
 
 async function addMembers(ctx: RequestContext, groupId: string, audience: Audience): Promise<void> {
   const agents = AGENTS.where(await audienceWhere(ctx, audience))
@@ -54,4 +55,23 @@ export async function createGroup(ctx: RequestContext, group: NewGroup): Promise
   const { id = randomUUID(), name } = group
   await ctx.run(db.insertInto("groups").values({ id, name }))
   return changeMembers(ctx, id, group)
+}
+
+/** Refused while anything applies to this group, since without its groups it would apply to everyone. */
+export async function deleteGroup(
+  ctx: RequestContext,
+  id: string,
+  version?: number,
+): Promise<void> {
+  // Deleting first waits for whoever is saving a reference to the group, so the check sees theirs.
+  await deleteRecord(ctx, "groups", id, version)
+  const names = await namesLimitedTo(ctx, id)
+  if (names.length > 0) {
+    const quoted = names.map((name) => `“${name}”`).join(", ")
+    throw new Problem(
+      "in_use",
+      `This group decides who gets ${quoted}. Change the groups there first, in the document checklist or the induction.`,
+    )
+  }
+  ctx.publish({ type: "group.changed", groupId: id })
 }

@@ -1,8 +1,8 @@
 import { api } from "@field-agency/core"
 
 import type { Router } from "#platform"
-import { deleteRecord, lockRecord, updateRecord } from "#records"
-import { changeMembers, createGroup } from "./actions"
+import { lockRecord, updateRecord } from "#records"
+import { changeMembers, createGroup, deleteGroup } from "./actions"
 import { listGroups, readGroup } from "./queries"
 
 export function serveGroups(router: Router): void {
@@ -16,8 +16,7 @@ export function serveGroups(router: Router): void {
     return changeMembers(ctx, id, body)
   })
 
-  router.serve(api.groups.remove, async (ctx, { params: { id }, query }) => {
-    await deleteRecord(ctx, "groups", id, query.version)
-    ctx.publish({ type: "group.changed", groupId: id })
-  })
+  router.serve(api.groups.remove, (ctx, { params, query }) =>
+    deleteGroup(ctx, params.id, query.version),
+  )
 }

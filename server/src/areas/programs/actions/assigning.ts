@@ -98,12 +98,14 @@ const ON_APPROVAL = db
   .where(({ ref }) => ref("assignOnApproval"))
   .where("status", "=", sql.lit("published"))
 
-/** Gives a newly approved agent the inductions marked for that, and returns the ones they lacked. */
+/** Gives a newly approved agent the inductions marked for that and their groups, and returns the ones they lacked. */
 export async function assignInductions(
   ctx: RequestContext,
   agentId: string,
 ): Promise<{ title: string; dueDate: Day | null }[]> {
-  const inductions = await ctx.rows(ON_APPROVAL.orderBy("title").orderBy("id").forShare())
+  const groups = db.selectFrom("group_members").select("groupId").where("agentId", "=", agentId)
+  const theirs = ON_APPROVAL.where(sql<boolean>`(group_ids = '{}' or group_ids && array${groups})`)
+  const inductions = await ctx.rows(theirs.orderBy("title").orderBy("id").forShare())
   const assigned = []
   for (const induction of inductions) {
     const dueDate = induction.dueInDays ? addDays(ctx.today, induction.dueInDays) : null

@@ -17,6 +17,7 @@ import { anyId, db, expressionsOn, jsonb } from "#database"
 import { notifyAll, wording } from "#notices"
 import type { RequestContext } from "#platform"
 import { deleteRecord, requireIds, touch, updateRecord } from "#records"
+import { requireGroups } from "../../groups/queries"
 import type { LockedProgram } from "../queries/programs"
 import { previewRecount, recount, type Recount } from "./recount"
 
@@ -81,6 +82,7 @@ const toColumns = (ctx: RequestContext, fields: NewProgram, modules: Module[]) =
   modules: jsonb(modules),
   sequential: fields.sequential ?? false,
   assignOnApproval: fields.type === "induction" && !!fields.assignOnApproval,
+  groupIds: fields.type === "induction" ? [...new Set(fields.groupIds)] : [],
   dueInDays: fields.dueInDays,
   updatedAt: ctx.now,
 })
@@ -88,6 +90,7 @@ const toColumns = (ctx: RequestContext, fields: NewProgram, modules: Module[]) =
 export async function createProgram(ctx: RequestContext, fields: NewProgram): Promise<string> {
   const { id = randomUUID() } = fields
   const modules = await normaliseModules(ctx, fields.modules ?? [])
+  await requireGroups(ctx, fields.groupIds)
   await touchAttached(ctx, modules, [])
   await ctx.run(db.insertInto("programs").values({ id, ...toColumns(ctx, fields, modules) }))
   ctx.publish({ type: "program.changed", programId: id })
@@ -102,6 +105,7 @@ async function planEdit(
 ): Promise<[LockedProgram, Recount]> {
   const modules = given ? await normaliseModules(ctx, given) : before.modules
   if (before.wasPublished) refuseUnfinished(modules)
+  await requireGroups(ctx, fields.groupIds)
   const kept = new Set(modules.map(({ id }) => id))
   const drop = before.modules.map(({ id }) => id).filter((id) => !kept.has(id))
   const sameSet = drop.length === 0 && modules.length === before.modules.length

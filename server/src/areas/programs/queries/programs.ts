@@ -23,7 +23,7 @@ const eb = expressionsOn<{ p: "programs"; s: "assignments" }>()
 const PROGRAMS = db
   .selectFrom("programs as p")
   .select(["id", "agencyId", "type", "title", "status", "sequential", "assignOnApproval"])
-  .select(["dueInDays", "moduleCount", "updatedAt", "version"])
+  .select(["groupIds", "dueInDays", "moduleCount", "updatedAt", "version"])
 
 const WAS_PUBLISHED = allOf(eb("p.publishedAt", "is not", null)).as("wasPublished")
 
