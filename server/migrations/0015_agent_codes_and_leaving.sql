@@ -11,3 +11,8 @@ alter table agents
 
 -- Empty means everyone. A group that is named here cannot be deleted.
 alter table programs add group_ids uuid[] not null default '{}';
+
+-- Deactivating used to restart an agent's wait. For those who had submitted, history says when it began.
+update agents a set previous_queued_at = submitted.at, stage_since = submitted.at
+from (select agent_id, max(at) as at from history where action = 'agent.submitted' group by agent_id) submitted
+where submitted.agent_id = a.id and a.previous_status = 'documents_submitted';

@@ -71,6 +71,7 @@ describe("an invitation", () => {
     ])
     await manager.invitations.create({ id: agent.id })
     expect(await world.mailTo(agent.email)).toHaveLength(1)
+    expect(await stateOf(manager, agent)).toBe("sent")
     await open(first.code)
   })
 
@@ -137,6 +138,7 @@ test("each stage is counted with whose move it is, and a nudge reaches those age
   expect(await manager.onboarding.nudge({ matching: {} })).toEqual({ sent: 3, skipped: 2 })
   const subjects = async ({ email }) => (await world.mailTo(email)).map(({ subject }) => subject)
   expect(await subjects(unopened)).toEqual(["North Team invited you", "North Team invited you"])
+  expect((await manager.agents.history({ id: unopened.id })).items[0].action).toBe("agent.nudged")
   expect((await subjects(opened)).at(-1)).toBe("Your documents are still needed")
   expect(await subjects(submitted)).toHaveLength(1)
   expect((await subjects(approved)).at(-1)).toBe("Reminder: First week")
@@ -144,6 +146,28 @@ test("each stage is counted with whose move it is, and a nudge reaches those age
   expect((await manager.onboarding.nudge({ matching: {} })).sent).toBe(0)
   world.advance({ days: 1 })
   expect((await manager.onboarding.nudge({ matching: {} })).sent).toBe(3)
+})
+
+test("inviting everyone asks only the invited for documents, and leaves an opened link opened", async () => {
+  const manager = await newAgency(world.url)
+  const agents = [
+    await invitedAgent(manager),
+    await submittedAgent(manager),
+    await activeAgent(manager),
+    await submittedAgent(manager),
+  ]
+  await manager.agents.reject({ id: agents[3].id, reason: "Not eligible" })
+  await world.server.jobs.notices.runNow()
+  const invitations = async () => (await manager.agents.list()).items.map((one) => one.invitation)
+  const before = await invitations()
+
+  world.advance({ days: 1 })
+  expect(await manager.invitations.sendMany({ matching: {} })).toEqual({ sent: 4, skipped: 0 })
+  const mails = []
+  for (const { email } of agents) mails.push((await world.mailTo(email)).at(-1))
+  expect(mails.map(({ text }) => text.includes("documents"))).toEqual([true, false, false, false])
+  expect(await invitations()).toEqual(before)
+  expect((await open(mails[2].code)).agent.id).toBe(agents[2].id)
 })
 
 test("inviting and nudging everyone at once, while mail goes out, all succeed", async () => {

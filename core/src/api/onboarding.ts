@@ -48,10 +48,13 @@ export const agents = {
     ...decision,
     body: s.Rejection,
   }),
-  deactivate: manager("POST /agents/:id/deactivate", "Deactivate an agent", decision),
+  deactivate: manager("POST /agents/:id/deactivate", "Deactivate an agent", {
+    ...decision,
+    body: s.Leaving.extend(Versioned.shape),
+  }),
   reactivate: manager(
     "POST /agents/:id/reactivate",
-    "Return an agent to the status they had",
+    "Return an agent to the status, and the place in the queue, that they had",
     decision,
   ),
   history: manager("GET /agents/:id/history", "Who did what, newest first", paged(HistoryEntry)),
@@ -70,7 +73,7 @@ export const invitations = {
   revoke: manager("DELETE /agents/:id/invitation", "End all of an agent's links and tokens"),
   sendMany: manager(
     "POST /agents/invitations",
-    "E-mail a new link to each picked agent who is not inactive",
+    "E-mail a new link to each picked agent who is not inactive; only the invited are asked for documents",
     { body: s.Audience, answer: s.Outreach },
   ),
 }
@@ -105,5 +108,9 @@ export const groups = {
     list: "agentIds",
     answer: g.Group,
   }),
-  remove: manager("DELETE /groups/:id", "Delete a group; its agents stay", deletion),
+  remove: manager(
+    "DELETE /groups/:id",
+    "Delete a group that no checklist entry or induction names; its agents stay",
+    deletion,
+  ),
 }

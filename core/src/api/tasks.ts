@@ -30,7 +30,7 @@ export const tasks = {
   ofAgent: manager(
     "GET /agents/:id/tasks",
     "An agent's shares, unfinished first",
-    paged(s.AgentTask),
+    paged(s.AgentTask, s.AgentTaskQuery),
   ),
   getShare: manager("GET /task-shares/:id", "One share", { answer: s.AgentTask }),
   report: manager("PATCH /task-shares/:id", "Record progress on an agent's behalf", {

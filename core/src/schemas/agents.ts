@@ -2,6 +2,7 @@ import * as z from "zod"
 
 import { INVALID_PHONE, toE164 } from "../rules/phone"
 import {
+  CalendarDay,
   Count,
   countsOf,
   Email,
@@ -88,13 +89,21 @@ export const Agent = recordSchema({
   approvedBy: Id.nullable(),
   invitation: Invitation,
   stage: Stage.nullable(),
-  stageSince: Timestamp.describe("When the agent last moved a step."),
+  stageSince: Timestamp.describe(
+    "When the agent last moved a step, or was given the induction that they now owe.",
+  ),
   queuedAt: Timestamp.nullable().describe("Since when a submission or a renewal waits for review."),
 })
 export type Agent = z.infer<typeof Agent>
 
 export const AgentDetail = Agent.extend({
   previousStatus: AgentStatus.nullable(),
+  leavingReason: z.string().nullable().describe("Kept, as is `lastDay`, while they are inactive."),
+  lastDay: CalendarDay.nullable(),
+  samePhone: z
+    .array(z.object({ id: Id, name: z.string() }))
+    .optional()
+    .describe("Only in the answer to adding an agent: a few others who have that phone."),
   mailFailure: MailFailure.nullish().describe("Set if the last e-mail to them did not go."),
   groups: z.array(z.object({ id: Id, name: z.string() })),
   documents: z.array(AgentDocument).describe("Every version, oldest first."),
@@ -120,6 +129,12 @@ export type AgentFields = z.infer<typeof AgentFields>
 export const NewAgent = AgentFields.extend({ ...OwnId.shape, invite: z.boolean().default(true) })
 export const AgentChange = AgentFields.partial().extend(Versioned.shape)
 export const Rejection = Versioned.extend({ reason: line(1000, "Give a reason.") })
+
+export const Leaving = z.object({
+  reason: line(1000).optional(),
+  lastDay: CalendarDay.nullish().describe("For the record. Their access ends at once."),
+})
+export type Leaving = z.infer<typeof Leaving>
 
 export const AgentFilter = z.object({
   q: line(200).optional(),

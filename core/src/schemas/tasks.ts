@@ -4,6 +4,7 @@ import { LIMITS } from "../limits"
 import {
   CalendarDay,
   Count,
+  Flag,
   Id,
   itemChangesOf,
   line,
@@ -37,7 +38,7 @@ const Brief = z.object({
 })
 
 /** A share with what its task asks, as one agent's list shows it. */
-export const AgentTask = TaskShare.extend(Brief.shape)
+export const AgentTask = TaskShare.extend({ ...Brief.shape, taskVersion: Version })
 export type AgentTask = z.infer<typeof AgentTask>
 
 export const TaskSummary = recordSchema({
@@ -103,6 +104,10 @@ export const ShareProgress = z.object({
 export type ShareProgress = z.infer<typeof ShareProgress>
 
 export const TaskQuery = PageQuery.extend({ status: TaskStatus.optional(), groupId: Id.optional() })
+
+export const AgentTaskQuery = PageQuery.extend({
+  unfinished: Flag.optional().describe("True leaves out the shares that are done."),
+})
 
 export const Assignees = z.object({
   agents: z.array(z.object({ id: Id, name: z.string() })),

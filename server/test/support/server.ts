@@ -8,7 +8,7 @@ import { scratchFolder } from "./process"
 import { clientOf, listen } from "./story"
 
 /** The real server on loopback for one test file, with a clock to move and a mailer that records. */
-export function useServer(settings = {}) {
+export function useServer(settings = {}, services = {}) {
   const mails = []
   let fixedAt
   let database
@@ -50,6 +50,7 @@ export function useServer(settings = {}) {
             mails.push(mail)
           },
         },
+        ...services,
       },
     )
     world.url = world.server.url

@@ -7,9 +7,10 @@ import { readSmallFile } from "../../shared/files/receive"
 import { addHistory, listHistory } from "../../shared/history"
 import { releaseFromPayouts } from "../payouts/actions"
 import { claimForReview } from "./actions/claims"
-import { approve, deactivate, reactivate, reject, submit } from "./actions/decisions"
+import { approve, reject, submit } from "./actions/decisions"
 import { acceptRenewals } from "./actions/documents"
 import { createLink, invite, revokeAccess } from "./actions/invitations"
+import { deactivate, reactivate } from "./actions/leaving"
 import { nudge } from "./actions/nudge"
 import {
   addAgents,
@@ -19,7 +20,14 @@ import {
   refuseMemberId,
   skipKnown,
 } from "./actions/roster"
-import { countAgents, listAgents, lockAgent, readAgent, summariseStages } from "./queries/agents"
+import {
+  countAgents,
+  listAgents,
+  lockAgent,
+  othersWithPhone,
+  readAgent,
+  summariseStages,
+} from "./queries/agents"
 import { readRoster } from "./queries/export"
 
 /** Building a schema is slow, so each country's is cached. */
@@ -35,7 +43,8 @@ function serveRoster(router: Router): void {
     const fields = parse(newAgentIn(ctx.agency.country), body)
     if (body.id) await refuseMemberId(ctx, body.id)
     const [id] = await addAgents(ctx, [{ ...fields, id: body.id }], body.invite)
-    return readAgent(ctx, id!)
+    const agent = await readAgent(ctx, id!)
+    return { ...agent, samePhone: await othersWithPhone(ctx, agent) }
   })
 
   router.serve(api.agents.update, async (ctx, { params: { id }, body }) => {
@@ -67,7 +76,6 @@ function serveDecisions(router: Router): void {
     ["submit", submit],
     ["approve", approve],
     ["acceptRenewals", acceptRenewals],
-    ["deactivate", deactivate],
     ["reactivate", reactivate],
   ] as const) {
     router.serve(api.agents[name], async (ctx, { params: { id }, body }) => {
@@ -75,6 +83,11 @@ function serveDecisions(router: Router): void {
       return readAgent(ctx, id)
     })
   }
+
+  router.serve(api.agents.deactivate, async (ctx, { params: { id }, body }) => {
+    await deactivate(ctx, await lockAgent(ctx, id, body.version), body)
+    return readAgent(ctx, id)
+  })
 
   router.serve(api.agents.reject, async (ctx, { params: { id }, body }) => {
     await reject(ctx, await lockAgent(ctx, id, body.version), body.reason)
@@ -88,7 +101,9 @@ function serveDecisions(router: Router): void {
     colleagues: await claimForReview(ctx, body),
   }))
   router.serve(api.onboarding.stages, async (ctx) => ({ stages: await summariseStages(ctx) }))
-  router.serve(api.onboarding.nudge, (ctx, { body }) => nudge(ctx, body))
+  router.serve(api.onboarding.nudge, (ctx, { body }) =>
+    nudge(ctx, body, router.services.mailer.kind === "smtp"),
+  )
 }
 
 function serveInvitations(router: Router): void {

@@ -40,7 +40,10 @@ const SHARES = db
   .select(["s.id", "s.agencyId", "s.taskId", "s.agentId", AGENT_NAME.as("agentName")])
   .select(["s.qty", "s.doneQty", "s.status", "s.version"])
 
-const AGENT_TASKS = SHARES.innerJoin("tasks as t", "t.id", "s.taskId").select(TASK_FIELDS)
+const AGENT_TASKS = SHARES.innerJoin("tasks as t", "t.id", "s.taskId").select([
+  ...TASK_FIELDS,
+  "t.version as taskVersion",
+])
 
 /** On `tasks t`: one of the group's members has a share. */
 function sharedByGroup(groupId: string | undefined): Condition | false {
@@ -76,11 +79,13 @@ export async function readTask(ctx: RequestContext, id: string): Promise<Task> {
 export function listAgentTasks(
   ctx: RequestContext,
   agentId: string,
-  page: PageQuery,
+  query: PageQuery & { unfinished?: boolean },
 ): Promise<Page<AgentTask>> {
-  const shares = AGENT_TASKS.select(overdue(ctx, "s.status")).where("s.agentId", "=", agentId)
+  const shares = AGENT_TASKS.select(overdue(ctx, "s.status")).where(
+    allOf(eb("s.agentId", "=", agentId), query.unfinished && eb("s.status", "<>", DONE)),
+  )
   const doneLast = eb.parens("s.status", "=", DONE)
-  return selectPage(ctx, shares, page, { order: [doneLast, ...BY_DUE_DATE] })
+  return selectPage(ctx, shares, query, { order: [doneLast, ...BY_DUE_DATE] })
 }
 
 /** To an agent, a colleague's share does not exist. */

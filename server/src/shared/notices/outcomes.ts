@@ -94,7 +94,12 @@ async function updateRecipients(
         .set({ inviteAt: now, inviteExpiresAt: afterDays(now, PERIODS.invitationDays) })
         .set(({ ref }) => ({ inviteState: ref("r.state") }))
         .where("r.invites", "=", true)
-        .where("a.inviteState", "in", ["queued", "failed"]),
+        // A link that a manager passed on still works if this e-mail did not go.
+        .where((eb) =>
+          eb("a.inviteState", "in", ["queued", "failed"]).or(
+            eb.and({ "a.inviteState": "link_only", "r.state": "sent" }),
+          ),
+        ),
     )
   if (agentIds.length < results.length)
     await tx.run(

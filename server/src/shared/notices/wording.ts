@@ -62,6 +62,11 @@ export const wording = {
     title: `${agency} invited you`,
     body: `${agency} has added you as a field agent.\nSend your documents and take your training on your page.`,
   }),
+  newLink: (agency: string): Wording => ({
+    kind: "invitation",
+    title: `Your link from ${agency}`,
+    body: `${agency} has sent you a link to your page.\nIt shows where you stand, and anything that is yours to do.`,
+  }),
   documentsWanted: (agency: string): Wording => ({
     kind: "reminder",
     topic: "missing_documents",

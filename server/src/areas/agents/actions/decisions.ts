@@ -7,7 +7,7 @@ import { assignInductions } from "../../programs/actions/assigning"
 import type { LockedAgent } from "../queries/agents"
 import { readChecklist, readDocuments } from "../queries/documents"
 import { acceptPending } from "./documents"
-import { requireTransition, saveStatus, updateAgents } from "./status"
+import { requireTransition, saveStatus } from "./status"
 
 function refuseGaps(gaps: Gap[]): void {
   if (gaps.length) throw new Problem("wrong_state", gaps.map(describeGap).join(" "))
@@ -49,17 +49,4 @@ export async function reject(
   await saveStatus(ctx, agent, requireTransition(agent, "reject"), reason)
   await addHistory(ctx, [agent.id], "agent.rejected", { note: reason })
   await notifyAll(ctx, [agent.id], wording.rejected(ctx.agency.name, reason))
-}
-
-export async function deactivate(ctx: RequestContext, agent: LockedAgent): Promise<void> {
-  await saveStatus(ctx, agent, requireTransition(agent, "deactivate"))
-  await addHistory(ctx, [agent.id], "agent.deactivated")
-  // An invitation still in the outbox will now never be mailed.
-  if (agent.inviteState === "queued") await updateAgents(ctx, [agent.id], { inviteState: "none" })
-  ctx.afterCommit(({ live }) => live.recheck(agent.id))
-}
-
-export async function reactivate(ctx: RequestContext, agent: LockedAgent): Promise<void> {
-  await saveStatus(ctx, agent, requireTransition(agent, "reactivate"))
-  await addHistory(ctx, [agent.id], "agent.reactivated")
 }

@@ -19,8 +19,11 @@ const BLANKS: Fields = {
   ...eachAgentField(() => ""),
   name: "Deleted agent",
   agentName: "Deleted agent",
+  agentCodeOrPhone: "",
+  codeOrPhone: "",
   fileName: "",
   rejectReason: null,
+  leavingReason: null,
   reason: null,
   reviewNote: null,
 }
@@ -40,6 +43,7 @@ const IS_AGENT: Record<string, boolean> = {
   agents: true,
   invitees: true,
   leftOutAgents: true,
+  samePhone: true,
   agency: false,
   groups: false,
 } satisfies Record<KeysOfNamed<AnswerOf<Exclude<AnyEndpoint, { method: "GET" }>>>, boolean>

@@ -1,8 +1,8 @@
 import { PERIODS, type InvitationLink } from "@field-agency/core"
 import { sql } from "kysely"
 
-import { anyId, db, expressionsOn } from "#database"
-import { notifyAll, wording } from "#notices"
+import { anyId, db, expressionsOn, type Condition } from "#database"
+import { notifyAgents, notifyAll, wording } from "#notices"
 import { afterDays, createSecret, type RequestContext } from "#platform"
 import { addHistory } from "../../../shared/history"
 import { agentLinkPath } from "../../../shared/notices/messages"
@@ -17,11 +17,46 @@ export async function queueInvitations(ctx: RequestContext, agentIds: string[]):
   await addHistory(ctx, agentIds, "invitation.sent")
 }
 
-export async function invite(ctx: RequestContext, agentIds: string[]): Promise<void> {
-  await updateAgents(ctx, agentIds, { inviteState: "queued", inviteAt: ctx.now, mailFailure: null })
+/** What stays true whatever becomes of a new e-mail: a link was opened, or one was passed on and works. */
+const hasLink = (now: Date): Condition =>
+  eb("inviteState", "=", "opened").or(
+    eb("inviteState", "=", "link_only").and("inviteExpiresAt", ">", now.toISOString()),
+  )
+
+/** Queues an e-mail with a new link. Only those who have yet to submit are asked for documents. */
+export async function mailLinks(ctx: RequestContext, agentIds: string[]): Promise<void> {
+  const keep = hasLink(ctx.now)
+  const agents = await ctx.rows(
+    db
+      .updateTable("agents")
+      .set({
+        inviteState: eb
+          .case()
+          .when(keep)
+          .then(eb.ref("inviteState"))
+          .else<"queued">("queued")
+          .end(),
+        inviteAt: eb.case().when(keep).then(eb.ref("inviteAt")).else(ctx.now).end(),
+        mailFailure: null,
+      })
+      .where("id", "=", anyId(agentIds))
+      .returning(["id", "status"]),
+  )
   await cancelUnsent(ctx, agentIds)
-  await queueInvitations(ctx, agentIds)
+  const [invitation, link] = [wording.invitation(ctx.agency.name), wording.newLink(ctx.agency.name)]
+  await notifyAgents(
+    ctx,
+    agents.map(({ id, status }) => ({
+      agentId: id,
+      ...(status === "invited" ? invitation : link),
+    })),
+  )
   ctx.publish({ type: "agent.changed", agentId: agentIds.length === 1 ? agentIds[0] : undefined })
+}
+
+export async function invite(ctx: RequestContext, agentIds: string[]): Promise<void> {
+  await mailLinks(ctx, agentIds)
+  await addHistory(ctx, agentIds, "invitation.sent")
 }
 
 async function cancelUnsent(ctx: RequestContext, agentIds: string[]): Promise<void> {
@@ -43,6 +78,8 @@ export async function createLink(
   const { secret: code, hash } = createSecret()
   const expiresAt = afterDays(ctx.now, PERIODS.invitationDays)
   await ctx.run(sql`select add_agent_link(${agent.id}, ${hash}, ${expiresAt})`)
+  if (send) await invite(ctx, [agent.id])
+  else await addHistory(ctx, [agent.id], "invitation.shared")
 
   // If an e-mail is queued, still valid or opened, the manager should go on seeing that state.
   const keep = eb("inviteState", "in", ["queued", "opened"]).or(
@@ -58,8 +95,6 @@ export async function createLink(
       .end(),
     inviteAt: eb.case().when(keep).then(eb.ref("inviteAt")).else(ctx.now).end(),
   })
-  if (send) await invite(ctx, [agent.id])
-  else await addHistory(ctx, [agent.id], "invitation.shared")
   ctx.publish({ type: "agent.changed", agentId: agent.id })
   return { url: origin + agentLinkPath(code), code, expiresAt: expiresAt.toISOString() }
 }

@@ -12,13 +12,17 @@ import {
 } from "../../../shared/agent-filters"
 import { addHistory } from "../../../shared/history"
 import { remind } from "../../programs/actions/reminders"
-import { invite } from "./invitations"
+import { mailLinks } from "./invitations"
 import { updateAgents } from "./status"
 
 const eb = expressionsOn<{ a: "agents"; s: "assignments" }>()
 
 /** Reminds each agent of their own next step: opening the invitation, sending documents, or induction. */
-export async function nudge(ctx: RequestContext, audience: Audience): Promise<Outreach> {
+export async function nudge(
+  ctx: RequestContext,
+  audience: Audience,
+  hasMailServer: boolean,
+): Promise<Outreach> {
   const canNudge = eb("inviteState", "<>", "revoked").and(notInLastDay(eb.ref("nudgedAt"), ctx.now))
   const picked = await ctx.rows(
     AGENTS.select(["id", STAGE.as("stage"), canNudge.as("reachable")])
@@ -29,15 +33,17 @@ export async function nudge(ctx: RequestContext, audience: Audience): Promise<Ou
   const at = (wanted: Stage): string[] =>
     picked.filter(({ stage, reachable }) => reachable && stage === wanted).map(({ id }) => id)
 
-  await invite(ctx, at("invited"))
+  // The others can read a notice in a companion app. Only e-mail reaches one who has opened no link.
+  const unopened = hasMailServer ? at("invited") : []
+  await mailLinks(ctx, unopened)
   await notifyAll(ctx, at("opened"), wording.documentsWanted(ctx.agency.name))
-  await addHistory(ctx, at("opened"), "agent.nudged")
+  await addHistory(ctx, [...unopened, ...at("opened")], "agent.nudged")
   const inductions = AGENTS.crossJoinLateral(OPEN_INDUCTIONS.select("s.id").as("open"))
     .select("open.id")
     .where("a.id", "=", anyId(at("approved")))
   const reminded = await remind(ctx, eb("s.id", "in", inductions))
 
-  const nudged = [...new Set([...at("invited"), ...at("opened"), ...reminded])]
+  const nudged = [...new Set([...unopened, ...at("opened"), ...reminded])]
   await updateAgents(ctx, nudged, { nudgedAt: ctx.now })
   return { sent: nudged.length, skipped: picked.length - nudged.length }
 }

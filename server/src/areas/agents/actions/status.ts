@@ -54,6 +54,8 @@ const HAS_RENEWAL = eb.exists(
   eb.selectFrom("agent_documents").whereRef("agentId", "=", "agents.id").where(AWAITS_REVIEW),
 )
 
+const QUEUED_SINCE = eb.fn.coalesce("queuedAt", "previousQueuedAt")
+
 /**
  * Call it after every change to an agent's status or documents. It stores the status and the columns
  * that depend on it, raises the version and publishes the change.
@@ -67,6 +69,8 @@ export async function saveStatus(
   // Only an inactive agent has a previous status. They keep its approval or reason for rejection.
   const underlying = previousStatus ?? status
   const approved = underlying === "active"
+  // Time spent inactive restarts no wait, at their step or in the review queue.
+  const moved = underlying !== (agent.previousStatus ?? agent.status)
   const now = eb.val(ctx.now.toISOString())
   const queued = status === "active" ? HAS_RENEWAL : eb.lit(status === "documents_submitted")
   await updateRecord(ctx, "agents", agent.id, {
@@ -75,8 +79,11 @@ export async function saveStatus(
     rejectReason: underlying === "rejected" ? rejectReason : null,
     approvedAt: approved ? eb.fn.coalesce("approvedAt", now) : null,
     approvedBy: approved ? eb.fn.coalesce("approvedBy", eb.val(ctx.actor.id)) : null,
-    stageSince: eb.case("status").when(status).then(eb.ref("stageSince")).else(now).end(),
-    queuedAt: eb.case().when(queued).then(eb.fn.coalesce("queuedAt", now)).end(),
+    stageSince: moved ? now : undefined,
+    queuedAt: eb.case().when(queued).then(eb.fn.coalesce(QUEUED_SINCE, now)).end(),
+    ...(status === "inactive"
+      ? { previousQueuedAt: QUEUED_SINCE }
+      : { previousQueuedAt: null, leavingReason: null, lastDay: null }),
   })
   ctx.publish({ type: "agent.changed", agentId: agent.id })
 }

@@ -35,6 +35,7 @@ import {
   AGENTS,
   agentsWhere,
   AT_STAGE,
+  hasStatus,
   isByStatusAlone,
   OPEN_INDUCTIONS,
   STAGE,
@@ -53,9 +54,16 @@ const invitationState = (now: string | Expression<string>) => sql<Invitation["st
 
 const MEMBERSHIPS = eb.selectFrom("group_members as m").whereRef("m.agentId", "=", "a.id")
 
+/** A veteran who is given a new induction has been waiting since then, not since their approval. */
+const STAGE_SINCE = sql<string>`greatest(${eb.ref("a.stageSince")}, case when ${hasStatus("active")}
+  then ${OPEN_INDUCTIONS.select(({ fn }) => fn.min("s.assignedAt").as("since"))} end)`
+
+const mayOweInduction = ({ status = "active", stage = "approved" }: AgentFilter): boolean =>
+  status === "active" && stage === "approved"
+
 const SUMMARIES = AGENTS.select(["id", "agencyId", ...AGENT_FIELDS, "status", "rejectReason"])
   .select([jsonArray(MEMBERSHIPS.select("m.groupId")).as("groupIds"), "createdAt", "approvedAt"])
-  .select(["approvedBy", "version", STAGE.as("stage"), "stageSince", "queuedAt"])
+  .select(["approvedBy", "version", STAGE.as("stage"), STAGE_SINCE.as("stageSince"), "queuedAt"])
 
 const INVITATION_TIMES = {
   at: isoText(eb.ref("a.inviteAt")),
@@ -83,7 +91,10 @@ export async function listAgents(
   const agents = SUMMARIES.select(invitation(ctx.now.toISOString())).where(where)
   const total =
     !isQueue && isByStatusAlone(query) && AGENT_TOTALS.select(sumOf().as("total")).where(where)
-  return selectPage(ctx, agents, query, { order: ORDER[query.sort], total })
+  // For everyone else the stored time is the same, and has an index.
+  const computed = query.sort === "waiting" && mayOweInduction(query)
+  const order = computed ? ([STAGE_SINCE, "a.id"] as const) : ORDER[query.sort]
+  return selectPage(ctx, agents, query, { order, total })
 }
 
 export async function countAgents(
@@ -114,7 +125,7 @@ const NEXT_MOVE: Record<Stage, StageSummary["move"]> = {
 export async function summariseStages(ctx: AgencyContext): Promise<StageSummary[]> {
   const noLink = sql<boolean>`${AT_STAGE.invited} and ${invitationState(ctx.now.toISOString())} not in ('queued', 'sent', 'link_only')`
   const counted = await ctx.rows(
-    AGENTS.select([STAGE.as("stage"), COUNT.as("count"), eb.fn.min("stageSince").as("oldestSince")])
+    AGENTS.select([STAGE.as("stage"), COUNT.as("count"), eb.fn.min(STAGE_SINCE).as("oldestSince")])
       .select(COUNT.filterWhere(noLink).as("withoutLink"))
       .groupBy("stage"),
   )
@@ -155,6 +166,8 @@ const INDUCTION_TITLES = db
 
 const DETAILS = SUMMARIES.select([
   "previousStatus",
+  "leavingReason",
+  "lastDay",
   AGENT_MAIL_FAILURE.as("mailFailure"),
   jsonArray(GROUPS).as("groups"),
   scalar(ASSIGNMENTS).as("assigned"),
@@ -186,6 +199,20 @@ export async function readAgent(ctx: AgencyContext, id: string): Promise<AgentDe
     approvalGaps: approvalGaps(row.status, documents, checklist, ctx.today),
     readinessGaps: readinessGaps(row.status, documents, checklist, inductions, ctx.today),
   }
+}
+
+const NAMED_WITH_SAME_PHONE = 3
+
+/** Found through the search index, so that phones need none of their own. */
+export async function othersWithPhone(
+  ctx: AgencyContext,
+  { id, phone }: Pick<Agent, "id" | "phone">,
+): Promise<Pick<Agent, "id" | "name">[]> {
+  const others = AGENTS.select(["id", "name"])
+    .where(await agentsWhere(ctx, { q: phone }))
+    .where("phone", "=", phone)
+    .where("id", "<>", id)
+  return (await ctx.rows(others)).slice(0, NAMED_WITH_SAME_PHONE)
 }
 
 export type LockedAgent = InferResult<typeof LOCKED>[0]
