@@ -251,7 +251,7 @@ describe("with a checklist", () => {
     const manager = await agencyWithChecklist()
     await manager.checklist.addStarter()
     const { items, total } = await manager.checklist.addStarter()
-    expect([total, items[1].label]).toEqual([5, "Licence"])
+    expect([total, items[1].label]).toEqual([6, "Licence"])
     await submittedAgent(manager)
     expect(
       (await refusal(manager.checklist.update({ id: items[0].id, kind: "other" }))).status,

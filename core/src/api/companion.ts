@@ -2,7 +2,7 @@ import * as z from "zod"
 
 import { LinkCode } from "../schemas/accounts"
 import * as s from "../schemas/companion"
-import { DocumentState, NewDocument } from "../schemas/documents"
+import { AnswerState, DocumentExpiry, NewAnswer, NewDocument } from "../schemas/documents"
 import { TargetAssignment, TargetSubmission } from "../schemas/targets"
 import { AgentTask, ShareProgress } from "../schemas/tasks"
 import { ToolkitItem, ToolkitQuery, ToolkitView } from "../schemas/toolkit"
@@ -18,7 +18,21 @@ export const companion = {
   addDocument: agent(
     "POST /companion/documents",
     "Add a document, replacing one of its kind",
-    creation(NewDocument, DocumentState),
+    creation(NewDocument, s.OwnDocument),
+  ),
+  setExpiry: agent(
+    "POST /companion/documents/:id/expiry",
+    "Give a document's expiry date, as a new version with the same pages",
+    creation(DocumentExpiry, s.OwnDocument),
+  ),
+  answer: agent("POST /companion/answers", "Give a text or a date, or accept an agreement", {
+    ...creation(NewAnswer, AnswerState),
+    privateValue: true,
+  }),
+  withdraw: agent(
+    "POST /companion/documents/:id/withdraw",
+    "Take back a document or an answer that is not accepted",
+    { answer: s.OwnProfile },
   ),
   submit: agent("POST /companion/submit", "Submit your documents for review", {
     answer: s.OwnProfile,

@@ -28,6 +28,8 @@ export interface Endpoint {
   status?: 201 | 202
   /** The answer contains a secret, so it is never stored with an Idempotency-Key. */
   secret?: true
+  /** The body's `value` may be private, so only its mask is hashed with an Idempotency-Key. */
+  privateValue?: true
 }
 
 type Details = Omit<Endpoint, "method" | "path" | "summary" | "access">

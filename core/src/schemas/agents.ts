@@ -16,7 +16,7 @@ import {
   Timestamp,
   Versioned,
 } from "./common"
-import { AgentDocument, Gap } from "./documents"
+import { AgentAnswer, AgentDocument, Gap } from "./documents"
 import { MailFailure } from "./mail"
 
 export const AgentStatus = z.enum([
@@ -107,6 +107,7 @@ export const AgentDetail = Agent.extend({
   mailFailure: MailFailure.nullish().describe("Set if the last e-mail to them did not go."),
   groups: z.array(z.object({ id: Id, name: z.string() })),
   documents: z.array(AgentDocument).describe("Every version, oldest first."),
+  answers: z.array(AgentAnswer).describe("Every version, oldest first. Private ones are masked."),
   approvalGaps: z.array(Gap).describe("Empty when the agent can be approved."),
   readinessGaps: z.array(Gap).describe("Empty when the agent is ready to work."),
   training: z.object({ assigned: Count, completed: Count, overdue: Count }),

@@ -3,8 +3,14 @@ import * as z from "zod"
 import { Agent, StoredAgentFields } from "./agents"
 import { Answers, Assignment, Grade } from "./assignments"
 import { Id, Timestamp } from "./common"
-import { DocumentState, Gap, Requirement } from "./documents"
+import { AnswerState, DocumentState, Gap, Requirement } from "./documents"
 import { Module, Question, Quiz, QuizOption } from "./programs"
+
+const OwnEntry = Requirement.pick({ kind: true, label: true, hint: true, required: true })
+const Withdrawable = { withdrawable: z.boolean() }
+
+export const OwnDocument = DocumentState.extend(Withdrawable)
+export type OwnDocument = z.infer<typeof OwnDocument>
 
 /** An agent as they see themselves. */
 export const OwnProfile = Agent.pick({
@@ -17,15 +23,24 @@ export const OwnProfile = Agent.pick({
 }).extend({
   ...StoredAgentFields.shape,
   agencyName: z.string(),
-  checklist: z.array(
-    Requirement.pick({ kind: true, label: true, required: true, expires: true }).extend({
-      document: DocumentState.nullable(),
-    }),
-  ),
-  documents: z
-    .array(DocumentState)
-    .describe("The current version of each, on the checklist or not."),
-  gaps: z.array(Gap).describe("What the agent still has to add or replace."),
+  checklist: z
+    .array(
+      OwnEntry.extend({ expires: Requirement.shape.expires, document: OwnDocument.nullable() }),
+    )
+    .describe("The files that are asked of this agent."),
+  documents: z.array(OwnDocument).describe("The current version of each, on the checklist or not."),
+  gaps: z.array(Gap).describe("The files that the agent still has to add or replace."),
+  details: z
+    .array(
+      OwnEntry.extend({
+        type: AnswerState.shape.type,
+        ...Requirement.pick({ private: true, wording: true }).shape,
+        answer: AnswerState.extend(Withdrawable).nullable().describe("The current version."),
+        inForce: AnswerState.nullable().describe("The version that counts, which may be earlier."),
+      }),
+    )
+    .describe("The texts, dates and agreements that are asked of this agent."),
+  detailGaps: z.array(Gap).describe("The details that the agent still has to give or correct."),
 })
 export type OwnProfile = z.infer<typeof OwnProfile>
 

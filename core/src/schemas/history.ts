@@ -4,6 +4,8 @@ import { Id, Timestamp } from "./common"
 
 export const HistoryAction = z.enum([
   "agent.added",
+  "agent.imported",
+  "agent.exported",
   "agent.edited",
   "agent.submitted",
   "agent.approved",
@@ -18,6 +20,10 @@ export const HistoryAction = z.enum([
   "document.added",
   "document.accepted",
   "document.sent_back",
+  "document.withdrawn",
+  "document.requested",
+  "answer.added",
+  "answer.imported",
   "program.assigned",
   "program.unassigned",
   "program.rescheduled",

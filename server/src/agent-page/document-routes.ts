@@ -5,7 +5,7 @@ import { parse } from "#platform"
 import { submit } from "../areas/agents/actions/decisions"
 import { addDocument } from "../areas/agents/actions/documents"
 import { lockAgent } from "../areas/agents/queries/agents"
-import { readDocuments } from "../areas/agents/queries/documents"
+import { readSubmissions } from "../areas/agents/queries/documents"
 import { filePart, receiveFile } from "../shared/files/receive"
 import { documentsPage } from "./documents"
 import { DOCUMENTS } from "./layout"
@@ -33,7 +33,8 @@ export function serveDocuments(pages: PageRouter): void {
       await call.write(async (ctx) => {
         const agent = await lockAgent(ctx, ctx.actor.id)
         // The page sends it again when the answer is lost. This copy is then swept as unattached.
-        const repeated = (await readDocuments(ctx, agent.id)).some(({ id }) => id === details.id)
+        const { documents } = await readSubmissions(ctx, agent.id)
+        const repeated = documents.some(({ id }) => id === details.id)
         if (!repeated) await addDocument(ctx, agent, { ...details, fileKey })
       })
       return DOCUMENTS

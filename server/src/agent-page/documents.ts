@@ -1,7 +1,7 @@
 import { describeGap, nextAgentState, type OwnProfile } from "@field-agency/core"
 
 import type { RequestContext } from "#platform"
-import { readOwnProfile } from "../areas/companion/queries"
+import { readOwnProfile } from "../areas/companion/profile"
 import { html, type Content, type Html } from "../platform/http/html"
 import { documentRow, needsAgent, uploadForm, type FailedUpload, type Slot } from "./document-row"
 import { actionOf, agentPage, DOCUMENTS, PROGRAMS } from "./layout"
@@ -58,6 +58,7 @@ function slotsOf({ checklist, documents }: OwnProfile): Slot[] {
     ...others.map((document) => ({
       kind: document.kind,
       label: document.label,
+      hint: "",
       required: false,
       expires: document.expiresOn !== null,
       document,

@@ -8,7 +8,7 @@ import {
 } from "@field-agency/core"
 
 import { dayIn, formatDay, type RequestContext } from "#platform"
-import { readOwnProfile } from "../areas/companion/queries"
+import { readOwnProfile } from "../areas/companion/profile"
 import { html, type Content, type Html } from "../platform/http/html"
 import { agentPage, PROGRAMS } from "./layout"
 import { bar, icon, mainLink, note, state } from "./parts"

@@ -62,6 +62,7 @@ const RENEWALS = eb
   .selectFrom("agent_documents as later")
   .whereRef("later.agentId", "=", "d.agentId")
   .whereRef("later.kind", "=", "d.kind")
+  .whereRef("later.type", "=", "d.type")
   .whereRef("later.position", ">", "d.position")
   .where((eb) =>
     eb.or([

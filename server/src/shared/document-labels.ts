@@ -1,4 +1,5 @@
 import { Id } from "@field-agency/core"
+import { sql } from "kysely"
 
 import { expressionsOn } from "#database"
 
@@ -7,6 +8,10 @@ export const LISTED_LABEL = expressionsOn<{ d: "agent_documents" }>()
   .selectFrom("document_requirements as r")
   .select("r.label")
   .whereRef("r.kind", "=", "d.kind")
+  .whereRef("r.type", "=", "d.type")
+
+/** On `agent_documents d`: null if it was never on the checklist, and then `kindLabel` names it. */
+export const LABEL = sql<string | null>`coalesce(${LISTED_LABEL}, d.former_label)`
 
 /** A label for a kind that is not on the checklist, such as `tax_id` from an API client. */
 export function kindLabel(kind: string): string {

@@ -1,7 +1,7 @@
 import type { HistoryAction, HistoryEntry, Page, PageQuery } from "@field-agency/core"
 import { sql } from "kysely"
 
-import { arrayOf, db, jsonb, selectPage } from "#database"
+import { arrayOf, db, jsonb, selectPage, unnest } from "#database"
 import type { RequestContext } from "#platform"
 import { touch } from "#records"
 import { kindLabel } from "./document-labels"
@@ -26,6 +26,18 @@ export async function addHistory(
   const entries = sql`select unnest(${arrayOf("uuid", agentIds)}), ${ctx.now}, ${action}, ${jsonb(ctx.actor)}, ${subject}, ${note}`
   await ctx.run(INSERT.expression(entries))
   if (AGENTS_WORK.includes(action)) await touch(ctx, "agents", agentIds)
+}
+
+/** Like `addHistory`, where the subject or the note differs from agent to agent. */
+export async function addHistoryEntries(
+  ctx: RequestContext,
+  action: HistoryAction,
+  entries: { agentId: string; subject?: string; note?: string | null }[],
+): Promise<void> {
+  if (entries.length === 0) return
+  const given = unnest("n", entries, { agentId: "uuid", subject: "text", note: "text" })
+  const rows = sql`select agent_id, ${ctx.now}, ${action}, ${jsonb(ctx.actor)}, subject, note from ${given}`
+  await ctx.run(INSERT.expression(rows))
 }
 
 /** An entry cannot be edited, and one from an earlier release may name a document by its kind. */

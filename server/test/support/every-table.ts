@@ -13,6 +13,12 @@ import {
 export async function fillEveryTable(url) {
   const manager = await newAgency(url)
   const requirement = await manager.checklist.create({ kind: "national_id", label: "National ID" })
+  await manager.checklist.create({
+    kind: "account",
+    label: "Account",
+    type: "text",
+    required: false,
+  })
   const agent = await activeAgent(manager)
   await manager.onboarding.claim({ agentId: (await submittedAgent(manager)).id })
   const group = await manager.groups.create(

@@ -37,6 +37,7 @@ const IN_PATH = {
   members: "member",
   agents: "agent",
   documents: "document",
+  answers: "document",
   "document-requirements": "requirement",
   groups: "group",
   programs: "program",
@@ -66,7 +67,7 @@ const IN_FIELD = [
   [/targetId$/, "target"],
   [/(folderId|parentId)$/, "folder"],
   [/toolkitItemIds?(\.0)?$/, "item"],
-  [/(fileKey|evidenceKey)$/, "file"],
+  [/(fileKey|evidenceKey|moreFileKeys\.0)$/, "file"],
   [/shares\.0\.id$/, "share"],
   // The parts of a program or a batch have ids that mean something only inside it.
   [/(modules|lines)\.0\.(.*\.)?id$|answers\./, "module"],
@@ -113,6 +114,7 @@ export const sampleValues = () => ({
   country: "KE",
   timeZone: "Africa/Nairobi",
   period: "2027-03",
+  expiresOn: "2190-01-01",
   startAt: "2199-01-01T09:00:00Z",
   joinUrl: "https://example.com/room",
   url: "https://example.com",
@@ -123,6 +125,8 @@ export const sampleValues = () => ({
 const ALSO_NEEDED = {
   "toolkit.create": (place) =>
     place === "body.fileKey" ? {} : { kind: "link", url: "https://example.com" },
+  "documents.answer": () => ({ kind: "account" }),
+  "companion.answer": () => ({ kind: "account" }),
   "programs.markMany": () => ({ all: true }),
   "companion.reportTask": () => ({ status: "done" }),
   "tasks.report": () => ({ status: "done" }),

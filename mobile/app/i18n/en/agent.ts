@@ -16,6 +16,7 @@ export const agent = {
     not_active: "Not approved.",
     no_documents: "No documents.",
     missing: "{{label}} is missing.",
+    no_expiry: "{{label}} has no expiry date.",
     expired: "{{label}} has expired.",
     sent_back: "{{label}} was sent back.",
     unreviewed: "{{label}} is waiting for review.",
@@ -132,6 +133,8 @@ export const agent = {
     by: "{{moment}} · {{name}}",
     agent: {
       added: "Added",
+      imported: "Imported as already working. Nothing was reviewed",
+      exported: "Exported for an auditor",
       edited: "Details edited",
       submitted: "Submitted for review",
       approved: "Approved",
@@ -150,7 +153,10 @@ export const agent = {
       added: "{{subject}} added",
       accepted: "{{subject}} accepted",
       sent_back: "{{subject}} sent back",
+      withdrawn: "{{subject}} withdrawn",
+      requested: "Asked for {{subject}}",
     },
+    answer: { added: "{{subject}} given", imported: "{{subject}} imported, not reviewed" },
     program: {
       assigned: "{{subject}} assigned",
       unassigned: "{{subject}} unassigned",

@@ -39,6 +39,7 @@ export const QUEUED_AREAS: {
       groupIds: [],
       groups: [],
       documents: [],
+      answers: [],
       approvalGaps: [{ cause: "not_submitted", label: null }],
       readinessGaps: [{ cause: "not_active", label: null }],
       training: { assigned: 0, completed: 0, overdue: 0 },

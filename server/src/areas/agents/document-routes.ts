@@ -1,19 +1,31 @@
-import { api, LIMITS, type AgentDetail, type AgentDocument } from "@field-agency/core"
+import { api, LIMITS } from "@field-agency/core"
 
 import type { RequestContext, Router } from "#platform"
-import { deleteRecord, requireIds } from "#records"
-import { addRequirement, addStarterSet, editRequirement } from "./actions/checklist"
-import { addDocument, reviewDocument } from "./actions/documents"
+import { requireIds } from "#records"
+import { addAnswer } from "./actions/answers"
+import {
+  addRequirement,
+  addStarterSet,
+  editRequirement,
+  removeRequirement,
+} from "./actions/checklist"
+import { addDocument, setExpiry } from "./actions/documents"
+import { requestFromAgent, requestFromMany } from "./actions/requests"
+import { review, withdraw } from "./actions/review"
 import { lockAgent, readAgent } from "./queries/agents"
-import { listChecklist, listCurrentDocuments, readRequirement } from "./queries/documents"
+import {
+  listChecklist,
+  listCurrentDocuments,
+  readRequirement,
+  readSubmissions,
+} from "./queries/documents"
 
-async function documentWithAgent(
-  ctx: RequestContext,
-  agentId: string,
-  documentId: string,
-): Promise<AgentDocument & { agent: AgentDetail }> {
+const byId = <One extends { id: string }>(versions: One[], id: string): One =>
+  versions.find((one) => one.id === id)!
+
+async function documentWithAgent(ctx: RequestContext, agentId: string, documentId: string) {
   const agent = await readAgent(ctx, agentId)
-  return { ...agent.documents.find(({ id }) => id === documentId)!, agent }
+  return { ...byId(agent.documents, documentId), agent }
 }
 
 export function serveDocuments(router: Router): void {
@@ -26,10 +38,39 @@ export function serveDocuments(router: Router): void {
     documentWithAgent(ctx, id, await addDocument(ctx, await lockAgent(ctx, id), body)),
   )
 
-  router.serve(api.documents.review, async (ctx, { params: { id, documentId }, body }) => {
-    await reviewDocument(ctx, await lockAgent(ctx, id, body.version), documentId, body)
-    return documentWithAgent(ctx, id, documentId)
+  router.serve(api.documents.setExpiry, async (ctx, { params: { id, documentId }, body }) => {
+    const agent = await lockAgent(ctx, id, body.version)
+    return documentWithAgent(ctx, id, await setExpiry(ctx, agent, documentId, body.expiresOn))
   })
+
+  router.serve(api.documents.answer, async (ctx, { params: { id }, body }) => {
+    const added = await addAnswer(ctx, await lockAgent(ctx, id, body.version), body)
+    const agent = await readAgent(ctx, id)
+    return { ...byId(agent.answers, added), agent }
+  })
+
+  router.serve(api.documents.reveal, async (ctx, { params: { id } }) => {
+    await requireIds(ctx, "agents", [id])
+    const { answers } = await readSubmissions(ctx, id, { reveal: true })
+    return { answers }
+  })
+
+  router.serve(api.documents.review, async (ctx, { params: { id, documentId }, body }) => {
+    await review(ctx, await lockAgent(ctx, id, body.version), documentId, body)
+    const agent = await readAgent(ctx, id)
+    return { ...byId([...agent.documents, ...agent.answers], documentId), agent }
+  })
+
+  router.serve(api.documents.withdraw, async (ctx, { params: { id, documentId }, body }) => {
+    await withdraw(ctx, await lockAgent(ctx, id, body.version), documentId)
+    return readAgent(ctx, id)
+  })
+
+  router.serve(api.documents.request, async (ctx, { params: { id }, body }) => {
+    await requestFromAgent(ctx, await lockAgent(ctx, id, body.version), body)
+    return readAgent(ctx, id)
+  })
+  router.serve(api.documents.requestMany, (ctx, { body }) => requestFromMany(ctx, body))
 }
 
 export function serveChecklist(router: Router): void {
@@ -49,8 +90,7 @@ export function serveChecklist(router: Router): void {
     return readRequirement(ctx, id)
   })
 
-  router.serve(api.checklist.remove, async (ctx, { params: { id }, query }) => {
-    await deleteRecord(ctx, "document_requirements", id, query.version)
-    ctx.publish({ type: "checklist.changed" })
-  })
+  router.serve(api.checklist.remove, (ctx, { params, query }) =>
+    removeRequirement(ctx, params.id, query.version),
+  )
 }

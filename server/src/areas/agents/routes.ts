@@ -8,10 +8,10 @@ import { addHistory, listHistory } from "../../shared/history"
 import { releaseFromPayouts } from "../payouts/actions"
 import { claimForReview } from "./actions/claims"
 import { approve, reject, submit } from "./actions/decisions"
-import { acceptRenewals } from "./actions/documents"
 import { createLink, invite, revokeAccess } from "./actions/invitations"
 import { deactivate, reactivate } from "./actions/leaving"
 import { nudge } from "./actions/nudge"
+import { acceptRenewals } from "./actions/review"
 import {
   addAgents,
   checkAgentLimit,

@@ -5,7 +5,8 @@ import { db } from "#database"
 import { afterMinutes, issueToken, withCaller, type RequestContext, type Services } from "#platform"
 import { invite, markOpened } from "../agents/actions/invitations"
 import { lockAgent } from "../agents/queries/agents"
-import { findAgentLink, readOwnProfile } from "./queries"
+import { readOwnProfile } from "./profile"
+import { findAgentLink } from "./queries"
 
 /** A link may be used more than once, since people open it in a chat app first. */
 export async function openAgentSession(

@@ -1,16 +1,10 @@
 import {
-  AGENT_FIELDS,
-  checklistGaps,
   LIMITS,
-  submissionGaps,
-  type AgentDocument,
-  type DocumentState,
   type Lesson,
   type Module,
   type Notice,
   type OwnAssignment,
   type OwnOutline,
-  type OwnProfile,
   type Page,
   type PageQuery,
 } from "@field-agency/core"
@@ -19,8 +13,7 @@ import { jsonBuildObject } from "kysely/helpers/postgres"
 
 import { db, expressionsOn, selectPage, type Queries } from "#database"
 import { AGENCY_INFO, hashOf, type RequestContext } from "#platform"
-import { notFoundProblem, requireRow } from "#records"
-import { readChecklist, readDocuments } from "../agents/queries/documents"
+import { notFoundProblem } from "#records"
 import { pageOfAssignments, selectAssignments } from "../programs/queries/assignments"
 
 export type AgentLink = InferResult<typeof LINKS>[0] & { expired: boolean }
@@ -51,40 +44,11 @@ export function findAgentLink(
   return tx.find(LINKS.select(expired).where("l.hash", "=", hashOf(code)))
 }
 
-const PROFILES = db
-  .selectFrom("agents")
-  .select(["id", "agencyId", ...AGENT_FIELDS, "status", "rejectReason", "approvedAt", "version"])
-
 const NOTICES = db.selectFrom("notices").select(["id", "title", "body", "createdAt as at"])
 
 export function listOwnNotices(ctx: RequestContext, page: PageQuery): Promise<Page<Notice>> {
   const own = NOTICES.where("agentId", "=", ctx.actor.id)
   return selectPage(ctx, own, page, { order: ["position"], descending: true })
-}
-
-const withoutFile = ({ fileKey, fileName, replacedAt, ...state }: AgentDocument): DocumentState =>
-  state
-
-export async function readOwnProfile(ctx: RequestContext): Promise<OwnProfile> {
-  const { id } = ctx.actor
-  const agent = await requireRow(ctx, "agents", id, PROFILES.where("id", "=", id))
-  const versions = await readDocuments(ctx, id)
-  const checklist = await readChecklist(ctx)
-  const documents = versions.filter(({ replacedAt }) => !replacedAt).map(withoutFile)
-  const required = checklistGaps(versions, checklist, ctx.today)
-  const others = submissionGaps(versions, checklist).filter(
-    ({ label }) => !required.some((gap) => label === null || gap.label === label),
-  )
-  return {
-    ...agent,
-    agencyName: ctx.agency.name,
-    documents,
-    checklist: checklist.map(({ id, version, ...entry }) => ({
-      ...entry,
-      document: documents.find(({ kind }) => kind === entry.kind) ?? null,
-    })),
-    gaps: [...required, ...others],
-  }
 }
 
 /** The right answers never leave the server for an agent. */

@@ -1,24 +1,22 @@
 import compress from "@fastify/compress"
 import etag from "@fastify/etag"
-import { api } from "@field-agency/core"
+import { AnswerState, api } from "@field-agency/core"
 import pLimit from "p-limit"
 
 import { Router } from "#platform"
+import { addAnswer } from "../agents/actions/answers"
 import { submit } from "../agents/actions/decisions"
-import { addDocument } from "../agents/actions/documents"
+import { addDocument, setExpiry } from "../agents/actions/documents"
+import { withdraw } from "../agents/actions/review"
 import { lockAgent } from "../agents/queries/agents"
+import { readSubmissions } from "../agents/queries/documents"
 import { attemptModule } from "../programs/actions/marking"
 import { readAssignment } from "../programs/queries/assignments"
 import { addView } from "../toolkit/actions"
 import { listItems } from "../toolkit/queries"
 import { openAgentSession } from "./actions"
-import {
-  listOwnAssignments,
-  listOwnNotices,
-  listOwnOutlines,
-  readOwnAssignment,
-  readOwnProfile,
-} from "./queries"
+import { readOwnProfile } from "./profile"
+import { listOwnAssignments, listOwnNotices, listOwnOutlines, readOwnAssignment } from "./queries"
 
 /** An agent's programs are the API's largest answers, and apps fetch them again after each notice. */
 async function serveLessons({ app, services }: Router): Promise<void> {
@@ -59,6 +57,23 @@ export async function serveCompanion(router: Router): Promise<void> {
   router.serve(api.companion.addDocument, async (ctx, { body }) => {
     const added = await addDocument(ctx, await lockAgent(ctx, ctx.actor.id), body)
     return (await readOwnProfile(ctx)).documents.find(({ id }) => id === added)!
+  })
+
+  router.serve(api.companion.setExpiry, async (ctx, { params, body }) => {
+    const agent = await lockAgent(ctx, ctx.actor.id)
+    const added = await setExpiry(ctx, agent, params.id, body.expiresOn)
+    return (await readOwnProfile(ctx)).documents.find(({ id }) => id === added)!
+  })
+
+  router.serve(api.companion.answer, async (ctx, { body }) => {
+    const added = await addAnswer(ctx, await lockAgent(ctx, ctx.actor.id), body)
+    const { answers } = await readSubmissions(ctx, ctx.actor.id)
+    return AnswerState.parse(answers.find(({ id }) => id === added))
+  })
+
+  router.serve(api.companion.withdraw, async (ctx, { params }) => {
+    await withdraw(ctx, await lockAgent(ctx, ctx.actor.id), params.id)
+    return readOwnProfile(ctx)
   })
 
   router.serve(api.companion.submit, async (ctx) => {

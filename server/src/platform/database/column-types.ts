@@ -36,6 +36,7 @@ export interface ChangeNote {
 /** The contents of JSON columns, by the column's name. */
 export interface JsonColumns {
   actor: HistoryEntry["actor"]
+  addedBy: HistoryEntry["actor"]
   answer: unknown
   lastChange: ChangeNote
   lastIndirectChange: ChangeNote
@@ -43,6 +44,7 @@ export interface JsonColumns {
   marks: Marks
   modules: Module[]
   outline: OwnOutline["modules"]
+  reviewedBy: HistoryEntry["actor"]
 }
 
 /** Text columns with a fixed set of values that no check constraint lists. */

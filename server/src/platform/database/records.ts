@@ -108,11 +108,17 @@ export async function deleteRecord(
   await requireRow(tx, table, id, db.deleteFrom(table).where("id", "=", id).returning("id"))
 }
 
-/** One lock for each agency and table, until the transaction ends. For a rule that spans rows, such as a limit. */
-export async function takeAdvisoryLock(tx: Queries, rule: keyof Tables): Promise<void> {
-  await tx.run(
-    sql`select pg_advisory_xact_lock(hashtext(current_agency()::text), hashtext(${rule}))`,
-  )
+/**
+ * One lock for each agency and table, until the transaction ends. For a rule that spans rows, such
+ * as a limit. Those who take it `shared` wait only for those who do not.
+ */
+export async function takeAdvisoryLock(
+  tx: Queries,
+  rule: keyof Tables,
+  mode?: "shared",
+): Promise<void> {
+  const lock = sql.raw(mode ? "pg_advisory_xact_lock_shared" : "pg_advisory_xact_lock")
+  await tx.run(sql`select ${lock}(hashtext(current_agency()::text), hashtext(${rule}))`)
 }
 
 /** Sets the columns whose value is not undefined, and moves the record to its next version. */

@@ -1,4 +1,4 @@
-import { Problem } from "@field-agency/core"
+import { maskAnswer, Problem, type Endpoint } from "@field-agency/core"
 import type { FastifyRequest } from "fastify"
 
 import type { RequestContext } from "../context"
@@ -6,6 +6,12 @@ import { db } from "../database/query-builder"
 import { hashOf } from "../system/secrets"
 
 const MAX_KEY_LENGTH = 255
+
+/** What a request's hash is made of. An account number could be found from its hash by trying them all. */
+export const hashable = ({ privateValue }: Endpoint, body: unknown): unknown =>
+  privateValue && body instanceof Object && "value" in body
+    ? { ...body, value: maskAnswer(String(body.value)) }
+    : body
 
 /**
  * Does the work once for each Idempotency-Key. The key is claimed in the request's transaction, so a

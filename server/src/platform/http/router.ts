@@ -16,7 +16,7 @@ import { withCaller, type RequestContext } from "../context"
 import type { Services } from "../services"
 import { authenticate, authorize, bearerToken, refreshCaller } from "../tokens"
 import { notJson } from "./errors"
-import { withIdempotencyKey } from "./idempotency"
+import { hashable, withIdempotencyKey } from "./idempotency"
 
 type CallerOf<E extends Endpoint> = E["access"] extends "public"
   ? undefined
@@ -115,7 +115,7 @@ export class Router {
             (ctx) =>
               method === "GET" || endpoint.secret
                 ? work(ctx)
-                : withIdempotencyKey(ctx, request, body, () => work(ctx)),
+                : withIdempotencyKey(ctx, request, hashable(endpoint, body), () => work(ctx)),
             OPERATION_IDS.get(endpoint),
           )
         }

@@ -48,6 +48,18 @@ const requiredRecords = (now: Date): Record<Topic, Expression<unknown>> => ({
     .where("r.replacedAt", "is", null)
     .where((eb) => eb("r.review", "=", "sent_back").or(IS_REMINDER)),
   missing_documents: AGENT.where("r.status", "=", "invited"),
+  // An agent who has added something since has seen on their page what is lacking.
+  request: AGENT.where(({ not, exists, selectFrom }) =>
+    not(
+      exists(
+        selectFrom("agent_documents as d")
+          .whereRef("d.agencyId", "=", "r.agencyId")
+          .whereRef("d.agentId", "=", "r.id")
+          .whereRef("d.uploadedAt", ">", "n.createdAt")
+          .where(({ ref }) => sql<boolean>`${ref("d.addedBy")} ->> 'kind' = 'agent'`),
+      ),
+    ),
+  ),
   rejection: AGENT.where("r.status", "=", "rejected"),
 })
 

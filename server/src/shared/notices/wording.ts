@@ -1,4 +1,12 @@
-import { PERIODS, type Day, type Meeting, type TargetFields, type Task } from "@field-agency/core"
+import {
+  describeGap,
+  PERIODS,
+  type Day,
+  type Gap,
+  type Meeting,
+  type TargetFields,
+  type Task,
+} from "@field-agency/core"
 
 import { afterMinutes, formatDateTime, formatDay } from "#platform"
 
@@ -14,6 +22,7 @@ export type Topic =
   | "task"
   | "document"
   | "missing_documents"
+  | "request"
   | "rejection"
 
 /** What a notice says. It never contains a sign-in link: that is created when the notice is mailed. */
@@ -72,6 +81,14 @@ export const wording = {
     topic: "missing_documents",
     title: "Your documents are still needed",
     body: `${agency} is waiting for your documents. Add them and submit.`,
+  }),
+  requested: (agency: string, gaps: Gap[], note: string | null): Wording => ({
+    kind: "decision",
+    topic: "request",
+    title: `${agency} needs more from you`,
+    body: [...gaps.map(describeGap), note, "Add what is needed on your page."]
+      .filter(Boolean)
+      .join("\n"),
   }),
   sentBack: ({ id, label }: Labelled, reason: string): Wording => ({
     kind: "decision",

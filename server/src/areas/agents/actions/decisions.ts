@@ -5,8 +5,8 @@ import type { RequestContext } from "#platform"
 import { addHistory } from "../../../shared/history"
 import { assignInductions } from "../../programs/actions/assigning"
 import type { LockedAgent } from "../queries/agents"
-import { readChecklist, readDocuments } from "../queries/documents"
-import { acceptPending } from "./documents"
+import { readSubmissions } from "../queries/documents"
+import { acceptPending, withoutPrivateValues } from "./review"
 import { requireTransition, saveStatus } from "./status"
 
 function refuseGaps(gaps: Gap[]): void {
@@ -14,16 +14,15 @@ function refuseGaps(gaps: Gap[]): void {
 }
 
 export async function submit(ctx: RequestContext, agent: LockedAgent): Promise<void> {
-  const documents = await readDocuments(ctx, agent.id)
-  const checklist = await readChecklist(ctx)
+  const { versions, checklist } = await readSubmissions(ctx, agent.id)
   // A renewal joins the queue when it is added, so submitting it has nothing left to do.
   if (
     agent.status === "active" &&
-    documents.some((one) => one.review === "pending" && !one.replacedAt)
+    versions.some((one) => one.review === "pending" && !one.replacedAt)
   )
     return
   const next = requireTransition(agent, "submit")
-  refuseGaps(submissionGaps(documents, checklist))
+  refuseGaps(submissionGaps(versions, checklist))
   await saveStatus(ctx, agent, next)
   await addHistory(ctx, [agent.id], "agent.submitted")
   ctx.publish({ type: "agent.documents_submitted", agentId: agent.id })
@@ -31,9 +30,8 @@ export async function submit(ctx: RequestContext, agent: LockedAgent): Promise<v
 
 export async function approve(ctx: RequestContext, agent: LockedAgent): Promise<void> {
   const next = requireTransition(agent, "approve")
-  const documents = await readDocuments(ctx, agent.id)
-  const checklist = await readChecklist(ctx)
-  refuseGaps(approvalGaps(agent.status, documents, checklist, ctx.today))
+  const { versions, checklist } = await readSubmissions(ctx, agent.id)
+  refuseGaps(approvalGaps(agent.status, versions, checklist, ctx.today))
   await acceptPending(ctx, agent.id)
   await saveStatus(ctx, agent, next)
   await addHistory(ctx, [agent.id], "agent.approved")
@@ -44,8 +42,10 @@ export async function approve(ctx: RequestContext, agent: LockedAgent): Promise<
 export async function reject(
   ctx: RequestContext,
   agent: LockedAgent,
-  reason: string,
+  typed: string,
 ): Promise<void> {
+  const { answers } = await readSubmissions(ctx, agent.id, { reveal: true })
+  const reason = withoutPrivateValues(typed, answers)
   await saveStatus(ctx, agent, requireTransition(agent, "reject"), reason)
   await addHistory(ctx, [agent.id], "agent.rejected", { note: reason })
   await notifyAll(ctx, [agent.id], wording.rejected(ctx.agency.name, reason))

@@ -1,6 +1,6 @@
 // The answer stored with an Idempotency-Key can hold an agent's details. When the agent is deleted
 // the details go and the key stays, since a retry would otherwise create the agent again.
-import { eachAgentField, type AnswerOf, type api } from "@field-agency/core"
+import { eachAgentField, maskAnswer, type AnswerOf, type api } from "@field-agency/core"
 import { sql, type Selectable } from "kysely"
 
 import { anyId, anyOf, db, unnest, type Queries, type Tables } from "#database"
@@ -22,6 +22,7 @@ const BLANKS: Fields = {
   agentCodeOrPhone: "",
   codeOrPhone: "",
   fileName: "",
+  value: "",
   rejectReason: null,
   leavingReason: null,
   reason: null,
@@ -44,8 +45,10 @@ const IS_AGENT: Record<string, boolean> = {
   invitees: true,
   leftOutAgents: true,
   samePhone: true,
+  addedBy: false,
   agency: false,
   groups: false,
+  reviewedBy: false,
 } satisfies Record<KeysOfNamed<AnswerOf<Exclude<AnyEndpoint, { method: "GET" }>>>, boolean>
 
 const ADDRESS = /\S+@\S+/
@@ -73,6 +76,19 @@ function blank(part: Fields, under: string): void {
         if (field in BLANKS && innerUnder !== "groups") inner[field] = BLANKS[field]
 }
 
+async function store(tx: Queries, rows: StoredAnswer[]): Promise<void> {
+  if (rows.length === 0) return
+  const texts = rows.map((row) => ({ ...row, answer: JSON.stringify(row.answer) }))
+  await tx.run(
+    db
+      .updateTable("idempotency_keys as k")
+      .from(unnest("n", texts, { callerId: "uuid", key: "text", answer: "json" }))
+      .set(({ ref }) => ({ answer: ref("n.answer") }))
+      .whereRef("k.callerId", "=", "n.callerId")
+      .whereRef("k.key", "=", "n.key"),
+  )
+}
+
 /** Blanks, in one agency's answers, everyone who is no longer its agent. */
 async function eraseMissing(tx: Queries, agencyId: string, rows: StoredAnswer[]): Promise<void> {
   const mentions = rows.flatMap((row) =>
@@ -91,10 +107,7 @@ async function eraseMissing(tx: Queries, agencyId: string, rows: StoredAnswer[])
 
   const gone = mentions.filter(({ agent }) => !present.has(agent))
   for (const { part, under } of gone) blank(part, under)
-  for (const { callerId, key, answer } of new Set(gone.map(({ row }) => row))) {
-    const update = db.updateTable("idempotency_keys").set({ answer: JSON.stringify(answer) })
-    await tx.run(update.where((eb) => eb.and({ callerId, key })))
-  }
+  await store(tx, [...new Set(gone.map(({ row }) => row))])
 }
 
 /** Call it in the transaction that deleted the agent. */
@@ -115,6 +128,31 @@ export async function eraseFromStoredAnswers(
   )
   const rows = await tx.rows(answers.orderBy("callerId").orderBy("key").forUpdate())
   await eraseMissing(tx, agencyId, rows)
+}
+
+/** Call it in the transaction that made private these typed answers, which were stored in the clear. */
+export async function maskInStoredAnswers(tx: Queries, ids: Set<string>): Promise<void> {
+  const inTheClear = KEYS.select(COLUMNS)
+    .where(({ ref }) => sql<boolean>`strpos(${ref("answer")}::text, '"private":false') > 0`)
+    .orderBy("callerId")
+    .orderBy("key")
+    .limit(PAGE)
+    .forUpdate()
+  let rows = await tx.rows(inTheClear)
+  while (rows.length) {
+    const changed = new Set<StoredAnswer>()
+    for (const row of rows)
+      for (const [part] of objectsIn(row.answer))
+        if (part.private === false && ids.has(String(part.id))) {
+          Object.assign(part, { private: true, value: maskAnswer(String(part.value)) })
+          changed.add(row)
+        }
+    await store(tx, [...changed])
+    const { callerId, key } = rows.at(-1)!
+    rows = await tx.rows(
+      inTheClear.where((eb) => eb(eb.refTuple("callerId", "key"), ">", eb.tuple(callerId, key))),
+    )
+  }
 }
 
 const UNCHECKED = KEYS.select(["callerId", "key"])

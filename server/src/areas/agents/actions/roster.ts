@@ -18,6 +18,7 @@ import { deleteRecord, takeAdvisoryLock, updateRecord } from "#records"
 import { discardFiles } from "../../../shared/files/attachments"
 import { addHistory } from "../../../shared/history"
 import { countAgents, readAgent, type LockedAgent } from "../queries/agents"
+import { PAGE_KEYS } from "../queries/documents"
 import { eraseFromStoredAnswers } from "./erasure"
 import { invite, queueInvitations, revokeAccess } from "./invitations"
 import { updateAgents } from "./status"
@@ -92,7 +93,10 @@ export async function editAgent(
 /** Foreign keys delete the rows that point at the agent, but not files or stored answers. */
 export async function deleteAgent(ctx: RequestContext, { id }: LockedAgent): Promise<void> {
   const eb = expressionsOn<{ files: "files" }>()
-  const documents = eb.selectFrom("agent_documents").select("fileKey").where("agentId", "=", id)
+  const documents = eb
+    .selectFrom("agent_documents as d")
+    .select(({ fn }) => fn<string>("unnest", [PAGE_KEYS]).as("fileKey"))
+    .where("agentId", "=", id)
   await discardFiles(ctx, eb("uploadedBy", "=", id).or("id", "in", documents))
   await deleteRecord(ctx, "agents", id)
   await eraseFromStoredAnswers(ctx, ctx.agency.id, id)

@@ -50,7 +50,7 @@ export const AWAITS_REVIEW: Condition = eb("review", "=", sql.lit("pending")).an
   null,
 )
 
-const HAS_RENEWAL = eb.exists(
+export const HAS_RENEWAL = eb.exists(
   eb.selectFrom("agent_documents").whereRef("agentId", "=", "agents.id").where(AWAITS_REVIEW),
 )
 

@@ -2,6 +2,7 @@ import {
   AGENT_FIELDS,
   AgentStatus,
   approvalGaps,
+  checklistFor,
   readinessGaps,
   Stage,
   type Agent,
@@ -42,7 +43,8 @@ import {
 } from "../../../shared/agent-filters"
 import { AGENT_MAIL_FAILURE } from "../../../shared/notices/outcomes"
 import { overdue } from "../../programs/queries/figures"
-import { CHECKLIST, documentsOf, toDocument } from "./documents"
+import { CHECKLIST, submissionsOf, toSubmissions } from "./documents"
+import { UNFINISHED_INDUCTIONS } from "./readiness"
 
 const eb = expressionsOn<{ a: "agents" }>()
 const INVITE_STATE = eb.ref("a.inviteState")
@@ -159,11 +161,6 @@ const PAYOUT_LINES = eb
     }).as("counts"),
   )
 
-const INDUCTION_TITLES = db
-  .selectFrom("programs")
-  .select("title")
-  .where("id", "in", OPEN_INDUCTIONS.select("s.programId"))
-
 const DETAILS = SUMMARIES.select([
   "previousStatus",
   "leavingReason",
@@ -174,8 +171,8 @@ const DETAILS = SUMMARIES.select([
   scalar(UNFINISHED).as("unfinished"),
   scalar(TARGETS.select(COUNT.as("count"))).as("targetCount"),
   scalar(PAYOUT_LINES).as("payoutLines"),
-  jsonArray(INDUCTION_TITLES.orderBy("title")).as("inductions"),
-  documentsOf(eb.ref("a.id")),
+  UNFINISHED_INDUCTIONS,
+  submissionsOf(eb.ref("a.id")),
   CHECKLIST,
 ])
 
@@ -190,14 +187,16 @@ const selectDetails = compileOnce(
 export async function readAgent(ctx: AgencyContext, id: string): Promise<AgentDetail> {
   const details = selectDetails(id, ctx.now.toISOString(), ctx.today)
   const found = await requireRow(ctx, "agents", id, details)
-  const { assigned, unfinished, late, inductions, checklist, ...row } = found
-  const documents = row.documents.map((document) => toDocument(ctx, document))
+  const { assigned, unfinished, late, inductions, checklist, submissions, ...row } = found
+  const { versions, documents, answers } = toSubmissions(ctx, submissions)
+  const asked = checklistFor(checklist, row.groupIds)
   return {
     ...row,
     training: { assigned, completed: assigned - unfinished, overdue: late },
     documents,
-    approvalGaps: approvalGaps(row.status, documents, checklist, ctx.today),
-    readinessGaps: readinessGaps(row.status, documents, checklist, inductions, ctx.today),
+    answers,
+    approvalGaps: approvalGaps(row.status, versions, asked, ctx.today),
+    readinessGaps: readinessGaps(row.status, versions, asked, inductions, ctx.today),
   }
 }
 

@@ -1,19 +1,36 @@
 import {
+  checklistFor,
   expiryOf,
+  maskAnswer,
+  versionInForce,
+  type AgentAnswer,
   type AgentDocument,
   type Page,
   type PageQuery,
   type Requirement,
+  type Submission,
 } from "@field-agency/core"
-import type { Expression, InferResult } from "kysely"
+import { sql, type Expression, type InferResult } from "kysely"
 import { jsonBuildObject } from "kysely/helpers/postgres"
 
 import { db, isoText, jsonArray, jsonRow, selectPage } from "#database"
 import type { AgencyContext } from "#platform"
 import { listerOf, readerOf } from "#records"
-import { kindLabel, LISTED_LABEL } from "../../../shared/document-labels"
+import { kindLabel, LABEL } from "../../../shared/document-labels"
 
-const COLUMNS = ["id", "kind", "label", "required", "expires", "version"] as const
+const COLUMNS = [
+  "id",
+  "kind",
+  "label",
+  "type",
+  "hint",
+  "required",
+  "expires",
+  "private",
+  "wording",
+  "groupIds",
+  "version",
+] as const
 const REQUIREMENTS = db.selectFrom("document_requirements").select(COLUMNS)
 
 export const CHECKLIST = jsonArray(
@@ -23,48 +40,112 @@ export const CHECKLIST = jsonArray(
     .orderBy("position"),
 ).as("checklist")
 
+/** Every entry, whichever groups it is for. */
 export const readChecklist = async (ctx: AgencyContext): Promise<Requirement[]> =>
   (await ctx.one(db.selectNoFrom(CHECKLIST))).checklist
 
 export const listChecklist = listerOf(REQUIREMENTS, ["position"])
 export const readRequirement = readerOf("document_requirements", REQUIREMENTS)
 
-const DOCUMENTS = db
-  .selectFrom("agent_documents as d")
-  .innerJoin("files as f", "f.id", "d.fileKey")
-  .select(({ ref }) =>
-    jsonBuildObject({
-      id: ref("d.id"),
-      agentId: ref("d.agentId"),
-      kind: ref("d.kind"),
-      label: LISTED_LABEL.$asScalar(),
-      fileKey: ref("d.fileKey"),
-      fileName: ref("f.name"),
-      mimeType: ref("f.mimeType"),
-      uploadedAt: isoText(ref("uploadedAt")),
-      expiresOn: ref("d.expiresOn"),
-      review: ref("d.review"),
-      reason: ref("d.reason"),
-      replacedAt: isoText(ref("d.replacedAt")),
-    }).as("document"),
+/** On `agent_documents d`: the key of each page, in order. */
+export const PAGE_KEYS = sql<string[]>`array_prepend(d.file_key, d.more_file_keys)`
+
+const PAGES = sql<AgentDocument["pages"]>`case when d.type = 'file' then to_json(array(
+  select (select json_build_object('fileKey', id, 'fileName', name, 'mimeType', mime_type) from files where id = page)
+  from unnest(${PAGE_KEYS}) as page)) else '[]' end`
+
+const VERSIONS = db.selectFrom("agent_documents as d").select(({ ref }) =>
+  jsonBuildObject({
+    id: ref("d.id"),
+    agentId: ref("d.agentId"),
+    kind: ref("d.kind"),
+    type: ref("d.type"),
+    label: LABEL,
+    pages: PAGES,
+    expiresOn: ref("d.expiresOn"),
+    value: ref("d.value"),
+    private: ref("d.private"),
+    uploadedAt: isoText(ref("d.uploadedAt")),
+    addedBy: ref("d.addedBy"),
+    review: ref("d.review"),
+    reason: ref("d.reason"),
+    reviewedBy: ref("d.reviewedBy"),
+    reviewedAt: isoText(ref("d.reviewedAt")),
+    replacedAt: isoText(ref("d.replacedAt")),
+    withdrawnAt: isoText(ref("d.withdrawnAt")),
+  }).as("version"),
+)
+type Row = InferResult<typeof VERSIONS>[0]["version"]
+
+/** Every version of an agent's documents and answers, oldest first, for `toSubmissions`. */
+export const submissionsOf = (agentId: string | Expression<string>) =>
+  jsonArray(VERSIONS.where("d.agentId", "=", agentId).orderBy("d.position")).as("submissions")
+
+/** Without `reveal`, each private value is masked. */
+export interface Privacy {
+  reveal?: boolean
+}
+
+function toSubmission(ctx: AgencyContext, row: Row, { reveal }: Privacy): Submission {
+  const { type, review, pages, expiresOn, value, private: isPrivate, ...rest } = row
+  const common = { ...rest, label: row.label ?? kindLabel(row.kind), inForce: false }
+  if (type !== "file") {
+    const shown = isPrivate && !reveal ? maskAnswer(value!) : value!
+    return { ...common, type, review, value: shown, private: isPrivate }
+  }
+  if (review === "imported") throw new Error("Only answers are imported.")
+  const expiry = expiryOf(expiresOn, ctx.today)
+  return {
+    ...common,
+    ...pages[0]!,
+    type,
+    review,
+    pages,
+    pageCount: pages.length,
+    expiresOn,
+    expiry,
+  }
+}
+
+export interface Submissions {
+  /** Both lists together. */
+  versions: Submission[]
+  documents: AgentDocument[]
+  answers: AgentAnswer[]
+}
+
+export function toSubmissions(ctx: AgencyContext, rows: Row[], privacy: Privacy = {}): Submissions {
+  const versions = rows.map((row) => toSubmission(ctx, row, privacy))
+  for (const current of versions.filter(({ replacedAt }) => !replacedAt)) {
+    const inForce = versionInForce(versions, current, ctx.today)
+    if (inForce) inForce.inForce = true
+  }
+  return {
+    versions,
+    documents: versions.filter((one) => one.type === "file"),
+    answers: versions.filter((one) => one.type !== "file"),
+  }
+}
+
+export const groupIdsOf = (agentId: string | Expression<string>) =>
+  jsonArray(db.selectFrom("group_members").select("groupId").where("agentId", "=", agentId)).as(
+    "groupIds",
   )
 
-export const toDocument = (
+/** What an agent has sent, and the entries that apply to them. */
+export async function readSubmissions(
   ctx: AgencyContext,
-  row: InferResult<typeof DOCUMENTS>[0]["document"],
-): AgentDocument => ({
-  ...row,
-  label: row.label ?? kindLabel(row.kind),
-  expiry: expiryOf(row.expiresOn, ctx.today),
-})
-
-/** Every version, oldest first. */
-export const documentsOf = (agentId: string | Expression<string>) =>
-  jsonArray(DOCUMENTS.where("d.agentId", "=", agentId).orderBy("d.position")).as("documents")
-
-export async function readDocuments(ctx: AgencyContext, agentId: string): Promise<AgentDocument[]> {
-  const { documents } = await ctx.one(db.selectNoFrom(documentsOf(agentId)))
-  return documents.map((document) => toDocument(ctx, document))
+  agentId: string,
+  privacy?: Privacy,
+): Promise<Submissions & { checklist: Requirement[]; wholeChecklist: Requirement[] }> {
+  const { submissions, checklist, groupIds } = await ctx.one(
+    db.selectNoFrom([submissionsOf(agentId), CHECKLIST, groupIdsOf(agentId)]),
+  )
+  return {
+    ...toSubmissions(ctx, submissions, privacy),
+    checklist: checklistFor(checklist, groupIds),
+    wholeChecklist: checklist,
+  }
 }
 
 export async function listCurrentDocuments(
@@ -72,7 +153,12 @@ export async function listCurrentDocuments(
   agentId: string,
   query: PageQuery,
 ): Promise<Page<AgentDocument>> {
-  const current = DOCUMENTS.where("agentId", "=", agentId).where("replacedAt", "is", null)
+  const current = db
+    .selectFrom("agent_documents as d")
+    .select("d.id")
+    .where((eb) => eb.and({ agentId, type: "file", replacedAt: null }))
   const page = await selectPage(ctx, current, query, { order: ["d.position"] })
-  return { ...page, items: page.items.map(({ document }) => toDocument(ctx, document)) }
+  const listed = new Set(page.items.map(({ id }) => id))
+  const { documents } = await readSubmissions(ctx, agentId)
+  return { ...page, items: documents.filter(({ id }) => listed.has(id)) }
 }
