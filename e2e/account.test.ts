@@ -6,7 +6,11 @@ test("acceptance 1: a new agency's Home shows zero counts and prompts", async ({
   await tap(page, "New account", "tab")
   await fill(page, { "Your name": "Mira Shah", "E-mail": person().email, Password: PASSWORD })
   await tap(page, "Create account")
-  await fill(page, { "Agency name": "North Team", Currency: "INR" })
+  await fill(page, { "Agency name": "North Team" })
+  await tap(page, /^Currency/)
+  await page.getByRole("searchbox").fill("india")
+  await tap(page, "Indian Rupee INR")
+  await expect(button(page, "Country: India")).toBeVisible()
   await tap(page, "Create agency")
 
   await expect(page.getByRole("heading", { name: "North Team" })).toBeVisible()

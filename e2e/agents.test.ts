@@ -11,6 +11,7 @@ import {
   publishedProgram,
   refusal,
   sendDocument,
+  targetFor,
   test,
 } from "./support/test"
 
@@ -59,16 +60,29 @@ test("a manager adds a document and submits on an agent's behalf", async ({ page
   ])
 })
 
-test("an agent is deactivated, reactivated, then deleted after a list of what goes", async ({
+test("an agent hands over and leaves, returns, then is deleted after a list of what goes", async ({
   page,
   manager,
 }) => {
   const { id } = await activeAgent(manager, "Asha Rao")
+  const heir = await manager.agents.create({ ...person("Grace Otieno"), code: "AG-2" })
+  const task = await manager.tasks.create({ title: "Visit shops", shares: [{ agentId: id }] })
+  await targetFor(manager, { id }, { periodEnd: "2199-01-01" })
   await openAs(page, manager, `agents/${id}`)
   await tap(page, "More actions")
   await tap(page, "Deactivate")
-  await expect(text(page, "Deactivate Asha Rao?")).toBeVisible()
+  await tap(page, "Hand over Visit shops")
+  await tap(page, "Grace Otieno AG-2")
+  await expect(button(page, "Hand over Visit shops")).toBeHidden()
+  expect((await manager.tasks.get({ id: task.id })).shares).toMatchObject([{ agentId: heir.id }])
+  await expect(button(page, /^SIM cards/)).toBeVisible()
+
+  await tap(page, "Resigned", "radio")
+  await page.getByLabel("Last day", { exact: true }).fill("2027-03-31")
   await tap(page, "Deactivate")
+  await expect(page.getByRole("status").filter({ hasText: "Reason: Resigned" })).toContainText(
+    "Last day: 31 Mar",
+  )
   await tap(page, "Reactivate")
   await expect(text(page, /^Ready to work$/)).toBeVisible()
 
@@ -77,7 +91,8 @@ test("an agent is deactivated, reactivated, then deleted after a list of what go
   await expect(page.getByRole("dialog")).toContainText("1 document and its file")
   await tap(page, "Delete")
   await expect(page).toHaveURL("/app/agents")
-  await expect(text(page, "No agents yet")).toBeVisible()
+  await expect(button(page, /^Grace Otieno/)).toBeVisible()
+  await expect(button(page, /^Asha Rao/)).toBeHidden()
 })
 
 test("with no mail server, adding agents offers their links, which can be revoked", async ({

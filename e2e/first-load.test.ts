@@ -33,7 +33,7 @@ test("Home needs at most 660 KB of script, and no viewer though a document waits
     await route.fulfill({ response })
   })
   await openAs(page, manager)
-  await expect(button(page, "Review documents")).toBeVisible()
+  await expect(button(page, "Review pending approvals")).toBeVisible()
   await expect.poll(() => scripts.has("parse")).toBe(true)
   await page.waitForLoadState("networkidle")
 

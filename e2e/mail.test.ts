@@ -4,7 +4,7 @@ import { startMailServer } from "../server/test/support/mail-server"
 import { preparedFolder } from "../server/test/support/prepared"
 import { spawnServer } from "../server/test/support/process"
 import { button, openAs, tap, text } from "./support/app"
-import { test as base, expect, person } from "./support/test"
+import { test as base, expect, invitedAgent, person } from "./support/test"
 
 const test = base.extend({
   server: [
@@ -68,4 +68,22 @@ test("managers see what bounced and why mail is paused, and send invitations aga
   await smtp.firstTo(colleague.email)
   await expect(text(page, "E-mail is going out")).toBeVisible()
   await expect(text(page, "Nothing has bounced")).toBeVisible()
+})
+
+test("agents are nudged one at a time or all at once, at most once a day", async ({
+  page,
+  manager,
+  server: { smtp },
+}) => {
+  await smtp.confirm(manager)
+  await invitedAgent(manager, "Asha Rao")
+  await invitedAgent(manager, "Grace Otieno")
+  await openAs(page, manager)
+  await tap(page, /Who is stuck/)
+  await tap(page, /^Opened/)
+  await tap(page, "Nudge Asha Rao")
+  await expect(text(page, /^1 agent nudged.$/)).toBeVisible()
+  await tap(page, "Nudge all 2")
+  await tap(page, "Nudge")
+  await expect(text(page, "1 agent nudged. 1 left out")).toBeVisible()
 })

@@ -69,7 +69,7 @@ test("the main job, with 12 MP photos over 400 kbit/s", async ({
   expect(stored.length).toBeLessThan(500_000)
 
   await openAs(page, manager)
-  await tap(page, "Review documents")
+  await tap(page, "Review pending approvals")
   await expect(page.getByRole("img", { name: "IMG_0001.jpg" }).first()).toHaveJSProperty(
     "naturalWidth",
     1500,

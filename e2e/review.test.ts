@@ -51,7 +51,7 @@ test("documents are one tap from Home, and one more approves and shows the next 
   })
 
   await openAs(page, manager)
-  await tap(page, "Review documents")
+  await tap(page, "Review pending approvals")
   await drawn("asha.png")
   await expect.poll(() => [...downloads].join()).toContain("grace.png")
 
@@ -214,8 +214,8 @@ test("two managers each get a different agent, also as they go on", async ({
   await openAs(page, manager)
   const claimOfBen = (as) =>
     page.waitForResponse((answer) => !!answer.request().postData()?.includes(`"${as}":"${ben.id}"`))
-  await Promise.all([claimOfBen("nextAgentId"), tap(page, "Review documents")])
-  await tap(other, "Review documents")
+  await Promise.all([claimOfBen("nextAgentId"), tap(page, "Review pending approvals")])
+  await tap(other, "Review pending approvals")
   await expect(underReview(other, "Grace Otieno")).toBeVisible()
 
   await Promise.all([claimOfBen("agentId"), tap(page, "Approve")])
@@ -224,7 +224,7 @@ test("two managers each get a different agent, also as they go on", async ({
   await tap(other, "Approve")
   await expect(text(other, "Colleagues have the rest")).toBeVisible()
 
-  await tap(other, "Review queue")
+  await tap(other, "Pending approvals")
   await tap(other, /^Ben Okoth/)
   await expect(text(other, "Mara Owner is reviewing this agent too")).toBeVisible()
   await other.close()
@@ -248,7 +248,7 @@ test("an expiring document is flagged, and its renewal comes through the queue",
   await sendDocument(asha, "Licence", { expiresOn: addDays(today, 400) })
   await sendDocument(asha, "Permit")
   await page.goto("/app/")
-  await tap(page, "Review documents")
+  await tap(page, "Review pending approvals")
   await tap(page, "Accept 2 renewals")
   await expect(text(page, "Renewal accepted: Asha Rao")).toBeVisible()
   expect(await manager.dashboard.get()).toMatchObject({ pendingRenewals: 0, expiringDocuments: 0 })

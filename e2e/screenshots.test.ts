@@ -35,7 +35,7 @@ async function tour(page, { url, email, password }) {
   await tap(page, "Sign in")
   const home = await shot("Pending approvals")
 
-  await tap(page, "Review documents")
+  await tap(page, "Review pending approvals")
   await expect(page.locator("canvas").first()).toBeVisible()
   const review = await shot("Kevin Omondi")
   await tap(page, "Send back National ID")

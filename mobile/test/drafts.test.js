@@ -112,3 +112,26 @@ test.each([
   const { text, selection } = read(before)
   expect(FORMATS[format](text, selection)).toEqual(read(after))
 })
+
+test("a draft that release 0.2.0 stored opens for everyone, and still follows its program", async () => {
+  const saved = {
+    type: "induction",
+    title: "First week",
+    sequential: false,
+    assignOnApproval: true,
+    dueInDays: 7,
+    modules: [],
+  }
+  const id = randomUUID()
+  const stored = {
+    id,
+    version: 1,
+    fingerprint: "111:429840149",
+    content: { ...saved, title: "Mine" },
+  }
+  await AsyncStorage.setItem(`draft:mira:${id}`, JSON.stringify(stored))
+  const { drafts } = await openDevice()
+  drafts.open({ ...saved, id, version: 2, status: "published", groupIds: [] })
+  drafts.open({ ...saved, id, version: 3, groupIds: [randomUUID()] })
+  expect(drafts.unsaved).toMatchObject([{ version: 2, content: { title: "Mine", groupIds: [] } }])
+})

@@ -37,7 +37,7 @@ test("an agent is added, gets a link by the share sheet, sends documents and is 
   await see("Their documents are waiting for your decision.")
 
   await openTab("Home")
-  await tap("Review documents")
+  await tap("Review pending approvals")
   await see(/^Still loading: /)
   expect(screen.getByRole("button", { name: "Approve" })).toBeDisabled()
   await drawFile("id.png")

@@ -51,7 +51,7 @@ test("a review shows and fetches ahead only the bounded preview of a photo, in m
   await owner.request(`POST /agents/${agent.id}/submit`, {})
   await launchAs(server, owner)
   await waitFor(() => expect(prefetch).toHaveBeenCalled())
-  await tap("Review documents")
+  await tap("Review pending approvals")
   const [photo] = await screen.findAllByLabelText("id.png")
   const [{ uri }] = photo.props.source
   expect(uri).toMatch(/&preview=1$/)

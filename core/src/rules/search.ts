@@ -35,3 +35,7 @@ export function searchTerms(query: string): string[] {
   if (digits && /^[\d\s()+.-]+$/.test(folded)) return [digits.replace(/^0+(?=\d{3})/, "")]
   return folded.split(/\s+/).filter(Boolean)
 }
+
+/** What tells apart agents of one name, in a list. */
+export const codeOrPhone = ({ code, phone }: Pick<AgentFields, "code" | "phone">): string =>
+  code || phone

@@ -129,7 +129,7 @@ export type SignedInByPassword = z.infer<typeof SignedInByPassword>
 
 const AgencyFields = z.object({
   name: line(200, "Enter the agency's name."),
-  currency: line(10, "Enter a currency code.")
+  currency: line(10, "Choose a currency.")
     .toUpperCase()
     .refine(
       (code) => CURRENCY_CODES.includes(code),

@@ -21,8 +21,13 @@ export const useChecklist = (): Pages<Requirement> =>
 
 export const useMailStatus = (): MailStatus | undefined => useRead(api.mail.status).data
 
-/** True when the server has no mail server, and writes each e-mail to a file. */
-export const useNoMailServer = (): boolean => useMailStatus()?.state === "no_server"
+/** Undefined until it is known. A server with none writes each e-mail to a file. */
+export function useHasMailServer(): boolean | undefined {
+  const mail = useMailStatus()
+  return mail && mail.state !== "no_server"
+}
+
+export const useNoMailServer = (): boolean => useHasMailServer() === false
 
 /** Why e-mail is not going out, if it is not. */
 export function useMailWarning(): string | undefined {

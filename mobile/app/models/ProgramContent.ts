@@ -36,6 +36,7 @@ export const ProgramContent = types.model("ProgramContent", {
   title: "",
   sequential: false,
   assignOnApproval: false,
+  groupIds: types.frozen<string[]>([]),
   dueInDays: types.maybeNull(types.number),
   modules: types.array(DraftModule),
 })
@@ -43,13 +44,16 @@ export type Content = SnapshotOut<typeof ProgramContent>
 export type NewContent = SnapshotIn<typeof ProgramContent>
 
 export function contentOf(program: Program): Content {
-  const { type, title, sequential, assignOnApproval, dueInDays, modules } = program
-  return { type, title, sequential, assignOnApproval, dueInDays, modules }
+  // A program that release 0.2.0 cached or queued has no groups.
+  const { type, title, sequential, assignOnApproval, groupIds = [], dueInDays, modules } = program
+  return { type, title, sequential, assignOnApproval, groupIds, dueInDays, modules }
 }
 
 /** A hash (FNV-1a) of a saved program's content, so a draft need not store it twice. */
 export function fingerprintOf(content: Content): string {
-  const text = JSON.stringify(content)
+  // Left out if empty, so that a hash that release 0.2.0 stored still matches.
+  const groupIds = content.groupIds.length > 0 ? content.groupIds : undefined
+  const text = JSON.stringify({ ...content, groupIds })
   let hash = 0x811c9dc5
   for (let at = 0; at < text.length; at++) hash = Math.imul(hash ^ text.charCodeAt(at), 0x01000193)
   return `${text.length}:${hash >>> 0}`
@@ -64,5 +68,10 @@ export const shortened = (title: string): string =>
 
 /** A copy is not assigned on approval, or new agents would get both. */
 export function copyOf(content: Content, retitle: (title: string) => string): Content {
-  return { ...content, title: retitle(shortened(content.title)), assignOnApproval: false }
+  return {
+    ...content,
+    title: retitle(shortened(content.title)),
+    assignOnApproval: false,
+    groupIds: [],
+  }
 }

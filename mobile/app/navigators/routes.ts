@@ -43,6 +43,7 @@ const ROUTES: Record<ScreenName, Route> = {
   AddAgent: { tab: "Agents", path: "agents/new" },
   Agent: { tab: "Agents", path: "agents/:id" },
   EditAgent: { tab: "Agents", path: "agents/:agentId/edit" },
+  DeactivateAgent: { tab: "Agents", path: "agents/:agentId/deactivate" },
 
   Programs: { tab: "Programs", path: "programs", parse: { type } },
   ArchivedPrograms: { tab: "Programs", path: "programs/archived" },

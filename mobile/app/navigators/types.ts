@@ -29,6 +29,7 @@ export type AppParams = {
   AddAgent: undefined
   Agent: { id: string }
   EditAgent: { agentId: string }
+  DeactivateAgent: { agentId: string }
 
   Programs: (ReportFilter & { type?: ProgramType }) | undefined
   ArchivedPrograms: undefined

@@ -1,5 +1,6 @@
 // Every screen under the tabs but Home, by route name. A browser loads them as a second script.
 export { AgentScreen as Agent } from "./AgentScreen/AgentScreen"
+export { DeactivateScreen as DeactivateAgent } from "./AgentScreen/DeactivateScreen"
 export { AddAgentScreen as AddAgent } from "./AgentsScreen/AddAgentScreen"
 export { AgentsScreen as Agents } from "./AgentsScreen/AgentsScreen"
 export { EditAgentScreen as EditAgent } from "./AgentsScreen/EditAgentScreen"

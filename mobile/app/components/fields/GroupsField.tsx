@@ -28,8 +28,10 @@ export function GroupsEntry(props: EntryProps<string[]>): ReactElement {
   const groups = useAllGroups() ?? []
   const [picking, setPicking] = useState(false)
   const close = (): void => setPicking(false)
+  // A group that was deleted meanwhile has no row to untick, so any new choice drops it.
+  const listed = value.filter((id) => groups.some((group) => group.id === id))
   const toggle = (id: string): void =>
-    onChange(value.includes(id) ? value.filter((other) => other !== id) : [...value, id])
+    onChange(listed.includes(id) ? listed.filter((other) => other !== id) : [...listed, id])
 
   if (groups.length + value.length === 0) return <></>
   return (

@@ -44,10 +44,23 @@ export const agent = {
   submitted: "Submitted for review",
   deactivate: {
     action: "Deactivate",
-    title: "Deactivate {{name}}?",
     message:
-      "Their links stop working and they get no new programs. Their records stay, and you can reactivate them.",
+      "Their links stop working now, and they get no new work. Their records stay, and you can reactivate them.",
+    field: {
+      reason: "Reason",
+      lastDay: "Last day",
+    },
+    usualReasons: "Usual reasons",
+    reasons: ["Resigned", "On a break", "Stopped working", "Let go"],
     done: "{{name}} deactivated",
+  },
+  lastDay: "Last day: {{day}}",
+  leavingReason: "Reason: {{reason}}",
+  handover: {
+    title: "To hand over",
+    hint: "These tasks and targets stay theirs until you change them.",
+    none: "They have no open tasks or targets.",
+    share: "Hand over {{title}}",
   },
   reactivate: "Reactivate",
   reactivated: "{{name}} reactivated",
@@ -145,7 +158,7 @@ export const agent = {
     },
     invitation: {
       sent: "Invited",
-      shared: "Invitation link taken",
+      shared: "Link made to share",
       opened: "Invitation opened",
       revoked: "Invitation revoked",
     },

@@ -1,6 +1,6 @@
 export const agents = {
   title: "Agents",
-  search: "Name, e-mail or phone",
+  search: "Name, code, phone or e-mail",
   statusFilter: "Status",
   add: "Add agent",
   added: "{{name}} added",
@@ -17,11 +17,18 @@ export const agents = {
     invite: "Invite",
     inviteTitle_one: "Invite 1 agent?",
     inviteTitle_other: "Invite {{count, number}} agents?",
-    inviteMessage: "Each gets an e-mail with a new link. Earlier links keep working.",
+    inviteMessage:
+      "Each gets an e-mail with a new link to their page. Only those who are still Invited are asked for documents. Earlier links keep working.",
   },
   edit: "Edit agent",
   phoneHint: "As dialled in {{country}}, or with + and a country code.",
   phoneHintAbroad: "With + and the country code.",
+  codeHint: "Optional. Your own number for them, such as AG-014.",
+  samePhone: {
+    title: "{{name}} has this phone too",
+    message: "Their e-mail is {{email}}. Save only if this is someone else.",
+    added: "{{name}} added. {{other}} has the same phone.",
+  },
   empty: "No agents yet — add your first agent",
   noMatch: "No agents match",
   noMatchHint: "Try another search or filter.",

@@ -1,6 +1,12 @@
 export const common = {
   appName: "Field Agency",
   back: "Back",
+  choices: {
+    choose: "Choose",
+    search: "Search by name or code",
+    none: "Nothing matches. Try another spelling.",
+    all: "Show all {{count, number}}",
+  },
   cancel: "Cancel",
   close: "Close",
   save: "Save",

@@ -19,8 +19,9 @@ export const editor = {
   sequential: { label: "Take modules in order", hint: "Each opens once the one before is done." },
   onApproval: {
     label: "Assign on approval",
-    hint: "Once published, every agent you approve gets it.",
+    hint: "Once published, agents get it as you approve them.",
   },
+  groupIds: { label: "For these groups", hint: "Their groups on the day that you approve them." },
   dueInDays: { label: "Days to finish", hint: "Counted from approval. Empty means no due date." },
   faults: {
     title_one: "1 thing to finish",

@@ -1,12 +1,10 @@
 export const home = {
   title: "Home",
-  pendingApprovals: "Pending approvals",
   agents: "Agents",
   allAgents: "All agents",
   noAgents: "No agents yet — add your first agent",
   noAgentsDetail: "They get a link to send you their documents.",
-  review: "Review documents",
-  queueDetail: "{{count, number}} waiting, oldest first",
+  review: "Review pending approvals",
   renewals_one: "1 is a renewal",
   renewals_other: "{{count, number}} are renewals",
   stuckDetail: "From invited to inducted",

@@ -8,13 +8,13 @@ export const invitations = {
     sent: "E-mailed",
     not_mailed: "Nothing was mailed",
     failed: "Could not be mailed",
-    link_only: "Link taken",
+    link_only: "Link made to share",
     opened: "Opened",
     expired: "Link expired",
     revoked: "Revoked",
   },
   detail: {
-    none: "Send them a link to add their documents.",
+    none: "Send them the link to their page, for documents and training.",
     queued: "The e-mail to {{email}} is on its way out.",
     held: "It waits until you confirm your own e-mail address: see Home. You can share the link now.",
     waiting: "It waits until e-mail goes out again: see Home. You can share the link now.",
@@ -34,6 +34,9 @@ export const invitations = {
   byHand: "That did not work here. Try again, or select the link and copy it.",
   message:
     "Hello {{name}}, {{agency}} invites you to join as a field agent. Send your documents here by {{day}}: {{url}}",
+  linkMessage:
+    "Hello {{name}}, here is your page at {{agency}}, with anything that is yours to do. The link works until {{day}}: {{url}}",
+  queued: "The e-mail is waiting to send.",
   send: "E-mail it",
   resend: "E-mail again",
   revoke: {

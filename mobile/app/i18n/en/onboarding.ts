@@ -26,6 +26,8 @@ export const stuck = {
   nobody: "Nobody is at this step",
   nudgeAll: "Nudge all {{count, number}}",
   nudgeOne: "Nudge {{name}}",
+  shareOne: "Share a reminder with {{name}}",
+  noMail: "This server has no mail server set, so share a reminder with each yourself.",
   nudgeTitle_one: "Nudge 1 agent?",
   nudgeTitle_other: "Nudge {{count, number}} agents?",
   nudgeMessage: "Each is reminded of their own next step, at most once a day.",

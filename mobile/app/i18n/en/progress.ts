@@ -24,6 +24,11 @@ export const progress = {
     message:
       "Each agent you approve from now on gets it. Assign it to those who are already active.",
   },
+  onApprovalInGroups: {
+    title: "Nobody has this yet",
+    message:
+      "Each agent of its groups whom you approve from now on gets it. Assign it to those who are already active.",
+  },
   unpublished: {
     title: "Nobody has this yet",
     message: "Only a published program can be assigned.",

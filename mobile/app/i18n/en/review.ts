@@ -1,6 +1,6 @@
 export const review = {
   title: "Review",
-  queue: "Review queue",
+  queue: "Pending approvals",
   waiting: "{{count, number}} waiting",
   start: "Start reviewing",
   empty: "Nobody is waiting",

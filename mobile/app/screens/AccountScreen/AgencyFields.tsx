@@ -3,14 +3,14 @@ import type { ReactElement } from "react"
 import type { Control } from "react-hook-form"
 import * as z from "zod"
 
-import { Column, fieldsOf, TextField } from "@/components"
+import { Column, fieldsOf, ListField, TextField } from "@/components"
 import { t } from "@/i18n"
 
 /** Core's rules for an agency, with an empty country read as none. */
 export const AgencyForm = NewAgency.omit({ id: true }).extend({
   country: z
     .string()
-    .transform((typed): string | null | undefined => typed.trim() || null)
+    .transform((typed): string | null | undefined => typed || null)
     .pipe(NewAgency.shape.country),
 })
 
@@ -24,8 +24,12 @@ export function AgencyFields({ control, readOnly }: AgencyFieldsProps): ReactEle
   return (
     <Column>
       <TextField {...field("name")} preset="name" readOnly={readOnly} />
-      <TextField {...field("currency")} preset="code" readOnly={readOnly} />
-      <TextField {...field("country")} preset="code" readOnly={readOnly} />
+      <ListField {...field("currency")} names={t("currencies")} readOnly={readOnly} />
+      <ListField
+        {...field("country")}
+        names={{ "": t("account.agency.noCountry"), ...t("countries") }}
+        readOnly={readOnly}
+      />
       <TextField {...field("timeZone")} preset="exact" readOnly={readOnly} />
     </Column>
   )

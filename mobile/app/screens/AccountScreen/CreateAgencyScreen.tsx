@@ -1,4 +1,4 @@
-import { api, countryOfCurrency, CURRENCY_CODES } from "@field-agency/core"
+import { api, countryOfCurrency } from "@field-agency/core"
 import { getCalendars, getLocales } from "expo-localization"
 import { type ReactElement, type ReactNode, useEffect } from "react"
 import { useWatch } from "react-hook-form"
@@ -32,9 +32,9 @@ export function CreateAgencyScreen({ email, children }: CreateAgencyProps): Reac
   const { control, resetField } = form
 
   // Many phones are set to US English wherever they are, so the currency is the better clue.
-  const currency = useWatch({ control, name: "currency" }).trim().toUpperCase()
+  const currency = useWatch({ control, name: "currency" })
   const { dirtyFields } = form.formState
-  const follows = dirtyFields.currency && !dirtyFields.country && CURRENCY_CODES.includes(currency)
+  const follows = dirtyFields.currency && !dirtyFields.country
   const country = follows ? countryOfCurrency(currency) : null
   useEffect(() => {
     if (country) resetField("country", { defaultValue: country })

@@ -1,4 +1,4 @@
-import { api, CalendarDay } from "@field-agency/core"
+import { api, CalendarDay, type HistoryAction } from "@field-agency/core"
 import type { ReactElement } from "react"
 
 import { Caption, Column, PagedRows, Section, Text } from "@/components"
@@ -8,8 +8,10 @@ import { formatDay, formatMoment } from "@/utils/format"
 
 const PAGE = 10
 
-const noteOf = (note: string): string =>
-  CalendarDay.safeParse(note).success ? t("agent.history.due", { day: formatDay(note) }) : note
+const noteOf = (action: HistoryAction, note: string): string =>
+  action.startsWith("program.") && CalendarDay.safeParse(note).success
+    ? t("agent.history.due", { day: formatDay(note) })
+    : note
 
 export const useHistory = (id: string): PagesOf<typeof api.agents.history> =>
   usePages(api.agents.history, { params: { id }, query: { limit: PAGE } })
@@ -24,7 +26,10 @@ export function History({ agentId }: { agentId: string }): ReactElement {
         renderItem={({ action, subject, note, actor, at }) => (
           <Column gap="none" accessible>
             <Text>{t(`agent.history.${action}`, { subject: subject ?? "" })}</Text>
-            {!!note && <Caption tone="secondary">{noteOf(note)}</Caption>}
+            {!!note && <Caption tone="secondary">{noteOf(action, note)}</Caption>}
+            {action === "agent.deactivated" && !!subject && (
+              <Caption tone="secondary">{t("agent.lastDay", { day: formatDay(subject) })}</Caption>
+            )}
             <Caption>
               {t("agent.history.by", { name: actor.name, moment: formatMoment(at) })}
             </Caption>

@@ -2,20 +2,30 @@ import { type AgentDetail, api } from "@field-agency/core"
 import type { ReactElement } from "react"
 
 import { Button, Caption, Card, Column, Icon, NeedsConnection, Row, Text } from "@/components"
-import { useConfirmedWrite, useMailStatus, useNoMailServer, useOnline, useWrite } from "@/hooks"
+import {
+  useConfirmedWrite,
+  useHasMailServer,
+  useMailStatus,
+  useMailWarning,
+  useOnline,
+  useWrite,
+} from "@/hooks"
 import { t } from "@/i18n"
 import { formatAge, formatDay } from "@/utils/format"
 
 import { INVITATION_ICONS, useInvitationState } from "./InvitationLabel"
+import { UnsharedLink } from "./UnsharedLink"
 import { useInvitationLink } from "./useInvitationLink"
 
 /** What became of an agent's invitation, and every way to get a link to them. */
 export function InvitationCard({ agent }: { agent: AgentDetail }): ReactElement {
   const { id, name, email, invitation } = agent
-  const noMailServer = useNoMailServer()
+  const hasMailServer = useHasMailServer()
   const online = useOnline()
   const link = useInvitationLink(agent)
-  const resend = useWrite(api.invitations.sendMany)
+  const resend = useWrite(api.invitations.sendMany, {
+    saved: useMailWarning() ?? t("invitations.queued"),
+  })
   const revoke = useConfirmedWrite(api.invitations.revoke, {
     title: t("invitations.revoke.title"),
     message: t("invitations.revoke.message", { name }),
@@ -42,12 +52,7 @@ export function InvitationCard({ agent }: { agent: AgentDetail }): ReactElement 
           </Caption>
         </Column>
       </Row>
-      {!!link.unshared && (
-        <Column gap="xxs" role="alert">
-          <Caption tone="danger">{t("invitations.byHand")}</Caption>
-          <Text selectable>{link.unshared}</Text>
-        </Column>
-      )}
+      <UnsharedLink url={link.unshared} />
       {!online && <NeedsConnection />}
       <Row>
         {(["share", "copy"] as const).map((way) => (
@@ -61,9 +66,9 @@ export function InvitationCard({ agent }: { agent: AgentDetail }): ReactElement 
           />
         ))}
       </Row>
-      {!(noMailServer && unsent) && (
+      {(hasMailServer || !unsent) && (
         <Row>
-          {!noMailServer && state !== "held" && state !== "waiting" && (
+          {hasMailServer && state !== "held" && state !== "waiting" && (
             <Button
               preset="quiet"
               fill

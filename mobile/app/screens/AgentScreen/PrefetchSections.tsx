@@ -1,4 +1,4 @@
-import { useAllGroups, useChecklist, useNoMailServer } from "@/hooks"
+import { useAllGroups, useChecklist, useMailStatus } from "@/hooks"
 import { useAgentPayouts } from "@/screens/PayoutsScreen/AgentPayouts"
 import { useAgentTraining } from "@/screens/ProgressScreen/AgentTraining"
 import { useAgentTargets } from "@/screens/TargetsScreen/AgentTargets"
@@ -10,7 +10,7 @@ import { useHistory } from "./History"
 export function PrefetchSections({ agentId }: { agentId: string }): null {
   useAllGroups()
   useChecklist()
-  useNoMailServer()
+  useMailStatus()
   useAgentTraining(agentId)
   useAgentTargets(agentId)
   useAgentTasks(agentId)

@@ -1,7 +1,7 @@
 import type { AgentDetail } from "@field-agency/core"
 import type { ReactElement } from "react"
 
-import { Banner, Caption, Column, ListRow, Row, Subheading } from "@/components"
+import { Banner, Caption, Column, ListRow, Row, Subheading, Text } from "@/components"
 import { useExternalAction } from "@/hooks"
 import { t } from "@/i18n"
 import { AgentStatusLabel } from "@/screens/AgentsScreen/AgentRow"
@@ -12,7 +12,7 @@ import { formatDay } from "@/utils/format"
 import { describeGaps } from "./gaps"
 
 function Readiness({ agent }: { agent: AgentDetail }): ReactElement {
-  const { status, readinessGaps, rejectReason } = agent
+  const { status, readinessGaps, rejectReason, leavingReason, lastDay } = agent
   const ready = readinessGaps.length === 0
   return (
     <Banner
@@ -23,12 +23,17 @@ function Readiness({ agent }: { agent: AgentDetail }): ReactElement {
           ? describeGaps(readinessGaps)
           : t(`agent.standing.${status}`, { reason: rejectReason ?? "" })
       }
-    />
+    >
+      {!!leavingReason && (
+        <Text tone="secondary">{t("agent.leavingReason", { reason: leavingReason })}</Text>
+      )}
+      {!!lastDay && <Text tone="secondary">{t("agent.lastDay", { day: formatDay(lastDay) })}</Text>}
+    </Banner>
   )
 }
 
 export function Profile({ agent }: { agent: AgentDetail }): ReactElement {
-  const { name, email, phone, status, createdAt, approvedAt } = agent
+  const { name, code, email, phone, status, createdAt, approvedAt } = agent
   const { sharing } = useServices()
   const external = useExternalAction()
   const open = (url: string) => () => external.run(() => sharing.open(url))
@@ -36,6 +41,11 @@ export function Profile({ agent }: { agent: AgentDetail }): ReactElement {
     <Column gap="sm">
       <Column gap="xxs">
         <Subheading selectable>{name}</Subheading>
+        {!!code && (
+          <Text selectable tone="secondary">
+            {code}
+          </Text>
+        )}
         <Row wrap gap="sm">
           <AgentStatusLabel status={status} />
           <Caption>

@@ -30,16 +30,10 @@ function describeDeletion({
 
 /** Opens the menu that deactivates or deletes an agent. */
 export function useAgentMenu(agent: AgentDetail): () => void {
-  const { id, name, status, version } = agent
+  const { id, name, status } = agent
   const navigation = useAppNavigation()
   const dialogs = useDialogs()
   const paid = agent.payoutLines.finalised > 0
-  const deactivate = useConfirmedWrite(api.agents.deactivate, {
-    title: t("agent.deactivate.title", { name }),
-    message: t("agent.deactivate.message"),
-    confirm: t("agent.deactivate.action"),
-    saved: t("agent.deactivate.done", { name }),
-  })
   const remove = useConfirmedWrite(api.agents.remove, {
     title: t(paid ? "agent.remove.paidTitle" : "agent.remove.title", { name }),
     message: paid
@@ -64,7 +58,7 @@ export function useAgentMenu(agent: AgentDetail): () => void {
           icon: "pause-circle-outline",
           label: t("agent.deactivate.action"),
           needsConnection: true,
-          onPress: () => deactivate.run({ params: { id }, body: { version } }),
+          onPress: () => navigation.navigate("DeactivateAgent", { agentId: id }),
         },
         deleteAction(t("common.delete"), () => remove.run({ params: { id }, seen: agent })),
       ],

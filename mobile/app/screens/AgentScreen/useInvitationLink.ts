@@ -15,7 +15,7 @@ export interface LinkActions {
 }
 
 /** Makes an invitation link and passes it on. The server keeps no link, so each is a new one. */
-export function useInvitationLink({ id, name, email, invitation }: Agent): LinkActions {
+export function useInvitationLink({ id, name, email, status, invitation }: Agent): LinkActions {
   const { agency } = useMe()
   const { sharing } = useServices()
   const toast = useToast()
@@ -51,7 +51,8 @@ export function useInvitationLink({ id, name, email, invitation }: Agent): LinkA
     share: () =>
       withLink(async ({ url, expiresAt }) => {
         const words = { name, url, agency: agency.name, day: formatDay(expiresAt) }
-        const outcome = await sharing.share(t("invitations.message", words))
+        const message = status === "invited" ? "invitations.message" : "invitations.linkMessage"
+        const outcome = await sharing.share(t(message, words))
         if (outcome === "copied") toast(t("invitations.messageCopied"))
       }),
   }

@@ -3,8 +3,8 @@ import { type ReactElement, useState } from "react"
 
 import { Button, FormScreen, Section } from "@/components"
 import {
+  useHasMailServer,
   useLatest,
-  useMailStatus,
   useMe,
   useRead,
   useRefersToUnsent,
@@ -22,9 +22,8 @@ const BLANK = eachAgentField(() => "")
 
 export function AddAgentScreen({ navigation }: ScreenProps<"AddAgent">): ReactElement {
   const toast = useToast()
-  const mail = useMailStatus()
   // A save can end before the mail status has loaded, and the link may need passing on by hand.
-  const showsLink = useLatest(!mail || mail.state === "no_server")
+  const showsLink = useLatest(!useHasMailServer())
   const form = useSchemaForm(agentFieldsIn(useMe().agency.country), BLANK)
   const create = useWrite(api.agents.create, { form })
   const [lastId, setLastId] = useState<string>()
@@ -34,6 +33,10 @@ export function AddAgentScreen({ navigation }: ScreenProps<"AddAgent">): ReactEl
       const result = await create.run({ body })
       if (!result.ok) return
       const { id, data: agent } = result
+      // A quick save can beat the form's own warning.
+      const other = agent?.samePhone?.[0]?.name
+      if (other)
+        toast(t("agents.samePhone.added", { name: body.name, other }), { icon: "warning-outline" })
       if (another) {
         setLastId(id)
         form.reset(BLANK)
@@ -41,8 +44,8 @@ export function AddAgentScreen({ navigation }: ScreenProps<"AddAgent">): ReactEl
         if (!showsLink()) setTimeout(() => form.setFocus("name"))
         return
       }
-      if (agent) toast(t("agents.added", { name: agent.name }))
-      else toast(t("outbox.queued"), { icon: "time-outline" })
+      if (!agent) toast(t("outbox.queued"), { icon: "time-outline" })
+      else if (!other) toast(t("agents.added", { name: agent.name }))
       form.release()
       if (showsLink()) navigation.replace("Agent", { id })
       else navigation.goBack()

@@ -5,12 +5,15 @@ import { Column, fieldsOf, TextField } from "@/components"
 import { type SchemaForm, useMe } from "@/hooks"
 import { t } from "@/i18n"
 
+import { SamePhoneNotice } from "./SamePhoneNotice"
+
 interface AgentFieldSetProps {
   form: SchemaForm<AgentFields, AgentFields>
+  savedPhone?: string
   onSubmit(): void
 }
 
-export function AgentFieldSet({ form, onSubmit }: AgentFieldSetProps): ReactElement {
+export function AgentFieldSet({ form, savedPhone, onSubmit }: AgentFieldSetProps): ReactElement {
   const { country } = useMe().agency
   const field = fieldsOf(form, AGENT_LABELS)
   return (
@@ -27,7 +30,13 @@ export function AgentFieldSet({ form, onSubmit }: AgentFieldSetProps): ReactElem
         hint={country ? t("agents.phoneHint", { country }) : t("agents.phoneHintAbroad")}
         onSubmitEditing={() => onSubmit()}
       />
-      <TextField {...field("code")} onSubmitEditing={() => onSubmit()} />
+      <SamePhoneNotice control={form.control} savedPhone={savedPhone} />
+      <TextField
+        {...field("code")}
+        preset="code"
+        hint={t("agents.codeHint")}
+        onSubmitEditing={() => onSubmit()}
+      />
     </Column>
   )
 }

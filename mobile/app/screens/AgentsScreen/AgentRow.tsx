@@ -1,4 +1,4 @@
-import type { Agent, AgentStatus } from "@field-agency/core"
+import { type Agent, type AgentStatus, codeOrPhone } from "@field-agency/core"
 import type { ReactElement } from "react"
 
 import { type EmptyStateProps, ListRow, type ListRowProps, StatusLabel } from "@/components"
@@ -24,7 +24,7 @@ export function AgentRow({
   return (
     <ListRow
       title={agent.name}
-      subtitle={agent.email}
+      subtitle={codeOrPhone(agent)}
       value={<AgentStatusLabel status={agent.status} />}
       {...row}
     />

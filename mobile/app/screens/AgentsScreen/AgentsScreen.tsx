@@ -1,12 +1,13 @@
 import { type Agent, type AgentFilter, api, type Audience } from "@field-agency/core"
-import { type ReactElement, useCallback, useState } from "react"
+import { type ReactElement, useCallback, useEffect, useState } from "react"
 
 import { addAction, ListControls, ListScreen, moreAction, SearchField } from "@/components"
 import { useDialogs, useDownload, useMe } from "@/hooks"
 import { t } from "@/i18n"
 import type { ScreenProps } from "@/navigators"
 import { InvitationLabel } from "@/screens/AgentScreen/InvitationLabel"
-import { FilterNote } from "@/screens/HomeScreen/FilterNote"
+import { GroupChips } from "@/screens/ProgressScreen/GroupChips"
+import { isRefusal } from "@/services/api"
 
 import { AgentRow, noAgents } from "./AgentRow"
 import { countAgents, hasAgent, toggleAgent } from "./audience"
@@ -24,6 +25,11 @@ export function AgentsScreen({ navigation, route }: ScreenProps<"Agents">): Reac
   const filter: AgentFilter = { q: q || undefined, status, expiring, groupId }
   const filtered = !!(q || status || expiring || groupId)
   const agents = useAgentList(filter, { keepPrevious: true })
+  // A deleted group has no chip, and the agency's last one takes "All groups" with it.
+  const groupGone = !!groupId && isRefusal(agents.failure, 404)
+  useEffect(() => {
+    if (groupGone) navigation.setParams({ groupId: undefined })
+  }, [groupGone, navigation])
 
   const [picked, setPicked] = useState<Audience>()
   // "All that match" means the list on screen, so it ends when another list takes its place.
@@ -95,9 +101,9 @@ export function AgentsScreen({ navigation, route }: ScreenProps<"Agents">): Reac
       empty={{ ...noAgents(filtered), action: filtered ? undefined : importing }}
       renderItem={renderAgent}
     >
-      <FilterNote />
       <ListControls>
         <SearchField label={t("agents.search")} onSearch={setQ} />
+        <GroupChips value={groupId} onChange={(id) => navigation.setParams({ groupId: id })} />
         <StatusFilter filter={filter} onChange={(choice) => navigation.setParams(choice)} />
         {picked && <SelectionBar value={picked} onChange={setPicked} {...{ agents, filter }} />}
       </ListControls>

@@ -32,7 +32,7 @@ function EditAgentForm({ agent }: { agent: AgentDetail }): ReactElement {
 
   return (
     <FormScreen title={t("agents.edit")} form={form} onSubmit={submit}>
-      <AgentFieldSet form={form} onSubmit={submit} />
+      <AgentFieldSet form={form} savedPhone={agent.phone} onSubmit={submit} />
     </FormScreen>
   )
 }

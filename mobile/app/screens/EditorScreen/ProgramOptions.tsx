@@ -1,6 +1,6 @@
 import { observer } from "mobx-react-lite"
 
-import { Section, SwitchEntry, TextEntry } from "@/components"
+import { GroupsEntry, Section, SwitchEntry, TextEntry } from "@/components"
 import { t } from "@/i18n"
 import type { ProgramDraft } from "@/models"
 
@@ -25,6 +25,13 @@ export const ProgramOptions = observer(function ProgramOptions({ draft }: { draf
           {...t("editor.onApproval")}
           value={content.assignOnApproval}
           onChange={(on) => draft.set(content, "assignOnApproval", on)}
+        />
+      )}
+      {induction && (content.assignOnApproval || content.groupIds.length > 0) && (
+        <GroupsEntry
+          {...t("editor.groupIds")}
+          value={content.groupIds}
+          onChange={(groupIds) => draft.set(content, "groupIds", groupIds)}
         />
       )}
       {((induction && content.assignOnApproval) || !!errors.dueInDays) && (

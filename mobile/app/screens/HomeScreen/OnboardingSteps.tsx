@@ -3,15 +3,13 @@ import type { ReactElement } from "react"
 import { Column, MenuCard } from "@/components"
 import { t } from "@/i18n"
 import { useAppNavigation } from "@/navigators"
-import { joinParts } from "@/utils/format"
 
 import type { HomeProps } from "./types"
 
 /** The ways into onboarding that apply just now. */
 export function OnboardingSteps({ dashboard, filter: { groupId } }: HomeProps): ReactElement {
-  const { agents, pendingApprovals, pendingRenewals, expiringDocuments, checklistSize } = dashboard
+  const { agents, expiringDocuments, checklistSize } = dashboard
   const navigation = useAppNavigation()
-  const waiting = pendingApprovals + pendingRenewals
   return (
     <Column gap="xs">
       {agents.total === 0 && !groupId && (
@@ -29,22 +27,6 @@ export function OnboardingSteps({ dashboard, filter: { groupId } }: HomeProps): 
             onPress={() => navigation.navigate("ImportAgents")}
           />
         </>
-      )}
-      {waiting > 0 && (
-        <MenuCard
-          icon="file-tray-full-outline"
-          label={t("review.queue")}
-          detail={joinParts([
-            t("home.queueDetail", { count: waiting }),
-            pendingRenewals > 0 && t("home.renewals", { count: pendingRenewals }),
-            pendingRenewals > 0 && groupId && t("home.opensAll"),
-          ])}
-          onPress={() =>
-            groupId && pendingRenewals === 0
-              ? navigation.navigate("Agents", { status: "documents_submitted", groupId })
-              : navigation.navigate("ReviewQueue")
-          }
-        />
       )}
       {agents.total > 0 && (
         <MenuCard

@@ -1,23 +1,32 @@
 import type { ReactElement } from "react"
 
-import { Figure, Row, Tile, Touchable } from "@/components"
+import { Caption, Figure, Row, Tile, Touchable } from "@/components"
 import { t } from "@/i18n"
 import { useAppNavigation } from "@/navigators"
-import { formatCount } from "@/utils/format"
+import { formatCount, joinParts } from "@/utils/format"
 
 import type { HomeProps } from "./types"
 
 export function PendingCounts({ dashboard, filter: { groupId } }: HomeProps): ReactElement {
   const navigation = useAppNavigation()
+  const { pendingApprovals, pendingRenewals } = dashboard
+  // Only the whole agency's queue holds renewals.
+  const openQueue = (): void =>
+    groupId && pendingRenewals === 0
+      ? navigation.navigate("Agents", { status: "documents_submitted", groupId })
+      : navigation.navigate("ReviewQueue")
   return (
     <>
-      <Touchable
-        onPress={() => navigation.navigate("Agents", { status: "documents_submitted", groupId })}
-      >
-        <Figure
-          value={formatCount(dashboard.pendingApprovals)}
-          label={t("home.pendingApprovals")}
-        />
+      <Touchable onPress={openQueue}>
+        <Figure value={formatCount(pendingApprovals + pendingRenewals)} label={t("review.queue")} />
+        {pendingRenewals > 0 && (
+          <Caption centered>
+            {joinParts([
+              t("home.renewals", { count: pendingRenewals }),
+              groupId && t("home.opensAll"),
+            ])}
+          </Caption>
+        )}
       </Touchable>
       <Row wrap>
         <Tile

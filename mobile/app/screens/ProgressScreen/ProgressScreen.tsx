@@ -17,7 +17,7 @@ import {
   useDialogs,
   useDownload,
   useMe,
-  useNoMailServer,
+  useMailStatus,
   usePages,
   useRead,
 } from "@/hooks"
@@ -71,7 +71,7 @@ function Progress({ programId }: { programId: string }): ReactElement {
   const assignments = usePages(api.assignments.list, { query }, { keepPrevious: true })
   // Prefetches for the chips and the footer, which render only after the figures have loaded.
   useAllGroups()
-  useNoMailServer()
+  useMailStatus()
   const csv = useDownload(api.assignments.export)
   const programActions = useProgramActions(read.data?.program)
 
@@ -128,7 +128,10 @@ function Progress({ programId }: { programId: string }): ReactElement {
     </Column>
   )
 
-  const unassigned = program.assignOnApproval ? "progress.onApproval" : "progress.nobody"
+  const onApproval = program.groupIds?.length
+    ? "progress.onApprovalInGroups"
+    : "progress.onApproval"
+  const unassigned = program.assignOnApproval ? onApproval : "progress.nobody"
   const emptyReason = program.status === "published" ? unassigned : "progress.unpublished"
 
   return (

@@ -10,7 +10,7 @@ import {
   LoadingState,
   Screen,
 } from "@/components"
-import { useLatest, useNoMailServer, useRead } from "@/hooks"
+import { useLatest, useMailStatus, useRead } from "@/hooks"
 import { t } from "@/i18n"
 import type { ScreenProps } from "@/navigators"
 import { isRefusal } from "@/services/api"
@@ -36,7 +36,7 @@ export function ReviewScreen({ navigation, route }: ScreenProps<"Review">): Reac
   const latestNextId = useLatest(nextId)
   usePrefetchReview(nextId, "viewer")
   // Prefetches the mail status, so that the pane need not ask for it after the agent has loaded.
-  useNoMailServer()
+  useMailStatus()
 
   const show = (chosen: string): void => navigation.setParams({ id: chosen, inTurn: undefined })
   const showNext = (): void => navigation.setParams({ id: latestNextId(), inTurn: true })

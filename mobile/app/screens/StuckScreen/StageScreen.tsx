@@ -1,18 +1,20 @@
 import { api, Stage } from "@field-agency/core"
 import type { ReactElement } from "react"
 
-import { Button, Column, ListRow, ListScreen, Text } from "@/components"
-import { useMailWarning, useMe, useRead, useWrite } from "@/hooks"
+import { Button, Column, ListScreen, Text } from "@/components"
+import { useHasMailServer, useMailWarning, useMe, useRead, useWrite } from "@/hooks"
 import { t } from "@/i18n"
 import type { ScreenProps } from "@/navigators"
-import { InvitationLabel } from "@/screens/AgentScreen/InvitationLabel"
 import { useAgentList } from "@/screens/AgentsScreen/useAgentList"
 import { useMailing } from "@/screens/AgentsScreen/useMailing"
-import { daysSince, joinParts } from "@/utils/format"
+import { joinParts } from "@/utils/format"
+
+import { StuckAgentRow } from "./StuckAgentRow"
 
 /** The agents at one step, longest wait first. */
 export function StageScreen({ navigation, route }: ScreenProps<"Stage">): ReactElement {
   const stage = Stage.catch("invited").parse(route.params.stage)
+  const hasMailServer = useHasMailServer()
   const mailWarning = useMailWarning()
   const awaitsConfirmation = useMe().mailHeld && stage === "invited"
   const { move, withoutLink = 0 } =
@@ -47,12 +49,14 @@ export function StageScreen({ navigation, route }: ScreenProps<"Stage">): ReactE
         (move === "manager" ? (
           <Button preset="primary" label={t("review.start")} onPress={() => open(first.id)} />
         ) : (
-          <Button
-            preset="primary"
-            {...nudgeAll.button({ body: { matching: { stage } } })}
-            icon="notifications-outline"
-            label={t("stuck.nudgeAll", { count })}
-          />
+          hasMailServer && (
+            <Button
+              preset="primary"
+              {...nudgeAll.button({ body: { matching: { stage } } })}
+              icon="notifications-outline"
+              label={t("stuck.nudgeAll", { count })}
+            />
+          )
         ))
       }
       pages={agents}
@@ -63,29 +67,19 @@ export function StageScreen({ navigation, route }: ScreenProps<"Stage">): ReactE
               ? t("stuck.giveLinks", { count: withoutLink })
               : t(awaitsConfirmation ? "stuck.held" : `stuck.step.${stage}`)}
           </Text>
+          {move === "agent" && hasMailServer === false && count > 0 && (
+            <Text tone="dim">{t("stuck.noMail")}</Text>
+          )}
         </Column>
       }
       empty={{ icon: "checkmark-done-outline", title: t("stuck.nobody") }}
-      renderItem={({ id, name, phone, invitation, stageSince }) => (
-        <ListRow
-          title={name}
-          subtitle={stage === "invited" ? undefined : phone}
-          value={move && t("stuck.days", { count: daysSince(stageSince) })}
-          onPress={() => open(id)}
-          action={
-            move === "agent"
-              ? {
-                  icon: "notifications-outline",
-                  label: t("stuck.nudgeOne", { name }),
-                  guardKey: id,
-                  needsConnection: true,
-                  onPress: () => nudge.run({ body: { agentIds: [id] } }),
-                }
-              : undefined
-          }
-        >
-          {stage === "invited" && <InvitationLabel invitation={invitation} />}
-        </ListRow>
+      renderItem={(agent) => (
+        <StuckAgentRow
+          key={agent.id}
+          {...{ agent, move }}
+          onPress={() => open(agent.id)}
+          onNudge={() => nudge.run({ body: { agentIds: [agent.id] } })}
+        />
       )}
     />
   )

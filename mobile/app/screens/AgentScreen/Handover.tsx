@@ -1,0 +1,76 @@
+import { type AgentTask, api } from "@field-agency/core"
+import { type ReactElement, useState } from "react"
+
+import { FEW, ListRow, PagedRows, Section, Text } from "@/components"
+import { type PagesOf, usePages } from "@/hooks"
+import { t } from "@/i18n"
+import { useAppNavigation } from "@/navigators"
+import { TargetRow } from "@/screens/TargetsScreen/TargetRow"
+import { ReassignDialog } from "@/screens/TasksScreen/ReassignDialog"
+import { DueLabel, progressOfShare } from "@/screens/TasksScreen/TaskParts"
+
+interface OpenWork {
+  shares: PagesOf<typeof api.tasks.ofAgent>
+  targets: PagesOf<typeof api.targetAssignments.list>
+  /** Submitted, and waiting for a manager. */
+  results: PagesOf<typeof api.targetAssignments.list>
+}
+
+export function useOpenWork(agentId: string): OpenWork {
+  const { list } = api.targetAssignments
+  const params = { id: agentId }
+  return {
+    shares: usePages(api.tasks.ofAgent, { params, query: { unfinished: true, limit: FEW } }),
+    targets: usePages(list, { query: { agentId, stage: "active", limit: FEW } }),
+    results: usePages(list, { query: { agentId, stage: "review", limit: FEW } }),
+  }
+}
+
+/** What an agent who leaves would leave undone. A share can be given to a colleague from here. */
+export function Handover({ agentId }: { agentId: string }): ReactElement {
+  const navigation = useAppNavigation()
+  const { shares, targets, results } = useOpenWork(agentId)
+  const [handing, setHanding] = useState<AgentTask>()
+  const nothing = [shares, targets, results].every(({ total }) => total === 0)
+
+  return (
+    <Section title={t("agent.handover.title")} gap="none">
+      <Text tone="dim">{t(nothing ? "agent.handover.none" : "agent.handover.hint")}</Text>
+      <PagedRows
+        pages={shares}
+        more={t("tasks.more")}
+        renderItem={(share) => (
+          <ListRow
+            flush
+            title={share.title}
+            value={progressOfShare(share)}
+            onPress={() => navigation.navigate("Task", { id: share.taskId })}
+            action={{
+              icon: "swap-horizontal-outline",
+              label: t("agent.handover.share", { title: share.title }),
+              needsConnection: true,
+              onPress: () => setHanding(share),
+            }}
+          >
+            <DueLabel {...share} />
+          </ListRow>
+        )}
+      />
+      {[targets, results].map((pages, at) => (
+        <PagedRows
+          key={at}
+          pages={pages}
+          more={t("targets.more")}
+          renderItem={(target) => <TargetRow ofAgent target={target} />}
+        />
+      ))}
+      {handing && (
+        <ReassignDialog
+          shareId={handing.id}
+          version={handing.taskVersion}
+          onClose={() => setHanding(undefined)}
+        />
+      )}
+    </Section>
+  )
+}
