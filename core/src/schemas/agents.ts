@@ -71,6 +71,7 @@ export const eachAgentField = <Value>(valueOf: (field: Field) => Value): Record<
   Object.fromEntries(AGENT_FIELDS.map((field) => [field, valueOf(field)])) as Record<Field, Value>
 
 export const AGENT_LABELS = eachAgentField((field) => FIELDS[field].label)
+export const agentFieldRule = (field: Field): z.ZodType<string | undefined> => FIELDS[field].rule
 export const isRequiredOfAgent = (field: Field): boolean =>
   !FIELDS[field].rule.safeParse(undefined).success
 
@@ -181,11 +182,3 @@ export type InvitationLink = z.infer<typeof InvitationLink>
 /** The result of messaging many agents. `skipped` counts those to whom it does not apply. */
 export const Outreach = z.object({ sent: Count, skipped: Count })
 export type Outreach = z.infer<typeof Outreach>
-
-export const ImportOptions = z.object({ dryRun: Flag.default(false), invite: Flag.default(true) })
-export const ImportReport = z.object({
-  agents: z.array(z.object({ row: Count, ...StoredAgentFields.shape })),
-  skipped: z.array(z.object({ row: Count, reason: z.string() })),
-  errors: z.array(z.object({ row: Count, field: z.string(), detail: z.string() })),
-})
-export type ImportReport = z.infer<typeof ImportReport>

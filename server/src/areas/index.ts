@@ -14,6 +14,7 @@ import { serveMail } from "./mail/routes"
 import { serveMeetings } from "./meetings/routes"
 import { servePayouts } from "./payouts/routes"
 import { servePrograms } from "./programs/routes"
+import { serveRoster } from "./roster/routes"
 import { serveTargets } from "./targets/routes"
 import { serveTasks } from "./tasks/routes"
 import { serveToolkit } from "./toolkit/routes"
@@ -28,7 +29,7 @@ const SERVED_BY: Record<Exclude<keyof typeof api, "server">, Serve> = {
   members: serveAccounts,
   mail: serveMail,
   agents: serveAgents,
-  roster: serveAgents,
+  roster: serveRoster,
   invitations: serveAgents,
   onboarding: serveAgents,
   documents: serveDocuments,

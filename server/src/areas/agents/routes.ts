@@ -1,9 +1,8 @@
-import { agentFieldsIn, api, LIMITS, type ImportReport } from "@field-agency/core"
+import { agentFieldsIn, api } from "@field-agency/core"
 
-import { csvDownload, memoize, parse, type Router } from "#platform"
+import { memoize, parse, type Router } from "#platform"
 import { lockRecord, lockRecords, requireIds, takeAdvisoryLock } from "#records"
 import { resolveAudience } from "../../shared/agent-filters"
-import { readSmallFile } from "../../shared/files/receive"
 import { addHistory, listHistory } from "../../shared/history"
 import { releaseFromPayouts } from "../payouts/actions"
 import { claimForReview } from "./actions/claims"
@@ -12,14 +11,7 @@ import { createLink, invite, revokeAccess } from "./actions/invitations"
 import { deactivate, reactivate } from "./actions/leaving"
 import { nudge } from "./actions/nudge"
 import { acceptRenewals } from "./actions/review"
-import {
-  addAgents,
-  checkAgentLimit,
-  deleteAgent,
-  editAgent,
-  refuseMemberId,
-  skipKnown,
-} from "./actions/roster"
+import { addAgents, deleteAgent, editAgent, refuseMemberId } from "./actions/roster"
 import {
   countAgents,
   listAgents,
@@ -28,13 +20,12 @@ import {
   readAgent,
   summariseStages,
 } from "./queries/agents"
-import { readRoster } from "./queries/export"
 
 /** Building a schema is slow, so each country's is cached. */
 const newAgentIn = memoize(agentFieldsIn)
 const agentChangeIn = memoize((country: string | null) => newAgentIn(country).partial())
 
-function serveRoster(router: Router): void {
+function serveRecords(router: Router): void {
   router.serve(api.agents.list, (ctx, { query }) => listAgents(ctx, query))
   router.serve(api.agents.counts, (ctx, { query }) => countAgents(ctx, query))
   router.serve(api.agents.get, (ctx, { params }) => readAgent(ctx, params.id))
@@ -42,7 +33,7 @@ function serveRoster(router: Router): void {
   router.serve(api.agents.create, async (ctx, { body }) => {
     const fields = parse(newAgentIn(ctx.agency.country), body)
     if (body.id) await refuseMemberId(ctx, body.id)
-    const [id] = await addAgents(ctx, [{ ...fields, id: body.id }], body.invite)
+    const [id] = await addAgents(ctx, [{ ...fields, id: body.id }], body)
     const agent = await readAgent(ctx, id!)
     return { ...agent, samePhone: await othersWithPhone(ctx, agent) }
   })
@@ -113,7 +104,7 @@ function serveInvitations(router: Router): void {
 
   router.serve(api.invitations.revoke, async (ctx, { params: { id } }) => {
     await lockAgent(ctx, id)
-    await revokeAccess(ctx, id, "revoked")
+    await revokeAccess(ctx, [id], "revoked")
     await addHistory(ctx, [id], "invitation.revoked")
   })
 
@@ -126,30 +117,8 @@ function serveInvitations(router: Router): void {
   })
 }
 
-function serveSpreadsheets(router: Router): void {
-  router.serve(api.roster.export, async (ctx, { query, reply }) =>
-    csvDownload(reply, `agents-${ctx.today}.csv`, await readRoster(ctx, query)),
-  )
-
-  router.serveDirectly(api.roster.import, async ({ caller, query, request, transact }) => {
-    const bytes = await readSmallFile(request, LIMITS.importBytes)
-    const read = await router.services.runWorker<ImportReport>("roster", {
-      bytes,
-      country: caller.agency.country,
-    })
-    return transact(async (ctx) => {
-      await takeAdvisoryLock(ctx, "agents")
-      const report = await skipKnown(ctx, read)
-      if (query.dryRun) await checkAgentLimit(ctx, report.agents.length)
-      else await addAgents(ctx, report.agents, query.invite)
-      return report
-    })
-  })
-}
-
 export function serveAgents(router: Router): void {
-  serveRoster(router)
-  serveSpreadsheets(router)
+  serveRecords(router)
   serveDecisions(router)
   serveInvitations(router)
 }

@@ -106,7 +106,7 @@ export class WorkbookWriter {
     return add
   }
 
-  async finish(): Promise<Buffer> {
+  async finish(): Promise<Buffer<ArrayBuffer>> {
     for (const { part, width, rows } of this.pages) await part.end(sheetEnd(width, rows))
     const parts = packageParts(this.pages.map(({ name }) => name))
     for (const [path, xml] of Object.entries(parts)) await this.addPart(path).end(xml)

@@ -1,6 +1,12 @@
 // The answer stored with an Idempotency-Key can hold an agent's details. When the agent is deleted
 // the details go and the key stays, since a retry would otherwise create the agent again.
-import { eachAgentField, maskAnswer, type AnswerOf, type api } from "@field-agency/core"
+import {
+  eachAgentField,
+  maskAnswer,
+  type AnswerOf,
+  type api,
+  type RosterReport,
+} from "@field-agency/core"
 import { sql, type Selectable } from "kysely"
 
 import { anyId, anyOf, db, unnest, type Queries, type Tables } from "#database"
@@ -76,6 +82,22 @@ function blank(part: Fields, under: string): void {
         if (field in BLANKS && innerUnder !== "groups") inner[field] = BLANKS[field]
 }
 
+/** Whether an answer is an import's report, in the form that quotes the sheet. */
+const isRosterReport = (answer: unknown): answer is RosterReport =>
+  answer instanceof Object && "fingerprint" in answer && "columns" in answer
+
+/** A report quotes cells without saying whose they are, so all of them go. True if any were left. */
+function dropQuotedCells({ answer }: StoredAnswer): boolean {
+  if (!isRosterReport(answer) || answer.fingerprint === "") return false
+  for (const sheet of answer.sheets) sheet.topRows = []
+  for (const column of answer.columns) column.samples = []
+  for (const update of answer.updates) update.changes = []
+  for (const skipped of answer.skipped) skipped.name = ""
+  for (const issue of [...answer.errors, ...answer.warnings]) issue.name = issue.detail = ""
+  answer.fingerprint = ""
+  return true
+}
+
 async function store(tx: Queries, rows: StoredAnswer[]): Promise<void> {
   if (rows.length === 0) return
   const texts = rows.map((row) => ({ ...row, answer: JSON.stringify(row.answer) }))
@@ -127,20 +149,21 @@ export async function eraseFromStoredAnswers(
     ),
   )
   const rows = await tx.rows(answers.orderBy("callerId").orderBy("key").forUpdate())
+  await store(tx, rows.filter(dropQuotedCells))
   await eraseMissing(tx, agencyId, rows)
 }
 
 /** Call it in the transaction that made private these typed answers, which were stored in the clear. */
 export async function maskInStoredAnswers(tx: Queries, ids: Set<string>): Promise<void> {
   const inTheClear = KEYS.select(COLUMNS)
-    .where(({ ref }) => sql<boolean>`strpos(${ref("answer")}::text, '"private":false') > 0`)
+    .where(({ ref }) => sql<boolean>`${ref("answer")}::text ~ '"private":false|"fingerprint":'`)
     .orderBy("callerId")
     .orderBy("key")
     .limit(PAGE)
     .forUpdate()
   let rows = await tx.rows(inTheClear)
   while (rows.length) {
-    const changed = new Set<StoredAnswer>()
+    const changed = new Set<StoredAnswer>(rows.filter(dropQuotedCells))
     for (const row of rows)
       for (const [part] of objectsIn(row.answer))
         if (part.private === false && ids.has(String(part.id))) {

@@ -99,22 +99,23 @@ export async function createLink(
   return { url: origin + agentLinkPath(code), code, expiresAt: expiresAt.toISOString() }
 }
 
-/** Ends all of an agent's links and tokens, and any invitation not yet mailed. */
+/** Ends all of these agents' links and tokens, and any invitation not yet mailed. */
 export async function revokeAccess(
   ctx: RequestContext,
-  agentId: string,
+  agentIds: string[],
   state: "revoked" | "none",
 ): Promise<void> {
-  await ctx.run(sql`select end_agent_access(${agentId})`)
-  await cancelUnsent(ctx, [agentId])
-  await updateAgents(ctx, [agentId], {
+  if (agentIds.length === 0) return
+  await ctx.run(sql`select end_agent_access(id) from unnest(${agentIds}::uuid[]) as id`)
+  await cancelUnsent(ctx, agentIds)
+  await updateAgents(ctx, agentIds, {
     inviteState: state,
     inviteAt: ctx.now,
     inviteExpiresAt: null,
     openedAt: null,
   })
-  ctx.afterCommit(({ live }) => live.recheck(agentId))
-  ctx.publish({ type: "agent.changed", agentId })
+  ctx.afterCommit(({ live }) => agentIds.forEach((id) => live.recheck(id)))
+  ctx.publish({ type: "agent.changed", agentId: agentIds.length === 1 ? agentIds[0] : undefined })
 }
 
 export async function markOpened(ctx: RequestContext, agent: LockedAgent): Promise<void> {

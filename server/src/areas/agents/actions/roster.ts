@@ -8,9 +8,7 @@ import {
   Problem,
   type AgentDetail,
   type AgentFields,
-  type ImportReport,
 } from "@field-agency/core"
-import { sql } from "kysely"
 
 import { db, expressionsOn, insertMany } from "#database"
 import type { RequestContext } from "#platform"
@@ -40,12 +38,17 @@ export async function refuseMemberId(ctx: RequestContext, id: string): Promise<v
     throw Problem.onField("id", "A member already has this id.", "duplicate")
 }
 
-/** Adds one agent or thousands, in a fixed number of statements. Returns their ids. */
+/**
+ * Adds one agent or thousands, in a fixed number of statements. Returns their ids. Those who are
+ * `working` already are active at once, and are sent and assigned nothing.
+ */
 export async function addAgents(
   ctx: RequestContext,
   people: (AgentFields & { id?: string })[],
-  inviteNow: boolean,
+  options: { invite: boolean; working?: boolean },
 ): Promise<string[]> {
+  const { working } = options
+  const inviteNow = options.invite && !working
   await takeAdvisoryLock(ctx, "agents")
   await checkAgentLimit(ctx, people.length)
   // Sorted, so that the indexes that hold them are written from end to end instead of all over.
@@ -57,10 +60,11 @@ export async function addAgents(
     createdAt: ctx.now,
     stageSince: ctx.now,
     ...(inviteNow && { inviteState: "queued" as const, inviteAt: ctx.now }),
+    ...(working && { status: "active" as const, approvedAt: ctx.now, approvedBy: ctx.actor.id }),
   }))
   const ids = rows.map(({ id }) => id)
   await ctx.run(insertMany("agents", rows))
-  await addHistory(ctx, ids, "agent.added")
+  await addHistory(ctx, ids, working ? "agent.imported" : "agent.added")
   if (inviteNow) await queueInvitations(ctx, ids)
   ctx.analyzeAfterCommit(ids.length, "agents", "history", "notices")
   ctx.publish({ type: "agent.changed", agentId: ids.length === 1 ? ids[0] : undefined })
@@ -83,7 +87,7 @@ export async function editAgent(
   if (changed.includes("email")) {
     await updateAgents(ctx, [agent.id], { mailFailure: null })
     // The old address may have been someone else's.
-    await revokeAccess(ctx, agent.id, agent.inviteState === "revoked" ? "revoked" : "none")
+    await revokeAccess(ctx, [agent.id], agent.inviteState === "revoked" ? "revoked" : "none")
     if (agent.status !== "inactive" && !["none", "revoked"].includes(agent.inviteState))
       await invite(ctx, [agent.id])
   }
@@ -105,22 +109,4 @@ export async function deleteAgent(ctx: RequestContext, { id }: LockedAgent): Pro
     wake("mailFiles")
   })
   ctx.publish({ type: "agent.changed", agentId: id })
-}
-
-/** Moves those who are already agents to `skipped`, so that importing twice adds nobody twice. */
-export async function skipKnown(
-  ctx: RequestContext,
-  { agents, skipped, errors }: ImportReport,
-): Promise<ImportReport> {
-  const emails = sql<string>`any(${agents.map(({ email }) => email)}::text[])`
-  const found = await ctx.rows(db.selectFrom("agents").select("email").where("email", "=", emails))
-  const known = new Set(found.map(({ email }) => email))
-  const present = agents
-    .filter(({ email }) => known.has(email))
-    .map(({ row, email }) => ({ row, reason: `${email} is already an agent.` }))
-  return {
-    agents: agents.filter(({ email }) => !known.has(email)),
-    skipped: [...skipped, ...present].sort((one, other) => one.row - other.row),
-    errors,
-  }
 }

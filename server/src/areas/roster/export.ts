@@ -2,7 +2,7 @@ import { AGENT_FIELDS, AGENT_LABELS, type AgentFilter } from "@field-agency/core
 import { sql } from "kysely"
 
 import { daysIn, type AgencyContext, type CsvRows } from "#platform"
-import { AGENTS, agentsWhere } from "../../../shared/agent-filters"
+import { AGENTS, agentsWhere } from "../../shared/agent-filters"
 
 const STATUS_WORDS = {
   invited: "Invited",
@@ -27,7 +27,7 @@ const ROSTER = AGENTS.select([...AGENT_FIELDS, "status", "createdAt", "approvedA
 )
 
 /** The rows of the CSV export, headings first. */
-export async function readRoster(ctx: AgencyContext, query: AgentFilter): Promise<CsvRows> {
+export async function exportRows(ctx: AgencyContext, query: AgentFilter): Promise<CsvRows> {
   const where = await agentsWhere(ctx, query)
   const agents = await ctx.rows(ROSTER.where(where).orderBy("name").orderBy("id"))
   const day = daysIn(ctx.agency.timeZone)

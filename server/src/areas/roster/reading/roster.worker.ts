@@ -1,0 +1,4 @@
+import { workerMain } from "../../../platform/system/worker-main"
+import { readRoster } from "./roster"
+
+await workerMain(readRoster)

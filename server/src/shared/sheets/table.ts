@@ -1,0 +1,132 @@
+// Finds a sheet's headings, and names each of its columns.
+import { isPlaceholder, plainText } from "./cells"
+import type { Row, Sheet } from "./workbook"
+
+export interface Column {
+  /** Its place on the sheet, from 0. */
+  at: number
+  /** Unique on its sheet. One with no heading is named after its letter. */
+  heading: string
+  headed: boolean
+  /** What its cells hold, from the top, less the blanks. */
+  values: string[]
+}
+
+export interface Table {
+  sheet: Sheet
+  /** The row's number, or 0 if the sheet has no headings. */
+  headingRow: number
+  columns: Column[]
+  /** The rows below the headings. */
+  rows: Row[]
+}
+
+/** Titles and notes may stand above the headings, for this many rows. */
+const HEADING_WITHIN = 50
+const LONGEST_HEADING = 100
+
+const lettersOf = (at: number): string =>
+  (at >= 26 ? lettersOf(Math.floor(at / 26) - 1) : "") + String.fromCharCode(65 + (at % 26))
+
+const tidy = (cell?: string): string =>
+  [
+    ...plainText(cell)
+      .slice(0, 500)
+      .replace(/[\s\p{Cc}\p{Cs}]+/gu, " ")
+      .trim(),
+  ]
+    .slice(0, LONGEST_HEADING - 10)
+    .join("")
+
+/** An address or a long number is a value, and no heading. */
+const holdsValues = ({ cells }: Row): boolean =>
+  [...cells.values()].some((text) => /\S@\S+\.|^[+(]?\d[\d ()-]{6,}$/.test(text.slice(0, 300)))
+
+/**
+ * The row with most known headings or, failing that, the fullest above the first values.
+ * `countKnown` says how many of a row's texts are headings that the import expects.
+ */
+export function findHeadingRow({ rows }: Sheet, countKnown: (texts: string[]) => number): number {
+  let best = { number: 0, known: 0, size: 0 }
+  let valuesBegun = false
+  for (const row of rows.slice(0, HEADING_WITHIN)) {
+    const { number, cells } = row
+    const known = countKnown([...cells.values()].map(tidy))
+    if (holdsValues(row) && known < 3) {
+      valuesBegun ||= cells.size >= best.size
+      continue
+    }
+    // Below a row of values, one word that could be a heading is more likely a value too.
+    if (valuesBegun && known < 2) continue
+    if (known > best.known || (known === best.known && cells.size > best.size))
+      best = { number, known, size: cells.size }
+  }
+  return best.number
+}
+
+/** Where headings take two rows, the upper one fills the lower's gaps and tells its repeats apart. */
+function headingsIn(row?: Row, above?: Row): Map<number, string> {
+  const upper = row && above?.number === row.number - 1 && above.cells.size > 1 ? above : undefined
+  const headings = new Map<number, string>()
+  const seen = new Set<string>()
+  const places = new Set([...(upper?.cells.keys() ?? []), ...(row?.cells.keys() ?? [])])
+  let over = ""
+  for (const at of [...places].sort((one, other) => one - other)) {
+    over = upper?.cells.get(at) ?? over
+    const own = tidy(row?.cells.get(at) ?? over)
+    // A row of values may be picked by mistake, and a heading is shown where a value is masked.
+    if (own && !/\d{6}|(\d{4} ){2}/.test(own))
+      headings.set(at, seen.has(own) ? tidy(`${over} ${own}`) : own)
+    seen.add(own)
+  }
+  return headings
+}
+
+export function tableOf(sheet: Sheet, headingRow: number): Table {
+  const index = sheet.rows.findIndex(({ number }) => number === headingRow)
+  const headings = headingsIn(sheet.rows[index], sheet.rows[index - 1])
+  // A list that was printed, or pasted together, has its headings again further down.
+  const repeatsHeadings = ({ cells }: Row): boolean => {
+    let same = 0
+    for (const [at, text] of cells) if (text === sheet.rows[index]?.cells.get(at)) same++
+    return same > 1 && same > cells.size / 2
+  }
+  const rows = sheet.rows.filter((row) => row.number > headingRow && !repeatsHeadings(row))
+
+  const values = new Map([...headings.keys()].map((at): [number, string[]] => [at, []]))
+  for (const { cells } of rows)
+    for (const [at, text] of cells) {
+      if (!values.has(at)) values.set(at, [])
+      const value = plainText(text)
+      if (value && !isPlaceholder(value)) values.get(at)!.push(value)
+    }
+
+  const taken = new Set<string>()
+  const columns = [...values]
+    .sort(([one], [other]) => one - other)
+    .map(([at, values]) => {
+      const own = headings.get(at) ?? `Column ${lettersOf(at)}`
+      const heading = taken.has(own.toLowerCase()) ? `${own} (${lettersOf(at)})` : own
+      taken.add(heading.toLowerCase())
+      return { at, heading, headed: headings.has(at), values }
+    })
+  return { sheet, headingRow, columns, rows }
+}
+
+/** Whether a CSV line has more cells than the headings, which a stray separator causes. */
+export function overflows({ sheet, headingRow }: Table, { cells }: Row): boolean {
+  const width = sheet.widths?.[headingRow - 1]
+  return width !== undefined && [...cells.keys()].some((at) => at >= width)
+}
+
+/** Lists are often numbered far beyond their last entry. */
+export const holdsOnlySerial = ({ cells }: Row): boolean =>
+  cells.size === 1 && /^\d{1,5}[.)]?$/.test([...cells.values()][0]!)
+
+const SAMPLED = 200
+
+/** The share of a column's first values that pass a test. */
+export function shareOf({ values }: Column, test: (value: string) => unknown): number {
+  const sample = values.slice(0, SAMPLED)
+  return sample.filter((value) => test(value.slice(0, 300))).length / (sample.length || 1)
+}
