@@ -1,4 +1,5 @@
 export * from "./accounts"
+export * from "./audit"
 export * from "./companion"
 export * from "./dashboard"
 export * from "./documents"

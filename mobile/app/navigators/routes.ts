@@ -99,6 +99,7 @@ const ROUTES: Record<ScreenName, Route> = {
   Group: { tab: "More", path: "groups/:groupId" },
   AddMembers: { tab: "More", path: "groups/:groupId/add" },
 
+  Audit: { tab: "More", path: "audit" },
   Checklist: { tab: "More", path: "checklist" },
   Requirement: { tab: "More", path: "checklist/document" },
 }

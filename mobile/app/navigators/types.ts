@@ -88,6 +88,7 @@ export type AppParams = {
   Group: { groupId: string }
   AddMembers: { groupId: string }
 
+  Audit: undefined
   Checklist: undefined
   Requirement: { id?: string } | undefined
 }

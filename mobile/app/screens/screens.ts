@@ -4,6 +4,7 @@ export { DeactivateScreen as DeactivateAgent } from "./AgentScreen/DeactivateScr
 export { AddAgentScreen as AddAgent } from "./AgentsScreen/AddAgentScreen"
 export { AgentsScreen as Agents } from "./AgentsScreen/AgentsScreen"
 export { EditAgentScreen as EditAgent } from "./AgentsScreen/EditAgentScreen"
+export { AuditScreen as Audit } from "./AuditScreen/AuditScreen"
 export { ChatScreen as Chat } from "./ChatScreen/ChatScreen"
 export { ChecklistScreen as Checklist } from "./ChecklistScreen/ChecklistScreen"
 export { RequirementScreen as Requirement } from "./ChecklistScreen/RequirementScreen"

@@ -4,6 +4,7 @@ import type { Router } from "#platform"
 import { serveAccounts } from "./accounts/routes"
 import { serveChecklist, serveDocuments } from "./agents/document-routes"
 import { serveAgents } from "./agents/routes"
+import { serveAudit } from "./audit/routes"
 import { serveCompanion } from "./companion/routes"
 import { serveDashboard } from "./dashboard/routes"
 import { serveFaq } from "./faq/routes"
@@ -35,6 +36,7 @@ const SERVED_BY: Record<Exclude<keyof typeof api, "server">, Serve> = {
   documents: serveDocuments,
   checklist: serveChecklist,
   groups: serveGroups,
+  audit: serveAudit,
   programs: servePrograms,
   assignments: servePrograms,
   trainingRecord: servePrograms,

@@ -13,6 +13,7 @@ const PLACES = [
   { screen: "Faq", icon: "help-circle-outline", words: "faq" },
   { screen: "Groups", icon: "albums-outline", words: "groups" },
   { screen: "Checklist", icon: "checkbox-outline", words: "checklist" },
+  { screen: "Audit", icon: "shield-checkmark-outline", words: "audit" },
   { screen: "Mail", icon: "mail-outline", words: "mail" },
   { screen: "Outbox", icon: "cloud-upload-outline", words: "outbox" },
   { screen: "Settings", icon: "settings-outline", words: "settings" },

@@ -3,14 +3,7 @@ import { sql } from "kysely"
 
 import { daysIn, type AgencyContext, type CsvRows } from "#platform"
 import { AGENTS, agentsWhere } from "../../shared/agent-filters"
-
-const STATUS_WORDS = {
-  invited: "Invited",
-  documents_submitted: "Documents submitted",
-  active: "Active",
-  rejected: "Rejected",
-  inactive: "Inactive",
-}
+import { STATUS_WORDS } from "../../shared/status-words"
 
 const ROSTER = AGENTS.select([...AGENT_FIELDS, "status", "createdAt", "approvedAt"]).select((eb) =>
   eb
@@ -35,7 +28,7 @@ export async function exportRows(ctx: AgencyContext, query: AgentFilter): Promis
     [...Object.values(AGENT_LABELS), "Status", "Groups", "Added", "Approved"],
     ...agents.map((one) => [
       ...AGENT_FIELDS.map((field) => one[field]),
-      STATUS_WORDS[one.status],
+      STATUS_WORDS.agent[one.status],
       one.groups,
       day(one.createdAt),
       day(one.approvedAt),

@@ -20,6 +20,17 @@ export function daysIn(timeZone: string): (at: string | null) => Day | null {
   return (at) => at && dayOf(at.slice(0, 16))
 }
 
+/** As `daysIn`, with the time of day: 2027-03-01 14:00. */
+export function timesIn(timeZone: string): (at: string | null) => string | null {
+  const format = new Intl.DateTimeFormat("sv-SE", {
+    timeZone,
+    dateStyle: "short",
+    timeStyle: "short",
+  })
+  const timeOf = memoize((minute: string) => format.format(new Date(`${minute}Z`)))
+  return (at) => at && timeOf(at.slice(0, 16))
+}
+
 /** A day's first minute in a time zone. It is searched for, since a clock change can skip midnight. */
 export function startOfDay(timeZone: string, day: Day): Date {
   const minutes = (count: number): Date => afterMinutes(new Date(day), count)

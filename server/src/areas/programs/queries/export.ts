@@ -2,6 +2,7 @@ import { sql } from "kysely"
 
 import { db, expressionsOn, unnest, varies, type Condition } from "#database"
 import { daysIn, type AgencyContext, type CsvRows } from "#platform"
+import { STATUS_WORDS } from "../../../shared/status-words"
 import { overdue } from "./figures"
 
 const eb = expressionsOn<{ a: "agents"; s: "assignments" }>()
@@ -27,7 +28,6 @@ export function readExportAgentIds(
   return ctx.rows(agents.where(eb.exists(ASSIGNMENTS.where(varies(where)))))
 }
 
-const STATUS_WORDS = { assigned: "Not started", in_progress: "In progress", completed: "Completed" }
 export const EXPORT_HEADINGS = [
   "Agent",
   "E-mail",
@@ -62,7 +62,7 @@ export async function readExportRows(
     one.agentName,
     one.email,
     one.programTitle,
-    STATUS_WORDS[one.status],
+    STATUS_WORDS.assignment[one.status],
     one.percent,
     one.done,
     one.moduleCount,

@@ -1,0 +1,62 @@
+import { api } from "@field-agency/core"
+import { type ReactElement, useState } from "react"
+
+import { Caption, Chips, Field, ListRow, Screen, Section, SwitchEntry } from "@/components"
+import { useAllGroups, useDownload, useMe } from "@/hooks"
+import { t } from "@/i18n"
+
+const SHEETS = [
+  { name: "agents", icon: "people-outline" },
+  { name: "checklist", icon: "checkbox-outline" },
+  { name: "programs", icon: "school-outline" },
+] as const
+
+export function AuditScreen(): ReactElement {
+  const { today } = useMe()
+  const groups = useAllGroups() ?? []
+  const workbook = useDownload(api.audit.workbook)
+  const [groupId, setGroupId] = useState<string>()
+  const [includePrivate, setIncludePrivate] = useState(false)
+
+  return (
+    <Screen
+      snug
+      title={t("audit.title")}
+      mainAction={{
+        icon: "download-outline",
+        label: t("audit.download"),
+        loading: workbook.pending,
+        needsConnection: true,
+        onPress: () => workbook.save(`audit-${today}.xlsx`, { body: { groupId, includePrivate } }),
+      }}
+    >
+      <Section title={t("audit.contents")} gap="none">
+        {SHEETS.map(({ name, icon }) => (
+          <ListRow key={name} flush icon={icon} title={t(`audit.sheets.${name}.title`)}>
+            <Caption>{t(`audit.sheets.${name}.detail`)}</Caption>
+          </ListRow>
+        ))}
+      </Section>
+      {groups.length > 0 && (
+        <Field label={t("audit.who")}>
+          <Chips
+            label={t("audit.who")}
+            options={[
+              { value: undefined, label: t("audit.everyone") },
+              ...groups.map(({ id, name }) => ({ value: id, label: name })),
+            ]}
+            value={groupId}
+            onChange={setGroupId}
+          />
+        </Field>
+      )}
+      <SwitchEntry
+        label={t("audit.includePrivate")}
+        hint={t("audit.includePrivateHint")}
+        value={includePrivate}
+        onChange={setIncludePrivate}
+      />
+      <Caption>{t("audit.recorded")}</Caption>
+    </Screen>
+  )
+}

@@ -1,0 +1,68 @@
+import { AGENT_FIELDS, type AgentFilter } from "@field-agency/core"
+import type { InferResult } from "kysely"
+import { jsonBuildObject } from "kysely/helpers/postgres"
+
+import { anyId, db, expressionsOn, jsonArray } from "#database"
+import type { AgencyContext } from "#platform"
+import { AGENTS, agentsWhere } from "../../../shared/agent-filters"
+import { readChecklist, type Privacy } from "../../agents/queries/documents"
+import { readReadiness, type Readiness } from "../../agents/queries/readiness"
+import { readProgramResults, type ProgramResult } from "./programs"
+
+const eb = expressionsOn<{ a: "agents" }>()
+
+const GROUP_NAMES = eb
+  .selectFrom("group_members as m")
+  .innerJoin("groups as g", "g.id", "m.groupId")
+  .whereRef("m.agentId", "=", "a.id")
+  .select("g.name")
+  .orderBy("g.name")
+
+/** How the agent became active. History has the manager's name even after they have left. */
+const ADMISSION = eb
+  .selectFrom("history as h")
+  .whereRef("h.agentId", "=", "a.id")
+  .where("a.approvedAt", "is not", null)
+  .where("h.action", "in", ["agent.approved", "agent.imported"])
+  .select(({ ref }) =>
+    jsonBuildObject({ action: ref("h.action"), actor: ref("h.actor") }).as("entry"),
+  )
+  .orderBy("h.id")
+  .limit(1)
+
+const PROFILES = AGENTS.select(["id", ...AGENT_FIELDS, "createdAt", "approvedAt"])
+  .select(["rejectReason", "leavingReason", "lastDay"])
+  .select([jsonArray(GROUP_NAMES).as("groups"), ADMISSION.as("admission")])
+
+export type AuditedAgent = InferResult<typeof PROFILES>[0] &
+  Readiness & { programs: ProgramResult[] }
+
+/** The ids of the agents that match, by name. */
+export async function readAgentIds(ctx: AgencyContext, filter: AgentFilter): Promise<string[]> {
+  const matching = AGENTS.select("id").where(await agentsWhere(ctx, filter))
+  return (await ctx.rows(matching.orderBy("name").orderBy("id"))).map(({ id }) => id)
+}
+
+export async function readGroupName(ctx: AgencyContext, id: string): Promise<string | undefined> {
+  return (await ctx.find(db.selectFrom("groups").select("name").where("id", "=", id)))?.name
+}
+
+/** All that the workbook says of these agents, in the order given. A deleted one is passed over. */
+export async function readAuditedAgents(
+  ctx: AgencyContext,
+  ids: string[],
+  privacy: Privacy,
+): Promise<AuditedAgent[]> {
+  const byId = <Row extends { id: string }>(rows: Row[]) =>
+    new Map(rows.map((row) => [row.id, row]))
+  const profiles = byId(await ctx.rows(PROFILES.where("id", "=", anyId(ids))))
+  const standings = byId(await readReadiness(ctx, ids, await readChecklist(ctx), privacy))
+  const programs = await readProgramResults(
+    ctx,
+    ids.map((id) => ({ id })),
+  )
+  return ids.flatMap((id, at) => {
+    const [profile, standing] = [profiles.get(id), standings.get(id)]
+    return profile && standing ? [{ ...profile, ...standing, programs: programs[at]! }] : []
+  })
+}

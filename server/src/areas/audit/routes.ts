@@ -1,0 +1,45 @@
+import { api, Problem } from "@field-agency/core"
+import contentDisposition from "content-disposition"
+
+import type { Router } from "#platform"
+import { recordExport } from "./actions"
+import { readAgentIds, readAuditedAgents, readGroupName, type AuditedAgent } from "./queries/agents"
+import { aboutRows } from "./sheets/about"
+import { startWorkbook } from "./workbook"
+
+// The embedded database runs one transaction at a time, so the work is cut into short ones.
+const READ_AT_ONCE = 100
+const RECORDED_AT_ONCE = 2000
+
+const inBatches = (ids: string[], size: number): string[][] =>
+  Array.from({ length: Math.ceil(ids.length / size) }, (_, at) =>
+    ids.slice(at * size, (at + 1) * size),
+  )
+
+export function serveAudit(router: Router): void {
+  router.serveDirectly(api.audit.workbook, async ({ caller, body, reply, transact }) => {
+    const { groupId, includePrivate } = body
+    // The agents are fixed first, so that one who is renamed meanwhile is neither repeated nor missed.
+    const { ids, about, today } = await transact(async (ctx) => {
+      const ids = await readAgentIds(ctx, { groupId })
+      const groupName = groupId && (await readGroupName(ctx, groupId))
+      return { ids, about: aboutRows(ctx, groupName, includePrivate), today: ctx.today }
+    })
+
+    const workbook = await startWorkbook(about, caller.agency.timeZone, includePrivate)
+    let agents: AuditedAgent[] = []
+    for (const batch of inBatches(ids, READ_AT_ONCE)) {
+      if (reply.raw.destroyed) throw new Problem("unreadable", "The download was cancelled.")
+      // One batch is written while the database finds the next.
+      const reading = transact((ctx) => readAuditedAgents(ctx, batch, { reveal: includePrivate }))
+      ;[agents] = await Promise.all([reading, workbook.add(agents)])
+    }
+    await workbook.add(agents)
+    const bytes = await workbook.finish()
+
+    for (const batch of inBatches(ids, RECORDED_AT_ONCE))
+      await transact((ctx) => recordExport(ctx, batch, includePrivate))
+    reply.header("content-disposition", contentDisposition(`audit-${today}.xlsx`))
+    return bytes
+  })
+}

@@ -1,0 +1,49 @@
+import { STATUS_WORDS } from "../../../shared/status-words"
+import type { SheetColumn } from "../../../shared/workbook/writer"
+import type { AuditedAgent } from "../queries/agents"
+import type { ProgramResult } from "../queries/programs"
+import { WHO, yesOrNo, type LocalTime } from "./common"
+
+interface ProgramRow {
+  agent: AuditedAgent
+  result: ProgramResult
+}
+
+export const programRows = (agent: AuditedAgent): ProgramRow[] =>
+  agent.programs.map((result) => ({ agent, result }))
+
+const TYPES = { training: "Training", induction: "Induction" }
+const STATUSES = { ...STATUS_WORDS.assignment, completed_earlier: "Completed earlier" }
+
+function meanScore({ scores }: ProgramResult): number | null {
+  const passed = scores.filter((score) => score !== null)
+  return passed.length
+    ? Math.round(passed.reduce((sum, score) => sum + score) / passed.length)
+    : null
+}
+
+const describeMarkers = ({ markedBy }: ProgramResult): string =>
+  [...new Set(markedBy)]
+    .map((name) => name ?? "The agent")
+    .sort()
+    .join(", ")
+
+export const programColumns = ({ day }: LocalTime): SheetColumn<ProgramRow>[] => [
+  ...WHO,
+  { heading: "Program", width: 30, value: ({ result }) => result.title },
+  { heading: "Type", width: 11, value: ({ result }) => TYPES[result.type] },
+  { heading: "Status", width: 18, value: ({ result }) => STATUSES[result.status] },
+  { heading: "Percent", width: 10, value: ({ result }) => result.percent },
+  { heading: "Assigned", width: 12, format: "day", value: ({ result }) => day(result.assignedAt) },
+  { heading: "Due", width: 12, format: "day", value: ({ result }) => result.dueDate },
+  { heading: "Overdue", width: 11, value: ({ result }) => yesOrNo(result.overdue) },
+  {
+    heading: "Completed",
+    width: 13,
+    format: "day",
+    value: ({ result }) => day(result.completedAt),
+  },
+  { heading: "Score", width: 9, value: ({ result }) => meanScore(result) },
+  { heading: "Attempts", width: 11, value: ({ result }) => result.attempts },
+  { heading: "Marked by", width: 30, value: ({ result }) => describeMarkers(result) },
+]
