@@ -27,8 +27,6 @@ export function useHasMailServer(): boolean | undefined {
   return mail && mail.state !== "no_server"
 }
 
-export const useNoMailServer = (): boolean => useHasMailServer() === false
-
 /** Why e-mail is not going out, if it is not. */
 export function useMailWarning(): string | undefined {
   const state = useMailStatus()?.state

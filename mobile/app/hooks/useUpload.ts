@@ -38,8 +38,20 @@ export interface Upload<E extends Endpoint> extends UploadStatus {
   choose(...args: InputArgs<Input<E>>): Promise<AnswerOf<E> | null>
   /** The same, from the camera or the photo library too. */
   chooseFrom(source: FileSource, ...args: InputArgs<Input<E>>): Promise<AnswerOf<E> | null>
-  /** Sends the same file again, as an import does after its dry run. */
+  /** Sends the same file again, as an import does. It takes the place of a dry run under way. */
   resend(...args: InputArgs<Input<E>>): Promise<AnswerOf<E> | null>
+}
+
+interface UploadOptions<Answer> {
+  onPicked?(): void
+  onDone?(answer: Answer): void
+  /** Holds on to the file after it was sent for good, for `sendTo`. */
+  keepsFile?: boolean
+}
+
+interface Resending {
+  /** Sends the same file to an endpoint that changes nothing. No progress is shown. */
+  sendTo<To extends Endpoint>(to: To, input: AnyInput): Promise<Result<AnswerOf<To>>>
 }
 
 interface CurrentUpload {
@@ -65,8 +77,8 @@ const lostConnection = (): Failure => ({
  */
 export function useUpload<E extends Endpoint & { upload: true }>(
   endpoint: E,
-  { onDone }: { onDone?(answer: AnswerOf<E>): void } = {},
-): Upload<E> {
+  { onPicked, onDone, keepsFile }: UploadOptions<AnswerOf<E>> = {},
+): Upload<E> & Resending {
   type Answer = AnswerOf<E>
   const { api: client, files } = useServices()
   const cache = useQueryClient()
@@ -88,16 +100,15 @@ export function useUpload<E extends Endpoint & { upload: true }>(
     return null
   }
 
-  async function transfer(file: PickedFile, signal: AbortSignal): Promise<Result<Answer>> {
-    const { input, idempotencyKey } = current
-    const { url, headers, read } = client.prepare(
-      endpoint,
-      ...([input, { idempotencyKey }] as never),
-    )
-    const onProgress = (fraction: number): void =>
-      setProgress((now) => (signal.aborted ? now : { ...now, percent: Math.floor(fraction * 100) }))
+  async function transfer<To extends Endpoint>(
+    to: To,
+    { file, input, idempotencyKey, sending }: CurrentUpload,
+    onProgress?: (fraction: number) => void,
+  ): Promise<Result<AnswerOf<To>>> {
+    const { url, headers, read } = client.prepare(to, ...([input, { idempotencyKey }] as never))
     try {
-      const { status, body } = await files.send(file, { url, headers, signal, onProgress })
+      const signal = sending?.signal
+      const { status, body } = await files.send(file!, { url, headers, signal, onProgress })
       const result = read(status, body)
       // A proxy's own limit answers with a page, not with one of the API's problems.
       const byProxy = status === 413 && !result.ok && result.failure.kind === "server"
@@ -116,13 +127,17 @@ export function useUpload<E extends Endpoint & { upload: true }>(
 
     const { signal } = (current.sending = new AbortController())
     setProgress({ ...IDLE, fileName: file.name, pending: true })
-    const result = await transfer(file, signal)
+    const result = await transfer(endpoint, current, (fraction) =>
+      setProgress((now) =>
+        signal.aborted ? now : { ...now, percent: Math.floor(fraction * 100) },
+      ),
+    )
     if (signal.aborted) return null
     current.sending = undefined
     if (!result.ok) return fail(result.failure)
 
     const dryRun = isDryRun(input)
-    if (!dryRun) cancel()
+    if (!dryRun && !keepsFile) cancel()
     if (!dryRun && endpoint === (api.roster.import as Endpoint))
       void refreshAfter(cache, ["roster"])
     setProgress({ ...IDLE, fileName: file.name })
@@ -131,7 +146,9 @@ export function useUpload<E extends Endpoint & { upload: true }>(
   }
 
   async function resend(input: AnyInput = {}): Promise<Answer | null> {
-    if (current.sending) return null
+    if (current.sending && !isDryRun(current.input ?? {})) return null
+    current.sending?.abort()
+    current.sending = undefined
     current.input = input
     current.idempotencyKey = isDryRun(input) ? undefined : randomUUID()
     return send()
@@ -162,10 +179,12 @@ export function useUpload<E extends Endpoint & { upload: true }>(
     if (!file) return null
     cancel()
     current.file = file
+    onPicked?.()
     if (needsShrinking(file, rule) && !(await shrink(file))) return null
     return resend(input)
   }
 
   const choose = (input?: AnyInput): Promise<Answer | null> => chooseFrom("files", input)
-  return { ...progress, choose, chooseFrom, resend, cancel, retry: send } as Upload<E>
+  const upload = { ...progress, choose, chooseFrom, resend, cancel, retry: send } as Upload<E>
+  return { ...upload, sendTo: (to, input) => transfer(to, { file: current.file, input }) }
 }

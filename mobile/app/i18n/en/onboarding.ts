@@ -38,36 +38,6 @@ export const stuck = {
   notNudged: "{{count, number}} left out: already nudged in the last day, or revoked.",
 } as const
 
-export const roster = {
-  title: "Import agents",
-  intro: "Add a whole roster",
-  introHint:
-    "A CSV or xlsx file with a column each for name, e-mail and phone, in any order. Up to {{rows, number}} rows. You see a preview before anyone is added.",
-  choose: "Choose a file",
-  another: "Choose another file",
-  views: "Rows of the file",
-  view: { agents: "New", skipped: "Already there", errors: "Problems" },
-  none: {
-    agents: "Nobody new in this file",
-    skipped: "Nobody is here twice",
-    errors: "Every row can be read",
-  },
-  row: "Row {{row}}",
-  field: "Row {{row}} · {{field}}",
-  invite: "Invite them now",
-  inviteHint: "Each gets an e-mail with their link.",
-  inviteLater: "You can invite them later from the list.",
-  add_zero: "Nobody to add",
-  add_one: "Add 1 agent",
-  add_other: "Add {{count, number}} agents",
-  added_one: "agent added",
-  added_other: "agents added",
-  addedView: "Added",
-  leftOut_one: "1 row with a problem is left out. Fix it and import again: nobody is added twice.",
-  leftOut_other:
-    "{{count, number}} rows with a problem are left out. Fix them and import again: nobody is added twice.",
-} as const
-
 export const checklist = {
   title: "Document checklist",
   detail: "What agents must send before approval",

@@ -1,124 +1,58 @@
-import { api, type ImportReport, LIMITS } from "@field-agency/core"
+import { api, LIMITS } from "@field-agency/core"
 import { type ReactElement, useState } from "react"
 
-import {
-  Button,
-  Caption,
-  EmptyState,
-  Figure,
-  ListControls,
-  Screen,
-  SwitchEntry,
-  UploadProgress,
-} from "@/components"
-import { useMailWarning, useNoMailServer, useUpload } from "@/hooks"
+import { Button, EmptyState, Screen, UploadProgress } from "@/components"
+import { useDownload } from "@/hooks"
+import { useSheetImport } from "@/hooks/useSheetImport"
 import { t } from "@/i18n"
-import type { ScreenProps } from "@/navigators"
-import { formatCount } from "@/utils/format"
 
-import { badRowsOf, ReportList } from "./ReportList"
+import { ColumnsStep } from "./ColumnsStep"
+import { PreviewStep } from "./PreviewStep"
+import type { ReportProps } from "./types"
 
-export function ImportScreen({ navigation }: ScreenProps<"ImportAgents">): ReactElement {
-  const noMailServer = useNoMailServer()
-  const mailWarning = useMailWarning()
-  const [invite, setInvite] = useState<boolean>()
-  const inviting = invite ?? !noMailServer
-  const [shown, setShown] = useState<{ report: ImportReport; done: boolean }>()
-  // A retry repeats whichever step failed, so its answer is told apart by the step last taken.
-  const [committing, setCommitting] = useState(false)
-  const upload = useUpload(api.roster.import, {
-    onDone: (report) => setShown({ report, done: committing }),
-  })
-
-  function choose(): void {
-    setCommitting(false)
-    void upload.choose({ query: { dryRun: true } })
-  }
-  function commit(): void {
-    setCommitting(true)
-    void upload.resend({ query: { dryRun: false, invite: inviting } })
-  }
-
-  const replacing = !committing && (upload.pending || !!upload.failure)
-  // Cancelling forgets the file, and a preview is of no use without it.
-  if (!shown || !upload.fileName || replacing)
-    return (
-      <Screen
-        title={t("roster.title")}
-        footer={
-          <>
-            <UploadProgress upload={upload} />
-            <Button
-              preset="primary"
-              label={t("roster.choose")}
-              disabled={upload.pending}
-              needsConnection
-              onPress={choose}
-            />
-          </>
-        }
-      >
-        <EmptyState
-          icon="cloud-upload-outline"
-          title={t("roster.intro")}
-          message={t("roster.introHint", { rows: LIMITS.importRows })}
-        />
-      </Screen>
-    )
-
-  const { report, done } = shown
-  const count = report.agents.length
-  const badRows = badRowsOf(report)
-  const inviteHint = inviting ? (mailWarning ?? t("roster.inviteHint")) : t("roster.inviteLater")
-  const mailing = noMailServer ? t("invitations.noMail") : inviteHint
+export function ImportScreen(): ReactElement {
+  const roster = useSheetImport(api.roster)
+  const template = useDownload(api.roster.template)
+  const { upload, report } = roster
+  if (report) return <Steps roster={roster} report={report} />
 
   return (
     <Screen
-      preset="fixed"
-      title={done ? t("roster.title") : upload.fileName}
-      actions={[
-        !upload.pending && {
-          icon: "folder-open-outline",
-          label: t("roster.another"),
-          needsConnection: true,
-          onPress: choose,
-        },
-      ]}
+      title={t("roster.title")}
       footer={
-        done ? (
-          <Button preset="primary" label={t("common.done")} onPress={navigation.goBack} />
-        ) : (
-          <>
-            {!upload.pending && <UploadProgress upload={upload} />}
-            {count > 0 && (
-              <SwitchEntry
-                label={t("roster.invite")}
-                hint={mailing}
-                value={inviting}
-                onChange={setInvite}
-                disabled={upload.pending}
-              />
-            )}
-            <Button
-              preset="primary"
-              label={t("roster.add", { count })}
-              disabled={count === 0}
-              loading={upload.pending}
-              needsConnection
-              onPress={commit}
-            />
-          </>
-        )
+        <>
+          <UploadProgress upload={upload} />
+          <Button
+            preset="primary"
+            label={t("sheet.choose")}
+            disabled={upload.pending}
+            needsConnection
+            onPress={roster.choose}
+          />
+        </>
       }
     >
-      <ListControls>
-        {done && <Figure value={formatCount(count)} label={t("roster.added", { count })} />}
-        {done && <Caption tone="secondary">{mailing}</Caption>}
-        {badRows > 0 && (
-          <Caption tone="secondary">{t("roster.leftOut", { count: badRows })}</Caption>
-        )}
-      </ListControls>
-      <ReportList key={String(done)} report={report} done={done} />
+      <EmptyState
+        icon="cloud-upload-outline"
+        title={t("roster.intro")}
+        message={t("roster.introHint", { rows: LIMITS.importRows })}
+        action={{
+          icon: "download-outline",
+          label: t("roster.template"),
+          loading: template.pending,
+          needsConnection: true,
+          onPress: () => template.save("agents-template.xlsx"),
+        }}
+      />
     </Screen>
+  )
+}
+
+function Steps(props: ReportProps): ReactElement {
+  const [atColumns, setAtColumns] = useState(props.report.missing.length > 0)
+  return atColumns ? (
+    <ColumnsStep {...props} onDone={() => setAtColumns(false)} />
+  ) : (
+    <PreviewStep {...props} onColumns={() => setAtColumns(true)} />
   )
 }

@@ -1,0 +1,74 @@
+import type { RosterReport } from "@field-agency/core"
+import type { ReactElement } from "react"
+
+import { Caption, Column, SwitchEntry } from "@/components"
+import { LayoutSummary, listNames } from "@/components/SheetPreview"
+import { t } from "@/i18n"
+
+import { KeepDetails } from "./KeepDetails"
+import { StatusChoice } from "./StatusChoice"
+import type { ReportProps } from "./types"
+
+/** What an import makes or fills besides agents. */
+export function Consequences({ report }: { report: RosterReport }): ReactElement[] {
+  const groups = (isNew: boolean): string[] =>
+    report.groups
+      .filter((group) => group.isNew === isNew)
+      .map(({ name, joining }) => t("roster.counted", { name, count: joining }))
+  const newDetails = report.newDetails.map((detail) =>
+    detail.private ? t("roster.privateDetail", { label: detail.label }) : detail.label,
+  )
+  const lists = [
+    ["newGroups", groups(true)],
+    ["knownGroups", groups(false)],
+    ["newDetails", newDetails],
+  ] as const
+  return lists
+    .filter(([, names]) => names.length > 0)
+    .map(([key, names]) => (
+      <Caption key={key} tone="secondary">
+        {t(`roster.${key}`, { names: listNames(names) })}
+      </Caption>
+    ))
+}
+
+/** The choices above a preview. Each appears only where the file gives cause for it. */
+export function RosterChoices(props: ReportProps & { onColumns(): void }): ReactElement {
+  const { roster, report, onColumns } = props
+  const { choices, change } = roster
+  const hasHidden = report.skipped.some(({ cause }) => cause === "hidden")
+  const switchFor = (name: "working" | "update" | "hiddenRows") => ({
+    value: !!choices[name],
+    onChange: (value: boolean) => change({ [name]: value }),
+    disabled: roster.committing,
+  })
+  return (
+    <Column gap="xs">
+      <LayoutSummary layout={report} choices={choices} onPress={onColumns} />
+      <KeepDetails roster={roster} report={report} />
+      {(report.agents.length > 0 || choices.working) && (
+        <SwitchEntry
+          label={t("roster.working")}
+          hint={choices.working ? t("roster.workingHint") : undefined}
+          {...switchFor("working")}
+        />
+      )}
+      {report.updates.length > 0 && (
+        <SwitchEntry
+          label={t("roster.updateOffer", { count: report.updates.length })}
+          hint={t("roster.updateHint")}
+          {...switchFor("update")}
+        />
+      )}
+      {(hasHidden || choices.hiddenRows) && (
+        <SwitchEntry
+          label={t("sheet.hiddenRows")}
+          hint={t("sheet.hiddenRowsHint")}
+          {...switchFor("hiddenRows")}
+        />
+      )}
+      <StatusChoice roster={roster} report={report} />
+      <Consequences report={report} />
+    </Column>
+  )
+}
