@@ -49,7 +49,7 @@ test("from a row in a roster to an approved agent with an induction, playing bot
     await form.locator("[type=file]").setInputFiles(file)
     await expect(form).toBeHidden()
   }
-  for (const name of ["National ID", "Photo of your face", "Bank or mobile money details"])
+  for (const name of ["National ID", "Photo of your face", "Proof of payout account"])
     await upload(name)
   await tap(phone, "Submit for review")
 

@@ -39,10 +39,14 @@ create function private.kind_key(name text) returns text language sql immutable
     name) collate "und-x-icu");
 
 -- Adding a document wrote a history entry at the same instant, which has its label of that day.
+-- Where two were added at one instant, it is not known which label is whose.
 update agent_documents d set added_by = h.actor, former_label = nullif(h.subject, d.kind)
-from history h
-where h.agency_id = d.agency_id and h.agent_id = d.agent_id
-  and h.action = 'document.added' and h.at = d.uploaded_at;
+from (
+  select agency_id, agent_id, at, (array_agg(actor))[1] as actor,
+    case when count(*) = 1 then min(subject) end as subject
+  from history where action = 'document.added' group by 1, 2, 3
+) h
+where h.agency_id = d.agency_id and h.agent_id = d.agent_id and h.at = d.uploaded_at;
 
 -- The verdict is the last one that names the document while it was current.
 update agent_documents d set (reviewed_by, reviewed_at) = (

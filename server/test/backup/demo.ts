@@ -6,7 +6,13 @@ import { startDemo } from "../../src/commands/demo/demo"
 import { readSettings } from "../../src/platform/settings"
 import { fillEveryTable } from "../support/every-table"
 import { MP4_START } from "../support/samples"
-import { newAgency, publishedProgram } from "../support/story"
+import {
+  invitedAgent,
+  newAgency,
+  publishedProgram,
+  sendDocument,
+  uploadPages,
+} from "../support/story"
 import { everythingIn } from "./support"
 
 /** Backs up a fresh demo, with a row in every table and values that are easy to get wrong. Returns all that it held. */
@@ -16,6 +22,15 @@ export async function backUpDemo(archive) {
   const awkward = 'आशा 🙂 "quoted", \\N \\u0000 {a,b} \t\u2028\r\nNULL '
   const manager = await newAgency(server.url)
   await publishedProgram(manager, [{ title: "null", body: awkward.repeat(300) }])
+  const agent = await invitedAgent(manager)
+  await sendDocument(agent, "id", { moreFileKeys: await uploadPages(agent, 2) })
+  await manager.checklist.create({
+    kind: "terms",
+    label: "Terms",
+    type: "agreement",
+    wording: awkward,
+  })
+  await agent.companion.answer({ kind: "terms", value: awkward })
   const video = new File([MP4_START, randomBytes(3 * MB)], "Large.mp4")
   await manager.files.upload({ file: video, purpose: "toolkit" })
   await Promise.all(Object.values(server.jobs).map((job) => job.stop()))

@@ -51,6 +51,15 @@ export async function sendDocument(agent, kind = "national_id", { file = pdf(), 
   return agent.companion.addDocument({ kind, fileKey, ...fields })
 }
 
+/** The keys of `count` new uploads. */
+export const uploadPages = (uploader, count) =>
+  Promise.all(
+    Array.from({ length: count }, async (_, at) => {
+      const file = pdf(`page-${at + 1}.pdf`)
+      return (await uploader.files.upload({ file, purpose: "document" })).fileKey
+    }),
+  )
+
 export async function submittedAgent(manager, name = undefined) {
   const agent = await invitedAgent(manager, name)
   await sendDocument(agent)
