@@ -21,6 +21,11 @@ function fillIn(shown, real, env) {
 test("the examples in docs/companion.md get the answers shown", async () => {
   const manager = await newAgency(world.url)
   await manager.checklist.create({ kind: "national_id", label: "National ID" })
+  for (const entry of [
+    { kind: "account", label: "Bank account", type: "text", private: true },
+    { kind: "terms", label: "Cash rules", type: "agreement", wording: "I hand over cash daily." },
+  ])
+    await manager.checklist.create(entry)
   const { fileKey } = await manager.files.upload({ file: pdf() })
   const item = await manager.toolkit.create({ title: "Prices", kind: "pdf", fileKey })
   const options = [true, false].map((correct) => ({ text: String(correct), correct }))
@@ -31,7 +36,7 @@ test("the examples in docs/companion.md get the answers shown", async () => {
   ])
   const agent = await invitedAgent(manager)
   await assignTo(manager, program, agent)
-  await writeFile(join(world.dataDir, "id.pdf"), pdfBytes())
+  for (const name of ["id.pdf", "back.pdf"]) await writeFile(join(world.dataDir, name), pdfBytes())
 
   const guide = await readFile(join(import.meta.dirname, "../../docs/companion.md"), "utf8")
   const examples = [...guide.matchAll(/```sh\n(.*?)```\s+```json\n(.*?)```/gs)]
