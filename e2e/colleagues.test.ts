@@ -75,7 +75,7 @@ test("each plain form leaves a colleague's other field as they set it", async ({
     `checklist/document?id=${entry.id}`,
     manager.checklist,
     { id: entry.id },
-    "Document name",
+    "Name",
     { label: "Trade permit" },
     { expires: true },
   )

@@ -69,8 +69,8 @@ test("each kind of edit made offline outlives a reload, and reaches the server",
   }
 
   await go(page, "checklist")
-  await tap(page, "Add a document")
-  await fill(page, { "Document name": "Driving licence" })
+  await tap(page, "Add an entry")
+  await fill(page, { Name: "Driving licence" })
   await tap(page, "Save")
   await expect(unsent(page, "Driving licence")).toBeVisible()
 

@@ -42,9 +42,13 @@ export function useChangeLabels(): ChangeLabels {
   const choices: Record<string, string> = {
     ...t("tasks.status"),
     ...t("meetings.purposes"),
+    ...t("checklist.types"),
   }
 
-  function nameOf(area: QueuedArea & ("agents" | "folders" | "toolkit"), id: unknown): string {
+  function nameOf(
+    area: QueuedArea & ("agents" | "groups" | "folders" | "toolkit"),
+    id: unknown,
+  ): string {
     const record = index.latest(area).get(id as string)
     return (record?.name ?? record?.title ?? t(`changes.unnamed.${area}`)) as string
   }
@@ -62,11 +66,12 @@ export function useChangeLabels(): ChangeLabels {
         : formatQuantity(given)
     const text = String(given)
     if (field === "agentId") return nameOf("agents", text)
+    if (field === "groupIds") return nameOf("groups", text)
     if (field === "toolkitItemIds") return nameOf("toolkit", text)
     if (field === "startAt") return formatMoment(text)
     if (field === "period") return formatMonth(text)
     if (["dueDate", "periodStart", "periodEnd"].includes(field)) return formatDay(text)
-    return field === "status" || field === "purpose" ? (choices[text] ?? text) : text
+    return ["status", "purpose", "type"].includes(field) ? (choices[text] ?? text) : text
   }
 
   return {

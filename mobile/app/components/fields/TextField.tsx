@@ -20,6 +20,8 @@ const PRESETS = {
   url: { ...exact, inputMode: "url" },
   code: { autoCapitalize: "characters", autoCorrect: false },
   exact,
+  /** Neither the keyboard nor the browser may remember it. */
+  private: { ...exact, autoComplete: "off", importantForAutofill: "no", spellCheck: false },
   password: { ...exact, autoComplete: "current-password" },
   newPassword: { ...exact, autoComplete: "new-password" },
 } satisfies Record<string, TextInputProps>

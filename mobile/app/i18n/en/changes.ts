@@ -24,7 +24,12 @@ export const changes = {
   included: "Included",
   addsAgents: "Adds agents",
   removesAgents: "Removes agents",
-  unnamed: { agents: "An agent", folders: "Another folder", toolkit: "A toolkit item" },
+  unnamed: {
+    agents: "An agent",
+    groups: "A group",
+    folders: "Another folder",
+    toolkit: "A toolkit item",
+  },
   field: {
     ...AGENT_LABELS,
     label: "Name",
@@ -34,6 +39,7 @@ export const changes = {
     hint: "Hint",
     private: "Private",
     wording: "Wording",
+    groupIds: "Groups",
     title: "Title",
     description: "Description",
     dueDate: "Due date",

@@ -37,26 +37,3 @@ export const stuck = {
   nudged_other: "{{count, number}} agents nudged.",
   notNudged: "{{count, number}} left out: already nudged in the last day, or revoked.",
 } as const
-
-export const checklist = {
-  title: "Document checklist",
-  detail: "What agents must send before approval",
-  empty: "No checklist yet",
-  emptyHint:
-    "Without one, any document will do. The starter set asks for an ID, a photo and bank details, and optionally proof of address and a licence.",
-  starter: "Use the starter set",
-  add: "Add a document",
-  edit: "Edit document",
-  label: "Document name",
-  labelHint: "As agents will read it, such as “Driving licence”.",
-  taken: "The checklist already has this document.",
-  required: "Required",
-  optional: "Optional",
-  requiredHint: "Approval waits for it.",
-  expires: "Expires",
-  expiresHint: "Agents give its expiry date. It is flagged {{days}} days before.",
-  remove: "Remove {{label}}",
-  removeTitle: "Stop asking for {{label}}?",
-  removed: "Removed from the checklist",
-  removeMessage: "Documents that agents have already sent are kept.",
-} as const

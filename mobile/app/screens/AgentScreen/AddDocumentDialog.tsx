@@ -54,11 +54,11 @@ export function AddDocumentDialog(props: AddDocumentDialogProps): ReactElement {
   const errorOn = (name: string): string | undefined =>
     fields.error?.issues.find(({ path }) => path[0] === name)?.message
   const dateError =
-    wanted?.expires && !expiresOn ? t("agent.documents.needsExpiry") : errorOn("expiresOn")
+    wanted?.expires && !expiresOn ? t("documents.needsExpiry") : errorOn("expiresOn")
 
   const create = useWrite(api.documents.create, {
     quiet: true,
-    saved: ({ label }) => t("agent.documents.addedOne", { label }),
+    saved: ({ label }) => t("documents.addedOne", { label }),
     onDone(added) {
       onAdded(added.agent)
       onClose()
@@ -89,8 +89,8 @@ export function AddDocumentDialog(props: AddDocumentDialogProps): ReactElement {
 
   return (
     <Dialog
-      title={t("agent.documents.addTitle")}
-      message={t("agent.documents.addHint", { name: agent.name })}
+      title={t("documents.addTitle")}
+      message={t("documents.addHint", { name: agent.name })}
       onClose={onClose}
       holdsInput
       unsaved={!!(typed || expiresOn || fileKey || upload.fileName)}
@@ -98,10 +98,10 @@ export function AddDocumentDialog(props: AddDocumentDialogProps): ReactElement {
       {choices.length > 0 && (
         <Chips
           wrap
-          label={t("agent.documents.which")}
+          label={t("documents.which")}
           options={[
             ...choices.map((one) => ({ value: one.kind, label: one.label })),
-            { value: undefined, label: t("agent.documents.other") },
+            { value: undefined, label: t("documents.other") },
           ]}
           value={kind}
           onChange={setKind}
@@ -109,14 +109,14 @@ export function AddDocumentDialog(props: AddDocumentDialogProps): ReactElement {
       )}
       {!kind && (
         <TextEntry
-          label={t("agent.documents.name")}
+          label={t("documents.name")}
           value={typed}
           onChange={setTyped}
           error={tried ? errorOn("kind") : undefined}
         />
       )}
       <DateEntry
-        label={t(`agent.documents.${wanted?.expires ? "expiresOn" : "expiresOnOptional"}`)}
+        label={t(`documents.${wanted?.expires ? "expiresOn" : "expiresOnOptional"}`)}
         value={expiresOn}
         onChange={setExpiresOn}
         error={tried ? dateError : undefined}
@@ -137,7 +137,7 @@ export function AddDocumentDialog(props: AddDocumentDialogProps): ReactElement {
         </Column>
       ) : (
         <DialogChoices
-          confirm={t("agent.documents.choose")}
+          confirm={t("documents.choose")}
           loading={busy}
           needsConnection
           onConfirm={() => choose("files")}

@@ -19,17 +19,13 @@ export function DocumentFlags({ document }: { document: AgentDocument }): ReactE
     <>
       <StatusLabel
         icon={ICONS[review]}
-        label={
-          reason
-            ? t("agent.documents.sentBackFor", { reason })
-            : t(`agent.documents.review.${review}`)
-        }
+        label={reason ? t("documents.sentBackFor", { reason }) : t(`documents.review.${review}`)}
       />
       {expiry && expiresOn && (
         <StatusLabel
           icon={expiry === "in_date" ? "calendar-outline" : "warning-outline"}
           tone={expiry === "expired" ? "danger" : "secondary"}
-          label={t(`agent.documents.expiry.${expiry}`, { day: formatDay(expiresOn) })}
+          label={t(`documents.expiry.${expiry}`, { day: formatDay(expiresOn) })}
         />
       )}
     </>

@@ -48,24 +48,24 @@ export function Documents({ seen, decisions, files, toApprove }: DocumentsProps)
         document.review !== "accepted" &&
           !files.canAccept(document) && {
             icon: "eye-outline",
-            label: t("agent.documents.lookFirst"),
+            label: t("documents.lookFirst"),
             onPress: () => navigation.push("Review", { id: agent.id }),
           },
         files.canAccept(document) && {
           icon: "checkmark",
-          label: t("agent.documents.accept"),
+          label: t("documents.accept"),
           needsConnection: true,
           onPress: () => decisions.accept(document),
         },
         document.review !== "sent_back" && {
           icon: "arrow-undo-outline",
-          label: t("agent.documents.sendBack"),
+          label: t("documents.sendBack"),
           needsConnection: true,
           onPress: () => decisions.sendBack(document),
         },
         {
           icon: "cloud-upload-outline",
-          label: t("agent.documents.replace"),
+          label: t("documents.replace"),
           needsConnection: true,
           onPress: () => setAdding({ kind: document.kind }),
         },
@@ -74,12 +74,10 @@ export function Documents({ seen, decisions, files, toApprove }: DocumentsProps)
 
   function rowOf(document: AgentDocument): ReactElement {
     const { id, fileKey, label, replacedAt, uploadedAt } = document
-    const title = replacedAt
-      ? t("agent.documents.version", { label, day: formatDay(uploadedAt) })
-      : label
+    const title = replacedAt ? t("documents.version", { label, day: formatDay(uploadedAt) }) : label
     const menu = {
       icon: "ellipsis-horizontal",
-      label: t("agent.documents.actions", { label }),
+      label: t("documents.actions", { label }),
       disabled: decisions.busy,
       onPress: () => openMenu(document),
     } as const
@@ -99,17 +97,17 @@ export function Documents({ seen, decisions, files, toApprove }: DocumentsProps)
 
   return (
     <Section
-      title={t("agent.documents.title")}
+      title={t("documents.title")}
       action={
         editable && {
           icon: "add",
-          label: t("agent.documents.add"),
-          spokenLabel: t("agent.documents.addTitle"),
+          label: t("documents.add"),
+          spokenLabel: t("documents.addTitle"),
           onPress: () => setAdding({ kind: absent[0]?.kind }),
         }
       }
     >
-      {current.length + absent.length === 0 && <Text tone="dim">{t("agent.documents.none")}</Text>}
+      {current.length + absent.length === 0 && <Text tone="dim">{t("documents.none")}</Text>}
       <Column gap="none">
         {current.map((document) => (
           <Fragment key={document.id}>
@@ -123,7 +121,7 @@ export function Documents({ seen, decisions, files, toApprove }: DocumentsProps)
             flush
             icon="add-circle-outline"
             title={label}
-            subtitle={t(required ? "agent.documents.missing" : "agent.documents.optional")}
+            subtitle={t(required ? "documents.missing" : "documents.optional")}
             onPress={editable ? () => setAdding({ kind }) : undefined}
           />
         ))}
@@ -134,8 +132,8 @@ export function Documents({ seen, decisions, files, toApprove }: DocumentsProps)
           preset="quiet"
           label={
             showEarlier
-              ? t("agent.documents.hideEarlier")
-              : t("agent.documents.earlier", { count: earlier.length })
+              ? t("documents.hideEarlier")
+              : t("documents.earlier", { count: earlier.length })
           }
           onPress={() => setShowEarlier(!showEarlier)}
         />

@@ -36,10 +36,10 @@ export function useDecisions(agent: AgentDetail): Decisions {
       askReason({
         ...reasonField,
         guardKey: `${id} ${kind}`,
-        title: t("agent.documents.sendBackOne", { label }),
-        message: mailWarning ?? t("agent.documents.sendBackHint", { name }),
-        suggestions: t("agent.documents.sendBackReasons"),
-        confirm: t("agent.documents.sendBack"),
+        title: t("documents.sendBackOne", { label }),
+        message: mailWarning ?? t("documents.sendBackHint", { name }),
+        suggestions: t("documents.sendBackReasons"),
+        confirm: t("documents.sendBack"),
         save: (reason) =>
           sendBack.run({
             params: { id, documentId },

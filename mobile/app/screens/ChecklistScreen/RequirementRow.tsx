@@ -1,21 +1,25 @@
-import { api, type Requirement } from "@field-agency/core"
+import { api, type GroupSummary, type Requirement } from "@field-agency/core"
 import type { ReactElement } from "react"
 
-import { deleteAction, ListRow } from "@/components"
-import { useConfirmedWrite } from "@/hooks"
+import { deleteAction, describeGroups, ListRow } from "@/components"
+import { useAllGroups, useConfirmedWrite } from "@/hooks"
 import { t } from "@/i18n"
 import { useAppNavigation } from "@/navigators"
 import { joinParts } from "@/utils/format"
 
-const rulesOf = ({ required, expires }: Requirement): string =>
+const rulesOf = (entry: Requirement, groups: GroupSummary[] | undefined): string =>
   joinParts([
-    t(required ? "checklist.required" : "checklist.optional"),
-    expires && t("checklist.expires"),
+    entry.type !== "file" && t(`checklist.types.${entry.type}`),
+    t(entry.required ? "checklist.required" : "checklist.optional"),
+    entry.expires && t("checklist.expires"),
+    entry.private && t("checklist.private"),
+    entry.groupIds.length > 0 && describeGroups(entry.groupIds, groups),
   ])
 
 export function RequirementRow({ entry }: { entry: Requirement }): ReactElement {
   const { id, label } = entry
   const navigation = useAppNavigation()
+  const groups = useAllGroups()
   const remove = useConfirmedWrite(api.checklist.remove, {
     title: t("checklist.removeTitle", { label }),
     message: t("checklist.removeMessage"),
@@ -25,7 +29,7 @@ export function RequirementRow({ entry }: { entry: Requirement }): ReactElement 
   return (
     <ListRow
       title={label}
-      subtitle={rulesOf(entry)}
+      subtitle={rulesOf(entry, groups)}
       onPress={() => navigation.navigate("Requirement", { id })}
       action={deleteAction(t("checklist.remove", { label }), () =>
         remove.run({ params: { id }, seen: entry }),

@@ -1,14 +1,49 @@
-import { api, foldText, NewRequirement, PERIODS, type Requirement } from "@field-agency/core"
+import {
+  api,
+  entryFaults,
+  EntryType,
+  kindKey,
+  NewRequirement,
+  PERIODS,
+  type Requirement,
+} from "@field-agency/core"
 import { randomUUID } from "expo-crypto"
 import type { ReactElement } from "react"
+import { useWatch } from "react-hook-form"
 
-import { Column, fieldsOf, FormScreen, LoadingScreen, SwitchField, TextField } from "@/components"
+import {
+  ChoiceField,
+  Column,
+  fieldsOf,
+  FormScreen,
+  GroupsField,
+  LoadingScreen,
+  optionsOf,
+  SwitchField,
+  TextField,
+} from "@/components"
 import { useChecklist, useCorrection, useRead, useSchemaForm, useWrite } from "@/hooks"
 import { t } from "@/i18n"
 import { type ScreenProps, useAppNavigation } from "@/navigators"
 import { recordIdOf } from "@/services/outbox/edits"
 
-const Fields = NewRequirement.pick({ label: true, required: true, expires: true })
+const Fields = NewRequirement.omit({ id: true, kind: true })
+const BLANK = { ...Fields.omit({ label: true }).parse({}), label: "" }
+
+/** Drops what was typed for another type, whose fields are no longer on screen. */
+const rulesAmong = (others: Requirement[]) =>
+  Fields.overwrite((typed) => ({
+    ...typed,
+    expires: typed.type === "file" && typed.expires,
+    private: typed.type === "text" && typed.private,
+    wording: typed.type === "agreement" ? typed.wording : "",
+  })).superRefine((typed, context) => {
+    const faults = entryFaults(typed)
+    if (others.some(({ label }) => kindKey(label) === kindKey(typed.label)))
+      faults.label = t("checklist.taken")
+    for (const [name, message] of Object.entries(faults))
+      context.addIssue({ code: "custom", path: [name], message })
+  })
 
 export function RequirementScreen({ route }: ScreenProps<"Requirement">): ReactElement {
   const id = route.params?.id
@@ -26,18 +61,12 @@ function RequirementForm({ entry }: { entry: Requirement | undefined }): ReactEl
   const correction = useCorrection()
   const ownId = entry?.id ?? (correction && recordIdOf(correction))
   const others = (useChecklist().data ?? []).filter(({ id }) => id !== ownId)
-  const { label = "", required = true, expires = false } = entry ?? {}
-  const form = useSchemaForm(
-    Fields.refine((typed) => !others.some((one) => foldText(one.label) === foldText(typed.label)), {
-      path: ["label"],
-      message: t("checklist.taken"),
-    }),
-    { label, required, expires },
-    { record: entry },
-  )
+  const initial = Fields.safeParse(entry).data ?? BLANK
+  const form = useSchemaForm(rulesAmong(others), initial, { record: entry })
+  const type = useWatch({ control: form.control, name: "type" }) ?? initial.type
 
   const texts = t("checklist", { days: PERIODS.expiryWarningDays })
-  const field = fieldsOf(form, texts)
+  const field = fieldsOf(form, { ...texts, typeHint: texts.typeHints[type] })
   const create = useWrite(api.checklist.create, { form, onDone: navigation.goBack })
   const update = useWrite(api.checklist.update, { form, onDone: navigation.goBack })
 
@@ -52,8 +81,16 @@ function RequirementForm({ entry }: { entry: Requirement | undefined }): ReactEl
     <FormScreen title={t(entry ? "checklist.edit" : "checklist.add")} form={form} onSubmit={submit}>
       <Column>
         <TextField {...field("label")} />
+        <ChoiceField
+          {...field("type")}
+          options={optionsOf(EntryType.options, (one) => texts.types[one])}
+        />
+        {type === "agreement" && <TextField {...field("wording")} preset="multiline" />}
+        <TextField {...field("hint")} />
         <SwitchField {...field("required")} />
-        <SwitchField {...field("expires")} />
+        {type === "file" && <SwitchField {...field("expires")} />}
+        {type === "text" && <SwitchField {...field("private")} />}
+        <GroupsField {...field("groupIds")} />
       </Column>
     </FormScreen>
   )

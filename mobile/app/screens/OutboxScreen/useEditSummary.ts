@@ -16,7 +16,8 @@ export function useEditSummary(edit: Edit): string[] {
   if (body.modules) return [t("programs.modules", { count: itemsIn(body, "modules").length })]
 
   const fields = Object.entries(body).flatMap(([field, value]) => {
-    const label = words.label(field)
+    // A checklist entry has groups of its own. Any other edit names groups to add their agents.
+    const label = (field !== "groupIds" || edit.area === "checklist") && words.label(field)
     if (label) return t("changes.pair", { label, value: words.value(field, value) })
     if (field === "removeAgentIds") return t("changes.removesAgents")
     const adds = ["add", "addAgentIds", "agentIds", "groupIds", "matching"].includes(field)

@@ -45,8 +45,8 @@ export function DocumentPanel(props: DocumentPanelProps): ReactElement {
           compact
           fill
           icon="arrow-undo-outline"
-          label={t("agent.documents.sendBack")}
-          spokenLabel={t("agent.documents.sendBackOne", { label })}
+          label={t("documents.sendBack")}
+          spokenLabel={t("documents.sendBackOne", { label })}
           disabled={disabled || review === "sent_back"}
           onPress={onSendBack}
         />
@@ -54,8 +54,8 @@ export function DocumentPanel(props: DocumentPanelProps): ReactElement {
           compact
           fill
           icon="checkmark"
-          label={t("agent.documents.accept")}
-          spokenLabel={t("agent.documents.acceptOne", { label })}
+          label={t("documents.accept")}
+          spokenLabel={t("documents.acceptOne", { label })}
           guardKey={`${id} ${review}`}
           disabled={disabled || review === "accepted" || !files.canAccept(document)}
           onPress={onAccept}

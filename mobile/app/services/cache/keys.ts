@@ -24,10 +24,18 @@ export function keyOf(endpoint: Endpoint, input: AnyInput = {}): QueryKey {
   return [areaOf(endpoint), endpoint.path, { params, query: Object.fromEntries(given), body }]
 }
 
-/** Searches, previews and signed URLs are not worth persisting. */
+const SECRET_PATHS = new Set<string>(
+  [...AREAS.keys()].filter(({ secret }) => secret).map(({ path }) => path),
+)
+
+/** Searches, previews and signed URLs are not worth persisting, and a secret must never be. */
 export function isTemporary(key: QueryKey): boolean {
-  const [area, , { query, body }] = key as [Area, string, { query: { q?: string }; body: object }]
-  return area === "files" || !!query.q || Object.keys(body).length > 0
+  const [area, path, { query, body }] = key as [
+    Area,
+    string,
+    { query: { q?: string }; body: object },
+  ]
+  return SECRET_PATHS.has(path) || area === "files" || !!query.q || Object.keys(body).length > 0
 }
 
 /** How long an answer that no screen shows stays in memory. */

@@ -6,7 +6,7 @@ import { type Area, isTemporary } from "./keys"
 
 const PREFIX = "read:"
 /** Raise it when an answer changes its shape. Answers saved in another format are dropped. */
-const FORMAT = 2
+const FORMAT = 3
 const PAGES_KEPT = 6
 /** Offline, the app cannot open without knowing who is signed in, nor answer without the FAQ. */
 const ALWAYS_KEPT: Area[] = ["me", "chatbot"]

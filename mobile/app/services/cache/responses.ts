@@ -15,8 +15,11 @@ export function cacheResponse(
   input: AnyInput,
   answer: unknown,
 ): QueryKey | undefined {
-  if (endpoint === api.documents.create || endpoint === api.documents.review)
-    return cacheResponse(client, api.agents.get, input, (answer as { agent: unknown }).agent)
+  // A write to one agent's documents answers that agent, alone or inside the document.
+  if (areaOf(endpoint) === "documents" && input.params) {
+    const { agent = answer } = answer as { agent?: unknown }
+    return cacheResponse(client, api.agents.get, input, agent)
+  }
   // An agent who has been paid is deactivated in place of being deleted.
   if (endpoint === api.agents.remove && (answer as { outcome: string }).outcome === "deactivated")
     return

@@ -52,7 +52,11 @@ export const QUEUED_AREAS: {
     counts: { agentIds: "agentCount" },
     defaults: { agentCount: 0, agentIds: [] },
   },
-  checklist: { titleField: "label", counts: {}, defaults: {} },
+  checklist: {
+    titleField: "label",
+    counts: {},
+    defaults: { type: "file", hint: "", private: false, wording: "", groupIds: [] },
+  },
   programs: {
     titleField: "title",
     counts: { modules: "moduleCount" },
