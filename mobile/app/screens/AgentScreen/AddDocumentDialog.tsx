@@ -1,8 +1,9 @@
 import {
   type AgentDetail,
   api,
+  currentVersion,
   type Day,
-  foldText,
+  findByName,
   NewDocument,
   type Requirement,
 } from "@field-agency/core"
@@ -15,6 +16,7 @@ import {
   DateEntry,
   Dialog,
   DialogChoices,
+  Field,
   Row,
   SourceButton,
   TextEntry,
@@ -27,11 +29,17 @@ import type { FileSource } from "@/services/files"
 
 type Wanted = Pick<Requirement, "kind" | "label" | "expires">
 
+/** `append` says whether the file joins the pages that its kind already has, or replaces them. */
+export interface Adding {
+  kind?: string
+  append?: boolean
+}
+
 interface AddDocumentDialogProps {
   agent: AgentDetail
   /** The documents that can be named with a tap. */
   choices: Wanted[]
-  initialKind: string | undefined
+  initial: Adding
   onAdded(agent: AgentDetail): void
   onClose(): void
 }
@@ -39,22 +47,24 @@ interface AddDocumentDialogProps {
 export function AddDocumentDialog(props: AddDocumentDialogProps): ReactElement {
   const { agent, choices, onAdded, onClose } = props
   const { hasCamera } = useServices().files
-  const [kind, setKind] = useState(props.initialKind)
+  const [{ kind, append }, setAdding] = useState(props.initial)
   const [typed, setTyped] = useState("")
   const [expiresOn, setExpiresOn] = useState<Day | null>(null)
   const [tried, setTried] = useState(false)
 
-  const wanted = choices.find((one) =>
-    kind ? one.kind === kind : foldText(one.label) === foldText(typed.trim()),
-  )
+  const wanted = findByName(choices, kind ?? typed.trim())
+  const existing = wanted && currentVersion(agent.documents, wanted)
+  const appends = !!existing && !!append
   const fields = NewDocument.omit({ fileKey: true }).safeParse({
     kind: wanted?.kind ?? typed,
+    append: appends,
     expiresOn,
   })
   const errorOn = (name: string): string | undefined =>
     fields.error?.issues.find(({ path }) => path[0] === name)?.message
-  const dateError =
-    wanted?.expires && !expiresOn ? t("documents.needsExpiry") : errorOn("expiresOn")
+  const needsDate = wanted?.expires && !(appends && existing.expiresOn)
+  const dateError = needsDate && !expiresOn ? t("documents.needsExpiry") : errorOn("expiresOn")
+  const undecided = !!existing && append === undefined
 
   const create = useWrite(api.documents.create, {
     quiet: true,
@@ -75,7 +85,7 @@ export function AddDocumentDialog(props: AddDocumentDialogProps): ReactElement {
   function choose(source: FileSource): void {
     setTried(true)
     setFileKey(undefined)
-    if (fields.success && !dateError)
+    if (fields.success && !dateError && !undecided)
       void upload.chooseFrom(source, { query: { purpose: "document" } })
   }
 
@@ -104,7 +114,7 @@ export function AddDocumentDialog(props: AddDocumentDialogProps): ReactElement {
             { value: undefined, label: t("documents.other") },
           ]}
           value={kind}
-          onChange={setKind}
+          onChange={(chosen) => setAdding({ kind: chosen })}
         />
       )}
       {!kind && (
@@ -115,8 +125,26 @@ export function AddDocumentDialog(props: AddDocumentDialogProps): ReactElement {
           error={tried ? errorOn("kind") : undefined}
         />
       )}
+      {existing && (
+        <Field
+          label={t("documents.alreadyThere", { label: existing.label })}
+          hint={append === false ? t("documents.replaceHint") : undefined}
+          error={tried && undecided ? t("documents.undecided") : undefined}
+        >
+          <Chips
+            wrap
+            label={t("documents.alreadyThere", { label: existing.label })}
+            options={[
+              { value: true, label: t("documents.addPage") },
+              { value: false, label: t("documents.replace") },
+            ]}
+            value={append}
+            onChange={(chosen) => setAdding({ kind, append: chosen })}
+          />
+        </Field>
+      )}
       <DateEntry
-        label={t(`documents.${wanted?.expires ? "expiresOn" : "expiresOnOptional"}`)}
+        label={t(`documents.${needsDate ? "expiresOn" : "expiresOnOptional"}`)}
         value={expiresOn}
         onChange={setExpiresOn}
         error={tried ? dateError : undefined}

@@ -10,17 +10,18 @@ import { AgentTraining } from "@/screens/ProgressScreen/AgentTraining"
 import { AgentTargets } from "@/screens/TargetsScreen/AgentTargets"
 import { AgentTasks } from "@/screens/TasksScreen/AgentTasks"
 
-import { Documents } from "./Documents"
+import { ChecklistSections } from "./ChecklistSections"
 import { Groups } from "./Groups"
 import { History } from "./History"
 import { InvitationCard } from "./InvitationCard"
 import { PrefetchSections } from "./PrefetchSections"
 import { Profile } from "./Profile"
+import { pendingOf } from "./submissions"
 import { useAgentFooter } from "./useAgentFooter"
 import { useAgentMenu } from "./useAgentMenu"
 import { useDecisions } from "./useDecisions"
-import { currentDocuments, useSeenAgent } from "./useSeenAgent"
-import { OPEN_AT_ONCE, useShownDocuments } from "./useShownDocuments"
+import { useSeenAgent } from "./useSeenAgent"
+import { useShown } from "./useShown"
 
 export function AgentScreen({ route }: ScreenProps<"Agent">): ReactElement {
   const { id } = route.params
@@ -44,11 +45,9 @@ function Detail({ latest, read }: { latest: AgentDetail; read: Read<unknown> }):
   const decisions = useDecisions(agent)
   const openMenu = useAgentMenu(latest)
   // What Approve would accept is drawn on the page.
-  const toApprove = currentDocuments(agent).filter(
-    ({ review }) => agent.status === "documents_submitted" && review === "pending",
-  )
-  const files = useShownDocuments(agent, (one) => toApprove.slice(0, OPEN_AT_ONCE).includes(one))
-  const footer = useAgentFooter(seen, decisions, files)
+  const toApprove = agent.status === "documents_submitted" ? pendingOf(agent) : []
+  const shown = useShown(agent, toApprove)
+  const footer = useAgentFooter(seen, decisions, shown)
   // Until the link has been opened, getting it to the agent is the next thing to do.
   const unreached = agent.stage === "invited"
   const invitation = agent.status !== "inactive" && (
@@ -70,7 +69,7 @@ function Detail({ latest, read }: { latest: AgentDetail; read: Read<unknown> }):
       <StaleNotice read={read} />
       <Profile agent={agent} />
       {unreached && invitation}
-      <Documents {...{ seen, decisions, files, toApprove }} />
+      <ChecklistSections {...{ seen, decisions, shown, toApprove }} />
       <AgentTraining agentId={agent.id} />
       <AgentTargets agentId={agent.id} />
       <AgentTasks agentId={agent.id} />

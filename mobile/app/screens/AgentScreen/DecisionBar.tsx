@@ -15,11 +15,13 @@ interface DecisionBarProps {
   /** A status line above the buttons. */
   note?: string | false
   disabled?: boolean
-  /** A document has not been shown yet. This disables Approve, and `note` says why. */
-  filesUnseen?: boolean
+  /** A page or a private answer has not been shown yet. This disables Approve, and `note` says why. */
+  unseen?: boolean
   approving?: boolean
   onApprove(): void
   onReject(): void
+  /** Asks the agent for what is lacking. */
+  onAsk?: (() => void) | false
 }
 
 /** Reject and Approve, with the reasons why Approve is disabled above them. */
@@ -30,6 +32,15 @@ export function DecisionBar(props: DecisionBarProps): ReactElement {
     <>
       {!!props.note && <StatusText>{props.note}</StatusText>}
       {gaps.length > 0 && <StatusText>{describeGaps(gaps, 3)}</StatusText>}
+      {props.onAsk && (
+        <Button
+          compact
+          icon="paper-plane-outline"
+          label={t("documents.ask")}
+          disabled={disabled || !online}
+          onPress={props.onAsk}
+        />
+      )}
       <Row>
         <Column style={$reject}>
           <Button
@@ -45,7 +56,7 @@ export function DecisionBar(props: DecisionBarProps): ReactElement {
           icon="checkmark"
           label={t("agent.approve")}
           guardKey={guardKey}
-          disabled={disabled || props.filesUnseen || gaps.length > 0}
+          disabled={disabled || props.unseen || gaps.length > 0}
           loading={approving}
           needsConnection
           onPress={onApprove}

@@ -3,11 +3,12 @@ import type { ReactElement } from "react"
 import { Banner, Button } from "@/components"
 import { t } from "@/i18n"
 
+import { labelsOf } from "./submissions"
 import type { SeenAgent } from "./useSeenAgent"
 
-/** Takes the place of the decision while there are documents that the manager has not seen. */
+/** Takes the place of the decision while there is something that the manager has not seen. */
 export function UnseenNotice({ seen: { unseen, see } }: { seen: SeenAgent }): ReactElement {
-  const labels = unseen.map(({ label }) => label).join(", ")
+  const labels = labelsOf(unseen)
   return (
     <>
       <Banner title={t("agent.changed.title")} message={t("agent.changed.message", { labels })} />

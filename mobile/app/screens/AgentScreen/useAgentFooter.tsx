@@ -7,16 +7,17 @@ import { t } from "@/i18n"
 import { useAppNavigation } from "@/navigators"
 
 import { DecisionBar } from "./DecisionBar"
+import { labelsOf } from "./submissions"
 import { UnseenNotice } from "./UnseenNotice"
 import type { Decisions } from "./useDecisions"
 import type { SeenAgent } from "./useSeenAgent"
-import { describeUnshown, labelsOf, type ShownDocuments } from "./useShownDocuments"
+import { describeUnshown, type Shown } from "./useShown"
 
 /** The main action for an agent's status, if it has one. */
 export function useAgentFooter(
   seen: SeenAgent,
   decisions: Decisions,
-  files: ShownDocuments,
+  shown: Shown,
 ): ReactElement | undefined {
   const { id, name, status, version, approvalGaps } = seen.agent
   const navigation = useAppNavigation()
@@ -28,10 +29,10 @@ export function useAgentFooter(
   const guardKey = `${id} ${version}`
   const decision = { params: { id }, body: { version } }
   const submitted = status === "documents_submitted"
-  const note = submitted && online && describeUnshown(files, isSlow)
+  const note = submitted && online && describeUnshown(shown, isSlow)
 
   async function confirmApprove(): Promise<void> {
-    const failed = files.unreviewed("failed")
+    const failed = shown.unreviewed("failed")
     const confirmed =
       failed.length === 0 ||
       (await dialogs.confirm({
@@ -63,7 +64,7 @@ export function useAgentFooter(
         guardKey={guardKey}
         gaps={approvalGaps}
         disabled={decisions.busy}
-        filesUnseen={files.unreviewed("closed", "loading").length > 0}
+        unseen={shown.unreviewed("closed", "loading").length > 0}
         approving={approve.pending}
         onApprove={confirmApprove}
         onReject={decisions.reject}

@@ -7,7 +7,7 @@ import { describeFailure, type Failure, isRefusal } from "@/services/api"
 type ReasonQuestion = Question & Required<Pick<Question, "guardKey" | "save">>
 
 /**
- * Asks for a decision's reason, saves it, and resolves to whether it was saved. If the record has
+ * Asks for a line, such as a decision's reason, saves it, and resolves to whether it was saved. If the record has
  * changed, the dialog closes to show it, and the reason is prefilled next time for that `guardKey`.
  */
 export function useAskReason(): (question: ReasonQuestion) => Promise<boolean> {

@@ -1,14 +1,25 @@
-import { type AgentDetail, type AgentDocument, api, Rejection } from "@field-agency/core"
+import {
+  type AgentDetail,
+  api,
+  DocumentRequest,
+  type Gap,
+  Rejection,
+  type Submission,
+} from "@field-agency/core"
 
-import { useMailWarning, useWrite } from "@/hooks"
+import { useDialogs, useMailWarning, useWrite } from "@/hooks"
 import { t } from "@/i18n"
 
+import { describeGaps } from "./gaps"
 import { useAskReason } from "./useAskReason"
 
 /** Each resolves to whether it was done. Sending back and rejecting ask for a reason first. */
 export interface Decisions {
-  accept(document: AgentDocument): Promise<boolean>
-  sendBack(document: AgentDocument): Promise<boolean>
+  accept(submission: Submission): Promise<boolean>
+  sendBack(submission: Submission): Promise<boolean>
+  withdraw(submission: Submission): Promise<boolean>
+  /** Asks the agent to close these gaps: those of one `kind`, or all that they have. */
+  request(gaps: Gap[], kind?: string): Promise<boolean>
   reject(): Promise<boolean>
   busy: boolean
 }
@@ -16,34 +27,66 @@ export interface Decisions {
 /** Each decision sends the version that was on screen when it began. */
 export function useDecisions(agent: AgentDetail): Decisions {
   const { id, name, version } = agent
+  const dialogs = useDialogs()
   const askReason = useAskReason()
   const mailStopped = useMailWarning() && t("agent.unmailed")
   const mailWarning = agent.mailFailure ? t("mail.unreachable") : mailStopped
   const accept = useWrite(api.documents.review)
   const sendBack = useWrite(api.documents.review, { quiet: true })
   const reject = useWrite(api.agents.reject, { quiet: true })
+  const withdraw = useWrite(api.documents.withdraw, { saved: t("documents.withdrawn") })
+  const request = useWrite(api.documents.request, {
+    quiet: true,
+    saved: t("documents.request.done", { name }),
+  })
   const reasonField = { label: t("agent.reason"), schema: Rejection.shape.reason }
 
   return {
-    busy: accept.pending || sendBack.pending || reject.pending,
+    busy: [accept, sendBack, withdraw, request, reject].some(({ pending }) => pending),
 
     async accept({ id: documentId }) {
       const body = { decision: "accepted", version } as const
       return (await accept.run({ params: { id, documentId }, body })).ok
     },
 
-    sendBack: ({ id: documentId, kind, label }) =>
+    sendBack: ({ id: documentId, kind, label, type }) =>
       askReason({
         ...reasonField,
         guardKey: `${id} ${kind}`,
         title: t("documents.sendBackOne", { label }),
         message: mailWarning ?? t("documents.sendBackHint", { name }),
-        suggestions: t("documents.sendBackReasons"),
+        suggestions: t(type === "file" ? "documents.sendBackReasons" : "answers.sendBackReasons"),
         confirm: t("documents.sendBack"),
         save: (reason) =>
           sendBack.run({
             params: { id, documentId },
             body: { decision: "sent_back", reason, version },
+          }),
+      }),
+
+    async withdraw({ id: documentId, label }) {
+      const confirmed = await dialogs.confirm({
+        title: t("documents.withdrawTitle", { label }),
+        message: t("documents.withdrawMessage"),
+        confirm: t("documents.withdraw"),
+        destructive: true,
+        needsConnection: true,
+      })
+      return confirmed && (await withdraw.run({ params: { id, documentId }, body: { version } })).ok
+    },
+
+    request: (gaps, kind) =>
+      askReason({
+        guardKey: `${id} request`,
+        title: t("documents.request.title", { name }),
+        message: `${describeGaps(gaps)}\n\n${t(`documents.request.${mailWarning ? "unmailed" : "mailed"}`)}`,
+        label: t("documents.request.note"),
+        schema: DocumentRequest.shape.note.unwrap().unwrap(),
+        confirm: t("documents.request.confirm"),
+        save: (note) =>
+          request.run({
+            params: { id },
+            body: { kinds: kind ? [kind] : undefined, note, version },
           }),
       }),
 

@@ -9,7 +9,7 @@ import { describeWait } from "./describeWait"
 
 /** What the documents are checked against. It stays in view while they scroll. */
 export function AgentHeading({ agent }: { agent: Agent }): ReactElement {
-  const { id, name, email, phone } = agent
+  const { id, name, code, email, phone } = agent
   const navigation = useAppNavigation()
   return (
     <ListRow
@@ -19,7 +19,7 @@ export function AgentHeading({ agent }: { agent: Agent }): ReactElement {
       value={<Icon name="chevron-forward" size={16} tone="dim" />}
       onPress={() => navigation.navigate("Agent", { id })}
     >
-      <Caption>{joinParts([phone, describeWait(agent)])}</Caption>
+      <Caption>{joinParts([code, phone, describeWait(agent)])}</Caption>
     </ListRow>
   )
 }

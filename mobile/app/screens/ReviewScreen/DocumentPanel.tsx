@@ -1,28 +1,33 @@
 import type { AgentDocument } from "@field-agency/core"
 import type { ReactElement } from "react"
 
-import { Button, Column, Row, Text } from "@/components"
+import { Button, Caption, Column, Row, Text } from "@/components"
 import { t } from "@/i18n"
-import { DocumentFile } from "@/screens/AgentScreen/DocumentFile"
-import { DocumentFlags } from "@/screens/AgentScreen/DocumentFlags"
-import type { ShownDocuments } from "@/screens/AgentScreen/useShownDocuments"
+import { DocumentPages } from "@/screens/AgentScreen/DocumentPages"
+import { ReviewFlags } from "@/screens/AgentScreen/ReviewFlags"
+import { useOpenDocument } from "@/screens/AgentScreen/useOpenDocument"
+import type { Shown } from "@/screens/AgentScreen/useShown"
+import type { Verdict } from "@/screens/AgentScreen/verdicts"
 import { spacing } from "@/theme"
+import { formatDay } from "@/utils/format"
 
 interface DocumentPanelProps {
   document: AgentDocument
-  files: ShownDocuments
+  /** The accepted version that it would take the place of. */
+  earlier: AgentDocument | undefined
+  shown: Shown
   index: number
   count: number
   disabled: boolean
-  onAccept(): void
-  onSendBack(): void
+  onVerdict(verdict: Verdict): void
 }
 
 /** One document, open in place, under its name and its two verdicts. */
 export function DocumentPanel(props: DocumentPanelProps): ReactElement {
-  const { document, files, index, count, disabled, onAccept, onSendBack } = props
+  const { document, earlier, shown, index, count, disabled, onVerdict } = props
   const { id, label, review } = document
-  const open = files.stateOf(document) !== "closed"
+  const openDocument = useOpenDocument()
+  const open = shown.isOpen(document, 0)
 
   return (
     <Column role="group" aria-label={label} gap="xs" style={open && $grows}>
@@ -35,11 +40,22 @@ export function DocumentPanel(props: DocumentPanelProps): ReactElement {
         </Row>
         {(review !== "pending" || !!document.expiry) && (
           <Row wrap>
-            <DocumentFlags document={document} />
+            <ReviewFlags submission={document} />
           </Row>
         )}
+        {earlier?.expiresOn && earlier.expiresOn !== document.expiresOn && (
+          <Caption>{t("review.wasValid", { day: formatDay(earlier.expiresOn) })}</Caption>
+        )}
       </Column>
-      <DocumentFile document={document} files={files} />
+      <DocumentPages document={document} shown={shown} />
+      {earlier && (
+        <Button
+          preset="quiet"
+          icon="time-outline"
+          label={t("review.earlier", { day: formatDay(earlier.uploadedAt) })}
+          onPress={() => openDocument(earlier)}
+        />
+      )}
       <Row style={$gutters}>
         <Button
           compact
@@ -48,7 +64,7 @@ export function DocumentPanel(props: DocumentPanelProps): ReactElement {
           label={t("documents.sendBack")}
           spokenLabel={t("documents.sendBackOne", { label })}
           disabled={disabled || review === "sent_back"}
-          onPress={onSendBack}
+          onPress={() => onVerdict("sendBack")}
         />
         <Button
           compact
@@ -57,8 +73,8 @@ export function DocumentPanel(props: DocumentPanelProps): ReactElement {
           label={t("documents.accept")}
           spokenLabel={t("documents.acceptOne", { label })}
           guardKey={`${id} ${review}`}
-          disabled={disabled || review === "accepted" || !files.canAccept(document)}
-          onPress={onAccept}
+          disabled={disabled || review === "accepted" || !shown.canAccept(document)}
+          onPress={() => onVerdict("accept")}
         />
       </Row>
     </Column>

@@ -5,27 +5,25 @@ import { useOnline, useIsStable } from "@/hooks"
 import { t } from "@/i18n"
 import { DecisionBar } from "@/screens/AgentScreen/DecisionBar"
 import { UnseenNotice } from "@/screens/AgentScreen/UnseenNotice"
-import { currentDocuments, type SeenAgent } from "@/screens/AgentScreen/useSeenAgent"
-import {
-  describeUnshown,
-  labelsOf,
-  type ShownDocuments,
-} from "@/screens/AgentScreen/useShownDocuments"
+import { labelsOf, pendingOf } from "@/screens/AgentScreen/submissions"
+import type { SeenAgent } from "@/screens/AgentScreen/useSeenAgent"
+import { describeUnshown, type Shown } from "@/screens/AgentScreen/useShown"
 
 interface ReviewFooterProps {
   seen: SeenAgent
-  files: ShownDocuments
+  shown: Shown
   /** The agent left the queue while on show, usually because a colleague decided first. */
   decidedElsewhere: boolean
   disabled: boolean
   nextLabel: string
   onApprove(): void
   onReject(): void
+  onAsk: (() => void) | false
   onNext(): void
 }
 
 export function ReviewFooter(props: ReviewFooterProps): ReactElement {
-  const { seen, files, decidedElsewhere, disabled, nextLabel, onApprove, onReject, onNext } = props
+  const { seen, shown, decidedElsewhere, disabled, nextLabel, onApprove, onReject, onNext } = props
   const { id, version, name, status, queuedAt, approvalGaps } = seen.agent
   const guardKey = `${id} ${version}`
   const isSlow = useIsStable(id)
@@ -51,14 +49,15 @@ export function ReviewFooter(props: ReviewFooterProps): ReactElement {
       </>
     )
 
-  const filesUnseen = files.unreviewed("closed", "loading", "failed").length > 0
-  // A file that failed to show must be accepted or sent back with its own buttons.
-  const failed = files.unreviewed("failed")
+  const unseen = shown.unreviewed("closed", "loading", "failed").length > 0
+  // What failed to show must be accepted or sent back by itself.
+  const failed = shown.unreviewed("failed")
   const why =
     failed.length > 0
       ? t("review.unshown", { labels: labelsOf(failed), count: failed.length })
-      : describeUnshown(files, isSlow)
-  const count = currentDocuments(seen.agent).filter(({ review }) => review === "pending").length
+      : describeUnshown(shown, isSlow)
+  const pending = pendingOf(seen.agent)
+  const accepts = pending.every(({ type }) => type === "file") ? "acceptRenewal" : "acceptChange"
   return (
     <>
       {why && online && <StatusText>{why}</StatusText>}
@@ -66,16 +65,17 @@ export function ReviewFooter(props: ReviewFooterProps): ReactElement {
         <Button
           preset="primary"
           icon="checkmark"
-          label={t("review.acceptRenewal", { count })}
+          label={t(`review.${accepts}`, { count: pending.length })}
           guardKey={guardKey}
-          disabled={disabled || filesUnseen}
+          disabled={disabled || unseen}
           needsConnection
           onPress={onApprove}
         />
       ) : (
         <DecisionBar
           gaps={approvalGaps}
-          {...{ guardKey, disabled, filesUnseen, onApprove, onReject }}
+          onAsk={approvalGaps.length > 0 && props.onAsk}
+          {...{ guardKey, disabled, unseen, onApprove, onReject }}
         />
       )}
     </>

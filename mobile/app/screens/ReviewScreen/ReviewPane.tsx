@@ -1,16 +1,20 @@
-import type { AgentDetail, AgentDocument } from "@field-agency/core"
+import type { AgentDetail, Submission } from "@field-agency/core"
 import { type ReactElement, type ReactNode, useState } from "react"
 import { ScrollView } from "react-native"
 
 import { type HeaderProps, PullToRefresh, Screen, StatusLabel } from "@/components"
 import { useOnline } from "@/hooks"
 import { t } from "@/i18n"
-import { currentDocuments, useSeenAgent } from "@/screens/AgentScreen/useSeenAgent"
-import { OPEN_AT_ONCE, useShownDocuments } from "@/screens/AgentScreen/useShownDocuments"
+import { changedFrom, current, pendingOf, versionsOf } from "@/screens/AgentScreen/submissions"
+import { useAgentChecklist } from "@/screens/AgentScreen/useAgentChecklist"
 import { useDecisions } from "@/screens/AgentScreen/useDecisions"
+import { useSeenAgent } from "@/screens/AgentScreen/useSeenAgent"
+import { useShown } from "@/screens/AgentScreen/useShown"
+import type { Verdict } from "@/screens/AgentScreen/verdicts"
 import { spacing } from "@/theme"
 
 import { AgentHeading } from "./AgentHeading"
+import { AnswerPanel } from "./AnswerPanel"
 import { DocumentPanel } from "./DocumentPanel"
 import { ReviewFooter } from "./ReviewFooter"
 import { inReviewOrder } from "./usePrefetchReview"
@@ -42,22 +46,20 @@ export function ReviewPane(props: ReviewPaneProps): ReactElement {
   const decisions = useDecisions(agent)
   const online = useOnline()
 
-  // A document keeps its place when it is accepted, so that the page does not jump.
-  const [order] = useState(() => inReviewOrder(agent).map(({ kind }) => kind))
-  // A kind that came after the page opened has no place in the order, and so opens at once too.
-  const files = useShownDocuments(agent, ({ kind }) => order.indexOf(kind) < OPEN_AT_ONCE)
-  const documents = currentDocuments(agent).sort(
-    (one, other) => order.indexOf(one.kind) - order.indexOf(other.kind),
-  )
-  const pending = documents.filter(({ review }) => review === "pending")
+  // Each keeps its place when it is accepted, so that the page does not jump. A new kind comes first.
+  const [order] = useState(() => inReviewOrder(versionsOf(agent)).map(({ kind }) => kind))
+  const inOrder = <One extends Submission>(versions: One[]): One[] =>
+    current(versions).sort((one, other) => order.indexOf(one.kind) - order.indexOf(other.kind))
+  const [documents, answers] = [inOrder(agent.documents), inOrder(agent.answers)]
+  const shown = useShown(agent, [...documents, ...answers])
+  const lacking = useAgentChecklist(agent).lacking()
+  const disabled =
+    !online || decisions.busy || seen.unseen.length > 0 || agent.status === "inactive"
   const decidedElsewhere = untouched && !decisions.busy
 
-  async function reviewDocument(
-    document: AgentDocument,
-    verdict: "accept" | "sendBack",
-  ): Promise<void> {
-    if (!(await decisions[verdict](document))) return
-    const morePending = pending.some(({ id }) => id !== document.id)
+  async function review(submission: Submission, verdict: Verdict): Promise<void> {
+    if (!(await decisions[verdict](submission))) return
+    const morePending = pendingOf(agent).some(({ id }) => id !== submission.id)
     props.onDocumentReviewed(agent, morePending)
     if (morePending) return
     if (verdict === "sendBack") onDecided(agent, t("review.outcome.sentBack", { name }))
@@ -66,6 +68,10 @@ export function ReviewPane(props: ReviewPaneProps): ReactElement {
 
   async function reject(): Promise<void> {
     if (await decisions.reject()) onDecided(agent, t("review.outcome.rejected", { name }))
+  }
+
+  async function ask(): Promise<void> {
+    if (await decisions.request(lacking)) onDecided(agent, t("review.outcome.asked", { name }))
   }
 
   return (
@@ -79,30 +85,38 @@ export function ReviewPane(props: ReviewPaneProps): ReactElement {
             <StatusLabel icon="people-outline" label={t("review.alsoOpen", { name: colleague })} />
           )}
           <ReviewFooter
-            {...{ seen, files, decidedElsewhere, onNext }}
+            {...{ seen, shown, decidedElsewhere, onNext }}
             disabled={decisions.busy}
             nextLabel={t(isLast ? "review.finish" : "review.next")}
             onApprove={() => onApprove(agent)}
             onReject={reject}
+            onAsk={lacking.length > 0 && ask}
           />
         </>
       }
     >
       <AgentHeading agent={agent} />
-      <ScrollView contentContainerStyle={$documents} refreshControl={<PullToRefresh />}>
-        {documents.map((document, index) => (
-          <DocumentPanel
-            key={document.id}
-            {...{ document, files, index }}
-            count={documents.length}
-            disabled={
-              !online || decisions.busy || seen.unseen.length > 0 || agent.status === "inactive"
-            }
-            onAccept={() => reviewDocument(document, "accept")}
-            onSendBack={() => reviewDocument(document, "sendBack")}
-          />
-        ))}
-      </ScrollView>
+      {answers.length > 0 && (
+        <AnswerPanel
+          {...{ answers, shown, disabled }}
+          among={agent.answers}
+          alone={documents.length === 0}
+          onVerdict={review}
+        />
+      )}
+      {documents.length > 0 && (
+        <ScrollView contentContainerStyle={$documents} refreshControl={<PullToRefresh />}>
+          {documents.map((document, index) => (
+            <DocumentPanel
+              key={document.id}
+              {...{ document, shown, index, disabled }}
+              earlier={changedFrom(agent.documents, document)}
+              count={documents.length}
+              onVerdict={(verdict) => review(document, verdict)}
+            />
+          ))}
+        </ScrollView>
+      )}
     </Screen>
   )
 }

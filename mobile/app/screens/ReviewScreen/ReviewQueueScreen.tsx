@@ -1,11 +1,11 @@
-import { api } from "@field-agency/core"
+import { api, codeOrPhone } from "@field-agency/core"
 import type { ReactElement } from "react"
 
 import { ListRow, ListScreen } from "@/components"
 import { usePages } from "@/hooks"
 import { t } from "@/i18n"
 import type { ScreenProps } from "@/navigators"
-import { formatCount } from "@/utils/format"
+import { formatCount, joinParts } from "@/utils/format"
 
 import { emptyQueue } from "./emptyQueue"
 import { usePrefetchReview } from "./usePrefetchReview"
@@ -29,7 +29,7 @@ export function ReviewQueueScreen({ navigation }: ScreenProps<"ReviewQueue">): R
       renderItem={(agent, index) => (
         <ListRow
           title={agent.name}
-          subtitle={describeWait(agent)}
+          subtitle={joinParts([codeOrPhone(agent), describeWait(agent)])}
           value={formatCount(index + 1)}
           onPress={() => navigation.navigate("Review", { id: agent.id })}
         />

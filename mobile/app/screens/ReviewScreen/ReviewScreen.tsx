@@ -10,7 +10,7 @@ import {
   LoadingState,
   Screen,
 } from "@/components"
-import { useLatest, useMailStatus, useRead } from "@/hooks"
+import { useChecklist, useLatest, useMailStatus, useRead } from "@/hooks"
 import { t } from "@/i18n"
 import type { ScreenProps } from "@/navigators"
 import { isRefusal } from "@/services/api"
@@ -35,7 +35,8 @@ export function ReviewScreen({ navigation, route }: ScreenProps<"Review">): Reac
   const nextId = queue.next?.id
   const latestNextId = useLatest(nextId)
   usePrefetchReview(nextId, "viewer")
-  // Prefetches the mail status, so that the pane need not ask for it after the agent has loaded.
+  // Prefetched, so that the pane need not ask for them after the agent has loaded.
+  useChecklist()
   useMailStatus()
 
   const show = (chosen: string): void => navigation.setParams({ id: chosen, inTurn: undefined })
