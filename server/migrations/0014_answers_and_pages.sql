@@ -23,6 +23,8 @@ alter table agent_documents
   add reviewed_by jsonb,
   add reviewed_at timestamptz,
   add withdrawn_at timestamptz,
+  -- An answer that a later one took over from. It does not count again if that one is sent back.
+  add retired boolean not null default false,
   add check ((type = 'file') = (file_key is not null) and (type = 'file') = (value is null)),
   drop constraint agent_documents_review_check,
   add check (review in ('pending', 'accepted', 'sent_back', 'imported')),

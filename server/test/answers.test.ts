@@ -1,8 +1,16 @@
 import { sql } from "kysely"
 import { describe, expect, test } from "vitest"
 
+import { person } from "./support/samples"
 import { useServer } from "./support/server"
-import { activeAgent, invitedAgent, newAgency, refusal, sendDocument } from "./support/story"
+import {
+  activeAgent,
+  invitedAgent,
+  newAgency,
+  refusal,
+  sendDocument,
+  signInAgent,
+} from "./support/story"
 
 const world = useServer()
 
@@ -96,6 +104,40 @@ describe("typed answers", () => {
       decision: "accepted",
     })
     expect(await standing()).toEqual(["•••• 5555", "•••• 5555", 0])
+
+    // Sending back the account that counts does not revive the one before it.
+    const [{ answer }] = (await agent.companion.me()).details
+    await manager.documents.review({
+      id,
+      documentId: answer.id,
+      decision: "sent_back",
+      reason: "Closed",
+    })
+    expect(await standing()).toEqual(["•••• 5555", undefined, 0])
+  })
+
+  test("an imported one counts, stays out of the queue, and holds until a change is accepted", async () => {
+    const { manager } = await agencyAsking(ACCOUNT)
+    const { name, email, phone } = person()
+    const file = new File(
+      [`Name,Email,Phone,Bank account\n${name},${email},${phone},${NUMBER}`],
+      "a.csv",
+    )
+    await manager.roster.import({ file, working: true })
+    const [{ id }] = (await manager.agents.list()).items
+    expect(await manager.agents.get({ id })).toMatchObject({
+      answers: [{ review: "imported", inForce: true, value: "•••• 9046", reviewedBy: null }],
+      readinessGaps: [],
+      queuedAt: null,
+    })
+    const agent = await signInAgent(manager, id)
+    expect((await agent.companion.me()).gaps).toEqual([])
+    await agent.companion.answer({ kind: "account", value: "0000 1111 2222" })
+    expect(await manager.agents.get({ id })).toMatchObject({
+      answers: [{ inForce: true }, { inForce: false }],
+      readinessGaps: [],
+      queuedAt: expect.any(String),
+    })
   })
 
   test("an agreement is the wording that was read, and outlives a new one", async () => {

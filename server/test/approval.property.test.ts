@@ -45,7 +45,7 @@ const story = fc
   .tuple(fc.nat(ROAD.length), fc.array(step, { minLength: 12, maxLength: 20 }))
   .map(([along, steps]) => [...ROAD.slice(0, along), ...steps])
 
-const isAccepted = ({ review }) => review === "accepted"
+const isAccepted = ({ review, retired }) => review === "accepted" && !retired
 const inForce = ({ versions }, kind) =>
   versions.findLast((one) => one.kind === kind && isAccepted(one) && !one.expired)
 const hasPending = ({ current }) =>
@@ -78,6 +78,9 @@ function apply(model, { action, kind, expired, append }, id) {
       return Boolean((current[kind].review = action))
     case "sent_back":
       if (current[kind].review === action) return false
+      if (isAccepted(current[kind]) && !FILES.includes(kind))
+        for (const one of versions)
+          if (one.kind === kind && one !== current[kind]) one.retired = true
       current[kind].review = action
       return leaveQueue()
     case "withdraw": {

@@ -46,7 +46,10 @@ export const ASSIGNABLE_STATUSES: readonly AgentStatus[] = [
 // and the entries that apply to that agent. A device's copy from an earlier release has no `type`.
 type Kinded = { kind: string; type?: EntryType }
 type Version = Kinded &
-  Pick<Submission, "label" | "review" | "replacedAt"> & { expiresOn?: Day | null }
+  Pick<Submission, "label" | "review" | "replacedAt"> & {
+    expiresOn?: Day | null
+    retired?: boolean
+  }
 type Entry = Kinded & Pick<Requirement, "label" | "required"> & { expires?: boolean }
 
 const isFile = ({ type = "file" }: Kinded): boolean => type === "file"
@@ -66,7 +69,8 @@ const hasExpired = ({ expiresOn }: Version, today: Day): boolean => !!expiresOn 
 export const currentVersion = <One extends Version>(versions: One[], of: Kinded): One | undefined =>
   versions.find((one) => isSameKind(one, of) && !one.replacedAt)
 
-const isSettled = ({ review }: Version): boolean => review === "accepted" || review === "imported"
+export const isSettled = ({ review, retired }: Version): boolean =>
+  (review === "accepted" || review === "imported") && !retired
 
 /** The latest version that was accepted or imported. What is in force until it expires. */
 export const lastSettled = <One extends Version>(versions: One[], of: Kinded): One | undefined =>

@@ -75,7 +75,10 @@ export const AnswerState = Reviewed.extend({
 })
 export type AnswerState = z.infer<typeof AnswerState>
 
-export const AgentAnswer = AnswerState.extend(Provenance.shape)
+export const AgentAnswer = AnswerState.extend({
+  ...Provenance.shape,
+  retired: z.boolean().describe("Its successor counted and was then sent back, so neither counts."),
+})
 export type AgentAnswer = z.infer<typeof AgentAnswer>
 
 /** One version of a document or of a typed answer. */

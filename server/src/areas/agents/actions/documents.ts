@@ -67,7 +67,10 @@ export async function setExpiry(
   const { documents } = await beginVersion(ctx, agent)
   const document = await requireCurrent(ctx, documents, documentId)
   const { kind, label } = document
-  await addHistory(ctx, [agent.id], "document.added", { subject: label, note: "Its expiry date" })
+  await addHistory(ctx, [agent.id], "document.added", {
+    subject: label,
+    note: "The same pages, with an expiry date",
+  })
   const pages = pageColumns(keysOf(document))
   return addVersion(ctx, agent, { kind, formerLabel: label, expiresOn, ...pages })
 }

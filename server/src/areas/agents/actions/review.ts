@@ -2,6 +2,7 @@
 import {
   canWithdraw,
   hasDocument,
+  isSettled,
   lastSettled,
   maskQuoted,
   Problem,
@@ -36,9 +37,10 @@ export async function review(
   { decision, reason }: DocumentReview,
 ): Promise<void> {
   const { versions, answers } = await readSubmissions(ctx, agent.id, { reveal: true })
-  const { label, review } = await requireCurrent(ctx, versions, id)
+  const version = await requireCurrent(ctx, versions, id)
   refuseInactive(agent)
-  if (review === decision) {
+  const { kind, type, label } = version
+  if (version.review === decision) {
     if (decision === "accepted") return
     throw new Problem("wrong_state", `${label} was already sent back.`)
   }
@@ -46,6 +48,11 @@ export async function review(
   const note = decision === "sent_back" ? withoutPrivateValues(reason!, answers) : null
   const verdict = { review: decision, reason: note, ...verdictBy(ctx) }
   await ctx.run(UPDATE.set(verdict).where("id", "=", id))
+  // Otherwise, doubting today's bank account would put an old one back in force.
+  if (note && type !== "file" && isSettled(version)) {
+    const ofKind = UPDATE.where((eb) => eb.and({ agentId: agent.id, kind, type }))
+    await ctx.run(ofKind.set({ retired: true }).where("replacedAt", "is not", null))
+  }
   await saveStatus(ctx, agent, note ? requireTransition(agent, "sendBack") : agent)
   await addHistory(ctx, [agent.id], `document.${decision}`, { subject: label, note })
   if (note) await notifyAll(ctx, [agent.id], wording.sentBack({ id, label }, note))
@@ -73,9 +80,9 @@ export async function withdraw(ctx: RequestContext, agent: LockedAgent, id: stri
   const { versions, checklist } = await readSubmissions(ctx, agent.id)
   const version = await requireCurrent(ctx, versions, id)
   refuseInactive(agent)
-  const { label, review } = version
+  const { label } = version
   if (!canWithdraw(version, versions, checklist)) {
-    const why = review === "accepted" || review === "imported" ? "is in force" : "is required"
+    const why = isSettled(version) ? "is in force" : "is required"
     throw new Problem("wrong_state", `${label} ${why}, so it can only be replaced.`)
   }
 

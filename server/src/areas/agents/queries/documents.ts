@@ -65,6 +65,7 @@ const VERSIONS = db.selectFrom("agent_documents as d").select(({ ref }) =>
     expiresOn: ref("d.expiresOn"),
     value: ref("d.value"),
     private: ref("d.private"),
+    retired: ref("d.retired"),
     uploadedAt: isoText(ref("d.uploadedAt")),
     addedBy: ref("d.addedBy"),
     review: ref("d.review"),
@@ -87,11 +88,11 @@ export interface Privacy {
 }
 
 function toSubmission(ctx: AgencyContext, row: Row, { reveal }: Privacy): Submission {
-  const { type, review, pages, expiresOn, value, private: isPrivate, ...rest } = row
+  const { type, review, pages, expiresOn, value, private: isPrivate, retired, ...rest } = row
   const common = { ...rest, label: row.label ?? kindLabel(row.kind), inForce: false }
   if (type !== "file") {
     const shown = isPrivate && !reveal ? maskAnswer(value!) : value!
-    return { ...common, type, review, value: shown, private: isPrivate }
+    return { ...common, type, review, value: shown, private: isPrivate, retired }
   }
   if (review === "imported") throw new Error("Only answers are imported.")
   const expiry = expiryOf(expiresOn, ctx.today)
