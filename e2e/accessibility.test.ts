@@ -151,6 +151,13 @@ test("so is a crash", async ({ page, manager, audit }) => {
 test("so is each of the agent's pages", async ({ page, manager, audit }) => {
   const follow = (name) => tap(page, name, "link")
   await manager.checklist.create({ kind: "permit", label: "Permit", expires: true })
+  const optional = { required: false, hint: "As it is written on your card." }
+  for (const entry of [
+    { kind: "Bank account", type: "text", private: true },
+    { kind: "Date of birth", type: "date" },
+    { kind: "Code of conduct", type: "agreement", wording: "I will wear my badge." },
+  ])
+    await manager.checklist.create({ ...entry, ...optional, label: entry.kind })
   const agent = await invitedAgent(manager, LONG_NAME)
   for (const path of ["", "/nowhere", "?code=unknown", `?code=${agent.code}`]) {
     await page.goto(`/agent${path}`)
@@ -159,11 +166,12 @@ test("so is each of the agent's pages", async ({ page, manager, audit }) => {
   await tap(page, "Continue")
   await audit("documents to send", button(page, "Submit for review"))
   await sendDocument(agent, "permit", { expiresOn: "2099-01-31" })
+  await agent.companion.answer({ kind: "Bank account", value: "0112 9876 5432" })
   await page.reload()
-  await page.locator("summary").click()
-  await audit("a document to replace")
+  for (const summary of await page.locator("summary").all()) await summary.click()
+  await audit("a document and an answer to change, and an agreement to read")
   await tap(page, "Submit for review")
-  await audit("waiting", text(page, "Waiting for review"))
+  await audit("waiting", page.getByRole("heading", { name: "Waiting for review" }))
   await follow("Programs")
   await audit("no programs")
 

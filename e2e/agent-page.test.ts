@@ -1,3 +1,4 @@
+import { added, choose, openAgentPage, rowOf } from "./support/agent-page"
 import { assignTo, expect, invitedAgent, photo, publishedProgram, test } from "./support/test"
 
 const QUIZ = {
@@ -24,12 +25,12 @@ async function openPage(page, manager) {
   await manager.checklist.create({ kind: "id", label: "National ID" })
   await manager.checklist.create({ kind: "permit", label: "Permit", expires: true })
   const agent = await invitedAgent(manager, "Wanjiru Achieng Kamau-Odhiambo")
-  await page.goto(`/agent?code=${agent.code}`)
-  await page.getByRole("button", { name: "Continue" }).click()
+  await openAgentPage(page, agent)
   return agent
 }
 
-const fileField = (page, name) => page.getByRole("form", { name }).getByLabel("photo or file")
+const fileField = (page, name) =>
+  page.getByRole("group", { name, exact: true }).getByLabel("photo or file")
 
 for (const javaScriptEnabled of [true, false]) {
   test.describe(`with script ${javaScriptEnabled ? "on" : "off"}`, () => {
@@ -65,7 +66,10 @@ for (const javaScriptEnabled of [true, false]) {
         if (name === "Permit") await page.getByLabel("Expiry date").fill("2099-01-31")
         await fileField(page, name).setInputFiles(await idPhoto())
         if (!javaScriptEnabled)
-          await page.getByRole("form", { name }).getByRole("button", { name: "Upload" }).click()
+          await page
+            .getByRole("group", { name, exact: true })
+            .getByRole("button", { name: "Upload" })
+            .click()
         await expect(page.getByText(/^Added/)).toHaveCount(done + 1)
       }
       await tap("button", "Submit for review")
@@ -94,6 +98,56 @@ for (const javaScriptEnabled of [true, false]) {
 
       expect(violations).toEqual([])
       expect(Math.max(...(await Promise.all(sizes)))).toBeLessThan(30 * 1024)
+    })
+
+    test("a recruit sends two sides of an ID, a bank account and an agreement", async ({
+      page,
+      manager,
+    }) => {
+      const account = "0112 9876 5432"
+      const wording = "I will wear my badge.\n\nI will hand in all cash by Friday."
+      for (const entry of [
+        { kind: "id", label: "National ID", hint: "Both sides, with all four corners showing." },
+        { kind: "bank", label: "Bank account", type: "text", private: true },
+        { kind: "kin", label: "Next of kin", type: "text", required: false },
+        { kind: "conduct", label: "Code of conduct", type: "agreement", wording },
+      ])
+        await manager.checklist.create(entry)
+      const agent = await invitedAgent(manager)
+      await openAgentPage(page, agent)
+      const [id, bank, kin] = ["National ID", "Bank account", "Next of kin"].map((label) =>
+        rowOf(page, label),
+      )
+      const upload = async () =>
+        javaScriptEnabled || (await id.getByRole("button", { name: "Upload" }).click())
+
+      await bank.getByRole("textbox").fill(account)
+      await choose(page, "National ID", await idPhoto())
+      await upload()
+      await added(page, "National ID")
+      await id.getByLabel("Add a page or the back").setInputFiles(await idPhoto())
+      await upload()
+      await expect(id.getByText("Added · 2 pages")).toBeVisible()
+      // Without script, the first photo took the account with it.
+      if (javaScriptEnabled) {
+        await expect(id.getByRole("img", { name: "Your photo" })).toHaveCount(2)
+        await bank.getByRole("textbox").press("Enter")
+      }
+      await expect(bank.getByText("•••• 5432")).toBeVisible()
+      await expect(bank.locator("[name=value]")).toHaveValue("")
+
+      await page.getByText("Read and accept").click()
+      await expect(page.getByText("hand in all cash")).toBeVisible()
+      await page.getByRole("button", { name: "I agree" }).click()
+      await expect(page.getByText(/^Agreed on/)).toBeVisible()
+      await kin.getByRole("textbox").fill("Amina Ali")
+      await page.getByRole("button", { name: "Submit for review" }).click()
+      await expect(page.getByRole("heading", { name: "Waiting for review" })).toBeVisible()
+      expect((await page.content()) + page.url()).not.toContain(account)
+
+      const { documents, answers } = await manager.agents.approve({ id: agent.id })
+      expect(documents.filter(({ inForce }) => inForce)).toMatchObject([{ pageCount: 2 }])
+      expect(answers.map(({ value }) => value)).toEqual(["•••• 5432", wording, "Amina Ali"])
     })
   })
 }

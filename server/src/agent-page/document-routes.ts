@@ -1,61 +1,57 @@
-import type { MultipartFile } from "@fastify/multipart"
-import { LIMITS, NewDocument, Problem } from "@field-agency/core"
+import type { Problem } from "@field-agency/core"
 
-import { parse } from "#platform"
+import type { RequestContext } from "#platform"
 import { submit } from "../areas/agents/actions/decisions"
-import { addDocument } from "../areas/agents/actions/documents"
 import { lockAgent } from "../areas/agents/queries/agents"
-import { readSubmissions } from "../areas/agents/queries/documents"
-import { filePart, receiveFile } from "../shared/files/receive"
 import { documentsPage } from "./documents"
-import { DOCUMENTS } from "./layout"
-import { refusalOf, type PageRouter } from "./page-router"
+import { rowIdOf, type Unsaved } from "./entry-row"
+import { DOCUMENTS, SUBMIT } from "./layout"
+import { refusalOf, type AgentPageRequest, type PageRouter } from "./page-router"
+import { readForm, type Fieldset } from "./read-form"
+import { isMeant, saveFieldset } from "./save-fieldset"
 
-const Details = NewDocument.pick({ id: true, kind: true, expiresOn: true })
+const messageOf = ({ fields = {}, message }: Problem): string => Object.values(fields)[0] ?? message
 
-function fieldOf({ fields }: MultipartFile, name: string): string {
-  const field = fields[name]
-  return field && "value" in field ? String(field.value) : ""
+/** A date or a name that was typed for a file that has not been chosen yet. */
+const isBegun = ({ intent, kind, expiresOn }: Fieldset): boolean =>
+  expiresOn !== "" || (intent === "new" && kind !== "")
+
+async function submitOnce(ctx: RequestContext): Promise<void> {
+  const agent = await lockAgent(ctx, ctx.actor.id)
+  // A second tap on a slow connection is not a mistake.
+  if (agent.status !== "documents_submitted") await submit(ctx, agent)
+}
+
+/** Saves each fieldset by itself, so that a fault in one loses none of the others. */
+async function saveAll(call: AgentPageRequest, fieldsets: Fieldset[]): Promise<Unsaved[]> {
+  for (const fieldset of fieldsets.filter((one) => !one.error && isMeant(one)))
+    await call
+      .write((ctx) => saveFieldset(ctx, fieldset))
+      .catch((error) => (fieldset.error = error))
+  return fieldsets.flatMap((fieldset): Unsaved[] => {
+    if (fieldset.error)
+      return [{ ...fieldset, message: messageOf(refusalOf(fieldset.error, call)) }]
+    return !isMeant(fieldset) && isBegun(fieldset) ? [fieldset] : []
+  })
 }
 
 export function serveDocuments(pages: PageRouter): void {
   pages.forAgent("GET", DOCUMENTS, ({ read }) => read(documentsPage))
 
-  pages.forAgent("POST", DOCUMENTS, async (call) => {
-    let typed = { kind: "", expiresOn: "" }
-    try {
-      const part = await filePart(call.request, LIMITS.videoBytes)
-      typed = { kind: fieldOf(part, "kind"), expiresOn: fieldOf(part, "expiresOn") }
-      const id = fieldOf(part, "documentId") || undefined
-      const details = parse(Details, { ...typed, id, expiresOn: typed.expiresOn || null })
-      if (!part.filename) throw Problem.onField("file", "Choose a photo or a file first.")
-      const { fileKey } = await receiveFile(pages.services, call.caller, part, "document")
-      await call.write(async (ctx) => {
-        const agent = await lockAgent(ctx, ctx.actor.id)
-        // The page sends it again when the answer is lost. This copy is then swept as unattached.
-        const { documents } = await readSubmissions(ctx, agent.id)
-        const repeated = documents.some(({ id }) => id === details.id)
-        if (!repeated) await addDocument(ctx, agent, { ...details, fileKey })
-      })
-      return DOCUMENTS
-    } catch (error) {
-      const { fields = {}, message: detail } = refusalOf(error, call)
-      const [message = detail] = Object.values(fields)
-      return call.read((ctx) => documentsPage(ctx, { ...typed, message }))
-    }
-  })
-
-  pages.forAgent("POST", `${DOCUMENTS}/submit`, async (call) => {
-    try {
-      await call.write(async (ctx) => {
-        const agent = await lockAgent(ctx, ctx.actor.id)
-        // A second tap on a slow connection is not a mistake.
-        if (agent.status !== "documents_submitted") await submit(ctx, agent)
-      })
-      return DOCUMENTS
-    } catch (error) {
-      const { message } = refusalOf(error, call)
-      return call.read((ctx) => documentsPage(ctx, message))
-    }
-  })
+  for (const path of [DOCUMENTS, SUBMIT])
+    pages.forAgent("POST", path, async (call) => {
+      let unsaved: Unsaved[] = []
+      try {
+        const fieldsets = await readForm(pages.services, call)
+        unsaved = await saveAll(call, fieldsets)
+        if (path === SUBMIT && !unsaved.some(({ message }) => message)) await call.write(submitOnce)
+        const pressed = fieldsets.find((one) => one.pressed)
+        if (!unsaved.length) return pressed ? `${DOCUMENTS}#${rowIdOf(pressed)}` : DOCUMENTS
+      } catch (error) {
+        const { message } = refusalOf(error, call)
+        return call.read((ctx) => documentsPage(ctx, unsaved, message))
+      }
+      // No redirect: it could carry what was typed only in its address.
+      return call.read((ctx) => documentsPage(ctx, unsaved))
+    })
 }

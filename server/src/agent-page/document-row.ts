@@ -1,102 +1,163 @@
-import { acceptedTypes, type DocumentState, type OwnProfile } from "@field-agency/core"
+import {
+  acceptedTypes,
+  LIMITS,
+  type AgentStatus,
+  type OwnDocument,
+  type OwnProfile,
+} from "@field-agency/core"
 
 import { formatDay, type RequestContext } from "#platform"
-import { html, type Html } from "../platform/http/html"
-import { actionOf, DOCUMENTS } from "./layout"
-import { announcement, icon, note, state } from "./parts"
+import { html, type Content, type Html } from "../platform/http/html"
+import {
+  button,
+  corner,
+  emptyState,
+  entryRow,
+  fieldset,
+  hiddenField,
+  NEW_ROW,
+  PROGRESS,
+  reviewState,
+  rowId,
+  withdrawal,
+  type Unsaved,
+} from "./entry-row"
+import { icon, state } from "./parts"
+import type { Intent } from "./read-form"
+import { words } from "./words"
 
 export type Slot = OwnProfile["checklist"][number]
 
-/** An upload that was refused, with what was typed for it. */
-export interface FailedUpload {
-  kind: string
-  expiresOn: string
-  message: string
-}
-
 const ACCEPTED = [...new Set(acceptedTypes("document").map(({ mimeType }) => mimeType))].join()
 
-export const needsAgent = ({ review, expiry }: DocumentState): boolean =>
-  review === "sent_back" || expiry === "expired" || (expiry === "expiring" && review === "accepted")
+const isRunningOut = ({ review, expiry }: OwnDocument): boolean =>
+  expiry === "expired" || (expiry === "expiring" && review === "accepted")
 
-/** Without a slot, the agent names the document. The file is last, as the server reads in order. */
-export function uploadForm(
-  ctx: RequestContext,
-  slot: Slot | undefined,
-  failed?: FailedUpload,
-): Html {
-  const kindField = slot
-    ? html`<input type="hidden" name="kind" value="${slot.kind}" />`
-    : html`<label class="field"
-        >What is it?
-        <input
-          name="kind"
-          required
-          maxlength="100"
-          placeholder="National ID"
-          value="${failed?.kind}"
-      /></label>`
-  const expiryField = html`<label class="field"
-    >Expiry date${!slot && ", if it has one"}
+/** It was sent before its entry asked for a date. */
+const isUndated = ({ expires, document }: Slot): boolean =>
+  expires && !!document && !document.expiresOn && document.review !== "sent_back"
+
+const needsReplacing = (document: OwnDocument): boolean =>
+  document.review === "sent_back" || isRunningOut(document)
+
+export const needsAgent = (slot: Slot): boolean =>
+  !!slot.document && (needsReplacing(slot.document) || isUndated(slot))
+
+const expiryField = (ctx: RequestContext, typed: Unsaved | undefined, required: boolean): Html =>
+  html`<label class="field"
+    >${required ? words.document.expiry : words.document.expiryIfAny}
     <input
       type="date"
       name="expiresOn"
       min="${ctx.today}"
       max="2199-12-31"
-      value="${failed?.expiresOn}"
-      ${slot && "required"}
+      value="${typed?.expiresOn}"
+      ${required && "required"}
   /></label>`
-  return html`<form
-    id="${slot ? `kind-${slot.kind}` : "new"}"
-    class="stack"
-    method="post"
-    enctype="multipart/form-data"
-    action="${actionOf(ctx, DOCUMENTS)}"
-    aria-label="${slot?.label ?? "New document"}"
-  >
-    ${kindField} ${(!slot || slot.expires) && expiryField}
-    <label class="field pick"
-      >${icon("camera")}<span
-        >${slot?.document ? "Add a new photo or file" : "Add a photo or file"}</span
-      >
-      <input type="file" name="file" required accept="${ACCEPTED}"
-    /></label>
-    <p role="status"></p>
-    ${failed && announcement("alert", failed.message)}
-    <button class="button">Upload</button>
-  </form>`
+
+const picker = (label: string, { quiet = false } = {}): Html =>
+  html`<label class="field pick ${quiet && "quiet"}"
+      >${icon(quiet ? "add" : "camera")}<span>${label}</span>
+      <input type="file" name="file" accept="${ACCEPTED}" /></label
+    >${PROGRESS}${button(words.document.upload, "upload")}`
+
+function documentState(status: AgentStatus, slot: Slot): Html {
+  const { required, document } = slot
+  if (!document) return emptyState(status, required)
+  if (isUndated(slot)) return state("alert", words.document.undated)
+  const { review, expiry, expiresOn, pageCount } = document
+  const day = expiresOn && formatDay(expiresOn)
+  if (day && review !== "sent_back" && isRunningOut(document))
+    return state("alert", words.document[expiry === "expired" ? "expired" : "expiring"](day))
+  return reviewState(status, review, words.document.added, [
+    pageCount > 1 && words.document.pages(pageCount),
+    day && words.document.expires(day),
+  ])
 }
 
-function documentState({ required, document }: Slot, inQueue: boolean): Html {
-  if (!document) return state("open", required ? "Required" : "Optional")
-  const { review, expiry, expiresOn } = document
-  if (review === "sent_back") return state("alert", "Sent back")
-  const day = expiresOn && formatDay(expiresOn)
-  if (expiry === "expired") return state("alert", `Expired on ${day}`)
-  if (needsAgent(document)) return state("alert", `Expires on ${day}. Add the new one.`)
-  const until = day ? ` · expires ${day}` : ""
-  if (review === "accepted") return state("done", `Accepted${until}`)
-  return inQueue ? state("waiting", `Waiting for review${until}`) : state("done", `Added${until}`)
+function controls(ctx: RequestContext, slot: Slot, unsaved: Unsaved[]): Content {
+  const { kind, label, expires, document } = slot
+  const typedFor = (intent: Intent) => unsaved.find((one) => one.intent === intent)
+  const upload = (intent: "add" | "replace", prompt: string): Html =>
+    fieldset(kind, intent, label, [
+      expires && expiryField(ctx, typedFor(intent), true),
+      picker(prompt),
+    ])
+  if (!document) return upload("add", words.document.add)
+
+  const addPage =
+    document.pageCount < LIMITS.pagesPerDocument &&
+    !isRunningOut(document) &&
+    (!expires || !!document.expiresOn) &&
+    fieldset(
+      kind,
+      "append",
+      words.document.addPageNamed(label),
+      picker(words.document.addPage, { quiet: true }),
+    )
+  const withdraw = document.withdrawable && withdrawal(document)
+  if (needsReplacing(document)) return [upload("replace", words.document.addNew), addPage, withdraw]
+
+  const isAccepted = document.review === "accepted"
+  const isOpen = unsaved.some(({ intent }) => intent === "replace")
+  return [
+    corner(words.entry.change, words.entry.changeNamed(label), isOpen, [
+      upload("replace", isAccepted ? words.document.addNew : words.document.startAgain),
+      isAccepted && addPage,
+      withdraw,
+    ]),
+    !isAccepted && addPage,
+    isUndated(slot) &&
+      fieldset(kind, "date", words.document.expiryNamed(label), [
+        html`<div class="inline">
+          ${expiryField(ctx, typedFor("date"), true)}${button(words.entry.save)}
+        </div>`,
+        PROGRESS,
+        hiddenField("documentId", document.id),
+      ]),
+  ]
 }
 
 export function documentRow(
   ctx: RequestContext,
+  status: AgentStatus,
   slot: Slot,
-  inQueue: boolean,
-  failed?: FailedUpload,
+  unsaved: Unsaved[],
 ): Html {
-  const { label, document } = slot
-  const form = uploadForm(ctx, slot, failed)
-  return html`<li class="document" data-document="${document?.id}">
-    <h2>${label}</h2>
-    ${documentState(slot, inQueue)} ${document?.reason && note("alert", document.reason)}
-    ${
-      !document || needsAgent(document) || failed
-        ? form
-        : html`<details>
-            <summary aria-label="Replace ${label}">Replace</summary>
-            ${form}
-          </details>`
-    }
-  </li>`
+  const { label, hint, document } = slot
+  return entryRow(
+    {
+      id: rowId("file", slot.kind),
+      label,
+      hint,
+      state: documentState(status, slot),
+      documentId: document?.id,
+      reason: document?.reason,
+      unsaved,
+    },
+    controls(ctx, slot, unsaved),
+  )
+}
+
+/** Where no file is on the checklist, the agent names each document. */
+export function newDocumentRow(ctx: RequestContext, isFirst: boolean, unsaved: Unsaved[]): Html {
+  const label = isFirst ? words.document.first : words.document.another
+  const [typed] = unsaved
+  return entryRow(
+    { id: NEW_ROW, label, unsaved },
+    html`<fieldset aria-label="${label}">
+      <div class="stack">
+        <label class="field"
+          >${words.document.name}
+          <input
+            name="kind"
+            required
+            maxlength="100"
+            placeholder="${words.document.nameExample}"
+            value="${typed?.kind}"
+        /></label>
+        ${hiddenField("intent", "new")}${expiryField(ctx, typed, false)}${picker(words.document.add)}
+      </div>
+    </fieldset>`,
+  )
 }

@@ -1,56 +1,16 @@
-import { describeGap, nextAgentState, type OwnProfile } from "@field-agency/core"
+import { nextAgentState, type OwnProfile } from "@field-agency/core"
 
 import type { RequestContext } from "#platform"
 import { readOwnProfile } from "../areas/companion/profile"
 import { html, type Content, type Html } from "../platform/http/html"
-import { documentRow, needsAgent, uploadForm, type FailedUpload, type Slot } from "./document-row"
-import { actionOf, agentPage, DOCUMENTS, PROGRAMS } from "./layout"
-import { announcement, mainForm, mainLink, note } from "./parts"
+import { detailRow } from "./detail-row"
+import { documentRow, needsAgent, newDocumentRow, type Slot } from "./document-row"
+import { NEW_ROW, rowId, rowIdOf, type Unsaved } from "./entry-row"
+import { actionOf, agentPage, DOCUMENTS, PROGRAMS, SUBMIT } from "./layout"
+import { announcement, mainLink, note } from "./parts"
+import { words } from "./words"
 
-export const hasNothingToSend = ({ status, documents, gaps }: OwnProfile): boolean =>
-  status === "active" && gaps.length === 0 && !documents.some(needsAgent)
-
-function statusMessage(profile: OwnProfile): [string, string] {
-  const { status, agencyName, documents, gaps } = profile
-  if (status === "documents_submitted")
-    return [
-      "Waiting for review",
-      `${agencyName} has your documents. Their decision will show here.`,
-    ]
-  if (status === "rejected")
-    return ["Not approved", "You can change your documents and submit them again."]
-  if (status === "active") {
-    const renew = !hasNothingToSend(profile)
-    return [
-      "You are approved",
-      renew
-        ? "A document needs your attention. What you add goes straight to your manager."
-        : "Your documents are in order.",
-    ]
-  }
-  if (documents.some(({ review }) => review === "sent_back"))
-    return ["A document was sent back", "Replace it, then submit again."]
-  return gaps.length
-    ? ["Send your documents", "Add a clear photo or a file of each, then submit."]
-    : ["Ready to submit", "Your manager reviews your documents once you submit."]
-}
-
-function mainAction(ctx: RequestContext, profile: OwnProfile): Content {
-  const { status, gaps, documents } = profile
-  if (hasNothingToSend(profile)) return mainLink(PROGRAMS, "Go to your programs")
-  if (!nextAgentState({ status, previousStatus: null }, "submit")) return undefined
-  const label = status === "rejected" ? "Submit again" : "Submit for review"
-  if (gaps.length === 0) return mainForm(actionOf(ctx, `${DOCUMENTS}/submit`), label)
-  const named = gaps.filter((gap) => gap.label !== null)
-  const lacking =
-    named.length > 1
-      ? `${named.length} ${documents.length ? "more " : ""}documents are needed.`
-      : describeGap(gaps[0]!)
-  return html`<small id="lacking">${lacking}</small>
-    <button class="button main" disabled aria-describedby="lacking">${label}</button>`
-}
-
-/** The checklist, then any document that is not on it. */
+/** The checklist's files, then any document that is not on it. */
 function slotsOf({ checklist, documents }: OwnProfile): Slot[] {
   const others = documents.filter(({ kind }) => !checklist.some((entry) => entry.kind === kind))
   return [
@@ -66,37 +26,94 @@ function slotsOf({ checklist, documents }: OwnProfile): Slot[] {
   ]
 }
 
+const gapsOf = ({ gaps, detailGaps }: OwnProfile) => [...gaps, ...detailGaps]
+
+const hasAny = ({ documents, details }: OwnProfile, review: "pending" | "sent_back"): boolean =>
+  [...documents, ...details.map(({ answer }) => answer)].some((one) => one?.review === review)
+
+export const hasNothingToSend = (profile: OwnProfile): boolean =>
+  profile.status === "active" &&
+  gapsOf(profile).length === 0 &&
+  !hasAny(profile, "sent_back") &&
+  !slotsOf(profile).some(needsAgent)
+
+function statusMessage(profile: OwnProfile): { title: string; text: string } {
+  const { status, agencyName } = profile
+  const lacksSomething = gapsOf(profile).length > 0
+  if (status === "documents_submitted")
+    return words.status[lacksSomething ? "moreNeeded" : "waiting"](agencyName)
+  if (status === "rejected") return words.status.rejected
+  if (status === "active") {
+    const { approved: title, needsAttention, changeWaits, inOrder } = words.status
+    if (!hasNothingToSend(profile)) return { title, text: needsAttention }
+    return { title, text: hasAny(profile, "pending") ? changeWaits : inOrder }
+  }
+  if (hasAny(profile, "sent_back")) return words.status.sentBack
+  return lacksSomething ? words.status.toSend : words.status.ready
+}
+
+function mainAction(ctx: RequestContext, profile: OwnProfile): Content {
+  const { status } = profile
+  if (hasNothingToSend(profile)) return mainLink(PROGRAMS, words.status.toPrograms)
+  const gaps = gapsOf(profile)
+  const canSubmit = nextAgentState({ status, previousStatus: null }, "submit") !== null
+  const label = status === "rejected" ? words.status.submitAgain : words.status.submit
+  const [first] = gaps
+  if (!first) {
+    const action = actionOf(ctx, SUBMIT)
+    return (
+      canSubmit &&
+      html`<button class="button main" form="entries" formaction="${action}">${label}</button>`
+    )
+  }
+  const only = first.label === null ? words.status.lacksAny : words.status.lacksOne(first.label)
+  return html`<small id="lacking"
+      >${gaps.length > 1 ? words.status.lacksSeveral(gaps.length) : only}</small
+    >
+    ${canSubmit && html`<button class="button main" disabled aria-describedby="lacking">${label}</button>`}`
+}
+
 export async function documentsPage(
   ctx: RequestContext,
-  refusal?: FailedUpload | string,
+  unsaved: Unsaved[] = [],
+  refusal?: string,
 ): Promise<Html> {
   const profile = await readOwnProfile(ctx)
-  const { status, rejectReason, checklist } = profile
-  const [title, words] = statusMessage(profile)
+  const { status, rejectReason, checklist, details } = profile
+  const { title, text } = statusMessage(profile)
   const slots = slotsOf(profile)
-  const inQueue = status === "documents_submitted" || status === "active"
 
-  const failed = typeof refusal === "object" ? refusal : undefined
-  const failedSlot = slots.find(({ kind }) => kind === failed?.kind)
-  const unplaced = failedSlot ? undefined : failed
-  const general = typeof refusal === "string" ? refusal : checklist.length > 0 && unplaced?.message
+  // Each row takes its own. What is left was for a row that has since gone.
+  const unplaced = new Set(unsaved)
+  const take = (id: string): Unsaved[] =>
+    [...unplaced].filter((one) => rowIdOf(one) === id && unplaced.delete(one))
+  const rows = [
+    slots.map((slot) => documentRow(ctx, status, slot, take(rowId("file", slot.kind)))),
+    checklist.length === 0 && newDocumentRow(ctx, slots.length === 0, take(NEW_ROW)),
+    details.map((detail) => detailRow(ctx, status, detail, take(rowId("detail", detail.kind)))),
+  ]
+  const general = refusal ?? [...unplaced].find(({ message }) => message)?.message
 
-  const rows = slots.map((slot) =>
-    documentRow(ctx, slot, inQueue, slot === failedSlot ? failed : undefined),
-  )
-  const freeRow = html`<li class="document">
-    <h2>${slots.length ? "Another document" : "Your first document"}</h2>
-    ${uploadForm(ctx, undefined, unplaced)}
-  </li>`
+  // Enter presses a form's first button, which must not be one that agrees or withdraws.
   return agentPage(ctx, {
     title,
     place: DOCUMENTS,
     content: html`<h1>${title}</h1>
-      <p>${words}</p>
+      <p>${text}</p>
       ${rejectReason && note("alert", rejectReason)} ${general && announcement("alert", general)}
-      <ul class="rows">
-        ${rows}${checklist.length === 0 && freeRow}
-      </ul>`,
+      <form
+        id="entries"
+        method="post"
+        enctype="multipart/form-data"
+        action="${actionOf(ctx, DOCUMENTS)}"
+        autocomplete="off"
+        novalidate
+      >
+        <button class="unseen" tabindex="-1" aria-hidden="true"></button>
+        <ul class="rows">
+          ${rows}
+        </ul>
+      </form>`,
     action: mainAction(ctx, profile),
   })
 }

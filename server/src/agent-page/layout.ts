@@ -5,14 +5,15 @@ import { UPLOAD_SCRIPT_FILE } from "../paths"
 import { html, htmlDocument, inline, type Content, type Html } from "../platform/http/html"
 import { icon, type IconName } from "./parts"
 import { STYLE } from "./style"
+import { words } from "./words"
 
 const UPLOAD_SCRIPT = inline("script", readFileSync(UPLOAD_SCRIPT_FILE, "utf8"))
 
-/** The script fills a copy of this with each chosen photo. */
-const PREVIEW_TEMPLATE = html`<template
+/** The script takes its words from this, and fills a copy with the photos of a document. */
+const PREVIEW_TEMPLATE = html`<template data-words="${JSON.stringify(words.script)}"
   ><figure hidden>
-    <a target="_blank"><img alt="Your photo" /></a>
-    <figcaption><small>Tap to enlarge. If it is blurred or cut off, replace it.</small></figcaption>
+    <a target="_blank" hidden><img alt="${words.document.photo}" /></a>
+    <figcaption><small>${words.document.photoAdvice}</small></figcaption>
   </figure></template
 >`
 
@@ -30,6 +31,7 @@ export const POLICY = [
 
 export const HOME = "/agent"
 export const DOCUMENTS = "/agent/documents"
+export const SUBMIT = "/agent/documents/submit"
 export const PROGRAMS = "/agent/programs"
 
 /** A form names its agent, so that a tab left open on a shared phone cannot act as the next person. */
@@ -42,22 +44,22 @@ const page = (title: string, body: Html, script?: Html): Html =>
 interface Message {
   icon: IconName
   title: string
-  words: string
+  text: string
   agencyName?: string
   action?: Content
 }
 
 /** A page with one thing to say, which shows nothing of any agent. */
-export function messagePage({ title, words, agencyName, action, ...message }: Message): Html {
+export function messagePage({ title, text, agencyName, action, ...message }: Message): Html {
   return page(
     title,
-    html`<header><b>${agencyName ?? "Field Agency"}</b></header>
+    html`<header><b>${agencyName ?? words.layout.product}</b></header>
       <main class="alone">
         ${icon(message.icon)}
         <h1>${title}</h1>
-        <p>${words}</p>
+        <p>${text}</p>
       </main>
-      ${action && html`<section class="foot after" aria-label="Next step">${action}</section>`}`,
+      ${action && html`<section class="foot after" aria-label="${words.layout.nextStep}">${action}</section>`}`,
   )
 }
 
@@ -80,13 +82,17 @@ export function agentPage(
   const top =
     typeof place === "string"
       ? html`<header><b>${ctx.agency.name}</b></header>
-          <nav>${tab(DOCUMENTS, "Documents")}${tab(PROGRAMS, "Programs")}</nav>`
+          <nav>
+            ${tab(DOCUMENTS, words.layout.documents)}${tab(PROGRAMS, words.layout.programs)}
+          </nav>`
       : html`<header>
-          <a href="${place.back}" aria-label="Back">${icon("back")}</a><b>${place.heading}</b>
+          <a href="${place.back}" aria-label="${words.layout.back}">${icon("back")}</a
+          ><b>${place.heading}</b>
         </header>`
   const signOut = html`<footer>
     <form method="post" action="/agent/sign-out">
-      <small>Signed in as ${ctx.actor.name}</small><button>Sign out</button>
+      <small>${words.layout.signedInAs(ctx.actor.name)}</small
+      ><button>${words.layout.signOut}</button>
     </form>
   </footer>`
   return page(
@@ -94,7 +100,7 @@ export function agentPage(
     html`${top}
       <main>${content}</main>
       ${typeof place === "string" && signOut}
-      ${action && html`<section class="foot ${afterReading && "after"}" aria-label="Next step">${action}</section>`}`,
+      ${action && html`<section class="foot ${afterReading && "after"}" aria-label="${words.layout.nextStep}">${action}</section>`}`,
     place === DOCUMENTS ? html`${UPLOAD_SCRIPT.element}${PREVIEW_TEMPLATE}` : undefined,
   )
 }

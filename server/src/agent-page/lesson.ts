@@ -14,6 +14,7 @@ import { actionOf, agentPage } from "./layout"
 import { renderMarkdown } from "./markdown"
 import { announcement, bar, icon, mainLink, state } from "./parts"
 import { lessonPath, programPath } from "./programs"
+import { words } from "./words"
 
 /** Answers that did not complete the module, and why not. */
 interface Attempt {
@@ -51,17 +52,15 @@ export async function failedAttempt(
         options.filter((_, place) => digits[at]?.[place] === "1").map((one) => one.id),
       ]),
     ),
-    message: `Not passed: ${right} of ${total} right (${last.score}%). You need ${quiz.passMark}%. Change your answers and try again.`,
+    message: words.lesson.notPassed(right, total, last.score, quiz.passMark),
   }
 }
-
-const KIND_WORDS = { pdf: "PDF", video: "Video", document: "Document", link: "Link" }
 
 function attachment(href: string, { title, kind, sizeBytes }: ToolkitItem): Html {
   const size = sizeBytes ? ` · ${Math.max(sizeBytes / MB, 0.1).toFixed(1)} MB` : ""
   return html`<a class="card" href="${href}" target="_blank" rel="noreferrer">
     ${icon("file")}
-    <div>${title}<small>${KIND_WORDS[kind]}${size}</small></div>
+    <div>${title}<small>${words.lesson.attachment[kind]}${size}</small></div>
     ${icon("onward")}</a
   >`
 }
@@ -83,15 +82,15 @@ function quizFields({ passMark, questions }: NonNullable<Lesson["quiz"]>, attemp
     )
     return html`<fieldset>
       <legend>
-        ${at + 1}. ${text}<small>${single ? "Choose one." : "Choose all that apply."}</small>
+        ${at + 1}. ${text}<small>${single ? words.lesson.chooseOne : words.lesson.chooseAll}</small>
       </legend>
       ${choices}
     </fieldset>`
   })
   return html`<section id="quiz" class="stack">
     <div>
-      <h2>Quiz</h2>
-      <small>Pass mark ${passMark}%. You can try more than once.</small>
+      <h2>${words.lesson.quiz}</h2>
+      <small>${words.lesson.passMark(passMark)}</small>
     </div>
     ${attempt && announcement("alert", attempt.message)} ${fieldsets}
   </section>`
@@ -110,19 +109,21 @@ export async function lessonPage(
   const done = completedModuleIds.includes(lesson.id)
   const following = modules[number]
 
-  const label = quiz ? (attempt ? "Try again" : "Check my answers") : "Mark as done"
+  const label = words.lesson[quiz ? (attempt ? "tryAgain" : "check") : "markDone"]
   const onward = following
-    ? mainLink(lessonPath(id, following.id), "Next module")
-    : mainLink(programPath(id), "Back to the program")
+    ? mainLink(lessonPath(id, following.id), words.lesson.next)
+    : mainLink(programPath(id), words.lesson.backToProgram)
   const item = toolkitItemId && (await readItem(ctx, toolkitItemId))
   return agentPage(ctx, {
     title,
     place: { back: programPath(id), heading: assignment.programTitle },
     content: html`${banner}
-      <div><small>Module ${number} of ${modules.length}</small>${bar(assignment.percent)}</div>
+      <div>
+        <small>${words.lesson.position(number, modules.length)}</small>${bar(assignment.percent)}
+      </div>
       <div>
         <h1 dir="auto">${title}</h1>
-        ${done && state("done", "Done")}
+        ${done && state("done", words.lesson.done)}
       </div>
       <article class="stack" dir="auto">${renderMarkdown(body)}</article>
       ${item && attachment(`${path}/attachment`, item)}

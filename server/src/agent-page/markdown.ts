@@ -2,6 +2,7 @@ import { isSafeLink, markdownFault } from "@field-agency/core"
 import MarkdownIt from "markdown-it"
 
 import { html, Html } from "../platform/http/html"
+import { words } from "./words"
 
 const markdown = new MarkdownIt({ html: false, breaks: true, linkify: false })
 markdown.validateLink = isSafeLink
@@ -28,7 +29,7 @@ markdown.core.ruler.push("fit the page", ({ tokens }) => {
 // Fetching an image would tell its host who is reading, and spend the agent's data unasked.
 markdown.renderer.rules.image = (tokens, at) => {
   const image = tokens[at]!
-  const label = image.content ? `Image: ${image.content}` : "Image"
+  const label = words.lesson.image(image.content)
   const link = html`<a href="${image.attrGet("src")}" target="_blank" rel="noreferrer">${label}</a>`
   return (image.meta?.inLink ? html`${label}` : link).markup
 }

@@ -12,6 +12,7 @@ import {
 import { toProblem } from "../platform/http/errors"
 import type { Html } from "../platform/http/html"
 import { findSignedInAgent } from "./session"
+import { words } from "./words"
 
 /** A page to show, or the address to go to next. */
 export type PageResult = Html | string
@@ -76,10 +77,7 @@ export class PageRouter {
       const caller = await findSignedInAgent(services, call.request)
       if (!caller) throw new Problem("unauthenticated")
       if (method === "POST" && call.query.get("as") !== caller.actor.id) {
-        throw new Problem(
-          "forbidden",
-          "Someone else has signed in on this phone since this page was opened. Open your own link again.",
-        )
+        throw new Problem("forbidden", words.errors.otherAgent)
       }
       return handler({
         ...call,

@@ -11,6 +11,7 @@ const ICONS = {
   onward: "m9 5 7 7-7 7",
   file: "M6 3h7l6 6v12H6zm7 0v6h6",
   camera: "M3 7h4l2-3h6l2 3h4v12H3zm6 6a3 3 0 1 0 6 0 3 3 0 1 0-6 0",
+  add: "M12 5v14M5 12h14",
   mail: "M3 5h18v14H3zm0 1 9 7 9-7",
 }
 export type IconName = keyof typeof ICONS
@@ -21,15 +22,15 @@ export const icon = (name: IconName): Html =>
 const toneOf = (name: IconName): string => (name === "alert" ? "danger" : "")
 
 /** A status is a word with an icon. */
-export const state = (name: IconName, words: Content): Html =>
-  html`<div class="state ${toneOf(name)}">${icon(name)}<span>${words}</span></div>`
+export const state = (name: IconName, text: Content): Html =>
+  html`<div class="state ${toneOf(name)}">${icon(name)}<span>${text}</span></div>`
 
-export const note = (name: IconName, words: Content): Html =>
-  html`<div class="note ${toneOf(name)}">${icon(name)}<span>${words}</span></div>`
+export const note = (name: IconName, text: Content): Html =>
+  html`<div class="note ${toneOf(name)}">${icon(name)}<span>${text}</span></div>`
 
 /** What just happened. It takes the focus, so that it is scrolled to and read out. */
-export const announcement = (name: IconName, words: Content): Html =>
-  html`<div role="alert" tabindex="-1" autofocus>${note(name, words)}</div>`
+export const announcement = (name: IconName, text: Content): Html =>
+  html`<div role="alert" tabindex="-1" autofocus>${note(name, text)}</div>`
 
 export const mainLink = (href: string, label: string): Html =>
   html`<a class="button main" href="${href}">${label}</a>`

@@ -22,6 +22,7 @@ import { failedAttempt, lessonPage, packAnswers } from "./lesson"
 import { refusalOf, type AgentPageRequest, type PageResult, type PageRouter } from "./page-router"
 import { note } from "./parts"
 import { lessonPath, programPage, programPath, programsPage } from "./programs"
+import { words } from "./words"
 
 const LESSON = lessonPath(":id", ":moduleId")
 
@@ -35,8 +36,10 @@ async function doneBanner(
   const module = modules.find(({ id, completedAt }) => id === query.get("done") && completedAt)
   if (!module) return undefined
   const said =
-    module.score === null ? `"${module.title}" is done.` : `Passed with ${module.score}%.`
-  return note("done", status === "completed" ? `${said} You have completed this program.` : said)
+    module.score === null
+      ? words.programs.moduleDone(module.title)
+      : words.programs.passed(module.score)
+  return note("done", status === "completed" ? `${said} ${words.programs.completed}` : said)
 }
 
 /** A locked or removed module leads back to its program, which shows what comes next. */
@@ -57,7 +60,7 @@ async function submitAnswers(
 ): Promise<{ answers: Answers; refusal?: string }> {
   const { form, params } = call
   if (form.size > LIMITS.questionsPerModule * LIMITS.optionsPerQuestion)
-    throw new Problem("too_large", "That form has more answers than a quiz can have.")
+    throw new Problem("too_large", words.errors.tooManyAnswers)
   const picked = Object.fromEntries([...form.keys()].map((id) => [id, form.getAll(id)]))
   const answers = parse(Answers, picked)
   try {
@@ -122,8 +125,7 @@ export async function servePrograms(pages: PageRouter): Promise<void> {
         const { fileKey, url } = await readItem(ctx, toolkitItemId)
         const origin = services.originFor(call.request)
         const address = fileKey ? signer.sign(origin, ctx.agency.id, fileKey, ctx.now).url : url!
-        if (!URL.canParse(address))
-          throw new Problem("invalid", "This attachment's link is broken. Tell your manager.")
+        if (!URL.canParse(address)) throw new Problem("invalid", words.errors.brokenAttachment)
         if (call.request.method === "GET") await addView(ctx, toolkitItemId)
         return new URL(address).href
       }),

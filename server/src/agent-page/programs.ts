@@ -12,6 +12,7 @@ import { readOwnProfile } from "../areas/companion/profile"
 import { html, type Content, type Html } from "../platform/http/html"
 import { agentPage, PROGRAMS } from "./layout"
 import { bar, icon, mainLink, note, state } from "./parts"
+import { words } from "./words"
 
 export const programPath = (id: string): string => `${PROGRAMS}/${id}`
 export const lessonPath = (id: string, moduleId: string): string =>
@@ -24,11 +25,14 @@ function statusLine(
   if (completedAt)
     return state(
       "done",
-      `Completed on ${formatDay(dayIn(ctx.agency.timeZone, new Date(completedAt)))}`,
+      words.programs.completedOn(formatDay(dayIn(ctx.agency.timeZone, new Date(completedAt)))),
     )
-  if (!dueDate) return state("open", status === "assigned" ? "Not started" : "In progress")
+  if (!dueDate)
+    return state("open", words.programs.status[status === "assigned" ? "notStarted" : "inProgress"])
   const day = formatDay(dueDate)
-  return overdue ? state("alert", `Overdue · was due ${day}`) : state("waiting", `Due ${day}`)
+  return overdue
+    ? state("alert", words.programs.overdue(day))
+    : state("waiting", words.programs.due(day))
 }
 
 /** Unfinished programs first, the soonest due at the top. */
@@ -44,10 +48,10 @@ export async function programsPage(
   const approved = isNew && (await readOwnProfile(ctx)).status === "active"
   const left = items.filter(({ status }) => status !== "completed").length
   const title = left
-    ? `${left} ${left === 1 ? "program" : "programs"} to finish`
+    ? words.programs.toFinish(left)
     : items.length
-      ? "You are up to date"
-      : "No programs yet"
+      ? words.programs.upToDate
+      : words.programs.none
   const rows = items
     .toSorted((one, other) => urgency(one).localeCompare(urgency(other)))
     .map(
@@ -60,25 +64,31 @@ export async function programsPage(
         </li>`,
     )
   return agentPage(ctx, {
-    title: "Programs",
+    title: words.layout.programs,
     place: PROGRAMS,
-    content: html`${approved && note("done", `You are approved. Welcome to ${ctx.agency.name}.`)}
+    content: html`${approved && note("done", words.programs.welcome(ctx.agency.name))}
       <h1>${title}</h1>
       ${
         rows.length
           ? html`<ul class="rows">
               ${rows}
             </ul>`
-          : html`<p>When your manager assigns you training, it will show here.</p>`
+          : html`<p>${words.programs.noneAdvice}</p>`
       }
-      ${nextCursor && html`<a class="button" href="${PROGRAMS}?cursor=${encodeURIComponent(nextCursor)}">Later programs</a>`}`,
+      ${nextCursor && html`<a class="button" href="${PROGRAMS}?cursor=${encodeURIComponent(nextCursor)}">${words.programs.later}</a>`}`,
   })
 }
 
 function lessonRow(assignment: OwnAssignment, lesson: Lesson, at: number): Html {
   const done = assignment.completedModuleIds.includes(lesson.id)
   const locked = isLocked(assignment, assignment.completedModuleIds, lesson.id)
-  const facts = [`Module ${at + 1}`, lesson.quiz && "quiz", done && "done", locked && "locked"]
+  const is = words.programs.facts
+  const facts = [
+    words.programs.module(at + 1),
+    lesson.quiz && is.quiz,
+    done && is.done,
+    locked && is.locked,
+  ]
   const text = html`<div>${lesson.title}<small>${facts.filter(Boolean).join(" · ")}</small></div>`
   return locked
     ? html`<li><div class="row">${icon("locked")}${text}</div></li>`
@@ -96,7 +106,7 @@ export function programPage(ctx: RequestContext, assignment: OwnAssignment, bann
     title: programTitle,
     place: {
       back: PROGRAMS,
-      heading: assignment.programType === "induction" ? "Induction" : "Training",
+      heading: words.programs.type[assignment.programType],
     },
     content: html`${banner}
       <div>
@@ -106,8 +116,7 @@ export function programPage(ctx: RequestContext, assignment: OwnAssignment, bann
       <div>
         <b class="figure">${percent}%</b>
         <small
-          >${completedModuleIds.length} of ${modules.length}
-          done${assignment.sequential && ", taken in order"}</small
+          >${words.programs.progress(completedModuleIds.length, modules.length, assignment.sequential)}</small
         >
         ${bar(percent)}
       </div>
@@ -115,7 +124,10 @@ export function programPage(ctx: RequestContext, assignment: OwnAssignment, bann
         ${modules.map((lesson, at) => lessonRow(assignment, lesson, at))}
       </ol>`,
     action: next
-      ? mainLink(lessonPath(id, next.id), completedModuleIds.length ? "Continue" : "Start")
-      : mainLink(PROGRAMS, "Back to your programs"),
+      ? mainLink(
+          lessonPath(id, next.id),
+          words.programs[completedModuleIds.length ? "continue" : "start"],
+        )
+      : mainLink(PROGRAMS, words.programs.backToList),
   })
 }

@@ -12,6 +12,7 @@ import { servePrograms } from "./program-routes"
 import { refuseCrossSite } from "./session"
 import { serveSignIn, signedOutPage } from "./sign-in-routes"
 import { serveFonts } from "./style"
+import { words } from "./words"
 
 const HEADERS = {
   "cache-control": "no-store",
@@ -29,9 +30,8 @@ function sendErrorPage(error: unknown, request: FastifyRequest, reply: FastifyRe
     reply,
     messagePage({
       icon: "alert",
-      title: gone ? "This is not here" : "That did not work",
-      words: gone ? "Your manager may have changed or removed it." : detail,
-      action: mainLink(HOME, "Back to your page"),
+      ...(gone ? words.errors.gone : { title: words.errors.failed, text: detail }),
+      action: mainLink(HOME, words.errors.backHome),
     }),
   )
 }

@@ -4,6 +4,7 @@ import type { FastifyReply, FastifyRequest } from "fastify"
 
 import { findCaller, hashOf, type AgencyCaller, type Services } from "#platform"
 import { HOME } from "./layout"
+import { words } from "./words"
 
 const COOKIE = "agent"
 
@@ -38,5 +39,5 @@ export function refuseCrossSite(services: Services, request: FastifyRequest): vo
   const ours = site
     ? site === "same-origin" || site === "none"
     : !origin || origin === services.publicUrl() || origin.split("://")[1] === request.host
-  if (!ours) throw new Problem("forbidden", "That form came from another site, so it was not sent.")
+  if (!ours) throw new Problem("forbidden", words.errors.otherSite)
 }

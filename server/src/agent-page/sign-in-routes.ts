@@ -12,12 +12,12 @@ import { DOCUMENTS, HOME, messagePage, PROGRAMS } from "./layout"
 import type { PageRequest, PageRouter } from "./page-router"
 import { mainForm } from "./parts"
 import { findSignedInAgent, setToken, tokenOf } from "./session"
+import { words } from "./words"
 
 export const signedOutPage = (): Html =>
   messagePage({
     icon: "mail",
-    title: "You are signed out",
-    words: "To open your page, tap the link in any e-mail or message from your agency.",
+    ...words.signIn.signedOut,
   })
 
 const linkForm = (path: string, label: string, code: string): Html =>
@@ -28,8 +28,7 @@ function linkPage(link: AgentLink | undefined, code: string, canMail: boolean): 
   if (!link) {
     return messagePage({
       icon: "locked",
-      title: "This link no longer works",
-      words: "It was withdrawn, or part of it is missing. Ask your manager for a new one.",
+      ...words.signIn.deadLink,
     })
   }
   const agencyName = link.agency.name
@@ -37,20 +36,15 @@ function linkPage(link: AgentLink | undefined, code: string, canMail: boolean): 
     return messagePage({
       agencyName,
       icon: "file",
-      title: "Your agent page",
-      words: `Send your documents to ${agencyName} and take your training here. There is nothing to install, and no password.`,
-      action: linkForm("session", "Continue", code),
+      ...words.signIn.welcome(agencyName),
+      action: linkForm("session", words.signIn.continue, code),
     })
   }
-  const next = canMail
-    ? "We can send a new one to the e-mail address that your agency has for you."
-    : "This server is not set up to send e-mail, so ask your manager for a new one."
   return messagePage({
     agencyName,
     icon: "waiting",
-    title: "This link has expired",
-    words: `A link works for ${PERIODS.invitationDays} days. ${next}`,
-    action: canMail && linkForm("new-link", "E-mail me a new link", code),
+    ...words.signIn.expired(PERIODS.invitationDays, canMail),
+    action: canMail && linkForm("new-link", words.signIn.mailMe, code),
   })
 }
 
@@ -104,15 +98,12 @@ export function serveSignIn(pages: PageRouter): void {
       return messagePage({
         agencyName: link.agency.name,
         icon: "waiting",
-        title: "E-mail is delayed",
-        words:
-          "Your new link will be sent when e-mail works again. Your manager can share one with you now.",
+        ...words.signIn.mailDelayed,
       })
     return messagePage({
       agencyName: link.agency.name,
       icon: "mail",
-      title: "Check your e-mail",
-      words: `${sent ? "A new link is on its way." : "A new link was already sent in the last hour."} Look in your spam folder too. If nothing comes, ask your manager.`,
+      ...words.signIn.checkMail(sent),
     })
   })
 

@@ -67,7 +67,8 @@ export const STYLE = inline(
   footer form { display: flex; align-items: center; justify-content: space-between; gap: 16px; padding: 0 16px 8px }
   footer button { flex: none; min-height: 44px; padding: 0; border: 0; background: none; color: var(--second); font: inherit; font-size: .75rem; text-decoration: underline; cursor: pointer }
   .foot { position: sticky; bottom: 0; padding: 12px 16px 16px; background: var(--ground); border-top: 1px solid var(--border) }
-  .foot small { margin-bottom: 8px; text-align: center }
+  .foot small { text-align: center }
+  .foot small + * { margin-top: 8px }
   .foot.after { position: static; border: 0 }
 
   .button { display: flex; align-items: center; justify-content: center; width: 100%; min-height: 56px; padding: 8px 16px; border: 1px solid var(--control);
@@ -86,15 +87,28 @@ export const STYLE = inline(
   .row > div, .card > div { flex: 1 }
   .row > b { flex: none; width: 4ch; text-align: right }
   div.row { color: var(--dim) }
-  .document { position: relative; padding: 16px 0 }
-  [type=hidden] + * { margin-top: 0 !important }
-  .document > * + form, .document > .note, figure { margin-top: 12px }
-  figure a { display: block; margin-bottom: 8px; border: 1px solid var(--border); border-radius: 4px; background: var(--surface); overflow: hidden }
-  figure img { display: block; width: 100%; min-height: 44px; max-height: 320px; object-fit: contain }
-  .document h2 { padding-right: 72px; font-size: .875rem }
-  summary { position: absolute; top: 4px; right: 0; padding: 13px 0 13px 12px; font-size: .75rem; list-style: none; text-decoration: underline; cursor: pointer }
+  .entry { position: relative; padding: 16px 0; outline: 0 }
+  .entry h2 { padding-right: 72px; font-size: .875rem }
+  .entry fieldset { padding: 0 }
+  .entry fieldset, .entry .note, .entry .stack > * + *, .offer, .corner .wording, figure { margin-top: 12px }
+  .hint { margin-top: 8px; font-size: .75rem }
+  .value { margin-top: 8px; font-size: 1rem; color: var(--text) }
+  .value + small, .entry .inline + small { margin-top: 4px }
+  .wording { padding: 12px; border: 1px solid var(--border); border-radius: 4px; background: var(--surface); line-height: 1.7; white-space: pre-wrap }
+  .inline { display: flex !important; align-items: flex-end }
+  .inline > :first-child { flex: 1 }
+  .inline .button { flex: none; width: auto; min-height: 48px; margin-left: 8px; font-size: .875rem; color: var(--text) }
+  .button.quiet { width: auto; min-height: 44px; padding: 0; border: 0; font-size: .75rem; font-weight: 400; text-decoration: underline }
+  .button.danger { color: var(--danger) }
+  .unseen { position: absolute; visibility: hidden }
+  [hidden], .offer[open] > summary { display: none !important }
+  figure { display: flex; flex-wrap: wrap; gap: 8px }
+  figure a { flex: 1 1 40%; border: 1px solid var(--border); border-radius: 4px; background: var(--surface); overflow: hidden }
+  figure img { display: block; width: 100%; height: 100%; min-height: 44px; max-height: 320px; object-fit: contain }
+  figcaption { width: 100% }
+  summary { list-style: none; cursor: pointer }
   summary::-webkit-details-marker { display: none }
-  details form { margin-top: 12px }
+  .corner > summary { position: absolute; top: 4px; right: 0; min-width: 44px; padding: 13px 0 13px 12px; font-size: .75rem; text-align: right; text-decoration: underline }
   .figure { display: block; margin-top: 24px; font-size: 2.25rem; line-height: 1.22; text-align: center }
   .figure + small { margin-top: 4px; text-align: center }
   .figure ~ progress { margin: 16px 0 24px }
@@ -106,17 +120,19 @@ export const STYLE = inline(
   .field { display: block; font-size: .75rem; color: var(--second) }
   .field input { display: block; width: 100%; min-height: 48px; margin-top: 4px; padding: 0 12px; border: 1px solid var(--control); border-radius: 4px;
     background: var(--surface); color: var(--text); font: inherit; font-size: 1rem; text-align: left }
+  .field [aria-invalid] { border-color: var(--danger) }
   .field [type=file] { padding: 0; font-size: .75rem }
   ::file-selector-button { height: 48px; margin-right: 8px; padding: 0 12px; border: 0; background: var(--raised); color: inherit; font: inherit; font-weight: 700 }
   .scripted .pick { position: relative; display: flex; align-items: center; justify-content: center; gap: 8px; min-height: 56px; padding: 8px 16px;
     border: 1px dashed var(--control); border-radius: 4px; font-size: .875rem; color: var(--text) }
+  .scripted .pick.quiet { justify-content: flex-start; min-height: 44px; margin: -8px 0; padding: 0; border-color: transparent; font-size: .75rem; text-decoration: underline }
   .scripted .pick:focus-within { border: 1px solid var(--text) }
   .scripted .pick:active { background: var(--raised) }
   .scripted .pick input { position: absolute; top: 0; left: 0; height: 100%; margin: 0; opacity: 0; cursor: pointer }
-  .pick svg, .scripted [enctype]:not(.chosen) .button, [role=status]:empty { display: none }
+  .pick svg, .scripted fieldset:not(.chosen) .upload, [role=status]:empty { display: none }
   .scripted .pick svg { display: block }
   .scripted .pick span { overflow: hidden; white-space: nowrap; text-overflow: ellipsis }
-  [enctype] { scroll-margin-bottom: 120px }
+  [role=status] { scroll-margin-bottom: 120px }
   fieldset { padding: 8px 0 0; border: 0 }
   legend { float: left; width: 100%; padding: 0 0 8px; font-weight: 700 }
   legend small { font-weight: 400 }

@@ -1,8 +1,9 @@
+import { LIMITS } from "@field-agency/core"
 import { expect, test } from "vitest"
 
 import { pdf } from "../support/samples"
 import { useServer } from "../support/server"
-import { invitedAgent, newAgency, submittedAgent } from "../support/story"
+import { invitedAgent, newAgency, sendDocument, submittedAgent } from "../support/story"
 import { activeContent, HOSTILE, visitAs } from "../support/visitor"
 
 const world = useServer()
@@ -21,7 +22,7 @@ test("an agent works through the checklist, replaces what is sent back, and late
   let page = await visitor.upload({ kind: "id", file: pdf("private-name.pdf") })
   expect([canSubmit(page), page.text]).toEqual([
     false,
-    expect.stringContaining("Permit is missing."),
+    expect.stringContaining("Still needed: Permit"),
   ])
   page = await visitor.upload({ kind: "permit", file: pdf() })
   expect(page.text).toContain("Enter the date on which Permit expires.")
@@ -65,17 +66,103 @@ test("with no checklist the agent names the document, and a refusal keeps what t
   const agent = await invitedAgent(await newAgency(world.url))
   const visitor = await visitAs(agent)
   const typed = { kind: "पैन कार्ड", expiresOn: "2031-05-06" }
+  const intent = "new"
   for (const [file, status, cause] of [
     [new File(["<html>"], "id.pdf"), 415, "not accepted"],
     [new File([], ""), 422, "Choose a photo or a file"],
   ]) {
-    const page = await visitor.upload({ ...typed, file })
+    const page = await visitor.upload({ ...typed, intent, file })
     expect([page.status, page.text]).toEqual([status, expect.stringContaining(cause)])
     for (const value of Object.values(typed)) expect(page.markup).toContain(`value="${value}"`)
   }
-  expect((await visitor.upload({ kind: " ", file: pdf() })).text).toContain("Say what kind")
-  expect(canSubmit(await visitor.upload({ ...typed, file: pdf() }))).toBe(true)
+  expect((await visitor.upload({ kind: " ", intent, file: pdf() })).text).toContain("Say what kind")
+  expect(canSubmit(await visitor.upload({ ...typed, intent, file: pdf() }))).toBe(true)
   expect((await agent.companion.me()).documents).toMatchObject([typed])
+})
+
+test("with no checklist, a second file under one name never replaces the first unasked", async () => {
+  const agent = await invitedAgent(await newAgency(world.url))
+  const visitor = await visitAs(agent)
+  const documents = async () => (await agent.companion.me()).documents
+  await visitor.upload({ kind: "National ID", intent: "new", file: pdf() })
+  const before = await documents()
+  for (const intent of ["new", "add"]) {
+    const page = await visitor.upload({ kind: "national-id", intent, file: pdf() })
+    expect([page.status, page.text]).toEqual([
+      409,
+      expect.stringContaining("You already have a document called National ID."),
+    ])
+  }
+  expect(await documents()).toEqual(before)
+
+  await visitor.upload({ kind: "National ID", intent: "replace", file: pdf() })
+  expect((await documents()).map(({ id }) => id === before[0].id)).toEqual([false])
+})
+
+test("a document takes pages up to the limit, each once, and can be started again", async () => {
+  const manager = await newAgency(world.url)
+  await manager.checklist.create({ kind: "id", label: "National ID", expires: true })
+  const agent = await invitedAgent(manager)
+  const visitor = await visitAs(agent)
+  const front = { kind: "id", expiresOn: "2099-01-31", file: pdf() }
+  const back = { kind: "id", intent: "append", file: pdf() }
+  await visitor.upload(front)
+  const documentId = crypto.randomUUID()
+  await visitor.upload({ ...back, documentId })
+  let page = await visitor.upload({ ...back, documentId })
+  expect(page.text).toContain("Added · 2 pages · expires 31 January 2099")
+  expect(page.text).toContain("Add a page")
+
+  page = await visitor.postForm(Array(LIMITS.pagesPerDocument - 1).fill(back))
+  expect(page.text).toContain(`at most ${LIMITS.pagesPerDocument} pages`)
+  expect(page.text).not.toContain("Add a page")
+  await visitor.upload({ ...front, intent: "replace" })
+  expect((await agent.companion.me()).documents).toMatchObject([{ pageCount: 1 }])
+})
+
+test("an optional document that was sent back can be withdrawn, and a required one cannot", async () => {
+  const manager = await newAgency(world.url)
+  await manager.checklist.create({ kind: "id", label: "National ID" })
+  await manager.checklist.create({ kind: "cv", label: "CV", required: false })
+  const agent = await invitedAgent(manager)
+  const visitor = await visitAs(agent)
+  const [required, optional] = [await sendDocument(agent, "id"), await sendDocument(agent, "cv")]
+  const withdrawal = ({ kind, id }) => ({ kind, intent: "withdraw", documentId: id })
+  const sentBack = { documentId: optional.id, decision: "sent_back", reason: "Not yours" }
+  await manager.documents.review({ id: agent.id, ...sentBack })
+
+  let page = await visitor.postForm([withdrawal(optional)])
+  expect(page.markup.match(/aria-label="Withdraw.*?"/g)).toEqual(['aria-label="Withdraw CV"'])
+  for (let taps = 0; taps < 2; taps++) {
+    page = await visitor.upload(withdrawal(optional))
+    expect([page.status, page.text]).toEqual([200, expect.stringContaining("CV Optional")])
+  }
+  expect(page.text).toContain("Ready to submit")
+  expect((await visitor.upload(withdrawal(required))).text).toContain("can only be replaced")
+})
+
+test("an agent who has submitted is asked for an entry or an expiry date that came later", async () => {
+  const manager = await newAgency(world.url)
+  const entry = await manager.checklist.create({ kind: "national_id", label: "National ID" })
+  const agent = await submittedAgent(manager)
+  const visitor = await visitAs(agent)
+  await manager.checklist.update({ id: entry.id, expires: true })
+  await manager.checklist.create({ kind: "kin", label: "Next of kin", type: "text" })
+
+  let page = await visitor.open("/agent")
+  expect(page.text).toMatch(
+    /Something more is needed.*Its expiry date is needed.*Next of kin Needed now.*2 things/,
+  )
+  expect(page.text).not.toContain("Waiting for review")
+  const [{ id: documentId }] = (await agent.companion.me()).documents
+  for (let taps = 0; taps < 2; taps++) {
+    const date = { kind: "national_id", intent: "date", expiresOn: "2099-01-31", documentId }
+    page = await visitor.upload(date)
+    expect([page.status, page.text]).toEqual([200, expect.stringContaining("needed: Next of kin")])
+  }
+  page = await visitor.upload({ kind: "kin", intent: "answer", value: "Amina" })
+  expect(page.text).toContain("has your documents")
+  expect((await manager.agents.approve({ id: agent.id })).status).toBe("active")
 })
 
 test("a rejected agent reads the reason and submits again, and all that people typed stays text", async () => {

@@ -24,17 +24,22 @@ export function newVisitor(url) {
   return visitor
 }
 
-/** An agent who has tapped Continue. `send` and `upload` post as that agent's own forms do. */
+/**
+ * An agent who has tapped Continue, posting as their own forms do. On the documents page, `upload`
+ * posts one fieldset by its own button, and `postForm` posts several as they stand.
+ */
 export async function visitAs({ url, id, code }, visitor = newVisitor(url)) {
   await visitor.post("/agent/session", { code })
+  function postForm(fieldsets, path = "/agent/documents") {
+    const body = new FormData()
+    for (const [name, value] of fieldsets.flatMap(Object.entries)) body.append(name, value)
+    return visitor.open(`${path}?as=${id}`, { method: "POST", body })
+  }
   return {
     ...visitor,
     send: (path, fields = {}, headers = {}) => visitor.post(`${path}?as=${id}`, fields, headers),
-    upload(fields) {
-      const body = new FormData()
-      for (const [name, value] of Object.entries(fields)) body.set(name, value)
-      return visitor.open(`/agent/documents?as=${id}`, { method: "POST", body })
-    },
+    upload: (fields) => postForm([{ ...fields, pressed: "1" }]),
+    postForm,
   }
 }
 

@@ -1,7 +1,8 @@
-// Sends a file as soon as it is chosen, and again if the connection fails. The page works without this.
+// Sends one fieldset without leaving the page: a file as soon as it is chosen, and again if the
+// connection fails. The page works without this.
 import { fileTooLarge, LIMITS, MB } from "@field-agency/core"
 
-import { showPage, showPreview } from "./page"
+import { showPage, showPreview, wordFor } from "./page"
 import { post, type Answer } from "./post"
 import { shrink } from "./shrink"
 
@@ -13,15 +14,17 @@ interface Upload {
   /** The server adds a document once for each id, so a retry after a lost answer adds no second. */
   documentId: string
   file: File
-  preview: HTMLElement
   state: "chosen" | "sending" | "retrying"
   failures: number
   timer?: number
 }
 
-const uploads = new Map<HTMLFormElement, Upload>()
+type Fieldset = HTMLFieldSetElement
+
+const uploads = new Map<Fieldset, Upload>()
 /** By document id. */
 const previews = new Map<string, HTMLElement>()
+let isSubmitting = false
 
 function oneAtATime(): <Result>(work: () => Promise<Result>) => Promise<Result> {
   let last: Promise<unknown> = Promise.resolve()
@@ -40,119 +43,169 @@ const newId = (): string =>
     (crypto.getRandomValues(new Uint8Array(1))[0]! % 16).toString(16),
   )
 
-const pickerOf = (form: HTMLFormElement) => form.querySelector<HTMLInputElement>("[type=file]")!
+const rowOf = (fieldset: Fieldset): HTMLElement => fieldset.closest("li")!
 
-/** Submitting leaves the page, which would drop a file that is on its way. */
+const fieldsIn = (part: ParentNode): HTMLInputElement[] => [
+  ...part.querySelectorAll<HTMLInputElement>("input:not([type=file])"),
+]
+
+/** Submitting leaves the page, which would drop what is on its way. */
 function updateSubmitButton(): void {
-  const submit = document.querySelector<HTMLButtonElement>(".foot form button")
-  if (submit) submit.disabled = document.querySelector("form.busy") !== null
+  const submit = document.querySelector<HTMLButtonElement>("[formaction]")
+  if (submit) submit.disabled = document.querySelector("fieldset:disabled") !== null
 }
 
-function showStatus(
-  form: HTMLFormElement,
-  state: "busy" | "ready" | "failed",
-  words: string,
-): void {
-  const status = form.querySelector("[role=status]")!
-  status.textContent = words
+/** A row does one thing at a time, since the answer replaces all of it. */
+function showStatus(fieldset: Fieldset, state: "busy" | "ready" | "failed", text: string): void {
+  const status = fieldset.querySelector("[role=status]")!
+  status.textContent = text
   status.classList.toggle("danger", state === "failed")
-  form.classList.toggle("busy", state === "busy")
-  form.classList.toggle("chosen", state !== "busy" && uploads.has(form))
-  pickerOf(form).disabled = state === "busy"
+  fieldset.classList.toggle("chosen", state !== "busy" && uploads.has(fieldset))
+  for (const one of rowOf(fieldset).querySelectorAll("fieldset")) one.disabled = state === "busy"
   updateSubmitButton()
 }
 
-/** Sending this file again cannot help, so the form asks for another. */
-function refuseFile(form: HTMLFormElement, words: string): void {
-  uploads.delete(form)
-  pickerOf(form).value = ""
-  showStatus(form, "failed", words)
+function dropUpload(fieldset: Fieldset): void {
+  clearTimeout(uploads.get(fieldset)?.timer)
+  uploads.delete(fieldset)
 }
 
-function retryLater(form: HTMLFormElement, upload: Upload): void {
+/** What the agent does last in a row overrules a file that is still waiting there. */
+function dropOthersInRow(fieldset: Fieldset): void {
+  for (const other of rowOf(fieldset).querySelectorAll("fieldset")) {
+    if (other === fieldset) continue
+    dropUpload(other)
+    showStatus(other, "ready", "")
+  }
+}
+
+/** Sending this file again cannot help, so the fieldset asks for another. */
+function refuseFile(fieldset: Fieldset, text: string): void {
+  dropUpload(fieldset)
+  showStatus(fieldset, "failed", text)
+}
+
+function retryLater(fieldset: Fieldset, upload: Upload): void {
   const seconds = upload.file.size <= RETRY_BYTES && RETRY_SECONDS[upload.failures++]
-  if (!seconds)
-    return showStatus(form, "failed", "It was not sent. Check your connection, then tap Upload.")
+  if (!seconds) return showStatus(fieldset, "failed", wordFor("notUploaded"))
   upload.state = "retrying"
-  upload.timer = setTimeout(() => navigator.onLine && send(form), seconds * 1000)
-  showStatus(
-    form,
-    "failed",
-    "It was not sent. Keep this page open and it will try again, or tap Upload.",
-  )
+  upload.timer = setTimeout(() => navigator.onLine && send(fieldset), seconds * 1000)
+  showStatus(fieldset, "failed", wordFor("willRetry"))
 }
 
-function finish(form: HTMLFormElement, upload: Upload, { status, page }: Answer): void {
+/** Not a proxy's page, nor the server's for an outage. */
+const isOurPage = ({ status, page }: Answer): boolean =>
+  status < 500 && !!page?.querySelector("main")
+
+function replaceRow(row: HTMLElement, page: Document): void {
+  delete row.dataset.inUse
+  showPage(page, previews)
+  updateSubmitButton()
+  // The focus went with the old row, which would send a screen reader back to the top.
+  if (document.activeElement === document.body)
+    document.getElementById(row.id)?.focus({ preventScroll: true })
+}
+
+function finishUpload(fieldset: Fieldset, upload: Upload, answer: Answer): void {
+  const { status, page } = answer
   upload.state = "chosen"
   const refusal = page?.querySelector("[role=alert]")?.textContent
   if (status === 413 || status === 415)
-    return refuseFile(form, refusal ?? "The server does not take a file of this size or type.")
-  if (refusal) return showStatus(form, "failed", refusal)
-  if (status >= 500 || !page?.querySelector("main")) return retryLater(form, upload)
-  uploads.delete(form)
-  delete form.dataset.inUse
-  previews.set(upload.documentId, upload.preview)
-  showPage(page, previews)
-  updateSubmitButton()
+    return refuseFile(fieldset, refusal ?? wordFor("fileRefused"))
+  if (refusal) return showStatus(fieldset, "failed", refusal)
+  if (!isOurPage(answer)) return retryLater(fieldset, upload)
+  dropUpload(fieldset)
+  const row = rowOf(fieldset)
+  const figure = row.querySelector("figure")!
+  figure.querySelector(".unsent")?.classList.remove("unsent")
+  previews.set(upload.documentId, figure)
+  replaceRow(row, page!)
 }
 
-function send(form: HTMLFormElement): void {
-  const upload = uploads.get(form)
-  if (!upload || upload.state === "sending") return
-  clearTimeout(upload.timer)
-  upload.state = "sending"
-  showStatus(form, "busy", "Sending…")
-  void sendQueue(async () => {
-    // The picker is disabled by now, so its own file is left out. The server needs the file last.
-    const data = new FormData(form)
+function send(fieldset: Fieldset): void {
+  const upload = uploads.get(fieldset)
+  if (fieldset.disabled || !fieldsIn(fieldset).every((field) => field.reportValidity())) return
+  const data = new FormData()
+  for (const { name, value } of fieldsIn(fieldset)) data.append(name, value)
+  data.append("pressed", "1")
+  if (upload) {
+    clearTimeout(upload.timer)
+    upload.state = "sending"
     data.append("documentId", upload.documentId)
     data.append("file", upload.file)
-    const answer = await post(form.action, data, (sent) =>
-      showStatus(form, "busy", `Sending… ${sent}%`),
-    )
-    finish(form, upload, answer)
+  }
+  dropOthersInRow(fieldset)
+  showStatus(fieldset, "busy", wordFor("sending"))
+  void sendQueue(async () => {
+    const answer = await post(fieldset.form!.action, data, (percent) => {
+      const text = wordFor("sendingPercent").replace("{percent}", String(percent))
+      if (upload) showStatus(fieldset, "busy", text)
+    })
+    if (upload) finishUpload(fieldset, upload, answer)
+    else if (isOurPage(answer)) replaceRow(rowOf(fieldset), answer.page!)
+    else showStatus(fieldset, "failed", wordFor("notSaved"))
   })
 }
 
-async function choose(form: HTMLFormElement, chosen: File): Promise<void> {
-  clearTimeout(uploads.get(form)?.timer)
-  uploads.delete(form)
-  form.querySelector(".pick span")!.textContent = chosen.name
-  showStatus(form, "busy", "Preparing…")
-  form.scrollIntoView({ block: "nearest" })
+async function choose(fieldset: Fieldset, chosen: File): Promise<void> {
+  dropUpload(fieldset)
+  dropOthersInRow(fieldset)
+  fieldset.querySelector(".pick span")!.textContent = chosen.name
+  showStatus(fieldset, "busy", wordFor("preparing"))
+  fieldset.querySelector("[role=status]")!.scrollIntoView({ block: "nearest" })
   const file = await shrinkQueue(() => shrink(chosen))
-  const preview = showPreview(form, file)
+  showPreview(rowOf(fieldset), file, !!fieldset.querySelector("[name=intent][value=append]"))
   if (file.size > (file.type.startsWith("video/") ? LIMITS.videoBytes : LIMITS.documentBytes))
-    return refuseFile(form, fileTooLarge().message)
-  uploads.set(form, { documentId: newId(), file, preview, state: "chosen", failures: 0 })
-  showStatus(form, "ready", "")
-  if (form.reportValidity()) send(form)
+    return refuseFile(fieldset, fileTooLarge().message)
+  uploads.set(fieldset, { documentId: newId(), file, state: "chosen", failures: 0 })
+  showStatus(fieldset, "ready", "")
+  send(fieldset)
 }
 
-function onUploadForm(type: string, handle: (form: HTMLFormElement, event: Event) => void): void {
+function onFieldset<Type extends keyof WindowEventMap>(
+  type: Type,
+  handle: (fieldset: Fieldset, target: HTMLInputElement, event: WindowEventMap[Type]) => void,
+): void {
   addEventListener(type, (event) => {
-    const form = (event.target as Element).closest<HTMLFormElement>("form[enctype]")
-    if (form) handle(form, event)
+    const target = event.target as HTMLInputElement
+    const fieldset = target.closest("fieldset")
+    if (fieldset) handle(fieldset, target, event)
   })
 }
 
 document.documentElement.className = "scripted"
-for (const type of ["click", "focusin", "change"])
-  onUploadForm(type, (form) => (form.dataset.inUse = ""))
-onUploadForm("change", (form, { target }) => {
-  const chosen = (target as HTMLInputElement).files?.[0]
-  const upload = uploads.get(form)
-  if (chosen) void choose(form, chosen)
+for (const type of ["click", "focusin", "input"])
+  addEventListener(type, ({ target }) => {
+    const row = (target as Element).closest("fieldset, summary")?.closest("li")
+    if (row) row.dataset.inUse = ""
+  })
+onFieldset("change", (fieldset, field) => {
+  const chosen = field.files?.[0]
+  const upload = uploads.get(fieldset)
+  if (chosen) {
+    // Left in the picker, it would be sent again at full size with the form.
+    field.value = ""
+    void choose(fieldset, chosen)
+  }
   // With another date or name it is another document, even if the first did arrive.
   else if (upload && upload.state !== "sending") upload.documentId = newId()
 })
-onUploadForm("submit", (form, event) => {
+onFieldset("click", (fieldset, target, event) => {
+  if (!target.matches("button")) return
   event.preventDefault()
-  send(form)
+  send(fieldset)
 })
+onFieldset("keydown", (fieldset, target, event) => {
+  if (event.key !== "Enter" || event.isComposing || !fieldsIn(fieldset).includes(target)) return
+  event.preventDefault()
+  if (uploads.has(fieldset) || !fieldset.querySelector(".pick")) send(fieldset)
+})
+addEventListener("submit", ({ target }) => (isSubmitting = (target as Element).id === "entries"))
 addEventListener("online", () => {
-  for (const [form, { state }] of uploads) if (state === "retrying") send(form)
+  for (const [fieldset, { state }] of uploads) if (state === "retrying") send(fieldset)
 })
 addEventListener("beforeunload", (event) => {
-  if (uploads.size) event.preventDefault()
+  const hasTyping = fieldsIn(document).some(({ value, defaultValue }) => value !== defaultValue)
+  if (uploads.size || (hasTyping && !isSubmitting)) event.preventDefault()
+  isSubmitting = false
 })

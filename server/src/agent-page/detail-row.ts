@@ -1,0 +1,124 @@
+import { LIMITS, type AgentStatus, type AnswerState, type OwnProfile } from "@field-agency/core"
+
+import { dayIn, formatDay, type RequestContext } from "#platform"
+import { html, type Content, type Html } from "../platform/http/html"
+import {
+  button,
+  corner,
+  emptyState,
+  entryRow,
+  fieldset,
+  fingerprint,
+  hiddenField,
+  PROGRESS,
+  reviewState,
+  rowId,
+  withdrawal,
+  type Unsaved,
+} from "./entry-row"
+import { words } from "./words"
+
+type Detail = OwnProfile["details"][number]
+
+/** Keeps a value from the browser's autofill and from its spelling service. */
+const UNREMEMBERED = html`autocomplete="off" autocorrect="off" spellcheck="false"`
+
+const shownValue = ({ type, value }: AnswerState): string =>
+  type === "date" ? formatDay(value) : value
+
+/** It starts empty, since any field that is filled in is saved. */
+function answerField(detail: Detail, typed: Unsaved | undefined): Html {
+  const { kind, label, hint, type } = detail
+  const isPrivate = detail.private
+  return fieldset(kind, "answer", label, [
+    html`<div class="inline field">
+      <input
+        name="value"
+        required
+        aria-label="${label}"
+        ${hint && html`aria-describedby="${rowId("detail", kind)}-hint"`}
+        ${typed && html`aria-invalid="true"`}
+        ${
+          type === "date"
+            ? html`type="date" min="1900-01-01" max="2199-12-31"`
+            : html`maxlength="${LIMITS.answerLength}" dir="auto" enterkeyhint="done"`
+        }
+        ${isPrivate ? UNREMEMBERED : html`value="${typed?.value}"`}
+      />${button(words.entry.save)}
+    </div>`,
+    isPrivate &&
+      html`<small>${typed?.value.trim() ? words.detail.typeAgain : words.detail.private}</small>`,
+    PROGRESS,
+  ])
+}
+
+function answerControls(detail: Detail, unsaved: Unsaved[]): Content {
+  const { label, answer, inForce } = detail
+  const field = answerField(
+    detail,
+    unsaved.find(({ intent }) => intent === "answer"),
+  )
+  if (!answer) return field
+  const change = [field, answer.withdrawable && withdrawal(answer)]
+  return [
+    html`<p class="value" dir="auto">${shownValue(answer)}</p>`,
+    inForce &&
+      inForce.id !== answer.id &&
+      html`<small>${words.detail.stillCounts(shownValue(inForce))}</small>`,
+    answer.review === "sent_back"
+      ? change
+      : corner(words.entry.change, words.entry.changeNamed(label), unsaved.length > 0, change),
+  ]
+}
+
+const wordingOf = (text: string): Html => html`<p class="wording" dir="auto">${text}</p>`
+
+function agreementControls({ kind, label, wording, answer }: Detail, unsaved: Unsaved[]): Content {
+  const offer = (prompt: string): Html =>
+    html`<details class="offer" ${unsaved.length > 0 && "open"}>
+      <summary class="button">${prompt}</summary>
+      ${fieldset(kind, "agree", label, [
+        wordingOf(wording),
+        button(words.detail.agree),
+        PROGRESS,
+        hiddenField("value", fingerprint(wording)),
+      ])}
+    </details>`
+  const withdraw = answer?.withdrawable && withdrawal(answer)
+  if (!answer || answer.review === "sent_back") return [offer(words.detail.readAndAccept), withdraw]
+  return [
+    corner(words.detail.read, words.detail.readNamed(label), false, [
+      wordingOf(answer.value),
+      withdraw,
+    ]),
+    answer.value !== wording && offer(words.detail.readNewWording),
+  ]
+}
+
+function detailState(ctx: RequestContext, status: AgentStatus, detail: Detail): Html {
+  const { type, required, answer } = detail
+  if (!answer) return emptyState(status, required)
+  if (type !== "agreement") return reviewState(status, answer.review, words.detail.saved)
+  const day = formatDay(dayIn(ctx.agency.timeZone, new Date(answer.uploadedAt)))
+  return reviewState(status, answer.review, "", [words.detail.agreed(day)])
+}
+
+export function detailRow(
+  ctx: RequestContext,
+  status: AgentStatus,
+  detail: Detail,
+  unsaved: Unsaved[],
+): Html {
+  const { type, label, hint, answer } = detail
+  return entryRow(
+    {
+      id: rowId("detail", detail.kind),
+      label,
+      hint,
+      state: detailState(ctx, status, detail),
+      reason: answer?.reason,
+      unsaved,
+    },
+    (type === "agreement" ? agreementControls : answerControls)(detail, unsaved),
+  )
+}

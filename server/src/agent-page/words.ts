@@ -1,0 +1,197 @@
+// All that the agent's page says, in whole sentences. Refusals come from the actions that it calls.
+const count = (number: number, one: string, many: string): string =>
+  `${number} ${number === 1 ? one : many}`
+
+/** The script gets these from the page, so they are plain strings. */
+const script = {
+  preparing: "Preparing…",
+  sending: "Sending…",
+  sendingPercent: "Sending… {percent}%",
+  willRetry: "It was not sent. Keep this page open and it will try again, or tap Upload.",
+  notUploaded: "It was not sent. Check your connection, then tap Upload.",
+  notSaved: "It was not saved. Check your connection, then try again.",
+  fileRefused: "The server does not take a file of this size or type.",
+}
+export type ScriptWords = typeof script
+
+export const words = {
+  script,
+
+  layout: {
+    product: "Field Agency",
+    documents: "Documents",
+    programs: "Programs",
+    back: "Back",
+    nextStep: "Next step",
+    signedInAs: (name: string) => `Signed in as ${name}`,
+    signOut: "Sign out",
+  },
+
+  errors: {
+    gone: { title: "This is not here", text: "Your manager may have changed or removed it." },
+    failed: "That did not work",
+    backHome: "Back to your page",
+    otherAgent:
+      "Someone else has signed in on this phone since this page was opened. Open your own link again.",
+    otherSite: "That form came from another site, so it was not sent.",
+    cutOff: "The form was cut off on its way. Try again.",
+    chooseFile: "Choose a photo or a file first.",
+    nameTaken: (label: string) =>
+      `You already have a document called ${label}. Give this one another name, or add it under ${label}.`,
+    tooManyAnswers: "That form has more answers than a quiz can have.",
+    brokenAttachment: "This attachment's link is broken. Tell your manager.",
+  },
+
+  signIn: {
+    signedOut: {
+      title: "You are signed out",
+      text: "To open your page, tap the link in any e-mail or message from your agency.",
+    },
+    deadLink: {
+      title: "This link no longer works",
+      text: "It was withdrawn, or part of it is missing. Ask your manager for a new one.",
+    },
+    welcome: (agency: string) => ({
+      title: "Your agent page",
+      text: `Send your documents to ${agency} and take your training here. There is nothing to install, and no password.`,
+    }),
+    continue: "Continue",
+    expired: (days: number, canMail: boolean) => ({
+      title: "This link has expired",
+      text: canMail
+        ? `A link works for ${days} days. We can send a new one to the e-mail address that your agency has for you.`
+        : `A link works for ${days} days. This server is not set up to send e-mail, so ask your manager for a new one.`,
+    }),
+    mailMe: "E-mail me a new link",
+    mailDelayed: {
+      title: "E-mail is delayed",
+      text: "Your new link will be sent when e-mail works again. Your manager can share one with you now.",
+    },
+    checkMail: (sentNow: boolean) => ({
+      title: "Check your e-mail",
+      text: `${sentNow ? "A new link is on its way." : "A new link was already sent in the last hour."} Look in your spam folder too. If nothing comes, ask your manager.`,
+    }),
+  },
+
+  status: {
+    toSend: { title: "Send your documents", text: "Add each thing below, then submit." },
+    sentBack: { title: "Something was sent back", text: "Put it right below, then submit again." },
+    ready: { title: "Ready to submit", text: "Your manager reviews it all once you submit." },
+    waiting: (agency: string) => ({
+      title: "Waiting for review",
+      text: `${agency} has your documents. Their decision will show here.`,
+    }),
+    moreNeeded: (agency: string) => ({
+      title: "Something more is needed",
+      text: `${agency} cannot approve you until you add what is marked below. You need not submit again.`,
+    }),
+    rejected: {
+      title: "Not approved",
+      text: "You can change your documents and submit them again.",
+    },
+    approved: "You are approved",
+    inOrder: "Your documents are in order.",
+    needsAttention: "Something below needs you. What you add goes straight to your manager.",
+    changeWaits: "What you changed is waiting for review. It counts once your manager accepts it.",
+    submit: "Submit for review",
+    submitAgain: "Submit again",
+    toPrograms: "Go to your programs",
+    lacksAny: "Add at least one document.",
+    lacksOne: (label: string) => `Still needed: ${label}`,
+    lacksSeveral: (number: number) => `${number} things are still needed.`,
+  },
+
+  entry: {
+    required: "Required",
+    neededNow: "Needed now",
+    optional: "Optional",
+    sentBack: "Sent back",
+    waiting: "Waiting for review",
+    accepted: "Accepted",
+    imported: "On record",
+    change: "Change",
+    changeNamed: (label: string) => `Change ${label}`,
+    save: "Save",
+    withdraw: "Withdraw",
+    withdrawNamed: (label: string) => `Withdraw ${label}`,
+  },
+
+  document: {
+    added: "Added",
+    pages: (number: number) => count(number, "page", "pages"),
+    expires: (day: string) => `expires ${day}`,
+    expired: (day: string) => `Expired on ${day}`,
+    expiring: (day: string) => `Expires on ${day}. Add the new one.`,
+    undated: "Its expiry date is needed",
+    first: "Add a document",
+    another: "Another document",
+    name: "What is it?",
+    nameExample: "National ID",
+    expiry: "Expiry date",
+    expiryIfAny: "Expiry date, if it has one",
+    expiryNamed: (label: string) => `Expiry date of ${label}`,
+    add: "Add a photo or file",
+    addNew: "Add a new photo or file",
+    startAgain: "Start again with a new one",
+    addPage: "Add a page or the back",
+    addPageNamed: (label: string) => `Add a page to ${label}`,
+    upload: "Upload",
+    photo: "Your photo",
+    photoAdvice: "Tap to enlarge. If it is blurred or cut off, tap Change and start again.",
+  },
+
+  detail: {
+    saved: "Saved",
+    private: "Private. Once it is saved, this page hides it.",
+    typeAgain: "It is private, so it was not kept. Type it again.",
+    stillCounts: (value: string) => `Until this is accepted, ${value} still counts.`,
+    agreed: (day: string) => `Agreed on ${day}`,
+    read: "Read",
+    readNamed: (label: string) => `Read ${label}`,
+    readAndAccept: "Read and accept",
+    readNewWording: "Read the new wording",
+    agree: "I agree",
+  },
+
+  programs: {
+    welcome: (agency: string) => `You are approved. Welcome to ${agency}.`,
+    toFinish: (number: number) => `${count(number, "program", "programs")} to finish`,
+    upToDate: "You are up to date",
+    none: "No programs yet",
+    noneAdvice: "When your manager assigns you training, it will show here.",
+    later: "Later programs",
+    completedOn: (day: string) => `Completed on ${day}`,
+    status: { notStarted: "Not started", inProgress: "In progress" },
+    overdue: (day: string) => `Overdue · was due ${day}`,
+    due: (day: string) => `Due ${day}`,
+    type: { induction: "Induction", training: "Training" },
+    module: (number: number) => `Module ${number}`,
+    facts: { quiz: "quiz", done: "done", locked: "locked" },
+    progress: (done: number, total: number, inOrder: boolean) =>
+      `${done} of ${total} done${inOrder ? ", taken in order" : ""}`,
+    start: "Start",
+    continue: "Continue",
+    backToList: "Back to your programs",
+    moduleDone: (title: string) => `"${title}" is done.`,
+    passed: (score: number) => `Passed with ${score}%.`,
+    completed: "You have completed this program.",
+  },
+
+  lesson: {
+    position: (number: number, total: number) => `Module ${number} of ${total}`,
+    done: "Done",
+    image: (caption: string) => (caption ? `Image: ${caption}` : "Image"),
+    attachment: { pdf: "PDF", video: "Video", document: "Document", link: "Link" },
+    quiz: "Quiz",
+    passMark: (percent: number) => `Pass mark ${percent}%. You can try more than once.`,
+    chooseOne: "Choose one.",
+    chooseAll: "Choose all that apply.",
+    notPassed: (right: number, total: number, score: number, passMark: number) =>
+      `Not passed: ${right} of ${total} right (${score}%). You need ${passMark}%. Change your answers and try again.`,
+    check: "Check my answers",
+    tryAgain: "Try again",
+    markDone: "Mark as done",
+    next: "Next module",
+    backToProgram: "Back to the program",
+  },
+}
