@@ -125,7 +125,7 @@ for (const javaScriptEnabled of [true, false]) {
       await choose(page, "National ID", await idPhoto())
       await upload()
       await added(page, "National ID")
-      await id.getByLabel("Add a page or the back").setInputFiles(await idPhoto())
+      await id.getByLabel("Add the back").setInputFiles(await idPhoto())
       await upload()
       await expect(id.getByText("Added · 2 pages")).toBeVisible()
       // Without script, the first photo took the account with it.

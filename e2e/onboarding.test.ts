@@ -44,10 +44,10 @@ test("from a row in a roster to an approved agent with an induction, playing bot
   await phone.goto((await server.mailTo(email)).link)
   await tap(phone, "Continue")
   async function upload(name) {
-    const form = phone.getByRole("form", { name })
+    const fields = phone.getByRole("group", { name, exact: true })
     const file = { name: "scan.pdf", mimeType: "application/pdf", buffer: pdfBytes() }
-    await form.locator("[type=file]").setInputFiles(file)
-    await expect(form).toBeHidden()
+    await fields.locator("[type=file]").setInputFiles(file)
+    await expect(fields).toBeHidden()
   }
   for (const name of ["National ID", "Photo of your face", "Proof of payout account"])
     await upload(name)

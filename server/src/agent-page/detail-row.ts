@@ -28,7 +28,7 @@ const shownValue = ({ type, value }: AnswerState): string =>
 
 /** It starts empty, since any field that is filled in is saved. */
 function answerField(detail: Detail, typed: Unsaved | undefined): Html {
-  const { kind, label, hint, type } = detail
+  const { kind, label, hint, type, answer } = detail
   const isPrivate = detail.private
   return fieldset(kind, "answer", label, [
     html`<div class="inline field">
@@ -37,6 +37,7 @@ function answerField(detail: Detail, typed: Unsaved | undefined): Html {
         required
         aria-label="${label}"
         ${hint && html`aria-describedby="${rowId("detail", kind)}-hint"`}
+        ${answer && type === "text" && html`placeholder="${words.detail.newValue}"`}
         ${typed && html`aria-invalid="true"`}
         ${
           type === "date"

@@ -93,7 +93,7 @@ function controls(ctx: RequestContext, slot: Slot, unsaved: Unsaved[]): Content 
       kind,
       "append",
       words.document.addPageNamed(label),
-      picker(words.document.addPage, { quiet: true }),
+      picker(words.document.addPage(document.pageCount), { quiet: true }),
     )
   const withdraw = document.withdrawable && withdrawal(document)
   if (needsReplacing(document)) return [upload("replace", words.document.addNew), addPage, withdraw]

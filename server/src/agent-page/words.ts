@@ -91,7 +91,8 @@ export const words = {
     },
     approved: "You are approved",
     inOrder: "Your documents are in order.",
-    needsAttention: "Something below needs you. What you add goes straight to your manager.",
+    needsAttention:
+      "Something below needs your attention. What you add goes straight to your manager.",
     changeWaits: "What you changed is waiting for review. It counts once your manager accepts it.",
     submit: "Submit for review",
     submitAgain: "Submit again",
@@ -133,7 +134,8 @@ export const words = {
     add: "Add a photo or file",
     addNew: "Add a new photo or file",
     startAgain: "Start again with a new one",
-    addPage: "Add a page or the back",
+    addPage: (pages: number) =>
+      pages === 1 ? "Add the back, or another page" : "Add another page",
     addPageNamed: (label: string) => `Add a page to ${label}`,
     upload: "Upload",
     photo: "Your photo",
@@ -142,6 +144,7 @@ export const words = {
 
   detail: {
     saved: "Saved",
+    newValue: "Type the new one",
     private: "Private. Once it is saved, this page hides it.",
     typeAgain: "It is private, so it was not kept. Type it again.",
     stillCounts: (value: string) => `Until this is accepted, ${value} still counts.`,

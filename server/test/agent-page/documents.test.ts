@@ -111,11 +111,11 @@ test("a document takes pages up to the limit, each once, and can be started agai
   await visitor.upload({ ...back, documentId })
   let page = await visitor.upload({ ...back, documentId })
   expect(page.text).toContain("Added · 2 pages · expires 31 January 2099")
-  expect(page.text).toContain("Add a page")
+  expect(page.text).toContain("Add another page")
 
   page = await visitor.postForm(Array(LIMITS.pagesPerDocument - 1).fill(back))
   expect(page.text).toContain(`at most ${LIMITS.pagesPerDocument} pages`)
-  expect(page.text).not.toContain("Add a page")
+  expect(page.text).not.toContain("Add another page")
   await visitor.upload({ ...front, intent: "replace" })
   expect((await agent.companion.me()).documents).toMatchObject([{ pageCount: 1 }])
 })
@@ -163,6 +163,19 @@ test("an agent who has submitted is asked for an entry or an expiry date that ca
   page = await visitor.upload({ kind: "kin", intent: "answer", value: "Amina" })
   expect(page.text).toContain("has your documents")
   expect((await manager.agents.approve({ id: agent.id })).status).toBe("active")
+})
+
+test("a form that is cut off inside a file is refused, and adds nothing", async () => {
+  const agent = await invitedAgent(await newAgency(world.url))
+  const visitor = await visitAs(agent)
+  const part = (name) => `--cut\r\nContent-Disposition: form-data; name=${name}\r\n\r\n`
+  const page = await visitor.open(`/agent/documents?as=${agent.id}`, {
+    method: "POST",
+    headers: { "content-type": "multipart/form-data; boundary=cut" },
+    body: `${part('"kind"')}id\r\n${part('"file"; filename="id.pdf"')}%PDF-1.4`,
+  })
+  expect([page.status, page.text]).toEqual([400, expect.stringContaining("cut off")])
+  expect((await agent.companion.me()).documents).toEqual([])
 })
 
 test("a rejected agent reads the reason and submits again, and all that people typed stays text", async () => {

@@ -101,9 +101,9 @@ function replaceRow(row: HTMLElement, page: Document): void {
   delete row.dataset.inUse
   showPage(page, previews)
   updateSubmitButton()
-  // The focus went with the old row, which would send a screen reader back to the top.
+  // The focus went with the old row. If a long agreement went too, so did the reader's place.
   if (document.activeElement === document.body)
-    document.getElementById(row.id)?.focus({ preventScroll: true })
+    document.getElementById(row.id)?.focus({ preventScroll: !row.querySelector(".offer[open]") })
 }
 
 function finishUpload(fieldset: Fieldset, upload: Upload, answer: Answer): void {
