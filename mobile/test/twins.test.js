@@ -8,6 +8,8 @@ import { useDialogs } from "@/hooks"
 import { Keyboard } from "@/components/keyboard/Keyboard"
 import { Markdown } from "@/components/Markdown/Markdown"
 import { ToastHost } from "@/components/ToastHost"
+import * as listedNames from "@/i18n/places/names.native"
+import * as browserNames from "@/i18n/places/names.web"
 import { Drag } from "@/screens/EditorScreen/drag/Drag"
 import { LinkPreview } from "@/screens/ToolkitScreen/LinkPreview"
 import { sharing } from "@/services/sharing"
@@ -105,4 +107,9 @@ test("a clipboard that refuses the text is a failure", async () => {
   setStringAsync.mockResolvedValueOnce(true).mockResolvedValueOnce(false)
   await sharing.copy("link")
   await expect(sharing.copy("link")).rejects.toThrow("refused")
+})
+
+test.each(["CURRENCY_NAMES", "COUNTRY_NAMES"])("a phone's %s has every code", (list) => {
+  const codesIn = (names) => Object.keys(names[list]).sort()
+  expect(codesIn(listedNames)).toEqual(codesIn(browserNames))
 })

@@ -16,3 +16,11 @@ alter table programs add group_ids uuid[] not null default '{}';
 update agents a set previous_queued_at = submitted.at, stage_since = submitted.at
 from (select agent_id, max(at) as at from history where action = 'agent.submitted' group by agent_id) submitted
 where submitted.agent_id = a.id and a.previous_status = 'documents_submitted';
+
+-- An induction that was assigned after approval has been waited for since then.
+update agents a set stage_since = owed.since
+from (
+  select s.agent_id, min(s.assigned_at) as since from assignments s join programs p on p.id = s.program_id
+  where p.type = 'induction' and p.status = 'published' and s.status <> 'completed' group by s.agent_id
+) owed
+where owed.agent_id = a.id and a.status = 'active' and owed.since > a.stage_since;

@@ -2,7 +2,14 @@ import { expect, test } from "vitest"
 
 import { person } from "./support/samples"
 import { useServer } from "./support/server"
-import { newAgency, refusal } from "./support/story"
+import {
+  assignTo,
+  batchFor,
+  newAgency,
+  publishedProgram,
+  refusal,
+  targetFor,
+} from "./support/story"
 
 const world = useServer()
 
@@ -39,4 +46,31 @@ test("adding someone with another agent's phone succeeds, and names that agent",
   const first = await manager.agents.create({ ...person("Asha"), phone: "0712 000123" })
   const second = await manager.agents.create({ ...person(), phone: "+254712000123" })
   expect([first.samePhone, second.samePhone]).toEqual([[], [{ id: first.id, name: "Asha" }]])
+})
+
+test("wherever agents are listed by name, their code or else their phone is beside it", async () => {
+  const manager = await newAgency(world.url)
+  const program = await publishedProgram(manager)
+  for (const code of ["AG-1", ""]) {
+    const agent = await manager.agents.create({ ...person("Asha Rao"), code })
+    const agentIds = [agent.id]
+    const task = await manager.tasks.create({ title: "Visit", shares: [{ agentId: agent.id }] })
+    const meeting = await manager.meetings.create({
+      title: "Briefing",
+      purpose: "briefing",
+      startAt: "2199-01-01T09:00:00Z",
+      durationMin: 30,
+      joinUrl: "https://example.com/room",
+      agentIds,
+    })
+    const shown = [
+      (await assignTo(manager, program, agent)).agentCodeOrPhone,
+      (await targetFor(manager, agent)).agentCodeOrPhone,
+      (await batchFor(manager, [[agent, 100]])).lines[0].agentCodeOrPhone,
+      task.shares[0].agentCodeOrPhone,
+      meeting.invitees[0].codeOrPhone,
+      (await manager.tasks.assignees({ agentIds })).agents[0].codeOrPhone,
+    ]
+    expect(new Set(shown)).toEqual(new Set([code || agent.phone]))
+  }
 })

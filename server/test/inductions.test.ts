@@ -46,11 +46,14 @@ test("a group cannot be deleted until nothing is limited to it", async () => {
   const manager = await newAgency(world.url)
   const { id } = await manager.groups.create({ name: "North" })
   const program = await induction(manager, "Hill roads", [{ id }])
+  const entry = await manager.checklist.create({ kind: "permit", label: "Permit", groupIds: [id] })
   const refused = await refusal(manager.groups.remove({ id }))
   expect(refused).toMatchObject({ status: 409, code: "in_use" })
-  expect(refused.detail).toContain("“Hill roads”")
+  expect(refused.detail).toContain("“Hill roads”, “Permit”")
 
   await manager.programs.update({ id: program.id, groupIds: [] })
+  expect((await refusal(manager.groups.remove({ id }))).code).toBe("in_use")
+  await manager.checklist.remove({ id: entry.id })
   await manager.groups.remove({ id })
 })
 
@@ -97,4 +100,28 @@ test("a veteran who is given an induction has waited since then, behind a recrui
   ])
   const { stages } = await manager.onboarding.stages()
   expect(stages.find(({ stage }) => stage === "approved").oldestSince).toBe(recruit.approvedAt)
+})
+
+test("a second induction restarts no wait, and one that is reopened or restored does", async () => {
+  const manager = await newAgency(world.url)
+  const first = await induction(manager, "First week")
+  const agent = await activeAgent(manager)
+  const restarts = async (change) => {
+    const since = async () => (await manager.agents.get({ id: agent.id })).stageSince
+    const before = await since()
+    world.advance({ days: 1 })
+    await change()
+    return (await since()) !== before
+  }
+  const second = await induction(manager, "New rules")
+  expect(await restarts(() => assignTo(manager, second, agent))).toBe(false)
+
+  await manager.programs.archive({ id: second.id })
+  const [{ id }] = (await manager.assignments.list({ programId: first.id })).items
+  await manager.assignments.mark({ id, moduleId: first.modules[0].id })
+  const modules = [...first.modules, { title: "More", body: "Read this too." }]
+  expect(await restarts(() => manager.programs.update({ id: first.id, modules }))).toBe(true)
+
+  await manager.programs.archive({ id: first.id })
+  expect(await restarts(() => manager.programs.restore({ id: second.id }))).toBe(true)
 })

@@ -1,4 +1,6 @@
-import { isSupportedCountry, parsePhoneNumberFromString } from "libphonenumber-js/min"
+import { getCountries, isSupportedCountry, parsePhoneNumberFromString } from "libphonenumber-js/min"
+
+export const COUNTRY_CODES: readonly string[] = getCountries()
 
 export const INVALID_PHONE =
   "Enter a valid phone number. One from abroad starts with + and its code."

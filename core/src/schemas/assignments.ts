@@ -4,6 +4,7 @@ import { LIMITS } from "../limits"
 import { AgentStatus, Audience } from "./agents"
 import {
   CalendarDay,
+  CodeOrPhone,
   Count,
   Flag,
   Id,
@@ -24,6 +25,7 @@ export const Assignment = recordSchema({
   programType: ProgramType,
   agentId: Id,
   agentName: z.string(),
+  agentCodeOrPhone: CodeOrPhone,
   dueDate: CalendarDay.nullable(),
   completedModuleIds: z.array(Id),
   moduleCount: Count,
@@ -62,7 +64,7 @@ export const AssignmentOutcome = z.object({
   alreadyAssigned: Count,
   leftOut: Count.describe("Rejected or inactive agents."),
   leftOutAgents: z
-    .array(z.object({ id: Id, name: z.string(), status: AgentStatus }))
+    .array(z.object({ id: Id, name: z.string(), codeOrPhone: CodeOrPhone, status: AgentStatus }))
     .describe("The first 50 by name."),
 })
 export type AssignmentOutcome = z.infer<typeof AssignmentOutcome>

@@ -35,6 +35,8 @@ export const Email = z
   .max(254, "Use at most 254 characters.")
   .regex(z.regexes.email, "Enter a valid e-mail address, such as name@example.com.")
 
+export const CodeOrPhone = z.string().describe("The agent's code, or else their phone.")
+
 export const IdList = z.array(Id).max(LIMITS.agentsPerAgency)
 
 /** A yes or no in a query string. */

@@ -4,6 +4,7 @@ import { LIMITS } from "../limits"
 import { Audience } from "./agents"
 import { AssignmentOutcome } from "./assignments"
 import {
+  CodeOrPhone,
   Count,
   Id,
   IdList,
@@ -37,7 +38,9 @@ export type MeetingSummary = z.infer<typeof MeetingSummary>
 
 export const Meeting = MeetingSummary.extend({
   inviteeAgentIds: z.array(Id),
-  invitees: z.array(z.object({ id: Id, name: z.string() })).describe("The first 50 by name."),
+  invitees: z
+    .array(z.object({ id: Id, name: z.string(), codeOrPhone: CodeOrPhone }))
+    .describe("The first 50 by name."),
 })
 export type Meeting = z.infer<typeof Meeting>
 

@@ -3,6 +3,7 @@ import * as z from "zod"
 import { LIMITS } from "../limits"
 import { AMOUNT_TOO_LARGE, readMoney } from "../rules/money"
 import {
+  CodeOrPhone,
   Count,
   haveDistinctIds,
   Id,
@@ -52,6 +53,7 @@ export const PayoutLine = z.object({
   id: Id,
   agentId: Id,
   agentName: z.string(),
+  agentCodeOrPhone: CodeOrPhone,
   amount: Money,
   note: z.string(),
 })

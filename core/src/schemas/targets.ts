@@ -5,6 +5,7 @@ import { readDecimal } from "../rules/money"
 import { Audience } from "./agents"
 import {
   CalendarDay,
+  CodeOrPhone,
   Count,
   Id,
   line,
@@ -77,6 +78,7 @@ export const TargetAssignment = recordSchema({
   targetVersion: Version.describe("The target's own version, to send when deleting it."),
   agentId: Id,
   agentName: z.string(),
+  agentCodeOrPhone: CodeOrPhone,
   achievedValue: z.number().nullable(),
   percent: Achievement.nullable(),
   evidenceKey: Id.nullable(),

@@ -3,6 +3,7 @@ import * as z from "zod"
 import { LIMITS } from "../limits"
 import {
   CalendarDay,
+  CodeOrPhone,
   Count,
   Flag,
   Id,
@@ -23,6 +24,7 @@ export const TaskShare = recordSchema({
   taskId: Id,
   agentId: Id.nullable().describe("Null once its agent is deleted, until it is reassigned."),
   agentName: z.string().nullable(),
+  agentCodeOrPhone: CodeOrPhone.nullable(),
   qty: Count.nullable(),
   doneQty: Count,
   status: TaskStatus,
@@ -110,7 +112,7 @@ export const AgentTaskQuery = PageQuery.extend({
 })
 
 export const Assignees = z.object({
-  agents: z.array(z.object({ id: Id, name: z.string() })),
+  agents: z.array(z.object({ id: Id, name: z.string(), codeOrPhone: CodeOrPhone })),
   leftOut: Count.describe("Rejected or inactive agents."),
 })
 export type Assignees = z.infer<typeof Assignees>

@@ -23,6 +23,7 @@ import {
 } from "#database"
 import { afterDays, type AgencyContext } from "#platform"
 import { refuseForeign, requireIds } from "#records"
+import { CODE_OR_PHONE } from "./code-or-phone"
 
 // A query that uses these conditions must name its tables by the same aliases.
 const eb = expressionsOn<{ a: "agents"; d: "agent_documents" }>()
@@ -143,13 +144,15 @@ export async function audienceWhere(
   )
 }
 
-type PickedAgent = Pick<Agent, "id" | "name" | "status">
+type PickedAgent = Pick<Agent, "id" | "name" | "status"> & { codeOrPhone: string }
 
 export async function resolveAudience(
   ctx: AgencyContext,
   audience: Audience,
 ): Promise<PickedAgent[]> {
-  const agents = AGENTS.select(["id", "name", "status"]).where(await audienceWhere(ctx, audience))
+  const agents = AGENTS.select(["id", "name", "status", CODE_OR_PHONE.as("codeOrPhone")]).where(
+    await audienceWhere(ctx, audience),
+  )
   return ctx.rows(agents.orderBy("name").orderBy("id"))
 }
 
@@ -167,6 +170,6 @@ export function assignable(picked: PickedAgent[]): {
     leftOut: leftOut.length,
     leftOutAgents: leftOut
       .slice(0, NAMED_LEFT_OUT)
-      .map(({ id, name, status }) => ({ id, name, status })),
+      .map(({ id, name, codeOrPhone, status }) => ({ id, name, codeOrPhone, status })),
   }
 }

@@ -5,6 +5,7 @@ import * as z from "zod"
 
 import { Column, fieldsOf, ListField, TextField } from "@/components"
 import { t } from "@/i18n"
+import { COUNTRY_NAMES, CURRENCY_NAMES } from "@/i18n/places/names"
 
 /** Core's rules for an agency, with an empty country read as none. */
 export const AgencyForm = NewAgency.omit({ id: true }).extend({
@@ -24,10 +25,10 @@ export function AgencyFields({ control, readOnly }: AgencyFieldsProps): ReactEle
   return (
     <Column>
       <TextField {...field("name")} preset="name" readOnly={readOnly} />
-      <ListField {...field("currency")} names={t("currencies")} readOnly={readOnly} />
+      <ListField {...field("currency")} names={CURRENCY_NAMES} readOnly={readOnly} />
       <ListField
         {...field("country")}
-        names={{ "": t("account.agency.noCountry"), ...t("countries") }}
+        names={{ "": t("account.agency.noCountry"), ...COUNTRY_NAMES }}
         readOnly={readOnly}
       />
       <TextField {...field("timeZone")} preset="exact" readOnly={readOnly} />

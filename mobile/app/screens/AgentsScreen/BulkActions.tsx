@@ -2,9 +2,10 @@ import { api, type Audience } from "@field-agency/core"
 import type { ReactElement } from "react"
 
 import { Button, Row } from "@/components"
-import { useMailWarning, useToast } from "@/hooks"
+import { useChecklist, useMailWarning, useToast } from "@/hooks"
 import { t } from "@/i18n"
 import { useAppNavigation } from "@/navigators"
+import { joinParts } from "@/utils/format"
 
 import { useAddToGroup } from "./useAddToGroup"
 import { useMailing } from "./useMailing"
@@ -31,22 +32,42 @@ export function BulkActions({ audience, count, onDone }: BulkActionsProps): Reac
     },
   })
 
+  const request = useMailing(api.documents.requestMany, {
+    title: t("agents.bulk.requestTitle", { count }),
+    message: t("agents.bulk.requestMessage"),
+    confirm: t("agents.bulk.ask"),
+    saved: ({ sent }) =>
+      joinParts([t("agents.bulk.requested", { count: sent }), sent > 0 && mailWarning], " "),
+    onDone,
+  })
+  const hasChecklist = !!useChecklist().total
+
   const shared = { fill: true, disabled: count === 0 }
   return (
-    <Row>
-      <Button
-        {...shared}
-        label={t("agents.bulk.group")}
-        spokenLabel={t("agent.groups.addTitle")}
-        onPress={() => addToGroup(audience)}
-      />
-      <Button
-        {...shared}
-        label={t("agents.bulk.assign")}
-        spokenLabel={t("agents.bulk.assignSpoken")}
-        onPress={() => navigation.navigate("AssignProgram", { audience })}
-      />
-      <Button {...shared} {...invite.button({ body: audience })} />
-    </Row>
+    <>
+      <Row>
+        <Button
+          {...shared}
+          label={t("agents.bulk.group")}
+          spokenLabel={t("agent.groups.addTitle")}
+          onPress={() => addToGroup(audience)}
+        />
+        <Button
+          {...shared}
+          label={t("agents.bulk.assign")}
+          spokenLabel={t("agents.bulk.assignSpoken")}
+          onPress={() => navigation.navigate("AssignProgram", { audience })}
+        />
+        <Button {...shared} {...invite.button({ body: audience })} />
+      </Row>
+      {hasChecklist && (
+        <Button
+          preset="quiet"
+          disabled={count === 0}
+          {...request.button({ body: audience })}
+          label={t("agents.bulk.request")}
+        />
+      )}
+    </>
   )
 }

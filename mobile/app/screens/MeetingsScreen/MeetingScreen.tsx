@@ -63,11 +63,12 @@ export function MeetingScreen({ navigation, route }: ScreenProps<"Meeting">): Re
               </Text>
             </Section>
             <Section title={t("meetings.invitees", { count: meeting.inviteeCount })} gap="none">
-              {meeting.invitees.map(({ id, name }) => (
+              {meeting.invitees.map(({ id, name, codeOrPhone }) => (
                 <ListRow
                   key={id}
                   flush
                   title={name}
+                  subtitle={codeOrPhone}
                   onPress={() => navigation.navigate("Agent", { id })}
                 >
                   {failureOf.has(id) && <MailFailureLabel failure={failureOf.get(id)!} />}

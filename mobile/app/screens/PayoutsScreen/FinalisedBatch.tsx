@@ -45,9 +45,10 @@ export function FinalisedBatch({ batch }: { batch: PayoutBatch }): ReactElement 
             />
           </Column>
         }
-        renderItem={({ item: { agentId, agentName, amount, note } }) => (
+        renderItem={({ item: { agentId, agentName, agentCodeOrPhone, amount, note } }) => (
           <ListRow
             title={agentName}
+            subtitle={agentCodeOrPhone}
             value={bare(amount)}
             onPress={() => navigation.navigate("Agent", { id: agentId })}
           >

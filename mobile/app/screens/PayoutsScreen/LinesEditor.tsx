@@ -15,6 +15,7 @@ import type { TextInput } from "react-native"
 import {
   Banner,
   Button,
+  Caption,
   ClearButton,
   Column,
   FieldNote,
@@ -45,10 +46,11 @@ export function LinesEditor({ lines, onChange }: LinesEditorProps): ReactElement
   const amountsRef = useRef<(TextInput | null)[]>([])
   // New lines go first, beside the button that added them.
   const picking = useAssignees((agents) => {
-    const added = agents.map(({ id: agentId, name: agentName }) => ({
+    const added = agents.map(({ id: agentId, name: agentName, codeOrPhone }) => ({
       id: randomUUID(),
       agentId,
       agentName,
+      agentCodeOrPhone: codeOrPhone,
       amount: "",
       note: "",
     }))
@@ -60,7 +62,11 @@ export function LinesEditor({ lines, onChange }: LinesEditorProps): ReactElement
     [],
   )
   const wanted = foldText(q)
-  const found = q ? lines.filter(({ agentName }) => foldText(agentName).includes(wanted)) : lines
+  const found = q
+    ? lines.filter(({ agentName, agentCodeOrPhone = "" }) =>
+        foldText(`${agentName} ${agentCodeOrPhone}`).includes(wanted),
+      )
+    : lines
 
   return (
     <Section
@@ -119,9 +125,10 @@ const Line = memo(function Line({ line, at, amountsRef, setLines, onReach }: Lin
   return (
     <Column gap="none">
       <Row>
-        <Text fill numberOfLines={2}>
-          {name}
-        </Text>
+        <Column fill gap="none">
+          <Text numberOfLines={2}>{name}</Text>
+          {!!line.agentCodeOrPhone && <Caption>{line.agentCodeOrPhone}</Caption>}
+        </Column>
         <ClearButton label={t("payouts.removeLine", { name })} onPress={() => onChange(null)} />
       </Row>
       <Row>

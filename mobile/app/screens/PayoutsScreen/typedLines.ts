@@ -2,8 +2,12 @@ import { formatMoney, type PayoutBatch, type PayoutLine, readMoney } from "@fiel
 
 import { t } from "@/i18n"
 
-export interface TypedLine extends Omit<PayoutLine, "amount"> {
+export type SentLine = Omit<PayoutLine, "agentCodeOrPhone">
+
+export interface TypedLine extends Omit<SentLine, "amount"> {
   amount: string
+  /** Absent from a line that comes back from the outbox. */
+  agentCodeOrPhone?: string
 }
 
 /** A draft may hold a line with no amount yet. */
@@ -20,7 +24,7 @@ export const typedLinesOf = (batch: PayoutBatch | undefined, currency: string): 
 export function readLines(
   typed: TypedLine[],
   currency: string,
-): { lines: PayoutLine[]; unreadable?: string } {
+): { lines: SentLine[]; unreadable?: string } {
   let unreadable: string | undefined
   const lines = typed.map(({ id, agentId, agentName, amount, note }) => {
     const read = readAmount(amount, currency)

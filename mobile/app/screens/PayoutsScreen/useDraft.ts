@@ -24,9 +24,10 @@ import { namingDeleted, withRowIds, withTheirChanges } from "@/screens/TasksScre
 import { describeFailure, type Failure } from "@/services/api"
 import { bodyOf, recordIdOf } from "@/services/outbox/edits"
 
-import { readAmount, readLines, type TypedLine, typedLinesOf } from "./typedLines"
+import { readAmount, readLines, type SentLine, type TypedLine, typedLinesOf } from "./typedLines"
 
-export type Draft = Pick<PayoutBatch, "companyRef" | "amountReceived" | "period" | "lines"> & {
+export type Draft = Pick<PayoutBatch, "companyRef" | "amountReceived" | "period"> & {
+  lines: SentLine[]
   currency: string
 }
 

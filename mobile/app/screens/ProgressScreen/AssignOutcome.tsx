@@ -34,8 +34,14 @@ export function AssignOutcome({ outcome, label }: AssignOutcomeProps): ReactElem
         />
       )}
       <Column gap="none">
-        {leftOutAgents.map(({ id, name, status }) => (
-          <ListRow key={id} flush title={name} value={<AgentStatusLabel status={status} />} />
+        {leftOutAgents.map(({ id, name, codeOrPhone, status }) => (
+          <ListRow
+            key={id}
+            flush
+            title={name}
+            subtitle={codeOrPhone}
+            value={<AgentStatusLabel status={status} />}
+          />
         ))}
       </Column>
       {unnamed > 0 && <Text tone="dim">{t("progress.assign.more", { count: unnamed })}</Text>}

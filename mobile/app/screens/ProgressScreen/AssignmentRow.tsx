@@ -33,6 +33,7 @@ export function AssignmentStatusLabel({ assignment }: { assignment: Assignment }
 interface AssignmentRowProps {
   assignment: Assignment
   title: string
+  subtitle?: string
   flush?: boolean
 }
 

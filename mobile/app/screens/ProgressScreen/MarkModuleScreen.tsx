@@ -63,11 +63,12 @@ export function MarkModuleScreen({ navigation, route }: ScreenProps<"MarkModule"
         </ListControls>
       }
       empty={{ icon: "people-outline", ...t("progress.noMatch") }}
-      renderItem={({ agentId, agentName, completedModuleIds }) => {
+      renderItem={({ agentId, agentName, agentCodeOrPhone, completedModuleIds }) => {
         const done = completedModuleIds.includes(moduleId)
         return (
           <ListRow
             title={agentName}
+            subtitle={agentCodeOrPhone}
             value={done ? t("progress.mark.already") : undefined}
             disabled={done}
             selected={done || hasAgent(picked, agentId)}

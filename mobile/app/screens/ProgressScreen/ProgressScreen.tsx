@@ -46,7 +46,7 @@ function countBehind(figures: ProgressFigures, displayStatus: DisplayStatus | un
 }
 
 const renderLearner = (one: Assignment): ReactElement => (
-  <AssignmentRow assignment={one} title={one.agentName} />
+  <AssignmentRow assignment={one} title={one.agentName} subtitle={one.agentCodeOrPhone} />
 )
 
 export function ProgressScreen({ route }: ScreenProps<"ProgramProgress">): ReactElement {

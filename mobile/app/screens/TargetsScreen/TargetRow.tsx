@@ -53,6 +53,7 @@ export function TargetRow({ target, ofAgent, among }: TargetRowProps): ReactElem
     <ListRow
       flush={ofAgent}
       title={ofAgent ? target.product : target.agentName}
+      subtitle={ofAgent ? undefined : target.agentCodeOrPhone}
       value={percent === null ? undefined : formatPercent(percent)}
       onPress={() => {
         if (target.evidenceKey) void prefetchFile(target.evidenceKey, "viewer")

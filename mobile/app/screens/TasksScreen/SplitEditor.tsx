@@ -3,7 +3,18 @@ import { randomUUID } from "expo-crypto"
 import { type ReactElement, useState } from "react"
 import { View } from "react-native"
 
-import { Banner, Button, ClearButton, InputBox, Row, Section, StatusText, Text } from "@/components"
+import {
+  Banner,
+  Button,
+  Caption,
+  ClearButton,
+  Column,
+  InputBox,
+  Row,
+  Section,
+  StatusText,
+  Text,
+} from "@/components"
 import { useToast } from "@/hooks"
 import { t } from "@/i18n"
 import { AudienceSheet } from "@/screens/AgentsScreen/AudienceSheet"
@@ -26,7 +37,8 @@ export function SplitEditor({ total, shares, onChange, invalid }: SplitEditorPro
     onChange([
       ...shares.filter(({ agentId }) => !agentId),
       ...agents.map(
-        ({ id, name }) => existing.get(id) ?? { id: randomUUID(), agentId: id, name, qty: "" },
+        ({ id, ...names }) =>
+          existing.get(id) ?? { id: randomUUID(), agentId: id, ...names, qty: "" },
       ),
     ])
   })
@@ -67,9 +79,10 @@ export function SplitEditor({ total, shares, onChange, invalid }: SplitEditorPro
       )}
       {shares.slice(0, shown).map((share) => (
         <Row key={share.id}>
-          <Text fill numberOfLines={2}>
-            {share.name}
-          </Text>
+          <Column fill gap="none">
+            <Text numberOfLines={2}>{share.name}</Text>
+            {!!share.codeOrPhone && <Caption>{share.codeOrPhone}</Caption>}
+          </Column>
           <View style={$quantity}>
             <InputBox
               label={t("tasks.field.qty", { name: share.name })}

@@ -97,6 +97,7 @@ function Shares({ task: { shares, version } }: { task: Task }): ReactElement {
             key={share.id}
             flush
             title={name}
+            subtitle={share.agentCodeOrPhone ?? undefined}
             value={progressOfShare(share)}
             onPress={agentId ? () => navigation.navigate("Agent", { id: agentId }) : undefined}
             action={moreAction(t("tasks.actionsFor", { name }), () => openMenu(share, name))}

@@ -16,16 +16,18 @@ const TypedShare = z.object({
   id: z.string(),
   agentId: z.string().nullable(),
   name: z.string(),
+  codeOrPhone: z.string().nullish(),
   qty: z.string(),
 })
 export type TypedShare = z.infer<typeof TypedShare>
 
 /** A sole share is left blank, so that it follows the total. */
 export const typedSharesOf = ({ shares, totalQty }: Task): TypedShare[] =>
-  shares.map(({ id, agentId, agentName, qty }) => ({
+  shares.map(({ id, agentId, agentName, agentCodeOrPhone, qty }) => ({
     id,
     agentId,
     name: agentName ?? t("tasks.unassigned"),
+    codeOrPhone: agentCodeOrPhone,
     qty: qty && qty !== totalQty ? String(qty) : "",
   }))
 

@@ -1,4 +1,4 @@
-import { api, type Assignees, type Audience } from "@field-agency/core"
+import { api, type Assignees, type Audience, codeOrPhone } from "@field-agency/core"
 import { useRef, useState } from "react"
 
 import { useToast } from "@/hooks"
@@ -20,14 +20,14 @@ interface AssigneePicking {
 export function useAssignees(onPicked: (agents: Assignees["agents"]) => void): AssigneePicking {
   const { api: client } = useServices()
   const toast = useToast()
-  const names = useRef(new Map<string, string>()).current
+  const known = useRef(new Map<string, Assignees["agents"][number]>()).current
   const [audience, setAudience] = useState<Audience>()
   const [initialIds, setInitialIds] = useState<string[]>([])
   const [pending, setPending] = useState(false)
   const [leftOut, setLeftOut] = useState(0)
 
   const named = (ids: string[]): Assignees["agents"] =>
-    ids.map((id) => ({ id, name: names.get(id)! }))
+    ids.map((id) => ({ id, name: "", codeOrPhone: "", ...known.get(id) }))
 
   async function resolve(body: Audience): Promise<void> {
     setAudience(undefined)
@@ -42,7 +42,7 @@ export function useAssignees(onPicked: (agents: Assignees["agents"]) => void): A
       return void toast(describeFailure(result.failure), { failed: true, action })
     }
     const { agents } = result.data
-    for (const { id, name } of agents) names.set(id, name)
+    for (const agent of agents) known.set(agent.id, agent)
     // The server leaves out the inactive, but one who holds a share keeps it until they are unticked.
     const found = new Set(agents.map(({ id }) => id))
     const kept = body.matching?.q
@@ -61,7 +61,8 @@ export function useAssignees(onPicked: (agents: Assignees["agents"]) => void): A
       title: t("tasks.pick"),
       value: audience,
       onChange: setAudience,
-      onToggle: ({ id, name }) => names.set(id, name),
+      onToggle: ({ id, name, ...agent }) =>
+        known.set(id, { id, name, codeOrPhone: codeOrPhone(agent) }),
       onClose: () => resolve(audience),
       groupsNeedConnection: true,
     },

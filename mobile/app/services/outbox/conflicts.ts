@@ -14,7 +14,7 @@ export interface Conflict {
 }
 
 /** The parts of an item that change without anyone editing it. */
-const METADATA_FIELDS = ["id", "version", "agentName"]
+const METADATA_FIELDS = ["id", "version", "agentName", "agentCodeOrPhone"]
 
 /** A form's empty text and the server's null are the same value. */
 export const same = (a: unknown, b: unknown): boolean =>

@@ -32,5 +32,6 @@ export async function requireGroups(tx: Queries, groupIds: string[] = []): Promi
 export async function namesLimitedTo(tx: Queries, groupId: string): Promise<string[]> {
   const namesGroup = sql<boolean>`${groupId}::uuid = any(group_ids)`
   const inductions = db.selectFrom("programs").select("title as name").where(namesGroup)
-  return (await tx.rows(inductions.orderBy("title"))).map(({ name }) => name)
+  const entries = db.selectFrom("document_requirements").select("label as name").where(namesGroup)
+  return (await tx.rows(entries.unionAll(inductions).orderBy("name"))).map(({ name }) => name)
 }

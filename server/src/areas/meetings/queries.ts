@@ -1,9 +1,11 @@
 import type { MeetingQuery, MeetingSummary, Page } from "@field-agency/core"
 import { sql } from "kysely"
+import { jsonBuildObject } from "kysely/helpers/postgres"
 
-import { allOf, COUNT, db, expressionsOn, jsonArray, jsonRow, scalar, selectPage } from "#database"
+import { allOf, COUNT, db, expressionsOn, jsonArray, scalar, selectPage } from "#database"
 import type { RequestContext } from "#platform"
 import { readerOf } from "#records"
+import { CODE_OR_PHONE } from "../../shared/code-or-phone"
 
 const NAMED_INVITEES = 50
 
@@ -11,8 +13,10 @@ const eb = expressionsOn<{ m: "meetings" }>()
 const END = sql`${eb.ref("m.startAt")} + ${eb.ref("m.durationMin")} * interval '1 minute'`
 
 const INVITEES = eb.selectFrom("meeting_invitees as i").whereRef("i.meetingId", "=", "m.id")
-const NAMES = INVITEES.innerJoin("agents as a", "a.id", "i.agentId").select(
-  jsonRow("agents as a", ["id", "name"]).as("invitee"),
+const NAMES = INVITEES.innerJoin("agents as a", "a.id", "i.agentId").select(({ ref }) =>
+  jsonBuildObject({ id: ref("a.id"), name: ref("a.name"), codeOrPhone: CODE_OR_PHONE }).as(
+    "invitee",
+  ),
 )
 
 const SUMMARIES = db

@@ -2,9 +2,10 @@ import type { AgentPayout, Page, PageQuery, PayoutSummary, PeriodTotals } from "
 import { sql } from "kysely"
 import { jsonBuildObject } from "kysely/helpers/postgres"
 
-import { db, expressionsOn, jsonArray, scalar, selectPage } from "#database"
+import { db, expressionsOn, jsonArray, selectPage } from "#database"
 import type { AgencyContext } from "#platform"
 import { readerOf, requireIds } from "#records"
+import { namesOf } from "../../shared/code-or-phone"
 
 const eb = expressionsOn<{ b: "payout_batches" }>()
 const BY_PERIOD = ["b.period", "b.position"] as const
@@ -16,14 +17,16 @@ const SUMMARIES = db
 
 const LINES = eb
   .selectFrom("payout_lines as l")
+  .crossJoinLateral(({ ref }) => namesOf(ref("l.agentId")).as("agent"))
   .whereRef("l.batchId", "=", "b.id")
-  .select(({ ref, selectFrom }) =>
+  .select(({ ref }) =>
     jsonBuildObject({
       id: ref("l.id"),
       agentId: ref("l.agentId"),
       amount: ref("l.amount"),
       note: ref("l.note"),
-      agentName: scalar(selectFrom("agents").select("name").whereRef("id", "=", "l.agentId")),
+      agentName: ref("agent.agentName"),
+      agentCodeOrPhone: ref("agent.agentCodeOrPhone"),
     }).as("line"),
   )
 

@@ -23,6 +23,7 @@ import {
 import type { AgencyContext } from "#platform"
 import { readerOf, requireIds, requireRow } from "#records"
 import { inGroup } from "../../shared/agent-filters"
+import { codeOrPhoneOf } from "../../shared/code-or-phone"
 
 const eb = expressionsOn<{ s: "target_assignments"; t: "targets" }>()
 
@@ -65,6 +66,7 @@ const COLUMNS = [
   ...(["s.status", "s.submittedAt", "s.reviewNote", "s.reviewedBy", "s.reviewedAt"] as const),
   eb.cast<number | null>("s.achievedValue", "float8").as("achievedValue"),
   asPercent(ACHIEVEMENT).as("percent"),
+  codeOrPhoneOf(eb.ref("s.agentId")).as("agentCodeOrPhone"),
   "s.version",
   "t.version as targetVersion",
 ] as const

@@ -5,6 +5,7 @@ import { allOf, COUNT, db, expressionsOn, selectPage, type Condition } from "#da
 import type { RequestContext } from "#platform"
 import { requireIds, requireRow } from "#records"
 import { inGroup } from "../../shared/agent-filters"
+import { namesOf } from "../../shared/code-or-phone"
 
 const eb = expressionsOn<{ t: "tasks"; s: "task_shares" }>()
 
@@ -33,11 +34,10 @@ const SUMMARIES = TASKS.crossJoinLateral(COUNTS.as("counts"))
   .select(["t.id", "t.agencyId", ...TASK_FIELDS, "t.status", "t.version"])
   .selectAll("counts")
 
-const AGENT_NAME = db.selectFrom("agents").select("name").where("id", "=", eb.ref("s.agentId"))
-
 const SHARES = db
   .selectFrom("task_shares as s")
-  .select(["s.id", "s.agencyId", "s.taskId", "s.agentId", AGENT_NAME.as("agentName")])
+  .leftJoinLateral(namesOf(eb.ref("s.agentId")).as("agent"), (join) => join.onTrue())
+  .select(["s.id", "s.agencyId", "s.taskId", "s.agentId", "agentName", "agentCodeOrPhone"])
   .select(["s.qty", "s.doneQty", "s.status", "s.version"])
 
 const AGENT_TASKS = SHARES.innerJoin("tasks as t", "t.id", "s.taskId").select([

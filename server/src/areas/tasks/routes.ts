@@ -19,7 +19,10 @@ export function serveTasks(router: Router): void {
 
   router.serve(api.tasks.assignees, async (ctx, { body }) => {
     const { assignees, leftOut } = assignable(await resolveAudience(ctx, body))
-    return { agents: assignees.map(({ id, name }) => ({ id, name })), leftOut }
+    return {
+      agents: assignees.map(({ id, name, codeOrPhone }) => ({ id, name, codeOrPhone })),
+      leftOut,
+    }
   })
 
   router.serve(api.tasks.ofAgent, async (ctx, { params: { id }, query }) => {

@@ -36,9 +36,7 @@ import {
   AGENTS,
   agentsWhere,
   AT_STAGE,
-  hasStatus,
   isByStatusAlone,
-  OPEN_INDUCTIONS,
   STAGE,
 } from "../../../shared/agent-filters"
 import { AGENT_MAIL_FAILURE } from "../../../shared/notices/outcomes"
@@ -56,16 +54,9 @@ const invitationState = (now: string | Expression<string>) => sql<Invitation["st
 
 const MEMBERSHIPS = eb.selectFrom("group_members as m").whereRef("m.agentId", "=", "a.id")
 
-/** A veteran who is given a new induction has been waiting since then, not since their approval. */
-const STAGE_SINCE = sql<string>`greatest(${eb.ref("a.stageSince")}, case when ${hasStatus("active")}
-  then ${OPEN_INDUCTIONS.select(({ fn }) => fn.min("s.assignedAt").as("since"))} end)`
-
-const mayOweInduction = ({ status = "active", stage = "approved" }: AgentFilter): boolean =>
-  status === "active" && stage === "approved"
-
 const SUMMARIES = AGENTS.select(["id", "agencyId", ...AGENT_FIELDS, "status", "rejectReason"])
   .select([jsonArray(MEMBERSHIPS.select("m.groupId")).as("groupIds"), "createdAt", "approvedAt"])
-  .select(["approvedBy", "version", STAGE.as("stage"), STAGE_SINCE.as("stageSince"), "queuedAt"])
+  .select(["approvedBy", "version", STAGE.as("stage"), "stageSince", "queuedAt"])
 
 const INVITATION_TIMES = {
   at: isoText(eb.ref("a.inviteAt")),
@@ -93,10 +84,7 @@ export async function listAgents(
   const agents = SUMMARIES.select(invitation(ctx.now.toISOString())).where(where)
   const total =
     !isQueue && isByStatusAlone(query) && AGENT_TOTALS.select(sumOf().as("total")).where(where)
-  // For everyone else the stored time is the same, and has an index.
-  const computed = query.sort === "waiting" && mayOweInduction(query)
-  const order = computed ? ([STAGE_SINCE, "a.id"] as const) : ORDER[query.sort]
-  return selectPage(ctx, agents, query, { order, total })
+  return selectPage(ctx, agents, query, { order: ORDER[query.sort], total })
 }
 
 export async function countAgents(
@@ -127,7 +115,7 @@ const NEXT_MOVE: Record<Stage, StageSummary["move"]> = {
 export async function summariseStages(ctx: AgencyContext): Promise<StageSummary[]> {
   const noLink = sql<boolean>`${AT_STAGE.invited} and ${invitationState(ctx.now.toISOString())} not in ('queued', 'sent', 'link_only')`
   const counted = await ctx.rows(
-    AGENTS.select([STAGE.as("stage"), COUNT.as("count"), eb.fn.min(STAGE_SINCE).as("oldestSince")])
+    AGENTS.select([STAGE.as("stage"), COUNT.as("count"), eb.fn.min("stageSince").as("oldestSince")])
       .select(COUNT.filterWhere(noLink).as("withoutLink"))
       .groupBy("stage"),
   )

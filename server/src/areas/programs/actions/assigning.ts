@@ -13,9 +13,11 @@ import { notifyAll, wording } from "#notices"
 import type { RequestContext } from "#platform"
 import { lockRecord, updateRecord } from "#records"
 import { assignable, audienceWhere } from "../../../shared/agent-filters"
+import { CODE_OR_PHONE } from "../../../shared/code-or-phone"
 import { addHistory } from "../../../shared/history"
 import { readAssignment } from "../queries/assignments"
 import { lockProgram } from "../queries/programs"
+import { restartInductionWaits } from "./induction-waits"
 import { publishProgress } from "./recount"
 
 const AGENTS_ASSIGNMENTS = expressionsOn<{ a: "agents" }>()
@@ -60,7 +62,7 @@ export async function assign(
   const picked = await ctx.rows(
     db
       .selectFrom("agents as a")
-      .select(["a.id", "a.name", "a.status"])
+      .select(["a.id", "a.name", "a.status", CODE_OR_PHONE.as("codeOrPhone")])
       .select((eb) =>
         eb.exists(AGENTS_ASSIGNMENTS.where("programId", "=", programId)).as("assigned"),
       )
@@ -83,6 +85,7 @@ export async function assign(
   let ids = assignees.map(({ id }) => id)
   if (mode === "save") {
     ids = await createAssignments(ctx, program, ids, dueDate)
+    await restartInductionWaits(ctx, program, ids)
     await notifyAll(ctx, ids, wording.assigned(program, dueDate))
   }
   return {

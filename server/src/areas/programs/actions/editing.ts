@@ -19,6 +19,7 @@ import type { RequestContext } from "#platform"
 import { deleteRecord, requireIds, touch, updateRecord } from "#records"
 import { requireGroups } from "../../groups/queries"
 import type { LockedProgram } from "../queries/programs"
+import { restartInductionWaits } from "./induction-waits"
 import { previewRecount, recount, type Recount } from "./recount"
 
 const STARTED = expressionsOn<{ s: "assignments" }>()("s.status", "<>", sql.lit("assigned"))
@@ -139,6 +140,7 @@ export async function editProgram(
   await touchAttached(ctx, modules, before.modules)
   await updateRecord(ctx, "programs", id, toColumns(ctx, program, modules))
   const { reopened } = await recount(ctx, program, progress)
+  await restartInductionWaits(ctx, program, reopened)
   if (program.status === "published") await notifyAll(ctx, reopened, wording.reopened(title))
   ctx.publish({ type: "program.changed", programId: id })
 }
@@ -161,6 +163,7 @@ export async function changeProgramStatus(
     updatedAt: ctx.now,
     publishedAt: status === "published" && !program.wasPublished ? ctx.now : undefined,
   })
+  if (status === "published") await restartInductionWaits(ctx, program)
   ctx.publish({ type: "program.changed", programId: program.id })
 }
 

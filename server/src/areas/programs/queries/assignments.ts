@@ -23,6 +23,7 @@ import {
 import type { AgencyContext } from "#platform"
 import { refuseForeign, requireIds, requireRow } from "#records"
 import { inGroup } from "../../../shared/agent-filters"
+import { codeOrPhoneOf } from "../../../shared/code-or-phone"
 import { overdue, UNFINISHED } from "./figures"
 
 const eb = expressionsOn<{ s: "assignments" }>()
@@ -34,6 +35,7 @@ const ASSIGNMENTS = db
   .select(["s.agentId", "s.agentName", "s.dueDate", "p.moduleCount", "s.percent", "s.status"])
   .select(sql<string[]>`to_json(${eb.ref("s.completedModuleIds")})`.as("completedModuleIds"))
   .select(["s.assignedAt", "s.completedAt", "s.version"])
+  .select(codeOrPhoneOf(eb.ref("s.agentId")).as("agentCodeOrPhone"))
 
 export const ASSIGNMENT_TOTAL = db
   .selectFrom(TOTALS.assignments.as("s"))

@@ -1,6 +1,6 @@
 // Hermes has no Intl.DisplayNames, so the names are listed here, in the order in which they are shown.
 
-export const currencies = {
+export const CURRENCY_NAMES: Record<string, string> = {
   AFN: "Afghan Afghani",
   ALL: "Albanian Lek",
   DZD: "Algerian Dinar",
@@ -158,7 +158,7 @@ export const currencies = {
   ZWG: "Zimbabwean Gold",
 }
 
-export const countries = {
+export const COUNTRY_NAMES: Record<string, string> = {
   AF: "Afghanistan",
   AX: "Åland Islands",
   AL: "Albania",
