@@ -250,7 +250,7 @@ test("an expiring document is flagged, and its renewal comes through the queue",
   await page.goto("/app/")
   await tap(page, "Review pending approvals")
   await tap(page, "Accept 2 renewals")
-  await expect(text(page, "Renewal accepted: Asha Rao")).toBeVisible()
+  await expect(text(page, "Update accepted: Asha Rao")).toBeVisible()
   expect(await manager.dashboard.get()).toMatchObject({ pendingRenewals: 0, expiringDocuments: 0 })
 })
 

@@ -39,7 +39,7 @@ export const agent = {
   reason: "Reason",
   unmailed:
     "No e-mail goes out for now, so let them know. Their page shows your reason, and they may submit again.",
-  reviewRenewal: "Review the renewal",
+  reviewRenewal: "Review the update",
   submit: "Submit on their behalf",
   submitted: "Submitted for review",
   deactivate: {

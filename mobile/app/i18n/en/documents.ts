@@ -84,6 +84,7 @@ export const documents = {
 
 export const answers = {
   title: "Details",
+  enter: "Enter a detail",
   was: "Was {{value}}",
   agreed: "Agreed {{moment}}",
   recorded: "Recorded by {{name}}, {{moment}}",

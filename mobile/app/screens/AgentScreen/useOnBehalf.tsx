@@ -31,7 +31,7 @@ export function useOnBehalf({ agent, see }: SeenAgent): OnBehalf {
     async answer({ kind, type, label, hint, wording, private: isPrivate }) {
       const inputOf = (value: string) => ({ params: { id }, body: { kind, value, version } })
       const question = {
-        title: label,
+        title: t("answers.enter"),
         message: joinParts([hint, onBehalf], "\n\n"),
         label,
         save: (value: string) => give.run(inputOf(value)),

@@ -35,9 +35,9 @@ export function StageScreen({ navigation, route }: ScreenProps<"Stage">): ReactE
   })
   const nudge = useWrite(api.onboarding.nudge, { saved })
 
-  const open = (id: string): void =>
+  const open = (id: string, inTurn?: true): void =>
     move === "manager"
-      ? navigation.navigate("Review", { id, only: "submitted" })
+      ? navigation.navigate("Review", { id, inTurn, only: "submitted" })
       : navigation.navigate("Agent", { id })
 
   return (
@@ -47,7 +47,7 @@ export function StageScreen({ navigation, route }: ScreenProps<"Stage">): ReactE
         first &&
         move &&
         (move === "manager" ? (
-          <Button preset="primary" label={t("review.start")} onPress={() => open(first.id)} />
+          <Button preset="primary" label={t("review.start")} onPress={() => open(first.id, true)} />
         ) : (
           hasMailServer && (
             <Button
