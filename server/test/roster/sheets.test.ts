@@ -94,6 +94,11 @@ test("no file is refused for its headings: the manager says which column is whic
     expect((await refusal(preview(file, { columns }))).fields).toHaveProperty("columns")
 })
 
+test("on a sheet of details, a town is not taken for a name, nor an account for a phone", async () => {
+  const { columns } = await preview(csvFile("Code,Town,Nambari", "A1,Homa Bay,0712000001"))
+  expect(columns.map(({ use }) => use)).toEqual(["code", "unused", "unused"])
+})
+
 test("a choice takes a use from the column that only guessed it, and the heading row can move", async () => {
   const file = csvFile(
     "Name,Email,Phone,Cell",

@@ -1,4 +1,5 @@
 import fc from "fast-check"
+import { strToU8, zipSync } from "fflate"
 import { beforeAll, expect, test } from "vitest"
 import writeWorkbook from "write-excel-file/node"
 
@@ -49,6 +50,20 @@ test.each([
   ["an element that is not closed", ["<row><c>"]],
 ])("a workbook with %s is refused as damaged", async (_, rows) => {
   expect((await refusal(preview([HEADING_ROW, ...rows]))).detail).toMatch(/damaged/)
+})
+
+test("parts are found wherever, and in whatever case, another program puts them", () => {
+  const link = (type, target) => `<R><Relationship Id="a" Type="x/${type}" Target="${target}"/></R>`
+  const parts = {
+    "_rels\\.rels": link("officeDocument", "/book2.xml"),
+    "_rels\\book2.xml.rels": link("worksheet", "sheet.xml"),
+    "book2.xml": '<workbook><sheet name="Old" state="hidden" id="a"/></workbook>',
+    "Sheet.xml": '<s><row><c r="c2"><v>7</v><ext><v>9</v></ext></c></row></s>',
+  }
+  const entries = Object.entries(parts).map(([name, xml]) => [name, strToU8(xml)])
+  expect(readWorkbook(zipSync(Object.fromEntries(entries)))).toMatchObject([
+    { name: "Old", hidden: true, rows: [{ number: 2, cells: new Map([[2, "7"]]) }] },
+  ])
 })
 
 test("every cell that another library writes is read back in its place", async () => {

@@ -1,6 +1,7 @@
 import { CalendarDay, type DateOrder } from "@field-agency/core"
 
 import { latinDigits } from "./cells"
+import { numberFormat } from "./number-formats"
 
 /** The day that a cell names under each order, where it names one. */
 export type DateReadings = Record<DateOrder, string | undefined>
@@ -22,6 +23,8 @@ const either = (day: string | undefined): DateReadings => ({ day_first: day, mon
 /** Reads 2024-03-05, 5/3/24, 05.03.2024, 5th March 2024 and Mar 5, 2024, with or without a time. */
 export function readDate(cell: string): DateReadings {
   const text = latinDigits(cell.slice(0, 60)).toLowerCase().replace(WEEKDAY, "").replace(TIME, "")
+  // A date that lost its format shows as the number of its day.
+  if (/^[1-5]\d{4}$/.test(text)) return either(numberFormat(0, "d/m/y")(text))
   const parts =
     text.match(/^((?:19|20)\d\d)(\d\d)(\d\d)$/)?.slice(1) ??
     text.replace(/(?<=\d)(st|nd|rd|th)( of)?\b/, "").match(/\d+|\p{L}+/gu)
@@ -41,6 +44,16 @@ export function readDate(cell: string): DateReadings {
 
 export const isAmbiguous = ({ day_first, month_first }: DateReadings): boolean =>
   !!day_first && !!month_first && day_first !== month_first
+
+/**
+ * A spreadsheet that expects the other order turns 01/02/2024 into the wrong date, and leaves
+ * 25/02/2024 as text. Such a column has text dates beside real ones, none of them past the 12th.
+ */
+export function looksSwapped(cells: string[]): boolean {
+  const days = cells.flatMap((cell) => cell.match(/^\d{4}-\d\d-(\d\d)/)?.[1] ?? [])
+  const isText = (cell: string) => /^\d\d?[/.-]\d\d?[/.-]\d/.test(cell)
+  return days.length > 1 && days.every((day) => day <= "12") && cells.some(isText)
+}
 
 /** The order that a column's own dates prove, as 25/03/2024 does. None if they prove both. */
 export function provenOrder(column: DateReadings[]): DateOrder | undefined {

@@ -101,10 +101,13 @@ function describeSheet(table: PlacedTable, guide: ColumnGuide): SheetSummary {
   const { sheet, used, headingRow, rows, columns } = table
   const masked = new Set(columns.filter(guide.isPrivate).map(({ at }) => at))
   const topRows = sheet.rows.slice(0, TOP_ROWS).map(({ number, cells }) => {
-    const texts = [...cells].slice(0, 5).map(([at, text]) => {
-      if (number > headingRow && masked.has(at)) return maskAnswer("")
-      return clip(text).replace(/\p{Nd}/gu, "•")
-    })
+    const texts = [...cells]
+      .sort(([one], [other]) => one - other)
+      .slice(0, 5)
+      .map(([at, text]) => {
+        if (number > headingRow && masked.has(at)) return maskAnswer("")
+        return clip(text).replace(/\p{Nd}/gu, "•")
+      })
     return { row: number, text: texts.join(", ") }
   })
   return { name: sheet.name, used, hidden: !!sheet.hidden, headingRow, rows: rows.length, topRows }

@@ -35,6 +35,8 @@ const unescape = (text: string): string =>
 /** `rPh` holds a pronunciation guide, which is no part of the cell. */
 const isCellText = (path: string[]): boolean => path.at(-1) === "t" && path.at(-2) !== "rPh"
 
+const isCellValue = (path: string[]): boolean => path.at(-1) === "v" && path.at(-2) === "c"
+
 const columnOf = (letters: string): number =>
   [...letters].reduce((column, letter) => column * 26 + letter.charCodeAt(0) - 64, 0) - 1
 
@@ -115,7 +117,7 @@ function readSheet(xml: string, shared: Shared): Row[] {
       }
       if (name !== "c") return
       const { r: address = "", t = "n", s = 0 } = attributes()
-      const [, letters, digits] = address.match(/^([A-Z]{1,3})(\d{1,7})$/) ?? []
+      const [, letters, digits] = address.toUpperCase().match(/^([A-Z]{1,3})(\d{1,7})$/) ?? []
       number = digits ? Number(digits) : number
       column = letters ? columnOf(letters) : column + 1
       type = t
@@ -123,7 +125,7 @@ function readSheet(xml: string, shared: Shared): Row[] {
       value = ""
     },
     text(text, path) {
-      if (type === "inlineStr" ? isCellText(path) : path.at(-1) === "v") value += text
+      if (type === "inlineStr" ? isCellText(path) : isCellValue(path)) value += text
     },
     close(name) {
       const text = name === "c" && cellText(type, style, value, shared)
@@ -138,20 +140,31 @@ function readSheet(xml: string, shared: Shared): Row[] {
   return rows
 }
 
+function mainPartIn(packageLinks?: Uint8Array): string {
+  const links = packageLinks ? elementsNamed("Relationship", strFromU8(packageLinks)) : []
+  return links.find(({ Type }) => Type?.endsWith("/officeDocument"))?.Target ?? "xl/workbook.xml"
+}
+
+/** Some programs write a part's name with backslashes, or in another case than its links do. */
+const partName = (folder: string, name: string): string =>
+  posix.resolve(folder, name.replaceAll("\\", "/")).toLowerCase()
+
 /** An .xlsx file's sheets, in order. A damaged one throws a plain error. Check its unpacked size first. */
 export function readWorkbook(bytes: Uint8Array): Sheet[] {
-  const parts = unzipSync(bytes, { filter: ({ name }) => /\.(xml|rels)$/.test(name) })
+  const entries = unzipSync(bytes, { filter: ({ name }) => /\.(xml|rels)$/i.test(name) })
+  const parts = new Map(Object.entries(entries).map(([name, part]) => [partName("/", name), part]))
+  const main = partName("/", mainPartIn(parts.get("/_rels/.rels")))
   // Each part is read once, so that a thousand sheets cannot all name one large part.
   function takePart(target = ""): string {
-    const path = posix.resolve("/xl", target).slice(1)
-    const part = parts[path]
+    const path = partName(posix.dirname(main), target)
+    const part = parts.get(path)
     if (!part) throw new Error(`The workbook has no ${path}.`)
-    delete parts[path]
+    parts.delete(path)
     return strFromU8(part)
   }
-  const relations = elementsNamed("Relationship", takePart("_rels/workbook.xml.rels"))
+  const relations = elementsNamed("Relationship", takePart(`_rels/${posix.basename(main)}.rels`))
   const ofType = (type: string) => relations.filter(({ Type }) => Type?.endsWith(`/${type}`))
-  const workbook = takePart("workbook.xml")
+  const workbook = takePart(main)
   const from1904 = isTrue(elementsNamed("workbookPr", workbook)[0]?.date1904)
   const shared = {
     strings: ofType("sharedStrings").flatMap(({ Target }) => readSharedStrings(takePart(Target))),

@@ -48,7 +48,7 @@ export const wouldExpose = ({ heading }: Column, detail: Detail): boolean =>
   detail.type === "text" && !detail.private && namesAccount(heading)
 
 function holdsDates(column: Column): boolean {
-  // Eight digits in a row may as well be an account.
+  // Digits alone may as well be an account or an amount.
   const isSpeltAsDate = (value: string) => /\D/.test(value) || mentionsDate(column.heading)
   const isDate = (value: string) => Object.values(readDate(value)).some(Boolean)
   return shareOf(column, (value) => isSpeltAsDate(value) && isDate(value)) > 0.6
@@ -131,6 +131,8 @@ export function detailsOf(
     }
     const detail = byUse.get(found.use) ?? found
     if (detail.isNew && !added.includes(detail)) added.push(detail)
+    if (wouldExpose(column, detail))
+      column.note = "This is not private, so whoever holds an agent's link can read it."
     filled.add(place)
     details.set(column, detail)
   }

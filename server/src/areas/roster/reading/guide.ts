@@ -59,7 +59,10 @@ function settleName(picks: Picks): void {
   if (rank === 1) picks.set(first ? "lastName" : "firstName", name)
 }
 
-/** For the fields that no known heading gives. */
+/**
+ * For the fields that no known heading gives. A name or a phone is taken only to complete a roster,
+ * since on a sheet of codes and details a town would pass for one and an account for the other.
+ */
 function byValues(picks: Picks, columns: Column[], country: string | null): void {
   function pick(use: string, test: (column: Column) => boolean): void {
     if (picks.has(use)) return
@@ -69,13 +72,16 @@ function byValues(picks: Picks, columns: Column[], country: string | null): void
     if (found) picks.set(use, found)
   }
   pick("email", (column) => shareOf(column, (value) => /\S@\S+\./.test(value)) > 0.5)
+  const certain = new Set(picks.keys())
   pick("phone", (column) => shareOf(column, (value) => phoneIn(value, country).value) > 0.7)
-  if (picks.has("firstName")) return
-  pick("name", ({ heading }) => mentionsName(heading))
   const isFullName = (value: string) =>
     /^[\p{L}\p{M}.,'’-]+( [\p{L}\p{M}.,'’-]+){1,5}$/u.test(value)
   const varies = ({ values }: Column) => new Set(values).size > values.length / 2
-  pick("name", (column) => shareOf(column, isFullName) > 0.5 && varies(column))
+  const inParts = picks.has("firstName")
+  pick("name", ({ heading }) => !inParts && mentionsName(heading))
+  pick("name", (column) => !inParts && shareOf(column, isFullName) > 0.5 && varies(column))
+  if (picks.has("email") && picks.has("phone") && (inParts || picks.has("name"))) return
+  for (const use of picks.keys()) if (!certain.has(use)) picks.delete(use)
 }
 
 export function rosterGuide({ country, checklist }: RosterSetting): ColumnGuide {

@@ -32,7 +32,7 @@ export interface Roster extends Pick<RosterReport, "missing" | "statuses" | "ski
 }
 
 const NOT_WORKING =
-  /^(no|n|false|0|invited|documents submitted|pending|applied)$|\b(inactive|in-active|not|left|resign|terminat|exit|reject|suspend|dismiss|abscond|former|drop|retire|deceased|deactivat|fired|quit|churn|dormant|closed|ex\b)/
+  /^(no|n|false|0|invited|documents submitted|pending|applied)$|\b(inactive|in-active|not\b|left|resign|terminat|exit|reject|suspend|dismiss|abscond|former|drop|retire|deceased|deactivat|fired|quit|churn|dormant|closed|ex\b)/
 const MOST_STATUSES = 100
 
 const STRAY: Issue = {

@@ -9,7 +9,7 @@ import {
 } from "@field-agency/core"
 
 import { isPlaceholder, plainText } from "../../../shared/sheets/cells"
-import { isAmbiguous, provenOrder, readDate } from "../../../shared/sheets/dates"
+import { isAmbiguous, looksSwapped, provenOrder, readDate } from "../../../shared/sheets/dates"
 import {
   columnsByHeading,
   type PlacedColumn,
@@ -49,6 +49,9 @@ const OVERFLOW: Issue = {
   detail: "Put quotes around a value that holds the separator.",
 }
 
+const SWAPPED =
+  "Some of these are dates and some are text. The spreadsheet may have swapped the day and the month of those that are dates, so check them."
+
 /** Each date column's order: the one that its own dates prove, or else the one that was given. */
 export function settleDateOrders(
   tables: PlacedTable[],
@@ -64,6 +67,7 @@ export function settleDateOrders(
       const proven = provenOrder(dates[at]!) ?? onAllSheets
       orderOf.set(column, proven ?? given)
       column.asksDateOrder = !proven && dates[at]!.some(isAmbiguous)
+      if (looksSwapped(column.values)) column.note = SWAPPED
     }
   }
   return orderOf
