@@ -52,7 +52,7 @@ export function Answers(section: SectionProps): ReactElement | null {
       >
         <AnswerValue answer={answer} among={answers} shown={shown} />
         {masked && <Caption>{t("answers.masked")}</Caption>}
-        <ReviewFlags submission={answer} />
+        <ReviewFlags submission={answer} withReviewer />
       </ListRow>
     )
   }

@@ -63,7 +63,7 @@ export function Documents({ toApprove, ...section }: DocumentsProps): ReactEleme
           onPress={() => open(document)}
           action={menu}
         >
-          <ReviewFlags submission={document} />
+          <ReviewFlags submission={document} withReviewer />
           {undated && <StatusLabel icon="warning-outline" label={t("documents.undated")} />}
         </ListRow>
         {toApprove.includes(document) && <DocumentPages flush {...{ document, shown }} />}

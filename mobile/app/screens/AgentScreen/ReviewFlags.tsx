@@ -1,7 +1,7 @@
 import type { Submission } from "@field-agency/core"
 import type { ReactElement } from "react"
 
-import { StatusLabel } from "@/components"
+import { Caption, StatusLabel } from "@/components"
 import { t } from "@/i18n"
 import type { IconName } from "@/theme"
 import { formatDay, joinParts } from "@/utils/format"
@@ -13,18 +13,23 @@ const ICONS: Record<Submission["review"], IconName> = {
   imported: "download-outline",
 }
 
-/** Where a document or an answer stands: its verdict, who gave it and when, and any expiry. */
-export function ReviewFlags({ submission }: { submission: Submission }): ReactElement {
+interface ReviewFlagsProps {
+  submission: Submission
+  /** Adds who gave the verdict, and when. */
+  withReviewer?: boolean
+}
+
+/** Where a document or an answer stands: its verdict, and its expiry if it has one. */
+export function ReviewFlags({ submission, withReviewer }: ReviewFlagsProps): ReactElement {
   const { review, reason, reviewedBy, reviewedAt, withdrawnAt } = submission
-  const verdict = joinParts([
-    reason ? t("documents.sentBackFor", { reason }) : t(`documents.review.${review}`),
-    reviewedBy?.name,
-    reviewedAt && formatDay(reviewedAt),
-  ])
+  const verdict = reason ? t("documents.sentBackFor", { reason }) : t(`documents.review.${review}`)
+  const reviewer =
+    withReviewer && joinParts([reviewedBy?.name, reviewedAt && formatDay(reviewedAt)])
   const { expiry, expiresOn } = submission.type === "file" ? submission : {}
   return (
     <>
       <StatusLabel icon={ICONS[review]} label={verdict} />
+      {!!reviewer && <Caption>{reviewer}</Caption>}
       {!!withdrawnAt && (
         <StatusLabel icon="close-circle-outline" label={t("documents.withdrawn")} />
       )}

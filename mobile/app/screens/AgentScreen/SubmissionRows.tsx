@@ -35,6 +35,9 @@ export function SubmissionRows<One extends Submission>(
   const { seen, checklist, decisions, versions, entries, renderRow, onAdd } = props
   const [showEarlier, setShowEarlier] = useState(false)
   const earlier = versions.filter(({ replacedAt }) => replacedAt).reverse()
+  // Otherwise a row would jump to the end when it is changed.
+  const placeOf = (one: One): number => entries.findIndex((entry) => isSameKind(entry, one))
+  const inChecklistOrder = current(versions).sort((one, other) => placeOf(one) - placeOf(other))
   const editable = seen.agent.status !== "inactive"
   const rowOf = (one: One): ReactElement => <Fragment key={one.id}>{renderRow(one)}</Fragment>
 
@@ -60,7 +63,7 @@ export function SubmissionRows<One extends Submission>(
   return (
     <>
       <Column gap="none">
-        {current(versions).map(rowOf)}
+        {inChecklistOrder.map(rowOf)}
         {absentFrom(versions, entries).map(absentRowOf)}
         {showEarlier && earlier.map(rowOf)}
       </Column>

@@ -6,11 +6,14 @@ import { usePrefetch, useRead } from "@/hooks"
 import { current } from "@/screens/AgentScreen/submissions"
 import { OPEN_AT_ONCE } from "@/screens/AgentScreen/useShown"
 
-/** The current versions, with those not yet reviewed first. An agreement needs no checking. */
+/** A private answer, such as a bank account, needs the closest look, and an agreement the least. */
+const ease = (one: Submission): number =>
+  one.type === "agreement" ? 2 : one.type === "text" && one.private ? 0 : 1
+
+/** The current versions, with those not yet reviewed first. */
 export function inReviewOrder<One extends Submission>(versions: One[]): One[] {
-  const rank = ({ review, type }: One): number =>
-    (review === "pending" ? 0 : 2) + (type === "agreement" ? 1 : 0)
-  return current(versions).sort((one, other) => rank(one) - rank(other))
+  const rank = ({ review }: One): number => (review === "pending" ? 0 : 1)
+  return current(versions).sort((one, other) => rank(one) - rank(other) || ease(one) - ease(other))
 }
 
 /**
