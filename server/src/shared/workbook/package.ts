@@ -51,9 +51,21 @@ const lettersOf = (column: number): string =>
     ? lettersOf(Math.floor((column - 1) / 26)) + String.fromCharCode(65 + ((column - 1) % 26))
     : ""
 
+export interface SheetExtent {
+  name: string
+  columns: number
+  rows: number
+}
+
 /** Each heading gets a filter. */
-export const sheetEnd = (columns: number, rows: number): string =>
+export const sheetEnd = ({ columns, rows }: SheetExtent): string =>
   `</sheetData><autoFilter ref="A1:${lettersOf(columns)}${rows}"/></worksheet>`
+
+/** Excel names the range of each filter, and relies on that name to sort it. */
+function filterName({ name, columns, rows }: SheetExtent, at: number): string {
+  const range = `'${name.replaceAll("'", "''")}'!$A$1:$${lettersOf(columns)}$${rows}`
+  return `<definedName name="_xlnm._FilterDatabase" localSheetId="${at}" hidden="1">${xmlText(range)}</definedName>`
+}
 
 const relationships = (links: [type: string, target: string][]): string =>
   `<Relationships xmlns="${SCHEMAS}/package/2006/relationships">${links
@@ -64,8 +76,8 @@ const relationships = (links: [type: string, target: string][]): string =>
     .join("")}</Relationships>`
 
 /** By path, every part but the sheets, which are `xl/worksheets/sheet1.xml` and so on. */
-export function packageParts(sheetNames: string[]): Record<string, string> {
-  const links: [type: string, target: string][] = sheetNames.map((_, at) => [
+export function packageParts(extents: SheetExtent[]): Record<string, string> {
+  const links: [type: string, target: string][] = extents.map((_, at) => [
     "worksheet",
     `worksheets/sheet${at + 1}.xml`,
   ])
@@ -73,8 +85,8 @@ export function packageParts(sheetNames: string[]): Record<string, string> {
   const types = [["sheet.main", "workbook.xml"], ...links].map(
     ([type, target]) => `<Override PartName="/xl/${target}" ContentType="${TYPES}.${type}+xml"/>`,
   )
-  const sheets = sheetNames.map(
-    (name, at) => `<sheet name="${xmlText(name)}" sheetId="${at + 1}" r:id="rId${at + 1}"/>`,
+  const sheets = extents.map(
+    ({ name }, at) => `<sheet name="${xmlText(name)}" sheetId="${at + 1}" r:id="rId${at + 1}"/>`,
   )
   return {
     "[Content_Types].xml": `${DECLARATION}<Types xmlns="${SCHEMAS}/package/2006/content-types">
@@ -82,7 +94,8 @@ export function packageParts(sheetNames: string[]): Record<string, string> {
 <Default Extension="xml" ContentType="application/xml"/>${types.join("")}</Types>`,
     "_rels/.rels": DECLARATION + relationships([["officeDocument", "xl/workbook.xml"]]),
     "xl/workbook.xml": `${DECLARATION}<workbook xmlns="${MAIN}" xmlns:r="${RELATIONS}">
-<bookViews><workbookView/></bookViews><sheets>${sheets.join("")}</sheets></workbook>`,
+<bookViews><workbookView/></bookViews><sheets>${sheets.join("")}</sheets>
+<definedNames>${extents.map(filterName).join("")}</definedNames></workbook>`,
     "xl/_rels/workbook.xml.rels": DECLARATION + relationships(links),
     "xl/styles.xml": DECLARATION + STYLES,
   }

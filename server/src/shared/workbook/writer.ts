@@ -5,7 +5,16 @@ import { constants, crc32, deflateRaw, deflateRawSync } from "node:zlib"
 import { DAY_MS } from "@field-agency/core"
 import { Zip, type ZipInputFile } from "fflate"
 
-import { COLUMN_STYLE, HEADING_STYLE, packageParts, sheetEnd, sheetStart, xmlText } from "./package"
+import { memoize } from "../../platform/system/memoize"
+import {
+  COLUMN_STYLE,
+  HEADING_STYLE,
+  packageParts,
+  sheetEnd,
+  sheetStart,
+  xmlText,
+  type SheetExtent,
+} from "./package"
 
 export interface SheetColumn<Row> {
   heading: string
@@ -66,11 +75,8 @@ function cell(value: string | number | null, format?: keyof typeof COLUMN_STYLE)
 
 const EXCEL_ROWS = 1_048_576
 
-interface Page {
-  name: string
+interface Page extends SheetExtent {
   part: Part
-  width: number
-  rows: number
 }
 
 export class WorkbookWriter {
@@ -92,10 +98,15 @@ export class WorkbookWriter {
     let pages = 1
     const add = async (rows: Row[]): Promise<void> => {
       const fitting = rows.slice(0, this.rowsInSheet - page.rows)
+      // Most values of a column repeat, and escaping them is most of the work.
+      const cells = columns.map(({ value, format }) => {
+        const cellFor = memoize((content: ReturnType<typeof value>) => cell(content, format))
+        return (row: Row) => cellFor(value(row))
+      })
       let xml = ""
       for (const row of fitting) {
         xml += `<row r="${++page.rows}">`
-        for (const { value, format } of columns) xml += cell(value(row), format)
+        for (const cellOf of cells) xml += cellOf(row)
         xml += "</row>"
       }
       await page.part.append(xml)
@@ -107,8 +118,8 @@ export class WorkbookWriter {
   }
 
   async finish(): Promise<Buffer<ArrayBuffer>> {
-    for (const { part, width, rows } of this.pages) await part.end(sheetEnd(width, rows))
-    const parts = packageParts(this.pages.map(({ name }) => name))
+    for (const page of this.pages) await page.part.end(sheetEnd(page))
+    const parts = packageParts(this.pages)
     for (const [path, xml] of Object.entries(parts)) await this.addPart(path).end(xml)
     this.zip.end()
     return Buffer.concat(this.pieces)
@@ -122,7 +133,7 @@ export class WorkbookWriter {
 
   private async addPage<Row>(name: string, columns: SheetColumn<Row>[]): Promise<Page> {
     const part = this.addPart(`xl/worksheets/sheet${this.pages.length + 1}.xml`)
-    const page = { name, part, width: columns.length, rows: 1 }
+    const page = { name, part, columns: columns.length, rows: 1 }
     this.pages.push(page)
     const headings = columns.map(({ heading }) => textCell(heading, ` s="${HEADING_STYLE}"`))
     const layout = columns.map(({ width, format }) => ({

@@ -55,12 +55,16 @@ export async function readAuditedAgents(
 ): Promise<AuditedAgent[]> {
   const byId = <Row extends { id: string }>(rows: Row[]) =>
     new Map(rows.map((row) => [row.id, row]))
-  const profiles = byId(await ctx.rows(PROFILES.where("id", "=", anyId(ids))))
-  const standings = byId(await readReadiness(ctx, ids, await readChecklist(ctx), privacy))
-  const programs = await readProgramResults(
-    ctx,
-    ids.map((id) => ({ id })),
-  )
+  const checklist = await readChecklist(ctx)
+  // Sent together, so that the database never waits for the server between them.
+  const [profiles, standings, programs] = await Promise.all([
+    ctx.rows(PROFILES.where("id", "=", anyId(ids))).then(byId),
+    readReadiness(ctx, ids, checklist, privacy).then(byId),
+    readProgramResults(
+      ctx,
+      ids.map((id) => ({ id })),
+    ),
+  ])
   return ids.flatMap((id, at) => {
     const [profile, standing] = [profiles.get(id), standings.get(id)]
     return profile && standing ? [{ ...profile, ...standing, programs: programs[at]! }] : []

@@ -72,7 +72,7 @@ export async function readProgramResults(
   agents: { id: string }[],
 ): Promise<ProgramResult[][]> {
   const picked = db.selectFrom(unnest("picked", agents, { id: "uuid" }))
-  const assignments = await ctx.rows(
+  const readingAssignments = ctx.rows(
     picked
       .crossJoinLateral(({ ref }) =>
         db
@@ -87,7 +87,7 @@ export async function readProgramResults(
       .select("picked.ordinality")
       .selectAll("s"),
   )
-  const completions = await ctx.rows(
+  const readingCompletions = ctx.rows(
     picked
       .crossJoinLateral(({ ref }) =>
         EARLIER_COMPLETIONS.where("c.agentId", "=", ref("picked.id")).offset(ZERO).as("c"),
@@ -96,10 +96,13 @@ export async function readProgramResults(
       .selectAll("c")
       .orderBy("c.id"),
   )
-  // Read last, so that it has the program of an assignment that was made meanwhile.
-  const programs = new Map(
-    (await ctx.rows(PROGRAMS)).map((program, place) => [program.id, { ...program, place }]),
-  )
+  // Programs are read last, so that none is missed that was assigned meanwhile.
+  const [assignments, completions, byTitle] = await Promise.all([
+    readingAssignments,
+    readingCompletions,
+    ctx.rows(PROGRAMS),
+  ])
+  const programs = new Map(byTitle.map((program, place) => [program.id, { ...program, place }]))
 
   const placeOf = ({ programId }: { programId: string }): number =>
     programs.get(programId)?.place ?? 0
