@@ -1,15 +1,12 @@
-import { DateOrder, type SheetColumn, UNUSED } from "@field-agency/core"
+import { type SheetColumn, UNUSED } from "@field-agency/core"
 import type { ReactElement } from "react"
 
 import { useDialogs } from "@/hooks/useDialogs"
 import { t } from "@/i18n"
 
-import { Chips } from "../Chips"
-import { Field } from "../fields/Field"
 import { Icon } from "../Icon"
 import { ListRow } from "../ListRow"
 import { Section } from "../Section"
-import { optionsOf } from "../Segments"
 import { StatusLabel } from "../StatusLabel"
 import { Caption } from "../Text"
 import type { LayoutProps } from "./types"
@@ -35,40 +32,27 @@ export function ColumnList({ layout, choices, onChange }: LayoutProps): ReactEle
     })
 
   return (
-    <>
-      {layout.columns.some(({ asksDateOrder }) => asksDateOrder) && (
-        <Field label={t("sheet.dateOrder")}>
-          <Chips
-            wrap
-            label={t("sheet.dateOrder")}
-            options={optionsOf(DateOrder.options, (order) => t(`sheet.dates.${order}`))}
-            value={choices.dateOrder}
-            onChange={(dateOrder) => onChange({ dateOrder })}
-          />
-        </Field>
-      )}
-      <Section title={t("sheet.columns")} gap="none">
-        {layout.columns.map((column) => {
-          const use = chosen.get(column.heading) ?? column.use
-          return (
-            <ListRow
-              key={column.heading}
-              flush
-              title={column.heading}
-              subtitle={samplesOf(column)}
-              value={<Icon name="chevron-down" size={16} tone="dim" />}
-              onPress={() => pickUse(column, use)}
-            >
-              <StatusLabel
-                icon={use === UNUSED ? "remove-circle-outline" : "arrow-forward"}
-                tone={use === UNUSED ? "dim" : "text"}
-                label={labels.get(use) ?? use}
-              />
-              {!!column.note && <Caption tone="secondary">{column.note}</Caption>}
-            </ListRow>
-          )
-        })}
-      </Section>
-    </>
+    <Section title={t("sheet.columns")} gap="none">
+      {layout.columns.map((column) => {
+        const use = chosen.get(column.heading) ?? column.use
+        return (
+          <ListRow
+            key={column.heading}
+            flush
+            title={column.heading}
+            subtitle={samplesOf(column)}
+            value={<Icon name="chevron-down" size={16} tone="dim" />}
+            onPress={() => pickUse(column, use)}
+          >
+            <StatusLabel
+              icon={use === UNUSED ? "remove-circle-outline" : "arrow-forward"}
+              tone={use === UNUSED ? "dim" : "text"}
+              label={labels.get(use) ?? use}
+            />
+            {!!column.note && <Caption tone="secondary">{column.note}</Caption>}
+          </ListRow>
+        )
+      })}
+    </Section>
   )
 }

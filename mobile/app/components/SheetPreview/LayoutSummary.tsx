@@ -6,7 +6,6 @@ import { t } from "@/i18n"
 import { Icon } from "../Icon"
 import { ListRow } from "../ListRow"
 import { Caption } from "../Text"
-import type { LayoutProps } from "./types"
 import { listNames } from "./words"
 
 const unusedIn = ({ columns }: SheetLayout): string[] =>
@@ -15,15 +14,16 @@ const unusedIn = ({ columns }: SheetLayout): string[] =>
 /** Says what of the file is not read, so that nothing goes missing in silence. */
 export function LayoutSummary({
   layout,
-  choices,
   onPress,
-}: Omit<LayoutProps, "onChange"> & { onPress(): void }): ReactElement {
+}: {
+  layout: SheetLayout
+  onPress(): void
+}): ReactElement {
   const { columns, sheets } = layout
   const unused = unusedIn(layout)
   const used = columns.filter(({ use }) => use !== UNUSED).length
   const count = used + unused.length
   const read = sheets.filter((sheet) => sheet.used).length
-  const asksDateOrder = !choices.dateOrder && columns.some((column) => column.asksDateOrder)
   return (
     <ListRow
       flush
@@ -37,7 +37,6 @@ export function LayoutSummary({
       {unused.length > 0 && (
         <Caption numberOfLines={3}>{t("sheet.notUsed", { headings: listNames(unused) })}</Caption>
       )}
-      {asksDateOrder && <Caption tone="danger">{t("sheet.dateOrderNeeded")}</Caption>}
     </ListRow>
   )
 }

@@ -98,7 +98,9 @@ export function ReportList<Item>(props: ReportListProps<Item>): ReactElement {
     if (line.kind === "cause")
       return (
         <Row accessible align="baseline" style={$cause}>
-          <Subheading fill>{title}</Subheading>
+          <Subheading preset="strong" fill>
+            {title}
+          </Subheading>
           <Text tone="dim">{formatCount(count)}</Text>
         </Row>
       )
@@ -127,7 +129,7 @@ export function ReportList<Item>(props: ReportListProps<Item>): ReactElement {
           <ListControls>
             {children}
             <ViewChips views={views} value={view?.name} onChange={setPicked} />
-            {lines.length > 0 && view?.intro}
+            {view?.intro}
           </ListControls>
         }
         ListEmptyComponent={<EmptyState icon="checkmark-done-outline" title={view?.empty ?? ""} />}

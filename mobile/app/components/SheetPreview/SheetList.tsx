@@ -1,12 +1,11 @@
 import type { SheetSummary } from "@field-agency/core"
-import type { ReactElement, ReactNode } from "react"
+import type { ReactElement } from "react"
 
 import { useDialogs } from "@/hooks/useDialogs"
 import { t } from "@/i18n"
 import { joinParts } from "@/utils/format"
 
 import { Icon } from "../Icon"
-import { Column } from "../Layout"
 import { ListRow } from "../ListRow"
 import { Section } from "../Section"
 import type { LayoutProps } from "./types"
@@ -14,9 +13,8 @@ import type { LayoutProps } from "./types"
 const describeHeadings = (row: number): string =>
   row ? t("sheet.headingsIn", { row }) : t("sheet.noHeadings")
 
-/** Which sheets are read, and where their headings are. `children` follow a list of several. */
-export function SheetList(props: LayoutProps & { children?: ReactNode }): ReactElement | null {
-  const { layout, choices, onChange, children } = props
+/** Which sheets are read, and where their headings are. */
+export function SheetList({ layout, choices, onChange }: LayoutProps): ReactElement | null {
   const dialogs = useDialogs()
   const read = choices.sheets ?? layout.sheets.filter(({ used }) => used).map(({ name }) => name)
 
@@ -44,34 +42,31 @@ export function SheetList(props: LayoutProps & { children?: ReactNode }): ReactE
     )
 
   return (
-    <Section title={t("sheet.sheets")} gap="sm">
-      <Column gap="none">
-        {layout.sheets.map((sheet) => {
-          const { name } = sheet
-          const ticked = read.includes(name)
-          const sheets = ticked ? read.filter((other) => other !== name) : [...read, name]
-          return (
-            <ListRow
-              key={name}
-              flush
-              title={name}
-              subtitle={joinParts([
-                t("sheet.rows", { count: sheet.rows }),
-                sheet.hidden && t("sheet.hidden"),
-                ticked && describeHeadings(sheet.headingRow),
-              ])}
-              selected={ticked}
-              onPress={() => onChange({ sheets })}
-              action={{
-                icon: "create-outline",
-                label: t("sheet.headingRowOf", { name }),
-                onPress: () => pickHeadingRow(sheet),
-              }}
-            />
-          )
-        })}
-      </Column>
-      {children}
+    <Section title={t("sheet.sheets")} gap="none">
+      {layout.sheets.map((sheet) => {
+        const { name } = sheet
+        const ticked = read.includes(name)
+        const sheets = ticked ? read.filter((other) => other !== name) : [...read, name]
+        return (
+          <ListRow
+            key={name}
+            flush
+            title={name}
+            subtitle={joinParts([
+              t("sheet.rows", { count: sheet.rows }),
+              sheet.hidden && t("sheet.hidden"),
+              ticked && describeHeadings(sheet.headingRow),
+            ])}
+            selected={ticked}
+            onPress={() => onChange({ sheets })}
+            action={{
+              icon: "create-outline",
+              label: t("sheet.headingRowOf", { name }),
+              onPress: () => pickHeadingRow(sheet),
+            }}
+          />
+        )
+      })}
     </Section>
   )
 }

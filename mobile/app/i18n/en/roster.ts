@@ -20,7 +20,7 @@ export const roster = {
   leaveOutHint: "Rows with a ticked status are not imported.",
   leaveOutNobody: "Nobody is left out",
   noStatus: "No status",
-  counted: "{{name}} {{count, number}}",
+  counted: "{{name}} ({{count, number}})",
   newGroups: "New groups: {{names}}",
   knownGroups: "Groups that gain members: {{names}}",
   newDetails: "New in the checklist, as optional: {{names}}",
@@ -36,6 +36,7 @@ export const roster = {
   },
   none: {
     agents: "Nobody new in this file",
+    skipped: "No row is skipped",
     errors: "Every row can be read",
   },
   skipped: {

@@ -1,6 +1,6 @@
 import type { ReactElement } from "react"
 
-import { Banner, Button, Screen, SwitchEntry } from "@/components"
+import { Banner, Button, Screen } from "@/components"
 import { ColumnList, ImportFailure, listNames, SheetList } from "@/components/SheetPreview"
 import { t } from "@/i18n"
 
@@ -15,7 +15,7 @@ export function ColumnsStep(props: ReportProps & { onDone(): void }): ReactEleme
   const missing = report.uses.filter(({ value }) => report.missing.includes(value))
   return (
     <Screen
-      title={t("sheet.columns")}
+      title={t("sheet.layout")}
       onBack={onDone}
       footer={
         <>
@@ -35,13 +35,7 @@ export function ColumnsStep(props: ReportProps & { onDone(): void }): ReactEleme
           message={t("roster.missingHint")}
         />
       )}
-      <SheetList {...layout}>
-        <SwitchEntry
-          label={t("roster.sheetGroups")}
-          value={!!choices.sheetGroups}
-          onChange={(sheetGroups) => change({ sheetGroups })}
-        />
-      </SheetList>
+      <SheetList {...layout} />
       <ColumnList {...layout} />
       <KeepDetails roster={roster} report={report} />
     </Screen>

@@ -2,7 +2,7 @@ import type { RosterReport } from "@field-agency/core"
 import type { ReactElement } from "react"
 
 import { Caption, Column, SwitchEntry } from "@/components"
-import { LayoutSummary, listNames } from "@/components/SheetPreview"
+import { DateOrderChoice, LayoutSummary, listNames } from "@/components/SheetPreview"
 import { t } from "@/i18n"
 
 import { KeepDetails } from "./KeepDetails"
@@ -36,16 +36,20 @@ export function Consequences({ report }: { report: RosterReport }): ReactElement
 export function RosterChoices(props: ReportProps & { onColumns(): void }): ReactElement {
   const { roster, report, onColumns } = props
   const { choices, change } = roster
-  const hasHidden = report.skipped.some(({ cause }) => cause === "hidden")
-  const switchFor = (name: "working" | "update" | "hiddenRows") => ({
+  const hasSheets = report.sheets.filter(({ used }) => used).length > 1
+  const switchFor = (name: "working" | "update" | "sheetGroups") => ({
     value: !!choices[name],
     onChange: (value: boolean) => change({ [name]: value }),
     disabled: roster.committing,
   })
   return (
     <Column gap="xs">
-      <LayoutSummary layout={report} choices={choices} onPress={onColumns} />
+      <LayoutSummary layout={report} onPress={onColumns} />
       <KeepDetails roster={roster} report={report} />
+      <DateOrderChoice layout={report} choices={choices} onChange={change} />
+      {(hasSheets || choices.sheetGroups) && (
+        <SwitchEntry label={t("roster.sheetGroups")} {...switchFor("sheetGroups")} />
+      )}
       {(report.agents.length > 0 || choices.working) && (
         <SwitchEntry
           label={t("roster.working")}
@@ -58,13 +62,6 @@ export function RosterChoices(props: ReportProps & { onColumns(): void }): React
           label={t("roster.updateOffer", { count: report.updates.length })}
           hint={t("roster.updateHint")}
           {...switchFor("update")}
-        />
-      )}
-      {(hasHidden || choices.hiddenRows) && (
-        <SwitchEntry
-          label={t("sheet.hiddenRows")}
-          hint={t("sheet.hiddenRowsHint")}
-          {...switchFor("hiddenRows")}
         />
       )}
       <StatusChoice roster={roster} report={report} />

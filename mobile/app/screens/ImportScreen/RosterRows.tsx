@@ -1,7 +1,7 @@
 import type { RosterReport, RosterUpdate } from "@field-agency/core"
 import { type ReactElement, type ReactNode, useMemo } from "react"
 
-import { Button, Caption, ListRow } from "@/components"
+import { Button, Caption, ListRow, SwitchEntry } from "@/components"
 import { describePlace, ReportList } from "@/components/SheetPreview"
 import { t } from "@/i18n"
 import { joinParts } from "@/utils/format"
@@ -31,7 +31,7 @@ function renderItem(item: RosterReport["agents"][number] | RosterUpdate): ReactE
 /** The roster's rows, under what is given to stand above them. */
 export function RosterRows(props: ReportProps & { children: ReactNode }): ReactElement {
   const { roster, report, children } = props
-  const { done, problems } = roster
+  const { done, problems, choices } = roster
   const words = t("roster.view")
   const skipped = useMemo(() => {
     const titles: Record<string, string> = t("roster.skipped")
@@ -51,6 +51,15 @@ export function RosterRows(props: ReportProps & { children: ReactNode }): ReactE
       onPress={problems.save}
     />
   )
+  const hasHidden = choices.hiddenRows || report.skipped.some(({ cause }) => cause === "hidden")
+  const hiddenRows = hasHidden && !done && (
+    <SwitchEntry
+      label={t("sheet.hiddenRows")}
+      hint={t("sheet.hiddenRowsHint")}
+      value={!!choices.hiddenRows}
+      onChange={(value) => roster.change({ hiddenRows: value })}
+    />
+  )
 
   return (
     <ReportList<Parameters<typeof renderItem>[0]>
@@ -67,14 +76,14 @@ export function RosterRows(props: ReportProps & { children: ReactNode }): ReactE
         },
         {
           name: "updates",
-          label: done && roster.choices.update ? words.updated : words.updates,
+          label: done && choices.update ? words.updated : words.updates,
           items: report.updates,
         },
         {
           name: "errors",
           label: words.errors,
           empty: t("roster.none.errors"),
-          intro: download,
+          intro: report.errors.length > 0 && download,
           remarks: report.errors,
           tone: "danger",
         },
@@ -84,7 +93,13 @@ export function RosterRows(props: ReportProps & { children: ReactNode }): ReactE
           intro: <Caption>{t("roster.warningsHint")}</Caption>,
           remarks: report.warnings,
         },
-        { name: "skipped", label: words.skipped, remarks: skipped },
+        {
+          name: "skipped",
+          label: words.skipped,
+          empty: hiddenRows ? t("roster.none.skipped") : undefined,
+          intro: hiddenRows,
+          remarks: skipped,
+        },
       ]}
     >
       {children}
