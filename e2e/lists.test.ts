@@ -102,3 +102,24 @@ test("a list opened from Home leads back to Home", async ({ page, manager }) => 
   await page.goBack()
   await expect(page.getByRole("heading", { name: "North Team" })).toBeVisible()
 })
+
+test("namesakes are told apart, filtered by group, and a shared phone gives a warning", async ({
+  page,
+  manager,
+}) => {
+  const coded = await manager.agents.create({ ...person("Asha Rao"), code: "AG-014" })
+  const { phone } = await manager.agents.create(person("Asha Rao"))
+  const { id } = await manager.groups.create({ name: "North", agentIds: [coded.id] })
+  await openAs(page, manager, "agents")
+  const uncoded = button(page, `Asha Rao ${phone} Invited`)
+  await expect(uncoded).toBeVisible()
+  await tap(page, "North", "radio")
+  await expect(uncoded).toBeHidden()
+  await expect(button(page, "Asha Rao AG-014 Invited")).toBeVisible()
+  await manager.groups.remove({ id })
+  await expect(uncoded).toBeVisible()
+
+  await tap(page, "Add agent")
+  await page.getByRole("textbox", { name: "Phone" }).fill(phone)
+  await expect(text(page, "Asha Rao has this phone too")).toBeVisible()
+})

@@ -51,7 +51,7 @@ export const agent = {
       lastDay: "Last day",
     },
     usualReasons: "Usual reasons",
-    reasons: ["Resigned", "On a break", "Stopped working", "Let go"],
+    reasons: ["Resigned", "On a break", "Let go"],
     done: "{{name}} deactivated",
   },
   lastDay: "Last day: {{day}}",

@@ -19,15 +19,7 @@ export const agents = {
     inviteTitle_other: "Invite {{count, number}} agents?",
     inviteMessage:
       "Each gets an e-mail with a new link to their page. Only those who are still Invited are asked for documents. Earlier links keep working.",
-    request: "Ask for missing documents",
     ask: "Ask",
-    requestTitle_one: "Ask 1 agent for what is missing?",
-    requestTitle_other: "Ask {{count, number}} agents for what is missing?",
-    requestMessage:
-      "Each gets an e-mail that lists what they lack, with their link. Those who lack nothing get none.",
-    requested_zero: "There was nobody to ask.",
-    requested_one: "1 agent asked.",
-    requested_other: "{{count, number}} agents asked.",
   },
   edit: "Edit agent",
   phoneHint: "As dialled in {{country}}, or with + and a country code.",

@@ -1,14 +1,16 @@
-import { type AgentDetail, api, CalendarDay, Rejection } from "@field-agency/core"
+import { type AgentDetail, api, CalendarDay, codeOrPhone, Rejection } from "@field-agency/core"
 import type { ReactElement } from "react"
 import { useWatch } from "react-hook-form"
 
 import {
+  Caption,
   Chips,
   Column,
   DateField,
   fieldsOf,
   FormScreen,
   LoadingScreen,
+  Row,
   Subheading,
   Text,
   TextField,
@@ -16,6 +18,7 @@ import {
 import { useMe, useRead, useSchemaForm, useWrite } from "@/hooks"
 import { t } from "@/i18n"
 import { type ScreenProps, useAppNavigation } from "@/navigators"
+import { AgentStatusLabel } from "@/screens/AgentsScreen/AgentRow"
 
 import { Handover, useOpenWork } from "./Handover"
 
@@ -54,9 +57,14 @@ function DeactivateForm({ agent }: { agent: AgentDetail }): ReactElement {
     >
       <Column gap="xxs">
         <Subheading>{name}</Subheading>
+        <Row wrap gap="sm">
+          <AgentStatusLabel status={agent.status} />
+          <Caption>{codeOrPhone(agent)}</Caption>
+        </Row>
         <Text tone="secondary">{t("agent.deactivate.message")}</Text>
       </Column>
       <Handover agentId={id} />
+      <DateField {...field("lastDay")} />
       <Column gap="xs">
         <TextField {...field("reason")} />
         <Chips
@@ -69,7 +77,6 @@ function DeactivateForm({ agent }: { agent: AgentDetail }): ReactElement {
           }
         />
       </Column>
-      <DateField {...field("lastDay")} />
     </FormScreen>
   )
 }

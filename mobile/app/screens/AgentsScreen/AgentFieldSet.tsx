@@ -4,6 +4,7 @@ import type { ReactElement } from "react"
 import { Column, fieldsOf, TextField } from "@/components"
 import { type SchemaForm, useMe } from "@/hooks"
 import { t } from "@/i18n"
+import { COUNTRY_NAMES } from "@/i18n/places/names"
 
 import { SamePhoneNotice } from "./SamePhoneNotice"
 
@@ -27,7 +28,11 @@ export function AgentFieldSet({ form, savedPhone, onSubmit }: AgentFieldSetProps
       <TextField
         {...field("phone")}
         preset="phone"
-        hint={country ? t("agents.phoneHint", { country }) : t("agents.phoneHintAbroad")}
+        hint={
+          country
+            ? t("agents.phoneHint", { country: COUNTRY_NAMES[country] ?? country })
+            : t("agents.phoneHintAbroad")
+        }
         onSubmitEditing={() => onSubmit()}
       />
       <SamePhoneNotice control={form.control} savedPhone={savedPhone} />

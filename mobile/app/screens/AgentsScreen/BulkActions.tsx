@@ -33,11 +33,18 @@ export function BulkActions({ audience, count, onDone }: BulkActionsProps): Reac
   })
 
   const request = useMailing(api.documents.requestMany, {
-    title: t("agents.bulk.requestTitle", { count }),
-    message: t("agents.bulk.requestMessage"),
+    title: t("documents.requestMany.title", { count }),
+    message: t("documents.requestMany.message"),
     confirm: t("agents.bulk.ask"),
-    saved: ({ sent }) =>
-      joinParts([t("agents.bulk.requested", { count: sent }), sent > 0 && mailWarning], " "),
+    saved: ({ sent, skipped }) =>
+      joinParts(
+        [
+          t("documents.requestMany.done", { count: sent }),
+          skipped > 0 && t("documents.requestMany.leftOut", { count: skipped }),
+          sent > 0 && mailWarning,
+        ],
+        " ",
+      ),
     onDone,
   })
   const hasChecklist = !!useChecklist().total
@@ -65,7 +72,7 @@ export function BulkActions({ audience, count, onDone }: BulkActionsProps): Reac
           preset="quiet"
           disabled={count === 0}
           {...request.button({ body: audience })}
-          label={t("agents.bulk.request")}
+          label={t("documents.ask")}
         />
       )}
     </>

@@ -3,6 +3,7 @@ import type { ReactElement } from "react"
 import { Caption, Figure, Row, Tile, Touchable } from "@/components"
 import { t } from "@/i18n"
 import { useAppNavigation } from "@/navigators"
+import { spacing } from "@/theme"
 import { formatCount, joinParts } from "@/utils/format"
 
 import type { HomeProps } from "./types"
@@ -20,7 +21,7 @@ export function PendingCounts({ dashboard, filter: { groupId } }: HomeProps): Re
       <Touchable onPress={openQueue}>
         <Figure value={formatCount(pendingApprovals + pendingRenewals)} label={t("review.queue")} />
         {pendingRenewals > 0 && (
-          <Caption centered>
+          <Caption centered style={$underFigure}>
             {joinParts([
               t("home.renewals", { count: pendingRenewals }),
               groupId && t("home.opensAll"),
@@ -43,3 +44,5 @@ export function PendingCounts({ dashboard, filter: { groupId } }: HomeProps): Re
     </>
   )
 }
+
+const $underFigure = { marginTop: -spacing.sm, marginBottom: spacing.sm }

@@ -35,6 +35,12 @@ export function StageScreen({ navigation, route }: ScreenProps<"Stage">): ReactE
   })
   const nudge = useWrite(api.onboarding.nudge, { saved })
 
+  function advice(): string {
+    if (move === "agent" && hasMailServer === false && count > 0) return t("stuck.noMail")
+    if (withoutLink > 0) return t("stuck.giveLinks", { count: withoutLink })
+    return t(awaitsConfirmation ? "stuck.held" : `stuck.step.${stage}`)
+  }
+
   const open = (id: string, inTurn?: true): void =>
     move === "manager"
       ? navigation.navigate("Review", { id, inTurn, only: "submitted" })
@@ -62,14 +68,7 @@ export function StageScreen({ navigation, route }: ScreenProps<"Stage">): ReactE
       pages={agents}
       header={
         <Column padded>
-          <Text tone="dim">
-            {withoutLink > 0
-              ? t("stuck.giveLinks", { count: withoutLink })
-              : t(awaitsConfirmation ? "stuck.held" : `stuck.step.${stage}`)}
-          </Text>
-          {move === "agent" && hasMailServer === false && count > 0 && (
-            <Text tone="dim">{t("stuck.noMail")}</Text>
-          )}
+          <Text tone="dim">{advice()}</Text>
         </Column>
       }
       empty={{ icon: "checkmark-done-outline", title: t("stuck.nobody") }}
