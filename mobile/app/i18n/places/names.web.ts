@@ -2,6 +2,7 @@
 import { COUNTRY_CODES, CURRENCY_CODES } from "@field-agency/core"
 
 function namesOf(codes: readonly string[], type: Intl.DisplayNamesType): Record<string, string> {
+  // eslint-disable-next-line no-restricted-properties -- Hermes never runs this twin.
   const names = new Intl.DisplayNames("en", { type })
   const named = codes.map((code) => [code, names.of(code) ?? code] as const)
   return Object.fromEntries(named.sort(([, one], [, other]) => one.localeCompare(other)))

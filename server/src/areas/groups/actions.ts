@@ -12,7 +12,8 @@ import { anyId, db } from "#database"
 import type { RequestContext } from "#platform"
 import { deleteRecord, existingIds, refuseForeign, requireIds } from "#records"
 import { AGENTS, audienceWhere } from "../../shared/agent-filters"
-import { namesLimitedTo, readGroup } from "./queries"
+import { namesLimitedTo } from "../../shared/group-references"
+import { readGroup } from "./queries"
 
 async function addMembers(ctx: RequestContext, groupId: string, audience: Audience): Promise<void> {
   const agents = AGENTS.where(await audienceWhere(ctx, audience))
