@@ -113,6 +113,7 @@ async function store(tx: Queries, rows: StoredAnswer[]): Promise<void> {
 
 /** Blanks, in one agency's answers, everyone who is no longer its agent. */
 async function eraseMissing(tx: Queries, agencyId: string, rows: StoredAnswer[]): Promise<void> {
+  await store(tx, rows.filter(dropQuotedCells))
   const mentions = rows.flatMap((row) =>
     [...objectsIn(row.answer)].flatMap(([part, under]) => {
       const agent = agentNamedBy(part, under)
@@ -149,7 +150,6 @@ export async function eraseFromStoredAnswers(
     ),
   )
   const rows = await tx.rows(answers.orderBy("callerId").orderBy("key").forUpdate())
-  await store(tx, rows.filter(dropQuotedCells))
   await eraseMissing(tx, agencyId, rows)
 }
 

@@ -27,7 +27,7 @@ const HEADINGS: Record<string, RegExp[]> = {
   status: [/^(employment|work|working)?status$/, /^(active|working)$/],
 }
 
-export const wordsOf = (heading: string): string[] =>
+const wordsOf = (heading: string): string[] =>
   foldText(heading)
     .replace(
       /(?<=agent|employee|staff)(?=name|code|id|no)|(?<=phone|mobile|contact|mail)(?=number|no|address|id)/g,
