@@ -35,9 +35,10 @@ const focused = (name) =>
     { deep: false },
   )[0]
 
-/** A link names a record and not its files. Review also readies the agent who comes next. */
+/** A link names a record and not its files or private answers. Review also readies the next agent. */
 const mayFollow = (link, asked) =>
   asked.startsWith("/files/") ||
+  asked.endsWith("/answers") ||
   (link.startsWith("review") && /^\/agents\/[^/]+$/.test(asked) && !link.endsWith(asked.slice(-36)))
 
 const spinners = (node) => within(node).queryAllByLabelText("Loading").length

@@ -3,6 +3,9 @@ import { type AgentDetail, lastSettled, type Submission } from "@field-agency/co
 import { t } from "@/i18n"
 import { formatDay } from "@/utils/format"
 
+/** Each open page costs memory that a cheap phone lacks, so later ones wait for a tap. */
+export const OPEN_AT_ONCE = 5
+
 /** Every version of an agent's documents and answers. */
 export const versionsOf = ({ documents, answers }: AgentDetail): Submission[] => [
   ...documents,

@@ -3,11 +3,8 @@ import { useState } from "react"
 
 import { t } from "@/i18n"
 
-import { labelsOf, pendingOf } from "./submissions"
+import { labelsOf, OPEN_AT_ONCE, pendingOf } from "./submissions"
 import { usePrivateValues } from "./usePrivateValues"
-
-/** Each open page costs memory that a cheap phone lacks, so later ones wait for a tap. */
-export const OPEN_AT_ONCE = 5
 
 /** A document is in the first of these states that any of its pages is in. */
 const STATES = ["closed", "loading", "failed", "shown"] as const

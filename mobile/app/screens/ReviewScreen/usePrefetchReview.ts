@@ -3,8 +3,7 @@ import { useEffect } from "react"
 
 import { usePrefetchFile } from "@/components"
 import { usePrefetch, useRead } from "@/hooks"
-import { current } from "@/screens/AgentScreen/submissions"
-import { OPEN_AT_ONCE } from "@/screens/AgentScreen/useShown"
+import { current, OPEN_AT_ONCE } from "@/screens/AgentScreen/submissions"
 
 /** A private answer, such as a bank account, needs the closest look, and an agreement the least. */
 const ease = (one: Submission): number =>
