@@ -35,10 +35,14 @@ const focused = (name) =>
     { deep: false },
   )[0]
 
-/** A link names a record and not its files or private answers. Review also readies the next agent. */
+/**
+ * A link names a record and not its files or private answers. Review also claims and readies the
+ * agent who comes next.
+ */
 const mayFollow = (link, asked) =>
   asked.startsWith("/files/") ||
   asked.endsWith("/answers") ||
+  asked === "/onboarding/claims" ||
   (link.startsWith("review") && /^\/agents\/[^/]+$/.test(asked) && !link.endsWith(asked.slice(-36)))
 
 const spinners = (node) => within(node).queryAllByLabelText("Loading").length
