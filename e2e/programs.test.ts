@@ -168,7 +168,7 @@ test("a class is marked at once, and those behind are found, reminded and export
   await tap(page, /1\. Classroom/)
   await expect(page.getByRole("checkbox")).toHaveCount(2)
   await tap(page, "Select all")
-  await tap(page, "Grace Otieno", "checkbox")
+  await tap(page, /^Grace Otieno/, "checkbox")
   await tap(page, "Mark done for 1 agent")
   await expect(figure(page, "1 of 2 completed: 50%")).toBeVisible()
   await tap(page, "All groups", "radio")

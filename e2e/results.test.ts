@@ -201,7 +201,7 @@ test("Home's filters narrow its figures, and follow a tap to the list", async ({
   await tap(page, "Active: 1")
   await expect(button(page, /Asha Rao/)).toBeVisible()
   await expect(button(page, /Ben Otieno/)).toBeHidden()
-  await tap(page, "Clear filter: Coast")
+  await tap(page, "All groups", "radio")
   await expect(button(page, /Ben Otieno/)).toBeVisible()
   await tap(page, "Back")
 
