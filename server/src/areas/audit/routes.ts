@@ -2,6 +2,7 @@ import { api, Problem } from "@field-agency/core"
 import contentDisposition from "content-disposition"
 
 import type { Router } from "#platform"
+import { readChecklist } from "../agents/queries/documents"
 import { recordExport } from "./actions"
 import { readAgentIds, readAuditedAgents, readGroupName, type AuditedAgent } from "./queries/agents"
 import { aboutRows } from "./sheets/about"
@@ -20,19 +21,26 @@ export function serveAudit(router: Router): void {
   router.serveDirectly(api.audit.workbook, async ({ caller, body, reply, transact }) => {
     const { groupId, includePrivate } = body
     // The agents are fixed first, so that one who is renamed meanwhile is neither repeated nor missed.
-    const { ids, about, today } = await transact(async (ctx) => {
+    const { ids, checklist, about, today } = await transact(async (ctx) => {
       const ids = await readAgentIds(ctx, { groupId })
       const groupName = groupId && (await readGroupName(ctx, groupId))
-      return { ids, about: aboutRows(ctx, groupName, includePrivate), today: ctx.today }
+      const about = aboutRows(ctx, groupName, includePrivate)
+      return { ids, checklist: await readChecklist(ctx), about, today: ctx.today }
     })
 
     const workbook = await startWorkbook(about, caller.agency.timeZone, includePrivate)
     let agents: AuditedAgent[] = []
     for (const batch of inBatches(ids, READ_AT_ONCE)) {
       if (reply.raw.destroyed) throw new Problem("unreadable", "The download was cancelled.")
-      // One batch is written while the database finds the next.
-      const reading = transact((ctx) => readAuditedAgents(ctx, batch, { reveal: includePrivate }))
-      ;[agents] = await Promise.all([reading, workbook.add(agents)])
+      const previous = agents
+      let writing: Promise<void> | undefined
+      agents = await transact(async (ctx) => {
+        const reading = readAuditedAgents(ctx, batch, checklist, { reveal: includePrivate })
+        // The batch before is written while the database works, and only once if this is retried.
+        writing ??= workbook.add(previous)
+        const [found] = await Promise.all([reading, writing])
+        return found
+      })
     }
     await workbook.add(agents)
     const bytes = await workbook.finish()

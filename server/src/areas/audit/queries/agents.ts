@@ -1,11 +1,11 @@
-import { AGENT_FIELDS, type AgentFilter } from "@field-agency/core"
+import { AGENT_FIELDS, type AgentFilter, type Requirement } from "@field-agency/core"
 import type { InferResult } from "kysely"
 import { jsonBuildObject } from "kysely/helpers/postgres"
 
 import { anyId, db, expressionsOn, jsonArray } from "#database"
 import type { AgencyContext } from "#platform"
 import { AGENTS, agentsWhere } from "../../../shared/agent-filters"
-import { readChecklist, type Privacy } from "../../agents/queries/documents"
+import type { Privacy } from "../../agents/queries/documents"
 import { readReadiness, type Readiness } from "../../agents/queries/readiness"
 import { readProgramResults, type ProgramResult } from "./programs"
 
@@ -51,11 +51,11 @@ export async function readGroupName(ctx: AgencyContext, id: string): Promise<str
 export async function readAuditedAgents(
   ctx: AgencyContext,
   ids: string[],
+  checklist: Requirement[],
   privacy: Privacy,
 ): Promise<AuditedAgent[]> {
   const byId = <Row extends { id: string }>(rows: Row[]) =>
     new Map(rows.map((row) => [row.id, row]))
-  const checklist = await readChecklist(ctx)
   // Sent together, so that the database never waits for the server between them.
   const [profiles, standings, programs] = await Promise.all([
     ctx.rows(PROFILES.where("id", "=", anyId(ids))).then(byId),
