@@ -12,7 +12,7 @@ import { scratchDatabase } from "../support/database"
 import { startMailServer } from "../support/mail-server"
 import { runMainJob } from "../support/main-job"
 import { scratchFolder, spawnServer } from "../support/process"
-import { pdfBytes } from "../support/samples"
+import { pdfBytes, person } from "../support/samples"
 import { scratchBucket } from "../support/storage"
 import {
   activeAgent,
@@ -23,6 +23,7 @@ import {
   listen,
   newAgency,
   publishedProgram,
+  submittedAgent,
 } from "../support/story"
 import { wireTo } from "../support/wire"
 
@@ -73,6 +74,21 @@ test("the main job runs across two servers, and goes on when one is killed midwa
   const { url } = await manager.files.get({ key: fileKey })
   const fromOther = await fetch(url.replace(a.url, b.url), { headers: { range: "bytes=5-" } })
   expect(Buffer.from(await fromOther.arrayBuffer())).toEqual(pdfBytes().subarray(5))
+})
+
+test("of two managers who open one agent at once on two servers, one keeps them", async () => {
+  const owner = await confirmedAgency(a)
+  const { email } = await owner.members.create(person())
+  const { token } = await clientOf(b.url).auth.useLink({ code: (await smtp.firstTo(email)).code })
+  const managers = [owner, clientOf(b.url, token)]
+  for (let round = 0; round < 5; round++) {
+    const agentId = (await submittedAgent(owner)).id
+    const told = await Promise.all(managers.map((one) => one.onboarding.claim({ agentId })))
+    const turnedAway = told.filter(({ colleagues }) =>
+      colleagues.some((claim) => claim.agentId === agentId),
+    )
+    expect(turnedAway).toHaveLength(1)
+  }
 })
 
 test("access ended on one server closes the socket on another, which heard no other agency", async () => {
