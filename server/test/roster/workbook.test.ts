@@ -35,7 +35,7 @@ test("a dimension that is too small hides nobody", async () => {
 })
 
 test("rich text, formulas, prefixes and cells with no address read as Excel shows them", async () => {
-  const strings = `<si><r><t>Asha </t></r><r><t>O&apos;Rao_x000D_</t></r><rPh><t>アシャ</t></rPh></si>`
+  const strings = `<si><r><t>Asha </t></r><r><t>O&apos;Rao_x000D_</t></r><rPh><t>アシャ</t></rPh><rPh><r><t>ラオ</t></r></rPh></si>`
   const row = `<x:row><x:c t="s"><x:v>0</x:v></x:c>
     <c t="str"><f>LOWER(E2)</f><v>asha@example.com</v></c>
     <c><v>2.54712000123E11</v></c><c t="e"><v>#N/A</v></c></x:row>`

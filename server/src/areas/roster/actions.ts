@@ -63,8 +63,8 @@ async function saveUpdates(ctx: RequestContext, updates: Update[]): Promise<void
       }))
       .whereRef("a.id", "=", "n.id"),
   )
-  const edits = updates.flatMap(({ agent, changes }) => {
-    const edited = changes.filter(({ field }) => field in agent || field === "group")
+  const edits = updates.flatMap(({ agent, fields, changes }) => {
+    const edited = changes.filter(({ field }) => field in fields || field === "group")
     const labels = edited.map(({ label }) => label).join(", ")
     return labels ? { agentId: agent.id, note: `${labels} (imported)` } : []
   })

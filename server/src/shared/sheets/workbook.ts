@@ -33,7 +33,7 @@ const unescape = (text: string): string =>
   text.replace(/_x([\da-fA-F]{4})_/g, (_, code) => String.fromCharCode(parseInt(code, 16)))
 
 /** `rPh` holds a pronunciation guide, which is no part of the cell. */
-const isCellText = (path: string[]): boolean => path.at(-1) === "t" && path.at(-2) !== "rPh"
+const isCellText = (path: string[]): boolean => path.at(-1) === "t" && !path.includes("rPh")
 
 const isCellValue = (path: string[]): boolean => path.at(-1) === "v" && path.at(-2) === "c"
 
