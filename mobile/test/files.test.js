@@ -9,6 +9,7 @@ import * as ImagePicker from "expo-image-picker"
 import { startActivityAsync } from "expo-intent-launcher"
 import { printAsync } from "expo-print"
 import { shareAsync } from "expo-sharing"
+import { unzipSync } from "fflate"
 import { AppState, Linking, Platform } from "react-native"
 
 import { files, validateFile, uploadRuleOf } from "@/services/files"
@@ -17,7 +18,7 @@ import { fill, gone, launchAs, see, tap } from "./support/app"
 import { agencyWithAgent, MP4, PDF, PNG, store } from "./support/files"
 import { modals } from "./support/modal"
 import { useServer } from "./support/server"
-import { filesOnDevice } from "./support/standIns"
+import { filesOnDevice, scriptedSocket } from "./support/standIns"
 
 jest.mock("expo-document-picker", () => ({ getDocumentAsync: jest.fn() }))
 jest.mock("expo-image-manipulator", () => ({
@@ -109,6 +110,25 @@ test("a roster that was saved to the device can be imported by another agency", 
   await launchAs(server, await server.newOwner(), { at: "agents/import", services })
   await tap(/Choose/)
   await see(/^Add \d+ agents/)
+})
+
+test("the auditor's workbook is saved as bytes, and a refusal of it is put in words", async () => {
+  const owner = await server.newOwner()
+  const { id } = await owner.request("POST /groups", { name: "North" })
+  const services = { files: filesOnDevice(), socket: scriptedSocket() }
+  await launchAs(server, owner, { at: "audit", services })
+  await tap("Download the workbook")
+  await waitFor(() => expect(services.files.kept.size).toBe(1))
+  const [[name, file]] = services.files.kept
+  expect(name).toMatch(/^audit-[\d-]+\.xlsx$/)
+  expect(Object.keys(unzipSync(new Uint8Array(await file.arrayBuffer())))).toContain(
+    "xl/workbook.xml",
+  )
+
+  await tap("North", "radio")
+  await owner.request(`DELETE /groups/${id}`)
+  await tap("Download the workbook")
+  await see(/That group does not exist/)
 })
 
 test("a file that is too large is refused before it is sent", async () => {
