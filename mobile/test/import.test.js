@@ -17,7 +17,7 @@ const agentsOf = async (owner) => (await owner.request("GET /agents")).items
 
 test("columns that are not recognised are asked for at once, and the manager says which is which", async () => {
   const owner = await server.newOwner()
-  await preview(owner, ["Q1,Q2,Q3,Q4", "1,asha@example.com,+254712000123,Asha"])
+  await preview(owner, ["Q1,Email,Phone,Q4", "1,asha@example.com,+254712000123,Asha"])
   await see(/No column is chosen for: Name/)
   await tap(/^Q4/)
   await tap("Name")

@@ -14,8 +14,9 @@ import type { LayoutProps } from "./types"
 const samplesOf = ({ samples }: SheetColumn): string =>
   samples.join(" · ") || t("sheet.emptyColumn")
 
-/** What each column becomes. A tap changes it. */
-export function ColumnList({ layout, choices, onChange }: LayoutProps): ReactElement {
+/** What each column becomes. Once the preview is `current` it is believed, as it may overrule a choice. */
+export function ColumnList(props: LayoutProps & { current: boolean }): ReactElement {
+  const { layout, choices, onChange, current } = props
   const dialogs = useDialogs()
   const labels = new Map(layout.uses.map(({ value, label }) => [value, label]))
   const chosen = new Map(Object.entries(choices.columns ?? {}))
@@ -34,7 +35,7 @@ export function ColumnList({ layout, choices, onChange }: LayoutProps): ReactEle
   return (
     <Section title={t("sheet.columns")} gap="none">
       {layout.columns.map((column) => {
-        const use = chosen.get(column.heading) ?? column.use
+        const use = current ? column.use : (chosen.get(column.heading) ?? column.use)
         return (
           <ListRow
             key={column.heading}

@@ -17,7 +17,7 @@ import { type CauseLine, countRows, linesByCause, type Remark } from "./causes"
 import { describePlace } from "./words"
 
 /** One chip of a report: either the caller's own `items`, or `remarks` to group by cause. */
-export interface ReportView<Item> {
+interface ReportView<Item> {
   name: string
   label: string
   /** What it says when it has no rows. Without this, it is then not offered. */

@@ -36,7 +36,7 @@ export function ColumnsStep(props: ReportProps & { onDone(): void }): ReactEleme
         />
       )}
       <SheetList {...layout} />
-      <ColumnList {...layout} />
+      <ColumnList {...layout} current={roster.current} />
       <KeepDetails roster={roster} report={report} />
     </Screen>
   )

@@ -2,7 +2,7 @@ import type { RosterOptions, RosterReport } from "@field-agency/core"
 
 import type { SheetImport } from "@/hooks/useSheetImport"
 
-export type RosterImport = SheetImport<RosterOptions, RosterReport>
+type RosterImport = SheetImport<RosterOptions, RosterReport>
 
 /** For the parts that are drawn once there is a report. */
 export interface ReportProps {
