@@ -32,6 +32,9 @@ alter table agent_documents
   drop constraint agent_documents_agency_id_file_key_key;
 create index on agent_documents (agency_id, file_key) where file_key is not null;
 
+-- For a request: the checklist entries that were asked for.
+alter table history add kinds jsonb;
+
 drop index agent_documents_agency_id_agent_id_kind_idx;
 
 -- As `kindKey` in core, but in capitals.

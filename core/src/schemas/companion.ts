@@ -6,7 +6,9 @@ import { Id, Timestamp } from "./common"
 import { AnswerState, DocumentState, Gap, Requirement } from "./documents"
 import { Module, Question, Quiz, QuizOption } from "./programs"
 
-const OwnEntry = Requirement.pick({ kind: true, label: true, hint: true, required: true })
+const OwnEntry = Requirement.pick({ kind: true, label: true, hint: true, required: true }).extend({
+  requested: z.boolean().describe("A manager has asked for it, and it has not come since."),
+})
 const Withdrawable = { withdrawable: z.boolean() }
 
 export const OwnDocument = DocumentState.extend(Withdrawable)
@@ -41,6 +43,7 @@ export const OwnProfile = Agent.pick({
     )
     .describe("The texts, dates and agreements that are asked of this agent."),
   detailGaps: z.array(Gap).describe("The details that the agent still has to give or correct."),
+  requestNotes: z.array(z.string()).describe("What managers wrote with the requests still open."),
 })
 export type OwnProfile = z.infer<typeof OwnProfile>
 

@@ -97,8 +97,8 @@ function agreementControls({ kind, label, wording, answer }: Detail, unsaved: Un
 }
 
 function detailState(ctx: RequestContext, status: AgentStatus, detail: Detail): Html {
-  const { type, required, answer } = detail
-  if (!answer) return emptyState(status, required)
+  const { type, answer } = detail
+  if (!answer) return emptyState(status, detail)
   if (type !== "agreement") return reviewState(status, answer.review, words.detail.saved)
   const day = formatDay(dayIn(ctx.agency.timeZone, new Date(answer.uploadedAt)))
   return reviewState(status, answer.review, "", [words.detail.agreed(day)])

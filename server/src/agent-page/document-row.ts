@@ -62,8 +62,8 @@ const picker = (label: string, { quiet = false } = {}): Html =>
     >${PROGRESS}${button(words.document.upload, "upload")}`
 
 function documentState(status: AgentStatus, slot: Slot): Html {
-  const { required, document } = slot
-  if (!document) return emptyState(status, required)
+  const { document } = slot
+  if (!document) return emptyState(status, slot)
   if (isUndated(slot)) return state("alert", words.document.undated)
   const { review, expiry, expiresOn, pageCount } = document
   const day = expiresOn && formatDay(expiresOn)

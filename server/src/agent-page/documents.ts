@@ -20,6 +20,7 @@ function slotsOf({ checklist, documents }: OwnProfile): Slot[] {
       label: document.label,
       hint: "",
       required: false,
+      requested: false,
       expires: document.expiresOn !== null,
       document,
     })),
@@ -35,6 +36,7 @@ export const hasNothingToSend = (profile: OwnProfile): boolean =>
   profile.status === "active" &&
   gapsOf(profile).length === 0 &&
   !hasAny(profile, "sent_back") &&
+  ![...profile.checklist, ...profile.details].some(({ requested }) => requested) &&
   !slotsOf(profile).some(needsAgent)
 
 function statusMessage(profile: OwnProfile): { title: string; text: string } {
@@ -79,7 +81,7 @@ export async function documentsPage(
   refusal?: string,
 ): Promise<Html> {
   const profile = await readOwnProfile(ctx)
-  const { status, rejectReason, checklist, details } = profile
+  const { status, rejectReason, requestNotes, checklist, details } = profile
   const { title, text } = statusMessage(profile)
   const slots = slotsOf(profile)
 
@@ -100,7 +102,9 @@ export async function documentsPage(
     place: DOCUMENTS,
     content: html`<h1>${title}</h1>
       <p>${text}</p>
-      ${rejectReason && note("alert", rejectReason)} ${general && announcement("alert", general)}
+      ${rejectReason && note("alert", rejectReason)}
+      ${requestNotes.map((written) => note("mail", words.status.managerWrote(written)))}
+      ${general && announcement("alert", general)}
       <form
         id="entries"
         method="post"

@@ -29,7 +29,11 @@ const isInQueue = (status: AgentStatus): boolean =>
   status === "documents_submitted" || status === "active"
 
 /** Once the agent has submitted, a gap is one that came later, and they are not expecting it. */
-export function emptyState(status: AgentStatus, required: boolean): Html {
+export function emptyState(
+  status: AgentStatus,
+  { required, requested }: { required: boolean; requested: boolean },
+): Html {
+  if (requested) return state("alert", words.entry.requested)
   if (!required) return state("open", words.entry.optional)
   return isInQueue(status)
     ? state("alert", words.entry.neededNow)

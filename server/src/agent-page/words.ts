@@ -94,6 +94,7 @@ export const words = {
     needsAttention:
       "Something below needs your attention. What you add goes straight to your manager.",
     changeWaits: "What you changed is waiting for review. It counts once your manager accepts it.",
+    managerWrote: (note: string) => `From your manager: ${note}`,
     submit: "Submit for review",
     submitAgain: "Submit again",
     toPrograms: "Go to your programs",
@@ -105,6 +106,7 @@ export const words = {
   entry: {
     required: "Required",
     neededNow: "Needed now",
+    requested: "Your manager has asked for this",
     optional: "Optional",
     sentBack: "Sent back",
     waiting: "Waiting for review",

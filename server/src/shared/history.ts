@@ -10,7 +10,7 @@ import { kindLabel } from "./document-labels"
 const AGENTS_WORK: HistoryAction[] = ["module.completed", "target.submitted", "target.approved"]
 
 const COLUMNS = ["at", "action", "actor", "subject", "note"] as const
-const INSERT = db.insertInto("history").columns(["agentId", ...COLUMNS])
+const INSERT = db.insertInto("history").columns(["agentId", ...COLUMNS, "kinds"])
 const ENTRIES = db
   .selectFrom("history as h")
   .select((eb) => [eb.cast<string>("h.id", "text").as("id"), ...COLUMNS])
@@ -23,7 +23,7 @@ export async function addHistory(
   { subject, note }: { subject?: string; note?: string | null } = {},
 ): Promise<void> {
   if (agentIds.length === 0) return
-  const entries = sql`select unnest(${arrayOf("uuid", agentIds)}), ${ctx.now}, ${action}, ${jsonb(ctx.actor)}, ${subject}, ${note}`
+  const entries = sql`select unnest(${arrayOf("uuid", agentIds)}), ${ctx.now}, ${action}, ${jsonb(ctx.actor)}, ${subject}, ${note}, null`
   await ctx.run(INSERT.expression(entries))
   if (AGENTS_WORK.includes(action)) await touch(ctx, "agents", agentIds)
 }
@@ -32,11 +32,17 @@ export async function addHistory(
 export async function addHistoryEntries(
   ctx: RequestContext,
   action: HistoryAction,
-  entries: { agentId: string; subject?: string; note?: string | null }[],
+  entries: { agentId: string; subject?: string; note?: string | null; kinds?: string[] }[],
 ): Promise<void> {
   if (entries.length === 0) return
-  const given = unnest("n", entries, { agentId: "uuid", subject: "text", note: "text" })
-  const rows = sql`select agent_id, ${ctx.now}, ${action}, ${jsonb(ctx.actor)}, subject, note from ${given}`
+  const texts = entries.map((entry) => ({ ...entry, kinds: JSON.stringify(entry.kinds) }))
+  const given = unnest("n", texts, {
+    agentId: "uuid",
+    subject: "text",
+    note: "text",
+    kinds: "jsonb",
+  })
+  const rows = sql`select agent_id, ${ctx.now}, ${action}, ${jsonb(ctx.actor)}, subject, note, kinds from ${given}`
   await ctx.run(INSERT.expression(rows))
 }
 

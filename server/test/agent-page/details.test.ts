@@ -163,3 +163,42 @@ test("the longest checklist, with the longest agreement in Hindi, is sent in und
   await visitor.upload(agreementOn(page))
   expect((await values())[0]).toBe(wording)
 })
+
+test("a request and its note are on the page until they are met, and do not come back", async () => {
+  const optional = [PERMIT, KIN].map((entry) => ({ ...entry, required: false }))
+  const { manager, agent, visitor } = await recruitFor(...optional)
+  await sendDocument(agent)
+  await agent.companion.submit()
+  await manager.agents.approve({ id: agent.id })
+  await manager.documents.request({ id: agent.id, kinds: ["permit"], note: "By Monday" })
+  await manager.documents.request({ id: agent.id, kinds: ["permit"], note: "By Friday" })
+  await manager.documents.requestMany({ agentIds: [agent.id], kinds: ["kin"], note: HOSTILE })
+
+  let page = await visitor.open("/agent")
+  expect(page.text).toMatch(
+    /needs your attention.*manager: By Friday.*Permit Your manager has asked.*kin Your manager/,
+  )
+  expect([page.text.includes("Monday"), activeContent(page.markup)]).toEqual([false, []])
+
+  world.advance({ minutes: 1 })
+  const permit = await sendDocument(agent, "permit", { expiresOn: "2099-01-31" })
+  expect(await agent.companion.me()).toMatchObject({
+    checklist: [{ requested: false }],
+    details: [{ requested: true }],
+    requestNotes: [HOSTILE.trim()],
+  })
+  await visitor.upload(answer(KIN, "Amina Ali"))
+  const sentBack = { documentId: permit.id, decision: "sent_back", reason: "Blurry" }
+  await manager.documents.review({ id: agent.id, ...sentBack })
+  page = await visitor.open("/agent")
+  expect(page.text).toContain("Blurry")
+  expect(page.text).not.toContain("From your manager")
+})
+
+test("with no checklist, a request's note is on the page until any document comes", async () => {
+  const { manager, agent, visitor } = await recruitFor()
+  await manager.documents.request({ id: agent.id, note: "Any ID will do" })
+  expect((await visitor.open("/agent")).text).toContain("From your manager: Any ID will do")
+  await sendDocument(agent)
+  expect((await agent.companion.me()).requestNotes).toEqual([])
+})

@@ -20,6 +20,7 @@ import { db } from "#database"
 import type { RequestContext } from "#platform"
 import { requireRow } from "#records"
 import { readSubmissions } from "../agents/queries/documents"
+import { openRequests, requestsOf } from "./open-requests"
 
 const PROFILES = db
   .selectFrom("agents")
@@ -52,26 +53,32 @@ function fileGaps(
 /** Links get forwarded, so each part is cut down to the schema of what an agent may see. */
 export async function readOwnProfile(ctx: RequestContext): Promise<OwnProfile> {
   const { id } = ctx.actor
-  const agent = await requireRow(ctx, "agents", id, PROFILES.where("id", "=", id))
+  const profile = PROFILES.select(requestsOf(id)).where("id", "=", id)
+  const { requests, ...agent } = await requireRow(ctx, "agents", id, profile)
   const { versions, documents, answers, checklist } = await readSubmissions(ctx, id)
   const withdrawable = (one: Submission): boolean => canWithdraw(one, versions, checklist)
   const ownDocuments = documents
     .filter(({ replacedAt }) => !replacedAt)
     .map((one) => ({ ...DocumentState.parse(one), withdrawable: withdrawable(one) }))
 
+  const open = openRequests(requests, versions, checklist, ctx.today)
   const files: OwnProfile["checklist"] = []
   const details: OwnProfile["details"] = []
   for (const entry of checklist) {
     const { kind, label, hint, required, type, expires, wording } = entry
+    const common = { kind, label, hint, required, requested: open.kinds.includes(kind) }
     if (type === "file") {
       const document = ownDocuments.find((one) => one.kind === kind) ?? null
-      files.push({ kind, label, hint, required, expires, document })
+      files.push({ ...common, expires, document })
       continue
     }
     const current = currentVersion(answers, entry)
     const inForce = answers.find((one) => one.inForce && isSameKind(one, entry))
     details.push({
-      ...{ kind, label, hint, required, type, wording, private: entry.private },
+      ...common,
+      type,
+      wording,
+      private: entry.private,
       answer: current
         ? { ...AnswerState.parse(current), withdrawable: withdrawable(current) }
         : null,
@@ -86,5 +93,6 @@ export async function readOwnProfile(ctx: RequestContext): Promise<OwnProfile> {
     gaps: fileGaps(agent.status, documents, checklist, ctx.today),
     details,
     detailGaps: checklistGaps(answers, details, ctx.today),
+    requestNotes: open.notes,
   }
 }

@@ -38,6 +38,7 @@ export interface JsonColumns {
   actor: HistoryEntry["actor"]
   addedBy: HistoryEntry["actor"]
   answer: unknown
+  kinds: string[]
   lastChange: ChangeNote
   lastIndirectChange: ChangeNote
   mailFailure: MailFailure

@@ -39,7 +39,14 @@ async function ask(
     const isStuck =
       status === "documents_submitted" &&
       approvalGaps(status, versions, checklist, ctx.today).length > 0
-    return { agentId: id, gaps, isStuck, note: note ? withoutPrivateValues(note, answers) : null }
+    const lacking = checklist.filter(({ label }) => gaps.some((gap) => gap.label === label))
+    return {
+      agentId: id,
+      gaps,
+      kinds: lacking.map(({ kind }) => kind),
+      isStuck,
+      note: note ? withoutPrivateValues(note, answers) : null,
+    }
   })
 
   // As when a document is sent back: the move is theirs, and they submit again.
@@ -53,9 +60,9 @@ async function ask(
   await addHistoryEntries(
     ctx,
     "document.requested",
-    asked.map(({ agentId, gaps, note }) => {
+    asked.map(({ gaps, ...entry }) => {
       const subject = gaps.map(({ label }) => label ?? "a document").join(", ")
-      return { agentId, subject, note }
+      return { ...entry, subject }
     }),
   )
   await notifyAgents(
