@@ -47,8 +47,9 @@ export function PullToRefresh({ style, children }: ViewProps): ReactElement {
     setPulled(0)
   }
 
-  function release(): void {
-    if (pulled === GAP) void onRefresh()
+  // Read from the touch, because the last move may not have been rendered yet.
+  function release({ nativeEvent: { changedTouches } }: GestureResponderEvent): void {
+    if (start.current && changedTouches[0]!.pageY - start.current.pageY >= 2 * GAP) void onRefresh()
     drop()
   }
 
