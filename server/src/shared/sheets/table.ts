@@ -1,5 +1,6 @@
 // Finds a sheet's headings, and names each of its columns.
 import { isPlaceholder, plainText } from "./cells"
+import { namesOtherParty } from "./parties"
 import type { Row, Sheet } from "./workbook"
 
 export interface Column {
@@ -64,7 +65,14 @@ export function findHeadingRow({ rows }: Sheet, countKnown: (texts: string[]) =>
   return best.number
 }
 
-/** Where headings take two rows, the upper one fills the lower's gaps and tells its repeats apart. */
+/** What a heading means depends on whose it is. "IFSC" needs no "Bank" before it. */
+const COULD_BE_ANYONES =
+  /^(((full|first|last) )?name|sur|e-?mail|phone|mob|cell|tel|contact|whatsapp|code|id\b|no\b|number|address|status|branch|region|area|team)/i
+
+/**
+ * Where headings take two rows, the upper one fills the lower's gaps, tells its repeats apart, and
+ * marks what is not the agent's own: "Phone" under "Nominee" is "Nominee Phone".
+ */
 function headingsIn(row?: Row, above?: Row): Map<number, string> {
   const upper = row && above?.number === row.number - 1 && above.cells.size > 1 ? above : undefined
   const headings = new Map<number, string>()
@@ -72,12 +80,17 @@ function headingsIn(row?: Row, above?: Row): Map<number, string> {
   const places = new Set([...(upper?.cells.keys() ?? []), ...(row?.cells.keys() ?? [])])
   let over = ""
   for (const at of [...places].sort((one, other) => one - other)) {
-    over = upper?.cells.get(at) ?? over
+    over = tidy(upper?.cells.get(at) ?? over)
     const own = tidy(row?.cells.get(at) ?? over)
+    // One that is merged downwards stands in both rows, and covers nothing to its right.
+    if (own === over) over = ""
+    // "Manager" with a name in the next cell is a note above the table.
+    const spans = !upper?.cells.has(at) || !upper.cells.has(at + 1)
+    const isOthers = spans && namesOtherParty(over) && COULD_BE_ANYONES.test(own)
     // A row of values may be picked by mistake, and a heading is shown where a value is masked.
     if (own && !/\d{6}|(\d{4} ){2}/.test(own))
-      headings.set(at, seen.has(own) ? tidy(`${over} ${own}`) : own)
-    seen.add(own)
+      headings.set(at, isOthers || seen.has(own) ? tidy(`${over} ${own}`) : own)
+    if (!isOthers) seen.add(own)
   }
   return headings
 }
@@ -122,6 +135,9 @@ export function overflows({ sheet, headingRow }: Table, { cells }: Row): boolean
 /** Lists are often numbered far beyond their last entry. */
 export const holdsOnlySerial = ({ cells }: Row): boolean =>
   cells.size === 1 && /^\d{1,5}[.)]?$/.test([...cells.values()][0]!)
+
+/** Whether most rows have a value of their own, as they do of a name and not of a supervisor. */
+export const varies = ({ values }: Column): boolean => new Set(values).size > values.length / 2
 
 const SAMPLED = 200
 

@@ -63,7 +63,7 @@ export function looksPrivate(column: Column): boolean {
 }
 
 function isSerial(column: Column): boolean {
-  if (/^(#|((s|sr|sl|serial)\W*)?(no|n|number)\.?)$/i.test(column.heading)) return true
+  if (/^(#|((s|sr|sl|serial)\W*)?(no|n|number)\.?|क्रम)$/i.test(column.heading)) return true
   const [first, second, third] = column.values
   return first === "1" && second === "2" && third === "3"
 }

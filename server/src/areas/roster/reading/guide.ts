@@ -3,7 +3,8 @@ import { AGENT_FIELDS, AGENT_LABELS, foldText, UNUSED, type Requirement } from "
 
 import { phoneIn } from "../../../shared/sheets/contacts"
 import type { ColumnGuide } from "../../../shared/sheets/layout"
-import { shareOf, type Column } from "../../../shared/sheets/table"
+import { shareOf, varies, type Column } from "../../../shared/sheets/table"
+import { groupKey } from "../names"
 import {
   adviseOn,
   detailHeaded,
@@ -12,7 +13,14 @@ import {
   typedDetails,
   wouldExpose,
 } from "./details"
-import { meaningOf, mentionsBank, mentionsName, mentionsOthers, mentionsSecret } from "./headings"
+import {
+  meaningOf,
+  mentionsBank,
+  mentionsName,
+  mentionsOthers,
+  mentionsSecret,
+  type Meaning,
+} from "./headings"
 
 /** The agency, as far as reading a roster depends on it. */
 export interface RosterSetting {
@@ -27,14 +35,32 @@ type Picks = Map<string, Column>
 /** More different values than this are places or people, and no list of groups. */
 const MOST_GUESSED_GROUPS = 500
 
-/** Of rival columns, one that holds something comes first, then the better heading, then the left. */
+/** Whether the values bear out a heading that could mean something else. */
+function bearsOut(column: Column, { use, rank }: Meaning): boolean {
+  const { heading, values } = column
+  // A bare "Code" that is dialled, or that many share, is a country's or a town's.
+  if (/^code$/i.test(heading))
+    return !values[0]?.startsWith("+") && (values.length < 10 || varies(column))
+  if (use !== "group") return true
+  // An "Area" or a "Branch" that few share is part of an address.
+  const most = rank === 2 ? Math.max(10, values.length / 4) : Infinity
+  return new Set(values.map(groupKey)).size <= Math.min(most, MOST_GUESSED_GROUPS)
+}
+
+/** A column that is empty, or whose names or contacts repeat, yields to a rival. */
+function handicap(column: Column, use: string): number {
+  if (column.values.length === 0) return 20
+  return ["name", "email", "phone"].includes(use) && !varies(column) ? 10 : 0
+}
+
+/** Of rival columns, the one with the better values is taken, then the better heading, then the left. */
 function byHeading(columns: Column[]): Picks {
   const hasBank = columns.some(({ heading }) => mentionsBank(heading))
   const candidates = columns.flatMap((column) => {
     const meaning = meaningOf(column.heading)
     if (!meaning || (hasBank && /^branch$/i.test(column.heading))) return []
-    if (meaning.use === "group" && new Set(column.values).size > MOST_GUESSED_GROUPS) return []
-    return { column, use: meaning.use, rank: meaning.rank + (column.values.length ? 0 : 10) }
+    if (!bearsOut(column, meaning)) return []
+    return { column, use: meaning.use, rank: meaning.rank + handicap(column, meaning.use) }
   })
   const picks: Picks = new Map()
   for (const { use, column } of candidates.sort((one, other) => one.rank - other.rank))
@@ -68,7 +94,8 @@ function byValues(picks: Picks, columns: Column[], country: string | null): void
     if (picks.has(use)) return
     const taken = new Set(picks.values())
     const isOwn = ({ heading }: Column) => !mentionsOthers(heading) && !mentionsSecret(heading)
-    const found = columns.find((column) => !taken.has(column) && isOwn(column) && test(column))
+    const fitting = columns.filter((column) => !taken.has(column) && isOwn(column) && test(column))
+    const found = fitting.find(varies) ?? fitting[0]
     if (found) picks.set(use, found)
   }
   pick("email", (column) => shareOf(column, (value) => /\S@\S+\./.test(value)) > 0.5)
@@ -76,7 +103,6 @@ function byValues(picks: Picks, columns: Column[], country: string | null): void
   pick("phone", (column) => shareOf(column, (value) => phoneIn(value, country).value) > 0.7)
   const isFullName = (value: string) =>
     /^[\p{L}\p{M}.,'’-]+( [\p{L}\p{M}.,'’-]+){1,5}$/u.test(value)
-  const varies = ({ values }: Column) => new Set(values).size > values.length / 2
   const inParts = picks.has("firstName")
   pick("name", ({ heading }) => !inParts && mentionsName(heading))
   pick("name", (column) => !inParts && shareOf(column, isFullName) > 0.5 && varies(column))

@@ -1,9 +1,11 @@
 // What a roster's headings mean, in the words that agencies use.
 import { AGENT_FIELDS, AGENT_LABELS, foldText } from "@field-agency/core"
 
+import { OTHER_PARTIES } from "../../../shared/sheets/parties"
+
 /** Words that a heading, or a form's question, may carry without changing what the column is. */
 const FILLER =
-  /^(agents?|employee|emp|staff|recruit|candidate|applicant|worker|your|primary|personal|main|current|the|of|s|required|number|no|num|nr|address|id|1|what|which|is|please|enter|type|provide)$/
+  /^(agents?|advis[eo]r|employee|emp|staff|recruit|candidate|applicant|worker|your|primary|personal|main|current|the|of|s|required|number|no|num|nr|address|id|1|what|which|is|please|enter|type|provide)$/
 
 /** Known headings, where the first pattern that matches wins. Any other field goes by its label. */
 const HEADINGS: Record<string, RegExp[]> = {
@@ -18,13 +20,13 @@ const HEADINGS: Record<string, RegExp[]> = {
     // It may be a person, so it counts only where nothing else does.
     /^contact$/,
   ],
-  code: [/^code$/],
+  code: [/^(code|कोड)$/],
   group: [
     /^groups?(name)?$/,
-    /^(sales)?(region|team|zone|territory)s?(name)?$/,
+    /^(sales)?(region|team|zone|territory)s?(name)?$|^क्षेत्र$/,
     /^(cluster|area|hub|branch)$/,
   ],
-  status: [/^(employment|work|working)?status$/, /^(active|working)$/],
+  status: [/^(employment|work|working)?status$|^स्थिति$/, /^(active|working)$/],
 }
 
 const wordsOf = (heading: string): string[] =>
@@ -43,12 +45,14 @@ export interface Meaning {
 }
 
 export function meaningOf(heading: string): Meaning | undefined {
-  const words = wordsOf(heading.replace(/\(.*\)/, ""))
+  const [aside = ""] = heading.match(/\(.*\)/) ?? []
+  if (mentionsOthers(aside)) return undefined
+  const words = wordsOf(heading.replace(aside, ""))
   const phrase = words.join(" ")
   if (/^(agent|employee|emp|staff) (id|no|number|num)$/.test(phrase))
     return { use: "code", rank: 1 }
   // "Agent" may be a code, so it counts only where nothing else does.
-  if (/^(agent|employee|recruit)$/.test(phrase)) return { use: "name", rank: 2 }
+  if (/^(agent|advis[eo]r|employee|recruit)$/.test(phrase)) return { use: "name", rank: 2 }
   const key = words.filter((word) => !FILLER.test(word)).join("")
   for (const [use, patterns] of Object.entries(HEADINGS)) {
     const rank = patterns.findIndex((pattern) => pattern.test(key))
@@ -68,13 +72,11 @@ export const mentionsPhone = mentions("phone|mobile|cell|tel|telephone|whatsapp|
 export const mentionsDate = mentions("date|dob|doj|birthday|joined|since|expiry|expires|तिथि|तारीख")
 
 /** Such a column is about somebody or something other than the agent. */
-export const mentionsOthers = mentions(
-  "manager|supervisor|leader|lead|nominee|kin|emergency|father|mother|spouse|guardian|guarantor|referee|referrer|reference|company|shop|business|bank|product|user",
-)
+export const mentionsOthers = mentions(`${OTHER_PARTIES}|postal|zip|pin`)
 
 export const mentionsBank = mentions("bank|ifsc|swift|बैंक")
 
-const ACCOUNT = "account|accounts|acct|acc|a c|ac|iban|upi|m ?pesa|momo|money|wallet|खाता"
+const ACCOUNT = "account|accounts|acct|acc|a c|ac|iban|upi|m ?pesa|momo|money|wallet|payout|खाता"
 const mentionsAccount = mentions(ACCOUNT)
 const mentionsAttribute = mentions("manager|name|holder|type|status")
 
