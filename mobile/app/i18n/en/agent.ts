@@ -1,13 +1,13 @@
 export const agent = {
   title: "Agent",
   added: "Added {{day}}",
-  approvedOn: "Approved {{day}}",
+  admittedOn: "Admitted {{day}}",
   ready: "Ready to work",
   notReady: "Not ready to work",
   standing: {
     invited: "Waiting for them to submit their documents.",
     documents_submitted: "Their documents are waiting for your decision.",
-    active: "Approved, with no required document or induction outstanding.",
+    active: "Active, with no required document or induction outstanding.",
     rejected: "Rejected: {{reason}}",
     inactive: "Deactivated. Their links open nothing.",
   },

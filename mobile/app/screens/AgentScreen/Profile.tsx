@@ -50,7 +50,7 @@ export function Profile({ agent }: { agent: AgentDetail }): ReactElement {
           <AgentStatusLabel status={status} />
           <Caption>
             {approvedAt
-              ? t("agent.approvedOn", { day: formatDay(approvedAt) })
+              ? t("agent.admittedOn", { day: formatDay(approvedAt) })
               : t("agent.added", { day: formatDay(createdAt) })}
           </Caption>
         </Row>
