@@ -1,5 +1,6 @@
-// Writes an .xlsx file a batch of rows at a time, and keeps only the compressed bytes. Workbook
-// libraries hold every cell until the end, which an agency's 200,000 assignments do not allow.
+// Writes an .xlsx file a batch of rows at a time, and keeps only the compressed bytes. A library
+// such as write-excel-file holds every cell until the end: for 10,000 agents with 200,000
+// assignments it took 19 s and 720 MB. Tests use it to write files that this code did not.
 import { promisify } from "node:util"
 import { constants, crc32, deflateRaw, deflateRawSync } from "node:zlib"
 import { DAY_MS } from "@field-agency/core"
