@@ -36,8 +36,8 @@ test("rows are left out by their status, as guessed until the manager says other
     "Ravi Kumar,ravi@example.com,+254712000122,Resigned",
     "Sara Ali,sara@example.com,+254712000123,Trial",
   ])
-  await tap("These agents already work for us", "switch")
   await see("Resigned (1)")
+  await tap("These agents already work for us", "switch")
   await tap(/^Leave out by status/)
   await tap(/^Trial/, "checkbox")
   await tap("Done")

@@ -16,6 +16,9 @@ export const RosterOptions = SheetOptions.extend({
     .optional()
     .describe("The preview's `fingerprint`. With `update`, other updates are refused as `stale`."),
   sheetGroups: Flag.default(false).describe("Put each agent in a group named after their sheet."),
+  skipLeavers: Flag.default(false).describe(
+    "Skip rows whose status says that they have left, also without `working`. `leaveOut` overrides it.",
+  ),
   leaveOut: jsonOption(
     z.array(z.string()),
     'Values of the status column whose rows are skipped, as JSON: `["Left"]`. With `working`, the default is those that mean not working.',

@@ -49,13 +49,16 @@ const bytesOf = (base64: string): Uint8Array<ArrayBuffer> =>
   Uint8Array.from(atob(base64), (character) => character.charCodeAt(0))
 
 /** Takes a spreadsheet through its previews to its import. The server keeps nothing between them. */
-export function useSheetImport<Options, Report>(endpoints: {
-  import: SheetEndpoint<Options, Report>
-  problems: SheetEndpoint<Options, ProblemSheet>
-}): SheetImport<Options, Report> {
+export function useSheetImport<Options, Report>(
+  endpoints: {
+    import: SheetEndpoint<Options, Report>
+    problems: SheetEndpoint<Options, ProblemSheet>
+  },
+  defaults: Partial<Options> = {},
+): SheetImport<Options, Report> {
   const { files } = useServices()
   const saving = useExternalAction()
-  const [choices, setChoices] = useState<Partial<Options>>({})
+  const [choices, setChoices] = useState(defaults)
   const [shown, setShown] = useState<{ report: Report; done: boolean }>()
   // A retry repeats whichever step failed, so its answer is told apart by the step last taken.
   const [committing, setCommitting] = useState(false)
@@ -64,7 +67,7 @@ export function useSheetImport<Options, Report>(endpoints: {
     onPicked() {
       setCommitting(false)
       setShown(undefined)
-      setChoices({})
+      setChoices(defaults)
     },
     onDone: (report) => setShown({ report, done: committing }),
   })
@@ -84,7 +87,7 @@ export function useSheetImport<Options, Report>(endpoints: {
     current: committing || !(upload.pending || upload.failure),
     committing: committing && upload.pending,
     done: !!shown?.done,
-    choose: () => void upload.choose(inputOf({ dryRun: true })),
+    choose: () => void upload.choose(inputOf({ ...defaults, dryRun: true })),
     set: (more) => setChoices({ ...choices, ...more }),
     change(more) {
       if (committing && upload.pending) return

@@ -11,7 +11,7 @@ import { PreviewStep } from "./PreviewStep"
 import type { ReportProps } from "./types"
 
 export function ImportScreen(): ReactElement {
-  const roster = useSheetImport(api.roster)
+  const roster = useSheetImport(api.roster, { skipLeavers: true })
   const template = useDownload(api.roster.template)
   const { upload, report } = roster
   if (report) return <Steps roster={roster} report={report} />

@@ -45,6 +45,13 @@ function isSomebodyElse(fields: Fields, agent: KnownAgent, by: "email" | "code")
   return !confirmed && (differs("email") || differs("phone"))
 }
 
+/** Namesakes may share an e-mail, so with no code in common their phones must not differ either. */
+function repeats(fields: Fields, first: Fields): boolean {
+  if (!isSameName(first.name, fields.name) || first.email !== fields.email) return false
+  if (first.code && fields.code) return isSameCode(first.code, fields.code)
+  return !first.phone || !fields.phone || first.phone === fields.phone
+}
+
 /** By code, then e-mail, then a phone that one agent has, if the name agrees. */
 function agentFinder(rows: RosterRow[], agents: KnownAgent[]): (fields: Fields) => Match {
   const byCode = new Map(agents.flatMap((one) => (one.code ? [[codeKey(one.code), one]] : [])))
@@ -103,11 +110,7 @@ export function rowMatcher(rows: RosterRow[], agents: KnownAgent[]) {
     for (const key of ["email", "code"] as const) {
       const first = earlier.get(keys[key])
       if (!first) continue
-      const isRepeat =
-        isSameName(first.fields.name, fields.name) &&
-        first.fields.email === fields.email &&
-        !codesDiffer(first.fields, fields)
-      if (isRepeat) return { kind: "repeat", of: first }
+      if (repeats(fields, first.fields)) return { kind: "repeat", of: first }
       return shared(key, fields, `${first.fields.name || "the agent"} in ${placeOf(first, row)}`)
     }
     const first = earlier.get(keys.agent)

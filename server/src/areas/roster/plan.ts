@@ -54,6 +54,10 @@ function errorsOf({ fields, errors }: RosterRow, match: Match, missing: string[]
   return [...lacking, ...errors]
 }
 
+/** Codes are often filled in ahead, far below the last agent. */
+const holdsOnlyCode = ({ fields, errors }: RosterRow): boolean =>
+  !!fields.code && !errors.length && REQUIRED.every((field) => !fields[field])
+
 /** Reports the rows that are errors or repeats, and returns the others. */
 function sortRows({ rows, missing }: Roster, known: Known, lines: Lines): Kept[] {
   const matcher = rowMatcher(rows, known.agents)
@@ -61,20 +65,11 @@ function sortRows({ rows, missing }: Roster, known: Known, lines: Lines): Kept[]
     const match = matcher.match(row)
     const agent = match.kind === "known" ? match.agent : undefined
     const errors = errorsOf(row, match, missing)
-    const { name, email, code, phone } = row.fields
+    const { name, email } = row.fields
     const skip = (cause: string, reason: string) =>
       lines.skipped.push({ ...placeIn(row), name, cause, reason })
 
-    // Codes are often filled in ahead, far below the last agent.
-    if (
-      match.kind === "new" &&
-      code &&
-      !name &&
-      !email &&
-      !phone &&
-      !row.errors.length &&
-      !missing.length
-    )
+    if (match.kind === "new" && !missing.length && holdsOnlyCode(row))
       skip("nobody", "The row names nobody.")
     else if (errors.length || match.kind === "conflict")
       lines.errors.push(...issuesOf(row, errors, agent))
@@ -108,13 +103,18 @@ function phoneWatch({ agents }: Known): (row: RosterRow) => Issue[] {
   }
 }
 
+/** A new group takes the spelling that most rows have. */
 function groupsJoined(entries: Entry[], known: Known): Plan["groups"] {
   const existing = new Map(known.groups.map((group) => [groupKey(group.name), group]))
   const groups: Plan["groups"] = new Map()
+  const spellings = new Map<string, number>()
   for (const name of entries.flatMap((entry) => entry.groups)) {
     const key = groupKey(name)
-    if (!groups.has(key)) groups.set(key, { name, ...existing.get(key), joining: 0 })
-    groups.get(key)!.joining++
+    const group = groups.get(key) ?? { name, ...existing.get(key), joining: 0 }
+    groups.set(key, group)
+    group.joining++
+    spellings.set(name, (spellings.get(name) ?? 0) + 1)
+    if (!group.id && spellings.get(name)! > spellings.get(group.name)!) group.name = name
   }
   return groups
 }

@@ -1,7 +1,6 @@
 // Reads a roster's file, and sets aside the rows that are not to be imported.
 import {
   AGENT_FIELDS,
-  foldText,
   isRequiredOfAgent,
   LIMITS,
   Problem,
@@ -17,7 +16,8 @@ import { holdsOnlySerial } from "../../../shared/sheets/table"
 import type { Row } from "../../../shared/sheets/workbook"
 import { detailsOf, type Detail } from "./details"
 import { rosterGuide, type RosterSetting } from "./guide"
-import { namesNobody, rowReader, settleDateOrders, type RosterRow } from "./rows"
+import { isTotal, namesNobody, rowReader, settleDateOrders, type RosterRow } from "./rows"
+import { statusTally } from "./statuses"
 import type { Issue } from "./values"
 
 export interface RosterInput extends RosterSetting {
@@ -30,10 +30,6 @@ export interface Roster extends Pick<RosterReport, "missing" | "statuses" | "ski
   details: Detail[]
   rows: RosterRow[]
 }
-
-const NOT_WORKING =
-  /^(no|n|false|0|invited|documents submitted|pending|applied)$|\b(inactive|in-active|not\b|left|resign|terminat|exit|reject|suspend|dismiss|abscond|former|drop|retire|deceased|deactivat|fired|quit|churn|dormant|closed|ex\b)/
-const MOST_STATUSES = 100
 
 const STRAY: Issue = {
   cause: "stray_cells",
@@ -54,27 +50,6 @@ function lackingIn(tables: PlacedTable[]): string[] {
   const gives = (field: string) => (table: PlacedTable) =>
     table.columns.some(({ use }) => (use.endsWith("Name") ? "name" : use) === field)
   return AGENT_FIELDS.filter((field) => isRequiredOfAgent(field) && !tables.every(gives(field)))
-}
-
-/** Counts the values of the status column, whatever their case, and says which are left out. */
-function statusTally({ leaveOut, working }: RosterOptions) {
-  const chosen = leaveOut && new Set(leaveOut.map((value) => foldText(value).trim()))
-  const tally = new Map<string, Roster["statuses"][number]>()
-  return {
-    leavesOut(value: string): boolean {
-      const key = foldText(value)
-      const status = tally.get(key) ?? {
-        value,
-        rows: 0,
-        leftOut: chosen?.has(key) ?? (working && NOT_WORKING.test(key)),
-      }
-      status.rows++
-      tally.set(key, status)
-      return status.leftOut
-    },
-    list: () =>
-      [...tally.values()].sort((one, other) => other.rows - one.rows).slice(0, MOST_STATUSES),
-  }
 }
 
 export async function readRoster({ bytes, ...input }: RosterInput): Promise<Roster> {
@@ -106,6 +81,7 @@ export async function readRoster({ bytes, ...input }: RosterInput): Promise<Rost
       const skip = (cause: string, reason: string) =>
         skipped.push({ sheet: row.sheet, row: row.row, name: row.fields.name, cause, reason })
       if (source.hidden && !options.hiddenRows) skip("hidden", "The row is hidden on the sheet.")
+      else if (isTotal(row)) skip("nobody", "The row is a total.")
       else if (namesNobody(row) && isOutside(source)) rows.push({ ...row, errors: [STRAY] })
       // Where a column is lacking, such a row may be somebody, and gets errors that say so.
       else if (namesNobody(row) && isComplete) skip("nobody", "The row names nobody.")

@@ -142,3 +142,9 @@ export function rowReader(table: PlacedTable, setting: RowSetting): (row: Row) =
 export const namesNobody = ({ fields, errors }: RosterRow): boolean =>
   AGENT_FIELDS.every((field) => !fields[field]) &&
   !errors.some(({ field }) => field === "row" || field in fields)
+
+const TOTAL = /^(grand |sub[ -]?)?totals?\b|\b(sub)?totals?:?$|^कुल( |$)/i
+
+/** Such as "Total North". A firm called Total Solutions has a contact or a code. */
+export const isTotal = ({ fields: { name, code, email, phone } }: RosterRow): boolean =>
+  !email && !phone && TOTAL.test(code || name)
