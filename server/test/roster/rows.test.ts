@@ -62,3 +62,11 @@ test("a new group is spelt as most of its rows spell it", async () => {
   const { groups } = await preview(rosterWith("Region", ["EAST", "East", "East", "east"]))
   expect(groups).toEqual([{ name: "East", isNew: true, joining: 4 }])
 })
+
+test("the export keeps its released columns in place, and has the code after them", async () => {
+  const agency = await newAgency(world.url)
+  await agency.roster.import({ file: rosterWith("Code", ["A7"]), invite: false })
+  const [headings, row] = (await agency.roster.export()).trim().split("\r\n")
+  expect(headings).toBe("Name,E-mail,Phone,Status,Groups,Added,Approved,Agent code")
+  expect(row).toMatch(/,Invited,.*,A7$/)
+})

@@ -1,4 +1,4 @@
-import { AGENT_FIELDS, AGENT_LABELS, type AgentFilter } from "@field-agency/core"
+import { AGENT_FIELDS, AGENT_LABELS, isRequiredOfAgent, type AgentFilter } from "@field-agency/core"
 import { sql } from "kysely"
 
 import { daysIn, type AgencyContext, type CsvRows } from "#platform"
@@ -19,19 +19,25 @@ const ROSTER = AGENTS.select([...AGENT_FIELDS, "status", "createdAt", "approvedA
     .as("groups"),
 )
 
+// Optional fields stand last, so that a new one moves no column that a program reads by position.
+const REQUIRED = AGENT_FIELDS.filter(isRequiredOfAgent)
+const OPTIONAL = AGENT_FIELDS.filter((field) => !isRequiredOfAgent(field))
+const labelsOf = (fields: typeof AGENT_FIELDS) => fields.map((field) => AGENT_LABELS[field])
+
 /** The rows of the CSV export, headings first. */
 export async function exportRows(ctx: AgencyContext, query: AgentFilter): Promise<CsvRows> {
   const where = await agentsWhere(ctx, query)
   const agents = await ctx.rows(ROSTER.where(where).orderBy("name").orderBy("id"))
   const day = daysIn(ctx.agency.timeZone)
   return [
-    [...Object.values(AGENT_LABELS), "Status", "Groups", "Added", "Approved"],
+    [...labelsOf(REQUIRED), "Status", "Groups", "Added", "Approved", ...labelsOf(OPTIONAL)],
     ...agents.map((one) => [
-      ...AGENT_FIELDS.map((field) => one[field]),
+      ...REQUIRED.map((field) => one[field]),
       STATUS_WORDS.agent[one.status],
       one.groups,
       day(one.createdAt),
       day(one.approvedAt),
+      ...OPTIONAL.map((field) => one[field]),
     ]),
   ]
 }
