@@ -1,9 +1,10 @@
-import type { Problem } from "@field-agency/core"
+import { describeGap, Problem } from "@field-agency/core"
 
 import type { RequestContext } from "#platform"
 import { submit } from "../areas/agents/actions/decisions"
 import { lockAgent } from "../areas/agents/queries/agents"
-import { documentsPage } from "./documents"
+import { readOwnProfile } from "../areas/companion/profile"
+import { documentsPage, gapsOf } from "./documents"
 import { rowIdOf, type Unsaved } from "./entry-row"
 import { DOCUMENTS, SUBMIT } from "./layout"
 import { refusalOf, type AgentPageRequest, type PageRouter } from "./page-router"
@@ -19,7 +20,11 @@ const isBegun = ({ intent, kind, expiresOn }: Fieldset): boolean =>
 async function submitOnce(ctx: RequestContext): Promise<void> {
   const agent = await lockAgent(ctx, ctx.actor.id)
   // A second tap on a slow connection is not a mistake.
-  if (agent.status !== "documents_submitted") await submit(ctx, agent)
+  if (agent.status === "documents_submitted") return
+  // The API takes an incomplete set, but no manager could approve it.
+  const gaps = gapsOf(await readOwnProfile(ctx))
+  if (gaps.length > 0) throw new Problem("wrong_state", gaps.map(describeGap).join(" "))
+  await submit(ctx, agent)
 }
 
 /** Saves each fieldset by itself, so that a fault in one loses none of the others. */

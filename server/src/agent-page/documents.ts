@@ -1,4 +1,4 @@
-import { nextAgentState, type OwnProfile } from "@field-agency/core"
+import { nextAgentState, type Gap, type OwnProfile } from "@field-agency/core"
 
 import type { RequestContext } from "#platform"
 import { readOwnProfile } from "../areas/companion/profile"
@@ -27,7 +27,7 @@ function slotsOf({ checklist, documents }: OwnProfile): Slot[] {
   ]
 }
 
-const gapsOf = ({ gaps, detailGaps }: OwnProfile) => [...gaps, ...detailGaps]
+export const gapsOf = ({ gaps, detailGaps }: OwnProfile): Gap[] => [...gaps, ...detailGaps]
 
 const hasAny = ({ documents, details }: OwnProfile, review: "pending" | "sent_back"): boolean =>
   [...documents, ...details.map(({ answer }) => answer)].some((one) => one?.review === review)
@@ -54,25 +54,38 @@ function statusMessage(profile: OwnProfile): { title: string; text: string } {
   return lacksSomething ? words.status.toSend : words.status.ready
 }
 
+/** Submit saves what is typed, so a text or a date that is lacking need not be saved first. */
+const lacksOnlyTyping = ({ gaps, details, detailGaps }: OwnProfile): boolean =>
+  gaps.length === 0 &&
+  !details.some(
+    ({ type, label }) => type === "agreement" && detailGaps.some((gap) => gap.label === label),
+  )
+
+function describeLack([first, ...others]: Gap[], onlyTyping: boolean): string | undefined {
+  if (!first) return undefined
+  if (first.label === null && others.length === 0) return words.status.lacksAny
+  const { one, several } = words.status[onlyTyping ? "toType" : "lacks"]
+  return first.label !== null && others.length === 0 ? one(first.label) : several(others.length + 1)
+}
+
 function mainAction(ctx: RequestContext, profile: OwnProfile): Content {
   const { status } = profile
   if (hasNothingToSend(profile)) return mainLink(PROGRAMS, words.status.toPrograms)
-  const gaps = gapsOf(profile)
-  const canSubmit = nextAgentState({ status, previousStatus: null }, "submit") !== null
-  const label = status === "rejected" ? words.status.submitAgain : words.status.submit
-  const [first] = gaps
-  if (!first) {
-    const action = actionOf(ctx, SUBMIT)
-    return (
-      canSubmit &&
-      html`<button class="button main" form="entries" formaction="${action}">${label}</button>`
-    )
-  }
-  const only = first.label === null ? words.status.lacksAny : words.status.lacksOne(first.label)
-  return html`<small id="lacking"
-      >${gaps.length > 1 ? words.status.lacksSeveral(gaps.length) : only}</small
+  const maySubmit = nextAgentState({ status, previousStatus: null }, "submit") !== null
+  const isEnabled = maySubmit && lacksOnlyTyping(profile)
+  const lack = describeLack(gapsOf(profile), isEnabled)
+  if (!lack && !maySubmit) return false
+  return html`${lack && html`<small id="lacking">${lack}</small>`}
+  ${
+    maySubmit &&
+    html`<button
+      class="button main"
+      ${isEnabled ? html`form="entries" formaction="${actionOf(ctx, SUBMIT)}"` : "disabled"}
+      ${lack && html`aria-describedby="lacking"`}
     >
-    ${canSubmit && html`<button class="button main" disabled aria-describedby="lacking">${label}</button>`}`
+      ${status === "rejected" ? words.status.submitAgain : words.status.submit}
+    </button>`
+  }`
 }
 
 export async function documentsPage(

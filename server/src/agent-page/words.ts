@@ -99,8 +99,14 @@ export const words = {
     submitAgain: "Submit again",
     toPrograms: "Go to your programs",
     lacksAny: "Add at least one document.",
-    lacksOne: (label: string) => `Still needed: ${label}`,
-    lacksSeveral: (number: number) => `${number} things are still needed.`,
+    lacks: {
+      one: (label: string) => `Still needed: ${label}`,
+      several: (number: number) => `${number} things are still needed.`,
+    },
+    toType: {
+      one: (label: string) => `Fill in ${label}, then submit.`,
+      several: (number: number) => `Fill in the last ${number} details, then submit.`,
+    },
   },
 
   entry: {

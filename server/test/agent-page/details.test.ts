@@ -77,6 +77,21 @@ test("Submit saves what was typed first, and waits if any of it is refused", asy
   expect((await visitor.open("/agent")).text).toContain("6 May 1990")
 })
 
+test("Submit is offered once only typing is left, and refuses while a field is empty", async () => {
+  const { agent, visitor } = await recruitFor(BORN, KIN, CONDUCT)
+  const canSubmit = ({ markup }) => markup.includes("formaction=")
+  await sendDocument(agent)
+  let page = await visitor.open("/agent")
+  expect(canSubmit(page)).toBe(false)
+  page = await visitor.upload(agreementOn(page))
+  expect([canSubmit(page), page.text]).toEqual([true, expect.stringContaining("last 2 details")])
+
+  const submitWith = (...fieldsets) => visitor.postForm(fieldsets, "/agent/documents/submit")
+  page = await submitWith(answer(BORN, "1990-05-06"), answer(KIN, ""))
+  expect(page.text).toMatch(/Next of kin is missing\..*6 May 1990.*Fill in Next of kin, then/)
+  expect((await submitWith(answer(KIN, "Amina Ali"))).text).toContain("Waiting for review")
+})
+
 test("a private answer is in no page or address, whether it is saved or refused", async () => {
   const { manager, entries, agent, visitor } = await recruitFor(BANK, BORN)
   const pages = [
