@@ -65,3 +65,13 @@ test("an agent's open shares can be listed alone, and handed over by the version
   await manager.tasks.reassign({ id: items[0].id, agentId: heir.id, version: items[0].taskVersion })
   expect((await open()).total).toBe(0)
 })
+
+test("a reason that quotes a private answer is masked, on the agent and in history", async () => {
+  const manager = await newAgency(world.url)
+  await manager.checklist.create({ kind: "bank", label: "Bank", type: "text", private: true })
+  const { id } = await submittedAgent(manager)
+  await manager.documents.answer({ id, kind: "bank", value: "7310 5582 9046" })
+  const { leavingReason } = await manager.agents.deactivate({ id, reason: "Pay 731055829046" })
+  const [{ note }] = (await manager.agents.history({ id })).items
+  expect([leavingReason, note]).toEqual(Array(2).fill("Pay •••• 9046"))
+})

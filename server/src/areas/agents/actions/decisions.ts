@@ -6,7 +6,7 @@ import { addHistory } from "../../../shared/history"
 import { assignInductions } from "../../programs/actions/assigning"
 import type { LockedAgent } from "../queries/agents"
 import { readSubmissions } from "../queries/documents"
-import { acceptPending, withoutPrivateValues } from "./review"
+import { acceptPending, withoutPrivateValuesOf } from "./review"
 import { requireTransition, saveStatus } from "./status"
 
 function refuseGaps(gaps: Gap[]): void {
@@ -44,8 +44,7 @@ export async function reject(
   agent: LockedAgent,
   typed: string,
 ): Promise<void> {
-  const { answers } = await readSubmissions(ctx, agent.id, { reveal: true })
-  const reason = withoutPrivateValues(typed, answers)
+  const reason = await withoutPrivateValuesOf(ctx, agent.id, typed)
   await saveStatus(ctx, agent, requireTransition(agent, "reject"), reason)
   await addHistory(ctx, [agent.id], "agent.rejected", { note: reason })
   await notifyAll(ctx, [agent.id], wording.rejected(ctx.agency.name, reason))

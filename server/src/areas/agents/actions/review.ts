@@ -30,6 +30,15 @@ export const withoutPrivateValues = (text: string, revealed: AgentAnswer[]): str
     revealed.filter((answer) => answer.private).map(({ value }) => value),
   )
 
+export async function withoutPrivateValuesOf(
+  ctx: RequestContext,
+  agentId: string,
+  text: string,
+): Promise<string> {
+  const { answers } = await readSubmissions(ctx, agentId, { reveal: true })
+  return withoutPrivateValues(text, answers)
+}
+
 export async function review(
   ctx: RequestContext,
   agent: LockedAgent,
