@@ -9,6 +9,9 @@ import { preparedDatabase } from "./support/prepared"
 import { scratchFolder, spawnServer, waitForMail } from "./support/process"
 import { PASSWORD } from "./support/samples"
 import { clientOf, refusal } from "./support/story"
+import { visitAs } from "./support/visitor"
+
+const ACCOUNT = "GB29NWBK60161331926819"
 
 test("at its most talkative, the log of the main job holds no secret and nobody's details", async () => {
   const dataDir = scratchFolder()
@@ -37,12 +40,19 @@ test("at its most talkative, the log of the main job holds no secret and nobody'
   const misdirected = new WebSocket(`${url.replace("http", "ws")}/health?token=${agent.token}`)
   await new Promise((closed) => misdirected.on("close", closed).on("error", closed))
   await refusal(clientOf(url).auth.login({ email: manager.member.email, password: "wrong horse" }))
+  await manager.checklist.create({ kind: "bank", label: "Bank", type: "text", private: true })
+  await agent.companion.answer({ kind: "bank", value: ACCOUNT })
+  await manager.documents.reveal({ id: added.id })
+  const visitor = await visitAs({ url, id: added.id, code })
+  for (const value of [ACCOUNT, ACCOUNT.repeat(50)])
+    await visitor.upload({ kind: "bank", intent: "answer", value })
+  await refusal(manager.documents.answer({ id: added.id, kind: "nothing", value: ACCOUNT }))
   expect(await server.stop()).toEqual([0, null])
 
   const log = server.output()
   const secrets = [manager.token, agent.token, code, signed.searchParams.get("grant"), PASSWORD]
-  for (const text of [...secrets, "wrong horse", "Asha", "@example.com", added.phone, "%PDF"])
-    expect(log).not.toContain(text)
+  const details = ["Asha", "@example.com", added.phone, ACCOUNT, "%PDF"]
+  for (const text of [...secrets, "wrong horse", ...details]) expect(log).not.toContain(text)
   const lines = log.match(/^\{.*/gm).map((line) => JSON.parse(line))
   expect(lines).toContainEqual(
     expect.objectContaining({ route: "/agents/:id/approve", method: "POST", status: 200 }),
