@@ -1,15 +1,16 @@
 import { randomUUID } from "node:crypto"
 import { api } from "@field-agency/core"
 import AsyncStorage from "@react-native-async-storage/async-storage"
-import { screen, waitFor } from "@testing-library/react-native"
+import { act, screen, waitFor } from "@testing-library/react-native"
 
-import { fill, follow, gone, launchAs, see, tap } from "./support/app"
+import { fill, follow, gone, launchAs, pickMoment, see, tap } from "./support/app"
 import { networkOf } from "./support/network"
 import { NO_ANSWER } from "./support/outbox"
 import { useServer } from "./support/server"
 
 const server = useServer()
 const button = (name) => screen.getAllByRole("button", { name }).at(-1)
+const stored = async () => String(await AsyncStorage.multiGet(await AsyncStorage.getAllKeys()))
 const BANK = { kind: "bank", label: "Bank account", type: "text", private: true }
 
 /** An agency with these checklist entries, and an agent who has sent an ID. */
@@ -68,12 +69,43 @@ test("a private answer is read, changed and reviewed without ever reaching the d
   await see("Update accepted: Asha Rao")
   expect((await read()).answers.at(-1)).toMatchObject({ inForce: true })
 
-  const stored = async () => String(await AsyncStorage.multiGet(await AsyncStorage.getAllKeys()))
   await waitFor(async () => expect(await stored()).toContain("•••• 2222"))
   // Also what was written and has since been removed, as a draft or an unsent edit would be.
   const written = String(AsyncStorage.multiSet.mock.calls)
   expect(written).toContain("•••• 1111")
   expect(written + (await stored())).not.toContain("SECRET")
+})
+
+test("an answer on the device is masked there once a colleague makes its entry private", async () => {
+  const { owner, ask, post } = await agencyAsking()
+  const entry = await ask({ ...BANK, private: false })
+  await post("answers", { kind: "bank", value: "SECRET-OLD-1111" })
+  await post("submit")
+  // Home loads the next agent to review. They are not read again, as if the connection then failed.
+  const network = await open(owner, "")
+  await waitFor(async () => expect(await stored()).toContain("SECRET"))
+  network.answer = (send, endpoint) => (endpoint === api.agents.get ? NO_ANSWER : send())
+
+  await owner.request(`PATCH /document-requirements/${entry.id}`, { private: true })
+  await act(async () => network.socket.onEvent({ type: "checklist.changed" }))
+  await waitFor(async () => expect(await stored()).toContain("•••• 1111"))
+  expect(await stored()).not.toContain("SECRET")
+})
+
+test("an imported detail says that nobody reviewed it, until it is accepted", async () => {
+  const { owner } = await agencyAsking({ kind: "town", label: "Town", type: "text" })
+  const form = new FormData()
+  const rows = "Name,Email,Phone,Town\nBen Okoth,ben@example.com,+254712000456,Kisumu"
+  form.append("file", new Blob([rows]), "roster.csv")
+  await owner.request("POST /agents/import?working=true", form)
+  const [ben] = (await owner.request("GET /agents?q=Ben")).items
+  await open(owner, `agents/${ben.id}`)
+  await see("Kisumu")
+  await see("Imported, not reviewed")
+  await tap("Actions for Town")
+  await tap("Accept")
+  await gone("Imported, not reviewed")
+  await see("Accepted")
 })
 
 test("Approve waits for a private answer that cannot be read", async () => {
@@ -100,18 +132,27 @@ test("an entry that is added after a submission is asked for from the review", a
   expect(await read()).toMatchObject({ status: "invited", queuedAt: null })
 })
 
-test("an expiry date that is wanted later can be asked for", async () => {
-  const { owner, id, ask, post } = await agencyAsking()
+test("an expiry date that is wanted later can be asked for, or entered", async () => {
+  const { owner, id, ask, post, read } = await agencyAsking()
   await post("submit")
   await post("approve")
   await ask({ kind: "national_id", label: "National ID", expires: true })
   await open(owner, `agents/${id}`)
   await see("No expiry date")
   await tap("Actions for National ID")
-  await see("Enter the expiry date")
   await tap("Ask for the expiry date")
   await tap("Ask")
   await see("Asked for National ID")
+
+  await tap("Actions for National ID")
+  await tap("Enter the expiry date")
+  await tap("Save")
+  await see("Choose a date.")
+  await pickMoment(/^Expiry date/, new Date(2099, 0, 31))
+  await tap("Save")
+  await see("National ID saved")
+  await gone("No expiry date")
+  expect((await read()).documents.at(-1)).toMatchObject({ expiresOn: "2099-01-31" })
 })
 
 test("a second file under the same name waits for a choice, and one sent back can be withdrawn", async () => {

@@ -1,13 +1,11 @@
 import AsyncStorage from "@react-native-async-storage/async-storage"
-import { DateTimePickerAndroid } from "@react-native-community/datetimepicker"
 import { act, screen, waitFor } from "@testing-library/react-native"
 import { openURL } from "expo-linking"
-import { Platform } from "react-native"
 
 import { Chat, MESSAGES_KEPT } from "@/models/Chat"
 import { createNotifier } from "@/services/notifier"
 
-import { fill, launch, launchAs, see, tap } from "./support/app"
+import { fill, launch, launchAs, pickMoment, see, tap } from "./support/app"
 import { phone } from "./support/notifications"
 import { useServer } from "./support/server"
 import { recordingNotifier, scriptedSocket } from "./support/standIns"
@@ -27,16 +25,6 @@ async function pickAsha(opener) {
   await tap(opener)
   await tap(/Asha Rao/, "checkbox")
   await tap("Done")
-}
-
-async function pickMoment(label, date) {
-  await tap(label)
-  const ios = Platform.OS === "ios"
-  const picker = ios
-    ? screen.UNSAFE_getByType("DateTimePicker").props
-    : DateTimePickerAndroid.open.mock.lastCall[0]
-  await act(async () => picker.onValueChange({}, date))
-  if (ios) await tap("Done")
 }
 
 async function createTask(title) {

@@ -1,6 +1,7 @@
 import AsyncStorage from "@react-native-async-storage/async-storage"
+import { DateTimePickerAndroid } from "@react-native-community/datetimepicker"
 import { act, fireEvent, render, screen, waitFor } from "@testing-library/react-native"
-import { Linking } from "react-native"
+import { Linking, Platform } from "react-native"
 
 import { App } from "@/app"
 import { DEVICE_KEY } from "@/models/persistDevice"
@@ -52,6 +53,17 @@ export async function fill(fields) {
     const input = await screen.findByLabelText(label)
     await act(async () => fireEvent.changeText(input, text))
   }
+}
+
+/** Opens a date or time field, and answers as the phone's own picker would. */
+export async function pickMoment(label, date) {
+  await tap(label)
+  const ios = Platform.OS === "ios"
+  const picker = ios
+    ? screen.UNSAFE_getByType("DateTimePicker").props
+    : DateTimePickerAndroid.open.mock.lastCall[0]
+  await act(async () => picker.onValueChange({}, date))
+  if (ios) await tap("Done")
 }
 
 /** Does what the phone does once it has drawn the photo or PDF on show. */
