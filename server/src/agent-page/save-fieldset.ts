@@ -33,6 +33,10 @@ export async function saveFieldset(ctx: RequestContext, fieldset: Fieldset): Pro
   const { versions, documents, checklist } = await readSubmissions(ctx, agent.id)
   const named = versions.find(({ id }) => id === documentId)
 
+  const isAsked = checklist.some((entry) => entry.type !== "file" && entry.kind === kind)
+  if ((intent === "answer" || intent === "agree") && !isAsked)
+    throw Problem.onField("kind", words.errors.notAsked)
+
   switch (intent) {
     case "answer":
       await addAnswer(ctx, agent, parse(NewAnswer, { kind, value }))

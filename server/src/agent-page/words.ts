@@ -38,6 +38,7 @@ export const words = {
     chooseFile: "Choose a photo or a file first.",
     nameTaken: (label: string) =>
       `You already have a document called ${label}. Give this one another name, or add it under ${label}.`,
+    notAsked: "Your manager no longer asks for something that you filled in, so it was not kept.",
     tooManyAnswers: "That form has more answers than a quiz can have.",
     brokenAttachment: "This attachment's link is broken. Tell your manager.",
   },

@@ -44,7 +44,7 @@ test("an agent sees the entries of their own groups, with their hints", async ()
   expect(text).toMatch(/Permit Required Both sides\..*Next of kin Required A name and a phone\./)
   expect(text).not.toContain(BORN.label)
   const refused = await visitor.upload(answer(BORN, "1990-05-06"))
-  expect([refused.status, refused.text]).toEqual([422, expect.stringContaining("does not ask")])
+  expect([refused.status, refused.text]).toEqual([422, expect.stringContaining("no longer asks")])
 })
 
 test("a form with faults saves the rest, and shows again what it could not save", async () => {
