@@ -1,5 +1,13 @@
 import { added, choose, openAgentPage, rowOf } from "./support/agent-page"
-import { assignTo, expect, invitedAgent, photo, publishedProgram, test } from "./support/test"
+import {
+  assignTo,
+  expect,
+  invitedAgent,
+  sendDocument,
+  photo,
+  publishedProgram,
+  test,
+} from "./support/test"
 
 const QUIZ = {
   passMark: 100,
@@ -166,4 +174,31 @@ test("a failed upload can be sent again by hand, and a date typed for another do
   await page.getByRole("button", { name: "Upload", exact: true }).click()
   await expect(page.getByText("Added", { exact: true })).toBeVisible()
   await expect(page.getByLabel("Expiry date")).toHaveValue("2099-01-31")
+})
+
+test("a detail that could not be saved says so clear of the main button, and Submit sends it", async ({
+  page,
+  context,
+  manager,
+}) => {
+  for (const label of ["Town", "Street", "Landmark"])
+    await manager.checklist.create({ kind: label, label, type: "text", required: label === "Town" })
+  const agent = await invitedAgent(manager)
+  await sendDocument(agent)
+  await page.setViewportSize({ width: 360, height: 560 })
+  await openAgentPage(page, agent)
+  const town = rowOf(page, "Town")
+  const submit = page.getByRole("button", { name: "Submit for review" })
+  await town.getByRole("textbox").fill("Kisumu")
+  await town.getByRole("textbox").evaluate((field) => field.scrollIntoView({ block: "end" }))
+  await context.setOffline(true)
+  await town.getByRole("textbox").press("Enter")
+  const failure = town.getByText("It was not saved.")
+  await expect(failure).toBeVisible()
+  const [said, footer] = [await failure.boundingBox(), await page.locator("#lacking").boundingBox()]
+  expect(said.y + said.height).toBeLessThan(footer.y)
+
+  await context.setOffline(false)
+  await submit.click()
+  await expect(page.getByRole("heading", { name: "Waiting for review" })).toBeVisible()
 })

@@ -65,6 +65,11 @@ function showStatus(fieldset: Fieldset, state: "busy" | "ready" | "failed", text
   updateSubmitButton()
 }
 
+/** It can lie under the page's main button. */
+function scrollToStatus(fieldset: Fieldset): void {
+  fieldset.querySelector("[role=status]")!.scrollIntoView({ block: "nearest" })
+}
+
 function dropUpload(fieldset: Fieldset): void {
   clearTimeout(uploads.get(fieldset)?.timer)
   uploads.delete(fieldset)
@@ -143,7 +148,10 @@ function send(fieldset: Fieldset): void {
     })
     if (upload) finishUpload(fieldset, upload, answer)
     else if (isOurPage(answer)) replaceRow(rowOf(fieldset), answer.page!)
-    else showStatus(fieldset, "failed", wordFor("notSaved"))
+    else {
+      showStatus(fieldset, "failed", wordFor("notSaved"))
+      scrollToStatus(fieldset)
+    }
   })
 }
 
@@ -152,7 +160,7 @@ async function choose(fieldset: Fieldset, chosen: File): Promise<void> {
   dropOthersInRow(fieldset)
   fieldset.querySelector(".pick span")!.textContent = chosen.name
   showStatus(fieldset, "busy", wordFor("preparing"))
-  fieldset.querySelector("[role=status]")!.scrollIntoView({ block: "nearest" })
+  scrollToStatus(fieldset)
   const file = await shrinkQueue(() => shrink(chosen))
   showPreview(rowOf(fieldset), file, !!fieldset.querySelector("[name=intent][value=append]"))
   if (file.size > (file.type.startsWith("video/") ? LIMITS.videoBytes : LIMITS.documentBytes))
