@@ -84,6 +84,7 @@ test("an answer on the device is masked there once a colleague makes its entry p
   // Home loads the next agent to review. They are not read again, as if the connection then failed.
   const network = await open(owner, "")
   await waitFor(async () => expect(await stored()).toContain("SECRET"))
+  await network.idle()
   network.answer = (send, endpoint) => (endpoint === api.agents.get ? NO_ANSWER : send())
 
   await owner.request(`PATCH /document-requirements/${entry.id}`, { private: true })
