@@ -1,5 +1,5 @@
 import AsyncStorage from "@react-native-async-storage/async-storage"
-import { act, screen, waitFor } from "@testing-library/react-native"
+import { act, waitFor } from "@testing-library/react-native"
 import { openURL } from "expo-linking"
 
 import { Chat, MESSAGES_KEPT } from "@/models/Chat"
