@@ -86,17 +86,21 @@ test("a preview that fails cannot be confirmed, and the latest choice wins over 
   expect(await agentsOf(owner)).toMatchObject([{ status: "invited" }])
 })
 
-test("sheets can be unticked, and their names used as groups", async () => {
+function sheetsNamed(...names) {
   const { default: writeXlsx } = require("write-excel-file/universal")
-  const sheets = ["North", "South"].map((sheet, at) => ({
+  const sheets = names.map((sheet, at) => ({
     sheet,
     data: [
       ["Name", "Email", "Phone"],
       [`Asha ${sheet}`, `a${at}@example.com`, `+25471200012${at}`],
     ],
   }))
+  return writeXlsx(sheets).toBlob()
+}
+
+test("sheets can be unticked, and their names used as groups", async () => {
   const owner = await server.newOwner()
-  await preview(owner, await writeXlsx(sheets).toBlob(), { name: "regions.xlsx" })
+  await preview(owner, await sheetsNamed("North", "South"), { name: "regions.xlsx" })
   await tap("Use the sheets' names as groups", "switch")
   await tap(/2 of 2 sheets are read/)
   await tap(/^South/, "checkbox")
@@ -105,6 +109,14 @@ test("sheets can be unticked, and their names used as groups", async () => {
   await tap("Add 1 agent")
   await see("agent added")
   expect((await owner.request("GET /groups")).items).toMatchObject([{ name: "North" }])
+})
+
+test("a single sheet that is named after a group can fill it", async () => {
+  const owner = await server.newOwner()
+  await owner.request("POST /groups", { name: "North" })
+  await preview(owner, await sheetsNamed("NORTH"), { name: "rows-to-fix.xlsx" })
+  await tap("Use the sheets' names as groups", "switch")
+  await see("Groups that gain members: North (1)")
 })
 
 test("a common cause is folded, so that it does not bury a rare one", () => {

@@ -3,6 +3,7 @@ import type { ReactElement } from "react"
 
 import { Caption, Column, SwitchEntry } from "@/components"
 import { DateOrderChoice, LayoutSummary, listNames } from "@/components/SheetPreview"
+import { useAllGroups } from "@/hooks"
 import { t } from "@/i18n"
 
 import { KeepDetails } from "./KeepDetails"
@@ -36,7 +37,11 @@ export function Consequences({ report }: { report: RosterReport }): ReactElement
 export function RosterChoices(props: ReportProps & { onColumns(): void }): ReactElement {
   const { roster, report, onColumns } = props
   const { choices, change } = roster
-  const hasSheets = report.sheets.filter(({ used }) => used).length > 1
+  const groups = useAllGroups()
+  const sheets = report.sheets.flatMap(({ used, name }) => (used ? name.toLowerCase() : []))
+  // The rows to fix from a workbook of regions may all be on one region's sheet.
+  const mayNameGroups =
+    sheets.length > 1 || groups?.some(({ name }) => name.toLowerCase() === sheets[0])
   const switchFor = (name: "working" | "update" | "sheetGroups") => ({
     value: !!choices[name],
     onChange: (value: boolean) => change({ [name]: value }),
@@ -47,7 +52,7 @@ export function RosterChoices(props: ReportProps & { onColumns(): void }): React
       <LayoutSummary layout={report} onPress={onColumns} />
       <KeepDetails roster={roster} report={report} />
       <DateOrderChoice layout={report} choices={choices} onChange={change} />
-      {(hasSheets || choices.sheetGroups) && (
+      {(mayNameGroups || choices.sheetGroups) && (
         <SwitchEntry label={t("roster.sheetGroups")} {...switchFor("sheetGroups")} />
       )}
       {(report.agents.length > 0 || choices.working) && (
