@@ -180,5 +180,10 @@ export const InvitationLink = z.object({ url: z.url(), code: z.string(), expires
 export type InvitationLink = z.infer<typeof InvitationLink>
 
 /** The result of messaging many agents. `skipped` counts those to whom it does not apply. */
-export const Outreach = z.object({ sent: Count, skipped: Count })
+export const Outreach = z.object({
+  sent: Count.describe(
+    "Agents who got a notice. Without a mail server, only companion apps show it.",
+  ),
+  skipped: Count,
+})
 export type Outreach = z.infer<typeof Outreach>
