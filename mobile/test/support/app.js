@@ -78,4 +78,5 @@ export async function drawFile(name) {
 }
 
 export const see = (text) => screen.findAllByText(text)
-export const gone = (text) => waitFor(() => expect(screen.queryByText(text)).toBeNull())
+// Not `toBeNull`: each try that fails would print React's whole tree, which takes seconds.
+export const gone = (text) => waitFor(() => expect(screen.queryByText(text)).not.toBeOnTheScreen())
