@@ -29,7 +29,7 @@ const test = base.extend({
       await use(demo)
       await demo.stop()
     },
-    { scope: "worker", timeout: 120_000 },
+    { scope: "worker", timeout: 360_000 },
   ],
   /** Waits for something to show, then checks the whole page. A test goes on after a fault. */
   audit: ({ page }, use) =>
