@@ -27,6 +27,8 @@ export function useServer(settings = {}, services = {}) {
     /** Delivers what is due, then gives all mail to an address, oldest first. */
     async mailTo(address) {
       await world.server.jobs.notices.runNow()
+      // The queue that ends a pause wakes the other, and does not wait for it.
+      await world.server.jobs.notices.runNow()
       return mails
         .filter(({ to }) => to.address === address)
         .map((mail) => ({ ...mail, code: mail.text.match(/\?code=(\w+)/)?.[1] }))
