@@ -53,9 +53,11 @@ export const ANSWER_RULES = {
 
 const SHOWN_CHARACTERS = 4
 
+const bareCharacters = (value: string): string[] => [...value.replace(/[\s\p{P}]/gu, "")]
+
 /** Enough to tell two accounts apart. It hides the length, and shows nothing of a short value. */
 export function maskAnswer(value: string): string {
-  const characters = [...value.replace(/[\s\p{P}]/gu, "")]
+  const characters = bareCharacters(value)
   if (characters.length < 2 * SHOWN_CHARACTERS) return "••••"
   return `•••• ${characters.slice(-SHOWN_CHARACTERS).join("")}`
 }
@@ -64,7 +66,7 @@ export function maskAnswer(value: string): string {
 export function maskQuoted(text: string, privateValues: string[]): string {
   const longestFirst = [...privateValues].sort((one, other) => other.length - one.length)
   return longestFirst.reduce((masked, value) => {
-    const characters = [...value.replace(/[\s\p{P}]/gu, "")]
+    const characters = bareCharacters(value)
     // A shorter one would be found inside ordinary words.
     if (characters.length < SHOWN_CHARACTERS) return masked
     const pattern = characters.map((one) => one.replace(/[$+^|]/, "\\$&")).join("[\\s\\p{P}]*")

@@ -1,13 +1,12 @@
 import { type AgentTask, api } from "@field-agency/core"
 import { type ReactElement, useState } from "react"
 
-import { FEW, ListRow, PagedRows, Section, Text } from "@/components"
+import { FEW, PagedRows, Section, Text } from "@/components"
 import { type PagesOf, usePages } from "@/hooks"
 import { t } from "@/i18n"
-import { useAppNavigation } from "@/navigators"
 import { TargetRow } from "@/screens/TargetsScreen/TargetRow"
+import { AgentTaskRow } from "@/screens/TasksScreen/AgentTaskRow"
 import { ReassignDialog } from "@/screens/TasksScreen/ReassignDialog"
-import { DueLabel, progressOfShare } from "@/screens/TasksScreen/TaskParts"
 
 interface OpenWork {
   shares: PagesOf<typeof api.tasks.ofAgent>
@@ -28,7 +27,6 @@ export function useOpenWork(agentId: string): OpenWork {
 
 /** What an agent who leaves would leave undone. A share can be given to a colleague from here. */
 export function Handover({ agentId }: { agentId: string }): ReactElement {
-  const navigation = useAppNavigation()
   const { shares, targets, results } = useOpenWork(agentId)
   const [handing, setHanding] = useState<AgentTask>()
   const nothing = [shares, targets, results].every(({ total }) => total === 0)
@@ -40,20 +38,15 @@ export function Handover({ agentId }: { agentId: string }): ReactElement {
         pages={shares}
         more={t("tasks.more")}
         renderItem={(share) => (
-          <ListRow
-            flush
-            title={share.title}
-            value={progressOfShare(share)}
-            onPress={() => navigation.navigate("Task", { id: share.taskId })}
+          <AgentTaskRow
+            share={share}
             action={{
               icon: "swap-horizontal-outline",
               label: t("agent.handover.share", { title: share.title }),
               needsConnection: true,
               onPress: () => setHanding(share),
             }}
-          >
-            <DueLabel {...share} />
-          </ListRow>
+          />
         )}
       />
       {[targets, results].map((pages, at) => (

@@ -1,7 +1,7 @@
 import { api, Problem } from "@field-agency/core"
 import contentDisposition from "content-disposition"
 
-import type { Router } from "#platform"
+import { inBatches, type Router } from "#platform"
 import { readChecklist } from "../agents/queries/documents"
 import { recordExport } from "./actions"
 import { readAgentIds, readAuditedAgents, readGroupName, type AuditedAgent } from "./queries/agents"
@@ -11,11 +11,6 @@ import { startWorkbook } from "./workbook"
 // The embedded database runs one transaction at a time, so the work is cut into short ones.
 const READ_AT_ONCE = 100
 const RECORDED_AT_ONCE = 2000
-
-const inBatches = (ids: string[], size: number): string[][] =>
-  Array.from({ length: Math.ceil(ids.length / size) }, (_, at) =>
-    ids.slice(at * size, (at + 1) * size),
-  )
 
 export function serveAudit(router: Router): void {
   router.serveDirectly(api.audit.workbook, async ({ caller, body, reply, transact }) => {

@@ -1,7 +1,7 @@
 import { api, LIMITS } from "@field-agency/core"
 
 import { varies } from "#database"
-import { csvDownload, csvLines, type RequestContext, type Router } from "#platform"
+import { csvDownload, csvLines, inBatches, type RequestContext, type Router } from "#platform"
 import { checkVersion } from "#records"
 import { readSmallFile } from "../../shared/files/receive"
 import { assign, reschedule, unassign } from "./actions/assigning"
@@ -51,8 +51,8 @@ function serveProgressExport(router: Router): void {
       return { where, agents: await readExportAgentIds(ctx, indexed), today: ctx.today }
     })
     let lines = ""
-    for (let from = 0; from < agents.length && !reply.raw.destroyed; from += AGENTS_AT_ONCE) {
-      const batch = agents.slice(from, from + AGENTS_AT_ONCE)
+    for (const batch of inBatches(agents, AGENTS_AT_ONCE)) {
+      if (reply.raw.destroyed) break
       lines += csvLines(await transact((ctx) => readExportRows(ctx, batch, where)))
     }
     return csvDownload(reply, `progress-${today}.csv`, [EXPORT_HEADINGS]) + lines

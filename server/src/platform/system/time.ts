@@ -14,22 +14,19 @@ const dayFormatIn = memoize((timeZone: string) => new Intl.DateTimeFormat("sv-SE
 
 export const dayIn = (timeZone: string, at: Date): Day => dayFormatIn(timeZone).format(at)
 
-/** A faster `dayIn` for exports, whose UTC timestamps often fall in the same minute. */
-export function daysIn(timeZone: string): (at: string | null) => Day | null {
-  const dayOf = memoize((minute: string) => dayIn(timeZone, new Date(`${minute}Z`)))
-  return (at) => at && dayOf(at.slice(0, 16))
+/** Formats each minute once, since the UTC timestamps of an export often fall in the same one. */
+function byMinute(format: Intl.DateTimeFormat): (at: string | null) => string | null {
+  const textOf = memoize((minute: string) => format.format(new Date(`${minute}Z`)))
+  return (at) => at && textOf(at.slice(0, 16))
 }
 
+/** A faster `dayIn`, for exports. */
+export const daysIn = (timeZone: string): ((at: string | null) => Day | null) =>
+  byMinute(dayFormatIn(timeZone))
+
 /** As `daysIn`, with the time of day: 2027-03-01 14:00. */
-export function timesIn(timeZone: string): (at: string | null) => string | null {
-  const format = new Intl.DateTimeFormat("sv-SE", {
-    timeZone,
-    dateStyle: "short",
-    timeStyle: "short",
-  })
-  const timeOf = memoize((minute: string) => format.format(new Date(`${minute}Z`)))
-  return (at) => at && timeOf(at.slice(0, 16))
-}
+export const timesIn = (timeZone: string): ((at: string | null) => string | null) =>
+  byMinute(new Intl.DateTimeFormat("sv-SE", { timeZone, dateStyle: "short", timeStyle: "short" }))
 
 /** A day's first minute in a time zone. It is searched for, since a clock change can skip midnight. */
 export function startOfDay(timeZone: string, day: Day): Date {

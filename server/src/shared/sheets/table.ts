@@ -1,4 +1,5 @@
 // Finds a sheet's headings, and names each of its columns.
+import { columnLetters } from "../column-letters"
 import { isPlaceholder, plainText } from "./cells"
 import { namesOtherParty } from "./parties"
 import type { Row, Sheet } from "./workbook"
@@ -25,9 +26,6 @@ export interface Table {
 /** Titles and notes may stand above the headings, for this many rows. */
 const HEADING_WITHIN = 50
 const LONGEST_HEADING = 100
-
-const lettersOf = (at: number): string =>
-  (at >= 26 ? lettersOf(Math.floor(at / 26) - 1) : "") + String.fromCharCode(65 + (at % 26))
 
 const tidy = (cell?: string): string =>
   [
@@ -118,8 +116,8 @@ export function tableOf(sheet: Sheet, headingRow: number): Table {
   const columns = [...values]
     .sort(([one], [other]) => one - other)
     .map(([at, values]) => {
-      const own = headings.get(at) ?? `Column ${lettersOf(at)}`
-      const heading = taken.has(own.toLowerCase()) ? `${own} (${lettersOf(at)})` : own
+      const own = headings.get(at) ?? `Column ${columnLetters(at + 1)}`
+      const heading = taken.has(own.toLowerCase()) ? `${own} (${columnLetters(at + 1)})` : own
       taken.add(heading.toLowerCase())
       return { at, heading, headed: headings.has(at), values }
     })

@@ -1,6 +1,8 @@
 // The XML that stands around a workbook's rows.
 import escapeHtml from "escape-html"
 
+import { columnLetters } from "../column-letters"
+
 const DECLARATION = `<?xml version="1.0" encoding="UTF-8" standalone="yes"?>\n`
 const SCHEMAS = "http://schemas.openxmlformats.org"
 const MAIN = `${SCHEMAS}/spreadsheetml/2006/main`
@@ -45,12 +47,6 @@ export function sheetStart(layout: { width: number; style: number }[]): string {
 <cols>${columns.join("")}</cols><sheetData>`
 }
 
-/** A column's letters, from its number: 27 is AA. */
-const lettersOf = (column: number): string =>
-  column
-    ? lettersOf(Math.floor((column - 1) / 26)) + String.fromCharCode(65 + ((column - 1) % 26))
-    : ""
-
 export interface SheetExtent {
   name: string
   columns: number
@@ -59,11 +55,11 @@ export interface SheetExtent {
 
 /** Each heading gets a filter. */
 export const sheetEnd = ({ columns, rows }: SheetExtent): string =>
-  `</sheetData><autoFilter ref="A1:${lettersOf(columns)}${rows}"/></worksheet>`
+  `</sheetData><autoFilter ref="A1:${columnLetters(columns)}${rows}"/></worksheet>`
 
 /** Excel names the range of each filter, and relies on that name to sort it. */
 function filterName({ name, columns, rows }: SheetExtent, at: number): string {
-  const range = `'${name.replaceAll("'", "''")}'!$A$1:$${lettersOf(columns)}$${rows}`
+  const range = `'${name.replaceAll("'", "''")}'!$A$1:$${columnLetters(columns)}$${rows}`
   return `<definedName name="_xlnm._FilterDatabase" localSheetId="${at}" hidden="1">${xmlText(range)}</definedName>`
 }
 

@@ -7,7 +7,7 @@ import { afterDays, createSecret, type RequestContext } from "#platform"
 import { addHistory } from "../../../shared/history"
 import { agentLinkPath } from "../../../shared/notices/messages"
 import type { LockedAgent } from "../queries/agents"
-import { refuseInactive, updateAgents } from "./status"
+import { publishChanged, refuseInactive, updateAgents } from "./status"
 
 const eb = expressionsOn<{ agents: "agents" }>()
 
@@ -51,7 +51,7 @@ export async function mailLinks(ctx: RequestContext, agentIds: string[]): Promis
       ...(status === "invited" ? invitation : link),
     })),
   )
-  ctx.publish({ type: "agent.changed", agentId: agentIds.length === 1 ? agentIds[0] : undefined })
+  publishChanged(ctx, agentIds)
 }
 
 export async function invite(ctx: RequestContext, agentIds: string[]): Promise<void> {
@@ -115,7 +115,7 @@ export async function revokeAccess(
     openedAt: null,
   })
   ctx.afterCommit(({ live }) => agentIds.forEach((id) => live.recheck(id)))
-  ctx.publish({ type: "agent.changed", agentId: agentIds.length === 1 ? agentIds[0] : undefined })
+  publishChanged(ctx, agentIds)
 }
 
 export async function markOpened(ctx: RequestContext, agent: LockedAgent): Promise<void> {

@@ -18,7 +18,7 @@ import type { LockedAgent } from "../queries/agents"
 import { readChecklist } from "../queries/documents"
 import { readReadiness } from "../queries/readiness"
 import { withoutPrivateValues } from "./review"
-import { refuseInactive, updateAgents } from "./status"
+import { publishChanged, refuseInactive, updateAgents } from "./status"
 
 /** Returns how many lacked something, and were told. The agents are locked already. */
 async function ask(
@@ -72,7 +72,7 @@ async function ask(
       ...wording.requested(ctx.agency.name, gaps, note),
     })),
   )
-  ctx.publish({ type: "agent.changed", agentId: agentIds.length === 1 ? agentIds[0] : undefined })
+  publishChanged(ctx, agentIds)
   return asked.length
 }
 

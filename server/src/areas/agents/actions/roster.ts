@@ -19,7 +19,7 @@ import { countAgents, readAgent, type LockedAgent } from "../queries/agents"
 import { PAGE_KEYS } from "../queries/documents"
 import { eraseFromStoredAnswers } from "./erasure"
 import { invite, queueInvitations, revokeAccess } from "./invitations"
-import { updateAgents } from "./status"
+import { publishChanged, updateAgents } from "./status"
 
 /** Refuses what would take the agency past its limit. Call it before adding. */
 export async function checkAgentLimit(ctx: RequestContext, adding: number): Promise<void> {
@@ -67,7 +67,7 @@ export async function addAgents(
   await addHistory(ctx, ids, working ? "agent.imported" : "agent.added")
   if (inviteNow) await queueInvitations(ctx, ids)
   ctx.analyzeAfterCommit(ids.length, "agents", "history", "notices")
-  ctx.publish({ type: "agent.changed", agentId: ids.length === 1 ? ids[0] : undefined })
+  publishChanged(ctx, ids)
   return ids
 }
 

@@ -41,6 +41,11 @@ export async function updateAgents(
   await ctx.run(db.updateTable("agents").set(columns).where("id", "=", anyId(ids)))
 }
 
+/** The event names the agent only if there is just one. */
+export function publishChanged(ctx: RequestContext, ids: string[]): void {
+  ctx.publish({ type: "agent.changed", agentId: ids.length === 1 ? ids[0] : undefined })
+}
+
 const eb = expressionsOn<{ agents: "agents"; documents: "agent_documents" }>()
 
 /** On `agent_documents`: a current version that nobody has reviewed. */
