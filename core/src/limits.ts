@@ -14,6 +14,8 @@ export const LIMITS = {
   groupsPerEntry: 500,
   modulesPerProgram: 150,
   programBytes: 500 * 1024,
+  pagesPerFile: 300,
+  picturesPerImport: 500,
   markdownLines: 5000,
   markdownCells: 10_000,
   markdownMarks: 30_000,

@@ -25,6 +25,7 @@ export const PROBLEMS = {
   range_unsatisfiable: [416, "That range is outside the file."],
   invalid: [422, "Some fields need correcting."],
   over_limit: [422, "That is over a limit."],
+  password_needed: [422, "That PDF is locked. Enter its password."],
   key_reused: [422, "That Idempotency-Key was already used for a different request."],
   too_many_attempts: [429, "Too many attempts. Wait a few minutes and try again."],
   internal: [500, "The server failed. Try again."],

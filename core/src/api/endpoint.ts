@@ -21,6 +21,8 @@ export interface Endpoint {
   list?: string
   /** Takes one multipart field, `file`, in place of a JSON body. */
   upload?: true
+  /** Text that may go beside the file, as more multipart fields. */
+  fields?: z.ZodObject
   /** The JSON answer. An endpoint with neither this nor `download` answers 204. */
   answer?: z.ZodType
   /** Answers a document of this media type in place of JSON. */
@@ -75,7 +77,7 @@ export const answersBytes = ({ download }: Endpoint): boolean =>
   !!download && !download.startsWith("text/")
 
 /** A part of a request as the caller gives it. */
-export type Sent<E, Part extends "query" | "body"> =
+export type Sent<E, Part extends "query" | "body" | "fields"> =
   E extends Record<Part, infer Schema> ? z.input<Schema> : undefined
 
 /** A part of a request once checked, with defaults filled in. */

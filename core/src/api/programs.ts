@@ -3,6 +3,7 @@ import * as z from "zod"
 import { Outreach } from "../schemas/agents"
 import * as a from "../schemas/assignments"
 import { Count, Id, Versioned, VersionQuery } from "../schemas/common"
+import { Outline, OutlineFields } from "../schemas/outline"
 import * as s from "../schemas/programs"
 import { creation, deletion, manager, paged } from "./endpoint"
 
@@ -34,8 +35,8 @@ export const programs = {
   ),
   readOutline: manager(
     "POST /programs/outline",
-    "Split a Word file at its headings; nothing is saved",
-    { upload: true, answer: s.Outline },
+    "Make modules and quizzes of a Word, PowerPoint or PDF file; only its pictures are stored",
+    { upload: true, fields: OutlineFields, answer: Outline },
   ),
   progress: manager("GET /programs/:id/progress", "Completion overall and by module", {
     query: z.object({ groupId: Id.optional() }),

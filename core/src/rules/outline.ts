@@ -1,6 +1,6 @@
 import { LIMITS } from "../limits"
 import { Problem } from "../problems"
-import type { Outline } from "../schemas/programs"
+import type { Outline } from "../schemas/outline"
 import * as styles from "./headings"
 import type { Heading } from "./headings"
 
@@ -69,9 +69,9 @@ function bodyOf(lines: string[]): string {
 
 /** A heading too long for a title is cut, and kept whole at the top of the body. */
 function moduleOf(title: string, body: string): Outline["modules"][number] {
-  if (title.length <= MAX_TITLE_LENGTH) return { title, body }
+  if (title.length <= MAX_TITLE_LENGTH) return { title, body, quiz: null }
   const cut = title.slice(0, MAX_TITLE_LENGTH - 1).replace(/[\ud800-\udbff]$/, "")
-  return { title: `${cut}…`, body: `${title}\n\n${body}`.trimEnd() }
+  return { title: `${cut}…`, body: `${title}\n\n${body}`.trimEnd(), quiz: null }
 }
 
 /** Splits pasted text into modules at its headings. Only the headings' own marks are left out. */
@@ -91,7 +91,8 @@ export function splitOutline(text: string): Outline {
   )
   return {
     title: top?.title ?? null,
-    modules: lead ? [{ title: LEAD_TITLE, body: lead }, ...modules] : modules,
+    modules: lead ? [moduleOf(LEAD_TITLE, lead), ...modules] : modules,
+    leftOut: [],
   }
 }
 

@@ -152,10 +152,3 @@ export const ProgramProgress = z.object({
   modules: z.array(z.object({ id: Id, title: z.string(), hasQuiz: z.boolean(), completed: Count })),
 })
 export type ProgramProgress = z.infer<typeof ProgramProgress>
-
-/** Text split at its headings, ready to become a draft. */
-export const Outline = z.object({
-  title: z.string().nullable(),
-  modules: z.array(z.object({ title: z.string(), body: z.string() })),
-})
-export type Outline = z.infer<typeof Outline>

@@ -57,12 +57,15 @@ function parameters({ method, path, query, access, secret }: Endpoint): object[]
   ]
 }
 
-function requestBody({ body, upload }: Endpoint): object | undefined {
+function requestBody({ body, upload, fields }: Endpoint): object | undefined {
   if (upload) {
     const schema = {
       type: "object",
       required: ["file"],
-      properties: { file: { type: "string", format: "binary" } },
+      properties: {
+        file: { type: "string", format: "binary" },
+        ...(fields && z.toJSONSchema(fields).properties),
+      },
     }
     return { required: true, content: { "multipart/form-data": { schema } } }
   }
