@@ -93,6 +93,18 @@ test("a result that changes on show pauses Approve, and one that a colleague dec
   await expect(page.getByRole("heading", { name: "Ben Otieno" })).toBeVisible()
 })
 
+test("a manager records a result for an agent, and approves it", async ({ page, manager }) => {
+  await targetFor(manager, await activeAgent(manager, "Asha Rao"), { periodEnd: "2199-01-01" })
+  await openAs(page, manager, "targets")
+  await tap(page, /Asha Rao/)
+  await tap(page, "Record a result")
+  await fill(page, { "Achieved, in sales": "82.5" })
+  await tap(page, "Save")
+  await expect(figure(page, /^82.5 of 100 sales/)).toBeVisible()
+  await expect(text(page, `Recorded by ${manager.member.name}`)).toBeVisible()
+  await expect(button(page, "Approve")).toBeVisible()
+})
+
 test("offline, a result opens from its row though it was never opened, and cannot be decided", async ({
   page,
   context,

@@ -2,7 +2,7 @@ import { LIMITS } from "@field-agency/core"
 import { expect, test } from "vitest"
 
 import { useServer } from "./support/server"
-import { newAgency, refusal } from "./support/story"
+import { activeAgent, invitedAgent, newAgency, refusal } from "./support/story"
 
 const world = useServer()
 const PAY = { question: "When is pay day?", answer: "On the **5th**.", keywords: ['pay, "day"'] }
@@ -50,4 +50,23 @@ test("the FAQ never outgrows what a phone can keep", async () => {
   expect((await refusal(fill())).code).toBe("over_limit")
   const { entries } = await manager.chatbot.knowledge()
   expect(Buffer.byteLength(JSON.stringify(entries))).toBeLessThanOrEqual(LIMITS.faqBytes)
+})
+
+test("an active agent reads only the entries marked for agents, matched as the chatbot does", async () => {
+  const manager = await newAgency(world.url)
+  const [agent, recruit] = [await activeAgent(manager), await invitedAgent(manager)]
+  const margin = await manager.faq.create({ ...PAY, question: "Margin?", keywords: ["margin"] })
+  const { id } = await manager.faq.create({ ...PAY, keywords: ["salary"], forAgents: true })
+  const found = async (who, q = undefined) =>
+    (await who.companion.help({ q })).items.map((entry) => entry.id)
+
+  expect(margin.forAgents).toBe(false)
+  expect(await found(agent)).toEqual([id])
+  expect(await found(agent, "Where is my SALARY?")).toEqual([id])
+  expect(await found(agent, "margin")).toEqual([])
+  expect([await found(recruit), await found(recruit, "salary")]).toEqual([[], []])
+  await manager.faq.update({ id, answer: "On the 6th." })
+  expect(await found(agent)).toEqual([id])
+  await manager.faq.update({ id, forAgents: false })
+  expect(await found(agent)).toEqual([])
 })

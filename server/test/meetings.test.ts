@@ -45,6 +45,19 @@ test("a meeting needs an https link, a future start and somebody to invite", asy
   expect((await refusal((await newAgency(world.url)).meetings.cancel({ id }))).status).toBe(403)
 })
 
+test("an agent lists their own meetings, and learns nothing of who else is invited", async () => {
+  const { manager, asha, ravi } = await agencyOfTwo()
+  const { id, agencyId, version } = await manager.meetings.create({
+    ...BRIEFING,
+    agentIds: [asha.id],
+  })
+  expect((await asha.companion.meetings({ when: "upcoming" })).items).toEqual([
+    { ...BRIEFING, id, agencyId, version, status: "scheduled", startAt: expect.any(String) },
+  ])
+  expect((await asha.companion.meetings({ when: "past" })).total).toBe(0)
+  expect((await ravi.companion.meetings()).total).toBe(0)
+})
+
 test("each invitee is told once, in the agency's time, and the rejected and inactive are left out", async () => {
   const { manager, asha, ravi } = await agencyOfTwo()
   const rejected = await submittedAgent(manager)

@@ -86,6 +86,27 @@ test("a rejected result returns to the agent, and only an approved one counts, a
   ])
 })
 
+test("a manager records a result for an agent, and it names them until the agent sends their own", async () => {
+  const { manager, agent, id, submit } = await oneTarget()
+  const record = (achievedValue, version = undefined) =>
+    manager.targetAssignments.record({ id, achievedValue, version })
+  const { uid, name } = manager.member
+  const first = await record(80)
+  expect(first).toMatchObject({ status: "submitted", percent: 80, recordedBy: { id: uid, name } })
+  expect((await manager.agents.history({ id: agent.id })).items[0]).toMatchObject({
+    action: "target.recorded",
+    actor: { id: uid },
+    note: "80 sales",
+  })
+
+  expect(await submit(90)).toMatchObject({ recordedBy: null })
+  expect((await refusal(record(85, first.version))).code).toBe("stale")
+  await record(95)
+  expect(await manager.targetAssignments.approve({ id })).toMatchObject({ recordedBy: { name } })
+  expect((await manager.dashboard.get()).targetAchievement).toMatchObject([{ percent: 95 }])
+  expect((await refusal(record(1))).code).toBe("wrong_state")
+})
+
 test.each([
   [1.1, 1, 110],
   [0.07, 1, 7],

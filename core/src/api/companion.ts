@@ -3,9 +3,17 @@ import * as z from "zod"
 import { LinkCode } from "../schemas/accounts"
 import * as s from "../schemas/companion"
 import { AnswerState, DocumentExpiry, NewAnswer, NewDocument } from "../schemas/documents"
+import { HelpEntry, HelpQuery } from "../schemas/faq"
+import { MeetingQuery, OwnMeeting } from "../schemas/meetings"
 import { TargetAssignment, TargetSubmission } from "../schemas/targets"
 import { AgentTask, ShareProgress } from "../schemas/tasks"
-import { ToolkitItem, ToolkitQuery, ToolkitView } from "../schemas/toolkit"
+import {
+  FolderQuery,
+  ToolkitFolder,
+  ToolkitItem,
+  ToolkitQuery,
+  ToolkitView,
+} from "../schemas/toolkit"
 import { agent, anyone, creation, paged } from "./endpoint"
 
 export const companion = {
@@ -72,6 +80,11 @@ export const companion = {
     "The toolkit items that you may open",
     paged(ToolkitItem, ToolkitQuery),
   ),
+  folders: agent(
+    "GET /companion/toolkit/folders",
+    "The toolkit's folders, once you are approved",
+    paged(ToolkitFolder, FolderQuery),
+  ),
   recordView: agent("POST /companion/toolkit/:id/views", "Count a view of a toolkit item", {
     answer: ToolkitView,
     status: 201,
@@ -81,6 +94,16 @@ export const companion = {
     body: ShareProgress,
     answer: AgentTask,
   }),
+  meetings: agent(
+    "GET /companion/meetings",
+    "The meetings that you are invited to",
+    paged(OwnMeeting, MeetingQuery),
+  ),
+  help: agent(
+    "GET /companion/help",
+    "The FAQ entries marked for agents, once you are approved",
+    paged(HelpEntry, HelpQuery),
+  ),
   notices: agent(
     "GET /companion/notices",
     "All that was sent to you, newest first",

@@ -28,6 +28,11 @@ export const targetAssignments = {
     paged(s.TargetAssignment, s.TargetAssignmentQuery),
   ),
   get: manager("GET /target-assignments/:id", "One agent's target", { answer: s.TargetAssignment }),
+  record: manager(
+    "POST /target-assignments/:id/record",
+    "Submit a result on its agent's behalf, to be reviewed like any other",
+    { body: s.RecordedResult, answer: s.TargetAssignment },
+  ),
   approve: manager("POST /target-assignments/:id/approve", "Count the submitted value", {
     body: Versioned,
     answer: s.TargetAssignment,

@@ -2,7 +2,7 @@ import * as z from "zod"
 
 import { LIMITS } from "../limits"
 import { wordsOf } from "../rules/chatbot"
-import { Id, line, OwnId, prose, recordSchema, Versioned } from "./common"
+import { Id, line, OwnId, PageQuery, prose, recordSchema, Versioned } from "./common"
 import { withinMarkdownLimits } from "./markdown"
 import { ToolkitFolder, ToolkitItem } from "./toolkit"
 
@@ -13,6 +13,7 @@ export const FaqEntry = recordSchema({
   question: z.string(),
   answer: z.string().describe("Markdown."),
   keywords: z.array(z.string()),
+  forAgents: z.boolean().describe("Active agents can read it."),
   toolkitItemIds: z.array(Id),
   toolkitItems: z.array(LinkedItem),
 })
@@ -30,6 +31,7 @@ export const FaqFields = z.object({
     .array(Keyword)
     .max(LIMITS.keywordsPerAnswer, `Use at most ${LIMITS.keywordsPerAnswer} keywords.`)
     .optional(),
+  forAgents: z.boolean().optional(),
   toolkitItemIds: z
     .array(Id)
     .max(LIMITS.itemsPerAnswer, `Link at most ${LIMITS.itemsPerAnswer} items.`)
@@ -39,6 +41,20 @@ export const NewFaqEntry = FaqFields.extend(OwnId.shape)
 export type NewFaqEntry = z.infer<typeof NewFaqEntry>
 export const FaqChange = FaqFields.partial().extend(Versioned.shape)
 export type FaqChange = z.infer<typeof FaqChange>
+
+export const HelpEntry = FaqEntry.pick({
+  id: true,
+  question: true,
+  answer: true,
+  keywords: true,
+  toolkitItems: true,
+})
+export type HelpEntry = z.infer<typeof HelpEntry>
+
+export const HelpQuery = PageQuery.extend({
+  q: line(LIMITS.questionLength).optional().describe("Gives only the best answer to this, if any."),
+})
+export type HelpQuery = z.infer<typeof HelpQuery>
 
 /** All that the chatbot needs to answer with no connection. */
 export const Knowledge = z.object({

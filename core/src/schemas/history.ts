@@ -34,6 +34,7 @@ export const HistoryAction = z.enum([
   "module.unmarked",
   "target.assigned",
   "target.submitted",
+  "target.recorded",
   "target.approved",
   "target.returned",
 ])

@@ -36,6 +36,9 @@ export const MeetingSummary = recordSchema({
 })
 export type MeetingSummary = z.infer<typeof MeetingSummary>
 
+export const OwnMeeting = MeetingSummary.omit({ inviteeCount: true })
+export type OwnMeeting = z.infer<typeof OwnMeeting>
+
 export const Meeting = MeetingSummary.extend({
   inviteeAgentIds: z.array(Id),
   invitees: z

@@ -16,18 +16,20 @@ import {
   Version,
   Versioned,
 } from "./common"
+import { HistoryEntry } from "./history"
 
 const A_NUMBER = "Enter a number, such as 100."
 const Quantity = z.number(A_NUMBER).max(LIMITS.targetValue, "That number is too large.")
 const Goal = Quantity.min(0.000001, "The goal must be above zero.")
+const Achieved = Quantity.min(0, "The value cannot be negative.")
 
-export const TypedGoal = z
-  .string()
-  .transform((typed) => {
-    const digits = readDecimal(typed)
-    return digits ? Number(`${digits.whole}.${digits.fraction}`) : NaN
-  })
-  .pipe(Goal)
+/** Text that is no number becomes NaN, which every number's schema refuses. */
+export const TypedNumber = z.string().transform((typed) => {
+  const digits = readDecimal(typed)
+  return digits ? Number(`${digits.whole}.${digits.fraction}`) : NaN
+})
+export const TypedGoal = TypedNumber.pipe(Goal)
+export const TypedResult = TypedNumber.pipe(Achieved)
 
 export const TargetFields = z.object({
   product: line(200, "Name the product or metric."),
@@ -85,6 +87,9 @@ export const TargetAssignment = recordSchema({
   status: TargetStatus,
   stage: TargetStage,
   submittedAt: Timestamp.nullable(),
+  recordedBy: HistoryEntry.shape.actor
+    .nullable()
+    .describe("The manager who entered the result for the agent, if one did."),
   reviewNote: z.string().nullable(),
   reviewedBy: Id.nullable(),
   reviewedAt: Timestamp.nullable(),
@@ -116,9 +121,11 @@ export const TargetAssignmentQuery = TargetAssignmentFilter.extend(PageQuery.sha
 )
 
 export const TargetSubmission = z.object({
-  achievedValue: Quantity.min(0, "The value cannot be negative."),
+  achievedValue: Achieved,
   evidenceKey: Id.nullish(),
 })
-export type TargetSubmission = z.infer<typeof TargetSubmission>
+
+export const RecordedResult = TargetSubmission.extend(Versioned.shape)
+export type RecordedResult = z.infer<typeof RecordedResult>
 
 export const TargetRejection = Versioned.extend({ note: line(1000, "Give a reason.") })

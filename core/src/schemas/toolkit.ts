@@ -54,8 +54,13 @@ export type NewToolkitItem = z.infer<typeof NewToolkitItem>
 export const ToolkitItemChange = ItemFields.partial().extend(Versioned.shape)
 export type ToolkitItemChange = z.infer<typeof ToolkitItemChange>
 
+const InFolder = z.union([Id, z.literal("top")]).optional()
+
+export const FolderQuery = PageQuery.extend({ parentId: InFolder })
+export type FolderQuery = z.infer<typeof FolderQuery>
+
 export const ToolkitQuery = PageQuery.extend({
-  folderId: z.union([Id, z.literal("top")]).optional(),
+  folderId: InFolder,
   q: line(200).optional(),
 })
 

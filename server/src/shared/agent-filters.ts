@@ -21,7 +21,7 @@ import {
   varies,
   type Condition,
 } from "#database"
-import { afterDays, type AgencyContext } from "#platform"
+import { afterDays, type AgencyContext, type RequestContext } from "#platform"
 import { refuseForeign, requireIds } from "#records"
 import { CODE_OR_PHONE } from "./code-or-phone"
 
@@ -173,3 +173,7 @@ export function assignable(picked: PickedAgent[]): {
       .map(({ id, name, codeOrPhone, status }) => ({ id, name, codeOrPhone, status })),
   }
 }
+
+/** Whoever is asking is an active agent. */
+export const actorIsActive = ({ actor }: RequestContext): Condition =>
+  sql`exists ${db.selectFrom("agents").where("id", "=", actor.id).where("status", "=", "active")}`

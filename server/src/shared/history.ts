@@ -7,7 +7,12 @@ import { touch } from "#records"
 import { kindLabel } from "./document-labels"
 
 /** Deleting the agent would lose this work, so it makes a pending delete stale. */
-const AGENTS_WORK: HistoryAction[] = ["module.completed", "target.submitted", "target.approved"]
+const AGENTS_WORK: HistoryAction[] = [
+  "module.completed",
+  "target.submitted",
+  "target.recorded",
+  "target.approved",
+]
 
 const COLUMNS = ["at", "action", "actor", "subject", "note"] as const
 const INSERT = db.insertInto("history").columns(["agentId", ...COLUMNS, "kinds"])

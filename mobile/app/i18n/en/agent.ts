@@ -138,6 +138,7 @@ export const agent = {
     target: {
       assigned: "Target set: {{subject}}",
       submitted: "Result submitted: {{subject}}",
+      recorded: "Result recorded for them: {{subject}}",
       approved: "Result approved: {{subject}}",
       returned: "Result returned: {{subject}}",
     },

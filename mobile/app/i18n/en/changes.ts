@@ -68,6 +68,7 @@ export const changes = {
     question: "Question",
     answer: "Answer",
     keywords: "Keywords",
+    forAgents: "Show to agents",
     toolkitItemIds: "Linked items",
     currency: "Currency",
     country: "Country",

@@ -3,7 +3,15 @@ import type { ReactElement } from "react"
 import { useController } from "react-hook-form"
 import * as z from "zod"
 
-import { Column, deleteAction, fieldsOf, FormScreen, LoadingScreen, TextField } from "@/components"
+import {
+  Column,
+  deleteAction,
+  fieldsOf,
+  FormScreen,
+  LoadingScreen,
+  SwitchField,
+  TextField,
+} from "@/components"
 import { useConfirmedWrite, useRead, useSchemaForm, useWrite } from "@/hooks"
 import { t } from "@/i18n"
 import { type ScreenProps, useAppNavigation } from "@/navigators"
@@ -42,7 +50,13 @@ function FaqForm({ entry }: { entry?: FaqEntry }): ReactElement {
   const { question = "", answer = "", keywords = [], toolkitItems: linked = [] } = entry ?? {}
   const form = useSchemaForm(
     TypedEntry,
-    { question, answer, keywords: keywords.join(", "), items: linked },
+    {
+      question,
+      answer,
+      keywords: keywords.join(", "),
+      forAgents: !!entry?.forAgents,
+      items: linked,
+    },
     { record: entry },
   )
   const field = fieldsOf(form, t("faq"))
@@ -81,6 +95,7 @@ function FaqForm({ entry }: { entry?: FaqEntry }): ReactElement {
         <TextField {...field("question")} preset="multiline" style={$question} />
         <TextField {...field("answer")} style={$answer} preset="multiline" />
         <TextField {...field("keywords")} preset="exact" />
+        <SwitchField {...field("forAgents")} />
       </Column>
       <LinkedItems items={items.value} onChange={items.onChange} />
     </FormScreen>

@@ -1,7 +1,7 @@
 import { api } from "@field-agency/core"
 import type { ReactElement } from "react"
 
-import { addAction, ListRow, ListScreen } from "@/components"
+import { addAction, ListRow, ListScreen, StatusLabel } from "@/components"
 import { usePages } from "@/hooks"
 import { t } from "@/i18n"
 import type { ScreenProps } from "@/navigators"
@@ -14,12 +14,14 @@ export function FaqScreen({ navigation }: ScreenProps<"Faq">): ReactElement {
       mainAction={addAction(t("faq.create"), () => navigation.navigate("NewFaq"))}
       pages={entries}
       empty={{ icon: "help-circle-outline", ...t("faq.empty") }}
-      renderItem={({ id, question, keywords }) => (
+      renderItem={({ id, question, keywords, forAgents }) => (
         <ListRow
           title={question}
           subtitle={keywords.join(", ")}
           onPress={() => navigation.navigate("EditFaq", { id })}
-        />
+        >
+          {forAgents && <StatusLabel icon="eye-outline" label={t("faq.shown")} />}
+        </ListRow>
       )}
     />
   )

@@ -1,10 +1,11 @@
-import { api, type TargetAssignment, TargetRejection } from "@field-agency/core"
+import { api, type TargetAssignment, TargetRejection, TypedResult } from "@field-agency/core"
 import { type ReactElement, useState } from "react"
 import { View } from "react-native"
 
 import {
   Banner,
   Button,
+  Caption,
   Column,
   deleteAction,
   editAction,
@@ -54,6 +55,7 @@ export function TargetReviewScreen(props: ScreenProps<"TargetReview">): ReactEle
     quiet: true,
     onDone: goOnWith(t("targets.returned", { name })),
   })
+  const record = useWrite(api.targetAssignments.record, { quiet: true })
   const remove = useConfirmedWrite(api.targets.remove, {
     ...t("targets.remove"),
     saved: t("targets.removed"),
@@ -68,10 +70,40 @@ export function TargetReviewScreen(props: ScreenProps<"TargetReview">): ReactEle
       save: (note) => reject.run({ params, body: { note, version } }),
     })
 
-  const openMenu = ({ product, agentId, targetId, targetVersion }: TargetAssignment): unknown =>
-    dialogs.menu({
+  const askResult = ({
+    id,
+    unit,
+    achievedValue,
+    evidenceKey,
+    version,
+  }: TargetAssignment): unknown =>
+    dialogs.ask({
+      title: t("targets.record.title", { name }),
+      message: t("targets.record.message"),
+      label: t("targets.record.label", { unit }),
+      confirm: t("common.save"),
+      preset: "number",
+      initial: achievedValue?.toString(),
+      schema: TypedResult.transform(String),
+      needsConnection: true,
+      save: (typed) =>
+        record.run({
+          params: { id },
+          body: { achievedValue: Number(typed), evidenceKey, version },
+        }),
+    })
+
+  function openMenu(shown: TargetAssignment): unknown {
+    const { product, agentId, targetId, targetVersion } = shown
+    return dialogs.menu({
       title: product,
       actions: [
+        shown.status === "submitted" && {
+          icon: "calculator-outline",
+          label: t("targets.record.change"),
+          needsConnection: true,
+          onPress: () => askResult(shown),
+        },
         {
           icon: "person-outline",
           label: t("targets.openAgent", { name }),
@@ -83,6 +115,7 @@ export function TargetReviewScreen(props: ScreenProps<"TargetReview">): ReactEle
         ),
       ],
     })
+  }
 
   return (
     <Screen
@@ -99,13 +132,19 @@ export function TargetReviewScreen(props: ScreenProps<"TargetReview">): ReactEle
             onApprove={() => approve.run({ params, body: { version: target.version } })}
             onReject={() => sendBack(target)}
           />
+        ) : target && nextId ? (
+          <Button
+            preset="primary"
+            label={t("targets.next")}
+            onPress={() => navigation.setParams({ id: nextId })}
+          />
         ) : (
-          target &&
-          nextId && (
+          target?.status === "assigned" && (
             <Button
               preset="primary"
-              label={t("targets.next")}
-              onPress={() => navigation.setParams({ id: nextId })}
+              label={t("targets.record.action")}
+              needsConnection
+              onPress={() => askResult(target)}
             />
           )
         )
@@ -118,7 +157,7 @@ export function TargetReviewScreen(props: ScreenProps<"TargetReview">): ReactEle
 
 function Submission({ target }: { target: TargetAssignment }): ReactElement {
   const navigation = useAppNavigation()
-  const { product, percent, evidenceKey: fileKey, reviewNote } = target
+  const { product, percent, evidenceKey: fileKey, reviewNote, recordedBy } = target
   const title = t("targets.evidence")
   return (
     <>
@@ -130,6 +169,7 @@ function Submission({ target }: { target: TargetAssignment }): ReactElement {
           <Figure value={formatPercent(percent)} label={describeResult(target)} />
         )}
         <TargetStatusLabel target={target} />
+        {!!recordedBy && <Caption>{t("targets.record.by", { name: recordedBy.name })}</Caption>}
       </Column>
       {!!reviewNote && <Banner title={t("targets.reject.label")} message={reviewNote} />}
       {percent !== null && (

@@ -110,6 +110,6 @@ export const QUEUED_AREAS: {
   faq: {
     titleField: "question",
     counts: {},
-    defaults: { keywords: [], toolkitItemIds: [], toolkitItems: [] },
+    defaults: { keywords: [], forAgents: false, toolkitItemIds: [], toolkitItems: [] },
   },
 }

@@ -13,7 +13,7 @@ import { readSubmissions } from "../agents/queries/documents"
 import { attemptModule } from "../programs/actions/marking"
 import { readAssignment } from "../programs/queries/assignments"
 import { addView } from "../toolkit/actions"
-import { listItems } from "../toolkit/queries"
+import { listItems, listOwnFolders } from "../toolkit/queries"
 import { openAgentSession } from "./actions"
 import { readOwnProfile } from "./profile"
 import { listOwnAssignments, listOwnNotices, listOwnOutlines, readOwnAssignment } from "./queries"
@@ -88,6 +88,7 @@ export async function serveCompanion(router: Router): Promise<void> {
   })
 
   router.serve(api.companion.toolkit, (ctx, { query }) => listItems(ctx, query))
+  router.serve(api.companion.folders, (ctx, { query }) => listOwnFolders(ctx, query))
   router.serve(api.companion.recordView, (ctx, { params }) => addView(ctx, params.id))
   router.serve(api.companion.notices, (ctx, { query }) => listOwnNotices(ctx, query))
 }

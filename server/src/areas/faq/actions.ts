@@ -36,8 +36,8 @@ async function finishEntry(ctx: RequestContext, id: string, itemIds?: string[]):
 }
 
 export async function createEntry(ctx: RequestContext, entry: NewFaqEntry): Promise<FaqEntry> {
-  const { id = randomUUID(), question, answer, keywords = [] } = entry
-  await ctx.run(db.insertInto("faq_entries").values({ id, question, answer, keywords }))
+  const { id = randomUUID(), question, answer, keywords = [], forAgents } = entry
+  await ctx.run(db.insertInto("faq_entries").values({ id, question, answer, keywords, forAgents }))
   return finishEntry(ctx, id, entry.toolkitItemIds)
 }
 

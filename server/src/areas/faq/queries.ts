@@ -1,8 +1,15 @@
-import type { Knowledge } from "@field-agency/core"
+import {
+  bestAnswer,
+  type HelpEntry,
+  type HelpQuery,
+  type Knowledge,
+  type Page,
+} from "@field-agency/core"
 
-import { db, expressionsOn, jsonArray, jsonRow } from "#database"
-import type { AgencyContext } from "#platform"
-import { listerOf, readerOf } from "#records"
+import { db, expressionsOn, jsonArray, jsonRow, selectPage } from "#database"
+import type { AgencyContext, RequestContext } from "#platform"
+import { listerOf, readerOf, requireRow } from "#records"
+import { actorIsActive } from "../../shared/agent-filters"
 
 const FOLDERS_OFFERED = 50
 
@@ -20,7 +27,7 @@ const CONTENTS = db
   .select(["question", "answer", "keywords", jsonArray(LINKED_ITEMS).as("toolkitItems")])
 
 const ITEM_IDS = jsonArray(LINKS.select("l.itemId")).as("toolkitItemIds")
-const ENTRIES = CONTENTS.select(["id", "agencyId", "version", ITEM_IDS])
+const ENTRIES = CONTENTS.select(["id", "agencyId", "forAgents", "version", ITEM_IDS])
 
 export const listEntries = listerOf(ENTRIES, ["f.question", "f.id"])
 export const readEntry = readerOf("faq_entries", ENTRIES)
@@ -35,3 +42,16 @@ export async function readKnowledge(ctx: AgencyContext): Promise<Knowledge> {
     folders: await ctx.rows(top.orderBy("name").orderBy("id").limit(FOLDERS_OFFERED)),
   }
 }
+
+const selectHelp = (ctx: RequestContext) =>
+  CONTENTS.select("id").where("forAgents", "=", true).where(actorIsActive(ctx))
+
+export async function listHelp(ctx: RequestContext, query: HelpQuery): Promise<Page<HelpEntry>> {
+  const entries = selectHelp(ctx)
+  if (!query.q) return selectPage(ctx, entries, query, { order: ["f.question", "f.id"] })
+  const best = bestAnswer(query.q, await ctx.rows(entries.orderBy("question").orderBy("id")))
+  return { items: best ? [best] : [], total: best ? 1 : 0, nextCursor: null }
+}
+
+export const readHelp = (ctx: RequestContext, id: string): Promise<HelpEntry> =>
+  requireRow(ctx, "faq_entries", id, selectHelp(ctx).where("id", "=", id))

@@ -2,7 +2,7 @@ import { api } from "@field-agency/core"
 
 import type { Router } from "#platform"
 import { cancelMeeting, createMeeting, deleteMeeting, editMeeting } from "./actions"
-import { listMeetings, readMeeting } from "./queries"
+import { listMeetings, listOwnMeetings, readMeeting } from "./queries"
 
 export function serveMeetings(router: Router): void {
   router.serve(api.meetings.list, (ctx, { query }) => listMeetings(ctx, query))
@@ -15,4 +15,6 @@ export function serveMeetings(router: Router): void {
   router.serve(api.meetings.remove, (ctx, { params, query }) =>
     deleteMeeting(ctx, params.id, query.version),
   )
+
+  router.serve(api.companion.meetings, (ctx, { query }) => listOwnMeetings(ctx, query))
 }

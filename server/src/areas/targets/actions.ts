@@ -5,14 +5,14 @@ import {
   TargetFields,
   type Audience,
   type NewTarget,
+  type RecordedResult,
   type SavedTarget,
   type TargetAssignment,
   type TargetChange,
-  type TargetSubmission,
 } from "@field-agency/core"
 import { sql } from "kysely"
 
-import { anyId, db, expressionsOn, NEXT_VERSION } from "#database"
+import { anyId, db, expressionsOn, jsonb, NEXT_VERSION } from "#database"
 import { formatQuantity, notifyAll, wording } from "#notices"
 import { parse, type RequestContext } from "#platform"
 import { deleteRecord, lockRecord, touch, updateRecord } from "#records"
@@ -105,16 +105,21 @@ async function lockResult(ctx: RequestContext, id: string, version?: number): Pr
   await lockRecord(ctx, "target_assignments", id, version)
 }
 
-/** The acting agent's result. Until it is approved, a new one replaces it, evidence and all. */
+/**
+ * The acting agent's result, or one that a manager records for them.
+ * Until it is approved, a new one replaces it, evidence and all.
+ */
 export async function submitTarget(
   ctx: RequestContext,
   id: string,
-  { achievedValue, evidenceKey = null }: TargetSubmission,
+  { achievedValue, evidenceKey = null, version }: RecordedResult,
 ): Promise<TargetAssignment> {
-  await lockResult(ctx, id)
+  await lockResult(ctx, id, version)
   const before = await readTargetAssignment(ctx, id)
   const { agentId, targetId, product, unit } = before
-  if (agentId !== ctx.actor.id) throw new Problem("forbidden", "That target is another agent's.")
+  const byManager = ctx.actor.kind === "manager"
+  if (!byManager && agentId !== ctx.actor.id)
+    throw new Problem("forbidden", "That target is another agent's.")
   if (before.status === "approved")
     throw new Problem("wrong_state", "This result is already approved.")
 
@@ -127,15 +132,18 @@ export async function submitTarget(
     achievedValue,
     evidenceKey,
     submittedAt: ctx.now,
+    recordedBy: byManager ? jsonb(ctx.actor) : null,
     reviewNote: null,
     reviewedBy: null,
     reviewedAt: null,
   })
-  await addHistory(ctx, [agentId], "target.submitted", {
+  await addHistory(ctx, [agentId], byManager ? "target.recorded" : "target.submitted", {
     subject: product,
     note: formatQuantity(achievedValue, unit),
   })
-  ctx.publish({ type: "target.submitted", targetId, agentId, assignmentId: id })
+  // The second alerts managers, who need no alert about their own entry.
+  if (byManager) ctx.publish({ type: "target.changed", targetId, agentId })
+  else ctx.publish({ type: "target.submitted", targetId, agentId, assignmentId: id })
   return readTargetAssignment(ctx, id)
 }
 

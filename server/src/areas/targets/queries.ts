@@ -67,6 +67,7 @@ const COLUMNS = [
   eb.cast<number | null>("s.achievedValue", "float8").as("achievedValue"),
   asPercent(ACHIEVEMENT).as("percent"),
   codeOrPhoneOf(eb.ref("s.agentId")).as("agentCodeOrPhone"),
+  "s.recordedBy",
   "s.version",
   "t.version as targetVersion",
 ] as const

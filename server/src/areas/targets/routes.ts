@@ -15,6 +15,9 @@ export function serveTargets(router: Router): void {
 
   router.serve(api.targetAssignments.list, (ctx, { query }) => listTargetAssignments(ctx, query))
   router.serve(api.targetAssignments.get, (ctx, { params }) => readTargetAssignment(ctx, params.id))
+  router.serve(api.targetAssignments.record, (ctx, { params, body }) =>
+    submitTarget(ctx, params.id, body),
+  )
   router.serve(api.targetAssignments.approve, (ctx, { params, body }) =>
     review(ctx, params.id, body.version, null),
   )

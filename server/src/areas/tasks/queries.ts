@@ -79,10 +79,14 @@ export async function readTask(ctx: RequestContext, id: string): Promise<Task> {
 export function listAgentTasks(
   ctx: RequestContext,
   agentId: string,
-  query: PageQuery & { unfinished?: boolean },
+  query: PageQuery & { unfinished?: boolean; taskId?: string },
 ): Promise<Page<AgentTask>> {
   const shares = AGENT_TASKS.select(overdue(ctx, "s.status")).where(
-    allOf(eb("s.agentId", "=", agentId), query.unfinished && eb("s.status", "<>", DONE)),
+    allOf(
+      eb("s.agentId", "=", agentId),
+      query.unfinished && eb("s.status", "<>", DONE),
+      query.taskId && eb("s.taskId", "=", query.taskId),
+    ),
   )
   const doneLast = eb.parens("s.status", "=", DONE)
   return selectPage(ctx, shares, query, { order: [doneLast, ...BY_DUE_DATE] })

@@ -1,4 +1,11 @@
-import { searchTerms, type Page, type PageQuery, type ToolkitItem } from "@field-agency/core"
+import {
+  searchTerms,
+  type FolderQuery,
+  type Page,
+  type PageQuery,
+  type ToolkitFolder,
+  type ToolkitItem,
+} from "@field-agency/core"
 import { sql, type Expression } from "kysely"
 
 import {
@@ -13,6 +20,7 @@ import {
 } from "#database"
 import type { RequestContext } from "#platform"
 import { listerOf, readerOf, requireIds } from "#records"
+import { actorIsActive } from "../../shared/agent-filters"
 
 const eb = expressionsOn<{ t: "toolkit_items"; p: "programs" }>()
 
@@ -20,6 +28,18 @@ export const FOLDER_COLUMNS = ["id", "agencyId", "name", "parentId", "version"] 
 const FOLDERS = db.selectFrom("toolkit_folders").select(FOLDER_COLUMNS)
 export const listFolders = listerOf(FOLDERS, ["name", "id"])
 export const readFolder = readerOf("toolkit_folders", FOLDERS)
+
+export async function listOwnFolders(
+  ctx: RequestContext,
+  query: FolderQuery,
+): Promise<Page<ToolkitFolder>> {
+  const { parentId } = query
+  if (parentId !== "top") await requireIds(ctx, "toolkit_folders", [parentId])
+  const folders = FOLDERS.where(({ and }) =>
+    allOf(actorIsActive(ctx), parentId && and({ parentId: parentId === "top" ? null : parentId })),
+  )
+  return selectPage(ctx, folders, query, { order: ["name", "id"] })
+}
 
 const ITEMS = db
   .selectFrom("toolkit_items as t")
@@ -49,11 +69,11 @@ const ITEM_DETAILS = ITEMS.select([
 ])
 
 /** On `toolkit_items t`. Until approved, an agent may open only what their own programs attach. */
-export function visibleToActor({ actor }: RequestContext): Condition {
+export function visibleToActor(ctx: RequestContext): Condition {
+  const { actor } = ctx
   if (actor.kind === "manager") return sql.lit(true)
-  const approved = db.selectFrom("agents").where("id", "=", actor.id).where("status", "=", "active")
   const assigned = ATTACHING_PROGRAMS.innerJoin("assignments as s", "s.programId", "p.id")
-  return eb.or([eb.exists(approved), eb.exists(assigned.where("s.agentId", "=", actor.id))])
+  return eb.or([actorIsActive(ctx), eb.exists(assigned.where("s.agentId", "=", actor.id))])
 }
 
 export async function listItems(

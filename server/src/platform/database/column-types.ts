@@ -45,6 +45,7 @@ export interface JsonColumns {
   marks: Marks
   modules: Module[]
   outline: OwnOutline["modules"]
+  recordedBy: HistoryEntry["actor"]
   reviewedBy: HistoryEntry["actor"]
 }
 

@@ -60,6 +60,7 @@ const WORDS: Partial<Record<string, string>> = {
   "assignments.unmark": "marked a module not done",
   "assignments.update": "changed the due date",
   "targets.update": "changed the target",
+  "targetAssignments.record": "recorded a result",
   "targetAssignments.approve": "approved a result",
   "targetAssignments.reject": "sent a result back",
   "payouts.finalise": "finalised this batch",
@@ -80,12 +81,16 @@ const WORDS: Partial<Record<string, string>> = {
 /** Where an action means something else to one kind of record. */
 const WORDS_BY_TABLE: Partial<Record<Table, Partial<Record<string, string>>>> = {
   agents: {
-    [AGENT_PAGE]: "sent documents or took a module",
+    [AGENT_PAGE]: "sent documents, took a module or submitted a result",
     "agents.remove": "deactivated this agent",
     "payouts.create": "put this agent in a payout",
     "payouts.update": "changed this agent's payout",
   },
   assignments: { [AGENT_PAGE]: "worked on a module" },
+  target_assignments: { [AGENT_PAGE]: "submitted a result" },
+  targets: { [AGENT_PAGE]: "submitted a result" },
+  tasks: { [AGENT_PAGE]: "reported progress" },
+  task_shares: { [AGENT_PAGE]: "reported progress" },
   toolkit_items: {
     "faq.create": "linked an answer to this item",
     "faq.update": "linked an answer to this item",

@@ -54,6 +54,7 @@ const IS_AGENT: Record<string, boolean> = {
   addedBy: false,
   agency: false,
   groups: false,
+  recordedBy: false,
   reviewedBy: false,
 } satisfies Record<KeysOfNamed<AnswerOf<Exclude<AnyEndpoint, { method: "GET" }>>>, boolean>
 
