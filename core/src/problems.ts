@@ -18,6 +18,8 @@ export const PROBLEMS = {
   duplicate: [409, "That record already exists."],
   stale: [409, "This changed since you opened it. Look at the latest version and try again."],
   effect_changed: [409, "Agents' progress has changed what this edit would do. Preview it again."],
+  quiz_changed: [409, "This quiz has just been edited, so no attempt was used. Answer it again."],
+  no_attempts_left: [409, "You have no attempts left. Ask your manager for another."],
   wrong_state: [409, "That cannot be done now."],
   in_use: [409, "That record is still in use."],
   too_large: [413, "That is too large."],

@@ -42,10 +42,23 @@ export const programs = {
     query: z.object({ groupId: Id.optional() }),
     answer: s.ProgramProgress,
   }),
+  missedQuestions: manager(
+    "GET /programs/:id/missed-questions",
+    "The 20 questions that most agents miss",
+    {
+      query: z.object({ groupId: Id.optional() }),
+      answer: z.object({ questions: z.array(s.MissedQuestion) }),
+    },
+  ),
   markMany: manager(
     "POST /programs/:id/modules/:moduleId/marks",
-    "Mark one module done for many agents",
-    { body: a.Attendees, answer: z.object({ marked: Count }) },
+    "Mark one module done for many agents, without its quiz",
+    { body: a.ClassroomSession, answer: z.object({ marked: Count }) },
+  ),
+  reschedule: manager(
+    "POST /programs/:id/due-dates",
+    "Change the due date of many who have not finished",
+    { body: a.NewDueDates, answer: z.object({ changed: Count }) },
   ),
   remind: manager(
     "POST /programs/:id/reminders",
@@ -85,13 +98,18 @@ export const assignments = {
     "Unassign; earlier completions stay on record",
     deletion,
   ),
-  mark: manager("PUT /assignments/:id/modules/:moduleId", "Mark a module done", {
+  mark: manager("PUT /assignments/:id/modules/:moduleId", "Mark a module done, without its quiz", {
     answer: a.AssignmentDetail,
   }),
   unmark: manager("DELETE /assignments/:id/modules/:moduleId", "Mark a module not done", {
     query: VersionQuery,
     answer: a.AssignmentDetail,
   }),
+  grantAttempt: manager(
+    "POST /assignments/:id/modules/:moduleId/attempts",
+    "Grant another attempt at a quiz to an agent who has none left",
+    { answer: a.AssignmentDetail },
+  ),
 }
 
 export const trainingRecord = {

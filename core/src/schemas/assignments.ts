@@ -1,7 +1,7 @@
 import * as z from "zod"
 
 import { LIMITS } from "../limits"
-import { AgentStatus, Audience } from "./agents"
+import { AgentFilter, AgentStatus, Audience } from "./agents"
 import {
   CalendarDay,
   CodeOrPhone,
@@ -51,8 +51,18 @@ export type ModuleResult = z.infer<typeof ModuleResult>
 
 const Attempt = z.object({ at: Timestamp, score: Count, passed: z.boolean() })
 
+export const AttemptsLeft = Count.nullable().describe(
+  "Null with no limit, and once the module is done.",
+)
+
 export const AssignmentDetail = Assignment.extend({
-  modules: z.array(ModuleResult.extend({ hasQuiz: z.boolean(), attempts: z.array(Attempt) })),
+  modules: z.array(
+    ModuleResult.extend({
+      hasQuiz: z.boolean(),
+      attempts: z.array(Attempt),
+      attemptsLeft: AttemptsLeft,
+    }),
+  ),
 })
 export type AssignmentDetail = z.infer<typeof AssignmentDetail>
 
@@ -77,6 +87,8 @@ export const AssignmentFilter = z.object({
   groupId: Id.optional(),
   status: AssignmentStatus.optional(),
   overdue: Flag.optional(),
+  outOfAttempts: Flag.optional().describe("Whether a quiz has no attempts left."),
+  q: AgentFilter.shape.q,
 })
 export type AssignmentFilter = z.infer<typeof AssignmentFilter>
 export const AssignmentQuery = AssignmentFilter.extend(PageQuery.shape)
@@ -89,10 +101,16 @@ export const Learners = AssignmentFilter.omit({ programId: true, agentId: true }
 export type Learners = z.infer<typeof Learners>
 
 /** Marks are proof of training, so a forgotten or mistyped list must not mean everyone. */
-export const Attendees = Learners.extend({ all: z.boolean().optional() }).refine(
+const Attendees = Learners.extend({ all: z.boolean().optional() }).refine(
   ({ all, agentIds }) => all || agentIds,
   { path: ["agentIds"], message: "Name the agents, or send all: true." },
 )
+
+export const ClassroomSession = Attendees.safeExtend({
+  heldOn: CalendarDay.optional().describe("Today, unless given."),
+})
+
+export const NewDueDates = Attendees.safeExtend({ dueDate: CalendarDay.nullable() })
 
 /** The options picked, by question id. */
 export const Answers = z.record(Id, z.array(Id).max(LIMITS.optionsPerQuestion))
@@ -104,6 +122,11 @@ export const Grade = z.object({
   score: Count,
   passMark: Count,
   passed: z.boolean(),
+  missedQuestionIds: z.array(Id).describe("The questions to study."),
+  explanations: z
+    .array(z.object({ questionId: Id, text: z.string() }))
+    .describe("Empty unless passed."),
+  attemptsLeft: AttemptsLeft,
 })
 export type Grade = z.infer<typeof Grade>
 

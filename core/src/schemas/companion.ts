@@ -1,7 +1,7 @@
 import * as z from "zod"
 
 import { Agent, StoredAgentFields } from "./agents"
-import { Answers, Assignment, Grade } from "./assignments"
+import { Answers, Assignment, AttemptsLeft, Grade } from "./assignments"
 import { Id, Timestamp } from "./common"
 import { AnswerState, DocumentState, Gap, Requirement } from "./documents"
 import { Module, Question, Quiz, QuizOption } from "./programs"
@@ -47,9 +47,11 @@ export const OwnProfile = Agent.pick({
 })
 export type OwnProfile = z.infer<typeof OwnProfile>
 
-/** A module without its right answers. */
+/** A module without its right answers, and without its explanations until its quiz is passed. */
 export const Lesson = Module.extend({
   quiz: Quiz.extend({
+    revision: z.string().describe("Send it back with the answers."),
+    attemptsLeft: AttemptsLeft,
     questions: z.array(Question.extend({ options: z.array(QuizOption.omit({ correct: true })) })),
   }).nullable(),
 })
@@ -66,7 +68,18 @@ export const OwnOutline = OwnAssignment.extend({
 })
 export type OwnOutline = z.infer<typeof OwnOutline>
 
-export const ModuleCompletion = z.object({ answers: Answers.nullish() })
+export const ModuleCompletion = z.object({
+  answers: Answers.nullish(),
+  revision: z
+    .string()
+    .max(100)
+    .optional()
+    .describe(
+      "The quiz's. If it has been edited since, the answers are refused and no attempt is used.",
+    ),
+})
+export type ModuleCompletion = z.infer<typeof ModuleCompletion>
+
 export const GradedAssignment = Assignment.extend({
   grade: Grade.nullable().describe("Set where a quiz was graded."),
 })

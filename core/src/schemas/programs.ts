@@ -30,12 +30,20 @@ export const Question = z.object({
   text: line(1000),
   kind: z.enum(["single", "multiple"]),
   options: z.array(QuizOption),
+  explanation: prose(1000).optional().describe("Shown to an agent once they have passed."),
 })
 export type Question = z.infer<typeof Question>
 
 const PASS_MARK = "Use a whole number from 1 to 100."
+const ATTEMPTS = "Use a whole number from 1 to 99, or leave it empty."
 export const Quiz = z.object({
   passMark: z.int(PASS_MARK).min(1, PASS_MARK).max(100, PASS_MARK),
+  maxAttempts: z
+    .int(ATTEMPTS)
+    .min(1, ATTEMPTS)
+    .max(99, ATTEMPTS)
+    .optional()
+    .describe("Left out where there is no limit."),
   questions: z.array(Question),
 })
 export type Quiz = z.infer<typeof Quiz>
@@ -150,5 +158,14 @@ export const ProgramProgress = z.object({
   program: ProgramSummary,
   figures: ProgressFigures.describe("Within the group, where one is asked for."),
   modules: z.array(z.object({ id: Id, title: z.string(), hasQuiz: z.boolean(), completed: Count })),
+  outOfAttempts: Count.describe("Agents who cannot go on until they are granted another attempt."),
 })
 export type ProgramProgress = z.infer<typeof ProgramProgress>
+
+export const MissedQuestion = Question.pick({ id: true, text: true }).extend({
+  moduleId: Id,
+  moduleTitle: z.string(),
+  answered: Count.describe("Agents who have answered it since it was last edited."),
+  missed: Count.describe("Those of them whose first answer was wrong."),
+})
+export type MissedQuestion = z.infer<typeof MissedQuestion>

@@ -1,24 +1,37 @@
-import type { Program, ProgramType, Question } from "@field-agency/core"
+import type { Program, ProgramType, Question, Quiz } from "@field-agency/core"
 import { randomUUID } from "expo-crypto"
 import { type Instance, type SnapshotIn, type SnapshotOut, types } from "mobx-state-tree"
 
 const id = types.optional(types.identifier, () => randomUUID())
 
+/** The server leaves an unset field out, and a draft is compared with what the server has. */
+function withoutUnset<Part extends object>(snapshot: Part, key: keyof Part): Part {
+  const copy = { ...snapshot }
+  if (copy[key] === undefined) delete copy[key]
+  return copy
+}
+
 export const DraftOption = types.model("DraftOption", { id, text: "", correct: false })
 export type DraftOption = Instance<typeof DraftOption>
 
-export const DraftQuestion = types.model("DraftQuestion", {
-  id,
-  text: "",
-  kind: types.optional(types.enumeration<Question["kind"]>(["single", "multiple"]), "single"),
-  options: types.optional(types.array(DraftOption), () => [{}, {}]),
-})
+export const DraftQuestion = types
+  .model("DraftQuestion", {
+    id,
+    text: "",
+    kind: types.optional(types.enumeration<Question["kind"]>(["single", "multiple"]), "single"),
+    options: types.optional(types.array(DraftOption), () => [{}, {}]),
+    explanation: types.maybe(types.string),
+  })
+  .postProcessSnapshot((question): Question => withoutUnset(question, "explanation"))
 export type DraftQuestion = Instance<typeof DraftQuestion>
 
-export const DraftQuiz = types.model("DraftQuiz", {
-  passMark: 70,
-  questions: types.optional(types.array(DraftQuestion), () => [{}]),
-})
+export const DraftQuiz = types
+  .model("DraftQuiz", {
+    passMark: 70,
+    maxAttempts: types.maybe(types.number),
+    questions: types.optional(types.array(DraftQuestion), () => [{}]),
+  })
+  .postProcessSnapshot((quiz): Quiz => withoutUnset(quiz, "maxAttempts"))
 export type DraftQuiz = Instance<typeof DraftQuiz>
 
 export const DraftModule = types.model("DraftModule", {

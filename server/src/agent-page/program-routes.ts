@@ -64,7 +64,7 @@ async function submitAnswers(
   const picked = Object.fromEntries([...form.keys()].map((id) => [id, form.getAll(id)]))
   const answers = parse(Answers, picked)
   try {
-    await call.write((ctx) => attemptModule(ctx, params.id!, params.moduleId!, answers))
+    await call.write((ctx) => attemptModule(ctx, params.id!, params.moduleId!, { answers }))
     return { answers }
   } catch (error) {
     return { answers, refusal: refusalOf(error, call).message }

@@ -128,6 +128,7 @@ const ALSO_NEEDED = {
   "documents.answer": () => ({ kind: "account" }),
   "companion.answer": () => ({ kind: "account" }),
   "programs.markMany": () => ({ all: true }),
+  "programs.reschedule": () => ({ all: true, dueDate: "2190-01-01" }),
   "companion.reportTask": () => ({ status: "done" }),
   "tasks.report": () => ({ status: "done" }),
 }

@@ -145,6 +145,7 @@ export const agent = {
     module: {
       completed: "Module done in {{subject}}",
       unmarked: "Module unmarked in {{subject}}",
+      attempt_granted: "Another quiz attempt granted in {{subject}}",
     },
   },
 } as const

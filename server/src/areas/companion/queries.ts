@@ -1,4 +1,5 @@
 import {
+  attemptsLeft,
   LIMITS,
   type Lesson,
   type Module,
@@ -15,6 +16,8 @@ import { db, expressionsOn, selectPage, type Queries } from "#database"
 import { AGENCY_INFO, hashOf, type RequestContext } from "#platform"
 import { notFoundProblem } from "#records"
 import { pageOfAssignments, selectAssignments } from "../programs/queries/assignments"
+import { USED_ATTEMPTS } from "../programs/queries/attempts"
+import { revisionOf } from "../programs/quiz-hashes"
 
 export type AgentLink = InferResult<typeof LINKS>[0] & { expired: boolean }
 
@@ -51,28 +54,53 @@ export function listOwnNotices(ctx: RequestContext, page: PageQuery): Promise<Pa
   return selectPage(ctx, own, page, { order: ["position"], descending: true })
 }
 
-/** The right answers never leave the server for an agent. */
-const toLesson = ({ quiz, ...module }: Module): Lesson => ({
-  ...module,
-  quiz: quiz && {
-    passMark: quiz.passMark,
-    questions: quiz.questions.map(({ id, text, kind, options }) => ({
-      id,
-      text,
-      kind,
-      options: options.map(({ id, text }) => ({ id, text })),
-    })),
-  },
-})
-
 const selectLessons = (ctx: RequestContext) =>
-  selectAssignments(ctx).select(["p.sequential", "p.modules"])
+  selectAssignments(ctx).select([
+    "p.sequential",
+    "p.modules",
+    "p.quizSalt",
+    "s.marks",
+    USED_ATTEMPTS.as("used"),
+  ])
+
+/** The right answers never leave the server for an agent, and explanations only after their own pass. */
+function withLessons({
+  modules,
+  quizSalt,
+  marks,
+  used,
+  ...assignment
+}: InferResult<ReturnType<typeof selectLessons>>[0]): OwnAssignment {
+  function toLesson({ quiz, ...module }: Module): Lesson {
+    if (!quiz) return { ...module, quiz }
+    const mark = marks[module.id]
+    const passed = typeof mark?.score === "number"
+    const failures = used.filter((id) => id === module.id).length
+    return {
+      ...module,
+      quiz: {
+        passMark: quiz.passMark,
+        maxAttempts: quiz.maxAttempts,
+        attemptsLeft: mark ? null : attemptsLeft(quiz, failures),
+        revision: revisionOf(quiz, quizSalt),
+        questions: quiz.questions.map(({ id, text, kind, options, explanation }) => ({
+          id,
+          text,
+          kind,
+          options: options.map(({ id, text }) => ({ id, text })),
+          explanation: passed ? explanation : undefined,
+        })),
+      },
+    }
+  }
+  return { ...assignment, modules: modules.map(toLesson) }
+}
 
 export async function readOwnAssignment(ctx: RequestContext, id: string): Promise<OwnAssignment> {
   const own = selectLessons(ctx).where("s.agentId", "=", ctx.actor.id)
   const found = await ctx.find(own.where("s.id", "=", id))
   if (!found) throw await notFoundProblem(ctx, "assignments", [id])
-  return { ...found, modules: found.modules.map(toLesson) }
+  return withLessons(found)
 }
 
 /** How many of a page's programs fit its budget of bytes. The first always does. */
@@ -90,10 +118,7 @@ export async function listOwnAssignments(
 ): Promise<Page<OwnAssignment>> {
   const own = { ...query, limit: await countThatFits(ctx, query), agentId: ctx.actor.id }
   const page = await pageOfAssignments(ctx, selectLessons(ctx), own)
-  return {
-    ...page,
-    items: page.items.map((one) => ({ ...one, modules: one.modules.map(toLesson) })),
-  }
+  return { ...page, items: page.items.map(withLessons) }
 }
 
 export function listOwnOutlines(ctx: RequestContext, query: PageQuery): Promise<Page<OwnOutline>> {

@@ -82,7 +82,7 @@ export async function serveCompanion(router: Router): Promise<void> {
   })
 
   router.serve(api.companion.completeModule, async (ctx, { params: { id, moduleId }, body }) => {
-    const grade = await attemptModule(ctx, id, moduleId, body.answers)
+    const grade = await attemptModule(ctx, id, moduleId, body)
     const { modules, ...assignment } = await readAssignment(ctx, id)
     return { ...assignment, grade }
   })

@@ -5,6 +5,7 @@ import { csvDownload, csvLines, inBatches, type RequestContext, type Router } fr
 import { checkVersion } from "#records"
 import { readSmallFile } from "../../shared/files/receive"
 import { assign, reschedule, unassign } from "./actions/assigning"
+import { grantAttempt } from "./actions/attempts"
 import {
   changeProgramStatus,
   createProgram,
@@ -14,6 +15,7 @@ import {
 } from "./actions/editing"
 import { lockAssignment, markModule, unmarkModule } from "./actions/marking"
 import { remind } from "./actions/reminders"
+import { rescheduleMany } from "./actions/rescheduling"
 import { readWordOutline } from "./import/word"
 import {
   assignmentsWhere,
@@ -24,6 +26,7 @@ import {
   readTrainingRecord,
 } from "./queries/assignments"
 import { EXPORT_HEADINGS, readExportAgentIds, readExportRows } from "./queries/export"
+import { readMissedQuestions } from "./queries/missed-questions"
 import {
   listPrograms,
   lockProgram,
@@ -87,6 +90,12 @@ function serveAssignments(router: Router): void {
     return readAssignment(ctx, id)
   })
 
+  router.serve(api.assignments.grantAttempt, async (ctx, { params: { id, moduleId } }) => {
+    const assignment = await lockAssignment(ctx, id)
+    await grantAttempt(ctx, assignment, moduleOf(assignment.program, moduleId))
+    return readAssignment(ctx, id)
+  })
+
   serveProgressExport(router)
 
   router.serve(api.trainingRecord.get, (ctx, { params }) => readTrainingRecord(ctx, params.id))
@@ -141,10 +150,22 @@ export function servePrograms(router: Router): void {
     readProgress(ctx, params.id, query.groupId),
   )
 
+  router.serve(api.programs.missedQuestions, async (ctx, { params: { id }, query }) => {
+    const where = await assignmentsWhere(ctx, { ...query, programId: id })
+    return { questions: await readMissedQuestions(ctx, await readProgram(ctx, id), where) }
+  })
+
   router.serve(api.programs.markMany, async (ctx, { params: { id, moduleId }, body }) => {
     const program = await lockProgram(ctx, id, "shared")
     const module = moduleOf(program, moduleId)
-    return { marked: await markModule(ctx, program, module, await assignmentsWhere(ctx, body)) }
+    const where = await assignmentsWhere(ctx, { ...body, programId: id })
+    return { marked: await markModule(ctx, program, module, where, { heldOn: body.heldOn }) }
+  })
+
+  router.serve(api.programs.reschedule, async (ctx, { params: { id }, body }) => {
+    const program = await lockProgram(ctx, id, "shared")
+    const where = await assignmentsWhere(ctx, { ...body, programId: id })
+    return { changed: await rescheduleMany(ctx, program, where, body.dueDate) }
   })
 
   router.serve(api.programs.remind, async (ctx, { params, body }) => {

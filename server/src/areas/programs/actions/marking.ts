@@ -1,27 +1,27 @@
 import {
-  gradeQuiz,
   isLocked,
   nextModule,
   Problem,
-  type Answers,
+  type Day,
   type Grade,
   type Module,
+  type ModuleCompletion,
 } from "@field-agency/core"
 import { sql } from "kysely"
 
-import { allOf, db, expressionsOn, type Condition } from "#database"
-import type { RequestContext } from "#platform"
-import { requireRow, touch } from "#records"
+import { allOf, anyId, db, expressionsOn, type Condition } from "#database"
+import { afterMinutes, startOfDay, type RequestContext } from "#platform"
+import { requireRow } from "#records"
 import { addHistory } from "../../../shared/history"
 import { isAssignment } from "../queries/assignments"
-import { lockProgram, moduleOf, type LockedProgram } from "../queries/programs"
-import { publishProgress, recount } from "./recount"
-
-interface LockedAssignment {
-  id: string
-  program: LockedProgram
-  completedModuleIds: string[]
-}
+import {
+  lockProgram,
+  moduleOf,
+  type LockedAssignment,
+  type LockedProgram,
+} from "../queries/programs"
+import { clearAttempts, recordAttempt } from "./attempts"
+import { recount } from "./recount"
 
 const eb = expressionsOn<{ s: "assignments"; c: "completions" }>()
 
@@ -38,28 +38,41 @@ export async function lockAssignment(ctx: RequestContext, id: string): Promise<L
   const program = await lockProgram(ctx, programId, "shared")
   const locked = assignment.select("completedModuleIds").forNoKeyUpdate()
   const { completedModuleIds } = await requireRow(ctx, "assignments", id, locked)
-  return { id, program, completedModuleIds }
+  return { id, agentId, program, completedModuleIds }
+}
+
+/** A past day has no time, so its noon is taken, which is the same day in most other zones. */
+function timeOfMark({ now, today, agency }: RequestContext, heldOn: Day = today): Date {
+  if (heldOn > today) throw Problem.onField("heldOn", "Choose today or an earlier day.")
+  return heldOn === today ? now : afterMinutes(startOfDay(agency.timeZone, heldOn), 12 * 60)
 }
 
 /** Marks a module for those of the assignments that lack it, and says how many that was. */
 export async function markModule(
   ctx: RequestContext,
   program: LockedProgram,
-  { id, title }: Module,
+  { id, title, quiz }: Module,
   where: Condition,
-  score: number | null = null,
+  { score, heldOn }: { score?: number; heldOn?: Day } = {},
 ): Promise<number> {
   const markedBy = ctx.actor.kind === "manager" ? ctx.actor.name : null
+  const completedAt = timeOfMark(ctx, heldOn).toISOString()
   const { changed } = await recount(
     ctx,
     program,
     {
       where: allOf(where, eb.not(hasCompleted(id))),
-      add: { [id]: { title, completedAt: ctx.now.toISOString(), score, markedBy } },
+      add: { [id]: { title, completedAt, score: score ?? null, markedBy } },
     },
     (agentIds) =>
       addHistory(ctx, agentIds, "module.completed", { subject: program.title, note: title }),
   )
+  if (quiz)
+    await clearAttempts(
+      ctx,
+      [id],
+      allOf(eb("s.programId", "=", program.id), eb("s.agentId", "=", anyId(changed))),
+    )
   return changed.length
 }
 
@@ -93,9 +106,10 @@ export async function attemptModule(
   ctx: RequestContext,
   assignmentId: string,
   moduleId: string,
-  answers: Answers | null | undefined,
+  sent: ModuleCompletion,
 ): Promise<Grade | null> {
-  const { program, completedModuleIds } = await lockAssignment(ctx, assignmentId)
+  const assignment = await lockAssignment(ctx, assignmentId)
+  const { program, completedModuleIds } = assignment
   const module = moduleOf(program, moduleId)
   if (completedModuleIds.includes(moduleId)) return null
   const next = nextModule(program.modules, completedModuleIds)
@@ -105,21 +119,8 @@ export async function attemptModule(
       `These modules are taken in order. Finish "${next?.title}" first.`,
     )
 
-  let grade: Grade | null = null
-  if (module.quiz) {
-    if (!module.quiz.questions.some(({ id }) => answers?.[id]?.length)) {
-      throw Problem.onField(
-        "answers",
-        "This module has a quiz. Answer its questions to complete it.",
-      )
-    }
-    grade = gradeQuiz(module.quiz, answers!)
-    const attempt = { assignmentId, moduleId, score: grade.score, passed: grade.passed }
-    await ctx.run(db.insertInto("quiz_attempts").values({ ...attempt, at: ctx.now }))
-    if (!grade.passed) await touch(ctx, "assignments", [assignmentId])
-  }
-  if (grade?.passed === false)
-    publishProgress(ctx, program.id, [{ id: assignmentId, agentId: ctx.actor.id }])
-  else await markModule(ctx, program, module, isAssignment(assignmentId), grade?.score)
+  const grade = module.quiz && (await recordAttempt(ctx, assignment, moduleId, module.quiz, sent))
+  if (grade?.passed !== false)
+    await markModule(ctx, program, module, isAssignment(assignmentId), { score: grade?.score })
   return grade
 }

@@ -1,11 +1,12 @@
-import type {
-  Assignment,
-  AssignmentDetail,
-  AssignmentFilter,
-  Learners,
-  Page,
-  PageQuery,
-  TrainingRecord,
+import {
+  attemptsLeft,
+  type Assignment,
+  type AssignmentDetail,
+  type AssignmentFilter,
+  type Learners,
+  type Page,
+  type PageQuery,
+  type TrainingRecord,
 } from "@field-agency/core"
 import { sql, type SelectQueryBuilder } from "kysely"
 
@@ -18,12 +19,14 @@ import {
   selectPage,
   sumOf,
   TOTALS,
+  varies,
   type Condition,
 } from "#database"
 import type { AgencyContext } from "#platform"
 import { refuseForeign, requireIds, requireRow } from "#records"
-import { inGroup } from "../../../shared/agent-filters"
+import { AGENTS as ALL_AGENTS, agentsWhere, inGroup } from "../../../shared/agent-filters"
 import { codeOrPhoneOf } from "../../../shared/code-or-phone"
+import { outOfAttempts, USED_ATTEMPTS } from "./attempts"
 import { overdue, UNFINISHED } from "./figures"
 
 const eb = expressionsOn<{ s: "assignments" }>()
@@ -53,7 +56,8 @@ export async function assignmentsWhere(
   ctx: AgencyContext,
   filter: AssignmentFilter & Learners,
 ): Promise<Condition> {
-  const { programId, agentId, groupId, status, agentIds, exceptIds } = filter
+  const { programId, agentId, groupId, status, q, agentIds, exceptIds } = filter
+  const stuck = outOfAttempts(programId)
   await requireIds(ctx, "programs", [programId])
   await requireIds(ctx, "agents", [agentId])
   await requireIds(ctx, "agents", agentIds, "agentIds")
@@ -65,6 +69,9 @@ export async function assignmentsWhere(
     inGroup(eb.ref("s.agentId"), groupId),
     status && eb("s.status", "=", status),
     filter.overdue !== undefined && (filter.overdue ? overdue(ctx) : eb.not(overdue(ctx))),
+    filter.outOfAttempts !== undefined && (filter.outOfAttempts ? stuck : eb.not(stuck)),
+    q &&
+      varies(eb("s.agentId", "in", ALL_AGENTS.select("a.id").where(await agentsWhere(ctx, { q })))),
     agentIds && eb("s.agentId", "=", anyId(agentIds)),
     exceptIds && eb.not(eb("s.agentId", "=", anyId(exceptIds))),
   )
@@ -78,7 +85,10 @@ export async function pageOfAssignments<From, Table extends keyof From, Row>(
 ): Promise<Page<Row>> {
   const where = await assignmentsWhere(ctx, query)
   return selectPage(ctx, select.where(where), query, {
-    total: !(query.agentId || query.groupId) && ASSIGNMENT_TOTAL.where(where),
+    total:
+      !(query.agentId || query.groupId || query.q) &&
+      query.outOfAttempts === undefined &&
+      ASSIGNMENT_TOTAL.where(where),
     order: [eb.ref(query.agentId ? "s.assignedAt" : "s.agentName"), eb.ref("s.id")],
   })
 }
@@ -89,8 +99,10 @@ export const listAssignments = (
 ): Promise<Page<Assignment>> => pageOfAssignments(ctx, selectAssignments(ctx), query)
 
 export async function readAssignment(ctx: AgencyContext, id: string): Promise<AssignmentDetail> {
-  const detail = selectAssignments(ctx).select(["p.modules", "s.marks"]).where("s.id", "=", id)
-  const { modules, marks, ...assignment } = await requireRow(ctx, "assignments", id, detail)
+  const detail = selectAssignments(ctx)
+    .select(["p.modules", "s.marks", USED_ATTEMPTS.as("used")])
+    .where("s.id", "=", id)
+  const { modules, marks, used, ...assignment } = await requireRow(ctx, "assignments", id, detail)
   const attempts = await ctx.rows(ATTEMPTS.where("assignmentId", "=", id).orderBy("id"))
   return {
     ...assignment,
@@ -102,6 +114,8 @@ export async function readAssignment(ctx: AgencyContext, id: string): Promise<As
       id,
       title,
       hasQuiz: quiz !== null,
+      attemptsLeft:
+        quiz && !marks[id] ? attemptsLeft(quiz, used.filter((one) => one === id).length) : null,
       attempts: attempts
         .filter(({ moduleId }) => moduleId === id)
         .map(({ moduleId, ...attempt }) => attempt),

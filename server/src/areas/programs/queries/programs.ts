@@ -15,7 +15,7 @@ import { sql, type AliasedExpression } from "kysely"
 import { allOf, COUNT, db, expressionsOn, selectPage, sumOf, TOTALS } from "#database"
 import type { AgencyContext } from "#platform"
 import { requireIds, requireRow } from "#records"
-import { assignmentsWhere } from "./assignments"
+import { assignmentsWhere, countUnfinished } from "./assignments"
 import { figuresOfEach, selectFigures } from "./figures"
 
 const eb = expressionsOn<{ p: "programs"; s: "assignments" }>()
@@ -48,7 +48,14 @@ export async function listPrograms(
 export const readProgram = (ctx: AgencyContext, id: string): Promise<Program> =>
   requireRow(ctx, "programs", id, selectSummaries(ctx).select("modules").where("id", "=", id))
 
-export type LockedProgram = Omit<Program, "figures"> & { wasPublished: boolean }
+export type LockedProgram = Omit<Program, "figures"> & { wasPublished: boolean; quizSalt: string }
+
+export interface LockedAssignment {
+  id: string
+  agentId: string
+  program: LockedProgram
+  completedModuleIds: string[]
+}
 
 /**
  * An edit takes an exclusive lock, and progress and assigning take a shared one, so progress is
@@ -60,7 +67,7 @@ export function lockProgram(
   mode: "exclusive" | "shared",
   field?: string,
 ): Promise<LockedProgram> {
-  const program = PROGRAMS.select(["modules", WAS_PUBLISHED]).where("id", "=", id)
+  const program = PROGRAMS.select(["modules", "quizSalt", WAS_PUBLISHED]).where("id", "=", id)
   const locked = mode === "exclusive" ? program.forNoKeyUpdate() : program.forShare()
   return requireRow(ctx, "programs", id, locked, field)
 }
@@ -98,9 +105,13 @@ export async function readProgress(
     ? await ctx.one(selectFigures(ctx, { groupId }).where("s.programId", "=", id))
     : program
   const completed = new Map(counts.map(({ id, count }) => [id, count]))
+  const stuck =
+    modules.some(({ quiz }) => quiz?.maxAttempts) &&
+    (await assignmentsWhere(ctx, { programId: id, groupId, outOfAttempts: true }))
   return {
     program,
     figures,
+    outOfAttempts: stuck ? await countUnfinished(ctx, stuck) : 0,
     modules: modules.map(({ id, title, quiz }) => ({
       id,
       title,
