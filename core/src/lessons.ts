@@ -1,0 +1,2 @@
+// Reading people's own material. It is apart from the index to stay out of the app's first script.
+export * from "./rules/questions"
