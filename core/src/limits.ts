@@ -57,6 +57,8 @@ export const PERIODS = {
   tokenIdleDays: 90,
   idempotencyKeyDays: 30,
   unattachedFileDays: 1,
+  /** A draft lives on its device, and may wait there long before it is saved. */
+  draftPictureDays: 90,
   signedUrlMinutes: 60,
   reviewClaimMinutes: 5,
   expiryWarningDays: 30,

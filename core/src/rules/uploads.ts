@@ -1,7 +1,7 @@
 import { LIMITS, MB } from "../limits"
 import { Problem } from "../problems"
 
-export type FilePurpose = "document" | "toolkit"
+export type FilePurpose = "document" | "toolkit" | "picture"
 export type FileKind = "pdf" | "document" | "video" | "photo"
 
 export interface FileType {
@@ -31,7 +31,9 @@ export const FILE_TYPES: Record<string, FileType> = {
 }
 
 export function acceptedTypes(purpose: FilePurpose): FileType[] {
-  return Object.values(FILE_TYPES).filter(({ kind }) => purpose === "document" || kind !== "photo")
+  const types = Object.values(FILE_TYPES)
+  if (purpose === "document") return types
+  return types.filter(({ kind }) => (kind === "photo") === (purpose === "picture"))
 }
 
 export function fileKindOf(mimeType: string): FileKind | undefined {
@@ -48,8 +50,9 @@ export const fileTooLarge = (): Problem =>
     `That file is too large. The limit is ${LIMITS.documentBytes / MB} MB, or ${LIMITS.videoBytes / MB} MB for a video.`,
   )
 
+const PHOTOS = "a photo (JPEG, PNG, WebP, HEIC, AVIF, TIFF)"
+const OTHERS = "a PDF, a Word, PowerPoint or Excel file, or an MP4 or MOV video"
+const ACCEPTED = { document: `${PHOTOS}, ${OTHERS}`, toolkit: OTHERS, picture: PHOTOS }
+
 export const fileNotAccepted = (purpose: FilePurpose): Problem =>
-  new Problem(
-    "unsupported_type",
-    `That type of file is not accepted. Use ${purpose === "document" ? "a photo (JPEG, PNG, WebP, HEIC, AVIF, TIFF), " : ""}a PDF, a Word, PowerPoint or Excel file, or an MP4 or MOV video.`,
-  )
+  new Problem("unsupported_type", `That type of file is not accepted. Use ${ACCEPTED[purpose]}.`)

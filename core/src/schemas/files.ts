@@ -2,7 +2,7 @@ import * as z from "zod"
 
 import { Count, Id, Timestamp } from "./common"
 
-const Purpose = z.enum(["document", "toolkit"])
+const Purpose = z.enum(["document", "toolkit", "picture"])
 
 export const UploadOptions = z.object({ purpose: Purpose.optional() })
 
@@ -11,5 +11,11 @@ const FileFacts = z.object({ name: z.string(), mimeType: z.string(), sizeBytes: 
 export const UploadedFile = FileFacts.extend({ fileKey: Id })
 export type UploadedFile = z.infer<typeof UploadedFile>
 
-export const SignedFile = FileFacts.extend({ purpose: Purpose, url: z.url(), expiresAt: Timestamp })
+export const SignedFile = FileFacts.extend({
+  purpose: Purpose,
+  url: z.url(),
+  expiresAt: Timestamp,
+  width: Count.optional().describe("In pixels, for a lesson's picture."),
+  height: Count.optional(),
+})
 export type SignedFile = z.infer<typeof SignedFile>

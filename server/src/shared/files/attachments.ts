@@ -15,6 +15,7 @@ export const availableFiles = (now: Date) =>
 export const selectFile = (key: string, now: Date) =>
   availableFiles(now)
     .select(["name", "mimeType", "sizeBytes", "purpose", "uploadedBy", "discardAt"])
+    .select(["width", "height"])
     .where("id", "=", key)
 
 /** `discardAt` is null once the file is attached to a record. */
@@ -68,6 +69,10 @@ export async function sweepFiles({ database, files, clock }: Services): Promise<
     const ids = due.map(({ id }) => id)
     if (ids.length === 0) return
     for (const id of ids) await files.remove(id)
-    await database.asOwner((tx) => tx.run(db.deleteFrom("files").where("id", "=", anyId(ids))))
+    await database.asOwner(async (tx) => {
+      // What was made from these files goes in the next round.
+      await tx.run(DISCARD.where("sourceKey", "=", anyId(ids)))
+      await tx.run(db.deleteFrom("files").where("id", "=", anyId(ids)))
+    })
   }
 }

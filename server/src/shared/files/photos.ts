@@ -15,7 +15,7 @@ const QUALITY = 78
 /** A screenshot is sharper as a PNG. A photograph would be ten times the size. */
 const MAX_PNG_BYTES = MB
 const LARGE_PIXELS = 20_000_000
-const DEADLINE_SECONDS = 60
+export const DEADLINE_SECONDS = 60
 
 // The cache would keep ID photos in memory, and their files open.
 sharp.cache(false)
@@ -33,7 +33,7 @@ interface RenderedPhoto {
 }
 
 /** Reads only the header, and decodes nothing. */
-const readPhotoHeader = (input: string | Buffer): Promise<Metadata> =>
+export const readPhotoHeader = (input: string | Uint8Array): Promise<Metadata> =>
   sharp(input, { failOn: "none", limitInputPixels: false }).metadata()
 
 function megapixelLimit({ format, isProgressive, chromaSubsampling }: Metadata): number {
@@ -43,7 +43,7 @@ function megapixelLimit({ format, isProgressive, chromaSubsampling }: Metadata):
   return chromaSubsampling === "4:2:0" ? MAX_MEGAPIXELS.fromCameras : MAX_MEGAPIXELS.decodedWhole
 }
 
-function checkHeader(header: Metadata): void {
+export function checkHeader(header: Metadata): void {
   const { format, pages = 1 } = header
   if (format === "tiff" && pages > 1)
     throw new Problem(
@@ -52,6 +52,9 @@ function checkHeader(header: Metadata): void {
     )
   checkPixels(header, megapixelLimit(header))
 }
+
+export const isLarge = ({ format, width, height }: Metadata): boolean =>
+  format === "heif" || width * height > LARGE_PIXELS
 
 const fitsStoredSize = ({ width, height }: PhotoSize): boolean =>
   isDeepStrictEqual(fitPhoto({ width, height }, PHOTO_LIMITS.storedPixels), { width, height })
@@ -91,8 +94,7 @@ export async function renderPhoto(queue: PictureQueue, photo: PhotoFile): Promis
     if (mimeType === "image/heic") return await queue({ large: true }, () => renderHeic(path))
     const header = await queue({ urgent: stored }, () => readPhotoHeader(path))
     if (!stored) checkHeader(header)
-    const large = header.format === "heif" || header.width * header.height > LARGE_PIXELS
-    return await queue({ large, urgent: stored }, () => render(photo, header))
+    return await queue({ large: isLarge(header), urgent: stored }, () => render(photo, header))
   } catch (error) {
     if (error instanceof Problem || (error as NodeJS.ErrnoException).syscall) throw error
     throw new Problem("unsupported_type", "That photo is cut off or damaged. Take it again.")

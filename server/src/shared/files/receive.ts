@@ -20,19 +20,11 @@ import {
 import type { FastifyRequest } from "fastify"
 
 import { db } from "#database"
-import {
-  afterDays,
-  withCaller,
-  type AgencyCaller,
-  type AgencyContext,
-  type Policy,
-  type Services,
-} from "#platform"
-import { takeAdvisoryLock } from "#records"
-import { LIMITED_AGENCIES } from "../notices/quota"
-import { availableFiles } from "./attachments"
+import { afterDays, withCaller, type AgencyCaller, type Services } from "#platform"
 import { checkPdfIsComplete, detectFileType } from "./file-type"
 import { renderPhoto } from "./photos"
+import { storePicture } from "./pictures"
+import { checkStorageQuota } from "./quota"
 
 const NO_FILE = "Send the file as multipart/form-data, in a field named file."
 
@@ -103,27 +95,6 @@ async function save({ file, filename = "" }: Incoming, path: string): Promise<vo
   await pipeline(limited, createWriteStream(path, { mode: 0o600 })).catch(asUploadProblem)
 }
 
-/** Refuses a file that would take the agency past its cap. Discarded files do not count. */
-async function checkStorageQuota(
-  ctx: AgencyContext,
-  policy: Policy,
-  adding: number,
-): Promise<void> {
-  const limited = policy.limitsNewAgencies && (await ctx.run(LIMITED_AGENCIES))
-  const newAgencyCap = limited ? LIMITS.newAgencyStorageBytes : Infinity
-  const capBytes = Math.min(policy.agencyStorageBytes ?? Infinity, newAgencyCap)
-  if (capBytes === Infinity) return
-  await takeAdvisoryLock(ctx, "files")
-  const { used } = await ctx.one(
-    availableFiles(ctx.now).select(({ fn }) => fn.sum("sizeBytes").as("used")),
-  )
-  if (Number(used) + adding > capBytes)
-    throw new Problem(
-      "over_limit",
-      `This file does not fit in the agency's ${(capBytes / MB).toLocaleString("en")} MB of storage. A manager can delete files, or ask whoever runs the server for more.`,
-    )
-}
-
 /** Keeps an upload for a day, in which its uploader can attach it. */
 export async function receiveFile(
   services: Services,
@@ -144,6 +115,8 @@ export async function receiveFile(
     let { extension } = type
     if (type.kind === "photo") {
       const photo = await renderPhoto(services.pictureQueue, { path, mimeType: type.mimeType })
+      if (purpose === "picture")
+        return await storePicture(services, caller, photo.bytes, nameFor(filename, "webp"))
       await writeFile(path, photo.bytes)
       extension = photo.extension
     }
