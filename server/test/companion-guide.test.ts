@@ -6,7 +6,7 @@ import { expect, test } from "vitest"
 
 import { pdf, pdfBytes } from "./support/samples"
 import { useServer } from "./support/server"
-import { assignTo, invitedAgent, newAgency, publishedProgram } from "./support/story"
+import { assignTo, invitedAgent, newAgency, publishedProgram, targetFor } from "./support/story"
 
 const world = useServer()
 
@@ -36,7 +36,14 @@ test("the examples in docs/companion.md get the answers shown", async () => {
   ])
   const agent = await invitedAgent(manager)
   await assignTo(manager, program, agent)
-  for (const name of ["id.pdf", "back.pdf"]) await writeFile(join(world.dataDir, name), pdfBytes())
+  await targetFor(manager, agent, { periodStart: "2020-01-01" })
+  await manager.tasks.create({
+    title: "Visit shops",
+    totalQty: 20,
+    shares: [{ agentId: agent.id }],
+  })
+  for (const name of ["id.pdf", "back.pdf", "sales.pdf"])
+    await writeFile(join(world.dataDir, name), pdfBytes())
 
   const guide = await readFile(join(import.meta.dirname, "../../docs/companion.md"), "utf8")
   const examples = [...guide.matchAll(/```sh\n(.*?)```\s+```json\n(.*?)```/gs)]

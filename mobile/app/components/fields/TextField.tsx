@@ -17,6 +17,7 @@ const PRESETS = {
   email: { ...exact, inputMode: "email" },
   phone: { inputMode: "tel" },
   number: { inputMode: "numeric" },
+  decimal: { inputMode: "decimal" },
   url: { ...exact, inputMode: "url" },
   code: { autoCapitalize: "characters", autoCorrect: false },
   exact,

@@ -82,7 +82,7 @@ export function TargetReviewScreen(props: ScreenProps<"TargetReview">): ReactEle
       message: t("targets.record.message"),
       label: t("targets.record.label", { unit }),
       confirm: t("common.save"),
-      preset: "number",
+      preset: "decimal",
       initial: achievedValue?.toString(),
       schema: TypedResult.transform(String),
       needsConnection: true,
