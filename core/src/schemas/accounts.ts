@@ -4,6 +4,7 @@ import * as z from "zod"
 import { LIMITS } from "../limits"
 import { Email, Id, line, OwnId, Timestamp, Version, Versioned } from "./common"
 import { CURRENCY_CODES } from "./currencies"
+import { Language } from "./languages"
 
 export const Role = z.enum(["owner", "manager"])
 export type Role = z.infer<typeof Role>
@@ -35,6 +36,7 @@ export const Agency = z.object({
   currency: z.string(),
   country: z.string().nullable(),
   timeZone: z.string(),
+  language: z.string().optional().describe("What agents read until they choose for themselves."),
   createdAt: Timestamp,
   version: Version,
 })
@@ -143,6 +145,7 @@ const AgencyFields = z.object({
     )
     .nullish(),
   timeZone: line(64, "Enter a time zone, such as Asia/Kolkata.").optional(),
+  language: Language.optional(),
 })
 export const NewAgency = AgencyFields.extend(OwnId.shape)
 export const AgencyChange = AgencyFields.partial().extend(Versioned.shape)

@@ -1,6 +1,7 @@
 import { LIMITS, type AgentStatus, type AnswerState, type OwnProfile } from "@field-agency/core"
 
-import { dayIn, formatDay, type RequestContext } from "#platform"
+import { dayIn } from "#platform"
+import type { Words } from "#words"
 import { html, type Content, type Html } from "../platform/http/html"
 import {
   button,
@@ -16,18 +17,18 @@ import {
   withdrawal,
   type Unsaved,
 } from "./entry-row"
-import { words } from "./words"
+import type { PageContext } from "./reader"
 
 type Detail = OwnProfile["details"][number]
 
 /** Keeps a value from the browser's autofill and from its spelling service. */
 const UNREMEMBERED = html`autocomplete="off" autocorrect="off" spellcheck="false"`
 
-const shownValue = ({ type, value }: AnswerState): string =>
-  type === "date" ? formatDay(value) : value
+const shownValue = (words: Words, { type, value }: AnswerState): string =>
+  type === "date" ? words.day(value) : value
 
 /** It starts empty, since any field that is filled in is saved. */
-function answerField(detail: Detail, typed: Unsaved | undefined): Html {
+function answerField(words: Words, detail: Detail, typed: Unsaved | undefined): Html {
   const { kind, label, hint, type, answer } = detail
   const isPrivate = detail.private
   return fieldset(kind, "answer", label, [
@@ -53,19 +54,20 @@ function answerField(detail: Detail, typed: Unsaved | undefined): Html {
   ])
 }
 
-function answerControls(detail: Detail, unsaved: Unsaved[]): Content {
+function answerControls(words: Words, detail: Detail, unsaved: Unsaved[]): Content {
   const { label, answer, inForce } = detail
   const field = answerField(
+    words,
     detail,
     unsaved.find(({ intent }) => intent === "answer"),
   )
   if (!answer) return field
-  const change = [field, answer.withdrawable && withdrawal(answer)]
+  const change = [field, answer.withdrawable && withdrawal(words, answer)]
   return [
-    html`<p class="value" dir="auto">${shownValue(answer)}</p>`,
+    html`<p class="value" dir="auto">${shownValue(words, answer)}</p>`,
     inForce &&
       inForce.id !== answer.id &&
-      html`<small>${words.detail.stillCounts(shownValue(inForce))}</small>`,
+      html`<small>${words.detail.stillCounts(shownValue(words, inForce))}</small>`,
     answer.review === "sent_back"
       ? change
       : corner(words.entry.change, words.entry.changeNamed(label), unsaved.length > 0, change),
@@ -74,7 +76,11 @@ function answerControls(detail: Detail, unsaved: Unsaved[]): Content {
 
 const wordingOf = (text: string): Html => html`<p class="wording" dir="auto">${text}</p>`
 
-function agreementControls({ kind, label, wording, answer }: Detail, unsaved: Unsaved[]): Content {
+function agreementControls(
+  words: Words,
+  { kind, label, wording, answer }: Detail,
+  unsaved: Unsaved[],
+): Content {
   const offer = (prompt: string): Html =>
     html`<details class="offer" ${unsaved.length > 0 && "open"}>
       <summary class="button">${prompt}</summary>
@@ -85,7 +91,7 @@ function agreementControls({ kind, label, wording, answer }: Detail, unsaved: Un
         hiddenField("value", fingerprint(wording)),
       ])}
     </details>`
-  const withdraw = answer?.withdrawable && withdrawal(answer)
+  const withdraw = answer?.withdrawable && withdrawal(words, answer)
   if (!answer || answer.review === "sent_back") return [offer(words.detail.readAndAccept), withdraw]
   return [
     corner(words.detail.read, words.detail.readNamed(label), false, [
@@ -96,16 +102,17 @@ function agreementControls({ kind, label, wording, answer }: Detail, unsaved: Un
   ]
 }
 
-function detailState(ctx: RequestContext, status: AgentStatus, detail: Detail): Html {
+function detailState(ctx: PageContext, status: AgentStatus, detail: Detail): Html {
+  const { words } = ctx
   const { type, answer } = detail
-  if (!answer) return emptyState(status, detail)
-  if (type !== "agreement") return reviewState(status, answer.review, words.detail.saved)
-  const day = formatDay(dayIn(ctx.agency.timeZone, new Date(answer.uploadedAt)))
-  return reviewState(status, answer.review, "", [words.detail.agreed(day)])
+  if (!answer) return emptyState(words, status, detail)
+  if (type !== "agreement") return reviewState(words, status, answer.review, words.detail.saved)
+  const day = words.day(dayIn(ctx.agency.timeZone, new Date(answer.uploadedAt)))
+  return reviewState(words, status, answer.review, "", [words.detail.agreed(day)])
 }
 
 export function detailRow(
-  ctx: RequestContext,
+  ctx: PageContext,
   status: AgentStatus,
   detail: Detail,
   unsaved: Unsaved[],
@@ -120,6 +127,6 @@ export function detailRow(
       reason: answer?.reason,
       unsaved,
     },
-    (type === "agreement" ? agreementControls : answerControls)(detail, unsaved),
+    (type === "agreement" ? agreementControls : answerControls)(ctx.words, detail, unsaved),
   )
 }

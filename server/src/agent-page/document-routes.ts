@@ -1,6 +1,6 @@
-import { describeGap, Problem } from "@field-agency/core"
+import type { Problem } from "@field-agency/core"
 
-import type { RequestContext } from "#platform"
+import { gapIn } from "#words"
 import { submit } from "../areas/agents/actions/decisions"
 import { lockAgent } from "../areas/agents/queries/agents"
 import { readOwnProfile } from "../areas/companion/profile"
@@ -9,6 +9,8 @@ import { rowIdOf, type Unsaved } from "./entry-row"
 import { DOCUMENTS, SUBMIT } from "./layout"
 import { refusalOf, type AgentPageRequest, type PageRouter } from "./page-router"
 import { readForm, type Fieldset } from "./read-form"
+import type { PageContext } from "./reader"
+import { Refusal } from "./refusals"
 import { isMeant, saveFieldset } from "./save-fieldset"
 
 const messageOf = ({ fields = {}, message }: Problem): string => Object.values(fields)[0] ?? message
@@ -17,13 +19,14 @@ const messageOf = ({ fields = {}, message }: Problem): string => Object.values(f
 const isBegun = ({ intent, kind, expiresOn }: Fieldset): boolean =>
   expiresOn !== "" || (intent === "new" && kind !== "")
 
-async function submitOnce(ctx: RequestContext): Promise<void> {
+async function submitOnce(ctx: PageContext): Promise<void> {
   const agent = await lockAgent(ctx, ctx.actor.id)
   // A second tap on a slow connection is not a mistake.
   if (agent.status === "documents_submitted") return
   // The API takes an incomplete set, but no manager could approve it.
   const gaps = gapsOf(await readOwnProfile(ctx))
-  if (gaps.length > 0) throw new Problem("wrong_state", gaps.map(describeGap).join(" "))
+  if (gaps.length > 0)
+    throw new Refusal("wrong_state", gaps.map((gap) => gapIn(ctx.words, gap)).join(" "))
   await submit(ctx, agent)
 }
 

@@ -6,7 +6,7 @@ import {
   type OwnProfile,
 } from "@field-agency/core"
 
-import { formatDay, type RequestContext } from "#platform"
+import type { Words } from "#words"
 import { html, type Content, type Html } from "../platform/http/html"
 import {
   button,
@@ -24,7 +24,7 @@ import {
 } from "./entry-row"
 import { icon, state } from "./parts"
 import type { Intent } from "./read-form"
-import { words } from "./words"
+import type { PageContext } from "./reader"
 
 export type Slot = OwnProfile["checklist"][number]
 
@@ -43,45 +43,50 @@ const needsReplacing = (document: OwnDocument): boolean =>
 export const needsAgent = (slot: Slot): boolean =>
   !!slot.document && (needsReplacing(slot.document) || isUndated(slot))
 
-const expiryField = (ctx: RequestContext, typed: Unsaved | undefined, required: boolean): Html =>
+const expiryField = (
+  { words, today }: PageContext,
+  typed: Unsaved | undefined,
+  required: boolean,
+): Html =>
   html`<label class="field"
     >${required ? words.document.expiry : words.document.expiryIfAny}
     <input
       type="date"
       name="expiresOn"
-      min="${ctx.today}"
+      min="${today}"
       max="2199-12-31"
       value="${typed?.expiresOn}"
       ${required && "required"}
   /></label>`
 
-const picker = (label: string, { quiet = false } = {}): Html =>
+const picker = (words: Words, label: string, { quiet = false } = {}): Html =>
   html`<label class="field pick ${quiet && "quiet"}"
       >${icon(quiet ? "add" : "camera")}<span>${label}</span>
       <input type="file" name="file" accept="${ACCEPTED}" /></label
     >${PROGRESS}${button(words.document.upload, "upload")}`
 
-function documentState(status: AgentStatus, slot: Slot): Html {
+function documentState(words: Words, status: AgentStatus, slot: Slot): Html {
   const { document } = slot
-  if (!document) return emptyState(status, slot)
+  if (!document) return emptyState(words, status, slot)
   if (isUndated(slot)) return state("alert", words.document.undated)
   const { review, expiry, expiresOn, pageCount } = document
-  const day = expiresOn && formatDay(expiresOn)
+  const day = expiresOn && words.day(expiresOn)
   if (day && review !== "sent_back" && isRunningOut(document))
     return state("alert", words.document[expiry === "expired" ? "expired" : "expiring"](day))
-  return reviewState(status, review, words.document.added, [
+  return reviewState(words, status, review, words.document.added, [
     pageCount > 1 && words.document.pages(pageCount),
     day && words.document.expires(day),
   ])
 }
 
-function controls(ctx: RequestContext, slot: Slot, unsaved: Unsaved[]): Content {
+function controls(ctx: PageContext, slot: Slot, unsaved: Unsaved[]): Content {
+  const { words } = ctx
   const { kind, label, expires, document } = slot
   const typedFor = (intent: Intent) => unsaved.find((one) => one.intent === intent)
   const upload = (intent: "add" | "replace", prompt: string): Html =>
     fieldset(kind, intent, label, [
       expires && expiryField(ctx, typedFor(intent), true),
-      picker(prompt),
+      picker(words, prompt),
     ])
   if (!document) return upload("add", words.document.add)
 
@@ -93,9 +98,9 @@ function controls(ctx: RequestContext, slot: Slot, unsaved: Unsaved[]): Content 
       kind,
       "append",
       words.document.addPageNamed(label),
-      picker(words.document.addPage(document.pageCount), { quiet: true }),
+      picker(words, words.document.addPage(document.pageCount), { quiet: true }),
     )
-  const withdraw = document.withdrawable && withdrawal(document)
+  const withdraw = document.withdrawable && withdrawal(words, document)
   if (needsReplacing(document)) return [upload("replace", words.document.addNew), addPage, withdraw]
 
   const isAccepted = document.review === "accepted"
@@ -119,18 +124,19 @@ function controls(ctx: RequestContext, slot: Slot, unsaved: Unsaved[]): Content 
 }
 
 export function documentRow(
-  ctx: RequestContext,
+  ctx: PageContext,
   status: AgentStatus,
   slot: Slot,
   unsaved: Unsaved[],
 ): Html {
+  const { words } = ctx
   const { label, hint, document } = slot
   return entryRow(
     {
       id: rowId("file", slot.kind),
       label,
       hint,
-      state: documentState(status, slot),
+      state: documentState(words, status, slot),
       documentId: document?.id,
       reason: document?.reason,
       unsaved,
@@ -140,7 +146,8 @@ export function documentRow(
 }
 
 /** Where no file is on the checklist, the agent names each document. */
-export function newDocumentRow(ctx: RequestContext, isFirst: boolean, unsaved: Unsaved[]): Html {
+export function newDocumentRow(ctx: PageContext, isFirst: boolean, unsaved: Unsaved[]): Html {
+  const { words } = ctx
   const label = isFirst ? words.document.first : words.document.another
   const [typed] = unsaved
   return entryRow(
@@ -156,7 +163,7 @@ export function newDocumentRow(ctx: RequestContext, isFirst: boolean, unsaved: U
             placeholder="${words.document.nameExample}"
             value="${typed?.kind}"
         /></label>
-        ${hiddenField("intent", "new")}${expiryField(ctx, typed, false)}${picker(words.document.add)}
+        ${hiddenField("intent", "new")}${expiryField(ctx, typed, false)}${picker(words, words.document.add)}
       </div>
     </fieldset>`,
   )

@@ -1,6 +1,6 @@
 import { nextAgentState, type Gap, type OwnProfile } from "@field-agency/core"
 
-import type { RequestContext } from "#platform"
+import type { Words } from "#words"
 import { readOwnProfile } from "../areas/companion/profile"
 import { html, type Content, type Html } from "../platform/http/html"
 import { detailRow } from "./detail-row"
@@ -8,7 +8,7 @@ import { documentRow, needsAgent, newDocumentRow, type Slot } from "./document-r
 import { NEW_ROW, rowId, rowIdOf, type Unsaved } from "./entry-row"
 import { actionOf, agentPage, DOCUMENTS, PROGRAMS, SUBMIT } from "./layout"
 import { announcement, mainLink, note } from "./parts"
-import { words } from "./words"
+import type { PageContext } from "./reader"
 
 /** The checklist's files, then any document that is not on it. */
 function slotsOf({ checklist, documents }: OwnProfile): Slot[] {
@@ -39,7 +39,7 @@ export const hasNothingToSend = (profile: OwnProfile): boolean =>
   ![...profile.checklist, ...profile.details].some(({ requested }) => requested) &&
   !slotsOf(profile).some(needsAgent)
 
-function statusMessage(profile: OwnProfile): { title: string; text: string } {
+function statusMessage(words: Words, profile: OwnProfile): { title: string; text: string } {
   const { status, agencyName } = profile
   const lacksSomething = gapsOf(profile).length > 0
   if (status === "documents_submitted")
@@ -61,19 +61,24 @@ const lacksOnlyTyping = ({ gaps, details, detailGaps }: OwnProfile): boolean =>
     ({ type, label }) => type === "agreement" && detailGaps.some((gap) => gap.label === label),
   )
 
-function describeLack([first, ...others]: Gap[], onlyTyping: boolean): string | undefined {
+function describeLack(
+  words: Words,
+  [first, ...others]: Gap[],
+  onlyTyping: boolean,
+): string | undefined {
   if (!first) return undefined
   if (first.label === null && others.length === 0) return words.status.lacksAny
   const { one, several } = words.status[onlyTyping ? "toType" : "lacks"]
   return first.label !== null && others.length === 0 ? one(first.label) : several(others.length + 1)
 }
 
-function mainAction(ctx: RequestContext, profile: OwnProfile): Content {
+function mainAction(ctx: PageContext, profile: OwnProfile): Content {
+  const { words } = ctx
   const { status } = profile
   if (hasNothingToSend(profile)) return mainLink(PROGRAMS, words.status.toPrograms)
   const maySubmit = nextAgentState({ status, previousStatus: null }, "submit") !== null
   const isEnabled = maySubmit && lacksOnlyTyping(profile)
-  const lack = describeLack(gapsOf(profile), isEnabled)
+  const lack = describeLack(words, gapsOf(profile), isEnabled)
   if (!lack && !maySubmit) return false
   return html`${lack && html`<small id="lacking">${lack}</small>`}
   ${
@@ -89,13 +94,14 @@ function mainAction(ctx: RequestContext, profile: OwnProfile): Content {
 }
 
 export async function documentsPage(
-  ctx: RequestContext,
+  ctx: PageContext,
   unsaved: Unsaved[] = [],
   refusal?: string,
 ): Promise<Html> {
+  const { words } = ctx
   const profile = await readOwnProfile(ctx)
   const { status, rejectReason, requestNotes, checklist, details } = profile
-  const { title, text } = statusMessage(profile)
+  const { title, text } = statusMessage(words, profile)
   const slots = slotsOf(profile)
 
   // Each row takes its own. What is left was for a row that has since gone.

@@ -2,10 +2,10 @@
 import type { AgentStatus, AnswerState } from "@field-agency/core"
 
 import { hashOf } from "#platform"
+import type { Words } from "#words"
 import { html, type Content, type Html } from "../platform/http/html"
 import { announcement, note, state } from "./parts"
 import type { Fieldset, Intent } from "./read-form"
-import { words } from "./words"
 
 /** A fieldset that was posted and not saved, to be shown again, with the refusal if there was one. */
 export type Unsaved = Fieldset & { message?: string }
@@ -30,6 +30,7 @@ const isInQueue = (status: AgentStatus): boolean =>
 
 /** Once the agent has submitted, a gap is one that came later, and they are not expecting it. */
 export function emptyState(
+  words: Words,
   status: AgentStatus,
   { required, requested }: { required: boolean; requested: boolean },
 ): Html {
@@ -42,6 +43,7 @@ export function emptyState(
 
 /** `unsubmitted` is the word for what nobody has been asked to review yet. */
 export function reviewState(
+  words: Words,
   status: AgentStatus,
   review: AnswerState["review"],
   unsubmitted: string,
@@ -69,7 +71,10 @@ export const fieldset = (kind: string, intent: Intent, name: string, fields: Con
     <div class="stack">${fields}</div>
   </fieldset>`
 
-export const withdrawal = ({ id, kind, label }: Pick<AnswerState, "id" | "kind" | "label">): Html =>
+export const withdrawal = (
+  words: Words,
+  { id, kind, label }: Pick<AnswerState, "id" | "kind" | "label">,
+): Html =>
   fieldset(kind, "withdraw", words.entry.withdrawNamed(label), [
     button(words.entry.withdraw, "quiet danger"),
     PROGRESS,

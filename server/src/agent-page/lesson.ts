@@ -6,7 +6,7 @@ import {
   type ToolkitItem,
 } from "@field-agency/core"
 
-import type { RequestContext } from "#platform"
+import type { Words } from "#words"
 import { readAssignment } from "../areas/programs/queries/assignments"
 import { readItem } from "../areas/toolkit/queries"
 import { html, type Content, type Html } from "../platform/http/html"
@@ -14,7 +14,7 @@ import { actionOf, agentPage } from "./layout"
 import { renderMarkdown } from "./markdown"
 import { announcement, bar, icon, mainLink, state } from "./parts"
 import { lessonPath, programPath } from "./programs"
-import { words } from "./words"
+import type { PageContext } from "./reader"
 
 /** Answers that did not complete the module, and why not. */
 interface Attempt {
@@ -32,7 +32,7 @@ export const packAnswers = ({ quiz }: Lesson, answers: Answers): string =>
 
 /** Shows the stored score. Grading the URL's answers would allow attempts that are not recorded. */
 export async function failedAttempt(
-  ctx: RequestContext,
+  ctx: PageContext,
   assignmentId: string,
   { id: moduleId, quiz }: Lesson,
   packed: string | null,
@@ -52,11 +52,11 @@ export async function failedAttempt(
         options.filter((_, place) => digits[at]?.[place] === "1").map((one) => one.id),
       ]),
     ),
-    message: words.lesson.notPassed(right, total, last.score, quiz.passMark),
+    message: ctx.words.lesson.notPassed(right, total, last.score, quiz.passMark),
   }
 }
 
-function attachment(href: string, { title, kind, sizeBytes }: ToolkitItem): Html {
+function attachment(words: Words, href: string, { title, kind, sizeBytes }: ToolkitItem): Html {
   const size = sizeBytes ? ` · ${Math.max(sizeBytes / MB, 0.1).toFixed(1)} MB` : ""
   return html`<a class="card" href="${href}" target="_blank" rel="noreferrer">
     ${icon("file")}
@@ -65,7 +65,11 @@ function attachment(href: string, { title, kind, sizeBytes }: ToolkitItem): Html
   >`
 }
 
-function quizFields({ passMark, questions }: NonNullable<Lesson["quiz"]>, attempt?: Attempt): Html {
+function quizFields(
+  words: Words,
+  { passMark, questions }: NonNullable<Lesson["quiz"]>,
+  attempt?: Attempt,
+): Html {
   const fieldsets = questions.map(({ id, text, kind, options }, at) => {
     const single = kind === "single"
     const choices = options.map(
@@ -97,11 +101,12 @@ function quizFields({ passMark, questions }: NonNullable<Lesson["quiz"]>, attemp
 }
 
 export async function lessonPage(
-  ctx: RequestContext,
+  ctx: PageContext,
   assignment: OwnAssignment,
   lesson: Lesson,
   { banner, attempt }: { banner?: Content; attempt?: Attempt },
 ): Promise<Html> {
+  const { words } = ctx
   const { id, modules, completedModuleIds } = assignment
   const { title, body, quiz, toolkitItemId } = lesson
   const path = lessonPath(id, lesson.id)
@@ -125,12 +130,12 @@ export async function lessonPage(
         <h1 dir="auto">${title}</h1>
         ${done && state("done", words.lesson.done)}
       </div>
-      <article class="stack" dir="auto">${renderMarkdown(body)}</article>
-      ${item && attachment(`${path}/attachment`, item)}
+      <article class="stack" dir="auto">${renderMarkdown(words, body)}</article>
+      ${item && attachment(words, `${path}/attachment`, item)}
       ${
         !done &&
         html`<form id="take" method="post" action="${actionOf(ctx, path)}">
-          ${quiz ? quizFields(quiz, attempt) : attempt && announcement("alert", attempt.message)}
+          ${quiz ? quizFields(words, quiz, attempt) : attempt && announcement("alert", attempt.message)}
         </form>`
       }`,
     action: done ? onward : html`<button class="button main" form="take">${label}</button>`,

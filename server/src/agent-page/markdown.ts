@@ -1,8 +1,8 @@
 import { isSafeLink, markdownFault } from "@field-agency/core"
 import MarkdownIt from "markdown-it"
 
+import type { Words } from "#words"
 import { html, Html } from "../platform/http/html"
-import { words } from "./words"
 
 const markdown = new MarkdownIt({ html: false, breaks: true, linkify: false })
 markdown.validateLink = isSafeLink
@@ -27,7 +27,8 @@ markdown.core.ruler.push("fit the page", ({ tokens }) => {
 })
 
 // Fetching an image would tell its host who is reading, and spend the agent's data unasked.
-markdown.renderer.rules.image = (tokens, at) => {
+markdown.renderer.rules.image = (tokens, at, _, env) => {
+  const { words } = env as { words: Words }
   const image = tokens[at]!
   const label = words.lesson.image(image.content)
   const link = html`<a href="${image.attrGet("src")}" target="_blank" rel="noreferrer">${label}</a>`
@@ -35,5 +36,5 @@ markdown.renderer.rules.image = (tokens, at) => {
 }
 
 /** A stored text that is past the limits shows as it was typed, which is whole and quick. */
-export const renderMarkdown = (body: string): Html =>
-  markdownFault(body) ? html`<pre>${body}</pre>` : new Html(markdown.render(body))
+export const renderMarkdown = (words: Words, body: string): Html =>
+  markdownFault(body) ? html`<pre>${body}</pre>` : new Html(markdown.render(body, { words }))

@@ -1,23 +1,19 @@
 import { Problem } from "@field-agency/core"
 import type { FastifyInstance, FastifyReply, FastifyRequest } from "fastify"
 
-import {
-  readParams,
-  refreshCaller,
-  withCaller,
-  type AgencyCaller,
-  type RequestContext,
-  type Services,
-} from "#platform"
+import { readParams, refreshCaller, withCaller, type AgencyCaller, type Services } from "#platform"
 import { toProblem } from "../platform/http/errors"
 import type { Html } from "../platform/http/html"
+import { readerOf, strangerOf, type PageContext, type Reader } from "./reader"
+import { Refusal, translateProblem } from "./refusals"
 import { findSignedInAgent } from "./session"
-import { words } from "./words"
 
 /** A page to show, or the address to go to next. */
 export type PageResult = Html | string
 
-export interface PageRequest {
+export interface PageRequest extends Reader {
+  /** The agent who is signed in, if anyone is. */
+  visitor: AgencyCaller | undefined
   request: FastifyRequest
   reply: FastifyReply
   query: URLSearchParams
@@ -27,20 +23,26 @@ export interface PageRequest {
 export interface AgentPageRequest extends PageRequest {
   caller: AgencyCaller
   params: Record<string, string>
-  read<Result>(work: (ctx: RequestContext) => Promise<Result>): Promise<Result>
-  write<Result>(work: (ctx: RequestContext) => Promise<Result>): Promise<Result>
+  read<Result>(work: (ctx: PageContext) => Promise<Result>): Promise<Result>
+  write<Result>(work: (ctx: PageContext) => Promise<Result>): Promise<Result>
 }
 
 export const sendPage = (reply: FastifyReply, { markup }: Html): FastifyReply =>
   reply.type("text/html; charset=utf-8").send(markup)
 
-/** A refusal that a form can show beside what was typed. Server errors are rethrown. */
-export function refusalOf(error: unknown, { request, reply }: PageRequest): Problem {
+const readers = new WeakMap<FastifyRequest, Reader>()
+
+/** For the error page, which must not depend on the database. */
+export const readerSoFar = (request: FastifyRequest): Reader =>
+  readers.get(request) ?? strangerOf(request)
+
+/** A refusal in the reader's words, to show beside what was typed. Server errors are rethrown. */
+export function refusalOf(error: unknown, { request, reply, words }: PageRequest): Problem {
   const problem = toProblem(error)
   if (problem.body.status >= 500) throw error
   request.raw.unpipe().resume()
   reply.code(problem.body.status)
-  return problem
+  return translateProblem(words, problem)
 }
 
 /** What `Router` is to the API: finds who is asking, then sends the handler's outcome. */
@@ -55,13 +57,17 @@ export class PageRouter {
     url: string,
     handler: (call: PageRequest) => Promise<PageResult>,
   ): void {
+    const { services } = this
     this.app.route({
       method,
       url,
       async handler(request, reply) {
         const query = new URLSearchParams(request.query as Record<string, string>)
         const form = new URLSearchParams(typeof request.body === "string" ? request.body : "")
-        const outcome = await handler({ request, reply, query, form })
+        const visitor = await findSignedInAgent(services, request)
+        const reader = visitor ? readerOf(request, visitor) : strangerOf(request)
+        readers.set(request, reader)
+        const outcome = await handler({ ...reader, visitor, request, reply, query, form })
         return typeof outcome === "string" ? reply.redirect(outcome, 303) : sendPage(reply, outcome)
       },
     })
@@ -74,19 +80,20 @@ export class PageRouter {
   ): void {
     const { services } = this
     this.forAnyone(method, url, async (call) => {
-      const caller = await findSignedInAgent(services, call.request)
+      const caller = call.visitor
       if (!caller) throw new Problem("unauthenticated")
       if (method === "POST" && call.query.get("as") !== caller.actor.id) {
-        throw new Problem("forbidden", words.errors.otherAgent)
+        throw new Refusal("forbidden", call.words.errors.otherAgent)
       }
+      const reader = readerSoFar(call.request)
       return handler({
         ...call,
         caller,
         params: readParams(call.request),
-        read: (work) => withCaller(services, caller, "read", work),
+        read: (work) => withCaller(services, caller, "read", (ctx) => work({ ...ctx, ...reader })),
         async write(work) {
           await refreshCaller(services, caller)
-          return withCaller(services, caller, "write", work)
+          return withCaller(services, caller, "write", (ctx) => work({ ...ctx, ...reader }))
         },
       })
     })

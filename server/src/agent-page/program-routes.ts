@@ -9,7 +9,7 @@ import {
   type OwnAssignment,
 } from "@field-agency/core"
 
-import { parse, type RequestContext } from "#platform"
+import { parse } from "#platform"
 import { readOwnAssignment } from "../areas/companion/queries"
 import { attemptModule } from "../areas/programs/actions/marking"
 import { listAssignments, readAssignment } from "../areas/programs/queries/assignments"
@@ -22,15 +22,14 @@ import { failedAttempt, lessonPage, packAnswers } from "./lesson"
 import { refusalOf, type AgentPageRequest, type PageResult, type PageRouter } from "./page-router"
 import { note } from "./parts"
 import { lessonPath, programPage, programPath, programsPage } from "./programs"
-import { words } from "./words"
+import type { PageContext } from "./reader"
+import { Refusal } from "./refusals"
 
 const LESSON = lessonPath(":id", ":moduleId")
 
 /** Confirms the module named by `?done=`, from the record and not from the address. */
-async function doneBanner(
-  ctx: RequestContext,
-  { params, query }: AgentPageRequest,
-): Promise<Content> {
+async function doneBanner(ctx: PageContext, { params, query }: AgentPageRequest): Promise<Content> {
+  const { words } = ctx
   if (!query.has("done")) return undefined
   const { modules, status } = await readAssignment(ctx, params.id!)
   const module = modules.find(({ id, completedAt }) => id === query.get("done") && completedAt)
@@ -44,7 +43,7 @@ async function doneBanner(
 
 /** A locked or removed module leads back to its program, which shows what comes next. */
 async function withLesson(
-  ctx: RequestContext,
+  ctx: PageContext,
   { params }: AgentPageRequest,
   use: (assignment: OwnAssignment, lesson: Lesson) => Promise<PageResult>,
 ): Promise<PageResult> {
@@ -60,7 +59,7 @@ async function submitAnswers(
 ): Promise<{ answers: Answers; refusal?: string }> {
   const { form, params } = call
   if (form.size > LIMITS.questionsPerModule * LIMITS.optionsPerQuestion)
-    throw new Problem("too_large", words.errors.tooManyAnswers)
+    throw new Refusal("too_large", call.words.errors.tooManyAnswers)
   const picked = Object.fromEntries([...form.keys()].map((id) => [id, form.getAll(id)]))
   const answers = parse(Answers, picked)
   try {
@@ -125,7 +124,7 @@ export async function servePrograms(pages: PageRouter): Promise<void> {
         const { fileKey, url } = await readItem(ctx, toolkitItemId)
         const origin = services.originFor(call.request)
         const address = fileKey ? signer.sign(origin, ctx.agency.id, fileKey, ctx.now).url : url!
-        if (!URL.canParse(address)) throw new Problem("invalid", words.errors.brokenAttachment)
+        if (!URL.canParse(address)) throw new Refusal("invalid", ctx.words.errors.brokenAttachment)
         if (call.request.method === "GET") await addView(ctx, toolkitItemId)
         return new URL(address).href
       }),

@@ -7,29 +7,28 @@ import {
   type Page,
 } from "@field-agency/core"
 
-import { dayIn, formatDay, type RequestContext } from "#platform"
+import { dayIn } from "#platform"
+import type { Words } from "#words"
 import { readOwnProfile } from "../areas/companion/profile"
 import { html, type Content, type Html } from "../platform/http/html"
 import { agentPage, PROGRAMS } from "./layout"
 import { bar, icon, mainLink, note, state } from "./parts"
-import { words } from "./words"
+import type { PageContext } from "./reader"
 
 export const programPath = (id: string): string => `${PROGRAMS}/${id}`
 export const lessonPath = (id: string, moduleId: string): string =>
   `${programPath(id)}/modules/${moduleId}`
 
-function statusLine(
-  ctx: RequestContext,
-  { status, completedAt, dueDate, overdue }: Assignment,
-): Html {
+function statusLine(ctx: PageContext, { status, completedAt, dueDate, overdue }: Assignment): Html {
+  const { words } = ctx
   if (completedAt)
     return state(
       "done",
-      words.programs.completedOn(formatDay(dayIn(ctx.agency.timeZone, new Date(completedAt)))),
+      words.programs.completedOn(words.day(dayIn(ctx.agency.timeZone, new Date(completedAt)))),
     )
   if (!dueDate)
     return state("open", words.programs.status[status === "assigned" ? "notStarted" : "inProgress"])
-  const day = formatDay(dueDate)
+  const day = words.day(dueDate)
   return overdue
     ? state("alert", words.programs.overdue(day))
     : state("waiting", words.programs.due(day))
@@ -40,9 +39,10 @@ const urgency = ({ status, dueDate }: Assignment): string =>
   status === "completed" ? "z" : (dueDate ?? "y")
 
 export async function programsPage(
-  ctx: RequestContext,
+  ctx: PageContext,
   { items, nextCursor }: Page<Assignment>,
 ): Promise<Html> {
+  const { words } = ctx
   // An approved agent lands here, so the decision is shown until they have begun.
   const isNew = items.every(({ status }) => status === "assigned")
   const approved = isNew && (await readOwnProfile(ctx)).status === "active"
@@ -79,7 +79,7 @@ export async function programsPage(
   })
 }
 
-function lessonRow(assignment: OwnAssignment, lesson: Lesson, at: number): Html {
+function lessonRow(words: Words, assignment: OwnAssignment, lesson: Lesson, at: number): Html {
   const done = assignment.completedModuleIds.includes(lesson.id)
   const locked = isLocked(assignment, assignment.completedModuleIds, lesson.id)
   const is = words.programs.facts
@@ -99,7 +99,8 @@ function lessonRow(assignment: OwnAssignment, lesson: Lesson, at: number): Html 
       </li>`
 }
 
-export function programPage(ctx: RequestContext, assignment: OwnAssignment, banner: Content): Html {
+export function programPage(ctx: PageContext, assignment: OwnAssignment, banner: Content): Html {
+  const { words } = ctx
   const { id, programTitle, modules, completedModuleIds, percent } = assignment
   const next = nextModule(modules, completedModuleIds)
   return agentPage(ctx, {
@@ -121,7 +122,7 @@ export function programPage(ctx: RequestContext, assignment: OwnAssignment, bann
         ${bar(percent)}
       </div>
       <ol class="rows">
-        ${modules.map((lesson, at) => lessonRow(assignment, lesson, at))}
+        ${modules.map((lesson, at) => lessonRow(words, assignment, lesson, at))}
       </ol>`,
     action: next
       ? mainLink(

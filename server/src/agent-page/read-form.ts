@@ -1,11 +1,11 @@
 // The documents page is one form, so that a browser with no script posts all that was typed on it.
 // Each of its fieldsets begins with a field named `kind`, and the script posts one fieldset alone.
-import { LIMITS, Problem } from "@field-agency/core"
+import { LIMITS } from "@field-agency/core"
 
 import type { Services } from "#platform"
 import { receiveFile } from "../shared/files/receive"
 import type { AgentPageRequest } from "./page-router"
-import { words } from "./words"
+import { Refusal } from "./refusals"
 
 const INTENTS = ["add", "new", "replace", "append", "date", "answer", "agree", "withdraw"] as const
 export type Intent = (typeof INTENTS)[number]
@@ -30,7 +30,7 @@ const FORM_LIMITS = {
 /** Stores each file as it arrives. One that is refused does not stop the fieldsets after it. */
 export async function readForm(
   services: Services,
-  { request, caller }: AgentPageRequest,
+  { request, caller, words }: AgentPageRequest,
 ): Promise<Fieldset[]> {
   const fieldsets: Fieldset[] = []
   if (!request.isMultipart()) return fieldsets
@@ -55,7 +55,7 @@ export async function readForm(
       } else if (fieldset) fillIn(fieldset, part.fieldname, String(part.value))
     }
   } catch {
-    throw new Problem("unreadable", words.errors.cutOff)
+    throw new Refusal("unreadable", words.errors.cutOff)
   }
   return fieldsets
 }

@@ -3,16 +3,17 @@ import { Problem } from "@field-agency/core"
 import type { FastifyReply, FastifyRequest } from "fastify"
 
 import type { Router } from "#platform"
-import { prepareErrorReply } from "../platform/http/errors"
+import { prepareErrorReply, toProblem } from "../platform/http/errors"
 import { serveDocuments } from "./document-routes"
+import { serveLanguageSwitch } from "./language-routes"
 import { HOME, messagePage, POLICY } from "./layout"
-import { PageRouter, sendPage } from "./page-router"
+import { PageRouter, readerSoFar, sendPage } from "./page-router"
 import { mainLink } from "./parts"
 import { servePrograms } from "./program-routes"
+import { translateProblem } from "./refusals"
 import { refuseCrossSite } from "./session"
 import { serveSignIn, signedOutPage } from "./sign-in-routes"
 import { serveFonts } from "./style"
-import { words } from "./words"
 
 const HEADERS = {
   "cache-control": "no-store",
@@ -23,14 +24,17 @@ const HEADERS = {
 }
 
 function sendErrorPage(error: unknown, request: FastifyRequest, reply: FastifyReply): FastifyReply {
-  const { code, status, detail } = prepareErrorReply(error, request, reply)
-  if (code === "unauthenticated") return sendPage(reply, signedOutPage())
+  const reader = readerSoFar(request)
+  const { words } = reader
+  const { code, status } = prepareErrorReply(error, request, reply)
+  if (code === "unauthenticated") return sendPage(reply, signedOutPage(reader))
+  const { message } = translateProblem(words, toProblem(error))
   const gone = status === 404 || code === "other_agency"
   return sendPage(
     reply,
-    messagePage({
+    messagePage(reader, {
       icon: "alert",
-      ...(gone ? words.errors.gone : { title: words.errors.failed, text: detail }),
+      ...(gone ? words.errors.gone : { title: words.errors.failed, text: message }),
       action: mainLink(HOME, words.errors.backHome),
     }),
   )
@@ -54,6 +58,7 @@ export async function serveAgentPage({ app, services }: Router): Promise<void> {
 
     const pages = new PageRouter(site, services)
     serveSignIn(pages)
+    serveLanguageSwitch(pages)
     serveDocuments(pages)
     await servePrograms(pages)
     pages.forAnyone("GET", `${HOME}/*`, async () => {

@@ -5,10 +5,10 @@ import {
   Id,
   NewAnswer,
   NewDocument,
-  Problem,
 } from "@field-agency/core"
 
-import { parse, type RequestContext } from "#platform"
+import { parse } from "#platform"
+import { stockIn } from "#words"
 import { addAnswer } from "../areas/agents/actions/answers"
 import { addDocument, setExpiry } from "../areas/agents/actions/documents"
 import { withdraw } from "../areas/agents/actions/review"
@@ -16,7 +16,8 @@ import { lockAgent } from "../areas/agents/queries/agents"
 import { readSubmissions } from "../areas/agents/queries/documents"
 import { fingerprint } from "./entry-row"
 import type { Fieldset } from "./read-form"
-import { words } from "./words"
+import type { PageContext } from "./reader"
+import { Refusal } from "./refusals"
 
 /** Whether the agent meant this one to be saved. Agreeing and withdrawing take their own button. */
 export function isMeant({ intent, pressed, fileKey, value, expiresOn }: Fieldset): boolean {
@@ -27,7 +28,8 @@ export function isMeant({ intent, pressed, fileKey, value, expiresOn }: Fieldset
 }
 
 /** A post can arrive twice, after a lost answer or a second tap, and the second is not a mistake. */
-export async function saveFieldset(ctx: RequestContext, fieldset: Fieldset): Promise<void> {
+export async function saveFieldset(ctx: PageContext, fieldset: Fieldset): Promise<void> {
+  const { words } = ctx
   const { intent, kind, value, documentId, expiresOn, fileKey } = fieldset
   const agent = await lockAgent(ctx, ctx.actor.id)
   const { versions, documents, checklist } = await readSubmissions(ctx, agent.id)
@@ -35,7 +37,7 @@ export async function saveFieldset(ctx: RequestContext, fieldset: Fieldset): Pro
 
   const isAsked = checklist.some((entry) => entry.type !== "file" && entry.kind === kind)
   if ((intent === "answer" || intent === "agree") && !isAsked)
-    throw Problem.onField("kind", words.errors.notAsked)
+    throw new Refusal("invalid", words.errors.notAsked)
 
   switch (intent) {
     case "answer":
@@ -56,7 +58,7 @@ export async function saveFieldset(ctx: RequestContext, fieldset: Fieldset): Pro
       if (!named?.withdrawnAt) await withdraw(ctx, agent, parse(Id, documentId))
       return
     default: {
-      if (!fileKey) throw Problem.onField("file", words.errors.chooseFile)
+      if (!fileKey) throw new Refusal("invalid", words.errors.chooseFile)
       // The second copy is swept as unattached.
       if (named) return
       const given = parse(NewDocument, {
@@ -71,7 +73,7 @@ export async function saveFieldset(ctx: RequestContext, fieldset: Fieldset): Pro
       const namesake =
         (intent === "new" || (intent === "add" && !isListed)) && findByName(current, given.kind)
       if (namesake)
-        throw Problem.onField("kind", words.errors.nameTaken(namesake.label), "duplicate")
+        throw new Refusal("duplicate", words.errors.nameTaken(stockIn(words, namesake.label)))
       await addDocument(ctx, agent, given)
     }
   }

@@ -1,10 +1,11 @@
-import { PERIODS, Problem } from "@field-agency/core"
+import { PERIODS } from "@field-agency/core"
 import { parse, serialize } from "cookie"
 import type { FastifyReply, FastifyRequest } from "fastify"
 
 import { findCaller, hashOf, type AgencyCaller, type Services } from "#platform"
 import { HOME } from "./layout"
-import { words } from "./words"
+import { strangerOf } from "./reader"
+import { Refusal } from "./refusals"
 
 const COOKIE = "agent"
 
@@ -21,16 +22,21 @@ export async function findSignedInAgent(
   return caller?.role === "agent" ? (caller as AgencyCaller) : undefined
 }
 
-/** Without a token, it clears the cookie. */
-export function setToken(services: Services, reply: FastifyReply, token = ""): void {
-  const cookie = serialize(COOKIE, token, {
+/** Without a value, it clears the cookie. */
+export function setCookie(services: Services, reply: FastifyReply, name: string, value = ""): void {
+  const cookie = serialize(name, value, {
     path: HOME,
     httpOnly: true,
     sameSite: "lax",
     secure: services.originFor(reply.request).startsWith("https:"),
-    maxAge: token ? PERIODS.tokenIdleDays * 86_400 : 0,
+    maxAge: value ? PERIODS.tokenIdleDays * 86_400 : 0,
   })
-  reply.removeHeader("set-cookie").header("set-cookie", cookie)
+  reply.header("set-cookie", cookie)
+}
+
+/** Replaces any cookie that this answer has set so far. */
+export function setToken(services: Services, reply: FastifyReply, token?: string): void {
+  setCookie(services, reply.removeHeader("set-cookie"), COOKIE, token)
 }
 
 /** Browsers say where a post comes from: by Sec-Fetch-Site on https, and otherwise by Origin. */
@@ -39,5 +45,5 @@ export function refuseCrossSite(services: Services, request: FastifyRequest): vo
   const ours = site
     ? site === "same-origin" || site === "none"
     : !origin || origin === services.publicUrl() || origin.split("://")[1] === request.host
-  if (!ours) throw new Problem("forbidden", words.errors.otherSite)
+  if (!ours) throw new Refusal("forbidden", strangerOf(request).words.errors.otherSite)
 }

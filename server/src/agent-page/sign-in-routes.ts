@@ -11,37 +11,40 @@ import { hasNothingToSend } from "./documents"
 import { DOCUMENTS, HOME, messagePage, PROGRAMS } from "./layout"
 import type { PageRequest, PageRouter } from "./page-router"
 import { mainForm } from "./parts"
-import { findSignedInAgent, setToken, tokenOf } from "./session"
-import { words } from "./words"
+import { browserLanguage, chosenLanguage, LANGUAGE_COOKIE, strangerOf, type Reader } from "./reader"
+import { setCookie, setToken, tokenOf } from "./session"
 
-export const signedOutPage = (): Html =>
-  messagePage({
+export const signedOutPage = (reader: Reader): Html =>
+  messagePage(reader, {
     icon: "mail",
-    ...words.signIn.signedOut,
+    ...reader.words.signIn.signedOut,
   })
 
 const linkForm = (path: string, label: string, code: string): Html =>
   mainForm(`${HOME}/${path}`, label, html`<input type="hidden" name="code" value="${code}" />`)
 
 /** Mail scanners and chat apps fetch links, so this page starts no session and names no agent. */
-function linkPage(link: AgentLink | undefined, code: string, canMail: boolean): Html {
+function linkPage(
+  reader: Reader,
+  link: AgentLink | undefined,
+  code: string,
+  canMail: boolean,
+): Html {
+  const { words } = reader
   if (!link) {
-    return messagePage({
+    return messagePage(reader, {
       icon: "locked",
       ...words.signIn.deadLink,
     })
   }
-  const agencyName = link.agency.name
   if (!link.expired) {
-    return messagePage({
-      agencyName,
+    return messagePage(reader, {
       icon: "file",
-      ...words.signIn.welcome(agencyName),
+      ...words.signIn.welcome(link.agency.name),
       action: linkForm("session", words.signIn.continue, code),
     })
   }
-  return messagePage({
-    agencyName,
+  return messagePage(reader, {
     icon: "waiting",
     ...words.signIn.expired(PERIODS.invitationDays, canMail),
     action: canMail && linkForm("new-link", words.signIn.mailMe, code),
@@ -65,22 +68,30 @@ export function serveSignIn(pages: PageRouter): void {
     setToken(services, reply)
   }
 
-  pages.forAnyone("GET", HOME, async ({ request, reply, query }) => {
+  pages.forAnyone("GET", HOME, async (call) => {
+    const { request, reply, query, visitor } = call
     const code = query.get("code")
-    const visitor = await findSignedInAgent(services, request)
     if (code === null)
-      return visitor ? withCaller(services, visitor, "read", firstTab) : signedOutPage()
+      return visitor ? withCaller(services, visitor, "read", firstTab) : signedOutPage(call)
     const link = await findLink(code)
     if (link?.expired && link.actor.id === visitor?.actor.id) return HOME
     if (!link || link.expired) reply.code(410)
-    return linkPage(link, code, canMail)
+    return linkPage(strangerOf(request, link), link, code, canMail)
   })
 
   pages.forAnyone("POST", `${HOME}/session`, async (call) => {
     const code = call.form.get("code") ?? ""
     await signOut(call)
     try {
-      setToken(services, call.reply, (await openAgentSession(services, code)).token)
+      const { request, reply } = call
+      const chosen = chosenLanguage(request)
+      const { token } = await openAgentSession(services, code, {
+        chosen,
+        guessed: browserLanguage(request),
+      })
+      setToken(services, reply, token)
+      // It is now this agent's own, and must not pass to the next person on a shared phone.
+      if (chosen) setCookie(services, reply, LANGUAGE_COOKIE)
       return HOME
     } catch (error) {
       if (error instanceof Problem && error.code === "link_invalid") return addressOf(code)
@@ -88,20 +99,20 @@ export function serveSignIn(pages: PageRouter): void {
     }
   })
 
-  pages.forAnyone("POST", `${HOME}/new-link`, async ({ form, reply }) => {
+  pages.forAnyone("POST", `${HOME}/new-link`, async ({ request, form, reply }) => {
     const code = form.get("code") ?? ""
     const link = await findLink(code)
     if (!link?.expired || !canMail) return addressOf(code)
+    const reader = { ...strangerOf(request, link), address: addressOf(code) }
+    const { words } = reader
     const sent = await withCaller(services, link, "write", mailNewLink)
     if (!sent) reply.code(429)
     if (await readPause(services))
-      return messagePage({
-        agencyName: link.agency.name,
+      return messagePage(reader, {
         icon: "waiting",
         ...words.signIn.mailDelayed,
       })
-    return messagePage({
-      agencyName: link.agency.name,
+    return messagePage(reader, {
       icon: "mail",
       ...words.signIn.checkMail(sent),
     })

@@ -48,6 +48,9 @@ export const STYLE = inline(
   h2, h3, h4, h5, h6 { font-size: 1rem }
   main > h1 + p, main > small + h1 { margin-top: 4px }
   a { color: inherit }
+  .languages { flex: none; margin-left: auto }
+  .languages button { min-width: 44px; min-height: 44px; padding: 0 0 0 12px; border: 0; background: none; color: inherit; font: inherit; text-decoration: underline; cursor: pointer }
+  .languages button:active { opacity: .6 }
   small { display: block; font-size: .75rem; color: var(--dim) }
   p { color: var(--second) }
   svg { flex: none; width: 1.25rem; height: 1.25rem; fill: none; stroke: currentColor; stroke-width: 1.6; stroke-linecap: round; stroke-linejoin: round }

@@ -7,7 +7,7 @@ import { compileOnce, db } from "./database/query-builder"
 import { batched } from "./system/batched"
 import { afterDays, type Clock } from "./system/time"
 
-export type AgencyInfo = Pick<Agency, "id" | "name" | "country" | "timeZone">
+export type AgencyInfo = Pick<Agency, "id" | "name" | "country" | "timeZone" | "language">
 export type Actor = HistoryEntry["actor"]
 
 /** The account or agent behind a valid token. An account has no agency or role until it creates or joins one. */
@@ -17,11 +17,19 @@ export interface Caller {
   actor: Actor
   role: Role | "agent" | null
   agency: AgencyInfo | null
+  /** An agent's own choice, if they have made one. */
+  language: string | null
 }
 
 export type AgencyCaller = Caller & { agency: AgencyInfo }
 
-export const AGENCY_INFO = jsonRow("agencies as g", ["id", "name", "country", "timeZone"])
+export const AGENCY_INFO = jsonRow("agencies as g", [
+  "id",
+  "name",
+  "country",
+  "timeZone",
+  "language",
+])
 
 const TOKENS = db
   .selectFrom("private.tokens as t")
@@ -38,12 +46,13 @@ const TOKENS = db
     fn.coalesce("c.name", sql<string>`${ref("a.name")} collate "default"`).as("name"),
     sql<Caller["role"]>`case when a.id is null then ${ref("m.role")} else 'agent' end`.as("role"),
     sql<AgencyInfo | null>`case when g.id is not null then ${AGENCY_INFO} end`.as("agency"),
+    "a.language",
   ])
   .where("a.status", "is distinct from", "inactive")
   .where("t.hash", "=", sql<Buffer>`decode(wanted, 'hex')`)
   .offset(sql.lit(0))
 
-type TokenRow = Pick<Caller, "role" | "agency"> &
+type TokenRow = Pick<Caller, "role" | "agency" | "language"> &
   Omit<Actor, "kind"> & { hash: string; needsRenewal: boolean }
 export type TokenLookup = (hash: string) => Promise<TokenRow[]>
 

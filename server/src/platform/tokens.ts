@@ -34,7 +34,7 @@ export async function findCaller(
   const wanted = tokenHash.toString("hex")
   const found = (await lookUpTokens(wanted)).find(({ hash }) => hash === wanted)
   if (!found) return undefined
-  const { id, name, role, agency, needsRenewal } = found
+  const { id, name, role, agency, language, needsRenewal } = found
   const kind = role === "agent" ? "agent" : "manager"
   if (needsRenewal) {
     const expiresAt = afterDays(now, PERIODS.tokenIdleDays)
@@ -45,7 +45,7 @@ export async function findCaller(
     // On a full disk this fails, and reads must still work.
     await database.asOwner((tx) => tx.run(renewal)).catch(logError)
   }
-  return { tokenHash, checkedAt: now, actor: { kind, id, name }, role, agency }
+  return { tokenHash, checkedAt: now, actor: { kind, id, name }, role, agency, language }
 }
 
 /** Why a token no longer works, if the user should be told more than to sign in again. */

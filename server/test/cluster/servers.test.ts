@@ -156,7 +156,7 @@ test("a reminder is made once, and a notice longer than a NOTIFY crosses whole",
   try {
     const body = "आशा 😀 ".repeat(2000)
     await withAgency(services, manager.profile, "write", (ctx) =>
-      notifyAll(ctx, [agent.id], { kind: "meeting", title: "Long", body }),
+      notifyAll(ctx, [agent.id], { kind: "meeting", say: () => ({ title: "Long", body }) }),
     )
     await expect.poll(() => socket.heard).toContainEqual(expect.objectContaining({ body }))
 

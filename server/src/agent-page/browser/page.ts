@@ -1,4 +1,4 @@
-import type { ScriptWords } from "../words"
+import type { ScriptWords } from "../../shared/languages/en"
 
 /** The script runs before the template is parsed, so it is looked up when it is needed. */
 const template = (): HTMLTemplateElement => document.querySelector("template")!

@@ -1,6 +1,6 @@
 // Sends one fieldset without leaving the page: a file as soon as it is chosen, and again if the
 // connection fails. The page works without this.
-import { fileTooLarge, LIMITS, MB } from "@field-agency/core"
+import { LIMITS, MB } from "@field-agency/core"
 
 import { showPage, showPreview, wordFor } from "./page"
 import { post, type Answer } from "./post"
@@ -164,7 +164,7 @@ async function choose(fieldset: Fieldset, chosen: File): Promise<void> {
   const file = await shrinkQueue(() => shrink(chosen))
   showPreview(rowOf(fieldset), file, !!fieldset.querySelector("[name=intent][value=append]"))
   if (file.size > (file.type.startsWith("video/") ? LIMITS.videoBytes : LIMITS.documentBytes))
-    return refuseFile(fieldset, fileTooLarge().message)
+    return refuseFile(fieldset, wordFor("fileTooLarge"))
   uploads.set(fieldset, { documentId: newId(), file, state: "chosen", failures: 0 })
   showStatus(fieldset, "ready", "")
   send(fieldset)

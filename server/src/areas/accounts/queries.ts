@@ -10,6 +10,7 @@ export const AGENCY_COLUMNS = [
   "name",
   "currency",
   "country",
+  "language",
   "timeZone",
   "createdAt",
   "version",

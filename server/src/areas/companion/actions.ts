@@ -1,10 +1,11 @@
-import { Problem, type OwnProfile } from "@field-agency/core"
+import { Problem, type Language, type OwnProfile } from "@field-agency/core"
 import { sql } from "kysely"
 
 import { db } from "#database"
 import { afterMinutes, issueToken, withCaller, type RequestContext, type Services } from "#platform"
 import { invite, markOpened } from "../agents/actions/invitations"
 import { lockAgent } from "../agents/queries/agents"
+import { setLanguage } from "./language"
 import { readOwnProfile } from "./profile"
 import { findAgentLink } from "./queries"
 
@@ -12,6 +13,7 @@ import { findAgentLink } from "./queries"
 export async function openAgentSession(
   services: Services,
   code: string,
+  { chosen, guessed }: { chosen?: Language; guessed?: Language } = {},
 ): Promise<{ token: string; agent: OwnProfile }> {
   const now = services.clock()
   const { link, token } = await services.database.asOwner(async (tx) => {
@@ -24,6 +26,8 @@ export async function openAgentSession(
     // Revoked in the moment since the token was issued, which ended that token too.
     if (locked.inviteState === "revoked") throw new Problem("link_invalid")
     await markOpened(ctx, locked)
+    const language = chosen ?? (link.language ? undefined : guessed)
+    if (language) await setLanguage(ctx, language)
     return readOwnProfile(ctx)
   })
   return { token, agent }

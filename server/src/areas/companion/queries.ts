@@ -33,7 +33,7 @@ const LINKS = db
   .selectFrom("private.agent_links as l")
   .innerJoin("agents as a", "a.id", "l.agentId")
   .innerJoin("agencies as g", "g.id", "a.agencyId")
-  .select([ACTOR.as("actor"), AGENCY_INFO.as("agency")])
+  .select([ACTOR.as("actor"), AGENCY_INFO.as("agency"), "a.language"])
   .where("a.status", "<>", "inactive")
   .forShare(["a", "l"])
 

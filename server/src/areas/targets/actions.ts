@@ -176,7 +176,7 @@ export async function review(
     [agentId],
     note
       ? wording.resultReturned(targetId, product, note)
-      : wording.resultApproved(product, achieved),
+      : wording.resultApproved(product, achievedValue!, unit),
   )
   ctx.publish({ type: "target.changed", targetId, agentId })
   return readTargetAssignment(ctx, id)

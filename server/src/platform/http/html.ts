@@ -28,9 +28,9 @@ export function inline(tag: "style" | "script", source: string): { element: Html
   }
 }
 
-export const htmlDocument = (title: string, head: Html, body: Html): Html =>
+export const htmlDocument = (title: string, head: Html, body: Html, language = "en"): Html =>
   html`<!doctype html>
-    <html lang="en">
+    <html lang="${language}">
       <head>
         <meta charset="utf-8" />
         <meta name="viewport" content="width=device-width, initial-scale=1" />

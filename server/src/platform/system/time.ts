@@ -51,17 +51,24 @@ export function checkTimeZone(timeZone: string): void {
   }
 }
 
-const longDate = new Intl.DateTimeFormat("en-GB", { dateStyle: "long", timeZone: "UTC" })
+const longDateIn = memoize(
+  (locale: string) => new Intl.DateTimeFormat(locale, { dateStyle: "long", timeZone: "UTC" }),
+)
+const momentsIn = memoize((locale: string) =>
+  memoize(
+    (timeZone: string) =>
+      new Intl.DateTimeFormat(locale, { dateStyle: "long", timeStyle: "short", timeZone }),
+  ),
+)
 
 /** For example, 1 March 2027. */
-export const formatDay = (day: Day): string => longDate.format(new Date(day))
+export const formatDay = (day: Day, locale = "en-GB"): string =>
+  longDateIn(locale).format(new Date(day))
+
+/** For example, 1 March 2027 at 14:00. */
+export const formatMoment = (at: string, timeZone: string, locale = "en-GB"): string =>
+  momentsIn(locale)(timeZone).format(new Date(at))
 
 /** For example, 1 March 2027 at 14:00 (Africa/Nairobi time). */
-export function formatDateTime(at: string, timeZone: string): string {
-  const format = new Intl.DateTimeFormat("en-GB", {
-    dateStyle: "long",
-    timeStyle: "short",
-    timeZone,
-  })
-  return `${format.format(new Date(at))} (${timeZone} time)`
-}
+export const formatDateTime = (at: string, timeZone: string): string =>
+  `${formatMoment(at, timeZone)} (${timeZone} time)`

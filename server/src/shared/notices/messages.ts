@@ -3,6 +3,7 @@ import { sql, type InferResult } from "kysely"
 
 import { anyId, anyOf, db, expressionsOn, type Queries } from "#database"
 import { afterDays, afterMinutes, createSecret, type Services } from "#platform"
+import { wordsIn } from "#words"
 
 const FIRST_OWNER = expressionsOn<{ n: "notices" }>()
   .selectFrom("members as m")
@@ -20,6 +21,7 @@ const SENDABLE = db
   .select(["n.id", "n.kind", "n.title", "n.body", "n.attempts", "n.agencyId", "n.agentId"])
   .select(["g.name as agencyName", "a.name", "a.inviteState"])
   .select(({ fn }) => fn.coalesce("a.email", "n.email").$notNull().as("email"))
+  .select(({ fn }) => fn.coalesce("a.language", "g.language").as("language"))
   .select(FIRST_OWNER.select("m.email").as("replyTo"))
   .where("n.dueAt", "is not", null)
   .where("a.status", "is distinct from", "inactive")
@@ -80,11 +82,13 @@ export async function deleteLinks(tx: Queries, hashes: Buffer[]): Promise<void> 
 export async function mailNotice(services: Services, delivery: Delivery): Promise<void> {
   const { mailer, mailFrom, publicUrl } = services
   const { title, body, agencyName, agentId, name, email, replyTo, linkPath } = delivery
+  // Managers read English, whatever their agents do.
+  const words = wordsIn(agentId && delivery.language)
   const paragraphs = [
-    name ? `Hello ${name},` : "Hello,",
+    words.mail.greeting(name),
     body,
     linkPath && publicUrl() + linkPath,
-    linkPath && agentId && `The link is yours alone, and works for ${PERIODS.invitationDays} days.`,
+    linkPath && agentId && words.mail.yourLink(PERIODS.invitationDays),
   ]
   const sender = agencyName ?? "Field Agency"
   const mail = {

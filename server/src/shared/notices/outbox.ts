@@ -1,14 +1,28 @@
 import { ASSIGNABLE_STATUSES } from "@field-agency/core"
 import { sql, type NotNull } from "kysely"
 
-import { db, unnest, type Queries } from "#database"
+import { anyId, db, unnest, type Queries } from "#database"
 import type { AgencyContext } from "#platform"
+import { CATALOGUE, wordsIn, type Words } from "#words"
 import type { Wording } from "./wording"
 
 /** Lower goes first. */
 export const PRIORITY = { account: 0, single: 1, bulk: 2 }
 /** A mailing's priority drops after each run of this many, so that it cannot starve later ones. */
 const NOTICES_PER_PRIORITY = 100
+
+/** Looks up each of these agents' words: in their own language, or else their agency's. */
+export async function readAgentsWords(
+  ctx: AgencyContext,
+  agentIds: string[],
+): Promise<(agentId: string) => Words> {
+  const agents = db.selectFrom("agents").select(["id", "language"])
+  const choices = await ctx.rows(
+    agents.where("id", "=", anyId(agentIds)).where("language", "is not", null),
+  )
+  const chosen = new Map(choices.map(({ id, language }) => [id, language]))
+  return (agentId) => wordsIn(chosen.get(agentId), ctx.agency.language)
+}
 
 /**
  * Queues notices in the caller's transaction, to be delivered after it commits. Agents who cannot
@@ -19,7 +33,12 @@ export async function notifyAgents(
   notices: (Wording & { agentId: string })[],
 ): Promise<void> {
   if (notices.length === 0) return
-  const given = unnest("n", notices, {
+  const wordsOf = await readAgentsWords(
+    ctx,
+    notices.map(({ agentId }) => agentId),
+  )
+  const said = notices.map((notice) => ({ ...notice, ...notice.say(wordsOf(notice.agentId)) }))
+  const given = unnest("n", said, {
     agentId: "uuid",
     kind: "text",
     title: "text",
@@ -59,10 +78,10 @@ export async function notifyAgents(
   })
 }
 
-export const notifyAll = (ctx: AgencyContext, agentIds: string[], words: Wording): Promise<void> =>
+export const notifyAll = (ctx: AgencyContext, agentIds: string[], notice: Wording): Promise<void> =>
   notifyAgents(
     ctx,
-    agentIds.map((agentId) => ({ agentId, ...words })),
+    agentIds.map((agentId) => ({ agentId, ...notice })),
   )
 
 /** A notice to an account's address. The caller wakes the delivery job once it has committed. */
@@ -70,9 +89,9 @@ export async function notifyAddress(
   tx: Queries,
   now: Date,
   email: string,
-  { kind, title, body }: Wording,
+  { kind, say }: Wording,
   agencyId?: string,
 ): Promise<void> {
-  const notice = { email, agencyId, kind, title, body, createdAt: now, dueAt: now }
+  const notice = { email, agencyId, kind, ...say(CATALOGUE.en), createdAt: now, dueAt: now }
   await tx.run(db.insertInto("notices").values({ ...notice, priority: PRIORITY.account }))
 }

@@ -1,5 +1,4 @@
 import {
-  describeGap,
   PERIODS,
   type Day,
   type Gap,
@@ -8,7 +7,8 @@ import {
   type Task,
 } from "@field-agency/core"
 
-import { afterMinutes, formatDateTime, formatDay } from "#platform"
+import { afterMinutes } from "#platform"
+import { CATALOGUE, gapIn, stockIn, type Words } from "#words"
 
 type NoticeKind =
   "sign_in" | "membership" | "invitation" | "decision" | "assignment" | "reminder" | "meeting"
@@ -25,11 +25,10 @@ export type Topic =
   | "request"
   | "rejection"
 
-/** What a notice says. It never contains a sign-in link: that is created when the notice is mailed. */
+/** A notice, in any language. It never contains a sign-in link: that is created when it is mailed. */
 export interface Wording {
   kind: NoticeKind
-  title: string
-  body: string
+  say: (words: Words) => { title: string; body: string }
   topic?: Topic
   topicId?: string
   /** When it is no longer worth mailing. */
@@ -39,121 +38,111 @@ export interface Wording {
 type Titled = { id: string; title: string }
 type Labelled = { id: string; label: string }
 
-const due = (dueDate: Day | null): string => (dueDate ? ` It is due on ${formatDay(dueDate)}.` : "")
+/** As history, which managers read, writes it. */
+export const formatQuantity = CATALOGUE.en.quantity
 
-export const formatQuantity = (value: number, unit: string): string =>
-  `${value.toLocaleString("en", { maximumFractionDigits: 6 })} ${unit}`
-
-const MEETING_TITLES = {
-  new: "Meeting",
-  changed: "Meeting changed",
-  cancelled: "Meeting cancelled",
-}
-
-export const wording = {
+/** These go to managers, so they are in English alone. */
+const toManagers = {
   signIn: (): Wording => ({
     kind: "sign_in",
-    title: "Your sign-in link",
-    body: `Use this link to sign in, or to choose a new password.\nIt works once, for ${PERIODS.signInLinkMinutes} minutes.\nIf you did not ask for it, ignore this message.`,
+    say: () => ({
+      title: "Your sign-in link",
+      body: `Use this link to sign in, or to choose a new password.\nIt works once, for ${PERIODS.signInLinkMinutes} minutes.\nIf you did not ask for it, ignore this message.`,
+    }),
   }),
   confirmation: (): Wording => ({
     kind: "sign_in",
-    title: "Confirm your e-mail address",
-    body: `Open this link so that your agency can send e-mail.\nIt works once, for ${PERIODS.signInLinkMinutes} minutes.\nIf you did not register, ignore this message.`,
+    say: () => ({
+      title: "Confirm your e-mail address",
+      body: `Open this link so that your agency can send e-mail.\nIt works once, for ${PERIODS.signInLinkMinutes} minutes.\nIf you did not register, ignore this message.`,
+    }),
   }),
   membership: (agency: string, inviter: string): Wording => ({
     kind: "membership",
-    title: `Join ${agency} as a manager`,
-    body: `${inviter} invited you to manage ${agency}.\nThe link works once, for ${PERIODS.invitationDays} days.`,
+    say: () => ({
+      title: `Join ${agency} as a manager`,
+      body: `${inviter} invited you to manage ${agency}.\nThe link works once, for ${PERIODS.invitationDays} days.`,
+    }),
   }),
+}
+
+export const wording = {
+  ...toManagers,
   invitation: (agency: string): Wording => ({
     kind: "invitation",
-    title: `${agency} invited you`,
-    body: `${agency} has added you as a field agent.\nSend your documents and take your training on your page.`,
+    say: ({ notices }) => notices.invitation(agency),
   }),
   newLink: (agency: string): Wording => ({
     kind: "invitation",
-    title: `Your link from ${agency}`,
-    body: `${agency} has sent you a link to your page.\nIt shows where you stand, and anything that is yours to do.`,
+    say: ({ notices }) => notices.newLink(agency),
   }),
   documentsWanted: (agency: string): Wording => ({
     kind: "reminder",
     topic: "missing_documents",
-    title: "Your documents are still needed",
-    body: `${agency} is waiting for your documents. Add them and submit.`,
+    say: ({ notices }) => notices.documentsWanted(agency),
   }),
   requested: (agency: string, gaps: Gap[], note: string | null): Wording => ({
     kind: "decision",
     topic: "request",
-    title: `${agency} needs more from you`,
-    body: [...gaps.map(describeGap), note, "Add what is needed on your page."]
-      .filter(Boolean)
-      .join("\n"),
+    say: (words) =>
+      words.notices.requested(agency, [
+        ...gaps.map((gap) => gapIn(words, gap)),
+        ...(note ? [note] : []),
+      ]),
   }),
   sentBack: ({ id, label }: Labelled, reason: string): Wording => ({
     kind: "decision",
     topic: "document",
     topicId: id,
-    title: `Please send ${label} again`,
-    body: `${label} was sent back: ${reason}`,
+    say: (words) => words.notices.sentBack(stockIn(words, label), stockIn(words, reason)),
   }),
   approved: (agency: string, inductions: { title: string; dueDate: Day | null }[]): Wording => ({
     kind: "decision",
-    title: "You are approved",
-    body: [
-      `Welcome to ${agency}.`,
-      ...inductions.map(({ title, dueDate }) => `Your next step is "${title}".${due(dueDate)}`),
-    ].join("\n"),
+    say: ({ notices }) => notices.approved(agency, inductions),
   }),
   rejected: (agency: string, reason: string): Wording => ({
     kind: "decision",
     topic: "rejection",
-    title: "Your application was not approved",
-    body: `${agency} gave this reason: ${reason}\nYou can submit again.`,
+    say: (words) => words.notices.rejected(agency, stockIn(words, reason)),
   }),
   expiring: ({ id, label }: Labelled, expiresOn: Day, today: Day): Wording => ({
     kind: "reminder",
     topic: "document",
     topicId: id,
-    title: `Please renew ${label}`,
-    body: `${label} ${expiresOn < today ? "expired" : "expires"} on ${formatDay(expiresOn)}. Send the new one.`,
+    say: (words) => words.notices.expiring(stockIn(words, label), expiresOn, expiresOn < today),
   }),
   assigned: ({ id, title }: Titled, dueDate: Day | null): Wording => ({
     kind: "assignment",
     topic: "program",
     topicId: id,
-    title: `New program: ${title}`,
-    body: `You have been assigned "${title}".${due(dueDate)}`,
+    say: ({ notices }) => notices.assigned(title, dueDate),
   }),
   rescheduled: ({ id, title }: Titled, dueDate: Day | null): Wording => ({
     kind: "assignment",
     topic: "program",
     topicId: id,
-    title: `New due date: ${title}`,
-    body: dueDate
-      ? `"${title}" is now due on ${formatDay(dueDate)}.`
-      : `"${title}" no longer has a due date.`,
+    say: ({ notices }) => notices.rescheduled(title, dueDate),
   }),
   reopened: (title: string): Wording => ({
     kind: "assignment",
-    title: `New material: ${title}`,
-    body: `"${title}" has new material for you to complete.`,
+    say: ({ notices }) => notices.reopened(title),
   }),
-  meeting(change: keyof typeof MEETING_TITLES, meeting: Meeting, timeZone: string): Wording {
-    const { title, startAt, durationMin, joinUrl } = meeting
-    const start = formatDateTime(startAt, timeZone)
-    return {
-      kind: "meeting",
-      topic: "meeting",
-      topicId: meeting.id,
-      staleAt: afterMinutes(new Date(startAt), durationMin).toISOString(),
-      title: `${MEETING_TITLES[change]}: ${title}`,
-      body:
-        change === "cancelled"
-          ? `"${title}" on ${start} is cancelled. You need not attend.`
-          : `"${title}" is on ${start}, for ${durationMin} min.\nJoin at ${joinUrl}`,
-    }
-  },
+  meeting: (
+    change: "new" | "changed" | "cancelled",
+    meeting: Meeting,
+    timeZone: string,
+  ): Wording => ({
+    kind: "meeting",
+    topic: "meeting",
+    topicId: meeting.id,
+    staleAt: afterMinutes(new Date(meeting.startAt), meeting.durationMin).toISOString(),
+    say: ({ notices, dateTime }) => {
+      const start = dateTime(meeting.startAt, timeZone)
+      return change === "cancelled"
+        ? notices.meetingCancelled(meeting.title, start)
+        : notices.meeting(meeting, start, change === "changed")
+    },
+  }),
   task: (
     { id, title, dueDate }: Pick<Task, "id" | "title" | "dueDate">,
     qty: number | null,
@@ -161,38 +150,31 @@ export const wording = {
     kind: "assignment",
     topic: "task",
     topicId: id,
-    title: `Task: ${title}`,
-    body: `You have been given "${title}".${qty ? ` Your share is ${qty}.` : ""}${due(dueDate)}`,
+    say: ({ notices }) => notices.task(title, qty, dueDate),
   }),
   target: (change: "New" | "Changed", id: string, terms: TargetFields): Wording => ({
     kind: "assignment",
     topic: "target",
     topicId: id,
-    title: `${change} target: ${terms.product}`,
-    body: `Your goal is ${formatQuantity(terms.goalValue, terms.unit)}, from ${formatDay(terms.periodStart)} to ${formatDay(terms.periodEnd)}.`,
+    say: ({ notices }) => notices.target(terms, change === "Changed"),
   }),
-  resultApproved: (product: string, achieved: string): Wording => ({
+  resultApproved: (product: string, achieved: number, unit: string): Wording => ({
     kind: "decision",
-    title: `Approved: ${product}`,
-    body: `Your result of ${achieved} was approved.`,
+    say: ({ notices, quantity }) => notices.resultApproved(product, quantity(achieved, unit)),
   }),
   resultReturned: (targetId: string, product: string, note: string): Wording => ({
     kind: "decision",
     topic: "returned_result",
     topicId: targetId,
-    title: `Returned: ${product}`,
-    body: `Your result was returned: ${note}\nYou can submit again.`,
+    say: (words) => words.notices.resultReturned(product, stockIn(words, note)),
   }),
-  unfinished({ id, title }: Titled, dueDate: Day | null, today: Day): Wording {
-    const overdue = dueDate && dueDate < today
-    return {
-      kind: "reminder",
-      topic: "program",
-      topicId: id,
-      title: `${overdue ? "Overdue" : "Reminder"}: ${title}`,
-      body: overdue
-        ? `"${title}" was due on ${formatDay(dueDate)}. Please finish it.`
-        : `You have not finished "${title}".${due(dueDate)}`,
-    }
-  },
+  unfinished: ({ id, title }: Titled, dueDate: Day | null, today: Day): Wording => ({
+    kind: "reminder",
+    topic: "program",
+    topicId: id,
+    say: ({ notices }) =>
+      dueDate && dueDate < today
+        ? notices.overdue(title, dueDate)
+        : notices.unfinished(title, dueDate),
+  }),
 }

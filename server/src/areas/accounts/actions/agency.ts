@@ -14,7 +14,7 @@ export async function createAgency(
   { caller, body, request, transact }: Call<typeof api.agency.create>,
 ): Promise<Agency> {
   const { database, policy } = services
-  const { name, currency, timeZone = "UTC" } = body
+  const { name, currency, timeZone = "UTC", language = "en" } = body
   checkTimeZone(timeZone)
   if (!caller.agency) await checkMayRegister(services, request, "newAgencies")
   const country = body.country ?? countryOfCurrency(currency)
@@ -23,14 +23,23 @@ export async function createAgency(
   )
 
   // A repeat of a request that succeeded runs in the agency it made, and finds its first answer there.
-  const info = caller.agency ?? { id: body.id ?? randomUUID(), name, country, timeZone }
+  const info = caller.agency ?? { id: body.id ?? randomUUID(), name, country, timeZone, language }
   return transact(async (ctx) => {
     if (caller.agency) throw new Problem("duplicate", "You already belong to an agency.")
     const { first } = await ctx.one(sql<{ first: boolean }>`select is_first_agency() as first`)
     const limited = !first && !isLocalCaller(policy, request)
     // Another agency may have become the first since the check above.
     if (limited && policy.registration !== "open") throw new Problem("registration_closed")
-    const row = { id: info.id, name, currency, country, timeZone, createdAt: ctx.now, limited }
+    const row = {
+      id: info.id,
+      name,
+      currency,
+      country,
+      timeZone,
+      language,
+      createdAt: ctx.now,
+      limited,
+    }
     const insert = db.insertInto("agencies").values({ ...row, confirmed: !!confirmedAt })
     const agency = await ctx.one(insert.returning(AGENCY_COLUMNS))
     const owner = { id: ctx.actor.id, name: ctx.actor.name, email, joinedAt: ctx.now }
@@ -40,11 +49,11 @@ export async function createAgency(
 }
 
 export async function editAgency(ctx: RequestContext, change: Partial<Agency>): Promise<Agency> {
-  const { name, currency, country, timeZone, version } = change
+  const { name, currency, country, timeZone, language, version } = change
   if (timeZone) checkTimeZone(timeZone)
   await lockRecord(ctx, "agencies", ctx.agency.id, version)
   if (currency) await checkCurrencyChange(ctx, currency)
   ctx.publish({ type: "agency.changed" })
-  const changes = { name, currency, country, timeZone, version: NEXT_VERSION }
+  const changes = { name, currency, country, timeZone, language, version: NEXT_VERSION }
   return ctx.one(db.updateTable("agencies").set(changes).returning(AGENCY_COLUMNS))
 }

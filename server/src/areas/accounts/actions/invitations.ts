@@ -17,7 +17,13 @@ export async function remindOfInvitations(
     if (expired) continue
     const title = `Join ${agencyName} as a manager`
     const body = `An account was just created for this address, which ${agencyName} has invited. You need no agency of your own: join with this link.\nIt works once, for ${PERIODS.invitationDays} days.`
-    await notifyAddress(tx, now, email, { kind: "membership", title, body }, agencyId)
+    await notifyAddress(
+      tx,
+      now,
+      email,
+      { kind: "membership", say: () => ({ title, body }) },
+      agencyId,
+    )
   }
 }
 

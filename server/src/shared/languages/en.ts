@@ -1,4 +1,19 @@
-// All that the agent's page says, in whole sentences. Refusals come from the actions that it calls.
+// All that agents read, in whole sentences. Every other language has this shape.
+import {
+  describeGap,
+  fileTooLarge,
+  type Day,
+  type Meeting,
+  type TargetFields,
+} from "@field-agency/core"
+
+import { formatDateTime } from "../../platform/system/time"
+import { formatsOf } from "./formats"
+
+const formats = formatsOf("en", "en-GB")
+const { day, quantity } = formats
+
+const due = (dueDate: Day | null): string => (dueDate ? ` It is due on ${day(dueDate)}.` : "")
 const count = (number: number, one: string, many: string): string =>
   `${number} ${number === 1 ? one : many}`
 
@@ -10,12 +25,119 @@ const script = {
   willRetry: "It was not sent. Keep this page open and it will try again, or tap Upload.",
   notUploaded: "It was not sent. Check your connection, then tap Upload.",
   notSaved: "It was not saved. Check your connection, then try again.",
+  fileTooLarge: fileTooLarge().message,
   fileRefused: "The server does not take a file of this size or type.",
 }
 export type ScriptWords = typeof script
 
-export const words = {
+/** The same shape with any text, where TypeScript would infer the very English words. */
+type AnyText<Part> = Part extends string
+  ? string
+  : Part extends (...values: infer Values) => infer Said
+    ? (...values: Values) => AnyText<Said>
+    : { [Name in keyof Part]: AnyText<Part[Name]> }
+
+export type Words = AnyText<typeof en>
+
+export const en = {
+  ...formats,
+  dateTime: formatDateTime,
+  gap: describeGap,
   script,
+
+  /** What the managers' app offers ready-made, word for word. */
+  stock: {
+    document: "Document",
+  },
+
+  mail: {
+    greeting: (name: string | null) => (name ? `Hello ${name},` : "Hello,"),
+    yourLink: (days: number) => `The link is yours alone, and works for ${days} days.`,
+  },
+
+  notices: {
+    invitation: (agency: string) => ({
+      title: `${agency} invited you`,
+      body: `${agency} has added you as a field agent.\nSend your documents and take your training on your page.`,
+    }),
+    newLink: (agency: string) => ({
+      title: `Your link from ${agency}`,
+      body: `${agency} has sent you a link to your page.\nIt shows where you stand, and anything that is yours to do.`,
+    }),
+    documentsWanted: (agency: string) => ({
+      title: "Your documents are still needed",
+      body: `${agency} is waiting for your documents. Add them and submit.`,
+    }),
+    requested: (agency: string, lines: string[]) => ({
+      title: `${agency} needs more from you`,
+      body: [...lines, "Add what is needed on your page."].join("\n"),
+    }),
+    sentBack: (label: string, reason: string) => ({
+      title: `Please send ${label} again`,
+      body: `${label} was sent back: ${reason}`,
+    }),
+    approved: (agency: string, inductions: { title: string; dueDate: Day | null }[]) => ({
+      title: "You are approved",
+      body: [
+        `Welcome to ${agency}.`,
+        ...inductions.map(({ title, dueDate }) => `Your next step is "${title}".${due(dueDate)}`),
+      ].join("\n"),
+    }),
+    rejected: (agency: string, reason: string) => ({
+      title: "Your application was not approved",
+      body: `${agency} gave this reason: ${reason}\nYou can submit again.`,
+    }),
+    expiring: (label: string, expiresOn: Day, isPast: boolean) => ({
+      title: `Please renew ${label}`,
+      body: `${label} ${isPast ? "expired" : "expires"} on ${day(expiresOn)}. Send the new one.`,
+    }),
+    assigned: (title: string, dueDate: Day | null) => ({
+      title: `New program: ${title}`,
+      body: `You have been assigned "${title}".${due(dueDate)}`,
+    }),
+    rescheduled: (title: string, dueDate: Day | null) => ({
+      title: `New due date: ${title}`,
+      body: dueDate
+        ? `"${title}" is now due on ${day(dueDate)}.`
+        : `"${title}" no longer has a due date.`,
+    }),
+    reopened: (title: string) => ({
+      title: `New material: ${title}`,
+      body: `"${title}" has new material for you to complete.`,
+    }),
+    unfinished: (title: string, dueDate: Day | null) => ({
+      title: `Reminder: ${title}`,
+      body: `You have not finished "${title}".${due(dueDate)}`,
+    }),
+    overdue: (title: string, dueDate: Day) => ({
+      title: `Overdue: ${title}`,
+      body: `"${title}" was due on ${day(dueDate)}. Please finish it.`,
+    }),
+    meeting: ({ title, durationMin, joinUrl }: Meeting, start: string, isChange: boolean) => ({
+      title: `${isChange ? "Meeting changed" : "Meeting"}: ${title}`,
+      body: `"${title}" is on ${start}, for ${durationMin} min.\nJoin at ${joinUrl}`,
+    }),
+    meetingCancelled: (title: string, start: string) => ({
+      title: `Meeting cancelled: ${title}`,
+      body: `"${title}" on ${start} is cancelled. You need not attend.`,
+    }),
+    task: (title: string, share: number | null, dueDate: Day | null) => ({
+      title: `Task: ${title}`,
+      body: `You have been given "${title}".${share ? ` Your share is ${share}.` : ""}${due(dueDate)}`,
+    }),
+    target: (terms: TargetFields, isChange: boolean) => ({
+      title: `${isChange ? "Changed" : "New"} target: ${terms.product}`,
+      body: `Your goal is ${quantity(terms.goalValue, terms.unit)}, from ${day(terms.periodStart)} to ${day(terms.periodEnd)}.`,
+    }),
+    resultApproved: (product: string, achieved: string) => ({
+      title: `Approved: ${product}`,
+      body: `Your result of ${achieved} was approved.`,
+    }),
+    resultReturned: (product: string, note: string) => ({
+      title: `Returned: ${product}`,
+      body: `Your result was returned: ${note}\nYou can submit again.`,
+    }),
+  },
 
   layout: {
     product: "Field Agency",
@@ -25,6 +147,7 @@ export const words = {
     nextStep: "Next step",
     signedInAs: (name: string) => `Signed in as ${name}`,
     signOut: "Sign out",
+    language: "Language",
   },
 
   errors: {

@@ -1,0 +1,318 @@
+// Written by a model. No native speaker has checked it.
+// A label or a title may be of either gender, so no verb agrees with one.
+import { LIMITS, MB, type Day } from "@field-agency/core"
+
+import type { Words } from "./en"
+import { formatsOf } from "./formats"
+
+const formats = formatsOf("hi", "hi-IN")
+const { day, quantity } = formats
+
+const due = (dueDate: Day | null): string => (dueDate ? ` इसे ${day(dueDate)} तक पूरा करें।` : "")
+
+export const hi: Words = {
+  ...formats,
+  dateTime: (at, timeZone) => `${formats.moment(at, timeZone)} (${timeZone} का समय)`,
+  gap: ({ cause, label }) =>
+    ({
+      not_submitted: "जाँच के लिए अभी कुछ जमा नहीं हुआ है।",
+      not_active: "आप अभी चालू एजेंट नहीं हैं।",
+      no_documents: "अभी कोई दस्तावेज़ नहीं जोड़ा गया है।",
+      missing: `${label} अभी बाकी है।`,
+      no_expiry: `${label} की वैधता की तारीख भरें।`,
+      expired: `${label} की वैधता खत्म हो गई है।`,
+      sent_back: `${label} दोबारा भेजें।`,
+      unreviewed: `${label} की जाँच बाकी है।`,
+      induction: `${label} को पूरा करना बाकी है।`,
+    })[cause],
+  script: {
+    preparing: "तैयारी हो रही है…",
+    sending: "भेज रहे हैं…",
+    sendingPercent: "भेज रहे हैं… {percent}%",
+    willRetry: "फ़ाइल नहीं गई। यह पेज खुला रखें, अपने आप फिर कोशिश होगी। या “अपलोड करें” दबाएँ।",
+    notUploaded: "फ़ाइल नहीं गई। अपना इंटरनेट देखें, फिर “अपलोड करें” दबाएँ।",
+    notSaved: "सेव नहीं हुआ। अपना इंटरनेट देखें, फिर दोबारा कोशिश करें।",
+    fileTooLarge: `फ़ाइल बहुत बड़ी है। फ़ाइल ${LIMITS.documentBytes / MB} MB तक और वीडियो ${LIMITS.videoBytes / MB} MB तक भेज सकते हैं।`,
+    fileRefused: "इस साइज़ या इस तरह की फ़ाइल नहीं भेजी जा सकती।",
+  },
+
+  stock: {
+    document: "दस्तावेज़",
+  },
+
+  mail: {
+    greeting: (name) => (name ? `नमस्ते ${name},` : "नमस्ते,"),
+    yourLink: (days) => `यह लिंक सिर्फ़ आपके लिए है और ${days} दिन तक चलेगा।`,
+  },
+
+  notices: {
+    invitation: (agency) => ({
+      title: `${agency} ने आपको जुड़ने के लिए बुलाया है`,
+      body: `${agency} ने आपको फ़ील्ड एजेंट के तौर पर जोड़ा है।\nअपने पेज पर दस्तावेज़ भेजें और ट्रेनिंग लें।`,
+    }),
+    newLink: (agency) => ({
+      title: `${agency} की ओर से आपका लिंक`,
+      body: `${agency} ने आपको आपके पेज का लिंक भेजा है।\nवहाँ देखें कि क्या हो चुका है और आपको क्या करना है।`,
+    }),
+    documentsWanted: (agency) => ({
+      title: "आपके दस्तावेज़ अभी बाकी हैं",
+      body: `${agency} को आपके दस्तावेज़ों का इंतज़ार है। उन्हें जोड़कर जमा करें।`,
+    }),
+    requested: (agency, lines) => ({
+      title: `${agency} को आपसे कुछ और चाहिए`,
+      body: [...lines, "जो बाकी है, उसे अपने पेज पर जोड़ें।"].join("\n"),
+    }),
+    sentBack: (label, reason) => ({
+      title: `कृपया ${label} दोबारा भेजें`,
+      body: `${label} लौटाने की वजह: ${reason}`,
+    }),
+    approved: (agency, inductions) => ({
+      title: "आपको मंज़ूरी मिल गई है",
+      body: [
+        `${agency} में आपका स्वागत है।`,
+        ...inductions.map(({ title, dueDate }) => `आपका अगला कदम है "${title}"।${due(dueDate)}`),
+      ].join("\n"),
+    }),
+    rejected: (agency, reason) => ({
+      title: "आपका आवेदन मंज़ूर नहीं हुआ",
+      body: `${agency} ने यह वजह बताई है: ${reason}\nआप दोबारा जमा कर सकते हैं।`,
+    }),
+    expiring: (label, expiresOn, isPast) => ({
+      title: `कृपया ${label} रिन्यू कराएँ`,
+      body: `${label} की वैधता ${day(expiresOn)} को खत्म हो ${isPast ? "गई" : "रही"} है। नया दस्तावेज़ भेजें।`,
+    }),
+    assigned: (title, dueDate) => ({
+      title: `नया कोर्स: ${title}`,
+      body: `आपको "${title}" कोर्स दिया गया है।${due(dueDate)}`,
+    }),
+    rescheduled: (title, dueDate) => ({
+      title: `नई आखिरी तारीख: ${title}`,
+      body: dueDate
+        ? `"${title}" को अब ${day(dueDate)} तक पूरा करना है।`
+        : `"${title}" की अब कोई आखिरी तारीख नहीं है।`,
+    }),
+    reopened: (title) => ({
+      title: `नए पाठ: ${title}`,
+      body: `"${title}" में कुछ नया जुड़ा है। उसे पूरा करें।`,
+    }),
+    unfinished: (title, dueDate) => ({
+      title: `याद रहे: ${title}`,
+      body: `आपने "${title}" कोर्स अभी पूरा नहीं किया है।${due(dueDate)}`,
+    }),
+    overdue: (title, dueDate) => ({
+      title: `तारीख निकल गई: ${title}`,
+      body: `"${title}" को ${day(dueDate)} तक पूरा करना था। कृपया इसे पूरा करें।`,
+    }),
+    meeting: ({ title, durationMin, joinUrl }, start, isChange) => ({
+      title: `${isChange ? "मीटिंग में बदलाव" : "मीटिंग"}: ${title}`,
+      body: `"${title}" का समय: ${start}। मीटिंग ${durationMin} मिनट चलेगी।\nजुड़ने का लिंक: ${joinUrl}`,
+    }),
+    meetingCancelled: (title, start) => ({
+      title: `मीटिंग रद्द: ${title}`,
+      body: `मीटिंग "${title}", ${start}, रद्द हो गई है। आपको जुड़ने की ज़रूरत नहीं है।`,
+    }),
+    task: (title, share, dueDate) => ({
+      title: `काम: ${title}`,
+      body: `आपको यह काम दिया गया है: "${title}"।${share ? ` आपका हिस्सा ${share} है।` : ""}${due(dueDate)}`,
+    }),
+    target: (terms, isChange) => ({
+      title: `${isChange ? "टारगेट में बदलाव" : "नया टारगेट"}: ${terms.product}`,
+      body: `${day(terms.periodStart)} से ${day(terms.periodEnd)} तक आपका टारगेट ${quantity(terms.goalValue, terms.unit)} है।`,
+    }),
+    resultApproved: (product, achieved) => ({
+      title: `मंज़ूर: ${product}`,
+      body: `आपका नतीजा (${achieved}) मंज़ूर हो गया है।`,
+    }),
+    resultReturned: (product, note) => ({
+      title: `नतीजा लौटाया गया: ${product}`,
+      body: `आपका नतीजा लौटाने की वजह: ${note}\nआप दोबारा जमा कर सकते हैं।`,
+    }),
+  },
+
+  layout: {
+    product: "Field Agency",
+    documents: "दस्तावेज़",
+    programs: "कोर्स",
+    back: "पीछे जाएँ",
+    nextStep: "अगला कदम",
+    signedInAs: (name) => `${name} के नाम से लॉग इन`,
+    signOut: "लॉग आउट",
+    language: "भाषा",
+  },
+
+  errors: {
+    gone: { title: "यह पेज नहीं मिला", text: "शायद आपके मैनेजर ने इसे बदल दिया या हटा दिया है।" },
+    failed: "यह नहीं हो पाया",
+    backHome: "अपने पेज पर लौटें",
+    otherAgent: "यह पेज खुलने के बाद इस फ़ोन पर किसी और ने लॉग इन किया है। अपना लिंक दोबारा खोलें।",
+    otherSite: "यह फ़ॉर्म किसी दूसरी साइट से आया था, इसलिए नहीं भेजा गया।",
+    cutOff: "फ़ॉर्म पूरा नहीं पहुँचा। दोबारा कोशिश करें।",
+    chooseFile: "पहले कोई फ़ोटो या फ़ाइल चुनें।",
+    nameTaken: (label) =>
+      `${label} नाम का दस्तावेज़ पहले से है। इसे कोई दूसरा नाम दें, या इसे ${label} में जोड़ें।`,
+    notAsked: "आपकी भरी हुई एक जानकारी अब मैनेजर को नहीं चाहिए, इसलिए वह सेव नहीं की गई।",
+    tooManyAnswers: "इस फ़ॉर्म में क्विज़ की सीमा से ज़्यादा जवाब हैं।",
+    brokenAttachment: "इस फ़ाइल का लिंक खराब है। अपने मैनेजर को बताएँ।",
+  },
+
+  signIn: {
+    signedOut: {
+      title: "आप लॉग इन नहीं हैं",
+      text: "अपना पेज खोलने के लिए, एजेंसी से आए किसी भी मैसेज या ई-मेल का लिंक दबाएँ।",
+    },
+    deadLink: {
+      title: "यह लिंक अब नहीं चलता",
+      text: "यह लिंक बंद कर दिया गया है, या अधूरा है। अपने मैनेजर से नया लिंक माँगें।",
+    },
+    welcome: (agency) => ({
+      title: "आपका एजेंट पेज",
+      text: `यहाँ से ${agency} को अपने दस्तावेज़ भेजें और ट्रेनिंग लें। न कोई ऐप चाहिए, न पासवर्ड।`,
+    }),
+    continue: "आगे बढ़ें",
+    expired: (days, canMail) => ({
+      title: "इस लिंक का समय खत्म हो गया है",
+      text: canMail
+        ? `एक लिंक ${days} दिन चलता है। एजेंसी के पास आपका जो ई-मेल है, उस पर हम नया लिंक भेज सकते हैं।`
+        : `एक लिंक ${days} दिन चलता है। यहाँ से ई-मेल नहीं जाता, इसलिए अपने मैनेजर से नया लिंक माँगें।`,
+    }),
+    mailMe: "मुझे नया लिंक ई-मेल करें",
+    mailDelayed: {
+      title: "ई-मेल में देर हो रही है",
+      text: "ई-मेल चालू होते ही आपका नया लिंक भेज दिया जाएगा। अभी चाहिए तो अपने मैनेजर से माँगें।",
+    },
+    checkMail: (sentNow) => ({
+      title: "अपना ई-मेल देखें",
+      text: `${sentNow ? "नया लिंक भेजा जा रहा है।" : "पिछले एक घंटे में नया लिंक भेजा जा चुका है।"} स्पैम फ़ोल्डर भी देखें। न मिले तो अपने मैनेजर से पूछें।`,
+    }),
+  },
+
+  status: {
+    toSend: { title: "अपने दस्तावेज़ भेजें", text: "नीचे दी गई हर चीज़ जोड़ें, फिर जमा करें।" },
+    sentBack: { title: "कुछ दोबारा भेजना है", text: "नीचे उसे ठीक करें, फिर दोबारा जमा करें।" },
+    ready: { title: "अब जमा कर सकते हैं", text: "जमा करने के बाद आपके मैनेजर इसकी जाँच करेंगे।" },
+    waiting: (agency) => ({
+      title: "जाँच बाकी है",
+      text: `आपके दस्तावेज़ ${agency} को मिल गए हैं। उनका फ़ैसला यहीं दिखेगा।`,
+    }),
+    moreNeeded: (agency) => ({
+      title: "कुछ और चाहिए",
+      text: `नीचे जो माँगा गया है, उसे जोड़ने के बाद ही ${agency} से मंज़ूरी मिल सकेगी। दोबारा जमा करने की ज़रूरत नहीं है।`,
+    }),
+    rejected: {
+      title: "मंज़ूरी नहीं मिली",
+      text: "आप अपने दस्तावेज़ बदलकर दोबारा जमा कर सकते हैं।",
+    },
+    approved: "आपको मंज़ूरी मिल गई है",
+    inOrder: "आपके सभी दस्तावेज़ ठीक हैं।",
+    needsAttention: "नीचे कुछ करना बाकी है। आप जो जोड़ेंगे, वह सीधे आपके मैनेजर के पास जाएगा।",
+    changeWaits: "आपके बदलाव की जाँच बाकी है। मैनेजर की मंज़ूरी के बाद ही वह लागू होगा।",
+    managerWrote: (note) => `आपके मैनेजर ने लिखा है: ${note}`,
+    submit: "जाँच के लिए जमा करें",
+    submitAgain: "दोबारा जमा करें",
+    toPrograms: "अपने कोर्स देखें",
+    lacksAny: "कम से कम एक दस्तावेज़ जोड़ें।",
+    lacks: {
+      one: (label) => `अभी बाकी: ${label}`,
+      several: (number) => `${number} चीज़ें अभी बाकी हैं।`,
+    },
+    toType: {
+      one: (label) => `${label} भरें, फिर जमा करें।`,
+      several: (number) => `बची हुई ${number} जानकारियाँ भरें, फिर जमा करें।`,
+    },
+  },
+
+  entry: {
+    required: "ज़रूरी",
+    neededNow: "अभी चाहिए",
+    requested: "आपके मैनेजर ने यह माँगा है",
+    optional: "ज़रूरी नहीं",
+    sentBack: "लौटाया गया",
+    waiting: "जाँच बाकी है",
+    accepted: "मंज़ूर",
+    imported: "रिकॉर्ड में है",
+    change: "बदलें",
+    changeNamed: (label) => `${label} बदलें`,
+    save: "सेव करें",
+    withdraw: "वापस लें",
+    withdrawNamed: (label) => `${label} वापस लें`,
+  },
+
+  document: {
+    added: "जुड़ गया",
+    pages: (number) => `${number} पेज`,
+    expires: (day) => `${day} तक मान्य`,
+    expired: (day) => `वैधता ${day} को खत्म हो गई`,
+    expiring: (day) => `वैधता ${day} को खत्म हो रही है। नया दस्तावेज़ जोड़ें।`,
+    undated: "इसकी वैधता की तारीख भरें",
+    first: "दस्तावेज़ जोड़ें",
+    another: "एक और दस्तावेज़",
+    name: "यह कौन-सा दस्तावेज़ है?",
+    nameExample: "पहचान पत्र",
+    expiry: "कब तक मान्य है",
+    expiryIfAny: "कब तक मान्य है (अगर लिखा हो)",
+    expiryNamed: (label) => `${label} कब तक मान्य है`,
+    add: "फ़ोटो या फ़ाइल जोड़ें",
+    addNew: "नई फ़ोटो या फ़ाइल जोड़ें",
+    startAgain: "इसकी जगह नई फ़ोटो या फ़ाइल दें",
+    addPage: (pages) => (pages === 1 ? "पीछे का हिस्सा या एक और पेज जोड़ें" : "एक और पेज जोड़ें"),
+    addPageNamed: (label) => `${label} में पेज जोड़ें`,
+    upload: "अपलोड करें",
+    photo: "आपकी भेजी फ़ोटो",
+    photoAdvice: "बड़ा देखने के लिए फ़ोटो दबाएँ। धुंधली या कटी हो तो “बदलें” दबाकर दोबारा भेजें।",
+  },
+
+  detail: {
+    saved: "सेव हो गया",
+    newValue: "नई जानकारी लिखें",
+    private: "यह निजी जानकारी है। सेव होने के बाद यहाँ छिपी रहेगी।",
+    typeAgain: "यह निजी जानकारी है, इसलिए रखी नहीं गई। इसे दोबारा लिखें।",
+    stillCounts: (value) => `इसके मंज़ूर होने तक ${value} ही लागू है।`,
+    agreed: (day) => `${day} को सहमति दी`,
+    read: "पढ़ें",
+    readNamed: (label) => `${label} पढ़ें`,
+    readAndAccept: "पढ़ें और सहमति दें",
+    readNewWording: "नई शर्तें पढ़ें",
+    agree: "मैं सहमत हूँ",
+  },
+
+  programs: {
+    welcome: (agency) => `आपको मंज़ूरी मिल गई है। ${agency} में आपका स्वागत है।`,
+    toFinish: (number) => `${number} कोर्स बाकी ${number === 1 ? "है" : "हैं"}`,
+    upToDate: "कुछ बाकी नहीं है",
+    none: "अभी कोई कोर्स नहीं है",
+    noneAdvice: "जब मैनेजर आपको कोई ट्रेनिंग देंगे, तो वह यहाँ दिखेगी।",
+    later: "और कोर्स देखें",
+    completedOn: (day) => `${day} को पूरा हुआ`,
+    status: { notStarted: "शुरू नहीं किया", inProgress: "चल रहा है" },
+    overdue: (day) => `तारीख निकल गई · ${day} तक करना था`,
+    due: (day) => `${day} तक पूरा करें`,
+    type: { induction: "शुरुआती ट्रेनिंग", training: "ट्रेनिंग" },
+    module: (number) => `पाठ ${number}`,
+    facts: { quiz: "क्विज़", done: "पूरा", locked: "अभी बंद" },
+    progress: (done, total, inOrder) => `${total} में से ${done} पूरे${inOrder ? ", क्रम से करने हैं" : ""}`,
+    start: "शुरू करें",
+    continue: "आगे बढ़ें",
+    backToList: "अपने कोर्स पर लौटें",
+    moduleDone: (title) => `पाठ "${title}" पूरा हुआ।`,
+    passed: (score) => `आप ${score}% से पास हुए।`,
+    completed: "आपने यह कोर्स पूरा कर लिया है।",
+  },
+
+  lesson: {
+    position: (number, total) => `${total} में से पाठ ${number}`,
+    done: "पूरा हुआ",
+    image: (caption) => (caption ? `तस्वीर: ${caption}` : "तस्वीर"),
+    attachment: { pdf: "PDF", video: "वीडियो", document: "दस्तावेज़", link: "लिंक" },
+    quiz: "क्विज़",
+    passMark: (percent) => `पास होने के लिए ${percent}% चाहिए। आप दोबारा भी कोशिश कर सकते हैं।`,
+    chooseOne: "एक जवाब चुनें।",
+    chooseAll: "सभी सही जवाब चुनें।",
+    notPassed: (right, total, score, passMark) =>
+      `पास नहीं हुए: ${total} में से ${right} सही (${score}%)। ${passMark}% चाहिए। जवाब बदलकर दोबारा कोशिश करें।`,
+    check: "मेरे जवाब जाँचें",
+    tryAgain: "दोबारा कोशिश करें",
+    markDone: "मैंने पढ़ लिया",
+    next: "अगला पाठ",
+    backToProgram: "कोर्स पर लौटें",
+  },
+}
