@@ -110,8 +110,9 @@ export function agentPage(
             ${tab(DOCUMENTS, words.layout.documents)}${tab(PROGRAMS, words.layout.programs)}
           </nav>`
       : html`<header>
-          <a href="${place.back}" aria-label="${words.layout.back}">${icon("back")}</a
-          ><b>${place.heading}</b>${languageSwitch(ctx)}
+          <a href="${place.back}" aria-label="${words.layout.back}">${icon("back")}</a>
+          <div><small>${ctx.agency.name}</small><b>${place.heading}</b></div>
+          ${languageSwitch(ctx)}
         </header>`
   const signOut = html`<footer>
     <form method="post" action="/agent/sign-out">

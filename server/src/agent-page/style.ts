@@ -31,12 +31,19 @@ export async function serveFonts(app: FastifyInstance): Promise<void> {
   }
 }
 
-/** The values are those of LOOK.md. */
+/**
+ * The values are those of LOOK.md. JetBrains Mono has only Latin letters, so other languages are set
+ * in the phone's own face, a little larger for the marks above and below their letters.
+ */
 export const STYLE = inline(
   "style",
   `${FONT_FACES}
-  :root { color-scheme: dark; --ground: #000; --surface: #09090b; --raised: #18181b; --border: #27272a; --control: #71717a;
-    --text: #f4f4f5; --second: #d4d4d8; --dim: #a1a1aa; --danger: #f87171 }
+  :root { color-scheme: light dark; --ground: #fff; --surface: #fafafa; --raised: #f4f4f5; --border: #e4e4e7; --control: #71717a;
+    --text: #09090b; --second: #3f3f46; --dim: #52525b; --danger: #b91c1c; --reading: system-ui, Roboto, sans-serif }
+  @media (prefers-color-scheme: dark) { :root { --ground: #000; --surface: #09090b; --raised: #18181b; --border: #27272a;
+    --text: #f4f4f5; --second: #d4d4d8; --dim: #a1a1aa; --danger: #f87171 } }
+  html:not(:lang(en)) { font-size: 112.5% }
+  body:not(:lang(en)), .languages button:not(:lang(en)) { font-family: var(--reading) }
   * { box-sizing: border-box; margin: 0; min-width: 0; font-variant-ligatures: none !important }
   html { scroll-padding: 72px 0 120px; -webkit-text-size-adjust: 100% }
   body { display: flex; flex-direction: column; min-height: 100vh; min-height: 100dvh; max-width: 720px; margin: auto;
@@ -48,9 +55,6 @@ export const STYLE = inline(
   h2, h3, h4, h5, h6 { font-size: 1rem }
   main > h1 + p, main > small + h1 { margin-top: 4px }
   a { color: inherit }
-  .languages { flex: none; margin-left: auto }
-  .languages button { min-width: 44px; min-height: 44px; padding: 0 0 0 12px; border: 0; background: none; color: inherit; font: inherit; text-decoration: underline; cursor: pointer }
-  .languages button:active { opacity: .6 }
   small { display: block; font-size: .75rem; color: var(--dim) }
   p { color: var(--second) }
   svg { flex: none; width: 1.25rem; height: 1.25rem; fill: none; stroke: currentColor; stroke-width: 1.6; stroke-linecap: round; stroke-linejoin: round }
@@ -61,11 +65,14 @@ export const STYLE = inline(
   ::placeholder { color: var(--dim) }
   .danger { color: var(--danger) }
 
-  header { display: grid; grid-template-columns: 56px 1fr 56px; place-items: center; min-height: 56px; border-bottom: 1px solid var(--border) }
-  header a { display: grid; place-items: center; width: 56px; height: 56px }
-  header b { grid-column: 2; max-width: 100%; font-size: 1rem; overflow: hidden; white-space: nowrap; text-overflow: ellipsis }
+  header { display: flex; align-items: center; min-height: 56px; padding: 0 16px; border-bottom: 1px solid var(--border) }
+  header a { flex: none; display: grid; place-items: center; width: 52px; height: 56px; margin-left: -16px }
+  header b, header small { display: block; overflow: hidden; white-space: nowrap; text-overflow: ellipsis }
+  header > b { font-size: 1rem }
+  .languages { flex: none; margin-left: auto }
+  .languages button { min-width: 44px; min-height: 44px; padding: 0 0 0 12px; border: 0; background: none; color: inherit; font: inherit; text-align: right; text-decoration: underline; cursor: pointer }
   nav { display: flex; border-bottom: 1px solid var(--border) }
-  nav a { flex: 1; padding: 13px 0; text-align: center; text-decoration: none; color: var(--dim) }
+  nav a { flex: auto; padding: 13px 0; text-align: center; text-decoration: none; color: var(--dim) }
   nav [aria-current] { color: var(--text); font-weight: 700; box-shadow: 0 2px 0 var(--text) }
   footer form { display: flex; align-items: center; justify-content: space-between; gap: 16px; padding: 0 16px 8px }
   footer button { flex: none; min-height: 44px; padding: 0; border: 0; background: none; color: var(--second); font: inherit; font-size: .75rem; text-decoration: underline; cursor: pointer }
@@ -90,6 +97,10 @@ export const STYLE = inline(
   .row > div, .card > div { flex: 1 }
   .row > b { flex: none; width: 4ch; text-align: right }
   div.row { color: var(--dim) }
+  .row > div > b { display: block }
+  .menu { display: grid; grid-template-columns: repeat(auto-fit, minmax(8.5em, 1fr)); gap: 8px; padding: 0; list-style: none }
+  main > .apart { margin-top: 32px }
+  .typed { white-space: pre-wrap }
   .entry { position: relative; padding: 16px 0; outline: 0 }
   .entry h2 { padding-right: 72px; font-size: .875rem }
   .entry fieldset { padding: 0 }
@@ -145,14 +156,16 @@ export const STYLE = inline(
   .choice input { flex: none; width: 20px; height: 20px; accent-color: var(--text) }
   #quiz { margin-top: 32px; padding-top: 24px; border-top: 1px solid var(--border) }
 
-  article { color: var(--second); line-height: 1.7 }
-  article h2, article h3, article h4, article strong, th { color: var(--text) }
+  article, .wording, #quiz fieldset { font-family: var(--reading); font-size: 1rem }
+  article { color: var(--text); line-height: 1.6 }
+  article p { color: inherit }
+  article h2 { font-size: 1.125rem }
   article ul, article ol { padding-left: 4ch }
   blockquote { padding-left: 12px; border-left: 2px solid var(--control) }
   code { background: var(--raised); font: inherit }
   pre { padding: 12px; background: var(--raised); white-space: pre-wrap; font: inherit }
   hr { border: 0; border-top: 1px solid var(--border) }
-  table { display: block; overflow-x: auto; border-collapse: collapse; font-size: .75rem; overflow-wrap: normal }
+  table { display: block; overflow-x: auto; border-collapse: collapse; font-size: .875rem; overflow-wrap: normal }
   th, td { padding: 8px; border: 1px solid var(--border); text-align: start }
   [align=right] { text-align: right }
   [align=center] { text-align: center }`,
