@@ -1,5 +1,6 @@
 import { LIMITS } from "@field-agency/core"
 import { observer } from "mobx-react-lite"
+import { useState } from "react"
 import type { ViewStyle } from "react-native"
 
 import {
@@ -13,6 +14,7 @@ import {
   Row,
   SwitchEntry,
   Text,
+  TextEntry,
   Touchable,
 } from "@/components"
 import { t } from "@/i18n"
@@ -36,7 +38,8 @@ interface QuestionEditorProps {
 export const QuestionEditor = observer(function QuestionEditor(props: QuestionEditorProps) {
   const { draft, question, number, error, onRemove } = props
   const colors = useColors()
-  const { options } = question
+  const [explaining, setExplaining] = useState(false)
+  const { options, explanation } = question
   const tick = TICKS[question.kind]
   const label = t("editor.quiz.question", { at: number })
 
@@ -112,6 +115,28 @@ export const QuestionEditor = observer(function QuestionEditor(props: QuestionEd
         value={question.kind === "multiple"}
         onChange={(several) => draft.set(question, "kind", several ? "multiple" : "single")}
       />
+      {explaining || explanation ? (
+        <TextEntry
+          multiline
+          autoFocus={explaining}
+          label={t("editor.quiz.explanation", { at: number })}
+          hint={t("editor.quiz.explanationHint")}
+          value={explanation ?? ""}
+          onChange={(text) => {
+            // The field must stay while its last letter is deleted.
+            setExplaining(true)
+            draft.type(question, "explanation", text || undefined)
+          }}
+        />
+      ) : (
+        <Button
+          preset="quiet"
+          icon="add"
+          label={t("editor.quiz.addExplanation")}
+          spokenLabel={t("editor.quiz.addExplanationTo", { at: number })}
+          onPress={() => setExplaining(true)}
+        />
+      )}
     </Card>
   )
 })

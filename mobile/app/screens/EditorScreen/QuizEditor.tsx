@@ -74,6 +74,15 @@ export const QuizEditor = observer(function QuizEditor(props: ModuleProps) {
         value={String(quiz.passMark || "")}
         onChange={(typed) => draft.type(quiz, "passMark", wholeNumber(typed) ?? 0)}
       />
+      <TextEntry
+        preset="number"
+        maxLength={2}
+        label={t("editor.quiz.maxAttempts")}
+        hint={t(quiz.maxAttempts ? "editor.quiz.limited" : "editor.quiz.unlimited")}
+        error={errors[`${path}.quiz.maxAttempts`]}
+        value={String(quiz.maxAttempts ?? "")}
+        onChange={(typed) => draft.type(quiz, "maxAttempts", wholeNumber(typed) ?? undefined)}
+      />
     </Section>
   )
 })

@@ -1,4 +1,4 @@
-import { api, type Assignment, type ModuleResult } from "@field-agency/core"
+import { api, type Assignment, type AssignmentDetail } from "@field-agency/core"
 import { type ReactElement, useState } from "react"
 
 import {
@@ -20,6 +20,7 @@ import { formatPercent } from "@/utils/format"
 import { AssignmentStatusLabel } from "./AssignmentRow"
 import { DueDateDialog } from "./DueDateDialog"
 import { ModuleResultRow } from "./ModuleResultRow"
+import { OutOfAttempts } from "./OutOfAttempts"
 
 export function AssignmentScreen({ navigation, route }: ScreenProps<"Assignment">): ReactElement {
   const params = { id: route.params.assignmentId }
@@ -40,9 +41,14 @@ export function AssignmentScreen({ navigation, route }: ScreenProps<"Assignment"
     onDone: () => navigation.goBack(),
   })
 
-  async function toggle({ id: moduleId, completedAt }: ModuleResult): Promise<void> {
+  async function toggle({
+    id: moduleId,
+    completedAt,
+    hasQuiz,
+  }: AssignmentDetail["modules"][number]): Promise<void> {
     const input = { params: { ...params, moduleId } }
-    await (completedAt ? unmark.run({ ...input, seen: assignment }) : mark.run(input))
+    if (completedAt) await unmark.run({ ...input, seen: assignment })
+    else if (!hasQuiz || (await dialogs.confirm(t("progress.skipQuiz")))) await mark.run(input)
   }
 
   const openMenu = (seen: Assignment): Promise<void> =>
@@ -93,6 +99,12 @@ export function AssignmentScreen({ navigation, route }: ScreenProps<"Assignment"
               />
               <AssignmentStatusLabel assignment={one} />
             </Column>
+            {one.modules.map(
+              (module) =>
+                module.attemptsLeft === 0 && (
+                  <OutOfAttempts key={module.id} assignmentId={one.id} module={module} />
+                ),
+            )}
             <Section title={t("editor.modules")} gap="none">
               <Caption>{t("progress.module.hint")}</Caption>
               {one.modules.map((module) => (

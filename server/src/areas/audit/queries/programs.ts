@@ -1,12 +1,13 @@
 import type { Assignment, ProgramType } from "@field-agency/core"
-import { sql, type Expression } from "kysely"
+import { sql } from "kysely"
 
-import { COUNT, db, expressionsOn, scalar, unnest } from "#database"
+import { db, expressionsOn, scalar, unnest } from "#database"
 import type { AgencyContext } from "#platform"
 import { overdue } from "../../programs/queries/figures"
+import { ATTEMPTS, partsOf, type MarkParts } from "../../programs/queries/results"
 
 /** An assignment, or a completion that only the training record still holds. */
-export interface ProgramResult {
+export interface ProgramResult extends MarkParts {
   title: string
   type: ProgramType
   status: Assignment["status"] | "completed_earlier"
@@ -15,10 +16,6 @@ export interface ProgramResult {
   dueDate: string | null
   overdue: boolean
   completedAt: string | null
-  /** For each module that is done: the manager who marked it, or null for the agent. */
-  markedBy: (string | null)[]
-  /** For each module that is done: its quiz's score, if one was passed. */
-  scores: (number | null)[]
   /** Null once the assignment is gone, since its attempts go with it. */
   attempts: number | null
 }
@@ -27,19 +24,6 @@ const eb = expressionsOn<{ s: "assignments"; c: "completions" }>()
 
 /** `offset 0` keeps a subquery an index lookup, where a join would read the whole agency. */
 const ZERO = sql.lit(0)
-
-/** Marks are long, and only these parts of them are wanted. */
-const partsOf = (marks: Expression<unknown>) => [
-  sql<ProgramResult["markedBy"]>`jsonb_path_query_array(${marks}, 'strict $.*.markedBy')`.as(
-    "markedBy",
-  ),
-  sql<ProgramResult["scores"]>`jsonb_path_query_array(${marks}, 'strict $.*.score')`.as("scores"),
-]
-
-const ATTEMPTS = eb
-  .selectFrom("quiz_attempts as q")
-  .whereRef("q.assignmentId", "=", "s.id")
-  .select(COUNT.as("count"))
 
 const PROGRAMS = db.selectFrom("programs").select(["id", "title", "type"]).orderBy("title")
 

@@ -1,5 +1,6 @@
 import { STATUS_WORDS } from "../../../shared/status-words"
 import type { SheetColumn } from "../../../shared/workbook/writer"
+import { describeMarkers, meanScore } from "../../programs/queries/results"
 import type { AuditedAgent } from "../queries/agents"
 import type { ProgramResult } from "../queries/programs"
 import { WHO, yesOrNo, type LocalTime } from "./common"
@@ -14,19 +15,6 @@ export const programRows = (agent: AuditedAgent): ProgramRow[] =>
 
 const TYPES = { training: "Training", induction: "Induction" }
 const STATUSES = { ...STATUS_WORDS.assignment, completed_earlier: "Completed earlier" }
-
-function meanScore({ scores }: ProgramResult): number | null {
-  const passed = scores.filter((score) => score !== null)
-  return passed.length
-    ? Math.round(passed.reduce((sum, score) => sum + score) / passed.length)
-    : null
-}
-
-const describeMarkers = ({ markedBy }: ProgramResult): string =>
-  [...new Set(markedBy)]
-    .map((name) => name ?? "The agent")
-    .sort()
-    .join(", ")
 
 export const programColumns = ({ day }: LocalTime): SheetColumn<ProgramRow>[] => [
   ...WHO,

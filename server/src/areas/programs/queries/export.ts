@@ -1,9 +1,10 @@
 import { sql } from "kysely"
 
-import { db, expressionsOn, unnest, varies, type Condition } from "#database"
+import { db, expressionsOn, scalar, unnest, varies, type Condition } from "#database"
 import { daysIn, type AgencyContext, type CsvRows } from "#platform"
 import { STATUS_WORDS } from "../../../shared/status-words"
 import { overdue } from "./figures"
+import { ATTEMPTS, describeMarkers, meanScore, partsOf } from "./results"
 
 const eb = expressionsOn<{ a: "agents"; s: "assignments" }>()
 
@@ -40,6 +41,11 @@ export const EXPORT_HEADINGS = [
   "Due",
   "Overdue",
   "Completed",
+  "Phone",
+  "Code",
+  "Score",
+  "Attempts",
+  "Marked by",
 ]
 
 export async function readExportRows(
@@ -47,7 +53,7 @@ export async function readExportRows(
   picked: { id: string }[],
   where: Condition,
 ): Promise<CsvRows> {
-  const agents = db.selectFrom("agents").select(["id", "email"]).offset(ZERO)
+  const agents = db.selectFrom("agents").select(["id", "email", "phone", "code"]).offset(ZERO)
   const rows = db
     .selectFrom(unnest("picked", picked, { id: "uuid" }))
     .crossJoinLateral(({ ref }) => agents.where("id", "=", ref("picked.id")).as("a"))
@@ -56,6 +62,7 @@ export async function readExportRows(
     .select(["s.agentName", "a.email", "p.title as programTitle", "p.moduleCount", "s.status"])
     .select(["s.percent", "s.assignedAt", "s.dueDate", "s.completedAt", overdue(ctx).as("overdue")])
     .select(eb.fn<number>("cardinality", ["s.completedModuleIds"]).as("done"))
+    .select(["a.phone", "a.code", scalar(ATTEMPTS).as("attempts"), ...partsOf(eb.ref("s.marks"))])
   const assignments = await ctx.rows(rows.orderBy("s.agentName").orderBy("p.title").orderBy("s.id"))
   const day = daysIn(ctx.agency.timeZone)
   return assignments.map((one) => [
@@ -70,5 +77,10 @@ export async function readExportRows(
     one.dueDate,
     one.overdue ? "Yes" : "No",
     day(one.completedAt),
+    one.phone,
+    one.code,
+    meanScore(one),
+    one.attempts,
+    describeMarkers(one),
   ])
 }
