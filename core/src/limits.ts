@@ -63,6 +63,8 @@ export const PERIODS = {
   reviewClaimMinutes: 5,
   expiryWarningDays: 30,
   dueWarningDays: 2,
+  /** A repeating program reopens this long before the agent's own date. */
+  repeatNoticeDays: 14,
   toolkitChartDays: 30,
   meetingWarningMinutes: 10,
 } as const

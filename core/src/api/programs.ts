@@ -21,6 +21,20 @@ export const programs = {
     body: s.ProgramChange,
     answer: s.EditEffect,
   }),
+  retake: manager("POST /programs/:id/retakes", "Have everyone take some modules again", {
+    body: s.Retake,
+    answer: s.EditEffect,
+  }),
+  previewRetake: manager(
+    "POST /programs/:id/retakes/preview",
+    "What a retake would do, without asking for it",
+    { body: s.Retake, answer: s.EditEffect },
+  ),
+  heldBack: manager(
+    "GET /programs/:id/held-back",
+    "How many agents are ready to work if this induction is archived, and not if it is published",
+    { answer: z.object({ agents: Count }) },
+  ),
   remove: manager("DELETE /programs/:id", "Delete a program that nobody holds", deletion),
   publish: manager("POST /programs/:id/publish", "Publish a finished program", decision),
   archive: manager(

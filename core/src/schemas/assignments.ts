@@ -23,6 +23,7 @@ export const Assignment = recordSchema({
   programId: Id,
   programTitle: z.string(),
   programType: ProgramType,
+  programArchived: z.boolean().describe("If so, the agent is not asked to finish it."),
   agentId: Id,
   agentName: z.string(),
   agentCodeOrPhone: CodeOrPhone,
@@ -32,6 +33,7 @@ export const Assignment = recordSchema({
   percent: Count,
   status: AssignmentStatus,
   overdue: z.boolean(),
+  leftOut: z.boolean().describe("The agent is inactive or rejected, and is in no figure."),
   assignedAt: Timestamp,
   completedAt: Timestamp.nullable(),
 })
@@ -87,6 +89,7 @@ export const AssignmentFilter = z.object({
   groupId: Id.optional(),
   status: AssignmentStatus.optional(),
   overdue: Flag.optional(),
+  leftOut: Flag.optional().describe("Whether the agent is inactive or rejected."),
   outOfAttempts: Flag.optional().describe("Whether a quiz has no attempts left."),
   q: AgentFilter.shape.q,
 })

@@ -2,6 +2,7 @@ import * as z from "zod"
 
 import { LIMITS } from "../limits"
 import {
+  CalendarDay,
   Count,
   Flag,
   haveDistinctIds,
@@ -79,6 +80,7 @@ export const ModuleInput = Module.extend({
 export type ModuleInput = z.infer<typeof ModuleInput>
 
 const DUE_IN = "Use a whole number of days from 1 to 365."
+const REPEAT = "Use a whole number of months from 1 to 60."
 const ProgramFields = z.object({
   type: ProgramType,
   title: line(200, "Give the program a title."),
@@ -97,24 +99,51 @@ const ProgramFields = z.object({
     .max(365, DUE_IN)
     .nullish()
     .describe("Counted from approval."),
+  repeatMonths: z
+    .int(REPEAT)
+    .min(1, REPEAT)
+    .max(60, REPEAT)
+    .nullish()
+    .describe("Each agent is due to take it again this long after completing it."),
 })
 export const NewProgram = ProgramFields.extend(OwnId.shape)
 export type NewProgram = z.infer<typeof NewProgram>
 
-/** What saving an edit does to the program's assignments. */
-export const EditEffect = z.object({
+/** What an edit or a retake does to progress. Inactive and rejected agents are not counted. */
+export const ProgressEffect = z.object({
   assigned: Count,
   becomeComplete: Count,
   reopened: Count,
   percentChanges: Count.describe("Others whose percent moves."),
 })
+export type ProgressEffect = z.infer<typeof ProgressEffect>
+
+export const EditEffect = ProgressEffect.extend({
+  becomeReady: Count.describe("Agents who become ready to work."),
+  stopBeingReady: Count.describe("Agents who are not ready to work until they finish."),
+})
 export type EditEffect = z.infer<typeof EditEffect>
+
+const ShownEffect = ProgressEffect.optional().describe(
+  "The preview's answer. If progress would now change in any other way, the request is refused.",
+)
+const ModuleIds = z.array(Id).max(LIMITS.modulesPerProgram)
+const NewDueDate = CalendarDay.nullish().describe(
+  "For those who are reopened or take a module again. If absent, the reopened keep only a date that has not passed.",
+)
+
+export const Retake = Versioned.extend({
+  moduleIds: ModuleIds.min(1, "Pick at least one module."),
+  dueDate: NewDueDate,
+  effect: ShownEffect,
+})
+export type Retake = z.infer<typeof Retake>
 
 export const ProgramChange = ProgramFields.partial().extend({
   ...Versioned.shape,
-  effect: EditEffect.optional().describe(
-    "The preview's answer. If the edit would now do anything else, it is refused.",
-  ),
+  retakeModuleIds: ModuleIds.optional().describe("Everyone takes these again, as in a retake."),
+  reopenedDueDate: NewDueDate,
+  effect: ShownEffect,
 })
 export type ProgramChange = z.infer<typeof ProgramChange>
 
@@ -125,6 +154,7 @@ export const ProgressFigures = z.object({
   inProgress: Count,
   completed: Count,
   overdue: Count,
+  leftOut: Count.describe("Held by inactive or rejected agents, and in no other figure."),
   percent: Count.describe("The share of assignments that are completed, rounded down."),
 })
 export type ProgressFigures = z.infer<typeof ProgressFigures>
@@ -137,6 +167,7 @@ export const ProgramSummary = recordSchema({
   assignOnApproval: z.boolean(),
   groupIds: z.array(Id),
   dueInDays: z.int().nullable(),
+  repeatMonths: z.int().nullable(),
   moduleCount: Count,
   figures: ProgressFigures,
   updatedAt: Timestamp,

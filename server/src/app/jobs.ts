@@ -14,6 +14,7 @@ import {
 import { remindOfExpiry } from "../areas/agents/actions/documents"
 import { eraseFromEarlierAnswers } from "../areas/agents/actions/erasure"
 import { remindOfDueDates } from "../areas/programs/actions/reminders"
+import { repeatPrograms } from "../areas/programs/actions/repeating"
 import { sweepFiles } from "../shared/files/attachments"
 import { startMailJobs, type MailJobs } from "../shared/notices/jobs"
 
@@ -33,8 +34,9 @@ async function sendReminders(services: Services, stopping: AbortSignal): Promise
     while (!stopping.aborted) {
       const more = await withAgency(services, agency, "write", async (ctx) => {
         const ofExpiry = await remindOfExpiry(ctx, REMINDERS_AT_ONCE)
+        const ofRepeats = await repeatPrograms(ctx, REMINDERS_AT_ONCE)
         const ofDueDates = await remindOfDueDates(ctx, REMINDERS_AT_ONCE)
-        return Math.max(ofExpiry, ofDueDates) === REMINDERS_AT_ONCE
+        return Math.max(ofExpiry, ofRepeats, ofDueDates) === REMINDERS_AT_ONCE
       }).catch(services.logError)
       if (!more) break
     }

@@ -70,7 +70,7 @@ const IN_FIELD = [
   [/(fileKey|evidenceKey|moreFileKeys\.0)$/, "file"],
   [/shares\.0\.id$/, "share"],
   // The parts of a program or a batch have ids that mean something only inside it.
-  [/(modules|lines)\.0\.(.*\.)?id$|answers\./, "module"],
+  [/(modules|lines)\.0\.(.*\.)?id$|answers\.|moduleIds\.0$/i, "module"],
 ]
 
 /** The kind of record that the id at a place in a route's input names, such as `body.lines.0.agentId`. */

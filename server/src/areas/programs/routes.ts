@@ -16,6 +16,7 @@ import {
 import { lockAssignment, markModule, unmarkModule } from "./actions/marking"
 import { remind } from "./actions/reminders"
 import { rescheduleMany } from "./actions/rescheduling"
+import { retake } from "./actions/retakes"
 import { readWordOutline } from "./import/word"
 import {
   assignmentsWhere,
@@ -35,6 +36,7 @@ import {
   readProgress,
   type LockedProgram,
 } from "./queries/programs"
+import { countHeldBack } from "./queries/readiness"
 import { RECORD_POLICY, trainingRecordPage } from "./training-record-page"
 
 /** The embedded database runs one transaction at a time, so the export reads in batches. */
@@ -135,6 +137,16 @@ export function servePrograms(router: Router): void {
     await editProgram(ctx, await lockForEdit(ctx, id, body.version), body)
     return readProgram(ctx, id)
   })
+
+  router.serve(api.programs.previewRetake, async (ctx, { params, body }) =>
+    retake(ctx, await lockForEdit(ctx, params.id, body.version), body, "preview"),
+  )
+  router.serve(api.programs.retake, async (ctx, { params, body }) =>
+    retake(ctx, await lockForEdit(ctx, params.id, body.version), body, "save"),
+  )
+  router.serve(api.programs.heldBack, async (ctx, { params }) => ({
+    agents: await countHeldBack(ctx, params.id),
+  }))
 
   for (const action of ["publish", "archive", "restore"] as const) {
     router.serve(api.programs[action], async (ctx, { params: { id }, body }) => {

@@ -9,15 +9,27 @@ type StatusOf<Table extends "agents" | "assignments" | "target_assignments"> = S
   Pick<Tables[Table], "status">
 >
 
-const totalsOf = (kind: string) =>
-  db.selectFrom("totals").select("amount as n").where("kind", "=", sql.lit(kind))
+const totalsOf = (...kinds: string[]) =>
+  db
+    .selectFrom("totals")
+    .select("amount as n")
+    .where(
+      "kind",
+      "in",
+      kinds.map((kind) => sql.lit(kind)),
+    )
 
 export const TOTALS = {
   agents: totalsOf("agents").select("part as status").$narrowType<StatusOf<"agents">>(),
-  assignments: totalsOf("assignments")
-    .select(["subject as programId", "part as status"])
+  assignments: totalsOf("assignments", "left_out")
+    .select([
+      "subject as programId",
+      "part as status",
+      sql<boolean>`kind = 'left_out'`.as("leftOut"),
+    ])
     .select((eb) => eb.cast<string | null>("at", "date").as("dueDate"))
     .$narrowType<StatusOf<"assignments">>(),
+  /** Only of agents who are not left out. */
   modules: totalsOf("modules").select(["subject as programId", "part as id"]),
   results: totalsOf("results")
     .select(["subject as targetId", "part as status"])

@@ -55,6 +55,7 @@ const WORDS: Partial<Record<string, string>> = {
   "programs.publish": "published this program",
   "programs.archive": "archived this program",
   "programs.update": "edited the program",
+  "programs.retake": "asked everyone to take modules again",
   "programs.markMany": "marked a module done",
   "assignments.mark": "marked a module done",
   "assignments.unmark": "marked a module not done",

@@ -1,5 +1,6 @@
 import {
   addDays,
+  ASSIGNABLE_STATUSES,
   Problem,
   type AssignmentOutcome,
   type Day,
@@ -8,7 +9,7 @@ import {
 } from "@field-agency/core"
 import { sql } from "kysely"
 
-import { anyId, db, expressionsOn } from "#database"
+import { anyId, db, expressionsOn, NEXT_VERSION } from "#database"
 import { notifyAll, wording } from "#notices"
 import type { RequestContext } from "#platform"
 import { lockRecord, updateRecord } from "#records"
@@ -16,6 +17,7 @@ import { assignable, audienceWhere } from "../../../shared/agent-filters"
 import { CODE_OR_PHONE } from "../../../shared/code-or-phone"
 import { addHistory } from "../../../shared/history"
 import { readAssignment } from "../queries/assignments"
+import { UNFINISHED } from "../queries/figures"
 import { lockProgram } from "../queries/programs"
 import { restartInductionWaits } from "./induction-waits"
 import { publishProgress } from "./recount"
@@ -36,6 +38,9 @@ async function createAssignments(
     .select((eb) => ["id", "name", eb.val(id).as("programId"), eb.val(dueDate).as("dueDate")])
     .select(sql.val(ctx.now).as("assignedAt"))
     .where("id", "=", anyId(agentIds))
+    // Locked, so that an agent who is deactivated meanwhile is either passed over or left out later.
+    .where("status", "in", ASSIGNABLE_STATUSES)
+    .forShare()
   const created = await ctx.rows(
     db
       .insertInto("assignments")
@@ -101,18 +106,47 @@ const ON_APPROVAL = db
   .where(({ ref }) => ref("assignOnApproval"))
   .where("status", "=", sql.lit("published"))
 
-/** Gives a newly approved agent the inductions marked for that and their groups, and returns the ones they lacked. */
+/** For an induction that was assigned before approval with no date. Says whether there was one. */
+async function giveDueDate(
+  ctx: RequestContext,
+  { id, title }: Pick<Program, "id" | "title">,
+  agentId: string,
+  dueDate: Day,
+): Promise<boolean> {
+  const dated = await ctx.rows(
+    db
+      .updateTable("assignments as s")
+      .set({ dueDate, warned: null, version: NEXT_VERSION })
+      .where(({ and }) => and({ agentId, programId: id }))
+      .where("dueDate", "is", null)
+      .where(UNFINISHED)
+      .returning(["id", "agentId"]),
+  )
+  if (dated.length === 0) return false
+  await addHistory(ctx, [agentId], "program.rescheduled", { subject: title, note: dueDate })
+  publishProgress(ctx, id, dated)
+  return true
+}
+
+/**
+ * Gives a newly approved agent the inductions marked for that and their groups. Returns the ones
+ * that they lacked, or held with no due date.
+ */
 export async function assignInductions(
   ctx: RequestContext,
   agentId: string,
 ): Promise<{ title: string; dueDate: Day | null }[]> {
   const groups = db.selectFrom("group_members").select("groupId").where("agentId", "=", agentId)
-  const theirs = ON_APPROVAL.where(sql<boolean>`(group_ids = '{}' or group_ids && array${groups})`)
+  const held = db.selectFrom("assignments").select("programId").where("agentId", "=", agentId)
+  const theirs = ON_APPROVAL.where(
+    sql<boolean>`(group_ids = '{}' or group_ids && array${groups} or id in ${held})`,
+  )
   const inductions = await ctx.rows(theirs.orderBy("title").orderBy("id").forShare())
   const assigned = []
   for (const induction of inductions) {
     const dueDate = induction.dueInDays ? addDays(ctx.today, induction.dueInDays) : null
-    if ((await createAssignments(ctx, induction, [agentId], dueDate)).length)
+    const created = await createAssignments(ctx, induction, [agentId], dueDate)
+    if (created.length || (dueDate && (await giveDueDate(ctx, induction, agentId, dueDate))))
       assigned.push({ title: induction.title, dueDate })
   }
   return assigned

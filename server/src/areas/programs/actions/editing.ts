@@ -1,5 +1,4 @@
 import { randomUUID } from "node:crypto"
-import { isDeepStrictEqual } from "node:util"
 import {
   LIMITS,
   Problem,
@@ -14,13 +13,15 @@ import {
 import { sql } from "kysely"
 
 import { anyId, db, expressionsOn, jsonb } from "#database"
-import { notifyAll, wording } from "#notices"
 import type { RequestContext } from "#platform"
 import { deleteRecord, requireIds, touch, updateRecord } from "#records"
 import { requireGroups } from "../../../shared/group-references"
 import type { LockedProgram } from "../queries/programs"
+import { repeatEvery } from "../queries/repeats"
+import { confirmEffect, isRequired, previewEffect } from "./effect"
 import { restartInductionWaits } from "./induction-waits"
-import { previewRecount, recount, type Recount } from "./recount"
+import type { Recount } from "./recount"
+import { giveNewWork, requireRetakable } from "./retakes"
 
 const STARTED = expressionsOn<{ s: "assignments" }>()("s.status", "<>", sql.lit("assigned"))
 
@@ -85,6 +86,7 @@ const toColumns = (ctx: RequestContext, fields: NewProgram, modules: Module[]) =
   assignOnApproval: fields.type === "induction" && !!fields.assignOnApproval,
   groupIds: fields.type === "induction" ? [...new Set(fields.groupIds)] : [],
   dueInDays: fields.dueInDays,
+  repeatMonths: fields.repeatMonths,
   updatedAt: ctx.now,
 })
 
@@ -102,7 +104,14 @@ export async function createProgram(ctx: RequestContext, fields: NewProgram): Pr
 async function planEdit(
   ctx: RequestContext,
   before: LockedProgram,
-  { version, effect, modules: given, ...fields }: ProgramChange,
+  {
+    version,
+    effect,
+    modules: given,
+    retakeModuleIds = [],
+    reopenedDueDate,
+    ...fields
+  }: ProgramChange,
 ): Promise<[LockedProgram, Recount]> {
   const modules = given ? await normaliseModules(ctx, given) : before.modules
   if (before.wasPublished) refuseUnfinished(modules)
@@ -110,10 +119,19 @@ async function planEdit(
   const kept = new Set(modules.map(({ id }) => id))
   const drop = before.modules.map(({ id }) => id).filter((id) => !kept.has(id))
   const sameSet = drop.length === 0 && modules.length === before.modules.length
-  return [
-    { ...before, ...fields, modules },
-    { where: sameSet ? sql.lit(false) : STARTED, drop },
-  ]
+  const program = { ...before, ...fields, modules }
+  if (retakeModuleIds.length) requireRetakable(program, retakeModuleIds, "retakeModuleIds")
+  // Those whom a new period makes due are reopened with the edit, so that its preview counts them.
+  const { repeatMonths, status } = program
+  const repeat =
+    repeatMonths && repeatMonths !== before.repeatMonths && status === "published"
+      ? repeatEvery(ctx, repeatMonths)
+      : undefined
+  const movesProgress = !sameSet || retakeModuleIds.length > 0 || !!repeat
+  const where =
+    program.type !== before.type ? sql.lit(true) : movesProgress ? STARTED : sql.lit(false)
+  const newWork = { retakeIds: retakeModuleIds, dueDate: reopenedDueDate, repeat }
+  return [program, { where, drop, newWork }]
 }
 
 export async function previewEdit(
@@ -121,7 +139,7 @@ export async function previewEdit(
   before: LockedProgram,
   change: ProgramChange,
 ): Promise<EditEffect> {
-  return previewRecount(ctx, ...(await planEdit(ctx, before, change)))
+  return previewEffect(ctx, before, ...(await planEdit(ctx, before, change)))
 }
 
 export async function editProgram(
@@ -130,18 +148,12 @@ export async function editProgram(
   change: ProgramChange,
 ): Promise<void> {
   const [program, progress] = await planEdit(ctx, before, change)
-  // Progress does not raise the program's version, so the previewed effect is checked by itself.
-  if (
-    change.effect &&
-    !isDeepStrictEqual(change.effect, await previewRecount(ctx, program, progress))
-  )
-    throw new Problem("effect_changed")
-  const { id, title, modules } = program
+  await confirmEffect(ctx, program, progress, change.effect)
+  const { id, modules } = program
   await touchAttached(ctx, modules, before.modules)
   await updateRecord(ctx, "programs", id, toColumns(ctx, program, modules))
-  const { reopened } = await recount(ctx, program, progress)
-  await restartInductionWaits(ctx, program, reopened)
-  if (program.status === "published") await notifyAll(ctx, reopened, wording.reopened(title))
+  await giveNewWork(ctx, program, progress)
+  if (isRequired(program) && !isRequired(before)) await restartInductionWaits(ctx, program)
   ctx.publish({ type: "program.changed", programId: id })
 }
 

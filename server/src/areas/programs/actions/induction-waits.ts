@@ -2,7 +2,7 @@ import type { Program } from "@field-agency/core"
 import { sql } from "kysely"
 
 import { allOf, anyId, anyOf, db, expressionsOn } from "#database"
-import type { RequestContext } from "#platform"
+import type { AgencyContext } from "#platform"
 import { AGENTS, hasStatus, OPEN_INDUCTIONS } from "../../../shared/agent-filters"
 
 const eb = expressionsOn<{ a: "agents" }>()
@@ -12,7 +12,7 @@ const eb = expressionsOn<{ a: "agents" }>()
  * induction has been waiting since now, not since their approval.
  */
 export async function restartInductionWaits(
-  ctx: RequestContext,
+  ctx: AgencyContext,
   { id, type }: Pick<Program, "id" | "type">,
   agentIds?: string[],
 ): Promise<void> {

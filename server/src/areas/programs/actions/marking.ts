@@ -21,7 +21,7 @@ import {
   type LockedProgram,
 } from "../queries/programs"
 import { clearAttempts, recordAttempt } from "./attempts"
-import { recount } from "./recount"
+import { agentsOf, recount } from "./recount"
 
 const eb = expressionsOn<{ s: "assignments"; c: "completions" }>()
 
@@ -57,7 +57,7 @@ export async function markModule(
 ): Promise<number> {
   const markedBy = ctx.actor.kind === "manager" ? ctx.actor.name : null
   const completedAt = timeOfMark(ctx, heldOn).toISOString()
-  const { changed } = await recount(
+  const changed = await recount(
     ctx,
     program,
     {
@@ -71,7 +71,7 @@ export async function markModule(
     await clearAttempts(
       ctx,
       [id],
-      allOf(eb("s.programId", "=", program.id), eb("s.agentId", "=", anyId(changed))),
+      allOf(eb("s.programId", "=", program.id), eb("s.agentId", "=", anyId(agentsOf(changed)))),
     )
   return changed.length
 }

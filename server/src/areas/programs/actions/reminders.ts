@@ -1,25 +1,24 @@
-import { addDays, ASSIGNABLE_STATUSES, PERIODS, type Assignment } from "@field-agency/core"
+import { addDays, PERIODS, type Assignment } from "@field-agency/core"
 import { sql } from "kysely"
 
-import { allOf, anyOf, arrayOf, db, expressionsOn, scalar, type Condition } from "#database"
+import { allOf, anyOf, db, expressionsOn, scalar, type Condition } from "#database"
 import { notifyAgents, wording } from "#notices"
 import { afterDays, type AgencyContext, type RequestContext } from "#platform"
 import { notInLastDay } from "../../../shared/agent-filters"
 import { addHistory } from "../../../shared/history"
-import { overdue, UNFINISHED } from "../queries/figures"
+import { COUNTED, overdue, UNFINISHED } from "../queries/figures"
 
 type Warning = "due_soon" | "overdue"
 
 const eb = expressionsOn<{ s: "assignments" }>()
 
 const PROGRAM = eb.selectFrom("programs as p").whereRef("p.id", "=", "s.programId")
-const AGENT = eb.selectFrom("agents as a").whereRef("a.id", "=", "s.agentId")
 
-/** Subqueries, because with joins PostgreSQL looks up each assignment once for every program. */
+/** A subquery, because with a join PostgreSQL looks up each assignment once for every program. */
 const REMINDABLE = allOf(
   UNFINISHED,
   eb(PROGRAM.select("p.status"), "=", sql.lit("published" as const)),
-  sql`${AGENT.select("a.status")} = any(${arrayOf("text", ASSIGNABLE_STATUSES)})`,
+  COUNTED,
 )
 
 /** What a reminder's notice needs to know of its assignment. */

@@ -27,7 +27,7 @@ import { refuseForeign, requireIds, requireRow } from "#records"
 import { AGENTS as ALL_AGENTS, agentsWhere, inGroup } from "../../../shared/agent-filters"
 import { codeOrPhoneOf } from "../../../shared/code-or-phone"
 import { outOfAttempts, USED_ATTEMPTS } from "./attempts"
-import { overdue, UNFINISHED } from "./figures"
+import { COUNTED, overdue, UNFINISHED } from "./figures"
 
 const eb = expressionsOn<{ s: "assignments" }>()
 
@@ -37,7 +37,8 @@ const ASSIGNMENTS = db
   .select(["s.id", "s.agencyId", "s.programId", "p.title as programTitle", "p.type as programType"])
   .select(["s.agentId", "s.agentName", "s.dueDate", "p.moduleCount", "s.percent", "s.status"])
   .select(sql<string[]>`to_json(${eb.ref("s.completedModuleIds")})`.as("completedModuleIds"))
-  .select(["s.assignedAt", "s.completedAt", "s.version"])
+  .select(["s.assignedAt", "s.completedAt", "s.leftOut", "s.version"])
+  .select(({ eb }) => allOf(eb("p.status", "=", sql.lit("archived"))).as("programArchived"))
   .select(codeOrPhoneOf(eb.ref("s.agentId")).as("agentCodeOrPhone"))
 
 export const ASSIGNMENT_TOTAL = db
@@ -68,6 +69,7 @@ export async function assignmentsWhere(
     agentId && eb("s.agentId", "=", agentId),
     inGroup(eb.ref("s.agentId"), groupId),
     status && eb("s.status", "=", status),
+    filter.leftOut !== undefined && (filter.leftOut ? eb.ref("s.leftOut") : COUNTED),
     filter.overdue !== undefined && (filter.overdue ? overdue(ctx) : eb.not(overdue(ctx))),
     filter.outOfAttempts !== undefined && (filter.outOfAttempts ? stuck : eb.not(stuck)),
     q &&

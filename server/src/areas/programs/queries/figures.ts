@@ -14,19 +14,41 @@ import {
 } from "kysely"
 import { jsonBuildObject } from "kysely/helpers/postgres"
 
-import { allOf, db, expressionsOn, scalar, sumOf, TOTALS, varies, type Condition } from "#database"
+import {
+  allOf,
+  anyOf,
+  db,
+  expressionsOn,
+  scalar,
+  sumOf,
+  TOTALS,
+  varies,
+  type Condition,
+} from "#database"
 import { startOfDay, type AgencyContext } from "#platform"
 import { inGroup } from "../../../shared/agent-filters"
 
 const eb = expressionsOn<{ s: "assignments"; p: "programs" }>()
 
-const hasStatus = (status: Assignment["status"]): Condition => eb("s.status", "=", sql.lit(status))
+/** On `assignments s`: the agent is neither inactive nor rejected. */
+export const COUNTED = eb.not(eb.ref("s.leftOut"))
+
+const hasStatus = (status: Assignment["status"]): Condition =>
+  allOf(COUNTED, eb("s.status", "=", sql.lit(status)))
 
 export const UNFINISHED = eb("s.status", "<>", sql.lit("completed"))
 
-/** On `assignments s`: not completed, and past its due date in the agency's time zone. */
+const ARCHIVED = db.selectFrom("programs").select("id").where("status", "=", sql.lit("archived"))
+
+/** On `assignments s`: still asked of the agent, and past its due date in the agency's time zone. */
 export const overdue = ({ today }: { today: string | Expression<string> }): RawBuilder<boolean> =>
-  allOf(UNFINISHED, eb("s.dueDate", "is not", null), eb("s.dueDate", "<", today))
+  allOf(
+    UNFINISHED,
+    COUNTED,
+    eb("s.dueDate", "is not", null),
+    eb("s.dueDate", "<", today),
+    eb.not(eb("s.programId", "=", anyOf(ARCHIVED))),
+  )
 
 const isFiltered = ({ from, to, groupId }: ReportFilter): boolean => !!(from || to || groupId)
 
@@ -43,7 +65,7 @@ function assignedWithin({ agency }: AgencyContext, filter: ReportFilter) {
   )
     ? db
         .selectFrom("assignments as s")
-        .select(["programId", "status", "dueDate", sql<string>`1`.as("n")])
+        .select(["programId", "status", "dueDate", "leftOut", sql<string>`1`.as("n")])
         .where(varies(within))
     : TOTALS.assignments
   return db.selectFrom(rows.as("s"))
@@ -52,10 +74,11 @@ function assignedWithin({ agency }: AgencyContext, filter: ReportFilter) {
 const countOf = (where: Condition): RawBuilder<number> => sumOf(sql`n`, where)
 
 const COUNTS = {
-  assigned: sumOf(),
+  assigned: countOf(COUNTED),
   notStarted: countOf(hasStatus("assigned")),
   inProgress: countOf(hasStatus("in_progress")),
   completed: countOf(hasStatus("completed")),
+  leftOut: countOf(eb.ref("s.leftOut")),
 }
 const PERCENT = sql<number>`100 * ${COUNTS.completed} / greatest(${COUNTS.assigned}, 1)`
 
@@ -83,7 +106,7 @@ export function figuresOfEach(
 
 /** A table of one row, with the figures of each type of program, from one pass over the records. */
 export function figuresByType(ctx: AgencyContext, filter: ReportFilter) {
-  const keys = ["programId", "status", "dueDate"] as const
+  const keys = ["programId", "status", "dueDate", "leftOut"] as const
   const counted = assignedWithin(ctx, filter)
     .select([...keys, sumOf().as("n")])
     .groupBy(keys)

@@ -16,14 +16,14 @@ import { allOf, COUNT, db, expressionsOn, selectPage, sumOf, TOTALS } from "#dat
 import type { AgencyContext } from "#platform"
 import { requireIds, requireRow } from "#records"
 import { assignmentsWhere, countUnfinished } from "./assignments"
-import { figuresOfEach, selectFigures } from "./figures"
+import { COUNTED, figuresOfEach, selectFigures } from "./figures"
 
 const eb = expressionsOn<{ p: "programs"; s: "assignments" }>()
 
 const PROGRAMS = db
   .selectFrom("programs as p")
   .select(["id", "agencyId", "type", "title", "status", "sequential", "assignOnApproval"])
-  .select(["groupIds", "dueInDays", "moduleCount", "updatedAt", "version"])
+  .select(["groupIds", "dueInDays", "repeatMonths", "moduleCount", "updatedAt", "version"])
 
 const WAS_PUBLISHED = allOf(eb("p.publishedAt", "is not", null)).as("wasPublished")
 
@@ -95,7 +95,7 @@ export async function readProgress(
 ): Promise<ProgramProgress> {
   const where = await assignmentsWhere(ctx, { programId: id, groupId })
   const done: AliasedExpression<{ id: string }, "done"> = groupId
-    ? MODULES_DONE.where(where).as("done")
+    ? MODULES_DONE.where(where).where(COUNTED).as("done")
     : db.selectFrom(TOTALS.modules.as("s")).select(["id", "n"]).where(where).as("done")
   const { modules, ...program } = await readProgram(ctx, id)
   const counts = await ctx.rows(
@@ -107,7 +107,7 @@ export async function readProgress(
   const completed = new Map(counts.map(({ id, count }) => [id, count]))
   const stuck =
     modules.some(({ quiz }) => quiz?.maxAttempts) &&
-    (await assignmentsWhere(ctx, { programId: id, groupId, outOfAttempts: true }))
+    (await assignmentsWhere(ctx, { programId: id, groupId, outOfAttempts: true, leftOut: false }))
   return {
     program,
     figures,
