@@ -1,4 +1,4 @@
-import { SignedFile, UploadedFile, UploadOptions } from "../schemas/files"
+import { DraftPictures, SignedFile, UploadedFile, UploadOptions } from "../schemas/files"
 import * as s from "../schemas/toolkit"
 import { agency, creation, deletion, manager, paged } from "./endpoint"
 
@@ -10,7 +10,13 @@ export const files = {
     status: 201,
   }),
   get: agency("GET /files/:key", "A signed URL for a file", { answer: SignedFile }),
-  remove: manager("DELETE /files/:key", "Delete a file, unless it is an agent's document"),
+  keepPictures: manager("PUT /files/keep", "Keep the pictures of a program that is not saved yet", {
+    body: DraftPictures,
+  }),
+  remove: manager(
+    "DELETE /files/:key",
+    "Delete a file, unless it is an agent's document or in a lesson",
+  ),
 }
 
 export const folders = {

@@ -1,10 +1,12 @@
 import * as z from "zod"
 
-import { Count, Id, Timestamp } from "./common"
+import { Count, Id, IdList, Timestamp } from "./common"
 
 const Purpose = z.enum(["document", "toolkit", "picture"])
 
 export const UploadOptions = z.object({ purpose: Purpose.optional() })
+
+export const DraftPictures = z.object({ fileKeys: IdList })
 
 const FileFacts = z.object({ name: z.string(), mimeType: z.string(), sizeBytes: Count })
 
@@ -17,5 +19,6 @@ export const SignedFile = FileFacts.extend({
   expiresAt: Timestamp,
   width: Count.optional().describe("In pixels, for a lesson's picture."),
   height: Count.optional(),
+  lightUrl: z.url().optional().describe("The same picture in few bytes, to show in the lesson."),
 })
 export type SignedFile = z.infer<typeof SignedFile>

@@ -1,18 +1,11 @@
-import {
-  MB,
-  type Answers,
-  type Lesson,
-  type OwnAssignment,
-  type ToolkitItem,
-} from "@field-agency/core"
+import type { Answers, Lesson, OwnAssignment } from "@field-agency/core"
 
 import type { Words } from "#words"
 import { readAssignment } from "../areas/programs/queries/assignments"
-import { readItem } from "../areas/toolkit/queries"
 import { html, type Content, type Html } from "../platform/http/html"
 import { actionOf, agentPage } from "./layout"
-import { renderMarkdown } from "./markdown"
-import { announcement, bar, icon, mainLink, state } from "./parts"
+import { lessonContent } from "./lesson-content"
+import { announcement, bar, mainLink, state } from "./parts"
 import { lessonPath, programPath } from "./programs"
 import type { PageContext } from "./reader"
 
@@ -54,15 +47,6 @@ export async function failedAttempt(
     ),
     message: ctx.words.lesson.notPassed(right, total, last.score, quiz.passMark),
   }
-}
-
-function attachment(words: Words, href: string, { title, kind, sizeBytes }: ToolkitItem): Html {
-  const size = sizeBytes ? ` · ${Math.max(sizeBytes / MB, 0.1).toFixed(1)} MB` : ""
-  return html`<a class="card" href="${href}" target="_blank" rel="noreferrer">
-    ${icon("file")}
-    <div>${title}<small>${words.lesson.attachment[kind]}${size}</small></div>
-    ${icon("onward")}</a
-  >`
 }
 
 function quizFields(
@@ -108,7 +92,7 @@ export async function lessonPage(
 ): Promise<Html> {
   const { words } = ctx
   const { id, modules, completedModuleIds } = assignment
-  const { title, body, quiz, toolkitItemId } = lesson
+  const { title, quiz } = lesson
   const path = lessonPath(id, lesson.id)
   const number = modules.indexOf(lesson) + 1
   const done = completedModuleIds.includes(lesson.id)
@@ -118,7 +102,6 @@ export async function lessonPage(
   const onward = following
     ? mainLink(lessonPath(id, following.id), words.lesson.next)
     : mainLink(programPath(id), words.lesson.backToProgram)
-  const item = toolkitItemId && (await readItem(ctx, toolkitItemId))
   return agentPage(ctx, {
     title,
     place: { back: programPath(id), heading: assignment.programTitle },
@@ -130,8 +113,7 @@ export async function lessonPage(
         <h1 dir="auto">${title}</h1>
         ${done && state("done", words.lesson.done)}
       </div>
-      <article class="stack" dir="auto">${renderMarkdown(words, body)}</article>
-      ${item && attachment(words, `${path}/attachment`, item)}
+      ${await lessonContent(ctx, path, lesson)}
       ${
         !done &&
         html`<form id="take" method="post" action="${actionOf(ctx, path)}">

@@ -1,11 +1,18 @@
-import { isSafeLink, markdownFault } from "@field-agency/core"
-import MarkdownIt from "markdown-it"
+import { markdownFault, pictureKeyOf, type PhotoSize } from "@field-agency/core"
+import { createMarkdownParser } from "@field-agency/core/markdown"
 
 import type { Words } from "#words"
 import { html, Html } from "../platform/http/html"
 
-const markdown = new MarkdownIt({ html: false, breaks: true, linkify: false })
-markdown.validateLink = isSafeLink
+/** A stored picture: what the page loads, and what a tap opens. */
+export interface ShownPicture extends PhotoSize {
+  src: string
+  href: string
+}
+
+type Surroundings = { words: Words; pictures?: Map<string, ShownPicture> }
+
+const markdown = createMarkdownParser()
 
 markdown.core.ruler.push("fit the page", ({ tokens }) => {
   for (const token of tokens) {
@@ -14,6 +21,8 @@ markdown.core.ruler.push("fit the page", ({ tokens }) => {
     // The page's policy allows no style attribute.
     const alignment = token.attrGet("style")
     if (alignment) token.attrs = [["align", String(alignment).replace("text-align:", "")]]
+    // A wide table scrolls, which a keyboard can do only to what it can reach.
+    if (token.type === "table_open") token.attrSet("tabindex", "0")
 
     let inLink = false
     for (const child of token.children ?? []) {
@@ -26,15 +35,30 @@ markdown.core.ruler.push("fit the page", ({ tokens }) => {
   }
 })
 
-// Fetching an image would tell its host who is reading, and spend the agent's data unasked.
+// Its size keeps its place on the page while it waits to be scrolled to.
+const image = ({ src, width, height }: ShownPicture, alt: string): Html =>
+  html`<img loading="lazy" src="${src}" width="${width}" height="${height}" alt="${alt}" />`
+
 markdown.renderer.rules.image = (tokens, at, _, env) => {
-  const { words } = env as { words: Words }
-  const image = tokens[at]!
-  const label = words.lesson.image(image.content)
-  const link = html`<a href="${image.attrGet("src")}" target="_blank" rel="noreferrer">${label}</a>`
-  return (image.meta?.inLink ? html`${label}` : link).markup
+  const { words, pictures } = env as Surroundings
+  const token = tokens[at]!
+  const address = String(token.attrGet("src"))
+  const key = pictureKeyOf(address)
+  const picture = key ? pictures?.get(key) : undefined
+  // Fetching another site's image would tell it who is reading, and spend the agent's data unasked.
+  const label = words.lesson.image(token.content)
+  const shown = picture ? image(picture, token.content || label) : html`${label}`
+  const href = key ? picture?.href : address
+  if (!href || token.meta?.inLink) return shown.markup
+  return html`<a href="${href}" target="_blank" rel="noreferrer">${shown}</a>`.markup
 }
 
 /** A stored text that is past the limits shows as it was typed, which is whole and quick. */
-export const renderMarkdown = (words: Words, body: string): Html =>
-  markdownFault(body) ? html`<pre>${body}</pre>` : new Html(markdown.render(body, { words }))
+export const renderMarkdown = (
+  words: Words,
+  body: string,
+  pictures?: Surroundings["pictures"],
+): Html =>
+  markdownFault(body)
+    ? html`<pre>${body}</pre>`
+    : new Html(markdown.render(body, { words, pictures }))

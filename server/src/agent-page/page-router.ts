@@ -8,8 +8,8 @@ import { readerOf, strangerOf, type PageContext, type Reader } from "./reader"
 import { Refusal, translateProblem } from "./refusals"
 import { findSignedInAgent } from "./session"
 
-/** A page to show, or the address to go to next. */
-export type PageResult = Html | string
+/** A page to show, or the address to go to next. Null if the handler has sent a file instead. */
+export type PageResult = Html | string | null
 
 export interface PageRequest extends Reader {
   /** The agent who is signed in, if anyone is. */
@@ -68,6 +68,7 @@ export class PageRouter {
         const reader = visitor ? readerOf(request, visitor) : strangerOf(request)
         readers.set(request, reader)
         const outcome = await handler({ ...reader, visitor, request, reply, query, form })
+        if (outcome === null) return reply
         return typeof outcome === "string" ? reply.redirect(outcome, 303) : sendPage(reply, outcome)
       },
     })

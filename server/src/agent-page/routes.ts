@@ -5,6 +5,7 @@ import type { FastifyReply, FastifyRequest } from "fastify"
 import type { Router } from "#platform"
 import { prepareErrorReply, toProblem } from "../platform/http/errors"
 import { serveDocuments } from "./document-routes"
+import { serveFiles } from "./file-routes"
 import { serveLanguageSwitch } from "./language-routes"
 import { HOME, messagePage, POLICY } from "./layout"
 import { PageRouter, readerSoFar, sendPage } from "./page-router"
@@ -60,6 +61,7 @@ export async function serveAgentPage({ app, services }: Router): Promise<void> {
     serveSignIn(pages)
     serveLanguageSwitch(pages)
     serveDocuments(pages)
+    serveFiles(pages)
     await servePrograms(pages)
     pages.forAnyone("GET", `${HOME}/*`, async () => {
       throw new Problem("not_found")

@@ -67,7 +67,7 @@ const IN_FIELD = [
   [/targetId$/, "target"],
   [/(folderId|parentId)$/, "folder"],
   [/toolkitItemIds?(\.0)?$/, "item"],
-  [/(fileKey|evidenceKey|moreFileKeys\.0)$/, "file"],
+  [/(fileKey|evidenceKey|[fF]ileKeys\.0)$/, "file"],
   [/shares\.0\.id$/, "share"],
   // The parts of a program or a batch have ids that mean something only inside it.
   [/(modules|lines)\.0\.(.*\.)?id$|answers\.|moduleIds\.0$/i, "module"],

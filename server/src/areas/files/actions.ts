@@ -12,5 +12,7 @@ export async function deleteFile(ctx: RequestContext, key: string): Promise<void
       "in_use",
       "This file is an agent's document or evidence, and goes only with its record.",
     )
+  if (!file.discardAt && file.purpose === "picture")
+    throw new Problem("in_use", "This picture is in a lesson, and goes when no lesson shows it.")
   await discardFiles(ctx, expressionsOn<{ files: "files" }>()("id", "=", key))
 }

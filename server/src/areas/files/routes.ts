@@ -1,13 +1,15 @@
 import { api, FILE_TYPES, fileKindOf, LIMITS, Problem } from "@field-agency/core"
 
 import type { Router } from "#platform"
+import { refuseForeign } from "#records"
 import { selectFile } from "../../shared/files/attachments"
 import { previewOf } from "../../shared/files/photos"
+import { keepPictures } from "../../shared/files/picture-uses"
 import { filePart, receiveFile } from "../../shared/files/receive"
 import { sendFile } from "../../shared/files/send"
 import { UrlSigner } from "../../shared/files/signing"
 import { deleteFile } from "./actions"
-import { findVisibleFile } from "./queries"
+import { findLightCopy, findVisibleFile } from "./queries"
 
 /** The signature is the whole permission, so any origin may read: the phone's PDF viewer has none. */
 const OPEN_TO_ANY_ORIGIN = {
@@ -36,14 +38,19 @@ export async function serveFiles(router: Router): Promise<void> {
   })
 
   router.serve(api.files.get, async (ctx, { params: { key }, request }) => {
-    const { name, mimeType, sizeBytes, purpose } = await findVisibleFile(ctx, key)
-    return {
-      name,
-      mimeType,
-      sizeBytes,
-      purpose,
-      ...signer.sign(services.originFor(request), ctx.agency.id, key, ctx.now),
-    }
+    const file = await findVisibleFile(ctx, key)
+    const { name, mimeType, sizeBytes, purpose, width, height } = file
+    const sign = (one: string) =>
+      signer.sign(services.originFor(request), ctx.agency.id, one, ctx.now)
+    const signed = { name, mimeType, sizeBytes, purpose, ...sign(key) }
+    if (!width || !height) return signed
+    const light = await findLightCopy(ctx, key, file)
+    return { ...signed, width, height, lightUrl: sign(light?.key ?? key).url }
+  })
+
+  router.serve(api.files.keepPictures, async (ctx, { body: { fileKeys } }) => {
+    await refuseForeign(ctx, "files", fileKeys)
+    await keepPictures(ctx, fileKeys)
   })
 
   router.serve(api.files.remove, (ctx, { params }) => deleteFile(ctx, params.key))

@@ -15,7 +15,7 @@ export const availableFiles = (now: Date) =>
 export const selectFile = (key: string, now: Date) =>
   availableFiles(now)
     .select(["name", "mimeType", "sizeBytes", "purpose", "uploadedBy", "discardAt"])
-    .select(["width", "height"])
+    .select(["width", "height", "sourceKey"])
     .where("id", "=", key)
 
 /** `discardAt` is null once the file is attached to a record. */

@@ -58,7 +58,8 @@ async function render(bytes: Uint8Array, header: Metadata): Promise<SizedPicture
   const full =
     plainWebp && width === size.width ? { bytes, ...size } : await encode(pixels(), FULL.quality)
 
-  const budget = (LIGHT_SQUARE_BYTES * size.height) / size.width
+  // A strip, such as a banner, gets as much as a low slide: any less would blur its words.
+  const budget = LIGHT_SQUARE_BYTES * Math.max(size.height / size.width, 0.5)
   let lightest = full
   for (const step of LIGHT_STEPS) {
     if (lightest.bytes.length <= budget) break

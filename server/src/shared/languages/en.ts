@@ -316,6 +316,7 @@ export const en = {
     position: (number: number, total: number) => `Module ${number} of ${total}`,
     done: "Done",
     image: (caption: string) => (caption ? `Image: ${caption}` : "Image"),
+    enlarge: "Tap a picture to enlarge it.",
     attachment: { pdf: "PDF", video: "Video", document: "Document", link: "Link" },
     quiz: "Quiz",
     passMark: (percent: number) => `Pass mark ${percent}%. You can try more than once.`,

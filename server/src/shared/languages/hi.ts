@@ -302,6 +302,7 @@ export const hi: Words = {
     position: (number, total) => `${total} में से पाठ ${number}`,
     done: "पूरा हुआ",
     image: (caption) => (caption ? `तस्वीर: ${caption}` : "तस्वीर"),
+    enlarge: "तस्वीर बड़ी करने के लिए उस पर टैप करें।",
     attachment: { pdf: "PDF", video: "वीडियो", document: "दस्तावेज़", link: "लिंक" },
     quiz: "क्विज़",
     passMark: (percent) => `पास होने के लिए ${percent}% चाहिए। आप दोबारा भी कोशिश कर सकते हैं।`,

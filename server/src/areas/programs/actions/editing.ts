@@ -12,14 +12,15 @@ import {
 } from "@field-agency/core"
 import { sql } from "kysely"
 
-import { anyId, db, expressionsOn, jsonb } from "#database"
+import { db, expressionsOn, jsonb } from "#database"
 import type { RequestContext } from "#platform"
-import { deleteRecord, requireIds, touch, updateRecord } from "#records"
+import { deleteRecord, updateRecord } from "#records"
 import { requireGroups } from "../../../shared/group-references"
 import type { LockedProgram } from "../queries/programs"
 import { repeatEvery } from "../queries/repeats"
 import { confirmEffect, isRequired, previewEffect } from "./effect"
 import { restartInductionWaits } from "./induction-waits"
+import { pictureKeysOf, recordModuleFiles, requireModuleFiles } from "./module-files"
 import type { Recount } from "./recount"
 import { giveNewWork, requireRetakable } from "./retakes"
 
@@ -30,11 +31,8 @@ const withId = <Part extends { id?: string }>(part: Part): Part & { id: string }
   id: part.id ?? randomUUID(),
 })
 
-const attachedIds = (modules: Module[]): string[] =>
-  modules.flatMap((one) => one.toolkitItemId ?? [])
-
 /** Modules as they are stored: every part has an id, and nothing optional is left out. */
-async function normaliseModules(ctx: RequestContext, given: ModuleInput[]): Promise<Module[]> {
+function normaliseModules(given: ModuleInput[]): Module[] {
   const modules = given.map(({ toolkitItemId = null, quiz, ...module }) => ({
     ...withId(module),
     toolkitItemId,
@@ -55,19 +53,7 @@ async function normaliseModules(ctx: RequestContext, given: ModuleInput[]): Prom
       `A program holds at most ${LIMITS.programBytes / 1024} KB, and this one has ${Math.ceil(bytes / 1024)} KB. Split it in two.`,
     )
   }
-  const itemIds = attachedIds(modules)
-  // Modules are JSON and have no foreign key, so this lock keeps the items from being deleted.
-  const items = db.selectFrom("toolkit_items").select("id").where("id", "=", anyId(itemIds))
-  await ctx.run(items.forKeyShare())
-  await requireIds(ctx, "toolkit_items", itemIds, "modules")
   return modules
-}
-
-/** Deleting a toolkit item takes it off its modules, so a new attachment raises its version. */
-function touchAttached(ctx: RequestContext, modules: Module[], before: Module[]): Promise<void> {
-  const attached = new Set(attachedIds(before))
-  const added = attachedIds(modules).filter((id) => !attached.has(id))
-  return touch(ctx, "toolkit_items", added)
 }
 
 function refuseUnfinished(modules: Module[]): void {
@@ -82,6 +68,7 @@ const toColumns = (ctx: RequestContext, fields: NewProgram, modules: Module[]) =
   type: fields.type,
   title: fields.title,
   modules: jsonb(modules),
+  pictureKeys: pictureKeysOf(modules),
   sequential: fields.sequential ?? false,
   assignOnApproval: fields.type === "induction" && !!fields.assignOnApproval,
   groupIds: fields.type === "induction" ? [...new Set(fields.groupIds)] : [],
@@ -92,10 +79,11 @@ const toColumns = (ctx: RequestContext, fields: NewProgram, modules: Module[]) =
 
 export async function createProgram(ctx: RequestContext, fields: NewProgram): Promise<string> {
   const { id = randomUUID() } = fields
-  const modules = await normaliseModules(ctx, fields.modules ?? [])
+  const modules = normaliseModules(fields.modules ?? [])
+  await requireModuleFiles(ctx, modules, [])
   await requireGroups(ctx, fields.groupIds)
-  await touchAttached(ctx, modules, [])
   await ctx.run(db.insertInto("programs").values({ id, ...toColumns(ctx, fields, modules) }))
+  await recordModuleFiles(ctx, modules, [])
   ctx.publish({ type: "program.changed", programId: id })
   return id
 }
@@ -113,7 +101,8 @@ async function planEdit(
     ...fields
   }: ProgramChange,
 ): Promise<[LockedProgram, Recount]> {
-  const modules = given ? await normaliseModules(ctx, given) : before.modules
+  const modules = given ? normaliseModules(given) : before.modules
+  if (given) await requireModuleFiles(ctx, modules, before.modules)
   if (before.wasPublished) refuseUnfinished(modules)
   await requireGroups(ctx, fields.groupIds)
   const kept = new Set(modules.map(({ id }) => id))
@@ -150,8 +139,8 @@ export async function editProgram(
   const [program, progress] = await planEdit(ctx, before, change)
   await confirmEffect(ctx, program, progress, change.effect)
   const { id, modules } = program
-  await touchAttached(ctx, modules, before.modules)
   await updateRecord(ctx, "programs", id, toColumns(ctx, program, modules))
+  await recordModuleFiles(ctx, modules, before.modules)
   await giveNewWork(ctx, program, progress)
   if (isRequired(program) && !isRequired(before)) await restartInductionWaits(ctx, program)
   ctx.publish({ type: "program.changed", programId: id })
@@ -179,7 +168,10 @@ export async function changeProgramStatus(
   ctx.publish({ type: "program.changed", programId: program.id })
 }
 
-export async function deleteProgram(ctx: RequestContext, { id }: LockedProgram): Promise<void> {
+export async function deleteProgram(
+  ctx: RequestContext,
+  { id, modules }: LockedProgram,
+): Promise<void> {
   const assignments = db.selectFrom("assignments").select("id").where("programId", "=", id)
   if (await ctx.find(assignments.limit(sql.lit(1)))) {
     throw new Problem(
@@ -187,6 +179,8 @@ export async function deleteProgram(ctx: RequestContext, { id }: LockedProgram):
       "Agents hold this program. Archive it instead, which keeps their progress.",
     )
   }
+  await requireModuleFiles(ctx, [], modules)
   await deleteRecord(ctx, "programs", id)
+  await recordModuleFiles(ctx, [], modules)
   ctx.publish({ type: "program.changed", programId: id })
 }

@@ -1,0 +1,62 @@
+// What an agent reads and watches in a module: its text, its pictures and its attachment.
+import { MB, pictureKeysIn, type Lesson, type ToolkitItem } from "@field-agency/core"
+
+import { findPdfPages, readPictureSizes } from "../areas/files/queries"
+import { readItem } from "../areas/toolkit/queries"
+import { html, type Content, type Html } from "../platform/http/html"
+import { filePath } from "./file-routes"
+import { renderMarkdown, type ShownPicture } from "./markdown"
+import { icon } from "./parts"
+import type { PageContext } from "./reader"
+
+/** `itemId` is the toolkit item whose pages these are. Scrolling to the first counts as a view. */
+async function article(ctx: PageContext, text: string, itemId?: string): Promise<Html> {
+  const keys = pictureKeysIn(text)
+  const pictures = new Map<string, ShownPicture>()
+  for (const [key, size] of await readPictureSizes(ctx, keys)) {
+    const view = itemId && key === keys[0] ? `&item=${itemId}` : ""
+    pictures.set(key, { ...size, src: `${filePath(key)}?light=1${view}`, href: filePath(key) })
+  }
+  return html`${pictures.size > 0 && html`<small>${ctx.words.lesson.enlarge}</small>`}
+    <article class="stack" dir="auto">${renderMarkdown(ctx.words, text, pictures)}</article>`
+}
+
+function card({ words }: PageContext, href: string, { title, kind, sizeBytes }: ToolkitItem): Html {
+  const size = sizeBytes ? ` · ${Math.max(sizeBytes / MB, 0.1).toFixed(1)} MB` : ""
+  return html`<a class="card" href="${href}" target="_blank" rel="noreferrer">
+    ${icon("file")}
+    <div>${title}<small>${words.lesson.attachment[kind]}${size}</small></div>
+    ${icon("onward")}</a
+  >`
+}
+
+async function shownInPlace(
+  ctx: PageContext,
+  { id, title, kind, fileKey }: ToolkitItem,
+): Promise<Content> {
+  if (!fileKey) return undefined
+  if (kind === "video") {
+    const src = `${filePath(fileKey)}?item=${id}`
+    // It spends no data until Play is tapped.
+    return html`<video
+      controls
+      playsinline
+      preload="none"
+      src="${src}"
+      aria-label="${title}"
+    ></video>`
+  }
+  const pages = kind === "pdf" && (await findPdfPages(ctx, fileKey))
+  return pages && article(ctx, pages, id)
+}
+
+/** `path` is the lesson's. The card opens the attachment itself, for what cannot be shown here. */
+export async function lessonContent(
+  ctx: PageContext,
+  path: string,
+  { body, toolkitItemId }: Lesson,
+): Promise<Html> {
+  const item = toolkitItemId && (await readItem(ctx, toolkitItemId))
+  return html`${body && (await article(ctx, body))}
+  ${item && [card(ctx, `${path}/attachment`, item), await shownInPlace(ctx, item)]}`
+}

@@ -1,0 +1,46 @@
+// A picture stays while a saved program shows it, or an unsaved draft has asked for it.
+import { PERIODS } from "@field-agency/core"
+import { sql } from "kysely"
+
+import { anyId, db } from "#database"
+import { afterDays, type AgencyContext } from "#platform"
+import { availableFiles } from "./attachments"
+
+/** Updates these pictures and their light copies. */
+const updatePictures = (keys: string[]) =>
+  db
+    .updateTable("files")
+    .where("purpose", "=", "picture")
+    .where((eb) => eb("id", "=", anyId(keys)).or("sourceKey", "=", anyId(keys)))
+
+/** Gives those of `keys` that a lesson can show, which nobody else can now remove. */
+export async function lockPictures(ctx: AgencyContext, keys: string[]): Promise<string[]> {
+  if (keys.length === 0) return []
+  const pictures = availableFiles(ctx.now)
+    .select("id")
+    .where("id", "=", anyId(keys))
+    .where("purpose", "=", "picture")
+    .where("sourceKey", "is", null)
+  return (await ctx.rows(pictures.orderBy("id").forUpdate())).map(({ id }) => id)
+}
+
+/** The draft that had these locked pictures is saved. */
+export async function claimPictures(ctx: AgencyContext, keys: string[]): Promise<void> {
+  if (keys.length > 0) await ctx.run(updatePictures(keys).set({ discardAt: null, keptUntil: null }))
+}
+
+/** No program shows these locked pictures any more. */
+export async function releasePictures(ctx: AgencyContext, keys: string[]): Promise<void> {
+  if (keys.length === 0) return
+  await ctx.run(updatePictures(keys).set({ discardAt: sql`coalesce(kept_until, '-infinity')` }))
+  ctx.afterCommit(({ wake }) => wake("sweep"))
+}
+
+/** For a draft, such as a copy, that is on a device and nowhere else. */
+export async function keepPictures(ctx: AgencyContext, keys: string[]): Promise<void> {
+  const keptUntil = afterDays(ctx.now, PERIODS.draftPictureDays)
+  const discardAt = sql<
+    string | null
+  >`case when discard_at is not null then ${keptUntil}::timestamptz end`
+  await ctx.run(updatePictures(await lockPictures(ctx, keys)).set({ keptUntil, discardAt }))
+}
