@@ -1,18 +1,20 @@
-import { api, type Assignment, type Learners, type ProgressFigures } from "@field-agency/core"
+import { api, type Assignment, type Learners } from "@field-agency/core"
 import { type ReactElement, useState } from "react"
 
 import {
   Banner,
-  Chips,
   Column,
   editAction,
   Figure,
+  ListControls,
   ListScreen,
   LoadingScreen,
   moreAction,
   RecordTitle,
+  SearchField,
 } from "@/components"
 import {
+  type Pages,
   useAllGroups,
   useDialogs,
   useDownload,
@@ -28,22 +30,17 @@ import { useProgramActions } from "@/screens/ProgramsScreen/useProgramActions"
 import { formatPercent } from "@/utils/format"
 
 import { UnsentRows } from "../OutboxScreen/EditRow"
-import { AssignmentRow, type DisplayStatus } from "./AssignmentRow"
+import { AssignmentRow } from "./AssignmentRow"
 import { GroupChips } from "./GroupChips"
+import { MissedQuestions } from "./MissedQuestions"
 import { ModuleBars } from "./ModuleBars"
 import { ProgressFooter } from "./ProgressFooter"
+import { countBehind, learnersAt, type Standing, StandingChips } from "./StandingChips"
+import { useNewDueDates } from "./useNewDueDates"
 
-const FIGURE_OF = {
-  overdue: "overdue",
-  assigned: "notStarted",
-  in_progress: "inProgress",
-  completed: "completed",
-} satisfies Record<DisplayStatus, keyof ProgressFigures>
-
-function countBehind(figures: ProgressFigures, displayStatus: DisplayStatus | undefined): number {
-  if (!displayStatus) return figures.assigned - figures.completed
-  return displayStatus === "completed" ? 0 : figures[FIGURE_OF[displayStatus]]
-}
+/** The figures know nothing of a search, so its matches are counted once all are loaded. */
+const countUnfinished = ({ data = [], hasMore }: Pages<Assignment>): number =>
+  hasMore ? 0 : data.filter(({ status, leftOut }) => status !== "completed" && !leftOut).length
 
 const renderLearner = (one: Assignment): ReactElement => (
   <AssignmentRow assignment={one} title={one.agentName} subtitle={one.agentCodeOrPhone} />
@@ -59,20 +56,19 @@ function Progress({ programId }: { programId: string }): ReactElement {
   const { today } = useMe()
   const dialogs = useDialogs()
   const [groupId, setGroupId] = useState<string>()
-  const [displayStatus, setDisplayStatus] = useState<DisplayStatus>()
-  const learners: Learners =
-    displayStatus === "overdue" ? { groupId, overdue: true } : { groupId, status: displayStatus }
+  const [standing, setStanding] = useState<Standing>()
+  const [q, setQ] = useState("")
+  const learners: Learners = { ...learnersAt(standing), groupId, q: q || undefined }
   const query = { ...learners, programId }
-  const read = useRead(
-    api.programs.progress,
-    { params: { id: programId }, query: { groupId } },
-    { keepPrevious: true },
-  )
+  const scope = { params: { id: programId }, query: { groupId } }
+  const read = useRead(api.programs.progress, scope, { keepPrevious: true })
+  const missed = useRead(api.programs.missedQuestions, scope, { keepPrevious: true }).data
   const assignments = usePages(api.assignments.list, { query }, { keepPrevious: true })
   // Prefetches for the chips and the footer, which render only after the figures have loaded.
   useAllGroups()
   useMailStatus()
   const csv = useDownload(api.assignments.export)
+  const newDueDates = useNewDueDates(programId, learners)
   const programActions = useProgramActions(read.data?.program)
 
   if (!read.data) {
@@ -80,7 +76,8 @@ function Progress({ programId }: { programId: string }): ReactElement {
     return <LoadingScreen title={t("progress.title")} onBack={onBack} read={read} />
   }
   const { program, figures } = read.data
-  const isAssigned = program.figures.assigned > 0
+  const isAssigned = program.figures.assigned > 0 || program.figures.leftOut > 0
+  const behind = q ? countUnfinished(assignments) : countBehind(read.data, standing)
   const exportCsv = isAssigned && {
     icon: "download-outline" as const,
     label: t("progress.export"),
@@ -99,29 +96,29 @@ function Progress({ programId }: { programId: string }): ReactElement {
       )}
       {isAssigned && (
         <>
-          <Figure
-            value={formatPercent(figures.percent)}
-            label={t("progress.completedOf", figures)}
-          />
+          {!q && (
+            <Figure
+              value={formatPercent(figures.percent)}
+              label={t("progress.completedOf", figures)}
+            />
+          )}
           <GroupChips value={groupId} onChange={setGroupId} />
-          <ModuleBars
+          {!q && (
+            <ModuleBars
+              progress={read.data}
+              onOpen={(moduleId) =>
+                navigation.navigate("MarkModule", { programId, moduleId, groupId })
+              }
+            />
+          )}
+          {!q && !!missed?.questions.length && (
+            <MissedQuestions programId={programId} questions={missed.questions} />
+          )}
+          <StandingChips
             progress={read.data}
-            onOpen={(moduleId) =>
-              navigation.navigate("MarkModule", { programId, moduleId, groupId })
-            }
-          />
-          <Chips<DisplayStatus | undefined>
-            label={t("progress.statusFilter")}
-            options={[
-              { value: undefined, label: t("common.all"), count: figures.assigned },
-              ...(Object.keys(FIGURE_OF) as DisplayStatus[]).map((value) => ({
-                value,
-                label: t(`progress.status.${value}`),
-                count: figures[FIGURE_OF[value]],
-              })),
-            ]}
-            value={displayStatus}
-            onChange={setDisplayStatus}
+            counted={!q}
+            value={standing}
+            onChange={setStanding}
           />
         </>
       )}
@@ -140,16 +137,19 @@ function Progress({ programId }: { programId: string }): ReactElement {
       actions={[
         editAction(t("programs.edit"), () => navigation.navigate("ProgramEditor", { programId })),
         moreAction(t("common.moreActions"), () =>
-          dialogs.menu({ title: program.title, actions: [exportCsv, ...programActions.menu] }),
+          dialogs.menu({
+            title: program.title,
+            actions: [
+              program.status === "published" && behind > 0 && newDueDates(behind),
+              exportCsv,
+              ...programActions.menu,
+            ],
+          }),
         ),
       ]}
       footer={
         program.status === "published" && (
-          <ProgressFooter
-            program={program}
-            learners={learners}
-            behind={countBehind(figures, displayStatus)}
-          />
+          <ProgressFooter program={program} learners={learners} behind={behind} />
         )
       }
       pages={{
@@ -164,6 +164,13 @@ function Progress({ programId }: { programId: string }): ReactElement {
       }
       empty={{ icon: "people-outline", ...t(isAssigned ? "progress.noMatch" : emptyReason) }}
       renderItem={renderLearner}
-    />
+      listKey={q && "search"}
+    >
+      {isAssigned && (
+        <ListControls>
+          <SearchField label={t("agents.search")} onSearch={setQ} />
+        </ListControls>
+      )}
+    </ListScreen>
   )
 }

@@ -163,7 +163,7 @@ export function servePrograms(router: Router): void {
   )
 
   router.serve(api.programs.missedQuestions, async (ctx, { params: { id }, query }) => {
-    const where = await assignmentsWhere(ctx, { ...query, programId: id })
+    const where = await assignmentsWhere(ctx, { ...query, programId: id, leftOut: false })
     return { questions: await readMissedQuestions(ctx, await readProgram(ctx, id), where) }
   })
 

@@ -13,6 +13,7 @@ export async function readMissedQuestions(
   { modules }: Pick<Program, "modules">,
   where: Condition,
 ): Promise<MissedQuestion[]> {
+  if (!modules.some(({ quiz }) => quiz)) return []
   type Tally = { moduleId: string; hash: string; answered: number; missed: number }
   // Most attempts ask the same questions, so equal lists are counted before they are unnested.
   const tallies = await ctx.rows(sql<Tally>`

@@ -107,7 +107,13 @@ export async function readProgress(
   const completed = new Map(counts.map(({ id, count }) => [id, count]))
   const stuck =
     modules.some(({ quiz }) => quiz?.maxAttempts) &&
-    (await assignmentsWhere(ctx, { programId: id, groupId, outOfAttempts: true, leftOut: false }))
+    (await assignmentsWhere(ctx, {
+      programId: id,
+      groupId,
+      leftOut: false,
+      outOfAttempts: true,
+      leftOut: false,
+    }))
   return {
     program,
     figures,
