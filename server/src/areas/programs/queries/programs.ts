@@ -112,7 +112,6 @@ export async function readProgress(
       groupId,
       leftOut: false,
       outOfAttempts: true,
-      leftOut: false,
     }))
   return {
     program,
