@@ -1,4 +1,4 @@
-import { api, type Audience, formatMoney, type Sent } from "@field-agency/core"
+import { api, type Audience, formatMoney, LANGUAGE_NAMES, type Sent } from "@field-agency/core"
 import { useQueryClient } from "@tanstack/react-query"
 
 import { t } from "@/i18n"
@@ -43,6 +43,7 @@ export function useChangeLabels(): ChangeLabels {
     ...t("tasks.status"),
     ...t("meetings.purposes"),
     ...t("checklist.types"),
+    ...LANGUAGE_NAMES,
   }
 
   function nameOf(
@@ -71,7 +72,9 @@ export function useChangeLabels(): ChangeLabels {
     if (field === "startAt") return formatMoment(text)
     if (field === "period") return formatMonth(text)
     if (["dueDate", "periodStart", "periodEnd"].includes(field)) return formatDay(text)
-    return ["status", "purpose", "type"].includes(field) ? (choices[text] ?? text) : text
+    return ["status", "purpose", "type", "language"].includes(field)
+      ? (choices[text] ?? text)
+      : text
   }
 
   return {

@@ -8,6 +8,7 @@ import { documentRow, needsAgent, newDocumentRow, type Slot } from "./document-r
 import { NEW_ROW, rowId, rowIdOf, type Unsaved } from "./entry-row"
 import { actionOf, agentPage, DOCUMENTS, PROGRAMS, SUBMIT } from "./layout"
 import { announcement, mainLink, note } from "./parts"
+import { profileIn } from "./profile-words"
 import type { PageContext } from "./reader"
 
 /** The checklist's files, then any document that is not on it. */
@@ -99,7 +100,7 @@ export async function documentsPage(
   refusal?: string,
 ): Promise<Html> {
   const { words } = ctx
-  const profile = await readOwnProfile(ctx)
+  const profile = profileIn(words, await readOwnProfile(ctx))
   const { status, rejectReason, requestNotes, checklist, details } = profile
   const { title, text } = statusMessage(words, profile)
   const slots = slotsOf(profile)

@@ -48,7 +48,7 @@ type Known = Pick<AgencyCaller, "actor" | "agency" | "language">
 export const strangerOf = (request: FastifyRequest, link?: Known): Reader => ({
   words: wordsIn(
     chosenLanguage(request),
-    link?.language,
+    link ? link.language : new URLSearchParams(request.url.split("?")[1]).get("language"),
     browserLanguage(request),
     link?.agency.language,
   ),

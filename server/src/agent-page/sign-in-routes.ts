@@ -120,6 +120,7 @@ export function serveSignIn(pages: PageRouter): void {
 
   pages.forAnyone("POST", `${HOME}/sign-out`, async (call) => {
     await signOut(call)
-    return HOME
+    // Not in the cookie, which would pass it on to the next person to sign in on this phone.
+    return `${HOME}?language=${call.words.language}`
   })
 }

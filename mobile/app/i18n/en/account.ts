@@ -107,5 +107,7 @@ export const account = {
     noCountry: "No country",
     timeZone: "Time zone",
     timeZoneHint: "Decides when a due date has passed.",
+    language: "Agents' language",
+    languageHint: "For their page and their messages. Each agent can choose another on their page.",
   },
 } as const

@@ -73,5 +73,6 @@ export const changes = {
     currency: "Currency",
     country: "Country",
     timeZone: "Time zone",
+    language: "Agents' language",
   },
 } as const

@@ -73,13 +73,6 @@ export const documents = {
   sendBack: "Send back",
   sendBackOne: "Send back {{label}}",
   sendBackHint: "{{name}} is told what to fix, and replaces only this.",
-  sendBackReasons: [
-    "Too blurry to read",
-    "Part is cut off",
-    "Wrong document",
-    "Name does not match",
-    "Out of date",
-  ],
 } as const
 
 export const answers = {
@@ -97,5 +90,4 @@ export const answers = {
   record: "They have agreed",
   recordAgain: "Record a new agreement",
   recordHint: "Record this only if {{name}} has agreed to it. It will say that you recorded it.",
-  sendBackReasons: ["Does not match the document", "Incomplete", "Belongs to someone else"],
 } as const

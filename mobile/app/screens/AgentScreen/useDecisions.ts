@@ -3,6 +3,7 @@ import {
   api,
   DocumentRequest,
   type Gap,
+  READY_REASONS,
   Rejection,
   type Submission,
 } from "@field-agency/core"
@@ -55,7 +56,7 @@ export function useDecisions(agent: AgentDetail): Decisions {
         guardKey: `${id} ${kind}`,
         title: t("documents.sendBackOne", { label }),
         message: mailWarning ?? t("documents.sendBackHint", { name }),
-        suggestions: t(type === "file" ? "documents.sendBackReasons" : "answers.sendBackReasons"),
+        suggestions: Object.values(READY_REASONS[type === "file" ? "file" : "answer"]),
         confirm: t("documents.sendBack"),
         save: (reason) =>
           sendBack.run({
@@ -96,7 +97,7 @@ export function useDecisions(agent: AgentDetail): Decisions {
         guardKey: id,
         title: t("agent.reject.title", { name }),
         message: mailWarning ?? t("agent.reject.message"),
-        suggestions: t("agent.reject.reasons"),
+        suggestions: Object.values(READY_REASONS.rejection),
         confirm: t("agent.reject.action"),
         destructive: true,
         save: (reason) => reject.run({ params: { id }, body: { reason, version } }),

@@ -1,7 +1,7 @@
-import { api } from "@field-agency/core"
+import { api, Language, LANGUAGE_NAMES } from "@field-agency/core"
 import type { ReactElement } from "react"
 
-import { Banner, FormScreen, Screen } from "@/components"
+import { Banner, fieldsOf, FormScreen, ListField, Screen } from "@/components"
 import { useMe, useSchemaForm, useWrite } from "@/hooks"
 import { t } from "@/i18n"
 import type { ScreenProps } from "@/navigators"
@@ -10,9 +10,10 @@ import { AgencyFields, AgencyForm } from "@/screens/AccountScreen/AgencyFields"
 export function AgencyScreen({ navigation }: ScreenProps<"Agency">): ReactElement {
   const { member, agency } = useMe()
   const { name, currency, country, timeZone } = agency
+  const language = Language.catch("en").parse(agency.language)
   const form = useSchemaForm(
     AgencyForm,
-    { name, currency, country: country ?? "", timeZone },
+    { name, currency, country: country ?? "", timeZone, language },
     { record: agency },
   )
   const update = useWrite(api.agency.update, {
@@ -20,12 +21,20 @@ export function AgencyScreen({ navigation }: ScreenProps<"Agency">): ReactElemen
     saved: t("common.saved"),
     onDone: navigation.goBack,
   })
+  const readOnly = member.role !== "owner"
+  const field = fieldsOf(form, t("account.agency"))
+  const fields = (
+    <>
+      <AgencyFields control={form.control} readOnly={readOnly} />
+      <ListField {...field("language")} names={LANGUAGE_NAMES} readOnly={readOnly} />
+    </>
+  )
 
-  if (member.role !== "owner") {
+  if (readOnly) {
     return (
       <Screen title={t("settings.agencyProfile")}>
         <Banner icon="lock-closed-outline" message={t("settings.ownerOnly")} />
-        <AgencyFields control={form.control} readOnly />
+        {fields}
       </Screen>
     )
   }
@@ -37,7 +46,7 @@ export function AgencyScreen({ navigation }: ScreenProps<"Agency">): ReactElemen
       needsConnection
       onSubmit={form.handleSubmit((body) => update.run({ body, seen: form.seen }))}
     >
-      <AgencyFields control={form.control} />
+      {fields}
     </FormScreen>
   )
 }

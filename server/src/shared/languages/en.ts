@@ -45,9 +45,82 @@ export const en = {
   gap: describeGap,
   script,
 
-  /** What the managers' app offers ready-made, word for word. */
+  /** The starter checklist and the ready-made reasons, which are stored in English. */
   stock: {
+    ...READY_REASONS.file,
+    ...READY_REASONS.answer,
+    ...READY_REASONS.rejection,
     document: "Document",
+    nationalId: "National ID",
+    nationalIdHint: "Any government ID with your photo. Send both sides.",
+    face: "Photo of your face",
+    faceHint: "Recent, in good light.",
+    accountProof: "Proof of payout account",
+    accountProofHint: "A statement or a screenshot that shows your name and the account's number.",
+    accountNumber: "Payout account number",
+    accountNumberHint: "Exactly as it is on your proof.",
+    addressProof: "Proof of address",
+    licence: "Licence or permit",
+  },
+
+  /** As the actions word them, by which each is recognised. A translation may leave a {blank} out. */
+  refusals: {
+    noAnswer: "Enter an answer.",
+    noName: "Say what kind of document this is.",
+    noDate: "Enter a date as YYYY-MM-DD.",
+    wrongYear: "Enter a year between 1900 and 2199.",
+    noExpiry: "Enter the date on which {label} expires.",
+    tooLong: "Use at most {most} characters.",
+    badCharacter: "Remove the unreadable character.",
+    newWording: "The wording of {label} has changed. Read it again.",
+    tooManyPages: "A document has at most {most} pages.",
+    tooManyDocuments:
+      "An agent has at most {most} documents and answers, earlier versions included.",
+    withdrawn: "{label} has been withdrawn.",
+    replaced: "{label} has been replaced. Look at the new one.",
+    onlyReplace: "{label} is {why}, so it can only be replaced.",
+    fileTooLarge: "That file is too large. The limit is {most} MB, or {video} MB for a video.",
+    fileType: "That type of file is not accepted. Use {types}.",
+    fileEmpty: "That file is empty. Download or save it again.",
+    pdfCutOff: "That PDF is cut off. Download or save it again.",
+    photoDamaged: "That photo is cut off or damaged. Take it again.",
+    photoTooLarge:
+      "That photo has {size} megapixels, and the limit for its format is {most}. Take it again at the camera's usual size.",
+    tiffPages: "That TIFF file has {pages} pages, and a photo has one. Send it as a PDF.",
+    uploadCutOff: "The upload was cut off or malformed. Try again.",
+    storageFull:
+      "This file does not fit in the agency's {most} MB of storage. A manager can delete files, or ask whoever runs the server for more.",
+    photosBusy: "The server is busy with other photos. Try again shortly.",
+    inOrder: 'These modules are taken in order. Finish "{title}" first.',
+    noQuizAnswers: "This module has a quiz. Answer its questions to complete it.",
+    notANumber: "Enter a number, such as 100.",
+    numberTooLarge: "That number is too large.",
+    negative: "The value cannot be negative.",
+    resultApproved: "This result is already approved.",
+    notWhole: "Enter a whole number from {least} to {most}.",
+    overShare: "Enter at most {most}, the whole share.",
+  },
+
+  /** For any other refusal, in a language other than English. */
+  refusalsByCode: {
+    invalid: PROBLEMS.invalid[1],
+    unreadable: PROBLEMS.unreadable[1],
+    unauthenticated: PROBLEMS.unauthenticated[1],
+    link_invalid: PROBLEMS.link_invalid[1],
+    forbidden: PROBLEMS.forbidden[1],
+    not_found: PROBLEMS.not_found[1],
+    file_unavailable: PROBLEMS.file_unavailable[1],
+    duplicate: PROBLEMS.duplicate[1],
+    stale: PROBLEMS.stale[1],
+    quiz_changed: PROBLEMS.quiz_changed[1],
+    no_attempts_left: PROBLEMS.no_attempts_left[1],
+    wrong_state: PROBLEMS.wrong_state[1],
+    too_large: PROBLEMS.too_large[1],
+    unsupported_type: PROBLEMS.unsupported_type[1],
+    over_limit: PROBLEMS.over_limit[1],
+    too_many_attempts: PROBLEMS.too_many_attempts[1],
+    internal: PROBLEMS.internal[1],
+    unavailable: PROBLEMS.unavailable[1],
   },
 
   mail: {

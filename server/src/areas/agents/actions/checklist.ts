@@ -13,6 +13,7 @@ import { sql } from "kysely"
 import { anyId, db } from "#database"
 import type { RequestContext } from "#platform"
 import { deleteRecord, lockRecord, takeAdvisoryLock, updateRecord } from "#records"
+import { CATALOGUE } from "#words"
 import { LISTED_LABEL } from "../../../shared/document-labels"
 import { requireGroups } from "../../../shared/group-references"
 import { readChecklist, readRequirement } from "../queries/documents"
@@ -21,29 +22,31 @@ import { HAS_RENEWAL } from "./status"
 
 type Entry = Omit<Requirement, "id" | "version">
 
+const { stock } = CATALOGUE.en
+
 /** It names no country's papers or ways of being paid. */
 const STARTER_SET = [
   {
     kind: "national_id",
-    label: "National ID",
-    hint: "Any government ID with your photo. Send both sides.",
+    label: stock.nationalId,
+    hint: stock.nationalIdHint,
   },
-  { kind: "photo", label: "Photo of your face", hint: "Recent, in good light." },
+  { kind: "photo", label: stock.face, hint: stock.faceHint },
   {
     kind: "bank_details",
-    label: "Proof of payout account",
-    hint: "A statement or a screenshot that shows your name and the account's number.",
+    label: stock.accountProof,
+    hint: stock.accountProofHint,
   },
   {
     kind: "account_number",
-    label: "Payout account number",
-    hint: "Exactly as it is on your proof.",
+    label: stock.accountNumber,
+    hint: stock.accountNumberHint,
     type: "text",
     private: true,
     required: false,
   },
-  { kind: "proof_of_address", label: "Proof of address", required: false },
-  { kind: "licence", label: "Licence or permit", required: false, expires: true },
+  { kind: "proof_of_address", label: stock.addressProof, required: false },
+  { kind: "licence", label: stock.licence, required: false, expires: true },
 ].map((entry) => NewRequirement.parse(entry))
 
 const keysOf = (...names: (string | null)[]): string[] =>

@@ -91,8 +91,8 @@ export async function withdraw(ctx: RequestContext, agent: LockedAgent, id: stri
   refuseInactive(agent)
   const { label } = version
   if (!canWithdraw(version, versions, checklist)) {
-    const why = isSettled(version) ? "is in force" : "is required"
-    throw new Problem("wrong_state", `${label} ${why}, so it can only be replaced.`)
+    const why = isSettled(version) ? "in force" : "required"
+    throw new Problem("wrong_state", `${label} is ${why}, so it can only be replaced.`)
   }
 
   await ctx.run(UPDATE.set({ replacedAt: ctx.now, withdrawnAt: ctx.now }).where("id", "=", id))
