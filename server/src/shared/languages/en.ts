@@ -2,6 +2,8 @@
 import {
   describeGap,
   fileTooLarge,
+  PROBLEMS,
+  READY_REASONS,
   type Day,
   type Meeting,
   type TargetFields,
