@@ -3,6 +3,7 @@
 const KEY = "[0-9a-f]{8}(?:-[0-9a-f]{4}){3}-[0-9a-f]{12}"
 const ADDRESS = new RegExp(`^/files/(${KEY})$`)
 const IN_TEXT = new RegExp(String.raw`\]\( *<?/files/(${KEY})`, "g")
+const WHOLE = new RegExp(String.raw`!\[(?:\\.|[^\\[\]])*\]\(/files/${KEY}\)`, "g")
 
 /** The description is for screen readers, and may be the text of a whole page. */
 export function pictureMarkdown(key: string, description: string): string {
@@ -17,3 +18,6 @@ export const pictureKeyOf = (address: string): string | undefined => ADDRESS.exe
 export const pictureKeysIn = (text: string): string[] => [
   ...new Set(Array.from(text.matchAll(IN_TEXT), ([, key]) => key!)),
 ]
+
+/** A text less its pictures and their descriptions. */
+export const withoutPictures = (text: string): string => text.replace(WHOLE, "")

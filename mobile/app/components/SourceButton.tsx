@@ -5,7 +5,7 @@ import type { FileSource } from "@/services/files"
 
 import { Button, type ButtonProps } from "./Button"
 
-const ICONS = {
+export const SOURCE_ICONS = {
   camera: "camera-outline",
   photos: "images-outline",
   files: "folder-outline",
@@ -21,7 +21,7 @@ export function SourceButton({ source, onChoose, ...look }: SourceButtonProps): 
   return (
     <Button
       {...look}
-      icon={ICONS[source]}
+      icon={SOURCE_ICONS[source]}
       label={t(`files.source.${source}`)}
       needsConnection
       onPress={() => onChoose(source)}

@@ -51,7 +51,7 @@ function Attempt(props: FileViewerProps & { fresh: boolean; onRetry(): void }): 
   const failed = !!(failure || viewFailure || (found && !found.View))
   const onFailedChange = useLatest(props.onFailedChange)
   useEffect(() => onFailedChange()?.(failed), [onFailedChange, failed])
-  const showsDocument = useIsFocused() && !!found?.View && found.file.purpose !== "toolkit"
+  const showsDocument = useIsFocused() && !!found?.View && found.file.purpose === "document"
   useEffect(() => (showsDocument ? blockScreenCapture() : undefined), [showsDocument])
 
   useEffect(() => {

@@ -1,27 +1,36 @@
 import { useFonts } from "expo-font"
 import { openURL } from "expo-linking"
-import { type ReactElement, type ReactNode, useState } from "react"
-import { Image, Text as Span, type TextStyle } from "react-native"
+import { Fragment, type ReactElement, type ReactNode, useContext } from "react"
+import { Platform, Text as Span, type TextStyle, View } from "react-native"
 
 import { useToast } from "@/hooks/useToast"
 import { t } from "@/i18n"
-import { fonts, italicFiles, typography, useColors } from "@/theme"
+import { fonts, italicFiles, useColors } from "@/theme"
 
-import { Button } from "../Button"
 import { Text, type TextProps } from "../Text"
+import { isBold, LessonContext, type Part, usePartLook } from "./lesson"
+import { Picture } from "./Picture"
 import type { MarkdownNode } from "./types"
 
 const imagesIn = (nodes: MarkdownNode[]): MarkdownNode[] =>
   nodes.flatMap((node) => (node.kind === "image" ? [node] : imagesIn(node.children)))
 
-/** Fetching an image tells its host who is reading, so it waits to be asked for. */
-function RemoteImage({ uri, alt }: { uri: string; alt: string }): ReactElement | null {
-  const [asked, setAsked] = useState(false)
-  const host = /^https?:\/\/(?:[^/?#]*@)?([^/?#]+)/i.exec(uri)?.[1]
-  if (!host) return null
-  if (asked) return <Image source={{ uri }} alt={alt} resizeMode="contain" style={$image} />
-  const label = t("common.showImage", { host })
-  return <Button compact icon="image-outline" label={label} onPress={() => setAsked(true)} />
+const isBreak = ({ kind }: MarkdownNode): boolean => kind.endsWith("break")
+
+const hasWords = (node: MarkdownNode): boolean =>
+  node.kind !== "image" && (!!node.text.trim() || node.children.some(hasWords))
+
+/** The nodes in runs that each end at an image, since that cannot be drawn inside a line. */
+function runsOf(nodes: MarkdownNode[]): MarkdownNode[][] {
+  const runs: MarkdownNode[][] = [[]]
+  for (const node of nodes) {
+    const run = runs.at(-1)!
+    const endsRun = imagesIn([node]).length > 0
+    if (endsRun && run.length > 0 && isBreak(run.at(-1)!)) run.pop()
+    if (run.length > 0 || !isBreak(node)) run.push(node)
+    if (endsRun) runs.push([])
+  }
+  return runs
 }
 
 /** A phone will not slant a bundled font, so italics are faces of their own. */
@@ -31,50 +40,76 @@ function Italic({ bold, children }: { bold: boolean; children: ReactNode }): Rea
   return <Span style={loaded ? { fontFamily: face } : $slanted}>{children}</Span>
 }
 
-/** A run of text with its emphasis and links, then any images that it holds. */
-export function Inline({ nodes, ...text }: { nodes: MarkdownNode[] } & TextProps): ReactElement {
+type InlineProps = { nodes: MarkdownNode[]; part: Part } & Omit<TextProps, "preset" | "tone">
+
+/** Text with its emphasis and links, and any pictures in their places. */
+export function Inline({ nodes, part, style, ...text }: InlineProps): ReactElement {
   const colors = useColors()
   const toast = useToast()
+  const look = usePartLook(part)
+  const inLesson = !!useContext(LessonContext)
+  const spans = inLesson ? $lessonSpans : $spans
   const open = (url = ""): Promise<unknown> =>
     openURL(url).catch(() => toast(t("files.externalActionFailed"), { failed: true }))
 
   /** `within` lists the kinds of the nodes around this one. */
   function draw(node: MarkdownNode, key: number, within: string[]): ReactNode {
     const { kind, text, attributes, children } = node
-    if (kind === "text" && within.includes("em"))
+    if (kind === "text" && within.includes("em") && !inLesson)
       return (
-        <Italic key={key} bold={within.includes("strong")}>
+        <Italic key={key} bold={isBold(part) || within.includes("strong")}>
           {text}
         </Italic>
       )
     if (kind === "text") return text
-    if (kind.endsWith("break")) return "\n"
+    if (kind === "image") return null
+    if (isBreak(node)) return "\n"
+    const inner =
+      children.length > 0 ? children.map((child, at) => draw(child, at, [...within, kind])) : text
+    // A phone can raise a view in a line, but no span.
+    if (kind === "sup" || kind === "sub")
+      return (
+        <View key={key} style={{ transform: [{ translateY: SHIFT[kind] }] }}>
+          <Text {...look} style={[look.style, $small]}>
+            {inner}
+          </Text>
+        </View>
+      )
     const ground = kind === "code_inline" && { backgroundColor: colors.border }
     const link = kind === "a" && { role: "link" as const, onPress: () => open(attributes.href) }
     return (
-      <Span key={key} {...link} style={[$spans[kind], ground]}>
-        {children.length > 0
-          ? children.map((child, at) => draw(child, at, [...within, kind]))
-          : text}
+      <Span key={key} {...link} style={[spans[kind], ground]}>
+        {inner}
       </Span>
     )
   }
 
-  const around = typography[text.preset ?? "body"].fontFamily === fonts.bold ? ["strong"] : []
   return (
     <>
-      <Text {...text}>{nodes.map((node, at) => draw(node, at, around))}</Text>
-      {imagesIn(nodes).map(({ attributes: { src = "" }, text: alt }, at) => (
-        <RemoteImage key={`${at} ${src}`} uri={src} alt={alt} />
+      {runsOf(nodes).map((run, at) => (
+        <Fragment key={at}>
+          {run.some(hasWords) && (
+            <Text {...text} {...look} style={[look.style, style]}>
+              {run.map((node, place) => draw(node, place, []))}
+            </Text>
+          )}
+          {imagesIn(run).map((image, place) => (
+            <Picture key={`${place} ${image.attributes.src}`} node={image} />
+          ))}
+        </Fragment>
       ))}
     </>
   )
 }
 
+/** A browser lines such a view up by its text, and a phone by its lower edge. */
+const SHIFT = Platform.OS === "web" ? { sup: -5, sub: 3 } : { sup: -2, sub: 6 }
+
+const $slanted: TextStyle = { fontStyle: "italic" }
+const $small: TextStyle = { fontSize: 12, lineHeight: 14 }
 const $spans: Record<string, TextStyle> = {
   strong: { fontFamily: fonts.bold },
   s: { textDecorationLine: "line-through" },
   a: { textDecorationLine: "underline" },
 }
-const $slanted: TextStyle = { fontStyle: "italic" }
-const $image = { width: "100%", aspectRatio: 4 / 3 } as const
+const $lessonSpans: typeof $spans = { ...$spans, strong: { fontWeight: "700" }, em: $slanted }

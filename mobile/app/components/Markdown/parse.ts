@@ -1,10 +1,8 @@
-import { isSafeLink } from "@field-agency/core"
-import MarkdownIt from "markdown-it"
+import { createMarkdownParser } from "@field-agency/core/markdown"
 
 import type { MarkdownNode, Parser } from "./types"
 
-const parser = new MarkdownIt({ html: false, breaks: true, linkify: false })
-parser.validateLink = isSafeLink
+const parser = createMarkdownParser()
 
 type Token = ReturnType<typeof parser.parse>[number]
 

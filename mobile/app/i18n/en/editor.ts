@@ -39,6 +39,8 @@ export const editor = {
     noText: "No text yet",
     words_one: "1 word",
     words_other: "{{count, number}} words",
+    pictures_one: "1 picture",
+    pictures_other: "{{count, number}} pictures",
     attachment: "attachment",
     quiz: "quiz",
     actions: "Actions for {{title}}",
@@ -67,6 +69,7 @@ export const editor = {
     bullets: "Bulleted list",
     numbers: "Numbered list",
     link: "Link",
+    picture: "Add a picture",
   },
   attachment: {
     title: "Attachment",

@@ -29,6 +29,11 @@ export const files = {
   fullScreen: "Full screen",
   openWith: "Open with…",
   noPreview: "This type of file has no preview. Open it in another app.",
+  picture: {
+    title: "Picture",
+    gone: "This picture is no longer stored. Remove it, or add it again.",
+    unreachable: "This picture could not be loaded. Check your connection.",
+  },
   unavailable: {
     title: "File unavailable",
     message: "It is no longer on the server. Upload it again, or ask for a new copy.",

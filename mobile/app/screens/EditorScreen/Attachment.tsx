@@ -1,8 +1,9 @@
 import { api } from "@field-agency/core"
 import { observer } from "mobx-react-lite"
 import { type ReactElement, useState } from "react"
+import { View, type ViewStyle } from "react-native"
 
-import { Button, ListRow, type ListRowProps, removeAction, Section } from "@/components"
+import { Button, FileViewer, ListRow, type ListRowProps, removeAction, Section } from "@/components"
 import { useRead } from "@/hooks"
 import { t } from "@/i18n"
 import { useAppNavigation } from "@/navigators"
@@ -13,7 +14,7 @@ import type { ModuleProps } from "./ModuleEditorScreen"
 
 type AttachedItemProps = { itemId: string } & Pick<ListRowProps, "action">
 
-export function AttachedItem({ itemId, action }: AttachedItemProps): ReactElement {
+function AttachedItem({ itemId, action }: AttachedItemProps): ReactElement {
   const navigation = useAppNavigation()
   const { data, failure } = useRead(api.toolkit.get, { params: { id: itemId } })
   if (data) {
@@ -22,6 +23,21 @@ export function AttachedItem({ itemId, action }: AttachedItemProps): ReactElemen
   }
   const title = failure?.kind === "refused" ? "editor.attachment.gone" : "editor.attachment.title"
   return <ListRow flush icon="attach-outline" title={t(title)} action={action} />
+}
+
+/** The attachment as the agent gets it: a video plays and a PDF reads in the lesson. */
+export function AttachmentPreview({ itemId }: { itemId: string }): ReactElement {
+  const { data } = useRead(api.toolkit.get, { params: { id: itemId } })
+  return (
+    <>
+      <AttachedItem itemId={itemId} />
+      {!!data?.fileKey && (data.kind === "pdf" || data.kind === "video") && (
+        <View style={$frames[data.kind]}>
+          <FileViewer fileKey={data.fileKey} />
+        </View>
+      )}
+    </>
+  )
 }
 
 export const AttachmentEditor = observer(function AttachmentEditor({ draft, module }: ModuleProps) {
@@ -53,3 +69,5 @@ export const AttachmentEditor = observer(function AttachmentEditor({ draft, modu
     </Section>
   )
 })
+
+const $frames = { pdf: { height: 480 }, video: { height: 300 } } satisfies Record<string, ViewStyle>

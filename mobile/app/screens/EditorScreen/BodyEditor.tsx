@@ -2,12 +2,13 @@ import { observer } from "mobx-react-lite"
 import { useEffect, useRef, useState } from "react"
 import type { TextInput, TextStyle, ViewStyle } from "react-native"
 
-import { Field, Icon, InputBox, Row, Text, Touchable } from "@/components"
+import { Field, Icon, InputBox, Row, Text, Touchable, UploadProgress } from "@/components"
 import { t } from "@/i18n"
 import { $centre, radius } from "@/theme"
 
-import { FORMATS, type Selection } from "./formatting"
+import { type Format, FORMATS, insertPicture, type Selection } from "./formatting"
 import type { ModuleProps } from "./ModuleEditorScreen"
+import { useAddPicture } from "./useAddPicture"
 
 const $italic: TextStyle = { fontStyle: "italic" }
 
@@ -34,19 +35,21 @@ export const BodyEditor = observer(function BodyEditor({ draft, module, path }: 
   const label = t("editor.module.body")
   const error = draft.errors[`${path}.body`]
 
-  function apply(name: keyof typeof FORMATS): void {
+  function apply(format: Format): void {
     const { length } = module.body
     const { start = length, end = length } = selected.current ?? {}
     const within = {
       start: Math.min(start, end, length),
       end: Math.min(Math.max(start, end), length),
     }
-    const { text, selection } = FORMATS[name](module.body, within)
+    const { text, selection } = format(module.body, within)
     input.current?.focus()
     draft.set(module, "body", text)
     selected.current = selection
     setPlaced(selection)
   }
+
+  const picture = useAddPicture((fileKey) => apply(insertPicture(fileKey)))
 
   return (
     <Field label={label} error={error}>
@@ -55,13 +58,17 @@ export const BodyEditor = observer(function BodyEditor({ draft, module, path }: 
           <Touchable
             key={name}
             aria-label={t(`editor.format.${name}`)}
-            onPress={() => apply(name)}
+            onPress={() => apply(FORMATS[name])}
             style={$tool}
           >
             {GLYPHS[name]}
           </Touchable>
         ))}
+        <Touchable aria-label={t("editor.format.picture")} onPress={picture.add} style={$tool}>
+          <Icon name="image-outline" />
+        </Touchable>
       </Row>
+      <UploadProgress upload={picture.upload} />
       <InputBox
         ref={input}
         multiline

@@ -1,10 +1,11 @@
 import { observer } from "mobx-react-lite"
 
-import { Card, Column, Icon, Markdown, Row, Section, Subheading, Text } from "@/components"
+import { Card, Column, Icon, Row, Section, Subheading, Text } from "@/components"
 import { t } from "@/i18n"
 import type { DraftModule } from "@/models"
 
-import { AttachedItem } from "./Attachment"
+import { AttachmentPreview } from "./Attachment"
+import { LessonText } from "./LessonText"
 
 /** A module as the agent gets it, so without the right answers. */
 export const ModulePreview = observer(function ModulePreview({ module }: { module: DraftModule }) {
@@ -12,8 +13,12 @@ export const ModulePreview = observer(function ModulePreview({ module }: { modul
   return (
     <Column>
       <Subheading>{title.trim() || t("editor.module.untitled")}</Subheading>
-      {body.trim() ? <Markdown text={body} /> : <Text tone="dim">{t("editor.module.noText")}</Text>}
-      {!!toolkitItemId && <AttachedItem itemId={toolkitItemId} />}
+      {body.trim() ? (
+        <LessonText text={body} />
+      ) : (
+        <Text tone="dim">{t("editor.module.noText")}</Text>
+      )}
+      {!!toolkitItemId && <AttachmentPreview itemId={toolkitItemId} />}
       {quiz && (
         <Section title={t("editor.quiz.title")}>
           {quiz.questions.map(({ id, text, kind, options }, at) => (

@@ -1,3 +1,4 @@
+import { pictureKeysIn, withoutPictures } from "@field-agency/core"
 import { observer } from "mobx-react-lite"
 import { AccessibilityInfo } from "react-native"
 import * as z from "zod"
@@ -10,9 +11,11 @@ import { useAppNavigation } from "@/navigators"
 import { joinParts } from "@/utils/format"
 
 function describeModule({ body, toolkitItemId, quiz }: DraftModule): string {
-  const count = body.match(/[^\s#*>-]\S*/g)?.length ?? 0
+  const pictures = pictureKeysIn(body).length
+  const count = withoutPictures(body).match(/[^\s#*>-]\S*/g)?.length ?? 0
   return joinParts([
-    count > 0 ? t("editor.module.words", { count }) : t("editor.module.noText"),
+    count > 0 ? t("editor.module.words", { count }) : !pictures && t("editor.module.noText"),
+    pictures > 0 && t("editor.module.pictures", { count: pictures }),
     toolkitItemId && t("editor.module.attachment"),
     quiz && t("editor.module.quiz"),
   ])

@@ -15,6 +15,7 @@ import { Drag } from "./drag/Drag"
 import { ModuleList } from "./ModuleList"
 import { ProgramOptions } from "./ProgramOptions"
 import { SaveBar } from "./SaveBar"
+import { useKeptPictures } from "./useKeptPictures"
 
 export function ProgramEditorScreen({ route }: ScreenProps<"ProgramEditor">): ReactElement {
   return (
@@ -37,6 +38,7 @@ const ProgramEditor = observer(function ProgramEditor({ draft, saved }: ProgramE
   const { drafts } = useDevice().personal
   const programActions = useProgramActions(saved)
   const { content } = draft
+  useKeptPictures(draft)
 
   const discard: MenuAction = {
     icon: "close-circle-outline",

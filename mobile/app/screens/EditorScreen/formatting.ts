@@ -1,9 +1,11 @@
+import { pictureMarkdown } from "@field-agency/core"
+
 export interface Selection {
   start: number
   end: number
 }
 
-type Format = (text: string, selection: Selection) => { text: string; selection: Selection }
+export type Format = (text: string, selection: Selection) => { text: string; selection: Selection }
 
 /** Puts marks around the selection, or takes them off. Markdown ignores marks that hug a space. */
 const around =
@@ -48,6 +50,16 @@ const link: Format = (text, selection) => {
   const caret = end + "](https://".length
   return { ...linked, selection: { start: caret, end: caret } }
 }
+
+/** Puts a picture after the selection, in a paragraph of its own, and the caret on the next. */
+export const insertPicture =
+  (fileKey: string): Format =>
+  (text, { end }) => {
+    const before = text.slice(0, end).trimEnd()
+    const head = `${before && `${before}\n\n`}${pictureMarkdown(fileKey, "")}\n\n`
+    const selection = { start: head.length, end: head.length }
+    return { text: head + text.slice(end).replace(/^ *\n*/, ""), selection }
+  }
 
 export const FORMATS = {
   heading: lines(() => "## "),
