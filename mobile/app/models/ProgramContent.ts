@@ -51,22 +51,28 @@ export const ProgramContent = types.model("ProgramContent", {
   assignOnApproval: false,
   groupIds: types.frozen<string[]>([]),
   dueInDays: types.maybeNull(types.number),
+  repeatMonths: types.maybeNull(types.number),
   modules: types.array(DraftModule),
 })
 export type Content = SnapshotOut<typeof ProgramContent>
 export type NewContent = SnapshotIn<typeof ProgramContent>
 
 export function contentOf(program: Program): Content {
-  // A program that release 0.2.0 cached or queued has no groups.
+  // A program that release 0.2.0 cached or queued has no groups, and does not repeat.
   const { type, title, sequential, assignOnApproval, groupIds = [], dueInDays, modules } = program
-  return { type, title, sequential, assignOnApproval, groupIds, dueInDays, modules }
+  const { repeatMonths = null } = program
+  return { type, title, sequential, assignOnApproval, groupIds, dueInDays, repeatMonths, modules }
 }
 
 /** A hash (FNV-1a) of a saved program's content, so a draft need not store it twice. */
 export function fingerprintOf(content: Content): string {
   // Left out if empty, so that a hash that release 0.2.0 stored still matches.
   const groupIds = content.groupIds.length > 0 ? content.groupIds : undefined
-  const text = JSON.stringify({ ...content, groupIds })
+  const text = JSON.stringify({
+    ...content,
+    groupIds,
+    repeatMonths: content.repeatMonths ?? undefined,
+  })
   let hash = 0x811c9dc5
   for (let at = 0; at < text.length; at++) hash = Math.imul(hash ^ text.charCodeAt(at), 0x01000193)
   return `${text.length}:${hash >>> 0}`

@@ -27,6 +27,30 @@ export const formatDay = (when: string): string => format(parseISO(when), "d MMM
 export const formatMoment = (timestamp: string): string =>
   format(parseISO(timestamp), "d MMM yyyy, HH:mm")
 
+/** Making one is slow on a phone, and a record has hundreds of times in one zone. */
+const clocks = new Map<string, Intl.DateTimeFormat>()
+const CLOCK = {
+  day: "2-digit",
+  month: "2-digit",
+  year: "numeric",
+  hour: "2-digit",
+  minute: "2-digit",
+  hourCycle: "h23",
+} as const
+
+/** A timestamp as a clock in that zone shows it, for `formatDay` and `formatMoment`. */
+export function inZone(timestamp: string, timeZone: string): string {
+  try {
+    const clock = clocks.get(timeZone) ?? new Intl.DateTimeFormat("en-GB", { ...CLOCK, timeZone })
+    clocks.set(timeZone, clock)
+    const [day, month, year, hour, minute] = clock.format(new Date(timestamp)).match(/\d+/g) ?? []
+    return `${year}-${month}-${day}T${hour}:${minute}`
+  } catch {
+    // An old phone may not know a zone that was renamed.
+    return timestamp
+  }
+}
+
 /** "14:05", in the device's time zone. */
 export const formatTime = (timestamp: string): string => format(parseISO(timestamp), "HH:mm")
 

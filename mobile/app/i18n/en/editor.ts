@@ -23,6 +23,13 @@ export const editor = {
   },
   groupIds: { label: "For these groups", hint: "Their groups on the day that you approve them." },
   dueInDays: { label: "Days to finish", hint: "Counted from approval. Empty means no due date." },
+  repeat: {
+    label: "Repeat every (months)",
+    never: "Empty means that agents take it once.",
+    training: "Counted from each agent's completion. It reopens {{days}} days before their date.",
+    induction:
+      "Counted from each agent's completion. It reopens {{days}} days before their date, and they are not ready to work until they finish.",
+  },
   faults: {
     title_one: "1 thing to finish",
     title_other: "{{count}} things to finish",
@@ -102,7 +109,8 @@ export const editor = {
     needs: "{{right}} of {{count}} right to pass.",
   },
   effect: {
-    title: "Save these changes?",
+    edit: { title: "Save these changes?", confirm: "Save for everyone", cancel: "Keep editing" },
+    retake: { title: "Everyone takes this again", confirm: "Ask everyone", cancel: "Cancel" },
     changed: "Not saved yet. Agents' progress changed while you looked, so these figures are new.",
     holders_one: "1 agent holds this program.",
     holders_other: "{{count, number}} agents hold this program.",
@@ -114,9 +122,22 @@ export const editor = {
     percentChanges_other: "get a new percent",
     unchanged_one: "is not affected",
     unchanged_other: "are not affected",
+    sameProgress_one: "keeps their progress",
+    sameProgress_other: "keep their progress",
+    stopBeingReady_one: "1 agent is then not ready to work, until they finish it.",
+    stopBeingReady_other:
+      "{{count, number}} agents are then not ready to work, until they finish it.",
+    becomeReady_one: "1 agent becomes ready to work.",
+    becomeReady_other: "{{count, number}} agents become ready to work.",
     note: "Finished modules stay finished, and training records keep earlier completions.",
-    confirm: "Save for everyone",
-    cancel: "Keep editing",
+  },
+  retake: {
+    offer: { label: "Everyone takes this again", hint: "For a change that they must all learn." },
+    modules: "Modules to take again",
+    all: "All modules",
+    pickOne: "Pick at least one module.",
+    note: "Those who have done these modules are told to do them again. Training records keep earlier completions.",
+    done: "Reopened, and agents are told",
   },
   conflict: {
     title: "A colleague saved first",

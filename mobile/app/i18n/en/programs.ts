@@ -51,8 +51,14 @@ export const programs = {
   archive: {
     confirm: "Archive",
     title: "Archive this program?",
-    message: "Nobody new can be assigned, and reminders stop. Everyone's progress is kept.",
+    message:
+      "Nobody new can be assigned, and it leaves the to-do of those who hold it. Everyone's progress is kept.",
   },
+  archiveReadies_one: "1 agent who has not finished it becomes ready to work.",
+  archiveReadies_other: "{{count, number}} agents who have not finished it become ready to work.",
+  restoring: { confirm: "Restore", title: "Restore this induction?" },
+  everyMonths_one: "Every month",
+  everyMonths_other: "Every {{count}} months",
   archivedDone: "Archived",
   archivedNotice: "This program is archived. Restore it to assign it or send reminders.",
   restore: "Restore",

@@ -1,55 +1,114 @@
-import type { EditEffect } from "@field-agency/core"
-import type { ReactElement } from "react"
+import type { Day, EditEffect, Module } from "@field-agency/core"
+import { type ReactElement, useRef, useState } from "react"
 
-import { Banner, Caption, Card, Dialog, DialogChoices, Row, Text } from "@/components"
+import { Banner, Caption, Dialog, DialogChoices, SwitchEntry } from "@/components"
 import { t } from "@/i18n"
-import { formatCount } from "@/utils/format"
+import { DueDateEntry, dueDateError } from "@/screens/ProgressScreen/DueDateDialog"
+import { describeFailure, type Result } from "@/services/api"
 
-const OUTCOMES = ["becomeComplete", "reopened", "percentChanges", "unchanged"] as const
+import { EffectSummary } from "./EffectSummary"
+import { RetakeModules } from "./RetakeModules"
 
-interface EffectDialogProps {
-  effect: EditEffect
-  /** The figures have changed since they were last confirmed. */
-  changed: boolean
-  onAnswer(confirmed: boolean): void
+/** An edit or a retake that waits for the manager's word. */
+export interface Proposal {
+  kind: "edit" | "retake"
+  /** Those that can be taken again. */
+  modules: Pick<Module, "id" | "title">[]
+  /** Ticked to begin with. An edit offers a retake only if it has some to suggest. */
+  suggestedIds: string[]
+  /** It has new modules, which those who had finished need a due date for. */
+  addsModules?: boolean
+  preview(moduleIds: string[]): Promise<Result<EditEffect>>
 }
 
-/** Shows how an edit will change agents' progress, before it is saved. */
-export function EffectDialog({ effect, changed, onAnswer }: EffectDialogProps): ReactElement {
-  const { assigned, becomeComplete, reopened, percentChanges } = effect
-  const counts = { ...effect, unchanged: assigned - becomeComplete - reopened - percentChanges }
-  const $number = { minWidth: formatCount(assigned).length * 15, textAlign: "right" } as const
-  const decline = (): void => onAnswer(false)
+export interface Decision {
+  /** Everyone takes these again. */
+  moduleIds: string[]
+  dueDate: Day | null
+  effect: EditEffect
+}
+
+interface EffectDialogProps {
+  proposal: Proposal
+  initial: Decision
+  /** The figures have changed since they were last confirmed. */
+  changed: boolean
+  onAnswer(decision: Decision | null): void
+}
+
+/** Shows how a change will affect agents before it is saved, with the choices that alter that. */
+export function EffectDialog(props: EffectDialogProps): ReactElement {
+  const { proposal, initial, changed, onAnswer } = props
+  const { kind, modules, suggestedIds } = proposal
+  const [retakes, setRetakes] = useState(initial.moduleIds.length > 0)
+  const [moduleIds, setModuleIds] = useState(initial.moduleIds)
+  const [dueDate, setDueDate] = useState(initial.dueDate)
+  const [effect, setEffect] = useState(initial.effect)
+  const [loading, setLoading] = useState(false)
+  const [failure, setFailure] = useState<string>()
+  const [dateError, setDateError] = useState<string>()
+  const latestChoice = useRef(moduleIds)
+
+  async function choose(ids: string[]): Promise<void> {
+    latestChoice.current = ids
+    setModuleIds(ids)
+    setFailure(undefined)
+    const previews = kind === "edit" || ids.length > 0
+    setLoading(previews)
+    if (!previews) return
+    const result = await proposal.preview(ids)
+    if (latestChoice.current !== ids) return
+    setLoading(false)
+    if (result.ok) setEffect(result.data)
+    else setFailure(describeFailure(result.failure))
+  }
+
+  const lacksModules = retakes && moduleIds.length === 0
+  const isKnown = !lacksModules && !failure
+  const givesWork = retakes
+    ? effect.reopened + effect.percentChanges > 0
+    : !!proposal.addsModules && effect.reopened > 0
+
+  function confirm(): void {
+    if (failure) return void choose(moduleIds)
+    if (lacksModules) return setFailure(t("editor.retake.pickOne"))
+    const error = givesWork ? dueDateError(dueDate) : undefined
+    setDateError(error)
+    if (!error) onAnswer({ moduleIds, dueDate: givesWork ? dueDate : null, effect })
+  }
+
+  const decline = (): void => onAnswer(null)
+  const words = t(`editor.effect.${kind}`)
   return (
     <Dialog
-      title={t("editor.effect.title")}
-      message={t("editor.effect.holders", { count: assigned })}
+      title={words.title}
+      message={t("editor.effect.holders", { count: effect.assigned })}
       onClose={decline}
     >
       {changed && <Banner message={t("editor.effect.changed")} />}
-      <Card gap="xxs">
-        {OUTCOMES.filter((outcome) => counts[outcome] > 0).map((outcome) => {
-          const number = formatCount(counts[outcome])
-          const words = t(`editor.effect.${outcome}`, { count: counts[outcome] })
-          const tone = outcome === "unchanged" ? "dim" : "text"
-          return (
-            <Row key={outcome} accessible role="group" aria-label={`${number} ${words}`} gap="sm">
-              <Text preset="heading" tone={tone} style={$number}>
-                {number}
-              </Text>
-              <Text tone={tone} fill>
-                {words}
-              </Text>
-            </Row>
-          )
-        })}
-      </Card>
-      <Caption>{t("editor.effect.note")}</Caption>
+      {kind === "edit" && suggestedIds.length > 0 && (
+        <SwitchEntry
+          {...t("editor.retake.offer")}
+          value={retakes}
+          onChange={(on) => {
+            setRetakes(on)
+            void choose(on ? suggestedIds : [])
+          }}
+        />
+      )}
+      {retakes && <RetakeModules modules={modules} value={moduleIds} onChange={choose} />}
+      {failure && <Banner preset="error" message={failure} />}
+      {isKnown && <EffectSummary effect={effect} />}
+      {isKnown && givesWork && (
+        <DueDateEntry value={dueDate} error={dateError} onChange={setDueDate} />
+      )}
+      <Caption>{t(retakes ? "editor.retake.note" : "editor.effect.note")}</Caption>
       <DialogChoices
         guardKey={JSON.stringify(effect)}
-        confirm={t("editor.effect.confirm")}
-        cancel={t("editor.effect.cancel")}
-        onConfirm={() => onAnswer(true)}
+        confirm={failure && !lacksModules ? t("common.retry") : words.confirm}
+        cancel={words.cancel}
+        loading={loading}
+        onConfirm={confirm}
         onCancel={decline}
       />
     </Dialog>

@@ -1,3 +1,4 @@
+import { PERIODS } from "@field-agency/core"
 import { observer } from "mobx-react-lite"
 
 import { GroupsEntry, Section, SwitchEntry, TextEntry } from "@/components"
@@ -44,6 +45,19 @@ export const ProgramOptions = observer(function ProgramOptions({ draft }: { draf
           onChange={(typed) => draft.type(content, "dueInDays", wholeNumber(typed))}
         />
       )}
+      <TextEntry
+        preset="number"
+        maxLength={2}
+        label={t("editor.repeat.label")}
+        hint={
+          content.repeatMonths
+            ? t(`editor.repeat.${content.type}`, { days: PERIODS.repeatNoticeDays })
+            : t("editor.repeat.never")
+        }
+        value={String(content.repeatMonths ?? "")}
+        error={errors.repeatMonths}
+        onChange={(typed) => draft.type(content, "repeatMonths", wholeNumber(typed))}
+      />
     </Section>
   )
 })

@@ -1,16 +1,15 @@
-import { api, type EditEffect, type Program } from "@field-agency/core"
+import { api, type Program } from "@field-agency/core"
 import { observer } from "mobx-react-lite"
 import { useState } from "react"
 
 import { Banner, Button, Caption, Row } from "@/components"
-import { useDialogs, useOnline, useToast, useUnsent, useWrite } from "@/hooks"
+import { useOnline, useToast, useUnsent, useWrite } from "@/hooks"
 import { t } from "@/i18n"
 import { type ProgramDraft, useDevice } from "@/models"
 import { useAppNavigation } from "@/navigators"
 import { describeFailure, type Failure } from "@/services/api"
 import { recordIdOf } from "@/services/outbox/edits"
 
-import { EffectDialog } from "./EffectDialog"
 import { ErrorsDialog } from "./ErrorsDialog"
 import { useConflict } from "./useConflict"
 import { useSaveDraft } from "./useSaveDraft"
@@ -25,7 +24,6 @@ interface SaveBarProps {
 /** The editor's footer: Save and Publish, with their confirmations. */
 export const SaveBar = observer(function SaveBar({ draft, saved }: SaveBarProps) {
   const navigation = useAppNavigation()
-  const dialogs = useDialogs()
   const toast = useToast()
   const online = useOnline()
   const { storageFull } = useDevice().personal.drafts
@@ -37,16 +35,12 @@ export const SaveBar = observer(function SaveBar({ draft, saved }: SaveBarProps)
   const isDraft = saved ? saved.status === "draft" : draft.version === null
   const live = !!saved && (saved.status === "published" || saved.figures.assigned > 0)
   const mayQueue = isDraft && !live
-  const save = useSaveDraft(draft, mayQueue, approve)
+  const save = useSaveDraft(draft, mayQueue, saved?.status === "published")
   const unsaved = draft.unsaved || draft.version === null
   const queued = useUnsent().some((edit) => recordIdOf(edit) === draft.id)
   // A request whose answer was lost may turn out to have worked.
   const stillFailed = failure?.action === "save" ? unsaved : isDraft
   const hasNewerVersion = saved && draft.unsaved && saved.version > (draft.version ?? 0) && !busy
-
-  function approve(effect: EditEffect, changed: boolean): Promise<boolean> {
-    return dialogs.show((onAnswer) => <EffectDialog {...{ effect, changed, onAnswer }} />)
-  }
 
   async function perform(action: Action): Promise<unknown> {
     if (unsaved) {

@@ -1,21 +1,44 @@
-import { api, type EditEffect, type Program } from "@field-agency/core"
+import { api, type Program } from "@field-agency/core"
+import { compareStructural } from "mobx"
 
 import { useWrite } from "@/hooks"
 import type { Content, ProgramDraft } from "@/models"
 import { useServices } from "@/services"
 import { isRefusal, type Result } from "@/services/api"
 
+import type { Proposal } from "./EffectDialog"
+import { useConfirmEffect } from "./useConfirmEffect"
+
 /** `conflict` holds what a colleague saved first. Null: the manager backed out. */
 export type Saving = Result<Program | undefined> | { conflict: Program } | null
 
-/** Saves a draft, once `approve` has confirmed its effect on the assigned agents. */
+/** A retake is suggested for the modules whose text, attachment or quiz has changed. */
+function compareModules(
+  before: Content["modules"],
+  after: Content["modules"],
+  offersRetake: boolean,
+): Pick<Proposal, "modules" | "suggestedIds" | "addsModules"> {
+  const earlier = new Map(before.map((module) => [module.id, module]))
+  const modules = after.filter(({ id }) => earlier.has(id))
+  const changed = modules.filter(
+    (module) => !compareStructural(module, { ...earlier.get(module.id), title: module.title }),
+  )
+  return {
+    modules,
+    suggestedIds: offersRetake ? changed.map(({ id }) => id) : [],
+    addsModules: modules.length < after.length,
+  }
+}
+
+/** Saves a draft, once the manager has confirmed its effect on the assigned agents. */
 export function useSaveDraft(
   draft: ProgramDraft,
   /** The program has no assignments, so an edit needs no preview and may be queued. */
   mayQueue: boolean,
-  approve: (effect: EditEffect, changed: boolean) => Promise<boolean>,
+  isPublished: boolean,
 ): () => Promise<Saving> {
   const { api: client } = useServices()
+  const confirmEffect = useConfirmEffect()
   const create = useWrite(api.programs.create, { quiet: true })
   const update = useWrite(api.programs.update, { quiet: true, now: !mayQueue })
   const { id } = draft
@@ -28,18 +51,22 @@ export function useSaveDraft(
     if (version === null) return create.run({ body: { id, ...content } })
     const input = { params, body: { ...content, version } }
     if (mayQueue) return update.run(input)
-    // The server saves only with the effect that was shown, so a new effect is shown in its turn.
-    for (let shown = false; ;) {
-      const preview = await client.call(api.programs.previewEdit, input)
-      if (!preview.ok) return preview
-      const effect = preview.data
-      if (effect.assigned > 0) {
-        if (!(await approve(effect, shown))) return null
-        shown = true
-      }
-      const result = await update.run({ params, body: { ...input.body, effect } })
-      if (!isEffectChanged(result)) return result
-    }
+    return confirmEffect(
+      {
+        kind: "edit",
+        ...compareModules(draft.base?.modules ?? [], content.modules, isPublished),
+        preview: (retakeModuleIds) =>
+          client.call(api.programs.previewEdit, {
+            params,
+            body: { ...input.body, retakeModuleIds },
+          }),
+      },
+      ({ moduleIds, dueDate, effect }) =>
+        update.run({
+          params,
+          body: { ...input.body, retakeModuleIds: moduleIds, reopenedDueDate: dueDate, effect },
+        }),
+    )
   }
 
   async function save(version = draft.version): Promise<Saving> {
@@ -59,6 +86,3 @@ export function useSaveDraft(
 
   return () => save()
 }
-
-const isEffectChanged = (result: Result<unknown>): boolean =>
-  !result.ok && result.failure.kind === "refused" && result.failure.code === "effect_changed"

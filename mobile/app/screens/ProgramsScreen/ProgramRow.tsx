@@ -14,11 +14,17 @@ const ICONS: Record<ProgramStatus, IconName> = {
 }
 
 /** "Training · Published · 4 modules" */
-export const describeProgram = ({ type, status, moduleCount }: ProgramSummary): string =>
+export const describeProgram = ({
+  type,
+  status,
+  moduleCount,
+  repeatMonths,
+}: ProgramSummary): string =>
   joinParts([
     t(`programs.type.${type}`),
     t(`programs.status.${status}`),
     t("programs.modules", { count: moduleCount }),
+    repeatMonths && t("programs.everyMonths", { count: repeatMonths }),
   ])
 
 interface ProgramRowProps {

@@ -1,11 +1,13 @@
 import { api, type ProgramSummary } from "@field-agency/core"
 
 import { deleteAction } from "@/components"
-import { type MenuAction, useConfirmedWrite, useWrite } from "@/hooks"
+import { type MenuAction, useConfirmedWrite } from "@/hooks"
 import { t } from "@/i18n"
 import { useDevice } from "@/models"
 import { useAppNavigation } from "@/navigators"
 
+import { useArchiving } from "./useArchiving"
+import { useRetake } from "./useRetake"
 import { useStartProgram } from "./useStartProgram"
 
 interface ProgramActions {
@@ -14,17 +16,13 @@ interface ProgramActions {
   restore?: MenuAction
 }
 
-/** A saved program's menu: copy, archive or restore, and delete while it is unassigned. */
+/** A saved program's menu: retake, copy, archive or restore, and delete while it is unassigned. */
 export function useProgramActions(program: ProgramSummary | undefined): ProgramActions {
   const navigation = useAppNavigation()
   const device = useDevice()
   const start = useStartProgram()
-  const archive = useConfirmedWrite(api.programs.archive, {
-    ...t("programs.archive"),
-    destructive: false,
-    saved: t("programs.archivedDone"),
-  })
-  const restore = useWrite(api.programs.restore, { saved: t("programs.restored") })
+  const { archive, restore } = useArchiving()
+  const retake = useRetake()
   const remove = useConfirmedWrite(api.programs.remove, {
     ...t("programs.remove"),
     saved: t("programs.removed"),
@@ -36,15 +34,22 @@ export function useProgramActions(program: ProgramSummary | undefined): ProgramA
   if (!program) return { menu: [] }
 
   const params = { id: program.id }
-  const body = { version: program.version }
+  const { assigned, notStarted, leftOut } = program.figures
 
   const restoring: MenuAction = {
     icon: "arrow-undo-outline",
     label: t("programs.restore"),
     needsConnection: true,
-    onPress: () => restore.run({ params, body }),
+    onPress: () => restore(program),
   }
   const menu: ProgramActions["menu"] = [
+    program.status === "published" &&
+      assigned > notStarted && {
+        icon: "refresh-outline",
+        label: t("editor.effect.retake.title"),
+        needsConnection: true,
+        onPress: () => retake(program.id),
+      },
     {
       icon: "copy-outline",
       label: t("programs.duplicate"),
@@ -54,11 +59,12 @@ export function useProgramActions(program: ProgramSummary | undefined): ProgramA
       ? restoring
       : {
           icon: "archive-outline",
-          label: archive.label,
+          label: t("programs.archive.confirm"),
           needsConnection: true,
-          onPress: () => archive.run({ params, body }),
+          onPress: () => archive(program),
         },
-    program.figures.assigned === 0 &&
+    assigned === 0 &&
+      !leftOut &&
       deleteAction(remove.label, () => remove.run({ params, seen: program })),
   ]
   return { menu, restore: restoring }

@@ -2,10 +2,11 @@ import type { Assignment } from "@field-agency/core"
 import type { ReactElement } from "react"
 
 import { ListRow, StatusLabel } from "@/components"
+import { useMe } from "@/hooks"
 import { t } from "@/i18n"
 import { useAppNavigation } from "@/navigators"
 import type { IconName } from "@/theme"
-import { formatDay, formatPercent, joinParts } from "@/utils/format"
+import { formatDay, formatPercent, inZone, joinParts } from "@/utils/format"
 
 const ICONS = {
   assigned: "ellipse-outline",
@@ -18,9 +19,10 @@ export type DisplayStatus = keyof typeof ICONS
 
 export function AssignmentStatusLabel({ assignment }: { assignment: Assignment }): ReactElement {
   const { overdue, status, dueDate, completedAt } = assignment
+  const { timeZone } = useMe().agency
   const displayStatus = overdue ? "overdue" : status
   const due = dueDate && t("progress.due.on", { day: formatDay(dueDate) })
-  const when = completedAt ? formatDay(completedAt) : due
+  const when = completedAt ? formatDay(inZone(completedAt, timeZone)) : due
   return (
     <StatusLabel
       icon={ICONS[displayStatus]}

@@ -7,28 +7,19 @@ import { t } from "@/i18n"
 
 const SHORTCUTS = [7, 14, 30]
 
-interface DueDateDialogProps {
-  initial: Day | null
-  loading?: boolean
-  /** Why the last choice was not saved. */
-  failure?: string
-  onChoose(day: Day | null): void
-  onClose(): void
+export const dueDateError = (day: Day | null): string | undefined =>
+  CalendarDay.nullable().safeParse(day).error?.issues[0]?.message
+
+interface DueDateEntryProps {
+  value: Day | null
+  error?: string
+  onChange(day: Day | null): void
 }
 
-export function DueDateDialog(props: DueDateDialogProps): ReactElement {
+export function DueDateEntry({ value, error, onChange }: DueDateEntryProps): ReactElement {
   const { today } = useMe()
-  const [day, setDay] = useState(props.initial)
-  const [error, setError] = useState<string>()
-
-  function choose(): void {
-    const message = CalendarDay.nullable().safeParse(day).error?.issues[0]?.message
-    setError(message)
-    if (!message) props.onChoose(day)
-  }
-
   return (
-    <Dialog title={t("progress.due.set")} onClose={props.onClose}>
+    <>
       <Chips
         wrap
         label={t("progress.due.shortcuts")}
@@ -39,16 +30,42 @@ export function DueDateDialog(props: DueDateDialogProps): ReactElement {
             label: t("progress.due.inDays", { count }),
           })),
         ]}
-        value={day}
-        onChange={setDay}
+        value={value}
+        onChange={onChange}
       />
       <DateEntry
         label={t("progress.due.label")}
-        value={day}
-        onChange={setDay}
-        hint={day && day < today ? t("progress.due.past") : undefined}
-        error={error ?? props.failure}
+        value={value}
+        onChange={onChange}
+        hint={value && value < today ? t("progress.due.past") : undefined}
+        error={error}
       />
+    </>
+  )
+}
+
+interface DueDateDialogProps {
+  initial: Day | null
+  loading?: boolean
+  /** Why the last choice was not saved. */
+  failure?: string
+  onChoose(day: Day | null): void
+  onClose(): void
+}
+
+export function DueDateDialog(props: DueDateDialogProps): ReactElement {
+  const [day, setDay] = useState(props.initial)
+  const [error, setError] = useState<string>()
+
+  function choose(): void {
+    const message = dueDateError(day)
+    setError(message)
+    if (!message) props.onChoose(day)
+  }
+
+  return (
+    <Dialog title={t("progress.due.set")} onClose={props.onClose}>
+      <DueDateEntry value={day} error={error ?? props.failure} onChange={setDay} />
       <DialogChoices
         confirm={t("common.done")}
         loading={props.loading}

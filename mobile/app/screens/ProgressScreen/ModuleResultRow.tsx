@@ -2,17 +2,20 @@ import type { AssignmentDetail, ModuleResult } from "@field-agency/core"
 import type { ReactElement } from "react"
 
 import { Caption, ListRow, type ListRowProps } from "@/components"
+import { useMe } from "@/hooks"
 import { t } from "@/i18n"
-import { formatMoment, joinParts } from "@/utils/format"
+import { formatMoment, inZone, joinParts } from "@/utils/format"
 
 const ATTEMPTS_SHOWN = 5
 
 type Result = ModuleResult & Partial<AssignmentDetail["modules"][number]>
 
-function linesOf({ completedAt, score, markedBy, hasQuiz, attempts = [] }: Result): string[] {
+/** Times are the agency's, as on the printed record. */
+function linesOf(result: Result, timeZone: string): string[] {
+  const { completedAt, score, markedBy, hasQuiz, attempts = [] } = result
   const earlier = attempts.length - ATTEMPTS_SHOWN
   const done = [
-    completedAt && formatMoment(completedAt),
+    completedAt && formatMoment(inZone(completedAt, timeZone)),
     score !== null && t("progress.module.score", { score }),
   ]
   return [
@@ -23,7 +26,7 @@ function linesOf({ completedAt, score, markedBy, hasQuiz, attempts = [] }: Resul
     ...attempts.slice(-ATTEMPTS_SHOWN).map(({ at, score, passed }) =>
       t(passed ? "progress.module.passed" : "progress.module.failed", {
         score,
-        when: formatMoment(at),
+        when: formatMoment(inZone(at, timeZone)),
       }),
     ),
   ].filter((line): line is string => !!line)
@@ -34,9 +37,10 @@ export function ModuleResultRow({
   module,
   ...row
 }: { module: Result } & Partial<ListRowProps>): ReactElement {
+  const { timeZone } = useMe().agency
   return (
     <ListRow flush title={module.title} {...row}>
-      {linesOf(module).map((line, at) => (
+      {linesOf(module, timeZone).map((line, at) => (
         <Caption key={at}>{line}</Caption>
       ))}
     </ListRow>

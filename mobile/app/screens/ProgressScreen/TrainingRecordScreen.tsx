@@ -14,7 +14,7 @@ import {
 import { useDownload, useRead } from "@/hooks"
 import { t } from "@/i18n"
 import type { ScreenProps } from "@/navigators"
-import { formatDay } from "@/utils/format"
+import { formatDay, inZone } from "@/utils/format"
 
 import { ModuleResultRow } from "./ModuleResultRow"
 
@@ -37,7 +37,7 @@ export function TrainingRecordScreen({ route }: ScreenProps<"TrainingRecord">): 
       }
     >
       <Loaded read={read}>
-        {({ agent, completions }) => (
+        {({ agent, completions, timeZone }) => (
           <>
             <Column gap="xxs">
               <Text preset="subheading">{agent.name}</Text>
@@ -51,7 +51,7 @@ export function TrainingRecordScreen({ route }: ScreenProps<"TrainingRecord">): 
                 <Subheading preset="title">{title}</Subheading>
                 <StatusLabel
                   icon="ribbon-outline"
-                  label={`${t(`programs.type.${type}`)} · ${t("progress.completedOn", { day: formatDay(completedAt) })}`}
+                  label={`${t(`programs.type.${type}`)} · ${t("progress.completedOn", { day: formatDay(inZone(completedAt, timeZone)) })}`}
                 />
                 {modules.map((module) => (
                   <ModuleResultRow key={module.id} module={module} />

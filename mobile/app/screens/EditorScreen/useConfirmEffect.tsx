@@ -1,0 +1,45 @@
+import { addDays, type Day } from "@field-agency/core"
+
+import { useDialogs, useMe } from "@/hooks"
+import type { Result } from "@/services/api"
+
+import { type Decision, EffectDialog, type Proposal } from "./EffectDialog"
+
+const SUGGESTED_DAYS = 14
+
+/** Resolves to null if the manager backed out. */
+type ConfirmEffect = <Saved>(
+  proposal: Proposal,
+  save: (decision: Decision) => Promise<Result<Saved>>,
+) => Promise<Result<Saved> | null>
+
+const isEffectChanged = (result: Result<unknown>): boolean =>
+  !result.ok && result.failure.kind === "refused" && result.failure.code === "effect_changed"
+
+/** Saves a change once the manager has seen its effect, unless no agent holds the program. */
+export function useConfirmEffect(): ConfirmEffect {
+  const dialogs = useDialogs()
+  const { today } = useMe()
+  return async (proposal, save) => {
+    let choice: { moduleIds: string[]; dueDate: Day | null } = {
+      moduleIds: proposal.kind === "retake" ? proposal.suggestedIds : [],
+      dueDate: addDays(today, SUGGESTED_DAYS),
+    }
+    // The server saves only with the effect that was shown, so a new effect is shown in its turn.
+    for (let changed = false; ; changed = true) {
+      const preview = await proposal.preview(choice.moduleIds)
+      if (!preview.ok) return preview
+      const initial = { ...choice, effect: preview.data }
+      const decision =
+        preview.data.assigned === 0
+          ? { ...initial, dueDate: null }
+          : await dialogs.show<Decision | null>((onAnswer) => (
+              <EffectDialog {...{ proposal, initial, changed, onAnswer }} />
+            ))
+      if (!decision) return null
+      const result = await save(decision)
+      if (!isEffectChanged(result)) return result
+      choice = decision
+    }
+  }
+}
