@@ -25,6 +25,15 @@ export const payouts = {
     body: Versioned,
     answer: s.PayoutBatch,
   }),
+  import: manager("POST /payouts/import", "Read lines from a CSV or xlsx file; nothing is saved", {
+    query: s.StatementOptions,
+    upload: true,
+    answer: s.StatementReport,
+  }),
+  export: manager("GET /payouts/:id/export", "A batch as CSV, recorded in each agent's history", {
+    query: s.PayoutExportQuery,
+    download: "text/csv",
+  }),
   ofAgent: manager(
     "GET /agents/:id/payouts",
     "An agent's lines, the latest period first",

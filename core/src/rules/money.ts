@@ -41,14 +41,18 @@ export function readMoney(typed: string, currency: string): { amount: number } |
 const THOUSANDS = /\B(?=(\d{3})+$)/g
 const LAKHS = /\B(?=(\d{2})*\d{3}$)/g
 
+/** Minor units as major units, for a program to read: "1250.50". */
+export function plainMoney(amount: number | bigint | string, currency: string): string {
+  const exponent = exponentOf(currency)
+  const digits = String(amount).padStart(exponent + 1, "0")
+  return exponent ? `${digits.slice(0, -exponent)}.${digits.slice(-exponent)}` : digits
+}
+
 /** Minor units as major units, without the currency: "1,250.50". A whole amount has no decimals. */
 export function formatMoney(amount: number | bigint | string, currency: string): string {
   const text = String(amount)
-  const exponent = exponentOf(currency)
-  const digits = text.replace("-", "").padStart(exponent + 1, "0")
-  const point = digits.length - exponent
-  const whole = digits.slice(0, point).replace(currency === "INR" ? LAKHS : THOUSANDS, ",")
-  const fraction = digits.slice(point)
+  const [digits = "", fraction] = plainMoney(text.replace("-", ""), currency).split(".")
+  const whole = digits.replace(currency === "INR" ? LAKHS : THOUSANDS, ",")
   return `${text.startsWith("-") ? "−" : ""}${whole}${Number(fraction) ? `.${fraction}` : ""}`
 }
 

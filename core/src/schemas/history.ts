@@ -32,6 +32,7 @@ export const HistoryAction = z.enum([
   "program.reminded",
   "module.completed",
   "module.unmarked",
+  "payout.exported",
   "target.assigned",
   "target.submitted",
   "target.recorded",

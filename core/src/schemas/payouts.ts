@@ -5,6 +5,7 @@ import { AMOUNT_TOO_LARGE, readMoney } from "../rules/money"
 import {
   CodeOrPhone,
   Count,
+  Flag,
   haveDistinctIds,
   Id,
   itemChangesOf,
@@ -15,6 +16,7 @@ import {
   Timestamp,
   Versioned,
 } from "./common"
+import { jsonOption, RowIssue, RowPlace, SheetLayout, SheetOptions, SkippedRow } from "./sheets"
 
 const Money = z
   .int({
@@ -112,3 +114,38 @@ export const AgentPayout = PayoutSummary.pick({
   status: true,
 }).extend({ id: z.string(), batchId: Id, amount: Money, note: z.string() })
 export type AgentPayout = z.infer<typeof AgentPayout>
+
+export const DecimalMark = z.enum(["point", "comma"])
+export type DecimalMark = z.infer<typeof DecimalMark>
+
+export const StatementOptions = SheetOptions.omit({ dateOrder: true }).extend({
+  decimalMark: DecimalMark.optional().describe(
+    "How to read 1.500 in a column whose other amounts do not settle it.",
+  ),
+  round: Flag.default(false).describe(
+    "Round amounts that have more decimal places than the currency. A half goes up.",
+  ),
+})
+export type StatementOptions = z.output<typeof StatementOptions>
+
+export const StatementLine = RowPlace.extend(PayoutLine.omit({ id: true }).shape)
+export type StatementLine = z.infer<typeof StatementLine>
+
+export const StatementReport = SheetLayout.extend({
+  missing: z
+    .array(z.enum(["agent", "amount"]))
+    .describe("What a sheet has no column for. `agent` is a code, a phone or an e-mail."),
+  asksDecimalMark: z.boolean().describe("Amounts can be read two ways, so `decimalMark` decides."),
+  lines: z.array(StatementLine).describe("Ready to be a batch's `lines`."),
+  skipped: z.array(SkippedRow).describe("`cause` is `total`, `zero`, `hidden` or `nobody`."),
+  errors: z.array(RowIssue).describe("These rows give no line."),
+  warnings: z.array(RowIssue).describe("Worth a look before paying."),
+})
+export type StatementReport = z.infer<typeof StatementReport>
+
+export const PayoutExportQuery = z.object({
+  details: jsonOption(
+    z.array(line(200)).max(LIMITS.documentKinds),
+    'The `kind` of each text or date on the checklist to add as a column, as JSON: `["bank_account"]`.',
+  ),
+})

@@ -135,6 +135,7 @@ export const agent = {
       reopened: "{{subject}} reopened",
       reminded: "Reminded of {{subject}}",
     },
+    payout: { exported: "Payout exported: {{subject}}" },
     target: {
       assigned: "Target set: {{subject}}",
       submitted: "Result submitted: {{subject}}",

@@ -45,6 +45,10 @@ const PERIOD_TOTALS = db
   .select(eb.fn.sum<string>("allocated").as("allocated"))
   .groupBy("period")
 
+export const PAYEES = db
+  .selectFrom("agents")
+  .select(["id", "name", "code", "phone", "email", "status"])
+
 export function listBatches(
   ctx: AgencyContext,
   query: PageQuery & Partial<Pick<PayoutSummary, "period" | "status">>,

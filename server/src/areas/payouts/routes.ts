@@ -1,10 +1,15 @@
-import { api } from "@field-agency/core"
+import { api, LIMITS, type StatementReport } from "@field-agency/core"
 
-import type { Router } from "#platform"
+import { csvDownload, withCaller, type Router } from "#platform"
+import { readSmallFile } from "../../shared/files/receive"
 import { createBatch, deleteBatch, editBatch, finaliseBatch } from "./actions"
-import { listAgentPayouts, listBatches, readBatch, readPeriodTotals } from "./queries"
+import { exportBatch } from "./export"
+import { listAgentPayouts, listBatches, PAYEES, readBatch, readPeriodTotals } from "./queries"
+import type { StatementInput } from "./statement/statement"
 
 export function servePayouts(router: Router): void {
+  const { services } = router
+
   router.serve(api.payouts.list, (ctx, { query }) => listBatches(ctx, query))
   router.serve(api.payouts.periods, async (ctx) => ({ periods: await readPeriodTotals(ctx) }))
   router.serve(api.payouts.get, (ctx, { params }) => readBatch(ctx, params.id))
@@ -18,5 +23,21 @@ export function servePayouts(router: Router): void {
   )
   router.serve(api.payouts.ofAgent, (ctx, { params, query }) =>
     listAgentPayouts(ctx, params.id, query),
+  )
+
+  router.serveDirectly(api.payouts.import, async ({ caller, query: options, request }) => {
+    const bytes = await readSmallFile(request, LIMITS.importBytes)
+    const agents = await withCaller(services, caller, "read", (ctx) => ctx.rows(PAYEES))
+    const { country, currency } = caller.agency
+    const input: StatementInput = { bytes, options, agents, country, currency }
+    return services.runWorker<StatementReport>("statement", input)
+  })
+
+  router.serveDirectly(api.payouts.export, ({ caller, params, query, reply }) =>
+    withCaller(services, caller, "write", async (ctx) => {
+      const batch = await readBatch(ctx, params.id)
+      const rows = await exportBatch(ctx, batch, query.details ?? [])
+      return csvDownload(reply, `payout-${batch.period}.csv`, rows)
+    }),
   )
 }

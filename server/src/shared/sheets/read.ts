@@ -5,7 +5,8 @@ import Papa from "papaparse"
 import { checkUnpackedSize } from "../../platform/system/unzip-limit"
 import { readWorkbook, type Row, type Sheet } from "./workbook"
 
-const SEPARATORS = [",", ";", "\t", "|"]
+/** The first wins a tie. A comma is last, since amounts and addresses hold commas of their own. */
+const SEPARATORS = ["\t", ";", "|", ","]
 const SAMPLED_LINES = 100
 
 const refuse = (message: string): Problem => Problem.onField("file", message)
@@ -23,6 +24,15 @@ function regularity(lines: string[][]): number {
   return Math.max(0, ...cells.values())
 }
 
+function separatorOf(sample: (separator: string) => string[][]): string {
+  const samples = SEPARATORS.map(sample)
+  const split = samples.map((lines) => lines.filter(({ length }) => length > 1).length)
+  // Pasted columns may have more commas than tabs, but nobody types a tab inside each row's text.
+  if (split[0]! > 0 && split[0] === Math.max(...split)) return "\t"
+  const scores = samples.map(regularity)
+  return SEPARATORS[scores.indexOf(Math.max(...scores))]!
+}
+
 function readCsv(bytes: Uint8Array): Sheet {
   let text: string
   try {
@@ -37,8 +47,7 @@ function readCsv(bytes: Uint8Array): Sheet {
   const parse = (delimiter: string, preview = 0): Papa.ParseResult<string[]> =>
     Papa.parse(text, { delimiter, newline: "\n", preview })
 
-  const scores = SEPARATORS.map((separator) => regularity(parse(separator, SAMPLED_LINES).data))
-  const { data, errors } = parse(SEPARATORS[scores.indexOf(Math.max(...scores))]!)
+  const { data, errors } = parse(separatorOf((separator) => parse(separator, SAMPLED_LINES).data))
   // A stray quote swallows the rows after it, so nothing past it can be trusted.
   if (errors[0])
     throw refuse(
@@ -78,4 +87,12 @@ export async function readSheets(bytes: Uint8Array): Promise<Sheet[]> {
   const sheets = (await readAnySheets(bytes)).filter(({ rows }) => rows.length)
   if (sheets.length === 0) throw refuse("The file is empty.")
   return sheets
+}
+
+export function checkRowLimit(count: number): void {
+  if (count <= LIMITS.importRows) return
+  throw new Problem(
+    "too_large",
+    `An import takes at most ${LIMITS.importRows.toLocaleString("en")} rows, and this file has ${count.toLocaleString("en")}. Split it.`,
+  )
 }

@@ -62,7 +62,7 @@ export function meaningOf(heading: string): Meaning | undefined {
   return field && { use: field, rank: 0 }
 }
 
-function mentions(words: string): (heading: string) => boolean {
+export function mentions(words: string): (heading: string) => boolean {
   const pattern = new RegExp(` (${words}) `)
   return (heading) => pattern.test(` ${wordsOf(heading).join(" ")} `)
 }

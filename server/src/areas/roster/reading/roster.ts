@@ -2,8 +2,6 @@
 import {
   AGENT_FIELDS,
   isRequiredOfAgent,
-  LIMITS,
-  Problem,
   type RosterOptions,
   type RosterReport,
   type SheetLayout,
@@ -11,7 +9,7 @@ import {
 } from "@field-agency/core"
 
 import { describeLayout, layOut, type PlacedTable } from "../../../shared/sheets/layout"
-import { readSheets } from "../../../shared/sheets/read"
+import { checkRowLimit, readSheets } from "../../../shared/sheets/read"
 import { holdsOnlySerial } from "../../../shared/sheets/table"
 import type { Row } from "../../../shared/sheets/workbook"
 import { detailsOf, type Detail } from "./details"
@@ -36,14 +34,6 @@ const STRAY: Issue = {
   field: "row",
   title: "A value outside the table",
   detail: "It stands under no heading, and its row names nobody.",
-}
-
-function checkRowLimit(count: number): void {
-  if (count <= LIMITS.importRows) return
-  throw new Problem(
-    "too_large",
-    `An import takes at most ${LIMITS.importRows.toLocaleString("en")} rows, and this file has ${count.toLocaleString("en")}. Split it.`,
-  )
 }
 
 function lackingIn(tables: PlacedTable[]): string[] {
