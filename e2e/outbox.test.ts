@@ -125,6 +125,8 @@ test("each kind of edit made offline outlives a reload, and reaches the server",
   await pick(page, "Add agents", /Grace Otieno/)
   await fill(page, { "Amount for Grace Otieno": "100" })
   await tap(page, "Save draft")
+  await expect(page.getByRole("heading", { name: "Payout batch", exact: true })).toBeVisible()
+  await tap(page, "Back")
   await expect(unsent(page, "ACME-031")).toBeVisible()
 
   const needsConnection = (name) =>

@@ -188,7 +188,8 @@ test("an export has plain amounts and picked details, flags a change, and is rec
   const ben = await manager.agents.create({ ...person("=Ben"), code: "B-2", invite: false })
   const { kind } = await manager.checklist.create({ label: "Bank", type: "text", private: true })
   const give = (value) => asha.companion.answer({ kind, value })
-  const accept = async ({ id }) => manager.documents.accept({ id })
+  const accept = ({ id }) =>
+    manager.documents.review({ id: asha.id, documentId: id, review: "accepted" })
   await accept(await give("001122334455"))
   const { id } = await batchFor(manager, [], {
     amountReceived: 1e8,
@@ -209,7 +210,7 @@ test("an export has plain amounts and picked details, flags a change, and is rec
     { Name: "Asha Rao", Amount: "125000.50", Note: "Dec, bonus", Bank: "001122334455", Check: "" },
     { "Agent code": "B-2", Name: "'=Ben", Amount: "0.05", Bank: "", Check: "No Bank" },
   ])
-  world.clock.advance({ minutes: 1 })
+  world.advance({ minutes: 1 })
   const change = await give("998877665544")
   expect((await exported())[0]).toMatchObject({
     Bank: "001122334455",

@@ -55,7 +55,7 @@ export function useSchemaForm<
   schema: ZodType<Output, Values>,
   initial: NoInfer<DefaultValues<Values>>,
   { guarded = true, record, dirty }: FormOptions<Edited> = {},
-): SchemaForm<Values, Output> & { seen: Edited | undefined } {
+): SchemaForm<Values, Output> & { seen: Edited | undefined; setSeen(seen: Edited): void } {
   const form = useForm<Values, unknown, Output>({
     resolver: zodResolver(schema),
     defaultValues: initial,
@@ -110,6 +110,7 @@ export function useSchemaForm<
   return {
     ...form,
     seen,
+    setSeen,
     typed,
     retype,
     onInput,

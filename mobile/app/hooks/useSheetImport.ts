@@ -27,6 +27,8 @@ export interface SheetImport<Options, Report> {
   committing: boolean
   done: boolean
   choose(): void
+  /** Previews pasted columns in place of a file. */
+  paste(text: string): void
   /** Makes a choice that has no bearing on the preview. */
   set(more: Partial<Options>): void
   /** Previews the same file with more choices. */
@@ -52,7 +54,7 @@ const bytesOf = (base64: string): Uint8Array<ArrayBuffer> =>
 export function useSheetImport<Options, Report>(
   endpoints: {
     import: SheetEndpoint<Options, Report>
-    problems: SheetEndpoint<Options, ProblemSheet>
+    problems?: SheetEndpoint<Options, ProblemSheet>
   },
   defaults: Partial<Options> = {},
 ): SheetImport<Options, Report> {
@@ -72,7 +74,10 @@ export function useSheetImport<Options, Report>(
     onDone: (report) => setShown({ report, done: committing }),
   })
 
+  const firstPreview = inputOf({ ...defaults, dryRun: true })
+
   async function saveProblems(): Promise<void> {
+    if (!endpoints.problems) return
     const { fileName, base64 } = dataOrThrow(
       await upload.sendTo(endpoints.problems, inputOf(choices)),
     )
@@ -87,7 +92,8 @@ export function useSheetImport<Options, Report>(
     current: committing || !(upload.pending || upload.failure),
     committing: committing && upload.pending,
     done: !!shown?.done,
-    choose: () => void upload.choose(inputOf({ ...defaults, dryRun: true })),
+    choose: () => void upload.choose(firstPreview),
+    paste: (text) => void upload.start(files.fromText("pasted.csv", text), firstPreview),
     set: (more) => setChoices({ ...choices, ...more }),
     change(more) {
       if (committing && upload.pending) return

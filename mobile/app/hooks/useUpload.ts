@@ -38,6 +38,8 @@ export interface Upload<E extends Endpoint> extends UploadStatus {
   choose(...args: InputArgs<Input<E>>): Promise<AnswerOf<E> | null>
   /** The same, from the camera or the photo library too. */
   chooseFrom(source: FileSource, ...args: InputArgs<Input<E>>): Promise<AnswerOf<E> | null>
+  /** Sends a file that did not come from a picker. */
+  start(file: PickedFile, ...args: InputArgs<Input<E>>): Promise<AnswerOf<E> | null>
   /** Sends the same file again, as an import does. It takes the place of a dry run under way. */
   resend(...args: InputArgs<Input<E>>): Promise<AnswerOf<E> | null>
 }
@@ -176,15 +178,27 @@ export function useUpload<E extends Endpoint & { upload: true }>(
       setProgress({ ...IDLE, cameraRefused, failure: refusal(new Problem("unreadable", reason)) })
       return null
     }
-    if (!file) return null
+    return file && start(file, input)
+  }
+
+  async function start(file: PickedFile, input: AnyInput = {}): Promise<Answer | null> {
     cancel()
     current.file = file
     onPicked?.()
-    if (needsShrinking(file, rule) && !(await shrink(file))) return null
+    if (needsShrinking(file, uploadRuleOf(endpoint, input.query)) && !(await shrink(file)))
+      return null
     return resend(input)
   }
 
   const choose = (input?: AnyInput): Promise<Answer | null> => chooseFrom("files", input)
-  const upload = { ...progress, choose, chooseFrom, resend, cancel, retry: send } as Upload<E>
+  const upload = {
+    ...progress,
+    choose,
+    chooseFrom,
+    start,
+    resend,
+    cancel,
+    retry: send,
+  } as Upload<E>
   return { ...upload, sendTo: (to, input) => transfer(to, { file: current.file, input }) }
 }

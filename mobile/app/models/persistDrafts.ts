@@ -10,6 +10,8 @@ import { ProgramDraft } from "./ProgramDraft"
 // one module, and no value nears the 2 MB that Android can read back.
 const PREFIX = "draft:"
 const headKey = (uid: string | null, id = ""): string => `${PREFIX}${uid}:${id}`
+/** For `useStoredInput`. Like a program's draft, it goes when its member signs out. */
+export const inputKey = (uid: string | null, name = ""): string => `input:${uid}:${name}`
 const warn = (error: unknown): void => console.warn("A draft could not be read.", error)
 
 type Member = Pick<Device["personal"], "uid" | "drafts">
@@ -34,16 +36,16 @@ async function restore({ drafts }: Member, storage: DeviceStorage, key: string):
   drafts.add(ProgramDraft.create({ ...head, content: { ...content, modules } }))
 }
 
-async function keysOf(uid: string | null, storage: DeviceStorage): Promise<string[]> {
+async function keysStarting(prefixes: string[], storage: DeviceStorage): Promise<string[]> {
   const keys = (await storage.getAllKeys().catch(warn)) ?? []
-  return keys.filter((key) => key.startsWith(headKey(uid)))
+  return keys.filter((key) => prefixes.some((prefix) => key.startsWith(prefix)))
 }
 
 /** Resolves once the last change is stored. */
 type Stop = () => Promise<void>
 
 async function startPersisting(member: Member, storage: DeviceStorage): Promise<Stop> {
-  const keys = await keysOf(member.uid, storage)
+  const keys = await keysStarting([headKey(member.uid)], storage)
   const heads = keys.filter((key) => !key.includes("/"))
   await Promise.all(heads.map((key) => restore(member, storage, key).catch(warn)))
 
@@ -95,7 +97,9 @@ export async function persistDrafts(device: Device, storage: DeviceStorage): Pro
     const { signedOutUid } = device
     persisting = persisting.then(async (stopPersisting) => {
       await stopPersisting()
-      const left = signedOutUid ? await keysOf(signedOutUid, storage) : []
+      const left = signedOutUid
+        ? await keysStarting([headKey(signedOutUid), inputKey(signedOutUid)], storage)
+        : []
       if (left.length > 0) await storage.multiRemove(left).catch(warn)
       return startPersisting(member, storage)
     })

@@ -46,6 +46,7 @@ export const common = {
     storageFull: "This device has no room to keep this. It needs a connection.",
     signedOut: "You were signed out. Sign in to continue.",
   },
+  inputIsBack: "What you typed earlier is back. It is not saved yet.",
   discard: {
     title: "Discard changes?",
     message: "What you entered has not been saved.",

@@ -4,7 +4,6 @@ export const roster = {
   introHint:
     "Use the CSV or xlsx file that you have. Each agent needs a name, an e-mail and a phone. Up to {{rows, number}} rows. You see a preview before anyone is added.",
   template: "Download a template",
-  missing: "No column is chosen for: {{uses}}",
   missingHint: "A new agent needs a name, an e-mail and a phone. Tap the column that holds each.",
   keep_one: "Keep 1 more as a detail",
   keep_other: "Keep {{count, number}} more as details",

@@ -3,6 +3,7 @@ export const sheet = {
   another: "Choose another file",
   previewAgain: "Preview again",
   layout: "How the file is read",
+  missing: "No column is chosen for: {{uses}}",
   columns: "Columns",
   used_one: "1 column is used",
   used_other: "All {{count, number}} columns are used",

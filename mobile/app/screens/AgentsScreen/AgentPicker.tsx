@@ -14,6 +14,8 @@ export interface PickerProps {
   onChange(audience: Audience): void
   /** Why an agent cannot be picked, in a word or two. */
   unavailable?(agent: Agent): string | undefined
+  /** A word or two about an agent who can still be picked. */
+  mark?(agent: Agent): string | undefined
   /** For a caller that needs more of a tapped agent than their id. */
   onToggle?(agent: Agent): void
   /** The caller asks the server who is in a group, or in "all", as soon as the picker closes. */
@@ -21,7 +23,7 @@ export interface PickerProps {
 }
 
 export function AgentPicker(props: PickerProps & { oneByOne?: boolean }): ReactElement {
-  const { value, onChange, unavailable, onToggle, oneByOne } = props
+  const { value, onChange, unavailable, mark, onToggle, oneByOne } = props
   const [typed, setTyped] = useState("")
   // An agent who was picked before becoming unavailable can still be unticked.
   const [before] = useState(value.agentIds)
@@ -44,10 +46,11 @@ export function AgentPicker(props: PickerProps & { oneByOne?: boolean }): ReactE
         empty={noAgents(!!q)}
         renderItem={(agent) => {
           const reason = before?.includes(agent.id) ? undefined : unavailable?.(agent)
+          const remark = reason ?? mark?.(agent)
           return (
             <AgentRow
               agent={agent}
-              {...(reason && { value: reason, disabled: true })}
+              {...(remark && { value: remark, disabled: !!reason })}
               selected={!reason && hasAgent(value, agent.id)}
               onPress={() => {
                 onToggle?.(agent)

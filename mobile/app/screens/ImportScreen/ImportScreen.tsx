@@ -2,11 +2,12 @@ import { api, LIMITS } from "@field-agency/core"
 import { type ReactElement, useState } from "react"
 
 import { Button, EmptyState, Screen, UploadProgress } from "@/components"
+import { ColumnsStep } from "@/components/SheetPreview"
 import { useDownload } from "@/hooks"
 import { useSheetImport } from "@/hooks/useSheetImport"
 import { t } from "@/i18n"
 
-import { ColumnsStep } from "./ColumnsStep"
+import { KeepDetails } from "./KeepDetails"
 import { PreviewStep } from "./PreviewStep"
 import type { ReportProps } from "./types"
 
@@ -49,10 +50,19 @@ export function ImportScreen(): ReactElement {
 }
 
 function Steps(props: ReportProps): ReactElement {
-  const [atColumns, setAtColumns] = useState(props.report.missing.length > 0)
-  return atColumns ? (
-    <ColumnsStep {...props} onDone={() => setAtColumns(false)} />
-  ) : (
-    <PreviewStep {...props} onColumns={() => setAtColumns(true)} />
+  const { roster, report } = props
+  const [atColumns, setAtColumns] = useState(report.missing.length > 0)
+  if (!atColumns) return <PreviewStep {...props} onColumns={() => setAtColumns(true)} />
+  const missing = report.uses.filter(({ value }) => report.missing.includes(value))
+  return (
+    <ColumnsStep
+      sheetImport={roster}
+      layout={report}
+      missing={missing.map(({ label }) => label)}
+      hint={t("roster.missingHint")}
+      onDone={() => setAtColumns(false)}
+    >
+      <KeepDetails {...props} />
+    </ColumnsStep>
   )
 }

@@ -1,8 +1,13 @@
 import type { RosterReport, RosterUpdate } from "@field-agency/core"
 import { type ReactElement, type ReactNode, useMemo } from "react"
 
-import { Button, Caption, ListRow, SwitchEntry } from "@/components"
-import { describePlace, ReportList } from "@/components/SheetPreview"
+import { Button, Caption, ListRow } from "@/components"
+import {
+  describePlace,
+  hasHiddenRows,
+  HiddenRowsSwitch,
+  ReportList,
+} from "@/components/SheetPreview"
 import { t } from "@/i18n"
 import { joinParts } from "@/utils/format"
 
@@ -51,15 +56,8 @@ export function RosterRows(props: ReportProps & { children: ReactNode }): ReactE
       onPress={problems.save}
     />
   )
-  const hasHidden = choices.hiddenRows || report.skipped.some(({ cause }) => cause === "hidden")
-  const hiddenRows = hasHidden && !done && (
-    <SwitchEntry
-      label={t("sheet.hiddenRows")}
-      hint={t("sheet.hiddenRowsHint")}
-      value={!!choices.hiddenRows}
-      onChange={(value) => roster.change({ hiddenRows: value })}
-    />
-  )
+  const hidden = { choices, change: roster.change, skipped: report.skipped }
+  const hiddenRows = hasHiddenRows(hidden) && !done && <HiddenRowsSwitch {...hidden} />
 
   return (
     <ReportList<Parameters<typeof renderItem>[0]>

@@ -1,7 +1,7 @@
 import { api } from "@field-agency/core"
 import type { ReactElement } from "react"
 
-import { FEW, ListRow, ShortList } from "@/components"
+import { Caption, FEW, ListRow, ShortList } from "@/components"
 import { type PagesOf, usePages } from "@/hooks"
 import { t } from "@/i18n"
 import { useAppNavigation } from "@/navigators"
@@ -21,7 +21,7 @@ export function AgentPayouts({ agentId }: { agentId: string }): ReactElement {
       pages={useAgentPayouts(agentId)}
       none={t("payouts.none")}
       more={t("payouts.more")}
-      renderItem={({ batchId, companyRef, period, status, amount }) => (
+      renderItem={({ batchId, companyRef, period, status, amount, note }) => (
         <ListRow
           flush
           title={formatMonth(period)}
@@ -29,6 +29,7 @@ export function AgentPayouts({ agentId }: { agentId: string }): ReactElement {
           value={money(amount)}
           onPress={() => navigation.navigate("Payout", { id: batchId })}
         >
+          {!!note && <Caption>{note}</Caption>}
           <PayoutStatusLabel status={status} />
         </ListRow>
       )}

@@ -1,5 +1,6 @@
-import type { PayoutBatch } from "@field-agency/core"
-import type { ReactElement } from "react"
+import type { PayoutBatch, StatementLine } from "@field-agency/core"
+import { randomUUID } from "expo-crypto"
+import { type ReactElement, useState } from "react"
 
 import {
   Banner,
@@ -18,6 +19,8 @@ import { FinalisedBatch } from "./FinalisedBatch"
 import { LinesEditor } from "./LinesEditor"
 import { MonthField } from "./MonthField"
 import { useMoney } from "./PayoutParts"
+import { StatementImport } from "./StatementImport"
+import { typedLineOf } from "./typedLines"
 import { useDraft } from "./useDraft"
 import { useDraftActions } from "./useDraftActions"
 
@@ -42,9 +45,21 @@ export function DraftEditor({ batch, deleted, whenGone }: DraftEditorProps): Rea
   // Anything typed during a save would be lost.
   const readOnly = saving || finalising
   const locked = batch?.status === "finalised"
+  const [importing, setImporting] = useState(false)
+
+  function addImported(lines: StatementLine[], replace: boolean): void {
+    const replaced = new Set(replace ? lines.map(({ agentId }) => agentId) : [])
+    const added = lines.map((line) => typedLineOf({ ...line, id: randomUUID() }, currency))
+    setTyped([...added, ...typed.filter(({ agentId }) => !replaced.has(agentId))])
+    setImporting(false)
+  }
 
   if (deleted && !draft.dirty && whenGone) return whenGone
   if (locked && !draft.dirty) return <FinalisedBatch batch={batch} />
+  if (importing) {
+    const paid = new Set(typed.map(({ agentId }) => agentId))
+    return <StatementImport paid={paid} onAdd={addImported} onClose={() => setImporting(false)} />
+  }
 
   return (
     <Screen
@@ -109,7 +124,11 @@ export function DraftEditor({ batch, deleted, whenGone }: DraftEditorProps): Rea
         <TextField {...field("amountReceived")} inputMode="decimal" readOnly={readOnly} />
         <MonthField {...field("period")} readOnly={readOnly} />
       </Column>
-      <LinesEditor lines={typed} onChange={readOnly ? ignore : setTyped} />
+      <LinesEditor
+        lines={draft.rows}
+        onChange={readOnly ? ignore : setTyped}
+        onImport={readOnly ? ignore : () => setImporting(true)}
+      />
     </Screen>
   )
 }

@@ -1,6 +1,6 @@
 import type { PayoutBatch } from "@field-agency/core"
 import { FlashList } from "@shopify/flash-list"
-import type { ReactElement } from "react"
+import { type ReactElement, useState } from "react"
 
 import {
   Caption,
@@ -17,14 +17,26 @@ import { t } from "@/i18n"
 import { useAppNavigation } from "@/navigators"
 import { formatDay, formatMonth } from "@/utils/format"
 
+import { ExportDialog } from "./ExportDialog"
 import { useMoney } from "./PayoutParts"
 
 export function FinalisedBatch({ batch }: { batch: PayoutBatch }): ReactElement {
   const navigation = useAppNavigation()
   const { currency, bare } = useMoney()
   const { amountReceived, allocated, finalisedAt } = batch
+  const [exporting, setExporting] = useState(false)
   return (
-    <Screen preset="fixed" title={t("payouts.batch")}>
+    <Screen
+      preset="fixed"
+      title={t("payouts.batch")}
+      mainAction={{
+        icon: "download-outline",
+        label: t("payouts.export.open"),
+        needsConnection: true,
+        onPress: () => setExporting(true),
+      }}
+    >
+      {exporting && <ExportDialog batch={batch} onClose={() => setExporting(false)} />}
       <FlashList
         {...smoothScrolling}
         data={batch.lines}

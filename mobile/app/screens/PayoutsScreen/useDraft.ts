@@ -19,12 +19,20 @@ import {
   useSchemaForm,
   useUnsent,
 } from "@/hooks"
+import { useStoredInput } from "@/hooks/useStoredInput"
 import { t } from "@/i18n"
 import { namingDeleted, withRowIds, withTheirChanges } from "@/screens/TasksScreen/agentRows"
 import { describeFailure, type Failure } from "@/services/api"
 import { bodyOf, recordIdOf } from "@/services/outbox/edits"
 
-import { readAmount, readLines, type SentLine, type TypedLine, typedLinesOf } from "./typedLines"
+import {
+  lineNamer,
+  readAmount,
+  readLines,
+  type SentLine,
+  type TypedLine,
+  typedLinesOf,
+} from "./typedLines"
 
 export type Draft = Pick<PayoutBatch, "companyRef" | "amountReceived" | "period"> & {
   lines: SentLine[]
@@ -64,7 +72,8 @@ export function useDraft(batch: PayoutBatch | undefined) {
     () => typedLinesOf(form.seen, openingCurrency),
     [form.seen, openingCurrency],
   )
-  const typed = changedLines ?? untouched
+  const rows = changedLines ?? untouched
+  const typed = useMemo(() => rows.filter(({ removed }) => !removed), [rows])
   const setTyped = useCallback(
     (next: SetStateAction<TypedLine[]>) =>
       setChangedLines((lines = untouched) => (typeof next === "function" ? next(lines) : next)),
@@ -88,7 +97,7 @@ export function useDraft(batch: PayoutBatch | undefined) {
       else if (gap && unpaid[0])
         form.setError("root", {
           type: "unpaid",
-          message: t("payouts.unpaid", { count: unpaid.length, name: unpaid[0].agentName }),
+          message: t("payouts.unpaid", { count: unpaid.length, name: lineNamer(typed)(unpaid[0]) }),
         })
       else if (gap) form.setError("root", { message: gap })
       else await save({ ...fields, lines, currency })
@@ -109,7 +118,21 @@ export function useDraft(batch: PayoutBatch | undefined) {
       if (lines) setChangedLines(withRowIds(lines as TypedLine[], seen?.lines))
     },
   }
-  const release = useLeaveGuard(dirty, withLines)
+  const stopGuarding = useLeaveGuard(dirty, withLines)
+  // What was seen is kept with it, so that a colleague's changes since are merged and not undone.
+  const forget = useStoredInput(`payout:${batch?.id ?? "new"}`, dirty, {
+    typed: () => ({ values: withLines.typed(), seen }),
+    retype({ values, seen }) {
+      withLines.retype(values)
+      form.setSeen(seen)
+    },
+    onInput: form.onInput,
+  })
+
+  function release(): void {
+    stopGuarding()
+    forget()
+  }
 
   function revert(): void {
     form.reset()
@@ -145,6 +168,7 @@ export function useDraft(batch: PayoutBatch | undefined) {
 
   return {
     form: withLines,
+    rows,
     typed,
     setTyped,
     recoveryAction,

@@ -1,6 +1,7 @@
 import { api, diffItems, type PayoutBatch } from "@field-agency/core"
 import { useState } from "react"
 
+import { listNames } from "@/components/SheetPreview"
 import {
   useConfirmedWrite,
   useCorrection,
@@ -13,6 +14,7 @@ import { t } from "@/i18n"
 import { useAppNavigation } from "@/navigators"
 
 import { useMoney } from "./PayoutParts"
+import { paidMoreThanOnce } from "./typedLines"
 import type { Draft, useDraft } from "./useDraft"
 
 const isAsTyped = (saved: PayoutBatch, typed: Draft): boolean =>
@@ -56,14 +58,25 @@ export function useDraftActions(draft: ReturnType<typeof useDraft>, deleted: boo
   }
 
   const save = submit("draft", async (body) => {
-    if (await store(body)) leave()
+    const stored = await store(body)
+    if (!stored) return
+    if (correction) return leave()
+    if (seen) return draft.revert()
+    release()
+    navigation.replace("Payout", { id: stored.id })
   })
 
   const finalise = submit("finalised", async (body) => {
     const allocated = money(BigInt(body.amountReceived) - remainder)
+    const lines = t("payouts.lineCount", { count: body.lines.length })
+    const repeated = paidMoreThanOnce(draft.typed)
     const sure = await dialogs.confirm({
       title: t("payouts.confirm.title"),
-      message: t("payouts.confirm.message", { allocated, left: money(remainder) }),
+      message: [
+        t("payouts.confirm.sums", { allocated, lines, left: money(remainder) }),
+        ...(repeated.length ? [t("payouts.confirm.repeated", { names: listNames(repeated) })] : []),
+        t("payouts.confirm.forGood"),
+      ].join("\n\n"),
       confirm: t("payouts.finalise"),
     })
     if (!sure) return

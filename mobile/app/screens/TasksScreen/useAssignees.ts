@@ -17,7 +17,9 @@ interface AssigneePicking {
 }
 
 /** Picks agents and groups, and turns them into named agents, since each needs a share. */
-export function useAssignees(onPicked: (agents: Assignees["agents"]) => void): AssigneePicking {
+export function useAssignees(
+  onPicked: (agents: Assignees["agents"], tickedIds: string[]) => void,
+): AssigneePicking {
   const { api: client } = useServices()
   const toast = useToast()
   const known = useRef(new Map<string, Assignees["agents"][number]>()).current
@@ -31,8 +33,12 @@ export function useAssignees(onPicked: (agents: Assignees["agents"]) => void): A
 
   async function resolve(body: Audience): Promise<void> {
     setAudience(undefined)
+    const ticked = body.agentIds ?? []
     // Agents picked one by one are already known, so that needs no connection.
-    if (!body.matching && !body.groupIds?.length) return onPicked(named(body.agentIds ?? []))
+    if (!body.matching && !body.groupIds?.length) {
+      setLeftOut(0)
+      return onPicked(named(ticked), ticked)
+    }
 
     setPending(true)
     const result = await client.call(api.tasks.assignees, { body })
@@ -43,13 +49,12 @@ export function useAssignees(onPicked: (agents: Assignees["agents"]) => void): A
     }
     const { agents } = result.data
     for (const agent of agents) known.set(agent.id, agent)
-    // The server leaves out the inactive, but one who holds a share keeps it until they are unticked.
+    // The server leaves out the inactive, but one who is ticked by name, or holds a share, stays.
     const found = new Set(agents.map(({ id }) => id))
-    const kept = body.matching?.q
-      ? []
-      : initialIds.filter((id) => !found.has(id) && hasAgent(body, id))
+    const holders = body.matching?.q ? [] : initialIds.filter((id) => hasAgent(body, id))
+    const kept = [...new Set([...holders, ...ticked])].filter((id) => !found.has(id))
     setLeftOut(result.data.leftOut - kept.length)
-    onPicked([...named(kept), ...agents])
+    onPicked([...named(kept), ...agents], ticked)
   }
 
   return {

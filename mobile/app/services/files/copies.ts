@@ -14,10 +14,14 @@ export function deleteIfExists(entry: Directory | File): void {
 }
 
 /** An upload is sent under the name that it has on disk, and Expo's modules make random ones. */
-export async function moveToPicked(uri: string, name: string): Promise<PickedFile> {
+export function pickedFile(name: string): File {
   const folder = new Directory(Paths.cache, "picked", randomUUID())
   folder.create({ intermediates: true })
-  const moved = new File(folder, safeFileName(name))
+  return new File(folder, safeFileName(name))
+}
+
+export async function moveToPicked(uri: string, name: string): Promise<PickedFile> {
+  const moved = pickedFile(name)
   await new File(uri).move(moved)
   return { uri: moved.uri, name, size: moved.size, temporary: true }
 }

@@ -5,7 +5,7 @@ import { printAsync } from "expo-print"
 import { shareAsync } from "expo-sharing"
 import { Platform } from "react-native"
 
-import { deleteAllCopies, deleteIfExists, deleteOutgoing, outgoingFile } from "./copies"
+import { deleteAllCopies, deleteIfExists, deleteOutgoing, outgoingFile, pickedFile } from "./copies"
 import { safeFileName } from "./safeFileName"
 import type { DeviceFiles } from "./types"
 
@@ -34,6 +34,12 @@ const openInViewer = (copy: File, type: string): Promise<boolean> =>
   )
 
 export const deviceFiles: DeviceFiles = {
+  fromText(name, text) {
+    const file = pickedFile(name)
+    file.write(new TextEncoder().encode(text))
+    return { name, uri: file.uri, size: file.size, temporary: true }
+  },
+
   release({ uri, temporary }) {
     if (temporary) deleteIfExists(new File(uri!))
   },

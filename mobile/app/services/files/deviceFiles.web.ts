@@ -11,6 +11,8 @@ function download(href: string, name: string): void {
 const wipe = (): void => document.getElementById(PRINT_FRAME)?.remove()
 
 export const deviceFiles: DeviceFiles = {
+  fromText: (name, text) => ({ name, file: new Blob([text]) }),
+
   // A browser makes no copy of a picked file.
   release() {},
 

@@ -23,6 +23,8 @@ interface Transfer {
 
 /** The file operations that differ between a phone and a browser. */
 export interface DeviceFiles {
+  /** Pasted text, as a file to send. */
+  fromText(name: string, text: string): PickedFile
   /** Deletes the app's temporary copy. The user's own file is never touched. */
   release(file: PickedFile): void
   /** Posts the multipart field `file`. Resolves with any HTTP answer, and rejects if none came. */

@@ -57,7 +57,8 @@ function importRule(
 }
 
 export function uploadRuleOf(endpoint: Endpoint, query?: { purpose?: FilePurpose }): UploadRule {
-  if (endpoint === api.roster.import) return importRule("xlsx", LIMITS.importBytes, CSV_TYPES)
+  if (endpoint === api.roster.import || endpoint === api.payouts.import)
+    return importRule("xlsx", LIMITS.importBytes, CSV_TYPES)
   if (endpoint === api.programs.readOutline) return importRule("docx", LIMITS.documentBytes)
   const purpose = query?.purpose ?? "toolkit"
   const formats = Object.entries(FILE_TYPES)

@@ -1,0 +1,138 @@
+import {
+  DecimalMark,
+  remainderOf,
+  type StatementLine,
+  type StatementOptions,
+  type StatementReport,
+} from "@field-agency/core"
+import { type ReactElement, useMemo, useState } from "react"
+
+import {
+  Button,
+  Caption,
+  Chips,
+  Field,
+  Figure,
+  ListRow,
+  optionsOf,
+  Screen,
+  SwitchEntry,
+} from "@/components"
+import {
+  countRows,
+  HiddenRowsSwitch,
+  ImportFailure,
+  LayoutSummary,
+  ReportList,
+} from "@/components/SheetPreview"
+import type { SheetImport } from "@/hooks/useSheetImport"
+import { t } from "@/i18n"
+
+import { useMoney } from "./PayoutParts"
+
+export interface StatementProps {
+  statement: SheetImport<StatementOptions, StatementReport>
+  report: StatementReport
+  /** The agents who have a line already. */
+  paid: Set<string>
+  onAdd(lines: StatementLine[], replace: boolean): void
+}
+
+/** Asked only where the amounts call for it. */
+function AmountChoices({ statement, report }: StatementProps): ReactElement {
+  const { choices, change } = statement
+  const label = t("payouts.sheet.decimalMark")
+  return (
+    <>
+      {report.asksDecimalMark && (
+        <Field
+          label={label}
+          error={choices.decimalMark ? undefined : t("payouts.sheet.markNeeded")}
+        >
+          <Chips
+            wrap
+            label={label}
+            options={optionsOf(DecimalMark.options, (mark) => t(`payouts.sheet.marks.${mark}`))}
+            value={choices.decimalMark}
+            onChange={(decimalMark) => change({ decimalMark })}
+          />
+        </Field>
+      )}
+      {(choices.round || report.errors.some(({ cause }) => cause === "decimals")) && (
+        <SwitchEntry
+          label={t("payouts.sheet.round")}
+          hint={t("payouts.sheet.roundHint")}
+          value={!!choices.round}
+          onChange={(round) => change({ round })}
+        />
+      )}
+    </>
+  )
+}
+
+export function StatementPreview(props: StatementProps & { onColumns(): void }): ReactElement {
+  const { statement, report, paid } = props
+  const { lines, errors, warnings } = report
+  const { upload } = statement
+  const { currency, bare } = useMoney()
+  const [replace, setReplace] = useState(true)
+  const again = new Set(lines.flatMap(({ agentId }) => (paid.has(agentId) ? agentId : []))).size
+  const words = t("payouts.sheet.view")
+  const skipped = useMemo(() => {
+    const titles: Record<string, string> = t("payouts.sheet.skipped")
+    return report.skipped.map((row) => ({ ...row, title: titles[row.cause]!, detail: row.reason }))
+  }, [report.skipped])
+
+  return (
+    <Screen
+      preset="fixed"
+      title={t("payouts.sheet.title")}
+      onBack={upload.cancel}
+      footer={
+        <>
+          <ImportFailure {...statement} />
+          {again > 0 && (
+            <SwitchEntry
+              label={t("payouts.sheet.replace", { count: again })}
+              hint={t(replace ? "payouts.sheet.replaces" : "payouts.sheet.keepsBoth")}
+              value={replace}
+              onChange={setReplace}
+            />
+          )}
+          <Button
+            preset="primary"
+            label={t("payouts.sheet.add", { count: lines.length })}
+            disabled={!upload.pending && (lines.length === 0 || !statement.current)}
+            loading={upload.pending}
+            onPress={() => props.onAdd(lines, replace)}
+          />
+        </>
+      }
+    >
+      <ReportList<StatementLine>
+        first="lines"
+        renderItem={({ agentName, agentCodeOrPhone, amount, note }) => (
+          <ListRow title={agentName} subtitle={agentCodeOrPhone} value={bare(amount)}>
+            {!!note && <Caption>{note}</Caption>}
+          </ListRow>
+        )}
+        views={[
+          { name: "lines", label: words.lines, empty: t("payouts.sheet.none"), items: lines },
+          { name: "errors", label: words.errors, remarks: errors, tone: "danger" },
+          { name: "warnings", label: words.warnings, remarks: warnings },
+          { name: "skipped", label: words.skipped, remarks: skipped },
+        ]}
+      >
+        <Figure value={bare(-remainderOf(0, lines))} label={t("payouts.sheet.sum", { currency })} />
+        <LayoutSummary layout={report} onPress={props.onColumns} />
+        <AmountChoices {...props} />
+        <HiddenRowsSwitch {...statement} skipped={report.skipped} />
+        {errors.length > 0 && (
+          <Caption tone="danger">
+            {t("payouts.sheet.leftOut", { count: countRows(errors) })}
+          </Caption>
+        )}
+      </ReportList>
+    </Screen>
+  )
+}
