@@ -9,7 +9,12 @@ test("a statement of 250 lines becomes a finalised batch and a file for accounts
   page,
   manager,
 }) => {
-  await manager.checklist.create({ label: "Bank account", type: "text", private: true })
+  await manager.checklist.create({
+    kind: "bank",
+    label: "Bank account",
+    type: "text",
+    private: true,
+  })
   const rows = (rowOf) => Array.from({ length: 250 }, (_, at) => rowOf(at + 100)).join("\n")
   const roster = rows((n) => `Agent ${n},a${n}@example.com,0712000${n},AG${n},00112233${n}`)
   await manager.roster.import({

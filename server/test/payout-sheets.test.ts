@@ -37,7 +37,7 @@ describe("an amount", () => {
     ["500+200", "unreadable_amount"],
     ["2027-01-05", "unreadable_amount"],
     ["1.2E+05", "unreadable_amount"],
-    ["1,5000", "decimals"],
+    ["1,5000", "decimal_mark"],
     ["99999999999999999", "unreadable_amount"],
   ])("%s is %s", (cell, amount) => expect(amountsOf([cell])).toEqual([amount]))
 
@@ -186,10 +186,15 @@ test("an export has plain amounts and picked details, flags a change, and is rec
   const manager = await newAgency(world.url)
   const asha = await activeAgent(manager, "Asha Rao")
   const ben = await manager.agents.create({ ...person("=Ben"), code: "B-2", invite: false })
-  const { kind } = await manager.checklist.create({ label: "Bank", type: "text", private: true })
+  const { kind } = await manager.checklist.create({
+    kind: "bank",
+    label: "Bank",
+    type: "text",
+    private: true,
+  })
   const give = (value) => asha.companion.answer({ kind, value })
   const accept = ({ id }) =>
-    manager.documents.review({ id: asha.id, documentId: id, review: "accepted" })
+    manager.documents.review({ id: asha.id, documentId: id, decision: "accepted" })
   await accept(await give("001122334455"))
   const { id } = await batchFor(manager, [], {
     amountReceived: 1e8,

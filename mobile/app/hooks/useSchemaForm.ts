@@ -55,7 +55,10 @@ export function useSchemaForm<
   schema: ZodType<Output, Values>,
   initial: NoInfer<DefaultValues<Values>>,
   { guarded = true, record, dirty }: FormOptions<Edited> = {},
-): SchemaForm<Values, Output> & { seen: Edited | undefined; setSeen(seen: Edited): void } {
+): SchemaForm<Values, Output> & {
+  seen: Edited | undefined
+  setSeen(seen: Edited | undefined): void
+} {
   const form = useForm<Values, unknown, Output>({
     resolver: zodResolver(schema),
     defaultValues: initial,

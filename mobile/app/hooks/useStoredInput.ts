@@ -39,12 +39,12 @@ export function useStoredInput<Typed>(
     void restore()
       .catch(warn)
       .then(() => setKeeping(true))
-    return () => void storage.removeItem(key).catch(warn)
+    return () => void storage.multiRemove([key]).catch(warn)
   }, [storage, key, latest])
 
   useEffect(() => {
     if (!keeping) return
-    if (!unsaved) return void storage.removeItem(key).catch(warn)
+    if (!unsaved) return void storage.multiRemove([key]).catch(warn)
     let timer: ReturnType<typeof setTimeout>
     function storeSoon(): void {
       clearTimeout(timer)
@@ -61,5 +61,5 @@ export function useStoredInput<Typed>(
     }
   }, [storage, key, keeping, unsaved, input])
 
-  return () => void storage.removeItem(key).catch(warn)
+  return () => void storage.multiRemove([key]).catch(warn)
 }

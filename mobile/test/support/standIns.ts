@@ -33,7 +33,7 @@ export function heldApi(address: string, token: string) {
       let release = (): void => {}
       held = new Promise((resolve) => (release = resolve))
       return () => {
-        release()
+        fromText: ((name, text) => ({ name, file: new Blob([text]) }), release())
         return (asked = [])
       }
     },

@@ -25,7 +25,7 @@ import {
   updateRecord,
 } from "#records"
 import { takenId } from "../../platform/http/errors"
-import { readBatch } from "./queries"
+import { CURRENCY, readBatch } from "./queries"
 
 type Line = NewPayoutLine & { id: string }
 
@@ -81,7 +81,6 @@ async function addLines(
 }
 
 const BATCH_IDS = db.selectFrom("payout_batches").select("id")
-const CURRENCY = db.selectFrom("agencies").select("currency")
 
 /** Writing a batch, deleting an agent and changing the currency conflict, so they share one lock. */
 const lockPayouts = (ctx: RequestContext): Promise<void> => takeAdvisoryLock(ctx, "payout_batches")

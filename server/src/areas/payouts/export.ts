@@ -12,7 +12,7 @@ import { anyId, db } from "#database"
 import type { CsvRows, RequestContext } from "#platform"
 import { addHistory } from "../../shared/history"
 import { readChecklist } from "../agents/queries/documents"
-import { PAYEES } from "./queries"
+import { CURRENCY, PAYEES } from "./queries"
 
 const ANSWERS = db
   .selectFrom("agent_documents")
@@ -52,6 +52,7 @@ export async function exportBatch(
   kinds: string[],
 ): Promise<CsvRows> {
   const details = await readDetails(ctx, kinds)
+  const { currency } = await ctx.one(CURRENCY)
   const ids = anyId(lines.map(({ agentId }) => agentId))
   // The lock keeps an agent from being deleted before their history is written.
   const payees = await ctx.rows(PAYEES.where("id", "=", ids).orderBy("id").forKeyShare())
@@ -74,7 +75,7 @@ export async function exportBatch(
     const values = details.map((entry) => lastSettled(answers, entry)?.value ?? "")
     const flags = details.flatMap((entry) => flagOf(answers, entry, finalisedAt))
     if (!finalisedAt) flags.unshift("Not finalised")
-    const money = plainMoney(amount, ctx.agency.currency)
+    const money = plainMoney(amount, currency)
     return [[code, name, phone, money, note, ...values, flags.join("; ")]]
   })
   return [["Agent code", "Name", "Phone", "Amount", "Note", ...labels, "Check"], ...rows]

@@ -45,6 +45,8 @@ const PERIOD_TOTALS = db
   .select(eb.fn.sum<string>("allocated").as("allocated"))
   .groupBy("period")
 
+export const CURRENCY = db.selectFrom("agencies").select("currency")
+
 export const PAYEES = db
   .selectFrom("agents")
   .select(["id", "name", "code", "phone", "email", "status"])

@@ -4,7 +4,14 @@ import { csvDownload, withCaller, type Router } from "#platform"
 import { readSmallFile } from "../../shared/files/receive"
 import { createBatch, deleteBatch, editBatch, finaliseBatch } from "./actions"
 import { exportBatch } from "./export"
-import { listAgentPayouts, listBatches, PAYEES, readBatch, readPeriodTotals } from "./queries"
+import {
+  CURRENCY,
+  listAgentPayouts,
+  listBatches,
+  PAYEES,
+  readBatch,
+  readPeriodTotals,
+} from "./queries"
 import type { StatementInput } from "./statement/statement"
 
 export function servePayouts(router: Router): void {
@@ -27,9 +34,21 @@ export function servePayouts(router: Router): void {
 
   router.serveDirectly(api.payouts.import, async ({ caller, query: options, request }) => {
     const bytes = await readSmallFile(request, LIMITS.importBytes)
-    const agents = await withCaller(services, caller, "read", (ctx) => ctx.rows(PAYEES))
-    const { country, currency } = caller.agency
-    const input: StatementInput = { bytes, options, agents, country, currency }
+    const input = await withCaller(
+      services,
+      caller,
+      "read",
+      async (ctx): Promise<StatementInput> => {
+        const { currency } = await ctx.one(CURRENCY)
+        return {
+          bytes,
+          options,
+          currency,
+          country: ctx.agency.country,
+          agents: await ctx.rows(PAYEES),
+        }
+      },
+    )
     return services.runWorker<StatementReport>("statement", input)
   })
 

@@ -10,7 +10,7 @@ import {
   type SheetSummary,
 } from "@field-agency/core"
 
-import { findHeadingRow, tableOf, type Column, type Table } from "./table"
+import { findHeadingRow, tableOf, type Column, type HeadingSigns, type Table } from "./table"
 import type { Sheet } from "./workbook"
 
 export interface PlacedColumn extends Column {
@@ -26,13 +26,11 @@ export interface PlacedTable extends Table {
 }
 
 /** What one kind of import knows about columns. */
-export interface ColumnGuide {
+export interface ColumnGuide extends HeadingSigns {
   /** Besides `UNUSED`. */
   uses: ColumnUse[]
   /** The uses that several columns of a sheet may have. */
   repeatable: string[]
-  /** How many of a row's texts are headings that it expects. */
-  countKnown(texts: string[]): number
   /** A use for each column of a sheet that has one. */
   guess(columns: Column[]): Map<Column, string>
   /** How well a sheet with these uses suits. Those that suit best are read by default. */
@@ -83,7 +81,7 @@ export function layOut(sheets: Sheet[], options: SheetOptions, guide: ColumnGuid
   const chosen = new Map(Object.entries(options.columns ?? {}).map(([at, use]) => [keyOf(at), use]))
   const headingRows = new Map(Object.entries(options.headingRows ?? {}))
   const tables = sheets.map((sheet) => {
-    const headingRow = headingRows.get(sheet.name) ?? findHeadingRow(sheet, guide.countKnown)
+    const headingRow = headingRows.get(sheet.name) ?? findHeadingRow(sheet, guide)
     const table = tableOf(sheet, headingRow)
     const columns = place(table, chosen, guide)
     // By the guesses, so that changing a column never takes its sheet out of the preview.

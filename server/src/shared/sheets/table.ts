@@ -37,21 +37,27 @@ const tidy = (cell?: string): string =>
     .slice(0, LONGEST_HEADING - 10)
     .join("")
 
-/** An address or a long number is a value, and no heading. */
-const holdsValues = ({ cells }: Row): boolean =>
-  [...cells.values()].some((text) => /\S@\S+\.|^[+(]?\d[\d ()-]{6,}$/.test(text.slice(0, 300)))
+/** How to tell one kind of import's headings from its values. */
+export interface HeadingSigns {
+  /** How many of a row's texts are headings that it expects. */
+  countKnown(texts: string[]): number
+  /** Besides an address or a long number, which are never headings. */
+  isValue?(text: string): boolean
+}
 
-/**
- * The row with most known headings or, failing that, the fullest above the first values.
- * `countKnown` says how many of a row's texts are headings that the import expects.
- */
-export function findHeadingRow({ rows }: Sheet, countKnown: (texts: string[]) => number): number {
+const holdsValues = ({ cells }: Row, { isValue }: HeadingSigns): boolean =>
+  [...cells.values()]
+    .map((text) => text.slice(0, 300))
+    .some((text) => /\S@\S+\.|^[+(]?\d[\d ()-]{6,}$/.test(text) || isValue?.(text))
+
+/** The row with most known headings or, failing that, the fullest above the first values. */
+export function findHeadingRow({ rows }: Sheet, signs: HeadingSigns): number {
   let best = { number: 0, known: 0, size: 0 }
   let valuesBegun = false
   for (const row of rows.slice(0, HEADING_WITHIN)) {
     const { number, cells } = row
-    const known = countKnown([...cells.values()].map(tidy))
-    if (holdsValues(row) && known < 3) {
+    const known = signs.countKnown([...cells.values()].map(tidy))
+    if (holdsValues(row, signs) && known < 3) {
       valuesBegun ||= cells.size >= best.size
       continue
     }

@@ -65,8 +65,8 @@ export const looksLikeAmount = (cell: string): boolean => {
 /** The mark that a column's own amounts prove, unless they prove neither or both. */
 function markOf(numbers: string[], exponent: number): StatementOptions["decimalMark"] {
   // 1,500 has too many places to be a fraction, whereas a formula may well give 1.125.
-  const canBeComma = (one: string) =>
-    NUMBER.comma.test(one) && (exponent > 2 || !/,\d{3}$/.test(one))
+  const canBeComma = (one: string): boolean =>
+    NUMBER.comma.test(one) && (one.includes(".") || (one.split(",")[1] ?? "").length <= exponent)
   const point = numbers.some((one) => NUMBER.point.test(one) && !canBeComma(one))
   const comma = numbers.some((one) => canBeComma(one) && !NUMBER.point.test(one))
   // Among such amounts, 1.500 is as likely a slip for 1,500 as it is one and a half.

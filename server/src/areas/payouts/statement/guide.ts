@@ -79,6 +79,7 @@ export function statementGuide({ holders }: PayeeFinder): ColumnGuide {
     ],
     repeatable: ["note"],
     countKnown: (texts) => new Set(texts.flatMap((text) => useOf(text) ?? [])).size,
+    isValue: (text) => looksLikeAmount(text) || holders("code", text).length > 0,
     guess,
     fit: (uses) => 2 * +KEYS.some((key) => uses.includes(key)) + +uses.includes("amount"),
     advise: () => ({}),
