@@ -33,7 +33,7 @@ export function heldApi(address: string, token: string) {
       let release = (): void => {}
       held = new Promise((resolve) => (release = resolve))
       return () => {
-        fromText: ((name, text) => ({ name, file: new Blob([text]) }), release())
+        release()
         return (asked = [])
       }
     },
@@ -50,6 +50,7 @@ export function filesOnDevice(): Files & { kept: Map<string, Blob> } {
     save,
     print: (html) => save("printed.html", "text/html", html),
     openWith: async ({ name, url }) => void kept.set(name, await (await fetch(url)).blob()),
+    fromText: (name, text) => ({ name, file: new Blob([text]) }),
     hasCamera: false,
     shrinkPhoto: () => Promise.reject(new Error("This stand-in decodes nothing.")),
     async pick() {
