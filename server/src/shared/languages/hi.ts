@@ -378,7 +378,7 @@ export const hi: Words = {
   },
 
   lesson: {
-    position: (number, total) => `${total} में से पाठ ${number}`,
+    position: (number, total) => `पाठ ${number} / ${total}`,
     done: "पूरा हुआ",
     image: (caption) => (caption ? `तस्वीर: ${caption}` : "तस्वीर"),
     enlarge: "तस्वीर बड़ी करने के लिए उस पर टैप करें।",
