@@ -104,15 +104,18 @@ test("with no mail server, adding agents offers their links, which can be revoke
   await tap(page, "Save and add another")
   await expect(field(page, "Name")).toHaveValue("")
   await expect(text(page, "Nothing was mailed")).toBeVisible()
-  await tap(page, "Share link")
-  await expect.poll(() => clipboard(page)).toMatch(/^Hello Asha Rao, North Team .*\/agent\?code=/)
+  await tap(page, "Copy", "tab")
+  await tap(page, "Copy message")
+  await expect
+    .poll(() => clipboard(page))
+    .toMatch(/^Hello Asha Rao,\s+North Team [^]*\/agent\?code=/)
 
   await fill(page, { Name: "Grace Otieno", "E-mail": "grace@example.com", Phone: "0712000124" })
   await tap(page, "Save")
   await expect(page.getByRole("heading", { name: "Grace Otieno", exact: true })).toBeVisible()
-  await tap(page, "Copy link")
-  await expect(text(page, "Link copied")).toBeVisible()
-  const code = new URL(await clipboard(page)).searchParams.get("code")
+  await tap(page, "Copy message")
+  await expect(text(page, "Message for Grace Otieno copied")).toBeVisible()
+  const [, code] = (await clipboard(page)).match(/\?code=(\w+)/)
   const open = () => clientOf(manager.url).companion.openSession({ code })
   expect((await open()).agent.name).toBe("Grace Otieno")
   await expect(text(page, "They opened their link today.")).toBeVisible()
@@ -179,6 +182,7 @@ test("all who match a search are exported, grouped, assigned a program and invit
   await expect
     .poll(() => namesWhere(({ invitation }) => invitation.state !== "none"))
     .toEqual(["Josefa Lind"])
+  await expect(button(page, "WhatsApp Josefa Lind")).toBeVisible()
 })
 
 test("saving opens the agent and their link while it is unknown whether mail goes out", async ({

@@ -34,7 +34,6 @@ test("from a row in a roster to an approved agent with an induction, playing bot
   await tap(page, "Problems 1", "radio")
   await expect(text(page, "Peter Mwangi")).toBeVisible()
   expect((await manager.agents.list()).total).toBe(0)
-  await tap(page, "Invite them now", "switch")
   await tap(page, "Add 1 agent")
   await expect(text(page, "agent added")).toBeVisible()
   await expect(text(page, "Peter Mwangi")).toBeVisible()
@@ -139,11 +138,10 @@ test("who is stuck counts each step, says whose move it is, and with no mail off
     await expect(button(page, step)).toBeVisible()
 
   await tap(page, /^Opened/)
-  await page.context().grantPermissions(["clipboard-write"])
-  await tap(page, "Share a reminder with Asha Rao")
-  await expect(text(page, "Message and link copied")).toBeVisible()
-  await expect(button(page, /^Nudge/)).toBeHidden()
+  await tap(page, "Nudge Asha Rao")
+  await expect(button(page, "WhatsApp Asha Rao")).toBeVisible()
 
+  await tap(page, "Back")
   await tap(page, "Back")
   await tap(page, /^Submitted/)
   await tap(page, "Start reviewing")

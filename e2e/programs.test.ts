@@ -180,6 +180,8 @@ test("a class is marked at once, and those behind are found, reminded and export
   await expect(button(page, /Ravi Nair/)).toBeHidden()
   await tap(page, "Remind the 1 who have not finished")
   await expect(text(page, "Reminded 1 agent.")).toBeVisible()
+  await expect(button(page, "WhatsApp Grace Otieno")).toBeVisible()
+  await tap(page, "Back")
   await tap(page, "More actions")
   const download = page.waitForEvent("download")
   await tap(page, "Export as CSV")

@@ -188,7 +188,7 @@ test("a colleague's decision is reported, and a rejection takes a typed reason",
 
   await tap(page, "Next agent")
   await tap(page, "Reject")
-  await expect(text(page, "No e-mail goes out for now")).toBeVisible()
+  await expect(text(page, "You can message them next")).toBeVisible()
   await fill(page, { Reason: "Lives outside the area" })
   await tap(page, "Reject")
   await expect(underReview(page, "Asha Rao")).toBeVisible()

@@ -47,7 +47,7 @@ async function tour(page, { url, email, password }) {
   await goTo("Agents")
   await page.getByRole("searchbox").fill("Naomi")
   await tap(page, /^Naomi Atieno/)
-  const invitation = await shot("Share link")
+  const invitation = await shot("Open in WhatsApp")
   await page.goto(`${url}/app/agents/import`)
   await pickFile(page, "Choose a file", "recruits.csv", ROSTER)
   const roster = await shot("Teresa Njeri")

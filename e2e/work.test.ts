@@ -228,7 +228,7 @@ test("a meeting needs a future start and an https link; invitees hear of it, a c
     }
   }
   await expectNotice(2, "Meeting: Launch", /14:00[^]*https:\/\/meet\.example\.com\/a/)
-  await expect(text(page, /Nothing was mailed/)).toBeVisible()
+  await expect(button(page, /people have not been told/)).toBeVisible()
 
   await tap(page, "Edit meeting")
   await fill(page, { "Join link": "https://meet.example.com/b" })

@@ -61,6 +61,8 @@ export const PERIODS = {
   draftPictureDays: 90,
   signedUrlMinutes: 60,
   reviewClaimMinutes: 5,
+  /** A notice stays in rounds of messages for this long. */
+  roundDays: 30,
   expiryWarningDays: 30,
   dueWarningDays: 2,
   /** A repeating program reopens this long before the agent's own date. */

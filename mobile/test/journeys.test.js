@@ -1,5 +1,5 @@
 import { act, screen, waitFor } from "@testing-library/react-native"
-import { Linking, Share } from "react-native"
+import { Linking } from "react-native"
 
 import { drawFile, fill, gone, launchAs, openTab, see, tap } from "./support/app"
 import { useServer } from "./support/server"
@@ -20,8 +20,7 @@ async function submitDocuments(code) {
   await server.request("POST /companion/submit", token)
 }
 
-test("an agent is added, gets a link by the share sheet, sends documents and is approved", async () => {
-  const share = jest.spyOn(Share, "share").mockResolvedValue({ action: "sharedAction" })
+test("an agent is added, gets a link by WhatsApp, sends documents and is approved", async () => {
   const owner = await server.newOwner()
   await launchAs(server, owner, { at: "agents/new" })
   await fill({ Name: "Asha Rao", "E-mail": "asha@example.com", Phone: "0712 000 123" })
@@ -30,9 +29,9 @@ test("an agent is added, gets a link by the share sheet, sends documents and is 
   await tap("+254712000123")
   expect(Linking.openURL).toHaveBeenCalledWith("tel:+254712000123")
 
-  await tap("Share link")
-  await waitFor(() => expect(share).toHaveBeenCalled())
-  const [, code] = share.mock.lastCall[0].message.match(/code=(\S+)$/)
+  await tap("Open in WhatsApp")
+  await see("Message opened in WhatsApp")
+  const [, code] = decodeURIComponent(Linking.openURL.mock.lastCall[0]).match(/code=(\w+)/)
   await act(() => submitDocuments(code))
   await see("Their documents are waiting for your decision.")
 

@@ -181,9 +181,7 @@ export type InvitationLink = z.infer<typeof InvitationLink>
 
 /** The result of messaging many agents. `skipped` counts those to whom it does not apply. */
 export const Outreach = z.object({
-  sent: Count.describe(
-    "Agents who got a notice. Without a mail server, only companion apps show it.",
-  ),
+  sent: Count.describe("Agents who got a notice. Without a mail server, a round passes it on."),
   skipped: Count,
 })
 export type Outreach = z.infer<typeof Outreach>

@@ -1,4 +1,4 @@
-import type { Member, SignedIn, SignOutReason } from "@field-agency/core"
+import type { Channel, Member, SignedIn, SignOutReason } from "@field-agency/core"
 import { type Instance, types } from "mobx-state-tree"
 import { createContext } from "react"
 
@@ -15,6 +15,7 @@ export const Device = types
     scheme: types.optional(types.enumeration<Scheme>(["dark", "light"]), "dark"),
     askedToNotify: false,
     muted: false,
+    channel: types.optional(types.enumeration<Channel>(["whatsapp", "sms", "copy"]), "whatsapp"),
     personal: types.optional(Personal, {}),
   })
   // The token has a secure store of its own, so it stays out of snapshots.
@@ -84,6 +85,9 @@ export const Device = types
       setNotifies(on: boolean): void {
         self.askedToNotify = true
         self.muted = !on
+      },
+      setChannel(channel: Channel): void {
+        self.channel = channel
       },
       setScheme(scheme: Scheme): void {
         self.scheme = scheme

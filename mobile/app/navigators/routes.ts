@@ -37,6 +37,7 @@ const ROUTES: Record<ScreenName, Route> = {
   Review: { tab: "Home", path: "review", parse: { inTurn: flag } },
   Stuck: { tab: "Home", path: "stuck" },
   Stage: { tab: "Home", path: "stuck/:stage" },
+  Round: { tab: "Home", path: "round" },
 
   Agents: { tab: "Agents", path: "agents", parse: { expiring: flag } },
   ImportAgents: { tab: "Agents", path: "agents/import" },

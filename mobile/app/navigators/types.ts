@@ -3,6 +3,7 @@ import type {
   Audience,
   ProgramType,
   ReportFilter,
+  RoundFilter,
   Stage,
   TargetStage,
 } from "@field-agency/core"
@@ -23,6 +24,7 @@ export type AppParams = {
     { id?: string; inTurn?: boolean; only?: "submitted"; q?: string; groupId?: string } | undefined
   Stuck: undefined
   Stage: { stage: Stage }
+  Round: RoundFilter | undefined
 
   Agents: { status?: AgentStatus; expiring?: boolean; groupId?: string } | undefined
   ImportAgents: undefined

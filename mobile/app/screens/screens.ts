@@ -41,6 +41,7 @@ export { ProgressScreen as ProgramProgress } from "./ProgressScreen/ProgressScre
 export { TrainingRecordScreen as TrainingRecord } from "./ProgressScreen/TrainingRecordScreen"
 export { ReviewQueueScreen as ReviewQueue } from "./ReviewScreen/ReviewQueueScreen"
 export { ReviewScreen as Review } from "./ReviewScreen/ReviewScreen"
+export { RoundScreen as Round } from "./RoundScreen/RoundScreen"
 export { AgencyScreen as Agency } from "./SettingsScreen/AgencyScreen"
 export { InviteManagerScreen as InviteManager } from "./SettingsScreen/InviteManagerScreen"
 export { ManagersScreen as Managers } from "./SettingsScreen/ManagersScreen"

@@ -5,7 +5,7 @@ import { mailNewLink, openAgentSession } from "../areas/companion/actions"
 import { readOwnProfile } from "../areas/companion/profile"
 import { findAgentLink, type AgentLink } from "../areas/companion/queries"
 import { html, type Html } from "../platform/http/html"
-import { agentLinkPath } from "../shared/notices/messages"
+import { agentLinkPath, readLanding } from "../shared/notices/landing"
 import { readPause } from "../shared/notices/pause"
 import { hasNothingToSend } from "./documents"
 import { DOCUMENTS, HOME, messagePage, PROGRAMS } from "./layout"
@@ -20,14 +20,23 @@ export const signedOutPage = (reader: Reader): Html =>
     ...reader.words.signIn.signedOut,
   })
 
-const linkForm = (path: string, label: string, code: string): Html =>
-  mainForm(`${HOME}/${path}`, label, html`<input type="hidden" name="code" value="${code}" />`)
+function linkForm(path: string, label: string, query: URLSearchParams): Html {
+  const landing = readLanding(query.get("to"))
+  const fields = html`<input type="hidden" name="code" value="${query.get("code")}" />
+    ${landing && html`<input type="hidden" name="to" value="${landing}" />`}`
+  return mainForm(`${HOME}/${path}`, label, fields)
+}
+
+function landingOf(fields: URLSearchParams): string {
+  const landing = readLanding(fields.get("to"))
+  return landing ? `${HOME}/${landing}` : HOME
+}
 
 /** Mail scanners and chat apps fetch links, so this page starts no session and names no agent. */
 function linkPage(
   reader: Reader,
   link: AgentLink | undefined,
-  code: string,
+  query: URLSearchParams,
   canMail: boolean,
 ): Html {
   const { words } = reader
@@ -41,13 +50,13 @@ function linkPage(
     return messagePage(reader, {
       icon: "file",
       ...words.signIn.welcome(link.agency.name),
-      action: linkForm("session", words.signIn.continue, code),
+      action: linkForm("session", words.signIn.continue, query),
     })
   }
   return messagePage(reader, {
     icon: "waiting",
     ...words.signIn.expired(PERIODS.invitationDays, canMail),
-    action: canMail && linkForm("new-link", words.signIn.mailMe, code),
+    action: linkForm("new-link", canMail ? words.signIn.mailMe : words.signIn.askForLink, query),
   })
 }
 
@@ -74,9 +83,9 @@ export function serveSignIn(pages: PageRouter): void {
     if (code === null)
       return visitor ? withCaller(services, visitor, "read", firstTab) : signedOutPage(call)
     const link = await findLink(code)
-    if (link?.expired && link.actor.id === visitor?.actor.id) return HOME
+    if (link?.expired && link.actor.id === visitor?.actor.id) return landingOf(query)
     if (!link || link.expired) reply.code(410)
-    return linkPage(strangerOf(request, link), link, code, canMail)
+    return linkPage(strangerOf(request, link), link, query, canMail)
   })
 
   pages.forAnyone("POST", `${HOME}/session`, async (call) => {
@@ -92,7 +101,7 @@ export function serveSignIn(pages: PageRouter): void {
       setToken(services, reply, token)
       // It is now this agent's own, and must not pass to the next person on a shared phone.
       if (chosen) setCookie(services, reply, LANGUAGE_COOKIE)
-      return HOME
+      return landingOf(call.form)
     } catch (error) {
       if (error instanceof Problem && error.code === "link_invalid") return addressOf(code)
       throw error
@@ -102,11 +111,12 @@ export function serveSignIn(pages: PageRouter): void {
   pages.forAnyone("POST", `${HOME}/new-link`, async ({ request, form, reply }) => {
     const code = form.get("code") ?? ""
     const link = await findLink(code)
-    if (!link?.expired || !canMail) return addressOf(code)
+    if (!link?.expired) return addressOf(code)
     const reader = { ...strangerOf(request, link), address: addressOf(code) }
     const { words } = reader
     const sent = await withCaller(services, link, "write", mailNewLink)
     if (!sent) reply.code(429)
+    if (!canMail) return messagePage(reader, { icon: "waiting", ...words.signIn.linkAsked(sent) })
     if (await readPause(services))
       return messagePage(reader, {
         icon: "waiting",

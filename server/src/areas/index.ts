@@ -16,6 +16,7 @@ import { serveMeetings } from "./meetings/routes"
 import { servePayouts } from "./payouts/routes"
 import { servePrograms } from "./programs/routes"
 import { serveRoster } from "./roster/routes"
+import { serveRounds } from "./rounds/routes"
 import { serveTargets } from "./targets/routes"
 import { serveTasks } from "./tasks/routes"
 import { serveToolkit } from "./toolkit/routes"
@@ -33,6 +34,7 @@ const SERVED_BY: Record<Exclude<keyof typeof api, "server">, Serve> = {
   roster: serveRoster,
   invitations: serveAgents,
   onboarding: serveAgents,
+  rounds: serveRounds,
   documents: serveDocuments,
   checklist: serveChecklist,
   groups: serveGroups,

@@ -108,7 +108,7 @@ test("revoking ends the page at once, and its link says to ask the manager", asy
   )
 })
 
-test("behind https the cookie is Secure, and with no mail server an expired link says so", async () => {
+test("behind https the cookie is Secure, and with no mail server an expired link offers no e-mail", async () => {
   const DATA_DIR = preparedFolder()
   let now = new Date()
   const server = await startServer(
@@ -127,6 +127,6 @@ test("behind https the cookie is Secure, and with no mail server an expired link
 
   now = new Date(+now + 15 * 86_400_000)
   const { text } = await newVisitor(server.url).open(`/agent?code=${code}`)
-  expect(text).toContain("not set up to send e-mail")
+  expect(text).toContain("Ask for a new link")
   expect(text).not.toContain("E-mail me")
 })

@@ -63,7 +63,7 @@ const IN_FIELD = [
   [/groupIds?(\.0)?$/, "group"],
   [/agencyId$/, "agency"],
   [/programId$/, "program"],
-  [/meetingId$/, "meeting"],
+  [/(meetingId|aboutId)$/, "meeting"],
   [/targetId$/, "target"],
   [/(folderId|parentId)$/, "folder"],
   [/toolkitItemIds?(\.0)?$/, "item"],

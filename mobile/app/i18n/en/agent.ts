@@ -37,8 +37,6 @@ export const agent = {
     reasons: ["Documents do not match", "Not eligible", "No place available"],
   },
   reason: "Reason",
-  unmailed:
-    "No e-mail goes out for now, so let them know. Their page shows your reason, and they may submit again.",
   reviewRenewal: "Review the update",
   submit: "Submit on their behalf",
   submitted: "Submitted for review",
@@ -118,6 +116,12 @@ export const agent = {
       shared: "Link made to share",
       opened: "Invitation opened",
       revoked: "Invitation revoked",
+    },
+    message: {
+      whatsapp: "Message opened in WhatsApp",
+      sms: "Message opened in SMS",
+      copy: "Message copied",
+      other: "Marked as told",
     },
     document: {
       added: "{{subject}} added",

@@ -30,7 +30,6 @@ export const documents = {
   request: {
     title: "Ask {{name}}?",
     mailed: "They get an e-mail with a link to their page.",
-    unmailed: "No e-mail goes out for now, so let them know. Their page will ask for it.",
     note: "Note (optional)",
     confirm: "Ask",
     done: "Request saved for {{name}}",

@@ -16,26 +16,17 @@ export const invitations = {
   detail: {
     none: "Send them the link to their page, for documents and training.",
     queued: "The e-mail to {{email}} is on its way out.",
-    held: "It waits until you confirm your own e-mail address: see Home. You can share the link now.",
-    waiting: "It waits until e-mail goes out again: see Home. You can share the link now.",
+    held: "It waits until you confirm your own e-mail address: see Home. You can message them now.",
+    waiting: "It waits until e-mail goes out again: see Home. You can message them now.",
     sent: "Sent to {{email}} {{age}}, and not opened yet.",
-    not_mailed: "This server has no mail server set. Share the link with them yourself.",
-    failed: "The mail server did not take it. Check the address, or share the link.",
+    not_mailed: "This server has no mail server set. Message them their link.",
+    failed: "The mail server did not take it. Check the address, or message them.",
     link_only: "A link was made {{age}} to pass on. It has not been opened yet.",
     opened: "They opened their link {{age}}.",
     expired: "It was never opened. Send a new one.",
     revoked: "None of their earlier links work. Send a new one to let them back in.",
   },
   until: "The link works until {{day}}.",
-  share: "Share link",
-  copy: "Copy link",
-  copied: "Link copied",
-  messageCopied: "Message and link copied. Paste them into a chat.",
-  byHand: "That did not work here. Try again, or select the link and copy it.",
-  message:
-    "Hello {{name}}, {{agency}} invites you to join as a field agent. Send your documents here by {{day}}: {{url}}",
-  linkMessage:
-    "Hello {{name}}, here is your page at {{agency}}, with anything that is yours to do. The link works until {{day}}: {{url}}",
   queued: "The e-mail is waiting to send.",
   send: "E-mail it",
   resend: "E-mail again",
@@ -49,6 +40,5 @@ export const invitations = {
   sentMany_other: "{{count, number}} invitations are waiting to send.",
   leftOut_one: "1 inactive agent was left out.",
   leftOut_other: "{{count, number}} inactive agents were left out.",
-  noMail:
-    "This server has no mail server set, so no e-mail reaches anyone. Open an agent and share their link instead.",
+  noMail: "This server has no mail server set, so you message them next, by WhatsApp or SMS.",
 } as const

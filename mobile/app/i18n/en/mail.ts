@@ -40,8 +40,6 @@ export const mail = {
   message: "“{{subject}}”, {{age}}",
   resend_one: "Send 1 invitation again",
   resend_other: "Send {{count, number}} invitations again",
-  unreachable:
-    "E-mail is not reaching them, so let them know. Their page shows your reason, and they may submit again.",
   linkDelayed: "The link is waiting to send",
   linksPaused: "This server cannot send e-mail right now, so a link may not arrive.",
 } as const

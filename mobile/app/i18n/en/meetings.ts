@@ -41,10 +41,9 @@ export const meetings = {
     cancel: "Keep it",
   },
   willBeTold: "Each invitee will be e-mailed. This page shows any that bounce.",
-  wontBeMailed: "No e-mail is going out, so tell the invitees yourself.",
-  tellThem: "Tell the invitees yourself",
-  unreached_one: "E-mail is not reaching 1 invitee, so tell them yourself.",
-  unreached_other: "E-mail is not reaching {{count, number}} invitees, so tell them yourself.",
+  wontBeMailed: "No e-mail is going out, so message the invitees next.",
+  unreached_one: "E-mail is not reaching 1 invitee.",
+  unreached_other: "E-mail is not reaching {{count, number}} invitees.",
   remove: {
     title: "Delete this meeting?",
     message: "It leaves the list for good.",

@@ -2,11 +2,12 @@ import { type AgentDetail, api } from "@field-agency/core"
 import type { ReactElement } from "react"
 
 import { editAction, LoadingScreen, moreAction, Screen, Section, StaleNotice } from "@/components"
-import { type Read, useRead } from "@/hooks"
+import { type Read, useMailWarning, useRead } from "@/hooks"
 import { t } from "@/i18n"
 import { type ScreenProps, useAppNavigation } from "@/navigators"
 import { AgentPayouts } from "@/screens/PayoutsScreen/AgentPayouts"
 import { AgentTraining } from "@/screens/ProgressScreen/AgentTraining"
+import { RoundCard } from "@/screens/RoundScreen/RoundCard"
 import { AgentTargets } from "@/screens/TargetsScreen/AgentTargets"
 import { AgentTasks } from "@/screens/TasksScreen/AgentTasks"
 
@@ -50,6 +51,7 @@ function Detail({ latest, read }: { latest: AgentDetail; read: Read<unknown> }):
   const footer = useAgentFooter(seen, decisions, shown)
   // Until the link has been opened, getting it to the agent is the next thing to do.
   const unreached = agent.stage === "invited"
+  const unmailed = !!useMailWarning() || !!agent.mailFailure
   const invitation = agent.status !== "inactive" && (
     <Section title={t("invitations.title")}>
       <InvitationCard agent={latest} />
@@ -70,6 +72,7 @@ function Detail({ latest, read }: { latest: AgentDetail; read: Read<unknown> }):
       <Profile agent={agent} />
       {unreached && invitation}
       <ChecklistSections {...{ seen, decisions, shown, toApprove }} />
+      {!unreached && unmailed && <RoundCard agentId={agent.id} />}
       <AgentTraining agentId={agent.id} />
       <AgentTargets agentId={agent.id} />
       <AgentTasks agentId={agent.id} />

@@ -1,4 +1,5 @@
 import { type AgentDetail, api } from "@field-agency/core"
+import { observer } from "mobx-react-lite"
 import type { ReactElement } from "react"
 
 import { Button, Caption, Card, Column, Icon, NeedsConnection, Row, Text } from "@/components"
@@ -11,18 +12,25 @@ import {
   useWrite,
 } from "@/hooks"
 import { t } from "@/i18n"
+import { useDevice } from "@/models"
+import { ChannelChoice } from "@/screens/RoundScreen/ChannelChoice"
+import { UnpassedNotice } from "@/screens/RoundScreen/UnpassedNotice"
+import { useMessenger } from "@/screens/RoundScreen/useMessenger"
 import { formatAge, formatDay } from "@/utils/format"
 
 import { INVITATION_ICONS, useInvitationState } from "./InvitationLabel"
-import { UnsharedLink } from "./UnsharedLink"
-import { useInvitationLink } from "./useInvitationLink"
 
 /** What became of an agent's invitation, and every way to get a link to them. */
-export function InvitationCard({ agent }: { agent: AgentDetail }): ReactElement {
+export const InvitationCard = observer(function InvitationCard({
+  agent,
+}: {
+  agent: AgentDetail
+}): ReactElement {
   const { id, name, email, invitation } = agent
   const hasMailServer = useHasMailServer()
   const online = useOnline()
-  const link = useInvitationLink(agent)
+  const { channel } = useDevice()
+  const messenger = useMessenger()
   const resend = useWrite(api.invitations.sendMany, {
     saved: useMailWarning() ?? t("invitations.queued"),
   })
@@ -30,6 +38,7 @@ export function InvitationCard({ agent }: { agent: AgentDetail }): ReactElement 
     title: t("invitations.revoke.title"),
     message: t("invitations.revoke.message", { name }),
     confirm: t("invitations.revoke.action"),
+    onDone: messenger.forget,
   })
   const shown = useInvitationState(invitation)
   const paused = useMailStatus()?.state === "paused"
@@ -52,20 +61,16 @@ export function InvitationCard({ agent }: { agent: AgentDetail }): ReactElement 
           </Caption>
         </Column>
       </Row>
-      <UnsharedLink url={link.unshared} />
+      <ChannelChoice />
+      {messenger.unpassed && <UnpassedNotice {...messenger.unpassed} />}
       {!online && <NeedsConnection />}
-      <Row>
-        {(["share", "copy"] as const).map((way) => (
-          <Button
-            key={way}
-            compact
-            fill
-            label={t(`invitations.${way}`)}
-            disabled={link.pending || !online}
-            onPress={link[way]}
-          />
-        ))}
-      </Row>
+      <Button
+        compact
+        label={t(`rounds.pass.${channel}`)}
+        disabled={!online}
+        loading={messenger.pending}
+        onPress={() => messenger.pass(agent, channel)}
+      />
       {(hasMailServer || !unsent) && (
         <Row>
           {hasMailServer && state !== "held" && state !== "waiting" && (
@@ -92,4 +97,4 @@ export function InvitationCard({ agent }: { agent: AgentDetail }): ReactElement 
       )}
     </Card>
   )
-}
+})

@@ -10,6 +10,7 @@ import {
 
 import { useDialogs, useMailWarning, useWrite } from "@/hooks"
 import { t } from "@/i18n"
+import { useRoundOffer } from "@/screens/RoundScreen/useRoundOffer"
 
 import { describeGaps } from "./gaps"
 import { useAskReason } from "./useAskReason"
@@ -30,16 +31,17 @@ export function useDecisions(agent: AgentDetail): Decisions {
   const { id, name, version } = agent
   const dialogs = useDialogs()
   const askReason = useAskReason()
-  const mailStopped = useMailWarning() && t("agent.unmailed")
-  const mailWarning = agent.mailFailure ? t("mail.unreachable") : mailStopped
-  const accept = useWrite(api.documents.review)
-  const sendBack = useWrite(api.documents.review, { quiet: true })
-  const reject = useWrite(api.agents.reject, { quiet: true })
-  const withdraw = useWrite(api.documents.withdraw, { saved: t("documents.withdrawn") })
-  const request = useWrite(api.documents.request, {
+  const rounds = useRoundOffer()
+  const mailWarning = useMailWarning() || agent.mailFailure ? t("rounds.unmailed") : undefined
+  const offering = (outcome: string) => ({
     quiet: true,
-    saved: t("documents.request.done", { name }),
+    onDone: () => rounds.offer(outcome, { agentId: id }),
   })
+  const accept = useWrite(api.documents.review)
+  const sendBack = useWrite(api.documents.review, offering(t("rounds.decided", { name })))
+  const reject = useWrite(api.agents.reject, offering(t("rounds.decided", { name })))
+  const withdraw = useWrite(api.documents.withdraw, { saved: t("documents.withdrawn") })
+  const request = useWrite(api.documents.request, offering(t("documents.request.done", { name })))
   const reasonField = { label: t("agent.reason"), schema: Rejection.shape.reason }
 
   return {
@@ -80,7 +82,7 @@ export function useDecisions(agent: AgentDetail): Decisions {
       askReason({
         guardKey: `${id} request`,
         title: t("documents.request.title", { name }),
-        message: `${describeGaps(gaps)}\n\n${t(`documents.request.${mailWarning ? "unmailed" : "mailed"}`)}`,
+        message: `${describeGaps(gaps)}\n\n${mailWarning ?? t("documents.request.mailed")}`,
         label: t("documents.request.note"),
         schema: DocumentRequest.shape.note.unwrap().unwrap(),
         confirm: t("documents.request.confirm"),

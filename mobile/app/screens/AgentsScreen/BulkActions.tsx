@@ -2,9 +2,10 @@ import { api, type Audience } from "@field-agency/core"
 import type { ReactElement } from "react"
 
 import { Button, Row } from "@/components"
-import { useChecklist, useMailWarning, useToast } from "@/hooks"
+import { useChecklist, useMailWarning } from "@/hooks"
 import { t } from "@/i18n"
 import { useAppNavigation } from "@/navigators"
+import { useRoundOffer } from "@/screens/RoundScreen/useRoundOffer"
 import { joinParts } from "@/utils/format"
 
 import { useAddToGroup } from "./useAddToGroup"
@@ -18,7 +19,7 @@ interface BulkActionsProps {
 
 export function BulkActions({ audience, count, onDone }: BulkActionsProps): ReactElement {
   const navigation = useAppNavigation()
-  const toast = useToast()
+  const rounds = useRoundOffer()
   const mailWarning = useMailWarning()
   const addToGroup = useAddToGroup(onDone)
   const invite = useMailing(api.invitations.sendMany, {
@@ -26,8 +27,9 @@ export function BulkActions({ audience, count, onDone }: BulkActionsProps): Reac
     message: t("agents.bulk.inviteMessage"),
     confirm: t("agents.bulk.invite"),
     onDone({ sent, skipped }) {
-      const outcome = mailWarning ?? t("invitations.sentMany", { count: sent })
-      toast(skipped > 0 ? `${outcome} ${t("invitations.leftOut", { count: skipped })}` : outcome)
+      const leftOut = skipped > 0 && t("invitations.leftOut", { count: skipped })
+      const queued = !mailWarning && t("invitations.sentMany", { count: sent })
+      rounds.start(sent, joinParts([queued, leftOut], " "), { kind: "invitation" })
       onDone()
     },
   })
@@ -36,16 +38,12 @@ export function BulkActions({ audience, count, onDone }: BulkActionsProps): Reac
     title: t("documents.requestMany.title", { count }),
     message: t("documents.requestMany.message"),
     confirm: t("agents.bulk.ask"),
-    saved: ({ sent, skipped }) =>
-      joinParts(
-        [
-          t("documents.requestMany.done", { count: sent }),
-          skipped > 0 && t("documents.requestMany.leftOut", { count: skipped }),
-          sent > 0 && mailWarning,
-        ],
-        " ",
-      ),
-    onDone,
+    onDone({ sent, skipped }) {
+      const leftOut = skipped > 0 && t("documents.requestMany.leftOut", { count: skipped })
+      const asked = t("documents.requestMany.done", { count: sent })
+      rounds.start(sent, joinParts([asked, leftOut], " "), { kind: "decision" })
+      onDone()
+    },
   })
   const hasChecklist = !!useChecklist().total
 

@@ -7,6 +7,7 @@ import { t } from "@/i18n"
 import { type ScreenProps, useAppNavigation } from "@/navigators"
 
 import { AgentFieldSet } from "./AgentFieldSet"
+import { useEndLinks } from "./useEndLinks"
 
 export function EditAgentScreen({ route }: ScreenProps<"EditAgent">): ReactElement {
   const read = useRead(api.agents.get, { params: { id: route.params.agentId } }, { editing: true })
@@ -21,14 +22,18 @@ function EditAgentForm({ agent }: { agent: AgentDetail }): ReactElement {
     eachAgentField((field) => agent[field]),
     { record: agent },
   )
+  const offerToEndLinks = useEndLinks()
   const update = useWrite(api.agents.update, {
     form,
     saved: t("common.saved"),
     onDone: navigation.goBack,
   })
-  const submit = form.handleSubmit((body) =>
-    update.run({ params: { id: agent.id }, body, seen: form.seen }),
-  )
+  const submit = form.handleSubmit(async (body) => {
+    const { seen = agent } = form
+    const { ok } = await update.run({ params: { id: agent.id }, body, seen })
+    // A new e-mail address ends the links by itself.
+    if (ok && body.phone !== seen.phone && body.email === seen.email) void offerToEndLinks(agent)
+  })
 
   return (
     <FormScreen title={t("agents.edit")} form={form} onSubmit={submit}>

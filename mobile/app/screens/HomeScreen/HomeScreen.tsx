@@ -2,13 +2,14 @@ import { api, type ReportFilter } from "@field-agency/core"
 import { type ReactElement, useState } from "react"
 
 import { Column, Loaded, Row, Screen, Subheading } from "@/components"
-import { useMe, useRead } from "@/hooks"
+import { useHasMailServer, useMe, useRead } from "@/hooks"
 import { t } from "@/i18n"
 import type { ScreenProps } from "@/navigators"
 import { ConfirmEmailBanner } from "@/screens/AccountScreen/ConfirmEmailBanner"
 import { MailAlert } from "@/screens/MailScreen/MailAlert"
 import { GroupChips } from "@/screens/ProgressScreen/GroupChips"
 import { usePrefetchReview } from "@/screens/ReviewScreen/usePrefetchReview"
+import { RoundCard } from "@/screens/RoundScreen/RoundCard"
 import { isRefusal } from "@/services/api"
 
 import { AgentsSummary } from "./AgentsSummary"
@@ -22,6 +23,7 @@ import { ViewsChart } from "./ViewsChart"
 /** What needs the manager comes first. Each filter sits above what it narrows. */
 export function HomeScreen({ navigation }: ScreenProps<"Home">): ReactElement {
   const { agency } = useMe()
+  const hasMailServer = useHasMailServer()
   const [filter, setFilter] = useState<ReportFilter>({})
   const narrow = (change: ReportFilter): void => setFilter({ ...filter, ...change })
   const read = useRead(api.dashboard.get, { query: filter }, { keepPrevious: true })
@@ -55,6 +57,7 @@ export function HomeScreen({ navigation }: ScreenProps<"Home">): ReactElement {
     >
       <MailAlert />
       <ConfirmEmailBanner />
+      {hasMailServer === false && <RoundCard />}
       <GroupChips value={filter.groupId} onChange={(groupId) => narrow({ groupId })} />
       {!read.data && !!(filter.from || filter.to) && range}
       <Loaded read={read}>

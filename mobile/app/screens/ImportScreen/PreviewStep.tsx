@@ -5,6 +5,7 @@ import { countRows, ImportFailure } from "@/components/SheetPreview"
 import { useHasMailServer, useMailWarning } from "@/hooks"
 import { t } from "@/i18n"
 import { useAppNavigation } from "@/navigators"
+import { RoundCard } from "@/screens/RoundScreen/RoundCard"
 import { formatCount } from "@/utils/format"
 
 import { Consequences, RosterChoices } from "./RosterChoices"
@@ -25,13 +26,13 @@ export function PreviewStep(props: ReportProps & { onColumns(): void }): ReactEl
   const navigation = useAppNavigation()
   const hasMailServer = useHasMailServer()
   const mailWarning = useMailWarning()
-  const invite = choices.invite ?? !!hasMailServer
+  const invite = choices.invite ?? true
 
   const added = report.agents.length
   const updated = choices.update ? report.updates.length : 0
   const badRows = countRows(report.errors)
-  const inviteHint = invite ? (mailWarning ?? t("roster.inviteHint")) : t("roster.inviteLater")
-  const mailing = hasMailServer === false ? t("invitations.noMail") : inviteHint
+  const howInvited = hasMailServer === false ? t("invitations.noMail") : mailWarning
+  const mailing = invite ? (howInvited ?? t("roster.inviteHint")) : t("roster.inviteLater")
 
   const confirming = (
     <>
@@ -65,6 +66,7 @@ export function PreviewStep(props: ReportProps & { onColumns(): void }): ReactEl
       {added > 0 && (
         <Caption tone="secondary">{choices.working ? t("roster.workingDone") : mailing}</Caption>
       )}
+      {added > 0 && invite && !choices.working && <RoundCard kind="invitation" />}
       <Consequences report={report} />
     </>
   )

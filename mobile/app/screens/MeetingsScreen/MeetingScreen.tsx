@@ -20,6 +20,7 @@ import { useConfirmedWrite, useExternalAction, useMailWarning, useRead } from "@
 import { t } from "@/i18n"
 import { type ScreenProps, useAppNavigation } from "@/navigators"
 import { MailFailureLabel } from "@/screens/MailScreen/MailFailureNote"
+import { RoundCard } from "@/screens/RoundScreen/RoundCard"
 import { formatDay, formatTime } from "@/utils/format"
 
 const isOn = (meeting: Meeting): boolean =>
@@ -51,9 +52,7 @@ export function MeetingScreen({ navigation, route }: ScreenProps<"Meeting">): Re
         {(meeting) => (
           <>
             <Heading meeting={meeting} />
-            {!!mailWarning && !hasEnded(meeting, new Date()) && (
-              <Banner icon="mail-outline" title={t("meetings.tellThem")} message={mailWarning} />
-            )}
+            <RoundCard aboutId={id} />
             {!mailWarning && !!unreached && !hasEnded(meeting, new Date()) && (
               <Banner icon="warning-outline" message={unreached} />
             )}

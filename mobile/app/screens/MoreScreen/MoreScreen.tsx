@@ -9,6 +9,7 @@ const PLACES = [
   { screen: "Payouts", icon: "cash-outline", words: "payouts" },
   { screen: "Tasks", icon: "list-outline", words: "tasks" },
   { screen: "Meetings", icon: "videocam-outline", words: "meetings" },
+  { screen: "Round", icon: "chatbubble-ellipses-outline", words: "rounds" },
   { screen: "Chat", icon: "chatbubbles-outline", words: "chat" },
   { screen: "Faq", icon: "help-circle-outline", words: "faq" },
   { screen: "Groups", icon: "albums-outline", words: "groups" },

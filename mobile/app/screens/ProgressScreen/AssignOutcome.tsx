@@ -1,5 +1,5 @@
 import type { AssignmentOutcome } from "@field-agency/core"
-import type { ReactElement } from "react"
+import type { ReactElement, ReactNode } from "react"
 
 import { Banner, Column, Figure, ListRow, Text } from "@/components"
 import { t } from "@/i18n"
@@ -10,15 +10,18 @@ interface AssignOutcomeProps {
   outcome: AssignmentOutcome
   /** The words under the number of new assignments. */
   label: string
+  /** Drawn under that number. */
+  children?: ReactNode
 }
 
 /** Who gets a program, who had it, and who is left out and why. */
-export function AssignOutcome({ outcome, label }: AssignOutcomeProps): ReactElement {
+export function AssignOutcome({ outcome, label, children }: AssignOutcomeProps): ReactElement {
   const { created, alreadyAssigned, leftOut, leftOutAgents } = outcome
   const unnamed = leftOut - leftOutAgents.length
   return (
     <Column gap="sm">
       <Figure value={formatCount(created)} label={label} />
+      {children}
       {alreadyAssigned > 0 && (
         <Banner
           icon="checkmark-done-outline"

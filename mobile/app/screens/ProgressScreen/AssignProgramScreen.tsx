@@ -8,6 +8,7 @@ import { type ScreenProps, useAppNavigation } from "@/navigators"
 import { isNobody } from "@/screens/AgentsScreen/audience"
 import { AudiencePicker } from "@/screens/AgentsScreen/AudiencePicker"
 import { ProgramPicker } from "@/screens/ProgramsScreen/ProgramPicker"
+import { RoundCard } from "@/screens/RoundScreen/RoundCard"
 import { formatDay, joinParts } from "@/utils/format"
 
 import { AssignOutcome } from "./AssignOutcome"
@@ -88,7 +89,9 @@ function AssignForm({ programId, given, onBack }: AssignFormProps): ReactElement
     return (
       <Screen title={t("progress.assign.title")} mainAction={leave}>
         {heading}
-        <AssignOutcome outcome={outcome} label={t("progress.assign.created")} />
+        <AssignOutcome outcome={outcome} label={t("progress.assign.created")}>
+          <RoundCard kind="assignment" aboutId={programId} />
+        </AssignOutcome>
       </Screen>
     )
   }

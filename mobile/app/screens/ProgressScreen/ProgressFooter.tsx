@@ -2,10 +2,10 @@ import { api, type Learners, type ProgramSummary } from "@field-agency/core"
 import type { ReactElement } from "react"
 
 import { Button, Row } from "@/components"
-import { useMailWarning } from "@/hooks"
 import { t } from "@/i18n"
 import { useAppNavigation } from "@/navigators"
 import { useMailing } from "@/screens/AgentsScreen/useMailing"
+import { useRoundOffer } from "@/screens/RoundScreen/useRoundOffer"
 import { joinParts } from "@/utils/format"
 
 interface ProgressFooterProps {
@@ -17,16 +17,19 @@ interface ProgressFooterProps {
 
 export function ProgressFooter({ program, learners, behind }: ProgressFooterProps): ReactElement {
   const navigation = useAppNavigation()
-  const mailWarning = useMailWarning()
+  const rounds = useRoundOffer()
   const remind = useMailing(api.programs.remind, {
     title: t("progress.remindTitle", { count: behind }),
     message: t("progress.remindMessage"),
     confirm: t("progress.remindConfirm"),
     skipConfirm: behind === 1,
-    saved({ sent, skipped }) {
+    onDone({ sent, skipped }) {
       const reminded = (sent > 0 || skipped === 0) && t("progress.reminded", { count: sent })
       const notReminded = skipped > 0 && t("progress.notReminded", { count: skipped })
-      return joinParts([reminded, notReminded, sent > 0 && mailWarning], " ")
+      rounds.start(sent, joinParts([reminded, notReminded], " "), {
+        kind: "reminder",
+        aboutId: program.id,
+      })
     },
   })
 

@@ -13,6 +13,7 @@ import {
 import { useChecklist, useLatest, useMailStatus, useRead } from "@/hooks"
 import { t } from "@/i18n"
 import type { ScreenProps } from "@/navigators"
+import { RoundCard } from "@/screens/RoundScreen/RoundCard"
 import { isRefusal } from "@/services/api"
 
 import { emptyQueue } from "./emptyQueue"
@@ -99,6 +100,7 @@ export function ReviewScreen({ navigation, route }: ScreenProps<"Review">): Reac
       footer={
         <>
           {outcomes}
+          {finished && <RoundCard kind="decision" />}
           <Button
             preset={deleted || finished ? "primary" : "outline"}
             guardKey={id ?? ""}

@@ -1,12 +1,13 @@
-import { api, Stage } from "@field-agency/core"
+import { api, type Outreach, type RoundFilter, Stage } from "@field-agency/core"
 import type { ReactElement } from "react"
 
 import { Button, Column, ListScreen, Text } from "@/components"
-import { useHasMailServer, useMailWarning, useMe, useRead, useWrite } from "@/hooks"
+import { useMe, useRead, useWrite } from "@/hooks"
 import { t } from "@/i18n"
 import type { ScreenProps } from "@/navigators"
 import { useAgentList } from "@/screens/AgentsScreen/useAgentList"
 import { useMailing } from "@/screens/AgentsScreen/useMailing"
+import { useRoundOffer } from "@/screens/RoundScreen/useRoundOffer"
 import { joinParts } from "@/utils/format"
 
 import { StuckAgentRow } from "./StuckAgentRow"
@@ -14,8 +15,7 @@ import { StuckAgentRow } from "./StuckAgentRow"
 /** The agents at one step, longest wait first. */
 export function StageScreen({ navigation, route }: ScreenProps<"Stage">): ReactElement {
   const stage = Stage.catch("invited").parse(route.params.stage)
-  const hasMailServer = useHasMailServer()
-  const mailWarning = useMailWarning()
+  const rounds = useRoundOffer()
   const awaitsConfirmation = useMe().mailHeld && stage === "invited"
   const { move, withoutLink = 0 } =
     useRead(api.onboarding.stages).data?.stages.find((one) => one.stage === stage) ?? {}
@@ -23,20 +23,23 @@ export function StageScreen({ navigation, route }: ScreenProps<"Stage">): ReactE
   const count = agents.total ?? 0
   const first = agents.data?.[0]
 
-  function saved({ sent, skipped }: { sent: number; skipped: number }): string {
+  function nudged({ sent, skipped }: Outreach, round: RoundFilter): void {
     const notNudged = skipped > 0 && t("stuck.notNudged", { count: skipped })
-    return joinParts([t("stuck.nudged", { count: sent }), notNudged, sent > 0 && mailWarning], " ")
+    rounds.start(sent, joinParts([t("stuck.nudged", { count: sent }), notNudged], " "), round)
   }
   const nudgeAll = useMailing(api.onboarding.nudge, {
     title: t("stuck.nudgeTitle", { count }),
     message: t("stuck.nudgeMessage"),
     confirm: t("stuck.nudge"),
-    saved,
+    onDone: (outreach) => nudged(outreach, { stage }),
   })
-  const nudge = useWrite(api.onboarding.nudge, { saved })
+  const nudge = useWrite(api.onboarding.nudge)
+  async function nudgeOne(agentId: string): Promise<void> {
+    const result = await nudge.run({ body: { agentIds: [agentId] } })
+    if (result.ok) nudged(result.data, { agentId })
+  }
 
   function advice(): string {
-    if (move === "agent" && hasMailServer === false && count > 0) return t("stuck.noMail")
     if (withoutLink > 0) return t("stuck.giveLinks", { count: withoutLink })
     return t(awaitsConfirmation ? "stuck.held" : `stuck.step.${stage}`)
   }
@@ -55,14 +58,12 @@ export function StageScreen({ navigation, route }: ScreenProps<"Stage">): ReactE
         (move === "manager" ? (
           <Button preset="primary" label={t("review.start")} onPress={() => open(first.id, true)} />
         ) : (
-          hasMailServer && (
-            <Button
-              preset="primary"
-              {...nudgeAll.button({ body: { matching: { stage } } })}
-              icon="notifications-outline"
-              label={t("stuck.nudgeAll", { count })}
-            />
-          )
+          <Button
+            preset="primary"
+            {...nudgeAll.button({ body: { matching: { stage } } })}
+            icon="notifications-outline"
+            label={t("stuck.nudgeAll", { count })}
+          />
         ))
       }
       pages={agents}
@@ -77,7 +78,7 @@ export function StageScreen({ navigation, route }: ScreenProps<"Stage">): ReactE
           key={agent.id}
           {...{ agent, move }}
           onPress={() => open(agent.id)}
-          onNudge={() => nudge.run({ body: { agentIds: [agent.id] } })}
+          onNudge={() => nudgeOne(agent.id)}
         />
       )}
     />

@@ -2,11 +2,8 @@ import { type Agent, codeOrPhone, type StageSummary } from "@field-agency/core"
 import type { ReactElement } from "react"
 
 import { type IconButtonProps, ListRow } from "@/components"
-import { useHasMailServer } from "@/hooks"
 import { t } from "@/i18n"
 import { InvitationLabel } from "@/screens/AgentScreen/InvitationLabel"
-import { UnsharedLink } from "@/screens/AgentScreen/UnsharedLink"
-import { useInvitationLink } from "@/screens/AgentScreen/useInvitationLink"
 import { daysSince } from "@/utils/format"
 
 interface StuckAgentRowProps {
@@ -16,16 +13,16 @@ interface StuckAgentRowProps {
   onNudge(): void
 }
 
-/** With no mail server a nudge would reach nobody, so the manager shares a reminder themselves. */
 export function StuckAgentRow(props: StuckAgentRowProps): ReactElement {
   const { agent, move, onPress, onNudge } = props
   const { id, name, stage, stageSince, invitation } = agent
-  const hasMailServer = useHasMailServer()
-  const link = useInvitationLink(agent)
-  const reminder: IconButtonProps = hasMailServer
-    ? { icon: "notifications-outline", label: t("stuck.nudgeOne", { name }), onPress: onNudge }
-    : { icon: "share-social-outline", label: t("stuck.shareOne", { name }), onPress: link.share }
-  const canRemind = move === "agent" && hasMailServer !== undefined
+  const nudge: IconButtonProps = {
+    icon: "notifications-outline",
+    label: t("stuck.nudgeOne", { name }),
+    guardKey: id,
+    needsConnection: true,
+    onPress: onNudge,
+  }
 
   return (
     <ListRow
@@ -33,10 +30,9 @@ export function StuckAgentRow(props: StuckAgentRowProps): ReactElement {
       subtitle={codeOrPhone(agent)}
       value={move && t("stuck.days", { count: daysSince(stageSince) })}
       onPress={onPress}
-      action={canRemind ? { ...reminder, guardKey: id, needsConnection: true } : undefined}
+      action={move === "agent" ? nudge : undefined}
     >
       {stage === "invited" && <InvitationLabel invitation={invitation} />}
-      <UnsharedLink url={link.unshared} />
     </ListRow>
   )
 }

@@ -25,6 +25,7 @@ import { t } from "@/i18n"
 import { type ScreenProps, useAppNavigation } from "@/navigators"
 import { isNobody } from "@/screens/AgentsScreen/audience"
 import { AudienceField } from "@/screens/AgentsScreen/AudienceField"
+import { useRoundOffer } from "@/screens/RoundScreen/useRoundOffer"
 import { dayOf, formatQuantity } from "@/utils/format"
 
 const ChosenDay = z.string(t("common.chooseDate")).pipe(TargetFields.shape.periodStart)
@@ -74,7 +75,13 @@ function TargetForm({ target }: { target?: Target }): ReactElement {
     return leftOut ? `${set} ${t("agents.picker.leftOut", { count: leftOut })}` : set
   }
 
-  const create = useWrite(api.targets.create, { form, saved, onDone: navigation.goBack })
+  const rounds = useRoundOffer()
+  function onDone(answer: SavedTarget | undefined): void {
+    navigation.goBack()
+    if (answer) rounds.offer(saved(answer), { aboutId: answer.id })
+  }
+
+  const create = useWrite(api.targets.create, { form, saved, onDone })
   const update = useWrite(api.targets.update, { form, saved, onDone: navigation.goBack })
 
   return (

@@ -20,6 +20,7 @@ import {
 import { useConfirmedWrite, useRead } from "@/hooks"
 import { t } from "@/i18n"
 import { type ScreenProps, useAppNavigation } from "@/navigators"
+import { RoundCard } from "@/screens/RoundScreen/RoundCard"
 
 import { ReassignDialog } from "./ReassignDialog"
 import {
@@ -51,6 +52,7 @@ export function TaskScreen({ navigation, route }: ScreenProps<"Task">): ReactEle
         {(task) => (
           <>
             <Heading task={task} />
+            <RoundCard aboutId={task.id} />
             <Shares task={task} />
           </>
         )}

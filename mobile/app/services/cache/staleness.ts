@@ -3,7 +3,7 @@ import { hashKey, type QueryClient, type QueryKey } from "@tanstack/react-query"
 
 import type { Area } from "./keys"
 
-const AGENTS: Area[] = ["agents", "onboarding", "documents", "groups", "dashboard"]
+const AGENTS: Area[] = ["agents", "onboarding", "documents", "groups", "dashboard", "rounds"]
 const PROGRESS: Area[] = [
   "programs",
   "assignments",
@@ -11,8 +11,9 @@ const PROGRESS: Area[] = [
   "agents",
   "onboarding",
   "dashboard",
+  "rounds",
 ]
-const TARGETS: Area[] = ["targets", "targetAssignments", "agents", "dashboard"]
+const TARGETS: Area[] = ["targets", "targetAssignments", "agents", "dashboard", "rounds"]
 const TOOLKIT: Area[] = ["dashboard", "folders", "toolkit", "programs", "faq", "chatbot"]
 
 /** What else a change in an area can alter. Writes and live events both go by this table. */
@@ -33,7 +34,9 @@ const ALSO_CHANGES: Record<Area, Area[]> = {
   targets: TARGETS,
   targetAssignments: TARGETS,
   payouts: ["agents"],
-  tasks: ["dashboard"],
+  tasks: ["dashboard", "rounds"],
+  meetings: ["rounds"],
+  rounds: ["agents", "onboarding"],
   faq: ["chatbot", "toolkit"],
   folders: TOOLKIT,
   toolkit: TOOLKIT,
@@ -43,7 +46,6 @@ const ALSO_CHANGES: Record<Area, Area[]> = {
   companion: [],
   dashboard: [],
   files: [],
-  meetings: [],
   server: [],
   trainingRecord: [],
 }

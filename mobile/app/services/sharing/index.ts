@@ -1,11 +1,14 @@
 import { setStringAsync } from "expo-clipboard"
-import { Linking, Platform, Share } from "react-native"
+import { Linking, Platform } from "react-native"
+
+import { chatAddress, type ChatApp } from "./chatAddress"
+import { openApp } from "./openApp"
 
 /** Passing text to other apps. Each rejects if it could not be done. */
 export interface Sharing {
   copy(text: string): Promise<void>
-  /** Opens the share sheet. Where there is none, the text is copied. */
-  share(text: string): Promise<"shared" | "copied">
+  /** Opens the chat with a phone number, with the text typed in but not sent. */
+  chat(app: ChatApp, phone: string, text: string): Promise<void>
   /** Opens a `tel:` or `mailto:` address. */
   open(url: string): Promise<unknown>
 }
@@ -17,19 +20,7 @@ export const sharing: Sharing = {
     if (!(await setStringAsync(text))) throw new Error("The clipboard refused the text.")
   },
 
-  async share(text) {
-    if (Platform.OS === "web" && !("share" in navigator)) {
-      await sharing.copy(text)
-      return "copied"
-    }
-    try {
-      await Share.share({ message: text })
-    } catch (error) {
-      // A browser reports the closing of its sheet as an error.
-      if ((error as Error).name !== "AbortError") throw error
-    }
-    return "shared"
-  },
+  chat: (app, phone, text) => openApp(chatAddress(app, phone, text)),
 
   open: (url) => Linking.openURL(url),
 }

@@ -92,9 +92,7 @@ function serveDecisions(router: Router): void {
     colleagues: await claimForReview(ctx, body),
   }))
   router.serve(api.onboarding.stages, async (ctx) => ({ stages: await summariseStages(ctx) }))
-  router.serve(api.onboarding.nudge, (ctx, { body }) =>
-    nudge(ctx, body, router.services.mailer.kind === "smtp"),
-  )
+  router.serve(api.onboarding.nudge, (ctx, { body }) => nudge(ctx, body))
 }
 
 function serveInvitations(router: Router): void {

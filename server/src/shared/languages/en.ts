@@ -130,6 +130,10 @@ export const en = {
     yourLink: (days: number) => `The link is yours alone, and works for ${days} days.`,
   },
 
+  chat: {
+    more: (count: number) => `And ${count} more on your page.`,
+  },
+
   notices: {
     invitation: (agency: string) => ({
       title: `${agency} invited you`,
@@ -252,16 +256,21 @@ export const en = {
     },
     welcome: (agency: string) => ({
       title: "Your agent page",
-      text: `Send your documents to ${agency} and take your training here. There is nothing to install, and no password.`,
+      text: `Everything from ${agency} is here. There is nothing to install, and no password.`,
     }),
     continue: "Continue",
     expired: (days: number, canMail: boolean) => ({
       title: "This link has expired",
       text: canMail
         ? `A link works for ${days} days. We can send a new one to the e-mail address that your agency has for you.`
-        : `A link works for ${days} days. This server is not set up to send e-mail, so ask your manager for a new one.`,
+        : `A link works for ${days} days. Ask for a new one, and your manager will message it to your phone.`,
     }),
     mailMe: "E-mail me a new link",
+    askForLink: "Ask for a new link",
+    linkAsked: (askedNow: boolean) => ({
+      title: askedNow ? "Your manager has been asked" : "A new link was asked for already",
+      text: "It will come by WhatsApp or SMS, to the number that your agency has for you. If it is urgent, call your manager.",
+    }),
     mailDelayed: {
       title: "E-mail is delayed",
       text: "Your new link will be sent when e-mail works again. Your manager can share one with you now.",

@@ -4,6 +4,7 @@ import { sql, type InferResult } from "kysely"
 import { anyId, anyOf, db, expressionsOn, type Queries } from "#database"
 import { afterDays, afterMinutes, createSecret, type Services } from "#platform"
 import { wordsIn } from "#words"
+import { agentLinkPath, LANDING } from "./landing"
 
 const FIRST_OWNER = expressionsOn<{ n: "notices" }>()
   .selectFrom("members as m")
@@ -19,7 +20,7 @@ const SENDABLE = db
   .leftJoin("agents as a", "a.id", "n.agentId")
   .leftJoin("agencies as g", "g.id", "n.agencyId")
   .select(["n.id", "n.kind", "n.title", "n.body", "n.attempts", "n.agencyId", "n.agentId"])
-  .select(["g.name as agencyName", "a.name", "a.inviteState"])
+  .select(["g.name as agencyName", "a.name", "a.inviteState", LANDING.as("landing")])
   .select(({ fn }) => fn.coalesce("a.email", "n.email").$notNull().as("email"))
   .select(({ fn }) => fn.coalesce("a.language", "g.language").as("language"))
   .select(FIRST_OWNER.select("m.email").as("replyTo"))
@@ -32,8 +33,6 @@ export type Delivery = InferResult<typeof SENDABLE>[0] & {
   linkPath: string | null
   linkHash: Buffer
 }
-
-export const agentLinkPath = (code: string): string => `/agent?code=${code}`
 
 /**
  * Creates each claimed notice's link. The agents are locked meanwhile, so that no link is made for an
@@ -63,7 +62,7 @@ export async function prepareDeliveries(
       linkPath = `/app/link?code=${secret}`
     } else if (notice.inviteState !== "revoked") {
       agentLinks.push({ hash, agentId, expiresAt: invitationExpiry })
-      linkPath = agentLinkPath(secret)
+      linkPath = agentLinkPath(secret, notice.landing)
     }
     deliveries.push({ ...notice, linkHash: hash, linkPath })
   }

@@ -1,8 +1,8 @@
-// Mail can wait for days, so each notice is checked against the records as it is about to go.
+// Mail and rounds can wait for days, so each notice is checked against the records as it is about to go.
 import { PERIODS } from "@field-agency/core"
 import { sql, type Expression } from "kysely"
 
-import { anyId, db, expressionsOn, type Queries } from "#database"
+import { anyId, db, expressionsOn, type Condition, type Queries } from "#database"
 import { afterMinutes } from "#platform"
 import type { Topic } from "./wording"
 
@@ -72,23 +72,27 @@ const REPLACEMENTS = eb
   .where("r.topicId", "is not distinct from", TOPIC_ID)
   .where((eb) => eb("r.kind", "<>", "reminder").or(IS_REMINDER))
 
-/** Drops the mail of what is superseded or past, and returns the rest. The notices stay in agents' lists. */
-export async function dropStale(tx: Queries, now: Date, ids: string[]): Promise<string[]> {
+/** The notice `n` is superseded or past. Null counts as false. */
+export function isStale(now: Date): Condition {
   const untrue = Object.entries(requiredRecords(now)).map(
     ([topic, record]) => sql`when ${topic} then not exists ${record}`,
   )
   const recordIsGone = sql<boolean>`case ${eb.ref("n.topic")} ${sql.join(untrue, sql` `)} end`
-  const isStale = eb.or([
+  return eb.or([
     eb("n.staleAt", "<=", now.toISOString()),
-    eb("kind", "=", "sign_in").and(
-      "createdAt",
+    eb("n.kind", "=", "sign_in").and(
+      "n.createdAt",
       "<=",
       afterMinutes(now, -PERIODS.signInLinkMinutes).toISOString(),
     ),
     eb("n.topic", "is not", null).and(eb.or([eb.exists(REPLACEMENTS), recordIsGone])),
   ])
+}
+
+/** Drops the mail of what is stale, and returns the rest. The notices stay in agents' lists. */
+export async function dropStale(tx: Queries, now: Date, ids: string[]): Promise<string[]> {
   const drop = db.updateTable("notices as n").set({ dueAt: null }).where("id", "=", anyId(ids))
-  const dropped = await tx.rows(drop.where(isStale).returning("id"))
+  const dropped = await tx.rows(drop.where(isStale(now)).returning("id"))
   const stale = new Set(dropped.map(({ id }) => id))
   return ids.filter((id) => !stale.has(id))
 }

@@ -5,7 +5,7 @@ import { anyId, db, expressionsOn, type Condition } from "#database"
 import { notifyAgents, notifyAll, wording } from "#notices"
 import { afterDays, createSecret, type RequestContext } from "#platform"
 import { addHistory } from "../../../shared/history"
-import { agentLinkPath } from "../../../shared/notices/messages"
+import { agentLinkPath } from "../../../shared/notices/landing"
 import type { LockedAgent } from "../queries/agents"
 import { publishChanged, refuseInactive, updateAgents } from "./status"
 
@@ -119,6 +119,12 @@ export async function revokeAccess(
 }
 
 export async function markOpened(ctx: RequestContext, agent: LockedAgent): Promise<void> {
+  // They have a link that works, so no round need give them one.
+  const reached = db
+    .updateTable("notices")
+    .set({ toldAt: ctx.now, toldVia: "link" })
+    .where((eb) => eb.and({ agentId: agent.id, kind: "invitation", toldAt: null }))
+  await ctx.run(reached)
   if (agent.inviteState === "opened") return
   const firstTime = eb.and({ openedAt: null, status: "invited" })
   await updateAgents(ctx, [agent.id], {

@@ -18,11 +18,7 @@ import { updateAgents } from "./status"
 const eb = expressionsOn<{ a: "agents"; s: "assignments" }>()
 
 /** Reminds each agent of their own next step: opening the invitation, sending documents, or induction. */
-export async function nudge(
-  ctx: RequestContext,
-  audience: Audience,
-  hasMailServer: boolean,
-): Promise<Outreach> {
+export async function nudge(ctx: RequestContext, audience: Audience): Promise<Outreach> {
   const canNudge = eb("inviteState", "<>", "revoked").and(notInLastDay(eb.ref("nudgedAt"), ctx.now))
   const picked = await ctx.rows(
     AGENTS.select(["id", STAGE.as("stage"), canNudge.as("reachable")])
@@ -33,8 +29,7 @@ export async function nudge(
   const at = (wanted: Stage): string[] =>
     picked.filter(({ stage, reachable }) => reachable && stage === wanted).map(({ id }) => id)
 
-  // The others can read a notice in a companion app. Only e-mail reaches one who has opened no link.
-  const unopened = hasMailServer ? at("invited") : []
+  const unopened = at("invited")
   await mailLinks(ctx, unopened)
   await notifyAll(ctx, at("opened"), wording.documentsWanted(ctx.agency.name))
   await addHistory(ctx, [...unopened, ...at("opened")], "agent.nudged")

@@ -1,0 +1,58 @@
+export const rounds = {
+  title: "Message agents",
+  detail: "One by one, by WhatsApp or SMS",
+  untold_one: "1 person has not been told",
+  untold_other: "{{count, number}} people have not been told",
+  offer_one: "Message 1 person",
+  offer_other: "Message {{count, number}} people",
+  offerDetail: "From your own WhatsApp or SMS",
+  messageThem: "Message them",
+  decided: "Your reason is on {{name}}'s page.",
+  unmailed: "E-mail is not reaching them for now. You can message them next.",
+  channel: "Message by",
+  channels: { whatsapp: "WhatsApp", sms: "SMS", copy: "Copy" },
+  pass: { whatsapp: "Open in WhatsApp", sms: "Open in SMS", copy: "Copy message" },
+  next: { whatsapp: "WhatsApp {{name}}", sms: "SMS {{name}}", copy: "Copy for {{name}}" },
+  progress: "{{done, number}} of {{total, number}} done",
+  hint: {
+    whatsapp: "A tap opens their chat with the message and their link. Send it, and come back.",
+    sms: "A tap opens a text with the message and their link. Send it, and come back.",
+    copy: "A tap copies the message with their own link. Paste it to that person only.",
+  },
+  kinds: {
+    invitation: "Their link",
+    decision: "Decision",
+    assignment: "New work",
+    reminder: "Reminder",
+    meeting: "Meeting",
+  },
+  via: {
+    whatsapp: "Opened in WhatsApp",
+    sms: "Opened in SMS",
+    copy: "Copied",
+    other: "Told another way",
+    link: "Opened their link",
+  },
+  copied: "Message for {{name}} copied",
+  failed: {
+    whatsapp:
+      "WhatsApp did not open. It may not be on this device. Try again, or choose SMS or Copy.",
+    sms: "No app for SMS opened on this device. Try again, or choose WhatsApp or Copy.",
+    copy: "Copying did not work here. Try again, or select the message and copy it.",
+  },
+  menu: "More for {{name}}",
+  markTold: "Mark as told",
+  seeAgent: "See agent",
+  nobody: {
+    title: "Nobody to message",
+    message: "People appear here when you invite, remind or assign them, or decide something.",
+  },
+  endLinks: {
+    title: "End their earlier links?",
+    message:
+      "If {{phone}} is someone else's number, that person can open {{name}}'s page. Ending the links signs {{name}} out until they get a new one.",
+    confirm: "End earlier links",
+    cancel: "Keep them",
+    done: "Earlier links ended. {{name}} needs a new one.",
+  },
+} as const

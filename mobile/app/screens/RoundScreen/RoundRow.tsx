@@ -1,0 +1,33 @@
+import type { RoundPerson } from "@field-agency/core"
+import type { ReactElement } from "react"
+
+import { Caption, ListRow, moreAction } from "@/components"
+import { t } from "@/i18n"
+import { formatAge, joinParts } from "@/utils/format"
+
+interface RoundRowProps {
+  person: RoundPerson
+  disabled: boolean
+  onPress(): void
+  onMenu(): void
+}
+
+export function RoundRow({ person, disabled, onPress, onMenu }: RoundRowProps): ReactElement {
+  const { name, phone, kinds, told } = person
+  const news = kinds.map((kind) => t(`rounds.kinds.${kind}`)).join(", ")
+  return (
+    <ListRow
+      icon={told ? "checkmark-circle" : "ellipse-outline"}
+      title={name}
+      subtitle={joinParts([phone, news])}
+      action={moreAction(t("rounds.menu", { name }), onMenu)}
+      {...{ disabled, onPress }}
+    >
+      {told && (
+        <Caption tone="secondary">
+          {joinParts([t(`rounds.via.${told.via}`), told.by, formatAge(told.at)])}
+        </Caption>
+      )}
+    </ListRow>
+  )
+}

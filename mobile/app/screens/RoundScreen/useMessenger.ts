@@ -1,0 +1,76 @@
+import { api, type Channel, type ChatMessage, type RoundFilter } from "@field-agency/core"
+import { useIsFocused } from "@react-navigation/native"
+import { useEffect, useState } from "react"
+
+import { useToast, useWrite } from "@/hooks"
+import { t } from "@/i18n"
+import { useServices } from "@/services"
+
+interface Recipient {
+  id: string
+  name: string
+  /** They have been told already, and are to get the same again. */
+  again?: boolean
+}
+
+/** A message that could not be passed on. */
+export interface Unpassed {
+  agentId: string
+  channel: Channel
+  message: ChatMessage
+}
+
+export interface Messenger {
+  /** Resolves to whether the other app opened, or the text was copied. */
+  pass(recipient: Recipient, channel: Channel): Promise<boolean>
+  unpassed: Unpassed | undefined
+  /** Call it when the link in `unpassed` has been ended. */
+  forget(): void
+  pending: boolean
+}
+
+/** Has the server write a message with a new link, hands it to another app, and records that. */
+export function useMessenger({ kind, aboutId }: RoundFilter = {}): Messenger {
+  const { sharing } = useServices()
+  const toast = useToast()
+  const write = useWrite(api.rounds.message)
+  const tick = useWrite(api.rounds.tick)
+  const [unpassed, setUnpassed] = useState<Unpassed>()
+  const [pending, setPending] = useState(false)
+  const forget = (): void => setUnpassed(undefined)
+  // On another screen, the phone number may be corrected or the link ended.
+  useEffect(forget, [useIsFocused()])
+
+  async function pass({ id, name, again }: Recipient, channel: Channel): Promise<boolean> {
+    const params = { id }
+    // Safari opens an app or copies only straight after a tap, so the second try makes no request.
+    let message = unpassed?.agentId === id ? unpassed.message : undefined
+    forget()
+    if (!message) {
+      const written = await write.run({ params, body: { kind, aboutId, again } })
+      if (!written.ok) return false
+      message = written.data
+    }
+    const { phone, text, newsAt } = message
+    try {
+      await (channel === "copy" ? sharing.copy(text) : sharing.chat(channel, phone, text))
+    } catch {
+      setUnpassed({ agentId: id, channel, message })
+      return false
+    }
+    if (channel === "copy") toast(t("rounds.copied", { name }))
+    // At once and not on return, since a phone may close this app while the other is in front.
+    await tick.run({ params, body: { kind, aboutId, via: channel, newsAt } })
+    return true
+  }
+
+  return {
+    unpassed,
+    forget,
+    pending,
+    async pass(recipient, channel) {
+      setPending(true)
+      return pass(recipient, channel).finally(() => setPending(false))
+    },
+  }
+}

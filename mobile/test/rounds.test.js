@@ -1,0 +1,43 @@
+import { Linking } from "react-native"
+
+import { fill, launchAs, see, tap } from "./support/app"
+import { useServer } from "./support/server"
+
+const server = useServer()
+const ASHA = { name: "Asha Rao", email: "asha@example.com", phone: "+254712000123" }
+
+test("a phone without WhatsApp says so and ticks nobody, and someone may be told another way", async () => {
+  const owner = await server.newOwner()
+  const { id } = await owner.request("POST /agents", ASHA)
+  await launchAs(server, owner, { at: "round" })
+  Linking.openURL.mockRejectedValueOnce(new Error("No Activity found to handle Intent"))
+  await tap(/^Asha Rao/)
+  await see(/^WhatsApp did not open/)
+  expect((await owner.request("GET /round/summary")).untold).toBe(1)
+
+  await tap("More for Asha Rao")
+  await tap("Mark as told")
+  await see("1 of 1 done")
+  const { items } = await owner.request(`GET /agents/${id}/history`)
+  expect(items.map(({ action }) => action)).not.toContain("message.whatsapp")
+})
+
+test("correcting a phone offers to end the earlier links, and the new one goes to the new number", async () => {
+  const owner = await server.newOwner()
+  const { id } = await owner.request("POST /agents", { ...ASHA, invite: false })
+  const { code } = await owner.request(`POST /agents/${id}/invitation`, { send: false })
+  await launchAs(server, owner, { at: `agents/${id}`, device: { channel: "sms" } })
+  await tap("Edit agent")
+  await fill({ Phone: "0712 000 999" })
+  await tap("Save")
+  await see(/^If \+254712000123 is someone else's number/)
+  await tap("End earlier links")
+  await tap("Message them")
+  expect((await fetch(`${server.address}/agent?code=${code}`)).status).toBe(410)
+
+  await tap("SMS Asha Rao")
+  await see("1 of 1 done")
+  expect(Linking.openURL).toHaveBeenLastCalledWith(
+    expect.stringMatching(/^sms:\+254712000999&body=Hello%20Asha/),
+  )
+})

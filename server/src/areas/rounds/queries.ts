@@ -1,0 +1,121 @@
+// A round keeps no list of its own. It is the agents' recent notices that are still true, by person.
+import {
+  PERIODS,
+  type ChatMessageRequest,
+  type NewsKind,
+  type Page,
+  type PageQuery,
+  type RoundFilter,
+  type RoundPerson,
+  type RoundSummary,
+} from "@field-agency/core"
+import { sql } from "kysely"
+
+import { allOf, db, expressionsOn, isoText, selectPage, type Condition } from "#database"
+import { afterDays, type AgencyContext } from "#platform"
+import { refuseForeign } from "#records"
+import { AT_STAGE } from "../../shared/agent-filters"
+import { LANDING } from "../../shared/notices/landing"
+import { isStale } from "../../shared/notices/staleness"
+
+const eb = expressionsOn<{ n: "notices"; a: "agents" }>()
+
+/** A rejected agent keeps their assignments and meetings, but is not to be chased about them. */
+const MAY_BE_TOLD = eb.and([
+  eb("a.status", "<>", "inactive"),
+  eb("a.inviteState", "<>", "revoked"),
+  eb("a.status", "<>", "rejected").or("n.kind", "in", ["invitation", "decision"]),
+])
+
+export const NOTICES = db
+  .selectFrom("notices as n")
+  .innerJoin("agents as a", (join) =>
+    join.onRef("a.agencyId", "=", "n.agencyId").onRef("a.id", "=", "n.agentId"),
+  )
+
+/** On `NOTICES`: those of one round. */
+export async function inRound(
+  ctx: AgencyContext,
+  { kind, aboutId, stage, agentId }: RoundFilter,
+): Promise<Condition> {
+  if (agentId) await refuseForeign(ctx, "agents", [agentId])
+  if (aboutId)
+    for (const table of ["programs", "meetings", "tasks", "targets"] as const)
+      await refuseForeign(ctx, table, [aboutId])
+  return allOf(
+    eb("n.agentId", "is not", null),
+    eb("n.createdAt", ">", afterDays(ctx.now, -PERIODS.roundDays).toISOString()),
+    kind && eb("n.kind", "=", kind),
+    aboutId && eb("n.topicId", "=", aboutId),
+    agentId && eb("n.agentId", "=", agentId),
+    stage && AT_STAGE[stage],
+    MAY_BE_TOLD,
+    sql`${isStale(ctx.now)} is not true`,
+  )
+}
+
+export const UNTOLD = eb("n.toldAt", "is", null)
+
+const KINDS = sql`array_agg(distinct n.kind)`
+const TOLD = sql`json_build_object('via', n.told_via, 'by', n.told_by, 'at', ${isoText(eb.ref("n.toldAt"))})`
+
+const peopleWith = (notices: Condition) =>
+  db.selectFrom(
+    NOTICES.where(notices)
+      .groupBy("a.id")
+      .select([
+        "a.id",
+        "a.name",
+        "a.phone",
+        sql<NewsKind[]>`coalesce(${KINDS} filter (where ${UNTOLD}), ${KINDS})`.as("kinds"),
+        sql<string>`max(n.created_at)`.as("newsAt"),
+        sql<RoundPerson["told"]>`case when not bool_or(${UNTOLD})
+          then (array_agg(${TOLD} order by n.told_at desc))[1] end`.as("told"),
+      ])
+      .as("person"),
+  )
+
+/** Those whom the manager has just invited or reminded come first. A tick moves no row. */
+const ORDER = [sql`(-extract(epoch from news_at))`, sql`name`, sql`id`]
+
+export async function listRound(
+  ctx: AgencyContext,
+  query: RoundFilter & PageQuery,
+): Promise<Page<RoundPerson>> {
+  const people = peopleWith(await inRound(ctx, query)).selectAll()
+  return selectPage(ctx, people, query, { order: ORDER })
+}
+
+export async function summariseRound(
+  ctx: AgencyContext,
+  filter: RoundFilter,
+): Promise<RoundSummary> {
+  const first = await ctx.find(
+    peopleWith(allOf(UNTOLD, await inRound(ctx, filter)))
+      .selectAll()
+      .select(({ fn }) => fn.countAll<number>().over().as("untold"))
+      .orderBy(sql.join(ORDER))
+      .limit(sql.lit(1)),
+  )
+  if (!first) return { untold: 0, next: null }
+  const { untold, ...next } = first
+  return { untold, next }
+}
+
+/** What one message is to say, oldest first. A reminder stands in for earlier news of its subject. */
+export async function readNews(
+  ctx: AgencyContext,
+  agentId: string,
+  { again, ...filter }: ChatMessageRequest,
+) {
+  const notices = await ctx.rows(
+    NOTICES.where(await inRound(ctx, { ...filter, agentId }))
+      .select(["n.id", "n.kind", "n.title", "n.body", "n.topicId", "n.toldAt"])
+      .select(LANDING.as("landing"))
+      .orderBy("n.position"),
+  )
+  const times = notices.map(({ toldAt }) => toldAt)
+  const wanted = again && !times.includes(null) ? times.sort().at(-1) : null
+  const news = notices.filter(({ toldAt }) => toldAt === wanted)
+  return [...new Map(news.map((notice) => [notice.topicId ?? notice.id, notice])).values()]
+}
