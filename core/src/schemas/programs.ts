@@ -196,7 +196,9 @@ export type ProgramProgress = z.infer<typeof ProgramProgress>
 export const MissedQuestion = Question.pick({ id: true, text: true }).extend({
   moduleId: Id,
   moduleTitle: z.string(),
-  answered: Count.describe("Agents who have answered it since it was last edited."),
+  answered: Count.describe(
+    "Agents who have answered it since it was last edited, among a random 1,000 at most.",
+  ),
   missed: Count.describe("Those of them whose first answer was wrong."),
 })
 export type MissedQuestion = z.infer<typeof MissedQuestion>

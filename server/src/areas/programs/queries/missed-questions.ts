@@ -6,6 +6,8 @@ import type { AgencyContext } from "#platform"
 import { questionHash } from "../quiz-hashes"
 
 const MOST_LISTED = 20
+/** Progress reads this again whenever an agent moves on. Ids are random, so the first are a fair sample. */
+const MOST_AGENTS = 1000
 
 /** Each agent's first answer counts, since later ones say more about guessing than the lesson. */
 export async function readMissedQuestions(
@@ -17,10 +19,13 @@ export async function readMissedQuestions(
   type Tally = { moduleId: string; hash: string; answered: number; missed: number }
   // Most attempts ask the same questions, so equal lists are counted before they are unnested.
   const tallies = await ctx.rows(sql<Tally>`
-    with attempts as materialized (
-      select q.module_id, q.first_asked, q.missed
-      from quiz_attempts q join assignments s on s.id = q.assignment_id
-      where ${where} and q.first_asked <> '{}'),
+    with sample as (
+      select s.id from assignments s
+      where ${where} and exists (select from quiz_attempts q where q.assignment_id = s.id)
+      order by s.id limit ${sql.lit(MOST_AGENTS)}),
+    attempts as materialized (
+      select module_id, first_asked, missed from quiz_attempts
+      where assignment_id = any(array(select id from sample)) and first_asked <> '{}'),
     counts as (
       select module_id, unnest(first_asked) as hash, count(*) as answered, 0 as missed
       from attempts group by module_id, first_asked
