@@ -19,6 +19,7 @@ const LIGHT_STEPS = [
   { width: 720, quality: 35 },
   { width: 560, quality: 30 },
   { width: 400, quality: 30 },
+  { width: 280, quality: 30 },
 ]
 
 export interface Webp extends PhotoSize {
