@@ -1,7 +1,7 @@
 import { api, Language, LANGUAGE_NAMES } from "@field-agency/core"
 import type { ReactElement } from "react"
 
-import { Banner, fieldsOf, FormScreen, ListField, Screen } from "@/components"
+import { Banner, Column, fieldsOf, FormScreen, ListField, Screen } from "@/components"
 import { useMe, useSchemaForm, useWrite } from "@/hooks"
 import { t } from "@/i18n"
 import type { ScreenProps } from "@/navigators"
@@ -24,10 +24,10 @@ export function AgencyScreen({ navigation }: ScreenProps<"Agency">): ReactElemen
   const readOnly = member.role !== "owner"
   const field = fieldsOf(form, t("account.agency"))
   const fields = (
-    <>
+    <Column>
       <AgencyFields control={form.control} readOnly={readOnly} />
       <ListField {...field("language")} names={LANGUAGE_NAMES} readOnly={readOnly} />
-    </>
+    </Column>
   )
 
   if (readOnly) {
