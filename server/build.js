@@ -25,10 +25,10 @@ const { metafile } = await build({
   logLevel: "warning",
 })
 
-// The script of the agent's page, for the browsers of old phones.
+// The scripts of the agent's page, for the browsers of old phones.
 await build({
   absWorkingDir: root,
-  entryPoints: ["src/agent-page/browser/upload.ts"],
+  entryPoints: ["src/agent-page/browser/upload.ts", "src/agent-page/browser/evidence.ts"],
   outdir: "dist/browser",
   bundle: true,
   minify: true,

@@ -28,7 +28,9 @@ import type { PageContext } from "./reader"
 
 export type Slot = OwnProfile["checklist"][number]
 
-const ACCEPTED = [...new Set(acceptedTypes("document").map(({ mimeType }) => mimeType))].join()
+export const ACCEPTED = [
+  ...new Set(acceptedTypes("document").map(({ mimeType }) => mimeType)),
+].join()
 
 const isRunningOut = ({ review, expiry }: OwnDocument): boolean =>
   expiry === "expired" || (expiry === "expiring" && review === "accepted")

@@ -6,8 +6,8 @@ import { html, type Content, type Html } from "../platform/http/html"
 import { detailRow } from "./detail-row"
 import { documentRow, needsAgent, newDocumentRow, type Slot } from "./document-row"
 import { NEW_ROW, rowId, rowIdOf, type Unsaved } from "./entry-row"
-import { actionOf, agentPage, DOCUMENTS, PROGRAMS, SUBMIT } from "./layout"
-import { announcement, mainLink, note } from "./parts"
+import { actionOf, agentPage, DOCUMENTS, SUBMIT, TO_DO } from "./layout"
+import { announcement, mainLink, note, state } from "./parts"
 import { profileIn } from "./profile-words"
 import type { PageContext } from "./reader"
 
@@ -40,7 +40,10 @@ export const hasNothingToSend = (profile: OwnProfile): boolean =>
   ![...profile.checklist, ...profile.details].some(({ requested }) => requested) &&
   !slotsOf(profile).some(needsAgent)
 
-function statusMessage(words: Words, profile: OwnProfile): { title: string; text: string } {
+export const hasSomethingToSend = (profile: OwnProfile): boolean =>
+  profile.status === "documents_submitted" ? gapsOf(profile).length > 0 : !hasNothingToSend(profile)
+
+export function statusMessage(words: Words, profile: OwnProfile): { title: string; text: string } {
   const { status, agencyName } = profile
   const lacksSomething = gapsOf(profile).length > 0
   if (status === "documents_submitted")
@@ -76,7 +79,7 @@ function describeLack(
 function mainAction(ctx: PageContext, profile: OwnProfile): Content {
   const { words } = ctx
   const { status } = profile
-  if (hasNothingToSend(profile)) return mainLink(PROGRAMS, words.status.toPrograms)
+  if (hasNothingToSend(profile)) return mainLink(TO_DO, words.layout.toNext)
   const maySubmit = nextAgentState({ status, previousStatus: null }, "submit") !== null
   const isEnabled = maySubmit && lacksOnlyTyping(profile)
   const lack = describeLack(words, gapsOf(profile), isEnabled)
@@ -125,6 +128,7 @@ export async function documentsPage(
       ${rejectReason && note("alert", rejectReason)}
       ${requestNotes.map((written) => note("mail", words.status.managerWrote(written)))}
       ${general && announcement("alert", general)}
+      ${state("locked", words.status.seenBy(ctx.agency.name))}
       <form
         id="entries"
         method="post"

@@ -3,13 +3,14 @@ import { Language, LANGUAGE_NAMES } from "@field-agency/core"
 
 import type { RequestContext } from "#platform"
 import type { Words } from "#words"
-import { UPLOAD_SCRIPT_FILE } from "../paths"
+import { pageScriptFile } from "../paths"
 import { html, htmlDocument, inline, type Content, type Html } from "../platform/http/html"
 import { icon, type IconName } from "./parts"
 import type { PageContext, Reader } from "./reader"
 import { STYLE } from "./style"
 
-const UPLOAD_SCRIPT = inline("script", readFileSync(UPLOAD_SCRIPT_FILE, "utf8"))
+const readScript = (name: string) => inline("script", readFileSync(pageScriptFile(name), "utf8"))
+const [UPLOAD_SCRIPT, EVIDENCE_SCRIPT] = [readScript("upload"), readScript("evidence")]
 
 /** The script takes its words from this, and fills a copy with the photos of a document. */
 const previewTemplate = (words: Words): Html =>
@@ -23,7 +24,8 @@ const previewTemplate = (words: Words): Html =>
 export const POLICY = [
   "default-src 'none'",
   `style-src ${STYLE.hash}`,
-  `script-src ${UPLOAD_SCRIPT.hash}`,
+  `script-src ${UPLOAD_SCRIPT.hash} ${EVIDENCE_SCRIPT.hash}`,
+  "manifest-src 'self'",
   "font-src 'self'",
   "connect-src 'self'",
   "img-src 'self' data: blob:",
@@ -34,9 +36,17 @@ export const POLICY = [
 ].join("; ")
 
 export const HOME = "/agent"
+export const TO_DO = "/agent/to-do"
 export const DOCUMENTS = "/agent/documents"
 export const SUBMIT = "/agent/documents/submit"
 export const PROGRAMS = "/agent/programs"
+export const TARGETS = "/agent/targets"
+export const TASKS = "/agent/tasks"
+export const MEETINGS = "/agent/meetings"
+export const TOOLKIT = "/agent/toolkit"
+export const HELP = "/agent/help"
+export const NOTICES = "/agent/notices"
+export const MANIFEST = "/agent/manifest.json"
 export const LANGUAGE = "/agent/language"
 
 /** A form names its agent, so that a tab left open on a shared phone cannot act as the next person. */
@@ -56,10 +66,10 @@ function languageSwitch({ words, address, agentId }: Reader): Html {
   </form>`
 }
 
-const page = (words: Words, title: string, body: Html, script?: Html): Html =>
+const page = (words: Words, title: string, body: Html, head?: Html): Html =>
   htmlDocument(
     title,
-    html`<link rel="icon" href="data:," />${STYLE.element}${script}`,
+    html`<link rel="icon" href="data:," />${STYLE.element}${head}`,
     body,
     words.language,
   )
@@ -89,17 +99,23 @@ export function messagePage(reader: Reader, { title, text, action, ...message }:
 
 interface Screen {
   title: string
-  /** One of the two tabs, or a screen under them with the way back. */
-  place: typeof DOCUMENTS | typeof PROGRAMS | { back: string; heading: string }
+  /** A tab, or a screen under the tabs with the way back. `isTitle` if its content has no `h1`. */
+  place:
+    | typeof TO_DO
+    | typeof DOCUMENTS
+    | typeof PROGRAMS
+    | { back: string; heading: string; isTitle?: boolean }
   content: Content
   /** The main action. It sticks to the bottom of the screen, unless it comes `afterReading`. */
   action?: Content
   afterReading?: boolean
+  /** It has a form that takes a photo as evidence. */
+  takesEvidence?: boolean
 }
 
 export function agentPage(
   ctx: PageContext,
-  { title, place, content, action, afterReading }: Screen,
+  { title, place, content, action, afterReading, takesEvidence }: Screen,
 ): Html {
   const { words } = ctx
   const tab = (href: string, label: string): Html =>
@@ -108,11 +124,14 @@ export function agentPage(
     typeof place === "string"
       ? html`<header><b>${ctx.agency.name}</b>${languageSwitch(ctx)}</header>
           <nav>
-            ${tab(DOCUMENTS, words.layout.documents)}${tab(PROGRAMS, words.layout.programs)}
+            ${tab(TO_DO, words.layout.toDo)}${tab(DOCUMENTS, words.layout.documents)}${tab(PROGRAMS, words.layout.programs)}
           </nav>`
       : html`<header>
           <a href="${place.back}" aria-label="${words.layout.back}">${icon("back")}</a>
-          <div><small>${ctx.agency.name}</small><b>${place.heading}</b></div>
+          <div>
+            <small>${ctx.agency.name}</small
+            >${place.isTitle ? html`<h1>${place.heading}</h1>` : html`<b>${place.heading}</b>`}
+          </div>
           ${languageSwitch(ctx)}
         </header>`
   const signOut = html`<footer>
@@ -128,6 +147,8 @@ export function agentPage(
       <main>${content}</main>
       ${typeof place === "string" && signOut}
       ${action && html`<section class="foot ${afterReading && "after"}" aria-label="${words.layout.nextStep}">${action}</section>`}`,
-    place === DOCUMENTS ? html`${UPLOAD_SCRIPT.element}${previewTemplate(words)}` : undefined,
+    html`<link rel="manifest" href="${MANIFEST}" crossorigin="use-credentials" />
+      ${place === DOCUMENTS && [UPLOAD_SCRIPT.element, previewTemplate(words)]}
+      ${takesEvidence && EVIDENCE_SCRIPT.element}`,
   )
 }

@@ -1,13 +1,13 @@
 // What an agent reads and watches in a module: its text, its pictures and its attachment.
-import { MB, pictureKeysIn, type Lesson, type ToolkitItem } from "@field-agency/core"
+import { pictureKeysIn, type Lesson, type ToolkitItem } from "@field-agency/core"
 
 import { findPdfPages, readPictureSizes } from "../areas/files/queries"
 import { readItem } from "../areas/toolkit/queries"
 import { html, type Content, type Html } from "../platform/http/html"
 import { filePath } from "./file-routes"
 import { renderMarkdown, type ShownPicture } from "./markdown"
-import { icon } from "./parts"
 import type { PageContext } from "./reader"
+import { itemCard } from "./toolkit-item"
 
 /** `itemId` is the toolkit item whose pages these are. Scrolling to the first counts as a view. */
 async function article(ctx: PageContext, text: string, itemId?: string): Promise<Html> {
@@ -19,15 +19,6 @@ async function article(ctx: PageContext, text: string, itemId?: string): Promise
   }
   return html`${pictures.size > 0 && html`<small>${ctx.words.lesson.enlarge}</small>`}
     <article class="stack" dir="auto">${renderMarkdown(ctx.words, text, pictures)}</article>`
-}
-
-function card({ words }: PageContext, href: string, { title, kind, sizeBytes }: ToolkitItem): Html {
-  const size = sizeBytes ? ` · ${Math.max(sizeBytes / MB, 0.1).toFixed(1)} MB` : ""
-  return html`<a class="card" href="${href}" target="_blank" rel="noreferrer">
-    ${icon("file")}
-    <div>${title}<small>${words.lesson.attachment[kind]}${size}</small></div>
-    ${icon("onward")}</a
-  >`
 }
 
 async function shownInPlace(
@@ -58,5 +49,5 @@ export async function lessonContent(
 ): Promise<Html> {
   const item = toolkitItemId && (await readItem(ctx, toolkitItemId))
   return html`${body && (await article(ctx, body))}
-  ${item && [card(ctx, `${path}/attachment`, item), await shownInPlace(ctx, item)]}`
+  ${item && [itemCard(ctx.words, item, `${path}/attachment`), await shownInPlace(ctx, item)]}`
 }

@@ -12,6 +12,10 @@ const ICONS = {
   file: "M6 3h7l6 6v12H6zm7 0v6h6",
   camera: "M3 7h4l2-3h6l2 3h4v12H3zm6 6a3 3 0 1 0 6 0 3 3 0 1 0-6 0",
   add: "M12 5v14M5 12h14",
+  flag: "M5 21V4h14l-3 4.5 3 4.5H5",
+  calendar: "M4 6h16v14H4zm0 5h16M8 3v5m8-5v5",
+  folder: "M3 5h7l2 3h9v11H3z",
+  help: `${RING}m6.5-2.5a2.5 2.5 0 1 1 4 2c-1 .7-1.5 1-1.5 2m0 3v.1`,
   mail: "M3 5h18v14H3zm0 1 9 7 9-7",
 }
 export type IconName = keyof typeof ICONS
@@ -42,3 +46,7 @@ export const mainForm = (action: string, label: string, fields?: Content): Html 
 
 export const bar = (percent: number): Html =>
   html`<progress max="100" value="${percent}" aria-hidden="true"></progress>`
+
+/** The one large number of a page. */
+export const figure = (value: string, label: string, progress?: Html): Html =>
+  html`<div><b class="figure">${value}</b><small>${label}</small>${progress}</div>`

@@ -3,7 +3,6 @@ import {
   isLocked,
   LIMITS,
   nextModule,
-  PageQuery,
   Problem,
   type Lesson,
   type OwnAssignment,
@@ -13,19 +12,21 @@ import { parse } from "#platform"
 import { readOwnAssignment } from "../areas/companion/queries"
 import { attemptModule } from "../areas/programs/actions/marking"
 import { listAssignments, readAssignment } from "../areas/programs/queries/assignments"
-import { addView } from "../areas/toolkit/actions"
-import { readItem } from "../areas/toolkit/queries"
 import type { Content } from "../platform/http/html"
-import { UrlSigner } from "../shared/files/signing"
 import { PROGRAMS } from "./layout"
 import { failedAttempt, lessonPage, packAnswers } from "./lesson"
+import { pageAsked } from "./list"
 import { refusalOf, type AgentPageRequest, type PageResult, type PageRouter } from "./page-router"
 import { note } from "./parts"
 import { lessonPath, programPage, programPath, programsPage } from "./programs"
 import type { PageContext } from "./reader"
 import { Refusal } from "./refusals"
+import { itemOpener } from "./toolkit-item"
 
 const LESSON = lessonPath(":id", ":moduleId")
+
+/** A page is sorted by itself, so it holds as many as fit in 30 KB. */
+const PROGRAMS_PER_PAGE = 100
 
 /** Confirms the module named by `?done=`, from the record and not from the address. */
 async function doneBanner(ctx: PageContext, { params, query }: AgentPageRequest): Promise<Content> {
@@ -71,14 +72,10 @@ async function submitAnswers(
 }
 
 export async function servePrograms(pages: PageRouter): Promise<void> {
-  const { services } = pages
-  const signer = await UrlSigner.open(services.database)
+  const openItem = await itemOpener(pages.services)
 
   pages.forAgent("GET", PROGRAMS, ({ read, query }) => {
-    const page = parse(PageQuery, {
-      limit: LIMITS.largestPage,
-      cursor: query.get("cursor") ?? undefined,
-    })
+    const page = { ...pageAsked(query), limit: PROGRAMS_PER_PAGE }
     return read(async (ctx) =>
       programsPage(ctx, await listAssignments(ctx, { ...page, agentId: ctx.actor.id })),
     )
@@ -121,12 +118,7 @@ export async function servePrograms(pages: PageRouter): Promise<void> {
     call.write((ctx) =>
       withLesson(ctx, call, async (_, { toolkitItemId }) => {
         if (!toolkitItemId) throw new Problem("not_found")
-        const { fileKey, url } = await readItem(ctx, toolkitItemId)
-        const origin = services.originFor(call.request)
-        const address = fileKey ? signer.sign(origin, ctx.agency.id, fileKey, ctx.now).url : url!
-        if (!URL.canParse(address)) throw new Refusal("invalid", ctx.words.errors.brokenAttachment)
-        if (call.request.method === "GET") await addView(ctx, toolkitItemId)
-        return new URL(address).href
+        return openItem(ctx, call, toolkitItemId)
       }),
     ),
   )

@@ -9,17 +9,19 @@ import {
 
 import { dayIn } from "#platform"
 import type { Words } from "#words"
-import { readOwnProfile } from "../areas/companion/profile"
 import { html, type Content, type Html } from "../platform/http/html"
 import { agentPage, PROGRAMS } from "./layout"
-import { bar, icon, mainLink, note, state } from "./parts"
+import { bar, icon, mainLink, state } from "./parts"
 import type { PageContext } from "./reader"
 
 export const programPath = (id: string): string => `${PROGRAMS}/${id}`
 export const lessonPath = (id: string, moduleId: string): string =>
   `${programPath(id)}/modules/${moduleId}`
 
-function statusLine(ctx: PageContext, { status, completedAt, dueDate, overdue }: Assignment): Html {
+export function statusLine(
+  ctx: PageContext,
+  { status, completedAt, dueDate, overdue }: Assignment,
+): Html {
   const { words } = ctx
   if (completedAt)
     return state(
@@ -38,19 +40,13 @@ function statusLine(ctx: PageContext, { status, completedAt, dueDate, overdue }:
 const urgency = ({ status, dueDate }: Assignment): string =>
   status === "completed" ? "z" : (dueDate ?? "y")
 
-export async function programsPage(
-  ctx: PageContext,
-  { items, nextCursor }: Page<Assignment>,
-): Promise<Html> {
+export function programsPage(ctx: PageContext, { items, nextCursor }: Page<Assignment>): Html {
   const { words } = ctx
-  // An approved agent lands here, so the decision is shown until they have begun.
-  const isNew = items.every(({ status }) => status === "assigned")
-  const approved = isNew && (await readOwnProfile(ctx)).status === "active"
   const left = items.filter(({ status }) => status !== "completed").length
   const title = left
     ? words.programs.toFinish(left)
     : items.length
-      ? words.programs.upToDate
+      ? words.programs.allFinished
       : words.programs.none
   const rows = items
     .toSorted((one, other) => urgency(one).localeCompare(urgency(other)))
@@ -66,8 +62,7 @@ export async function programsPage(
   return agentPage(ctx, {
     title: words.layout.programs,
     place: PROGRAMS,
-    content: html`${approved && note("done", words.programs.welcome(ctx.agency.name))}
-      <h1>${title}</h1>
+    content: html`<h1>${title}</h1>
       ${
         rows.length
           ? html`<ul class="rows">

@@ -6,8 +6,12 @@ import type { Router } from "#platform"
 import { prepareErrorReply, toProblem } from "../platform/http/errors"
 import { serveDocuments } from "./document-routes"
 import { serveFiles } from "./file-routes"
+import { serveHelp } from "./help"
 import { serveLanguageSwitch } from "./language-routes"
 import { HOME, messagePage, POLICY } from "./layout"
+import { serveManifest } from "./manifest"
+import { serveMeetings } from "./meetings"
+import { serveNotices } from "./notices"
 import { PageRouter, readerSoFar, sendPage } from "./page-router"
 import { mainLink } from "./parts"
 import { servePrograms } from "./program-routes"
@@ -15,6 +19,10 @@ import { translateProblem } from "./refusals"
 import { refuseCrossSite } from "./session"
 import { serveSignIn, signedOutPage } from "./sign-in-routes"
 import { serveFonts } from "./style"
+import { serveTargets } from "./target-routes"
+import { serveTasks } from "./task-routes"
+import { serveToDo } from "./to-do"
+import { serveToolkit } from "./toolkit"
 
 const HEADERS = {
   "cache-control": "no-store",
@@ -60,9 +68,17 @@ export async function serveAgentPage({ app, services }: Router): Promise<void> {
     const pages = new PageRouter(site, services)
     serveSignIn(pages)
     serveLanguageSwitch(pages)
+    serveManifest(site, services)
+    serveToDo(pages)
     serveDocuments(pages)
     serveFiles(pages)
     await servePrograms(pages)
+    serveTargets(pages)
+    serveTasks(pages)
+    serveMeetings(pages)
+    await serveToolkit(pages)
+    serveHelp(pages)
+    serveNotices(pages)
     pages.forAnyone("GET", `${HOME}/*`, async () => {
       throw new Problem("not_found")
     })

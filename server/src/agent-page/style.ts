@@ -67,7 +67,8 @@ export const STYLE = inline(
 
   header { display: flex; align-items: center; min-height: 56px; padding: 0 16px; border-bottom: 1px solid var(--border) }
   header a { flex: none; display: grid; place-items: center; width: 52px; height: 56px; margin-left: -16px }
-  header b, header small { display: block; overflow: hidden; white-space: nowrap; text-overflow: ellipsis }
+  header h1 { font: inherit; font-weight: 700 }
+  header h1, header b, header small { display: block; overflow: hidden; white-space: nowrap; text-overflow: ellipsis }
   header > b { font-size: 1rem }
   .languages { flex: none; margin-left: auto }
   .languages button { min-width: 44px; min-height: 44px; padding: 0 0 0 12px; border: 0; background: none; color: inherit; font: inherit; text-align: right; text-decoration: underline; cursor: pointer }
@@ -100,6 +101,7 @@ export const STYLE = inline(
   .row > div > b { display: block }
   .menu { display: grid; grid-template-columns: repeat(auto-fit, minmax(8.5em, 1fr)); gap: 8px; padding: 0; list-style: none }
   main > .apart { margin-top: 32px }
+  .menu .card { height: 100% }
   .typed { white-space: pre-wrap }
   .entry { position: relative; padding: 16px 0; outline: 0 }
   .entry h2 { padding-right: 72px; font-size: .875rem }

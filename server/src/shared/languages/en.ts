@@ -220,6 +220,9 @@ export const en = {
 
   layout: {
     product: "Field Agency",
+    toDo: "To do",
+    toNext: "See what is next",
+    showMore: "Show more",
     documents: "Documents",
     programs: "Programs",
     back: "Back",
@@ -231,6 +234,10 @@ export const en = {
 
   errors: {
     gone: { title: "This is not here", text: "Your manager may have changed or removed it." },
+    notYet: {
+      title: "This opens once you are approved",
+      text: "Your manager must first approve your documents.",
+    },
     failed: "That did not work",
     backHome: "Back to your page",
     otherAgent:
@@ -305,7 +312,7 @@ export const en = {
     managerWrote: (note: string) => `From your manager: ${note}`,
     submit: "Submit for review",
     submitAgain: "Submit again",
-    toPrograms: "Go to your programs",
+    seenBy: (agency: string) => `Only the managers at ${agency} will see what you send.`,
     lacksAny: "Add at least one document.",
     lacks: {
       one: (label: string) => `Still needed: ${label}`,
@@ -372,10 +379,98 @@ export const en = {
     agree: "I agree",
   },
 
+  toDo: {
+    count: (number: number) => `${count(number, "thing", "things")} to do`,
+    none: { title: "You are up to date", text: "Anything new from your manager will show here." },
+    documents: "A document or a detail is needed",
+    unlisted: (number: number) => `And ${number} more, under Programs and in the lists below.`,
+    open: {
+      documents: "Open your documents",
+      program: "Open the program",
+      target: "Open the target",
+      task: "Open the task",
+      meeting: "Open the meeting",
+    },
+    keep: "To keep this page at hand, choose Add to Home screen in your browser's menu.",
+  },
+
+  targets: {
+    title: "Targets",
+    one: "Target",
+    none: "No targets yet. When your manager sets you one, it will show here.",
+    goal: (goal: string) => `Target: ${goal}`,
+    yourGoal: "Your goal",
+    period: (start: string, end: string) => `${start} to ${end}`,
+    starts: (day: string) => `Starts on ${day}`,
+    ends: (day: string) => `Ends on ${day}`,
+    ended: (day: string) => `Ended on ${day}, with no result`,
+    approved: "Approved",
+    result: (achieved: string, goal: string) => `${achieved} of ${goal}`,
+    recordedBy: (name: string) => `${name} entered this result for you.`,
+    waiting: "Your manager has your result. Their decision will show here.",
+    achieved: (unit: string) => `What you achieved, in ${unit}`,
+    addEvidence: "Add evidence (optional)",
+    replaceEvidence: "Replace the evidence",
+    evidenceStays: "The evidence that you sent stays, unless you replace it.",
+    submit: "Submit result",
+    change: "Change your result",
+    notANumber: "Enter a number, such as 100.",
+    chooseAgain: "Choose your evidence again too.",
+    alreadyApproved: "This result is already approved, so it was not changed.",
+  },
+
+  tasks: {
+    title: "Tasks",
+    one: "Task",
+    none: "No tasks yet. When your manager gives you one, it will show here.",
+    done: "Done",
+    progress: (done: string, share: string) => `Task: ${done} of ${share} done`,
+    ofShare: (share: string) => `done, of your ${share}`,
+    soFar: "How many have you done in all?",
+    allDone: (share: string) => `I have done all ${share}`,
+    started: "I have started",
+    notStarted: "I have not started",
+    markDone: "Mark as done",
+    notDone: "It is not done yet",
+    notInRange: (share: string) => `Enter a whole number from 0 to ${share}.`,
+    changed: "Your manager has changed this task. Read it, then try again.",
+  },
+
+  meetings: {
+    title: "Meetings",
+    one: "Meeting",
+    none: "No meetings are coming up. When you are invited to one, it will show here.",
+    when: "When",
+    length: "How long",
+    minutes: (number: number) => count(number, "minute", "minutes"),
+    link: "Link",
+    join: "Join the meeting",
+    begun: "It has started",
+    ended: "It has ended",
+    cancelled: "Cancelled",
+  },
+
+  toolkit: {
+    title: "Toolkit",
+    none: "Nothing is here yet. Files and links from your manager will show here.",
+    moreFolders: "Show more folders",
+  },
+
+  help: {
+    title: "Help",
+    none: "There are no answers here yet. Ask your manager.",
+    question: "Your question",
+    ask: "Ask",
+    noAnswer: "There is no answer to that. Try other words, look below, or ask your manager.",
+    another: "Ask another question",
+  },
+
+  noticeList: { title: "Notices", none: "Messages from your agency will show here." },
+
   programs: {
     welcome: (agency: string) => `You are approved. Welcome to ${agency}.`,
     toFinish: (number: number) => `${count(number, "program", "programs")} to finish`,
-    upToDate: "You are up to date",
+    allFinished: "No programs left to finish",
     none: "No programs yet",
     noneAdvice: "When your manager assigns you training, it will show here.",
     later: "Later programs",

@@ -1,0 +1,25 @@
+import { listOwnNotices } from "../areas/companion/queries"
+import { html } from "../platform/http/html"
+import { NOTICES } from "./layout"
+import { listPage, pageAsked } from "./list"
+import type { PageRouter } from "./page-router"
+
+/** A notice can quote a manager's long note, so a page holds fewer of them than of other rows. */
+const NOTICES_PER_PAGE = 10
+
+export function serveNotices(pages: PageRouter): void {
+  pages.forAgent("GET", NOTICES, ({ read, query }) =>
+    read(async (ctx) =>
+      listPage(ctx, {
+        path: NOTICES,
+        texts: ctx.words.noticeList,
+        page: await listOwnNotices(ctx, { ...pageAsked(query), limit: NOTICES_PER_PAGE }),
+        row: ({ title, body, at }) =>
+          html`<li class="entry" dir="auto">
+            <b>${title}</b><small>${ctx.words.moment(at, ctx.agency.timeZone)}</small>
+            <p class="typed hint">${body}</p>
+          </li>`,
+      }),
+    ),
+  )
+}

@@ -1,0 +1,63 @@
+import { listItems, listOwnFolders, readFolder } from "../areas/toolkit/queries"
+import { html, type Html } from "../platform/http/html"
+import { activeOnly } from "./active-only"
+import { agentPage, TO_DO, TOOLKIT } from "./layout"
+import { moreLink, pageAsked, rows } from "./list"
+import type { AgentPageRequest, PageRouter } from "./page-router"
+import { icon } from "./parts"
+import type { PageContext } from "./reader"
+import { itemCard, itemOpener, itemPath } from "./toolkit-item"
+
+const folderPath = (id?: string | null): string => (id ? `${TOOLKIT}/folders/${id}` : TOOLKIT)
+
+/** Folders and items are paged apart, and a later page of one leaves out the other. */
+async function folderPage(ctx: PageContext, { params, query }: AgentPageRequest): Promise<Html> {
+  const { words } = ctx
+  const folder = params.id ? await readFolder(ctx, params.id) : undefined
+  const within = folder?.id ?? "top"
+  const folders =
+    !query.has("cursor") &&
+    (await listOwnFolders(ctx, { ...pageAsked(query, "folders"), parentId: within }))
+  const items =
+    !query.has("folders") && (await listItems(ctx, { ...pageAsked(query), folderId: within }))
+  const path = folderPath(folder?.id)
+  const title = folder?.name ?? words.toolkit.title
+  const isEmpty = ![folders, items].some((page) => page && page.items.length > 0)
+  return agentPage(ctx, {
+    title,
+    place: { back: folder ? folderPath(folder.parentId) : TO_DO, heading: title, isTitle: true },
+    content: [
+      folders && [
+        rows(
+          folders.items.map(
+            ({ id, name }) =>
+              html`<li>
+                <a class="row" href="${folderPath(id)}"
+                  >${icon("folder")}
+                  <div>${name}</div>
+                  ${icon("onward")}</a
+                >
+              </li>`,
+          ),
+        ),
+        moreLink(path, words.toolkit.moreFolders, folders.nextCursor, "folders"),
+      ],
+      items && [
+        items.items.map((item) => itemCard(words, item)),
+        moreLink(path, words.layout.showMore, items.nextCursor),
+      ],
+      isEmpty && html`<p>${words.toolkit.none}</p>`,
+    ],
+  })
+}
+
+export async function serveToolkit(pages: PageRouter): Promise<void> {
+  const openItem = await itemOpener(pages.services)
+  for (const path of [TOOLKIT, folderPath(":id")])
+    pages.forAgent("GET", path, activeOnly("read", folderPage))
+  pages.forAgent(
+    "GET",
+    itemPath(":id"),
+    activeOnly("write", (ctx, call) => openItem(ctx, call, call.params.id!)),
+  )
+}
