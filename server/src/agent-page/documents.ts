@@ -33,7 +33,7 @@ export const gapsOf = ({ gaps, detailGaps }: OwnProfile): Gap[] => [...gaps, ...
 const hasAny = ({ documents, details }: OwnProfile, review: "pending" | "sent_back"): boolean =>
   [...documents, ...details.map(({ answer }) => answer)].some((one) => one?.review === review)
 
-export const hasNothingToSend = (profile: OwnProfile): boolean =>
+const hasNothingToSend = (profile: OwnProfile): boolean =>
   profile.status === "active" &&
   gapsOf(profile).length === 0 &&
   !hasAny(profile, "sent_back") &&

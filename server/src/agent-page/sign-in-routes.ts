@@ -7,8 +7,8 @@ import { findAgentLink, type AgentLink } from "../areas/companion/queries"
 import { html, type Html } from "../platform/http/html"
 import { agentLinkPath, readLanding } from "../shared/notices/landing"
 import { readPause } from "../shared/notices/pause"
-import { hasNothingToSend } from "./documents"
-import { DOCUMENTS, HOME, messagePage, PROGRAMS } from "./layout"
+import { hasSomethingToSend } from "./documents"
+import { DOCUMENTS, HOME, messagePage, TO_DO } from "./layout"
 import type { PageRequest, PageRouter } from "./page-router"
 import { mainForm } from "./parts"
 import { browserLanguage, chosenLanguage, LANGUAGE_COOKIE, strangerOf, type Reader } from "./reader"
@@ -60,8 +60,10 @@ function linkPage(
   })
 }
 
+/** Until they are approved, nothing comes before an agent's documents. */
 async function firstTab(ctx: RequestContext): Promise<string> {
-  return hasNothingToSend(await readOwnProfile(ctx)) ? PROGRAMS : DOCUMENTS
+  const profile = await readOwnProfile(ctx)
+  return profile.status !== "active" && hasSomethingToSend(profile) ? DOCUMENTS : TO_DO
 }
 
 export function serveSignIn(pages: PageRouter): void {

@@ -51,7 +51,7 @@ test("an agent works through the checklist, replaces what is sent back, and late
   await visitor.send(SUBMIT)
   await manager.agents.approve({ id })
   expect(await visitor.open("/agent")).toMatchObject({
-    path: "/agent/programs",
+    path: "/agent/to-do",
     text: expect.stringContaining("You are approved"),
   })
 
