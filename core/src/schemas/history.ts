@@ -36,6 +36,7 @@ export const HistoryAction = z.enum([
   "program.reminded",
   "module.completed",
   "module.unmarked",
+  "module.attempt_granted",
   "payout.exported",
   "target.assigned",
   "target.submitted",

@@ -11,6 +11,7 @@ import {
 import { anyId, db, type Condition } from "#database"
 import type { RequestContext } from "#platform"
 import { touch } from "#records"
+import { addHistory } from "../../../shared/history"
 import { readAttempts } from "../queries/attempts"
 import type { LockedAssignment } from "../queries/programs"
 import { questionHash, revisionOf } from "../quiz-hashes"
@@ -82,7 +83,7 @@ export async function clearAttempts(
 export async function grantAttempt(
   ctx: RequestContext,
   { id, agentId, program }: LockedAssignment,
-  { id: moduleId, quiz }: Module,
+  { id: moduleId, title, quiz }: Module,
 ): Promise<void> {
   const used = (await readAttempts(ctx, id, moduleId)).filter(({ counted }) => counted)
   if (!quiz?.maxAttempts || used.length < quiz.maxAttempts)
@@ -94,5 +95,9 @@ export async function grantAttempt(
       .where("id", "<=", lastFreed.id),
   )
   await touch(ctx, "assignments", [id])
+  await addHistory(ctx, [agentId], "module.attempt_granted", {
+    subject: program.title,
+    note: title,
+  })
   publishProgress(ctx, program.id, [{ id, agentId }])
 }
