@@ -21,6 +21,7 @@ const world = useServer()
 const timeZone = "America/New_York"
 const TODAY = "2027-04-10"
 const AGENTS = 6
+const LEAVER = 2
 const dayOf = (at) => at.toLocaleDateString("sv-SE", { timeZone })
 const day = fc.nat(50).map((days) => addDays("2027-02-20", days))
 const instant = fc
@@ -89,6 +90,8 @@ test("for any filter, the dashboard equals a plain recount", async () => {
   agents.push(await submittedAgent(manager), await invitedAgent(manager))
   const statuses = [...Array(AGENTS).fill("active"), "documents_submitted", "invited"]
   await enter(manager, agents)
+  await manager.agents.deactivate({ id: agents[LEAVER].id })
+  statuses[LEAVER] = "inactive"
   const groups = [{ members: [...agents.keys()] }]
   for (const members of [[0, 1, 2, 6], [2, 5, 7], []]) {
     const agentIds = members.map((who) => agents[who].id)
@@ -136,9 +139,11 @@ test("for any filter, the dashboard equals a plain recount", async () => {
     }
 
     for (const type of ["training", "induction"]) {
-      const own = theirs(courses).filter((one) => one.type === type && within(dayOf(one.at)))
+      const held = theirs(courses).filter((one) => one.type === type && within(dayOf(one.at)))
+      const own = held.filter(({ who }) => who !== LEAVER)
+      const leftOut = held.length - own.length
       const completed = own.filter(({ done }) => done).length
-      expect(shown[type]).toMatchObject({ assigned: own.length, completed })
+      expect(shown[type]).toMatchObject({ assigned: own.length, completed, leftOut })
       const { items } = await manager.programs.list({ type, from, to, groupId })
       expect(sum(items.map(({ figures }) => figures.assigned))).toBe(own.length)
     }

@@ -125,3 +125,23 @@ test("a second induction restarts no wait, and one that is reopened or restored 
   await manager.programs.archive({ id: first.id })
   expect(await restarts(() => manager.programs.restore({ id: second.id }))).toBe(true)
 })
+
+test("an induction that was assigned before approval gets its due date then, unless it has one", async () => {
+  world.setTime("2027-03-01T09:00Z")
+  const manager = await newAgency(world.url)
+  const program = await induction(manager, "First week")
+  await manager.programs.update({ id: program.id, dueInDays: 7 })
+  const [early, dated] = [await submittedAgent(manager), await submittedAgent(manager)]
+  const held = [
+    await assignTo(manager, program, early),
+    await assignTo(manager, program, dated, "2027-04-01"),
+  ]
+  world.advance({ days: 2 })
+  for (const { id } of [early, dated]) await manager.agents.approve({ id })
+
+  expect(await Promise.all(held.map(({ id }) => manager.assignments.get({ id })))).toMatchObject([
+    { dueDate: "2027-03-10" },
+    { dueDate: "2027-04-01" },
+  ])
+  expect((await early.companion.notices()).items[0].body).toMatch(/First week.*10 March 2027/s)
+})

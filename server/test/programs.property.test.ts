@@ -92,7 +92,7 @@ test("through any edits, completions and unmarking, every view follows the formu
       happened[effect]++
       effects[effect]++
     }
-    expect(preview).toEqual({ assigned: AGENTS, ...happened })
+    expect(preview).toEqual({ assigned: AGENTS, ...happened, becomeReady: 0, stopBeingReady: 0 })
     return modules
   }
 

@@ -57,6 +57,8 @@ async function scene() {
     async (agent) => manager.assignments.remove(await held(agent)),
     (_, n) => manager.programs.markMany({ id: programId, moduleId: modules[n].id, all: true }),
     (_, n) => manager.programs.update({ id: programId, modules: modules.slice(0, n + 1) }),
+    (_, n) =>
+      manager.programs.retake({ id: programId, moduleIds: [modules[n].id], dueDate: dueDate(n) }),
     ({ id }, n) => manager.agents.update({ id, name: `Renamed ${n}` }),
     ({ id }, n) => manager.agents[n ? "reactivate" : "deactivate"]({ id }),
     () => manager.agents.create(person()),
