@@ -109,8 +109,14 @@ export function useUpload<E extends Endpoint & { upload: true }>(
   ): Promise<Result<AnswerOf<To>>> {
     const { url, headers, read } = client.prepare(to, ...([input, { idempotencyKey }] as never))
     try {
-      const signal = sending?.signal
-      const { status, body } = await files.send(file!, { url, headers, signal, onProgress })
+      const { status, body } = await files.send(file!, {
+        url,
+        headers,
+        fields: input?.fields,
+        slow: to === (api.programs.readOutline as Endpoint),
+        signal: sending?.signal,
+        onProgress,
+      })
       const result = read(status, body)
       // A proxy's own limit answers with a page, not with one of the API's problems.
       const byProxy = status === 413 && !result.ok && result.failure.kind === "server"

@@ -7,7 +7,7 @@ import {
   unfinishedParts,
 } from "@field-agency/core"
 import { compareStructural } from "mobx"
-import { applySnapshot, getSnapshot, type Instance, types } from "mobx-state-tree"
+import { applySnapshot, getSnapshot, type Instance, type SnapshotIn, types } from "mobx-state-tree"
 
 import {
   type Content,
@@ -18,6 +18,7 @@ import {
   DraftQuiz,
   fingerprintOf,
   ProgramContent,
+  shortened,
 } from "./ProgramContent"
 
 const UNDO_STEPS = 100
@@ -34,6 +35,9 @@ function validate(content: Content, strictness: Strictness): FieldMessages {
     ...(strictness === "finished" && unfinishedParts(content.modules)),
   }
 }
+
+const isBegun = ({ text, options }: DraftQuestion): boolean =>
+  [text, ...options.map((option) => option.text)].some((typed) => typed.trim())
 
 /** A program as it is being written on this device. Every edit is one step that can be undone. */
 export const ProgramDraft = types
@@ -174,6 +178,29 @@ export const ProgramDraft = types
         if (from !== to) edit(() => self.content.modules.replace(order))
       },
       addQuiz: (module: DraftModule): void => edit(() => (module.quiz = DraftQuiz.create())),
+      /** Questions that the quiz has no room for go into new modules after this one. */
+      paste(
+        module: DraftModule,
+        body: string,
+        questions: SnapshotIn<typeof DraftQuestion>[],
+      ): void {
+        edit(() => {
+          module.body = body
+          if (questions.length === 0) return
+          const { modules } = self.content
+          const most = LIMITS.questionsPerModule
+          const quiz = (module.quiz ??= DraftQuiz.create())
+          quiz.questions.replace(quiz.questions.filter(isBegun))
+          const rest = [...questions]
+          quiz.questions.push(...rest.splice(0, Math.max(most - quiz.questions.length, 0)))
+          for (let part = 1; rest.length > 0; part++) {
+            modules.splice(modules.indexOf(module) + part, 0, {
+              title: `${shortened(module.title)} (${part + 1})`.trim(),
+              quiz: { ...getSnapshot(quiz), questions: rest.splice(0, most) },
+            })
+          }
+        })
+      },
       toggleCorrect(question: DraftQuestion, option: DraftOption): void {
         edit(() => {
           if (question.kind === "multiple") option.correct = !option.correct

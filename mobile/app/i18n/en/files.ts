@@ -16,8 +16,9 @@ export const files = {
   openSettings: "Open settings",
   tooLarge: "That file is too large. The limit is {{megabytes}} MB.",
   onlyType: {
-    xlsx: "That type of file is not accepted. Use a CSV or an Excel (.xlsx) file.",
-    docx: "That type of file is not accepted. Use a Word (.docx) file.",
+    sheet: "That type of file is not accepted. Use a CSV or an Excel (.xlsx) file.",
+    program:
+      "That type of file is not accepted. Use a Word (.docx), PowerPoint (.pptx) or PDF file. Save an older one again in one of those.",
   },
   externalActionFailed: "That could not be opened. Try again.",
   size: { KB: "{{value, number}} KB", MB: "{{value, number}} MB" },

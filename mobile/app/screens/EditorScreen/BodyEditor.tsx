@@ -9,6 +9,7 @@ import { $centre, radius } from "@/theme"
 import { type Format, FORMATS, insertPicture, type Selection } from "./formatting"
 import type { ModuleProps } from "./ModuleEditorScreen"
 import { useAddPicture } from "./useAddPicture"
+import { useLessonPaste } from "./useLessonPaste"
 
 const $italic: TextStyle = { fontStyle: "italic" }
 
@@ -35,6 +36,12 @@ export const BodyEditor = observer(function BodyEditor({ draft, module, path }: 
   const label = t("editor.module.body")
   const error = draft.errors[`${path}.body`]
 
+  function place(selection: Selection): void {
+    selected.current = selection
+    setPlaced(selection)
+  }
+  const onChange = useLessonPaste(draft, module, place)
+
   function apply(format: Format): void {
     const { length } = module.body
     const { start = length, end = length } = selected.current ?? {}
@@ -45,8 +52,7 @@ export const BodyEditor = observer(function BodyEditor({ draft, module, path }: 
     const { text, selection } = format(module.body, within)
     input.current?.focus()
     draft.set(module, "body", text)
-    selected.current = selection
-    setPlaced(selection)
+    place(selection)
   }
 
   const picture = useAddPicture((fileKey) => apply(insertPicture(fileKey)))
@@ -78,7 +84,7 @@ export const BodyEditor = observer(function BodyEditor({ draft, module, path }: 
         value={module.body}
         selection={placed}
         onSelectionChange={({ nativeEvent }) => (selected.current = nativeEvent.selection)}
-        onChange={(body) => draft.type(module, "body", body)}
+        onChange={onChange}
         style={$body}
       />
     </Field>

@@ -7,6 +7,7 @@ import { t } from "@/i18n"
 
 import { firstErrorIn } from "./errors"
 import type { ModuleProps } from "./ModuleEditorScreen"
+import { PasteQuestions } from "./PasteQuestions"
 import { wholeNumber } from "./ProgramOptions"
 import { QuestionEditor } from "./QuestionEditor"
 
@@ -30,6 +31,7 @@ export const QuizEditor = observer(function QuizEditor(props: ModuleProps) {
             focusLast()
           }}
         />
+        <PasteQuestions draft={draft} module={module} />
       </Section>
     )
   }
@@ -65,6 +67,7 @@ export const QuizEditor = observer(function QuizEditor(props: ModuleProps) {
           }}
         />
       )}
+      <PasteQuestions draft={draft} module={module} />
       <TextEntry
         preset="number"
         maxLength={3}

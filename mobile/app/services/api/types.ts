@@ -34,7 +34,8 @@ type Part<Name extends string, Value> = [Value] extends [undefined]
 /** The parts of a request. Each is required only if the endpoint needs something in it. */
 export type Input<E extends Endpoint> = Part<"params", ParamsOf<E>> &
   Part<"query", Sent<E, "query">> &
-  Part<"body", Sent<E, "body">>
+  Part<"body", Sent<E, "body">> &
+  Part<"fields", Sent<E, "fields">>
 
 /** Arguments that start with an input, which may be left out when nothing in it is required. */
 export type InputArgs<In, Rest extends unknown[] = []> =
@@ -45,6 +46,8 @@ export interface AnyInput {
   params?: Record<string, string>
   query?: object
   body?: object
+  /** Sent beside an uploaded file. */
+  fields?: Record<string, string>
 }
 
 export interface CallOptions {

@@ -44,7 +44,7 @@ export const deviceFiles: DeviceFiles = {
     if (temporary) deleteIfExists(new File(uri!))
   },
 
-  async send(picked, { url, headers, signal, onProgress }) {
+  async send(picked, { url, headers, fields, signal, onProgress }) {
     const file = new File(picked.uri!)
     // iOS writes the name between the quotes of a header without escaping it.
     if (Platform.OS === "ios" && /["\r\n]/.test(file.name)) {
@@ -57,6 +57,7 @@ export const deviceFiles: DeviceFiles = {
       return await file.upload(url, {
         uploadType: UploadType.MULTIPART,
         fieldName: "file",
+        parameters: fields,
         // iOS carries this kind on while the phone is locked.
         sessionType: "background",
         headers,

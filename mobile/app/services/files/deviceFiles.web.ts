@@ -17,7 +17,7 @@ export const deviceFiles: DeviceFiles = {
   release() {},
 
   // `fetch` does not report an upload's progress.
-  send: ({ file, name }, { url, headers, signal, onProgress }) =>
+  send: ({ file, name }, { url, headers, fields = {}, signal, onProgress }) =>
     new Promise((resolve, reject) => {
       signal?.throwIfAborted()
       const request = new XMLHttpRequest()
@@ -28,6 +28,7 @@ export const deviceFiles: DeviceFiles = {
       request.onerror = request.onabort = () => reject(new Error("The upload got no answer."))
       signal?.addEventListener("abort", () => request.abort())
       const form = new FormData()
+      for (const [field, value] of Object.entries(fields)) form.append(field, value)
       form.append("file", file!, name)
       request.send(form)
     }),

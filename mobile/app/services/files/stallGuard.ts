@@ -6,6 +6,8 @@ const TICK_MS = 5000
 const STALL_TIMEOUT_MS = 60_000
 /** Once it has every byte, the server may be storing a long video or importing a roster. */
 const RESPONSE_TIMEOUT_MS = 180_000
+/** Drawing each page of a long scan takes minutes on a busy server. */
+const SLOW_RESPONSE_TIMEOUT_MS = 900_000
 
 /**
  * Makes an upload fail once it stops moving: a browser and iOS's background session would both
@@ -13,7 +15,8 @@ const RESPONSE_TIMEOUT_MS = 180_000
  */
 export const withStallGuard =
   (send: DeviceFiles["send"]): DeviceFiles["send"] =>
-  async (file, { signal, onProgress, ...request }) => {
+  async (file, { signal, onProgress, slow, ...request }) => {
+    const responseMs = slow ? SLOW_RESPONSE_TIMEOUT_MS : RESPONSE_TIMEOUT_MS
     const attempt = new AbortController()
     signal?.addEventListener("abort", () => attempt.abort())
     let remainingMs = STALL_TIMEOUT_MS
@@ -28,7 +31,7 @@ export const withStallGuard =
         ...request,
         signal: attempt.signal,
         onProgress(fraction) {
-          remainingMs = fraction < 1 ? STALL_TIMEOUT_MS : RESPONSE_TIMEOUT_MS
+          remainingMs = fraction < 1 ? STALL_TIMEOUT_MS : responseMs
           onProgress?.(fraction)
         },
       })

@@ -16,6 +16,10 @@ export interface PickedFile {
 interface Transfer {
   url: string
   headers: Record<string, string>
+  /** More multipart fields. */
+  fields?: Record<string, string>
+  /** The server may take minutes to answer, once it has the file. */
+  slow?: boolean
   signal?: AbortSignal
   /** From 0 to 1. */
   onProgress?: (fraction: number) => void

@@ -41,25 +41,31 @@ const CSV_TYPES = [
   "application/vnd.ms-excel",
 ]
 
+const IMPORTED = { sheet: ["xlsx"], program: ["docx", "pptx", "pdf"] }
+
 function importRule(
-  extension: "xlsx" | "docx",
+  kind: keyof typeof IMPORTED,
   limit: number,
   csvTypes: string[] = [],
 ): UploadRule {
   return {
     formats: [
-      { extension, mimeType: FILE_TYPES[extension]!.mimeType, limit },
+      ...IMPORTED[kind].map((extension) => ({
+        extension,
+        mimeType: FILE_TYPES[extension]!.mimeType,
+        limit,
+      })),
       ...csvTypes.map((mimeType) => ({ extension: "csv", mimeType, limit })),
     ],
-    wrongType: new Problem("unsupported_type", t(`files.onlyType.${extension}`)),
+    wrongType: new Problem("unsupported_type", t(`files.onlyType.${kind}`)),
     tooLarge: new Problem("too_large", t("files.tooLarge", { megabytes: limit / MB })),
   }
 }
 
 export function uploadRuleOf(endpoint: Endpoint, query?: { purpose?: FilePurpose }): UploadRule {
   if (endpoint === api.roster.import || endpoint === api.payouts.import)
-    return importRule("xlsx", LIMITS.importBytes, CSV_TYPES)
-  if (endpoint === api.programs.readOutline) return importRule("docx", LIMITS.documentBytes)
+    return importRule("sheet", LIMITS.importBytes, CSV_TYPES)
+  if (endpoint === api.programs.readOutline) return importRule("program", LIMITS.documentBytes)
   const purpose = query?.purpose ?? "toolkit"
   const formats = Object.entries(FILE_TYPES)
     .filter(([, type]) => acceptedTypes(purpose).includes(type))
