@@ -326,7 +326,8 @@ test.each([
   ["document", "song.mp3", "audio/mpeg", 1, "unsupported_type"],
   ["roster", "agents", "text/comma-separated-values", 1, undefined],
   ["roster", "agents.csv", "text/csv", 11 * MB, "too_large"],
-  ["outline", "induction.pdf", "application/pdf", 1, "unsupported_type"],
+  ["outline", "induction.pdf", "application/pdf", 1, undefined],
+  ["outline", "induction.ppt", "application/vnd.ms-powerpoint", 1, "unsupported_type"],
 ])("for a %s, %s (%s, %d bytes) meets the objection: %s", (rule, name, mimeType, size, code) => {
   expect(validateFile({ name, mimeType, size }, RULES[rule]())?.code).toBe(code)
 })
