@@ -31,6 +31,7 @@ export interface Decision {
 interface EffectDialogProps {
   proposal: Proposal
   initial: Decision
+  today: Day
   /** The figures have changed since they were last confirmed. */
   changed: boolean
   onAnswer(decision: Decision | null): void
@@ -38,7 +39,7 @@ interface EffectDialogProps {
 
 /** Shows how a change will affect agents before it is saved, with the choices that alter that. */
 export function EffectDialog(props: EffectDialogProps): ReactElement {
-  const { proposal, initial, changed, onAnswer } = props
+  const { proposal, initial, today, changed, onAnswer } = props
   const { kind, modules, suggestedIds } = proposal
   const [retakes, setRetakes] = useState(initial.moduleIds.length > 0)
   const [moduleIds, setModuleIds] = useState(initial.moduleIds)
@@ -100,7 +101,7 @@ export function EffectDialog(props: EffectDialogProps): ReactElement {
       {failure && <Banner preset="error" message={failure} />}
       {isKnown && <EffectSummary effect={effect} />}
       {isKnown && givesWork && (
-        <DueDateEntry value={dueDate} error={dateError} onChange={setDueDate} />
+        <DueDateEntry today={today} value={dueDate} error={dateError} onChange={setDueDate} />
       )}
       <Caption>{t(retakes ? "editor.retake.note" : "editor.effect.note")}</Caption>
       <DialogChoices

@@ -34,7 +34,7 @@ export function useConfirmEffect(): ConfirmEffect {
         preview.data.assigned === 0
           ? { ...initial, dueDate: null }
           : await dialogs.show<Decision | null>((onAnswer) => (
-              <EffectDialog {...{ proposal, initial, changed, onAnswer }} />
+              <EffectDialog {...{ proposal, initial, today, changed, onAnswer }} />
             ))
       if (!decision) return null
       const result = await save(decision)

@@ -11,13 +11,13 @@ export const dueDateError = (day: Day | null): string | undefined =>
   CalendarDay.nullable().safeParse(day).error?.issues[0]?.message
 
 interface DueDateEntryProps {
+  today: Day
   value: Day | null
   error?: string
   onChange(day: Day | null): void
 }
 
-export function DueDateEntry({ value, error, onChange }: DueDateEntryProps): ReactElement {
-  const { today } = useMe()
+export function DueDateEntry({ today, value, error, onChange }: DueDateEntryProps): ReactElement {
   return (
     <>
       <Chips
@@ -54,6 +54,7 @@ interface DueDateDialogProps {
 }
 
 export function DueDateDialog(props: DueDateDialogProps): ReactElement {
+  const { today } = useMe()
   const [day, setDay] = useState(props.initial)
   const [error, setError] = useState<string>()
 
@@ -65,7 +66,7 @@ export function DueDateDialog(props: DueDateDialogProps): ReactElement {
 
   return (
     <Dialog title={t("progress.due.set")} onClose={props.onClose}>
-      <DueDateEntry value={day} error={error ?? props.failure} onChange={setDay} />
+      <DueDateEntry today={today} value={day} error={error ?? props.failure} onChange={setDay} />
       <DialogChoices
         confirm={t("common.done")}
         loading={props.loading}
