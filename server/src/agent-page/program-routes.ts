@@ -1,29 +1,21 @@
-import {
-  Answers,
-  isLocked,
-  LIMITS,
-  nextModule,
-  Problem,
-  type Lesson,
-  type OwnAssignment,
-} from "@field-agency/core"
+import { isLocked, nextModule, Problem, type Lesson, type OwnAssignment } from "@field-agency/core"
 
-import { parse } from "#platform"
 import { readOwnAssignment } from "../areas/companion/queries"
-import { attemptModule } from "../areas/programs/actions/marking"
 import { listAssignments, readAssignment } from "../areas/programs/queries/assignments"
 import type { Content } from "../platform/http/html"
 import { PROGRAMS } from "./layout"
-import { failedAttempt, lessonPage, packAnswers } from "./lesson"
+import { lessonPage } from "./lesson"
 import { pageAsked } from "./list"
-import { refusalOf, type AgentPageRequest, type PageResult, type PageRouter } from "./page-router"
+import type { AgentPageRequest, PageResult, PageRouter } from "./page-router"
 import { note } from "./parts"
 import { lessonPath, programPage, programPath, programsPage } from "./programs"
+import { hasExplanations } from "./quiz"
 import type { PageContext } from "./reader"
-import { Refusal } from "./refusals"
+import { submitLesson } from "./submit-lesson"
 import { itemOpener } from "./toolkit-item"
 
 const LESSON = lessonPath(":id", ":moduleId")
+const FAILURES = ["now", "again"] as const
 
 /** A page is sorted by itself, so it holds as many as fit in 30 KB. */
 const PROGRAMS_PER_PAGE = 100
@@ -55,22 +47,6 @@ async function withLesson(
     : programPath(assignment.id)
 }
 
-async function submitAnswers(
-  call: AgentPageRequest,
-): Promise<{ answers: Answers; refusal?: string }> {
-  const { form, params } = call
-  if (form.size > LIMITS.questionsPerModule * LIMITS.optionsPerQuestion)
-    throw new Refusal("too_large", call.words.errors.tooManyAnswers)
-  const picked = Object.fromEntries([...form.keys()].map((id) => [id, form.getAll(id)]))
-  const answers = parse(Answers, picked)
-  try {
-    await call.write((ctx) => attemptModule(ctx, params.id!, params.moduleId!, { answers }))
-    return { answers }
-  } catch (error) {
-    return { answers, refusal: refusalOf(error, call).message }
-  }
-}
-
 export async function servePrograms(pages: PageRouter): Promise<void> {
   const openItem = await itemOpener(pages.services)
 
@@ -92,22 +68,22 @@ export async function servePrograms(pages: PageRouter): Promise<void> {
       withLesson(ctx, call, async (assignment, lesson) =>
         lessonPage(ctx, assignment, lesson, {
           banner: await doneBanner(ctx, call),
-          attempt: await failedAttempt(ctx, assignment.id, lesson, call.query.get("tried")),
+          sent: { failed: FAILURES.find((one) => one === call.query.get("failed")) },
         }),
       ),
     ),
   )
 
   pages.forAgent("POST", LESSON, async (call) => {
-    const { answers, refusal } = await submitAnswers(call)
+    const sent = await submitLesson(call)
     return call.read((ctx) =>
       withLesson(ctx, call, async (assignment, lesson) => {
-        if (refusal)
-          return lessonPage(ctx, assignment, lesson, { attempt: { answers, message: refusal } })
+        if (sent.refused) return lessonPage(ctx, assignment, lesson, { sent })
         const { id, modules, completedModuleIds } = assignment
+        const here = lessonPath(id, lesson.id)
         // A failed attempt redirects too, so that reloading its page does not count as another.
-        if (!completedModuleIds.includes(lesson.id))
-          return `${lessonPath(id, lesson.id)}?tried=${packAnswers(lesson, answers)}`
+        if (!completedModuleIds.includes(lesson.id)) return `${here}?failed=${sent.failed}`
+        if (hasExplanations(lesson)) return `${here}?done=${lesson.id}#quiz`
         const next = nextModule(modules, completedModuleIds)
         return `${next ? lessonPath(id, next.id) : programPath(id)}?done=${lesson.id}`
       }),

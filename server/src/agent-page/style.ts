@@ -157,8 +157,13 @@ export const STYLE = inline(
   .choice:has(:checked) { border-color: var(--text); background: var(--raised) }
   .choice input { flex: none; width: 20px; height: 20px; accent-color: var(--text) }
   #quiz { margin-top: 32px; padding-top: 24px; border-top: 1px solid var(--border) }
+  .study { padding: 12px; border: 1px solid var(--border); border-radius: 4px; background: var(--surface) }
+  .study ul { padding-left: 20px }
+  .study li { margin-top: 4px }
+  .explained { padding: 0; list-style: none }
+  .explained li + li { margin-top: 16px }
 
-  article, .wording, #quiz fieldset { font-family: var(--reading); font-size: 1rem }
+  article, .wording, #quiz fieldset, #quiz li { font-family: var(--reading); font-size: 1rem }
   article { color: var(--text); line-height: 1.6 }
   article p { color: inherit }
   article h2 { font-size: 1.125rem }

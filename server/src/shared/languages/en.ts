@@ -180,6 +180,10 @@ export const en = {
         ? `"${title}" is now due on ${day(dueDate)}.`
         : `"${title}" no longer has a due date.`,
     }),
+    attemptGranted: (title: string, module: string) => ({
+      title: `Another attempt: ${title}`,
+      body: `You can try the quiz of "${module}" once more.`,
+    }),
     reopened: (title: string) => ({
       title: `New material: ${title}`,
       body: `"${title}" has new material for you to complete.`,
@@ -491,20 +495,28 @@ export const en = {
     completed: "You have completed this program.",
   },
 
+  quiz: {
+    title: "Quiz",
+    passMark: (percent: number) => `Pass mark ${percent}%.`,
+    noLimit: "You can try more than once.",
+    attemptsLeft: (count: number): string =>
+      count === 1 ? "You have 1 attempt left." : `You have ${count} attempts left.`,
+    chooseOne: "Choose one.",
+    chooseAll: "Choose all that apply.",
+    notPassed: (right: number, total: number, score: number, passMark: number) =>
+      `Not passed: ${right} of ${total} right (${score}%). You need ${passMark}%.`,
+    sentTwice: "That attempt was already checked, and counts once.",
+    study: "Study these in the lesson",
+    explanations: "Answers explained",
+    check: "Check my answers",
+    tryAgain: "Try again",
+  },
   lesson: {
     position: (number: number, total: number) => `Module ${number} of ${total}`,
     done: "Done",
     image: (caption: string) => (caption ? `Image: ${caption}` : "Image"),
     enlarge: "Tap a picture to enlarge it.",
     attachment: { pdf: "PDF", video: "Video", document: "Document", link: "Link" },
-    quiz: "Quiz",
-    passMark: (percent: number) => `Pass mark ${percent}%. You can try more than once.`,
-    chooseOne: "Choose one.",
-    chooseAll: "Choose all that apply.",
-    notPassed: (right: number, total: number, score: number, passMark: number) =>
-      `Not passed: ${right} of ${total} right (${score}%). You need ${passMark}%. Change your answers and try again.`,
-    check: "Check my answers",
-    tryAgain: "Try again",
     markDone: "Mark as done",
     next: "Next module",
     backToProgram: "Back to the program",

@@ -174,6 +174,10 @@ export const hi: Words = {
         ? `"${title}" को अब ${day(dueDate)} तक पूरा करना है।`
         : `"${title}" की अब कोई आखिरी तारीख नहीं है।`,
     }),
+    attemptGranted: (title, module) => ({
+      title: `एक और मौका: ${title}`,
+      body: `आप "${module}" का क्विज़ एक बार और दे सकते हैं।`,
+    }),
     reopened: (title) => ({
       title: `नए पाठ: ${title}`,
       body: `"${title}" में कुछ नया जुड़ा है। उसे पूरा करें।`,
@@ -478,20 +482,27 @@ export const hi: Words = {
     completed: "आपने यह कोर्स पूरा कर लिया है।",
   },
 
+  quiz: {
+    title: "क्विज़",
+    passMark: (percent) => `पास होने के लिए ${percent}% चाहिए।`,
+    noLimit: "आप दोबारा भी कोशिश कर सकते हैं।",
+    attemptsLeft: (count) => (count === 1 ? "आपका 1 मौका बचा है।" : `आपके ${count} मौके बचे हैं।`),
+    chooseOne: "एक जवाब चुनें।",
+    chooseAll: "सभी सही जवाब चुनें।",
+    notPassed: (right, total, score, passMark) =>
+      `पास नहीं हुए: ${total} में से ${right} सही (${score}%)। ${passMark}% चाहिए।`,
+    sentTwice: "ये जवाब पहले ही जाँचे जा चुके हैं, और एक ही बार गिने गए हैं।",
+    study: "इनके बारे में पाठ में फिर से पढ़ें",
+    explanations: "जवाबों की वजह",
+    check: "मेरे जवाब जाँचें",
+    tryAgain: "दोबारा कोशिश करें",
+  },
   lesson: {
     position: (number, total) => `पाठ ${number} / ${total}`,
     done: "पूरा हुआ",
     image: (caption) => (caption ? `तस्वीर: ${caption}` : "तस्वीर"),
     enlarge: "तस्वीर बड़ी करने के लिए उस पर टैप करें।",
     attachment: { pdf: "PDF", video: "वीडियो", document: "दस्तावेज़", link: "लिंक" },
-    quiz: "क्विज़",
-    passMark: (percent) => `पास होने के लिए ${percent}% चाहिए। आप दोबारा भी कोशिश कर सकते हैं।`,
-    chooseOne: "एक जवाब चुनें।",
-    chooseAll: "सभी सही जवाब चुनें।",
-    notPassed: (right, total, score, passMark) =>
-      `पास नहीं हुए: ${total} में से ${right} सही (${score}%)। ${passMark}% चाहिए। जवाब बदलकर दोबारा कोशिश करें।`,
-    check: "मेरे जवाब जाँचें",
-    tryAgain: "दोबारा कोशिश करें",
     markDone: "मैंने पढ़ लिया",
     next: "अगला पाठ",
     backToProgram: "कोर्स पर लौटें",

@@ -123,6 +123,12 @@ export const wording = {
     topicId: id,
     say: ({ notices }) => notices.rescheduled(title, dueDate),
   }),
+  attemptGranted: ({ id, title }: Titled, module: string): Wording => ({
+    kind: "assignment",
+    topic: "program",
+    topicId: id,
+    say: ({ notices }) => notices.attemptGranted(title, module),
+  }),
   reopened: (title: string): Wording => ({
     kind: "assignment",
     say: ({ notices }) => notices.reopened(title),

@@ -9,6 +9,7 @@ import {
 } from "@field-agency/core"
 
 import { anyId, db, type Condition } from "#database"
+import { notifyAll, wording } from "#notices"
 import type { RequestContext } from "#platform"
 import { touch } from "#records"
 import { addHistory } from "../../../shared/history"
@@ -99,5 +100,6 @@ export async function grantAttempt(
     subject: program.title,
     note: title,
   })
+  await notifyAll(ctx, [agentId], wording.attemptGranted(program, title))
   publishProgress(ctx, program.id, [{ id, agentId }])
 }

@@ -2,6 +2,7 @@ import { sql } from "kysely"
 
 import { db, expressionsOn, jsonArray, varies, type Condition } from "#database"
 import type { AgencyContext } from "#platform"
+import { questionHash } from "../quiz-hashes"
 
 const eb = expressionsOn<{ s: "assignments" }>()
 
@@ -15,6 +16,35 @@ export function readAttempts(ctx: AgencyContext, assignmentId: string, moduleId:
       .where("moduleId", "=", moduleId)
       .orderBy("id"),
   )
+}
+
+export interface AttemptState {
+  made: number
+  /** The last attempt, if it failed. A question that was edited since is not among the missed. */
+  failure?: { score: number; missedQuestionIds: string[] }
+}
+
+export async function readAttemptState(
+  ctx: AgencyContext,
+  assignmentId: string,
+  moduleId: string,
+): Promise<AttemptState> {
+  const attempts = await readAttempts(ctx, assignmentId, moduleId)
+  const last = attempts.at(-1)
+  if (!last || last.passed) return { made: attempts.length }
+  const { modules } = await ctx.one(
+    db
+      .selectFrom("assignments as s")
+      .innerJoin("programs as p", "p.id", "s.programId")
+      .select("p.modules")
+      .where("s.id", "=", assignmentId),
+  )
+  const questions = modules.find(({ id }) => id === moduleId)?.quiz?.questions ?? []
+  const missed = questions.filter((one) => last.missed.includes(questionHash(one)))
+  return {
+    made: attempts.length,
+    failure: { score: last.score, missedQuestionIds: missed.map(({ id }) => id) },
+  }
 }
 
 /** On `assignments s`: the module of each attempt that uses up a limit. */
