@@ -34,7 +34,7 @@ test("a target goes once to each agent picked, as groups then stood, less those 
   })
   const { items } = await a.companion.notices()
   expect(items.filter(({ title }) => title === "New target: SIM cards")).toMatchObject([
-    { body: "Your goal is 100 sales, from 1 March 2027 to 31 March 2027." },
+    { body: "Your goal is 100 sales, from 1 January 2027 to 31 March 2027." },
   ])
 })
 
@@ -42,7 +42,7 @@ test("a goal is above zero, and a period cannot end before it starts, on creatin
   const { manager, targetId: id } = await oneTarget({ periodEnd: SIM_TARGET.periodStart })
   for (const [change, field] of [
     [{ goalValue: 0 }, "goalValue"],
-    [{ periodEnd: "2027-02-28" }, "periodEnd"],
+    [{ periodEnd: "2026-12-31" }, "periodEnd"],
     [{ periodStart: "2027-04-01" }, "periodEnd"],
   ]) {
     for (const save of [

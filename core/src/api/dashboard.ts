@@ -1,5 +1,5 @@
 import { Id, pageOf, PageQuery } from "../schemas/common"
-import { AgentAchievement, Dashboard } from "../schemas/dashboard"
+import { AgentAchievement, Dashboard, ViewedItem } from "../schemas/dashboard"
 import { rangeInOrder, ReportFilter } from "../schemas/targets"
 import { manager } from "./endpoint"
 
@@ -12,4 +12,12 @@ export const dashboard = {
     query: ReportFilter.extend(PageQuery.shape).check(rangeInOrder),
     answer: pageOf(AgentAchievement.extend({ id: Id })),
   }),
+  views: manager(
+    "GET /dashboard/views",
+    "The toolkit items that were viewed, the most viewed first",
+    {
+      query: ReportFilter.extend(PageQuery.shape).check(rangeInOrder),
+      answer: pageOf(ViewedItem),
+    },
+  ),
 }

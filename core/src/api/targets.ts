@@ -27,7 +27,16 @@ export const targetAssignments = {
     "List agents' targets",
     paged(s.TargetAssignment, s.TargetAssignmentQuery),
   ),
+  export: manager("GET /target-assignments/export", "The matching agents' targets as CSV", {
+    query: s.TargetAssignmentFilter.check(s.rangeInOrder),
+    download: "text/csv",
+  }),
   get: manager("GET /target-assignments/:id", "One agent's target", { answer: s.TargetAssignment }),
+  remove: manager(
+    "DELETE /target-assignments/:id",
+    "Take one agent off a target, which goes with its last agent",
+    deletion,
+  ),
   record: manager(
     "POST /target-assignments/:id/record",
     "Submit a result on its agent's behalf, to be reviewed like any other",

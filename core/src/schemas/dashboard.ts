@@ -5,6 +5,7 @@ import { AgentCounts } from "./agents"
 import { Count, Id } from "./common"
 import { ProgressFigures } from "./programs"
 import { Achievement } from "./targets"
+import { ToolkitItem } from "./toolkit"
 
 /** The mean of one agent's approved achievements. */
 export const AgentAchievement = z.object({ agentId: Id, name: z.string(), percent: Achievement })
@@ -17,6 +18,11 @@ const ProductTotal = z.object({
   goal: z.number().describe("The sum of their goals."),
   percent: Achievement,
 })
+
+export const ViewedItem = ToolkitItem.pick({ id: true, title: true, kind: true }).extend({
+  views: Count,
+})
+export type ViewedItem = z.infer<typeof ViewedItem>
 
 const ToolkitViews = z.object({
   from: z.iso.date(),

@@ -55,6 +55,7 @@ export type TargetChange = z.infer<typeof TargetChange>
 export const Target = recordSchema({
   ...TargetFields.shape,
   agentCount: Count,
+  approvedCount: Count.describe("Its approved results."),
 })
 export type Target = z.infer<typeof Target>
 
@@ -72,7 +73,9 @@ export const TargetStage = z
   .describe("`closed`: approved, or past its period with nothing to review.")
 export type TargetStage = z.infer<typeof TargetStage>
 
-export const Achievement = z.number().describe("Percent of the goal, to two places. May pass 100.")
+export const Achievement = z
+  .number()
+  .describe("Percent of the goal, rounded down to two places. May pass 100.")
 
 export const TargetAssignment = recordSchema({
   ...TargetFields.shape,
@@ -109,7 +112,10 @@ export const rangeInOrder = z.refine<ReportFilter>(({ from, to }) => !from || !t
   message: "The range must end on or after its start.",
 })
 
-const TargetAssignmentFilter = ReportFilter.extend({
+export const TargetAssignmentFilter = ReportFilter.extend({
+  q: line(200).optional().describe("Part of the product, or of an agent's name, code or phone."),
+  product: line(200).optional().describe("Whatever its case, as for `unit`."),
+  unit: line(50).optional(),
   targetId: Id.optional(),
   agentId: Id.optional(),
   status: TargetStatus.optional(),

@@ -105,7 +105,11 @@ export const ShareProgress = z.object({
 })
 export type ShareProgress = z.infer<typeof ShareProgress>
 
-export const TaskQuery = PageQuery.extend({ status: TaskStatus.optional(), groupId: Id.optional() })
+export const TaskQuery = PageQuery.extend({
+  status: TaskStatus.optional(),
+  groupId: Id.optional(),
+  unfinished: Flag.optional().describe("True leaves out the tasks that are done."),
+})
 
 export const AgentTaskQuery = PageQuery.extend({
   unfinished: Flag.optional().describe("True leaves out the shares that are done."),

@@ -14,7 +14,7 @@ export const RECOUNT = sql`
     union all select agency_id, 'views', agency_id, '', to_timestamp(floor(extract(epoch from viewed_at) / 900) * 900) at time zone 'UTC', 1 from toolkit_views
     union all select agency_id, kind, subject, part, at, -amount from totals),
   means as (
-    select s.agent_id, a.name, round(avg(s.achieved_value * 100 / t.goal_value), 2)::float8
+    select s.agent_id, a.name, trunc(avg(s.achieved_value * 100 / t.goal_value) + 1e-13, 2)::float8
     from target_assignments s join targets t on t.id = s.target_id join agents a on a.id = s.agent_id
     where s.status = 'approved' group by 1, 2),
   kept as (select agent_id, agent_name, percent from mean_achievements)

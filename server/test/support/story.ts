@@ -96,7 +96,7 @@ export const SIM_TARGET = {
   product: "SIM cards",
   unit: "sales",
   goalValue: 100,
-  periodStart: "2027-03-01",
+  periodStart: "2027-01-01",
   periodEnd: "2027-03-31",
 }
 

@@ -38,7 +38,7 @@ export const dashboard = {
     peak: "most in a day: {{peak, number}}",
     peakOfDays: "most in {{days}} days: {{peak, number}}",
     none: "Views appear when agents open toolkit items.",
-    legend: "Counts inside the toolkit are for all time and all agents.",
+    noneTitle: "No views",
     spoken: "Toolkit views, {{range}}: {{total}}. {{bars}}",
   },
 } as const

@@ -20,6 +20,15 @@ export const targets = {
       message: "A target closes when you approve its result, or when its period ends.",
     },
   },
+  search: "Search agents or products",
+  byProduct: "Filter by product",
+  allProducts: "All products",
+  oneAgent: "One agent",
+  export: "Export this list",
+  noMatch: {
+    title: "No target matches",
+    message: "Try another tab, or clear the search or filter.",
+  },
   standing: {
     assigned: "Assigned",
     submitted: "Awaiting review",
@@ -71,5 +80,22 @@ export const targets = {
     message: "It goes for every agent who has it, with their results and evidence.",
     confirm: "Delete target",
   },
+  approvedLost_one: "1 approved result goes from Home's figures.",
+  approvedLost_other: "{{count, number}} approved results go from Home's figures.",
+  newGoal: {
+    title: "Change the goal?",
+    message_one: "1 result is already approved. It will be measured against the new goal.",
+    message_other:
+      "{{count, number}} results are already approved. They will be measured against the new goal.",
+    confirm: "Change the goal",
+  },
+  takeOff: {
+    action: "Take {{name}} off",
+    title: "Take {{name}} off this target?",
+    message: "Anything that they submitted for it goes too. Other agents keep it.",
+    approved: "Their approved result goes too, and leaves Home's figures. Other agents keep it.",
+    confirm: "Take off",
+  },
+  takenOff: "Taken off the target",
   removed: "Target deleted",
 } as const

@@ -2,6 +2,7 @@ export const tasks = {
   title: "Tasks",
   detail: "Split work and follow it",
   one: "Task",
+  unfinished: "Open or in progress",
   open: "Open tasks",
   create: "New task",
   save: "Create task",

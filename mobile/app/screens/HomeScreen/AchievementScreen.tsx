@@ -25,7 +25,7 @@ export function AchievementScreen({ route }: ScreenProps<"Achievement">): ReactE
       }}
       renderItem={(agent) => (
         <View style={$bar}>
-          <AgentBar agent={agent} scale={scale} />
+          <AgentBar agent={agent} scale={scale} filter={route.params} />
         </View>
       )}
     >

@@ -9,16 +9,23 @@ import { joinParts } from "@/utils/format"
 
 import { describeRange } from "./RangeFilter"
 
-/** Shows the dates and the group that Home passed to a list, with a button to clear them. */
-export function FilterNote(): ReactElement | null {
-  const navigation = useNavigation<NavigationProp<Record<string, ReportFilter>>>()
+interface FilterNoteProps {
+  /** The screen's other parameters that narrow it, by name, with the words for those that are set. */
+  more?: Record<string, string | false | undefined>
+}
+
+/** Shows what Home narrowed a list to, with a button to clear it. */
+export function FilterNote({ more = {} }: FilterNoteProps): ReactElement | null {
+  const navigation = useNavigation<NavigationProp<Record<string, object>>>()
   const { from, to, groupId }: ReportFilter = useRoute().params ?? {}
   const group = useRead(api.groups.get, { params: { id: groupId! } }, { enabled: !!groupId }).data
   const filter = joinParts([
+    ...Object.values(more),
     groupId && (group?.name ?? t("dashboard.oneGroup")),
     (from || to) && describeRange({ from, to }),
   ])
   if (!filter) return null
+  const names = ["from", "to", "groupId", ...Object.keys(more)]
   return (
     <ListControls>
       <Button
@@ -26,7 +33,9 @@ export function FilterNote(): ReactElement | null {
         icon="close"
         label={filter}
         spokenLabel={t("dashboard.clearFilter", { filter })}
-        onPress={() => navigation.setParams({ from: undefined, to: undefined, groupId: undefined })}
+        onPress={() =>
+          navigation.setParams(Object.fromEntries(names.map((name) => [name, undefined])))
+        }
       />
     </ListControls>
   )

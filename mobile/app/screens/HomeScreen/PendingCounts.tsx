@@ -4,28 +4,20 @@ import { Caption, Figure, Row, Tile, Touchable } from "@/components"
 import { t } from "@/i18n"
 import { useAppNavigation } from "@/navigators"
 import { spacing } from "@/theme"
-import { formatCount, joinParts } from "@/utils/format"
+import { formatCount } from "@/utils/format"
 
 import type { HomeProps } from "./types"
 
 export function PendingCounts({ dashboard, filter: { groupId } }: HomeProps): ReactElement {
   const navigation = useAppNavigation()
   const { pendingApprovals, pendingRenewals } = dashboard
-  // Only the whole agency's queue holds renewals.
-  const openQueue = (): void =>
-    groupId && pendingRenewals === 0
-      ? navigation.navigate("Agents", { status: "documents_submitted", groupId })
-      : navigation.navigate("ReviewQueue")
   return (
     <>
-      <Touchable onPress={openQueue}>
+      <Touchable onPress={() => navigation.navigate("ReviewQueue", { groupId })}>
         <Figure value={formatCount(pendingApprovals + pendingRenewals)} label={t("review.queue")} />
         {pendingRenewals > 0 && (
           <Caption centered style={$underFigure}>
-            {joinParts([
-              t("home.renewals", { count: pendingRenewals }),
-              groupId && t("home.opensAll"),
-            ])}
+            {t("home.renewals", { count: pendingRenewals })}
           </Caption>
         )}
       </Touchable>
@@ -38,7 +30,7 @@ export function PendingCounts({ dashboard, filter: { groupId } }: HomeProps): Re
         <Tile
           label={t("tasks.open")}
           value={formatCount(dashboard.openTasks)}
-          onPress={() => navigation.navigate("Tasks", { groupId })}
+          onPress={() => navigation.navigate("Tasks", { groupId, unfinished: true })}
         />
       </Row>
     </>

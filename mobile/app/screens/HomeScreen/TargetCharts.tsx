@@ -1,4 +1,4 @@
-import type { AgentAchievement } from "@field-agency/core"
+import type { AgentAchievement, ReportFilter } from "@field-agency/core"
 import { type ReactElement, useState } from "react"
 
 import { BarRow, Button, Caption, Card, MenuCard, scaleOf, Section } from "@/components"
@@ -10,8 +10,14 @@ import type { HomeProps } from "./types"
 
 const AT_EACH_END = 3
 const PRODUCTS_AT_FIRST = 4
+/** The results that the charts count. */
+const APPROVED = { stage: "closed", status: "approved" } as const
 
-export function AgentBar(props: { agent: AgentAchievement; scale: number }): ReactElement {
+export function AgentBar(props: {
+  agent: AgentAchievement
+  scale: number
+  filter?: ReportFilter
+}): ReactElement {
   const { agentId, name, percent } = props.agent
   const navigation = useAppNavigation()
   return (
@@ -20,7 +26,7 @@ export function AgentBar(props: { agent: AgentAchievement; scale: number }): Rea
       value={formatPercent(percent)}
       percent={percent}
       scale={props.scale}
-      onPress={() => navigation.navigate("Agent", { id: agentId })}
+      onPress={() => navigation.navigate("Targets", { ...props.filter, ...APPROVED, agentId })}
     />
   )
 }
@@ -32,7 +38,7 @@ export function AchievementChart({ dashboard, filter }: HomeProps): ReactElement
   const scale = scaleOf(agents.map(({ percent }) => percent))
   const between = rankedAgents - 2 * AT_EACH_END
   const bars = (some: AgentAchievement[]): ReactElement[] =>
-    some.map((agent) => <AgentBar key={agent.agentId} agent={agent} scale={scale} />)
+    some.map((agent) => <AgentBar key={agent.agentId} {...{ agent, scale, filter }} />)
 
   return (
     <Section
@@ -90,7 +96,9 @@ export function ProductChart({ dashboard: { productTotals }, filter }: HomeProps
               goal: formatQuantity(goal),
             })}
             {...{ percent, scale }}
-            onPress={() => navigation.navigate("Targets", { ...filter, stage: "closed" })}
+            onPress={() =>
+              navigation.navigate("Targets", { ...filter, ...APPROVED, product, unit })
+            }
           />
         ))}
         {shown.length < productTotals.length && (

@@ -1,4 +1,3 @@
-import type { Dashboard } from "@field-agency/core"
 import type { ReactElement } from "react"
 
 import { Caption, Card, Columns, Row, Section, Text, Touchable } from "@/components"
@@ -6,7 +5,10 @@ import { t } from "@/i18n"
 import { useAppNavigation } from "@/navigators"
 import { formatDay, formatPeriod } from "@/utils/format"
 
-export function ViewsChart({ views }: { views: Dashboard["toolkitViews"] }): ReactElement {
+import type { HomeProps } from "./types"
+
+export function ViewsChart({ dashboard, filter: { groupId } }: HomeProps): ReactElement {
+  const views = dashboard.toolkitViews
   const { from, to, bars, daysPerBar: days } = views
   const navigation = useAppNavigation()
   const counts = bars.map(({ count }) => count)
@@ -19,7 +21,11 @@ export function ViewsChart({ views }: { views: Dashboard["toolkitViews"] }): Rea
   })
   return (
     <Section title={t("dashboard.views.title")}>
-      <Touchable filled aria-label={spoken} onPress={() => navigation.navigate("Toolkit")}>
+      <Touchable
+        filled
+        aria-label={spoken}
+        onPress={() => navigation.navigate("ToolkitViews", { from, to, groupId })}
+      >
         <Card gap="xs">
           <Row wrap justify="space-between">
             <Text preset="title">{total}</Text>
@@ -38,7 +44,6 @@ export function ViewsChart({ views }: { views: Dashboard["toolkitViews"] }): Rea
               <Caption key={end}>{formatDay(day)}</Caption>
             ))}
           </Row>
-          {peak > 0 && <Caption>{t("dashboard.views.legend")}</Caption>}
         </Card>
       </Touchable>
     </Section>

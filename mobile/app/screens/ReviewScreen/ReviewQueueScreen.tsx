@@ -5,14 +5,16 @@ import { ListRow, ListScreen } from "@/components"
 import { usePages } from "@/hooks"
 import { t } from "@/i18n"
 import type { ScreenProps } from "@/navigators"
+import { FilterNote } from "@/screens/HomeScreen/FilterNote"
 import { formatCount, joinParts } from "@/utils/format"
 
 import { emptyQueue } from "./emptyQueue"
 import { usePrefetchReview } from "./usePrefetchReview"
 import { describeWait } from "./describeWait"
 
-export function ReviewQueueScreen({ navigation }: ScreenProps<"ReviewQueue">): ReactElement {
-  const queue = usePages(api.onboarding.queue)
+export function ReviewQueueScreen({ navigation, route }: ScreenProps<"ReviewQueue">): ReactElement {
+  const groupId = route.params?.groupId
+  const queue = usePages(api.onboarding.queue, { query: { groupId } })
   const first = queue.data?.[0]
   usePrefetchReview(first?.id, "viewer")
   return (
@@ -21,7 +23,7 @@ export function ReviewQueueScreen({ navigation }: ScreenProps<"ReviewQueue">): R
       mainAction={
         first && {
           label: t("review.start"),
-          onPress: () => navigation.navigate("Review", { id: first.id, inTurn: true }),
+          onPress: () => navigation.navigate("Review", { id: first.id, inTurn: true, groupId }),
         }
       }
       pages={queue}
@@ -31,9 +33,11 @@ export function ReviewQueueScreen({ navigation }: ScreenProps<"ReviewQueue">): R
           title={agent.name}
           subtitle={joinParts([codeOrPhone(agent), describeWait(agent)])}
           value={formatCount(index + 1)}
-          onPress={() => navigation.navigate("Review", { id: agent.id })}
+          onPress={() => navigation.navigate("Review", { id: agent.id, groupId })}
         />
       )}
-    />
+    >
+      <FilterNote />
+    </ListScreen>
   )
 }

@@ -24,7 +24,7 @@ export function useQueue(
   shown: Agent | undefined,
   { position, decided }: ReviewState,
 ): Queue {
-  const everyone = usePages(api.onboarding.queue, {}, { enabled: !only })
+  const everyone = usePages(api.onboarding.queue, { query: { groupId } }, { enabled: !only })
   const submitted = useAgentList({ q, groupId, status: "documents_submitted" }, { enabled: !!only })
   const pages = only ? submitted : everyone
 

@@ -7,7 +7,6 @@ import {
   Button,
   Caption,
   Column,
-  deleteAction,
   editAction,
   Figure,
   FileViewer,
@@ -18,7 +17,7 @@ import {
   Section,
   Text,
 } from "@/components"
-import { useConfirmedWrite, useDialogs, useRead, useToast, useWrite } from "@/hooks"
+import { useDialogs, useMe, useRead, useToast, useWrite } from "@/hooks"
 import { t } from "@/i18n"
 import { type ScreenProps, useAppNavigation } from "@/navigators"
 import { DecisionBar } from "@/screens/AgentScreen/DecisionBar"
@@ -27,11 +26,13 @@ import { formatPercent, formatPeriod } from "@/utils/format"
 
 import { describeGoal, describeResult, TargetStatusLabel } from "./TargetRow"
 import { useNextResult } from "./useNextResult"
+import { useTargetRemovals } from "./useTargetRemovals"
 
 export function TargetReviewScreen(props: ScreenProps<"TargetReview">): ReactElement {
   const { navigation, route } = props
   const dialogs = useDialogs()
   const askReason = useAskReason()
+  const { today } = useMe()
   const toast = useToast()
   const params = { id: route.params.id }
   const read = useRead(api.targetAssignments.get, { params })
@@ -56,11 +57,7 @@ export function TargetReviewScreen(props: ScreenProps<"TargetReview">): ReactEle
     onDone: goOnWith(t("targets.returned", { name })),
   })
   const record = useWrite(api.targetAssignments.record, { quiet: true })
-  const remove = useConfirmedWrite(api.targets.remove, {
-    ...t("targets.remove"),
-    saved: t("targets.removed"),
-    onDone: () => navigation.goBack(),
-  })
+  const removals = useTargetRemovals()
 
   const sendBack = ({ id, version }: TargetAssignment): unknown =>
     askReason({
@@ -94,7 +91,7 @@ export function TargetReviewScreen(props: ScreenProps<"TargetReview">): ReactEle
     })
 
   function openMenu(shown: TargetAssignment): unknown {
-    const { product, agentId, targetId, targetVersion } = shown
+    const { product, agentId, targetId } = shown
     return dialogs.menu({
       title: product,
       actions: [
@@ -110,9 +107,7 @@ export function TargetReviewScreen(props: ScreenProps<"TargetReview">): ReactEle
           onPress: () => navigation.navigate("Agent", { id: agentId }),
         },
         editAction(t("targets.edit"), () => navigation.navigate("EditTarget", { targetId })),
-        deleteAction(remove.label, () =>
-          remove.run({ params: { id: targetId }, seen: { version: targetVersion } }),
-        ),
+        ...removals(shown),
       ],
     })
   }
@@ -139,7 +134,8 @@ export function TargetReviewScreen(props: ScreenProps<"TargetReview">): ReactEle
             onPress={() => navigation.setParams({ id: nextId })}
           />
         ) : (
-          target?.status === "assigned" && (
+          target?.status === "assigned" &&
+          target.periodStart <= today && (
             <Button
               preset="primary"
               label={t("targets.record.action")}

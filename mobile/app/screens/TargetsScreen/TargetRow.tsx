@@ -1,4 +1,4 @@
-import type { ReportFilter, TargetAssignment } from "@field-agency/core"
+import type { TargetAssignmentFilter, TargetAssignment } from "@field-agency/core"
 import type { ReactElement } from "react"
 
 import { Caption, ListRow, Row, StatusLabel, usePrefetchFile } from "@/components"
@@ -41,7 +41,7 @@ interface TargetRowProps {
   /** For the agent's own page, where their name goes without saying. */
   ofAgent?: boolean
   /** The filter of the results awaiting review, if it is a row of those. */
-  among?: ReportFilter
+  among?: TargetAssignmentFilter
 }
 
 export function TargetRow({ target, ofAgent, among }: TargetRowProps): ReactElement {
@@ -60,9 +60,12 @@ export function TargetRow({ target, ofAgent, among }: TargetRowProps): ReactElem
         navigation.navigate("TargetReview", { id: target.id, among })
       }}
     >
-      <Caption tone="secondary" numberOfLines={2}>
-        {ofAgent ? amount : `${target.product} · ${amount}`}
-      </Caption>
+      {!ofAgent && (
+        <Caption tone="secondary" numberOfLines={1}>
+          {target.product}
+        </Caption>
+      )}
+      <Caption tone="secondary">{amount}</Caption>
       <Row wrap gap="none" style={$facts}>
         <Caption>{formatPeriod(target.periodStart, target.periodEnd)}</Caption>
         {(ofAgent || !["assigned", "submitted"].includes(displayStatusOf(target))) && (

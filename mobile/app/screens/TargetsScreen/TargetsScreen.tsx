@@ -1,8 +1,8 @@
-import { api, TargetStage } from "@field-agency/core"
-import type { ReactElement } from "react"
+import { api, LIMITS, TargetStage } from "@field-agency/core"
+import { type ReactElement, useState } from "react"
 
-import { addAction, ListControls, ListScreen, optionsOf, Segments } from "@/components"
-import { usePages } from "@/hooks"
+import { addAction, ListControls, ListScreen, optionsOf, SearchField, Segments } from "@/components"
+import { useDialogs, useDownload, useMe, usePages } from "@/hooks"
 import { t } from "@/i18n"
 import type { ScreenProps } from "@/navigators"
 import { FilterNote } from "@/screens/HomeScreen/FilterNote"
@@ -11,28 +11,76 @@ import { UnsentRows } from "../OutboxScreen/EditRow"
 import { TargetRow } from "./TargetRow"
 
 export function TargetsScreen({ navigation, route }: ScreenProps<"Targets">): ReactElement {
-  const { stage = "active", ...filter } = route.params ?? {}
-  const targets = usePages(api.targetAssignments.list, { query: { ...filter, stage } })
+  const { stage = "active", ...narrowing } = route.params ?? {}
+  const { product, unit, status, agentId } = narrowing
+  const dialogs = useDialogs()
+  const { today } = useMe()
+  const [q, setQ] = useState("")
+  const filter = { ...narrowing, ...(q && { q }) }
+  const query = { ...filter, stage }
+  const targets = usePages(api.targetAssignments.list, { query }, { keepPrevious: !!q })
+  const latest = usePages(api.targets.list, { query: { limit: LIMITS.largestPage } }).data ?? []
+  const products = [
+    ...new Map(latest.map((one) => [one.product.toLowerCase(), one.product])).values(),
+  ]
+  const csv = useDownload(api.targetAssignments.export)
+
+  const pickProduct = (): unknown =>
+    dialogs.menu({
+      title: t("targets.byProduct"),
+      actions: [undefined, ...products.sort()].map((one) => ({
+        icon:
+          one?.toLowerCase() === product?.toLowerCase() ? "radio-button-on" : "radio-button-off",
+        label: one ?? t("targets.allProducts"),
+        onPress: () => navigation.setParams({ product: one, unit: undefined }),
+      })),
+    })
+
   return (
     <ListScreen
       title={t("targets.title")}
+      actions={[
+        products.length > 1 && {
+          icon: "funnel-outline",
+          label: t("targets.byProduct"),
+          onPress: pickProduct,
+        },
+        !!targets.total && {
+          icon: "download-outline",
+          label: t("targets.export"),
+          needsConnection: true,
+          onPress: () => csv.save(`targets-${today}.csv`, { query }),
+        },
+      ]}
       mainAction={addAction(t("targets.create"), () => navigation.navigate("NewTarget"))}
       listKey={stage}
       pages={targets}
       header={<UnsentRows area="targets" />}
-      empty={{ icon: "flag-outline", ...t(`targets.empty.${stage}`) }}
+      empty={
+        Object.values(filter).some(Boolean)
+          ? { icon: "search-outline", ...t("targets.noMatch") }
+          : { icon: "flag-outline", ...t(`targets.empty.${stage}`) }
+      }
       renderItem={(target) => (
         <TargetRow target={target} among={stage === "review" ? filter : undefined} />
       )}
     >
-      <FilterNote />
+      <FilterNote
+        more={{
+          status: status && t("targets.standing.approved"),
+          agentId: agentId && (targets.data?.[0]?.agentName ?? t("targets.oneAgent")),
+          product,
+          unit,
+        }}
+      />
       <ListControls>
         <Segments
           label={t("targets.title")}
           options={optionsOf(TargetStage.options, (one) => t(`targets.stage.${one}`))}
           value={stage}
-          onChange={(next) => navigation.setParams({ stage: next })}
+          onChange={(next) => navigation.setParams({ stage: next, status: undefined })}
         />
+        <SearchField label={t("targets.search")} onSearch={setQ} />
       </ListControls>
     </ListScreen>
   )

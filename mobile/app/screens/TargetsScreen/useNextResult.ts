@@ -1,4 +1,4 @@
-import { api, type ReportFilter, type TargetAssignment } from "@field-agency/core"
+import { api, type TargetAssignmentFilter, type TargetAssignment } from "@field-agency/core"
 import { useEffect } from "react"
 
 import { usePrefetchFile } from "@/components"
@@ -10,7 +10,7 @@ const placeOf = ({ submittedAt, id }: TargetAssignment): string => `${submittedA
 /** The id of the result that awaits review after `shown`, which is loaded ahead with its evidence. */
 export function useNextResult(
   shown: TargetAssignment | undefined,
-  among: ReportFilter | undefined,
+  among: TargetAssignmentFilter | undefined,
 ): string | undefined {
   const prefetch = usePrefetch()
   const prefetchFile = usePrefetchFile()

@@ -3,7 +3,7 @@ import { type ReactElement, useState } from "react"
 import { useWindowDimensions } from "react-native"
 
 import {
-  Button,
+  addAction,
   Column,
   ListControls,
   ListRow,
@@ -22,19 +22,40 @@ import { sizes, spacing } from "@/theme"
 
 import { DueLabel, progressOfTask, STATUS_ICONS, UnassignedLabel } from "./TaskParts"
 
-/** Three columns side by side when wide. A phone shows one at a time, under all three counts. */
 export function TasksScreen({ navigation, route }: ScreenProps<"Tasks">): ReactElement {
-  const groupId = route.params?.groupId
-  const [tapped, setTapped] = useState<TaskStatus>()
+  const { groupId, unfinished } = route.params ?? {}
+  return (
+    <Screen
+      preset="fixed"
+      title={t("tasks.title")}
+      mainAction={addAction(t("tasks.create"), () => navigation.navigate("NewTask"))}
+    >
+      <FilterNote more={{ unfinished: unfinished && t("tasks.unfinished") }} />
+      {unfinished ? <UnfinishedTasks groupId={groupId} /> : <Board groupId={groupId} />}
+    </Screen>
+  )
+}
+
+/** What Home counts as open, in one list. */
+function UnfinishedTasks({ groupId }: { groupId?: string }): ReactElement {
+  return (
+    <PagedList
+      pages={usePages(api.tasks.list, { query: { groupId, unfinished: true } })}
+      empty={{ icon: STATUS_ICONS.open, ...t("tasks.empty.open") }}
+      renderItem={(task) => <TaskRow task={task} />}
+    />
+  )
+}
+
+/** Three columns side by side when wide. A phone shows one at a time, under all three counts. */
+function Board({ groupId }: { groupId?: string }): ReactElement {
+  const [chosen, setChosen] = useState<TaskStatus>("open")
   const wide = useWindowDimensions().width >= sizes.column
   const columns = {
     open: usePages(api.tasks.list, { query: { groupId, status: "open" } }),
     in_progress: usePages(api.tasks.list, { query: { groupId, status: "in_progress" } }),
     done: usePages(api.tasks.list, { query: { groupId, status: "done" } }),
   }
-  // Home counts tasks in progress as open, so its tile must not lead to "No open tasks".
-  const chosen =
-    tapped ?? (columns.open.total === 0 && columns.in_progress.total ? "in_progress" : "open")
   function headingOf(status: TaskStatus): string {
     const [label, count] = [t(`tasks.status.${status}`), columns[status].total]
     if (count === undefined) return label
@@ -43,26 +64,14 @@ export function TasksScreen({ navigation, route }: ScreenProps<"Tasks">): ReactE
   const headings = TaskStatus.options.map((value) => ({ value, label: headingOf(value) }))
 
   return (
-    <Screen
-      preset="fixed"
-      title={t("tasks.title")}
-      footer={
-        <Button
-          preset="primary"
-          icon="add"
-          label={t("tasks.create")}
-          onPress={() => navigation.navigate("NewTask")}
-        />
-      }
-    >
-      <FilterNote />
+    <>
       {!wide && (
         <ListControls>
           <Segments
             label={t("tasks.title")}
             options={headings}
             value={chosen}
-            onChange={setTapped}
+            onChange={setChosen}
           />
         </ListControls>
       )}
@@ -87,7 +96,7 @@ export function TasksScreen({ navigation, route }: ScreenProps<"Tasks">): ReactE
             </Column>
           ))}
       </Row>
-    </Screen>
+    </>
   )
 }
 

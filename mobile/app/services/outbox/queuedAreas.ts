@@ -109,6 +109,7 @@ export const QUEUED_AREAS: {
       description: "",
       dueDate: null,
       totalQty: null,
+      unfinished: true,
       overdue: false,
       doneQty: 0,
       doneShareCount: 0,

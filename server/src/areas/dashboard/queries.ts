@@ -1,8 +1,5 @@
 import {
-  addDays,
-  DAY_MS,
   LIMITS,
-  PERIODS,
   type AgentAchievement,
   type Dashboard,
   type Page,
@@ -13,7 +10,6 @@ import { sql, type AliasableExpression, type InferResult } from "kysely"
 
 import {
   allOf,
-  arrayOf,
   COUNT,
   db,
   expressionsOn,
@@ -23,7 +19,7 @@ import {
   TOTALS,
   type Condition,
 } from "#database"
-import { startOfDay, type AgencyContext } from "#platform"
+import { type AgencyContext } from "#platform"
 import { AGENTS, agentsWhere, hasStatus, inGroup } from "../../shared/agent-filters"
 import { countAgents } from "../agents/queries/agents"
 import { figuresByType } from "../programs/queries/figures"
@@ -35,7 +31,8 @@ import {
   TOTALS_WITH_TARGETS,
   WITH_TARGETS,
 } from "../targets/queries"
-import { selectOpenTasks } from "../tasks/queries"
+import { selectTasks } from "../tasks/queries"
+import { readToolkitViews } from "./views"
 
 const eb = expressionsOn<{ s: "target_assignments"; t: "targets"; m: "mean_achievements" }>()
 
@@ -134,41 +131,6 @@ async function readTargetFigures(
   }
 }
 
-/** A month has a bar for each day. In a longer range, a bar covers several days. */
-const MAX_BARS = 31
-
-const VIEWS = db.selectFrom("toolkit_views as v").select(["viewedAt", sql.lit(1).as("n")])
-
-async function readToolkitViews(
-  ctx: AgencyContext,
-  filter: ReportFilter,
-): Promise<Dashboard["toolkitViews"]> {
-  const to = filter.to ?? (filter.from && filter.from > ctx.today ? filter.from : ctx.today)
-  const from = filter.from ?? addDays(to, 1 - PERIODS.toolkitChartDays)
-  const days = (Date.parse(to) - Date.parse(from)) / DAY_MS + 1
-  const daysPerBar = Math.ceil(days / MAX_BARS)
-  const firstDays = Array.from({ length: Math.ceil(days / daysPerBar) }, (_, bar) =>
-    addDays(from, bar * daysPerBar),
-  )
-  const edges = [...firstDays, addDays(to, 1)].map((day) =>
-    startOfDay(ctx.agency.timeZone, day).toISOString(),
-  )
-
-  const eb = expressionsOn<{ v: "toolkit_views" }>()
-  const byMember = inGroup(eb.ref("v.agentId"), filter.groupId)
-  const views: AliasableExpression<object> = byMember ? VIEWS.where(byMember) : TOTALS.views
-  const buckets = arrayOf(byMember ? "timestamptz" : "timestamp", edges)
-  const bar = sql<number>`width_bucket(${eb.ref("v.viewedAt")}, ${buckets}) - 1`
-  const inRange = eb("v.viewedAt", ">=", edges[0]!).and("v.viewedAt", "<", edges.at(-1)!)
-  const counts = db.selectFrom(views.as("v")).select([bar.as("bar"), sumOf().as("count")])
-  const counted = await ctx.rows(counts.where(inRange).groupBy("bar"))
-  const bars = firstDays.map((day, at) => ({
-    day,
-    count: counted.find((row) => row.bar === at)?.count ?? 0,
-  }))
-  return { from, to, daysPerBar, bars, total: bars.reduce((sum, { count }) => sum + count, 0) }
-}
-
 const TOTAL = COUNT.as("total")
 
 const AGENCY_COUNTS = [
@@ -190,7 +152,7 @@ export async function readDashboard(ctx: AgencyContext, filter: ReportFilter): P
       queued.select("id").orderBy("queuedAt").orderBy("id").limit(sql.lit(1)).as("nextToReview"),
       scalar(expiring.select(TOTAL)).as("expiringDocuments"),
       scalar(submitted.select(TOTAL)).as("targetsAwaitingReview"),
-      scalar(selectOpenTasks(groupId).select(TOTAL)).as("openTasks"),
+      scalar(selectTasks({ groupId, unfinished: true }).select(TOTAL)).as("openTasks"),
     ])
   const [agents, targets, toolkitViews, figures] = await Promise.all([
     countAgents(ctx, { groupId }),

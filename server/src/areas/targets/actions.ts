@@ -69,7 +69,12 @@ export async function createTarget(ctx: RequestContext, given: NewTarget): Promi
   const { id = randomUUID(), product, unit, goalValue, periodStart, periodEnd } = given
   const row = { id, product, unit, goalValue, periodStart, periodEnd }
   await ctx.run(db.insertInto("targets").values(row))
-  return assign(ctx, id, given)
+  const saved = await assign(ctx, id, given)
+  if (saved.agentCount > 0) return saved
+  const cause = saved.leftOut
+    ? "All of those are rejected or inactive."
+    : "There is nobody in what you picked."
+  throw Problem.onField("agentIds", `${cause} A target needs at least one agent.`)
 }
 
 export async function editTarget(
@@ -103,6 +108,22 @@ async function lockResult(ctx: RequestContext, id: string, version?: number): Pr
   await touch(ctx, "targets", [targetId])
   await lockAgent(ctx, agentId)
   await lockRecord(ctx, "target_assignments", id, version)
+}
+
+/** A target that nobody has could never be opened, so it goes with its last agent. */
+export async function unassignTarget(
+  ctx: RequestContext,
+  id: string,
+  version?: number,
+): Promise<void> {
+  await lockResult(ctx, id, version)
+  const { targetId, agentId, product, evidenceKey } = await readTargetAssignment(ctx, id)
+  await deleteRecord(ctx, "target_assignments", id)
+  if (evidenceKey) await discardFiles(ctx, eb("id", "=", evidenceKey))
+  await addHistory(ctx, [agentId], "target.unassigned", { subject: product })
+  if ((await readTarget(ctx, targetId)).agentCount === 0)
+    await deleteRecord(ctx, "targets", targetId)
+  ctx.publish({ type: "target.changed", targetId, agentId })
 }
 
 /**

@@ -10,6 +10,7 @@ import { sql, type Expression, type RawBuilder } from "kysely"
 
 import {
   allOf,
+  containing,
   db,
   expressionsOn,
   scalar,
@@ -22,7 +23,7 @@ import {
 } from "#database"
 import type { AgencyContext } from "#platform"
 import { readerOf, requireIds, requireRow } from "#records"
-import { inGroup } from "../../shared/agent-filters"
+import { AGENTS, agentsWhere, inGroup } from "../../shared/agent-filters"
 import { codeOrPhoneOf } from "../../shared/code-or-phone"
 
 const eb = expressionsOn<{ s: "target_assignments"; t: "targets" }>()
@@ -37,23 +38,24 @@ export const TOTALS_WITH_TARGETS = RESULT_TOTALS.innerJoin("targets as t", "t.id
 /** In decimal arithmetic, so that 1.1 of 1 is 110 and not 110.00000000000001. */
 export const ACHIEVEMENT = eb.fn("achievement", ["s.achievedValue", "t.goalValue"])
 export const asPercent = (exact: Expression<unknown>): RawBuilder<number> =>
-  sql`round(${exact}, 2)::float8`
+  sql`percent_down(${exact})::float8`
 
 const GOAL = eb.cast<number>("t.goalValue", "float8").as("goalValue")
 const TERMS = ["t.agencyId", "t.product", "t.unit", GOAL, "t.periodStart", "t.periodEnd"] as const
+
+const ASSIGNED = eb("s.status", "=", sql.lit("assigned"))
+const APPROVED = eb("s.status", "=", sql.lit("approved"))
 
 const AGENT_COUNT = RESULT_TOTALS.select(sumOf().as("n")).where("targetId", "=", eb.ref("t.id"))
 const TARGETS = db
   .selectFrom("targets as t")
   .select(["t.id", ...TERMS, "t.version", scalar(AGENT_COUNT).as("agentCount")])
+  .select(scalar(AGENT_COUNT.where(APPROVED)).as("approvedCount"))
 
 export const readTarget = readerOf("targets", TARGETS)
 
 export const listTargets = (ctx: AgencyContext, query: PageQuery): Promise<Page<Target>> =>
   selectPage(ctx, TARGETS, query, { order: ["t.periodEnd", "t.id"], descending: true })
-
-const ASSIGNED = eb("s.status", "=", sql.lit("assigned"))
-const APPROVED = eb("s.status", "=", sql.lit("approved"))
 
 const AT_STAGE: Record<TargetStage, (today: string) => Condition> = {
   active: (today) => ASSIGNED.and("t.periodEnd", ">=", today),
@@ -78,10 +80,18 @@ function assignmentColumns({ today }: AgencyContext) {
   return [...COLUMNS, stage.as("stage")] as const
 }
 
+const sameText = (column: "t.product" | "t.unit", text: string): Condition =>
+  sql`lower(${eb.ref(column)}) = lower(${text}::text collate "und-x-icu")`
+
+async function matchingText(ctx: AgencyContext, q: string): Promise<Condition> {
+  const agentIds = AGENTS.select("a.id").where(await agentsWhere(ctx, { q }))
+  return varies(eb("s.agentId", "in", agentIds).or("t.product", "ilike", containing(q)))
+}
+
 /** A condition on `target_assignments s` and `targets t`. */
 export async function targetsWhere(
   ctx: AgencyContext,
-  { targetId, agentId, groupId, status, stage, from, to }: TargetAssignmentFilter,
+  { targetId, agentId, groupId, status, stage, from, to, q, product, unit }: TargetAssignmentFilter,
 ): Promise<Condition> {
   await requireIds(ctx, "targets", [targetId])
   await requireIds(ctx, "agents", [agentId])
@@ -93,6 +103,9 @@ export async function targetsWhere(
     // The API also accepts "rejected", which is never stored: a returned result is "assigned" again.
     status && sql`${eb.ref("s.status")} = ${status}`,
     stage && AT_STAGE[stage](ctx.today),
+    product && varies(sameText("t.product", product)),
+    unit && varies(sameText("t.unit", unit)),
+    q && (await matchingText(ctx, q)),
     from && varies(eb("t.periodEnd", ">=", from)),
     to && varies(eb("t.periodStart", "<=", to)),
   )
@@ -125,11 +138,11 @@ export async function listTargetAssignments(
   ctx: AgencyContext,
   query: TargetAssignmentFilter & PageQuery,
 ): Promise<Page<TargetAssignment>> {
-  const { stage = "closed", agentId, groupId } = query
+  const { stage = "closed", agentId, groupId, q } = query
   const where = await targetsWhere(ctx, query)
   const columns = assignmentColumns(ctx)
   const total =
-    !(agentId || groupId) && TOTALS_WITH_TARGETS.select(sumOf().as("total")).where(where)
+    !(agentId || groupId || q) && TOTALS_WITH_TARGETS.select(sumOf().as("total")).where(where)
   if (stage === "review") {
     const submitted = WITH_TARGETS.select(columns).where(where)
     return selectPage(ctx, submitted, query, { order: ["s.submittedAt", "s.id"], total })
@@ -142,7 +155,7 @@ export async function listTargetAssignments(
   return selectPage(ctx, results.select(columns).where(where), query, {
     order: [...TARGET_ORDER, "s.agentName", "s.id"],
     total,
-    seek: !agentId && ((page) => targetByTarget(targets, where, page).select(columns)),
+    seek: !(agentId || q) && ((page) => targetByTarget(targets, where, page).select(columns)),
   })
 }
 

@@ -1,8 +1,22 @@
 import { api } from "@field-agency/core"
 
-import type { Router } from "#platform"
-import { createTarget, deleteTarget, editTarget, review, submitTarget } from "./actions"
-import { listTargetAssignments, listTargets, readTarget, readTargetAssignment } from "./queries"
+import { csvDownload, csvLines, type Router } from "#platform"
+import {
+  createTarget,
+  deleteTarget,
+  editTarget,
+  review,
+  submitTarget,
+  unassignTarget,
+} from "./actions"
+import { EXPORT_HEADINGS, readExportRows, readExportTargetIds } from "./export"
+import {
+  listTargetAssignments,
+  listTargets,
+  readTarget,
+  readTargetAssignment,
+  targetsWhere,
+} from "./queries"
 
 export function serveTargets(router: Router): void {
   router.serve(api.targets.list, (ctx, { query }) => listTargets(ctx, query))
@@ -15,6 +29,20 @@ export function serveTargets(router: Router): void {
 
   router.serve(api.targetAssignments.list, (ctx, { query }) => listTargetAssignments(ctx, query))
   router.serve(api.targetAssignments.get, (ctx, { params }) => readTargetAssignment(ctx, params.id))
+  router.serve(api.targetAssignments.remove, (ctx, { params, query }) =>
+    unassignTarget(ctx, params.id, query.version),
+  )
+  // A target at a time, because the embedded database runs one transaction at a time.
+  router.serveDirectly(api.targetAssignments.export, async ({ query, reply, transact }) => {
+    const { where, ids, today } = await transact(async (ctx) => ({
+      where: await targetsWhere(ctx, query),
+      ids: await readExportTargetIds(ctx, query),
+      today: ctx.today,
+    }))
+    let lines = ""
+    for (const id of ids) lines += csvLines(await transact((ctx) => readExportRows(ctx, id, where)))
+    return csvDownload(reply, `targets-${today}.csv`, [EXPORT_HEADINGS]) + lines
+  })
   router.serve(api.targetAssignments.record, (ctx, { params, body }) =>
     submitTarget(ctx, params.id, body),
   )

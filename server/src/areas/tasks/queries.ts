@@ -52,16 +52,24 @@ function sharedByGroup(groupId: string | undefined): Condition | false {
   return isMember && eb("t.id", "in", taskIds.where(isMember))
 }
 
-export const selectOpenTasks = (groupId: string | undefined): typeof TASKS =>
-  TASKS.where(allOf(eb("t.status", "<>", DONE), sharedByGroup(groupId)))
+type TaskFilter = { status?: TaskStatus; groupId?: string; unfinished?: boolean }
+
+const tasksWhere = ({ status, groupId, unfinished }: TaskFilter): Condition =>
+  allOf(
+    status && eb("t.status", "=", status),
+    unfinished && eb("t.status", "<>", DONE),
+    sharedByGroup(groupId),
+  )
+
+export const selectTasks = (filter: TaskFilter): typeof TASKS => TASKS.where(tasksWhere(filter))
 
 export async function listTasks(
   ctx: RequestContext,
-  query: PageQuery & { status?: TaskStatus; groupId?: string },
+  query: PageQuery & TaskFilter,
 ): Promise<Page<TaskSummary>> {
   const { status, groupId } = query
   await requireIds(ctx, "groups", [groupId])
-  const where = allOf(status && eb("t.status", "=", status), sharedByGroup(groupId))
+  const where = tasksWhere(query)
   return selectPage(ctx, SUMMARIES.select(overdue(ctx, "t.status")).where(where), query, {
     order: BY_DUE_DATE,
     descending: status === "done",

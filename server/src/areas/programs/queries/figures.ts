@@ -104,7 +104,7 @@ export function figuresOfEach(
   return sql`coalesce(${byProgram} -> ${eb.ref("p.id")}::text, ${zeros})`
 }
 
-/** A table of one row, with the figures of each type of program, from one pass over the records. */
+/** A table of one row, with the figures of each type of program in use, from one pass over the records. */
 export function figuresByType(ctx: AgencyContext, filter: ReportFilter) {
   const keys = ["programId", "status", "dueDate", "leftOut"] as const
   const counted = assignedWithin(ctx, filter)
@@ -117,7 +117,11 @@ export function figuresByType(ctx: AgencyContext, filter: ReportFilter) {
     )
     .selectNoFrom(({ selectFrom }) => {
       const ofType = (type: ProgramType): RawBuilder<ProgressFigures> => {
-        const ids = db.selectFrom("programs").select("id").where("type", "=", type)
+        const ids = db
+          .selectFrom("programs")
+          .select("id")
+          .where("type", "=", type)
+          .where("status", "<>", sql.lit("archived"))
         return scalar(selectFrom("counted as s").select(figures(ctx)).where("programId", "in", ids))
       }
       return [ofType("training").as("training"), ofType("induction").as("induction")]

@@ -1,0 +1,49 @@
+import type { TargetAssignmentFilter } from "@field-agency/core"
+
+import { db, type Condition } from "#database"
+import { daysIn, type AgencyContext, type CsvRows } from "#platform"
+import { ACHIEVEMENT, asPercent, WITH_TARGETS } from "./queries"
+
+export const EXPORT_HEADINGS = [
+  ...["Agent code", "Name", "Phone", "Product", "Unit", "Period start", "Period end"],
+  ...["Goal", "Achieved", "Percent", "Status", "Submitted", "Reviewed", "Reason"],
+]
+
+const STATUS_WORDS = { assigned: "Assigned", submitted: "Awaiting review", approved: "Approved" }
+
+/** The targets that a filter may match, the latest to end first. */
+export async function readExportTargetIds(
+  ctx: AgencyContext,
+  { targetId }: TargetAssignmentFilter,
+): Promise<string[]> {
+  const targets = db
+    .selectFrom("targets")
+    .select("id")
+    .where((eb) => eb.and({ id: targetId }))
+  return (await ctx.rows(targets.orderBy("periodEnd", "desc").orderBy("product"))).map(
+    ({ id }) => id,
+  )
+}
+
+const ROWS = WITH_TARGETS.innerJoin("agents as a", "a.id", "s.agentId")
+  .select(["a.code", "a.name", "a.phone", "t.product", "t.unit", "t.periodStart", "t.periodEnd"])
+  .select(["t.goalValue", "s.achievedValue", asPercent(ACHIEVEMENT).as("percent")])
+  .select(["s.status", "s.submittedAt", "s.reviewedAt", "s.reviewNote"])
+  .orderBy("s.agentName")
+
+export async function readExportRows(
+  ctx: AgencyContext,
+  targetId: string,
+  where: Condition,
+): Promise<CsvRows> {
+  const day = daysIn(ctx.agency.timeZone)
+  const rows = await ctx.rows(ROWS.where("s.targetId", "=", targetId).where(where))
+  return rows.map((one) => [
+    ...[one.code, one.name, one.phone, one.product, one.unit, one.periodStart, one.periodEnd],
+    one.goalValue,
+    // A returned value no longer stands, and must not be added up with those that do.
+    ...(one.status === "assigned" ? [null, null] : [one.achievedValue, one.percent]),
+    one.reviewNote ? "Returned" : STATUS_WORDS[one.status],
+    ...[day(one.submittedAt), day(one.reviewedAt), one.reviewNote],
+  ])
+}
