@@ -110,8 +110,8 @@ test("a manager records a result for an agent, and it names them until the agent
 test.each([
   [1.1, 1, 110],
   [0.07, 1, 7],
-  [1.005, 100, 1.01],
-  [2, 3, 66.67],
+  [1.005, 100, 1],
+  [2, 3, 66.66],
   [0, 5, 0],
 ])("%d of %d is %d %%", async (achieved, goalValue, percent) => {
   const { submit } = await oneTarget({ goalValue })
@@ -192,4 +192,92 @@ test("a target is closed to other agents and other agencies", async () => {
     () => rival.targetAssignments.approve({ id }),
   ])
     expect((await refusal(call())).status).toBe(403)
+})
+
+async function approve({ manager, id, submit }, value) {
+  await submit(value)
+  return manager.targetAssignments.approve({ id })
+}
+
+test("a result just short of its goal is short of 100 %, wherever it is shown", async () => {
+  const one = await oneTarget({ goalValue: 300_000 })
+  expect((await approve(one, 299_990)).percent).toBe(99.99)
+  for (const filter of [{}, { from: "2027-01-01" }])
+    expect(await one.manager.dashboard.get(filter)).toMatchObject({
+      targetAchievement: [{ percent: 99.99 }],
+      productTotals: [{ percent: 99.99 }],
+    })
+})
+
+test("a target that nobody would get is refused", async () => {
+  const manager = await newAgency(world.url)
+  const { id } = await manager.groups.create({ name: "Empty" })
+  const { fields } = await refusal(manager.targets.create({ ...SIM_TARGET, groupIds: [id] }))
+  expect(fields.agentIds).toContain("at least one agent")
+  expect((await manager.targets.list()).total).toBe(0)
+})
+
+test("a result cannot be submitted or recorded before its period begins", async () => {
+  const { manager, id, submit } = await oneTarget({
+    periodStart: "2099-01-01",
+    periodEnd: "2099-01-31",
+  })
+  for (const call of [
+    () => submit(5),
+    () => manager.targetAssignments.record({ id, achievedValue: 5 }),
+  ])
+    expect(await refusal(call())).toMatchObject({
+      status: 409,
+      detail: expect.stringContaining("not begun"),
+    })
+})
+
+test("one agent can be taken off a target, which goes with its last", async () => {
+  const one = await oneTarget()
+  const { manager, agent, id, targetId } = one
+  await manager.targets.update({ id: targetId, agentIds: [(await invitedAgent(manager)).id] })
+  const evidenceKey = await evidenceOf(agent)
+  await one.submit(50, evidenceKey)
+  await manager.targetAssignments.approve({ id })
+  expect(await manager.targets.get({ id: targetId })).toMatchObject({
+    agentCount: 2,
+    approvedCount: 1,
+  })
+
+  expect((await refusal(manager.targetAssignments.remove({ id, version: 1 }))).code).toBe("stale")
+  await manager.targetAssignments.remove({ id })
+  expect(await manager.targets.get({ id: targetId })).toMatchObject({
+    agentCount: 1,
+    approvedCount: 0,
+  })
+  expect((await manager.dashboard.get()).targetAchievement).toEqual([])
+  expect((await refusal(manager.files.get({ key: evidenceKey }))).status).toBe(404)
+  expect((await manager.agents.history({ id: agent.id })).items[0].action).toBe("target.unassigned")
+
+  const [last] = (await manager.targetAssignments.list()).items
+  await manager.targetAssignments.remove({ id: last.id })
+  expect((await manager.targets.list()).total).toBe(0)
+})
+
+test("the list and its export are narrowed by a search and by a product", async () => {
+  const one = await oneTarget()
+  const { manager } = one
+  await approve(one, 12.5)
+  await targetFor(manager, await invitedAgent(manager, "Ben Otieno"), { product: "=Ölfilter" })
+  for (const [filter, names] of [
+    [{ q: "rao as" }, ["Asha Rao"]],
+    [{ q: "ölfil" }, ["Ben Otieno"]],
+    [{ q: "%" }, []],
+    [{ product: "sim CARDS" }, ["Asha Rao"]],
+    [{ product: "=ÖLFILTER", unit: "Sales" }, ["Ben Otieno"]],
+    [{ product: "SIM" }, []],
+  ]) {
+    const { items, total } = await manager.targetAssignments.list(filter)
+    expect([items.map(({ agentName }) => agentName), total]).toEqual([names, names.length])
+    const rows = (await manager.targetAssignments.export(filter)).trim().split("\r\n").slice(1)
+    expect(rows.map((row) => row.split(",")[1])).toEqual(names)
+  }
+  const file = await manager.targetAssignments.export()
+  expect(file).toContain("SIM cards,sales,2027-01-01,2027-03-31,100,12.5,12.5,Approved")
+  expect(file).toContain("'=Ölfilter")
 })

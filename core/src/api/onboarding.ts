@@ -2,7 +2,7 @@ import * as z from "zod"
 
 import * as s from "../schemas/agents"
 import { ClaimRequest, ReviewClaim } from "../schemas/claims"
-import { Versioned, VersionQuery } from "../schemas/common"
+import { Id, PageQuery, Versioned, VersionQuery } from "../schemas/common"
 import * as g from "../schemas/groups"
 import { HistoryEntry } from "../schemas/history"
 import { creation, deletion, manager, paged } from "./endpoint"
@@ -82,7 +82,7 @@ export const onboarding = {
   queue: manager(
     "GET /onboarding/queue",
     "Submissions and renewals to review, oldest first",
-    paged(s.Agent),
+    paged(s.Agent, PageQuery.extend({ groupId: Id.optional() })),
   ),
   claim: manager(
     "PUT /onboarding/claims",

@@ -43,6 +43,7 @@ export const HistoryAction = z.enum([
   "target.recorded",
   "target.approved",
   "target.returned",
+  "target.unassigned",
 ])
 export type HistoryAction = z.infer<typeof HistoryAction>
 

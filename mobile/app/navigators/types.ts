@@ -5,7 +5,7 @@ import type {
   ReportFilter,
   RoundFilter,
   Stage,
-  TargetStage,
+  TargetAssignmentFilter,
 } from "@field-agency/core"
 import type { NativeStackScreenProps } from "@react-navigation/native-stack"
 
@@ -15,7 +15,7 @@ type OfType = { type?: ProgramType } | undefined
 export type AppParams = {
   Home: undefined
 
-  ReviewQueue: undefined
+  ReviewQueue: { groupId?: string } | undefined
   /**
    * With `only`, it goes through the Agents list's submitted agents that match `q`. An agent who came
    * up `inTurn` was not chosen by name, and is passed over if a colleague has them.
@@ -63,12 +63,13 @@ export type AppParams = {
   InviteManager: undefined
   Password: undefined
 
-  Targets: (ReportFilter & { stage?: TargetStage }) | undefined
+  Targets: TargetAssignmentFilter | undefined
   NewTarget: undefined
   EditTarget: { targetId: string }
   /** `id` is the target assignment's. With `among`, a decision leads on through that list. */
-  TargetReview: { id: string; among?: ReportFilter }
+  TargetReview: { id: string; among?: TargetAssignmentFilter }
   Achievement: ReportFilter | undefined
+  ToolkitViews: ReportFilter | undefined
   Payouts: undefined
   NewPayout: undefined
   Payout: { id: string }
@@ -77,7 +78,7 @@ export type AppParams = {
   NewMeeting: undefined
   Meeting: { id: string; leftOut?: number }
   EditMeeting: { id: string }
-  Tasks: { groupId?: string } | undefined
+  Tasks: { groupId?: string; unfinished?: boolean } | undefined
   NewTask: undefined
   Task: { id: string }
   EditTask: { id: string }

@@ -17,6 +17,7 @@ export { AddMembersScreen as AddMembers } from "./GroupsScreen/AddMembersScreen"
 export { GroupScreen as Group } from "./GroupsScreen/GroupScreen"
 export { GroupsScreen as Groups } from "./GroupsScreen/GroupsScreen"
 export { AchievementScreen as Achievement } from "./HomeScreen/AchievementScreen"
+export { ViewsScreen as ToolkitViews } from "./HomeScreen/ViewsScreen"
 export { ImportScreen as ImportAgents } from "./ImportScreen/ImportScreen"
 export { MailScreen as Mail } from "./MailScreen/MailScreen"
 export {

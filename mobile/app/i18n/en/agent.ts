@@ -146,6 +146,7 @@ export const agent = {
       recorded: "Result recorded for them: {{subject}}",
       approved: "Result approved: {{subject}}",
       returned: "Result returned: {{subject}}",
+      unassigned: "Taken off a target: {{subject}}",
     },
     module: {
       completed: "Module done in {{subject}}",

@@ -31,11 +31,6 @@ export function HomeScreen({ navigation }: ScreenProps<"Home">): ReactElement {
   if (groupGone && filter.groupId) narrow({ groupId: undefined })
   const next = read.data?.nextToReview
   usePrefetchReview(next, "bytes")
-  // Only the whole agency's queue holds renewals.
-  const withinGroup =
-    !!filter.groupId &&
-    read.data?.pendingRenewals === 0 &&
-    ({ only: "submitted", groupId: filter.groupId } as const)
 
   const range = (
     <Row wrap justify="space-between">
@@ -51,7 +46,8 @@ export function HomeScreen({ navigation }: ScreenProps<"Home">): ReactElement {
       mainAction={
         !!next && {
           label: t("home.review"),
-          onPress: () => navigation.navigate("Review", { id: next, inTurn: true, ...withinGroup }),
+          onPress: () =>
+            navigation.navigate("Review", { id: next, inTurn: true, groupId: filter.groupId }),
         }
       }
     >
@@ -72,7 +68,7 @@ export function HomeScreen({ navigation }: ScreenProps<"Home">): ReactElement {
             <AchievementChart {...{ dashboard, filter }} />
             <ProductChart {...{ dashboard, filter }} />
             <ProgramsSummary {...{ dashboard, filter }} />
-            <ViewsChart views={dashboard.toolkitViews} />
+            <ViewsChart {...{ dashboard, filter }} />
           </Column>
         )}
       </Loaded>

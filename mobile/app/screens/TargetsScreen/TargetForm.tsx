@@ -20,7 +20,7 @@ import {
   Text,
   TextField,
 } from "@/components"
-import { useMe, useRead, useSchemaForm, useWrite } from "@/hooks"
+import { useDialogs, useMe, useRead, useSchemaForm, useWrite } from "@/hooks"
 import { t } from "@/i18n"
 import { type ScreenProps, useAppNavigation } from "@/navigators"
 import { isNobody } from "@/screens/AgentsScreen/audience"
@@ -56,6 +56,7 @@ export function EditTargetScreen({ route }: ScreenProps<"EditTarget">): ReactEle
 
 function TargetForm({ target }: { target?: Target }): ReactElement {
   const navigation = useAppNavigation()
+  const dialogs = useDialogs()
   const { today } = useMe()
   const form = useSchemaForm(
     formOf(!target),
@@ -84,16 +85,21 @@ function TargetForm({ target }: { target?: Target }): ReactElement {
   const create = useWrite(api.targets.create, { form, saved, onDone })
   const update = useWrite(api.targets.update, { form, saved, onDone: navigation.goBack })
 
+  const submit = form.handleSubmit(async (body) => {
+    if (!target) return create.run({ body })
+    const count = body.goalValue === form.seen?.goalValue ? 0 : target.approvedCount
+    const { title, confirm } = t("targets.newGoal")
+    const message = t("targets.newGoal.message", { count })
+    if (count > 0 && !(await dialogs.confirm({ title, message, confirm }))) return
+    return update.run({ params: { id: target.id }, body, seen: form.seen })
+  })
+
   return (
     <FormScreen
       title={t(target ? "targets.edit" : "targets.create")}
       form={form}
       submitLabel={t(target ? "common.save" : "targets.save")}
-      onSubmit={form.handleSubmit((body) =>
-        target
-          ? update.run({ params: { id: target.id }, body, seen: form.seen })
-          : create.run({ body }),
-      )}
+      onSubmit={submit}
     >
       {target && <Text tone="dim">{t("targets.field.shared", { count: target.agentCount })}</Text>}
       <Column>

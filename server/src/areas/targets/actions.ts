@@ -143,6 +143,8 @@ export async function submitTarget(
     throw new Problem("forbidden", "That target is another agent's.")
   if (before.status === "approved")
     throw new Problem("wrong_state", "This result is already approved.")
+  if (ctx.today < before.periodStart)
+    throw new Problem("wrong_state", "This target's period has not begun.")
 
   if (evidenceKey !== before.evidenceKey) {
     if (evidenceKey) await attachFile(ctx, evidenceKey, "document", "evidenceKey")

@@ -99,6 +99,7 @@ export const en = {
     numberTooLarge: "That number is too large.",
     negative: "The value cannot be negative.",
     resultApproved: "This result is already approved.",
+    periodNotBegun: "This target's period has not begun.",
     notWhole: "Enter a whole number from {least} to {most}.",
     overShare: "Enter at most {most}, the whole share.",
   },

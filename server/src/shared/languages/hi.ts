@@ -93,6 +93,7 @@ export const hi: Words = {
     numberTooLarge: "यह संख्या बहुत बड़ी है।",
     negative: "संख्या 0 से कम नहीं हो सकती।",
     resultApproved: "यह नतीजा पहले ही मंज़ूर हो चुका है।",
+    periodNotBegun: "इस टारगेट की अवधि अभी शुरू नहीं हुई है।",
     notWhole: "{least} से {most} तक की कोई पूरी संख्या लिखें।",
     overShare: "आपका पूरा हिस्सा {most} है। इससे ज़्यादा न लिखें।",
   },

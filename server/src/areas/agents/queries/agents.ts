@@ -18,6 +18,7 @@ import { sql, type Expression, type InferResult } from "kysely"
 import { jsonBuildObject } from "kysely/helpers/postgres"
 
 import {
+  allOf,
   compileOnce,
   COUNT,
   db,
@@ -80,7 +81,7 @@ export async function listAgents(
   query: AgentFilter & PageQuery & { sort: keyof typeof ORDER },
 ): Promise<Page<Agent>> {
   const isQueue = query.sort === "queued"
-  const where = isQueue ? eb("a.queuedAt", "is not", null) : await agentsWhere(ctx, query)
+  const where = allOf(isQueue && eb("a.queuedAt", "is not", null), await agentsWhere(ctx, query))
   const agents = SUMMARIES.select(invitation(ctx.now.toISOString())).where(where)
   const total =
     !isQueue && isByStatusAlone(query) && AGENT_TOTALS.select(sumOf().as("total")).where(where)
