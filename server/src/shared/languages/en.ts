@@ -185,9 +185,13 @@ export const en = {
       title: `Another attempt: ${title}`,
       body: `You can try the quiz of "${module}" once more.`,
     }),
-    reopened: (title: string) => ({
+    takeAgain: (title: string, dueDate: Day | null) => ({
+      title: `Take again: ${title}`,
+      body: `"${title}" has modules for you to take again.${due(dueDate)}`,
+    }),
+    reopened: (title: string, dueDate: Day | null) => ({
       title: `New material: ${title}`,
-      body: `"${title}" has new material for you to complete.`,
+      body: `"${title}" has new material for you to complete.${due(dueDate)}`,
     }),
     unfinished: (title: string, dueDate: Day | null) => ({
       title: `Reminder: ${title}`,
@@ -472,6 +476,15 @@ export const en = {
 
   noticeList: { title: "Notices", none: "Messages from your agency will show here." },
 
+  certificate: {
+    title: "Certificate of completion",
+    open: "Your certificate",
+    awardedTo: "Awarded to",
+    forCompleting: "for completing",
+    dueAgain: (day: string) => `To be taken again by ${day}`,
+    print: "Print or save as PDF",
+  },
+
   programs: {
     welcome: (agency: string) => `You are approved. Welcome to ${agency}.`,
     toFinish: (number: number) => `${count(number, "program", "programs")} to finish`,
@@ -483,6 +496,7 @@ export const en = {
     status: { notStarted: "Not started", inProgress: "In progress" },
     overdue: (day: string) => `Overdue · was due ${day}`,
     due: (day: string) => `Due ${day}`,
+    notRequired: "No longer required",
     type: { induction: "Induction", training: "Training" },
     module: (number: number) => `Module ${number}`,
     facts: { quiz: "quiz", done: "done", locked: "locked" },

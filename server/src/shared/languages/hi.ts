@@ -179,9 +179,13 @@ export const hi: Words = {
       title: `एक और मौका: ${title}`,
       body: `आप "${module}" का क्विज़ एक बार और दे सकते हैं।`,
     }),
-    reopened: (title) => ({
+    takeAgain: (title, dueDate) => ({
+      title: `दोबारा करें: ${title}`,
+      body: `आपको "${title}" के पाठ दोबारा करने हैं।${due(dueDate)}`,
+    }),
+    reopened: (title, dueDate) => ({
       title: `नए पाठ: ${title}`,
-      body: `"${title}" में कुछ नया जुड़ा है। उसे पूरा करें।`,
+      body: `"${title}" में कुछ नया जुड़ा है। उसे पूरा करें।${due(dueDate)}`,
     }),
     unfinished: (title, dueDate) => ({
       title: `याद रहे: ${title}`,
@@ -460,6 +464,15 @@ export const hi: Words = {
 
   noticeList: { title: "सूचनाएँ", none: "आपकी एजेंसी के संदेश यहाँ दिखेंगे।" },
 
+  certificate: {
+    title: "कोर्स पूरा करने का सर्टिफ़िकेट",
+    open: "आपका सर्टिफ़िकेट",
+    awardedTo: "प्रमाणित किया जाता है कि",
+    forCompleting: "ने यह कोर्स पूरा किया है",
+    dueAgain: (day) => `${day} तक दोबारा करना है`,
+    print: "प्रिंट करें या PDF सेव करें",
+  },
+
   programs: {
     welcome: (agency) => `आपको मंज़ूरी मिल गई है। ${agency} में आपका स्वागत है।`,
     toFinish: (number) => `${number} कोर्स बाकी ${number === 1 ? "है" : "हैं"}`,
@@ -471,6 +484,7 @@ export const hi: Words = {
     status: { notStarted: "शुरू नहीं किया", inProgress: "चल रहा है" },
     overdue: (day) => `तारीख निकल गई · ${day} तक करना था`,
     due: (day) => `${day} तक पूरा करें`,
+    notRequired: "अब ज़रूरी नहीं है",
     type: { induction: "शुरुआती ट्रेनिंग", training: "ट्रेनिंग" },
     module: (number) => `पाठ ${number}`,
     facts: { quiz: "क्विज़", done: "पूरा", locked: "अभी बंद" },

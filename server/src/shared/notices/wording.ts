@@ -129,9 +129,15 @@ export const wording = {
     topicId: id,
     say: ({ notices }) => notices.attemptGranted(title, module),
   }),
-  reopened: (title: string): Wording => ({
+  newWork: (
+    cause: "reopened" | "takeAgain",
+    { id, title }: Titled,
+    dueDate: Day | null,
+  ): Wording => ({
     kind: "assignment",
-    say: ({ notices }) => notices.reopened(title),
+    topic: "program",
+    topicId: id,
+    say: ({ notices }) => notices[cause](title, dueDate),
   }),
   meeting: (
     change: "new" | "changed" | "cancelled",

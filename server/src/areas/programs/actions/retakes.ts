@@ -34,7 +34,7 @@ export async function announceNewWork(
     .filter(({ reopens, again }) => reopens || again)
     .map(({ agentId, dueDate, again }) => ({
       agentId,
-      ...wording.reopened(program.title),
+      ...wording.newWork(again ? "takeAgain" : "reopened", program, dueDate),
     }))
   await notifyAgents(ctx, notices)
 }
