@@ -1,7 +1,7 @@
 import fc from "fast-check"
 import { expect, test } from "vitest"
 
-import { outlineProblem, splitOutline } from "../src"
+import { outlineProblem, splitOutline } from "../src/lessons"
 
 const split = (text) => {
   const { title, modules } = splitOutline(text)

@@ -1,4 +1,6 @@
-/** A heading found in pasted text. It takes up the lines from `at` to just before `end`. */
+import { plain } from "./questions/rows"
+
+/** A heading found in a text. It takes up the lines from `at` to just before `end`. */
 export interface Heading {
   at: number
   end: number
@@ -32,14 +34,13 @@ export const isCapitals = (line: string): boolean =>
 export function plainTitle(line: string): string {
   const text = unbold(unbold(line).replace(LIST_MARK, ""))
   const label = LABEL.exec(text)
-  const named = (label && !label[1] && unbold(text.slice(label[0].length))) || text
-  return named.replace(/\\([!-/:-@[-`{-~])/g, "$1")
+  return plain((label && !label[1] && unbold(text.slice(label[0].length))) || text)
 }
 
 const wholeLines = (lines: string[], fits: (line: string, at: number) => boolean): Heading[] =>
   lines.flatMap((line, at) => (fits(line, at) ? { at, end: at + 1, title: plainTitle(line) } : []))
 
-/** Markdown's headings of the highest level present, whether marked by `#` or underlined. */
+/** Markdown's headings, marked by `#` or underlined, that stand under no higher one. */
 export const markdown: HeadingStyle = (lines) => {
   const found = lines.flatMap((line, at) => {
     const marks = /^ {0,3}(#{1,6})\s+(?=\S)/.exec(line)
@@ -52,8 +53,8 @@ export const markdown: HeadingStyle = (lines) => {
       ? { at, end: at + 2, title: plainTitle(line), level: rule[0][0] === "=" ? 1 : 2 }
       : []
   })
-  const top = found.reduce((least, { level }) => Math.min(least, level), 6)
-  return found.filter(({ level }) => level === top)
+  let top = 6
+  return found.filter(({ level }) => level === (top = Math.min(top, level)))
 }
 
 /** "Module 1: Welcome". Only lines with the first one's label count, since the others are its parts. */
@@ -69,6 +70,13 @@ export const labelled: HeadingStyle = (lines) => {
 
 export const bold: HeadingStyle = (lines) =>
   wholeLines(lines, (line) => looksLikeTitle(line) && BOLD.test(line.trim()))
+
+/** A numbered list whose items are bold, with their text between them. */
+export const boldNumbered: HeadingStyle = (lines) =>
+  wholeLines(lines, (line) => {
+    const words = line.replace(NUMBERED, "")
+    return words !== line && looksLikeTitle(words) && BOLD.test(words.trim())
+  })
 
 export const capitals: HeadingStyle = (lines) =>
   wholeLines(lines, (line) => looksLikeTitle(line) && isCapitals(line) && !/^[-*+•\s]/.test(line))

@@ -2,27 +2,46 @@ import { LIMITS } from "../limits"
 import { Problem } from "../problems"
 import type { Outline } from "../schemas/outline"
 import * as styles from "./headings"
-import type { Heading } from "./headings"
+import type { Heading, HeadingStyle } from "./headings"
+import { markdownFault } from "./markdown"
+import { questionLines, takeQuizzes } from "./questions"
+
+export { plainTitle } from "./headings"
 
 const MAX_TITLE_LENGTH = 200
 const LEAD_TITLE = "Introduction"
+const STRUCK_OUT = /~~|<s>/
 
-/** Heading styles, the most reliable first. Within a rank, the style met first wins. */
-const RANKS = [
-  [styles.markdown, styles.labelled],
-  [styles.bold, styles.numbered, styles.capitals],
-  [styles.bareList],
-]
+type FindHeadings = (lines: string[]) => Heading[]
 
-function findHeadings(lines: string[]): Heading[] {
-  for (const rank of RANKS) {
-    const [first] = rank
-      .map((style) => style(lines))
-      .filter(({ length }) => length > 1)
-      .sort((one, other) => one[0]!.at - other[0]!.at)
-    if (first) return first
-  }
-  return [...styles.markdown(lines), ...styles.labelled(lines)].slice(0, 1)
+/** The headings of the style that is met first, of those that are met more than once. */
+function firstOf(lines: string[], ...among: HeadingStyle[]): Heading[] | undefined {
+  return among
+    .map((style) => style(lines))
+    .filter(({ length }) => length > 1)
+    .sort((one, other) => one[0]!.at - other[0]!.at)[0]
+}
+
+const loneHeading: FindHeadings = (lines) =>
+  [...styles.markdown(lines), ...styles.labelled(lines)].slice(0, 1)
+
+/** Pasted text has lost its styles, so whatever looks like a heading is one. */
+const pastedHeadings: FindHeadings = (lines) =>
+  firstOf(lines, styles.markdown, styles.labelled) ??
+  firstOf(lines, styles.bold, styles.boldNumbered, styles.numbered, styles.capitals) ??
+  firstOf(lines, styles.bareList) ??
+  loneHeading(lines)
+
+/** A document's own headings are believed. Without any, a guess must have text under most of them. */
+const documentHeadings: FindHeadings = (lines) => {
+  const real = styles.markdown(lines)
+  if (real.length > 0) return real
+  const guessed =
+    firstOf(lines, styles.labelled) ??
+    firstOf(lines, styles.bold, styles.boldNumbered, styles.capitals) ??
+    []
+  const filled = guessed.filter(({ end }, at) => bodyOf(lines.slice(end, guessed[at + 1]?.at)))
+  return filled.length > 1 && filled.length * 2 >= guessed.length ? guessed : []
 }
 
 function hideCode(lines: string[]): string[] {
@@ -36,7 +55,7 @@ function hideCode(lines: string[]): string[] {
 }
 
 /** The first line is the program's title where it stands apart from the modules' headings. */
-function findTitle(lines: string[]): Heading | undefined {
+function findTitle(lines: string[], findHeadings: FindHeadings): Heading | undefined {
   const at = lines.findIndex((line) => line.trim())
   const [top, second] = styles.markdown(lines)
   const [first, next] = findHeadings(lines)
@@ -67,18 +86,43 @@ function bodyOf(lines: string[]): string {
   return start < 0 ? "" : lines.slice(start).join("\n").trimEnd()
 }
 
-/** A heading too long for a title is cut, and kept whole at the top of the body. */
-function moduleOf(title: string, body: string): Outline["modules"][number] {
-  if (title.length <= MAX_TITLE_LENGTH) return { title, body, quiz: null }
-  const cut = title.slice(0, MAX_TITLE_LENGTH - 1).replace(/[\ud800-\udbff]$/, "")
-  return { title: `${cut}…`, body: `${title}\n\n${body}`.trimEnd(), quiz: null }
+interface Lesson {
+  title: string
+  body: string
 }
 
-/** Splits pasted text into modules at its headings. Only the headings' own marks are left out. */
-export function splitOutline(text: string): Outline {
+const cut = (text: string, length: number): string =>
+  text.length > length ? `${text.slice(0, length - 1).replace(/[\ud800-\udbff]$/, "")}…` : text
+
+/** The start of a text in quotes, to know it by in the list of what was left out. */
+export const excerpt = (text: string, length = 120): string => `“${cut(text, length)}”`
+
+/** A heading too long for a title is cut, and kept whole at the top of the body. */
+function fitTitle({ title, body }: Lesson): Lesson {
+  if (title.length <= MAX_TITLE_LENGTH) return { title, body }
+  return { title: cut(title, MAX_TITLE_LENGTH), body: `${title}\n\n${body}`.trimEnd() }
+}
+
+/** Turns the questions in lessons into quizzes, and leaves no answer key in their text. */
+export function outlineOfLessons(title: string | undefined, lessons: Lesson[]): Outline {
+  const { modules, strayKeys } = takeQuizzes(lessons)
+  return {
+    title: title ? cut(title, MAX_TITLE_LENGTH) : null,
+    modules: modules.map((one) => ({ ...one, ...fitTitle(one) })),
+    leftOut: strayKeys.map(({ text, where }) => ({
+      what: `An answer key: ${excerpt(text)}`,
+      where: `Under ${excerpt(where, 40)}`,
+      why: "No question was found for it, and agents must not see it.",
+    })),
+  }
+}
+
+function split(text: string, findHeadings: FindHeadings): Outline {
   const all = text.replace(/^\ufeff|\0/g, "").split(/\r\n|[\n\r\v\f\u2028\u2029]/)
-  const visible = hideCode(all)
-  const found = findTitle(visible)
+  // A question counts as text under a heading, however much it looks like one itself.
+  const asked = questionLines(all)
+  const visible = hideCode(all).map((line, at) => (asked.has(at) ? "Text." : line))
+  const found = findTitle(visible, findHeadings)
   const top = found && found.title.length <= MAX_TITLE_LENGTH ? found : undefined
   const without = (lines: string[]): string[] =>
     top ? [...lines.slice(0, top.at), ...lines.slice(top.end)] : lines
@@ -86,15 +130,22 @@ export function splitOutline(text: string): Outline {
   const lines = without(all)
   const headings = findHeadings(without(visible))
   const lead = bodyOf(lines.slice(0, headings[0]?.at))
-  const modules = headings.map(({ title, end }, index) =>
-    moduleOf(title, bodyOf(lines.slice(end, headings[index + 1]?.at))),
+  const lessons = headings.map(({ title, at, end }, index) => {
+    // A title cannot show what is struck out, so such a heading stays in the text as well.
+    const start = STRUCK_OUT.test(lines[at]!) ? at : end
+    return { title, body: bodyOf(lines.slice(start, headings[index + 1]?.at)) }
+  })
+  return outlineOfLessons(
+    top?.title,
+    lead ? [{ title: LEAD_TITLE, body: lead }, ...lessons] : lessons,
   )
-  return {
-    title: top?.title ?? null,
-    modules: lead ? [moduleOf(LEAD_TITLE, lead), ...modules] : modules,
-    leftOut: [],
-  }
 }
+
+/** Splits pasted text into modules at its headings, with its questions as their quizzes. */
+export const splitOutline = (text: string): Outline => split(text, pastedHeadings)
+
+/** The same for the Markdown of a Word file. When unsure, it makes one module. */
+export const splitDocument = (markdown: string): Outline => split(markdown, documentHeadings)
 
 export function outlineProblem({ modules }: Outline): Problem | undefined {
   const most = LIMITS.modulesPerProgram
@@ -106,10 +157,16 @@ export function outlineProblem({ modules }: Outline): Problem | undefined {
     )
   }
   const bytes = encodeURI(JSON.stringify(modules)).replace(/%../g, "_").length
-  return bytes > LIMITS.programBytes
-    ? new Problem(
-        "over_limit",
-        `That is ${Math.ceil(bytes / 1024)} KB of text, and a program holds at most ${LIMITS.programBytes / 1024} KB. Split it into two programs.`,
-      )
-    : undefined
+  if (bytes > LIMITS.programBytes) {
+    return new Problem(
+      "over_limit",
+      `That is ${Math.ceil(bytes / 1024)} KB of text, and a program holds at most ${LIMITS.programBytes / 1024} KB. Split it into two programs.`,
+    )
+  }
+  for (const { title, body } of modules) {
+    const fault = markdownFault(body)
+    if (fault)
+      return new Problem("over_limit", `${excerpt(title)} is too long for a module. ${fault}`)
+  }
+  return undefined
 }

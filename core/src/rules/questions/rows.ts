@@ -20,7 +20,7 @@ const inFigures = (figures: string) => (_: string, text: string) =>
   text.replace(/\d/g, (digit) => figures[+digit]!)
 
 /** A question is plain text. What was struck out goes, as it would otherwise read as live. */
-const plain = (markdown: string): string =>
+export const plain = (markdown: string): string =>
   markdown
     .replace(PICTURE, "")
     .replace(/(?<!\\)(?:~~[^~]+~~|<s>[^<]*<\/s>|<br>)/g, " ")

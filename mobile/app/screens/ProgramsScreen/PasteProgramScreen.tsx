@@ -1,4 +1,5 @@
-import { LIMITS, outlineProblem, splitOutline } from "@field-agency/core"
+import { LIMITS } from "@field-agency/core"
+import { outlineProblem, splitOutline } from "@field-agency/core/lessons"
 import { type ReactElement, useDeferredValue, useMemo, useState } from "react"
 
 import { Screen, Section, Text, TextEntry } from "@/components"

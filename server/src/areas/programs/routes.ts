@@ -3,7 +3,8 @@ import { api, LIMITS } from "@field-agency/core"
 import { varies } from "#database"
 import { csvDownload, csvLines, inBatches, type RequestContext, type Router } from "#platform"
 import { checkVersion } from "#records"
-import { readSmallFile } from "../../shared/files/receive"
+import { parse } from "../../platform/http/router"
+import { readSmallForm } from "../../shared/files/receive"
 import { assign, reschedule, unassign } from "./actions/assigning"
 import { grantAttempt } from "./actions/attempts"
 import {
@@ -17,7 +18,7 @@ import { lockAssignment, markModule, unmarkModule } from "./actions/marking"
 import { remind } from "./actions/reminders"
 import { rescheduleMany } from "./actions/rescheduling"
 import { retake } from "./actions/retakes"
-import { readWordOutline } from "./import/word"
+import { importOutline } from "./import"
 import {
   assignmentsWhere,
   countUnfinished,
@@ -126,9 +127,11 @@ export function servePrograms(router: Router): void {
   router.serve(api.programs.create, async (ctx, { body }) =>
     readProgram(ctx, await createProgram(ctx, body)),
   )
-  router.serveDirectly(api.programs.readOutline, async ({ request }) =>
-    readWordOutline(router.services, await readSmallFile(request, LIMITS.documentBytes)),
-  )
+  router.serveDirectly(api.programs.readOutline, async ({ caller, request }) => {
+    const { fields, ...file } = await readSmallForm(request, LIMITS.documentBytes)
+    const { password } = parse(api.programs.readOutline.fields, fields)
+    return importOutline(router.services, caller, { ...file, password })
+  })
   router.serve(api.programs.previewEdit, async (ctx, { params, body }) =>
     previewEdit(ctx, await lockForEdit(ctx, params.id, body.version), body),
   )

@@ -34,20 +34,22 @@ function asUploadProblem(error: unknown): never {
   throw ours ? error : new Problem("unreadable", "The upload was cut off or malformed. Try again.")
 }
 
-/** The request's one file, still to be read. It stops one byte past `maxBytes`. */
-export async function filePart(request: FastifyRequest, maxBytes: number): Promise<MultipartFile> {
+function parserOptions(request: FastifyRequest, maxBytes: number) {
   if (!request.isMultipart()) throw new Problem("unsupported_type", NO_FILE)
   const limits = { fileSize: maxBytes + 1, files: 1, fields: 10, fieldSize: 1024 }
-  const part = await request.file({ limits, throwFileSizeLimit: false }).catch(asUploadProblem)
+  return { limits, throwFileSizeLimit: false }
+}
+
+/** The request's one file, still to be read. It stops one byte past `maxBytes`. */
+export async function filePart(request: FastifyRequest, maxBytes: number): Promise<MultipartFile> {
+  const part = await request.file(parserOptions(request, maxBytes)).catch(asUploadProblem)
   if (!part) throw Problem.onField("file", NO_FILE)
   return part
 }
 
-/** A file that is read and not kept, such as a roster, loaded whole into memory. */
-export async function readSmallFile(request: FastifyRequest, maxBytes: number): Promise<Buffer> {
+async function readWhole({ file }: MultipartFile, maxBytes: number): Promise<Buffer> {
   const chunks: Buffer[] = []
   let size = 0
-  const { file } = await filePart(request, maxBytes)
   try {
     for await (const chunk of file) {
       size += chunk.length
@@ -59,6 +61,26 @@ export async function readSmallFile(request: FastifyRequest, maxBytes: number): 
     asUploadProblem(error)
   }
   return Buffer.concat(chunks)
+}
+
+/** A file that is read and not kept, such as a roster, loaded whole into memory. */
+export const readSmallFile = async (request: FastifyRequest, maxBytes: number): Promise<Buffer> =>
+  readWhole(await filePart(request, maxBytes), maxBytes)
+
+/** The same, with its name and the text fields that come before or after it. */
+export async function readSmallForm(request: FastifyRequest, maxBytes: number) {
+  let file: { bytes: Buffer; filename: string } | undefined
+  const fields = new Map<string, unknown>()
+  try {
+    for await (const part of request.parts(parserOptions(request, maxBytes))) {
+      if (part.type === "field") fields.set(part.fieldname, part.value)
+      else file = { bytes: await readWhole(part, maxBytes), filename: part.filename ?? "" }
+    }
+  } catch (error) {
+    asUploadProblem(error)
+  }
+  if (!file) throw Problem.onField("file", NO_FILE)
+  return { ...file, fields: Object.fromEntries(fields) }
 }
 
 export interface Incoming {

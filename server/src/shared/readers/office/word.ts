@@ -1,0 +1,208 @@
+// Reads a Word file. Its XML is first put right where the converter would change the meaning.
+import { excerpt } from "@field-agency/core/lessons"
+
+import { convert } from "./convert"
+import type { Findings } from "./findings"
+import { escapeText } from "./inline"
+import { MarkdownWriter } from "./markdown"
+import { INDENT, LOWERED, PICTURE, RAISED } from "./marks"
+import { symbolOf } from "./symbols"
+import { attribute, child, descendants, elementLike, wordsOf, type Element } from "./tree"
+import { WordStyles } from "./word-styles"
+
+const HEADING_STYLE = /^heading ([1-9])$/
+const CONTENTS_STYLE = /^(?:toc \d|toc heading|table of figures)$/
+const CONTENTS_HEADING = /^(?:(?:table of )?contents?|index|विषय.?सूची|अनुक्रमणिका):?$/i
+
+const valueOf = (parent: Element | undefined, ...path: string[]): string | undefined =>
+  attribute(child(parent, ...path), "val")
+
+/** Walks one part: the document, or its footnotes. */
+class Preparation {
+  /** The paragraphs of the style Title, each with how many others that hold words came before it. */
+  readonly titles: { paragraph: Element; after: number }[] = []
+  private paragraphs = 0
+  private headed = false
+  private readonly isBody: boolean
+  private readonly comments: Map<string | undefined, string>
+
+  constructor(
+    private readonly part: string,
+    private readonly styles: WordStyles,
+    private readonly found: Findings,
+  ) {
+    const { file } = found
+    const comments = file.xml(file.related(part, "comments")[0])?.children ?? []
+    this.comments = new Map(comments.map((one) => [attribute(one, "id"), wordsOf(one)]))
+    this.isBody = file.xml(part)!.name === "document"
+    this.blocks(file.xml(part)!)
+  }
+
+  private blocks(parent: Element): void {
+    const contents = parent.children.map((block) => this.isContents(block))
+    parent.children = parent.children.filter((block, at) => {
+      if (contents[at] && !contents[at - 1]) this.found.leaveOut("The table of contents")
+      if (contents[at] || (contents[at + 1] && CONTENTS_HEADING.test(wordsOf(block)))) return false
+      if (block.name === "p") return this.paragraph(block)
+      this.blocks(block)
+      return true
+    })
+  }
+
+  private isContents(block: Element): boolean {
+    if (block.name === "sdt")
+      return valueOf(block, "sdtPr", "docPartObj", "docPartGallery") === "Table of Contents"
+    if (block.name !== "p") return false
+    const leadsToHeading = descendants(block, ["hyperlink"]).some((link) =>
+      attribute(link, "anchor")?.startsWith("_Toc"),
+    )
+    const endsInPage = leadsToHeading && descendants(block, ["tab"]).length > 0
+    return endsInPage || CONTENTS_STYLE.test(this.styles.nameOf(block))
+  }
+
+  /** Says whether the paragraph stays. */
+  private paragraph(paragraph: Element): boolean {
+    const { styles, found } = this
+    const runs = descendants(paragraph, ["r"], "del")
+    const hidden = runs.filter((run) => styles.setting("vanish", run, paragraph))
+    const hiddenWords = wordsOf(elementLike(paragraph, "p", hidden))
+    const hidesDrawing = hidden.some((run) => descendants(run, ["drawing", "pict"]).length > 0)
+    for (const run of hidden) run.children = []
+    const deleted = descendants(paragraph, ["del"], "r")
+    const deletedWords = deleted.map(wordsOf).join(" ").trim()
+    for (const change of deleted) change.children = []
+
+    this.notePlace(paragraph)
+    if (hiddenWords) found.leaveOut("Hidden text", hiddenWords)
+    if (hidesDrawing) found.leaveOut("A hidden object")
+    if (deletedWords) found.leaveOut("Deleted text", deletedWords)
+    if (descendants(paragraph, ["oMath"], "r").length > 0) found.leaveOut("An equation's layout")
+    for (const run of runs) this.run(run, paragraph)
+
+    // "List Bullet 2" is a list of its own, which only its indent puts under the one before.
+    const level = /^list (?:bullet|number) (\d)$/.exec(styles.nameOf(paragraph))?.[1]
+    const properties = child(paragraph, "pPr")
+    if (level && !Number(valueOf(properties, "numPr", "ilvl"))) {
+      const mark = elementLike(paragraph, "t", INDENT.repeat(Number(level) - 1))
+      paragraph.children.splice(1, 0, elementLike(paragraph, "r", [mark]))
+    }
+
+    // Programs other than Word may name a heading's style and never define it.
+    const heading = HEADING_STYLE.exec(styles.nameOf(paragraph))?.[1]
+    if (heading && properties && !child(properties, "outlineLvl")) {
+      const outline = elementLike(paragraph, "outlineLvl", "")
+      outline.attributes[outline.tag.replace(outline.name, "val")] = String(Number(heading) - 1)
+      properties.children.push(outline)
+    }
+
+    // A paragraph whose end is gone too takes no number.
+    const endIsGone =
+      child(properties, "rPr", "del") ?? styles.setting("vanish", properties, paragraph)
+    return !endIsGone || runs.some(({ children }) => children.length > 0)
+  }
+
+  private notePlace(paragraph: Element): void {
+    const words = wordsOf(elementLike(paragraph, "p", descendants(paragraph, ["t"], "txbxContent")))
+    if (!words) return
+    const style = this.styles.nameOf(paragraph)
+    const isHeading = HEADING_STYLE.test(style)
+    if (style === "title")
+      this.titles.push({ paragraph, after: this.headed ? NaN : this.paragraphs })
+    else this.paragraphs++
+    this.headed ||= isHeading
+    if (this.isBody && (isHeading || !this.headed))
+      this.found.where = `${isHeading ? "Under" : "Near"} ${excerpt(words, 40)}`
+  }
+
+  private run(run: Element, paragraph: Element): void {
+    const position = attribute(this.styles.setting("vertAlign", run, paragraph), "val")
+    const shift = position === "superscript" ? RAISED : position === "subscript" ? LOWERED : ""
+    const text = (words: string): Element => ({
+      ...elementLike(run, "t", words),
+      attributes: { "xml:space": "preserve" },
+    })
+    run.children = run.children.flatMap((piece) => {
+      switch (piece.name) {
+        case "t":
+          return text(shift + piece.text)
+        case "tab":
+          return text("\t")
+        case "noBreakHyphen":
+          return text(`${shift}-`)
+        case "sym": {
+          const code = parseInt(attribute(piece, "char") ?? "", 16)
+          const symbol = symbolOf(attribute(piece, "font"), code)
+          if (!symbol) this.found.leaveOut("A symbol")
+          return symbol ? text(shift + symbol) : []
+        }
+        case "commentReference":
+          this.found.leaveOut("A comment", this.comments.get(attribute(piece, "id")))
+          return []
+        case "object":
+        case "drawing":
+        case "pict":
+        case "AlternateContent":
+          return this.drawing(piece).map((one) => (typeof one === "string" ? text(one) : one))
+        default:
+          return piece
+      }
+    })
+  }
+
+  /** Its pictures, and the drawing itself if it has words for the converter to read. */
+  private drawing(drawing: Element): (string | Element)[] {
+    const { found } = this
+    const inside = (...names: string[]): Element[] => descendants(drawing, names, "txbxContent")
+    if (inside("OLEObject", "control").length > 0) {
+      found.leaveOut("An embedded file")
+      return []
+    }
+    const [about] = inside("docPr", "shape")
+    const description = attribute(about, "descr") ?? attribute(about, "alt")
+    const fills = inside("blipFill", "imagedata").filter(
+      (fill) => fill.name === "blipFill" || attribute(fill, "id"),
+    )
+    const pictures = fills.map((fill) => found.picture(this.part, fill, description))
+    const boxes = inside("txbxContent")
+    for (const box of boxes) this.blocks(box)
+    const hasWords = found.noteGraphic(drawing) || boxes.length > 0 || inside("t").length > 0
+    if (!hasWords && fills.length === 0) found.leaveOut("A drawing", description)
+    return hasWords ? [...pictures, drawing] : pictures
+  }
+}
+
+/** Takes the title out of the document. Titles that are spread through it are headings instead. */
+function takeTitle({ titles }: Preparation): string {
+  if (!titles.every(({ after }) => after === titles[0]!.after)) return ""
+  const pieces = titles.flatMap(({ paragraph }) => [
+    ...descendants(paragraph, ["t", "br"], "txbxContent").filter(
+      ({ text }) => !text.startsWith(PICTURE),
+    ),
+    elementLike(paragraph, "br", ""),
+  ])
+  const title = pieces.length > 0 ? wordsOf(elementLike(pieces[0]!, "p", pieces)) : ""
+  for (const piece of pieces) piece.text = ""
+  return title
+}
+
+/** The document as Markdown, under its title if it has one. */
+export async function readWord(main: string, found: Findings): Promise<string> {
+  const { file } = found
+  const styles = new WordStyles(file.xml(file.related(main, "styles")[0] ?? "word/styles.xml"))
+  const title = takeTitle(new Preparation(main, styles, found))
+
+  found.where = "In a footnote"
+  for (const part of file.related(main, "footnotes", "endnotes"))
+    new Preparation(part, styles, found)
+
+  found.where = "On each page"
+  for (const part of file.related(main, "header", "footer")) {
+    const words = wordsOf(file.xml(part)!)
+    if (/\p{L}/u.test(words) || file.related(part, "image").length > 0)
+      found.leaveOut("A header or footer", words)
+  }
+
+  const document = await convert(file, "docx")
+  const markdown = new MarkdownWriter(document, 1).write(document.blocks)
+  return title ? `# ${escapeText(title)}\n\n${markdown}` : markdown
+}
