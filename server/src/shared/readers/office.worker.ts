@@ -31,7 +31,6 @@ async function read(bytes: Uint8Array): Promise<OfficeReading> {
 
 await workerMain((bytes: Uint8Array) =>
   read(bytes).catch((error: unknown) => {
-    if (process.env.DEBUG_READ) console.error(error)
     throw error instanceof Problem
       ? error
       : new Problem(
