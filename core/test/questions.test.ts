@@ -24,6 +24,12 @@ test.each([
   "1. Fee?\na) 100\nb) 200\nAnswer: 200",
   "1. Fee?\na) 100\nb) 200\nAnswer:\nb) 200",
   "1. Fee?\na) 100\n*b) 200",
+  "1.Fee?\nOptions:\na)100\nb)200\nKey: b",
+  "1. Fee? [Ans: b]\na) 100\nb) 200",
+  "1. Fee?\nA) 100\nB) 200\nAnswer: B 200",
+  "Q1. Fee?\n- 100\n- 200\nAnswer: 200",
+  "1. Fee?\n100\n200\nAnswer: b",
+  "1. Fee?\n   1. 100\n   2. 200\nAnswer: 2",
   "1. Fee?\na) 100\nb) 200 ✓",
   "1. Fee?\na) 100\nb) 200 (correct)",
   "1. Fee?\na) 100\nb) **200**",
@@ -44,6 +50,7 @@ test.each([
   "Answers: 1-b, 2-a",
   "Key: 1b 2a",
   "Answers: b, a",
+  "Answers\nb\na",
   "ANSWERS\nQ1: B\nQ2: A",
   "Answers\n1. 200\n2. A year",
   "1. b\n2. a",
@@ -86,6 +93,22 @@ test("reads several right answers, explanations, wrapped lines and true or false
     ["Pick again Cash [A bank account]", "single", undefined],
   ])
   expect(text).toBe("")
+})
+
+test("reads options in two columns, and an initial as part of its option", () => {
+  expect(
+    read("1. Fee?\n(a) 1 (c) 3\n(b) 2 (d) 4\nAns: c\n2. Who?\nA.Mr B. Rao\nB.Asha\nAns: A"),
+  ).toEqual(["Fee? 1 2 [3] 4", "Who? [Mr B. Rao] Asha", ""])
+})
+
+test("a quiz's question that is answered in words stays as text, and its answer does not", () => {
+  expect(readQuestions("1. Fee?\na) 1\nb) 2\nAns: b\n2. Why?\nAnswer: For the kit.")).toMatchObject(
+    {
+      questions: [{ text: "Fee?" }],
+      text: "2. Why?",
+      strayKeys: ["Answer: For the kit."],
+    },
+  )
 })
 
 test("a question with no key, or a key that names no option, has no right answer", () => {

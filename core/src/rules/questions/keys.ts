@@ -66,7 +66,8 @@ export function readKey(
   const byLetter = letters
     ? (among(labels, labelsIn(letters[1]!)) ?? among(ALPHABETS[0]!, labelsIn(letters[1]!)))
     : among(labels, labelsIn(key))
-  const byText = among(texts, [comparable(key)])
+  const withLabels = texts.map((text, at) => `${labels[at]} ${text}`)
+  const byText = among(texts, [comparable(key)]) ?? among(withLabels, [comparable(key)])
   // Of options 1) 2 and 2) 4, "2" could be either.
   if (byLetter && byText && !letters && byLetter[0] !== byText[0]) return { right: [], rest: key }
   if (byText && !(byLetter && isOnlyLetters(key))) return { right: byText, rest: "" }

@@ -1,7 +1,8 @@
 import { LIMITS } from "../../limits"
-import { isOnlyLetters, type KeyEntry, keyIn, keyListAt, readKey } from "./keys"
+import { isLetterKey, isOnlyLetters, type KeyEntry, keyIn, keyListAt, readKey } from "./keys"
+import { numberOf } from "./openings"
 import { PICTURE, type Row, rowsOf, UNDER_TABLE_HEADINGS } from "./rows"
-import { numberOf, separate, type Written, writtenAt } from "./written"
+import { separate, type Written, writtenAt } from "./written"
 
 /** A question in the shape that `POST /programs` takes. With no key, no option is correct. */
 export interface FoundQuestion {
@@ -29,6 +30,7 @@ const BRANCH = /^(?:if|when|otherwise|(?:yes|no) ?[,:–—-]|यदि|अग�
 const SEVERAL = /\ball that apply\b|\b(?:select|choose|tick|pick) (?:all|two|three|any two)\b/i
 
 const hasKey = ({ key, ticked }: Written): boolean => key !== undefined || ticked.length > 0
+const hasOptions = ({ options }: Written): boolean => options.length > 0
 const fits = ({ text, options }: Written): boolean =>
   text.length <= LONGEST_QUESTION &&
   options.length <= LIMITS.optionsPerQuestion &&
@@ -96,8 +98,10 @@ function questionsIn(run: Written[], rows: Row[]): Written[] {
     isStep(above.at(-1), first.number - 1) ||
     isStep(rows[last.end], last.number! + 1)
   const isQuiz =
-    isTitled || run.some(isSure) || (!amongSteps && run.filter(asks).length * 2 > run.length)
-  return run.filter((one) => isSure(one) || (isQuiz && (!!one.number || asks(one))))
+    isTitled ||
+    run.filter(hasOptions).some(isSure) ||
+    (!amongSteps && run.filter(asks).length * 2 > run.length && run.every(hasOptions))
+  return isQuiz ? run.filter((one) => isSure(one) || !!one.number || asks(one)) : []
 }
 
 function linesTaken(lines: string[], used: Set<number>): Scan["taken"] {
@@ -137,7 +141,7 @@ export function scan(lines: string[], isQuiz = false): Scan {
       if (!hasKey(written)) waiting.push(written)
       index = written.end
     } else {
-      if (isOnlyLetters(keyIn(text) ?? "")) {
+      if (isLetterKey(keyIn(text) ?? "")) {
         strayKeys.push({ at, text })
         used.add(at)
       }
@@ -147,7 +151,16 @@ export function scan(lines: string[], isQuiz = false): Scan {
 
   const runs = runsOf(all, (one, next) => next.start > one.end)
   runs.forEach(spreadLastKey)
-  const found = isQuiz ? all : runs.flatMap((run) => questionsIn(run, rows))
+  const found = runs.flatMap((run) => {
+    if (!run.some(hasOptions)) return []
+    const questions = isQuiz ? run : questionsIn(run, rows)
+    // One that is answered in words cannot be marked. It stays as text, without its answer.
+    for (const { end } of questions.filter((one) => !hasOptions(one))) {
+      strayKeys.push(rows[end - 1]!)
+      use(end - 1, end)
+    }
+    return questions.filter(hasOptions)
+  })
   for (const { start, end } of found) use(start, end)
   const taken = linesTaken(lines, used)
 
