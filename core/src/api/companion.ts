@@ -58,6 +58,11 @@ export const companion = {
   assignment: agent("GET /companion/assignments/:id", "One of your programs, with its modules", {
     answer: s.OwnAssignment,
   }),
+  certificate: agent(
+    "GET /companion/assignments/:id/certificate",
+    "The certificate of your latest completion, as a page to print",
+    { download: "text/html" },
+  ),
   completeModule: agent(
     "PUT /companion/assignments/:id/modules/:moduleId",
     "Complete a module, or attempt its quiz",

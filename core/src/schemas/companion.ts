@@ -58,6 +58,9 @@ export const Lesson = Module.extend({
 export type Lesson = z.infer<typeof Lesson>
 
 export const OwnAssignment = Assignment.extend({
+  certifiedAt: Timestamp.nullable().describe(
+    "The latest completion, which has a certificate. It stays while the program is taken again.",
+  ),
   sequential: z.boolean(),
   modules: z.array(Lesson),
 })

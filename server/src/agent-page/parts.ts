@@ -16,6 +16,7 @@ const ICONS = {
   calendar: "M4 6h16v14H4zm0 5h16M8 3v5m8-5v5",
   folder: "M3 5h7l2 3h9v11H3z",
   help: `${RING}m6.5-2.5a2.5 2.5 0 1 1 4 2c-1 .7-1.5 1-1.5 2m0 3v.1`,
+  ribbon: "M6 9a6 6 0 1 0 12 0A6 6 0 1 0 6 9m2.5 5L7 21l5-2.5 5 2.5-1.5-7",
   mail: "M3 5h18v14H3zm0 1 9 7 9-7",
 }
 export type IconName = keyof typeof ICONS

@@ -1,14 +1,16 @@
 import { isLocked, nextModule, Problem, type Lesson, type OwnAssignment } from "@field-agency/core"
 
 import { readOwnAssignment } from "../areas/companion/queries"
+import { CERTIFICATE_POLICY, certificatePage } from "../areas/programs/certificate-page"
 import { listAssignments, readAssignment } from "../areas/programs/queries/assignments"
+import { readCertificate } from "../areas/programs/queries/certificate"
 import type { Content } from "../platform/http/html"
 import { PROGRAMS } from "./layout"
 import { lessonPage } from "./lesson"
 import { pageAsked } from "./list"
 import type { AgentPageRequest, PageResult, PageRouter } from "./page-router"
 import { note } from "./parts"
-import { lessonPath, programPage, programPath, programsPage } from "./programs"
+import { certificatePath, lessonPath, programPage, programPath, programsPage } from "./programs"
 import { hasExplanations } from "./quiz"
 import type { PageContext } from "./reader"
 import { submitLesson } from "./submit-lesson"
@@ -62,6 +64,12 @@ export async function servePrograms(pages: PageRouter): Promise<void> {
       programPage(ctx, await readOwnAssignment(ctx, call.params.id!), await doneBanner(ctx, call)),
     ),
   )
+
+  pages.forAgent("GET", certificatePath(":id"), async ({ read, params, reply, words }) => {
+    const certificate = await read((ctx) => readCertificate(ctx, params.id!))
+    reply.header("content-security-policy", CERTIFICATE_POLICY)
+    return certificatePage(words, certificate, programPath(params.id!))
+  })
 
   pages.forAgent("GET", LESSON, (call) =>
     call.read((ctx) =>

@@ -15,12 +15,13 @@ import { bar, icon, mainLink, state } from "./parts"
 import type { PageContext } from "./reader"
 
 export const programPath = (id: string): string => `${PROGRAMS}/${id}`
+export const certificatePath = (id: string): string => `${programPath(id)}/certificate`
 export const lessonPath = (id: string, moduleId: string): string =>
   `${programPath(id)}/modules/${moduleId}`
 
 export function statusLine(
   ctx: PageContext,
-  { status, completedAt, dueDate, overdue }: Assignment,
+  { status, completedAt, dueDate, overdue, programArchived }: Assignment,
 ): Html {
   const { words } = ctx
   if (completedAt)
@@ -28,6 +29,7 @@ export function statusLine(
       "done",
       words.programs.completedOn(words.day(dayIn(ctx.agency.timeZone, new Date(completedAt)))),
     )
+  if (programArchived) return state("open", words.programs.notRequired)
   if (!dueDate)
     return state("open", words.programs.status[status === "assigned" ? "notStarted" : "inProgress"])
   const day = words.day(dueDate)
@@ -36,13 +38,15 @@ export function statusLine(
     : state("waiting", words.programs.due(day))
 }
 
-/** Unfinished programs first, the soonest due at the top. */
-const urgency = ({ status, dueDate }: Assignment): string =>
-  status === "completed" ? "z" : (dueDate ?? "y")
+const isToDo = ({ status, programArchived }: Assignment): boolean =>
+  status !== "completed" && !programArchived
+
+/** Programs to finish first, the soonest due at the top. */
+const urgency = (one: Assignment): string => (isToDo(one) ? (one.dueDate ?? "y") : "z")
 
 export function programsPage(ctx: PageContext, { items, nextCursor }: Page<Assignment>): Html {
   const { words } = ctx
-  const left = items.filter(({ status }) => status !== "completed").length
+  const left = items.filter(isToDo).length
   const title = left
     ? words.programs.toFinish(left)
     : items.length
@@ -97,7 +101,7 @@ function lessonRow(words: Words, assignment: OwnAssignment, lesson: Lesson, at: 
 export function programPage(ctx: PageContext, assignment: OwnAssignment, banner: Content): Html {
   const { words } = ctx
   const { id, programTitle, modules, completedModuleIds, percent } = assignment
-  const next = nextModule(modules, completedModuleIds)
+  const next = isToDo(assignment) && nextModule(modules, completedModuleIds)
   return agentPage(ctx, {
     title: programTitle,
     place: {
@@ -116,6 +120,14 @@ export function programPage(ctx: PageContext, assignment: OwnAssignment, banner:
         >
         ${bar(percent)}
       </div>
+      ${
+        assignment.certifiedAt &&
+        html`<a class="card" href="${certificatePath(id)}"
+          >${icon("ribbon")}
+          <div>${words.certificate.open}</div>
+          ${icon("onward")}</a
+        >`
+      }
       <ol class="rows">
         ${modules.map((lesson, at) => lessonRow(words, assignment, lesson, at))}
       </ol>`,

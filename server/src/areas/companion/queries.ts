@@ -17,6 +17,7 @@ import { AGENCY_INFO, hashOf, type RequestContext } from "#platform"
 import { notFoundProblem } from "#records"
 import { pageOfAssignments, selectAssignments } from "../programs/queries/assignments"
 import { USED_ATTEMPTS } from "../programs/queries/attempts"
+import { CERTIFIED_AT } from "../programs/queries/certificate"
 import { revisionOf } from "../programs/quiz-hashes"
 
 export type AgentLink = InferResult<typeof LINKS>[0] & { expired: boolean }
@@ -61,6 +62,7 @@ const selectLessons = (ctx: RequestContext) =>
     "p.quizSalt",
     "s.marks",
     USED_ATTEMPTS.as("used"),
+    CERTIFIED_AT,
   ])
 
 /** The right answers never leave the server for an agent, and explanations only after their own pass. */
@@ -122,6 +124,10 @@ export async function listOwnAssignments(
 }
 
 export function listOwnOutlines(ctx: RequestContext, query: PageQuery): Promise<Page<OwnOutline>> {
-  const outlines = selectAssignments(ctx).select(["p.sequential", "p.outline as modules"])
+  const outlines = selectAssignments(ctx).select([
+    "p.sequential",
+    "p.outline as modules",
+    CERTIFIED_AT,
+  ])
   return pageOfAssignments(ctx, outlines, { ...query, agentId: ctx.actor.id })
 }

@@ -3,6 +3,7 @@ import etag from "@fastify/etag"
 import { AnswerState, api } from "@field-agency/core"
 import pLimit from "p-limit"
 
+import { readAgentsWords } from "#notices"
 import { Router } from "#platform"
 import { addAnswer } from "../agents/actions/answers"
 import { submit } from "../agents/actions/decisions"
@@ -11,7 +12,9 @@ import { withdraw } from "../agents/actions/review"
 import { lockAgent } from "../agents/queries/agents"
 import { readSubmissions } from "../agents/queries/documents"
 import { attemptModule } from "../programs/actions/marking"
+import { CERTIFICATE_POLICY, certificatePage } from "../programs/certificate-page"
 import { readAssignment } from "../programs/queries/assignments"
+import { readCertificate } from "../programs/queries/certificate"
 import { addView } from "../toolkit/actions"
 import { listItems, listOwnFolders } from "../toolkit/queries"
 import { openAgentSession } from "./actions"
@@ -85,6 +88,13 @@ export async function serveCompanion(router: Router): Promise<void> {
     const grade = await attemptModule(ctx, id, moduleId, body)
     const { modules, ...assignment } = await readAssignment(ctx, id)
     return { ...assignment, grade }
+  })
+
+  router.serve(api.companion.certificate, async (ctx, { params, reply }) => {
+    const certificate = await readCertificate(ctx, params.id)
+    const wordsOf = await readAgentsWords(ctx, [ctx.actor.id])
+    reply.header("content-security-policy", CERTIFICATE_POLICY)
+    return certificatePage(wordsOf(ctx.actor.id), certificate).markup
   })
 
   router.serve(api.companion.toolkit, (ctx, { query }) => listItems(ctx, query))
