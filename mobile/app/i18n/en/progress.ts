@@ -57,8 +57,6 @@ export const progress = {
   },
   dueDates: {
     action: "Change due dates",
-    set: "Make it due on {{day}}?",
-    remove: "Remove the due date?",
     message_one: "This is for the 1 agent on show who has not finished. They are told.",
     message_other:
       "This is for the {{count, number}} agents on show who have not finished. Each is told.",
