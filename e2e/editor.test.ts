@@ -147,7 +147,8 @@ test("a program starts from a Word file, from a starter and as a copy", async ({
 }) => {
   await openAs(page, manager, "programs/new")
   const notes = await wordLink("Read the price list first.", "javascript:alert(1)")
-  await pickFile(page, /Word file/, "Notes.docx", notes)
+  await pickFile(page, /^Word, PowerPoint or PDF/, "Notes.docx", notes)
+  await tap(page, "Open in the editor")
   await rows(page).click()
   await expect(field(page, "Text")).toHaveValue("Read the price list first.")
   for (const name of ["Done", "More actions", "Discard changes", "Discard changes"])

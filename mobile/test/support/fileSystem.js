@@ -56,9 +56,10 @@ export class File extends Directory {
     this.move({ uri: this.uri.replace(/[^/]*$/, name) })
   }
   /** Like the real one, it sends the name that the file has on disk, and resolves on any status. */
-  async upload(url, { uploadType, fieldName, headers, signal, onProgress }) {
+  async upload(url, { uploadType, fieldName, parameters = {}, headers, signal, onProgress }) {
     const bytes = disk.get(this.uri)
     const form = new FormData()
+    for (const [name, value] of Object.entries(parameters)) form.append(name, value)
     form.append(fieldName, new Blob([bytes]), this.name)
     onProgress({ bytesSent: bytes.length / 2, totalBytes: bytes.length })
     const body = uploadType === UploadType.MULTIPART ? form : bytes

@@ -1,35 +1,67 @@
-import { LIMITS } from "@field-agency/core"
+import type { LeftOut, Outline } from "@field-agency/core"
 import { outlineProblem, splitOutline } from "@field-agency/core/lessons"
-import { type ReactElement, useDeferredValue, useMemo, useState } from "react"
+import { pastedToMarkdown } from "@field-agency/core/paste"
+import { type ReactElement, useState } from "react"
 
-import { Screen, Section, Text, TextEntry } from "@/components"
+import { Screen, TextEntry } from "@/components"
 import { useLeaveGuard } from "@/hooks"
 import { t } from "@/i18n"
 import type { ScreenProps } from "@/navigators"
+import { usePaste, withPaste } from "@/screens/EditorScreen/clipboard/usePaste"
 
+import { OutlinePreview } from "./outline/OutlinePreview"
 import { useStartProgram } from "./useStartProgram"
+
+function picturesLeftOut(count: number): LeftOut[] {
+  const { where, why } = t("outline.pasted")
+  return count > 0 ? [{ what: t("outline.pictures", { count }), where, why }] : []
+}
 
 export function PasteProgramScreen({ route }: ScreenProps<"PasteProgram">): ReactElement {
   const start = useStartProgram()
   const [text, setText] = useState("")
+  const [pictures, setPictures] = useState(0)
   const [error, setError] = useState<string>()
+  const [outline, setOutline] = useState<Outline>()
   const release = useLeaveGuard(!!text.trim(), { typed: () => text, retype: setText })
-  const deferredText = useDeferredValue(text)
-  const { modules } = useMemo(() => splitOutline(deferredText), [deferredText])
+  const onChange = usePaste(
+    text,
+    (next) => {
+      setText(next)
+      setError(undefined)
+      if (!next) setPictures(0)
+    },
+    (paste) => {
+      setText(withPaste(paste).text)
+      setPictures((paste.before || paste.after ? pictures : 0) + paste.pictures)
+    },
+  )
 
-  function proceed(): void {
-    const outline = splitOutline(text)
-    const problem = outlineProblem(outline)
-    if (problem) return setError(problem.message)
-    release()
-    start.fromOutline(outline, route.params?.type ?? "training")
+  function read(): void {
+    const found = splitOutline(pastedToMarkdown(text))
+    const problem = outlineProblem(found)
+    if (problem) setError(problem.message)
+    else setOutline({ ...found, leftOut: [...picturesLeftOut(pictures), ...found.leftOut] })
+  }
+
+  if (outline) {
+    return (
+      <OutlinePreview
+        outline={outline}
+        onBack={() => setOutline(undefined)}
+        onContinue={(checked) => {
+          release()
+          start.fromOutline(checked, route.params?.type ?? "training")
+        }}
+      />
+    )
   }
 
   return (
     <Screen
       snug
       title={t("programs.start.paste.label")}
-      mainAction={{ label: t("common.continue"), onPress: proceed }}
+      mainAction={{ label: t("common.continue"), onPress: read }}
     >
       <TextEntry
         preset="multiline"
@@ -39,21 +71,9 @@ export function PasteProgramScreen({ route }: ScreenProps<"PasteProgram">): Reac
         placeholder={t("programs.start.example")}
         error={error}
         value={text}
-        onChange={(next) => {
-          setText(next)
-          setError(undefined)
-        }}
+        onChange={onChange}
         style={$text}
       />
-      {modules.length > 0 && (
-        <Section title={t("programs.start.found", { count: modules.length })}>
-          {modules.slice(0, LIMITS.modulesPerProgram).map(({ title }, at) => (
-            <Text key={at} tone="secondary" numberOfLines={1}>
-              {at + 1}. {title}
-            </Text>
-          ))}
-        </Section>
-      )}
     </Screen>
   )
 }

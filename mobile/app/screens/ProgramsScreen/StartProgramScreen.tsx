@@ -1,12 +1,15 @@
-import { api } from "@field-agency/core"
-import type { ReactElement } from "react"
+import { api, type Outline } from "@field-agency/core"
+import { type ReactElement, useState } from "react"
 
 import { MenuCard, Screen, Section, UploadProgress } from "@/components"
 import { useUpload } from "@/hooks"
 import { t } from "@/i18n"
 import { starters } from "@/i18n/en/starters"
+import { shortened } from "@/models"
 import type { ScreenProps } from "@/navigators"
 
+import { OutlinePreview } from "./outline/OutlinePreview"
+import { isLocked, ReadingFile } from "./outline/ReadingFile"
 import { useStartProgram } from "./useStartProgram"
 
 export function StartProgramScreen({
@@ -15,14 +18,26 @@ export function StartProgramScreen({
 }: ScreenProps<"StartProgram">): ReactElement {
   const type = route.params?.type ?? "training"
   const start = useStartProgram()
-  const word = useUpload(api.programs.readOutline, {
-    onDone: (outline) => start.fromOutline(outline, type),
-  })
-  const words = (way: "blank" | "paste" | "word" | "copy") => t(`programs.start.${way}`)
+  const [outline, setOutline] = useState<Outline>()
+  const file = useUpload(api.programs.readOutline, { onDone: setOutline })
+  const words = (way: "blank" | "paste" | "file" | "copy") => t(`programs.start.${way}`)
+
+  if (file.pending || isLocked(file)) return <ReadingFile upload={file} />
+  if (outline) {
+    // A file with no title of its own goes by its name.
+    const name = file.fileName?.replace(/\.\w+$/, "").replaceAll("_", " ") ?? null
+    return (
+      <OutlinePreview
+        outline={{ ...outline, title: outline.title ?? (name && shortened(name)) }}
+        onBack={() => setOutline(undefined)}
+        onContinue={(checked) => start.fromOutline(checked, type)}
+      />
+    )
+  }
 
   return (
     <Screen title={t("programs.start.title")}>
-      <UploadProgress upload={word} />
+      <UploadProgress upload={file} />
       <Section title={t("programs.start.own")}>
         <MenuCard
           icon="create-outline"
@@ -36,9 +51,9 @@ export function StartProgramScreen({
         />
         <MenuCard
           icon="document-text-outline"
-          {...words("word")}
+          {...words("file")}
           needsConnection
-          onPress={word.choose}
+          onPress={file.choose}
         />
         <MenuCard
           icon="copy-outline"
