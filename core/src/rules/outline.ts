@@ -10,6 +10,8 @@ export { plainTitle } from "./headings"
 
 const MAX_TITLE_LENGTH = 200
 const LEAD_TITLE = "Introduction"
+/** "Note: keep the lid" is stressed, but heads nothing. */
+const ASIDE = /^\S+: /
 const STRUCK_OUT = /~~|<s>/
 
 type FindHeadings = (lines: string[]) => Heading[]
@@ -36,9 +38,10 @@ const pastedHeadings: FindHeadings = (lines) =>
 const documentHeadings: FindHeadings = (lines) => {
   const real = styles.markdown(lines)
   if (real.length > 0) return real
+  const withoutAsides = lines.map((line) => (ASIDE.test(line) ? "" : line))
   const guessed =
     firstOf(lines, styles.labelled) ??
-    firstOf(lines, styles.bold, styles.boldNumbered, styles.capitals) ??
+    firstOf(withoutAsides, styles.bold, styles.boldNumbered, styles.capitals) ??
     []
   const filled = guessed.filter(({ end }, at) => bodyOf(lines.slice(end, guessed[at + 1]?.at)))
   return filled.length > 1 && filled.length * 2 >= guessed.length ? guessed : []
@@ -122,7 +125,8 @@ function split(text: string, findHeadings: FindHeadings): Outline {
   // A question counts as text under a heading, however much it looks like one itself.
   const asked = questionLines(all)
   const visible = hideCode(all).map((line, at) => (asked.has(at) ? "Text." : line))
-  const found = findTitle(visible, findHeadings)
+  const isOneLine = all.filter((line) => line.trim()).length === 1
+  const found = isOneLine ? undefined : findTitle(visible, findHeadings)
   const top = found && found.title.length <= MAX_TITLE_LENGTH ? found : undefined
   const without = (lines: string[]): string[] =>
     top ? [...lines.slice(0, top.at), ...lines.slice(top.end)] : lines

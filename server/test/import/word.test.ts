@@ -131,6 +131,9 @@ test("struck-out and raised text, symbols and footnotes keep their meaning", asy
       paragraph(
         `${run("Ages 18")}<w:r><w:noBreakHyphen/></w:r>${run("60 ")}<w:r><w:sym w:font="Wingdings" w:char="F0FC"/></w:r>`,
       ),
+      item("crosses", "Take cash"),
+      paragraph(run("T"), '<w:framePr w:dropCap="drop"/>'),
+      paragraph(run("hen ") + run("à", '<w:rFonts w:ascii="Wingdings"/>')),
       paragraph(`${run("₹250")}<w:r><w:footnoteReference w:id="2"/></w:r>`),
     ],
     { parts: { footnotes: note } },
@@ -139,6 +142,8 @@ test("struck-out and raised text, symbols and footnotes keep their meaning", asy
     "The fee is ~~500~~ 400 for 10<sup>2</sup>",
     "<b>Note:</b>give a receipt.<s>Or not.</s>",
     "Ages 18-60 ✓",
+    "- ✗ Take cash",
+    "Then →",
     "₹250<sup>1</sup>",
     "<sup>1</sup> Before tax.",
   ])
@@ -156,6 +161,7 @@ test("what is hidden, deleted, said in a comment or only serves pages is left ou
       styled("TrainerNote", "Take a break here."),
       paragraph(run("Shown anyway.", '<w:vanish w:val="0"/>'), '<w:pStyle w:val="Secret"/>'),
       heading("Rules"),
+      text("jlhn", '<w:rFonts w:ascii="Kruti Dev 010"/>'),
       paragraph(
         `<w:del><w:r><w:delText>Take cash.</w:delText></w:r></w:del><w:ins>${run("Take cards.")}</w:ins><w:r><w:commentReference w:id="0"/></w:r>`,
       ),
@@ -171,12 +177,13 @@ test("what is hidden, deleted, said in a comment or only serves pages is left ou
     title: "Loans",
     modules: [
       ["Rates", "Ask for 5%.\n\nShown anyway."],
-      ["Rules", "Take cards."],
+      ["Rules", "jlhn\n\nTake cards."],
     ],
     leftOut: [
       "Near “Loans”: The table of contents",
       "Under “Rates”: Hidden text: “Settle for 4%.”",
       "Under “Rates”: Hidden text: “Take a break here.”",
+      "Under “Rules”: Hindi in an old font",
       "Under “Rules”: Deleted text: “Take cash.”",
       "Under “Rules”: A comment: “Sure?”",
       "On each page: A header or footer: “Draft”",
@@ -202,6 +209,8 @@ test.each([
     [...SECTIONS, "Appendix"],
   ],
   ["the style Title throughout", sections((title) => styled("Title", title)), null, SECTIONS],
+  ["one heading", [heading("Welcome")], null, ["Welcome"]],
+  ["bold notes", sections((one) => text(`Note: ${one}`, BOLD)), null, ["Introduction"]],
   ["a few short lines", SECTIONS.map((line) => text(line)), null, ["Introduction"]],
   ["a few bold lines", SECTIONS.map((line) => text(line, BOLD)), null, ["Introduction"]],
   ["a short list", SECTIONS.map((line) => item("bullets", line)), null, ["Introduction"]],

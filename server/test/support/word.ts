@@ -26,6 +26,7 @@ export const table = (rows) =>
 const LISTS = {
   bullets: ["bullet •", "bullet o"],
   moreBullets: ["bullet o"],
+  crosses: ["bullet ✗"],
   steps: ["decimal %1.", "lowerLetter %2."],
   moreSteps: ["decimal %1.", "lowerRoman (%2)"],
   letters: ["lowerLetter %1)"],

@@ -26,7 +26,7 @@ async function read(bytes: Uint8Array): Promise<OfficeReading> {
       "That is not a Word file (.docx), a deck (.pptx) or a PDF.",
     )
   const content = await (kind === "document" ? readWord(main, found) : readDeck(main, found))
-  return { content, pictures: [...found.pictures.values()], leftOut: found.leftOut }
+  return { content, pictures: [...found.pictures.values()], leftOut: [...found.leftOut.values()] }
 }
 
 await workerMain((bytes: Uint8Array) =>

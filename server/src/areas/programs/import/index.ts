@@ -51,9 +51,7 @@ async function read(services: Services, { bytes, filename, password }: Upload): 
   )
 }
 
-/** Each once, and few enough to show. */
-function tidy(leftOut: LeftOut[]): LeftOut[] {
-  const all = [...new Map(leftOut.map((one) => [`${one.where}\n${one.what}`, one])).values()]
+function shorten(all: LeftOut[]): LeftOut[] {
   if (all.length <= MOST_LISTED) return all
   const more = `${all.length - MOST_LISTED} more`
   const rest = { what: more, where: "Further on", why: "They are too many to list." }
@@ -93,6 +91,6 @@ export async function importOutline(
       ...one,
       body: one.body.replace(PICTURE, withStoredKey).trim(),
     })),
-    leftOut: tidy([...outline.leftOut, ...unreadable, ...leftOut]),
+    leftOut: shorten([...outline.leftOut, ...unreadable, ...leftOut]),
   }
 }

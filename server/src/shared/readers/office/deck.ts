@@ -5,7 +5,7 @@ import { convert, type Block } from "./convert"
 import type { Findings } from "./findings"
 import { MarkdownWriter } from "./markdown"
 import { LOWERED, NEW_SLIDE, RAISED } from "./marks"
-import { symbolOf } from "./symbols"
+import { tickOf } from "./symbols"
 import {
   attribute,
   child,
@@ -65,19 +65,23 @@ function splitWhereNumbersRestart(shape: Element): Element[] {
   }))
 }
 
-function markRuns(slide: Element, found: Findings): void {
-  for (const run of descendants(slide, ["r"])) {
+/** Says in the text itself what the converter would miss in its font, its height or its bullet. */
+function markParagraph(paragraph: Element, found: Findings): void {
+  const bullet = attribute(child(paragraph, "pPr", "buChar"), "char")
+  const tick = tickOf(bullet, attribute(child(paragraph, "pPr", "buFont"), "typeface"))
+  descendants(paragraph, ["r"]).forEach((run, at) => {
     const text = child(run, "t")
-    if (!text) continue
-    const font = attribute(child(run, "rPr", "sym"), "typeface")
+    if (!text) return
+    // The font for symbols serves only their own range of codes.
+    const slot = /[\uf020-\uf0ff]/.test(text.text) ? "sym" : "latin"
+    const font = attribute(child(run, "rPr", slot), "typeface")
+    const words = text.text.replace(slot === "sym" ? /[\uf020-\uf0ff]/g : /.+/, (part) =>
+      found.inUnicode(part, font),
+    )
     const baseline = parseInt(attribute(child(run, "rPr"), "baseline") ?? "")
-    const words = text.text.replace(/[\uf020-\uf0ff]/g, (code) => {
-      const symbol = symbolOf(font, code.charCodeAt(0))
-      if (!symbol) found.leaveOut("A symbol")
-      return symbol ?? ""
-    })
-    text.text = (baseline > 0 ? RAISED : baseline < 0 ? LOWERED : "") + words
-  }
+    const shift = baseline > 0 ? RAISED : baseline < 0 ? LOWERED : ""
+    text.text = shift + (tick && at === 0 ? `${tick} ` : "") + words
+  })
 }
 
 /** The paths of the pictures that are on more than half of the slides. */
@@ -120,7 +124,7 @@ function prepareSlide(part: string, repeated: Set<string | undefined>, found: Fi
     return []
   }
 
-  markRuns(slide, found)
+  for (const paragraph of descendants(slide, ["p"])) markParagraph(paragraph, found)
   const title = tree.children.find((shape) => shape.name === "sp" && isTitle(shape))
   tree.children = [
     textBox(tree, NEW_SLIDE),
@@ -164,6 +168,10 @@ export async function readDeck(main: string, found: Findings): Promise<Slide[]> 
   const repeated = repeatedPictures(parts, found)
   found.where = "Most slides"
   if (repeated.size > 0) found.leaveOut("A repeated picture")
+  found.where = "At the foot of slides"
+  for (const shape of parts.flatMap((part) => descendants(file.xml(part), ["sp"])))
+    if (placeholderOf(shape) === "ftr" && wordsOf(shape))
+      found.leaveOut("A header or footer", wordsOf(shape))
 
   const slides: Pick<Slide, "number" | "section">[] = []
   let lastSection: Element | undefined

@@ -5,6 +5,7 @@ import { excerpt } from "@field-agency/core/lessons"
 
 import { PICTURE } from "./marks"
 import type { Package } from "./package"
+import { isSymbol, symbolOf } from "./symbols"
 import { attribute, child, descendants, type Element } from "./tree"
 
 export interface FoundPicture {
@@ -32,25 +33,38 @@ const REASONS = {
   "A video or sound": "Attach it to the module instead.",
   "An embedded file": "Attach it to the module instead.",
   "A symbol": "It needs a font of its own. Type it again.",
+  "Hindi in an old font": `Without that font it reads as Latin letters. ${SAVE_AS_PDF}`,
   "A drawing": `Shapes and lines cannot be shown. ${SAVE_AS_PDF}`,
   "A chart's drawing": `Only its figures are kept, as a table. ${SAVE_AS_PDF}`,
   "A diagram's drawing": `Only its words are kept. ${SAVE_AS_PDF}`,
   "An equation's layout": `It is written out on one line. ${SAVE_AS_PDF}`,
 }
 
+const OLD_HINDI_FONT = /^(?:kruti ?dev|devlys|chanakya|shusha)/i
 const FILE_NAME = /^\S*\.(?:png|jpe?g|gif|bmp|tiff?|webp|[ew]mf|svg)$|^[a-z]:\\/i
 
 export class Findings {
   /** Where in the file the reading has come to, as a manager would say it. */
   where = "At the start"
   readonly pictures = new Map<string, FoundPicture>()
-  readonly leftOut: LeftOut[] = []
+  /** Each once, by what and where it is. */
+  readonly leftOut = new Map<string, LeftOut>()
 
   constructor(readonly file: Package) {}
 
   leaveOut(kind: keyof typeof REASONS, words = ""): void {
     const what = words ? `${kind}: ${excerpt(words)}` : kind
-    this.leftOut.push({ what, where: this.where, why: REASONS[kind] })
+    this.leftOut.set(what + this.where, { what, where: this.where, why: REASONS[kind] })
+  }
+
+  /** The text as its font draws it, so that a tick is not a "ü". */
+  inUnicode(text: string, font = ""): string {
+    if (OLD_HINDI_FONT.test(font)) this.leaveOut("Hindi in an old font")
+    return text.replace(/./g, (character) => {
+      const drawn = isSymbol(character, font) ? symbolOf(character, font) : character
+      if (!drawn) this.leaveOut("A symbol")
+      return drawn ?? ""
+    })
   }
 
   /** Lists a chart or a diagram, whose words the converter reads. Says whether it was one. */

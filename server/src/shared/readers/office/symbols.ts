@@ -6,9 +6,21 @@ const drawn = (codes: string, symbols: string): Map<string, string | undefined> 
 const FONTS = new Map([
   ["Wingdings", drawn("üûþý¨oqßàáâçèéêðØ§ln\x9f«(*JL", "✓✗☑☒☐☐☐←→↑↓←→↑↓⇨➢▪●■•★☎✉☺☹")],
   ["Wingdings 2", drawn("PORST£", "✓✗☑☒☒☐")],
-  ["Symbol", drawn("£³¹±´¸°·®¬»Ö¥-+=<>%abdmpDSW", "≤≥≠±×÷°•→←≈√∞−+=<>%αβδμπΔΣΩ")],
+  ["Symbol", drawn("£³¹±´¸°·®¬»Ö¥abdmpDSW", "≤≥≠±×÷°•→←≈√∞αβδμπΔΣΩ")],
 ])
 
-/** The Unicode for a character of a picture font, whose codes may start at F000. */
-export const symbolOf = (font: string | undefined, code: number): string | undefined =>
-  FONTS.get(font ?? "")?.get(String.fromCharCode(code & 0xff))
+const PICTURE_FONT = /^(?:Wingdings|Webdings|Symbol$)/
+
+/** Whether a character means something only in its font. Such fonts' codes may start at F000. */
+export const isSymbol = (character: string, font = ""): boolean =>
+  /[\uf020-\uf0ff]/.test(character) || (PICTURE_FONT.test(font) && /[ -\xff]/.test(character))
+
+export function symbolOf(character: string, font = ""): string | undefined {
+  const code = String.fromCharCode(character.charCodeAt(0) & 0xff)
+  const isItself = code === " " || (font === "Symbol" && /[!#%&(-?[\]_{-}]/.test(code))
+  return isItself ? code : FONTS.get(font)?.get(code)
+}
+
+/** A bullet that says yes or no, which a plain one would not. */
+export const tickOf = (bullet = "", font = ""): string | undefined =>
+  /^[✓✔✗✘✖☑☒☐✅❌]/u.exec((isSymbol(bullet, font) ? symbolOf(bullet, font) : bullet) ?? "")?.[0]

@@ -1,15 +1,39 @@
+import { tickOf } from "./symbols"
 import { attribute, child, type Element } from "./tree"
 
 /** A style may be based on itself, through others. */
 const LONGEST_CHAIN = 20
 
+function childrenById(parent: Element | undefined, name: string, id: string) {
+  const named = parent?.children.filter((one) => one.name === name) ?? []
+  return new Map(named.map((one) => [attribute(one, id), one]))
+}
+
 /** What a Word file's styles say of its paragraphs and runs. */
 export class WordStyles {
   private readonly byId: Map<string | undefined, Element>
+  /** The levels of each list, by its id. */
+  private readonly lists: Map<string | undefined, Element | undefined>
 
-  constructor(styles: Element | undefined) {
-    const defined = styles?.children.filter(({ name }) => name === "style") ?? []
-    this.byId = new Map(defined.map((style) => [attribute(style, "styleId"), style]))
+  constructor(styles: Element | undefined, numbering: Element | undefined) {
+    this.byId = childrenById(styles, "style", "styleId")
+    const definitions = childrenById(numbering, "abstractNum", "abstractNumId")
+    this.lists = new Map(
+      Array.from(childrenById(numbering, "num", "numId"), ([id, list]) => [
+        id,
+        definitions.get(attribute(child(list, "abstractNumId"), "val")),
+      ]),
+    )
+  }
+
+  /** A paragraph's bullet, if it is a tick, a cross or a box. */
+  tickOf(paragraph: Element): string | undefined {
+    const [id, depth = "0"] = ["numId", "ilvl"].map((name) =>
+      attribute(child(paragraph, "pPr", "numPr", name), "val"),
+    )
+    const level = childrenById(this.lists.get(id), "lvl", "ilvl").get(depth)
+    const font = attribute(child(level, "rPr", "rFonts"), "ascii")
+    return tickOf(attribute(child(level, "lvlText"), "val"), font)
   }
 
   /** The name of a paragraph's style in lower case, which is English in any language of Word. */

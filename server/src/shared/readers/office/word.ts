@@ -6,7 +6,6 @@ import type { Findings } from "./findings"
 import { escapeText } from "./inline"
 import { MarkdownWriter } from "./markdown"
 import { INDENT, LOWERED, PICTURE, RAISED } from "./marks"
-import { symbolOf } from "./symbols"
 import { attribute, child, descendants, elementLike, wordsOf, type Element } from "./tree"
 import { WordStyles } from "./word-styles"
 
@@ -16,6 +15,15 @@ const CONTENTS_HEADING = /^(?:(?:table of )?contents?|index|विषय.?सू
 
 const valueOf = (parent: Element | undefined, ...path: string[]): string | undefined =>
   attribute(child(parent, ...path), "val")
+
+const textLike = (model: Element, words: string): Element => ({
+  ...elementLike(model, "t", words),
+  attributes: { "xml:space": "preserve" },
+})
+
+/** A paragraph's own words and the gaps between them, without those of its text boxes. */
+const piecesOf = (paragraph: Element): Element[] =>
+  descendants(paragraph, ["t", "tab", "br"], "txbxContent")
 
 /** Walks one part: the document, or its footnotes. */
 class Preparation {
@@ -35,7 +43,11 @@ class Preparation {
     const comments = file.xml(file.related(part, "comments")[0])?.children ?? []
     this.comments = new Map(comments.map((one) => [attribute(one, "id"), wordsOf(one)]))
     this.isBody = file.xml(part)!.name === "document"
-    this.blocks(file.xml(part)!)
+  }
+
+  prepare(): this {
+    this.blocks(this.found.file.xml(this.part)!)
+    return this
   }
 
   private blocks(parent: Element): void {
@@ -43,7 +55,8 @@ class Preparation {
     parent.children = parent.children.filter((block, at) => {
       if (contents[at] && !contents[at - 1]) this.found.leaveOut("The table of contents")
       if (contents[at] || (contents[at + 1] && CONTENTS_HEADING.test(wordsOf(block)))) return false
-      if (block.name === "p") return this.paragraph(block)
+      if (block.name === "altChunk") this.found.leaveOut("An embedded file")
+      if (block.name === "p") return this.paragraph(block, parent.children[at + 1])
       this.blocks(block)
       return true
     })
@@ -61,8 +74,17 @@ class Preparation {
   }
 
   /** Says whether the paragraph stays. */
-  private paragraph(paragraph: Element): boolean {
+  private paragraph(paragraph: Element, next: Element | undefined): boolean {
     const { styles, found } = this
+    const properties = child(paragraph, "pPr")
+    // A paragraph whose end was deleted runs on into the next, and so does a large first letter.
+    const isDropped = /drop|margin/.test(attribute(child(properties, "framePr"), "dropCap") ?? "")
+    if (next?.name === "p" && (isDropped || child(properties, "rPr", "del"))) {
+      const content = paragraph.children.filter((one) => one !== properties)
+      next.children = [...content, ...next.children]
+      return false
+    }
+
     const runs = descendants(paragraph, ["r"], "del")
     const hidden = runs.filter((run) => styles.setting("vanish", run, paragraph))
     const hiddenWords = wordsOf(elementLike(paragraph, "p", hidden))
@@ -79,30 +101,38 @@ class Preparation {
     if (descendants(paragraph, ["oMath"], "r").length > 0) found.leaveOut("An equation's layout")
     for (const run of runs) this.run(run, paragraph)
 
+    // Hidden from end to end, it takes no number either.
+    if (runs.every(({ children }) => children.length === 0))
+      return !styles.setting("vanish", properties, paragraph)
+    if (properties) this.spellOutStyle(paragraph, properties)
+    return true
+  }
+
+  /** Says in the paragraph itself what the converter would miss in its style or its bullet. */
+  private spellOutStyle(paragraph: Element, properties: Element): void {
+    const style = this.styles.nameOf(paragraph)
+    const prepend = (words: string): void =>
+      void paragraph.children.unshift(elementLike(paragraph, "r", [textLike(paragraph, words)]))
+
+    const tick = this.styles.tickOf(paragraph)
+    if (tick) prepend(`${tick} `)
+
     // "List Bullet 2" is a list of its own, which only its indent puts under the one before.
-    const level = /^list (?:bullet|number) (\d)$/.exec(styles.nameOf(paragraph))?.[1]
-    const properties = child(paragraph, "pPr")
-    if (level && !Number(valueOf(properties, "numPr", "ilvl"))) {
-      const mark = elementLike(paragraph, "t", INDENT.repeat(Number(level) - 1))
-      paragraph.children.splice(1, 0, elementLike(paragraph, "r", [mark]))
-    }
+    const level = /^list (?:bullet|number) ([2-5])$/.exec(style)?.[1]
+    if (level && !Number(valueOf(properties, "numPr", "ilvl")))
+      prepend(INDENT.repeat(Number(level) - 1))
 
     // Programs other than Word may name a heading's style and never define it.
-    const heading = HEADING_STYLE.exec(styles.nameOf(paragraph))?.[1]
-    if (heading && properties && !child(properties, "outlineLvl")) {
+    const heading = HEADING_STYLE.exec(style)?.[1]
+    if (heading) {
       const outline = elementLike(paragraph, "outlineLvl", "")
       outline.attributes[outline.tag.replace(outline.name, "val")] = String(Number(heading) - 1)
       properties.children.push(outline)
     }
-
-    // A paragraph whose end is gone too takes no number.
-    const endIsGone =
-      child(properties, "rPr", "del") ?? styles.setting("vanish", properties, paragraph)
-    return !endIsGone || runs.some(({ children }) => children.length > 0)
   }
 
   private notePlace(paragraph: Element): void {
-    const words = wordsOf(elementLike(paragraph, "p", descendants(paragraph, ["t"], "txbxContent")))
+    const words = wordsOf(elementLike(paragraph, "p", piecesOf(paragraph)))
     if (!words) return
     const style = this.styles.nameOf(paragraph)
     const isHeading = HEADING_STYLE.test(style)
@@ -117,23 +147,19 @@ class Preparation {
   private run(run: Element, paragraph: Element): void {
     const position = attribute(this.styles.setting("vertAlign", run, paragraph), "val")
     const shift = position === "superscript" ? RAISED : position === "subscript" ? LOWERED : ""
-    const text = (words: string): Element => ({
-      ...elementLike(run, "t", words),
-      attributes: { "xml:space": "preserve" },
-    })
+    const font = attribute(this.styles.setting("rFonts", run, paragraph), "ascii")
+    const text = (words: string): Element => textLike(run, words)
     run.children = run.children.flatMap((piece) => {
       switch (piece.name) {
         case "t":
-          return text(shift + piece.text)
+          return text(shift + this.found.inUnicode(piece.text, font))
         case "tab":
           return text("\t")
         case "noBreakHyphen":
           return text(`${shift}-`)
         case "sym": {
-          const code = parseInt(attribute(piece, "char") ?? "", 16)
-          const symbol = symbolOf(attribute(piece, "font"), code)
-          if (!symbol) this.found.leaveOut("A symbol")
-          return symbol ? text(shift + symbol) : []
+          const code = String.fromCharCode(parseInt(attribute(piece, "char") ?? "", 16))
+          return text(shift + this.found.inUnicode(code, attribute(piece, "font")))
         }
         case "commentReference":
           this.found.leaveOut("A comment", this.comments.get(attribute(piece, "id")))
@@ -174,26 +200,25 @@ class Preparation {
 /** Takes the title out of the document. Titles that are spread through it are headings instead. */
 function takeTitle({ titles }: Preparation): string {
   if (!titles.every(({ after }) => after === titles[0]!.after)) return ""
-  const pieces = titles.flatMap(({ paragraph }) => [
-    ...descendants(paragraph, ["t", "br"], "txbxContent").filter(
-      ({ text }) => !text.startsWith(PICTURE),
-    ),
-    elementLike(paragraph, "br", ""),
-  ])
-  const title = pieces.length > 0 ? wordsOf(elementLike(pieces[0]!, "p", pieces)) : ""
-  for (const piece of pieces) piece.text = ""
-  return title
+  const lines = titles.map(({ paragraph }) => {
+    const pieces = piecesOf(paragraph).filter(({ text }) => !text.startsWith(PICTURE))
+    const words = wordsOf(elementLike(paragraph, "p", pieces))
+    for (const piece of pieces) piece.text = ""
+    return words
+  })
+  return lines.join(" ")
 }
 
 /** The document as Markdown, under its title if it has one. */
 export async function readWord(main: string, found: Findings): Promise<string> {
   const { file } = found
-  const styles = new WordStyles(file.xml(file.related(main, "styles")[0] ?? "word/styles.xml"))
-  const title = takeTitle(new Preparation(main, styles, found))
+  const partOf = (type: string) => file.xml(file.related(main, type)[0] ?? `word/${type}.xml`)
+  const styles = new WordStyles(partOf("styles"), partOf("numbering"))
+  const title = takeTitle(new Preparation(main, styles, found).prepare())
 
   found.where = "In a footnote"
   for (const part of file.related(main, "footnotes", "endnotes"))
-    new Preparation(part, styles, found)
+    new Preparation(part, styles, found).prepare()
 
   found.where = "On each page"
   for (const part of file.related(main, "header", "footer")) {
