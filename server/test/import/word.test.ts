@@ -285,12 +285,12 @@ test("HTML stays text and a javascript: link loses its address", async () => {
   expect(markdown.render(body)).toContain(markdown.utils.escapeHtml(HOSTILE))
 })
 
-test("the cells beside one that is merged down a table keep their columns", async () => {
+test("the cells beside one that is merged down a table keep their columns, in a form too", async () => {
   const merged = (how, words) => `<w:tcPr><w:vMerge ${how}/></w:tcPr>${text(words)}`
   const rates = table([
     [merged('w:val="restart"', "Gold"), "5%"],
     [merged("", ""), "6%"],
-  ])
+  ]).replace(/<w:tr>.*/, (rows) => `<w:sdt><w:sdtContent>${rows}`).replace("</w:tbl>", "</w:sdtContent></w:sdt>$&")
   expect(await bodyOf([rates])).toBe("| Gold | 5% |\n| --- | --- |\n|  | 6% |")
 })
 

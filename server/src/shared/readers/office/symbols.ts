@@ -6,7 +6,7 @@ const drawn = (codes: string, symbols: string): Map<string, string | undefined> 
 const FONTS = new Map([
   ["Wingdings", drawn("üûþý¨oqßàáâçèéêðØ§ln\x9f«(*JL", "✓✗☑☒☐☐☐←→↑↓←→↑↓⇨➢▪●■•★☎✉☺☹")],
   ["Wingdings 2", drawn("PORST£", "✓✗☑☒☒☐")],
-  ["Symbol", drawn("£³¹±´¸°·®¬»Ö¥abdmpDSW", "≤≥≠±×÷°•→←≈√∞αβδμπΔΣΩ")],
+  ["Symbol", drawn("£³¹±´¸°·®¬ÞÛ»Ö¥abdmpDSW", "≤≥≠±×÷°•→←⇒⇔≈√∞αβδμπΔΣΩ")],
 ])
 
 const PICTURE_FONT = /^(?:Wingdings|Webdings|Symbol$)/

@@ -51,6 +51,9 @@ class Preparation {
   }
 
   private blocks(parent: Element): void {
+    // The converter passes over the rows of a form's repeating section.
+    if (parent.name === "tbl")
+      parent.children = descendants(parent, ["tblPr", "tblGrid", "tr"], "sdtPr")
     const contents = parent.children.map((block) => this.isContents(block))
     parent.children = parent.children.filter((block, at) => {
       if (contents[at] && !contents[at - 1]) this.found.leaveOut("The table of contents")
@@ -153,6 +156,8 @@ class Preparation {
       switch (piece.name) {
         case "t":
           return text(shift + this.found.inUnicode(piece.text, font))
+        case "ruby":
+          return text(wordsOf(child(piece, "rubyBase") ?? piece))
         case "tab":
           return text("\t")
         case "noBreakHyphen":
