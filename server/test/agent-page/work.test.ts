@@ -18,8 +18,8 @@ import { activeContent, HOSTILE, visitAs } from "../support/visitor"
 const world = useServer()
 beforeEach(() => world.setTime("2027-03-10T06:00:00Z"))
 
-async function atWork() {
-  const manager = await newAgency(world.url)
+async function atWork(agency = {}) {
+  const manager = await newAgency(world.url, agency)
   const agent = await activeAgent(manager)
   const visitor = await visitAs(agent)
   return {
@@ -244,6 +244,25 @@ test("every page names the agency, keeps typed text as text, and shows no pay", 
   }
   const manifest = JSON.parse((await work.visitor.open("/agent/manifest.json")).markup)
   expect(manifest).toMatchObject({ name: "North Team", start_url: "/agent" })
+})
+
+test("in Hindi, no page holds a word of English", async () => {
+  const work = await atWork({ language: "hi" })
+  const { manager, agent, visitor } = work
+  await giveOneOfEach(work, "शीर्षक", "विवरण")
+  await manager.checklist.addStarter()
+  const program = await publishedProgram(manager, [{ title: "पाठ", body: "विवरण" }], {
+    title: "सुरक्षा",
+  })
+  await assignTo(manager, program, agent, "2027-03-12")
+
+  const notOurs = new RegExp(`North Team|${agent.name}|English|https\\S+|&\\w+;`, "g")
+  const pages = await crawl(visitor)
+  expect(pages.length).toBeGreaterThan(12)
+  for (const { path, text, markup } of pages) {
+    const hidden = markup.match(/(?<=(aria-label|placeholder|alt)=")[^"]*|(?<=<title>)[^<]*/g)
+    expect.soft(`${text} ${hidden}`.replace(notOurs, "").match(/[a-z][a-z ]*/gi), path).toBeNull()
+  }
 })
 
 /** Devanagari with no pattern in it, which compresses worse than any real text. */

@@ -34,7 +34,6 @@ export const agent = {
     action: "Reject",
     title: "Reject {{name}}?",
     message: "They are told the reason, and may submit again.",
-    reasons: ["Documents do not match", "Not eligible", "No place available"],
   },
   reason: "Reason",
   reviewRenewal: "Review the update",

@@ -54,21 +54,15 @@ export function checkTimeZone(timeZone: string): void {
 const longDateIn = memoize(
   (locale: string) => new Intl.DateTimeFormat(locale, { dateStyle: "long", timeZone: "UTC" }),
 )
-const momentsIn = memoize((locale: string) =>
-  memoize(
-    (timeZone: string) =>
-      new Intl.DateTimeFormat(locale, { dateStyle: "long", timeStyle: "short", timeZone }),
-  ),
+const momentsIn = memoize(
+  (timeZone: string) =>
+    new Intl.DateTimeFormat("en-GB", { dateStyle: "long", timeStyle: "short", timeZone }),
 )
 
 /** For example, 1 March 2027. */
 export const formatDay = (day: Day, locale = "en-GB"): string =>
   longDateIn(locale).format(new Date(day))
 
-/** For example, 1 March 2027 at 14:00. */
-export const formatMoment = (at: string, timeZone: string, locale = "en-GB"): string =>
-  momentsIn(locale)(timeZone).format(new Date(at))
-
 /** For example, 1 March 2027 at 14:00 (Africa/Nairobi time). */
 export const formatDateTime = (at: string, timeZone: string): string =>
-  `${formatMoment(at, timeZone)} (${timeZone} time)`
+  `${momentsIn(timeZone).format(new Date(at))} (${timeZone} time)`

@@ -12,7 +12,6 @@ const due = (dueDate: Day | null): string => (dueDate ? ` इसे ${day(dueDat
 
 export const hi: Words = {
   ...formats,
-  dateTime: (at, timeZone) => `${formats.moment(at, timeZone)} (${timeZone} का समय)`,
   gap: ({ cause, label }) =>
     ({
       not_submitted: "जाँच के लिए अभी कुछ जमा नहीं हुआ है।",
@@ -108,8 +107,8 @@ export const hi: Words = {
     file_unavailable: "यह फ़ाइल नहीं मिल रही। अपने मैनेजर को बताएँ।",
     duplicate: "यह पहले से मौजूद है।",
     stale: "आपके खोलने के बाद इसमें बदलाव हुआ है। पेज दोबारा खोलकर कोशिश करें।",
-    quiz_changed: "यह क्विज़ अभी बदली गई है, इसलिए आपकी कोशिश गिनी नहीं गई। दोबारा जवाब दें।",
-    no_attempts_left: "आपकी सभी कोशिशें खत्म हो गई हैं। अपने मैनेजर से एक और मौका माँगें।",
+    quiz_changed: "यह क्विज़ अभी बदली गई है, इसलिए आपका मौका खर्च नहीं हुआ। दोबारा जवाब दें।",
+    no_attempts_left: "आपके सभी मौके खत्म हो गए हैं। अपने मैनेजर से एक और मौका माँगें।",
     wrong_state: "यह अभी नहीं हो सकता। पेज दोबारा खोलकर देखें।",
     too_large: "यह भेजने के लिए बहुत बड़ा है।",
     unsupported_type: "इस तरह की फ़ाइल नहीं भेजी जा सकती।",
@@ -126,7 +125,7 @@ export const hi: Words = {
   },
 
   chat: {
-    more: (count) => `आपके पेज पर ${count} और हैं।`,
+    more: (count) => `आपके पेज पर ${count} और ${count === 1 ? "सूचना है" : "सूचनाएँ हैं"}।`,
   },
 
   notices: {
@@ -177,7 +176,7 @@ export const hi: Words = {
     }),
     attemptGranted: (title, module) => ({
       title: `एक और मौका: ${title}`,
-      body: `आप "${module}" का क्विज़ एक बार और दे सकते हैं।`,
+      body: `आप "${module}" की क्विज़ एक बार और दे सकते हैं।`,
     }),
     takeAgain: (title, dueDate) => ({
       title: `दोबारा करें: ${title}`,
@@ -197,11 +196,11 @@ export const hi: Words = {
     }),
     meeting: ({ title, durationMin, joinUrl }, start, isChange) => ({
       title: `${isChange ? "मीटिंग में बदलाव" : "मीटिंग"}: ${title}`,
-      body: `"${title}" का समय: ${start}। मीटिंग ${durationMin} मिनट चलेगी।\nजुड़ने का लिंक: ${joinUrl}`,
+      body: `मीटिंग "${title}" ${start} होगी और ${durationMin} मिनट चलेगी।\nजुड़ने का लिंक: ${joinUrl}`,
     }),
     meetingCancelled: (title, start) => ({
       title: `मीटिंग रद्द: ${title}`,
-      body: `मीटिंग "${title}", ${start}, रद्द हो गई है। आपको जुड़ने की ज़रूरत नहीं है।`,
+      body: `${start} होने वाली मीटिंग "${title}" रद्द हो गई है। आपको जुड़ने की ज़रूरत नहीं है।`,
     }),
     task: (title, share, dueDate) => ({
       title: `काम: ${title}`,
@@ -462,7 +461,7 @@ export const hi: Words = {
     another: "दूसरा सवाल पूछें",
   },
 
-  noticeList: { title: "सूचनाएँ", none: "आपकी एजेंसी के संदेश यहाँ दिखेंगे।" },
+  noticeList: { title: "सूचनाएँ", none: "आपकी एजेंसी के मैसेज यहाँ दिखेंगे।" },
 
   certificate: {
     title: "कोर्स पूरा करने का सर्टिफ़िकेट",
@@ -508,7 +507,7 @@ export const hi: Words = {
       `पास नहीं हुए: ${total} में से ${right} सही (${score}%)। ${passMark}% चाहिए।`,
     sentTwice: "ये जवाब पहले ही जाँचे जा चुके हैं, और एक ही बार गिने गए हैं।",
     study: "इनके बारे में पाठ में फिर से पढ़ें",
-    explanations: "जवाबों की वजह",
+    explanations: "सही जवाब समझें",
     check: "मेरे जवाब जाँचें",
     tryAgain: "दोबारा कोशिश करें",
   },
@@ -516,7 +515,7 @@ export const hi: Words = {
     position: (number, total) => `पाठ ${number} / ${total}`,
     done: "पूरा हुआ",
     image: (caption) => (caption ? `तस्वीर: ${caption}` : "तस्वीर"),
-    enlarge: "तस्वीर बड़ी करने के लिए उस पर टैप करें।",
+    enlarge: "बड़ा देखने के लिए तस्वीर दबाएँ।",
     attachment: { pdf: "PDF", video: "वीडियो", document: "दस्तावेज़", link: "लिंक" },
     markDone: "मैंने पढ़ लिया",
     next: "अगला पाठ",
