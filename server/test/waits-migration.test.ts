@@ -5,7 +5,7 @@ import { startEmbedded } from "../src/platform/database/embedded/connect"
 import { applyMigrations } from "../src/platform/database/migrate"
 import { knownMigrations } from "../src/platform/system/release"
 
-test("waits that release 0.2.0 got wrong are set from history and assignments", async () => {
+test("waits and training figures that release 0.2.0 got wrong are put right", async () => {
   const embedded = await startEmbedded(undefined)
   const client = new pg.Client({ stream: embedded.openSocket, user: "postgres" })
   onTestFinished(() => client.end().then(embedded.close))
@@ -32,5 +32,11 @@ test("waits that release 0.2.0 got wrong are set from history and assignments", 
   expect(rows).toEqual([
     { stage_since: new Date("2026-05-01"), previous_queued_at: new Date("2026-05-01") },
     { stage_since: new Date("2026-07-01"), previous_queued_at: null },
+  ])
+  const totals = await client.query(`
+    select kind, sum(amount)::int as people from totals where kind <> 'agents' group by kind order by kind`)
+  expect(totals.rows).toEqual([
+    { kind: "assignments", people: 1 },
+    { kind: "left_out", people: 1 },
   ])
 })

@@ -17,11 +17,13 @@ const STYLE = inline(
   main > b { display: block; font-size: 1.125rem }
   h2 { margin: 8px 0 24px; font-size: 2rem; line-height: 1.25 }
   h2 ~ h2 { font-size: 1.375rem }
+  p, h2 { text-wrap: balance }
   p, li { color: #3f3f46 }
   ul { max-width: 480px; margin: 40px auto 0; padding: 0; border-top: 1px solid #d4d4d8; font-size: .875rem; text-align: start }
   li { display: flex; justify-content: space-between; gap: 16px; padding: 6px 0; border-bottom: 1px solid #d4d4d8; break-inside: avoid }
   li > b { flex: none }
-  @media print { body { max-width: none; padding: 0 } nav { display: none } main { min-height: 240mm; padding: 36mm 20mm 20mm } }`,
+  @media print { html { font-size: 14pt } body { max-width: none; padding: 0 } nav { display: none }
+    main { min-height: 240mm; padding: 36mm 20mm 20mm } }`,
 )
 
 const PRINT_SCRIPT = inline("script", `document.querySelector("button").onclick = () => print()`)
