@@ -7,8 +7,9 @@ import { afterAll, beforeAll, expect, onTestFinished, test } from "vitest"
 import { RELEASE } from "../../src/platform/system/release"
 import { runMainJob } from "../support/main-job"
 import { scratchFolder, spawnServer, waitForMail } from "../support/process"
-import { pdfBytes } from "../support/samples"
+import { pdf, pdfBytes } from "../support/samples"
 import { clientOf } from "../support/story"
+import { text, wordFile } from "../support/word"
 
 export const ROOT = join(import.meta.dirname, "../../..")
 
@@ -66,6 +67,12 @@ export function testInstall(source) {
       const [first, second] = [join(folder, "data"), join(folder, "moved")]
       const { url, stop } = await serve(first)
       const { manager, fileKey } = await runMainJob(url, (to) => waitForMail(first, to))
+
+      // Their readers are a native library and a WebAssembly file, which the build leaves outside.
+      for (const file of [wordFile([text("Sample.")]), pdf()]) {
+        const { modules } = await manager.programs.readOutline({ file })
+        expect(modules[0].body).toContain("Sample")
+      }
 
       const built = join(folder, "node_modules/field-agency/mobile/dist")
       const page = await (await fetch(`${url}/app/agents`)).text()

@@ -36,7 +36,7 @@ export const runWorker: RunWorker = async (name, workerData) => {
   }
 }
 
-/** For workbooks and Word files, two at a time. Photos have a queue of their own. */
+/** For workbooks and documents, two at a time. Photos have a queue of their own. */
 export function createWorkerRunner(): RunWorker {
   const limit = pLimit(2)
   return (name, input) => limit(() => runWorker(name, input))

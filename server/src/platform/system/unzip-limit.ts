@@ -17,7 +17,7 @@ export function declaredSize(bytes: Uint8Array, suffix = ""): number {
 }
 
 /**
- * Refuses a zip (an xlsx or docx file) that unpacks past a limit, by what it declares and by what it
+ * Refuses a zip (an xlsx, docx or pptx file) that unpacks past a limit, by what it declares and by what it
  * really holds. It keeps none of it. A damaged zip throws a plain error. Call it in a worker.
  */
 export function checkUnpackedSize(bytes: Uint8Array, maxBytes: number): void {
