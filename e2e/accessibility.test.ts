@@ -188,6 +188,24 @@ test("so is each of the agent's pages", async ({ page, manager, audit }) => {
   await tap(page, "Your badge", "radio")
   await tap(page, "Try again")
   await audit("a completed program", text(page, "You have completed"))
+
+  const { id: meetingId } = await manager.meetings.create({
+    title: LONG_NAME,
+    purpose: "briefing",
+    startAt: "2099-03-01T11:00:00Z",
+    durationMin: 30,
+    joinUrl: `https://meet.example.com/${"room".repeat(20)}`,
+    agentIds: [agent.id],
+  })
+  await manager.faq.create({ question: LONG_NAME, answer: LESSON.body, forAgents: true })
+  await page.emulateMedia({ colorScheme: "dark" })
+  for (const path of ["to-do", `meetings/${meetingId}`, "help?q=unknown", "notices"]) {
+    await page.goto(`/agent/${path}`)
+    await audit(`${path}, dark`)
+  }
+  expect(await page.evaluate(() => getComputedStyle(document.body).backgroundColor)).toBe(
+    "rgb(0, 0, 0)",
+  )
 })
 
 const bare = (content) =>

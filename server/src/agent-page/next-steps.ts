@@ -9,7 +9,7 @@ import { hasSomethingToSend, statusMessage } from "./documents"
 import { DOCUMENTS } from "./layout"
 import type { Link } from "./list"
 import { meetingLink } from "./meetings"
-import { programPath, statusLine } from "./programs"
+import { isToDo, programPath, statusLine } from "./programs"
 import type { PageContext } from "./reader"
 import { targetLink } from "./targets"
 import { taskLink } from "./tasks"
@@ -57,9 +57,7 @@ export async function listNextSteps(ctx: PageContext, profile: OwnProfile): Prom
       ...meetingLink(ctx, meeting),
     })
   }
-  for (const one of programs.items.filter(
-    (one) => one.status !== "completed" && !one.programArchived,
-  ))
+  for (const one of programs.items.filter(isToDo))
     steps.push({
       kind: "program",
       order: one.programType === "induction" ? INDUCTION : (one.dueDate ?? UNDATED),

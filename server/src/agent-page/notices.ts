@@ -17,7 +17,7 @@ export function serveNotices(pages: PageRouter): void {
         row: ({ title, body, at }) =>
           html`<li class="entry" dir="auto">
             <b>${title}</b><small>${ctx.words.moment(at, ctx.agency.timeZone)}</small>
-            <p class="typed hint">${body}</p>
+            <p class="typed">${body}</p>
           </li>`,
       }),
     ),

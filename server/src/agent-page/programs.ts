@@ -38,7 +38,7 @@ export function statusLine(
     : state("waiting", words.programs.due(day))
 }
 
-const isToDo = ({ status, programArchived }: Assignment): boolean =>
+export const isToDo = ({ status, programArchived }: Assignment): boolean =>
   status !== "completed" && !programArchived
 
 /** Programs to finish first, the soonest due at the top. */

@@ -79,6 +79,7 @@ export const STYLE = inline(
   footer button { flex: none; min-height: 44px; padding: 0; border: 0; background: none; color: var(--second); font: inherit; font-size: .75rem; text-decoration: underline; cursor: pointer }
   .foot { position: sticky; bottom: 0; padding: 12px 16px 16px; background: var(--ground); border-top: 1px solid var(--border) }
   .foot small { text-align: center }
+  .foot .name { overflow: hidden; white-space: nowrap; text-overflow: ellipsis }
   .foot small + * { margin-top: 8px }
   .foot.after { position: static; border: 0 }
 
@@ -93,6 +94,7 @@ export const STYLE = inline(
   .state.danger { color: var(--danger) }
   .state svg { width: 1rem; height: 1.125rem }
   .rows { padding: 0; list-style: none; border-top: 1px solid var(--border) }
+  main > .rows:first-child { margin-top: -24px; border: 0 }
   .rows > li { border-bottom: 1px solid var(--border) }
   .row { display: flex; align-items: center; gap: 12px; min-height: 56px; padding: 12px 0; text-decoration: none }
   .row > div, .card > div { flex: 1 }
@@ -102,6 +104,7 @@ export const STYLE = inline(
   .menu { display: grid; grid-template-columns: repeat(auto-fit, minmax(8.5em, 1fr)); gap: 8px; padding: 0; list-style: none }
   main > .apart { margin-top: 32px }
   .menu .card { height: 100% }
+  main > .state, .entry .typed { margin-top: 12px }
   .typed { white-space: pre-wrap }
   .entry { position: relative; padding: 16px 0; outline: 0 }
   .entry h2 { padding-right: 72px; font-size: .875rem }

@@ -47,7 +47,10 @@ async function toDoPage(ctx: PageContext): Promise<Html> {
       ${rows(steps.slice(0, STEPS_SHOWN).map(linkRow)) || html`<p>${toDo.none.text}</p>`}
       ${unlisted > 0 && html`<small>${toDo.unlisted(unlisted)}</small>`} ${menu(ctx, profile)}
       <small>${toDo.keep}</small>`,
-    action: first && mainLink(first.href, toDo.open[first.kind]),
+    action: first && [
+      html`<small class="name">${first.title}</small>`,
+      mainLink(first.href, toDo.open[first.kind]),
+    ],
   })
 }
 

@@ -223,6 +223,11 @@ async function giveOneOfEach({ manager, agent, task, meeting, link }, title, tex
   await manager.targetAssignments.reject({ id, note: text.slice(0, 1000) })
   await task({ title, description: text.slice(0, 2000), totalQty: 5 })
   await meeting({ title })
+  await assignTo(
+    manager,
+    await publishedProgram(manager, [{ title, body: text }], { title }),
+    agent,
+  )
   await manager.folders.create({ name })
   const toolkitItemIds = [(await link({ title })).id]
   await manager.faq.create({ question: title, answer: text, toolkitItemIds, forAgents: true })
