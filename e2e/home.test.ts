@@ -67,7 +67,7 @@ test("every figure on Home opens what it counted, for everyone and for a group",
       [`Open tasks: ${2 * teams}`, 2 * teams],
       [`All agents: ${2 * teams}`, 2 * teams],
       [`Active: ${teams}`, teams],
-      [`Documents submitted: ${teams}`, teams],
+      [`Submitted: ${teams}`, teams],
       ["Coast seller: 50%", 2],
       [new RegExp(`^Loans: ${50 * teams} sales`), teams],
       [new RegExp(`^Toolkit views.*: ${teams} view`), teams],
@@ -77,7 +77,7 @@ test("every figure on Home opens what it counted, for everyone and for a group",
       await expect(rows, String(figure)).toHaveCount(count)
       await tap(page, "Back")
     }
-    await expect(button(page, /Training.*Not assigned/)).toBeVisible()
+    await expect(button(page, /Training.*0 of 0/)).toBeVisible()
   }
 })
 

@@ -32,7 +32,7 @@ test("an approved result of 120 in 100 shows as 120 %, and a rejected one return
   await expect(text(page, "The period must end on or after its start.")).toBeVisible()
   await field(page, "Period end").fill("2199-01-01")
   await tap(page, "Set target")
-  await expect(button(page, /Ben Otieno.*SIM cards · 100 sales/)).toBeVisible()
+  await expect(button(page, /Ben Otieno.*SIM cards.*100 sales/)).toBeVisible()
 
   await tap(page, "Home", "tab")
   for (const agent of agents) {
