@@ -20,6 +20,7 @@ beforeAll(async () => {
 const MOST_STATEMENTS = {
   "companion.assignments": 4,
   "dashboard.get": 5,
+  "payouts.export": 5,
   "programs.heldBack": 4,
   "programs.progress": 4,
   "companion.me": 4,
