@@ -54,7 +54,7 @@ test("a Word manual is joined, split, given a missing answer and published withi
   expect(Number(await page.locator("body").getAttribute("data-taps")) + 1).toBeLessThanOrEqual(15)
   const [{ id }] = (await manager.programs.list()).items
   const right = (text) => expect.arrayContaining([expect.objectContaining({ text, correct: true })])
-  expect(await manager.programs.get({ params: { id } })).toMatchObject({
+  expect(await manager.programs.get({ id })).toMatchObject({
     title: "Solar lamps",
     status: "published",
     modules: [
