@@ -2,6 +2,12 @@ import { api, LIMITS } from "@field-agency/core"
 
 import type { RequestContext, Router } from "#platform"
 import { requireIds } from "#records"
+import {
+  listChecklist,
+  listCurrentDocuments,
+  readRequirement,
+  readSubmissions,
+} from "../../shared/submissions"
 import { addAnswer } from "./actions/answers"
 import {
   addRequirement,
@@ -13,12 +19,6 @@ import { addDocument, setExpiry } from "./actions/documents"
 import { requestFromAgent, requestFromMany } from "./actions/requests"
 import { review, withdraw } from "./actions/review"
 import { lockAgent, readAgent } from "./queries/agents"
-import {
-  listChecklist,
-  listCurrentDocuments,
-  readRequirement,
-  readSubmissions,
-} from "./queries/documents"
 
 const byId = <One extends { id: string }>(versions: One[], id: string): One =>
   versions.find((one) => one.id === id)!

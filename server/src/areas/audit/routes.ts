@@ -2,7 +2,7 @@ import { api, Problem } from "@field-agency/core"
 import contentDisposition from "content-disposition"
 
 import { inBatches, type Router } from "#platform"
-import { readChecklist } from "../agents/queries/documents"
+import { readChecklist } from "../../shared/submissions"
 import { recordExport } from "./actions"
 import { readAgentIds, readAuditedAgents, readGroupName, type AuditedAgent } from "./queries/agents"
 import { aboutRows } from "./sheets/about"

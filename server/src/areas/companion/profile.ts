@@ -19,7 +19,7 @@ import {
 import { db } from "#database"
 import type { RequestContext } from "#platform"
 import { requireRow } from "#records"
-import { readSubmissions } from "../agents/queries/documents"
+import { readSubmissions } from "../../shared/submissions"
 import { openRequests, requestsOf } from "./open-requests"
 
 const PROFILES = db

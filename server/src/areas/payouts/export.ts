@@ -11,7 +11,7 @@ import type { InferResult } from "kysely"
 import { anyId, db } from "#database"
 import type { CsvRows, RequestContext } from "#platform"
 import { addHistory } from "../../shared/history"
-import { readChecklist } from "../agents/queries/documents"
+import { readChecklist } from "../../shared/submissions"
 import { CURRENCY, PAYEES } from "./queries"
 
 const ANSWERS = db

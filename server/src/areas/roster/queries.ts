@@ -3,7 +3,7 @@ import { sql } from "kysely"
 
 import { anyId, db } from "#database"
 import type { AgencyContext } from "#platform"
-import { readChecklist } from "../agents/queries/documents"
+import { readChecklist } from "../../shared/submissions"
 import type { Detail } from "./reading/details"
 import type { RosterSetting } from "./reading/guide"
 import type { Roster } from "./reading/roster"

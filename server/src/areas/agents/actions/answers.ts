@@ -9,8 +9,8 @@ import {
 import { db, jsonb, unnest } from "#database"
 import type { RequestContext } from "#platform"
 import { addHistory } from "../../../shared/history"
+import { readChecklist } from "../../../shared/submissions"
 import type { LockedAgent } from "../queries/agents"
-import { readChecklist } from "../queries/documents"
 import { addVersion, beginVersion, holdChecklist } from "./versions"
 
 /** A form rewrites line ends, which changes no word. */

@@ -16,7 +16,7 @@ import { deleteRecord, lockRecord, takeAdvisoryLock, updateRecord } from "#recor
 import { CATALOGUE } from "#words"
 import { LISTED_LABEL } from "../../../shared/document-labels"
 import { requireGroups } from "../../../shared/group-references"
-import { readChecklist, readRequirement } from "../queries/documents"
+import { readChecklist, readRequirement } from "../../../shared/submissions"
 import { maskInStoredAnswers } from "./erasure"
 import { HAS_RENEWAL } from "./status"
 

@@ -3,9 +3,9 @@ import { approvalGaps, describeGap, Problem, submissionGaps, type Gap } from "@f
 import { notifyAll, wording } from "#notices"
 import type { RequestContext } from "#platform"
 import { addHistory } from "../../../shared/history"
+import { readSubmissions } from "../../../shared/submissions"
 import { assignInductions } from "../../programs/actions/assigning"
 import type { LockedAgent } from "../queries/agents"
-import { readSubmissions } from "../queries/documents"
 import { acceptPending, withoutPrivateValuesOf } from "./review"
 import { requireTransition, saveStatus } from "./status"
 

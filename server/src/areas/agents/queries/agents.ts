@@ -41,9 +41,9 @@ import {
   STAGE,
 } from "../../../shared/agent-filters"
 import { AGENT_MAIL_FAILURE } from "../../../shared/notices/outcomes"
+import { UNFINISHED_INDUCTIONS } from "../../../shared/readiness"
+import { CHECKLIST, submissionsOf, toSubmissions } from "../../../shared/submissions"
 import { overdue } from "../../programs/queries/figures"
-import { CHECKLIST, submissionsOf, toSubmissions } from "./documents"
-import { UNFINISHED_INDUCTIONS } from "./readiness"
 
 const eb = expressionsOn<{ a: "agents" }>()
 const INVITE_STATE = eb.ref("a.inviteState")

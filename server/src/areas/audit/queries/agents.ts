@@ -5,8 +5,8 @@ import { jsonBuildObject } from "kysely/helpers/postgres"
 import { anyId, db, expressionsOn, jsonArray } from "#database"
 import type { AgencyContext } from "#platform"
 import { AGENTS, agentsWhere } from "../../../shared/agent-filters"
-import type { Privacy } from "../../agents/queries/documents"
-import { readReadiness, type Readiness } from "../../agents/queries/readiness"
+import { readReadiness, type Readiness } from "../../../shared/readiness"
+import type { Privacy } from "../../../shared/submissions"
 import { readProgramResults, type ProgramResult } from "./programs"
 
 const eb = expressionsOn<{ a: "agents" }>()

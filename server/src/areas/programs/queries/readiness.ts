@@ -4,8 +4,8 @@ import { allOf, db, expressionsOn, type Condition } from "#database"
 import type { AgencyContext } from "#platform"
 import { requireIds } from "#records"
 import { AGENTS, hasStatus, OPEN_INDUCTIONS } from "../../../shared/agent-filters"
-import { readChecklist } from "../../agents/queries/documents"
-import { readReadiness } from "../../agents/queries/readiness"
+import { readReadiness } from "../../../shared/readiness"
+import { readChecklist } from "../../../shared/submissions"
 import { UNFINISHED } from "./figures"
 
 const eb = expressionsOn<{ a: "agents" }>()

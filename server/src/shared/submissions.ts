@@ -16,7 +16,7 @@ import { jsonBuildObject } from "kysely/helpers/postgres"
 import { db, isoText, jsonArray, jsonRow, selectPage } from "#database"
 import type { AgencyContext } from "#platform"
 import { listerOf, readerOf } from "#records"
-import { kindLabel, LABEL } from "../../../shared/document-labels"
+import { kindLabel, LABEL } from "./document-labels"
 
 const COLUMNS = [
   "id",

@@ -8,14 +8,14 @@ import {
 
 import { anyId, db, expressionsOn, jsonArray } from "#database"
 import type { AgencyContext } from "#platform"
-import { AGENTS, OPEN_INDUCTIONS } from "../../../shared/agent-filters"
+import { AGENTS, OPEN_INDUCTIONS } from "./agent-filters"
 import {
   groupIdsOf,
   submissionsOf,
   toSubmissions,
   type Privacy,
   type Submissions,
-} from "./documents"
+} from "./submissions"
 
 const AGENT_ID = expressionsOn<{ a: "agents" }>().ref("a.id")
 
