@@ -117,7 +117,7 @@ test("the checklist takes a name, keeps its kind when renamed, and gates approva
   await expect(text(page, "No checklist yet")).toBeVisible()
 })
 
-test("who is stuck counts each step, says whose move it is, and with no mail offers a reminder to share", async ({
+test("who is stuck counts each step, says whose move it is, and with no mail leads to a round", async ({
   page,
   manager,
 }) => {

@@ -15,6 +15,7 @@ import {
 import { t } from "@/i18n"
 import type { ScreenProps } from "@/navigators"
 import { InvitationCard } from "@/screens/AgentScreen/InvitationCard"
+import { useRoundOffer } from "@/screens/RoundScreen/useRoundOffer"
 
 import { AgentFieldSet } from "./AgentFieldSet"
 
@@ -22,6 +23,7 @@ const BLANK = eachAgentField(() => "")
 
 export function AddAgentScreen({ navigation }: ScreenProps<"AddAgent">): ReactElement {
   const toast = useToast()
+  const rounds = useRoundOffer()
   // A save can end before the mail status has loaded, and the link may need passing on by hand.
   const showsLink = useLatest(!useHasMailServer())
   const form = useSchemaForm(agentFieldsIn(useMe().agency.country), BLANK)
@@ -45,7 +47,11 @@ export function AddAgentScreen({ navigation }: ScreenProps<"AddAgent">): ReactEl
         return
       }
       if (!agent) toast(t("outbox.queued"), { icon: "time-outline" })
-      else if (!other) toast(t("agents.added", { name: agent.name }))
+      else if (!other) {
+        const added = t("agents.added", { name: agent.name })
+        if (showsLink()) toast(added)
+        else rounds.offer(added, { agentId: id })
+      }
       form.release()
       if (showsLink()) navigation.replace("Agent", { id })
       else navigation.goBack()
