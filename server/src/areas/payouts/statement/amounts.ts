@@ -3,7 +3,7 @@ import { AMOUNT_TOO_LARGE, exponentOf, type StatementOptions } from "@field-agen
 
 import { latinDigits } from "../../../shared/sheets/cells"
 
-export type Amount = { amount: number } | { cause: keyof typeof AMOUNT_FAULTS; detail: string }
+type Amount = { amount: number } | { cause: keyof typeof AMOUNT_FAULTS; detail: string }
 
 export const AMOUNT_FAULTS = {
   unreadable_amount: "Not an amount",

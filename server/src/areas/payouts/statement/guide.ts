@@ -43,7 +43,9 @@ function amountAmong(columns: Column[]): Column | undefined {
   const bare = figures.filter(
     (column) => !column.headed && !isSerial(column) && shareOf(column, looksLikeAmount) > 0.5,
   )
-  const [only, rival] = [final, headed, bare].find(({ length }) => length) ?? []
+  // One whose cells are all unreadable is still taken, so that each row can say why.
+  const unreadable = columns.filter(({ heading }) => useOf(heading) === "amount")
+  const [only, rival] = [final, headed, unreadable, bare].find(({ length }) => length) ?? []
   return rival ? undefined : only
 }
 

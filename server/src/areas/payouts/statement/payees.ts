@@ -8,7 +8,7 @@ import { codeKey, mayBeSameName } from "../../roster/names"
 export type Payee = Pick<Agent, "id" | "name" | "code" | "phone" | "email" | "status">
 
 export const KEYS = ["code", "email", "phone"] as const
-export type Key = (typeof KEYS)[number]
+type Key = (typeof KEYS)[number]
 const KEY_WORDS = { code: "agent code", email: "e-mail", phone: "phone" }
 
 export const PAYEE_FAULTS = {
@@ -16,7 +16,7 @@ export const PAYEE_FAULTS = {
   unmatched: "No such agent",
   doubtful: "Not sure who this is",
 }
-export type PayeeMatch = { agent: Payee } | { cause: keyof typeof PAYEE_FAULTS; detail: string }
+type PayeeMatch = { agent: Payee } | { cause: keyof typeof PAYEE_FAULTS; detail: string }
 
 export interface PayeeFinder {
   holders(key: Key, cell: string): Payee[]
