@@ -103,6 +103,11 @@ test("pasting keeps tables and lists, and questions go to the quiz", async ({ pa
   )
   await expect(page.getByRole("radio", { name: "Question 1, option 2 is right" })).toBeChecked()
 
+  await field(page, "Text").fill("See [the list](")
+  const address = "https://example.com/a_b"
+  await paste(page, "Text", { "text/plain": address, "text/html": `<a href="${address}">List</a>` })
+  await expect(field(page, "Text")).toHaveValue(`See [the list](${address}`)
+
   await tap(page, "Paste questions")
   await fill(page, { Questions: "Q1. Which are lamps?\n(A) Solar (B) Fan (C) Torch\nAns - A, C" })
   await tap(page, "Add 1 question")

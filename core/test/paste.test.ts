@@ -168,6 +168,17 @@ test("a table keeps merged cells and lists in place, and a layout table is only 
   ])
 })
 
+test("a document's rows that are parted by tabs are a table", () => {
+  const tabs = (count) => `<span style='mso-tab-count:${count}'>&nbsp;&nbsp; </span>`
+  const word = `<p><b>Model${tabs(1)}Price${tabs(1)}Term</b></p><p>Fan${tabs(2)}18</p>`
+  const mail = '<div>Lamp<span style="white-space:pre">\t9\t</span>6</div>'
+  expect(rowsOf(fromHtml(word + mail))).toEqual([
+    ["<strong>Model</strong>", "<strong>Price</strong>", "<strong>Term</strong>"],
+    ["Fan", "", "18"],
+    ["Lamp", "9", "6"],
+  ])
+})
+
 test("questions in a rich list are read too", () => {
   const html = "<ol><li>Fee?<ol type=a><li>100<li><b>200</b></ol></ol>"
   expect(readQuestions(fromHtml(html)).questions[0].options[1]).toEqual({

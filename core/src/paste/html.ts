@@ -43,6 +43,9 @@ const isHidden = (element: Element): boolean =>
   styleOf(element, "display") === "none" ||
   styleOf(element, "mso-hide") === "all"
 
+const keepsTabs = (parent: Node["parent"]): boolean =>
+  !!parent && DomUtils.isTag(parent) && styleOf(parent, "white-space").startsWith("pre")
+
 function headingLevelOf({ name, attribs }: Element): number {
   if (attribs.role === "heading") return Math.min(Number(attribs["aria-level"]) || 2, 6)
   return Number(/^h([1-6])$/.exec(name)?.[1] ?? 0)
@@ -59,6 +62,7 @@ function gridOf(rows: Element[], found: Found, depth: number): string[][] {
         .map(({ text, item }) => (item ? `${item.label} ${text}` : text.replace(/^#+ /, "")))
         .join("\n")
         .replaceAll("\n", "<br>")
+        .replaceAll("\t", " ")
       while (grid[y]![x] !== undefined) x++
       for (const cells of grid.slice(y, y + span(cell.attribs.rowspan)))
         for (let across = 0; across < span(cell.attribs.colspan); across++)
@@ -99,8 +103,10 @@ function blocksOf(nodes: Node[], found: Found, startDepth = 0): Block[] {
   }
 
   function visit(node: Node, look: Run["look"], depth: number): void {
-    if (DomUtils.isText(node))
-      return void runs.push({ text: node.data.replace(/[ \t\r\n]+/g, " "), look })
+    if (DomUtils.isText(node)) {
+      const spaces = keepsTabs(node.parent) ? /[ \r\n]+/g : /[ \t\r\n]+/g
+      return void runs.push({ text: node.data.replace(spaces, " "), look })
+    }
     if (!DomUtils.isTag(node) || isHidden(node)) return
     if (depth > DEEPEST) throw new RangeError("The HTML is nested too deeply.")
     const { name, attribs } = node
@@ -110,10 +116,12 @@ function blocksOf(nodes: Node[], found: Found, startDepth = 0): Block[] {
     const visitChildren = (): void =>
       node.children.forEach((child) => visit(child, inner, depth + 1))
     const wordLevel = /level(\d)/.exec(styleOf(node, "mso-list"))?.[1]
+    const wordTabs = Number(/^\d+/.exec(styleOf(node, "mso-tab-count"))?.[0])
     const level = attribs.class === "MsoTitle" ? 1 : headingLevelOf(node)
     const rows = name === "table" ? dataRowsOf(node) : undefined
 
     if (name === "br") runs.push({ text: "\n", look: {} })
+    else if (wordTabs) runs.push({ text: "\t".repeat(Math.min(wordTabs, WIDEST_SPAN)), look: {} })
     else if (name === "img") {
       if (/^\p{Extended_Pictographic}/u.test(attribs.alt ?? ""))
         runs.push({ text: attribs.alt!, look })
@@ -169,7 +177,8 @@ function blocksOf(nodes: Node[], found: Found, startDepth = 0): Block[] {
 
 function write({ text, item }: Block, at: number, all: Block[]): string {
   const continuesList = !!item?.label && !item.opensList && !!all[at - 1]?.item
-  const gap = at === 0 ? "" : continuesList ? "\n" : "\n\n"
+  const continuesRows = text.includes("\t") && !!all[at - 1]?.text.includes("\t")
+  const gap = at === 0 ? "" : continuesList || continuesRows ? "\n" : "\n\n"
   if (!item) return gap + text
   const indent = "    ".repeat(item.level - 1)
   const start = item.label ? `${item.label} ` : "  "

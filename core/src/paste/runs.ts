@@ -99,16 +99,20 @@ export function writeRuns(runs: Run[]): string {
         (isWordAt(other.text, edge) || (keyOf(other) !== "[]" && !!other.text.at(edge)?.trim()))
       const hugsWord =
         (!before && touches(merged[at - 1], -1)) || (!after && touches(merged[at + 1], 0))
-      return before + marked(escaped(words), look, hugsWord) + after
+      // Tabs may part the cells of a table, and a mark cannot cross from one cell to the next.
+      const cells = words
+        .split("\t")
+        .map((cell) => cell.trim() && marked(escaped(cell.trim()), look, hugsWord))
+      return before + cells.join("\t") + after
     })
     .join("")
     .split("\n")
     .map((line) =>
       line
-        .replace(/\s+/g, " ")
-        .trim()
+        .replace(/[^\S\t]+/g, " ")
+        .replace(/^ | $/g, "")
         .replace(/^[#>|]/, "\\$&"),
     )
     .join("\n")
-    .trim()
+    .replace(/^\s*$|^\n+|(?<!\n)\n+$/g, "")
 }

@@ -59,7 +59,7 @@ const tabbed: Reader = (lines, start) => {
 }
 
 const spacedCells = (line: string): RegExpExecArray[] =>
-  itemOf(line) || /[.?!]  \S|^\s*[|#>]/.test(line) ? [] : [...line.matchAll(/\S+(?: \S+)*/g)]
+  itemOf(line) || /[.?!] {2}\S|^\s*[|#>]/.test(line) ? [] : [...line.matchAll(/\S+(?: \S+)*/g)]
 
 /** Columns lined up with spaces. In a short row, each cell must start under its heading. */
 const spaced: Reader = (lines, start) => {

@@ -2,7 +2,7 @@ import { api, type Outline } from "@field-agency/core"
 import { type ReactElement, useState } from "react"
 
 import { MenuCard, Screen, Section, UploadProgress } from "@/components"
-import { useUpload } from "@/hooks"
+import { useLeaveGuard, useUpload } from "@/hooks"
 import { t } from "@/i18n"
 import { starters } from "@/i18n/en/starters"
 import { shortened } from "@/models"
@@ -20,6 +20,7 @@ export function StartProgramScreen({
   const start = useStartProgram()
   const [outline, setOutline] = useState<Outline>()
   const file = useUpload(api.programs.readOutline, { onDone: setOutline })
+  const release = useLeaveGuard(!!outline)
   const words = (way: "blank" | "paste" | "file" | "copy") => t(`programs.start.${way}`)
 
   if (file.pending || isLocked(file)) return <ReadingFile upload={file} />
@@ -30,7 +31,10 @@ export function StartProgramScreen({
       <OutlinePreview
         outline={{ ...outline, title: outline.title ?? (name && shortened(name)) }}
         onBack={() => setOutline(undefined)}
-        onContinue={(checked) => start.fromOutline(checked, type)}
+        onContinue={(checked) => {
+          release()
+          start.fromOutline(checked, type)
+        }}
       />
     )
   }

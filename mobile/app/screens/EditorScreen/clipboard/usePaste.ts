@@ -12,6 +12,8 @@ export interface Paste {
   pictures: number
 }
 
+const BLOCK_MARK = /^\s*(?:\||(?:#+|-|\d+[.)]) )/
+
 /** The stretch of `next` that `old` does not have. */
 function changeIn(old: string, next: string): { start: number; end: number } {
   const shorter = Math.min(old.length, next.length)
@@ -22,17 +24,25 @@ function changeIn(old: string, next: string): { start: number; end: number } {
   return { start, end: next.length - kept }
 }
 
-/** The field's text up to the paste's end, and all of it. A table or a list gets lines of its own. */
+/** The field's text, and where the paste ends in it. A table or a list gets lines of its own. */
 export function withPaste({ before, markdown, after }: Paste): { text: string; caret: number } {
   const gap = (edge: string, text: string, isBlock: boolean): string =>
     isBlock && text.trim() ? "\n\n".slice(edge.length) : ""
-  const opensBlock = /^(?:[|#-]|\d+[.)] )/.test(markdown) && markdown.includes("\n")
-  const endsBlock = /\n\s*(?:[|#-]|\d+[.)] ).*$/.test(markdown)
+  const lines = markdown.split("\n")
+  const opensBlock = lines.length > 1 && BLOCK_MARK.test(lines[0]!)
+  const endsBlock = lines.length > 1 && BLOCK_MARK.test(lines.at(-1)!)
   const head = before + gap(/\n{0,2}$/.exec(before.slice(-2))![0], before, opensBlock) + markdown
   return {
     text: head + gap(/^\n{0,2}/.exec(after)![0], after, endsBlock) + after,
     caret: head.length,
   }
+}
+
+/** A few words keep their spaces and open no block in mid-line. An address may be a link's. */
+function withinLine(text: string, markdown: string, before: string): string {
+  const wouldOpenBlock = BLOCK_MARK.test(markdown) && !!before && !before.endsWith("\n")
+  if (wouldOpenBlock || /^\s*\w+:\S+\s*$/.test(text)) return text
+  return text.replace(text.trim(), () => markdown.trim())
 }
 
 /**
@@ -57,12 +67,9 @@ export function usePaste(
     )
     const at = text ? next.lastIndexOf(text, start) : -1
     if (!text || at < 0 || at + text.length < end) return
-    const pasted = clipboardToMarkdown(text, copied.html)
-    // A few words in the middle of a line keep the spaces around them.
-    const [lead, trail] = text.includes("\n")
-      ? ["", ""]
-      : [/^ ?/.exec(text)![0], text.endsWith(" ") ? " " : ""]
-    const markdown = text.includes("\n") ? pasted.markdown : lead + pasted.markdown.trim() + trail
-    onPaste({ ...pasted, markdown, before: next.slice(0, at), after: next.slice(at + text.length) })
+    const [before, after] = [next.slice(0, at), next.slice(at + text.length)]
+    const { markdown, pictures } = clipboardToMarkdown(text, copied.html)
+    const fitted = text.includes("\n") ? markdown : withinLine(text, markdown, before)
+    onPaste({ before, markdown: fitted, after, pictures })
   }
 }

@@ -88,7 +88,7 @@ interface SplitModuleProps {
   onDone(starts: number[]): void
 }
 
-/** A module to read through, with a place to split it between each two parts. */
+/** A module to read through, with places to split it. A heading stays with its text. */
 export function SplitModule({ title, parts, questions, onDone }: SplitModuleProps): ReactElement {
   const [starts, setStarts] = useState<number[]>([])
   const toggle = (at: number): void =>
@@ -109,12 +109,12 @@ export function SplitModule({ title, parts, questions, onDone }: SplitModuleProp
         extraData={starts}
         contentContainerStyle={$list}
         renderItem={({ item, index }) => (
-          <>
-            {index > 0 && (
+          <View style={item.startsWith("#") && $heading}>
+            {index > 0 && !parts[index - 1]!.startsWith("#") && (
               <Cut at={index} made={starts.includes(index)} onPress={() => toggle(index)} />
             )}
             <LessonText key={index} text={item} />
-          </>
+          </View>
         )}
         ListFooterComponent={questions.length > 0 ? <Questions questions={questions} /> : null}
       />
@@ -124,4 +124,5 @@ export function SplitModule({ title, parts, questions, onDone }: SplitModuleProp
 
 const $list: ViewStyle = { padding: spacing.md }
 const $cut: ViewStyle = { flexDirection: "row", alignItems: "center", gap: spacing.xs }
+const $heading: ViewStyle = { paddingBottom: spacing.xs }
 const $quiz: ViewStyle = { paddingTop: spacing.md }
