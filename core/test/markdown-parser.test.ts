@@ -53,6 +53,11 @@ test("a typed address is a link, and a missing space after a full stop is not", 
   expect(hrefs("It is done.In notes.md, Rs.500, ftp://a.com and //b.com")).toEqual([])
 })
 
+test("a text of nothing but addresses stays text, and the next is not affected", () => {
+  expect(hrefs("a.com ".repeat(10_001))).toEqual([])
+  expect(hrefs("a.com")).toHaveLength(1)
+})
+
 const piecesOf = (...pieces: string[]) =>
   fc.array(fc.constantFrom(...pieces), { maxLength: 25 }).map((all) => all.join(""))
 

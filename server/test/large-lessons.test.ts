@@ -3,6 +3,7 @@ import fc from "fast-check"
 import { beforeAll, describe, expect, test } from "vitest"
 
 import { renderMarkdown } from "../src/agent-page/markdown"
+import { wordsIn } from "../src/shared/languages"
 import { useServer } from "./support/server"
 import { assignTo, invitedAgent, newAgency, publishedProgram, refusal } from "./support/story"
 
@@ -99,7 +100,7 @@ describe("a text that is too much to format", () => {
   })
 
   test.each(CASES)("shows whole where it is already stored: %s", (_, body) => {
-    const { markup } = renderMarkdown(`${body}\n\nThe <last> line`)
+    const { markup } = renderMarkdown(wordsIn("en"), `${body}\n\nThe <last> line`)
     expect(markup.slice(0, 5)).toBe("<pre>")
     expect(markup.slice(-40)).toContain("The &lt;last&gt; line")
   })
@@ -107,7 +108,7 @@ describe("a text that is too much to format", () => {
   test("is never an ordinary long lesson", () => {
     const blanks = `Name: ${"_".repeat(40)}\n`.repeat(100)
     const body = [table(1000, 8), nested(9, "    "), "- ".repeat(60), blanks].join("\n\n")
-    expect(renderMarkdown(body).markup.match(/<td>/g)).toHaveLength(8000)
+    expect(renderMarkdown(wordsIn("en"), body).markup.match(/<td>/g)).toHaveLength(8000)
   })
 
   test("no nesting, within the limit or past it, loses a word", () => {
@@ -124,7 +125,9 @@ describe("a text that is too much to format", () => {
         )
         const body = `${lines.join("\n")}\n\nword`
         if (!markdownFault(body)) formatted++
-        expect(renderMarkdown(body).markup.match(/word/g)).toHaveLength(markers.length + 1)
+        expect(renderMarkdown(wordsIn("en"), body).markup.match(/word/g)).toHaveLength(
+          markers.length + 1,
+        )
       }),
       { seed: 16 },
     )

@@ -10,6 +10,13 @@ import { pairTags, readTag } from "./tags"
 const PLAINLY_AN_ADDRESS =
   /^(?:[wW]{3}\.|[^/]+\.(?:com|org|net|gov|edu|info|io|in|[a-z]+\/.*)(?:$|[?#]))/
 
+/** Each link takes time to make, and the limits on a text do not count typed ones. */
+const MAX_ADDRESS_PARTS = 10_000
+
+function boundLinks({ src, md }: StateCore): void {
+  md.options.linkify = (src.match(/[.:]\S/g)?.length ?? 0) <= MAX_ADDRESS_PARTS
+}
+
 /** A description is plain text, whatever marks it holds. */
 function plainDescriptions({ tokens, md }: StateCore): void {
   for (const token of tokens.flatMap(({ children }) => children ?? [])) {
@@ -32,13 +39,14 @@ function unlinkPictures({ tokens }: StateCore): void {
 
 /** HTML stays text, but for a few tags of formatting. Only web, e-mail and phone links open. */
 export function createMarkdownParser(): MarkdownIt {
-  const parser = createMarkdownIt({ html: false, breaks: true, linkify: true })
+  const parser = createMarkdownIt({ html: false, breaks: true })
   parser.validateLink = (address) => isSafeLink(address) || !!pictureKeyOf(address)
 
   const findLinks = parser.linkify.set({ fuzzyLink: true }).match.bind(parser.linkify)
   parser.linkify.match = (text) =>
     findLinks(text)?.filter(({ schema, raw }) => schema || PLAINLY_AN_ADDRESS.test(raw)) ?? []
 
+  parser.core.ruler.before("block", "bound links", boundLinks)
   parser.inline.ruler.before("autolink", "tag", readTag)
   parser.core.ruler.after("inline", "pair tags", pairTags)
   parser.core.ruler.push("labelled lists", labelledLists)

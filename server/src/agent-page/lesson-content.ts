@@ -9,15 +9,20 @@ import { renderMarkdown, type ShownPicture } from "./markdown"
 import type { PageContext } from "./reader"
 import { itemCard } from "./toolkit-item"
 
+/** A picture as narrow as this is an icon, and shows whole already. */
+const ICON_WIDTH = 100
+
 /** `itemId` is the toolkit item whose pages these are. Scrolling to the first counts as a view. */
 async function article(ctx: PageContext, text: string, itemId?: string): Promise<Html> {
   const keys = pictureKeysIn(text)
   const pictures = new Map<string, ShownPicture>()
   for (const [key, size] of await readPictureSizes(ctx, keys)) {
     const view = itemId && key === keys[0] ? `&item=${itemId}` : ""
-    pictures.set(key, { ...size, src: `${filePath(key)}?light=1${view}`, href: filePath(key) })
+    const href = size.width > ICON_WIDTH ? filePath(key) : undefined
+    pictures.set(key, { ...size, src: `${filePath(key)}?light=1${view}`, href })
   }
-  return html`${pictures.size > 0 && html`<small>${ctx.words.lesson.enlarge}</small>`}
+  const enlarges = [...pictures.values()].some(({ href }) => href)
+  return html`${enlarges && html`<small>${ctx.words.lesson.enlarge}</small>`}
     <article class="stack" dir="auto">${renderMarkdown(ctx.words, text, pictures)}</article>`
 }
 

@@ -7,7 +7,7 @@ import { html, Html } from "../platform/http/html"
 /** A stored picture: what the page loads, and what a tap opens. */
 export interface ShownPicture extends PhotoSize {
   src: string
-  href: string
+  href?: string
 }
 
 type Surroundings = { words: Words; pictures?: Map<string, ShownPicture> }

@@ -94,6 +94,7 @@ test("script, HTML and unsafe links stay text, and a remote image becomes a link
   expect(article.match(/(?<=href=")[^"]+/g)).toEqual([
     "https://example.com/map.png",
     "tel:+254712000123",
+    "https://example.com/bare",
   ])
 })
 

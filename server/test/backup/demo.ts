@@ -1,11 +1,11 @@
 import { randomBytes } from "node:crypto"
-import { MB } from "@field-agency/core"
+import { MB, pictureMarkdown } from "@field-agency/core"
 
 import { backUp } from "../../src/backup/back-up"
 import { startDemo } from "../../src/commands/demo/demo"
 import { readSettings } from "../../src/platform/settings"
 import { fillEveryTable } from "../support/every-table"
-import { MP4_START } from "../support/samples"
+import { MP4_START, photo } from "../support/samples"
 import {
   invitedAgent,
   newAgency,
@@ -21,7 +21,10 @@ export async function backUpDemo(archive) {
   await fillEveryTable(server.url)
   const awkward = 'आशा 🙂 "quoted", \\N \\u0000 {a,b} \t\u2028\r\nNULL '
   const manager = await newAgency(server.url)
-  await publishedProgram(manager, [{ title: "null", body: awkward.repeat(300) }])
+  const file = new File([await photo().png().toBuffer()], "shop.png")
+  const { fileKey } = await manager.files.upload({ file, purpose: "picture" })
+  const body = awkward.repeat(300) + pictureMarkdown(fileKey, awkward)
+  await publishedProgram(manager, [{ title: "null", body }])
   const agent = await invitedAgent(manager)
   await sendDocument(agent, "id", { moreFileKeys: await uploadPages(agent, 2) })
   await manager.checklist.create({
@@ -33,6 +36,7 @@ export async function backUpDemo(archive) {
   await agent.companion.answer({ kind: "terms", value: awkward })
   const video = new File([MP4_START, randomBytes(3 * MB)], "Large.mp4")
   await manager.files.upload({ file: video, purpose: "toolkit" })
+  await server.jobs.pdfPages.runNow()
   await Promise.all(Object.values(server.jobs).map((job) => job.stop()))
 
   const client = await server.services.database.connection.pool.connect()

@@ -48,7 +48,7 @@ function StoredPicture(props: { fileKey: string; alt: string; onPress(): void })
         label={t(file === "unreachable" ? "files.picture.unreachable" : "files.picture.gone")}
       />
     )
-  const $size: ViewStyle = { width: "100%", maxWidth: file.width }
+  const $size: ViewStyle = { width: "100%", maxWidth: file.width, justifyContent: "center" }
   return (
     <Touchable filled aria-label={alt || t("files.picture.title")} onPress={onPress} style={$size}>
       <Image

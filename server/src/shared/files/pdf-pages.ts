@@ -84,9 +84,21 @@ async function makePages(services: Services, pdf: DuePdf): Promise<void> {
 
 /** A background job. It takes the newest first, since someone may be about to read that. */
 export async function makeDuePdfPages(services: Services, stopping: AbortSignal): Promise<void> {
+  // A long PDF must not keep the server from stopping, so it is given up between two steps.
+  const stoppable: Services = {
+    ...services,
+    runWorker(name, input) {
+      stopping.throwIfAborted()
+      return services.runWorker(name, input)
+    },
+    pictureQueue(job, work) {
+      stopping.throwIfAborted()
+      return services.pictureQueue(job, work)
+    },
+  }
   while (!stopping.aborted) {
     const pdf = await claimNext(services)
     if (!pdf) return
-    await makePages(services, pdf).catch(services.logError)
+    await makePages(stoppable, pdf).catch((error) => stopping.aborted || services.logError(error))
   }
 }
