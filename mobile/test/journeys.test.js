@@ -132,8 +132,7 @@ test("a batch with an unpaid line is saved as a draft, and finalised only once i
   await tap("Finalise")
   await see(/give Asha Rao an amount/)
   await tap("Save draft")
-
-  await tap(/ACME-031/)
+  await see("Payout batch")
   await fill({ "Amount for Asha Rao": "19.99" })
   expect(screen.getByLabelText("Unallocated, KES: 80.01")).toBeTruthy()
   await tap("Finalise")
