@@ -8,6 +8,17 @@ import { useServer } from "./support/server"
 
 const server = useServer()
 
+const LESSON = `Say **who you are**.<sup>note</sup>
+
+- a) Smile
+- b) Listen
+
+| Steps |
+| - |
+| One<br>Two |
+
+![Gone](/files/0f8fad5b-d9cb-469f-a165-70867728950e)`
+
 test("a program is written, published and assigned, and its progress moves by itself", async () => {
   const owner = await server.newOwner()
   const agent = await owner.request("POST /agents", {
@@ -21,9 +32,12 @@ test("a program is written, published and assigned, and its progress moves by it
   await tap(/Blank program/)
   await fill({ Title: "Selling well" })
   await tap("Add module")
-  await fill({ "Module title": "Greeting", Text: "Say **who you are**." })
+  await fill({ "Module title": "Greeting", Text: LESSON })
   await tap("Preview", "tab")
-  await see("who you are")
+  for (const words of ["who you are", "note", "b)", "One\nTwo", /no longer stored/])
+    await see(words)
+  await tap("Write", "tab")
+  await fill({ Text: "Say who you are." })
   await tap("Add next")
   await fill({ "Module title": "Closing" })
   await tap("Done")

@@ -173,7 +173,7 @@ export const STYLE = inline(
   article ul, article ol { padding-left: 4ch }
   .labelled { list-style: none }
   .labelled > li::before { content: attr(data-label); float: left; min-width: 3.5ch; margin-left: -4ch; padding-right: .5ch; text-align: right }
-  article img { max-width: 100%; height: auto; outline: 1px solid var(--border); outline-offset: -1px; background: var(--raised); font-size: .75rem; vertical-align: middle }
+  article img { max-width: 100%; height: auto; margin: 4px 0; outline: 1px solid var(--border); outline-offset: -1px; background: var(--raised); font-size: .75rem; vertical-align: middle }
   article td img, article th img { max-width: 160px }
   sup, sub { line-height: 0 }
   video { display: block; width: 100%; aspect-ratio: 4 / 3; border-radius: 4px; background: #000 }

@@ -26,7 +26,9 @@ const question = (text) => ({
 
 test("modules taken in order unlock one by one, and the page resumes at the next", async () => {
   const { visitor, overview, lessons } = await learning(["A", "B", "C"], { sequential: true })
-  expect((await visitor.open("/agent")).text).toContain("Overdue · was due 1 March 2020 0%")
+  expect((await visitor.open("/agent/programs")).text).toContain(
+    "Overdue · was due 1 March 2020 0%",
+  )
   expect((await visitor.open(lessons[1])).path).toBe(overview)
   expect((await visitor.send(lessons[1])).text).toContain("0 of 3 done")
 

@@ -82,6 +82,8 @@ test("the first release's archive replaces it all, is upgraded, and serves", asy
   // That release kept no running totals, so these are the migration's own count.
   await withStorage(readSettings(place), async (client) => {
     expect((await client.query(compile(RECOUNT).text)).rows).toEqual([])
+    const undrawn = await client.query("select mime_type from files where pages_due_at < now()")
+    expect(undrawn.rows).toEqual([{ mime_type: "application/pdf" }])
     const kinds = "select kind from totals union select 'mean' from mean_achievements"
     expect((await client.query(kinds)).rowCount).toBe(7)
   })
