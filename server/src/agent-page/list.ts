@@ -8,7 +8,7 @@ import { icon } from "./parts"
 import type { PageContext } from "./reader"
 
 /** Few enough that a page of the longest titles stays under 30 KB. */
-export const ROWS_PER_PAGE = 20
+const ROWS_PER_PAGE = 20
 
 export const pageAsked = (query: URLSearchParams, name = "cursor"): PageQuery =>
   parse(PageQuery, { limit: ROWS_PER_PAGE, cursor: query.get(name) ?? undefined })
