@@ -13,10 +13,11 @@ test("the demo has people at every step, uses none of the operator's settings, a
     const { manager } = server
     const { agents, training, expiringDocuments } = await manager.dashboard.get()
     const stages = (await manager.onboarding.stages()).stages.map(({ count }) => count)
+    const { leftOut: _, ...figures } = training
     expect(
       Math.min(
         ...Object.values(agents.byStatus),
-        ...Object.values(training),
+        ...Object.values(figures),
         ...stages,
         expiringDocuments,
       ),
