@@ -196,6 +196,8 @@ test("a colleague's decision is reported, and a rejection takes a typed reason",
     status: "rejected",
     rejectReason: "Lives outside the area",
   })
+  await tap(page, "Message them")
+  await expect(button(page, /^WhatsApp Peter/)).toBeVisible()
 })
 
 test("two managers each get a different agent, also as they go on", async ({

@@ -25,7 +25,7 @@ export const RoundPerson = z.object({
   id: Id.describe("The agent's."),
   name: z.string(),
   phone: z.string(),
-  kinds: z.array(NewsKind).describe("What they have yet to be told, or else what they were told."),
+  kinds: z.array(NewsKind).describe("What they have yet to be told."),
   newsAt: Timestamp.describe("When their latest notice was written."),
   told: z
     .object({

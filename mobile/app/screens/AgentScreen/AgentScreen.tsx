@@ -8,6 +8,7 @@ import { type ScreenProps, useAppNavigation } from "@/navigators"
 import { AgentPayouts } from "@/screens/PayoutsScreen/AgentPayouts"
 import { AgentTraining } from "@/screens/ProgressScreen/AgentTraining"
 import { RoundCard } from "@/screens/RoundScreen/RoundCard"
+import { useRoundOffer } from "@/screens/RoundScreen/useRoundOffer"
 import { AgentTargets } from "@/screens/TargetsScreen/AgentTargets"
 import { AgentTasks } from "@/screens/TasksScreen/AgentTasks"
 
@@ -43,7 +44,8 @@ function Detail({ latest, read }: { latest: AgentDetail; read: Read<unknown> }):
   const navigation = useAppNavigation()
   const seen = useSeenAgent(latest)
   const { agent } = seen
-  const decisions = useDecisions(agent)
+  const rounds = useRoundOffer()
+  const decisions = useDecisions(agent, (outcome) => rounds.offer(outcome, { agentId: agent.id }))
   const openMenu = useAgentMenu(latest)
   // What Approve would accept is drawn on the page.
   const toApprove = agent.status === "documents_submitted" ? pendingOf(agent) : []

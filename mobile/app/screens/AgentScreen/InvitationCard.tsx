@@ -61,7 +61,6 @@ export const InvitationCard = observer(function InvitationCard({
           </Caption>
         </Column>
       </Row>
-      <ChannelChoice />
       {messenger.unpassed && <UnpassedNotice {...messenger.unpassed} />}
       {!online && <NeedsConnection />}
       <Button
@@ -71,6 +70,7 @@ export const InvitationCard = observer(function InvitationCard({
         loading={messenger.pending}
         onPress={() => messenger.pass(agent, channel)}
       />
+      <ChannelChoice />
       {(hasMailServer || !unsent) && (
         <Row>
           {hasMailServer && state !== "held" && state !== "waiting" && (

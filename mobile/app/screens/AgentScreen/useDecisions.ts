@@ -10,7 +10,6 @@ import {
 
 import { useDialogs, useMailWarning, useWrite } from "@/hooks"
 import { t } from "@/i18n"
-import { useRoundOffer } from "@/screens/RoundScreen/useRoundOffer"
 
 import { describeGaps } from "./gaps"
 import { useAskReason } from "./useAskReason"
@@ -26,22 +25,24 @@ export interface Decisions {
   busy: boolean
 }
 
-/** Each decision sends the version that was on screen when it began. */
-export function useDecisions(agent: AgentDetail): Decisions {
+/**
+ * Each decision sends the version that was on screen when it began. `onNews` follows one that the
+ * agent must hear of, with words for a toast.
+ */
+export function useDecisions(agent: AgentDetail, onNews?: (outcome: string) => void): Decisions {
   const { id, name, version } = agent
   const dialogs = useDialogs()
   const askReason = useAskReason()
-  const rounds = useRoundOffer()
   const mailWarning = useMailWarning() || agent.mailFailure ? t("rounds.unmailed") : undefined
-  const offering = (outcome: string) => ({
+  const withNews = (outcome: string) => ({
     quiet: true,
-    onDone: () => rounds.offer(outcome, { agentId: id }),
+    onDone: () => onNews?.(outcome),
   })
   const accept = useWrite(api.documents.review)
-  const sendBack = useWrite(api.documents.review, offering(t("rounds.decided", { name })))
-  const reject = useWrite(api.agents.reject, offering(t("rounds.decided", { name })))
+  const sendBack = useWrite(api.documents.review, withNews(t("rounds.decided", { name })))
+  const reject = useWrite(api.agents.reject, withNews(t("rounds.decided", { name })))
   const withdraw = useWrite(api.documents.withdraw, { saved: t("documents.withdrawn") })
-  const request = useWrite(api.documents.request, offering(t("documents.request.done", { name })))
+  const request = useWrite(api.documents.request, withNews(t("documents.request.done", { name })))
   const reasonField = { label: t("agent.reason"), schema: Rejection.shape.reason }
 
   return {

@@ -2,6 +2,7 @@ import type { Dispatch, ReactElement } from "react"
 
 import { Banner, Button, Column, Row, StatusLabel } from "@/components"
 import { t } from "@/i18n"
+import { useAppNavigation } from "@/navigators"
 
 import type { ReviewAction, ReviewState } from "./reviewState"
 
@@ -13,6 +14,7 @@ interface OutcomesProps {
 
 /** How the last decision went, and the earliest one that the server refused. */
 export function Outcomes({ state, dispatch, onOpen }: OutcomesProps): ReactElement | undefined {
+  const navigation = useAppNavigation()
   const { outcome, shownId } = state
   const [refusal] = state.refusals
   if (refusal) {
@@ -33,12 +35,21 @@ export function Outcomes({ state, dispatch, onOpen }: OutcomesProps): ReactEleme
   }
   return (
     outcome && (
-      <Column role="status" aria-live="polite">
-        <StatusLabel
-          icon={outcome.savingId ? "sync-outline" : "checkmark-done"}
-          label={outcome.text}
-        />
-      </Column>
+      <Row>
+        <Column fill role="status" aria-live="polite">
+          <StatusLabel
+            icon={outcome.savingId ? "sync-outline" : "checkmark-done"}
+            label={outcome.text}
+          />
+        </Column>
+        {outcome.tellId && (
+          <Button
+            compact
+            label={t("rounds.messageThem")}
+            onPress={() => navigation.navigate("Round", { agentId: outcome.tellId })}
+          />
+        )}
+      </Row>
     )
   )
 }

@@ -30,8 +30,8 @@ interface ReviewPaneProps {
   /** See `ReviewState.untouched`. */
   untouched: boolean
   onApprove(agent: AgentDetail): void
-  /** A decision has been saved, and there is no more to do about this agent. */
-  onDecided(agent: AgentDetail, outcome: string): void
+  /** A decision has been saved, and there is no more to review. With `hasNews`, the agent has a new notice. */
+  onDecided(agent: AgentDetail, outcome: string, hasNews?: boolean): void
   onDocumentReviewed(agent: AgentDetail, morePending: boolean): void
   onNext(): void
 }
@@ -62,16 +62,17 @@ export function ReviewPane(props: ReviewPaneProps): ReactElement {
     const morePending = pendingOf(agent).some(({ id }) => id !== submission.id)
     props.onDocumentReviewed(agent, morePending)
     if (morePending) return
-    if (verdict === "sendBack") onDecided(agent, t("review.outcome.sentBack", { name }))
+    if (verdict === "sendBack") onDecided(agent, t("review.outcome.sentBack", { name }), true)
     else if (agent.status === "active") onDecided(agent, t("review.outcome.renewed", { name }))
   }
 
   async function reject(): Promise<void> {
-    if (await decisions.reject()) onDecided(agent, t("review.outcome.rejected", { name }))
+    if (await decisions.reject()) onDecided(agent, t("review.outcome.rejected", { name }), true)
   }
 
   async function ask(): Promise<void> {
-    if (await decisions.request(lacking)) onDecided(agent, t("review.outcome.asked", { name }))
+    if (await decisions.request(lacking))
+      onDecided(agent, t("review.outcome.asked", { name }), true)
   }
 
   return (

@@ -73,8 +73,8 @@ export function ReviewScreen({ navigation, route }: ScreenProps<"Review">): Reac
           void approve(agent)
           showNext()
         }}
-        onDecided={(agent, text) => {
-          dispatch({ type: "decided", agent, text })
+        onDecided={(agent, text, hasNews) => {
+          dispatch({ type: "decided", agent, text, hasNews })
           showNext()
         }}
         onDocumentReviewed={(agent, morePending) =>

@@ -19,15 +19,12 @@ export function RoundRow({ person, disabled, onPress, onMenu }: RoundRowProps): 
     <ListRow
       icon={told ? "checkmark-circle" : "ellipse-outline"}
       title={name}
-      subtitle={joinParts([phone, news])}
+      roomFor={2}
+      subtitle={told ? t(`rounds.via.${told.via}`) : joinParts([phone, news])}
       action={moreAction(t("rounds.menu", { name }), onMenu)}
       {...{ disabled, onPress }}
     >
-      {told && (
-        <Caption tone="secondary">
-          {joinParts([t(`rounds.via.${told.via}`), told.by, formatAge(told.at)])}
-        </Caption>
-      )}
+      {told && <Caption>{joinParts([told.by, formatAge(told.at)])}</Caption>}
     </ListRow>
   )
 }

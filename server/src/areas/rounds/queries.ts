@@ -56,7 +56,6 @@ export async function inRound(
 
 export const UNTOLD = eb("n.toldAt", "is", null)
 
-const KINDS = sql`array_agg(distinct n.kind)`
 const TOLD = sql`json_build_object('via', n.told_via, 'by', n.told_by, 'at', ${isoText(eb.ref("n.toldAt"))})`
 
 const peopleWith = (notices: Condition) =>
@@ -67,7 +66,9 @@ const peopleWith = (notices: Condition) =>
         "a.id",
         "a.name",
         "a.phone",
-        sql<NewsKind[]>`coalesce(${KINDS} filter (where ${UNTOLD}), ${KINDS})`.as("kinds"),
+        sql<NewsKind[]>`coalesce(array_agg(distinct n.kind) filter (where ${UNTOLD}), '{}')`.as(
+          "kinds",
+        ),
         sql<string>`max(n.created_at)`.as("newsAt"),
         sql<RoundPerson["told"]>`case when not bool_or(${UNTOLD})
           then (array_agg(${TOLD} order by n.told_at desc))[1] end`.as("told"),
