@@ -40,7 +40,7 @@ test("an agent sees the entries of their own groups, with their hints", async ()
   await manager.checklist.create({ ...PERMIT, hint: "Both sides.", groupIds: [riders.id] })
   await manager.checklist.create({ ...BORN, groupIds: [clerks.id] })
 
-  const { text } = await visitor.open("/agent")
+  const { text } = await visitor.open("/agent/documents")
   expect(text).toMatch(/Permit Required Both sides\..*Next of kin Required A name and a phone\./)
   expect(text).not.toContain(BORN.label)
   const refused = await visitor.upload(answer(BORN, "1990-05-06"))
@@ -57,7 +57,7 @@ test("a form with faults saves the rest, and shows again what it could not save"
     answer(BANK, ACCOUNT),
     answer(BORN, "1790-05-06"),
     answer(KIN, "Amina Ali"),
-    agreementOn(await visitor.open("/agent")),
+    agreementOn(await visitor.open("/agent/documents")),
   ])
   expect(await values()).toEqual(["•••• 6819", undefined, "Amina Ali", undefined])
   expect(page.text).toMatch(/Photo .*too large.* Permit .* Date of birth .*Enter a year.* Next of/)
@@ -74,14 +74,14 @@ test("Submit saves what was typed first, and waits if any of it is refused", asy
   }
   expect(await submitWith("6 May")).toEqual(["invited", undefined])
   expect(await submitWith("1990-05-06")).toEqual(["documents_submitted", "1990-05-06"])
-  expect((await visitor.open("/agent")).text).toContain("6 May 1990")
+  expect((await visitor.open("/agent/documents")).text).toContain("6 May 1990")
 })
 
 test("Submit is offered once only typing is left, and refuses while a field is empty", async () => {
   const { agent, visitor } = await recruitFor(BORN, KIN, CONDUCT)
   const canSubmit = ({ markup }) => markup.includes("formaction=")
   await sendDocument(agent)
-  let page = await visitor.open("/agent")
+  let page = await visitor.open("/agent/documents")
   expect(canSubmit(page)).toBe(false)
   page = await visitor.upload(agreementOn(page))
   expect([canSubmit(page), page.text]).toEqual([true, expect.stringContaining("last 2 details")])
@@ -107,7 +107,7 @@ test("a private answer is in no page or address, whether it is saved or refused"
   const { answer: given } = (await agent.companion.me()).details[0]
   const sentBack = { documentId: given.id, decision: "sent_back", reason: `${ACCOUNT} is closed` }
   await manager.documents.review({ id: agent.id, ...sentBack })
-  pages.push(await visitor.open("/agent"))
+  pages.push(await visitor.open("/agent/documents"))
   await manager.checklist.remove({ id: entries[0].id })
   pages.push(await visitor.upload(answer(BANK, ACCOUNT)))
 
@@ -136,7 +136,7 @@ test("an agent agrees only to the wording that they were shown", async () => {
   world.setTime("2027-01-10T22:00:00Z")
   const { manager, entries, visitor, values } = await recruitFor(CONDUCT)
   const reword = (wording) => manager.checklist.update({ id: entries[0].id, wording })
-  const shown = await visitor.open("/agent")
+  const shown = await visitor.open("/agent/documents")
   await reword("Be kind.\nBe early.")
 
   let page = await visitor.upload(agreementOn(shown))
@@ -146,7 +146,9 @@ test("an agent agrees only to the wording that they were shown", async () => {
   expect(await values()).toEqual(["Be kind.\nBe early."])
 
   await reword("Be late.")
-  expect((await visitor.open("/agent")).text).toMatch(/Be early\..*Read the new wording Be late\./)
+  expect((await visitor.open("/agent/documents")).text).toMatch(
+    /Be early\..*Read the new wording Be late\./,
+  )
 })
 
 test("hints, wording and answers stay text", async () => {
@@ -173,7 +175,7 @@ test("the longest checklist, with the longest agreement in Hindi, is sent in und
     label: `Entry ${at}`,
   }))
   const { visitor, values } = await recruitFor({ ...CONDUCT, wording }, ...others)
-  const page = await visitor.open("/agent")
+  const page = await visitor.open("/agent/documents")
   expect(gzipSync(page.markup).length).toBeLessThan(30 * 1024)
   await visitor.upload(agreementOn(page))
   expect((await values())[0]).toBe(wording)
@@ -189,7 +191,7 @@ test("a request and its note are on the page until they are met, and do not come
   await manager.documents.request({ id: agent.id, kinds: ["permit"], note: "By Friday" })
   await manager.documents.requestMany({ agentIds: [agent.id], kinds: ["kin"], note: HOSTILE })
 
-  let page = await visitor.open("/agent")
+  let page = await visitor.open("/agent/documents")
   expect(page.text).toMatch(
     /needs your attention.*manager: By Friday.*Permit Your manager has asked.*kin Your manager/,
   )
@@ -205,7 +207,7 @@ test("a request and its note are on the page until they are met, and do not come
   await visitor.upload(answer(KIN, "Amina Ali"))
   const sentBack = { documentId: permit.id, decision: "sent_back", reason: "Blurry" }
   await manager.documents.review({ id: agent.id, ...sentBack })
-  page = await visitor.open("/agent")
+  page = await visitor.open("/agent/documents")
   expect(page.text).toContain("Blurry")
   expect(page.text).not.toContain("From your manager")
 })
@@ -213,7 +215,9 @@ test("a request and its note are on the page until they are met, and do not come
 test("with no checklist, a request's note is on the page until any document comes", async () => {
   const { manager, agent, visitor } = await recruitFor()
   await manager.documents.request({ id: agent.id, note: "Any ID will do" })
-  expect((await visitor.open("/agent")).text).toContain("From your manager: Any ID will do")
+  expect((await visitor.open("/agent/documents")).text).toContain(
+    "From your manager: Any ID will do",
+  )
   await sendDocument(agent)
   expect((await agent.companion.me()).requestNotes).toEqual([])
 })

@@ -41,7 +41,7 @@ test("an agent works through the checklist, replaces what is sent back, and late
     decision: "sent_back",
     reason: "Blurred",
   })
-  page = await visitor.open("/agent")
+  page = await visitor.open("/agent/documents")
   expect([canSubmit(page), page.text]).toEqual([
     false,
     expect.stringContaining("Sent back Blurred"),
@@ -56,7 +56,9 @@ test("an agent works through the checklist, replaces what is sent back, and late
   })
 
   world.advance({ days: 30 })
-  expect((await visitor.open("/agent")).text).toContain("Expires on 1 March 2027. Add the new one.")
+  expect((await visitor.open("/agent/documents")).text).toContain(
+    "Expires on 1 March 2027. Add the new one.",
+  )
   page = await visitor.upload({ kind: "permit", expiresOn: "2028-03-01", file: pdf() })
   expect(page.text).toContain("Waiting for review · expires 1 March 2028")
   expect((await manager.dashboard.get()).nextToReview).toBe(id)
@@ -149,7 +151,7 @@ test("an agent who has submitted is asked for an entry or an expiry date that ca
   await manager.checklist.update({ id: entry.id, expires: true })
   await manager.checklist.create({ kind: "kin", label: "Next of kin", type: "text" })
 
-  let page = await visitor.open("/agent")
+  let page = await visitor.open("/agent/documents")
   expect(page.text).toMatch(
     /Something more is needed.*Its expiry date is needed.*Next of kin Needed now.*2 things/,
   )
@@ -185,7 +187,7 @@ test("a rejected agent reads the reason and submits again, and all that people t
   await manager.agents.reject({ id: agent.id, reason: `No route. ${HOSTILE}` })
   const visitor = await visitAs(agent)
 
-  const page = await visitor.open("/agent")
+  const page = await visitor.open("/agent/documents")
   expect(page.text).toMatch(/Not approved.*No route\. &quot;&gt;&lt;script&gt;/)
   const others = [
     await visitor.open(`/agent?code=${agent.code}`),
