@@ -43,7 +43,11 @@ test.each([
   ["- Fans\n\t- Table\n- Lamps", "- Fans\n  - Table\n- Lamps"],
   ["1.\tOpen\na)\tMenu\nb)\tSales\n2.\tSave", "1. Open\n   - a) Menu\n   - b) Sales\n2. Save"],
   ["1. Greet\n2. Listen\nThen write it down.", "1. Greet\n2. Listen\n\nThen write it down."],
-  ["1. Greet the\ncustomer\n2. Listen", "1. Greet the\n   customer\n2. Listen"],
+  [
+    "1. Greet the customer by name, and say who\nyou are\n2. Listen",
+    "1. Greet the customer by name, and say who\n   you are\n2. Listen",
+  ],
+  ["• Fans\nprice*rate*2", "- Fans\n\nprice\\*rate\\*2"],
   ["Next:\n3. Sign", "Next:\n\n3. Sign"],
 ])("the list %j keeps its levels", (text, markdown) => {
   expect(pastedToMarkdown(text)).toBe(markdown)

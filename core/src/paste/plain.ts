@@ -2,6 +2,7 @@ import { indentOf, insideOf, isLabelled, type Item, itemOf, parentsOf } from "./
 import { tableAt, tableMarkdown } from "./tables"
 
 const FENCE = /^\s*(?:```|~~~)/
+const SHORTEST_WRAPPED_LINE = 40
 /** Chat apps make a line bold with one star at each end. */
 const CHAT_HEADING = /^\*([^\s*](?:[^*]*[^\s*\\])?)\*$/
 
@@ -25,9 +26,10 @@ function itemAt(lines: string[], at: number, last: Item | undefined): Item | und
 }
 
 /** Whether a line under an item is the rest of it, and not a sentence after the list. */
-function goesOn(last: Item, line: string, next = ""): boolean {
+function goesOn(last: Item, before: string, line: string, next = ""): boolean {
   const isBetweenLabels = isLabelled(last) && itemOf(next)?.kind === last.kind
-  return isBetweenLabels || (/^\s*\p{Ll}/u.test(line) && !/[.?!।]$/.test(last.text.trimEnd()))
+  const wasWrapped = before.length >= SHORTEST_WRAPPED_LINE && !/[.?!।]$/.test(before.trimEnd())
+  return isBetweenLabels || (wasWrapped && /^\s*\p{Ll}/u.test(line))
 }
 
 /**
@@ -72,7 +74,7 @@ export function pastedToMarkdown(text: string): string {
       if (isFirst && item.kind === "1" && parseInt(item.marker) !== 1) endBlock()
       out.push(insideOf(parents) + item.marker + asTyped(item.text.trim()))
       open = [...parents, item]
-    } else if (last && !afterBlank && goesOn(last, line, lines[at + 1])) {
+    } else if (last && !afterBlank && goesOn(last, lines[at - 1]!, line, lines[at + 1])) {
       out.push(insideOf(open) + asTyped(content))
     } else {
       const parents = open.filter(({ indent }) => indent + 1 < indentOf(line))
