@@ -10,8 +10,8 @@ const FORMATS = ["jpeg", "png", "webp", "gif", "tiff", "heif"]
 
 const FULL = { width: 1600, pixels: 4_000_000, quality: 75 }
 
-/** The bytes that a light copy as high as it is wide may take. Thirty 4:3 slides are under 1 MB. */
-const LIGHT_SQUARE_BYTES = 40_000
+/** The bytes that a light copy may take. Thirty slides come to under 1 MB. */
+const LIGHT_BYTES = { slide: 30_000, upright: 100_000 }
 /** Tried in turn until one is light enough. Text passes at the first, and photographs lower down. */
 const LIGHT_STEPS = [
   { width: 1080, quality: 60 },
@@ -38,6 +38,10 @@ function fullSize({ width, height }: PhotoSize): PhotoSize {
   return fitPhoto(narrowed, FULL.pixels)
 }
 
+/** An upright picture is often a page of small print, and a long screenshot is several. */
+const budgetFor = ({ width, height }: PhotoSize): number =>
+  height > width ? LIGHT_BYTES.upright * Math.max(1, height / width / 1.5) : LIGHT_BYTES.slide
+
 async function encode(picture: Sharp, quality: number): Promise<Webp> {
   const { data, info } = await picture.webp({ quality }).toBuffer({ resolveWithObject: true })
   return { bytes: data, width: info.width, height: info.height }
@@ -59,11 +63,14 @@ async function render(bytes: Uint8Array, header: Metadata): Promise<SizedPicture
   const full =
     plainWebp && width === size.width ? { bytes, ...size } : await encode(pixels(), FULL.quality)
 
-  // A strip, such as a banner, gets as much as a low slide: any less would blur its words.
-  const budget = LIGHT_SQUARE_BYTES * Math.max(size.height / size.width, 0.5)
+  const budget = budgetFor(size)
   let lightest = full
   for (const step of LIGHT_STEPS) {
     if (lightest.bytes.length <= budget) break
+    // Bytes fall about as the area does, so a step that is far from enough is not worth its time.
+    const likely = lightest.bytes.length * Math.min(1, step.width / lightest.width) ** 2
+    if (likely > 1.25 * budget && step !== LIGHT_STEPS.at(-1) && step.width < lightest.width)
+      continue
     const narrowed = pixels().resize({ width: step.width, withoutEnlargement: true })
     lightest = await encode(narrowed, step.quality)
   }
