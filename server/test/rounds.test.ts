@@ -174,7 +174,7 @@ test("one message holds a person's news, in their language, and later news stays
   const agent = await settledAgent(manager)
   for (const title of ["One", "Two", "Three", "Four"]) await meetingWith(manager, [agent], title)
   const message = await manager.rounds.message({ id: agent.id })
-  expect(message.text).toMatch(/^नमस्ते [^]*Two[^]*Three[^]*Four[^]*1 और हैं/)
+  expect(message.text).toMatch(/^नमस्ते [^]*Two[^]*Three[^]*Four[^]*पेज पर 1 और/)
   expect(linkIn(message).searchParams.has("to")).toBe(false)
 
   world.advance({ minutes: 1 })

@@ -38,8 +38,9 @@ export function useMessenger({ kind, aboutId }: RoundFilter = {}): Messenger {
   const [unpassed, setUnpassed] = useState<Unpassed>()
   const [pending, setPending] = useState(false)
   const forget = (): void => setUnpassed(undefined)
+  const focused = useIsFocused()
   // On another screen, the phone number may be corrected or the link ended.
-  useEffect(forget, [useIsFocused()])
+  useEffect(forget, [focused])
 
   async function pass({ id, name, again }: Recipient, channel: Channel): Promise<boolean> {
     const params = { id }
