@@ -79,7 +79,7 @@ test("from a row in a roster to an approved agent with an induction, playing bot
   await expect(text(page, "Sent back: Too blurry to read")).toBeVisible()
 
   await phone.goto("/agent")
-  await expect(text(phone, "First week")).toBeVisible()
+  await expect(phone.getByRole("link", { name: "First week" })).toBeVisible()
 })
 
 test("the checklist takes a name, keeps its kind when renamed, and gates approval", async ({
