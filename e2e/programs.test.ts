@@ -190,6 +190,13 @@ test("a class is marked at once, and those behind are found, reminded and export
     expect.stringContaining("Percent"),
     expect.stringContaining("Grace Otieno"),
   ])
+
+  await manager.agents.deactivate({ id: grace.id })
+  await expect(figure(page, "1 of 2 completed: 50%")).toBeVisible()
+  await expect(button(page, /Grace Otieno/)).toBeHidden()
+  await tap(page, "Inactive or rejected 1", "radio")
+  await expect(button(page, /Grace Otieno/)).toContainText("Not started")
+  await expect(button(page, /^Remind/)).toBeHidden()
 })
 
 test("an archived program leaves the list and comes back, and an unheld one is deleted", async ({

@@ -252,6 +252,10 @@ test("a repeating program reopens two weeks before each agent's own date in the 
   expect((await runAt("2027-03-25T09:00Z"))[1]).toEqual([0, "2027-04-04"])
   const { items } = await agents[0].companion.notices()
   expect(items.filter(({ title }) => title.startsWith("Take again"))).toHaveLength(1)
+  expect((await manager.agents.history({ id: agents[0].id })).items.slice(0, 2)).toMatchObject([
+    { action: "program.repeated", actor: { kind: "program" }, note: "2027-04-01" },
+    { action: "program.completed" },
+  ])
 
   await agents[0].finish()
   expect((await runAt("2027-03-26T09:00Z"))[0][0]).toBe(100)

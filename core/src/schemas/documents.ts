@@ -2,7 +2,7 @@ import * as z from "zod"
 
 import { LIMITS } from "../limits"
 import { CalendarDay, Id, line, OwnId, prose, Timestamp, Version, Versioned } from "./common"
-import { HistoryEntry } from "./history"
+import { Actor } from "./history"
 
 /** One reason why an agent cannot submit, be approved or work. `label` names the entry or program. */
 export const Gap = z.object({
@@ -41,8 +41,8 @@ const Reviewed = z.object({
 const Provenance = z.object({
   replacedAt: Timestamp.nullable().describe("Set on every version but the current one."),
   withdrawnAt: Timestamp.nullable(),
-  addedBy: HistoryEntry.shape.actor.nullable(),
-  reviewedBy: HistoryEntry.shape.actor.nullable(),
+  addedBy: Actor.nullable(),
+  reviewedBy: Actor.nullable(),
   reviewedAt: Timestamp.nullable(),
 })
 

@@ -33,6 +33,7 @@ export const HistoryAction = z.enum([
   "program.rescheduled",
   "program.completed",
   "program.reopened",
+  "program.repeated",
   "program.reminded",
   "module.completed",
   "module.unmarked",
@@ -47,11 +48,16 @@ export const HistoryAction = z.enum([
 ])
 export type HistoryAction = z.infer<typeof HistoryAction>
 
+export const Actor = z.object({ kind: z.enum(["manager", "agent"]), id: Id, name: z.string() })
+export type Actor = z.infer<typeof Actor>
+
 export const HistoryEntry = z.object({
   id: z.string(),
   at: Timestamp,
   action: HistoryAction,
-  actor: z.object({ kind: z.enum(["manager", "agent"]), id: Id, name: z.string() }),
+  actor: Actor.extend({ kind: z.enum([...Actor.shape.kind.options, "program"]) }).describe(
+    "A person, or for `program.repeated` the program itself.",
+  ),
   subject: z
     .string()
     .nullable()
@@ -63,7 +69,9 @@ export const HistoryEntry = z.object({
 })
 export type HistoryEntry = z.infer<typeof HistoryEntry>
 
-export const LastChange = HistoryEntry.pick({ actor: true, at: true }).extend({
+export const LastChange = z.object({
+  actor: Actor,
+  at: Timestamp,
   action: z.string().describe("The operationId of the request, or `agentPage`."),
   summary: z.string().describe("Who did what, in words."),
 })

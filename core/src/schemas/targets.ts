@@ -16,7 +16,7 @@ import {
   Version,
   Versioned,
 } from "./common"
-import { HistoryEntry } from "./history"
+import { Actor } from "./history"
 
 const A_NUMBER = "Enter a number, such as 100."
 const Quantity = z.number(A_NUMBER).max(LIMITS.targetValue, "That number is too large.")
@@ -90,9 +90,9 @@ export const TargetAssignment = recordSchema({
   status: TargetStatus,
   stage: TargetStage,
   submittedAt: Timestamp.nullable(),
-  recordedBy: HistoryEntry.shape.actor
-    .nullable()
-    .describe("The manager who entered the result for the agent, if one did."),
+  recordedBy: Actor.nullable().describe(
+    "The manager who entered the result for the agent, if one did.",
+  ),
   reviewNote: z.string().nullable(),
   reviewedBy: Id.nullable(),
   reviewedAt: Timestamp.nullable(),

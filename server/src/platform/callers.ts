@@ -1,4 +1,4 @@
-import { PERIODS, type Agency, type HistoryEntry, type Role } from "@field-agency/core"
+import { PERIODS, type Actor, type Agency, type Role } from "@field-agency/core"
 import { sql, type Expression } from "kysely"
 
 import type { Database } from "./database/database"
@@ -8,7 +8,6 @@ import { batched } from "./system/batched"
 import { afterDays, type Clock } from "./system/time"
 
 export type AgencyInfo = Pick<Agency, "id" | "name" | "country" | "timeZone" | "language">
-export type Actor = HistoryEntry["actor"]
 
 /** The account or agent behind a valid token. An account has no agency or role until it creates or joins one. */
 export interface Caller {

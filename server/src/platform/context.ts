@@ -1,7 +1,7 @@
-import type { Day, LiveEvent } from "@field-agency/core"
+import type { Actor, Day, LiveEvent } from "@field-agency/core"
 import { sql } from "kysely"
 
-import type { Actor, AgencyInfo } from "./callers"
+import type { AgencyInfo } from "./callers"
 import type { ChangeNote } from "./database/column-types"
 import type { Queries } from "./database/database"
 import { AGENT_PAGE } from "./database/wording"

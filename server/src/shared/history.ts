@@ -2,7 +2,7 @@ import type { HistoryAction, HistoryEntry, Page, PageQuery } from "@field-agency
 import { sql } from "kysely"
 
 import { arrayOf, db, jsonb, selectPage, unnest } from "#database"
-import type { RequestContext } from "#platform"
+import type { AgencyContext, RequestContext } from "#platform"
 import { touch } from "#records"
 import { kindLabel } from "./document-labels"
 
@@ -35,7 +35,7 @@ export async function addHistory(
 
 /** Like `addHistory`, where the subject or the note differs from agent to agent. */
 export async function addHistoryEntries(
-  ctx: RequestContext,
+  ctx: AgencyContext & Pick<HistoryEntry, "actor">,
   action: HistoryAction,
   entries: { agentId: string; subject?: string; note?: string | null; kinds?: string[] }[],
 ): Promise<void> {

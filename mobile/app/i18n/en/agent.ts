@@ -136,6 +136,7 @@ export const agent = {
       rescheduled: "Due date of {{subject}} changed",
       completed: "{{subject}} completed",
       reopened: "{{subject}} reopened",
+      repeated: "{{subject}} reopened to be repeated",
       reminded: "Reminded of {{subject}}",
     },
     payout: { exported: "Payout exported: {{subject}}" },

@@ -1,4 +1,5 @@
 import type {
+  Actor,
   Agent,
   Colleague,
   HistoryEntry,
@@ -27,7 +28,7 @@ export type Marks = Record<string, Omit<ModuleResult, "id">>
 
 /** What the trigger `note_change` stores. It holds no name, so none outlives a deleted person. */
 export interface ChangeNote {
-  kind: HistoryEntry["actor"]["kind"]
+  kind: Actor["kind"]
   actorId: string
   action: string
   at: string
@@ -36,7 +37,7 @@ export interface ChangeNote {
 /** The contents of JSON columns, by the column's name. */
 export interface JsonColumns {
   actor: HistoryEntry["actor"]
-  addedBy: HistoryEntry["actor"]
+  addedBy: Actor
   answer: unknown
   kinds: string[]
   lastChange: ChangeNote
@@ -45,8 +46,8 @@ export interface JsonColumns {
   marks: Marks
   modules: Module[]
   outline: OwnOutline["modules"]
-  recordedBy: HistoryEntry["actor"]
-  reviewedBy: HistoryEntry["actor"]
+  recordedBy: Actor
+  reviewedBy: Actor
 }
 
 /** Text columns with a fixed set of values that no check constraint lists. */

@@ -2,6 +2,7 @@ import { sql } from "kysely"
 
 import { allOf, anyOf, db, expressionsOn } from "#database"
 import type { AgencyContext } from "#platform"
+import { addHistoryEntries } from "../../../shared/history"
 import { lockProgram } from "../queries/programs"
 import { repeatEvery } from "../queries/repeats"
 import { saveRecount } from "./recount"
@@ -27,6 +28,11 @@ export async function repeatPrograms(ctx: AgencyContext, atMost: number): Promis
     // Asked again of the locked rows, since another server may have reopened them meanwhile.
     const where = allOf(eb("s.id", "=", batch), repeat.isDue)
     const reopened = await saveRecount(ctx, program, { where, newWork: { repeat } })
+    await addHistoryEntries(
+      { ...ctx, actor: { kind: "program", id, name: "Automatic" } },
+      "program.repeated",
+      reopened.map(({ agentId, dueDate }) => ({ agentId, subject: program.title, note: dueDate })),
+    )
     await announceNewWork(ctx, program, reopened)
     count += reopened.length
     if (count === atMost) break
