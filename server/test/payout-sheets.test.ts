@@ -7,7 +7,7 @@ import { amountReader } from "../src/areas/payouts/statement/amounts"
 import { person } from "./support/samples"
 import { useServer } from "./support/server"
 import { activeAgent, batchFor, newAgency, refusal } from "./support/story"
-import { csvFile, sheetsFile } from "./support/workbook"
+import { csvFile, rowXml, sheetsFile, workbookOf } from "./support/workbook"
 
 const world = useServer()
 
@@ -171,6 +171,110 @@ describe("a statement", () => {
       missing: ["agent"],
       lines: [],
     })
+  })
+
+  test.each([
+    ["Gross Commission,TDS @5%,Net Payable after TDS", "Net Payable after TDS"],
+    ["Gross Adds,Net Adds,Commission", "Commission"],
+    ["Total Activations,Commission for the month", "Commission for the month"],
+    ["Premium Amount,Commission %,Commission (KSh)", "Commission (KSh)"],
+    ["Commission,WHT,Amount Due", "Amount Due"],
+    ["Commission,WHT,Balance", undefined],
+    ["Disbursed Amount,Payout %,DSA Fee", undefined],
+    ["Commission,Net Paid YTD", undefined],
+    ["Commission,Bonus payable", undefined],
+    ["Amount,Amount", undefined],
+  ])("of %s pays %s", async (headings, heading) => {
+    const figures = headings.split(",").map(() => 40)
+    const { columns } = await read(csvFile(`Code,${headings}`, `AG-1,${figures}`))
+    expect(columns.find(({ use }) => use === "amount")?.heading).toBe(heading)
+  })
+
+  test("pays a merged amount once", async () => {
+    const rows = [
+      rowXml(1, { A: "Code", B: "Policy", C: "Commission" }),
+      rowXml(2, { A: "AG-1", B: "P1", C: "900" }),
+      rowXml(3, { B: "P2" }),
+      rowXml(4, { A: "007", B: "P3" }),
+    ]
+    const report = await read(workbookOf(rows, { merged: ["A2:A3", "C2:C4"] }))
+    expect(paid(report)).toEqual([["Asha Rao", 90_000]])
+    expect(causes(report.skipped)).toEqual([[3, "merged"]])
+    expect(causes(report.errors)).toEqual([[4, "shared_amount"]])
+  })
+
+  test("does not pay an agent's subtotal, nor take a line for one", async () => {
+    const report = await read(
+      csvFile(
+        "Code,Name,Policy,Commission",
+        "AG-1,Asha Rao,P1,1",
+        "AG-1,Asha Rao,Total Care,2",
+        "AG-1,Asha Rao Total,,3",
+        "007,Ben Otieno,P3,4",
+        "007,Ben Otieno,P4,4",
+        "007,,,8",
+        "AG-9,कुलदीप सिंह,Total Care,5",
+        ",,P5,8",
+      ),
+    )
+    expect(report.lines.map(({ amount }) => amount)).toEqual([100, 200, 400, 400])
+    expect(causes(report.skipped)).toEqual([[4, "total"]])
+    expect(causes(report.errors)).toEqual([
+      [7, "maybe_total"],
+      [8, "unmatched"],
+      [9, "no_key"],
+    ])
+  })
+
+  test.each([
+    ["other_table", "Code,Commission,Premium", "AG-1,3,30", "Code,Premium,Commission", "007,50,5"],
+    ["other_table", "Code,Name,Commission", "AG-1,,3", "Code,Name,Recovery", "007,,5"],
+    ["other_table", "Code,Amount", "007,5", "Code,Amount,Note", "AG-1,3,Dec"],
+    ["held", "Code,Amount,Status", "AG-1,3,Paid", "007,5,On hold"],
+    ["held", "Code,Title,Amount,Dr/Cr", "AG-1,Dr,3,Cr", "007,Mr,5,Dr"],
+    ["other_unit", "Code,Currency,Amount", "AG-1,KES,3", "007,USD,5"],
+    ["split_amount", "Code,Amount,Branch", "AG-1,3,Coast", "007,1,500,"],
+  ])("lists a row as %s under %s", async (cause, ...rows) => {
+    const report = await read(csvFile(...rows))
+    expect(paid(report)).toEqual([["Asha Rao", 300]])
+    expect(report.errors.at(-1)).toMatchObject({ name: "007", cause })
+  })
+
+  test("pays nothing from a column in thousands or in another currency", async () => {
+    const columns = '{"Amount (USD)":"amount"}'
+    for (const top of ["KSh '000\nCode,Amount", "Code,Amount (USD)"])
+      expect(await read(csvFile(top, "AG-1,3"), { columns })).toMatchObject({
+        lines: [],
+        errors: [{ cause: "other_unit" }],
+      })
+  })
+
+  test("does not take a column of other numbers for agent codes", async () => {
+    expect((await read(csvFile("Branch Code,Amount", "7,100"))).missing).toEqual(["agent"])
+  })
+
+  test("points out a clawback, a sheet that repeats another, and one that is not read", async () => {
+    const { warnings } = await read(
+      await sheetsFile({
+        Summary: [
+          ["Code", "Commission"],
+          ["007", 5],
+        ],
+        Detail: [
+          ["Code", "Commission"],
+          ["007", 5],
+          ["AG-1", 9],
+          ["AG-1", -4],
+        ],
+        South: [
+          ["Code", "Commission", "Bonus"],
+          ["AG-1", 7, 2],
+        ],
+      }),
+    )
+    expect(warnings.map(({ sheet, cause }) => `${sheet} ${cause}`)).toEqual(
+      expect.arrayContaining(["Detail part_left_out", "Summary two_sheets", "South unread_sheet"]),
+    )
   })
 
   test("does not pay half of an amount that a comma has cut", async () => {

@@ -137,7 +137,9 @@ export const StatementReport = SheetLayout.extend({
     .describe("What a sheet has no column for. `agent` is a code, a phone or an e-mail."),
   asksDecimalMark: z.boolean().describe("Amounts can be read two ways, so `decimalMark` decides."),
   lines: z.array(StatementLine).describe("Ready to be a batch's `lines`."),
-  skipped: z.array(SkippedRow).describe("`cause` is `total`, `zero`, `hidden` or `nobody`."),
+  skipped: z
+    .array(SkippedRow)
+    .describe("`cause` is `total`, `zero`, `hidden`, `merged` or `nobody`."),
   errors: z.array(RowIssue).describe("These rows give no line."),
   warnings: z.array(RowIssue).describe("Worth a look before paying."),
 })

@@ -23,6 +23,7 @@ import {
   HiddenRowsSwitch,
   ImportFailure,
   LayoutSummary,
+  listNames,
   ReportList,
 } from "@/components/SheetPreview"
 import type { SheetImport } from "@/hooks/useSheetImport"
@@ -78,6 +79,10 @@ export function StatementPreview(props: StatementProps & { onColumns(): void }):
   const [replace, setReplace] = useState(true)
   const again = new Set(lines.flatMap(({ agentId }) => (paid.has(agentId) ? agentId : []))).size
   const words = t("payouts.sheet.view")
+  const paidFrom = report.columns.flatMap(({ use, heading }) =>
+    use === "amount" ? `“${heading}”` : [],
+  )
+  const toCheck = [...new Set(warnings.map(({ title }) => title.toLowerCase()))]
   const skipped = useMemo(() => {
     const titles: Record<string, string> = t("payouts.sheet.skipped")
     return report.skipped.map((row) => ({ ...row, title: titles[row.cause]!, detail: row.reason }))
@@ -124,12 +129,22 @@ export function StatementPreview(props: StatementProps & { onColumns(): void }):
         ]}
       >
         <Figure value={bare(-remainderOf(0, lines))} label={t("payouts.sheet.sum", { currency })} />
+        {paidFrom.length > 0 && (
+          <Caption centered>
+            {t("payouts.sheet.paidFrom", { headings: listNames(paidFrom) })}
+          </Caption>
+        )}
         <LayoutSummary layout={report} onPress={props.onColumns} />
         <AmountChoices {...props} />
         <HiddenRowsSwitch {...statement} skipped={report.skipped} />
         {errors.length > 0 && (
           <Caption tone="danger">
             {t("payouts.sheet.leftOut", { count: countRows(errors) })}
+          </Caption>
+        )}
+        {toCheck.length > 0 && (
+          <Caption tone="danger">
+            {t("payouts.sheet.toCheck", { causes: toCheck.join("; ") })}
           </Caption>
         )}
       </ReportList>

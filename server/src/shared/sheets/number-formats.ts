@@ -64,6 +64,9 @@ export function numberFormat(id: number, code = builtIn(id), from1904 = false): 
   const showsDay = /[dy]/i.test(signs) || (/m/i.test(signs) && !showsTime)
   if (showsDay || showsTime) return dateFormat(showsDay, showsTime, from1904)
   if (signs.includes("%")) return (stored) => `${general(String(Number(stored) * 100))}%`
+  // Ledgers store a debit as a positive number, and only its format says so.
+  if (!signs.includes(";") && /\bDr\b/.test(code.replaceAll("\\", "")))
+    return (stored) => `${general(stored)} Dr`
   const isCode = /^[0 ()+/-]*0[0 ()+/-]*$/.test(signs) && !pieces.some((one) => /^[[_*]/.test(one))
   return isCode ? codeFormat(pieces) : general
 }

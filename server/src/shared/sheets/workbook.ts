@@ -11,6 +11,8 @@ export interface Row {
   number: number
   cells: Map<number, string>
   hidden?: boolean
+  /** The columns whose cell is that of a row above, merged downwards. */
+  merged?: Set<number>
 }
 
 export interface Sheet {
@@ -96,8 +98,16 @@ function fillMerged(rows: Row[], ranges: string[]): void {
     const [, letters = "", top, bottom] = range.match(/^([A-Z]{1,3})(\d+):[A-Z]+(\d+)$/) ?? []
     const [first, column] = [indexOf.get(Number(top)), columnOf(letters)]
     const text = first === undefined ? undefined : rows[first]!.cells.get(column)
-    for (let at = first! + 1; text && at < rows.length && rows[at]!.number <= Number(bottom); at++)
-      if (!rows[at]!.cells.has(column)) rows[at]!.cells.set(column, text)
+    for (
+      let at = first! + 1;
+      text && at < rows.length && rows[at]!.number <= Number(bottom);
+      at++
+    ) {
+      const row = rows[at]!
+      if (row.cells.has(column)) continue
+      row.cells.set(column, text)
+      row.merged = (row.merged ?? new Set<number>()).add(column)
+    }
   }
 }
 

@@ -26,7 +26,7 @@ const LOCAL_SIGNS: [currencies: string, signs: string][] = [
   ["KWD", "kd"],
 ]
 
-function signsOf(currency: string): Set<string> {
+export function signsOf(currency: string): Set<string> {
   const symbols = (["symbol", "narrowSymbol"] as const).flatMap((currencyDisplay) =>
     new Intl.NumberFormat("en", { style: "currency", currency, currencyDisplay })
       .formatToParts(1)

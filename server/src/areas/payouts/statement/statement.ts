@@ -4,6 +4,8 @@ import {
   formatMoney,
   NewPayoutLine,
   UNUSED,
+  type RowIssue,
+  type StatementLine,
   type StatementOptions,
   type StatementReport,
 } from "@field-agency/core"
@@ -11,12 +13,14 @@ import {
 import { isPlaceholder, plainText } from "../../../shared/sheets/cells"
 import { describeLayout, layOut, type PlacedTable } from "../../../shared/sheets/layout"
 import { checkRowLimit, readSheets } from "../../../shared/sheets/read"
-import { holdsOnlySerial, overflows } from "../../../shared/sheets/table"
+import { holdsOnlySerial, shareOf, type HeadingSigns } from "../../../shared/sheets/table"
 import type { Row } from "../../../shared/sheets/workbook"
 import { STATUS_WORDS } from "../../../shared/status-words"
-import { AMOUNT_FAULTS, amountReader } from "./amounts"
+import { AMOUNT_FAULTS, amountReader, looksLikeAmount } from "./amounts"
+import { DOUBTS, doubtsIn } from "./doubts"
 import { statementGuide } from "./guide"
 import { KEYS, PAYEE_FAULTS, payeeFinder, type Payee, type PayeeFinder } from "./payees"
+import { Totals } from "./totals"
 
 export interface StatementInput {
   bytes: Uint8Array
@@ -31,16 +35,31 @@ type Outcome = Omit<StatementReport, "sheets" | "columns" | "uses">
 const TITLES = {
   ...AMOUNT_FAULTS,
   ...PAYEE_FAULTS,
+  ...DOUBTS,
   no_amount: "No amount",
-  split_amount: "An amount that may be cut in two",
+  maybe_total: "A row that may be a total",
+  shared_amount: "One amount for several agents",
   long_note: "A note that cannot be kept",
   twice: "More than one line",
+  two_sheets: "Paid on more than one sheet",
+  part_left_out: "Paid, though another row of theirs is left out",
+  unread_sheet: "A sheet with agents and figures is not read",
   not_active: "Not an active agent",
   total_differs: "The total is not the sum of the lines",
 }
 
-const TOTAL = /^((grand|sub|net)[ -]?)?(totals?|sum|कुल( योग)?)\W*$/i
-const MENTIONS_TOTAL = /\b(sub)?totals?\b|कुल/i
+type Cause = keyof typeof TITLES
+
+const issue = (
+  about: Pick<RowIssue, "sheet" | "row" | "name">,
+  field: string,
+  cause: Cause,
+  detail: string,
+): RowIssue => ({ ...about, field, cause, title: TITLES[cause], detail })
+
+const warningOf = ({ sheet, row, agentName }: StatementLine, cause: Cause, detail: string) =>
+  issue({ sheet, row, name: agentName }, "row", cause, detail)
+
 /** Accountants write a dash for nothing. */
 const NOTHING = /^([-–—]|nil)$/i
 
@@ -49,28 +68,26 @@ function textsOf({ columns }: PlacedTable, { cells }: Row, use: string): string[
   return texts.filter((text) => text && (use === "amount" || !isPlaceholder(text)))
 }
 
-/** In a CSV file, 1,500 without quotes is a 1 and a 500. */
-function isSplit(table: PlacedTable, row: Row): boolean {
-  const at = table.columns.find(({ use }) => use === "amount")!.at
-  const next = table.columns.find((column) => column.at === at + 1)
-  const mayGoOn = !!table.sheet.widths && next?.use === "note"
-  const pair = `${row.cells.get(at)},${row.cells.get(at + 1)}`
-  return overflows(table, row) || (mayGoOn && /^\D*\d{1,3},\d{2,3}(\.\d+)?$/.test(pair))
-}
-
 /** Adds a sheet's rows to `outcome`. */
 function readTable(
   table: PlacedTable,
   { options, currency }: StatementInput,
   payees: PayeeFinder,
+  signs: HeadingSigns,
   outcome: Outcome,
 ): void {
   const column = table.columns.find(({ use }) => use === "amount")!
   const amounts = amountReader(column.values, currency, options)
   outcome.asksDecimalMark ||= amounts.asksMark
-  let [sum, sinceTotal] = [0n, 0n]
+  const doubtOf = doubtsIn(table, column, signs, currency)
+  const totals = new Totals()
+  const firstLine = outcome.lines.length
+  /** By agent, a row of theirs that has a problem. */
+  const leftOut = new Map<string, number>()
+  let agentAbove: string | undefined
 
-  for (const row of table.rows) {
+  const above = table.sheet.rows.filter(({ number }) => number < table.headingRow)
+  for (const row of [...above, ...table.rows]) {
     const text = (use: string): string => textsOf(table, row, use).join(" · ")
     const who = {
       name: text("name"),
@@ -78,92 +95,104 @@ function readTable(
       email: text("email"),
       phone: text("phone"),
     }
-    const label = Object.values(who).find(Boolean) ?? ""
-    const about = { sheet: table.sheet.name, row: row.number, name: label.slice(0, 100) }
+    const match = payees.match(who)
+    const agentId = "agent" in match ? match.agent.id : undefined
+    // Above the headings stand titles, unless a row there has an agent's code, phone or e-mail.
+    if (row.number < table.headingRow && !KEYS.some((key) => payees.holders(key, who[key]).length))
+      continue
+
+    const labels = Object.values(who).filter(Boolean)
+    const place = { sheet: table.sheet.name, row: row.number }
+    const about = { ...place, name: labels[0]?.slice(0, 100) ?? "" }
     const skip = (cause: string, reason: string) =>
       outcome.skipped.push({ ...about, cause, reason })
-    const list = (
-      to: "errors" | "warnings",
-      field: string,
-      cause: keyof typeof TITLES,
-      detail: string,
-    ) => outcome[to].push({ ...about, field, cause, title: TITLES[cause], detail })
+    const warn = (field: string, cause: Cause, detail: string) =>
+      outcome.warnings.push(issue(about, field, cause, detail))
+    function refuse(field: string, cause: Cause, detail: string): void {
+      outcome.errors.push(issue(about, field, cause, detail))
+      if (agentId) leftOut.set(agentId, row.number)
+    }
 
     const cell = text("amount")
     const read = NOTHING.test(cell) ? { amount: 0 } : amounts.read(cell)
     const stated = "amount" in read ? BigInt(read.amount) : undefined
-    const match = payees.match(who)
-    const texts = [...row.cells.values()]
-    const addsUp = stated === sum || stated === sinceTotal
-    const isTotal =
-      texts.some((one) => TOTAL.test(one)) ||
-      (!("agent" in match) && (texts.some((one) => MENTIONS_TOTAL.test(one)) || (!label && addsUp)))
+    const kind = totals.judge({ row, labels, agentId, stated })
+    const doubt = doubtOf(row)
+    const isMerged = row.merged?.has(column.at)
+    if (!isMerged) agentAbove = agentId
     const note = NewPayoutLine.shape.note.safeParse(text("note").replace(/\s+/g, " ") || null)
 
     if (row.hidden && !options.hiddenRows) skip("hidden", "The row is hidden on the sheet.")
-    else if (isTotal) {
+    else if (kind === "total") {
       skip("total", "The row is a total.")
-      const [said, found] = [stated ?? 0n, sum].map((one) => formatMoney(one, currency))
-      if (stated && !addsUp)
-        list(
-          "warnings",
-          "amount",
-          "total_differs",
-          `It says ${said}. The lines above give ${found}.`,
-        )
-      sinceTotal = 0n
-    } else if (!cell && (!label || (row.cells.size === 1 && !("agent" in match))))
+      const [said, found] = [stated ?? 0n, totals.sum].map((one) => formatMoney(one, currency))
+      if (stated && !totals.addsUp(stated))
+        warn("amount", "total_differs", `It says ${said}. The lines above give ${found}.`)
+      totals.addTotal()
+    } else if (!cell && (!labels.length || (row.cells.size === 1 && !agentId)))
       skip("nobody", "The row has no agent and no amount.")
+    else if (doubt?.cause === "other_table") refuse("row", doubt.cause, doubt.detail)
     else if (stated === 0n) skip("zero", "There is nothing to pay.")
-    else if (!("agent" in match)) list("errors", "row", match.cause, match.detail)
-    else if (!cell) list("errors", "amount", "no_amount", "The amount is empty.")
-    else if (isSplit(table, row))
-      list(
-        "errors",
-        "amount",
-        "split_amount",
-        "Put an amount that holds a comma in quotation marks.",
-      )
-    else if (!("amount" in read)) list("errors", "amount", read.cause, read.detail)
-    else if (!note.success) list("errors", "note", "long_note", note.error.issues[0]!.message)
+    else if (isMerged && (agentId === agentAbove || !labels.length))
+      skip("merged", "Its amount is merged with the one above, and counts once.")
+    else if (!("agent" in match)) refuse("row", match.cause, match.detail)
+    else if (isMerged)
+      refuse("amount", "shared_amount", "It is merged with the amount above. Divide it by hand.")
+    else if (!cell)
+      refuse("amount", "no_amount", "The amount is empty, or its formula has no result.")
+    else if (kind === "maybe")
+      refuse("row", "maybe_total", "It may repeat the rows above. If it is owed, add it by hand.")
+    else if (doubt) refuse("amount", doubt.cause, doubt.detail)
+    else if (!("amount" in read)) refuse("amount", read.cause, read.detail)
+    else if (!note.success) refuse("note", "long_note", note.error.issues[0]!.message)
     else {
       const { agent } = match
       const names = { agentName: agent.name, agentCodeOrPhone: codeOrPhone(agent) }
-      const { sheet, row } = about
-      outcome.lines.push({
-        sheet,
-        row,
-        agentId: agent.id,
-        ...names,
-        ...read,
-        note: note.data ?? "",
-      })
-      sum += stated!
-      sinceTotal += stated!
+      outcome.lines.push({ ...place, agentId: agent.id, ...names, ...read, note: note.data ?? "" })
+      totals.addLine(agent.id, BigInt(read.amount), row)
       if (agent.status !== "active")
-        list(
-          "warnings",
-          "row",
-          "not_active",
-          `Their status is ${STATUS_WORDS.agent[agent.status]}.`,
-        )
+        warn("row", "not_active", `Their status is ${STATUS_WORDS.agent[agent.status]}.`)
     }
+  }
+
+  // A clawback cannot be a line, so without a word its agent would be paid too much.
+  for (const line of outcome.lines.slice(firstLine)) {
+    const row = leftOut.get(line.agentId)
+    if (row) outcome.warnings.push(warningOf(line, "part_left_out", `See row ${row} in Problems.`))
   }
 }
 
 function warnOfRepeats({ lines, warnings }: Outcome): void {
-  const counts = new Map<string, number>()
-  for (const { agentId } of lines) counts.set(agentId, (counts.get(agentId) ?? 0) + 1)
-  for (const { sheet, row, agentId, agentName: name } of lines) {
-    const detail = `They have ${counts.get(agentId)} lines, and each will be paid.`
-    if (counts.get(agentId)! > 1)
-      warnings.push({ sheet, row, name, field: "row", cause: "twice", title: TITLES.twice, detail })
+  const theirs = new Map<string, { count: number; sheets: Set<string> }>()
+  for (const { agentId, sheet } of lines) {
+    const { count = 0, sheets = new Set<string>() } = theirs.get(agentId) ?? {}
+    theirs.set(agentId, { count: count + 1, sheets: sheets.add(sheet) })
+  }
+  for (const line of lines) {
+    const { count, sheets } = theirs.get(line.agentId)!
+    const detail = `They have ${count} lines, and each will be paid.`
+    if (sheets.size > 1)
+      warnings.push(
+        warningOf(line, "two_sheets", `${detail} If a sheet sums up another, read only one.`),
+      )
+    else if (count > 1) warnings.push(warningOf(line, "twice", detail))
+  }
+}
+
+function warnOfUnread(tables: PlacedTable[], { warnings }: Outcome): void {
+  for (const { used, sheet, columns, rows } of tables) {
+    const hasAgents = columns.some(({ use }) => KEYS.some((key) => key === use))
+    const hasFigures = columns.some((one) => one.use === UNUSED && shareOf(one, looksLikeAmount))
+    if (used || sheet.hidden || !hasAgents || !hasFigures) continue
+    const about = { sheet: sheet.name, row: rows[0]!.number, name: "" }
+    const detail = "If its agents are to be paid, tick the sheet and choose its amount."
+    warnings.push(issue(about, "row", "unread_sheet", detail))
   }
 }
 
 export async function readStatement(input: StatementInput): Promise<StatementReport> {
   const payees = payeeFinder(input.agents, input.country)
-  const guide = statementGuide(payees)
+  const guide = statementGuide(payees, input.currency)
   const allTables = layOut(await readSheets(input.bytes), input.options, guide)
   const tables = allTables.flatMap((table) =>
     table.used ? { ...table, rows: table.rows.filter((row) => !isSpare(table, row)) } : [],
@@ -181,7 +210,8 @@ export async function readStatement(input: StatementInput): Promise<StatementRep
     warnings: [],
   }
   if (outcome.missing.length === 0)
-    for (const table of tables) readTable(table, input, payees, outcome)
+    for (const table of tables) readTable(table, input, payees, guide, outcome)
+  if (!input.options.sheets) warnOfUnread(allTables, outcome)
   warnOfRepeats(outcome)
   return { ...describeLayout(allTables, guide), ...outcome }
 }

@@ -29,7 +29,7 @@ const HEADINGS: Record<string, RegExp[]> = {
   status: [/^(employment|work|working)?status$|^स्थिति$/, /^(active|working)$/],
 }
 
-const wordsOf = (heading: string): string[] =>
+export const wordsOf = (heading: string): string[] =>
   foldText(heading)
     .replace(
       /(?<=agent|employee|staff)(?=name|code|id|no)|(?<=phone|mobile|contact|mail)(?=number|no|address|id)/g,
