@@ -92,3 +92,50 @@ test("a draft pays nobody twice by accident, and loses nothing to a slip or a re
   const saved = await manager.payouts.get({ id })
   expect(saved.lines.map(({ amount }) => amount).sort()).toEqual([1000, 2500, 350, 700])
 })
+
+test("a draft shows a line added during a search, stays as typed offline, and is not left on the device", async ({
+  page,
+  context,
+  manager,
+}) => {
+  const add = (name) => manager.agents.create({ ...person(name), invite: false })
+  const [asha] = [await add("Asha Rao"), await add("Ben Otieno")]
+  const lines = Array.from({ length: 21 }, (_, at) => ({
+    agentId: asha.id,
+    amount: 100,
+    note: `Policy ${at}`,
+  }))
+  const { id } = await batchFor(manager, [], { amountReceived: 1e6, lines })
+  await openAs(page, manager, `agents/${asha.id}`)
+  await text(page, /^Policy \d+$/)
+    .first()
+    .click()
+  await expect(page).toHaveURL(new RegExp(id))
+
+  await page.getByLabel("Search lines").fill("nobody")
+  await expect(text(page, /No line has that name/)).toBeVisible()
+  await tap(page, "Add agents")
+  await tap(page, /Ben Otieno/, "checkbox")
+  await tap(page, "Done")
+  await fill(page, { "Amount for Ben Otieno": "77", "Company reference": "ACME-032" })
+
+  await context.setOffline(true)
+  await expect(text(page, "Offline")).toBeVisible()
+  await tap(page, "Save draft")
+  await expect(field(page, "Company reference")).toHaveValue("ACME-032")
+  await expect(text(page, /^9,902$/)).toBeVisible()
+  await context.setOffline(false)
+  await expect.poll(async () => (await manager.payouts.get({ id })).allocated).toBe(9800)
+
+  const inputs = () =>
+    page.evaluate(() => Object.keys(localStorage).filter((key) => key.includes("input:")))
+  await fill(page, { "Company reference": "Unsaved" })
+  await expect.poll(inputs).toHaveLength(1)
+  page.on("dialog", (dialog) => dialog.accept())
+  await page.goto("/app/settings")
+  await expect(button(page, "Sign out")).toBeVisible()
+  expect(await inputs()).toHaveLength(1)
+  await tap(page, "Sign out")
+  await tap(page, "Sign out")
+  await expect.poll(inputs).toEqual([])
+})

@@ -82,6 +82,7 @@ export function StatementPreview(props: StatementProps & { onColumns(): void }):
   const paidFrom = report.columns.flatMap(({ use, heading }) =>
     use === "amount" ? `“${heading}”` : [],
   )
+  const missing = report.missing.map((use) => t(`payouts.sheet.missing.${use}`))
   const toCheck = [...new Set(warnings.map(({ title }) => title.toLowerCase()))]
   const skipped = useMemo(() => {
     const titles: Record<string, string> = t("payouts.sheet.skipped")
@@ -135,6 +136,9 @@ export function StatementPreview(props: StatementProps & { onColumns(): void }):
           </Caption>
         )}
         <LayoutSummary layout={report} onPress={props.onColumns} />
+        {missing.length > 0 && (
+          <Caption tone="danger">{t("sheet.missing", { uses: listNames(missing) })}</Caption>
+        )}
         <AmountChoices {...props} />
         <HiddenRowsSwitch {...statement} skipped={report.skipped} />
         {errors.length > 0 && (

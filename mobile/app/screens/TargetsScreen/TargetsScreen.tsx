@@ -22,13 +22,13 @@ export function TargetsScreen({ navigation, route }: ScreenProps<"Targets">): Re
   const latest = usePages(api.targets.list, { query: { limit: LIMITS.largestPage } }).data ?? []
   const products = [
     ...new Map(latest.map((one) => [one.product.toLowerCase(), one.product])).values(),
-  ]
+  ].sort((one, other) => one.localeCompare(other))
   const csv = useDownload(api.targetAssignments.export)
 
   const pickProduct = (): unknown =>
     dialogs.menu({
       title: t("targets.byProduct"),
-      actions: [undefined, ...products.sort()].map((one) => ({
+      actions: [undefined, ...products].map((one) => ({
         icon:
           one?.toLowerCase() === product?.toLowerCase() ? "radio-button-on" : "radio-button-off",
         label: one ?? t("targets.allProducts"),

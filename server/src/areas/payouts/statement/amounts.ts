@@ -77,6 +77,8 @@ function markOf(numbers: string[], exponent: number): StatementOptions["decimalM
 
 export interface AmountReader {
   read(cell: string): Amount
+  /** Whether it is a number with no sign but the currency's, unlike the policy P5. */
+  isFigure(cell: string): boolean
   asksMark: boolean
 }
 
@@ -91,12 +93,15 @@ export function amountReader(
   const proven = markOf(numbers, exponent)
   const mark = decimalMark ?? proven
 
+  const isFigure = (cell: string): boolean =>
+    looksLikeAmount(cell) && partsOf(cell)!.signs.every((sign) => ownSigns.has(sign))
+
   function read(cell: string): Amount {
     const quoted = `"${cell.slice(0, 40)}"`
     const unreadable: Amount = { cause: "unreadable_amount", detail: `${quoted} is not an amount.` }
     const parts = partsOf(cell)
     if (!parts || !looksLikeAmount(cell)) return unreadable
-    if (!parts.signs.every((sign) => ownSigns.has(sign)))
+    if (!isFigure(cell))
       return { cause: "other_currency", detail: `${quoted} is not a plain amount in ${currency}.` }
     if (!mark && /[.,]/.test(parts.number))
       return { cause: "decimal_mark", detail: `Say which sign marks the decimals in ${quoted}.` }
@@ -115,5 +120,5 @@ export function amountReader(
     return { amount }
   }
 
-  return { read, asksMark: !proven && numbers.some((one) => /[.,]/.test(one)) }
+  return { read, isFigure, asksMark: !proven && numbers.some((one) => /[.,]/.test(one)) }
 }

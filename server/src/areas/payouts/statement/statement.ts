@@ -80,7 +80,7 @@ function readTable(
   const amounts = amountReader(column.values, currency, options)
   outcome.asksDecimalMark ||= amounts.asksMark
   const doubtOf = doubtsIn(table, column, signs, currency)
-  const totals = new Totals()
+  const totals = new Totals(amounts.isFigure)
   const firstLine = outcome.lines.length
   /** By agent, a row of theirs that has a problem. */
   const leftOut = new Map<string, number>()

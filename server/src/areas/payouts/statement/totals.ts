@@ -1,6 +1,5 @@
 // Tells a statement's totals from its lines, by their words and by what they add up to.
 import type { Row } from "../../../shared/sheets/workbook"
-import { looksLikeAmount } from "./amounts"
 
 const TOTAL = /^((grand|sub|net)[ -]?)?(totals?|sum|कुल( योग)?)[\s:.-]*$/i
 const MENTIONS_TOTAL = /\b(sub)?totals?\b|(^| )कुल( |$)/i
@@ -19,6 +18,8 @@ export class Totals {
   private sinceTotal = 0n
   /** The latest lines, as far back as they are one agent's. */
   private run = { agentId: "", sum: 0n, cells: 0 }
+
+  constructor(private readonly isFigure: (cell: string) => boolean) {}
 
   addLine(agentId: string, amount: bigint, { cells }: Row): void {
     this.sum += amount
@@ -42,7 +43,7 @@ export class Totals {
     const saysTotal = texts.some((one) => MENTIONS_TOTAL.test(one) || TOTAL.test(one))
     if (!agentId) {
       if (!labels.length)
-        return saysTotal || (this.addsUp(stated) && texts.every(looksLikeAmount)) ? "total" : "line"
+        return saysTotal || (this.addsUp(stated) && texts.every(this.isFigure)) ? "total" : "line"
       const isTotal =
         labels.some((one) => MENTIONS_TOTAL.test(one)) ||
         texts.some((one) => TOTAL.test(one)) ||
