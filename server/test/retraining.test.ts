@@ -74,6 +74,15 @@ test("a retake does what its preview said, keeps the record, and tells only thos
   ])
 })
 
+test("an agent who was inactive during a retake returns with no due date", async () => {
+  const { id, modules, manager, agents, rows } = await course([2])
+  await manager.agents.deactivate({ id: agents[0].id })
+  await manager.programs.retake({ id, moduleIds: [modules[0].id], dueDate: "2027-03-15" })
+  world.setTime("2027-04-01T09:00Z")
+  await manager.agents.reactivate({ id: agents[0].id })
+  expect(await rows()).toMatchObject([{ percent: 50, dueDate: null, overdue: false }])
+})
+
 test("a retake is refused for an unknown module, an effect that has changed, or an archived program", async () => {
   const { id, modules, manager, agents, rows } = await course([1])
   const retake = { id, moduleIds: [modules[0].id] }

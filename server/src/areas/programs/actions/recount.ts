@@ -53,11 +53,15 @@ const removedIds = ({ drop = [], newWork }: Recount): string[] => [
   ...(newWork?.retakeIds ?? []),
 ]
 
-/** On `affected`. The date that was met must not make a reopened agent overdue. */
+/**
+ * On `affected`. The date that was met must not make a reopened agent overdue, nor must one that was
+ * set while they were inactive, of which they are not told.
+ */
 function nextDueDate({ today }: AgencyContext, { dueDate, repeat }: NewWork): RawBuilder<unknown> {
   return sql`case
     when status = 'completed' then old_due
     when repeats then ${repeat?.dueDateFor(sql`old_completed_at`) ?? null}::date
+    when old_status = 'completed' and left_out then null
     when old_status = 'completed' then
       ${dueDate === undefined ? sql`case when old_due >= ${today} then old_due end` : sql`${dueDate}::date`}
     when retakes then coalesce(${dueDate ?? null}::date, old_due)
