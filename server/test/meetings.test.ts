@@ -78,7 +78,7 @@ test("each invitee is told once, in the agency's time, and the rejected and inac
   expect([await told(asha), await told(rejected)]).toEqual([["Meeting: Launch briefing"], []])
   const { text } = (await world.mailTo(asha.email)).at(-1)
   expect(text).toMatch(/1 March 2099.* 14:00 \(Africa\/Nairobi time\)/)
-  expect(text).toContain(BRIEFING.joinUrl)
+  expect(text).toContain(`Join at ${BRIEFING.joinUrl}\n\nOpen your page:\n${world.url}/agent?`)
 })
 
 test("a change, a cancellation and a deletion each tell those whom they affect, once", async () => {
@@ -116,4 +116,14 @@ test("a meeting is upcoming until it ends, and then cannot be cancelled", async 
   world.advance({ minutes: 1 })
   expect(await totals()).toEqual([0, 1])
   expect((await refusal(manager.meetings.cancel({ id }))).status).toBe(409)
+})
+
+test("a running meeting that is shortened until it is over has changed, and is not cancelled", async () => {
+  const { manager, asha } = await agencyOfTwo()
+  const startAt = new Date(Date.now() + 86_400_000).toISOString()
+  const { id } = await manager.meetings.create({ ...BRIEFING, startAt, agentIds: [asha.id] })
+  world.setTime(startAt)
+  world.advance({ minutes: 20 })
+  await manager.meetings.update({ id, durationMin: 15 })
+  expect(await told(asha)).toEqual(["Meeting: Launch briefing", "Meeting changed: Launch briefing"])
 })

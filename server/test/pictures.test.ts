@@ -160,7 +160,7 @@ describe("an attachment", () => {
     const item = await itemOf(pdf("guide.pdf", ["Prices [new]", "Returns"]))
     const agent = await invitedAgent(manager)
     const { visitor, open } = await lessonFor(agent, { title: "Read", toolkitItemId: item.id })
-    await world.server.jobs.pdfPages.runNow()
+    await world.server.jobs.filePages.runNow()
     const { markup } = await open()
     expect(attributes(markup, /<img [^>]*alt="(.*?)"/g)).toEqual(["Prices [new]", "Returns"])
     const pages = attributes(markup, /<img [^>]*src="(.*?)"/g)
@@ -178,7 +178,7 @@ describe("an attachment", () => {
       title: "Read",
       toolkitItemId: item.id,
     })
-    await world.server.jobs.pdfPages.runNow()
+    await world.server.jobs.filePages.runNow()
     const { text, markup } = await open()
     expect([text, markup]).toEqual([
       expect.stringContaining("Guide PDF"),

@@ -20,6 +20,13 @@ async function splitTask(quantities, totalQty = quantities.reduce((sum, qty) => 
   return { manager, task, agents, read: () => manager.tasks.get({ id: task.id }) }
 }
 
+/** What an agent was told of the task, oldest first. */
+const told = async (agent) =>
+  (await agent.companion.notices()).items
+    .filter(({ title }) => title.endsWith("Visit shops"))
+    .map(({ body }) => body)
+    .reverse()
+
 test("shares must total the quantity, on creating and on editing", async () => {
   const { manager, task, agents } = await splitTask([4, 6])
   const shares = agents.map(({ id }) => ({ agentId: id, qty: 4 }))
@@ -114,10 +121,68 @@ test("a deleted agent's share stays, unassigned, until it is handed to another",
 
   const heir = await invitedAgent(manager)
   await manager.tasks.reassign({ id, agentId: heir.id })
-  expect((await manager.tasks.ofAgent({ id: heir.id })).items).toMatchObject([{ id, qty: 4 }])
-  expect((await manager.tasks.reassign({ id, agentId: agents[1].id })).shares).toMatchObject([
-    { agentId: agents[1].id, qty: 10, doneQty: 1, status: "in_progress" },
+  expect((await manager.tasks.ofAgent({ id: heir.id })).items).toMatchObject([{ id, qty: 3 }])
+  expect(await manager.tasks.reassign({ id, agentId: agents[1].id })).toMatchObject({
+    unassignedCount: 0,
+    shares: [
+      { agentId: null, qty: 1, doneQty: 1, status: "done" },
+      { agentId: agents[1].id, qty: 9, doneQty: 0, status: "open" },
+    ],
+  })
+})
+
+test("reassigning leaves finished work with whoever did it, and tells both agents", async () => {
+  const { manager, task, agents } = await splitTask([10])
+  const [asha, heir] = [agents[0], await invitedAgent(manager)]
+  await asha.report({ doneQty: 4 })
+  const { shares } = await manager.tasks.reassign({ id: task.shares[0].id, agentId: heir.id })
+  expect(shares).toMatchObject([
+    { agentId: asha.id, qty: 4, doneQty: 4, status: "done" },
+    { agentId: heir.id, qty: 6, doneQty: 0, status: "open" },
   ])
+  expect((await told(asha)).at(-1)).toMatch(/no more of "Visit shops".*the 4 that you did/)
+  expect(await told(heir)).toEqual([expect.stringContaining("Your share is 6")])
+  const finished = manager.tasks.reassign({ id: shares[0].id, agentId: heir.id })
+  expect((await refusal(finished)).detail).toMatch(/nothing is left/)
+})
+
+test("those with work left are told once of a new date, a dropped share and a deletion", async () => {
+  const { manager, task, agents } = await splitTask([1, 2, 3, 4])
+  const [done, kept, grown, dropped] = agents
+  const { id } = task
+  await done.report({ status: "done" })
+  const shares = [1, 2, 7].map((qty, at) => ({ agentId: agents[at].id, qty }))
+  await manager.tasks.update({ id, dueDate: "2099-03-01", shares })
+  await manager.tasks.update({ id, dueDate: "2099-03-01", description: "In town" })
+  await manager.tasks.remove({ id })
+
+  const since = async (agent) => (await told(agent)).slice(1)
+  const withdrawn = 'You need do no more of "Visit shops".'
+  expect(await since(done)).toEqual([])
+  expect(await since(kept)).toEqual([expect.stringMatching(/now due on 1 Mar.*is 2/), withdrawn])
+  expect(await since(grown)).toEqual([expect.stringMatching(/is 7.*1 Mar/), withdrawn])
+  expect(await since(dropped)).toEqual([withdrawn])
+  expect((await manager.rounds.summary({ aboutId: id })).untold).toBe(3)
+  expect((await world.mailTo(kept.email)).at(-1).subject).toBe("Task withdrawn: Visit shops")
+})
+
+test("news that a share was taken away is not passed on once it is given back", async () => {
+  const { manager, task, agents } = await splitTask([5])
+  const { id } = task.shares[0]
+  for (const agent of [await invitedAgent(manager), agents[0]])
+    await manager.tasks.reassign({ id, agentId: agent.id })
+  await agents[0].report({ status: "done" })
+  const filter = { aboutId: task.id, agentId: agents[0].id }
+  expect((await manager.rounds.summary(filter)).untold).toBe(0)
+})
+
+test("a mistaken report goes back to Open", async () => {
+  const { agents, read } = await splitTask([5])
+  for (const undo of [{ doneQty: 0 }, { status: "open" }]) {
+    await agents[0].report({ doneQty: 3 })
+    await agents[0].report(undo)
+    expect(await read()).toMatchObject({ status: "open", doneQty: 0 })
+  }
 })
 
 test("lists page by due date, with undated tasks last", async () => {

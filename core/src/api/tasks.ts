@@ -39,7 +39,7 @@ export const tasks = {
   }),
   reassign: manager(
     "POST /task-shares/:id/reassign",
-    "Hand a share to another agent, adding it to any that they hold",
+    "Hand what is left of a share to another agent, adding it to any that they hold",
     { body: z.object({ agentId: Id, ...Versioned.shape }), answer: s.Task },
   ),
 }

@@ -1,4 +1,10 @@
-import { DraftPictures, SignedFile, UploadedFile, UploadOptions } from "../schemas/files"
+import {
+  DraftPictures,
+  FilePreview,
+  SignedFile,
+  UploadedFile,
+  UploadOptions,
+} from "../schemas/files"
 import * as s from "../schemas/toolkit"
 import { agency, creation, deletion, manager, paged } from "./endpoint"
 
@@ -39,6 +45,13 @@ export const toolkit = {
   get: manager("GET /toolkit/:id", "One item, and where it is used", {
     answer: s.ToolkitItemDetail,
   }),
+  preview: manager(
+    "GET /files/:key/preview",
+    "A toolkit deck's slides, or a workbook's first rows",
+    {
+      answer: FilePreview,
+    },
+  ),
   create: manager(
     "POST /toolkit",
     "Add an uploaded file or a link",

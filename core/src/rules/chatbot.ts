@@ -37,6 +37,16 @@ export function scoreOf(asked: string, { question, keywords }: Matchable): numbe
   return found.length * KEYWORD_SCORE + shared.length
 }
 
+/** False for an entry that the chatbot would not give even if asked its very question. */
+export const canBeFound = (entry: Matchable): boolean =>
+  entry.keywords.length > 0 || scoreOf(entry.question, entry) >= MIN_SCORE
+
+/** The question's own words that are not keywords yet. */
+export function suggestKeywords({ question, keywords }: Matchable): string[] {
+  const taken = new Set(keywords.flatMap(wordsOf))
+  return [...new Set(wordsOf(question))].filter((word) => !STOP_WORDS.has(word) && !taken.has(word))
+}
+
 /** The entry that scores best, if any scores enough. A tie goes to the earlier entry. */
 export function bestAnswer<Entry extends Matchable>(
   asked: string,

@@ -3,7 +3,7 @@
 const KEY = "[0-9a-f]{8}(?:-[0-9a-f]{4}){3}-[0-9a-f]{12}"
 const ADDRESS = new RegExp(`^/files/(${KEY})$`)
 const IN_TEXT = new RegExp(String.raw`\]\( *<?/files/(${KEY})`, "g")
-const WHOLE = new RegExp(String.raw`!\[(?:\\.|[^\\[\]])*\]\(/files/${KEY}\)`, "g")
+const WHOLE = new RegExp(String.raw`!\[(?:\\.|[^\\[\]])*\]\(/files/(${KEY})\)`, "g")
 
 /** The description is for screen readers, and may be the text of a whole page. */
 export function pictureMarkdown(key: string, description: string): string {
@@ -21,3 +21,9 @@ export const pictureKeysIn = (text: string): string[] => [
 
 /** A text less its pictures and their descriptions. */
 export const withoutPictures = (text: string): string => text.replace(WHOLE, "")
+
+/** Gives each picture its new key, and drops one that has none. */
+export const withPictureKeys = (text: string, keys: Map<string, string | undefined>): string =>
+  text.replace(WHOLE, (picture, key: string) =>
+    keys.get(key) ? picture.replace(`(/files/${key})`, `(/files/${keys.get(key)})`) : "",
+  )

@@ -28,12 +28,15 @@ export function agentSearchText({ name, email, phone, code = "" }: Partial<Agent
   return text.includes(digits) ? text : `${text} ${digits}`
 }
 
-/** The pieces that a record must all contain. A typed phone number is one piece, less its leading 0. */
+/** The pieces that a title or a name must all contain. */
+export const searchWords = (query: string): string[] => foldText(query).split(/\s+/).filter(Boolean)
+
+/** The same for an agent. A typed phone number is one piece, less its leading 0. */
 export function searchTerms(query: string): string[] {
   const folded = foldText(query).trim()
   const digits = folded.replace(/\D/g, "")
   if (digits && /^[\d\s()+.-]+$/.test(folded)) return [digits.replace(/^0+(?=\d{3})/, "")]
-  return folded.split(/\s+/).filter(Boolean)
+  return searchWords(query)
 }
 
 /** What tells apart agents of one name, in a list. */

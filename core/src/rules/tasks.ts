@@ -65,11 +65,20 @@ export function reportShare(share: ShareState, report: ShareProgress = {}): Shar
   }
 
   if (doneQty > qty) throw Problem.onField("doneQty", `Enter at most ${qty}, the whole share.`)
-  const begun = doneQty > 0 || (report.status ?? share.status) === "in_progress"
+  const claimed = report.status ?? (report.doneQty === 0 ? "open" : share.status)
+  const begun = doneQty > 0 || claimed === "in_progress"
   const status = doneQty === qty ? "done" : begun ? "in_progress" : "open"
   if (report.status && report.status !== status)
     throw Problem.onField("status", `That does not fit ${doneQty} done of ${qty}.`)
   return { qty, doneQty, status }
+}
+
+/** An unfinished share as it is handed on: what was done, if anything, and what is left to do. */
+export function handOver({ qty, doneQty }: ShareState): { done?: ShareState; left: ShareState } {
+  return {
+    done: doneQty > 0 ? { qty: qty && doneQty, doneQty, status: "done" } : undefined,
+    left: { qty: qty && qty - doneQty, doneQty: 0, status: "open" },
+  }
 }
 
 /** One share in place of two, for an agent who is handed a second. */

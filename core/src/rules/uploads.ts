@@ -40,6 +40,9 @@ export function fileKindOf(mimeType: string): FileKind | undefined {
   return Object.values(FILE_TYPES).find((type) => type.mimeType === mimeType)?.kind
 }
 
+/** The server previews these as text and pictures, since no viewer draws them. */
+export const PREVIEWED_TYPES = [FILE_TYPES.pptx!.mimeType, FILE_TYPES.xlsx!.mimeType]
+
 export function sizeLimitOf(kind: FileKind | undefined): number {
   return kind === "video" ? LIMITS.videoBytes : LIMITS.documentBytes
 }

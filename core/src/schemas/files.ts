@@ -22,3 +22,9 @@ export const SignedFile = FileFacts.extend({
   lightUrl: z.url().optional().describe("The same picture in few bytes, to show in the lesson."),
 })
 export type SignedFile = z.infer<typeof SignedFile>
+
+export const FilePreview = z.object({
+  text: z.string().nullable().describe("Markdown, as in a lesson. Null if the file has none."),
+  pending: z.boolean().describe("It is being made. `toolkit.changed` is sent when that ends."),
+})
+export type FilePreview = z.infer<typeof FilePreview>

@@ -1,8 +1,8 @@
 // What an agent reads and watches in a module: its text, its pictures and its attachment.
 import { pictureKeysIn, type Lesson, type ToolkitItem } from "@field-agency/core"
 
-import { findPdfPages, readPictureSizes } from "../areas/files/queries"
-import { readItem } from "../areas/toolkit/queries"
+import { readPictureSizes } from "../areas/files/queries"
+import { readItem, readPreview } from "../areas/toolkit/queries"
 import { html, type Content, type Html } from "../platform/http/html"
 import { filePath } from "./file-routes"
 import { renderMarkdown, type ShownPicture } from "./markdown"
@@ -26,10 +26,20 @@ async function article(ctx: PageContext, text: string, itemId?: string): Promise
     <article class="stack" dir="auto">${renderMarkdown(ctx.words, text, pictures)}</article>`
 }
 
-async function shownInPlace(
+/** A PDF's pages, a deck's slides or a workbook's first rows, once they are made. */
+export async function pagesOf(
   ctx: PageContext,
-  { id, title, kind, fileKey }: ToolkitItem,
-): Promise<Content> {
+  { id, kind, fileKey }: ToolkitItem,
+  { countsView }: { countsView: boolean },
+): Promise<Html | undefined> {
+  const text = fileKey && (await readPreview(ctx, fileKey)).text
+  if (!text) return undefined
+  return html`${kind === "document" && html`<small>${ctx.words.toolkit.previewOnly}</small>`}
+  ${await article(ctx, text, countsView ? id : undefined)}`
+}
+
+async function shownInPlace(ctx: PageContext, item: ToolkitItem): Promise<Content> {
+  const { id, title, kind, fileKey } = item
   if (!fileKey) return undefined
   if (kind === "video") {
     const src = `${filePath(fileKey)}?item=${id}`
@@ -42,8 +52,7 @@ async function shownInPlace(
       aria-label="${title}"
     ></video>`
   }
-  const pages = kind === "pdf" && (await findPdfPages(ctx, fileKey))
-  return pages && article(ctx, pages, id)
+  return pagesOf(ctx, item, { countsView: true })
 }
 
 /** `path` is the lesson's. The card opens the attachment itself, for what cannot be shown here. */

@@ -1,7 +1,9 @@
-import { listItems, listOwnFolders, readFolder } from "../areas/toolkit/queries"
+import { listItems, listOwnFolders, readFolder, readItem } from "../areas/toolkit/queries"
 import { html, type Html } from "../platform/http/html"
 import { activeOnly } from "./active-only"
+import { filePath } from "./file-routes"
 import { agentPage, TO_DO, TOOLKIT } from "./layout"
+import { pagesOf } from "./lesson-content"
 import { moreLink, pageAsked, rows } from "./list"
 import type { AgentPageRequest, PageRouter } from "./page-router"
 import { icon } from "./parts"
@@ -51,6 +53,19 @@ async function folderPage(ctx: PageContext, { params, query }: AgentPageRequest)
   })
 }
 
+/** A deck or a workbook is shown before it is downloaded, since the phone may have no app for it. */
+async function previewPage(ctx: PageContext, id: string): Promise<Html | undefined> {
+  const item = await readItem(ctx, id)
+  const { title, kind, fileKey, folderId } = item
+  const preview = kind === "document" && (await pagesOf(ctx, item, { countsView: false }))
+  if (!preview) return undefined
+  return agentPage(ctx, {
+    title,
+    place: { back: folderPath(folderId), heading: title, isTitle: true },
+    content: [itemCard(ctx.words, item, filePath(fileKey!)), preview],
+  })
+}
+
 export async function serveToolkit(pages: PageRouter): Promise<void> {
   const openItem = await itemOpener(pages.services)
   for (const path of [TOOLKIT, folderPath(":id")])
@@ -58,6 +73,9 @@ export async function serveToolkit(pages: PageRouter): Promise<void> {
   pages.forAgent(
     "GET",
     itemPath(":id"),
-    activeOnly("write", (ctx, call) => openItem(ctx, call, call.params.id!)),
+    activeOnly("write", async (ctx, call) => {
+      const address = await openItem(ctx, call, call.params.id!)
+      return (await previewPage(ctx, call.params.id!)) ?? address
+    }),
   )
 }

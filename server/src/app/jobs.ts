@@ -16,11 +16,11 @@ import { eraseFromEarlierAnswers } from "../areas/agents/actions/erasure"
 import { remindOfDueDates } from "../areas/programs/actions/reminders"
 import { repeatPrograms } from "../areas/programs/actions/repeating"
 import { sweepFiles } from "../shared/files/attachments"
-import { makeDuePdfPages } from "../shared/files/pdf-pages"
+import { makeDuePages } from "../shared/files/pages"
 import { startMailJobs, type MailJobs } from "../shared/notices/jobs"
 
 export type Jobs = MailJobs &
-  Record<"erasure" | "reminders" | "expiry" | "pdfPages", Recurring> & { sweep: Pausable }
+  Record<"erasure" | "reminders" | "expiry" | "filePages", Recurring> & { sweep: Pausable }
 
 /** An expired invitation is kept this long, so that its page can offer to mail a new one. */
 const EXPIRED_LINK_DAYS = 180
@@ -83,11 +83,7 @@ export function startJobs(services: Services, settings: Settings): Jobs {
     ),
     reminders: recurring(10 * MINUTE_MS, (stopping) => sendReminders(services, stopping), logError),
     sweep: recurring(10 * MINUTE_MS, () => sweepFiles(services), logError),
-    pdfPages: recurring(
-      10 * MINUTE_MS,
-      (stopping) => makeDuePdfPages(services, stopping),
-      logError,
-    ),
+    filePages: recurring(10 * MINUTE_MS, (stopping) => makeDuePages(services, stopping), logError),
     expiry: recurring(60 * MINUTE_MS, () => deleteExpired(services), logError),
   }
 }

@@ -35,6 +35,8 @@ export async function serveWebApp(app: FastifyInstance, { publicUrl }: Services)
           "cache-control",
           namedByHash ? "public, max-age=31536000, immutable" : "no-cache",
         )
+        // A phone's PDF viewer has no origin.
+        if (request.url.startsWith("/app/cmaps/")) reply.header("access-control-allow-origin", "*")
         reply.header("vary", "accept-encoding")
         reply.header("content-security-policy", policy(publicUrl()))
       })

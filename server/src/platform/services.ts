@@ -29,6 +29,6 @@ export interface Services {
   /** The origin for a URL that goes straight back to the caller, such as a file's. */
   originFor(request: FastifyRequest): string
   /** Asks a background job to run now, since there is work for it. */
-  wake(job: "notices" | "agentNotices" | "mailFiles" | "sweep" | "pdfPages"): void
+  wake(job: "notices" | "agentNotices" | "mailFiles" | "sweep" | "filePages"): void
   logError(error: unknown): void
 }

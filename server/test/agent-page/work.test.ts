@@ -14,6 +14,7 @@ import {
   targetFor,
 } from "../support/story"
 import { activeContent, HOSTILE, visitAs } from "../support/visitor"
+import { sheetsFile } from "../support/workbook"
 
 const world = useServer()
 beforeEach(() => world.setTime("2027-03-10T06:00:00Z"))
@@ -149,6 +150,24 @@ test("a meeting shows its time, and its link until it ends or is cancelled", asy
   expect([await canJoin(held), await canJoin(cancelled)]).toEqual([true, false])
   world.advance({ minutes: 1 })
   expect(await canJoin(held)).toBe(false)
+})
+
+test("a workbook in the toolkit opens as its first rows, above which it can be downloaded", async () => {
+  const { manager, visitor, read } = await atWork()
+  const file = await sheetsFile({
+    Motor: [
+      ["Plan", "Rate"],
+      ["<b>Gold</b>", 12],
+    ],
+  })
+  const { fileKey } = await manager.files.upload({ file })
+  const item = await manager.toolkit.create({ title: "Rates", kind: "document", fileKey })
+  await world.server.jobs.filePages.runNow()
+  expect(await read(`/toolkit/items/${item.id}`)).toMatch(
+    /a preview.*Motor Plan Rate .*b.*Gold.* 12/,
+  )
+  expect((await visitor.open(`/agent/files/${fileKey}`)).status).toBe(200)
+  expect((await manager.toolkit.get(item)).viewCount).toBe(1)
 })
 
 test("the toolkit opens by folder and counts views, and help answers what is marked", async () => {

@@ -36,7 +36,7 @@ export async function backUpDemo(archive) {
   await agent.companion.answer({ kind: "terms", value: awkward })
   const video = new File([MP4_START, randomBytes(3 * MB)], "Large.mp4")
   await manager.files.upload({ file: video, purpose: "toolkit" })
-  await server.jobs.pdfPages.runNow()
+  await server.jobs.filePages.runNow()
   await Promise.all(Object.values(server.jobs).map((job) => job.stop()))
 
   const client = await server.services.database.connection.pool.connect()

@@ -55,9 +55,3 @@ export async function readPictureSizes(
     .$narrowType<PhotoSize>()
   return new Map((await ctx.rows(pictures)).map(({ id, ...size }) => [id, size]))
 }
-
-/** A PDF's pages as Markdown, once they are drawn. */
-export async function findPdfPages(ctx: RequestContext, key: string): Promise<string | undefined> {
-  const file = await ctx.find(availableFiles(ctx.now).select("pages").where("id", "=", key))
-  return file?.pages ?? undefined
-}

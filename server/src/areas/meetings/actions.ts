@@ -77,10 +77,10 @@ async function notifyInvitees(
   after?: Meeting,
 ): Promise<void> {
   const expected = (meeting?: Meeting): Set<string> =>
-    new Set(
-      meeting?.status === "scheduled" && !hasEnded(meeting, ctx.now) ? meeting.inviteeAgentIds : [],
-    )
-  const [were, are] = [expected(before), expected(after)]
+    new Set(meeting?.status === "scheduled" ? meeting.inviteeAgentIds : [])
+  const were = expected(before && !hasEnded(before, ctx.now) ? before : undefined)
+  // A meeting that this edit ends was shortened, not cancelled.
+  const are = expected(after && (were.size > 0 || !hasEnded(after, ctx.now)) ? after : undefined)
   const added = [...are].filter((id) => !were.has(id))
   const removed = [...were].filter((id) => !are.has(id))
   const staying = [...are].filter((id) => were.has(id))

@@ -1,6 +1,8 @@
 import { randomUUID } from "node:crypto"
 import {
   applyItemChanges,
+  handOver,
+  LIMITS,
   mergeShares,
   Problem,
   reportShare,
@@ -19,11 +21,12 @@ import {
 import { sql } from "kysely"
 import * as z from "zod"
 
-import { allIds, db, insertMany, unnest } from "#database"
-import { notifyAgents, wording } from "#notices"
+import { allIds, COUNT, db, insertMany, unnest } from "#database"
+import { notifyAgents, notifyAll, wording } from "#notices"
 import type { RequestContext } from "#platform"
 import {
   checkVersion,
+  deleteRecord,
   existingIds,
   lockRecord,
   refuseForeign,
@@ -70,12 +73,19 @@ function notifyAssignees(
   ctx: RequestContext,
   task: TaskBrief,
   shares: Pick<AgentTask, "agentId" | "qty">[],
+  cause?: "taskRescheduled",
 ): Promise<void> {
   return notifyAgents(
     ctx,
-    shares.flatMap(({ agentId, qty }) => (agentId ? { agentId, ...wording.task(task, qty) } : [])),
+    shares.flatMap(({ agentId, qty }) =>
+      agentId ? { agentId, ...wording.task(task, qty, cause) } : [],
+    ),
   )
 }
+
+/** The agents who still have something to do in these shares. */
+const stillAtWork = (shares: Task["shares"]): string[] =>
+  shares.flatMap(({ agentId, status }) => (agentId && status !== "done" ? agentId : []))
 
 /** Replaces a task's shares. One that stays keeps its id and its progress. */
 async function setShares(
@@ -138,6 +148,8 @@ async function setShares(
   await updateTaskStatus(ctx, task.id)
   const changed = shares.filter(({ agentId, qty }) => byAgent.get(agentId)?.qty !== qty)
   await notifyAssignees(ctx, task, changed)
+  const dropped = stillAtWork(before).filter((agentId) => !named.has(agentId))
+  await notifyAll(ctx, dropped, wording.taskWithdrawn(task))
 }
 
 export async function createTask(ctx: RequestContext, given: NewTask): Promise<Task> {
@@ -149,11 +161,21 @@ export async function createTask(ctx: RequestContext, given: NewTask): Promise<T
   return readTask(ctx, id)
 }
 
+/** The notice of a new or changed share has already given its agent the date. */
+function notifyOfNewDate(ctx: RequestContext, before: Task, after: Task): Promise<void> {
+  const held = new Map(before.shares.map(({ agentId, qty }) => [agentId, qty]))
+  const untold = after.shares.filter(
+    ({ agentId, qty, status }) => status !== "done" && held.get(agentId) === qty,
+  )
+  return notifyAssignees(ctx, after, untold, "taskRescheduled")
+}
+
 export async function editTask(ctx: RequestContext, id: string, change: TaskChange): Promise<Task> {
   const { title, description, dueDate, totalQty, shares, itemChanges = [], version } = change
   // Removing a share deletes its progress, which its agent may have reported unseen.
   if (itemChanges.some((item) => item.remove)) await lockRecord(ctx, "tasks", id, version, "delete")
   else await lockRecord(ctx, "tasks", id, version)
+  const before = dueDate !== undefined && (await readTask(ctx, id))
   await updateRecord(ctx, "tasks", id, { title, description, dueDate, totalQty })
   if (shares || itemChanges.length > 0 || totalQty !== undefined) {
     const changedIds = itemChanges.map((item) => item.id)
@@ -163,7 +185,17 @@ export async function editTask(ctx: RequestContext, id: string, change: TaskChan
     await setShares(ctx, task, applyItemChanges(listed, itemChanges), task.shares)
   }
   ctx.publish({ type: "task.changed", taskId: id })
-  return readTask(ctx, id)
+  const after = await readTask(ctx, id)
+  if (before && before.dueDate !== after.dueDate) await notifyOfNewDate(ctx, before, after)
+  return after
+}
+
+export async function deleteTask(ctx: RequestContext, id: string, version?: number): Promise<void> {
+  await lockRecord(ctx, "tasks", id, version, "delete")
+  const task = await readTask(ctx, id)
+  await deleteRecord(ctx, "tasks", id)
+  await notifyAll(ctx, stillAtWork(task.shares), wording.taskWithdrawn(task))
+  ctx.publish({ type: "task.changed", taskId: id })
 }
 
 /** Locks the share's task, so that no other share changes while the task's status is worked out. */
@@ -176,10 +208,9 @@ async function lockShare(
   return readShare(ctx, id)
 }
 
-async function saveShare(ctx: RequestContext, share: AgentTask): Promise<void> {
-  const { id, taskId, agentId, qty, doneQty, status } = share
+async function updateShare(ctx: RequestContext, share: AgentTask): Promise<void> {
+  const { id, agentId, qty, doneQty, status } = share
   await updateRecord(ctx, "task_shares", id, { agentId, qty, doneQty, status })
-  await updateTaskStatus(ctx, taskId)
 }
 
 export async function reportProgress(
@@ -190,7 +221,8 @@ export async function reportProgress(
   const share = await lockShare(ctx, id)
   await checkVersion(ctx, "task_shares", share, progress.version)
   await touch(ctx, "tasks", [share.taskId])
-  await saveShare(ctx, { ...share, ...reportShare(share, progress) })
+  await updateShare(ctx, { ...share, ...reportShare(share, progress) })
+  await updateTaskStatus(ctx, share.taskId)
   const saved = await readShare(ctx, id)
   const { taskId, agentId, doneQty, status } = saved
   const task = await ctx.one(db.selectFrom("tasks").select("version").where("id", "=", taskId))
@@ -205,7 +237,7 @@ export async function reportProgress(
   return saved
 }
 
-/** Returns the task's id. */
+/** What was done stays with whoever did it, as a finished share. Returns the task's id. */
 export async function reassignShare(
   ctx: RequestContext,
   id: string,
@@ -214,14 +246,31 @@ export async function reassignShare(
   const share = await lockShare(ctx, id, version)
   const { taskId } = share
   if (agentId === share.agentId) return taskId
+  if (share.status === "done")
+    throw new Problem("wrong_state", "This share is done, so nothing is left to hand on.")
   await checkAssignable(ctx, [agentId], "agentId")
-  const shares = db.selectFrom("task_shares").select(["id", "qty", "doneQty", "status"])
-  const own = await ctx.find(shares.where("agentId", "=", agentId).where("taskId", "=", taskId))
+  const shares = db.selectFrom("task_shares").where("taskId", "=", taskId)
+  const states = shares.select(["id", "qty", "doneQty", "status"])
+  const own = await ctx.find(states.where("agentId", "=", agentId))
+  const { position } = await ctx.one(shares.select("position").where("id", "=", id))
+  const { done, left } = handOver(share)
+
   if (own) await ctx.run(db.deleteFrom("task_shares").where("id", "=", id))
-  const moved = { ...share, agentId, ...(own && { id: own.id, ...mergeShares(own, share) }) }
-  await saveShare(ctx, moved)
-  ctx.publish({ type: "task.share_updated", taskId, shareId: moved.id, agentId })
+  const moved = { ...share, agentId, ...(own ? { id: own.id, ...mergeShares(own, left) } : left) }
+  await updateShare(ctx, moved)
+  if (done) {
+    const { count } = await ctx.one(shares.select(COUNT.as("count")))
+    if (count >= LIMITS.sharesPerTask)
+      throw new Problem("over_limit", "This task is full. Hand the share to one of its agents.")
+    const credit = { id: randomUUID(), taskId, agentId: share.agentId, position, ...done }
+    await ctx.run(db.insertInto("task_shares").values(credit))
+  }
+  await updateTaskStatus(ctx, taskId)
   await updateRecord(ctx, "tasks", taskId, {})
-  await notifyAssignees(ctx, { ...share, id: taskId }, [moved])
+  ctx.publish({ type: "task.share_updated", taskId, shareId: moved.id, agentId })
+
+  const task = { ...share, id: taskId }
+  await notifyAssignees(ctx, task, [moved])
+  await notifyAll(ctx, stillAtWork([share]), wording.taskWithdrawn(task, share.doneQty))
   return taskId
 }

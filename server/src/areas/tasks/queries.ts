@@ -80,7 +80,9 @@ export async function listTasks(
 export async function readTask(ctx: RequestContext, id: string): Promise<Task> {
   const summary = SUMMARIES.select(overdue(ctx, "t.status")).where("t.id", "=", id)
   const task = await requireRow(ctx, "tasks", id, summary)
-  const shares = await ctx.rows(SHARES.where("s.taskId", "=", id).orderBy("s.position"))
+  const shares = await ctx.rows(
+    SHARES.where("s.taskId", "=", id).orderBy("s.position").orderBy("s.doneQty", "desc"),
+  )
   return { ...task, shares }
 }
 

@@ -1,9 +1,9 @@
 import { api } from "@field-agency/core"
 
 import type { Router } from "#platform"
-import { deleteRecord, requireIds } from "#records"
+import { requireIds } from "#records"
 import { assignable, resolveAudience } from "../../shared/agent-filters"
-import { createTask, editTask, reassignShare, reportProgress } from "./actions"
+import { createTask, deleteTask, editTask, reassignShare, reportProgress } from "./actions"
 import { listAgentTasks, listTasks, readShare, readTask } from "./queries"
 
 export function serveTasks(router: Router): void {
@@ -11,11 +11,9 @@ export function serveTasks(router: Router): void {
   router.serve(api.tasks.get, (ctx, { params }) => readTask(ctx, params.id))
   router.serve(api.tasks.create, (ctx, { body }) => createTask(ctx, body))
   router.serve(api.tasks.update, (ctx, { params, body }) => editTask(ctx, params.id, body))
-
-  router.serve(api.tasks.remove, async (ctx, { params: { id }, query }) => {
-    await deleteRecord(ctx, "tasks", id, query.version)
-    ctx.publish({ type: "task.changed", taskId: id })
-  })
+  router.serve(api.tasks.remove, (ctx, { params, query }) =>
+    deleteTask(ctx, params.id, query.version),
+  )
 
   router.serve(api.tasks.assignees, async (ctx, { body }) => {
     const { assignees, leftOut } = assignable(await resolveAudience(ctx, body))

@@ -1,5 +1,6 @@
 import { randomUUID } from "node:crypto"
 import {
+  FILE_TYPES,
   fileKindOf,
   foldText,
   Problem,
@@ -17,7 +18,8 @@ import { db, NEXT_VERSION } from "#database"
 import type { RequestContext } from "#platform"
 import { deleteRecord, lockRecord, requireIds, takeAdvisoryLock, updateRecord } from "#records"
 import { attachFile, discardFiles } from "../../shared/files/attachments"
-import { attaches, FOLDER_COLUMNS, readItem, visibleToActor } from "./queries"
+import { queuePages } from "../../shared/files/pages"
+import { attaches, FOLDER_COLUMNS, readFolder, readItem, visibleToActor } from "./queries"
 
 async function checkParent(
   ctx: RequestContext,
@@ -40,9 +42,25 @@ async function checkParent(
     throw Problem.onField("parentId", "A folder cannot move into itself.")
 }
 
+/** Not a unique index, since earlier releases allowed twins. Those stay until one is renamed. */
+async function checkNameIsFree(
+  ctx: RequestContext,
+  { id, name, parentId }: Pick<ToolkitFolder, "id" | "name" | "parentId">,
+): Promise<void> {
+  const twins = db
+    .selectFrom("toolkit_folders")
+    .where("id", "<>", id)
+    .where((eb) => eb.and({ parentId }))
+    .where(({ ref }) => sql<boolean>`lower(${ref("name")}) = lower(${name} collate "und-x-icu")`)
+  if (await ctx.run(twins))
+    throw Problem.onField("name", `A folder called ${name} is already there.`, "duplicate")
+}
+
 export async function createFolder(ctx: RequestContext, folder: NewFolder): Promise<ToolkitFolder> {
-  const { id = randomUUID(), name, parentId } = folder
+  const { id = randomUUID(), name, parentId = null } = folder
+  await takeAdvisoryLock(ctx, "toolkit_folders")
   await checkParent(ctx, id, parentId)
+  await checkNameIsFree(ctx, { id, name, parentId })
   ctx.publish({ type: "toolkit.changed" })
   const insert = db.insertInto("toolkit_folders").values({ id, name, parentId })
   return ctx.one(insert.returning(FOLDER_COLUMNS))
@@ -56,9 +74,13 @@ export async function editFolder(
   await takeAdvisoryLock(ctx, "toolkit_folders")
   await lockRecord(ctx, "toolkit_folders", id, version)
   await checkParent(ctx, id, parentId)
-  ctx.publish({ type: "toolkit.changed" })
+  const before = await readFolder(ctx, id)
   const update = db.updateTable("toolkit_folders").set({ name, parentId, version: NEXT_VERSION })
-  return ctx.one(update.where("id", "=", id).returning(FOLDER_COLUMNS))
+  const after = await ctx.one(update.where("id", "=", id).returning(FOLDER_COLUMNS))
+  if (after.name !== before.name || after.parentId !== before.parentId)
+    await checkNameIsFree(ctx, after)
+  ctx.publish({ type: "toolkit.changed" })
+  return after
 }
 
 export async function deleteFolder(
@@ -97,8 +119,19 @@ export async function createItem(
     : { kind, url }
   const item = { id, folderId, title, search: foldText(title), ...content }
   await ctx.run(db.insertInto("toolkit_items").values(item))
+  if (content.kind === "document") await queuePages(ctx, sql.val(fileKey!))
   ctx.publish({ type: "toolkit.changed" })
   return readItem(ctx, id)
+}
+
+async function renameFile(ctx: RequestContext, key: string, title: string): Promise<void> {
+  const { mimeType } = await ctx.one(
+    db.selectFrom("files").select("mimeType").where("id", "=", key),
+  )
+  const ending = `.${Object.keys(FILE_TYPES).find((one) => FILE_TYPES[one]!.mimeType === mimeType)}`
+  // A download keeps only what follows a slash.
+  const name = title.replace(/[/\\]/g, "-") + (title.toLowerCase().endsWith(ending) ? "" : ending)
+  await ctx.run(db.updateTable("files").set({ name }).where("id", "=", key))
 }
 
 export async function editItem(
@@ -108,11 +141,14 @@ export async function editItem(
 ): Promise<ToolkitItemDetail> {
   await lockRecord(ctx, "toolkit_items", id, version)
   await requireIds(ctx, "toolkit_folders", [folderId], "folderId")
-  const isLink = (await readItem(ctx, id)).kind === "link"
+  const before = await readItem(ctx, id)
+  const isLink = before.kind === "link"
   if (url !== undefined && isLink !== (url !== null))
     throw Problem.onField("url", isLink ? "Enter the link." : "Only a link has a URL.")
   const search = title && foldText(title)
   await updateRecord(ctx, "toolkit_items", id, { folderId, title, search, url })
+  if (before.fileKey && title && title !== before.title)
+    await renameFile(ctx, before.fileKey, title)
   ctx.publish({ type: "toolkit.changed" })
   return readItem(ctx, id)
 }

@@ -1,5 +1,6 @@
 import {
-  searchTerms,
+  searchWords,
+  type FilePreview,
   type FolderQuery,
   type Page,
   type PageQuery,
@@ -19,8 +20,9 @@ import {
   type Condition,
 } from "#database"
 import type { RequestContext } from "#platform"
-import { listerOf, readerOf, requireIds } from "#records"
+import { listerOf, readerOf, requireIds, requireRow } from "#records"
 import { actorIsActive } from "../../shared/agent-filters"
+import { availableFiles } from "../../shared/files/attachments"
 
 const eb = expressionsOn<{ t: "toolkit_items"; p: "programs" }>()
 
@@ -85,9 +87,15 @@ export async function listItems(
   const where = allOf(
     visibleToActor(ctx),
     folderId && eb.and({ "t.folderId": folderId === "top" ? null : folderId }),
-    q && sql`${eb.ref("t.search")} like all (${searchTerms(q).map(containing)}::text[])`,
+    q && sql`${eb.ref("t.search")} like all (${searchWords(q).map(containing)}::text[])`,
   )
   return selectPage(ctx, ITEMS.where(where), query, { order: ["t.title", "t.id"] })
 }
 
 export const readItem = readerOf("toolkit_items", ITEM_DETAILS)
+
+export async function readPreview(ctx: RequestContext, key: string): Promise<FilePreview> {
+  const file = availableFiles(ctx.now).select(["pages", "pagesDueAt"]).where("id", "=", key)
+  const { pages, pagesDueAt } = await requireRow(ctx, "files", key, file)
+  return { text: pages, pending: pagesDueAt !== null }
+}

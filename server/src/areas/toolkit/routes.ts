@@ -2,7 +2,7 @@ import { api } from "@field-agency/core"
 
 import type { Router } from "#platform"
 import { createFolder, createItem, deleteFolder, deleteItem, editFolder, editItem } from "./actions"
-import { listFolders, listItems, readFolder, readItem } from "./queries"
+import { listFolders, listItems, readFolder, readItem, readPreview } from "./queries"
 
 export function serveToolkit(router: Router): void {
   router.serve(api.folders.list, (ctx, { query }) => listFolders(ctx, query))
@@ -15,6 +15,7 @@ export function serveToolkit(router: Router): void {
 
   router.serve(api.toolkit.list, (ctx, { query }) => listItems(ctx, query))
   router.serve(api.toolkit.get, (ctx, { params }) => readItem(ctx, params.id))
+  router.serve(api.toolkit.preview, (ctx, { params }) => readPreview(ctx, params.key))
   router.serve(api.toolkit.create, (ctx, { body }) => createItem(ctx, body))
   router.serve(api.toolkit.update, (ctx, { params, body }) => editItem(ctx, params.id, body))
   router.serve(api.toolkit.remove, (ctx, { params, query }) =>

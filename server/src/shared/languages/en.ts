@@ -128,6 +128,7 @@ export const en = {
 
   mail: {
     greeting: (name: string | null) => (name ? `Hello ${name},` : "Hello,"),
+    openPage: "Open your page:",
     yourLink: (days: number) => `The link is yours alone, and works for ${days} days.`,
   },
 
@@ -212,6 +213,14 @@ export const en = {
     task: (title: string, share: number | null, dueDate: Day | null) => ({
       title: `Task: ${title}`,
       body: `You have been given "${title}".${share ? ` Your share is ${share}.` : ""}${due(dueDate)}`,
+    }),
+    taskRescheduled: (title: string, share: number | null, dueDate: Day | null) => ({
+      title: `New due date: ${title}`,
+      body: `Your task "${title}" ${dueDate ? `is now due on ${day(dueDate)}` : "no longer has a due date"}.${share ? ` Your share is ${share}.` : ""}`,
+    }),
+    taskWithdrawn: (title: string, credited: number) => ({
+      title: `Task withdrawn: ${title}`,
+      body: `You need do no more of "${title}".${credited ? ` You are credited with the ${credited} that you did.` : ""}`,
     }),
     target: (terms: TargetFields, isChange: boolean) => ({
       title: `${isChange ? "Changed" : "New"} target: ${terms.product}`,
@@ -460,6 +469,7 @@ export const en = {
   },
 
   toolkit: {
+    previewOnly: "This is a preview. Open the file to see all of it.",
     title: "Toolkit",
     none: "Nothing is here yet. Files and links from your manager will show here.",
     moreFolders: "Show more folders",

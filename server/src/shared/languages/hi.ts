@@ -121,6 +121,7 @@ export const hi: Words = {
 
   mail: {
     greeting: (name) => (name ? `नमस्ते ${name},` : "नमस्ते,"),
+    openPage: "अपना पेज खोलें:",
     yourLink: (days) => `यह लिंक सिर्फ़ आपके लिए है और ${days} दिन तक चलेगा।`,
   },
 
@@ -205,6 +206,14 @@ export const hi: Words = {
     task: (title, share, dueDate) => ({
       title: `काम: ${title}`,
       body: `आपको यह काम दिया गया है: "${title}"।${share ? ` आपका हिस्सा ${share} है।` : ""}${due(dueDate)}`,
+    }),
+    taskRescheduled: (title, share, dueDate) => ({
+      title: `नई आखिरी तारीख: ${title}`,
+      body: `आपके काम "${title}" ${dueDate ? `को अब ${day(dueDate)} तक पूरा करना है` : "की अब कोई आखिरी तारीख नहीं है"}।${share ? ` आपका हिस्सा ${share} है।` : ""}`,
+    }),
+    taskWithdrawn: (title, credited) => ({
+      title: `काम वापस लिया गया: ${title}`,
+      body: `"${title}" में अब आपको और कुछ नहीं करना है।${credited ? ` आपने जितना पूरा किया (${credited}), वह आपके नाम पर ही रहेगा।` : ""}`,
     }),
     target: (terms, isChange) => ({
       title: `${isChange ? "टारगेट में बदलाव" : "नया टारगेट"}: ${terms.product}`,
@@ -447,6 +456,7 @@ export const hi: Words = {
   },
 
   toolkit: {
+    previewOnly: "यह सिर्फ़ एक झलक है। पूरा देखने के लिए फ़ाइल खोलें।",
     title: "टूलकिट",
     none: "यहाँ अभी कुछ नहीं है। मैनेजर की दी हुई फ़ाइलें और लिंक यहाँ दिखेंगे।",
     moreFolders: "और फ़ोल्डर देखें",

@@ -14,6 +14,7 @@ const PLACES: Record<Topic, Expression<unknown>> = {
   target: TARGET,
   returned_result: TARGET,
   task: sql`'tasks/' || n.topic_id`,
+  withdrawn_task: sql`null`,
   document: DOCUMENTS,
   missing_documents: DOCUMENTS,
   request: DOCUMENTS,

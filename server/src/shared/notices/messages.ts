@@ -86,7 +86,7 @@ export async function mailNotice(services: Services, delivery: Delivery): Promis
   const paragraphs = [
     words.mail.greeting(name),
     body,
-    linkPath && publicUrl() + linkPath,
+    linkPath && `${agentId ? `${words.mail.openPage}\n` : ""}${publicUrl()}${linkPath}`,
     linkPath && agentId && words.mail.yourLink(PERIODS.invitationDays),
   ]
   const sender = agencyName ?? "Field Agency"

@@ -17,6 +17,11 @@ const RESULT = eb
   .selectFrom("target_assignments as r")
   .where(SAME_AGENT)
   .where("r.targetId", "=", TOPIC_ID)
+const LATER = eb
+  .selectFrom("notices as r")
+  .where(SAME_AGENT)
+  .whereRef("r.position", ">", "n.position")
+  .where("r.topicId", "is not distinct from", TOPIC_ID)
 
 /** For each topic, the record `r` that must still exist for the notice `n` to be true. */
 const requiredRecords = (now: Date): Record<Topic, Expression<unknown>> => ({
@@ -42,6 +47,8 @@ const requiredRecords = (now: Date): Record<Topic, Expression<unknown>> => ({
     .where(SAME_AGENT)
     .where("r.taskId", "=", TOPIC_ID)
     .where("r.status", "<>", "done"),
+  // Until the agent is given the task again.
+  withdrawn_task: sql`(select where not ${eb.exists(LATER.where("r.topic", "=", "task"))})`,
   document: eb
     .selectFrom("agent_documents as r")
     .where("r.id", "=", TOPIC_ID)
@@ -64,13 +71,9 @@ const requiredRecords = (now: Date): Record<Topic, Expression<unknown>> => ({
 })
 
 /** A notice replaces earlier ones on its topic, but a reminder replaces only reminders. */
-const REPLACEMENTS = eb
-  .selectFrom("notices as r")
-  .where(SAME_AGENT)
-  .whereRef("r.position", ">", "n.position")
-  .whereRef("r.topic", "=", "n.topic")
-  .where("r.topicId", "is not distinct from", TOPIC_ID)
-  .where((eb) => eb("r.kind", "<>", "reminder").or(IS_REMINDER))
+const REPLACEMENTS = LATER.whereRef("r.topic", "=", "n.topic").where((eb) =>
+  eb("r.kind", "<>", "reminder").or(IS_REMINDER),
+)
 
 /** The notice `n` is superseded or past. Null counts as false. */
 export function isStale(now: Date): Condition {

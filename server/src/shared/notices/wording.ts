@@ -20,6 +20,7 @@ export type Topic =
   | "target"
   | "returned_result"
   | "task"
+  | "withdrawn_task"
   | "document"
   | "missing_documents"
   | "request"
@@ -158,11 +159,18 @@ export const wording = {
   task: (
     { id, title, dueDate }: Pick<Task, "id" | "title" | "dueDate">,
     qty: number | null,
+    cause: "task" | "taskRescheduled" = "task",
   ): Wording => ({
     kind: "assignment",
     topic: "task",
     topicId: id,
-    say: ({ notices }) => notices.task(title, qty, dueDate),
+    say: ({ notices }) => notices[cause](title, qty, dueDate),
+  }),
+  taskWithdrawn: ({ id, title }: Titled, credited = 0): Wording => ({
+    kind: "assignment",
+    topic: "withdrawn_task",
+    topicId: id,
+    say: ({ notices }) => notices.taskWithdrawn(title, credited),
   }),
   target: (change: "New" | "Changed", id: string, terms: TargetFields): Wording => ({
     kind: "assignment",

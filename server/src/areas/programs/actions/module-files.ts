@@ -5,7 +5,7 @@ import { sql } from "kysely"
 import { anyId, anyOf, arrayOf, db } from "#database"
 import type { RequestContext } from "#platform"
 import { refuseForeign, touch } from "#records"
-import { queuePdfPages } from "../../../shared/files/pdf-pages"
+import { queuePages } from "../../../shared/files/pages"
 import { claimPictures, lockPictures, releasePictures } from "../../../shared/files/picture-uses"
 
 const attachedIds = (modules: Module[]): string[] =>
@@ -88,7 +88,7 @@ export async function recordModuleFiles(
     // Deleting a toolkit item takes it off its modules, so a new attachment raises its version.
     await touch(ctx, "toolkit_items", attached)
     const items = db.selectFrom("toolkit_items").select("fileKey").where("id", "=", anyId(attached))
-    await queuePdfPages(ctx, anyOf(items))
+    await queuePages(ctx, anyOf(items))
   }
   const [shown, shownBefore] = [pictureKeysOf(modules), pictureKeysOf(before)]
   await claimPictures(ctx, without(shown, shownBefore))

@@ -1,6 +1,12 @@
 import { randomUUID } from "node:crypto"
 import { parse } from "node:path"
-import { pictureKeysIn, Problem, type LeftOut, type Outline } from "@field-agency/core"
+import {
+  pictureKeysIn,
+  Problem,
+  withPictureKeys,
+  type LeftOut,
+  type Outline,
+} from "@field-agency/core"
 import { fileTypeFromBuffer } from "file-type"
 
 import type { AgencyCaller, Services } from "#platform"
@@ -23,7 +29,6 @@ interface Reading {
 }
 
 const MOST_LISTED = 500
-const PICTURE = /!\[(?:[^[\]\\]|\\.)*\]\(\/files\/([\da-f-]{36})\)/g
 
 async function read(services: Services, { bytes, filename, password }: Upload): Promise<Reading> {
   const name = parse(filename).name
@@ -83,13 +88,11 @@ export async function importOutline(
       why: "It is damaged, or in a format that only Office shows. Take a screenshot, and add that.",
     }))
 
-  const withStoredKey = (picture: string, key: string): string =>
-    stored.get(key) ? picture.replace(key, stored.get(key)!) : ""
   return {
     title: outline.title,
     modules: outline.modules.map((one) => ({
       ...one,
-      body: one.body.replace(PICTURE, withStoredKey).trim(),
+      body: withPictureKeys(one.body, stored).trim(),
     })),
     leftOut: shorten([...outline.leftOut, ...unreadable, ...leftOut]),
   }
