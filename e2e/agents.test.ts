@@ -73,6 +73,7 @@ test("an agent hands over and leaves, returns, then is deleted after a list of w
   await tap(page, "Deactivate")
   await tap(page, "Hand over Visit shops")
   await tap(page, "Grace Otieno AG-2")
+  await tap(page, "Reassign")
   await expect(button(page, "Hand over Visit shops")).toBeHidden()
   expect((await manager.tasks.get({ id: task.id })).shares).toMatchObject([{ agentId: heir.id }])
   await expect(button(page, /^SIM cards/)).toBeVisible()

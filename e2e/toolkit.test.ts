@@ -1,9 +1,11 @@
 import { readFile, writeFile } from "node:fs/promises"
 import { MB } from "@field-agency/core"
 
+import { box, deckFile, picture, title } from "../server/test/support/deck"
+import { sheetsFile } from "../server/test/support/workbook"
 import { button, fill, openAs, tap, text } from "./support/app"
 import { bandedPdf, expectInk, wordLink } from "./support/documents"
-import { expect, publishedProgram, test } from "./support/test"
+import { expect, photo, publishedProgram, test } from "./support/test"
 
 async function upload(page, name, buffer, mimeType = "application/pdf") {
   await tap(page, "Add an item")
@@ -54,6 +56,28 @@ test("a Devanagari name and the bytes survive the round trip", async ({ page, ma
   expect(await readFile(await saved.path())).toEqual(bytes)
 })
 
+test("a workbook shows its first rows, and a deck its slides", async ({ page, manager }) => {
+  const workbook = await sheetsFile({
+    Motor: [
+      ["Plan", "Rate"],
+      ["Gold", 12],
+    ],
+  })
+  const shapes = [title("Lamps"), box("They charge by day."), picture(0, 'descr="A lamp"')]
+  const deck = deckFile([{ shapes }], [await photo().png().toBuffer()])
+  await openAs(page, manager, "toolkit")
+  await upload(page, "Rates.xlsx", Buffer.from(await workbook.arrayBuffer()))
+  await tap(page, /^Rates Document/)
+  await expect(page.getByRole("cell", { name: "Gold" })).toBeVisible()
+
+  await tap(page, "Back")
+  await upload(page, "Range.pptx", Buffer.from(await deck.arrayBuffer()))
+  await tap(page, /^Range Document/)
+  await expect(text(page, "They charge by day.")).toBeVisible()
+  await tap(page, "A lamp")
+  await expect(button(page, "Rotate")).toBeVisible()
+})
+
 test("an upload can be cancelled, and one that fails can be retried", async ({ page, manager }) => {
   await openAs(page, manager, "toolkit")
   await page.route("**/files", () => {}, { times: 1 })
@@ -89,6 +113,9 @@ test("folders nest, move and rename, and go only when empty", async ({ page, man
   await expect(page.getByRole("alert")).toContainText(/folder/)
   await tap(page, "Dismiss")
 
+  await page.getByRole("searchbox").fill("LOAN")
+  await expect(button(page, "Loans Folder in Sales")).toBeVisible()
+  await page.getByRole("searchbox").clear()
   await tap(page, "Sales Folder")
   await act(page, "Loans", "Rename")
   await fill(page, { "Folder name": "Credit" })

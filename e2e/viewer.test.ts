@@ -2,9 +2,12 @@ import { rm } from "node:fs/promises"
 import { join } from "node:path"
 import sharp from "sharp"
 
+import { lockedPdf } from "../server/test/support/pdf"
 import { cameraPhoto, isUpright, pagePicture } from "../server/test/support/photos"
+import { pdfBytes } from "../server/test/support/samples"
+import { sheetsFile } from "../server/test/support/workbook"
 import { button, fill, openAs, pickFile, tap, text } from "./support/app"
-import { bandedPdf, expectInk, recordVideo, scannedPdf, wordLink } from "./support/documents"
+import { bandedPdf, expectInk, inkOf, recordVideo, scannedPdf, wordLink } from "./support/documents"
 import { expect, invitedAgent, photo, test } from "./support/test"
 
 async function store(manager, name, bytes) {
@@ -37,6 +40,33 @@ test("scans in CCITT, JBIG2 and JPEG 2000 are drawn", async ({ page, manager }) 
     await page.getByRole("img", { name: label }).scrollIntoViewIfNeeded()
     await expectInk(page, label, 0.5)
   }
+})
+
+test("text in a Chinese font that the PDF leaves out is drawn", async ({ page, manager }) => {
+  const collection = "/CIDSystemInfo << /Registry (Adobe) /Ordering (GB1) /Supplement 4 >>"
+  const descriptor = "/FontDescriptor << /FontName /STSong-Light /Flags 6 >>"
+  const font = `/Subtype /Type0 /BaseFont /STSong-Light /Encoding /UniGB-UCS2-H /DescendantFonts [<< /Subtype /CIDFontType0 /BaseFont /STSong-Light ${collection} ${descriptor} >>]`
+  // The letter M, which needs the same maps and is in every machine's fonts.
+  const plain = pdfBytes([{ drawing: "BT /F 700 Tf 0 100 Td <004D> Tj ET" }]).toString("latin1")
+  const maps = page.waitForResponse("**/app/cmaps/UniGB-UCS2-H.bcmap")
+  await show(page, manager, "id.pdf", plain.replace("/Subtype /Type1 /BaseFont /Helvetica", font))
+  expect((await maps).headers()["access-control-allow-origin"]).toBe("*")
+  await expect.poll(() => inkOf(page, "1 / 1")).toBeGreaterThan(0.03)
+})
+
+test("a locked PDF asks for its password once, full screen included", async ({ page, manager }) => {
+  const { fileKey } = await manager.files.upload({ file: lockedPdf("secret") })
+  await manager.toolkit.create({ title: "Rates", kind: "pdf", fileKey })
+  await openAs(page, manager, "toolkit")
+  await tap(page, /^Rates PDF/)
+  await tap(page, "Enter password")
+  await fill(page, { Password: "secret" })
+  await tap(page, "Open")
+  await tap(page, "Full screen")
+  await expect(page).toHaveURL(/\/app\/files\//)
+  await expect(button(page, "Full screen")).toBeHidden()
+  await expect(text(page, "1 page")).toBeVisible()
+  expect(await page.evaluate(() => JSON.stringify(localStorage))).not.toContain("secret")
 })
 
 test("only the pages near the screen hold pixels", async ({ page, manager }) => {
@@ -134,9 +164,17 @@ test("a deleted file is unavailable", async ({ page, manager }) => {
   await expect(text(page, "File unavailable")).toBeVisible()
 })
 
-test("so is a PDF or a photo whose bytes are lost", async ({ page, manager, server }) => {
+test("so is one whose bytes are lost, with a preview or without", async ({
+  page,
+  manager,
+  server,
+}) => {
   await openAs(page, manager)
-  for (const bytes of [bandedPdf(1), await photo().png().toBuffer()]) {
+  for (const bytes of [
+    bandedPdf(1),
+    await photo().png().toBuffer(),
+    await sheetsFile({ Rates: [[1]] }),
+  ]) {
     const key = await store(manager, "id", bytes)
     await rm(join(server.dataDir, "files", key))
     await page.goto(`/app/files/${key}`)

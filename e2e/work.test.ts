@@ -131,6 +131,7 @@ test("Home's tile leads to a deleted agent's share, which is handed on", async (
   await tap(page, "Actions for Unassigned")
   await tap(page, "Reassign")
   await tap(page, /Ravi Nair/)
+  await tap(page, "Reassign")
   await tap(page, "Actions for Ravi Nair")
   await tap(page, "Record progress")
   await fill(page, { "Done so far, of 8": "3" })
@@ -241,4 +242,51 @@ test("a meeting needs a future start and an https link; invitees hear of it, a c
   await tap(page, "Cancel meeting")
   await expectNotice(4, "Meeting cancelled: Launch", /is cancelled/)
   await expect(button(page, "Join")).toBeHidden()
+})
+
+test.describe("where the clocks change", () => {
+  test.use({ timezoneId: "Europe/London" })
+
+  test("a start that they skip is refused, and a meeting ends on screen", async ({
+    page,
+    manager,
+  }) => {
+    const agent = await invitedAgent(manager)
+    const { id } = await manager.meetings.create({
+      title: "Launch",
+      purpose: "briefing",
+      startAt: "2099-03-01T11:00:00Z",
+      durationMin: 30,
+      joinUrl: "https://meet.example.com/a",
+      agentIds: [agent.id],
+    })
+    await openAs(page, manager, `meetings/${id}`)
+    await tap(page, "Edit meeting")
+    await fill(page, { Date: "2099-03-29", "Start time": "01:30" })
+    await tap(page, "Save")
+    await expect(text(page, /skip this time.*02:30/)).toBeVisible()
+    await fill(page, { "Start time": "02:30" })
+    await tap(page, "Save")
+    await expect(text(page, "Invitees · 1")).toBeVisible()
+
+    await page.clock.install({ time: "2099-03-29T01:40:00Z" })
+    await page.reload()
+    await expect(button(page, "Join")).toBeVisible()
+    await page.clock.fastForward("25:00")
+    await expect(text(page, "Ended")).toBeVisible()
+    await expect(button(page, /^(Join|Cancel meeting)$/)).toHaveCount(0)
+  })
+})
+
+test("a long answer opens at its start", async ({ page, manager }) => {
+  const steps = Array.from({ length: 40 }, (_, at) => `Step ${at + 1}.`)
+  await manager.faq.create({ question: "Claims", answer: steps.join("\n\n"), keywords: ["claim"] })
+  await openAs(page, manager, "chat")
+  for (const question of ["a claim", "another claim"]) {
+    await fill(page, { "Ask a question": question })
+    await tap(page, "Send")
+    await expect(text(page, question)).toBeInViewport()
+    await expect(text(page, "Step 1.").last()).toBeInViewport()
+    await expect(text(page, "Step 40.").last()).not.toBeInViewport()
+  }
 })

@@ -16,6 +16,7 @@ const BUILDS = {
     inputs: [
       "core/src",
       "scripts/compress.js",
+      "scripts/copy-character-maps.js",
       ...readdirSync(join(ROOT, "mobile"))
         .filter((name) => !/^(\.|dist|node_modules|test$|android$|ios$)/.test(name))
         .map((name) => `mobile/${name}`),

@@ -3,6 +3,7 @@ import { describe, expect, test } from "vitest"
 
 import {
   bestAnswer,
+  handOver,
   mergeShares,
   reportShare,
   scoreOf,
@@ -104,3 +105,13 @@ describe("the chatbot", () => {
     expect(scoreOf(asked, { question: "Pay", keywords: [keyword] })).toBe(score)
   })
 })
+
+test("handing a share on neither loses nor invents work", () =>
+  check(
+    fc.property(fc.nat(500), fc.integer({ min: 1, max: 500 }), (doneQty, rest) => {
+      const share = reportShare({ qty: doneQty + rest, doneQty, status: "open" })
+      const { done, left } = handOver(share)
+      expect(left).toEqual({ qty: rest, doneQty: 0, status: "open" })
+      expect(done ? mergeShares(done, left) : left).toEqual(share)
+    }),
+  ))

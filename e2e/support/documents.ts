@@ -94,13 +94,14 @@ export async function recordVideo(page) {
   return Buffer.from(bytes)
 }
 
-/** Waits until about this share of a PDF page, such as "1 / 2", is drawn dark. */
-export async function expectInk(page, label, share) {
+/** The share of a PDF page, such as "1 / 2", that is drawn dark. */
+export function inkOf(page, label) {
   const canvas = page.getByRole("img", { name: label, exact: true }).locator("canvas")
-  const measure = () =>
-    canvas.evaluate((drawn) => {
-      const { data } = drawn.getContext("2d").getImageData(0, 0, drawn.width, drawn.height)
-      return data.filter((red, at) => at % 4 === 0 && red < 128).length / (data.length / 4)
-    })
-  await expect.poll(measure).toBeCloseTo(share, 1)
+  return canvas.evaluate((drawn) => {
+    const { data } = drawn.getContext("2d").getImageData(0, 0, drawn.width, drawn.height)
+    return data.filter((red, at) => at % 4 === 0 && red < 128).length / (data.length / 4)
+  })
 }
+
+export const expectInk = (page, label, share) =>
+  expect.poll(() => inkOf(page, label)).toBeCloseTo(share, 1)

@@ -138,6 +138,49 @@ test("the chatbot answers after a restart with no server, though it was never op
   await waitFor(async () => expect(await stored()).not.toMatch(/कब मिलेगा|On the 5th/))
 })
 
+test("reassigning says what will move before it does, and a report can go back to Open", async () => {
+  const owner = await ownerWithAgent()
+  await owner.request("POST /agents", {
+    name: "Ravi Nair",
+    email: "ravi@example.com",
+    phone: "0712000124",
+  })
+  const shares = [{ agentId: owner.agent.id }]
+  const task = await owner.request("POST /tasks", { title: "Visit shops", totalQty: 10, shares })
+  await owner.request(`PATCH /task-shares/${task.shares[0].id}`, { doneQty: 4 })
+  await launchAs(server, owner, { at: `tasks/${task.id}` })
+  await tap("Actions for Asha Rao")
+  await tap("Reassign")
+  await tap(/Ravi Nair/)
+  await see("Ravi Nair gets 6 to do. What is done (4) stays credited to Asha Rao.")
+  expect((await owner.request(`GET /tasks/${task.id}`)).shareCount).toBe(1)
+  await tap("Reassign")
+  await see("4 of 4")
+
+  await tap("Actions for Asha Rao")
+  await tap("Mark as open")
+  await waitFor(async () =>
+    expect((await owner.request(`GET /tasks/${task.id}`)).status).toBe("open"),
+  )
+})
+
+test("an entry that could never be found needs a keyword, which is suggested", async () => {
+  const owner = await server.newOwner()
+  await launchAs(server, owner, { at: "faq" })
+  await tap("New question")
+  await fill({ Question: "What is KYC?", Answer: "Know your customer." })
+  await tap("Save")
+  await see(/Add a keyword/)
+  await fill({ Keywords: "identity; proof" })
+  await tap("kyc")
+  await tap("Save")
+  await waitFor(async () =>
+    expect((await owner.request("GET /faq")).items).toMatchObject([
+      { keywords: ["identity", "proof", "kyc"] },
+    ]),
+  )
+})
+
 test("the chat keeps only its latest messages", () => {
   const chat = Chat.create()
   for (let count = 1; count <= MESSAGES_KEPT; count++)

@@ -3,8 +3,9 @@ import { expect, test } from "vitest"
 
 import { box, deckFile, picture, title } from "./support/deck"
 import { pdfFile } from "./support/pdf"
+import { photo } from "./support/samples"
 import { useServer } from "./support/server"
-import { activeAgent, newAgency, photo, refusal } from "./support/story"
+import { activeAgent, newAgency, refusal } from "./support/story"
 import { sheetsFile } from "./support/workbook"
 
 const world = useServer()

@@ -49,6 +49,7 @@ export function deckFile(slides, pictures = []) {
     ],
   ])
   return officeFile("Field_deck.pptx", "ppt/presentation.xml", {
+    "[Content_Types].xml": `<Types xmlns="${SCHEMAS}/package/2006/content-types"><Override PartName="/ppt/presentation.xml" ContentType="application/vnd.openxmlformats-officedocument.presentationml.presentation.main+xml"/></Types>`,
     "ppt/presentation.xml": `<p:presentation ${NAMES}><p:sldIdLst>${slides.map((_, at) => `<p:sldId id="${at}" r:id="slide${at}"/>`).join("")}</p:sldIdLst><p:extLst xmlns:p14="http://schemas.microsoft.com/office/powerpoint/2010/main">${sections.join("")}</p:extLst></p:presentation>`,
     "ppt/_rels/presentation.xml.rels": relations(
       slides.map((_, at) => [`slide${at}`, "slide", `slides/${nameOf(at)}`]),

@@ -3,6 +3,7 @@ import { useIsFocused } from "@react-navigation/native"
 import { useQueryClient } from "@tanstack/react-query"
 import { type ComponentType, type ReactElement, useEffect, useState } from "react"
 
+import { config } from "@/config"
 import { useExternalAction } from "@/hooks/useExternalAction"
 import { useLatest } from "@/hooks/useLatest"
 import { useOnline } from "@/hooks/useOnline"
@@ -10,13 +11,14 @@ import { t } from "@/i18n"
 import { useServices } from "@/services"
 import { CallError, type Failure } from "@/services/api"
 
-import { EmptyState } from "../EmptyState"
 import { LoadingState } from "../Loaded"
+import { diagnose } from "./download"
 import { FileFailure } from "./FileFailure"
 import { OpenFile } from "./OpenFile"
 import { preloader } from "./preload"
 import { blockScreenCapture } from "./screenCapture"
 import { preloadBytes, previewOf, useSigner, viewKindOf } from "./signedFiles"
+import { TextPreview } from "./TextPreview"
 import type { FileViewProps, ViewFailure } from "./types"
 import { loadView } from "./views"
 
@@ -24,10 +26,18 @@ export interface FileViewerProps {
   fileKey: string
   /** Adds a "Full screen" button, which should push the `File` route. */
   onExpand?(): void
+  /** Called with a picture in a deck's preview, when it is tapped. */
+  onEnlarge?(fileKey: string): void
   /** Called once the file is drawn. */
   onShown?(): void
   /** Called when the file fails to show, and again when it recovers. */
   onFailedChange?(failed: boolean): void
+}
+
+interface Found {
+  file: SignedFile
+  View?: ComponentType<FileViewProps>
+  mapsUrl: string
 }
 
 /** Shows a stored file in place. It fills its parent, which must have a height. */
@@ -45,7 +55,7 @@ function Attempt(props: FileViewerProps & { fresh: boolean; onRetry(): void }): 
   const sign = useSigner()
   const online = useOnline()
   const external = useExternalAction()
-  const [found, setFound] = useState<{ file: SignedFile; View?: ComponentType<FileViewProps> }>()
+  const [found, setFound] = useState<Found>()
   const [failure, setFailure] = useState<Failure | null>(null)
   const [viewFailure, onFail] = useState<ViewFailure>()
   const failed = !!(failure || viewFailure || (found && !found.View))
@@ -68,7 +78,10 @@ function Attempt(props: FileViewerProps & { fresh: boolean; onRetry(): void }): 
         // The preloaded bytes may be why the last attempt failed.
         fresh ? undefined : preloadedUrl(),
       ])
-      if (!shown.signal.aborted) setFound({ file: { ...file, url }, View })
+      // Nothing will load this file, so only asking tells whether it is still there.
+      if (!kind && (await diagnose(file.url)) === "unavailable") onFail("unavailable")
+      const mapsUrl = new URL(`${config.webBase}/cmaps/`, file.url).href
+      if (!shown.signal.aborted) setFound({ file: { ...file, url }, View, mapsUrl })
     }
     find().catch((error) =>
       setFailure(error instanceof CallError ? error.failure : { kind: "unreachable" }),
@@ -80,29 +93,21 @@ function Attempt(props: FileViewerProps & { fresh: boolean; onRetry(): void }): 
     icon: "open-outline",
     label: t("files.openWith"),
     loading: external.pending,
-    onPress: () => external.run(async () => files.openWith(await sign(fileKey))),
+    onPress: () => external.run(async () => files.openWith(await sign(fileKey, { fresh: true }))),
   } as const
 
-  if (failure?.kind === "refused" && failure.status === 404)
+  if (viewFailure === "unavailable" || (failure?.kind === "refused" && failure.status === 404))
     return <FileFailure failure="unavailable" {...{ openWith, onRetry }} />
   if (!found) {
     const shown: Failure | null = failure && !online ? { kind: "offline" } : failure
     return <LoadingState read={{ failure: shown, refetch: async () => onRetry() }} />
   }
-  const { file, View } = found
-  if (!View)
-    return (
-      <EmptyState
-        icon="document-outline"
-        title={file.name}
-        message={t("files.noPreview")}
-        action={openWith}
-      />
-    )
+  const { file, View, mapsUrl } = found
+  if (!View) return <TextPreview onEnlarge={props.onEnlarge} {...{ fileKey, file, openWith }} />
   return (
     <OpenFile
       failure={viewFailure}
-      {...{ file, View, openWith, onShown, onFail, onExpand, onRetry }}
+      {...{ fileKey, file, View, mapsUrl, openWith, onShown, onFail, onExpand, onRetry }}
     />
   )
 }

@@ -16,11 +16,14 @@ import { Text } from "../Text"
 import { FileFailure } from "./FileFailure"
 import { viewKindOf } from "./signedFiles"
 import type { FileViewProps, ViewFailure } from "./types"
+import { usePassword } from "./usePassword"
 import { webViewProps } from "./webView"
 import { clampZoom, maxZoomOf, ZOOM_STEP } from "./zoom"
 
 interface OpenFileProps {
+  fileKey: string
   file: SignedFile
+  mapsUrl: string
   View: ComponentType<FileViewProps>
   openWith: ButtonProps & { icon: IconName }
   failure: ViewFailure | undefined
@@ -32,12 +35,12 @@ interface OpenFileProps {
 
 /** A file over its toolbar. */
 export function OpenFile(props: OpenFileProps): ReactElement {
-  const { file, View, openWith, failure, onFail, onExpand, onRetry } = props
+  const { fileKey, file, View, mapsUrl, openWith, failure, onFail, onExpand, onRetry } = props
   const colors = useColors()
   const dialogs = useDialogs()
   const [zoom, setZoom] = useState(1)
   const [rotation, setRotation] = useState(0)
-  const [password, setPassword] = useState<string>()
+  const [password, setPassword] = usePassword(fileKey)
   const [{ pageCount, aspect }, setOpened] = useState<{ pageCount?: number; aspect?: number }>({})
   const onOpen = useCallback<FileViewProps["onOpen"]>(
     (pageCount, aspect) => setOpened({ pageCount, aspect }),
@@ -81,7 +84,7 @@ export function OpenFile(props: OpenFileProps): ReactElement {
           url={file.url}
           name={file.name}
           dom={webViewProps(() => onFail("unreadable"))}
-          {...{ zoom, rotation, password, onOpen, onFail, onPinch }}
+          {...{ zoom, rotation, password, mapsUrl, onOpen, onFail, onPinch }}
         />
         {!shown && (
           <Box style={StyleSheet.absoluteFill}>

@@ -16,6 +16,8 @@ export interface FileViewProps {
   /** Clockwise, in degrees. */
   rotation: number
   password?: string
+  /** The server's folder of character maps, for a PDF that leaves out a Chinese, Japanese or Korean font. */
+  mapsUrl: string
   /** A file with no fixed pages counts 0. A photo also gives its width over its height. */
   onOpen(pageCount: number, aspect?: number): void
   onFail(failure: ViewFailure): void

@@ -12,6 +12,7 @@ export const faq = {
   answerHint: "Markdown works: **bold**, lists and links.",
   keywords: "Keywords",
   keywordsHint: "Separate them with commas. Asking any one brings this answer.",
+  needKeyword: "Add a keyword. This question is too short to be found without one.",
   forAgents: "Show to agents",
   forAgentsHint: "Active agents find it under Help on their page.",
   shown: "Shown to agents",

@@ -29,7 +29,10 @@ export const files = {
   rotate: "Rotate",
   fullScreen: "Full screen",
   openWith: "Open with…",
-  noPreview: "This type of file has no preview. Open it in another app.",
+  noPreview: "This file has no preview. Open it in another app.",
+  previewPending: "Its preview is being made, and will show here.",
+  firstRows: "First rows only",
+  slides: "Text and pictures only",
   picture: {
     title: "Picture",
     gone: "This picture is no longer stored. Remove it, or add it again.",

@@ -27,6 +27,8 @@ export const meetings = {
   },
   needDay: "Choose a date.",
   needTime: "Choose a time.",
+  skippedTime:
+    "The clocks go forward that day, and skip this time. Choose another, such as {{time}}.",
   needInvitees: "Choose at least one agent or group.",
   pick: "Choose invitees",
   summary: "{{purpose}} · {{minutes}} min",

@@ -56,6 +56,15 @@ export const tasks = {
   mark: { open: "Mark as open", in_progress: "Mark as in progress", done: "Mark as done" },
   reassign: "Reassign",
   reassignTitle: "Hand this share to",
+  handover: {
+    title: "Reassign to {{name}}?",
+    gets: "{{name}} gets {{qty, number}} to do.",
+    whole: "{{name}} takes this share over.",
+    credit: "What is done ({{done, number}}) stays credited to {{name}}.",
+    deletedAgent: "the deleted agent",
+    holder: "Has it now",
+  },
+  deleted: "Task deleted",
   more: "Show more",
   none: "No tasks yet.",
   remove: {

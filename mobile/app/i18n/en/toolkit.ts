@@ -9,6 +9,7 @@ export const toolkit = {
   addLink: "Add a link",
   newFolder: "New folder",
   folder: "Folder",
+  folderIn: "Folder in {{name}}",
   folderName: "Folder name",
   itemTitle: "Title",
   link: "Link",
@@ -38,6 +39,9 @@ export const toolkit = {
     message: "Add your first PDF, video, document or link for agents to use.",
   },
   emptyFolder: { title: "This folder is empty", message: "Add an item, or move one here." },
-  noMatch: { title: "Nothing matches", message: "Try another word from the title." },
+  noMatch: {
+    title: "Nothing matches",
+    message: "Try another word from a title or a folder's name.",
+  },
   picker: { title: "Attach from the toolkit", more: "Show more" },
 } as const

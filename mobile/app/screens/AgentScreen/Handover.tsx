@@ -59,7 +59,7 @@ export function Handover({ agentId }: { agentId: string }): ReactElement {
       ))}
       {handing && (
         <ReassignDialog
-          shareId={handing.id}
+          share={handing}
           version={handing.taskVersion}
           onClose={() => setHanding(undefined)}
         />

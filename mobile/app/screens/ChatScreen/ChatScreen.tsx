@@ -1,18 +1,28 @@
-import { api } from "@field-agency/core"
+import { api, type Knowledge } from "@field-agency/core"
 import { observer } from "mobx-react-lite"
-import { useRef } from "react"
-import { ScrollView, type ViewStyle } from "react-native"
+import { type ReactElement, useRef } from "react"
+import { ScrollView, View, type ViewStyle } from "react-native"
 
 import { deleteAction, EmptyState, LoadingState, Screen } from "@/components"
 import { Keyboard } from "@/components/keyboard/Keyboard"
 import { useDialogs, useRead } from "@/hooks"
 import { t } from "@/i18n"
 import { useDevice } from "@/models"
+import type { ChatMessage } from "@/models/Chat"
 import { useAppNavigation } from "@/navigators"
 import { $fill, spacing } from "@/theme"
 
 import { Answer, Question } from "./Messages"
 import { QuestionBox } from "./QuestionBox"
+
+const draw = (messages: ChatMessage[], knowledge: Knowledge): ReactElement[] =>
+  messages.map((message) =>
+    message.from === "user" ? (
+      <Question key={message.id} text={message.text} />
+    ) : (
+      <Answer key={message.id} message={message} knowledge={knowledge} />
+    ),
+  )
 
 export const ChatScreen = observer(function ChatScreen() {
   const navigation = useAppNavigation()
@@ -21,7 +31,14 @@ export const ChatScreen = observer(function ChatScreen() {
   const read = useRead(api.chatbot.knowledge)
   const knowledge = read.data
   const scroller = useRef<ScrollView>(null)
-  const showLatest = (): void => scroller.current?.scrollToEnd({ animated: false })
+  const heights = useRef({ all: 0, latest: 0 })
+  const [earlier, latest] = [chat.messages.slice(0, -2), chat.messages.slice(-2)]
+
+  /** Puts the last question at the top, so that a long answer is read from its start. */
+  function showLatest(measured: Partial<typeof heights.current> = {}): void {
+    const { all, latest } = Object.assign(heights.current, measured)
+    scroller.current?.scrollTo({ y: Math.max(0, all - latest - 2 * spacing.md), animated: false })
+  }
 
   async function clear(): Promise<void> {
     const words = t("chat.clear")
@@ -44,8 +61,8 @@ export const ChatScreen = observer(function ChatScreen() {
               ref={scroller}
               contentContainerStyle={$messages}
               keyboardShouldPersistTaps="handled"
-              onContentSizeChange={showLatest}
-              onLayout={showLatest}
+              onContentSizeChange={(_, all) => showLatest({ all })}
+              onLayout={() => showLatest()}
             >
               {chat.messages.length === 0 && (
                 <EmptyState
@@ -54,13 +71,13 @@ export const ChatScreen = observer(function ChatScreen() {
                   action={{ label: t("chat.openFaq"), onPress: () => navigation.navigate("Faq") }}
                 />
               )}
-              {chat.messages.map((message) =>
-                message.from === "user" ? (
-                  <Question key={message.id} text={message.text} />
-                ) : (
-                  <Answer key={message.id} message={message} knowledge={knowledge} />
-                ),
-              )}
+              {draw(earlier, knowledge)}
+              <View
+                style={$latest}
+                onLayout={({ nativeEvent }) => showLatest({ latest: nativeEvent.layout.height })}
+              >
+                {draw(latest, knowledge)}
+              </View>
             </ScrollView>
             <QuestionBox onAsk={(question) => chat.ask(question, knowledge)} />
           </>
@@ -71,3 +88,4 @@ export const ChatScreen = observer(function ChatScreen() {
 })
 
 const $messages: ViewStyle = { flexGrow: 1, gap: spacing.md, padding: spacing.md }
+const $latest: ViewStyle = { gap: spacing.md }

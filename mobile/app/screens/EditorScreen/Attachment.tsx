@@ -10,6 +10,7 @@ import { useAppNavigation } from "@/navigators"
 import { ItemRow } from "@/screens/ToolkitScreen/ItemRow"
 import { ToolkitPicker } from "@/screens/ToolkitScreen/ToolkitPicker"
 
+import { LessonText } from "./LessonText"
 import type { ModuleProps } from "./ModuleEditorScreen"
 
 type AttachedItemProps = { itemId: string } & Pick<ListRowProps, "action">
@@ -25,7 +26,12 @@ function AttachedItem({ itemId, action }: AttachedItemProps): ReactElement {
   return <ListRow flush icon="attach-outline" title={t(title)} action={action} />
 }
 
-/** The attachment as the agent gets it: a video plays and a PDF reads in the lesson. */
+function DocumentPreview({ fileKey }: { fileKey: string }): ReactElement | null {
+  const text = useRead(api.toolkit.preview, { params: { key: fileKey } }).data?.text
+  return text ? <LessonText text={text} /> : null
+}
+
+/** The attachment as the agent gets it: a video plays, and a PDF, deck or workbook reads in the lesson. */
 export function AttachmentPreview({ itemId }: { itemId: string }): ReactElement {
   const { data } = useRead(api.toolkit.get, { params: { id: itemId } })
   return (
@@ -36,6 +42,7 @@ export function AttachmentPreview({ itemId }: { itemId: string }): ReactElement 
           <FileViewer fileKey={data.fileKey} />
         </View>
       )}
+      {!!data?.fileKey && data.kind === "document" && <DocumentPreview fileKey={data.fileKey} />}
     </>
   )
 }

@@ -1,14 +1,23 @@
-import { api, type FaqEntry, FaqFields, LinkedItem } from "@field-agency/core"
+import {
+  api,
+  canBeFound,
+  type FaqEntry,
+  FaqFields,
+  LinkedItem,
+  suggestKeywords,
+} from "@field-agency/core"
 import type { ReactElement } from "react"
-import { useController } from "react-hook-form"
+import { useController, useWatch } from "react-hook-form"
 import * as z from "zod"
 
 import {
+  Button,
   Column,
   deleteAction,
   fieldsOf,
   FormScreen,
   LoadingScreen,
+  Row,
   SwitchField,
   TextField,
 } from "@/components"
@@ -18,9 +27,11 @@ import { type ScreenProps, useAppNavigation } from "@/navigators"
 
 import { LinkedItems } from "./LinkedItems"
 
+const SUGGESTIONS = 6
+
 const splitKeywords = (typed: string): string[] =>
   typed
-    .split(/[,،，、\n]/)
+    .split(/[,،，、;؛；\n]/)
     .map((keyword) => keyword.trim())
     .filter(Boolean)
 
@@ -31,11 +42,17 @@ const TypedEntry = FaqFields.extend({
     if (issue) context.addIssue(issue.message)
   }),
   items: z.array(LinkedItem),
-}).transform(({ items, keywords, ...fields }) => ({
-  ...fields,
-  keywords: splitKeywords(keywords),
-  toolkitItemIds: items.map(({ id }) => id),
-}))
+})
+  .refine(
+    ({ question, keywords }) =>
+      !question || canBeFound({ question, keywords: splitKeywords(keywords) }),
+    { path: ["keywords"], message: t("faq.needKeyword") },
+  )
+  .transform(({ items, keywords, ...fields }) => ({
+    ...fields,
+    keywords: splitKeywords(keywords),
+    toolkitItemIds: items.map(({ id }) => id),
+  }))
 
 export const NewFaqScreen = (): ReactElement => <FaqForm />
 
@@ -61,6 +78,14 @@ function FaqForm({ entry }: { entry?: FaqEntry }): ReactElement {
   )
   const field = fieldsOf(form, t("faq"))
   const items = useController({ control: form.control, name: "items" }).field
+  const [asked, typed] = useWatch({ control: form.control, name: ["question", "keywords"] })
+  const suggested = suggestKeywords({ question: asked, keywords: splitKeywords(typed) })
+
+  const addKeyword = (word: string): void =>
+    form.setValue("keywords", [...splitKeywords(typed), word].join(", "), {
+      shouldDirty: true,
+      shouldValidate: true,
+    })
 
   function leave(): void {
     form.release()
@@ -95,6 +120,13 @@ function FaqForm({ entry }: { entry?: FaqEntry }): ReactElement {
         <TextField {...field("question")} preset="multiline" style={$question} />
         <TextField {...field("answer")} style={$answer} preset="multiline" />
         <TextField {...field("keywords")} preset="exact" />
+        {suggested.length > 0 && (
+          <Row wrap gap="xs">
+            {suggested.slice(0, SUGGESTIONS).map((word) => (
+              <Button key={word} compact icon="add" label={word} onPress={() => addKeyword(word)} />
+            ))}
+          </Row>
+        )}
         <SwitchField {...field("forAgents")} />
       </Column>
       <LinkedItems items={items.value} onChange={items.onChange} />

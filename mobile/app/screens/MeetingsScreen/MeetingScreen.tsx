@@ -1,4 +1,4 @@
-import { api, hasEnded, type Meeting } from "@field-agency/core"
+import { api, type Meeting } from "@field-agency/core"
 import { openURL } from "expo-linking"
 import type { ReactElement } from "react"
 
@@ -23,12 +23,13 @@ import { MailFailureLabel } from "@/screens/MailScreen/MailFailureNote"
 import { RoundCard } from "@/screens/RoundScreen/RoundCard"
 import { formatDay, formatTime } from "@/utils/format"
 
-const isOn = (meeting: Meeting): boolean =>
-  meeting.status === "scheduled" && !hasEnded(meeting, new Date())
+import { useHasEnded } from "./useHasEnded"
 
 export function MeetingScreen({ navigation, route }: ScreenProps<"Meeting">): ReactElement {
   const { id, leftOut } = route.params
   const read = useRead(api.meetings.get, { params: { id } })
+  const ended = useHasEnded(read.data)
+  const isOn = read.data?.status === "scheduled" && !ended
   const mailWarning = useMailWarning()
   const failures = useRead(api.mail.failures, { query: { meetingId: id } }).data
   const failureOf = new Map(failures?.items.map((one) => [one.id, one.failure]))
@@ -41,19 +42,17 @@ export function MeetingScreen({ navigation, route }: ScreenProps<"Meeting">): Re
       title={t("meetings.one")}
       refreshes
       actions={[
-        read.data &&
-          isOn(read.data) &&
-          editAction(t("meetings.edit"), () => navigation.navigate("EditMeeting", { id })),
+        isOn && editAction(t("meetings.edit"), () => navigation.navigate("EditMeeting", { id })),
       ]}
-      footer={read.data && <Actions meeting={read.data} whoIsTold={whoIsTold} />}
+      footer={read.data && <Actions meeting={read.data} isOn={isOn} whoIsTold={whoIsTold} />}
     >
       {!!leftOut && <Banner message={t("agents.picker.leftOut", { count: leftOut })} />}
       <Loaded read={read}>
         {(meeting) => (
           <>
-            <Heading meeting={meeting} />
+            <Heading meeting={meeting} ended={ended} />
             <RoundCard aboutId={id} />
-            {!mailWarning && !!unreached && !hasEnded(meeting, new Date()) && (
+            {!mailWarning && !!unreached && !ended && (
               <Banner icon="warning-outline" message={unreached} />
             )}
             <Section title={t("meetings.field.joinUrl")}>
@@ -88,7 +87,7 @@ export function MeetingScreen({ navigation, route }: ScreenProps<"Meeting">): Re
   )
 }
 
-function Heading({ meeting }: { meeting: Meeting }): ReactElement {
+function Heading({ meeting, ended }: { meeting: Meeting; ended: boolean }): ReactElement {
   const { title, startAt, purpose, durationMin: minutes, status } = meeting
   return (
     <Column gap="xxs" align="center">
@@ -100,15 +99,19 @@ function Heading({ meeting }: { meeting: Meeting }): ReactElement {
       {status === "cancelled" ? (
         <StatusLabel icon="close-circle-outline" label={t("meetings.cancelled")} />
       ) : (
-        hasEnded(meeting, new Date()) && (
-          <StatusLabel icon="time-outline" label={t("meetings.ended")} />
-        )
+        ended && <StatusLabel icon="time-outline" label={t("meetings.ended")} />
       )}
     </Column>
   )
 }
 
-function Actions({ meeting, whoIsTold }: { meeting: Meeting; whoIsTold: string }): ReactElement {
+interface ActionsProps {
+  meeting: Meeting
+  isOn: boolean
+  whoIsTold: string
+}
+
+function Actions({ meeting, isOn, whoIsTold }: ActionsProps): ReactElement {
   const { id, version, joinUrl } = meeting
   const navigation = useAppNavigation()
   const external = useExternalAction()
@@ -122,8 +125,7 @@ function Actions({ meeting, whoIsTold }: { meeting: Meeting; whoIsTold: string }
     onDone: () => navigation.goBack(),
   })
 
-  if (!isOn(meeting))
-    return <Button preset="danger" {...remove.button({ params: { id }, seen: meeting })} />
+  if (!isOn) return <Button preset="danger" {...remove.button({ params: { id }, seen: meeting })} />
   return (
     <>
       <Button

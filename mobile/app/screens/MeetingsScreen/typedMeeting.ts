@@ -42,7 +42,12 @@ export const typedMeeting = (saved: Meeting | undefined) =>
     .superRefine(
       (values, context) => {
         const start = isDay(values.day) && values.time && startOf(values, saved)
-        const message = start && start !== saved?.startAt && startFault(start, new Date())
+        if (!start || start === saved?.startAt) return
+        // A time that the clocks jump over is read as a later one.
+        const message =
+          formatTime(start) === values.time
+            ? startFault(start, new Date())
+            : t("meetings.skippedTime", { time: formatTime(start) })
         if (message) context.addIssue({ code: "custom", path: ["time"], message })
       },
       // Even when other fields are wrong, so that all errors show at once.

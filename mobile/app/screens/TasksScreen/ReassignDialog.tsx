@@ -1,4 +1,4 @@
-import { api } from "@field-agency/core"
+import { api, handOver, type TaskShare } from "@field-agency/core"
 import { type ReactElement, useState } from "react"
 
 import {
@@ -10,6 +10,7 @@ import {
   FEW,
   PagedRows,
   SearchField,
+  Text,
 } from "@/components"
 import { usePages, useWrite } from "@/hooks"
 import { t } from "@/i18n"
@@ -18,36 +19,89 @@ import { whyUnassignable } from "@/screens/AgentsScreen/AudienceSheet"
 import { describeFailure } from "@/services/api"
 
 interface ReassignDialogProps {
-  shareId: string
+  share: TaskShare
   /** The task's. */
   version: number
   onClose(): void
 }
 
-export function ReassignDialog({ shareId, version, onClose }: ReassignDialogProps): ReactElement {
+interface Heir {
+  id: string
+  name: string
+}
+
+function describeHandover(share: TaskShare, { name }: Heir): string {
+  const { done, left } = handOver(share)
+  const doer = share.agentName ?? t("tasks.handover.deletedAgent")
+  return [
+    left.qty
+      ? t("tasks.handover.gets", { name, qty: left.qty })
+      : t("tasks.handover.whole", { name }),
+    done && t("tasks.handover.credit", { name: doer, done: done.doneQty }),
+  ]
+    .filter(Boolean)
+    .join(" ")
+}
+
+function HeirPicker({
+  share,
+  onPick,
+}: {
+  share: TaskShare
+  onPick(heir: Heir): void
+}): ReactElement {
   const [q, setQ] = useState("")
   const agents = usePages(api.agents.list, { query: { q, limit: FEW } }, { keepPrevious: true })
-  const { run, pending, failure } = useWrite(api.tasks.reassign, { quiet: true, onDone: onClose })
   return (
-    <Dialog title={t("tasks.reassignTitle")} onClose={onClose}>
+    <>
       <SearchField label={t("agents.search")} onSearch={setQ} />
-      {failure && <Banner preset="error" message={describeFailure(failure)} />}
       <Column gap="none">
         <PagedRows
           pages={agents}
           empty={<EmptyState {...noAgents(!!q)} />}
           more={t("tasks.more")}
-          renderItem={(agent) => (
-            <AgentRow
-              flush
-              agent={agent}
-              value={whyUnassignable(agent)}
-              disabled={pending || !!whyUnassignable(agent)}
-              onPress={() => run({ params: { id: shareId }, body: { agentId: agent.id, version } })}
-            />
-          )}
+          renderItem={(agent) => {
+            const refusal =
+              agent.id === share.agentId ? t("tasks.handover.holder") : whyUnassignable(agent)
+            return (
+              <AgentRow
+                flush
+                agent={agent}
+                value={refusal}
+                disabled={!!refusal}
+                onPress={() => onPick(agent)}
+              />
+            )
+          }}
         />
       </Column>
+    </>
+  )
+}
+
+export function ReassignDialog({ share, version, onClose }: ReassignDialogProps): ReactElement {
+  const [heir, setHeir] = useState<Heir>()
+  const reassign = useWrite(api.tasks.reassign, { quiet: true, onDone: onClose })
+  return (
+    <Dialog
+      title={heir ? t("tasks.handover.title", { name: heir.name }) : t("tasks.reassignTitle")}
+      onClose={onClose}
+    >
+      {heir ? (
+        <>
+          <Text tone="secondary">{describeHandover(share, heir)}</Text>
+          {reassign.failure && (
+            <Banner preset="error" message={describeFailure(reassign.failure)} />
+          )}
+          <Button
+            preset="primary"
+            label={t("tasks.reassign")}
+            {...reassign.button({ params: { id: share.id }, body: { agentId: heir.id, version } })}
+          />
+        </>
+      ) : (
+        <HeirPicker share={share} onPick={setHeir} />
+      )}
       <Button preset="quiet" label={t("common.cancel")} onPress={onClose} />
     </Dialog>
   )

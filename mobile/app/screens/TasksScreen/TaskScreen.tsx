@@ -1,4 +1,4 @@
-import { api, LIMITS, type Task, withShares } from "@field-agency/core"
+import { api, LIMITS, type Task, type TaskShare, withShares } from "@field-agency/core"
 import { type ReactElement, useState } from "react"
 
 import {
@@ -21,6 +21,7 @@ import { useConfirmedWrite, useRead } from "@/hooks"
 import { t } from "@/i18n"
 import { type ScreenProps, useAppNavigation } from "@/navigators"
 import { RoundCard } from "@/screens/RoundScreen/RoundCard"
+import { useRoundOffer } from "@/screens/RoundScreen/useRoundOffer"
 
 import { ReassignDialog } from "./ReassignDialog"
 import {
@@ -35,9 +36,14 @@ import { useShareMenu } from "./useShareMenu"
 export function TaskScreen({ navigation, route }: ScreenProps<"Task">): ReactElement {
   const params = { id: route.params.id }
   const read = useRead(api.tasks.get, { params })
+  const round = useRoundOffer()
   const remove = useConfirmedWrite(api.tasks.remove, {
     ...t("tasks.remove"),
-    onDone: () => navigation.goBack(),
+    onDone(_, aboutId) {
+      navigation.goBack()
+      if (read.data?.shares.some(({ agentId, status }) => agentId && status !== "done"))
+        round.offer(t("tasks.deleted"), { aboutId })
+    },
   })
   return (
     <Screen
@@ -86,8 +92,8 @@ function Heading({ task }: { task: Task }): ReactElement {
 function Shares({ task: { shares, version } }: { task: Task }): ReactElement {
   const navigation = useAppNavigation()
   const [shown, setShown] = useState<number>(LIMITS.pageSize)
-  const [reassigning, setReassigning] = useState<{ shareId: string; version: number }>()
-  const openMenu = useShareMenu((shareId) => setReassigning({ shareId, version }))
+  const [reassigning, setReassigning] = useState<{ share: TaskShare; version: number }>()
+  const openMenu = useShareMenu((share) => setReassigning({ share, version }))
   const unassignedFirst = [...shares].sort((a, b) => Number(!b.agentId) - Number(!a.agentId))
   return (
     <Section title={t("tasks.shares")} gap="none">

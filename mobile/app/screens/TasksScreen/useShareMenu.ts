@@ -9,7 +9,7 @@ import { STATUS_ICONS } from "./TaskParts"
 
 /** Opens the menu that records a share's progress on its agent's behalf, or reassigns it. */
 export function useShareMenu(
-  onReassign: (shareId: string) => void,
+  onReassign: (share: TaskShare) => void,
 ): (share: TaskShare, name: string) => void {
   const dialogs = useDialogs()
   const count = useWrite(api.tasks.report, { quiet: true })
@@ -22,7 +22,12 @@ export function useShareMenu(
       status !== seen.status && {
         icon: STATUS_ICONS[status],
         label: t(`tasks.mark.${status}`),
-        onPress: () => mark.run({ params, body: { status, doneQty: qty ?? undefined }, seen }),
+        onPress: () =>
+          mark.run({
+            params,
+            body: { status, doneQty: status === "open" ? 0 : (qty ?? undefined) },
+            seen,
+          }),
       }
     const record: MenuAction = editAction(t("tasks.record"), () =>
       dialogs.ask({
@@ -38,12 +43,12 @@ export function useShareMenu(
     void dialogs.menu({
       title,
       actions: [
-        ...(qty ? [record, markAs("done")] : TaskStatus.options.map(markAs)),
-        {
+        ...(qty ? [record, markAs("done"), markAs("open")] : TaskStatus.options.map(markAs)),
+        seen.status !== "done" && {
           icon: "swap-horizontal-outline",
           label: t("tasks.reassign"),
           needsConnection: true,
-          onPress: () => onReassign(id),
+          onPress: () => onReassign(seen),
         },
       ],
     })

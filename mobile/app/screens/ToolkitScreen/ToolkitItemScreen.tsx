@@ -51,6 +51,7 @@ export function ToolkitItemScreen({ navigation, route }: ScreenProps<"ToolkitIte
           <FileViewer
             fileKey={fileKey}
             onExpand={() => navigation.navigate("File", { fileKey, title })}
+            onEnlarge={(picture) => navigation.navigate("File", { fileKey: picture, title })}
           />
         )}
       </Column>

@@ -1,4 +1,4 @@
-import { api, LIMITS, MB } from "@field-agency/core"
+import { api, foldText, LIMITS, MB, searchWords } from "@field-agency/core"
 import { type ReactElement, useState } from "react"
 
 import {
@@ -48,14 +48,18 @@ export function ToolkitScreen({
   const upload = useAddFile(folderId, ({ title }) => toast(t("toolkit.added", { title })))
   useLeaveGuard(upload.pending)
 
-  const inside = folders.data?.filter(({ parentId }) => !q && parentId === folderId)
+  const inside = folders.data?.filter(({ name, parentId }) =>
+    q ? searchWords(q).every((word) => foldText(name).includes(word)) : parentId === folderId,
+  )
   const entries: Pages<Entry> = {
     ...items,
     data: inside && items.data && [...inside, ...items.data],
     failure: items.failure ?? folders.failure,
     refetch: () => Promise.all([folders.refetch(), items.refetch()]),
   }
-  const name = folders.data?.find(({ id }) => id === folderId)?.name ?? t("toolkit.folder")
+  const folderName = (id: string | null): string | undefined =>
+    folders.data?.find((folder) => folder.id === id)?.name
+  const name = folderName(folderId) ?? t("toolkit.folder")
   const empty = q ? "noMatch" : folderId ? "emptyFolder" : "empty"
 
   const videoFrom = (source: "camera" | "photos"): MenuAction => ({
@@ -118,7 +122,11 @@ export function ToolkitScreen({
       <ListRow
         icon="folder-outline"
         title={entry.name}
-        subtitle={t("toolkit.folder")}
+        subtitle={
+          q && entry.parentId
+            ? t("toolkit.folderIn", { name: folderName(entry.parentId) ?? "" })
+            : t("toolkit.folder")
+        }
         onPress={() => navigation.push("ToolkitFolder", { folderId: entry.id })}
         action={menuButton(entry)}
       />

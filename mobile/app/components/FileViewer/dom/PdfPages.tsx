@@ -11,7 +11,7 @@ import { useZoomableScroller } from "./useZoomableScroller"
 
 /** A PDF as one scrolling column of pages. Android's WebView has no viewer of its own. */
 export default function PdfPages(props: FileViewProps): ReactElement {
-  const { url, name, zoom, rotation, password } = props
+  const { url, name, zoom, rotation, password, mapsUrl } = props
   // On a phone, the bridge makes new callbacks whenever any prop changes.
   const [{ onOpen, onFail, onPinch }] = useState(props)
   const [scroller, setScroller] = useState<HTMLDivElement | null>(null)
@@ -21,7 +21,7 @@ export default function PdfPages(props: FileViewProps): ReactElement {
 
   useEffect(() => {
     const closer = new AbortController()
-    openPdf(url, password, closer.signal).then(
+    openPdf({ url, password, mapsUrl }, closer.signal).then(
       (opened) => {
         setPdf(opened)
         onOpen(opened.numPages)
@@ -29,7 +29,7 @@ export default function PdfPages(props: FileViewProps): ReactElement {
       (error) => closer.signal.aborted || fail(error),
     )
     return () => closer.abort()
-  }, [url, password, onOpen, fail])
+  }, [url, password, mapsUrl, onOpen, fail])
 
   return (
     <div ref={setScroller} role="document" aria-label={name} tabIndex={0} style={$scroller}>

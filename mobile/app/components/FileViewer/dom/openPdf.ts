@@ -6,6 +6,7 @@ import faxDecoder from "pdfjs-dist/wasm/jbig2.wasm"
 import jpxDecoder from "pdfjs-dist/wasm/openjpeg.wasm"
 
 import { download } from "../download"
+import type { FileViewProps } from "../types"
 
 /** Scanners write JBIG2, CCITT and JPEG 2000. The system supplies the other standard fonts. */
 const BUNDLED: Record<string, string> = {
@@ -15,8 +16,17 @@ const BUNDLED: Record<string, string> = {
   "FoxitSymbol.pfb": symbols,
 }
 
-class BundledData {
+/** What pdf.js asks for as it meets a need: a character map from our server, or something bundled. */
+class PdfData {
+  private readonly mapsUrl: string
+
+  constructor({ cMapUrl }: { cMapUrl: string }) {
+    this.mapsUrl = cMapUrl
+  }
+
   async fetch({ filename }: { filename: string }): Promise<Uint8Array> {
+    if (/^[\w-]+\.bcmap$/.test(filename))
+      return new Uint8Array(await download(this.mapsUrl + filename))
     const base64 = BUNDLED[filename]
     if (!base64) throw new Error(`${filename} is not bundled.`)
     return Uint8Array.from(atob(base64), (character) => character.charCodeAt(0))
@@ -27,8 +37,7 @@ const workerUrl = URL.createObjectURL(new Blob([workerSource], { type: "text/jav
 
 /** Opens a PDF in a worker of its own. Aborting `signal` closes it and frees all that it held. */
 export async function openPdf(
-  url: string,
-  password: string | undefined,
+  { url, password, mapsUrl }: Pick<FileViewProps, "url" | "password" | "mapsUrl">,
   signal: AbortSignal,
 ): Promise<PDFDocumentProxy> {
   const port = new Worker(workerUrl)
@@ -37,7 +46,8 @@ export async function openPdf(
     data: await download(url, signal),
     password,
     worker: PDFWorker.create({ port }),
-    BinaryDataFactory: BundledData,
+    cMapUrl: mapsUrl,
+    BinaryDataFactory: PdfData,
     isEvalSupported: false,
   })
   signal.addEventListener("abort", () => void task.destroy())
