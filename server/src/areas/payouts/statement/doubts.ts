@@ -24,8 +24,8 @@ const HELD =
   /^((on[ -])?hold|held|withheld|revers(ed|al)|rejected|failed|cancell?ed|claw ?back|charge ?back|recovery|debit|dr)\.?$/i
 const CURRENCIES = new Set(Intl.supportedValuesOf("currency"))
 const namesCurrency = mentions("currency|ccy|curr")
-/** Under these, "Dr" is a doctor. */
-const namesTitle = mentions("title|salutation|prefix")
+/** Under these, "Dr" is a doctor, "Debit" a card and "Recovery" a line of work. */
+const describesWork = mentions("title|salutation|product|plan|card|department|team|channel|role")
 
 /** In a CSV file, 1,500 without quotes is a 1 and a 500. */
 function isSplit(table: PlacedTable, { at }: PlacedColumn, row: Row): boolean {
@@ -77,7 +77,7 @@ export function doubtsIn(
   const under = otherTables(table, amount, signs)
   const currencyAt = columns.find(({ heading }) => namesCurrency(heading))?.at ?? -1
   const marks = columns.filter(
-    ({ use, heading }) => [UNUSED, "note"].includes(use) && !namesTitle(heading),
+    ({ use, heading }) => [UNUSED, "note"].includes(use) && !describesWork(heading),
   )
 
   return (row) => {
