@@ -53,7 +53,7 @@ const NOT_FOR_MANAGERS_ALONE = [
   [/ \/(auth\/logout|me|me\/(join|password))$|^POST \/agency$/, "account"],
   [/^(PATCH \/agency|(POST|PATCH|DELETE) \/members)/, "owner"],
   [/ \/companion\//, "agent"],
-  [/^(POST|GET) \/files/, "agency"],
+  [/^(POST \/files|GET \/files\/:key)$/, "agency"],
 ]
 
 const GUARDED = ROUTES.filter(({ access }) => access !== "public")

@@ -22,7 +22,7 @@ export const rounds = {
   kinds: {
     invitation: "Their link",
     decision: "Decision",
-    assignment: "New work",
+    assignment: "Their work",
     reminder: "Reminder",
     meeting: "Meeting",
   },

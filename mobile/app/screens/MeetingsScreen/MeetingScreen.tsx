@@ -28,6 +28,8 @@ import { useHasEnded } from "./useHasEnded"
 export function MeetingScreen({ navigation, route }: ScreenProps<"Meeting">): ReactElement {
   const { id, leftOut } = route.params
   const read = useRead(api.meetings.get, { params: { id } })
+  // For the round's card, which would otherwise ask only once the meeting has come.
+  useRead(api.rounds.summary, { query: { aboutId: id } })
   const ended = useHasEnded(read.data)
   const isOn = read.data?.status === "scheduled" && !ended
   const mailWarning = useMailWarning()

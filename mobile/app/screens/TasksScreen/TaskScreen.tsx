@@ -36,6 +36,8 @@ import { useShareMenu } from "./useShareMenu"
 export function TaskScreen({ navigation, route }: ScreenProps<"Task">): ReactElement {
   const params = { id: route.params.id }
   const read = useRead(api.tasks.get, { params })
+  // For the round's card, which would otherwise ask only once the task has come.
+  useRead(api.rounds.summary, { query: { aboutId: params.id } })
   const round = useRoundOffer()
   const remove = useConfirmedWrite(api.tasks.remove, {
     ...t("tasks.remove"),
