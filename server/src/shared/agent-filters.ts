@@ -55,9 +55,15 @@ export const AT_STAGE: Record<Stage, Condition> = {
   inducted: allOf(hasStatus("active"), eb.not(IN_INDUCTION)),
 }
 
+const activeStage = (inInduction: Condition): RawBuilder<Stage | null> =>
+  sql`case when ${inInduction} then 'approved' else 'inducted' end`
+
 export const STAGE = sql<Stage | null>`case
   when ${AT_STAGE.invited} then 'invited' when ${AT_STAGE.opened} then 'opened' when ${AT_STAGE.submitted} then 'submitted'
-  when ${AT_STAGE.approved} then 'approved' when ${hasStatus("active")} then 'inducted' end`
+  when ${hasStatus("active")} then ${activeStage(IN_INDUCTION)} end`
+
+/** `STAGE` for all active agents at once. It reads the open inductions in one pass. */
+export const STAGE_OF_ACTIVE = activeStage(eb.exists(OPEN_INDUCTIONS))
 
 const RENEWALS = eb
   .selectFrom("agent_documents as later")
@@ -95,12 +101,12 @@ export const inGroup = (
 const INDEXED_FROM = 3
 
 function matchingText(text: string): Condition | false {
-  const terms = searchTerms(text).sort((one, other) => other.length - one.length)
+  const terms = [...new Set(searchTerms(text))]
   const patterns = terms.map(containing)
-  if (terms[0] === undefined) return false
-  return terms[0].length < INDEXED_FROM
-    ? sql`${eb.ref("a.search")} like all (${patterns}::text[])`
-    : sql`${eb.ref("a.id")} in (select agents_matching(${patterns[0]}, ${patterns}))`
+  if (terms.length === 0) return false
+  return terms.some(({ length }) => length >= INDEXED_FROM)
+    ? sql`${eb.ref("a.id")} in (select agents_matching(${patterns}))`
+    : sql`${eb.ref("a.search")} like all (${patterns}::text[])`
 }
 
 /** Whether running totals can count what a filter matches. */

@@ -22,7 +22,7 @@ import {
 import { type AgencyContext } from "#platform"
 import { AGENTS, agentsWhere, hasStatus, inGroup } from "../../shared/agent-filters"
 import { countAgents } from "../agents/queries/agents"
-import { figuresByType } from "../programs/queries/figures"
+import { figuresByType, isFiltered } from "../programs/queries/figures"
 import {
   ACHIEVEMENT,
   asPercent,
@@ -66,15 +66,18 @@ export async function listAchievement(
   query: ReportFilter & PageQuery,
 ): Promise<Page<AgentAchievement & { id: string }>> {
   const means = db.selectFrom(meansOf(query, await approvedWhere(ctx, query)).as("means"))
-  return selectPage(ctx, means.select(["agentId as id", ...BAR]), query, { order: BEST_FIRST })
+  return selectPage(ctx, means.select(["agentId as id", ...BAR]), query, {
+    order: BEST_FIRST,
+    readsAll: isFiltered(query),
+  })
 }
 
 const EACH_END = sql.lit(LIMITS.dashboardAgents / 2)
 
 /** `ranked` says how many agents there are in all. */
 function selectBestAndWorst(filter: ReportFilter, where: Condition) {
-  // The stored means are read three times by their index. Computed means are computed once.
-  const materialized = filter.from || filter.to ? sql`materialized` : sql`not materialized`
+  // The stored means are read three times by their index. Filtered ones are found once.
+  const materialized = isFiltered(filter) ? sql`materialized` : sql`not materialized`
   return sql<AgentAchievement & { ranked: number }>`
     with means as ${materialized} ${meansOf(filter, where)}
     select agent_id, agent_name as name, percent, (select count(*) from means) as ranked

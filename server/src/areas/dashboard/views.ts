@@ -74,5 +74,9 @@ export async function listViewedItems(
     .selectFrom(counts.select(["itemId", COUNT.as("views")]).as("counted"))
     .innerJoin("toolkit_items as t", "t.id", "counted.itemId")
     .select(["t.id", "t.title", "t.kind", "counted.views"])
-  return selectPage(ctx, items, query, { order: ["counted.views", "t.id"], descending: true })
+  return selectPage(ctx, items, query, {
+    order: ["counted.views", "t.id"],
+    descending: true,
+    readsAll: true,
+  })
 }

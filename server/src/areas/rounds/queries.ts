@@ -84,7 +84,7 @@ export async function listRound(
   query: RoundFilter & PageQuery,
 ): Promise<Page<RoundPerson>> {
   const people = peopleWith(await inRound(ctx, query)).selectAll()
-  return selectPage(ctx, people, query, { order: ORDER })
+  return selectPage(ctx, people, query, { order: ORDER, readsAll: true })
 }
 
 export async function summariseRound(

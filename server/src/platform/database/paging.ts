@@ -32,6 +32,8 @@ export interface PageOptions<From, Table extends keyof From, Row> {
   descending?: boolean
   /** A cheaper way to count the rows, such as from running totals. */
   total?: Query<{ total: number }> | false
+  /** The query reads every row in order to sort them, so the first page counts them as it goes. */
+  readsAll?: boolean
   /** For an order that no one index has: a faster query for the page, which applies `after` itself. */
   seek?: ((bounds: PageBounds) => SelectQueryBuilder<From, Table, Row>) | false
 }
@@ -43,7 +45,7 @@ export async function selectPage<From, Table extends keyof From, Row>(
   { limit, cursor }: PageQuery,
   options: NoInfer<PageOptions<From, Table, Row>>,
 ): Promise<Page<Row>> {
-  const { descending, seek } = options
+  const { descending, readsAll, seek } = options
   const order = options.order.map((key) => (typeof key === "string" ? sql.ref(key) : key))
   const keys = cursor ? readCursor(cursor, order.length) : undefined
   const beyond = sql.raw(descending ? "<" : ">")
@@ -59,18 +61,17 @@ export async function selectPage<From, Table extends keyof From, Row>(
     .reduce<typeof query>((sorted, key) => sorted.orderBy(key, descending ? "desc" : "asc"), rest)
     .limit(bounds.limit)
     .select(rowKeys.as("keys"))
-    .$castTo<Row & { keys?: string }>()
+    .$if(!!readsAll && !cursor, (first) => first.select(COUNT.over().as("rowCount")))
+    .$castTo<Row & { keys?: string; rowCount?: number }>()
 
   const [rows, known] = await Promise.all([tx.rows(page), options.total && tx.one(options.total)])
   const last = rows.length > limit ? rows[limit - 1]!.keys : undefined
-  const { total } =
-    known ||
-    (last || cursor
-      ? await tx.one(query.clearSelect().select(COUNT.as("total")).$castTo<{ total: number }>())
-      : { total: rows.length })
+  const counted = known ? known.total : last || cursor ? rows[0]?.rowCount : rows.length
+  const count = () => query.clearSelect().select(COUNT.as("total")).$castTo<{ total: number }>()
+  const total = counted ?? (await tx.one(count())).total
   const items = rows.slice(0, limit)
-  // JSON leaves it out. With `delete`, V8 would make the row slow to read.
-  for (const item of items) item.keys = undefined
+  // JSON leaves them out. With `delete`, V8 would make the row slow to read.
+  for (const item of items) item.keys = item.rowCount = undefined
   return {
     items,
     total,

@@ -30,6 +30,7 @@ import {
   selectPage,
   sumOf,
   TOTALS,
+  type Condition,
 } from "#database"
 import type { AgencyContext } from "#platform"
 import { checkVersion, requireRow } from "#records"
@@ -37,8 +38,10 @@ import {
   AGENTS,
   agentsWhere,
   AT_STAGE,
+  hasStatus,
   isByStatusAlone,
   STAGE,
+  STAGE_OF_ACTIVE,
 } from "../../../shared/agent-filters"
 import { AGENT_MAIL_FAILURE } from "../../../shared/notices/outcomes"
 import { UNFINISHED_INDUCTIONS } from "../../../shared/readiness"
@@ -75,6 +78,16 @@ const ORDER = {
 
 const AGENT_TOTALS = db.selectFrom(TOTALS.agents.as("a"))
 
+const ACTIVE = AGENTS.where(hasStatus("active"))
+
+/** A cheaper way than a lookup for each agent to count those whom a filter matches, if there is one. */
+function totalOf({ stage, ...rest }: AgentFilter, where: Condition) {
+  if (!isByStatusAlone(rest)) return false
+  if (!stage) return AGENT_TOTALS.select(sumOf().as("total")).where(where)
+  const ofActive = !rest.status && (stage === "approved" || stage === "inducted")
+  return ofActive && ACTIVE.select(COUNT.as("total")).where(STAGE_OF_ACTIVE, "=", stage)
+}
+
 /** Sorting by `queued` gives the review queue, and leaves out those who are not in it. */
 export async function listAgents(
   ctx: AgencyContext,
@@ -83,9 +96,8 @@ export async function listAgents(
   const isQueue = query.sort === "queued"
   const where = allOf(isQueue && eb("a.queuedAt", "is not", null), await agentsWhere(ctx, query))
   const agents = SUMMARIES.select(invitation(ctx.now.toISOString())).where(where)
-  const total =
-    !isQueue && isByStatusAlone(query) && AGENT_TOTALS.select(sumOf().as("total")).where(where)
-  return selectPage(ctx, agents, query, { order: ORDER[query.sort], total })
+  const total = !isQueue && totalOf(query, where)
+  return selectPage(ctx, agents, query, { order: ORDER[query.sort], total, readsAll: !!query.q })
 }
 
 export async function countAgents(
@@ -113,13 +125,20 @@ const NEXT_MOVE: Record<Stage, StageSummary["move"]> = {
   inducted: null,
 }
 
+const WAITS = [COUNT.as("count"), eb.fn.min("stageSince").as("oldestSince")] as const
+
 export async function summariseStages(ctx: AgencyContext): Promise<StageSummary[]> {
   const noLink = sql<boolean>`${AT_STAGE.invited} and ${invitationState(ctx.now.toISOString())} not in ('queued', 'sent', 'link_only')`
-  const counted = await ctx.rows(
-    AGENTS.select([STAGE.as("stage"), COUNT.as("count"), eb.fn.min("stageSince").as("oldestSince")])
-      .select(COUNT.filterWhere(noLink).as("withoutLink"))
-      .groupBy("stage"),
-  )
+  const applicants = AGENTS.where(
+    eb.or([hasStatus("invited"), hasStatus("documents_submitted")]),
+  ).select([STAGE.as("stage"), ...WAITS, COUNT.filterWhere(noLink).as("withoutLink")])
+  // Counted apart, because they are most agents and indexes hold all that is needed of them.
+  const active = ACTIVE.select([
+    STAGE_OF_ACTIVE.as("stage"),
+    ...WAITS,
+    sql.lit(0).as("withoutLink"),
+  ])
+  const counted = await ctx.rows(applicants.groupBy("stage").unionAll(active.groupBy("stage")))
   return Stage.options.map((stage) => {
     const found = counted.find((row) => row.stage === stage)
     return { count: 0, oldestSince: null, withoutLink: 0, ...found, stage, move: NEXT_MOVE[stage] }
@@ -130,12 +149,17 @@ const GROUPS = MEMBERSHIPS.innerJoin("groups as g", "g.id", "m.groupId")
   .select(jsonRow("groups as g", ["id", "name"]).as("group"))
   .orderBy("g.name")
 
-// Counted as all less the unfinished, because an index alone can answer each of those two.
-const ASSIGNMENTS = eb
-  .selectFrom("assignments as s")
-  .whereRef("s.agentId", "=", "a.id")
-  .select(COUNT.as("count"))
-const UNFINISHED = ASSIGNMENTS.where("s.status", "<>", sql.lit("completed"))
+const trainingOn = (today: Expression<string>) =>
+  eb
+    .selectFrom("assignments as s")
+    .whereRef("s.agentId", "=", "a.id")
+    .select((eb) =>
+      jsonBuildObject({
+        assigned: COUNT,
+        completed: COUNT.filterWhere(eb("s.status", "=", sql.lit("completed"))),
+        overdue: COUNT.filterWhere(overdue({ today })),
+      }).as("counts"),
+    )
 
 const TARGETS = eb.selectFrom("target_assignments").whereRef("agentId", "=", "a.id")
 
@@ -156,8 +180,6 @@ const DETAILS = SUMMARIES.select([
   "lastDay",
   AGENT_MAIL_FAILURE.as("mailFailure"),
   jsonArray(GROUPS).as("groups"),
-  scalar(ASSIGNMENTS).as("assigned"),
-  scalar(UNFINISHED).as("unfinished"),
   scalar(TARGETS.select(COUNT.as("count"))).as("targetCount"),
   scalar(PAYOUT_LINES).as("payoutLines"),
   UNFINISHED_INDUCTIONS,
@@ -167,21 +189,21 @@ const DETAILS = SUMMARIES.select([
 
 const selectDetails = compileOnce(
   (id: Expression<string>, now: Expression<string>, today: Expression<string>) =>
-    DETAILS.select([
-      invitation(now),
-      scalar(UNFINISHED.where(overdue({ today }))).as("late"),
-    ]).where("id", "=", id),
+    DETAILS.select([invitation(now), scalar(trainingOn(today)).as("training")]).where(
+      "id",
+      "=",
+      id,
+    ),
 )
 
 export async function readAgent(ctx: AgencyContext, id: string): Promise<AgentDetail> {
   const details = selectDetails(id, ctx.now.toISOString(), ctx.today)
   const found = await requireRow(ctx, "agents", id, details)
-  const { assigned, unfinished, late, inductions, checklist, submissions, ...row } = found
+  const { inductions, checklist, submissions, ...row } = found
   const { versions, documents, answers } = toSubmissions(ctx, submissions)
   const asked = checklistFor(checklist, row.groupIds)
   return {
     ...row,
-    training: { assigned, completed: assigned - unfinished, overdue: late },
     documents,
     answers,
     approvalGaps: approvalGaps(row.status, versions, asked, ctx.today),

@@ -50,7 +50,8 @@ export const overdue = ({ today }: { today: string | Expression<string> }): RawB
     eb.not(eb("s.programId", "=", anyOf(ARCHIVED))),
   )
 
-const isFiltered = ({ from, to, groupId }: ReportFilter): boolean => !!(from || to || groupId)
+export const isFiltered = ({ from, to, groupId }: ReportFilter): boolean =>
+  !!(from || to || groupId)
 
 /** The assignments that match a filter, as a table `s` whose rows each count for `n`. */
 function assignedWithin({ agency }: AgencyContext, filter: ReportFilter) {
