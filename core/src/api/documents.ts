@@ -65,7 +65,7 @@ export const checklist = {
   create: manager(
     "POST /document-requirements",
     "Add a checklist entry",
-    creation(d.NewRequirement, d.Requirement),
+    creation(d.RequirementRequest, d.Requirement),
   ),
   update: manager("PATCH /document-requirements/:id", "Edit a checklist entry", {
     body: d.RequirementChange,

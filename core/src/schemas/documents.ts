@@ -156,5 +156,11 @@ export const NewRequirement = RequirementFields.extend({
 })
 export type NewRequirement = z.infer<typeof NewRequirement>
 
+/** A repeated request is known by its parsed body, so a default for a later field would hide one. */
+export const RequirementRequest = NewRequirement.extend(
+  RequirementFields.omit({ kind: true, label: true, required: true, expires: true }).partial()
+    .shape,
+).describe("Unless it says otherwise, an entry is a file that everyone is asked for.")
+
 export const RequirementChange = RequirementFields.partial().extend(Versioned.shape)
 export type RequirementChange = z.infer<typeof RequirementChange>

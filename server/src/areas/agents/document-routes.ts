@@ -1,4 +1,4 @@
-import { api, LIMITS } from "@field-agency/core"
+import { api, LIMITS, NewRequirement } from "@field-agency/core"
 
 import type { RequestContext, Router } from "#platform"
 import { requireIds } from "#records"
@@ -77,7 +77,7 @@ export function serveChecklist(router: Router): void {
   router.serve(api.checklist.list, (ctx, { query }) => listChecklist(ctx, query))
   router.serve(api.checklist.get, (ctx, { params }) => readRequirement(ctx, params.id))
   router.serve(api.checklist.create, async (ctx, { body }) =>
-    readRequirement(ctx, await addRequirement(ctx, body)),
+    readRequirement(ctx, await addRequirement(ctx, NewRequirement.parse(body))),
   )
 
   router.serve(api.checklist.addStarter, async (ctx) => {
