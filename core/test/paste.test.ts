@@ -3,7 +3,8 @@ import { expect, test } from "vitest"
 
 import { readQuestions, splitOutline } from "../src/lessons"
 import { createMarkdownParser } from "../src/markdown/parser"
-import { clipboardToMarkdown, pastedToMarkdown } from "../src/paste"
+import { readHtml } from "../src/paste/html"
+import { pastedToMarkdown } from "../src/paste/plain"
 
 const parser = createMarkdownParser()
 const shown = (markdown) => parser.render(markdown).replace(/\n/g, "")
@@ -11,7 +12,7 @@ const rowsOf = (markdown) =>
   [...shown(markdown).matchAll(/<tr>(.*?)<\/tr>/g)].map(([, row]) =>
     [...row.matchAll(/<t[hd]>(.*?)<\/t[hd]>/g)].map(([, cell]) => cell),
   )
-const fromHtml = (html) => clipboardToMarkdown("plain", html).markdown
+const fromHtml = (html) => pastedToMarkdown(readHtml(html).text)
 
 test.each([
   ["tabs", "Model\tPrice\tWarranty\r\nFan\t\t18 months\r\nLamp\t900\t1 year"],
@@ -192,9 +193,9 @@ test("questions in a rich list are read too", () => {
 })
 
 test("HTML that adds nothing, or is past reading, gives way to the plain text", () => {
-  expect(clipboardToMarkdown("# A\n• b", '<div># A</div><img src="x"><div>• b</div>')).toEqual({
-    markdown: "# A\n- b",
+  expect(readHtml('<div># A</div><img src="x"><div>• b</div>')).toEqual({
+    text: "",
     pictures: 1,
   })
-  expect(fromHtml(`${"<b>".repeat(5000)}deep`)).toBe("plain")
+  expect(fromHtml(`${"<b>".repeat(5000)}deep`)).toBe("")
 })

@@ -1,9 +1,8 @@
 import { DomUtils, parseDocument } from "htmlparser2"
 
 import { isSafeLink } from "../rules/links"
-import { pastedToMarkdown } from "./plain"
+import { tableMarkdown } from "../rules/markdown"
 import { type Element, labelOf, lookOf, type Node, type Run, styleOf, writeRuns } from "./runs"
-import { tableMarkdown } from "./tables"
 
 const UNSEEN = ["head", "style", "script", "title", "xml", "template", "svg", "button", "select"]
 const BLOCKS = [
@@ -185,20 +184,20 @@ function write({ text, item }: Block, at: number, all: Block[]): string {
   return gap + indent + start + text.replaceAll("\n", `\n${indent}  `)
 }
 
-/**
- * What was copied, as a lesson's Markdown, and how many pictures it had that could not come along.
- * Its HTML is used if that says more than its plain text.
- */
-export function clipboardToMarkdown(
-  text: string,
-  html = "",
-): { markdown: string; pictures: number } {
+export interface CopiedHtml {
+  /** For `pastedToMarkdown`. Empty if the HTML says no more than its plain text. */
+  text: string
+  /** How many could not come along. */
+  pictures: number
+}
+
+export function readHtml(html: string): CopiedHtml {
   const found: Found = { pictures: 0, isRich: false }
-  let rich = ""
+  let text = ""
   try {
-    rich = blocksOf(parseDocument(html).children, found).map(write).join("")
+    text = blocksOf(parseDocument(html).children, found).map(write).join("")
   } catch (error) {
     if (!(error instanceof RangeError)) throw error
   }
-  return { markdown: pastedToMarkdown((found.isRich && rich) || text), pictures: found.pictures }
+  return { text: found.isRich ? text : "", pictures: found.pictures }
 }

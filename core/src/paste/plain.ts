@@ -1,5 +1,6 @@
+import { tableMarkdown } from "../rules/markdown"
 import { indentOf, insideOf, isLabelled, type Item, itemOf, parentsOf } from "./lists"
-import { tableAt, tableMarkdown } from "./tables"
+import { tableAt } from "./tables"
 
 const FENCE = /^\s*(?:```|~~~)/
 const SHORTEST_WRAPPED_LINE = 40

@@ -1,15 +1,5 @@
 import { itemOf } from "./lists"
 
-/** A table of Markdown, whose first row is its headings. A short row is filled up. */
-export function tableMarkdown(rows: string[][]): string[] {
-  const width = rows.reduce((most, { length }) => Math.max(most, length), 0)
-  const line = (cells: string[]): string =>
-    `| ${cells.map((cell) => cell.replace(/(?<!\\)\|/g, "\\|")).join(" | ")} |`
-  const [headings = [], ...rest] = rows
-  const padded = Array.from({ length: width }, (_, at) => headings[at] ?? "")
-  return [padded, padded.map(() => "---"), ...rest].map(line)
-}
-
 /** A table in plain text. It takes up the lines to just before `end`. */
 interface Found {
   rows: string[][]

@@ -51,3 +51,13 @@ export function markdownFault(text: string): string | undefined {
     return `Use at most ${figure(LIMITS.markdownMarks)} formatting marks, such as * and _; this has ${figure(marks)}.`
   return undefined
 }
+
+/** A table of Markdown, whose first row is its headings. A short row is filled up. */
+export function tableMarkdown(rows: string[][]): string[] {
+  const width = rows.reduce((most, { length }) => Math.max(most, length), 0)
+  const line = (cells: string[]): string =>
+    `| ${cells.map((cell) => cell.replace(/(?<!\\)\|/g, "\\|")).join(" | ")} |`
+  const [headings = [], ...rest] = rows
+  const padded = Array.from({ length: width }, (_, at) => headings[at] ?? "")
+  return [padded, padded.map(() => "---"), ...rest].map(line)
+}

@@ -1,3 +1,4 @@
+import { readHtml } from "@field-agency/core/paste/html"
 import { getStringAsync, StringFormat } from "expo-clipboard"
 
 import type { ReadPaste } from "./types"
@@ -16,6 +17,6 @@ export const readPaste: ReadPaste = async (inserted) => {
   // iOS gives the plain text where there is no HTML, and a keyboard has a clipboard of its own.
   const isOnClipboard = !!text?.replace(/\r\n?/g, "\n").includes(inserted.replace(/\r\n?/g, "\n"))
   return isOnClipboard
-    ? { text: text!, html: html === text ? "" : html! }
-    : { text: inserted, html: "" }
+    ? { text: text!, html: html === text ? undefined : readHtml(html!) }
+    : { text: inserted }
 }

@@ -1,6 +1,6 @@
-import type { Copied, ReadPaste } from "./types"
+import type { ReadPaste } from "./types"
 
-let latest: Copied | undefined
+let latest: { text: string; html: string } | undefined
 
 // A page may read the clipboard unasked only during this event, which comes before the change.
 document.addEventListener("paste", ({ clipboardData: data }) => {
@@ -8,4 +8,11 @@ document.addEventListener("paste", ({ clipboardData: data }) => {
   setTimeout(() => (latest = undefined))
 })
 
-export const readPaste: ReadPaste = async () => latest
+export const readPaste: ReadPaste = async () => {
+  if (!latest) return undefined
+  const { text, html } = latest
+  if (!html) return { text }
+  // The parser is large and seldom needed. If it cannot be fetched, the plain text is used.
+  const parser = await import("@field-agency/core/paste/html").catch(() => undefined)
+  return { text, html: parser?.readHtml(html) }
+}

@@ -1,6 +1,8 @@
-export interface Copied {
+import type { CopiedHtml } from "@field-agency/core/paste/html"
+
+interface Copied {
   text: string
-  html: string
+  html?: CopiedHtml
 }
 
 /** What is on the clipboard, if a paste is how `inserted` just came into a field. */

@@ -1,4 +1,4 @@
-import { clipboardToMarkdown } from "@field-agency/core/paste"
+import { pastedToMarkdown } from "@field-agency/core/paste"
 import { useRef } from "react"
 
 import { readPaste } from "./readPaste"
@@ -68,8 +68,8 @@ export function usePaste(
     const at = text ? next.lastIndexOf(text, start) : -1
     if (!text || at < 0 || at + text.length < end) return
     const [before, after] = [next.slice(0, at), next.slice(at + text.length)]
-    const { markdown, pictures } = clipboardToMarkdown(text, copied.html)
+    const markdown = pastedToMarkdown(copied.html?.text || text)
     const fitted = text.includes("\n") ? markdown : withinLine(text, markdown, before)
-    onPaste({ before, markdown: fitted, after, pictures })
+    onPaste({ before, markdown: fitted, after, pictures: copied.html?.pictures ?? 0 })
   }
 }
