@@ -38,6 +38,24 @@ test.each([
   "प्रश्न १. Fee?\n(क) 100\n(ख) 200\nउत्तर: ख",
   "1. Fee?\n\n| a) 100 | b) 200 |\n| --- | --- |\n\nAnswer: b",
   "| Question | A | B | Answer |\n|-|-|-|-|\n| Fee? | 100 | 200 | B |",
+  ...[
+    "Right Ans : B",
+    "Correct Ans. B",
+    "Answer → b",
+    "Ans(b)",
+    "Ans) b",
+    "Answer B - 200",
+    "Answer Key: B",
+    "Answer to Q1: b",
+    "A: b",
+    "👉 Answer: b",
+    "सही जवाब: b",
+    "The correct answer is 200",
+    "Option B is correct",
+    "## Answer\nThe right answer is B.",
+    "1. Fee?\na) 100\nb) 200 ✓",
+  ].map((key) => `1. Fee?\na) 100\nb) 200\n${key}`),
+  "1. Fee?\na) 100 ✗\nb) 200 <-- correct answer",
 ])("reads %j", (text) => {
   expect(read(`Before.\n\n${text}\n\nAfter.`)).toEqual(["Fee? 100 [200]", "Before.\n\nAfter."])
   expect(readQuestions(text).questions[0].explanation).toBeUndefined()
@@ -54,6 +72,7 @@ test.each([
   "ANSWERS\nQ1: B\nQ2: A",
   "Answers\n1. 200\n2. A year",
   "1. b\n2. a",
+  "Quiz answer key\n\n- b\n- a",
   "Answer 1: b\nAnswer 2: a",
   "Answers\n\n| Question | Answer |\n|-|-|\n| 1 | b |\n| 2 | a |",
   "Answers\n\n| Q | 1 | 2 |\n|-|-|-|\n| Ans | b | a |",
@@ -111,6 +130,14 @@ test("a quiz's question that is answered in words stays as text, and its answer 
   )
 })
 
+test.each([
+  ["Quiz\n1. Why?\nAnswer: For the kit.", "Quiz\n1. Why?"],
+  ["Name the fee.\n\nCorrect answer: 200", "Name the fee."],
+  ["Q1. Fee?\nA. 1\n\nC. 3\n\nB. 2\n\nAns: A", "Q1. Fee?\nA. 1\n\nC. 3\n\nB. 2"],
+])("%j makes no question, and loses its key", (text, rest) => {
+  expect(read(text)).toEqual([rest])
+})
+
 test("a question with no key, or a key that names no option, has no right answer", () => {
   expect(read(TWO.replace("The term is", "Term?"))).toEqual([
     "Fee? 100 200",
@@ -129,6 +156,7 @@ test.each([
   "1. Check these:\na) **PAN**\nb) Address",
   "What do you need?\na) A pen\nb) A form",
   "Q1. Can I pay later?\nAnswer: Yes\n\nQ2. Who signs?\nAnswer: A manager signs.",
+  "1. Listen\nThe right answer is to walk away.\n2. Answer a customer politely.",
   "Grades\n1. A\n2. B\n3. C\n4. D",
   "```\n1. Fee?\na) 100\nb) 200\n```",
 ])("leaves %j as it is", (text) => {

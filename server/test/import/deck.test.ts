@@ -1,6 +1,17 @@
 import { expect, test } from "vitest"
 
-import { box, bullet, deckFile, lettered, line, picture, run, table, title } from "../support/deck"
+import {
+  box,
+  bullet,
+  deckFile,
+  lettered,
+  line,
+  picture,
+  placed,
+  run,
+  table,
+  title,
+} from "../support/deck"
 import { photo } from "../support/samples"
 import { refusal } from "../support/story"
 import { useImport } from "./support"
@@ -46,6 +57,33 @@ test("a deck gives its titles, text, tables and pictures, and lists its notes an
       "Slide 5: A hidden object",
     ],
   })
+})
+
+test("a slide is read as it is laid out, without what lies beside it", async () => {
+  const file = deckFile([
+    slide(
+      title("Rules"),
+      placed(0, 90, 100, 10, box("Ask if unsure.")),
+      placed(55, 32, 40, 40, box("Take cash")),
+      placed(5, 20, 40, 10, box("Always")),
+      placed(55, 20, 40, 10, box("Never")),
+      placed(120, 20, 40, 10, box("Half price")),
+      placed(5, 29, 40, 40, box("Show your ID")),
+    ),
+  ])
+  expect(await summary(file)).toMatchObject({
+    modules: [["Rules", "Always\n\nShow your ID\n\nNever\n\nTake cash\n\nAsk if unsure."]],
+    leftOut: ["Slide 1: An object beside the slide: “Half price”"],
+  })
+})
+
+test("a slide that repeats a question to show its answer gives the key, and is not shown", async () => {
+  const file = deckFile([
+    slide(title("Fees"), box("Learn them.")),
+    slide(title("Q1. How much?"), box("A. 100", "B. 200")),
+    slide(title("Q1. How much?"), box("A. 100", "B. 200 ✓")),
+  ])
+  expect((await summary(file)).modules).toEqual([["Fees", "Learn them.", "How much? 100 [200]"]])
 })
 
 test("its sections are modules, and a logo on each slide is left out", async () => {

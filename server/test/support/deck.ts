@@ -17,6 +17,12 @@ const shape = (lines, placeholder = "") =>
   `<p:sp><p:nvSpPr><p:cNvPr/><p:nvPr>${placeholder}</p:nvPr></p:nvSpPr><p:txBody>${lines.map((one) => (one.startsWith("<a:") ? one : line(run(one)))).join("")}</p:txBody></p:sp>`
 export const title = (text) => shape([text], '<p:ph type="title"/>')
 export const box = (...lines) => shape(lines)
+/** Puts a box at a place on a slide of 100 by 100. */
+export const placed = (x, y, width, height, text) =>
+  text.replace(
+    "<p:txBody>",
+    `<p:spPr><a:xfrm><a:off x="${x}" y="${y}"/><a:ext cx="${width}" cy="${height}"/></a:xfrm></p:spPr>$&`,
+  )
 export const picture = (index, attributes = "") =>
   `<p:pic><p:nvPicPr><p:cNvPr ${attributes}/></p:nvPicPr><p:blipFill><a:blip r:embed="picture${index}"/></p:blipFill></p:pic>`
 export const table = (rows) =>
@@ -50,7 +56,7 @@ export function deckFile(slides, pictures = []) {
   ])
   return officeFile("Field_deck.pptx", "ppt/presentation.xml", {
     "[Content_Types].xml": `<Types xmlns="${SCHEMAS}/package/2006/content-types"><Override PartName="/ppt/presentation.xml" ContentType="application/vnd.openxmlformats-officedocument.presentationml.presentation.main+xml"/></Types>`,
-    "ppt/presentation.xml": `<p:presentation ${NAMES}><p:sldIdLst>${slides.map((_, at) => `<p:sldId id="${at}" r:id="slide${at}"/>`).join("")}</p:sldIdLst><p:extLst xmlns:p14="http://schemas.microsoft.com/office/powerpoint/2010/main">${sections.join("")}</p:extLst></p:presentation>`,
+    "ppt/presentation.xml": `<p:presentation ${NAMES}><p:sldIdLst>${slides.map((_, at) => `<p:sldId id="${at}" r:id="slide${at}"/>`).join("")}</p:sldIdLst><p:sldSz cx="100" cy="100"/><p:extLst xmlns:p14="http://schemas.microsoft.com/office/powerpoint/2010/main">${sections.join("")}</p:extLst></p:presentation>`,
     "ppt/_rels/presentation.xml.rels": relations(
       slides.map((_, at) => [`slide${at}`, "slide", `slides/${nameOf(at)}`]),
     ),

@@ -13,18 +13,31 @@ const LETTER = String.raw`(?:option )?[(\[]?(?:[a-hकखगघअबसद]|i{2
 const LETTERS = String.raw`(?:both )?${LETTER}(?:(?: ?[,&/+] ?|,? and | और | )${LETTER})*`
 /** "b", "(a) and (c)", "B. 200", "b because…", but not "A customer calls". */
 const LETTER_KEY = new RegExp(
-  String.raw`^(${LETTERS})(?:[.,;]?$|(?<=[)\]]) |[.,:;] | [-–—:] | (?=\(|because |since ))`,
+  String.raw`^(${LETTERS})(?:[.,;]?$|(?<=[)\]]) |[.,:;] | [-–—:] |(?=\()| (?=\(|because |since |i\.?e\b))`,
   "i",
 )
 const ONLY_LETTERS = new RegExp(`^${LETTERS}[.,;]?$`, "i")
 
-const KEY_WORD = String.raw`(?:the )?(?:(?:correct|right) (?:answers?|options?|choices?)|answers?(?:\(s\))?|ans|correct|(?:सही )?उत्तर)`
+const KEY_WORD = String.raw`(?:the )?(?:(?:correct|right) (?:answers?|ans|options?|choices?|response)|answers?(?:\(s\))?|ans|correct|(?:सही )?(?:उत्तर|जवाब)|सही विकल्प)`
+const SIGNS = "[:：;.=–—→⇒➜>ः-]+"
+/** With no sign after it, "answer" may be any sentence's word. These say that it is not. */
+const UNSIGNED = [
+  String.raw`(?: is| are|\))? (?=${LETTERS}(?:\.?$|(?<=\)) | [-–—] ))`,
+  String.raw` (?:is|are) (?=${LETTERS}(?:[,.;:]| \(| because | i\.?e\b))`,
+  String.raw`(?<=(?:correct|right) \w+) is `,
+  String.raw`(?=\(\w\))`,
+].join("|")
 const KEY_LINE = new RegExp(
-  String.raw`^[(\[✓✔✅ ]*${KEY_WORD}(?: ?\d{1,3}(?= ?[:.)–—-] ))?(?:(?: is| are)? ?[:.=–—-]+ ?|(?: is| are)? (?=${LETTERS}\.?$)|$)`,
+  String.raw`^(?:[(\[✓✔✅→>\ufe0f ]|👉)*${KEY_WORD}(?:(?: to| for)? ?(?:q(?:uestion)?\.? ?)?\d{1,3}(?= ?[:.)–—-] ))?(?:(?: is| are)? ?${SIGNS} ?|${UNSIGNED}|$)`,
+  "i",
+)
+/** "Option B is correct". */
+const KEY_FIRST = new RegExp(
+  String.raw`^(${LETTERS}) (?:is|are) (?:the )?(?:correct|right)(?: answers?| options?)?[.!]?$`,
   "i",
 )
 /** Where a key starts that shares its line with the question or an option. */
-export const KEY_IN_LINE = new RegExp(String.raw` (?=[(\[]?${KEY_WORD} ?[:.=–—-]+ ?\S)`, "i")
+export const KEY_IN_LINE = new RegExp(String.raw` (?=[(\[]?${KEY_WORD} ?${SIGNS} ?\S)`, "i")
 
 const LIST_HEADING =
   /^(?:(?:quiz|test|correct) )?(?:answer ?(key|sheet)s?|answers?|ans|key|solutions?|उत्तर ?(कुंजी|माला)?)(?: (?:to|for) [^:]{1,60}| \([^()]{1,60}\))?(?: ?[:.–—-]+ ?|$)/i
@@ -36,10 +49,14 @@ const TABLE_HEADINGS = /^(?:q|question|no|s\.? ?no|#)\b.{0,20} (?:answer|ans|key
 /** What follows "Answer:", which is empty if the row holds nothing more. */
 export function keyIn(text: string): string | undefined {
   const label = KEY_LINE.exec(text)?.[0]
-  if (label === undefined) return undefined
+  if (label === undefined) return KEY_FIRST.exec(text)?.[1]
   const key = text.slice(label.length)
   return /^[([]/.test(label) ? key.replace(/[)\]]$/, "") : key
 }
+
+/** A key even with no question above it, as "Answer: Yes" in a list of common questions is not. */
+export const isSureKey = (text: string): boolean =>
+  isLetterKey(keyIn(text) ?? "") || /^correct (?:answer|ans|option)s? ?[:–—-]+ ?\S/i.test(text)
 
 export const isLetterKey = (key: string): boolean => LETTER_KEY.test(key)
 export const isOnlyLetters = (key: string): boolean => ONLY_LETTERS.test(key)
@@ -108,6 +125,14 @@ function entriesAcross(numbers: string, letters = ""): KeyEntry[] {
   return fits ? keys.map((key, at) => ({ number: Number(heads[at]), key })) : []
 }
 
+/** Letters with no numbers, each on a line of its own. */
+function lettersFrom(rows: Row[], start: number): KeyEntry[] {
+  const entries: KeyEntry[] = []
+  for (let at = start; isOnlyLetters(rows[at]?.text ?? ""); at++)
+    entries.push({ number: entries.length + 1, key: rows[at]!.text })
+  return entries
+}
+
 /** Keys listed away from their questions: a run for each quiz, as each counts from 1 again. */
 export interface KeyList {
   runs: KeyEntry[][]
@@ -121,6 +146,8 @@ export function keyListAt(rows: Row[], start: number, awaited: boolean): KeyList
   const heading = LIST_HEADING.exec(opening)
   const isHeaded = !!heading || TABLE_HEADINGS.test(opening)
   const takesWords = !!heading && (awaited || !!heading[1] || !!heading[2])
+  const letters = heading?.[1] ? lettersFrom(rows, start + 1) : []
+  if (letters.length > 1) return { runs: [letters], end: start + 1 + letters.length }
   const runs: KeyEntry[][] = []
   let end = start
 

@@ -97,7 +97,10 @@ function unlabelled(rows: Row[], start: number): OptionList | undefined {
   const next = rows.slice(start, start + LETTERS.length + 1)
   const count = next.findIndex((row) => !isProse(row) || /[?:]$/.test(row.text))
   const options = next.slice(0, count).map(({ text }) => text)
-  const isList = count > 1 && !next.some((row) => opensWith(STYLES[0]!.patterns[0], row.text))
+  // Labels that are out of order would put the key on the wrong option.
+  const hasLabel = ({ text }: Row): boolean =>
+    STYLES[0]!.patterns.some((label) => opensWith(label, text))
+  const isList = count > 1 && !next.some(hasLabel)
   return isList ? { options, labels: LETTERS, bold: [], end: start + count } : undefined
 }
 
@@ -131,7 +134,8 @@ export function optionsAt(
   const lists = STYLES.map((style) => labelled(rows, start, style))
   const inFigures = lists.pop()
   const lettered = lists.find(Boolean)
-  if (lettered || opening === "bare") return lettered
+  if (lettered) return lettered
+  if (opening === "bare") return question.endsWith("?") ? keyed(unlabelled(rows, start)) : undefined
   return (
     (opening === "named" ? inFigures : keyed(inFigures)) ??
     keyed(unlabelled(rows, start)) ??

@@ -1,5 +1,5 @@
 import { LIMITS } from "../../limits"
-import { isLetterKey, isOnlyLetters, type KeyEntry, keyIn, keyListAt, readKey } from "./keys"
+import { isOnlyLetters, isSureKey, type KeyEntry, keyIn, keyListAt, readKey } from "./keys"
 import { numberOf } from "./openings"
 import { PICTURE, type Row, rowsOf, UNDER_TABLE_HEADINGS } from "./rows"
 import { separate, type Written, writtenAt } from "./written"
@@ -24,7 +24,9 @@ export interface Scan {
 const LONGEST_QUESTION = 1000
 const LONGEST_OPTION = 500
 const QUIZ_HEADING =
-  /^(?:[\p{L}\d]+ ){0,3}(?:quiz|mcqs?|assessment|knowledge check|test your\p{L}*(?: \p{L}+)?|प्रश्नोत्तरी)(?: \d+)?:?$|^(?:questions|test):?$/iu
+  /^(?:[\p{L}\d]+ ){0,3}(?:quiz|mcqs?|assessment|knowledge check|test your\p{L}*(?: \p{L}+)?|प्रश्नोत्तरी)(?: \d+)?:?$|^(?:final )?test:?$/iu
+/** This may as well head a list of common questions, whose answers are for reading. */
+const QUESTIONS_HEADING = /^questions:?$/i
 const ASKS = /[?？]|_{3}|\.{4}|…{2}|\bof the following\b|\btrue ?(?:\/|or) ?false\b/i
 const BRANCH = /^(?:if|when|otherwise|(?:yes|no) ?[,:–—-]|यदि|अगर)/i
 const SEVERAL = /\ball that apply\b|\b(?:select|choose|tick|pick) (?:all|two|three|any two)\b/i
@@ -83,11 +85,14 @@ function spreadLastKey(run: Written[]): void {
   if (isList && !run.slice(0, -1).some(hasKey)) run.forEach((one, at) => (one.key = keys[at]))
 }
 
+const rowsAbove = ([first]: Written[], rows: Row[]): Row[] =>
+  rows.slice(Math.max(first!.start - 2, 0), first!.start)
+
 /** Without a key, only the wording and the company it keeps tell a question from a step. */
 function questionsIn(run: Written[], rows: Row[]): Written[] {
   const [first, last] = [run[0]!, run.at(-1)!]
-  const above = rows.slice(Math.max(first.start - 2, 0), first.start)
-  const isTitled = above.some(({ text }) => QUIZ_HEADING.test(text))
+  const above = rowsAbove(run, rows)
+  const isTitled = above.some(({ text }) => QUIZ_HEADING.test(text) || QUESTIONS_HEADING.test(text))
   const isSure = (one: Written): boolean => hasKey(one) || one.named
   const asks = ({ text, options }: Written): boolean =>
     ASKS.test(text) && !options.some((option) => BRANCH.test(option))
@@ -102,6 +107,23 @@ function questionsIn(run: Written[], rows: Row[]): Written[] {
     run.filter(hasOptions).some(isSure) ||
     (!amongSteps && run.filter(asks).length * 2 > run.length && run.every(hasOptions))
   return isQuiz ? run.filter((one) => isSure(one) || !!one.number || asks(one)) : []
+}
+
+/** A question that is shown again with its answer, as on the next slide, is asked once. */
+function withoutReveals(all: Written[]): Written[] {
+  const unanswered = new Map<string, Written>()
+  return all.filter((one) => {
+    const id = JSON.stringify([one.number, one.text, one.options])
+    const first = unanswered.get(id)
+    if (!hasKey(one) && one.bold.length === 0) unanswered.set(id, one)
+    else if (first) {
+      const { key, ticked, bold, explanation } = one
+      Object.assign(first, { key, ticked, bold, explanation })
+      unanswered.delete(id)
+      return false
+    }
+    return true
+  })
 }
 
 function linesTaken(lines: string[], used: Set<number>): Scan["taken"] {
@@ -141,7 +163,7 @@ export function scan(lines: string[], isQuiz = false): Scan {
       if (!hasKey(written)) waiting.push(written)
       index = written.end
     } else {
-      if (isLetterKey(keyIn(text) ?? "")) {
+      if (isSureKey(text)) {
         strayKeys.push({ at, text })
         used.add(at)
       }
@@ -152,7 +174,8 @@ export function scan(lines: string[], isQuiz = false): Scan {
   const runs = runsOf(all, (one, next) => next.start > one.end)
   runs.forEach(spreadLastKey)
   const found = runs.flatMap((run) => {
-    if (!run.some(hasOptions)) return []
+    const isTitled = rowsAbove(run, rows).some(({ text }) => QUIZ_HEADING.test(text))
+    if (!isTitled && !run.some(hasOptions)) return []
     const questions = isQuiz ? run : questionsIn(run, rows)
     // One that is answered in words cannot be marked. It stays as text, without its answer.
     for (const { end } of questions.filter((one) => !hasOptions(one))) {
@@ -172,7 +195,10 @@ export function scan(lines: string[], isQuiz = false): Scan {
       taken.set(at, lines[at]!.slice(0, before).replace(/[\s*_]$|\s\*+$/, ""))
   }
   return {
-    questions: found.map((one) => ({ at: rows[one.start]!.at, question: questionOf(one) })),
+    questions: withoutReveals(found).map((one) => ({
+      at: rows[one.start]!.at,
+      question: questionOf(one),
+    })),
     strayKeys,
     taken,
   }

@@ -23,9 +23,10 @@ export interface Written {
 
 const EXPLANATION_IN_LINE = / (?=(?:explanation|rationale) ?:)/i
 /** These words have other uses, so they give a key only under options, and only as a letter. */
-const LOOSE_KEY = /^(?:key|solution|sol) ?[:.–—-]+ ?/i
+const LOOSE_KEY = /^(?:(?:answer )?key|solution|sol|right|a\d{1,3}|a(?= ?:)) ?[:.)–—-]+ ?/i
 const TICK =
-  /^(?:[✓✔✅☑]\ufe0f?|\[x\]) ?| ?(?:[✓✔✅☑]\ufe0f?|[([](?:correct|right)(?: answer)?[)\]])$/i
+  /^(?:[✓✔✅☑]\ufe0f?|\[x\]) ?| ?(?:[✓✔✅☑]\ufe0f?|[([](?:correct|right)(?: answer)?[)\]]|(?<= )(?:<?[-–—=]+|←) ?correct(?: answer)?)$/i
+const CROSS = /^(?:[✗✘❌☐]|\[ \]) ?| ?[✗✘❌]$/
 const STAR = /^\*(?=[^*]*$)|(?<=^[^*]*)\*$/
 const MOST_LINES = 6
 
@@ -64,6 +65,8 @@ function notesAt(rows: Row[], start: number): Pick<Written, "key" | "explanation
     const found =
       key || opensKeyList(rows, end) ? undefined : isLetterKey(loose) ? loose : keyIn(text)
     if (found) key = found
+    // A slide titled "Answer" may say it again in its text.
+    else if (found === "" && keyIn(textAt(end + 1))) continue
     else if (found === "" && isLetterKey(textAt(end + 1))) {
       key = textAt(++end)
       while (isOnlyLetters(textAt(end + 1))) key += `, ${textAt(++end)}`
@@ -86,7 +89,10 @@ function withoutMarks(options: string[]): Pick<Written, "options" | "ticked"> {
   const ticked = options.flatMap((option, at) => (mark.test(option) ? at : []))
   return mark === STAR && ticked.length === options.length
     ? { options, ticked: [] }
-    : { options: options.map((option) => option.replace(mark, "").trim()), ticked }
+    : {
+        options: options.map((option) => option.replace(mark, "").replace(CROSS, "").trim()),
+        ticked,
+      }
 }
 
 /** What is written from a row on, if it has the form of a question. */

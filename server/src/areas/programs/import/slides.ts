@@ -5,38 +5,45 @@ import type { Slide } from "../../../shared/readers/office"
 
 const CLOSING_HEADING = /(?:^|\n+)## .*$/
 
-/** Whether each slide holds a question or a key. */
-function findQuizSlides(slides: Slide[]): boolean[] {
+interface ReadSlide extends Slide {
+  /** It holds a question or a key. */
+  asks: boolean
+  titleAsks: boolean
+}
+
+function findQuizSlides(slides: Slide[]): ReadSlide[] {
   const parts = slides.map(({ title, body }) => [`## ${title}`, ...body.split("\n")])
   const taken = questionLines(parts.flat())
   let end = 0
-  return parts.map((lines) => {
+  return parts.map((lines, index) => {
     const start = end
     end += lines.length
-    return lines.some((_, at) => taken.has(start + at))
+    const asks = lines.some((_, at) => taken.has(start + at))
+    return { ...slides[index]!, asks, titleAsks: taken.has(start) }
   })
 }
 
 /** Each slide goes under its title, unless it carries on the one before. */
-function textOf(slides: Slide[], moduleTitle: string): string {
-  const parts = slides.flatMap(({ title, body }, at) => {
-    const isNew = title && title !== (slides[at - 1]?.title ?? moduleTitle)
+function textOf(slides: ReadSlide[], moduleTitle: string): string {
+  const parts = slides.flatMap(({ title, body, titleAsks }, at) => {
+    const isNew =
+      title && (title !== (slides[at - 1]?.title ?? moduleTitle) || (titleAsks && at > 0))
     return [isNew ? `## ${title}` : !title && at > 0 && body ? "---" : "", body]
   })
   return parts.filter(Boolean).join("\n\n")
 }
 
 /** A deck is one module, but for its own sections, and that a module ends with its quiz. */
-export function outlineOfSlides(slides: Slide[], fileName: string): Outline {
-  const asks = findQuizSlides(slides)
-  const groups: Slide[][] = []
+export function outlineOfSlides(deck: Slide[], fileName: string): Outline {
+  const slides = findQuizSlides(deck)
+  const groups: ReadSlide[][] = []
   slides.forEach((slide, at) => {
-    const starts = at === 0 || slide.section !== undefined || (asks[at - 1] && !asks[at])
+    const starts = at === 0 || slide.section !== undefined || (slides[at - 1]!.asks && !slide.asks)
     if (starts) groups.push([slide])
     else groups.at(-1)!.push(slide)
   })
 
-  const title = (!asks[0] && plainTitle(slides[0]?.title ?? "")) || fileName
+  const title = (!slides[0]?.asks && plainTitle(slides[0]?.title ?? "")) || fileName
   const lessons = groups.flatMap((group, at) => {
     const { section = "", title: heading, number } = group[0]!
     const name = /^(?:default|untitled) section$/i.test(section) ? "" : section

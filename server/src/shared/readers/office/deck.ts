@@ -5,6 +5,7 @@ import { convert, type Block } from "./convert"
 import type { Findings } from "./findings"
 import { MarkdownWriter } from "./markdown"
 import { LOWERED, NEW_SLIDE, RAISED } from "./marks"
+import { boxOf, inReadingOrder, isOffSlide } from "./slide-layout"
 import { tickOf } from "./symbols"
 import {
   attribute,
@@ -93,7 +94,12 @@ function repeatedPictures(parts: string[], { file }: Findings): Set<string | und
   return new Set([...counts].flatMap(([path, count]) => (count >= least ? path : [])))
 }
 
-function prepareSlide(part: string, repeated: Set<string | undefined>, found: Findings): void {
+function prepareSlide(
+  part: string,
+  size: Element | undefined,
+  repeated: Set<string | undefined>,
+  found: Findings,
+): void {
   const { file } = found
   const slide = file.xml(part)!
   const tree = child(slide, "cSld", "spTree")!
@@ -103,13 +109,17 @@ function prepareSlide(part: string, repeated: Set<string | undefined>, found: Fi
       .filter((fill) => !repeated.has(found.pathOf(part, fill)))
       .map((fill) => textBox(tree, found.picture(part, fill, description)))
 
+  const place = (shape: Element) => boxOf(shape, part, file)
+  const prepareAll = (shapes: Element[]): Element[] =>
+    inReadingOrder(shapes, place).flatMap(prepareShape)
+
   function prepareShape(shape: Element): Element[] {
     const has = (...names: string[]): boolean => descendants(shape, names).length > 0
     const about = child(shape.children[0], "cNvPr")
     const description = attribute(about, "descr")
     if (isOn(attribute(about, "hidden"))) found.leaveOut("A hidden object", wordsOf(shape))
     else if (["grpSp", "AlternateContent", "Choice", "Fallback"].includes(shape.name))
-      return [{ ...shape, children: shape.children.flatMap(prepareShape) }]
+      return [{ ...shape, children: prepareAll(shape.children) }]
     else if (has("videoFile", "audioFile", "wavAudioFile")) found.leaveOut("A video or sound")
     else if (has("oleObj")) found.leaveOut("An embedded file")
     else if (shape.name === "pic") return picturesOf(shape, description)
@@ -126,11 +136,16 @@ function prepareSlide(part: string, repeated: Set<string | undefined>, found: Fi
 
   for (const paragraph of descendants(slide, ["p"])) markParagraph(paragraph, found)
   const title = tree.children.find((shape) => shape.name === "sp" && isTitle(shape))
+  const others = tree.children.filter((shape) => {
+    const isParked = shape !== title && isOffSlide(place(shape), size)
+    if (isParked) found.leaveOut("An object beside the slide", wordsOf(shape))
+    return shape !== title && !isParked
+  })
   tree.children = [
     textBox(tree, NEW_SLIDE),
     ...(title ? prepareShape(title) : []),
     ...picturesOf(child(slide, "cSld", "bg")),
-    ...tree.children.filter((shape) => shape !== title).flatMap(prepareShape),
+    ...prepareAll(others),
   ]
 
   for (const notes of file.related(part, "notesSlide")) {
@@ -182,7 +197,7 @@ export async function readDeck(main: string, found: Findings): Promise<Slide[]> 
       found.leaveOut("A hidden slide", wordsOf(file.xml(part)!))
       return false
     }
-    prepareSlide(part, repeated, found)
+    prepareSlide(part, child(file.xml(main), "sldSz"), repeated, found)
     const section = sectionOf.get(entry.attributes.id)
     const isDivider = file.xml(file.related(part, "slideLayout")[0])?.attributes.type === "secHead"
     const start =

@@ -23,6 +23,7 @@ const REASONS = {
   "Hidden text": "Its author hid it.",
   "A hidden slide": "Its author hid it.",
   "A hidden object": "Its author hid it.",
+  "An object beside the slide": "It lies off the slide, where a show does not reach.",
   "Deleted text": "It was deleted in a tracked change.",
   "A comment": "Comments are for the authors.",
   "The speaker's notes": "Notes are for the presenter.",
