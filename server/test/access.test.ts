@@ -134,7 +134,7 @@ test("an agent reaches nothing of another agent's", async () => {
 
 describe("the routes outside the table", () => {
   const OPEN =
-    /^GET \/(openapi\.json|app\/.*|app|agent\/fonts\/.*|agent\/\*|agent)?$|^POST \/agent\/(session|new-link|sign-out|language)$|^OPTIONS /
+    /^GET \/(openapi\.json|app\/.*|app|agent\/\*|agent)?$|^POST \/agent\/(session|new-link|sign-out|language)$|^OPTIONS /
   const others = () =>
     [...served].filter((line) => !OPEN.test(line) && !ROUTES.some((one) => lineOf(one) === line))
 

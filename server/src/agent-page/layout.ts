@@ -26,7 +26,6 @@ export const POLICY = [
   `style-src ${STYLE.hash}`,
   `script-src ${UPLOAD_SCRIPT.hash} ${EVIDENCE_SCRIPT.hash}`,
   "manifest-src 'self'",
-  "font-src 'self'",
   "connect-src 'self'",
   "img-src 'self' data: blob:",
   "media-src 'self'",

@@ -49,6 +49,9 @@ export async function listNextSteps(ctx: PageContext, profile: OwnProfile): Prom
       detail: words.layout.documents,
     })
   }
+  // They keep what was assigned, in case they are approved after all, but it is not theirs to do.
+  if (profile.status === "rejected") return steps
+
   for (const meeting of meetings.items) {
     const day = dayIn(ctx.agency.timeZone, new Date(meeting.startAt))
     steps.push({

@@ -18,7 +18,6 @@ import { servePrograms } from "./program-routes"
 import { translateProblem } from "./refusals"
 import { refuseCrossSite } from "./session"
 import { serveSignIn, signedOutPage } from "./sign-in-routes"
-import { serveFonts } from "./style"
 import { serveTargets } from "./target-routes"
 import { serveTasks } from "./task-routes"
 import { serveToDo } from "./to-do"
@@ -51,7 +50,6 @@ function sendErrorPage(error: unknown, request: FastifyRequest, reply: FastifyRe
 
 /** The page that an agent's link opens: the companion API's actions, as plain forms. */
 export async function serveAgentPage({ app, services }: Router): Promise<void> {
-  await serveFonts(app)
   await app.register(async (site) => {
     await site.register(compress, { encodings: ["gzip"], globalDecompression: false })
     site.addContentTypeParser(

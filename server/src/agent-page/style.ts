@@ -1,44 +1,12 @@
-import { readFile } from "node:fs/promises"
-import { createRequire } from "node:module"
-import type { FastifyInstance } from "fastify"
-
 import { inline } from "../platform/http/html"
 
-const RANGES = {
-  "latin-ext": "U+100-2FF,U+1E00-1EFF,U+20A0-20C0",
-  latin: "U+0-FF,U+2000-206F,U+20AC",
-}
-const FACES = Object.entries(RANGES).flatMap(([subset, range]) =>
-  [400, 700].map((weight) => ({
-    range,
-    weight,
-    file: `jetbrains-mono-${subset}-${weight}-normal.woff2`,
-  })),
-)
-
-const FONT_FACES = FACES.map(
-  ({ range, weight, file }) =>
-    `@font-face { font-family: "JetBrains Mono"; font-weight: ${weight}; font-display: swap; src: url(/agent/fonts/${file}); unicode-range: ${range} }`,
-).join("\n")
-
-export async function serveFonts(app: FastifyInstance): Promise<void> {
-  const { resolve } = createRequire(import.meta.url)
-  for (const { file } of FACES) {
-    const bytes = await readFile(resolve(`@fontsource/jetbrains-mono/files/${file}`))
-    app.get(`/agent/fonts/${file}`, (_, reply) =>
-      reply.type("font/woff2").header("cache-control", "public, max-age=31536000").send(bytes),
-    )
-  }
-}
-
 /**
- * The values are those of LOOK.md. JetBrains Mono has only Latin letters, so other languages are set
- * in the phone's own face, a little larger for the marks above and below their letters.
+ * The values are those of LOOK.md, in the phone's own faces: one fetched font outweighs a whole page.
+ * Other languages than English are set a little larger, for the marks above and below their letters.
  */
 export const STYLE = inline(
   "style",
-  `${FONT_FACES}
-  :root { color-scheme: light dark; --ground: #fff; --surface: #fafafa; --raised: #f4f4f5; --border: #e4e4e7; --control: #71717a;
+  `:root { color-scheme: light dark; --ground: #fff; --surface: #fafafa; --raised: #f4f4f5; --border: #e4e4e7; --control: #71717a;
     --text: #09090b; --second: #3f3f46; --dim: #52525b; --danger: #b91c1c; --reading: system-ui, Roboto, sans-serif }
   @media (prefers-color-scheme: dark) { :root { --ground: #000; --surface: #09090b; --raised: #18181b; --border: #27272a;
     --text: #f4f4f5; --second: #d4d4d8; --dim: #a1a1aa; --danger: #f87171 } }
@@ -47,7 +15,7 @@ export const STYLE = inline(
   * { box-sizing: border-box; margin: 0; min-width: 0; font-variant-ligatures: none !important }
   html { scroll-padding: 72px 0 120px; -webkit-text-size-adjust: 100% }
   body { display: flex; flex-direction: column; min-height: 100vh; min-height: 100dvh; max-width: 720px; margin: auto;
-    background: var(--ground); color: var(--text); font: .875rem/1.5 "JetBrains Mono", monospace; overflow-wrap: anywhere }
+    background: var(--ground); color: var(--text); font: .875rem/1.5 ui-monospace, monospace; overflow-wrap: anywhere }
   main { flex: 1; padding: 24px 16px }
   main > * + *, .stack > * + * { margin-top: 16px }
   main.alone { display: flex; flex-direction: column; justify-content: center }

@@ -11,6 +11,7 @@ import {
   invitedAgent,
   newAgency,
   publishedProgram,
+  submittedAgent,
   targetFor,
 } from "../support/story"
 import { activeContent, HOSTILE, visitAs } from "../support/visitor"
@@ -309,4 +310,13 @@ test("with many records of the longest texts, each is reached and each page is u
     ).toHaveLength(count)
   for (const { path, markup } of pages)
     expect(gzipSync(markup).length, path).toBeLessThan(30 * 1024)
+})
+
+test("a rejected agent is asked for nothing but their documents", async () => {
+  const manager = await newAgency(world.url)
+  const agent = await submittedAgent(manager)
+  await targetFor(manager, agent)
+  await manager.tasks.create({ title: "Visit shops", shares: [{ agentId: agent.id }] })
+  await manager.agents.reject({ id: agent.id, reason: "Too far away" })
+  expect(rowTitles(await (await visitAs(agent)).open("/agent/to-do"))).toEqual(["Not approved"])
 })
