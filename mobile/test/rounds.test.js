@@ -40,3 +40,18 @@ test("correcting a phone offers to end the earlier links, and the new one goes t
   const separator = Platform.OS === "ios" ? "&" : "?"
   expect(Linking.openURL.mock.lastCall[0]).toContain(`sms:+254712000999${separator}body=Hello%20`)
 })
+
+test("a second try does not use a number that a colleague has corrected since the first", async () => {
+  const owner = await server.newOwner()
+  const { id } = await owner.request("POST /agents", ASHA)
+  await launchAs(server, owner, { at: "round" })
+  Linking.openURL.mockRejectedValueOnce(new Error("No Activity found to handle Intent"))
+  await tap(/^Asha Rao/)
+  await see(/^WhatsApp did not open/)
+
+  await owner.request(`PATCH /agents/${id}`, { phone: "+254712000999" })
+  await see(/254712000999/)
+  await tap("WhatsApp Asha Rao")
+  await see("1 of 1 done")
+  expect(Linking.openURL.mock.lastCall[0]).toContain("phone=254712000999&")
+})

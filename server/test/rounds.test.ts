@@ -15,6 +15,7 @@ import {
   targetFor,
 } from "./support/story"
 import { newVisitor } from "./support/visitor"
+import { csvFile } from "./support/workbook"
 
 const world = useServer({}, { mailer: undefined })
 
@@ -83,6 +84,61 @@ test("recruits are told one by one, and the list says who told whom and how", as
   await world.server.jobs.notices.runNow()
   expect((await manager.agents.get({ id: asha.id })).invitation.state).toBe("link_only")
   expect((await follow(sent)).status).toBe(200)
+})
+
+test("the round of an action lists its own people, and not those of earlier ones", async () => {
+  const manager = await newAgency(world.url)
+  await manager.agents.create(person("Earlier"))
+  const { id } = await manager.agents.create({ ...person("Picked"), invite: false })
+  const namesSince = async ({ at }) =>
+    (await manager.rounds.list({ kind: "invitation", since: at })).items.map(({ name }) => name)
+
+  world.advance({ minutes: 1 })
+  expect(await namesSince(await manager.invitations.sendMany({ agentIds: [id] }))).toEqual([
+    "Picked",
+  ])
+  world.advance({ minutes: 1 })
+  const file = csvFile("Name,Email,Phone", "Imported,imported@example.com,0712000001")
+  expect(await namesSince(await manager.roster.import({ file }))).toEqual(["Imported"])
+  expect(await untold(manager)).toBe(3)
+})
+
+test("a tap makes no link for someone whom a colleague has just told or revoked", async () => {
+  const manager = await newAgency(world.url)
+  const [told, revoked] = [
+    await manager.agents.create(person()),
+    await manager.agents.create(person()),
+  ]
+  await tell(manager, told)
+  await manager.invitations.revoke({ id: revoked.id })
+  const tap = ({ id }, again = false) => manager.rounds.message({ id, again, fromRound: true })
+
+  for (const args of [[told], [revoked], [revoked, true]])
+    expect((await refusal(tap(...args))).code).toBe("wrong_state")
+  expect((await manager.agents.get({ id: revoked.id })).invitation.state).toBe("revoked")
+  expect((await tap(told, true)).text).toContain("has added you")
+})
+
+test("an import that changes phones ends those agents' links if asked, and puts them in a round", async () => {
+  const manager = await newAgency(world.url)
+  const [moved, renamed] = [await settledAgent(manager), await settledAgent(manager)]
+  const uninvited = await manager.agents.create({ ...person(), invite: false })
+  const update = (digit, options = {}) => {
+    const rows = [`${moved.email},,071200010${digit}`, `${uninvited.email},,071200020${digit}`]
+    const file = csvFile("Email,Name,Phone", ...rows, `${renamed.email},Name ${digit},`)
+    return manager.roster.import({ file, update: true, ...options })
+  }
+  const statusOf = async ({ code }) => (await fetch(`${world.url}/agent?code=${code}`)).status
+
+  await update(1)
+  expect(await statusOf(moved)).toBe(200)
+  world.advance({ minutes: 1 })
+  const { at } = await update(2, { endLinks: true })
+  expect([await statusOf(moved), await statusOf(renamed)]).toEqual([410, 200])
+  expect((await refusal(moved.companion.me())).status).toBe(401)
+  expect((await manager.rounds.list({ since: at })).items).toMatchObject([
+    { id: moved.id, phone: "+254712000102", told: null },
+  ])
 })
 
 describe("the link opens what the message is about", () => {
@@ -167,6 +223,14 @@ test("an agent who was approved before hearing of their invitation is not told t
   const rest = await tell(manager, { id })
   expect(rest.text).toContain("You are approved")
   for (const { text } of [invitation, page, rest]) expect(text).not.toMatch(/added you|documents/)
+})
+
+test("an approval is in the message, however much work followed it", async () => {
+  const manager = await newAgency(world.url)
+  const agent = await activeAgent(manager)
+  for (const title of ["One", "Two", "Three"]) await meetingWith(manager, [agent], title)
+  const { text } = await manager.rounds.message({ id: agent.id })
+  expect(text).toMatch(/You are approved[^]*Two[^]*Three[^]*And 1 more/)
 })
 
 test("one message holds a person's news, in their language, and later news stays untold", async () => {

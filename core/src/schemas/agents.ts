@@ -183,5 +183,6 @@ export type InvitationLink = z.infer<typeof InvitationLink>
 export const Outreach = z.object({
   sent: Count.describe("Agents who got a notice. Without a mail server, a round passes it on."),
   skipped: Count,
+  at: Timestamp.describe("The `since` of their round."),
 })
 export type Outreach = z.infer<typeof Outreach>

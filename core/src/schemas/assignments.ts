@@ -78,6 +78,7 @@ export const AssignmentOutcome = z.object({
   leftOutAgents: z
     .array(z.object({ id: Id, name: z.string(), codeOrPhone: CodeOrPhone, status: AgentStatus }))
     .describe("The first 50 by name."),
+  at: Timestamp.optional().describe("The `since` of their round. A preview has none."),
 })
 export type AssignmentOutcome = z.infer<typeof AssignmentOutcome>
 

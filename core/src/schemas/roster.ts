@@ -1,7 +1,7 @@
 import * as z from "zod"
 
 import { StoredAgentFields } from "./agents"
-import { Count, Flag, Id } from "./common"
+import { Count, Flag, Id, Timestamp } from "./common"
 import { jsonOption, RowIssue, RowPlace, SheetLayout, SheetOptions, SkippedRow } from "./sheets"
 
 export const RosterOptions = SheetOptions.extend({
@@ -11,6 +11,9 @@ export const RosterOptions = SheetOptions.extend({
     "Bring new rows in as active, with nothing reviewed, mailed or assigned.",
   ),
   update: Flag.default(false).describe("Apply the report's `updates`. It mails nothing."),
+  endLinks: Flag.default(false).describe(
+    "With `update`: end the links of those whose phone changes, and invite them again.",
+  ),
   seen: z
     .string()
     .optional()
@@ -65,5 +68,6 @@ export const RosterReport = SheetLayout.extend({
     .describe("`cause` is `known`, `repeated`, `hidden`, `status` or `nobody`."),
   errors: z.array(RowIssue).describe("Nothing of a row that has one is imported."),
   warnings: z.array(RowIssue).describe("These rows are imported all the same."),
+  at: Timestamp.optional().describe("The `since` of the invited's round. A preview has none."),
 })
 export type RosterReport = z.infer<typeof RosterReport>

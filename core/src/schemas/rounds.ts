@@ -16,6 +16,7 @@ export const RoundFilter = z.object({
   aboutId: Id.optional().describe("A program, meeting, task or target."),
   stage: Stage.optional(),
   agentId: Id.optional(),
+  since: Timestamp.optional().describe("The `at` of an action, for the people that it concerned."),
 })
 export type RoundFilter = z.infer<typeof RoundFilter>
 
@@ -50,6 +51,10 @@ const OnePersonsNews = RoundFilter.pick({ kind: true, aboutId: true })
 
 export const ChatMessageRequest = OnePersonsNews.extend({
   again: z.boolean().default(false).describe("With nothing new, repeat what they were last told."),
+  fromRound: z
+    .boolean()
+    .default(false)
+    .describe("Refuse as `wrong_state`, and make no link, if there is nothing left to tell them."),
 })
 export type ChatMessageRequest = z.infer<typeof ChatMessageRequest>
 

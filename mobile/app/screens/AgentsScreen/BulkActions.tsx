@@ -26,10 +26,11 @@ export function BulkActions({ audience, count, onDone }: BulkActionsProps): Reac
     title: t("agents.bulk.inviteTitle", { count }),
     message: t("agents.bulk.inviteMessage"),
     confirm: t("agents.bulk.invite"),
-    onDone({ sent, skipped }) {
+    onDone(outreach) {
+      const { sent, skipped } = outreach
       const leftOut = skipped > 0 && t("invitations.leftOut", { count: skipped })
       const queued = !mailWarning && t("invitations.sentMany", { count: sent })
-      rounds.start(sent, joinParts([queued, leftOut], " "), { kind: "invitation" })
+      rounds.start(outreach, joinParts([queued, leftOut], " "), { kind: "invitation" })
       onDone()
     },
   })
@@ -38,10 +39,11 @@ export function BulkActions({ audience, count, onDone }: BulkActionsProps): Reac
     title: t("documents.requestMany.title", { count }),
     message: t("documents.requestMany.message"),
     confirm: t("agents.bulk.ask"),
-    onDone({ sent, skipped }) {
+    onDone(outreach) {
+      const { sent, skipped } = outreach
       const leftOut = skipped > 0 && t("documents.requestMany.leftOut", { count: skipped })
       const asked = t("documents.requestMany.done", { count: sent })
-      rounds.start(sent, joinParts([asked, leftOut], " "), { kind: "decision" })
+      rounds.start(outreach, joinParts([asked, leftOut], " "), { kind: "decision" })
       onDone()
     },
   })

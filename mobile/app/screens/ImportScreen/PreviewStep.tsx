@@ -66,7 +66,7 @@ export function PreviewStep(props: ReportProps & { onColumns(): void }): ReactEl
       {added > 0 && (
         <Caption tone="secondary">{choices.working ? t("roster.workingDone") : mailing}</Caption>
       )}
-      {added > 0 && invite && !choices.working && <RoundCard kind="invitation" />}
+      <RoundCard kind="invitation" since={report.at} />
       <Consequences report={report} />
     </>
   )

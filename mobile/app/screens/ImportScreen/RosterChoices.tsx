@@ -42,6 +42,9 @@ export function RosterChoices(props: ReportProps & { onColumns(): void }): React
   // The rows to fix from a workbook of regions may all be on one region's sheet.
   const mayNameGroups =
     sheets.length > 1 || groups?.some(({ name }) => name.toLowerCase() === sheets[0])
+  const newPhones = report.updates.filter(({ changes }) =>
+    changes.some(({ field }) => field === "phone"),
+  ).length
   const switchFor = (name: "working" | "update" | "sheetGroups") => ({
     value: !!choices[name],
     onChange: (value: boolean) => change({ [name]: value }),
@@ -67,6 +70,15 @@ export function RosterChoices(props: ReportProps & { onColumns(): void }): React
           label={t("roster.updateOffer", { count: report.updates.length })}
           hint={t("roster.updateHint")}
           {...switchFor("update")}
+        />
+      )}
+      {choices.update && newPhones > 0 && (
+        <SwitchEntry
+          label={t("roster.endLinks", { count: newPhones })}
+          hint={t("roster.endLinksHint")}
+          value={!!choices.endLinks}
+          onChange={(endLinks) => roster.set({ endLinks })}
+          disabled={roster.committing}
         />
       )}
       <StatusChoice roster={roster} report={report} />

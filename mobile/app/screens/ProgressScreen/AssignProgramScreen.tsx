@@ -90,7 +90,7 @@ function AssignForm({ programId, given, onBack }: AssignFormProps): ReactElement
       <Screen title={t("progress.assign.title")} mainAction={leave}>
         {heading}
         <AssignOutcome outcome={outcome} label={t("progress.assign.created")}>
-          <RoundCard kind="assignment" aboutId={programId} />
+          <RoundCard kind="assignment" aboutId={programId} since={outcome.at} />
         </AssignOutcome>
       </Screen>
     )

@@ -23,10 +23,11 @@ export function ProgressFooter({ program, learners, behind }: ProgressFooterProp
     message: t("progress.remindMessage"),
     confirm: t("progress.remindConfirm"),
     skipConfirm: behind === 1,
-    onDone({ sent, skipped }) {
+    onDone(outreach) {
+      const { sent, skipped } = outreach
       const reminded = (sent > 0 || skipped === 0) && t("progress.reminded", { count: sent })
       const notReminded = skipped > 0 && t("progress.notReminded", { count: skipped })
-      rounds.start(sent, joinParts([reminded, notReminded], " "), {
+      rounds.start(outreach, joinParts([reminded, notReminded], " "), {
         kind: "reminder",
         aboutId: program.id,
       })

@@ -37,7 +37,8 @@ export const RoundScreen = observer(function RoundScreen({
   const total = people.total ?? 0
 
   async function message(person: RoundPerson): Promise<void> {
-    if (await messenger.pass({ ...person, again: !!person.told }, channel)) setLast(person)
+    const recipient = { ...person, again: !!person.told, fromRound: true }
+    if (await messenger.pass(recipient, channel)) setLast(person)
   }
 
   function openMenu({ id, name, newsAt, told }: RoundPerson): void {

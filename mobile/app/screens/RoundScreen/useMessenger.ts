@@ -9,8 +9,11 @@ import { useServices } from "@/services"
 interface Recipient {
   id: string
   name: string
+  phone: string
   /** They have been told already, and are to get the same again. */
   again?: boolean
+  /** They were tapped in a round, which may be a moment out of date. */
+  fromRound?: boolean
 }
 
 /** A message that could not be passed on. */
@@ -42,13 +45,16 @@ export function useMessenger({ kind, aboutId }: RoundFilter = {}): Messenger {
   // On another screen, the phone number may be corrected or the link ended.
   useEffect(forget, [focused])
 
-  async function pass({ id, name, again }: Recipient, channel: Channel): Promise<boolean> {
+  async function pass(recipient: Recipient, channel: Channel): Promise<boolean> {
+    const { id, name, again, fromRound } = recipient
     const params = { id }
     // Safari opens an app or copies only straight after a tap, so the second try makes no request.
-    let message = unpassed?.agentId === id ? unpassed.message : undefined
+    // That is, unless a colleague has corrected the number meanwhile.
+    const isSame = unpassed?.agentId === id && unpassed.message.phone === recipient.phone
+    let message = isSame ? unpassed.message : undefined
     forget()
     if (!message) {
-      const written = await write.run({ params, body: { kind, aboutId, again } })
+      const written = await write.run({ params, body: { kind, aboutId, again, fromRound } })
       if (!written.ok) return false
       message = written.data
     }

@@ -1,4 +1,4 @@
-import type { RoundFilter } from "@field-agency/core"
+import type { Outreach, RoundFilter } from "@field-agency/core"
 
 import { useMailWarning, useToast } from "@/hooks"
 import { t } from "@/i18n"
@@ -8,7 +8,7 @@ interface RoundOffer {
   /** Says what was done, in a toast that leads to the round. */
   offer(outcome: string, round: RoundFilter): void
   /** For an action that is only a message: while no e-mail goes out, the round opens by itself. */
-  start(people: number, outcome: string, round: RoundFilter): void
+  start(outreach: Outreach, outcome: string, round: RoundFilter): void
 }
 
 export function useRoundOffer(): RoundOffer {
@@ -21,8 +21,10 @@ export function useRoundOffer(): RoundOffer {
 
   return {
     offer,
-    start(people, outcome, round) {
-      if (!mailStopped || people === 0) return offer(outcome, round)
+    start({ sent, at }, outcome, filter) {
+      // If nobody got a new notice, those from an earlier try may still be untold.
+      const round = sent > 0 ? { ...filter, since: at } : filter
+      if (!mailStopped || sent === 0) return offer(outcome, round)
       open(round)
       if (outcome) toast(outcome)
     },

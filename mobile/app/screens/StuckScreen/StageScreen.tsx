@@ -23,9 +23,10 @@ export function StageScreen({ navigation, route }: ScreenProps<"Stage">): ReactE
   const count = agents.total ?? 0
   const first = agents.data?.[0]
 
-  function nudged({ sent, skipped }: Outreach, round: RoundFilter): void {
+  function nudged(outreach: Outreach, round: RoundFilter): void {
+    const { sent, skipped } = outreach
     const notNudged = skipped > 0 && t("stuck.notNudged", { count: skipped })
-    rounds.start(sent, joinParts([t("stuck.nudged", { count: sent }), notNudged], " "), round)
+    rounds.start(outreach, joinParts([t("stuck.nudged", { count: sent }), notNudged], " "), round)
   }
   const nudgeAll = useMailing(api.onboarding.nudge, {
     title: t("stuck.nudgeTitle", { count }),

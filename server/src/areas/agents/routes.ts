@@ -111,7 +111,7 @@ function serveInvitations(router: Router): void {
     const ids = picked.filter(({ status }) => status !== "inactive").map(({ id }) => id)
     await lockRecords(ctx, "agents", ids)
     await invite(ctx, ids)
-    return { sent: ids.length, skipped: picked.length - ids.length }
+    return { sent: ids.length, skipped: picked.length - ids.length, at: ctx.now.toISOString() }
   })
 }
 

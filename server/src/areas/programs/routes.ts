@@ -68,7 +68,10 @@ function serveProgressExport(router: Router): void {
 function serveAssignments(router: Router): void {
   router.serve(api.assignments.list, (ctx, { query }) => listAssignments(ctx, query))
   router.serve(api.assignments.get, (ctx, { params }) => readAssignment(ctx, params.id))
-  router.serve(api.assignments.create, (ctx, { body }) => assign(ctx, body, "save"))
+  router.serve(api.assignments.create, async (ctx, { body }) => ({
+    ...(await assign(ctx, body, "save")),
+    at: ctx.now.toISOString(),
+  }))
   router.serve(api.assignments.preview, (ctx, { body }) => assign(ctx, body, "preview"))
 
   router.serve(api.assignments.update, async (ctx, { params: { id }, body }) => {
@@ -187,6 +190,6 @@ export function servePrograms(router: Router): void {
     const where = await assignmentsWhere(ctx, { ...body, programId: params.id })
     const unfinished = await countUnfinished(ctx, where)
     const sent = (await remind(ctx, where)).length
-    return { sent, skipped: Math.max(unfinished - sent, 0) }
+    return { sent, skipped: Math.max(unfinished - sent, 0), at: ctx.now.toISOString() }
   })
 }

@@ -11,11 +11,11 @@ import {
 
 import { anyId, db, insertMany, NEXT_VERSION, unnest } from "#database"
 import type { RequestContext } from "#platform"
-import { addHistoryEntries } from "../../shared/history"
+import { addHistory, addHistoryEntries } from "../../shared/history"
 import { readChecklist } from "../../shared/submissions"
 import { importAnswers } from "../agents/actions/answers"
 import { addRequirement } from "../agents/actions/checklist"
-import { revokeAccess } from "../agents/actions/invitations"
+import { invite, revokeAccess } from "../agents/actions/invitations"
 import { addAgents } from "../agents/actions/roster"
 import { updateAgents } from "../agents/actions/status"
 import type { Entry, Update } from "./changes"
@@ -42,6 +42,23 @@ async function endOldLinks(ctx: RequestContext, updates: Update[]): Promise<void
   await updateAgents(ctx, idsOf(moved), { mailFailure: null })
   await revokeAccess(ctx, idsOf(moved.filter(wasRevoked)), "revoked")
   await revokeAccess(ctx, idsOf(moved.filter((one) => !wasRevoked(one))), "none")
+}
+
+/** The old number may have been a stranger's, who now has a link. */
+async function replaceLinks(ctx: RequestContext, updates: Update[]): Promise<void> {
+  const moved = updates.filter(
+    ({ agent, fields }) =>
+      fields.phone !== agent.phone && !["none", "revoked"].includes(agent.inviteState),
+  )
+  const holders = db
+    .selectFrom("agents")
+    .select("id")
+    .where("id", "=", anyId(moved.map(({ agent }) => agent.id)))
+    .where("status", "<>", "inactive")
+  const ids = (await ctx.rows(holders)).map(({ id }) => id)
+  await revokeAccess(ctx, ids, "none")
+  await addHistory(ctx, ids, "invitation.revoked")
+  await invite(ctx, ids)
 }
 
 async function saveUpdates(ctx: RequestContext, updates: Update[]): Promise<void> {
@@ -109,13 +126,14 @@ function recordAnswers(ctx: RequestContext, saved: Saved[]): Promise<void> {
 export async function applyPlan(
   ctx: RequestContext,
   plan: Plan,
-  { working, invite }: RosterOptions,
+  { endLinks, ...options }: RosterOptions,
 ): Promise<void> {
   for (const detail of plan.newDetails)
     await addRequirement(ctx, NewRequirement.parse({ ...detail, required: false }))
   await saveUpdates(ctx, plan.updates)
+  if (endLinks) await replaceLinks(ctx, plan.updates)
   const people = plan.additions.map(({ fields }) => fields)
-  const ids = await addAgents(ctx, people, { working, invite })
+  const ids = await addAgents(ctx, people, options)
 
   const added = plan.additions.map((entry, at) => ({ ...entry, agentId: ids[at]! }))
   const updated = plan.updates.map((entry) => ({ ...entry, agentId: entry.agent.id }))
@@ -128,5 +146,5 @@ export async function applyPlan(
     ),
   )
   // A working agent's first entry already says that nothing of theirs was reviewed.
-  await recordAnswers(ctx, working ? updated : saved)
+  await recordAnswers(ctx, options.working ? updated : saved)
 }

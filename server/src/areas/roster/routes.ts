@@ -46,7 +46,7 @@ export function serveRoster(router: Router): void {
         )
       if (roster.details.length) await refuseChangedChecklist(ctx, checklist)
       await applyPlan(ctx, plan, options)
-      return plan.report
+      return { ...plan.report, at: ctx.now.toISOString() }
     })
   })
 

@@ -1,5 +1,6 @@
 import {
   PERIODS,
+  Problem,
   type ChatMessage,
   type ChatMessageRequest,
   type Telling,
@@ -25,11 +26,22 @@ export async function writeMessage(
   request: ChatMessageRequest,
   origin: string,
 ): Promise<ChatMessage> {
+  const notices = await readNews(ctx, agent.id, request)
+  // A colleague has just told them, or has revoked their links, which a new one would undo.
+  if (request.fromRound && notices.length === 0)
+    throw new Problem(
+      "wrong_state",
+      `${agent.name} has just been told, or is no longer in this round.`,
+    )
   const { code } = await createLink(ctx, agent, false, origin)
   const words = (await readAgentsWords(ctx, [agent.id]))(agent.id)
-  const notices = await readNews(ctx, agent.id, request)
   const news = notices.filter(({ kind }) => kind !== "invitation")
-  const shown = news.slice(-NOTICES_PER_MESSAGE)
+  // The latest, but a decision such as an approval is not crowded out by the work that follows it.
+  const ranked = news.toSorted(
+    (a, b) => Number(a.kind === "decision") - Number(b.kind === "decision"),
+  )
+  const kept = ranked.slice(-NOTICES_PER_MESSAGE)
+  const shown = news.filter((notice) => kept.includes(notice))
 
   // Worded now, since they may have submitted or been approved after they were invited.
   const invites = agent.status === "invited" && (news.length === 0 || news.length < notices.length)

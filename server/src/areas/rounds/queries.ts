@@ -36,7 +36,7 @@ export const NOTICES = db
 /** On `NOTICES`: those of one round. */
 export async function inRound(
   ctx: AgencyContext,
-  { kind, aboutId, stage, agentId }: RoundFilter,
+  { kind, aboutId, stage, agentId, since }: RoundFilter,
 ): Promise<Condition> {
   if (agentId) await refuseForeign(ctx, "agents", [agentId])
   if (aboutId)
@@ -45,6 +45,7 @@ export async function inRound(
   return allOf(
     eb("n.agentId", "is not", null),
     eb("n.createdAt", ">", afterDays(ctx.now, -PERIODS.roundDays).toISOString()),
+    since && eb("n.createdAt", ">=", since),
     kind && eb("n.kind", "=", kind),
     aboutId && eb("n.topicId", "=", aboutId),
     agentId && eb("n.agentId", "=", agentId),

@@ -40,5 +40,5 @@ export async function nudge(ctx: RequestContext, audience: Audience): Promise<Ou
 
   const nudged = [...new Set([...unopened, ...at("opened"), ...reminded])]
   await updateAgents(ctx, nudged, { nudgedAt: ctx.now })
-  return { sent: nudged.length, skipped: picked.length - nudged.length }
+  return { sent: nudged.length, skipped: picked.length - nudged.length, at: ctx.now.toISOString() }
 }

@@ -106,5 +106,5 @@ export async function requestFromMany(
     )
     .map(({ id }) => id)
   const sent = await ask(ctx, reachable, request)
-  return { sent, skipped: picked.length - sent }
+  return { sent, skipped: picked.length - sent, at: ctx.now.toISOString() }
 }
