@@ -8,8 +8,7 @@ import {
 } from "kysely"
 
 import type { Queries } from "./database"
-import { allOf, COUNT } from "./fragments"
-import type { Query } from "./query-builder"
+import { allOf, COUNT, scalar } from "./fragments"
 
 function readCursor(cursor: string, length: number): string[] {
   const keys = Buffer.from(cursor, "base64url").toString().split("\0")
@@ -30,8 +29,8 @@ export interface PageOptions<From, Table extends keyof From, Row> {
   /** Columns that order the rows and together tell any two apart. */
   order: readonly (StringReference<From, Table> | Expression<unknown>)[]
   descending?: boolean
-  /** A cheaper way to count the rows, such as from running totals. */
-  total?: Query<{ total: number }> | false
+  /** A cheaper way to count the rows, such as from running totals. It is read with the page. */
+  total?: Expression<{ total: number }> | false
   /** The query reads every row in order to sort them, so the first page counts them as it goes. */
   readsAll?: boolean
   /** For an order that no one index has: a faster query for the page, which applies `after` itself. */
@@ -57,18 +56,18 @@ export async function selectPage<From, Table extends keyof From, Row>(
   }
   const rest = seek ? seek(bounds) : query.where(bounds.after)
   const rowKeys = sql`json_build_array(${sql.join(order.map((key) => sql`${key}::text collate "C"`))})::text`
+  const counting = options.total ? scalar(options.total) : readsAll && !cursor && COUNT.over()
   const page = order
     .reduce<typeof query>((sorted, key) => sorted.orderBy(key, descending ? "desc" : "asc"), rest)
     .limit(bounds.limit)
-    .select(rowKeys.as("keys"))
-    .$if(!!readsAll && !cursor, (first) => first.select(COUNT.over().as("rowCount")))
+    .select(counting ? [rowKeys.as("keys"), counting.as("rowCount")] : [rowKeys.as("keys")])
     .$castTo<Row & { keys?: string; rowCount?: number }>()
 
-  const [rows, known] = await Promise.all([tx.rows(page), options.total && tx.one(options.total)])
+  const rows = await tx.rows(page)
   const last = rows.length > limit ? rows[limit - 1]!.keys : undefined
-  const counted = known ? known.total : last || cursor ? rows[0]?.rowCount : rows.length
-  const count = () => query.clearSelect().select(COUNT.as("total")).$castTo<{ total: number }>()
-  const total = counted ?? (await tx.one(count())).total
+  const total =
+    (last || cursor ? rows[0]?.rowCount : rows.length) ??
+    (await tx.one(query.clearSelect().select(COUNT.as("total")).$castTo<{ total: number }>())).total
   const items = rows.slice(0, limit)
   // JSON leaves them out. With `delete`, V8 would make the row slow to read.
   for (const item of items) item.keys = item.rowCount = undefined
