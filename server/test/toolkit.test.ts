@@ -56,6 +56,9 @@ test("a renamed item downloads under its new name", async () => {
     const { headers } = await fetch((await manager.files.get({ key: fileKey })).url)
     expect(headers.get("content-disposition")).toBe(`inline; filename="${saved}"`)
   }
+  await manager.files.remove({ key: fileKey })
+  await world.server.jobs.sweep.runNow()
+  expect((await manager.toolkit.update({ id, title: "Lost" })).title).toBe("Lost")
 })
 
 test("a workbook's preview is each sheet's first rows, as plain text", async () => {

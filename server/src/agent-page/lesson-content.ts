@@ -2,7 +2,7 @@
 import { pictureKeysIn, type Lesson, type ToolkitItem } from "@field-agency/core"
 
 import { readPictureSizes } from "../areas/files/queries"
-import { readItem, readPreview } from "../areas/toolkit/queries"
+import { findPages, readItem } from "../areas/toolkit/queries"
 import { html, type Content, type Html } from "../platform/http/html"
 import { filePath } from "./file-routes"
 import { renderMarkdown, type ShownPicture } from "./markdown"
@@ -32,7 +32,7 @@ export async function pagesOf(
   { id, kind, fileKey }: ToolkitItem,
   { countsView }: { countsView: boolean },
 ): Promise<Html | undefined> {
-  const text = fileKey && (await readPreview(ctx, fileKey)).text
+  const text = fileKey && (await findPages(ctx, fileKey))
   if (!text) return undefined
   return html`${kind === "document" && html`<small>${ctx.words.toolkit.previewOnly}</small>`}
   ${await article(ctx, text, countsView ? id : undefined)}`

@@ -169,6 +169,9 @@ test("a workbook in the toolkit opens as its first rows, above which it can be d
   )
   expect((await visitor.open(`/agent/files/${fileKey}`)).status).toBe(200)
   expect((await manager.toolkit.get(item)).viewCount).toBe(1)
+
+  await manager.files.remove({ key: fileKey })
+  expect((await visitor.open(`/agent/toolkit/items/${item.id}`)).location).toContain(fileKey)
 })
 
 test("the toolkit opens by folder and counts views, and help answers what is marked", async () => {

@@ -1,4 +1,6 @@
-import { useAllGroups, useChecklist, useMailStatus } from "@/hooks"
+import { api } from "@field-agency/core"
+
+import { useAllGroups, useChecklist, useMailStatus, useRead } from "@/hooks"
 import { useAgentPayouts } from "@/screens/PayoutsScreen/AgentPayouts"
 import { useAgentTraining } from "@/screens/ProgressScreen/AgentTraining"
 import { useAgentTargets } from "@/screens/TargetsScreen/AgentTargets"
@@ -16,5 +18,6 @@ export function PrefetchSections({ agentId }: { agentId: string }): null {
   useAgentTasks(agentId)
   useAgentPayouts(agentId)
   useHistory(agentId)
+  useRead(api.rounds.summary, { query: { agentId } })
   return null
 }

@@ -125,10 +125,10 @@ export async function createItem(
 }
 
 async function renameFile(ctx: RequestContext, key: string, title: string): Promise<void> {
-  const { mimeType } = await ctx.one(
-    db.selectFrom("files").select("mimeType").where("id", "=", key),
-  )
-  const ending = `.${Object.keys(FILE_TYPES).find((one) => FILE_TYPES[one]!.mimeType === mimeType)}`
+  const file = await ctx.find(db.selectFrom("files").select("mimeType").where("id", "=", key))
+  // An item outlives a deleted file.
+  if (!file) return
+  const ending = `.${Object.keys(FILE_TYPES).find((one) => FILE_TYPES[one]!.mimeType === file.mimeType)}`
   // A download keeps only what follows a slash.
   const name = title.replace(/[/\\]/g, "-") + (title.toLowerCase().endsWith(ending) ? "" : ending)
   await ctx.run(db.updateTable("files").set({ name }).where("id", "=", key))

@@ -94,8 +94,14 @@ export async function listItems(
 
 export const readItem = readerOf("toolkit_items", ITEM_DETAILS)
 
+const selectPages = (ctx: RequestContext, key: string) =>
+  availableFiles(ctx.now).select(["pages", "pagesDueAt"]).where("id", "=", key)
+
 export async function readPreview(ctx: RequestContext, key: string): Promise<FilePreview> {
-  const file = availableFiles(ctx.now).select(["pages", "pagesDueAt"]).where("id", "=", key)
-  const { pages, pagesDueAt } = await requireRow(ctx, "files", key, file)
+  const { pages, pagesDueAt } = await requireRow(ctx, "files", key, selectPages(ctx, key))
   return { text: pages, pending: pagesDueAt !== null }
 }
+
+/** A file's pages as Markdown, if they are made and it has not been deleted. */
+export const findPages = async (ctx: RequestContext, key: string): Promise<string | undefined> =>
+  (await ctx.find(selectPages(ctx, key)))?.pages ?? undefined
