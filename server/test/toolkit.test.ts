@@ -1,4 +1,5 @@
 import { pictureKeysIn } from "@field-agency/core"
+import { strFromU8, strToU8, unzipSync, zipSync } from "fflate"
 import { expect, test } from "vitest"
 
 import { box, deckFile, picture, title } from "./support/deck"
@@ -88,6 +89,19 @@ test("a deck's preview is its slides, whose pictures agents may see until it is 
   await manager.toolkit.remove({ id: item.id })
   await world.server.jobs.sweep.runNow()
   expect((await refusal(manager.files.get({ key }))).status).toBe(404)
+})
+
+test("a workbook's preview leaves out hidden columns, sets a title apart, and rounds a formula", async () => {
+  const manager = await newAgency(world.url)
+  const rows = [["Rate card"], ["Plan", "Our margin", "Premium"], ["Gold", 77, 10_000 / 3]]
+  const parts = unzipSync(new Uint8Array(await (await sheetsFile({ Motor: rows })).arrayBuffer()))
+  const sheet = "xl/worksheets/sheet1.xml"
+  const hiding = '<cols><col min="2" max="2" hidden="1"/></cols><sheetData>'
+  parts[sheet] = strToU8(strFromU8(parts[sheet]).replace("<sheetData>", hiding))
+  const file = new File([zipSync(parts)], "rates.xlsx")
+  expect((await previewOf(manager, await addFile(manager, file))).text).toBe(
+    "## Motor\n\n### Rate card\n\n| Plan | Premium |\n| --- | --- |\n| Gold | 3333.33 |",
+  )
 })
 
 test("a workbook that cannot be read has no preview, and none is awaited", async () => {

@@ -6,19 +6,39 @@ import { escapeText } from "./office/inline"
 
 const SHOWN = { sheets: 10, rows: 20, columns: 12, characters: 200 }
 
+/** A formula's result, such as 3333.33333333333, has far more places than its sheet shows. */
+function rounded(text: string): string {
+  const [, number, percent] = /^(-?\d+\.\d{7,})(%?)$/.exec(text) ?? []
+  if (!number) return text
+  const value = Number(number)
+  return `${Math.abs(value) < 1 ? Number(value.toPrecision(4)) : value.toFixed(2)}${percent}`
+}
+
 const cell = (text = ""): string =>
-  escapeText([...text.replace(/[\s\p{Cc}]+/gu, " ")].slice(0, SHOWN.characters).join(""))
+  escapeText([...rounded(text).replace(/[\s\p{Cc}]+/gu, " ")].slice(0, SHOWN.characters).join(""))
 
 const line = (cells: string[]): string => `| ${cells.join(" | ")} |`
 
 function tableOf(sheet: Sheet): string[] {
   const rows = sheet.rows.filter(({ hidden }) => !hidden).slice(0, SHOWN.rows)
   const filled = new Set(rows.flatMap(({ cells }) => [...cells.keys()]))
-  const columns = [...filled].sort((one, other) => one - other).slice(0, SHOWN.columns)
-  const [first, ...rest] = rows.map(({ cells }) => line(columns.map((at) => cell(cells.get(at)))))
-  if (!first) return []
-  const table = [first, line(columns.map(() => "---")), ...rest].join("\n")
-  return [`## ${cell(sheet.name)}\n\n${table}`]
+  const columns = [...filled]
+    .filter((at) => !sheet.hiddenColumns?.some(({ first, last }) => at >= first && at <= last))
+    .sort((one, other) => one - other)
+    .slice(0, SHOWN.columns)
+  const texts = rows
+    .map(({ cells }) => columns.map((at) => cell(cells.get(at))))
+    .filter((row) => row.some(Boolean))
+  if (texts.length === 0) return []
+  // Titles stand alone in their rows, above the table's headings.
+  const top = Math.max(
+    0,
+    texts.findIndex((row) => row.filter(Boolean).length > 1),
+  )
+  const titles = texts.slice(0, top).map((row) => `### ${row.join("")}`)
+  const [headings, ...rest] = texts.slice(top).map(line)
+  const table = [headings, line(columns.map(() => "---")), ...rest].join("\n")
+  return [[`## ${cell(sheet.name)}`, ...titles, table].join("\n\n")]
 }
 
 await workerMain(async (bytes: Uint8Array) =>

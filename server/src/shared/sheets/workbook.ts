@@ -19,6 +19,8 @@ export interface Sheet {
   name: string
   rows: Row[]
   hidden?: boolean
+  /** Each run of hidden columns, from 0. */
+  hiddenColumns?: { first: number; last: number }[]
   /** In a CSV file, how many cells each line has, empty ones included. */
   widths?: number[]
 }
@@ -111,14 +113,19 @@ function fillMerged(rows: Row[], ranges: string[]): void {
   }
 }
 
-function readSheet(xml: string, shared: Shared): Row[] {
+function readSheet(xml: string, shared: Shared): Pick<Sheet, "rows" | "hiddenColumns"> {
   const rows: Row[] = []
+  const hiddenColumns: Sheet["hiddenColumns"] = []
   const merged: string[] = []
   let [number, hidden, column, type, style, value] = [0, false, -1, "n", 0, ""]
   readXml(xml, {
     // A row or a cell that has no address follows the one before it.
     open(name, attributes) {
       if (name === "mergeCell") merged.push(attributes().ref ?? "")
+      if (name === "col") {
+        const { hidden, min, max } = attributes()
+        if (isTrue(hidden)) hiddenColumns.push({ first: Number(min) - 1, last: Number(max) - 1 })
+      }
       if (name === "row") {
         const row = attributes()
         number = Number(row.r) || number + 1
@@ -147,7 +154,7 @@ function readSheet(xml: string, shared: Shared): Row[] {
     },
   })
   fillMerged(rows, merged)
-  return rows
+  return { rows, hiddenColumns }
 }
 
 function mainPartIn(packageLinks?: Uint8Array): string {
@@ -186,6 +193,6 @@ export function readWorkbook(bytes: Uint8Array): Sheet[] {
     .map(({ id, name = "", state = "visible" }) => ({
       name: unescape(name),
       hidden: state !== "visible",
-      rows: readSheet(takePart(targets.get(id)), shared),
+      ...readSheet(takePart(targets.get(id)), shared),
     }))
 }
