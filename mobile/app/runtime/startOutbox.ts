@@ -36,7 +36,10 @@ export async function startOutbox(
       changed.add(edit.area)
       if (!result.ok) return
       writeIntoCache(queries, edit)
-      cacheResponse(queries, endpointOf(edit), edit.input, result.data)
+      const endpoint = endpointOf(edit)
+      // A repeat gets its first answer, which lacks fields if an earlier release gave it.
+      const outdated = endpoint.answer?.safeParse(result.data).error
+      if (!outdated) cacheResponse(queries, endpoint, edit.input, result.data)
     },
   })
   const warn = (error: unknown): void => console.warn("Unsent changes could not be read.", error)
