@@ -9,9 +9,6 @@ drop index assignments_unfinished, agents_agency_id_stage_since_id_idx;
 create index assignments_unfinished on assignments (agency_id, program_id, agent_id) where status <> 'completed';
 create index agents_by_wait on agents (agency_id, stage_since, id) include (status);
 
--- With room on its page for each row's next version, a new percent for everyone changes no index.
-alter table assignments set (fillfactor = 45);
-
 -- Row-level security keeps LIKE from using the trigram index, so this filters by agency itself.
 -- The index cannot serve `like all`. Given a condition for each pattern, it starts from the rarest.
 drop function agents_matching;

@@ -11,7 +11,7 @@ import {
 } from "@field-agency/core"
 import { sql } from "kysely"
 
-import { allOf, db, expressionsOn, isoText, selectPage, type Condition } from "#database"
+import { allOf, db, expressionsOn, isoText, selectPage, varies, type Condition } from "#database"
 import { afterDays, type AgencyContext } from "#platform"
 import { refuseForeign } from "#records"
 import { AT_STAGE } from "../../shared/agent-filters"
@@ -44,7 +44,7 @@ export async function inRound(
       await refuseForeign(ctx, table, [aboutId])
   return allOf(
     eb("n.agentId", "is not", null),
-    eb("n.createdAt", ">", afterDays(ctx.now, -PERIODS.roundDays).toISOString()),
+    varies(eb("n.createdAt", ">", afterDays(ctx.now, -PERIODS.roundDays).toISOString())),
     since && eb("n.createdAt", ">=", since),
     kind && eb("n.kind", "=", kind),
     aboutId && eb("n.topicId", "=", aboutId),

@@ -88,7 +88,7 @@ export function isStale(now: Date): Condition {
       "<=",
       afterMinutes(now, -PERIODS.signInLinkMinutes).toISOString(),
     ),
-    eb("n.topic", "is not", null).and(eb.or([eb.exists(REPLACEMENTS), recordIsGone])),
+    eb("n.topic", "is not", null).and(eb.or([recordIsGone, eb.exists(REPLACEMENTS)])),
   ])
 }
 
