@@ -93,7 +93,7 @@ describe.each(Object.keys(SOURCES))("%s from release 0.2.0", (source) => {
       clock: () => new Date(old.at),
     })
     manager = clientOf(server.url, old.tokens.manager)
-    await Promise.all([server.jobs.pdfPages.runNow(), server.jobs.reminders.runNow()])
+    await Promise.all([server.jobs.filePages.runNow(), server.jobs.reminders.runNow()])
   })
   afterAll(() => server?.close())
 
