@@ -107,7 +107,26 @@ describe("the list", () => {
     for (const q of ["jose", "NUNEZ josé", "PEPE@", "0722 555", "+254722555123", "ñ"])
       expect(await found(q)).toEqual(["José Núñez"])
     for (const q of ["आशा", "_", "a_b"]) expect(await found(q)).toEqual(["आशा राव"])
-    for (const q of ["%", "\\", "p_pe", "' or 1=1 --"]) expect(await found(q)).toEqual([])
+    for (const q of ["%", "\\", "p_pe", "' or 1=1 --", "jose\\' --", "pepe आशा"])
+      expect(await found(q)).toEqual([])
+  })
+
+  test("has the same total on each page, and on one that has since become empty", async () => {
+    const manager = await newAgency(world.url)
+    const agents = []
+    for (const name of ["Agent 1", "Agent 2", "Agent 3"])
+      agents.push(await manager.agents.create(person(name)))
+    const { nextCursor: cursor } = await manager.agents.list({ limit: 2 })
+    const totals = async (query) =>
+      (
+        await Promise.all(
+          [{}, { q: "gent" }].map((filter) => manager.agents.list({ ...filter, ...query })),
+        )
+      ).map(({ total }) => total)
+    expect(await totals({ limit: 2 })).toEqual([3, 3])
+    expect(await totals({ limit: 2, cursor })).toEqual([3, 3])
+    await manager.agents.remove({ id: agents[2].id })
+    expect(await totals({ limit: 2, cursor })).toEqual([2, 2])
   })
 
   test("filters by status and group, with counts", async () => {
