@@ -1,9 +1,11 @@
 import fc from "fast-check"
+import { getCountries } from "libphonenumber-js/min"
 import { describe, expect, test } from "vitest"
 
 import {
   addDays,
   approvalGaps,
+  COUNTRY_CODES,
   expiryOf,
   foldText,
   gradeQuiz,
@@ -11,9 +13,9 @@ import {
   progressOf,
   readinessGaps,
   searchTerms,
-  toE164,
   unfinishedParts,
 } from "../src"
+import { toE164 } from "../src/phone"
 
 fc.configureGlobal({ seed: 20270106 })
 
@@ -31,6 +33,9 @@ describe("phones", () => {
     ["KE", "call 0712000123", null],
     [null, "0712000123", null],
   ])("in %s, %s is %s", (country, typed, stored) => expect(toE164(typed, country)).toBe(stored))
+
+  test("the countries on offer are those whose numbers can be read", () =>
+    expect(COUNTRY_CODES).toEqual(getCountries()))
 })
 
 describe("progress", () => {

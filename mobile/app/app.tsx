@@ -6,7 +6,7 @@ import { type ReactElement, useEffect, useState } from "react"
 import { View } from "react-native"
 import { initialWindowMetrics, SafeAreaProvider } from "react-native-safe-area-context"
 
-import { DialogHost, iconFont, ToastHost } from "@/components"
+import { DialogHost, iconFont, ToastHost } from "@/components/basics"
 import { Browser } from "@/components/browser/Browser"
 import { Keyboard } from "@/components/keyboard/Keyboard"
 import { OutboxContext } from "@/hooks/useOutbox"

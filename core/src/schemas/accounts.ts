@@ -1,8 +1,8 @@
-import { isSupportedCountry } from "libphonenumber-js/min"
 import * as z from "zod"
 
 import { LIMITS } from "../limits"
 import { Email, Id, line, OwnId, Timestamp, Version, Versioned } from "./common"
+import { COUNTRY_CODES } from "./countries"
 import { CURRENCY_CODES } from "./currencies"
 import { Language } from "./languages"
 
@@ -140,7 +140,7 @@ const AgencyFields = z.object({
   country: line(10)
     .toUpperCase()
     .refine(
-      (code): boolean => isSupportedCountry(code),
+      (code) => COUNTRY_CODES.includes(code),
       "Use a two-letter country code, such as IN or KE.",
     )
     .nullish(),

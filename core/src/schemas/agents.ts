@@ -1,6 +1,5 @@
 import * as z from "zod"
 
-import { INVALID_PHONE, toE164 } from "../rules/phone"
 import {
   CalendarDay,
   Count,
@@ -117,15 +116,6 @@ export const AgentDetail = Agent.extend({
 })
 export type AgentDetail = z.infer<typeof AgentDetail>
 
-/** An agent's fields, with the phone read as it is typed in `country`. */
-export const agentFieldsIn = (country: string | null) =>
-  AgentFields.extend({
-    phone: AgentFields.shape.phone.transform((typed, { issues }) => {
-      const phone = toE164(typed, country)
-      if (!phone) issues.push({ code: "custom", message: INVALID_PHONE, input: typed })
-      return phone ?? z.NEVER
-    }),
-  })
 export type AgentFields = z.infer<typeof AgentFields>
 
 export const NewAgent = AgentFields.extend({ ...OwnId.shape, invite: z.boolean().default(true) })

@@ -2,7 +2,7 @@ import { api } from "@field-agency/core"
 import { observer } from "mobx-react-lite"
 import { useEffect, useMemo } from "react"
 
-import { Covered, LoadingState, Screen } from "@/components"
+import { Covered, LoadingState, Screen } from "@/components/basics"
 import { MeContext, useNotices, useRead } from "@/hooks"
 import { useLiveUpdates } from "@/hooks/useLiveUpdates"
 import { useDevice } from "@/models"

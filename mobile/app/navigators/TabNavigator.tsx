@@ -8,7 +8,7 @@ import type { ReactElement } from "react"
 import { Platform, useWindowDimensions, View } from "react-native"
 import { useSafeAreaInsets } from "react-native-safe-area-context"
 
-import { Icon, Text } from "@/components"
+import { Icon, Text } from "@/components/basics"
 import { sizes, spacing, useColors, useMargin } from "@/theme"
 
 import { ALL_SCREENS, type TabRoot, tabRouteName, TABS } from "./routes"

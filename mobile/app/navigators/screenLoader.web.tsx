@@ -1,6 +1,6 @@
 import { type ComponentType, type ReactElement, useEffect, useState } from "react"
 
-import { LoadingScreen } from "@/components"
+import { LoadingScreen } from "@/components/basics"
 import { useOnline } from "@/hooks"
 import { t } from "@/i18n"
 import { HomeScreen } from "@/screens/HomeScreen/HomeScreen"

@@ -1,3 +1,6 @@
+// The viewers share this with the screens, so Expo would otherwise give it a script of its own.
+import "./zoom"
+
 import type { LoadView } from "./types"
 
 const CHUNKS = {

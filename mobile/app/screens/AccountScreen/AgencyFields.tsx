@@ -3,7 +3,7 @@ import type { ReactElement } from "react"
 import type { Control } from "react-hook-form"
 import * as z from "zod"
 
-import { Column, fieldsOf, ListField, TextField } from "@/components"
+import { Column, fieldsOf, ListField, TextField } from "@/components/basics"
 import { t } from "@/i18n"
 import { COUNTRY_NAMES, CURRENCY_NAMES } from "@/i18n/places/names"
 

@@ -1,6 +1,6 @@
 import type { ReactElement } from "react"
 
-import { Column, Text } from "@/components"
+import { Column, Text } from "@/components/basics"
 import { t } from "@/i18n"
 import { spacing } from "@/theme"
 

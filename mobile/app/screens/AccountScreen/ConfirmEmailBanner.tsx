@@ -1,7 +1,7 @@
 import { api } from "@field-agency/core"
 import type { ReactElement } from "react"
 
-import { Banner } from "@/components"
+import { Banner } from "@/components/basics"
 import { useMe, useWrite } from "@/hooks"
 import { t } from "@/i18n"
 

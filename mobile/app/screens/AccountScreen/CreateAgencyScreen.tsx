@@ -3,7 +3,7 @@ import { getCalendars, getLocales } from "expo-localization"
 import { type ReactElement, type ReactNode, useEffect } from "react"
 import { useWatch } from "react-hook-form"
 
-import { FormScreen } from "@/components"
+import { FormScreen } from "@/components/basics"
 import { useSchemaForm, useWrite } from "@/hooks"
 import { t } from "@/i18n"
 

@@ -3,7 +3,7 @@ import { type ReactElement, type ReactNode, useState } from "react"
 import { Platform } from "react-native"
 import * as z from "zod"
 
-import { Banner, Button, Column, FormScreen, Text, TextField } from "@/components"
+import { Banner, Button, Column, FormScreen, Text, TextField } from "@/components/basics"
 import { config } from "@/config"
 import { useSchemaForm, useUnsent, useWrite } from "@/hooks"
 import { t } from "@/i18n"

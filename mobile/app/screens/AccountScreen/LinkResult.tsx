@@ -1,6 +1,6 @@
 import type { ReactElement } from "react"
 
-import { Button, Screen } from "@/components"
+import { Button, Screen } from "@/components/basics"
 import { t } from "@/i18n"
 
 import { AuthHeader } from "./AuthHeader"

@@ -3,7 +3,7 @@ import type { NativeStackScreenProps } from "@react-navigation/native-stack"
 import { observer } from "mobx-react-lite"
 import { useState } from "react"
 
-import { Button, LoadingScreen, Screen } from "@/components"
+import { Button, LoadingScreen, Screen } from "@/components/basics"
 import { useRead } from "@/hooks"
 import { t } from "@/i18n"
 import { useDevice } from "@/models"

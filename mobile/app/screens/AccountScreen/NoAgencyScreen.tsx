@@ -1,7 +1,7 @@
 import { api, type Me } from "@field-agency/core"
 import { type ReactElement, useState } from "react"
 
-import { Banner, Button, Screen } from "@/components"
+import { Banner, Button, Screen } from "@/components/basics"
 import { useRead, useWrite } from "@/hooks"
 import { t } from "@/i18n"
 

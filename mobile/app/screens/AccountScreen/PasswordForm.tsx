@@ -1,7 +1,7 @@
 import { api, LIMITS, PasswordChange } from "@field-agency/core"
 import type { ReactElement, ReactNode } from "react"
 
-import { Column, FormScreen, TextField } from "@/components"
+import { Column, FormScreen, TextField } from "@/components/basics"
 import { useSchemaForm, useToast, useWrite } from "@/hooks"
 import { t } from "@/i18n"
 

@@ -2,7 +2,7 @@ import { api } from "@field-agency/core"
 import type { ReactElement } from "react"
 import * as z from "zod"
 
-import { Button, FormScreen, TextField } from "@/components"
+import { Button, FormScreen, TextField } from "@/components/basics"
 import { useSchemaForm } from "@/hooks"
 import { t } from "@/i18n"
 import { useDevice } from "@/models"

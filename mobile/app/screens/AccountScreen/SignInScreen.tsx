@@ -2,7 +2,15 @@ import { api, LIMITS, PERIODS } from "@field-agency/core"
 import { observer } from "mobx-react-lite"
 import { useState } from "react"
 
-import { Banner, Button, Caption, Column, FormScreen, Segments, TextField } from "@/components"
+import {
+  Banner,
+  Button,
+  Caption,
+  Column,
+  FormScreen,
+  Segments,
+  TextField,
+} from "@/components/basics"
 import { useRead } from "@/hooks"
 import { t } from "@/i18n"
 import { useDevice } from "@/models"

@@ -1,6 +1,6 @@
 import type { ReactElement } from "react"
 
-import { Button, type ButtonProps } from "@/components"
+import { Button, type ButtonProps } from "@/components/basics"
 import { useDialogs, useOutbox } from "@/hooks"
 import { t } from "@/i18n"
 import { useDevice } from "@/models"

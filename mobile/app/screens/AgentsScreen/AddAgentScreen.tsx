@@ -1,4 +1,5 @@
-import { agentFieldsIn, api, eachAgentField } from "@field-agency/core"
+import { api, eachAgentField } from "@field-agency/core"
+import { agentFieldsIn } from "@field-agency/core/phone"
 import { type ReactElement, useState } from "react"
 
 import { Button, FormScreen, Section } from "@/components"

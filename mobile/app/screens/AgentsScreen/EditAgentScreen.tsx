@@ -1,4 +1,5 @@
-import { type AgentDetail, agentFieldsIn, api, eachAgentField } from "@field-agency/core"
+import { type AgentDetail, api, eachAgentField } from "@field-agency/core"
+import { agentFieldsIn } from "@field-agency/core/phone"
 import type { ReactElement } from "react"
 
 import { FormScreen, LoadingScreen } from "@/components"

@@ -1,4 +1,5 @@
-import { type AgentFields, api, toE164 } from "@field-agency/core"
+import { type AgentFields, api } from "@field-agency/core"
+import { toE164 } from "@field-agency/core/phone"
 import type { ReactElement } from "react"
 import { type Control, useWatch } from "react-hook-form"
 

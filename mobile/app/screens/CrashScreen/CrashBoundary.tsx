@@ -1,7 +1,7 @@
 import { Component, type ReactNode } from "react"
 import { Platform } from "react-native"
 
-import { Button, Caption, Card, Screen, Text } from "@/components"
+import { Button, Caption, Card, Screen, Text } from "@/components/basics"
 import { config } from "@/config"
 import { t } from "@/i18n"
 import type { FormDrafts } from "@/models/FormDrafts"

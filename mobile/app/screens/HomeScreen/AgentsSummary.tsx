@@ -1,7 +1,7 @@
 import { AgentStatus } from "@field-agency/core"
 import type { ReactElement } from "react"
 
-import { Row, Section, Tile } from "@/components"
+import { Row, Section, Tile } from "@/components/basics"
 import { t } from "@/i18n"
 import { useAppNavigation } from "@/navigators"
 import { formatCount } from "@/utils/format"

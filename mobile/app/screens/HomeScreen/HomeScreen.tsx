@@ -1,7 +1,7 @@
 import { api, type ReportFilter } from "@field-agency/core"
 import { type ReactElement, useState } from "react"
 
-import { Column, Loaded, Row, Screen, Subheading } from "@/components"
+import { Column, Loaded, Row, Screen, Subheading } from "@/components/basics"
 import { useHasMailServer, useMe, useRead } from "@/hooks"
 import { t } from "@/i18n"
 import type { ScreenProps } from "@/navigators"

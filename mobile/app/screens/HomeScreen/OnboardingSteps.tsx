@@ -1,6 +1,6 @@
 import type { ReactElement } from "react"
 
-import { Column, MenuCard } from "@/components"
+import { Column, MenuCard } from "@/components/basics"
 import { t } from "@/i18n"
 import { useAppNavigation } from "@/navigators"
 

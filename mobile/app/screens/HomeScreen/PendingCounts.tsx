@@ -1,6 +1,6 @@
 import type { ReactElement } from "react"
 
-import { Caption, Figure, Row, Tile, Touchable } from "@/components"
+import { Caption, Figure, Row, Tile, Touchable } from "@/components/basics"
 import { t } from "@/i18n"
 import { useAppNavigation } from "@/navigators"
 import { spacing } from "@/theme"

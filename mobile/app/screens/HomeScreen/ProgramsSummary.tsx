@@ -1,7 +1,7 @@
 import { ProgramType } from "@field-agency/core"
 import type { ReactElement } from "react"
 
-import { Card, Column, MenuCard, Ring, Row, Section, Text, Touchable } from "@/components"
+import { Card, Column, MenuCard, Ring, Row, Section, Text, Touchable } from "@/components/basics"
 import { t } from "@/i18n"
 import { useAppNavigation } from "@/navigators"
 import { CompletionCounts } from "@/screens/ProgressScreen/Completion"

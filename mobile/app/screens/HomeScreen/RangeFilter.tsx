@@ -3,7 +3,7 @@ import { endOfMonth } from "date-fns/endOfMonth"
 import { parseISO } from "date-fns/parseISO"
 import { type ReactElement, useState } from "react"
 
-import { Button, Chips, DateEntry, Dialog, DialogChoices } from "@/components"
+import { Button, Chips, DateEntry, Dialog, DialogChoices } from "@/components/basics"
 import { useMe } from "@/hooks"
 import { t } from "@/i18n"
 import { dayOf, formatDay, formatPeriod } from "@/utils/format"

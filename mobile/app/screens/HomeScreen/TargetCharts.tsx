@@ -1,7 +1,7 @@
 import type { AgentAchievement, ReportFilter } from "@field-agency/core"
 import { type ReactElement, useState } from "react"
 
-import { BarRow, Button, Caption, Card, MenuCard, scaleOf, Section } from "@/components"
+import { BarRow, Button, Caption, Card, MenuCard, scaleOf, Section } from "@/components/basics"
 import { t } from "@/i18n"
 import { useAppNavigation } from "@/navigators"
 import { formatPercent, formatQuantity } from "@/utils/format"

@@ -1,6 +1,6 @@
 import type { ReactElement } from "react"
 
-import { Caption, Card, Columns, Row, Section, Text, Touchable } from "@/components"
+import { Caption, Card, Columns, Row, Section, Text, Touchable } from "@/components/basics"
 import { t } from "@/i18n"
 import { useAppNavigation } from "@/navigators"
 import { formatDay, formatPeriod } from "@/utils/format"

@@ -1,6 +1,6 @@
 import type { ReactElement } from "react"
 
-import { MenuCard } from "@/components"
+import { MenuCard } from "@/components/basics"
 import { useMailStatus } from "@/hooks"
 import { t } from "@/i18n"
 import { useAppNavigation } from "@/navigators"

@@ -1,7 +1,7 @@
 import type { ProgressFigures } from "@field-agency/core"
 import type { ReactElement } from "react"
 
-import { Caption, Column, ProgressBar, Row, StatusLabel } from "@/components"
+import { Caption, Column, ProgressBar, Row, StatusLabel } from "@/components/basics"
 import { t } from "@/i18n"
 import { spacing } from "@/theme"
 

@@ -1,6 +1,6 @@
 import type { ReactElement } from "react"
 
-import { Chips } from "@/components"
+import { Chips } from "@/components/basics"
 import { useAllGroups } from "@/hooks"
 import { t } from "@/i18n"
 

@@ -1,7 +1,7 @@
 import { api, type Submission } from "@field-agency/core"
 import { useEffect } from "react"
 
-import { usePrefetchFile } from "@/components"
+import { usePrefetchFile } from "@/components/basics"
 import { usePrefetch, useRead } from "@/hooks"
 import { current, OPEN_AT_ONCE } from "@/screens/AgentScreen/submissions"
 

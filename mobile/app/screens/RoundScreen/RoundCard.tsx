@@ -1,7 +1,7 @@
 import { api, type RoundFilter } from "@field-agency/core"
 import type { ReactElement } from "react"
 
-import { MenuCard } from "@/components"
+import { MenuCard } from "@/components/basics"
 import { useHasMailServer, useRead } from "@/hooks"
 import { t } from "@/i18n"
 import { useAppNavigation } from "@/navigators"

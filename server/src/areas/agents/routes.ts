@@ -1,4 +1,5 @@
-import { agentFieldsIn, api } from "@field-agency/core"
+import { api } from "@field-agency/core"
+import { agentFieldsIn } from "@field-agency/core/phone"
 
 import { memoize, parse, type Router } from "#platform"
 import { lockRecord, lockRecords, requireIds, takeAdvisoryLock } from "#records"

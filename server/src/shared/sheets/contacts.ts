@@ -1,5 +1,5 @@
 // Finds the phone or the address in a cell that may hold more.
-import { toE164 } from "@field-agency/core"
+import { toE164 } from "@field-agency/core/phone"
 
 import { latinDigits, wholeDigits } from "./cells"
 

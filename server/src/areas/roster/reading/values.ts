@@ -3,12 +3,12 @@ import {
   agentFieldRule,
   AGENT_LABELS,
   ANSWER_RULES,
-  INVALID_PHONE,
   NewGroup,
   type AgentFields,
   type DateOrder,
   type RowIssue,
 } from "@field-agency/core"
+import { INVALID_PHONE } from "@field-agency/core/phone"
 import type * as z from "zod"
 
 import { wholeDigits } from "../../../shared/sheets/cells"

@@ -1,6 +1,8 @@
-import { getCountries, isSupportedCountry, parsePhoneNumberFromString } from "libphonenumber-js/min"
+// An entry point of its own, since libphonenumber is large and Home reads no phone number.
+import { isSupportedCountry, parsePhoneNumberFromString } from "libphonenumber-js/min"
+import * as z from "zod"
 
-export const COUNTRY_CODES: readonly string[] = getCountries()
+import { AgentFields } from "./schemas/agents"
 
 export const INVALID_PHONE =
   "Enter a valid phone number. One from abroad starts with + and its code."
@@ -15,8 +17,12 @@ export function toE164(typed: string, country: string | null): string | null {
   return phone?.isValid() && !phone.ext ? phone.number : null
 }
 
-/** A national currency's ISO 4217 code begins with its country's code. */
-export function countryOfCurrency(currency: string): string | null {
-  const country = currency.slice(0, 2)
-  return isSupportedCountry(country) ? country : null
-}
+/** An agent's fields, with the phone read as it is typed in `country`. */
+export const agentFieldsIn = (country: string | null) =>
+  AgentFields.extend({
+    phone: AgentFields.shape.phone.transform((typed, { issues }) => {
+      const phone = toE164(typed, country)
+      if (!phone) issues.push({ code: "custom", message: INVALID_PHONE, input: typed })
+      return phone ?? z.NEVER
+    }),
+  })
