@@ -74,7 +74,7 @@ export const agentFieldRule = (field: Field): z.ZodType<string | undefined> => F
 export const isRequiredOfAgent = (field: Field): boolean =>
   !FIELDS[field].rule.safeParse(undefined).success
 
-const AgentFields = z.object(
+export const AgentFields = z.object(
   eachAgentField((field) => FIELDS[field].rule) as { [F in Field]: (typeof FIELDS)[F]["rule"] },
 )
 export const StoredAgentFields = z.object(eachAgentField(() => z.string()))

@@ -76,7 +76,9 @@ export function testInstall(source) {
 
       const built = join(folder, "node_modules/field-agency/mobile/dist")
       const page = await (await fetch(`${url}/app/agents`)).text()
-      const script = await (await fetch(url + page.match(/<script src="([^"]+)"/)[1])).text()
+      const script = await (
+        await fetch(url + page.match(/<script src="([^"]+\/index-[^"]+)"/)[1])
+      ).text()
       const named = script.match(/\/app\/(assets|_expo)\/[^"]+\.\w+(?=")/g)
       const packed = (await readdir(built, { recursive: true, withFileTypes: true })).map(
         ({ parentPath, name }) => `/app/${relative(built, join(parentPath, name))}`,

@@ -78,10 +78,10 @@ function Attempt(props: FileViewerProps & { fresh: boolean; onRetry(): void }): 
         // The preloaded bytes may be why the last attempt failed.
         fresh ? undefined : preloadedUrl(),
       ])
-      // Nothing will load this file, so only asking tells whether it is still there.
-      if (!kind && (await diagnose(file.url)) === "unavailable") onFail("unavailable")
       const mapsUrl = new URL(`${config.webBase}/cmaps/`, file.url).href
       if (!shown.signal.aborted) setFound({ file: { ...file, url }, View, mapsUrl })
+      // Nothing will load this file, so only asking tells whether it is still there.
+      if (!kind && (await diagnose(file.url)) === "unavailable") onFail("unavailable")
     }
     find().catch((error) =>
       setFailure(error instanceof CallError ? error.failure : { kind: "unreachable" }),

@@ -2,6 +2,7 @@ import { api, FILE_TYPES, fileKindOf, MB, PERIODS, type SignedFile } from "@fiel
 import { type QueryClient, useQueryClient } from "@tanstack/react-query"
 import { useCallback } from "react"
 
+import { usePrefetch } from "@/hooks/useRead"
 import { useServices } from "@/services"
 import { dataOrThrow } from "@/services/api"
 import { keyOf } from "@/services/cache/keys"
@@ -62,18 +63,25 @@ export type PrefetchLevel = "address" | "bytes" | "viewer"
 
 export function usePrefetchFile(): (fileKey: string, upTo: PrefetchLevel) => Promise<void> {
   const sign = useSigner()
+  const prefetch = usePrefetch()
   const cache = useQueryClient()
   return useCallback(
     async (fileKey, upTo) => {
       try {
         const file = previewOf(await sign(fileKey))
         const kind = viewKindOf(file)
-        if (!kind || upTo === "address") return
-        await Promise.all([preloadBytes(cache, fileKey, file), upTo === "viewer" && loadView(kind)])
+        if (upTo === "address") return
+        if (kind)
+          await Promise.all([
+            preloadBytes(cache, fileKey, file),
+            upTo === "viewer" && loadView(kind),
+          ])
+        else if (file.purpose === "toolkit")
+          await prefetch(api.toolkit.preview, { params: { key: fileKey } })
       } catch {
         // The viewer tries again, and reports it, if the file is ever shown.
       }
     },
-    [sign, cache],
+    [sign, prefetch, cache],
   )
 }

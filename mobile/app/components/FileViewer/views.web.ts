@@ -1,6 +1,3 @@
-// The viewers share this with the screens, so Expo would otherwise give it a script of its own.
-import "./zoom"
-
 import type { LoadView } from "./types"
 
 const CHUNKS = {

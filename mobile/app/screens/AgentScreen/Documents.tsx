@@ -1,7 +1,7 @@
 import { type AgentDocument, isSameKind, LIMITS, type Submission } from "@field-agency/core"
 import { type ReactElement, useState } from "react"
 
-import { ListRow, Section, StatusLabel, Text } from "@/components"
+import { ListRow, Section, SignAhead, StatusLabel, Text } from "@/components"
 import { t } from "@/i18n"
 
 import { AddDocumentDialog, type Adding } from "./AddDocumentDialog"
@@ -65,6 +65,9 @@ export function Documents({ toApprove, ...section }: DocumentsProps): ReactEleme
         >
           <ReviewFlags submission={document} withReviewer />
           {undated && <StatusLabel icon="warning-outline" label={t("documents.undated")} />}
+          {pages.map(({ fileKey }) => (
+            <SignAhead key={fileKey} fileKey={fileKey} />
+          ))}
         </ListRow>
         {toApprove.includes(document) && <DocumentPages flush {...{ document, shown }} />}
       </>

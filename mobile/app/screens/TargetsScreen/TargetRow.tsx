@@ -1,7 +1,7 @@
 import type { TargetAssignmentFilter, TargetAssignment } from "@field-agency/core"
 import type { ReactElement } from "react"
 
-import { Caption, ListRow, Row, StatusLabel, usePrefetchFile } from "@/components"
+import { Caption, ListRow, Row, SignAhead, StatusLabel, usePrefetchFile } from "@/components"
 import { t } from "@/i18n"
 import { useAppNavigation } from "@/navigators"
 import { type IconName, spacing } from "@/theme"
@@ -72,6 +72,7 @@ export function TargetRow({ target, ofAgent, among }: TargetRowProps): ReactElem
           <TargetStatusLabel target={target} />
         )}
       </Row>
+      <SignAhead fileKey={target.evidenceKey} />
     </ListRow>
   )
 }

@@ -21,7 +21,10 @@ export const describeItem = ({ kind, sizeBytes, viewCount }: ToolkitItem): strin
     t("toolkit.views", { count: viewCount }),
   ])
 
-type ItemRowProps = { item: ToolkitItem } & Pick<ListRowProps, "onPress" | "action" | "flush">
+type ItemRowProps = { item: ToolkitItem } & Pick<
+  ListRowProps,
+  "onPress" | "action" | "flush" | "children"
+>
 
 export function ItemRow({ item, ...row }: ItemRowProps): ReactElement {
   return (

@@ -8,6 +8,7 @@ import {
   ListScreen,
   moreAction,
   SearchField,
+  SignAhead,
   UploadProgress,
   usePrefetchFile,
 } from "@/components"
@@ -117,7 +118,9 @@ export function ToolkitScreen({
           navigation.push("ToolkitItem", { itemId: entry.id })
         }}
         action={menuButton(entry)}
-      />
+      >
+        <SignAhead fileKey={entry.fileKey} />
+      </ItemRow>
     ) : (
       <ListRow
         icon="folder-outline"

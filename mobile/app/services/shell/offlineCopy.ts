@@ -6,8 +6,10 @@ const base = `${location.origin}${config.webBase}/`
 
 async function save(): Promise<void> {
   // Scripts that load later are in the head while they do.
-  const script = document.querySelector<HTMLScriptElement>("body > script[src]")!
-  const release = `shell ${script.src}`
+  const scripts = [...document.querySelectorAll("body > script[src]")].map((script) =>
+    script.getAttribute("src")!,
+  )
+  const release = `shell ${scripts.join(" ")}`
   const cache = await caches.open(release)
   const add = async (url: string): Promise<void> => {
     if (!(await cache.match(url))) await cache.add(url)
@@ -19,11 +21,12 @@ async function save(): Promise<void> {
       if (name.startsWith(base) && isNamedByHash(name)) add(name).catch(() => {})
   }).observe({ type: "resource", buffered: true })
 
-  // The page is cached last, and only if it is this release's, so that its script is always there.
-  await add(script.src)
+  // The page is cached last, and only if it is this release's, so that its scripts are always there.
+  await Promise.all(scripts.map(add))
   // It is fetched as index.html, since the service worker answers `base` from the old cache.
   const page = await fetch(`${base}index.html`)
-  if (!(await page.clone().text()).includes(script.getAttribute("src")!)) return
+  const markup = await page.clone().text()
+  if (!scripts.every((script) => markup.includes(script))) return
   await cache.put(base, page)
   for (const name of await caches.keys()) if (name !== release) await caches.delete(name)
 }
