@@ -1,7 +1,7 @@
 import { act, screen, waitFor } from "@testing-library/react-native"
 import { getStringAsync } from "expo-clipboard"
 import { getDocumentAsync } from "expo-document-picker"
-import { disk, File } from "expo-file-system"
+import { disk } from "expo-file-system"
 
 import { fill, launchAs, see, tap } from "./support/app"
 import { PDF } from "./support/files"
@@ -58,12 +58,11 @@ test("a file that the server is still reading says so, and outlasts an ordinary 
   const uri = "content://documents/Deck.pdf"
   disk.set(uri, PDF)
   getDocumentAsync.mockResolvedValue({ assets: [{ uri, name: "Deck.pdf", size: PDF.length }] })
-  const upload = jest
-    .spyOn(File.prototype, "upload")
-    .mockImplementation((_, { onProgress, signal }) => {
-      onProgress({ bytesSent: 1, totalBytes: 1 })
-      return new Promise((_, reject) => signal.addEventListener("abort", reject))
-    })
+  const append = jest.spyOn(FormData.prototype, "append").mockImplementation(() => {})
+  const request = { upload: {}, open() {}, setRequestHeader() {} }
+  request.abort = jest.fn(() => request.onabort())
+  request.send = () => request.upload.onprogress({ loaded: 1, total: 1 })
+  globalThis.XMLHttpRequest = jest.fn(() => request)
   const interval = jest.spyOn(globalThis, "setInterval")
   await launchAs(server, await server.newOwner(), { at: "programs/new" })
   await tap(/Word, PowerPoint or PDF/)
@@ -73,8 +72,9 @@ test("a file that the server is still reading says so, and outlasts an ordinary 
   act(() => {
     for (let waited = 0; waited < 600_000; waited += ms) tick()
   })
-  const { signal } = upload.mock.calls[0][1]
-  expect(signal.aborted).toBe(false)
+  expect(append).toHaveBeenCalledWith("file", expect.objectContaining({ uri, name: "Deck.pdf" }))
+  expect(request.timeout).toBeGreaterThan(600_000)
+  expect(request.abort).not.toHaveBeenCalled()
   await tap("Cancel")
-  expect(signal.aborted).toBe(true)
+  expect(request.abort).toHaveBeenCalled()
 })

@@ -45,6 +45,11 @@ test("its questions become a quiz, and no page that holds a key shows, even one 
   })
 })
 
+test("a scan takes its file's name, which a phone sends percent-encoded", async () => {
+  for (const name of ["Up 5% more.pdf", "Up%205%25%20more.pdf"])
+    expect((await read(new File([pdfFile([[]])], name))).title).toBe("Up 5% more")
+})
+
 test("a long PDF is split evenly, and its text is cut to what a program holds", () => {
   const text = "हमेशा रसीद दें। ".repeat(200)
   const pages = Array.from({ length: 90 }, (_, at) => ({ key: "k", text: at ? text : "Rules" }))

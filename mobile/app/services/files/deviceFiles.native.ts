@@ -6,8 +6,16 @@ import { shareAsync } from "expo-sharing"
 import { Platform } from "react-native"
 
 import { deleteAllCopies, deleteIfExists, deleteOutgoing, outgoingFile, pickedFile } from "./copies"
+import { postForm } from "./postForm"
 import { safeFileName } from "./safeFileName"
 import type { DeviceFiles } from "./types"
+
+declare global {
+  interface FormData {
+    /** React Native sends a file from where it lies. */
+    append(name: string, file: { uri: string; name: string; type: string }): void
+  }
+}
 
 const FLAG_GRANT_READ_URI_PERMISSION = 1
 
@@ -44,7 +52,8 @@ export const deviceFiles: DeviceFiles = {
     if (temporary) deleteIfExists(new File(uri!))
   },
 
-  async send(picked, { url, headers, fields, signal, onProgress }) {
+  async send(picked, transfer) {
+    const { url, headers, fields, slow, signal, onProgress } = transfer
     const file = new File(picked.uri!)
     // iOS writes the name between the quotes of a header without escaping it.
     if (Platform.OS === "ios" && /["\r\n]/.test(file.name)) {
@@ -54,6 +63,11 @@ export const deviceFiles: DeviceFiles = {
     // Android may freeze the app once the screen sleeps.
     activateKeepAwakeAsync(file.uri).catch(console.warn)
     try {
+      // Expo's upload waits only a minute for its answer, and has no setting for that.
+      if (slow) {
+        const part = { uri: file.uri, name: picked.name, type: "application/octet-stream" }
+        return await postForm(transfer, (form) => form.append("file", part))
+      }
       return await file.upload(url, {
         uploadType: UploadType.MULTIPART,
         fieldName: "file",

@@ -1,3 +1,4 @@
+import { postForm } from "./postForm"
 import type { DeviceFiles } from "./types"
 
 const PRINT_FRAME = "print-frame"
@@ -16,22 +17,8 @@ export const deviceFiles: DeviceFiles = {
   // A browser makes no copy of a picked file.
   release() {},
 
-  // `fetch` does not report an upload's progress.
-  send: ({ file, name }, { url, headers, fields = {}, signal, onProgress }) =>
-    new Promise((resolve, reject) => {
-      signal?.throwIfAborted()
-      const request = new XMLHttpRequest()
-      request.open("POST", url)
-      for (const [header, value] of Object.entries(headers)) request.setRequestHeader(header, value)
-      request.upload.onprogress = ({ loaded, total }) => total > 0 && onProgress?.(loaded / total)
-      request.onload = () => resolve({ status: request.status, body: request.responseText })
-      request.onerror = request.onabort = () => reject(new Error("The upload got no answer."))
-      signal?.addEventListener("abort", () => request.abort())
-      const form = new FormData()
-      for (const [field, value] of Object.entries(fields)) form.append(field, value)
-      form.append("file", file!, name)
-      request.send(form)
-    }),
+  send: ({ file, name }, transfer) =>
+    postForm(transfer, (form) => form.append("file", file!, name)),
 
   async save(name, type, content) {
     const url = URL.createObjectURL(new Blob([content], { type }))

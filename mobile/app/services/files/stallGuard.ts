@@ -15,8 +15,8 @@ const SLOW_RESPONSE_TIMEOUT_MS = 900_000
  */
 export const withStallGuard =
   (send: DeviceFiles["send"]): DeviceFiles["send"] =>
-  async (file, { signal, onProgress, slow, ...request }) => {
-    const responseMs = slow ? SLOW_RESPONSE_TIMEOUT_MS : RESPONSE_TIMEOUT_MS
+  async (file, { signal, onProgress, ...request }) => {
+    const responseMs = request.slow ? SLOW_RESPONSE_TIMEOUT_MS : RESPONSE_TIMEOUT_MS
     const attempt = new AbortController()
     signal?.addEventListener("abort", () => attempt.abort())
     let remainingMs = STALL_TIMEOUT_MS

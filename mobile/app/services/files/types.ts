@@ -13,7 +13,7 @@ export interface PickedFile {
   file?: Blob
 }
 
-interface Transfer {
+export interface Transfer {
   url: string
   headers: Record<string, string>
   /** More multipart fields. */
@@ -25,6 +25,11 @@ interface Transfer {
   onProgress?: (fraction: number) => void
 }
 
+export interface TransferAnswer {
+  status: number
+  body: string
+}
+
 /** The file operations that differ between a phone and a browser. */
 export interface DeviceFiles {
   /** Pasted text, as a file to send. */
@@ -32,7 +37,7 @@ export interface DeviceFiles {
   /** Deletes the app's temporary copy. The user's own file is never touched. */
   release(file: PickedFile): void
   /** Posts the multipart field `file`. Resolves with any HTTP answer, and rejects if none came. */
-  send(file: PickedFile, transfer: Transfer): Promise<{ status: number; body: string }>
+  send(file: PickedFile, transfer: Transfer): Promise<TransferAnswer>
   /** A download in a browser; the share sheet, which also saves, on a phone. */
   save(name: string, mimeType: string, content: string | Uint8Array<ArrayBuffer>): Promise<void>
   /** Hands the file to another app. */

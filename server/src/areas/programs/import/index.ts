@@ -1,5 +1,6 @@
 import { randomUUID } from "node:crypto"
 import { parse } from "node:path"
+import { unescape } from "node:querystring"
 import {
   pictureKeysIn,
   Problem,
@@ -31,7 +32,8 @@ interface Reading {
 const MOST_LISTED = 500
 
 async function read(services: Services, { bytes, filename, password }: Upload): Promise<Reading> {
-  const name = parse(filename).name
+  // React Native sends a file's name percent-encoded.
+  const name = parse(unescape(filename)).name
   if (bytes.toString("latin1", 0, 2) === "PK") {
     const { content, ...found } = await readOfficeFile(services, bytes)
     const source = typeof content === "string" ? { markdown: content } : { name, slides: content }
