@@ -59,6 +59,8 @@ export const PERIODS = {
   unattachedFileDays: 1,
   /** A draft lives on its device, and may wait there long before it is saved. */
   draftPictureDays: 90,
+  /** A picture that an edit drops may come back, by Undo or with a colleague's unsaved edit. */
+  droppedPictureDays: 7,
   signedUrlMinutes: 60,
   reviewClaimMinutes: 5,
   /** A notice stays in rounds of messages for this long. */

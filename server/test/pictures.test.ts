@@ -107,8 +107,30 @@ describe("a picture", () => {
     await manager.programs.previewEdit({ id: copy.id, modules: [] })
     expect(await stored()).toHaveLength(2)
 
-    await manager.programs.update({ id: copy.id, modules: [showing()] })
+    await manager.programs.remove({ id: copy.id })
     expect(await stored()).toEqual([])
+  })
+
+  test("that an edit drops is closed to agents at once, and can be put back for a week", async () => {
+    const [undone, dropped] = [await upload(), await upload()]
+    const program = await publishedProgram(manager, [showing(undone, dropped)])
+    const agent = await invitedAgent(manager)
+    await assignTo(manager, program, agent)
+    const save = (...keys) =>
+      manager.programs.update({
+        id: program.id,
+        modules: [{ id: program.modules[0].id, ...showing(...keys) }],
+      })
+    await save()
+    expect((await refusal(agent.files.get({ key: dropped }))).status).toBe(403)
+
+    world.advance({ days: PERIODS.droppedPictureDays - 1 })
+    await world.server.jobs.sweep.runNow()
+    await save(undone)
+    world.advance({ days: 2 })
+    await world.server.jobs.sweep.runNow()
+    await manager.files.get({ key: undone })
+    expect((await refusal(manager.files.get({ key: dropped }))).status).toBe(404)
   })
 
   test("of an unsaved draft outlives the day's sweep, and the program that it was copied from", async () => {

@@ -29,10 +29,12 @@ export async function claimPictures(ctx: AgencyContext, keys: string[]): Promise
   if (keys.length > 0) await ctx.run(updatePictures(keys).set({ discardAt: null, keptUntil: null }))
 }
 
-/** No program shows these locked pictures any more. */
-export async function releasePictures(ctx: AgencyContext, keys: string[]): Promise<void> {
+/** No program shows these locked pictures any more. They go in `days`, or when no draft needs them. */
+export async function releasePictures(ctx: AgencyContext, keys: string[], days = 0): Promise<void> {
   if (keys.length === 0) return
-  await ctx.run(updatePictures(keys).set({ discardAt: sql`coalesce(kept_until, '-infinity')` }))
+  const soonest = days ? afterDays(ctx.now, days) : "-infinity"
+  const discardAt = sql<string>`greatest(kept_until, ${soonest}::timestamptz)`
+  await ctx.run(updatePictures(keys).set({ discardAt }))
   ctx.afterCommit(({ wake }) => wake("sweep"))
 }
 

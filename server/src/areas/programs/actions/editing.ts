@@ -1,6 +1,7 @@
 import { randomUUID } from "node:crypto"
 import {
   LIMITS,
+  PERIODS,
   Problem,
   unfinishedParts,
   type EditEffect,
@@ -140,7 +141,7 @@ export async function editProgram(
   await confirmEffect(ctx, program, progress, change.effect)
   const { id, modules } = program
   await updateRecord(ctx, "programs", id, toColumns(ctx, program, modules))
-  await recordModuleFiles(ctx, modules, before.modules)
+  await recordModuleFiles(ctx, modules, before.modules, PERIODS.droppedPictureDays)
   await giveNewWork(ctx, program, progress)
   if (isRequired(program) && !isRequired(before)) await restartInductionWaits(ctx, program)
   ctx.publish({ type: "program.changed", programId: id })

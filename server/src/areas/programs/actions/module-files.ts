@@ -82,6 +82,7 @@ export async function recordModuleFiles(
   ctx: RequestContext,
   modules: Module[],
   before: Module[],
+  keepDroppedDays = 0,
 ): Promise<void> {
   const attached = without(attachedIds(modules), attachedIds(before))
   if (attached.length > 0) {
@@ -92,5 +93,9 @@ export async function recordModuleFiles(
   }
   const [shown, shownBefore] = [pictureKeysOf(modules), pictureKeysOf(before)]
   await claimPictures(ctx, without(shown, shownBefore))
-  await releasePictures(ctx, await unusedPictures(ctx, without(shownBefore, shown)))
+  await releasePictures(
+    ctx,
+    await unusedPictures(ctx, without(shownBefore, shown)),
+    keepDroppedDays,
+  )
 }
