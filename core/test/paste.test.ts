@@ -199,3 +199,8 @@ test("HTML that adds nothing, or is past reading, gives way to the plain text", 
   })
   expect(fromHtml(`${"<b>".repeat(5000)}deep`)).toBe("")
 })
+
+test("a heading keeps what is struck out in it, and invisible text stays out", () => {
+  const html = '<h2>Fee <s>500</s> 250</h2><p>Pay.<span style="visibility:hidden">No</span></p>'
+  expect(readHtml(html).text).toBe("## Fee ~~500~~ 250\n\nPay.")
+})

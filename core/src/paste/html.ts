@@ -40,6 +40,7 @@ const isHidden = (element: Element): boolean =>
   UNSEEN.includes(element.name) ||
   "hidden" in element.attribs ||
   styleOf(element, "display") === "none" ||
+  styleOf(element, "visibility") === "hidden" ||
   styleOf(element, "mso-hide") === "all"
 
 const keepsTabs = (parent: Node["parent"]): boolean =>
@@ -93,7 +94,9 @@ function blocksOf(nodes: Node[], found: Found, startDepth = 0): Block[] {
 
   function endBlock(): void {
     const text = heading
-      ? writeRuns(runs.map(({ text }) => ({ text, look: {} }))).replace(/\s+/g, " ")
+      ? writeRuns(
+          runs.map(({ text, look: { s, sup, sub } }) => ({ text, look: { s, sup, sub } })),
+        ).replace(/\s+/g, " ")
       : writeRuns(runs)
     runs = []
     if (!text) return

@@ -108,15 +108,28 @@ function fitTitle({ title, body }: Lesson): Lesson {
 
 /** Turns the questions in lessons into quizzes, and leaves no answer key in their text. */
 export function outlineOfLessons(title: string | undefined, lessons: Lesson[]): Outline {
-  const { modules, strayKeys } = takeQuizzes(lessons)
+  const { modules, strayKeys, pictured } = takeQuizzes(lessons)
+  const list = (found: typeof strayKeys, what: string, why: string): Outline["leftOut"] =>
+    found.map(({ text, where }) => ({
+      what: `${what}: ${excerpt(text)}`,
+      where: `Under ${excerpt(where, 40)}`,
+      why,
+    }))
   return {
     title: title ? cut(title, MAX_TITLE_LENGTH) : null,
     modules: modules.map((one) => ({ ...one, ...fitTitle(one) })),
-    leftOut: strayKeys.map(({ text, where }) => ({
-      what: `An answer key: ${excerpt(text)}`,
-      where: `Under ${excerpt(where, 40)}`,
-      why: "No question was found for it, and agents must not see it.",
-    })),
+    leftOut: [
+      ...list(
+        strayKeys,
+        "An answer key",
+        "No question was found for it, and agents must not see it.",
+      ),
+      ...list(
+        pictured,
+        "A question's picture",
+        "A question is only text, so its picture stays in the lesson. Reword it to say which.",
+      ),
+    ],
   }
 }
 

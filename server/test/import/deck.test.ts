@@ -86,6 +86,15 @@ test("a slide that repeats a question to show its answer gives the key, and is n
   expect((await summary(file)).modules).toEqual([["Fees", "Learn them.", "How much? 100 [200]"]])
 })
 
+test("a question that is parted from its picture is pointed out", async () => {
+  const shapes = [box("Q1. Which sign?"), picture(0), box("A. Stop", "B. Go", "Answer: A")]
+  const file = deckFile([slide(title("Signs"), ...shapes)], [await photo().png().toBuffer()])
+  expect(await summary(file)).toMatchObject({
+    modules: [["Signs", "![](picture)", "Which sign? [Stop] Go"]],
+    leftOut: ["Under “Signs”: A question's picture: “Which sign?”"],
+  })
+})
+
 test("its sections are modules, and a logo on each slide is left out", async () => {
   const slides = ["Kits", "Kits", "Kits", "Pay", "Pay"].map((section, at) => ({
     ...slide(box(`Point ${at}`), picture(0)),

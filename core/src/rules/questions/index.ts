@@ -84,11 +84,14 @@ export function takeQuizzes(lessons: Lesson[]): {
   modules: LessonWithQuiz[]
   /** Each with the title of its lesson. */
   strayKeys: { text: string; where: string }[]
+  /** The questions whose pictures stayed behind in the lesson. */
+  pictured: { text: string; where: string }[]
 } {
   const parts = lessons.map(({ title, body }) => [`# ${title}`, ...linesOf(body)])
   const lines = parts.flat()
   const found = scan(lines)
   const owners = parts.flatMap((part, index) => part.map(() => index))
+  const titleAt = (line: number): string => lessons[owners[line]!]!.title
   const asked = lessons.map((): FoundQuestion[] => [])
   for (const { at, question } of found.questions) asked[owners[at]!]!.push(question)
 
@@ -112,7 +115,10 @@ export function takeQuizzes(lessons: Lesson[]): {
     modules: kept.flatMap(({ lesson, questions }) => withQuizzes(lesson, questions)),
     strayKeys: found.strayKeys.map(({ at, text }) => ({
       text,
-      where: lessons[owners[at]!]!.title,
+      where: titleAt(at),
     })),
+    pictured: found.questions.flatMap(({ at, question, hasPicture }) =>
+      hasPicture ? { text: question.text, where: titleAt(at) } : [],
+    ),
   }
 }

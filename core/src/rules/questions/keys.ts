@@ -19,7 +19,7 @@ const LETTER_KEY = new RegExp(
 const ONLY_LETTERS = new RegExp(`^${LETTERS}[.,;]?$`, "i")
 
 const KEY_WORD = String.raw`(?:the )?(?:(?:correct|right) (?:answers?|ans|options?|choices?|response)|answers?(?:\(s\))?|ans|correct|(?:सही )?(?:उत्तर|जवाब)|सही विकल्प)`
-const SIGNS = "[:：;.=–—→⇒➜>ः-]+"
+const SIGNS = "(?:[:：;.=–—→⇒➜>-]|ः)+"
 /** With no sign after it, "answer" may be any sentence's word. These say that it is not. */
 const UNSIGNED = [
   String.raw`(?: is| are|\))? (?=${LETTERS}(?:\.?$|(?<=\)) | [-–—] ))`,
@@ -28,7 +28,7 @@ const UNSIGNED = [
   String.raw`(?=\(\w\))`,
 ].join("|")
 const KEY_LINE = new RegExp(
-  String.raw`^(?:[(\[✓✔✅→>\ufe0f ]|👉)*${KEY_WORD}(?:(?: to| for)? ?(?:q(?:uestion)?\.? ?)?\d{1,3}(?= ?[:.)–—-] ))?(?:(?: is| are)? ?${SIGNS} ?|${UNSIGNED}|$)`,
+  String.raw`^(?:[(\[✓✔✅→> ]|\ufe0f|👉)*${KEY_WORD}(?:(?: to| for)? ?(?:q(?:uestion)?\.? ?)?\d{1,3}(?= ?[:.)–—-] ))?(?:(?: is| are)? ?${SIGNS} ?|${UNSIGNED}|$)`,
   "i",
 )
 /** "Option B is correct". */

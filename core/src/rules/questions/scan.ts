@@ -14,7 +14,7 @@ export interface FoundQuestion {
 
 export interface Scan {
   /** Each with the index of its first line. */
-  questions: { at: number; question: FoundQuestion }[]
+  questions: { at: number; question: FoundQuestion; hasPicture: boolean }[]
   /** Keys that were taken out of the text though no question was found for them. */
   strayKeys: { at: number; text: string }[]
   /** The lines that questions and keys took up, each with what stays of it: its pictures. */
@@ -198,6 +198,9 @@ export function scan(lines: string[], isQuiz = false): Scan {
     questions: withoutReveals(found).map((one) => ({
       at: rows[one.start]!.at,
       question: questionOf(one),
+      hasPicture: lines
+        .slice(rows[one.start]!.at, rows[one.end - 1]!.at + 1)
+        .some((line) => line.match(PICTURE)),
     })),
     strayKeys,
     taken,

@@ -32,7 +32,9 @@ function reasonToHide(lines: string[], others: number): string | undefined {
   const inQuiz = others < lines.length
   if (holdsAnswerKey(text) || (inQuiz && holdsAnswerKey(OPEN_QUESTION + text)))
     return "It shows the answers to a quiz."
-  return inQuiz && others <= LINES_AROUND_QUESTIONS ? "Its questions became the quiz." : undefined
+  return inQuiz && others <= LINES_AROUND_QUESTIONS
+    ? "Its questions became the quiz, without any picture that they had."
+    : undefined
 }
 
 /** Such as "Pages 3 to 5, 9". */
