@@ -100,6 +100,13 @@ describe("a statement", () => {
     }
   })
 
+  test("takes a name with initials, if they are the agent's", async () => {
+    const names = ["Asha R", "A. Rao", "B. Rao", "Asha A", "A R"]
+    const rows = names.map((name) => `AG-1,${name},10`)
+    const report = await read(csvFile("Code,Name,Amount", ...rows))
+    expect(causes(report.errors)).toEqual([4, 5, 6].map((row) => [row, "doubtful"]))
+  })
+
   test("gives lines by code, phone or e-mail, lists every other row, and saves nothing", async () => {
     const report = await read(
       await sheetsFile({

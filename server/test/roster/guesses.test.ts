@@ -49,6 +49,11 @@ test.each([
   expect((await preview(file)).agents).toMatchObject([ASHA, { name: "Ben Oloo" }])
 })
 
+test.each(["FOS", "DSA", "Promoter"])("a trade's word for an agent is known: %s", async (word) => {
+  const file = csvFile(`${word} Code,${word} Name,Email,Phone`, `SS-1,${OWN.join()}`)
+  expect((await preview(file)).agents).toMatchObject([{ ...ASHA, code: "SS-1" }])
+})
+
 test("a dialling code is no agent code, and a street is no group", async () => {
   const rows = Array.from(
     { length: 12 },

@@ -5,7 +5,7 @@ import { OTHER_PARTIES } from "../../../shared/sheets/parties"
 
 /** Words that a heading, or a form's question, may carry without changing what the column is. */
 const FILLER =
-  /^(agents?|advis[eo]r|employee|emp|staff|recruit|candidate|applicant|worker|your|primary|personal|main|current|the|of|s|required|number|no|num|nr|address|id|1|what|which|is|please|enter|type|provide)$/
+  /^(agents?|advis[eo]r|employee|emp|staff|recruit|candidate|applicant|worker|fos|dsa|posp|promoter|your|primary|personal|main|current|the|of|s|required|number|no|num|nr|address|id|1|what|which|is|please|enter|type|provide)$/
 
 /** Known headings, where the first pattern that matches wins. Any other field goes by its label. */
 const HEADINGS: Record<string, RegExp[]> = {
