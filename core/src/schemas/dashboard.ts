@@ -42,6 +42,7 @@ export const Dashboard = z.object({
   ),
   openTasks: Count.describe("Tasks that are not done: open or in progress."),
   checklistSize: Count,
+  checklistFiles: Count.describe("The checklist's entries that ask for a file."),
   programCount: Count,
   training: ProgressFigures,
   induction: ProgressFigures,

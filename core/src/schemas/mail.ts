@@ -17,6 +17,9 @@ export const MailStatus = z.object({
     .describe(
       "`paused`: the mail server is at fault. `unconfirmed`: no member has confirmed their address. `limited`: a new agency has used its allowance. `no_server`: nothing is mailed.",
     ),
+  linksOpen: z
+    .enum(["this_computer", "this_network", "anywhere"])
+    .describe("Where the links that agents get can be opened, judged by their address alone."),
   pause: MailPause.nullable(),
   limitedUntil: Timestamp.nullable(),
   waiting: Count.describe("The agency's e-mails that have yet to go."),

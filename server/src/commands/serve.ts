@@ -46,9 +46,10 @@ function describe({ services }: Server, settings: Settings): string {
       `No mail server is set (SMTP_URL), so nothing is sent: each e-mail is a file in ${mailFolder(settings)}`,
     settings.policy.registration === "first" &&
       "Others can reach this server, so only its first agency can register. REGISTRATION=open allows more.",
-    !isLoopback(host) &&
-      !publicUrl &&
-      "Set PUBLIC_URL to the address that others use, since links in e-mail point to it.",
+    !publicUrl &&
+      (isLoopback(host)
+        ? "Agents' links open on this computer only, until the server is on the internet: see docs/running.md"
+        : "Set PUBLIC_URL to the address that others use, since links in e-mail point to it."),
   ]
     .filter(Boolean)
     .join("\n")

@@ -136,8 +136,11 @@ async function readTargetFigures(
 
 const TOTAL = COUNT.as("total")
 
+const CHECKLIST_SIZE = db.selectFrom("document_requirements").select(TOTAL)
+
 const AGENCY_COUNTS = [
-  scalar(db.selectFrom("document_requirements").select(TOTAL)).as("checklistSize"),
+  scalar(CHECKLIST_SIZE).as("checklistSize"),
+  scalar(CHECKLIST_SIZE.where("type", "=", "file")).as("checklistFiles"),
   scalar(db.selectFrom("programs").select(TOTAL)).as("programCount"),
   scalar(db.selectFrom("targets").select(TOTAL)).as("targetCount"),
 ]

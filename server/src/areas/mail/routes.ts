@@ -2,6 +2,7 @@ import { api, type MailStatus } from "@field-agency/core"
 
 import type { Router } from "#platform"
 import { refuseForeign } from "#records"
+import { reachOf } from "../../platform/system/network"
 import { readPause } from "../../shared/notices/pause"
 import { resendInvitations } from "./actions"
 import { listFailures, readMailCounts } from "./queries"
@@ -9,7 +10,7 @@ import { listFailures, readMailCounts } from "./queries"
 export function serveMail(router: Router): void {
   const { services } = router
 
-  router.serveDirectly(api.mail.status, async ({ transact }) => {
+  router.serveDirectly(api.mail.status, async ({ request, transact }) => {
     const pause = (await readPause(services)) ?? null
     const { confirmed, ...counts } = await transact(readMailCounts)
     const state = (): MailStatus["state"] => {
@@ -19,7 +20,10 @@ export function serveMail(router: Router): void {
       if (services.policy.confirmsAddresses && !confirmed) return "unconfirmed"
       return counts.limitedUntil ? "limited" : "sending"
     }
-    return { state: state(), pause, ...counts }
+    // With no PUBLIC_URL, a link in an e-mail and one passed on by hand may differ in their address.
+    const mailed = services.mailer.kind === "smtp"
+    const origin = URL.parse(mailed ? services.publicUrl() : services.originFor(request))
+    return { state: state(), linksOpen: reachOf(origin?.hostname ?? ""), pause, ...counts }
   })
 
   router.serve(api.mail.failures, async (ctx, { query }) => {

@@ -1,3 +1,4 @@
+import type { MailStatus } from "@field-agency/core"
 import type { FastifyRequest } from "fastify"
 import ipaddr from "ipaddr.js"
 
@@ -12,6 +13,17 @@ export function isLoopback(host: string): boolean {
   const address = host.replace(/^\[(.*)\]$/, "$1")
   if (ipaddr.isValid(address)) return ipaddr.process(address).range() === "loopback"
   return /(^|\.)localhost$/i.test(host)
+}
+
+/** Takes a host as a URL gives it. A name with no dot, or under `.local`, is known only nearby. */
+export function reachOf(host: string): MailStatus["linksOpen"] {
+  if (isLoopback(host)) return "this_computer"
+  const address = host.replace(/^\[(.*)\]$/, "$1")
+  if (!ipaddr.isValid(address))
+    return /^[^.]+$|\.(local|lan|internal|home\.arpa)$/i.test(host) ? "this_network" : "anywhere"
+  const range = ipaddr.process(address).range()
+  if (range === "unspecified") return "this_computer"
+  return range === "unicast" ? "anywhere" : "this_network"
 }
 
 /** The caller's IPv4 address, or their IPv6 /64, since one subscriber has every address in it. */

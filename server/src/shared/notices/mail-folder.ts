@@ -16,6 +16,8 @@ import { moveDurably } from "../../platform/system/durable"
 const FILE_NAME =
   /^\.?(?<time>\d{4}-[\dT.-]+Z)-(?<recipient>.+?)-[\da-f]{8}(\.(?<owner>account|[\da-f-]{36}))?(\.eml)?$/
 
+const PLAIN_TEXT = "Content-Type: text/plain; charset=utf-8\r\nContent-Transfer-Encoding: 8bit"
+
 interface MailFile {
   name: string
   time: string
@@ -38,7 +40,10 @@ export function folderMailer(folder: string): Mailer {
     async send(mail, agentId) {
       const recipient = mail.to.address.replace(/[^\w@.+-]/g, "_").slice(0, 100)
       const name = `${timeInName(new Date())}-${recipient}-${randomUUID().slice(0, 8)}.${agentId ?? "account"}`
-      const { message } = await transport.sendMail({ ...mail, textEncoding: "quoted-printable" })
+      // People copy links out of these files, and nodemailer's encodings would break a long one.
+      const head = (await transport.sendMail({ ...mail, text: "" })).message
+      const body = mail.text.replace(/\r?\n/g, "\r\n")
+      const message = String(head).replace(/^Content-Type: text\/plain(?=\r$)/m, PLAIN_TEXT) + body
       await mkdir(folder, { recursive: true, mode: 0o700 })
       const partial = join(folder, `.${name}`)
       try {
