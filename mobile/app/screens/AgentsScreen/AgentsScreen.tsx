@@ -1,5 +1,5 @@
 import { type Agent, type AgentFilter, api, type Audience } from "@field-agency/core"
-import { type ReactElement, useCallback, useEffect, useState } from "react"
+import { type ReactElement, useCallback, useEffect, useMemo, useState } from "react"
 
 import { addAction, ListControls, ListScreen, moreAction, SearchField } from "@/components"
 import { useDialogs, useDownload, useMe } from "@/hooks"
@@ -22,7 +22,10 @@ export function AgentsScreen({ navigation, route }: ScreenProps<"Agents">): Reac
   const dialogs = useDialogs()
   const download = useDownload(api.roster.export)
   const [q, setQ] = useState("")
-  const filter: AgentFilter = { q: q || undefined, status, expiring, groupId }
+  const filter = useMemo<AgentFilter>(
+    () => ({ q: q || undefined, status, expiring, groupId }),
+    [q, status, expiring, groupId],
+  )
   const filtered = !!(q || status || expiring || groupId)
   const agents = useAgentList(filter, { keepPrevious: true })
   // A deleted group has no chip, and the agency's last one takes "All groups" with it.
@@ -58,6 +61,17 @@ export function AgentsScreen({ navigation, route }: ScreenProps<"Agents">): Reac
       )
     },
     [navigation, picked, status, q, groupId],
+  )
+
+  // Each further page draws this screen twice in mid-scroll, and the chips are most of that work.
+  const chips = useMemo(
+    () => (
+      <>
+        <GroupChips value={groupId} onChange={(id) => navigation.setParams({ groupId: id })} />
+        <StatusFilter filter={filter} onChange={(choice) => navigation.setParams(choice)} />
+      </>
+    ),
+    [navigation, filter, groupId],
   )
 
   const importing = {
@@ -103,8 +117,7 @@ export function AgentsScreen({ navigation, route }: ScreenProps<"Agents">): Reac
     >
       <ListControls>
         <SearchField label={t("agents.search")} onSearch={setQ} />
-        <GroupChips value={groupId} onChange={(id) => navigation.setParams({ groupId: id })} />
-        <StatusFilter filter={filter} onChange={(choice) => navigation.setParams(choice)} />
+        {chips}
         {picked && <SelectionBar value={picked} onChange={setPicked} {...{ agents, filter }} />}
       </ListControls>
     </ListScreen>
