@@ -178,7 +178,7 @@ test("all who match a search are exported, grouped, assigned a program and invit
   expect(items).toMatchObject([{ agentName: "Josefa Lind" }])
 
   await tap(page, "Invite")
-  await expect(page.getByRole("dialog")).toContainText("no mail server")
+  await expect(page.getByRole("dialog")).toContainText("E-mail is not set up")
   await tap(page, "Invite")
   await expect
     .poll(() => namesWhere(({ invitation }) => invitation.state !== "none"))

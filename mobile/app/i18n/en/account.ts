@@ -14,7 +14,7 @@ export const account = {
     "You were removed from the agency. Its records, and your unsent changes and drafts, were deleted from this device.",
   removedFrom: "You were removed from {{agency}}. Its owner can invite you again.",
   mailFolder:
-    "This server has no mail server set, so nothing is mailed. The message is a file in the mail folder of the server's data folder.",
+    "E-mail is not set up, so nothing is mailed. The link is saved on the computer that runs Field Agency, in the folder data/mail. Whoever runs it can copy the link from the newest file named after the address.",
   confirm: {
     title: "Confirm your e-mail address",
     message:
@@ -95,7 +95,7 @@ export const account = {
     ask: "This server takes no new agencies. To join one, ask its owner to invite {{email}}.",
     expired: "Your invitation to {{agency}} has expired. Ask its owner to send it again.",
     wereYou: "Were you invited?",
-    openMail: "Then create no agency. Join with the link in the invitation sent to {{email}}.",
+    openMail: "Then do not create an agency. Open the link in your invitation instead.",
   },
   agency: {
     create: "Create agency",

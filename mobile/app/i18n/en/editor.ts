@@ -137,7 +137,7 @@ export const editor = {
     all: "All modules",
     pickOne: "Pick at least one module.",
     note: "Those who have done these modules are told to do them again. Training records keep earlier completions.",
-    done: "Reopened, and agents are told",
+    done: "Reopened",
   },
   conflict: {
     title: "A colleague saved first",

@@ -10,10 +10,16 @@ export const home = {
   stuckDetail: "From invited to inducted",
   opensAll: "Opens for all groups",
   expiring: "Documents expiring",
-  importDetail: "From a CSV or xlsx roster",
+  importDetail: "From the Excel or CSV list that you keep",
   noChecklist: "Say which documents you need",
   noChecklistDetail: "Start from a ready checklist.",
   programs: "Programs",
   noPrograms: "No programs yet — write an induction or a training",
-  noProgramsDetail: "Paste your material, or begin with a starter.",
+  noProgramsDetail: "From the company's deck or document, or a starter.",
+  linksOpen: {
+    this_computer: "Links will not open on anyone's phone yet",
+    this_network: "Links will open only on this Wi-Fi",
+    remedy:
+      "Field Agency is not on the internet. Before you send any, ask whoever set it up to follow “HTTPS and the internet” in its manual.",
+  },
 } as const

@@ -19,7 +19,7 @@ export const invitations = {
     held: "It waits until you confirm your own e-mail address: see Home. You can message them now.",
     waiting: "It waits until e-mail goes out again: see Home. You can message them now.",
     sent: "Sent to {{email}} {{age}}, and not opened yet.",
-    not_mailed: "This server has no mail server set. Message them their link.",
+    not_mailed: "E-mail is not set up, so message them their link.",
     failed: "The mail server did not take it. Check the address, or message them.",
     link_only: "A link was made {{age}} to pass on. It has not been opened yet.",
     opened: "They opened their link {{age}}.",
@@ -40,5 +40,5 @@ export const invitations = {
   sentMany_other: "{{count, number}} invitations are waiting to send.",
   leftOut_one: "1 inactive agent was left out.",
   leftOut_other: "{{count, number}} inactive agents were left out.",
-  noMail: "This server has no mail server set, so you message them next, by WhatsApp or SMS.",
+  noMail: "E-mail is not set up, so you message them next, by WhatsApp or SMS.",
 } as const

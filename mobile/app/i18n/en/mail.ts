@@ -5,14 +5,16 @@ export const mail = {
     sending: "E-mail is going out",
     paused: "E-mail is paused",
     limited: "Today's e-mail is used up",
-    no_server: "No mail server is set",
+    no_server: "E-mail is not set up",
   },
   why: {
     paused: "E-mail is paused, so nobody is mailed for now.",
     unconfirmed: "No e-mail goes out until you confirm your own address: see Home.",
     limited: "Your agency has used up today's e-mail, so nobody is mailed for now.",
-    no_server: "Nothing was mailed: this server has no mail server set.",
+    no_server: "E-mail is not set up, so nobody is mailed.",
   },
+  withoutMail:
+    "Agents need none: use More → Message agents. Whoever runs Field Agency can set it up, as “Mail” in its manual says.",
   cause: {
     unreachable: "The mail server cannot be reached.",
     tls: "The mail server offers no secure connection.",

@@ -9,7 +9,7 @@ export const programs = {
   empty: {
     training: {
       title: "No training yet — write your first program",
-      message: "Paste what the company sent you, or begin with a starter.",
+      message: "Begin with the company's deck or document, or with a starter.",
     },
     induction: {
       title: "No induction yet — write one for new agents",

@@ -3,6 +3,8 @@ export const rounds = {
   detail: "One by one, by WhatsApp or SMS",
   untold_one: "1 person has not been told",
   untold_other: "{{count, number}} people have not been told",
+  untoldAgent: "They have not been told the latest",
+  offerAgent: "Message them the latest",
   offer_one: "Message 1 person",
   offer_other: "Message {{count, number}} people",
   offerDetail: "From your own WhatsApp or SMS",

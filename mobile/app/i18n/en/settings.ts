@@ -13,7 +13,7 @@ export const settings = {
     title: "Managers",
     empty: "No managers yet — invite your first manager",
     invite: "Invite manager",
-    intro: "They get a link by e-mail that signs them in and joins them to {{agency}}.",
+    intro: "They get a link that signs them in and joins them to {{agency}}.",
     name: "Name",
     invited: "{{name}} added",
     remove: "Remove {{name}}",
@@ -22,5 +22,6 @@ export const settings = {
     owner: "Owner",
     manager: "Manager",
     pending: "Not joined yet",
+    newLink: "Make a new link",
   },
 } as const

@@ -39,7 +39,7 @@ export function NoAgencyScreen({ me }: { me: Me }): ReactElement {
         <Banner
           icon="mail-outline"
           title={t("account.join.wereYou")}
-          message={t("account.join.openMail", { email })}
+          message={t("account.join.openMail")}
         />
       )}
     </>

@@ -9,7 +9,8 @@ import { formatDay, formatMoment } from "@/utils/format"
 const PAGE = 10
 
 const noteOf = (action: HistoryAction, note: string): string =>
-  action.startsWith("program.") && CalendarDay.safeParse(note).success
+  (action.startsWith("program.") || action === "target.assigned") &&
+  CalendarDay.safeParse(note).success
     ? t("agent.history.due", { day: formatDay(note) })
     : note
 

@@ -14,6 +14,7 @@ import {
 import { t } from "@/i18n"
 import { useDevice } from "@/models"
 import { ChannelChoice } from "@/screens/RoundScreen/ChannelChoice"
+import { LinkWarning } from "@/screens/RoundScreen/LinkWarning"
 import { UnpassedNotice } from "@/screens/RoundScreen/UnpassedNotice"
 import { useMessenger } from "@/screens/RoundScreen/useMessenger"
 import { formatAge, formatDay } from "@/utils/format"
@@ -61,6 +62,7 @@ export const InvitationCard = observer(function InvitationCard({
           </Caption>
         </Column>
       </Row>
+      {state !== "opened" && <LinkWarning />}
       {messenger.unpassed && <UnpassedNotice {...messenger.unpassed} />}
       {!online && <NeedsConnection />}
       <Button

@@ -11,18 +11,19 @@ import { RequirementRow } from "./RequirementRow"
 export function ChecklistScreen({ navigation }: ScreenProps<"Checklist">): ReactElement {
   const checklist = useChecklist()
   const addStarter = useWrite(api.checklist.addStarter)
-  const empty = checklist.total === 0
+  // An imported roster may have filled the list with details, and still no document is asked for.
+  const lacksFiles = checklist.data?.every(({ type }) => type !== "file")
 
   return (
     <ListScreen
       title={t("checklist.title")}
       footer={
         <>
-          {empty && (
+          {lacksFiles && (
             <Button preset="primary" label={t("checklist.starter")} {...addStarter.button()} />
           )}
           <Button
-            preset={empty ? "quiet" : "primary"}
+            preset={lacksFiles ? "quiet" : "primary"}
             icon="add"
             label={t("checklist.add")}
             onPress={() => navigation.navigate("Requirement")}

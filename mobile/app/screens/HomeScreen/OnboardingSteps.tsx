@@ -3,17 +3,19 @@ import type { ReactElement } from "react"
 import { Column, MenuCard } from "@/components/basics"
 import { t } from "@/i18n"
 import { useAppNavigation } from "@/navigators"
+import { LinkWarning } from "@/screens/RoundScreen/LinkWarning"
 
 import type { HomeProps } from "./types"
 
-/** The ways into onboarding that apply just now. */
+/** A new agency's first steps, and the ways into onboarding that apply just now. */
 export function OnboardingSteps({ dashboard, filter: { groupId } }: HomeProps): ReactElement {
-  const { agents, expiringDocuments, checklistSize } = dashboard
+  const { agents, expiringDocuments, checklistFiles, programCount } = dashboard
   const navigation = useAppNavigation()
   return (
     <Column gap="xs">
       {agents.total === 0 && !groupId && (
         <>
+          <LinkWarning />
           <MenuCard
             icon="person-add-outline"
             label={t("home.noAgents")}
@@ -44,12 +46,20 @@ export function OnboardingSteps({ dashboard, filter: { groupId } }: HomeProps): 
           onPress={() => navigation.navigate("Agents", { expiring: true, groupId })}
         />
       )}
-      {checklistSize === 0 && (
+      {checklistFiles === 0 && (
         <MenuCard
           icon="checkbox-outline"
           label={t("home.noChecklist")}
           detail={t("home.noChecklistDetail")}
           onPress={() => navigation.navigate("Checklist")}
+        />
+      )}
+      {programCount === 0 && (
+        <MenuCard
+          icon="school-outline"
+          label={t("home.noPrograms")}
+          detail={t("home.noProgramsDetail")}
+          onPress={() => navigation.navigate("StartProgram")}
         />
       )}
     </Column>

@@ -1,7 +1,7 @@
 import { ProgramType } from "@field-agency/core"
 import type { ReactElement } from "react"
 
-import { Card, Column, MenuCard, Ring, Row, Section, Text, Touchable } from "@/components/basics"
+import { Card, Column, Ring, Row, Section, Text, Touchable } from "@/components/basics"
 import { t } from "@/i18n"
 import { useAppNavigation } from "@/navigators"
 import { CompletionCounts } from "@/screens/ProgressScreen/Completion"
@@ -12,14 +12,6 @@ export function ProgramsSummary({ dashboard, filter }: HomeProps): ReactElement 
   const navigation = useAppNavigation()
   return (
     <Section title={t("home.programs")}>
-      {dashboard.programCount === 0 && (
-        <MenuCard
-          icon="school-outline"
-          label={t("home.noPrograms")}
-          detail={t("home.noProgramsDetail")}
-          onPress={() => navigation.navigate("StartProgram")}
-        />
-      )}
       {ProgramType.options.map((type) => (
         <Touchable
           key={type}

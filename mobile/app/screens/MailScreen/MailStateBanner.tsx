@@ -14,7 +14,7 @@ export function MailStateBanner({ status }: { status: MailStatus }): ReactElemen
   const waiting = t("mail.waiting", { count: status.waiting })
 
   if (state === "no_server")
-    return <Banner icon="folder-outline" title={title} message={t("invitations.noMail")} />
+    return <Banner icon="folder-outline" title={title} message={t("mail.withoutMail")} />
   if (pause)
     return (
       <Banner

@@ -3,6 +3,7 @@ import { api } from "@field-agency/core"
 import { useToast, useWrite } from "@/hooks"
 import { t } from "@/i18n"
 import { useConfirmEffect } from "@/screens/EditorScreen/useConfirmEffect"
+import { useRoundOffer } from "@/screens/RoundScreen/useRoundOffer"
 import { useServices } from "@/services"
 import { describeFailure, type Result } from "@/services/api"
 
@@ -11,7 +12,8 @@ export function useRetake(): (programId: string) => Promise<void> {
   const { api: client } = useServices()
   const toast = useToast()
   const confirmEffect = useConfirmEffect()
-  const retake = useWrite(api.programs.retake, { quiet: true, saved: t("editor.retake.done") })
+  const rounds = useRoundOffer()
+  const retake = useWrite(api.programs.retake, { quiet: true })
 
   async function ask(id: string): Promise<Result<unknown> | null> {
     const params = { id }
@@ -34,5 +36,6 @@ export function useRetake(): (programId: string) => Promise<void> {
   return async (id) => {
     const result = await ask(id)
     if (result?.ok === false) toast(describeFailure(result.failure), { failed: true })
+    if (result?.ok) rounds.offer(t("editor.retake.done"), { kind: "assignment", aboutId: id })
   }
 }

@@ -16,7 +16,7 @@ export function RoundCard(filter: RoundFilter): ReactElement | null {
   return (
     <MenuCard
       icon="chatbubble-ellipses-outline"
-      label={t(`rounds.${words}`, { count })}
+      label={filter.agentId ? t(`rounds.${words}Agent`) : t(`rounds.${words}`, { count })}
       detail={t(words === "untold" ? "rounds.detail" : "rounds.offerDetail")}
       onPress={() => navigation.navigate("Round", filter)}
     />

@@ -9,6 +9,7 @@ import { useDevice } from "@/models"
 import type { ScreenProps } from "@/navigators"
 
 import { ChannelChoice } from "./ChannelChoice"
+import { LinkWarning } from "./LinkWarning"
 import { RoundRow } from "./RoundRow"
 import { UnpassedNotice } from "./UnpassedNotice"
 import { useMessenger } from "./useMessenger"
@@ -91,6 +92,7 @@ export const RoundScreen = observer(function RoundScreen({
       header={
         total > 0 && (
           <Column padded>
+            <LinkWarning />
             <Caption>{t(`rounds.hint.${channel}`)}</Caption>
           </Column>
         )

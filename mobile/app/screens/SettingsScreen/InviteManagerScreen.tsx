@@ -7,6 +7,7 @@ import { t } from "@/i18n"
 import type { ScreenProps } from "@/navigators"
 import { ConfirmEmailBanner } from "@/screens/AccountScreen/ConfirmEmailBanner"
 import { MailNotice } from "@/screens/AccountScreen/MailNotice"
+import { LinkWarning } from "@/screens/RoundScreen/LinkWarning"
 
 export function InviteManagerScreen({ navigation }: ScreenProps<"InviteManager">): ReactElement {
   const { agency } = useMe()
@@ -38,6 +39,7 @@ export function InviteManagerScreen({ navigation }: ScreenProps<"InviteManager">
         <TextField control={form.control} name="email" preset="email" label={t("account.email")} />
       </Column>
       <MailNotice />
+      <LinkWarning />
     </FormScreen>
   )
 }

@@ -1,10 +1,19 @@
 import { api, type Colleague } from "@field-agency/core"
 import type { ReactElement } from "react"
 
-import { Button, ListRow, ListScreen, Row, StatusLabel, type StatusLabelProps } from "@/components"
-import { useConfirmedWrite, useMe, usePages, useWrite } from "@/hooks"
+import {
+  Button,
+  Column,
+  ListRow,
+  ListScreen,
+  Row,
+  StatusLabel,
+  type StatusLabelProps,
+} from "@/components"
+import { useConfirmedWrite, useHasMailServer, useMe, usePages, useWrite } from "@/hooks"
 import { t } from "@/i18n"
 import type { ScreenProps } from "@/navigators"
+import { MailNotice } from "@/screens/AccountScreen/MailNotice"
 import { InvitationLabel } from "@/screens/AgentScreen/InvitationLabel"
 import { spacing } from "@/theme"
 
@@ -18,6 +27,7 @@ export function ManagersScreen({ navigation }: ScreenProps<"Managers">): ReactEl
   const { member } = useMe()
   const isOwner = member.role === "owner"
   const members = usePages(api.members.list)
+  const unmailed = useHasMailServer() === false && members.data?.some(({ joinedAt }) => !joinedAt)
 
   return (
     <ListScreen
@@ -31,6 +41,13 @@ export function ManagersScreen({ navigation }: ScreenProps<"Managers">): ReactEl
         }
       }
       pages={members}
+      header={
+        unmailed && (
+          <Column padded>
+            <MailNotice />
+          </Column>
+        )
+      }
       empty={{ icon: "shield-checkmark-outline", title: t("settings.managers.empty") }}
       renderItem={(colleague) => (
         <ManagerRow colleague={colleague} removable={isOwner && colleague.uid !== member.uid} />
@@ -41,6 +58,7 @@ export function ManagersScreen({ navigation }: ScreenProps<"Managers">): ReactEl
 
 function ManagerRow(props: { colleague: Colleague; removable: boolean }): ReactElement {
   const { id, name, email, joinedAt, invitationState } = props.colleague
+  const hasMailServer = useHasMailServer()
   const resend = useWrite(api.members.create)
   const remove = useConfirmedWrite(api.members.remove, {
     title: t("settings.managers.removeTitle", { name }),
@@ -63,7 +81,7 @@ function ManagerRow(props: { colleague: Colleague; removable: boolean }): ReactE
         <Row style={$resend}>
           <Button
             compact
-            label={t("invitations.resend")}
+            label={t(hasMailServer === false ? "settings.managers.newLink" : "invitations.resend")}
             {...resend.button({ body: { name, email } })}
           />
         </Row>

@@ -1,0 +1,23 @@
+import type { ReactElement } from "react"
+
+import { Caption, Column, Icon, Row, Text } from "@/components/basics"
+import { useMailStatus } from "@/hooks"
+import { t } from "@/i18n"
+import { spacing } from "@/theme"
+
+/** Stands wherever a link is about to be sent, for as long as other phones cannot open one. */
+export function LinkWarning(): ReactElement | null {
+  const reach = useMailStatus()?.linksOpen
+  if (!reach || reach === "anywhere") return null
+  return (
+    <Row gap="sm" align="flex-start" style={$warning}>
+      <Icon name="warning-outline" tone="danger" />
+      <Column gap="xxs" fill>
+        <Text preset="strong">{t(`home.linksOpen.${reach}`)}</Text>
+        <Caption tone="secondary">{t("home.linksOpen.remedy")}</Caption>
+      </Column>
+    </Row>
+  )
+}
+
+const $warning = { paddingVertical: spacing.xs }
