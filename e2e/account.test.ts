@@ -177,6 +177,14 @@ test("settings are saved, and signing out wipes the browser", async ({ page, man
   await page.reload()
   await expect(text(page, "Coast Team · KES")).toBeVisible()
   await expect(page.getByRole("tab", { name: "Light" })).toHaveAttribute("aria-selected", "true")
+  await tap(page, "System", "tab")
+  for (const [colorScheme, ground] of [
+    ["dark", "rgb(0, 0, 0)"],
+    ["light", "rgb(255, 255, 255)"],
+  ]) {
+    await page.emulateMedia({ colorScheme })
+    await expect(page.locator("body")).toHaveCSS("background-color", ground)
+  }
 
   await tap(page, "Sign out")
   await tap(page, "Sign out")

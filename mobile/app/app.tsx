@@ -15,7 +15,7 @@ import { RootNavigator } from "@/navigators/RootNavigator"
 import { type Runtime, startRuntime } from "@/runtime"
 import { CrashBoundary } from "@/screens/CrashScreen/CrashBoundary"
 import { type Services, ServicesContext } from "@/services"
-import { $fill, fontFiles, palettes, SchemeContext } from "@/theme"
+import { $fill, fontFiles, palettes, SchemeContext, useScheme } from "@/theme"
 
 interface AppProps {
   /** Stand-ins for some of the services. */
@@ -43,15 +43,16 @@ const Providers = observer(function Providers({ device, services, queries, outbo
     if (afterCrash && onlineManager.isOnline()) queries.clear()
     setAfterCrash(true)
   }
-  Browser.usePageSetup(device.scheme)
+  const scheme = useScheme(device.scheme)
+  Browser.usePageSetup(scheme)
   return (
     <DeviceContext value={device}>
       <ServicesContext value={services}>
         <QueryClientProvider client={queries}>
           <OutboxContext value={outbox}>
-            <SchemeContext value={device.scheme}>
+            <SchemeContext value={scheme}>
               <SafeAreaProvider initialMetrics={initialWindowMetrics}>
-                <StatusBar style={device.scheme === "dark" ? "light" : "dark"} />
+                <StatusBar style={scheme === "dark" ? "light" : "dark"} />
                 <Keyboard.Provider>
                   <View role="main" style={$fill}>
                     <CrashBoundary drafts={device.personal.formDrafts} onRestart={onRestart}>

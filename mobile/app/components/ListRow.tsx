@@ -14,6 +14,8 @@ export interface ListRowProps {
   title: string
   /** A larger, bold title, for a row that heads what follows. */
   prominent?: boolean
+  /** A bold title, so that a row to act on stands out in a long list. */
+  attention?: boolean
   subtitle?: string
   icon?: IconName
   /** Text or an element at the right. */
@@ -72,7 +74,7 @@ export function ListRow(props: ListRowProps): ReactElement {
       {icon && <Icon name={icon} size={22} tone="secondary" />}
       <Column gap="hair" fill>
         <Text
-          preset={props.prominent ? "title" : "body"}
+          preset={props.prominent ? "title" : props.attention ? "strong" : "body"}
           numberOfLines={props.prominent || large ? undefined : 3}
         >
           {title}

@@ -1,7 +1,7 @@
 import type { ReactElement } from "react"
 
 import { t } from "@/i18n"
-import type { IconName, Tone } from "@/theme"
+import { fonts, type IconName, type Tone } from "@/theme"
 
 import { Icon } from "./Icon"
 import { Row } from "./Layout"
@@ -11,14 +11,17 @@ export interface StatusLabelProps {
   icon: IconName
   label: string
   tone?: Tone
+  /** The manager should act on it. Give it a filled icon, and its row `attention` too. */
+  attention?: boolean
 }
 
 /** A status is a word and an icon, never a colour alone. */
-export function StatusLabel({ icon, label, tone = "secondary" }: StatusLabelProps): ReactElement {
+export function StatusLabel(props: StatusLabelProps): ReactElement {
+  const { icon, label, attention, tone = attention ? "text" : "dim" } = props
   return (
     <Row gap="xxs">
       <Icon name={icon} size={14} tone={tone} />
-      <Caption tone={tone} style={$label}>
+      <Caption tone={tone} style={[$label, attention && $bold]}>
         {label}
       </Caption>
     </Row>
@@ -26,6 +29,7 @@ export function StatusLabel({ icon, label, tone = "secondary" }: StatusLabelProp
 }
 
 const $label = { flexShrink: 1, minWidth: 0 }
+const $bold = { fontFamily: fonts.bold }
 
 export function NeedsConnection(): ReactElement {
   return <StatusLabel icon="cloud-offline-outline" label={t("common.needsConnection")} />

@@ -3,7 +3,7 @@ import { type Instance, types } from "mobx-state-tree"
 import { createContext } from "react"
 
 import { fixedAddress } from "@/services/address/address"
-import type { Scheme } from "@/theme"
+import { SCHEME_CHOICES, type SchemeChoice } from "@/theme"
 import { useRequiredContext } from "@/utils/useRequiredContext"
 
 import { Personal } from "./Personal"
@@ -12,7 +12,7 @@ import { Personal } from "./Personal"
 export const Device = types
   .model("Device", {
     chosenAddress: types.maybeNull(types.string),
-    scheme: types.optional(types.enumeration<Scheme>(["dark", "light"]), "dark"),
+    scheme: types.optional(types.enumeration<SchemeChoice>([...SCHEME_CHOICES]), "dark"),
     askedToNotify: false,
     muted: false,
     channel: types.optional(types.enumeration<Channel>(["whatsapp", "sms", "copy"]), "whatsapp"),
@@ -89,7 +89,7 @@ export const Device = types
       setChannel(channel: Channel): void {
         self.channel = channel
       },
-      setScheme(scheme: Scheme): void {
+      setScheme(scheme: SchemeChoice): void {
         self.scheme = scheme
       },
     }

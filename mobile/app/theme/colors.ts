@@ -16,6 +16,9 @@ const dark = {
 export type Colors = typeof dark
 export type Scheme = "dark" | "light"
 
+export const SCHEME_CHOICES = ["dark", "light", "system"] as const
+export type SchemeChoice = (typeof SCHEME_CHOICES)[number]
+
 const light: Colors = {
   ...dark,
   ground: "#ffffff",

@@ -1,8 +1,8 @@
 import type Ionicons from "@expo/vector-icons/Ionicons"
 import { createContext, useContext } from "react"
-import { Platform, useWindowDimensions } from "react-native"
+import { Platform, useColorScheme, useWindowDimensions } from "react-native"
 
-import { type Colors, palettes, type Scheme } from "./colors"
+import { type Colors, palettes, type Scheme, type SchemeChoice } from "./colors"
 import { sizes } from "./metrics"
 
 export * from "./colors"
@@ -12,6 +12,11 @@ export * from "./typography"
 export type IconName = keyof typeof Ionicons.glyphMap
 
 export const SchemeContext = createContext<Scheme>("dark")
+
+export function useScheme(choice: SchemeChoice): Scheme {
+  const system = useColorScheme() === "light" ? "light" : "dark"
+  return choice === "system" ? system : choice
+}
 
 export function useColors(): Colors {
   return palettes[useContext(SchemeContext)]

@@ -40,6 +40,7 @@ export const agents = {
     rejected: "Rejected",
     inactive: "Inactive",
   },
+  sentUpdate: "Update sent",
   count_one: "{{count, number}} agent",
   count_other: "{{count, number}} agents",
   picker: {

@@ -8,7 +8,7 @@ export const settings = {
   account: "Account",
   setPassword: "Set a password",
   changePassword: "Change password",
-  theme: { title: "Theme", dark: "Dark", light: "Light" },
+  theme: { title: "Theme", dark: "Dark", light: "Light", system: "System" },
   managers: {
     title: "Managers",
     empty: "No managers yet — invite your first manager",

@@ -28,13 +28,15 @@ export const INVITATION_ICONS: Record<ShownState, IconName> = {
   held: "pause-circle-outline",
   waiting: "pause-circle-outline",
   sent: "mail-outline",
-  not_mailed: "warning-outline",
-  failed: "warning-outline",
+  not_mailed: "warning",
+  failed: "warning",
   link_only: "link-outline",
   opened: "mail-open-outline",
-  expired: "time-outline",
+  expired: "time",
   revoked: "ban-outline",
 }
+
+const NEEDS_LINK: ShownState[] = ["not_mailed", "failed", "expired"]
 
 export function InvitationLabel({
   invitation,
@@ -46,7 +48,8 @@ export function InvitationLabel({
     <StatusLabel
       icon={INVITATION_ICONS[state]}
       label={t(`invitations.state.${state}`)}
-      tone={state === "failed" ? "danger" : "secondary"}
+      attention={NEEDS_LINK.includes(state)}
+      tone={state === "failed" ? "danger" : undefined}
     />
   )
 }

@@ -35,8 +35,9 @@ export function ReviewFlags({ submission, withReviewer }: ReviewFlagsProps): Rea
       )}
       {expiry && expiresOn && (
         <StatusLabel
-          icon={expiry === "in_date" ? "calendar-outline" : "warning-outline"}
-          tone={expiry === "expired" ? "danger" : "secondary"}
+          icon={expiry === "in_date" ? "calendar-outline" : "warning"}
+          attention={expiry !== "in_date"}
+          tone={expiry === "expired" ? "danger" : undefined}
           label={t(`documents.expiry.${expiry}`, { day: formatDay(expiresOn) })}
         />
       )}

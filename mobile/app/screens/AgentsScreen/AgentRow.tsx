@@ -7,25 +7,39 @@ import type { IconName } from "@/theme"
 
 const ICONS: Record<AgentStatus, IconName> = {
   invited: "mail-outline",
-  documents_submitted: "document-text-outline",
+  documents_submitted: "document-text",
   active: "checkmark-circle-outline",
   rejected: "close-circle-outline",
   inactive: "pause-circle-outline",
 }
 
 export function AgentStatusLabel({ status }: { status: AgentStatus }): ReactElement {
-  return <StatusLabel icon={ICONS[status]} label={t(`agents.status.${status}`)} />
+  return (
+    <StatusLabel
+      icon={ICONS[status]}
+      label={t(`agents.status.${status}`)}
+      attention={status === "documents_submitted"}
+    />
+  )
 }
 
 export function AgentRow({
   agent,
   ...row
 }: { agent: Agent } & Partial<ListRowProps>): ReactElement {
+  const sentUpdate = agent.status === "active" && !!agent.queuedAt
   return (
     <ListRow
       title={agent.name}
       subtitle={codeOrPhone(agent)}
-      value={<AgentStatusLabel status={agent.status} />}
+      attention={!!agent.queuedAt}
+      value={
+        sentUpdate ? (
+          <StatusLabel attention icon={ICONS.documents_submitted} label={t("agents.sentUpdate")} />
+        ) : (
+          <AgentStatusLabel status={agent.status} />
+        )
+      }
       {...row}
     />
   )

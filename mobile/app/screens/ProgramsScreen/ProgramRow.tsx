@@ -36,16 +36,15 @@ export function ProgramRow({ program, onPress }: ProgramRowProps): ReactElement 
   const { title, status, moduleCount, assignOnApproval, figures } = program
   const isAssigned = figures.assigned > 0
   return (
-    <ListRow title={title} onPress={onPress}>
+    <ListRow title={title} attention={figures.overdue > 0} onPress={onPress}>
       <Row align="flex-end">
         <Row wrap gap="none" fill style={$facts}>
           <StatusLabel
             icon={ICONS[status]}
-            tone="dim"
             label={`${t(`programs.status.${status}`)} · ${t("programs.modules", { count: moduleCount })}`}
           />
           {assignOnApproval && (
-            <StatusLabel icon="flash-outline" tone="dim" label={t("editor.onApproval.label")} />
+            <StatusLabel icon="flash-outline" label={t("editor.onApproval.label")} />
           )}
         </Row>
         {isAssigned && <Text preset="strong">{formatPercent(figures.percent)}</Text>}

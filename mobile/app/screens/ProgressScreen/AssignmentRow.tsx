@@ -12,7 +12,7 @@ const ICONS = {
   assigned: "ellipse-outline",
   in_progress: "contrast-outline",
   completed: "checkmark-circle-outline",
-  overdue: "alarm-outline",
+  overdue: "alarm",
 } satisfies Record<string, IconName>
 
 export type DisplayStatus = keyof typeof ICONS
@@ -26,7 +26,7 @@ export function AssignmentStatusLabel({ assignment }: { assignment: Assignment }
   return (
     <StatusLabel
       icon={ICONS[displayStatus]}
-      tone={overdue ? "text" : "dim"}
+      attention={overdue}
       label={joinParts([t(`progress.status.${displayStatus}`), when])}
     />
   )
@@ -44,6 +44,7 @@ export function AssignmentRow({ assignment, ...row }: AssignmentRowProps): React
   return (
     <ListRow
       {...row}
+      attention={assignment.overdue}
       value={formatPercent(assignment.percent)}
       onPress={() => navigation.navigate("Assignment", { assignmentId: assignment.id })}
     >

@@ -27,8 +27,8 @@ export function CompletionCounts({ figures }: Pick<CompletionProps, "figures">):
       <Caption>{t("progress.completedOf", { completed, assigned })}</Caption>
       {overdue > 0 && (
         <StatusLabel
-          icon="alarm-outline"
-          tone="text"
+          icon="alarm"
+          attention
           label={t("progress.overdueCount", { count: overdue })}
         />
       )}

@@ -7,6 +7,7 @@ import { t } from "@/i18n"
 import { useDevice } from "@/models"
 import type { ScreenProps } from "@/navigators"
 import { SignOutButton } from "@/screens/AccountScreen/SignOutButton"
+import { SCHEME_CHOICES } from "@/theme"
 
 import { NotificationSettings } from "./NotificationSettings"
 
@@ -62,7 +63,7 @@ export const SettingsScreen = observer(function SettingsScreen({
       <Section title={t("settings.theme.title")}>
         <Segments
           label={t("settings.theme.title")}
-          options={optionsOf(["dark", "light"] as const, (one) => t(`settings.theme.${one}`))}
+          options={optionsOf(SCHEME_CHOICES, (one) => t(`settings.theme.${one}`))}
           value={device.scheme}
           onChange={device.setScheme}
         />

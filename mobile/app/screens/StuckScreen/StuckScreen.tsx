@@ -64,21 +64,20 @@ function StageRow({ summary, total }: { summary: StageSummary; total: number }):
       {(!withoutLink || withoutLink < count) && (
         <StatusLabel
           icon={mover ? MOVE_ICONS[mover] : "checkmark-done"}
-          tone={mover === "manager" && count > 0 ? "text" : "dim"}
+          attention={mover === "manager" && count > 0}
           label={t(awaitsConfirmation ? "stuck.held" : `stuck.step.${stage}`)}
         />
       )}
       {withoutLink > 0 && (
         <StatusLabel
           icon={MOVE_ICONS.manager}
-          tone="text"
+          attention
           label={t("stuck.withoutLink", { count: withoutLink })}
         />
       )}
       {move && oldestSince && (
         <StatusLabel
           icon="time-outline"
-          tone="dim"
           label={t("stuck.longest", { days: t("stuck.days", { count: daysSince(oldestSince) }) })}
         />
       )}

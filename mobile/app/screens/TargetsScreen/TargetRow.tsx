@@ -9,7 +9,7 @@ import { formatPercent, formatPeriod, formatQuantity } from "@/utils/format"
 
 const ICONS = {
   assigned: "flag-outline",
-  submitted: "hourglass-outline",
+  submitted: "hourglass",
   approved: "checkmark-circle-outline",
   returned: "return-down-back-outline",
   missed: "remove-circle-outline",
@@ -23,7 +23,13 @@ function displayStatusOf({ status, stage, reviewNote }: TargetAssignment): keyof
 
 export function TargetStatusLabel({ target }: { target: TargetAssignment }): ReactElement {
   const displayStatus = displayStatusOf(target)
-  return <StatusLabel icon={ICONS[displayStatus]} label={t(`targets.standing.${displayStatus}`)} />
+  return (
+    <StatusLabel
+      icon={ICONS[displayStatus]}
+      label={t(`targets.standing.${displayStatus}`)}
+      attention={displayStatus === "submitted"}
+    />
+  )
 }
 
 export const describeGoal = ({ goalValue, unit }: TargetAssignment): string =>
@@ -52,6 +58,7 @@ export function TargetRow({ target, ofAgent, among }: TargetRowProps): ReactElem
   return (
     <ListRow
       flush={ofAgent}
+      attention={ofAgent && target.status === "submitted"}
       title={ofAgent ? target.product : target.agentName}
       subtitle={ofAgent ? undefined : target.agentCodeOrPhone}
       value={percent === null ? undefined : formatPercent(percent)}

@@ -23,21 +23,15 @@ export function DueLabel({
   if (!dueDate) return null
   const day = formatDay(dueDate)
   return overdue ? (
-    <StatusLabel icon="alarm-outline" tone="text" label={t("tasks.overdue", { day })} />
+    <StatusLabel attention icon="alarm" label={t("tasks.overdue", { day })} />
   ) : (
-    <StatusLabel icon="calendar-outline" tone="dim" label={t("tasks.due", { day })} />
+    <StatusLabel icon="calendar-outline" label={t("tasks.due", { day })} />
   )
 }
 
 export function UnassignedLabel({ count }: { count: number }): ReactElement | null {
   if (count === 0) return null
-  return (
-    <StatusLabel
-      icon="person-remove-outline"
-      tone="text"
-      label={t("tasks.needsAgent", { count })}
-    />
-  )
+  return <StatusLabel attention icon="person-remove" label={t("tasks.needsAgent", { count })} />
 }
 
 /** By quantity where the task has one, and otherwise by shares. */

@@ -106,6 +106,7 @@ function TaskRow({ task }: { task: TaskSummary }): ReactElement {
   return (
     <ListRow
       title={task.title}
+      attention={task.overdue || task.unassignedCount > 0}
       subtitle={`${text} ${unit}`}
       onPress={() => navigation.navigate("Task", { id: task.id })}
     >
