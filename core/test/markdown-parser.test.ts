@@ -50,6 +50,7 @@ test("a typed address is a link, and a missing space after a full stop is not", 
       "mailto:a@acme.com",
     ],
   )
+  expect(hrefs("www.acme.online, not the acme.store")).toEqual(["http://www.acme.online"])
   expect(hrefs("It is done.In notes.md, Rs.500, ftp://a.com and //b.com")).toEqual([])
 })
 

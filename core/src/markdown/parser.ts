@@ -10,6 +10,11 @@ import { pairTags, readTag } from "./tags"
 const PLAINLY_AN_ADDRESS =
   /^(?:[wW]{3}\.|[^/]+\.(?:com|org|net|gov|edu|info|io|in|[a-z]+\/.*)(?:$|[?#]))/
 
+/** The library knows countries and the oldest endings, and companies also use these. */
+const NEWER_ENDINGS = "app bank energy finance insurance online site solar store tech xyz".split(
+  " ",
+)
+
 /** Each link takes time to make, and the limits on a text do not count typed ones. */
 const MAX_ADDRESS_PARTS = 10_000
 
@@ -42,6 +47,7 @@ export function createMarkdownParser(): MarkdownIt {
   const parser = createMarkdownIt({ html: false, breaks: true })
   parser.validateLink = (address) => isSafeLink(address) || !!pictureKeyOf(address)
 
+  parser.linkify.tlds(NEWER_ENDINGS, true)
   const findLinks = parser.linkify.set({ fuzzyLink: true }).match.bind(parser.linkify)
   parser.linkify.match = (text) =>
     findLinks(text)?.filter(({ schema, raw }) => schema || PLAINLY_AN_ADDRESS.test(raw)) ?? []
