@@ -27,7 +27,7 @@ test("acceptance 1: a new agency's Home shows zero counts and prompts", async ({
   }
   await expect(text(page, "No agents yet — add your first agent")).toBeVisible()
   await expect(text(page, "No programs yet")).toBeVisible()
-  await expect(text(page, "Links will not open on anyone's phone yet")).toBeVisible()
+  await expect(text(page, "Links will not open on other phones")).toBeVisible()
 })
 
 test("a wrong password is refused, and what was typed stays", async ({ page, manager }) => {

@@ -79,3 +79,10 @@ test("headings in Hindi are known", async () => {
     "name,email,phone,code,group,status",
   )
 })
+
+test("details from a roster fill the checklist, and Home still sees that no file is asked for", async () => {
+  const owner = await newAgency(world.url)
+  const file = csvFile("Name,Email,Phone,PAN", `${OWN.join()},ABCDE1234F`)
+  await owner.roster.import({ file, columns: JSON.stringify({ PAN: "new_private" }) })
+  expect(await owner.dashboard.get()).toMatchObject({ checklistSize: 1, checklistFiles: 0 })
+})

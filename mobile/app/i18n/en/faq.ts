@@ -9,7 +9,7 @@ export const faq = {
   },
   question: "Question",
   answer: "Answer",
-  answerHint: "Markdown works: **bold**, lists and links.",
+  answerHint: "You can use **bold**, lists and links.",
   keywords: "Keywords",
   keywordsHint: "Separate them with commas. Asking any one brings this answer.",
   needKeyword: "Add a keyword. This question is too short to be found without one.",

@@ -17,9 +17,8 @@ export const home = {
   noPrograms: "No programs yet — write an induction or a training",
   noProgramsDetail: "From the company's deck or document, or a starter.",
   linksOpen: {
-    this_computer: "Links will not open on anyone's phone yet",
+    this_computer: "Links will not open on other phones",
     this_network: "Links will open only on this Wi-Fi",
-    remedy:
-      "Field Agency is not on the internet. Before you send any, ask whoever set it up to follow “HTTPS and the internet” in its manual.",
+    remedy: "Ask whoever runs Field Agency to put it on the internet first. Its manual says how.",
   },
 } as const
