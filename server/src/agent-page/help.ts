@@ -36,6 +36,7 @@ async function helpPage(ctx: PageContext, { query }: AgentPageRequest): Promise<
   return listPage(ctx, {
     path: HELP,
     texts: help,
+    emptyIcon: "help",
     above: page.total > 0 && [questionForm(ctx, q), q && announcement("help", help.noAnswer)],
     page,
     row: ({ id, question }) => linkRow({ href: answerPath(id), title: question }),

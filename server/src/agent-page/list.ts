@@ -4,7 +4,7 @@ import { PageQuery, type Page } from "@field-agency/core"
 import { parse } from "#platform"
 import { html, type Content, type Html } from "../platform/http/html"
 import { agentPage, TO_DO } from "./layout"
-import { icon } from "./parts"
+import { icon, type IconName } from "./parts"
 import type { PageContext } from "./reader"
 
 /** Few enough that a page of the longest titles stays under 30 KB. */
@@ -34,6 +34,12 @@ export const rows = (items: Html[]): Content =>
     ${items}
   </ul>`
 
+export const emptyList = (name: IconName, text: string): Html =>
+  html`<div class="empty">
+    ${icon(name)}
+    <p>${text}</p>
+  </div>`
+
 export const moreLink = (
   path: string,
   label: string,
@@ -45,6 +51,7 @@ interface List<Item> {
   path: string
   /** Its title, and what it says when it is empty. */
   texts: { title: string; none: string }
+  emptyIcon: IconName
   page: Page<Item>
   row(item: Item): Html
   above?: Content
@@ -52,14 +59,14 @@ interface List<Item> {
 
 export function listPage<Item>(
   ctx: PageContext,
-  { path, texts, page, row, above }: List<Item>,
+  { path, texts, emptyIcon, page, row, above }: List<Item>,
 ): Html {
   return agentPage(ctx, {
     title: texts.title,
     place: { back: TO_DO, heading: texts.title, isTitle: true },
     content: [
       above,
-      rows(page.items.map(row)) || html`<p>${texts.none}</p>`,
+      rows(page.items.map(row)) || emptyList(emptyIcon, texts.none),
       moreLink(path, ctx.words.layout.showMore, page.nextCursor),
     ],
   })

@@ -62,6 +62,7 @@ export function serveMeetings(pages: PageRouter): void {
       listPage(ctx, {
         path: MEETINGS,
         texts: ctx.words.meetings,
+        emptyIcon: "calendar",
         page: await listOwnMeetings(ctx, { ...pageAsked(query), when: "upcoming" }),
         row: (meeting) => linkRow({ ...meetingLink(ctx, meeting), detail: undefined }),
       }),

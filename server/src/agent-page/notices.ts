@@ -13,6 +13,7 @@ export function serveNotices(pages: PageRouter): void {
       listPage(ctx, {
         path: NOTICES,
         texts: ctx.words.noticeList,
+        emptyIcon: "mail",
         page: await listOwnNotices(ctx, { ...pageAsked(query), limit: NOTICES_PER_PAGE }),
         row: ({ title, body, at }) =>
           html`<li class="entry" dir="auto">

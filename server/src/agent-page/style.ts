@@ -26,7 +26,9 @@ export const STYLE = inline(
   small { display: block; font-size: .75rem; color: var(--dim) }
   p { color: var(--second) }
   svg { flex: none; width: 1.25rem; height: 1.25rem; fill: none; stroke: currentColor; stroke-width: 1.6; stroke-linecap: round; stroke-linejoin: round }
-  .alone > svg { width: 3rem; height: 3rem; stroke-width: 1 }
+  main:has(> .empty:only-child) { display: grid; align-content: center }
+  .empty { display: grid; justify-items: center; gap: 12px; padding: 24px 16px; color: var(--dim); text-align: center }
+  .alone > svg, .empty > svg { width: 3rem; height: 3rem; stroke-width: 1 }
   :focus-visible { outline: 2px solid var(--text); outline-offset: 2px }
   a:active, button:active, summary:active, .choice:active, [type=file]:active { opacity: .6 }
   [role=alert]:focus { outline: 0 }
@@ -63,10 +65,11 @@ export const STYLE = inline(
   .state svg { width: 1rem; height: 1.125rem }
   .rows { padding: 0; list-style: none; border-top: 1px solid var(--border) }
   main > .rows:first-child { margin-top: -24px; border: 0 }
+  main > .rows + .rows { margin: 0; border: 0 }
   .rows > li { border-bottom: 1px solid var(--border) }
   .row { display: flex; align-items: center; gap: 12px; min-height: 56px; padding: 12px 0; text-decoration: none }
   .row > div, .card > div { flex: 1 }
-  .row > b { flex: none; width: 4ch; text-align: right }
+  .row > b { flex: none; min-width: 4ch; text-align: right; white-space: nowrap }
   div.row { color: var(--dim) }
   .row > div > b { display: block }
   .menu { display: grid; grid-template-columns: repeat(auto-fit, minmax(8.5em, 1fr)); gap: 8px; padding: 0; list-style: none }
@@ -84,7 +87,7 @@ export const STYLE = inline(
   .wording { padding: 12px; border: 1px solid var(--border); border-radius: 4px; background: var(--surface); line-height: 1.7; white-space: pre-wrap }
   .inline { display: flex !important; align-items: flex-end }
   .inline > :first-child { flex: 1 }
-  .inline .button { flex: none; width: auto; min-height: 48px; margin-left: 8px; font-size: .875rem; color: var(--text) }
+  .inline .button { flex: none; width: auto; min-height: max(48px, 2.5rem); margin-left: 8px; font-size: .875rem; color: var(--text) }
   .button.quiet { width: auto; min-height: 44px; padding: 0; border: 0; font-size: .75rem; font-weight: 400; text-decoration: underline }
   .button.danger { color: var(--danger) }
   .unseen { position: absolute; visibility: hidden }
@@ -105,7 +108,7 @@ export const STYLE = inline(
   ::-moz-progress-bar { background: var(--text) }
 
   .field { display: block; font-size: .75rem; color: var(--second) }
-  .field input { display: block; width: 100%; min-height: 48px; margin-top: 4px; padding: 0 12px; border: 1px solid var(--control); border-radius: 4px;
+  .field input { display: block; width: 100%; min-height: max(48px, 2.5rem); margin-top: 4px; padding: 0 12px; border: 1px solid var(--control); border-radius: 4px;
     background: var(--surface); color: var(--text); font: inherit; font-size: 1rem; text-align: left }
   .field [aria-invalid] { border-color: var(--danger) }
   .field [type=file] { padding: 0; font-size: .75rem }

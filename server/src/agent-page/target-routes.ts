@@ -27,6 +27,7 @@ export function serveTargets(pages: PageRouter): void {
       listPage(ctx, {
         path: TARGETS,
         texts: ctx.words.targets,
+        emptyIcon: "flag",
         page: await listTargetAssignments(ctx, { ...pageAsked(query), agentId: ctx.actor.id }),
         row: (target) => linkRow(targetLink(ctx, target)),
       }),

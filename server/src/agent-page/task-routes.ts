@@ -33,6 +33,7 @@ export function serveTasks(pages: PageRouter): void {
       listPage(ctx, {
         path: TASKS,
         texts: ctx.words.tasks,
+        emptyIcon: "done",
         page: await listAgentTasks(ctx, ctx.actor.id, pageAsked(query)),
         row: (task) => linkRow(taskLink(ctx, task)),
       }),

@@ -15,18 +15,23 @@ import { Refusal } from "./refusals"
 
 export const itemPath = (id: string): string => `${TOOLKIT}/items/${id}`
 
-export function itemCard(
-  words: Words,
-  { id, title, kind, sizeBytes }: LinkedItem & { sizeBytes?: number | null },
-  href = itemPath(id),
-): Html {
+type Item = LinkedItem & { sizeBytes?: number | null }
+
+function itemLink(look: "card" | "row", words: Words, item: Item, href: string): Html {
+  const { title, kind, sizeBytes } = item
   const size = sizeBytes ? ` · ${Math.max(sizeBytes / MB, 0.1).toFixed(1)} MB` : ""
-  return html`<a class="card" href="${href}" target="_blank" rel="noreferrer">
+  return html`<a class="${look}" href="${href}" target="_blank" rel="noreferrer">
     ${icon("file")}
     <div>${title}<small>${words.lesson.attachment[kind]}${size}</small></div>
     ${icon("onward")}</a
   >`
 }
+
+export const itemCard = (words: Words, item: Item, href = itemPath(item.id)): Html =>
+  itemLink("card", words, item, href)
+
+export const itemRow = (words: Words, item: Item): Html =>
+  html`<li>${itemLink("row", words, item, itemPath(item.id))}</li>`
 
 /** Counts a view, and gives the item's address. The caller has checked that the agent may open it. */
 type OpenItem = (ctx: PageContext, call: PageRequest, id: string) => Promise<string>

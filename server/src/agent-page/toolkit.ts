@@ -4,11 +4,11 @@ import { activeOnly } from "./active-only"
 import { filePath } from "./file-routes"
 import { agentPage, TO_DO, TOOLKIT } from "./layout"
 import { pagesOf } from "./lesson-content"
-import { moreLink, pageAsked, rows } from "./list"
+import { emptyList, moreLink, pageAsked, rows } from "./list"
 import type { AgentPageRequest, PageRouter } from "./page-router"
 import { icon } from "./parts"
 import type { PageContext } from "./reader"
-import { itemCard, itemOpener, itemPath } from "./toolkit-item"
+import { itemCard, itemOpener, itemPath, itemRow } from "./toolkit-item"
 
 const folderPath = (id?: string | null): string => (id ? `${TOOLKIT}/folders/${id}` : TOOLKIT)
 
@@ -45,10 +45,10 @@ async function folderPage(ctx: PageContext, { params, query }: AgentPageRequest)
         moreLink(path, words.toolkit.moreFolders, folders.nextCursor, "folders"),
       ],
       items && [
-        items.items.map((item) => itemCard(words, item)),
+        rows(items.items.map((item) => itemRow(words, item))),
         moreLink(path, words.layout.showMore, items.nextCursor),
       ],
-      isEmpty && html`<p>${words.toolkit.none}</p>`,
+      isEmpty && emptyList("folder", words.toolkit.none),
     ],
   })
 }
