@@ -89,7 +89,7 @@ test("the checklist takes a name, keeps its kind when renamed, and gates approva
   const asha = await submittedAgent(manager, "Asha Rao")
   await openAs(page, manager, "more")
   await tap(page, /Document checklist/)
-  await tap(page, "Add an entry")
+  await tap(page, "Add entry")
   await fill(page, { Name: "Permit" })
   await tap(page, "Expires", "switch")
   await tap(page, "Save")
@@ -99,7 +99,7 @@ test("the checklist takes a name, keeps its kind when renamed, and gates approva
   await expect(button(page, "Remove Work permit")).toBeVisible()
   expect((await manager.checklist.list()).items).toMatchObject([{ kind: "Permit", expires: true }])
 
-  await tap(page, "Add an entry")
+  await tap(page, "Add entry")
   await fill(page, { Name: "work PERMIT" })
   await tap(page, "Save")
   await expect(page.getByRole("alert")).toContainText("already has this entry")

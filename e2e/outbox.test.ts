@@ -69,7 +69,7 @@ test("each kind of edit made offline outlives a reload, and reaches the server",
   }
 
   await go(page, "checklist")
-  await tap(page, "Add an entry")
+  await tap(page, "Add entry")
   await fill(page, { Name: "Driving licence" })
   await tap(page, "Save")
   await expect(unsent(page, "Driving licence")).toBeVisible()
@@ -92,15 +92,15 @@ test("each kind of edit made offline outlives a reload, and reaches the server",
   await expect(unsent(page, "New assignment")).toBeVisible()
 
   await go(page, "toolkit")
-  await taps(page, "Add an item", "New folder")
+  await taps(page, "Add item", "New folder")
   await fill(page, { "Folder name": "Sales" })
-  await taps(page, "Create", /^Sales Folder/, "Add an item", "Add a link")
+  await taps(page, "Create", /^Sales Folder/, "Add item", "Add a link")
   await fill(page, { Title: "Rate card", Link: "https://example.com/rates" })
   await tap(page, "Save")
   await expect(unsent(page, "Rate card")).toBeVisible()
 
   await go(page, "meetings/new")
-  await pick(page, /Choose invitees/, /Grace Otieno/)
+  await pick(page, /Choose agents or groups/, /Grace Otieno/)
   await fill(page, { Title: "Launch", Date: "2099-03-01", "Start time": "14:00" })
   await fill(page, { "Join link": "https://meet.example.com/a" })
   await tap(page, "Schedule and invite")
@@ -144,7 +144,7 @@ test("each kind of edit made offline outlives a reload, and reaches the server",
     await needsConnection(name)
   }
   await go(page, "toolkit")
-  await tap(page, "Add an item")
+  await tap(page, "Add item")
   await needsConnection("Upload a file")
   await tap(page, "Cancel")
 

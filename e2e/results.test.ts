@@ -53,7 +53,7 @@ test("an approved result of 120 in 100 shows as 120 %, and a rejected one return
   await tap(page, "Reject")
   await expect(text(page, "Nothing to review")).toBeVisible()
   await tap(page, "Active", "tab")
-  await expect(button(page, /Ben Otieno.*Returned/)).toBeVisible()
+  await expect(button(page, /Ben Otieno.*Sent back/)).toBeVisible()
   expect((await agents[1].companion.targets()).items).toMatchObject([
     { status: "assigned", reviewNote: "The log shows 80" },
   ])

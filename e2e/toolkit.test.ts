@@ -8,7 +8,7 @@ import { bandedPdf, expectInk, wordLink } from "./support/documents"
 import { expect, photo, publishedProgram, test } from "./support/test"
 
 async function upload(page, name, buffer, mimeType = "application/pdf") {
-  await tap(page, "Add an item")
+  await tap(page, "Add item")
   const chooser = page.waitForEvent("filechooser")
   await tap(page, "Upload a file")
   await (await chooser).setFiles(typeof buffer === "string" ? buffer : { name, mimeType, buffer })
@@ -99,7 +99,7 @@ test("an upload can be cancelled, and one that fails can be retried", async ({ p
 test("folders nest, move and rename, and go only when empty", async ({ page, manager }) => {
   await openAs(page, manager, "toolkit")
   for (const name of ["Sales", "Loans"]) {
-    await tap(page, "Add an item")
+    await tap(page, "Add item")
     await tap(page, "New folder")
     await fill(page, { "Folder name": name })
     await tap(page, "Create")
@@ -130,7 +130,7 @@ test("a link is added, found, moved, and deleted once its uses are shown", async
 }) => {
   const folder = await manager.folders.create({ name: "Sales" })
   await openAs(page, manager, `toolkit/folders/${folder.id}`)
-  await tap(page, "Add an item")
+  await tap(page, "Add item")
   await tap(page, "Add a link")
   await fill(page, { Title: "Rate card", Link: "javascript:alert(1)" })
   await tap(page, "Save")

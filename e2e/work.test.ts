@@ -194,7 +194,7 @@ test("a meeting needs a future start and an https link; invitees hear of it, a c
   await manager.groups.create({ name: "Coast", agentIds: [agents[1].id, inactive.id] })
   const sockets = await Promise.all(agents.map((agent) => listen(server.url, agent)))
   await openAs(page, manager, "meetings/new")
-  await tap(page, /Choose invitees/)
+  await tap(page, /Choose agents or groups/)
   await tap(page, /Asha Rao/, "checkbox")
   await tap(page, "Groups", "tab")
   await tap(page, /Coast/, "checkbox")

@@ -112,11 +112,11 @@ test("Reject stops once for a result that was submitted again, and keeps the rea
 
   await tap("Reject")
   await see(/^Not saved\. /)
-  await gone("Return this result?")
+  await gone("Reject this result?")
   await tap("Reject")
   expect(await screen.findByLabelText("Reason")).toHaveDisplayValue("Count again")
   await tap("Reject")
-  await see("Returned to Asha Rao")
+  await see("Sent back to Asha Rao")
 })
 
 test("a program's effect is shown again if agents progressed while it was on show", async () => {

@@ -59,7 +59,7 @@ async function pick(name, { bytes = PDF, size = bytes.length, services } = {}) {
   })
   const owner = await server.newOwner()
   await launchAs(server, owner, { at: "toolkit", services })
-  await tap("Add an item")
+  await tap("Add item")
   await tap("Upload a file")
   return { owner, uri }
 }
@@ -245,7 +245,7 @@ test("the toolkit takes a video from the photo library", async () => {
   const asset = { fileName: "Pitch.mp4", mimeType: "video/mp4" }
   answerWith(ImagePicker.launchImageLibraryAsync, "1.mp4", MP4, asset)
   await launchAs(server, await server.newOwner(), { at: "toolkit" })
-  await tap("Add an item")
+  await tap("Add item")
   await tap("Video from Photos")
   await see("Added Pitch")
   expect(ImagePicker.launchImageLibraryAsync.mock.lastCall[0]).toEqual({

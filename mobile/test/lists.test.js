@@ -329,7 +329,7 @@ describe("a meeting", () => {
     })
     await open(`meetings/${id}`, "Launch")
     await tap("Edit meeting")
-    await tap(/Choose invitees/)
+    await tap(/Choose agents or groups/)
     await tap(/Ben/, "checkbox")
     await tap("Done")
     await owner.request(`PATCH /meetings/${id}`, { itemChanges: [{ id: cara.id }] })

@@ -177,7 +177,7 @@ describe("work that is shared out", () => {
     await see("Invitees · 2")
 
     await tap("Edit meeting")
-    await tap(/Choose invitees/)
+    await tap(/Choose agents or groups/)
     await tap(/Cara Dias/, "checkbox")
     await tap("Done")
     await tap("Save")

@@ -48,7 +48,7 @@ test("a meeting is picked, joined and reminded of; cancelling or signing out wit
   await launchAs(server, owner, { at: "meetings" })
   await tap("New meeting")
   await fill({ Title: "Launch", "Join link": JOIN })
-  await pickAsha(/Choose invitees/)
+  await pickAsha(/Choose agents or groups/)
   await pickMoment("Date", start)
   await pickMoment("Start time", start)
   expect(phone.granted).toBe(false)

@@ -20,6 +20,8 @@ export interface ListRowProps {
   icon?: IconName
   /** Text or an element at the right. */
   value?: ReactNode
+  /** Says that a tap leads on, where the row does not look it. */
+  chevron?: boolean
   /** A further line under the subtitle, such as a status or a progress bar. */
   children?: ReactNode
   onPress?(): void
@@ -85,6 +87,7 @@ export function ListRow(props: ListRowProps): ReactElement {
         {recordId && <UnsentLabel id={recordId} />}
       </Column>
       {!large && shownValue}
+      {props.chevron && <Icon name="chevron-forward" size={16} tone="dim" />}
     </>
   )
 

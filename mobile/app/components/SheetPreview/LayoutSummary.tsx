@@ -3,7 +3,6 @@ import type { ReactElement } from "react"
 
 import { t } from "@/i18n"
 
-import { Icon } from "../Icon"
 import { ListRow } from "../ListRow"
 import { Caption } from "../Text"
 import { listNames } from "./words"
@@ -28,7 +27,7 @@ export function LayoutSummary({
     <ListRow
       flush
       title={unused.length ? t("sheet.someUsed", { used, count }) : t("sheet.used", { count })}
-      value={<Icon name="chevron-forward" size={16} tone="dim" />}
+      chevron
       onPress={onPress}
     >
       {sheets.length > 1 && (

@@ -74,7 +74,7 @@ function ListEntry(props: ListEntryProps): ReactElement {
         onPress={() => setPicking(true)}
         style={[useBoxStyle({ invalid: !!error }), $box]}
       >
-        <Text fill tone={value ? "text" : "dim"}>
+        <Text preset="large" fill tone={value ? "text" : "dim"}>
           {shown}
         </Text>
         {!readOnly && <Icon name="chevron-down" size={16} tone="dim" />}

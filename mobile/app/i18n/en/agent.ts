@@ -145,7 +145,7 @@ export const agent = {
       submitted: "Result submitted: {{subject}}",
       recorded: "Result recorded for them: {{subject}}",
       approved: "Result approved: {{subject}}",
-      returned: "Result returned: {{subject}}",
+      returned: "Result sent back: {{subject}}",
       unassigned: "Taken off a target: {{subject}}",
     },
     module: {

@@ -24,7 +24,8 @@ export const agents = {
   edit: "Edit agent",
   phoneHint: "As dialled in {{country}}, or with + and a country code.",
   phoneHintAbroad: "With + and the country code.",
-  codeHint: "Optional. Your own number for them, such as AG-014.",
+  codeOptional: "Agent code (optional)",
+  codeHint: "Your own number for them, such as AG-014.",
   samePhone: {
     title: "{{name}} has this phone too",
     message: "Their e-mail is {{email}}. Save only if this is someone else.",
@@ -44,6 +45,7 @@ export const agents = {
   count_one: "{{count, number}} agent",
   count_other: "{{count, number}} agents",
   picker: {
+    choose: "Choose agents or groups",
     oneByOne: "Offline, pick agents one by one. A group or “Select all” needs a connection.",
     views: "Pick agents or groups",
     withCount: "{{label}} · {{count, number}}",

@@ -30,7 +30,6 @@ export const meetings = {
   skippedTime:
     "The clocks go forward that day, and skip this time. Choose another, such as {{time}}.",
   needInvitees: "Choose at least one agent or group.",
-  pick: "Choose invitees",
   summary: "{{purpose}} · {{minutes}} min",
   invitees: "Invitees · {{count, number}}",
   moreInvitees: "and {{count, number}} more",

@@ -24,7 +24,7 @@ export const targets = {
   byProduct: "Filter by product",
   allProducts: "All products",
   oneAgent: "One agent",
-  export: "Export this list",
+  export: "Export this list as CSV",
   noMatch: {
     title: "No target matches",
     message: "Try another tab, or clear the search or filter.",
@@ -33,7 +33,7 @@ export const targets = {
     assigned: "Assigned",
     submitted: "Awaiting review",
     approved: "Approved",
-    returned: "Returned",
+    returned: "Sent back",
     missed: "No result",
   },
   field: {
@@ -45,7 +45,6 @@ export const targets = {
     periodEnd: "Period end",
     agents: "Agents",
     moreAgents: "More agents",
-    pick: "Choose agents or groups",
     needAgents: "Choose at least one agent or group.",
     shared_one: "This target belongs to 1 agent.",
     shared_other: "Changes apply to all {{count, number}} agents who have this target.",
@@ -69,12 +68,12 @@ export const targets = {
   openAgent: "Open {{name}}",
   approved: "{{name}}'s result approved",
   reject: {
-    title: "Return this result?",
+    title: "Reject this result?",
     message: "The agent sees your reason, and can submit again.",
     label: "Reason",
     confirm: "Reject",
   },
-  returned: "Returned to {{name}}",
+  returned: "Sent back to {{name}}",
   remove: {
     title: "Delete this target?",
     message: "It goes for every agent who has it, with their results and evidence.",

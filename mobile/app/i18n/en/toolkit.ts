@@ -1,7 +1,7 @@
 export const toolkit = {
   title: "Toolkit",
   search: "Search the toolkit",
-  add: "Add an item",
+  add: "Add item",
   upload: "Upload a file",
   uploadHint:
     "A PDF, a Word, PowerPoint or Excel file up to {{documents}} MB, or a video up to {{videos}} MB.",

@@ -38,6 +38,7 @@ export function AgentFieldSet({ form, savedPhone, onSubmit }: AgentFieldSetProps
       <SamePhoneNotice control={form.control} savedPhone={savedPhone} />
       <TextField
         {...field("code")}
+        label={t("agents.codeOptional")}
         preset="code"
         hint={t("agents.codeHint")}
         onSubmitEditing={() => onSubmit()}

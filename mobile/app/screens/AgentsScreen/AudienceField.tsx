@@ -23,11 +23,12 @@ function describeAudience({
   ])
 }
 
-/** A form's `Audience`, as a card that opens the picker. `action` names both. */
+/** A form's `Audience`, as a card that opens the picker. */
 export const AudienceField = bindToForm(AudienceEntry)
 
-function AudienceEntry(props: EntryProps<Audience> & { action: string }): ReactElement {
-  const { label, error, action, ...input } = props
+function AudienceEntry(props: EntryProps<Audience>): ReactElement {
+  const { label, error, ...input } = props
+  const action = t("agents.picker.choose")
   const [picking, setPicking] = useState(false)
   return (
     <Field label={label} error={error}>

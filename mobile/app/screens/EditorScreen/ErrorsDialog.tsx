@@ -1,6 +1,6 @@
 import type { ReactElement } from "react"
 
-import { Button, Column, Dialog, Icon, ListRow } from "@/components"
+import { Button, Column, Dialog, ListRow } from "@/components"
 import { t } from "@/i18n"
 import type { ProgramDraft } from "@/models"
 import { useAppNavigation } from "@/navigators"
@@ -45,7 +45,7 @@ export function ErrorsDialog({ draft, onClose }: ErrorsDialogProps): ReactElemen
             flush
             title={message}
             subtitle={describePlace(path)}
-            value={<Icon name="chevron-forward" size={16} tone="dim" />}
+            chevron
             onPress={() => open(path)}
           />
         ))}

@@ -74,7 +74,7 @@ function MeetingForm({ meeting }: { meeting?: Meeting }): ReactElement {
     >
       <Column>
         <TextField {...field("title")} />
-        <AudienceField {...field("audience")} action={t("meetings.pick")} />
+        <AudienceField {...field("audience")} />
         <DateField {...field("day")} affects="time" />
         <DateField {...field("time")} mode="time" />
         <TextField {...field("joinUrl")} preset="url" />

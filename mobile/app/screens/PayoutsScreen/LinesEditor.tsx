@@ -79,7 +79,12 @@ export function LinesEditor({ lines, onChange, onImport }: LinesEditorProps): Re
       )}
       {hadLines > 0 && <Banner message={t("payouts.hadLines", { count: hadLines })} />}
       {lines.length === 0 && <Text tone="dim">{t("payouts.noLines")}</Text>}
-      <Button compact icon="grid-outline" label={t("payouts.sheet.open")} onPress={onImport} />
+      <Button
+        compact
+        icon="cloud-upload-outline"
+        label={t("payouts.sheet.open")}
+        onPress={onImport}
+      />
       {(lines.length > AT_FIRST || !!q) && (
         <SearchField key={searchKey} label={t("payouts.searchLines")} onSearch={setQ} />
       )}

@@ -1,7 +1,7 @@
 import { api, type PayoutSummary } from "@field-agency/core"
 import type { ReactElement } from "react"
 
-import { addAction, Caption, Column, ListRow, ListScreen, Subheading, Text } from "@/components"
+import { addAction, Caption, Column, ListRow, ListScreen, Subheading } from "@/components"
 import { usePages, useRead } from "@/hooks"
 import { t } from "@/i18n"
 import type { ScreenProps } from "@/navigators"
@@ -44,14 +44,11 @@ export function PayoutsScreen({ navigation }: ScreenProps<"Payouts">): ReactElem
           <ListRow
             title={batch.companyRef}
             subtitle={t("payouts.lineCount", { count: batch.lineCount })}
-            value={
-              <Column gap="hair" align="flex-end">
-                <Text>{bare(batch.amountReceived)}</Text>
-                <PayoutStatusLabel status={batch.status} />
-              </Column>
-            }
+            value={bare(batch.amountReceived)}
             onPress={() => navigation.navigate("Payout", { id: batch.id })}
-          />
+          >
+            <PayoutStatusLabel status={batch.status} />
+          </ListRow>
         </>
       )}
     />

@@ -21,7 +21,7 @@ export function ProgramPicker({ title, status, onPick }: ProgramPickerProps): Re
     <ListScreen
       title={title}
       pages={programs}
-      empty={{ icon: "school-outline", ...empty }}
+      empty={{ icon: status === "archived" ? "archive-outline" : "school-outline", ...empty }}
       renderItem={(program) => (
         <ListRow
           title={program.title}

@@ -1,7 +1,7 @@
 import type { Agent } from "@field-agency/core"
 import type { ReactElement } from "react"
 
-import { Caption, Icon, ListRow } from "@/components"
+import { Caption, ListRow } from "@/components"
 import { useAppNavigation } from "@/navigators"
 import { joinParts } from "@/utils/format"
 
@@ -16,7 +16,7 @@ export function AgentHeading({ agent }: { agent: Agent }): ReactElement {
       title={name}
       prominent
       subtitle={email}
-      value={<Icon name="chevron-forward" size={16} tone="dim" />}
+      chevron
       onPress={() => navigation.navigate("Agent", { id })}
     >
       <Caption>{joinParts([code, phone, describeWait(agent)])}</Caption>

@@ -14,17 +14,17 @@ interface RoundRowProps {
 
 export function RoundRow({ person, disabled, onPress, onMenu }: RoundRowProps): ReactElement {
   const { name, phone, kinds, told } = person
-  const news = kinds.map((kind) => t(`rounds.kinds.${kind}`)).join(", ")
+  const news = kinds.map((kind) => t(`rounds.kinds.${kind}`))
   return (
     <ListRow
       icon={told ? "checkmark-circle" : "ellipse-outline"}
       title={name}
       roomFor={2}
-      subtitle={told ? t(`rounds.via.${told.via}`) : joinParts([phone, news])}
+      subtitle={told ? t(`rounds.via.${told.via}`) : phone}
       action={moreAction(t("rounds.menu", { name }), onMenu)}
       {...{ disabled, onPress }}
     >
-      {told && <Caption>{joinParts([told.by, formatAge(told.at)])}</Caption>}
+      <Caption>{joinParts(told ? [told.by, formatAge(told.at)] : news)}</Caption>
     </ListRow>
   )
 }

@@ -1,21 +1,11 @@
 import { api, type StageSummary } from "@field-agency/core"
 import type { ReactElement } from "react"
 
-import {
-  Column,
-  Icon,
-  ListRow,
-  Loaded,
-  ProgressBar,
-  Row,
-  Screen,
-  StatusLabel,
-  Text,
-} from "@/components"
+import { Column, ListRow, Loaded, ProgressBar, Screen, StatusLabel, Text } from "@/components"
 import { useMe, useRead } from "@/hooks"
 import { t } from "@/i18n"
 import { useAppNavigation } from "@/navigators"
-import { spacing } from "@/theme"
+import { isTextLarge, spacing } from "@/theme"
 import { daysSince, formatCount } from "@/utils/format"
 
 export function StuckScreen(): ReactElement {
@@ -52,13 +42,11 @@ function StageRow({ summary, total }: { summary: StageSummary; total: number }):
       prominent
       title={name}
       value={
-        <Row gap="xxs">
-          <Text preset="heading" tone={count > 0 ? "text" : "dim"} style={$count}>
-            {formatCount(count)}
-          </Text>
-          <Icon name="chevron-forward" size={16} tone="dim" />
-        </Row>
+        <Text preset="heading" tone={count > 0 ? "text" : "dim"} style={!isTextLarge() && $count}>
+          {formatCount(count)}
+        </Text>
       }
+      chevron
       onPress={() => navigation.navigate("Stage", { stage })}
     >
       {(!withoutLink || withoutLink < count) && (

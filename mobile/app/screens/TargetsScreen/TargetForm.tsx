@@ -112,7 +112,6 @@ function TargetForm({ target }: { target?: Target }): ReactElement {
           control={form.control}
           name="audience"
           label={t(target ? "targets.field.moreAgents" : "targets.field.agents")}
-          action={t("targets.field.pick")}
         />
       </Column>
     </FormScreen>

@@ -5,13 +5,13 @@ import { Caption, ListRow, Row, SignAhead, StatusLabel, usePrefetchFile } from "
 import { t } from "@/i18n"
 import { useAppNavigation } from "@/navigators"
 import { type IconName, spacing } from "@/theme"
-import { formatPercent, formatPeriod, formatQuantity } from "@/utils/format"
+import { formatPercent, formatPeriod, formatQuantity, joinParts } from "@/utils/format"
 
 const ICONS = {
   assigned: "flag-outline",
   submitted: "hourglass",
   approved: "checkmark-circle-outline",
-  returned: "return-down-back-outline",
+  returned: "arrow-undo-outline",
   missed: "remove-circle-outline",
 } satisfies Record<string, IconName>
 
@@ -67,12 +67,7 @@ export function TargetRow({ target, ofAgent, among }: TargetRowProps): ReactElem
         navigation.navigate("TargetReview", { id: target.id, among })
       }}
     >
-      {!ofAgent && (
-        <Caption tone="secondary" numberOfLines={1}>
-          {target.product}
-        </Caption>
-      )}
-      <Caption tone="secondary">{amount}</Caption>
+      <Caption tone="secondary">{joinParts([!ofAgent && target.product, amount])}</Caption>
       <Row wrap gap="none" style={$facts}>
         <Caption>{formatPeriod(target.periodStart, target.periodEnd)}</Caption>
         {(ofAgent || !["assigned", "submitted"].includes(displayStatusOf(target))) && (

@@ -1,8 +1,16 @@
 import { api, LIMITS, TargetStage } from "@field-agency/core"
 import { type ReactElement, useState } from "react"
 
-import { addAction, ListControls, ListScreen, optionsOf, SearchField, Segments } from "@/components"
-import { useDialogs, useDownload, useMe, usePages } from "@/hooks"
+import {
+  addAction,
+  Chips,
+  ListControls,
+  ListScreen,
+  optionsOf,
+  SearchField,
+  Segments,
+} from "@/components"
+import { useDownload, useMe, usePages } from "@/hooks"
 import { t } from "@/i18n"
 import type { ScreenProps } from "@/navigators"
 import { FilterNote } from "@/screens/HomeScreen/FilterNote"
@@ -13,7 +21,6 @@ import { TargetRow } from "./TargetRow"
 export function TargetsScreen({ navigation, route }: ScreenProps<"Targets">): ReactElement {
   const { stage = "active", ...narrowing } = route.params ?? {}
   const { product, unit, status, agentId } = narrowing
-  const dialogs = useDialogs()
   const { today } = useMe()
   const [q, setQ] = useState("")
   const filter = { ...narrowing, ...(q && { q }) }
@@ -23,28 +30,14 @@ export function TargetsScreen({ navigation, route }: ScreenProps<"Targets">): Re
   const products = [
     ...new Map(latest.map((one) => [one.product.toLowerCase(), one.product])).values(),
   ].sort((one, other) => one.localeCompare(other))
+  const chosen = products.find((one) => one.toLowerCase() === product?.toLowerCase())
+  const hasChips = products.length > 1
   const csv = useDownload(api.targetAssignments.export)
-
-  const pickProduct = (): unknown =>
-    dialogs.menu({
-      title: t("targets.byProduct"),
-      actions: [undefined, ...products].map((one) => ({
-        icon:
-          one?.toLowerCase() === product?.toLowerCase() ? "radio-button-on" : "radio-button-off",
-        label: one ?? t("targets.allProducts"),
-        onPress: () => navigation.setParams({ product: one, unit: undefined }),
-      })),
-    })
 
   return (
     <ListScreen
       title={t("targets.title")}
       actions={[
-        products.length > 1 && {
-          icon: "funnel-outline",
-          label: t("targets.byProduct"),
-          onPress: pickProduct,
-        },
         !!targets.total && {
           icon: "download-outline",
           label: t("targets.export"),
@@ -69,7 +62,7 @@ export function TargetsScreen({ navigation, route }: ScreenProps<"Targets">): Re
         more={{
           status: status && t("targets.standing.approved"),
           agentId: agentId && (targets.data?.[0]?.agentName ?? t("targets.oneAgent")),
-          product,
+          product: !(hasChips && chosen) && product,
           unit,
         }}
       />
@@ -81,6 +74,14 @@ export function TargetsScreen({ navigation, route }: ScreenProps<"Targets">): Re
           onChange={(next) => navigation.setParams({ stage: next, status: undefined })}
         />
         <SearchField label={t("targets.search")} onSearch={setQ} />
+        {hasChips && (
+          <Chips
+            label={t("targets.byProduct")}
+            options={optionsOf([undefined, ...products], (one) => one ?? t("targets.allProducts"))}
+            value={chosen ?? product}
+            onChange={(next) => navigation.setParams({ product: next, unit: undefined })}
+          />
+        )}
       </ListControls>
     </ListScreen>
   )

@@ -107,6 +107,7 @@ function Shares({ task: { shares, version } }: { task: Task }): ReactElement {
             key={share.id}
             flush
             title={name}
+            attention={!agentId && share.status !== "done"}
             subtitle={share.agentCodeOrPhone ?? undefined}
             value={progressOfShare(share)}
             onPress={agentId ? () => navigation.navigate("Agent", { id: agentId }) : undefined}
