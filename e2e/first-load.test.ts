@@ -1,3 +1,4 @@
+import { pdf } from "../server/test/support/samples"
 import { button, openAs, tap, text } from "./support/app"
 import { expect, submittedAgent, test } from "./support/test"
 
@@ -67,4 +68,20 @@ test("Home shows without the other screens' script, and a tab waits for it or as
   await page.unrouteAll()
   await tap(page, "Try again")
   await expect(text(page, /No agents yet/)).toBeVisible()
+})
+
+test("a file opens from its list with no further request for its address", async ({
+  page,
+  manager,
+}) => {
+  const { fileKey } = await manager.files.upload({ file: pdf(), purpose: "toolkit" })
+  await manager.toolkit.create({ title: "Price list", kind: "pdf", fileKey })
+  // The socket's first connection makes every answer stale, and could come after the address.
+  await page.routeWebSocket(/\/ws/, (socket) => socket.close())
+  const signed = page.waitForResponse(`/files/${fileKey}`)
+  await openAs(page, manager, "toolkit")
+  await signed
+  await page.route(`/files/${fileKey}`, (route) => route.abort())
+  await tap(page, /^Price list/)
+  await expect(text(page, /^\d+ pages?$/)).toBeVisible()
 })
