@@ -48,6 +48,7 @@ test.each([
     "Answer Key: B",
     "Answer to Q1: b",
     "A: b",
+    "Solution: 200",
     "👉 Answer: b",
     "सही जवाब: b",
     "The correct answer is 200",
@@ -55,6 +56,7 @@ test.each([
     "## Answer\nThe right answer is B.",
     "1. Fee?\na) 100\nb) 200 ✓",
   ].map((key) => `1. Fee?\na) 100\nb) 200\n${key}`),
+  "1. Fee? (B)\na) 100\nb) 200",
   "1. Fee?\na) 100 ✗\nb) 200 <-- correct answer",
 ])("reads %j", (text) => {
   expect(read(`Before.\n\n${text}\n\nAfter.`)).toEqual(["Fee? 100 [200]", "Before.\n\nAfter."])

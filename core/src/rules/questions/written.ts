@@ -1,6 +1,6 @@
-import { isLetterKey, isOnlyLetters, KEY_IN_LINE, keyIn, keyListAt } from "./keys"
+import { isLetterKey, isOnlyLetters, KEY_IN_LINE, keyIn, keyListAt, readKey } from "./keys"
 import { EXPLANATION, isProse, NAMED, NUMBERED, numberOf, opensQuestion } from "./openings"
-import { optionsAt, optionsStartIn } from "./options"
+import { type OptionList, optionsAt, optionsStartIn } from "./options"
 import type { Row } from "./rows"
 
 /** Something laid out as a question is. It may yet be a step with points under it. */
@@ -22,8 +22,10 @@ export interface Written {
 }
 
 const EXPLANATION_IN_LINE = / (?=(?:explanation|rationale) ?:)/i
-/** These words have other uses, so they give a key only under options, and only as a letter. */
+/** These words have other uses, so they give a key only under options, and only if it names one. */
 const LOOSE_KEY = /^(?:(?:answer )?key|solution|sol|right|a\d{1,3}|a(?= ?:)) ?[:.)–—-]+ ?/i
+/** "What is the fee? (B)" */
+const KEY_AFTER_QUESTION = /(?<=[?:_]) ?[([]([a-h])[)\]]$/i
 const TICK =
   /^(?:[✓✔✅☑]\ufe0f?|\[x\]) ?| ?(?:[✓✔✅☑]\ufe0f?|[([](?:correct|right)(?: answer)?[)\]]|(?<= )(?:<?[-–—=]+|←) ?correct(?: answer)?)$/i
 const CROSS = /^(?:[✗✘❌☐]|\[ \]) ?| ?[✗✘❌]$/
@@ -54,16 +56,17 @@ const opensKeyList = (rows: Row[], at: number): boolean =>
   [rows[at], rows[at + 1]].every((row) => /^ans(?:wer)?\.? ?\d+\W+\w/i.test(row?.text ?? ""))
 
 /** The key and the explanation under a question, in either order. */
-function notesAt(rows: Row[], start: number): Pick<Written, "key" | "explanation" | "end"> {
+function notesAt(rows: Row[], list: OptionList): Pick<Written, "key" | "explanation" | "end"> {
   const textAt = (at: number): string => rows[at]?.text ?? ""
   let key: string | undefined
   let explanation = ""
-  let end = start
+  let { end } = list
   for (; end < rows.length; end++) {
     const text = textAt(end)
     const loose = LOOSE_KEY.test(text) ? text.replace(LOOSE_KEY, "") : ""
-    const found =
-      key || opensKeyList(rows, end) ? undefined : isLetterKey(loose) ? loose : keyIn(text)
+    const names =
+      isLetterKey(loose) || (!!loose && readKey(loose, list.options, list.labels).right.length > 0)
+    const found = key || opensKeyList(rows, end) ? undefined : names ? loose : keyIn(text)
     if (found) key = found
     // A slide titled "Answer" may say it again in its text.
     else if (found === "" && keyIn(textAt(end + 1))) continue
@@ -108,15 +111,15 @@ export function writtenAt(rows: Row[], start: number): Written | undefined {
   for (let at = start + 1; at <= start + (opening === "bare" ? 1 : MOST_LINES); at++) {
     const list = text ? optionsAt(rows, at, text, opening) : undefined
     if (list) {
-      const notes = notesAt(rows, list.end)
+      const notes = notesAt(rows, list)
       return {
         ...head,
         ...notes,
         ...withoutMarks(list.options),
-        text: text.replace(/ (?:options|choices) ?:$/i, ""),
+        text: text.replace(/ (?:options|choices) ?:$/i, "").replace(KEY_AFTER_QUESTION, ""),
         labels: list.labels,
         bold: list.bold.length < list.options.length ? list.bold : [],
-        key: notes.key ?? keyAbove,
+        key: notes.key ?? keyAbove ?? KEY_AFTER_QUESTION.exec(text)?.[1],
       }
     }
     const row = rows[at]
