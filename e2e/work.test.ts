@@ -58,7 +58,10 @@ test("a task follows reports without fetching its shares again, and keeps them t
   await expect(text(page, "1 share needs an agent")).toBeVisible()
 
   const fetched = []
-  page.on("request", (request) => request.url().endsWith(task.id) && fetched.push(request))
+  page.on(
+    "request",
+    (request) => request.url().endsWith(`/tasks/${task.id}`) && fetched.push(request),
+  )
   await report(3)
   await expect(text(page, "3 of 10")).toBeVisible()
   await expect(text(page, "3 of 5")).toBeVisible()

@@ -32,7 +32,8 @@ export const RoundScreen = observer(function RoundScreen({
   // It goes on from the last tap. The summary's is for the start, and for rows not yet loaded.
   const rows = people.data ?? []
   const later = last ? rows.slice(rows.findIndex(({ id }) => id === last.id) + 1) : []
-  const next = [...later, summary?.next].find(
+  const first = rows.find(({ id }) => id === summary?.next?.id) ?? summary?.next
+  const next = [...later, first].find(
     (one) => one && !one.told && !(one.id === last?.id && one.newsAt === last.newsAt),
   )
   const total = people.total ?? 0
