@@ -100,6 +100,8 @@ test("with no mail server, adding agents offers their links, which can be revoke
   page,
   manager,
 }) => {
+  // As on a page that is opened over plain http:// from another computer.
+  await page.addInitScript("delete Crypto.prototype.randomUUID")
   await openAs(page, manager, "agents/new")
   await fill(page, { Name: "Asha Rao", "E-mail": "asha@example.com", Phone: "0712000123" })
   await tap(page, "Save and add another")

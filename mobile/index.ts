@@ -1,3 +1,5 @@
+import "@/utils/fillRandomUUID"
+
 import { registerRootComponent } from "expo"
 
 import { App } from "@/app"
