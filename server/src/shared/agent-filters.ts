@@ -100,11 +100,14 @@ export const inGroup = (
 /** A trigram index needs three characters to look up. */
 const INDEXED_FROM = 3
 
+/** Such a search finds all its matches first. A shorter one is tried on each agent in turn. */
+export const isIndexedSearch = (text = ""): boolean =>
+  searchTerms(text).some(({ length }) => length >= INDEXED_FROM)
+
 function matchingText(text: string): Condition | false {
-  const terms = [...new Set(searchTerms(text))]
-  const patterns = terms.map(containing)
-  if (terms.length === 0) return false
-  return terms.some(({ length }) => length >= INDEXED_FROM)
+  const patterns = [...new Set(searchTerms(text))].map(containing)
+  if (patterns.length === 0) return false
+  return isIndexedSearch(text)
     ? sql`${eb.ref("a.id")} in (select agents_matching(${patterns}))`
     : sql`${eb.ref("a.search")} like all (${patterns}::text[])`
 }

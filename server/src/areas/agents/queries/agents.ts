@@ -40,6 +40,7 @@ import {
   AT_STAGE,
   hasStatus,
   isByStatusAlone,
+  isIndexedSearch,
   STAGE,
   STAGE_OF_ACTIVE,
 } from "../../../shared/agent-filters"
@@ -97,7 +98,8 @@ export async function listAgents(
   const where = allOf(isQueue && eb("a.queuedAt", "is not", null), await agentsWhere(ctx, query))
   const agents = SUMMARIES.select(invitation(ctx.now.toISOString())).where(where)
   const total = !isQueue && totalOf(query, where)
-  return selectPage(ctx, agents, query, { order: ORDER[query.sort], total, readsAll: !!query.q })
+  const readsAll = isIndexedSearch(query.q)
+  return selectPage(ctx, agents, query, { order: ORDER[query.sort], total, readsAll })
 }
 
 export async function countAgents(
