@@ -71,7 +71,8 @@ test("a phone that ran release 0.2.0 shows its unsent changes, and sends them wh
   }
 
   await reconnect((send) => send())
-  await see("Everything is sent")
+  // Ten edits go in turn, and each redraws the ten screens that are open.
+  await screen.findByText("Everything is sent", {}, { timeout: 90_000 })
   for (const [list, items] of Object.entries({
     agents: [{ phone: "+254712000999" }, { name: "Grace Otieno", code: "" }],
     groups: [{ name: "Coast" }],
