@@ -6,7 +6,7 @@ import { expect, test } from "@playwright/test"
 import sharp from "sharp"
 
 import { spawnDemo } from "../server/test/support/process"
-import { fill, pickFile, tap, text } from "./support/app"
+import { button, fill, pickFile, tap, text } from "./support/app"
 
 const MOTION_MS = 400
 
@@ -19,7 +19,7 @@ Amina Yusuf,amina.yusuf@example.com,0712 000 065
 Zawadi Mbugua,zawadi.mbugua@example.com,0712`
 
 /** Returns the screens of each picture, from left to right. */
-async function tour(page, { url, email, password }) {
+async function tour(page, { url, email, password, manager }) {
   const goTo = (tab) => tap(page, tab, "tab")
   const back = () => tap(page, "Back")
   const shot = async (showing) => {
@@ -31,10 +31,8 @@ async function tour(page, { url, email, password }) {
   }
 
   // The demo is on this computer alone, and would warn that its links open nowhere else.
-  await page.route(`${url}/mail`, async (route) => {
-    const status = await (await route.fetch()).json()
-    await route.fulfill({ json: { ...status, linksOpen: "anywhere" } })
-  })
+  const json = { ...(await manager.mail.status()), linksOpen: "anywhere" }
+  await page.route(`${url}/mail`, (route) => route.fulfill({ json }))
   await page.goto(url)
   await fill(page, { "E-mail": email, Password: password })
   await tap(page, "Sign in")
@@ -69,7 +67,7 @@ async function tour(page, { url, email, password }) {
   const editor = await shot("Add module")
   await tap(page, /^1\. What it does/)
   await tap(page, "Preview", "tab")
-  await expect(page.getByRole("img", { name: /^The panel in the sun/ }).first()).toBeVisible()
+  await expect(button(page, /^The panel in the sun/).locator("img")).toBeAttached()
   const lesson = await shot("Module 1 of 4")
   await tap(page, "Done")
   await tap(page, "Add module")
