@@ -69,7 +69,7 @@ export const STYLE = inline(
   .rows > li { border-bottom: 1px solid var(--border) }
   .row { display: flex; align-items: center; gap: 12px; min-height: 56px; padding: 12px 0; text-decoration: none }
   .row > div, .card > div { flex: 1 }
-  .row > b { flex: none; min-width: 4ch; text-align: right; white-space: nowrap }
+  .row > b { flex: none; min-width: 2.75em; text-align: right; white-space: nowrap }
   div.row { color: var(--dim) }
   .row > div > b { display: block }
   .menu { display: grid; grid-template-columns: repeat(auto-fit, minmax(8.5em, 1fr)); gap: 8px; padding: 0; list-style: none }

@@ -63,7 +63,9 @@ export function ModuleBars({ progress, onOpen }: ModuleBarsProps): ReactElement 
                   <Icon name="chevron-forward" size={14} tone="dim" />
                 </Row>
                 <ProgressBar percent={assigned && (completed * 100) / assigned} label={title} />
-                {at === drop && <StatusLabel icon="trending-down" label={t("progress.stopHere")} />}
+                {at === drop && (
+                  <StatusLabel attention icon="trending-down" label={t("progress.stopHere")} />
+                )}
               </Column>
             </Touchable>
           ),

@@ -27,6 +27,7 @@ import { t } from "@/i18n"
 import { type ScreenProps, useAppNavigation } from "@/navigators"
 import { describeProgram } from "@/screens/ProgramsScreen/ProgramRow"
 import { useProgramActions } from "@/screens/ProgramsScreen/useProgramActions"
+import { spacing } from "@/theme"
 import { formatPercent } from "@/utils/format"
 
 import { UnsentRows } from "../OutboxScreen/EditRow"
@@ -104,15 +105,17 @@ function Progress({ programId }: { programId: string }): ReactElement {
           )}
           <GroupChips value={groupId} onChange={setGroupId} />
           {!q && (
-            <ModuleBars
-              progress={read.data}
-              onOpen={(moduleId) =>
-                navigation.navigate("MarkModule", { programId, moduleId, groupId })
-              }
-            />
-          )}
-          {!q && !!missed?.questions.length && (
-            <MissedQuestions programId={programId} questions={missed.questions} />
+            <Column gap="lg" style={$sections}>
+              <ModuleBars
+                progress={read.data}
+                onOpen={(moduleId) =>
+                  navigation.navigate("MarkModule", { programId, moduleId, groupId })
+                }
+              />
+              {!!missed?.questions.length && (
+                <MissedQuestions programId={programId} questions={missed.questions} />
+              )}
+            </Column>
           )}
           <StandingChips
             progress={read.data}
@@ -174,3 +177,5 @@ function Progress({ programId }: { programId: string }): ReactElement {
     </ListScreen>
   )
 }
+
+const $sections = { paddingTop: spacing.xs }
