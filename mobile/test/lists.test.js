@@ -69,6 +69,10 @@ describe("a payout", () => {
     await fill({ "Amount for Asha": "150" })
     await tap("Save draft")
     await see(/Waiting to send/)
+    // The form takes no typing until the save has let go.
+    await waitFor(() =>
+      expect(screen.getByLabelText("Company reference").props.readOnly).toBeFalsy(),
+    )
     await fill({ "Amount for Asha": "175" })
     await network.set(true)
     await stored(path, { lines: paying(150, 200) })

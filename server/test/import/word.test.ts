@@ -290,7 +290,9 @@ test("the cells beside one that is merged down a table keep their columns, in a 
   const rates = table([
     [merged('w:val="restart"', "Gold"), "5%"],
     [merged("", ""), "6%"],
-  ]).replace(/<w:tr>.*/, (rows) => `<w:sdt><w:sdtContent>${rows}`).replace("</w:tbl>", "</w:sdtContent></w:sdt>$&")
+  ])
+    .replace(/<w:tr>.*/, (rows) => `<w:sdt><w:sdtContent>${rows}`)
+    .replace("</w:tbl>", "</w:sdtContent></w:sdt>$&")
   expect(await bodyOf([rates])).toBe("| Gold | 5% |\n| --- | --- |\n|  | 6% |")
 })
 

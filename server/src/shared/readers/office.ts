@@ -23,7 +23,10 @@ async function cropped({ bytes, crop }: FoundPicture): Promise<Uint8Array> {
   const [left = 0, top = 0, right = 0, bottom = 0] = crop.map((share, side) =>
     Math.floor(share * (side % 2 ? height : width)),
   )
-  const size = { width: Math.max(1, width - left - right), height: Math.max(1, height - top - bottom) }
+  const size = {
+    width: Math.max(1, width - left - right),
+    height: Math.max(1, height - top - bottom),
+  }
   return picture
     .extract({ left, top, ...size })
     .keepExif()
