@@ -70,10 +70,14 @@ test("after an outage, what was superseded is not mailed, and stays in the agent
   await recruit.companion.submit()
   await manager.agents.approve({ id: recruit.id })
   // The socket does not wait for the mail server.
-  await expect.poll(() => socket.heard.filter(({ type }) => type === "notice")).toHaveLength(6)
+  await expect.poll(() => socket.heard.filter(({ type }) => type === "notice")).toHaveLength(7)
 
   await endOutage(manager)
-  expect(site.subjectsTo(agent)).toEqual(["Meeting changed: Moved", "Meeting cancelled: Off"])
+  expect(site.subjectsTo(agent)).toEqual([
+    "Meeting changed: Moved",
+    "Meeting cancelled: Off",
+    "Task withdrawn: Gone",
+  ])
   expect(site.subjectsTo(recruit)).toEqual(["You are approved"])
   expect((await agent.companion.notices()).items.map(({ title }) => title)).toEqual(
     expect.arrayContaining(["Meeting: Moved", "Meeting: Off", "Task: Gone"]),
