@@ -35,7 +35,13 @@ export function isTemporary(key: QueryKey): boolean {
     string,
     { query: { q?: string }; body: object },
   ]
-  return SECRET_PATHS.has(path) || area === "files" || !!query.q || Object.keys(body).length > 0
+  return (
+    SECRET_PATHS.has(path) ||
+    area === "files" ||
+    path === api.toolkit.preview.path ||
+    !!query.q ||
+    Object.keys(body).length > 0
+  )
 }
 
 /** How long an answer that no screen shows stays in memory. */
