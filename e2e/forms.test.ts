@@ -30,8 +30,10 @@ test("a save whose answer is lost is queued, and acts once when sent again", asy
 }) => {
   await openAs(page, manager, "agents/new")
   await fill(page, asha)
+  // Not `unroute`, which would take over a request that is still being fetched.
+  let losing = true
   const loseAnswer = async (route) => {
-    if (route.request().method() !== "POST") return route.continue()
+    if (!losing || route.request().method() !== "POST") return route.continue()
     await route.fetch()
     await route.fulfill({ status: 502, body: "Bad gateway" })
   }
@@ -39,7 +41,7 @@ test("a save whose answer is lost is queued, and acts once when sent again", asy
   await tap(page, "Save")
   await expect(text(page, "Not sent yet")).toBeVisible()
 
-  await page.unroute("/agents")
+  losing = false
   await expect(text(page, "Not sent yet")).toBeHidden()
   expect((await manager.agents.list()).total).toBe(1)
 })
