@@ -15,17 +15,12 @@ export async function fill(page, fields) {
   for (const [label, value] of Object.entries(fields)) await field(page, label).fill(value)
 }
 
-const hasUntold = async ({ mail, rounds }) =>
-  (await mail?.status())?.state === "no_server" && (await rounds.summary()).untold > 0
-
 /** Opens a screen, such as `agents/new`, signing in on the way. */
 export async function openAs(page, manager, path = "") {
   await page.goto(`/app/${path}`)
   await fill(page, { "E-mail": manager.member.email, Password: manager.password ?? PASSWORD })
   await tap(page, "Sign in")
   await expect(page.getByRole("tab", named("Home"))).toBeVisible()
-  // This card comes after Home's figures and moves them down, which would spoil a tap under way.
-  if (!path && (await hasUntold(manager))) await expect(button(page, /not been told/)).toBeVisible()
 }
 
 export const tokenOf = (page) => page.evaluate(() => localStorage.getItem("field-agency.token"))

@@ -1,7 +1,11 @@
+import { api } from "@field-agency/core"
+import AsyncStorage from "@react-native-async-storage/async-storage"
+import { screen, waitFor } from "@testing-library/react-native"
 import { Linking, Platform } from "react-native"
 
 import { fill, launchAs, see, tap } from "./support/app"
 import { useServer } from "./support/server"
+import { heldApi } from "./support/standIns"
 
 const server = useServer()
 const ASHA = { name: "Asha Rao", email: "asha@example.com", phone: "+254712000123" }
@@ -54,4 +58,22 @@ test("a second try does not use a number that a colleague has corrected since th
   await tap("WhatsApp Asha Rao")
   await see("1 of 1 done")
   expect(Linking.openURL.mock.lastCall[0]).toContain("phone=254712000999&")
+})
+
+test("Home's figures wait for the card that goes above them, but not once its read has failed", async () => {
+  const owner = await server.newOwner()
+  await owner.request("POST /agents", ASHA)
+  const client = heldApi(server.address, owner.token)
+  let fail
+  const failure = new Promise((resolve) => (fail = resolve))
+  const call = (endpoint, ...rest) =>
+    endpoint === api.rounds.summary ? failure : client.call(endpoint, ...rest)
+  await launchAs(server, owner, { services: { api: { ...client, call } } })
+  await waitFor(async () =>
+    expect(await AsyncStorage.getAllKeys()).toContainEqual(expect.stringContaining("/dashboard")),
+  )
+  expect(screen.queryByText("Who is stuck")).not.toBeOnTheScreen()
+
+  fail({ ok: false, failure: { kind: "server" } })
+  await see("Who is stuck")
 })

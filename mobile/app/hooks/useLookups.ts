@@ -12,8 +12,10 @@ import { type Pages, usePages } from "./usePages"
 import { useRead } from "./useRead"
 
 /** The groups to choose from. Every screen uses this query, so Home's copy serves them all. */
-export const useAllGroups = (): GroupSummary[] | undefined =>
-  usePages(api.groups.list, { query: { limit: LIMITS.largestPage } }).data
+export const useGroupList = (): Pages<GroupSummary> =>
+  usePages(api.groups.list, { query: { limit: LIMITS.largestPage } })
+
+export const useAllGroups = (): GroupSummary[] | undefined => useGroupList().data
 
 /** The agency's whole document checklist, which fits in one page. */
 export const useChecklist = (): Pages<Requirement> =>

@@ -1,7 +1,7 @@
 import { api, type ReportFilter } from "@field-agency/core"
 import { type ReactElement, useState } from "react"
 
-import { Column, Loaded, Row, Screen, Subheading } from "@/components/basics"
+import { Column, Loaded, Row, Screen, Spinner, Subheading } from "@/components/basics"
 import { useHasMailServer, useMe, useRead } from "@/hooks"
 import { t } from "@/i18n"
 import type { ScreenProps } from "@/navigators"
@@ -18,6 +18,7 @@ import { PendingCounts } from "./PendingCounts"
 import { ProgramsSummary } from "./ProgramsSummary"
 import { RangeFilter } from "./RangeFilter"
 import { AchievementChart, ProductChart } from "./TargetCharts"
+import { useCardsLoaded } from "./useCardsLoaded"
 import { ViewsChart } from "./ViewsChart"
 
 /** What needs the manager comes first. Each filter sits above what it narrows. */
@@ -31,6 +32,12 @@ export function HomeScreen({ navigation }: ScreenProps<"Home">): ReactElement {
   if (groupGone && filter.groupId) narrow({ groupId: undefined })
   const next = read.data?.nextToReview
   usePrefetchReview(next, "bytes")
+  if (!useCardsLoaded())
+    return (
+      <Screen title={agency.name} refreshes>
+        <Spinner />
+      </Screen>
+    )
 
   const range = (
     <Row wrap justify="space-between">
