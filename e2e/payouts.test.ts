@@ -136,6 +136,7 @@ test("a draft shows a line added during a search, stays as typed offline, and is
   await expect(button(page, "Sign out")).toBeVisible()
   expect(await inputs()).toHaveLength(1)
   await tap(page, "Sign out")
+  await expect(text(page, /1 payout has unsaved changes/)).toBeVisible()
   await tap(page, "Sign out")
   await expect.poll(inputs).toEqual([])
 })

@@ -5,25 +5,25 @@ import { Platform } from "react-native"
 import { t } from "@/i18n"
 
 import { useDialogs } from "./useDialogs"
-import { type Typing, useFormDraft } from "./useFormDraft"
+import { type FormInput, useFormDraft } from "./useFormDraft"
 import { useRetries } from "./useToast"
 
 /**
- * Asks before leaving a screen that has unsaved input. The returned function lets the next
- * navigation pass, for leaving right after a save. Given `typing`, the input outlives a crash too.
+ * Asks before leaving a screen that has unsaved input. Given `input`, that outlives a crash too.
+ * The returned function lets the next navigation pass, for leaving right after a save.
  */
-export function useLeaveGuard<Typed>(unsaved: boolean, typing?: Typing<Typed>): () => void {
+export function useLeaveGuard<Typed>(unsaved: boolean, input?: FormInput<Typed>): () => void {
   const navigation = useNavigation()
   const dialogs = useDialogs()
-  const released = useRef(false)
-  useFormDraft(unsaved, typing)
+  const allowed = useRef(false)
+  const deleteStored = useFormDraft(unsaved, input)
   // A toast's Try again knows nothing of what has been typed since.
   const retries = useRetries()
   useEffect(() => (unsaved ? retries.suspend() : undefined), [retries, unsaved])
 
   usePreventRemove(unsaved, async ({ data }) => {
     const leave =
-      released.current ||
+      allowed.current ||
       (await dialogs.confirm({
         ...t("common.discard"),
         destructive: true,
@@ -32,7 +32,7 @@ export function useLeaveGuard<Typed>(unsaved: boolean, typing?: Typing<Typed>): 
   })
 
   useEffect(() => {
-    released.current = false
+    allowed.current = false
     if (!unsaved || Platform.OS !== "web") return
     const warn = (event: Event): void => event.preventDefault()
     window.addEventListener("beforeunload", warn)
@@ -40,6 +40,7 @@ export function useLeaveGuard<Typed>(unsaved: boolean, typing?: Typing<Typed>): 
   }, [unsaved])
 
   return () => {
-    released.current = true
+    allowed.current = true
+    deleteStored()
   }
 }

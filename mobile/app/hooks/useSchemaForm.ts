@@ -31,10 +31,10 @@ export interface SchemaForm<Values extends FieldValues, Output>
   showFailure(failure: Failure): void
   /** The fields that were changed. An edit that is queued keeps them, in case it is refused. */
   typed(): Record<string, unknown>
-  retype(typed: Record<string, unknown>): void
+  restore(typed: Record<string, unknown>): void
   onInput(listener: () => void): () => void
   /** Call before leaving after a save, so that nobody is asked about unsaved input. */
-  release(): void
+  allowLeaving(): void
 }
 
 interface FormOptions<Edited> {
@@ -84,7 +84,7 @@ export function useSchemaForm<
     const unticked =
       failure.kind === "refused" ? withoutIds(form.getValues(), failure.missingIds) : {}
     if (Object.keys(unticked).length > 0) {
-      retype(unticked)
+      restore(unticked)
       return form.setError("root", { message: t("changes.unticked") })
     }
     const fields = Object.entries((failure.kind === "refused" && failure.fields) || {})
@@ -99,7 +99,7 @@ export function useSchemaForm<
   const typed = (): Record<string, unknown> =>
     Object.fromEntries(Object.entries(form.getValues()).filter(([name]) => name in dirtyFields))
 
-  function retype(values: Record<string, unknown>): void {
+  function restore(values: Record<string, unknown>): void {
     for (const [name, value] of Object.entries(values))
       form.setValue(name as FieldPath<Values>, value as never, { shouldDirty: true })
   }
@@ -108,17 +108,17 @@ export function useSchemaForm<
     form.subscribe({ formState: { values: true }, callback })
 
   const unsaved = guarded && (isDirty || Object.keys(dirtyFields).length > 0)
-  const release = useLeaveGuard(unsaved, guarded ? { typed, retype, onInput } : undefined)
+  const allowLeaving = useLeaveGuard(unsaved, guarded ? { typed, restore, onInput } : undefined)
 
   return {
     ...form,
     seen,
     setSeen,
     typed,
-    retype,
+    restore,
     onInput,
     showFailure,
-    release,
+    allowLeaving,
     submitting: isSubmitting,
     problem: errors.root?.message,
   }

@@ -35,8 +35,8 @@ import { useWriteToasts } from "./useWriteToasts"
 interface WriteForm {
   showFailure(failure: Failure): void
   typed?(): Fields
-  retype?(typed: Fields): void
-  release?(): void
+  restore?(typed: Fields): void
+  allowLeaving?(): void
 }
 
 type AddressOf<E> = E extends Endpoint ? `${E["method"]} ${E["path"]}` : never
@@ -117,7 +117,7 @@ export function useWrite<E extends Endpoint>(
   useEffect(() => {
     const { form, corrected } = latest()
     if (!corrected?.refusal) return
-    form?.retype?.(corrected.origin?.typed ?? {})
+    form?.restore?.(corrected.origin?.typed ?? {})
     form?.showFailure(refusalAsFailure(corrected.refusal))
   }, [latest, corrected?.key])
 
@@ -157,7 +157,7 @@ export function useWrite<E extends Endpoint>(
     if (saved && outcome.status === "saved")
       toasts.saved(typeof saved === "string" ? saved : saved(answer))
     // `onDone` usually leaves the screen, which must not ask about input that is now saved.
-    if (options.onDone) form?.release?.()
+    if (options.onDone) form?.allowLeaving?.()
     options.onDone?.(answer, outcome.id)
   }
 

@@ -10,7 +10,7 @@ import { ProgramDraft } from "./ProgramDraft"
 // one module, and no value nears the 2 MB that Android can read back.
 const PREFIX = "draft:"
 const headKey = (uid: string | null, id = ""): string => `${PREFIX}${uid}:${id}`
-/** For `useStoredInput`. Like a program's draft, it goes when its member signs out. */
+/** For `useFormDraft`. Like a program's draft, it goes when its member signs out. */
 export const inputKey = (uid: string | null, name = ""): string => `input:${uid}:${name}`
 const warn = (error: unknown): void => console.warn("A draft could not be read.", error)
 
@@ -36,7 +36,7 @@ async function restore({ drafts }: Member, storage: DeviceStorage, key: string):
   drafts.add(ProgramDraft.create({ ...head, content: { ...content, modules } }))
 }
 
-async function keysStarting(prefixes: string[], storage: DeviceStorage): Promise<string[]> {
+export async function keysStarting(prefixes: string[], storage: DeviceStorage): Promise<string[]> {
   const keys = (await storage.getAllKeys().catch(warn)) ?? []
   return keys.filter((key) => prefixes.some((prefix) => key.startsWith(prefix)))
 }

@@ -104,6 +104,9 @@ export const payouts = {
   locked: "Finalised on {{day}}, and locked",
   finalised: "Batch finalised",
   notFinalised: "Saved, but not finalised: someone else changed this batch too. Check it first.",
+  lostOnSignOut_one: "1 payout has unsaved changes on this device. Signing out removes them.",
+  lostOnSignOut_other:
+    "{{count, number}} payouts have unsaved changes on this device. Signing out removes them.",
   deletedElsewhere: "Someone else deleted this draft. Saving makes a new one from what is here.",
   finalisedElsewhere: "Someone else finalised this batch, so your changes cannot be saved.",
   showFinalised: "Show the finalised batch",

@@ -53,7 +53,7 @@ export function AddAgentScreen({ navigation }: ScreenProps<"AddAgent">): ReactEl
         if (showsLink()) toast(added)
         else rounds.offer(added, { agentId: id })
       }
-      form.release()
+      form.allowLeaving()
       if (showsLink()) navigation.replace("Agent", { id })
       else navigation.goBack()
     })

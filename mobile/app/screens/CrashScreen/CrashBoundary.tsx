@@ -27,7 +27,7 @@ export class CrashBoundary extends Component<CrashBoundaryProps, State> {
   /** Dropping the drafts is the way out if a form itself is what crashes. */
   private restart(drafts: "keep" | "drop"): void {
     this.props.drafts.recover()
-    if (drafts === "drop") this.props.drafts.recovered.clear()
+    if (drafts === "drop") this.props.drafts.dropRecovered()
     this.props.onRestart()
     if (Platform.OS === "web") window.history.replaceState(null, "", `${config.webBase}/`)
     this.setState({ error: null })

@@ -88,7 +88,7 @@ function FaqForm({ entry }: { entry?: FaqEntry }): ReactElement {
     })
 
   function leave(): void {
-    form.release()
+    form.allowLeaving()
     navigation.goBack()
   }
   const saving = { form, saved: t("common.saved"), onDone: leave }

@@ -13,11 +13,11 @@ import { adding } from "./members"
 export function AddMembersScreen({ navigation, route }: ScreenProps<"AddMembers">): ReactElement {
   const params = { id: route.params.groupId }
   const [add, setAdd] = useState<Audience>({})
-  const release = useLeaveGuard(!isNobody(add), { typed: () => add, retype: setAdd })
+  const allowLeaving = useLeaveGuard(!isNobody(add), { typed: () => add, restore: setAdd })
   const update = useWrite(api.groups.update, {
     saved: ({ name, agentCount }) => t("groups.nowHolds", { name, count: agentCount }),
     onDone() {
-      release()
+      allowLeaving()
       navigation.goBack()
     },
   })

@@ -19,7 +19,6 @@ import {
   useSchemaForm,
   useUnsent,
 } from "@/hooks"
-import { useStoredInput } from "@/hooks/useStoredInput"
 import { t } from "@/i18n"
 import { namingDeleted, withRowIds, withTheirChanges } from "@/screens/TasksScreen/agentRows"
 import { describeFailure, type Failure } from "@/services/api"
@@ -113,26 +112,21 @@ export function useDraft(batch: PayoutBatch | undefined) {
     showFailure: (failure) => form.showFailure(named(failure)),
     // `unchanged` lets an edit of a deleted draft become a new one.
     typed: () => ({ ...form.typed(), lines: changedLines, unchanged: form.getValues() }),
-    retype({ lines, unchanged, ...fields }) {
-      form.retype(batch ? fields : { ...(unchanged as object), ...fields })
+    restore({ lines, unchanged, ...fields }) {
+      form.restore(batch ? fields : { ...(unchanged as object), ...fields })
       if (lines) setChangedLines(withRowIds(lines as TypedLine[], seen?.lines))
     },
   }
-  const stopGuarding = useLeaveGuard(dirty, withLines)
   // What was seen is kept with it, so that a colleague's changes since are merged and not undone.
-  const forget = useStoredInput(`payout:${batch?.id ?? "new"}`, dirty, {
+  const allowLeaving = useLeaveGuard(dirty, {
+    storeAs: `payout:${batch?.id ?? "new"}`,
     typed: () => ({ values: withLines.typed(), seen }),
-    retype({ values, seen }) {
-      withLines.retype(values)
+    restore({ values, seen }) {
+      withLines.restore(values)
       form.setSeen(seen)
     },
     onInput: form.onInput,
   })
-
-  function release(): void {
-    stopGuarding()
-    forget()
-  }
 
   function revert(): void {
     form.reset()
@@ -175,7 +169,7 @@ export function useDraft(batch: PayoutBatch | undefined) {
     remainder,
     openingCurrency,
     dirty,
-    release,
+    allowLeaving,
     revert,
     submit,
   }

@@ -24,7 +24,7 @@ const isAsTyped = (saved: PayoutBatch, typed: Draft): boolean =>
 
 /** Saves, finalises or deletes a draft. One that was `deleted` elsewhere is saved as a new one. */
 export function useDraftActions(draft: ReturnType<typeof useDraft>, deleted: boolean) {
-  const { form, remainder, dirty, release, submit } = draft
+  const { form, remainder, dirty, allowLeaving, submit } = draft
   const navigation = useAppNavigation()
   const dialogs = useDialogs()
   const toast = useToast()
@@ -35,7 +35,7 @@ export function useDraftActions(draft: ReturnType<typeof useDraft>, deleted: boo
   const seen = deleted ? undefined : form.seen
 
   function leave(): void {
-    release()
+    allowLeaving()
     navigation.goBack()
   }
   const create = useWrite(api.payouts.create, { form, saved: t("payouts.saved") })
@@ -62,7 +62,7 @@ export function useDraftActions(draft: ReturnType<typeof useDraft>, deleted: boo
     if (!stored) return
     if (correction) return leave()
     if (seen) return draft.revert()
-    release()
+    allowLeaving()
     navigation.replace("Payout", { id: stored.id })
   })
 
@@ -89,7 +89,7 @@ export function useDraftActions(draft: ReturnType<typeof useDraft>, deleted: boo
         toast(t("payouts.notFinalised"), { failed: true })
       else await lock.run({ params, body: { version: (stored.data ?? seen)?.version ?? 1 } })
       // Saved either way: if it was not finalised, it is the draft that opens.
-      release()
+      allowLeaving()
       if (dirty) return navigation.replace("Payout", params)
     }
     setFinalising(false)

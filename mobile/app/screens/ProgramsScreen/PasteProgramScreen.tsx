@@ -23,7 +23,7 @@ export function PasteProgramScreen({ route }: ScreenProps<"PasteProgram">): Reac
   const [pictures, setPictures] = useState(0)
   const [error, setError] = useState<string>()
   const [outline, setOutline] = useState<Outline>()
-  const release = useLeaveGuard(!!text.trim(), { typed: () => text, retype: setText })
+  const allowLeaving = useLeaveGuard(!!text.trim(), { typed: () => text, restore: setText })
   const onChange = usePaste(
     text,
     (next) => {
@@ -50,7 +50,7 @@ export function PasteProgramScreen({ route }: ScreenProps<"PasteProgram">): Reac
         outline={outline}
         onBack={() => setOutline(undefined)}
         onContinue={(checked) => {
-          release()
+          allowLeaving()
           start.fromOutline(checked, route.params?.type ?? "training")
         }}
       />

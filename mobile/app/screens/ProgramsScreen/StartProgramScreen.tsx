@@ -20,7 +20,7 @@ export function StartProgramScreen({
   const start = useStartProgram()
   const [outline, setOutline] = useState<Outline>()
   const file = useUpload(api.programs.readOutline, { onDone: setOutline })
-  const release = useLeaveGuard(!!outline)
+  const allowLeaving = useLeaveGuard(!!outline)
   const words = (way: "blank" | "paste" | "file" | "copy") => t(`programs.start.${way}`)
 
   if (file.pending || isLocked(file)) return <ReadingFile upload={file} />
@@ -32,7 +32,7 @@ export function StartProgramScreen({
         outline={{ ...outline, title: outline.title ?? (name && shortened(name)) }}
         onBack={() => setOutline(undefined)}
         onContinue={(checked) => {
-          release()
+          allowLeaving()
           start.fromOutline(checked, type)
         }}
       />

@@ -64,13 +64,13 @@ function AssignForm({ programId, given, onBack }: AssignFormProps): ReactElement
     onDone(answer) {
       if (answer) return setOutcome(answer)
       toast(t("outbox.queued"), { icon: "time-outline" })
-      release()
+      allowLeaving()
       navigation.goBack()
     },
   })
-  const release = useLeaveGuard(!given && !nobody && !outcome, {
+  const allowLeaving = useLeaveGuard(!given && !nobody && !outcome, {
     typed: () => audience,
-    retype: setAudience,
+    restore: setAudience,
   })
 
   const heading = (

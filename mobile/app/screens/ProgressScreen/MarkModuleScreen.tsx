@@ -36,11 +36,11 @@ export function MarkModuleScreen({ navigation, route }: ScreenProps<"MarkModule"
   const module = progress.data?.modules.find(({ id }) => id === moduleId)
   const lacking = module ? progress.data!.figures.assigned - module.completed : 0
   const count = countAgents(picked, lacking)
-  const release = useLeaveGuard(count > 0, { typed: () => picked, retype: setPicked })
+  const allowLeaving = useLeaveGuard(count > 0, { typed: () => picked, restore: setPicked })
   const mark = useWrite(api.programs.markMany, {
     saved: ({ marked }) => t("progress.mark.marked", { count: marked }),
     onDone() {
-      release()
+      allowLeaving()
       navigation.goBack()
     },
   })

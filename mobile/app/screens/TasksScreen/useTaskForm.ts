@@ -36,9 +36,9 @@ export function useTaskForm(task: Task | undefined) {
       form.showFailure(
         namingDeleted(failure, (id) => typed().find(({ agentId }) => agentId === id)?.name),
       ),
-    retype({ shares, ...fields }) {
-      form.retype(fields)
-      if (shares) form.retype({ shares: withRowIds(shares as TypedShare[], seen?.shares) })
+    restore({ shares, ...fields }) {
+      form.restore(fields)
+      if (shares) form.restore({ shares: withRowIds(shares as TypedShare[], seen?.shares) })
     },
   }
   const together =
@@ -52,8 +52,8 @@ export function useTaskForm(task: Task | undefined) {
     form: withShares,
     showTheirShares(): void {
       const { shares, totalQty } = task
-      if (totalQty !== seen.totalQty) form.retype({ totalQty: String(totalQty ?? "") })
-      form.retype({ shares: together })
+      if (totalQty !== seen.totalQty) form.restore({ totalQty: String(totalQty ?? "") })
+      form.restore({ shares: together })
       form.clearErrors()
       setSeenLater({ shares, totalQty })
     },
