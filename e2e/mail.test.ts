@@ -70,7 +70,7 @@ test("managers see what bounced and why mail is paused, and send invitations aga
   await expect(text(page, "Nothing has bounced")).toBeVisible()
 })
 
-test("agents are nudged one at a time or all at once, at most once a day", async ({
+test("agents are reminded one at a time or all at once, at most once a day", async ({
   page,
   manager,
   server: { smtp },
@@ -81,9 +81,9 @@ test("agents are nudged one at a time or all at once, at most once a day", async
   await openAs(page, manager)
   await tap(page, /Who is stuck/)
   await tap(page, /^Opened/)
-  await tap(page, "Nudge Asha Rao")
-  await expect(text(page, /^1 agent nudged.$/)).toBeVisible()
-  await tap(page, "Nudge all 2")
-  await tap(page, "Nudge")
-  await expect(text(page, "1 agent nudged. 1 left out")).toBeVisible()
+  await tap(page, "Remind Asha Rao")
+  await expect(text(page, /^Reminded 1 agent.$/)).toBeVisible()
+  await tap(page, "Remind all 2")
+  await tap(page, "Remind")
+  await expect(text(page, "Reminded 1 agent. 1 skipped")).toBeVisible()
 })

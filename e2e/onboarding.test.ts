@@ -138,7 +138,7 @@ test("who is stuck counts each step, says whose move it is, and with no mail lea
     await expect(button(page, step)).toBeVisible()
 
   await tap(page, /^Opened/)
-  await tap(page, "Nudge Asha Rao")
+  await tap(page, "Remind Asha Rao")
   await expect(button(page, "WhatsApp Asha Rao")).toBeVisible()
 
   await tap(page, "Back")

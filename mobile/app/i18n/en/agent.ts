@@ -108,7 +108,7 @@ export const agent = {
       rejected: "Rejected",
       deactivated: "Deactivated",
       reactivated: "Reactivated",
-      nudged: "Nudged",
+      nudged: "Reminded of their next step",
     },
     invitation: {
       sent: "Invited",

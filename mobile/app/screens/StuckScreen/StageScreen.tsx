@@ -23,21 +23,25 @@ export function StageScreen({ navigation, route }: ScreenProps<"Stage">): ReactE
   const count = agents.total ?? 0
   const first = agents.data?.[0]
 
-  function nudged(outreach: Outreach, round: RoundFilter): void {
+  function onReminded(outreach: Outreach, round: RoundFilter): void {
     const { sent, skipped } = outreach
-    const notNudged = skipped > 0 && t("stuck.notNudged", { count: skipped })
-    rounds.start(outreach, joinParts([t("stuck.nudged", { count: sent }), notNudged], " "), round)
+    const notReminded = skipped > 0 && t("stuck.notReminded", { count: skipped })
+    rounds.start(
+      outreach,
+      joinParts([t("progress.reminded", { count: sent }), notReminded], " "),
+      round,
+    )
   }
-  const nudgeAll = useMailing(api.onboarding.nudge, {
-    title: t("stuck.nudgeTitle", { count }),
-    message: t("stuck.nudgeMessage"),
-    confirm: t("stuck.nudge"),
-    onDone: (outreach) => nudged(outreach, { stage }),
+  const remindAll = useMailing(api.onboarding.nudge, {
+    title: t("progress.remindTitle", { count }),
+    message: t("stuck.remindMessage"),
+    confirm: t("progress.remindConfirm"),
+    onDone: (outreach) => onReminded(outreach, { stage }),
   })
-  const nudge = useWrite(api.onboarding.nudge)
-  async function nudgeOne(agentId: string): Promise<void> {
-    const result = await nudge.run({ body: { agentIds: [agentId] } })
-    if (result.ok) nudged(result.data, { agentId })
+  const remind = useWrite(api.onboarding.nudge)
+  async function remindOne(agentId: string): Promise<void> {
+    const result = await remind.run({ body: { agentIds: [agentId] } })
+    if (result.ok) onReminded(result.data, { agentId })
   }
 
   function advice(): string {
@@ -61,9 +65,9 @@ export function StageScreen({ navigation, route }: ScreenProps<"Stage">): ReactE
         ) : (
           <Button
             preset="primary"
-            {...nudgeAll.button({ body: { matching: { stage } } })}
+            {...remindAll.button({ body: { matching: { stage } } })}
             icon="notifications-outline"
-            label={t("stuck.nudgeAll", { count })}
+            label={t("stuck.remindAll", { count })}
           />
         ))
       }
@@ -79,7 +83,7 @@ export function StageScreen({ navigation, route }: ScreenProps<"Stage">): ReactE
           key={agent.id}
           {...{ agent, move }}
           onPress={() => open(agent.id)}
-          onNudge={() => nudgeOne(agent.id)}
+          onRemind={() => remindOne(agent.id)}
         />
       )}
     />

@@ -10,18 +10,18 @@ interface StuckAgentRowProps {
   agent: Agent
   move: StageSummary["move"] | undefined
   onPress(): void
-  onNudge(): void
+  onRemind(): void
 }
 
 export function StuckAgentRow(props: StuckAgentRowProps): ReactElement {
-  const { agent, move, onPress, onNudge } = props
+  const { agent, move, onPress, onRemind } = props
   const { id, name, stage, stageSince, invitation } = agent
-  const nudge: IconButtonProps = {
+  const remind: IconButtonProps = {
     icon: "notifications-outline",
-    label: t("stuck.nudgeOne", { name }),
+    label: t("stuck.remindOne", { name }),
     guardKey: id,
     needsConnection: true,
-    onPress: onNudge,
+    onPress: onRemind,
   }
 
   return (
@@ -30,7 +30,7 @@ export function StuckAgentRow(props: StuckAgentRowProps): ReactElement {
       subtitle={codeOrPhone(agent)}
       value={move && t("stuck.days", { count: daysSince(stageSince) })}
       onPress={onPress}
-      action={move === "agent" ? nudge : undefined}
+      action={move === "agent" ? remind : undefined}
     >
       {stage === "invited" && <InvitationLabel invitation={invitation} />}
     </ListRow>
