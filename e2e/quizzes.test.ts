@@ -23,6 +23,8 @@ test("an agent who is out of attempts is found and granted another, and due date
   await tap(page, "Add explanation to question 1")
   await fill(page, { "Explanation 1": "It is on the price list.", "Attempts allowed": "1" })
   for (const name of ["Done", "Save changes", "Save for everyone"]) await tap(page, name)
+  await expect(button(page, /Asha Rao.*Out of attempts/)).toBeVisible()
+  await expect(button(page, /Ravi Nair/)).not.toContainText("Out of attempts")
   await tap(page, "Out of attempts 1", "radio")
   await expect(button(page, /Ravi Nair/)).toBeHidden()
   await tap(page, /Asha Rao/)
@@ -33,6 +35,7 @@ test("an agent who is out of attempts is found and granted another, and due date
   for (const name of ["Cancel", "Back"]) await tap(page, name)
 
   await tap(page, "All 2", "radio")
+  await expect(button(page, /Asha Rao/)).not.toContainText("Out of attempts")
   await expect(button(page, /Ravi Nair/)).toBeVisible()
   await page.getByRole("searchbox").fill("ravi")
   await expect(button(page, /Asha Rao/)).toBeHidden()

@@ -37,18 +37,26 @@ interface AssignmentRowProps {
   title: string
   subtitle?: string
   flush?: boolean
+  outOfAttempts?: boolean
 }
 
-export function AssignmentRow({ assignment, ...row }: AssignmentRowProps): ReactElement {
+export function AssignmentRow({
+  assignment,
+  outOfAttempts,
+  ...row
+}: AssignmentRowProps): ReactElement {
   const navigation = useAppNavigation()
   return (
     <ListRow
       {...row}
-      attention={assignment.overdue}
+      attention={assignment.overdue || outOfAttempts}
       value={formatPercent(assignment.percent)}
       onPress={() => navigation.navigate("Assignment", { assignmentId: assignment.id })}
     >
       <AssignmentStatusLabel assignment={assignment} />
+      {outOfAttempts && (
+        <StatusLabel attention icon="lock-closed" label={t("progress.status.outOfAttempts")} />
+      )}
     </ListRow>
   )
 }

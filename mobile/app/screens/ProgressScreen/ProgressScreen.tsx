@@ -1,5 +1,5 @@
 import { api, type Assignment, type Learners } from "@field-agency/core"
-import { type ReactElement, useState } from "react"
+import { type ReactElement, useCallback, useState } from "react"
 
 import {
   Banner,
@@ -43,10 +43,6 @@ import { useNewDueDates } from "./useNewDueDates"
 const countUnfinished = ({ data = [], hasMore }: Pages<Assignment>): number =>
   hasMore ? 0 : data.filter(({ status, leftOut }) => status !== "completed" && !leftOut).length
 
-const renderLearner = (one: Assignment): ReactElement => (
-  <AssignmentRow assignment={one} title={one.agentName} subtitle={one.agentCodeOrPhone} />
-)
-
 export function ProgressScreen({ route }: ScreenProps<"ProgramProgress">): ReactElement {
   // One program's filters and figures must not carry over to another's.
   return <Progress key={route.params.programId} programId={route.params.programId} />
@@ -65,6 +61,24 @@ function Progress({ programId }: { programId: string }): ReactElement {
   const read = useRead(api.programs.progress, scope, { keepPrevious: true })
   const missed = useRead(api.programs.missedQuestions, scope, { keepPrevious: true }).data
   const assignments = usePages(api.assignments.list, { query }, { keepPrevious: true })
+  // A row does not say whether it is out of attempts, so those that are load beside the list.
+  const anyBlocked = !!read.data?.outOfAttempts
+  const blocked = usePages(
+    api.assignments.list,
+    { query: { ...query, outOfAttempts: true } },
+    { enabled: anyBlocked },
+  )
+  const renderLearner = useCallback(
+    (one: Assignment) => (
+      <AssignmentRow
+        assignment={one}
+        title={one.agentName}
+        subtitle={one.agentCodeOrPhone}
+        outOfAttempts={anyBlocked && blocked.data?.some(({ id }) => id === one.id)}
+      />
+    ),
+    [anyBlocked, blocked.data],
+  )
   // Prefetches for the chips and the footer, which render only after the figures have loaded.
   useAllGroups()
   useMailStatus()
@@ -158,6 +172,10 @@ function Progress({ programId }: { programId: string }): ReactElement {
       pages={{
         ...assignments,
         refetch: () => Promise.all([read.refetch(), assignments.refetch()]),
+        loadMore() {
+          assignments.loadMore()
+          if (anyBlocked) blocked.loadMore()
+        },
       }}
       header={
         <>
