@@ -1,6 +1,8 @@
 import { createContext, type PropsWithChildren, type ReactElement, useEffect } from "react"
 import { BackHandler, Keyboard, Platform, StyleSheet, View, type ViewStyle } from "react-native"
 
+import { $fill } from "@/theme"
+
 /** A modal is drawn outside its parent, so it must hide itself while this is true. */
 export const CoveredContext = createContext(false)
 
@@ -22,13 +24,12 @@ export function Covered({
   }, [covered])
 
   return (
-    <View aria-hidden={covered} collapsable={false} style={covered ? $hidden : $shown}>
+    <View aria-hidden={covered} collapsable={false} style={covered ? $hidden : $fill}>
       <CoveredContext value={covered}>{children}</CoveredContext>
     </View>
   )
 }
 
-const $shown: ViewStyle = { flex: 1 }
 // It stays laid out, as a list with no height would mount every row. index.html sees to a browser.
 const $hidden: ViewStyle = {
   ...StyleSheet.absoluteFill,

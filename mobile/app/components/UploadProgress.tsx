@@ -11,7 +11,7 @@ import { Button } from "./Button"
 import { IconButton } from "./IconButton"
 import { Card, Column, Row } from "./Layout"
 import { ProgressBar } from "./ProgressBar"
-import { Text } from "./Text"
+import { Caption, Text } from "./Text"
 
 /** An upload under way, with a way to cancel it, or why it failed. Otherwise nothing. */
 export function UploadProgress({ upload }: { upload: UploadStatus }): ReactElement | null {
@@ -29,11 +29,7 @@ export function UploadProgress({ upload }: { upload: UploadStatus }): ReactEleme
           message={describeFailure(failure)}
           action={recoveryAction || dismiss}
         >
-          {!!fileName && (
-            <Text preset="caption" tone="dim" numberOfLines={1}>
-              {fileName}
-            </Text>
-          )}
+          {!!fileName && <Caption numberOfLines={1}>{fileName}</Caption>}
         </Banner>
         {recoveryAction && <Button preset="quiet" {...dismiss} />}
       </Column>

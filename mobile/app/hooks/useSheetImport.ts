@@ -1,9 +1,12 @@
 import { type Endpoint, FILE_TYPES, type ProblemSheet } from "@field-agency/core"
+import { useQueryClient } from "@tanstack/react-query"
 import { useState } from "react"
 import type { ZodType } from "zod"
 
 import { useServices } from "@/services"
 import { dataOrThrow } from "@/services/api"
+import { areaOf } from "@/services/cache/keys"
+import { refreshAfter } from "@/services/cache/staleness"
 
 import { useExternalAction } from "./useExternalAction"
 import { type UploadStatus, useUpload } from "./useUpload"
@@ -59,6 +62,7 @@ export function useSheetImport<Options, Report>(
   defaults: Partial<Options> = {},
 ): SheetImport<Options, Report> {
   const { files } = useServices()
+  const cache = useQueryClient()
   const saving = useExternalAction()
   const [choices, setChoices] = useState(defaults)
   const [shown, setShown] = useState<{ report: Report; done: boolean }>()
@@ -71,7 +75,10 @@ export function useSheetImport<Options, Report>(
       setShown(undefined)
       setChoices(defaults)
     },
-    onDone: (report) => setShown({ report, done: committing }),
+    onDone(report) {
+      if (committing) void refreshAfter(cache, [areaOf(endpoints.import)])
+      setShown({ report, done: committing })
+    },
   })
 
   const firstPreview = inputOf({ ...defaults, dryRun: true })

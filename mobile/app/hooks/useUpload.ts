@@ -1,12 +1,11 @@
 import { type AnswerOf, api, type Endpoint, Problem } from "@field-agency/core"
-import { onlineManager, useQueryClient } from "@tanstack/react-query"
+import { onlineManager } from "@tanstack/react-query"
 import { randomUUID } from "expo-crypto"
 import { useEffect, useEffectEvent, useRef, useState } from "react"
 
 import { t } from "@/i18n"
 import { useServices } from "@/services"
 import type { AnyInput, Failure, Input, InputArgs, Result } from "@/services/api"
-import { refreshAfter } from "@/services/cache/staleness"
 import {
   CameraRefused,
   type FileSource,
@@ -17,6 +16,7 @@ import {
 } from "@/services/files"
 
 import { useLatest } from "./useLatest"
+import { refusalAsFailure } from "./useOutbox"
 
 /** What `<UploadProgress>` shows. */
 export interface UploadStatus {
@@ -42,6 +42,8 @@ export interface Upload<E extends Endpoint> extends UploadStatus {
   start(file: PickedFile, ...args: InputArgs<Input<E>>): Promise<AnswerOf<E> | null>
   /** Sends the same file again, as an import does. It takes the place of a dry run under way. */
   resend(...args: InputArgs<Input<E>>): Promise<AnswerOf<E> | null>
+  /** Sends the same file to an endpoint that changes nothing. No progress is shown. */
+  sendTo<To extends Endpoint>(to: To, input: AnyInput): Promise<Result<AnswerOf<To>>>
 }
 
 interface UploadOptions<Answer> {
@@ -49,11 +51,8 @@ interface UploadOptions<Answer> {
   onDone?(answer: Answer): void
   /** Holds on to the file after it was sent for good, for `sendTo`. */
   keepsFile?: boolean
-}
-
-interface Resending {
-  /** Sends the same file to an endpoint that changes nothing. No progress is shown. */
-  sendTo<To extends Endpoint>(to: To, input: AnyInput): Promise<Result<AnswerOf<To>>>
+  /** The server may take minutes to answer, once it has the file. */
+  slow?: boolean
 }
 
 interface CurrentUpload {
@@ -68,7 +67,7 @@ type Progress = Omit<UploadStatus, "retry" | "cancel">
 const IDLE: Progress = { fileName: undefined, pending: false, percent: 0, failure: null }
 
 const isDryRun = ({ query }: AnyInput): boolean => !!(query as { dryRun?: boolean })?.dryRun
-const refusal = ({ body }: Problem): Failure => ({ ...body, kind: "refused" })
+const refusal = ({ body }: Problem): Failure => refusalAsFailure(body)
 const lostConnection = (): Failure => ({
   kind: onlineManager.isOnline() ? "unreachable" : "offline",
 })
@@ -79,11 +78,10 @@ const lostConnection = (): Failure => ({
  */
 export function useUpload<E extends Endpoint & { upload: true }>(
   endpoint: E,
-  { onPicked, onDone, keepsFile }: UploadOptions<AnswerOf<E>> = {},
-): Upload<E> & Resending {
+  { onPicked, onDone, keepsFile, slow }: UploadOptions<AnswerOf<E>> = {},
+): Upload<E> {
   type Answer = AnswerOf<E>
   const { api: client, files } = useServices()
-  const cache = useQueryClient()
   const latestOnDone = useLatest(onDone)
   const [progress, setProgress] = useState(IDLE)
   const current = useRef<CurrentUpload>({}).current
@@ -113,7 +111,7 @@ export function useUpload<E extends Endpoint & { upload: true }>(
         url,
         headers,
         fields: input?.fields,
-        slow: to === (api.programs.readOutline as Endpoint),
+        slow,
         signal: sending?.signal,
         onProgress,
       })
@@ -144,10 +142,7 @@ export function useUpload<E extends Endpoint & { upload: true }>(
     current.sending = undefined
     if (!result.ok) return fail(result.failure)
 
-    const dryRun = isDryRun(input)
-    if (!dryRun && !keepsFile) cancel()
-    if (!dryRun && endpoint === (api.roster.import as Endpoint))
-      void refreshAfter(cache, ["roster"])
+    if (!isDryRun(input) && !keepsFile) cancel()
     setProgress({ ...IDLE, fileName: file.name })
     latestOnDone()?.(result.data)
     return result.data
@@ -197,14 +192,15 @@ export function useUpload<E extends Endpoint & { upload: true }>(
   }
 
   const choose = (input?: AnyInput): Promise<Answer | null> => chooseFrom("files", input)
-  const upload = {
+  const sendTo: Upload<E>["sendTo"] = (to, input) => transfer(to, { file: current.file, input })
+  return {
     ...progress,
     choose,
     chooseFrom,
     start,
     resend,
+    sendTo,
     cancel,
     retry: send,
   } as Upload<E>
-  return { ...upload, sendTo: (to, input) => transfer(to, { file: current.file, input }) }
 }

@@ -9,7 +9,7 @@ import { useLatest } from "@/hooks/useLatest"
 import { useOnline } from "@/hooks/useOnline"
 import { t } from "@/i18n"
 import { useServices } from "@/services"
-import { CallError, type Failure } from "@/services/api"
+import { CallError, type Failure, isRefusal } from "@/services/api"
 
 import { LoadingState } from "../Loaded"
 import { diagnose } from "./download"
@@ -96,7 +96,7 @@ function Attempt(props: FileViewerProps & { fresh: boolean; onRetry(): void }): 
     onPress: () => external.run(async () => files.openWith(await sign(fileKey, { fresh: true }))),
   } as const
 
-  if (viewFailure === "unavailable" || (failure?.kind === "refused" && failure.status === 404))
+  if (viewFailure === "unavailable" || isRefusal(failure, 404))
     return <FileFailure failure="unavailable" {...{ openWith, onRetry }} />
   if (!found) {
     const shown: Failure | null = failure && !online ? { kind: "offline" } : failure

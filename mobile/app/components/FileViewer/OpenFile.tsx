@@ -12,7 +12,7 @@ import { EmptyState } from "../EmptyState"
 import { IconButton } from "../IconButton"
 import { Column, Row } from "../Layout"
 import { Spinner } from "../Loaded"
-import { Text } from "../Text"
+import { Caption } from "../Text"
 import { FileFailure } from "./FileFailure"
 import { viewKindOf } from "./signedFiles"
 import type { FileViewProps, ViewFailure } from "./types"
@@ -93,9 +93,9 @@ export function OpenFile(props: OpenFileProps): ReactElement {
         )}
       </Box>
       <Row gap="none" style={[$toolbar, { borderColor: colors.border }]}>
-        <Text preset="caption" tone="dim" numberOfLines={1} fill>
+        <Caption numberOfLines={1} fill>
           {pageCount ? t("files.pages", { count: pageCount }) : file.name}
-        </Text>
+        </Caption>
         {kind !== "video" && (
           <>
             <IconButton

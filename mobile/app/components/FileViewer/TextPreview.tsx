@@ -11,7 +11,7 @@ import { EmptyState } from "../EmptyState"
 import { Column, Row } from "../Layout"
 import { LoadingState } from "../Loaded"
 import { Markdown } from "../Markdown/Markdown"
-import { Text } from "../Text"
+import { Caption } from "../Text"
 
 interface TextPreviewProps {
   fileKey: string
@@ -49,9 +49,9 @@ export function TextPreview({
         <Markdown text={text} lesson={lesson} />
       </ScrollView>
       <Row style={[$toolbar, { borderColor }]}>
-        <Text preset="caption" tone="dim" fill>
+        <Caption fill>
           {t(file.mimeType === FILE_TYPES.xlsx?.mimeType ? "files.firstRows" : "files.slides")}
-        </Text>
+        </Caption>
         <Button compact {...openWith} />
       </Row>
     </Column>

@@ -3,24 +3,20 @@ import type { ReactElement } from "react"
 
 import { t } from "@/i18n"
 
-import { Chips } from "../Chips"
-import { Field } from "../fields/Field"
+import { ChoiceEntry } from "../fields/ChoiceField"
 import { optionsOf } from "../Segments"
 import type { LayoutProps } from "./types"
 
 /** Asked only where a column's own dates do not settle it. */
 export function DateOrderChoice({ layout, choices, onChange }: LayoutProps): ReactElement | null {
   if (!layout.columns.some(({ asksDateOrder }) => asksDateOrder)) return null
-  const label = t("sheet.dateOrder")
   return (
-    <Field label={label} error={choices.dateOrder ? undefined : t("sheet.dateOrderNeeded")}>
-      <Chips
-        wrap
-        label={label}
-        options={optionsOf(DateOrder.options, (order) => t(`sheet.dates.${order}`))}
-        value={choices.dateOrder}
-        onChange={(dateOrder) => onChange({ dateOrder })}
-      />
-    </Field>
+    <ChoiceEntry
+      label={t("sheet.dateOrder")}
+      error={choices.dateOrder ? undefined : t("sheet.dateOrderNeeded")}
+      options={optionsOf(DateOrder.options, (order) => t(`sheet.dates.${order}`))}
+      value={choices.dateOrder}
+      onChange={(dateOrder) => onChange({ dateOrder })}
+    />
   )
 }

@@ -4,6 +4,7 @@ import { type ReactElement, type ReactNode, useMemo, useState } from "react"
 import { t } from "@/i18n"
 import { spacing, type Tone } from "@/theme"
 import { formatCount } from "@/utils/format"
+import { toggled } from "@/utils/lists"
 
 import { Button } from "../Button"
 import { Chips } from "../Chips"
@@ -110,9 +111,7 @@ export function ReportList<Item>(props: ReportListProps<Item>): ReactElement {
         preset="quiet"
         label={label}
         spokenLabel={`${label}: ${title}`}
-        onPress={() =>
-          setOpened(line.open ? opened.filter((one) => one !== title) : [...opened, title])
-        }
+        onPress={() => setOpened(toggled(opened, title))}
       />
     )
   }

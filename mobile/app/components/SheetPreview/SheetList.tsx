@@ -4,6 +4,7 @@ import type { ReactElement } from "react"
 import { useDialogs } from "@/hooks/useDialogs"
 import { t } from "@/i18n"
 import { joinParts } from "@/utils/format"
+import { toggled } from "@/utils/lists"
 
 import { Icon } from "../Icon"
 import { ListRow } from "../ListRow"
@@ -46,7 +47,6 @@ export function SheetList({ layout, choices, onChange }: LayoutProps): ReactElem
       {layout.sheets.map((sheet) => {
         const { name } = sheet
         const ticked = read.includes(name)
-        const sheets = ticked ? read.filter((other) => other !== name) : [...read, name]
         return (
           <ListRow
             key={name}
@@ -58,7 +58,7 @@ export function SheetList({ layout, choices, onChange }: LayoutProps): ReactElem
               ticked && describeHeadings(sheet.headingRow),
             ])}
             selected={ticked}
-            onPress={() => onChange({ sheets })}
+            onPress={() => onChange({ sheets: toggled(read, name) })}
             action={{
               icon: "create-outline",
               label: t("sheet.headingRowOf", { name }),

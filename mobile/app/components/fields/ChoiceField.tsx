@@ -4,7 +4,8 @@ import { Chips } from "../Chips"
 import type { OptionsProps } from "../Segments"
 import { bindToForm, Field, type FieldProps } from "./Field"
 
-function ChoiceEntry({ hint, error, ...chips }: FieldProps & OptionsProps<unknown>): ReactElement {
+export function ChoiceEntry<Value>(props: FieldProps & OptionsProps<Value>): ReactElement {
+  const { hint, error, ...chips } = props
   return (
     <Field label={chips.label} hint={hint} error={error}>
       <Chips wrap {...chips} />
@@ -12,4 +13,4 @@ function ChoiceEntry({ hint, error, ...chips }: FieldProps & OptionsProps<unknow
   )
 }
 
-export const ChoiceField = bindToForm(ChoiceEntry)
+export const ChoiceField = bindToForm(ChoiceEntry<unknown>)

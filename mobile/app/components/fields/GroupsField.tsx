@@ -3,6 +3,7 @@ import { type ReactElement, useState } from "react"
 
 import { useAllGroups } from "@/hooks/useLookups"
 import { t } from "@/i18n"
+import { toggled } from "@/utils/lists"
 
 import { Button } from "../Button"
 import { Dialog } from "../dialogs/Dialog"
@@ -30,8 +31,6 @@ export function GroupsEntry(props: EntryProps<string[]>): ReactElement {
   const close = (): void => setPicking(false)
   // A group that was deleted meanwhile has no row to untick, so any new choice drops it.
   const listed = value.filter((id) => groups.some((group) => group.id === id))
-  const toggle = (id: string): void =>
-    onChange(listed.includes(id) ? listed.filter((other) => other !== id) : [...listed, id])
 
   if (groups.length + value.length === 0) return <></>
   return (
@@ -57,7 +56,7 @@ export function GroupsEntry(props: EntryProps<string[]>): ReactElement {
                 flush
                 title={name}
                 selected={value.includes(id)}
-                onPress={() => toggle(id)}
+                onPress={() => onChange(toggled(listed, id))}
               />
             ))}
           </Column>

@@ -8,7 +8,7 @@ import {
 } from "react-native"
 
 import { t } from "@/i18n"
-import { $fill, sizes, useColors } from "@/theme"
+import { $centre, $fill, sizes, useColors } from "@/theme"
 
 import { Icon } from "../Icon"
 import { useRefresh } from "./useRefresh"
@@ -70,4 +70,4 @@ export function PullToRefresh({ style, children }: ViewProps): ReactElement {
   )
 }
 
-const $gap: ViewStyle = { alignItems: "center", justifyContent: "center", overflow: "hidden" }
+const $gap: ViewStyle = { ...$centre, overflow: "hidden" }

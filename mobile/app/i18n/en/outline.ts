@@ -3,8 +3,6 @@ export const outline = {
   continue: "Open in the editor",
   hint: "Tap one to read or split it. The button beside it joins it to the one above.",
   hintForOne: "Tap it to read it, or to split it into several.",
-  pictures_one: "1 picture",
-  pictures_other: "{{count, number}} pictures",
   questions_one: "1 question",
   questions_other: "{{count, number}} questions",
   merge: "Join {{title}} to the module above",

@@ -31,7 +31,7 @@ export function LinkResult({ outcome, joined, onLeave }: LinkResultProps): React
     )
   }
   return (
-    <Screen footer={<Button preset="primary" label={t("common.done")} onPress={onLeave} />}>
+    <Screen mainAction={{ label: t("common.done"), onPress: onLeave }}>
       <AuthHeader title={title ?? t("account.confirm.done")} message={message} />
     </Screen>
   )

@@ -51,7 +51,7 @@ export const LinkScreen = observer(function LinkScreen({
   if (!code || refusal) {
     const label = t(device.token ? "common.close" : "account.link.leave")
     return (
-      <Screen footer={<Button preset="primary" label={label} onPress={leave} />}>
+      <Screen mainAction={{ label, onPress: leave }}>
         <AuthHeader
           title={t("account.link.unusable")}
           message={refusal?.detail ?? t("account.link.incomplete")}

@@ -12,11 +12,11 @@ import { type ReactElement, useState } from "react"
 import {
   Button,
   Chips,
+  ChoiceEntry,
   Column,
   DateEntry,
   Dialog,
   DialogChoices,
-  Field,
   Row,
   SourceButton,
   TextEntry,
@@ -126,22 +126,18 @@ export function AddDocumentDialog(props: AddDocumentDialogProps): ReactElement {
         />
       )}
       {existing && (
-        <Field
+        <ChoiceEntry
           label={t("documents.alreadyThere", { label: existing.label })}
           hint={append === false ? t("documents.replaceHint") : undefined}
           error={tried && undecided ? t("documents.undecided") : undefined}
-        >
-          <Chips
-            wrap
-            label={t("documents.alreadyThere", { label: existing.label })}
-            options={[
-              { value: true, label: t("documents.addPage") },
-              { value: false, label: t("documents.replace") },
-            ]}
-            value={append}
-            onChange={(chosen) => setAdding({ kind, append: chosen })}
-          />
-        </Field>
+
+          options={[
+            { value: true, label: t("documents.addPage") },
+            { value: false, label: t("documents.replace") },
+          ]}
+          value={append}
+          onChange={(chosen) => setAdding({ kind, append: chosen })}
+        />
       )}
       <DateEntry
         label={t(`documents.${needsDate ? "expiresOn" : "expiresOnOptional"}`)}

@@ -4,9 +4,9 @@ import { type ReactElement, useState } from "react"
 import { Caption, ListControls, ListRow, PagedList, Segments } from "@/components"
 import { useOnline, usePages } from "@/hooks"
 import { t } from "@/i18n"
+import { toggled } from "@/utils/lists"
 
 import { AgentPicker, type PickerProps } from "./AgentPicker"
-import { toggled } from "./audience"
 
 const counted = (label: string, count = 0): string =>
   count > 0 ? t("agents.picker.withCount", { label, count }) : label

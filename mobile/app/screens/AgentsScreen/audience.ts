@@ -1,8 +1,6 @@
 import type { Audience } from "@field-agency/core"
 
-/** Adds the id to the list, or takes it out. */
-export const toggled = (ids: readonly string[] = [], id: string): string[] =>
-  ids.includes(id) ? ids.filter((one) => one !== id) : [...ids, id]
+import { toggled } from "@/utils/lists"
 
 /** Whether a row is ticked. With `matching` set, the list on screen must be the one that it names. */
 export const hasAgent = ({ matching, agentIds, exceptIds }: Audience, id: string): boolean =>

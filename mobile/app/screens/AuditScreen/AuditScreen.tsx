@@ -1,9 +1,10 @@
 import { api } from "@field-agency/core"
 import { type ReactElement, useState } from "react"
 
-import { Caption, Chips, Field, ListRow, Screen, Section, SwitchEntry } from "@/components"
+import { Caption, Field, ListRow, Screen, Section, SwitchEntry } from "@/components"
 import { useAllGroups, useDownload, useMe } from "@/hooks"
 import { t } from "@/i18n"
+import { GroupChips } from "@/screens/ProgressScreen/GroupChips"
 
 const SHEETS = [
   { name: "agents", icon: "people-outline" },
@@ -39,12 +40,9 @@ export function AuditScreen(): ReactElement {
       </Section>
       {groups.length > 0 && (
         <Field label={t("audit.who")}>
-          <Chips
+          <GroupChips
             label={t("audit.who")}
-            options={[
-              { value: undefined, label: t("audit.everyone") },
-              ...groups.map(({ id, name }) => ({ value: id, label: name })),
-            ]}
+            all={t("audit.everyone")}
             value={groupId}
             onChange={setGroupId}
           />

@@ -2,7 +2,7 @@ import { type ReactElement, type ReactNode, useRef, useState } from "react"
 import { Animated, View, type ViewStyle } from "react-native"
 
 import { Icon } from "@/components"
-import { sizes, spacing, useColors } from "@/theme"
+import { $centre, $fill, sizes, spacing, useColors } from "@/theme"
 
 import { Drag } from "./drag/Drag"
 
@@ -70,7 +70,7 @@ export function Sortable<Item extends { id: string }>({
               <Icon name="reorder-two-outline" size={22} tone="dim" />
             </View>
           </Drag.Handle>
-          <View style={$content}>{renderItem(item, at)}</View>
+          <View style={$fill}>{renderItem(item, at)}</View>
         </Animated.View>
       ))}
     </View>
@@ -79,5 +79,5 @@ export function Sortable<Item extends { id: string }>({
 
 const $list: ViewStyle = { marginLeft: -spacing.sm }
 const $row: ViewStyle = { flexDirection: "row" }
-const $content: ViewStyle = { flex: 1 }
-const $handle: ViewStyle = { width: sizes.touch, alignItems: "center", justifyContent: "center" }
+
+const $handle: ViewStyle = { ...$centre, width: sizes.touch }

@@ -1,7 +1,7 @@
 import { addDays, type Day } from "@field-agency/core"
 
 import { useDialogs, useMe } from "@/hooks"
-import type { Result } from "@/services/api"
+import { refusalOf, type Result } from "@/services/api"
 
 import { type Decision, EffectDialog, type Proposal } from "./EffectDialog"
 
@@ -12,9 +12,6 @@ type ConfirmEffect = <Saved>(
   proposal: Proposal,
   save: (decision: Decision) => Promise<Result<Saved>>,
 ) => Promise<Result<Saved> | null>
-
-const isEffectChanged = (result: Result<unknown>): boolean =>
-  !result.ok && result.failure.kind === "refused" && result.failure.code === "effect_changed"
 
 /** Saves a change once the manager has seen its effect, unless no agent holds the program. */
 export function useConfirmEffect(): ConfirmEffect {
@@ -38,7 +35,7 @@ export function useConfirmEffect(): ConfirmEffect {
             ))
       if (!decision) return null
       const result = await save(decision)
-      if (!isEffectChanged(result)) return result
+      if (refusalOf(result)?.code !== "effect_changed") return result
       choice = decision
     }
   }

@@ -121,7 +121,7 @@ function FaqForm({ entry }: { entry?: FaqEntry }): ReactElement {
         <TextField {...field("answer")} style={$answer} preset="multiline" />
         <TextField {...field("keywords")} preset="exact" />
         {suggested.length > 0 && (
-          <Row wrap gap="xs">
+          <Row wrap>
             {suggested.slice(0, SUGGESTIONS).map((word) => (
               <Button key={word} compact icon="add" label={word} onPress={() => addKeyword(word)} />
             ))}

@@ -14,7 +14,7 @@ import { usePages, useRead, useWrite } from "@/hooks"
 import { t } from "@/i18n"
 import type { ScreenProps } from "@/navigators"
 import { AgentRow, noAgents } from "@/screens/AgentsScreen/AgentRow"
-import { toggled } from "@/screens/AgentsScreen/audience"
+import { toggled } from "@/utils/lists"
 
 import { removing } from "./members"
 import { useGroupMenu } from "./useGroupMenu"

@@ -1,21 +1,33 @@
 import { api, LIMITS } from "@field-agency/core"
-import { type ReactElement, useState } from "react"
+import type { ReactElement } from "react"
 
 import { Button, EmptyState, Screen, UploadProgress } from "@/components"
-import { ColumnsStep } from "@/components/SheetPreview"
+import { ImportSteps } from "@/components/SheetPreview"
 import { useDownload } from "@/hooks"
 import { useSheetImport } from "@/hooks/useSheetImport"
 import { t } from "@/i18n"
 
 import { KeepDetails } from "./KeepDetails"
 import { PreviewStep } from "./PreviewStep"
-import type { ReportProps } from "./types"
 
 export function ImportScreen(): ReactElement {
   const roster = useSheetImport(api.roster, { skipLeavers: true })
   const template = useDownload(api.roster.template)
   const { upload, report } = roster
-  if (report) return <Steps roster={roster} report={report} />
+  if (report) {
+    const missing = report.uses.filter(({ value }) => report.missing.includes(value))
+    return (
+      <ImportSteps
+        sheetImport={roster}
+        layout={report}
+        missing={missing.map(({ label }) => label)}
+        hint={t("roster.missingHint")}
+        preview={(onColumns) => <PreviewStep {...{ roster, report, onColumns }} />}
+      >
+        <KeepDetails roster={roster} report={report} />
+      </ImportSteps>
+    )
+  }
 
   return (
     <Screen
@@ -46,23 +58,5 @@ export function ImportScreen(): ReactElement {
         }}
       />
     </Screen>
-  )
-}
-
-function Steps(props: ReportProps): ReactElement {
-  const { roster, report } = props
-  const [atColumns, setAtColumns] = useState(report.missing.length > 0)
-  if (!atColumns) return <PreviewStep {...props} onColumns={() => setAtColumns(true)} />
-  const missing = report.uses.filter(({ value }) => report.missing.includes(value))
-  return (
-    <ColumnsStep
-      sheetImport={roster}
-      layout={report}
-      missing={missing.map(({ label }) => label)}
-      hint={t("roster.missingHint")}
-      onDone={() => setAtColumns(false)}
-    >
-      <KeepDetails {...props} />
-    </ColumnsStep>
   )
 }

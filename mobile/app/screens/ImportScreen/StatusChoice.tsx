@@ -4,6 +4,7 @@ import { Column, Dialog, DialogChoices, Icon, ListRow } from "@/components"
 import { listNames } from "@/components/SheetPreview"
 import { t } from "@/i18n"
 import { formatCount } from "@/utils/format"
+import { toggled } from "@/utils/lists"
 
 import type { ReportProps } from "./types"
 
@@ -39,13 +40,7 @@ export function StatusChoice({ roster, report }: ReportProps): ReactElement | nu
                 title={nameOf(value)}
                 value={formatCount(rows)}
                 selected={ticked.includes(value)}
-                onPress={() =>
-                  setTicked(
-                    ticked.includes(value)
-                      ? ticked.filter((other) => other !== value)
-                      : [...ticked, value],
-                  )
-                }
+                onPress={() => setTicked(toggled(ticked, value))}
               />
             ))}
           </Column>

@@ -4,7 +4,7 @@ import { type ReactElement, useState } from "react"
 import { Column, Dialog, DialogChoices, ListRow } from "@/components"
 import { useChecklist, useDownload } from "@/hooks"
 import { t } from "@/i18n"
-import { toggled } from "@/screens/AgentsScreen/audience"
+import { toggled } from "@/utils/lists"
 
 export function ExportDialog(props: { batch: PayoutBatch; onClose(): void }): ReactElement {
   const { batch, onClose } = props

@@ -2,7 +2,7 @@ import { api } from "@field-agency/core"
 import { type ReactElement, useState } from "react"
 
 import { Button, Caption, Screen, Text, TextEntry, UploadProgress } from "@/components"
-import { ColumnsStep } from "@/components/SheetPreview"
+import { ImportSteps } from "@/components/SheetPreview"
 import { useSheetImport } from "@/hooks/useSheetImport"
 import { t } from "@/i18n"
 
@@ -15,7 +15,18 @@ export function StatementImport(
   const statement = useSheetImport(api.payouts)
   const [pasted, setPasted] = useState("")
   const { upload, report } = statement
-  if (report) return <Steps {...props} {...{ statement, report }} />
+  if (report)
+    return (
+      <ImportSteps
+        sheetImport={statement}
+        layout={report}
+        missing={report.missing.map((use) => t(`payouts.sheet.missing.${use}`))}
+        hint={t("payouts.sheet.missingHint")}
+        preview={(onColumns) => (
+          <StatementPreview {...props} {...{ statement, report, onColumns }} />
+        )}
+      />
+    )
 
   return (
     <Screen
@@ -44,20 +55,5 @@ export function StatementImport(
         onChange={setPasted}
       />
     </Screen>
-  )
-}
-
-function Steps(props: StatementProps): ReactElement {
-  const { statement, report } = props
-  const [atColumns, setAtColumns] = useState(report.missing.length > 0)
-  if (!atColumns) return <StatementPreview {...props} onColumns={() => setAtColumns(true)} />
-  return (
-    <ColumnsStep
-      sheetImport={statement}
-      layout={report}
-      missing={report.missing.map((use) => t(`payouts.sheet.missing.${use}`))}
-      hint={t("payouts.sheet.missingHint")}
-      onDone={() => setAtColumns(false)}
-    />
   )
 }

@@ -10,8 +10,7 @@ import { type ReactElement, useMemo, useState } from "react"
 import {
   Button,
   Caption,
-  Chips,
-  Field,
+  ChoiceEntry,
   Figure,
   ListRow,
   optionsOf,
@@ -42,22 +41,16 @@ export interface StatementProps {
 /** Asked only where the amounts call for it. */
 function AmountChoices({ statement, report }: StatementProps): ReactElement {
   const { choices, change } = statement
-  const label = t("payouts.sheet.decimalMark")
   return (
     <>
       {report.asksDecimalMark && (
-        <Field
-          label={label}
+        <ChoiceEntry
+          label={t("payouts.sheet.decimalMark")}
           error={choices.decimalMark ? undefined : t("payouts.sheet.markNeeded")}
-        >
-          <Chips
-            wrap
-            label={label}
-            options={optionsOf(DecimalMark.options, (mark) => t(`payouts.sheet.marks.${mark}`))}
-            value={choices.decimalMark}
-            onChange={(decimalMark) => change({ decimalMark })}
-          />
-        </Field>
+          options={optionsOf(DecimalMark.options, (mark) => t(`payouts.sheet.marks.${mark}`))}
+          value={choices.decimalMark}
+          onChange={(decimalMark) => change({ decimalMark })}
+        />
       )}
       {(choices.round || report.errors.some(({ cause }) => cause === "decimals")) && (
         <SwitchEntry

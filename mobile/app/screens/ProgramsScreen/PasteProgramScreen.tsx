@@ -14,7 +14,7 @@ import { useStartProgram } from "./useStartProgram"
 
 function picturesLeftOut(count: number): LeftOut[] {
   const { where, why } = t("outline.pasted")
-  return count > 0 ? [{ what: t("outline.pictures", { count }), where, why }] : []
+  return count > 0 ? [{ what: t("editor.module.pictures", { count }), where, why }] : []
 }
 
 export function PasteProgramScreen({ route }: ScreenProps<"PasteProgram">): ReactElement {

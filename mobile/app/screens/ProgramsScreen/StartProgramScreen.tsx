@@ -19,7 +19,7 @@ export function StartProgramScreen({
   const type = route.params?.type ?? "training"
   const start = useStartProgram()
   const [outline, setOutline] = useState<Outline>()
-  const file = useUpload(api.programs.readOutline, { onDone: setOutline })
+  const file = useUpload(api.programs.readOutline, { onDone: setOutline, slow: true })
   const allowLeaving = useLeaveGuard(!!outline)
   const words = (way: "blank" | "paste" | "file" | "copy") => t(`programs.start.${way}`)
 

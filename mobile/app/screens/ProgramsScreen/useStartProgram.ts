@@ -6,10 +6,11 @@ import { usePrefetch, useToast } from "@/hooks"
 import { t } from "@/i18n"
 import { contentOf, copyOf, type NewContent, useDevice } from "@/models"
 import { useAppNavigation } from "@/navigators"
+import type { ScreenName } from "@/navigators/types"
 import { keyOf } from "@/services/cache/keys"
 
 /** The screens that lead to a new draft. Back from the editor skips them. */
-const ON_THE_WAY = ["StartProgram", "PasteProgram", "CopyProgram"]
+const START_SCREENS: ScreenName[] = ["StartProgram", "PasteProgram", "CopyProgram"]
 
 interface Start {
   from(content: NewContent, options?: { untouched: boolean }): void
@@ -30,7 +31,7 @@ export function useStartProgram(): Start {
     if (options?.untouched) draft.markUntouched()
     const state = navigation.getState()
     const routes = state.routes
-      .filter(({ name }) => !ON_THE_WAY.includes(name))
+      .filter(({ name }) => !START_SCREENS.includes(name))
       // The list that Back leads to should be the one that the new program will be in.
       .map((route) =>
         route.name === "Programs" ? { ...route, params: { type: content.type } } : route,

@@ -2,7 +2,7 @@ import { api, type AssignmentOutcome, type Audience, type Day } from "@field-age
 import { type ReactElement, useState } from "react"
 
 import { Button, ListControls, Loaded, Row, Screen, StatusText, Text } from "@/components"
-import { useLeaveGuard, useRead, useToast, useWrite } from "@/hooks"
+import { useLeaveGuard, useMe, useRead, useToast, useWrite } from "@/hooks"
 import { t } from "@/i18n"
 import { type ScreenProps, useAppNavigation } from "@/navigators"
 import { isNobody } from "@/screens/AgentsScreen/audience"
@@ -48,6 +48,7 @@ interface AssignFormProps {
 function AssignForm({ programId, given, onBack }: AssignFormProps): ReactElement {
   const navigation = useAppNavigation()
   const toast = useToast()
+  const { today } = useMe()
   const [audience, setAudience] = useState<Audience>(given ?? {})
   const [dueDate, setDueDate] = useState<Day | null>(null)
   const [editingDue, setEditingDue] = useState(false)
@@ -142,6 +143,7 @@ function AssignForm({ programId, given, onBack }: AssignFormProps): ReactElement
       )}
       {editingDue && (
         <DueDateDialog
+          today={today}
           initial={dueDate}
           onClose={() => setEditingDue(false)}
           onChoose={(day) => {

@@ -11,7 +11,7 @@ import {
   Screen,
   Section,
 } from "@/components"
-import { useConfirmedWrite, useDialogs, useRead, useWrite } from "@/hooks"
+import { useConfirmedWrite, useDialogs, useMe, useRead, useWrite } from "@/hooks"
 import { t } from "@/i18n"
 import type { ScreenProps } from "@/navigators"
 import { describeFailure } from "@/services/api"
@@ -25,6 +25,7 @@ import { OutOfAttempts } from "./OutOfAttempts"
 export function AssignmentScreen({ navigation, route }: ScreenProps<"Assignment">): ReactElement {
   const params = { id: route.params.assignmentId }
   const dialogs = useDialogs()
+  const { today } = useMe()
   /** The assignment as it was when its due date's dialog opened. */
   const [editingDue, setEditingDue] = useState<Assignment>()
   const read = useRead(api.assignments.get, { params })
@@ -119,6 +120,7 @@ export function AssignmentScreen({ navigation, route }: ScreenProps<"Assignment"
             </Section>
             {editingDue && (
               <DueDateDialog
+                today={today}
                 initial={editingDue.dueDate}
                 loading={update.pending}
                 failure={update.failure ? describeFailure(update.failure) : undefined}

@@ -2,7 +2,6 @@ import { addDays, CalendarDay, type Day } from "@field-agency/core"
 import { type ReactElement, useState } from "react"
 
 import { Chips, DateEntry, Dialog, DialogChoices } from "@/components"
-import { useMe } from "@/hooks"
 import { t } from "@/i18n"
 
 const SHORTCUTS = [7, 14, 30]
@@ -45,7 +44,11 @@ export function DueDateEntry({ today, value, error, onChange }: DueDateEntryProp
 }
 
 interface DueDateDialogProps {
+  today: Day
   initial: Day | null
+  title?: string
+  message?: string
+  confirm?: string
   loading?: boolean
   /** Why the last choice was not saved. */
   failure?: string
@@ -54,21 +57,21 @@ interface DueDateDialogProps {
 }
 
 export function DueDateDialog(props: DueDateDialogProps): ReactElement {
-  const { today } = useMe()
+  const { today, title = t("progress.due.set"), message, confirm = t("common.done") } = props
   const [day, setDay] = useState(props.initial)
   const [error, setError] = useState<string>()
 
   function choose(): void {
-    const message = dueDateError(day)
-    setError(message)
-    if (!message) props.onChoose(day)
+    const error = dueDateError(day)
+    setError(error)
+    if (!error) props.onChoose(day)
   }
 
   return (
-    <Dialog title={t("progress.due.set")} onClose={props.onClose}>
+    <Dialog title={title} message={message} onClose={props.onClose}>
       <DueDateEntry today={today} value={day} error={error ?? props.failure} onChange={setDay} />
       <DialogChoices
-        confirm={t("common.done")}
+        confirm={confirm}
         loading={props.loading}
         onConfirm={choose}
         onCancel={props.onClose}

@@ -16,9 +16,10 @@ export function learnersAt(standing: Standing | undefined): Learners {
   return { leftOut: false, status: standing }
 }
 
+/** In the order of the chips. */
 const countsOf = ({ figures, outOfAttempts }: ProgramProgress): Record<Standing, number> => ({
-  overdue: figures.overdue,
   outOfAttempts,
+  overdue: figures.overdue,
   assigned: figures.notStarted,
   in_progress: figures.inProgress,
   completed: figures.completed,
@@ -31,14 +32,6 @@ export function countBehind(progress: ProgramProgress, standing: Standing | unde
   return standing === "completed" || standing === "leftOut" ? 0 : countsOf(progress)[standing]
 }
 
-const ORDER: Standing[] = [
-  "outOfAttempts",
-  "overdue",
-  "assigned",
-  "in_progress",
-  "completed",
-  "leftOut",
-]
 /** These have a chip only while someone is there. */
 const RARE: Standing[] = ["outOfAttempts", "leftOut"]
 
@@ -52,7 +45,8 @@ interface StandingChipsProps {
 
 export function StandingChips({ progress, counted, ...chips }: StandingChipsProps): ReactElement {
   const counts = countsOf(progress)
-  const shown = ORDER.filter((one) => !RARE.includes(one) || counts[one] > 0 || one === chips.value)
+  const all = Object.keys(counts) as Standing[]
+  const shown = all.filter((one) => !RARE.includes(one) || counts[one] > 0 || one === chips.value)
   const options = [undefined, ...shown].map((value) => ({
     value,
     label: value ? t(`progress.status.${value}`) : t("common.all"),

@@ -1,45 +1,9 @@
 import { addDays, api, type Day, type Learners } from "@field-agency/core"
-import { type ReactElement, useState } from "react"
 
-import { Dialog, DialogChoices } from "@/components"
 import { type MenuAction, useDialogs, useMe, useWrite } from "@/hooks"
 import { t } from "@/i18n"
 
-import { DueDateEntry, dueDateError } from "./DueDateDialog"
-
-interface NewDueDatesDialogProps {
-  count: number
-  today: Day
-  /** Undefined if cancelled. */
-  onAnswer(day: Day | null | undefined): void
-}
-
-function NewDueDatesDialog({ count, today, onAnswer }: NewDueDatesDialogProps): ReactElement {
-  const [day, setDay] = useState<Day | null>(addDays(today, 7))
-  const [error, setError] = useState<string>()
-  const cancel = (): void => onAnswer(undefined)
-
-  function confirm(): void {
-    const message = dueDateError(day)
-    setError(message)
-    if (!message) onAnswer(day)
-  }
-
-  return (
-    <Dialog
-      title={t("progress.dueDates.action")}
-      message={t("progress.dueDates.message", { count })}
-      onClose={cancel}
-    >
-      <DueDateEntry today={today} value={day} error={error} onChange={setDay} />
-      <DialogChoices
-        confirm={t("progress.dueDates.confirm", { count })}
-        onConfirm={confirm}
-        onCancel={cancel}
-      />
-    </Dialog>
-  )
-}
+import { DueDateDialog } from "./DueDateDialog"
 
 /** The menu's entry that gives one due date to the `behind` agents on show who have not finished. */
 export function useNewDueDates(
@@ -54,7 +18,15 @@ export function useNewDueDates(
 
   async function change(count: number): Promise<void> {
     const dueDate = await dialogs.show<Day | null | undefined>((onAnswer) => (
-      <NewDueDatesDialog count={count} today={today} onAnswer={onAnswer} />
+      <DueDateDialog
+        today={today}
+        initial={addDays(today, 7)}
+        title={t("progress.dueDates.action")}
+        message={t("progress.dueDates.message", { count })}
+        confirm={t("progress.dueDates.confirm", { count })}
+        onChoose={onAnswer}
+        onClose={() => onAnswer(undefined)}
+      />
     ))
     if (dueDate !== undefined)
       await write.run({ params: { id: programId }, body: { ...learners, all: true, dueDate } })

@@ -66,7 +66,7 @@ export const RoundScreen = observer(function RoundScreen({
   const footer = summary && total > 0 && (
     <>
       {messenger.unpassed && <UnpassedNotice {...messenger.unpassed} />}
-      <StatusText tone="secondary" centered>
+      <StatusText centered>
         {t("rounds.progress", { done: Math.max(total - summary.untold, 0), total })}
       </StatusText>
       {next ? (

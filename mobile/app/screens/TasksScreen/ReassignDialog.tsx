@@ -17,6 +17,7 @@ import { t } from "@/i18n"
 import { AgentRow, noAgents } from "@/screens/AgentsScreen/AgentRow"
 import { whyUnassignable } from "@/screens/AgentsScreen/AudienceSheet"
 import { describeFailure } from "@/services/api"
+import { joinParts } from "@/utils/format"
 
 interface ReassignDialogProps {
   share: TaskShare
@@ -33,14 +34,15 @@ interface Heir {
 function describeHandover(share: TaskShare, { name }: Heir): string {
   const { done, left } = handOver(share)
   const doer = share.agentName ?? t("tasks.handover.deletedAgent")
-  return [
-    left.qty
-      ? t("tasks.handover.gets", { name, qty: left.qty })
-      : t("tasks.handover.whole", { name }),
-    done && t("tasks.handover.credit", { name: doer, done: done.doneQty }),
-  ]
-    .filter(Boolean)
-    .join(" ")
+  return joinParts(
+    [
+      left.qty
+        ? t("tasks.handover.gets", { name, qty: left.qty })
+        : t("tasks.handover.whole", { name }),
+      done && t("tasks.handover.credit", { name: doer, done: done.doneQty }),
+    ],
+    " ",
+  )
 }
 
 function HeirPicker({

@@ -87,10 +87,7 @@ function Board({ groupId }: { groupId?: string }): ReactElement {
               )}
               <PagedList
                 pages={columns[status]}
-                empty={{
-                  icon: STATUS_ICONS[status],
-                  ...t(`tasks.empty.${status}`),
-                }}
+                empty={{ icon: STATUS_ICONS[status], ...t(`tasks.empty.${status}`) }}
                 renderItem={(task) => <TaskRow task={task} />}
               />
             </Column>

@@ -2,16 +2,7 @@ import { api } from "@field-agency/core"
 import { openURL } from "expo-linking"
 import type { ReactElement } from "react"
 
-import {
-  Button,
-  Caption,
-  Column,
-  FileViewer,
-  LoadingScreen,
-  moreAction,
-  Screen,
-  Text,
-} from "@/components"
+import { Caption, Column, FileViewer, LoadingScreen, moreAction, Screen, Text } from "@/components"
 import { useExternalAction, useRead } from "@/hooks"
 import { t } from "@/i18n"
 import type { ScreenProps } from "@/navigators"
@@ -34,15 +25,12 @@ export function ToolkitItemScreen({ navigation, route }: ScreenProps<"ToolkitIte
       preset="fixed"
       title={title}
       actions={[moreAction(t("common.moreActions"), () => showMenu(item))]}
-      footer={
-        url && (
-          <Button
-            preset="primary"
-            icon="open-outline"
-            label={t("toolkit.openLink")}
-            onPress={() => external.run(() => openURL(url))}
-          />
-        )
+      mainAction={
+        !!url && {
+          icon: "open-outline",
+          label: t("toolkit.openLink"),
+          onPress: () => external.run(() => openURL(url)),
+        }
       }
     >
       <Column fill>

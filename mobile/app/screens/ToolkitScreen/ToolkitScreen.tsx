@@ -99,11 +99,7 @@ export function ToolkitScreen({
           label: t("toolkit.addLink"),
           onPress: () => navigation.navigate("NewLink", folderId ? { folderId } : undefined),
         },
-        {
-          icon: "folder-outline",
-          label: t("toolkit.newFolder"),
-          onPress: askFolderName,
-        },
+        { icon: "folder-outline", label: t("toolkit.newFolder"), onPress: askFolderName },
       ],
     })
 
@@ -148,10 +144,7 @@ export function ToolkitScreen({
       }
       pages={entries}
       renderItem={renderEntry}
-      empty={{
-        icon: q ? "search-outline" : "folder-open-outline",
-        ...t(`toolkit.${empty}`),
-      }}
+      empty={{ icon: q ? "search-outline" : "folder-open-outline", ...t(`toolkit.${empty}`) }}
     >
       {!folderId && (
         <ListControls>

@@ -13,7 +13,7 @@ export function LeftOutList({ items }: { items: LeftOut[] }): ReactElement | nul
   if (items.length === 0) return null
   return (
     <Section title={t("outline.leftOut", { count: items.length })}>
-      <Card gap="sm">
+      <Card>
         {(folded ? items.slice(0, AT_FIRST) : items).map(({ what, where, why }, at) => (
           <Column key={at} gap="hair">
             <Text>{what}</Text>

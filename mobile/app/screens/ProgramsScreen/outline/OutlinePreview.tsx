@@ -29,7 +29,7 @@ function describe(module: OutlineModule): string {
   const questions = questionsOf(module).length
   const contents = joinParts([
     words > 0 && t("editor.module.words", { count: words }),
-    pictures > 0 && t("outline.pictures", { count: pictures }),
+    pictures > 0 && t("editor.module.pictures", { count: pictures }),
     questions > 0 && t("outline.questions", { count: questions }),
   ])
   return contents || t("editor.module.noText")

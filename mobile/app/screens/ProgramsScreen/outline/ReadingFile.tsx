@@ -69,7 +69,7 @@ export function ReadingFile({ upload }: { upload: Reading }): ReactElement {
       {percent < 100 ? (
         <UploadProgress upload={upload} />
       ) : (
-        <Card role="status" aria-live="polite" gap="sm">
+        <Card role="status" aria-live="polite">
           <Row gap="sm">
             <ActivityIndicator aria-hidden color={colors.text} />
             <Column gap="hair" fill>

@@ -17,6 +17,7 @@ import {
 import { t } from "@/i18n"
 import { LessonText } from "@/screens/EditorScreen/LessonText"
 import { spacing, useColors } from "@/theme"
+import { toggled } from "@/utils/lists"
 
 function Cut(props: { at: number; made: boolean; onPress(): void }): ReactElement {
   const { at, made, onPress } = props
@@ -91,8 +92,6 @@ interface SplitModuleProps {
 /** A module to read through, with places to split it. A heading stays with its text. */
 export function SplitModule({ title, parts, questions, onDone }: SplitModuleProps): ReactElement {
   const [starts, setStarts] = useState<number[]>([])
-  const toggle = (at: number): void =>
-    setStarts(starts.includes(at) ? starts.filter((one) => one !== at) : [...starts, at])
   const label =
     starts.length > 0 ? t("outline.split.into", { count: starts.length + 1 }) : t("common.done")
 
@@ -111,7 +110,11 @@ export function SplitModule({ title, parts, questions, onDone }: SplitModuleProp
         renderItem={({ item, index }) => (
           <View style={item.startsWith("#") && $heading}>
             {index > 0 && !parts[index - 1]!.startsWith("#") && (
-              <Cut at={index} made={starts.includes(index)} onPress={() => toggle(index)} />
+              <Cut
+                at={index}
+                made={starts.includes(index)}
+                onPress={() => setStarts(toggled(starts, index))}
+              />
             )}
             <LessonText key={index} text={item} />
           </View>

@@ -1,5 +1,5 @@
 import type { SheetLayout, SheetOptions } from "@field-agency/core"
-import type { ReactElement, ReactNode } from "react"
+import { type ReactElement, type ReactNode, useState } from "react"
 
 import type { SheetImport } from "@/hooks/useSheetImport"
 import { t } from "@/i18n"
@@ -12,20 +12,26 @@ import { ImportFailure } from "./ImportFailure"
 import { SheetList } from "./SheetList"
 import { listNames } from "./words"
 
-interface ColumnsStepProps {
+interface ImportStepsProps {
   sheetImport: SheetImport<SheetOptions, unknown>
   layout: SheetLayout
   /** What no column gives yet, in words. */
   missing: string[]
   /** What is needed, and why. It is shown while something is missing. */
   hint: string
-  onDone(): void
+  /** Draws the other step. */
+  preview(onColumns: () => void): ReactElement
+  /** Drawn under the columns. */
   children?: ReactNode
 }
 
-/** How the file is read: its sheets, their headings, and what each column becomes. */
-export function ColumnsStep(props: ColumnsStepProps): ReactElement {
-  const { sheetImport, missing, onDone } = props
+/** An import's two steps: the preview, and how the file's sheets and columns are read. */
+export function ImportSteps(props: ImportStepsProps): ReactElement {
+  const { sheetImport, missing } = props
+  const [atColumns, setAtColumns] = useState(missing.length > 0)
+  if (!atColumns) return props.preview(() => setAtColumns(true))
+
+  const onDone = (): void => setAtColumns(false)
   const layout = {
     layout: props.layout,
     choices: sheetImport.choices,

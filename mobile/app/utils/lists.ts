@@ -1,0 +1,3 @@
+/** Adds the value to the list, or takes it out. */
+export const toggled = <Value>(list: readonly Value[] = [], value: Value): Value[] =>
+  list.includes(value) ? list.filter((one) => one !== value) : [...list, value]
