@@ -30,9 +30,9 @@ export function Covered({
   )
 }
 
-// It stays laid out, as a list with no height would mount every row. index.html sees to a browser.
+// It stays laid out, as a list with no height would mount every row.
 const $hidden: ViewStyle = {
   ...StyleSheet.absoluteFill,
   pointerEvents: "none",
-  ...(Platform.OS === "web" ? { display: "none" } : { opacity: 0 }),
+  ...(Platform.OS === "web" ? { visibility: "hidden" } : { opacity: 0 }),
 }

@@ -14,7 +14,7 @@ interface FigureProps {
 }
 
 interface LiveProps {
-  /** It follows what is being typed: changes are spoken, and it leaves room for the keyboard. */
+  /** It changes as the user types, so it is announced, and is compact to fit over the keyboard. */
   live?: boolean
 }
 

@@ -8,7 +8,7 @@ import { IconButton, type IconButtonProps } from "./IconButton"
 import { Column } from "./Layout"
 import { Caption, Text } from "./Text"
 import { $ringOutside, Touchable } from "./Touchable"
-import { RowRecord, UnsentLabel } from "./Unsent"
+import { RowIdContext, UnsentLabel } from "./Unsent"
 
 export interface ListRowProps {
   title: string
@@ -20,7 +20,7 @@ export interface ListRowProps {
   icon?: IconName
   /** Text or an element at the right. */
   value?: ReactNode
-  /** Says that a tap leads on, where the row does not look it. */
+  /** Shows that a tap opens another screen, where that is not obvious. */
   chevron?: boolean
   /** A further line under the subtitle, such as a status or a progress bar. */
   children?: ReactNode
@@ -45,7 +45,7 @@ const heightWith = (captions: number): number =>
 export function ListRow(props: ListRowProps): ReactElement {
   const { title, subtitle, icon, value, children, onPress, onLongPress, selected, action } = props
   const colors = useColors()
-  const recordId = useContext(RowRecord)
+  const recordId = useContext(RowIdContext)
   const selectable = selected !== undefined
   const room = props.roomFor !== undefined && { minHeight: heightWith(props.roomFor) }
   const $style = [

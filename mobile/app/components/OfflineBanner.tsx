@@ -19,21 +19,21 @@ function summaryOf(edits: readonly Edit[], params: object = {}): string {
   const refused = edits.filter(isRefused).length
   if (refused > 0) return t("outbox.refusedCount", { count: refused })
   const shown: unknown[] = Object.values(params).filter(Boolean)
-  const onShow = edits.some((edit) => shown.includes(recordIdOf(edit)))
-  return onShow ? t("outbox.unsent") : t("outbox.count", { count: edits.length })
+  const isOnScreen = edits.some((edit) => shown.includes(recordIdOf(edit)))
+  return isOnScreen ? t("outbox.unsent") : t("outbox.count", { count: edits.length })
 }
 
-/** Says that the server is out of reach, and leads to the edits that it does not have. */
+/** Says that the server is out of reach, and links to the unsent edits. */
 export function OfflineBanner(): ReactElement | null {
   const colors = useColors()
   const online = useOnline()
   const edits = useUnsent()
   const navigation = useContext(NavigationContext)
   const route = useContext(NavigationRouteContext)
-  const leads = !!useContext(MeContext) && edits.length > 0 && route?.name !== "Outbox"
-  if (online && !leads) return null
+  const linksToOutbox = !!useContext(MeContext) && edits.length > 0 && route?.name !== "Outbox"
+  if (online && !linksToOutbox) return null
 
-  const tone = leads && edits.some(isRefused) ? "danger" : "secondary"
+  const tone = linksToOutbox && edits.some(isRefused) ? "danger" : "secondary"
   const line = (
     <Row justify="center" wrap style={$line}>
       <Icon
@@ -42,7 +42,7 @@ export function OfflineBanner(): ReactElement | null {
         tone={tone}
       />
       {!online && <Caption tone="secondary">{t("common.offline")}</Caption>}
-      {leads && (
+      {linksToOutbox && (
         <>
           <Caption tone={tone}>
             {!online && "· "}
@@ -55,7 +55,7 @@ export function OfflineBanner(): ReactElement | null {
   )
   return (
     <View role="status" aria-live="polite" style={{ backgroundColor: colors.raised }}>
-      {leads ? (
+      {linksToOutbox ? (
         <Touchable style={$link} onPress={() => navigation?.navigate("Outbox")}>
           {line}
         </Touchable>

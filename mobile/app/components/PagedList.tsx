@@ -10,7 +10,7 @@ import { Column } from "./Layout"
 import { LoadingState, Spinner, StaleNotice } from "./Loaded"
 import { PullToRefresh } from "./refresh/PullToRefresh"
 import { smoothScrolling } from "./smoothScrolling"
-import { RowRecord } from "./Unsent"
+import { RowIdContext } from "./Unsent"
 
 export interface PagedListProps<Item> {
   pages: Pages<Item>
@@ -32,7 +32,7 @@ export function PagedList<Item extends { id: string }>({
 }: PagedListProps<Item>): ReactElement {
   const stale = pages.data && pages.failure && pages.failure.kind !== "offline"
   const renderRow = useCallback<ListRenderItem<Item>>(
-    ({ item, index }) => <RowRecord value={item.id}>{renderItem(item, index)}</RowRecord>,
+    ({ item, index }) => <RowIdContext value={item.id}>{renderItem(item, index)}</RowIdContext>,
     [renderItem],
   )
   return (

@@ -22,7 +22,7 @@ export interface ScreenProps extends Partial<HeaderProps> {
   footer?: ReactNode
   /** The primary button, which is the footer unless one is given. */
   mainAction?: ButtonProps | false
-  /** Pulling it down reloads what is on show. A `PagedList` does so by itself. */
+  /** Pulling it down reloads what is on screen. A `PagedList` does so by itself. */
   refreshes?: boolean
   /** In a wide window the footer follows the content, and is not left far below it. */
   snug?: boolean

@@ -28,5 +28,5 @@ export function Section({ title, action, gap = "xs", children }: SectionProps): 
   )
 }
 
-// The action's words, and not its padding, end at the gutter.
+// Cancels the button's padding, so that its label lines up with the gutter.
 const $flush = { marginRight: -spacing.sm }

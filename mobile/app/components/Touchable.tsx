@@ -23,6 +23,6 @@ export function Touchable({ style, filled, ...rest }: TouchableProps): ReactElem
 }
 
 const $target: ViewStyle = { minHeight: sizes.touch, minWidth: sizes.touch }
-/** The focus ring lies inside a control, where nothing clips it, unless a fill or text is there. */
+/** Moves the focus ring outside a control, where a fill or text would hide it inside. */
 export const $ringOutside: ViewStyle = { outlineOffset: 2 }
 const $faded: ViewStyle = { opacity: 0.7 }

@@ -7,7 +7,7 @@ import { type Edit, recordIdOf } from "@/services/outbox/edits"
 import { StatusLabel } from "./StatusLabel"
 
 /** The id of the record that a list's row shows. */
-export const RowRecord = createContext<string | undefined>(undefined)
+export const RowIdContext = createContext<string | undefined>(undefined)
 
 export function EditLabel({ refused }: { refused: boolean }): ReactElement {
   return refused ? (

@@ -17,10 +17,10 @@ import { Caption, Text } from "./Text"
 export function UploadProgress({ upload }: { upload: UploadStatus }): ReactElement | null {
   const { fileName, pending, percent, failure, retry, cancel } = upload
   if (failure) {
-    const mayPass = isTransient(failure) || isRefusal(failure, 429)
+    const canRetry = isTransient(failure) || isRefusal(failure, 429)
     const recoveryAction = upload.cameraRefused
       ? { label: t("files.openSettings"), onPress: () => Linking.openSettings() }
-      : mayPass && { label: t("common.retry"), onPress: retry }
+      : canRetry && { label: t("common.retry"), onPress: retry }
     const dismiss = { label: t("common.dismiss"), onPress: cancel }
     return (
       <Column gap="none">

@@ -33,7 +33,8 @@ export function useFormDraft<Typed>(unsaved: boolean, input?: FormInput<Typed>):
   const { open, recovered } = formDrafts
   const route = useRoute()
   const key = input?.storeAs && inputKey(uid, input.storeAs)
-  // Nothing is stored or deleted until the stored copy has been read. After a crash, memory's is newer.
+  // The stored copy is read before anything is written over it. After a crash it is not read,
+  // since the copy in memory is newer.
   const [loaded, setLoaded] = useState(recovered.has(route.key))
   const latest = useLatest({ unsaved, input, toast: useToast() })
   const deleteStored = useCallback(() => {

@@ -17,7 +17,7 @@ export function useLeaveGuard<Typed>(unsaved: boolean, input?: FormInput<Typed>)
   const dialogs = useDialogs()
   const allowed = useRef(false)
   const deleteStored = useFormDraft(unsaved, input)
-  // A toast's Try again knows nothing of what has been typed since.
+  // A toast's Try again would resend older input, without what has been typed since.
   const retries = useRetries()
   useEffect(() => (unsaved ? retries.suspend() : undefined), [retries, unsaved])
 

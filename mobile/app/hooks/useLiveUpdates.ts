@@ -21,15 +21,15 @@ export function useLiveUpdates(token: string | null, onEvent: (event: LiveEvent)
 
   useEffect(() => {
     if (!token || !online) return
-    const heard: LiveEvent[] = []
+    const received: LiveEvent[] = []
     let timer: ReturnType<typeof setTimeout> | undefined
 
-    // The next round waits for this one, so a steady stream of events cannot starve a slow link.
+    // Refetches never overlap, or on a slow link each would cancel the last before it finished.
     async function flush(): Promise<void> {
-      const events = heard.splice(0)
+      const events = received.splice(0)
       const areas = new Set(events.flatMap(({ type }) => AREA_OF_EVENT[type] ?? []))
       await refreshAfter(client, areas, applyTaskProgress(client, events))
-      timer = heard.length > 0 ? setTimeout(flush, BURST_MS) : undefined
+      timer = received.length > 0 ? setTimeout(flush, BURST_MS) : undefined
     }
 
     const stop = socket.listen({
@@ -38,13 +38,13 @@ export function useLiveUpdates(token: string | null, onEvent: (event: LiveEvent)
       onEvent(event) {
         latest()(event)
         if (!AREA_OF_EVENT[event.type]) return
-        heard.push(event)
+        received.push(event)
         timer ??= setTimeout(flush, BURST_MS)
       },
     })
     return () => {
       stop()
-      heard.length = 0
+      received.length = 0
       clearTimeout(timer)
     }
   }, [socket, connectivity, client, token, online, latest])

@@ -72,7 +72,7 @@ export function useSchemaForm<
   const latest = useLatest({ form, initial, seen })
   useEffect(() => {
     const { form, initial, seen } = latest()
-    // The values are asked too, since `isDirty` comes a render after the first key.
+    // The values are compared too, since `isDirty` comes a render after the first key.
     if (isEditing || record === seen || !same(form.getValues(), form.formState.defaultValues))
       return
     setSeen(record)

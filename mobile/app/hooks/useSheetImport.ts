@@ -25,7 +25,7 @@ export interface SheetImport<Options, Report> {
   choices: Partial<Options>
   /** The latest preview, or once `done` what was imported. */
   report: Report | undefined
-  /** Whether `report` answers to `choices`, so that it may be confirmed. */
+  /** Whether `report` is for the latest `choices`, so that it may be confirmed. */
   current: boolean
   committing: boolean
   done: boolean
@@ -66,7 +66,7 @@ export function useSheetImport<Options, Report>(
   const saving = useExternalAction()
   const [choices, setChoices] = useState(defaults)
   const [shown, setShown] = useState<{ report: Report; done: boolean }>()
-  // A retry repeats whichever step failed, so its answer is told apart by the step last taken.
+  // A retry repeats whichever step failed, so this says if an answer is the import's.
   const [committing, setCommitting] = useState(false)
   const upload = useUpload(endpoints.import, {
     keepsFile: true,

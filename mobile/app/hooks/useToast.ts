@@ -6,7 +6,7 @@ import { useRequiredContext } from "@/utils/useRequiredContext"
 export interface ToastOptions {
   /** A failure stays until it is dismissed or replaced. */
   failed?: boolean
-  /** In place of the tick, for news that is no success. */
+  /** In place of the tick, for a message that is not a success. */
   icon?: IconName
   action?: { label: string; onPress(): void }
   /** Offers Try again, for as long as `Retries` allows. */

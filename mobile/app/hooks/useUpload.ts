@@ -49,7 +49,7 @@ export interface Upload<E extends Endpoint> extends UploadStatus {
 interface UploadOptions<Answer> {
   onPicked?(): void
   onDone?(answer: Answer): void
-  /** Holds on to the file after it was sent for good, for `sendTo`. */
+  /** Keeps the file after its final upload, for `sendTo`. */
   keepsFile?: boolean
   /** The server may take minutes to answer, once it has the file. */
   slow?: boolean

@@ -5,9 +5,9 @@ import { Chat } from "./Chat"
 import { Drafts } from "./Drafts"
 import { FormDrafts } from "./FormDrafts"
 
-/**
- * What the device keeps for one member. It survives an expired token, and is replaced on signing
- * out and when someone else signs in; stored drafts wait for their member. Every property needs a default.
+/** What the device keeps for one member. It survives an expired token, and is replaced on signing
+ * out and when someone else signs in. Drafts stay in storage until their member returns.
+ * Every property needs a default.
  */
 export const Personal = types
   .model("Personal", {
@@ -16,7 +16,7 @@ export const Personal = types
     chat: types.optional(Chat, {}),
   })
   .volatile(() => ({
-    /** Changes when the device changes hands. */
+    /** Changes when another member signs in, or this one signs out. */
     id: randomUUID(),
     drafts: Drafts.create(),
     formDrafts: new FormDrafts(),

@@ -36,14 +36,14 @@ function validate(content: Content, strictness: Strictness): FieldMessages {
   }
 }
 
-const isBegun = ({ text, options }: DraftQuestion): boolean =>
+const hasText = ({ text, options }: DraftQuestion): boolean =>
   [text, ...options.map((option) => option.text)].some((typed) => typed.trim())
 
 /** A program as it is being written on this device. Every edit is one step that can be undone. */
 export const ProgramDraft = types
   .model("ProgramDraft", {
     id: types.identifier,
-    /** The saved version that this grew from. Null until the program is first saved. */
+    /** The saved version that this is based on. Null until the program is first saved. */
     version: types.maybeNull(types.number),
     fingerprint: "",
     content: ProgramContent,
@@ -91,7 +91,7 @@ export const ProgramDraft = types
       recheck()
     }
 
-    function travel(from: "past" | "future", to: "past" | "future"): void {
+    function stepHistory(from: "past" | "future", to: "past" | "future"): void {
       const content = self[from].at(-1)
       if (!content) return
       self[from] = self[from].slice(0, -1)
@@ -145,8 +145,8 @@ export const ProgramDraft = types
         return strictness === undefined
       },
 
-      undo: (): void => travel("past", "future"),
-      redo: (): void => travel("future", "past"),
+      undo: (): void => stepHistory("past", "future"),
+      redo: (): void => stepHistory("future", "past"),
       set<Part extends object, Key extends keyof Part>(part: Part, key: Key, value: Part[Key]) {
         if (part[key] !== value) edit(() => (part[key] = value))
       },
@@ -190,7 +190,7 @@ export const ProgramDraft = types
           const { modules } = self.content
           const most = LIMITS.questionsPerModule
           const quiz = (module.quiz ??= DraftQuiz.create())
-          quiz.questions.replace(quiz.questions.filter(isBegun))
+          quiz.questions.replace(quiz.questions.filter(hasText))
           const rest = [...questions]
           quiz.questions.push(...rest.splice(0, Math.max(most - quiz.questions.length, 0)))
           for (let part = 1; rest.length > 0; part++) {

@@ -25,9 +25,9 @@ export interface Runtime {
   stop(): void
 }
 
-export async function startRuntime(standIns: Partial<Services> = {}): Promise<Runtime> {
+export async function startRuntime(overrides: Partial<Services> = {}): Promise<Runtime> {
   const device = Device.create()
-  const services = { ...createServices(device), ...standIns }
+  const services = { ...createServices(device), ...overrides }
   const queries = createQueryClient(services.connectivity)
   const persistedCache = createPersistedCache(queries, services.storage)
   await Promise.all([persistDevice(device, services), persistedCache.start()])

@@ -37,7 +37,7 @@ export async function startOutbox(
       if (!result.ok) return
       writeIntoCache(queries, edit)
       const endpoint = endpointOf(edit)
-      // A repeat gets its first answer, which lacks fields if an earlier release gave it.
+      // A resent edit gets the stored response, which lacks fields if an earlier release made it.
       const outdated = endpoint.answer?.safeParse(result.data).error
       if (!outdated) cacheResponse(queries, endpoint, edit.input, result.data)
     },

@@ -7,14 +7,14 @@ const STILL_MS = 250
 const waiting = new Set<() => void>()
 let timer: ReturnType<typeof setTimeout> | undefined
 
-function askAll(): void {
+function signAll(): void {
   for (const ask of waiting) ask()
   waiting.clear()
 }
 
 /**
- * Gets the address of a row's file, so that a tap has only the bytes to wait for. Each new row puts
- * off all the others, so rows that are scrolled past ask for nothing.
+ * Signs a row's file ahead, so that a tap has only the download to wait for. One shared timer
+ * restarts at each new row, so rows that are scrolled past make no request.
  */
 export function SignAhead({ fileKey }: { fileKey: string | null | undefined }): null {
   const prefetchFile = usePrefetchFile()
@@ -23,7 +23,7 @@ export function SignAhead({ fileKey }: { fileKey: string | null | undefined }): 
     const ask = (): void => void prefetchFile(fileKey, "address")
     waiting.add(ask)
     clearTimeout(timer)
-    timer = setTimeout(askAll, STILL_MS)
+    timer = setTimeout(signAll, STILL_MS)
     return () => void waiting.delete(ask)
   }, [prefetchFile, fileKey])
   return null

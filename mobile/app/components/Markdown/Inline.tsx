@@ -20,7 +20,7 @@ const isBreak = ({ kind }: MarkdownNode): boolean => kind.endsWith("break")
 const hasWords = (node: MarkdownNode): boolean =>
   node.kind !== "image" && (!!node.text.trim() || node.children.some(hasWords))
 
-/** The nodes in runs that each end at an image, since that cannot be drawn inside a line. */
+/** Splits the nodes after each image, since an image cannot be drawn inside a line of text. */
 function runsOf(nodes: MarkdownNode[]): MarkdownNode[][] {
   const runs: MarkdownNode[][] = [[]]
   for (const node of nodes) {
@@ -66,7 +66,7 @@ export function Inline({ nodes, part, style, ...text }: InlineProps): ReactEleme
     if (isBreak(node)) return "\n"
     const inner =
       children.length > 0 ? children.map((child, at) => draw(child, at, [...within, kind])) : text
-    // A phone can raise a view in a line, but no span.
+    // On a phone, a `View` in a line of text can be shifted up or down, and a nested `Text` cannot.
     if (kind === "sup" || kind === "sub")
       return (
         <View key={key} style={{ transform: [{ translateY: SHIFT[kind] }] }}>

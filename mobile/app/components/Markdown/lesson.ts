@@ -14,7 +14,7 @@ export const LessonContext = createContext<LessonOptions | undefined>(undefined)
 
 const PHONES_OWN = Platform.select({ android: "sans-serif", default: "System" })
 
-/** The part that a run of text plays, and the app's own preset for it. */
+/** The app's text preset for each kind of Markdown element. */
 const PRESETS = {
   h1: "subheading",
   h2: "title",

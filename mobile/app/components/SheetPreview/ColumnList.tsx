@@ -14,7 +14,7 @@ import type { LayoutProps } from "./types"
 const samplesOf = ({ samples }: SheetColumn): string =>
   samples.join(" · ") || t("sheet.emptyColumn")
 
-/** What each column becomes. Once the preview is `current` it is believed, as it may overrule a choice. */
+/** What each column becomes. A `current` preview wins over a choice, as it may overrule one. */
 export function ColumnList(props: LayoutProps & { current: boolean }): ReactElement {
   const { layout, choices, onChange, current } = props
   const dialogs = useDialogs()

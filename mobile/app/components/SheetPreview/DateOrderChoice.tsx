@@ -7,7 +7,7 @@ import { ChoiceEntry } from "../fields/ChoiceField"
 import { optionsOf } from "../Segments"
 import type { LayoutProps } from "./types"
 
-/** Asked only where a column's own dates do not settle it. */
+/** Asked only if a column's dates could be day first or month first. */
 export function DateOrderChoice({ layout, choices, onChange }: LayoutProps): ReactElement | null {
   if (!layout.columns.some(({ asksDateOrder }) => asksDateOrder)) return null
   return (

@@ -6,7 +6,7 @@ import { t } from "@/i18n"
 import { Banner } from "../Banner"
 import { UploadProgress } from "../UploadProgress"
 
-/** Why a further preview or the import itself failed, and the way on. Otherwise nothing. */
+/** Why a further preview or the import itself failed, with a button to go on. */
 export function ImportFailure({
   upload,
   change,

@@ -23,7 +23,7 @@ interface ReportView<Item> {
   label: string
   /** What it says when it has no rows. Without this, it is then not offered. */
   empty?: string
-  /** Stands above its rows. */
+  /** Drawn above its rows. */
   intro?: ReactNode
   items?: Item[]
   remarks?: Remark[]

@@ -1,6 +1,6 @@
 import type { SheetLayout, SheetOptions } from "@field-agency/core"
 
-/** A choice shows at once, ahead of the preview that answers to it. */
+/** A choice shows at once, before the preview for it has loaded. */
 export interface LayoutProps {
   layout: SheetLayout
   choices: Partial<SheetOptions>

@@ -9,18 +9,18 @@ const TAB_STOPS =
 const rowOf = (control: Element): number =>
   Number(control.closest<HTMLElement>("[data-row]")!.dataset.row)
 
-/** FlashList reuses its rows, so after scrolling the browser's tab order is not the one on show. */
+/** FlashList reuses its rows, so after scrolling the browser's tab order is not the one on screen. */
 function tabInRowOrder(event: KeyboardEvent, from: HTMLElement): void {
   const form = frontForm()
   const isInRow = (stop: Element): boolean => !!form?.contains(stop.closest("[data-row]"))
   const inPage = [...document.querySelectorAll<HTMLElement>(`${TAB_STOPS}, :focus`)].filter(isShown)
   const byRow = inPage.filter(isInRow).sort((one, other) => rowOf(one) - rowOf(other))
-  const onShow = inPage.map((stop) => (isInRow(stop) ? byRow.shift()! : stop))
+  const onScreen = inPage.map((stop) => (isInRow(stop) ? byRow.shift()! : stop))
   const nextIn = (stops: HTMLElement[]): HTMLElement | undefined =>
     stops.at((stops.indexOf(from) + (event.shiftKey ? -1 : 1)) % stops.length)
-  if (nextIn(onShow) === nextIn(inPage)) return
+  if (nextIn(onScreen) === nextIn(inPage)) return
   event.preventDefault()
-  nextIn(onShow)?.focus()
+  nextIn(onScreen)?.focus()
 }
 
 export function onKey(event: KeyboardEvent): void {

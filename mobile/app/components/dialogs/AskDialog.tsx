@@ -36,7 +36,7 @@ export function AskDialog(props: Question & { onAnswer(text: string | null): voi
       title={title}
       message={message}
       onClose={cancel}
-      holdsInput
+      hasInput
       unsaved={text !== (props.initial ?? "")}
     >
       {suggestions && (

@@ -25,27 +25,27 @@ interface DialogProps {
   /** Escape, Android's back button, or a tap outside. */
   onClose(): void
   /** Ignores a tap outside, which would drop what was typed. */
-  holdsInput?: boolean
+  hasInput?: boolean
   /** Escape and Android's back button ask before they close it. */
   unsaved?: boolean
   children: ReactNode
 }
 
-/** A function here tells the dialog to leave, and is called when it has. */
-export const DialogExit = createContext<(() => void) | null>(null)
+/** Set once the dialog is to close. The dialog calls it when it has gone. */
+export const DialogExitContext = createContext<(() => void) | null>(null)
 
 /** A question that takes over an open dialog's panel until it is answered. */
 export type Interruption = Pick<DialogProps, "title" | "message" | "onClose" | "children">
 export type Interrupt = (interruption: Interruption | undefined) => void
 
-/** The way into each dialog that is on show. */
-export const OpenDialogs = createContext(new Set<Interrupt>())
+/** Each open dialog registers its `Interrupt` here. */
+export const OpenDialogsContext = createContext(new Set<Interrupt>())
 
 /** Shown for as long as it is rendered. `useDialogs` has the usual ones ready-made. */
 export function Dialog(props: DialogProps): ReactElement {
   const [interruption, interrupt] = useState<Interruption>()
-  const content: DialogProps = interruption ? { ...interruption, holdsInput: true } : props
-  const { onClose, holdsInput, unsaved, children } = content
+  const content: DialogProps = interruption ? { ...interruption, hasInput: true } : props
+  const { onClose, hasInput, unsaved, children } = content
   const colors = useColors()
   const covered = useContext(CoveredContext)
   const insets = useSafeAreaInsets()
@@ -55,19 +55,19 @@ export function Dialog(props: DialogProps): ReactElement {
   const discard = t("common.discard")
   const { title, message } = askingToDiscard ? discard : content
 
-  const onGone = useContext(DialogExit) ?? undefined
+  const onGone = useContext(DialogExitContext) ?? undefined
   useEffect(() => {
     if (Platform.OS !== "ios" || covered) onGone?.()
   }, [onGone, covered])
   useEffect(() => Browser.restoreFocus, [askingToDiscard, interruption])
 
-  const open = useContext(OpenDialogs)
+  const open = useContext(OpenDialogsContext)
   const leaving = !!onGone
   useEffect(() => {
     if (!leaving) open.add(interrupt)
     return () => void open.delete(interrupt)
   }, [open, leaving])
-  // A question whose dialog goes first counts as cancelled, so that nothing waits on it for ever.
+  // Closing the dialog cancels its interruption, or whoever asked would wait for ever.
   useEffect(() => interruption?.onClose, [interruption])
 
   return (
@@ -105,7 +105,7 @@ export function Dialog(props: DialogProps): ReactElement {
               </Browser.Form>
             </Keyboard.Panel>
           </View>
-          {!holdsInput && (
+          {!hasInput && (
             <Pressable
               aria-hidden
               tabIndex={NEVER_FOCUSED}

@@ -9,11 +9,17 @@ import { CoveredContext } from "../Covered"
 import { AskDialog } from "./AskDialog"
 import { Comparison } from "./Comparison"
 import { ConfirmDialog } from "./ConfirmDialog"
-import { Dialog, DialogExit, type Interrupt, type Interruption, OpenDialogs } from "./Dialog"
+import {
+  Dialog,
+  DialogExitContext,
+  type Interrupt,
+  type Interruption,
+  OpenDialogsContext,
+} from "./Dialog"
 import { MenuDialog } from "./MenuDialog"
 
 export interface HostProps extends PropsWithChildren {
-  /** What is on screen goes when this changes, so that nothing outlives the member it was for. */
+  /** All is closed when this changes, so that the next member sees none of the last one's. */
   resetKey: string | null
 }
 
@@ -25,7 +31,7 @@ interface DialogHostProps extends HostProps {
 interface QueuedDialog {
   key: number
   dialog: ReactElement
-  /** It was opened before any expiry. */
+  /** It was opened while signed in, so it is hidden while the sign-in is expired. */
   waits: boolean
   /** Set once it is answered. */
   resolveAnswer?(): void
@@ -79,7 +85,7 @@ export function DialogHost({ resetKey, expired, children }: DialogHostProps): Re
       compare(conflicts) {
         const interrupt = [...openDialogs].at(-1)
         if (!interrupt)
-          return show((onAnswer) => <Dialog holdsInput {...comparing(conflicts, onAnswer)} />)
+          return show((onAnswer) => <Dialog hasInput {...comparing(conflicts, onAnswer)} />)
         return new Promise<Choice | null>((resolve) =>
           interrupt(comparing(conflicts, resolve)),
         ).finally(() => interrupt(undefined))
@@ -94,14 +100,14 @@ export function DialogHost({ resetKey, expired, children }: DialogHostProps): Re
 
   return (
     <DialogsContext value={dialogs}>
-      <OpenDialogs value={openDialogs}>
+      <OpenDialogsContext value={openDialogs}>
         {children}
         {open && (
-          <DialogExit key={open.key} value={open.resolveAnswer || next ? onGone : null}>
+          <DialogExitContext key={open.key} value={open.resolveAnswer || next ? onGone : null}>
             <CoveredContext value={expired && open.waits}>{open.dialog}</CoveredContext>
-          </DialogExit>
+          </DialogExitContext>
         )}
-      </OpenDialogs>
+      </OpenDialogsContext>
     </DialogsContext>
   )
 }

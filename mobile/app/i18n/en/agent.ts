@@ -4,7 +4,7 @@ export const agent = {
   admittedOn: "Admitted {{day}}",
   ready: "Ready to work",
   notReady: "Not ready to work",
-  standing: {
+  statusText: {
     invited: "Waiting for them to submit their documents.",
     documents_submitted: "Their documents are waiting for your decision.",
     active: "Active, with no required document or induction outstanding.",

@@ -47,7 +47,7 @@ export const review = {
     message: "Everyone who waits is open on another manager's screen. You can still open them.",
   },
   overtaken: "A colleague decided first",
-  standing: {
+  statusText: {
     invited: "{{name}} comes back to the queue when they submit their documents.",
     documents_submitted: "{{name}} is waiting for review.",
     active: "{{name}} is approved, with nothing left to review.",

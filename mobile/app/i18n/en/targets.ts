@@ -29,7 +29,7 @@ export const targets = {
     title: "No target matches",
     message: "Try another tab, or clear the search or filter.",
   },
-  standing: {
+  statusText: {
     assigned: "Assigned",
     submitted: "Awaiting review",
     approved: "Approved",

@@ -39,11 +39,11 @@ export function LinkForm(props: LinkFormProps): ReactElement {
   const [forgot, setForgot] = useState(false)
   const asks = !needsPassword ? "nothing" : forgot ? "newPassword" : "password"
   const form = useSchemaForm(RULES[asks], { password: "", newPassword: "" }, { guarded: false })
-  const spend = useWrite(api.auth.useLink, { form })
+  const redeem = useWrite(api.auth.useLink, { form })
 
   const submit = form.handleSubmit(async (typed) => {
     const body = { code, ...typed }
-    const result = await spend.run({ body })
+    const result = await redeem.run({ body })
     if (result.ok) onSignedIn(result.data, body)
   })
   const openInApp = (): void =>

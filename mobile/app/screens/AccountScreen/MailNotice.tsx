@@ -5,7 +5,7 @@ import { Banner } from "@/components/basics"
 import { useRead } from "@/hooks"
 import { t } from "@/i18n"
 
-/** Says why a link that is asked for will not come by e-mail. It needs no sign-in. */
+/** Says why a sign-in link will not come by e-mail. It needs no sign-in. */
 export function MailNotice(): ReactElement | null {
   const health = useRead(api.server.health).data
   if (health?.mail === "folder")

@@ -2,7 +2,7 @@ import { api, LIMITS, PasswordChange } from "@field-agency/core"
 import type { ReactElement, ReactNode } from "react"
 
 import { Column, FormScreen, TextField } from "@/components/basics"
-import { useSchemaForm, useToast, useWrite } from "@/hooks"
+import { useSchemaForm, useWrite } from "@/hooks"
 import { t } from "@/i18n"
 
 interface PasswordFormProps {
@@ -19,7 +19,6 @@ export function PasswordForm({
   children,
   ...screen
 }: PasswordFormProps): ReactElement {
-  const toast = useToast()
   const form = useSchemaForm(
     PasswordChange,
     { password: "", ...(askCurrent && { current: "" }) },
@@ -27,10 +26,8 @@ export function PasswordForm({
   )
   const save = useWrite(api.me.setPassword, {
     form,
-    onDone() {
-      toast(t("account.newPassword.saved"))
-      onDone()
-    },
+    saved: t("account.newPassword.saved"),
+    onDone: () => onDone(),
   })
   const submit = form.handleSubmit(({ password, current }) =>
     save.run({ body: { password, current: current || undefined } }),

@@ -102,7 +102,7 @@ export function AddDocumentDialog(props: AddDocumentDialogProps): ReactElement {
       title={t("documents.addTitle")}
       message={t("documents.addHint", { name: agent.name })}
       onClose={onClose}
-      holdsInput
+      hasInput
       unsaved={!!(typed || expiresOn || fileKey || upload.fileName)}
     >
       {choices.length > 0 && (

@@ -25,7 +25,7 @@ interface AnswerValueProps {
   shown: Shown
 }
 
-/** What was answered. A change that does not count yet stands over the value that still does. */
+/** What was answered. An unreviewed change is shown above the accepted value. */
 export function AnswerValue({ answer, among, shown }: AnswerValueProps): ReactElement {
   const earlier = changedFrom(among, answer)
   return (

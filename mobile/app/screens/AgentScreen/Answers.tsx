@@ -7,7 +7,7 @@ import type { IconName } from "@/theme"
 
 import { AnswerValue } from "./AnswerValue"
 import { ReviewFlags } from "./ReviewFlags"
-import { type SectionProps, SubmissionRows } from "./SubmissionRows"
+import { type ChecklistSectionProps, SubmissionRows } from "./SubmissionRows"
 import { titleOf } from "./submissions"
 import { useOnBehalf } from "./useOnBehalf"
 import { useReadWording } from "./useReadWording"
@@ -20,7 +20,7 @@ const ICONS: Record<AgentAnswer["type"], IconName> = {
 }
 
 /** An agent's texts, dates and agreements. An agency that asks for none never sees it. */
-export function Answers(section: SectionProps): ReactElement | null {
+export function Answers(section: ChecklistSectionProps): ReactElement | null {
   const { seen, checklist, shown } = section
   const { answers } = seen.agent
   const menuOf = useSubmissionMenu(section)

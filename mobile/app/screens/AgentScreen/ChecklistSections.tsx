@@ -7,11 +7,11 @@ import { t } from "@/i18n"
 
 import { Answers } from "./Answers"
 import { Documents } from "./Documents"
-import type { SectionProps } from "./SubmissionRows"
+import type { ChecklistSectionProps } from "./SubmissionRows"
 import { versionsOf } from "./submissions"
 import { useAgentChecklist } from "./useAgentChecklist"
 
-type ChecklistSectionsProps = Omit<SectionProps, "checklist"> & { toApprove: Submission[] }
+type ChecklistSectionsProps = Omit<ChecklistSectionProps, "checklist"> & { toApprove: Submission[] }
 
 /** An agent's answers and documents, and the way to get them to review. */
 export function ChecklistSections({ toApprove, ...given }: ChecklistSectionsProps): ReactElement {
@@ -21,7 +21,7 @@ export function ChecklistSections({ toApprove, ...given }: ChecklistSectionsProp
   const section = { ...given, checklist }
   const submit = useWrite(api.agents.submit, { saved: t("agent.submitted") })
   const maySubmit = !!nextAgentState({ status, previousStatus: null }, "submit")
-  // Whoever has yet to submit is being asked already.
+  // An agent who has not submitted yet needs no request: their invitation asks for everything.
   const lacking = maySubmit ? [] : checklist.lacking()
 
   return (

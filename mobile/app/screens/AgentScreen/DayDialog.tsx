@@ -30,7 +30,7 @@ export function DayDialog({ label, save, onClose, ...heading }: DayDialogProps):
   }
 
   return (
-    <Dialog {...heading} onClose={onClose} holdsInput unsaved={!!day}>
+    <Dialog {...heading} onClose={onClose} hasInput unsaved={!!day}>
       <DateEntry label={label} value={day} onChange={setDay} error={error} />
       <DialogChoices
         confirm={t("common.save")}

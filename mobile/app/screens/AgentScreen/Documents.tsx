@@ -7,13 +7,13 @@ import { t } from "@/i18n"
 import { AddDocumentDialog, type Adding } from "./AddDocumentDialog"
 import { DocumentPages } from "./DocumentPages"
 import { ReviewFlags } from "./ReviewFlags"
-import { absentFrom, type SectionProps, SubmissionRows } from "./SubmissionRows"
+import { absentFrom, type ChecklistSectionProps, SubmissionRows } from "./SubmissionRows"
 import { current, titleOf } from "./submissions"
 import { useOnBehalf } from "./useOnBehalf"
 import { useOpenDocument } from "./useOpenDocument"
 import { useSubmissionMenu } from "./useSubmissionMenu"
 
-interface DocumentsProps extends SectionProps {
+interface DocumentsProps extends ChecklistSectionProps {
   /** What Approve would accept. Its pages are drawn under its rows. */
   toApprove: Submission[]
 }

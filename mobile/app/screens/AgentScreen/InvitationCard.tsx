@@ -15,7 +15,7 @@ import { t } from "@/i18n"
 import { useDevice } from "@/models"
 import { ChannelChoice } from "@/screens/RoundScreen/ChannelChoice"
 import { LinkWarning } from "@/screens/RoundScreen/LinkWarning"
-import { UnpassedNotice } from "@/screens/RoundScreen/UnpassedNotice"
+import { ShareFailure } from "@/screens/RoundScreen/ShareFailure"
 import { useMessenger } from "@/screens/RoundScreen/useMessenger"
 import { formatAge, formatDay } from "@/utils/format"
 
@@ -39,7 +39,7 @@ export const InvitationCard = observer(function InvitationCard({
     title: t("invitations.revoke.title"),
     message: t("invitations.revoke.message", { name }),
     confirm: t("invitations.revoke.action"),
-    onDone: messenger.forget,
+    onDone: messenger.clearFailure,
   })
   const shown = useInvitationState(invitation)
   const paused = useMailStatus()?.state === "paused"
@@ -63,14 +63,14 @@ export const InvitationCard = observer(function InvitationCard({
         </Column>
       </Row>
       {state !== "opened" && <LinkWarning />}
-      {messenger.unpassed && <UnpassedNotice {...messenger.unpassed} />}
+      {messenger.failedShare && <ShareFailure {...messenger.failedShare} />}
       {!online && <NeedsConnection />}
       <Button
         compact
         label={t(`rounds.pass.${channel}`)}
         disabled={!online}
         loading={messenger.pending}
-        onPress={() => messenger.pass(agent, channel)}
+        onPress={() => messenger.share(agent, channel)}
       />
       <ChannelChoice />
       {(hasMailServer || !unsent) && (

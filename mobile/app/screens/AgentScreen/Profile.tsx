@@ -21,7 +21,7 @@ function Readiness({ agent }: { agent: AgentDetail }): ReactElement {
       message={
         status === "active" && !ready
           ? describeGaps(readinessGaps)
-          : t(`agent.standing.${status}`, { reason: rejectReason ?? "" })
+          : t(`agent.statusText.${status}`, { reason: rejectReason ?? "" })
       }
     >
       {!!leavingReason && (

@@ -19,7 +19,7 @@ interface ReviewFlagsProps {
   withReviewer?: boolean
 }
 
-/** Where a document or an answer stands: its verdict, and its expiry if it has one. */
+/** The verdict on a document or an answer, and its expiry if it has one. */
 export function ReviewFlags({ submission, withReviewer }: ReviewFlagsProps): ReactElement {
   const { review, reason, reviewedBy, reviewedAt, withdrawnAt } = submission
   const verdict = reason ? t("documents.sentBackFor", { reason }) : t(`documents.review.${review}`)

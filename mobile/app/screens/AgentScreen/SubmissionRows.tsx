@@ -11,14 +11,14 @@ import type { SeenAgent } from "./useSeenAgent"
 import type { Shown } from "./useShown"
 
 /** What the sections of an agent's documents and of their answers both work with. */
-export interface SectionProps {
+export interface ChecklistSectionProps {
   seen: SeenAgent
   checklist: AgentChecklist
   decisions: Decisions
   shown: Shown
 }
 
-interface SubmissionRowsProps<One> extends SectionProps {
+interface SubmissionRowsProps<One> extends ChecklistSectionProps {
   versions: One[]
   entries: Requirement[]
   renderRow(version: One): ReactElement

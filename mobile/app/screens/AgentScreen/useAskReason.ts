@@ -7,18 +7,19 @@ import { describeFailure, type Failure, isRefusal } from "@/services/api"
 type ReasonQuestion = Question & Required<Pick<Question, "guardKey" | "save">>
 
 /**
- * Asks for a line, such as a decision's reason, saves it, and resolves to whether it was saved. If the record has
- * changed, the dialog closes to show it, and the reason is prefilled next time for that `guardKey`.
+ * Asks for one line of text, such as a decision's reason, and resolves to whether it was saved.
+ * If the record has changed, the dialog closes to show it, and the text is prefilled next time for
+ * that `guardKey`.
  */
 export function useAskReason(): (question: ReasonQuestion) => Promise<boolean> {
   const dialogs = useDialogs()
   const toast = useToast()
-  const stopped = useRef<{ guardKey: string; reason: string; hideToast(): void }>(undefined)
+  const unsaved = useRef<{ guardKey: string; reason: string; hideToast(): void }>(undefined)
 
   return async ({ save, ...question }) => {
     const { guardKey } = question
-    const earlier = stopped.current
-    stopped.current = undefined
+    const earlier = unsaved.current
+    unsaved.current = undefined
     earlier?.hideToast()
     let outdated: Failure | undefined
     const reason = await dialogs.ask({
@@ -35,7 +36,7 @@ export function useAskReason(): (question: ReasonQuestion) => Promise<boolean> {
     })
     if (reason === null || !outdated) return reason !== null
     const message = t("review.refused.because", { reason: describeFailure(outdated) })
-    stopped.current = { guardKey, reason, hideToast: toast(message, { failed: true }) }
+    unsaved.current = { guardKey, reason, hideToast: toast(message, { failed: true }) }
     return false
   }
 }

@@ -26,23 +26,26 @@ export interface Decisions {
 }
 
 /**
- * Each decision sends the version that was on screen when it began. `onNews` follows one that the
- * agent must hear of, with words for a toast.
+ * Each decision sends the version that was on screen when it began. `onNotified` is called, with
+ * the text for a toast, after a decision that sends the agent a notice.
  */
-export function useDecisions(agent: AgentDetail, onNews?: (outcome: string) => void): Decisions {
+export function useDecisions(
+  agent: AgentDetail,
+  onNotified?: (outcome: string) => void,
+): Decisions {
   const { id, name, version } = agent
   const dialogs = useDialogs()
   const askReason = useAskReason()
   const mailWarning = useMailWarning() || agent.mailFailure ? t("rounds.unmailed") : undefined
-  const withNews = (outcome: string) => ({
+  const notifying = (outcome: string) => ({
     quiet: true,
-    onDone: () => onNews?.(outcome),
+    onDone: () => onNotified?.(outcome),
   })
   const accept = useWrite(api.documents.review)
-  const sendBack = useWrite(api.documents.review, withNews(t("rounds.decided", { name })))
-  const reject = useWrite(api.agents.reject, withNews(t("rounds.decided", { name })))
+  const sendBack = useWrite(api.documents.review, notifying(t("rounds.decided", { name })))
+  const reject = useWrite(api.agents.reject, notifying(t("rounds.decided", { name })))
   const withdraw = useWrite(api.documents.withdraw, { saved: t("documents.withdrawn") })
-  const request = useWrite(api.documents.request, withNews(t("documents.request.done", { name })))
+  const request = useWrite(api.documents.request, notifying(t("documents.request.done", { name })))
   const reasonField = { label: t("agent.reason"), schema: Rejection.shape.reason }
 
   return {

@@ -22,8 +22,8 @@ export function useOnBehalf({ agent, see }: SeenAgent): OnBehalf {
     saved: ({ label }: { label: string }) => t("documents.savedOne", { label }),
     onDone: (saved: { agent: typeof agent }) => see(saved.agent),
   }
-  const give = useWrite(api.documents.answer, { ...options, quiet: true })
-  const record = useWrite(api.documents.answer, options)
+  const saveAnswer = useWrite(api.documents.answer, { ...options, quiet: true })
+  const saveAgreement = useWrite(api.documents.answer, options)
   const setExpiry = useWrite(api.documents.setExpiry, { ...options, quiet: true })
   const onBehalf = t("documents.addHint", { name })
 
@@ -34,7 +34,7 @@ export function useOnBehalf({ agent, see }: SeenAgent): OnBehalf {
         title: t("answers.enter"),
         message: joinParts([hint, onBehalf], "\n\n"),
         label,
-        save: (value: string) => give.run(inputOf(value)),
+        save: (value: string) => saveAnswer.run(inputOf(value)),
       }
       if (type === "date")
         await dialogs.show<void>((close) => <DayDialog {...question} onClose={close} />)
@@ -53,7 +53,7 @@ export function useOnBehalf({ agent, see }: SeenAgent): OnBehalf {
           confirm: t("answers.record"),
           needsConnection: true,
         })
-        if (agreed) await record.run(inputOf(wording))
+        if (agreed) await saveAgreement.run(inputOf(wording))
       }
     },
 

@@ -20,30 +20,30 @@ export interface Shown {
   /** What is unreviewed and in one of these states. */
   unreviewed(...states: State[]): Submission[]
   open(submission: Submission): void
-  onPage(document: AgentDocument, page: number, news: PageNews): void
+  onPage(document: AgentDocument, page: number, status: PageStatus): void
 }
 
-interface PageNews {
+interface PageStatus {
   drawn?: true
   failed?: boolean
 }
 
-const keyOf = ({ id }: AgentDocument, page: number): string => `${id} ${page}`
+const pageKeyOf = ({ id }: AgentDocument, page: number): string => `${id} ${page}`
 const pageKeysOf = (one: Submission): string[] =>
-  one.type === "file" ? one.pages.map((_, page) => keyOf(one, page)) : []
+  one.type === "file" ? one.pages.map((_, page) => pageKeyOf(one, page)) : []
 const isPrivate = (one: Submission): boolean => one.type !== "file" && one.private
 
 /**
  * Tracks which pages and private answers have been on this screen, so that none is accepted unseen.
- * `onShow` is what the screen opens by itself, from the top.
+ * `autoOpened` is what the screen opens by itself, from the top.
  */
-export function useShown(agent: AgentDetail, onShow: Submission[]): Shown {
+export function useShown(agent: AgentDetail, autoOpened: Submission[]): Shown {
   const [opened, setOpened] = useState<Submission[]>([])
-  const [pages, setPages] = useState<Record<string, PageNews>>({})
-  const secrets = [...onShow, ...opened].filter(isPrivate)
+  const [pages, setPages] = useState<Record<string, PageStatus>>({})
+  const secrets = [...autoOpened, ...opened].filter(isPrivate)
   const values = usePrivateValues(agent, secrets.length > 0)
   const openPages = [
-    ...onShow.flatMap(pageKeysOf).slice(0, OPEN_AT_ONCE),
+    ...autoOpened.flatMap(pageKeysOf).slice(0, OPEN_AT_ONCE),
     ...opened.flatMap(pageKeysOf),
   ]
 
@@ -67,14 +67,14 @@ export function useShown(agent: AgentDetail, onShow: Submission[]): Shown {
 
   return {
     stateOf,
-    isOpen: (document, page) => stateOfPage(keyOf(document, page)) !== "closed",
+    isOpen: (document, page) => stateOfPage(pageKeyOf(document, page)) !== "closed",
     valueOf: (answer) => (stateOf(answer) === "shown" && values.valueOf(answer)) || answer.value,
     canAccept: (one) => ["shown", "failed"].includes(stateOf(one)),
     unreviewed: (...states) => pendingOf(agent).filter((one) => states.includes(stateOf(one))),
     open: (one) => setOpened((all) => [...all, one]),
-    onPage(document, page, news) {
-      const key = keyOf(document, page)
-      setPages((all) => ({ ...all, [key]: { ...all[key], ...news } }))
+    onPage(document, page, status) {
+      const key = pageKeyOf(document, page)
+      setPages((all) => ({ ...all, [key]: { ...all[key], ...status } }))
     },
   }
 }

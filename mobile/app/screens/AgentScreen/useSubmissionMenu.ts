@@ -5,7 +5,7 @@ import { type MenuAction, useDialogs } from "@/hooks"
 import { t } from "@/i18n"
 import { useAppNavigation } from "@/navigators"
 
-import type { SectionProps } from "./SubmissionRows"
+import type { ChecklistSectionProps } from "./SubmissionRows"
 import { versionsOf } from "./submissions"
 import { verdictActions } from "./verdicts"
 
@@ -13,7 +13,7 @@ type Actions = (MenuAction | false | undefined)[]
 
 /** Gives a current document or answer its menu: the verdicts, then `changes`, then Ask and Withdraw. */
 export function useSubmissionMenu(
-  props: SectionProps,
+  props: ChecklistSectionProps,
 ): (submission: Submission, changes: Actions) => IconButtonProps | undefined {
   const { seen, checklist, decisions, shown } = props
   const { agent } = seen

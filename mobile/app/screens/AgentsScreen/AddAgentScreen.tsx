@@ -36,7 +36,7 @@ export function AddAgentScreen({ navigation }: ScreenProps<"AddAgent">): ReactEl
       const result = await create.run({ body })
       if (!result.ok) return
       const { id, data: agent } = result
-      // A quick save can beat the form's own warning.
+      // A quick save can finish before the form has warned of a shared phone number.
       const other = agent?.samePhone?.[0]?.name
       if (other)
         toast(t("agents.samePhone.added", { name: body.name, other }), { icon: "warning-outline" })

@@ -9,10 +9,10 @@ import { describeFailure, type Result } from "@/services/api"
 import { EffectSummary } from "./EffectSummary"
 import { RetakeModules } from "./RetakeModules"
 
-/** An edit or a retake that waits for the manager's word. */
+/** An edit or a retake that the manager has yet to confirm. */
 export interface Proposal {
   kind: "edit" | "retake"
-  /** Those that can be taken again. */
+  /** The modules that can be retaken. */
   modules: Pick<Module, "id" | "title">[]
   /** Ticked to begin with. An edit offers a retake only if it has some to suggest. */
   suggestedIds: string[]

@@ -57,7 +57,7 @@ export const ModuleRow = observer(function ModuleRow({ draft, module, at, error 
   function remove(): void {
     draft.remove(modules, module)
     const after = draft.snapshot
-    // After a further edit, this would undo that one instead.
+    // Undo does nothing after a later edit, since it would undo that edit instead.
     const onPress = (): unknown => draft.snapshot === after && draft.undo()
     toast(t("editor.module.removed"), { action: { label: t("editor.undo"), onPress } })
   }

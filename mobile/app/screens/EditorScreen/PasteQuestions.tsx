@@ -37,7 +37,7 @@ function QuestionsDialog(props: PasteQuestionsProps & { onClose(): void }): Reac
   }
 
   return (
-    <Dialog title={words.title} holdsInput unsaved={!!text.trim()} onClose={onClose}>
+    <Dialog title={words.title} hasInput unsaved={!!text.trim()} onClose={onClose}>
       <TextEntry
         preset="multiline"
         autoFocus

@@ -7,7 +7,7 @@ import { $centre, $fill, sizes, spacing, useColors } from "@/theme"
 import { Drag } from "./drag/Drag"
 
 /** Where a row lands: past every neighbour whose middle it has been dragged beyond. */
-function landing(heights: number[], from: number, distance: number): number {
+function dropIndex(heights: number[], from: number, distance: number): number {
   const step = Math.sign(distance)
   let to = from
   for (let left = Math.abs(distance); left > (heights[to + step] ?? Infinity) / 2;) {
@@ -57,13 +57,13 @@ export function Sortable<Item extends { id: string }>({
         >
           <Drag.Handle
             onDrag={(distance) => {
-              const to = landing(heights(), at, distance)
+              const to = dropIndex(heights(), at, distance)
               lift.setValue(distance)
               setDrag((now) => (now?.from === at && now.to === to ? now : { from: at, to }))
             }}
             onDrop={(distance) => {
               setDrag(undefined)
-              if (distance !== null) onMove(at, landing(heights(), at, distance))
+              if (distance !== null) onMove(at, dropIndex(heights(), at, distance))
             }}
           >
             <View aria-hidden collapsable={false} testID="drag-handle" style={$handle}>

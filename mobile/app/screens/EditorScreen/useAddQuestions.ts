@@ -25,13 +25,13 @@ export function useAddQuestions(
     const count = questions.length
     const keyless = questions.filter((question) => !hasKey(question)).length
     const most = LIMITS.questionsPerModule
-    const news = [
+    const messages = [
       count > 0 && t("outline.pasted.added", { count }),
       draft.content.modules.length > modules && t("outline.pasted.overflow", { most }),
       keyless > 0 && t("outline.pasted.keyless", { count: keyless }),
       strayKeys.length > 0 && t("outline.pasted.strayKeys", { keys: strayKeys.join("; ") }),
       pictures > 0 && t("outline.pasted.lostPictures", { count: pictures }),
     ].filter(Boolean)
-    if (news.length > 0) toast(news.join(" "), { failed: strayKeys.length + pictures > 0 })
+    if (messages.length > 0) toast(messages.join(" "), { failed: strayKeys.length + pictures > 0 })
   }
 }

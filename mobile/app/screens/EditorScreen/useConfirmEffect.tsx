@@ -22,7 +22,7 @@ export function useConfirmEffect(): ConfirmEffect {
       moduleIds: proposal.kind === "retake" ? proposal.suggestedIds : [],
       dueDate: addDays(today, SUGGESTED_DAYS),
     }
-    // The server saves only with the effect that was shown, so a new effect is shown in its turn.
+    // The server saves only with the effect that was shown, so ask again if it has changed.
     for (let changed = false; ; changed = true) {
       const preview = await proposal.preview(choice.moduleIds)
       if (!preview.ok) return preview

@@ -6,8 +6,8 @@ import type { ProgramDraft } from "@/models"
 import { useServices } from "@/services"
 
 /**
- * The server knows nothing of a program that was never saved. So it is told of its pictures, which
- * would otherwise go with the program that this was copied from, or with age.
+ * Tells the server of an unsaved program's pictures. It would otherwise delete them once they are
+ * old, or with the program that this was copied from.
  */
 export function useKeptPictures(draft: ProgramDraft): void {
   const { api: client } = useServices()

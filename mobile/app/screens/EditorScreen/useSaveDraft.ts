@@ -75,7 +75,7 @@ export function useSaveDraft(
     if (result?.ok) draft.markSaved(result.data, content)
     if (!result || result.ok || !isRefusal(result.failure, 404, 409)) return result
 
-    // The program moved on, was deleted, or was saved by a request whose answer never came.
+    // The program was changed, was deleted, or was saved by a request whose answer never came.
     const latest = await client.call(api.programs.get, { params })
     if (!latest.ok) return isRefusal(latest.failure, 404) && version !== null ? save(null) : result
     draft.follow(latest.data)

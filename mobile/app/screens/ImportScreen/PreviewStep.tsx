@@ -8,7 +8,7 @@ import { useAppNavigation } from "@/navigators"
 import { RoundCard } from "@/screens/RoundScreen/RoundCard"
 import { formatCount } from "@/utils/format"
 
-import { Consequences, RosterChoices } from "./RosterChoices"
+import { SideEffects, RosterChoices } from "./RosterChoices"
 import { RosterRows } from "./RosterRows"
 import type { ReportProps } from "./types"
 
@@ -67,7 +67,7 @@ export function PreviewStep(props: ReportProps & { onColumns(): void }): ReactEl
         <Caption tone="secondary">{choices.working ? t("roster.workingDone") : mailing}</Caption>
       )}
       <RoundCard kind="invitation" since={report.at} />
-      <Consequences report={report} />
+      <SideEffects report={report} />
     </>
   )
 

@@ -10,8 +10,8 @@ import { KeepDetails } from "./KeepDetails"
 import { StatusChoice } from "./StatusChoice"
 import type { ReportProps } from "./types"
 
-/** What an import makes or fills besides agents. */
-export function Consequences({ report }: { report: RosterReport }): ReactElement[] {
+/** The groups and checklist entries that an import adds to or creates. */
+export function SideEffects({ report }: { report: RosterReport }): ReactElement[] {
   const groups = (isNew: boolean): string[] =>
     report.groups
       .filter((group) => group.isNew === isNew)
@@ -33,7 +33,7 @@ export function Consequences({ report }: { report: RosterReport }): ReactElement
     ))
 }
 
-/** The choices above a preview. Each appears only where the file gives cause for it. */
+/** The choices above a preview. Each appears only if the file needs it. */
 export function RosterChoices(props: ReportProps & { onColumns(): void }): ReactElement {
   const { roster, report, onColumns } = props
   const { choices, change } = roster
@@ -82,7 +82,7 @@ export function RosterChoices(props: ReportProps & { onColumns(): void }): React
         />
       )}
       <StatusChoice roster={roster} report={report} />
-      <Consequences report={report} />
+      <SideEffects report={report} />
     </Column>
   )
 }

@@ -33,7 +33,7 @@ function renderItem(item: RosterReport["agents"][number] | RosterUpdate): ReactE
   )
 }
 
-/** The roster's rows, under what is given to stand above them. */
+/** The roster's rows, with `children` as the list's header. */
 export function RosterRows(props: ReportProps & { children: ReactNode }): ReactElement {
   const { roster, report, children } = props
   const { done, problems, choices } = roster

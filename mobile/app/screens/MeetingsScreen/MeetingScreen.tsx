@@ -36,7 +36,7 @@ export function MeetingScreen({ navigation, route }: ScreenProps<"Meeting">): Re
   const failures = useRead(api.mail.failures, { query: { meetingId: id } }).data
   const failureOf = new Map(failures?.items.map((one) => [one.id, one.failure]))
   const unreached = failures?.total ? t("meetings.unreached", { count: failures.total }) : undefined
-  const whoIsTold = mailWarning
+  const mailNote = mailWarning
     ? t("meetings.wontBeMailed")
     : (unreached ?? t("meetings.willBeTold"))
   return (
@@ -46,7 +46,7 @@ export function MeetingScreen({ navigation, route }: ScreenProps<"Meeting">): Re
       actions={[
         isOn && editAction(t("meetings.edit"), () => navigation.navigate("EditMeeting", { id })),
       ]}
-      footer={read.data && <Actions meeting={read.data} isOn={isOn} whoIsTold={whoIsTold} />}
+      footer={read.data && <Actions meeting={read.data} isOn={isOn} mailNote={mailNote} />}
     >
       {!!leftOut && <Banner message={t("agents.picker.leftOut", { count: leftOut })} />}
       <Loaded read={read}>
@@ -110,16 +110,16 @@ function Heading({ meeting, ended }: { meeting: Meeting; ended: boolean }): Reac
 interface ActionsProps {
   meeting: Meeting
   isOn: boolean
-  whoIsTold: string
+  mailNote: string
 }
 
-function Actions({ meeting, isOn, whoIsTold }: ActionsProps): ReactElement {
+function Actions({ meeting, isOn, mailNote }: ActionsProps): ReactElement {
   const { id, version, joinUrl } = meeting
   const navigation = useAppNavigation()
   const external = useExternalAction()
   const cancel = useConfirmedWrite(api.meetings.cancel, {
     ...t("meetings.cancel"),
-    message: whoIsTold,
+    message: mailNote,
     saved: t("meetings.cancelled"),
   })
   const remove = useConfirmedWrite(api.meetings.remove, {

@@ -4,7 +4,7 @@ import { Column, MenuCard, Screen } from "@/components"
 import { t } from "@/i18n"
 import type { ScreenProps } from "@/navigators"
 
-const PLACES = [
+const MENU = [
   { screen: "Targets", icon: "flag-outline", words: "targets" },
   { screen: "Payouts", icon: "cash-outline", words: "payouts" },
   { screen: "Tasks", icon: "list-outline", words: "tasks" },
@@ -24,7 +24,7 @@ export function MoreScreen({ navigation }: ScreenProps<"More">): ReactElement {
   return (
     <Screen title={t("settings.more")}>
       <Column gap="xs">
-        {PLACES.map(({ screen, icon, words }) => (
+        {MENU.map(({ screen, icon, words }) => (
           <MenuCard
             key={screen}
             icon={icon}

@@ -36,7 +36,7 @@ interface DraftEditorProps {
 const ignore = (): void => {}
 
 export function DraftEditor({ batch, deleted, whenGone }: DraftEditorProps): ReactElement {
-  const { currency, bare } = useMoney()
+  const { currency, amountText } = useMoney()
   const draft = useDraft(batch)
   const { form, typed, setTyped, remainder, openingCurrency } = draft
   const { save, finalise, remove, saving, finalising } = useDraftActions(draft, deleted)
@@ -72,7 +72,7 @@ export function DraftEditor({ batch, deleted, whenGone }: DraftEditorProps): Rea
       ]}
       pinned={
         <Figure
-          value={bare(remainder)}
+          value={amountText(remainder)}
           label={t("payouts.unallocated", { currency })}
           tone={remainder < 0 ? "danger" : "text"}
           live

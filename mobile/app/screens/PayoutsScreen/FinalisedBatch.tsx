@@ -22,7 +22,7 @@ import { useMoney } from "./PayoutParts"
 
 export function FinalisedBatch({ batch }: { batch: PayoutBatch }): ReactElement {
   const navigation = useAppNavigation()
-  const { currency, bare } = useMoney()
+  const { currency, amountText } = useMoney()
   const { amountReceived, allocated, finalisedAt } = batch
   const [exporting, setExporting] = useState(false)
   return (
@@ -44,11 +44,11 @@ export function FinalisedBatch({ batch }: { batch: PayoutBatch }): ReactElement 
         ListHeaderComponent={
           <Column gap="xxs" align="center" padded>
             <RecordTitle title={batch.companyRef} detail={formatMonth(batch.period)} />
-            <Figure value={bare(allocated)} label={t("payouts.allocated", { currency })} />
+            <Figure value={amountText(allocated)} label={t("payouts.allocated", { currency })} />
             <Caption centered>
               {t("payouts.received", {
-                received: bare(amountReceived),
-                left: bare(amountReceived - allocated),
+                received: amountText(amountReceived),
+                left: amountText(amountReceived - allocated),
               })}
             </Caption>
             <StatusLabel
@@ -61,7 +61,7 @@ export function FinalisedBatch({ batch }: { batch: PayoutBatch }): ReactElement 
           <ListRow
             title={agentName}
             subtitle={agentCodeOrPhone}
-            value={bare(amount)}
+            value={amountText(amount)}
             onPress={() => navigation.navigate("Agent", { id: agentId })}
           >
             {!!note && <Caption>{note}</Caption>}

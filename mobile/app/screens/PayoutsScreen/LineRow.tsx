@@ -32,7 +32,7 @@ export const LineRow = memo(function LineRow({
 }: LineProps) {
   const onChange = (next: TypedLine): void =>
     setLines((lines) => lines.map((one) => (one.id === line.id ? next : one)))
-  const goesOn = {
+  const movesToNext = {
     enterKeyHint: "next",
     blurOnSubmit: false,
     onFocus: () => onReach(at),
@@ -52,7 +52,7 @@ export const LineRow = memo(function LineRow({
       {!!line.agentCodeOrPhone && <Caption>{line.agentCodeOrPhone}</Caption>}
     </Column>
   )
-  // Nothing takes the place of the X, so that a second tap removes nothing more.
+  // The row stays, with no button where the X was, so that a double tap removes only one line.
   if (line.removed)
     return (
       <Column gap="none">
@@ -85,7 +85,7 @@ export const LineRow = memo(function LineRow({
             placeholder={t("payouts.field.amount")}
             ref={(input) => void (amountsRef.current[at] = input)}
             inputMode="decimal"
-            {...goesOn}
+            {...movesToNext}
             value={line.amount}
             invalid={!!error}
             onChange={(amount) => onChange({ ...line, amount })}
@@ -96,7 +96,7 @@ export const LineRow = memo(function LineRow({
             label={t("payouts.field.noteFor", { name })}
             placeholder={t("payouts.field.note")}
             maxLength={LONGEST_NOTE}
-            {...goesOn}
+            {...movesToNext}
             value={line.note}
             onChange={(note) => onChange({ ...line, note })}
           />

@@ -9,15 +9,15 @@ type Amount = number | bigint | string
 
 /** The agency's currency, and its amounts without the code and with it. */
 export function useMoney(): { currency: string } & Record<
-  "bare" | "money",
+  "amountText" | "money",
   (amount: Amount) => string
 > {
   const { currency } = useMe().agency
-  const bare = (amount: Amount): string => formatMoney(amount, currency)
+  const amountText = (amount: Amount): string => formatMoney(amount, currency)
   return {
     currency,
-    bare,
-    money: (amount) => t("payouts.money", { currency, amount: bare(amount) }),
+    amountText,
+    money: (amount) => t("payouts.money", { currency, amount: amountText(amount) }),
   }
 }
 

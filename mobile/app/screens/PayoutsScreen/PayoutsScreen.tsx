@@ -11,7 +11,7 @@ import { formatMonth } from "@/utils/format"
 import { PayoutStatusLabel, useMoney } from "./PayoutParts"
 
 export function PayoutsScreen({ navigation }: ScreenProps<"Payouts">): ReactElement {
-  const { money, bare } = useMoney()
+  const { money, amountText } = useMoney()
   const batches = usePages(api.payouts.list)
   const periods = useRead(api.payouts.periods)
 
@@ -24,7 +24,7 @@ export function PayoutsScreen({ navigation }: ScreenProps<"Payouts">): ReactElem
           <Caption>
             {t("payouts.allocatedOf", {
               allocated: money(totals.allocated),
-              received: bare(totals.received),
+              received: amountText(totals.received),
             })}
           </Caption>
         )}
@@ -44,7 +44,7 @@ export function PayoutsScreen({ navigation }: ScreenProps<"Payouts">): ReactElem
           <ListRow
             title={batch.companyRef}
             subtitle={t("payouts.lineCount", { count: batch.lineCount })}
-            value={bare(batch.amountReceived)}
+            value={amountText(batch.amountReceived)}
             onPress={() => navigation.navigate("Payout", { id: batch.id })}
           >
             <PayoutStatusLabel status={batch.status} />

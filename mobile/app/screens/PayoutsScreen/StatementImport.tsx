@@ -8,7 +8,7 @@ import { t } from "@/i18n"
 
 import { StatementPreview, type StatementProps } from "./StatementPreview"
 
-/** Lines from a file or from pasted columns. It stands in for the draft's screen while it is open. */
+/** Lines from a file or from pasted columns. It replaces the draft's screen while it is open. */
 export function StatementImport(
   props: Pick<StatementProps, "paid" | "onAdd"> & { onClose(): void },
 ): ReactElement {

@@ -68,7 +68,7 @@ export function StatementPreview(props: StatementProps & { onColumns(): void }):
   const { statement, report, paid } = props
   const { lines, errors, warnings } = report
   const { upload } = statement
-  const { currency, bare } = useMoney()
+  const { currency, amountText } = useMoney()
   const [replace, setReplace] = useState(true)
   const again = new Set(lines.flatMap(({ agentId }) => (paid.has(agentId) ? agentId : []))).size
   const words = t("payouts.sheet.view")
@@ -111,7 +111,7 @@ export function StatementPreview(props: StatementProps & { onColumns(): void }):
       <ReportList<StatementLine>
         first="lines"
         renderItem={({ agentName, agentCodeOrPhone, amount, note }) => (
-          <ListRow title={agentName} subtitle={agentCodeOrPhone} value={bare(amount)}>
+          <ListRow title={agentName} subtitle={agentCodeOrPhone} value={amountText(amount)}>
             {!!note && <Caption>{note}</Caption>}
           </ListRow>
         )}
@@ -122,7 +122,10 @@ export function StatementPreview(props: StatementProps & { onColumns(): void }):
           { name: "skipped", label: words.skipped, remarks: skipped },
         ]}
       >
-        <Figure value={bare(-remainderOf(0, lines))} label={t("payouts.sheet.sum", { currency })} />
+        <Figure
+          value={amountText(-remainderOf(0, lines))}
+          label={t("payouts.sheet.sum", { currency })}
+        />
         {paidFrom.length > 0 && (
           <Caption centered>
             {t("payouts.sheet.paidFrom", { headings: listNames(paidFrom) })}

@@ -143,18 +143,18 @@ export function useDraft(batch: PayoutBatch | undefined) {
       }
     if (batch?.status !== "draft") return undefined
     const [before, latest] = [typedLinesOf(seen, currency), typedLinesOf(batch, currency)]
-    const together = withTheirChanges(typed, before, latest, [
+    const merged = withTheirChanges(typed, before, latest, [
       "agentId",
       "agentName",
       "amount",
       "note",
     ])
     return (
-      together && {
+      merged && {
         label: t("changes.showTheirs"),
         onPress() {
           setLinesSeenLater(batch.lines)
-          setTyped(together)
+          setTyped(merged)
         },
       }
     )

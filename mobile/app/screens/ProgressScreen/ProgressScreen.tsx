@@ -36,10 +36,10 @@ import { GroupChips } from "./GroupChips"
 import { MissedQuestions } from "./MissedQuestions"
 import { ModuleBars } from "./ModuleBars"
 import { ProgressFooter } from "./ProgressFooter"
-import { countBehind, learnersAt, type Standing, StandingChips } from "./StandingChips"
+import { countBehind, learnersWith, type LearnerStatus, StatusChips } from "./StatusChips"
 import { useNewDueDates } from "./useNewDueDates"
 
-/** The figures know nothing of a search, so its matches are counted once all are loaded. */
+/** The figures ignore a search, so its matches are counted once all are loaded. */
 const countUnfinished = ({ data = [], hasMore }: Pages<Assignment>): number =>
   hasMore ? 0 : data.filter(({ status, leftOut }) => status !== "completed" && !leftOut).length
 
@@ -53,9 +53,9 @@ function Progress({ programId }: { programId: string }): ReactElement {
   const { today } = useMe()
   const dialogs = useDialogs()
   const [groupId, setGroupId] = useState<string>()
-  const [standing, setStanding] = useState<Standing>()
+  const [learnerStatus, setLearnerStatus] = useState<LearnerStatus>()
   const [q, setQ] = useState("")
-  const learners: Learners = { ...learnersAt(standing), groupId, q: q || undefined }
+  const learners: Learners = { ...learnersWith(learnerStatus), groupId, q: q || undefined }
   const query = { ...learners, programId }
   const scope = { params: { id: programId }, query: { groupId } }
   const read = useRead(api.programs.progress, scope, { keepPrevious: true })
@@ -92,7 +92,7 @@ function Progress({ programId }: { programId: string }): ReactElement {
   }
   const { program, figures } = read.data
   const isAssigned = program.figures.assigned > 0 || program.figures.leftOut > 0
-  const behind = q ? countUnfinished(assignments) : countBehind(read.data, standing)
+  const behind = q ? countUnfinished(assignments) : countBehind(read.data, learnerStatus)
   const exportCsv = isAssigned && {
     icon: "download-outline" as const,
     label: t("progress.export"),
@@ -131,11 +131,11 @@ function Progress({ programId }: { programId: string }): ReactElement {
               )}
             </Column>
           )}
-          <StandingChips
+          <StatusChips
             progress={read.data}
             counted={!q}
-            value={standing}
-            onChange={setStanding}
+            value={learnerStatus}
+            onChange={setLearnerStatus}
           />
         </>
       )}

@@ -5,7 +5,7 @@ import { t } from "@/i18n"
 
 import { DueDateDialog } from "./DueDateDialog"
 
-/** The menu's entry that gives one due date to the `behind` agents on show who have not finished. */
+/** The menu's entry that gives one due date to the `behind` agents on screen who have not finished. */
 export function useNewDueDates(
   programId: string,
   learners: Learners,

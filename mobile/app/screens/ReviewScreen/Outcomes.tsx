@@ -42,11 +42,11 @@ export function Outcomes({ state, dispatch, onOpen }: OutcomesProps): ReactEleme
             label={outcome.text}
           />
         </Column>
-        {outcome.tellId && (
+        {outcome.notifiedId && (
           <Button
             compact
             label={t("rounds.messageThem")}
-            onPress={() => navigation.navigate("Round", { agentId: outcome.tellId })}
+            onPress={() => navigation.navigate("Round", { agentId: outcome.notifiedId })}
           />
         )}
       </Row>

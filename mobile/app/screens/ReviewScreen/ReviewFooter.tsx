@@ -12,7 +12,7 @@ import { describeUnshown, type Shown } from "@/screens/AgentScreen/useShown"
 interface ReviewFooterProps {
   seen: SeenAgent
   shown: Shown
-  /** The agent left the queue while on show, usually because a colleague decided first. */
+  /** The agent left the queue while on screen, usually because a colleague decided first. */
   decidedElsewhere: boolean
   disabled: boolean
   nextLabel: string
@@ -28,7 +28,7 @@ export function ReviewFooter(props: ReviewFooterProps): ReactElement {
   const guardKey = `${id} ${version}`
   const isSlow = useIsStable(id)
   const online = useOnline()
-  const statusText = t(`review.standing.${status}`, { name })
+  const statusText = t(`review.statusText.${status}`, { name })
 
   if (seen.unseen.length > 0) return <UnseenNotice seen={seen} />
   if (!queuedAt)

@@ -24,14 +24,14 @@ interface ReviewPaneProps {
   header: HeaderProps
   /** How the earlier decisions went. */
   outcomes: ReactNode
-  /** Another manager who has this agent on show. */
+  /** Another manager who has this agent on screen. */
   colleague: string | undefined
   isLast: boolean
   /** See `ReviewState.untouched`. */
   untouched: boolean
   onApprove(agent: AgentDetail): void
-  /** A decision has been saved, and there is no more to review. With `hasNews`, the agent has a new notice. */
-  onDecided(agent: AgentDetail, outcome: string, hasNews?: boolean): void
+  /** A decision is saved and nothing is left to review. `notified`: the agent was sent a notice. */
+  onDecided(agent: AgentDetail, outcome: string, notified?: boolean): void
   onDocumentReviewed(agent: AgentDetail, morePending: boolean): void
   onNext(): void
 }

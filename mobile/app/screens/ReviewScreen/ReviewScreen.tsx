@@ -42,10 +42,10 @@ export function ReviewScreen({ navigation, route }: ScreenProps<"Review">): Reac
 
   const show = (chosen: string): void => navigation.setParams({ id: chosen, inTurn: undefined })
   const showNext = (): void => navigation.setParams({ id: latestNextId(), inTurn: true })
-  const givesWay = !!inTurn && !!queue.colleague
+  const skipForColleague = !!inTurn && !!queue.colleague
   useEffect(() => {
-    if (givesWay || (!id && nextId)) navigation.setParams({ id: nextId, inTurn: true })
-  }, [navigation, id, nextId, givesWay])
+    if (skipForColleague || (!id && nextId)) navigation.setParams({ id: nextId, inTurn: true })
+  }, [navigation, id, nextId, skipForColleague])
 
   const header: HeaderProps = {
     title: queue.count ? t("review.waiting", { count: queue.count }) : t("review.title"),
@@ -73,8 +73,8 @@ export function ReviewScreen({ navigation, route }: ScreenProps<"Review">): Reac
           void approve(agent)
           showNext()
         }}
-        onDecided={(agent, text, hasNews) => {
-          dispatch({ type: "decided", agent, text, hasNews })
+        onDecided={(agent, text, notified) => {
+          dispatch({ type: "decided", agent, text, notified })
           showNext()
         }}
         onDocumentReviewed={(agent, morePending) =>

@@ -14,8 +14,8 @@ export interface ReviewState {
   position: string
   /** The version at which each agent was decided. One who submits again has a later version. */
   decided: Record<string, number>
-  /** The latest decision in words, with its agent's id while it is being saved, or if they are to be told. */
-  outcome?: { text: string; savingId?: string; tellId?: string }
+  /** The latest decision's message, with its agent's id while it saves or if they have a notice. */
+  outcome?: { text: string; savingId?: string; notifiedId?: string }
   /** Each stays until it is dismissed, as the manager has moved on by the time it comes. */
   refusals: Refusal[]
 }
@@ -23,7 +23,7 @@ export interface ReviewState {
 export type ReviewAction =
   | { type: "shown"; agent: Agent | undefined; focused: boolean }
   | { type: "documentReviewed"; agent: Agent; morePending: boolean }
-  | { type: "decided" | "approving" | "approved"; agent: Agent; text: string; hasNews?: boolean }
+  | { type: "decided" | "approving" | "approved"; agent: Agent; text: string; notified?: boolean }
   | { type: "refused"; refusal: Refusal }
   | { type: "dismissed"; id: string }
 
@@ -50,11 +50,11 @@ export function reviewReducer(state: ReviewState, action: ReviewAction): ReviewS
     }
     case "decided":
     case "approving": {
-      const { type, agent, text, hasNews } = action
+      const { type, agent, text, notified } = action
       const outcome = {
         text,
         savingId: type === "approving" ? agent.id : undefined,
-        tellId: hasNews ? agent.id : undefined,
+        notifiedId: notified ? agent.id : undefined,
       }
       return { ...state, outcome, decided: { ...state.decided, [agent.id]: agent.version } }
     }

@@ -8,7 +8,7 @@ import { describeFailure, type Failure, isTransient } from "@/services/api"
 
 import type { Refusal, ReviewAction } from "./reviewState"
 
-function refusalOf({ id, name }: AgentDetail, failure: Failure): Refusal {
+function describeRefusal({ id, name }: AgentDetail, failure: Failure): Refusal {
   // With no answer, the server may or may not have acted.
   const title = t(isTransient(failure) ? "review.refused.unknown" : "review.refused.title", {
     name,
@@ -35,7 +35,7 @@ export function useApprove(
     const result = await decision.run({ params: { id }, body: { version } })
     const text = t(`review.outcome.${status === "active" ? "renewed" : "approved"}`, { name })
     if (result.ok) return dispatch({ type: "approved", agent, text })
-    const refusal = refusalOf(agent, result.failure)
+    const refusal = describeRefusal(agent, result.failure)
     dispatch({ type: "refused", refusal })
     if (navigation.isFocused()) return
     // A toast replaces the one before it, so each names every failure since the manager left.

@@ -6,7 +6,7 @@ import { useOnline } from "@/hooks"
 import { useServices } from "@/services"
 
 /**
- * Claims the agent on show and the next, until the screen closes, and reports what colleagues have.
+ * Claims the agent on screen and the next, until the screen closes, and reports what colleagues have.
  * Nothing waits for it: if it fails, two managers may meet, and the version still guards a decision.
  */
 export function useClaims(

@@ -6,13 +6,15 @@ import { usePrefetch, useRead } from "@/hooks"
 import { current, OPEN_AT_ONCE } from "@/screens/AgentScreen/submissions"
 
 /** A private answer, such as a bank account, needs the closest look, and an agreement the least. */
-const ease = (one: Submission): number =>
+const answerRank = (one: Submission): number =>
   one.type === "agreement" ? 2 : one.type === "text" && one.private ? 0 : 1
 
 /** The current versions, with those not yet reviewed first. */
 export function inReviewOrder<One extends Submission>(versions: One[]): One[] {
   const rank = ({ review }: One): number => (review === "pending" ? 0 : 1)
-  return current(versions).sort((one, other) => rank(one) - rank(other) || ease(one) - ease(other))
+  return current(versions).sort(
+    (one, other) => rank(one) - rank(other) || answerRank(one) - answerRank(other),
+  )
 }
 
 /**

@@ -11,9 +11,9 @@ import { useClaims } from "./useClaims"
 interface Queue {
   pages: Pages<Agent>
   count: number | undefined
-  /** Who follows the agent on show; after the last comes the first. Colleagues' agents are left out. */
+  /** The next agent, wrapping round at the end. Colleagues' agents are left out. */
   next: Agent | undefined
-  /** The colleague who has the same agent on show. */
+  /** The colleague who has the same agent on screen. */
   colleague: string | undefined
   /** Nobody follows, and nobody is left to load. */
   exhausted: boolean
@@ -36,7 +36,7 @@ export function useQueue(
   const others = waiting.filter((one) => one.id !== id)
   const free = others.filter((one) => !claimOn(one.id))
   const following = free.find((one) => (positionOf(one) ?? "") > from)
-  // An agent whom a colleague has only loaded ahead is better taken than left waiting.
+  // If nobody is free, take an agent whom a colleague has only prefetched and not opened.
   const fallback = free[0] ?? others.find((one) => claimOn(one.id)?.isNext)
   const next = following ?? (pages.hasMore ? undefined : fallback)
   useClaims({ agentId: id, nextAgentId: next?.id }, setClaims)

@@ -5,7 +5,7 @@ import { useMailStatus } from "@/hooks"
 import { t } from "@/i18n"
 import { spacing } from "@/theme"
 
-/** Stands wherever a link is about to be sent, for as long as other phones cannot open one. */
+/** Warns, before a link is sent, that other phones cannot reach the server's address. */
 export function LinkWarning(): ReactElement | null {
   const reach = useMailStatus()?.linksOpen
   if (!reach || reach === "anywhere") return null

@@ -14,7 +14,7 @@ interface RoundRowProps {
 
 export function RoundRow({ person, disabled, onPress, onMenu }: RoundRowProps): ReactElement {
   const { name, phone, kinds, told } = person
-  const news = kinds.map((kind) => t(`rounds.kinds.${kind}`))
+  const topics = kinds.map((kind) => t(`rounds.kinds.${kind}`))
   return (
     <ListRow
       icon={told ? "checkmark-circle" : "ellipse-outline"}
@@ -24,7 +24,7 @@ export function RoundRow({ person, disabled, onPress, onMenu }: RoundRowProps): 
       action={moreAction(t("rounds.menu", { name }), onMenu)}
       {...{ disabled, onPress }}
     >
-      <Caption>{joinParts(told ? [told.by, formatAge(told.at)] : news)}</Caption>
+      <Caption>{joinParts(told ? [told.by, formatAge(told.at)] : topics)}</Caption>
     </ListRow>
   )
 }

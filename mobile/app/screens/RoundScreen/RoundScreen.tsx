@@ -11,10 +11,10 @@ import type { ScreenProps } from "@/navigators"
 import { ChannelChoice } from "./ChannelChoice"
 import { LinkWarning } from "./LinkWarning"
 import { RoundRow } from "./RoundRow"
-import { UnpassedNotice } from "./UnpassedNotice"
+import { ShareFailure } from "./ShareFailure"
 import { useMessenger } from "./useMessenger"
 
-/** The people concerned by something, to be messaged one after another from this device. */
+/** The agents who have a new notice, to be messaged one after another from this device. */
 export const RoundScreen = observer(function RoundScreen({
   navigation,
   route,
@@ -29,7 +29,7 @@ export const RoundScreen = observer(function RoundScreen({
   const tick = useWrite(api.rounds.tick)
   const [last, setLast] = useState<RoundPerson>()
 
-  // It goes on from the last tap. The summary's is for the start, and for rows not yet loaded.
+  // Next is the first untold row after the last tap. If there is none, the summary names one.
   const rows = people.data ?? []
   const later = last ? rows.slice(rows.findIndex(({ id }) => id === last.id) + 1) : []
   const first = rows.find(({ id }) => id === summary?.next?.id) ?? summary?.next
@@ -40,7 +40,7 @@ export const RoundScreen = observer(function RoundScreen({
 
   async function message(person: RoundPerson): Promise<void> {
     const recipient = { ...person, again: !!person.told, fromRound: true }
-    if (await messenger.pass(recipient, channel)) setLast(person)
+    if (await messenger.share(recipient, channel)) setLast(person)
   }
 
   function openMenu({ id, name, newsAt, told }: RoundPerson): void {
@@ -65,7 +65,7 @@ export const RoundScreen = observer(function RoundScreen({
 
   const footer = summary && total > 0 && (
     <>
-      {messenger.unpassed && <UnpassedNotice {...messenger.unpassed} />}
+      {messenger.failedShare && <ShareFailure {...messenger.failedShare} />}
       <StatusText centered>
         {t("rounds.progress", { done: Math.max(total - summary.untold, 0), total })}
       </StatusText>

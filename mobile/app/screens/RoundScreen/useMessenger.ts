@@ -16,8 +16,8 @@ interface Recipient {
   fromRound?: boolean
 }
 
-/** A message that could not be passed on. */
-export interface Unpassed {
+/** A message that could not be handed to another app. */
+export interface FailedShare {
   agentId: string
   channel: Channel
   message: ChatMessage
@@ -25,10 +25,10 @@ export interface Unpassed {
 
 export interface Messenger {
   /** Resolves to whether the other app opened, or the text was copied. */
-  pass(recipient: Recipient, channel: Channel): Promise<boolean>
-  unpassed: Unpassed | undefined
-  /** Call it when the link in `unpassed` has been ended. */
-  forget(): void
+  share(recipient: Recipient, channel: Channel): Promise<boolean>
+  failedShare: FailedShare | undefined
+  /** Call it when the link in `failedShare` has been ended. */
+  clearFailure(): void
   pending: boolean
 }
 
@@ -38,21 +38,21 @@ export function useMessenger({ kind, aboutId }: RoundFilter = {}): Messenger {
   const toast = useToast()
   const write = useWrite(api.rounds.message)
   const tick = useWrite(api.rounds.tick)
-  const [unpassed, setUnpassed] = useState<Unpassed>()
+  const [failedShare, setFailedShare] = useState<FailedShare>()
   const [pending, setPending] = useState(false)
-  const forget = (): void => setUnpassed(undefined)
+  const clearFailure = (): void => setFailedShare(undefined)
   const focused = useIsFocused()
   // On another screen, the phone number may be corrected or the link ended.
-  useEffect(forget, [focused])
+  useEffect(clearFailure, [focused])
 
-  async function pass(recipient: Recipient, channel: Channel): Promise<boolean> {
+  async function share(recipient: Recipient, channel: Channel): Promise<boolean> {
     const { id, name, again, fromRound } = recipient
     const params = { id }
     // Safari opens an app or copies only straight after a tap, so the second try makes no request.
     // That is, unless a colleague has corrected the number meanwhile.
-    const isSame = unpassed?.agentId === id && unpassed.message.phone === recipient.phone
-    let message = isSame ? unpassed.message : undefined
-    forget()
+    const isSame = failedShare?.agentId === id && failedShare.message.phone === recipient.phone
+    let message = isSame ? failedShare.message : undefined
+    clearFailure()
     if (!message) {
       const written = await write.run({ params, body: { kind, aboutId, again, fromRound } })
       if (!written.ok) return false
@@ -62,7 +62,7 @@ export function useMessenger({ kind, aboutId }: RoundFilter = {}): Messenger {
     try {
       await (channel === "copy" ? sharing.copy(text) : sharing.chat(channel, phone, text))
     } catch {
-      setUnpassed({ agentId: id, channel, message })
+      setFailedShare({ agentId: id, channel, message })
       return false
     }
     if (channel === "copy") toast(t("rounds.copied", { name }))
@@ -72,12 +72,12 @@ export function useMessenger({ kind, aboutId }: RoundFilter = {}): Messenger {
   }
 
   return {
-    unpassed,
-    forget,
+    failedShare,
+    clearFailure,
     pending,
-    async pass(recipient, channel) {
+    async share(recipient, channel) {
       setPending(true)
-      return pass(recipient, channel).finally(() => setPending(false))
+      return share(recipient, channel).finally(() => setPending(false))
     },
   }
 }

@@ -7,7 +7,7 @@ import { useAppNavigation } from "@/navigators"
 interface RoundOffer {
   /** Says what was done, in a toast that leads to the round. */
   offer(outcome: string, round: RoundFilter): void
-  /** For an action that is only a message: while no e-mail goes out, the round opens by itself. */
+  /** For an action that only sends messages. If e-mail is stopped, it opens the round at once. */
   start(outreach: Outreach, outcome: string, round: RoundFilter): void
 }
 

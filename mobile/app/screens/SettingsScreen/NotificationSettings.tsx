@@ -7,7 +7,7 @@ import { t } from "@/i18n"
 import { useDevice } from "@/models"
 import { useServices } from "@/services"
 
-const PLACE = Platform.OS === "web" ? "browser" : "phone"
+const PLATFORM = Platform.OS === "web" ? "browser" : "phone"
 
 export const NotificationSettings = observer(function NotificationSettings() {
   const device = useDevice()
@@ -25,7 +25,7 @@ export const NotificationSettings = observer(function NotificationSettings() {
   async function change(on: boolean): Promise<void> {
     const answered = on && notifier.requestPermission().then(setAllowed)
     // A phone needs the answer to schedule reminders. A browser's prompt may never be answered.
-    if (PLACE === "phone") await answered
+    if (PLATFORM === "phone") await answered
     device.setNotifies(on)
     if (!on) await notifier.wipe()
   }
@@ -35,15 +35,15 @@ export const NotificationSettings = observer(function NotificationSettings() {
     <Section title={t("notices.settings.title")}>
       <SwitchEntry
         label={t("notices.settings.label")}
-        hint={t(`notices.settings.hint.${PLACE}`)}
+        hint={t(`notices.settings.hint.${PLATFORM}`)}
         value={device.notifies}
         onChange={change}
       />
       {device.notifies && !allowed && (
         <Banner
           icon="notifications-off-outline"
-          message={t(`notices.settings.blocked.${PLACE}`)}
-          action={PLACE === "phone" ? openSettings : undefined}
+          message={t(`notices.settings.blocked.${PLATFORM}`)}
+          action={PLATFORM === "phone" ? openSettings : undefined}
         />
       )}
     </Section>

@@ -26,7 +26,7 @@ export function TargetStatusLabel({ target }: { target: TargetAssignment }): Rea
   return (
     <StatusLabel
       icon={ICONS[displayStatus]}
-      label={t(`targets.standing.${displayStatus}`)}
+      label={t(`targets.statusText.${displayStatus}`)}
       attention={displayStatus === "submitted"}
     />
   )

@@ -60,7 +60,7 @@ export function TargetsScreen({ navigation, route }: ScreenProps<"Targets">): Re
     >
       <FilterNote
         more={{
-          status: status && t("targets.standing.approved"),
+          status: status && t("targets.statusText.approved"),
           agentId: agentId && (targets.data?.[0]?.agentName ?? t("targets.oneAgent")),
           product: !(hasChips && chosen) && product,
           unit,

@@ -8,7 +8,7 @@ import { DueLabel, progressOfShare } from "./TaskParts"
 
 type Props = { share: AgentTask } & Pick<ComponentProps<typeof ListRow>, "action" | "children">
 
-/** One agent's share, which opens its task. `children` stand before the due date. */
+/** One agent's share, which opens its task. `children` are drawn above the due date. */
 export function AgentTaskRow({ share, action, children }: Props): ReactElement {
   const navigation = useAppNavigation()
   return (

@@ -26,31 +26,31 @@ interface ReassignDialogProps {
   onClose(): void
 }
 
-interface Heir {
+interface Assignee {
   id: string
   name: string
 }
 
-function describeHandover(share: TaskShare, { name }: Heir): string {
+function describeHandover(share: TaskShare, { name }: Assignee): string {
   const { done, left } = handOver(share)
-  const doer = share.agentName ?? t("tasks.handover.deletedAgent")
+  const previous = share.agentName ?? t("tasks.handover.deletedAgent")
   return joinParts(
     [
       left.qty
         ? t("tasks.handover.gets", { name, qty: left.qty })
         : t("tasks.handover.whole", { name }),
-      done && t("tasks.handover.credit", { name: doer, done: done.doneQty }),
+      done && t("tasks.handover.credit", { name: previous, done: done.doneQty }),
     ],
     " ",
   )
 }
 
-function HeirPicker({
+function AssigneePicker({
   share,
   onPick,
 }: {
   share: TaskShare
-  onPick(heir: Heir): void
+  onPick(assignee: Assignee): void
 }): ReactElement {
   const [q, setQ] = useState("")
   const agents = usePages(api.agents.list, { query: { q, limit: FEW } }, { keepPrevious: true })
@@ -82,27 +82,32 @@ function HeirPicker({
 }
 
 export function ReassignDialog({ share, version, onClose }: ReassignDialogProps): ReactElement {
-  const [heir, setHeir] = useState<Heir>()
+  const [assignee, setAssignee] = useState<Assignee>()
   const reassign = useWrite(api.tasks.reassign, { quiet: true, onDone: onClose })
   return (
     <Dialog
-      title={heir ? t("tasks.handover.title", { name: heir.name }) : t("tasks.reassignTitle")}
+      title={
+        assignee ? t("tasks.handover.title", { name: assignee.name }) : t("tasks.reassignTitle")
+      }
       onClose={onClose}
     >
-      {heir ? (
+      {assignee ? (
         <>
-          <Text tone="secondary">{describeHandover(share, heir)}</Text>
+          <Text tone="secondary">{describeHandover(share, assignee)}</Text>
           {reassign.failure && (
             <Banner preset="error" message={describeFailure(reassign.failure)} />
           )}
           <Button
             preset="primary"
             label={t("tasks.reassign")}
-            {...reassign.button({ params: { id: share.id }, body: { agentId: heir.id, version } })}
+            {...reassign.button({
+              params: { id: share.id },
+              body: { agentId: assignee.id, version },
+            })}
           />
         </>
       ) : (
-        <HeirPicker share={share} onPick={setHeir} />
+        <AssigneePicker share={share} onPick={setAssignee} />
       )}
       <Button preset="quiet" label={t("common.cancel")} onPress={onClose} />
     </Dialog>

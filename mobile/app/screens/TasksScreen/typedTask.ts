@@ -21,7 +21,7 @@ const TypedShare = z.object({
 })
 export type TypedShare = z.infer<typeof TypedShare>
 
-/** A sole share is left blank, so that it follows the total. */
+/** A task's only share is left blank, so that it follows the total. */
 export const typedSharesOf = ({ shares, totalQty }: Task): TypedShare[] =>
   shares.map(({ id, agentId, agentName, agentCodeOrPhone, qty }) => ({
     id,

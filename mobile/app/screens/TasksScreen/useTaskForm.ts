@@ -41,19 +41,19 @@ export function useTaskForm(task: Task | undefined) {
       if (shares) form.restore({ shares: withRowIds(shares as TypedShare[], seen?.shares) })
     },
   }
-  const together =
+  const merged =
     problem &&
     task &&
     seen &&
     withTheirChanges(typed(), typedSharesOf(seen), typedSharesOf(task), ["agentId", "name", "qty"])
-  if (!together) return { form: withShares }
+  if (!merged) return { form: withShares }
 
   return {
     form: withShares,
     showTheirShares(): void {
       const { shares, totalQty } = task
       if (totalQty !== seen.totalQty) form.restore({ totalQty: String(totalQty ?? "") })
-      form.restore({ shares: together })
+      form.restore({ shares: merged })
       form.clearErrors()
       setSeenLater({ shares, totalQty })
     },

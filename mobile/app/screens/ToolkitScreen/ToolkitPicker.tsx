@@ -37,7 +37,7 @@ export function ToolkitPicker({ onPick, onClose }: ToolkitPickerProps): ReactEle
     <Dialog
       title={t("toolkit.picker.title")}
       onClose={onClose}
-      holdsInput={upload.pending}
+      hasInput={upload.pending}
       unsaved={upload.pending}
     >
       <UploadProgress upload={upload} />

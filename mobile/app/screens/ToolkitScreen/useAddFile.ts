@@ -21,37 +21,37 @@ export function useAddFile(
   folderId: string | null,
   onAdded: (item: ToolkitItem) => void,
 ): UploadStatus & { choose(source: FileSource): void } {
-  const [unfiled, setUnfiled] = useState<UploadedFile>()
+  const [uploadedFile, setUploadedFile] = useState<UploadedFile>()
   const create = useWrite(api.toolkit.create, {
     quiet: true,
     onDone(item) {
-      setUnfiled(undefined)
+      setUploadedFile(undefined)
       if (item) onAdded(item)
     },
   })
 
-  function file(uploaded: UploadedFile): void {
+  function createItem(uploaded: UploadedFile): void {
     const { fileKey, name, mimeType } = uploaded
     const kind = ToolkitKind.catch("document").parse(fileKindOf(mimeType))
-    setUnfiled(uploaded)
+    setUploadedFile(uploaded)
     void create.run({ body: { folderId, title: titleOf(name), kind, fileKey } })
   }
 
-  const upload = useUpload(api.files.upload, { onDone: file })
+  const upload = useUpload(api.files.upload, { onDone: createItem })
 
   function choose(source: FileSource): void {
-    setUnfiled(undefined)
+    setUploadedFile(undefined)
     void upload.chooseFrom(source)
   }
 
-  if (!unfiled) return { ...upload, choose }
+  if (!uploadedFile) return { ...upload, choose }
   return {
-    fileName: unfiled.name,
+    fileName: uploadedFile.name,
     percent: 100,
     pending: create.pending,
     failure: create.failure,
     choose,
-    retry: () => file(unfiled),
-    cancel: () => setUnfiled(undefined),
+    retry: () => createItem(uploadedFile),
+    cancel: () => setUploadedFile(undefined),
   }
 }

@@ -16,7 +16,7 @@ const BUNDLED: Record<string, string> = {
   "FoxitSymbol.pfb": symbols,
 }
 
-/** What pdf.js asks for as it meets a need: a character map from our server, or something bundled. */
+/** Gives pdf.js its data on demand: a character map from our server, or a bundled file. */
 class PdfData {
   private readonly mapsUrl: string
 

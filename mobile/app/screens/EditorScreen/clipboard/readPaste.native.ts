@@ -5,7 +5,8 @@ import type { ReadPaste } from "./types"
 
 /**
  * A phone's field does not report a paste, and the system tells the user of each look at the
- * clipboard. So it is read only after several lines, cells or a sum came at once, as no key types.
+ * clipboard. So it is read only when several lines, tabs or a `*` arrive at once,
+ * which typing never does.
  */
 export const readPaste: ReadPaste = async (inserted) => {
   if (!/\S[^\S\n\t]*[\n\t*]\s*\S/.test(inserted)) return undefined

@@ -38,7 +38,7 @@ export function withPaste({ before, markdown, after }: Paste): { text: string; c
   }
 }
 
-/** A few words keep their spaces and open no block in mid-line. An address may be a link's. */
+/** A paste within a line keeps its spaces and starts no block. A bare URL is left as it is. */
 function withinLine(text: string, markdown: string, before: string): string {
   const wouldOpenBlock = BLOCK_MARK.test(markdown) && !!before && !before.endsWith("\n")
   if (wouldOpenBlock || /^\s*\w+:\S+\s*$/.test(text)) return text

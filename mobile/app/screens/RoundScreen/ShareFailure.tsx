@@ -3,10 +3,10 @@ import type { ReactElement } from "react"
 import { Banner, Caption } from "@/components"
 import { t } from "@/i18n"
 
-import type { Unpassed } from "./useMessenger"
+import type { FailedShare } from "./useMessenger"
 
 /** Says that the app is missing, or shows the message for copying by hand. */
-export function UnpassedNotice({ channel, message }: Unpassed): ReactElement {
+export function ShareFailure({ channel, message }: FailedShare): ReactElement {
   return (
     <Banner preset="error" message={t(`rounds.failed.${channel}`)}>
       {channel === "copy" && (
