@@ -34,9 +34,9 @@ import { useWriteToasts } from "./useWriteToasts"
 /** The part of a `SchemaForm` that a write uses. */
 interface WriteForm {
   showFailure(failure: Failure): void
-  typed?(): Fields
-  restore?(typed: Fields): void
-  allowLeaving?(): void
+  typed(): Fields
+  restore(typed: Fields): void
+  allowLeaving(): void
 }
 
 type AddressOf<E> = E extends Endpoint ? `${E["method"]} ${E["path"]}` : never
@@ -117,7 +117,7 @@ export function useWrite<E extends Endpoint>(
   useEffect(() => {
     const { form, corrected } = latest()
     if (!corrected?.refusal) return
-    form?.restore?.(corrected.origin?.typed ?? {})
+    form?.restore(corrected.origin?.typed ?? {})
     form?.showFailure(refusalAsFailure(corrected.refusal))
   }, [latest, corrected?.key])
 
@@ -125,7 +125,7 @@ export function useWrite<E extends Endpoint>(
     // A corrected record keeps its id, which later edits may name.
     const input = withOwnId(endpoint, given, (corrected && recordIdOf(corrected)) ?? attempt.id)
     const id = recordIdOf({ input }) ?? attempt.id
-    const typed = options.form?.typed?.()
+    const typed = options.form?.typed()
     const sent = await outbox.submit({
       endpoint,
       input,
@@ -157,7 +157,7 @@ export function useWrite<E extends Endpoint>(
     if (saved && outcome.status === "saved")
       toasts.saved(typeof saved === "string" ? saved : saved(answer))
     // `onDone` usually leaves the screen, which must not ask about input that is now saved.
-    if (options.onDone) form?.allowLeaving?.()
+    if (options.onDone) form?.allowLeaving()
     options.onDone?.(answer, outcome.id)
   }
 
