@@ -1,7 +1,10 @@
+import { once } from "node:events"
+import { request } from "node:http"
 import { sql } from "kysely"
 import { describe, expect, test } from "vitest"
 
-import { PASSWORD, person } from "./support/samples"
+import { db } from "../src/platform/database/query-builder"
+import { PASSWORD, pdfBytes, person, photo } from "./support/samples"
 import { useServer } from "./support/server"
 import { clientOf, newAgency, refusal } from "./support/story"
 
@@ -30,6 +33,26 @@ async function inviteAndJoin(owner, { name, email } = person()) {
   await owner.members.create({ name, email })
   const answer = await world.anyone.auth.useLink({ code: (await world.mailTo(email)).at(-1).code })
   return { ...clientOf(world.url, answer.token), ...answer }
+}
+
+/** Resolves once the server has accepted the token. The result sends the file, and gives the status. */
+async function beginUpload({ token }, path, bytes) {
+  const headers = {
+    authorization: `Bearer ${token}`,
+    "content-type": "multipart/form-data; boundary=b",
+  }
+  const arrived = once(world.server.app.server, "request")
+  const sending = request(world.url + path, { method: "POST", headers, agent: false })
+  const answered = once(sending, "response")
+  sending.write('--b\r\nContent-Disposition: form-data; name="file"; filename="a"\r\n\r\n')
+  const [incoming] = await arrived
+  // The body is read only after the token is checked.
+  await expect.poll(() => incoming.readableFlowing).toBe(true)
+  return async () => {
+    sending.write(bytes)
+    sending.end("\r\n--b--\r\n")
+    return (await answered)[0].resume().statusCode
+  }
 }
 
 describe("passwords", () => {
@@ -261,6 +284,29 @@ describe("members", () => {
     await owner.members.remove({ id: manager.member.uid })
     expect(await socket.closed).toBe(4401)
     expect((await refusal(manager.agents.list())).status).toBe(401)
+  })
+
+  test("a manager who is removed during an upload gets nothing back, and stores nothing", async () => {
+    const owner = await newAgency(world.url)
+    const { email } = await owner.agents.create(person())
+    const manager = await inviteAndJoin(owner)
+    const sheet = `Name,E-mail,Phone,Amount\nAsha Rao,${email},+254712345678,100`
+    const files = {
+      "/files?purpose=toolkit": pdfBytes(),
+      "/files?purpose=picture": await photo().jpeg().toBuffer(),
+      "/programs/outline": pdfBytes(),
+      "/payouts/import": sheet,
+      "/agents/import": sheet,
+    }
+    const finishers = []
+    for (const [path, bytes] of Object.entries(files))
+      finishers.push(await beginUpload(manager, path, bytes))
+    await owner.members.remove({ id: manager.member.uid })
+    world.advance({ minutes: 1 })
+
+    for (const finish of finishers) expect(await finish()).toBe(401)
+    const stored = db.selectFrom("files").where("agencyId", "=", owner.profile.id)
+    expect(await world.server.services.database.lookUp(stored)).toEqual([])
   })
 
   test("a withdrawn invitation no longer joins, and the last owner cannot go", async () => {

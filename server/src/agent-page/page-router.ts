@@ -1,7 +1,7 @@
 import { Problem } from "@field-agency/core"
 import type { FastifyInstance, FastifyReply, FastifyRequest } from "fastify"
 
-import { readParams, refreshCaller, withCaller, type AgencyCaller, type Services } from "#platform"
+import { readParams, withCaller, type AgencyCaller, type Services } from "#platform"
 import { toProblem } from "../platform/http/errors"
 import type { Html } from "../platform/http/html"
 import { readerOf, strangerOf, type PageContext, type Reader } from "./reader"
@@ -92,10 +92,8 @@ export class PageRouter {
         caller,
         params: readParams(call.request),
         read: (work) => withCaller(services, caller, "read", (ctx) => work({ ...ctx, ...reader })),
-        async write(work) {
-          await refreshCaller(services, caller)
-          return withCaller(services, caller, "write", (ctx) => work({ ...ctx, ...reader }))
-        },
+        write: (work) =>
+          withCaller(services, caller, "write", (ctx) => work({ ...ctx, ...reader })),
       })
     })
   }

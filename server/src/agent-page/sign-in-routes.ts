@@ -1,6 +1,6 @@
 import { PERIODS, Problem } from "@field-agency/core"
 
-import { hashOf, revokeToken, withCaller, type RequestContext } from "#platform"
+import { hashOf, revokeToken, withActor, withCaller, type RequestContext } from "#platform"
 import { mailNewLink, openAgentSession } from "../areas/companion/actions"
 import { readOwnProfile } from "../areas/companion/profile"
 import { findAgentLink, type AgentLink } from "../areas/companion/queries"
@@ -116,7 +116,7 @@ export function serveSignIn(pages: PageRouter): void {
     if (!link?.expired) return addressOf(code)
     const reader = { ...strangerOf(request, link), address: addressOf(code) }
     const { words } = reader
-    const sent = await withCaller(services, link, "write", mailNewLink)
+    const sent = await withActor(services, link, "write", mailNewLink)
     if (!sent) reply.code(429)
     if (!canMail) return messagePage(reader, { icon: "waiting", ...words.signIn.linkAsked(sent) })
     if (await readPause(services))

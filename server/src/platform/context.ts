@@ -1,12 +1,13 @@
-import type { Actor, Day, LiveEvent } from "@field-agency/core"
+import type { Access, Actor, Day, LiveEvent } from "@field-agency/core"
 import { sql } from "kysely"
 
-import type { AgencyInfo } from "./callers"
+import type { AgencyCaller, AgencyInfo } from "./callers"
 import type { ChangeNote } from "./database/column-types"
 import type { Queries } from "./database/database"
 import { AGENT_PAGE } from "./database/wording"
 import type { Services } from "./services"
 import { dayIn } from "./system/time"
+import { authorize, refreshCaller } from "./tokens"
 
 /** A transaction that can see only one agency's rows. */
 export interface AgencyContext extends Queries {
@@ -65,8 +66,8 @@ export async function withAgency<Result>(
   return result
 }
 
-/** `withAgency` for a request. Changed rows store `actor` and `action`, for a `stale` refusal to name. */
-export function withCaller<Result>(
+/** `withAgency` for a person. Changed rows store `actor` and `action`, for a `stale` refusal to name. */
+export function withActor<Result>(
   services: Services,
   { agency, actor }: { agency: AgencyInfo; actor: Actor },
   mode: "read" | "write",
@@ -78,4 +79,16 @@ export function withCaller<Result>(
   // Hundreds of agents can arrive at once, and a manager must not wait behind them all.
   const options = { change, lowPriority: actor.kind === "agent" }
   return withAgency(services, agency, mode, (ctx) => work({ ...ctx, actor }), options)
+}
+
+/** A request's transaction. A body can take minutes to arrive, so the token is checked again first. */
+export async function withCaller<Result>(
+  services: Services,
+  caller: AgencyCaller,
+  mode: "read" | "write",
+  work: (ctx: RequestContext) => Promise<Result>,
+  { action, access = "agency" }: { action?: string; access?: Access } = {},
+): Promise<Result> {
+  authorize(await refreshCaller(services, caller), access)
+  return withActor(services, caller, mode, work, action)
 }

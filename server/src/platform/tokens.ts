@@ -74,7 +74,7 @@ export async function authenticate(services: Services, token: string | undefined
 
 const RECHECK_AFTER_MS = 1000
 
-/** The caller as they are now. A body can take minutes to arrive, and their access end meanwhile. */
+/** The caller as they are now, or a refusal if their token has ended since it was checked. */
 export async function refreshCaller(services: Services, caller: Caller): Promise<Caller> {
   if (services.clock().getTime() - caller.checkedAt.getTime() < RECHECK_AFTER_MS) return caller
   return requireCaller(services, caller.tokenHash)
@@ -92,7 +92,7 @@ export function bearerToken(request: FastifyRequest): string | undefined {
   return request.headers.authorization?.match(/^Bearer +(\S+)$/i)?.[1]
 }
 
-export function authorize(caller: Caller, access: Exclude<Access, "public">): Caller {
-  if (ALLOWED_ROLES[access].includes(caller.role)) return caller
+export function authorize(caller: Caller, access: Access): Caller {
+  if (access === "public" || ALLOWED_ROLES[access].includes(caller.role)) return caller
   throw new Problem(caller.role === null && access !== "agent" ? "no_agency" : "forbidden")
 }

@@ -2,7 +2,7 @@ import { Problem, type Language, type OwnProfile } from "@field-agency/core"
 import { sql } from "kysely"
 
 import { db } from "#database"
-import { afterMinutes, issueToken, withCaller, type RequestContext, type Services } from "#platform"
+import { afterMinutes, issueToken, withActor, type RequestContext, type Services } from "#platform"
 import { invite, markOpened } from "../agents/actions/invitations"
 import { lockAgent } from "../agents/queries/agents"
 import { setLanguage } from "./language"
@@ -21,7 +21,7 @@ export async function openAgentSession(
     if (!link || link.expired) throw new Problem("link_invalid")
     return { link, token: await issueToken(tx, now, { agentId: link.actor.id }) }
   })
-  const agent = await withCaller(services, link, "write", async (ctx) => {
+  const agent = await withActor(services, link, "write", async (ctx) => {
     const locked = await lockAgent(ctx, ctx.actor.id)
     // Revoked in the moment since the token was issued, which ended that token too.
     if (locked.inviteState === "revoked") throw new Problem("link_invalid")

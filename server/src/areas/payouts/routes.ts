@@ -34,21 +34,13 @@ export function servePayouts(router: Router): void {
 
   router.serveDirectly(api.payouts.import, async ({ caller, query: options, request }) => {
     const bytes = await readSmallFile(request, LIMITS.importBytes)
-    const input = await withCaller(
-      services,
-      caller,
-      "read",
-      async (ctx): Promise<StatementInput> => {
-        const { currency } = await ctx.one(CURRENCY)
-        return {
-          bytes,
-          options,
-          currency,
-          country: ctx.agency.country,
-          agents: await ctx.rows(PAYEES),
-        }
-      },
-    )
+    const input: StatementInput = await withCaller(services, caller, "read", async (ctx) => ({
+      bytes,
+      options,
+      country: ctx.agency.country,
+      currency: (await ctx.one(CURRENCY)).currency,
+      agents: await ctx.rows(PAYEES),
+    }))
     return services.runWorker<StatementReport>("statement", input)
   })
 

@@ -14,7 +14,7 @@ import type * as z from "zod"
 import type { AgencyCaller, AgencyInfo, Caller } from "../callers"
 import { withCaller, type RequestContext } from "../context"
 import type { Services } from "../services"
-import { authenticate, authorize, bearerToken, refreshCaller } from "../tokens"
+import { authenticate, authorize, bearerToken } from "../tokens"
 import { notJson } from "./errors"
 import { hashable, withIdempotencyKey } from "./idempotency"
 
@@ -106,19 +106,17 @@ export class Router {
         const params = readParams(request)
         const query = endpoint.query && parse(endpoint.query, readQuery(request))
         const body = endpoint.body && parse(endpoint.body, request.body ?? {})
-        const transact: Call<E>["transact"] = async (work, agency = caller!.agency!) => {
-          if (access !== "public") authorize(await refreshCaller(services, caller!), access)
-          return withCaller(
+        const transact: Call<E>["transact"] = (work, agency = caller!.agency!) =>
+          withCaller(
             services,
-            { agency, actor: caller!.actor },
+            { ...caller!, agency },
             method === "GET" ? "read" : "write",
             (ctx) =>
               method === "GET" || endpoint.secret
                 ? work(ctx)
                 : withIdempotencyKey(ctx, request, hashable(endpoint, body), () => work(ctx)),
-            OPERATION_IDS.get(endpoint),
+            { action: OPERATION_IDS.get(endpoint), access },
           )
-        }
         const result = await handler({
           caller,
           params,

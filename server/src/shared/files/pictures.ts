@@ -4,7 +4,14 @@ import { PERIODS, Problem, type UploadedFile } from "@field-agency/core"
 import pMap from "p-map"
 
 import { insertMany } from "#database"
-import { afterDays, withAgency, type AgencyCaller, type Services } from "#platform"
+import {
+  afterDays,
+  refreshCaller,
+  withAgency,
+  type AgencyCaller,
+  type AgencyInfo,
+  type Services,
+} from "#platform"
 import { sizePicture, type SizedPicture, type Webp } from "./picture-sizes"
 import { checkStorageQuota } from "./quota"
 
@@ -14,10 +21,7 @@ const SIZED_AT_ONCE = 2
 const WRITTEN_AT_ONCE = 4
 
 /** Whose pictures they are. A background job has no caller. */
-interface Uploader {
-  agency: AgencyCaller["agency"]
-  actor: { id: string }
-}
+type Uploader = AgencyCaller | { agency: AgencyInfo; actor: { id: string } }
 
 type NewPicture = SizedPicture & { key: string }
 
@@ -33,10 +37,13 @@ async function put({ files }: Services, key: string, { bytes }: Webp): Promise<v
 
 async function save(
   services: Services,
-  { agency, actor }: Uploader,
+  uploader: Uploader,
   pictures: NewPicture[],
   name = "picture.webp",
 ): Promise<void> {
+  // The upload and its reading may have taken minutes, in which the caller's access can end.
+  if ("tokenHash" in uploader) await refreshCaller(services, uploader)
+  const { agency, actor } = uploader
   const copies = pictures.flatMap(({ key, full, light }) => [
     { id: key, sourceKey: null, webp: full },
     ...(light ? [{ id: randomUUID(), sourceKey: key, webp: light }] : []),
