@@ -194,6 +194,16 @@ describe("an attachment", () => {
     expect(await stored()).toEqual([])
   })
 
+  test("with pictures, under a lesson that has its own, adds no second hint to tap them", async () => {
+    const item = await itemOf(pdf())
+    const module = { ...showing(await upload()), toolkitItemId: item.id }
+    const { open } = await lessonFor(await invitedAgent(manager), module)
+    await world.server.jobs.filePages.runNow()
+    const { text, markup } = await open()
+    expect(markup.match(/<img /g)).toHaveLength(2)
+    expect(text.match(/Tap a picture/g)).toHaveLength(1)
+  })
+
   test("that is a PDF which cannot be drawn stays a link", async () => {
     const item = await itemOf(new File(["%PDF-1.4\nnothing\n%%EOF\n"], "broken.pdf"))
     const { open } = await lessonFor(await invitedAgent(manager), {

@@ -57,7 +57,7 @@ async function folderPage(ctx: PageContext, { params, query }: AgentPageRequest)
 async function previewPage(ctx: PageContext, id: string): Promise<Html | undefined> {
   const item = await readItem(ctx, id)
   const { title, kind, fileKey, folderId } = item
-  const preview = kind === "document" && (await pagesOf(ctx, item, { countsView: false }))
+  const preview = kind === "document" && (await pagesOf(ctx, item))
   if (!preview) return undefined
   return agentPage(ctx, {
     title,

@@ -63,6 +63,10 @@ const momentsIn = memoize(
 export const formatDay = (day: Day, locale = "en-GB"): string =>
   longDateIn(locale).format(new Date(day))
 
-/** For example, 1 March 2027 at 14:00 (Africa/Nairobi time). */
+/** For example, 1 March 2027 at 09:30. */
+export const formatMoment = (at: string, timeZone: string): string =>
+  momentsIn(timeZone).format(new Date(at))
+
+/** For example, 1 March 2027 at 09:30 (Africa/Nairobi time). */
 export const formatDateTime = (at: string, timeZone: string): string =>
-  `${momentsIn(timeZone).format(new Date(at))} (${timeZone} time)`
+  `${formatMoment(at, timeZone)} (${timeZone} time)`

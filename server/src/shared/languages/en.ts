@@ -9,7 +9,7 @@ import {
   type TargetFields,
 } from "@field-agency/core"
 
-import { formatDateTime } from "../../platform/system/time"
+import { formatDateTime, formatMoment } from "../../platform/system/time"
 import { formatsOf } from "./formats"
 
 const formats = formatsOf("en", "en-GB")
@@ -43,6 +43,7 @@ export type Words = AnyText<typeof en>
 
 export const en = {
   ...formats,
+  moment: formatMoment,
   dateTime: formatDateTime,
   gap: describeGap,
   script,
