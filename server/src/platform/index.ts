@@ -1,7 +1,7 @@
 // What most code outside `platform` uses. Import it as "#platform".
 export * from "./callers"
 export * from "./context"
-export * from "./http/csv"
+export * from "./http/downloads"
 export * from "./http/router"
 export * from "./services"
 export * from "./settings"

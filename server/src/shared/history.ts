@@ -20,16 +20,27 @@ const ENTRIES = db
   .selectFrom("history as h")
   .select((eb) => [eb.cast<string>("h.id", "text").as("id"), ...COLUMNS])
 
+type Details = { subject?: string; note?: string | null }
+
+/** The statement behind `addHistory`. */
+export const insertHistory = (
+  ctx: RequestContext,
+  agentIds: string[],
+  action: HistoryAction,
+  { subject, note }: Details = {},
+) =>
+  INSERT.expression(sql`select unnest(${arrayOf("uuid", agentIds)}), ${ctx.now}, ${action},
+    ${jsonb(ctx.actor)}, ${subject}, ${note}, null`)
+
 /** Adds one entry to the history of each agent. */
 export async function addHistory(
   ctx: RequestContext,
   agentIds: string[],
   action: HistoryAction,
-  { subject, note }: { subject?: string; note?: string | null } = {},
+  details?: Details,
 ): Promise<void> {
   if (agentIds.length === 0) return
-  const entries = sql`select unnest(${arrayOf("uuid", agentIds)}), ${ctx.now}, ${action}, ${jsonb(ctx.actor)}, ${subject}, ${note}, null`
-  await ctx.run(INSERT.expression(entries))
+  await ctx.run(insertHistory(ctx, agentIds, action, details))
   if (AGENTS_WORK.includes(action)) await touch(ctx, "agents", agentIds)
 }
 
@@ -37,7 +48,7 @@ export async function addHistory(
 export async function addHistoryEntries(
   ctx: AgencyContext & Pick<HistoryEntry, "actor">,
   action: HistoryAction,
-  entries: { agentId: string; subject?: string; note?: string | null; kinds?: string[] }[],
+  entries: (Details & { agentId: string; kinds?: string[] })[],
 ): Promise<void> {
   if (entries.length === 0) return
   const texts = entries.map((entry) => ({ ...entry, kinds: JSON.stringify(entry.kinds) }))

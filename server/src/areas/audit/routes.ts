@@ -1,7 +1,6 @@
-import { api, Problem } from "@field-agency/core"
-import contentDisposition from "content-disposition"
+import { api } from "@field-agency/core"
 
-import { inBatches, type Router } from "#platform"
+import { inBatches, nameDownload, stopIfCancelled, type Router } from "#platform"
 import { readChecklist } from "../../shared/submissions"
 import { recordExport } from "./actions"
 import { readAgentIds, readAuditedAgents, readGroupName, type AuditedAgent } from "./queries/agents"
@@ -26,7 +25,7 @@ export function serveAudit(router: Router): void {
     const workbook = await startWorkbook(about, caller.agency.timeZone, includePrivate)
     let agents: AuditedAgent[] = []
     for (const batch of inBatches(ids, READ_AT_ONCE)) {
-      if (reply.raw.destroyed) throw new Problem("unreadable", "The download was cancelled.")
+      stopIfCancelled(reply)
       const previous = agents
       let writing: Promise<void> | undefined
       agents = await transact(async (ctx) => {
@@ -42,7 +41,7 @@ export function serveAudit(router: Router): void {
 
     for (const batch of inBatches(ids, RECORDED_AT_ONCE))
       await transact((ctx) => recordExport(ctx, batch, includePrivate))
-    reply.header("content-disposition", contentDisposition(`audit-${today}.xlsx`))
+    nameDownload(reply, `audit-${today}.xlsx`)
     return bytes
   })
 }

@@ -1,7 +1,7 @@
 import { COUNT, db, expressionsOn, jsonArray, scalar } from "#database"
 import { listerOf, readerOf } from "#records"
 
-const eb = expressionsOn<{ g: "groups" }>()
+const eb = expressionsOn<{ g: "groups"; a: "agents" }>()
 const MEMBERS = eb.selectFrom("group_members").whereRef("groupId", "=", "g.id")
 const AGENT_COUNT = scalar(MEMBERS.select(COUNT.as("count"))).as("agentCount")
 const SUMMARIES = db
@@ -11,3 +11,13 @@ const GROUPS = SUMMARIES.select(jsonArray(MEMBERS.select("agentId")).as("agentId
 
 export const listGroups = listerOf(SUMMARIES, ["g.name", "g.id"])
 export const readGroup = readerOf("groups", GROUPS)
+
+/** On `agents a`: the names of their groups, in order. */
+export const GROUP_NAMES = jsonArray(
+  eb
+    .selectFrom("group_members as m")
+    .innerJoin("groups as g", "g.id", "m.groupId")
+    .whereRef("m.agentId", "=", "a.id")
+    .select("g.name")
+    .orderBy("g.name"),
+).as("groups")

@@ -1,7 +1,7 @@
 import { api, LIMITS } from "@field-agency/core"
 
 import { varies } from "#database"
-import { csvDownload, csvLines, inBatches, type RequestContext, type Router } from "#platform"
+import { csvInBatches, inBatches, type RequestContext, type Router } from "#platform"
 import { checkVersion } from "#records"
 import { parse } from "../../platform/http/router"
 import { readSmallForm } from "../../shared/files/receive"
@@ -40,7 +40,6 @@ import {
 import { countHeldBack } from "./queries/readiness"
 import { RECORD_POLICY, trainingRecordPage } from "./training-record-page"
 
-/** The embedded database runs one transaction at a time, so the export reads in batches. */
 const AGENTS_AT_ONCE = 200
 
 function serveProgressExport(router: Router): void {
@@ -56,12 +55,10 @@ function serveProgressExport(router: Router): void {
       })
       return { where, agents: await readExportAgentIds(ctx, indexed), today: ctx.today }
     })
-    let lines = ""
-    for (const batch of inBatches(agents, AGENTS_AT_ONCE)) {
-      if (reply.raw.destroyed) break
-      lines += csvLines(await transact((ctx) => readExportRows(ctx, batch, where)))
-    }
-    return csvDownload(reply, `progress-${today}.csv`, [EXPORT_HEADINGS]) + lines
+    const batches = inBatches(agents, AGENTS_AT_ONCE)
+    return csvInBatches(reply, `progress-${today}.csv`, EXPORT_HEADINGS, batches, (batch) =>
+      transact((ctx) => readExportRows(ctx, batch, where)),
+    )
   })
 }
 

@@ -1,22 +1,12 @@
 import { AGENT_FIELDS, AGENT_LABELS, isRequiredOfAgent, type AgentFilter } from "@field-agency/core"
-import { sql } from "kysely"
 
 import { daysIn, type AgencyContext, type CsvRows } from "#platform"
 import { AGENTS, agentsWhere } from "../../shared/agent-filters"
 import { STATUS_WORDS } from "../../shared/status-words"
+import { GROUP_NAMES } from "../groups/queries"
 
-const ROSTER = AGENTS.select([...AGENT_FIELDS, "status", "createdAt", "approvedAt"]).select((eb) =>
-  eb
-    .selectFrom("group_members as m")
-    .innerJoin("groups as g", "g.id", "m.groupId")
-    .whereRef("m.agentId", "=", "a.id")
-    .select(({ fn }) =>
-      fn
-        .agg<string>("string_agg", ["g.name", sql.lit(", ")])
-        .orderBy("g.name")
-        .as("names"),
-    )
-    .as("groups"),
+const ROSTER = AGENTS.select([...AGENT_FIELDS, "status", "createdAt", "approvedAt"]).select(
+  GROUP_NAMES,
 )
 
 // Optional fields stand last, so that a new one moves no column that a program reads by position.
@@ -34,7 +24,7 @@ export async function exportRows(ctx: AgencyContext, query: AgentFilter): Promis
     ...agents.map((one) => [
       ...REQUIRED.map((field) => one[field]),
       STATUS_WORDS.agent[one.status],
-      one.groups,
+      one.groups.join(", "),
       day(one.createdAt),
       day(one.approvedAt),
       ...OPTIONAL.map((field) => one[field]),

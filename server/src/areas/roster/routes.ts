@@ -1,7 +1,13 @@
 import { api, LIMITS, Problem } from "@field-agency/core"
-import contentDisposition from "content-disposition"
 
-import { csvDownload, withCaller, type Call, type Router, type Services } from "#platform"
+import {
+  csvDownload,
+  nameDownload,
+  withCaller,
+  type Call,
+  type Router,
+  type Services,
+} from "#platform"
 import { takeAdvisoryLock } from "#records"
 import { readSmallFile } from "../../shared/files/receive"
 import type { ProblemSheetInput } from "../../shared/sheets/problem-sheet"
@@ -60,7 +66,7 @@ export function serveRoster(router: Router): void {
   })
 
   router.serve(api.roster.template, async (ctx, { reply }) => {
-    reply.header("content-disposition", contentDisposition("roster-template.xlsx"))
+    nameDownload(reply, "roster-template.xlsx")
     return writeTemplate(await readChecklist(ctx))
   })
 

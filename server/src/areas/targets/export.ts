@@ -1,8 +1,6 @@
-import type { TargetAssignmentFilter } from "@field-agency/core"
-
 import { db, type Condition } from "#database"
 import { daysIn, type AgencyContext, type CsvRows } from "#platform"
-import { ACHIEVEMENT, asPercent, WITH_TARGETS } from "./queries"
+import { ACHIEVEMENT, asPercent, RESULTS, WITH_TARGETS } from "./queries"
 
 export const EXPORT_HEADINGS = [
   ...["Agent code", "Name", "Phone", "Product", "Unit", "Period start", "Period end"],
@@ -11,18 +9,13 @@ export const EXPORT_HEADINGS = [
 
 const STATUS_WORDS = { assigned: "Assigned", submitted: "Awaiting review", approved: "Approved" }
 
-/** The targets that a filter may match, the latest to end first. */
-export async function readExportTargetIds(
-  ctx: AgencyContext,
-  { targetId }: TargetAssignmentFilter,
-): Promise<string[]> {
+/** The targets that have a matching result, the latest to end first. */
+export function readExportTargetIds(ctx: AgencyContext, where: Condition): Promise<string[]> {
   const targets = db
-    .selectFrom("targets")
-    .select("id")
-    .where((eb) => eb.and({ id: targetId }))
-  return (await ctx.rows(targets.orderBy("periodEnd", "desc").orderBy("product"))).map(
-    ({ id }) => id,
-  )
+    .selectFrom("targets as t")
+    .select("t.id")
+    .where(({ exists, ref }) => exists(RESULTS.where("s.targetId", "=", ref("t.id")).where(where)))
+  return ctx.ids(targets.orderBy("t.periodEnd", "desc").orderBy("t.product"))
 }
 
 const ROWS = WITH_TARGETS.innerJoin("agents as a", "a.id", "s.agentId")

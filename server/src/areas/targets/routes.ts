@@ -1,6 +1,6 @@
 import { api } from "@field-agency/core"
 
-import { csvDownload, csvLines, type Router } from "#platform"
+import { csvInBatches, type Router } from "#platform"
 import {
   createTarget,
   deleteTarget,
@@ -32,16 +32,14 @@ export function serveTargets(router: Router): void {
   router.serve(api.targetAssignments.remove, (ctx, { params, query }) =>
     unassignTarget(ctx, params.id, query.version),
   )
-  // A target at a time, because the embedded database runs one transaction at a time.
   router.serveDirectly(api.targetAssignments.export, async ({ query, reply, transact }) => {
-    const { where, ids, today } = await transact(async (ctx) => ({
-      where: await targetsWhere(ctx, query),
-      ids: await readExportTargetIds(ctx, query),
-      today: ctx.today,
-    }))
-    let lines = ""
-    for (const id of ids) lines += csvLines(await transact((ctx) => readExportRows(ctx, id, where)))
-    return csvDownload(reply, `targets-${today}.csv`, [EXPORT_HEADINGS]) + lines
+    const { where, ids, today } = await transact(async (ctx) => {
+      const where = await targetsWhere(ctx, query)
+      return { where, ids: await readExportTargetIds(ctx, where), today: ctx.today }
+    })
+    return csvInBatches(reply, `targets-${today}.csv`, EXPORT_HEADINGS, ids, (id) =>
+      transact((ctx) => readExportRows(ctx, id, where)),
+    )
   })
   router.serve(api.targetAssignments.record, (ctx, { params, body }) =>
     submitTarget(ctx, params.id, body),

@@ -12,6 +12,8 @@ export interface Queries {
   find<Row>(query: Query<Row>): Promise<Row | undefined>
   /** The first row of a query that always gives one. */
   one<Row>(query: Query<Row>): Promise<Row>
+  /** The `id` of each row. */
+  ids(query: Query<{ id: string }>): Promise<string[]>
   /** How many rows a query changed or found. */
   run(query: Query<unknown>): Promise<number>
 }
@@ -36,6 +38,7 @@ function queriesOn(send: (query: Query<unknown>) => Promise<pg.QueryArrayResult>
     rows,
     find: async (query) => (await rows(query))[0],
     one: async (query) => (await rows(query))[0]!,
+    ids: async (query) => (await rows(query)).map(({ id }) => id),
     run: async (query) => (await send(query)).rowCount ?? 0,
   }
 }

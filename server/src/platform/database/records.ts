@@ -184,3 +184,17 @@ export async function touch(tx: Queries, table: Table, ids: string[]): Promise<v
 /** Locks in the order of the ids, so that two bulk writes queue instead of deadlocking. */
 const selectIdsForUpdate = (table: Table, ids: string[]) =>
   db.selectFrom(table).select("id").where("id", "=", anyId(ids)).orderBy("id").forNoKeyUpdate()
+
+/**
+ * Sends the writes in order and then starts `read`, without waiting for any answer between them,
+ * which spares a round trip for each. They are statements, so no `await` can reorder them.
+ */
+export async function writeThenRead<Result>(
+  tx: Queries,
+  writes: Query<unknown>[],
+  read: () => Promise<Result>,
+): Promise<Result> {
+  const written = writes.map((write) => tx.run(write))
+  const [result] = await Promise.all([read(), ...written])
+  return result
+}

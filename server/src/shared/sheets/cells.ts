@@ -1,5 +1,5 @@
 // Undoes what spreadsheets, and the people who fill them in, do to a value.
-import { LOOKS_LIKE_FORMULA } from "../../platform/http/csv"
+import { LOOKS_LIKE_FORMULA } from "../../platform/http/downloads"
 
 /** A cell as its author meant it, less what kept a spreadsheet from treating it as a formula or number. */
 export function plainText(cell = ""): string {

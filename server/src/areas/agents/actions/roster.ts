@@ -10,11 +10,11 @@ import {
   type AgentFields,
 } from "@field-agency/core"
 
-import { db, expressionsOn, insertMany } from "#database"
+import { db, expressionsOn, insertMany, NEXT_VERSION } from "#database"
 import type { RequestContext } from "#platform"
-import { deleteRecord, takeAdvisoryLock, updateRecord } from "#records"
+import { deleteRecord, takeAdvisoryLock, writeThenRead } from "#records"
 import { discardFiles } from "../../../shared/files/attachments"
-import { addHistory } from "../../../shared/history"
+import { addHistory, insertHistory } from "../../../shared/history"
 import { PAGE_KEYS } from "../../../shared/submissions"
 import { countAgents, readAgent, type LockedAgent } from "../queries/agents"
 import { eraseFromStoredAnswers } from "./erasure"
@@ -80,12 +80,12 @@ export async function editAgent(
   const changed = AGENT_FIELDS.filter((field) => fields[field] !== agent[field])
   if (changed.length === 0) return readAgent(ctx, agent.id)
   const note = changed.map((field) => AGENT_LABELS[field]).join(", ")
-  // Sent together to spare two round trips. The database runs them in this order.
-  const [, , edited] = await Promise.all([
-    updateRecord(ctx, "agents", agent.id, { ...fields, search: agentSearchText(fields) }),
-    addHistory(ctx, [agent.id], "agent.edited", { note }),
-    readAgent(ctx, agent.id),
-  ])
+  const columns = { ...fields, search: agentSearchText(fields), version: NEXT_VERSION }
+  const writes = [
+    db.updateTable("agents").set(columns).where("id", "=", agent.id),
+    insertHistory(ctx, [agent.id], "agent.edited", { note }),
+  ]
+  const edited = await writeThenRead(ctx, writes, () => readAgent(ctx, agent.id))
   ctx.publish({ type: "agent.changed", agentId: agent.id })
   if (!changed.includes("email")) return edited
 

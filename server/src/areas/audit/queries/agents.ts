@@ -2,21 +2,15 @@ import { AGENT_FIELDS, type AgentFilter, type Requirement } from "@field-agency/
 import type { InferResult } from "kysely"
 import { jsonBuildObject } from "kysely/helpers/postgres"
 
-import { anyId, db, expressionsOn, jsonArray } from "#database"
+import { anyId, db, expressionsOn } from "#database"
 import type { AgencyContext } from "#platform"
 import { AGENTS, agentsWhere } from "../../../shared/agent-filters"
 import { readReadiness, type Readiness } from "../../../shared/readiness"
 import type { Privacy } from "../../../shared/submissions"
+import { GROUP_NAMES } from "../../groups/queries"
 import { readProgramResults, type ProgramResult } from "./programs"
 
 const eb = expressionsOn<{ a: "agents" }>()
-
-const GROUP_NAMES = eb
-  .selectFrom("group_members as m")
-  .innerJoin("groups as g", "g.id", "m.groupId")
-  .whereRef("m.agentId", "=", "a.id")
-  .select("g.name")
-  .orderBy("g.name")
 
 /** How the agent became active. History has the manager's name even after they have left. */
 const ADMISSION = eb
@@ -32,7 +26,7 @@ const ADMISSION = eb
 
 const PROFILES = AGENTS.select(["id", ...AGENT_FIELDS, "createdAt", "approvedAt"])
   .select(["rejectReason", "leavingReason", "lastDay"])
-  .select([jsonArray(GROUP_NAMES).as("groups"), ADMISSION.as("admission")])
+  .select([GROUP_NAMES, ADMISSION.as("admission")])
 
 export type AuditedAgent = InferResult<typeof PROFILES>[0] &
   Readiness & { programs: ProgramResult[] }

@@ -80,12 +80,9 @@ export async function readProgramResults(
       .selectAll("c")
       .orderBy("c.id"),
   )
+  const [assignments, completions] = await Promise.all([readingAssignments, readingCompletions])
   // Programs are read last, so that none is missed that was assigned meanwhile.
-  const [assignments, completions, byTitle] = await Promise.all([
-    readingAssignments,
-    readingCompletions,
-    ctx.rows(PROGRAMS),
-  ])
+  const byTitle = await ctx.rows(PROGRAMS)
   const programs = new Map(byTitle.map((program, place) => [program.id, { ...program, place }]))
 
   const placeOf = ({ programId }: { programId: string }): number =>
