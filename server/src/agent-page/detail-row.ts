@@ -10,13 +10,13 @@ import {
   entryRow,
   fieldset,
   fingerprint,
-  hiddenField,
   PROGRESS,
   reviewState,
   rowId,
   withdrawal,
   type Unsaved,
 } from "./entry-row"
+import { hiddenField } from "./parts"
 import type { PageContext } from "./reader"
 
 type Detail = OwnProfile["details"][number]
@@ -107,7 +107,7 @@ function detailState(ctx: PageContext, status: AgentStatus, detail: Detail): Htm
   const { type, answer } = detail
   if (!answer) return emptyState(words, status, detail)
   if (type !== "agreement") return reviewState(words, status, answer.review, words.detail.saved)
-  const day = words.day(dayIn(ctx.agency.timeZone, new Date(answer.uploadedAt)))
+  const day = words.day(dayIn(ctx.agency.timeZone, answer.uploadedAt))
   return reviewState(words, status, answer.review, "", [words.detail.agreed(day)])
 }
 

@@ -50,7 +50,7 @@ export function serveDocuments(pages: PageRouter): void {
     pages.forAgent("POST", path, async (call) => {
       let unsaved: Unsaved[] = []
       try {
-        const fieldsets = await readForm(pages.services, call)
+        const fieldsets = await readForm(call)
         unsaved = await saveAll(call, fieldsets)
         if (path === SUBMIT && !unsaved.some(({ message }) => message)) await call.write(submitOnce)
         const pressed = fieldsets.find((one) => one.pressed)

@@ -14,7 +14,6 @@ import {
   emptyState,
   entryRow,
   fieldset,
-  hiddenField,
   NEW_ROW,
   PROGRESS,
   reviewState,
@@ -22,7 +21,7 @@ import {
   withdrawal,
   type Unsaved,
 } from "./entry-row"
-import { icon, state } from "./parts"
+import { hiddenField, icon, state } from "./parts"
 import type { Intent } from "./read-form"
 import type { PageContext } from "./reader"
 

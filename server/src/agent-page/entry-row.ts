@@ -4,7 +4,7 @@ import type { AgentStatus, AnswerState } from "@field-agency/core"
 import { hashOf } from "#platform"
 import type { Words } from "#words"
 import { html, type Content, type Html } from "../platform/http/html"
-import { announcement, note, state } from "./parts"
+import { announcement, hiddenField, note, state } from "./parts"
 import type { Fieldset, Intent } from "./read-form"
 
 /** A fieldset that was posted and not saved, to be shown again, with the refusal if there was one. */
@@ -55,9 +55,6 @@ export function reviewState(
   const verdict = review === "pending" ? pending : words.entry[review]
   return state(waits ? "waiting" : "done", [verdict, ...facts].filter(Boolean).join(" · "))
 }
-
-export const hiddenField = (name: string, value: string): Html =>
-  html`<input type="hidden" name="${name}" value="${value}" />`
 
 export const button = (label: string, style = ""): Html =>
   html`<button class="button ${style}" name="pressed" value="1">${label}</button>`

@@ -5,7 +5,7 @@ import type { RequestContext } from "#platform"
 import type { Words } from "#words"
 import { pageScriptFile } from "../paths"
 import { html, htmlDocument, inline, type Content, type Html } from "../platform/http/html"
-import { icon, type IconName } from "./parts"
+import { hiddenField, icon, type IconName } from "./parts"
 import type { PageContext, Reader } from "./reader"
 import { STYLE } from "./style"
 
@@ -60,7 +60,7 @@ function languageSwitch({ words, address, agentId }: Reader): Html {
     action="${LANGUAGE}${agentId && `?as=${agentId}`}"
     aria-label="${words.layout.language}"
   >
-    <input type="hidden" name="back" value="${address}" />
+    ${hiddenField("back", address)}
     ${others.map((one) => html`<button name="language" value="${one}" lang="${one}">${LANGUAGE_NAMES[one]}</button>`)}
   </form>`
 }

@@ -53,7 +53,7 @@ export async function listNextSteps(ctx: PageContext, profile: OwnProfile): Prom
   if (profile.status === "rejected") return steps
 
   for (const meeting of meetings.items) {
-    const day = dayIn(ctx.agency.timeZone, new Date(meeting.startAt))
+    const day = dayIn(ctx.agency.timeZone, meeting.startAt)
     steps.push({
       kind: "meeting",
       order: day <= today ? MEETING_TODAY : day,

@@ -12,6 +12,7 @@ import { findSignedInAgent } from "./session"
 export type PageResult = Html | string | null
 
 export interface PageRequest extends Reader {
+  services: Services
   /** The agent who is signed in, if anyone is. */
   visitor: AgencyCaller | undefined
   request: FastifyRequest
@@ -67,7 +68,7 @@ export class PageRouter {
         const visitor = await findSignedInAgent(services, request)
         const reader = visitor ? readerOf(request, visitor) : strangerOf(request)
         readers.set(request, reader)
-        const outcome = await handler({ ...reader, visitor, request, reply, query, form })
+        const outcome = await handler({ ...reader, services, visitor, request, reply, query, form })
         if (outcome === null) return reply
         return typeof outcome === "string" ? reply.redirect(outcome, 303) : sendPage(reply, outcome)
       },

@@ -51,3 +51,6 @@ export const bar = (percent: number): Html =>
 /** The one large number of a page. */
 export const figure = (value: string, label: string, progress?: Html): Html =>
   html`<div><b class="figure">${value}</b><small>${label}</small>${progress}</div>`
+
+export const hiddenField = (name: string, value: string | number | null): Html =>
+  html`<input type="hidden" name="${name}" value="${value}" />`

@@ -14,7 +14,7 @@ import { certificatePath, lessonPath, programPage, programPath, programsPage } f
 import { hasExplanations } from "./quiz"
 import type { PageContext } from "./reader"
 import { submitLesson } from "./submit-lesson"
-import { itemOpener } from "./toolkit-item"
+import { openItem } from "./toolkit-item"
 
 const LESSON = lessonPath(":id", ":moduleId")
 const FAILURES = ["now", "again"] as const
@@ -49,9 +49,7 @@ async function withLesson(
     : programPath(assignment.id)
 }
 
-export async function servePrograms(pages: PageRouter): Promise<void> {
-  const openItem = await itemOpener(pages.services)
-
+export function servePrograms(pages: PageRouter): void {
   pages.forAgent("GET", PROGRAMS, ({ read, query }) => {
     const page = { ...pageAsked(query), limit: PROGRAMS_PER_PAGE }
     return read(async (ctx) =>

@@ -11,7 +11,8 @@ import { dayIn } from "#platform"
 import type { Words } from "#words"
 import { html, type Content, type Html } from "../platform/http/html"
 import { agentPage, PROGRAMS } from "./layout"
-import { bar, icon, mainLink, state } from "./parts"
+import { moreLink, rows } from "./list"
+import { bar, figure, icon, mainLink, state } from "./parts"
 import type { PageContext } from "./reader"
 
 export const programPath = (id: string): string => `${PROGRAMS}/${id}`
@@ -27,7 +28,7 @@ export function statusLine(
   if (completedAt)
     return state(
       "done",
-      words.programs.completedOn(words.day(dayIn(ctx.agency.timeZone, new Date(completedAt)))),
+      words.programs.completedOn(words.day(dayIn(ctx.agency.timeZone, completedAt))),
     )
   if (programArchived) return state("open", words.programs.notRequired)
   if (!dueDate)
@@ -52,7 +53,7 @@ export function programsPage(ctx: PageContext, { items, nextCursor }: Page<Assig
     : items.length
       ? words.programs.allFinished
       : words.programs.none
-  const rows = items
+  const links = items
     .toSorted((one, other) => urgency(one).localeCompare(urgency(other)))
     .map(
       (one) =>
@@ -67,14 +68,8 @@ export function programsPage(ctx: PageContext, { items, nextCursor }: Page<Assig
     title: words.layout.programs,
     place: PROGRAMS,
     content: html`<h1>${title}</h1>
-      ${
-        rows.length
-          ? html`<ul class="rows">
-              ${rows}
-            </ul>`
-          : html`<p>${words.programs.noneAdvice}</p>`
-      }
-      ${nextCursor && html`<a class="button" href="${PROGRAMS}?cursor=${encodeURIComponent(nextCursor)}">${words.programs.later}</a>`}`,
+      ${rows(links) || html`<p>${words.programs.noneAdvice}</p>`}
+      ${moreLink(PROGRAMS, words.programs.later, nextCursor)}`,
   })
 }
 
@@ -102,6 +97,11 @@ export function programPage(ctx: PageContext, assignment: OwnAssignment, banner:
   const { words } = ctx
   const { id, programTitle, modules, completedModuleIds, percent } = assignment
   const next = isToDo(assignment) && nextModule(modules, completedModuleIds)
+  const progress = words.programs.progress(
+    completedModuleIds.length,
+    modules.length,
+    assignment.sequential,
+  )
   return agentPage(ctx, {
     title: programTitle,
     place: {
@@ -113,13 +113,7 @@ export function programPage(ctx: PageContext, assignment: OwnAssignment, banner:
         <h1>${programTitle}</h1>
         ${statusLine(ctx, assignment)}
       </div>
-      <div>
-        <b class="figure">${percent}%</b>
-        <small
-          >${words.programs.progress(completedModuleIds.length, modules.length, assignment.sequential)}</small
-        >
-        ${bar(percent)}
-      </div>
+      ${figure(`${percent}%`, progress, bar(percent))}
       ${
         assignment.certifiedAt &&
         html`<a class="card" href="${certificatePath(id)}"

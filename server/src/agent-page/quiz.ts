@@ -3,7 +3,7 @@ import type { Answers, Lesson } from "@field-agency/core"
 import type { Words } from "#words"
 import { readAttemptState, type AttemptState } from "../areas/programs/queries/attempts"
 import { html, type Content, type Html } from "../platform/http/html"
-import { announcement, note } from "./parts"
+import { announcement, hiddenField, note } from "./parts"
 import type { PageContext } from "./reader"
 import { shuffledQuestions } from "./shuffle"
 
@@ -118,9 +118,8 @@ export async function quizFields(
     ${
       closed
         ? !sent.refused && note("locked", words.refusalsByCode.no_attempts_left)
-        : html`<input type="hidden" name="revision" value="${revision}" />
-            <input type="hidden" name="attempt" value="${state.made}" />
-            ${questionFields(words, questions, sent.refused?.answers)}`
+        : html`${hiddenField("revision", revision)} ${hiddenField("attempt", state.made)}
+          ${questionFields(words, questions, sent.refused?.answers)}`
     }
   </section>`
 }

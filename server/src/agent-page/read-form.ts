@@ -2,7 +2,6 @@
 // Each of its fieldsets begins with a field named `kind`, and the script posts one fieldset alone.
 import { LIMITS } from "@field-agency/core"
 
-import type { Services } from "#platform"
 import { receiveFile } from "../shared/files/receive"
 import type { AgentPageRequest } from "./page-router"
 import { Refusal } from "./refusals"
@@ -28,10 +27,12 @@ const FORM_LIMITS = {
 }
 
 /** Stores each file as it arrives. One that is refused does not stop the fieldsets after it. */
-export async function readForm(
-  services: Services,
-  { request, caller, words }: AgentPageRequest,
-): Promise<Fieldset[]> {
+export async function readForm({
+  services,
+  request,
+  caller,
+  words,
+}: AgentPageRequest): Promise<Fieldset[]> {
   const fieldsets: Fieldset[] = []
   if (!request.isMultipart()) return fieldsets
   const options = { limits: FORM_LIMITS, throwFileSizeLimit: false }

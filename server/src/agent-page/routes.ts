@@ -70,11 +70,11 @@ export async function serveAgentPage({ app, services }: Router): Promise<void> {
     serveToDo(pages)
     serveDocuments(pages)
     serveFiles(pages)
-    await servePrograms(pages)
+    servePrograms(pages)
     serveTargets(pages)
     serveTasks(pages)
     serveMeetings(pages)
-    await serveToolkit(pages)
+    serveToolkit(pages)
     serveHelp(pages)
     serveNotices(pages)
     pages.forAnyone("GET", `${HOME}/*`, async () => {

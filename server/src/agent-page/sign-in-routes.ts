@@ -10,20 +10,17 @@ import { readPause } from "../shared/notices/pause"
 import { hasSomethingToSend } from "./documents"
 import { DOCUMENTS, HOME, messagePage, TO_DO } from "./layout"
 import type { PageRequest, PageRouter } from "./page-router"
-import { mainForm } from "./parts"
+import { hiddenField, mainForm } from "./parts"
 import { browserLanguage, chosenLanguage, LANGUAGE_COOKIE, strangerOf, type Reader } from "./reader"
 import { setCookie, setToken, tokenOf } from "./session"
 
 export const signedOutPage = (reader: Reader): Html =>
-  messagePage(reader, {
-    icon: "mail",
-    ...reader.words.signIn.signedOut,
-  })
+  messagePage(reader, { icon: "mail", ...reader.words.signIn.signedOut })
 
 function linkForm(path: string, label: string, query: URLSearchParams): Html {
   const landing = readLanding(query.get("to"))
-  const fields = html`<input type="hidden" name="code" value="${query.get("code")}" />
-    ${landing && html`<input type="hidden" name="to" value="${landing}" />`}`
+  const fields = html`${hiddenField("code", query.get("code"))}
+  ${landing && hiddenField("to", landing)}`
   return mainForm(`${HOME}/${path}`, label, fields)
 }
 
@@ -41,10 +38,7 @@ function linkPage(
 ): Html {
   const { words } = reader
   if (!link) {
-    return messagePage(reader, {
-      icon: "locked",
-      ...words.signIn.deadLink,
-    })
+    return messagePage(reader, { icon: "locked", ...words.signIn.deadLink })
   }
   if (!link.expired) {
     return messagePage(reader, {
@@ -120,14 +114,8 @@ export function serveSignIn(pages: PageRouter): void {
     if (!sent) reply.code(429)
     if (!canMail) return messagePage(reader, { icon: "waiting", ...words.signIn.linkAsked(sent) })
     if (await readPause(services))
-      return messagePage(reader, {
-        icon: "waiting",
-        ...words.signIn.mailDelayed,
-      })
-    return messagePage(reader, {
-      icon: "mail",
-      ...words.signIn.checkMail(sent),
-    })
+      return messagePage(reader, { icon: "waiting", ...words.signIn.mailDelayed })
+    return messagePage(reader, { icon: "mail", ...words.signIn.checkMail(sent) })
   })
 
   pages.forAnyone("POST", `${HOME}/sign-out`, async (call) => {

@@ -39,7 +39,7 @@ export function serveTargets(pages: PageRouter): void {
   )
 
   pages.forAgent("POST", targetPath(":id"), async (call) => {
-    const [form] = await readForm(pages.services, call)
+    const [form] = await readForm(call)
     const { value: typed = "", fileKey, error: fileError } = form ?? {}
     const { targets } = call.words
     try {

@@ -2,11 +2,10 @@ import type { TargetAssignment } from "@field-agency/core"
 
 import { html, type Content, type Html } from "../platform/http/html"
 import { ACCEPTED } from "./document-row"
-import { hiddenField } from "./entry-row"
 import { actionOf, agentPage, TARGETS, TO_DO } from "./layout"
 import type { Link } from "./list"
 import { numberField, type Refused } from "./number-field"
-import { bar, figure, icon, mainLink, note, state } from "./parts"
+import { bar, figure, hiddenField, icon, mainLink, note, state } from "./parts"
 import type { PageContext } from "./reader"
 
 /** By the target's own id, so that one address serves all who have it. */

@@ -1,11 +1,10 @@
 import type { AgentTask } from "@field-agency/core"
 
 import { html, type Content, type Html } from "../platform/http/html"
-import { hiddenField } from "./entry-row"
 import { actionOf, agentPage, TASKS, TO_DO } from "./layout"
 import type { Link } from "./list"
 import { numberField, type Refused } from "./number-field"
-import { announcement, bar, figure, mainForm, mainLink, state } from "./parts"
+import { announcement, bar, figure, hiddenField, mainForm, mainLink, state } from "./parts"
 import type { PageContext } from "./reader"
 
 /** By the task's own id, so that one address serves all who share it. */

@@ -1,12 +1,10 @@
 // A toolkit item, wherever it is offered: in its folder, under a lesson or under an answer.
 import { MB, type LinkedItem } from "@field-agency/core"
 
-import type { Services } from "#platform"
 import type { Words } from "#words"
 import { addView } from "../areas/toolkit/actions"
 import { readItem } from "../areas/toolkit/queries"
 import { html, type Html } from "../platform/http/html"
-import { UrlSigner } from "../shared/files/signing"
 import { TOOLKIT } from "./layout"
 import type { PageRequest } from "./page-router"
 import { icon } from "./parts"
@@ -34,16 +32,17 @@ export const itemRow = (words: Words, item: Item): Html =>
   html`<li>${itemLink("row", words, item, itemPath(item.id))}</li>`
 
 /** Counts a view, and gives the item's address. The caller has checked that the agent may open it. */
-type OpenItem = (ctx: PageContext, call: PageRequest, id: string) => Promise<string>
-
-export async function itemOpener(services: Services): Promise<OpenItem> {
-  const signer = await UrlSigner.open(services.database)
-  return async (ctx, { request }, id) => {
-    const { fileKey, url } = await readItem(ctx, id)
-    const origin = services.originFor(request)
-    const address = fileKey ? signer.sign(origin, ctx.agency.id, fileKey, ctx.now).url : url!
-    if (!URL.canParse(address)) throw new Refusal("invalid", ctx.words.errors.brokenAttachment)
-    if (request.method === "GET") await addView(ctx, id)
-    return new URL(address).href
-  }
+export async function openItem(
+  ctx: PageContext,
+  { services, request }: PageRequest,
+  id: string,
+): Promise<string> {
+  const { fileKey, url } = await readItem(ctx, id)
+  const origin = services.originFor(request)
+  const address = fileKey
+    ? services.urlSigner.sign(origin, ctx.agency.id, fileKey, ctx.now).url
+    : url!
+  if (!URL.canParse(address)) throw new Refusal("invalid", ctx.words.errors.brokenAttachment)
+  if (request.method === "GET") await addView(ctx, id)
+  return new URL(address).href
 }

@@ -8,7 +8,7 @@ import { emptyList, moreLink, pageAsked, rows } from "./list"
 import type { AgentPageRequest, PageRouter } from "./page-router"
 import { icon } from "./parts"
 import type { PageContext } from "./reader"
-import { itemCard, itemOpener, itemPath, itemRow } from "./toolkit-item"
+import { itemCard, openItem, itemPath, itemRow } from "./toolkit-item"
 
 const folderPath = (id?: string | null): string => (id ? `${TOOLKIT}/folders/${id}` : TOOLKIT)
 
@@ -66,8 +66,7 @@ async function previewPage(ctx: PageContext, id: string): Promise<Html | undefin
   })
 }
 
-export async function serveToolkit(pages: PageRouter): Promise<void> {
-  const openItem = await itemOpener(pages.services)
+export function serveToolkit(pages: PageRouter): void {
   for (const path of [TOOLKIT, folderPath(":id")])
     pages.forAgent("GET", path, activeOnly("read", folderPage))
   pages.forAgent(

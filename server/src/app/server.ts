@@ -16,6 +16,7 @@ import { LiveHub } from "../platform/live/hub"
 import { Relay } from "../platform/live/relay"
 import { smtpMailer, type Mailer } from "../platform/mailer"
 import { openFileStore, storeLabel } from "../platform/storage/store"
+import { UrlSigner } from "../platform/storage/url-signer"
 import { claimDataFolder, markDataFolder } from "../platform/system/data-folder"
 import { createPictureQueue } from "../platform/system/picture-queue"
 import { createWorkerRunner } from "../platform/system/run-worker"
@@ -95,6 +96,7 @@ export async function startServer(
       mailer,
       mailFrom: settings.mailFrom,
       files,
+      urlSigner: await UrlSigner.open(database),
       live,
       clock,
       lookUpTokens: createTokenLookup(database, clock),

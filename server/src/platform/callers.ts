@@ -1,5 +1,5 @@
 import { PERIODS, type Actor, type Agency, type Role } from "@field-agency/core"
-import { sql, type Expression } from "kysely"
+import { sql, type Expression, type InferResult } from "kysely"
 
 import type { Database } from "./database/database"
 import { jsonRow } from "./database/fragments"
@@ -51,8 +51,7 @@ const TOKENS = db
   .where("t.hash", "=", sql<Buffer>`decode(wanted, 'hex')`)
   .offset(sql.lit(0))
 
-type TokenRow = Pick<Caller, "role" | "agency" | "language"> &
-  Omit<Actor, "kind"> & { hash: string; needsRenewal: boolean }
+type TokenRow = InferResult<typeof TOKENS>[0] & { hash: string; needsRenewal: boolean }
 export type TokenLookup = (hash: string) => Promise<TokenRow[]>
 
 const selectTokens = compileOnce(

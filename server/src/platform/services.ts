@@ -4,6 +4,7 @@ import type { TokenLookup } from "./callers"
 import type { Database } from "./database/database"
 import type { PictureQueue } from "./system/picture-queue"
 import type { FileStore } from "./storage/store"
+import type { UrlSigner } from "./storage/url-signer"
 import type { LiveHub } from "./live/hub"
 import type { Mailer } from "./mailer"
 import type { Policy } from "./settings"
@@ -16,6 +17,7 @@ export interface Services {
   database: Database
   lookUpTokens: TokenLookup
   files: FileStore
+  urlSigner: UrlSigner
   mailer: Mailer
   mailFrom: string | undefined
   live: LiveHub

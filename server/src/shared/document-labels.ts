@@ -3,15 +3,17 @@ import { sql } from "kysely"
 
 import { expressionsOn } from "#database"
 
+const eb = expressionsOn<{ d: "agent_documents" }>()
+
 /** On `agent_documents d`: the checklist's label, or null for a kind that is not on it. */
-export const LISTED_LABEL = expressionsOn<{ d: "agent_documents" }>()
+export const LISTED_LABEL = eb
   .selectFrom("document_requirements as r")
   .select("r.label")
   .whereRef("r.kind", "=", "d.kind")
   .whereRef("r.type", "=", "d.type")
 
 /** On `agent_documents d`: null if it was never on the checklist, and then `kindLabel` names it. */
-export const LABEL = sql<string | null>`coalesce(${LISTED_LABEL}, d.former_label)`
+export const LABEL = sql<string | null>`coalesce(${LISTED_LABEL}, ${eb.ref("d.formerLabel")})`
 
 /** A label for a kind that is not on the checklist, such as `tax_id` from an API client. */
 export function kindLabel(kind: string): string {

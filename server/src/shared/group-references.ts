@@ -2,7 +2,7 @@
 import { Problem } from "@field-agency/core"
 import { sql } from "kysely"
 
-import { anyId, db, type Queries } from "#database"
+import { anyId, db, expressionsOn, type Queries } from "#database"
 import { refuseForeign } from "#records"
 
 /**
@@ -20,7 +20,8 @@ export async function requireGroups(tx: Queries, groupIds: string[] = []): Promi
 
 /** The names of the checklist entries and inductions that apply to a group in particular. */
 export async function namesLimitedTo(tx: Queries, groupId: string): Promise<string[]> {
-  const namesGroup = sql<boolean>`${groupId}::uuid = any(group_ids)`
+  const { ref } = expressionsOn<{ r: "programs" | "document_requirements" }>()
+  const namesGroup = sql<boolean>`${groupId}::uuid = any(${ref("groupIds")})`
   const inductions = db.selectFrom("programs").select("title as name").where(namesGroup)
   const entries = db.selectFrom("document_requirements").select("label as name").where(namesGroup)
   return (await tx.rows(entries.unionAll(inductions).orderBy("name"))).map(({ name }) => name)

@@ -16,3 +16,7 @@ const assignment: Record<AssignmentStatus, string> = {
 
 /** What exports call each status. */
 export const STATUS_WORDS = { agent, assignment }
+
+export const PROGRAM_TYPE_WORDS = { training: "Training", induction: "Induction" }
+
+export const yesOrNo = (value: boolean): string => (value ? "Yes" : "No")

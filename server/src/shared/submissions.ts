@@ -13,7 +13,7 @@ import {
 import { sql, type Expression, type InferResult } from "kysely"
 import { jsonBuildObject } from "kysely/helpers/postgres"
 
-import { db, isoText, jsonArray, jsonRow, selectPage } from "#database"
+import { db, expressionsOn, isoText, jsonArray, jsonRow, selectPage } from "#database"
 import type { AgencyContext } from "#platform"
 import { listerOf, readerOf } from "#records"
 import { kindLabel, LABEL } from "./document-labels"
@@ -47,12 +47,19 @@ export const readChecklist = async (ctx: AgencyContext): Promise<Requirement[]> 
 export const listChecklist = listerOf(REQUIREMENTS, ["position"])
 export const readRequirement = readerOf("document_requirements", REQUIREMENTS)
 
-/** On `agent_documents d`: the key of each page, in order. */
-export const PAGE_KEYS = sql<string[]>`array_prepend(d.file_key, d.more_file_keys)`
+const { ref } = expressionsOn<{ d: "agent_documents"; f: "files" }>()
 
-const PAGES = sql<AgentDocument["pages"]>`case when d.type = 'file' then to_json(array(
-  select (select json_build_object('fileKey', id, 'fileName', name, 'mimeType', mime_type) from files where id = page)
-  from unnest(${PAGE_KEYS}) as page)) else '[]' end`
+/** On `agent_documents d`: the key of each page, in order. */
+export const PAGE_KEYS = sql<string[]>`array_prepend(${ref("d.fileKey")}, ${ref("d.moreFileKeys")})`
+
+const PAGE = jsonBuildObject({
+  fileKey: ref("f.id"),
+  fileName: ref("f.name"),
+  mimeType: ref("f.mimeType"),
+})
+const PAGES = sql<AgentDocument["pages"]>`case when ${ref("d.type")} = 'file' then to_json(array(
+    select (select ${PAGE} from files f where f.id = page) from unnest(${PAGE_KEYS}) as page))
+  else '[]' end`
 
 const VERSIONS = db.selectFrom("agent_documents as d").select(({ ref }) =>
   jsonBuildObject({

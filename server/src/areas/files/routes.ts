@@ -7,7 +7,6 @@ import { previewOf } from "../../shared/files/photos"
 import { keepPictures } from "../../shared/files/picture-uses"
 import { filePart, receiveFile } from "../../shared/files/receive"
 import { sendFile } from "../../shared/files/send"
-import { UrlSigner } from "../../shared/files/signing"
 import { deleteFile } from "./actions"
 import { findLightCopy, findVisibleFile } from "./queries"
 
@@ -20,10 +19,9 @@ const OPEN_TO_ANY_ORIGIN = {
   "cross-origin-resource-policy": "cross-origin",
 }
 
-export async function serveFiles(router: Router): Promise<void> {
+export function serveFiles(router: Router): void {
   const { app, services } = router
-  const { database, files, clock } = services
-  const signer = await UrlSigner.open(database)
+  const { database, files, urlSigner, clock } = services
 
   router.serveDirectly(api.files.upload, async ({ caller, query, request, transact }) => {
     const purpose = caller.role === "agent" ? "document" : (query.purpose ?? "toolkit")
@@ -41,7 +39,7 @@ export async function serveFiles(router: Router): Promise<void> {
     const file = await findVisibleFile(ctx, key)
     const { name, mimeType, sizeBytes, purpose, width, height } = file
     const sign = (one: string) =>
-      signer.sign(services.originFor(request), ctx.agency.id, one, ctx.now)
+      urlSigner.sign(services.originFor(request), ctx.agency.id, one, ctx.now)
     const signed = { name, mimeType, sizeBytes, purpose, ...sign(key) }
     if (!width || !height) return signed
     const light = await findLightCopy(ctx, key, file)
@@ -64,7 +62,7 @@ export async function serveFiles(router: Router): Promise<void> {
     async (request, reply) => {
       reply.headers(OPEN_TO_ANY_ORIGIN)
       const { key } = request.params
-      const agencyId = signer.agencyOf(key, String(request.query.grant), clock())
+      const agencyId = urlSigner.agencyOf(key, String(request.query.grant), clock())
       if (!agencyId)
         throw new Problem("forbidden", "This file's address has expired. Open the file again.")
       const file = await database.forAgency(agencyId, "read", (tx) =>

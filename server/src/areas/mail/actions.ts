@@ -5,8 +5,7 @@ import { invite } from "../agents/actions/invitations"
 import { FAILED_INVITATIONS } from "./queries"
 
 export async function resendInvitations(ctx: RequestContext): Promise<Outreach> {
-  const agents = await ctx.rows(FAILED_INVITATIONS.select("id").orderBy("id").forNoKeyUpdate())
-  const ids = agents.map(({ id }) => id)
+  const ids = await ctx.ids(FAILED_INVITATIONS.select("id").orderBy("id").forNoKeyUpdate())
   await invite(ctx, ids)
-  return { sent: agents.length, skipped: 0, at: ctx.now.toISOString() }
+  return { sent: ids.length, skipped: 0, at: ctx.now.toISOString() }
 }

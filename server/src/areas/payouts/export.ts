@@ -9,7 +9,7 @@ import {
 import type { InferResult } from "kysely"
 
 import { anyId, db } from "#database"
-import type { CsvRows, RequestContext } from "#platform"
+import { groupBy, type CsvRows, type RequestContext } from "#platform"
 import { addHistory } from "../../shared/history"
 import { readChecklist } from "../../shared/submissions"
 import { CURRENCY, PAYEES } from "./queries"
@@ -56,12 +56,11 @@ export async function exportBatch(
   const ids = anyId(lines.map(({ agentId }) => agentId))
   // The lock keeps an agent from being deleted before their history is written.
   const payees = await ctx.rows(PAYEES.where("id", "=", ids).orderBy("id").forKeyShare())
-  const agents = new Map(payees.map((one) => [one.id, { ...one, answers: [] as Answer[] }]))
-  if (details.length)
-    for (const answer of await ctx.rows(
-      ANSWERS.where("agentId", "=", ids).where("kind", "in", kinds),
-    ))
-      agents.get(answer.agentId)?.answers.push(answer)
+  const agents = new Map(payees.map((one) => [one.id, one]))
+  const given = details.length
+    ? await ctx.rows(ANSWERS.where("agentId", "=", ids).where("kind", "in", kinds))
+    : []
+  const answersOf = groupBy(given, ({ agentId }) => agentId)
 
   const labels = details.map(({ label }) => label)
   const note = labels.length ? `With ${labels.join(", ")}` : null
@@ -71,7 +70,8 @@ export async function exportBatch(
   const rows = lines.flatMap(({ agentId, amount, note }) => {
     const agent = agents.get(agentId)
     if (!agent) return []
-    const { code, name, phone, answers } = agent
+    const { code, name, phone } = agent
+    const answers = answersOf.get(agentId) ?? []
     const values = details.map((entry) => lastSettled(answers, entry)?.value ?? "")
     const flags = details.flatMap((entry) => flagOf(answers, entry, finalisedAt))
     if (!finalisedAt) flags.unshift("Not finalised")

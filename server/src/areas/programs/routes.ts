@@ -5,7 +5,7 @@ import { csvInBatches, inBatches, type RequestContext, type Router } from "#plat
 import { checkVersion } from "#records"
 import { parse } from "../../platform/http/router"
 import { readSmallForm } from "../../shared/files/receive"
-import { assign, reschedule, unassign } from "./actions/assigning"
+import { assign, unassign } from "./actions/assigning"
 import { grantAttempt } from "./actions/attempts"
 import {
   changeProgramStatus,
@@ -16,7 +16,7 @@ import {
 } from "./actions/editing"
 import { lockAssignment, markModule, unmarkModule } from "./actions/marking"
 import { remind } from "./actions/reminders"
-import { rescheduleMany } from "./actions/rescheduling"
+import { reschedule, rescheduleMany } from "./actions/rescheduling"
 import { retake } from "./actions/retakes"
 import { importOutline } from "./import"
 import {

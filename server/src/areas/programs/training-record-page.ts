@@ -2,6 +2,7 @@ import type { ModuleResult, TrainingRecord } from "@field-agency/core"
 
 import { dayIn, formatDay } from "#platform"
 import { html, htmlDocument, inline, type Html } from "../../platform/http/html"
+import { PROGRAM_TYPE_WORDS } from "../../shared/status-words"
 
 const STYLE = inline(
   "style",
@@ -33,11 +34,9 @@ const POLICY = `default-src 'none'; style-src ${STYLE.hash}`
 /** Also sent as a header. The page carries its own copy, since it is saved and printed from a file. */
 export const RECORD_POLICY = `${POLICY}; frame-ancestors 'self'`
 
-const TYPE_WORDS = { training: "Training", induction: "Induction" }
-
 export function trainingRecordPage(record: TrainingRecord, now: Date): string {
   const { agencyName, agent, completions, timeZone } = record
-  const day = (at: string | Date): string => formatDay(dayIn(timeZone, new Date(at)))
+  const day = (at: string | Date): string => formatDay(dayIn(timeZone, at))
   const row = ({ title, completedAt, markedBy, score }: ModuleResult): Html =>
     html`<tr>
       <td dir="auto">${title}</td>
@@ -48,7 +47,7 @@ export function trainingRecordPage(record: TrainingRecord, now: Date): string {
   const sections = completions.map(
     ({ title, type, completedAt, modules }) =>
       html`<h2>${title}</h2>
-        <p>${TYPE_WORDS[type]} · completed on ${day(completedAt)}</p>
+        <p>${PROGRAM_TYPE_WORDS[type]} · completed on ${day(completedAt)}</p>
         <table>
           <thead>
             <tr>

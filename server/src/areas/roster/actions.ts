@@ -55,7 +55,7 @@ async function replaceLinks(ctx: RequestContext, updates: Update[]): Promise<voi
     .select("id")
     .where("id", "=", anyId(moved.map(({ agent }) => agent.id)))
     .where("status", "<>", "inactive")
-  const ids = (await ctx.rows(holders)).map(({ id }) => id)
+  const ids = await ctx.ids(holders)
   await revokeAccess(ctx, ids, "none")
   await addHistory(ctx, ids, "invitation.revoked")
   await invite(ctx, ids)

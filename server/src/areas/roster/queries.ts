@@ -76,9 +76,9 @@ export async function readKnown(
     .selectFrom("agents")
     .select(["id", ...AGENT_FIELDS, "inviteState"])
     .where(
-      sql<boolean>`email in (select unnest(${given("email")}))
-        or phone in (select unnest(${given("phone")}))
-        or lower(code) in (select lower(unnest(${given("code")}) collate "und-x-icu"))`,
+      ({ ref }) => sql<boolean>`${ref("email")} in (select unnest(${given("email")}))
+        or ${ref("phone")} in (select unnest(${given("phone")}))
+        or lower(${ref("code")}) in (select lower(unnest(${given("code")}) collate "und-x-icu"))`,
     )
   const found = await ctx.rows(lock ? sharing.orderBy("id").forNoKeyUpdate() : sharing)
   const agents = found.map((agent): KnownAgent => ({ ...agent, groups: [], answers: new Map() }))

@@ -173,8 +173,8 @@ function notifyOfNewDate(ctx: RequestContext, before: Task, after: Task): Promis
 export async function editTask(ctx: RequestContext, id: string, change: TaskChange): Promise<Task> {
   const { title, description, dueDate, totalQty, shares, itemChanges = [], version } = change
   // Removing a share deletes its progress, which its agent may have reported unseen.
-  if (itemChanges.some((item) => item.remove)) await lockRecord(ctx, "tasks", id, version, "delete")
-  else await lockRecord(ctx, "tasks", id, version)
+  const intent = itemChanges.some((item) => item.remove) ? "delete" : "edit"
+  await lockRecord(ctx, "tasks", id, version, intent)
   const before = dueDate !== undefined && (await readTask(ctx, id))
   await updateRecord(ctx, "tasks", id, { title, description, dueDate, totalQty })
   if (shares || itemChanges.length > 0 || totalQty !== undefined) {

@@ -77,8 +77,7 @@ export async function requireIds(
 
 export async function existingIds(tx: Queries, table: Table, ids: string[]): Promise<string[]> {
   if (ids.length === 0) return []
-  const found = await tx.rows(db.selectFrom(table).select("id").where("id", "=", anyId(ids)))
-  return found.map(({ id }) => id)
+  return tx.ids(db.selectFrom(table).select("id").where("id", "=", anyId(ids)))
 }
 
 /** Locks a record against other writers until the transaction ends, refusing a stale version. */

@@ -12,7 +12,8 @@ export const afterDays = (from: Date, days: number): Date =>
 /** Swedish writes dates as YYYY-MM-DD. */
 const dayFormatIn = memoize((timeZone: string) => new Intl.DateTimeFormat("sv-SE", { timeZone }))
 
-export const dayIn = (timeZone: string, at: Date): Day => dayFormatIn(timeZone).format(at)
+export const dayIn = (timeZone: string, at: Date | string): Day =>
+  dayFormatIn(timeZone).format(new Date(at))
 
 /** Formats each minute once, since the UTC timestamps of an export often fall in the same one. */
 function byMinute(format: Intl.DateTimeFormat): (at: string | null) => string | null {

@@ -9,7 +9,9 @@ interface Handlers {
   close?(name: string): void
 }
 
-const withoutPrefix = (name: string): string => name.slice(name.indexOf(":") + 1)
+export const withoutPrefix = (name: string): string => name.slice(name.indexOf(":") + 1)
+
+export const isTrue = (flag?: string): boolean => flag === "1" || flag === "true"
 
 /** Walks a document without building a tree. Names lose their namespace's prefix. Bad XML throws. */
 export function readXml(xml: string, handlers: Handlers): void {

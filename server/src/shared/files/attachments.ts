@@ -63,10 +63,7 @@ export async function sweepFiles({ database, files, clock }: Services): Promise<
       "=",
       anyOf(expired),
     )
-    const due = await database.asOwner((tx) =>
-      tx.rows(discard.where(UNLESS_PAUSED).returning("id")),
-    )
-    const ids = due.map(({ id }) => id)
+    const ids = await database.asOwner((tx) => tx.ids(discard.where(UNLESS_PAUSED).returning("id")))
     if (ids.length === 0) return
     for (const id of ids) await files.remove(id)
     await database.asOwner(async (tx) => {

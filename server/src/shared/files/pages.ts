@@ -19,7 +19,7 @@ import { readOfficeFile } from "../readers/office"
 import { renderPdfPages } from "../readers/pdf"
 import { availableFiles } from "./attachments"
 import { claimPictures, releasePictures } from "./picture-uses"
-import { storePictures } from "./pictures"
+import { storeShownPictures } from "./pictures"
 
 /** How long a server has a file to itself, and the wait after a try that was cut short. */
 const RETRY_MINUTES = 30
@@ -92,13 +92,11 @@ async function writePages(services: Services, file: DueFile): Promise<string> {
   try {
     const { parts, pictures } = await read(services, mimeType, await buffer(bytes))
     const text = PREVIEWED_TYPES.includes(mimeType) ? joinWithinLimits(parts) : parts.join("\n\n")
-    const inText = new Set(pictureKeysIn(text))
-    const shown = pictures.filter((picture) => inText.has(picture.key))
-    const images = shown.map((picture) => picture.bytes)
-    const keys = await storePictures(services, { agency, actor: { id: uploadedBy } }, images)
+    const uploader = { agency, actor: { id: uploadedBy } }
+    const stored = await storeShownPictures(services, uploader, pictures, text)
     // A slide can do without a picture, but a PDF must not seem whole with a page missing.
-    if (keys.includes(undefined) && !PREVIEWED_TYPES.includes(mimeType)) return ""
-    return withPictureKeys(text, new Map(shown.map((picture, at) => [picture.key, keys[at]])))
+    if ([...stored.values()].includes(undefined) && !PREVIEWED_TYPES.includes(mimeType)) return ""
+    return withPictureKeys(text, stored)
   } catch (error) {
     if (error instanceof Problem && error.body.status < 500) return ""
     throw error
@@ -109,14 +107,14 @@ async function makePages(services: Services, file: DueFile): Promise<void> {
   const markdown = await writePages(services, file)
   const keys = pictureKeysIn(markdown)
   await withAgency(services, file.agency, "write", async (ctx) => {
-    const record = db
+    const update = db
       .updateTable("files")
       .set({ pages: markdown || null, pagesDueAt: null })
       .where("id", "=", file.key)
       .where("pages", "is", null)
       .where("discardAt", "is", null)
     // The file may have been deleted meanwhile.
-    if (!(await ctx.run(record))) return releasePictures(ctx, keys)
+    if (!(await ctx.run(update))) return releasePictures(ctx, keys)
     await claimPictures(ctx, keys)
     await ctx.run(
       db.updateTable("files").set({ sourceKey: file.key }).where("id", "=", anyId(keys)),

@@ -2,9 +2,11 @@
 import { PERIODS } from "@field-agency/core"
 import { sql } from "kysely"
 
-import { anyId, db } from "#database"
+import { anyId, db, expressionsOn } from "#database"
 import { afterDays, type AgencyContext } from "#platform"
 import { availableFiles } from "./attachments"
+
+const { ref } = expressionsOn<{ files: "files" }>()
 
 /** Updates these pictures and their light copies. */
 const updatePictures = (keys: string[]) =>
@@ -21,7 +23,7 @@ export async function lockPictures(ctx: AgencyContext, keys: string[]): Promise<
     .where("id", "=", anyId(keys))
     .where("purpose", "=", "picture")
     .where("sourceKey", "is", null)
-  return (await ctx.rows(pictures.orderBy("id").forUpdate())).map(({ id }) => id)
+  return ctx.ids(pictures.orderBy("id").forUpdate())
 }
 
 /** The draft that had these locked pictures is saved. */
@@ -33,7 +35,7 @@ export async function claimPictures(ctx: AgencyContext, keys: string[]): Promise
 export async function releasePictures(ctx: AgencyContext, keys: string[], days = 0): Promise<void> {
   if (keys.length === 0) return
   const soonest = days ? afterDays(ctx.now, days) : "-infinity"
-  const discardAt = sql<string>`greatest(kept_until, ${soonest}::timestamptz)`
+  const discardAt = sql<string>`greatest(${ref("keptUntil")}, ${soonest}::timestamptz)`
   await ctx.run(updatePictures(keys).set({ discardAt }))
   ctx.afterCommit(({ wake }) => wake("sweep"))
 }
@@ -41,8 +43,6 @@ export async function releasePictures(ctx: AgencyContext, keys: string[], days =
 /** For a draft, such as a copy, that is on a device and nowhere else. */
 export async function keepPictures(ctx: AgencyContext, keys: string[]): Promise<void> {
   const keptUntil = afterDays(ctx.now, PERIODS.draftPictureDays)
-  const discardAt = sql<
-    string | null
-  >`case when discard_at is not null then ${keptUntil}::timestamptz end`
+  const discardAt = sql<string>`case when ${ref("discardAt")} is not null then ${keptUntil}::timestamptz end`
   await ctx.run(updatePictures(await lockPictures(ctx, keys)).set({ keptUntil, discardAt }))
 }

@@ -1,6 +1,6 @@
 import { createHash, randomUUID } from "node:crypto"
 import { rm, writeFile } from "node:fs/promises"
-import { PERIODS, Problem, type UploadedFile } from "@field-agency/core"
+import { PERIODS, pictureKeysIn, Problem, type UploadedFile } from "@field-agency/core"
 import pMap from "p-map"
 
 import { insertMany } from "#database"
@@ -92,7 +92,21 @@ export async function storePictures(
   return hashes.map((hash) => pictures.get(hash)?.key)
 }
 
-/** The same for one that a manager uploads. */
+/** Stores those of a file's pictures that its text shows. Gives the new key for each of their keys. */
+export async function storeShownPictures(
+  services: Services,
+  uploader: Uploader,
+  pictures: { key: string; bytes: Uint8Array }[],
+  text: string,
+): Promise<Map<string, string | undefined>> {
+  const inText = new Set(pictureKeysIn(text))
+  const shown = pictures.filter(({ key }) => inText.has(key))
+  const images = shown.map(({ bytes }) => bytes)
+  const keys = await storePictures(services, uploader, images)
+  return new Map(shown.map(({ key }, at) => [key, keys[at]]))
+}
+
+/** Stores a picture that a manager uploads. */
 export async function storePicture(
   services: Services,
   uploader: Uploader,

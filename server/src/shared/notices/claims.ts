@@ -49,7 +49,7 @@ async function claim(tx: Queries, now: Date, candidates: typeof CANDIDATES): Pro
     .set({ dueAt: afterMinutes(now, CLAIM_MINUTES), overLimit: false })
     .set("attempts", (eb) => eb("attempts", "+", 1))
     .where("id", "=", anyOf(locked))
-  return (await tx.rows(update.returning("id"))).map(({ id }) => id)
+  return tx.ids(update.returning("id"))
 }
 
 export async function claimDue(tx: Queries, now: Date, queue: MailQueue): Promise<string[]> {

@@ -87,7 +87,7 @@ async function probe(services: Services, events: BatchedEvents): Promise<boolean
       .select("id")
       .where("dueAt", "<=", clock().toISOString())
       .where((eb) => eb("topic", "is not", null).or("kind", "=", "sign_in"))
-    const ids = (await tx.rows(due)).map(({ id }) => id)
+    const ids = await tx.ids(due)
     await dropStale(tx, clock(), ids)
   })
   for (;;) {

@@ -1,19 +1,27 @@
 // A link opens what its notice is about. The place travels in the link as `to`, and is not stored.
 import { sql, type Expression } from "kysely"
 
+import { expressionsOn } from "#database"
 import type { Topic } from "./wording"
 
+const eb = expressionsOn<{ n: "notices" }>()
+const TOPIC_ID = eb.ref("n.topicId").$notNull()
+const SAME_AGENT = expressionsOn<{ r: "meeting_invitees" | "assignments" }>().and({
+  "r.agencyId": eb.ref("n.agencyId").$notNull(),
+  "r.agentId": eb.ref("n.agentId").$notNull(),
+})
+const INVITEE = eb.selectFrom("meeting_invitees as r").where(SAME_AGENT)
+const ASSIGNMENT = eb.selectFrom("assignments as r").where(SAME_AGENT)
+
 const DOCUMENTS = sql`'documents'`
-const TARGET = sql`'targets/' || n.topic_id`
+const TARGET = sql`'targets/' || ${TOPIC_ID}`
 
 const PLACES: Record<Topic, Expression<unknown>> = {
-  meeting: sql`(select 'meetings/' || r.meeting_id from meeting_invitees r
-    where r.agency_id = n.agency_id and r.meeting_id = n.topic_id and r.agent_id = n.agent_id)`,
-  program: sql`(select 'programs/' || r.id from assignments r
-    where r.agency_id = n.agency_id and r.program_id = n.topic_id and r.agent_id = n.agent_id)`,
+  meeting: sql`'meetings/' || ${INVITEE.select("r.meetingId").where("r.meetingId", "=", TOPIC_ID)}`,
+  program: sql`'programs/' || ${ASSIGNMENT.select("r.id").where("r.programId", "=", TOPIC_ID)}`,
   target: TARGET,
   returned_result: TARGET,
-  task: sql`'tasks/' || n.topic_id`,
+  task: sql`'tasks/' || ${TOPIC_ID}`,
   withdrawn_task: sql`null`,
   document: DOCUMENTS,
   missing_documents: DOCUMENTS,
@@ -22,7 +30,7 @@ const PLACES: Record<Topic, Expression<unknown>> = {
 }
 
 /** For the notice `n`, an address under the agent's page. Null for its first page. */
-export const LANDING = sql<string | null>`case n.topic ${sql.join(
+export const LANDING = sql<string | null>`case ${eb.ref("n.topic")} ${sql.join(
   Object.entries(PLACES).map(([topic, place]) => sql`when ${sql.lit(topic)} then ${place}`),
   sql` `,
 )} end`

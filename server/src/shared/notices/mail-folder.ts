@@ -97,8 +97,7 @@ export async function sweepMailFolder(
     .selectFrom("agents")
     .select("id")
     .where("id", "=", anyId([...agentIds]))
-  const rows = await services.database.asOwner((tx) => tx.rows(agents))
-  const existing = new Set(["account", ...rows.map(({ id }) => id)])
+  const existing = new Set(await services.database.asOwner((tx) => tx.ids(agents))).add("account")
   const oldest = timeInName(afterDays(services.clock(), -PERIODS.invitationDays))
 
   for (const { name, time, recipient, owner } of files) {

@@ -115,7 +115,7 @@ async function updateRecipients(
     .set(({ ref }) => ({ mailFailure: ref("r.failure") }))
     .where("r.paused", "=", false)
     .whereRef("a.mailFailure", "is distinct from", "r.failure")
-  return (await tx.rows(setFailures.returning("r.id"))).map(({ id }) => id)
+  return tx.ids(setFailures.returning("r.id"))
 }
 
 function nextDue(now: Date, { outcome, uncounted, delivery: { attempts } }: Attempt): Date | null {

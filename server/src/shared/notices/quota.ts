@@ -1,6 +1,6 @@
 // A new agency may send only so much a day. The rest of its mail waits, and none is dropped.
 import { anyId, db } from "#database"
-import type { Services } from "#platform"
+import { groupBy, type Services } from "#platform"
 import { UPDATE_UNSENT } from "./claims"
 import type { Delivery } from "./messages"
 
@@ -49,12 +49,8 @@ export async function deferOverLimit(services: Services, ids: string[]): Promise
 
 /** For attempts that did not count, so that a mail server's outage spends nobody's quota. */
 export async function refundQuota(services: Services, deliveries: Delivery[]): Promise<void> {
-  const agencyIds = deliveries.flatMap(({ agencyId, attempts }) =>
-    agencyId && attempts === 1 ? agencyId : [],
-  )
-  for (const agencyId of new Set(agencyIds)) {
-    const count = agencyIds.filter((id) => id === agencyId).length
-    if (await isLimited(services, agencyId))
-      await services.rateLimits.newAgencyMail.giveBack(agencyId, count)
-  }
+  const counted = deliveries.filter(({ attempts }) => attempts === 1)
+  for (const [agencyId, { length }] of groupBy(counted, (one) => one.agencyId))
+    if (agencyId && (await isLimited(services, agencyId)))
+      await services.rateLimits.newAgencyMail.giveBack(agencyId, length)
 }

@@ -95,7 +95,6 @@ export function isStale(now: Date): Condition {
 /** Drops the mail of what is stale, and returns the rest. The notices stay in agents' lists. */
 export async function dropStale(tx: Queries, now: Date, ids: string[]): Promise<string[]> {
   const drop = db.updateTable("notices as n").set({ dueAt: null }).where("id", "=", anyId(ids))
-  const dropped = await tx.rows(drop.where(isStale(now)).returning("id"))
-  const stale = new Set(dropped.map(({ id }) => id))
+  const stale = new Set(await tx.ids(drop.where(isStale(now)).returning("id")))
   return ids.filter((id) => !stale.has(id))
 }

@@ -12,8 +12,8 @@ export async function deferUnconfirmed(tx: Queries, now: Date, ids: string[]): P
   const defer = UPDATE_UNSENT.set({ dueAt: "infinity", attempts: 0 })
     .where((eb) => eb("dueAt", "<=", now.toISOString()).or("id", "=", anyId(ids)))
     .where("agencyId", "=", anyOf(unconfirmed.where("id", "=", anyOf(senders)).forShare()))
-  const deferred = await tx.rows(defer.returning("id"))
-  return ids.filter((id) => !deferred.some((one) => one.id === id))
+  const deferred = await tx.ids(defer.returning("id"))
+  return ids.filter((id) => !deferred.includes(id))
 }
 
 /** For a server that no longer has a mail server, and so no longer asks anyone to confirm. */

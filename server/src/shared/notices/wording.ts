@@ -67,6 +67,13 @@ const toManagers = {
   }),
 }
 
+const assignment = (topic: Topic, topicId: string, say: Wording["say"]): Wording => ({
+  kind: "assignment",
+  topic,
+  topicId,
+  say,
+})
+
 export const wording = {
   ...toManagers,
   invitation: (agency: string): Wording => ({
@@ -112,34 +119,14 @@ export const wording = {
     topicId: id,
     say: (words) => words.notices.expiring(stockIn(words, label), expiresOn, expiresOn < today),
   }),
-  assigned: ({ id, title }: Titled, dueDate: Day | null): Wording => ({
-    kind: "assignment",
-    topic: "program",
-    topicId: id,
-    say: ({ notices }) => notices.assigned(title, dueDate),
-  }),
-  rescheduled: ({ id, title }: Titled, dueDate: Day | null): Wording => ({
-    kind: "assignment",
-    topic: "program",
-    topicId: id,
-    say: ({ notices }) => notices.rescheduled(title, dueDate),
-  }),
-  attemptGranted: ({ id, title }: Titled, module: string): Wording => ({
-    kind: "assignment",
-    topic: "program",
-    topicId: id,
-    say: ({ notices }) => notices.attemptGranted(title, module),
-  }),
-  newWork: (
-    cause: "reopened" | "takeAgain",
-    { id, title }: Titled,
-    dueDate: Day | null,
-  ): Wording => ({
-    kind: "assignment",
-    topic: "program",
-    topicId: id,
-    say: ({ notices }) => notices[cause](title, dueDate),
-  }),
+  assigned: ({ id, title }: Titled, dueDate: Day | null): Wording =>
+    assignment("program", id, ({ notices }) => notices.assigned(title, dueDate)),
+  rescheduled: ({ id, title }: Titled, dueDate: Day | null): Wording =>
+    assignment("program", id, ({ notices }) => notices.rescheduled(title, dueDate)),
+  attemptGranted: ({ id, title }: Titled, module: string): Wording =>
+    assignment("program", id, ({ notices }) => notices.attemptGranted(title, module)),
+  newWork: (cause: "reopened" | "takeAgain", { id, title }: Titled, dueDate: Day | null): Wording =>
+    assignment("program", id, ({ notices }) => notices[cause](title, dueDate)),
   meeting: (
     change: "new" | "changed" | "cancelled",
     meeting: Meeting,
@@ -160,24 +147,11 @@ export const wording = {
     { id, title, dueDate }: Pick<Task, "id" | "title" | "dueDate">,
     qty: number | null,
     cause: "task" | "taskRescheduled" = "task",
-  ): Wording => ({
-    kind: "assignment",
-    topic: "task",
-    topicId: id,
-    say: ({ notices }) => notices[cause](title, qty, dueDate),
-  }),
-  taskWithdrawn: ({ id, title }: Titled, credited = 0): Wording => ({
-    kind: "assignment",
-    topic: "withdrawn_task",
-    topicId: id,
-    say: ({ notices }) => notices.taskWithdrawn(title, credited),
-  }),
-  target: (change: "New" | "Changed", id: string, terms: TargetFields): Wording => ({
-    kind: "assignment",
-    topic: "target",
-    topicId: id,
-    say: ({ notices }) => notices.target(terms, change === "Changed"),
-  }),
+  ): Wording => assignment("task", id, ({ notices }) => notices[cause](title, qty, dueDate)),
+  taskWithdrawn: ({ id, title }: Titled, credited = 0): Wording =>
+    assignment("withdrawn_task", id, ({ notices }) => notices.taskWithdrawn(title, credited)),
+  target: (change: "New" | "Changed", id: string, terms: TargetFields): Wording =>
+    assignment("target", id, ({ notices }) => notices.target(terms, change === "Changed")),
   resultApproved: (product: string, achieved: number, unit: string): Wording => ({
     kind: "decision",
     say: ({ notices, quantity }) => notices.resultApproved(product, quantity(achieved, unit)),

@@ -1,4 +1,6 @@
 // Writes the first rows of a workbook's sheets as Markdown tables.
+import { tableMarkdown } from "@field-agency/core"
+
 import { workerMain } from "../../platform/system/worker-main"
 import { readSheets } from "../sheets/read"
 import type { Sheet } from "../sheets/workbook"
@@ -17,8 +19,6 @@ function rounded(text: string): string {
 const cell = (text = ""): string =>
   escapeText([...rounded(text).replace(/[\s\p{Cc}]+/gu, " ")].slice(0, SHOWN.characters).join(""))
 
-const line = (cells: string[]): string => `| ${cells.join(" | ")} |`
-
 function tableOf(sheet: Sheet): string[] {
   const rows = sheet.rows.filter(({ hidden }) => !hidden).slice(0, SHOWN.rows)
   const filled = new Set(rows.flatMap(({ cells }) => [...cells.keys()]))
@@ -36,8 +36,7 @@ function tableOf(sheet: Sheet): string[] {
     texts.findIndex((row) => row.filter(Boolean).length > 1),
   )
   const titles = texts.slice(0, top).map((row) => `### ${row.join("")}`)
-  const [headings, ...rest] = texts.slice(top).map(line)
-  const table = [headings, line(columns.map(() => "---")), ...rest].join("\n")
+  const table = tableMarkdown(texts.slice(top)).join("\n")
   return [[`## ${cell(sheet.name)}`, ...titles, table].join("\n\n")]
 }
 

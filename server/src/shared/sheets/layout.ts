@@ -10,6 +10,7 @@ import {
   type SheetSummary,
 } from "@field-agency/core"
 
+import { groupBy } from "../../platform/system/group-by"
 import { findHeadingRow, tableOf, type Column, type HeadingSigns, type Table } from "./table"
 import type { Sheet } from "./workbook"
 
@@ -138,13 +139,8 @@ function describeColumn(alike: PlacedColumn[], guide: ColumnGuide): SheetColumn 
 
 /** The columns of the sheets that are read, with those of one heading together. */
 export function columnsByHeading(tables: PlacedTable[]): PlacedColumn[][] {
-  const alike = new Map<string, PlacedColumn[]>()
-  for (const column of tables.flatMap(({ used, columns }) => (used ? columns : []))) {
-    const key = keyOf(column.heading)
-    if (!alike.has(key)) alike.set(key, [])
-    alike.get(key)!.push(column)
-  }
-  return [...alike.values()]
+  const read = tables.flatMap(({ used, columns }) => (used ? columns : []))
+  return [...groupBy(read, ({ heading }) => keyOf(heading)).values()]
 }
 
 export const describeLayout = (tables: PlacedTable[], guide: ColumnGuide): SheetLayout => ({

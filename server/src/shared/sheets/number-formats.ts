@@ -1,11 +1,11 @@
 // A workbook holds a date, and often a code, as a bare number. Only the cell's format tells which.
+import { DAY_MS } from "@field-agency/core"
 
 /** Turns a number, as the file spells it, into the text that its author meant. */
 export type NumberFormat = (stored: string) => string
 
 /** A spreadsheet keeps this many digits of a number, and turns the rest into zeros. */
 const KEPT_DIGITS = 15
-const DAY_MS = 86_400_000
 const LAST_DAY = 2_958_465
 
 /** The formats that a file names by id alone. Those from 27 up are the dates of Asian editions. */

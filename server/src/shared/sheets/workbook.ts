@@ -3,7 +3,7 @@
 import { posix } from "node:path"
 import { strFromU8, unzipSync } from "fflate"
 
-import { readXml, type Attributes } from "../../platform/system/xml"
+import { isTrue, readXml, type Attributes } from "../../platform/system/xml"
 import { numberFormat, type NumberFormat } from "./number-formats"
 
 /** A row that is not blank: its number, from 1, and its cells' text by column, from 0. */
@@ -81,7 +81,6 @@ function readFormats(xml: string, from1904: boolean): NumberFormat[] {
 }
 
 const GENERAL = numberFormat(0)
-const isTrue = (flag?: string): boolean => flag === "1" || flag === "true"
 
 /** An error such as #N/A counts as blank. */
 function cellText(type: string, style: number, value: string, shared: Shared): string {

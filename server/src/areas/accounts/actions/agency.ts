@@ -26,7 +26,7 @@ export async function createAgency(
   const info = caller.agency ?? { id: body.id ?? randomUUID(), name, country, timeZone, language }
   return transact(async (ctx) => {
     if (caller.agency) throw new Problem("duplicate", "You already belong to an agency.")
-    const { first } = await ctx.one(sql<{ first: boolean }>`select is_first_agency() as first`)
+    const { first } = await ctx.one(db.selectNoFrom(sql<boolean>`is_first_agency()`.as("first")))
     const limited = !first && !isLocalCaller(policy, request)
     // Another agency may have become the first since the check above.
     if (limited && policy.registration !== "open") throw new Problem("registration_closed")

@@ -117,8 +117,8 @@ async function adoptStrays(ctx: RequestContext, entry: Entry): Promise<void> {
 /** Makes private all that was answered before. Nothing undoes this. */
 async function coverAnswers(ctx: RequestContext, { kind, type }: Entry): Promise<void> {
   const open = VERSIONS.where((eb) => eb.and({ kind, type, private: false }))
-  const covered = await ctx.rows(open.set({ private: true }).returning("id"))
-  if (covered.length) await maskInStoredAnswers(ctx, new Set(covered.map(({ id }) => id)))
+  const ids = await ctx.ids(open.set({ private: true }).returning("id"))
+  if (ids.length) await maskInStoredAnswers(ctx, new Set(ids))
 }
 
 async function applyToAnswers(ctx: RequestContext, entry: Entry): Promise<void> {

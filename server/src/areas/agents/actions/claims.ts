@@ -1,7 +1,7 @@
 import { PERIODS, type ClaimRequest, type ReviewClaim } from "@field-agency/core"
 
 import { anyId, db } from "#database"
-import type { RequestContext } from "#platform"
+import { afterMinutes, type RequestContext } from "#platform"
 import { refuseForeign, takeAdvisoryLock } from "#records"
 
 /**
@@ -27,7 +27,7 @@ export async function claimForReview(
       ),
   )
 
-  const expiresAt = new Date(+ctx.now + PERIODS.reviewClaimMinutes * 60_000)
+  const expiresAt = afterMinutes(ctx.now, PERIODS.reviewClaimMinutes)
   await ctx.run(
     db
       .insertInto("review_claims")

@@ -10,7 +10,7 @@ import {
 import { sql, type Selectable } from "kysely"
 
 import { anyId, anyOf, db, unnest, type Queries, type Tables } from "#database"
-import type { Services } from "#platform"
+import { groupBy, type Services } from "#platform"
 
 type Fields = Record<string, unknown>
 
@@ -199,10 +199,8 @@ export async function eraseFromEarlierAnswers(
 ): Promise<void> {
   const checkPage = async (tx: Queries): Promise<number> => {
     const rows = await tx.rows(MARK_CHECKED)
-    for (const agencyId of new Set(rows.map((row) => row.agencyId))) {
-      const own = rows.filter((row) => row.agencyId === agencyId)
+    for (const [agencyId, own] of groupBy(rows, (row) => row.agencyId))
       await eraseMissing(tx, agencyId, own)
-    }
     const deleted = db
       .selectFrom(unnest("caller", rows, { callerId: "uuid" }))
       .leftJoin("agents", "agents.id", "caller.callerId")

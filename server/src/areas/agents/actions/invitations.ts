@@ -23,22 +23,18 @@ const hasLink = (now: Date): Condition =>
     eb("inviteState", "=", "link_only").and("inviteExpiresAt", ">", now.toISOString()),
   )
 
+/** Columns that put an invitation in a new state, unless `keep` is true of it. */
+const newInviteState = (state: "queued" | "link_only", now: Date, keep: Condition) => ({
+  inviteState: eb.case().when(keep).then(eb.ref("inviteState")).else(state).end(),
+  inviteAt: eb.case().when(keep).then(eb.ref("inviteAt")).else(now).end(),
+})
+
 /** Queues an e-mail with a new link. Only those who have yet to submit are asked for documents. */
 export async function mailLinks(ctx: RequestContext, agentIds: string[]): Promise<void> {
-  const keep = hasLink(ctx.now)
   const agents = await ctx.rows(
     db
       .updateTable("agents")
-      .set({
-        inviteState: eb
-          .case()
-          .when(keep)
-          .then(eb.ref("inviteState"))
-          .else<"queued">("queued")
-          .end(),
-        inviteAt: eb.case().when(keep).then(eb.ref("inviteAt")).else(ctx.now).end(),
-        mailFailure: null,
-      })
+      .set({ ...newInviteState("queued", ctx.now, hasLink(ctx.now)), mailFailure: null })
       .where("id", "=", anyId(agentIds))
       .returning(["id", "status"]),
   )
@@ -87,13 +83,7 @@ export async function createLink(
   )
   await updateAgents(ctx, [agent.id], {
     inviteExpiresAt: expiresAt,
-    inviteState: eb
-      .case()
-      .when(keep)
-      .then(eb.ref("inviteState"))
-      .else<"link_only">("link_only")
-      .end(),
-    inviteAt: eb.case().when(keep).then(eb.ref("inviteAt")).else(ctx.now).end(),
+    ...newInviteState("link_only", ctx.now, keep),
   })
   ctx.publish({ type: "agent.changed", agentId: agent.id })
   return { url: origin + agentLinkPath(code), code, expiresAt: expiresAt.toISOString() }

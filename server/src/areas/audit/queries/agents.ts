@@ -34,7 +34,7 @@ export type AuditedAgent = InferResult<typeof PROFILES>[0] &
 /** The ids of the agents that match, by name. */
 export async function readAgentIds(ctx: AgencyContext, filter: AgentFilter): Promise<string[]> {
   const matching = AGENTS.select("id").where(await agentsWhere(ctx, filter))
-  return (await ctx.rows(matching.orderBy("name").orderBy("id"))).map(({ id }) => id)
+  return ctx.ids(matching.orderBy("name").orderBy("id"))
 }
 
 export async function readGroupName(ctx: AgencyContext, id: string): Promise<string | undefined> {

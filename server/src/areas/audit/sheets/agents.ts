@@ -1,9 +1,9 @@
 import { AGENT_LABELS, describeGap } from "@field-agency/core"
 
-import { STATUS_WORDS } from "../../../shared/status-words"
+import { STATUS_WORDS, yesOrNo } from "../../../shared/status-words"
 import type { SheetColumn } from "../../../shared/workbook/writer"
 import type { AuditedAgent } from "../queries/agents"
-import { WHO, yesOrNo, type LocalTime } from "./common"
+import { WHO, type LocalTime } from "./common"
 
 function describeAdmission({ admission, approvedAt }: AuditedAgent): string | null {
   if (admission?.action === "agent.imported") return "Imported as working, nothing reviewed"

@@ -5,9 +5,10 @@ import {
   type Submission,
 } from "@field-agency/core"
 
+import { yesOrNo } from "../../../shared/status-words"
 import type { SheetColumn } from "../../../shared/workbook/writer"
 import type { AuditedAgent } from "../queries/agents"
-import { WHO, yesOrNo, type LocalTime } from "./common"
+import { WHO, type LocalTime } from "./common"
 
 interface ChecklistRow extends Pick<Requirement, "label" | "type"> {
   agent: AuditedAgent

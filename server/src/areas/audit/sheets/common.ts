@@ -9,8 +9,6 @@ export interface LocalTime {
   time(at: string | null): string | null
 }
 
-export const yesOrNo = (value: boolean): string => (value ? "Yes" : "No")
-
 /** Each sheet starts with these, so that people of one name can be told apart. */
 export const WHO: SheetColumn<{ agent: AuditedAgent }>[] = [
   { heading: AGENT_LABELS.name, width: 26, value: ({ agent }) => agent.name },

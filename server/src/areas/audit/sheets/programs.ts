@@ -1,9 +1,9 @@
-import { STATUS_WORDS } from "../../../shared/status-words"
+import { PROGRAM_TYPE_WORDS, STATUS_WORDS, yesOrNo } from "../../../shared/status-words"
 import type { SheetColumn } from "../../../shared/workbook/writer"
 import { describeMarkers, meanScore } from "../../programs/queries/results"
 import type { AuditedAgent } from "../queries/agents"
 import type { ProgramResult } from "../queries/programs"
-import { WHO, yesOrNo, type LocalTime } from "./common"
+import { WHO, type LocalTime } from "./common"
 
 interface ProgramRow {
   agent: AuditedAgent
@@ -13,13 +13,12 @@ interface ProgramRow {
 export const programRows = (agent: AuditedAgent): ProgramRow[] =>
   agent.programs.map((result) => ({ agent, result }))
 
-const TYPES = { training: "Training", induction: "Induction" }
 const STATUSES = { ...STATUS_WORDS.assignment, completed_earlier: "Completed earlier" }
 
 export const programColumns = ({ day }: LocalTime): SheetColumn<ProgramRow>[] => [
   ...WHO,
   { heading: "Program", width: 30, value: ({ result }) => result.title },
-  { heading: "Type", width: 11, value: ({ result }) => TYPES[result.type] },
+  { heading: "Type", width: 11, value: ({ result }) => PROGRAM_TYPE_WORDS[result.type] },
   { heading: "Status", width: 18, value: ({ result }) => STATUSES[result.status] },
   { heading: "Percent", width: 10, value: ({ result }) => result.percent },
   { heading: "Assigned", width: 12, format: "day", value: ({ result }) => day(result.assignedAt) },

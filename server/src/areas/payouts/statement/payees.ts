@@ -1,6 +1,7 @@
 // Says which agent a statement's row pays. A name only confirms; it never finds anybody.
 import type { Agent } from "@field-agency/core"
 
+import { groupBy } from "../../../platform/system/group-by"
 import { latinDigits, wholeDigits } from "../../../shared/sheets/cells"
 import { emailIn, phoneIn } from "../../../shared/sheets/contacts"
 import { codeKey, mayBeSameName } from "../../roster/names"
@@ -23,15 +24,8 @@ export interface PayeeFinder {
   match(row: Record<Key | "name", string>): PayeeMatch
 }
 
-function indexBy(agents: Payee[], keyOf: (agent: Payee) => string): Map<string, Payee[]> {
-  const index = new Map<string, Payee[]>()
-  for (const agent of agents) {
-    const key = keyOf(agent)
-    if (index.has(key)) index.get(key)!.push(agent)
-    else if (key) index.set(key, [agent])
-  }
-  return index
-}
+const indexBy = (agents: Payee[], keyOf: (agent: Payee) => string): Map<string, Payee[]> =>
+  groupBy(agents.filter(keyOf), keyOf)
 
 export function payeeFinder(agents: Payee[], country: string | null): PayeeFinder {
   const byCode = indexBy(agents, ({ code }) => codeKey(code))

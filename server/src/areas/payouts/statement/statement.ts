@@ -10,6 +10,7 @@ import {
   type StatementReport,
 } from "@field-agency/core"
 
+import { groupBy } from "../../../platform/system/group-by"
 import { isPlaceholder, plainText } from "../../../shared/sheets/cells"
 import { describeLayout, layOut, type PlacedTable } from "../../../shared/sheets/layout"
 import { checkRowLimit, readSheets } from "../../../shared/sheets/read"
@@ -163,15 +164,13 @@ function readTable(
 }
 
 function warnOfRepeats({ lines, warnings }: Outcome): void {
-  const theirs = new Map<string, { count: number; sheets: Set<string> }>()
-  for (const { agentId, sheet } of lines) {
-    const { count = 0, sheets = new Set<string>() } = theirs.get(agentId) ?? {}
-    theirs.set(agentId, { count: count + 1, sheets: sheets.add(sheet) })
-  }
+  const byAgent = groupBy(lines, ({ agentId }) => agentId)
   for (const line of lines) {
-    const { count, sheets } = theirs.get(line.agentId)!
+    const theirs = byAgent.get(line.agentId)!
+    const count = theirs.length
     const detail = `They have ${count} lines, and each will be paid.`
-    if (sheets.size > 1)
+    // Lines are in the order of their sheets.
+    if (theirs[0]!.sheet !== theirs.at(-1)!.sheet)
       warnings.push(
         warningOf(line, "two_sheets", `${detail} If a sheet sums up another, read only one.`),
       )

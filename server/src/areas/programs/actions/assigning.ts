@@ -9,18 +9,18 @@ import {
 } from "@field-agency/core"
 import { sql } from "kysely"
 
-import { anyId, db, expressionsOn, NEXT_VERSION } from "#database"
+import { anyId, db, expressionsOn } from "#database"
 import { notifyAll, wording } from "#notices"
 import type { RequestContext } from "#platform"
-import { lockRecord, updateRecord } from "#records"
+import { lockRecord } from "#records"
 import { assignable, audienceWhere } from "../../../shared/agent-filters"
 import { CODE_OR_PHONE } from "../../../shared/code-or-phone"
 import { addHistory } from "../../../shared/history"
 import { readAssignment } from "../queries/assignments"
-import { UNFINISHED } from "../queries/figures"
 import { lockProgram } from "../queries/programs"
 import { restartInductionWaits } from "./induction-waits"
 import { publishProgress } from "./recount"
+import { addMissingDueDate } from "./rescheduling"
 
 const AGENTS_ASSIGNMENTS = expressionsOn<{ a: "agents" }>()
   .selectFrom("assignments")
@@ -106,28 +106,6 @@ const ON_APPROVAL = db
   .where(({ ref }) => ref("assignOnApproval"))
   .where("status", "=", sql.lit("published"))
 
-/** For an induction that was assigned before approval with no date. Says whether there was one. */
-async function giveDueDate(
-  ctx: RequestContext,
-  { id, title }: Pick<Program, "id" | "title">,
-  agentId: string,
-  dueDate: Day,
-): Promise<boolean> {
-  const dated = await ctx.rows(
-    db
-      .updateTable("assignments as s")
-      .set({ dueDate, warned: null, version: NEXT_VERSION })
-      .where(({ and }) => and({ agentId, programId: id }))
-      .where("dueDate", "is", null)
-      .where(UNFINISHED)
-      .returning(["id", "agentId"]),
-  )
-  if (dated.length === 0) return false
-  await addHistory(ctx, [agentId], "program.rescheduled", { subject: title, note: dueDate })
-  publishProgress(ctx, id, dated)
-  return true
-}
-
 /**
  * Gives a newly approved agent the inductions marked for that and their groups. Returns the ones
  * that they lacked, or held with no due date.
@@ -139,38 +117,18 @@ export async function assignInductions(
   const groups = db.selectFrom("group_members").select("groupId").where("agentId", "=", agentId)
   const held = db.selectFrom("assignments").select("programId").where("agentId", "=", agentId)
   const theirs = ON_APPROVAL.where(
-    sql<boolean>`(group_ids = '{}' or group_ids && array${groups} or id in ${held})`,
+    ({ ref }) =>
+      sql<boolean>`(${ref("groupIds")} = '{}' or ${ref("groupIds")} && array${groups} or id in ${held})`,
   )
   const inductions = await ctx.rows(theirs.orderBy("title").orderBy("id").forShare())
   const assigned = []
   for (const induction of inductions) {
     const dueDate = induction.dueInDays ? addDays(ctx.today, induction.dueInDays) : null
     const created = await createAssignments(ctx, induction, [agentId], dueDate)
-    if (created.length || (dueDate && (await giveDueDate(ctx, induction, agentId, dueDate))))
+    if (created.length || (dueDate && (await addMissingDueDate(ctx, induction, agentId, dueDate))))
       assigned.push({ title: induction.title, dueDate })
   }
   return assigned
-}
-
-export async function reschedule(
-  ctx: RequestContext,
-  id: string,
-  dueDate: Day | null | undefined,
-  version: number | undefined,
-): Promise<void> {
-  await lockRecord(ctx, "assignments", id, version)
-  const assignment = await readAssignment(ctx, id)
-  const { agentId, programId, programTitle, status } = assignment
-  if (dueDate === undefined || dueDate === assignment.dueDate) return
-  await updateRecord(ctx, "assignments", id, { dueDate, warned: null })
-  await addHistory(ctx, [agentId], "program.rescheduled", { subject: programTitle, note: dueDate })
-  if (status !== "completed")
-    await notifyAll(
-      ctx,
-      [agentId],
-      wording.rescheduled({ id: programId, title: programTitle }, dueDate),
-    )
-  publishProgress(ctx, programId, [assignment])
 }
 
 export async function unassign(ctx: RequestContext, id: string, version?: number): Promise<void> {

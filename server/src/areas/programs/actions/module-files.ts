@@ -1,6 +1,5 @@
 // The files that modules name. Modules are JSON and have no foreign keys, so these keep them true.
 import { pictureKeysIn, Problem, type Module } from "@field-agency/core"
-import { sql } from "kysely"
 
 import { anyId, anyOf, arrayOf, db } from "#database"
 import type { RequestContext } from "#platform"
@@ -27,7 +26,7 @@ async function requireAttachments(ctx: RequestContext, modules: Module[]): Promi
   const ids = attachedIds(modules)
   if (ids.length === 0) return
   const items = db.selectFrom("toolkit_items").select("id").where("id", "=", anyId(ids))
-  const found = (await ctx.rows(items.forKeyShare())).map(({ id }) => id)
+  const found = await ctx.ids(items.forKeyShare())
   const missingIds = without([...new Set(ids)], found)
   if (missingIds.length === 0) return
   await refuseForeign(ctx, "toolkit_items", missingIds)
@@ -69,7 +68,7 @@ async function unusedPictures(ctx: RequestContext, keys: string[]): Promise<stri
   if (keys.length === 0) return []
   const shown = db
     .selectFrom("programs")
-    .select(sql<string>`unnest(picture_keys)`.as("key"))
+    .select(({ fn }) => fn<string>("unnest", ["pictureKeys"]).as("key"))
     .where("pictureKeys", "&&", arrayOf("uuid", keys))
   return without(
     keys,

@@ -1,17 +1,11 @@
 import { randomUUID } from "node:crypto"
 import { parse } from "node:path"
 import { unescape } from "node:querystring"
-import {
-  pictureKeysIn,
-  Problem,
-  withPictureKeys,
-  type LeftOut,
-  type Outline,
-} from "@field-agency/core"
+import { Problem, withPictureKeys, type LeftOut, type Outline } from "@field-agency/core"
 import { fileTypeFromBuffer } from "file-type"
 
 import type { AgencyCaller, Services } from "#platform"
-import { storePictures } from "../../../shared/files/pictures"
+import { storeShownPictures } from "../../../shared/files/pictures"
 import { readOfficeFile } from "../../../shared/readers/office"
 import { renderPdfPages } from "../../../shared/readers/pdf"
 import type { Source } from "./outline.worker"
@@ -74,16 +68,10 @@ export async function importOutline(
   const { source, pictures, leftOut } = await read(services, upload)
   const outline = await services.runWorker<Outline>("outline", source)
 
-  const inLessons = new Set(outline.modules.flatMap(({ body }) => pictureKeysIn(body)))
-  const shown = pictures.filter(({ key }) => inLessons.has(key))
-  const keys = await storePictures(
-    services,
-    caller,
-    shown.map(({ bytes }) => bytes),
-  )
-  const stored = new Map(shown.map(({ key }, at) => [key, keys[at]]))
-  const unreadable = shown
-    .filter(({ key }) => !stored.get(key))
+  const text = outline.modules.map(({ body }) => body).join("\n\n")
+  const stored = await storeShownPictures(services, caller, pictures, text)
+  const unreadable = pictures
+    .filter(({ key }) => stored.has(key) && !stored.get(key))
     .map(({ where }) => ({
       what: "A picture",
       where,

@@ -39,7 +39,7 @@ export async function readCertificate(ctx: RequestContext, id: string): Promise<
   const { agentName, repeatMonths, title, completedAt, moduleIds, marks } = found
   if (!title || !completedAt || !moduleIds || !marks)
     throw new Problem("not_found", "There is no certificate until the program is completed.")
-  const completedOn = dayIn(ctx.agency.timeZone, new Date(completedAt))
+  const completedOn = dayIn(ctx.agency.timeZone, completedAt)
   return {
     agencyName: ctx.agency.name,
     agentName,

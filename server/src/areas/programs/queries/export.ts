@@ -2,7 +2,7 @@ import { sql } from "kysely"
 
 import { db, expressionsOn, scalar, unnest, varies, type Condition } from "#database"
 import { daysIn, type AgencyContext, type CsvRows } from "#platform"
-import { STATUS_WORDS } from "../../../shared/status-words"
+import { STATUS_WORDS, yesOrNo } from "../../../shared/status-words"
 import { overdue } from "./figures"
 import { ATTEMPTS, describeMarkers, meanScore, partsOf } from "./results"
 
@@ -75,7 +75,7 @@ export async function readExportRows(
     one.moduleCount,
     day(one.assignedAt),
     one.dueDate,
-    one.overdue ? "Yes" : "No",
+    yesOrNo(one.overdue),
     day(one.completedAt),
     one.phone,
     one.code,

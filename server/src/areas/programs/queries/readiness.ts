@@ -18,7 +18,7 @@ export async function countReadyButFor(
 ): Promise<number> {
   const others = OPEN_INDUCTIONS.where("s.programId", "<>", programId).offset(sql.lit(0))
   const inducted = allOf(where, hasStatus("active"), eb.not(eb.exists(others)))
-  const ids = (await ctx.rows(AGENTS.select("a.id").where(inducted))).map(({ id }) => id)
+  const ids = await ctx.ids(AGENTS.select("a.id").where(inducted))
   const agents = await readReadiness(ctx, ids, await readChecklist(ctx))
   return agents.filter(({ readinessGaps }) =>
     readinessGaps.every(({ cause }) => cause === "induction"),

@@ -1,22 +1,14 @@
 // Reads a PowerPoint file. Its XML is first put right where the converter would change the meaning.
 import { LIMITS, Problem } from "@field-agency/core"
 
+import { isTrue } from "../../../platform/system/xml"
 import { convert, type Block } from "./convert"
 import type { Findings } from "./findings"
 import { MarkdownWriter } from "./markdown"
 import { LOWERED, NEW_SLIDE, RAISED } from "./marks"
 import { boxOf, inReadingOrder, isOffSlide } from "./slide-layout"
 import { tickOf } from "./symbols"
-import {
-  attribute,
-  child,
-  descendants,
-  elementLike,
-  isOn,
-  parseXml,
-  wordsOf,
-  type Element,
-} from "./tree"
+import { attribute, child, descendants, elementLike, parseXml, wordsOf, type Element } from "./tree"
 
 export interface Slide {
   /** As PowerPoint counts, hidden slides included. */
@@ -117,7 +109,7 @@ function prepareSlide(
     const has = (...names: string[]): boolean => descendants(shape, names).length > 0
     const about = child(shape.children[0], "cNvPr")
     const description = attribute(about, "descr")
-    if (isOn(attribute(about, "hidden"))) found.leaveOut("A hidden object", wordsOf(shape))
+    if (isTrue(attribute(about, "hidden"))) found.leaveOut("A hidden object", wordsOf(shape))
     else if (["grpSp", "AlternateContent", "Choice", "Fallback"].includes(shape.name))
       return [{ ...shape, children: prepareAll(shape.children) }]
     else if (has("videoFile", "audioFile", "wavAudioFile")) found.leaveOut("A video or sound")
@@ -127,7 +119,7 @@ function prepareSlide(
       found.noteGraphic(shape)
       if (has("oMath")) found.leaveOut("An equation's layout")
       const isDrawn = ["sp", "cxnSp"].includes(shape.name) && !has("ph", "blipFill", "t")
-      if (isDrawn && !isOn(attribute(descendants(shape, ["cNvSpPr"])[0], "txBox")))
+      if (isDrawn && !isTrue(attribute(descendants(shape, ["cNvSpPr"])[0], "txBox")))
         found.leaveOut("A drawing")
       return [...picturesOf(shape, description), ...splitWhereNumbersRestart(shape)]
     }
@@ -193,7 +185,7 @@ export async function readDeck(main: string, found: Findings): Promise<Slide[]> 
   const shown = entries.filter((entry, at) => {
     const part = parts[at]!
     found.where = `Slide ${at + 1}`
-    if (!isOn(file.xml(part)!.attributes.show ?? "1")) {
+    if (!isTrue(file.xml(part)!.attributes.show ?? "1")) {
       found.leaveOut("A hidden slide", wordsOf(file.xml(part)!))
       return false
     }

@@ -2,6 +2,7 @@
 import escapeXml from "escape-html"
 import { Parser } from "saxen"
 
+import { withoutPrefix } from "../../../platform/system/xml"
 import { MARKS } from "./marks"
 
 export interface Element {
@@ -14,8 +15,6 @@ export interface Element {
   /** Office puts text only in elements that have no children. */
   text: string
 }
-
-const withoutPrefix = (tag: string): string => tag.slice(tag.indexOf(":") + 1)
 
 function element(tag: string, text = "", children: Element[] = []): Element {
   return { tag, name: withoutPrefix(tag), attributes: {}, children, text }
@@ -35,8 +34,6 @@ export function attribute(of: Element | undefined, name: string): string | undef
   for (const key in of?.attributes) if (withoutPrefix(key) === name) return of.attributes[key]
   return undefined
 }
-
-export const isOn = (value: string | undefined): boolean => value === "1" || value === "true"
 
 /** The descendants of those names, in order. It looks inside neither them nor those named `skip`. */
 export function descendants(parent: Element | undefined, names: string[], skip = ""): Element[] {

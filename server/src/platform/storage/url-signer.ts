@@ -1,8 +1,9 @@
 import { createHmac, randomBytes, timingSafeEqual } from "node:crypto"
 import { PERIODS } from "@field-agency/core"
 
-import { db, type Database } from "#database"
-import { afterMinutes } from "#platform"
+import type { Database } from "../database/database"
+import { db } from "../database/query-builder"
+import { afterMinutes } from "../system/time"
 
 /** Makes and checks the URLs that open one file for a while, with no token. */
 export class UrlSigner {
