@@ -1,3 +1,4 @@
+import { readdirSync } from "node:fs"
 import js from "@eslint/js"
 import { defineConfig } from "eslint/config"
 import importX from "eslint-plugin-import-x"
@@ -29,6 +30,32 @@ const layers = (folder, order) =>
     message: `In ${folder}, imports point leftwards: ${order.join(" < ")}.`,
   }))
 
+const AREAS = [
+  "payouts",
+  "programs",
+  "toolkit",
+  "tasks",
+  "meetings",
+  "groups",
+  "faq",
+  "agents",
+  "roster",
+  "rounds",
+  "audit",
+  "targets",
+  "accounts",
+  "files",
+  "mail",
+  "live",
+  "companion",
+  "dashboard",
+  "index.ts",
+]
+const unplaced = readdirSync(`${import.meta.dirname}/server/src/areas`).filter(
+  (name) => !AREAS.includes(name) && !name.startsWith("."),
+)
+if (unplaced.length) throw new Error(`Add ${unplaced} to AREAS, after the areas that it imports.`)
+
 const SERVER_LAYERS = [
   ...layers("server/src", [
     "platform",
@@ -52,23 +79,7 @@ const SERVER_LAYERS = [
     "http",
     "index.ts",
   ]),
-  ...layers("server/src/areas", [
-    "payouts",
-    "programs",
-    "toolkit",
-    "tasks",
-    "meetings",
-    "groups",
-    "faq",
-    "agents",
-    "targets",
-    "accounts",
-    "files",
-    "mail",
-    "live",
-    "companion",
-    "dashboard",
-  ]),
+  ...layers("server/src/areas", AREAS),
 ]
 
 const APP_LAYERS = [

@@ -2,7 +2,7 @@ import { describeGap } from "@field-agency/core"
 import { strFromU8, unzipSync } from "fflate"
 import { beforeAll, describe, expect, onTestFinished, test, vi } from "vitest"
 
-import { STATUS_WORDS } from "../src/shared/status-words"
+import { STATUS_WORDS } from "../src/shared/export-words"
 import { cellsOf } from "./support/cells"
 import { person } from "./support/samples"
 import { useServer } from "./support/server"

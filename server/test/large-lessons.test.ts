@@ -2,7 +2,7 @@ import { LIMITS, markdownFault } from "@field-agency/core"
 import fc from "fast-check"
 import { beforeAll, describe, expect, test } from "vitest"
 
-import { renderMarkdown } from "../src/agent-page/markdown"
+import { renderMarkdown } from "../src/agent-page/common/markdown"
 import { wordsIn } from "../src/shared/languages"
 import { useServer } from "./support/server"
 import { assignTo, invitedAgent, newAgency, publishedProgram, refusal } from "./support/story"

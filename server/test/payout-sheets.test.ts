@@ -3,7 +3,7 @@ import fc from "fast-check"
 import Papa from "papaparse"
 import { beforeAll, describe, expect, test } from "vitest"
 
-import { amountReader } from "../src/areas/payouts/statement/amounts"
+import { amountReader } from "../src/areas/payouts/import/amounts"
 import { person } from "./support/samples"
 import { useServer } from "./support/server"
 import { activeAgent, batchFor, newAgency, refusal } from "./support/story"

@@ -2,14 +2,14 @@ import { LIMITS, type HelpEntry } from "@field-agency/core"
 
 import { listHelp, readHelp } from "../areas/faq/queries"
 import { html, type Html } from "../platform/http/html"
-import { activeOnly } from "./active-only"
-import { agentPage, HELP } from "./layout"
-import { linkRow, listPage, pageAsked } from "./list"
-import { renderMarkdown } from "./markdown"
-import type { AgentPageRequest, PageResult, PageRouter } from "./page-router"
-import { announcement } from "./parts"
-import type { PageContext } from "./reader"
-import { itemCard } from "./toolkit-item"
+import { activeOnly } from "./common/active-only"
+import { agentPage, HELP } from "./common/layout"
+import { linkRow, listPage, pageAsked } from "./common/list"
+import { renderMarkdown } from "./common/markdown"
+import type { AgentPageRequest, PageResult, PageRouter } from "./common/page-router"
+import { announcement } from "./common/parts"
+import type { PageContext } from "./common/reader"
+import { itemCard } from "./toolkit/item"
 
 const answerPath = (id: string): string => `${HELP}/${id}`
 

@@ -2,8 +2,8 @@ import { Problem } from "@field-agency/core"
 import type { FastifyInstance } from "fastify"
 
 import type { Services } from "#platform"
-import { HOME, MANIFEST } from "./layout"
-import { findSignedInAgent } from "./session"
+import { HOME, MANIFEST } from "./common/layout"
+import { findSignedInAgent } from "./common/session"
 
 /** What a phone needs to add the page to its home screen, under the agency's name. */
 export function serveManifest(site: FastifyInstance, services: Services): void {

@@ -2,11 +2,11 @@ import { hasEnded, type OwnMeeting } from "@field-agency/core"
 
 import { listOwnMeetings, readOwnMeeting } from "../areas/meetings/queries"
 import { html, type Content, type Html } from "../platform/http/html"
-import { agentPage, MEETINGS, TO_DO } from "./layout"
-import { linkRow, listPage, pageAsked, type Link } from "./list"
-import type { PageRouter } from "./page-router"
-import { mainLink, state } from "./parts"
-import type { PageContext } from "./reader"
+import { agentPage, MEETINGS, TO_DO } from "./common/layout"
+import { linkRow, listPage, pageAsked, type Link } from "./common/list"
+import type { PageRouter } from "./common/page-router"
+import { mainLink, state } from "./common/parts"
+import type { PageContext } from "./common/reader"
 
 const meetingPath = (id: string): string => `${MEETINGS}/${id}`
 

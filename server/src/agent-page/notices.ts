@@ -1,8 +1,8 @@
-import { listOwnNotices } from "../areas/companion/queries"
+import { listOwnNotices } from "../areas/companion/queries/notices"
 import { html } from "../platform/http/html"
-import { NOTICES } from "./layout"
-import { listPage, pageAsked } from "./list"
-import type { PageRouter } from "./page-router"
+import { NOTICES } from "./common/layout"
+import { listPage, pageAsked } from "./common/list"
+import type { PageRouter } from "./common/page-router"
 
 /** A notice can quote a manager's long note, so a page holds fewer of them than of other rows. */
 const NOTICES_PER_PAGE = 10

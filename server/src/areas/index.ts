@@ -2,7 +2,6 @@ import type { api } from "@field-agency/core"
 
 import type { Router } from "#platform"
 import { serveAccounts } from "./accounts/routes"
-import { serveChecklist, serveDocuments } from "./agents/document-routes"
 import { serveAgents } from "./agents/routes"
 import { serveAudit } from "./audit/routes"
 import { serveCompanion } from "./companion/routes"
@@ -35,8 +34,8 @@ const SERVED_BY: Record<Exclude<keyof typeof api, "server">, Serve> = {
   invitations: serveAgents,
   onboarding: serveAgents,
   rounds: serveRounds,
-  documents: serveDocuments,
-  checklist: serveChecklist,
+  documents: serveAgents,
+  checklist: serveAgents,
   groups: serveGroups,
   audit: serveAudit,
   programs: servePrograms,

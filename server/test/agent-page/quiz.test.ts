@@ -1,7 +1,7 @@
 import fc from "fast-check"
 import { expect, test } from "vitest"
 
-import { shuffledQuestions } from "../../src/agent-page/shuffle"
+import { shuffledQuestions } from "../../src/agent-page/programs/shuffle"
 import { useServer } from "../support/server"
 import { activeAgent, assignTo, newAgency, publishedProgram } from "../support/story"
 import { activeContent, HOSTILE, visitAs } from "../support/visitor"

@@ -4,7 +4,7 @@ import { expect, test } from "vitest"
 import { wholeDigits } from "../../src/shared/sheets/cells"
 import { emailIn, phoneIn } from "../../src/shared/sheets/contacts"
 import { isAmbiguous, looksSwapped, provenOrder, readDate } from "../../src/shared/sheets/dates"
-import { numberFormat } from "../../src/shared/sheets/number-formats"
+import { numberFormat } from "../../src/shared/workbook/number-formats"
 
 test.each([
   ["९८७६५००००१", false],

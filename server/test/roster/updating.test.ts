@@ -1,7 +1,7 @@
 import fc from "fast-check"
 import { beforeEach, describe, expect, test } from "vitest"
 
-import { planImport } from "../../src/areas/roster/plan"
+import { planImport } from "../../src/areas/roster/import/plan"
 import { useServer } from "../support/server"
 import { newAgency, refusal, signInAgent } from "../support/story"
 import { csvFile } from "../support/workbook"

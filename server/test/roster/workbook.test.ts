@@ -3,7 +3,7 @@ import { strToU8, zipSync } from "fflate"
 import { beforeAll, expect, test } from "vitest"
 import writeWorkbook from "write-excel-file/node"
 
-import { readWorkbook } from "../../src/shared/sheets/workbook"
+import { readWorkbook } from "../../src/shared/workbook/reader"
 import { useServer } from "../support/server"
 import { newAgency, refusal } from "../support/story"
 import { HEADING_ROW, rowXml, workbookOf } from "../support/workbook"

@@ -3,9 +3,9 @@ import { api } from "@field-agency/core"
 import { inBatches, nameDownload, stopIfCancelled, type Router } from "#platform"
 import { readChecklist } from "../../shared/submissions"
 import { recordExport } from "./actions"
+import { aboutRows } from "./export/about"
+import { startWorkbook } from "./export/workbook"
 import { readAgentIds, readAuditedAgents, readGroupName, type AuditedAgent } from "./queries/agents"
-import { aboutRows } from "./sheets/about"
-import { startWorkbook } from "./workbook"
 
 // The embedded database runs one transaction at a time, so the work is cut into short ones.
 const READ_AT_ONCE = 100

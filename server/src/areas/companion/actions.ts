@@ -4,10 +4,9 @@ import { sql } from "kysely"
 import { db } from "#database"
 import { afterMinutes, issueToken, withActor, type RequestContext, type Services } from "#platform"
 import { invite, markOpened } from "../agents/actions/invitations"
-import { lockAgent } from "../agents/queries/agents"
-import { setLanguage } from "./language"
-import { readOwnProfile } from "./profile"
-import { findAgentLink } from "./queries"
+import { lockAgent } from "../agents/queries"
+import { findAgentLink } from "./queries/links"
+import { readOwnProfile } from "./queries/profile"
 
 /** A link may be used more than once, since people open it in a chat app first. */
 export async function openAgentSession(
@@ -44,4 +43,9 @@ export async function mailNewLink(ctx: RequestContext): Promise<boolean> {
   const recent = await ctx.find(notices.select("id").where("kind", "=", sql.lit("invitation")))
   if (!recent) await invite(ctx, [id])
   return !recent
+}
+
+/** It moves no version, so that it cannot make a manager's decision about this agent stale. */
+export async function setLanguage(ctx: RequestContext, language: Language): Promise<void> {
+  await ctx.run(db.updateTable("agents").set({ language }).where("id", "=", ctx.actor.id))
 }

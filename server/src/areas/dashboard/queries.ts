@@ -21,7 +21,7 @@ import {
 } from "#database"
 import { type AgencyContext } from "#platform"
 import { AGENTS, agentsWhere, hasStatus, inGroup } from "../../shared/agent-filters"
-import { countAgents } from "../agents/queries/agents"
+import { countAgents } from "../agents/queries"
 import { figuresByType, isFiltered } from "../programs/queries/figures"
 import {
   ACHIEVEMENT,

@@ -4,6 +4,7 @@ import { csvDownload, withCaller, type Router } from "#platform"
 import { readSmallFile } from "../../shared/files/receive"
 import { createBatch, deleteBatch, editBatch, finaliseBatch } from "./actions"
 import { exportBatch } from "./export"
+import type { StatementInput } from "./import/statement"
 import {
   CURRENCY,
   listAgentPayouts,
@@ -12,7 +13,6 @@ import {
   readBatch,
   readPeriodTotals,
 } from "./queries"
-import type { StatementInput } from "./statement/statement"
 
 export function servePayouts(router: Router): void {
   const { services } = router

@@ -18,6 +18,8 @@ import { lockAssignment, markModule, unmarkModule } from "./actions/marking"
 import { remind } from "./actions/reminders"
 import { reschedule, rescheduleMany } from "./actions/rescheduling"
 import { retake } from "./actions/retakes"
+import { EXPORT_HEADINGS, readExportAgentIds, readExportRows } from "./export/progress"
+import { RECORD_POLICY, trainingRecordPage } from "./export/training-record"
 import { importOutline } from "./import"
 import {
   assignmentsWhere,
@@ -27,7 +29,6 @@ import {
   readAssignment,
   readTrainingRecord,
 } from "./queries/assignments"
-import { EXPORT_HEADINGS, readExportAgentIds, readExportRows } from "./queries/export"
 import { readMissedQuestions } from "./queries/missed-questions"
 import {
   listPrograms,
@@ -38,7 +39,6 @@ import {
   type LockedProgram,
 } from "./queries/programs"
 import { countHeldBack } from "./queries/readiness"
-import { RECORD_POLICY, trainingRecordPage } from "./training-record-page"
 
 const AGENTS_AT_ONCE = 200
 

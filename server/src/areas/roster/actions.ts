@@ -12,15 +12,15 @@ import {
 import { anyId, db, insertMany, NEXT_VERSION, unnest } from "#database"
 import type { RequestContext } from "#platform"
 import { addHistory, addHistoryEntries } from "../../shared/history"
+import { groupKey } from "../../shared/sheets/names"
 import { readChecklist } from "../../shared/submissions"
 import { importAnswers } from "../agents/actions/answers"
 import { addRequirement } from "../agents/actions/checklist"
+import { addAgents } from "../agents/actions/editing"
 import { invite, revokeAccess } from "../agents/actions/invitations"
-import { addAgents } from "../agents/actions/roster"
 import { updateAgents } from "../agents/actions/status"
-import type { Entry, Update } from "./changes"
-import { groupKey } from "./names"
-import type { Plan } from "./plan"
+import type { Entry, Update } from "./import/changes"
+import type { Plan } from "./import/plan"
 
 type Saved = Entry & { agentId: string }
 

@@ -1,9 +1,17 @@
-import { AGENT_FIELDS, AGENT_LABELS, isRequiredOfAgent, type AgentFilter } from "@field-agency/core"
+import {
+  AGENT_FIELDS,
+  AGENT_LABELS,
+  isRequiredOfAgent,
+  type AgentFilter,
+  type Requirement,
+} from "@field-agency/core"
 
 import { daysIn, type AgencyContext, type CsvRows } from "#platform"
 import { AGENTS, agentsWhere } from "../../shared/agent-filters"
-import { STATUS_WORDS } from "../../shared/status-words"
+import { STATUS_WORDS } from "../../shared/export-words"
+import { WorkbookWriter } from "../../shared/workbook/writer"
 import { GROUP_NAMES } from "../groups/queries"
+import { typedDetails } from "./import/details"
 
 const ROSTER = AGENTS.select([...AGENT_FIELDS, "status", "createdAt", "approvedAt"]).select(
   GROUP_NAMES,
@@ -30,4 +38,23 @@ export async function exportRows(ctx: AgencyContext, query: AgentFilter): Promis
       ...OPTIONAL.map((field) => one[field]),
     ]),
   ]
+}
+
+/** Its columns are formatted as text, so that a spreadsheet leaves 007 and long numbers as typed. */
+export async function writeTemplate(checklist: Requirement[]): Promise<Uint8Array<ArrayBuffer>> {
+  const columns = [
+    ...[...Object.values(AGENT_LABELS), "Group"].map((label) => ({ label, type: "text" })),
+    ...typedDetails(checklist),
+  ]
+  const writer = new WorkbookWriter()
+  await writer.addSheet(
+    "Agents",
+    columns.map(({ label, type }) => ({
+      heading: label,
+      width: 26,
+      format: type === "date" ? "day" : "text",
+      value: () => null,
+    })),
+  )
+  return writer.finish()
 }

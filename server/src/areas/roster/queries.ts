@@ -4,10 +4,10 @@ import { sql } from "kysely"
 import { anyId, db } from "#database"
 import type { AgencyContext } from "#platform"
 import { readChecklist } from "../../shared/submissions"
-import type { Detail } from "./reading/details"
-import type { RosterSetting } from "./reading/guide"
-import type { Roster } from "./reading/roster"
-import type { RosterRow } from "./reading/rows"
+import type { Detail } from "./import/details"
+import type { RosterSetting } from "./import/guide"
+import type { Roster } from "./import/roster"
+import type { RosterRow } from "./import/rows"
 
 export type KnownAgent = RosterRow["fields"] & {
   id: string

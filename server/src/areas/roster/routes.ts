@@ -12,13 +12,12 @@ import { takeAdvisoryLock } from "#records"
 import { readSmallFile } from "../../shared/files/receive"
 import type { ProblemSheetInput } from "../../shared/sheets/problem-sheet"
 import { readChecklist } from "../../shared/submissions"
-import { checkAgentLimit } from "../agents/actions/roster"
+import { checkAgentLimit } from "../agents/actions/editing"
 import { applyPlan, refuseChangedChecklist } from "./actions"
-import { exportRows } from "./export"
-import { planImport } from "./plan"
+import { exportRows, writeTemplate } from "./export"
+import { planImport } from "./import/plan"
+import type { Roster, RosterInput } from "./import/roster"
 import { readKnown, readSetting } from "./queries"
-import type { Roster, RosterInput } from "./reading/roster"
-import { writeTemplate } from "./template"
 
 /** The slow part of an import, which is done in a worker before its transaction opens. */
 async function readUpload(

@@ -13,7 +13,7 @@ import { addHistory } from "../../shared/history"
 import { agentLinkPath } from "../../shared/notices/landing"
 import { createLink } from "../agents/actions/invitations"
 import { publishChanged, updateAgents } from "../agents/actions/status"
-import type { LockedAgent } from "../agents/queries/agents"
+import type { LockedAgent } from "../agents/queries"
 import { inRound, NOTICES, readNews, UNTOLD } from "./queries"
 
 /** More would not be read in a chat, and their page has the rest. */

@@ -1,7 +1,7 @@
 import { api } from "@field-agency/core"
 
 import type { Router } from "#platform"
-import { lockAgent } from "../agents/queries/agents"
+import { lockAgent } from "../agents/queries"
 import { markTold, writeMessage } from "./actions"
 import { listRound, summariseRound } from "./queries"
 

@@ -19,7 +19,7 @@ import { deleteRecord, lockRecord, touch, updateRecord } from "#records"
 import { assignable, resolveAudience } from "../../shared/agent-filters"
 import { attachFile, discardFiles } from "../../shared/files/attachments"
 import { addHistory } from "../../shared/history"
-import { lockAgent } from "../agents/queries/agents"
+import { lockAgent } from "../agents/queries"
 import { readTarget, readTargetAssignment } from "./queries"
 
 const eb = expressionsOn<{ files: "files" }>()

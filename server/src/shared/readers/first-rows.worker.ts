@@ -3,7 +3,7 @@ import { tableMarkdown } from "@field-agency/core"
 
 import { workerMain } from "../../platform/system/worker-main"
 import { readSheets } from "../sheets/read"
-import type { Sheet } from "../sheets/workbook"
+import type { Sheet } from "../workbook/reader"
 import { escapeText } from "./office/inline"
 
 const SHOWN = { sheets: 10, rows: 20, columns: 12, characters: 200 }

@@ -1,7 +1,7 @@
 import { CalendarDay, type DateOrder } from "@field-agency/core"
 
+import { numberFormat } from "../workbook/number-formats"
 import { latinDigits } from "./cells"
-import { numberFormat } from "./number-formats"
 
 /** The day that a cell names under each order, where it names one. */
 export type DateReadings = Record<DateOrder, string | undefined>

@@ -11,8 +11,8 @@ import {
 } from "@field-agency/core"
 
 import { groupBy } from "../../platform/system/group-by"
+import type { Sheet } from "../workbook/reader"
 import { findHeadingRow, tableOf, type Column, type HeadingSigns, type Table } from "./table"
-import type { Sheet } from "./workbook"
 
 export interface PlacedColumn extends Column {
   use: string

@@ -1,10 +1,10 @@
 import type { RowIssue, SheetSummary } from "@field-agency/core"
 
+import type { Row } from "../workbook/reader"
 import { WorkbookWriter } from "../workbook/writer"
 import { plainText } from "./cells"
 import { readSheets } from "./read"
 import { tableOf } from "./table"
-import type { Row } from "./workbook"
 
 export const PROBLEM_HEADING = "Problem"
 

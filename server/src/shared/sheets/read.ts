@@ -3,7 +3,7 @@ import { fileTypeFromBuffer } from "file-type"
 import Papa from "papaparse"
 
 import { checkUnpackedSize } from "../../platform/system/unzip-limit"
-import { readWorkbook, type Row, type Sheet } from "./workbook"
+import { readWorkbook, type Row, type Sheet } from "../workbook/reader"
 
 /** The first wins a tie. A comma is last, since amounts and addresses hold commas of their own. */
 const SEPARATORS = ["\t", ";", "|", ","]

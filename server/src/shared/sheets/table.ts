@@ -1,8 +1,8 @@
 // Finds a sheet's headings, and names each of its columns.
-import { columnLetters } from "../column-letters"
+import { columnLetters } from "../workbook/column-letters"
+import type { Row, Sheet } from "../workbook/reader"
 import { isPlaceholder, plainText } from "./cells"
 import { namesOtherParty } from "./parties"
-import type { Row, Sheet } from "./workbook"
 
 export interface Column {
   /** Its place on the sheet, from 0. */

@@ -1,7 +1,7 @@
 // The XML that stands around a workbook's rows.
 import escapeHtml from "escape-html"
 
-import { columnLetters } from "../column-letters"
+import { columnLetters } from "./column-letters"
 
 const DECLARATION = `<?xml version="1.0" encoding="UTF-8" standalone="yes"?>\n`
 const SCHEMAS = "http://schemas.openxmlformats.org"

@@ -10,7 +10,7 @@ import { db, jsonb, unnest } from "#database"
 import type { RequestContext } from "#platform"
 import { addHistory } from "../../../shared/history"
 import { readChecklist } from "../../../shared/submissions"
-import type { LockedAgent } from "../queries/agents"
+import type { LockedAgent } from "../queries"
 import { addVersion, beginVersion, holdChecklist } from "./versions"
 
 /** A form rewrites line ends, which changes no word. */

@@ -5,7 +5,7 @@ import type { RequestContext } from "#platform"
 import { addHistory } from "../../../shared/history"
 import { readSubmissions } from "../../../shared/submissions"
 import { assignInductions } from "../../programs/actions/assigning"
-import type { LockedAgent } from "../queries/agents"
+import type { LockedAgent } from "../queries"
 import { acceptPending, withoutPrivateValuesOf } from "./review"
 import { requireTransition, saveStatus } from "./status"
 

@@ -14,7 +14,7 @@ import { hasStatus, needsRenewal } from "../../../shared/agent-filters"
 import { kindLabel, LABEL } from "../../../shared/document-labels"
 import { attachFile } from "../../../shared/files/attachments"
 import { addHistory } from "../../../shared/history"
-import type { LockedAgent } from "../queries/agents"
+import type { LockedAgent } from "../queries"
 import { addVersion, beginVersion, requireCurrent } from "./versions"
 
 const keysOf = (document: AgentDocument | undefined): string[] =>

@@ -6,7 +6,7 @@ import { notifyAgents, notifyAll, wording } from "#notices"
 import { afterDays, createSecret, type RequestContext } from "#platform"
 import { addHistory } from "../../../shared/history"
 import { agentLinkPath } from "../../../shared/notices/landing"
-import type { LockedAgent } from "../queries/agents"
+import type { LockedAgent } from "../queries"
 import { publishChanged, refuseInactive, updateAgents } from "./status"
 
 const eb = expressionsOn<{ agents: "agents" }>()

@@ -2,7 +2,7 @@ import type { Leaving } from "@field-agency/core"
 
 import type { RequestContext } from "#platform"
 import { addHistory } from "../../../shared/history"
-import type { LockedAgent } from "../queries/agents"
+import type { LockedAgent } from "../queries"
 import { withoutPrivateValuesOf } from "./review"
 import { requireTransition, saveStatus, updateAgents } from "./status"
 

@@ -16,7 +16,7 @@ import { AGENTS, audienceWhere } from "../../../shared/agent-filters"
 import { addHistoryEntries } from "../../../shared/history"
 import { readReadiness } from "../../../shared/readiness"
 import { readChecklist } from "../../../shared/submissions"
-import type { LockedAgent } from "../queries/agents"
+import type { LockedAgent } from "../queries"
 import { withoutPrivateValues } from "./review"
 import { publishChanged, refuseInactive, updateAgents } from "./status"
 

@@ -15,7 +15,7 @@ import { notifyAll, wording } from "#notices"
 import type { RequestContext } from "#platform"
 import { addHistory } from "../../../shared/history"
 import { readSubmissions } from "../../../shared/submissions"
-import type { LockedAgent } from "../queries/agents"
+import type { LockedAgent } from "../queries"
 import { AWAITS_REVIEW, refuseInactive, requireTransition, saveStatus } from "./status"
 import { requireCurrent } from "./versions"
 

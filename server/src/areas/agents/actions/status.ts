@@ -10,7 +10,7 @@ import { sql, type UpdateObject } from "kysely"
 import { anyId, db, expressionsOn, type Condition, type Tables } from "#database"
 import type { RequestContext } from "#platform"
 import { updateRecord } from "#records"
-import type { LockedAgent } from "../queries/agents"
+import type { LockedAgent } from "../queries"
 
 const STATE_IN_WORDS: Record<AgentStatus, string> = {
   invited: "has no submission waiting",

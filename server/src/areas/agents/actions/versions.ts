@@ -6,7 +6,7 @@ import { db, type Tables } from "#database"
 import type { AgencyContext, RequestContext } from "#platform"
 import { notFoundProblem, takeAdvisoryLock } from "#records"
 import { readSubmissions } from "../../../shared/submissions"
-import type { LockedAgent } from "../queries/agents"
+import type { LockedAgent } from "../queries"
 import { refuseInactive, saveStatus } from "./status"
 
 /** Holds off edits of the checklist until the transaction ends, so that none misses the new rows. */

@@ -15,7 +15,7 @@ import { touch } from "#records"
 import { addHistory } from "../../../shared/history"
 import { readAttempts } from "../queries/attempts"
 import type { LockedAssignment } from "../queries/programs"
-import { questionHash, revisionOf } from "../quiz-hashes"
+import { questionHash, revisionOf } from "../queries/quiz-hashes"
 import { publishProgress } from "./recount"
 
 /** For a client that sends no revision: its answers name a question or an option that has gone. */

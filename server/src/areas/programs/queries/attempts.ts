@@ -2,7 +2,7 @@ import { sql } from "kysely"
 
 import { db, expressionsOn, jsonArray, varies, type Condition } from "#database"
 import type { AgencyContext } from "#platform"
-import { questionHash } from "../quiz-hashes"
+import { questionHash } from "./quiz-hashes"
 
 const eb = expressionsOn<{ s: "assignments" }>()
 

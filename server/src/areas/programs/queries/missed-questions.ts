@@ -3,7 +3,7 @@ import { sql } from "kysely"
 
 import type { Condition } from "#database"
 import type { AgencyContext } from "#platform"
-import { questionHash } from "../quiz-hashes"
+import { questionHash } from "./quiz-hashes"
 
 const MOST_LISTED = 20
 /** Progress reads this again whenever an agent moves on. Ids are random, so the first are a fair sample. */
