@@ -1,7 +1,7 @@
 import fc from "fast-check"
 import { expect, test } from "vitest"
 
-import { holdsAnswerKey, readQuestions, takeQuizzes } from "../src/lessons"
+import { containsAnswerKey, readQuestions, takeQuizzes } from "../src/lessons"
 
 /** "Fee? 100 [200]": a question with its right options in brackets. */
 const brief = ({ text, options }) =>
@@ -163,7 +163,7 @@ test.each([
   "```\n1. Fee?\na) 100\nb) 200\n```",
 ])("leaves %j as it is", (text) => {
   expect(read(text)).toEqual([text])
-  expect(holdsAnswerKey(text)).toBe(false)
+  expect(containsAnswerKey(text)).toBe(false)
 })
 
 test("a key with no question goes too, and a question's picture stays", () => {
@@ -180,8 +180,8 @@ test("a key with no question goes too, and a question's picture stays", () => {
 
 test("says whether a page holds a key", () => {
   for (const page of ["b) 200\r\nAns: b", "Answer key\n1. 200", "11. b\n12. a\n13. d\n14. a"])
-    expect(holdsAnswerKey(page)).toBe(true)
-  expect(holdsAnswerKey(TWO)).toBe(false)
+    expect(containsAnswerKey(page)).toBe(true)
+  expect(containsAnswerKey(TWO)).toBe(false)
 })
 
 test("lessons get their quizzes, with keys from a later lesson and twenty questions at most", () => {

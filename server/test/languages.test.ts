@@ -3,7 +3,7 @@ import { fileURLToPath } from "node:url"
 import { Language } from "@field-agency/core"
 import { expect, test } from "vitest"
 
-import { CATALOGUE, refusalIn, stockIn } from "../src/shared/languages"
+import { CATALOGUE, translateRefusal, translateReadyMade } from "../src/shared/languages"
 import { formatsOf } from "../src/shared/languages/formats"
 
 const { en, hi } = CATALOGUE
@@ -58,16 +58,18 @@ test("each refusal in the catalogue is still worded so by the code that makes it
 
 test("a refusal keeps its values, and one that is not listed is put in general words", () => {
   for (const [name, text] of Object.entries(en.refusals))
-    expect(refusalIn(hi, "invalid", text.replace(/\{(\w+)\}/g, "<$1 $$&>"))).toBe(
+    expect(translateRefusal(hi, "invalid", text.replace(/\{(\w+)\}/g, "<$1 $$&>"))).toBe(
       hi.refusals[name].replace(/\{(\w+)\}/g, "<$1 $$&>"),
     )
-  expect(refusalIn(hi, "stale", "Mara changed it.")).toBe(hi.refusalsByCode.stale)
-  expect(refusalIn(hi, "key_reused", "Used.")).toBe(hi.refusalsByCode.wrong_state)
-  expect(refusalIn(en, "stale", "Mara changed it.")).toBe("Mara changed it.")
+  expect(translateRefusal(hi, "stale", "Mara changed it.")).toBe(hi.refusalsByCode.stale)
+  expect(translateRefusal(hi, "key_reused", "Used.")).toBe(hi.refusalsByCode.wrong_state)
+  expect(translateRefusal(en, "stale", "Mara changed it.")).toBe("Mara changed it.")
 })
 
 test("only our own words are translated, never a manager's", () => {
-  expect(stockIn(hi, "Part is cut off. Show the date")).toBe(`${hi.stock.cutOff}. Show the date`)
+  expect(translateReadyMade(hi, "Part is cut off. Show the date")).toBe(
+    `${hi.stock.cutOff}. Show the date`,
+  )
   for (const own of ["National ID number", "constructor", "", "Incomplete address"])
-    expect(stockIn(hi, own)).toBe(own)
+    expect(translateReadyMade(hi, own)).toBe(own)
 })

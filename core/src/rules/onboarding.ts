@@ -69,12 +69,12 @@ const hasExpired = ({ expiresOn }: Version, today: Day): boolean => !!expiresOn 
 export const currentVersion = <One extends Version>(versions: One[], of: Kinded): One | undefined =>
   versions.find((one) => isSameKind(one, of) && !one.replacedAt)
 
-export const isSettled = ({ review, retired }: Version): boolean =>
+export const isAcceptedOrImported = ({ review, retired }: Version): boolean =>
   (review === "accepted" || review === "imported") && !retired
 
 /** The latest version that was accepted or imported. What is in force until it expires. */
-export const lastSettled = <One extends Version>(versions: One[], of: Kinded): One | undefined =>
-  versions.filter((one) => isSameKind(one, of) && isSettled(one)).pop()
+export const lastAccepted = <One extends Version>(versions: One[], of: Kinded): One | undefined =>
+  versions.filter((one) => isSameKind(one, of) && isAcceptedOrImported(one)).pop()
 
 /** The version that counts. It goes on counting while a later one waits for review or is sent back. */
 export const versionInForce = <One extends Version>(
@@ -82,7 +82,7 @@ export const versionInForce = <One extends Version>(
   of: Kinded,
   today: Day,
 ): One | undefined =>
-  lastSettled(
+  lastAccepted(
     versions.filter((one) => !hasExpired(one, today)),
     of,
   )
@@ -100,8 +100,8 @@ export function entryGap(versions: Version[], entry: Entry, today: Day): Gap | u
 /** What is not accepted can be taken back, unless that leaves a required entry with nothing. */
 export const canWithdraw = (version: Version, versions: Version[], checklist: Entry[]): boolean =>
   !version.replacedAt &&
-  !isSettled(version) &&
-  (!!lastSettled(versions, version) ||
+  !isAcceptedOrImported(version) &&
+  (!!lastAccepted(versions, version) ||
     !checklist.some((entry) => entry.required && isSameKind(entry, version)))
 
 /** A typed answer is not a document. */

@@ -14,7 +14,7 @@ import {
   browserLanguage,
   chosenLanguage,
   LANGUAGE_COOKIE,
-  strangerOf,
+  anonymousReader,
   type Reader,
 } from "./common/reader"
 import { setCookie, setToken, tokenOf } from "./common/session"
@@ -87,7 +87,7 @@ export function serveSignIn(pages: PageRouter): void {
     const link = await findLink(code)
     if (link?.expired && link.actor.id === visitor?.actor.id) return landingOf(query)
     if (!link || link.expired) reply.code(410)
-    return linkPage(strangerOf(request, link), link, query, canMail)
+    return linkPage(anonymousReader(request, link), link, query, canMail)
   })
 
   pages.forAnyone("POST", `${HOME}/session`, async (call) => {
@@ -114,7 +114,7 @@ export function serveSignIn(pages: PageRouter): void {
     const code = form.get("code") ?? ""
     const link = await findLink(code)
     if (!link?.expired) return addressOf(code)
-    const reader = { ...strangerOf(request, link), address: addressOf(code) }
+    const reader = { ...anonymousReader(request, link), address: addressOf(code) }
     const { words } = reader
     const sent = await withActor(services, link, "write", mailNewLink)
     if (!sent) reply.code(429)

@@ -12,7 +12,7 @@ import {
   type Settings,
 } from "#platform"
 import { remindOfExpiry } from "../areas/agents/actions/documents"
-import { eraseFromEarlierAnswers } from "../areas/agents/actions/erasure"
+import { eraseFromOldResponses } from "../areas/agents/actions/erasure"
 import { remindOfDueDates } from "../areas/programs/actions/reminders"
 import { repeatPrograms } from "../areas/programs/actions/repeating"
 import { sweepFiles } from "../shared/files/attachments"
@@ -78,7 +78,7 @@ export function startJobs(services: Services, settings: Settings): Jobs {
     ...startMailJobs(services, settings),
     erasure: recurring(
       60 * MINUTE_MS,
-      (stopping) => eraseFromEarlierAnswers(services, stopping),
+      (stopping) => eraseFromOldResponses(services, stopping),
       logError,
     ),
     reminders: recurring(10 * MINUTE_MS, (stopping) => sendReminders(services, stopping), logError),

@@ -27,7 +27,7 @@ const INDUCTION_TITLES = db
 /** On `agents a`: the titles of the inductions that they have yet to finish. */
 export const UNFINISHED_INDUCTIONS = jsonArray(INDUCTION_TITLES.orderBy("title")).as("inductions")
 
-const STANDINGS = AGENTS.select(["id", "status", UNFINISHED_INDUCTIONS])
+const AGENTS_WITH_SUBMISSIONS = AGENTS.select(["id", "status", UNFINISHED_INDUCTIONS])
   .select([submissionsOf(AGENT_ID), groupIdsOf(AGENT_ID)])
   .orderBy("id")
 
@@ -46,7 +46,7 @@ export async function readReadiness(
   wholeChecklist: Requirement[],
   privacy?: Privacy,
 ): Promise<Readiness[]> {
-  const agents = await ctx.rows(STANDINGS.where("id", "=", anyId(agentIds)))
+  const agents = await ctx.rows(AGENTS_WITH_SUBMISSIONS.where("id", "=", anyId(agentIds)))
   return agents.map(({ id, status, inductions, submissions, groupIds }) => {
     const sent = toSubmissions(ctx, submissions, privacy)
     const checklist = checklistFor(wholeChecklist, groupIds)

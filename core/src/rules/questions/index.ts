@@ -48,7 +48,7 @@ export const hasKey = ({ options }: { options: { correct: boolean }[] }): boolea
   options.some(({ correct }) => correct)
 
 /** Whether a page's text gives away an answer, so that a picture of it must not be shown. */
-export function holdsAnswerKey(text: string): boolean {
+export function containsAnswerKey(text: string): boolean {
   const { questions, strayKeys } = readQuestions(text)
   return strayKeys.length > 0 || questions.some((one) => hasKey(one) || !!one.explanation)
 }

@@ -1,4 +1,4 @@
-import { type AgentDetail, lastSettled, type Submission } from "@field-agency/core"
+import { type AgentDetail, lastAccepted, type Submission } from "@field-agency/core"
 
 import { t } from "@/i18n"
 import { formatDay } from "@/utils/format"
@@ -21,7 +21,7 @@ export const pendingOf = (agent: AgentDetail): Submission[] =>
 
 /** The accepted or imported version that a change would take the place of. */
 export function changedFrom<One extends Submission>(versions: One[], change: One): One | undefined {
-  const settled = lastSettled(versions, change)
+  const settled = lastAccepted(versions, change)
   return change.replacedAt || settled?.id === change.id ? undefined : settled
 }
 

@@ -4,8 +4,8 @@ import type { FastifyInstance, FastifyReply, FastifyRequest } from "fastify"
 import { readParams, withCaller, type AgencyCaller, type Services } from "#platform"
 import { toProblem } from "../../platform/http/errors"
 import type { Html } from "../../platform/http/html"
-import { readerOf, strangerOf, type PageContext, type Reader } from "./reader"
-import { Refusal, translateProblem } from "./refusals"
+import { readerOf, anonymousReader, type PageContext, type Reader } from "./reader"
+import { TranslatedProblem, translateProblem } from "./refusals"
 import { findSignedInAgent } from "./session"
 
 /** A page to show, or the address to go to next. Null if the handler has sent a file instead. */
@@ -35,7 +35,7 @@ const readers = new WeakMap<FastifyRequest, Reader>()
 
 /** For the error page, which must not depend on the database. */
 export const readerSoFar = (request: FastifyRequest): Reader =>
-  readers.get(request) ?? strangerOf(request)
+  readers.get(request) ?? anonymousReader(request)
 
 /** A refusal in the reader's words, to show beside what was typed. Server errors are rethrown. */
 export function refusalOf(error: unknown, { request, reply, words }: PageRequest): Problem {
@@ -66,7 +66,7 @@ export class PageRouter {
         const query = new URLSearchParams(request.query as Record<string, string>)
         const form = new URLSearchParams(typeof request.body === "string" ? request.body : "")
         const visitor = await findSignedInAgent(services, request)
-        const reader = visitor ? readerOf(request, visitor) : strangerOf(request)
+        const reader = visitor ? readerOf(request, visitor) : anonymousReader(request)
         readers.set(request, reader)
         const outcome = await handler({ ...reader, services, visitor, request, reply, query, form })
         if (outcome === null) return reply
@@ -85,7 +85,7 @@ export class PageRouter {
       const caller = call.visitor
       if (!caller) throw new Problem("unauthenticated")
       if (method === "POST" && call.query.get("as") !== caller.actor.id) {
-        throw new Refusal("forbidden", call.words.errors.otherAgent)
+        throw new TranslatedProblem("forbidden", call.words.errors.otherAgent)
       }
       const reader = readerSoFar(call.request)
       return handler({

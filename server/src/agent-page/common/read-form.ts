@@ -4,7 +4,7 @@ import { LIMITS } from "@field-agency/core"
 
 import { receiveFile } from "../../shared/files/receive"
 import type { AgentPageRequest } from "./page-router"
-import { Refusal } from "./refusals"
+import { TranslatedProblem } from "./refusals"
 
 const INTENTS = ["add", "new", "replace", "append", "date", "answer", "agree", "withdraw"] as const
 export type Intent = (typeof INTENTS)[number]
@@ -56,7 +56,7 @@ export async function readForm({
       } else if (fieldset) fillIn(fieldset, part.fieldname, String(part.value))
     }
   } catch {
-    throw new Refusal("unreadable", words.errors.cutOff)
+    throw new TranslatedProblem("unreadable", words.errors.cutOff)
   }
   return fieldsets
 }

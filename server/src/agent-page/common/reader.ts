@@ -23,7 +23,7 @@ export const LANGUAGE_COOKIE = "language"
 export const chosenLanguage = (request: FastifyRequest): Language | undefined =>
   Language.safeParse(parse(request.headers.cookie ?? "")[LANGUAGE_COOKIE]).data
 
-/** Phones are sold set to English, so a browser that asks for it says nothing of its owner. */
+/** Phones are sold set to English, so English is not taken as a preference. */
 export function browserLanguage(request: FastifyRequest): Language | undefined {
   const [first] = (request.headers["accept-language"] ?? "")
     .toLowerCase()
@@ -45,7 +45,7 @@ function addressOf({ method, url, server, routeOptions }: FastifyRequest): strin
 type Known = Pick<AgencyCaller, "actor" | "agency" | "language">
 
 /** Someone who is not signed in, though they may hold an agent's link. */
-export const strangerOf = (request: FastifyRequest, link?: Known): Reader => ({
+export const anonymousReader = (request: FastifyRequest, link?: Known): Reader => ({
   words: wordsIn(
     chosenLanguage(request),
     link ? link.language : new URLSearchParams(request.url.split("?")[1]).get("language"),

@@ -4,8 +4,8 @@ import type { FastifyReply, FastifyRequest } from "fastify"
 
 import { findCaller, hashOf, type AgencyCaller, type Services } from "#platform"
 import { HOME } from "./layout"
-import { strangerOf } from "./reader"
-import { Refusal } from "./refusals"
+import { anonymousReader } from "./reader"
+import { TranslatedProblem } from "./refusals"
 
 const COOKIE = "agent"
 
@@ -45,5 +45,6 @@ export function refuseCrossSite(services: Services, request: FastifyRequest): vo
   const ours = site
     ? site === "same-origin" || site === "none"
     : !origin || origin === services.publicUrl() || origin.split("://")[1] === request.host
-  if (!ours) throw new Refusal("forbidden", strangerOf(request).words.errors.otherSite)
+  if (!ours)
+    throw new TranslatedProblem("forbidden", anonymousReader(request).words.errors.otherSite)
 }

@@ -7,7 +7,7 @@ import { hiddenField } from "../common/parts"
 import type { PageContext } from "../common/reader"
 import {
   button,
-  corner,
+  disclosure,
   emptyState,
   entryRow,
   fieldset,
@@ -70,7 +70,7 @@ function answerControls(words: Words, detail: Detail, unsaved: Unsaved[]): Conte
       html`<small>${words.detail.stillCounts(shownValue(words, inForce))}</small>`,
     answer.review === "sent_back"
       ? change
-      : corner(words.entry.change, words.entry.changeNamed(label), unsaved.length > 0, change),
+      : disclosure(words.entry.change, words.entry.changeNamed(label), unsaved.length > 0, change),
   ]
 }
 
@@ -94,7 +94,7 @@ function agreementControls(
   const withdraw = answer?.withdrawable && withdrawal(words, answer)
   if (!answer || answer.review === "sent_back") return [offer(words.detail.readAndAccept), withdraw]
   return [
-    corner(words.detail.read, words.detail.readNamed(label), false, [
+    disclosure(words.detail.read, words.detail.readNamed(label), false, [
       wordingOf(answer.value),
       withdraw,
     ]),

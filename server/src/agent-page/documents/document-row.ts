@@ -13,7 +13,7 @@ import type { Intent } from "../common/read-form"
 import type { PageContext } from "../common/reader"
 import {
   button,
-  corner,
+  disclosure,
   emptyState,
   entryRow,
   fieldset,
@@ -25,7 +25,7 @@ import {
   type Unsaved,
 } from "./entry-row"
 
-export type Slot = OwnProfile["checklist"][number]
+export type FileEntry = OwnProfile["checklist"][number]
 
 export const ACCEPTED = [
   ...new Set(acceptedTypes("document").map(({ mimeType }) => mimeType)),
@@ -35,14 +35,14 @@ const isRunningOut = ({ review, expiry }: OwnDocument): boolean =>
   expiry === "expired" || (expiry === "expiring" && review === "accepted")
 
 /** It was sent before its entry asked for a date. */
-const isUndated = ({ expires, document }: Slot): boolean =>
+const isUndated = ({ expires, document }: FileEntry): boolean =>
   expires && !!document && !document.expiresOn && document.review !== "sent_back"
 
 const needsReplacing = (document: OwnDocument): boolean =>
   document.review === "sent_back" || isRunningOut(document)
 
-export const needsAgent = (slot: Slot): boolean =>
-  !!slot.document && (needsReplacing(slot.document) || isUndated(slot))
+export const needsAgent = (entry: FileEntry): boolean =>
+  !!entry.document && (needsReplacing(entry.document) || isUndated(entry))
 
 const expiryField = (
   { words, today }: PageContext,
@@ -66,10 +66,10 @@ const picker = (words: Words, label: string, { quiet = false } = {}): Html =>
       <input type="file" name="file" accept="${ACCEPTED}" /></label
     >${PROGRESS}${button(words.document.upload, "upload")}`
 
-function documentState(words: Words, status: AgentStatus, slot: Slot): Html {
-  const { document } = slot
-  if (!document) return emptyState(words, status, slot)
-  if (isUndated(slot)) return state("alert", words.document.undated)
+function documentState(words: Words, status: AgentStatus, entry: FileEntry): Html {
+  const { document } = entry
+  if (!document) return emptyState(words, status, entry)
+  if (isUndated(entry)) return state("alert", words.document.undated)
   const { review, expiry, expiresOn, pageCount } = document
   const day = expiresOn && words.day(expiresOn)
   if (day && review !== "sent_back" && isRunningOut(document))
@@ -80,9 +80,9 @@ function documentState(words: Words, status: AgentStatus, slot: Slot): Html {
   ])
 }
 
-function controls(ctx: PageContext, slot: Slot, unsaved: Unsaved[]): Content {
+function controls(ctx: PageContext, entry: FileEntry, unsaved: Unsaved[]): Content {
   const { words } = ctx
-  const { kind, label, expires, document } = slot
+  const { kind, label, expires, document } = entry
   const typedFor = (intent: Intent) => unsaved.find((one) => one.intent === intent)
   const upload = (intent: "add" | "replace", prompt: string): Html =>
     fieldset(kind, intent, label, [
@@ -107,13 +107,13 @@ function controls(ctx: PageContext, slot: Slot, unsaved: Unsaved[]): Content {
   const isAccepted = document.review === "accepted"
   const isOpen = unsaved.some(({ intent }) => intent === "replace")
   return [
-    corner(words.entry.change, words.entry.changeNamed(label), isOpen, [
+    disclosure(words.entry.change, words.entry.changeNamed(label), isOpen, [
       upload("replace", isAccepted ? words.document.addNew : words.document.startAgain),
       isAccepted && addPage,
       withdraw,
     ]),
     !isAccepted && addPage,
-    isUndated(slot) &&
+    isUndated(entry) &&
       fieldset(kind, "date", words.document.expiryNamed(label), [
         html`<div class="inline">
           ${expiryField(ctx, typedFor("date"), true)}${button(words.entry.save)}
@@ -127,22 +127,22 @@ function controls(ctx: PageContext, slot: Slot, unsaved: Unsaved[]): Content {
 export function documentRow(
   ctx: PageContext,
   status: AgentStatus,
-  slot: Slot,
+  entry: FileEntry,
   unsaved: Unsaved[],
 ): Html {
   const { words } = ctx
-  const { label, hint, document } = slot
+  const { label, hint, document } = entry
   return entryRow(
     {
-      id: rowId("file", slot.kind),
+      id: rowId("file", entry.kind),
       label,
       hint,
-      state: documentState(words, status, slot),
+      state: documentState(words, status, entry),
       documentId: document?.id,
       reason: document?.reason,
       unsaved,
     },
-    controls(ctx, slot, unsaved),
+    controls(ctx, entry, unsaved),
   )
 }
 

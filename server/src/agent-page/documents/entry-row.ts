@@ -79,7 +79,7 @@ export const withdrawal = (
   ])
 
 /** What a link in the row's top corner unfolds. */
-export const corner = (link: string, name: string, open: boolean, content: Content): Html =>
+export const disclosure = (link: string, name: string, open: boolean, content: Content): Html =>
   html`<details class="corner" ${open && "open"}>
     <summary aria-label="${name}">${link}</summary>
     ${content}

@@ -7,12 +7,12 @@ import { actionOf, agentPage, DOCUMENTS, SUBMIT, TO_DO } from "../common/layout"
 import { announcement, mainLink, note, state } from "../common/parts"
 import type { PageContext } from "../common/reader"
 import { detailRow } from "./detail-row"
-import { documentRow, needsAgent, newDocumentRow, type Slot } from "./document-row"
+import { documentRow, needsAgent, newDocumentRow, type FileEntry } from "./document-row"
 import { NEW_ROW, rowId, rowIdOf, type Unsaved } from "./entry-row"
-import { profileIn } from "./profile-words"
+import { translateProfile } from "./profile-words"
 
 /** The checklist's files, then any document that is not on it. */
-function slotsOf({ checklist, documents }: OwnProfile): Slot[] {
+function fileEntriesOf({ checklist, documents }: OwnProfile): FileEntry[] {
   const others = documents.filter(({ kind }) => !checklist.some((entry) => entry.kind === kind))
   return [
     ...checklist,
@@ -38,7 +38,7 @@ const hasNothingToSend = (profile: OwnProfile): boolean =>
   gapsOf(profile).length === 0 &&
   !hasAny(profile, "sent_back") &&
   ![...profile.checklist, ...profile.details].some(({ requested }) => requested) &&
-  !slotsOf(profile).some(needsAgent)
+  !fileEntriesOf(profile).some(needsAgent)
 
 export const hasSomethingToSend = (profile: OwnProfile): boolean =>
   profile.status === "documents_submitted" ? gapsOf(profile).length > 0 : !hasNothingToSend(profile)
@@ -103,18 +103,18 @@ export async function documentsPage(
   refusal?: string,
 ): Promise<Html> {
   const { words } = ctx
-  const profile = profileIn(words, await readOwnProfile(ctx))
+  const profile = translateProfile(words, await readOwnProfile(ctx))
   const { status, rejectReason, requestNotes, checklist, details } = profile
   const { title, text } = statusMessage(words, profile)
-  const slots = slotsOf(profile)
+  const files = fileEntriesOf(profile)
 
   // Each row takes its own. What is left was for a row that has since gone.
   const unplaced = new Set(unsaved)
   const take = (id: string): Unsaved[] =>
     [...unplaced].filter((one) => rowIdOf(one) === id && unplaced.delete(one))
   const rows = [
-    slots.map((slot) => documentRow(ctx, status, slot, take(rowId("file", slot.kind)))),
-    checklist.length === 0 && newDocumentRow(ctx, slots.length === 0, take(NEW_ROW)),
+    files.map((file) => documentRow(ctx, status, file, take(rowId("file", file.kind)))),
+    checklist.length === 0 && newDocumentRow(ctx, files.length === 0, take(NEW_ROW)),
     details.map((detail) => detailRow(ctx, status, detail, take(rowId("detail", detail.kind)))),
   ]
   const general = refusal ?? [...unplaced].find(({ message }) => message)?.message

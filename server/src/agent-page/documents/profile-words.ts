@@ -1,10 +1,10 @@
 import type { Gap, OwnProfile } from "@field-agency/core"
 
-import { stockIn, type Words } from "#words"
+import { translateReadyMade, type Words } from "#words"
 
 /** The profile with each ready-made label, hint and reason in the reader's language. */
-export function profileIn(words: Words, profile: OwnProfile): OwnProfile {
-  const say = (text: string): string => stockIn(words, text)
+export function translateProfile(words: Words, profile: OwnProfile): OwnProfile {
+  const say = (text: string): string => translateReadyMade(words, text)
   const gap = ({ cause, label }: Gap): Gap => ({ cause, label: label && say(label) })
   const sent = <One extends { label: string; reason: string | null }>(one: One): One => ({
     ...one,

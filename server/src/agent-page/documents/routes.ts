@@ -1,6 +1,6 @@
 import type { Problem } from "@field-agency/core"
 
-import { gapIn } from "#words"
+import { translateGap } from "#words"
 import { submit } from "../../areas/agents/actions/decisions"
 import { lockAgent } from "../../areas/agents/queries"
 import { readOwnProfile } from "../../areas/companion/queries/profile"
@@ -8,7 +8,7 @@ import { DOCUMENTS, SUBMIT } from "../common/layout"
 import { refusalOf, type AgentPageRequest, type PageRouter } from "../common/page-router"
 import { readForm, type Fieldset } from "../common/read-form"
 import type { PageContext } from "../common/reader"
-import { Refusal } from "../common/refusals"
+import { TranslatedProblem } from "../common/refusals"
 import { rowIdOf, type Unsaved } from "./entry-row"
 import { documentsPage, gapsOf } from "./page"
 import { isMeant, saveFieldset } from "./save-fieldset"
@@ -26,7 +26,10 @@ async function submitOnce(ctx: PageContext): Promise<void> {
   // The API takes an incomplete set, but no manager could approve it.
   const gaps = gapsOf(await readOwnProfile(ctx))
   if (gaps.length > 0)
-    throw new Refusal("wrong_state", gaps.map((gap) => gapIn(ctx.words, gap)).join(" "))
+    throw new TranslatedProblem(
+      "wrong_state",
+      gaps.map((gap) => translateGap(ctx.words, gap)).join(" "),
+    )
   await submit(ctx, agent)
 }
 

@@ -8,7 +8,7 @@ import {
 } from "@field-agency/core"
 
 import { parse } from "#platform"
-import { stockIn } from "#words"
+import { translateReadyMade } from "#words"
 import { addAnswer } from "../../areas/agents/actions/answers"
 import { addDocument, setExpiry } from "../../areas/agents/actions/documents"
 import { withdraw } from "../../areas/agents/actions/review"
@@ -16,7 +16,7 @@ import { lockAgent } from "../../areas/agents/queries"
 import { readSubmissions } from "../../shared/submissions"
 import type { Fieldset } from "../common/read-form"
 import type { PageContext } from "../common/reader"
-import { Refusal } from "../common/refusals"
+import { TranslatedProblem } from "../common/refusals"
 import { fingerprint } from "./entry-row"
 
 /** Whether the agent meant this one to be saved. Agreeing and withdrawing take their own button. */
@@ -37,7 +37,7 @@ export async function saveFieldset(ctx: PageContext, fieldset: Fieldset): Promis
 
   const isAsked = checklist.some((entry) => entry.type !== "file" && entry.kind === kind)
   if ((intent === "answer" || intent === "agree") && !isAsked)
-    throw new Refusal("invalid", words.errors.notAsked)
+    throw new TranslatedProblem("invalid", words.errors.notAsked)
 
   switch (intent) {
     case "answer":
@@ -58,7 +58,7 @@ export async function saveFieldset(ctx: PageContext, fieldset: Fieldset): Promis
       if (!named?.withdrawnAt) await withdraw(ctx, agent, parse(Id, documentId))
       return
     default: {
-      if (!fileKey) throw new Refusal("invalid", words.errors.chooseFile)
+      if (!fileKey) throw new TranslatedProblem("invalid", words.errors.chooseFile)
       // The second copy is swept as unattached.
       if (named) return
       const given = parse(NewDocument, {
@@ -73,7 +73,10 @@ export async function saveFieldset(ctx: PageContext, fieldset: Fieldset): Promis
       const namesake =
         (intent === "new" || (intent === "add" && !isListed)) && findByName(current, given.kind)
       if (namesake)
-        throw new Refusal("duplicate", words.errors.nameTaken(stockIn(words, namesake.label)))
+        throw new TranslatedProblem(
+          "duplicate",
+          words.errors.nameTaken(translateReadyMade(words, namesake.label)),
+        )
       await addDocument(ctx, agent, given)
     }
   }

@@ -4,7 +4,7 @@ import { parse } from "#platform"
 import { attemptModule, lockAssignment } from "../../areas/programs/actions/marking"
 import { readAttempts } from "../../areas/programs/queries/attempts"
 import { refusalOf, type AgentPageRequest } from "../common/page-router"
-import { Refusal } from "../common/refusals"
+import { TranslatedProblem } from "../common/refusals"
 import type { Sent } from "./quiz"
 
 const HIDDEN_FIELDS = ["revision", "attempt"]
@@ -14,7 +14,8 @@ const MOST_FIELDS = LIMITS.questionsPerModule * LIMITS.optionsPerQuestion + HIDD
 export async function submitLesson(call: AgentPageRequest): Promise<Sent> {
   const { form, params } = call
   const [id, moduleId] = [params.id!, params.moduleId!]
-  if (form.size > MOST_FIELDS) throw new Refusal("too_large", call.words.errors.tooManyAnswers)
+  if (form.size > MOST_FIELDS)
+    throw new TranslatedProblem("too_large", call.words.errors.tooManyAnswers)
   const questionIds = [...form.keys()].filter((name) => !HIDDEN_FIELDS.includes(name))
   const answers = parse(
     Answers,

@@ -8,7 +8,7 @@ import { readNumber } from "../common/number-field"
 import { refusalOf, type AgentPageRequest, type PageRouter } from "../common/page-router"
 import { readForm } from "../common/read-form"
 import type { PageContext } from "../common/reader"
-import { Refusal } from "../common/refusals"
+import { TranslatedProblem } from "../common/refusals"
 import { targetLink, targetPage, targetPath } from "./pages"
 
 async function ownTarget(
@@ -46,10 +46,11 @@ export function serveTargets(pages: PageRouter): void {
       if (fileError) throw fileError
       const achievedValue = readNumber(typed)
       if (!TargetSubmission.safeParse({ achievedValue }).success)
-        throw new Refusal("invalid", targets.notANumber)
+        throw new TranslatedProblem("invalid", targets.notANumber)
       await call.write(async (ctx) => {
         const { id, status, evidenceKey } = await ownTarget(ctx, call)
-        if (status === "approved") throw new Refusal("wrong_state", targets.alreadyApproved)
+        if (status === "approved")
+          throw new TranslatedProblem("wrong_state", targets.alreadyApproved)
         await submitTarget(ctx, id, { achievedValue, evidenceKey: fileKey ?? evidenceKey })
       })
       return targetPath(call.params.id!)

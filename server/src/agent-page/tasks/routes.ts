@@ -7,7 +7,7 @@ import { linkRow, listPage, pageAsked } from "../common/list"
 import { readNumber } from "../common/number-field"
 import { refusalOf, type AgentPageRequest, type PageRouter } from "../common/page-router"
 import type { PageContext } from "../common/reader"
-import { Refusal } from "../common/refusals"
+import { TranslatedProblem } from "../common/refusals"
 import { taskLink, taskPage, taskPath } from "./pages"
 
 async function ownShare(ctx: PageContext, { params }: AgentPageRequest): Promise<AgentTask> {
@@ -21,7 +21,7 @@ function readProgress({ form, words }: AgentPageRequest, { qty }: AgentTask): Sh
     qty ? { doneQty: readNumber(form.get("value") ?? "") } : { status: form.get("status") },
   )
   if (data && (data.doneQty ?? 0) <= (qty ?? 0)) return data
-  throw new Refusal(
+  throw new TranslatedProblem(
     "invalid",
     qty ? words.tasks.notInRange(words.number(qty)) : words.tasks.changed,
   )

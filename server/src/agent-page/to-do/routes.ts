@@ -23,7 +23,7 @@ import { listNextSteps } from "./next-steps"
 const STEPS_SHOWN = 8
 const WELCOME_DAYS = 3
 
-function standing({ words, now, agency }: PageContext, profile: OwnProfile): Content {
+function statusNote({ words, now, agency }: PageContext, profile: OwnProfile): Content {
   const { status, approvedAt } = profile
   if (status === "documents_submitted" && !hasSomethingToSend(profile))
     return note("waiting", words.status.waiting(agency.name).text)
@@ -51,7 +51,7 @@ async function toDoPage(ctx: PageContext): Promise<Html> {
   return agentPage(ctx, {
     title: layout.toDo,
     place: TO_DO,
-    content: html`${standing(ctx, profile)}
+    content: html`${statusNote(ctx, profile)}
       <h1>${first ? toDo.count(steps.length) : toDo.none.title}</h1>
       ${rows(steps.slice(0, STEPS_SHOWN).map(linkRow)) || html`<p>${toDo.none.text}</p>`}
       ${unlisted > 0 && html`<small>${toDo.unlisted(unlisted)}</small>`} ${menu(ctx, profile)}

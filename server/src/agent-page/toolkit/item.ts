@@ -9,7 +9,7 @@ import { TOOLKIT } from "../common/layout"
 import type { PageRequest } from "../common/page-router"
 import { icon } from "../common/parts"
 import type { PageContext } from "../common/reader"
-import { Refusal } from "../common/refusals"
+import { TranslatedProblem } from "../common/refusals"
 
 export const itemPath = (id: string): string => `${TOOLKIT}/items/${id}`
 
@@ -42,7 +42,8 @@ export async function openItem(
   const address = fileKey
     ? services.urlSigner.sign(origin, ctx.agency.id, fileKey, ctx.now).url
     : url!
-  if (!URL.canParse(address)) throw new Refusal("invalid", ctx.words.errors.brokenAttachment)
+  if (!URL.canParse(address))
+    throw new TranslatedProblem("invalid", ctx.words.errors.brokenAttachment)
   if (request.method === "GET") await addView(ctx, id)
   return new URL(address).href
 }

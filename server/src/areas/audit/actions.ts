@@ -3,7 +3,7 @@ import { existingIds } from "#records"
 import { addHistory } from "../../shared/history"
 
 /** Notes the export in the history of each agent who has not been deleted since. */
-export async function recordExport(
+export async function addExportHistory(
   ctx: RequestContext,
   agentIds: string[],
   includePrivate: boolean,

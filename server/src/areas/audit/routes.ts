@@ -2,7 +2,7 @@ import { api } from "@field-agency/core"
 
 import { inBatches, nameDownload, stopIfCancelled, type Router } from "#platform"
 import { readChecklist } from "../../shared/submissions"
-import { recordExport } from "./actions"
+import { addExportHistory } from "./actions"
 import { aboutRows } from "./export/about"
 import { startWorkbook } from "./export/workbook"
 import { readAgentIds, readAuditedAgents, readGroupName, type AuditedAgent } from "./queries/agents"
@@ -40,7 +40,7 @@ export function serveAudit(router: Router): void {
     const bytes = await workbook.finish()
 
     for (const batch of inBatches(ids, RECORDED_AT_ONCE))
-      await transact((ctx) => recordExport(ctx, batch, includePrivate))
+      await transact((ctx) => addExportHistory(ctx, batch, includePrivate))
     nameDownload(reply, `audit-${today}.xlsx`)
     return bytes
   })

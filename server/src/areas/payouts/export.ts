@@ -1,6 +1,6 @@
 // A batch as a file for accounts, with the details that they need to pay it.
 import {
-  lastSettled,
+  lastAccepted,
   plainMoney,
   Problem,
   type PayoutBatch,
@@ -33,7 +33,7 @@ async function readDetails(ctx: RequestContext, kinds: string[]): Promise<Requir
 /** Why somebody should look before paying to this detail, if they should. */
 function flagOf(answers: Answer[], entry: Requirement, finalisedAt: string | null): string[] {
   const own = answers.filter(({ kind, type }) => kind === entry.kind && type === entry.type)
-  const now = lastSettled(own, entry)
+  const now = lastAccepted(own, entry)
   const countedThen = ({ review, reviewedAt, uploadedAt }: Answer): boolean =>
     ["accepted", "imported"].includes(review) && (reviewedAt ?? uploadedAt) <= finalisedAt!
   const changed = finalisedAt && now && now.value !== own.findLast(countedThen)?.value
@@ -72,7 +72,7 @@ export async function exportBatch(
     if (!agent) return []
     const { code, name, phone } = agent
     const answers = answersOf.get(agentId) ?? []
-    const values = details.map((entry) => lastSettled(answers, entry)?.value ?? "")
+    const values = details.map((entry) => lastAccepted(answers, entry)?.value ?? "")
     const flags = details.flatMap((entry) => flagOf(answers, entry, finalisedAt))
     if (!finalisedAt) flags.unshift("Not finalised")
     const money = plainMoney(amount, currency)

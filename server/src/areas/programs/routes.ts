@@ -130,7 +130,7 @@ export function servePrograms(router: Router): void {
   router.serveDirectly(api.programs.readOutline, async ({ caller, request }) => {
     const { fields, ...file } = await readSmallForm(request, LIMITS.documentBytes)
     const { password } = parse(api.programs.readOutline.fields, fields)
-    // The upload is whole, and the line is silent for as long as a long PDF takes to draw.
+    // The connection is idle while a long PDF is drawn, and must not time out.
     request.raw.socket.setTimeout(0)
     return importOutline(router.services, caller, { ...file, password })
   })

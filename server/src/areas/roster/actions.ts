@@ -115,7 +115,7 @@ async function fillGroups(ctx: RequestContext, plan: Plan, saved: Saved[]): Prom
 }
 
 /** One history entry names all of an agent's details. */
-function recordAnswers(ctx: RequestContext, saved: Saved[]): Promise<void> {
+function addAnswerHistory(ctx: RequestContext, saved: Saved[]): Promise<void> {
   const entries = saved.flatMap(({ agentId, answers }) => {
     const subject = answers.map(({ detail }) => detail.label).join(", ")
     return subject ? { agentId, subject } : []
@@ -146,5 +146,5 @@ export async function applyPlan(
     ),
   )
   // A working agent's first entry already says that nothing of theirs was reviewed.
-  await recordAnswers(ctx, options.working ? updated : saved)
+  await addAnswerHistory(ctx, options.working ? updated : saved)
 }

@@ -5,7 +5,7 @@ import { anyId, db } from "#database"
 import type { AgencyContext } from "#platform"
 import { readChecklist } from "../../shared/submissions"
 import type { Detail } from "./import/details"
-import type { RosterSetting } from "./import/guide"
+import type { RosterContext } from "./import/guide"
 import type { Roster } from "./import/roster"
 import type { RosterRow } from "./import/rows"
 
@@ -26,7 +26,7 @@ export interface Known {
 
 const GROUPS = db.selectFrom("groups").select(["id", "name"])
 
-export async function readSetting(ctx: AgencyContext): Promise<RosterSetting> {
+export async function readRosterContext(ctx: AgencyContext): Promise<RosterContext> {
   const groupNames = (await ctx.rows(GROUPS)).map(({ name }) => name)
   return { country: ctx.agency.country, checklist: await readChecklist(ctx), groupNames }
 }

@@ -17,7 +17,7 @@ import { applyPlan, refuseChangedChecklist } from "./actions"
 import { exportRows, writeTemplate } from "./export"
 import { planImport } from "./import/plan"
 import type { Roster, RosterInput } from "./import/roster"
-import { readKnown, readSetting } from "./queries"
+import { readKnown, readRosterContext } from "./queries"
 
 /** The slow part of an import, which is done in a worker before its transaction opens. */
 async function readUpload(
@@ -25,8 +25,8 @@ async function readUpload(
   { caller, query: options, request }: Call<typeof api.roster.import>,
 ) {
   const bytes = await readSmallFile(request, LIMITS.importBytes)
-  const setting = await withCaller(services, caller, "read", readSetting)
-  const input: RosterInput = { ...setting, bytes, options }
+  const context = await withCaller(services, caller, "read", readRosterContext)
+  const input: RosterInput = { ...context, bytes, options }
   return { ...input, roster: await services.runWorker<Roster>("roster", input) }
 }
 

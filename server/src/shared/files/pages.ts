@@ -21,7 +21,7 @@ import { availableFiles } from "./attachments"
 import { claimPictures, releasePictures } from "./picture-uses"
 import { storeShownPictures } from "./pictures"
 
-/** How long a server has a file to itself, and the wait after a try that was cut short. */
+/** How long one server may work on a file before another tries, as after a crash. */
 const RETRY_MINUTES = 30
 
 /** Asks for the pages of those of these files that can have some, and have none yet. */

@@ -26,7 +26,7 @@ export async function lockPictures(ctx: AgencyContext, keys: string[]): Promise<
   return ctx.ids(pictures.orderBy("id").forUpdate())
 }
 
-/** The draft that had these locked pictures is saved. */
+/** Keeps these locked pictures for good, now that a saved program or file shows them. */
 export async function claimPictures(ctx: AgencyContext, keys: string[]): Promise<void> {
   if (keys.length > 0) await ctx.run(updatePictures(keys).set({ discardAt: null, keptUntil: null }))
 }

@@ -6,15 +6,15 @@ import { en, type Words } from "./en"
 const STOCK_NAMES = new Map(Object.entries(en.stock).map(([name, text]) => [text, name]))
 
 /** Translates a ready-made label or reason. What a manager wrote, or added after it, stays. */
-export function stockIn(words: Words, text: string): string {
+export function translateReadyMade(words: Words, text: string): string {
   const stock: Record<string, string> = words.stock
   const start = STOCK_NAMES.has(text) ? text : text.split(/[.,:;]/, 1)[0]!
   const name = STOCK_NAMES.get(start)
   return name ? stock[name] + text.slice(start.length) : text
 }
 
-export const gapIn = (words: Words, { cause, label }: Gap): string =>
-  words.gap({ cause, label: label && stockIn(words, label) })
+export const translateGap = (words: Words, { cause, label }: Gap): string =>
+  words.gap({ cause, label: label && translateReadyMade(words, label) })
 
 const BLANK = /\{(\w+)\}/g
 
@@ -24,13 +24,15 @@ const REFUSALS = Object.entries(en.refusals).map(([name, text]) => {
 })
 
 /** One that the catalogue does not list is put in general words, so that no English gets through. */
-export function refusalIn(words: Words, code: ProblemCode, message: string): string {
+export function translateRefusal(words: Words, code: ProblemCode, message: string): string {
   if (words === en) return message
   const refusals: Record<string, string> = words.refusals
   for (const { name, pattern } of REFUSALS) {
     const match = pattern.exec(message)
     if (match)
-      return refusals[name]!.replace(BLANK, (_, blank) => stockIn(words, match.groups![blank]!))
+      return refusals[name]!.replace(BLANK, (_, blank) =>
+        translateReadyMade(words, match.groups![blank]!),
+      )
   }
   const general: Partial<Record<ProblemCode, string>> = words.refusalsByCode
   return general[code] ?? words.refusalsByCode.wrong_state

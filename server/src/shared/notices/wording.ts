@@ -8,7 +8,7 @@ import {
 } from "@field-agency/core"
 
 import { afterMinutes } from "#platform"
-import { CATALOGUE, gapIn, stockIn, type Words } from "#words"
+import { CATALOGUE, translateGap, translateReadyMade, type Words } from "#words"
 
 type NoticeKind =
   "sign_in" | "membership" | "invitation" | "decision" | "assignment" | "reminder" | "meeting"
@@ -94,7 +94,7 @@ export const wording = {
     topic: "request",
     say: (words) =>
       words.notices.requested(agency, [
-        ...gaps.map((gap) => gapIn(words, gap)),
+        ...gaps.map((gap) => translateGap(words, gap)),
         ...(note ? [note] : []),
       ]),
   }),
@@ -102,7 +102,8 @@ export const wording = {
     kind: "decision",
     topic: "document",
     topicId: id,
-    say: (words) => words.notices.sentBack(stockIn(words, label), stockIn(words, reason)),
+    say: (words) =>
+      words.notices.sentBack(translateReadyMade(words, label), translateReadyMade(words, reason)),
   }),
   approved: (agency: string, inductions: { title: string; dueDate: Day | null }[]): Wording => ({
     kind: "decision",
@@ -111,13 +112,14 @@ export const wording = {
   rejected: (agency: string, reason: string): Wording => ({
     kind: "decision",
     topic: "rejection",
-    say: (words) => words.notices.rejected(agency, stockIn(words, reason)),
+    say: (words) => words.notices.rejected(agency, translateReadyMade(words, reason)),
   }),
   expiring: ({ id, label }: Labelled, expiresOn: Day, today: Day): Wording => ({
     kind: "reminder",
     topic: "document",
     topicId: id,
-    say: (words) => words.notices.expiring(stockIn(words, label), expiresOn, expiresOn < today),
+    say: (words) =>
+      words.notices.expiring(translateReadyMade(words, label), expiresOn, expiresOn < today),
   }),
   assigned: ({ id, title }: Titled, dueDate: Day | null): Wording =>
     assignment("program", id, ({ notices }) => notices.assigned(title, dueDate)),
@@ -160,7 +162,7 @@ export const wording = {
     kind: "decision",
     topic: "returned_result",
     topicId: targetId,
-    say: (words) => words.notices.resultReturned(product, stockIn(words, note)),
+    say: (words) => words.notices.resultReturned(product, translateReadyMade(words, note)),
   }),
   unfinished: ({ id, title }: Titled, dueDate: Day | null, today: Day): Wording => ({
     kind: "reminder",

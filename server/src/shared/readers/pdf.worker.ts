@@ -7,7 +7,7 @@ import { workerMain } from "../../platform/system/worker-main"
 import type { PdfBatch, PdfJob, PdfPage } from "./pdf"
 
 /** A worker starts no new page after this long. */
-const TURN_MS = 5000
+const TIME_SLICE_MS = 5000
 const WIDTH = 1280
 const MAX_HEIGHT = 3000
 const QUALITY = 70
@@ -42,7 +42,7 @@ async function read(pdfium: PDFiumLibrary, job: PdfJob): Promise<PdfBatch> {
       "over_limit",
       `That PDF has ${pageCount} pages, and the limit is ${LIMITS.pagesPerFile}. Split it first.`,
     )
-  const until = performance.now() + TURN_MS
+  const until = performance.now() + TIME_SLICE_MS
   const pages: PdfPage[] = []
   do pages.push(await draw(document.getPage(job.firstPage + pages.length)))
   while (job.firstPage + pages.length < pageCount && performance.now() < until)

@@ -1,4 +1,4 @@
-// Settles which sheets are read and what each column becomes, and describes that for the preview.
+// Decides which sheets are read and what each column becomes, and describes that for the preview.
 import {
   maskAnswer,
   Problem,

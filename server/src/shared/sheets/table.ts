@@ -45,7 +45,7 @@ export interface HeadingSigns {
   isValue?(text: string): boolean
 }
 
-const holdsValues = ({ cells }: Row, { isValue }: HeadingSigns): boolean =>
+const containsValues = ({ cells }: Row, { isValue }: HeadingSigns): boolean =>
   [...cells.values()]
     .map((text) => text.slice(0, 300))
     .some((text) => /\S@\S+\.|^[+(]?\d[\d ()-]{6,}$/.test(text) || isValue?.(text))
@@ -57,7 +57,7 @@ export function findHeadingRow({ rows }: Sheet, signs: HeadingSigns): number {
   for (const row of rows.slice(0, HEADING_WITHIN)) {
     const { number, cells } = row
     const known = signs.countKnown([...cells.values()].map(tidy))
-    if (holdsValues(row, signs) && known < 3) {
+    if (containsValues(row, signs) && known < 3) {
       valuesBegun ||= cells.size >= best.size
       continue
     }
@@ -137,11 +137,12 @@ export function overflows({ sheet, headingRow }: Table, { cells }: Row): boolean
 }
 
 /** Lists are often numbered far beyond their last entry. */
-export const holdsOnlySerial = ({ cells }: Row): boolean =>
+export const hasOnlySerial = ({ cells }: Row): boolean =>
   cells.size === 1 && /^\d{1,5}[.)]?$/.test([...cells.values()][0]!)
 
 /** Whether most rows have a value of their own, as they do of a name and not of a supervisor. */
-export const varies = ({ values }: Column): boolean => new Set(values).size > values.length / 2
+export const isMostlyUnique = ({ values }: Column): boolean =>
+  new Set(values).size > values.length / 2
 
 const SAMPLED = 200
 

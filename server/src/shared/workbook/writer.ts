@@ -17,7 +17,7 @@ import {
   type SheetExtent,
 } from "./package"
 
-export interface SheetColumn<Row> {
+export interface WorkbookColumn<Row> {
   heading: string
   /** In characters. */
   width: number
@@ -93,7 +93,7 @@ export class WorkbookWriter {
   /** Gives the function that adds rows. Those that a sheet has no room for go to "Name 2". */
   async addSheet<Row>(
     name: string,
-    columns: SheetColumn<Row>[],
+    columns: WorkbookColumn<Row>[],
   ): Promise<(rows: Row[]) => Promise<void>> {
     let page = await this.addPage(name, columns)
     let pages = 1
@@ -132,7 +132,7 @@ export class WorkbookWriter {
     return part
   }
 
-  private async addPage<Row>(name: string, columns: SheetColumn<Row>[]): Promise<Page> {
+  private async addPage<Row>(name: string, columns: WorkbookColumn<Row>[]): Promise<Page> {
     const part = this.addPart(`xl/worksheets/sheet${this.pages.length + 1}.xml`)
     const page = { name, part, columns: columns.length, rows: 1 }
     this.pages.push(page)

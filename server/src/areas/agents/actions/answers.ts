@@ -11,7 +11,7 @@ import type { RequestContext } from "#platform"
 import { addHistory } from "../../../shared/history"
 import { readChecklist } from "../../../shared/submissions"
 import type { LockedAgent } from "../queries"
-import { addVersion, beginVersion, holdChecklist } from "./versions"
+import { addVersion, beginVersion, lockChecklist } from "./versions"
 
 /** A form rewrites line ends, which changes no word. */
 const words = (text: string): string => text.trim().replace(/\s+/g, " ")
@@ -61,7 +61,7 @@ export interface ImportedAnswer {
  */
 export async function importAnswers(ctx: RequestContext, answers: ImportedAnswer[]): Promise<void> {
   if (answers.length === 0) return
-  await holdChecklist(ctx)
+  await lockChecklist(ctx)
   const importable = (await readChecklist(ctx)).filter(({ type }) => type in ANSWER_RULES)
   const entries = new Map(importable.map((entry) => [entry.kind, entry]))
   const rows = answers.map(({ agentId, kind, value }) => {

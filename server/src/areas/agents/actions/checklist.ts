@@ -17,7 +17,7 @@ import { CATALOGUE } from "#words"
 import { LISTED_LABEL } from "../../../shared/document-labels"
 import { requireGroups } from "../../../shared/group-references"
 import { readChecklist, readRequirement } from "../../../shared/submissions"
-import { maskInStoredAnswers } from "./erasure"
+import { maskInStoredResponses } from "./erasure"
 import { HAS_RENEWAL } from "./status"
 
 type Entry = Omit<Requirement, "id" | "version">
@@ -69,7 +69,7 @@ function refuseTakenLabel(others: Entry[], { label }: Entry): void {
 }
 
 /** Gives the entry's kind to what agents sent under another spelling of it, or for a removed entry. */
-async function adoptStrays(ctx: RequestContext, entry: Entry): Promise<void> {
+async function mergeUnlistedKinds(ctx: RequestContext, entry: Entry): Promise<void> {
   const { kind, type } = entry
   const unlisted = await ctx.rows(
     db
@@ -79,12 +79,12 @@ async function adoptStrays(ctx: RequestContext, entry: Entry): Promise<void> {
       .where("type", "=", type)
       .where(({ not, exists }) => not(exists(LISTED_LABEL))),
   )
-  const strays = unlisted
+  const unlistedKinds = unlisted
     .filter((one) => shareAName(keysOf(one.kind, one.formerLabel), entry))
     .map((one) => one.kind)
-  if (strays.length === 0) return
+  if (unlistedKinds.length === 0) return
 
-  const anyKind = sql<string>`any(${[kind, ...strays]}::text[])`
+  const anyKind = sql<string>`any(${[kind, ...unlistedKinds]}::text[])`
   const merged = VERSIONS.where("type", "=", type).where("kind", "=", anyKind)
   // An agent who has it under two spellings now has two versions of it.
   const replaced = await ctx.rows(
@@ -115,15 +115,15 @@ async function adoptStrays(ctx: RequestContext, entry: Entry): Promise<void> {
 }
 
 /** Makes private all that was answered before. Nothing undoes this. */
-async function coverAnswers(ctx: RequestContext, { kind, type }: Entry): Promise<void> {
+async function makeAnswersPrivate(ctx: RequestContext, { kind, type }: Entry): Promise<void> {
   const open = VERSIONS.where((eb) => eb.and({ kind, type, private: false }))
   const ids = await ctx.ids(open.set({ private: true }).returning("id"))
-  if (ids.length) await maskInStoredAnswers(ctx, new Set(ids))
+  if (ids.length) await maskInStoredResponses(ctx, new Set(ids))
 }
 
 async function applyToAnswers(ctx: RequestContext, entry: Entry): Promise<void> {
-  await adoptStrays(ctx, entry)
-  if (entry.private) await coverAnswers(ctx, entry)
+  await mergeUnlistedKinds(ctx, entry)
+  if (entry.private) await makeAnswersPrivate(ctx, entry)
   ctx.publish({ type: "checklist.changed" })
 }
 

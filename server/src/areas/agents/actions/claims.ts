@@ -6,7 +6,7 @@ import { refuseForeign, takeAdvisoryLock } from "#records"
 
 /**
  * Replaces a manager's claims on the review queue, and gives their colleagues' claims. An agent whom a
- * colleague has on show stays theirs. One whom a colleague only loaded ahead goes to whoever opens them.
+ * colleague has open stays theirs. One whom a colleague only loaded ahead goes to whoever opens them.
  */
 export async function claimForReview(
   ctx: RequestContext,

@@ -17,7 +17,7 @@ import { discardFiles } from "../../../shared/files/attachments"
 import { addHistory, insertHistory } from "../../../shared/history"
 import { PAGE_KEYS } from "../../../shared/submissions"
 import { countAgents, readAgent, type LockedAgent } from "../queries"
-import { eraseFromStoredAnswers } from "./erasure"
+import { eraseFromStoredResponses } from "./erasure"
 import { invite, queueInvitations, revokeAccess } from "./invitations"
 import { publishChanged, updateAgents } from "./status"
 
@@ -97,7 +97,7 @@ export async function editAgent(
   return readAgent(ctx, agent.id)
 }
 
-/** Foreign keys delete the rows that point at the agent, but not files or stored answers. */
+/** Foreign keys delete the rows that point at the agent, but not files or stored responses. */
 export async function deleteAgent(ctx: RequestContext, { id }: LockedAgent): Promise<void> {
   const eb = expressionsOn<{ files: "files" }>()
   const documents = eb
@@ -106,7 +106,7 @@ export async function deleteAgent(ctx: RequestContext, { id }: LockedAgent): Pro
     .where("agentId", "=", id)
   await discardFiles(ctx, eb("uploadedBy", "=", id).or("id", "in", documents))
   await deleteRecord(ctx, "agents", id)
-  await eraseFromStoredAnswers(ctx, ctx.agency.id, id)
+  await eraseFromStoredResponses(ctx, ctx.agency.id, id)
   ctx.afterCommit(({ live, wake }) => {
     live.recheck(id)
     wake("mailFiles")

@@ -1,4 +1,4 @@
-// The answer stored with an Idempotency-Key can hold an agent's details. When the agent is deleted
+// The response stored with an Idempotency-Key can hold an agent's details. When the agent is deleted
 // the details go and the key stays, since a retry would otherwise create the agent again.
 import {
   eachAgentField,
@@ -14,13 +14,13 @@ import { groupBy, type Services } from "#platform"
 
 type Fields = Record<string, unknown>
 
-type StoredAnswer = Pick<Selectable<Tables["idempotency_keys"]>, (typeof COLUMNS)[number]>
+type StoredResponse = Pick<Selectable<Tables["idempotency_keys"]>, (typeof COLUMNS)[number]>
 
 const COLUMNS = ["agencyId", "callerId", "key", "answer"] as const
 const KEYS = db.selectFrom("idempotency_keys")
 const PAGE = 200
 
-/** What takes the place of each detail. The answer still fits its schema. */
+/** What takes the place of each detail. The response still fits its schema. */
 const BLANKS: Fields = {
   ...eachAgentField(() => ""),
   name: "Deleted agent",
@@ -44,7 +44,7 @@ type KeysOfNamed<Value, Key = never> = Value extends (infer Item)[]
       | { [Inner in keyof Value]-?: KeysOfNamed<Value[Inner], Inner> }[keyof Value]
     : never
 
-/** Each key under which a write's answer has an `id` with a `name`, and whether that is an agent. */
+/** Each key under which a write's response has an `id` with a `name`, and whether that is an agent. */
 const IS_AGENT: Record<string, boolean> = {
   agent: true,
   agents: true,
@@ -68,7 +68,7 @@ function* objectsIn(value: unknown, under = ""): Generator<[Fields, string]> {
   }
 }
 
-/** The id of the agent whom a part of an answer describes or, in an import's report, their address. */
+/** The id of the agent whom a part of a response describes or, in an import's report, their address. */
 function agentNamedBy(part: Fields, under: string): unknown {
   if (under === "skipped") return String(part.reason).match(ADDRESS)?.[0]
   if ("phone" in part || IS_AGENT[under]) return part.id ?? part.email
@@ -83,12 +83,12 @@ function blank(part: Fields, under: string): void {
         if (field in BLANKS && innerUnder !== "groups") inner[field] = BLANKS[field]
 }
 
-/** Whether an answer is an import's report, in the form that quotes the sheet. */
+/** Whether a response is an import's report, in the form that quotes the sheet. */
 const isRosterReport = (answer: unknown): answer is RosterReport =>
   answer instanceof Object && "fingerprint" in answer && "columns" in answer
 
 /** A report quotes cells without saying whose they are, so all of them go. True if any were left. */
-function dropQuotedCells({ answer }: StoredAnswer): boolean {
+function dropQuotedCells({ answer }: StoredResponse): boolean {
   if (!isRosterReport(answer) || answer.fingerprint === "") return false
   for (const sheet of answer.sheets) sheet.topRows = []
   for (const column of answer.columns) column.samples = []
@@ -99,7 +99,7 @@ function dropQuotedCells({ answer }: StoredAnswer): boolean {
   return true
 }
 
-async function store(tx: Queries, rows: StoredAnswer[]): Promise<void> {
+async function store(tx: Queries, rows: StoredResponse[]): Promise<void> {
   if (rows.length === 0) return
   const texts = rows.map((row) => ({ ...row, answer: JSON.stringify(row.answer) }))
   await tx.run(
@@ -112,8 +112,8 @@ async function store(tx: Queries, rows: StoredAnswer[]): Promise<void> {
   )
 }
 
-/** Blanks, in one agency's answers, everyone who is no longer its agent. */
-async function eraseMissing(tx: Queries, agencyId: string, rows: StoredAnswer[]): Promise<void> {
+/** Blanks, in one agency's responses, everyone who is no longer its agent. */
+async function eraseMissing(tx: Queries, agencyId: string, rows: StoredResponse[]): Promise<void> {
   await store(tx, rows.filter(dropQuotedCells))
   const mentions = rows.flatMap((row) =>
     [...objectsIn(row.answer)].flatMap(([part, under]) => {
@@ -135,7 +135,7 @@ async function eraseMissing(tx: Queries, agencyId: string, rows: StoredAnswer[])
 }
 
 /** Call it in the transaction that deleted the agent. */
-export async function eraseFromStoredAnswers(
+export async function eraseFromStoredResponses(
   tx: Queries,
   agencyId: string,
   agentId: string,
@@ -143,19 +143,19 @@ export async function eraseFromStoredAnswers(
   // The agent can no longer sign in, so nothing can repeat their own requests.
   await tx.run(db.deleteFrom("idempotency_keys").where("callerId", "=", agentId))
   // An import's report has no ids, and may hold an address that the agent had earlier.
-  const answers = KEYS.select(COLUMNS).where(({ or, ref }) =>
+  const responses = KEYS.select(COLUMNS).where(({ or, ref }) =>
     or(
       [agentId, '"skipped":['].map(
         (text) => sql<boolean>`strpos(${ref("answer")}::text, ${text}) > 0`,
       ),
     ),
   )
-  const rows = await tx.rows(answers.orderBy("callerId").orderBy("key").forUpdate())
+  const rows = await tx.rows(responses.orderBy("callerId").orderBy("key").forUpdate())
   await eraseMissing(tx, agencyId, rows)
 }
 
 /** Call it in the transaction that made private these typed answers, which were stored in the clear. */
-export async function maskInStoredAnswers(tx: Queries, ids: Set<string>): Promise<void> {
+export async function maskInStoredResponses(tx: Queries, ids: Set<string>): Promise<void> {
   const inTheClear = KEYS.select(COLUMNS)
     .where(({ ref }) => sql<boolean>`${ref("answer")}::text ~ '"private":false|"fingerprint":'`)
     .orderBy("callerId")
@@ -164,7 +164,7 @@ export async function maskInStoredAnswers(tx: Queries, ids: Set<string>): Promis
     .forUpdate()
   let rows = await tx.rows(inTheClear)
   while (rows.length) {
-    const changed = new Set<StoredAnswer>(rows.filter(dropQuotedCells))
+    const changed = new Set<StoredResponse>(rows.filter(dropQuotedCells))
     for (const row of rows)
       for (const [part] of objectsIn(row.answer))
         if (part.private === false && ids.has(String(part.id))) {
@@ -192,8 +192,8 @@ const MARK_CHECKED = db
   .where((eb) => eb(eb.refTuple("callerId", "key"), "in", UNCHECKED.$asTuple("callerId", "key")))
   .returning(COLUMNS)
 
-/** Erases deleted agents from the answers that earlier releases stored. Each is checked once. */
-export async function eraseFromEarlierAnswers(
+/** Erases deleted agents from the responses that earlier releases stored. Each is checked once. */
+export async function eraseFromOldResponses(
   { database }: Services,
   stopping: AbortSignal,
 ): Promise<void> {

@@ -49,7 +49,7 @@ async function ask(
     }
   })
 
-  // As when a document is sent back: the move is theirs, and they submit again.
+  // As when a document is sent back: they leave the review queue, and must submit again.
   const returned = asked.filter(({ isStuck }) => isStuck).map(({ agentId }) => agentId)
   await updateAgents(ctx, returned, {
     status: "invited",
@@ -88,7 +88,7 @@ export async function requestFromAgent(
     throw new Problem("wrong_state", `There is nothing to ask ${agent.name} for.`)
 }
 
-/** Passes over the rejected, the inactive and those whose links were revoked. */
+/** Skips the rejected, the inactive and those whose links were revoked. */
 export async function requestFromMany(
   ctx: RequestContext,
   request: Audience & DocumentRequest,

@@ -1,9 +1,9 @@
-// The one review of documents and typed answers.
+// Documents and typed answers are reviewed in the same way.
 import {
   canWithdraw,
   hasDocument,
-  isSettled,
-  lastSettled,
+  isAcceptedOrImported,
+  lastAccepted,
   maskQuoted,
   Problem,
   type AgentAnswer,
@@ -58,7 +58,7 @@ export async function review(
   const verdict = { review: decision, reason: note, ...verdictBy(ctx) }
   await ctx.run(UPDATE.set(verdict).where("id", "=", id))
   // Otherwise, doubting today's bank account would put an old one back in force.
-  if (note && type !== "file" && isSettled(version)) {
+  if (note && type !== "file" && isAcceptedOrImported(version)) {
     const ofKind = UPDATE.where((eb) => eb.and({ agentId: agent.id, kind, type }))
     await ctx.run(ofKind.set({ retired: true }).where("replacedAt", "is not", null))
   }
@@ -91,12 +91,12 @@ export async function withdraw(ctx: RequestContext, agent: LockedAgent, id: stri
   refuseInactive(agent)
   const { label } = version
   if (!canWithdraw(version, versions, checklist)) {
-    const why = isSettled(version) ? "in force" : "required"
+    const why = isAcceptedOrImported(version) ? "in force" : "required"
     throw new Problem("wrong_state", `${label} is ${why}, so it can only be replaced.`)
   }
 
   await ctx.run(UPDATE.set({ replacedAt: ctx.now, withdrawnAt: ctx.now }).where("id", "=", id))
-  const earlier = lastSettled(versions, version)
+  const earlier = lastAccepted(versions, version)
   if (earlier) await ctx.run(UPDATE.set({ replacedAt: null }).where("id", "=", earlier.id))
   // A submission with no document could never be approved.
   const emptied = !earlier && !hasDocument(versions.filter((one) => one !== version))

@@ -9,8 +9,8 @@ import { readSubmissions } from "../../../shared/submissions"
 import type { LockedAgent } from "../queries"
 import { refuseInactive, saveStatus } from "./status"
 
-/** Holds off edits of the checklist until the transaction ends, so that none misses the new rows. */
-export const holdChecklist = (ctx: AgencyContext): Promise<void> =>
+/** Blocks edits of the checklist until the transaction ends, so that none misses the new rows. */
+export const lockChecklist = (ctx: AgencyContext): Promise<void> =>
   takeAdvisoryLock(ctx, "document_requirements", "shared")
 
 /** Reads what an agent has, before a version is added to it. */
@@ -19,7 +19,7 @@ export async function beginVersion(
   agent: LockedAgent,
 ): ReturnType<typeof readSubmissions> {
   refuseInactive(agent)
-  await holdChecklist(ctx)
+  await lockChecklist(ctx)
   const sent = await readSubmissions(ctx, agent.id)
   if (sent.versions.length >= LIMITS.documentsPerAgent) {
     throw new Problem(

@@ -1,9 +1,9 @@
 import { formatDateTime, type RequestContext } from "#platform"
-import type { SheetColumn } from "../../../shared/workbook/writer"
+import type { WorkbookColumn } from "../../../shared/workbook/writer"
 
 export type Fact = [item: string, value: string]
 
-export const ABOUT_COLUMNS: SheetColumn<Fact>[] = [
+export const ABOUT_COLUMNS: WorkbookColumn<Fact>[] = [
   { heading: "Item", width: 22, value: ([item]) => item },
   { heading: "Value", width: 120, value: ([, value]) => value },
 ]

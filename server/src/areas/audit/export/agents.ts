@@ -1,7 +1,7 @@
 import { AGENT_LABELS, describeGap } from "@field-agency/core"
 
 import { STATUS_WORDS, yesOrNo } from "../../../shared/export-words"
-import type { SheetColumn } from "../../../shared/workbook/writer"
+import type { WorkbookColumn } from "../../../shared/workbook/writer"
 import type { AuditedAgent } from "../queries/agents"
 import { WHO, type LocalTime } from "./common"
 
@@ -10,7 +10,10 @@ function describeAdmission({ admission, approvedAt }: AuditedAgent): string | nu
   return approvedAt && "Approved"
 }
 
-export const agentColumns = ({ day, time }: LocalTime): SheetColumn<{ agent: AuditedAgent }>[] => [
+export const agentColumns = ({
+  day,
+  time,
+}: LocalTime): WorkbookColumn<{ agent: AuditedAgent }>[] => [
   ...WHO,
   { heading: AGENT_LABELS.phone, width: 16, value: ({ agent }) => agent.phone },
   { heading: "Groups", width: 20, value: ({ agent }) => agent.groups.join(", ") },

@@ -6,7 +6,7 @@ import {
 } from "@field-agency/core"
 
 import { yesOrNo } from "../../../shared/export-words"
-import type { SheetColumn } from "../../../shared/workbook/writer"
+import type { WorkbookColumn } from "../../../shared/workbook/writer"
 import type { AuditedAgent } from "../queries/agents"
 import { WHO, type LocalTime } from "./common"
 
@@ -59,7 +59,7 @@ function answerOf({ version }: ChecklistRow, includePrivate: boolean): string | 
 export const checklistColumns = (
   { time }: LocalTime,
   includePrivate: boolean,
-): SheetColumn<ChecklistRow>[] => [
+): WorkbookColumn<ChecklistRow>[] => [
   ...WHO,
   { heading: "Entry", width: 26, value: ({ label }) => label },
   { heading: "Type", width: 11, value: ({ type }) => TYPES[type] },

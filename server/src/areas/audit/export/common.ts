@@ -1,6 +1,6 @@
 import { AGENT_LABELS } from "@field-agency/core"
 
-import type { SheetColumn } from "../../../shared/workbook/writer"
+import type { WorkbookColumn } from "../../../shared/workbook/writer"
 import type { AuditedAgent } from "../queries/agents"
 
 /** Turn an instant into the agency's day, or its day and time. */
@@ -10,7 +10,7 @@ export interface LocalTime {
 }
 
 /** Each sheet starts with these, so that people of one name can be told apart. */
-export const WHO: SheetColumn<{ agent: AuditedAgent }>[] = [
+export const WHO: WorkbookColumn<{ agent: AuditedAgent }>[] = [
   { heading: AGENT_LABELS.name, width: 26, value: ({ agent }) => agent.name },
   { heading: AGENT_LABELS.code, width: 14, value: ({ agent }) => agent.code },
   { heading: AGENT_LABELS.email, width: 30, value: ({ agent }) => agent.email },

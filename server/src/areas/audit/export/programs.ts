@@ -1,5 +1,5 @@
 import { PROGRAM_TYPE_WORDS, STATUS_WORDS, yesOrNo } from "../../../shared/export-words"
-import type { SheetColumn } from "../../../shared/workbook/writer"
+import type { WorkbookColumn } from "../../../shared/workbook/writer"
 import { describeMarkers, meanScore } from "../../programs/queries/results"
 import type { AuditedAgent } from "../queries/agents"
 import type { ProgramResult } from "../queries/programs"
@@ -15,7 +15,7 @@ export const programRows = (agent: AuditedAgent): ProgramRow[] =>
 
 const STATUSES = { ...STATUS_WORDS.assignment, completed_earlier: "Completed earlier" }
 
-export const programColumns = ({ day }: LocalTime): SheetColumn<ProgramRow>[] => [
+export const programColumns = ({ day }: LocalTime): WorkbookColumn<ProgramRow>[] => [
   ...WHO,
   { heading: "Program", width: 30, value: ({ result }) => result.title },
   { heading: "Type", width: 11, value: ({ result }) => PROGRAM_TYPE_WORDS[result.type] },

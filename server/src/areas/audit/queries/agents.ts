@@ -41,7 +41,7 @@ export async function readGroupName(ctx: AgencyContext, id: string): Promise<str
   return (await ctx.find(db.selectFrom("groups").select("name").where("id", "=", id)))?.name
 }
 
-/** All that the workbook says of these agents, in the order given. A deleted one is passed over. */
+/** All that the workbook says of these agents, in the order given. A deleted one is skipped. */
 export async function readAuditedAgents(
   ctx: AgencyContext,
   ids: string[],
@@ -51,7 +51,7 @@ export async function readAuditedAgents(
   const byId = <Row extends { id: string }>(rows: Row[]) =>
     new Map(rows.map((row) => [row.id, row]))
   // Sent together, so that the database never waits for the server between them.
-  const [profiles, standings, programs] = await Promise.all([
+  const [profiles, readinessById, programs] = await Promise.all([
     ctx.rows(PROFILES.where("id", "=", anyId(ids))).then(byId),
     readReadiness(ctx, ids, checklist, privacy).then(byId),
     readProgramResults(
@@ -60,7 +60,7 @@ export async function readAuditedAgents(
     ),
   ])
   return ids.flatMap((id, at) => {
-    const [profile, standing] = [profiles.get(id), standings.get(id)]
-    return profile && standing ? [{ ...profile, ...standing, programs: programs[at]! }] : []
+    const [profile, readiness] = [profiles.get(id), readinessById.get(id)]
+    return profile && readiness ? [{ ...profile, ...readiness, programs: programs[at]! }] : []
   })
 }

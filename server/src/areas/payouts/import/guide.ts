@@ -19,7 +19,7 @@ function useOf(heading: string): string | undefined {
   return [...KEYS, "name"].find((use) => use === meaningOf(heading)?.use)
 }
 
-export function statementGuide({ holders }: PayeeFinder, currency: string): ColumnGuide {
+export function statementGuide({ agentsWith }: PayeeFinder, currency: string): ColumnGuide {
   function guess(columns: Column[]): Map<Column, string> {
     const picks = new Map<Column, string>()
     const rankOf = ({ heading }: Column): number => meaningOf(heading)?.rank ?? 0
@@ -27,7 +27,7 @@ export function statementGuide({ holders }: PayeeFinder, currency: string): Colu
     const free = () => ranked.filter((column) => !picks.has(column))
     for (const key of KEYS) {
       // Under "Agent", or under no heading, the values tell what a column holds.
-      const holdsKeys = (column: Column) =>
+      const containsKeys = (column: Column) =>
         [undefined, "name"].includes(useOf(column.heading)) &&
         ![mentionsOthers, mentionsPay, namesAccount].some((test) => test(column.heading)) &&
         !isSerial(column) &&
@@ -38,8 +38,9 @@ export function statementGuide({ holders }: PayeeFinder, currency: string): Colu
           !useOf(column.heading) &&
           shareOf(column, isDigits) > 0.5
         ) &&
-        shareOf(column, (value) => holders(key, value).length) > 0.5
-      const column = free().find(({ heading }) => useOf(heading) === key) ?? free().find(holdsKeys)
+        shareOf(column, (value) => agentsWith(key, value).length) > 0.5
+      const column =
+        free().find(({ heading }) => useOf(heading) === key) ?? free().find(containsKeys)
       if (column) picks.set(column, key)
     }
     for (const use of ["name", "note"]) {
@@ -58,7 +59,7 @@ export function statementGuide({ holders }: PayeeFinder, currency: string): Colu
     ],
     repeatable: ["note"],
     countKnown: (texts) => new Set(texts.flatMap((text) => useOf(text) ?? [])).size,
-    isValue: (text) => looksLikeAmount(text) || holders("code", text).length > 0,
+    isValue: (text) => looksLikeAmount(text) || agentsWith("code", text).length > 0,
     guess,
     fit: (uses) => 2 * +KEYS.some((key) => uses.includes(key)) + +uses.includes("amount"),
     advise: () => ({}),

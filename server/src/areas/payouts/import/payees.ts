@@ -20,7 +20,7 @@ export const PAYEE_FAULTS = {
 type PayeeMatch = { agent: Payee } | { cause: keyof typeof PAYEE_FAULTS; detail: string }
 
 export interface PayeeFinder {
-  holders(key: Key, cell: string): Payee[]
+  agentsWith(key: Key, cell: string): Payee[]
   match(row: Record<Key | "name", string>): PayeeMatch
 }
 
@@ -34,7 +34,7 @@ export function payeeFinder(agents: Payee[], country: string | null): PayeeFinde
   const byEmail = indexBy(agents, ({ email }) => email)
   const byPhone = indexBy(agents, ({ phone }) => phone)
 
-  function holders(key: Key, cell: string): Payee[] {
+  function agentsWith(key: Key, cell: string): Payee[] {
     if (key === "email") return byEmail.get(emailIn(cell).value.trim().toLowerCase()) ?? []
     if (key === "phone") return byPhone.get(phoneIn(cell, country).value ?? "") ?? []
     const number = wholeDigits(latinDigits(cell)) ?? ""
@@ -48,7 +48,7 @@ export function payeeFinder(agents: Payee[], country: string | null): PayeeFinde
     const doubt = (detail: string): PayeeMatch => ({ cause: "doubtful", detail })
     if (given.length === 0)
       return { cause: "no_key", detail: "A name alone is not enough to pay somebody." }
-    const found = given.map((key) => ({ key, agents: holders(key, row[key]) }))
+    const found = given.map((key) => ({ key, agents: agentsWith(key, row[key]) }))
     const known = found.filter(({ agents }) => agents.length)
     const [first] = known
     if (!first)
@@ -65,5 +65,5 @@ export function payeeFinder(agents: Payee[], country: string | null): PayeeFinde
     return { agent }
   }
 
-  return { holders, match }
+  return { agentsWith, match }
 }

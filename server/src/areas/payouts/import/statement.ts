@@ -15,7 +15,7 @@ import { STATUS_WORDS } from "../../../shared/export-words"
 import { isPlaceholder, plainText } from "../../../shared/sheets/cells"
 import { describeLayout, layOut, type PlacedTable } from "../../../shared/sheets/layout"
 import { checkRowLimit, readSheets } from "../../../shared/sheets/read"
-import { holdsOnlySerial, shareOf, type HeadingSigns } from "../../../shared/sheets/table"
+import { hasOnlySerial, shareOf, type HeadingSigns } from "../../../shared/sheets/table"
 import type { Row } from "../../../shared/workbook/reader"
 import { AMOUNT_FAULTS, amountReader, looksLikeAmount } from "./amounts"
 import { DOUBTS, doubtsIn } from "./doubts"
@@ -99,7 +99,10 @@ function readTable(
     const match = payees.match(who)
     const agentId = "agent" in match ? match.agent.id : undefined
     // Above the headings stand titles, unless a row there has an agent's code, phone or e-mail.
-    if (row.number < table.headingRow && !KEYS.some((key) => payees.holders(key, who[key]).length))
+    if (
+      row.number < table.headingRow &&
+      !KEYS.some((key) => payees.agentsWith(key, who[key]).length)
+    )
       continue
 
     const labels = Object.values(who).filter(Boolean)
@@ -217,4 +220,4 @@ export async function readStatement(input: StatementInput): Promise<StatementRep
 
 /** A lone number in a column that is read is an amount or a code, and is reported. */
 const isSpare = ({ columns }: PlacedTable, row: Row): boolean =>
-  holdsOnlySerial(row) && !columns.some(({ at, use }) => use !== UNUSED && row.cells.has(at))
+  hasOnlySerial(row) && !columns.some(({ at, use }) => use !== UNUSED && row.cells.has(at))

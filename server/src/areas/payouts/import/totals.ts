@@ -12,7 +12,7 @@ interface ReadRow {
   stated: bigint | undefined
 }
 
-/** Follows a sheet from the top. */
+/** Keeps running sums as a sheet's rows are read from the top. */
 export class Totals {
   sum = 0n
   private sinceTotal = 0n

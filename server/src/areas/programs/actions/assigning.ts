@@ -38,7 +38,7 @@ async function createAssignments(
     .select((eb) => ["id", "name", eb.val(id).as("programId"), eb.val(dueDate).as("dueDate")])
     .select(sql.val(ctx.now).as("assignedAt"))
     .where("id", "=", anyId(agentIds))
-    // Locked, so that an agent who is deactivated meanwhile is either passed over or left out later.
+    // Locked, so that an agent who is deactivated meanwhile is either skipped here or left out later.
     .where("status", "in", ASSIGNABLE_STATUSES)
     .forShare()
   const created = await ctx.rows(

@@ -21,9 +21,9 @@ import type { LockedProgram } from "../queries/programs"
 import { repeatEvery } from "../queries/repeats"
 import { confirmEffect, isRequired, previewEffect } from "./effect"
 import { restartInductionWaits } from "./induction-waits"
-import { pictureKeysOf, recordModuleFiles, requireModuleFiles } from "./module-files"
+import { pictureKeysOf, updateModuleFiles, requireModuleFiles } from "./module-files"
 import type { Recount } from "./recount"
-import { giveNewWork, requireRetakable } from "./retakes"
+import { saveNewWork, requireRetakable } from "./retakes"
 
 const STARTED = expressionsOn<{ s: "assignments" }>()("s.status", "<>", sql.lit("assigned"))
 
@@ -84,7 +84,7 @@ export async function createProgram(ctx: RequestContext, fields: NewProgram): Pr
   await requireModuleFiles(ctx, modules, [])
   await requireGroups(ctx, fields.groupIds)
   await ctx.run(db.insertInto("programs").values({ id, ...toColumns(ctx, fields, modules) }))
-  await recordModuleFiles(ctx, modules, [])
+  await updateModuleFiles(ctx, modules, [])
   ctx.publish({ type: "program.changed", programId: id })
   return id
 }
@@ -141,8 +141,8 @@ export async function editProgram(
   await confirmEffect(ctx, program, progress, change.effect)
   const { id, modules } = program
   await updateRecord(ctx, "programs", id, toColumns(ctx, program, modules))
-  await recordModuleFiles(ctx, modules, before.modules, PERIODS.droppedPictureDays)
-  await giveNewWork(ctx, program, progress)
+  await updateModuleFiles(ctx, modules, before.modules, PERIODS.droppedPictureDays)
+  await saveNewWork(ctx, program, progress)
   if (isRequired(program) && !isRequired(before)) await restartInductionWaits(ctx, program)
   ctx.publish({ type: "program.changed", programId: id })
 }
@@ -182,6 +182,6 @@ export async function deleteProgram(
   }
   await requireModuleFiles(ctx, [], modules)
   await deleteRecord(ctx, "programs", id)
-  await recordModuleFiles(ctx, [], modules)
+  await updateModuleFiles(ctx, [], modules)
   ctx.publish({ type: "program.changed", programId: id })
 }

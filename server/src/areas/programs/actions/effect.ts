@@ -6,19 +6,19 @@ import type { AgencyContext } from "#platform"
 import { countReadyButFor } from "../queries/readiness"
 import { previewRecount, previewUnfinished, type Recount } from "./recount"
 
-type Outline = Omit<Program, "figures">
+type ProgramInfo = Omit<Program, "figures">
 
 const eb = expressionsOn<{ a: "agents" }>()
 
 /** Whether an agent must finish the program to be ready to work. */
-export const isRequired = ({ type, status }: Outline): boolean =>
+export const isRequired = ({ type, status }: ProgramInfo): boolean =>
   type === "induction" && status === "published"
 
 /** What it would do to agents' progress and readiness if the program became `after`. */
 export async function previewEffect(
   ctx: AgencyContext,
-  before: Outline,
-  after: Outline,
+  before: ProgramInfo,
+  after: ProgramInfo,
   change: Recount,
 ): Promise<EditEffect> {
   const holders =
@@ -40,7 +40,7 @@ export async function previewEffect(
 /** Progress does not raise the program's version, so the effect that was shown is checked by itself. */
 export async function confirmEffect(
   ctx: AgencyContext,
-  program: Outline,
+  program: ProgramInfo,
   change: Recount,
   shown: ProgressEffect | undefined,
 ): Promise<void> {

@@ -17,7 +17,7 @@ export async function restartInductionWaits(
   agentIds?: string[],
 ): Promise<void> {
   if (type !== "induction" || agentIds?.length === 0) return
-  const veterans = AGENTS.select("a.id").where(
+  const newlyWaiting = AGENTS.select("a.id").where(
     allOf(
       agentIds && eb("a.id", "=", anyId(agentIds)),
       hasStatus("active"),
@@ -25,6 +25,6 @@ export async function restartInductionWaits(
       eb.not(eb.exists(OPEN_INDUCTIONS.where("s.programId", "<>", id).offset(sql.lit(0)))),
     ),
   )
-  const locked = anyOf(veterans.orderBy("a.id").forNoKeyUpdate())
+  const locked = anyOf(newlyWaiting.orderBy("a.id").forNoKeyUpdate())
   await ctx.run(db.updateTable("agents").set({ stageSince: ctx.now }).where("id", "=", locked))
 }

@@ -77,7 +77,7 @@ async function unusedPictures(ctx: RequestContext, keys: string[]): Promise<stri
 }
 
 /** Call it after `requireModuleFiles`, once the program is written or deleted. */
-export async function recordModuleFiles(
+export async function updateModuleFiles(
   ctx: RequestContext,
   modules: Module[],
   before: Module[],

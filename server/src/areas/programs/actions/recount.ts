@@ -15,7 +15,7 @@ import { ASSIGNMENT_TOTAL } from "../queries/assignments"
 import { COUNTED } from "../queries/figures"
 import type { Repeat } from "../queries/repeats"
 
-type Outline = Pick<Program, "id" | "title" | "type" | "modules">
+type ProgramInfo = Pick<Program, "id" | "title" | "type" | "modules">
 
 /** A change to what some of a program's agents have completed. */
 export interface Recount {
@@ -71,7 +71,7 @@ function nextDueDate({ today }: AgencyContext, { dueDate, repeat }: NewWork): Ra
 /** Each affected assignment, as it is and as it would be. A preview and a save both read this. */
 function outcomes(
   ctx: AgencyContext,
-  { id, modules }: Outline,
+  { id, modules }: ProgramInfo,
   change: Recount,
   lock: boolean,
 ): RawBuilder<unknown> {
@@ -103,7 +103,7 @@ const REOPENS = sql`status <> 'completed' and old_status = 'completed'`
 
 export function previewRecount(
   ctx: AgencyContext,
-  program: Outline,
+  program: ProgramInfo,
   change: Recount,
 ): Promise<ProgressEffect> {
   const assigned = ASSIGNMENT_TOTAL.where("s.programId", "=", program.id).where(COUNTED)
@@ -118,7 +118,7 @@ export function previewRecount(
 /** Whether each affected agent has yet to finish the program, before the change and after it. */
 export function previewUnfinished(
   ctx: AgencyContext,
-  program: Outline,
+  program: ProgramInfo,
   change: Recount,
 ): Promise<{ agentId: string; before: boolean; after: boolean }[]> {
   return ctx.rows(sql<{ agentId: string; before: boolean; after: boolean }>`
@@ -141,7 +141,7 @@ const latestOf = (marks: RawBuilder<unknown>): RawBuilder<unknown> =>
  */
 export async function saveRecount(
   ctx: AgencyContext,
-  program: Outline,
+  program: ProgramInfo,
   change: Recount,
 ): Promise<Recounted[]> {
   const { add, newWork } = change
@@ -182,7 +182,7 @@ export const agentsOf = (rows: Recounted[]): string[] => rows.map(({ agentId }) 
 /** `saveRecount` for a change that a person makes, which goes into each agent's history. */
 export async function recount(
   ctx: RequestContext,
-  program: Outline,
+  program: ProgramInfo,
   change: Recount,
   logCause?: (agentIds: string[]) => Promise<void>,
 ): Promise<Recounted[]> {

@@ -9,12 +9,12 @@ import { confirmEffect, previewEffect } from "./effect"
 import { restartInductionWaits } from "./induction-waits"
 import { agentsOf, recount, type Recount, type Recounted } from "./recount"
 
-type Outline = Omit<Program, "figures">
+type ProgramInfo = Omit<Program, "figures">
 
 const eb = expressionsOn<{ s: "assignments" }>()
 
 /** `field` is where the request holds the ids. */
-export function requireRetakable(program: Outline, moduleIds: string[], field: string): void {
+export function requireRetakable(program: ProgramInfo, moduleIds: string[], field: string): void {
   if (program.status !== "published")
     throw new Problem("wrong_state", "Only a published program can be taken again.")
   const known = new Set(program.modules.map(({ id }) => id))
@@ -25,7 +25,7 @@ export function requireRetakable(program: Outline, moduleIds: string[], field: s
 /** Tells those who were given work by a recount, and restarts their wait for an induction. */
 export async function announceNewWork(
   ctx: AgencyContext,
-  program: Outline,
+  program: ProgramInfo,
   changed: Recounted[],
 ): Promise<void> {
   await restartInductionWaits(ctx, program, agentsOf(changed.filter(({ reopens }) => reopens)))
@@ -40,9 +40,9 @@ export async function announceNewWork(
 }
 
 /** Saves what an edit or a retake does to the program's assignments. */
-export async function giveNewWork(
+export async function saveNewWork(
   ctx: RequestContext,
-  program: Outline,
+  program: ProgramInfo,
   change: Recount,
 ): Promise<void> {
   const changed = await recount(ctx, program, change)
@@ -54,7 +54,7 @@ export async function giveNewWork(
 /** Those who have done any of the modules must do them again. Their completions stay on record. */
 export async function retake(
   ctx: RequestContext,
-  program: Outline,
+  program: ProgramInfo,
   { moduleIds, dueDate, effect }: Retake,
   mode: "preview" | "save",
 ): Promise<EditEffect> {
@@ -65,6 +65,6 @@ export async function retake(
   }
   if (mode === "save") await confirmEffect(ctx, program, change, effect)
   const outcome = await previewEffect(ctx, program, program, change)
-  if (mode === "save") await giveNewWork(ctx, program, change)
+  if (mode === "save") await saveNewWork(ctx, program, change)
   return outcome
 }

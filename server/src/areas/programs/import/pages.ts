@@ -1,5 +1,5 @@
 import { LIMITS, pictureMarkdown, type LeftOut, type Outline } from "@field-agency/core"
-import { holdsAnswerKey, outlineOfLessons, questionLines } from "@field-agency/core/lessons"
+import { containsAnswerKey, outlineOfLessons, questionLines } from "@field-agency/core/lessons"
 
 export interface Page {
   /** Of its picture. */
@@ -30,7 +30,7 @@ function linesOf({ text }: Page): string[] {
 function reasonToHide(lines: string[], others: number): string | undefined {
   const text = lines.join("\n")
   const inQuiz = others < lines.length
-  if (holdsAnswerKey(text) || (inQuiz && holdsAnswerKey(OPEN_QUESTION + text)))
+  if (containsAnswerKey(text) || (inQuiz && containsAnswerKey(OPEN_QUESTION + text)))
     return "It shows the answers to a quiz."
   return inQuiz && others <= LINES_AROUND_QUESTIONS
     ? "Its questions became the quiz, without any picture that they had."

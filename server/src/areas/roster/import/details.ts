@@ -53,7 +53,7 @@ export const detailHeaded = (details: Detail[], heading: string): Detail | undef
 export const wouldExpose = ({ heading }: Column, detail: Detail): boolean =>
   detail.type === "text" && !detail.private && namesAccount(heading)
 
-function holdsDates(column: Column): boolean {
+function containsDates(column: Column): boolean {
   // Digits alone may as well be an account or an amount.
   const isSpeltAsDate = (value: string) => /\D/.test(value) || mentionsDate(column.heading)
   const isDate = (value: string) => Object.values(readDate(value)).some(Boolean)
@@ -62,7 +62,7 @@ function holdsDates(column: Column): boolean {
 
 /** By its heading, or by long numbers under a heading that does not say what they are. */
 export function looksPrivate(column: Column): boolean {
-  if (holdsDates(column)) return false
+  if (containsDates(column)) return false
   if (mentionsSecret(column.heading)) return true
   const isLong = (value: string) => /(\d[ .-]?){8}|\de\+/i.test(latinDigits(value))
   return !mentionsPhone(column.heading) && shareOf(column, isLong) > 0
@@ -90,7 +90,7 @@ export function adviseOn(
   const isNamePart = /name$/i.test(meaningOf(heading)?.use ?? "")
   if (!headed || !values.length || isNamePart || heading === PROBLEM_HEADING || isSerial(column))
     return {}
-  if (holdsDates(column)) return { suggestion: "new_date" }
+  if (containsDates(column)) return { suggestion: "new_date" }
   return { suggestion: looksPrivate(column) ? "new_private" : "new_text" }
 }
 

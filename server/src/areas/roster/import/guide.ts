@@ -12,7 +12,7 @@ import {
 } from "../../../shared/sheets/headings"
 import type { ColumnGuide } from "../../../shared/sheets/layout"
 import { groupKey } from "../../../shared/sheets/names"
-import { shareOf, varies, type Column } from "../../../shared/sheets/table"
+import { shareOf, isMostlyUnique, type Column } from "../../../shared/sheets/table"
 import {
   adviseOn,
   detailHeaded,
@@ -23,7 +23,7 @@ import {
 } from "./details"
 
 /** The agency, as far as reading a roster depends on it. */
-export interface RosterSetting {
+export interface RosterContext {
   country: string | null
   checklist: Requirement[]
   groupNames: string[]
@@ -35,12 +35,12 @@ type Picks = Map<string, Column>
 /** More different values than this are places or people, and no list of groups. */
 const MOST_GUESSED_GROUPS = 500
 
-/** Whether the values bear out a heading that could mean something else. */
-function bearsOut(column: Column, { use, rank }: Meaning): boolean {
+/** Whether the values confirm a heading that could mean something else. */
+function valuesConfirm(column: Column, { use, rank }: Meaning): boolean {
   const { heading, values } = column
   // A bare "Code" that is dialled, or that many share, is a country's or a town's.
   if (/^code$/i.test(heading))
-    return !values[0]?.startsWith("+") && (values.length < 10 || varies(column))
+    return !values[0]?.startsWith("+") && (values.length < 10 || isMostlyUnique(column))
   if (use !== "group") return true
   // An "Area" or a "Branch" that few share is part of an address.
   const most = rank === 2 ? Math.max(10, values.length / 4) : Infinity
@@ -48,9 +48,9 @@ function bearsOut(column: Column, { use, rank }: Meaning): boolean {
 }
 
 /** A column that is empty, or whose names or contacts repeat, yields to a rival. */
-function handicap(column: Column, use: string): number {
+function rankPenalty(column: Column, use: string): number {
   if (column.values.length === 0) return 20
-  return ["name", "email", "phone"].includes(use) && !varies(column) ? 10 : 0
+  return ["name", "email", "phone"].includes(use) && !isMostlyUnique(column) ? 10 : 0
 }
 
 /** Of rival columns, the one with the better values is taken, then the better heading, then the left. */
@@ -59,8 +59,8 @@ function byHeading(columns: Column[]): Picks {
   const candidates = columns.flatMap((column) => {
     const meaning = meaningOf(column.heading)
     if (!meaning || (hasBank && /^branch$/i.test(column.heading))) return []
-    if (!bearsOut(column, meaning)) return []
-    return { column, use: meaning.use, rank: meaning.rank + handicap(column, meaning.use) }
+    if (!valuesConfirm(column, meaning)) return []
+    return { column, use: meaning.use, rank: meaning.rank + rankPenalty(column, meaning.use) }
   })
   const picks: Picks = new Map()
   for (const { use, column } of candidates.sort((one, other) => one.rank - other.rank))
@@ -69,7 +69,7 @@ function byHeading(columns: Column[]): Picks {
 }
 
 /** Beside a part of a name, "Name" is the whole if it repeats that part, and otherwise the rest. */
-function settleName(picks: Picks): void {
+function resolveNameColumns(picks: Picks): void {
   const [name, first, last] = ["name", "firstName", "lastName"].map((use) => picks.get(use))
   if (!name) return
   const rank = meaningOf(name.heading)?.rank
@@ -95,7 +95,7 @@ function byValues(picks: Picks, columns: Column[], country: string | null): void
     const taken = new Set(picks.values())
     const isOwn = ({ heading }: Column) => !mentionsOthers(heading) && !mentionsSecret(heading)
     const fitting = columns.filter((column) => !taken.has(column) && isOwn(column) && test(column))
-    const found = fitting.find(varies) ?? fitting[0]
+    const found = fitting.find(isMostlyUnique) ?? fitting[0]
     if (found) picks.set(use, found)
   }
   pick("email", (column) => shareOf(column, (value) => /\S@\S+\./.test(value)) > 0.5)
@@ -105,17 +105,17 @@ function byValues(picks: Picks, columns: Column[], country: string | null): void
     /^[\p{L}\p{M}.,'’-]+( [\p{L}\p{M}.,'’-]+){1,5}$/u.test(value)
   const inParts = picks.has("firstName")
   pick("name", ({ heading }) => !inParts && mentionsName(heading))
-  pick("name", (column) => !inParts && shareOf(column, isFullName) > 0.5 && varies(column))
+  pick("name", (column) => !inParts && shareOf(column, isFullName) > 0.5 && isMostlyUnique(column))
   if (picks.has("email") && picks.has("phone") && (inParts || picks.has("name"))) return
   for (const use of picks.keys()) if (!certain.has(use)) picks.delete(use)
 }
 
-export function rosterGuide({ country, checklist }: RosterSetting): ColumnGuide {
+export function rosterGuide({ country, checklist }: RosterContext): ColumnGuide {
   const details = typedDetails(checklist)
 
   function guess(columns: Column[]): Map<Column, string> {
     const picks = byHeading(columns)
-    settleName(picks)
+    resolveNameColumns(picks)
     const own = new Set([...picks].flatMap(([use, one]) => (/group|status/.test(use) ? [] : one)))
     const listed = new Map<Column, string>()
     for (const column of columns) {

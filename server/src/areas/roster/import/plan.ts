@@ -55,11 +55,11 @@ function errorsOf({ fields, errors }: RosterRow, match: Match, missing: string[]
 }
 
 /** Codes are often filled in ahead, far below the last agent. */
-const holdsOnlyCode = ({ fields, errors }: RosterRow): boolean =>
+const hasOnlyCode = ({ fields, errors }: RosterRow): boolean =>
   !!fields.code && !errors.length && REQUIRED.every((field) => !fields[field])
 
 /** Reports the rows that are errors or repeats, and returns the others. */
-function sortRows({ rows, missing }: Roster, known: Known, lines: Lines): Kept[] {
+function importableRows({ rows, missing }: Roster, known: Known, lines: Lines): Kept[] {
   const matcher = rowMatcher(rows, known.agents)
   return rows.flatMap((row) => {
     const match = matcher.match(row)
@@ -69,7 +69,7 @@ function sortRows({ rows, missing }: Roster, known: Known, lines: Lines): Kept[]
     const skip = (cause: string, reason: string) =>
       lines.skipped.push({ ...placeIn(row), name, cause, reason })
 
-    if (match.kind === "new" && !missing.length && holdsOnlyCode(row))
+    if (match.kind === "new" && !missing.length && hasOnlyCode(row))
       skip("nobody", "The row names nobody.")
     else if (errors.length || match.kind === "conflict")
       lines.errors.push(...issuesOf(row, errors, agent))
@@ -86,7 +86,7 @@ function sortRows({ rows, missing }: Roster, known: Known, lines: Lines): Kept[]
 }
 
 /** Makes the function that notes a phone being given to somebody, and warns if another has it. */
-function phoneWatch({ agents }: Known): (row: RosterRow) => Issue[] {
+function sharedPhoneChecker({ agents }: Known): (row: RosterRow) => Issue[] {
   const holders = new Map<string, KnownAgent | RosterRow>(agents.map((one) => [one.phone, one]))
   return (row) => {
     const holder = holders.get(row.fields.phone)
@@ -140,9 +140,9 @@ export function planImport(roster: Roster, known: Known, updating: boolean): Pla
   }
   const additions: Entry[] = []
   const offered: Update[] = []
-  const checkPhone = phoneWatch(known)
+  const checkPhone = sharedPhoneChecker(known)
 
-  for (const { row, match } of sortRows(roster, known, lines)) {
+  for (const { row, match } of importableRows(roster, known, lines)) {
     if (match.kind === "new") {
       additions.push(entryOf(row, details))
       lines.agents.push({ ...placeIn(row), ...row.fields })

@@ -10,15 +10,15 @@ import {
 
 import { describeLayout, layOut, type PlacedTable } from "../../../shared/sheets/layout"
 import { checkRowLimit, readSheets } from "../../../shared/sheets/read"
-import { holdsOnlySerial } from "../../../shared/sheets/table"
+import { hasOnlySerial } from "../../../shared/sheets/table"
 import type { Row } from "../../../shared/workbook/reader"
 import { detailsOf, type Detail } from "./details"
-import { rosterGuide, type RosterSetting } from "./guide"
-import { isTotal, namesNobody, rowReader, settleDateOrders, type RosterRow } from "./rows"
+import { rosterGuide, type RosterContext } from "./guide"
+import { isTotal, namesNobody, rowReader, detectDateOrders, type RosterRow } from "./rows"
 import { statusTally } from "./statuses"
 import type { Issue } from "./values"
 
-export interface RosterInput extends RosterSetting {
+export interface RosterInput extends RosterContext {
   bytes: Uint8Array
   options: RosterOptions
 }
@@ -47,12 +47,12 @@ export async function readRoster({ bytes, ...input }: RosterInput): Promise<Rost
   const guide = rosterGuide(input)
   const allTables = layOut(await readSheets(bytes), options, guide)
   const tables = allTables.filter(({ used }) => used)
-  const filled = tables.map(({ rows }) => rows.filter((row) => !holdsOnlySerial(row)))
+  const filled = tables.map(({ rows }) => rows.filter((row) => !hasOnlySerial(row)))
   checkRowLimit(filled.flat().length)
 
   const detailOf = detailsOf(tables, input.checklist)
   const details = [...new Set(detailOf.values())]
-  const orderOf = settleDateOrders(tables, detailOf, options.dateOrder)
+  const orderOf = detectDateOrders(tables, detailOf, options.dateOrder)
   const missing = lackingIn(tables)
   const statuses = statusTally(options)
   const rows: RosterRow[] = []

@@ -19,7 +19,7 @@ import { groupKey } from "../../../shared/sheets/names"
 import { overflows } from "../../../shared/sheets/table"
 import type { Row } from "../../../shared/workbook/reader"
 import type { Detail } from "./details"
-import type { RosterSetting } from "./guide"
+import type { RosterContext } from "./guide"
 import { readDetail, readField, readGroup, type Issue, type Value } from "./values"
 
 export interface RosterRow extends RowPlace {
@@ -33,7 +33,7 @@ export interface RosterRow extends RowPlace {
   warnings: Issue[]
 }
 
-export interface RowSetting extends RosterSetting {
+export interface RowContext extends RosterContext {
   options: RosterOptions
   details: Detail[]
   detailOf: Map<PlacedColumn, Detail>
@@ -53,12 +53,12 @@ const SWAPPED =
   "Some of these are dates and some are text. The spreadsheet may have swapped the day and the month of those that are dates, so check them."
 
 /** Each date column's order: the one that its own dates prove, or else the one that was given. */
-export function settleDateOrders(
+export function detectDateOrders(
   tables: PlacedTable[],
   detailOf: Map<PlacedColumn, Detail>,
   given?: DateOrder,
-): RowSetting["orderOf"] {
-  const orderOf: RowSetting["orderOf"] = new Map()
+): RowContext["orderOf"] {
+  const orderOf: RowContext["orderOf"] = new Map()
   for (const alike of columnsByHeading(tables)) {
     const columns = alike.filter((column) => detailOf.get(column)?.type === "date")
     const dates = columns.map(({ values }) => [...new Set(values)].map(readDate))
@@ -87,8 +87,8 @@ function splitGroups(text: string, known: Set<string>): string[] {
 }
 
 /** Makes the function that reads one row of a table. */
-export function rowReader(table: PlacedTable, setting: RowSetting): (row: Row) => RosterRow {
-  const { options, country, details, detailOf, orderOf } = setting
+export function rowReader(table: PlacedTable, context: RowContext): (row: Row) => RosterRow {
+  const { options, country, details, detailOf, orderOf } = context
   const sheet = table.sheet.name
   const having = (use: string) => table.columns.filter((column) => column.use === use)
   const columnsOf = eachAgentField((field) =>
@@ -99,7 +99,7 @@ export function rowReader(table: PlacedTable, setting: RowSetting): (row: Row) =
     column,
     isList: /^(groups|teams|regions)$/.test(foldText(column.heading)),
   }))
-  const knownGroups = new Set(setting.groupNames.map(groupKey))
+  const knownGroups = new Set(context.groupNames.map(groupKey))
   const detailColumns = details.map((one) => table.columns.find((at) => detailOf.get(at) === one))
 
   return (source) => {

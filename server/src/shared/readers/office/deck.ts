@@ -1,4 +1,4 @@
-// Reads a PowerPoint file. Its XML is first put right where the converter would change the meaning.
+// Reads a PowerPoint file. Its XML is first corrected where the converter would change the meaning.
 import { LIMITS, Problem } from "@field-agency/core"
 
 import { isTrue } from "../../../platform/system/xml"

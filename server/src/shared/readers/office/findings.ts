@@ -1,4 +1,4 @@
-// What is met in a file beside its text: pictures, and all that a lesson cannot hold.
+// What is found in a file besides its text: pictures, and all that a lesson cannot hold.
 import { randomUUID } from "node:crypto"
 import { pictureMarkdown, type LeftOut } from "@field-agency/core"
 import { excerpt } from "@field-agency/core/lessons"

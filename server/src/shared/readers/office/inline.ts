@@ -30,10 +30,10 @@ export const formula = (tex = ""): string => `\`${tex.replace(/[`\s]+/g, " ")}\`
 function textSpan({ text = "", style }: Inline): Span {
   if (text.startsWith(PICTURE)) return { markdown: text.slice(1), tags: [] }
   const shift = text.trim().length > 1 && { [RAISED]: "sup", [LOWERED]: "sub" }[text[0]!]
-  const worn = { s: style?.strike, b: style?.bold, i: style?.italic }
+  const applied = { s: style?.strike, b: style?.bold, i: style?.italic }
   return {
     markdown: shift ? `<${shift}>${escapeText(text)}</${shift}>` : escapeText(text),
-    tags: (["s", "b", "i"] as const).filter((tag) => worn[tag]),
+    tags: (["s", "b", "i"] as const).filter((tag) => applied[tag]),
   }
 }
 

@@ -50,10 +50,10 @@ export function isOffSlide(box: Box | undefined, slideSize: Element | undefined)
   return !!box?.some(([from, to], axis) => to < 0 || from > size[axis]!)
 }
 
-/** Parts shapes at the widest gap between them, since what is close together belongs together. */
+/** Splits the shapes at the widest gap between them, since what is close together belongs together. */
 function cut(all: Placed[]): Placed[] {
   if (all.length < 2) return all
-  // Where all overlap, the one at the back is a ground for the others.
+  // Where all overlap, the one at the back is a background for the others.
   let widest = { gap: -Infinity, before: all.slice(0, 1) }
   for (const axis of [1, 0] as const) {
     const sorted = [...all].sort((one, other) => one.box[axis][0] - other.box[axis][0])

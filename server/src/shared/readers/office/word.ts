@@ -1,4 +1,4 @@
-// Reads a Word file. Its XML is first put right where the converter would change the meaning.
+// Reads a Word file. Its XML is first corrected where the converter would change the meaning.
 import { excerpt } from "@field-agency/core/lessons"
 
 import { convert } from "./convert"
@@ -26,7 +26,7 @@ const piecesOf = (paragraph: Element): Element[] =>
   descendants(paragraph, ["t", "tab", "br"], "txbxContent")
 
 /** Walks one part: the document, or its footnotes. */
-class Preparation {
+class Preprocessor {
   /** The paragraphs of the style Title, each with how many others that hold words came before it. */
   readonly titles: { paragraph: Element; after: number }[] = []
   private paragraphs = 0
@@ -203,7 +203,7 @@ class Preparation {
 }
 
 /** Takes the title out of the document. Titles that are spread through it are headings instead. */
-function takeTitle({ titles }: Preparation): string {
+function takeTitle({ titles }: Preprocessor): string {
   if (!titles.every(({ after }) => after === titles[0]!.after)) return ""
   const lines = titles.map(({ paragraph }) => {
     const pieces = piecesOf(paragraph).filter(({ text }) => !text.startsWith(PICTURE))
@@ -219,11 +219,11 @@ export async function readWord(main: string, found: Findings): Promise<string> {
   const { file } = found
   const partOf = (type: string) => file.xml(file.related(main, type)[0] ?? `word/${type}.xml`)
   const styles = new WordStyles(partOf("styles"), partOf("numbering"))
-  const title = takeTitle(new Preparation(main, styles, found).prepare())
+  const title = takeTitle(new Preprocessor(main, styles, found).prepare())
 
   found.where = "In a footnote"
   for (const part of file.related(main, "footnotes", "endnotes"))
-    new Preparation(part, styles, found).prepare()
+    new Preprocessor(part, styles, found).prepare()
 
   found.where = "On each page"
   for (const part of file.related(main, "header", "footer")) {
