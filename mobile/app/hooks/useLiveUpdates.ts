@@ -13,7 +13,6 @@ const BURST_MS = 250
 
 /** Refetches on live events while `token` is signed in. A burst of events costs one refetch. */
 export function useLiveUpdates(token: string | null, onEvent: (event: LiveEvent) => void): void {
-  // Not useEffectEvent: React 19.2 never updates that inside `memo`, which `observer` uses.
   const latest = useLatest(onEvent)
   const { socket, connectivity } = useServices()
   const client = useQueryClient()

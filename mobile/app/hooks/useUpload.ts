@@ -1,7 +1,7 @@
-import { type AnswerOf, api, type Endpoint, Problem } from "@field-agency/core"
+import { type AnswerOf, type Endpoint, Problem } from "@field-agency/core"
 import { onlineManager } from "@tanstack/react-query"
 import { randomUUID } from "expo-crypto"
-import { useEffect, useEffectEvent, useRef, useState } from "react"
+import { useEffect, useRef, useState } from "react"
 
 import { t } from "@/i18n"
 import { useServices } from "@/services"
@@ -82,7 +82,6 @@ export function useUpload<E extends Endpoint & { upload: true }>(
 ): Upload<E> {
   type Answer = AnswerOf<E>
   const { api: client, files } = useServices()
-  const latestOnDone = useLatest(onDone)
   const [progress, setProgress] = useState(IDLE)
   const current = useRef<CurrentUpload>({}).current
 
@@ -92,8 +91,8 @@ export function useUpload<E extends Endpoint & { upload: true }>(
     current.file = current.sending = undefined
     setProgress(IDLE)
   }
-  const leave = useEffectEvent(cancel)
-  useEffect(() => () => leave(), [])
+  const latest = useLatest({ onDone, cancel })
+  useEffect(() => () => latest().cancel(), [latest])
 
   function fail(failure: Failure): null {
     setProgress({ ...IDLE, fileName: current.file?.name, failure })
@@ -144,7 +143,7 @@ export function useUpload<E extends Endpoint & { upload: true }>(
 
     if (!isDryRun(input) && !keepsFile) cancel()
     setProgress({ ...IDLE, fileName: file.name })
-    latestOnDone()?.(result.data)
+    latest().onDone?.(result.data)
     return result.data
   }
 

@@ -1,4 +1,4 @@
-import type { Channel, Member, SignedIn, SignOutReason } from "@field-agency/core"
+import { Channel, type Member, type SignedIn, type SignOutReason } from "@field-agency/core"
 import { type Instance, types } from "mobx-state-tree"
 import { createContext } from "react"
 
@@ -15,7 +15,7 @@ export const Device = types
     scheme: types.optional(types.enumeration<SchemeChoice>([...SCHEME_CHOICES]), "dark"),
     askedToNotify: false,
     muted: false,
-    channel: types.optional(types.enumeration<Channel>(["whatsapp", "sms", "copy"]), "whatsapp"),
+    channel: types.optional(types.enumeration<Channel>(Channel.options), "whatsapp"),
     personal: types.optional(Personal, {}),
   })
   // The token has a secure store of its own, so it stays out of snapshots.

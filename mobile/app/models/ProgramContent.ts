@@ -1,4 +1,4 @@
-import type { Program, ProgramType, Question, Quiz } from "@field-agency/core"
+import { type Program, ProgramType, type Question, type Quiz } from "@field-agency/core"
 import { randomUUID } from "expo-crypto"
 import { type Instance, type SnapshotIn, type SnapshotOut, types } from "mobx-state-tree"
 
@@ -45,7 +45,7 @@ export type DraftModule = Instance<typeof DraftModule>
 
 /** What a manager writes. Its snapshot is the body that creates or edits a program. */
 export const ProgramContent = types.model("ProgramContent", {
-  type: types.enumeration<ProgramType>(["training", "induction"]),
+  type: types.enumeration<ProgramType>(ProgramType.options),
   title: "",
   sequential: false,
   assignOnApproval: false,

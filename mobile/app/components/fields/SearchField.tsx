@@ -1,7 +1,8 @@
-import { type ReactElement, useEffect, useEffectEvent, useState } from "react"
+import { type ReactElement, useEffect, useState } from "react"
 import { View } from "react-native"
 
 import { config } from "@/config"
+import { useLatest } from "@/hooks"
 import { t } from "@/i18n"
 import { spacing } from "@/theme"
 
@@ -18,12 +19,12 @@ interface SearchFieldProps {
 
 export function SearchField({ label, initial = "", onSearch }: SearchFieldProps): ReactElement {
   const [text, setText] = useState(initial)
-  const search = useEffectEvent(onSearch)
+  const latest = useLatest({ onSearch })
 
   useEffect(() => {
-    const timer = setTimeout(() => search(text.trim()), text ? config.searchDelayMs : 0)
+    const timer = setTimeout(() => latest().onSearch(text.trim()), text ? config.searchDelayMs : 0)
     return () => clearTimeout(timer)
-  }, [text])
+  }, [latest, text])
 
   return (
     <InputBox

@@ -1,9 +1,11 @@
 export const checklist = {
   title: "Document checklist",
   detail: "What agents must send before approval",
-  empty: "No checklist yet",
-  emptyHint:
-    "Without one, any document will do. The starter set asks for an ID, a photo and proof of a payout account, and optionally its number, proof of address and a licence.",
+  empty: {
+    title: "No checklist yet",
+    message:
+      "Without one, any document will do. The starter set asks for an ID, a photo and proof of a payout account, and optionally its number, proof of address and a licence.",
+  },
   starter: "Use the starter set",
   add: "Add entry",
   edit: "Edit entry",

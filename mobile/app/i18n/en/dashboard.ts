@@ -22,8 +22,10 @@ export const dashboard = {
     legend: "The mean of approved results. The mark is 100%.",
     between: "··· {{count, number}} more agents ···",
     none: "No approved results to show.",
-    noneTitle: "No approved results",
-    noneHint: "Approve an agent's submitted result, or widen the filter.",
+    empty: {
+      title: "No approved results",
+      message: "Approve an agent's submitted result, or widen the filter.",
+    },
     start: "No targets yet — set your first target",
   },
   products: {

@@ -3,8 +3,10 @@ export const review = {
   queue: "Pending approvals",
   waiting: "{{count, number}} waiting",
   start: "Start reviewing",
-  empty: "Nobody is waiting",
-  emptyHint: "Agents appear here when they submit their documents, renew one or change a detail.",
+  empty: {
+    title: "Nobody is waiting",
+    message: "Agents appear here when they submit their documents, renew one or change a detail.",
+  },
   submitted: "Submitted {{age}}",
   renewed: "Update sent {{age}}",
   position: "{{at}}/{{count}}",

@@ -1,9 +1,9 @@
 import { type AgentAnswer, type AgentDetail, api } from "@field-agency/core"
 import { useIsFocused } from "@react-navigation/native"
-import { useEffect, useEffectEvent } from "react"
+import { useEffect } from "react"
 
 import { blockScreenCapture } from "@/components"
-import { useRead } from "@/hooks"
+import { useLatest, useRead } from "@/hooks"
 
 interface PrivateValues {
   /** Undefined until it has come. */
@@ -20,10 +20,10 @@ export function usePrivateValues({ id, answers }: AgentDetail, wanted: boolean):
 
   // The agent may have been read later than their values were.
   const lackingId = revealed && answers.find((answer) => valueOf(answer) === undefined)?.id
-  const refetch = useEffectEvent(read.refetch)
+  const latest = useLatest(read)
   useEffect(() => {
-    if (lackingId) void refetch()
-  }, [lackingId])
+    if (lackingId) void latest().refetch()
+  }, [latest, lackingId])
 
   const inSight = useIsFocused() && !!revealed
   useEffect(() => (inSight ? blockScreenCapture() : undefined), [inSight])

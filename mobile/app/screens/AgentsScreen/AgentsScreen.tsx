@@ -6,7 +6,7 @@ import { useDialogs, useDownload, useMe } from "@/hooks"
 import { t } from "@/i18n"
 import type { ScreenProps } from "@/navigators"
 import { InvitationLabel } from "@/screens/AgentScreen/InvitationLabel"
-import { GroupChips } from "@/screens/ProgressScreen/GroupChips"
+import { GroupChips } from "@/screens/GroupsScreen/GroupChips"
 import { isRefusal } from "@/services/api"
 
 import { AgentRow, noAgents } from "./AgentRow"

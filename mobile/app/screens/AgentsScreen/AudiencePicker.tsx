@@ -37,11 +37,7 @@ export function AudiencePicker(props: PickerProps): ReactElement {
       ) : (
         <PagedList
           pages={groups}
-          empty={{
-            icon: "albums-outline",
-            title: t("groups.empty"),
-            message: t("groups.emptyHint"),
-          }}
+          empty={{ icon: "albums-outline", ...t("groups.empty") }}
           renderItem={({ id, name, agentCount }) => (
             <ListRow
               title={name}

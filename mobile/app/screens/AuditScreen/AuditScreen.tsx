@@ -4,7 +4,7 @@ import { type ReactElement, useState } from "react"
 import { Caption, Field, ListRow, Screen, Section, SwitchEntry } from "@/components"
 import { useAllGroups, useDownload, useMe } from "@/hooks"
 import { t } from "@/i18n"
-import { GroupChips } from "@/screens/ProgressScreen/GroupChips"
+import { GroupChips } from "@/screens/GroupsScreen/GroupChips"
 
 const SHEETS = [
   { name: "agents", icon: "people-outline" },

@@ -31,11 +31,7 @@ export function ChecklistScreen({ navigation }: ScreenProps<"Checklist">): React
         </>
       }
       pages={checklist}
-      empty={{
-        icon: "checkbox-outline",
-        title: t("checklist.empty"),
-        message: t("checklist.emptyHint"),
-      }}
+      empty={{ icon: "checkbox-outline", ...t("checklist.empty") }}
       renderItem={(entry) => <RequirementRow entry={entry} />}
     />
   )

@@ -30,9 +30,7 @@ export function GroupScreen({ navigation, route }: ScreenProps<"Group">): ReactE
   const group = read.data
   const openMenu = useGroupMenu(group)
 
-  if (!group) {
-    return <LoadingScreen title={t("groups.one")} read={read} />
-  }
+  if (!group) return <LoadingScreen title={t("groups.one")} read={read} />
 
   // Someone who has left the group has no row to untick. Offline, a group may come without its ids.
   const picked = ticked.filter((id) => group.agentIds?.includes(id) ?? true)
@@ -52,15 +50,7 @@ export function GroupScreen({ navigation, route }: ScreenProps<"Group">): ReactE
       mainAction={addAction(t("groups.addMembers"), addMembers)}
       footer={footer}
       pages={members}
-      empty={
-        q
-          ? noAgents(true)
-          : {
-              icon: "people-outline",
-              title: t("groups.noMembers"),
-              message: t("groups.noMembersHint"),
-            }
-      }
+      empty={q ? noAgents(true) : { icon: "people-outline", ...t("groups.noMembers") }}
       renderItem={(agent) => (
         <AgentRow
           agent={agent}

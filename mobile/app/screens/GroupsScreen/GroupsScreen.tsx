@@ -18,7 +18,7 @@ export function GroupsScreen({ navigation }: ScreenProps<"Groups">): ReactElemen
       title={t("groups.title")}
       mainAction={addAction(t("groups.create"), askName)}
       pages={groups}
-      empty={{ icon: "albums-outline", title: t("groups.empty"), message: t("groups.emptyHint") }}
+      empty={{ icon: "albums-outline", ...t("groups.empty") }}
       renderItem={(group) => (
         <ListRow
           title={group.name}

@@ -18,11 +18,7 @@ export function AchievementScreen({ route }: ScreenProps<"Achievement">): ReactE
     <ListScreen
       title={t("dashboard.achievement.title")}
       pages={agents}
-      empty={{
-        icon: "stats-chart-outline",
-        title: t("dashboard.achievement.noneTitle"),
-        message: t("dashboard.achievement.noneHint"),
-      }}
+      empty={{ icon: "stats-chart-outline", ...t("dashboard.achievement.empty") }}
       renderItem={(agent) => (
         <View style={$bar}>
           <AgentBar agent={agent} scale={scale} filter={route.params} />

@@ -16,9 +16,8 @@ import { useLeaveGuard, useMe, usePages, useRead, useWrite } from "@/hooks"
 import { t } from "@/i18n"
 import type { ScreenProps } from "@/navigators"
 import { countAgents, hasAgent, toggleAgent } from "@/screens/AgentsScreen/audience"
+import { GroupChips } from "@/screens/GroupsScreen/GroupChips"
 import { joinParts } from "@/utils/format"
-
-import { GroupChips } from "./GroupChips"
 
 /** Marks one module for those who attended a session. */
 export function MarkModuleScreen({ navigation, route }: ScreenProps<"MarkModule">): ReactElement {

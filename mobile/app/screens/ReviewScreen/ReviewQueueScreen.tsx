@@ -8,7 +8,6 @@ import type { ScreenProps } from "@/navigators"
 import { FilterNote } from "@/screens/HomeScreen/FilterNote"
 import { formatCount, joinParts } from "@/utils/format"
 
-import { emptyQueue } from "./emptyQueue"
 import { usePrefetchReview } from "./usePrefetchReview"
 import { describeWait } from "./describeWait"
 
@@ -27,7 +26,7 @@ export function ReviewQueueScreen({ navigation, route }: ScreenProps<"ReviewQueu
         }
       }
       pages={queue}
-      empty={emptyQueue()}
+      empty={{ icon: "checkmark-done-outline", ...t("review.empty") }}
       renderItem={(agent, index) => (
         <ListRow
           title={agent.name}

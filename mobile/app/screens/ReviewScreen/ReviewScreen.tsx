@@ -16,7 +16,6 @@ import type { ScreenProps } from "@/navigators"
 import { RoundCard } from "@/screens/RoundScreen/RoundCard"
 import { isRefusal } from "@/services/api"
 
-import { emptyQueue } from "./emptyQueue"
 import { Outcomes } from "./Outcomes"
 import { ReviewPane } from "./ReviewPane"
 import { INITIAL_REVIEW, reviewReducer } from "./reviewState"
@@ -89,6 +88,7 @@ export function ReviewScreen({ navigation, route }: ScreenProps<"Review">): Reac
   const leave = deleted
     ? { label: t(queue.exhausted ? "review.finish" : "review.next"), onPress: showNext }
     : { label: t(finished ? "common.done" : "common.close"), onPress: navigation.goBack }
+  const empty: EmptyStateProps = { icon: "checkmark-done-outline", ...t("review.empty") }
   const withColleagues: EmptyStateProps = {
     icon: "people-outline",
     ...t("review.withColleagues"),
@@ -112,7 +112,7 @@ export function ReviewScreen({ navigation, route }: ScreenProps<"Review">): Reac
       {deleted ? (
         <EmptyState icon="trash-outline" {...t("review.deleted")} />
       ) : finished ? (
-        <EmptyState {...(queue.count ? withColleagues : emptyQueue())} />
+        <EmptyState {...(queue.count ? withColleagues : empty)} />
       ) : (
         <LoadingState read={id ? read : queue.pages} />
       )}

@@ -1,7 +1,7 @@
 import { type Agent, api, type ReviewClaim } from "@field-agency/core"
-import { useEffect, useEffectEvent, useState } from "react"
+import { useEffect, useState } from "react"
 
-import { type Pages, usePages } from "@/hooks"
+import { type Pages, useLatest, usePages } from "@/hooks"
 import type { ScreenProps } from "@/navigators"
 import { useAgentList } from "@/screens/AgentsScreen/useAgentList"
 
@@ -43,10 +43,10 @@ export function useQueue(
   const claim = claimOn(id)
 
   const needsMore = !following && pages.hasMore && !pages.loadingMore && !pages.failure
-  const loadMore = useEffectEvent(pages.loadMore)
+  const latest = useLatest(pages)
   useEffect(() => {
-    if (needsMore) loadMore()
-  }, [needsMore, listed.length])
+    if (needsMore) latest().loadMore()
+  }, [latest, needsMore, listed.length])
 
   return {
     pages,

@@ -1,15 +1,15 @@
 import { api, LIMITS, type ToolkitFolder } from "@field-agency/core"
-import { useEffect, useEffectEvent } from "react"
+import { useEffect } from "react"
 
-import { type Pages, usePages } from "@/hooks"
+import { type Pages, useLatest, usePages } from "@/hooks"
 
 /** Every folder at every depth: a move needs the whole tree. */
 export function useFolders(): Pages<ToolkitFolder> {
   const pages = usePages(api.folders.list, { query: { limit: LIMITS.largestPage } })
-  const loadMore = useEffectEvent(pages.loadMore)
+  const latest = useLatest(pages)
   useEffect(() => {
-    if (pages.hasMore) loadMore()
-  }, [pages.hasMore, pages.data])
+    if (pages.hasMore) latest().loadMore()
+  }, [latest, pages.hasMore, pages.data])
   return pages
 }
 
