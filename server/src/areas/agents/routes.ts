@@ -79,13 +79,13 @@ function serveRecords(router: Router): void {
 }
 
 function serveDecisions(router: Router): void {
-  for (const [name, decide] of [
-    ["submit", submit],
-    ["approve", approve],
-    ["acceptRenewals", acceptRenewals],
-    ["reactivate", reactivate],
+  for (const [endpoint, decide] of [
+    [api.agents.submit, submit],
+    [api.agents.approve, approve],
+    [api.agents.acceptRenewals, acceptRenewals],
+    [api.agents.reactivate, reactivate],
   ] as const) {
-    router.serve(api.agents[name], async (ctx, { params: { id }, body }) => {
+    router.serve(endpoint, async (ctx, { params: { id }, body }) => {
       await decide(ctx, await lockAgent(ctx, id, body.version))
       return readAgent(ctx, id)
     })
