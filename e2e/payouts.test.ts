@@ -129,6 +129,12 @@ test("a draft shows a line added during a search, stays as typed offline, and is
 
   const inputs = () =>
     page.evaluate(() => Object.keys(localStorage).filter((key) => key.includes("input:")))
+  await fill(page, { "Company reference": "Discarded" })
+  await expect.poll(inputs).toHaveLength(1)
+  for (const name of ["Back", "Discard"]) await tap(page, name)
+  await expect.poll(inputs).toEqual([])
+
+  await page.goto(`/app/payouts/${id}`)
   await fill(page, { "Company reference": "Unsaved" })
   await expect.poll(inputs).toHaveLength(1)
   page.on("dialog", (dialog) => dialog.accept())
