@@ -16,7 +16,7 @@ import { afterDays, type AgencyContext } from "#platform"
 import { refuseForeign } from "#records"
 import { AT_STAGE } from "../../shared/agent-filters"
 import { LANDING } from "../../shared/notices/landing"
-import { isStale } from "../../shared/notices/staleness"
+import { isStale, surveyNotices } from "../../shared/notices/staleness"
 
 const eb = expressionsOn<{ n: "notices"; a: "agents" }>()
 
@@ -42,16 +42,21 @@ export async function inRound(
   if (aboutId)
     for (const table of ["programs", "meetings", "tasks", "targets"] as const)
       await refuseForeign(ctx, table, [aboutId])
-  return allOf(
+  const recent = allOf(
     eb("n.agentId", "is not", null),
     varies(eb("n.createdAt", ">", afterDays(ctx.now, -PERIODS.roundDays).toISOString())),
+    aboutId && eb("n.topicId", "=", aboutId),
+  )
+  const survey = agentId ? undefined : await surveyNotices(ctx, recent)
+  return allOf(
+    recent,
     since && eb("n.createdAt", ">=", since),
     kind && eb("n.kind", "=", kind),
-    aboutId && eb("n.topicId", "=", aboutId),
     agentId && eb("n.agentId", "=", agentId),
     stage && AT_STAGE[stage],
-    MAY_BE_TOLD,
-    sql`${isStale(ctx.now)} is not true`,
+    // `case` makes staleness a condition of the join. Checked before it, its estimated cost is so
+    // large that a join which compares every pair of rows seems no worse than any other.
+    sql`case when ${MAY_BE_TOLD} then ${isStale(ctx.now, survey)} is not true end`,
   )
 }
 
@@ -59,23 +64,25 @@ export const UNTOLD = eb("n.toldAt", "is", null)
 
 const TOLD = sql`json_build_object('via', n.told_via, 'by', n.told_by, 'at', ${isoText(eb.ref("n.toldAt"))})`
 
+const BY_AGENT = NOTICES.groupBy("a.id").select([
+  "a.id",
+  "a.name",
+  "a.phone",
+  sql`array_agg(n.kind) filter (where ${UNTOLD})`.as("untoldKinds"),
+  sql<string>`max(n.created_at)`.as("newsAt"),
+  sql<RoundPerson["told"]>`case when not bool_or(${UNTOLD})
+    then (array_agg(${TOLD} order by n.told_at desc) filter (where not ${UNTOLD}))[1] end`.as(
+    "told",
+  ),
+])
+
+/** Outside the aggregate, it is worked out only for the rows that are sent. */
+const KINDS = sql<NewsKind[]>`array(select distinct unnest(untold_kinds) order by 1)`.as("kinds")
+
 const peopleWith = (notices: Condition) =>
-  db.selectFrom(
-    NOTICES.where(notices)
-      .groupBy("a.id")
-      .select([
-        "a.id",
-        "a.name",
-        "a.phone",
-        sql<NewsKind[]>`coalesce(array_agg(distinct n.kind) filter (where ${UNTOLD}), '{}')`.as(
-          "kinds",
-        ),
-        sql<string>`max(n.created_at)`.as("newsAt"),
-        sql<RoundPerson["told"]>`case when not bool_or(${UNTOLD})
-          then (array_agg(${TOLD} order by n.told_at desc))[1] end`.as("told"),
-      ])
-      .as("person"),
-  )
+  db
+    .selectFrom(BY_AGENT.where(notices).as("person"))
+    .select(["id", "name", "phone", KINDS, "newsAt", "told"])
 
 /** Those whom the manager has just invited or reminded come first. A tick moves no row. */
 const ORDER = [sql`(-extract(epoch from news_at))`, sql`name`, sql`id`]
@@ -84,7 +91,7 @@ export async function listRound(
   ctx: AgencyContext,
   query: RoundFilter & PageQuery,
 ): Promise<Page<RoundPerson>> {
-  const people = peopleWith(await inRound(ctx, query)).selectAll()
+  const people = peopleWith(await inRound(ctx, query))
   return selectPage(ctx, people, query, { order: ORDER, readsAll: true })
 }
 
@@ -94,7 +101,6 @@ export async function summariseRound(
 ): Promise<RoundSummary> {
   const first = await ctx.find(
     peopleWith(allOf(UNTOLD, await inRound(ctx, filter)))
-      .selectAll()
       .select(({ fn }) => fn.countAll<number>().over().as("untold"))
       .orderBy(sql.join(ORDER))
       .limit(sql.lit(1)),

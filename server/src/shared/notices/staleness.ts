@@ -2,7 +2,7 @@
 import { PERIODS } from "@field-agency/core"
 import { sql, type Expression } from "kysely"
 
-import { anyId, db, expressionsOn, type Condition, type Queries } from "#database"
+import { allOf, anyId, COUNT, db, expressionsOn, type Condition, type Queries } from "#database"
 import { afterMinutes } from "#platform"
 import type { Topic } from "./wording"
 
@@ -24,7 +24,7 @@ const LATER = eb
   .where("r.topicId", "is not distinct from", TOPIC_ID)
 
 /** For each topic, the record `r` that must still exist for the notice `n` to be true. */
-const requiredRecords = (now: Date): Record<Topic, Expression<unknown>> => ({
+const requiredRecords = (now: Date, programIds?: string[]): Record<Topic, Expression<unknown>> => ({
   // Each change to a meeting makes a later notice, and its end is the notice's `staleAt`.
   meeting: sql`(select)`,
   program: eb
@@ -33,7 +33,8 @@ const requiredRecords = (now: Date): Record<Topic, Expression<unknown>> => ({
     .where(SAME_AGENT)
     .where("r.programId", "=", TOPIC_ID)
     .where("r.status", "<>", "completed")
-    .where("p.status", "=", "published"),
+    .where("p.status", "=", "published")
+    .where((eb) => allOf(programIds && eb("p.id", "=", anyId(programIds)))),
   // Not if its period ended while the mail waited. A day is over everywhere 36 hours after it began in UTC.
   target: RESULT.innerJoin("targets as t", "t.id", "r.targetId")
     .where("r.status", "<>", "approved")
@@ -75,12 +76,36 @@ const REPLACEMENTS = LATER.whereRef("r.topic", "=", "n.topic").where((eb) =>
   eb("r.kind", "<>", "reminder").or(IS_REMINDER),
 )
 
+/** What is known of many notices at once. It changes no answer, but spares lookups for each. */
+interface Survey {
+  /** The programs that they are about, whose assignments can then be read in one pass. */
+  programIds: string[]
+  /** The agent of the notice `n` has more than one on some topic. */
+  mayBeReplaced: Condition
+}
+
+/** `among` must match the notices that are to be checked, and any later ones on their topics. */
+export async function surveyNotices(tx: Queries, among: Condition): Promise<Survey> {
+  const notices = db.selectFrom("notices as n").where(among).where("topic", "is not", null)
+  const programs = notices.where("topic", "=", "program").select(TOPIC_ID.as("id")).distinct()
+  // `offset 0` has them read in the table's order, which is quicker than by agent.
+  const repeats = db
+    .selectFrom(notices.select(["agentId", "topicId"]).offset(sql.lit(0)).as("topics"))
+    .select("agentId")
+    .groupBy(["agentId", "topicId"])
+    .having(COUNT, ">", sql.lit(1))
+  // The array hides their number. Expecting very many, PostgreSQL would search them one by one.
+  const mayBeReplaced = sql<boolean>`${eb.ref("n.agentId")} in (select unnest(array${repeats}))`
+  return { programIds: await tx.ids(programs), mayBeReplaced }
+}
+
 /** The notice `n` is superseded or past. Null counts as false. */
-export function isStale(now: Date): Condition {
-  const untrue = Object.entries(requiredRecords(now)).map(
+export function isStale(now: Date, survey?: Survey): Condition {
+  const untrue = Object.entries(requiredRecords(now, survey?.programIds)).map(
     ([topic, record]) => sql`when ${topic} then not exists ${record}`,
   )
   const recordIsGone = sql<boolean>`case ${eb.ref("n.topic")} ${sql.join(untrue, sql` `)} end`
+  const isReplaced = allOf(survey?.mayBeReplaced, eb.exists(REPLACEMENTS))
   return eb.or([
     eb("n.staleAt", "<=", now.toISOString()),
     eb("n.kind", "=", "sign_in").and(
@@ -88,7 +113,7 @@ export function isStale(now: Date): Condition {
       "<=",
       afterMinutes(now, -PERIODS.signInLinkMinutes).toISOString(),
     ),
-    eb("n.topic", "is not", null).and(eb.or([recordIsGone, eb.exists(REPLACEMENTS)])),
+    eb("n.topic", "is not", null).and(eb.or([recordIsGone, isReplaced])),
   ])
 }
 
