@@ -2,6 +2,7 @@ import * as z from "zod"
 
 import {
   CalendarDay,
+  CodeOrPhone,
   Count,
   countsOf,
   Email,
@@ -150,6 +151,9 @@ export const Audience = z.object({
   exceptIds: IdList.optional(),
 })
 export type Audience = z.infer<typeof Audience>
+
+/** Enough to tell an agent from others in a list of names. */
+export const NamedAgent = z.object({ id: Id, name: z.string(), codeOrPhone: CodeOrPhone })
 
 export const AgentCounts = z.object({ total: Count, byStatus: countsOf(AgentStatus) })
 export type AgentCounts = z.infer<typeof AgentCounts>

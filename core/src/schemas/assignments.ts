@@ -1,7 +1,7 @@
 import * as z from "zod"
 
 import { LIMITS } from "../limits"
-import { AgentFilter, AgentStatus, Audience } from "./agents"
+import { AgentFilter, AgentStatus, Audience, NamedAgent } from "./agents"
 import {
   CalendarDay,
   CodeOrPhone,
@@ -76,7 +76,7 @@ export const AssignmentOutcome = z.object({
   alreadyAssigned: Count,
   leftOut: Count.describe("Rejected or inactive agents."),
   leftOutAgents: z
-    .array(z.object({ id: Id, name: z.string(), codeOrPhone: CodeOrPhone, status: AgentStatus }))
+    .array(NamedAgent.extend({ status: AgentStatus }))
     .describe("The first 50 by name."),
   at: Timestamp.optional().describe("The `since` of their round. A preview has none."),
 })

@@ -27,6 +27,10 @@ export function line(max: number, missing?: string): z.ZodString {
   return missing ? text.min(1, missing) : text
 }
 
+/** A whole number in a range, with one message for whatever is wrong with it. */
+export const intBetween = (min: number, max: number, message: string): z.ZodInt =>
+  z.int(message).min(min, message).max(max, message)
+
 export const Email = z
   .string("Enter an e-mail address.")
   .trim()

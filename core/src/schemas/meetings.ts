@@ -1,13 +1,13 @@
 import * as z from "zod"
 
 import { LIMITS } from "../limits"
-import { Audience } from "./agents"
+import { Audience, NamedAgent } from "./agents"
 import { AssignmentOutcome } from "./assignments"
 import {
-  CodeOrPhone,
   Count,
   Id,
   IdList,
+  intBetween,
   itemChangesOf,
   line,
   OwnId,
@@ -41,9 +41,7 @@ export type OwnMeeting = z.infer<typeof OwnMeeting>
 
 export const Meeting = MeetingSummary.extend({
   inviteeAgentIds: z.array(Id),
-  invitees: z
-    .array(z.object({ id: Id, name: z.string(), codeOrPhone: CodeOrPhone }))
-    .describe("The first 50 by name."),
+  invitees: z.array(NamedAgent).describe("The first 50 by name."),
 })
 export type Meeting = z.infer<typeof Meeting>
 
@@ -53,15 +51,13 @@ export const SavedMeeting = Meeting.extend({
 })
 export type SavedMeeting = z.infer<typeof SavedMeeting>
 
-const DURATION = "Enter whole minutes, from 1 to 1440."
-
 export const MeetingFields = z.object({
   title: line(200, "Give it a title."),
   purpose: MeetingPurpose,
   startAt: z.iso
     .datetime({ offset: true, error: "Enter a time such as 2030-03-01T09:00:00Z." })
     .refine((at) => at < "2200", "Choose a year before 2200."),
-  durationMin: z.int(DURATION).min(1, DURATION).max(1440, DURATION),
+  durationMin: intBetween(1, 1440, "Enter whole minutes, from 1 to 1440."),
   joinUrl: line(2000, "Enter the link to join by.").regex(
     /^https:\/\/[^\s/?#]+\S*$/i,
     "Enter a link that starts with https://",

@@ -8,6 +8,7 @@ import {
   haveDistinctIds,
   Id,
   IdList,
+  intBetween,
   line,
   OwnId,
   PageQuery,
@@ -35,14 +36,9 @@ export const Question = z.object({
 })
 export type Question = z.infer<typeof Question>
 
-const PASS_MARK = "Use a whole number from 1 to 100."
-const ATTEMPTS = "Use a whole number from 1 to 99, or leave it empty."
 export const Quiz = z.object({
-  passMark: z.int(PASS_MARK).min(1, PASS_MARK).max(100, PASS_MARK),
-  maxAttempts: z
-    .int(ATTEMPTS)
-    .min(1, ATTEMPTS)
-    .max(99, ATTEMPTS)
+  passMark: intBetween(1, 100, "Use a whole number from 1 to 100."),
+  maxAttempts: intBetween(1, 99, "Use a whole number from 1 to 99, or leave it empty.")
     .optional()
     .describe("Left out where there is no limit."),
   questions: z.array(Question),
@@ -79,8 +75,6 @@ export const ModuleInput = Module.extend({
 })
 export type ModuleInput = z.infer<typeof ModuleInput>
 
-const DUE_IN = "Use a whole number of days from 1 to 365."
-const REPEAT = "Use a whole number of months from 1 to 60."
 const ProgramFields = z.object({
   type: ProgramType,
   title: line(200, "Give the program a title."),
@@ -93,16 +87,10 @@ const ProgramFields = z.object({
   groupIds: IdList.optional().describe(
     "With `assignOnApproval`: only for those who are then in one of these groups. None means everyone.",
   ),
-  dueInDays: z
-    .int(DUE_IN)
-    .min(1, DUE_IN)
-    .max(365, DUE_IN)
+  dueInDays: intBetween(1, 365, "Use a whole number of days from 1 to 365.")
     .nullish()
     .describe("Counted from approval."),
-  repeatMonths: z
-    .int(REPEAT)
-    .min(1, REPEAT)
-    .max(60, REPEAT)
+  repeatMonths: intBetween(1, 60, "Use a whole number of months from 1 to 60.")
     .nullish()
     .describe("Each agent is due to take it again this long after completing it."),
 })

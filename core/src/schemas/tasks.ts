@@ -1,12 +1,14 @@
 import * as z from "zod"
 
 import { LIMITS } from "../limits"
+import { NamedAgent } from "./agents"
 import {
   CalendarDay,
   CodeOrPhone,
   Count,
   Flag,
   Id,
+  intBetween,
   itemChangesOf,
   line,
   OwnId,
@@ -58,7 +60,7 @@ export type Task = z.infer<typeof Task>
 
 const wholeFrom = (least: number): z.ZodInt => {
   const message = `Enter a whole number from ${least} to ${LIMITS.taskQuantity.toLocaleString("en")}.`
-  return z.int(message).min(least, message).max(LIMITS.taskQuantity, message)
+  return intBetween(least, LIMITS.taskQuantity, message)
 }
 export const Quantity = wholeFrom(1)
 export const DoneQuantity = wholeFrom(0)
@@ -116,7 +118,7 @@ export const AgentTaskQuery = PageQuery.extend({
 })
 
 export const Assignees = z.object({
-  agents: z.array(z.object({ id: Id, name: z.string(), codeOrPhone: CodeOrPhone })),
+  agents: z.array(NamedAgent),
   leftOut: Count.describe("Rejected or inactive agents."),
 })
 export type Assignees = z.infer<typeof Assignees>

@@ -55,10 +55,9 @@ const answerPage = (ctx: PageContext, { question, answer, toolkitItems }: HelpEn
   })
 
 export function serveHelp(pages: PageRouter): void {
-  pages.forAgent("GET", HELP, activeOnly("read", helpPage))
-  pages.forAgent(
-    "GET",
+  pages.show(HELP, activeOnly(helpPage))
+  pages.show(
     answerPath(":id"),
-    activeOnly("read", async (ctx, { params }) => answerPage(ctx, await readHelp(ctx, params.id!))),
+    activeOnly(async (ctx, { params }) => answerPage(ctx, await readHelp(ctx, params.id!))),
   )
 }

@@ -57,19 +57,17 @@ function meetingPage(ctx: PageContext, meeting: OwnMeeting): Html {
 }
 
 export function serveMeetings(pages: PageRouter): void {
-  pages.forAgent("GET", MEETINGS, ({ read, query }) =>
-    read(async (ctx) =>
-      listPage(ctx, {
-        path: MEETINGS,
-        texts: ctx.words.meetings,
-        emptyIcon: "calendar",
-        page: await listOwnMeetings(ctx, { ...pageAsked(query), when: "upcoming" }),
-        row: (meeting) => linkRow({ ...meetingLink(ctx, meeting), detail: undefined }),
-      }),
-    ),
+  pages.show(MEETINGS, async (ctx, { query }) =>
+    listPage(ctx, {
+      path: MEETINGS,
+      texts: ctx.words.meetings,
+      emptyIcon: "calendar",
+      page: await listOwnMeetings(ctx, { ...pageAsked(query), when: "upcoming" }),
+      row: (meeting) => linkRow({ ...meetingLink(ctx, meeting), detail: undefined }),
+    }),
   )
 
-  pages.forAgent("GET", meetingPath(":id"), ({ read, params }) =>
-    read(async (ctx) => meetingPage(ctx, await readOwnMeeting(ctx, params.id!))),
+  pages.show(meetingPath(":id"), async (ctx, { params }) =>
+    meetingPage(ctx, await readOwnMeeting(ctx, params.id!)),
   )
 }

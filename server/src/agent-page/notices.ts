@@ -8,19 +8,17 @@ import type { PageRouter } from "./common/page-router"
 const NOTICES_PER_PAGE = 10
 
 export function serveNotices(pages: PageRouter): void {
-  pages.forAgent("GET", NOTICES, ({ read, query }) =>
-    read(async (ctx) =>
-      listPage(ctx, {
-        path: NOTICES,
-        texts: ctx.words.noticeList,
-        emptyIcon: "mail",
-        page: await listOwnNotices(ctx, { ...pageAsked(query), limit: NOTICES_PER_PAGE }),
-        row: ({ title, body, at }) =>
-          html`<li class="entry" dir="auto">
-            <b>${title}</b><small>${ctx.words.moment(at, ctx.agency.timeZone)}</small>
-            <p class="typed">${body}</p>
-          </li>`,
-      }),
-    ),
+  pages.show(NOTICES, async (ctx, { query }) =>
+    listPage(ctx, {
+      path: NOTICES,
+      texts: ctx.words.noticeList,
+      emptyIcon: "mail",
+      page: await listOwnNotices(ctx, { ...pageAsked(query), limit: NOTICES_PER_PAGE }),
+      row: ({ title, body, at }) =>
+        html`<li class="entry" dir="auto">
+          <b>${title}</b><small>${ctx.words.moment(at, ctx.agency.timeZone)}</small>
+          <p class="typed">${body}</p>
+        </li>`,
+    }),
   )
 }

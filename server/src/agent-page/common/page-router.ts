@@ -28,6 +28,8 @@ export interface AgentPageRequest extends PageRequest {
   write<Result>(work: (ctx: PageContext) => Promise<Result>): Promise<Result>
 }
 
+export type PageHandler = (ctx: PageContext, call: AgentPageRequest) => Promise<PageResult>
+
 export const sendPage = (reply: FastifyReply, { markup }: Html): FastifyReply =>
   reply.type("text/html; charset=utf-8").send(markup)
 
@@ -73,6 +75,11 @@ export class PageRouter {
         return typeof outcome === "string" ? reply.redirect(outcome, 303) : sendPage(reply, outcome)
       },
     })
+  }
+
+  /** For the usual page, which a signed-in agent gets from one read-only transaction. */
+  show(url: string, page: PageHandler): void {
+    this.forAgent("GET", url, (call) => call.read((ctx) => page(ctx, call)))
   }
 
   forAgent(

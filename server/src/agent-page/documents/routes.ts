@@ -47,7 +47,7 @@ async function saveAll(call: AgentPageRequest, fieldsets: Fieldset[]): Promise<U
 }
 
 export function serveDocuments(pages: PageRouter): void {
-  pages.forAgent("GET", DOCUMENTS, ({ read }) => read(documentsPage))
+  pages.show(DOCUMENTS, (ctx) => documentsPage(ctx))
 
   for (const path of [DOCUMENTS, SUBMIT])
     pages.forAgent("POST", path, async (call) => {

@@ -50,33 +50,27 @@ async function withLesson(
 }
 
 export function servePrograms(pages: PageRouter): void {
-  pages.forAgent("GET", PROGRAMS, ({ read, query }) => {
-    const page = { ...pageAsked(query), limit: PROGRAMS_PER_PAGE }
-    return read(async (ctx) =>
-      programsPage(ctx, await listAssignments(ctx, { ...page, agentId: ctx.actor.id })),
-    )
+  pages.show(PROGRAMS, async (ctx, { query }) => {
+    const page = { ...pageAsked(query), limit: PROGRAMS_PER_PAGE, agentId: ctx.actor.id }
+    return programsPage(ctx, await listAssignments(ctx, page))
   })
 
-  pages.forAgent("GET", programPath(":id"), (call) =>
-    call.read(async (ctx) =>
-      programPage(ctx, await readOwnAssignment(ctx, call.params.id!), await doneBanner(ctx, call)),
-    ),
+  pages.show(programPath(":id"), async (ctx, call) =>
+    programPage(ctx, await readOwnAssignment(ctx, call.params.id!), await doneBanner(ctx, call)),
   )
 
-  pages.forAgent("GET", certificatePath(":id"), async ({ read, params, reply, words }) => {
-    const certificate = await read((ctx) => readCertificate(ctx, params.id!))
+  pages.show(certificatePath(":id"), async (ctx, { params, reply }) => {
+    const certificate = await readCertificate(ctx, params.id!)
     reply.header("content-security-policy", CERTIFICATE_POLICY)
-    return certificatePage(words, certificate, programPath(params.id!))
+    return certificatePage(ctx.words, certificate, programPath(params.id!))
   })
 
-  pages.forAgent("GET", LESSON, (call) =>
-    call.read((ctx) =>
-      withLesson(ctx, call, async (assignment, lesson) =>
-        lessonPage(ctx, assignment, lesson, {
-          banner: await doneBanner(ctx, call),
-          sent: { failed: FAILURES.find((one) => one === call.query.get("failed")) },
-        }),
-      ),
+  pages.show(LESSON, (ctx, call) =>
+    withLesson(ctx, call, async (assignment, lesson) =>
+      lessonPage(ctx, assignment, lesson, {
+        banner: await doneBanner(ctx, call),
+        sent: { failed: FAILURES.find((one) => one === call.query.get("failed")) },
+      }),
     ),
   )
 

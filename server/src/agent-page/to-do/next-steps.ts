@@ -11,8 +11,8 @@ import type { PageContext } from "../common/reader"
 import { hasSomethingToSend, statusMessage } from "../documents/page"
 import { meetingLink } from "../meetings"
 import { isToDo, programPath, statusLine } from "../programs/pages"
-import { targetLink } from "../targets/pages"
-import { taskLink } from "../tasks/pages"
+import { targetLink } from "../targets"
+import { taskLink } from "../tasks"
 
 /** A result is often reported after its period, so a target is offered for this long afterwards. */
 const LATE_RESULT_DAYS = 30

@@ -64,5 +64,5 @@ async function toDoPage(ctx: PageContext): Promise<Html> {
 }
 
 export function serveToDo(pages: PageRouter): void {
-  pages.forAgent("GET", TO_DO, ({ read }) => read(toDoPage))
+  pages.show(TO_DO, toDoPage)
 }

@@ -67,14 +67,10 @@ async function previewPage(ctx: PageContext, id: string): Promise<Html | undefin
 }
 
 export function serveToolkit(pages: PageRouter): void {
-  for (const path of [TOOLKIT, folderPath(":id")])
-    pages.forAgent("GET", path, activeOnly("read", folderPage))
-  pages.forAgent(
-    "GET",
-    itemPath(":id"),
-    activeOnly("write", async (ctx, call) => {
-      const address = await openItem(ctx, call, call.params.id!)
-      return (await previewPage(ctx, call.params.id!)) ?? address
-    }),
-  )
+  for (const path of [TOOLKIT, folderPath(":id")]) pages.show(path, activeOnly(folderPage))
+  const itemPage = activeOnly(async (ctx, call) => {
+    const address = await openItem(ctx, call, call.params.id!)
+    return (await previewPage(ctx, call.params.id!)) ?? address
+  })
+  pages.forAgent("GET", itemPath(":id"), (call) => call.write((ctx) => itemPage(ctx, call)))
 }

@@ -20,11 +20,10 @@ import {
   removeRequirement,
 } from "./actions/checklist"
 import { claimForReview } from "./actions/claims"
-import { approve, reject, submit } from "./actions/decisions"
+import { approve, deactivate, reactivate, reject, submit } from "./actions/decisions"
 import { addDocument, setExpiry } from "./actions/documents"
 import { addAgents, deleteAgent, editAgent, refuseMemberId } from "./actions/editing"
 import { createLink, invite, revokeAccess } from "./actions/invitations"
-import { deactivate, reactivate } from "./actions/leaving"
 import { nudge } from "./actions/nudge"
 import { requestFromAgent, requestFromMany } from "./actions/requests"
 import { acceptRenewals, review, withdraw } from "./actions/review"

@@ -19,7 +19,7 @@ import {
   TOTALS,
   type Condition,
 } from "#database"
-import { type AgencyContext } from "#platform"
+import type { AgencyContext } from "#platform"
 import { AGENTS, agentsWhere, hasStatus, inGroup } from "../../shared/agent-filters"
 import { countAgents } from "../agents/queries"
 import { figuresByType, isFiltered } from "../programs/queries/figures"

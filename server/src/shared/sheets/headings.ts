@@ -1,8 +1,6 @@
 // What the headings of a sheet about agents mean, in the words that agencies use.
 import { AGENT_FIELDS, AGENT_LABELS, foldText } from "@field-agency/core"
 
-import { OTHER_PARTIES } from "./parties"
-
 /** Words that a heading, or a form's question, may carry without changing what the column is. */
 const FILLER =
   /^(agents?|advis[eo]r|employee|emp|staff|recruit|candidate|applicant|worker|fos|dsa|posp|promoter|your|primary|personal|main|current|the|of|s|required|number|no|num|nr|address|id|1|what|which|is|please|enter|type|provide)$/
@@ -66,6 +64,18 @@ export function mentions(words: string): (heading: string) => boolean {
   const pattern = new RegExp(` (${words}) `)
   return (heading) => pattern.test(` ${wordsOf(heading).join(" ")} `)
 }
+
+/** A sheet about agents also has columns about these people and firms, under the same headings. */
+const OTHER_PARTIES =
+  "manager|supervisor|leader|lead|rm|asm|tl|mentor|trainer|recruiter|nominee|kin|emergency|father|mother|spouse|guardian|guarantor|referee|referrer|reference|company|shop|business|bank|product|user"
+
+const PARTY_HEADING = new RegExp(
+  `^((next of|team|area|sales|branch|reporting) )?(${OTHER_PARTIES})(['’]?s)?( (account|contact|details?|info|information))*$`,
+  "i",
+)
+
+/** Whether a heading over several columns, such as "Nominee details", says whose they are. */
+export const namesOtherParty = (heading: string): boolean => PARTY_HEADING.test(heading)
 
 export const mentionsName = mentions("name|नाम")
 export const mentionsPhone = mentions("phone|mobile|cell|tel|telephone|whatsapp|contact")

@@ -2,7 +2,7 @@
 import { columnLetters } from "../workbook/column-letters"
 import type { Row, Sheet } from "../workbook/reader"
 import { isPlaceholder, plainText } from "./cells"
-import { namesOtherParty } from "./parties"
+import { namesOtherParty } from "./headings"
 
 export interface Column {
   /** Its place on the sheet, from 0. */

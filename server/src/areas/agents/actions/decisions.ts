@@ -1,4 +1,11 @@
-import { approvalGaps, describeGap, Problem, submissionGaps, type Gap } from "@field-agency/core"
+import {
+  approvalGaps,
+  describeGap,
+  Problem,
+  submissionGaps,
+  type Gap,
+  type Leaving,
+} from "@field-agency/core"
 
 import { notifyAll, wording } from "#notices"
 import type { RequestContext } from "#platform"
@@ -7,7 +14,7 @@ import { readSubmissions } from "../../../shared/submissions"
 import { assignInductions } from "../../programs/actions/assigning"
 import type { LockedAgent } from "../queries"
 import { acceptPending, withoutPrivateValuesOf } from "./review"
-import { requireTransition, saveStatus } from "./status"
+import { requireTransition, saveStatus, updateAgents } from "./status"
 
 function refuseGaps(gaps: Gap[]): void {
   if (gaps.length) throw new Problem("wrong_state", gaps.map(describeGap).join(" "))
@@ -48,4 +55,29 @@ export async function reject(
   await saveStatus(ctx, agent, requireTransition(agent, "reject"), reason)
   await addHistory(ctx, [agent.id], "agent.rejected", { note: reason })
   await notifyAll(ctx, [agent.id], wording.rejected(ctx.agency.name, reason))
+}
+
+export async function deactivate(
+  ctx: RequestContext,
+  agent: LockedAgent,
+  { reason: typed, lastDay }: Leaving = {},
+): Promise<void> {
+  const reason = typed ? await withoutPrivateValuesOf(ctx, agent.id, typed) : null
+  await saveStatus(ctx, agent, requireTransition(agent, "deactivate"))
+  await updateAgents(ctx, [agent.id], {
+    leavingReason: reason,
+    lastDay,
+    // An invitation still in the outbox will now never be mailed.
+    inviteState: agent.inviteState === "queued" ? "none" : undefined,
+  })
+  await addHistory(ctx, [agent.id], "agent.deactivated", {
+    subject: lastDay ?? undefined,
+    note: reason,
+  })
+  ctx.afterCommit(({ live }) => live.recheck(agent.id))
+}
+
+export async function reactivate(ctx: RequestContext, agent: LockedAgent): Promise<void> {
+  await saveStatus(ctx, agent, requireTransition(agent, "reactivate"))
+  await addHistory(ctx, [agent.id], "agent.reactivated")
 }

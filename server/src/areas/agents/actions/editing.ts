@@ -11,6 +11,7 @@ import {
 } from "@field-agency/core"
 
 import { db, expressionsOn, insertMany, NEXT_VERSION } from "#database"
+import { notifyAll, wording } from "#notices"
 import type { RequestContext } from "#platform"
 import { deleteRecord, takeAdvisoryLock, writeThenRead } from "#records"
 import { discardFiles } from "../../../shared/files/attachments"
@@ -18,7 +19,7 @@ import { addHistory, insertHistory } from "../../../shared/history"
 import { PAGE_KEYS } from "../../../shared/submissions"
 import { countAgents, readAgent, type LockedAgent } from "../queries"
 import { eraseFromStoredResponses } from "./erasure"
-import { invite, queueInvitations, revokeAccess } from "./invitations"
+import { invite, revokeAccess } from "./invitations"
 import { publishChanged, updateAgents } from "./status"
 
 /** Refuses what would take the agency past its limit. Call it before adding. */
@@ -65,7 +66,10 @@ export async function addAgents(
   const ids = rows.map(({ id }) => id)
   await ctx.run(insertMany("agents", rows))
   await addHistory(ctx, ids, working ? "agent.imported" : "agent.added")
-  if (inviteNow) await queueInvitations(ctx, ids)
+  if (inviteNow) {
+    await notifyAll(ctx, ids, wording.invitation(ctx.agency.name))
+    await addHistory(ctx, ids, "invitation.sent")
+  }
   ctx.analyzeAfterCommit(ids.length, "agents", "history", "notices")
   publishChanged(ctx, ids)
   return ids

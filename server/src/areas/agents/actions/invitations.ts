@@ -2,7 +2,7 @@ import { PERIODS, type InvitationLink } from "@field-agency/core"
 import { sql } from "kysely"
 
 import { anyId, db, expressionsOn, type Condition } from "#database"
-import { notifyAgents, notifyAll, wording } from "#notices"
+import { notifyAgents, wording } from "#notices"
 import { afterDays, createSecret, type RequestContext } from "#platform"
 import { addHistory } from "../../../shared/history"
 import { agentLinkPath } from "../../../shared/notices/landing"
@@ -10,12 +10,6 @@ import type { LockedAgent } from "../queries"
 import { publishChanged, refuseInactive, updateAgents } from "./status"
 
 const eb = expressionsOn<{ agents: "agents" }>()
-
-/** Queues the e-mail and adds history, for agents whose invitation state is already `queued`. */
-export async function queueInvitations(ctx: RequestContext, agentIds: string[]): Promise<void> {
-  await notifyAll(ctx, agentIds, wording.invitation(ctx.agency.name))
-  await addHistory(ctx, agentIds, "invitation.sent")
-}
 
 /** What stays true whatever becomes of a new e-mail: a link was opened, or one was passed on and works. */
 const hasLink = (now: Date): Condition =>

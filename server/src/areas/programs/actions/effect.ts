@@ -1,12 +1,11 @@
 import { isDeepStrictEqual } from "node:util"
-import { Problem, type EditEffect, type Program, type ProgressEffect } from "@field-agency/core"
+import { Problem, type EditEffect, type ProgressEffect } from "@field-agency/core"
 
 import { anyId, expressionsOn } from "#database"
 import type { AgencyContext } from "#platform"
+import type { ProgramInfo } from "../queries/programs"
 import { countReadyButFor } from "../queries/readiness"
 import { previewRecount, previewUnfinished, type Recount } from "./recount"
-
-type ProgramInfo = Omit<Program, "figures">
 
 const eb = expressionsOn<{ a: "agents" }>()
 

@@ -1,11 +1,4 @@
-import {
-  addDays,
-  PERIODS,
-  progressOf,
-  type Day,
-  type Program,
-  type ProgressEffect,
-} from "@field-agency/core"
+import { addDays, PERIODS, progressOf, type Day, type ProgressEffect } from "@field-agency/core"
 import { sql, type RawBuilder } from "kysely"
 
 import { jsonb, type Condition, type Marks } from "#database"
@@ -13,9 +6,8 @@ import type { AgencyContext, RequestContext } from "#platform"
 import { addHistory } from "../../../shared/history"
 import { ASSIGNMENT_TOTAL } from "../queries/assignments"
 import { COUNTED } from "../queries/figures"
+import type { ProgramInfo } from "../queries/programs"
 import type { Repeat } from "../queries/repeats"
-
-type ProgramInfo = Pick<Program, "id" | "title" | "type" | "modules">
 
 /** A change to what some of a program's agents have completed. */
 export interface Recount {

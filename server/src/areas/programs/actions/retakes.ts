@@ -1,15 +1,14 @@
-import { Problem, type EditEffect, type Program, type Retake } from "@field-agency/core"
+import { Problem, type EditEffect, type Retake } from "@field-agency/core"
 import { sql } from "kysely"
 
 import { expressionsOn } from "#database"
 import { notifyAgents, wording } from "#notices"
 import type { AgencyContext, RequestContext } from "#platform"
+import type { ProgramInfo } from "../queries/programs"
 import { clearAttempts } from "./attempts"
 import { confirmEffect, previewEffect } from "./effect"
 import { restartInductionWaits } from "./induction-waits"
 import { agentsOf, recount, type Recount, type Recounted } from "./recount"
-
-type ProgramInfo = Omit<Program, "figures">
 
 const eb = expressionsOn<{ s: "assignments" }>()
 

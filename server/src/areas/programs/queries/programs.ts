@@ -48,7 +48,8 @@ export async function listPrograms(
 export const readProgram = (ctx: AgencyContext, id: string): Promise<Program> =>
   requireRow(ctx, "programs", id, selectSummaries(ctx).select("modules").where("id", "=", id))
 
-export type LockedProgram = Omit<Program, "figures"> & { wasPublished: boolean; quizSalt: string }
+export type ProgramInfo = Omit<Program, "figures">
+export type LockedProgram = ProgramInfo & { wasPublished: boolean; quizSalt: string }
 
 export interface LockedAssignment {
   id: string

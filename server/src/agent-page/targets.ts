@@ -1,15 +1,20 @@
-import type { TargetAssignment } from "@field-agency/core"
+import { Problem, TargetSubmission, type TargetAssignment } from "@field-agency/core"
 
-import { html, type Content, type Html } from "../../platform/http/html"
-import { actionOf, agentPage, TARGETS, TO_DO } from "../common/layout"
-import type { Link } from "../common/list"
-import { numberField, type Refused } from "../common/number-field"
-import { bar, figure, hiddenField, icon, mainLink, note, state } from "../common/parts"
-import type { PageContext } from "../common/reader"
-import { ACCEPTED } from "../documents/document-row"
+import { submitTarget } from "../areas/targets/actions"
+import { listTargetAssignments } from "../areas/targets/queries"
+import { html, type Content, type Html } from "../platform/http/html"
+import { actionOf, agentPage, TARGETS, TO_DO } from "./common/layout"
+import { linkRow, listPage, pageAsked, type Link } from "./common/list"
+import { numberField, readNumber, type Refused } from "./common/number-field"
+import { refusalOf, type AgentPageRequest, type PageRouter } from "./common/page-router"
+import { bar, figure, hiddenField, icon, mainLink, note, state } from "./common/parts"
+import { readForm } from "./common/read-form"
+import type { PageContext } from "./common/reader"
+import { TranslatedProblem } from "./common/refusals"
+import { ACCEPTED } from "./documents/document-row"
 
 /** By the target's own id, so that one address serves all who have it. */
-export const targetPath = (targetId: string): string => `${TARGETS}/${targetId}`
+const targetPath = (targetId: string): string => `${TARGETS}/${targetId}`
 
 function targetState({ words, today }: PageContext, target: TargetAssignment): Html {
   const { status, reviewNote, periodStart, periodEnd } = target
@@ -67,7 +72,7 @@ function resultSoFar({ words }: PageContext, target: TargetAssignment): Content 
   ]
 }
 
-export function targetPage(ctx: PageContext, target: TargetAssignment, refused?: Refused): Html {
+function targetPage(ctx: PageContext, target: TargetAssignment, refused?: Refused): Html {
   const { targets, day, status: statusWords, layout } = ctx.words
   const { product, status, reviewNote, periodStart, periodEnd } = target
   const isOpen = status !== "approved" && periodStart <= ctx.today
@@ -93,5 +98,54 @@ export function targetPage(ctx: PageContext, target: TargetAssignment, refused?:
     action: isDue ? submit("main") : mainLink(TO_DO, layout.toNext),
     afterReading: !isDue,
     takesEvidence: isOpen,
+  })
+}
+
+async function ownTarget(
+  ctx: PageContext,
+  { params }: AgentPageRequest,
+): Promise<TargetAssignment> {
+  const own = { targetId: params.id, agentId: ctx.actor.id, limit: 1 }
+  const [target] = (await listTargetAssignments(ctx, own)).items
+  if (!target) throw new Problem("not_found")
+  return target
+}
+
+export function serveTargets(pages: PageRouter): void {
+  pages.show(TARGETS, async (ctx, { query }) =>
+    listPage(ctx, {
+      path: TARGETS,
+      texts: ctx.words.targets,
+      emptyIcon: "flag",
+      page: await listTargetAssignments(ctx, { ...pageAsked(query), agentId: ctx.actor.id }),
+      row: (target) => linkRow(targetLink(ctx, target)),
+    }),
+  )
+
+  pages.show(targetPath(":id"), async (ctx, call) => targetPage(ctx, await ownTarget(ctx, call)))
+
+  pages.forAgent("POST", targetPath(":id"), async (call) => {
+    const [form] = await readForm(call)
+    const { value: typed = "", fileKey, error: fileError } = form ?? {}
+    const { targets } = call.words
+    try {
+      if (fileError) throw fileError
+      const achievedValue = readNumber(typed)
+      if (!TargetSubmission.safeParse({ achievedValue }).success)
+        throw new TranslatedProblem("invalid", targets.notANumber)
+      await call.write(async (ctx) => {
+        const { id, status, evidenceKey } = await ownTarget(ctx, call)
+        if (status === "approved")
+          throw new TranslatedProblem("wrong_state", targets.alreadyApproved)
+        await submitTarget(ctx, id, { achievedValue, evidenceKey: fileKey ?? evidenceKey })
+      })
+      return targetPath(call.params.id!)
+    } catch (error) {
+      const { message: cause } = refusalOf(error, call)
+      const message = fileKey ? `${cause} ${targets.chooseAgain}` : cause
+      return call.read(async (ctx) =>
+        targetPage(ctx, await ownTarget(ctx, call), { typed, message }),
+      )
+    }
   })
 }

@@ -1,14 +1,18 @@
-import type { AgentTask } from "@field-agency/core"
+import { Problem, ShareProgress, type AgentTask } from "@field-agency/core"
 
-import { html, type Content, type Html } from "../../platform/http/html"
-import { actionOf, agentPage, TASKS, TO_DO } from "../common/layout"
-import type { Link } from "../common/list"
-import { numberField, type Refused } from "../common/number-field"
-import { announcement, bar, figure, hiddenField, mainForm, mainLink, state } from "../common/parts"
-import type { PageContext } from "../common/reader"
+import { reportProgress } from "../areas/tasks/actions"
+import { listAgentTasks } from "../areas/tasks/queries"
+import { html, type Content, type Html } from "../platform/http/html"
+import { actionOf, agentPage, TASKS, TO_DO } from "./common/layout"
+import { linkRow, listPage, pageAsked, type Link } from "./common/list"
+import { numberField, readNumber, type Refused } from "./common/number-field"
+import { refusalOf, type AgentPageRequest, type PageRouter } from "./common/page-router"
+import { announcement, bar, figure, hiddenField, mainForm, mainLink, state } from "./common/parts"
+import type { PageContext } from "./common/reader"
+import { TranslatedProblem } from "./common/refusals"
 
 /** By the task's own id, so that one address serves all who share it. */
-export const taskPath = (taskId: string): string => `${TASKS}/${taskId}`
+const taskPath = (taskId: string): string => `${TASKS}/${taskId}`
 
 function taskState({ words }: PageContext, { status, dueDate, overdue }: AgentTask): Html {
   const { programs } = words
@@ -81,7 +85,7 @@ function byStatus(ctx: PageContext, { taskId, status }: AgentTask, refused?: Ref
   }
 }
 
-export function taskPage(ctx: PageContext, task: AgentTask, refused?: Refused): Html {
+function taskPage(ctx: PageContext, task: AgentTask, refused?: Refused): Html {
   const { title, description, qty } = task
   const { controls, action } = qty ? byCount(ctx, task, qty, refused) : byStatus(ctx, task, refused)
   return agentPage(ctx, {
@@ -93,5 +97,52 @@ export function taskPage(ctx: PageContext, task: AgentTask, refused?: Refused): 
       </div>
       ${description && html`<article class="typed" dir="auto">${description}</article>`} ${controls}`,
     action,
+  })
+}
+
+async function ownShare(ctx: PageContext, { params }: AgentPageRequest): Promise<AgentTask> {
+  const [share] = (await listAgentTasks(ctx, ctx.actor.id, { taskId: params.id, limit: 1 })).items
+  if (!share) throw new Problem("not_found")
+  return share
+}
+
+function readProgress({ form, words }: AgentPageRequest, { qty }: AgentTask): ShareProgress {
+  const { data } = ShareProgress.safeParse(
+    qty ? { doneQty: readNumber(form.get("value") ?? "") } : { status: form.get("status") },
+  )
+  if (data && (data.doneQty ?? 0) <= (qty ?? 0)) return data
+  throw new TranslatedProblem(
+    "invalid",
+    qty ? words.tasks.notInRange(words.number(qty)) : words.tasks.changed,
+  )
+}
+
+export function serveTasks(pages: PageRouter): void {
+  pages.show(TASKS, async (ctx, { query }) =>
+    listPage(ctx, {
+      path: TASKS,
+      texts: ctx.words.tasks,
+      emptyIcon: "done",
+      page: await listAgentTasks(ctx, ctx.actor.id, pageAsked(query)),
+      row: (task) => linkRow(taskLink(ctx, task)),
+    }),
+  )
+
+  pages.show(taskPath(":id"), async (ctx, call) => taskPage(ctx, await ownShare(ctx, call)))
+
+  pages.forAgent("POST", taskPath(":id"), async (call) => {
+    try {
+      await call.write(async (ctx) => {
+        const share = await ownShare(ctx, call)
+        await reportProgress(ctx, share.id, readProgress(call, share))
+      })
+      return taskPath(call.params.id!)
+    } catch (error) {
+      const refused = {
+        typed: call.form.get("value") ?? "",
+        message: refusalOf(error, call).message,
+      }
+      return call.read(async (ctx) => taskPage(ctx, await ownShare(ctx, call), refused))
+    }
   })
 }
