@@ -165,6 +165,7 @@ test("a 401 clears the token and returns to Sign-in", async ({ page, server, man
   await clientOf(server.url, await tokenOf(page)).auth.logout()
   await tap(page, "Agents", "tab")
   await expect(field(page, "Password")).toBeVisible()
+  await expect(text(page, "Toolkit")).toBeHidden()
   expect(await tokenOf(page)).toBeNull()
 })
 

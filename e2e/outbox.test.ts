@@ -56,6 +56,8 @@ test("each kind of edit made offline outlives a reload, and reaches the server",
   await go(page, "agents/new")
   await fill(page, { Name: "Grace Otieno", "E-mail": "grace@example.com", Phone: "0712000124" })
   await tap(page, "Save")
+  // Leaving before the edit is stored would ask about unsaved input.
+  await expect(field(page, "Phone")).toBeHidden()
   await go(page, "agents")
   await taps(page, /Grace Otieno/, "Add to a group", "New group")
   await fill(page, { "Group name": "Coast" })
