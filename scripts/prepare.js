@@ -8,7 +8,7 @@ import { ROOT, run } from "./run.js"
 const BUILDS = {
   server: {
     command: "npm run --silent build --workspace server",
-    inputs: ["core/src", "server/src", "server/build.js", "package.json"],
+    inputs: ["core/src", "server/src", "server/build.js", "package-lock.json"],
     output: "server/dist",
   },
   app: {

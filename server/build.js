@@ -1,18 +1,18 @@
-// Bundles the command and each `*.worker.ts` into dist/, with core and the libraries that only core uses.
-// The server's libraries are the root package's dependencies, which is what an install brings.
+// Bundles the command and each `*.worker.ts` into dist/, with the libraries in this folder's
+// package.json: each upload starts a worker, and one file loads in far less time than hundreds.
+// The root package's dependencies stay outside, and an install brings them.
 import { readdirSync, readFileSync } from "node:fs"
 import { basename, join } from "node:path"
 import { build } from "esbuild"
 
 const root = import.meta.dirname
-const dependenciesOf = (folder) =>
-  Object.keys(JSON.parse(readFileSync(join(root, folder, "package.json"), "utf8")).dependencies)
+const { dependencies } = JSON.parse(readFileSync(join(root, "../package.json"), "utf8"))
 
 const workers = readdirSync(join(root, "src"), { recursive: true })
   .filter((file) => file.endsWith(".worker.ts"))
   .map((file) => ({ in: join("src", file), out: `workers/${basename(file, ".worker.ts")}` }))
 
-const { metafile } = await build({
+await build({
   absWorkingDir: root,
   entryPoints: [{ in: "src/commands/cli.ts", out: "cli" }, ...workers],
   outdir: "dist",
@@ -20,8 +20,11 @@ const { metafile } = await build({
   platform: "node",
   format: "esm",
   target: "node20.19",
-  external: dependenciesOf(".."),
-  metafile: true,
+  external: Object.keys(dependencies),
+  // CommonJS libraries load Node's own modules with it.
+  banner: {
+    js: 'const require = process.getBuiltinModule("module").createRequire(import.meta.url);',
+  },
   logLevel: "warning",
 })
 
@@ -35,12 +38,3 @@ await build({
   target: "es2017",
   logLevel: "warning",
 })
-
-const unlisted = Object.entries(metafile.inputs)
-  .flatMap(([file, { imports }]) => (file.startsWith("src/") ? imports : []))
-  .filter(({ path }) => path.includes("node_modules/"))
-  .map(({ original }) => original)
-if (unlisted.length)
-  throw new Error(
-    `The server imports ${[...new Set(unlisted)].join(", ")}. List its libraries under "dependencies" in the root package.json, not in server/package.json.`,
-  )
