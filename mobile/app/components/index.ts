@@ -1,5 +1,6 @@
 export * from "./actions"
 export * from "./basics"
+export * from "./CheckList"
 export { MenuDialog } from "./dialogs/MenuDialog"
 export * from "./EmptyState"
 export * from "./fields/ChoiceField"

@@ -27,7 +27,7 @@ export interface Question extends Confirmation {
   /** The field's rule from core, such as `Rejection.shape.reason`. */
   schema: ZodType<string>
   initial?: string
-  preset?: "name" | "number" | "decimal" | "url" | "exact" | "private"
+  preset?: "name" | "number" | "decimal" | "url" | "exact" | "private" | "date"
   /** Ready answers, each one tap. */
   suggestions?: readonly string[]
   /** Runs before the dialog closes, and a failure keeps it open with the text. Use a `quiet` write. */

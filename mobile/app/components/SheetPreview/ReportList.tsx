@@ -105,7 +105,7 @@ export function ReportList<Item>(props: ReportListProps<Item>): ReactElement {
           <Text tone="dim">{formatCount(count)}</Text>
         </Row>
       )
-    const label = line.open ? t("sheet.showFewer") : t("sheet.showAll", { count })
+    const label = line.open ? t("common.showFewer") : t("common.showAll", { count })
     return (
       <Button
         preset="quiet"

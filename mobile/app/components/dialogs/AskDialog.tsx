@@ -4,6 +4,7 @@ import type { Question } from "@/hooks/useDialogs"
 import { describeFailure } from "@/services/api"
 
 import { Chips } from "../Chips"
+import { DateEntry } from "../fields/DateField"
 import { TextEntry } from "../fields/TextField"
 import { Dialog } from "./Dialog"
 import { DialogChoices } from "./DialogChoices"
@@ -48,15 +49,24 @@ export function AskDialog(props: Question & { onAnswer(text: string | null): voi
           onChange={edit}
         />
       )}
-      <TextEntry
-        label={label}
-        preset={preset}
-        value={text}
-        onChange={edit}
-        error={error}
-        autoFocus={!suggestions}
-        onSubmitEditing={submit}
-      />
+      {preset === "date" ? (
+        <DateEntry
+          label={label}
+          value={text || null}
+          onChange={(day) => edit(day ?? "")}
+          error={error}
+        />
+      ) : (
+        <TextEntry
+          label={label}
+          preset={preset}
+          value={text}
+          onChange={edit}
+          error={error}
+          autoFocus={!suggestions}
+          onSubmitEditing={submit}
+        />
+      )}
       <DialogChoices {...props} loading={saving} onConfirm={submit} onCancel={cancel} />
     </Dialog>
   )

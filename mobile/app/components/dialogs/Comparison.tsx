@@ -45,7 +45,7 @@ export function Comparison({ conflicts, onAnswer }: ComparisonProps): ReactEleme
       {conflicts.length > shown && (
         <Button
           preset="quiet"
-          label={t("changes.showAll", { count: conflicts.length })}
+          label={t("common.showAll", { count: conflicts.length })}
           onPress={() => setShown(conflicts.length)}
         />
       )}

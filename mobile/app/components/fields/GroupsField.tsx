@@ -3,9 +3,9 @@ import { type ReactElement, useState } from "react"
 
 import { useAllGroups } from "@/hooks/useLookups"
 import { t } from "@/i18n"
-import { toggled } from "@/utils/lists"
 
 import { Button } from "../Button"
+import { CheckList } from "../CheckList"
 import { Dialog } from "../dialogs/Dialog"
 import { Column } from "../Layout"
 import { ListRow } from "../ListRow"
@@ -50,15 +50,11 @@ export function GroupsEntry(props: EntryProps<string[]>): ReactElement {
               selected={value.length === 0}
               onPress={() => onChange([])}
             />
-            {groups.map(({ id, name }) => (
-              <ListRow
-                key={id}
-                flush
-                title={name}
-                selected={value.includes(id)}
-                onPress={() => onChange(toggled(listed, id))}
-              />
-            ))}
+            <CheckList
+              rows={groups.map(({ id, name }) => ({ id, title: name }))}
+              ticked={listed}
+              onChange={onChange}
+            />
           </Column>
           <Button preset="primary" label={t("common.done")} onPress={close} />
         </Dialog>

@@ -52,7 +52,7 @@ function ListDialog(props: ListEntryProps & { onClose(): void }): ReactElement {
         {!showsAll && found.length > AT_FIRST && (
           <Button
             preset="quiet"
-            label={t("common.choices.all", { count: found.length })}
+            label={t("common.showAll", { count: found.length })}
             onPress={() => setShowsAll(true)}
           />
         )}

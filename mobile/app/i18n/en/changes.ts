@@ -14,7 +14,6 @@ export const changes = {
   unticked:
     "Something that you ticked has been deleted, and is now unticked. Check and save again.",
   sendWithout: "Send without them",
-  showAll: "Show all {{count, number}}",
   more: "and {{count, number}} more",
   pair: "{{label}}: {{value}}",
   none: "None",

@@ -5,7 +5,6 @@ export const common = {
     choose: "Choose",
     search: "Search by name or code",
     none: "Nothing matches. Try another spelling.",
-    all: "Show all {{count, number}}",
   },
   cancel: "Cancel",
   close: "Close",
@@ -46,6 +45,9 @@ export const common = {
     storageFull: "This device has no room to keep this. It needs a connection.",
     signedOut: "You were signed out. Sign in to continue.",
   },
+  showAll: "Show all {{count, number}}",
+  showFewer: "Show fewer",
+  actionsFor: "Actions for {{name}}",
   inputIsBack: "What you typed earlier is back. It is not saved yet.",
   discard: {
     title: "Discard changes?",

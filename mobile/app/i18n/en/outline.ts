@@ -14,7 +14,6 @@ export const outline = {
     into: "Split into {{count}} modules",
   },
   leftOut: "Left out ({{count, number}})",
-  showAll: "Show all {{count, number}}",
   keys: {
     missing_one: "1 question needs its answer",
     missing_other: "{{count, number}} questions need their answers",

@@ -18,8 +18,6 @@ export const progress = {
   byModule: "By module",
   doneBy: "{{completed, number}}/{{assigned, number}}",
   stopHere: "Most stop here",
-  showAll: "Show all {{count}}",
-  showFewer: "Show fewer",
   nobody: { title: "Nobody has this yet", message: "Assign it to agents or to a group." },
   onApproval: {
     title: "Nobody has this yet",

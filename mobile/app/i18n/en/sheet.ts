@@ -29,8 +29,6 @@ export const sheet = {
   views: "Rows of the file",
   row: "Row {{row}}",
   rowOf: "{{sheet}}, row {{row}}",
-  showAll: "Show all {{count, number}}",
-  showFewer: "Show fewer",
   saveProblems: "Download these rows to fix",
   andMore: "{{names}} and {{count, number}} more",
 } as const

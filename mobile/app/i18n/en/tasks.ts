@@ -50,7 +50,6 @@ export const tasks = {
   needsAgent_other: "{{count, number}} shares need an agent",
   shares: "Shares",
   unassigned: "Unassigned",
-  actionsFor: "Actions for {{name}}",
   record: "Record progress",
   doneSoFar: "Done so far, of {{qty, number}}",
   mark: { open: "Mark as open", in_progress: "Mark as in progress", done: "Mark as done" },

@@ -17,7 +17,6 @@ export const toolkit = {
   editLink: "Change link",
   openLink: "Open link",
   linkFailed: "This page cannot be shown here. Open it in your browser.",
-  actionsFor: "Actions for {{name}}",
   kind: { pdf: "PDF", video: "Video", document: "Document", link: "Link" },
   views_one: "1 view",
   views_other: "{{count, number}} views",

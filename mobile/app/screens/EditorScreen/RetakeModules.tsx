@@ -1,7 +1,7 @@
 import type { Module } from "@field-agency/core"
 import type { ReactElement } from "react"
 
-import { Column, ListRow } from "@/components"
+import { CheckList, Column, ListRow } from "@/components"
 import { t } from "@/i18n"
 
 interface RetakeModulesProps {
@@ -14,8 +14,6 @@ interface RetakeModulesProps {
 export function RetakeModules({ modules, value, onChange }: RetakeModulesProps): ReactElement {
   const ids = modules.map(({ id }) => id)
   const all = value.length === ids.length
-  const toggle = (id: string): void =>
-    onChange(ids.filter((one) => (one === id) !== value.includes(one)))
   return (
     <Column gap="none" role="group" aria-label={t("editor.retake.modules")}>
       {modules.length > 1 && (
@@ -26,15 +24,11 @@ export function RetakeModules({ modules, value, onChange }: RetakeModulesProps):
           onPress={() => onChange(all ? [] : ids)}
         />
       )}
-      {modules.map(({ id, title }) => (
-        <ListRow
-          key={id}
-          flush
-          title={title}
-          selected={value.includes(id)}
-          onPress={() => toggle(id)}
-        />
-      ))}
+      <CheckList
+        rows={modules}
+        ticked={value}
+        onChange={(ticked) => onChange(ids.filter((id) => ticked.includes(id)))}
+      />
     </Column>
   )
 }

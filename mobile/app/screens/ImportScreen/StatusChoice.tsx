@@ -1,10 +1,9 @@
 import { type ReactElement, useState } from "react"
 
-import { Column, Dialog, DialogChoices, Icon, ListRow } from "@/components"
+import { CheckList, Column, Dialog, DialogChoices, Icon, ListRow } from "@/components"
 import { listNames } from "@/components/SheetPreview"
 import { t } from "@/i18n"
 import { formatCount } from "@/utils/format"
-import { toggled } from "@/utils/lists"
 
 import type { ReportProps } from "./types"
 
@@ -33,16 +32,15 @@ export function StatusChoice({ roster, report }: ReportProps): ReactElement | nu
       {ticked && (
         <Dialog title={t("roster.leaveOut")} message={t("roster.leaveOutHint")} onClose={close}>
           <Column gap="none">
-            {statuses.map(({ value, rows }) => (
-              <ListRow
-                key={value}
-                flush
-                title={nameOf(value)}
-                value={formatCount(rows)}
-                selected={ticked.includes(value)}
-                onPress={() => setTicked(toggled(ticked, value))}
-              />
-            ))}
+            <CheckList
+              rows={statuses.map(({ value: id, rows }) => ({
+                id,
+                title: nameOf(id),
+                value: formatCount(rows),
+              }))}
+              ticked={ticked}
+              onChange={setTicked}
+            />
           </Column>
           <DialogChoices
             confirm={t("common.done")}

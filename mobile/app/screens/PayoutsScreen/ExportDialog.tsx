@@ -1,15 +1,19 @@
 import { api, type PayoutBatch } from "@field-agency/core"
 import { type ReactElement, useState } from "react"
 
-import { Column, Dialog, DialogChoices, ListRow } from "@/components"
+import { CheckList, Column, Dialog, DialogChoices } from "@/components"
 import { useChecklist, useDownload } from "@/hooks"
 import { t } from "@/i18n"
-import { toggled } from "@/utils/lists"
 
 export function ExportDialog(props: { batch: PayoutBatch; onClose(): void }): ReactElement {
   const { batch, onClose } = props
   const csv = useDownload(api.payouts.export)
   const details = (useChecklist().data ?? []).filter(({ type }) => /text|date/.test(type))
+  const rows = details.map((entry) => ({
+    id: entry.kind,
+    title: entry.label,
+    subtitle: entry.private ? t("payouts.export.private") : undefined,
+  }))
   const [picked, setPicked] = useState<string[]>([])
 
   async function save(): Promise<void> {
@@ -25,16 +29,7 @@ export function ExportDialog(props: { batch: PayoutBatch; onClose(): void }): Re
       onClose={onClose}
     >
       <Column gap="none">
-        {details.map(({ kind, label, private: isPrivate }) => (
-          <ListRow
-            key={kind}
-            flush
-            title={label}
-            subtitle={isPrivate ? t("payouts.export.private") : undefined}
-            selected={picked.includes(kind)}
-            onPress={() => setPicked(toggled(picked, kind))}
-          />
-        ))}
+        <CheckList rows={rows} ticked={picked} onChange={setPicked} />
       </Column>
       <DialogChoices
         confirm={t("payouts.export.download")}

@@ -17,7 +17,7 @@ interface MissedQuestionsProps {
 export function MissedQuestions({ programId, questions }: MissedQuestionsProps): ReactElement {
   const navigation = useAppNavigation()
   const [all, setAll] = useState(false)
-  const label = all ? t("progress.showFewer") : t("progress.showAll", { count: questions.length })
+  const label = all ? t("common.showFewer") : t("common.showAll", { count: questions.length })
 
   return (
     <Section

@@ -38,7 +38,7 @@ export function ModuleBars({ progress, onOpen }: ModuleBarsProps): ReactElement 
   const { modules, figures } = progress
   const { assigned } = figures
   const drop = steepestDrop(progress)
-  const label = all ? t("progress.showFewer") : t("progress.showAll", { count: modules.length })
+  const label = all ? t("common.showFewer") : t("common.showAll", { count: modules.length })
 
   return (
     <Section

@@ -111,7 +111,7 @@ function Shares({ task: { shares, version } }: { task: Task }): ReactElement {
             subtitle={share.agentCodeOrPhone ?? undefined}
             value={progressOfShare(share)}
             onPress={agentId ? () => navigation.navigate("Agent", { id: agentId }) : undefined}
-            action={moreAction(t("tasks.actionsFor", { name }), () => openMenu(share, name))}
+            action={moreAction(t("common.actionsFor", { name }), () => openMenu(share, name))}
           >
             <TaskStatusLabel status={share.status} />
           </ListRow>

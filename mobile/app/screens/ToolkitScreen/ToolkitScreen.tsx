@@ -104,7 +104,7 @@ export function ToolkitScreen({
     })
 
   const menuButton = (entry: Entry): MenuAction =>
-    moreAction(t("toolkit.actionsFor", { name: nameOf(entry) }), () => showMenu(entry))
+    moreAction(t("common.actionsFor", { name: nameOf(entry) }), () => showMenu(entry))
   const renderEntry = (entry: Entry): ReactElement =>
     isItem(entry) ? (
       <ItemRow

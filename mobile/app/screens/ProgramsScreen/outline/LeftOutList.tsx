@@ -23,7 +23,7 @@ export function LeftOutList({ items }: { items: LeftOut[] }): ReactElement | nul
         {folded && (
           <Button
             preset="quiet"
-            label={t("outline.showAll", { count: items.length })}
+            label={t("common.showAll", { count: items.length })}
             onPress={() => setFolded(false)}
           />
         )}

@@ -1,17 +1,24 @@
 import { type AgentDocument, ANSWER_RULES, api, type Requirement } from "@field-agency/core"
+import { z } from "zod"
 
 import { useDialogs, useWrite } from "@/hooks"
 import { t } from "@/i18n"
 import { joinParts } from "@/utils/format"
 
-import { DayDialog } from "./DayDialog"
 import { useAskReason } from "./useAskReason"
 import type { SeenAgent } from "./useSeenAgent"
 
 interface OnBehalf {
   answer(entry: Requirement): Promise<void>
-  giveExpiry(document: AgentDocument): Promise<void>
+  giveExpiry(document: AgentDocument): Promise<unknown>
 }
+
+const DATE_QUESTION = {
+  preset: "date",
+  schema: z.string().min(1, t("answers.needsDay")),
+  confirm: t("common.save"),
+  needsConnection: true,
+} as const
 
 /** What a manager types for an agent. Each is asked in a dialog, which keeps no draft, and never queues. */
 export function useOnBehalf({ agent, see }: SeenAgent): OnBehalf {
@@ -36,8 +43,7 @@ export function useOnBehalf({ agent, see }: SeenAgent): OnBehalf {
         label,
         save: (value: string) => saveAnswer.run(inputOf(value)),
       }
-      if (type === "date")
-        await dialogs.show<void>((close) => <DayDialog {...question} onClose={close} />)
+      if (type === "date") await dialogs.ask({ ...question, ...DATE_QUESTION })
       else if (type === "text")
         await ask({
           ...question,
@@ -58,16 +64,13 @@ export function useOnBehalf({ agent, see }: SeenAgent): OnBehalf {
     },
 
     giveExpiry: ({ id: documentId, label }) =>
-      dialogs.show<void>((close) => (
-        <DayDialog
-          title={label}
-          message={onBehalf}
-          label={t("documents.expiresOn")}
-          save={(expiresOn) =>
-            setExpiry.run({ params: { id, documentId }, body: { expiresOn, version } })
-          }
-          onClose={close}
-        />
-      )),
+      dialogs.ask({
+        ...DATE_QUESTION,
+        title: label,
+        message: onBehalf,
+        label: t("documents.expiresOn"),
+        save: (expiresOn) =>
+          setExpiry.run({ params: { id, documentId }, body: { expiresOn, version } }),
+      }),
   }
 }
