@@ -1,8 +1,8 @@
 import { api } from "@field-agency/core"
 
 import type { Router } from "#platform"
-import { listAchievement, readDashboard } from "./queries"
-import { listViewedItems } from "./views"
+import { listAchievement, readDashboard } from "./queries/dashboard"
+import { listViewedItems } from "./queries/views"
 
 export function serveDashboard(router: Router): void {
   router.serve(api.dashboard.get, (ctx, { query }) => readDashboard(ctx, query))

@@ -20,9 +20,9 @@ import {
   type Condition,
 } from "#database"
 import type { AgencyContext } from "#platform"
-import { AGENTS, agentsWhere, hasStatus, inGroup } from "../../shared/agent-filters"
-import { countAgents } from "../agents/queries"
-import { figuresByType, isFiltered } from "../programs/queries/figures"
+import { AGENTS, agentsWhere, hasStatus, inGroup } from "../../../shared/agent-filters"
+import { countAgents } from "../../agents/queries"
+import { figuresByType, isFiltered } from "../../programs/queries/figures"
 import {
   ACHIEVEMENT,
   asPercent,
@@ -30,8 +30,8 @@ import {
   targetsWhere,
   TOTALS_WITH_TARGETS,
   WITH_TARGETS,
-} from "../targets/queries"
-import { selectTasks } from "../tasks/queries"
+} from "../../targets/queries"
+import { selectTasks } from "../../tasks/queries"
 import { readToolkitViews } from "./views"
 
 const eb = expressionsOn<{ s: "target_assignments"; t: "targets"; m: "mean_achievements" }>()

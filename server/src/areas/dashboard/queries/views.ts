@@ -14,7 +14,7 @@ import { sql, type AliasableExpression } from "kysely"
 import { allOf, arrayOf, COUNT, db, expressionsOn, selectPage, sumOf, TOTALS } from "#database"
 import { startOfDay, type AgencyContext } from "#platform"
 import { requireIds } from "#records"
-import { inGroup } from "../../shared/agent-filters"
+import { inGroup } from "../../../shared/agent-filters"
 
 const eb = expressionsOn<{ v: "toolkit_views" }>()
 
