@@ -127,22 +127,41 @@ const NEXT_MOVE: Record<Stage, StageSummary["move"]> = {
   inducted: null,
 }
 
-const WAITS = [COUNT.as("count"), eb.fn.min("stageSince").as("oldestSince")] as const
+const OLDEST = eb.fn.min("stageSince")
+
+function waitsAt(stage: Stage) {
+  const isAt = sql<boolean>`stage = ${sql.lit(stage)}`
+  const oldestSince = isoText(OLDEST.filterWhere(isAt))
+  return jsonBuildObject({ count: COUNT.filterWhere(isAt), oldestSince })
+}
+
+/** They are most agents, and indexes hold all that is needed. `offset 0` finds each stage once. */
+const ACTIVE_WAITS = db
+  .selectFrom(
+    ACTIVE.select([STAGE_OF_ACTIVE.as("stage"), "stageSince"])
+      .offset(sql.lit(0))
+      .as("a"),
+  )
+  .select([waitsAt("approved").as("approved"), waitsAt("inducted").as("inducted")])
+
+const APPLYING: AgentStatus[] = ["invited", "documents_submitted"]
+
+const APPLICANTS = AGENTS.where("status", "in", APPLYING.map(sql.lit))
+  .select([STAGE.as("stage"), "stageSince"])
+  .offset(sql.lit(0))
 
 export async function summariseStages(ctx: AgencyContext): Promise<StageSummary[]> {
   const noLink = sql<boolean>`${AT_STAGE.invited} and ${invitationState(ctx.now.toISOString())} not in ('queued', 'sent', 'link_only')`
-  const applicants = AGENTS.where(
-    eb.or([hasStatus("invited"), hasStatus("documents_submitted")]),
-  ).select([STAGE.as("stage"), ...WAITS, COUNT.filterWhere(noLink).as("withoutLink")])
-  // Counted apart, because they are most agents and indexes hold all that is needed of them.
-  const active = ACTIVE.select([
-    STAGE_OF_ACTIVE.as("stage"),
-    ...WAITS,
-    sql.lit(0).as("withoutLink"),
-  ])
-  const counted = await ctx.rows(applicants.groupBy("stage").unionAll(active.groupBy("stage")))
+  const applicants = await ctx.rows(
+    db
+      .selectFrom(APPLICANTS.select(noLink.as("noLink")).as("a"))
+      .select(["stage", COUNT.as("count"), OLDEST.as("oldestSince")])
+      .select(({ ref }) => COUNT.filterWhere(ref("noLink")).as("withoutLink"))
+      .groupBy("stage"),
+  )
+  const active: Partial<Record<Stage, Partial<StageSummary>>> = await ctx.one(ACTIVE_WAITS)
   return Stage.options.map((stage) => {
-    const found = counted.find((row) => row.stage === stage)
+    const found = active[stage] ?? applicants.find((row) => row.stage === stage)
     return { count: 0, oldestSince: null, withoutLink: 0, ...found, stage, move: NEXT_MOVE[stage] }
   })
 }
