@@ -70,7 +70,7 @@ export async function assignmentsWhere(
     inGroup(eb.ref("s.agentId"), groupId),
     status && eb("s.status", "=", status),
     filter.leftOut !== undefined && (filter.leftOut ? eb.ref("s.leftOut") : COUNTED),
-    filter.overdue !== undefined && (filter.overdue ? overdue(ctx) : eb.not(overdue(ctx))),
+    filter.overdue !== undefined && (filter.overdue ? varies(overdue(ctx)) : eb.not(overdue(ctx))),
     filter.outOfAttempts !== undefined && (filter.outOfAttempts ? stuck : eb.not(stuck)),
     q &&
       varies(eb("s.agentId", "in", ALL_AGENTS.select("a.id").where(await agentsWhere(ctx, { q })))),
