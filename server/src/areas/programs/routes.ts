@@ -35,9 +35,9 @@ import {
   lockProgram,
   moduleOf,
   readProgram,
-  readProgress,
   type LockedProgram,
 } from "./queries/programs"
+import { readProgress } from "./queries/progress"
 import { countHeldBack } from "./queries/readiness"
 
 const AGENTS_AT_ONCE = 200

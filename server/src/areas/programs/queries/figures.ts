@@ -84,11 +84,11 @@ const COUNTS = {
 const PERCENT = sql<number>`100 * ${COUNTS.completed} / greatest(${COUNTS.assigned}, 1)`
 
 /** Every screen's counts come from this one aggregate. */
-const figures = (ctx: AgencyContext) =>
+export const countFigures = (ctx: AgencyContext) =>
   jsonBuildObject({ ...COUNTS, overdue: countOf(overdue(ctx)), percent: PERCENT }).as("figures")
 
-export const selectFigures = (ctx: AgencyContext, filter: ReportFilter = {}) =>
-  assignedWithin(ctx, filter).select(figures(ctx))
+const selectFigures = (ctx: AgencyContext, filter: ReportFilter = {}) =>
+  assignedWithin(ctx, filter).select(countFigures(ctx))
 
 /** On `programs p`: its figures. With a filter, one pass over the records counts every program. */
 export function figuresOfEach(
@@ -123,7 +123,9 @@ export function figuresByType(ctx: AgencyContext, filter: ReportFilter) {
           .select("id")
           .where("type", "=", type)
           .where("status", "<>", sql.lit("archived"))
-        return scalar(selectFrom("counted as s").select(figures(ctx)).where("programId", "in", ids))
+        return scalar(
+          selectFrom("counted as s").select(countFigures(ctx)).where("programId", "in", ids),
+        )
       }
       return [ofType("training").as("training"), ofType("induction").as("induction")]
     })

@@ -4,21 +4,18 @@ import {
   type Page,
   type PageQuery,
   type Program,
-  type ProgramProgress,
   type ProgramStatus,
   type ProgramSummary,
   type ProgramType,
   type ReportFilter,
 } from "@field-agency/core"
-import { sql, type AliasedExpression } from "kysely"
 
-import { allOf, COUNT, db, expressionsOn, selectPage, sumOf, TOTALS } from "#database"
+import { allOf, db, expressionsOn, selectPage } from "#database"
 import type { AgencyContext } from "#platform"
 import { requireIds, requireRow } from "#records"
-import { assignmentsWhere, countUnfinished } from "./assignments"
-import { COUNTED, figuresOfEach, selectFigures } from "./figures"
+import { figuresOfEach } from "./figures"
 
-const eb = expressionsOn<{ p: "programs"; s: "assignments" }>()
+const eb = expressionsOn<{ p: "programs" }>()
 
 const PROGRAMS = db
   .selectFrom("programs as p")
@@ -81,48 +78,4 @@ export function moduleOf({ modules }: Pick<Program, "modules">, moduleId: string
       "That module is not part of this program. It may have been removed.",
     )
   return module
-}
-
-/** Most agents have done the same few sets of modules, so the sets are counted before unnesting. */
-const MODULES_DONE = db
-  .selectFrom("assignments as s")
-  .select([sql<string>`unnest(${eb.ref("s.completedModuleIds")})::text`.as("id"), COUNT.as("n")])
-  .groupBy("s.completedModuleIds")
-
-export async function readProgress(
-  ctx: AgencyContext,
-  id: string,
-  groupId: string | undefined,
-): Promise<ProgramProgress> {
-  const where = await assignmentsWhere(ctx, { programId: id, groupId })
-  const done: AliasedExpression<{ id: string }, "done"> = groupId
-    ? MODULES_DONE.where(where).where(COUNTED).as("done")
-    : db.selectFrom(TOTALS.modules.as("s")).select(["id", "n"]).where(where).as("done")
-  const { modules, ...program } = await readProgram(ctx, id)
-  const counts = await ctx.rows(
-    db.selectFrom(done).select("id").select(sumOf().as("count")).groupBy("id"),
-  )
-  const { figures } = groupId
-    ? await ctx.one(selectFigures(ctx, { groupId }).where("s.programId", "=", id))
-    : program
-  const completed = new Map(counts.map(({ id, count }) => [id, count]))
-  const stuck =
-    modules.some(({ quiz }) => quiz?.maxAttempts) &&
-    (await assignmentsWhere(ctx, {
-      programId: id,
-      groupId,
-      leftOut: false,
-      outOfAttempts: true,
-    }))
-  return {
-    program,
-    figures,
-    outOfAttempts: stuck ? await countUnfinished(ctx, stuck) : 0,
-    modules: modules.map(({ id, title, quiz }) => ({
-      id,
-      title,
-      hasQuiz: quiz !== null,
-      completed: completed.get(id) ?? 0,
-    })),
-  }
 }
