@@ -71,6 +71,11 @@ describe("attempts", () => {
     for (const left of [2, 1, 0]) expect((await agent.attempt(["One"])).attemptsLeft).toBe(left)
     expect((await refusal(agent.attempt())).code).toBe("no_attempts_left")
     expect((await manager.programs.progress({ id })).outOfAttempts).toBe(1)
+    for (const [outOfAttempts, member] of [other, agent].entries()) {
+      const group = await manager.groups.create({ name: member.id, agentIds: [member.id] })
+      const progress = await manager.programs.progress({ id, groupId: group.id })
+      expect(progress).toMatchObject({ outOfAttempts, figures: { assigned: 1 } })
+    }
     for (const [outOfAttempts, { id: agentId }] of [
       [true, agent],
       [false, other],
@@ -162,6 +167,11 @@ describe("progress", () => {
       await learner("Grace Otieno"),
     ]
     await anil.attempt()
+    const group = await manager.groups.create({ name: "Rao", agentIds: [asha.id, anil.id] })
+    expect(await manager.programs.progress({ id, groupId: group.id })).toMatchObject({
+      figures: { assigned: 2, completed: 1, percent: 50 },
+      modules: [{ completed: 1 }],
+    })
     expect((await manager.assignments.list({ programId: id, q: "RAO" })).total).toBe(2)
     const change = { id, q: "rao", dueDate: "2190-01-01" }
     expect((await refusal(manager.programs.reschedule(change))).fields).toHaveProperty("agentIds")
