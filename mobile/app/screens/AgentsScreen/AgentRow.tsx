@@ -1,5 +1,5 @@
 import { type Agent, type AgentStatus, codeOrPhone } from "@field-agency/core"
-import type { ReactElement } from "react"
+import { memo, type ReactElement } from "react"
 
 import { type EmptyStateProps, ListRow, type ListRowProps, StatusLabel } from "@/components"
 import { t } from "@/i18n"
@@ -13,7 +13,12 @@ const ICONS: Record<AgentStatus, IconName> = {
   inactive: "pause-circle-outline",
 }
 
-export function AgentStatusLabel({ status }: { status: AgentStatus }): ReactElement {
+// A scrolling list reuses its rows, and the next agent usually has the same status.
+export const AgentStatusLabel = memo(function AgentStatusLabel({
+  status,
+}: {
+  status: AgentStatus
+}) {
   return (
     <StatusLabel
       icon={ICONS[status]}
@@ -21,7 +26,7 @@ export function AgentStatusLabel({ status }: { status: AgentStatus }): ReactElem
       attention={status === "documents_submitted"}
     />
   )
-}
+})
 
 export function AgentRow({
   agent,
