@@ -152,16 +152,15 @@ const APPLICANTS = AGENTS.where("status", "in", APPLYING.map(sql.lit))
 
 export async function summariseStages(ctx: AgencyContext): Promise<StageSummary[]> {
   const noLink = sql<boolean>`${AT_STAGE.invited} and ${invitationState(ctx.now.toISOString())} not in ('queued', 'sent', 'link_only')`
-  const applicants = await ctx.rows(
-    db
-      .selectFrom(APPLICANTS.select(noLink.as("noLink")).as("a"))
-      .select(["stage", COUNT.as("count"), OLDEST.as("oldestSince")])
-      .select(({ ref }) => COUNT.filterWhere(ref("noLink")).as("withoutLink"))
-      .groupBy("stage"),
-  )
-  const active: Partial<Record<Stage, Partial<StageSummary>>> = await ctx.one(ACTIVE_WAITS)
+  const byStage = db
+    .selectFrom(APPLICANTS.select(noLink.as("noLink")).as("a"))
+    .select(["stage", COUNT.as("count"), OLDEST.as("oldestSince")])
+    .select(({ ref }) => COUNT.filterWhere(ref("noLink")).as("withoutLink"))
+    .groupBy("stage")
+  const [applicants, active] = await Promise.all([ctx.rows(byStage), ctx.one(ACTIVE_WAITS)])
   return Stage.options.map((stage) => {
-    const found = active[stage] ?? applicants.find((row) => row.stage === stage)
+    const isActive = stage === "approved" || stage === "inducted"
+    const found = isActive ? active[stage] : applicants.find((row) => row.stage === stage)
     return { count: 0, oldestSince: null, withoutLink: 0, ...found, stage, move: NEXT_MOVE[stage] }
   })
 }
