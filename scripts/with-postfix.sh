@@ -12,7 +12,8 @@ chmod 755 "$folder"
 stop() {
   local master
   master=$($sudo cat "$folder/queue/pid/master.pid" 2>/dev/null) && $sudo kill $master
-  $sudo rm -rf "$folder"
+  # Its processes write to the log as they end, which can leave a file in the folder that is going.
+  $sudo rm -rf "$folder" 2>/dev/null || { sleep 1 && $sudo rm -rf "$folder"; }
 }
 trap stop EXIT
 
