@@ -93,6 +93,9 @@ test("a long list loads page by page, and mounts few rows even when covered", as
   await tap(page, "Agents", "tab")
   await tap(page, "Back")
   await expect(text(page, "Agent 198")).toBeInViewport()
+
+  await page.getByRole("searchbox").fill("agent")
+  await expect(text(page, "Agent 000")).toBeInViewport()
 })
 
 test("a list opened from Home leads back to Home", async ({ page, manager }) => {

@@ -1,5 +1,5 @@
-import { FlashList, type ListRenderItem } from "@shopify/flash-list"
-import { type ReactElement, type ReactNode, useCallback } from "react"
+import { FlashList, type FlashListRef, type ListRenderItem } from "@shopify/flash-list"
+import { type ReactElement, type ReactNode, useCallback, useEffect, useRef } from "react"
 import { Platform, View } from "react-native"
 
 import type { Pages } from "@/hooks/usePages"
@@ -35,6 +35,14 @@ export function PagedList<Item extends { id: string }>({
     ({ item, index }) => <RowIdContext value={item.id}>{renderItem(item, index)}</RowIdContext>,
     [renderItem],
   )
+  // The matches of a new search or filter start at the first, however far the last were scrolled.
+  const list = useRef<FlashListRef<Item>>(null)
+  useEffect(() => {
+    if (!list.current) return
+    const offset = list.current.getFirstItemOffset()
+    if (list.current.getAbsoluteLastScrollOffset() > offset) list.current.scrollToOffset({ offset })
+  }, [pages.queryHash])
+
   return (
     <View style={$fill}>
       {stale && (
@@ -44,6 +52,7 @@ export function PagedList<Item extends { id: string }>({
       )}
       <FlashList
         {...smoothScrolling}
+        ref={list}
         data={pages.data}
         keyExtractor={idOf}
         renderItem={renderRow}

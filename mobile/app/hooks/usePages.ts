@@ -1,5 +1,5 @@
 import type { AnswerOf, Endpoint, Page } from "@field-agency/core"
-import { keepPreviousData, useInfiniteQuery } from "@tanstack/react-query"
+import { hashKey, keepPreviousData, useInfiniteQuery } from "@tanstack/react-query"
 import { useMemo } from "react"
 
 import { useServices } from "@/services"
@@ -11,6 +11,8 @@ import { type Read, type ReadOptions, useReadState, useRefersToUnsent } from "./
 export interface Pages<Item> extends Read<Item[]> {
   /** How many match on the server, loaded or not. Undefined until the server has said. */
   total: number | undefined
+  /** Changes with the search or a filter. */
+  queryHash?: string
   hasMore: boolean
   loadingMore: boolean
   loadMore(): void
@@ -50,6 +52,7 @@ export function usePages<E extends Endpoint>(
     ...read,
     data,
     total: query.data || isNew ? pages?.[0]?.total : undefined,
+    queryHash: hashKey(queryKey),
     hasMore: query.hasNextPage,
     loadingMore: query.isFetchingNextPage,
     // A refresh that is under way finishes first: cancelling it would leave stale rows.
