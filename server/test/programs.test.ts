@@ -354,7 +354,7 @@ describe("progress", () => {
     expect((await manager.trainingRecord.get({ id: present.id })).completions).toEqual([])
   })
 
-  test("the export follows a rename, and is text to a spreadsheet", async () => {
+  test("the export follows a rename and its filters, and is text to a spreadsheet", async () => {
     const manager = await newAgency(world.url)
     const agent = await learner(
       manager,
@@ -367,6 +367,12 @@ describe("progress", () => {
     ).toMatchObject([
       { Agent: "'@Renamed", Program: "'=HYPERLINK(1)", Status: "In progress", Percent: "50" },
     ])
+    for (const [filter, rows] of [
+      [{ status: "in_progress", q: "renamed" }, 1],
+      [{ status: "completed" }, 0],
+      [{ overdue: true }, 0],
+    ])
+      expect((await manager.assignments.export(filter)).trim().split("\r\n")).toHaveLength(1 + rows)
   })
 })
 

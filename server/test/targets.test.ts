@@ -280,4 +280,10 @@ test("the list and its export are narrowed by a search and by a product", async 
   const file = await manager.targetAssignments.export()
   expect(file).toContain("SIM cards,sales,2027-01-01,2027-03-31,100,12.5,12.5,Approved")
   expect(file).toContain("'=Ölfilter")
+
+  const twins = [5, 4, 3, 2, 1].map((n) => `0000000${n}-0000-4000-8000-${one.id.slice(-12)}`)
+  for (const id of twins)
+    await targetFor(manager, one.agent, { id, product: "Twin", goalValue: +id[7] })
+  const rows = (await manager.targetAssignments.export({ product: "Twin" })).trim().split("\r\n")
+  expect(rows.slice(1).map((row) => row.split(",")[7])).toEqual(["1", "2", "3", "4", "5"])
 })

@@ -15,7 +15,7 @@ export function readExportTargetIds(ctx: AgencyContext, where: Condition): Promi
     .selectFrom("targets as t")
     .select("t.id")
     .where(({ exists, ref }) => exists(RESULTS.where("s.targetId", "=", ref("t.id")).where(where)))
-  return ctx.ids(targets.orderBy("t.periodEnd", "desc").orderBy("t.product"))
+  return ctx.ids(targets.orderBy("t.periodEnd", "desc").orderBy("t.product").orderBy("t.id"))
 }
 
 const ROWS = WITH_TARGETS.innerJoin("agents as a", "a.id", "s.agentId")
