@@ -1,11 +1,9 @@
 import { api } from "@field-agency/core"
-import AsyncStorage from "@react-native-async-storage/async-storage"
-import { screen, waitFor } from "@testing-library/react-native"
 import { Linking, Platform } from "react-native"
 
-import { fill, launchAs, see, tap } from "./support/app"
+import { fill, launchAs, see, settled, tap } from "./support/app"
 import { useServer } from "./support/server"
-import { heldApi } from "./support/standIns"
+import { heldApi, scriptedSocket } from "./support/standIns"
 
 const server = useServer()
 const ASHA = { name: "Asha Rao", email: "asha@example.com", phone: "+254712000123" }
@@ -60,20 +58,36 @@ test("a second try does not use a number that a colleague has corrected since th
   expect(Linking.openURL.mock.lastCall[0]).toContain("phone=254712000999&")
 })
 
-test("Home's figures wait for the card that goes above them, but not once its read has failed", async () => {
-  const owner = await server.newOwner()
-  await owner.request("POST /agents", ASHA)
-  const client = heldApi(server.address, owner.token)
-  let fail
-  const failure = new Promise((resolve) => (fail = resolve))
-  const call = (endpoint, ...rest) =>
-    endpoint === api.rounds.summary ? failure : client.call(endpoint, ...rest)
-  await launchAs(server, owner, { services: { api: { ...client, call } } })
-  await waitFor(async () =>
-    expect(await AsyncStorage.getAllKeys()).toContainEqual(expect.stringContaining("/dashboard")),
-  )
-  expect(screen.queryByText("Who is stuck")).not.toBeOnTheScreen()
+describe("the card above Home's figures", () => {
+  /** Opens Home with one agent to tell. `answer` may stand in for the server. */
+  async function openHome(answer) {
+    const owner = await server.newOwner()
+    await owner.request("POST /agents", ASHA)
+    const client = heldApi(server.address, owner.token)
+    const call = (endpoint, ...rest) => answer(endpoint) ?? client.call(endpoint, ...rest)
+    const services = { api: { ...client, call }, socket: scriptedSocket() }
+    await launchAs(server, owner, { services })
+  }
 
-  fail({ ok: false, failure: { kind: "server" } })
-  await see("Who is stuck")
+  test("holds them back while it loads, but not for ever", async () => {
+    let asked
+    await openHome((endpoint) => {
+      if (endpoint !== api.rounds.summary) return undefined
+      asked ??= performance.now()
+      return new Promise(() => {})
+    })
+    await see("Who is stuck")
+    expect(performance.now() - asked).toBeGreaterThan(1900)
+  })
+
+  test("comes back with them on Try again", async () => {
+    let failure = { ok: false, failure: { kind: "server" } }
+    await openHome((endpoint) => (endpoint === api.me.get ? undefined : failure))
+    await see("Try again")
+    await settled()
+    failure = undefined
+    await tap("Try again")
+    await see("Who is stuck")
+    await see(/^1 person has not been told/)
+  })
 })

@@ -1,4 +1,3 @@
-import { QueryClientProvider } from "@tanstack/react-query"
 import { act, screen, waitFor, within } from "@testing-library/react-native"
 import { StyleSheet } from "react-native"
 
@@ -7,7 +6,7 @@ import { ALL_SCREENS } from "@/navigators/routes"
 import { AgentRow } from "@/screens/AgentsScreen/AgentRow"
 
 import { linksTo, samplesOf } from "../../e2e/support/links"
-import { follow, launchAs, see, tap } from "./support/app"
+import { cache, drawn, follow, launchAs, see, settled, tap } from "./support/app"
 import { useServer } from "./support/server"
 import { heldApi, scriptedSocket } from "./support/standIns"
 
@@ -50,18 +49,6 @@ const spinners = (node) => within(node).queryAllByLabelText("Loading").length
 /** A viewer's own spinner does not count, since no file is ever drawn here. */
 const isWaiting = (node) =>
   spinners(node) > node.findAllByType(FileViewer).reduce((sum, one) => sum + spinners(one), 0)
-
-const cache = () => screen.UNSAFE_getByType(QueryClientProvider).props.client
-const drawn = () => act(() => new Promise((resolve) => setTimeout(resolve)))
-
-/** Waits until no read is on its way, and none has followed from the last answer. */
-async function settled() {
-  const client = cache()
-  do {
-    await waitFor(() => expect(client.isFetching()).toBe(0), { interval: 5 })
-    await drawn()
-  } while (client.isFetching() > 0)
-}
 
 const TABS = [...new Set(ALL_SCREENS.map(({ tab }) => tab))]
 

@@ -2,6 +2,7 @@ import type { AnswerOf, Endpoint } from "@field-agency/core"
 import {
   hashKey,
   keepPreviousData,
+  type Query,
   type QueryFunction,
   type QueryKey,
   useQuery,
@@ -85,7 +86,13 @@ export function useReadState<Data>(
     data,
     failure: thrown && !online && !refused ? { kind: "offline" } : thrown,
     outdated: query.isPlaceholderData,
-    refetch: () => query.refetch(),
+    // A screen is made of several reads, and one Try again must serve all that failed.
+    refetch: () => {
+      const failedToo = ({ state, queryHash }: Query): boolean =>
+        state.status === "error" && queryHash !== hash
+      void client.refetchQueries({ type: "active", predicate: failedToo })
+      return query.refetch()
+    },
   }
 }
 

@@ -1,5 +1,6 @@
 import AsyncStorage from "@react-native-async-storage/async-storage"
 import { DateTimePickerAndroid } from "@react-native-community/datetimepicker"
+import { QueryClientProvider } from "@tanstack/react-query"
 import { act, fireEvent, render, screen, waitFor } from "@testing-library/react-native"
 import { Linking, Platform } from "react-native"
 
@@ -80,3 +81,15 @@ export async function drawFile(name) {
 export const see = (text) => screen.findAllByText(text)
 // Not `toBeNull`: each try that fails would print React's whole tree, which takes seconds.
 export const gone = (text) => waitFor(() => expect(screen.queryByText(text)).not.toBeOnTheScreen())
+
+export const cache = () => screen.UNSAFE_getByType(QueryClientProvider).props.client
+export const drawn = () => act(() => new Promise((resolve) => setTimeout(resolve)))
+
+/** Waits until no read is on its way, and none has followed from the last answer. */
+export async function settled() {
+  const client = cache()
+  do {
+    await waitFor(() => expect(client.isFetching()).toBe(0), { interval: 5 })
+    await drawn()
+  } while (client.isFetching() > 0)
+}

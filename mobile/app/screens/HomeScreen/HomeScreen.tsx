@@ -32,7 +32,7 @@ export function HomeScreen({ navigation }: ScreenProps<"Home">): ReactElement {
   if (groupGone && filter.groupId) narrow({ groupId: undefined })
   const next = read.data?.nextToReview
   usePrefetchReview(next, "bytes")
-  if (!useCardsLoaded())
+  if (!useCardsLoaded(!!read.data))
     return (
       <Screen title={agency.name} refreshes>
         <Spinner />
